@@ -1,0 +1,55 @@
+const TRANSFORMED_PACKAGES = [
+  '@?expo',
+  '@?react-native',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'color',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'fast-check',
+  'gifted-charts-core',
+  'htmlparser2',
+  'immer',
+  'pure-rand',
+  'react-redux',
+  'standard-navigation',
+];
+
+const baseProject = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The React Native build of axios requires XMLHttpRequest, which Node does not provide.
+    '^axios$': require.resolve('axios'),
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function createIntegrationProject(platform) {
+  return {
+    ...baseProject,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setupIntegration.ts'],
+    testMatch: ['<rootDir>/tests/integration/**/*.test.ts?(x)'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  watchman: false,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    { ...baseProject, displayName: 'unit', testMatch: ['<rootDir>/tests/unit/**/*.test.ts'] },
+    createIntegrationProject('ios'),
+    createIntegrationProject('android'),
+  ],
+};
