@@ -1,0 +1,142 @@
+import { normalizeLine } from './normalizeLine';
+import { readMeasure, type ReadResult, readUnit, skipPattern } from './readMeasure';
+import { getDimension, type Measure, type Unit } from './units';
+
+export interface Amount extends Measure {
+  /** The same amount in another unit: the 240 ml of "1 cup (240 ml)". */
+  secondaryAmount: Measure | null;
+  /** The size of each counted item: the 400 g of "2 x 400 g tins". */
+  packageSize: Measure | null;
+}
+
+export interface ParsedIngredient {
+  amount: Amount | null;
+  /** The line without its amount. */
+  description: string;
+  /** The description up to its first comma or bracket. */
+  name: string;
+}
+
+/** Count units after which a second measure is the total, as in "2 sticks (225 g)". */
+const PORTION_UNITS = new Set<Unit | null>([
+  'stick',
+  'slice',
+  'stalk',
+  'clove',
+  'handful',
+  'scoop',
+  'square',
+]);
+
+const APPROXIMATION =
+  '(?:about|approximately|approx\\.?|around|roughly|up to|scant|generous|heaped|heaping|~) ?';
+const LINE_PREFIX_PATTERN = new RegExp(
+  `(?:[-–—*•·] ?)?(?:optional:? )?(?:(?:an? )?${APPROXIMATION})?`,
+  'iy'
+);
+const SECOND_MEASURE_PREFIX_PATTERN = new RegExp(
+  ` ?(?:[(\\[]{1,2}|[/|=x×*,;-]|or )? ?(?:${APPROXIMATION})?`,
+  'iy'
+);
+const SECOND_MEASURE_SUFFIX_PATTERN = /(?: (?:each|total))? ?[)\]]{1,2}/iy;
+const DESCRIPTION_PREFIX_PATTERN = /[,;:.]? ?(?:[-–x×] )?(?:of )?(?:an? )?/iy;
+const PART_OF_FRUIT_PATTERN =
+  /(?:(?:the|finely|freshly|grated|squeezed|pared|juice|zest|rind|peel|seeds|and|&) ){1,6}(?:of|from) /iy;
+const ARTICLE_PATTERN = /an? /iy;
+const FIRST_NUMBER_PATTERN = /[ (:=x×-][\d¼-¾⅐-⅞]/;
+const TRAILING_SEPARATOR_PATTERN = /(?: ?[,:=(–—-]| [x×])? ?$/;
+const AFTER_TRAILING_AMOUNT_PATTERN = /^\)?(?:\.?$|,| \()/;
+
+/** Reads a measure that restates the previous one or gives its package size. */
+function readSecondMeasure(text: string, index: number): ReadResult<Measure> | null {
+  const start = skipPattern(SECOND_MEASURE_PREFIX_PATTERN, text, index);
+  const measure = readMeasure(text, start);
+  if (!measure?.value.unit) return null;
+  if (!/[([]/.test(text.slice(index, start))) return measure;
+
+  // A bracket may hold a third measure, as in "(2 sticks / 225 g)".
+  const third = readMeasure(text, skipPattern(SECOND_MEASURE_PREFIX_PATTERN, text, measure.end));
+  const contentEnd = third?.end ?? measure.end;
+  const end = skipPattern(SECOND_MEASURE_SUFFIX_PATTERN, text, contentEnd);
+  if (end === contentEnd) return null;
+  const isCount = getDimension(measure.value.unit) === 'count';
+  return { value: isCount && third?.value.unit ? third.value : measure.value, end };
+}
+
+function readAmount(text: string, index: number): ReadResult<Amount> | null {
+  const first = readMeasure(text, index);
+  if (!first) return null;
+  const amount: Amount = { ...first.value, secondaryAmount: null, packageSize: null };
+  const second = readSecondMeasure(text, first.end);
+  const end = second?.end ?? first.end;
+  const nextUnit = readUnit(text, end);
+  // A unit word that ends the line is the ingredient itself, as in "1 tsp cloves".
+  const container =
+    nextUnit && getDimension(nextUnit.value) === 'count' && text[nextUnit.end] === ' '
+      ? nextUnit
+      : null;
+
+  const isPackageCount = getDimension(amount.unit) === 'count' && !PORTION_UNITS.has(amount.unit);
+  if (second && isPackageCount) {
+    amount.packageSize = second.value;
+    amount.unit ??= container?.value ?? null;
+  } else if (second) {
+    amount.secondaryAmount = second.value;
+  }
+  return { value: amount, end: container?.end ?? end };
+}
+
+/** Reads a unit that has no number: "a pinch of", "knob of". */
+function readImplicitAmount(text: string, index: number): ReadResult<Amount> | null {
+  const unit = readUnit(text, index);
+  if (!unit) return null;
+  const hasArticle = skipPattern(ARTICLE_PATTERN, text, index) > index;
+  const isSingular = text[unit.end - 1] !== 's';
+  if (!hasArticle && !(isSingular && text.startsWith(' of ', unit.end))) return null;
+  return {
+    value: {
+      quantity: 1,
+      quantityMax: null,
+      unit: unit.value,
+      secondaryAmount: null,
+      packageSize: null,
+    },
+    end: unit.end,
+  };
+}
+
+function createIngredient(amount: Amount | null, description: string): ParsedIngredient {
+  const name = description.split(/[,;(]/, 1)[0]?.trim() || description;
+  return { amount, description, name };
+}
+
+/** Parses a line whose amount follows the name: "Butter: 100 g", "eggs x 2". */
+function parseTrailingAmount(text: string): ParsedIngredient | null {
+  const start = text.search(FIRST_NUMBER_PATTERN) + 1;
+  const amount = start > 0 ? readAmount(text, start) : null;
+  if (!amount) return null;
+  const name = text.slice(0, start).replace(TRAILING_SEPARATOR_PATTERN, '');
+  const remainder = text.slice(amount.end);
+  if (/[,(]/.test(name) || !AFTER_TRAILING_AMOUNT_PATTERN.test(remainder)) return null;
+  return createIngredient(amount.value, name + remainder.replace(/^\)/, ''));
+}
+
+/** Splits an ingredient line into its amount and its description. */
+export function parseAmount(line: string): ParsedIngredient {
+  const text = normalizeLine(line);
+  const start = skipPattern(LINE_PREFIX_PATTERN, text, 0);
+
+  const leading =
+    readAmount(text, start) ??
+    readAmount(text, skipPattern(ARTICLE_PATTERN, text, start)) ??
+    readImplicitAmount(text, start);
+  if (leading) {
+    const descriptionStart = skipPattern(DESCRIPTION_PREFIX_PATTERN, text, leading.end);
+    return createIngredient(leading.value, text.slice(descriptionStart));
+  }
+
+  const description = text.slice(start);
+  const fruitCount = readAmount(text, skipPattern(PART_OF_FRUIT_PATTERN, text, start));
+  if (fruitCount) return createIngredient(fruitCount.value, description);
+  return parseTrailingAmount(description) ?? createIngredient(null, description);
+}

@@ -1,0 +1,154 @@
+import { numericQuantity } from 'numeric-quantity';
+
+import { findUnit, getDimension, getUnitSize, type Measure, type Unit } from './units';
+
+/** A value read from a text, and the index after its last character. */
+export interface ReadResult<Value> {
+  value: Value;
+  end: number;
+}
+
+const NUMBER_WORDS: Record<string, number> = {
+  one: 1,
+  two: 2,
+  three: 3,
+  four: 4,
+  five: 5,
+  six: 6,
+  seven: 7,
+  eight: 8,
+  nine: 9,
+  ten: 10,
+  eleven: 11,
+  twelve: 12,
+  half: 0.5,
+  quarter: 0.25,
+  couple: 2,
+  dozen: 12,
+};
+
+// Every pattern is sticky and every quantifier is bounded, so a read takes constant time.
+const FRACTION = '(?:\\d{1,2} ?[/⁄] ?\\d{1,2}(?!\\d)|[¼-¾⅐-⅞])';
+const FRACTION_PATTERN = new RegExp(
+  `(?:(\\d{1,3})(?: and | ?[&+] ?|[ -]|(?=\\D)))?(${FRACTION})`,
+  'y'
+);
+const THOUSANDS_PATTERN = /[1-9]\d?,\d{3}(?!\d| ?(?:kg|l)\b)/iy;
+const DECIMAL_PATTERN = /(?:\d{1,5}(?:[.,]\d{1,17})?|\.\d{1,3})(?!\d)/y;
+const NUMBER_WORD_PATTERN = new RegExp(
+  `(?:a |one[ -])?(${Object.keys(NUMBER_WORDS).join('|')})(?= )`,
+  'iy'
+);
+/** Follows a number that is part of a name or a size: "2% milk", "five spice", "9-inch". */
+const NON_QUANTITY_SUFFIX_PATTERN =
+  /[ -]?(?:[%°"”]|(?:percent|spice|(?:and|&|n) half|inch(?:es)?|cm|mm|minutes?|mins?|hours?)\b)/iy;
+const DOZEN_PATTERN = / (?:a )?dozen\b/iy;
+const RANGE_SEPARATOR_PATTERN = / ?[-‐‑‒–—−~] ?(?:to )?| (?:to|or) /iy;
+const UNIT_PREFIX_PATTERN =
+  /[ -]?(?:(?:of|an?|heaped|heaping|level|rounded|scant|generous|good|packed|full|big|large|medium|small|thick|thin|us|metric) ){0,3}/iy;
+const TWO_WORD_PATTERN = /[a-z]{2,7}(?:\. ?| )[a-z]{2,6}\b\.?/iy;
+const WORD_PATTERN = /[a-z]{1,14}(?![a-zà-ÿ'’]|-[a-z])\.?/iy;
+const PLURAL_MARKER_PATTERN = /\(e?s\)/y;
+const ADDITION_PATTERN = /,? (?:plus|and) | ?\+ ?/iy;
+const SPACE_PATTERN = / /y;
+
+function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
+  pattern.lastIndex = index;
+  return pattern.exec(text);
+}
+
+/** Returns the index after the sticky `pattern` at `index`, or `index` when it does not match. */
+export function skipPattern(pattern: RegExp, text: string, index: number): number {
+  return index + (matchAt(pattern, text, index)?.[0].length ?? 0);
+}
+
+function readNumeral(text: string, index: number): ReadResult<number> | null {
+  const fraction = matchAt(FRACTION_PATTERN, text, index);
+  if (fraction) {
+    const [source, whole = '', part = ''] = fraction;
+    const value = numericQuantity(`${whole} ${part.replace(/ /g, '')}`, { round: false });
+    return { value, end: index + source.length };
+  }
+  const thousands = matchAt(THOUSANDS_PATTERN, text, index)?.[0];
+  if (thousands) return { value: numericQuantity(thousands), end: index + thousands.length };
+
+  const decimal = matchAt(DECIMAL_PATTERN, text, index)?.[0];
+  if (decimal) {
+    return { value: numericQuantity(decimal.replace(',', '.')), end: index + decimal.length };
+  }
+  const [source = '', word = ''] = matchAt(NUMBER_WORD_PATTERN, text, index) ?? [];
+  const value = NUMBER_WORDS[word.toLowerCase()];
+  return value === undefined ? null : { value, end: index + source.length };
+}
+
+function readQuantity(text: string, index: number): ReadResult<number> | null {
+  const numeral = readNumeral(text, index);
+  if (!numeral || !Number.isFinite(numeral.value) || numeral.value <= 0) return null;
+  if (matchAt(NON_QUANTITY_SUFFIX_PATTERN, text, numeral.end)) return null;
+  const end = skipPattern(DOZEN_PATTERN, text, numeral.end);
+  return end > numeral.end ? { value: numeral.value * 12, end } : numeral;
+}
+
+/** Reads a unit and the size words before it: "heaped tbsp", "of a cup". */
+export function readUnit(text: string, index: number): ReadResult<Unit> | null {
+  const start = skipPattern(UNIT_PREFIX_PATTERN, text, index);
+  for (const pattern of [TWO_WORD_PATTERN, WORD_PATTERN]) {
+    const spelling = matchAt(pattern, text, start)?.[0];
+    const unit = spelling && findUnit(spelling);
+    if (unit) {
+      return {
+        value: unit,
+        end: skipPattern(PLURAL_MARKER_PATTERN, text, start + spelling.length),
+      };
+    }
+  }
+  return null;
+}
+
+function readSimpleMeasure(text: string, index: number): ReadResult<Measure> | null {
+  const quantity = readQuantity(text, index);
+  if (!quantity) return null;
+  const unit = readUnit(text, quantity.end);
+  return {
+    value: { quantity: quantity.value, quantityMax: null, unit: unit?.value ?? null },
+    end: unit?.end ?? quantity.end,
+  };
+}
+
+/** Extends `lower` to a range: "2-3 tbsp", "100 g to 150 g". */
+function readRange(text: string, lower: ReadResult<Measure>): ReadResult<Measure> | null {
+  const start = skipPattern(RANGE_SEPARATOR_PATTERN, text, lower.end);
+  const upper = start > lower.end ? readSimpleMeasure(text, start) : null;
+  if (!upper || upper.value.quantity <= lower.value.quantity) return null;
+  if (lower.value.unit !== null && lower.value.unit !== upper.value.unit) return null;
+  // "1 - 14 oz can" is a count and a package size.
+  if (
+    lower.value.unit === null &&
+    upper.value.quantity > 5 * lower.value.quantity &&
+    readUnit(text, upper.end)
+  )
+    return null;
+  return {
+    value: { ...upper.value, quantity: lower.value.quantity, quantityMax: upper.value.quantity },
+    end: upper.end,
+  };
+}
+
+/** Adds a measure in a smaller unit to `first`: "1 lb 2 oz", "1 cup plus 2 tbsp". */
+function readSum(text: string, first: ReadResult<Measure>): ReadResult<Measure> | null {
+  const { quantity, unit } = first.value;
+  if (getDimension(unit) === 'count') return null;
+  const start = skipPattern(ADDITION_PATTERN, text, first.end);
+  const second = readSimpleMeasure(text, skipPattern(SPACE_PATTERN, text, start));
+  if (!second || getDimension(second.value.unit) !== getDimension(unit)) return null;
+  const isPoundsAndOunces = unit === 'lb' && second.value.unit === 'oz';
+  if (start === first.end && !isPoundsAndOunces) return null;
+  const addend = (second.value.quantity * getUnitSize(second.value.unit)) / getUnitSize(unit);
+  return { value: { quantity: quantity + addend, quantityMax: null, unit }, end: second.end };
+}
+
+/** Reads the measure that starts exactly at `index` of a whitespace-normalized `text`. */
+export function readMeasure(text: string, index: number): ReadResult<Measure> | null {
+  const first = readSimpleMeasure(text, index);
+  return first && (readRange(text, first) ?? readSum(text, first) ?? first);
+}

@@ -1,0 +1,124 @@
+import { isMeasurable } from './formatAmount';
+import type { Amount } from './parseAmount';
+import { getUnitSize, type Measure, type Unit } from './units';
+
+/** The largest relative error that rounding may add before a smaller unit is used. */
+const ROUNDING_TOLERANCE = 0.07;
+
+const QUARTERS = [0, 1 / 4, 1 / 2, 3 / 4, 1];
+const HALVES = [0, 1 / 2, 1];
+
+/** The fractions that kitchen tools measure. Other non-metric units use quarters. */
+const MEASURABLE_FRACTIONS: Partial<Record<Unit, number[]>> = {
+  cup: [0, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1],
+  tbsp: HALVES,
+  dsp: HALVES,
+  tsp: [0, 1 / 8, 1 / 4, 1 / 2, 3 / 4, 1],
+  'fl oz': HALVES,
+};
+
+/** For each unit, the smallest quantity that it expresses and the unit to use below that. */
+const SMALLER_UNITS: Partial<Record<Unit, { minimum: number; unit: Unit }>> = {
+  kg: { minimum: 1, unit: 'g' },
+  l: { minimum: 1, unit: 'ml' },
+  dl: { minimum: 1, unit: 'ml' },
+  cl: { minimum: 1, unit: 'ml' },
+  lb: { minimum: 1 / 2, unit: 'oz' },
+  gallon: { minimum: 1 / 2, unit: 'cup' },
+  quart: { minimum: 1 / 2, unit: 'cup' },
+  pint: { minimum: 1 / 4, unit: 'fl oz' },
+  'fl oz': { minimum: 1, unit: 'tbsp' },
+  cup: { minimum: 1 / 4, unit: 'tbsp' },
+  tbsp: { minimum: 1, unit: 'tsp' },
+  dsp: { minimum: 1, unit: 'tsp' },
+};
+
+/** For each spoon, the count from which a larger unit is easier to measure. */
+const LARGER_UNITS: Partial<Record<Unit, { threshold: number; unit: Unit }>> = {
+  tsp: { threshold: 3, unit: 'tbsp' },
+  tbsp: { threshold: 8, unit: 'cup' },
+};
+
+/** Units that are too imprecise for a fraction of one to mean anything. */
+const IMPRECISE_UNITS = new Set<Unit | null>([
+  'dash',
+  'dollop',
+  'drizzle',
+  'drop',
+  'handful',
+  'knob',
+  'pinch',
+  'splash',
+]);
+
+function roundToStep(quantity: number, step: number): number {
+  return Number((Math.max(1, Math.round(quantity / step)) * step).toFixed(2));
+}
+
+function roundQuantity(quantity: number, unit: Unit | null): number {
+  if (unit === 'g' || unit === 'ml') return roundToStep(quantity, quantity < 30 ? 1 : 5);
+  if (unit === 'kg' || unit === 'l') return roundToStep(quantity, 0.05);
+  if (quantity >= 10 || IMPRECISE_UNITS.has(unit)) return roundToStep(quantity, 1);
+
+  const whole = Math.floor(quantity);
+  return ((unit && MEASURABLE_FRACTIONS[unit]) ?? QUARTERS)
+    .map(fraction => whole + fraction)
+    .filter(candidate => candidate > 0)
+    .reduce((nearest, candidate) =>
+      Math.abs(candidate - quantity) < Math.abs(nearest - quantity) ? candidate : nearest
+    );
+}
+
+export function multiplyMeasure(measure: Measure, factor: number): Measure {
+  return {
+    quantity: measure.quantity * factor,
+    quantityMax: measure.quantityMax === null ? null : measure.quantityMax * factor,
+    unit: measure.unit,
+  };
+}
+
+function convertMeasure(measure: Measure, unit: Unit): Measure {
+  return { ...multiplyMeasure(measure, getUnitSize(measure.unit) / getUnitSize(unit)), unit };
+}
+
+function roundInLargestUnit(measure: Measure): Measure {
+  const { quantity, quantityMax, unit } = measure;
+  const rounded = roundQuantity(quantity, unit);
+  const smaller = unit && SMALLER_UNITS[unit];
+  // From one cup up, the nearest fraction is more practical than a long count of tablespoons.
+  const isAccurate =
+    Math.abs(rounded - quantity) <= quantity * ROUNDING_TOLERANCE ||
+    (unit === 'cup' && quantity >= 1);
+  if (smaller && (rounded < smaller.minimum || !isAccurate)) {
+    return roundInLargestUnit(convertMeasure(measure, smaller.unit));
+  }
+  const roundedMax = quantityMax === null ? null : roundQuantity(quantityMax, unit);
+  return { quantity: rounded, quantityMax: roundedMax === rounded ? null : roundedMax, unit };
+}
+
+/** Rounds to a quantity that a cook can measure, in a unit of the same system. */
+export function roundMeasure(measure: Measure): Measure {
+  const larger = measure.unit && LARGER_UNITS[measure.unit];
+  return larger && measure.quantity >= larger.threshold
+    ? roundMeasure(convertMeasure(measure, larger.unit))
+    : roundInLargestUnit(measure);
+}
+
+/** Returns the total of an amount: 800 g for "2 x 400 g tins". */
+export function getTotalMeasure(amount: Amount): Measure {
+  const { packageSize } = amount;
+  return packageSize
+    ? { ...multiplyMeasure(amount, packageSize.quantity), unit: packageSize.unit }
+    : multiplyMeasure(amount, 1);
+}
+
+/** Scales every part of `amount`. Packages become their total, since pack sizes differ. */
+export function scaleAmount(amount: Amount, ratio: number): Amount {
+  if (ratio === 1 && isMeasurable(amount) && !amount.packageSize) return amount;
+  const { secondaryAmount } = amount;
+  return {
+    ...roundMeasure(multiplyMeasure(getTotalMeasure(amount), ratio)),
+    secondaryAmount: secondaryAmount && roundMeasure(multiplyMeasure(secondaryAmount, ratio)),
+    packageSize: null,
+  };
+}
