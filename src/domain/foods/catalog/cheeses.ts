@@ -1,0 +1,80 @@
+import { defineMembers, type FoodTable } from './foodDefinition';
+
+export const CHEESES = {
+  cheese: { aliases: 'queso, fromage, formaggio', contains: ['milk'] },
+  ...defineMembers('cheese', {
+    hardCheese: {},
+    meltingCheese: { aliases: 'pizza cheese, Mexican blend, Mexican cheese, Italian blend' },
+    softCheese: {},
+    blueCheese: {
+      aliases: `Stilton, Gorgonzola, Roquefort, Dolcelatte, Danish blue, bleu, bleu cheese,
+        Cambozola, Cabrales, Saint Agur, Fourme d'Ambert, Cashel Blue, Shropshire Blue`,
+    },
+    feta: { aliases: 'feta cheese, fetta, salad cheese, sirene, bryndza' },
+    halloumi: { aliases: 'halloumi cheese, haloumi, saganaki, akkawi, nabulsi, queso panela' },
+    paneer: { aliases: 'paneer cheese, panir, chenna, chhena' },
+    cotija: { aliases: 'cotija cheese, queso fresco, queso blanco, queso añejo' },
+  }),
+  ...defineMembers('hardCheese', {
+    parmesan: {
+      name: 'Parmesan',
+      aliases: 'Parmesan cheese, Parmigiano, Parmigiano-Reggiano, Reggiano, parm',
+    },
+    pecorino: { aliases: 'pecorino cheese, Romano, Romano cheese, Pecorino Romano, Locatelli' },
+    // Lysozyme from egg is a usual preservative in Grana Padano and Manchego.
+    granaPadano: { name: 'Grana Padano', aliases: 'grana', mayContain: ['egg'] },
+    manchego: {
+      name: 'Manchego',
+      aliases: 'Manchego cheese, Idiazabal, Mahón',
+      mayContain: ['egg'],
+    },
+    asiago: { name: 'Asiago', aliases: 'Asiago cheese, Piave, Montasio' },
+    kefalotyri: { aliases: 'graviera, mizithra, kasseri, ricotta salata' },
+  }),
+  ...defineMembers('meltingCheese', {
+    cheddar: {
+      name: 'Cheddar',
+      aliases: `Cheddar cheese, tasty cheese, Red Leicester, Double Gloucester, Wensleydale,
+        Cheshire, Lancashire, Caerphilly, Colby, Cantal, Mimolette, Cathedral City`,
+    },
+    mozzarella: {
+      aliases: `mozzarella cheese, buffalo mozzarella, bocconcini, burrata, fior di latte,
+        scamorza, stracciatella, string cheese, Oaxaca, mozz, ciliegine`,
+    },
+    jackCheese: {
+      name: 'Jack cheese',
+      aliases: `Monterey Jack, Monterey Jack cheese, pepper Jack, pepperjack, Colby Jack,
+        Chihuahua, asadero, Muenster, Munster`,
+    },
+    swissCheese: {
+      name: 'Swiss cheese',
+      aliases: `Gruyère, Gruyère cheese, Emmental, Emmenthal, Emmentaler, Comté, Jarlsberg,
+        raclette, Appenzeller, Beaufort, Maasdam, Leerdammer, Swiss, Tomme, Morbier, Abondance`,
+    },
+    gouda: {
+      name: 'Gouda',
+      aliases: 'Gouda cheese, Edam, Havarti, Babybel, Tilsit, Port Salut, kashkaval',
+    },
+    provolone: { aliases: 'provolone cheese, fontina, fontina cheese, caciocavallo' },
+    americanCheese: {
+      name: 'American cheese',
+      aliases: 'processed cheese, Velveeta, Cheez Whiz, Kraft Singles',
+    },
+  }),
+  ...defineMembers('softCheese', {
+    creamCheese: {
+      aliases: `Philadelphia, Neufchâtel, Boursin, cheese spread, Dairylea, Laughing Cow,
+        cream cheese spread`,
+    },
+    mascarpone: { aliases: 'mascarpone cheese' },
+    ricotta: { aliases: 'ricotta cheese, requesón' },
+    cottageCheese: { aliases: "curd cheese, cheese curd, farmer's cheese, twarog" },
+    quark: { aliases: 'fromage frais, fromage blanc, Petits Filous, petit suisse' },
+    goatCheese: { name: "goat's cheese", aliases: 'chèvre, crottin', contains: ['goatMilk'] },
+    brie: {
+      name: 'Brie',
+      aliases: `Brie cheese, Camembert, Taleggio, Reblochon, Époisses, Vacherin, Limburger,
+        stracchino, robiola, Chaource, Coulommiers, Saint-Nectaire, Maroilles`,
+    },
+  }),
+} as const satisfies FoodTable;

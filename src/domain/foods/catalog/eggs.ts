@@ -1,0 +1,72 @@
+import { defineMembers, type FoodTable } from './foodDefinition';
+
+export const EGGS = {
+  egg: {
+    aliases: `albumen, albumin, ovalbumin, lysozyme, E1105, ovomucoid, ovomucin, ovotransferrin,
+      ovovitellin, livetin, hen's egg, huevo, oeuf`,
+  },
+  ...defineMembers('egg', {
+    eggWhite: { aliases: 'Egg Beaters' },
+    eggYolk: { aliases: 'yolk' },
+    eggWash: { aliases: 'eggwash, egg glaze' },
+    duckEgg: {},
+    quailEgg: {},
+    gooseEgg: {},
+  }),
+  mayonnaise: {
+    aliases: "mayo, Kewpie, Hellmann's, Best Foods",
+    contains: ['egg'],
+    mayContain: ['mustard', 'soy', 'rapeseed', 'sunflower', 'lemon'],
+  },
+  ...defineMembers('mayonnaise', {
+    aioli: { aliases: 'alioli, rouille', contains: ['garlic'] },
+    saladCream: { aliases: 'Miracle Whip', contains: ['mustard'] },
+    tartareSauce: { aliases: 'tartar sauce, remoulade, gribiche', contains: ['cucumber'] },
+    marieRoseSauce: {
+      name: 'Marie Rose sauce',
+      aliases: `Thousand Island, Thousand Island dressing, Russian dressing, burger sauce,
+        fry sauce, yum yum sauce, seafood sauce`,
+      contains: ['tomato'],
+      mayContain: ['mustard', 'soy', 'fish'],
+    },
+  }),
+  meringue: {
+    aliases: 'meringue powder, pavlova, royal icing, royal icing sugar',
+    contains: ['eggWhite'],
+  },
+  hollandaise: {
+    aliases: 'hollandaise sauce, béarnaise, béarnaise sauce, mousseline',
+    contains: ['eggYolk', 'butter'],
+    mayContain: ['lemon', 'mustard'],
+  },
+  lemonCurd: { contains: ['egg', 'butter', 'lemon'] },
+  fruitCurd: {
+    aliases: 'lime curd, orange curd, passion fruit curd',
+    contains: ['egg', 'butter', 'fruit'],
+  },
+  omelette: {
+    aliases: 'omelet, frittata, tamagoyaki, Spanish tortilla, shakshuka',
+    contains: ['egg'],
+    mayContain: ['milk'],
+  },
+  quiche: {
+    aliases: 'soufflé, Yorkshire pudding, popover, French toast, clafoutis',
+    contains: ['egg', 'milk', 'wheat'],
+  },
+  advocaat: { contains: ['eggYolk'], mayContain: ['milk'] },
+  zabaglione: { aliases: 'sabayon', contains: ['eggYolk', 'wine'] },
+  mousse: { contains: ['milk'], mayContain: ['egg', 'soy', 'gelatine'] },
+  coleslaw: {
+    aliases: 'slaw',
+    contains: ['cabbage'],
+    mayContain: ['egg', 'mustard', 'milk', 'carrot'],
+  },
+  eggReplacer: {
+    aliases: 'Ener-G',
+    mayContain: ['potato', 'cassava', 'corn', 'soy', 'pea', 'psyllium'],
+  },
+  veganMayonnaise: {
+    aliases: 'Vegenaise',
+    mayContain: ['soy', 'pea', 'chickpea', 'mustard', 'rapeseed', 'sunflower'],
+  },
+} as const satisfies FoodTable;

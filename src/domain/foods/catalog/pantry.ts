@@ -1,0 +1,121 @@
+import { defineMembers, type FoodTable } from './foodDefinition';
+
+export const PANTRY = {
+  water: { aliases: 'ice, seltzer, club soda, tonic, aqua, brine' },
+  oil: {
+    aliases: 'vegetable oil, veg oil, vegetable fat',
+    mayContain: ['sunflower', 'rapeseed', 'corn'],
+  },
+  ...defineMembers('oil', {
+    oliveOil: { aliases: 'EVOO', contains: ['olive'], mayContain: [] },
+    sunflowerOil: { aliases: 'sunflower seed oil', contains: ['sunflower'], mayContain: [] },
+    rapeseedOil: { aliases: 'canola oil', contains: ['rapeseed'], mayContain: [] },
+    avocadoOil: { contains: ['avocado'], mayContain: [] },
+    cornOil: { contains: ['corn'], mayContain: [] },
+    grapeseedOil: { aliases: 'grape seed oil', contains: ['grape'], mayContain: [] },
+    riceBranOil: { contains: ['rice'], mayContain: [] },
+    palmOil: {
+      aliases: 'palm, palm fat, palm kernel oil, palm fruit oil, palmolein, dendê',
+      mayContain: [],
+    },
+  }),
+  cookingSpray: {
+    aliases: 'nonstick spray, non-stick spray, Pam, Frylight',
+    mayContain: ['soy', 'rapeseed', 'sunflower'],
+  },
+  bakingSpray: { aliases: "Baker's Joy", mayContain: ['wheat', 'soy'] },
+  shortening: { aliases: 'vegetable shortening, Crisco, Trex, vanaspati', mayContain: ['soy'] },
+  margarine: {
+    aliases: `oleo, marg, buttery spread, baking spread, sunflower spread, olive oil spread,
+      vegetable spread, Stork, Flora, Nuttelex, Earth Balance`,
+    mayContain: ['milk', 'soy', 'sunflower', 'rapeseed', 'coconut', 'pea'],
+  },
+  sugar: {
+    aliases: `caster sugar, demerara, muscovado, turbinado, jaggery, piloncillo, rapadura,
+      sucanat, palm sugar, sucrose, fructose, sugarcane, sugar beet, beet sugar`,
+  },
+  icingSugar: {
+    aliases: "powdered sugar, confectioners' sugar, icing mixture",
+    mayContain: ['corn'],
+  },
+  syrup: { aliases: 'golden syrup, simple syrup, pancake syrup, treacle, molasses, blackstrap' },
+  mapleSyrup: { aliases: 'maple' },
+  agave: { aliases: 'agave nectar, agave syrup' },
+  cornSyrup: { aliases: 'Karo', contains: ['corn'] },
+  glucose: { aliases: 'dextrose, maltodextrin, maltose, polydextrose', mayContain: ['corn'] },
+  honey: { aliases: 'manuka, honeycomb, royal jelly, bee pollen, propolis' },
+  sweetener: {
+    aliases: `stevia, erythritol, xylitol, sorbitol, maltitol, mannitol, isomalt, sucralose,
+      aspartame, saccharin, acesulfame, allulose, monk fruit, monkfruit, steviol glycosides,
+      cyclamate, Splenda, Swerve, Truvia`,
+  },
+  yeast: {},
+  nutritionalYeast: { aliases: 'nooch', contains: ['yeast'] },
+  brewersYeast: { name: "brewer's yeast", contains: ['yeast'], mayContain: ['barley'] },
+  bakingPowder: { mayContain: ['corn'] },
+  bakingSoda: { aliases: 'bicarbonate of soda, bicarb, sodium bicarbonate, bicarb soda' },
+  creamOfTartar: { aliases: 'tartaric acid' },
+  xanthanGum: { aliases: 'xanthan' },
+  agar: { aliases: 'agar agar, carrageenan, alginate, kanten', contains: ['seaweed'] },
+  pectin: { mayContain: ['apple', 'citrus'] },
+  gum: {
+    aliases: `gum arabic, acacia, gellan, tragacanth, tara gum, mastic, cellulose,
+      methylcellulose, carboxymethylcellulose, tylose`,
+  },
+  foodColouring: {
+    aliases: `food coloring, colouring, coloring, food colour, food color, food dye,
+      caramel colour, caramel color, ammonia caramel, plain caramel, carotene, anthocyanin,
+      chlorophyll, lutein, lycopene, titanium dioxide`,
+  },
+  ...defineMembers('foodColouring', {
+    carmine: { aliases: 'cochineal, E120' },
+    tartrazine: { aliases: 'E102, yellow 5' },
+    sunsetYellow: { aliases: 'E110, yellow 6' },
+    alluraRed: { aliases: 'E129, red 40' },
+    sulphiteCaramel: {
+      aliases: 'sulphite ammonia caramel, E150b, E150d',
+      mayContain: ['sulphites'],
+    },
+  }),
+  flavouring: {
+    aliases: 'flavoring, natural flavour, natural flavor, artificial flavor, aroma, liquid smoke',
+  },
+  sulphites: {
+    aliases: `sulfites, sulphur dioxide, sulfur dioxide, metabisulphite, metabisulfite,
+      bisulphite, bisulfite, E220, E221, E222, E223, E224, E225, E226, E227, E228, disulphite,
+      disulfite, sulphiting, sulfiting, sulphured, sulfured, sulphurous, sulfurous, SO2, Campden`,
+  },
+  benzoates: { aliases: 'benzoic acid, E210, E211, E212, E213' },
+  msg: { name: 'MSG', aliases: 'monosodium glutamate, glutamate, E621, Ajinomoto' },
+  lecithin: { aliases: 'E322', mayContain: ['soy', 'sunflower', 'egg'] },
+  soyLecithin: { aliases: 'soya lecithin', contains: ['soy'] },
+  sunflowerLecithin: { contains: ['sunflower'] },
+  rapeseedLecithin: { contains: ['rapeseed'] },
+  vegetableProtein: { aliases: 'HVP, plant protein', mayContain: ['soy', 'wheat', 'pea', 'corn'] },
+  proteinPowder: { mayContain: ['milk', 'soy', 'egg', 'pea'] },
+  lactitol: { aliases: 'E966, lactulose, galacto-oligosaccharides', mayContain: ['milk'] },
+  cultures: {
+    aliases: `starter culture, lactobacillus, bifidobacterium, streptococcus, thermophilus,
+      acidophilus, bulgaricus, bifidus, probiotic, ferments, bacteria, scoby`,
+  },
+  enzymes: { aliases: 'rennet, amylase, lactase, lipase, protease, invertase, transglutaminase' },
+  citricAcid: {
+    aliases: 'malic acid, lactic acid, ascorbic acid, phosphoric acid, fumaric acid, sorbic acid',
+  },
+  vitamins: {
+    aliases: `niacin, niacinamide, thiamin, thiamine, riboflavin, folic acid, folate, biotin,
+      pyridoxine, cyanocobalamin, pantothenate, tocopherol, cholecalciferol, retinol, ascorbate`,
+  },
+  mineralSalts: {
+    aliases: `carbonate, bicarbonate, phosphate, diphosphate, triphosphate, polyphosphate,
+      pyrophosphate, chloride, citrate, lactate, acetate, sorbate, propionate, nitrite, nitrate,
+      sulphate, sulfate, gluconate, iodide, iodate, erythorbate, inosinate, guanylate, hydroxide,
+      oxide, silicon dioxide, EDTA, lye, alum, kansui`,
+  },
+  glycerine: {
+    aliases: `glycerin, glycerol, monoglycerides, diglycerides, mono- and diglycerides,
+      polysorbate, stearoyl lactylate, propylene glycol, polyglycerol polyricinoleate, sorbitan,
+      stearate, monostearate, DATEM`,
+  },
+  wax: { aliases: 'beeswax, carnauba, shellac' },
+} as const satisfies FoodTable;

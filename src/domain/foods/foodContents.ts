@@ -1,0 +1,99 @@
+import { FOOD_CATALOG } from './catalog';
+import { IMITATION_BASES } from './catalog/allergyRelations';
+import { getDescendantKeys, isKindOf } from './foodGraph';
+import { memoize } from './memoize';
+import type { FoodContents, FoodKey, MatchReason, Qualifiers } from './types';
+
+export const NO_QUALIFIERS: Qualifiers = { clearedKeys: [], imitatedKeys: [] };
+
+const REASON_STRENGTH: Record<MatchReason, number> = {
+  ingredient: 5,
+  imitation: 4,
+  closeRelative: 3,
+  brandDependent: 2,
+  generalTerm: 1,
+  nearMiss: 0,
+};
+
+export function isStrongerReason(reason: MatchReason, other: MatchReason | undefined): boolean {
+  return other === undefined || REASON_STRENGTH[reason] > REASON_STRENGTH[other];
+}
+
+/** A path through the graph keeps the first reason that made it uncertain. */
+function weakenReason(pathReason: MatchReason, edgeReason: MatchReason): MatchReason {
+  return pathReason === 'ingredient' ? edgeReason : pathReason;
+}
+
+function isInGroups(key: FoodKey, groupKeys: readonly FoodKey[]): boolean {
+  return groupKeys.some(groupKey => isKindOf(key, groupKey));
+}
+
+interface Traversal extends Qualifiers {
+  contents: Map<FoodKey, MatchReason>;
+}
+
+function recordFood(traversal: Traversal, key: FoodKey, reason: MatchReason): void {
+  if (isInGroups(key, traversal.clearedKeys)) return;
+  if (isStrongerReason(reason, traversal.contents.get(key))) traversal.contents.set(key, reason);
+}
+
+/** Visits `key`, its groups and its ingredients, but not the other members of its groups. */
+function visitFood(
+  traversal: Traversal,
+  key: FoodKey,
+  pathReason: MatchReason,
+  isMayContainOverridden = false
+): void {
+  const { parent, contains = [], mayContain, freeFrom } = FOOD_CATALOG[key];
+  if (isInGroups(key, traversal.clearedKeys)) {
+    // A claim does not cover the rest of the group: wheat-free bread can contain gluten.
+    if (parent) visitFood(traversal, parent, weakenReason(pathReason, 'brandDependent'));
+    return;
+  }
+
+  const isImitated = isInGroups(key, traversal.imitatedKeys);
+  const reason = isImitated ? weakenReason(pathReason, 'imitation') : pathReason;
+  const scope = freeFrom
+    ? { ...traversal, clearedKeys: [...traversal.clearedKeys, ...freeFrom] }
+    : traversal;
+
+  recordFood(scope, key, reason);
+  if (parent) visitFood(scope, parent, reason, isMayContainOverridden || mayContain !== undefined);
+  for (const ingredientKey of contains) visitIngredient(scope, ingredientKey, reason);
+  if (isMayContainOverridden) return;
+  for (const ingredientKey of mayContain ?? []) {
+    visitIngredient(scope, ingredientKey, weakenReason(reason, 'brandDependent'));
+  }
+}
+
+/** Visits a food that is named directly. A group that is named stands for any of its members. */
+function visitIngredient(traversal: Traversal, key: FoodKey, reason: MatchReason): void {
+  visitFood(traversal, key, reason);
+  if (isInGroups(key, traversal.clearedKeys)) return;
+  const { possibleMembers = [] } = FOOD_CATALOG[key];
+  for (const memberKey of getDescendantKeys(key).concat(possibleMembers)) {
+    recordFood(traversal, memberKey, 'generalTerm');
+  }
+}
+
+export const getFoodContents = memoize((key: FoodKey): FoodContents => {
+  const traversal: Traversal = { ...NO_QUALIFIERS, contents: new Map() };
+  visitIngredient(traversal, key, 'ingredient');
+  return traversal.contents;
+});
+
+/** Returns the contents of `key` after `qualifiers`, with the usual bases of such an imitation. */
+export function getQualifiedContents(key: FoodKey, qualifiers: Qualifiers): FoodContents {
+  const traversal: Traversal = { ...qualifiers, contents: new Map() };
+  visitIngredient(traversal, key, 'ingredient');
+
+  const originalContents = getFoodContents(key);
+  for (const { replacedKey, baseKeys } of IMITATION_BASES) {
+    const isReplaced =
+      originalContents.get(replacedKey) === 'ingredient' &&
+      traversal.contents.get(replacedKey) !== 'ingredient';
+    if (!isReplaced) continue;
+    for (const baseKey of baseKeys) visitIngredient(traversal, baseKey, 'imitation');
+  }
+  return traversal.contents;
+}

@@ -1,0 +1,87 @@
+import type { Allergen } from '@/schemas/allergenKeys';
+
+import { ALLERGY_EXPANSIONS } from './catalog/allergyRelations';
+import { findTerms, hasType, isPhraseBoundary, type Term } from './findTerms';
+import { findEmbeddedKeys, findNearMissKeys } from './findSimilarFoods';
+import { getCloseRelativeKeys, getSourceKeys, isBaseFood } from './foodGraph';
+import { memoize } from './memoize';
+import { tokenizeText } from './tokenizeText';
+import type { FoodKey, ResolvedAllergen, TextSpan } from './types';
+import { ALLERGY_VOCABULARY } from './vocabulary/allergyVocabulary';
+import { ENGLISH_VOCABULARY } from './vocabulary/english';
+import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
+
+/** Finds food names first, then reads the remaining words with the allergy vocabulary. */
+function findAllergyTerms(text: string): Term[] {
+  const tokens = tokenizeText(text, ENGLISH_VOCABULARY);
+  const foodTerms = findTerms(tokens, getVocabularyIndex(ENGLISH_VOCABULARY)).filter(term =>
+    hasType(term, 'food')
+  );
+  const otherTokens = tokens.filter(
+    token => !foodTerms.some(term => token.start >= term.start && token.end <= term.end)
+  );
+  const otherTerms = findTerms(otherTokens, getVocabularyIndex(ALLERGY_VOCABULARY));
+  return [...foodTerms, ...otherTerms].sort((first, second) => first.start - second.start);
+}
+
+function getTermKeys({ meaning, value }: Term): FoodKey[] {
+  if (meaning.type === 'food') return [meaning.key];
+  const index = getVocabularyIndex(ENGLISH_VOCABULARY);
+  if (meaning.type !== 'unknown' || index.meanings.has(value)) return [];
+  const nearMissKeys = findNearMissKeys(value, index);
+  const keys = nearMissKeys.length > 0 ? nearMissKeys : findEmbeddedKeys(value, index);
+  return keys.some(isBaseFood) ? keys.filter(isBaseFood) : keys;
+}
+
+/** An allergy to a product of one food, such as tahini, is an allergy to that food. */
+function expandAllergyKey(key: FoodKey): readonly FoodKey[] {
+  const sourceKeys = getSourceKeys(key);
+  return ALLERGY_EXPANSIONS[key] ?? (sourceKeys.length === 1 ? [...sourceKeys, key] : [key]);
+}
+
+function findUnresolvedSpans(terms: Term[]): TextSpan[] {
+  const spans: TextSpan[] = [];
+  let currentSpan: TextSpan | null = null;
+  for (const term of terms) {
+    if (hasType(term, 'food') || isPhraseBoundary(term)) {
+      currentSpan = null;
+    } else if (currentSpan) {
+      currentSpan.end = term.end;
+    } else if (!hasType(term, 'number')) {
+      currentSpan = { start: term.start, end: term.end };
+      spans.push(currentSpan);
+    }
+  }
+  return spans;
+}
+
+function createResolvedAllergen(keys: FoodKey[], unresolvedTerms: string[]): ResolvedAllergen {
+  const foodKeys = [...new Set(keys)];
+  // Any ingredient of a dish can be the cause of an allergy to that dish.
+  const relatedKeys = foodKeys.flatMap(key => [
+    ...getCloseRelativeKeys(key),
+    ...getSourceKeys(key),
+  ]);
+  const relativeKeys = [...new Set(relatedKeys)].filter(key => !foodKeys.includes(key));
+  return { foodKeys, relativeKeys, unresolvedTerms };
+}
+
+const resolveFoodKey = memoize((key: FoodKey) => createResolvedAllergen([key], []));
+
+const resolveFreeText = memoize((text: string): ResolvedAllergen => {
+  const terms = findAllergyTerms(text);
+  const foodKeys = terms.flatMap(getTermKeys).flatMap(expandAllergyKey);
+  const unresolvedTerms = findUnresolvedSpans(terms).map(span => text.slice(span.start, span.end));
+  const hasNoResult = text !== '' && foodKeys.length === 0 && unresolvedTerms.length === 0;
+  return createResolvedAllergen(foodKeys, hasNoResult ? [text] : unresolvedTerms);
+});
+
+/**
+ * Returns the catalog foods that `allergen` stands for. A misspelled word resolves to its nearest
+ * foods and also stays in `unresolvedTerms`, because the correction can be wrong.
+ */
+export function resolveAllergen({ allergenKey, customName }: Allergen): ResolvedAllergen {
+  return allergenKey === 'custom'
+    ? resolveFreeText(customName?.trim() ?? '')
+    : resolveFoodKey(allergenKey);
+}

@@ -1,0 +1,60 @@
+import {
+  COMMON_ALLERGEN_KEYS,
+  type Allergen,
+  type CommonAllergenKey,
+} from '@/schemas/allergenKeys';
+
+import { findWholeWords } from './findWholeWords';
+import { getFoodContents, isStrongerReason } from './foodContents';
+import { getFoodName } from './foodGraph';
+import { resolveAllergen } from './resolveAllergen';
+import type { FoodContents, FoodKey, MatchReason, ResolvedAllergen } from './types';
+
+export interface CommonAllergens {
+  contains: CommonAllergenKey[];
+  possible: CommonAllergenKey[];
+}
+
+/** Returns the strongest reason why `contents` matches `allergen`, or undefined when it does not. */
+export function getMatchReason(
+  contents: FoodContents,
+  allergen: ResolvedAllergen
+): MatchReason | undefined {
+  let strongestReason: MatchReason | undefined;
+  for (const key of allergen.foodKeys) {
+    const reason = contents.get(key);
+    if (reason && isStrongerReason(reason, strongestReason)) strongestReason = reason;
+  }
+  if (strongestReason) return strongestReason;
+
+  // "Spices" covers pink peppercorn, which is too remote a reason to warn about cashew.
+  const hasRelative = allergen.relativeKeys.some(
+    key => contents.has(key) && contents.get(key) !== 'generalTerm'
+  );
+  return hasRelative ? 'closeRelative' : undefined;
+}
+
+/** Returns true when any of `foodKeys` contains, may contain or is a close relative of `allergen`. */
+export function canContainAllergen(foodKeys: readonly FoodKey[], allergen: Allergen): boolean {
+  const resolved = resolveAllergen(allergen);
+  return foodKeys.some(
+    key =>
+      getMatchReason(getFoodContents(key), resolved) !== undefined ||
+      resolved.unresolvedTerms.some(term => findWholeWords(getFoodName(key), term).length > 0)
+  );
+}
+
+/** Close relatives are omitted: they describe a child's risk, not what a food is made of. */
+export function collectCommonAllergens(contentsList: FoodContents[]): CommonAllergens {
+  const contains = COMMON_ALLERGEN_KEYS.filter(key =>
+    contentsList.some(contents => contents.get(key) === 'ingredient')
+  );
+  const possible = COMMON_ALLERGEN_KEYS.filter(
+    key => !contains.includes(key) && contentsList.some(contents => contents.has(key))
+  );
+  return { contains, possible };
+}
+
+export function getCommonAllergens(foodKeys: readonly FoodKey[]): CommonAllergens {
+  return collectCommonAllergens(foodKeys.map(getFoodContents));
+}

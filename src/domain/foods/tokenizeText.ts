@@ -1,0 +1,106 @@
+import type { Token } from './types';
+
+export interface WordRules {
+  /** Maps the inflections of a lowercase word to one form, which need not be a real word. */
+  stemWord: (word: string) => string;
+  /** True when an apostrophe separates two words, as in French "d'amande". */
+  hasElision: boolean;
+}
+
+interface NormalizedText {
+  value: string;
+  /** The original offset of each character and of the end, or null when offsets are unchanged. */
+  offsets: number[] | null;
+}
+
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]|[\ufe00-\ufe0f]/g;
+const INVISIBLE_PATTERN = /[\u00ad\u180e\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/;
+
+/** Characters that NFKD leaves unchanged or expands to unwanted letters. */
+const CHARACTER_REPLACEMENTS: Record<string, string> = {
+  '‘': "'",
+  '’': "'",
+  ʼ: "'",
+  '´': "'",
+  '⁄': '/',
+  '–': '-',
+  '—': ';',
+  '•': ';',
+  '·': ';',
+  '、': ',',
+  '™': ' ',
+  º: ' ',
+  '×': ' ',
+  '÷': ' ',
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  ı: 'i',
+  đ: 'd',
+};
+
+// Other scripts and emoji are words, so that they are reported as unrecognized and not skipped.
+const LETTERS = '[a-z\\u00c0-\\u1fff\\u3040-\\ud7ff\\uf900-\\ufdff\\ufffd]+';
+const EMOJI = '[\\ud800-\\udfff]+';
+const NUMBER = '\\d+(?:[.,/]\\d+)*';
+const PUNCTUATION = '[,;:.!?()[\\]{}/|&+\\r\\n]| -+ ';
+const TOKEN_PATTERN = new RegExp(
+  `(${LETTERS}(?:'${LETTERS})*|${EMOJI})|(${NUMBER})|${PUNCTUATION}`,
+  'g'
+);
+
+function normalizeCharacter(character: string): string {
+  const lowercase = character.toLowerCase();
+  if (character < '\u0080') return lowercase;
+  if (INVISIBLE_PATTERN.test(character)) return '';
+  return (
+    CHARACTER_REPLACEMENTS[lowercase] ??
+    character.normalize('NFKD').toLowerCase().replace(COMBINING_MARK_PATTERN, '')
+  );
+}
+
+export function normalizeText(text: string): NormalizedText {
+  if (!NON_ASCII_PATTERN.test(text)) return { value: text.toLowerCase(), offsets: null };
+
+  const characters: string[] = [];
+  const offsets: number[] = [];
+  let offset = 0;
+  for (const character of text) {
+    const normalized = normalizeCharacter(character);
+    characters.push(normalized);
+    for (let index = 0; index < normalized.length; index++) offsets.push(offset);
+    offset += character.length;
+  }
+  offsets.push(offset);
+  return { value: characters.join(''), offsets };
+}
+
+/** Splits `text` into words, numbers and punctuation. "2EGGS" and "E220" are two tokens each. */
+export function tokenizeText(text: string, rules: WordRules): Token[] {
+  const { value, offsets } = normalizeText(text);
+  const input = rules.hasElision ? value.replace(/'/g, ' ') : value;
+  const tokens: Token[] = [];
+
+  TOKEN_PATTERN.lastIndex = 0;
+  for (let match = TOKEN_PATTERN.exec(input); match; match = TOKEN_PATTERN.exec(input)) {
+    const matchedText = match[0];
+    const endIndex = match.index + matchedText.length;
+    const start = offsets?.[match.index] ?? match.index;
+    const end = offsets?.[endIndex] ?? endIndex;
+    if (match[1]) {
+      const word = matchedText.includes("'") ? matchedText.replace(/'/g, '') : matchedText;
+      tokens.push({ type: 'word', value: rules.stemWord(word), start, end });
+    } else {
+      tokens.push({ type: match[2] ? 'number' : 'punctuation', value: matchedText, start, end });
+    }
+  }
+  return tokens;
+}
+
+/** Splits a comma-separated list of the catalog or of a vocabulary. */
+export function splitList(list: string): string[] {
+  return list === '' ? [] : list.split(',').map(item => item.trim());
+}
