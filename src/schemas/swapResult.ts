@@ -13,7 +13,14 @@ const lineWarningSchema = z.looseObject({
   childId: z.string(),
   allergen: allergenSchema,
   level: z.enum(['contains', 'possible']),
-  reason: z.string(),
+  reason: z.enum([
+    'ingredient',
+    'brandDependent',
+    'closeRelative',
+    'generalTerm',
+    'nearMiss',
+    'imitation',
+  ]),
   /** Character ranges of the line's `text` that caused the warning. */
   spans: z.array(z.object({ start: z.number(), end: z.number() })),
 });

@@ -77,23 +77,26 @@ export function multiplyMeasure(measure: Measure, factor: number): Measure {
   };
 }
 
-function convertMeasure(measure: Measure, unit: Unit): Measure {
+export function convertMeasure(measure: Measure, unit: Unit): Measure {
   return { ...multiplyMeasure(measure, getUnitSize(measure.unit) / getUnitSize(unit)), unit };
 }
 
-function roundInLargestUnit(measure: Measure): Measure {
-  const { quantity, quantityMax, unit } = measure;
+function roundInUnit({ quantity, quantityMax, unit }: Measure): Measure {
   const rounded = roundQuantity(quantity, unit);
-  const smaller = unit && SMALLER_UNITS[unit];
-  // From one cup up, the nearest fraction is more practical than a long count of tablespoons.
-  const isAccurate =
-    Math.abs(rounded - quantity) <= quantity * ROUNDING_TOLERANCE ||
-    (unit === 'cup' && quantity >= 1);
-  if (smaller && (rounded < smaller.minimum || !isAccurate)) {
-    return roundInLargestUnit(convertMeasure(measure, smaller.unit));
-  }
   const roundedMax = quantityMax === null ? null : roundQuantity(quantityMax, unit);
   return { quantity: rounded, quantityMax: roundedMax === rounded ? null : roundedMax, unit };
+}
+
+function roundInLargestUnit(measure: Measure): Measure {
+  const { quantity, unit } = measure;
+  const rounded = roundInUnit(measure);
+  const smaller = unit && SMALLER_UNITS[unit];
+  // The nearest fraction is more practical than a long count of smaller spoons.
+  const isLarge = quantity >= (unit === 'cup' ? 1 : 2);
+  const isAccurate = Math.abs(rounded.quantity - quantity) <= quantity * ROUNDING_TOLERANCE;
+  return smaller && (rounded.quantity < smaller.minimum || !(isAccurate || isLarge))
+    ? roundInLargestUnit(convertMeasure(measure, smaller.unit))
+    : rounded;
 }
 
 /** Rounds to a quantity that a cook can measure, in a unit of the same system. */
@@ -102,6 +105,12 @@ export function roundMeasure(measure: Measure): Measure {
   return larger && measure.quantity >= larger.threshold
     ? roundMeasure(convertMeasure(measure, larger.unit))
     : roundInLargestUnit(measure);
+}
+
+/** Rounds a minor component to the nearest spoon measure, where precision matters less. */
+export function roundSpoons(measure: Measure): Measure {
+  const unit = measure.quantity * getUnitSize(measure.unit) >= getUnitSize('tbsp') ? 'tbsp' : 'tsp';
+  return roundInUnit(convertMeasure(measure, unit));
 }
 
 /** Returns the total of an amount: 800 g for "2 x 400 g tins". */

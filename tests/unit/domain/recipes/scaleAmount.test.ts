@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatAmount, formatRatio } from '@/domain/recipes/formatAmount';
 import { parseAmount } from '@/domain/recipes/parseAmount';

@@ -1,0 +1,143 @@
+import type { Role, RuleSet } from './types';
+
+/** What the whole recipe says about roles. It is computed once, so that the cost stays linear. */
+export interface RecipeRoles {
+  fromTitle: Role[];
+  fromMethod: Role[];
+  fromIngredients: Role[];
+}
+
+export interface RoleEvidence {
+  lineText: string;
+  /** The heading of the line's section. */
+  heading: string;
+  /** The line's amount in grams or millilitres. */
+  size: number | null;
+  recipeRoles: RecipeRoles;
+}
+
+type RoleCues = Partial<Record<Role, RegExp>>;
+
+const LINE_CUES: RoleCues = {
+  binder: /\bbind/i,
+  boiledEgg: /\b(?:boiled|hard[ -]?(?:boiled|cooked))\b/i,
+  coating: /\b(?:coat(?:ing)?|dredg(?:e|ing)|dust(?:ing)?|breading|dipping|rolling)\b/i,
+  eggDish: /\bscrambled?\b/i,
+  foam: /\b(?:peaks?|stiff(?:ly)?|whipped|meringues?|separated)\b/i,
+  friedEgg: /\b(?:fried|poached)\b/i,
+  frying: /\b(?:fry(?:ing)?|saut[eé]\w*|for cooking|searing|roasting)/i,
+  glaze: /\b(?:glaz(?:e|ing)|brush(?:ing)?|wash)\b/i,
+  greasing: /\b(?:greas(?:e|ing)|for (?:the )?(?:tin|pan|dish|tray))/i,
+  icing: /\b(?:icing|frosting|buttercream)\b/i,
+  melted: /\bmelted\b/i,
+  pastry: /\b(?:cold|chilled|frozen|pastry)\b/i,
+  spreading: /\b(?:spreading|to spread|to serve|for serving)\b/i,
+  thickener: /\b(?:thicken(?:ing)?|roux|slurry)\b/i,
+  whipping: /\b(?:whipped|for whipping|to whip|peaks?|chilled|cold)\b/i,
+};
+
+/** Cues in a title or a section heading. */
+const DISH_CUES: RoleCues = {
+  baking:
+    /(?:cake|\b(?:sponge|muffin|cookie|biscuit|brownie|blondie|flapjack|loaf|bun|traybake|banana bread|batter|dough))s?\b/i,
+  binder:
+    /\b(?:cookie|biscuit|brownie|blondie|burger|meatball|meatloaf|(?:fish|crab|potato) ?cake|fritter|patty|pattie|pastry|crust|dough|stuffing)s?\b/i,
+  boiledEgg:
+    /\b(?:devill?ed|scotch eggs?|egg (?:salad|mayo\w*|sandwich\w*|curry)|boiled eggs?|ni[cç]oise|potato salad)\b/i,
+  coating: /\b(?:coating|breading|breaded|schnitzel|katsu|nugget|goujon)s?\b/i,
+  custard:
+    /\b(?:custard|cheesecake|curd|ice cream|br[uû]l[eé]e|flan|carbonara|(?:pumpkin|pecan|lime) pie)s?\b/i,
+  eggDish:
+    /\b(?:omelett?e?|frittata|scrambled?|quiche|fried rice|egg (?:muffin|bite|cup)|french toast|eggy bread|strata)s?\b/i,
+  emulsifier: /\b(?:mayonnaise|aioli|hollandaise|dressing)\b/i,
+  foam: /\b(?:meringue|pavlova|mousse|macaron|macaroon|royal icing|angel food)s?\b(?! pie)/i,
+  friedEgg: /\b(?:(?:fried|poached|baked) eggs?|shakshuka|benedict)\b/i,
+  frying: /\b(?:soup|risotto|curry|stew|gravy)\b/i,
+  glaze: /\b(?:egg wash|to glaze)\b/i,
+  icing: /^(?:for the )?(?:\w+ ){0,2}(?:icing|frosting|buttercream)$/i,
+  leavening: /(?:cake|\b(?:sponge|muffin|waffle|loaf|scone|traybake|cornbread|bread))s?\b/i,
+  pastry: /\b(?:pastry|shortcrust|crust|tart|crumble|scone|shortbread|quiche)s?\b/i,
+  spreading: /\b(?:sandwich(?:es)?|to serve)\b/i,
+  thickener: /^(?:for the )?(?:\w+ ){0,2}(?:sauce|gravy|roux)$/i,
+  whipping: /\b(?:mousse|pavlova|trifle|eton mess|whipped|tiramisu|fool|frosting|cheesecake)s?\b/i,
+};
+
+const METHOD_CUES: RoleCues = {
+  baking: /\b(?:cream|beat) (?:together )?(?:the )?butter\b/i,
+  boiledEgg: /\bboil the eggs?\b/i,
+  friedEgg: /\b(?:fry|poach) the eggs?\b/i,
+  foam: /\bwhites\b[^.]{0,80}\b(?:peaks|stiff)\b/i,
+  pastry: /\b(?:rub|cut) in the butter\b|\brub the butter\b/i,
+  whipping: /\bwhip (?:the )?(?:\w+ )?cream\b/i,
+};
+
+const FLOUR_PATTERN = /\b(?:flour|oats|ground almonds|cocoa|mix)\b/i;
+const SWEETENER_PATTERN = /\b(?:sugar|syrup|honey|chocolate)\b/i;
+const RAISING_AGENT_PATTERN = /\b(?:baking (?:powder|soda)|bicarb\w*|self[ -]ra?ising|cake mix)\b/i;
+const YEAST_PATTERN =
+  /\b(?:(?:dry|dried|instant|fresh|action|active|g|tsp|teaspoons?) yeast|starter)\b/i;
+/** Foods that an egg can bind. Without any of them, the eggs are the dish. */
+const BINDABLE_FOOD_PATTERN =
+  /\b(?:flour|oats?|\w*meal|\w*crumbs?|panko|mince|ground (?:almonds|beef|pork|lamb|turkey|chicken)|sugar|syrup|chocolate|cocoa|bananas?|mix|ricotta|semolina|mashed)\b/i;
+
+const MIN_COMPLETE_RECIPE_LINE_COUNT = 3;
+/** Up to this many grams or millilitres, flour outside a bake thickens a sauce. */
+const MAX_THICKENER_SIZE = 60;
+/** From this many grams or millilitres, a fat is too much for frying. */
+const MIN_BAKING_FAT_SIZE = 100;
+
+function findCuedRoles(cues: RoleCues, text: string): Role[] {
+  return (Object.keys(cues) as Role[]).filter(role => cues[role]?.test(text));
+}
+
+function findIngredientRoles(ingredientTexts: string[]): Role[] {
+  const text = ingredientTexts.join('\n');
+  const roles: Role[] = [];
+  if (RAISING_AGENT_PATTERN.test(text)) roles.push('leavening', 'baking');
+  if (YEAST_PATTERN.test(text)) roles.push('bread', 'baking');
+  if (FLOUR_PATTERN.test(text) && SWEETENER_PATTERN.test(text)) roles.push('baking');
+  if (
+    ingredientTexts.length >= MIN_COMPLETE_RECIPE_LINE_COUNT &&
+    !BINDABLE_FOOD_PATTERN.test(text)
+  ) {
+    roles.push('eggDish');
+  }
+  return roles;
+}
+
+export function findRecipeRoles(
+  title: string,
+  ingredientTexts: string[],
+  steps: string[]
+): RecipeRoles {
+  return {
+    fromTitle: findCuedRoles(DISH_CUES, title),
+    fromMethod: findCuedRoles(METHOD_CUES, steps.join('. ')),
+    fromIngredients: findIngredientRoles(ingredientTexts),
+  };
+}
+
+function findSizeRole({ size }: RoleEvidence): Role | undefined {
+  if (size === null) return undefined;
+  if (size <= MAX_THICKENER_SIZE) return 'thickener';
+  return size >= MIN_BAKING_FAT_SIZE ? 'baking' : undefined;
+}
+
+/** Takes the role from the line, then from the recipe, then from the food's default. */
+export function inferRole(
+  { roles = [], defaultRole }: RuleSet,
+  evidence: RoleEvidence
+): Role | undefined {
+  const { fromTitle, fromMethod, fromIngredients } = evidence.recipeRoles;
+  // In "200 g flour, plus extra for dusting", the dusting is not the role of the 200 g.
+  const [mainText = ''] = evidence.lineText.split(/\bplus\b|\+/i, 1);
+  return (
+    roles.find(role => LINE_CUES[role]?.test(mainText)) ??
+    roles.find(role => DISH_CUES[role]?.test(evidence.heading)) ??
+    roles.find(role => fromTitle.includes(role)) ??
+    roles.find(role => fromMethod.includes(role)) ??
+    roles.find(role => fromIngredients.includes(role)) ??
+    roles.find(role => role === findSizeRole(evidence)) ??
+    defaultRole
+  );
+}

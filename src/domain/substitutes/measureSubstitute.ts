@@ -1,0 +1,169 @@
+import { formatAmount, formatMeasure, formatRatio } from '@/domain/recipes/formatAmount';
+import type { Amount } from '@/domain/recipes/parseAmount';
+import {
+  convertMeasure,
+  getTotalMeasure,
+  multiplyMeasure,
+  roundMeasure,
+  roundSpoons,
+  scaleAmount,
+} from '@/domain/recipes/scaleAmount';
+import { getDimension, getUnitSize, type Measure, type Unit } from '@/domain/recipes/units';
+
+import type { Component, FixedMeasure, Product, RuleSet, SubstituteRule } from './types';
+
+export type UnitSystem = 'metric' | 'imperial';
+
+export interface SubstituteAmount {
+  /** Null when the line has no usable amount, and `amountText` is the ratio in words. */
+  measure: Measure | null;
+  amountText: string;
+  /** One entry for each component: "2 tbsp lemon juice". */
+  componentTexts: string[];
+}
+
+/** A count of these says nothing about the amount of another product. */
+const PACKAGE_UNITS = new Set<Unit | null>([
+  'bag',
+  'ball',
+  'bar',
+  'block',
+  'bottle',
+  'box',
+  'bunch',
+  'can',
+  'carton',
+  'head',
+  'jar',
+  'loaf',
+  'pack',
+  'piece',
+  'sachet',
+  'sheet',
+  'stalk',
+  'stick',
+  'tub',
+]);
+
+/** Shows the proportions of a home-made product when the line's amount is unknown. */
+const REFERENCE_BATCH: Measure = { quantity: 6, quantityMax: null, unit: 'tbsp' };
+
+function createAmount(measure: Measure): Amount {
+  return { ...measure, secondaryAmount: null, packageSize: null };
+}
+
+/** Converts a measure that the engine introduced, such as the weight of a banana, to `unitSystem`. */
+function convertToSystem(measure: Measure, unitSystem: UnitSystem): Measure {
+  if (unitSystem === 'metric') {
+    return measure.unit === 'cup' ? roundMeasure(convertMeasure(measure, 'ml')) : measure;
+  }
+  if (measure.unit === 'g') return roundMeasure(convertMeasure(measure, 'oz'));
+  return measure.unit === 'ml' ? roundMeasure(convertMeasure(measure, 'cup')) : measure;
+}
+
+/** Restates `amount` in a form that applies to a substitute, or returns null when there is none. */
+export function resolveAmount(
+  amount: Amount,
+  ruleSet: RuleSet,
+  unitSystem: UnitSystem
+): Amount | null {
+  if (getDimension(amount.unit) !== 'count') return amount;
+  if (ruleSet.isCountable) return createAmount(multiplyMeasure(amount, 1));
+  if (amount.secondaryAmount) return createAmount(amount.secondaryAmount);
+
+  const unitMeasure = ruleSet.unitMeasures?.[amount.unit ?? 'item'];
+  // In "2 (100 g) eggs" the weight can be of each or of both, but the count is unambiguous.
+  const isItemCount = amount.unit === null && ruleSet.itemName !== undefined;
+  if (amount.packageSize && !isItemCount) return createAmount(getTotalMeasure(amount));
+  if (unitMeasure) {
+    const total = { ...multiplyMeasure(amount, unitMeasure.quantity), unit: unitMeasure.unit };
+    return createAmount(total.unit === 'cup' ? total : convertToSystem(total, unitSystem));
+  }
+  return amount.unit === null || PACKAGE_UNITS.has(amount.unit) ? null : amount;
+}
+
+/** Returns the upper bound of `measure` in grams or millilitres, or null for a count. */
+export function getMeasureSize(measure: Measure): number | null {
+  if (getDimension(measure.unit) === 'count') return null;
+  return (measure.quantityMax ?? measure.quantity) * getUnitSize(measure.unit);
+}
+
+/** Returns true when every component has its own measure, so the first one is the product's amount. */
+export function isMeasuredByComponents({ portionSize }: Product): boolean {
+  return portionSize !== undefined;
+}
+
+/** Rounding turns many tablespoons into cups, which a metric recipe does not use. */
+function keepUnitSystem(
+  rounded: Measure,
+  originalUnit: Unit | null,
+  unitSystem: UnitSystem
+): Measure {
+  return rounded.unit === 'cup' && originalUnit !== 'cup'
+    ? convertToSystem(rounded, unitSystem)
+    : rounded;
+}
+
+function measureFixedComponent(
+  component: FixedMeasure,
+  total: Measure,
+  portionSize: number
+): Measure {
+  const factor = (component.quantity * getUnitSize(total.unit)) / portionSize;
+  return roundSpoons({ ...multiplyMeasure(total, factor), unit: component.unit });
+}
+
+function measureComponent(
+  component: Component,
+  product: Product,
+  total: Measure,
+  unitSystem: UnitSystem
+): Measure {
+  return 'share' in component
+    ? keepUnitSystem(scaleAmount(createAmount(total), component.share), total.unit, unitSystem)
+    : measureFixedComponent(component, total, product.portionSize ?? getUnitSize('cup'));
+}
+
+function measureKnownAmount(
+  rule: SubstituteRule,
+  amount: Amount,
+  unitSystem: UnitSystem
+): SubstituteAmount {
+  const { product, ratio = 1, volumeRatio = ratio } = rule;
+  const scaled = scaleAmount(amount, getDimension(amount.unit) === 'mass' ? ratio : volumeRatio);
+  const total = { ...scaled, ...keepUnitSystem(scaled, amount.unit, unitSystem) };
+  const batch = getMeasureSize(total) === null ? REFERENCE_BATCH : total;
+  const components = (product.components ?? []).map(component => ({
+    name: component.name,
+    measure: measureComponent(component, product, batch, unitSystem),
+  }));
+  const mainComponent = isMeasuredByComponents(product) ? components[0] : undefined;
+  return {
+    measure: mainComponent?.measure ?? total,
+    amountText: mainComponent ? formatMeasure(mainComponent.measure) : formatAmount(total),
+    componentTexts: components.map(({ name, measure }) => `${formatMeasure(measure)} ${name}`),
+  };
+}
+
+/** Scales `amount`, a result of `resolveAmount`, to the substitute and its components. */
+export function measureSubstitute(
+  rule: SubstituteRule,
+  ruleSet: RuleSet,
+  amount: Amount | null,
+  unitSystem: UnitSystem
+): SubstituteAmount {
+  if (amount) return measureKnownAmount(rule, amount, unitSystem);
+
+  const item = ruleSet.itemName === undefined ? undefined : ruleSet.unitMeasures?.item;
+  const batch = item
+    ? convertToSystem({ ...item, quantityMax: null }, unitSystem)
+    : REFERENCE_BATCH;
+  const { amountText, componentTexts } = measureKnownAmount(rule, createAmount(batch), unitSystem);
+  return {
+    measure: null,
+    amountText: item
+      ? `${amountText} per ${ruleSet.itemName}`
+      : formatRatio(rule.volumeRatio ?? rule.ratio ?? 1),
+    componentTexts,
+  };
+}

@@ -1,0 +1,238 @@
+import type { Product } from '../types';
+
+export const DAIRY_ALTERNATIVES = {
+  oatDrink: { name: 'oat drink', ingredientKeys: ['oatDrink'], isShopBought: true },
+  soyaDrink: { name: 'unsweetened soya drink', ingredientKeys: ['soyDrink'], isShopBought: true },
+  almondDrink: {
+    name: 'unsweetened almond drink',
+    ingredientKeys: ['almondDrink'],
+    isShopBought: true,
+    possibleKeys: ['sunflower', 'carob'],
+  },
+  coconutDrink: {
+    name: 'coconut drink',
+    ingredientKeys: ['coconutDrink'],
+    isShopBought: true,
+    possibleKeys: ['soy', 'guarGum'],
+  },
+  peaDrink: {
+    name: 'pea drink',
+    ingredientKeys: ['peaDrink'],
+    isShopBought: true,
+    possibleKeys: ['rapeseed'],
+  },
+  hempDrink: {
+    name: 'hemp drink',
+    ingredientKeys: ['hempDrink'],
+    isShopBought: true,
+    possibleKeys: ['sunflower', 'pea'],
+  },
+  riceDrink: {
+    name: 'rice drink',
+    ingredientKeys: ['riceDrink'],
+    isShopBought: true,
+    possibleKeys: ['rapeseed'],
+  },
+  blendedHemp: {
+    name: 'blended hemp seeds',
+    ingredientKeys: ['hemp', 'water'],
+    components: [
+      { share: 1, name: 'water' },
+      { quantity: 3, unit: 'tbsp', name: 'hulled hemp seeds' },
+    ],
+    instruction: 'blended and strained',
+  },
+  water: { name: 'water', ingredientKeys: ['water'] },
+  souredSoyaDrink: {
+    name: 'soured soya drink',
+    ingredientKeys: ['soyDrink', 'lemon'],
+    isShopBought: true,
+    components: [
+      { share: 1, name: 'soya drink' },
+      { quantity: 1, unit: 'tbsp', name: 'lemon juice' },
+    ],
+    instruction: 'left for 5 minutes',
+  },
+  souredOatDrink: {
+    name: 'soured oat drink',
+    ingredientKeys: ['oatDrink', 'lemon'],
+    isShopBought: true,
+    components: [
+      { share: 1, name: 'oat drink' },
+      { quantity: 1, unit: 'tbsp', name: 'lemon juice' },
+    ],
+    instruction: 'left for 5 minutes',
+  },
+  souredHempDrink: {
+    name: 'soured hemp drink',
+    ingredientKeys: ['hempDrink', 'vinegar'],
+    isShopBought: true,
+    possibleKeys: ['sunflower', 'pea'],
+    components: [
+      { share: 1, name: 'hemp drink' },
+      { quantity: 1, unit: 'tbsp', name: 'white vinegar' },
+    ],
+    instruction: 'left for 5 minutes',
+  },
+  oatCream: { name: 'oat cream', ingredientKeys: ['oatCream'], isShopBought: true },
+  soyaCream: {
+    name: 'soya cream',
+    ingredientKeys: ['soyCream'],
+    isShopBought: true,
+    possibleKeys: ['sunflower', 'carob'],
+  },
+  oatWhippingCream: {
+    name: 'oat whipping cream',
+    ingredientKeys: ['oatCream'],
+    isShopBought: true,
+    possibleKeys: ['coconut'],
+    preparationWords: ['whipped', 'chilled'],
+  },
+  soyaWhippingCream: {
+    name: 'soya whipping cream',
+    ingredientKeys: ['soyCream'],
+    isShopBought: true,
+    possibleKeys: ['coconut', 'sunflower'],
+    preparationWords: ['whipped', 'chilled'],
+  },
+  coconutCream: {
+    name: 'coconut cream',
+    ingredientKeys: ['coconutCream'],
+    isShopBought: true,
+    possibleKeys: ['guarGum'],
+  },
+  chilledCoconutCream: {
+    name: 'chilled coconut cream',
+    ingredientKeys: ['coconutCream'],
+    isShopBought: true,
+    possibleKeys: ['guarGum'],
+    preparationWords: ['whipped'],
+  },
+  coconutMilk: {
+    name: 'tinned coconut milk',
+    ingredientKeys: ['coconutMilk'],
+    isShopBought: true,
+    possibleKeys: ['guarGum'],
+  },
+  cashewCream: {
+    name: 'cashew cream',
+    ingredientKeys: ['cashewCream', 'water'],
+    components: [
+      { share: 0.5, name: 'soaked cashews' },
+      { share: 0.5, name: 'water' },
+    ],
+    instruction: 'blended smooth',
+  },
+  blendedSunflowerSeeds: {
+    name: 'blended sunflower seeds',
+    ingredientKeys: ['sunflower', 'water'],
+    components: [
+      { share: 0.5, name: 'soaked sunflower seeds' },
+      { share: 0.5, name: 'water' },
+    ],
+    instruction: 'blended smooth',
+  },
+  cashewSourCream: {
+    name: 'cashew sour cream',
+    ingredientKeys: ['cashewCream', 'water', 'lemon'],
+    components: [
+      { share: 2 / 3, name: 'soaked cashews' },
+      { share: 1 / 3, name: 'water' },
+      { quantity: 2, unit: 'tbsp', name: 'lemon juice' },
+    ],
+    instruction: 'blended smooth',
+  },
+  condensedCoconutMilk: {
+    name: 'condensed coconut milk',
+    ingredientKeys: ['coconutCondensedMilk', 'sugar'],
+    isShopBought: true,
+  },
+  reducedOatDrink: {
+    name: 'sweetened, reduced oat drink',
+    ingredientKeys: ['oatDrink', 'sugar'],
+    isShopBought: true,
+    components: [
+      { share: 2, name: 'oat drink' },
+      { share: 0.5, name: 'sugar' },
+    ],
+    instruction: 'simmered until thick',
+  },
+  reducedSoyaDrink: {
+    name: 'sweetened, reduced soya drink',
+    ingredientKeys: ['soyDrink', 'sugar'],
+    isShopBought: true,
+    components: [
+      { share: 2, name: 'soya drink' },
+      { share: 0.5, name: 'sugar' },
+    ],
+    instruction: 'simmered until thick',
+  },
+  soyaYogurt: { name: 'plain soya yogurt', ingredientKeys: ['soyYogurt'], isShopBought: true },
+  coconutYogurt: { name: 'coconut yogurt', ingredientKeys: ['coconutYogurt'], isShopBought: true },
+  oatYogurt: { name: 'oat yogurt', ingredientKeys: ['oatYogurt'], isShopBought: true },
+  coconutIceCream: {
+    name: 'coconut ice cream',
+    ingredientKeys: ['coconutCream', 'sugar'],
+    isShopBought: true,
+    possibleKeys: ['pea', 'soy', 'cashew', 'corn', 'carob', 'guarGum'],
+  },
+  oatIceCream: {
+    name: 'oat ice cream',
+    ingredientKeys: ['oatCream', 'sugar'],
+    isShopBought: true,
+    possibleKeys: ['coconut', 'pea', 'corn', 'carob', 'guarGum'],
+  },
+  frozenBanana: { name: 'blended frozen banana', ingredientKeys: ['banana'] },
+  cashewSoftCheese: {
+    name: 'cashew soft cheese',
+    ingredientKeys: ['cashewCheese', 'water', 'lemon'],
+    components: [
+      { share: 0.75, name: 'soaked cashews' },
+      { share: 0.25, name: 'water' },
+      { quantity: 2, unit: 'tbsp', name: 'lemon juice' },
+    ],
+    instruction: 'blended smooth',
+  },
+  coconutSoftCheese: {
+    name: 'coconut soft cheese',
+    ingredientKeys: ['coconutOil'],
+    isShopBought: true,
+    possibleKeys: ['potato', 'corn', 'cassava', 'lentil', 'pea'],
+  },
+  coconutCheese: {
+    name: 'coconut-based cheese',
+    ingredientKeys: ['coconutOil'],
+    isShopBought: true,
+    possibleKeys: ['potato', 'corn', 'cassava', 'lentil', 'pea'],
+    preparationWords: ['grated', 'shredded', 'sliced', 'cubed', 'crumbled'],
+  },
+  silkenTofu: { name: 'blended silken tofu', ingredientKeys: ['silkenTofu'] },
+  tangySunflowerSeeds: {
+    name: 'sunflower seeds with lemon',
+    ingredientKeys: ['sunflower', 'water', 'lemon'],
+    components: [
+      { share: 0.75, name: 'soaked sunflower seeds' },
+      { share: 0.25, name: 'water' },
+      { quantity: 2, unit: 'tbsp', name: 'lemon juice' },
+    ],
+    instruction: 'blended smooth',
+  },
+  lemonTofu: {
+    name: 'crumbled tofu with lemon',
+    ingredientKeys: ['tofu', 'lemon'],
+    components: [
+      { share: 1, name: 'firm tofu' },
+      { quantity: 2, unit: 'tbsp', name: 'lemon juice' },
+    ],
+  },
+  nutritionalYeast: { name: 'nutritional yeast', ingredientKeys: ['nutritionalYeast'] },
+  cashewParmesan: {
+    name: 'ground cashews with yeast',
+    ingredientKeys: ['cashewCheese', 'nutritionalYeast'],
+    components: [
+      { share: 0.75, name: 'cashews' },
+      { share: 0.25, name: 'nutritional yeast' },
+    ],
+    instruction: 'finely ground',
+  },
+} satisfies Record<string, Product>;

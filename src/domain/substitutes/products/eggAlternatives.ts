@@ -1,0 +1,105 @@
+import type { Product } from '../types';
+
+/** The millilitres in one beaten egg. */
+const EGG_VOLUME = 45;
+
+export const EGG_ALTERNATIVES = {
+  flaxseedGel: {
+    name: 'ground flaxseed',
+    ingredientKeys: ['flaxseed', 'water'],
+    portionSize: EGG_VOLUME,
+    components: [
+      { quantity: 1, unit: 'tbsp', name: 'ground flaxseed' },
+      { quantity: 3, unit: 'tbsp', name: 'water' },
+    ],
+  },
+  chiaGel: {
+    name: 'ground chia seeds',
+    ingredientKeys: ['chia', 'water'],
+    portionSize: EGG_VOLUME,
+    components: [
+      { quantity: 1, unit: 'tbsp', name: 'ground chia seeds' },
+      { quantity: 3, unit: 'tbsp', name: 'water' },
+    ],
+  },
+  potatoStarchPaste: {
+    name: 'potato starch',
+    ingredientKeys: ['potatoStarch', 'water'],
+    portionSize: EGG_VOLUME,
+    components: [
+      { quantity: 1, unit: 'tbsp', name: 'potato starch' },
+      { quantity: 2, unit: 'tbsp', name: 'water' },
+    ],
+  },
+  cornflourPaste: {
+    name: 'cornflour',
+    ingredientKeys: ['cornflour', 'water'],
+    portionSize: EGG_VOLUME,
+    components: [
+      { quantity: 1, unit: 'tbsp', name: 'cornflour' },
+      { quantity: 3, unit: 'tbsp', name: 'water' },
+    ],
+  },
+  arrowrootPaste: {
+    name: 'arrowroot',
+    ingredientKeys: ['arrowroot', 'water'],
+    portionSize: EGG_VOLUME,
+    components: [
+      { quantity: 1, unit: 'tbsp', name: 'arrowroot' },
+      { quantity: 3, unit: 'tbsp', name: 'water' },
+    ],
+  },
+  gramFlourBatter: {
+    name: 'gram flour',
+    ingredientKeys: ['chickpeaFlour', 'water'],
+    portionSize: EGG_VOLUME,
+    components: [
+      { quantity: 3, unit: 'tbsp', name: 'gram flour' },
+      { quantity: 3, unit: 'tbsp', name: 'water' },
+    ],
+  },
+  bakingPowderMixture: {
+    name: 'baking powder',
+    ingredientKeys: ['bakingPowder', 'water', 'rapeseedOil'],
+    isShopBought: true,
+    possibleKeys: ['wheat'],
+    portionSize: EGG_VOLUME,
+    components: [
+      { quantity: 1, unit: 'tsp', name: 'baking powder' },
+      { quantity: 2, unit: 'tbsp', name: 'water' },
+      { quantity: 1, unit: 'tbsp', name: 'rapeseed oil' },
+    ],
+  },
+  bicarbonateMixture: {
+    name: 'bicarbonate of soda',
+    ingredientKeys: ['bakingSoda', 'vinegar', 'water'],
+    portionSize: EGG_VOLUME,
+    components: [
+      { quantity: 0.5, unit: 'tsp', name: 'bicarbonate of soda' },
+      { quantity: 1, unit: 'tbsp', name: 'white vinegar' },
+      { quantity: 2, unit: 'tbsp', name: 'water' },
+    ],
+  },
+  aquafaba: {
+    name: 'aquafaba (chickpea water)',
+    ingredientKeys: ['aquafaba', 'water'],
+    preparationWords: ['whisked', 'whipped'],
+  },
+  mashedTofu: { name: 'crumbled firm tofu', ingredientKeys: ['tofu'] },
+  soyaMayonnaise: {
+    name: 'egg-free soya mayonnaise',
+    ingredientKeys: ['soy', 'rapeseedOil'],
+    isShopBought: true,
+    possibleKeys: ['mustard', 'sunflower', 'lemon', 'corn'],
+  },
+  aquafabaEmulsion: {
+    name: 'aquafaba blended with oil',
+    ingredientKeys: ['aquafaba', 'oil', 'rapeseedOil', 'lemon'],
+    components: [
+      { share: 0.75, name: 'rapeseed oil' },
+      { share: 0.25, name: 'aquafaba' },
+      { quantity: 1, unit: 'tbsp', name: 'lemon juice' },
+    ],
+    instruction: 'blended until thick',
+  },
+} satisfies Record<string, Product>;

@@ -1,0 +1,35 @@
+import type { Product } from '../types';
+
+export const FATS = {
+  sunflowerSpread: {
+    name: 'dairy-free sunflower spread',
+    ingredientKeys: ['sunflowerOil'],
+    isShopBought: true,
+    possibleKeys: ['soy', 'rapeseed', 'coconut', 'pea', 'flaxseed', 'broadBean'],
+    preparationWords: ['melted', 'softened'],
+  },
+  soyaFreeSpread: {
+    name: 'dairy-free, soya-free olive oil spread',
+    ingredientKeys: ['oliveOil'],
+    isShopBought: true,
+    possibleKeys: ['sunflower', 'rapeseed', 'coconut', 'pea', 'broadBean'],
+    preparationWords: ['melted', 'softened'],
+  },
+  coconutOil: {
+    name: 'refined coconut oil',
+    ingredientKeys: ['coconutOil'],
+    preparationWords: ['melted', 'softened', 'chilled'],
+  },
+  sunflowerOil: { name: 'sunflower oil', ingredientKeys: ['sunflowerOil'] },
+  rapeseedOil: { name: 'rapeseed oil', ingredientKeys: ['rapeseedOil'] },
+  oliveOil: { name: 'olive oil', ingredientKeys: ['oliveOil'] },
+  pumpkinSeedOil: { name: 'pumpkin seed oil', ingredientKeys: ['pumpkinSeed', 'oil'] },
+  palmFat: {
+    name: 'solid palm fat',
+    ingredientKeys: ['palmOil'],
+    isShopBought: true,
+    possibleKeys: ['rapeseed', 'sunflower'],
+    preparationWords: ['chilled', 'cubed', 'softened'],
+  },
+  lard: { name: 'lard', ingredientKeys: ['lard'], preparationWords: ['chilled', 'cubed'] },
+} satisfies Record<string, Product>;

@@ -1,0 +1,63 @@
+import type { Product } from '../types';
+
+export const NUT_AND_SEED_PRODUCTS = {
+  sunflowerSeeds: {
+    name: 'sunflower seeds',
+    ingredientKeys: ['sunflower'],
+    preparationWords: ['toasted', 'chopped', 'ground'],
+  },
+  pumpkinSeeds: {
+    name: 'pumpkin seeds',
+    ingredientKeys: ['pumpkinSeed'],
+    preparationWords: ['toasted', 'chopped', 'ground'],
+  },
+  hempSeeds: { name: 'hulled hemp seeds', ingredientKeys: ['hemp'], preparationWords: ['toasted'] },
+  flaxseed: {
+    name: 'golden flaxseed',
+    ingredientKeys: ['flaxseed'],
+    preparationWords: ['toasted', 'ground'],
+  },
+  chiaSeeds: { name: 'chia seeds', ingredientKeys: ['chia'], preparationWords: ['ground'] },
+  psyllium: { name: 'psyllium husk', ingredientKeys: ['psyllium'] },
+  almonds: { name: 'flaked almonds', ingredientKeys: ['almond'], preparationWords: ['toasted'] },
+  roastedChickpeas: {
+    name: 'roasted chickpeas',
+    ingredientKeys: ['chickpea'],
+    preparationWords: ['chopped', 'crushed'],
+  },
+  buckwheatGroats: { name: 'toasted buckwheat groats', ingredientKeys: ['buckwheat'] },
+  groundSunflowerSeeds: { name: 'ground sunflower seeds', ingredientKeys: ['sunflower'] },
+  groundPumpkinSeeds: { name: 'ground pumpkin seeds', ingredientKeys: ['pumpkinSeed'] },
+  groundAlmonds: { name: 'ground almonds', ingredientKeys: ['groundAlmonds'] },
+  sunflowerSeedButter: {
+    name: 'sunflower seed butter',
+    ingredientKeys: ['sunflowerSeedButter'],
+    isShopBought: true,
+  },
+  pumpkinSeedButter: {
+    name: 'pumpkin seed butter',
+    ingredientKeys: ['pumpkinSeedButter'],
+    isShopBought: true,
+  },
+  pumpkinSeedPaste: { name: 'blended toasted pumpkin seeds', ingredientKeys: ['pumpkinSeed'] },
+  tahini: { name: 'tahini', ingredientKeys: ['tahini'], isShopBought: true },
+  cocoaSeedButter: {
+    name: 'sunflower seed butter with cocoa',
+    ingredientKeys: ['sunflowerSeedButter', 'mapleSyrup', 'cocoa'],
+    isShopBought: true,
+    components: [
+      { share: 0.75, name: 'sunflower seed butter' },
+      { share: 0.25, name: 'maple syrup' },
+      { quantity: 3, unit: 'tbsp', name: 'cocoa' },
+    ],
+  },
+  poppySeedSeasoning: {
+    name: 'poppy seeds with dried onion',
+    ingredientKeys: ['poppySeed', 'onion', 'garlic'],
+    components: [
+      { share: 0.5, name: 'poppy seeds' },
+      { share: 0.25, name: 'dried onion' },
+      { share: 0.25, name: 'dried garlic' },
+    ],
+  },
+} satisfies Record<string, Product>;

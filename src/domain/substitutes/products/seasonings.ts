@@ -1,0 +1,248 @@
+import type { Product } from '../types';
+
+export const SEASONINGS = {
+  tamari: {
+    name: 'gluten-free tamari',
+    ingredientKeys: ['glutenFreeTamari'],
+    isShopBought: true,
+    possibleKeys: ['rice'],
+  },
+  soySauce: { name: 'light soy sauce', ingredientKeys: ['soySauce'], isShopBought: true },
+  coconutAminos: { name: 'coconut aminos', ingredientKeys: ['coconutAminos'], isShopBought: true },
+  mushroomLiquor: {
+    name: 'salted porcini water',
+    ingredientKeys: ['mushroom', 'water', 'salt'],
+    components: [
+      { share: 1, name: 'hot water' },
+      { quantity: 4, unit: 'tbsp', name: 'dried porcini' },
+      { quantity: 2, unit: 'tsp', name: 'salt' },
+    ],
+    instruction: 'steeped and strained',
+  },
+  treacleWater: {
+    name: 'salted black treacle',
+    ingredientKeys: ['syrup', 'water', 'salt'],
+    components: [
+      { share: 0.75, name: 'hot water' },
+      { share: 0.25, name: 'black treacle' },
+      { quantity: 2, unit: 'tsp', name: 'salt' },
+    ],
+  },
+  sweetTamari: {
+    name: 'gluten-free tamari with sugar',
+    ingredientKeys: ['glutenFreeTamari', 'sugar'],
+    isShopBought: true,
+    possibleKeys: ['rice'],
+    components: [
+      { share: 2 / 3, name: 'gluten-free tamari' },
+      { share: 1 / 3, name: 'brown sugar' },
+    ],
+  },
+  dateAminos: {
+    name: 'coconut aminos with dates',
+    ingredientKeys: ['coconutAminos', 'date'],
+    isShopBought: true,
+    components: [
+      { share: 2 / 3, name: 'coconut aminos' },
+      { share: 1 / 3, name: 'soft dates' },
+    ],
+    instruction: 'blended smooth',
+  },
+  tamarind: { name: 'tamarind paste', ingredientKeys: ['tamarind'], isShopBought: true },
+  kombuWater: {
+    name: 'kombu and shiitake water',
+    ingredientKeys: ['seaweed', 'mushroom', 'water'],
+    components: [
+      { share: 1, name: 'hot water' },
+      { quantity: 1, unit: 'tbsp', name: 'dried shiitake' },
+      { quantity: 1, unit: 'tsp', name: 'kombu' },
+    ],
+    instruction: 'steeped and strained',
+  },
+  onionBroth: {
+    name: 'onion and carrot cooking water',
+    ingredientKeys: ['onion', 'carrot', 'water'],
+    components: [
+      { share: 1, name: 'water' },
+      { quantity: 3, unit: 'tbsp', name: 'chopped onion' },
+      { quantity: 3, unit: 'tbsp', name: 'chopped carrot' },
+    ],
+    instruction: 'simmered and strained',
+  },
+  herbWater: {
+    name: 'water with thyme',
+    ingredientKeys: ['water', 'thyme'],
+    components: [
+      { share: 1, name: 'water' },
+      { quantity: 0.25, unit: 'tsp', name: 'dried thyme' },
+    ],
+  },
+  sweetChilli: {
+    name: 'paprika with maple syrup',
+    ingredientKeys: ['paprika', 'chilli', 'mapleSyrup'],
+    components: [
+      { share: 0.5, name: 'hot paprika' },
+      { share: 0.5, name: 'maple syrup' },
+    ],
+  },
+  whiteVinegar: { name: 'white spirit vinegar', ingredientKeys: ['vinegar'] },
+  sweetVinegar: {
+    name: 'spirit vinegar with brown sugar',
+    ingredientKeys: ['vinegar', 'sugar'],
+    components: [
+      { share: 0.75, name: 'spirit vinegar' },
+      { share: 0.25, name: 'dark brown sugar' },
+    ],
+  },
+  lemonJuice: { name: 'fresh lemon juice', ingredientKeys: ['lemon'] },
+  limeJuice: { name: 'fresh lime juice', ingredientKeys: ['lime'] },
+  lemonWater: {
+    name: 'water with fresh lemon',
+    ingredientKeys: ['water', 'lemon'],
+    components: [
+      { share: 1, name: 'water' },
+      { quantity: 2, unit: 'tbsp', name: 'fresh lemon juice' },
+    ],
+  },
+  appleJuice: { name: 'pressed apple juice', ingredientKeys: ['apple'] },
+  pomegranateJuice: { name: 'pressed pomegranate juice', ingredientKeys: ['pomegranate'] },
+  sparklingWater: { name: 'sparkling water', ingredientKeys: ['water'] },
+  horseradish: { name: 'grated fresh horseradish', ingredientKeys: ['horseradish'] },
+  groundGinger: { name: 'ground ginger', ingredientKeys: ['ginger'] },
+  cuminSeeds: { name: 'cumin seeds', ingredientKeys: ['cumin'] },
+  nigellaSeeds: { name: 'nigella seeds', ingredientKeys: ['nigella'] },
+  fennelSeeds: { name: 'crushed fennel seeds', ingredientKeys: ['fennel'] },
+  dillSeeds: { name: 'dill seeds', ingredientKeys: ['dill'] },
+  fennelSalt: {
+    name: 'salt with ground fennel',
+    ingredientKeys: ['salt', 'fennel'],
+    components: [
+      { share: 2 / 3, name: 'salt' },
+      { share: 1 / 3, name: 'ground fennel' },
+    ],
+  },
+  currySpices: {
+    name: 'coriander, cumin and turmeric',
+    ingredientKeys: ['coriander', 'cumin', 'turmeric'],
+    components: [
+      { share: 0.5, name: 'ground coriander' },
+      { share: 0.25, name: 'ground cumin' },
+      { share: 0.25, name: 'turmeric' },
+    ],
+  },
+  thymeAndSumac: {
+    name: 'thyme and sumac',
+    ingredientKeys: ['thyme', 'sumac'],
+    components: [
+      { share: 0.5, name: 'dried thyme' },
+      { share: 0.5, name: 'sumac' },
+    ],
+  },
+  dillAndGarlic: {
+    name: 'dried dill, onion and garlic',
+    ingredientKeys: ['dill', 'onion', 'garlic'],
+    components: [
+      { share: 0.5, name: 'dried dill' },
+      { share: 0.25, name: 'onion powder' },
+      { share: 0.25, name: 'garlic powder' },
+    ],
+  },
+  herbSoyaYogurt: {
+    name: 'soya yogurt with dill',
+    ingredientKeys: ['soyYogurt', 'dill'],
+    isShopBought: true,
+    components: [
+      { share: 1, name: 'plain soya yogurt' },
+      { quantity: 2, unit: 'tbsp', name: 'chopped dill' },
+    ],
+  },
+  herbCoconutYogurt: {
+    name: 'coconut yogurt with dill',
+    ingredientKeys: ['coconutYogurt', 'dill'],
+    isShopBought: true,
+    components: [
+      { share: 1, name: 'coconut yogurt' },
+      { quantity: 2, unit: 'tbsp', name: 'chopped dill' },
+    ],
+  },
+  lemonOil: {
+    name: 'olive oil and lemon',
+    ingredientKeys: ['oliveOil', 'lemon'],
+    components: [
+      { share: 0.75, name: 'olive oil' },
+      { share: 0.25, name: 'fresh lemon juice' },
+    ],
+  },
+  seedPesto: {
+    name: 'basil blended with pumpkin seeds',
+    ingredientKeys: ['basil', 'pumpkinSeed', 'oliveOil'],
+    components: [
+      { share: 0.5, name: 'chopped basil' },
+      { share: 0.25, name: 'pumpkin seeds' },
+      { share: 1 / 3, name: 'olive oil' },
+    ],
+  },
+  basilOil: {
+    name: 'basil blended with olive oil',
+    ingredientKeys: ['basil', 'oliveOil'],
+    components: [
+      { share: 2 / 3, name: 'chopped basil' },
+      { share: 0.5, name: 'olive oil' },
+    ],
+  },
+  vanilla: { name: 'vanilla extract', ingredientKeys: ['vanilla'], isShopBought: true },
+  mapleSyrup: { name: 'maple syrup', ingredientKeys: ['mapleSyrup'] },
+  goldenSyrup: { name: 'golden syrup', ingredientKeys: ['syrup'] },
+  honey: { name: 'runny honey', ingredientKeys: ['honey'] },
+  datePaste: {
+    name: 'blended soft dates',
+    ingredientKeys: ['date', 'water'],
+    components: [
+      { share: 2 / 3, name: 'soft dates' },
+      { share: 1 / 3, name: 'hot water' },
+    ],
+  },
+  darkChocolate: {
+    name: 'dairy-free dark chocolate',
+    ingredientKeys: ['cocoa', 'sugar'],
+    isShopBought: true,
+    possibleKeys: ['soy', 'sunflower', 'treeNuts', 'peanut'],
+    preparationWords: ['chopped', 'melted', 'grated'],
+  },
+  freeFromChocolate: {
+    name: 'dairy-free, soya-free, nut-free chocolate',
+    ingredientKeys: ['cocoa', 'sugar'],
+    isShopBought: true,
+    possibleKeys: ['rice', 'sunflower'],
+    preparationWords: ['chopped', 'melted', 'grated'],
+  },
+  cocoaAndOil: {
+    name: 'cocoa with coconut oil',
+    ingredientKeys: ['cocoa', 'coconutOil', 'sugar'],
+    components: [
+      { share: 1 / 3, name: 'cocoa powder' },
+      { share: 1 / 3, name: 'coconut oil' },
+      { share: 1 / 3, name: 'caster sugar' },
+    ],
+    instruction: 'melted together',
+  },
+  cacaoNibs: { name: 'cacao nibs', ingredientKeys: ['cocoa'] },
+  sweetCocoaButter: {
+    name: 'cocoa butter with sugar',
+    ingredientKeys: ['cocoa', 'icingSugar'],
+    components: [
+      { share: 0.5, name: 'cocoa butter' },
+      { share: 0.5, name: 'icing sugar' },
+    ],
+    instruction: 'melted together',
+  },
+  carob: { name: 'carob powder', ingredientKeys: ['carob'] },
+  tartarAndBicarbonate: {
+    name: 'cream of tartar and bicarbonate of soda',
+    ingredientKeys: ['creamOfTartar', 'bakingSoda'],
+    components: [
+      { share: 2 / 3, name: 'cream of tartar' },
+      { share: 1 / 3, name: 'bicarbonate of soda' },
+    ],
+  },
+} satisfies Record<string, Product>;

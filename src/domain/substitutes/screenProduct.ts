@@ -1,0 +1,48 @@
+import { findWholeWords } from '@/domain/foods/findWholeWords';
+import { isKindOf } from '@/domain/foods/foodGraph';
+import { resolveAllergen } from '@/domain/foods/resolveAllergen';
+import { canContainAllergen } from '@/domain/foods/screenFoods';
+import type { FoodKey } from '@/domain/foods/types';
+import type { Allergen } from '@/schemas/allergenKeys';
+
+import type { DietaryProfile, Product } from './types';
+
+/** Ground and blended nuts have their own catalog keys, so the nut keys here mean whole nuts. */
+const AGE_LIMITS: { foodKey: FoodKey; minAgeInMonths: number }[] = [
+  { foodKey: 'honey', minAgeInMonths: 12 }, // Infant botulism
+  { foodKey: 'riceDrink', minAgeInMonths: 60 }, // Arsenic
+  { foodKey: 'treeNuts', minAgeInMonths: 60 }, // Choking
+  { foodKey: 'peanut', minAgeInMonths: 60 }, // Choking
+];
+
+/** Returns every text in which `product` names a food. */
+export function getProductTexts({ name, components = [] }: Product): string[] {
+  return [name, ...components.map(component => component.name)];
+}
+
+function canProductContain(product: Product, allergen: Allergen): boolean {
+  const { ingredientKeys, possibleKeys = [], isShopBought } = product;
+  if (canContainAllergen([...ingredientKeys, ...possibleKeys], allergen)) return true;
+
+  // The catalog cannot rule out a food that it does not know from a manufacturer's recipe.
+  return resolveAllergen(allergen).unresolvedTerms.some(
+    term =>
+      isShopBought || getProductTexts(product).some(text => findWholeWords(text, term).length > 0)
+  );
+}
+
+function isBelowAgeLimit(product: Product, ageInMonths: number): boolean {
+  return AGE_LIMITS.some(
+    ({ foodKey, minAgeInMonths }) =>
+      ageInMonths < minAgeInMonths && product.ingredientKeys.some(key => isKindOf(key, foodKey))
+  );
+}
+
+/** Screens `product` against the child's age and every recorded allergy, confirmed or not. */
+export function isProductSuitable(
+  product: Product,
+  { ageInMonths, allergies }: DietaryProfile
+): boolean {
+  if (ageInMonths !== null && isBelowAgeLimit(product, ageInMonths)) return false;
+  return !allergies.some(allergy => canProductContain(product, allergy));
+}

@@ -1,0 +1,94 @@
+import type { FoodKey } from '@/domain/foods/types';
+import type { Unit } from '@/domain/recipes/units';
+import type { Allergen } from '@/schemas/allergenKeys';
+
+/** What a food does in a recipe. */
+export type Role =
+  | 'baking'
+  | 'binder'
+  | 'boiledEgg'
+  | 'bread'
+  | 'coating'
+  | 'custard'
+  | 'eggDish'
+  | 'emulsifier'
+  | 'foam'
+  | 'friedEgg'
+  | 'frying'
+  | 'glaze'
+  | 'greasing'
+  | 'icing'
+  | 'leavening'
+  | 'liquid'
+  | 'melted'
+  | 'pastry'
+  | 'spreading'
+  | 'thickener'
+  | 'whipping';
+
+export interface FixedMeasure {
+  quantity: number;
+  unit: Unit;
+}
+
+/** A part of a home-made product: a share of the line's own amount, or a measure per portion. */
+export type Component = { name: string } & ({ share: number } | FixedMeasure);
+
+/** A food that can be offered as a substitute. */
+export interface Product {
+  /** As written inside a sentence. It names the base: "oat drink", never "plant milk". */
+  name: string;
+  ingredientKeys: readonly FoodKey[];
+  /** Ingredients that some brands add, beyond those that the catalog lists. */
+  possibleKeys?: readonly FoodKey[];
+  /** True when the product, or a component, has an ingredient list that varies by brand. */
+  isShopBought?: boolean;
+  components?: readonly Component[];
+  /** The grams or millilitres that the fixed measures of `components` are for. Default: one cup. */
+  portionSize?: number;
+  /** How to combine `components`. */
+  instruction?: string;
+  /** Preparation words of the original line that also apply to this product. */
+  preparationWords?: readonly string[];
+}
+
+/** A score from 1 to 10 for the likeness to the original food, and a note of a few words. */
+type Rating = readonly [score: number, note: string];
+
+export interface SubstituteRule {
+  product: Product;
+  taste: Rating;
+  texture: Rating;
+  /** The only roles in which the rule works. A rule without roles works in all, but ranks lower. */
+  roles?: readonly Role[];
+  /** The new quantity divided by the original quantity. Default: 1. */
+  ratio?: number;
+  /** Replaces `ratio` for an amount that is not a weight. */
+  volumeRatio?: number;
+  /** The largest workable quantity of the original food, in grams or millilitres. */
+  maxQuantity?: number;
+}
+
+/** The rules for some catalog foods and for their members that have no rule set of their own. */
+export interface RuleSet {
+  id: string;
+  foodKeys: readonly FoodKey[];
+  /** Limits the set to lines with this wording, where one key covers several forms of a food. */
+  textPattern?: RegExp;
+  /** The roles that the food can have, in the order in which their cues are tested. */
+  roles?: readonly Role[];
+  defaultRole?: Role;
+  /** The size of one counted unit. `item` is a count without a unit, as in "2 eggs". */
+  unitMeasures?: Partial<Record<Unit | 'item', FixedMeasure>>;
+  /** Names the item in the ratio of a line without an amount: "3 tbsp per egg". */
+  itemName?: string;
+  /** True when one item is replaced by one item, as with tortillas. */
+  isCountable?: boolean;
+  rules: readonly SubstituteRule[];
+}
+
+export interface DietaryProfile {
+  childId: string;
+  ageInMonths: number | null;
+  allergies: (Allergen & { confirmed: boolean })[];
+}
