@@ -68,48 +68,78 @@ function hasNamedMember(term: Term, groupKey: FoodKey, index: VocabularyIndex): 
   });
 }
 
-/** Returns the qualifiers of each food term that has any. */
+/**
+ * Returns what holds for both alternatives: nothing in "regular or gluten-free pasta", and only an
+ * imitation in "vegan or dairy-free butter".
+ */
+function intersectQualifiers(first: Qualifiers, second: Qualifiers): Qualifiers {
+  const firstKeys = [...first.clearedKeys, ...first.imitatedKeys];
+  const secondKeys = [...second.clearedKeys, ...second.imitatedKeys];
+  return { clearedKeys: [], imitatedKeys: firstKeys.filter(key => secondKeys.includes(key)) };
+}
+
+/** Returns the qualifiers that are written before each food of `phrase`. */
+function getPrefixQualifiers(
+  phrase: Phrase,
+  previousPhrase: Phrase | undefined
+): Map<Term, Qualifiers> {
+  const isAlternative =
+    phrase.delimiterType === 'or' &&
+    hasType(phrase.terms[0], 'qualifier') &&
+    previousPhrase?.hasFood === false &&
+    previousPhrase.terms.length > 0;
+  const otherQualifiers = isAlternative ? getDanglingQualifiers(previousPhrase) : null;
+
+  const qualifiersByTerm = new Map<Term, Qualifiers>();
+  let pending = getLeadingQualifiers(phrase, previousPhrase);
+  phrase.terms.forEach((term, termIndex) => {
+    const { meaning } = term;
+    const isNegated = hasType(phrase.terms[termIndex - 1], 'negation');
+    if (meaning.type === 'qualifier' && !isNegated) pending = mergeQualifiers(pending, meaning);
+    // In text without punctuation, an amount starts the next ingredient.
+    if (meaning.type === 'number') pending = NO_QUALIFIERS;
+    if (meaning.type !== 'food' || pending === NO_QUALIFIERS) return;
+
+    qualifiersByTerm.set(
+      term,
+      otherQualifiers ? intersectQualifiers(otherQualifiers, pending) : pending
+    );
+    // A qualifier covers adjacent foods ("vegan chocolate cake") and ends after the last of them.
+    if (!hasType(phrase.terms[termIndex + 1], 'food')) {
+      pending = filterQualifiers(pending, key => !getFoodContents(meaning.key).has(key));
+    }
+  });
+  return qualifiersByTerm;
+}
+
+/** Returns the qualifiers of each food term whose contents they change. */
 export function assignQualifiers(phrases: Phrase[], index: VocabularyIndex): Map<Term, Qualifiers> {
   const qualifiersByTerm = new Map<Term, Qualifiers>();
-
   phrases.forEach((phrase, phraseIndex) => {
     if (!phrase.hasFood) return;
-    const previousPhrase = phrases[phraseIndex - 1];
-    // "Regular or gluten-free pasta" offers the unqualified food too.
-    const isOptional =
-      phrase.delimiterType === 'or' &&
-      !previousPhrase?.hasFood &&
-      previousPhrase?.terms.length !== 0;
-    if (isOptional) return;
+    const prefixQualifiers = getPrefixQualifiers(phrase, phrases[phraseIndex - 1]);
 
-    let pending = getLeadingQualifiers(phrase, previousPhrase);
     phrase.terms.forEach((term, termIndex) => {
-      const { meaning } = term;
-      if (meaning.type === 'qualifier') pending = mergeQualifiers(pending, meaning);
-      // In text without punctuation, an amount starts the next ingredient.
-      if (meaning.type === 'number' && hasType(phrase.terms[termIndex - 1], 'food'))
-        pending = NO_QUALIFIERS;
-      if (meaning.type !== 'food') return;
-
+      if (term.meaning.type !== 'food') return;
+      const foodKey = term.meaning.key;
       const nextTerm = phrase.terms[termIndex + 1];
-      let trailing = NO_QUALIFIERS;
+      let suffixQualifiers = NO_QUALIFIERS;
       if (!nextTerm) {
-        trailing = getBracketedQualifiers(phrases[phraseIndex + 1], phrases[phraseIndex + 2]);
+        suffixQualifiers = getBracketedQualifiers(
+          phrases[phraseIndex + 1],
+          phrases[phraseIndex + 2]
+        );
       } else if (hasType(nextTerm, 'imitationSuffix')) {
-        trailing = { clearedKeys: [], imitatedKeys: [meaning.key] };
+        suffixQualifiers = { clearedKeys: [], imitatedKeys: [foodKey] };
       }
 
-      const contents = getFoodContents(meaning.key);
       const qualifiers = filterQualifiers(
-        mergeQualifiers(pending, trailing),
+        mergeQualifiers(prefixQualifiers.get(term) ?? NO_QUALIFIERS, suffixQualifiers),
         key => !hasNamedMember(term, key, index)
       );
-      if (filterQualifiers(qualifiers, key => contents.has(key)) !== NO_QUALIFIERS) {
-        qualifiersByTerm.set(term, qualifiers);
-      }
-      // A qualifier ends with its noun: "vegan cheese dipped milk" still names milk.
-      if (!hasType(nextTerm, 'food'))
-        pending = filterQualifiers(pending, key => !contents.has(key));
+      const hasEffect =
+        filterQualifiers(qualifiers, key => getFoodContents(foodKey).has(key)) !== NO_QUALIFIERS;
+      if (hasEffect) qualifiersByTerm.set(term, qualifiers);
     });
   });
   return qualifiersByTerm;

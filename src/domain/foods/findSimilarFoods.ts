@@ -7,6 +7,7 @@ import type { VocabularyIndex } from './vocabulary/vocabularyIndex';
 interface Candidate {
   word: string;
   key: FoodKey;
+  letterMask: number;
 }
 
 const MAX_WORD_LENGTH = 48;
@@ -14,10 +15,24 @@ const MIN_EMBEDDED_LENGTH = 4;
 const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 const SHARED_PREFIX_LENGTH = 4;
+const MAX_EDIT_COUNT = 2;
 const LENGTH_DIFFERENCES = [0, -1, 1, -2, 2];
 
 function getBucketKey(word: string, length: number): string {
   return word.charAt(0) + length;
+}
+
+/** Returns a bit set with one bit for each letter of the alphabet that `word` has. */
+function getLetterMask(word: string): number {
+  let mask = 0;
+  for (let index = 0; index < word.length; index++) mask |= 1 << (word.charCodeAt(index) % 32);
+  return mask;
+}
+
+/** Returns true when `mask` has at most `MAX_EDIT_COUNT` bits set. */
+function isWithinEditLimit(mask: number): boolean {
+  const withoutLowestBit = mask & (mask - 1);
+  return (withoutLowestBit & (withoutLowestBit - 1)) === 0;
 }
 
 /** One-word food names by first letter and length, which bounds the comparisons for each word. */
@@ -27,23 +42,14 @@ const getCandidateBuckets = memoize((index: VocabularyIndex): Map<string, Candid
     if (meaning.type !== 'food' || word.includes(' ')) return;
     const bucketKey = getBucketKey(word, word.length);
     const bucket = buckets.get(bucketKey) ?? [];
-    bucket.push({ word, key: meaning.key });
+    bucket.push({ word, key: meaning.key, letterMask: getLetterMask(word) });
     buckets.set(bucketKey, bucket);
   });
   return buckets;
 });
 
-function hasSameLetters(first: string, second: string): boolean {
-  return (
-    first.split('').every(letter => second.includes(letter)) &&
-    second.split('').every(letter => first.includes(letter))
-  );
-}
-
-/** Short words tolerate only swapped or doubled letters, since one edit turns "mild" into "milk". */
+/** Short words tolerate no edit, since one edit turns "mill" into "milk". */
 function isNearMiss(word: string, candidate: string, editCount: number): boolean {
-  if (editCount > 2) return false;
-  if (hasSameLetters(word, candidate)) return true;
   const length = Math.max(word.length, candidate.length);
   if (editCount === 1) return length >= MIN_LENGTH_FOR_ONE_EDIT;
   return (
@@ -52,27 +58,41 @@ function isNearMiss(word: string, candidate: string, editCount: number): boolean
   );
 }
 
+/** Returns the typing errors between `word` and `candidate`, or null when they are not similar. */
+function countTypingErrors(word: string, letterMask: number, candidate: Candidate): number | null {
+  // An edit adds at most one letter and removes at most one, so most candidates need no distance.
+  if (!isWithinEditLimit(letterMask & ~candidate.letterMask)) return null;
+  if (!isWithinEditLimit(candidate.letterMask & ~letterMask)) return null;
+
+  const editCount = distance(word, candidate.word);
+  if (editCount > MAX_EDIT_COUNT) return null;
+  // Swapped or doubled letters are one error in a word of any length: "mlik", "eggg".
+  if (letterMask === candidate.letterMask) return 1;
+  return isNearMiss(word, candidate.word, editCount) ? editCount : null;
+}
+
 /** Returns the foods whose names are closest to the unknown `word`: "mozarela" is mozzarella. */
 export function findNearMissKeys(word: string, index: VocabularyIndex): FoodKey[] {
   const buckets = getCandidateBuckets(index);
-  const nearMisses: { key: FoodKey; editCount: number }[] = [];
+  const letterMask = getLetterMask(word);
+  const nearMisses: { key: FoodKey; errorCount: number }[] = [];
   for (const difference of LENGTH_DIFFERENCES) {
     for (const candidate of buckets.get(getBucketKey(word, word.length + difference)) ?? []) {
-      const editCount = distance(word, candidate.word);
-      if (!isNearMiss(word, candidate.word, editCount)) continue;
-      // Levenshtein distance counts a transposition as two edits, but it is one typing error.
-      nearMisses.push({
-        key: candidate.key,
-        editCount: hasSameLetters(word, candidate.word) ? 1 : editCount,
-      });
+      const errorCount = countTypingErrors(word, letterMask, candidate);
+      if (errorCount !== null) nearMisses.push({ key: candidate.key, errorCount });
     }
   }
-  const minEditCount = Math.min(...nearMisses.map(nearMiss => nearMiss.editCount));
-  const closest = nearMisses.filter(nearMiss => nearMiss.editCount === minEditCount);
+  const minErrorCount = Math.min(...nearMisses.map(nearMiss => nearMiss.errorCount));
+  const closest = nearMisses.filter(nearMiss => nearMiss.errorCount === minErrorCount);
   return [...new Set(closest.map(nearMiss => nearMiss.key))];
 }
 
-/** Returns the foods named inside the unknown `word`, taking the longest name at each letter. */
+function getFoodKey(name: string, index: VocabularyIndex): FoodKey | null {
+  const meaning = index.meanings.get(name);
+  return meaning?.type === 'food' ? meaning.key : null;
+}
+
+/** Returns the foods named inside the compound `word`, taking the longest known word at each letter. */
 export function findEmbeddedKeys(word: string, index: VocabularyIndex): FoodKey[] {
   if (word.length > MAX_WORD_LENGTH) return [];
   const keys: FoodKey[] = [];
@@ -80,9 +100,22 @@ export function findEmbeddedKeys(word: string, index: VocabularyIndex): FoodKey[
   while (start + MIN_EMBEDDED_LENGTH <= word.length) {
     let end = word.length;
     while (end - start > MIN_EMBEDDED_LENGTH && !index.meanings.has(word.slice(start, end))) end--;
-    const meaning = index.meanings.get(word.slice(start, end));
-    if (meaning?.type === 'food') keys.push(meaning.key);
-    start = meaning?.type === 'food' ? end : start + 1;
+    const key = getFoodKey(word.slice(start, end), index);
+    if (key) keys.push(key);
+    start = key ? end : start + 1;
   }
   return keys;
+}
+
+/** Returns the foods whose names start or end `word`: "wheatstarch", but not "imported". */
+export function findAffixKeys(word: string, index: VocabularyIndex): FoodKey[] {
+  const affixes: string[] = [];
+  for (
+    let length = MIN_EMBEDDED_LENGTH;
+    length < Math.min(word.length, MAX_WORD_LENGTH);
+    length++
+  ) {
+    affixes.push(word.slice(0, length), word.slice(-length));
+  }
+  return affixes.flatMap(affix => getFoodKey(affix, index) ?? []);
 }

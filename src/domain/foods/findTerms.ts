@@ -1,8 +1,6 @@
-import { getFoodContents } from './foodContents';
-import { getSourceKeys } from './foodGraph';
 import type { TextSpan, Token } from './types';
-import type { KeywordType, Meaning } from './vocabulary/vocabulary';
-import type { VocabularyIndex } from './vocabulary/vocabularyIndex';
+import type { KeywordType, Meaning, Vocabulary } from './vocabulary/vocabulary';
+import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 
 /** One or more consecutive tokens with one meaning. */
 export interface Term extends TextSpan {
@@ -39,20 +37,26 @@ export function isPhraseBoundary(term: Term | undefined): boolean {
   return term === undefined || DELIMITER_TYPES.has(term.meaning.type);
 }
 
-function getDefaultMeaning(token: Token): Meaning {
+function getDefaultMeaning(token: Token, vocabulary: Vocabulary): Meaning {
   if (token.type === 'punctuation') return { type: PUNCTUATION_TYPES[token.value] ?? 'delimiter' };
-  return { type: token.type === 'number' ? 'number' : 'unknown' };
+  if (token.type === 'number') return { type: 'number' };
+  const { meanings } = getVocabularyIndex(vocabulary);
+  const isNeutral = vocabulary
+    .getBaseForms(token.value)
+    .some(baseForm => meanings.get(baseForm)?.type === 'neutral');
+  return { type: isNeutral ? 'neutral' : 'unknown' };
 }
 
-/** Groups `tokens` into terms, taking the longest phrase of `index` at each token. */
-export function findTerms(tokens: Token[], index: VocabularyIndex): Term[] {
+/** Groups `tokens` into terms, taking the longest phrase of `vocabulary` at each token. */
+export function findTerms(tokens: Token[], vocabulary: Vocabulary): Term[] {
+  const index = getVocabularyIndex(vocabulary);
   const terms: Term[] = [];
   let nextIndex = 0;
   tokens.forEach((token, startIndex) => {
     if (startIndex < nextIndex) return;
     const { start } = token;
     let { value } = token;
-    const tokenMeaning = index.meanings.get(value) ?? getDefaultMeaning(token);
+    const tokenMeaning = index.meanings.get(value) ?? getDefaultMeaning(token, vocabulary);
     let term: Term = { start, end: token.end, value, meaning: tokenMeaning };
 
     for (let endIndex = startIndex + 1; index.prefixes.has(value); endIndex++) {
@@ -68,23 +72,4 @@ export function findTerms(tokens: Token[], index: VocabularyIndex): Term[] {
     terms.push(term);
   });
   return terms;
-}
-
-/** Restores a noun that two foods share: "whole or oat milk" also names whole milk. */
-export function expandSharedNouns(terms: Term[], index: VocabularyIndex): Term[] {
-  return terms.map((term, termIndex) => {
-    const alternative = terms[termIndex + 2];
-    if (!hasType(terms[termIndex + 1], 'or') || alternative?.meaning.type !== 'food') return term;
-    const separatorIndex = alternative.value.lastIndexOf(' ');
-    if (separatorIndex < 0) return term;
-    const meaning = index.meanings.get(term.value + alternative.value.slice(separatorIndex));
-    if (meaning?.type !== 'food') return term;
-    // "Butter or black beans" must keep its butter: an expansion can only add contents.
-    const isLossless =
-      term.meaning.type !== 'food' ||
-      getSourceKeys(term.meaning.key).every(
-        key => getFoodContents(meaning.key).get(key) === 'ingredient'
-      );
-    return isLossless ? { ...term, meaning } : term;
-  });
 }

@@ -1,5 +1,6 @@
 import { FOOD_CATALOG, FOOD_KEYS } from './catalog';
 import { BASE_FOOD_GROUP_KEYS, CLOSE_RELATIVE_GROUPS } from './catalog/allergyRelations';
+import { FAMILIAR_FOOD_KEYS } from './catalog/familiarFoods';
 import { memoize } from './memoize';
 import { splitList } from './tokenizeText';
 import type { FoodKey } from './types';
@@ -64,4 +65,9 @@ export function getCloseRelativeKeys(key: FoodKey): FoodKey[] {
   )
     .flat()
     .filter(relativeKey => !isKindOf(relativeKey, key));
+}
+
+export function sortByFamiliarity(keys: readonly FoodKey[]): FoodKey[] {
+  const keySet = new Set(keys);
+  return [...new Set([...FAMILIAR_FOOD_KEYS.filter(key => keySet.has(key)), ...keys])];
 }

@@ -1,6 +1,7 @@
 import { assignQualifiers } from './assignQualifiers';
-import { findEmbeddedKeys, findNearMissKeys } from './findSimilarFoods';
-import { expandSharedNouns, findTerms, type Term } from './findTerms';
+import { findImpliedFoods, type ImpliedFood } from './findImpliedFoods';
+import { findAffixKeys, findEmbeddedKeys, findNearMissKeys } from './findSimilarFoods';
+import { findTerms, type Term } from './findTerms';
 import { getFoodContents, getQualifiedContents } from './foodContents';
 import { memoize } from './memoize';
 import { resolveClaims } from './resolveClaims';
@@ -10,6 +11,7 @@ import type {
   FoodContents,
   FoodKey,
   FoodMatch,
+  PossibleReason,
   Qualifiers,
   TextAnalysis,
   TextSource,
@@ -26,10 +28,12 @@ export interface MatchOptions {
   vocabulary?: Vocabulary;
 }
 
-const getNearMissContents = memoize(
-  (key: FoodKey): FoodContents =>
-    new Map([...getFoodContents(key).keys()].map(contentKey => [contentKey, 'nearMiss']))
-);
+function getPossibleContents(key: FoodKey, reason: PossibleReason): FoodContents {
+  return new Map([...getFoodContents(key).keys()].map(contentKey => [contentKey, reason]));
+}
+
+const getNearMissContents = memoize((key: FoodKey) => getPossibleContents(key, 'nearMiss'));
+const getImpliedContents = memoize((key: FoodKey) => getPossibleContents(key, 'generalTerm'));
 
 function getSpan({ start, end }: TextSpan): TextSpan {
   return { start, end };
@@ -51,16 +55,33 @@ function createMatch(
 
 function matchUnknownTerm(term: Term, source: TextSource, vocabulary: Vocabulary): FoodMatch[] {
   const index = getVocabularyIndex(vocabulary);
-  const embeddedKeys = findEmbeddedKeys(term.value, index);
-  if (vocabulary.hasCompoundWords && embeddedKeys.length > 0) {
+  const embeddedKeys = vocabulary.hasCompoundWords ? findEmbeddedKeys(term.value, index) : [];
+  if (embeddedKeys.length > 0) {
     return embeddedKeys.map(key => createMatch(key, term, source));
   }
-  return [...new Set([...findNearMissKeys(term.value, index), ...embeddedKeys])].map(key => ({
+  const similarKeys = [...findNearMissKeys(term.value, index), ...findAffixKeys(term.value, index)];
+  return [...new Set(similarKeys)].map(key => ({
     key,
     span: getSpan(term),
     certainty: 'nearMiss',
     contents: getNearMissContents(key),
   }));
+}
+
+function createImpliedMatch(
+  { key, isCertain }: ImpliedFood,
+  term: Term,
+  source: TextSource
+): FoodMatch {
+  return isCertain
+    ? createMatch(key, term, source)
+    : { key, span: getSpan(term), certainty: 'implied', contents: getImpliedContents(key) };
+}
+
+/** In "soy or oat milk" the soy drink stands for the soy, but "butter or black beans" keeps its butter. */
+function isCoveredBy(key: FoodKey, impliedFood: ImpliedFood | undefined): boolean {
+  if (!impliedFood?.isCertain) return false;
+  return getFoodContents(impliedFood.key).get(key) === 'ingredient';
 }
 
 /** Returns one span for each run of unrecognized terms in `phrase`. */
@@ -87,13 +108,16 @@ function findUnrecognizedSpans(phrase: Phrase): TextSpan[] {
 export function matchFoods(text: string, options: MatchOptions = {}): TextAnalysis {
   const { source = 'recipe', vocabulary = ENGLISH_VOCABULARY } = options;
   const index = getVocabularyIndex(vocabulary);
-  const terms = findTerms(tokenizeText(text, vocabulary), index);
-  const phrases = splitPhrases(expandSharedNouns(resolveClaims(terms, text, vocabulary), index));
+  const terms = findTerms(tokenizeText(text, vocabulary), vocabulary);
+  const phrases = splitPhrases(resolveClaims(terms, text, vocabulary));
   const qualifiersByTerm = assignQualifiers(phrases, index);
+  const impliedFoods = findImpliedFoods(phrases, { text, vocabulary, qualifiersByTerm });
 
   const matches: FoodMatch[] = [];
   for (const term of phrases.flatMap(phrase => phrase.terms)) {
-    if (term.meaning.type === 'food') {
+    const impliedFood = impliedFoods.get(term);
+    if (impliedFood) matches.push(createImpliedMatch(impliedFood, term, source));
+    if (term.meaning.type === 'food' && !isCoveredBy(term.meaning.key, impliedFood)) {
       matches.push(createMatch(term.meaning.key, term, source, qualifiersByTerm.get(term)));
     } else if (term.meaning.type === 'unknown') {
       matches.push(...matchUnknownTerm(term, source, vocabulary));

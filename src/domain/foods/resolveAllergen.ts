@@ -2,7 +2,7 @@ import type { Allergen } from '@/schemas/allergenKeys';
 
 import { ALLERGY_EXPANSIONS } from './catalog/allergyRelations';
 import { findTerms, hasType, isPhraseBoundary, type Term } from './findTerms';
-import { findEmbeddedKeys, findNearMissKeys } from './findSimilarFoods';
+import { findAffixKeys, findNearMissKeys } from './findSimilarFoods';
 import { getCloseRelativeKeys, getSourceKeys, isBaseFood } from './foodGraph';
 import { memoize } from './memoize';
 import { tokenizeText } from './tokenizeText';
@@ -14,13 +14,11 @@ import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 /** Finds food names first, then reads the remaining words with the allergy vocabulary. */
 function findAllergyTerms(text: string): Term[] {
   const tokens = tokenizeText(text, ENGLISH_VOCABULARY);
-  const foodTerms = findTerms(tokens, getVocabularyIndex(ENGLISH_VOCABULARY)).filter(term =>
-    hasType(term, 'food')
-  );
+  const foodTerms = findTerms(tokens, ENGLISH_VOCABULARY).filter(term => hasType(term, 'food'));
   const otherTokens = tokens.filter(
     token => !foodTerms.some(term => token.start >= term.start && token.end <= term.end)
   );
-  const otherTerms = findTerms(otherTokens, getVocabularyIndex(ALLERGY_VOCABULARY));
+  const otherTerms = findTerms(otherTokens, ALLERGY_VOCABULARY);
   return [...foodTerms, ...otherTerms].sort((first, second) => first.start - second.start);
 }
 
@@ -29,8 +27,33 @@ function getTermKeys({ meaning, value }: Term): FoodKey[] {
   const index = getVocabularyIndex(ENGLISH_VOCABULARY);
   if (meaning.type !== 'unknown' || index.meanings.has(value)) return [];
   const nearMissKeys = findNearMissKeys(value, index);
-  const keys = nearMissKeys.length > 0 ? nearMissKeys : findEmbeddedKeys(value, index);
+  const keys = nearMissKeys.length > 0 ? nearMissKeys : findAffixKeys(value, index);
   return keys.some(isBaseFood) ? keys.filter(isBaseFood) : keys;
+}
+
+function findBaseFoodKeys(value: string): FoodKey[] {
+  const meaning = getVocabularyIndex(ENGLISH_VOCABULARY).meanings.get(value);
+  return meaning?.type === 'food' && isBaseFood(meaning.key) ? [meaning.key] : [];
+}
+
+/** Reads each word by itself in a list without commas, where "egg soy milk" is three foods. */
+function getUndelimitedListKeys(terms: Term[]): FoodKey[] {
+  return terms
+    .filter((_, index) => hasType(terms[index - 1], 'food') || hasType(terms[index + 1], 'food'))
+    .filter(({ meaning }) => meaning.type === 'food' && !isBaseFood(meaning.key))
+    .flatMap(term => term.value.split(' '))
+    .flatMap(findBaseFoodKeys);
+}
+
+/** Reads the noun that two names share, as in "cow's and soy milk". */
+function getSharedNounKeys(terms: Term[]): FoodKey[] {
+  return terms.flatMap((nounTerm, index) => {
+    const separatorIndex = nounTerm.value.lastIndexOf(' ');
+    if (separatorIndex < 0) return [];
+    return terms
+      .slice(0, index)
+      .flatMap(term => findBaseFoodKeys(term.value + nounTerm.value.slice(separatorIndex)));
+  });
 }
 
 /** An allergy to a product of one food, such as tahini, is an allergy to that food. */
@@ -70,7 +93,11 @@ const resolveFoodKey = memoize((key: FoodKey) => createResolvedAllergen([key], [
 
 const resolveFreeText = memoize((text: string): ResolvedAllergen => {
   const terms = findAllergyTerms(text);
-  const foodKeys = terms.flatMap(getTermKeys).flatMap(expandAllergyKey);
+  const foodKeys = [
+    ...terms.flatMap(getTermKeys),
+    ...getUndelimitedListKeys(terms),
+    ...getSharedNounKeys(terms),
+  ].flatMap(expandAllergyKey);
   const unresolvedTerms = findUnresolvedSpans(terms).map(span => text.slice(span.start, span.end));
   const hasNoResult = text !== '' && foodKeys.length === 0 && unresolvedTerms.length === 0;
   return createResolvedAllergen(foodKeys, hasNoResult ? [text] : unresolvedTerms);

@@ -79,7 +79,10 @@ function readNegation(terms: Term[], negationIndex: number): Replacements {
 /** Reads "walnut-sized". The hyphen distinguishes it from "2 eggs size M". */
 function readComparison(terms: Term[], suffixIndex: number, text: string): Replacements {
   const term = terms[suffixIndex - 1];
-  const isComparison = term?.meaning.type === 'food' && isFollowedByHyphen(term, text);
+  const isComparison =
+    term?.meaning.type === 'food' &&
+    isFollowedByHyphen(term, text) &&
+    terms[suffixIndex]?.start === term.end + 1;
   return new Map(isComparison ? [[suffixIndex - 1, NEUTRAL]] : []);
 }
 

@@ -6,13 +6,23 @@ import {
 
 import { findWholeWords } from './findWholeWords';
 import { getFoodContents, isStrongerReason } from './foodContents';
-import { getFoodName } from './foodGraph';
+import { getAncestorKeys, getFoodName } from './foodGraph';
 import { resolveAllergen } from './resolveAllergen';
 import type { FoodContents, FoodKey, MatchReason, ResolvedAllergen } from './types';
 
 export interface CommonAllergens {
   contains: CommonAllergenKey[];
   possible: CommonAllergenKey[];
+}
+
+/** A member shares the reason of an uncertain group: vegan cheese is an imitation for cashew too. */
+function getContentReason(contents: FoodContents, key: FoodKey): MatchReason | undefined {
+  const reason = contents.get(key);
+  if (reason !== 'generalTerm') return reason;
+  const groupReason = getAncestorKeys(key)
+    .map(groupKey => contents.get(groupKey))
+    .find(ancestorReason => ancestorReason !== 'generalTerm');
+  return groupReason === 'imitation' || groupReason === 'brandDependent' ? groupReason : reason;
 }
 
 /** Returns the strongest reason why `contents` matches `allergen`, or undefined when it does not. */
@@ -22,7 +32,7 @@ export function getMatchReason(
 ): MatchReason | undefined {
   let strongestReason: MatchReason | undefined;
   for (const key of allergen.foodKeys) {
-    const reason = contents.get(key);
+    const reason = getContentReason(contents, key);
     if (reason && isStrongerReason(reason, strongestReason)) strongestReason = reason;
   }
   if (strongestReason) return strongestReason;

@@ -35,8 +35,11 @@ export interface Qualifiers {
 export interface FoodMatch {
   key: FoodKey;
   span: TextSpan;
-  /** `qualified` means that a qualifier changed the contents, as in "vegan butter". */
-  certainty: 'exact' | 'qualified' | 'nearMiss';
+  /**
+   * `qualified`: a qualifier changed the contents, as in "vegan butter". `implied`: the text can be
+   * read without this food, as in "regular or light coconut milk".
+   */
+  certainty: 'exact' | 'qualified' | 'implied' | 'nearMiss';
   contents: FoodContents;
 }
 

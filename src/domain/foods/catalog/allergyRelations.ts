@@ -60,6 +60,7 @@ export const ALLERGY_EXPANSIONS: Partial<Record<FoodKey, readonly FoodKey[]>> = 
   eggWash: ['egg'],
   mustardSeed: ['mustard'],
   pepper: ['bellPepper', 'blackPepper', 'chilli'],
+  breakfastCereal: ['grain'],
   bean: ['bean', 'soy'],
 };
 

@@ -2,9 +2,10 @@ import { defineMembers, type FoodTable } from './foodDefinition';
 
 export const BAKERY = {
   bread: {
-    aliases: `toast, sourdough, ciabatta, focaccia, bloomer, boule, white loaf, sandwich loaf,
-      crusty loaf, farmhouse loaf, country loaf, granary, panini, crostini, bruschetta, sandwich,
-      pain de mie, damper, fougasse`,
+    aliases: `toast, sourdough, ciabatta, focaccia, bloomer, boule, loaf, granary, panini,
+      crostini, bruschetta, sandwich, pain de mie, damper, fougasse, pane, pain de campagne,
+      pugliese, barmbrack, bannock, farl, stottie, lefse, pan de sal, pandesal, shokupan,
+      zwieback, tartine, toastie, bread loaf`,
     contains: ['wheat'],
     mayContain: ['egg', 'milk', 'sesame', 'soy', 'yeast', 'barley'],
   },
@@ -15,7 +16,8 @@ export const BAKERY = {
     },
     buns: {
       aliases: `rolls, bread rolls, burger buns, hamburger buns, hot dog buns, hot dog rolls, bap,
-        hoagie, kaiser, bolillo, telera, bao, mantou, pav, English muffin, crumpet, teacake`,
+        hoagie, kaiser, bolillo, telera, bao, mantou, pav, English muffin, crumpet, teacake, barm,
+        sub roll, slider, semmel, dinner roll, potato roll`,
     },
     bagel: { aliases: 'bialy' },
     brioche: {
@@ -31,10 +33,14 @@ export const BAKERY = {
       mayContain: ['egg', 'milk', 'yeast'],
     },
     pitta: {
-      aliases: 'pita, pitta bread, pita bread, lavash, khobz, pide, manakish, piadina',
+      aliases: `pita, pitta bread, pita bread, lavash, khobz, pide, manakish, piadina, barbari,
+        sangak, taftan, laffa, markook, gözleme, msemen, lahmacun`,
       mayContain: ['sesame', 'yeast'],
     },
-    chapati: { aliases: 'chapatti, roti, puri, phulka', mayContain: ['milk'] },
+    chapati: {
+      aliases: 'chapatti, roti, puri, phulka, thepla, parotta, poori, papdi, khakhra',
+      mayContain: ['milk'],
+    },
   }),
   breadcrumbs: {
     aliases: 'bread crumbs, crumbs, rusk, pangrattato, breading, breaded, crumbed',
@@ -58,6 +64,10 @@ export const BAKERY = {
     aliases: 'corn bread, cornbread mix, corn muffin mix',
     contains: ['corn'],
     mayContain: ['wheat', 'milk', 'egg'],
+  },
+  ketoBread: {
+    aliases: 'low-carb bread, low-carb flour, keto flour, protein bread',
+    mayContain: ['wheat', 'egg', 'milk', 'almond', 'soy', 'lupin', 'seed', 'coconut'],
   },
   injera: { contains: ['teff'], mayContain: ['wheat', 'barley'] },
   dosa: {
@@ -83,7 +93,9 @@ export const BAKERY = {
   },
   glutenFreeBreadcrumbs: { name: 'gluten-free breadcrumbs', contains: ['glutenFreeBread'] },
   pastry: {
-    aliases: 'dough, crust, pie, tart, tartlet, pasty, empanada, samosa, turnover, strudel',
+    aliases: `dough, crust, pie, tart, tartlet, pasty, empanada, samosa, turnover, strudel,
+      galette, cobbler, mille-feuille, pithivier, pastel de nata, Pop-Tart, knish, wellington,
+      vanilla slice, custard slice, apple crisp`,
     contains: ['wheat'],
     mayContain: ['egg', 'milk', 'soy'],
   },
@@ -116,14 +128,18 @@ export const BAKERY = {
     contains: ['wheat'],
     mayContain: ['egg', 'milk'],
   },
+  waffle: { contains: ['wheat', 'egg', 'milk'], mayContain: ['soy', 'lupin'] },
   pancake: {
-    aliases: 'waffle, crêpe, blini, pikelet, hotcake',
+    aliases: 'crêpe, blini, pikelet, hotcake',
     contains: ['wheat', 'egg', 'milk'],
     mayContain: ['soy'],
   },
   cake: {
     aliases: `sponge, cupcake, muffin, madeleine, Madeira cake, Swiss roll, gâteau, genoise,
-      lamington, Twinkie, Jaffa cake`,
+      lamington, Twinkie, Jaffa cake, Battenberg, parkin, bundt, torte, Sachertorte, kugelhopf,
+      babka, savarin, canelé, blondie, whoopie pie, castella, tres leches, petit four,
+      lemon drizzle, lemon squares, red velvet, angel food, devil's food, Black Forest gateau,
+      banana loaf, banana bread`,
     contains: ['wheat', 'egg'],
     mayContain: ['milk', 'soy', 'treeNuts'],
   },
@@ -132,7 +148,8 @@ export const BAKERY = {
     cheesecake: { contains: ['creamCheese'] },
     tiramisu: { contains: ['mascarpone', 'coffee'] },
     fruitcake: {
-      aliases: 'panettone, pandoro, stollen, Christmas pudding, hot cross bun',
+      aliases: `panettone, pandoro, stollen, Christmas pudding, hot cross bun, fruit loaf,
+        tea loaf, fruit cake`,
       contains: ['driedFruit'],
     },
     spongeFingers: {
@@ -160,7 +177,9 @@ export const BAKERY = {
   biscuits: {
     aliases: `cookies, wafer, gingersnap, ginger snap, ginger nut, gingernut, gingerbread,
       Rich Tea, Nilla, ice cream cone, waffle cone, stroopwafel, Hobnob, snickerdoodle, pizzelle,
-      cannoli, tuile, feuilletine`,
+      cannoli, tuile, feuilletine, custard cream, bourbon biscuits, Jammie Dodger, Garibaldi,
+      Maria biscuits, Anzac, lebkuchen, sablé, langue de chat, alfajor, Fig Newton, Chips Ahoy,
+      brandy snap, rugelach, ginger thins, Thin Mints, almond thins, pepparkakor`,
     contains: ['wheat'],
     mayContain: ['egg', 'milk', 'soy'],
   },
@@ -172,7 +191,7 @@ export const BAKERY = {
     shortbread: { aliases: 'shortcake, petit beurre', contains: ['butter'] },
     oreo: {
       name: 'Oreo',
-      aliases: 'Oreo cookies, Oreo biscuits',
+      aliases: 'Oreo cookies, Oreo biscuits, chocolate sandwich cookies',
       contains: ['soy', 'cocoa'],
       mayContain: ['milk'],
     },
@@ -188,11 +207,15 @@ export const BAKERY = {
   }),
   crackers: {
     aliases: `saltine, Ritz, cream crackers, oyster crackers, water biscuits, breadstick,
-      grissini, Triscuit, Melba toast, taralli, Jatz`,
+      grissini, Triscuit, Melba toast, taralli, Jatz, Wheat Thins`,
     contains: ['wheat'],
     mayContain: ['milk', 'sesame', 'soy'],
   },
-  crispbread: { aliases: 'Ryvita', contains: ['rye'], mayContain: ['wheat', 'sesame', 'milk'] },
+  crispbread: {
+    aliases: 'crisp bread, Ryvita',
+    contains: ['rye'],
+    mayContain: ['wheat', 'sesame', 'milk'],
+  },
   oatcake: { contains: ['oats'], mayContain: ['wheat', 'milk'] },
   riceCrackers: {
     aliases: 'senbei, arare',

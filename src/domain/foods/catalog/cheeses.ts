@@ -1,16 +1,25 @@
 import { defineMembers, type FoodTable } from './foodDefinition';
 
 export const CHEESES = {
-  cheese: { aliases: 'queso, fromage, formaggio', contains: ['milk'] },
+  cheese: { aliases: 'queso, fromage, formaggio, cheese crumbles, cheesy', contains: ['milk'] },
   ...defineMembers('cheese', {
-    hardCheese: {},
+    hardCheese: {
+      aliases: `Sbrinz, Västerbotten, Roncal, Zamorano, Ossau-Iraty, Etorki, Fiore Sardo,
+        Castelmagno, Bitto, Ragusano, Canestrato, Berkswell, Sapsago, Reggianito, Parrano,
+        São Jorge`,
+    },
     meltingCheese: { aliases: 'pizza cheese, Mexican blend, Mexican cheese, Italian blend' },
     softCheese: {},
     blueCheese: {
       aliases: `Stilton, Gorgonzola, Roquefort, Dolcelatte, Danish blue, bleu, bleu cheese,
-        Cambozola, Cabrales, Saint Agur, Fourme d'Ambert, Cashel Blue, Shropshire Blue`,
+        Cambozola, Cabrales, Saint Agur, Fourme d'Ambert, Cashel Blue, Shropshire Blue,
+        Bleu d'Auvergne, Fourme, Bresse Bleu, Valdeón, Maytag, Danablu, Castello, Stichelton,
+        Picón, Montagnolo, blue cheese crumbles`,
     },
-    feta: { aliases: 'feta cheese, fetta, salad cheese, sirene, bryndza' },
+    feta: {
+      aliases: `feta cheese, fetta, salad cheese, sirene, bryndza, feta crumbles,
+        feta cheese crumbles`,
+    },
     halloumi: { aliases: 'halloumi cheese, haloumi, saganaki, akkawi, nabulsi, queso panela' },
     paneer: { aliases: 'paneer cheese, panir, chenna, chhena' },
     cotija: { aliases: 'cotija cheese, queso fresco, queso blanco, queso añejo' },
@@ -35,7 +44,8 @@ export const CHEESES = {
     cheddar: {
       name: 'Cheddar',
       aliases: `Cheddar cheese, tasty cheese, Red Leicester, Double Gloucester, Wensleydale,
-        Cheshire, Lancashire, Caerphilly, Colby, Cantal, Mimolette, Cathedral City`,
+        Cheshire, Lancashire, Caerphilly, Colby, Cantal, Mimolette, Cathedral City, Salers,
+        Laguiole, Dubliner, Dunlop, Sage Derby, Cornish Yarg, Lincolnshire Poacher, longhorn`,
     },
     mozzarella: {
       aliases: `mozzarella cheese, buffalo mozzarella, bocconcini, burrata, fior di latte,
@@ -49,11 +59,15 @@ export const CHEESES = {
     swissCheese: {
       name: 'Swiss cheese',
       aliases: `Gruyère, Gruyère cheese, Emmental, Emmenthal, Emmentaler, Comté, Jarlsberg,
-        raclette, Appenzeller, Beaufort, Maasdam, Leerdammer, Swiss, Tomme, Morbier, Abondance`,
+        raclette, Appenzeller, Beaufort, Maasdam, Leerdammer, Swiss, Tomme, Morbier, Abondance,
+        Emmenthaler, Tête de Moine, Bergkäse, Etivaz, Herrgård, Grevé, Tome, Toma, Bethmale,
+        Fol Epi`,
     },
     gouda: {
       name: 'Gouda',
-      aliases: 'Gouda cheese, Edam, Havarti, Babybel, Tilsit, Port Salut, kashkaval',
+      aliases: `Gouda cheese, Edam, Havarti, Babybel, Tilsit, Port Salut, kashkaval, Saint-Paulin,
+        Esrom, Danbo, Samsø, Butterkäse, Tilsiter, Leyden, Beemster, Oka, Bel Paese, caciotta,
+        Tetilla, brunost, gjetost, Norvegia, Saint Albray, Chaumes`,
     },
     provolone: { aliases: 'provolone cheese, fontina, fontina cheese, caciocavallo' },
     americanCheese: {
@@ -64,17 +78,34 @@ export const CHEESES = {
   ...defineMembers('softCheese', {
     creamCheese: {
       aliases: `Philadelphia, Neufchâtel, Boursin, cheese spread, Dairylea, Laughing Cow,
-        cream cheese spread`,
+        cream cheese spread, Kiri, Saint Môret, schmear`,
     },
     mascarpone: { aliases: 'mascarpone cheese' },
-    ricotta: { aliases: 'ricotta cheese, requesón' },
-    cottageCheese: { aliases: "curd cheese, cheese curd, farmer's cheese, twarog" },
+    ricotta: {
+      aliases: 'ricotta cheese, requesón, brocciu, brousse, manouri, anthotyro, anari, urda',
+    },
+    cottageCheese: {
+      aliases: "curd cheese, cheese curd, farmer's cheese, twarog, tvorog, faisselle",
+    },
     quark: { aliases: 'fromage frais, fromage blanc, Petits Filous, petit suisse' },
-    goatCheese: { name: "goat's cheese", aliases: 'chèvre, crottin', contains: ['goatMilk'] },
+    goatCheese: {
+      name: "goat's cheese",
+      aliases: `chèvre, crottin, Chabichou, Valençay, Sainte-Maure, Selles-sur-Cher, Rocamadour,
+        Picodon, Pélardon, Cabécou, Banon, bûcheron, caprino, Garrotxa, Humboldt Fog, Pouligny,
+        Chavignol, Chevrotin, Rigotte, goat cheese crumbles, goat log, soft goat`,
+      contains: ['goatMilk'],
+    },
     brie: {
       name: 'Brie',
       aliases: `Brie cheese, Camembert, Taleggio, Reblochon, Époisses, Vacherin, Limburger,
-        stracchino, robiola, Chaource, Coulommiers, Saint-Nectaire, Maroilles`,
+        stracchino, robiola, Chaource, Coulommiers, Saint-Nectaire, Maroilles, Langres, Livarot,
+        Pont-l'Évêque, Mont d'Or, Brillat-Savarin, Saint-Marcellin, Saint-Félicien, Saint-André,
+        Explorateur, Boursault, cancoillotte, Soumaintrain, Stinking Bishop, Tunworth, crescenza,
+        squacquerone, tomino, Torta del Casar, Harzer, Herve, Caprice des Dieux`,
     },
   }),
+  veganCheese: {
+    aliases: "Violife, Daiya, Sheese, cheeze, Miyoko's, Kite Hill, Tofutti",
+    mayContain: ['milk', 'soy', 'treeNuts', 'oats', 'coconut', 'pea'],
+  },
 } as const satisfies FoodTable;

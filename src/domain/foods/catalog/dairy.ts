@@ -3,8 +3,7 @@ import { defineMembers, type FoodTable } from './foodDefinition';
 export const DAIRY = {
   milk: {
     aliases: `dairy, cow's milk, milk solids, whole milk, skimmed milk, skim milk,
-      semi-skimmed milk, full-cream milk, regular milk, normal milk, dairy milk, fresh milk,
-      leche, doodh, lait`,
+      semi-skimmed milk, full-cream milk, dairy milk`,
   },
   ...defineMembers('milk', {
     whey: {
@@ -12,16 +11,19 @@ export const DAIRY = {
     },
     casein: { aliases: 'caseinate, sodium caseinate, calcium caseinate, Recaldent' },
     lactose: { aliases: 'milk sugar' },
-    goatMilk: { name: "goat's milk" },
+    goatMilk: { name: "goat's milk", aliases: 'goatmilk' },
     sheepMilk: { name: "sheep's milk", aliases: "ewe's milk" },
     buffaloMilk: {},
   }),
   butter: {
-    aliases: `butterfat, butter oil, butteroil, milk fat, milkfat, sweet cream butter,
-      regular butter, beurre, beurre noisette, makhan, Lurpak, Kerrygold`,
+    aliases: `butterfat, butter oil, butteroil, milk fat, milkfat, sweet cream butter, beurre,
+      beurre noisette, makhan, Lurpak, Kerrygold, buttered, buttering, Land O Lakes butter, Plugra`,
     contains: ['milk'],
   },
-  ghee: { aliases: 'clarified butter, smen, niter kibbeh, samneh', contains: ['milk'] },
+  ghee: {
+    aliases: 'clarified butter, smen, niter kibbeh, samneh, dairy-free ghee',
+    contains: ['milk'],
+  },
   buttermilk: { aliases: 'butter milk, soured milk, chaas, amasi', contains: ['milk'] },
   milkPowder: {
     aliases: `powdered milk, dried milk, dry milk, dry milk powder, skimmed milk powder,
@@ -49,8 +51,8 @@ export const DAIRY = {
     cremeFraiche: { name: 'crème fraîche' },
   }),
   yogurt: {
-    aliases: `yoghurt, yogourt, yoghourt, curd, dahi, plain yogurt, regular yogurt,
-      natural yogurt, laban`,
+    aliases: `yoghurt, yogourt, yoghourt, curd, dahi, plain yogurt, natural yogurt, laban,
+      Yoplait, Chobani, Fage, Activia, Danone, viili, matsoni`,
     contains: ['milk'],
   },
   ...defineMembers('yogurt', {

@@ -3,7 +3,7 @@ import { defineMembers, type FoodTable } from './foodDefinition';
 export const EGGS = {
   egg: {
     aliases: `albumen, albumin, ovalbumin, lysozyme, E1105, ovomucoid, ovomucin, ovotransferrin,
-      ovovitellin, livetin, hen's egg, huevo, oeuf`,
+      ovovitellin, livetin, hen's egg`,
   },
   ...defineMembers('egg', {
     eggWhite: { aliases: 'Egg Beaters' },

@@ -10,13 +10,15 @@ export const GRAINS = {
     },
     rice: {
       aliases: `basmati, arborio, carnaroli, jasmine rice, paella rice, risotto rice, sushi rice,
-        poha, rice bran, cream of rice, bomba, rice cake, rice malt, koji, tteok, mochi`,
+        poha, rice bran, cream of rice, bomba, rice cake, rice malt, koji, tteok, mochi, baldo,
+        Calrose, Calasparra, vialone nano`,
     },
     corn: {
-      aliases: 'maize, sweetcorn, popcorn, hominy, corn on the cob, corncob, posole, corn nuts',
+      aliases: `maize, sweetcorn, popcorn, hominy, corn on the cob, corncob, posole, corn nuts,
+        niblets`,
     },
-    buckwheat: { aliases: 'kasha, buckwheat groats' },
-    quinoa: {},
+    buckwheat: { aliases: 'kasha, buckwheat groats, wholemeal buckwheat' },
+    quinoa: { aliases: 'quinoa milk' },
     millet: { aliases: 'ragi, bajra, fonio' },
     sorghum: { aliases: 'jowar' },
     amaranth: { aliases: 'amaranth flour, rajgira' },
@@ -25,24 +27,26 @@ export const GRAINS = {
   ...defineMembers('gluten', {
     wheat: {
       aliases: `durum, wholewheat, wheatgerm, wheat germ, wheat bran, wheat berries, wheatberry,
-        triticum, wheat gluten, vital wheat gluten, wheatgrass, wheaten`,
+        triticum, wheat gluten, vital wheat gluten, wheatgrass, wheaten, wheatflour, wheatmeal`,
     },
     barley: {
-      aliases: 'malt, malted, malt extract, barley malt, hordeum, barley flour, malt flour, tsampa',
+      aliases: `malt, malted, malt extract, barley malt, hordeum, barley flour, malt flour,
+        tsampa, barley milk, mugicha, orzo coffee`,
     },
     rye: { aliases: 'secale' },
     triticale: { contains: ['wheat', 'rye'] },
   }),
   ...defineMembers('wheat', {
-    spelt: { aliases: 'dinkel' },
+    spelt: { aliases: 'dinkel, spelt milk' },
     farro: { aliases: 'emmer, einkorn' },
     kamut: { aliases: 'khorasan' },
-    freekeh: { aliases: 'frikeh, farik' },
+    freekeh: { aliases: 'frikeh, farik, frik' },
   }),
-  flour: { aliases: 'wheat flour, wheatflour, farine', contains: ['wheat'] },
+  flour: { aliases: 'wheat flour, floured, flouring', contains: ['wheat'] },
   ...defineMembers('flour', {
     plainFlour: {
-      aliases: 'all-purpose flour, AP flour, white flour, regular flour, maida, Wondra',
+      aliases: `all-purpose flour, AP flour, white flour, maida, Wondra, plain flower,
+        all-purpose flower`,
     },
     selfRaisingFlour: { name: 'self-raising flour', aliases: 'self-rising flour, SR flour' },
     breadFlour: {
@@ -60,7 +64,10 @@ export const GRAINS = {
     aliases: 'semolina flour, semola, sooji, suji, rava, farina, cream of wheat',
     contains: ['wheat'],
   },
-  couscous: { aliases: 'cous cous, moghrabieh, maftoul, ptitim, fregola', contains: ['wheat'] },
+  couscous: {
+    aliases: 'cous cous, moghrabieh, maftoul, ptitim, fregola, kuskus',
+    contains: ['wheat'],
+  },
   bulgur: {
     aliases: 'bulgur wheat, bulghur, bulgar, burghul, dalia, tabbouleh, tabouli, kibbeh',
     contains: ['wheat'],
@@ -136,7 +143,7 @@ export const GRAINS = {
   },
   cornmeal: {
     aliases: `polenta, grits, corn meal, maize flour, masa, masa harina, masarepa, mealie meal,
-      arepa, corn semolina, maize semolina`,
+      arepa, corn semolina, maize semolina, masa flour, polenta flour`,
     contains: ['corn'],
   },
   buckwheatFlour: { contains: ['buckwheat'] },

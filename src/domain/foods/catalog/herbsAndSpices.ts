@@ -1,7 +1,11 @@
 import { defineMembers, type FoodTable } from './foodDefinition';
 
 export const HERBS_AND_SPICES = {
-  herb: { aliases: 'mixed herbs, Italian seasoning, herbes de Provence, fines herbes, herb mix' },
+  herb: {
+    aliases: `mixed herbs, Italian seasoning, herbes de Provence, fines herbes, herb mix,
+      bouquet garni, summer savory, winter savory, dried savory, hyssop, angelica, moringa,
+      pizza seasoning, pizza herbs`,
+  },
   ...defineMembers('herb', {
     basil: { aliases: 'tulsi' },
     parsley: {},
@@ -30,6 +34,7 @@ export const HERBS_AND_SPICES = {
   }),
   // A label must declare mustard and celery by name, but a recipe's "spices" can include them.
   spice: {
+    aliases: 'speculoos spice',
     possibleMembers: ['mustard', 'celery', 'chilli', 'paprika', 'coriander', 'fennel', 'fenugreek'],
   },
   ...defineMembers('spice', {
@@ -63,7 +68,7 @@ export const HERBS_AND_SPICES = {
     wattleseed: {},
   }),
   pepper: { mayContain: ['blackPepper', 'bellPepper'] },
-  mustard: { aliases: 'sinapis, senf, moutarde' },
+  mustard: { aliases: 'sinapis' },
   ...defineMembers('mustard', {
     mustardSeed: { aliases: 'rai, sarson' },
     mustardGreens: { aliases: 'gai choy, mustard cress' },
@@ -154,4 +159,8 @@ export const HERBS_AND_SPICES = {
     mayContain: ['seaweed', 'orange', 'hemp', 'poppySeed'],
   },
   salt: { aliases: 'fleur de sel, Maldon, kala namak, sodium chloride' },
+  milkThistle: {},
+  butterflyPea: {},
+  mesquite: { aliases: 'mesquite flour' },
+  kolaNut: { aliases: 'cola nut' },
 } as const satisfies FoodTable;

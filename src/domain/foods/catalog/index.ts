@@ -1,6 +1,7 @@
 import { BAKERY } from './bakery';
 import { CHEESES } from './cheeses';
 import { DAIRY } from './dairy';
+import { DISHES } from './dishes';
 import { DRINKS } from './drinks';
 import { EGGS } from './eggs';
 import type { FoodDefinition } from './foodDefinition';
@@ -21,6 +22,7 @@ const FOODS = {
   ...BAKERY,
   ...CHEESES,
   ...DAIRY,
+  ...DISHES,
   ...DRINKS,
   ...EGGS,
   ...FRUIT,

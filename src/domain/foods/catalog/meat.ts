@@ -7,14 +7,14 @@ export const MEAT = {
   },
   ...defineMembers('meat', {
     redMeat: {},
-    poultry: { aliases: 'giblets, gizzard' },
+    poultry: { aliases: 'giblets, gizzard, ostrich, emu' },
   }),
   ...defineMembers('redMeat', {
     beef: {
       aliases: `steak, veal, brisket, sirloin, ribeye, rib eye, chuck, oxtail, ox, cow, calf,
         bovine, filet mignon, short ribs, topside, silverside, hamburger, hamburger meat, wagyu,
         pastrami, bresaola, tallow, porterhouse, T-bone, tri-tip, London broil, oyster blade,
-        carne asada, prime rib`,
+        carne asada, prime rib, Angus, onglet, bavette, picanha, entrecôte, chateaubriand, flanken`,
     },
     pork: {
       aliases: `pig, porcine, spareribs, spare ribs, baby back ribs, pork steak, boar, carnitas,
@@ -35,10 +35,13 @@ export const MEAT = {
     quail: {},
     gameBird: { aliases: 'pheasant, partridge, pigeon, squab, grouse, guinea fowl' },
   }),
-  bacon: { aliases: 'pancetta, lardons, guanciale, speck, lardo', contains: ['pork'] },
+  bacon: {
+    aliases: 'pancetta, lardons, guanciale, speck, lardo, bacon crumbles',
+    contains: ['pork'],
+  },
   ham: {
     aliases: `prosciutto, gammon, jamón, Parma ham, serrano ham, prosciutto di Parma, coppa,
-      capicola, tasso`,
+      capicola, tasso, head cheese`,
     contains: ['pork'],
   },
   lard: { aliases: 'manteca', contains: ['pork'] },
@@ -47,7 +50,8 @@ export const MEAT = {
   sausage: {
     aliases: `sausagemeat, chipolata, bratwurst, kielbasa, andouille, frankfurter, hot dog,
       hotdog, wiener, merguez, boerewors, bologna, luncheon meat, Spam, saveloy, lap cheong,
-      longaniza`,
+      longaniza, cotechino, luganega, Cumberland, knackwurst, weisswurst, cervelat, sucuk,
+      kabanos, cabanossi, banger, snag`,
     mayContain: ['pork', 'beef', 'wheat', 'sulphites', 'milk', 'soy', 'mustard', 'celery'],
   },
   salami: {
@@ -67,7 +71,8 @@ export const MEAT = {
     mayContain: ['pork', 'beef', 'oats', 'milk'],
   },
   meatballs: {
-    aliases: 'burger, beefburger, meatloaf, kofta, rissole',
+    aliases: `burger, beefburger, meatloaf, kofta, rissole, chicken patty, meat balls, meat loaf,
+      chicken balls, pork balls, beef balls`,
     contains: ['meat'],
     mayContain: ['wheat', 'egg', 'milk', 'soy', 'sulphites'],
   },
@@ -94,7 +99,11 @@ export const MEAT = {
     mayContain: ['egg', 'milk', 'gluten', 'mushroom'],
   },
   veggieBurger: {
-    aliases: 'veggie sausage, veggie mince, Beyond Meat, Beyond Burger, Impossible Burger, Tofurky',
-    mayContain: ['soy', 'wheat', 'pea', 'egg', 'milk', 'treeNuts'],
+    aliases: `veggie sausage, veggie mince, Beyond Meat, Beyond Burger, Impossible Burger,
+      Tofurky, veggie patty, vegetable patty, veggie crumbles, veggie balls, bean burger,
+      bean patty, veggie nuggets`,
+    mayContain: ['soy', 'lupin', 'wheat', 'pea', 'egg', 'milk', 'treeNuts'],
   },
+  vegetableSuet: { mayContain: ['wheat', 'sunflower', 'rice'] },
+  baconBits: { mayContain: ['pork', 'soy', 'wheat'] },
 } as const satisfies FoodTable;

@@ -27,23 +27,26 @@ export const PANTRY = {
   shortening: { aliases: 'vegetable shortening, Crisco, Trex, vanaspati', mayContain: ['soy'] },
   margarine: {
     aliases: `oleo, marg, buttery spread, baking spread, sunflower spread, olive oil spread,
-      vegetable spread, Stork, Flora, Nuttelex, Earth Balance`,
+      vegetable spread, Stork, Flora, Nuttelex, Earth Balance, I Can't Believe It's Not Butter,
+      Country Crock, Smart Balance, oil spread, low-fat spread, Vitalite, Bertolli spread`,
     mayContain: ['milk', 'soy', 'sunflower', 'rapeseed', 'coconut', 'pea'],
   },
   sugar: {
     aliases: `caster sugar, demerara, muscovado, turbinado, jaggery, piloncillo, rapadura,
-      sucanat, palm sugar, sucrose, fructose, sugarcane, sugar beet, beet sugar`,
+      sucanat, palm sugar, sucrose, sugarcane, sugar beet, beet sugar, panela, gur, rock candy,
+      trehalose, isomaltulose, oligofructose`,
   },
   icingSugar: {
     aliases: "powdered sugar, confectioners' sugar, icing mixture",
     mayContain: ['corn'],
   },
   syrup: { aliases: 'golden syrup, simple syrup, pancake syrup, treacle, molasses, blackstrap' },
+  fructose: {},
   mapleSyrup: { aliases: 'maple' },
   agave: { aliases: 'agave nectar, agave syrup' },
   cornSyrup: { aliases: 'Karo', contains: ['corn'] },
   glucose: { aliases: 'dextrose, maltodextrin, maltose, polydextrose', mayContain: ['corn'] },
-  honey: { aliases: 'manuka, honeycomb, royal jelly, bee pollen, propolis' },
+  honey: { aliases: 'manuka, honeycomb, royal jelly, bee pollen, propolis, creamed honey' },
   sweetener: {
     aliases: `stevia, erythritol, xylitol, sorbitol, maltitol, mannitol, isomalt, sucralose,
       aspartame, saccharin, acesulfame, allulose, monk fruit, monkfruit, steviol glycosides,
@@ -91,7 +94,10 @@ export const PANTRY = {
   soyLecithin: { aliases: 'soya lecithin', contains: ['soy'] },
   sunflowerLecithin: { contains: ['sunflower'] },
   rapeseedLecithin: { contains: ['rapeseed'] },
-  vegetableProtein: { aliases: 'HVP, plant protein', mayContain: ['soy', 'wheat', 'pea', 'corn'] },
+  vegetableProtein: {
+    aliases: 'HVP, plant protein',
+    mayContain: ['soy', 'lupin', 'wheat', 'pea', 'corn'],
+  },
   proteinPowder: { mayContain: ['milk', 'soy', 'egg', 'pea'] },
   lactitol: { aliases: 'E966, lactulose, galacto-oligosaccharides', mayContain: ['milk'] },
   cultures: {
@@ -118,4 +124,14 @@ export const PANTRY = {
       stearate, monostearate, DATEM`,
   },
   wax: { aliases: 'beeswax, carnauba, shellac' },
+  dairyFreeSpread: {
+    name: 'dairy-free spread',
+    aliases: 'dairy-free spread, dairy-free block',
+    mayContain: ['soy', 'treeNuts', 'oats', 'coconut', 'pea', 'sunflower', 'rapeseed'],
+  },
+  veganSpread: {
+    aliases: 'vegan spread, vegan block, plant-based spread, plant-based block, non-dairy spread',
+    contains: ['dairyFreeSpread'],
+    mayContain: ['milk'],
+  },
 } as const satisfies FoodTable;

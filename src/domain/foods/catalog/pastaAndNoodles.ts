@@ -5,7 +5,11 @@ export const PASTA_AND_NOODLES = {
     aliases: `farfalle, bow ties, bowtie, orecchiette, conchiglie, conchiglioni, ditalini, ditali,
       gemelli, cavatappi, cavatelli, campanelle, casarecce, trofie, paccheri, radiatori,
       strozzapreti, pastina, stelline, acini di pepe, mafalde, mafaldine, garganelli, rotelle,
-      lumache, anelli, cannelloni, manicotti, fideo, jumbo shells, tubetti, vermicelli`,
+      lumache, anelli, cannelloni, manicotti, fideo, jumbo shells, tubetti, vermicelli,
+      malloreddus, trenette, sedani, pipe rigate, cellentani, calamarata, busiate, corzetti,
+      maltagliati, pizzoccheri, quadrucci, gigli, farfalline, conchigliette, anellini, reginette,
+      scialatielli, stringozzi, passatelli, gnocchetti, seviyan, tarhana, trahana, mini shells,
+      small shells, medium shells`,
     contains: ['wheat'],
     mayContain: ['egg'],
   },
@@ -18,7 +22,7 @@ export const PASTA_AND_NOODLES = {
         taglierini`,
     },
     macaroni: { aliases: 'elbows, maccheroni, mac' },
-    penne: { aliases: 'ziti, mostaccioli' },
+    penne: { aliases: 'ziti, mostaccioli, pennette' },
     fusilli: { aliases: 'rotini, spirali' },
     rigatoni: { aliases: 'tortiglioni' },
     lasagneSheets: { aliases: 'lasagne, lasagna, lasagna sheets, lasagna noodles' },
@@ -33,14 +37,18 @@ export const PASTA_AND_NOODLES = {
   noodles: { contains: ['wheat'], mayContain: ['egg'] },
   ...defineMembers('noodles', {
     eggNoodles: {
-      aliases: 'lo mein, chow mein, Hokkien noodles, spaetzle, spätzle, lokshen',
+      aliases: `lo mein, chow mein, Hokkien noodles, spaetzle, spätzle, lokshen, wonton noodles,
+        pancit canton, yi mein, mee`,
       contains: ['egg'],
     },
     ramen: {
       aliases: 'ramen noodles, instant noodles, yakisoba, ramyun',
       mayContain: ['egg', 'soy'],
     },
-    udon: { aliases: 'udon noodles, somen, misua', mayContain: [] },
+    udon: {
+      aliases: 'udon noodles, somen, misua, kishimen, kalguksu, hiyamugi, lamian',
+      mayContain: [],
+    },
   }),
   soba: { aliases: 'soba noodles', contains: ['buckwheat', 'wheat'] },
   buckwheatNoodles: {

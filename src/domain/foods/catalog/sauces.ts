@@ -31,14 +31,17 @@ export const SAUCES = {
     aliases: 'gravy mix, Bisto, Gravox, demi-glace, jus',
     mayContain: ['wheat', 'milk', 'soy', 'celery', 'meat'],
   },
-  soup: { aliases: 'soup mix', mayContain: ['wheat', 'milk', 'soy', 'celery', 'onion'] },
+  soup: {
+    aliases: 'soup mix, minestrone, borscht, pho, mulligatawny, stew',
+    mayContain: ['wheat', 'milk', 'soy', 'celery', 'onion'],
+  },
   creamSoup: {
     aliases: 'condensed soup',
     contains: ['milk', 'wheat'],
     mayContain: ['soy', 'celery'],
   },
   ...defineMembers('creamSoup', {
-    creamOfMushroomSoup: { aliases: 'cream of mushroom', contains: ['mushroom'] },
+    creamOfMushroomSoup: { aliases: 'cream of mushroom, mushroom soup', contains: ['mushroom'] },
     creamOfChickenSoup: { aliases: 'cream of chicken', contains: ['chicken'] },
     creamOfCelerySoup: { aliases: 'cream of celery', contains: ['celery'] },
   }),
@@ -113,7 +116,7 @@ export const SAUCES = {
     mayContain: ['butter', 'soy'],
   },
   sambal: {
-    aliases: 'nam prik, nam prik pao, chilli jam',
+    aliases: 'nam prik, nam prik pao, chilli jam, Thai chili paste, Thai chilli paste',
     contains: ['chilli'],
     mayContain: ['prawn', 'fish'],
   },
@@ -195,7 +198,8 @@ export const SAUCES = {
     mayContain: ['wheat'],
   },
   gochujang: {
-    aliases: 'gochujang sauce',
+    aliases: `gochujang sauce, Korean chili paste, Korean chilli paste, Korean red pepper paste,
+      Korean hot pepper paste, Korean red chili paste, kochujang`,
     contains: ['soy', 'chilli'],
     mayContain: ['gluten', 'rice'],
   },
@@ -215,7 +219,7 @@ export const SAUCES = {
     mayContain: ['soy', 'wheat', 'pineapple', 'tomato', 'celery'],
   },
   dressing: {
-    aliases: 'salad dressing, dressing mix',
+    aliases: 'salad dressing, dressing mix, Catalina, Italian dressing, French dressing',
     mayContain: ['egg', 'milk', 'mustard', 'soy', 'sulphites'],
   },
   ...defineMembers('dressing', {
@@ -259,7 +263,7 @@ export const SAUCES = {
       mayContain: ['sulphites'],
     },
     balsamicVinegar: {
-      aliases: 'balsamic, balsamic glaze, balsamic reduction',
+      aliases: 'balsamic, balsamic glaze, balsamic reduction, cream of balsamic, balsamic cream',
       contains: ['grape'],
       mayContain: ['sulphites'],
     },
@@ -274,4 +278,14 @@ export const SAUCES = {
       mayContain: ['gluten'],
     },
   }),
+  beanPaste: { mayContain: ['soy', 'wheat', 'bean'] },
+  chilliOil: {
+    aliases: 'chili oil, chile oil',
+    contains: ['chilli'],
+    mayContain: ['sesame', 'soy', 'peanut', 'crustaceans'],
+  },
+  wokOil: {
+    aliases: 'stir-fry oil',
+    mayContain: ['sesame', 'peanut', 'soy', 'sunflower', 'garlic', 'ginger'],
+  },
 } as const satisfies FoodTable;

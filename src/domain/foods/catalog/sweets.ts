@@ -25,7 +25,7 @@ export const SWEETS = {
     ganache: { aliases: 'chocolate truffle', contains: ['cream'] },
     chocolateSauce: {
       aliases: `chocolate syrup, hot chocolate, drinking chocolate, hot chocolate mix, cocoa mix,
-        Nesquik`,
+        Nesquik, chocolate topping, hot cocoa, hot cocoa mix`,
     },
     chocolateSpread: { mayContain: ['milk', 'soy', 'hazelnut'] },
     chocolateBar: {
@@ -34,17 +34,17 @@ export const SWEETS = {
     },
     chocolateSweets: {
       aliases: `M&M's, M&M, Smarties, Rolo, Mars bar, Milky Way, Crunchie bar, Cadbury, Aero,
-        Milk Duds`,
+        Milk Duds, after dinner mints, After Eight, Andes mints, Junior Mints, chocolate buttons`,
       contains: ['milk'],
       mayContain: ['soy', 'peanut', 'treeNuts', 'gluten', 'egg'],
     },
     chocolateWafer: {
-      aliases: 'Kit Kat, KitKat, Twix, Tim Tam, Maltesers, Whoppers',
+      aliases: 'Kit Kat, KitKat, Twix, Tim Tam, Maltesers, Whoppers, chocolate fingers',
       contains: ['milk', 'wheat'],
       mayContain: ['soy', 'peanut', 'treeNuts', 'barley'],
     },
     peanutChocolate: {
-      aliases: "Snickers, Reese's, Butterfinger, Baby Ruth, peanut butter cup",
+      aliases: "Snickers, Reese's, Butterfinger, Baby Ruth, peanut butter cup, peanut butter chips",
       contains: ['milk', 'peanut'],
       mayContain: ['soy', 'egg', 'treeNuts'],
     },
@@ -65,7 +65,7 @@ export const SWEETS = {
     mayContain: ['soy'],
   },
   caramel: {
-    aliases: 'caramel sauce, butterscotch, butterscotch sauce, butterscotch chips',
+    aliases: 'caramel sauce, butterscotch, butterscotch sauce, butterscotch chips, caramel topping',
     contains: ['milk'],
     mayContain: ['soy'],
   },

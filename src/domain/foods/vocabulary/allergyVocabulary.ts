@@ -20,12 +20,17 @@ const FILLER_WORDS = `allergy, allergic, allergen, intolerance, intolerant, sens
   mild, moderate, severe, suspected, possible, possibly, maybe, no, not, but, except, free, avoid,
   trace, containing`;
 
+/** Listed so that they are not taken for misspelled foods. They stay unresolved. */
+const NON_FOOD_ALLERGENS = `pollen, birch, grass, ragweed, latex, dust, mite, mould, mold, cat, dog,
+  horse, dander, wasp, bee, sting, venom, penicillin, aspirin, sulfa, sulpha, nickel, histamine`;
+
 function getAllergyEntries(): VocabularyEntry[] {
   return [
     ...CONDITION_NAMES.map(([key, list]): VocabularyEntry => ({
       phrases: splitList(list),
       meaning: { type: 'food', key },
     })),
+    { phrases: splitList(NON_FOOD_ALLERGENS), meaning: { type: 'neutral' } },
     { phrases: splitList(FILLER_WORDS), meaning: { type: 'delimiter' } },
   ];
 }

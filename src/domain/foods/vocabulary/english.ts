@@ -11,7 +11,8 @@ const KEYWORDS: [KeywordType, string][] = [
   [
     'delimiter',
     `with, w/, plus, in, into, on, onto, over, for, from, to, then, but, if, such as, like, e.g., eg,
-    instead of, rather than, otherwise, contains, containing, including, except, unless, as`,
+    instead of, rather than, otherwise, contains, containing, including, except, unless, as, if not,
+    with or without`,
   ],
   ['freeSuffix', 'free'],
   ['freePrefix', 'free from, free of, does not contain'],
@@ -22,7 +23,8 @@ const KEYWORDS: [KeywordType, string][] = [
   [
     'product',
     `sauce, mix, mixture, dip, spread, filling, topping, marinade, glaze, coating, bar, base,
-    condiment, snack, dessert, treat, kit, shake, supplement`,
+    condiment, snack, dessert, treat, kit, shake, supplement, marinated, stuffed, coated, filled,
+    glazed, dressed, casserole`,
   ],
 ];
 
@@ -38,6 +40,9 @@ const FREE_FROM_WORDS: [string, FoodKey[]][] = [
   ['eggless, eggfree', ['egg']],
 ];
 
+const STANDARD_WORDS =
+  'regular, normal, ordinary, standard, conventional, real, fat, nonfat, lowfat';
+
 const IRREGULAR_PLURALS = new Map([
   ['leaves', 'leaf'],
   ['halves', 'half'],
@@ -46,6 +51,8 @@ const IRREGULAR_PLURALS = new Map([
 ]);
 
 const QUALIFIED_NAME_PATTERN = /^vegan |[ -]free /;
+/** The input is stemmed, so "-ly" is "li". */
+const DERIVATION_SUFFIX_PATTERN = /(?:ing|ed|est|li)$/;
 const SILENT_E_PATTERN = /(?:ch|sh|ss|x|o|i)e$/;
 
 /** Gives a singular and its plural one stem: "berry" and "berries" are both "berri". */
@@ -57,6 +64,14 @@ function stemEnglishWord(word: string): string {
   const lastLetter = stem[stem.length - 1];
   if (lastLetter === 'y') return `${stem.slice(0, -1)}i`;
   return lastLetter === 'e' && SILENT_E_PATTERN.test(stem) ? stem.slice(0, -1) : stem;
+}
+
+function getEnglishBaseForms(word: string): string[] {
+  const root = word.replace(DERIVATION_SUFFIX_PATTERN, '');
+  if (root === word || root.length < 3) return [];
+  const hasDoubledConsonant = root[root.length - 1] === root[root.length - 2];
+  const baseForms = [root, `${root}e`, ...(hasDoubledConsonant ? [root.slice(0, -1)] : [])];
+  return baseForms.map(stemEnglishWord);
 }
 
 function createFoodEntry(key: FoodKey): VocabularyEntry {
@@ -87,7 +102,9 @@ function getEnglishEntries(): VocabularyEntry[] {
 export const ENGLISH_VOCABULARY: Vocabulary = {
   getEntries: getEnglishEntries,
   stemWord: stemEnglishWord,
+  getBaseForms: getEnglishBaseForms,
   hasElision: false,
   hasCompoundWords: false,
   claimWords: ['dairy', 'gluten'].map(stemEnglishWord),
+  standardWords: splitList(STANDARD_WORDS).map(stemEnglishWord),
 };

@@ -4,40 +4,50 @@ const UNITS = `
   tblsp tb ts tablespoon tablespoonful dessertspoon dsp spoon spoonful pint pt quart qt gallon gal
   inch cm mm centimetre centimeter pinch dash splash drop drizzle dollop glug knob pat handful
   fistful bunch sprig stalk stem stick head bulb ear leaf slice piece pc pcs chunk cube wedge
-  strip sheet square block slab round ring ball log loaf lump scoop shot squeeze twist grind can
-  tin jar bottle box bag pack packet package pkg pkt sachet envelope pouch carton container tub
-  tube punnet portion serving batch quantity amount count ct dozen pair couple half quarter third
+  strip sheet square block slab round ring ball log lump scoop shot squeeze twist grind can tin
+  jar bottle box bag pack packet package pkg pkt sachet envelope pouch carton container tub tube
+  punnet portion serving batch quantity amount count ct dozen pair couple half quarter third
   eighth one two three four five six seven eight nine ten eleven twelve twenty x each ea per
   percent degree f part unit rasher link rack thumb length weight volume measure total ladle
-  cupful shaving sliver nest tablet capsule`;
+  cupful shaving sliver nest tablet capsule floz md cent diameter thickness width depth minimum
+  maximum max plenty remainder excess finger cylinder shred shard clump cluster tuft wheel brick
+  sleeve basket smidge touch dab hint mound layer row pk doz tblspn fifteen thirty hundred`;
 
 const PREPARATIONS = `
   chopped chop diced dice minced sliced grated shredded crushed ground cracked mashed pureed
   blended whisked beaten whipped sifted sieved melted softened cooled chilled frozen thawed
   defrosted warmed heated boiled boiling simmering steamed poached fried sauteed roasted roast
-  baked grilled broiled toasted charred seared smoked cured pickled fermented marinated brined
-  dried dehydrated rehydrated reconstituted soaked rinsed washed scrubbed cleaned drained
-  undrained strained squeezed pressed patted peeled unpeeled cored pitted stoned seeded deseeded
-  stemmed destemmed hulled husked shelled unshelled shucked podded trimmed halved quartered cubed
+  baked grilled broiled toasted charred seared smoked cured pickled fermented brined dried
+  dehydrated rehydrated reconstituted soaked rinsed washed scrubbed cleaned drained undrained
+  strained squeezed pressed patted peeled unpeeled cored pitted stoned seeded deseeded stemmed
+  destemmed hulled husked shelled unshelled shucked podded trimmed halved quartered cubed
   julienned julienne shaved torn broken crumbled flaked slivered blanched zested juiced separated
   divided reserved removed discarded packed heaped heaping level leveled levelled rounded spooned
   measured weighed cut split smashed bruised pounded flattened butterflied deveined debearded
   scaled gutted filleted boned deboned skinned pinboned cooked uncooked precooked parboiled
   prepared made bought canned tinned jarred bottled boxed packaged refrigerated dissolved diluted
-  mixed combined stirred tossed brushed dusted coated dipped sprinkled drizzled topped filled
-  stuffed rolled folded wrapped tied scored snipped picked segmented spiralized spiralised riced
-  milled pearled puffed popped sprouted caramelized caramelised browned candied crystallized
-  crystallised glazed salted unsalted sweetened unsweetened spiced seasoned unseasoned flavored
-  flavoured unflavored unflavoured bleached unbleached refined unrefined filtered distilled
-  granulated powdered condensed evaporated concentrated cultured pasteurized pasteurised
-  unpasteurized unpasteurised homogenised homogenized enriched fortified iodized iodised aged
-  matured ripened scrambled scalded braised stewed pulled corned creamed infused brewed steeped
-  preserved processed greased oiled reduced thinned thickened wilted scraped pared bashed blitzed
-  crisped iced sealed opened snapped tailed frenched spatchcocked rendered tempered bloomed
-  activated sorted wiped loosened lengthwise lengthways crosswise crossways diagonal diagonally
-  bias horizontally vertically finely roughly coarsely thinly thickly freshly lightly loosely
-  firmly tightly gently slightly fully partially thoroughly evenly barely well pre un de semi par
-  freeze sun air oven fire stone steel hand home store shop`;
+  mixed combined stirred tossed brushed dusted dipped sprinkled drizzled topped rolled folded
+  wrapped tied scored snipped picked segmented spiralized spiralised riced milled pearled puffed
+  popped sprouted caramelized caramelised browned candied crystallized crystallised salted
+  unsalted sweetened unsweetened spiced seasoned unseasoned flavored flavoured unflavored
+  unflavoured bleached unbleached refined unrefined filtered distilled granulated powdered
+  condensed evaporated concentrated cultured pasteurized pasteurised unpasteurized unpasteurised
+  homogenised homogenized enriched fortified iodized iodised aged matured ripened scrambled
+  scalded braised stewed pulled corned infused brewed steeped preserved processed greased oiled
+  reduced thinned thickened wilted scraped pared bashed blitzed crisped iced sealed opened snapped
+  tailed frenched spatchcocked rendered tempered bloomed activated sorted wiped loosened
+  lengthwise lengthways crosswise crossways diagonal diagonally bias horizontally vertically
+  finely roughly coarsely thinly thickly freshly lightly loosely firmly tightly gently slightly
+  fully partially thoroughly evenly barely well pre un de semi par freeze sun air oven fire stone
+  steel hand home store shop non chiffonade brunoise mash crush halve trim soften defrost pierce
+  slit prick scrape scrub wash clean sift blanch braise saute sear char wilt marinate moisten
+  sweeten lighten dissolve dilute thaw press push pull tear snip pick break crack open close seal
+  line turn flip lift lay arrange scatter baste coat dredge divide fill smash strain reduce reheat
+  refrigerate steam poach blitz process shape form flatten stretch tuck tie score separate attach
+  retain convert cultivate deribbed unbaked prebaked presifted unopened unskinned unroasted
+  untoasted unblanched unhulled unfiltered uncured uncut untrimmed uncovered vacuum evaporate
+  absorb incorporate bubble sizzle foam proof prove burn burnt scramble infuse steep brew temper
+  bloom oiling toasting stewing pickling salting juicing extruded purified deactivated rubbed`;
 
 const DESCRIPTIONS = `
   large lg lrg medium med small sm big little mini miniature tiny baby jumbo giant king extra xl
@@ -57,7 +67,15 @@ const DESCRIPTIONS = `
   leafy sparkling still carbonated fizzy mineral spring summer winter tap rotisserie deli
   wholegrain grade bite fashioned style type variety brand blend flavor flavour color colour gel
   double single triple pearl button roma fuji gala icy uht nonstick spreadable pourable squeezy
-  nice lovely juicy fruity sustainable sustainably sourced alcoholic unsulphured unsulfured`;
+  nice lovely juicy fruity sustainable sustainably sourced alcoholic unsulphured unsulfured larger
+  smaller bigger thicker thinner milder richer sweeter spicier hotter lighter darker higher longer
+  shorter finer softer firmer stronger better fewer micro flatleaf meaty fleshy fleshed woody oily
+  crumbly lumpy melty bubbly zesty robust rustic basic simple perfect delicious fragrant
+  aromatic translucent transparent opaque glossy frothy shallow slow individual bulk multi
+  moisture texture consistency combination version variation ocean river lake mountain globe
+  striped ruby amber blond blonde grey gray ridged rigate breakfast lunch dinner gourmet artisan
+  commercial culinary decaf decaffeinated caffeine cholesterol keto paleo gmo fairtrade
+  nonhydrogenated nature farm safe`;
 
 const ORIGINS = `
   italian french spanish greek english british irish scottish welsh cornish american mexican
@@ -65,7 +83,11 @@ const ORIGINS = `
   mediterranean european dutch german polish hungarian belgian danish swedish norwegian canadian
   australian hawaiian jamaican caribbean african ethiopian kashmiri sichuan szechuan calabrian
   sicilian tuscan himalayan atlantic pacific alaskan alaska madagascar ceylon california idaho
-  cajun creole southern western eastern middle country`;
+  cajun creole southern western eastern middle country swabian russian portuguese brazilian
+  peruvian chilean argentine cuban filipino malaysian indonesian taiwanese cantonese shanghai
+  bengali punjabi goan israeli egyptian tunisian nigerian icelandic nordic scandinavian austrian
+  bavarian basque provencal tahitian louisiana texas vermont maine florida virginia valencia
+  holland northern oriental uk usa eu italy france spain mexico china india`;
 
 const PARTS = `
   juice zest peel rind skin flesh pulp pith core pit kernel pod husk shell root top tip end heart
@@ -73,14 +95,18 @@ const PARTS = `
   thread strand ribbon matchstick baton disc disk coin moon curl cap cob breast thigh leg wing
   drumstick drumette fillet filet loin shoulder belly butt shank shin neck cheek hock knuckle rump
   flank skirt blade joint bone carcass tail claw tentacle body casing membrane eye center centre
-  side edge outer inner bottom dust nectar fibre fiber germ tiger patty`;
+  side edge outer inner bottom dust nectar fibre fiber germ tiger patty crown saddle tendril
+  wingette stamen scale fin beard gristle sinew scrap`;
 
 const EQUIPMENT = `
   pan skillet pot saucepan wok dish tray bowl plate platter board knife fork whisk spatula sieve
   strainer grater microplane peeler blender processor mixer mortar pestle mandoline thermometer
   grill griddle barbecue bbq broiler microwave fryer cooker steamer fridge refrigerator freezer
   foil parchment paper plastic film towel cheesecloth muslin twine string skewer toothpick liner
-  case mold mould ramekin glass mug wooden metal kitchen surface work spray springform rim cutter`;
+  case mold mould ramekin glass mug wooden metal kitchen surface work spray springform rim cutter
+  mandolin mill grinder sifter lid machine attachment paddle hook beater tong stove stovetop hob
+  burner flame charcoal counter pin scissors funnel jug pitcher shaker pressure electric gas mark
+  fan`;
 
 const INSTRUCTIONS = `
   serve served garnish garnishing garnished decorate decorating decoration taste need needed
@@ -93,7 +119,13 @@ const INSTRUCTIONS = `
   above step instruction direction method keep kept leave left save reserve remove discard drain
   rinse soak stir beat combine pour place put set aside bring brought let get find buy choose try
   want yield equal equivalent weighing depending choice preference liking minute min hour hr
-  second day overnight time season simmer chill cover fold toss transfer rest stand knead grate`;
+  second day overnight time season simmer chill cover fold toss transfer rest stand knead grate
+  according direct label list include follow increase decrease go take taken give allow continue
+  repeat return start begin stop check test ensure sure avoid prevent help look feel become eat
+  enjoy wish love wait run done known call sold found purchase linked option idea post video photo
+  ahead advance prior week month occasionally constantly frequently immediately completely
+  carefully meanwhile halfway especially extremely often typically supermarket market grocery
+  grocer online specialist delicatessen butcher fishmonger health aisle section`;
 
 const FUNCTION_WORDS = `
   a an the of at by up off out about approx approximately around almost very more most much many
@@ -102,7 +134,11 @@ const FUNCTION_WORDS = `
   i i'm i've my we our you your you'd you'll you're have has had will would should could may might
   do does don't doesn't can't which what whatever when while where how until before after once
   first next last together apart through between across against along down away again great ok
-  okay etc ie kind sort really quite usually maybe please di al au la en`;
+  okay etc ie kind sort really quite usually maybe please di al au la en under inside outside
+  beneath near within among every always never already now yet because since though although
+  however whether whichever whose who he she his her me us own none nothing something anything
+  everything thing way lot were being did won't isn't they're i'll i'd instead rather
+  widthways angle aka`;
 
 const LABEL_TERMS = `
   ingredient trace allergen allergy advice bold emulsifier stabiliser stabilizer thickener
@@ -111,7 +147,19 @@ const LABEL_TERMS = `
   modified hydrogenated hydrolysed hydrolyzed defatted demineralised anhydrous invert inverted
   permeate derived derivative product food calcium potassium magnesium ammonium iron zinc iodine
   ferrous disodium monocalcium tricalcium mononitrate hydrochloride ester beta smoke animal origin
-  b d k`;
+  b d k e ii iii nutrient carrier bulking sequestrant propellant antifoaming freshness protect
+  maintain atmosphere protective certified varying proportion reconstitute autolyzed autolysed
+  interesterified fractionated pregelatinised pregelatinized degermed expeller oleic textured
+  isolated deodorised deodorized alkali alkalized dicalcium dipotassium trisodium monosodium
+  hydrogen ferric copper manganese selenium palmitate nitrogen carbon dioxide microbial lactic
+  mono acidifier acidifying corrector soluble content based pdo pgi dop aop aluminium aluminum
+  dibasic tri citric amino elemental tbhq bht bha fd agriculture farming raised reared outdoor`;
+
+/** Makers of many kinds of food. A brand that implies one product is an alias in the catalog. */
+const MANUFACTURERS = `
+  tesco sainsbury's asda waitrose morrisons aldi lidl coles woolworths costco kirkland walmart
+  kroger kraft heinz mccormick schwartz masterfoods morton campbell's swanson progresso goya
+  hunt's libby's dole mutti cirio smucker's domino bush's`;
 
 /** Whitespace-separated words that name no food. */
 export const NEUTRAL_WORDS = [
@@ -124,6 +172,7 @@ export const NEUTRAL_WORDS = [
   INSTRUCTIONS,
   FUNCTION_WORDS,
   LABEL_TERMS,
+  MANUFACTURERS,
 ].join(' ');
 
 /** Comma-separated phrases that name no food, although a word in them can. */
@@ -138,4 +187,8 @@ export const NEUTRAL_PHRASES = `
   muffin tin, muffin pan, muffin case, muffin liner, cupcake case, cupcake liner, pie dish,
   pie plate, pie pan, tart tin, tart pan, cookie sheet, cookie cutter, pastry brush, pizza stone,
   butter knife, vegetable peeler, cheese grater, cocktail stick, al dente, dessert spoon,
-  soup spoon, coffee spoon, ice cold, Diamond Crystal`;
+  soup spoon, coffee spoon, ice cold, Diamond Crystal, free run, free roaming, cow's milk free,
+  not from concentrate, from concentrate, from Brazil, 1:1, 1 to 1, cup for cup,
+  measure for measure, New York, New Zealand, Trader Joe's, Bob's Red Mill, King Arthur,
+  Old El Paso, Lee Kum Kee, Blue Dragon, Del Monte, Dr Oetker, mix of, mixture of, non vegan,
+  non vegetarian, non gluten free, loaf tin, loaf pan, casserole dish`;

@@ -44,4 +44,8 @@ export interface Vocabulary extends WordRules {
   hasCompoundWords: boolean;
   /** Stemmed words that name an allergen in a claim but are not ingredients: "dairy". */
   claimWords: readonly string[];
+  /** Stemmed words that stand for the usual form of a food, as in "oat milk (or regular)". */
+  standardWords: readonly string[];
+  /** Returns the stems that a stemmed word can be derived from: "slicing" from "slice". */
+  getBaseForms: (word: string) => string[];
 }

@@ -1,0 +1,82 @@
+import type { Allergen } from '@/schemas/allergenKeys';
+
+import { FOOD_KEYS } from './catalog';
+import { FAMILIAR_FOOD_KEYS } from './catalog/familiarFoods';
+import { findWholeWords } from './findWholeWords';
+import { getFoodContents } from './foodContents';
+import {
+  getDescendantKeys,
+  getFoodAliases,
+  getFoodName,
+  isBaseFood,
+  isKindOf,
+  sortByFamiliarity,
+} from './foodGraph';
+import { resolveAllergen } from './resolveAllergen';
+import type { FoodKey, MatchReason } from './types';
+
+export interface AllergenDescription {
+  /** The catalog foods that the allergen resolves to. */
+  foodNames: string[];
+  /** Its members and synonyms: whey, casein. */
+  otherNames: string[];
+  /** Products that contain or may contain it, and whose names do not say so: pesto. */
+  hiddenSources: string[];
+  unresolvedTerms: string[];
+}
+
+const MAX_NAME_COUNT = 16;
+
+function findProductKeys(foodKeys: FoodKey[], reason: MatchReason): FoodKey[] {
+  return FOOD_KEYS.filter(
+    key =>
+      !isBaseFood(key) && foodKeys.some(foodKey => getFoodContents(key).get(foodKey) === reason)
+  );
+}
+
+/** Returns familiar products first, and within each half the definite sources first. */
+function getHiddenSourceKeys(foodKeys: FoodKey[]): FoodKey[] {
+  const reasons: MatchReason[] = ['ingredient', 'brandDependent'];
+  // Products with unnamed nuts are real sources of cashew, but jam is not a usual source of kiwi.
+  if (foodKeys.some(key => isKindOf(key, 'treeNuts') || isKindOf(key, 'seafood')))
+    reasons.push('generalTerm');
+
+  const keys = [
+    ...new Set(reasons.flatMap(reason => sortByFamiliarity(findProductKeys(foodKeys, reason)))),
+  ];
+  return [
+    ...keys.filter(key => FAMILIAR_FOOD_KEYS.includes(key)),
+    ...keys.filter(key => !FAMILIAR_FOOD_KEYS.includes(key)),
+  ];
+}
+
+/** Omits each name that includes an earlier one: "whole milk" adds nothing to "milk". */
+function selectDistinctNames(names: string[], knownNames: string[]): string[] {
+  const selectedNames: string[] = [];
+  for (const name of names) {
+    if (selectedNames.length === MAX_NAME_COUNT) break;
+    const isRedundant = [...knownNames, ...selectedNames].some(
+      knownName => findWholeWords(name, knownName).length > 0
+    );
+    if (!isRedundant) selectedNames.push(name);
+  }
+  return selectedNames;
+}
+
+/** Returns what the matcher looks for, most useful first. Names are cased as inside a sentence. */
+export function describeAllergen(allergen: Allergen): AllergenDescription {
+  const { foodKeys, unresolvedTerms } = resolveAllergen(allergen);
+  const foodNames = foodKeys.map(getFoodName);
+  const memberKeys = sortByFamiliarity(foodKeys.flatMap(getDescendantKeys));
+  const otherNames = [
+    ...memberKeys.map(getFoodName),
+    ...foodKeys.flatMap(getFoodAliases),
+    ...memberKeys.flatMap(key => getFoodAliases(key).slice(0, 1)),
+  ];
+  return {
+    foodNames,
+    otherNames: selectDistinctNames(otherNames, foodNames),
+    hiddenSources: selectDistinctNames(getHiddenSourceKeys(foodKeys).map(getFoodName), foodNames),
+    unresolvedTerms,
+  };
+}
