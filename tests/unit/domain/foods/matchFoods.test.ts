@@ -1,0 +1,214 @@
+import * as fc from 'fast-check';
+
+import { findCommonAllergens } from '@/domain/foods/findAllergenMatch';
+import { matchFoods } from '@/domain/foods/matchFoods';
+
+const getKeys = (text, options) => matchFoods(text, options).matches.map(match => match.key);
+const getAllergens = (text, options) => findCommonAllergens(matchFoods(text, options));
+const getSpanTexts = (text, spans) => spans.map(span => text.slice(span.start, span.end));
+
+describe('normalization', () => {
+  test.each([
+    ['uppercase', 'WALNUTS', 'walnut'],
+    ['a missing accent', 'gruyere', 'swissCheese'],
+    ['a combining accent', 'Gruye\u0300re', 'swissCheese'],
+    ['a hyphen', 'sour-cream', 'sourCream'],
+    ['an -ies plural', 'anchovies', 'anchovy'],
+    ['an -es plural', 'brioches', 'brioche'],
+    ['a zero-width space', 'pea\u200bnuts', 'peanut'],
+    ['a soft hyphen', 'sesa\u00adme', 'sesame'],
+    ['a non-breaking space', 'oat\u00a0milk', 'oatDrink'],
+    ['full-width letters', 'ｍｉｌｋ', 'milk'],
+    ['a curly apostrophe', 'goat’s milk', 'goatMilk'],
+    ['no space after a number', '3eggs', 'egg'],
+    ['a spaced E number', 'E 223', 'sulphites'],
+  ])('reads %s', (_, text, key) => {
+    expect(getKeys(text)).toEqual([key]);
+  });
+
+  test('returns spans into the original text', () => {
+    const text = '½ cup crème\u200b fraîche & 2 Eggs';
+
+    const spans = matchFoods(text).matches.map(match => match.span);
+
+    expect(getSpanTexts(text, spans)).toEqual(['crème\u200b fraîche', 'Eggs']);
+  });
+
+  test('keeps every span inside arbitrary text', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'binary' }), text => {
+        const { matches, unrecognizedSpans } = matchFoods(text);
+        const spans = [...matches.map(match => match.span), ...unrecognizedSpans];
+        return spans.every(({ start, end }) => start >= 0 && start <= end && end <= text.length);
+      }),
+      { seed: 1, numRuns: 500 }
+    );
+  });
+
+  test('finds a food at the end of a 100,000-character line', () => {
+    expect(getAllergens(`${'rice, '.repeat(16_666)}eggs`).contains).toEqual(['egg']);
+  });
+});
+
+describe('longest alias', () => {
+  test.each([
+    'coconut milk',
+    'butternut squash',
+    'cream of tartar',
+    'butter beans',
+    'water chestnuts',
+    'buckwheat flour',
+    'king oyster mushrooms',
+    'ginger beer',
+    'nutmeg',
+  ])('finds no common allergen in %s', text => {
+    expect(getAllergens(text)).toEqual({ contains: [], possible: [] });
+  });
+
+  test.each(['coconut, milk', 'coconut (milk)', 'coconut\nmilk', 'coconut - milk'])(
+    'does not join words across the punctuation in %j',
+    text => {
+      expect(getKeys(text)).toEqual(['coconut', 'milk']);
+    }
+  );
+});
+
+describe('graph', () => {
+  test.each([
+    ['soy sauce', ['gluten', 'soy'], []],
+    ['cashews', ['treeNuts'], []],
+    ['chicken stock', [], ['gluten', 'celery']],
+    ['penne', ['gluten'], ['egg']],
+    ['baguette', ['gluten'], []],
+    ['tuna salad', ['fish'], ['egg', 'soy', 'mustard', 'celery']],
+    ['pine nuts', [], ['treeNuts']],
+    ['chestnuts', [], ['treeNuts']],
+    ['shellfish', [], ['crustaceans', 'molluscs']],
+  ])('%s contains %j and may contain %j', (text, contains, possible) => {
+    expect(getAllergens(text)).toEqual({ contains, possible });
+  });
+});
+
+describe('alternatives', () => {
+  test.each([
+    ['oil (such as peanut)', 'peanut'],
+    ['vegan butter or butter', 'milk'],
+    ['whole or oat milk', 'milk'],
+    ['2% or almond milk', 'milk'],
+    ["cow's, oat or soy milk", 'milk'],
+    ['oat milk (or regular)', 'milk'],
+    ['plain or almond flour', 'gluten'],
+    ['regular or gluten-free pasta', 'gluten'],
+    ['gluten-free flour (or plain)', 'gluten'],
+    ['soy or fish sauce', 'gluten'],
+    ['butter or black beans', 'milk'],
+  ])('%s contains %s', (text, key) => {
+    expect(getAllergens(text).contains).toContain(key);
+  });
+
+  test('reports an ambiguous shared noun as possible', () => {
+    expect(getAllergens('whole or unsweetened soy milk')).toEqual({
+      contains: ['soy'],
+      possible: ['milk'],
+    });
+  });
+
+  test('replaces a food with the product that the shared noun makes of it', () => {
+    expect(getKeys('soy or oat milk')).toEqual(['soyDrink', 'oatDrink']);
+  });
+
+  test('does not join two complete alternatives', () => {
+    expect(getKeys('cream or cheese')).toEqual(['cream', 'cheese']);
+  });
+});
+
+describe('oats', () => {
+  test('are possible gluten in a recipe', () => {
+    expect(getAllergens('rolled oats')).toEqual({ contains: [], possible: ['gluten'] });
+  });
+
+  test('are gluten on a label', () => {
+    expect(getAllergens('oat flour', { source: 'label' }).contains).toEqual(['gluten']);
+  });
+
+  test.each(['gluten-free oats', 'oats (gluten free)'])('are not gluten on a label as %s', text => {
+    expect(getAllergens(text, { source: 'label' })).toEqual({ contains: [], possible: [] });
+  });
+});
+
+describe('recognition', () => {
+  test.each([
+    '2 large carrots, peeled and thinly sliced',
+    '1 x 400g tin tomatoes',
+    'oil, for oiling the tray',
+  ])('recognizes %s', text => {
+    expect(matchFoods(text).isRecognized).toBe(true);
+  });
+
+  test.each([
+    ['2 tbsp Frobnitz sauce', 'Frobnitz sauce'],
+    ['salt and zorblax', 'zorblax'],
+    ['4 tbsp garlic sauce', 'sauce'],
+    ['salt and red paste', 'paste'],
+    ['marinated chicken', 'marinated'],
+    ['rice and 花生', '花生'],
+    ['rice and 🥜', '🥜'],
+    ['1 cup Half Baked', '1 cup Half Baked'],
+    ['constructor', 'constructor'],
+  ])('marks the unknown part of %s', (text, expectedText) => {
+    const { isRecognized, unrecognizedSpans } = matchFoods(text);
+
+    expect(isRecognized).toBe(false);
+    expect(getSpanTexts(text, unrecognizedSpans)).toEqual([expectedText]);
+  });
+
+  test('does not recognize empty text', () => {
+    expect(matchFoods('').isRecognized).toBe(false);
+  });
+});
+
+describe('near misses', () => {
+  test.each([
+    ['mozarella', 'milk'],
+    ['mlik', 'milk'],
+    ['eggg', 'egg'],
+    ['pistacios', 'treeNuts'],
+    ['mayonaise', 'egg'],
+    ['wheatstarch', 'gluten'],
+    ['rabbitfish', 'fish'],
+  ])('%s is possible %s', (text, key) => {
+    expect(getAllergens(text).possible).toContain(key);
+  });
+
+  test('leave the line unrecognized', () => {
+    expect(matchFoods('mozarella').isRecognized).toBe(false);
+  });
+});
+
+describe('another vocabulary', () => {
+  const vocabulary = {
+    getEntries: () => [
+      { phrases: ['Milch'], meaning: { type: 'food', key: 'milk' } },
+      { phrases: ['Kokosmilch'], meaning: { type: 'food', key: 'coconutMilk' } },
+      { phrases: ['amande'], meaning: { type: 'food', key: 'almond' } },
+    ],
+    stemWord: word => word,
+    getBaseForms: () => [],
+    hasElision: true,
+    hasCompoundWords: true,
+    claimWords: [],
+    standardWords: [],
+  };
+
+  test('finds a definite food inside a compound word', () => {
+    expect(getAllergens('Vollmilchpulver', { vocabulary }).contains).toEqual(['milk']);
+  });
+
+  test('takes the longest name inside a compound word', () => {
+    expect(getKeys('Kokosmilchpulver', { vocabulary })).toEqual(['coconutMilk']);
+  });
+
+  test('splits an elided article from its noun', () => {
+    expect(getKeys("d'amande", { vocabulary })).toEqual(['almond']);
+  });
+});

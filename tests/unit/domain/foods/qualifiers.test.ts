@@ -1,0 +1,103 @@
+import { findCommonAllergens } from '@/domain/foods/findAllergenMatch';
+import { matchFoods } from '@/domain/foods/matchFoods';
+
+function getLevel(text, key) {
+  const { contains, possible } = findCommonAllergens(matchFoods(text));
+  if (contains.includes(key)) return 'contains';
+  return possible.includes(key) ? 'possible' : 'none';
+}
+
+test.each([
+  ['dairy-free butter', 'milk'],
+  ['egg free mayonnaise', 'egg'],
+  ['GF plain flour', 'gluten'],
+  ['gluten-free soy sauce', 'gluten'],
+  ['egg- and dairy-free cake', 'egg'],
+  ['gluten and dairy free biscuits', 'gluten'],
+  ['nut-free, dairy-free pesto', 'treeNuts'],
+  ['milk (dairy-free)', 'milk'],
+])('the claim in %s clears %s', (text, key) => {
+  expect(getLevel(text, key)).toBe('none');
+});
+
+test.each([
+  ['gluten-free soy sauce', 'soy'],
+  ['lactose-free milk', 'milk'],
+  ['sugar-free yogurt', 'milk'],
+  ['nut-free peanut butter', 'peanut'],
+  ['vegetarian Parmesan', 'milk'],
+])('the qualifier in %s does not apply to %s', (text, key) => {
+  expect(getLevel(text, key)).toBe('contains');
+});
+
+test.each(['ghee', 'dairy-free ghee', "goat's milk", 'animal-free whey', "cow's milk free cheese"])(
+  '%s is milk',
+  text => {
+    expect(getLevel(text, 'milk')).toBe('contains');
+  }
+);
+
+test.each([
+  ['gluten-free wheat starch', 'gluten'],
+  ['gluten-free whole wheat flour', 'gluten'],
+  ['nut-free almond butter', 'treeNuts'],
+  ['dairy-free whey', 'milk'],
+  ['vegan casein', 'milk'],
+])('the qualifier in %s does not clear a named source of %s', (text, key) => {
+  expect(getLevel(text, key)).toBe('contains');
+});
+
+test.each([
+  ['dairy-free chocolate, butter', 'milk'],
+  ['dairy-free yogurt with cream', 'milk'],
+  ['dairy-free chocolate200ml milk', 'milk'],
+  ['eggs and dairy-free milk', 'egg'],
+  ['pasta (gluten-free if needed)', 'gluten'],
+  ['butter (or dairy-free)', 'milk'],
+  ['dairy-free or whole milk', 'milk'],
+  ['not gluten-free flour', 'gluten'],
+  ['non-vegan butter', 'milk'],
+])('the qualifier in %s does not reach the %s', (text, key) => {
+  expect(getLevel(text, key)).toBe('contains');
+});
+
+test.each([
+  ['vegan butter', 'milk'],
+  ['non-dairy creamer', 'milk'],
+  ['plant-based mayonnaise', 'egg'],
+  ['vegan tuna', 'fish'],
+  ['egg substitute', 'egg'],
+  ['vegan or dairy-free butter', 'milk'],
+  ['wheat-free bread', 'gluten'],
+])('%s lowers %s to possible', (text, key) => {
+  expect(getLevel(text, key)).toBe('possible');
+});
+
+test.each(['soy', 'treeNuts', 'oats', 'coconut', 'pea'])(
+  'an unnamed imitation may contain %s',
+  key => {
+    expect(matchFoods('vegan cheese').matches[0].contents.get(key)).toBe('imitation');
+  }
+);
+
+test.each([
+  ['an egg-sized piece of ginger', 'egg'],
+  ['ginger, the size of a walnut', 'treeNuts'],
+  ['rice (no butter)', 'milk'],
+  ['rice, free from milk, egg and soy', 'egg'],
+])('%s mentions %s but does not contain it', (text, key) => {
+  expect(getLevel(text, key)).toBe('none');
+});
+
+test.each([
+  ['2 eggs free range', 'egg'],
+  ['2 eggs size M', 'egg'],
+  ['2 eggs- size large', 'egg'],
+  ['2 no eggs', 'egg'],
+  ['no-boil lasagna', 'gluten'],
+  ['rice, with or without butter', 'milk'],
+  ['oil if not butter', 'milk'],
+  ['Free from gluten, milk, sugar', 'milk'],
+])('%s only resembles a claim about %s', (text, key) => {
+  expect(getLevel(text, key)).toBe('contains');
+});
