@@ -59,7 +59,9 @@ function getBracketedQualifiers(
   return isClaim ? getDanglingQualifiers(phrase) : NO_QUALIFIERS;
 }
 
-/** Returns true when a word of `term` is a member of `groupKey`, as in "gluten-free wheat starch". */
+/**
+ * Returns true when a word of `term` is a member of `groupKey`, as in "gluten-free wheat starch".
+ */
 function hasNamedMember(term: Term, groupKey: FoodKey, index: VocabularyIndex): boolean {
   if (IMITATED_BY_NAME_KEYS.includes(groupKey)) return false;
   return [term.value, ...term.value.split(' ')].some(value => {

@@ -80,7 +80,9 @@ function readNounBefore(
   return key && { key, isCertain: !hasType(modifier, 'food') };
 }
 
-/** Returns the foods that alternatives name by sharing a noun, keyed by the term without the noun. */
+/**
+ * Returns the foods that alternatives name by sharing a noun, keyed by the term without the noun.
+ */
 export function findImpliedFoods(phrases: Phrase[], context: Context): Map<Term, ImpliedFood> {
   const impliedFoods = new Map<Term, ImpliedFood>();
   if (!phrases.some(phrase => phrase.delimiterType === 'or')) return impliedFoods;

@@ -92,7 +92,9 @@ function getFoodKey(name: string, index: VocabularyIndex): FoodKey | null {
   return meaning?.type === 'food' ? meaning.key : null;
 }
 
-/** Returns the foods named inside the compound `word`, taking the longest known word at each letter. */
+/**
+ * Returns the foods named inside the compound `word`, taking the longest known word at each letter.
+ */
 export function findEmbeddedKeys(word: string, index: VocabularyIndex): FoodKey[] {
   if (word.length > MAX_WORD_LENGTH) return [];
   const keys: FoodKey[] = [];

@@ -4,6 +4,7 @@ import { findAffixKeys, findEmbeddedKeys, findNearMissKeys } from './findSimilar
 import { findTerms, type Term } from './findTerms';
 import { getFoodContents, getQualifiedContents } from './foodContents';
 import { memoize } from './memoize';
+import { repairTokens } from './repairTokens';
 import { resolveClaims } from './resolveClaims';
 import { splitPhrases, type Phrase } from './splitPhrases';
 import { tokenizeText } from './tokenizeText';
@@ -78,7 +79,10 @@ function createImpliedMatch(
     : { key, span: getSpan(term), certainty: 'implied', contents: getImpliedContents(key) };
 }
 
-/** In "soy or oat milk" the soy drink stands for the soy, but "butter or black beans" keeps its butter. */
+/**
+ * In "soy or oat milk" the soy drink stands for the soy, but "butter or black beans" keeps its
+ * butter.
+ */
 function isCoveredBy(key: FoodKey, impliedFood: ImpliedFood | undefined): boolean {
   if (!impliedFood?.isCertain) return false;
   return getFoodContents(impliedFood.key).get(key) === 'ingredient';
@@ -108,7 +112,8 @@ function findUnrecognizedSpans(phrase: Phrase): TextSpan[] {
 export function matchFoods(text: string, options: MatchOptions = {}): TextAnalysis {
   const { source = 'recipe', vocabulary = ENGLISH_VOCABULARY } = options;
   const index = getVocabularyIndex(vocabulary);
-  const terms = findTerms(tokenizeText(text, vocabulary), vocabulary);
+  const tokens = repairTokens(tokenizeText(text, vocabulary), text, vocabulary);
+  const terms = findTerms(tokens, vocabulary);
   const phrases = splitPhrases(resolveClaims(terms, text, vocabulary));
   const qualifiersByTerm = assignQualifiers(phrases, index);
   const impliedFoods = findImpliedFoods(phrases, { text, vocabulary, qualifiersByTerm });

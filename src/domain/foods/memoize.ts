@@ -1,4 +1,6 @@
-/** Caches `compute` by its argument. The cache is unbounded, so the set of arguments must be small. */
+/**
+ * Caches `compute` by its argument. The cache is unbounded, so the set of arguments must be small.
+ */
 export function memoize<Key, Value extends object>(
   compute: (key: Key) => Value
 ): (key: Key) => Value {

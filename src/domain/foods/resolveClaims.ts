@@ -23,7 +23,9 @@ function isListSeparator(term: Term | undefined): boolean {
   return hasType(term, 'and') || hasType(term, 'or') || hasType(term, 'comma');
 }
 
-/** Reads "dairy-free" and "egg- and dairy-free", but leaves the eggs in "eggs and dairy-free milk". */
+/**
+ * Reads "dairy-free" and "egg- and dairy-free", but leaves the eggs in "eggs and dairy-free milk".
+ */
 function readFreeSuffix(
   terms: Term[],
   suffixIndex: number,
@@ -64,7 +66,9 @@ function readFreePrefix(terms: Term[], prefixIndex: number): Replacements {
   return replacements;
 }
 
-/** Reads "no soy". In "no egg noodles" the negation may apply to one word only, so it is ignored. */
+/**
+ * Reads "no soy". In "no egg noodles" the negation may apply to one word only, so it is ignored.
+ */
 function readNegation(terms: Term[], negationIndex: number): Replacements {
   const term = terms[negationIndex + 1];
   const key = getClaimKey(term);
@@ -115,7 +119,9 @@ function readClaim(
   }
 }
 
-/** Turns each food that is mentioned but is not an ingredient into a qualifier or a neutral term. */
+/**
+ * Turns each food that is mentioned but is not an ingredient into a qualifier or a neutral term.
+ */
 export function resolveClaims(terms: Term[], text: string, vocabulary: Vocabulary): Term[] {
   const replacements: Replacements = new Map();
   for (let index = 0; index < terms.length; index++) {

@@ -15,7 +15,9 @@ export interface CommonAllergens {
   possible: CommonAllergenKey[];
 }
 
-/** A member shares the reason of an uncertain group: vegan cheese is an imitation for cashew too. */
+/**
+ * A member shares the reason of an uncertain group: vegan cheese is an imitation for cashew too.
+ */
 function getContentReason(contents: FoodContents, key: FoodKey): MatchReason | undefined {
   const reason = contents.get(key);
   if (reason !== 'generalTerm') return reason;
@@ -25,7 +27,9 @@ function getContentReason(contents: FoodContents, key: FoodKey): MatchReason | u
   return groupReason === 'imitation' || groupReason === 'brandDependent' ? groupReason : reason;
 }
 
-/** Returns the strongest reason why `contents` matches `allergen`, or undefined when it does not. */
+/**
+ * Returns the strongest reason why `contents` matches `allergen`, or undefined when it does not.
+ */
 export function getMatchReason(
   contents: FoodContents,
   allergen: ResolvedAllergen
@@ -44,7 +48,9 @@ export function getMatchReason(
   return hasRelative ? 'closeRelative' : undefined;
 }
 
-/** Returns true when any of `foodKeys` contains, may contain or is a close relative of `allergen`. */
+/**
+ * Returns true when any of `foodKeys` contains, may contain or is a close relative of `allergen`.
+ */
 export function canContainAllergen(foodKeys: readonly FoodKey[], allergen: Allergen): boolean {
   const resolved = resolveAllergen(allergen);
   return foodKeys.some(

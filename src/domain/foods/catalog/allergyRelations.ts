@@ -1,6 +1,8 @@
 import type { FoodKey } from '.';
 
-/** These foods and their members are things that a child can be allergic to. The rest are products. */
+/**
+ * These foods and their members are things that a child can be allergic to. The rest are products.
+ */
 export const BASE_FOOD_GROUP_KEYS: readonly FoodKey[] = [
   'milk',
   'egg',

@@ -17,7 +17,7 @@ export const BAKERY = {
     buns: {
       aliases: `rolls, bread rolls, burger buns, hamburger buns, hot dog buns, hot dog rolls, bap,
         hoagie, kaiser, bolillo, telera, bao, mantou, pav, English muffin, crumpet, teacake, barm,
-        sub roll, slider, semmel, dinner roll, potato roll`,
+        sub roll, slider, semmel, dinner roll`,
     },
     bagel: { aliases: 'bialy' },
     brioche: {
@@ -95,7 +95,7 @@ export const BAKERY = {
   pastry: {
     aliases: `dough, crust, pie, tart, tartlet, pasty, empanada, samosa, turnover, strudel,
       galette, cobbler, mille-feuille, pithivier, pastel de nata, Pop-Tart, knish, wellington,
-      vanilla slice, custard slice, apple crisp`,
+      vanilla slice, custard slice`,
     contains: ['wheat'],
     mayContain: ['egg', 'milk', 'soy'],
   },
@@ -137,9 +137,8 @@ export const BAKERY = {
   cake: {
     aliases: `sponge, cupcake, muffin, madeleine, Madeira cake, Swiss roll, gâteau, genoise,
       lamington, Twinkie, Jaffa cake, Battenberg, parkin, bundt, torte, Sachertorte, kugelhopf,
-      babka, savarin, canelé, blondie, whoopie pie, castella, tres leches, petit four,
-      lemon drizzle, lemon squares, red velvet, angel food, devil's food, Black Forest gateau,
-      banana loaf, banana bread`,
+      babka, savarin, canelé, blondie, whoopie pie, castella, tres leches, petit four, red velvet,
+      angel food, devil's food, Black Forest gateau`,
     contains: ['wheat', 'egg'],
     mayContain: ['milk', 'soy', 'treeNuts'],
   },
@@ -175,11 +174,10 @@ export const BAKERY = {
     mayContain: ['butter', 'oats', 'treeNuts'],
   },
   biscuits: {
-    aliases: `cookies, wafer, gingersnap, ginger snap, ginger nut, gingernut, gingerbread,
-      Rich Tea, Nilla, ice cream cone, waffle cone, stroopwafel, Hobnob, snickerdoodle, pizzelle,
-      cannoli, tuile, feuilletine, custard cream, bourbon biscuits, Jammie Dodger, Garibaldi,
-      Maria biscuits, Anzac, lebkuchen, sablé, langue de chat, alfajor, Fig Newton, Chips Ahoy,
-      brandy snap, rugelach, ginger thins, Thin Mints, almond thins, pepparkakor`,
+    aliases: `cookies, wafer, Rich Tea, Nilla, ice cream cone, waffle cone, stroopwafel, Hobnob,
+      snickerdoodle, pizzelle, cannoli, tuile, feuilletine, custard cream, bourbon biscuits,
+      Jammie Dodger, Garibaldi, Maria biscuits, Anzac, lebkuchen, sablé, langue de chat, alfajor,
+      Chips Ahoy, brandy snap, rugelach`,
     contains: ['wheat'],
     mayContain: ['egg', 'milk', 'soy'],
   },
@@ -196,9 +194,9 @@ export const BAKERY = {
       mayContain: ['milk'],
     },
     speculoos: {
-      aliases: 'Biscoff, Lotus Biscoff, speculaas, cookie butter, Biscoff spread',
-      contains: ['cinnamon'],
-      mayContain: ['soy', 'milk'],
+      aliases: 'Biscoff, Lotus Biscoff, speculaas, cookie butter, Biscoff spread, biscuit spread',
+      contains: ['cinnamon', 'soy'],
+      mayContain: ['milk'],
     },
     biscotti: {
       aliases: 'cantucci, cantuccini, florentine',
@@ -228,4 +226,19 @@ export const BAKERY = {
     mayContain: ['soy', 'celery'],
   },
   pretzel: { contains: ['wheat'] },
+  ...defineMembers('biscuits', {
+    gingerBiscuits: {
+      aliases: `gingersnap, ginger snap, ginger nut, gingernut, gingerbread, ginger thins,
+        pepparkakor`,
+      contains: ['ginger'],
+    },
+    figRoll: { aliases: 'Fig Newton', contains: ['fig'] },
+    almondThins: { contains: ['almond'] },
+  }),
+  ...defineMembers('cake', {
+    lemonDrizzle: { aliases: 'lemon squares', contains: ['lemon'] },
+  }),
+  ...defineMembers('crumble', {
+    appleCrisp: { contains: ['apple'] },
+  }),
 } as const satisfies FoodTable;

@@ -21,7 +21,7 @@ export const CHEESES = {
         feta cheese crumbles`,
     },
     halloumi: { aliases: 'halloumi cheese, haloumi, saganaki, akkawi, nabulsi, queso panela' },
-    paneer: { aliases: 'paneer cheese, panir, chenna, chhena' },
+    paneer: { aliases: 'paneer cheese, panir, chenna, chhena, panner' },
     cotija: { aliases: 'cotija cheese, queso fresco, queso blanco, queso añejo' },
   }),
   ...defineMembers('hardCheese', {
@@ -38,7 +38,9 @@ export const CHEESES = {
       mayContain: ['egg'],
     },
     asiago: { name: 'Asiago', aliases: 'Asiago cheese, Piave, Montasio' },
-    kefalotyri: { aliases: 'graviera, mizithra, kasseri, ricotta salata' },
+    kefalotyri: {
+      aliases: 'graviera, mizithra, kasseri, ricotta salata, kefalograviera, regato, ladotyri',
+    },
   }),
   ...defineMembers('meltingCheese', {
     cheddar: {

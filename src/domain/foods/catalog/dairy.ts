@@ -37,7 +37,10 @@ export const DAIRY = {
     contains: ['milk'],
     mayContain: ['soy', 'fish'],
   },
-  kefir: { aliases: 'lassi, ayran, doogh, Yakult, filmjolk', contains: ['milk'] },
+  kefir: {
+    aliases: 'lassi, ayran, doogh, Yakult, filmjolk, kephir, kumis, koumiss',
+    contains: ['milk'],
+  },
   cream: { aliases: 'malai, crème, panna', contains: ['milk'] },
   ...defineMembers('cream', {
     doubleCream: { aliases: 'heavy cream, whipping cream, heavy whipping cream, thickened cream' },
@@ -52,14 +55,14 @@ export const DAIRY = {
   }),
   yogurt: {
     aliases: `yoghurt, yogourt, yoghourt, curd, dahi, plain yogurt, natural yogurt, laban,
-      Yoplait, Chobani, Fage, Activia, Danone, viili, matsoni`,
+      Yoplait, Chobani, Fage, Activia, Danone, viili, matsoni, yogurt drink`,
     contains: ['milk'],
   },
   ...defineMembers('yogurt', {
     greekYogurt: {
       name: 'Greek yogurt',
       aliases: `Greek yoghurt, Greek-style yogurt, Greek-style yoghurt, skyr, labneh, labne,
-        hung curd`,
+        hung curd, labna, lebni`,
     },
   }),
   iceCream: {

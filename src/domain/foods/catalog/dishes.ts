@@ -47,7 +47,7 @@ export const DISHES = {
   orangeChicken: {
     aliases: "General Tso's",
     contains: ['chicken'],
-    mayContain: ['soySauce', 'egg', 'sesame', 'peanut', 'corn'],
+    mayContain: ['orange', 'soySauce', 'egg', 'sesame', 'peanut', 'corn'],
   },
   tandooriChicken: { aliases: 'chicken tikka', contains: ['chicken', 'yogurt', 'spice'] },
   friedOnions: {
@@ -62,7 +62,7 @@ export const DISHES = {
     mayContain: ['wheat', 'onion', 'spice'],
   },
   croquette: {
-    aliases: 'arancini, croqueta, corn dog, hush puppy',
+    aliases: 'arancini, croqueta',
     contains: ['wheat'],
     mayContain: ['egg', 'milk', 'potato'],
   },
@@ -143,4 +143,6 @@ export const DISHES = {
     contains: ['seaweed'],
     mayContain: ['sesame', 'soySauce'],
   },
+  cornDog: { contains: ['corn', 'wheat', 'sausage'], mayContain: ['egg', 'milk'] },
+  hushPuppy: { contains: ['corn', 'wheat'], mayContain: ['egg', 'milk', 'onion'] },
 } as const satisfies FoodTable;

@@ -1,6 +1,8 @@
 import type { FoodKey } from '.';
 
-/** Display order for lists of foods: those that parents meet most often, then the catalog's order. */
+/**
+ * Display order for lists of foods: those that parents meet most often, then the catalog's order.
+ */
 export const FAMILIAR_FOOD_KEYS: readonly FoodKey[] = [
   'milk',
   'egg',

@@ -25,7 +25,7 @@ export const FRUIT = {
     pomegranate: { aliases: 'pomegranate seeds, anardana, grenadine' },
     grape: {
       aliases: `grapeseed, grape seed, grape must, verjuice, verjus, champagne grapes, Concord,
-        Muscat grapes`,
+        Muscat grapes, grape seed flour`,
     },
     fig: {},
     date: { aliases: 'Medjool, Deglet Noor' },
@@ -96,7 +96,7 @@ export const FRUIT = {
   }),
   appleSauce: { aliases: 'applesauce, apple purée, apple butter', contains: ['apple'] },
   driedFruit: {
-    aliases: 'mixed fruit, candied fruit, banana chips, dried pear, dried papaya',
+    aliases: 'mixed fruit, candied fruit',
     contains: ['fruit'],
     mayContain: ['sulphites'],
   },
@@ -166,5 +166,21 @@ export const FRUIT = {
     aliases: 'lime juice concentrate',
     contains: ['lime'],
     mayContain: ['sulphites'],
+  },
+  coconutCheese: {
+    aliases: 'coconut soft cheese, coconut hard cheese, coconut-based cheese',
+    contains: ['coconut'],
+    mayContain: ['potato', 'corn', 'cassava', 'lentil', 'pea'],
+  },
+  // The same name is used for dairy ice cream with a coconut flavour.
+  coconutIceCream: {
+    aliases: 'coconut milk ice cream',
+    contains: ['coconut'],
+    mayContain: ['milk', 'pea'],
+  },
+  dairyFreeCoconutIceCream: {
+    name: 'dairy-free coconut ice cream',
+    contains: ['coconut'],
+    mayContain: ['pea'],
   },
 } as const satisfies FoodTable;

@@ -123,7 +123,7 @@ export const GRAINS = {
     mayContain: ['rapeseed', 'sunflower'],
   },
   oatCream: {
-    aliases: 'oat creamer, oat crème fraîche, oat fraîche',
+    aliases: 'oat creamer, oat crème fraîche, oat fraîche, oat whipping cream',
     contains: ['oats'],
     mayContain: ['rapeseed', 'sunflower'],
   },
@@ -164,5 +164,10 @@ export const GRAINS = {
   glutenFreeFlour: {
     name: 'gluten-free flour',
     mayContain: ['rice', 'corn', 'potato', 'cassava', 'buckwheat', 'sorghum', 'chickpea'],
+  },
+  oatIceCream: {
+    aliases: 'oat milk ice cream',
+    contains: ['oats'],
+    mayContain: ['coconut', 'rapeseed', 'sunflower', 'pea'],
   },
 } as const satisfies FoodTable;

@@ -93,7 +93,7 @@ export const HERBS_AND_SPICES = {
   },
   mustardOil: { contains: ['mustard'] },
   piccalilli: {
-    aliases: 'chow chow, kasundi, mostarda, achar, achaar, lime pickle, mango pickle, amba',
+    aliases: 'chow chow, kasundi, mostarda',
     contains: ['mustard', 'vegetable'],
     mayContain: ['wheat', 'sulphites'],
   },
@@ -163,4 +163,13 @@ export const HERBS_AND_SPICES = {
   butterflyPea: {},
   mesquite: { aliases: 'mesquite flour' },
   kolaNut: { aliases: 'cola nut' },
+  achar: {
+    aliases: 'achaar',
+    contains: ['mustard'],
+    mayContain: ['fruit', 'vegetable', 'spice', 'sesame', 'wheat'],
+  },
+  ...defineMembers('achar', {
+    limePickle: { contains: ['lime'] },
+    mangoPickle: { aliases: 'amba', contains: ['mango'] },
+  }),
 } as const satisfies FoodTable;

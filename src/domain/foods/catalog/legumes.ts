@@ -3,7 +3,9 @@ import { defineMembers, type FoodTable } from './foodDefinition';
 export const LEGUMES = {
   legume: { aliases: 'pulses' },
   ...defineMembers('legume', {
-    peanut: { aliases: 'groundnut, monkey nut, arachis, goober, beer nut, earthnut, peanut flour' },
+    peanut: {
+      aliases: 'groundnut, monkey nut, arachis, goober, beer nut, earthnut, peanut flour, pea nut',
+    },
     soy: {
       aliases: `soya, soybean, soy bean, soya bean, soyabean, glycine max, soja, soybean sprouts,
         soy bean sprouts`,
@@ -20,19 +22,22 @@ export const LEGUMES = {
     },
     lentil: { aliases: 'dal, dhal, daal, dahl, masoor, Puy' },
     bean: { aliases: 'bean flour' },
-    carob: { aliases: 'locust bean, locust bean gum, carob bean gum, E410, carob flour' },
+    carob: {
+      aliases: `locust bean, locust bean gum, carob bean gum, E410, carob flour, carob seed flour,
+        carob kernel flour, carob bean flour, locust bean flour`,
+    },
     fenugreek: { aliases: 'methi, kasuri methi, kasoori methi' },
     tamarind: { aliases: 'imli, tamarind sauce' },
-    guarGum: { aliases: 'guar, E412' },
+    guarGum: { aliases: 'guar, E412, guar flour, guar seed flour' },
     alfalfa: { aliases: 'alfalfa sprouts' },
   }),
   ...defineMembers('bean', {
     whiteBean: {
       aliases: `cannellini, cannellini bean, haricot, haricot bean, navy bean,
-        great northern bean, flageolet, great northern, Tarbais`,
+        great northern bean, flageolet, great northern, Tarbais, white bean flour, navy bean flour`,
     },
     kidneyBean: { aliases: 'rajma' },
-    blackBean: { aliases: 'turtle bean, frijoles' },
+    blackBean: { aliases: 'turtle bean, frijoles, black bean flour, black bean pasta' },
     pintoBean: { aliases: 'pinto, borlotti, borlotti bean, cranberry bean, refried beans' },
     butterBean: { aliases: 'butterbean, lima bean, gigantes' },
     greenBean: {
@@ -59,19 +64,18 @@ export const LEGUMES = {
   ...defineMembers('tofu', {
     silkenTofu: { aliases: 'soft tofu' },
   }),
-  edamame: { aliases: 'edamame beans, mukimame', contains: ['soy'] },
+  edamame: { aliases: 'edamame beans, mukimame, edamame pasta', contains: ['soy'] },
   tempeh: { contains: ['soy'], mayContain: ['gluten'] },
   miso: {
     aliases: `miso paste, shiro miso, doenjang, soybean paste, taucu, hatcho, cheonggukjang,
       awase, yellow bean paste, fermented bean paste, Korean bean paste, soy bean paste,
-      soya bean paste`,
+      soya bean paste, dwenjang, toenjang`,
     contains: ['soy'],
     mayContain: ['gluten', 'rice'],
   },
   soySauce: {
     aliases: `soya sauce, shoyu, light soy, dark soy, light soy sauce, dark soy sauce,
-      kecap manis, ketjap manis, Kikkoman, ganjang, honjozo, koikuchi, usukuchi, kecap asin, toyo,
-      mushroom soy`,
+      kecap manis, ketjap manis, Kikkoman, ganjang, honjozo, koikuchi, usukuchi, kecap asin, toyo`,
     contains: ['soy', 'wheat'],
   },
   tamari: { aliases: 'tamari sauce, tamari soy sauce', contains: ['soy'], mayContain: ['wheat'] },
@@ -87,7 +91,10 @@ export const LEGUMES = {
   soyFlour: { aliases: 'soya flour, kinako, soybean flour', contains: ['soy'] },
   soyDrink: { aliases: 'soy milk, soya milk, soymilk, soya drink', contains: ['soy'] },
   soyYogurt: { aliases: 'soya yogurt, soy yoghurt, soya yoghurt', contains: ['soy'] },
-  soyCream: { aliases: 'soya cream, soy creamer', contains: ['soy'] },
+  soyCream: {
+    aliases: 'soya cream, soy creamer, soya whipping cream, soy whipping cream',
+    contains: ['soy'],
+  },
   soyNutButter: { aliases: 'soy butter, WowButter, soy nut, soya nut', contains: ['soy'] },
   soyOil: { aliases: 'soybean oil, soya oil', contains: ['soy'] },
   peaDrink: { aliases: 'pea milk', contains: ['pea'], mayContain: ['sunflower'] },
@@ -115,4 +122,5 @@ export const LEGUMES = {
     contains: ['uradDal'],
     mayContain: ['lentil', 'chickpea', 'wheat'],
   },
+  soyIceCream: { aliases: 'soya ice cream', contains: ['soy'], mayContain: ['coconut'] },
 } as const satisfies FoodTable;

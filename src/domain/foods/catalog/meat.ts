@@ -71,13 +71,13 @@ export const MEAT = {
     mayContain: ['pork', 'beef', 'oats', 'milk'],
   },
   meatballs: {
-    aliases: `burger, beefburger, meatloaf, kofta, rissole, chicken patty, meat balls, meat loaf,
-      chicken balls, pork balls, beef balls`,
+    aliases: `burger, beefburger, meatloaf, kofta, rissole, meat balls, meat loaf, pork balls,
+      beef balls`,
     contains: ['meat'],
     mayContain: ['wheat', 'egg', 'milk', 'soy', 'sulphites'],
   },
   chickenNuggets: {
-    aliases: 'goujons, chicken Kiev, popcorn chicken',
+    aliases: 'goujons, chicken Kiev, popcorn chicken, chicken patty, chicken balls',
     contains: ['chicken', 'wheat'],
     mayContain: ['egg', 'milk', 'soy', 'celery'],
   },

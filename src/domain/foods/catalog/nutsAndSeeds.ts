@@ -1,7 +1,7 @@
 import { defineMembers, type FoodTable } from './foodDefinition';
 
 export const NUTS_AND_SEEDS = {
-  treeNuts: { aliases: 'beechnut, ginkgo nut', possibleMembers: ['pineNut', 'chestnut'] },
+  treeNuts: { aliases: 'beechnut, ginkgo nut, treenuts', possibleMembers: ['pineNut', 'chestnut'] },
   ...defineMembers('treeNuts', {
     almond: { aliases: 'badam, Marcona, Prunus dulcis, mandel' },
     cashew: { aliases: 'cashew nut, cashewnut, kaju, cashew flour' },
@@ -50,7 +50,8 @@ export const NUTS_AND_SEEDS = {
   almondYogurt: { aliases: 'almond yoghurt, almond milk yogurt', contains: ['almond'] },
   cashewCream: { aliases: 'cashew yogurt, cashew sour cream', contains: ['cashew'] },
   cashewCheese: {
-    aliases: 'cashew cream cheese, cashew parmesan, cashew ricotta, cashew mozzarella, cashew feta',
+    aliases: `cashew cream cheese, cashew parmesan, cashew ricotta, cashew mozzarella,
+      cashew feta, cashew soft cheese`,
     contains: ['cashew'],
   },
   walnutOil: { contains: ['walnut'] },

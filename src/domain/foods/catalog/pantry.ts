@@ -26,9 +26,9 @@ export const PANTRY = {
   bakingSpray: { aliases: "Baker's Joy", mayContain: ['wheat', 'soy'] },
   shortening: { aliases: 'vegetable shortening, Crisco, Trex, vanaspati', mayContain: ['soy'] },
   margarine: {
-    aliases: `oleo, marg, buttery spread, baking spread, sunflower spread, olive oil spread,
-      vegetable spread, Stork, Flora, Nuttelex, Earth Balance, I Can't Believe It's Not Butter,
-      Country Crock, Smart Balance, oil spread, low-fat spread, Vitalite, Bertolli spread`,
+    aliases: `oleo, marg, buttery spread, baking spread, sunflower spread, vegetable spread,
+      Stork, Flora, Nuttelex, Earth Balance, I Can't Believe It's Not Butter, Country Crock,
+      Smart Balance, oil spread, low-fat spread, Vitalite, Bertolli spread`,
     mayContain: ['milk', 'soy', 'sunflower', 'rapeseed', 'coconut', 'pea'],
   },
   sugar: {

@@ -62,8 +62,7 @@ export const PASTA_AND_NOODLES = {
     contains: ['rice'],
   },
   glassNoodles: {
-    aliases: `cellophane noodles, bean thread noodles, mung bean noodles, sweet potato noodles,
-      dangmyeon, bean vermicelli`,
+    aliases: 'cellophane noodles, bean vermicelli',
     mayContain: ['mungBean', 'pea', 'sweetPotato', 'potato'],
   },
   shirataki: {
@@ -73,11 +72,7 @@ export const PASTA_AND_NOODLES = {
   },
   kelpNoodles: { contains: ['seaweed'] },
   courgetteNoodles: { aliases: 'zucchini noodles, zoodles, courgetti', contains: ['courgette'] },
-  glutenFreePasta: {
-    name: 'gluten-free pasta',
-    aliases: 'corn pasta, quinoa pasta',
-    mayContain: ['rice', 'corn', 'quinoa', 'pea'],
-  },
+  glutenFreePasta: { name: 'gluten-free pasta', mayContain: ['rice', 'corn', 'quinoa', 'pea'] },
   ricePaper: {
     aliases: 'rice paper wrappers, rice wrappers, banh trang, rice paper rolls',
     contains: ['rice'],
@@ -95,4 +90,14 @@ export const PASTA_AND_NOODLES = {
     contains: ['wheat'],
     mayContain: ['egg', 'milk', 'soy', 'sesame', 'prawn', 'meat'],
   },
+  cornPasta: { contains: ['corn'], mayContain: ['rice'] },
+  quinoaPasta: { contains: ['quinoa'], mayContain: ['rice', 'corn'] },
+  ...defineMembers('glassNoodles', {
+    mungBeanNoodles: {
+      aliases: 'bean thread noodles',
+      contains: ['mungBean'],
+      mayContain: ['pea', 'potato'],
+    },
+    sweetPotatoNoodles: { aliases: 'dangmyeon', contains: ['sweetPotato'], mayContain: [] },
+  }),
 } as const satisfies FoodTable;

@@ -21,8 +21,7 @@ export const SAUCES = {
       mayContain: ['celery', 'gluten', 'allium', 'carrot', 'tomato', 'mushroom', 'yeast'],
     },
     stockCube: {
-      aliases: `bouillon, stock powder, stock pot, chicken stock cube, beef stock cube,
-        vegetable stock cube, chicken base, beef base, soup base, chicken powder, Oxo, Knorr,
+      aliases: `bouillon, stock powder, stock pot, vegetable stock cube, soup base, Oxo, Knorr,
         Better Than Bouillon`,
       mayContain: ['celery', 'gluten', 'milk', 'soy', 'onion', 'garlic', 'yeast', 'meat'],
     },
@@ -199,7 +198,8 @@ export const SAUCES = {
   },
   gochujang: {
     aliases: `gochujang sauce, Korean chili paste, Korean chilli paste, Korean red pepper paste,
-      Korean hot pepper paste, Korean red chili paste, kochujang`,
+      Korean hot pepper paste, Korean red chili paste, kochujang, gochuchang, kochuchang,
+      gojuchang`,
     contains: ['soy', 'chilli'],
     mayContain: ['gluten', 'rice'],
   },
@@ -288,4 +288,8 @@ export const SAUCES = {
     aliases: 'stir-fry oil',
     mayContain: ['sesame', 'peanut', 'soy', 'sunflower', 'garlic', 'ginger'],
   },
+  ...defineMembers('stockCube', {
+    chickenStockCube: { aliases: 'chicken base, chicken powder', contains: ['chicken'] },
+    beefStockCube: { aliases: 'beef base', contains: ['beef'] },
+  }),
 } as const satisfies FoodTable;

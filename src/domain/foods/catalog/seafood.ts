@@ -23,11 +23,12 @@ export const SEAFOOD = {
         pabda, bhetki, Bombay duck, snakehead, hairtail, ribbonfish, scabbardfish, alfonsino,
         gilthead, daurade, merluza, Theragra, Pollachius, Merluccius, Melanogrammus, Macruronus,
         Pleuronectes, Limanda, Oreochromis, Dicentrarchus, Sparus, Lophius, Sebastes, Molva,
-        Merlangius, Micromesistius`,
+        Merlangius, Micromesistius, threadfin, Nemipterus, Nemipteridae, Gadidae, Merlucciidae,
+        Sparidae, Pleuronectidae, lizardfish, itoyori`,
     },
     oilyFish: {
       aliases: `saury, scad, alewife, bloater, buckling, kahawai, surmai, bangus, kapenta, omena,
-        grayling, lamprey, Trachurus`,
+        grayling, lamprey, Trachurus, Clupeidae, Scombridae, Salmonidae, Engraulidae`,
     },
     tuna: {
       aliases: `tuna fish, tunafish, albacore, ahi, skipjack, yellowfin, bluefin, tuna steak,
@@ -52,7 +53,10 @@ export const SEAFOOD = {
     haddock: { aliases: 'finnan haddie, Arbroath smokie' },
     halibut: { aliases: 'halibut steak' },
     pollock: { aliases: 'pollack, coley, saithe' },
-    hake: { aliases: 'whiting, hoki, ling fillet, blue ling, pouting, blue grenadier' },
+    hake: {
+      aliases: `whiting, hoki, ling fillet, blue ling, common ling, pink ling, pouting,
+        blue grenadier`,
+    },
     plaice: { aliases: 'flounder, fluke, turbot, brill, megrim, flatfish' },
     sole: { aliases: 'lemon sole, Dover sole' },
     seaBass: { aliases: 'bass, seabass, branzino, branzini, barramundi, loup de mer, toothfish' },
@@ -62,7 +66,7 @@ export const SEAFOOD = {
         corvina, croaker`,
     },
     tilapia: {},
-    catfish: { aliases: 'basa, pangasius, swai, river cobbler' },
+    catfish: { aliases: 'basa, pangasius, swai, river cobbler, panga, tra fish' },
     monkfish: { aliases: 'anglerfish' },
     mahiMahi: { aliases: 'mahi, mahimahi' },
     perch: { aliases: 'pike, walleye, zander, carp, rohu, crappie, sturgeon' },
@@ -88,7 +92,7 @@ export const SEAFOOD = {
       aliases: `shrimp, gambas, camarones, crevette, ebi, Penaeus, Litopenaeus, vannamei, monodon,
         Metapenaeus, Parapenaeus, Parapenaeopsis, Fenneropenaeus, Pandalus, Crangon, Pleoticus,
         Macrobrachium, Palaemon, Solenocera, Acetes, Aristeus, gamberi, camarón, carabinero,
-        jhinga`,
+        jhinga, Penaeidae, Pandalidae`,
       mayContain: ['sulphites'],
     },
     crab: {
@@ -111,7 +115,7 @@ export const SEAFOOD = {
     clam: {
       aliases: `quahog, littleneck, cherrystone, vongole, geoduck, pipi, razor clam, Ruditapes,
         Venerupis, Meretrix, Mercenaria, Spisula, Paphia, Ensis, palourde, tellina, almeja, asari,
-        tuatua`,
+        tuatua, Mesodesma, Mactra, Donax, Tapes, Chamelea, Arctica, Veneridae`,
     },
     oyster: { aliases: 'Crassostrea, Ostrea, huître' },
     scallop: {

@@ -34,7 +34,7 @@ export const SWEETS = {
     },
     chocolateSweets: {
       aliases: `M&M's, M&M, Smarties, Rolo, Mars bar, Milky Way, Crunchie bar, Cadbury, Aero,
-        Milk Duds, after dinner mints, After Eight, Andes mints, Junior Mints, chocolate buttons`,
+        Milk Duds, chocolate buttons`,
       contains: ['milk'],
       mayContain: ['soy', 'peanut', 'treeNuts', 'gluten', 'egg'],
     },
@@ -92,13 +92,10 @@ export const SWEETS = {
     mayContain: ['soy', 'wheat', 'milk', 'corn', 'foodColouring'],
   },
   candy: {
-    aliases: 'confectionery, lolly, lollipop, candy corn',
+    aliases: 'confectionery, lolly, lollipop',
     mayContain: ['milk', 'soy', 'wheat', 'egg', 'peanut', 'treeNuts', 'gelatine', 'foodColouring'],
   },
-  boiledSweets: {
-    aliases: 'candy cane, hard candy, peppermint candy',
-    mayContain: ['corn', 'foodColouring'],
-  },
+  boiledSweets: { aliases: 'candy cane, hard candy', mayContain: ['corn', 'foodColouring'] },
   gummies: {
     aliases: `gummy bears, gummy worms, jelly beans, gumdrops, wine gums, Haribo, Skittles,
       Swedish Fish`,
@@ -115,4 +112,11 @@ export const SWEETS = {
     mayContain: ['milk', 'corn'],
   },
   custardPowder: { contains: ['corn'], mayContain: ['milk', 'egg', 'wheat'] },
+  ...defineMembers('chocolate', {
+    afterDinnerMints: {
+      aliases: 'After Eight, Andes mints, Junior Mints, Thin Mints',
+      contains: ['mint'],
+      mayContain: ['milk', 'soy', 'egg', 'wheat'],
+    },
+  }),
 } as const satisfies FoodTable;

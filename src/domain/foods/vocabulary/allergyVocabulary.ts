@@ -15,10 +15,10 @@ const CONDITION_NAMES: [FoodKey, string][] = [
 const FILLER_WORDS = `allergy, allergic, allergen, intolerance, intolerant, sensitivity, sensitive,
   disease, syndrome, deficiency, reaction, anaphylaxis, anaphylactic, FPIES, IgE, non IgE, mediated,
   protein, product, food, derivative, family, all, any, other, some, most, also, especially, only,
-  both, kind, type, of, the, a, an, to, and, or, with, plus, including, like, such as, eg, e.g., etc,
+  both, kind, type, of, the, a, an, to, and, or, with, plus, including, like, such as, eg, e.g.,
   raw, cooked, uncooked, baked, fresh, dried, whole, red, green, white, black, yellow, artificial,
   mild, moderate, severe, suspected, possible, possibly, maybe, no, not, but, except, free, avoid,
-  trace, containing`;
+  trace, containing, etc`;
 
 /** Listed so that they are not taken for misspelled foods. They stay unresolved. */
 const NON_FOOD_ALLERGENS = `pollen, birch, grass, ragweed, latex, dust, mite, mould, mold, cat, dog,

@@ -10,8 +10,8 @@ const KEYWORDS: [KeywordType, string][] = [
   ['or', 'or, nor, and/or'],
   [
     'delimiter',
-    `with, w/, plus, in, into, on, onto, over, for, from, to, then, but, if, such as, like, e.g., eg,
-    instead of, rather than, otherwise, contains, containing, including, except, unless, as, if not,
+    `with, w/, plus, in, into, on, onto, over, for, from, to, then, but, if, such as, like, e.g.,
+    eg, instead of, rather than, otherwise, contains, containing, including, except, unless, as, if not,
     with or without`,
   ],
   ['freeSuffix', 'free'],

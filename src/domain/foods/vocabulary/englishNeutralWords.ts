@@ -47,7 +47,8 @@ const PREPARATIONS = `
   retain convert cultivate deribbed unbaked prebaked presifted unopened unskinned unroasted
   untoasted unblanched unhulled unfiltered uncured uncut untrimmed uncovered vacuum evaporate
   absorb incorporate bubble sizzle foam proof prove burn burnt scramble infuse steep brew temper
-  bloom oiling toasting stewing pickling salting juicing extruded purified deactivated rubbed`;
+  bloom oiling toasting stewing pickling salting juicing extruded purified deactivated rubbed
+  purge cross crosshatch descale debone devein deseed shuck`;
 
 const DESCRIPTIONS = `
   large lg lrg medium med small sm big little mini miniature tiny baby jumbo giant king extra xl
@@ -70,12 +71,13 @@ const DESCRIPTIONS = `
   nice lovely juicy fruity sustainable sustainably sourced alcoholic unsulphured unsulfured larger
   smaller bigger thicker thinner milder richer sweeter spicier hotter lighter darker higher longer
   shorter finer softer firmer stronger better fewer micro flatleaf meaty fleshy fleshed woody oily
-  crumbly lumpy melty bubbly zesty robust rustic basic simple perfect delicious fragrant
-  aromatic translucent transparent opaque glossy frothy shallow slow individual bulk multi
-  moisture texture consistency combination version variation ocean river lake mountain globe
-  striped ruby amber blond blonde grey gray ridged rigate breakfast lunch dinner gourmet artisan
-  commercial culinary decaf decaffeinated caffeine cholesterol keto paleo gmo fairtrade
-  nonhydrogenated nature farm safe`;
+  crumbly lumpy melty bubbly zesty robust rustic basic simple perfect delicious fragrant aromatic
+  translucent transparent opaque glossy frothy shallow slow individual bulk multi moisture texture
+  consistency combination version variation ocean river lake mountain globe striped ruby amber
+  blond blonde grey gray ridged rigate breakfast lunch dinner gourmet artisan commercial culinary
+  decaf decaffeinated caffeine cholesterol keto paleo gmo fairtrade nonhydrogenated nature farm
+  safe hearty fiery mellow punchy delicate plump gooey chewy silky velvety earthy peppery decent
+  cheap proper authentic`;
 
 const ORIGINS = `
   italian french spanish greek english british irish scottish welsh cornish american mexican
@@ -137,8 +139,8 @@ const FUNCTION_WORDS = `
   okay etc ie kind sort really quite usually maybe please di al au la en under inside outside
   beneath near within among every always never already now yet because since though although
   however whether whichever whose who he she his her me us own none nothing something anything
-  everything thing way lot were being did won't isn't they're i'll i'd instead rather
-  widthways angle aka`;
+  everything thing way lot were being did won't isn't they're i'll i'd instead rather widthways
+  angle aka s es must shall right true actually probably definitely simply mostly`;
 
 const LABEL_TERMS = `
   ingredient trace allergen allergy advice bold emulsifier stabiliser stabilizer thickener

@@ -5,7 +5,9 @@ import type { Meaning, Vocabulary } from './vocabulary';
 export interface VocabularyIndex {
   /** Keyed by token values joined with a space. */
   meanings: Map<string, Meaning>;
-  /** Every proper prefix of a phrase, so that a lookup stops at the first token that cannot match. */
+  /**
+   * Every proper prefix of a phrase, so that a lookup stops at the first token that cannot match.
+   */
   prefixes: Set<string>;
 }
 

@@ -14,6 +14,10 @@ test.each([
   ['ketchup', 'tomato'],
   ['mussels', 'shellfish'],
   ['spelt', 'wheat'],
+  ['banana bread', 'banana'],
+  ['almond thins', 'almond'],
+  ['chicken stock cube', 'chicken'],
+  ['mango pickle', 'mango'],
 ])('%s contains %s', (text, allergenName) => {
   expect(findMatch(text, allergenName)).toMatchObject({ level: 'contains' });
 });

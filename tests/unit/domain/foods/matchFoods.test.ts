@@ -21,9 +21,15 @@ describe('normalization', () => {
     ['full-width letters', 'ｍｉｌｋ', 'milk'],
     ['a curly apostrophe', 'goat’s milk', 'goatMilk'],
     ['no space after a number', '3eggs', 'egg'],
+    ['no space after a unit', '250mlcream', 'cream'],
+    ['a word hyphenated at a line break', 'mus-\r\ntard', 'mustard'],
     ['a spaced E number', 'E 223', 'sulphites'],
   ])('reads %s', (_, text, key) => {
     expect(getKeys(text)).toEqual([key]);
+  });
+
+  test('does not join a hyphenated list of foods', () => {
+    expect(getKeys('milk-fish')).toEqual(['milk', 'fish']);
   });
 
   test('returns spans into the original text', () => {
@@ -81,6 +87,7 @@ describe('graph', () => {
     ['penne', ['gluten'], ['egg']],
     ['baguette', ['gluten'], []],
     ['tuna salad', ['fish'], ['egg', 'soy', 'mustard', 'celery']],
+    ['coconut ice cream', [], ['milk']],
     ['pine nuts', [], ['treeNuts']],
     ['chestnuts', [], ['treeNuts']],
     ['shellfish', [], ['crustaceans', 'molluscs']],

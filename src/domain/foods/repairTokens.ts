@@ -1,0 +1,71 @@
+import { normalizeText } from './tokenizeText';
+import type { Token } from './types';
+import type { Vocabulary } from './vocabulary/vocabulary';
+import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
+
+/** The replacement for `tokenCount` consecutive tokens. */
+interface Repair {
+  tokens: Token[];
+  tokenCount: number;
+}
+
+const UNIT_PREFIXES = ['g', 'kg', 'ml', 'oz', 'lb', 'lbs', 'cup', 'cups', 'tsp', 'tbsp'];
+const HYPHENATED_WORD_PATTERN = /^([a-z]+)[-\u2010]\s*([a-z]+)$/;
+/** Two halves with a CR LF line break between them. */
+const MAX_HYPHENATED_TOKEN_COUNT = 4;
+
+/** Splits the unit from the food in "250mlcream". */
+function splitUnitPrefix(token: Token, vocabulary: Vocabulary): Repair | null {
+  const { meanings } = getVocabularyIndex(vocabulary);
+  const unit = UNIT_PREFIXES.find(
+    prefix =>
+      token.value.startsWith(prefix) &&
+      meanings.get(token.value.slice(prefix.length))?.type === 'food'
+  );
+  if (!unit) return null;
+  const splitOffset = token.start + unit.length;
+  const unitToken = { ...token, value: vocabulary.stemWord(unit), end: splitOffset };
+  const foodToken = { ...token, value: token.value.slice(unit.length), start: splitOffset };
+  return { tokens: [unitToken, foodToken], tokenCount: 1 };
+}
+
+/** Joins the first of `tokens` to the rest of a food name that was hyphenated: "mus- tard". */
+function joinHyphenatedWord(tokens: Token[], text: string, vocabulary: Vocabulary): Repair | null {
+  const { meanings } = getVocabularyIndex(vocabulary);
+  const lastIndex = tokens.findIndex((token, index) => index > 0 && token.type === 'word');
+  const [first, last] = [tokens[0], tokens[lastIndex]];
+  // Two known words are a list, not a broken word: "milk-fish" is not milkfish.
+  if (!first || !last || (meanings.has(first.value) && meanings.has(last.value))) return null;
+
+  const halves = HYPHENATED_WORD_PATTERN.exec(
+    normalizeText(text.slice(first.start, last.end)).value
+  );
+  if (!halves) return null;
+  const value = vocabulary.stemWord(`${halves[1]}${halves[2]}`);
+  if (meanings.get(value)?.type !== 'food') return null;
+  return { tokens: [{ ...first, value, end: last.end }], tokenCount: lastIndex + 1 };
+}
+
+/** Restores the word boundaries of food names that pasted or photographed text has lost. */
+export function repairTokens(tokens: Token[], text: string, vocabulary: Vocabulary): Token[] {
+  const { meanings } = getVocabularyIndex(vocabulary);
+  const repairedTokens: Token[] = [];
+  let nextIndex = 0;
+  tokens.forEach((token, index) => {
+    if (index < nextIndex) return;
+    let repair: Repair | null = null;
+    if (text[token.end] === '-' || text[token.end] === '\u2010') {
+      repair = joinHyphenatedWord(
+        tokens.slice(index, index + MAX_HYPHENATED_TOKEN_COUNT),
+        text,
+        vocabulary
+      );
+    }
+    if (tokens[index - 1]?.type === 'number' && !meanings.has(token.value)) {
+      repair ??= splitUnitPrefix(token, vocabulary);
+    }
+    repairedTokens.push(...(repair?.tokens ?? [token]));
+    nextIndex = index + (repair?.tokenCount ?? 1);
+  });
+  return repairedTokens;
+}
