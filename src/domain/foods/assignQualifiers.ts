@@ -39,12 +39,20 @@ function getDanglingQualifiers(phrase: Phrase | undefined): Qualifiers {
   return qualifiers;
 }
 
-/** Returns the first qualifier of a list such as "vegan, nut-free pesto". */
-function getLeadingQualifiers(phrase: Phrase, previousPhrase: Phrase | undefined): Qualifiers {
-  const isListItem = phrase.delimiterType === 'and' || phrase.delimiterType === 'comma';
-  return isListItem && hasType(phrase.terms[0], 'qualifier')
-    ? getDanglingQualifiers(previousPhrase)
-    : NO_QUALIFIERS;
+/** The phrase between a comma and "and" is empty, and does not end the list. */
+function isQualifierListItem(phrase: Phrase | undefined): boolean {
+  if (phrase?.delimiterType !== 'and' && phrase?.delimiterType !== 'comma') return false;
+  return phrase.terms.length === 0 || hasType(phrase.terms[0], 'qualifier');
+}
+
+/** Returns the earlier qualifiers of a list such as "vegan, soy-free and nut-free pesto". */
+function getLeadingQualifiers(phrases: Phrase[], phraseIndex: number): Qualifiers {
+  let qualifiers = NO_QUALIFIERS;
+  for (let index = phraseIndex; isQualifierListItem(phrases[index]); index--) {
+    if (phrases[index - 1]?.hasFood) break;
+    qualifiers = mergeQualifiers(qualifiers, getDanglingQualifiers(phrases[index - 1]));
+  }
+  return qualifiers;
 }
 
 /** Returns the qualifier of "oats (gluten-free)", but not of "oats (gluten-free if needed)". */
@@ -83,7 +91,8 @@ function intersectQualifiers(first: Qualifiers, second: Qualifiers): Qualifiers 
 /** Returns the qualifiers that are written before each food of `phrase`. */
 function getPrefixQualifiers(
   phrase: Phrase,
-  previousPhrase: Phrase | undefined
+  previousPhrase: Phrase | undefined,
+  leadingQualifiers: Qualifiers
 ): Map<Term, Qualifiers> {
   const isAlternative =
     phrase.delimiterType === 'or' &&
@@ -93,7 +102,7 @@ function getPrefixQualifiers(
   const otherQualifiers = isAlternative ? getDanglingQualifiers(previousPhrase) : null;
 
   const qualifiersByTerm = new Map<Term, Qualifiers>();
-  let pending = getLeadingQualifiers(phrase, previousPhrase);
+  let pending = leadingQualifiers;
   phrase.terms.forEach((term, termIndex) => {
     const { meaning } = term;
     const isNegated = hasType(phrase.terms[termIndex - 1], 'negation');
@@ -119,7 +128,11 @@ export function assignQualifiers(phrases: Phrase[], index: VocabularyIndex): Map
   const qualifiersByTerm = new Map<Term, Qualifiers>();
   phrases.forEach((phrase, phraseIndex) => {
     if (!phrase.hasFood) return;
-    const prefixQualifiers = getPrefixQualifiers(phrase, phrases[phraseIndex - 1]);
+    const prefixQualifiers = getPrefixQualifiers(
+      phrase,
+      phrases[phraseIndex - 1],
+      getLeadingQualifiers(phrases, phraseIndex)
+    );
 
     phrase.terms.forEach((term, termIndex) => {
       if (term.meaning.type !== 'food') return;

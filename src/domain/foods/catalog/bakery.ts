@@ -144,7 +144,6 @@ export const BAKERY = {
   },
   ...defineMembers('cake', {
     brownie: { contains: ['cocoa'] },
-    cheesecake: { contains: ['creamCheese'] },
     tiramisu: { contains: ['mascarpone', 'coffee'] },
     fruitcake: {
       aliases: `panettone, pandoro, stollen, Christmas pudding, hot cross bun, fruit loaf,
@@ -156,6 +155,10 @@ export const BAKERY = {
       mayContain: ['milk', 'soy'],
     },
   }),
+  cheesecake: {
+    contains: ['creamCheese'],
+    mayContain: ['wheat', 'egg', 'soy', 'treeNuts', 'gelatine'],
+  },
   cakeMix: {
     aliases: `brownie mix, muffin mix, pancake mix, waffle mix, baking mix, biscuit mix,
       cookie mix, bread mix, Bisquick, devil's food cake mix`,

@@ -24,7 +24,7 @@ const KEYWORDS: [KeywordType, string][] = [
     'product',
     `sauce, mix, mixture, dip, spread, filling, topping, marinade, glaze, coating, bar, base,
     condiment, snack, dessert, treat, kit, shake, supplement, marinated, stuffed, coated, filled,
-    glazed, dressed, casserole`,
+    glazed, dressed, casserole, rub`,
   ],
 ];
 

@@ -127,7 +127,8 @@ const INSTRUCTIONS = `
   enjoy wish love wait run done known call sold found purchase linked option idea post video photo
   ahead advance prior week month occasionally constantly frequently immediately completely
   carefully meanwhile halfway especially extremely often typically supermarket market grocery
-  grocer online specialist delicatessen butcher fishmonger health aisle section`;
+  grocer online specialist delicatessen butcher fishmonger health aisle section daily weekly
+  family kid child children guest people party company pantry state barrel spiral massage mist`;
 
 const FUNCTION_WORDS = `
   a an the of at by up off out about approx approximately around almost very more most much many

@@ -15,6 +15,8 @@ test.each([
   ['egg- and dairy-free cake', 'egg'],
   ['gluten and dairy free biscuits', 'gluten'],
   ['nut-free, dairy-free pesto', 'treeNuts'],
+  ['dairy-free, soy-free, and nut-free chocolate', 'milk'],
+  ['dairy-, soya- and nut-free chocolate', 'milk'],
   ['milk (dairy-free)', 'milk'],
 ])('the claim in %s clears %s', (text, key) => {
   expect(getLevel(text, key)).toBe('none');
