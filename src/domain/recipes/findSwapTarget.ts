@@ -5,7 +5,7 @@ import type { FoodMatch, TextAnalysis, TextSpan } from '@/domain/foods/types';
 import { findRuleSet } from '@/domain/substitutes/findRuleSet';
 import type { DietaryProfile, RuleSet } from '@/domain/substitutes/types';
 
-import { findWarnings } from './findWarnings';
+import { findFoodWarnings, getAllergyId } from './findWarnings';
 import { type Amount, parseAmount } from './parseAmount';
 
 /** The part of a line that a substitute replaces, and the text that stays on either side of it. */
@@ -32,6 +32,8 @@ const ALTERNATIVE_PATTERN =
 /** A word after a food's name that makes it another product: "egg powder". */
 const FORM_PATTERN =
   /^ (?:powder|paste|extract|essence|flavou?ring|concentrate|protein|juice|zest)\b/i;
+const CHOICE_PATTERN = /\b(?:or|such as|like|e\.?g)\b|\/(?!\d)/i;
+const BRACKET_PATTERN = /\([^)]*\)*/g;
 const LOOKAHEAD_LENGTH = 16;
 
 function findHeadNouns({ matches, text }: TextAnalysis): FoodMatch[] {
@@ -55,7 +57,8 @@ function findHeadNouns({ matches, text }: TextAnalysis): FoodMatch[] {
 }
 
 function splitLineParts(analysis: TextAnalysis): LinePart[] {
-  const { text } = analysis;
+  // A bracket is a remark on the food before it, so nothing in it starts a part.
+  const text = analysis.text.replace(BRACKET_PATTERN, bracket => '('.repeat(bracket.length));
   let part: LinePart = { start: 0, end: text.length, foods: [] };
   const parts = [part];
   let isInAlternatives = false;
@@ -68,7 +71,8 @@ function splitLineParts(analysis: TextAnalysis): LinePart[] {
       (isInAlternatives ||
         / or /i.test(text.slice(food.span.end, food.span.end + LOOKAHEAD_LENGTH)));
     isInAlternatives = isListComma || ALTERNATIVE_PATTERN.test(gap.slice(conjunction?.index ?? 0));
-    if (conjunction && !isInAlternatives) {
+    const isRepetition = food.key === part.foods[0]?.key && !/\d/.test(gap);
+    if (conjunction && !isInAlternatives && !isRepetition) {
       part.end = gapStart + conjunction.index;
       part = { start: part.end + conjunction[0].length, end: text.length, foods: [] };
       parts.push(part);
@@ -93,6 +97,33 @@ function isOtherProduct(
   );
 }
 
+/** Returns false for a food that only a remark names: the peanut of "oil (such as peanut)". */
+function isIngredientOfPart(food: FoodMatch, part: LinePart, text: string): boolean {
+  const [firstFood = food] = part.foods;
+  if (food === firstFood) return true;
+  const gap = text.slice(firstFood.span.end, food.span.start);
+  const isExample = /such as|like|e\.?g/i.test(gap) && isBaseFood(food.key);
+  return !isExample && CHOICE_PATTERN.test(gap);
+}
+
+/** Returns true when replacing `part` would drop a second ingredient: "100 g butter 2 eggs". */
+function hasSecondClash(
+  food: FoodMatch,
+  part: LinePart,
+  analysis: TextAnalysis,
+  profiles: DietaryProfile[]
+): boolean {
+  const choiceIndex = analysis.text.slice(food.span.end, part.end).search(CHOICE_PATTERN);
+  const end = choiceIndex < 0 ? part.end : food.span.end + choiceIndex;
+  const matches = analysis.matches.filter(
+    ({ span }) => span.start >= part.start && span.end <= end
+  );
+  const allergyIds = findFoodWarnings([food], profiles).map(getAllergyId);
+  return findFoodWarnings(matches, profiles).some(
+    warning => warning.level === 'contains' && !allergyIds.includes(getAllergyId(warning))
+  );
+}
+
 /** Returns true when `text` matches any recorded allergy, confirmed or not. */
 export function hasRecordedAllergen(text: string, profiles: DietaryProfile[]): boolean {
   if (text === '') return false;
@@ -107,11 +138,11 @@ export function findSwapTarget(
   analysis: TextAnalysis,
   profiles: DietaryProfile[]
 ): SwapTarget | null {
-  const hasWarning = (food: FoodMatch): boolean =>
-    findWarnings({ ...analysis, text: '', matches: [food] }, profiles).length > 0;
+  const hasWarning = (food: FoodMatch): boolean => findFoodWarnings([food], profiles).length > 0;
   const part = splitLineParts(analysis).find(({ foods }) => foods.some(hasWarning));
   const food = part?.foods.find(hasWarning);
-  if (!part || !food) return null;
+  if (!part || !food || !isIngredientOfPart(food, part, analysis.text)) return null;
+  if (hasSecondClash(food, part, analysis, profiles)) return null;
 
   const prefix = analysis.text.slice(0, part.start);
   const text = analysis.text.slice(part.start, part.end);

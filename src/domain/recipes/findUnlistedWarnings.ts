@@ -4,14 +4,16 @@ import type { FoodKey, FoodMatch, TextAnalysis } from '@/domain/foods/types';
 import type { DietaryProfile } from '@/domain/substitutes/types';
 import type { LineWarning } from '@/schemas/swapResult';
 
-import { findWarnings } from './findWarnings';
+import { findFoodWarnings, findWarnings, getAllergyId } from './findWarnings';
 
 /** What the ingredient list already shows to the parent. */
 export interface ListCoverage {
   /** The listed foods and their groups, since a method calls Cheddar "the cheese". */
   foodKeys: Set<FoodKey>;
-  /** The results of `getAllergyId` for the allergies that have a definite warning in the list. */
-  clashIds: Set<string>;
+  /** The same for foods that are listed with a qualifier, such as "dairy-free butter". */
+  qualifiedFoodKeys: Set<FoodKey>;
+  /** The strongest level of the listed warnings, by the result of `getAllergyId`. */
+  levelByAllergyId: Map<string, LineWarning['level']>;
 }
 
 /** Words with which a recipe refers to what it makes. */
@@ -22,50 +24,106 @@ const ADDITION_PATTERN =
   /\b(?:with|add|over|on|onto|alongside|sprinkle|scatter|some)(?: (?!the\b|each\b)\w+){0,3} $/i;
 const EQUIPMENT_PATTERN =
   /^ (?:tin|pan|tray|sheet|case|cutter|brush|dish|rack|hook|iron|stone|scoop)s?\b/i;
+/** Precedes a food that was named before: "melt the butter". */
+const BACK_REFERENCE_PATTERN = /\b(?:the|remaining)(?: \w+,| \w+ and){0,4} $/i;
 const CONTEXT_LENGTH = 40;
 
-function getAllergyId({ childId, allergen }: LineWarning): string {
-  return [childId, allergen.allergenKey, allergen.customName].join(':');
-}
-
 export function getListCoverage(analyses: TextAnalysis[], warnings: LineWarning[]): ListCoverage {
-  const listedKeys = analyses
-    .flatMap(analysis => analysis.matches)
-    .filter(match => match.certainty !== 'nearMiss')
-    .map(match => match.key);
+  const matches = analyses.flatMap(analysis => analysis.matches);
+  const collectKeys = (certainty: FoodMatch['certainty']): Set<FoodKey> =>
+    new Set(
+      matches
+        .filter(match => match.certainty === certainty)
+        .flatMap(({ key }) => [key, ...getAncestorKeys(key)])
+    );
+
+  const levelByAllergyId: ListCoverage['levelByAllergyId'] = new Map();
+  for (const warning of warnings) {
+    const allergyId = getAllergyId(warning);
+    if (levelByAllergyId.get(allergyId) !== 'contains')
+      levelByAllergyId.set(allergyId, warning.level);
+  }
   return {
-    foodKeys: new Set(listedKeys.flatMap(key => [key, ...getAncestorKeys(key)])),
-    clashIds: new Set(warnings.filter(warning => warning.level === 'contains').map(getAllergyId)),
+    foodKeys: collectKeys('exact'),
+    qualifiedFoodKeys: collectKeys('qualified'),
+    levelByAllergyId,
   };
 }
 
-function isOwnProduct({ span }: FoodMatch, text: string): boolean {
-  if (!OWN_PRODUCT_PATTERN.test(text.slice(span.start, span.end))) return false;
-  return (
-    EQUIPMENT_PATTERN.test(text.slice(span.end, span.end + CONTEXT_LENGTH)) ||
-    !ADDITION_PATTERN.test(text.slice(Math.max(0, span.start - CONTEXT_LENGTH), span.start))
-  );
+function classifyMention(
+  { key, span }: FoodMatch,
+  text: string,
+  coverage: ListCoverage
+): 'ignored' | 'ownProduct' | 'addition' {
+  const textBefore = text.slice(Math.max(0, span.start - CONTEXT_LENGTH), span.start);
+  if (coverage.foodKeys.has(key)) return 'ignored';
+  if (coverage.qualifiedFoodKeys.has(key) && BACK_REFERENCE_PATTERN.test(textBefore))
+    return 'ignored';
+  if (!OWN_PRODUCT_PATTERN.test(text.slice(span.start, span.end))) return 'addition';
+  if (EQUIPMENT_PATTERN.test(text.slice(span.end, span.end + CONTEXT_LENGTH))) return 'ignored';
+  return ADDITION_PATTERN.test(textBefore) ? 'addition' : 'ownProduct';
 }
 
-/** Returns the warnings of a title, heading or step for foods that the ingredient list lacks. */
+/** Returns true when no listed line warns about the same allergy at least as strongly. */
+function isNewWarning(warning: LineWarning, coverage: ListCoverage): boolean {
+  const listedLevel = coverage.levelByAllergyId.get(getAllergyId(warning));
+  return listedLevel !== 'contains' && listedLevel !== warning.level;
+}
+
+function removeDuplicateWarnings(warnings: LineWarning[]): LineWarning[] {
+  const allergyIds = warnings.map(getAllergyId);
+  return warnings.filter((warning, index) => allergyIds.indexOf(getAllergyId(warning)) === index);
+}
+
+/** Returns the warnings of a step or a heading for the foods that the ingredient list lacks. */
 export function findUnlistedWarnings(
   text: string,
   coverage: ListCoverage,
   profiles: DietaryProfile[]
 ): LineWarning[] {
   const analysis = matchFoods(text);
-  const unlistedMatches = analysis.matches.filter(match => !coverage.foodKeys.has(match.key));
-  const addedMatches = unlistedMatches.filter(match => !isOwnProduct(match, text));
-  const addedWarnings = findWarnings({ ...analysis, matches: addedMatches }, profiles);
-  if (addedMatches.length === unlistedMatches.length) return addedWarnings;
+  const mentions = analysis.matches.map(match => classifyMention(match, text, coverage));
+  const additions = analysis.matches.filter((_, index) => mentions[index] === 'addition');
+  const ownProducts = analysis.matches.filter((_, index) => mentions[index] === 'ownProduct');
 
-  // "Roll out the pastry" must still warn about gluten when no listed ingredient does.
-  const productWarnings = findWarnings({ ...analysis, matches: unlistedMatches }, profiles).filter(
-    warning => warning.level === 'contains' && !coverage.clashIds.has(getAllergyId(warning))
+  const freeTextWarnings = findWarnings({ ...analysis, matches: [] }, profiles);
+  // The pastry of "roll out the pastry" may be bought, so it warns when no listed food does.
+  const ownProductWarnings = findFoodWarnings(ownProducts, profiles)
+    .filter(warning => warning.level === 'contains')
+    .map((warning): LineWarning => ({ ...warning, level: 'possible', reason: 'brandDependent' }));
+  return removeDuplicateWarnings([
+    ...freeTextWarnings.filter(warning => isNewWarning(warning, coverage)),
+    ...findFoodWarnings(additions, profiles),
+    ...ownProductWarnings.filter(warning => isNewWarning(warning, coverage)),
+  ]);
+}
+
+/** Returns the warnings of a dish's name for the allergies that the ingredient list does not show. */
+export function findTitleWarnings(
+  text: string,
+  isCertain: boolean,
+  coverage: ListCoverage,
+  profiles: DietaryProfile[]
+): LineWarning[] {
+  const warnings = findWarnings(matchFoods(text), profiles).filter(warning =>
+    isNewWarning(warning, coverage)
   );
-  const productIds = new Set(productWarnings.map(getAllergyId));
-  return [
-    ...productWarnings,
-    ...addedWarnings.filter(warning => !productIds.has(getAllergyId(warning))),
-  ];
+  if (!isCertain) return warnings;
+
+  // What some brands of a dish contain says nothing about a dish that is made at home.
+  const definiteIds = warnings.filter(warning => warning.level === 'contains').map(getAllergyId);
+  return findUnlistedWarnings(text, coverage, profiles).filter(warning =>
+    definiteIds.includes(getAllergyId(warning))
+  );
+}
+
+/** "For the pesto" names a part of the dish, while a bare "Pesto:" may be an ingredient. */
+export function findHeadingWarnings(
+  text: string,
+  coverage: ListCoverage,
+  profiles: DietaryProfile[]
+): LineWarning[] {
+  return /^for the /i.test(text)
+    ? findTitleWarnings(text, true, coverage, profiles)
+    : findUnlistedWarnings(text, coverage, profiles);
 }

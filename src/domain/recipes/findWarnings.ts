@@ -1,7 +1,11 @@
 import { findAllergenMatch } from '@/domain/foods/findAllergenMatch';
-import type { TextAnalysis } from '@/domain/foods/types';
+import type { FoodMatch, TextAnalysis } from '@/domain/foods/types';
 import type { DietaryProfile } from '@/domain/substitutes/types';
 import type { LineWarning } from '@/schemas/swapResult';
+
+export function getAllergyId({ childId, allergen }: LineWarning): string {
+  return [childId, allergen.allergenKey, allergen.customName].join(':');
+}
 
 /** Returns one warning for each confirmed allergy that `analysis` matches, definite ones first. */
 export function findWarnings(analysis: TextAnalysis, profiles: DietaryProfile[]): LineWarning[] {
@@ -24,4 +28,10 @@ export function findWarnings(analysis: TextAnalysis, profiles: DietaryProfile[])
     ...warnings.filter(warning => warning.level === 'contains'),
     ...warnings.filter(warning => warning.level === 'possible'),
   ];
+}
+
+/** Returns the warnings that `matches` alone cause, without whole-word matches of free text. */
+export function findFoodWarnings(matches: FoodMatch[], profiles: DietaryProfile[]): LineWarning[] {
+  if (matches.length === 0) return [];
+  return findWarnings({ text: '', matches, unrecognizedSpans: [], isRecognized: true }, profiles);
 }

@@ -1,8 +1,8 @@
 import { matchFoods } from '@/domain/foods/matchFoods';
 
 import { type ClassifiedLine, classifyLine, hasAmount } from './classifyLine';
+import { detectTitle } from './detectTitle';
 import { normalizeLine } from './normalizeLine';
-import { parseAmount } from './parseAmount';
 import { isIngredientList, splitIngredientList } from './splitIngredientList';
 
 export const MAX_RECIPE_LENGTH = 100_000;
@@ -15,17 +15,16 @@ export interface RecipeLine {
 
 export interface ParsedRecipe {
   title: string | null;
+  /** False when the layout leaves open that `title` is the first ingredient. */
+  isTitleCertain: boolean;
   lines: RecipeLine[];
   /** The method, followed by any introduction. */
   steps: string[];
 }
 
-const MAX_TITLE_LENGTH = 80;
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const INLINE_MARKER_PATTERN = /(^|\. )(ingredients|method|instructions|directions) ?: (?=\S)/gi;
 const SEPARATOR_LINE_PATTERN = /^[-–—_=*~#.,;:| ]*$/;
-const DISH_PATTERN =
-  /\b(?:bake|bar|biscuit|bite|bolognese|bread|brownie|bun|burger|\w*cake|carbonara|casserole|cookie|cr[eê]pe|crumble|curry|dip|flapjack|fritter|frittata|gratin|lasagn[ae]|loaf|meatball|meringue|mousse|muffin|omelett?e?|pavlova|pie|pizza|pudding|quiche|recipe|risotto|salad|sandwich|scone|shortbread|smoothie|soup|sponge|stew|stir[ -]fry|taco|tart|toast|traybake|waffle)s?\b|^scrambled /i;
 
 function splitLines(text: string): string[] {
   return text
@@ -38,25 +37,6 @@ function splitLines(text: string): string[] {
 
 function hasContent({ text }: ClassifiedLine): boolean {
   return !SEPARATOR_LINE_PATTERN.test(text);
-}
-
-/** A first line that names a food is an ingredient unless the layout or a dish word says otherwise. */
-function hasTitle(lines: ClassifiedLine[], rawLines: string[]): boolean {
-  const [first, ...others] = lines;
-  if (!first || others.length === 0) return false;
-  if (first.kind !== 'ingredient' && first.kind !== 'heading') return false;
-  if (first.text.length > MAX_TITLE_LENGTH || first.text.endsWith(':')) return false;
-  if (parseAmount(first.text).amount?.unit) return false;
-  if (others.some(line => line.kind === 'ingredientsMarker')) return true;
-  if (others[0]?.kind === 'metadata' || rawLines[0]?.startsWith('# ')) return true;
-  if (/^(?:for|to) /i.test(first.text) || hasAmount(first.text)) return false;
-  if (first.isListItem) return false;
-  if (others[0]?.isListItem || others[0]?.kind === 'heading') return true;
-
-  const isSeparateParagraph = rawLines[1] === '' && rawLines[3] !== '';
-  if (!isSeparateParagraph && !others.some(line => hasAmount(line.text))) return false;
-  const foodCount = matchFoods(first.text).matches.length;
-  return DISH_PATTERN.test(first.text) || (isSeparateParagraph && foodCount !== 1);
 }
 
 /** Returns true for a line such as "50 g butter" that resumes the list after a part's method. */
@@ -79,7 +59,8 @@ function createIngredientLines(text: string, isOnlyIngredientLine: boolean): Rec
 export function parseRecipeText(recipeText: string): ParsedRecipe {
   const rawLines = splitLines(recipeText);
   const allLines = rawLines.map(classifyLine).filter(hasContent);
-  const title = hasTitle(allLines, rawLines) ? (allLines[0]?.text ?? null) : null;
+  const titleCertainty = detectTitle(allLines, rawLines);
+  const title = titleCertainty === 'none' ? null : (allLines[0]?.text ?? null);
   const body = allLines.slice(title === null ? 0 : 1);
   const isOnlyIngredientLine = body.filter(line => line.kind === 'ingredient').length === 1;
 
@@ -109,5 +90,10 @@ export function parseRecipeText(recipeText: string): ParsedRecipe {
       lines.push(...createIngredientLines(text, isOnlyIngredientLine));
     }
   }
-  return { title, lines, steps: steps.concat(introduction) };
+  return {
+    title,
+    isTitleCertain: titleCertainty === 'certain',
+    lines,
+    steps: steps.concat(introduction),
+  };
 }

@@ -60,6 +60,8 @@ function roundQuantity(quantity: number, unit: Unit | null): number {
   if (unit === 'kg' || unit === 'l') return roundToStep(quantity, 0.05);
   if (quantity >= 10 || IMPRECISE_UNITS.has(unit)) return roundToStep(quantity, 1);
 
+  if (unit === 'tsp' && quantity >= 1) return roundToStep(quantity, quantity < 2 ? 0.25 : 0.5);
+
   const whole = Math.floor(quantity);
   return ((unit && MEASURABLE_FRACTIONS[unit]) ?? QUARTERS)
     .map(fraction => whole + fraction)
@@ -99,18 +101,23 @@ function roundInLargestUnit(measure: Measure): Measure {
     : rounded;
 }
 
+function findLargerUnit({ quantity, unit }: Measure): Unit | null {
+  const larger = unit && LARGER_UNITS[unit];
+  return larger && quantity >= larger.threshold ? larger.unit : null;
+}
+
 /** Rounds to a quantity that a cook can measure, in a unit of the same system. */
 export function roundMeasure(measure: Measure): Measure {
-  const larger = measure.unit && LARGER_UNITS[measure.unit];
-  return larger && measure.quantity >= larger.threshold
-    ? roundMeasure(convertMeasure(measure, larger.unit))
+  const largerUnit = findLargerUnit(measure);
+  return largerUnit
+    ? roundMeasure(convertMeasure(measure, largerUnit))
     : roundInLargestUnit(measure);
 }
 
-/** Rounds a minor component to the nearest spoon measure, where precision matters less. */
+/** Rounds like `roundMeasure`, but takes the nearest tablespoons over a more exact count of teaspoons. */
 export function roundSpoons(measure: Measure): Measure {
-  const unit = measure.quantity * getUnitSize(measure.unit) >= getUnitSize('tbsp') ? 'tbsp' : 'tsp';
-  return roundInUnit(convertMeasure(measure, unit));
+  const tablespoons = convertMeasure(measure, 'tbsp');
+  return roundMeasure(tablespoons.quantity >= 1 ? roundInUnit(tablespoons) : measure);
 }
 
 /** Returns the total of an amount: 800 g for "2 x 400 g tins". */
@@ -123,7 +130,8 @@ export function getTotalMeasure(amount: Amount): Measure {
 
 /** Scales every part of `amount`. Packages become their total, since pack sizes differ. */
 export function scaleAmount(amount: Amount, ratio: number): Amount {
-  if (ratio === 1 && isMeasurable(amount) && !amount.packageSize) return amount;
+  const isPractical = isMeasurable(amount) && !amount.packageSize && !findLargerUnit(amount);
+  if (ratio === 1 && isPractical) return amount;
   const { secondaryAmount } = amount;
   return {
     ...roundMeasure(multiplyMeasure(getTotalMeasure(amount), ratio)),

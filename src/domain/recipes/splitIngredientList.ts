@@ -2,8 +2,8 @@ import { matchFoods } from '@/domain/foods/matchFoods';
 
 import { hasAmount } from './classifyLine';
 
-/** Brackets, commas outside numbers, semicolons, inline bullets, and "and" before an amount. */
-const DELIMITER_PATTERN = /[()[\]]|\d,\d|[,;•|] ?(?:and )?| and (?=\d+(?![\d/]))/g;
+/** Brackets, commas outside numbers, semicolons, inline bullets, and "and" or "plus" before an amount. */
+const DELIMITER_PATTERN = /[()[\]]|\d,\d|,? (?:and|plus) (?=\d{1,5}(?![\d/]))|[,;•|] ?(?:and )?/g;
 const CONTINUATION_PATTERN =
   /^(?:or|plus|such as|like|e\.?g|preferably|ideally|about|for|to|at|from|in|with|if|(?:\w+ly )?(?:\w+ed|beaten|cut) (?:with|in|into|to|for))\b/i;
 
@@ -43,9 +43,10 @@ export function splitIngredientList(text: string): string[] {
     const segmentText = text.slice(segment.start, segment.end).trim();
     const hasFood = matchFoods(segmentText).matches.length > 0;
     const previous = ingredients.at(-1);
+    const isAfterPlus = text.endsWith('plus ', segment.start);
     const isNewIngredient =
       !CONTINUATION_PATTERN.test(segmentText) &&
-      (hasAmount(segmentText) || (hasFood && previous?.hasFood));
+      (hasFood ? previous?.hasFood : hasAmount(segmentText) && !isAfterPlus);
     if (!previous || isNewIngredient) {
       ingredients.push({ ...segment, hasFood });
     } else {

@@ -27,6 +27,8 @@ export interface SwapContext {
 const PURPOSE_PATTERN =
   /\b(?:plus [^,;()]{1,60}|for (?:the |\w+ing\b)[^,;()]{0,60}|to (?:serve|taste|glaze|thicken|decorate|garnish|finish|grease|dust|coat|bind)\b|to (?:soft|stiff) peaks|optional|divided)/gi;
 
+const THINNING_PATTERN = /^,? (?:lightly )?(?:beaten|whisked|mixed|thinned) with /i;
+
 function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -35,14 +37,17 @@ function formatPreparation({ instruction }: Product, { componentTexts }: Substit
   return [componentTexts.join(' + '), instruction].filter(Boolean).join(', ');
 }
 
-function formatReplacement(product: Product, amount: SubstituteAmount): string {
+function formatReplacement(product: Product, amount: SubstituteAmount, itemName?: string): string {
   const preparation = formatPreparation(product, amount);
   if (!amount.measure) {
+    if (itemName && isMeasuredByComponents(product)) return `${preparation} per ${itemName}`;
     const details = [amount.amountText.toLowerCase(), preparation].filter(Boolean).join('; ');
     return `${product.name} (${details})`;
   }
   if (isMeasuredByComponents(product)) return preparation;
-  return `${amount.amountText} ${product.name}${preparation && ` (${preparation})`}`;
+  const isSingleItem = amount.measure.unit === null && amount.measure.quantity <= 1;
+  const name = isSingleItem ? (product.singularName ?? product.name) : product.name;
+  return `${amount.amountText} ${name}${preparation && ` (${preparation})`}`;
 }
 
 function formatAdaptedText(
@@ -56,9 +61,11 @@ function formatAdaptedText(
   const purposes = (target.text.match(PURPOSE_PATTERN) ?? [])
     .map(purpose => purpose.trim())
     .filter(purpose => !hasRecordedAllergen(purpose, profiles));
-  const replacement = [formatReplacement(product, amount), ...preparationWords, ...purposes].join(
-    ', '
-  );
+  const replacement = [
+    formatReplacement(product, amount, target.ruleSet.itemName),
+    ...preparationWords,
+    ...purposes,
+  ].join(', ');
   return capitalizeText(target.prefix + replacement + target.suffix);
 }
 
@@ -78,7 +85,9 @@ export function suggestSubstitutes(
   const role = inferRole(ruleSet, { lineText: analysis.text, heading, size, recipeRoles });
   // A glaze replaces the whole of "1 egg beaten with milk".
   const target =
-    role === 'glaze' ? { ...foodTarget, prefix: '', text: analysis.text, suffix: '' } : foodTarget;
+    role === 'glaze' && THINNING_PATTERN.test(foodTarget.suffix)
+      ? { ...foodTarget, prefix: '', text: analysis.text, suffix: '' }
+      : foodTarget;
   if ([target.prefix, target.suffix].some(text => hasRecordedAllergen(text, selectedProfiles)))
     return [];
 

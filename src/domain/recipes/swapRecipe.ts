@@ -5,7 +5,12 @@ import type { UnitSystem } from '@/domain/substitutes/measureSubstitute';
 import type { DietaryProfile } from '@/domain/substitutes/types';
 import type { IngredientLine, LineWarning, SwapResult } from '@/schemas/swapResult';
 
-import { findUnlistedWarnings, getListCoverage } from './findUnlistedWarnings';
+import {
+  findHeadingWarnings,
+  findTitleWarnings,
+  findUnlistedWarnings,
+  getListCoverage,
+} from './findUnlistedWarnings';
 import { findWarnings } from './findWarnings';
 import { parseAmount, type ParsedIngredient } from './parseAmount';
 import { parseRecipeText } from './parseRecipeText';
@@ -79,7 +84,7 @@ export function swapRecipe(
   selectedProfiles: DietaryProfile[],
   siblingProfiles: DietaryProfile[]
 ): SwapResult {
-  const { title, lines: recipeLines, steps } = parseRecipeText(text);
+  const { title, isTitleCertain, lines: recipeLines, steps } = parseRecipeText(text);
   const checkedLines = recipeLines.map(line => ({
     text: line.text,
     ingredient: line.isHeading ? null : checkIngredient(line.text, selectedProfiles),
@@ -90,8 +95,6 @@ export function swapRecipe(
     analyses,
     ingredients.flatMap(ingredient => ingredient.warnings)
   );
-  const checkProse = (prose: string): LineWarning[] =>
-    findUnlistedWarnings(prose, coverage, selectedProfiles);
   const context: SwapContext = {
     selectedProfiles,
     siblingProfiles,
@@ -103,22 +106,26 @@ export function swapRecipe(
     unitSystem: detectUnitSystem(ingredients),
   };
 
-  const titleLine = title === null ? null : createHeadingLine(title, checkProse(title));
-  const lines = titleLine?.warnings.length ? [titleLine] : [];
+  const titleWarnings = findTitleWarnings(title ?? '', isTitleCertain, coverage, selectedProfiles);
+  const lines = title && titleWarnings.length > 0 ? [createHeadingLine(title, titleWarnings)] : [];
   let heading = '';
   for (const line of checkedLines) {
     if (line.ingredient) {
       lines.push(createIngredientLine(line.ingredient, heading, context));
     } else {
       heading = line.text.slice(0, MAX_HEADING_CUE_LENGTH);
-      lines.push(createHeadingLine(line.text, checkProse(line.text)));
+      const warnings = findHeadingWarnings(line.text, coverage, selectedProfiles);
+      lines.push(createHeadingLine(line.text, warnings));
     }
   }
 
   return {
     title,
     lines,
-    method: steps.map(step => ({ text: step, warnings: checkProse(step) })),
+    method: steps.map(step => ({
+      text: step,
+      warnings: findUnlistedWarnings(step, coverage, selectedProfiles),
+    })),
     uncheckedAllergies: getUncheckedAllergies(selectedProfiles),
   };
 }

@@ -26,7 +26,7 @@ const LINE_CUES: RoleCues = {
   foam: /\b(?:peaks?|stiff(?:ly)?|whipped|meringues?|separated)\b/i,
   friedEgg: /\b(?:fried|poached)\b/i,
   frying: /\b(?:fry(?:ing)?|saut[eé]\w*|for cooking|searing|roasting)/i,
-  glaze: /\b(?:glaz(?:e|ing)|brush(?:ing)?|wash)\b/i,
+  glaze: /\b(?:glaz(?:e|ing)|brush(?:ing)?|wash|beaten with)\b/i,
   greasing: /\b(?:greas(?:e|ing)|for (?:the )?(?:tin|pan|dish|tray))/i,
   icing: /\b(?:icing|frosting|buttercream)\b/i,
   melted: /\bmelted\b/i,
@@ -55,7 +55,7 @@ const DISH_CUES: RoleCues = {
   frying: /\b(?:soup|risotto|curry|stew|gravy)\b/i,
   glaze: /\b(?:egg wash|to glaze)\b/i,
   icing: /^(?:for the )?(?:\w+ ){0,2}(?:icing|frosting|buttercream)$/i,
-  leavening: /(?:cake|\b(?:sponge|muffin|waffle|loaf|scone|traybake|cornbread|bread))s?\b/i,
+  leavening: /(?:cake|\b(?:sponge|muffin|waffle|loaf|scone|traybake|cornbread|banana bread))s?\b/i,
   pastry: /\b(?:pastry|shortcrust|crust|tart|crumble|scone|shortbread|quiche)s?\b/i,
   spreading: /\b(?:sandwich(?:es)?|to serve)\b/i,
   thickener: /^(?:for the )?(?:\w+ ){0,2}(?:sauce|gravy|roux)$/i,
@@ -76,11 +76,12 @@ const SWEETENER_PATTERN = /\b(?:sugar|syrup|honey|chocolate)\b/i;
 const RAISING_AGENT_PATTERN = /\b(?:baking (?:powder|soda)|bicarb\w*|self[ -]ra?ising|cake mix)\b/i;
 const YEAST_PATTERN =
   /\b(?:(?:dry|dried|instant|fresh|action|active|g|tsp|teaspoons?) yeast|starter)\b/i;
-/** Foods that an egg can bind. Without any of them, the eggs are the dish. */
+/** Foods that an egg can bind. A savoury recipe without any of them is an egg dish. */
 const BINDABLE_FOOD_PATTERN =
   /\b(?:flour|oats?|\w*meal|\w*crumbs?|panko|mince|ground (?:almonds|beef|pork|lamb|turkey|chicken)|sugar|syrup|chocolate|cocoa|bananas?|mix|ricotta|semolina|mashed)\b/i;
+const SAVOURY_FOOD_PATTERN =
+  /\b(?:salt|pepper|cheddar|onion|chive|ham|bacon|mushroom|spinach|tomato|potato)/i;
 
-const MIN_COMPLETE_RECIPE_LINE_COUNT = 3;
 /** Up to this many grams or millilitres, flour outside a bake thickens a sauce. */
 const MAX_THICKENER_SIZE = 60;
 /** From this many grams or millilitres, a fat is too much for frying. */
@@ -96,12 +97,7 @@ function findIngredientRoles(ingredientTexts: string[]): Role[] {
   if (RAISING_AGENT_PATTERN.test(text)) roles.push('leavening', 'baking');
   if (YEAST_PATTERN.test(text)) roles.push('bread', 'baking');
   if (FLOUR_PATTERN.test(text) && SWEETENER_PATTERN.test(text)) roles.push('baking');
-  if (
-    ingredientTexts.length >= MIN_COMPLETE_RECIPE_LINE_COUNT &&
-    !BINDABLE_FOOD_PATTERN.test(text)
-  ) {
-    roles.push('eggDish');
-  }
+  if (SAVOURY_FOOD_PATTERN.test(text) && !BINDABLE_FOOD_PATTERN.test(text)) roles.push('eggDish');
   return roles;
 }
 
@@ -130,7 +126,7 @@ export function inferRole(
 ): Role | undefined {
   const { fromTitle, fromMethod, fromIngredients } = evidence.recipeRoles;
   // In "200 g flour, plus extra for dusting", the dusting is not the role of the 200 g.
-  const [mainText = ''] = evidence.lineText.split(/\bplus\b|\+/i, 1);
+  const [mainText = ''] = evidence.lineText.split(/\b(?:plus|reserve|save)\b|\+/i, 1);
   return (
     roles.find(role => LINE_CUES[role]?.test(mainText)) ??
     roles.find(role => DISH_CUES[role]?.test(evidence.heading)) ??

@@ -10,7 +10,7 @@ import {
 } from '@/domain/recipes/scaleAmount';
 import { getDimension, getUnitSize, type Measure, type Unit } from '@/domain/recipes/units';
 
-import type { Component, FixedMeasure, Product, RuleSet, SubstituteRule } from './types';
+import type { Component, Product, RuleSet, SubstituteRule } from './types';
 
 export type UnitSystem = 'metric' | 'imperial';
 
@@ -61,6 +61,11 @@ function convertToSystem(measure: Measure, unitSystem: UnitSystem): Measure {
   return measure.unit === 'ml' ? roundMeasure(convertMeasure(measure, 'cup')) : measure;
 }
 
+function roundInSystem(measure: Measure, unitSystem: UnitSystem): Measure {
+  const isSpoon = measure.unit === 'tbsp' || measure.unit === 'tsp';
+  return convertToSystem(isSpoon ? roundSpoons(measure) : roundMeasure(measure), unitSystem);
+}
+
 /** Restates `amount` in a form that applies to a substitute, or returns null when there is none. */
 export function resolveAmount(
   amount: Amount,
@@ -77,6 +82,7 @@ export function resolveAmount(
   if (amount.packageSize && !isItemCount) return createAmount(getTotalMeasure(amount));
   if (unitMeasure) {
     const total = { ...multiplyMeasure(amount, unitMeasure.quantity), unit: unitMeasure.unit };
+    // A stick of butter is a cup measure, whatever the other lines use.
     return createAmount(total.unit === 'cup' ? total : convertToSystem(total, unitSystem));
   }
   return amount.unit === null || PACKAGE_UNITS.has(amount.unit) ? null : amount;
@@ -104,24 +110,22 @@ function keepUnitSystem(
     : rounded;
 }
 
-function measureFixedComponent(
-  component: FixedMeasure,
-  total: Measure,
-  portionSize: number
-): Measure {
-  const factor = (component.quantity * getUnitSize(total.unit)) / portionSize;
-  return roundSpoons({ ...multiplyMeasure(total, factor), unit: component.unit });
-}
-
 function measureComponent(
   component: Component,
   product: Product,
   total: Measure,
   unitSystem: UnitSystem
 ): Measure {
-  return 'share' in component
-    ? keepUnitSystem(scaleAmount(createAmount(total), component.share), total.unit, unitSystem)
-    : measureFixedComponent(component, total, product.portionSize ?? getUnitSize('cup'));
+  if ('share' in component) {
+    return keepUnitSystem(
+      scaleAmount(createAmount(total), component.share),
+      total.unit,
+      unitSystem
+    );
+  }
+  const { portionSize = getUnitSize('cup') } = product;
+  const factor = (component.quantity * getUnitSize(total.unit)) / portionSize;
+  return roundInSystem({ ...multiplyMeasure(total, factor), unit: component.unit }, unitSystem);
 }
 
 function measureKnownAmount(

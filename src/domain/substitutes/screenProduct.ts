@@ -16,8 +16,8 @@ const AGE_LIMITS: { foodKey: FoodKey; minAgeInMonths: number }[] = [
 ];
 
 /** Returns every text in which `product` names a food. */
-export function getProductTexts({ name, components = [] }: Product): string[] {
-  return [name, ...components.map(component => component.name)];
+export function getProductTexts({ name, components = [], instruction = '' }: Product): string[] {
+  return [name, ...components.map(component => component.name), instruction];
 }
 
 function canProductContain(product: Product, allergen: Allergen): boolean {

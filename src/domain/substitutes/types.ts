@@ -38,6 +38,8 @@ export type Component = { name: string } & ({ share: number } | FixedMeasure);
 export interface Product {
   /** As written inside a sentence. It names the base: "oat drink", never "plant milk". */
   name: string;
+  /** The name of one item of a countable product. */
+  singularName?: string;
   ingredientKeys: readonly FoodKey[];
   /** Ingredients that some brands add, beyond those that the catalog lists. */
   possibleKeys?: readonly FoodKey[];

@@ -167,6 +167,48 @@ export const DAIRY_ALTERNATIVES = {
     ],
     instruction: 'simmered until thick',
   },
+  reducedHempDrink: {
+    name: 'sweetened, reduced hemp drink',
+    ingredientKeys: ['hempDrink', 'sugar'],
+    isShopBought: true,
+    possibleKeys: ['sunflower', 'pea'],
+    components: [
+      { share: 2, name: 'hemp drink' },
+      { share: 0.5, name: 'sugar' },
+    ],
+    instruction: 'simmered until thick',
+  },
+  thickenedOatDrink: {
+    name: 'thickened oat drink',
+    ingredientKeys: ['oatDrink', 'cornflour'],
+    isShopBought: true,
+    components: [
+      { share: 1, name: 'oat drink' },
+      { quantity: 1.5, unit: 'tbsp', name: 'cornflour' },
+    ],
+    instruction: 'simmered and flavoured to taste',
+  },
+  thickenedSoyaDrink: {
+    name: 'thickened soya drink',
+    ingredientKeys: ['soyDrink', 'cornflour'],
+    isShopBought: true,
+    components: [
+      { share: 1, name: 'soya drink' },
+      { quantity: 1.5, unit: 'tbsp', name: 'cornflour' },
+    ],
+    instruction: 'simmered and flavoured to taste',
+  },
+  thickenedHempDrink: {
+    name: 'thickened hemp drink',
+    ingredientKeys: ['hempDrink', 'riceFlour'],
+    isShopBought: true,
+    possibleKeys: ['sunflower', 'pea'],
+    components: [
+      { share: 1, name: 'hemp drink' },
+      { quantity: 2, unit: 'tbsp', name: 'rice flour' },
+    ],
+    instruction: 'simmered and flavoured to taste',
+  },
   soyaYogurt: { name: 'plain soya yogurt', ingredientKeys: ['soyYogurt'], isShopBought: true },
   coconutYogurt: { name: 'coconut yogurt', ingredientKeys: ['coconutYogurt'], isShopBought: true },
   oatYogurt: { name: 'oat yogurt', ingredientKeys: ['oatYogurt'], isShopBought: true },

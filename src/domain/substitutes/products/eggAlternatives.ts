@@ -54,7 +54,7 @@ export const EGG_ALTERNATIVES = {
     ingredientKeys: ['chickpeaFlour', 'water'],
     portionSize: EGG_VOLUME,
     components: [
-      { quantity: 3, unit: 'tbsp', name: 'gram flour' },
+      { quantity: 25, unit: 'g', name: 'gram flour' },
       { quantity: 3, unit: 'tbsp', name: 'water' },
     ],
   },
@@ -85,12 +85,32 @@ export const EGG_ALTERNATIVES = {
     ingredientKeys: ['aquafaba', 'water'],
     preparationWords: ['whisked', 'whipped'],
   },
-  mashedTofu: { name: 'crumbled firm tofu', ingredientKeys: ['tofu'] },
+  aquafabaFoam: {
+    name: 'aquafaba whisked with sugar',
+    ingredientKeys: ['aquafaba', 'sugar'],
+    components: [
+      { share: 0.5, name: 'aquafaba' },
+      { share: 1, name: 'caster sugar' },
+    ],
+    instruction: 'whisked stiff and baked slowly',
+  },
+  mashedTofu: {
+    name: 'crumbled firm tofu',
+    ingredientKeys: ['tofu'],
+    portionSize: EGG_VOLUME,
+    components: [{ quantity: 60, unit: 'g', name: 'crumbled firm tofu' }],
+  },
+  dicedTofu: {
+    name: 'diced firm tofu',
+    ingredientKeys: ['tofu'],
+    portionSize: EGG_VOLUME,
+    components: [{ quantity: 60, unit: 'g', name: 'diced firm tofu' }],
+  },
   soyaMayonnaise: {
     name: 'egg-free soya mayonnaise',
     ingredientKeys: ['soy', 'rapeseedOil'],
     isShopBought: true,
-    possibleKeys: ['mustard', 'sunflower', 'lemon', 'corn'],
+    possibleKeys: ['mustard', 'sunflower', 'lemon', 'corn', 'pea', 'potato'],
   },
   aquafabaEmulsion: {
     name: 'aquafaba blended with oil',

@@ -32,4 +32,23 @@ export const FATS = {
     preparationWords: ['chilled', 'cubed', 'softened'],
   },
   lard: { name: 'lard', ingredientKeys: ['lard'], preparationWords: ['chilled', 'cubed'] },
+  waterIcing: {
+    name: 'icing sugar with water',
+    ingredientKeys: ['icingSugar', 'water'],
+    components: [
+      { share: 1, name: 'icing sugar' },
+      { quantity: 2, unit: 'tbsp', name: 'water' },
+    ],
+  },
+  palmIcing: {
+    name: 'icing sugar beaten with palm fat',
+    ingredientKeys: ['icingSugar', 'palmOil', 'water'],
+    isShopBought: true,
+    possibleKeys: ['rapeseed', 'sunflower'],
+    components: [
+      { share: 2 / 3, name: 'icing sugar' },
+      { share: 1 / 3, name: 'solid palm fat' },
+      { quantity: 1, unit: 'tbsp', name: 'water' },
+    ],
+  },
 } satisfies Record<string, Product>;

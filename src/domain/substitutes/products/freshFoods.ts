@@ -103,4 +103,33 @@ export const FRESH_FOODS = {
   butter: { name: 'butter', ingredientKeys: ['butter'], preparationWords: ['melted', 'softened'] },
   greekYogurt: { name: 'Greek yogurt', ingredientKeys: ['greekYogurt'] },
   paneer: { name: 'paneer', ingredientKeys: ['paneer'], preparationWords: ['cubed', 'sliced'] },
+  passata: { name: 'plain passata', ingredientKeys: ['tomato'] },
+  turkey: {
+    name: 'turkey',
+    ingredientKeys: ['turkey'],
+    instruction: 'cook right through',
+    preparationWords: ['minced', 'diced', 'sliced'],
+  },
+  pork: {
+    name: 'lean pork',
+    ingredientKeys: ['pork'],
+    preparationWords: ['minced', 'diced', 'sliced'],
+  },
+  lentils: { name: 'cooked green lentils', ingredientKeys: ['lentil'] },
+  celery: {
+    name: 'celery',
+    ingredientKeys: ['celery'],
+    preparationWords: ['sliced', 'chopped', 'diced'],
+  },
+  sweetPotato: {
+    name: 'sweet potato',
+    ingredientKeys: ['sweetPotato'],
+    preparationWords: ['peeled', 'sliced', 'diced', 'mashed'],
+  },
+  parsnip: {
+    name: 'parsnip',
+    ingredientKeys: ['parsnip'],
+    preparationWords: ['peeled', 'sliced', 'diced', 'mashed'],
+  },
+  crushedPeas: { name: 'crushed garden peas', ingredientKeys: ['pea'] },
 } satisfies Record<string, Product>;

@@ -14,7 +14,7 @@ export const SEASONINGS = {
     ingredientKeys: ['mushroom', 'water', 'salt'],
     components: [
       { share: 1, name: 'hot water' },
-      { quantity: 4, unit: 'tbsp', name: 'dried porcini' },
+      { quantity: 5, unit: 'tbsp', name: 'dried porcini' },
       { quantity: 2, unit: 'tsp', name: 'salt' },
     ],
     instruction: 'steeped and strained',
@@ -52,30 +52,44 @@ export const SEASONINGS = {
   kombuWater: {
     name: 'kombu and shiitake water',
     ingredientKeys: ['seaweed', 'mushroom', 'water'],
-    components: [
-      { share: 1, name: 'hot water' },
-      { quantity: 1, unit: 'tbsp', name: 'dried shiitake' },
-      { quantity: 1, unit: 'tsp', name: 'kombu' },
-    ],
-    instruction: 'steeped and strained',
+    instruction: 'steep kombu and dried shiitake in hot water, then strain',
   },
   onionBroth: {
     name: 'onion and carrot cooking water',
     ingredientKeys: ['onion', 'carrot', 'water'],
-    components: [
-      { share: 1, name: 'water' },
-      { quantity: 3, unit: 'tbsp', name: 'chopped onion' },
-      { quantity: 3, unit: 'tbsp', name: 'chopped carrot' },
-    ],
-    instruction: 'simmered and strained',
+    instruction: 'simmer onion and carrot for 30 minutes, then strain',
   },
-  herbWater: {
-    name: 'water with thyme',
-    ingredientKeys: ['water', 'thyme'],
+  herbWater: { name: 'water with thyme', ingredientKeys: ['water', 'thyme'] },
+  glutenFreeStock: {
+    name: 'gluten-free vegetable stock',
+    ingredientKeys: ['onion', 'carrot'],
+    isShopBought: true,
+    possibleKeys: ['vegetable', 'herb', 'spice', 'yeast', 'corn', 'sunflower', 'soy', 'milk'],
+  },
+  agar: {
+    name: 'agar powder',
+    ingredientKeys: ['agar'],
+    instruction: 'boil it in the liquid first',
+  },
+  sunflowerSatay: {
+    name: 'sunflower seed butter with lime',
+    ingredientKeys: ['sunflowerSeedButter', 'water', 'lime'],
+    isShopBought: true,
     components: [
-      { share: 1, name: 'water' },
-      { quantity: 0.25, unit: 'tsp', name: 'dried thyme' },
+      { share: 0.5, name: 'sunflower seed butter' },
+      { share: 0.5, name: 'hot water' },
+      { quantity: 2, unit: 'tbsp', name: 'lime juice' },
     ],
+  },
+  sunflowerPaste: {
+    name: 'ground sunflower seeds with sugar',
+    ingredientKeys: ['sunflower', 'icingSugar', 'water'],
+    components: [
+      { share: 0.5, name: 'ground sunflower seeds' },
+      { share: 0.5, name: 'icing sugar' },
+      { quantity: 2, unit: 'tbsp', name: 'water' },
+    ],
+    instruction: 'kneaded smooth',
   },
   sweetChilli: {
     name: 'paprika with maple syrup',

@@ -16,6 +16,51 @@ export const BAKERY_RULE_SETS: RuleSet[] = [
     ],
   },
   {
+    id: 'rolls',
+    foodKeys: ['buns', 'bagel'],
+    isCountable: true,
+    rules: [
+      { product: PRODUCTS.homeRolls, taste: [9, 'plain, fresh'], texture: [8, 'firmer crust'] },
+      { product: PRODUCTS.riceRolls, taste: [8, 'mild'], texture: [7, 'drier, best toasted'] },
+      {
+        product: PRODUCTS.lettuceLeaves,
+        taste: [4, 'fresh, plain'],
+        texture: [4, 'crisp, wraps a filling'],
+      },
+    ],
+  },
+  {
+    id: 'pizzaDough',
+    foodKeys: ['pizzaDough'],
+    unitMeasures: { item: { quantity: 250, unit: 'g' } },
+    rules: [
+      {
+        product: PRODUCTS.plainDough,
+        taste: [9, 'plain, fresh'],
+        texture: [9, 'chewy, needs proving'],
+      },
+      { product: PRODUCTS.riceDough, taste: [7, 'mild'], texture: [6, 'crisp, press it out'] },
+    ],
+  },
+  {
+    id: 'cakeMix',
+    foodKeys: ['cakeMix'],
+    textPattern: /\b(?:cake|muffin) mix/i,
+    unitMeasures: { box: { quantity: 430, unit: 'g' }, pack: { quantity: 430, unit: 'g' } },
+    rules: [
+      {
+        product: PRODUCTS.sweetFlour,
+        taste: [7, 'plain, add flavouring'],
+        texture: [8, 'a little denser'],
+      },
+      {
+        product: PRODUCTS.sweetFlourBlend,
+        taste: [7, 'plain, add flavouring'],
+        texture: [7, 'more crumbly'],
+      },
+    ],
+  },
+  {
     id: 'flatbread',
     foodKeys: ['naan', 'pitta', 'chapati', 'tortilla', 'flourTortilla', 'cornTortilla'],
     isCountable: true,
@@ -82,6 +127,11 @@ export const BAKERY_RULE_SETS: RuleSet[] = [
         taste: [7, 'neutral'],
         texture: [6, 'crumbly, press into the tin'],
       },
+      {
+        product: PRODUCTS.palmRicePastry,
+        taste: [6, 'neutral'],
+        texture: [6, 'crumbly, press into the tin'],
+      },
     ],
   },
   {
@@ -97,6 +147,11 @@ export const BAKERY_RULE_SETS: RuleSet[] = [
       {
         product: PRODUCTS.coconutRicePastry,
         taste: [6, 'neutral'],
+        texture: [4, 'crumbly, will not puff'],
+      },
+      {
+        product: PRODUCTS.palmRicePastry,
+        taste: [5, 'neutral'],
         texture: [4, 'crumbly, will not puff'],
       },
     ],

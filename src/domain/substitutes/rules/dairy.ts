@@ -77,6 +77,11 @@ export const DAIRY_RULE_SETS: RuleSet[] = [
         texture: [7, 'sets softer'],
       },
       { product: PRODUCTS.reducedOatDrink, taste: [8, 'sweet, oaty'], texture: [6, 'sets softer'] },
+      {
+        product: PRODUCTS.reducedHempDrink,
+        taste: [6, 'sweet, grassy'],
+        texture: [6, 'sets softer'],
+      },
     ],
   },
   {
@@ -154,6 +159,13 @@ export const DAIRY_RULE_SETS: RuleSet[] = [
         texture: [8, 'whips light'],
         roles: ['whipping'],
       },
+      {
+        product: PRODUCTS.aquafaba,
+        taste: [5, 'plain, needs sweetening'],
+        texture: [5, 'whisks to a light foam'],
+        roles: ['whipping'],
+        ratio: 1 / 3,
+      },
     ],
   },
   {
@@ -179,8 +191,7 @@ export const DAIRY_RULE_SETS: RuleSet[] = [
         product: PRODUCTS.aquafaba,
         taste: [5, 'plain, needs sweetening'],
         texture: [5, 'whisks to a light foam'],
-        volumeRatio: 0.25,
-        ratio: 0.5,
+        ratio: 0.25,
       },
     ],
   },
@@ -248,6 +259,28 @@ export const DAIRY_RULE_SETS: RuleSet[] = [
         product: PRODUCTS.frozenBanana,
         taste: [6, 'clear banana'],
         texture: [7, 'soft, melts fast'],
+      },
+    ],
+  },
+  {
+    id: 'milkSauce',
+    foodKeys: ['custard', 'whiteSauce', 'creamSoup', 'creamSauce'],
+    unitMeasures: { can: { quantity: 300, unit: 'g' } },
+    rules: [
+      {
+        product: PRODUCTS.thickenedOatDrink,
+        taste: [7, 'mild, less rich'],
+        texture: [8, 'smooth, pourable'],
+      },
+      {
+        product: PRODUCTS.thickenedSoyaDrink,
+        taste: [6, 'slightly beany'],
+        texture: [8, 'smooth, pourable'],
+      },
+      {
+        product: PRODUCTS.thickenedHempDrink,
+        taste: [5, 'nutty, grassy'],
+        texture: [7, 'smooth, pourable'],
       },
     ],
   },

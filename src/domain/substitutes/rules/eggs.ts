@@ -217,14 +217,12 @@ const EGG_RULES: SubstituteRule[] = [
     taste: [6, 'plain, season well'],
     texture: [8, 'soft curds'],
     roles: ['eggDish'],
-    ratio: 4 / 3,
   },
   {
-    product: PRODUCTS.firmTofu,
+    product: PRODUCTS.dicedTofu,
     taste: [5, 'plain, season well'],
     texture: [7, 'like the cooked white'],
     roles: ['boiledEgg'],
-    ratio: 4 / 3,
   },
 ];
 
@@ -286,6 +284,19 @@ export const EGG_RULE_SETS: RuleSet[] = [
         product: PRODUCTS.mashedAvocado,
         taste: [5, 'mild avocado'],
         texture: [7, 'thick, creamy'],
+      },
+    ],
+  },
+  {
+    id: 'meringue',
+    foodKeys: ['meringue'],
+    textPattern: /\bmeringue(?! powder)/i,
+    unitMeasures: { item: { quantity: 15, unit: 'g' } },
+    rules: [
+      {
+        product: PRODUCTS.aquafabaFoam,
+        taste: [9, 'sweet, very close'],
+        texture: [7, 'crisp, more fragile'],
       },
     ],
   },

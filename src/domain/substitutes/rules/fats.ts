@@ -32,6 +32,14 @@ export const FAT_RULE_SETS: RuleSet[] = [
         roles: ['baking', 'melted'],
       },
       {
+        product: PRODUCTS.palmFat,
+        taste: [6, 'neutral, less rich'],
+        texture: [9, 'creams well'],
+        roles: ['baking'],
+        ratio: 0.8,
+        volumeRatio: 0.75,
+      },
+      {
         product: PRODUCTS.rapeseedOil,
         taste: [7, 'neutral'],
         texture: [7, 'moist, denser crumb'],
@@ -109,7 +117,7 @@ export const FAT_RULE_SETS: RuleSet[] = [
         texture: [9, 'browns a little less'],
         roles: ['frying'],
         ratio: 0.8,
-        volumeRatio: 0.75,
+        volumeRatio: 1,
       },
       {
         product: PRODUCTS.sunflowerSpread,
@@ -123,7 +131,7 @@ export const FAT_RULE_SETS: RuleSet[] = [
         texture: [8, 'takes a high heat'],
         roles: ['frying'],
         ratio: 0.8,
-        volumeRatio: 0.75,
+        volumeRatio: 1,
       },
       {
         product: PRODUCTS.sunflowerOil,

@@ -172,6 +172,7 @@ export const GRAIN_RULE_SETS: RuleSet[] = [
     rules: [
       { product: PRODUCTS.durumLasagne, taste: [10, 'the same'], texture: [9, 'firm layers'] },
       { product: PRODUCTS.cornLasagne, taste: [9, 'mild'], texture: [8, 'softer layers'] },
+      { product: PRODUCTS.riceLasagne, taste: [8, 'mild'], texture: [8, 'softer layers'] },
       {
         product: PRODUCTS.courgetteRibbons,
         taste: [6, 'fresh, green'],
@@ -338,5 +339,18 @@ export const GRAIN_RULE_SETS: RuleSet[] = [
     id: 'filledPasta',
     foodKeys: ['filledPasta'],
     rules: [],
+  },
+  {
+    id: 'lupinFlour',
+    foodKeys: ['lupin'],
+    textPattern: /\bflour\b/i,
+    rules: [
+      {
+        product: PRODUCTS.sorghumFlour,
+        taste: [8, 'mild, sweet'],
+        texture: [7, 'tender, binds less'],
+      },
+      { product: PRODUCTS.riceFlour, taste: [7, 'neutral'], texture: [6, 'slightly sandy'] },
+    ],
   },
 ];

@@ -6,6 +6,7 @@ import { EGG_RULE_SETS } from './eggs';
 import { FAT_RULE_SETS } from './fats';
 import { GRAIN_RULE_SETS } from './grains';
 import { LEGUME_RULE_SETS } from './legumes';
+import { MEAT_RULE_SETS } from './meat';
 import { NUT_AND_SEED_RULE_SETS } from './nutsAndSeeds';
 import { PRODUCE_RULE_SETS } from './produce';
 import { SAUCE_RULE_SETS } from './sauces';
@@ -21,6 +22,7 @@ export const RULE_SETS: readonly RuleSet[] = [
   ...FAT_RULE_SETS,
   ...GRAIN_RULE_SETS,
   ...LEGUME_RULE_SETS,
+  ...MEAT_RULE_SETS,
   ...NUT_AND_SEED_RULE_SETS,
   ...PRODUCE_RULE_SETS,
   ...SAUCE_RULE_SETS,

@@ -4,7 +4,7 @@ import type { RuleSet } from '../types';
 export const LEGUME_RULE_SETS: RuleSet[] = [
   {
     id: 'tofu',
-    foodKeys: ['tofu', 'tempeh'],
+    foodKeys: ['tofu', 'tempeh', 'seitan', 'quorn'],
     unitMeasures: { block: { quantity: 400, unit: 'g' }, pack: { quantity: 400, unit: 'g' } },
     rules: [
       { product: PRODUCTS.paneer, taste: [7, 'milky'], texture: [8, 'firm, holds its shape'] },

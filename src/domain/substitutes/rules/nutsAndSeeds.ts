@@ -87,6 +87,28 @@ export const NUT_AND_SEED_RULE_SETS: RuleSet[] = [
     ],
   },
   {
+    id: 'marzipan',
+    foodKeys: ['marzipan'],
+    rules: [
+      {
+        product: PRODUCTS.sunflowerPaste,
+        taste: [5, 'sweet, earthy'],
+        texture: [7, 'rolls out, greyer'],
+      },
+    ],
+  },
+  {
+    id: 'sataySauce',
+    foodKeys: ['sataySauce'],
+    rules: [
+      {
+        product: PRODUCTS.sunflowerSatay,
+        taste: [7, 'roasted, tangy'],
+        texture: [8, 'thick, creamy'],
+      },
+    ],
+  },
+  {
     id: 'almondExtract',
     foodKeys: ['almondExtract'],
     rules: [{ product: PRODUCTS.vanilla, taste: [6, 'sweet, mellow'], texture: [10, 'no change'] }],

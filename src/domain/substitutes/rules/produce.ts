@@ -197,6 +197,11 @@ export const PRODUCE_RULE_SETS: RuleSet[] = [
     unitMeasures: { can: { quantity: 400, unit: 'g' } },
     rules: [
       {
+        product: PRODUCTS.passata,
+        taste: [8, 'plainer, season well'],
+        texture: [9, 'smooth sauce'],
+      },
+      {
         product: PRODUCTS.pepperPuree,
         taste: [7, 'sweeter, less sharp'],
         texture: [8, 'smooth sauce'],
@@ -224,6 +229,47 @@ export const PRODUCE_RULE_SETS: RuleSet[] = [
     rules: [
       { product: PRODUCTS.peas, taste: [7, 'sweet, greener'], texture: [8, 'tender'] },
       { product: PRODUCTS.courgette, taste: [5, 'mild'], texture: [6, 'softer'] },
+    ],
+  },
+  {
+    id: 'onion',
+    foodKeys: ['onion', 'shallot', 'leek'],
+    unitMeasures: { item: { quantity: 100, unit: 'g' } },
+    rules: [
+      { product: PRODUCTS.fennel, taste: [6, 'sweet, mild aniseed'], texture: [8, 'softens well'] },
+      { product: PRODUCTS.celery, taste: [5, 'fresh, savoury'], texture: [8, 'stays firmer'] },
+    ],
+  },
+  {
+    id: 'potato',
+    foodKeys: ['potato'],
+    unitMeasures: { item: { quantity: 175, unit: 'g' } },
+    rules: [
+      {
+        product: PRODUCTS.sweetPotato,
+        taste: [6, 'sweeter'],
+        texture: [8, 'softer, cooks faster'],
+      },
+      { product: PRODUCTS.parsnip, taste: [6, 'sweet, earthy'], texture: [7, 'less floury'] },
+    ],
+  },
+  {
+    id: 'mushroom',
+    foodKeys: ['mushroom'],
+    unitMeasures: { item: { quantity: 20, unit: 'g' } },
+    rules: [{ product: PRODUCTS.courgette, taste: [5, 'milder'], texture: [7, 'tender, juicy'] }],
+  },
+  {
+    id: 'avocado',
+    foodKeys: ['avocado'],
+    unitMeasures: { item: { quantity: 150, unit: 'g' } },
+    rules: [
+      { product: PRODUCTS.crushedPeas, taste: [5, 'sweeter, less rich'], texture: [6, 'coarser'] },
+      {
+        product: PRODUCTS.butterBeans,
+        taste: [4, 'mild, less rich'],
+        texture: [7, 'thick, creamy'],
+      },
     ],
   },
 ];

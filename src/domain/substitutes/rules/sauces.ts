@@ -99,6 +99,7 @@ export const SAUCE_RULE_SETS: RuleSet[] = [
     foodKeys: ['stock'],
     unitMeasures: { can: { quantity: 400, unit: 'ml' } },
     rules: [
+      { product: PRODUCTS.glutenFreeStock, taste: [8, 'savoury'], texture: [10, 'no change'] },
       {
         product: PRODUCTS.onionBroth,
         taste: [7, 'mild, unsalted'],

@@ -92,6 +92,57 @@ export const SWEET_RULE_SETS: RuleSet[] = [
     rules: [],
   },
   {
+    id: 'icing',
+    foodKeys: ['buttercream', 'icing'],
+    rules: [
+      {
+        product: PRODUCTS.palmIcing,
+        taste: [7, 'sweet, less rich'],
+        texture: [8, 'fluffy, pipes well'],
+      },
+      {
+        product: PRODUCTS.waterIcing,
+        taste: [6, 'plain, sweet'],
+        texture: [4, 'thin, sets hard'],
+        ratio: 0.5,
+      },
+    ],
+  },
+  {
+    id: 'puddingMix',
+    foodKeys: ['puddingMix', 'custardPowder'],
+    rules: [
+      {
+        product: PRODUCTS.sweetCornflour,
+        taste: [7, 'plain, add flavouring'],
+        texture: [8, 'sets once cooked'],
+      },
+      {
+        product: PRODUCTS.sweetArrowroot,
+        taste: [7, 'plain, add flavouring'],
+        texture: [6, 'glossy, softer set'],
+      },
+    ],
+  },
+  {
+    id: 'gelatine',
+    foodKeys: ['gelatine'],
+    textPattern: /gelatin/i,
+    unitMeasures: {
+      sheet: { quantity: 1, unit: 'tsp' },
+      item: { quantity: 1, unit: 'tsp' },
+      sachet: { quantity: 1, unit: 'tbsp' },
+    },
+    rules: [
+      {
+        product: PRODUCTS.agar,
+        taste: [9, 'neutral'],
+        texture: [6, 'firmer, less wobble'],
+        ratio: 1 / 3,
+      },
+    ],
+  },
+  {
     id: 'cocoa',
     foodKeys: ['cocoa'],
     textPattern: /\b(?:powder|cocoa$)/i,

@@ -1,0 +1,65 @@
+import { matchFoods } from '@/domain/foods/matchFoods';
+import { findRuleSet } from '@/domain/substitutes/findRuleSet';
+
+import { type ClassifiedLine, hasAmount } from './classifyLine';
+import { parseAmount } from './parseAmount';
+
+type TitleCertainty = 'certain' | 'probable' | 'none';
+
+const MAX_TITLE_LENGTH = 100;
+const DISH_PATTERN =
+  /(?:cake|\b(?:bake|bar|biscuit|bite|bolognese|bowl|bread|brownie|bun|burger|carbonara|casserole|cookie|cr[eê]pe|crumble|curry|dip|flapjack|fritter|frittata|gratin|lasagn[ae]|loaf|meatball|meringue|mousse|muffin|omelett?e?|pavlova|pie|pizza|pudding|quiche|recipe|risotto|salad|sandwich|scone|shortbread|smoothie|soup|sponge|stew|stir[ -]fry|taco|tart|toast|traybake|waffle))s?\b|^scrambled /i;
+
+function canBeTitle({ kind, text }: ClassifiedLine): boolean {
+  return (
+    (kind === 'ingredient' || kind === 'heading') &&
+    text.length <= MAX_TITLE_LENGTH &&
+    !/^(?:for|to) |:$/i.test(text) &&
+    !parseAmount(text).amount?.unit
+  );
+}
+
+function isTitleCase(text: string): boolean {
+  return / [A-Z]/.test(text) && !/ [a-z]{5}/.test(text);
+}
+
+/** Returns true for the name of one food that recipes use: "Butter", "Crusty bread". */
+function isIngredientName(text: string): boolean {
+  const { matches, isRecognized } = matchFoods(text);
+  const [match, ...otherMatches] = matches;
+  if (!match || otherMatches.length > 0 || !isRecognized) return false;
+  return !DISH_PATTERN.test(text) || findRuleSet(match.key, [text]) !== undefined;
+}
+
+/** Returns true for "Scrambled eggs" above "3 eggs". */
+function isDishOfNextLine(text: string, nextText: string): boolean {
+  return (
+    DISH_PATTERN.test(text) &&
+    matchFoods(text).matches[0]?.key === matchFoods(nextText).matches[0]?.key
+  );
+}
+
+/** Decides from the layout, then from the wording, whether the first of `lines` is a title. */
+export function detectTitle(lines: ClassifiedLine[], rawLines: string[]): TitleCertainty {
+  const [first, second] = lines;
+  if (!first || !second || !canBeTitle(first)) return 'none';
+  const hasTitleMarkup =
+    lines.some(line => line.kind === 'ingredientsMarker') ||
+    second.kind === 'metadata' ||
+    rawLines[0]?.startsWith('# ');
+  if (hasTitleMarkup) return 'certain';
+  if (first.isListItem) return 'none';
+
+  const { text } = first;
+  const isDoubleSpaced = rawLines[3] === '' && !rawLines[5];
+  const isSeparate =
+    (rawLines[1] === '' && !isDoubleSpaced) || second.isListItem || second.kind === 'heading';
+  if (hasAmount(text) || (isIngredientName(text) && !isDishOfNextLine(text, second.text))) {
+    const hasTitleWording = hasAmount(text)
+      ? isTitleCase(text) && DISH_PATTERN.test(text)
+      : isTitleCase(text) || DISH_PATTERN.test(text);
+    return isSeparate && hasTitleWording ? 'probable' : 'none';
+  }
+  if (isSeparate) return 'certain';
+  return DISH_PATTERN.test(text) && lines.some(line => hasAmount(line.text)) ? 'probable' : 'none';
+}

@@ -1,0 +1,158 @@
+import * as fc from 'fast-check';
+
+import { swapRecipe } from '@/domain/recipes/swapRecipe';
+import { swapResultSchema } from '@/schemas/swapResult';
+
+import { createAllergy, createProfile, swapText } from './swapFixtures';
+
+function getFlaggedTexts(text, allergies) {
+  const { lines, method } = swapText(text, allergies);
+  return [...lines, ...method].flatMap(line =>
+    line.warnings.flatMap(({ spans }) => spans.map(({ start, end }) => line.text.slice(start, end)))
+  );
+}
+
+describe('line states', () => {
+  test.each([
+    ['100 g butter', 'clash'],
+    ['50 g dark chocolate', 'possible'],
+    ['2 tbsp zorblax', 'unrecognized'],
+    ['75 g caster sugar', 'noMatch'],
+  ])('marks "%s" as %s for a milk allergy', (line, expected) => {
+    expect(swapText(line, ['milk']).lines[0].state).toBe(expected);
+  });
+
+  test('marks a close relative as possible', () => {
+    expect(swapText('50 g pistachios', ['cashew']).lines[0].warnings).toMatchObject([
+      { level: 'possible', reason: 'closeRelative' },
+    ]);
+  });
+
+  test('does not match an unconfirmed allergy', () => {
+    const { lines } = swapText('2 eggs', [createAllergy('egg', { confirmed: false })]);
+
+    expect(lines[0].warnings).toEqual([]);
+  });
+
+  test('names an unconfirmed allergy as not checked', () => {
+    const result = swapText('2 eggs', ['milk', createAllergy('Kiwi', { confirmed: false })]);
+
+    expect(result.uncheckedAllergies).toEqual([
+      { childId: 'ada', allergen: { allergenKey: 'custom', customName: 'Kiwi' } },
+    ]);
+  });
+
+  test('names the child that a line clashes with', () => {
+    const profiles = [createProfile(['egg']), createProfile(['milk'], { childId: 'theo' })];
+
+    expect(swapRecipe('1 cup milk', profiles, []).lines[0].warnings).toMatchObject([
+      { childId: 'theo' },
+    ]);
+  });
+});
+
+describe('text outside the ingredient list', () => {
+  test.each([
+    ['a step', '200 ml milk\nGrease the tin with butter.', 'butter'],
+    ['a heading', '200 ml milk\nParmesan:\n1 leek', 'Parmesan'],
+    ['a title', 'Butter\nIngredients\n1 leek', 'Butter'],
+    ['a yield', 'Serves 4 with yogurt\n1 leek', 'yogurt'],
+    ['a note', '1 leek\nNotes\nGood with feta', 'feta'],
+    [
+      'a step, when the list has a free-from version',
+      '50 g dairy-free butter\nBrush with butter.',
+      'butter',
+    ],
+  ])('flags an allergen in %s', (_, text, expected) => {
+    expect(getFlaggedTexts(text, ['milk'])).toContain(expected);
+  });
+
+  test('flags an unresolved free-text allergy in a step', () => {
+    expect(getFlaggedTexts('1 leek\nServe with zorblax.', ['zorblax'])).toEqual(['zorblax']);
+  });
+
+  test('flags a pastry that no listed ingredient accounts for', () => {
+    expect(getFlaggedTexts('3 apples\nRoll out the pastry.', ['gluten'])).toEqual(['pastry']);
+  });
+
+  test.each([
+    ['a listed food', '50 g butter\nMelt the butter.'],
+    ['the group of a listed food', '50 g Cheddar\nStir in the cheese.'],
+    ['a listed free-from food', '50 g dairy-free butter\nMelt the butter.'],
+    ['what the recipe makes', '100 g flour\nPour the batter into a cake tin.'],
+  ])('does not flag a step that names %s', (_, text) => {
+    expect(swapText(text, ['milk', 'egg', 'gluten']).method[0].warnings).toEqual([]);
+  });
+
+  test('adds no line for a title whose allergen the list already shows', () => {
+    expect(swapText('Cheese scones\n\n50 g Cheddar', ['milk']).lines).toHaveLength(1);
+  });
+
+  test('flags an allergen at any position and in any format', () => {
+    const otherLines = fc.array(
+      fc.constantFrom(
+        '',
+        'Leek soup',
+        'Serves 4',
+        'Ingredients',
+        '1 leek',
+        'Method',
+        'Stir well.',
+        'Notes'
+      ),
+      { maxLength: 5 }
+    );
+    const allergenLine = fc.constantFrom(
+      'Sesame',
+      'SESAME:',
+      '# Sesame',
+      '- sesame',
+      '1. sesame',
+      'For the sesame',
+      'Add the sesame.',
+      'Method: sesame',
+      'Ingredients (sesame)'
+    );
+
+    fc.assert(
+      fc.property(otherLines, allergenLine, otherLines, (before, line, after) => {
+        expect(getFlaggedTexts([...before, line, ...after].join('\n'), ['sesame'])).not.toEqual([]);
+      }),
+      { seed: 1, numRuns: 1000 }
+    );
+  });
+});
+
+test('returns a result that survives JSON storage for any text', () => {
+  const word = fc.oneof(
+    fc.constantFrom(
+      '1',
+      '0',
+      '½',
+      '1/0',
+      '99999',
+      '-',
+      'x',
+      '(',
+      ')',
+      ',',
+      '\n',
+      'cup',
+      'g',
+      'can',
+      'eggs',
+      'butter',
+      'or'
+    ),
+    fc.string({ unit: 'binary', maxLength: 3 })
+  );
+
+  fc.assert(
+    fc.property(fc.array(word, { maxLength: 12 }), words => {
+      const result = swapText(words.join(' '), ['milk', 'egg']);
+
+      expect(swapResultSchema.parse(JSON.parse(JSON.stringify(result)))).toEqual(result);
+    }),
+    { seed: 1, numRuns: 1000 }
+  );
+});

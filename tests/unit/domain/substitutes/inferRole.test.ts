@@ -1,0 +1,31 @@
+import { getSuggestionNames } from '../recipes/swapFixtures';
+
+test.each([
+  ['the default', '1 egg', 'Ground flaxseed'],
+  ['the line', '1 egg, for brushing', 'Whole milk'],
+  ['the line before the title', 'Sponge cake\n\n1 egg, to glaze', 'Whole milk'],
+  ['a section heading', 'For the custard:\n2 eggs', 'Blended silken tofu'],
+  ['the title', 'Ham omelette\n6 eggs', 'Gram flour'],
+  ['the method', '2 egg whites\nWhisk the whites to stiff peaks.', 'Aquafaba (chickpea water)'],
+  ['a raising agent', '2 eggs\n100 g self-raising flour', 'Aquafaba (chickpea water)'],
+  ['savoury foods with nothing to bind', '3 eggs\n1 onion\nsalt', 'Gram flour'],
+])('takes the role of egg from %s', (_, text, expected) => {
+  expect(getSuggestionNames(text, ['egg'])[0]).toBe(expected);
+});
+
+test.each([
+  ['pastry', 'Jam tarts\n100 g butter', 'Solid palm fat'],
+  ['a cake', 'Lemon cake\n100 g butter', 'Dairy-free sunflower spread'],
+  ['a pan', '1 onion\n25 g butter', 'Olive oil'],
+  [
+    'a bake that also greases',
+    '150 g butter, plus extra for greasing',
+    'Dairy-free sunflower spread',
+  ],
+])('replaces butter in %s', (_, text, expected) => {
+  expect(getSuggestionNames(text, ['milk'])[0]).toBe(expected);
+});
+
+test('treats a spoonful of flour outside a bake as a thickener', () => {
+  expect(getSuggestionNames('1 onion\n2 tbsp flour', ['gluten'])[0]).toBe('Cornflour');
+});
