@@ -42,7 +42,13 @@ function findHeadNouns({ matches, text }: TextAnalysis): FoodMatch[] {
   for (const match of matches) {
     if (hasKnownFood && match.certainty === 'nearMiss') continue;
     const previous = heads.at(-1);
-    if (!previous || !/^[ -]?$/.test(text.slice(previous.span.end, match.span.start))) {
+    // Matches that share a span are different readings of the same words.
+    const isOtherReading = match.span.start < (previous?.span.end ?? 0);
+    if (
+      !previous ||
+      isOtherReading ||
+      !/^[ -]?$/.test(text.slice(previous.span.end, match.span.start))
+    ) {
       heads.push(match);
       continue;
     }
@@ -100,7 +106,7 @@ function isOtherProduct(
 /** Returns false for a food that only a remark names: the peanut of "oil (such as peanut)". */
 function isIngredientOfPart(food: FoodMatch, part: LinePart, text: string): boolean {
   const [firstFood = food] = part.foods;
-  if (food === firstFood) return true;
+  if (food.span.start < firstFood.span.end) return true;
   const gap = text.slice(firstFood.span.end, food.span.start);
   const isExample = /such as|like|e\.?g/i.test(gap) && isBaseFood(food.key);
   return !isExample && CHOICE_PATTERN.test(gap);
@@ -148,6 +154,8 @@ export function findSwapTarget(
   const text = analysis.text.slice(part.start, part.end);
   const suffix = analysis.text.slice(part.end);
   const { amount, name } = parseAmount(text);
+  // A near miss inside a longer name is too weak a guess to choose a substitute by.
+  if (food.certainty === 'nearMiss' && name.includes(' ')) return null;
   // The oil of "tuna in sunflower oil" is inside the tin, where a cook cannot replace it.
   if (!amount && / (?:in|with) $/i.test(prefix)) return null;
 

@@ -18,14 +18,21 @@ export interface ListCoverage {
 
 /** Words with which a recipe refers to what it makes. */
 const OWN_PRODUCT_PATTERN =
-  /^(?:batter|dough|pastry|crust|crumb|breadcrumb|sponge|\w*cake|muffin|cookie|biscuit|brownie|scone|waffle|cr[eê]pe|bread|bun|roll|pie|tart|pizza|fritter|meatball|burger|icing|frosting|buttercream|ganache|custard|meringue|omelett?e?|frittata|quiche|crumble|pudding|dressing|soup|gravy|roux|lasagn[ae]|flapjack|sandwich|toast)s?$/i;
+  /^(?:batter|dough|pastry|crust|crumb|breadcrumb|sponge|\w*cake|muffin|cookie|biscuit|brownie|scone|waffle|cr[eê]pe|bread|bun|roll|pie|tart|pizza|fritter|meatball|burger|icing|frosting|buttercream|ganache|custard|meringue|omelett?e?|frittata|quiche|crumble|pudding|dressing|soup|gravy|roux|lasagn[ae]|flapjack|sandwich|toast|salad|stew|streusel|trifle|smoothie|taco|burrito|seasoning)s?$/i;
 /** Precedes a food that is added to the dish: "serve with bread", "top with crushed biscuits". */
 const ADDITION_PATTERN =
-  /\b(?:with|add|over|on|onto|alongside|sprinkle|scatter|some)(?: (?!the\b|each\b)\w+){0,3} $/i;
+  /\b(?:with|add|(?:stir|fold|mix|beat|whisk) in|over|on|onto|alongside|sprinkle|scatter|some)(?: (?!the\b|each\b)\w+){0,3} $/i;
 const EQUIPMENT_PATTERN =
   /^ (?:tin|pan|tray|sheet|case|cutter|brush|dish|rack|hook|iron|stone|scoop)s?\b/i;
 /** Precedes a food that was named before: "melt the butter". */
 const BACK_REFERENCE_PATTERN = /\b(?:the|remaining)(?: \w+,| \w+ and){0,4} $/i;
+/** A food's name that is a verb and adds no such food: "cream the butter", "wrap in foil". */
+const VERB_PHRASE_PATTERN =
+  /^(?:(?:cream|roll|toast|sandwich|crumble|wrap) (?:the|together|each|it|them)|roll (?:out|up|into)|wrap (?:in|tightly|well))\b/i;
+const CLAUSE_START_PATTERN = /(?:^|[.,;] |\b(?:then|to|\w+ly) )$/i;
+/** Cooking words that the matcher reads as sprinkles, crisps, pulses and a spice rub. */
+const HOMOGRAPH_PATTERN = /^(?:sprinkle|crisp|pulse|rub)$/i;
+const MAX_FOOD_NAME_LENGTH = 24;
 const CONTEXT_LENGTH = 40;
 
 export function getListCoverage(analyses: TextAnalysis[], warnings: LineWarning[]): ListCoverage {
@@ -50,15 +57,32 @@ export function getListCoverage(analyses: TextAnalysis[], warnings: LineWarning[
   };
 }
 
+/** Returns true when `match` is a word of ordinary prose that only resembles a food. */
+function isOrdinaryWord({ certainty, span }: FoodMatch, text: string, textBefore: string): boolean {
+  const word = text.slice(span.start, span.end);
+  if (certainty === 'nearMiss') {
+    // The vocabulary lacks most English words, so in a sentence "comes" is a near miss of Comté.
+    const isFoodPosition = text.length <= MAX_FOOD_NAME_LENGTH || ADDITION_PATTERN.test(textBefore);
+    return !isFoodPosition;
+  }
+  const phrase = text.slice(span.start, span.end + CONTEXT_LENGTH);
+  return (
+    HOMOGRAPH_PATTERN.test(word) ||
+    (VERB_PHRASE_PATTERN.test(phrase) && CLAUSE_START_PATTERN.test(textBefore))
+  );
+}
+
 function classifyMention(
-  { key, span }: FoodMatch,
+  match: FoodMatch,
   text: string,
   coverage: ListCoverage
 ): 'ignored' | 'ownProduct' | 'addition' {
+  const { key, span } = match;
   const textBefore = text.slice(Math.max(0, span.start - CONTEXT_LENGTH), span.start);
   if (coverage.foodKeys.has(key)) return 'ignored';
   if (coverage.qualifiedFoodKeys.has(key) && BACK_REFERENCE_PATTERN.test(textBefore))
     return 'ignored';
+  if (isOrdinaryWord(match, text, textBefore)) return 'ignored';
   if (!OWN_PRODUCT_PATTERN.test(text.slice(span.start, span.end))) return 'addition';
   if (EQUIPMENT_PATTERN.test(text.slice(span.end, span.end + CONTEXT_LENGTH))) return 'ignored';
   return ADDITION_PATTERN.test(textBefore) ? 'addition' : 'ownProduct';

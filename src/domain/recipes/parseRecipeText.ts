@@ -3,6 +3,7 @@ import { matchFoods } from '@/domain/foods/matchFoods';
 import { type ClassifiedLine, classifyLine, hasAmount } from './classifyLine';
 import { detectTitle } from './detectTitle';
 import { normalizeLine } from './normalizeLine';
+import { separateUnits } from './separateUnits';
 import { isIngredientList, splitIngredientList } from './splitIngredientList';
 
 export const MAX_RECIPE_LENGTH = 100_000;
@@ -31,7 +32,10 @@ function splitLines(text: string): string[] {
     .trim()
     .split(LINE_BREAK_PATTERN)
     .flatMap(line =>
-      normalizeLine(line).replace(INLINE_MARKER_PATTERN, '$1\n$2\n').trim().split('\n')
+      separateUnits(normalizeLine(line))
+        .replace(INLINE_MARKER_PATTERN, '$1\n$2\n')
+        .trim()
+        .split('\n')
     );
 }
 

@@ -11,7 +11,7 @@ import {
 } from '@/domain/substitutes/measureSubstitute';
 import { rankRules } from '@/domain/substitutes/rankRules';
 import { isProductSuitable } from '@/domain/substitutes/screenProduct';
-import type { DietaryProfile, Product } from '@/domain/substitutes/types';
+import type { DietaryProfile, Product, RuleSet, SubstituteRule } from '@/domain/substitutes/types';
 import type { Suggestion } from '@/schemas/swapResult';
 
 import { findSwapTarget, hasRecordedAllergen, type SwapTarget } from './findSwapTarget';
@@ -19,13 +19,15 @@ import { findSwapTarget, hasRecordedAllergen, type SwapTarget } from './findSwap
 export interface SwapContext {
   selectedProfiles: DietaryProfile[];
   siblingProfiles: DietaryProfile[];
+  /** Returns the rules of a set that suit every selected child. */
+  getSuitableRules: (ruleSet: RuleSet) => SubstituteRule[];
   recipeRoles: RecipeRoles;
   unitSystem: UnitSystem;
 }
 
 /** A clause that says what an ingredient is for, and so also applies to its substitute. */
 const PURPOSE_PATTERN =
-  /\b(?:plus [^,;()]{1,60}|for (?:the |\w+ing\b)[^,;()]{0,60}|to (?:serve|taste|glaze|thicken|decorate|garnish|finish|grease|dust|coat|bind)\b|to (?:soft|stiff) peaks|optional|divided)/gi;
+  /\b(?:plus [^,;()]{1,60}|for (?:the |garnish|\w+ing\b)[^,;()]{0,60}|to (?:serve|taste|glaze|thicken|decorate|garnish|finish|grease|dust|coat|bind)\b|to (?:soft|stiff) peaks|optional|divided)/gi;
 
 const THINNING_PATTERN = /^,? (?:lightly )?(?:beaten|whisked|mixed|thinned) with /i;
 
@@ -91,16 +93,14 @@ export function suggestSubstitutes(
   if ([target.prefix, target.suffix].some(text => hasRecordedAllergen(text, selectedProfiles)))
     return [];
 
-  const workableRules = ruleSet.rules.filter(
-    ({ product, maxQuantity = Infinity }) =>
-      (size ?? 0) <= maxQuantity &&
-      selectedProfiles.every(profile => isProductSuitable(product, profile))
-  );
+  const workableRules = context
+    .getSuitableRules(ruleSet)
+    .filter(({ maxQuantity = Infinity }) => (size ?? 0) <= maxQuantity);
   return rankRules(workableRules, role).map((rule, index) => {
     const { product } = rule;
     const substituteAmount = measureSubstitute(rule, ruleSet, amount, unitSystem);
     return {
-      ruleId: `${ruleSet.id}:${product.name}`,
+      ruleId: [ruleSet.id, ...(rule.roles ?? []), product.name].join(':'),
       rank: index === 0 ? 1 : 2,
       name: capitalizeText(product.name),
       qty: substituteAmount.measure?.quantity ?? null,

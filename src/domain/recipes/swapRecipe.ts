@@ -1,7 +1,9 @@
 import { matchFoods } from '@/domain/foods/matchFoods';
+import { memoize } from '@/domain/foods/memoize';
 import type { TextAnalysis } from '@/domain/foods/types';
 import { findRecipeRoles } from '@/domain/substitutes/inferRole';
 import type { UnitSystem } from '@/domain/substitutes/measureSubstitute';
+import { isProductSuitable } from '@/domain/substitutes/screenProduct';
 import type { DietaryProfile } from '@/domain/substitutes/types';
 import type { IngredientLine, LineWarning, SwapResult } from '@/schemas/swapResult';
 
@@ -98,6 +100,11 @@ export function swapRecipe(
   const context: SwapContext = {
     selectedProfiles,
     siblingProfiles,
+    getSuitableRules: memoize(({ rules }) =>
+      rules.filter(rule =>
+        selectedProfiles.every(profile => isProductSuitable(rule.product, profile))
+      )
+    ),
     recipeRoles: findRecipeRoles(
       title ?? '',
       analyses.map(analysis => analysis.text),

@@ -1,8 +1,10 @@
-import { findWholeWords } from '@/domain/foods/findWholeWords';
+import { findAllergenMatch } from '@/domain/foods/findAllergenMatch';
 import { isKindOf } from '@/domain/foods/foodGraph';
+import { matchFoods } from '@/domain/foods/matchFoods';
+import { memoize } from '@/domain/foods/memoize';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { canContainAllergen } from '@/domain/foods/screenFoods';
-import type { FoodKey } from '@/domain/foods/types';
+import type { FoodKey, TextAnalysis } from '@/domain/foods/types';
 import type { Allergen } from '@/schemas/allergenKeys';
 
 import type { DietaryProfile, Product } from './types';
@@ -20,15 +22,19 @@ export function getProductTexts({ name, components = [], instruction = '' }: Pro
   return [name, ...components.map(component => component.name), instruction];
 }
 
+const analyzeProductTexts = memoize((product: Product): TextAnalysis =>
+  matchFoods(getProductTexts(product).join('; '))
+);
+
 function canProductContain(product: Product, allergen: Allergen): boolean {
   const { ingredientKeys, possibleKeys = [], isShopBought } = product;
   if (canContainAllergen([...ingredientKeys, ...possibleKeys], allergen)) return true;
 
   // The catalog cannot rule out a food that it does not know from a manufacturer's recipe.
-  return resolveAllergen(allergen).unresolvedTerms.some(
-    term =>
-      isShopBought || getProductTexts(product).some(text => findWholeWords(text, term).length > 0)
-  );
+  if (isShopBought && resolveAllergen(allergen).unresolvedTerms.length > 0) return true;
+
+  // The product's own words cover unresolved free text, and an allergy to a dish such as bread.
+  return findAllergenMatch(analyzeProductTexts(product), allergen)?.level === 'contains';
 }
 
 function isBelowAgeLimit(product: Product, ageInMonths: number): boolean {

@@ -182,12 +182,21 @@ export const GRAIN_PRODUCTS = {
   homeBread: {
     name: 'home-baked wheat flour loaf',
     ingredientKeys: ['breadFlour', 'yeast', 'water', 'salt'],
+    instruction: 'use only flour, yeast, water and salt',
     preparationWords: ['toasted', 'sliced', 'cubed'],
   },
   homeRolls: {
-    name: 'small home-baked wheat flour loaves',
-    singularName: 'small home-baked wheat flour loaf',
+    name: 'home-baked wheat flour rolls',
+    singularName: 'home-baked wheat flour roll',
     ingredientKeys: ['breadFlour', 'yeast', 'water', 'salt'],
+    instruction: 'use only flour, yeast, water and salt',
+    preparationWords: ['toasted'],
+  },
+  buckwheatRolls: {
+    name: 'home-baked gluten-free buckwheat rolls',
+    singularName: 'home-baked gluten-free buckwheat roll',
+    ingredientKeys: ['buckwheatFlour', 'psyllium', 'yeast', 'water', 'salt'],
+    instruction: 'use only buckwheat flour, psyllium, yeast, water and salt',
     preparationWords: ['toasted'],
   },
   riceRolls: {
@@ -279,8 +288,9 @@ export const GRAIN_PRODUCTS = {
     ],
   },
   homeBuckwheatBread: {
-    name: 'home-baked buckwheat loaf',
+    name: 'home-baked gluten-free buckwheat loaf',
     ingredientKeys: ['buckwheatFlour', 'psyllium', 'yeast', 'water', 'salt'],
+    instruction: 'use only buckwheat flour, psyllium, yeast, water and salt',
     preparationWords: ['toasted', 'sliced', 'cubed'],
   },
   cornTortillas: {

@@ -23,6 +23,11 @@ export const BAKERY_RULE_SETS: RuleSet[] = [
       { product: PRODUCTS.homeRolls, taste: [9, 'plain, fresh'], texture: [8, 'firmer crust'] },
       { product: PRODUCTS.riceRolls, taste: [8, 'mild'], texture: [7, 'drier, best toasted'] },
       {
+        product: PRODUCTS.buckwheatRolls,
+        taste: [6, 'earthy'],
+        texture: [6, 'dense, best toasted'],
+      },
+      {
         product: PRODUCTS.lettuceLeaves,
         taste: [4, 'fresh, plain'],
         texture: [4, 'crisp, wraps a filling'],

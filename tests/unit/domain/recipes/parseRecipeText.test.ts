@@ -34,6 +34,15 @@ test.each([
   expect(getIngredientTexts(text)).toEqual([text]);
 });
 
+test.each([
+  ['2 cupsflour', '2 cups flour'],
+  ['1 cupsoy milk', '1 cup soy milk'],
+  ['6 cupcakes', '6 cupcakes'],
+  ['1 goat chop', '1 goat chop'],
+])('reads "%s" as "%s"', (text, expected) => {
+  expect(getIngredientTexts(text)).toEqual([expected]);
+});
+
 test('keeps a preparation with its ingredient in a comma-separated line', () => {
   expect(getIngredientTexts('1 onion, finely chopped, milk')).toEqual([
     '1 onion, finely chopped',

@@ -54,6 +54,7 @@ describe('line states', () => {
 describe('text outside the ingredient list', () => {
   test.each([
     ['a step', '200 ml milk\nGrease the tin with butter.', 'butter'],
+    ['a step with a misspelling', '1 leek\nServe the leeks hot, topped with mozarela.', 'mozarela'],
     ['a heading', '200 ml milk\nParmesan:\n1 leek', 'Parmesan'],
     ['a title', 'Butter\nIngredients\n1 leek', 'Butter'],
     ['a yield', 'Serves 4 with yogurt\n1 leek', 'yogurt'],
@@ -79,6 +80,11 @@ describe('text outside the ingredient list', () => {
     ['a listed food', '50 g butter\nMelt the butter.'],
     ['the group of a listed food', '50 g Cheddar\nStir in the cheese.'],
     ['a listed free-from food', '50 g dairy-free butter\nMelt the butter.'],
+    ['a food as a verb', '50 g lard\nCream the lard. Wrap in foil.'],
+    [
+      'cooking words that resemble foods',
+      '1 leek\nSprinkle with salt and bake until it comes out crisp.',
+    ],
     ['what the recipe makes', '100 g flour\nPour the batter into a cake tin.'],
   ])('does not flag a step that names %s', (_, text) => {
     expect(swapText(text, ['milk', 'egg', 'gluten']).method[0].warnings).toEqual([]);

@@ -9,10 +9,14 @@ const MAX_NOTE_LENGTH = 28;
 
 function findUndeclaredFoods(product) {
   const declaredKeys = [...product.ingredientKeys, ...(product.possibleKeys ?? [])];
+  // A home-baked bread has no brand: its instruction lists every ingredient.
+  const reasons = product.name.startsWith('home-baked')
+    ? ['ingredient']
+    : ['ingredient', 'brandDependent'];
   return getProductTexts(product)
     .flatMap(text => matchFoods(text).matches)
     .flatMap(match => [...match.contents])
-    .filter(([key, reason]) => isBaseFood(key) && ['ingredient', 'brandDependent'].includes(reason))
+    .filter(([key, reason]) => isBaseFood(key) && reasons.includes(reason))
     .filter(([key]) => !declaredKeys.some(declaredKey => getFoodContents(declaredKey).has(key)))
     .map(([key]) => `${product.name}: ${key}`);
 }

@@ -16,6 +16,11 @@ function createProduct(foodKey) {
   return { name: getFoodName(foodKey), ingredientKeys: [foodKey] };
 }
 
+function findProduct(ruleId) {
+  const { rules } = RULE_SETS.find(({ id }) => ruleId.startsWith(`${id}:`));
+  return rules.find(({ product }) => ruleId.endsWith(`:${product.name}`)).product;
+}
+
 test.each([
   ['lupin', 'peanut'],
   ['peanut', 'lupin'],
@@ -39,6 +44,10 @@ test.each([
 
 test('rejects a product that only some brands make with the allergen', () => {
   expect(isProductSuitable(PRODUCTS.sunflowerSpread, createProfile(['soy']))).toBe(false);
+});
+
+test('rejects a product that is itself the recorded dish', () => {
+  expect(isProductSuitable(PRODUCTS.riceBread, createProfile(['bread']))).toBe(false);
 });
 
 describe('an unresolved free-text allergy', () => {
@@ -93,9 +102,7 @@ test('no substitute reaches a recorded allergy, for any set of allergies', () =>
       const allergies = [createAllergy(food), ...otherAllergies];
 
       for (const suggestion of getSuggestions(`100 g ${food}`, allergies)) {
-        const product = products.find(
-          ({ name }) => name.toLowerCase() === suggestion.name.toLowerCase()
-        );
+        const product = findProduct(suggestion.ruleId);
         const foodKeys = [...product.ingredientKeys, ...(product.possibleKeys ?? [])];
         const analysis = matchFoods(suggestion.adaptedText);
         const reachedAllergies = allergies.filter(

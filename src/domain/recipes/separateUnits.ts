@@ -1,0 +1,22 @@
+import { matchFoods } from '@/domain/foods/matchFoods';
+
+const JOINED_UNIT_PATTERN =
+  /([\d¼-¾⅐-⅞] ?)(cup|tablespoon|teaspoon|tbsp|tsp|ounce|pound|gram|ml|oz|g)([a-z]{3,20})\b/gi;
+
+function isKnownWord(word: string): boolean {
+  // A text without a food is always unrecognized, so an adjective needs a food beside it.
+  return matchFoods(`${word} salt`).isRecognized;
+}
+
+/** Restores the space that copying from some web pages drops: "2 cupswhole milk". */
+export function separateUnits(line: string): string {
+  return line.replace(
+    JOINED_UNIT_PATTERN,
+    (source, quantity: string, unit: string, rest: string) => {
+      if (isKnownWord(unit + rest)) return source;
+      if (isKnownWord(rest)) return `${quantity}${unit} ${rest}`;
+      const isPluralUnit = rest.startsWith('s') && isKnownWord(rest.slice(1));
+      return isPluralUnit ? `${quantity}${unit}s ${rest.slice(1)}` : source;
+    }
+  );
+}
