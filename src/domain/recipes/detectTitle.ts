@@ -10,17 +10,15 @@ const MAX_TITLE_LENGTH = 100;
 const DISH_PATTERN =
   /(?:cake|\b(?:bake|bar|biscuit|bite|bolognese|bowl|bread|brownie|bun|burger|carbonara|casserole|cookie|cr[eê]pe|crumble|curry|dip|flapjack|fritter|frittata|gratin|lasagn[ae]|loaf|meatball|meringue|mousse|muffin|omelett?e?|pavlova|pie|pizza|pudding|quiche|recipe|risotto|salad|sandwich|scone|shortbread|smoothie|soup|sponge|stew|stir[ -]fry|taco|tart|toast|traybake|waffle))s?\b|^scrambled /i;
 
-function canBeTitle({ kind, text }: ClassifiedLine): boolean {
-  return (
-    (kind === 'ingredient' || kind === 'heading') &&
-    text.length <= MAX_TITLE_LENGTH &&
-    !/^(?:for|to) |:$/i.test(text) &&
-    !parseAmount(text).amount?.unit
-  );
-}
-
 function isTitleCase(text: string): boolean {
   return / [A-Z]/.test(text) && !/ [a-z]{5}/.test(text);
+}
+
+function canBeTitle({ kind, text }: ClassifiedLine): boolean {
+  if (kind !== 'ingredient' && kind !== 'heading') return false;
+  if (text.length > MAX_TITLE_LENGTH || /^(?:for|to) |:$/i.test(text)) return false;
+  const { amount } = parseAmount(text);
+  return !amount || (amount.unit === null && isTitleCase(text) && DISH_PATTERN.test(text));
 }
 
 /** Returns true for the name of one food that recipes use: "Butter", "Crusty bread". */
@@ -55,9 +53,7 @@ export function detectTitle(lines: ClassifiedLine[], rawLines: string[]): TitleC
   const isSeparate =
     (rawLines[1] === '' && !isDoubleSpaced) || second.isListItem || second.kind === 'heading';
   if (hasAmount(text) || (isIngredientName(text) && !isDishOfNextLine(text, second.text))) {
-    const hasTitleWording = hasAmount(text)
-      ? isTitleCase(text) && DISH_PATTERN.test(text)
-      : isTitleCase(text) || DISH_PATTERN.test(text);
+    const hasTitleWording = isTitleCase(text) || DISH_PATTERN.test(text);
     return isSeparate && hasTitleWording ? 'probable' : 'none';
   }
   if (isSeparate) return 'certain';

@@ -227,7 +227,7 @@ export const SEASONINGS = {
     name: 'dairy-free, soya-free, nut-free chocolate',
     ingredientKeys: ['cocoa', 'sugar'],
     isShopBought: true,
-    possibleKeys: ['rice', 'sunflower'],
+    possibleKeys: ['rice', 'sunflower', 'chickpea'],
     preparationWords: ['chopped', 'melted', 'grated'],
   },
   cocoaAndOil: {
