@@ -54,16 +54,17 @@ function createAmount(measure: Measure): Amount {
 
 /** Converts a measure that the engine introduced, such as the weight of a banana, to `unitSystem`. */
 function convertToSystem(measure: Measure, unitSystem: UnitSystem): Measure {
-  if (unitSystem === 'metric') {
-    return measure.unit === 'cup' ? roundMeasure(convertMeasure(measure, 'ml')) : measure;
-  }
+  if (unitSystem === 'metric') return measure;
   if (measure.unit === 'g') return roundMeasure(convertMeasure(measure, 'oz'));
   return measure.unit === 'ml' ? roundMeasure(convertMeasure(measure, 'cup')) : measure;
 }
 
 function roundInSystem(measure: Measure, unitSystem: UnitSystem): Measure {
   const isSpoon = measure.unit === 'tbsp' || measure.unit === 'tsp';
-  return convertToSystem(isSpoon ? roundSpoons(measure) : roundMeasure(measure), unitSystem);
+  const rounded = isSpoon ? roundSpoons(measure) : roundMeasure(measure);
+  return rounded.unit === 'cup'
+    ? scaleInSystem(createAmount(measure), 1, unitSystem)
+    : convertToSystem(rounded, unitSystem);
 }
 
 /** Restates `amount` in a form that applies to a substitute, or returns null when there is none. */
@@ -82,8 +83,7 @@ export function resolveAmount(
   if (amount.packageSize && !isItemCount) return createAmount(getTotalMeasure(amount));
   if (unitMeasure) {
     const total = { ...multiplyMeasure(amount, unitMeasure.quantity), unit: unitMeasure.unit };
-    // A stick of butter is a cup measure, whatever the other lines use.
-    return createAmount(total.unit === 'cup' ? total : convertToSystem(total, unitSystem));
+    return createAmount(convertToSystem(total, unitSystem));
   }
   return amount.unit === null || PACKAGE_UNITS.has(amount.unit) ? null : amount;
 }
@@ -99,15 +99,13 @@ export function isMeasuredByComponents({ portionSize }: Product): boolean {
   return portionSize !== undefined;
 }
 
-/** Rounding turns many tablespoons into cups, which a metric recipe does not use. */
-function keepUnitSystem(
-  rounded: Measure,
-  originalUnit: Unit | null,
-  unitSystem: UnitSystem
-): Measure {
-  return rounded.unit === 'cup' && originalUnit !== 'cup'
-    ? convertToSystem(rounded, unitSystem)
-    : rounded;
+/** Scaling turns many tablespoons into cups, for which a metric recipe uses millilitres. */
+function scaleInSystem(amount: Amount, ratio: number, unitSystem: UnitSystem): Amount {
+  const scaled = scaleAmount(amount, ratio);
+  const hasNewCups = scaled.unit === 'cup' && amount.unit !== 'cup';
+  return hasNewCups && unitSystem === 'metric'
+    ? { ...scaled, ...roundMeasure(convertMeasure(multiplyMeasure(amount, ratio), 'ml')) }
+    : scaled;
 }
 
 function measureComponent(
@@ -117,11 +115,7 @@ function measureComponent(
   unitSystem: UnitSystem
 ): Measure {
   if ('share' in component) {
-    return keepUnitSystem(
-      scaleAmount(createAmount(total), component.share),
-      total.unit,
-      unitSystem
-    );
+    return scaleInSystem(createAmount(total), component.share, unitSystem);
   }
   const { portionSize = getUnitSize('cup') } = product;
   const factor = (component.quantity * getUnitSize(total.unit)) / portionSize;
@@ -134,9 +128,10 @@ function measureKnownAmount(
   unitSystem: UnitSystem
 ): SubstituteAmount {
   const { product, ratio = 1, volumeRatio = ratio } = rule;
-  const scaled = scaleAmount(amount, getDimension(amount.unit) === 'mass' ? ratio : volumeRatio);
-  const total = { ...scaled, ...keepUnitSystem(scaled, amount.unit, unitSystem) };
-  const batch = getMeasureSize(total) === null ? REFERENCE_BATCH : total;
+  const factor = getDimension(amount.unit) === 'mass' ? ratio : volumeRatio;
+  const total = scaleInSystem(amount, factor, unitSystem);
+  // Components scale from the unrounded total, so that rounding errors do not add up.
+  const batch = getMeasureSize(amount) === null ? REFERENCE_BATCH : multiplyMeasure(amount, factor);
   const components = (product.components ?? []).map(component => ({
     name: component.name,
     measure: measureComponent(component, product, batch, unitSystem),

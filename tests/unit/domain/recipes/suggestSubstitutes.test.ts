@@ -116,6 +116,7 @@ describe('amounts', () => {
     ['no amount', 'milk', { qty: null, unit: null, amountText: 'Same amount' }],
     ['no count', 'eggs', { qty: null, amountText: '1 tbsp per egg' }],
     ['a count', '2 eggs', { preparation: '2 tbsp ground flaxseed + 6 tbsp water' }],
+    ['a large count', 'Omelette\n6 eggs', { preparation: '150 g gram flour + 270 ml water' }],
     ['a range', '1-2 eggs', { preparation: '1–2 tbsp ground flaxseed + 3–6 tbsp water' }],
   ])('measures the substitute for %s', (_, line, expected) => {
     expect(getSuggestions(line, ['milk', 'egg'])[0]).toMatchObject(expected);
