@@ -77,11 +77,21 @@ function isHeading(text: string, isMarkdownHeading: boolean): boolean {
 }
 
 function getLineKind(text: string, isMarkdownHeading: boolean): LineKind {
-  if (INGREDIENTS_MARKER_PATTERN.test(text)) return 'ingredientsMarker';
-  if (METHOD_MARKER_PATTERN.test(text)) return 'methodMarker';
-  if (NOTES_MARKER_PATTERN.test(text)) return 'notesMarker';
-  if (METADATA_PATTERN.test(text)) return 'metadata';
-  if (isHeading(text, isMarkdownHeading)) return 'heading';
+  if (INGREDIENTS_MARKER_PATTERN.test(text)) {
+    return 'ingredientsMarker';
+  }
+  if (METHOD_MARKER_PATTERN.test(text)) {
+    return 'methodMarker';
+  }
+  if (NOTES_MARKER_PATTERN.test(text)) {
+    return 'notesMarker';
+  }
+  if (METADATA_PATTERN.test(text)) {
+    return 'metadata';
+  }
+  if (isHeading(text, isMarkdownHeading)) {
+    return 'heading';
+  }
   return isInstruction(text) || isSentence(text) ? 'step' : 'ingredient';
 }
 

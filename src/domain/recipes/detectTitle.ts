@@ -15,8 +15,12 @@ function isTitleCase(text: string): boolean {
 }
 
 function canBeTitle({ kind, text }: ClassifiedLine): boolean {
-  if (kind !== 'ingredient' && kind !== 'heading') return false;
-  if (text.length > MAX_TITLE_LENGTH || /^(?:for|to) |:$/i.test(text)) return false;
+  if (kind !== 'ingredient' && kind !== 'heading') {
+    return false;
+  }
+  if (text.length > MAX_TITLE_LENGTH || /^(?:for|to) |:$/i.test(text)) {
+    return false;
+  }
   const { amount } = parseAmount(text);
   return !amount || (amount.unit === null && isTitleCase(text) && DISH_PATTERN.test(text));
 }
@@ -25,7 +29,9 @@ function canBeTitle({ kind, text }: ClassifiedLine): boolean {
 function isIngredientName(text: string): boolean {
   const { matches, isRecognized } = matchFoods(text);
   const [match, ...otherMatches] = matches;
-  if (!match || otherMatches.length > 0 || !isRecognized) return false;
+  if (!match || otherMatches.length > 0 || !isRecognized) {
+    return false;
+  }
   return !DISH_PATTERN.test(text) || findRuleSet(match.key, [text]) !== undefined;
 }
 
@@ -40,13 +46,19 @@ function isDishOfNextLine(text: string, nextText: string): boolean {
 /** Decides from the layout, then from the wording, whether the first of `lines` is a title. */
 export function detectTitle(lines: ClassifiedLine[], rawLines: string[]): TitleCertainty {
   const [first, second] = lines;
-  if (!first || !second || !canBeTitle(first)) return 'none';
+  if (!first || !second || !canBeTitle(first)) {
+    return 'none';
+  }
   const hasTitleMarkup =
     lines.some(line => line.kind === 'ingredientsMarker') ||
     second.kind === 'metadata' ||
     rawLines[0]?.startsWith('# ');
-  if (hasTitleMarkup) return 'certain';
-  if (first.isListItem) return 'none';
+  if (hasTitleMarkup) {
+    return 'certain';
+  }
+  if (first.isListItem) {
+    return 'none';
+  }
 
   const { text } = first;
   const isDoubleSpaced = rawLines[3] === '' && !rawLines[5];
@@ -56,6 +68,8 @@ export function detectTitle(lines: ClassifiedLine[], rawLines: string[]): TitleC
     const hasTitleWording = isTitleCase(text) || DISH_PATTERN.test(text);
     return isSeparate && hasTitleWording ? 'probable' : 'none';
   }
-  if (isSeparate) return 'certain';
+  if (isSeparate) {
+    return 'certain';
+  }
   return DISH_PATTERN.test(text) && lines.some(line => hasAmount(line.text)) ? 'probable' : 'none';
 }

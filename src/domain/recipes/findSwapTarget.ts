@@ -40,7 +40,9 @@ function findHeadNouns({ matches, text }: TextAnalysis): FoodMatch[] {
   const heads: FoodMatch[] = [];
   const hasKnownFood = matches.some(match => match.certainty !== 'nearMiss');
   for (const match of matches) {
-    if (hasKnownFood && match.certainty === 'nearMiss') continue;
+    if (hasKnownFood && match.certainty === 'nearMiss') {
+      continue;
+    }
     const previous = heads.at(-1);
     // Matches that share a span are different readings of the same words.
     const isOtherReading = match.span.start < (previous?.span.end ?? 0);
@@ -95,7 +97,9 @@ function isOtherProduct(
   { text, unrecognizedSpans }: TextAnalysis
 ): boolean {
   const { end } = food.span;
-  if (unrecognizedSpans.some(span => span.start === end + 1 && text[end] === ' ')) return true;
+  if (unrecognizedSpans.some(span => span.start === end + 1 && text[end] === ' ')) {
+    return true;
+  }
   return (
     !ruleSet.textPattern &&
     isBaseFood(food.key) &&
@@ -106,7 +110,9 @@ function isOtherProduct(
 /** Returns false for a food that only a remark names: the peanut of "oil (such as peanut)". */
 function isIngredientOfPart(food: FoodMatch, part: LinePart, text: string): boolean {
   const [firstFood = food] = part.foods;
-  if (food.span.start < firstFood.span.end) return true;
+  if (food.span.start < firstFood.span.end) {
+    return true;
+  }
   const gap = text.slice(firstFood.span.end, food.span.start);
   const isExample = /such as|like|e\.?g/i.test(gap) && isBaseFood(food.key);
   return !isExample && CHOICE_PATTERN.test(gap);
@@ -132,7 +138,9 @@ function hasSecondClash(
 
 /** Returns true when `text` matches any recorded allergy, confirmed or not. */
 export function hasRecordedAllergen(text: string, profiles: DietaryProfile[]): boolean {
-  if (text === '') return false;
+  if (text === '') {
+    return false;
+  }
   const analysis = matchFoods(text);
   return profiles.some(({ allergies }) =>
     allergies.some(allergy => findAllergenMatch(analysis, allergy) !== null)
@@ -147,20 +155,30 @@ export function findSwapTarget(
   const hasWarning = (food: FoodMatch): boolean => findFoodWarnings([food], profiles).length > 0;
   const part = splitLineParts(analysis).find(({ foods }) => foods.some(hasWarning));
   const food = part?.foods.find(hasWarning);
-  if (!part || !food || !isIngredientOfPart(food, part, analysis.text)) return null;
-  if (hasSecondClash(food, part, analysis, profiles)) return null;
+  if (!part || !food || !isIngredientOfPart(food, part, analysis.text)) {
+    return null;
+  }
+  if (hasSecondClash(food, part, analysis, profiles)) {
+    return null;
+  }
 
   const prefix = analysis.text.slice(0, part.start);
   const text = analysis.text.slice(part.start, part.end);
   const suffix = analysis.text.slice(part.end);
   const { amount, name } = parseAmount(text);
   // A near miss inside a longer name is too weak a guess to choose a substitute by.
-  if (food.certainty === 'nearMiss' && name.includes(' ')) return null;
+  if (food.certainty === 'nearMiss' && name.includes(' ')) {
+    return null;
+  }
   // The oil of "tuna in sunflower oil" is inside the tin, where a cook cannot replace it.
-  if (!amount && / (?:in|with) $/i.test(prefix)) return null;
+  if (!amount && / (?:in|with) $/i.test(prefix)) {
+    return null;
+  }
 
   const ruleSet = findRuleSet(food.key, [text + suffix, name]);
-  if (!ruleSet || isOtherProduct(food, ruleSet, analysis)) return null;
+  if (!ruleSet || isOtherProduct(food, ruleSet, analysis)) {
+    return null;
+  }
   const isPackingLiquid = /^ in \D*$/i.test(suffix);
   return { ruleSet, amount, prefix, text, suffix: isPackingLiquid ? '' : suffix };
 }

@@ -47,8 +47,9 @@ export function getListCoverage(analyses: TextAnalysis[], warnings: LineWarning[
   const levelByAllergyId: ListCoverage['levelByAllergyId'] = new Map();
   for (const warning of warnings) {
     const allergyId = getAllergyId(warning);
-    if (levelByAllergyId.get(allergyId) !== 'contains')
+    if (levelByAllergyId.get(allergyId) !== 'contains') {
       levelByAllergyId.set(allergyId, warning.level);
+    }
   }
   return {
     foodKeys: collectKeys('exact'),
@@ -79,12 +80,21 @@ function classifyMention(
 ): 'ignored' | 'ownProduct' | 'addition' {
   const { key, span } = match;
   const textBefore = text.slice(Math.max(0, span.start - CONTEXT_LENGTH), span.start);
-  if (coverage.foodKeys.has(key)) return 'ignored';
-  if (coverage.qualifiedFoodKeys.has(key) && BACK_REFERENCE_PATTERN.test(textBefore))
+  if (coverage.foodKeys.has(key)) {
     return 'ignored';
-  if (isOrdinaryWord(match, text, textBefore)) return 'ignored';
-  if (!OWN_PRODUCT_PATTERN.test(text.slice(span.start, span.end))) return 'addition';
-  if (EQUIPMENT_PATTERN.test(text.slice(span.end, span.end + CONTEXT_LENGTH))) return 'ignored';
+  }
+  if (coverage.qualifiedFoodKeys.has(key) && BACK_REFERENCE_PATTERN.test(textBefore)) {
+    return 'ignored';
+  }
+  if (isOrdinaryWord(match, text, textBefore)) {
+    return 'ignored';
+  }
+  if (!OWN_PRODUCT_PATTERN.test(text.slice(span.start, span.end))) {
+    return 'addition';
+  }
+  if (EQUIPMENT_PATTERN.test(text.slice(span.end, span.end + CONTEXT_LENGTH))) {
+    return 'ignored';
+  }
   return ADDITION_PATTERN.test(textBefore) ? 'addition' : 'ownProduct';
 }
 
@@ -132,7 +142,9 @@ export function findTitleWarnings(
   const warnings = findWarnings(matchFoods(text), profiles).filter(warning =>
     isNewWarning(warning, coverage)
   );
-  if (!isCertain) return warnings;
+  if (!isCertain) {
+    return warnings;
+  }
 
   // What some brands of a dish contain says nothing about a dish that is made at home.
   const definiteIds = warnings.filter(warning => warning.level === 'contains').map(getAllergyId);

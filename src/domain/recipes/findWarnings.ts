@@ -14,7 +14,9 @@ export function findWarnings(analysis: TextAnalysis, profiles: DietaryProfile[])
     for (const { allergenKey, customName, confirmed } of allergies) {
       const allergen = { allergenKey, customName };
       const match = confirmed ? findAllergenMatch(analysis, allergen) : null;
-      if (!match) continue;
+      if (!match) {
+        continue;
+      }
       warnings.push({
         childId,
         allergen,
@@ -32,6 +34,8 @@ export function findWarnings(analysis: TextAnalysis, profiles: DietaryProfile[])
 
 /** Returns the warnings that `matches` alone cause, without whole-word matches of free text. */
 export function findFoodWarnings(matches: FoodMatch[], profiles: DietaryProfile[]): LineWarning[] {
-  if (matches.length === 0) return [];
+  if (matches.length === 0) {
+    return [];
+  }
   return findWarnings({ text: '', matches, unrecognizedSpans: [], isRecognized: true }, profiles);
 }

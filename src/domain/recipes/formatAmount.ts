@@ -39,10 +39,14 @@ function formatRange({ quantity, quantityMax, unit }: Measure): string {
 }
 
 function formatUnitSuffix({ quantity, quantityMax, unit }: Measure): string {
-  if (unit === null) return '';
+  if (unit === null) {
+    return '';
+  }
   const isPlural = (quantityMax ?? quantity) > 1;
   // A lone "l" is easily read as the digit 1.
-  if (unit === 'l') return isPlural ? ' litres' : ' litre';
+  if (unit === 'l') {
+    return isPlural ? ' litres' : ' litre';
+  }
   return ` ${isPlural ? (UNITS[unit].plural ?? unit) : unit}`;
 }
 
@@ -60,9 +64,17 @@ export function formatAmount(amount: Amount): string {
 
 /** Describes `ratio` in words, for a line whose amount is unknown. */
 export function formatRatio(ratio: number): string {
-  if (ratio === 1) return 'Same amount';
-  if (ratio === 0.5) return 'Half the amount';
-  if (ratio === 2) return 'Twice the amount';
-  if (ratio > 1) return `${formatQuantity(ratio, null)} times the amount`;
+  if (ratio === 1) {
+    return 'Same amount';
+  }
+  if (ratio === 0.5) {
+    return 'Half the amount';
+  }
+  if (ratio === 2) {
+    return 'Twice the amount';
+  }
+  if (ratio > 1) {
+    return `${formatQuantity(ratio, null)} times the amount`;
+  }
   return `${findFractionGlyph(ratio) ?? `${Math.round(ratio * 100)}%`} of the amount`;
 }

@@ -51,21 +51,29 @@ const AFTER_TRAILING_AMOUNT_PATTERN = /^\)?(?:\.?$|,| \()/;
 function readSecondMeasure(text: string, index: number): ReadResult<Measure> | null {
   const start = skipPattern(SECOND_MEASURE_PREFIX_PATTERN, text, index);
   const measure = readMeasure(text, start);
-  if (!measure?.value.unit) return null;
-  if (!/[([]/.test(text.slice(index, start))) return measure;
+  if (!measure?.value.unit) {
+    return null;
+  }
+  if (!/[([]/.test(text.slice(index, start))) {
+    return measure;
+  }
 
   // A bracket may hold a third measure, as in "(2 sticks / 225 g)".
   const third = readMeasure(text, skipPattern(SECOND_MEASURE_PREFIX_PATTERN, text, measure.end));
   const contentEnd = third?.end ?? measure.end;
   const end = skipPattern(SECOND_MEASURE_SUFFIX_PATTERN, text, contentEnd);
-  if (end === contentEnd) return null;
+  if (end === contentEnd) {
+    return null;
+  }
   const isCount = getDimension(measure.value.unit) === 'count';
   return { value: isCount && third?.value.unit ? third.value : measure.value, end };
 }
 
 function readAmount(text: string, index: number): ReadResult<Amount> | null {
   const first = readMeasure(text, index);
-  if (!first) return null;
+  if (!first) {
+    return null;
+  }
   const amount: Amount = { ...first.value, secondaryAmount: null, packageSize: null };
   const second = readSecondMeasure(text, first.end);
   const end = second?.end ?? first.end;
@@ -89,10 +97,14 @@ function readAmount(text: string, index: number): ReadResult<Amount> | null {
 /** Reads a unit that has no number: "a pinch of", "knob of". */
 function readImplicitAmount(text: string, index: number): ReadResult<Amount> | null {
   const unit = readUnit(text, index);
-  if (!unit) return null;
+  if (!unit) {
+    return null;
+  }
   const hasArticle = skipPattern(ARTICLE_PATTERN, text, index) > index;
   const isSingular = text[unit.end - 1] !== 's';
-  if (!hasArticle && !(isSingular && text.startsWith(' of ', unit.end))) return null;
+  if (!hasArticle && !(isSingular && text.startsWith(' of ', unit.end))) {
+    return null;
+  }
   return {
     value: {
       quantity: 1,
@@ -114,10 +126,14 @@ function createIngredient(amount: Amount | null, description: string): ParsedIng
 function parseTrailingAmount(text: string): ParsedIngredient | null {
   const start = text.search(FIRST_NUMBER_PATTERN) + 1;
   const amount = start > 0 ? readAmount(text, start) : null;
-  if (!amount) return null;
+  if (!amount) {
+    return null;
+  }
   const name = text.slice(0, start).replace(TRAILING_SEPARATOR_PATTERN, '');
   const remainder = text.slice(amount.end);
-  if (/[,(]/.test(name) || !AFTER_TRAILING_AMOUNT_PATTERN.test(remainder)) return null;
+  if (/[,(]/.test(name) || !AFTER_TRAILING_AMOUNT_PATTERN.test(remainder)) {
+    return null;
+  }
   return createIngredient(amount.value, name + remainder.replace(/^\)/, ''));
 }
 
@@ -137,6 +153,8 @@ export function parseAmount(line: string): ParsedIngredient {
 
   const description = text.slice(start);
   const fruitCount = readAmount(text, skipPattern(PART_OF_FRUIT_PATTERN, text, start));
-  if (fruitCount) return createIngredient(fruitCount.value, description);
+  if (fruitCount) {
+    return createIngredient(fruitCount.value, description);
+  }
   return parseTrailingAmount(description) ?? createIngredient(null, description);
 }

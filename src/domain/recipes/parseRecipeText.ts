@@ -78,10 +78,14 @@ export function parseRecipeText(recipeText: string): ParsedRecipe {
     const { kind, text } = line;
     if (kind === 'ingredientsMarker') {
       proseSection = null;
-      if (text.includes('(')) lines.push({ text, isHeading: true });
+      if (text.includes('(')) {
+        lines.push({ text, isHeading: true });
+      }
     } else if (kind === 'methodMarker' || kind === 'notesMarker') {
       proseSection = steps;
-      if (kind === 'notesMarker') steps.push(text);
+      if (kind === 'notesMarker') {
+        steps.push(text);
+      }
     } else if (kind === 'metadata' && proseSection !== steps) {
       lines.push({ text, isHeading: true });
     } else if (proseSection && !isMeasuredIngredient(line)) {

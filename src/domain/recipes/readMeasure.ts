@@ -70,7 +70,9 @@ function readNumeral(text: string, index: number): ReadResult<number> | null {
     return { value, end: index + source.length };
   }
   const thousands = matchAt(THOUSANDS_PATTERN, text, index)?.[0];
-  if (thousands) return { value: numericQuantity(thousands), end: index + thousands.length };
+  if (thousands) {
+    return { value: numericQuantity(thousands), end: index + thousands.length };
+  }
 
   const decimal = matchAt(DECIMAL_PATTERN, text, index)?.[0];
   if (decimal) {
@@ -83,8 +85,12 @@ function readNumeral(text: string, index: number): ReadResult<number> | null {
 
 function readQuantity(text: string, index: number): ReadResult<number> | null {
   const numeral = readNumeral(text, index);
-  if (!numeral || !Number.isFinite(numeral.value) || numeral.value <= 0) return null;
-  if (matchAt(NON_QUANTITY_SUFFIX_PATTERN, text, numeral.end)) return null;
+  if (!numeral || !Number.isFinite(numeral.value) || numeral.value <= 0) {
+    return null;
+  }
+  if (matchAt(NON_QUANTITY_SUFFIX_PATTERN, text, numeral.end)) {
+    return null;
+  }
   const end = skipPattern(DOZEN_PATTERN, text, numeral.end);
   return end > numeral.end ? { value: numeral.value * 12, end } : numeral;
 }
@@ -107,7 +113,9 @@ export function readUnit(text: string, index: number): ReadResult<Unit> | null {
 
 function readSimpleMeasure(text: string, index: number): ReadResult<Measure> | null {
   const quantity = readQuantity(text, index);
-  if (!quantity) return null;
+  if (!quantity) {
+    return null;
+  }
   const unit = readUnit(text, quantity.end);
   return {
     value: { quantity: quantity.value, quantityMax: null, unit: unit?.value ?? null },
@@ -119,15 +127,20 @@ function readSimpleMeasure(text: string, index: number): ReadResult<Measure> | n
 function readRange(text: string, lower: ReadResult<Measure>): ReadResult<Measure> | null {
   const start = skipPattern(RANGE_SEPARATOR_PATTERN, text, lower.end);
   const upper = start > lower.end ? readSimpleMeasure(text, start) : null;
-  if (!upper || upper.value.quantity <= lower.value.quantity) return null;
-  if (lower.value.unit !== null && lower.value.unit !== upper.value.unit) return null;
+  if (!upper || upper.value.quantity <= lower.value.quantity) {
+    return null;
+  }
+  if (lower.value.unit !== null && lower.value.unit !== upper.value.unit) {
+    return null;
+  }
   // "1 - 14 oz can" is a count and a package size.
   if (
     lower.value.unit === null &&
     upper.value.quantity > 5 * lower.value.quantity &&
     readUnit(text, upper.end)
-  )
+  ) {
     return null;
+  }
   return {
     value: { ...upper.value, quantity: lower.value.quantity, quantityMax: upper.value.quantity },
     end: upper.end,
@@ -137,12 +150,18 @@ function readRange(text: string, lower: ReadResult<Measure>): ReadResult<Measure
 /** Adds a measure in a smaller unit to `first`: "1 lb 2 oz", "1 cup plus 2 tbsp". */
 function readSum(text: string, first: ReadResult<Measure>): ReadResult<Measure> | null {
   const { quantity, unit } = first.value;
-  if (getDimension(unit) === 'count') return null;
+  if (getDimension(unit) === 'count') {
+    return null;
+  }
   const start = skipPattern(ADDITION_PATTERN, text, first.end);
   const second = readSimpleMeasure(text, skipPattern(SPACE_PATTERN, text, start));
-  if (!second || getDimension(second.value.unit) !== getDimension(unit)) return null;
+  if (!second || getDimension(second.value.unit) !== getDimension(unit)) {
+    return null;
+  }
   const isPoundsAndOunces = unit === 'lb' && second.value.unit === 'oz';
-  if (start === first.end && !isPoundsAndOunces) return null;
+  if (start === first.end && !isPoundsAndOunces) {
+    return null;
+  }
   const addend = (second.value.quantity * getUnitSize(second.value.unit)) / getUnitSize(unit);
   return { value: { quantity: quantity + addend, quantityMax: null, unit }, end: second.end };
 }

@@ -56,11 +56,19 @@ function roundToStep(quantity: number, step: number): number {
 }
 
 function roundQuantity(quantity: number, unit: Unit | null): number {
-  if (unit === 'g' || unit === 'ml') return roundToStep(quantity, quantity < 30 ? 1 : 5);
-  if (unit === 'kg' || unit === 'l') return roundToStep(quantity, 0.05);
-  if (quantity >= 10 || IMPRECISE_UNITS.has(unit)) return roundToStep(quantity, 1);
+  if (unit === 'g' || unit === 'ml') {
+    return roundToStep(quantity, quantity < 30 ? 1 : 5);
+  }
+  if (unit === 'kg' || unit === 'l') {
+    return roundToStep(quantity, 0.05);
+  }
+  if (quantity >= 10 || IMPRECISE_UNITS.has(unit)) {
+    return roundToStep(quantity, 1);
+  }
 
-  if (unit === 'tsp' && quantity >= 1) return roundToStep(quantity, quantity < 2 ? 0.25 : 0.5);
+  if (unit === 'tsp' && quantity >= 1) {
+    return roundToStep(quantity, quantity < 2 ? 0.25 : 0.5);
+  }
 
   const whole = Math.floor(quantity);
   return ((unit && MEASURABLE_FRACTIONS[unit]) ?? QUARTERS)
@@ -131,7 +139,9 @@ export function getTotalMeasure(amount: Amount): Measure {
 /** Scales every part of `amount`. Packages become their total, since pack sizes differ. */
 export function scaleAmount(amount: Amount, ratio: number): Amount {
   const isPractical = isMeasurable(amount) && !amount.packageSize && !findLargerUnit(amount);
-  if (ratio === 1 && isPractical) return amount;
+  if (ratio === 1 && isPractical) {
+    return amount;
+  }
   const { secondaryAmount } = amount;
   return {
     ...roundMeasure(multiplyMeasure(getTotalMeasure(amount), ratio)),

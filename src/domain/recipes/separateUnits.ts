@@ -13,8 +13,12 @@ export function separateUnits(line: string): string {
   return line.replace(
     JOINED_UNIT_PATTERN,
     (source, quantity: string, unit: string, rest: string) => {
-      if (isKnownWord(unit + rest)) return source;
-      if (isKnownWord(rest)) return `${quantity}${unit} ${rest}`;
+      if (isKnownWord(unit + rest)) {
+        return source;
+      }
+      if (isKnownWord(rest)) {
+        return `${quantity}${unit} ${rest}`;
+      }
       const isPluralUnit = rest.startsWith('s') && isKnownWord(rest.slice(1));
       return isPluralUnit ? `${quantity}${unit}s ${rest.slice(1)}` : source;
     }

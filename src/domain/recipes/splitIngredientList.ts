@@ -36,7 +36,9 @@ function findSegments(text: string): Segment[] {
  */
 export function splitIngredientList(text: string): string[] {
   const segments = findSegments(text);
-  if (segments.length < 2) return [text];
+  if (segments.length < 2) {
+    return [text];
+  }
 
   const ingredients: (Segment & { hasFood: boolean })[] = [];
   for (const segment of segments) {

@@ -42,11 +42,15 @@ function formatPreparation({ instruction }: Product, { componentTexts }: Substit
 function formatReplacement(product: Product, amount: SubstituteAmount, itemName?: string): string {
   const preparation = formatPreparation(product, amount);
   if (!amount.measure) {
-    if (itemName && isMeasuredByComponents(product)) return `${preparation} per ${itemName}`;
+    if (itemName && isMeasuredByComponents(product)) {
+      return `${preparation} per ${itemName}`;
+    }
     const details = [amount.amountText.toLowerCase(), preparation].filter(Boolean).join('; ');
     return `${product.name} (${details})`;
   }
-  if (isMeasuredByComponents(product)) return preparation;
+  if (isMeasuredByComponents(product)) {
+    return preparation;
+  }
   const isSingleItem = amount.measure.unit === null && amount.measure.quantity <= 1;
   const name = isSingleItem ? (product.singularName ?? product.name) : product.name;
   return `${amount.amountText} ${name}${preparation && ` (${preparation})`}`;
@@ -79,7 +83,9 @@ export function suggestSubstitutes(
 ): Suggestion[] {
   const { selectedProfiles, siblingProfiles, recipeRoles, unitSystem } = context;
   const foodTarget = findSwapTarget(analysis, selectedProfiles);
-  if (!foodTarget) return [];
+  if (!foodTarget) {
+    return [];
+  }
 
   const { ruleSet } = foodTarget;
   const amount = foodTarget.amount && resolveAmount(foodTarget.amount, ruleSet, unitSystem);
@@ -90,8 +96,9 @@ export function suggestSubstitutes(
     role === 'glaze' && THINNING_PATTERN.test(foodTarget.suffix)
       ? { ...foodTarget, prefix: '', text: analysis.text, suffix: '' }
       : foodTarget;
-  if ([target.prefix, target.suffix].some(text => hasRecordedAllergen(text, selectedProfiles)))
+  if ([target.prefix, target.suffix].some(text => hasRecordedAllergen(text, selectedProfiles))) {
     return [];
+  }
 
   const workableRules = context
     .getSuitableRules(ruleSet)

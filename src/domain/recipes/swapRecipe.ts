@@ -43,7 +43,9 @@ function detectUnitSystem(ingredients: ParsedIngredient[]): UnitSystem {
 }
 
 function getWarningState(warnings: LineWarning[]): 'clash' | 'possible' | null {
-  if (warnings.length === 0) return null;
+  if (warnings.length === 0) {
+    return null;
+  }
   return warnings.some(warning => warning.level === 'contains') ? 'clash' : 'possible';
 }
 

@@ -104,7 +104,9 @@ const UNIT_BY_SPELLING = new Map(
 /** Looks up a unit in any case, singular or plural, with or without full stops. */
 export function findUnit(spelling: string): Unit | null {
   // Only the case distinguishes "T" (tablespoon) from "t" (teaspoon).
-  if (spelling === 'T' || spelling === 'T.') return 'tbsp';
+  if (spelling === 'T' || spelling === 'T.') {
+    return 'tbsp';
+  }
   const key = spelling
     .toLowerCase()
     .replace(/[.\s]+/g, ' ')

@@ -94,10 +94,18 @@ function findCuedRoles(cues: RoleCues, text: string): Role[] {
 function findIngredientRoles(ingredientTexts: string[]): Role[] {
   const text = ingredientTexts.join('\n');
   const roles: Role[] = [];
-  if (RAISING_AGENT_PATTERN.test(text)) roles.push('leavening', 'baking');
-  if (YEAST_PATTERN.test(text)) roles.push('bread', 'baking');
-  if (FLOUR_PATTERN.test(text) && SWEETENER_PATTERN.test(text)) roles.push('baking');
-  if (SAVOURY_FOOD_PATTERN.test(text) && !BINDABLE_FOOD_PATTERN.test(text)) roles.push('eggDish');
+  if (RAISING_AGENT_PATTERN.test(text)) {
+    roles.push('leavening', 'baking');
+  }
+  if (YEAST_PATTERN.test(text)) {
+    roles.push('bread', 'baking');
+  }
+  if (FLOUR_PATTERN.test(text) && SWEETENER_PATTERN.test(text)) {
+    roles.push('baking');
+  }
+  if (SAVOURY_FOOD_PATTERN.test(text) && !BINDABLE_FOOD_PATTERN.test(text)) {
+    roles.push('eggDish');
+  }
   return roles;
 }
 
@@ -114,8 +122,12 @@ export function findRecipeRoles(
 }
 
 function findSizeRole({ size }: RoleEvidence): Role | undefined {
-  if (size === null) return undefined;
-  if (size <= MAX_THICKENER_SIZE) return 'thickener';
+  if (size === null) {
+    return undefined;
+  }
+  if (size <= MAX_THICKENER_SIZE) {
+    return 'thickener';
+  }
   return size >= MIN_BAKING_FAT_SIZE ? 'baking' : undefined;
 }
 

@@ -54,8 +54,12 @@ function createAmount(measure: Measure): Amount {
 
 /** Converts a measure that the engine introduced, such as the weight of a banana, to `unitSystem`. */
 function convertToSystem(measure: Measure, unitSystem: UnitSystem): Measure {
-  if (unitSystem === 'metric') return measure;
-  if (measure.unit === 'g') return roundMeasure(convertMeasure(measure, 'oz'));
+  if (unitSystem === 'metric') {
+    return measure;
+  }
+  if (measure.unit === 'g') {
+    return roundMeasure(convertMeasure(measure, 'oz'));
+  }
   return measure.unit === 'ml' ? roundMeasure(convertMeasure(measure, 'cup')) : measure;
 }
 
@@ -73,14 +77,22 @@ export function resolveAmount(
   ruleSet: RuleSet,
   unitSystem: UnitSystem
 ): Amount | null {
-  if (getDimension(amount.unit) !== 'count') return amount;
-  if (ruleSet.isCountable) return createAmount(multiplyMeasure(amount, 1));
-  if (amount.secondaryAmount) return createAmount(amount.secondaryAmount);
+  if (getDimension(amount.unit) !== 'count') {
+    return amount;
+  }
+  if (ruleSet.isCountable) {
+    return createAmount(multiplyMeasure(amount, 1));
+  }
+  if (amount.secondaryAmount) {
+    return createAmount(amount.secondaryAmount);
+  }
 
   const unitMeasure = ruleSet.unitMeasures?.[amount.unit ?? 'item'];
   // In "2 (100 g) eggs" the weight can be of each or of both, but the count is unambiguous.
   const isItemCount = amount.unit === null && ruleSet.itemName !== undefined;
-  if (amount.packageSize && !isItemCount) return createAmount(getTotalMeasure(amount));
+  if (amount.packageSize && !isItemCount) {
+    return createAmount(getTotalMeasure(amount));
+  }
   if (unitMeasure) {
     const total = { ...multiplyMeasure(amount, unitMeasure.quantity), unit: unitMeasure.unit };
     return createAmount(convertToSystem(total, unitSystem));
@@ -90,7 +102,9 @@ export function resolveAmount(
 
 /** Returns the upper bound of `measure` in grams or millilitres, or null for a count. */
 export function getMeasureSize(measure: Measure): number | null {
-  if (getDimension(measure.unit) === 'count') return null;
+  if (getDimension(measure.unit) === 'count') {
+    return null;
+  }
   return (measure.quantityMax ?? measure.quantity) * getUnitSize(measure.unit);
 }
 
@@ -151,7 +165,9 @@ export function measureSubstitute(
   amount: Amount | null,
   unitSystem: UnitSystem
 ): SubstituteAmount {
-  if (amount) return measureKnownAmount(rule, amount, unitSystem);
+  if (amount) {
+    return measureKnownAmount(rule, amount, unitSystem);
+  }
 
   const item = ruleSet.itemName === undefined ? undefined : ruleSet.unitMeasures?.item;
   const batch = item

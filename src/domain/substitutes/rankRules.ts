@@ -16,7 +16,9 @@ export function rankRules(
     ...sortedRules.filter(rule => role && rule.roles?.includes(role)),
     ...sortedRules.filter(rule => !rule.roles),
   ];
-  if (!best) return [];
+  if (!best) {
+    return [];
+  }
   return next && getScore(next) / getScore(best) >= MIN_SECOND_OPTION_SCORE_RATIO
     ? [best, next]
     : [best];

@@ -28,10 +28,14 @@ const analyzeProductTexts = memoize((product: Product): TextAnalysis =>
 
 function canProductContain(product: Product, allergen: Allergen): boolean {
   const { ingredientKeys, possibleKeys = [], isShopBought } = product;
-  if (canContainAllergen([...ingredientKeys, ...possibleKeys], allergen)) return true;
+  if (canContainAllergen([...ingredientKeys, ...possibleKeys], allergen)) {
+    return true;
+  }
 
   // The catalog cannot rule out a food that it does not know from a manufacturer's recipe.
-  if (isShopBought && resolveAllergen(allergen).unresolvedTerms.length > 0) return true;
+  if (isShopBought && resolveAllergen(allergen).unresolvedTerms.length > 0) {
+    return true;
+  }
 
   // The product's own words cover unresolved free text, and an allergy to a dish such as bread.
   return findAllergenMatch(analyzeProductTexts(product), allergen)?.level === 'contains';
@@ -49,6 +53,8 @@ export function isProductSuitable(
   product: Product,
   { ageInMonths, allergies }: DietaryProfile
 ): boolean {
-  if (ageInMonths !== null && isBelowAgeLimit(product, ageInMonths)) return false;
+  if (ageInMonths !== null && isBelowAgeLimit(product, ageInMonths)) {
+    return false;
+  }
   return !allergies.some(allergy => canProductContain(product, allergy));
 }
