@@ -23,3 +23,8 @@ export interface Allergen {
   allergenKey: CommonAllergenKey | 'custom';
   customName: string | null;
 }
+
+/** Returns a string that is equal for two entries of the same allergen. */
+export function getAllergenId({ allergenKey, customName }: Allergen): string {
+  return allergenKey === 'custom' ? `custom:${customName?.toLowerCase()}` : allergenKey;
+}

@@ -1,0 +1,120 @@
+import { normalizeSearchText } from '@/domain/records/searchText';
+import {
+  familyRecordSchema,
+  type FamilyRecord,
+  type RecordOf,
+  type RecordType,
+} from '@/schemas/records';
+import type { SqlConnection, SqlValue } from '@/services/core';
+
+import { toStoredRecord, type RecordRow } from './recordRows';
+
+export interface RecordQuery<T extends RecordType = RecordType> {
+  recordType: T;
+  id?: string;
+  childId?: string;
+  parentId?: string;
+  /** Inclusive bounds on the record type's sort field. */
+  minSortKey?: string;
+  maxSortKey?: string;
+  /** Payload fields and the values that they must equal. These are not indexed. */
+  fieldValues?: Record<string, string | number | boolean | null>;
+  /** Words that must all occur in the record type's search fields. */
+  searchText?: string;
+  order?: 'ascending' | 'descending';
+  limit?: number;
+  offset?: number;
+}
+
+interface SqlFilter {
+  sql: string;
+  parameters: SqlValue[];
+}
+
+function buildOwnerCondition(column: 'child_id' | 'parent_id'): string {
+  return `EXISTS (SELECT 1 FROM records AS owner
+    WHERE owner.id = records.${column} AND owner.deleted = 0 AND owner.deletion_staged = 0)`;
+}
+
+/** Sync can deliver a record before its owner. Such a record is hidden until the owner arrives. */
+const VISIBLE_CONDITION = `deleted = 0 AND deletion_staged = 0
+  AND ${buildOwnerCondition('child_id')}
+  AND (parent_id IS NULL OR ${buildOwnerCondition('parent_id')})`;
+
+function buildFilter(query: RecordQuery): SqlFilter {
+  const conditions = [VISIBLE_CONDITION];
+  const parameters: SqlValue[] = [];
+  const columnConditions = {
+    'record_type = ?': query.recordType,
+    'id = ?': query.id,
+    'child_id = ?': query.childId,
+    'parent_id = ?': query.parentId,
+    'sort_key >= ?': query.minSortKey,
+    'sort_key <= ?': query.maxSortKey,
+  };
+
+  for (const [condition, value] of Object.entries(columnConditions)) {
+    if (value !== undefined) {
+      conditions.push(condition);
+      parameters.push(value);
+    }
+  }
+  for (const [field, value] of Object.entries(query.fieldValues ?? {})) {
+    conditions.push('json_extract(payload, ?) IS ?');
+    parameters.push(`$.${field}`, typeof value === 'boolean' ? Number(value) : value);
+  }
+  for (const word of normalizeSearchText(query.searchText ?? '').match(/\S+/g) ?? []) {
+    conditions.push('instr(search_text, ?) > 0');
+    parameters.push(word);
+  }
+  return { sql: conditions.join(' AND '), parameters };
+}
+
+export interface RecordPage<TRecord = FamilyRecord> {
+  records: TRecord[];
+  /** Exceeds `records.length` by the number of rows that this release cannot read. */
+  rowCount: number;
+}
+
+export async function selectRecordPage<T extends RecordType>(
+  connection: SqlConnection,
+  query: RecordQuery<T>
+): Promise<RecordPage<RecordOf<T>>> {
+  const filter = buildFilter(query);
+  const direction = query.order === 'descending' ? 'DESC' : 'ASC';
+  const rows = await connection.selectRows<RecordRow>(
+    `SELECT * FROM records WHERE ${filter.sql}
+     ORDER BY sort_key ${direction}, rowid ${direction} LIMIT ? OFFSET ?`,
+    [...filter.parameters, query.limit ?? -1, query.offset ?? 0]
+  );
+  const records = rows.flatMap(row => familyRecordSchema.safeParse(toStoredRecord(row)).data ?? []);
+  return { records: records as RecordOf<T>[], rowCount: rows.length };
+}
+
+/** Counts the matching rows, up to `query.limit`. */
+export async function selectRecordCount(
+  connection: SqlConnection,
+  query: RecordQuery
+): Promise<number> {
+  const filter = buildFilter(query);
+  const [row] = await connection.selectRows<{ row_count: number }>(
+    `SELECT count(*) AS row_count FROM (SELECT 1 FROM records WHERE ${filter.sql} LIMIT ?)`,
+    [...filter.parameters, query.limit ?? -1]
+  );
+  return row?.row_count ?? 0;
+}
+
+/** Returns the `photoNames` that no record lists. A photo name starts with its record's id. */
+export async function selectUnreferencedPhotoNames(
+  connection: SqlConnection,
+  photoNames: string[]
+): Promise<string[]> {
+  const rows = await connection.selectRows<{ photo_name: string }>(
+    `SELECT file.value AS photo_name FROM json_each(?) AS file WHERE NOT EXISTS (
+       SELECT 1 FROM records, json_each(records.payload, '$.photoNames') AS photo
+       WHERE records.id = substr(file.value, 1, instr(file.value, '.') - 1)
+         AND photo.value = file.value)`,
+    [JSON.stringify(photoNames)]
+  );
+  return rows.map(row => row.photo_name);
+}

@@ -1,0 +1,50 @@
+import type { RecordChange } from '@/domain/records/recordChanges';
+import type { RecordOf, RecordType } from '@/schemas/records';
+import type { CoreServices } from '@/services/core';
+
+import type { Database } from './database';
+import {
+  selectRecordCount,
+  selectRecordPage,
+  selectUnreferencedPhotoNames,
+  type RecordPage,
+  type RecordQuery,
+} from './recordQueries';
+import { applyChanges, type WriteContext, type WriteResult } from './recordWrites';
+import { deleteStagedRecords, updateDeletionStaged } from './stagedDeletions';
+
+export interface RecordRepository {
+  getRecordPage<T extends RecordType>(query: RecordQuery<T>): Promise<RecordPage<RecordOf<T>>>;
+  listRecords<T extends RecordType>(query: RecordQuery<T>): Promise<RecordOf<T>[]>;
+  countRecords(query: RecordQuery): Promise<number>;
+  filterUnreferencedPhotoNames(photoNames: string[]): Promise<string[]>;
+  /** Applies all `changes` in one transaction. */
+  writeRecords(changes: RecordChange[]): Promise<WriteResult>;
+  setDeletionStaged(id: string, isStaged: boolean): Promise<WriteResult>;
+  commitStagedDeletions(): Promise<WriteResult>;
+}
+
+export function createRecordRepository(
+  database: Database,
+  { clock, idGenerator }: Pick<CoreServices, 'clock' | 'idGenerator'>
+): RecordRepository {
+  const getRecordPage: RecordRepository['getRecordPage'] = query =>
+    database.runExclusive(connection => selectRecordPage(connection, query));
+
+  function runWrite(write: (context: WriteContext) => Promise<WriteResult>): Promise<WriteResult> {
+    return database.runTransaction(connection => write({ connection, clock, idGenerator }));
+  }
+
+  return {
+    getRecordPage,
+    listRecords: async query => (await getRecordPage(query)).records,
+    countRecords: query =>
+      database.runExclusive(connection => selectRecordCount(connection, query)),
+    filterUnreferencedPhotoNames: photoNames =>
+      database.runExclusive(connection => selectUnreferencedPhotoNames(connection, photoNames)),
+    writeRecords: changes => runWrite(context => applyChanges(context, changes)),
+    setDeletionStaged: (id, isStaged) =>
+      runWrite(context => updateDeletionStaged(context.connection, id, isStaged)),
+    commitStagedDeletions: () => runWrite(deleteStagedRecords),
+  };
+}

@@ -1,0 +1,21 @@
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+
+import { parseCalendarDate } from '@/domain/dates/calendarDate';
+import type { DietaryProfile } from '@/domain/recipes/swapRecipe';
+import type { Allergy } from '@/schemas/allergy';
+import type { Child } from '@/schemas/child';
+
+export interface ChildProfile {
+  child: Child;
+  allergies: Allergy[];
+  /** True when the child may have an allergy that is missing from `allergies`. */
+  isAllergyListIncomplete: boolean;
+}
+
+export function getAgeInMonths(child: Child, now: Date): number | null {
+  return child.dob === null ? null : differenceInMonths(now, parseCalendarDate(child.dob));
+}
+
+export function toDietaryProfile({ child, allergies }: ChildProfile, now: Date): DietaryProfile {
+  return { childId: child.id, ageInMonths: getAgeInMonths(child, now), allergies };
+}

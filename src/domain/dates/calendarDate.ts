@@ -1,0 +1,17 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Returns the local `YYYY-MM-DD` date of `date`. */
+export function toCalendarDate(date: Date): string {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+/** Returns the local `HH:mm` time of `date`. */
+export function toTimeOfDay(date: Date): string {
+  return lightFormat(date, 'HH:mm');
+}
+
+/** Returns the instant of `timeOfDay` on `calendarDate` in the device's time zone. */
+export function parseCalendarDate(calendarDate: string, timeOfDay = '00:00'): Date {
+  return parseISO(`${calendarDate}T${timeOfDay}`);
+}

@@ -1,0 +1,56 @@
+import type { RecordFields, RecordType } from '@/schemas/records';
+
+interface RecordIds {
+  /** Generated when omitted. */
+  id?: string;
+  childId: string;
+  parentId?: string;
+}
+
+export interface InsertChange extends RecordIds {
+  kind: 'insert';
+  recordType: RecordType;
+  fields: object;
+}
+
+export interface UpdateChange {
+  kind: 'update';
+  id: string;
+  fields: object;
+}
+
+interface DeleteChange {
+  kind: 'delete';
+  id: string;
+}
+
+export type RecordChange = InsertChange | UpdateChange | DeleteChange;
+
+/** Inserts a record. If a live record already has `ids.id`, its fields are updated instead. */
+export function buildInsert<T extends RecordType>(
+  recordType: T,
+  ids: RecordIds,
+  fields: RecordFields<T>
+): InsertChange {
+  return { kind: 'insert', recordType, ...ids, fields };
+}
+
+/**
+ * Updates the `fields` that differ from `baseRecord`, the version that the caller read. A field
+ * that another device changed since then is therefore kept unless the caller changed it too.
+ */
+export function buildUpdate<T extends RecordType>(
+  baseRecord: { id: string; recordType: T },
+  fields: Partial<RecordFields<T>>
+): UpdateChange {
+  const baseValues: Record<string, unknown> = baseRecord;
+  const changedEntries = Object.entries(fields).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[name])
+  );
+  return { kind: 'update', id: baseRecord.id, fields: Object.fromEntries(changedEntries) };
+}
+
+/** Deletes the record with `id`, every record that it owns, and their photos. */
+export function buildDelete(id: string): DeleteChange {
+  return { kind: 'delete', id };
+}

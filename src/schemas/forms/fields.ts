@@ -1,0 +1,38 @@
+import { t } from 'i18next';
+import { z } from 'zod';
+
+const MAX_LINE_LENGTH = 120;
+const MAX_NOTES_LENGTH = 2000;
+
+type GetMessage = () => string;
+
+function createBoundedTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, { error: () => t('validation.tooLong', { maxLength }) });
+}
+
+/** One optional line of text. */
+export const lineSchema = createBoundedTextSchema(MAX_LINE_LENGTH);
+
+/** Optional multiline text. */
+export const notesSchema = createBoundedTextSchema(MAX_NOTES_LENGTH);
+
+export function createRequiredLineSchema(getMessage: GetMessage): z.ZodString {
+  return lineSchema.min(1, { error: getMessage });
+}
+
+/** Rejects a null output of `schema`, for a field that starts empty and must be filled in. */
+export function requireValue<TOutput, TInput>(
+  schema: z.ZodType<TOutput | null, TInput>,
+  getMessage: GetMessage
+): z.ZodType<TOutput, TInput> {
+  return schema.transform((value, context) => {
+    if (value === null) {
+      context.addIssue(getMessage());
+      return z.NEVER;
+    }
+    return value;
+  });
+}

@@ -1,0 +1,14 @@
+import { createAction } from '@reduxjs/toolkit';
+
+/** Dispatched once, after the first screen has rendered. */
+export const appStarted = createAction('app/started');
+
+export const appForegrounded = createAction('app/foregrounded');
+
+export const connectionRestored = createAction('app/connectionRestored');
+
+export type ChangeOrigin = 'local' | 'cloud';
+
+export const recordsChanged = createAction<{ recordTypes: string[]; origin: ChangeOrigin }>(
+  'records/changed'
+);

@@ -1,0 +1,6 @@
+import { registerCleanupListeners } from './cleanupListeners';
+import type { StartListening } from './types';
+
+export function registerListeners(startListening: StartListening): void {
+  registerCleanupListeners(startListening);
+}
