@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { MIN_TOUCH_TARGET, radius, spacing, type SpacingName } from '@/styles/spacing';
+import type { Tone } from '@/styles/theme';
+
+import { ToneContext } from './AppText';
+
+interface ToneCardProps extends Pick<ViewProps, 'style' | 'role' | 'aria-label' | 'aria-checked'> {
+  tone?: Tone;
+  padding?: SpacingName;
+  gap?: SpacingName;
+  /** Draws the primary outline of a current or chosen item. */
+  isOutlined?: boolean;
+  onPress?: () => void;
+  children: ReactNode;
+}
+
+export function ToneCard({
+  tone = 'plain',
+  padding = 'md',
+  gap = 'sm',
+  isOutlined,
+  onPress,
+  style,
+  children,
+  ...accessibilityProps
+}: ToneCardProps): ReactNode {
+  const { colors, tones } = useAppTheme();
+  const borderWidth = isOutlined ? 2 : 1;
+  const cardStyle = [
+    styles.card,
+    {
+      backgroundColor: tones[tone].fill,
+      borderColor: isOutlined ? colors.primary : tones[tone].border,
+      borderWidth,
+      // The content stays in place when the border width changes.
+      padding: spacing[padding] && spacing[padding] + 2 - borderWidth,
+      gap: spacing[gap],
+    },
+    style,
+  ];
+  const content = <ToneContext value={tone}>{children}</ToneContext>;
+
+  return onPress ? (
+    <TouchableRipple
+      borderless
+      role='button'
+      onPress={() => onPress()}
+      style={[styles.touchTarget, cardStyle]}
+      {...accessibilityProps}
+    >
+      {content}
+    </TouchableRipple>
+  ) : (
+    <View style={cardStyle} {...accessibilityProps}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, overflow: 'hidden' },
+  touchTarget: { minHeight: MIN_TOUCH_TARGET },
+});

@@ -1,0 +1,92 @@
+import { Children, Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider, TouchableRipple } from 'react-native-paper';
+
+import { AppIcon } from '@/components/atomic/AppIcon';
+import { AppText, Caption } from '@/components/atomic/AppText';
+import { Column, Row } from '@/components/atomic/Layout';
+import { ToneCard } from '@/components/atomic/ToneCard';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { layout } from '@/styles/layout';
+import { MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
+
+interface ListRowProps {
+  title: string;
+  description?: string;
+  leading?: ReactNode;
+  /** Replaces the chevron. It is outside the pressable area, so it can hold its own buttons. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Rendered below the description. */
+  children?: ReactNode;
+}
+
+/** A row of a `ListGroup`. */
+export function ListRow({
+  title,
+  description,
+  leading,
+  trailing,
+  onPress,
+  children,
+}: ListRowProps): ReactNode {
+  const { colors } = useAppTheme();
+  const content = (
+    <Row gap='md' style={styles.content}>
+      {leading}
+      <Column gap='xs' style={layout.fill}>
+        <View>
+          <AppText variant='titleMedium'>{title}</AppText>
+          {description ? <Caption>{description}</Caption> : null}
+        </View>
+        {children}
+      </Column>
+      {onPress && !trailing && <AppIcon name='chevron-right' color={colors.onSurfaceVariant} />}
+    </Row>
+  );
+
+  return (
+    <Row gap='none'>
+      {onPress ? (
+        <TouchableRipple role='button' onPress={() => onPress()} style={layout.fill}>
+          {content}
+        </TouchableRipple>
+      ) : (
+        <View style={layout.fill}>{content}</View>
+      )}
+      {trailing && (
+        <Row gap='none' style={styles.trailing}>
+          {trailing}
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+/** One card that holds `ListRow`s with dividers between them. */
+export function ListGroup({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ToneCard padding='none' gap='none'>
+      {Children.map(Children.toArray(children), (row, index) => (
+        <Fragment>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </ToneCard>
+  );
+}
+
+/** A row in a card of its own, for a virtualized list. */
+export function ListCard(props: ListRowProps): ReactNode {
+  return (
+    <ListGroup>
+      <ListRow {...props} />
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { minHeight: MIN_TOUCH_TARGET + spacing.sm, padding: spacing.md },
+  trailing: { paddingRight: spacing.sm },
+});

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import type { FieldErrors, FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { AppDialog } from '@/components/dialogs/AppDialog';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useShowSnackbar } from '@/hooks/useSnackbar';
+
+import { DiscardGuard } from './DiscardGuard';
+import { ScreenTemplate } from './ScreenTemplate';
+
+export interface FormDeletion {
+  label: string;
+  /** Deletes the record and leaves the screen. */
+  onDelete: () => Promise<void> | void;
+  /** Set for a deletion that has no Undo. */
+  confirmation?: { title: string; description: string };
+}
+
+interface FormTemplateProps<TValues extends FieldValues, TOutput> {
+  title: string;
+  actions?: ReactNode;
+  form: UseFormReturn<TValues, unknown, TOutput>;
+  /** True when the screen holds unsaved input that is not a field of `form`. */
+  hasExternalChanges?: boolean;
+  submitLabel: string;
+  /** Saves `values` and leaves the screen. If it rejects, the draft stays open with a message. */
+  onSubmit: (values: TOutput) => Promise<void> | void;
+  deletion?: FormDeletion;
+  children: ReactNode;
+}
+
+export function FormTemplate<TValues extends FieldValues, TOutput>({
+  title,
+  actions,
+  form,
+  hasExternalChanges = false,
+  submitLabel,
+  onSubmit,
+  deletion,
+  children,
+}: FormTemplateProps<TValues, TOutput>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showSnackbar = useShowSnackbar();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  /** The serialized values of the last submission. Leaving with these values discards nothing. */
+  const committedValuesRef = useRef<string | null>(null);
+
+  async function commitForm(operation: () => Promise<void> | void): Promise<void> {
+    // A second tap can land while the screen animates out.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    showSnackbar(null);
+    committedValuesRef.current = JSON.stringify(form.getValues());
+    try {
+      await operation();
+    } catch (error) {
+      committedValuesRef.current = null;
+      throw error;
+    }
+  }
+
+  /** The invalid field may be scrolled out of view. */
+  function reportErrors(errors: FieldErrors<TValues>): void {
+    showSnackbar({ text: t('forms.invalid', { count: Object.keys(errors).length }) });
+  }
+
+  const submitAction = useAsyncAction(
+    () => form.handleSubmit(values => commitForm(() => onSubmit(values)), reportErrors)(),
+    t('forms.saveFailed')
+  );
+  const deleteAction = useAsyncAction(() => {
+    setIsConfirmingDeletion(false);
+    return commitForm(() => deletion?.onDelete());
+  });
+
+  return (
+    <ScreenTemplate
+      title={title}
+      actions={actions}
+      footer={
+        <ActionButton
+          label={submitLabel}
+          isPending={submitAction.isPending}
+          onPress={submitAction.run}
+        />
+      }
+    >
+      {children}
+      {deletion && (
+        <ActionButton
+          variant='destructive'
+          icon='trash-can-outline'
+          label={deletion.label}
+          isPending={deleteAction.isPending}
+          onPress={deletion.confirmation ? () => setIsConfirmingDeletion(true) : deleteAction.run}
+        />
+      )}
+      {isConfirmingDeletion && deletion?.confirmation && (
+        <AppDialog
+          {...deletion.confirmation}
+          action={{ label: t('common.delete'), isDestructive: true, onPress: deleteAction.run }}
+          onDismiss={() => setIsConfirmingDeletion(false)}
+        />
+      )}
+      <DiscardGuard
+        control={form.control}
+        hasExternalChanges={hasExternalChanges}
+        isCommitted={() => committedValuesRef.current === JSON.stringify(form.getValues())}
+      />
+    </ScreenTemplate>
+  );
+}

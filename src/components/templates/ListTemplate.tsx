@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Column } from '@/components/atomic/Layout';
+import { QueryView } from '@/components/molecules/QueryView';
+import type { PagedQueryResult } from '@/hooks/queryResult';
+import { layout } from '@/styles/layout';
+import { spacing } from '@/styles/spacing';
+
+import { ADD_BUTTON_CLEARANCE, ScreenTemplate, type ScreenTemplateProps } from './ScreenTemplate';
+
+interface ListTemplateProps<TItem> extends Pick<
+  ScreenTemplateProps,
+  'title' | 'actions' | 'footer' | 'addButton'
+> {
+  result: PagedQueryResult<TItem>;
+  renderItem: (item: TItem) => ReactNode;
+  emptyState: ReactNode;
+  /** Search and filters. They do not scroll, and stay mounted while `result` loads. */
+  toolbar?: ReactNode;
+  /** Content that scrolls above the items. */
+  header?: ReactNode;
+  columnCount?: number;
+}
+
+export function ListTemplate<TItem extends { id: string }>({
+  result,
+  renderItem,
+  emptyState,
+  toolbar,
+  header,
+  columnCount = 1,
+  ...screenProps
+}: ListTemplateProps<TItem>): ReactNode {
+  const hasItems = !result.isError && Boolean(result.data?.length);
+
+  return (
+    <ScreenTemplate isScrollable={false} {...screenProps}>
+      {toolbar && <Column style={styles.toolbar}>{toolbar}</Column>}
+      {hasItems ? (
+        <FlashList
+          data={result.data}
+          numColumns={columnCount}
+          keyExtractor={item => item.id}
+          renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
+          ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+          onEndReached={() => result.fetchNextPage?.()}
+          // The default keeps the previous first row in place, which hides a newly added one.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps='handled'
+          keyboardDismissMode='on-drag'
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps='handled'
+          keyboardDismissMode='on-drag'
+          contentContainerStyle={[layout.screenContent, screenProps.addButton && styles.clearance]}
+        >
+          {header}
+          <QueryView result={result}>{() => emptyState}</QueryView>
+        </ScrollView>
+      )}
+    </ScreenTemplate>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  list: {
+    paddingBottom: ADD_BUTTON_CLEARANCE,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+  },
+  clearance: { paddingBottom: ADD_BUTTON_CLEARANCE },
+  header: { gap: spacing.lg, padding: spacing.xs },
+  cell: { flexGrow: 1, padding: spacing.xs },
+});

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Heading } from '@/components/atomic/AppText';
+import { IconAction } from '@/components/atomic/IconAction';
+import { Row } from '@/components/atomic/Layout';
+import { MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
+
+export interface ScreenHeaderProps {
+  /** A string is the screen's heading and has a back button. An element replaces both. */
+  title: ReactNode;
+  /** `IconAction`s. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Row gap='none' style={styles.header}>
+      {typeof title === 'string' ? (
+        <>
+          {navigation.canGoBack() && (
+            <IconAction icon='arrow-left' label={t('common.back')} onPress={navigation.goBack} />
+          )}
+          <Heading
+            variant='headlineSmall'
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
+            {title}
+          </Heading>
+        </>
+      ) : (
+        title
+      )}
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: MIN_TOUCH_TARGET + spacing.sm, padding: spacing.xs },
+  title: { flex: 1, paddingLeft: spacing.md },
+});

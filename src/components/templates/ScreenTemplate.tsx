@@ -1,0 +1,101 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { FAB } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column } from '@/components/atomic/Layout';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { layout } from '@/styles/layout';
+import { spacing } from '@/styles/spacing';
+
+import { ScreenFrame } from './ScreenFrame';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScreenSnackbar } from './ScreenSnackbar';
+
+/** The bottom padding that lets content scroll clear of the floating add button. */
+export const ADD_BUTTON_CLEARANCE = 96;
+
+export interface ScreenTemplateProps extends ScreenHeaderProps {
+  /** Full-width content above the padded content, such as a recipe's photo. */
+  cover?: ReactNode;
+  /** The pinned main action. It stays above the keyboard. */
+  footer?: ReactNode;
+  addButton?: { label: string; onPress: () => void };
+  /** False when `children` scroll by themselves or fill the screen. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function ScreenTemplate({
+  title,
+  actions,
+  cover,
+  footer,
+  addButton,
+  isScrollable = true,
+  children,
+}: ScreenTemplateProps): ReactNode {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerOffset = footer ? footerHeight : 0;
+  const keyboardOffset = { opened: insets.bottom };
+  const footerColors = { backgroundColor: colors.background, borderColor: colors.outlineVariant };
+
+  return (
+    <ScreenFrame>
+      <ScreenHeader title={title} actions={actions} />
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerOffset + spacing.xxl}
+          keyboardShouldPersistTaps='handled'
+          keyboardDismissMode='on-drag'
+          style={layout.fill}
+          contentContainerStyle={layout.grow}
+        >
+          {cover}
+          <View style={[layout.screenContent, addButton && styles.addButtonClearance]}>
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={layout.fill}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={keyboardOffset}>
+          <Column
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, footerColors]}
+          >
+            {footer}
+          </Column>
+        </KeyboardStickyView>
+      )}
+      <KeyboardStickyView
+        offset={keyboardOffset}
+        pointerEvents='box-none'
+        style={[styles.overlay, { bottom: footerOffset }]}
+      >
+        <ScreenSnackbar />
+        {addButton && (
+          <FAB
+            icon='plus'
+            label={addButton.label}
+            color={colors.onPrimary}
+            labelMaxFontSizeMultiplier={1.5}
+            onPress={() => addButton.onPress()}
+            style={[styles.addButton, { backgroundColor: colors.primary }]}
+          />
+        )}
+      </KeyboardStickyView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { borderTopWidth: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  overlay: { left: 0, position: 'absolute', right: 0 },
+  addButton: { alignSelf: 'flex-end', marginBottom: spacing.lg, marginRight: spacing.lg },
+  addButtonClearance: { paddingBottom: ADD_BUTTON_CLEARANCE },
+});

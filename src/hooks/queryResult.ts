@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+export interface QueryResult<TData> {
+  /** Undefined while loading. It is never the result of a previous argument. */
+  data: TData | undefined;
+  isError: boolean;
+  refetch: () => void;
+}
+
+export interface PagedQueryResult<TItem> extends QueryResult<TItem[]> {
+  fetchNextPage?: () => void;
+}
+
+/** Returns `result` with its first loaded `data`, so that a later write cannot reset a form. */
+export function useInitialResult<TData>(result: QueryResult<TData>): QueryResult<TData> {
+  const [initialData, setInitialData] = useState(result.data);
+  if (initialData === undefined && result.data !== undefined) {
+    setInitialData(result.data);
+  }
+  return initialData === undefined ? result : { ...result, data: initialData, isError: false };
+}
+
+/** Returns one result that has `data` when all of `results` do, and fails when any of them does. */
+export function combineResults<TData extends object>(results: {
+  [TName in keyof TData]: QueryResult<TData[TName]>;
+}): QueryResult<TData> {
+  const entries = Object.entries<QueryResult<unknown>>(results);
+  const isLoaded = entries.every(([, result]) => result.data !== undefined);
+  return {
+    data: isLoaded
+      ? (Object.fromEntries(entries.map(([name, result]) => [name, result.data])) as TData)
+      : undefined,
+    isError: entries.some(([, result]) => result.isError),
+    refetch: () => entries.forEach(([, result]) => result.refetch()),
+  };
+}

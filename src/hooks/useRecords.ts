@@ -1,0 +1,39 @@
+import type { RecordQuery } from '@/database/recordQueries';
+import type { RecordOf, RecordType } from '@/schemas/records';
+import { recordsApi } from '@/store/recordsApi';
+
+import type { PagedQueryResult, QueryResult } from './queryResult';
+
+export function useRecords<T extends RecordType>(
+  query: RecordQuery<T>
+): QueryResult<RecordOf<T>[]> {
+  const { currentData, isError, refetch } = recordsApi.useListRecordsQuery(query);
+  return { data: currentData as RecordOf<T>[] | undefined, isError, refetch };
+}
+
+/** `data` is null when no visible record has `id`. */
+export function useRecord<T extends RecordType>(
+  recordType: T,
+  id: string
+): QueryResult<RecordOf<T> | null> {
+  const result = useRecords({ recordType, id });
+  return { ...result, data: result.data && (result.data[0] ?? null) };
+}
+
+export function usePagedRecords<T extends RecordType>(
+  query: RecordQuery<T>
+): PagedQueryResult<RecordOf<T>> {
+  const { currentData, isError, refetch, hasNextPage, fetchNextPage } =
+    recordsApi.useListRecordPagesInfiniteQuery(query);
+  return {
+    data: currentData?.pages.flatMap(page => page.records as RecordOf<T>[]),
+    isError,
+    refetch,
+    fetchNextPage: hasNextPage ? fetchNextPage : undefined,
+  };
+}
+
+export function useRecordCount(query: RecordQuery): QueryResult<number> {
+  const { currentData, isError, refetch } = recordsApi.useCountRecordsQuery(query);
+  return { data: currentData, isError, refetch };
+}

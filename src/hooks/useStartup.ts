@@ -1,0 +1,50 @@
+import { clearAllListeners } from '@reduxjs/toolkit';
+import { loadAsync as loadFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+
+import type { Services } from '@/services';
+import { createStore, type AppStore } from '@/store/createStore';
+import { createStoreContext } from '@/store/storeContext';
+import { FONT_FILES } from '@/styles/fonts';
+
+interface Startup {
+  /** Null until the database is open. */
+  store: AppStore | null;
+  hasFailed: boolean;
+  retryStartup: () => void;
+}
+
+async function startApp(services: Services): Promise<AppStore> {
+  // A font failure falls back to the system font, so it must not block the emergency plan.
+  const fontLoading = loadFonts(FONT_FILES).catch((error: unknown) =>
+    services.logger.logError('loadFonts', error)
+  );
+  try {
+    return await createStore(await createStoreContext(services));
+  } finally {
+    await fontLoading;
+  }
+}
+
+export function useStartup(services: Services): Startup {
+  const [store, setStore] = useState<AppStore | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    if (!hasFailed) {
+      startApp(services).then(setStore, (error: unknown) => {
+        services.logger.logError('startApp', error);
+        setHasFailed(true);
+      });
+    }
+  }, [services, hasFailed]);
+
+  useEffect(
+    () => () => {
+      store?.dispatch(clearAllListeners());
+    },
+    [store]
+  );
+
+  return { store, hasFailed, retryStartup: () => setHasFailed(false) };
+}

@@ -1,0 +1,90 @@
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import { fonts } from './fonts';
+import { darkPalette, lightPalette, type Palette } from './palettes';
+
+/**
+ * The meaning of a card, chip or badge. `primary` marks actions and selection and is never a
+ * verdict on food; a food with no match is `neutral`.
+ */
+export type Tone = 'plain' | 'primary' | 'neutral' | 'info' | 'warning' | 'danger' | 'emergency';
+
+interface ToneColors {
+  fill: string;
+  border: string;
+  text: string;
+  secondaryText: string;
+  icon: string;
+}
+
+export interface AppTheme extends MD3Theme {
+  colors: MD3Theme['colors'] & Palette;
+  tones: Record<Tone, ToneColors>;
+}
+
+function createTone(fill: string, text: string, icon = text): ToneColors {
+  return { fill, border: fill, text, secondaryText: text, icon };
+}
+
+function createTones(palette: Palette): AppTheme['tones'] {
+  return {
+    plain: {
+      fill: palette.surface,
+      border: palette.outlineVariant,
+      text: palette.onBackground,
+      secondaryText: palette.onSurfaceVariant,
+      icon: palette.primary,
+    },
+    primary: createTone(palette.primaryContainer, palette.onPrimaryContainer),
+    neutral: createTone(palette.surfaceVariant, palette.onNeutralContainer),
+    info: createTone(palette.infoContainer, palette.onInfoContainer),
+    warning: createTone(palette.warningContainer, palette.onWarningContainer, palette.warning),
+    danger: createTone(palette.errorContainer, palette.onErrorContainer, palette.error),
+    emergency: createTone(palette.emergency, palette.onEmergency),
+  };
+}
+
+function createColors(palette: Palette, inversePalette: Palette): AppTheme['colors'] {
+  return {
+    ...palette,
+    secondary: palette.primary,
+    onSecondary: palette.onPrimary,
+    secondaryContainer: palette.primaryContainer,
+    onSecondaryContainer: palette.onPrimaryContainer,
+    tertiary: palette.primary,
+    onTertiary: palette.onPrimary,
+    tertiaryContainer: palette.primaryContainer,
+    onTertiaryContainer: palette.onPrimaryContainer,
+    onSurface: palette.onBackground,
+    surfaceDisabled: `${palette.onBackground}1F`,
+    onSurfaceDisabled: `${palette.onBackground}61`,
+    inverseSurface: inversePalette.surfaceVariant,
+    inverseOnSurface: inversePalette.onBackground,
+    inversePrimary: inversePalette.primary,
+    shadow: '#000000',
+    scrim: '#000000',
+    backdrop: '#0A100B99',
+    elevation: {
+      level0: 'transparent',
+      level1: palette.surface,
+      level2: palette.raisedSurface,
+      level3: palette.raisedSurface,
+      level4: palette.surfaceVariant,
+      level5: palette.surfaceVariant,
+    },
+  };
+}
+
+export const lightTheme: AppTheme = {
+  ...MD3LightTheme,
+  fonts,
+  colors: createColors(lightPalette, darkPalette),
+  tones: createTones(lightPalette),
+};
+
+export const darkTheme: AppTheme = {
+  ...MD3DarkTheme,
+  fonts,
+  colors: createColors(darkPalette, lightPalette),
+  tones: createTones(darkPalette),
+};

@@ -1,0 +1,17 @@
+export const allergens = {
+  milk: 'Milk',
+  egg: 'Egg',
+  peanut: 'Peanut',
+  treeNuts: 'Tree nuts',
+  gluten: 'Gluten',
+  soy: 'Soy',
+  sesame: 'Sesame',
+  fish: 'Fish',
+  crustaceans: 'Crustaceans',
+  molluscs: 'Molluscs',
+  mustard: 'Mustard',
+  celery: 'Celery',
+  lupin: 'Lupin',
+  sulphites: 'Sulphites',
+  custom: 'Other food',
+};

@@ -1,0 +1,82 @@
+export const common = {
+  actionFailed: 'That didn’t work, and nothing was changed. Please try again.',
+  addTime: 'Add a time',
+  appName: 'Pipkin',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearField: 'Clear {{label}}',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  dateTime: '{{date}}, {{time}}',
+  delete: 'Delete',
+  deleted: {
+    title: 'This was deleted',
+    description: 'It was removed on this phone or on another family device.',
+  },
+  done: 'Done',
+  edit: 'Edit',
+  goBack: 'Go back',
+  list: '{{items}} and {{lastItem}}',
+  loadFailed: {
+    title: 'This didn’t load',
+    description: 'Your records are still on this phone. Please try again.',
+  },
+  loading: 'Loading…',
+  removeItem: 'Remove {{name}}',
+  retry: 'Try again',
+  settings: 'Settings',
+  time: 'Time',
+  today: 'Today',
+  undo: 'Undo',
+  yesterday: 'Yesterday',
+  relative: { justNow: 'just now', today: 'today', tomorrow: 'tomorrow', yesterday: 'yesterday' },
+};
+
+export const forms = {
+  saveFailed: 'That didn’t save. What you entered is still here, so please try again.',
+  invalid_one: 'One answer needs a look. It’s marked in red.',
+  invalid_other: '{{count}} answers need a look. They’re marked in red.',
+  discard: {
+    title: 'Discard changes?',
+    description: 'What you entered here hasn’t been saved.',
+    keep: 'Keep editing',
+    confirm: 'Discard',
+  },
+};
+
+export const validation = {
+  tooLong: 'Please keep this to {{maxLength}} characters.',
+  notANumber: 'Enter a number, such as 12 or 0.5.',
+  outOfRange: 'Enter a number from {{min}} to {{max}} {{unit}}.',
+  ambiguous: 'Do you mean {{integer}} or {{decimal}}? Please type it as one of those.',
+  futureDate: 'This date is in the future.',
+  futureTime: 'This time is in the future.',
+};
+
+export const photos = {
+  add: 'Add a photo',
+  change: 'Change photo',
+  remove: 'Remove photo',
+  numbered: 'Photo {{number}}',
+  removeNumbered: 'Remove photo {{number}}',
+  take: 'Take a photo',
+  choose: 'Choose a photo',
+  missing: 'Photo not on this phone yet',
+  failed: 'That photo couldn’t be added. Please try another.',
+  denied: {
+    camera: 'Pipkin isn’t allowed to use the camera.',
+    library: 'Pipkin isn’t allowed to open your photos.',
+  },
+};
+
+export const failure = {
+  startup: {
+    title: 'Pipkin couldn’t start',
+    description:
+      'Nothing has been erased. If this keeps happening, free up some storage or update the app.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    description: 'Everything you saved is still on this phone.',
+  },
+};

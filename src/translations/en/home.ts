@@ -1,0 +1,4 @@
+export const home = {
+  editChild: 'Edit {{name}}',
+  more: '{{count}} more',
+};

@@ -1,0 +1,16 @@
+export const settings = {
+  appearance: 'Appearance',
+  appearances: { system: 'Match phone', light: 'Light', dark: 'Dark' },
+  reference: 'Allergies and emergencies',
+  commonAllergens: 'Common allergens',
+  commonAllergensHint: 'Other names, and where they hide',
+  commonAllergensIntro: 'The 14 allergens that food labels in the UK and EU must name.',
+  otherNames: 'Other names and forms',
+  hiddenSources: 'Where it can hide',
+  referenceNote: 'These are examples, not a full list. Always read the label.',
+  about: 'About Pipkin',
+  privacy: 'Your records stay yours',
+  privacyHint: 'They live on this phone and in your own cloud. No account, no ads, no tracking.',
+  version: 'Pipkin {{version}}',
+  saveFailed: 'That choice couldn’t be saved, so it lasts only until Pipkin closes.',
+};

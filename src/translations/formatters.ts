@@ -1,0 +1,50 @@
+import { t } from 'i18next';
+
+import { getAgeInMonths } from '@/domain/children/childProfile';
+import type { Allergen } from '@/schemas/allergenKeys';
+import type { Allergy } from '@/schemas/allergy';
+import type { Child } from '@/schemas/child';
+
+const MAX_AGE_SHOWN_IN_MONTHS = 23;
+
+/** Returns "a, b and c" without duplicates. Hermes has no `Intl.ListFormat`. */
+export function formatList(items: string[]): string {
+  const uniqueItems = [...new Set(items)];
+  const lastItem = uniqueItems.pop() ?? '';
+  return uniqueItems.length === 0
+    ? lastItem
+    : t('common.list', { items: uniqueItems.join(', '), lastItem });
+}
+
+/** Joins the non-empty `details` with a middle dot. */
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function formatAllergen({ allergenKey, customName }: Allergen): string {
+  return allergenKey === 'custom' && customName ? customName : t(`allergens.${allergenKey}`);
+}
+
+/** Returns lower-case names for use inside a sentence: "milk and tree nuts". */
+export function formatAllergenList(allergens: Allergen[]): string {
+  return formatList(allergens.map(allergen => formatAllergen(allergen).toLowerCase()));
+}
+
+export function formatSeverity({ severity, type }: Pick<Allergy, 'severity' | 'type'>): string {
+  return t(`allergies.summaries.${severity}`, { type: t(`allergies.types.${type}`).toLowerCase() });
+}
+
+function formatAge(ageInMonths: number): string {
+  return ageInMonths <= MAX_AGE_SHOWN_IN_MONTHS
+    ? t('children.ageMonths', { count: ageInMonths })
+    : t('children.ageYears', { count: Math.floor(ageInMonths / 12) });
+}
+
+/** Returns "4 years · 16.5 kg", leaving out what is not recorded. */
+export function formatAgeAndWeight(child: Child, now: Date): string {
+  const ageInMonths = getAgeInMonths(child, now);
+  return joinDetails(
+    ageInMonths !== null && formatAge(ageInMonths),
+    child.weightKg !== null && t('children.weightValue', { weightKg: child.weightKg })
+  );
+}
