@@ -1,0 +1,92 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = process.env.PIPKIN_APP_ID || 'app.pipkin';
+const BRAND_COLOR = '#14663F';
+const DARK_BRAND_COLOR = '#06301B';
+const IMAGE_DIRECTORY = './src/assets/app';
+
+const CAMERA_PERMISSION_TEXT =
+  'Pipkin uses the camera to scan barcodes and labels, and to take photos for your child’s profile and diary.';
+const PHOTO_LIBRARY_PERMISSION_TEXT =
+  'Pipkin uses the photos you choose for your child’s profile, plan and diary.';
+
+const config: ExpoConfig = {
+  name: 'Pipkin',
+  slug: 'pipkin',
+  scheme: 'pipkin',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: `${IMAGE_DIRECTORY}/icon.png`,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      LSApplicationQueriesSchemes: ['tel'],
+      NSPhotoLibraryUsageDescription: PHOTO_LIBRARY_PERMISSION_TEXT,
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: `${IMAGE_DIRECTORY}/adaptive-icon.png`,
+      monochromeImage: `${IMAGE_DIRECTORY}/adaptive-icon.png`,
+      backgroundColor: BRAND_COLOR,
+    },
+    predictiveBackGestureEnabled: false,
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION_TEXT,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    'expo-localization',
+    'expo-navigation-bar',
+    [
+      'expo-notifications',
+      {
+        icon: `${IMAGE_DIRECTORY}/notification-icon.png`,
+        color: BRAND_COLOR,
+        enableRemoteNotifications: false,
+      },
+    ],
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          activationRule: { supportsText: true, supportsWebUrlWithMaxCount: 1 },
+        },
+        android: { enabled: true, singleShareMimeTypes: ['text/plain'] },
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: `${IMAGE_DIRECTORY}/splash.png`,
+        imageWidth: 180,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: DARK_BRAND_COLOR },
+      },
+    ],
+    './plugins/withDialerQuery',
+    './plugins/withoutMlKitTelemetry',
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;

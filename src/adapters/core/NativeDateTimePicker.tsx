@@ -1,0 +1,57 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+
+import { AppDialog } from '@/components/dialogs/AppDialog';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import type { DateTimePickerProps } from '@/services/core';
+
+/** Android supplies its own dialog. It is opened once, because reopening resets the selection. */
+function AndroidPicker({ mode, initialValue, onConfirm, onDismiss }: DateTimePickerProps): null {
+  const openPicker = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialValue,
+      onValueChange: (_event, value) => onConfirm(value),
+      onDismiss,
+    })
+  );
+  useEffect(() => openPicker(), []);
+  return null;
+}
+
+function IosPicker({
+  mode,
+  title,
+  initialValue,
+  onConfirm,
+  onDismiss,
+}: DateTimePickerProps): ReactNode {
+  const { t } = useTranslation();
+  const theme = useAppTheme();
+  const [value, setValue] = useState(initialValue);
+
+  return (
+    <AppDialog
+      title={title}
+      onDismiss={onDismiss}
+      action={{ label: t('common.done'), onPress: () => onConfirm(value) }}
+    >
+      <DateTimePicker
+        mode={mode}
+        display='spinner'
+        themeVariant={theme.dark ? 'dark' : 'light'}
+        value={value}
+        onValueChange={(_event, selectedValue) => setValue(selectedValue)}
+        style={styles.spinner}
+      />
+    </AppDialog>
+  );
+}
+
+export const NativeDateTimePicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
+
+const styles = StyleSheet.create({
+  spinner: { alignSelf: 'center' },
+});

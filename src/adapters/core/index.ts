@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { CoreServices } from '@/services/core';
+
+import { createAppLifecycle } from './appLifecycle';
+import { createClipboard } from './clipboard';
+import { createConnectivity } from './connectivity';
+import { getDeviceInfo } from './deviceInfo';
+import { createLogger } from './logger';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { createPhotoPicker } from './photoPicker';
+import { createPhotoStorage } from './photoStorage';
+import { openSqliteConnection } from './sqliteConnection';
+import { createSystemUi } from './systemUi';
+
+export function createCoreAdapters(): CoreServices {
+  return {
+    openSqlConnection: () => openSqliteConnection('pipkin.db'),
+    clock: { getNow: () => new Date() },
+    idGenerator: { createId: randomUUID },
+    logger: createLogger(),
+    deviceInfo: getDeviceInfo(),
+    appLifecycle: createAppLifecycle(),
+    connectivity: createConnectivity(),
+    systemUi: createSystemUi(),
+    clipboard: createClipboard(),
+    photoPicker: createPhotoPicker(),
+    photoStorage: createPhotoStorage(),
+    DateTimePicker: NativeDateTimePicker,
+  };
+}

@@ -1,0 +1,23 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+const JPEG_QUALITY = 0.8;
+
+/**
+ * Writes `sourceUri` to the cache directory as an upright JPEG whose longer side is at most
+ * `maxDimension` px. Re-encoding also removes the EXIF location.
+ */
+export async function renderJpeg(sourceUri: string, maxDimension: number): Promise<File> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  original.release();
+  if (Math.max(width, height) > maxDimension) {
+    context.resize(width > height ? { width: maxDimension } : { height: maxDimension });
+  }
+  const image = await context.renderAsync();
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  image.release();
+  context.release();
+  return new File(uri);
+}

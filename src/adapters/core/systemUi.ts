@@ -1,0 +1,16 @@
+import { openSettings, openURL } from 'expo-linking';
+import { hide } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+
+import type { SystemUi } from '@/services/core';
+
+export function createSystemUi(): SystemUi {
+  return {
+    hideSplashScreen: hide,
+    setRootBackgroundColor: setBackgroundColorAsync,
+    openAppSettings: openSettings,
+    openUrl: async url => {
+      await openURL(url);
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceChip } from '@/components/atomic/ChoiceChip';
+import { WrapRow } from '@/components/atomic/Layout';
+import { FieldMessage } from '@/components/molecules/fields/FieldMessage';
+import { TextField } from '@/components/molecules/fields/TextField';
+import { Section } from '@/components/molecules/Section';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { describeAllergen } from '@/domain/foods/describeAllergen';
+import { suggestFoodNames } from '@/domain/foods/suggestFoods';
+import type { Allergen } from '@/schemas/allergenKeys';
+import type { AllergyFields, AllergyFormValues } from '@/schemas/forms/allergyForm';
+import { formatList } from '@/translations/formatters';
+
+import { AllergenGrid } from './AllergenGrid';
+
+const MAX_SUGGESTION_COUNT = 4;
+const MAX_EXAMPLE_COUNT = 5;
+
+interface AllergenFieldProps {
+  control: Control<AllergyFormValues, unknown, AllergyFields>;
+}
+
+/** Tells the parent what the matcher will look for, and what it does not know. */
+function AllergenCoverage({ allergen }: { allergen: Allergen }): ReactNode {
+  const { t } = useTranslation();
+  const { foodNames, otherNames, hiddenSources, unresolvedTerms } = describeAllergen(allergen);
+  const examples = [...otherNames, ...hiddenSources].slice(0, MAX_EXAMPLE_COUNT);
+
+  return (
+    <>
+      {foodNames.length > 0 && (
+        <StatusCard
+          tone='info'
+          icon='magnify'
+          title={t('allergies.lookingFor', { names: formatList(foodNames).toLowerCase() })}
+          description={
+            examples.length > 0
+              ? t('allergies.alsoLookingFor', { names: formatList(examples).toLowerCase() })
+              : undefined
+          }
+        />
+      )}
+      {unresolvedTerms.length > 0 && (
+        <StatusCard
+          tone='warning'
+          icon='help-circle-outline'
+          title={t('allergies.unknownFood', { name: unresolvedTerms.join(', ') })}
+          description={t('allergies.unknownFoodHint')}
+        />
+      )}
+    </>
+  );
+}
+
+function CustomAllergenField({ control }: AllergenFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'customName' });
+  const customName = field.value.trim();
+  const suggestions = suggestFoodNames(customName, MAX_SUGGESTION_COUNT).filter(
+    name => name.toLowerCase() !== customName.toLowerCase()
+  );
+
+  return (
+    <>
+      {customName !== '' && suggestions.length > 0 && (
+        // Above the field, where the keyboard does not cover them.
+        <WrapRow>
+          {suggestions.map(name => (
+            <ChoiceChip
+              key={name}
+              role='button'
+              label={name}
+              onPress={() => field.onChange(name)}
+            />
+          ))}
+        </WrapRow>
+      )}
+      <TextField control={control} name='customName' label={t('allergies.customName')} />
+      {customName !== '' && <AllergenCoverage allergen={{ allergenKey: 'custom', customName }} />}
+    </>
+  );
+}
+
+export function AllergenField({ control }: AllergenFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'allergenKey' });
+  const allergenKey = field.value;
+
+  return (
+    <Section title={t('allergies.allergen')}>
+      <AllergenGrid value={allergenKey} onChange={field.onChange} />
+      <FieldMessage error={fieldState.error?.message} />
+      {allergenKey === 'custom' ? (
+        <CustomAllergenField control={control} />
+      ) : (
+        allergenKey && <AllergenCoverage allergen={{ allergenKey, customName: null }} />
+      )}
+    </Section>
+  );
+}

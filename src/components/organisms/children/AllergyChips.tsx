@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WrapRow } from '@/components/atomic/Layout';
+import { StatusChip } from '@/components/atomic/StatusChip';
+import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
+import type { Allergy } from '@/schemas/allergy';
+import { formatAllergen } from '@/translations/formatters';
+
+interface AllergyChipsProps {
+  allergies: Allergy[];
+  /** Further chips for the same row. */
+  children?: ReactNode;
+}
+
+export function AllergyChips({ allergies, children }: AllergyChipsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <WrapRow>
+      {allergies.length === 0 && (
+        <StatusChip tone='info' icon='information-outline' label={t('allergies.none')} />
+      )}
+      {allergies.map(allergy => {
+        const name = formatAllergen(allergy);
+        return (
+          <StatusChip
+            key={allergy.id}
+            tone={allergy.confirmed ? 'danger' : 'plain'}
+            icon={ALLERGEN_ICONS[allergy.allergenKey]}
+            label={allergy.confirmed ? name : t('allergies.unconfirmedLabel', { name })}
+          />
+        );
+      })}
+      {children}
+    </WrapRow>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { IconBadge } from '@/components/atomic/IconBadge';
+import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
+import { ListGroup, ListRow } from '@/components/molecules/ListRow';
+import { Section } from '@/components/molecules/Section';
+import type { AllergyFields } from '@/schemas/forms/allergyForm';
+import { formatAllergen, formatSeverity } from '@/translations/formatters';
+
+interface AllergyListProps {
+  allergies: AllergyFields[];
+  onAdd: () => void;
+  onEdit: (index: number) => void;
+}
+
+export function AllergyList({ allergies, onAdd, onEdit }: AllergyListProps): ReactNode {
+  const { t } = useTranslation();
+  const isEmpty = allergies.length === 0;
+
+  return (
+    <Section
+      title={t('allergies.title')}
+      description={isEmpty ? t('allergies.noneHint') : undefined}
+    >
+      {!isEmpty && (
+        <ListGroup>
+          {allergies.map((allergy, index) => (
+            <ListRow
+              key={index}
+              title={formatAllergen(allergy)}
+              description={
+                allergy.confirmed
+                  ? formatSeverity(allergy)
+                  : t('allergies.unconfirmedLabel', { name: formatSeverity(allergy) })
+              }
+              leading={
+                <IconBadge
+                  icon={ALLERGEN_ICONS[allergy.allergenKey]}
+                  tone={allergy.confirmed ? 'danger' : 'neutral'}
+                />
+              }
+              onPress={() => onEdit(index)}
+            />
+          ))}
+        </ListGroup>
+      )}
+      <ActionButton variant='tonal' icon='plus' label={t('allergies.add')} onPress={onAdd} />
+    </Section>
+  );
+}

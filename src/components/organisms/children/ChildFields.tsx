@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
+import { DateField } from '@/components/molecules/fields/DateField';
+import { TextField } from '@/components/molecules/fields/TextField';
+import type { ChildFormValues } from '@/schemas/forms/childForm';
+import type { RecordFields } from '@/schemas/records';
+
+import { ChildPhotoField } from './ChildPhotoField';
+
+interface ChildFieldsProps {
+  control: Control<ChildFormValues, unknown, RecordFields<'child'>>;
+  childId: string;
+}
+
+export function ChildFields({ control, childId }: ChildFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ChildPhotoField
+        control={control}
+        name='photoNames'
+        label={t('children.photo')}
+        childId={childId}
+      />
+      <TextField
+        control={control}
+        name='name'
+        label={t('children.name')}
+        autoCapitalize='words'
+        autoCorrect={false}
+      />
+      <DateField control={control} name='dob' label={t('children.birthDate')} isClearable />
+      <TextField
+        control={control}
+        name='weightKg'
+        label={t('children.weight')}
+        inputMode='decimal'
+      />
+      <CheckboxField
+        control={control}
+        name='hasAsthma'
+        label={t('children.asthma')}
+        hint={t('children.asthmaHint')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Caption } from '@/components/atomic/AppText';
+import { Row } from '@/components/atomic/Layout';
+import { StatusChip } from '@/components/atomic/StatusChip';
+import { ToneCard } from '@/components/atomic/ToneCard';
+import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
+import { RadioIndicator } from '@/components/molecules/ChoiceCards';
+import type { Suggestion } from '@/schemas/swapResult';
+import { layout } from '@/styles/layout';
+
+interface SuggestionCardProps {
+  suggestion: Suggestion;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function SuggestionCard({
+  suggestion,
+  isSelected,
+  onSelect,
+}: SuggestionCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ToneCard
+      role='radio'
+      aria-checked={isSelected}
+      isOutlined={isSelected}
+      gap='xs'
+      onPress={onSelect}
+      style={layout.grow}
+    >
+      <Row>
+        <Caption style={layout.fill}>
+          {t('recipes.result.option', { rank: suggestion.rank })}
+        </Caption>
+        <RadioIndicator isSelected={isSelected} />
+      </Row>
+      <AppText variant='titleLarge'>{suggestion.amountText}</AppText>
+      <AppText variant='titleMedium'>{suggestion.name}</AppText>
+      {suggestion.preparation ? (
+        <Caption variant='bodySmall'>{suggestion.preparation}</Caption>
+      ) : null}
+      <Caption variant='bodySmall'>
+        <Caption variant='labelMedium'>{t('recipes.result.taste')}</Caption> {suggestion.tasteNote}
+      </Caption>
+      <Caption variant='bodySmall'>
+        <Caption variant='labelMedium'>{t('recipes.result.texture')}</Caption>{' '}
+        {suggestion.textureNote}
+      </Caption>
+      {suggestion.isShopBought && (
+        <Caption variant='labelMedium'>{t('recipes.result.shopBought')}</Caption>
+      )}
+      {suggestion.containsCommonAllergens.map(allergenKey => (
+        <StatusChip
+          key={allergenKey}
+          tone='neutral'
+          icon={ALLERGEN_ICONS[allergenKey]}
+          label={t('recipes.result.commonAllergen', {
+            allergen: t(`allergens.${allergenKey}`).toLowerCase(),
+          })}
+        />
+      ))}
+    </ToneCard>
+  );
+}

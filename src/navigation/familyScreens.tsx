@@ -1,0 +1,24 @@
+import { AddChildScreen } from '@/screens/children/AddChildScreen';
+import { EditAllergyScreen } from '@/screens/children/EditAllergyScreen';
+import { EditChildScreen } from '@/screens/children/EditChildScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { AllergenReferenceScreen } from '@/screens/settings/AllergenReferenceScreen';
+import { CommonAllergensScreen } from '@/screens/settings/CommonAllergensScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+
+import { recipeScreens } from './recipeScreens';
+import { Stack } from './stack';
+
+/** The screens of a family that has at least one child. The first is the initial route. */
+export const familyScreens = (
+  <Stack.Group>
+    <Stack.Screen name='Home' component={HomeScreen} />
+    <Stack.Screen name='AddChild' component={AddChildScreen} />
+    <Stack.Screen name='EditChild' component={EditChildScreen} />
+    <Stack.Screen name='EditAllergy' component={EditAllergyScreen} />
+    <Stack.Screen name='Settings' component={SettingsScreen} />
+    <Stack.Screen name='CommonAllergens' component={CommonAllergensScreen} />
+    <Stack.Screen name='AllergenReference' component={AllergenReferenceScreen} />
+    {recipeScreens}
+  </Stack.Group>
+);

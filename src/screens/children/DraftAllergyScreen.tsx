@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { AllergyForm } from '@/components/organisms/children/AllergyForm';
+import type { AllergyFields } from '@/schemas/forms/allergyForm';
+import type { ScreenProps } from '@/screens/routes';
+
+/** Edits an allergy of a child who has not been saved yet. */
+export function DraftAllergyScreen({ navigation, route }: ScreenProps<'DraftAllergy'>): ReactNode {
+  const { returnRouteName, childName, allergyDrafts, draftIndex } = route.params;
+  const precedingDrafts = allergyDrafts.slice(0, draftIndex);
+  const followingDrafts = allergyDrafts.slice(draftIndex + 1);
+  const otherDrafts = [...precedingDrafts, ...followingDrafts];
+
+  function returnDrafts(drafts: AllergyFields[]): void {
+    navigation.popTo(returnRouteName, { allergyDrafts: drafts });
+  }
+
+  return (
+    <AllergyForm
+      childName={childName}
+      allergy={allergyDrafts[draftIndex]}
+      otherAllergens={otherDrafts}
+      onSubmit={fields => returnDrafts([...precedingDrafts, fields, ...followingDrafts])}
+      onDelete={() => returnDrafts(otherDrafts)}
+    />
+  );
+}

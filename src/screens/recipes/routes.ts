@@ -1,0 +1,4 @@
+export type RecipeRoutes = {
+  SwapInput: { childId: string };
+  SwapResult: { childId: string; text: string };
+};

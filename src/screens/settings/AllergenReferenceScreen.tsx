@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WrapRow } from '@/components/atomic/Layout';
+import { StatusChip } from '@/components/atomic/StatusChip';
+import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
+import { Section } from '@/components/molecules/Section';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { describeAllergen } from '@/domain/foods/describeAllergen';
+import type { ScreenProps } from '@/screens/routes';
+
+export function AllergenReferenceScreen({ route }: ScreenProps<'AllergenReference'>): ReactNode {
+  const { t } = useTranslation();
+  const { allergenKey } = route.params;
+  const { otherNames, hiddenSources } = describeAllergen({ allergenKey, customName: null });
+  const groups = [
+    { title: t('settings.otherNames'), names: otherNames, icon: ALLERGEN_ICONS[allergenKey] },
+    { title: t('settings.hiddenSources'), names: hiddenSources, icon: 'magnify' as const },
+  ].filter(group => group.names.length > 0);
+
+  return (
+    <ScreenTemplate title={t(`allergens.${allergenKey}`)}>
+      {groups.map(({ title, names, icon }) => (
+        <Section key={title} title={title}>
+          <WrapRow>
+            {names.map(name => (
+              <StatusChip key={name} tone='neutral' icon={icon} label={name} />
+            ))}
+          </WrapRow>
+        </Section>
+      ))}
+      <StatusCard
+        tone='info'
+        icon='information-outline'
+        description={t('settings.referenceNote')}
+      />
+    </ScreenTemplate>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Caption } from '@/components/atomic/AppText';
+import { IconBadge } from '@/components/atomic/IconBadge';
+import { ChoiceChips } from '@/components/molecules/ChoiceChips';
+import { DisclaimerList } from '@/components/molecules/DisclaimerList';
+import { ListCard, ListGroup, ListRow } from '@/components/molecules/ListRow';
+import { Section } from '@/components/molecules/Section';
+import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { useServices } from '@/hooks/useServices';
+import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
+import { APPEARANCES } from '@/schemas/settings';
+import type { ScreenProps } from '@/screens/routes';
+import { layout } from '@/styles/layout';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
+  const { deviceInfo } = useServices();
+  const appearance = useSetting('appearance');
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <ScreenTemplate title={t('common.settings')}>
+      <Section title={t('settings.reference')}>
+        <ListGroup>
+          <ListRow
+            title={t('settings.commonAllergens')}
+            description={t('settings.commonAllergensHint')}
+            leading={<IconBadge icon='book-search-outline' />}
+            onPress={() => navigation.navigate('CommonAllergens')}
+          />
+        </ListGroup>
+      </Section>
+      <Section title={t('settings.appearance')}>
+        <ChoiceChips
+          label={t('settings.appearance')}
+          options={APPEARANCES.map(value => ({ value, label: t(`settings.appearances.${value}`) }))}
+          value={appearance}
+          onChange={value => updateSettings({ appearance: value })}
+        />
+      </Section>
+      <Section title={t('settings.about')}>
+        <DisclaimerList />
+        <ListCard
+          title={t('settings.privacy')}
+          description={t('settings.privacyHint')}
+          leading={<IconBadge icon='lock-outline' />}
+        />
+      </Section>
+      <Caption style={layout.centeredText}>
+        {t('settings.version', { version: deviceInfo.appVersion })}
+      </Caption>
+    </ScreenTemplate>
+  );
+}
