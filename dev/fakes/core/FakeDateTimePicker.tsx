@@ -1,0 +1,46 @@
+import { set } from 'date-fns/set';
+import type { ReactNode } from 'react';
+import {
+  DatePickerModal,
+  enGB,
+  registerTranslation,
+  TimePickerModal,
+} from 'react-native-paper-dates';
+
+import type { DateTimePickerProps } from '@/services/core';
+
+const LOCALE = 'en-GB';
+
+registerTranslation(LOCALE, enGB);
+
+export function FakeDateTimePicker({
+  mode,
+  title,
+  initialValue,
+  onConfirm,
+  onDismiss,
+}: DateTimePickerProps): ReactNode {
+  const modalProps = { visible: true, locale: LOCALE, label: title, onDismiss };
+
+  return mode === 'date' ? (
+    <DatePickerModal
+      {...modalProps}
+      mode='single'
+      saveLabel='Done'
+      startYear={1990}
+      endYear={2100}
+      date={initialValue}
+      onConfirm={({ date }) => onConfirm(date ?? initialValue)}
+    />
+  ) : (
+    <TimePickerModal
+      {...modalProps}
+      use24HourClock
+      defaultInputType='keyboard'
+      confirmLabel='Done'
+      hours={initialValue.getHours()}
+      minutes={initialValue.getMinutes()}
+      onConfirm={time => onConfirm(set(initialValue, time))}
+    />
+  );
+}

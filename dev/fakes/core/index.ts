@@ -1,0 +1,78 @@
+import type { Clipboard, CoreServices, PhotoPicker, SqlConnection } from '@/services/core';
+
+import { SAMPLE_PHOTO_URIS } from '../../fixtures/photos';
+import type { FakeDevice } from '../fakeDevice';
+import { createFakePhotoStorage } from './fakePhotoStorage';
+import { addStorageFaults } from './faultySqlConnection';
+
+export type OpenConnection = (databaseName: string) => Promise<SqlConnection>;
+
+/** Excludes components, so that unit tests and benchmarks can load these without React Native. */
+export interface CoreFakes extends Omit<CoreServices, 'DateTimePicker'> {
+  logger: CoreServices['logger'] & { entries: { operation: string; error: unknown }[] };
+  systemUi: CoreServices['systemUi'] & { isSplashScreenVisible: boolean; openedUrls: string[] };
+}
+
+function createFakeLogger(): CoreFakes['logger'] {
+  const entries: CoreFakes['logger']['entries'] = [];
+  return { entries, logError: (operation, error) => void entries.push({ operation, error }) };
+}
+
+function createFakeSystemUi(): CoreFakes['systemUi'] {
+  const systemUi: CoreFakes['systemUi'] = {
+    isSplashScreenVisible: true,
+    openedUrls: [],
+    hideSplashScreen: () => {
+      systemUi.isSplashScreenVisible = false;
+    },
+    setRootBackgroundColor: async () => undefined,
+    openAppSettings: () => systemUi.openUrl('app-settings:'),
+    openUrl: async url => void systemUi.openedUrls.push(url),
+  };
+  return systemUi;
+}
+
+function createFakeClipboard(): Clipboard {
+  let content = '';
+  return {
+    readText: async () => content,
+    writeText: async text => {
+      content = text;
+    },
+  };
+}
+
+function createFakePhotoPicker(device: FakeDevice): PhotoPicker {
+  return {
+    pickPhoto: async ({ crop }) =>
+      device.getState().arePermissionsDenied
+        ? { status: 'denied' }
+        : { status: 'picked', uri: SAMPLE_PHOTO_URIS[crop === 'square' ? 'portrait' : 'rash'] },
+  };
+}
+
+export function createCoreFakes(device: FakeDevice, openConnection: OpenConnection): CoreFakes {
+  // Opened once, so that an in-memory database survives a simulated restart.
+  const recordConnection = openConnection('pipkin-dev.db');
+  const photoConnection = recordConnection.then(() => openConnection('pipkin-dev-photos.db'));
+
+  return {
+    openSqlConnection: async () => addStorageFaults(await recordConnection, device),
+    clock: { getNow: () => new Date(Date.now() + device.getState().clockOffsetMs) },
+    idGenerator: { createId: () => Math.random().toString(36).slice(2) },
+    logger: createFakeLogger(),
+    deviceInfo: device.info,
+    appLifecycle: {
+      isInForeground: () => device.getState().isInForeground,
+      subscribe: listener => device.subscribe('isInForeground', listener),
+    },
+    connectivity: {
+      isOnline: async () => device.getState().isOnline,
+      subscribe: listener => device.subscribe('isOnline', listener),
+    },
+    systemUi: createFakeSystemUi(),
+    clipboard: createFakeClipboard(),
+    photoPicker: createFakePhotoPicker(device),
+    photoStorage: createFakePhotoStorage(photoConnection),
+  };
+}

@@ -1,0 +1,24 @@
+import '@expo/metro-runtime';
+
+import { createClipboard } from '@/adapters/core/clipboard';
+import { openSqliteConnection } from '@/adapters/core/sqliteConnection';
+import { registerRootComponent } from 'expo';
+
+import { createFakeServices } from './fakes';
+import { createFakeDevice } from './fakes/fakeDevice';
+import { Preview } from './preview/Preview';
+import { createPreviewController, type PreviewController } from './preview/previewController';
+
+declare global {
+  /** The handle through which browser tests load data and inspect the fakes. */
+  var pipkinPreview: PreviewController;
+}
+
+const services = createFakeServices(createFakeDevice(), openSqliteConnection);
+services.clipboard = createClipboard();
+services.logger.logError = (operation, error) => console.warn(`${operation} failed`, error);
+
+const controller = createPreviewController(services);
+globalThis.pipkinPreview = controller;
+
+registerRootComponent(() => <Preview controller={controller} />);

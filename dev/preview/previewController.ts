@@ -1,0 +1,57 @@
+import type { Unsubscribe } from '@/services/core';
+
+import type { FakeServices } from '../fakes';
+import { createLargeFamily, createSampleChildren } from '../fixtures/children';
+import type { SampleData } from '../fixtures/sampleData';
+import { createSampleFamily } from '../fixtures/sampleFamily';
+import { clearStorage, seedStorage } from '../storage';
+import { createFontScaleSetter } from './fontScale';
+
+const DATA_SETS = {
+  freshInstall: () => [],
+  childrenOnly: now => [createSampleChildren(now)],
+  sampleFamily: createSampleFamily,
+  largeFamily: now => [...createSampleFamily(now), createLargeFamily()],
+} satisfies Record<string, (now: Date) => SampleData[]>;
+
+export type DataSet = keyof typeof DATA_SETS | SampleData;
+
+/** Drives the preview for its on-screen controls and for browser tests. */
+export interface PreviewController {
+  services: FakeServices;
+  setFontScale(fontScale: number): void;
+  isAppMounted(): boolean;
+  subscribe(listener: () => void): Unsubscribe;
+  /** Unmounts the app, replaces all stored data with `dataSet`, and mounts the app again. */
+  loadDataSet(dataSet: DataSet): Promise<void>;
+}
+
+export function createPreviewController(services: FakeServices): PreviewController {
+  const listeners = new Set<() => void>();
+  let isAppMounted = true;
+
+  function setAppMounted(isMounted: boolean): void {
+    isAppMounted = isMounted;
+    listeners.forEach(listener => listener());
+  }
+
+  return {
+    services,
+    setFontScale: createFontScaleSetter(),
+    isAppMounted: () => isAppMounted,
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    loadDataSet: async dataSet => {
+      const samples =
+        typeof dataSet === 'string' ? DATA_SETS[dataSet](services.clock.getNow()) : [dataSet];
+      setAppMounted(false);
+      await clearStorage(services);
+      if (samples.length > 0) {
+        await seedStorage(services, samples);
+      }
+      setAppMounted(true);
+    },
+  };
+}
