@@ -1,0 +1,105 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier');
+
+/** A directory may import from its own row and from the rows below it. */
+const LAYERS = [
+  ['tests'],
+  ['dev'],
+  ['src/adapters'],
+  ['src/navigation', 'src/providers'],
+  ['src/screens'],
+  ['src/components/organisms'],
+  ['src/components/templates'],
+  ['src/components/dialogs'],
+  ['src/components/molecules'],
+  ['src/components/atomic'],
+  ['src/hooks'],
+  ['src/store'],
+  ['src/sync'],
+  ['src/database'],
+  ['src/documents'],
+  ['src/translations', 'src/styles', 'src/assets'],
+  ['src/services'],
+  ['src/domain'],
+  ['src/schemas'],
+];
+
+const layerZones = LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: LAYERS.slice(0, index + 1).flat(),
+}));
+
+const presentationalZone = {
+  target: ['atomic', 'molecules', 'dialogs', 'templates'].map(name => `src/components/${name}`),
+  from: ['src/store', 'src/hooks/useRecords.ts', 'src/hooks/useFamily.ts'],
+  message: 'Components below organisms take props and read no records.',
+};
+
+const dateFnsRootImport = { name: 'date-fns', message: 'Import each function by its path.' };
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'screenshots', 'test-results']),
+  expoConfig,
+  prettierConfig,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'prefer-const': 'error',
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, presentationalZone] }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      // These rules parse every imported package, and tsc reports the same errors.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['{src,dev,modules}/**/*.{ts,tsx}', 'index.tsx'],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { properties: false } },
+      ],
+      '@typescript-eslint/no-namespace': 'error',
+    },
+  },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-imports': ['error', { paths: [dateFnsRootImport] }],
+    },
+  },
+  {
+    files: ['src/{domain,schemas}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [dateFnsRootImport], patterns: [{ regex: '^@?(react|expo)' }] },
+      ],
+    },
+  },
+]);

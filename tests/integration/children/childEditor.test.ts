@@ -1,0 +1,154 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildChild } from '../../../dev/fixtures/children';
+import {
+  advanceTime,
+  readRecords,
+  renderApp,
+  restartApp,
+  setDeviceState,
+} from '../../support/renderApp';
+import { fillField, pickDate, pressButton, selectRadio } from '../../support/userActions';
+
+async function openNewChildForm() {
+  const services = await renderApp([buildChild('Ada')]);
+  await pressButton('Add a child');
+  await fillField('Name', 'Theo');
+  return services;
+}
+
+async function addPhoto() {
+  await pressButton('Add a photo');
+  await pressButton('Choose a photo');
+}
+
+test('requires a name', async () => {
+  await openNewChildForm();
+
+  await fillField('Name', '  ');
+  await pressButton('Save child');
+
+  expect(await screen.findByText('Enter your child’s name.')).toBeOnTheScreen();
+});
+
+test('rejects a future date of birth', async () => {
+  await openNewChildForm();
+
+  await pickDate('Date of birth', '01/01/2099');
+  await pressButton('Save child');
+
+  expect(await screen.findByText('A date of birth can’t be in the future.')).toBeOnTheScreen();
+});
+
+test('rejects an impossible weight', async () => {
+  await openNewChildForm();
+
+  await fillField('Weight in kg', '1650');
+  await pressButton('Save child');
+
+  expect(await screen.findByText('Enter a number from 0.5 to 200 kg.')).toBeOnTheScreen();
+});
+
+test('reads a decimal comma in the weight', async () => {
+  await openNewChildForm();
+
+  await fillField('Weight in kg', '16,5');
+  await pressButton('Save child');
+
+  expect(await screen.findByText('16.5 kg')).toBeOnTheScreen();
+});
+
+test('keeps the draft when leaving is cancelled', async () => {
+  await openNewChildForm();
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Theo');
+});
+
+test('stores nothing when the draft is discarded', async () => {
+  const services = await openNewChildForm();
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  await screen.findByRole('heading', { name: 'Ada' });
+  expect(await readRecords(services, 'child')).toHaveLength(1);
+});
+
+test('keeps the draft and shows a message when saving fails', async () => {
+  const services = await openNewChildForm();
+  await setDeviceState(services, { storageMode: 'failingWrites' });
+
+  await pressButton('Save child');
+
+  expect(await screen.findByText(/That didn’t save/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Theo');
+});
+
+test('saves once on a double tap', async () => {
+  const services = await openNewChildForm();
+  const saveButton = screen.getByRole('button', { name: 'Save child' });
+  await setDeviceState(services, { storageMode: 'stalled' });
+
+  await fireEvent.press(saveButton);
+  await fireEvent.press(saveButton);
+  await setDeviceState(services, { storageMode: 'normal' });
+
+  await screen.findByRole('heading', { name: 'Theo' });
+  expect(await readRecords(services, 'child')).toHaveLength(2);
+});
+
+test('explains a denied photo permission', async () => {
+  const services = await openNewChildForm();
+  await setDeviceState(services, { arePermissionsDenied: true });
+
+  await addPhoto();
+
+  expect(await screen.findByText('Pipkin isn’t allowed to open your photos.')).toBeOnTheScreen();
+});
+
+test('deletes the photo of an unsaved draft at the next launch', async () => {
+  const services = await openNewChildForm();
+  await addPhoto();
+  await screen.findByRole('button', { name: 'Change photo' });
+
+  await restartApp(services);
+
+  await advanceTime(0);
+  expect(await services.photoStorage.listPhotoNames()).toEqual([]);
+});
+
+test('deletes the photo file with the child', async () => {
+  const services = await openNewChildForm();
+  await addPhoto();
+  await screen.findByRole('button', { name: 'Change photo' });
+  await pressButton('Save child');
+
+  await pressButton('Edit Theo');
+  await pressButton('Delete Theo');
+  await pressButton('Delete');
+
+  await screen.findByRole('heading', { name: 'Ada' });
+  expect(await services.photoStorage.listPhotoNames()).toEqual([]);
+});
+
+test('returns to the first-run form when the last child is deleted', async () => {
+  await renderApp([buildChild('Ada')]);
+
+  await pressButton('Edit Ada');
+  await pressButton('Delete Ada');
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('heading', { name: 'Add your child' })).toBeOnTheScreen();
+});
+
+test('restores the selected child after a restart', async () => {
+  const services = await renderApp([buildChild('Ada'), buildChild('Theo')]);
+  await selectRadio('Theo');
+
+  await restartApp(services);
+
+  expect(screen.getByRole('heading', { name: 'Theo' })).toBeOnTheScreen();
+});
