@@ -14,6 +14,7 @@ import type { AppTheme } from '@/styles/theme';
 import { ChildRouteGuard } from './ChildRouteGuard';
 import { familyScreens } from './familyScreens';
 import { Stack } from './stack';
+import { syncScreens } from './syncScreens';
 
 function toNavigationTheme({ dark: isDark, colors }: AppTheme): Theme {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -47,6 +48,7 @@ export function AppNavigator(): ReactNode {
               <Stack.Screen name='AddFirstChild' component={AddChildScreen} />
             )}
             <Stack.Screen name='DraftAllergy' component={DraftAllergyScreen} />
+            {syncScreens}
           </Stack.Group>
         ) : (
           <Stack.Screen name='Welcome' component={WelcomeScreen} />

@@ -6,8 +6,14 @@ import { AllergenReferenceScreen } from '@/screens/settings/AllergenReferenceScr
 import { CommonAllergensScreen } from '@/screens/settings/CommonAllergensScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
+import { diaryScreens } from './diaryScreens';
+import { emergencyScreens } from './emergencyScreens';
+import { medicineScreens } from './medicineScreens';
+import { oitScreens } from './oitScreens';
 import { recipeScreens } from './recipeScreens';
+import { scannerScreens } from './scannerScreens';
 import { Stack } from './stack';
+import { trialScreens } from './trialScreens';
 
 /** The screens of a family that has at least one child. The first is the initial route. */
 export const familyScreens = (
@@ -20,5 +26,11 @@ export const familyScreens = (
     <Stack.Screen name='CommonAllergens' component={CommonAllergensScreen} />
     <Stack.Screen name='AllergenReference' component={AllergenReferenceScreen} />
     {recipeScreens}
+    {scannerScreens}
+    {emergencyScreens}
+    {diaryScreens}
+    {medicineScreens}
+    {trialScreens}
+    {oitScreens}
   </Stack.Group>
 );

@@ -1,10 +1,32 @@
 import { z } from 'zod';
 
+import { actionPlanSchema, contactSchema } from './actionPlan';
 import { allergySchema } from './allergy';
 import { childSchema } from './child';
+import { foodTrialSchema, trialEntrySchema, ladderStepSchema } from './foodTrial';
+import { medicineSchema, doseLogSchema } from './medicine';
+import { oitPlanSchema, oitDoseSchema } from './oit';
+import { reactionSchema } from './reaction';
+import { recipeSchema } from './recipe';
 import type { BaseRecord } from './recordEnvelope';
+import { scanSchema } from './scan';
 
-export const familyRecordSchema = z.discriminatedUnion('recordType', [childSchema, allergySchema]);
+export const familyRecordSchema = z.discriminatedUnion('recordType', [
+  childSchema,
+  allergySchema,
+  actionPlanSchema,
+  contactSchema,
+  medicineSchema,
+  doseLogSchema,
+  reactionSchema,
+  recipeSchema,
+  scanSchema,
+  foodTrialSchema,
+  trialEntrySchema,
+  ladderStepSchema,
+  oitPlanSchema,
+  oitDoseSchema,
+]);
 
 export type FamilyRecord = z.infer<typeof familyRecordSchema>;
 
@@ -25,6 +47,18 @@ interface IndexedFields<TField> {
 const INDEXED_FIELDS: { [T in RecordType]: IndexedFields<keyof RecordOf<T>> } = {
   child: { sortField: 'createdAt' },
   allergy: { sortField: 'createdAt' },
+  actionPlan: { sortField: 'createdAt' },
+  contact: { sortField: 'order' },
+  medicine: { sortField: 'createdAt' },
+  doseLog: { sortField: 'givenAt' },
+  reaction: { sortField: 'occurredAt' },
+  recipe: { sortField: 'savedAt', searchFields: ['title', 'rawText'] },
+  scan: { sortField: 'scannedAt', searchFields: ['productName', 'brand', 'barcode'] },
+  foodTrial: { sortField: 'createdAt' },
+  trialEntry: { sortField: 'date' },
+  ladderStep: { sortField: 'order' },
+  oitPlan: { sortField: 'createdAt' },
+  oitDose: { sortField: 'takenAt' },
 };
 
 function isKnownRecordType(recordType: string): recordType is RecordType {

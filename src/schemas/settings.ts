@@ -7,6 +7,8 @@ export const settingsSchema = z.object({
   hasAcceptedDisclaimer: z.boolean().default(false),
   activeChildId: z.string().nullable().default(null),
   appearance: z.enum(APPEARANCES).default('system'),
+  /** Null until the parent confirms or changes the region's default. */
+  emergencyNumber: z.string().nullable().default(null),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,11 +1,25 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ChildRoutes } from './children/routes';
+import type { DiaryRoutes } from './diary/routes';
+import type { EmergencyRoutes } from './emergency/routes';
+import type { MedicineRoutes } from './medicines/routes';
+import type { OitRoutes } from './oit/routes';
 import type { RecipeRoutes } from './recipes/routes';
+import type { ScannerRoutes } from './scanner/routes';
 import type { SettingsRoutes } from './settings/routes';
+import type { SyncRoutes } from './sync/routes';
+import type { TrialRoutes } from './trials/routes';
 
 export type RouteParams = { Welcome: undefined; Home: undefined } & ChildRoutes &
   RecipeRoutes &
+  ScannerRoutes &
+  EmergencyRoutes &
+  DiaryRoutes &
+  MedicineRoutes &
+  TrialRoutes &
+  OitRoutes &
+  SyncRoutes &
   SettingsRoutes;
 
 export type ScreenProps<TName extends keyof RouteParams> = NativeStackScreenProps<

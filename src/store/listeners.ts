@@ -1,6 +1,12 @@
 import { registerCleanupListeners } from './cleanupListeners';
+import { registerReminderListeners } from './reminders/reminderListeners';
+import { registerScanListeners } from './scanner/scanListeners';
+import { registerSyncListeners } from './sync/syncListeners';
 import type { StartListening } from './types';
 
 export function registerListeners(startListening: StartListening): void {
   registerCleanupListeners(startListening);
+  registerScanListeners(startListening);
+  registerReminderListeners(startListening);
+  registerSyncListeners(startListening);
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AllergyList } from '@/components/organisms/children/AllergyList';
 import { ChildFields } from '@/components/organisms/children/ChildFields';
+import { RestorePrompt } from '@/components/organisms/sync/RestorePrompt';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { buildInsert } from '@/domain/records/recordChanges';
@@ -58,6 +59,7 @@ export function AddChildScreen({
       submitLabel={t('children.save')}
       onSubmit={saveChild}
     >
+      {isFirstChild && <RestorePrompt />}
       <ChildFields control={form.control} childId={childId} />
       <AllergyList
         allergies={allergyDrafts}

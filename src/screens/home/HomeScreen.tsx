@@ -1,13 +1,24 @@
+import { useReminderNavigation } from '@/hooks/reminders/useReminderNavigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconAction } from '@/components/atomic/IconAction';
-import { Grid } from '@/components/atomic/Layout';
+import { Column, Grid } from '@/components/atomic/Layout';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
 import { ChildSummary } from '@/components/organisms/children/ChildSummary';
-import { SwapTile } from '@/components/organisms/recipes/RecipeTiles';
+import { DiaryTile } from '@/components/organisms/diary/DiaryTile';
+import { EmergencyPlanCard } from '@/components/organisms/emergency/EmergencyPlanCard';
+import { MedicineBanners } from '@/components/organisms/medicines/MedicineBanners';
+import { MedicinesTile } from '@/components/organisms/medicines/MedicinesTile';
+import { OitTile } from '@/components/organisms/oit/OitTile';
+import { SavedRecipesTile, SwapTile } from '@/components/organisms/recipes/RecipeTiles';
+import { ScanAlertBanners } from '@/components/organisms/scanner/ScanAlertBanners';
+import { ScanTile, ScanHistoryTile } from '@/components/organisms/scanner/ScannerTiles';
+import { SyncIndicator } from '@/components/organisms/sync/SyncIndicator';
+import { TrialsTile } from '@/components/organisms/trials/TrialsTile';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { useSharedRecipeNavigation } from '@/hooks/recipes/useSharedRecipeNavigation';
 import { useActiveChildProfile } from '@/hooks/useFamily';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/screens/routes';
@@ -17,6 +28,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
   const profile = useActiveChildProfile();
   const updateSettings = useUpdateSettings();
+  useReminderNavigation();
+  useSharedRecipeNavigation();
   if (!profile) {
     return null;
   }
@@ -39,17 +52,32 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         </View>
       }
       actions={
-        <IconAction
-          icon='cog-outline'
-          label={t('common.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <SyncIndicator />{' '}
+          <IconAction
+            icon='cog-outline'
+            label={t('common.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
     >
       <ChildSummary profile={profile} />
-      <Grid>
-        <SwapTile childId={childId} />
-      </Grid>
+      <Column>
+        <EmergencyPlanCard />
+        <ScanAlertBanners />
+        <MedicineBanners />
+        <Grid>
+          <SwapTile childId={childId} />
+          <ScanTile childId={childId} />
+          <SavedRecipesTile childId={childId} />
+          <ScanHistoryTile childId={childId} />
+          <DiaryTile childId={childId} />
+          <TrialsTile childId={childId} />
+          <OitTile childId={childId} />
+          <MedicinesTile childId={childId} />
+        </Grid>
+      </Column>
     </ScreenTemplate>
   );
 }

@@ -7,6 +7,8 @@ import { ChoiceChips } from '@/components/molecules/ChoiceChips';
 import { DisclaimerList } from '@/components/molecules/DisclaimerList';
 import { ListCard, ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
+import { EmergencyNumberRow } from '@/components/organisms/emergency/EmergencyNumberRow';
+import { SyncSettingsSection } from '@/components/organisms/sync/SyncSettingsSection';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { useServices } from '@/hooks/useServices';
 import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
@@ -22,8 +24,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
 
   return (
     <ScreenTemplate title={t('common.settings')}>
+      <SyncSettingsSection />
       <Section title={t('settings.reference')}>
         <ListGroup>
+          <EmergencyNumberRow />
           <ListRow
             title={t('settings.commonAllergens')}
             description={t('settings.commonAllergensHint')}

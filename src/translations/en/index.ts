@@ -1,23 +1,43 @@
 import { allergens } from './allergens';
+import { backup } from './backup';
 import { allergies, children } from './children';
 import { common, failure, forms, photos, validation } from './common';
+import { diary } from './diary';
+import { documents } from './documents';
+import { emergency } from './emergency';
 import { home } from './home';
+import { medicines } from './medicines';
+import { oit } from './oit';
 import { disclaimer, onboarding } from './onboarding';
 import { recipes } from './recipes';
+import { reminders } from './reminders';
+import { scanner } from './scanner';
 import { settings } from './settings';
+import { sync } from './sync';
+import { trials } from './trials';
 
 export const en = {
   allergens,
   allergies,
+  backup,
   children,
   common,
+  diary,
   disclaimer,
+  documents,
+  emergency,
   failure,
   forms,
   home,
+  medicines,
+  oit,
   onboarding,
   photos,
   recipes,
+  reminders,
+  scanner,
   settings,
+  sync,
+  trials,
   validation,
 };

@@ -16,3 +16,7 @@ export function SwapTile({ childId }: { childId: string }): ReactNode {
     />
   );
 }
+
+export function SavedRecipesTile(_props: { childId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { EmergencyServices } from '@/services/emergency';
+
+export function createEmergencyAdapters(): EmergencyServices {
+  return {};
+}

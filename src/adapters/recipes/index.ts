@@ -1,0 +1,5 @@
+import type { RecipeServices } from '@/services/recipes';
+
+export function createRecipeAdapters(): RecipeServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ScannerServices } from '@/services/scanner';
+
+export function createScannerAdapters(): ScannerServices {
+  return {};
+}

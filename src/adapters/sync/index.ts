@@ -1,0 +1,5 @@
+import type { SyncServices } from '@/services/sync';
+
+export function createSyncAdapters(): SyncServices {
+  return {};
+}

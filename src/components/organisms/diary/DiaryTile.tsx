@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function DiaryTile(_props: { childId: string }): ReactNode {
+  return null;
+}

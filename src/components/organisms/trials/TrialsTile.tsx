@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function TrialsTile(_props: { childId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type EmergencyRoutes = {
+  EmergencyPlan: { childId: string };
+};

@@ -1,0 +1,4 @@
+export type MedicineRoutes = {
+  Medicines: { childId: string };
+  EditMedicine: { childId: string; medicineId?: string };
+};

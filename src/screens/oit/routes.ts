@@ -1,0 +1,4 @@
+export type OitRoutes = {
+  OitPlans: { childId: string };
+  OitPlan: { childId: string; planId: string };
+};

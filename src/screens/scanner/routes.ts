@@ -1,0 +1,3 @@
+export type ScannerRoutes = {
+  Scanner: { childId: string };
+};

@@ -1,0 +1,3 @@
+export type TrialRoutes = {
+  FoodTrials: { childId: string };
+};

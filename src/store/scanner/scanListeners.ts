@@ -1,0 +1,3 @@
+import type { StartListening } from '../types';
+
+export function registerScanListeners(_startListening: StartListening): void {}
