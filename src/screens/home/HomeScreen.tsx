@@ -1,4 +1,3 @@
-import { useReminderNavigation } from '@/hooks/reminders/useReminderNavigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +18,7 @@ import { SyncIndicator } from '@/components/organisms/sync/SyncIndicator';
 import { TrialsTile } from '@/components/organisms/trials/TrialsTile';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { useSharedRecipeNavigation } from '@/hooks/recipes/useSharedRecipeNavigation';
+import { useReminderNavigation } from '@/hooks/reminders/useReminderNavigation';
 import { useActiveChildProfile } from '@/hooks/useFamily';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/screens/routes';
@@ -53,7 +53,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
       }
       actions={
         <>
-          <SyncIndicator />{' '}
+          <SyncIndicator />
           <IconAction
             icon='cog-outline'
             label={t('common.settings')}
