@@ -11,7 +11,13 @@ export const MEDICINE_KINDS = [
   'other',
 ] as const;
 
-const calendarMonthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
+export const MAX_REMIND_DAYS_BEFORE = 365;
+
+const CALENDAR_MONTH_PATTERN = /^\d{4}-(0[1-9]|1[0-2])$/;
+
+export function isCalendarMonth(expiry: string): boolean {
+  return CALENDAR_MONTH_PATTERN.test(expiry);
+}
 
 /** One physical device or pack. */
 export const medicineSchema = baseRecordSchema.extend({
@@ -22,8 +28,8 @@ export const medicineSchema = baseRecordSchema.extend({
   prescribedDose: z.string(),
   location: z.string(),
   /** `YYYY-MM-DD`, or `YYYY-MM` for a pack that is in date through the end of that month. */
-  expiry: z.union([calendarDateSchema, calendarMonthSchema]).nullable(),
-  remindDaysBefore: z.int().nonnegative(),
+  expiry: z.union([calendarDateSchema, z.string().regex(CALENDAR_MONTH_PATTERN)]).nullable(),
+  remindDaysBefore: z.int().nonnegative().max(MAX_REMIND_DAYS_BEFORE),
   dailyTimes: z.array(timeOfDaySchema),
   usedAt: instantSchema.nullable(),
 });
@@ -41,5 +47,7 @@ export const doseLogSchema = baseRecordSchema.extend({
 });
 
 export type Medicine = z.infer<typeof medicineSchema>;
+
+export type MedicineKind = Medicine['kind'];
 
 export type DoseLog = z.infer<typeof doseLogSchema>;

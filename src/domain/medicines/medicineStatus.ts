@@ -1,0 +1,41 @@
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { subDays } from 'date-fns/subDays';
+
+import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDate';
+import { isCalendarMonth, type Medicine } from '@/schemas/medicine';
+
+export type MedicineStatus = 'used' | 'expired' | 'expiring' | 'inDate' | 'noExpiry';
+
+export function isAdrenalineDevice({ kind }: Pick<Medicine, 'kind'>): boolean {
+  return kind === 'autoInjector' || kind === 'nasalSpray';
+}
+
+/** Returns the last `YYYY-MM-DD` date on which a medicine with `expiry` is in date. */
+export function getExpiryDate(expiry: string): string {
+  return isCalendarMonth(expiry)
+    ? toCalendarDate(lastDayOfMonth(parseCalendarDate(`${expiry}-01`)))
+    : expiry;
+}
+
+/** Returns the first `YYYY-MM-DD` date on which a medicine with `expiry` is `expiring`. */
+export function getWarningDate(expiry: string, remindDaysBefore: number): string {
+  return toCalendarDate(subDays(parseCalendarDate(getExpiryDate(expiry)), remindDaysBefore));
+}
+
+/** Returns the status on the local date of `now`. */
+export function getMedicineStatus(
+  { usedAt, expiry, remindDaysBefore }: Pick<Medicine, 'usedAt' | 'expiry' | 'remindDaysBefore'>,
+  now: Date
+): MedicineStatus {
+  if (usedAt !== null) {
+    return 'used';
+  }
+  if (expiry === null) {
+    return 'noExpiry';
+  }
+  const today = toCalendarDate(now);
+  if (today > getExpiryDate(expiry)) {
+    return 'expired';
+  }
+  return today >= getWarningDate(expiry, remindDaysBefore) ? 'expiring' : 'inDate';
+}

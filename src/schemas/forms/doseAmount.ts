@@ -1,0 +1,24 @@
+import { t } from 'i18next';
+
+import { lineSchema } from './fields';
+
+const NUMBER_PATTERN = /\d*[.,]\d+|\d+|[¼½¾⅓⅔]/;
+
+/** Matches the text before a negative number, but not the dash in "Junior - 0.15 mg". */
+const MINUS_SIGN_PATTERN = /^[-−–—]\s*$|\s[-−–—]$/;
+
+/**
+ * An optional dose in the parent's words, such as "2,5 ml" or "2 puffs". Its first number must be
+ * positive. The text is stored as typed, because the app never converts a dose.
+ */
+export const doseAmountSchema = lineSchema.superRefine((text, context) => {
+  if (text === '') {
+    return;
+  }
+  const match = NUMBER_PATTERN.exec(text);
+  if (!match) {
+    context.addIssue(t('medicines.errors.amountWithoutNumber'));
+  } else if (MINUS_SIGN_PATTERN.test(text.slice(0, match.index)) || /^[0.,]+$/.test(match[0])) {
+    context.addIssue(t('medicines.errors.amountNotPositive'));
+  }
+});

@@ -1,0 +1,37 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { t } from 'i18next';
+
+import { parseCalendarDate } from '@/domain/dates/calendarDate';
+import { getExpiryDate, getMedicineStatus } from '@/domain/medicines/medicineStatus';
+import { isCalendarMonth, type Medicine } from '@/schemas/medicine';
+
+import type { DateFormatter } from './dateFormatter';
+
+/** Returns "March 2027" or "9 Mar 2027", with the precision that the pack gives. */
+export function formatExpiry(expiry: string, { formatDate, formatMonth }: DateFormatter): string {
+  return isCalendarMonth(expiry) ? formatMonth(expiry) : formatDate(expiry);
+}
+
+/** Counts days, because rounding 45 days to "2 months" would overstate the time left. */
+function formatTimeToExpiry(expiry: string, now: Date): string {
+  const dayCount = differenceInCalendarDays(parseCalendarDate(getExpiryDate(expiry)), now);
+  return t('medicines.timeToExpiry', { count: dayCount });
+}
+
+export function formatMedicineStatus(
+  medicine: Medicine,
+  now: Date,
+  dateFormatter: DateFormatter
+): string {
+  const { usedAt, expiry } = medicine;
+  if (usedAt !== null) {
+    return t('medicines.statuses.used', { date: dateFormatter.formatDate(usedAt) });
+  }
+  if (expiry === null) {
+    return t('medicines.statuses.noExpiry');
+  }
+  return t(`medicines.statuses.${getMedicineStatus(medicine, now)}`, {
+    date: formatExpiry(expiry, dateFormatter),
+    timeToExpiry: formatTimeToExpiry(expiry, now),
+  });
+}
