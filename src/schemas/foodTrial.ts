@@ -3,11 +3,20 @@ import { z } from 'zod';
 import { calendarDateSchema, idSchema, instantSchema } from './primitives';
 import { baseRecordSchema } from './recordEnvelope';
 
+export const TRIAL_STATUSES = ['active', 'paused', 'complete'] as const;
+
+export const TRIAL_OUTCOMES = ['noReaction', 'reaction', 'unsure', 'refused'] as const;
+
+export const PAUSE_REASONS = ['reaction', 'illness', 'refused', 'clinicAdvice', 'other'] as const;
+
 export const foodTrialSchema = baseRecordSchema.extend({
   recordType: z.literal('foodTrial'),
   kind: z.enum(['intro', 'ladder']),
   food: z.string().min(1),
-  status: z.enum(['active', 'paused', 'complete']),
+  status: z.enum(TRIAL_STATUSES),
+  /** The day on which the allergist set a ladder. Null for an introduction. */
+  prescribedDate: calendarDateSchema.nullable(),
+  notes: z.string(),
 });
 
 /** One try of an introduction. `parentId` is the trial. */
@@ -16,8 +25,15 @@ export const trialEntrySchema = baseRecordSchema.extend({
   parentId: idSchema,
   date: calendarDateSchema,
   amount: z.string(),
-  outcome: z.enum(['noReaction', 'reaction', 'unsure', 'refused']),
+  outcome: z.enum(TRIAL_OUTCOMES),
   notes: z.string(),
+});
+
+export const stepPauseSchema = z.looseObject({
+  reason: z.enum(PAUSE_REASONS),
+  notes: z.string(),
+  pausedAt: instantSchema,
+  resumedAt: instantSchema.nullable(),
 });
 
 /** `parentId` is the trial. */
@@ -28,12 +44,14 @@ export const ladderStepSchema = baseRecordSchema.extend({
   description: z.string().min(1),
   targetDate: calendarDateSchema.nullable(),
   doneAt: instantSchema.nullable(),
-  /** Null unless the step is paused. */
-  pauseReason: z.string().nullable(),
+  /** Oldest first. Resumed pauses are kept, so that a reaction stays visible. */
+  pauses: z.array(stepPauseSchema),
 });
 
 export type FoodTrial = z.infer<typeof foodTrialSchema>;
 
 export type TrialEntry = z.infer<typeof trialEntrySchema>;
+
+export type StepPause = z.infer<typeof stepPauseSchema>;
 
 export type LadderStep = z.infer<typeof ladderStepSchema>;

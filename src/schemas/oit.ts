@@ -3,17 +3,28 @@ import { z } from 'zod';
 import { idSchema, instantSchema, timeOfDaySchema } from './primitives';
 import { baseRecordSchema } from './recordEnvelope';
 
+export const OIT_DOSE_STATUSES = ['given', 'partial', 'skipped'] as const;
+
+export const COFACTORS = ['illness', 'asthma', 'exercise', 'poorSleep'] as const;
+
+const prescriptionSchema = z.object({
+  /** Milligrams of protein. */
+  doseMg: z.number().positive(),
+  dailyDoseCount: z.int().positive(),
+});
+
 export const oitPlanSchema = baseRecordSchema.extend({
   recordType: z.literal('oitPlan'),
   food: z.string().min(1),
-  /** Milligrams of protein. */
-  doseMg: z.number().positive(),
+  ...prescriptionSchema.shape,
   /** The measured amount, in the clinic's words. */
   measuredAmount: z.string(),
   schedule: z.string(),
   doseTimes: z.array(timeOfDaySchema),
   clinicRules: z.string(),
   active: z.boolean(),
+  /** Oldest first. */
+  previousPrescriptions: z.array(prescriptionSchema.extend({ replacedAt: instantSchema }).loose()),
 });
 
 /** `parentId` is the plan. */
@@ -21,11 +32,16 @@ export const oitDoseSchema = baseRecordSchema.extend({
   recordType: z.literal('oitDose'),
   parentId: idSchema,
   takenAt: instantSchema,
-  status: z.enum(['given', 'partial', 'skipped']),
+  status: z.enum(OIT_DOSE_STATUSES),
+  /** The milligrams of protein that were taken. 0 for a skipped dose. */
   doseMg: z.number().nonnegative(),
-  reaction: z.string().nullable(),
-  cofactors: z.array(z.string()),
+  /** Null when no reaction is recorded. */
+  reaction: z.string().min(1).nullable(),
+  cofactors: z.array(z.enum(COFACTORS)),
+  notes: z.string(),
 });
+
+export type Prescription = z.infer<typeof prescriptionSchema>;
 
 export type OitPlan = z.infer<typeof oitPlanSchema>;
 
