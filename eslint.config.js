@@ -68,6 +68,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.js'],
+    rules: { 'expo/no-dynamic-env-var': 'off' },
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {

@@ -9,7 +9,7 @@ import { oitPlanSchema, oitDoseSchema } from './oit';
 import { reactionSchema } from './reaction';
 import { recipeSchema } from './recipe';
 import type { BaseRecord } from './recordEnvelope';
-import { scanSchema } from './scan';
+import { scanAlertSchema, scanSchema } from './scan';
 
 export const familyRecordSchema = z.discriminatedUnion('recordType', [
   childSchema,
@@ -21,6 +21,7 @@ export const familyRecordSchema = z.discriminatedUnion('recordType', [
   reactionSchema,
   recipeSchema,
   scanSchema,
+  scanAlertSchema,
   foodTrialSchema,
   trialEntrySchema,
   ladderStepSchema,
@@ -54,6 +55,7 @@ const INDEXED_FIELDS: { [T in RecordType]: IndexedFields<keyof RecordOf<T>> } = 
   reaction: { sortField: 'occurredAt' },
   recipe: { sortField: 'savedAt', searchFields: ['title', 'rawText'] },
   scan: { sortField: 'scannedAt', searchFields: ['productName', 'brand', 'barcode'] },
+  scanAlert: { sortField: 'createdAt' },
   foodTrial: { sortField: 'createdAt' },
   trialEntry: { sortField: 'date' },
   ladderStep: { sortField: 'order' },

@@ -9,6 +9,8 @@ export const settingsSchema = z.object({
   appearance: z.enum(APPEARANCES).default('system'),
   /** Null until the parent confirms or changes the region's default. */
   emergencyNumber: z.string().nullable().default(null),
+  /** When this device last retried each unresolved scan, by scan id. */
+  scanRetryTimes: z.record(z.string(), z.string()).default({}),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,4 +1,4 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 
 import { fonts } from './fonts';
 import { darkPalette, lightPalette, type Palette } from './palettes';
@@ -75,16 +75,25 @@ function createColors(palette: Palette, inversePalette: Palette): AppTheme['colo
   };
 }
 
-export const lightTheme: AppTheme = {
-  ...MD3LightTheme,
+// Paper's Babel plugin has no mapping for `MD3LightTheme`, so importing it bundles all of Paper.
+const BASE_THEME = {
+  version: 3,
+  isV3: true,
+  roundness: 4,
+  animation: { scale: 1 },
   fonts,
+} as const;
+
+export const lightTheme: AppTheme = {
+  ...BASE_THEME,
+  dark: false,
   colors: createColors(lightPalette, darkPalette),
   tones: createTones(lightPalette),
 };
 
 export const darkTheme: AppTheme = {
-  ...MD3DarkTheme,
-  fonts,
+  ...BASE_THEME,
+  dark: true,
   colors: createColors(darkPalette, lightPalette),
   tones: createTones(darkPalette),
 };

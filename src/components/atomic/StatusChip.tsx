@@ -12,7 +12,7 @@ import { Row } from './Layout';
 
 export interface StatusChipProps {
   tone: Tone;
-  icon: IconName;
+  icon?: IconName;
   label: string;
 }
 
@@ -20,7 +20,7 @@ export function StatusChip({ tone, icon, label }: StatusChipProps): ReactNode {
   const { fill, border, text } = useAppTheme().tones[tone];
   return (
     <Row gap='xs' style={[styles.chip, { backgroundColor: fill, borderColor: border }]}>
-      <AppIcon name={icon} color={text} size={iconSize.small} />
+      {icon && <AppIcon name={icon} color={text} size={iconSize.small} />}
       <Text variant='labelMedium' style={[layout.shrink, { color: text }]}>
         {label}
       </Text>
@@ -34,8 +34,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
     maxWidth: '100%',
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
 });

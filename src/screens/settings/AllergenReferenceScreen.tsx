@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { WrapRow } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
-import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
 import { Section } from '@/components/molecules/Section';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
@@ -15,17 +14,17 @@ export function AllergenReferenceScreen({ route }: ScreenProps<'AllergenReferenc
   const { allergenKey } = route.params;
   const { otherNames, hiddenSources } = describeAllergen({ allergenKey, customName: null });
   const groups = [
-    { title: t('settings.otherNames'), names: otherNames, icon: ALLERGEN_ICONS[allergenKey] },
-    { title: t('settings.hiddenSources'), names: hiddenSources, icon: 'magnify' as const },
+    { title: t('settings.otherNames'), names: otherNames },
+    { title: t('settings.hiddenSources'), names: hiddenSources },
   ].filter(group => group.names.length > 0);
 
   return (
     <ScreenTemplate title={t(`allergens.${allergenKey}`)}>
-      {groups.map(({ title, names, icon }) => (
+      {groups.map(({ title, names }) => (
         <Section key={title} title={title}>
           <WrapRow>
             {names.map(name => (
-              <StatusChip key={name} tone='neutral' icon={icon} label={name} />
+              <StatusChip key={name} tone='neutral' label={name} />
             ))}
           </WrapRow>
         </Section>

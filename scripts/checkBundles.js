@@ -1,0 +1,19 @@
+const assert = require('node:assert/strict');
+const { globSync, readFileSync, statSync } = require('node:fs');
+
+const MAX_BUNDLE_BYTES = 7_000_000;
+
+for (const platform of ['ios', 'android']) {
+  const [bundlePath] = globSync(`dist/_expo/static/js/${platform}/*.hbc`);
+  const { size } = statSync(bundlePath);
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const developmentSources = sources.filter(source => /^\/(dev|tests)\//.test(source));
+
+  assert.ok(sources.includes('/index.tsx'), `${bundlePath}.map has no root-relative sources`);
+  assert.deepEqual(developmentSources, [], `The ${platform} bundle includes dev/ or tests/`);
+  assert.ok(
+    size <= MAX_BUNDLE_BYTES,
+    `${platform} bundle size=${size} exceeds ${MAX_BUNDLE_BYTES}`
+  );
+  console.log(`${platform}: ${size} bytes, ${sources.length} modules, none from dev/ or tests/`);
+}

@@ -1,0 +1,27 @@
+import { render, screen } from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+
+import { fillField, pressButton } from '../../support/userActions';
+
+// The native SQLite module is unavailable under Jest, so sql.js stands behind the real adapter.
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () => {
+    const { openSqlJsConnection } = jest.requireActual('../../support/sqlJsConnection');
+    const { executeScript, runStatement, selectRows } = await openSqlJsConnection();
+    return { execAsync: executeScript, runAsync: runStatement, getAllAsync: selectRows };
+  },
+}));
+
+test('the production entry reaches Home with the device adapters', async () => {
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  jest.requireActual('../../../index');
+  const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main')!;
+  const RootComponent = getRootComponent();
+  await render(<RootComponent />);
+
+  await pressButton('I understand');
+  await fillField('Name', 'Ada');
+  await pressButton('Save child');
+
+  expect(await screen.findByRole('heading', { name: 'Ada' })).toBeOnTheScreen();
+});
