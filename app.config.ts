@@ -38,6 +38,8 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     predictiveBackGestureEnabled: false,
+    // Without this permission Android 12 and later may delay a dose reminder by up to an hour.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -11,6 +11,11 @@ jest.mock('expo-sqlite', () => ({
     return { execAsync: executeScript, runAsync: runStatement, getAllAsync: selectRows };
   },
 }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('react-native-image-crop-picker', () => ({}));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
+);
 
 test('the production entry reaches Home with the device adapters', async () => {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
