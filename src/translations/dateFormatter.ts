@@ -30,10 +30,11 @@ export interface DateFormatter {
   formatRelativeDay: (value: string, now: Date) => string;
 }
 
+/** Rounds down: a dose that reads as older than it is could be repeated too early. */
 function formatRelativeTime(value: string, now: Date): string {
   return differenceInMinutes(now, parseISO(value)) === 0
     ? t('common.relative.justNow')
-    : formatDistanceStrict(parseISO(value), now, { addSuffix: true });
+    : formatDistanceStrict(parseISO(value), now, { addSuffix: true, roundingMethod: 'floor' });
 }
 
 function formatRelativeDay(value: string, now: Date): string {

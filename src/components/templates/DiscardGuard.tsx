@@ -6,24 +6,19 @@ import { Keyboard } from 'react-native';
 
 import { AppDialog } from '@/components/dialogs/AppDialog';
 
-interface DiscardGuardProps<TValues extends FieldValues, TOutput> {
-  control: Control<TValues, unknown, TOutput>;
-  hasExternalChanges: boolean;
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  /** Read when the screen closes, which can precede the render that follows a save. */
   isCommitted: () => boolean;
 }
 
-/** Asks before the back button or gesture closes an edited form. */
-export function DiscardGuard<TValues extends FieldValues, TOutput>({
-  control,
-  hasExternalChanges,
-  isCommitted,
-}: DiscardGuardProps<TValues, TOutput>): ReactNode {
+/** Asks before the back button or gesture closes a screen with unsaved input. */
+export function DiscardGuard({ hasChanges, isCommitted }: DiscardGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isDirty } = useFormState({ control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(isDirty || hasExternalChanges, ({ data }) => {
+  usePreventRemove(hasChanges, ({ data }) => {
     if (isCommitted()) {
       navigation.dispatch(data.action);
     } else {
@@ -52,4 +47,14 @@ export function DiscardGuard<TValues extends FieldValues, TOutput>({
       />
     )
   );
+}
+
+/** Subscribes to the form's state here, so that the first edit does not re-render the screen. */
+export function FormDiscardGuard<TValues extends FieldValues, TOutput>({
+  control,
+  hasChanges,
+  isCommitted,
+}: DiscardGuardProps & { control: Control<TValues, unknown, TOutput> }): ReactNode {
+  const { isDirty } = useFormState({ control });
+  return <DiscardGuard hasChanges={isDirty || hasChanges} isCommitted={isCommitted} />;
 }

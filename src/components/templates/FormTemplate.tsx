@@ -8,7 +8,7 @@ import { AppDialog } from '@/components/dialogs/AppDialog';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 
-import { DiscardGuard } from './DiscardGuard';
+import { FormDiscardGuard } from './DiscardGuard';
 import { ScreenTemplate } from './ScreenTemplate';
 
 export interface FormDeletion {
@@ -107,9 +107,9 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
           onDismiss={() => setIsConfirmingDeletion(false)}
         />
       )}
-      <DiscardGuard
+      <FormDiscardGuard
         control={form.control}
-        hasExternalChanges={hasExternalChanges}
+        hasChanges={hasExternalChanges}
         isCommitted={() => committedValuesRef.current === JSON.stringify(form.getValues())}
       />
     </ScreenTemplate>

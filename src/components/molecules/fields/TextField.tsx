@@ -14,7 +14,13 @@ const DEFAULT_MULTILINE_HEIGHT = 96;
 
 type InputProps = Pick<
   TextInputProps,
-  'autoCapitalize' | 'autoComplete' | 'autoCorrect' | 'inputMode' | 'multiline' | 'placeholder'
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoCorrect'
+  | 'inputMode'
+  | 'keyboardType'
+  | 'multiline'
+  | 'placeholder'
 >;
 
 interface TextFieldProps<TValues extends FieldValues, TOutput>
