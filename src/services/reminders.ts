@@ -1,1 +1,30 @@
-export type ReminderServices = object;
+import type { ReminderTrigger } from '@/domain/reminders/reminderSchedule';
+import type { ReminderTarget } from '@/schemas/reminderTarget';
+
+import type { Unsubscribe } from './core';
+
+/** `requestable` can show the system prompt. `denied` can be changed only in the system settings. */
+export type NotificationPermission = 'granted' | 'requestable' | 'denied';
+
+export interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+  trigger: ReminderTrigger;
+  target: ReminderTarget;
+}
+
+export interface NotificationScheduler {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<void>;
+  listScheduledIds(): Promise<string[]>;
+  /** Replaces any scheduled notification that has `notification.id`. */
+  scheduleNotification(notification: LocalNotification): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
+  /** Delivers each tap once, including a tap that launched the app before the subscription. */
+  subscribeToTaps(listener: (target: ReminderTarget) => void): Unsubscribe;
+}
+
+export interface ReminderServices {
+  notificationScheduler: NotificationScheduler;
+}

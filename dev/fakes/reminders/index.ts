@@ -1,9 +1,58 @@
-import type { ReminderServices } from '@/services/reminders';
+import type { ReminderTarget } from '@/schemas/reminderTarget';
+import type {
+  LocalNotification,
+  NotificationPermission,
+  NotificationScheduler,
+} from '@/services/reminders';
 
 import type { FakeDevice } from '../fakeDevice';
 
-export type ReminderFakes = ReminderServices;
+interface FakeNotificationScheduler extends NotificationScheduler {
+  /** The device's `arePermissionsDenied` overrides it. */
+  permission: NotificationPermission;
+  scheduledNotifications: Map<string, LocalNotification>;
+  /** Without a subscriber the tap is held, like one that launches the app. */
+  tapNotification(target: ReminderTarget): void;
+}
 
-export function createReminderFakes(_device: FakeDevice): ReminderFakes {
-  return {};
+export interface ReminderFakes {
+  notificationScheduler: FakeNotificationScheduler;
+}
+
+export function createReminderFakes(device: FakeDevice): ReminderFakes {
+  const scheduledNotifications = new Map<string, LocalNotification>();
+  const pendingTaps: ReminderTarget[] = [];
+  let tapListener: ((target: ReminderTarget) => void) | null = null;
+
+  function deliverPendingTaps(): void {
+    if (tapListener) {
+      pendingTaps.splice(0).forEach(tapListener);
+    }
+  }
+
+  const notificationScheduler: FakeNotificationScheduler = {
+    permission: 'granted',
+    scheduledNotifications,
+    getPermission: async () =>
+      device.getState().arePermissionsDenied ? 'denied' : notificationScheduler.permission,
+    requestPermission: async () => {
+      notificationScheduler.permission = 'granted';
+    },
+    listScheduledIds: async () => [...scheduledNotifications.keys()],
+    scheduleNotification: async notification =>
+      void scheduledNotifications.set(notification.id, notification),
+    cancelNotification: async id => void scheduledNotifications.delete(id),
+    subscribeToTaps: listener => {
+      tapListener = listener;
+      deliverPendingTaps();
+      return () => {
+        tapListener = null;
+      };
+    },
+    tapNotification: target => {
+      pendingTaps.push(target);
+      deliverPendingTaps();
+    },
+  };
+  return { notificationScheduler };
 }

@@ -1,5 +1,7 @@
 import type { ReminderServices } from '@/services/reminders';
 
+import { createNotificationScheduler } from './notificationScheduler';
+
 export function createReminderAdapters(): ReminderServices {
-  return {};
+  return { notificationScheduler: createNotificationScheduler() };
 }

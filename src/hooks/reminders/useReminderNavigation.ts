@@ -1,1 +1,22 @@
-export function useReminderNavigation(): void {}
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useServices } from '@/hooks/useServices';
+
+/** Opens the record of a tapped reminder. Call it from Home, which stays mounted below the stack. */
+export function useReminderNavigation(): void {
+  const navigation = useNavigation();
+  const { notificationScheduler } = useServices();
+
+  useEffect(
+    () =>
+      notificationScheduler.subscribeToTaps(({ recordType, recordId, childId }) => {
+        if (recordType === 'medicine') {
+          navigation.navigate('Medicine', { childId, medicineId: recordId });
+        } else {
+          navigation.navigate('OitPlan', { childId, planId: recordId });
+        }
+      }),
+    [navigation, notificationScheduler]
+  );
+}

@@ -1,4 +1,8 @@
 export type MedicineRoutes = {
   Medicines: { childId: string };
+  Medicine: { childId: string; medicineId: string };
   EditMedicine: { childId: string; medicineId?: string };
+  ReplaceMedicine: { childId: string; medicineId: string };
+  /** `medicineId` prefills a new dose. */
+  EditDoseLog: { childId: string; doseLogId?: string; medicineId?: string };
 };

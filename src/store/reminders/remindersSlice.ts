@@ -1,7 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** The reason why at least one reminder is not scheduled on this device. */
-export type ReminderFailure = 'undetermined' | 'denied' | 'limitExceeded' | 'error';
+export type ReminderFailure = 'requestable' | 'denied' | 'limitExceeded' | 'error';
+
+export const reminderPermissionRequested = createAction('reminders/permissionRequested');
 
 const initialState: { failure: ReminderFailure | null } = { failure: null };
 

@@ -1,1 +1,37 @@
-export const reminders = {};
+export const reminders = {
+  channelName: 'Medicine and OIT reminders',
+  expiry: {
+    title: '{{childName}}: {{name}} expires {{timeToExpiry}}',
+    body: 'Time to arrange a replacement.',
+  },
+  medicine: {
+    title: '{{childName}}: {{name}}',
+    body: 'Your {{time}} reminder. Tap to see the last recorded dose.',
+  },
+  oitPlan: {
+    title: '{{childName}}: {{name}} OIT',
+    body: 'Your {{time}} reminder. Tap to see the last recorded dose and your clinic’s rules.',
+  },
+  failures: {
+    requestable: {
+      title: 'Reminders aren’t on yet',
+      description: 'Allow notifications to get them on this phone.',
+    },
+    denied: {
+      title: 'Reminders are off on this phone',
+      description:
+        'Pipkin isn’t allowed to send notifications. Medicine warnings still show on Home.',
+    },
+    limitExceeded: {
+      title: 'Some reminders aren’t set',
+      description:
+        'Pipkin can set {{maxCount}} at a time. Adrenaline expiry comes first, then daily times.',
+    },
+    error: {
+      title: 'Some reminders couldn’t be set',
+      description: 'Medicine warnings still show on Home.',
+    },
+  },
+  allow: 'Turn on reminders',
+  openSettings: 'Open phone settings',
+};

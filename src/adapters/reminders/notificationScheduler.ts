@@ -1,0 +1,97 @@
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  type NotificationChannel,
+  type NotificationResponse,
+  type NotificationTriggerInput,
+} from 'expo-notifications';
+import { t } from 'i18next';
+import { Platform } from 'react-native';
+
+import type { ReminderTrigger } from '@/domain/reminders/reminderSchedule';
+import { reminderTargetSchema, type ReminderTarget } from '@/schemas/reminderTarget';
+import type { Unsubscribe } from '@/services/core';
+import type { NotificationPermission, NotificationScheduler } from '@/services/reminders';
+
+const CHANNEL_ID = 'reminders';
+
+/** Returns the Android channel with the importance that the user has set, or null on iOS. */
+async function upsertChannel(): Promise<NotificationChannel | null> {
+  if (Platform.OS !== 'android') {
+    return null;
+  }
+  return setNotificationChannelAsync(CHANNEL_ID, {
+    name: t('reminders.channelName'),
+    importance: AndroidImportance.HIGH,
+  });
+}
+
+async function getPermission(): Promise<NotificationPermission> {
+  const channel = await upsertChannel();
+  const { status, granted, canAskAgain } = await getPermissionsAsync();
+  if (status === 'granted') {
+    return channel?.importance === AndroidImportance.NONE ? 'denied' : 'granted';
+  }
+  // Android 13 reports `status: 'denied'` before the first prompt, so `status` cannot decide this.
+  return canAskAgain && !granted ? 'requestable' : 'denied';
+}
+
+function toTriggerInput(trigger: ReminderTrigger): NotificationTriggerInput {
+  if (trigger.type === 'date') {
+    return { type: SchedulableTriggerInputTypes.DATE, channelId: CHANNEL_ID, date: trigger.date };
+  }
+  const [hour, minute] = trigger.timeOfDay.split(':');
+  return {
+    type: SchedulableTriggerInputTypes.DAILY,
+    channelId: CHANNEL_ID,
+    hour: Number(hour),
+    minute: Number(minute),
+  };
+}
+
+function subscribeToTaps(listener: (target: ReminderTarget) => void): Unsubscribe {
+  function handleResponse(response: NotificationResponse): void {
+    clearLastNotificationResponse();
+    const target = reminderTargetSchema.safeParse(response.notification.request.content.data).data;
+    if (target) {
+      listener(target);
+    }
+  }
+
+  const subscription = addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = getLastNotificationResponse();
+  if (launchResponse) {
+    handleResponse(launchResponse);
+  }
+  return () => subscription.remove();
+}
+
+/** Never request a push token here: that enables the library's registration with Expo's server. */
+export function createNotificationScheduler(): NotificationScheduler {
+  return {
+    getPermission,
+    requestPermission: async () => {
+      await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    },
+    listScheduledIds: async () =>
+      (await getAllScheduledNotificationsAsync()).map(request => request.identifier),
+    scheduleNotification: async ({ id, title, body, trigger, target }) => {
+      await scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, data: target, sound: true },
+        trigger: toTriggerInput(trigger),
+      });
+    },
+    cancelNotification: cancelScheduledNotificationAsync,
+    subscribeToTaps,
+  };
+}

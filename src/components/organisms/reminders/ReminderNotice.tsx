@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { MAX_REMINDER_COUNT } from '@/domain/reminders/reminderSchedule';
+import { useRequestReminderPermission } from '@/hooks/reminders/useRequestReminderPermission';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useServices } from '@/hooks/useServices';
+
+/** Explains why reminders are not scheduled. It renders nothing when all of them are. */
+export function ReminderNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { systemUi } = useServices();
+  const failure = useAppSelector(state => state.reminders.failure);
+  const requestReminderPermission = useRequestReminderPermission();
+  const openSettings = useAsyncAction(() => systemUi.openAppSettings());
+  if (failure === null) {
+    return null;
+  }
+
+  const action = {
+    requestable: { label: t('reminders.allow'), onPress: requestReminderPermission },
+    denied: { label: t('reminders.openSettings'), onPress: openSettings.run },
+    error: { label: t('common.retry'), onPress: requestReminderPermission },
+    limitExceeded: null,
+  }[failure];
+
+  return (
+    <StatusCard
+      tone='info'
+      icon='bell-off-outline'
+      title={t(`reminders.failures.${failure}.title`)}
+      description={t(`reminders.failures.${failure}.description`, { maxCount: MAX_REMINDER_COUNT })}
+    >
+      {action && <ActionButton variant='outlined' {...action} />}
+    </StatusCard>
+  );
+}

@@ -1,0 +1,62 @@
+import { min } from 'date-fns/min';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subHours } from 'date-fns/subHours';
+
+import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDate';
+import { normalizeSearchText } from '@/domain/records/searchText';
+import type { DoseLog, Medicine } from '@/schemas/medicine';
+
+import { isAdrenalineDevice } from './medicineStatus';
+
+/** Lets a dose recorded just before midnight count for a daily time just after it. */
+const EARLY_DOSE_HOURS = 2;
+
+export type DrugReference = Pick<DoseLog, 'medicineId' | 'drug'>;
+
+export function toDrugReference(medicine: Medicine): DrugReference {
+  return { medicineId: medicine.id, drug: medicine.name };
+}
+
+/** Also compares names, because two packs of one drug are separate medicine records. */
+export function isSameDrug(first: DrugReference, second: DrugReference): boolean {
+  return (
+    (first.medicineId !== null && first.medicineId === second.medicineId) ||
+    normalizeSearchText(first.drug.trim()) === normalizeSearchText(second.drug.trim())
+  );
+}
+
+/** Adrenaline is never a routine dose, so `dailyTimes` left from another `kind` are ignored. */
+export function getActiveDailyTimes(medicine: Medicine): string[] {
+  return medicine.usedAt !== null || isAdrenalineDevice(medicine) ? [] : medicine.dailyTimes;
+}
+
+/** Returns the earliest `givenAt` that `findOverdueTime` reads on the date of `now`. */
+export function getOverdueRangeStart(now: Date): string {
+  return subHours(startOfDay(now), EARLY_DOSE_HOURS).toISOString();
+}
+
+/**
+ * Returns the instant of today's latest elapsed daily time if no dose is recorded for it. A dose
+ * between two daily times counts for the nearer one.
+ */
+export function findOverdueTime(medicine: Medicine, doses: DoseLog[], now: Date): string | null {
+  const [dueTime, previousDueTime] = getActiveDailyTimes(medicine)
+    .map(timeOfDay => parseCalendarDate(toCalendarDate(now), timeOfDay).getTime())
+    .filter(time => time <= now.getTime())
+    .sort((first, second) => second - first);
+  if (dueTime === undefined) {
+    return null;
+  }
+
+  const rangeStart =
+    previousDueTime === undefined
+      ? min([startOfDay(now), subHours(dueTime, EARLY_DOSE_HOURS)])
+      : new Date((previousDueTime + dueTime) / 2);
+  const hasRecordedDose = doses.some(
+    dose =>
+      dose.childId === medicine.childId &&
+      dose.givenAt >= rangeStart.toISOString() &&
+      isSameDrug(dose, toDrugReference(medicine))
+  );
+  return hasRecordedDose ? null : new Date(dueTime).toISOString();
+}
