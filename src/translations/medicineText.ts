@@ -2,10 +2,12 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { t } from 'i18next';
 
 import { parseCalendarDate } from '@/domain/dates/calendarDate';
+import type { MedicineAlert } from '@/domain/medicines/medicineAlerts';
 import { getExpiryDate, getMedicineStatus } from '@/domain/medicines/medicineStatus';
-import { isCalendarMonth, type Medicine } from '@/schemas/medicine';
+import { isCalendarMonth, type DoseLog, type Medicine } from '@/schemas/medicine';
 
 import type { DateFormatter } from './dateFormatter';
+import { joinDetails } from './formatters';
 
 /** Returns "March 2027" or "9 Mar 2027", with the precision that the pack gives. */
 export function formatExpiry(expiry: string, { formatDate, formatMonth }: DateFormatter): string {
@@ -34,4 +36,24 @@ export function formatMedicineStatus(
     date: formatExpiry(expiry, dateFormatter),
     timeToExpiry: formatTimeToExpiry(expiry, now),
   });
+}
+
+export function formatAlertTitle(
+  alert: MedicineAlert,
+  now: Date,
+  { formatTime }: DateFormatter
+): string {
+  const { name, expiry } = alert.medicine;
+  if (alert.kind === 'overdue') {
+    return t('medicines.banners.overdue', { name, time: formatTime(alert.dueAt) });
+  }
+  return t(`medicines.banners.${alert.status}`, {
+    name,
+    timeToExpiry: expiry === null ? '' : formatTimeToExpiry(expiry, now),
+  });
+}
+
+/** Returns "Cetirizine syrup · 2.5 ml". */
+export function formatDose({ drug, amount }: DoseLog): string {
+  return joinDetails(drug, amount);
 }

@@ -4,6 +4,7 @@ import { subHours } from 'date-fns/subHours';
 
 import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDate';
 import { normalizeSearchText } from '@/domain/records/searchText';
+import type { DoseSource } from '@/schemas/forms/doseLogForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 
 import { isAdrenalineDevice } from './medicineStatus';
@@ -13,8 +14,32 @@ const EARLY_DOSE_HOURS = 2;
 
 export type DrugReference = Pick<DoseLog, 'medicineId' | 'drug'>;
 
-export function toDrugReference(medicine: Medicine): DrugReference {
-  return { medicineId: medicine.id, drug: medicine.name };
+/** Returns the fields that a new dose copies from `medicine`, or empty ones without it. */
+export function toDoseSource(medicine: Medicine | undefined): DoseSource {
+  return {
+    medicineId: medicine?.id ?? null,
+    drug: medicine?.name ?? '',
+    amount: medicine?.prescribedDose ?? '',
+    isAdrenaline: medicine !== undefined && isAdrenalineDevice(medicine),
+  };
+}
+
+/**
+ * Returns the adrenaline device that saving a dose with `medicineId` would mark as used. An edit
+ * that keeps `initialDose.medicineId` marks none, because the device may have been replaced since.
+ */
+export function findConsumedDevice(
+  medicines: Medicine[],
+  medicineId: string | null,
+  initialDose: DoseLog | undefined
+): Medicine | undefined {
+  return medicines.find(
+    medicine =>
+      medicine.id === medicineId &&
+      medicine.id !== initialDose?.medicineId &&
+      medicine.usedAt === null &&
+      isAdrenalineDevice(medicine)
+  );
 }
 
 /** Also compares names, because two packs of one drug are separate medicine records. */
@@ -23,6 +48,10 @@ export function isSameDrug(first: DrugReference, second: DrugReference): boolean
     (first.medicineId !== null && first.medicineId === second.medicineId) ||
     normalizeSearchText(first.drug.trim()) === normalizeSearchText(second.drug.trim())
   );
+}
+
+export function isDoseOfMedicine(dose: DoseLog, medicine: Medicine): boolean {
+  return dose.childId === medicine.childId && isSameDrug(dose, toDoseSource(medicine));
 }
 
 /** Adrenaline is never a routine dose, so `dailyTimes` left from another `kind` are ignored. */
@@ -53,10 +82,7 @@ export function findOverdueTime(medicine: Medicine, doses: DoseLog[], now: Date)
       ? min([startOfDay(now), subHours(dueTime, EARLY_DOSE_HOURS)])
       : new Date((previousDueTime + dueTime) / 2);
   const hasRecordedDose = doses.some(
-    dose =>
-      dose.childId === medicine.childId &&
-      dose.givenAt >= rangeStart.toISOString() &&
-      isSameDrug(dose, toDrugReference(medicine))
+    dose => dose.givenAt >= rangeStart.toISOString() && isDoseOfMedicine(dose, medicine)
   );
   return hasRecordedDose ? null : new Date(dueTime).toISOString();
 }

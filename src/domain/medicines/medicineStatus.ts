@@ -39,3 +39,12 @@ export function getMedicineStatus(
   }
   return today >= getWarningDate(expiry, remindDaysBefore) ? 'expiring' : 'inDate';
 }
+
+function getExpirySortKey({ usedAt, expiry }: Medicine): number {
+  return usedAt !== null || expiry === null ? 0 : Date.parse(getExpiryDate(expiry));
+}
+
+/** Sorts used and undated medicines first, then the earliest expiry. */
+export function compareByExpiry(first: Medicine, second: Medicine): number {
+  return getExpirySortKey(first) - getExpirySortKey(second);
+}

@@ -1,5 +1,102 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { getOverdueRangeStart } from '@/domain/medicines/doses';
+import { listMedicineAlerts, type MedicineAlert } from '@/domain/medicines/medicineAlerts';
+import { combineResults } from '@/hooks/queryResult';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useOptionalChildProfile } from '@/hooks/useFamily';
+import { useNow } from '@/hooks/useNow';
+import { useRecords } from '@/hooks/useRecords';
+import { joinDetails } from '@/translations/formatters';
+import { formatAlertTitle } from '@/translations/medicineText';
+
+import { MEDICINE_STATUS_ICONS } from './medicineIcons';
+
+const COLLAPSED_BANNER_COUNT = 2;
+
+function AlertBanner({ alert, now }: { alert: MedicineAlert; now: Date }): ReactNode {
+  const navigation = useNavigation();
+  const dateFormatter = useDateFormatter();
+  const { id: medicineId, childId, location } = alert.medicine;
+  const profile = useOptionalChildProfile(childId);
+
+  return (
+    <StatusCard
+      tone={alert.severity}
+      icon={alert.kind === 'overdue' ? 'bell-outline' : MEDICINE_STATUS_ICONS[alert.status]}
+      title={formatAlertTitle(alert, now, dateFormatter)}
+      description={joinDetails(profile?.child.name, location)}
+      onPress={() => navigation.navigate('Medicine', { childId, medicineId })}
+    />
+  );
+}
+
+interface ExpandButtonProps {
+  hiddenAlerts: MedicineAlert[];
+  onPress: () => void;
+}
+
+function ExpandButton({ hiddenAlerts, onPress }: ExpandButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const urgentCount = hiddenAlerts.filter(alert => alert.severity === 'danger').length;
+  return (
+    <ActionButton
+      variant={urgentCount > 0 ? 'emergencyTonal' : 'text'}
+      icon='chevron-down'
+      label={t(`medicines.banners.${urgentCount > 0 ? 'showMoreUrgent' : 'showMore'}`, {
+        hiddenCount: hiddenAlerts.length,
+        urgentCount,
+      })}
+      onPress={onPress}
+    />
+  );
+}
 
 export function MedicineBanners(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const now = useNow();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const medicines = useRecords({ recordType: 'medicine' });
+  const doses = useRecords({ recordType: 'doseLog', minSortKey: getOverdueRangeStart(now) });
+  const { isError, refetch } = combineResults({ medicines, doses });
+
+  const alerts = listMedicineAlerts(medicines.data ?? [], doses.data, now);
+  // The button is as tall as a banner, so it replaces at least two.
+  const isCollapsible = alerts.length > COLLAPSED_BANNER_COUNT + 1;
+  const visibleCount = isCollapsible && !isExpanded ? COLLAPSED_BANNER_COUNT : alerts.length;
+
+  return (
+    <>
+      {alerts.slice(0, visibleCount).map(alert => (
+        <AlertBanner key={`${alert.medicine.id}.${alert.kind}`} alert={alert} now={now} />
+      ))}
+      {isCollapsible && !isExpanded && (
+        <ExpandButton
+          hiddenAlerts={alerts.slice(visibleCount)}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      {isCollapsible && isExpanded && (
+        <ActionButton
+          variant='text'
+          icon='chevron-up'
+          label={t('medicines.banners.showFewer')}
+          onPress={() => setIsExpanded(false)}
+        />
+      )}
+      {isError && (
+        <StatusCard
+          tone='warning'
+          icon='alert-outline'
+          title={t('medicines.banners.loadFailed.title')}
+          description={t('medicines.banners.loadFailed.description')}
+          onPress={refetch}
+        />
+      )}
+    </>
+  );
 }

@@ -1,29 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { StatusChip } from '@/components/atomic/StatusChip';
-import {
-  getMedicineStatus,
-  isAdrenalineDevice,
-  type MedicineStatus,
-} from '@/domain/medicines/medicineStatus';
+import { getStatusSeverity } from '@/domain/medicines/medicineAlerts';
+import { getMedicineStatus } from '@/domain/medicines/medicineStatus';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { Medicine } from '@/schemas/medicine';
-import type { Tone } from '@/styles/theme';
 import { formatMedicineStatus } from '@/translations/medicineText';
 
 import { MEDICINE_STATUS_ICONS } from './medicineIcons';
-
-const STATUS_TONES: Record<MedicineStatus, { adrenaline: Tone; other: Tone }> = {
-  used: { adrenaline: 'danger', other: 'neutral' },
-  expired: { adrenaline: 'danger', other: 'warning' },
-  expiring: { adrenaline: 'warning', other: 'info' },
-  inDate: { adrenaline: 'neutral', other: 'neutral' },
-  noExpiry: { adrenaline: 'warning', other: 'info' },
-};
-
-export function getStatusTone(medicine: Medicine, status: MedicineStatus): Tone {
-  return STATUS_TONES[status][isAdrenalineDevice(medicine) ? 'adrenaline' : 'other'];
-}
 
 interface MedicineStatusChipProps {
   medicine: Medicine;
@@ -35,7 +19,7 @@ export function MedicineStatusChip({ medicine, now }: MedicineStatusChipProps): 
   const status = getMedicineStatus(medicine, now);
   return (
     <StatusChip
-      tone={getStatusTone(medicine, status)}
+      tone={getStatusSeverity(medicine, status) ?? 'neutral'}
       icon={MEDICINE_STATUS_ICONS[status]}
       label={formatMedicineStatus(medicine, now, dateFormatter)}
     />

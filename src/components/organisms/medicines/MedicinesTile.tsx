@@ -1,5 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function MedicinesTile(_props: { childId: string }): ReactNode {
-  return null;
+import { HomeTile } from '@/components/molecules/HomeTile';
+import { useRecordCount } from '@/hooks/useRecords';
+
+export function MedicinesTile({ childId }: { childId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: count } = useRecordCount({ recordType: 'medicine', childId });
+
+  return (
+    <HomeTile
+      icon='pill'
+      title={t('medicines.title')}
+      summary={count === undefined ? undefined : t('medicines.count', { count })}
+      onPress={() => navigation.navigate('Medicines', { childId })}
+    />
+  );
 }

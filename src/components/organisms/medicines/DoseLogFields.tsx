@@ -1,0 +1,160 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { ChoiceChips } from '@/components/molecules/ChoiceChips';
+import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
+import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
+import { TextField } from '@/components/molecules/fields/TextField';
+import { Section } from '@/components/molecules/Section';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { findConsumedDevice, toDoseSource } from '@/domain/medicines/doses';
+import { getMedicineStatus } from '@/domain/medicines/medicineStatus';
+import { useNow } from '@/hooks/useNow';
+import type { DoseLogFormValues } from '@/schemas/forms/doseLogForm';
+import type { DoseLog, Medicine } from '@/schemas/medicine';
+import { joinDetails } from '@/translations/formatters';
+
+import { DoseAmountField } from './DoseAmountField';
+import { LastDoseCard } from './LastDoseCard';
+import { MEDICINE_ICONS } from './medicineIcons';
+import { MedicineStatusChip } from './MedicineStatusChip';
+
+interface DoseLogFieldsProps {
+  form: UseFormReturn<DoseLogFormValues, unknown, DoseLogFormValues>;
+  childId: string;
+  medicines: Medicine[];
+  /** Undefined for a new dose. */
+  initialDose: DoseLog | undefined;
+}
+
+function getOptionLabel({ id, name, location }: Medicine, medicines: Medicine[]): string {
+  const isNameShared = medicines.some(medicine => medicine.id !== id && medicine.name === name);
+  return joinDetails(name, isNameShared && location);
+}
+
+function DrugField({ form, medicines, initialDose }: DoseLogFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const medicineId = useWatch({ control: form.control, name: 'medicineId' });
+  const selectedMedicine = medicines.find(medicine => medicine.id === medicineId);
+  const selectedId = selectedMedicine?.id ?? null;
+
+  function selectMedicine(id: string | null): void {
+    if (id === selectedId) {
+      return;
+    }
+    const source = toDoseSource(medicines.find(medicine => medicine.id === id));
+    const options = { shouldDirty: true };
+    form.setValue('medicineId', source.medicineId, options);
+    form.setValue('drug', source.drug, options);
+    form.setValue('amount', source.amount, options);
+    form.setValue('isAdrenaline', source.isAdrenaline, options);
+    form.clearErrors(['drug', 'amount']);
+  }
+
+  return (
+    <Section title={t('medicines.doseLog.medicine')}>
+      {medicines.length > 0 && (
+        <ChoiceChips
+          label={t('medicines.doseLog.medicine')}
+          options={[
+            ...medicines.map(medicine => ({
+              value: medicine.id,
+              label: getOptionLabel(medicine, medicines),
+              icon: MEDICINE_ICONS[medicine.kind],
+            })),
+            { value: null, label: t('medicines.doseLog.otherMedicine'), icon: 'pencil-outline' },
+          ]}
+          value={selectedId}
+          onChange={selectMedicine}
+        />
+      )}
+      {!selectedMedicine && (
+        <>
+          <TextField
+            control={form.control}
+            name='drug'
+            label={t('medicines.doseLog.drug')}
+            autoCorrect={false}
+          />
+          <CheckboxField
+            control={form.control}
+            name='isAdrenaline'
+            label={t('medicines.doseLog.isAdrenaline')}
+          />
+        </>
+      )}
+      {selectedMedicine &&
+        !initialDose &&
+        getMedicineStatus(selectedMedicine, now) !== 'inDate' && (
+          <MedicineStatusChip medicine={selectedMedicine} now={now} />
+        )}
+    </Section>
+  );
+}
+
+function SelectedDrugLastDose({ form, childId }: DoseLogFieldsProps): ReactNode {
+  const [medicineId, drug] = useWatch({ control: form.control, name: ['medicineId', 'drug'] });
+  return <LastDoseCard childId={childId} medicineId={medicineId} drug={drug} />;
+}
+
+function AdrenalineFields({
+  form,
+  childId,
+  medicines,
+  initialDose,
+}: DoseLogFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { control } = form;
+  const [medicineId, isAdrenaline] = useWatch({ control, name: ['medicineId', 'isAdrenaline'] });
+
+  return (
+    <>
+      {isAdrenaline && !initialDose && (
+        <StatusCard
+          tone='danger'
+          icon='phone-alert'
+          title={t('medicines.doseLog.adrenaline.title')}
+          description={t('medicines.doseLog.adrenaline.description')}
+        >
+          <ActionButton
+            variant='emergency'
+            label={t('medicines.doseLog.adrenaline.openPlan')}
+            onPress={() => navigation.navigate('EmergencyPlan', { childId })}
+          />
+        </StatusCard>
+      )}
+      {findConsumedDevice(medicines, medicineId, initialDose) && (
+        <CheckboxField
+          control={control}
+          name='shouldMarkDeviceUsed'
+          label={t('medicines.doseLog.markDeviceUsed')}
+          hint={t('medicines.doseLog.markDeviceUsedHint')}
+        />
+      )}
+    </>
+  );
+}
+
+export function DoseLogFields(props: DoseLogFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { control } = props.form;
+  return (
+    <>
+      <DrugField {...props} />
+      <AdrenalineFields {...props} />
+      {!props.initialDose && <SelectedDrugLastDose {...props} />}
+      <DoseAmountField
+        control={control}
+        name='amount'
+        label={t('medicines.doseLog.amount')}
+        hint={t('medicines.doseLog.amountHint')}
+      />
+      <DateTimeField control={control} name='givenAt' label={t('medicines.doseLog.date')} />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Caption, Heading } from '@/components/atomic/AppText';
+import { IconBadge } from '@/components/atomic/IconBadge';
+import { Row } from '@/components/atomic/Layout';
+import type { Medicine } from '@/schemas/medicine';
+import { layout } from '@/styles/layout';
+import { joinDetails } from '@/translations/formatters';
+
+import { MEDICINE_ICONS } from './medicineIcons';
+
+const BADGE_SIZE = 56;
+
+export function MedicineHeading({ medicine }: { medicine: Medicine }): ReactNode {
+  const { t } = useTranslation();
+  const { name, kind, location } = medicine;
+  const kindLabel = t(`medicines.kinds.${kind}`);
+  const details = joinDetails(kind !== 'other' && kindLabel !== name && kindLabel, location);
+
+  return (
+    <Row gap='md'>
+      <IconBadge icon={MEDICINE_ICONS[kind]} size={BADGE_SIZE} />
+      <View style={layout.fill}>
+        <Heading variant='headlineSmall'>{name}</Heading>
+        {details ? <Caption>{details}</Caption> : null}
+      </View>
+    </Row>
+  );
+}

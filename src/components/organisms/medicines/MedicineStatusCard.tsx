@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { getStatusSeverity } from '@/domain/medicines/medicineAlerts';
+import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import { useUpdateMedicineWithUndo } from '@/hooks/medicines/useUpdateMedicineWithUndo';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useNow } from '@/hooks/useNow';
+import type { Medicine } from '@/schemas/medicine';
+import { formatMedicineStatus } from '@/translations/medicineText';
+
+import { MEDICINE_STATUS_ICONS } from './medicineIcons';
+
+interface MedicineStatusCardProps {
+  medicine: Medicine;
+  onAddExpiry: () => void;
+}
+
+export function MedicineStatusCard({ medicine, onAddExpiry }: MedicineStatusCardProps): ReactNode {
+  const { t } = useTranslation();
+  const dateFormatter = useDateFormatter();
+  const now = useNow();
+  const status = getMedicineStatus(medicine, now);
+  const category = isAdrenalineDevice(medicine) ? 'adrenaline' : 'other';
+  const updateMedicine = useUpdateMedicineWithUndo();
+  const markUnused = useAsyncAction(() =>
+    updateMedicine(medicine, { usedAt: null }, t('medicines.markedUnused', { name: medicine.name }))
+  );
+
+  return (
+    <StatusCard
+      tone={getStatusSeverity(medicine, status) ?? 'neutral'}
+      icon={MEDICINE_STATUS_ICONS[status]}
+      title={formatMedicineStatus(medicine, now, dateFormatter)}
+      description={status === 'inDate' ? undefined : t(`medicines.advice.${category}.${status}`)}
+    >
+      {status === 'noExpiry' && (
+        <ActionButton label={t('medicines.details.addExpiry')} onPress={onAddExpiry} />
+      )}
+      {status === 'used' && (
+        <ActionButton
+          variant='outlined'
+          label={t('medicines.markUnused')}
+          onPress={markUnused.run}
+        />
+      )}
+    </StatusCard>
+  );
+}

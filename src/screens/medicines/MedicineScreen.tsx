@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconAction } from '@/components/atomic/IconAction';
+import { LastDoseCard } from '@/components/organisms/medicines/LastDoseCard';
+import { MarkUsedButton, MedicineActions } from '@/components/organisms/medicines/MedicineActions';
+import { MedicineDetails } from '@/components/organisms/medicines/MedicineDetails';
+import { MedicineHeading } from '@/components/organisms/medicines/MedicineHeading';
+import { MedicineStatusCard } from '@/components/organisms/medicines/MedicineStatusCard';
+import { ReminderNotice } from '@/components/organisms/reminders/ReminderNotice';
+import { QueryScreen } from '@/components/templates/QueryScreen';
+import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import { useChildProfile } from '@/hooks/useFamily';
+import { useRecord } from '@/hooks/useRecords';
+import type { ScreenProps } from '@/screens/routes';
+
+export function MedicineScreen({ navigation, route }: ScreenProps<'Medicine'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId, medicineId } = route.params;
+  const { child } = useChildProfile(childId);
+  const medicineResult = useRecord('medicine', medicineId);
+  const title = t('medicines.detailTitle', { name: child.name });
+  const openEditor = (): void => navigation.navigate('EditMedicine', { childId, medicineId });
+
+  return (
+    <QueryScreen title={title} result={medicineResult}>
+      {medicine => (
+        <ScreenTemplate
+          title={title}
+          actions={
+            <IconAction icon='pencil-outline' label={t('medicines.edit')} onPress={openEditor} />
+          }
+          footer={<MedicineActions medicine={medicine} />}
+        >
+          <MedicineHeading medicine={medicine} />
+          <MedicineStatusCard medicine={medicine} onAddExpiry={openEditor} />
+          {!isAdrenalineDevice(medicine) && (
+            <LastDoseCard childId={childId} medicineId={medicineId} drug={medicine.name} />
+          )}
+          <MedicineDetails medicine={medicine} />
+          <ReminderNotice />
+          {medicine.usedAt === null && <MarkUsedButton medicine={medicine} />}
+        </ScreenTemplate>
+      )}
+    </QueryScreen>
+  );
+}
