@@ -4,13 +4,16 @@ import type { RecordRepository } from './recordRepository';
 
 export async function listChildProfiles(repository: RecordRepository): Promise<ChildProfile[]> {
   const children = await repository.listRecords({ recordType: 'child' });
+  // Read before the allergies, so that a merge in between adds a notice instead of omitting one.
+  const incompleteChildIds = await repository.listChildIdsWithUnmergedAllergies();
   return Promise.all(
     children.map(async child => {
       const page = await repository.getRecordPage({ recordType: 'allergy', childId: child.id });
       return {
         child,
         allergies: page.records,
-        isAllergyListIncomplete: page.records.length < page.rowCount,
+        isAllergyListIncomplete:
+          incompleteChildIds.includes(child.id) || page.records.length < page.rowCount,
       };
     })
   );

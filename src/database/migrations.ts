@@ -1,5 +1,19 @@
 import type { SqlConnection } from '@/services/core';
 
+/** Allergies precede their child, so that no device shows a child before the allergies arrive. */
+const TRANSFER_PRIORITY_COLUMN = `priority INTEGER GENERATED ALWAYS AS (CASE
+      WHEN record_type = 'allergy' THEN 0
+      WHEN record_type = 'child' THEN 1
+      WHEN record_type IN ('actionPlan', 'contact', 'medicine') THEN 2
+      ELSE 3 END)`;
+
+function buildQueueTrigger(name: string, event: string, values: string): string {
+  return `CREATE TRIGGER ${name} AFTER ${event} BEGIN
+    INSERT INTO sync_queue (record_id, record_type) VALUES (${values})
+    ON CONFLICT DO UPDATE SET record_type = ifnull(record_type, excluded.record_type);
+  END;`;
+}
+
 /** Entry N upgrades `user_version` N to N + 1. A released entry is never edited. */
 const MIGRATIONS = [
   `
@@ -13,6 +27,7 @@ const MIGRATIONS = [
     ancestor_tags TEXT NOT NULL,
     deleted INTEGER NOT NULL,
     deletion_staged INTEGER NOT NULL DEFAULT 0,
+    is_local_edit INTEGER NOT NULL DEFAULT 0,
     sort_key,
     search_text TEXT,
     payload TEXT NOT NULL
@@ -23,6 +38,44 @@ const MIGRATIONS = [
   CREATE INDEX staged_deletions ON records (id) WHERE deletion_staged = 1;
 
   CREATE TABLE settings (name TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
+
+  CREATE TABLE sync_state (name TEXT PRIMARY KEY NOT NULL, value TEXT);
+
+  CREATE TABLE cloud_files (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    revision TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    record_type TEXT,
+    child_id TEXT,
+    status TEXT NOT NULL,
+    change_tag TEXT,
+    deferred_run_id TEXT,
+    ${TRANSFER_PRIORITY_COLUMN}
+  );
+  CREATE INDEX cloud_files_by_record ON cloud_files (record_id);
+  CREATE INDEX cloud_files_by_status ON cloud_files (status, priority);
+
+  CREATE TABLE sync_queue (
+    record_id TEXT PRIMARY KEY NOT NULL,
+    record_type TEXT,
+    deferred_run_id TEXT,
+    ${TRANSFER_PRIORITY_COLUMN}
+  );
+  CREATE INDEX sync_queue_by_priority ON sync_queue (priority);
+  ${buildQueueTrigger('record_inserted', 'INSERT ON records', 'new.id, new.record_type')}
+  ${buildQueueTrigger('record_updated', 'UPDATE OF change_tag ON records', 'new.id, new.record_type')}
+  ${buildQueueTrigger('file_inserted', 'INSERT ON cloud_files', 'new.record_id, new.record_type')}
+  ${buildQueueTrigger('file_updated', 'UPDATE OF revision ON cloud_files', 'new.record_id, new.record_type')}
+  ${buildQueueTrigger('file_deleted', 'DELETE ON cloud_files', 'old.record_id, old.record_type')}
+
+  CREATE TABLE conflict_copies (
+    id INTEGER PRIMARY KEY,
+    record_id TEXT NOT NULL,
+    child_id TEXT NOT NULL,
+    parent_id TEXT,
+    record TEXT NOT NULL
+  );
   `,
 ];
 

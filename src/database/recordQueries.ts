@@ -104,7 +104,7 @@ export async function selectRecordCount(
   return row?.row_count ?? 0;
 }
 
-/** Returns the `photoNames` that no record lists. A photo name starts with its record's id. */
+/** Returns the `photoNames` that no record or conflict copy lists. Each starts with a record id. */
 export async function selectUnreferencedPhotoNames(
   connection: SqlConnection,
   photoNames: string[]
@@ -113,7 +113,9 @@ export async function selectUnreferencedPhotoNames(
     `SELECT file.value AS photo_name FROM json_each(?) AS file WHERE NOT EXISTS (
        SELECT 1 FROM records, json_each(records.payload, '$.photoNames') AS photo
        WHERE records.id = substr(file.value, 1, instr(file.value, '.') - 1)
-         AND photo.value = file.value)`,
+         AND photo.value = file.value)
+     AND file.value NOT IN (
+       SELECT photo.value FROM conflict_copies, json_each(record, '$.photoNames') AS photo)`,
     [JSON.stringify(photoNames)]
   );
   return rows.map(row => row.photo_name);

@@ -2,6 +2,7 @@ import type { RecordChange } from '@/domain/records/recordChanges';
 import type { RecordOf, RecordType } from '@/schemas/records';
 import type { CoreServices } from '@/services/core';
 
+import { selectChildIdsWithUnmergedAllergies } from './cloudFileIndex';
 import type { Database } from './database';
 import {
   selectRecordCount,
@@ -10,7 +11,12 @@ import {
   type RecordPage,
   type RecordQuery,
 } from './recordQueries';
-import { applyChanges, type WriteContext, type WriteResult } from './recordWrites';
+import {
+  applyChanges,
+  excludeReferencedPhotos,
+  type WriteContext,
+  type WriteResult,
+} from './recordWrites';
 import { deleteStagedRecords, updateDeletionStaged } from './stagedDeletions';
 
 export interface RecordRepository {
@@ -18,6 +24,8 @@ export interface RecordRepository {
   listRecords<T extends RecordType>(query: RecordQuery<T>): Promise<RecordOf<T>[]>;
   countRecords(query: RecordQuery): Promise<number>;
   filterUnreferencedPhotoNames(photoNames: string[]): Promise<string[]>;
+  /** Returns the children that have an unread or corrupt allergy file in the cloud. */
+  listChildIdsWithUnmergedAllergies(): Promise<string[]>;
   /** Applies all `changes` in one transaction. */
   writeRecords(changes: RecordChange[]): Promise<WriteResult>;
   setDeletionStaged(id: string, isStaged: boolean): Promise<WriteResult>;
@@ -32,7 +40,9 @@ export function createRecordRepository(
     database.runExclusive(connection => selectRecordPage(connection, query));
 
   function runWrite(write: (context: WriteContext) => Promise<WriteResult>): Promise<WriteResult> {
-    return database.runTransaction(connection => write({ connection, clock, idGenerator }));
+    return database.runTransaction(async connection =>
+      excludeReferencedPhotos(connection, await write({ connection, clock, idGenerator }))
+    );
   }
 
   return {
@@ -42,6 +52,8 @@ export function createRecordRepository(
       database.runExclusive(connection => selectRecordCount(connection, query)),
     filterUnreferencedPhotoNames: photoNames =>
       database.runExclusive(connection => selectUnreferencedPhotoNames(connection, photoNames)),
+    listChildIdsWithUnmergedAllergies: () =>
+      database.runExclusive(selectChildIdsWithUnmergedAllergies),
     writeRecords: changes => runWrite(context => applyChanges(context, changes)),
     setDeletionStaged: (id, isStaged) =>
       runWrite(context => updateDeletionStaged(context.connection, id, isStaged)),

@@ -60,9 +60,59 @@ export async function selectStoredRecord(
   return row ? toStoredRecord(row) : null;
 }
 
+export interface LocalVersion {
+  record: StoredRecord;
+  /** True when this device wrote the version. */
+  isLocalEdit: boolean;
+}
+
+/** Returns the stored records and tombstones among `ids`, by id. */
+export async function selectLocalVersions(
+  connection: SqlConnection,
+  ids: string[]
+): Promise<Map<string, LocalVersion>> {
+  const rows = await connection.selectRows<RecordRow & { is_local_edit: number }>(
+    'SELECT * FROM records WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)]
+  );
+  return new Map(
+    rows.map(row => [row.id, { record: toStoredRecord(row), isLocalEdit: row.is_local_edit === 1 }])
+  );
+}
+
+export async function countStoredRecords(connection: SqlConnection): Promise<number> {
+  const [row] = await connection.selectRows<{ row_count: number }>(
+    'SELECT count(*) AS row_count FROM records',
+    []
+  );
+  return row?.row_count ?? 0;
+}
+
+/** Returns up to `limit` records and tombstones that were first stored after `previousId`. */
+export async function selectStoredRecordsAfter(
+  connection: SqlConnection,
+  previousId: string | null,
+  limit: number
+): Promise<StoredRecord[]> {
+  const rows = await connection.selectRows<RecordRow>(
+    `SELECT * FROM records WHERE rowid > ifnull((SELECT rowid FROM records WHERE id = ?), 0)
+     ORDER BY rowid LIMIT ?`,
+    [previousId, limit]
+  );
+  return rows.map(toStoredRecord);
+}
+
 /** Stores `record` with the version fields that it already has. */
-export function upsertStoredRecord(connection: SqlConnection, record: StoredRecord): Promise<void> {
-  const row = toRecordRow(record);
+export function upsertStoredRecord(
+  connection: SqlConnection,
+  record: StoredRecord,
+  { isLocalEdit } = { isLocalEdit: false }
+): Promise<void> {
+  const row = {
+    ...toRecordRow(record),
+    is_local_edit: Number(isLocalEdit),
+    ...(record.deleted && { deletion_staged: 0 }),
+  };
   const columns = Object.keys(row);
   return connection.runStatement(
     `INSERT INTO records (${columns.join()}) VALUES (${columns.map(() => '?').join()})

@@ -8,7 +8,7 @@ export const SCHEMA_VERSION = 1;
 export const MAX_ANCESTOR_TAG_COUNT = 16;
 
 /** The ids and version fields. A tombstone has these and no others. */
-const envelopeSchema = z.object({
+export const envelopeSchema = z.object({
   id: idSchema,
   recordType: idSchema,
   /** For a child record, its own id. */

@@ -1,9 +1,16 @@
 import type { SyncServices } from '@/services/sync';
 
 import type { FakeDevice } from '../fakeDevice';
+import { createFakeBackupFiles, type FakeBackupFiles } from './fakeBackupFiles';
+import { createFakeCloudProvider, type FakeCloudProvider } from './fakeCloudProvider';
 
-export type SyncFakes = SyncServices;
+export interface SyncFakes extends SyncServices {
+  /** The only element of `cloudProviders`. */
+  cloud: FakeCloudProvider;
+  backupFiles: FakeBackupFiles;
+}
 
-export function createSyncFakes(_device: FakeDevice): SyncFakes {
-  return {};
+export function createSyncFakes(device: FakeDevice): SyncFakes {
+  const cloud = createFakeCloudProvider(device);
+  return { cloud, cloudProviders: [cloud], backupFiles: createFakeBackupFiles() };
 }

@@ -1,0 +1,39 @@
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import { Platform } from 'react-native';
+
+import type { CloudProvider } from '@/services/sync';
+
+import { createDriveStore } from './driveStore';
+
+const DRIVE_BASE_URL = 'https://www.googleapis.com';
+const APP_DATA_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
+
+async function getAccessToken(rejectedToken?: string): Promise<string | null> {
+  if (rejectedToken !== undefined) {
+    await GoogleSignin.clearCachedAccessToken(rejectedToken);
+  }
+  const response = await GoogleSignin.signInSilently();
+  const hasConsent = response.type === 'success' && response.data.scopes.includes(APP_DATA_SCOPE);
+  return hasConsent ? (await GoogleSignin.getTokens()).accessToken : null;
+}
+
+async function signIn(): Promise<boolean> {
+  await GoogleSignin.hasPlayServices();
+  // Otherwise Android reuses the previous account without showing the account picker.
+  await GoogleSignin.signOut();
+  return (await GoogleSignin.signIn()).type === 'success';
+}
+
+/** Returns null on iOS without a client id. Android identifies the app by its signing key. */
+export function createGoogleDriveProvider(): CloudProvider | null {
+  const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+  if (Platform.OS === 'ios' && !iosClientId) {
+    return null;
+  }
+  GoogleSignin.configure({ scopes: [APP_DATA_SCOPE], iosClientId });
+  return {
+    id: 'googleDrive',
+    store: createDriveStore({ baseUrl: DRIVE_BASE_URL, getAccessToken }),
+    signIn,
+  };
+}

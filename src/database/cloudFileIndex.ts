@@ -1,0 +1,129 @@
+import type { SqlConnection } from '@/services/core';
+import type { CloudFile } from '@/services/sync';
+
+/** `incompatible` is merged but needs a later release. `dismissed` is corrupt and acknowledged. */
+type RecordFileStatus = 'unread' | 'merged' | 'incompatible' | 'corrupt' | 'dismissed';
+
+/** A photo is `referenced` once a version of its record on this device has listed it. */
+type PhotoFileStatus = 'unreferenced' | 'referenced';
+
+/** This device's knowledge of one cloud file. */
+export interface IndexedFile extends CloudFile {
+  recordId: string;
+  /** Null for a photo. */
+  recordType: string | null;
+  childId: string | null;
+  status: RecordFileStatus | PhotoFileStatus;
+  /** The version that the file holds, once it has been read. */
+  changeTag: string | null;
+}
+
+const SELECT_FILES = `SELECT id, name, revision, record_id AS recordId, record_type AS recordType,
+  child_id AS childId, status, change_tag AS changeTag FROM cloud_files`;
+
+export function upsertIndexedFiles(connection: SqlConnection, files: IndexedFile[]): Promise<void> {
+  return connection.runStatement(
+    `INSERT INTO cloud_files (id, name, revision, record_id, record_type, child_id, status, change_tag)
+     SELECT value ->> 'id', value ->> 'name', value ->> 'revision', value ->> 'recordId',
+       value ->> 'recordType', value ->> 'childId', value ->> 'status', value ->> 'changeTag'
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET
+       revision = excluded.revision, status = excluded.status, change_tag = excluded.change_tag`,
+    [JSON.stringify(files)]
+  );
+}
+
+export function deleteIndexedFiles(connection: SqlConnection, fileIds: string[]): Promise<void> {
+  return connection.runStatement(
+    'DELETE FROM cloud_files WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(fileIds)]
+  );
+}
+
+/** Returns the indexed revisions of `fileIds`, by file id. */
+export async function selectRevisions(
+  connection: SqlConnection,
+  fileIds: string[]
+): Promise<Map<string, string>> {
+  const rows = await connection.selectRows<{ id: string; revision: string }>(
+    'SELECT id, revision FROM cloud_files WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(fileIds)]
+  );
+  return new Map(rows.map(row => [row.id, row.revision]));
+}
+
+export async function selectFileIdsAfter(
+  connection: SqlConnection,
+  previousFileId: string,
+  limit: number
+): Promise<string[]> {
+  const rows = await connection.selectRows<{ id: string }>(
+    'SELECT id FROM cloud_files WHERE id > ? ORDER BY id LIMIT ?',
+    [previousFileId, limit]
+  );
+  return rows.map(row => row.id);
+}
+
+/** Returns the record files and photos of `recordIds`, in the same order on every device. */
+export function selectFilesOfRecords(
+  connection: SqlConnection,
+  recordIds: string[]
+): Promise<IndexedFile[]> {
+  return connection.selectRows(
+    `${SELECT_FILES} WHERE record_id IN (SELECT value FROM json_each(?)) ORDER BY id`,
+    [JSON.stringify(recordIds)]
+  );
+}
+
+/** Returns the most urgent unread files that the run with `runId` has not deferred. */
+export function selectUnreadFiles(
+  connection: SqlConnection,
+  runId: string,
+  limit: number
+): Promise<IndexedFile[]> {
+  return connection.selectRows(
+    `${SELECT_FILES} WHERE status = 'unread' AND deferred_run_id IS NOT ? ORDER BY priority LIMIT ?`,
+    [runId, limit]
+  );
+}
+
+export function deferFiles(
+  connection: SqlConnection,
+  runId: string,
+  fileIds: string[]
+): Promise<void> {
+  return connection.runStatement(
+    'UPDATE cloud_files SET deferred_run_id = ? WHERE id IN (SELECT value FROM json_each(?))',
+    [runId, JSON.stringify(fileIds)]
+  );
+}
+
+/** Returns a deleted child's corrupt files, and their photos, that no tombstone will overwrite. */
+export function selectOrphanedFiles(connection: SqlConnection): Promise<IndexedFile[]> {
+  return connection.selectRows(
+    `${SELECT_FILES} WHERE record_id IN (
+       SELECT record_id FROM cloud_files AS file WHERE status IN ('corrupt', 'dismissed')
+         AND EXISTS (SELECT 1 FROM records WHERE id = file.child_id AND deleted = 1)
+         AND NOT EXISTS (SELECT 1 FROM records WHERE id = file.record_id))`,
+    []
+  );
+}
+
+export async function selectChildIdsWithUnmergedAllergies(
+  connection: SqlConnection
+): Promise<string[]> {
+  // Only allergies have priority 0, and that column is indexed.
+  const rows = await connection.selectRows<{ child_id: string }>(
+    `SELECT DISTINCT child_id FROM cloud_files
+     WHERE status IN ('unread', 'corrupt') AND priority = 0 ORDER BY child_id`,
+    []
+  );
+  return rows.map(row => row.child_id);
+}
+
+export function dismissCorruptFiles(connection: SqlConnection): Promise<void> {
+  return connection.runStatement(
+    "UPDATE cloud_files SET status = 'dismissed' WHERE status = 'corrupt'",
+    []
+  );
+}

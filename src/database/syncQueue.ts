@@ -1,0 +1,67 @@
+import type { SqlConnection } from '@/services/core';
+
+/**
+ * Returns queued record ids of the most urgent priority, without those that the run with `runId`
+ * deferred. Triggers queue a record for comparison whenever it or one of its cloud files changes.
+ */
+export async function selectQueuedRecordIds(
+  connection: SqlConnection,
+  runId: string,
+  limit: number
+): Promise<string[]> {
+  const rows = await connection.selectRows<{ record_id: string; priority: number }>(
+    `SELECT record_id, priority FROM sync_queue WHERE deferred_run_id IS NOT ?
+     ORDER BY priority LIMIT ?`,
+    [runId, limit]
+  );
+  return rows.filter(row => row.priority === rows[0]?.priority).map(row => row.record_id);
+}
+
+export function enqueueRecord(connection: SqlConnection, recordId: string): Promise<void> {
+  return connection.runStatement('INSERT OR IGNORE INTO sync_queue (record_id) VALUES (?)', [
+    recordId,
+  ]);
+}
+
+interface ComparedVersion {
+  recordId: string;
+  /** Null when this device has no version of the record. */
+  changeTag: string | null;
+}
+
+/** A record that was edited after its comparison stays in the queue. */
+export function dequeueRecords(
+  connection: SqlConnection,
+  versions: ComparedVersion[]
+): Promise<void> {
+  return connection.runStatement(
+    `DELETE FROM sync_queue WHERE record_id IN (
+       SELECT value ->> 'recordId' FROM json_each(?)
+       LEFT JOIN records ON records.id = value ->> 'recordId'
+       WHERE records.change_tag IS value ->> 'changeTag')`,
+    [JSON.stringify(versions)]
+  );
+}
+
+export function deferRecords(
+  connection: SqlConnection,
+  runId: string,
+  recordIds: string[]
+): Promise<void> {
+  return connection.runStatement(
+    'UPDATE sync_queue SET deferred_run_id = ? WHERE record_id IN (SELECT value FROM json_each(?))',
+    [runId, JSON.stringify(recordIds)]
+  );
+}
+
+export async function hasAllergyWithoutFile(
+  connection: SqlConnection,
+  childId: string
+): Promise<boolean> {
+  const rows = await connection.selectRows(
+    `SELECT 1 FROM records WHERE deleted = 0 AND child_id = ? AND record_type = 'allergy'
+       AND NOT EXISTS (SELECT 1 FROM cloud_files WHERE record_id = records.id) LIMIT 1`,
+    [childId]
+  );
+  return rows.length > 0;
+}

@@ -1,0 +1,60 @@
+import { toCalendarDate } from '@/domain/dates/calendarDate';
+import { listDeletedChildNames, mergeBackup } from '@/sync/backup/mergeBackup';
+import { verifyBackup, type VerifiedBackup } from '@/sync/backup/verifyBackup';
+import { writeBackup } from '@/sync/backup/writeBackup';
+import type { TransferContext } from '@/sync/syncRun';
+
+import type { AppThunk } from '../types';
+import { syncStatusChanged, type BackupTask } from './syncSlice';
+import { createTransferContext } from './transferContext';
+
+export interface PickedBackup {
+  backup: VerifiedBackup;
+  deletedChildNames: string[];
+}
+
+function runBackupTask<TResult>(
+  backupTask: BackupTask,
+  operation: (context: TransferContext) => Promise<TResult>
+): AppThunk<TResult> {
+  return async (dispatch, _getState, context) => {
+    dispatch(syncStatusChanged({ backupTask, backupPercent: 0 }));
+    try {
+      return await operation(createTransferContext(dispatch, context, 'local'));
+    } finally {
+      dispatch(syncStatusChanged({ backupTask: null }));
+    }
+  };
+}
+
+export function exportBackup(): AppThunk {
+  return (dispatch, _getState, { services }) =>
+    services.backupFiles.shareFile(
+      `pipkin-backup-${toCalendarDate(services.clock.getNow())}.zip`,
+      appendBytes => dispatch(runBackupTask('export', context => writeBackup(context, appendBytes)))
+    );
+}
+
+/** Picks and verifies a file without changing anything. Returns null when the user cancels. */
+export function pickBackup(): AppThunk<PickedBackup | null> {
+  return async (dispatch, _getState, { services, database }) => {
+    const file = await services.backupFiles.pickFile();
+    if (!file) {
+      return null;
+    }
+    const backup = await dispatch(
+      runBackupTask('verify', context => verifyBackup(file, context.onProgress))
+    );
+    return { backup, deletedChildNames: await listDeletedChildNames(database, backup) };
+  };
+}
+
+/** Returns false when `backup` held nothing new. */
+export function importBackup(
+  backup: VerifiedBackup,
+  restoresDeletedChildren: boolean
+): AppThunk<boolean> {
+  return runBackupTask('import', context =>
+    mergeBackup(context, backup, { restoresDeletedChildren })
+  );
+}

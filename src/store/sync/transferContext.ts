@@ -1,0 +1,25 @@
+import type { TransferContext } from '@/sync/syncRun';
+
+import type { ChangeOrigin } from '../events';
+import { recordsApi } from '../recordsApi';
+import { publishWriteResult } from '../recordThunks';
+import type { StoreContext } from '../storeContext';
+import type { AppDispatch } from '../types';
+import { syncStatusChanged } from './syncSlice';
+
+/** `origin` is `cloud` for sync and `local` for a backup, whose records then have to be uploaded. */
+export function createTransferContext(
+  dispatch: AppDispatch,
+  { database, services }: StoreContext,
+  origin: ChangeOrigin
+): TransferContext {
+  const percentField = origin === 'cloud' ? 'syncPercent' : 'backupPercent';
+  return {
+    database,
+    services,
+    onRecordsMerged: result => dispatch(publishWriteResult(result, origin)),
+    onPhotoStored: id => dispatch(recordsApi.util.invalidateTags([{ type: 'Photo', id }])),
+    onProgress: fraction =>
+      dispatch(syncStatusChanged({ [percentField]: Math.floor(fraction * 100) })),
+  };
+}

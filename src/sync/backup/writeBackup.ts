@@ -1,0 +1,44 @@
+import { countStoredRecords, selectStoredRecordsAfter } from '@/database/recordRows';
+import type { StoredRecord } from '@/schemas/recordEnvelope';
+import type { AppendBytes } from '@/services/sync';
+
+import { encodeJson } from '../recordFiles';
+import { BATCH_SIZE, type TransferContext } from '../syncRun';
+import {
+  BACKUP_FORMAT_VERSION,
+  MANIFEST_PATH,
+  PHOTO_DIRECTORY,
+  RECORD_DIRECTORY,
+} from './backupFormat';
+import { createZipWriter } from './zipWriter';
+
+/** Writes every record and tombstone, and the photos that are on this device, as one archive. */
+export async function writeBackup(
+  context: TransferContext,
+  appendBytes: AppendBytes
+): Promise<void> {
+  const { database, services } = context;
+  const readBatch = (previousRecord?: StoredRecord): Promise<StoredRecord[]> =>
+    database.runExclusive(connection =>
+      selectStoredRecordsAfter(connection, previousRecord?.id ?? null, BATCH_SIZE)
+    );
+  const zipWriter = createZipWriter(appendBytes);
+  await zipWriter.addEntry(MANIFEST_PATH, encodeJson({ formatVersion: BACKUP_FORMAT_VERSION }));
+
+  const totalCount = await database.runExclusive(countStoredRecords);
+  let writtenCount = 0;
+  let records = await readBatch();
+  while (records.length > 0) {
+    await zipWriter.addEntry(`${RECORD_DIRECTORY}${writtenCount}.json`, encodeJson(records));
+    for (const photoName of records.flatMap(record => record.photoNames ?? [])) {
+      if ((await services.photoStorage.getPhotoUri(photoName)) !== null) {
+        const bytes = await services.photoStorage.readBytes(photoName);
+        await zipWriter.addEntry(PHOTO_DIRECTORY + photoName, bytes);
+      }
+    }
+    writtenCount += records.length;
+    context.onProgress(Math.min(writtenCount / totalCount, 1));
+    records = await readBatch(records.at(-1));
+  }
+  await zipWriter.finishArchive();
+}

@@ -1,0 +1,45 @@
+import { deferFiles, upsertIndexedFiles, type IndexedFile } from '@/database/cloudFileIndex';
+import type { WriteResult } from '@/database/recordWrites';
+import type { StoredRecord } from '@/schemas/recordEnvelope';
+
+import { mergeRecords } from './mergeRecords';
+import {
+  decodeJson,
+  getRecordFileName,
+  isIncompatibleRecord,
+  parseExternalRecord,
+} from './recordFiles';
+import { transferItems, type SyncRun } from './syncRun';
+
+interface Download {
+  file: IndexedFile;
+  record?: StoredRecord;
+}
+
+function parseDownload(file: IndexedFile, bytes: Uint8Array): Download {
+  const record = parseExternalRecord(decodeJson(bytes));
+  if (!record || getRecordFileName(record) !== file.name) {
+    return { file: { ...file, status: 'corrupt' } };
+  }
+  const status = isIncompatibleRecord(record) ? 'incompatible' : 'merged';
+  return { file: { ...file, status, changeTag: record.changeTag }, record };
+}
+
+/** Reads and merges `files`. A file that is not available stays unread until the next run. */
+export async function downloadRecords(run: SyncRun, files: IndexedFile[]): Promise<WriteResult> {
+  const downloads = await transferItems(run, files, async file => {
+    const bytes = await run.cloudStore.readFile(file);
+    return bytes && parseDownload(file, bytes);
+  });
+  const readFiles = downloads.map(download => download.file);
+  const records = downloads.flatMap(download => download.record ?? []);
+  const unreadFileIds = files
+    .map(file => file.id)
+    .filter(id => !readFiles.some(file => file.id === id));
+
+  return run.database.runTransaction(async connection => {
+    await upsertIndexedFiles(connection, readFiles);
+    await deferFiles(connection, run.runId, unreadFileIds);
+    return mergeRecords({ ...run.services, connection }, records);
+  });
+}

@@ -1,0 +1,36 @@
+import { mergeWriteResults, type WriteResult } from '@/database/recordWrites';
+
+import type { TransferContext } from './syncRun';
+
+const PUBLISH_INTERVAL_MS = 3000;
+const URGENT_RECORD_TYPES = ['allergy', 'child', 'actionPlan', 'contact', 'medicine'];
+
+export interface MergePublisher {
+  addResult(result: WriteResult): Promise<void>;
+  flushResults(): Promise<void>;
+}
+
+/** Throttles `onRecordsMerged`, so that a large restore does not refetch screens for each batch. */
+export function createMergePublisher(context: TransferContext): MergePublisher {
+  const getTime = (): number => context.services.clock.getNow().getTime();
+  const pendingResults: WriteResult[] = [];
+  let publishTime = getTime();
+
+  async function flushResults(): Promise<void> {
+    if (pendingResults.length > 0) {
+      publishTime = getTime();
+      await context.onRecordsMerged(mergeWriteResults(pendingResults.splice(0)));
+    }
+  }
+
+  return {
+    flushResults,
+    addResult: async result => {
+      pendingResults.push(result);
+      const isUrgent = result.recordTypes.some(type => URGENT_RECORD_TYPES.includes(type));
+      if (isUrgent || getTime() - publishTime >= PUBLISH_INTERVAL_MS) {
+        await flushResults();
+      }
+    },
+  };
+}
