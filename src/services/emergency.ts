@@ -1,1 +1,32 @@
-export type EmergencyServices = object;
+import type { PaperSize } from '@/domain/plans/regionDefaults';
+
+export interface Dialer {
+  /** Rejects when the call does not start: there is no dialler, or the iOS prompt was cancelled. */
+  dialNumber(dialString: string): Promise<void>;
+}
+
+/** Keeps the screen on while any `tag` holds the lock. */
+export interface WakeLock {
+  acquireLock(tag: string): Promise<void>;
+  releaseLock(tag: string): Promise<void>;
+}
+
+export interface PrintableDocument {
+  fileName: string;
+  html: string;
+  paperSize: PaperSize;
+  /** The margin that the `@page` rule in `html` sets, for a renderer that ignores the rule. */
+  marginPoints: number;
+}
+
+export interface DocumentExporter {
+  /** Prints `document` to a PDF in the cache directory and opens the share sheet. */
+  sharePdf(document: PrintableDocument): Promise<void>;
+  deleteExportedFiles(): Promise<void>;
+}
+
+export interface EmergencyServices {
+  dialer: Dialer;
+  wakeLock: WakeLock;
+  documentExporter: DocumentExporter;
+}

@@ -1,9 +1,43 @@
-import type { EmergencyServices } from '@/services/emergency';
+import type { Dialer, DocumentExporter, PrintableDocument, WakeLock } from '@/services/emergency';
 
 import type { FakeDevice } from '../fakeDevice';
+import { showSystemDialog } from './systemDialog';
 
-export type EmergencyFakes = EmergencyServices;
+export interface EmergencyFakes {
+  dialer: Dialer & { dialedNumbers: string[] };
+  wakeLock: WakeLock & { tags: Set<string> };
+  documentExporter: DocumentExporter & { documents: PrintableDocument[] };
+}
 
-export function createEmergencyFakes(_device: FakeDevice): EmergencyFakes {
-  return {};
+/** While `arePermissionsDenied` is set, the device behaves as one that has no dialler. */
+export function createEmergencyFakes(device: FakeDevice): EmergencyFakes {
+  const dialedNumbers: string[] = [];
+  const tags = new Set<string>();
+  const documents: PrintableDocument[] = [];
+
+  return {
+    dialer: {
+      dialedNumbers,
+      dialNumber: async dialString => {
+        if (device.getState().arePermissionsDenied) {
+          throw new Error('Simulated dialler failure: arePermissionsDenied=true');
+        }
+        dialedNumbers.push(dialString);
+        showSystemDialog(`A phone would now call ${dialString}`);
+      },
+    },
+    wakeLock: {
+      tags,
+      acquireLock: async tag => void tags.add(tag),
+      releaseLock: async tag => void tags.delete(tag),
+    },
+    documentExporter: {
+      documents,
+      sharePdf: async document => {
+        documents.push(document);
+        showSystemDialog(`A phone would now share “${document.fileName}”`, document.html);
+      },
+      deleteExportedFiles: async () => void documents.splice(0),
+    },
+  };
 }

@@ -1,0 +1,49 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync, type FilePrintOptions } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import type { DocumentExporter, PrintableDocument } from '@/services/emergency';
+
+const PAPER_SIZES_IN_POINTS = {
+  A4: { width: 595, height: 842 },
+  Letter: { width: 612, height: 792 },
+};
+
+function getPrintOptions({ html, paperSize, marginPoints }: PrintableDocument): FilePrintOptions {
+  const size = PAPER_SIZES_IN_POINTS[paperSize];
+  if (Platform.OS === 'android') {
+    // Without `textZoom`, the WebView applies the system font scale and the plan overflows its page.
+    return { ...size, html, textZoom: 100 };
+  }
+  // iOS takes its margins from the options. The CSS margin is reset so that it cannot add to them.
+  return {
+    ...size,
+    html: html.replace('</head>', '<style>@page { margin: 0; }</style></head>'),
+    margins: { top: marginPoints, right: marginPoints, bottom: marginPoints, left: marginPoints },
+  };
+}
+
+function getOutputDirectory(): Directory {
+  return new Directory(Paths.cache, 'exported-documents');
+}
+
+export function createDocumentExporter(): DocumentExporter {
+  return {
+    // The file outlives the call: on Android the receiving app reads it after `shareAsync` resolves.
+    sharePdf: async document => {
+      const { uri } = await printToFileAsync(getPrintOptions(document));
+      const outputDirectory = getOutputDirectory();
+      outputDirectory.create({ idempotent: true });
+      const outputFile = new File(outputDirectory, document.fileName);
+      await new File(uri).move(outputFile, { overwrite: true });
+      await shareAsync(outputFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    },
+    deleteExportedFiles: async () => {
+      const outputDirectory = getOutputDirectory();
+      if (outputDirectory.exists) {
+        outputDirectory.delete();
+      }
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
+import type { ActionPlan } from '@/schemas/actionPlan';
+import type { RecordFields } from '@/schemas/records';
+
+import { getRegionDefaults } from './regionDefaults';
+
+export type PlanFields = Required<RecordFields<'actionPlan'>>;
+
+/** Derived from `childId`, so that two devices that both edit the plan write the same record. */
+export function getPlanId(childId: string): string {
+  return `plan-${childId}`;
+}
+
+/** Returns the plan that a child has until it is first edited. It is not stored. */
+export function getDefaultPlan(regionCode: string | null): PlanFields {
+  return {
+    template: getRegionDefaults(regionCode).template,
+    severeSteps: null,
+    mildSteps: null,
+    prescriber: '',
+    reviewDate: null,
+    photoNames: [],
+  };
+}
+
+/** Applies `changes` to `plan`, which is the child's stored record or the default plan. */
+export function buildPlanChange(
+  childId: string,
+  plan: ActionPlan | PlanFields,
+  changes: Partial<PlanFields>
+): RecordChange {
+  return 'id' in plan
+    ? buildUpdate(plan, changes)
+    : buildInsert('actionPlan', { id: getPlanId(childId), childId }, { ...plan, ...changes });
+}

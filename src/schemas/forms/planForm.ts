@@ -1,0 +1,20 @@
+import { t } from 'i18next';
+import { z } from 'zod';
+
+import { actionPlanSchema, stepKeySchema } from '../actionPlan';
+import { lineSchema, notesSchema } from './fields';
+
+export const planDetailsFormSchema = actionPlanSchema
+  .pick({ template: true, reviewDate: true, photoNames: true })
+  .extend({ prescriber: lineSchema });
+
+export const planStepsFormSchema = z.object({
+  steps: z.array(
+    z.looseObject({
+      key: stepKeySchema.nullable(),
+      text: notesSchema.min(1, { error: () => t('emergency.errors.step') }),
+    })
+  ),
+});
+
+export type PlanStepsFormValues = z.infer<typeof planStepsFormSchema>;
