@@ -85,6 +85,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: DARK_BRAND_COLOR },
       },
     ],
+    './plugins/withCloudSync',
     './plugins/withDialerQuery',
     './plugins/withoutMlKitTelemetry',
   ],

@@ -4,5 +4,12 @@ import { recordsApi } from './recordsApi';
 import { remindersSlice } from './reminders/remindersSlice';
 import { scannerSlice } from './scanner/scannerSlice';
 import { settingsSlice } from './settingsSlice';
+import { syncSlice } from './sync/syncSlice';
 
-export const rootReducer = combineSlices(recordsApi, remindersSlice, scannerSlice, settingsSlice);
+export const rootReducer = combineSlices(
+  recordsApi,
+  remindersSlice,
+  scannerSlice,
+  settingsSlice,
+  syncSlice
+);

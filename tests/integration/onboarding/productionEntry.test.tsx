@@ -20,7 +20,7 @@ jest.mock('@react-native-community/netinfo', () =>
 test('the production entry reaches Home with the device adapters', async () => {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../../../index');
-  const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main')!;
+  const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main')!;
   const RootComponent = getRootComponent();
   await render(<RootComponent />);
 
