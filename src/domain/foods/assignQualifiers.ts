@@ -67,6 +67,14 @@ function getBracketedQualifiers(
   return isClaim ? getDanglingQualifiers(phrase) : NO_QUALIFIERS;
 }
 
+/** Returns the qualifier that follows the food at `foodIndex`: "avoine complète sans gluten". */
+function getPostfixQualifiers(terms: Term[], foodIndex: number): Qualifiers {
+  let index = foodIndex + 1;
+  while (hasType(terms[index], 'neutral')) index++;
+  const meaning = terms[index]?.meaning;
+  return meaning?.type === 'postfixQualifier' ? meaning : NO_QUALIFIERS;
+}
+
 /**
  * Returns true when a word of `term` is a member of `groupKey`, as in "gluten-free wheat starch".
  */
@@ -146,6 +154,8 @@ export function assignQualifiers(phrases: Phrase[], index: VocabularyIndex): Map
         );
       } else if (hasType(nextTerm, 'imitationSuffix')) {
         suffixQualifiers = { clearedKeys: [], imitatedKeys: [foodKey] };
+      } else {
+        suffixQualifiers = getPostfixQualifiers(phrase.terms, termIndex);
       }
 
       const qualifiers = filterQualifiers(

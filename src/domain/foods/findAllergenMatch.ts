@@ -26,7 +26,7 @@ function collectEvidence(analysis: TextAnalysis, allergen: Allergen): Evidence[]
   return evidence.sort((first, second) => first.span.start - second.span.start);
 }
 
-function mergeOverlappingSpans(sortedSpans: TextSpan[]): TextSpan[] {
+export function mergeOverlappingSpans(sortedSpans: TextSpan[]): TextSpan[] {
   const mergedSpans: TextSpan[] = [];
   for (const span of sortedSpans) {
     const lastSpan = mergedSpans[mergedSpans.length - 1];

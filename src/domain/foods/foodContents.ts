@@ -97,3 +97,11 @@ export function getQualifiedContents(key: FoodKey, qualifiers: Qualifiers): Food
   }
   return traversal.contents;
 }
+
+export function getDefiniteContents(contents: FoodContents): FoodContents {
+  const definiteContents = new Map<FoodKey, MatchReason>();
+  contents.forEach((reason, key) => {
+    if (reason === 'ingredient') definiteContents.set(key, reason);
+  });
+  return definiteContents;
+}

@@ -22,11 +22,9 @@ import { ENGLISH_VOCABULARY } from './vocabulary/english';
 import type { Vocabulary } from './vocabulary/vocabulary';
 import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 
-export interface MatchOptions {
-  /** The default is `recipe`. */
-  source?: TextSource;
-  /** The default is English. */
-  vocabulary?: Vocabulary;
+interface MatchOptions {
+  source: TextSource;
+  vocabulary: Vocabulary;
 }
 
 function getPossibleContents(key: FoodKey, reason: PossibleReason): FoodContents {
@@ -108,12 +106,17 @@ function findUnrecognizedSpans(phrase: Phrase): TextSpan[] {
   return spans;
 }
 
-/** Finds the foods that `text` names. A near miss is both a match and an unrecognized span. */
-export function matchFoods(text: string, options: MatchOptions = {}): TextAnalysis {
-  const { source = 'recipe', vocabulary = ENGLISH_VOCABULARY } = options;
+export function readTerms(text: string, vocabulary: Vocabulary): Term[] {
+  return findTerms(repairTokens(tokenizeText(text, vocabulary), text, vocabulary), vocabulary);
+}
+
+/** Finds the foods among `terms`, which `readTerms` returned for `text`. */
+export function matchTerms(
+  terms: Term[],
+  text: string,
+  { source, vocabulary }: MatchOptions
+): Pick<TextAnalysis, 'matches' | 'unrecognizedSpans'> {
   const index = getVocabularyIndex(vocabulary);
-  const tokens = repairTokens(tokenizeText(text, vocabulary), text, vocabulary);
-  const terms = findTerms(tokens, vocabulary);
   const phrases = splitPhrases(resolveClaims(terms, text, vocabulary));
   const qualifiersByTerm = assignQualifiers(phrases, index);
   const impliedFoods = findImpliedFoods(phrases, { text, vocabulary, qualifiersByTerm });
@@ -129,7 +132,14 @@ export function matchFoods(text: string, options: MatchOptions = {}): TextAnalys
     }
   }
 
-  const unrecognizedSpans = phrases.flatMap(findUnrecognizedSpans);
+  return { matches, unrecognizedSpans: phrases.flatMap(findUnrecognizedSpans) };
+}
+
+/** Finds the foods that English `text` names. A near miss is a match and an unrecognized span. */
+export function matchFoods(text: string): TextAnalysis {
+  const vocabulary = ENGLISH_VOCABULARY;
+  const terms = readTerms(text, vocabulary);
+  const { matches, unrecognizedSpans } = matchTerms(terms, text, { source: 'recipe', vocabulary });
   // Neutral words alone can spell a product that the catalog lacks: "1 cup Half Baked".
   if (matches.length === 0 && unrecognizedSpans.length === 0 && terms.length > 0) {
     unrecognizedSpans.push({ start: 0, end: text.length });

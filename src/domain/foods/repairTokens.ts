@@ -1,3 +1,4 @@
+import { splitCompoundWord } from './splitCompoundWord';
 import { normalizeText } from './tokenizeText';
 import type { Token } from './types';
 import type { Vocabulary } from './vocabulary/vocabulary';
@@ -46,6 +47,12 @@ function joinHyphenatedWord(tokens: Token[], text: string, vocabulary: Vocabular
   return { tokens: [{ ...first, value, end: last.end }], tokenCount: lastIndex + 1 };
 }
 
+/** Each part keeps the span of the whole word. */
+function splitCompoundToken(token: Token, vocabulary: Vocabulary): Repair | null {
+  const parts = splitCompoundWord(token.value, getVocabularyIndex(vocabulary));
+  return parts && { tokens: parts.map(value => ({ ...token, value })), tokenCount: 1 };
+}
+
 /** Restores the word boundaries of food names that pasted or photographed text has lost. */
 export function repairTokens(tokens: Token[], text: string, vocabulary: Vocabulary): Token[] {
   const { meanings } = getVocabularyIndex(vocabulary);
@@ -63,6 +70,9 @@ export function repairTokens(tokens: Token[], text: string, vocabulary: Vocabula
     }
     if (tokens[index - 1]?.type === 'number' && !meanings.has(token.value)) {
       repair ??= splitUnitPrefix(token, vocabulary);
+    }
+    if (vocabulary.hasCompoundWords && token.type === 'word' && !meanings.has(token.value)) {
+      repair ??= splitCompoundToken(token, vocabulary);
     }
     repairedTokens.push(...(repair?.tokens ?? [token]));
     nextIndex = index + (repair?.tokenCount ?? 1);

@@ -19,7 +19,7 @@ function getClaimKey(term: Term | undefined): FoodKey | null {
   return term.meaning.key === 'nuts' ? 'treeNuts' : term.meaning.key;
 }
 
-function isListSeparator(term: Term | undefined): boolean {
+export function isListSeparator(term: Term | undefined): boolean {
   return hasType(term, 'and') || hasType(term, 'or') || hasType(term, 'comma');
 }
 

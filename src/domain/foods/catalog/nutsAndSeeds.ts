@@ -19,6 +19,8 @@ export const NUTS_AND_SEEDS = {
     contains: ['treeNuts'],
     mayContain: ['peanut'],
   },
+  // French "noix", Spanish "nuez" and Italian "noce" have both meanings.
+  walnutOrOtherNut: { name: 'walnut or other nut', parent: 'nuts', contains: ['walnut'] },
   pineNut: { aliases: 'pinenut, pine kernel, pignoli, piñon', mayContain: ['treeNuts'] },
   chestnut: { aliases: 'marron, chestnut flour', mayContain: ['treeNuts'] },
   shea: { aliases: 'shea butter, shea nut, illipe, sal fat, sheanut' },

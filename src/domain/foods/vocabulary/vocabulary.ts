@@ -1,5 +1,5 @@
 import type { WordRules } from '../tokenizeText';
-import type { FoodKey } from '../types';
+import type { FoodKey, Qualifiers } from '../types';
 
 export type KeywordType =
   /** Names no food: a unit, a preparation, a utensil. */
@@ -24,11 +24,39 @@ export type KeywordType =
   /** "walnut-sized" */
   | 'comparisonSuffix'
   /** "butter substitute" */
-  | 'imitationSuffix';
+  | 'imitationSuffix'
+  | LabelKeywordType;
+
+/** Keywords of label vocabularies. `domain/labels` resolves them before foods are matched. */
+type LabelKeywordType =
+  /** "may contain nuts" */
+  | 'warningPrefix'
+  /** "nuts may be present" */
+  | 'warningSuffix'
+  /** A warning that also overrides a claim after it: "cannot guarantee free from nuts". */
+  | 'disclaimer'
+  /** "contains no nuts" */
+  | 'claimPrefix'
+  /** "suitable for", which is a claim only with a `condition`. */
+  | 'suitability'
+  /** "allergy", "intolerant to" */
+  | 'condition'
+  /** "contains" */
+  | 'declaration'
+  /** "ingredients", "except": the foods after it are outside the statement before it. */
+  | 'statementEnd'
+  /** The "de" of "farine de riz". */
+  | 'sourceConnector'
+  /** "typical values" */
+  | 'nutritionHeading'
+  /** "preservative", after which a number can be an additive code. */
+  | 'additiveClass';
 
 export type Meaning =
   | { type: 'food'; key: FoodKey }
-  | { type: 'qualifier'; clearedKeys: readonly FoodKey[]; imitatedKeys: readonly FoodKey[] }
+  | ({ type: 'qualifier' } & Qualifiers)
+  /** A qualifier that follows its food: "avoine sans gluten". */
+  | ({ type: 'postfixQualifier' } & Qualifiers)
   | { type: KeywordType | 'number' | 'unknown' };
 
 export interface VocabularyEntry {
@@ -40,6 +68,8 @@ export interface VocabularyEntry {
 export interface Vocabulary extends WordRules {
   /** Called once, on first use. When two entries have the same phrase, the first one applies. */
   getEntries: () => VocabularyEntry[];
+  /** A vocabulary with the same word rules, whose phrases apply unless `getEntries` has them. */
+  baseVocabulary?: Vocabulary;
   /** True when a food name inside a longer word is a definite match, as in "Vollmilchpulver". */
   hasCompoundWords: boolean;
   /** Stemmed words that name an allergen in a claim but are not ingredients: "dairy". */

@@ -21,16 +21,18 @@ export function getPhraseValues(phrase: string, rules: WordRules): string[] {
 }
 
 export const getVocabularyIndex = memoize((vocabulary: Vocabulary): VocabularyIndex => {
-  const meanings = new Map<string, Meaning>();
-  const prefixes = new Set<string>();
-  for (const { phrases, meaning } of vocabulary.getEntries()) {
+  const baseIndex = vocabulary.baseVocabulary && getVocabularyIndex(vocabulary.baseVocabulary);
+  const meanings = new Map(baseIndex?.meanings);
+  const prefixes = new Set(baseIndex?.prefixes);
+  // In reverse order, an entry overwrites the later entries and those of `baseIndex`.
+  for (const { phrases, meaning } of vocabulary.getEntries().reverse()) {
     for (const phrase of phrases) {
       let lookupKey = '';
       for (const value of getPhraseValues(phrase, vocabulary)) {
         if (lookupKey) prefixes.add(lookupKey);
         lookupKey = lookupKey ? `${lookupKey} ${value}` : value;
       }
-      if (!meanings.has(lookupKey)) meanings.set(lookupKey, meaning);
+      meanings.set(lookupKey, meaning);
     }
   }
   return { meanings, prefixes };

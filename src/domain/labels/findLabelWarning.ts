@@ -1,0 +1,99 @@
+import { mergeOverlappingSpans } from '@/domain/foods/findAllergenMatch';
+import { findWholeWords } from '@/domain/foods/findWholeWords';
+import { resolveAllergen } from '@/domain/foods/resolveAllergen';
+import { getMatchReason } from '@/domain/foods/screenFoods';
+import type { MatchReason, ResolvedAllergen, TextSpan } from '@/domain/foods/types';
+import type { Allergen } from '@/schemas/allergenKeys';
+import type { LabelWarning } from '@/schemas/labelResult';
+
+import { getIngredientText } from './getIngredientText';
+import type { LabelReading } from './readLabel';
+import type { TextReading } from './readLabelText';
+import type { TagReading } from './readTags';
+
+type Reason = LabelWarning['reason'];
+
+interface TextEvidence {
+  reason: Reason;
+  reading: TextReading;
+  span: TextSpan;
+  warningSpan: TextSpan | null;
+}
+
+const REASONS_BY_STRENGTH: readonly Reason[] = [
+  'ingredient',
+  'tag',
+  'statedWarning',
+  'traceTag',
+  'imitation',
+  'closeRelative',
+  'generalTerm',
+  'brandDependent',
+  'nearMiss',
+];
+
+function getLevel(reason: Reason): LabelWarning['level'] {
+  return reason === 'ingredient' || reason === 'tag' ? 'contains' : 'mayContain';
+}
+
+/** Returns false when the food only resembles the allergen, so a warning does not cover it. */
+function isDirectMatch(reason: MatchReason): boolean {
+  return reason !== 'closeRelative' && reason !== 'nearMiss';
+}
+
+function collectTextEvidence(reading: TextReading, allergen: ResolvedAllergen): TextEvidence[] {
+  const evidence: TextEvidence[] = [];
+  for (const { contents, span, warningSpan } of reading.foods) {
+    const matchReason = getMatchReason(contents, allergen);
+    // Words of another language resemble English food names by chance.
+    const isCoincidence = matchReason === 'nearMiss' && reading.status === 'unsupportedLanguage';
+    if (!matchReason || isCoincidence) continue;
+    const reason = warningSpan && isDirectMatch(matchReason) ? 'statedWarning' : matchReason;
+    evidence.push({ reason, reading, span, warningSpan });
+  }
+  for (const span of allergen.unresolvedTerms.flatMap(term => findWholeWords(reading.text, term))) {
+    const warningSpan =
+      reading.warningSpans.find(({ start, end }) => start <= span.start && span.end <= end) ?? null;
+    const reason = warningSpan ? 'statedWarning' : 'ingredient';
+    evidence.push({ reason, reading, span, warningSpan });
+  }
+  return evidence.sort((first, second) => first.span.start - second.span.start);
+}
+
+function collectTagReasons(tags: TagReading[], allergen: ResolvedAllergen): MatchReason[] {
+  return tags.flatMap(({ name, contentsList }) =>
+    allergen.unresolvedTerms.some(term => findWholeWords(name, term).length > 0)
+      ? 'ingredient'
+      : contentsList.flatMap(contents => getMatchReason(contents, allergen) ?? [])
+  );
+}
+
+/** Returns the strongest warning about `allergen`. A definite warning omits the possible spans. */
+export function findLabelWarning(reading: LabelReading, allergen: Allergen): LabelWarning | null {
+  const resolved = resolveAllergen(allergen);
+  const evidence = reading.texts.flatMap(text => collectTextEvidence(text, resolved));
+  const reasons = new Set<Reason>([
+    ...evidence.map(item => item.reason),
+    ...collectTagReasons(reading.contentTags, resolved).map(tagReason =>
+      tagReason === 'ingredient' ? 'tag' : tagReason
+    ),
+    ...collectTagReasons(reading.traceTags, resolved).map(tagReason =>
+      isDirectMatch(tagReason) ? 'traceTag' : tagReason
+    ),
+  ]);
+  const reason = REASONS_BY_STRENGTH.find(candidate => reasons.has(candidate));
+  if (!reason) return null;
+
+  const level = getLevel(reason);
+  const cause = evidence.find(item => item.reason === reason);
+  const spans = evidence
+    .filter(item => item.reading === reading.mainText && getLevel(item.reason) === level)
+    .map(item => item.span);
+  return {
+    allergen,
+    level,
+    reason,
+    cause: cause ? getIngredientText(cause.reading.text, cause.warningSpan ?? cause.span) : null,
+    spans: mergeOverlappingSpans(spans),
+  };
+}

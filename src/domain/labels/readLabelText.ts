@@ -1,0 +1,151 @@
+import type { Term } from '@/domain/foods/findTerms';
+import { matchTerms } from '@/domain/foods/matchFoods';
+import type { FoodContents, TextSpan } from '@/domain/foods/types';
+import type { KeywordType, Meaning } from '@/domain/foods/vocabulary/vocabulary';
+
+import { cleanLabelText } from './cleanLabelText';
+import { findStatements, type Statement } from './findStatements';
+import { isForeignWord, resolveLabelTerms } from './resolveLabelTerms';
+import {
+  getCoverage,
+  MIN_DECLARED_COVERAGE,
+  MIN_DETECTED_COVERAGE,
+  splitSections,
+  type Section,
+} from './splitSections';
+import { applySublist, findSublists } from './sublists';
+import { LABEL_LANGUAGES, LABEL_VOCABULARIES, type LabelLanguage } from './vocabulary';
+
+/** Longer text is read up to this length and reported as unreadable. */
+export const MAX_LABEL_LENGTH = 10_000;
+
+interface LabelFood {
+  contents: FoodContents;
+  span: TextSpan;
+  /** The "may contain" statement that names the food, or null for an ingredient. */
+  warningSpan: TextSpan | null;
+}
+
+interface SectionReading {
+  foods: LabelFood[];
+  warningSpans: TextSpan[];
+  unrecognizedSpans: TextSpan[];
+  /** False when every food is in a statement, as in a nutrition table. */
+  hasIngredients: boolean;
+}
+
+export interface TextReading extends Omit<SectionReading, 'hasIngredients'> {
+  text: string;
+  /** The languages of the ingredient lists in `text`. */
+  languages: LabelLanguage[];
+  status: 'read' | 'noIngredients' | 'unreadableText' | 'unsupportedLanguage';
+}
+
+type TypeReplacements = Partial<Record<Meaning['type'], KeywordType>>;
+
+const LABEL_KEYWORD_REPLACEMENTS: TypeReplacements = {
+  warningPrefix: 'delimiter',
+  warningSuffix: 'delimiter',
+  disclaimer: 'delimiter',
+  claimPrefix: 'delimiter',
+  suitability: 'delimiter',
+  declaration: 'delimiter',
+  statementEnd: 'delimiter',
+  nutritionHeading: 'delimiter',
+  condition: 'neutral',
+  additiveClass: 'neutral',
+  sourceConnector: 'neutral',
+};
+
+const STATEMENT_REPLACEMENTS: Record<Statement['type'], TypeReplacements> = {
+  warning: { freeSuffix: 'neutral', negation: 'neutral', qualifier: 'neutral' },
+  claim: { food: 'neutral' },
+  nutrition: { form: 'neutral' },
+  declaration: {},
+};
+
+/** Leaves only meanings that the matcher knows, and hides the foods of a claim. */
+function replaceMeaning(term: Term, statementType: Statement['type'] | undefined): Term {
+  const type =
+    LABEL_KEYWORD_REPLACEMENTS[term.meaning.type] ??
+    (statementType && STATEMENT_REPLACEMENTS[statementType][term.meaning.type]);
+  return type ? { ...term, meaning: { type } } : term;
+}
+
+function readSection({ language, terms: sectionTerms }: Section, text: string): SectionReading {
+  const vocabulary = LABEL_VOCABULARIES[language];
+  const labelTerms = resolveLabelTerms(sectionTerms, text, vocabulary);
+
+  const warningSpans: TextSpan[] = [];
+  const statementsByOffset = new Map<number, { type: Statement['type']; span: TextSpan }>();
+  for (const { type, startIndex, endIndex } of findStatements(labelTerms, text)) {
+    const start = labelTerms[startIndex]?.start ?? 0;
+    const statement = { type, span: { start, end: labelTerms[endIndex - 1]?.end ?? start } };
+    if (type === 'warning') warningSpans.push(statement.span);
+    for (const term of labelTerms.slice(startIndex, endIndex)) {
+      statementsByOffset.set(term.start, statement);
+    }
+  }
+
+  const terms = labelTerms.map(term =>
+    replaceMeaning(term, statementsByOffset.get(term.start)?.type)
+  );
+  const { matches, unrecognizedSpans } = matchTerms(terms, text, { source: 'label', vocabulary });
+  const sublists = findSublists(terms);
+  const foods = matches.map((match): LabelFood => {
+    const { span, contents } = match;
+    const statement = statementsByOffset.get(span.start);
+    if (statement?.type === 'warning') return { contents, span, warningSpan: statement.span };
+    const listedKeys = sublists.get(span.start);
+    return {
+      contents: listedKeys ? applySublist(match, listedKeys) : contents,
+      span,
+      warningSpan: null,
+    };
+  });
+  return {
+    foods,
+    warningSpans,
+    unrecognizedSpans: unrecognizedSpans.filter(span => !sublists.has(span.start)),
+    hasIngredients: matches.some(
+      match => match.certainty !== 'nearMiss' && !statementsByOffset.has(match.span.start)
+    ),
+  };
+}
+
+function isRecognized(sections: Section[], text: string, declaredLanguage: string): boolean {
+  const terms = sections.flatMap(section => section.terms);
+  const coverage = getCoverage(terms);
+  return sections.every(section => section.language === declaredLanguage)
+    ? coverage >= MIN_DECLARED_COVERAGE
+    : coverage >= MIN_DETECTED_COVERAGE && !terms.some(term => isForeignWord(term, text));
+}
+
+/** Reads an ingredient list. `languageCode` is an ISO 639-1 code, or empty when it is unknown. */
+export function readLabelText(rawText: string, languageCode: string): TextReading {
+  const declaredLanguage = languageCode.toLowerCase() || 'en';
+  const supportedLanguage = LABEL_LANGUAGES.find(language => language === declaredLanguage);
+  const defaultLanguage = supportedLanguage ?? 'en';
+  const text = cleanLabelText(
+    rawText.slice(0, MAX_LABEL_LENGTH),
+    LABEL_VOCABULARIES[defaultLanguage]
+  );
+  const sections = splitSections(text, defaultLanguage);
+  const readings = sections.map(section => readSection(section, text));
+  const languages = sections
+    .filter((_, index) => readings[index]?.hasIngredients)
+    .map(section => section.language);
+
+  let status: TextReading['status'] = languages.length > 0 ? 'read' : 'noIngredients';
+  if (rawText.length > MAX_LABEL_LENGTH || !isRecognized(sections, text, declaredLanguage)) {
+    status = supportedLanguage ? 'unreadableText' : 'unsupportedLanguage';
+  }
+  return {
+    text,
+    languages,
+    status,
+    foods: readings.flatMap(reading => reading.foods),
+    warningSpans: readings.flatMap(reading => reading.warningSpans),
+    unrecognizedSpans: readings.flatMap(reading => reading.unrecognizedSpans),
+  };
+}

@@ -1,0 +1,45 @@
+import { getDefiniteContents } from '@/domain/foods/foodContents';
+import { matchFoods } from '@/domain/foods/matchFoods';
+import type { FoodContents } from '@/domain/foods/types';
+
+import { readLabelText } from './readLabelText';
+
+export interface TagReading {
+  /** The tag without its language prefix and hyphens. */
+  name: string;
+  contentsList: FoodContents[];
+}
+
+const TAG_PATTERN = /^(?:([a-z]{2,3}):)?([^]*)$/;
+/** The server's tag for tree nuts. In text, "nuts" can also be peanuts. */
+const TREE_NUTS_TAG = 'en:nuts';
+/** Categories that the server adds to an ingredient: rice flour also has the tag `en:flour`. */
+const CATEGORY_TAGS = new Set(
+  ['flour', 'cereal-flour', 'semolina', 'bran', 'malt', 'dough', 'pasta', 'noodle', 'nut'].map(
+    name => `en:${name}`
+  )
+);
+
+function parseTag(tag: string): { language: string; name: string } {
+  const [, language = '', name = ''] = TAG_PATTERN.exec(tag) ?? [];
+  return { language, name: name.replace(/-/g, ' ') };
+}
+
+/** Reads allergen or trace tags. Contributors can enter any text, in any language. */
+export function readAllergenTags(tags: string[]): TagReading[] {
+  return [...new Set(tags)].map(tag => {
+    const { language, name } = parseTag(tag === TREE_NUTS_TAG ? 'en:tree-nuts' : tag);
+    return { name, contentsList: readLabelText(name, language).foods.map(food => food.contents) };
+  });
+}
+
+/** Reads the English ingredient tags. A group among them is a category, not a general term. */
+export function readIngredientTags(tags: string[]): TagReading[] {
+  return tags
+    .filter(tag => tag.startsWith('en:') && !CATEGORY_TAGS.has(tag))
+    .map(tag => {
+      const { name } = parseTag(tag);
+      const { matches } = matchFoods(name);
+      return { name, contentsList: matches.map(match => getDefiniteContents(match.contents)) };
+    });
+}

@@ -1,0 +1,114 @@
+import { hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
+import { isKindOf } from '@/domain/foods/foodGraph';
+import { normalizeText } from '@/domain/foods/tokenizeText';
+import type { FoodKey } from '@/domain/foods/types';
+import { ENGLISH_VOCABULARY } from '@/domain/foods/vocabulary/english';
+import type { Meaning, Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
+import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
+
+import { getFoodKey, isSentenceBoundary } from './labelTerms';
+import { FOREIGN_WORD_VOCABULARY } from './vocabulary/foreignWords';
+
+/** Foods whose default source no longer applies when another is named: "farine de riz". */
+export const SOURCE_DEPENDENT_KEYS: readonly FoodKey[] = [
+  'flour',
+  'semolina',
+  'pasta',
+  'starch',
+  'lecithin',
+  'oil',
+  'vegetableProtein',
+];
+const PLANT_GROUP_KEYS: readonly FoodKey[] = [
+  'grain',
+  'legume',
+  'seed',
+  'treeNuts',
+  'chestnut',
+  'vegetable',
+  'fruit',
+  'cocoa',
+  'palmOil',
+  'tapiocaStarch',
+  'curryPowder',
+];
+/** Shorter English names are too often other words in another language: "cod", "til". */
+const MIN_LOANWORD_LENGTH = 4;
+const CODE_SEPARATOR_PATTERN = /[,/]/;
+
+function findFoodMeaning(value: string, vocabulary: Vocabulary): Meaning | undefined {
+  const meaning = getVocabularyIndex(vocabulary).meanings.get(value);
+  return meaning?.type === 'food' ? meaning : undefined;
+}
+
+function getEnglishStem(term: Term, text: string): string {
+  const word = normalizeText(text.slice(term.start, term.end)).value;
+  return ENGLISH_VOCABULARY.stemWord(word.replace("'", ''));
+}
+
+export function isForeignWord(term: Term, text: string): boolean {
+  return (
+    hasType(term, 'unknown') &&
+    findFoodMeaning(getEnglishStem(term, text), FOREIGN_WORD_VOCABULARY) !== undefined
+  );
+}
+
+function findLoanwordMeaning(term: Term, text: string): Meaning | undefined {
+  const stem = getEnglishStem(term, text);
+  return (
+    findFoodMeaning(stem, FOREIGN_WORD_VOCABULARY) ??
+    (stem.length >= MIN_LOANWORD_LENGTH ? findFoodMeaning(stem, ENGLISH_VOCABULARY) : undefined)
+  );
+}
+
+function isPlantFood(term: Term | undefined): boolean {
+  const key = getFoodKey(term);
+  return key !== null && PLANT_GROUP_KEYS.some(groupKey => isKindOf(key, groupKey));
+}
+
+/** Returns true for the first food of "farine complète de riz" and the last one of "Reismehl". */
+function hasNamedSource(terms: Term[], index: number): boolean {
+  let previousIndex = index - 1;
+  while (terms[previousIndex]?.start === terms[index]?.start) {
+    if (isPlantFood(terms[previousIndex--])) return true;
+  }
+  let nextIndex = index + 1;
+  while (hasType(terms[nextIndex], 'neutral') || hasType(terms[nextIndex], 'sourceConnector')) {
+    nextIndex++;
+  }
+  return hasType(terms[nextIndex - 1], 'sourceConnector') && isPlantFood(terms[nextIndex]);
+}
+
+/** Reads the numbers of "preservatives (202, 223)", which are E numbers without the letter. */
+function readAdditiveCodes(term: Term, vocabulary: Vocabulary): Term[] {
+  const meanings = term.value
+    .split(CODE_SEPARATOR_PATTERN)
+    .flatMap(code => findFoodMeaning(`e ${code}`, vocabulary) ?? []);
+  return meanings.length > 0 ? meanings.map(meaning => ({ ...term, meaning })) : [term];
+}
+
+/** Resolves loanwords, additive codes and foods with a named source. */
+export function resolveLabelTerms(terms: Term[], text: string, vocabulary: Vocabulary): Term[] {
+  let isInAdditiveList = false;
+  return terms.flatMap((term, index): Term | Term[] => {
+    const { meaning } = term;
+    switch (meaning.type) {
+      case 'unknown':
+        return { ...term, meaning: findLoanwordMeaning(term, text) ?? meaning };
+      case 'number':
+        return isInAdditiveList && isPhraseBoundary(terms[index + 1])
+          ? readAdditiveCodes(term, vocabulary)
+          : term;
+      case 'food':
+        return SOURCE_DEPENDENT_KEYS.includes(meaning.key) && hasNamedSource(terms, index)
+          ? { ...term, meaning: { type: 'neutral' } }
+          : term;
+      case 'additiveClass':
+        isInAdditiveList = true;
+        return term;
+      default:
+        isInAdditiveList &&= meaning.type !== 'nutritionHeading' && !isSentenceBoundary(term);
+        return term;
+    }
+  });
+}

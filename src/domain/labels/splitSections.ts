@@ -1,0 +1,84 @@
+import type { Term } from '@/domain/foods/findTerms';
+import { readTerms } from '@/domain/foods/matchFoods';
+
+import { LABEL_LANGUAGES, LABEL_VOCABULARIES, type LabelLanguage } from './vocabulary';
+
+/** Consecutive terms in one language. Their spans refer to the whole text. */
+export interface Section {
+  language: LabelLanguage;
+  terms: Term[];
+}
+
+/** The recognized share above which a text counts as read in its declared language. */
+export const MIN_DECLARED_COVERAGE = 0.8;
+/** Higher than for a declared language, since much of a Portuguese label is also Spanish. */
+export const MIN_DETECTED_COVERAGE = 0.9;
+/** Below this share, a sentence is not taken to be in another language. */
+const MIN_SENTENCE_COVERAGE = 0.6;
+/** Any text has short words that are in some vocabulary by chance. */
+const MIN_RECOGNIZED_LENGTH = 3;
+
+const SENTENCE_START_PATTERN = /\.\s|\n\n|\s(?=ingr[eé]dient|zutaten)/gi;
+
+/** Returns the share of the letters of `terms` that are in known words, from 0 to 1. */
+export function getCoverage(terms: Term[]): number {
+  let recognizedLength = 0;
+  let unknownLength = 0;
+  for (const { meaning, value } of terms) {
+    if (meaning.type === 'unknown') {
+      unknownLength += Math.max(value.length, MIN_RECOGNIZED_LENGTH);
+    } else if (meaning.type === 'food') {
+      recognizedLength += value.length;
+    } else if (meaning.type !== 'number' && value.length >= MIN_RECOGNIZED_LENGTH) {
+      recognizedLength += value.length;
+    }
+  }
+  return unknownLength === 0 ? 1 : recognizedLength / (recognizedLength + unknownLength);
+}
+
+function readSection(text: string, language: LabelLanguage): Section {
+  return { language, terms: readTerms(text, LABEL_VOCABULARIES[language]) };
+}
+
+/** Returns `sentence` in the language that knows most of it, or null when none knows enough. */
+function detectSection(sentence: string, likelyLanguage: LabelLanguage): Section | null {
+  let bestSection: Section | null = null;
+  let bestCoverage = MIN_SENTENCE_COVERAGE;
+  for (const language of new Set([likelyLanguage, ...LABEL_LANGUAGES])) {
+    const section = readSection(sentence, language);
+    const coverage = getCoverage(section.terms);
+    if (coverage >= MIN_DETECTED_COVERAGE) return section;
+    if (coverage > bestCoverage) [bestSection, bestCoverage] = [section, coverage];
+  }
+  return bestSection;
+}
+
+/**
+ * Reads `text` in `defaultLanguage`. If too little is recognized, detects the language of each
+ * sentence, since a record can declare the wrong language and a pack can print several.
+ */
+export function splitSections(text: string, defaultLanguage: LabelLanguage): Section[] {
+  const wholeSection = readSection(text, defaultLanguage);
+  if (getCoverage(wholeSection.terms) >= MIN_DETECTED_COVERAGE) return [wholeSection];
+
+  const endOffsets = [...text.matchAll(SENTENCE_START_PATTERN)].map(
+    match => match.index + match[0].length
+  );
+  const sections: Section[] = [];
+  let offset = 0;
+  for (const endOffset of [...endOffsets, text.length]) {
+    const sentence = text.slice(offset, endOffset);
+    const lastSection = sections[sections.length - 1];
+    const section =
+      detectSection(sentence, lastSection?.language ?? defaultLanguage) ??
+      readSection(sentence, defaultLanguage);
+    for (const term of section.terms) {
+      term.start += offset;
+      term.end += offset;
+    }
+    if (lastSection?.language === section.language) lastSection.terms.push(...section.terms);
+    else sections.push(section);
+    offset = endOffset;
+  }
+  return sections;
+}

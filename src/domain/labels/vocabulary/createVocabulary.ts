@@ -1,0 +1,81 @@
+import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
+
+import {
+  createFoodEntries,
+  createKeywordEntries,
+  createNeutralEntry,
+  type FoodPhrases,
+  type KeywordPhrases,
+} from './createEntries';
+
+interface LanguageDefinition extends Pick<
+  Vocabulary,
+  'stemWord' | 'hasElision' | 'hasCompoundWords'
+> {
+  foods: FoodPhrases;
+  keywords: KeywordPhrases;
+  /** Whitespace-separated words that name no allergenic food. */
+  neutralWords: string;
+  /** The claim that follows a food to call it gluten-free. */
+  glutenFreePhrase: string;
+  getBaseForms?: Vocabulary['getBaseForms'];
+}
+
+const INTERNATIONAL_FOODS: FoodPhrases = {
+  sulphites: 'E|INS|SIN 220|221|222|223|224|225|226|227|228, SO2',
+  sulphiteCaramel: 'E150b, E150d',
+  lecithin: 'E|INS|SIN 322',
+  egg: 'E1105',
+  lactitol: 'E966',
+  cheese: `mozzarella, Emmental, Cheddar, Gouda, Edam, feta, ricotta, mascarpone, Gorgonzola, Brie,
+    Camembert, Gruyère, Roquefort, Parmesan, Parmigiano, Reggiano, pecorino, provolone, raclette`,
+  granaPadano: 'Grana Padano',
+  yogurt: 'skyr, kefir',
+  tofu: 'tofu',
+  miso: 'miso',
+  tahini: 'tahini, tahin, tahina',
+  couscous: 'couscous',
+  bulgur: 'bulgur',
+  kamut: 'kamut, khorasan',
+  seitan: 'seitan',
+  pesto: 'pesto',
+  surimi: 'surimi',
+  macadamia: 'macadamia',
+  quinoa: 'quinoa',
+  chia: 'chia',
+  kiwi: 'kiwi',
+  mango: 'mango',
+  paprika: 'paprika',
+  curryPowder: 'curry',
+  tapiocaStarch: 'tapioca',
+  guarGum: 'guar',
+  agar: 'agar',
+  agave: 'agave',
+  acerola: 'acerola',
+  sweetener: 'stevia, sorbitol, maltitol, xylitol, isomalt, sucralose',
+};
+
+const INTERNATIONAL_WORDS = `g kg mg ml cl l kj kcal min max b c d e k i ii iii bio uht ue eu aop
+  dop igp ins utz msc asc rspo fairtrade rainforest alliance mono di tri beta alpha www com org
+  lactobacillus bifidobacterium streptococcus thermophilus bulgaricus acidophilus bifidus arabica`;
+
+/** Returns the vocabulary of a language other than English. */
+export function createVocabulary(definition: LanguageDefinition): Vocabulary {
+  const { foods, keywords, neutralWords, glutenFreePhrase, ...wordRules } = definition;
+  return {
+    getBaseForms: () => [],
+    ...wordRules,
+    claimWords: [],
+    standardWords: [],
+    getEntries: () => [
+      ...createFoodEntries(foods),
+      ...createKeywordEntries(keywords),
+      {
+        phrases: [glutenFreePhrase],
+        meaning: { type: 'postfixQualifier', clearedKeys: ['gluten'], imitatedKeys: [] },
+      },
+      ...createFoodEntries(INTERNATIONAL_FOODS),
+      createNeutralEntry(`${neutralWords} ${INTERNATIONAL_WORDS}`),
+    ],
+  };
+}
