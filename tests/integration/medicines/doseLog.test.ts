@@ -1,0 +1,167 @@
+import { screen } from '@testing-library/react-native';
+
+import { RECENT_DOSE_LIMIT } from '@/hooks/medicines/useRecentDoses';
+
+import { buildInjector, buildSyrup, openMedicine, renderFamily } from './medicineSupport';
+import { buildDoseLog } from '../../../dev/fixtures/medicines';
+import { readRecords } from '../../support/renderApp';
+import {
+  fillField,
+  pickTime,
+  pressButton,
+  selectRadio,
+  toggleCheckbox,
+} from '../../support/userActions';
+
+const morning = new Date('2027-01-09T08:20');
+
+async function pressInDoseLog(buttonName: string | RegExp) {
+  await pressButton(/^Medicines/);
+  await selectRadio('Dose log');
+  await pressButton(buttonName);
+}
+
+async function openNewDose(medicineName: string) {
+  await pressInDoseLog('Log a dose');
+  await selectRadio(medicineName);
+}
+
+async function saveDose() {
+  await pressButton('Save dose');
+  await screen.findByText('Dose recorded');
+}
+
+test('prefills a dose from the chosen medicine', async () => {
+  await renderFamily([buildSyrup()]);
+  await openNewDose('Cetirizine syrup');
+
+  await saveDose();
+
+  expect(
+    await screen.findByRole('button', { name: /^Cetirizine syrup · 2.5 ml.*Today, 12:0/ })
+  ).toBeOnTheScreen();
+});
+
+test('records a drug that is not in the medicine list', async () => {
+  await renderFamily([]);
+  await pressInDoseLog('Log a dose');
+
+  await fillField('Medicine name', 'Paracetamol');
+  await fillField('Amount', '7,5 ml');
+  await saveDose();
+
+  expect(await screen.findByText('Paracetamol · 7,5 ml')).toBeOnTheScreen();
+});
+
+test('shows the time since the last recorded dose, rounded down', async () => {
+  await renderFamily([buildSyrup(), buildDoseLog('ada', morning)]);
+
+  await openNewDose('Cetirizine syrup');
+
+  expect(await screen.findByText('Today, 08:20 · 3 hours ago')).toBeOnTheScreen();
+});
+
+test('shows a later dose that was recorded under another name', async () => {
+  await renderFamily([buildSyrup(), buildDoseLog('ada', morning, { drug: 'Allergy syrup' })]);
+
+  await openNewDose('Cetirizine syrup');
+
+  expect(await screen.findByText(/Allergy syrup · 2.5 ml, 3 hours ago/)).toBeOnTheScreen();
+});
+
+test('does not show a sibling’s dose as the last one', async () => {
+  await renderFamily([buildSyrup(), buildDoseLog('theo', morning)]);
+
+  await openNewDose('Cetirizine syrup');
+
+  expect(await screen.findByText('No dose recorded')).toBeOnTheScreen();
+});
+
+test('states the searched period when older doses were not read', async () => {
+  const doses = Array.from({ length: RECENT_DOSE_LIMIT }, () =>
+    buildDoseLog('ada', new Date('2026-12-01T08:00'), { drug: 'Inhaler' })
+  );
+  await renderFamily([buildSyrup(), ...doses]);
+
+  await openMedicine(/^Cetirizine/);
+
+  expect(await screen.findByText('No dose recorded since 1 Dec 2026')).toBeOnTheScreen();
+});
+
+test('keeps the draft when the amount is negative', async () => {
+  await renderFamily([buildSyrup()]);
+  await openNewDose('Cetirizine syrup');
+
+  await fillField('Amount', '-5 ml');
+  await pressButton('Save dose');
+
+  expect(await screen.findByText('The amount must be more than zero.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('-5 ml');
+});
+
+test('rejects a time in the future', async () => {
+  await renderFamily([buildSyrup()]);
+  await openNewDose('Cetirizine syrup');
+
+  await pickTime(/^Time/, '18:00');
+  await pressButton('Save dose');
+
+  expect(await screen.findByText('This time is in the future.')).toBeOnTheScreen();
+});
+
+test('an adrenaline dose says to call emergency services', async () => {
+  await renderFamily([buildInjector()]);
+
+  await openNewDose('Auto-injector');
+
+  expect(screen.getByText('After adrenaline, call emergency services')).toBeOnTheScreen();
+});
+
+test('an adrenaline dose marks its device as used', async () => {
+  await renderFamily([buildInjector()]);
+  await openNewDose('Auto-injector');
+
+  await saveDose();
+  await selectRadio('Medicines');
+
+  expect(await screen.findByText('Used 9 Jan 2027')).toBeOnTheScreen();
+});
+
+test('an adrenaline dose leaves its device unused when the checkbox is cleared', async () => {
+  const services = await renderFamily([buildInjector()]);
+  await openNewDose('Auto-injector');
+
+  await toggleCheckbox(/^Mark this device as used/);
+  await saveDose();
+
+  expect(await readRecords(services, 'medicine')).toMatchObject([{ usedAt: null }]);
+});
+
+test('an edit keeps the references of a dose whose medicine was deleted', async () => {
+  const fields = {
+    medicineId: 'deleted',
+    reactionId: 'reaction',
+    drug: 'Junior pen',
+    isAdrenaline: true,
+  };
+  const services = await renderFamily([buildDoseLog('ada', morning, fields)]);
+  await pressInDoseLog(/^Junior pen/);
+
+  await fillField('Amount', '0.15 mg');
+  await saveDose();
+
+  expect(await readRecords(services, 'doseLog')).toMatchObject([
+    { ...fields, amount: '0.15 mg', givenAt: morning.toISOString() },
+  ]);
+});
+
+test('Undo restores a deleted dose', async () => {
+  await renderFamily([buildDoseLog('ada', morning)]);
+  await pressInDoseLog(/^Cetirizine/);
+  await pressButton('Delete dose');
+  await screen.findByText('No doses recorded');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Cetirizine syrup · 2.5 ml')).toBeOnTheScreen();
+});

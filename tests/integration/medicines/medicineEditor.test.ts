@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  addInjector,
+  buildInjector,
+  buildSyrup,
+  deleteInjector,
+  openMedicine,
+  renderFamily,
+} from './medicineSupport';
+import { readRecords } from '../../support/renderApp';
+import { fillField, pickTime, pressButton } from '../../support/userActions';
+
+const usedInjector = buildInjector({ usedAt: new Date('2027-01-02T10:00').toISOString() });
+
+async function replaceUsedInjector(expiryMonth: string) {
+  const services = await renderFamily([usedInjector]);
+  await pressButton(/needs replacing/);
+  await pressButton('Replace');
+  await fillField('Expiry month', expiryMonth);
+  await pressButton('Save replacement');
+  return services;
+}
+
+test('lists adrenaline before other kinds', async () => {
+  await renderFamily([buildSyrup(), buildInjector()]);
+
+  await pressButton(/^Medicines/);
+
+  const [firstHeading] = await screen.findAllByText(/^(Auto-injectors|Antihistamines)$/);
+  expect(firstHeading).toHaveTextContent('Auto-injectors');
+});
+
+test('does not list a sibling’s medicines', async () => {
+  await renderFamily([{ ...buildInjector(), childId: 'theo' }]);
+
+  await pressButton(/^Medicines/);
+
+  expect(await screen.findByText('No medicines yet')).toBeOnTheScreen();
+});
+
+test('stores a typed month with 30 days of warning', async () => {
+  const services = await renderFamily([]);
+
+  await addInjector('MAR 28');
+
+  await screen.findByText('Expires March 2028');
+  expect(await readRecords(services, 'medicine')).toMatchObject([
+    { expiry: '2028-03', remindDaysBefore: 30 },
+  ]);
+});
+
+test('keeps the draft when the expiry cannot be read', async () => {
+  await renderFamily([]);
+
+  await addInjector('13/28');
+
+  expect(await screen.findByText(/^Enter a month and year/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Junior pen');
+});
+
+test('adds a daily reminder time to a medicine', async () => {
+  await renderFamily([buildSyrup()]);
+  await openMedicine(/^Cetirizine/);
+
+  await pressButton('Edit medicine');
+  await pickTime('Add a time', '19:30');
+  await pressButton('Save medicine');
+
+  await screen.findByRole('heading', { name: 'Ada’s medicine' });
+  expect(await screen.findByText('19:30')).toBeOnTheScreen();
+});
+
+test('deleting a medicine returns to the list, where Undo restores it', async () => {
+  await renderFamily([buildInjector()]);
+  await deleteInjector();
+  await screen.findByText('No medicines yet');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Expires March 2028')).toBeOnTheScreen();
+});
+
+test.each(['Undo', 'Mark as not used'])('"%s" reverts "Mark as used"', async buttonName => {
+  await renderFamily([buildInjector()]);
+  await openMedicine(/^Auto-injector/);
+  await pressButton('Mark as used');
+  await screen.findByText('Used 9 Jan 2027');
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText('Expires March 2028')).toBeOnTheScreen();
+});
+
+test('a replaced device is in date until its new expiry', async () => {
+  await replaceUsedInjector('06/2028');
+
+  expect(await screen.findByText('Expires June 2028')).toBeOnTheScreen();
+});
+
+test('a replacement requires its own expiry', async () => {
+  await replaceUsedInjector('');
+
+  expect(await screen.findByText(/^Enter a month and year/)).toBeOnTheScreen();
+});
+
+test('Undo restores the replaced device', async () => {
+  const services = await replaceUsedInjector('06/2028');
+  await screen.findByText('Expires June 2028');
+
+  await pressButton('Undo');
+
+  await screen.findByText('Used 2 Jan 2027');
+  expect(await readRecords(services, 'medicine')).toMatchObject([usedInjector.fields]);
+});

@@ -1,0 +1,2 @@
+/** Defined in test files whose `@jest-environment` is `timeZoneEnvironment.js`. */
+declare function setTimeZone(timeZone: string): void;

@@ -1,0 +1,68 @@
+import {
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
+
+import { createNotificationScheduler } from '@/adapters/reminders/notificationScheduler';
+
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 'none', HIGH: 'high' },
+  SchedulableTriggerInputTypes: { DATE: 'date', DAILY: 'daily' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}));
+
+const scheduler = createNotificationScheduler();
+const target = { recordType: 'medicine', recordId: 'inhaler', childId: 'ada' } as const;
+
+function subscribeAfterLaunchTap(data: object) {
+  const listener = jest.fn();
+  (getLastNotificationResponse as jest.Mock).mockReturnValue({
+    notification: { request: { content: { data } } },
+  });
+  scheduler.subscribeToTaps(listener);
+  return listener;
+}
+
+beforeEach(() => jest.resetAllMocks());
+
+test.each([
+  ['before the first prompt', 'requestable', 'high', { status: 'denied', canAskAgain: true }],
+  ['after a final refusal', 'denied', 'high', { status: 'denied', canAskAgain: false }],
+  ['after acceptance', 'granted', 'high', { status: 'granted', granted: true }],
+  ['with the channel disabled', 'denied', 'none', { status: 'granted', granted: true }],
+])('the Android permission %s is %s', async (_state, expectedPermission, importance, response) => {
+  (setNotificationChannelAsync as jest.Mock).mockResolvedValue({ importance });
+  (getPermissionsAsync as jest.Mock).mockResolvedValue(response);
+
+  expect(await scheduler.getPermission()).toBe(expectedPermission);
+});
+
+test('a daily trigger has a numeric hour and minute', async () => {
+  const trigger = { type: 'daily', timeOfDay: '08:05' } as const;
+
+  await scheduler.scheduleNotification({ id: 'id', title: '', body: '', trigger, target });
+
+  expect(scheduleNotificationAsync).toHaveBeenCalledWith(
+    expect.objectContaining({
+      trigger: { type: 'daily', channelId: 'reminders', hour: 8, minute: 5 },
+    })
+  );
+});
+
+test('the tap that launched the app is delivered and cleared', () => {
+  expect(subscribeAfterLaunchTap(target)).toHaveBeenCalledWith(target);
+  expect(clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('a tap without a valid target is ignored', () => {
+  expect(subscribeAfterLaunchTap({ recordType: 'unknown' })).not.toHaveBeenCalled();
+});

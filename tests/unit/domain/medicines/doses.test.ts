@@ -1,0 +1,81 @@
+import { findConsumedDevice, findOverdueTime } from '@/domain/medicines/doses';
+
+import { createDailyMedicine, createDose, createMedicine } from './medicineRecords';
+
+const twiceDaily = createDailyMedicine(['08:00', '20:00']);
+const morning = new Date('2027-01-09T09:00');
+const evening = new Date('2027-01-09T21:00');
+const morningDueAt = new Date('2027-01-09T08:00').toISOString();
+const eveningDueAt = new Date('2027-01-09T20:00').toISOString();
+
+describe('findOverdueTime', () => {
+  test('returns null before the first daily time', () => {
+    expect(findOverdueTime(twiceDaily, [], new Date('2027-01-09T07:59'))).toBeNull();
+  });
+
+  test('returns only the latest elapsed time', () => {
+    expect(findOverdueTime(twiceDaily, [], evening)).toBe(eveningDueAt);
+  });
+
+  test('counts a dose given early', () => {
+    expect(findOverdueTime(twiceDaily, [createDose('2027-01-09T18:30')], evening)).toBeNull();
+  });
+
+  test('does not count a late morning dose for the evening', () => {
+    expect(findOverdueTime(twiceDaily, [createDose('2027-01-09T10:00')], evening)).toBe(
+      eveningDueAt
+    );
+  });
+
+  test('does not count a late dose of the previous day', () => {
+    expect(findOverdueTime(twiceDaily, [createDose('2027-01-08T23:30')], morning)).toBe(
+      morningDueAt
+    );
+  });
+
+  test('counts a dose just before midnight for a time just after it', () => {
+    const medicine = createDailyMedicine(['00:15']);
+
+    expect(findOverdueTime(medicine, [createDose('2027-01-08T23:55')], morning)).toBeNull();
+  });
+
+  test.each([
+    ['another pack of the drug', { medicineId: 'other-pack', drug: 'cetirizine SYRUP' }],
+    ['the medicine under its former name', { medicineId: twiceDaily.id, drug: 'Allergy syrup' }],
+  ])('counts a dose of %s', (_description, fields) => {
+    expect(
+      findOverdueTime(twiceDaily, [createDose('2027-01-09T08:05', fields)], morning)
+    ).toBeNull();
+  });
+
+  test.each([
+    ['a sibling', { childId: 'theo' }],
+    ['another drug', { drug: 'Paracetamol' }],
+  ])('ignores a dose of %s', (_description, fields) => {
+    const doses = [createDose('2027-01-09T08:05', fields)];
+
+    expect(findOverdueTime(twiceDaily, doses, morning)).toBe(morningDueAt);
+  });
+
+  test('never reports an adrenaline device', () => {
+    expect(findOverdueTime(createMedicine({ dailyTimes: ['08:00'] }), [], morning)).toBeNull();
+  });
+});
+
+describe('findConsumedDevice', () => {
+  const device = createMedicine();
+
+  test('returns the adrenaline device of a new dose', () => {
+    expect(findConsumedDevice([device], device.id, undefined)).toBe(device);
+  });
+
+  test('ignores a medicine that holds many doses', () => {
+    expect(findConsumedDevice([twiceDaily], twiceDaily.id, undefined)).toBeUndefined();
+  });
+
+  test('ignores a replaced device when its earlier dose is edited', () => {
+    const dose = createDose('2026-11-02T12:00', { medicineId: device.id });
+
+    expect(findConsumedDevice([device], device.id, dose)).toBeUndefined();
+  });
+});
