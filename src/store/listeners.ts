@@ -1,4 +1,5 @@
 import { registerCleanupListeners } from './cleanupListeners';
+import { registerEmergencyListeners } from './emergency/emergencyListeners';
 import { registerReminderListeners } from './reminders/reminderListeners';
 import { registerScanListeners } from './scanner/scanListeners';
 import { registerSyncListeners } from './sync/syncListeners';
@@ -6,6 +7,7 @@ import type { StartListening } from './types';
 
 export function registerListeners(startListening: StartListening): void {
   registerCleanupListeners(startListening);
+  registerEmergencyListeners(startListening);
   registerScanListeners(startListening);
   registerReminderListeners(startListening);
   registerSyncListeners(startListening);

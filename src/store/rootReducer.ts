@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+import { unsavedDosesSlice } from './emergency/unsavedDosesSlice';
 import { recordsApi } from './recordsApi';
 import { remindersSlice } from './reminders/remindersSlice';
 import { scannerSlice } from './scanner/scannerSlice';
@@ -11,5 +12,6 @@ export const rootReducer = combineSlices(
   remindersSlice,
   scannerSlice,
   settingsSlice,
-  syncSlice
+  syncSlice,
+  unsavedDosesSlice
 );
