@@ -1,1 +1,41 @@
-export type ScannerServices = object;
+import type { ComponentType } from 'react';
+
+import type { DecodedSymbol } from '@/domain/scans/barcode';
+import type { Product } from '@/domain/scans/scanFields';
+
+export type LookupResult =
+  { status: 'found'; product: Product } | { status: 'notFound' | 'unavailable' };
+
+export interface ProductLookup {
+  /** A timeout, a network error, a refusal and an unreadable reply are all `unavailable`. */
+  find(barcode: string): Promise<LookupResult>;
+}
+
+/** `blocked` is a denial that only the system settings can reverse. */
+export type CameraPermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked';
+
+export interface CameraPermission {
+  getStatus(): Promise<CameraPermissionStatus>;
+  requestAccess(): Promise<CameraPermissionStatus>;
+}
+
+export interface BarcodeCameraProps {
+  isTorchOn: boolean;
+  /** Called for every frame in which a symbol is visible. */
+  onDecode: (symbol: DecodedSymbol) => void;
+  onError: () => void;
+}
+
+export interface TextRecognizer {
+  /** Returns the image's lines of text, or null when the on-device recognizer cannot run. */
+  recognizeLines(imageUri: string): Promise<string[] | null>;
+}
+
+export interface ScannerServices {
+  productLookup: ProductLookup;
+  cameraPermission: CameraPermission;
+  textRecognizer: TextRecognizer;
+  haptics: { playImpact(): void };
+  /** Fills its parent. The camera runs while it is mounted. */
+  BarcodeCamera: ComponentType<BarcodeCameraProps>;
+}

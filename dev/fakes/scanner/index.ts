@@ -1,9 +1,98 @@
-import type { ScannerServices } from '@/services/scanner';
+import { createElement } from 'react';
 
+import type { Product } from '@/domain/scans/scanFields';
+import type {
+  BarcodeCameraProps,
+  CameraPermission,
+  CameraPermissionStatus,
+  ScannerServices,
+} from '@/services/scanner';
+
+import { SAMPLE_LABEL_LINES, SAMPLE_PRODUCTS } from '../../fixtures/scanProducts';
 import type { FakeDevice } from '../fakeDevice';
+import { FakeBarcodeCamera } from './FakeBarcodeCamera';
 
-export type ScannerFakes = ScannerServices;
+export interface ScannerFakes extends ScannerServices {
+  productLookup: ScannerServices['productLookup'] & {
+    products: Record<string, Product>;
+    latencyMs: number;
+    /** Simulates a timeout or a rate limit while the device is online. */
+    isUnavailable: boolean;
+    requests: { barcode: string; timeMs: number }[];
+  };
+  /** Null `lines` simulate a recognizer that is not ready. */
+  textRecognizer: ScannerServices['textRecognizer'] & { lines: string[] | null };
+  haptics: ScannerServices['haptics'] & { impactCount: number };
+  /** `props` is null while the camera is not running. */
+  camera: { props: BarcodeCameraProps | null };
+}
 
-export function createScannerFakes(_device: FakeDevice): ScannerFakes {
-  return {};
+function createFakeProductLookup(device: FakeDevice): ScannerFakes['productLookup'] {
+  const lookup: ScannerFakes['productLookup'] = {
+    products: { ...SAMPLE_PRODUCTS },
+    latencyMs: 400,
+    isUnavailable: false,
+    requests: [],
+    find: async barcode => {
+      if (!device.getState().isOnline) {
+        return { status: 'unavailable' };
+      }
+      lookup.requests.push({ barcode, timeMs: Date.now() });
+      await new Promise(resolve => setTimeout(resolve, lookup.latencyMs));
+      const product = lookup.products[barcode];
+      if (lookup.isUnavailable) {
+        return { status: 'unavailable' };
+      }
+      return product ? { status: 'found', product } : { status: 'notFound' };
+    },
+  };
+  return lookup;
+}
+
+/** As on Android, the second refusal is permanent. */
+function createFakeCameraPermission(device: FakeDevice): CameraPermission {
+  let requestCount = 0;
+
+  async function getStatus(): Promise<CameraPermissionStatus> {
+    if (requestCount === 0) {
+      return 'undetermined';
+    }
+    if (!device.getState().arePermissionsDenied) {
+      return 'granted';
+    }
+    return requestCount === 1 ? 'denied' : 'blocked';
+  }
+
+  return {
+    getStatus,
+    requestAccess: () => {
+      requestCount += 1;
+      return getStatus();
+    },
+  };
+}
+
+export function createScannerFakes(device: FakeDevice): ScannerFakes {
+  function setCameraProps(cameraProps: BarcodeCameraProps | null): void {
+    fakes.camera.props = cameraProps;
+  }
+
+  const fakes: ScannerFakes = {
+    productLookup: createFakeProductLookup(device),
+    cameraPermission: createFakeCameraPermission(device),
+    textRecognizer: {
+      lines: SAMPLE_LABEL_LINES,
+      recognizeLines: async () => fakes.textRecognizer.lines,
+    },
+    haptics: {
+      impactCount: 0,
+      playImpact: () => {
+        fakes.haptics.impactCount += 1;
+      },
+    },
+    camera: { props: null },
+    BarcodeCamera: cameraProps =>
+      createElement(FakeBarcodeCamera, { cameraProps, onPropsChange: setCameraProps }),
+  };
+  return fakes;
 }

@@ -1,3 +1,9 @@
+import type { Recognition } from '@/hooks/scanner/useLabelPhoto';
+
 export type ScannerRoutes = {
   Scanner: { childId: string };
+  BarcodeEntry: { childId: string };
+  PackLabel: { childId: string; scanId?: string; recognition?: Recognition };
+  ScanResult: { childId: string; scanId: string };
+  ScanHistory: { childId: string };
 };

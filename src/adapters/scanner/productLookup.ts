@@ -1,0 +1,50 @@
+import { create as createHttpClient } from 'axios';
+
+import { expandUpcE } from '@/domain/scans/barcode';
+import type { LookupResult, ProductLookup } from '@/services/scanner';
+
+import { parseProductReply, PRODUCT_FIELDS } from './productReply';
+
+const DEFAULT_TIMEOUT_MS = 10_000;
+
+interface ProductLookupOptions {
+  baseUrl: string;
+  appVersion: string;
+  contactEmail: string;
+  timeoutMs?: number;
+}
+
+export function createProductLookup({
+  baseUrl,
+  appVersion,
+  contactEmail,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+}: ProductLookupOptions): ProductLookup {
+  const httpClient = createHttpClient({
+    baseURL: baseUrl,
+    timeout: timeoutMs,
+    headers: { 'User-Agent': `Pipkin/${appVersion} (${contactEmail})` },
+    // React Native sends stored cookies by default, which would link a family's lookups.
+    withCredentials: false,
+    validateStatus: null,
+  });
+
+  function fetchProduct(barcode: string): Promise<LookupResult> {
+    const sourceUrl = httpClient.getUri({ url: `/product/${barcode}` });
+    return httpClient
+      .get<unknown>(`/api/v3.6/product/${barcode}.json?fields=${PRODUCT_FIELDS.join()}`)
+      .then(
+        response => parseProductReply(response.status, response.data, sourceUrl),
+        () => ({ status: 'unavailable' })
+      );
+  }
+
+  return {
+    find: async barcode => {
+      const result = await fetchProduct(barcode);
+      // The server does not expand UPC-E, and a product can be stored under either form.
+      const upcA = expandUpcE(barcode);
+      return result.status === 'notFound' && upcA !== null ? fetchProduct(upcA) : result;
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Caption } from '@/components/atomic/AppText';
+import { Column } from '@/components/atomic/Layout';
+import type { ChildProfile } from '@/domain/children/childProfile';
+import { checkScan, readScan } from '@/domain/scans/checkScan';
+import { areSummariesEqual, summarizeResult } from '@/domain/scans/scanSummary';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { Scan } from '@/schemas/scan';
+import { joinDetails } from '@/translations/formatters';
+import { formatProductName, formatScanSummary } from '@/translations/scannerText';
+
+import { IngredientsSection } from './IngredientsSection';
+import { LookupNotice } from './LookupNotice';
+import { OtherAllergensSection } from './OtherAllergensSection';
+import { ProductHeader } from './ProductHeader';
+import { SiblingSection } from './SiblingSection';
+import { SourceCredit } from './SourceCredit';
+import { VerdictCards } from './VerdictCards';
+
+interface CheckedScanViewProps {
+  scan: Scan;
+  profile: ChildProfile;
+}
+
+/** The body of a result: the scan's stored labels, checked against the current allergies. */
+export function CheckedScanView({ scan, profile }: CheckedScanViewProps): ReactNode {
+  const { t } = useTranslation();
+  const reading = readScan(scan);
+  const result = checkScan(reading, profile);
+  const summary = summarizeResult(result);
+  useAnnouncement(
+    joinDetails(profile.child.name, formatScanSummary(summary), formatProductName(scan))
+  );
+
+  return (
+    <>
+      <ProductHeader scan={scan} />
+      <Column>
+        <VerdictCards result={result} profile={profile} />
+        <LookupNotice scan={scan} />
+        {!areSummariesEqual(summary, scan.savedResult) && (
+          <StatusCard
+            tone='info'
+            icon='update'
+            title={t('scanner.result.changed')}
+            description={t('scanner.result.savedResult', {
+              result: formatScanSummary(scan.savedResult),
+            })}
+          />
+        )}
+        <Caption>{t('scanner.result.advice')}</Caption>
+      </Column>
+      <OtherAllergensSection result={result} />
+      <SiblingSection reading={reading} childId={scan.childId} />
+      {result.labels.map(label => (
+        <IngredientsSection key={label.source} label={label} />
+      ))}
+      {scan.listing && <SourceCredit listing={scan.listing} />}
+    </>
+  );
+}

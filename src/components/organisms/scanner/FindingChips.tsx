@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WrapRow } from '@/components/atomic/Layout';
+import { StatusChip } from '@/components/atomic/StatusChip';
+import type { ScanResult } from '@/domain/scans/checkScan';
+import { summarizeResult } from '@/domain/scans/scanSummary';
+import { formatFindings } from '@/translations/scannerText';
+
+import { VERDICT_STYLES } from './verdictStyles';
+
+interface FindingChipsProps {
+  result: ScanResult;
+  /** Further chips for the same row. */
+  children?: ReactNode;
+}
+
+export function FindingChips({ result, children }: FindingChipsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <WrapRow gap='xs'>
+      {formatFindings(summarizeResult(result)).map(({ verdict, text }) => (
+        <StatusChip key={verdict} {...VERDICT_STYLES[verdict]} label={text} />
+      ))}
+      {result.insufficientLabel && result.verdict !== 'insufficientData' && (
+        <StatusChip
+          {...VERDICT_STYLES.insufficientData}
+          label={t('scanner.verdicts.insufficientData')}
+        />
+      )}
+      {children}
+    </WrapRow>
+  );
+}

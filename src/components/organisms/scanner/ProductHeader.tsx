@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Caption, Heading } from '@/components/atomic/AppText';
+import { IconBadge } from '@/components/atomic/IconBadge';
+import { Row } from '@/components/atomic/Layout';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useNow } from '@/hooks/useNow';
+import type { Scan } from '@/schemas/scan';
+import { layout } from '@/styles/layout';
+import { joinDetails } from '@/translations/formatters';
+import { formatProductName } from '@/translations/scannerText';
+
+export function ProductHeader({ scan }: { scan: Scan }): ReactNode {
+  const { t } = useTranslation();
+  const time = useDateFormatter().formatRelativeTime(scan.scannedAt, useNow());
+  return (
+    <Row gap='md'>
+      <IconBadge icon='package-variant-closed' tone='neutral' size={56} />
+      <View style={layout.fill}>
+        {/* The limits keep the warnings below on the first screen. */}
+        <Heading variant='headlineSmall' numberOfLines={3} maxFontSizeMultiplier={1.4}>
+          {formatProductName(scan)}
+        </Heading>
+        <Caption>{joinDetails(scan.brand, t('scanner.result.scanned', { time }))}</Caption>
+      </View>
+    </Row>
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { IconAction } from '@/components/atomic/IconAction';
+import { ButtonRow } from '@/components/atomic/Layout';
+import { CheckedScanView } from '@/components/organisms/scanner/CheckedScanView';
+import { UncheckedScanState } from '@/components/organisms/scanner/UncheckedScanState';
+import { QueryScreen } from '@/components/templates/QueryScreen';
+import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { useLabelPhoto, type Recognition } from '@/hooks/scanner/useLabelPhoto';
+import { useScanAlertDismissal } from '@/hooks/scanner/useScanAlertDismissal';
+import { useChildProfile } from '@/hooks/useFamily';
+import { useRecord } from '@/hooks/useRecords';
+import type { Scan } from '@/schemas/scan';
+import type { ScreenProps } from '@/screens/routes';
+
+interface LoadedScanResultProps extends Pick<ScreenProps<'ScanResult'>, 'navigation'> {
+  scan: Scan;
+}
+
+function LoadedScanResult({ scan, navigation }: LoadedScanResultProps): ReactNode {
+  const { t } = useTranslation();
+  const { id: scanId, childId } = scan;
+  const profile = useChildProfile(childId);
+  const hasLabel = scan.listing !== null || scan.packLabel !== null;
+  useScanAlertDismissal(scanId);
+
+  function openPackLabel(recognition?: Recognition): void {
+    navigation.navigate('PackLabel', { childId, scanId, recognition });
+  }
+  const photoAction = useLabelPhoto(openPackLabel);
+
+  const checkedFooter = (
+    <ButtonRow>
+      <ActionButton
+        variant='outlined'
+        label={t(scan.status === 'manual' ? 'scanner.result.editPack' : 'scanner.checkPack')}
+        onPress={openPackLabel}
+      />
+      <ActionButton
+        icon='barcode-scan'
+        label={t('scanner.result.scanAnother')}
+        onPress={() => navigation.popTo('Scanner', { childId })}
+      />
+    </ButtonRow>
+  );
+  const uncheckedFooter = (
+    <>
+      <ActionButton
+        icon='camera-outline'
+        label={t('scanner.photographIngredients')}
+        isPending={photoAction.isPending}
+        onPress={() => photoAction.run('camera')}
+      />
+      <ActionButton
+        variant='outlined'
+        label={t('scanner.typeIngredients')}
+        onPress={openPackLabel}
+      />
+    </>
+  );
+
+  return (
+    <ScreenTemplate
+      title={t('scanner.result.title')}
+      actions={
+        <IconAction
+          icon='history'
+          label={t('scanner.history.title')}
+          onPress={() => navigation.popTo('ScanHistory', { childId })}
+        />
+      }
+      footer={hasLabel ? checkedFooter : uncheckedFooter}
+    >
+      {hasLabel ? (
+        <CheckedScanView scan={scan} profile={profile} />
+      ) : (
+        <UncheckedScanState scan={scan} childName={profile.child.name} />
+      )}
+    </ScreenTemplate>
+  );
+}
+
+export function ScanResultScreen({ navigation, route }: ScreenProps<'ScanResult'>): ReactNode {
+  const { t } = useTranslation();
+  const result = useRecord('scan', route.params.scanId);
+  return (
+    <QueryScreen title={t('scanner.result.title')} result={result}>
+      {scan => <LoadedScanResult key={scan.id} scan={scan} navigation={navigation} />}
+    </QueryScreen>
+  );
+}
