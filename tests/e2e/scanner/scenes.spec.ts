@@ -1,0 +1,185 @@
+import { openScanner } from './scannerActions';
+import type { FakeDeviceState } from '../../../dev/fakes/fakeDevice';
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
+import { buildScan } from '../../../dev/fixtures/scans';
+import type { AppDriver } from '../support/appDriver';
+import { defineScenes } from '../support/scenes';
+
+async function openHistory(app: AppDriver, storageMode: FakeDeviceState['storageMode'] = 'normal') {
+  await app.setDeviceState({ storageMode });
+  await app.pressButton(/^Scan history/);
+}
+
+async function openSavedScan(app: AppDriver, name: RegExp) {
+  await openHistory(app);
+  await app.pressButton(name);
+}
+
+defineScenes('scanner', [
+  {
+    name: 'camera-permission',
+    navigate: app => app.pressButton(/^Scan a label/),
+    expectedText: 'Scan barcodes with your camera',
+    isFilled: true,
+  },
+  {
+    name: 'camera-denied',
+    deviceState: { arePermissionsDenied: true },
+    navigate: openScanner,
+    expectedText: 'The camera isn’t allowed',
+  },
+  {
+    name: 'camera-blocked',
+    deviceState: { arePermissionsDenied: true },
+    navigate: app => openScanner(app, 'Allow the camera'),
+    expectedText: 'Open Settings',
+  },
+  {
+    name: 'camera-failed',
+    navigate: async app => {
+      await openScanner(app, 'Turn the torch on');
+      await app.page.evaluate(() => pipkinPreview.services.camera.props?.onError());
+    },
+    expectedText: 'The camera didn’t start',
+  },
+  {
+    name: 'camera',
+    navigate: openScanner,
+    expectedText: 'Line up the barcode in the frame',
+    isFilled: true,
+  },
+  {
+    name: 'barcode-invalid',
+    navigate: async app => {
+      await openScanner(app, 'Type the barcode');
+      await app.fillField('Barcode number', '2000000001013');
+      await app.pressButton('Check this product');
+    },
+    expectedText: /^One of these digits/,
+  },
+  {
+    name: 'result-contains',
+    dataSet: 'childrenOnly',
+    navigate: app => openScanner(app, 'Oat bars'),
+    expectedText: 'Contains egg',
+    isFilled: true,
+  },
+  {
+    name: 'result-french',
+    dataSet: 'childrenOnly',
+    navigate: app => openScanner(app, 'Galettes'),
+    expectedText: 'Contains milk',
+  },
+  {
+    name: 'result-no-match',
+    navigate: app => openSavedScan(app, /^Sesame rice cakes/),
+    expectedText: 'None of Ada’s allergens are listed',
+  },
+  {
+    name: 'result-insufficient',
+    navigate: app => openSavedScan(app, /^Fruit chews/),
+    expectedText: /^There’s no ingredient list/,
+  },
+  {
+    name: 'result-no-allergies',
+    dataSet: { changes: [buildChild('Ada')] },
+    navigate: app => openScanner(app, 'Oat bars'),
+    expectedText: /^There is nothing to check/,
+  },
+  {
+    name: 'result-changed',
+    navigate: app => openSavedScan(app, /^Sea salt crisps/),
+    expectedText: 'This result has changed',
+  },
+  {
+    name: 'result-earlier-data',
+    deviceState: { isOnline: false },
+    navigate: app => openScanner(app, 'Rice cakes'),
+    expectedText: /^Includes details saved/,
+  },
+  {
+    name: 'result-long-text',
+    dataSet: 'largeFamily',
+    navigate: app => openSavedScan(app, /^Party biscuits/),
+    expectedText: 'Rest of the family',
+    isFilled: true,
+  },
+  {
+    name: 'lookup-loading',
+    dataSet: 'childrenOnly',
+    navigate: async app => {
+      await app.page.evaluate(() => (pipkinPreview.services.productLookup.latencyMs = 600_000));
+      await openScanner(app, 'Crisps');
+    },
+    expectedText: 'Looking this up for Ada…',
+  },
+  {
+    name: 'lookup-offline',
+    dataSet: 'childrenOnly',
+    deviceState: { isOnline: false },
+    navigate: app => openScanner(app, 'Crisps'),
+    expectedText: 'Not checked yet',
+  },
+  {
+    name: 'lookup-not-found',
+    navigate: app => openScanner(app, 'Unknown'),
+    expectedText: 'Product not found',
+    isFilled: true,
+  },
+  {
+    name: 'pack-empty',
+    navigate: app => openScanner(app, 'Check the pack'),
+    expectedText: 'Language on the pack',
+  },
+  {
+    name: 'pack-photographed',
+    navigate: app => openScanner(app, 'Unknown', 'Photograph the ingredients'),
+    expectedText: 'Compare this with the pack',
+    isFilled: true,
+  },
+  {
+    name: 'pack-recognizer-not-ready',
+    navigate: async app => {
+      await app.page.evaluate(() => (pipkinPreview.services.textRecognizer.lines = null));
+      await openScanner(app, 'Check the pack', 'Take a photo');
+    },
+    expectedText: 'This phone can’t read photos yet',
+  },
+  {
+    name: 'home-banner',
+    dataSet: {
+      changes: [
+        buildChild('Ada'),
+        buildAllergy('ada', 'egg'),
+        buildScan('ada', { barcode: SAMPLE_BARCODES.containsEgg, status: 'pending' }),
+      ],
+    },
+    expectedText: 'Oat and honey bars, scanned earlier for Ada',
+  },
+  { name: 'history', navigate: openHistory, expectedText: 'Oat and honey bars', isFilled: true },
+  {
+    name: 'history-empty',
+    dataSet: 'childrenOnly',
+    navigate: openHistory,
+    expectedText: /^Every label you check/,
+  },
+  {
+    name: 'history-no-results',
+    navigate: async app => {
+      await openHistory(app);
+      await app.page.getByRole('searchbox').fill('lasagne');
+    },
+    expectedText: 'No scans match',
+  },
+  {
+    name: 'history-loading',
+    navigate: app => openHistory(app, 'stalled'),
+    expectedText: 'Loading…',
+  },
+  {
+    name: 'history-error',
+    navigate: app => openHistory(app, 'failingReads'),
+    expectedText: 'This didn’t load',
+  },
+]);

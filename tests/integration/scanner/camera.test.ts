@@ -1,0 +1,134 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { decodeBarcodes, openScanner } from './scannerActions';
+import { SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
+import { advanceTime, readRecords, setDeviceState } from '../../support/renderApp';
+import { fillField, pressButton } from '../../support/userActions';
+
+const BARCODE = SAMPLE_BARCODES.tracesOfMilk;
+
+describe('reading a barcode', () => {
+  test('many frames of one pack give one scan and one haptic', async () => {
+    const services = await openScanner();
+
+    await decodeBarcodes(services, BARCODE, BARCODE, SAMPLE_BARCODES.noMatch, BARCODE);
+    await screen.findByText('May contain milk');
+
+    expect(await readRecords(services, 'scan')).toHaveLength(1);
+    expect(services.haptics.impactCount).toBe(1);
+  });
+
+  test('a pack that is still in view after "Scan another" is not scanned again', async () => {
+    const services = await openScanner();
+    await decodeBarcodes(services, BARCODE);
+    await advanceTime(20_000);
+
+    await pressButton('Scan another');
+    await decodeBarcodes(services, BARCODE);
+
+    expect(await screen.findByText(/^Just scanned/)).toBeOnTheScreen();
+    expect(await readRecords(services, 'scan')).toHaveLength(1);
+  });
+
+  test('a pack that has left the view can be scanned again', async () => {
+    const services = await openScanner();
+    await decodeBarcodes(services, BARCODE);
+    await pressButton('Scan another');
+
+    await advanceTime(3000);
+    await decodeBarcodes(services, BARCODE);
+    await screen.findByText('May contain milk');
+
+    expect(await readRecords(services, 'scan')).toHaveLength(2);
+  });
+
+  test('a scan that cannot be saved is reported', async () => {
+    const services = await openScanner();
+    await setDeviceState(services, { storageMode: 'failingWrites' });
+
+    await decodeBarcodes(services, BARCODE);
+
+    expect(await screen.findByText(/^That scan couldn’t be saved/)).toBeOnTheScreen();
+  });
+});
+
+describe('the camera', () => {
+  test('turns its torch on', async () => {
+    const services = await openScanner();
+
+    await pressButton('Turn the torch on');
+
+    expect(services.camera.props?.isTorchOn).toBe(true);
+  });
+
+  test('stops behind another screen', async () => {
+    const services = await openScanner();
+
+    await pressButton('Crisps');
+    await screen.findByText('May contain milk');
+
+    expect(services.camera.props).toBeNull();
+  });
+
+  test('runs only in the foreground', async () => {
+    const services = await openScanner();
+
+    await setDeviceState(services, { isInForeground: false });
+    expect(services.camera.props).toBeNull();
+
+    await setDeviceState(services, { isInForeground: true });
+    expect(services.camera.props).not.toBeNull();
+  });
+
+  test('can be restarted after a failure', async () => {
+    const services = await openScanner();
+    await act(async () => services.camera.props!.onError());
+    expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
+
+    await pressButton('Try again');
+
+    expect(services.camera.props).not.toBeNull();
+  });
+});
+
+describe('without camera permission', () => {
+  test('a typed barcode gives a result', async () => {
+    await openScanner([], { arePermissionsDenied: true });
+    await screen.findByText('The camera isn’t allowed');
+
+    await pressButton('Type the barcode');
+    await fillField('Barcode number', '2 000000 001029');
+    await pressButton('Check this product');
+
+    expect(await screen.findByText('May contain milk')).toBeOnTheScreen();
+  });
+
+  test('a wrong check digit is explained and not looked up', async () => {
+    const services = await openScanner([], { arePermissionsDenied: true });
+
+    await pressButton('Type the barcode');
+    await fillField('Barcode number', '2000000001028');
+    await pressButton('Check this product');
+
+    expect(await screen.findByText(/^One of these digits isn’t right/)).toBeOnTheScreen();
+    expect(services.productLookup.requests).toEqual([]);
+  });
+
+  test('a permanent denial leads to the system settings', async () => {
+    const services = await openScanner([], { arePermissionsDenied: true });
+
+    await pressButton('Allow the camera');
+    await pressButton('Open Settings');
+
+    expect(services.systemUi.openedUrls).toEqual(['app-settings:']);
+  });
+
+  test('the camera starts on return from granting it in the system settings', async () => {
+    const services = await openScanner([], { arePermissionsDenied: true });
+
+    await setDeviceState(services, { isInForeground: false, arePermissionsDenied: false });
+    await setDeviceState(services, { isInForeground: true });
+
+    expect(await screen.findByText('Line up the barcode in the frame')).toBeOnTheScreen();
+  });
+});

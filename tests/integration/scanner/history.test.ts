@@ -1,0 +1,102 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import type { RecordChange } from '@/domain/records/recordChanges';
+
+import { renderHome } from './scannerActions';
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
+import { buildScan } from '../../../dev/fixtures/scans';
+import { fillField, pressButton, selectRadio } from '../../support/userActions';
+
+const PRODUCT_NAME_PATTERN = /^(Sea salt crisps|Sesame rice cakes|Galettes au beurre)$/;
+
+async function openHistoryOffline(changes: RecordChange[] = []) {
+  await renderHome(
+    [
+      buildChild('Theo'),
+      buildScan('ada', { scannedAt: new Date(2025, 0, 3) }),
+      buildScan('ada', { barcode: SAMPLE_BARCODES.noMatch, scannedAt: new Date(2025, 0, 1) }),
+      buildScan('theo', { barcode: SAMPLE_BARCODES.french, scannedAt: new Date(2025, 0, 2) }),
+      ...changes,
+    ],
+    { isOnline: false }
+  );
+  await pressButton(/^Scan history/);
+}
+
+function expectProductNames(expectedNames: string[]) {
+  return waitFor(() => {
+    const names = screen.queryAllByText(PRODUCT_NAME_PATTERN).map(({ children }) => children[0]);
+    expect(names).toEqual(expectedNames);
+  });
+}
+
+test('lists the child’s scans, newest first', async () => {
+  await openHistoryOffline();
+
+  await expectProductNames(['Sea salt crisps', 'Sesame rice cakes']);
+});
+
+test.each([
+  ['Theo', ['Galettes au beurre']],
+  ['Everyone', ['Sea salt crisps', 'Galettes au beurre', 'Sesame rice cakes']],
+])('filters by %s', async (filterName, expectedNames) => {
+  await openHistoryOffline();
+
+  await selectRadio(filterName);
+
+  await expectProductNames(expectedNames);
+});
+
+test.each(['CAKES rice ', SAMPLE_BARCODES.noMatch])('searches for %j', async searchText => {
+  await openHistoryOffline();
+
+  await fillField('Search products', searchText);
+
+  await expectProductNames(['Sesame rice cakes']);
+});
+
+test('deletes a scan with Undo', async () => {
+  await openHistoryOffline();
+
+  await pressButton('Delete scan of Sea salt crisps');
+  await expectProductNames(['Sesame rice cakes']);
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Sea salt crisps')).toBeOnTheScreen();
+});
+
+test('reopens a stored result offline', async () => {
+  await openHistoryOffline();
+
+  await pressButton(/^Sea salt crisps/);
+
+  expect(await screen.findByText('Potatoes, sunflower oil, sea salt.')).toBeOnTheScreen();
+  expect(screen.getByText('May contain milk')).toBeOnTheScreen();
+  expect(screen.queryByText('This result has changed')).not.toBeOnTheScreen();
+});
+
+describe('after an allergy is added', () => {
+  test('marks only the rows whose result changed', async () => {
+    await openHistoryOffline([buildAllergy('ada', 'sesame')]);
+
+    expect(await screen.findByRole('button', { name: /Changed since saved/ })).toHaveTextContent(
+      /^Sesame rice cakes.*Contains sesame/
+    );
+  });
+
+  test('shows today’s result and states the saved one', async () => {
+    await openHistoryOffline([buildAllergy('ada', 'sesame')]);
+
+    await pressButton(/^Sesame rice cakes/);
+
+    expect(await screen.findByText(/The saved result was “None listed”/)).toBeOnTheScreen();
+    expect(screen.getByText('Contains sesame')).toBeOnTheScreen();
+  });
+});
+
+test('the Home tile counts the scans that are waiting', async () => {
+  await renderHome([buildScan('ada', { status: 'pending' })], { isOnline: false });
+
+  expect(await screen.findByText('1 waiting')).toBeOnTheScreen();
+});

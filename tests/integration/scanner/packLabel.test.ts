@@ -1,0 +1,181 @@
+import { screen } from '@testing-library/react-native';
+
+import { upsertStoredRecord } from '@/database/recordRows';
+import { MAX_LABEL_LENGTH } from '@/domain/labels/checkLabel';
+
+import { openScanner, submitIngredients } from './scannerActions';
+import { SAMPLE_LABEL_LINES } from '../../../dev/fixtures/scanProducts';
+import { advanceTime, readRecords, setDeviceState } from '../../support/renderApp';
+import { fillField, pressButton, selectRadio } from '../../support/userActions';
+
+const PLAIN_INGREDIENTS = 'Potatoes, rapeseed oil, salt';
+const TYPED_SCAN = { status: 'manual', packLabel: { ingredientsText: PLAIN_INGREDIENTS } };
+
+async function openPackLabelForm() {
+  const services = await openScanner([], { isOnline: false });
+  await pressButton('Check the pack');
+  return services;
+}
+
+describe('typed ingredients', () => {
+  test('are checked offline and saved as a manual scan without a barcode', async () => {
+    const services = await openPackLabelForm();
+
+    await submitIngredients('sugar, WHEY powder');
+
+    expect(screen.getByText('Contains milk')).toBeOnTheScreen();
+    expect(await readRecords(services, 'scan')).toMatchObject([
+      { status: 'manual', barcode: null },
+    ]);
+  });
+
+  test('are read in the chosen language', async () => {
+    await openPackLabelForm();
+
+    await selectRadio('German');
+    await submitIngredients('Zucker, Magermilchpulver, Salz');
+
+    expect(screen.getByText('Contains milk')).toBeOnTheScreen();
+  });
+
+  test('can be corrected without adding a history entry', async () => {
+    const services = await openPackLabelForm();
+    await submitIngredients('Potatoes');
+
+    await pressButton('Edit ingredients');
+    expect(await screen.findByLabelText('Ingredients')).toHaveDisplayValue('Potatoes');
+    await submitIngredients(PLAIN_INGREDIENTS);
+
+    expect(await readRecords(services, 'scan')).toMatchObject([TYPED_SCAN]);
+  });
+
+  test.each([
+    ['blank', ' \n', /^Type the ingredients, or take a photo/],
+    ['too long', 'a'.repeat(MAX_LABEL_LENGTH + 1), /^Please keep this to/],
+  ])('are refused when %s', async (_description, text, expectedMessage) => {
+    await openPackLabelForm();
+
+    await fillField('Ingredients', text);
+    await pressButton('Check the ingredients');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('do not erase a warning from the product database', async () => {
+    await openScanner();
+    await pressButton('Crisps');
+    await screen.findByText('May contain milk');
+
+    await pressButton('Check the pack');
+    await submitIngredients(PLAIN_INGREDIENTS);
+
+    expect(screen.getByText('May contain milk')).toBeOnTheScreen();
+    expect(screen.getByText(/in the product database$/)).toBeOnTheScreen();
+  });
+});
+
+describe('ingredients typed for a pending scan', () => {
+  test('are kept when a retry adds the database’s warning', async () => {
+    const services = await openScanner([], { isOnline: false });
+    await pressButton('Crisps');
+    await pressButton('Type the ingredients');
+    await submitIngredients(PLAIN_INGREDIENTS);
+
+    await setDeviceState(services, { isOnline: true });
+
+    expect(await screen.findByText('May contain milk')).toBeOnTheScreen();
+    expect(await readRecords(services, 'scan')).toMatchObject([TYPED_SCAN]);
+  });
+
+  test('are kept when the lookup was in flight', async () => {
+    const services = await openScanner();
+    services.productLookup.latencyMs = 60_000;
+    await pressButton('Crisps');
+    await pressButton('Type the ingredients');
+    await submitIngredients(PLAIN_INGREDIENTS);
+
+    await advanceTime(60_000);
+
+    expect(await readRecords(services, 'scan')).toMatchObject([
+      { ...TYPED_SCAN, traces: ['milk'] },
+    ]);
+  });
+
+  test('are kept when another device’s later version of the pending scan arrives', async () => {
+    const services = await openScanner([], { isOnline: false });
+    await pressButton('Crisps');
+    await pressButton('Type the ingredients');
+    const [pendingScan] = await readRecords(services, 'scan');
+    await submitIngredients(PLAIN_INGREDIENTS);
+
+    await upsertStoredRecord(await services.openSqlConnection(), {
+      ...pendingScan!,
+      status: 'unresolved',
+      lookupStatus: 'unresolved',
+    });
+
+    const scans = await readRecords(services, 'scan');
+    expect(scans.find(scan => scan.status === 'manual')).toMatchObject(TYPED_SCAN);
+  });
+});
+
+describe('a photographed label', () => {
+  test('is shown for correction before it is checked', async () => {
+    await openScanner();
+    await pressButton('Unknown');
+
+    await pressButton('Photograph the ingredients');
+    expect(await screen.findByLabelText('Ingredients')).toHaveDisplayValue(
+      SAMPLE_LABEL_LINES.join(' ')
+    );
+    await pressButton('Check the ingredients');
+
+    expect(await screen.findByText('Contains milk')).toBeOnTheScreen();
+  });
+
+  test('is not discarded without a question', async () => {
+    await openScanner();
+    await pressButton('Unknown');
+    await pressButton('Photograph the ingredients');
+    await screen.findByText('Compare this with the pack');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('is appended to the typed text', async () => {
+    const services = await openPackLabelForm();
+    services.textRecognizer.lines = ['May', 'contain milk.'];
+    await fillField('Ingredients', 'Rice, salt.');
+
+    await pressButton('Take a photo');
+
+    expect(await screen.findByDisplayValue('Rice, salt.\nMay contain milk.')).toBeOnTheScreen();
+  });
+
+  test('matches an allergen that is hyphenated across two lines', async () => {
+    const services = await openPackLabelForm();
+    services.textRecognizer.lines = ['Rice, sugar, but-', 'ter, salt.'];
+
+    await pressButton('Take a photo');
+    await screen.findByText('Compare this with the pack');
+    await pressButton('Check the ingredients');
+
+    expect(await screen.findByText('Contains milk')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['the recogniser is not ready', null, 'This phone can’t read photos yet'],
+    ['the photo has no text', [], 'No words found in that photo'],
+  ])('offers typing when %s', async (_description, lines, expectedTitle) => {
+    const services = await openScanner();
+    services.textRecognizer.lines = lines;
+    await pressButton('Unknown');
+
+    await pressButton('Photograph the ingredients');
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Ingredients')).toHaveDisplayValue('');
+  });
+});

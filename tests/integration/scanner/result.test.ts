@@ -1,0 +1,150 @@
+import { screen } from '@testing-library/react-native';
+
+import { lightTheme } from '@/styles/theme';
+
+import { openScanner, renderHome } from './scannerActions';
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildProduct, SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
+import { buildScan } from '../../../dev/fixtures/scans';
+import { readRecords, restartApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+const NO_MATCH_TITLE = 'None of Ada’s allergens are listed';
+
+test('acceptance 7: traces of milk give an amber card and a history entry', async () => {
+  await openScanner();
+
+  await pressButton('Crisps');
+
+  expect(await screen.findByText('May contain milk')).toHaveStyle({
+    color: lightTheme.tones.warning.text,
+  });
+  await pressButton('Scan history');
+  expect(await screen.findByRole('button', { name: /^Sea salt crisps/ })).toHaveTextContent(
+    /May contain milk/
+  );
+});
+
+test('acceptance 8: an unknown product is saved as unresolved and offers manual entry', async () => {
+  const services = await openScanner();
+
+  await pressButton('Unknown');
+
+  expect(await screen.findByText('Product not found')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Type the ingredients' })).toBeOnTheScreen();
+  expect(await readRecords(services, 'scan')).toMatchObject([{ status: 'unresolved' }]);
+});
+
+test('an unconfirmed mild allergy gets a red card with its cause', async () => {
+  await openScanner([buildAllergy('ada', 'egg', { confirmed: false, severity: 'mild' })]);
+
+  await pressButton('Oat bars');
+
+  expect(await screen.findByText('Contains egg')).toHaveStyle({
+    color: lightTheme.tones.danger.text,
+  });
+  expect(screen.getByText(/not confirmed · from “dried egg white”/)).toBeOnTheScreen();
+});
+
+test('a free-text allergy is highlighted in the ingredients', async () => {
+  await openScanner([buildAllergy('ada', 'Honey')]);
+
+  await pressButton('Oat bars');
+
+  expect(await screen.findByText('honey')).toHaveStyle({
+    backgroundColor: lightTheme.tones.danger.fill,
+  });
+});
+
+test('other common allergens are grey chips', async () => {
+  await openScanner();
+
+  await pressButton('Oat bars');
+
+  expect(await screen.findByText('Soy')).toHaveStyle({ color: lightTheme.tones.neutral.text });
+});
+
+test('a sibling is warned although the product has no match for the child', async () => {
+  await openScanner([buildChild('Theo'), buildAllergy('theo', 'sesame')]);
+
+  await pressButton('Rice cakes');
+
+  expect(await screen.findByText(NO_MATCH_TITLE)).toBeOnTheScreen();
+  expect(screen.getByText('Contains sesame')).toBeOnTheScreen();
+});
+
+test('a sibling without recorded allergies is not shown as having no match', async () => {
+  await openScanner([buildChild('Theo')]);
+
+  await pressButton('Rice cakes');
+
+  expect(await screen.findByText('No allergies recorded')).toBeOnTheScreen();
+  expect(screen.queryByText('None listed')).not.toBeOnTheScreen();
+});
+
+test('an unreadable allergy record prevents a no-match result', async () => {
+  const scan = buildScan('ada', { barcode: SAMPLE_BARCODES.noMatch });
+  const services = await renderHome([buildAllergy('ada', 'sesame'), scan]);
+  const connection = await services.openSqlConnection();
+  await connection.runStatement("UPDATE records SET payload = '{}' WHERE id = 'ada-sesame'", []);
+  await restartApp(services);
+
+  await pressButton(/^Scan history/);
+  await pressButton(/^Sesame rice cakes/);
+
+  expect(await screen.findByText(/may be incomplete/)).toBeOnTheScreen();
+  expect(screen.queryByText(NO_MATCH_TITLE)).not.toBeOnTheScreen();
+});
+
+test('a product without ingredients has not enough information', async () => {
+  await openScanner();
+
+  await pressButton('Chews');
+
+  expect(await screen.findByText('Not enough information')).toBeOnTheScreen();
+  expect(screen.queryByText(NO_MATCH_TITLE)).not.toBeOnTheScreen();
+});
+
+test('a no-match result lists the ingredients that were not recognised', async () => {
+  const services = await openScanner();
+  services.productLookup.products[SAMPLE_BARCODES.notFound] = buildProduct({
+    ingredientsText: 'Rice, sugar, sunflower oil, cocoa, water, apple, banana, zorblax, salt.',
+  });
+
+  await pressButton('Unknown');
+
+  expect(await screen.findByText(/^Not recognised/)).toBeOnTheScreen();
+  expect(screen.getByText('zorblax')).toBeOnTheScreen();
+});
+
+test('the credit opens the product’s page at its source', async () => {
+  const services = await openScanner();
+  await pressButton('Crisps');
+
+  await pressButton(/^From products\.example/);
+
+  expect(services.systemUi.openedUrls).toEqual(['https://products.example/product']);
+});
+
+test('a known barcode scanned offline shows the earlier data with its date', async () => {
+  await openScanner([buildScan('ada', { scannedAt: new Date(2025, 2, 14, 12) })], {
+    isOnline: false,
+  });
+
+  await pressButton('Crisps');
+
+  expect(await screen.findByText('May contain milk')).toBeOnTheScreen();
+  expect(screen.getByText('Includes details saved on 14 Mar 2025')).toBeOnTheScreen();
+});
+
+test('a known barcode scanned online shows the current data', async () => {
+  const services = await openScanner([buildScan('ada')]);
+  services.productLookup.products[SAMPLE_BARCODES.tracesOfMilk] = buildProduct({
+    ingredientsText: 'Potatoes, whey powder.',
+  });
+
+  await pressButton('Crisps');
+
+  expect(await screen.findByText('Contains milk')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Includes details saved/)).not.toBeOnTheScreen();
+});

@@ -1,0 +1,192 @@
+import { screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { openScanner, renderHome } from './scannerActions';
+import type { FakeServices } from '../../../dev/fakes';
+import { buildProduct, SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
+import { buildScan } from '../../../dev/fixtures/scans';
+import { advanceTime, readRecords, restartApp, setDeviceState } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+const BANNER_NAME = /May contain milk.*Sea salt crisps, scanned earlier for Ada/;
+
+function renderPendingScans(...barcodes: string[]) {
+  return renderHome(barcodes.map(barcode => buildScan('ada', { barcode, status: 'pending' })));
+}
+
+async function foregroundAppAtHour(services: FakeServices, hourCount: number) {
+  const clockOffsetMs = hourCount * millisecondsInHour;
+  await setDeviceState(services, { isInForeground: false, clockOffsetMs });
+  await setDeviceState(services, { isInForeground: true });
+  await advanceTime(10_000);
+}
+
+describe('a pending scan', () => {
+  test('is saved before its lookup completes', async () => {
+    const services = await openScanner();
+    services.productLookup.latencyMs = 60_000;
+
+    await pressButton('Crisps');
+    await screen.findByText('Looking this up for Ada…');
+
+    expect(await readRecords(services, 'scan')).toMatchObject([{ status: 'pending' }]);
+  });
+
+  test('resolves on the open result when the connection returns', async () => {
+    const services = await openScanner([], { isOnline: false });
+    await pressButton('Crisps');
+    await screen.findByText('Not checked yet');
+
+    await setDeviceState(services, { isOnline: true });
+
+    expect(await screen.findByText('May contain milk')).toBeOnTheScreen();
+  });
+
+  test('is retried after a refusal while the device stays online', async () => {
+    const services = await openScanner();
+    services.productLookup.isUnavailable = true;
+    await pressButton('Crisps');
+    await advanceTime(10_000);
+    expect(screen.getByText('Not checked yet')).toBeOnTheScreen();
+
+    services.productLookup.isUnavailable = false;
+    await advanceTime(30_000);
+
+    expect(screen.getByText('May contain milk')).toBeOnTheScreen();
+  });
+
+  test('waits for the foreground', async () => {
+    const services = await renderHome([buildScan('ada', { status: 'pending' })], {
+      isInForeground: false,
+    });
+    await advanceTime(10_000);
+    expect(services.productLookup.requests).toEqual([]);
+
+    await foregroundAppAtHour(services, 0);
+
+    expect(await readRecords(services, 'scan')).toMatchObject([{ status: 'resolved' }]);
+  });
+
+  test('is not written when its retry fails', async () => {
+    const services = await renderHome([buildScan('ada', { status: 'pending' })], {
+      isOnline: false,
+    });
+    const initialScans = await readRecords(services, 'scan');
+    services.productLookup.isUnavailable = true;
+
+    await setDeviceState(services, { isOnline: true });
+    await advanceTime(40_000);
+
+    expect(services.productLookup.requests).toHaveLength(2);
+    expect(await readRecords(services, 'scan')).toEqual(initialScans);
+  });
+});
+
+describe('several pending scans', () => {
+  test('are retried 4 seconds apart, even when the connection flaps', async () => {
+    const { noMatch, french, notFound } = SAMPLE_BARCODES;
+    const services = await renderPendingScans(noMatch, french, notFound);
+
+    await setDeviceState(services, { isOnline: false });
+    await setDeviceState(services, { isOnline: true });
+    await advanceTime(20_000);
+
+    const { requests, latencyMs } = services.productLookup;
+    const intervals = requests
+      .slice(1)
+      .map(({ timeMs }, index) => timeMs - requests[index]!.timeMs);
+    expect(intervals).toHaveLength(2);
+    expect(Math.min(...intervals)).toBeGreaterThanOrEqual(latencyMs + 4000);
+  });
+
+  test('share one request when they have the same barcode', async () => {
+    const services = await renderPendingScans(SAMPLE_BARCODES.noMatch, SAMPLE_BARCODES.noMatch);
+
+    await advanceTime(20_000);
+
+    const scans = await readRecords(services, 'scan');
+    expect(scans.map(scan => scan.status)).toEqual(['resolved', 'resolved']);
+    expect(services.productLookup.requests).toHaveLength(1);
+  });
+});
+
+describe('an unresolved scan', () => {
+  const barcode = SAMPLE_BARCODES.notFound;
+
+  test('is retried at most daily, also across a restart', async () => {
+    const services = await renderHome([buildScan('ada', { barcode })]);
+
+    await foregroundAppAtHour(services, 23);
+    await foregroundAppAtHour(services, 25);
+    await restartApp(services);
+    await foregroundAppAtHour(services, 30);
+    expect(services.productLookup.requests).toHaveLength(1);
+
+    await foregroundAppAtHour(services, 50);
+    expect(services.productLookup.requests).toHaveLength(2);
+  });
+
+  test('is not written when it is still not found', async () => {
+    const services = await renderHome([buildScan('ada', { barcode })]);
+    const initialScans = await readRecords(services, 'scan');
+
+    await foregroundAppAtHour(services, 25);
+
+    expect(await readRecords(services, 'scan')).toEqual(initialScans);
+  });
+
+  test('is retried on request', async () => {
+    const services = await openScanner();
+    await pressButton('Unknown');
+    await screen.findByText('Product not found');
+    services.productLookup.products[barcode] = buildProduct({ allergens: ['en:milk'] });
+
+    await pressButton('Look again');
+
+    expect(await screen.findByText('Contains milk')).toBeOnTheScreen();
+  });
+});
+
+describe('the Home banner', () => {
+  test('appears when a retry at launch finds an allergen, and survives a restart', async () => {
+    const services = await renderPendingScans(SAMPLE_BARCODES.tracesOfMilk);
+    await screen.findByRole('button', { name: BANNER_NAME });
+
+    await restartApp(services);
+
+    expect(await screen.findByRole('button', { name: BANNER_NAME })).toBeOnTheScreen();
+  });
+
+  test('disappears once it is opened', async () => {
+    await renderPendingScans(SAMPLE_BARCODES.tracesOfMilk);
+
+    await pressButton(BANNER_NAME);
+    await screen.findByText('Sea salt crisps');
+    await advanceTime(1000);
+    await pressButton('Back');
+    await screen.findByRole('button', { name: /^Scan a label/ });
+
+    expect(screen.queryByRole('button', { name: BANNER_NAME })).not.toBeOnTheScreen();
+  });
+
+  test('appears when the parent leaves before the first lookup completes', async () => {
+    const services = await openScanner();
+    services.productLookup.latencyMs = 8000;
+    await pressButton('Crisps');
+    await screen.findByText('Looking this up for Ada…');
+
+    await pressButton('Back');
+    await advanceTime(8000);
+
+    expect(await screen.findByRole('button', { name: BANNER_NAME })).toBeOnTheScreen();
+  });
+
+  test('does not appear when a retry finds none of the child’s allergens', async () => {
+    const services = await renderPendingScans(SAMPLE_BARCODES.noMatch);
+
+    await advanceTime(10_000);
+
+    expect(await readRecords(services, 'scan')).toMatchObject([{ status: 'resolved' }]);
+    expect(screen.queryByText(/scanned earlier/)).not.toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,39 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type { RecordChange } from '@/domain/records/recordChanges';
+
+import type { FakeServices } from '../../../dev/fakes';
+import type { FakeDeviceState } from '../../../dev/fakes/fakeDevice';
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { createTestServices, renderApp } from '../../support/renderApp';
+import { fillField, pressButton } from '../../support/userActions';
+
+/** Launches the app for Ada, who has a milk allergy, with `changes` also stored. */
+export function renderHome(
+  changes: RecordChange[] = [],
+  deviceState: Partial<FakeDeviceState> = {}
+) {
+  const services = createTestServices();
+  services.device.setState(deviceState);
+  return renderApp([buildChild('Ada'), buildAllergy('ada', 'milk'), ...changes], services);
+}
+
+export async function openScanner(...parameters: Parameters<typeof renderHome>) {
+  const services = await renderHome(...parameters);
+  await pressButton(/^Scan a label/);
+  await pressButton('Use the camera');
+  return services;
+}
+
+/** Delivers one camera frame for each of `barcodes`, without a render between them. */
+export async function decodeBarcodes(services: FakeServices, ...barcodes: string[]) {
+  await screen.findByRole('button', { name: /torch/ });
+  const { onDecode } = services.camera.props!;
+  await act(async () => barcodes.forEach(data => onDecode({ format: 'linear', data })));
+}
+
+export async function submitIngredients(text: string) {
+  await fillField('Ingredients', text);
+  await pressButton('Check the ingredients');
+  await screen.findByText('Ingredients on the pack');
+}
