@@ -3,6 +3,8 @@ import { useState } from 'react';
 export interface QueryResult<TData> {
   /** Undefined while loading. It is never the result of a previous argument. */
   data: TData | undefined;
+  /** True when `data` omits records that only a later release can read. */
+  isIncomplete?: boolean;
   isError: boolean;
   refetch: () => void;
 }
@@ -30,6 +32,7 @@ export function combineResults<TData extends object>(results: {
     data: isLoaded
       ? (Object.fromEntries(entries.map(([name, result]) => [name, result.data])) as TData)
       : undefined,
+    isIncomplete: entries.some(([, result]) => result.isIncomplete),
     isError: entries.some(([, result]) => result.isError),
     refetch: () => entries.forEach(([, result]) => result.refetch()),
   };

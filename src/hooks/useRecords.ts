@@ -1,14 +1,23 @@
-import type { RecordQuery } from '@/database/recordQueries';
+import type { RecordPage, RecordQuery } from '@/database/recordQueries';
 import type { RecordOf, RecordType } from '@/schemas/records';
 import { recordsApi } from '@/store/recordsApi';
 
 import type { PagedQueryResult, QueryResult } from './queryResult';
 
+function hasUnreadableRows(page: RecordPage): boolean {
+  return page.records.length < page.rowCount;
+}
+
 export function useRecords<T extends RecordType>(
   query: RecordQuery<T>
 ): QueryResult<RecordOf<T>[]> {
   const { currentData, isError, refetch } = recordsApi.useListRecordsQuery(query);
-  return { data: currentData as RecordOf<T>[] | undefined, isError, refetch };
+  return {
+    data: currentData?.records as RecordOf<T>[] | undefined,
+    isIncomplete: currentData && hasUnreadableRows(currentData),
+    isError,
+    refetch,
+  };
 }
 
 /** `data` is null when no visible record has `id`. */
@@ -27,6 +36,7 @@ export function usePagedRecords<T extends RecordType>(
     recordsApi.useListRecordPagesInfiniteQuery(query);
   return {
     data: currentData?.pages.flatMap(page => page.records as RecordOf<T>[]),
+    isIncomplete: currentData?.pages.some(hasUnreadableRows),
     isError,
     refetch,
     fetchNextPage: hasNextPage ? fetchNextPage : undefined,

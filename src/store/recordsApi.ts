@@ -3,7 +3,6 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { listChildProfiles } from '@/database/childProfiles';
 import type { RecordPage, RecordQuery } from '@/database/recordQueries';
 import type { ChildProfile } from '@/domain/children/childProfile';
-import type { FamilyRecord } from '@/schemas/records';
 
 import type { StoreContext } from './storeContext';
 
@@ -34,8 +33,8 @@ export const recordsApi = createApi({
       query: () => context => listChildProfiles(context.recordRepository),
       providesTags: [getRecordTag('child'), getRecordTag('allergy')],
     }),
-    listRecords: build.query<FamilyRecord[], RecordQuery>({
-      query: query => context => context.recordRepository.listRecords(query),
+    listRecords: build.query<RecordPage, RecordQuery>({
+      query: query => context => context.recordRepository.getRecordPage(query),
       providesTags: (_result, _error, query) => [getRecordTag(query.recordType)],
     }),
     listRecordPages: build.infiniteQuery<RecordPage, RecordQuery, number>({

@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/atomic/Layout';
 import { QueryView } from '@/components/molecules/QueryView';
+import { StatusCard } from '@/components/molecules/StatusCard';
 import type { PagedQueryResult } from '@/hooks/queryResult';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
@@ -33,11 +35,17 @@ export function ListTemplate<TItem extends { id: string }>({
   columnCount = 1,
   ...screenProps
 }: ListTemplateProps<TItem>): ReactNode {
+  const { t } = useTranslation();
   const hasItems = !result.isError && Boolean(result.data?.length);
 
   return (
     <ScreenTemplate isScrollable={false} {...screenProps}>
       {toolbar && <Column style={styles.toolbar}>{toolbar}</Column>}
+      {result.isIncomplete && (
+        <View style={styles.toolbar}>
+          <StatusCard tone='warning' icon='update' description={t('common.needsUpdate')} />
+        </View>
+      )}
       {hasItems ? (
         <FlashList
           data={result.data}

@@ -22,6 +22,7 @@ export const common = {
     description: 'Your records are still on this phone. Please try again.',
   },
   loading: 'Loading…',
+  needsUpdate: 'Some records come from a newer Pipkin. Update the app to see them.',
   removeItem: 'Remove {{name}}',
   retry: 'Try again',
   settings: 'Settings',
