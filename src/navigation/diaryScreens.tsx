@@ -1,3 +1,17 @@
+import { ClinicReportScreen } from '@/screens/diary/ClinicReportScreen';
+import { DiaryScreen } from '@/screens/diary/DiaryScreen';
+import { DraftDoseScreen } from '@/screens/diary/DraftDoseScreen';
+import { EditReactionScreen } from '@/screens/diary/EditReactionScreen';
+import { ReactionScreen } from '@/screens/diary/ReactionScreen';
+
 import { Stack } from './stack';
 
-export const diaryScreens = <Stack.Group>{null}</Stack.Group>;
+export const diaryScreens = (
+  <Stack.Group>
+    <Stack.Screen name='Diary' component={DiaryScreen} />
+    <Stack.Screen name='Reaction' component={ReactionScreen} />
+    <Stack.Screen name='EditReaction' component={EditReactionScreen} />
+    <Stack.Screen name='DraftDose' component={DraftDoseScreen} />
+    <Stack.Screen name='ClinicReport' component={ClinicReportScreen} />
+  </Stack.Group>
+);

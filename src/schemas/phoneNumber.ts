@@ -4,6 +4,8 @@ const MIN_DIGIT_COUNT = 2;
 const MAX_DIGIT_COUNT = 15;
 /** A slash after more digits than an area code has separates two numbers. */
 const MAX_AREA_CODE_LENGTH = 6;
+/** A short code has no area code or extension, so "999/112" and "999, 112" are two numbers. */
+const MAX_SHORT_CODE_LENGTH = 6;
 
 /** Includes the invisible direction marks around a number that is copied from a contacts app. */
 const SEPARATOR_PATTERN = /[\s.\-\u00ad\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212]/g;
@@ -31,8 +33,13 @@ export function parsePhoneNumber(text: string): PhoneNumberResult {
     .replace(TRUNK_PREFIX_PATTERN, '$1');
   const mainNumber = mainText.replace(/\//g, '');
   const digitCount = mainNumber.replace(/^00(?=\d{8})|\D/g, '').length;
+  const slashIndex = mainText.lastIndexOf('/');
+  const isList =
+    digitCount <= MAX_SHORT_CODE_LENGTH
+      ? digitCount > 0 && (slashIndex >= 0 || extension !== undefined)
+      : slashIndex > MAX_AREA_CODE_LENGTH;
 
-  if (digitCount > MAX_DIGIT_COUNT || mainText.lastIndexOf('/') > MAX_AREA_CODE_LENGTH) {
+  if (isList || digitCount > MAX_DIGIT_COUNT) {
     return { status: 'tooLong' };
   }
   if (!/^\+?\d*$/.test(mainNumber)) {

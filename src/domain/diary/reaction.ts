@@ -1,6 +1,4 @@
-import type { RecordFields } from '@/schemas/records';
-
-export type ReactionFields = Required<RecordFields<'reaction'>>;
+import type { ReactionFields } from '@/schemas/forms/reactionForm';
 
 /** An entry that is open in the diary form, and may not be stored yet. */
 export interface ReactionDraft {

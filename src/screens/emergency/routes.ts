@@ -1,3 +1,16 @@
+import type { ReactionDraft } from '@/domain/diary/reaction';
+import type { StepListName } from '@/schemas/actionPlan';
+
+/** `reactionDraft` is set when the diary form opened the screen. Adrenaline joins that entry. */
+type EpisodeParams = { childId: string; reactionDraft?: ReactionDraft };
+
 export type EmergencyRoutes = {
   EmergencyPlan: { childId: string };
+  FullScreenPlan: EpisodeParams;
+  AdrenalineTimer: EpisodeParams;
+  EditPlanSteps: { childId: string; listName: StepListName };
+  EditPlanDetails: { childId: string };
+  EditEmergencyNumber: undefined;
+  Contacts: { childId: string };
+  EditContact: { childId: string; contactId?: string };
 };

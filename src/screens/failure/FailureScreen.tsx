@@ -1,11 +1,18 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/atomic/AppText';
+import { ToneCard } from '@/components/atomic/ToneCard';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { EmergencyCallButton } from '@/components/organisms/emergency/PhoneCall';
 import { ScreenFrame } from '@/components/templates/ScreenFrame';
+import { getRegionDefaults } from '@/domain/plans/regionDefaults';
+import { useEmergencyNumberWithoutStore } from '@/hooks/emergency/useEmergencyNumber';
 import { useServices } from '@/hooks/useServices';
 import { layout } from '@/styles/layout';
+import { spacing } from '@/styles/spacing';
+import { formatDrugName } from '@/translations/emergencyText';
 
 interface FailureScreenProps {
   kind: 'startup' | 'crash';
@@ -15,7 +22,9 @@ interface FailureScreenProps {
 /** Renders without the store and the navigator, either of which may be what failed. */
 export function FailureScreen({ kind, onRetry }: FailureScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { systemUi } = useServices();
+  const { systemUi, deviceInfo } = useServices();
+  const emergencyNumber = useEmergencyNumberWithoutStore();
+  const drug = formatDrugName(getRegionDefaults(deviceInfo.regionCode).template);
   useEffect(() => systemUi.hideSplashScreen(), [systemUi]);
 
   return (
@@ -28,6 +37,16 @@ export function FailureScreen({ kind, onRetry }: FailureScreenProps): ReactNode 
           action={{ label: t('common.retry'), onPress: onRetry }}
         />
       </ScrollView>
+      <ToneCard tone='danger' style={styles.emergencyCard}>
+        <AppText variant='titleSmall' maxFontSizeMultiplier={1.5}>
+          {t('emergency.failureAdvice', { drug })}
+        </AppText>
+        <EmergencyCallButton emergencyNumber={emergencyNumber} />
+      </ToneCard>
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  emergencyCard: { margin: spacing.lg },
+});

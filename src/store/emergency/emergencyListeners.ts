@@ -1,9 +1,19 @@
-import { appStarted } from '../events';
+import { appForegrounded, appStarted } from '../events';
 import type { StartListening } from '../types';
+import { saveAdrenalineDose } from './adrenalineThunks';
 
 export function registerEmergencyListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appStarted,
     effect: (_action, { extra }) => extra.services.documentExporter.deleteExportedFiles(),
+  });
+
+  startListening({
+    actionCreator: appForegrounded,
+    effect: async (_action, { dispatch, getState }) => {
+      for (const dose of getState().unsavedDoses.filter(({ status }) => status === 'failed')) {
+        await dispatch(saveAdrenalineDose(dose));
+      }
+    },
   });
 }

@@ -1,1 +1,47 @@
-export const documents = {};
+export const documents = {
+  shareFailed: 'The PDF couldn’t be made. Please try again.',
+  born: 'Born {{date}}',
+  noBirthDate: 'Date of birth not recorded',
+  plan: {
+    title: 'Allergy emergency plan',
+    unconfirmed: '{{name}} (not confirmed)',
+    noMedicines: 'No medicine is recorded.',
+    noContacts: 'No contact is recorded.',
+    parentSignature: 'Parent’s signature and date',
+    clinicianSignature: 'Clinician’s signature and date',
+    footer:
+      'Prepared by a parent with Pipkin on {{date}}. Guidance only: check it with the child’s doctor.',
+  },
+  report: {
+    title: 'Allergy clinic report',
+    period: '{{startDate}} to {{endDate}}',
+    wholePeriod: 'All records to {{endDate}}',
+    footer:
+      'Recorded by a parent with Pipkin and printed on {{date}}. Severity is the parent’s own choice. Something that is not recorded may still have happened.',
+    empty: 'None recorded in this period.',
+    unreadable: 'Some records need a newer Pipkin and are missing from this report.',
+    allergies: 'Current allergies',
+    reactions: 'Reactions',
+    doses: 'Doses',
+    trials: 'Food trials',
+    oit: 'Oral immunotherapy',
+    omittedPhotos_one: '1 photo is not included.',
+    omittedPhotos_other: '{{count}} photos are not included.',
+    doseCount: '{{doseCount}} doses',
+    currentStatus: 'Now: {{status}}',
+    columns: {
+      food: 'Food',
+      type: 'Type',
+      severity: 'Severity',
+      status: 'Status',
+      notes: 'Notes',
+      date: 'Date',
+      medicine: 'Medicine',
+      amount: 'Amount',
+      outcome: 'Outcome',
+      step: 'Step',
+      protein: 'Dose (protein)',
+      reaction: 'Reaction',
+    },
+  },
+};

@@ -1,5 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { AppIcon } from '@/components/atomic/AppIcon';
+import { AppText } from '@/components/atomic/AppText';
+import { Grid, Row } from '@/components/atomic/Layout';
+import { ToneCard } from '@/components/atomic/ToneCard';
+import { ChildAvatar } from '@/components/organisms/children/ChildAvatar';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { useChildProfiles } from '@/hooks/useFamily';
+import type { Child } from '@/schemas/child';
+import { layout } from '@/styles/layout';
+import { iconSize } from '@/styles/spacing';
+
+import { AdrenalineBanner } from './AdrenalineBanner';
+
+/** With one child the whole card is the button. With several, no child is the default. */
 export function EmergencyPlanCard(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const children = useChildProfiles().map(profile => profile.child);
+  const onlyChild = children.length === 1 ? children[0] : undefined;
+
+  function getButtonProps(child: Child): { 'aria-label': string; onPress: () => void } {
+    return {
+      'aria-label': t('emergency.childTitle', { name: child.name }),
+      onPress: () => navigation.navigate('EmergencyPlan', { childId: child.id }),
+    };
+  }
+
+  const title = (
+    <Row gap='md'>
+      <AppIcon name='medical-bag' color={colors.onEmergency} size={iconSize.extraLarge} />
+      <AppText variant='headlineSmall' style={layout.fill}>
+        {t('emergency.title')}
+      </AppText>
+      {onlyChild && <AppIcon name='chevron-right' color={colors.onEmergency} />}
+    </Row>
+  );
+
+  return (
+    <>
+      {onlyChild ? (
+        <ToneCard tone='emergency' padding='xl' {...getButtonProps(onlyChild)}>
+          {title}
+        </ToneCard>
+      ) : (
+        <ToneCard tone='emergency'>
+          {title}
+          <Grid>
+            {children.map(child => (
+              <ToneCard key={child.id} padding='sm' style={layout.grow} {...getButtonProps(child)}>
+                <Row style={layout.grow}>
+                  <ChildAvatar child={child} size={36} />
+                  <AppText variant='titleMedium' numberOfLines={2} style={layout.fill}>
+                    {child.name}
+                  </AppText>
+                  <AppIcon name='chevron-right' color={colors.error} />
+                </Row>
+              </ToneCard>
+            ))}
+          </Grid>
+        </ToneCard>
+      )}
+      {children.map(child => (
+        <AdrenalineBanner key={child.id} child={child} />
+      ))}
+    </>
+  );
 }

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Caption } from '@/components/atomic/AppText';
+import { Row } from '@/components/atomic/Layout';
+import { ToneCard } from '@/components/atomic/ToneCard';
+import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useOptionalChildProfile } from '@/hooks/useFamily';
+import type { Reaction } from '@/schemas/reaction';
+import { layout } from '@/styles/layout';
+import { radius } from '@/styles/spacing';
+import { formatReactionTitle, formatSymptoms } from '@/translations/diaryText';
+import { joinDetails } from '@/translations/formatters';
+
+import { ReactionChips } from './ReactionChips';
+
+export function ReactionCard({ reaction, now }: { reaction: Reaction; now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDateTime } = useDateFormatter();
+  const { id: reactionId, childId, occurredAt, photoNames } = reaction;
+  const childName = useOptionalChildProfile(childId)?.child.name;
+  const symptoms = formatSymptoms(reaction);
+  const [photoName] = photoNames;
+
+  return (
+    <ToneCard onPress={() => navigation.navigate('Reaction', { childId, reactionId })}>
+      <Row gap='md' style={styles.summary}>
+        <View style={layout.fill}>
+          <AppText variant='titleLarge' numberOfLines={2}>
+            {formatReactionTitle(reaction)}
+          </AppText>
+          <Caption>{joinDetails(childName, formatDateTime(occurredAt, now))}</Caption>
+          {symptoms ? (
+            <AppText variant='bodyMedium' numberOfLines={2}>
+              {symptoms}
+            </AppText>
+          ) : null}
+        </View>
+        {photoName ? (
+          <RecordPhoto
+            photoName={photoName}
+            label={t('photos.numbered', { number: 1 })}
+            style={styles.thumbnail}
+          />
+        ) : null}
+      </Row>
+      <ReactionChips reaction={reaction} />
+    </ToneCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'flex-start' },
+  thumbnail: { borderRadius: radius.field, height: 64, width: 64 },
+});

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatusCard } from '@/components/molecules/StatusCard';
+import type { ReactionDraft } from '@/domain/diary/reaction';
+import { getElapsedSeconds } from '@/domain/plans/adrenalineDoses';
+import { useEpisodeDoses } from '@/hooks/emergency/useEpisodeDoses';
+import { usePlanTemplate } from '@/hooks/emergency/usePlan';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useNow } from '@/hooks/useNow';
+import type { Child } from '@/schemas/child';
+import { formatDrugName } from '@/translations/emergencyText';
+
+const REFRESH_INTERVAL_MS = 5000;
+
+interface AdrenalineBannerProps {
+  child: Child;
+  reactionDraft?: ReactionDraft;
+}
+
+function DoseBanner({
+  child,
+  reactionDraft,
+  givenAt,
+}: AdrenalineBannerProps & { givenAt: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const time = useDateFormatter().formatTime(givenAt);
+  const drug = formatDrugName(usePlanTemplate(child.id));
+  const minuteCount = Math.floor(getElapsedSeconds(givenAt, useNow(REFRESH_INTERVAL_MS)) / 60);
+
+  return (
+    <StatusCard
+      tone='danger'
+      icon='timer-outline'
+      title={t('emergency.timer.bannerTitle', { name: child.name, drug, time })}
+      description={t('emergency.timer.bannerDescription', { minuteCount })}
+      onPress={() => navigation.navigate('AdrenalineTimer', { childId: child.id, reactionDraft })}
+    />
+  );
+}
+
+/** Links to the timer while `child` has a recent adrenaline dose. */
+export function AdrenalineBanner(props: AdrenalineBannerProps): ReactNode {
+  const latestDose = useEpisodeDoses(props.child.id).adrenalineDoses.at(-1);
+  return latestDose && <DoseBanner {...props} givenAt={latestDose.givenAt} />;
+}

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { AppText, Caption } from '@/components/atomic/AppText';
+import { IconAction } from '@/components/atomic/IconAction';
+import { Row } from '@/components/atomic/Layout';
+import { ToneCard } from '@/components/atomic/ToneCard';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import {
+  buildDeviceRelease,
+  isUnsavedDose,
+  type AdrenalineDose,
+} from '@/domain/plans/adrenalineDoses';
+import { buildUpdate } from '@/domain/records/recordChanges';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useWriteRecords } from '@/hooks/useRecordWrites';
+import type { DoseLog } from '@/schemas/medicine';
+import { saveAdrenalineDose } from '@/store/emergency/adrenalineThunks';
+import { layout } from '@/styles/layout';
+import type { PlanSource } from '@/translations/emergencyText';
+import { joinDetails } from '@/translations/formatters';
+
+import { UsedDeviceQuestion } from './UsedDeviceQuestion';
+
+function DeviceControls({ dose, source }: { dose: DoseLog; source: PlanSource }): ReactNode {
+  const { t } = useTranslation();
+  const writeRecords = useWriteRecords();
+  const drug = t(`emergency.drugs.${source.plan.template}`);
+  const clearDevice = useAsyncAction(() =>
+    writeRecords([
+      buildUpdate(dose, { medicineId: null, drug, amount: '' }),
+      ...buildDeviceRelease(dose, source.medicines ?? []),
+    ])
+  );
+
+  return dose.medicineId !== null && source.medicines ? (
+    <ActionButton
+      variant='outlined'
+      label={t('emergency.timer.wrongDevice')}
+      onPress={clearDevice.run}
+    />
+  ) : (
+    <UsedDeviceQuestion dose={dose} />
+  );
+}
+
+interface AdrenalineDoseCardProps {
+  dose: AdrenalineDose;
+  doseNumber: number;
+  source: PlanSource;
+  onUndo: () => void;
+}
+
+export function AdrenalineDoseCard({
+  dose,
+  doseNumber: number,
+  source,
+  onUndo,
+}: AdrenalineDoseCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const time = source.dateFormatter.formatTime(dose.givenAt);
+  const isStored = !isUnsavedDose(dose);
+  const isSaving = !isStored && dose.status === 'saving';
+
+  return (
+    <ToneCard>
+      <Row gap='none'>
+        <View style={layout.fill}>
+          <AppText variant='titleLarge'>{t('emergency.timer.dose', { number, time })}</AppText>
+          <Caption>
+            {joinDetails(
+              dose.drug,
+              isStored && dose.amount,
+              isStored && t('emergency.timer.saved'),
+              isSaving && t('emergency.timer.saving')
+            )}
+          </Caption>
+        </View>
+        {isStored && (
+          <IconAction
+            icon='pencil-outline'
+            label={t('emergency.timer.edit', { number })}
+            onPress={() =>
+              navigation.navigate('EditDoseLog', { childId: dose.childId, doseLogId: dose.id })
+            }
+          />
+        )}
+        {!isSaving && (
+          <ActionButton
+            variant='text'
+            label={t('common.undo')}
+            aria-label={t('emergency.timer.undo', { number })}
+            onPress={onUndo}
+          />
+        )}
+      </Row>
+      {isStored && <DeviceControls dose={dose} source={source} />}
+      {!isStored && dose.status === 'failed' && (
+        <StatusCard
+          tone='warning'
+          icon='alert-outline'
+          description={t('emergency.timer.saveFailed')}
+        >
+          <ActionButton
+            variant='outlined'
+            label={t('common.retry')}
+            onPress={() => void dispatch(saveAdrenalineDose(dose))}
+          />
+        </StatusCard>
+      )}
+    </ToneCard>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { AppText, Caption } from '@/components/atomic/AppText';
+import { AppDialog } from '@/components/dialogs/AppDialog';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useServices } from '@/hooks/useServices';
+import { parsePhoneNumber } from '@/schemas/phoneNumber';
+
+/** Confirms the copy inside the dialog, because the failure screen has no snackbar. */
+function NumberDialog({ phone, onClose }: { phone: string; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const [isCopied, setIsCopied] = useState(false);
+  const copyNumber = useAsyncAction(async () => {
+    await clipboard.writeText(phone);
+    setIsCopied(true);
+  });
+
+  return (
+    <AppDialog
+      title={t('emergency.call.failedTitle')}
+      description={t('emergency.call.failedDescription')}
+      dismissLabel={t('common.close')}
+      onDismiss={onClose}
+      action={{ label: t('emergency.call.copy'), onPress: copyNumber.run }}
+    >
+      <AppText selectable variant='displaySmall'>
+        {phone}
+      </AppText>
+      {isCopied && <Caption role='alert'>{t('emergency.call.copied')}</Caption>}
+    </AppDialog>
+  );
+}
+
+interface PhoneCallProps {
+  phone: string;
+  children: (startCall: () => void) => ReactNode;
+}
+
+/** Gives its control a function that dials `phone`, or shows it to copy. It needs no store. */
+export function PhoneCall({ phone, children }: PhoneCallProps): ReactNode {
+  const { dialer } = useServices();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function startCall(): void {
+    Keyboard.dismiss();
+    const result = parsePhoneNumber(phone);
+    if (result.status === 'valid') {
+      // The error is not logged, because its message contains the number.
+      dialer.dialNumber(result.dialString).catch(() => setHasFailed(true));
+    } else {
+      setHasFailed(true);
+    }
+  }
+
+  return (
+    <>
+      {children(startCall)}
+      {hasFailed && <NumberDialog phone={phone} onClose={() => setHasFailed(false)} />}
+    </>
+  );
+}
+
+interface EmergencyCallButtonProps {
+  emergencyNumber: string;
+}
+
+export function EmergencyCallButton({ emergencyNumber }: EmergencyCallButtonProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PhoneCall phone={emergencyNumber}>
+      {startCall => (
+        <ActionButton
+          isLarge
+          variant='emergency'
+          icon='phone'
+          label={t('emergency.call.number', { number: emergencyNumber })}
+          onPress={startCall}
+        />
+      )}
+    </PhoneCall>
+  );
+}

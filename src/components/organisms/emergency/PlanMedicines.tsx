@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconBadge } from '@/components/atomic/IconBadge';
+import { ListGroup, ListRow } from '@/components/molecules/ListRow';
+import { Section } from '@/components/molecules/Section';
+import { MEDICINE_ICONS } from '@/components/organisms/medicines/medicineIcons';
+import { getPlanMedicines } from '@/domain/plans/planMedicines';
+import { formatMedicineDetails, type PlanSource } from '@/translations/emergencyText';
+
+export function PlanMedicines({ source }: { source: PlanSource }): ReactNode {
+  const { t } = useTranslation();
+  const medicines = getPlanMedicines(source.medicines ?? [], source.now);
+
+  return (
+    medicines.length > 0 && (
+      <Section title={t('emergency.medicines.title')}>
+        <ListGroup>
+          {medicines.map(medicine => (
+            <ListRow
+              key={medicine.id}
+              title={medicine.name}
+              description={formatMedicineDetails(medicine, source.now)}
+              leading={<IconBadge icon={MEDICINE_ICONS[medicine.kind]} tone='neutral' />}
+            />
+          ))}
+        </ListGroup>
+      </Section>
+    )
+  );
+}

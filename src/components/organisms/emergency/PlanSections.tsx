@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Heading } from '@/components/atomic/AppText';
+import { ToneCard } from '@/components/atomic/ToneCard';
+import type { QueryResult } from '@/hooks/queryResult';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { spacing } from '@/styles/spacing';
+import {
+  formatPlanSection,
+  formatPlanWarnings,
+  type PlanSource,
+  type SectionText,
+} from '@/translations/emergencyText';
+
+import { largeText } from './largeText';
+import { PlanLoadNotice } from './PlanLoadNotice';
+import { StepList } from './StepList';
+
+interface LayoutOptions {
+  isLarge?: boolean;
+  /** Puts the severe steps above their signs, for someone who has already decided to act. */
+  areStepsFirst?: boolean;
+}
+
+interface SectionCardProps extends LayoutOptions {
+  section: SectionText;
+  isSevere?: boolean;
+}
+
+function SectionCard({ section, isSevere, isLarge, areStepsFirst }: SectionCardProps): ReactNode {
+  const { colors } = useAppTheme();
+  const bodyStyle = isLarge && largeText.body;
+  const steps = (
+    <View style={styles.steps}>
+      <StepList
+        steps={section.steps}
+        badgeTone={isSevere ? 'emergency' : 'warning'}
+        isLarge={isLarge}
+      />
+    </View>
+  );
+
+  return (
+    <ToneCard
+      padding='none'
+      gap='none'
+      style={isSevere && [styles.severeCard, { borderColor: colors.emergency }]}
+    >
+      {areStepsFirst && steps}
+      <ToneCard tone={isSevere ? 'danger' : 'warning'} gap='xs' style={styles.signs}>
+        <Heading variant={isLarge ? 'headlineLarge' : 'headlineSmall'}>{section.title}</Heading>
+        {section.signs.map(({ label, text }) => (
+          <AppText key={label} variant='bodyMedium' style={bodyStyle}>
+            <AppText variant='labelLarge' style={bodyStyle}>
+              {label}
+            </AppText>{' '}
+            {text}
+          </AppText>
+        ))}
+      </ToneCard>
+      {!areStepsFirst && steps}
+    </ToneCard>
+  );
+}
+
+interface PlanSectionsProps extends LayoutOptions {
+  source: PlanSource;
+  result: QueryResult<unknown>;
+}
+
+/** The signs and steps of a plan. They render whether or not the records in `source` have loaded. */
+export function PlanSections({
+  source,
+  result,
+  isLarge,
+  areStepsFirst,
+}: PlanSectionsProps): ReactNode {
+  return (
+    <>
+      <SectionCard
+        isSevere
+        section={formatPlanSection(source, 'severeSteps')}
+        isLarge={isLarge}
+        areStepsFirst={areStepsFirst}
+      />
+      <PlanLoadNotice childName={source.profile.child.name} result={result} />
+      <ToneCard tone='neutral' gap='xs'>
+        {formatPlanWarnings(source.plan.template).map(warning => (
+          <AppText key={warning} variant='titleSmall' style={isLarge && largeText.body}>
+            {warning}
+          </AppText>
+        ))}
+      </ToneCard>
+      <SectionCard section={formatPlanSection(source, 'mildSteps')} isLarge={isLarge} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  severeCard: { borderWidth: 2 },
+  signs: { borderRadius: 0 },
+  steps: { padding: spacing.md },
+});

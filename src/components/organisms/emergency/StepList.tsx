@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Caption } from '@/components/atomic/AppText';
+import { Column, Row } from '@/components/atomic/Layout';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { radius, spacing } from '@/styles/spacing';
+import type { Tone } from '@/styles/theme';
+import type { StepText } from '@/translations/emergencyText';
+
+import { largeText } from './largeText';
+
+/** Text that is already large would otherwise break inside words at a 200% font scale. */
+const MAX_LARGE_TEXT_SCALE = 1.4;
+
+interface StepListProps {
+  steps: StepText[];
+  badgeTone: Tone;
+  isLarge?: boolean;
+}
+
+export function StepList({ steps, badgeTone, isLarge }: StepListProps): ReactNode {
+  const { fill, text } = useAppTheme().tones[badgeTone];
+  const maxFontSizeMultiplier = isLarge ? MAX_LARGE_TEXT_SCALE : undefined;
+  const titleProps = { maxFontSizeMultiplier, style: isLarge && largeText.title };
+  const bodyProps = { maxFontSizeMultiplier, style: isLarge && largeText.body };
+
+  return (
+    <Column role='list' gap={isLarge ? 'xl' : 'md'}>
+      {steps.map((step, index) => (
+        <Row key={index} accessible role='listitem' gap='md' style={styles.step}>
+          <View style={[styles.badge, isLarge && styles.largeBadge, { backgroundColor: fill }]}>
+            <AppText
+              variant='titleSmall'
+              allowFontScaling={false}
+              style={[bodyProps.style, { color: text }]}
+            >
+              {index + 1}
+            </AppText>
+          </View>
+          <View style={styles.text}>
+            <AppText variant='titleMedium' {...titleProps}>
+              {step.title}
+            </AppText>
+            {step.details.map(detail => (
+              <AppText key={detail} variant='labelLarge' {...bodyProps}>
+                {detail}
+              </AppText>
+            ))}
+            {step.note ? <Caption {...bodyProps}>{step.note}</Caption> : null}
+          </View>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { alignItems: 'flex-start' },
+  badge: {
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    height: 28,
+    justifyContent: 'center',
+    width: 28,
+  },
+  largeBadge: { height: 40, width: 40 },
+  text: { flex: 1, gap: spacing.xs / 2, paddingTop: spacing.xs / 2 },
+});

@@ -1,0 +1,60 @@
+import { getDefaultPlan, getPlanId, type PlanFields } from '@/domain/plans/actionPlan';
+import type { Contact, PlanTemplate } from '@/schemas/actionPlan';
+import type { PlanSource } from '@/translations/emergencyText';
+
+import { combineResults, type QueryResult } from '../queryResult';
+import { useDateFormatter } from '../useDateFormatter';
+import { useChildProfile } from '../useFamily';
+import { useNow } from '../useNow';
+import { useRecord, useRecords } from '../useRecords';
+import { useServices } from '../useServices';
+import { useEmergencyNumber } from './useEmergencyNumber';
+
+function useDefaultPlan(): PlanFields {
+  return getDefaultPlan(useServices().deviceInfo.regionCode);
+}
+
+/** `data` is the stored plan, or the default plan when the child has none. */
+export function useActionPlan(childId: string): QueryResult<PlanFields> {
+  const result = useRecord('actionPlan', getPlanId(childId));
+  const defaultPlan = useDefaultPlan();
+  return { ...result, data: result.data === null ? defaultPlan : result.data };
+}
+
+/** Returns the region's template until the child's plan has loaded. */
+export function usePlanTemplate(childId: string): PlanTemplate {
+  const defaultPlan = useDefaultPlan();
+  return (useActionPlan(childId).data ?? defaultPlan).template;
+}
+
+export function useContacts(childId: string): QueryResult<Contact[]> {
+  return useRecords({ recordType: 'contact', childId });
+}
+
+/** `source` is usable from the first render. `result` tells whether all of its records loaded. */
+export function usePlanSource(childId: string): {
+  source: PlanSource;
+  result: QueryResult<unknown>;
+} {
+  const profile = useChildProfile(childId);
+  const plan = useActionPlan(childId);
+  const defaultPlan = useDefaultPlan();
+  const medicines = useRecords({ recordType: 'medicine', childId });
+  const contacts = useContacts(childId);
+  const emergencyNumber = useEmergencyNumber();
+  const dateFormatter = useDateFormatter();
+  const now = useNow();
+
+  return {
+    source: {
+      profile,
+      plan: plan.data ?? defaultPlan,
+      medicines: medicines.data,
+      contacts: contacts.data,
+      emergencyNumber,
+      dateFormatter,
+      now,
+    },
+    result: combineResults({ plan, medicines, contacts }),
+  };
+}

@@ -1,0 +1,105 @@
+import { subMonths } from 'date-fns/subMonths';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
+import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
+import { DateField } from '@/components/molecules/fields/DateField';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { ChildSelector } from '@/components/organisms/children/ChildSelector';
+import { Section } from '@/components/molecules/Section';
+import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { toCalendarDate } from '@/domain/dates/calendarDate';
+import {
+  getReportPeriod,
+  MAX_REPORT_PHOTO_COUNT,
+  MAX_REPORT_RECORD_COUNT,
+} from '@/domain/diary/clinicReport';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useChildProfile } from '@/hooks/useFamily';
+import { useNow } from '@/hooks/useNow';
+import { useShowSnackbar } from '@/hooks/useSnackbar';
+import { useZodForm } from '@/hooks/useZodForm';
+import {
+  clinicReportFormSchema,
+  REPORT_PERIOD_NAMES,
+  type ClinicReportFormValues,
+} from '@/schemas/forms/clinicReportForm';
+import type { ScreenProps } from '@/screens/routes';
+import { shareClinicReport } from '@/store/emergency/documentThunks';
+
+/** Not a `FormTemplate`: nothing is saved, so leaving needs no confirmation. */
+export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicReport'>): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showSnackbar = useShowSnackbar();
+  const profile = useChildProfile(route.params.childId);
+  const now = useNow();
+  const { control, handleSubmit } = useZodForm(clinicReportFormSchema, {
+    periodName: 'year',
+    startDate: toCalendarDate(subMonths(now, 1)),
+    endDate: toCalendarDate(now),
+    shouldIncludePhotos: true,
+  });
+  const periodName = useWatch({ control, name: 'periodName' });
+
+  async function shareReport(values: ClinicReportFormValues): Promise<void> {
+    const period = getReportPeriod(values, now);
+    const result = await dispatch(shareClinicReport(profile, period, values.shouldIncludePhotos));
+    if (result === 'tooLarge') {
+      showSnackbar({ text: t('diary.report.tooLarge', { maxCount: MAX_REPORT_RECORD_COUNT }) });
+    }
+  }
+
+  const shareAction = useAsyncAction(() => handleSubmit(shareReport)(), t('documents.shareFailed'));
+
+  return (
+    <ScreenTemplate
+      title={t('diary.report.title')}
+      footer={
+        <ActionButton
+          icon='export-variant'
+          label={t('diary.report.share', { name: profile.child.name })}
+          isPending={shareAction.isPending}
+          onPress={shareAction.run}
+        />
+      }
+    >
+      <StatusCard
+        tone='info'
+        icon='file-document-outline'
+        description={t('diary.report.description')}
+      />
+      <Section title={t('children.filter')}>
+        <ChildSelector
+          selectedChildId={profile.child.id}
+          onSelectChild={childId => navigation.setParams({ childId })}
+        />
+      </Section>
+      <ChoiceField
+        control={control}
+        name='periodName'
+        label={t('diary.report.period')}
+        options={REPORT_PERIOD_NAMES.map(value => ({
+          value,
+          label: t(`diary.report.periods.${value}`),
+        }))}
+      />
+      {periodName === 'custom' && (
+        <>
+          <DateField control={control} name='startDate' label={t('diary.report.startDate')} />
+          <DateField control={control} name='endDate' label={t('diary.report.endDate')} />
+        </>
+      )}
+      <CheckboxField
+        control={control}
+        name='shouldIncludePhotos'
+        label={t('diary.report.includePhotos')}
+        hint={t('diary.report.includePhotosHint', { maxCount: MAX_REPORT_PHOTO_COUNT })}
+      />
+    </ScreenTemplate>
+  );
+}

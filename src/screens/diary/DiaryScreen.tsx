@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconAction } from '@/components/atomic/IconAction';
+import { AppDialog } from '@/components/dialogs/AppDialog';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { ListGroup, ListRow } from '@/components/molecules/ListRow';
+import { ChildSelector } from '@/components/organisms/children/ChildSelector';
+import { ReactionCard } from '@/components/organisms/diary/ReactionCard';
+import { ListTemplate } from '@/components/templates/ListTemplate';
+import { useChildProfiles } from '@/hooks/useFamily';
+import { useNow } from '@/hooks/useNow';
+import { usePagedRecords } from '@/hooks/useRecords';
+import type { ScreenProps } from '@/screens/routes';
+
+export function DiaryScreen({ navigation, route }: ScreenProps<'Diary'>): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const profiles = useChildProfiles();
+  const [childId, setChildId] = useState<string | undefined>(route.params.childId);
+  const [isChoosingChild, setIsChoosingChild] = useState(false);
+  const result = usePagedRecords({ recordType: 'reaction', childId, order: 'descending' });
+
+  function openNewEntry(entryChildId: string): void {
+    setIsChoosingChild(false);
+    navigation.navigate('EditReaction', { childId: entryChildId });
+  }
+
+  return (
+    <>
+      <ListTemplate
+        title={t('diary.title')}
+        actions={
+          <IconAction
+            icon='file-export-outline'
+            label={t('diary.report.title')}
+            onPress={() =>
+              navigation.navigate('ClinicReport', { childId: childId ?? route.params.childId })
+            }
+          />
+        }
+        toolbar={
+          profiles.length > 1 && (
+            <ChildSelector
+              selectedChildId={childId}
+              onSelectChild={setChildId}
+              onSelectEveryone={() => setChildId(undefined)}
+            />
+          )
+        }
+        result={result}
+        renderItem={reaction => <ReactionCard reaction={reaction} now={now} />}
+        emptyState={
+          <EmptyState
+            picture='diary'
+            title={t('diary.empty.title')}
+            description={t('diary.empty.description')}
+          />
+        }
+        addButton={{
+          label: t('diary.add'),
+          onPress: () => (childId ? openNewEntry(childId) : setIsChoosingChild(true)),
+        }}
+      />
+      {isChoosingChild && (
+        <AppDialog title={t('diary.chooseChild')} onDismiss={() => setIsChoosingChild(false)}>
+          <ListGroup>
+            {profiles.map(({ child }) => (
+              <ListRow key={child.id} title={child.name} onPress={() => openNewEntry(child.id)} />
+            ))}
+          </ListGroup>
+        </AppDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { AppText, Heading } from '@/components/atomic/AppText';
+import { IconAction } from '@/components/atomic/IconAction';
+import { Column } from '@/components/atomic/Layout';
+import { ToneCard } from '@/components/atomic/ToneCard';
+import { Section } from '@/components/molecules/Section';
+import { ReactionChips } from '@/components/organisms/diary/ReactionChips';
+import { StoredDoses } from '@/components/organisms/diary/ReactionDoses';
+import { PhotoGallery } from '@/components/organisms/emergency/PhotoGallery';
+import { QueryScreen } from '@/components/templates/QueryScreen';
+import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { isReactionUnfinished } from '@/domain/diary/reaction';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useChildProfile } from '@/hooks/useFamily';
+import { useNow } from '@/hooks/useNow';
+import { useRecord } from '@/hooks/useRecords';
+import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
+import type { Reaction } from '@/schemas/reaction';
+import type { ScreenProps } from '@/screens/routes';
+import { formatReactionTitle, formatSymptoms } from '@/translations/diaryText';
+
+function ReactionDetails({ title, reaction }: { title: string; reaction: Reaction }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deleteWithUndo = useDeleteWithUndo();
+  const { id: reactionId, childId, occurredAt, outcome, photoNames } = reaction;
+  const time = useDateFormatter().formatDateTime(occurredAt, useNow());
+  const deleteReaction = useAsyncAction(async () => {
+    await deleteWithUndo(reactionId, t('diary.deleted'));
+    navigation.goBack();
+  });
+
+  return (
+    <ScreenTemplate
+      title={title}
+      actions={
+        <IconAction
+          icon='trash-can-outline'
+          label={t('diary.delete')}
+          onPress={deleteReaction.run}
+        />
+      }
+      footer={
+        <ActionButton
+          icon='pencil-outline'
+          label={t(isReactionUnfinished(reaction) ? 'diary.finish' : 'diary.edit')}
+          onPress={() => navigation.navigate('EditReaction', { childId, reactionId })}
+        />
+      }
+    >
+      <Column>
+        <Column gap='none'>
+          <Heading variant='headlineMedium'>{formatReactionTitle(reaction)}</Heading>
+          <AppText isSecondary>{time}</AppText>
+        </Column>
+        <ReactionChips reaction={reaction} />
+      </Column>
+      <ToneCard gap='lg' padding='lg'>
+        <Section title={t('diary.symptomsTitle')}>
+          <AppText>{formatSymptoms(reaction) || t('diary.notRecorded')}</AppText>
+        </Section>
+        <Section title={t('diary.outcome')}>
+          <AppText>{outcome || t('diary.notRecorded')}</AppText>
+        </Section>
+      </ToneCard>
+      <Section title={t('diary.doses.title')}>
+        <StoredDoses childId={childId} reactionId={reactionId} emptyText={t('diary.doses.none')} />
+      </Section>
+      <PhotoGallery title={t('diary.photos')} photoNames={photoNames} aspectRatio={1} />
+    </ScreenTemplate>
+  );
+}
+
+export function ReactionScreen({ route }: ScreenProps<'Reaction'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId, reactionId } = route.params;
+  const title = t('diary.entryTitle', { name: useChildProfile(childId).child.name });
+
+  return (
+    <QueryScreen title={title} result={useRecord('reaction', reactionId)}>
+      {reaction => <ReactionDetails title={title} reaction={reaction} />}
+    </QueryScreen>
+  );
+}

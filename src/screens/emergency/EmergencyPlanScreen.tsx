@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Caption } from '@/components/atomic/AppText';
+import { IconAction } from '@/components/atomic/IconAction';
+import { AdrenalineBanner } from '@/components/organisms/emergency/AdrenalineBanner';
+import { ContactCallList } from '@/components/organisms/emergency/ContactCallList';
+import { EmergencyActions } from '@/components/organisms/emergency/EmergencyActions';
+import { PhotoGallery } from '@/components/organisms/emergency/PhotoGallery';
+import { PlanEditorLinks } from '@/components/organisms/emergency/PlanEditorLinks';
+import { PlanHeader } from '@/components/organisms/emergency/PlanHeader';
+import { PlanMedicines } from '@/components/organisms/emergency/PlanMedicines';
+import { PlanPrompts } from '@/components/organisms/emergency/PlanPrompts';
+import { PlanSections } from '@/components/organisms/emergency/PlanSections';
+import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { usePlanSource } from '@/hooks/emergency/usePlan';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { ScreenProps } from '@/screens/routes';
+import { sharePlanDocument } from '@/store/emergency/documentThunks';
+
+const PAGE_ASPECT_RATIO = 3 / 4;
+
+export function EmergencyPlanScreen({
+  navigation,
+  route,
+}: ScreenProps<'EmergencyPlan'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId } = route.params;
+  const { source, result } = usePlanSource(childId);
+  const { child } = source.profile;
+  const dispatch = useAppDispatch();
+  const shareAction = useAsyncAction(
+    () => dispatch(sharePlanDocument(source.profile, source.emergencyNumber)),
+    t('documents.shareFailed')
+  );
+
+  return (
+    <ScreenTemplate
+      title={t('emergency.title')}
+      actions={
+        <>
+          <IconAction
+            icon='fullscreen'
+            label={t('emergency.fullScreen')}
+            onPress={() => navigation.navigate('FullScreenPlan', { childId })}
+          />
+          <IconAction
+            icon='export-variant'
+            label={t('emergency.share')}
+            isDisabled={shareAction.isPending}
+            onPress={shareAction.run}
+          />
+        </>
+      }
+      footer={<EmergencyActions childId={childId} />}
+    >
+      <AdrenalineBanner child={child} />
+      <PlanHeader source={source} />
+      <PlanSections source={source} result={result} />
+      <ContactCallList contacts={source.contacts} />
+      <PlanMedicines source={source} />
+      <PlanPrompts source={source} />
+      <PhotoGallery
+        title={t('emergency.original')}
+        photoNames={source.plan.photoNames}
+        aspectRatio={PAGE_ASPECT_RATIO}
+      />
+      {result.data !== undefined && <PlanEditorLinks source={source} />}
+      <Caption>{t('emergency.disclaimer', { number: source.emergencyNumber })}</Caption>
+    </ScreenTemplate>
+  );
+}

@@ -1,0 +1,64 @@
+import { readReportRecords } from '@/database/reportRecords';
+import { buildClinicReport } from '@/documents/clinicReport';
+import { buildPlanDocument } from '@/documents/planDocument';
+import type { ChildProfile } from '@/domain/children/childProfile';
+import { MAX_REPORT_PHOTO_COUNT, type ReportPeriod } from '@/domain/diary/clinicReport';
+import { getDefaultPlan, getPlanId } from '@/domain/plans/actionPlan';
+import { getRegionDefaults } from '@/domain/plans/regionDefaults';
+import type { DocumentContext } from '@/documents/documentLayout';
+import type { Services } from '@/services';
+import { getDateFormatter } from '@/translations/dateFormatter';
+
+import type { AppThunk } from '../types';
+
+async function createDocumentContext(
+  { clock, deviceInfo, photoStorage }: Services,
+  profile: ChildProfile,
+  photoNames: string[]
+): Promise<DocumentContext> {
+  const photoUris = new Map<string, string | null>();
+  for (const photoName of photoNames) {
+    photoUris.set(photoName, await photoStorage.readDataUri(photoName));
+  }
+  return {
+    profile,
+    photoUris,
+    paperSize: getRegionDefaults(deviceInfo.regionCode).paperSize,
+    dateFormatter: getDateFormatter(deviceInfo),
+    now: clock.getNow(),
+  };
+}
+
+/** Reads the plan's records again, so that a failed read rejects instead of printing a partial plan. */
+export function sharePlanDocument(profile: ChildProfile, emergencyNumber: string): AppThunk {
+  return async (_dispatch, _getState, { recordRepository, services }) => {
+    const { id: childId, photoNames } = profile.child;
+    const [plan = getDefaultPlan(services.deviceInfo.regionCode)] =
+      await recordRepository.listRecords({ recordType: 'actionPlan', id: getPlanId(childId) });
+    const medicines = await recordRepository.listRecords({ recordType: 'medicine', childId });
+    const contacts = await recordRepository.listRecords({ recordType: 'contact', childId });
+    const context = await createDocumentContext(services, profile, photoNames);
+    await services.documentExporter.sharePdf(
+      buildPlanDocument({ ...context, plan, medicines, contacts, emergencyNumber })
+    );
+  };
+}
+
+export function shareClinicReport(
+  profile: ChildProfile,
+  period: ReportPeriod,
+  shouldIncludePhotos: boolean
+): AppThunk<'shared' | 'tooLarge'> {
+  return async (_dispatch, _getState, { recordRepository, services }) => {
+    const records = await readReportRecords(recordRepository, profile.child.id, period);
+    if (!records) {
+      return 'tooLarge';
+    }
+    const photoNames = records.reactions
+      .flatMap(reaction => reaction.photoNames)
+      .slice(0, shouldIncludePhotos ? MAX_REPORT_PHOTO_COUNT : 0);
+    const context = await createDocumentContext(services, profile, photoNames);
+    await services.documentExporter.sharePdf(buildClinicReport({ ...context, ...records, period }));
+    return 'shared';
+  };
+}

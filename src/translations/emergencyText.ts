@@ -1,0 +1,160 @@
+import { t } from 'i18next';
+
+import type { ChildProfile } from '@/domain/children/childProfile';
+import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import type { PlanFields } from '@/domain/plans/actionPlan';
+import {
+  getDeviceWording,
+  getPlanMedicines,
+  type DeviceWording,
+} from '@/domain/plans/planMedicines';
+import { getPlanSteps } from '@/domain/plans/planSteps';
+import type { Contact, PlanStep, PlanTemplate, StepKey, StepListName } from '@/schemas/actionPlan';
+import type { Medicine } from '@/schemas/medicine';
+
+import type { DateFormatter } from './dateFormatter';
+import { joinDetails } from './formatters';
+
+/** Everything that a plan shows. `medicines` and `contacts` are undefined until they have loaded. */
+export interface PlanSource {
+  profile: ChildProfile;
+  plan: PlanFields;
+  medicines: Medicine[] | undefined;
+  contacts: Contact[] | undefined;
+  emergencyNumber: string;
+  dateFormatter: DateFormatter;
+  now: Date;
+}
+
+export interface StepText {
+  key: StepKey | null;
+  title: string;
+  /** Doses, locations and numbers. They come from current records, also in a reworded step. */
+  details: string[];
+  note: string | null;
+}
+
+export interface SectionText {
+  title: string;
+  signs: { label: string; text: string }[];
+  steps: StepText[];
+}
+
+/** Returns "adrenaline" or "epinephrine", for use inside a sentence. */
+export function formatDrugName(template: PlanTemplate): string {
+  return t(`emergency.drugs.${template}`).toLowerCase();
+}
+
+/** Returns "0.15 mg · Nursery bag", followed by what to do if `medicine` has expired. */
+export function formatMedicineDetails(medicine: Medicine, now: Date): string {
+  return joinDetails(
+    medicine.prescribedDose || t('emergency.medicines.noDose'),
+    medicine.location,
+    getMedicineStatus(medicine, now) === 'expired' &&
+      t(`emergency.details.${isAdrenalineDevice(medicine) ? 'expiredDevice' : 'expired'}`)
+  );
+}
+
+interface StepTitleOptions {
+  childName: string;
+  template: PlanTemplate;
+  deviceWording?: DeviceWording;
+  emergencyNumber?: string;
+}
+
+/** Without `deviceWording` and `emergencyNumber`, the title names neither, so it is safe to store. */
+export function formatStepTitle({ key, text }: PlanStep, options: StepTitleOptions): string {
+  if (key === null) {
+    return text;
+  }
+  const { childName, template, deviceWording = 'generic', emergencyNumber } = options;
+  const drug = formatDrugName(template);
+  return (
+    text ??
+    t(`emergency.steps.${key}`, {
+      name: childName,
+      drug,
+      device: t(`emergency.devices.${deviceWording}.first`, { drug }),
+      secondDevice: t(`emergency.devices.${deviceWording}.second`),
+      number: emergencyNumber ?? t('emergency.call.services'),
+    })
+  );
+}
+
+export function formatStepNote(key: StepKey | null): string | null {
+  const hasNote = key === 'position' || key === 'adrenaline' || key === 'hospital';
+  return hasNote ? t(`emergency.notes.${key}`) : null;
+}
+
+function formatMedicineLines(
+  { medicines, now }: PlanSource,
+  isIncluded: (medicine: Medicine) => boolean,
+  emptyText: string
+): string[] {
+  if (medicines === undefined) {
+    return [t('emergency.details.notLoaded')];
+  }
+  const lines = getPlanMedicines(medicines.filter(isIncluded), now).map(medicine =>
+    joinDetails(medicine.name, formatMedicineDetails(medicine, now))
+  );
+  return lines.length > 0 ? [...new Set(lines)] : [emptyText];
+}
+
+function formatStepDetails(step: PlanStep, source: PlanSource): string[] {
+  switch (step.key) {
+    case 'adrenaline':
+    case 'findAdrenaline': {
+      const emptyKey = source.medicines?.some(isAdrenalineDevice) ? 'allDevicesUsed' : 'noDevice';
+      return formatMedicineLines(source, isAdrenalineDevice, t(`emergency.details.${emptyKey}`));
+    }
+    case 'antihistamine':
+      return formatMedicineLines(
+        source,
+        medicine => medicine.kind === 'antihistamine',
+        t('emergency.details.noAntihistamine')
+      );
+    case 'emergencyCall':
+      return step.text ? [t('emergency.details.number', { number: source.emergencyNumber })] : [];
+    default:
+      return [];
+  }
+}
+
+export function formatPlanSection(source: PlanSource, listName: StepListName): SectionText {
+  const { profile, plan, medicines = [], emergencyNumber } = source;
+  const titleOptions = {
+    childName: profile.child.name,
+    template: plan.template,
+    deviceWording: getDeviceWording(medicines),
+    emergencyNumber,
+  };
+
+  return {
+    title: t(`emergency.sections.${listName}.title`),
+    signs: t(`emergency.signs.${plan.template}.${listName}`, { returnObjects: true }),
+    steps: getPlanSteps(plan, listName).map(step => ({
+      key: step.key,
+      title: formatStepTitle(step, titleOptions),
+      details: formatStepDetails(step, source),
+      note: formatStepNote(step.key),
+    })),
+  };
+}
+
+/** Returns the statements that every plan shows, whatever its steps say. */
+export function formatPlanWarnings(template: PlanTemplate): string[] {
+  return [
+    t('emergency.warnings.antihistamine'),
+    t('emergency.warnings.inhaler', { drug: formatDrugName(template) }),
+  ];
+}
+
+/** Returns "1:18", or "1:02:05" from one hour on. */
+export function formatElapsedTime(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return hours > 0
+    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
+}
