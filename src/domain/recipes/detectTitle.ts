@@ -6,7 +6,7 @@ import { parseAmount } from './parseAmount';
 
 type TitleCertainty = 'certain' | 'probable' | 'none';
 
-const MAX_TITLE_LENGTH = 100;
+const MAX_TITLE_LENGTH = 120;
 const DISH_PATTERN =
   /(?:cake|\b(?:bake|bar|biscuit|bite|bolognese|bowl|bread|brownie|bun|burger|carbonara|casserole|cookie|cr[eê]pe|crumble|curry|dip|flapjack|fritter|frittata|gratin|lasagn[ae]|loaf|meatball|meringue|mousse|muffin|omelett?e?|pavlova|pie|pizza|pudding|quiche|recipe|risotto|salad|sandwich|scone|shortbread|smoothie|soup|sponge|stew|stir[ -]fry|taco|tart|toast|traybake|waffle))s?\b|^scrambled /i;
 
@@ -43,9 +43,22 @@ function isDishOfNextLine(text: string, nextText: string): boolean {
   );
 }
 
+/** Returns true for any short line above "Ingredients", such as "Melt in the middle puddings". */
+function isAboveIngredientsMarker({ kind, text }: ClassifiedLine, next: ClassifiedLine): boolean {
+  return (
+    next.kind === 'ingredientsMarker' &&
+    (kind === 'step' || kind === 'ingredient') &&
+    text.length <= MAX_TITLE_LENGTH &&
+    !parseAmount(text).amount?.unit
+  );
+}
+
 /** Decides from the layout, then from the wording, whether the first of `lines` is a title. */
 export function detectTitle(lines: ClassifiedLine[], rawLines: string[]): TitleCertainty {
   const [first, second] = lines;
+  if (first && second && isAboveIngredientsMarker(first, second)) {
+    return 'certain';
+  }
   if (!first || !second || !canBeTitle(first)) {
     return 'none';
   }

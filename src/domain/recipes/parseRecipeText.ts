@@ -6,8 +6,6 @@ import { normalizeLine } from './normalizeLine';
 import { separateUnits } from './separateUnits';
 import { isIngredientList, splitIngredientList } from './splitIngredientList';
 
-export const MAX_RECIPE_LENGTH = 100_000;
-
 export interface RecipeLine {
   text: string;
   /** True for a section heading and for metadata such as "Serves 4". */
@@ -27,16 +25,16 @@ const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const INLINE_MARKER_PATTERN = /(^|\. )(ingredients|method|instructions|directions) ?: (?=\S)/gi;
 const SEPARATOR_LINE_PATTERN = /^[-–—_=*~#.,;:| ]*$/;
 
+/** Repairs what copying from a page or a document does to a line. */
+export function cleanLine(line: string): string {
+  return separateUnits(normalizeLine(line));
+}
+
 function splitLines(text: string): string[] {
   return text
     .trim()
     .split(LINE_BREAK_PATTERN)
-    .flatMap(line =>
-      separateUnits(normalizeLine(line))
-        .replace(INLINE_MARKER_PATTERN, '$1\n$2\n')
-        .trim()
-        .split('\n')
-    );
+    .flatMap(line => cleanLine(line).replace(INLINE_MARKER_PATTERN, '$1\n$2\n').trim().split('\n'));
 }
 
 function hasContent({ text }: ClassifiedLine): boolean {
@@ -67,15 +65,18 @@ export function parseRecipeText(recipeText: string): ParsedRecipe {
   const title = titleCertainty === 'none' ? null : (allLines[0]?.text ?? null);
   const body = allLines.slice(title === null ? 0 : 1);
   const isOnlyIngredientLine = body.filter(line => line.kind === 'ingredient').length === 1;
+  const listStartIndex = body.findIndex(line => line.kind === 'ingredientsMarker');
+  const listEndIndex = body.findIndex(line => line.kind === 'methodMarker');
 
   const lines: RecipeLine[] = [];
   const steps: string[] = [];
   const introduction: string[] = [];
   // The section that receives prose, or null inside the ingredient list.
-  let proseSection = body.some(line => line.kind === 'ingredientsMarker') ? introduction : null;
+  let proseSection = listStartIndex >= 0 ? introduction : null;
 
-  for (const line of body) {
+  for (const [index, line] of body.entries()) {
     const { kind, text } = line;
+    const isBetweenMarkers = listStartIndex >= 0 && index < listEndIndex;
     if (kind === 'ingredientsMarker') {
       proseSection = null;
       if (text.includes('(')) {
@@ -90,7 +91,7 @@ export function parseRecipeText(recipeText: string): ParsedRecipe {
       lines.push({ text, isHeading: true });
     } else if (proseSection && !isMeasuredIngredient(line)) {
       proseSection.push(text);
-    } else if (kind === 'step') {
+    } else if (kind === 'step' && !isBetweenMarkers) {
       steps.push(text);
     } else if (kind === 'heading') {
       lines.push({ text: text.replace(/ ?:$/, ''), isHeading: true });

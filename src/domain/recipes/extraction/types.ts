@@ -1,0 +1,15 @@
+export interface ImageCandidate {
+  /** As written in the page, so possibly relative. */
+  url: string;
+  /** The declared width in pixels. */
+  width?: number;
+}
+
+/** The plain text of a schema.org Recipe, from either JSON-LD or microdata. */
+export interface RecipeMarkup {
+  title: string;
+  /** Includes any section headings that the page lists among the ingredients. */
+  ingredients: string[];
+  steps: string[];
+  images: ImageCandidate[];
+}

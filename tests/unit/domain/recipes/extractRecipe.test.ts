@@ -1,0 +1,166 @@
+import * as fc from 'fast-check';
+
+import { extractRecipe, toRecipeText } from '@/domain/recipes/extraction/extractRecipe';
+import { parseRecipeText } from '@/domain/recipes/parseRecipeText';
+
+import { buildRecipePage } from '../../../../dev/fixtures/recipePages';
+
+const PAGE_URL = 'https://example.test/recipes/omelette';
+const RECIPE = { '@type': 'Recipe', name: 'Omelette', recipeIngredient: ['3 eggs', '10 g butter'] };
+const RECIPE_JSON = JSON.stringify(RECIPE);
+const EXPECTED = { title: 'Omelette', ingredients: ['3 eggs', '10 g butter'] };
+
+function buildScript(content: string | object, attributes = 'type="application/ld+json"') {
+  return `<script ${attributes}>${typeof content === 'string' ? content : JSON.stringify(content)}</script>`;
+}
+
+function extractWithProperties(properties: object, otherHtml = '') {
+  return extractRecipe(buildRecipePage({ ...RECIPE, ...properties }) + otherHtml, PAGE_URL);
+}
+
+describe('JSON-LD', () => {
+  test.each([
+    ['a top-level array', buildScript([{ '@type': 'WebSite' }, RECIPE])],
+    ['a graph', buildScript({ '@graph': [{ '@type': 'Person', name: 'Jo' }, RECIPE] })],
+    ['a main entity', buildScript({ '@type': 'WebPage', mainEntity: RECIPE })],
+    ['a type array', buildScript({ ...RECIPE, '@type': ['Article', 'Recipe'] })],
+    ['a type URL', buildScript({ ...RECIPE, '@type': 'https://schema.org/Recipe' })],
+    [
+      'an empty recipe first',
+      buildScript({ ...RECIPE, recipeIngredient: [null] }) + buildScript(RECIPE),
+    ],
+    ['an unquoted attribute', buildScript(RECIPE, 'id=a type=application/ld+json')],
+    ['an escaped attribute', buildScript(RECIPE, 'type="application/ld&#x2B;json"')],
+    ['a trailing comma', buildScript(RECIPE_JSON.replace(']', ',]'))],
+    ['a raw line break', buildScript(RECIPE_JSON.replace('Omelette', 'Omelette\n'))],
+    ['a CDATA wrapper', buildScript(`//<![CDATA[\n${RECIPE_JSON};\n//]]>`)],
+  ])('reads a page with %s', (_, html) => {
+    expect(extractRecipe(html, PAGE_URL)).toMatchObject(EXPECTED);
+  });
+
+  test.each([
+    ['nested lists', [['3 eggs'], ['10 g butter']]],
+    ['one string with line breaks', '3 eggs<br>10 g butter'],
+    ['one string with commas', '3 eggs, 10 g butter'],
+    ['one string without separators', '3 eggs10 g butter'],
+    ['markup and entities', ['3&nbsp;<b>eggs</b>', '10&amp;#32;g butter']],
+    [
+      'property values',
+      [
+        { value: 3, name: 'eggs' },
+        { value: 10, unitText: 'g', name: 'butter' },
+      ],
+    ],
+    ['an item list', { itemListElement: ['3 eggs', { item: '10 g butter' }] }],
+  ])('reads ingredients that are %s', (_, recipeIngredient) => {
+    expect(extractWithProperties({ recipeIngredient })).toMatchObject(EXPECTED);
+  });
+
+  test('keeps a remark in angle brackets', () => {
+    const recipeIngredient = ['3 eggs', 'oil <peanut or sesame>', 'stock &lt;fish&gt;'];
+
+    expect(extractWithProperties({ recipeIngredient })?.ingredients).toEqual([
+      '3 eggs',
+      'oil <peanut or sesame>',
+      'stock <fish>',
+    ]);
+  });
+
+  test.each([
+    ['one string', '<p>Beat.</p><p>Fry.</p>'],
+    ['steps', [{ name: 'One', text: 'Beat.' }, { name: 'Fry.' }]],
+    ['sections', [{ name: 'Eggs', itemListElement: [{ text: 'Beat.' }, { text: 'Fry.' }] }]],
+  ])('reads a method that is %s', (_, recipeInstructions) => {
+    expect(extractWithProperties({ recipeInstructions })?.steps).toEqual(['Beat.', 'Fry.']);
+  });
+
+  test('accepts any JSON value in any property', () => {
+    const value = fc.jsonValue();
+    const properties = fc.record({ name: value, image: value, recipeInstructions: value });
+
+    fc.assert(
+      fc.property(properties, values => {
+        expect(extractWithProperties(values)?.ingredients).toEqual(EXPECTED.ingredients);
+      }),
+      { seed: 1 }
+    );
+  });
+});
+
+describe('microdata', () => {
+  const html = `<div itemscope itemtype="https://schema.org/Recipe">
+    <p itemscope itemtype="https://schema.org/Person"><span itemprop="name">Jo</span></p>
+    <h1 itemprop="name">Omelette</h1><img itemprop="image" src="/a.jpg">
+    <li itemprop="recipeIngredient">3
+      <a>eggs</a></li>
+    <li itemprop="ingredients"><div>10 g</div><div>butter</div></li>
+    <ol itemprop="recipeInstructions"><li>Beat.</li><li>Fry.</li></ol></div>`;
+
+  test('is read when a page has no JSON-LD recipe', () => {
+    expect(extractRecipe(html, PAGE_URL)).toEqual({
+      ...EXPECTED,
+      steps: ['Beat.', 'Fry.'],
+      imageUrl: 'https://example.test/a.jpg',
+    });
+  });
+
+  test('is read once when a page repeats the recipe', () => {
+    expect(extractRecipe(html + html, PAGE_URL)).toMatchObject(EXPECTED);
+  });
+});
+
+describe('photo', () => {
+  test.each([
+    ['the original after a thumbnail', ['/a-225x225.jpg', '/a.jpg?w=300', '/a.jpg']],
+    [
+      'the widest image object',
+      [
+        { url: '/b.jpg', width: 500 },
+        { url: '/a.jpg', width: '900' },
+      ],
+    ],
+    ['an http URL as https', 'http://example.test/a.jpg'],
+    ['a web URL only', ['file:///b.jpg', '//example.test/a.jpg']],
+  ])('selects %s', (_, image) => {
+    expect(extractWithProperties({ image })?.imageUrl).toBe('https://example.test/a.jpg');
+  });
+
+  test('resolves a reference to another node', () => {
+    const html = buildScript([
+      { ...RECIPE, image: { '@id': '#a' } },
+      { '@id': '#a', url: '/a.jpg' },
+    ]);
+
+    expect(extractRecipe(html, PAGE_URL)?.imageUrl).toBe('https://example.test/a.jpg');
+  });
+
+  test('prefers the Open Graph image to a thumbnail', () => {
+    const metaTag = '<meta content="/a.jpg?x=1&amp;y=2" property="og:image">';
+
+    expect(extractWithProperties({ image: '/a-150x150.jpg' }, metaTag)?.imageUrl).toBe(
+      'https://example.test/a.jpg?x=1&y=2'
+    );
+  });
+});
+
+test.each([
+  ['no markup', '<h1>Ingredients</h1>'],
+  ['a product', buildScript({ '@type': 'Product', ingredients: ['milk'] })],
+  ['a truncated script', buildScript(RECIPE).split('"10 g')[0]!],
+])('returns null for a page with %s', (_, html) => {
+  expect(extractRecipe(html, PAGE_URL)).toBeNull();
+});
+
+test('gives text whose title and ingredients are not mistaken for steps', () => {
+  const recipe = {
+    title: 'Melt in the middle buns',
+    ingredients: ['Drizzle olive oil', '3 eggs'],
+    steps: ['Bake.'],
+  };
+
+  expect(parseRecipeText(toRecipeText(recipe))).toMatchObject({
+    title: recipe.title,
+    lines: recipe.ingredients.map(text => ({ text })),
+    steps: recipe.steps,
+  });
+});

@@ -1,0 +1,30 @@
+import { isLinkText, parseRecipeLink } from '@/domain/recipes/recipeLink';
+
+test.each([
+  'https://example.test/pie',
+  ' HTTP://Example.test/pie\n',
+  'example.test/pie',
+  '<https://example.test/pie>',
+  '\u200bhttps://example.test/pie',
+  'Try this (https://example.test/pie).',
+  '30 Minute Pie\r\nhttps://example.test/pie',
+])('reads the link of %j', text => {
+  expect(isLinkText(text)).toBe(true);
+  expect(parseRecipeLink(text)).toBe('https://example.test/pie');
+});
+
+test.each(['pie', 'apple pie', 'https://', 'ftp://example.test/pie', 'mailto:jo@example.test'])(
+  'rejects %j as a link',
+  text => {
+    expect(parseRecipeLink(text)).toBeNull();
+  }
+);
+
+test.each([
+  '1 tsp.salt',
+  '100 g butter https://example.test/pie',
+  'eggs, milk, flour https://example.test/pie',
+  'Pie\n2 eggs\nhttps://example.test/pie',
+])('treats %j as recipe text', text => {
+  expect(isLinkText(text)).toBe(false);
+});
