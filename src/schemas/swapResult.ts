@@ -4,7 +4,7 @@ import { COMMON_ALLERGEN_KEYS } from './allergenKeys';
 
 // The objects are loose because a saved recipe stores this JSON, and a newer app may add fields.
 
-const allergenSchema = z.object({
+const allergenSchema = z.looseObject({
   allergenKey: z.enum([...COMMON_ALLERGEN_KEYS, 'custom']),
   customName: z.string().nullable(),
 });
@@ -51,6 +51,8 @@ const ingredientLineSchema = z.looseObject({
   qty: z.number().nullable(),
   unit: z.string().nullable(),
   name: z.string(),
+  /** Also true for a line with warnings, whose unknown words may name a further food. */
+  hasUnrecognizedText: z.boolean(),
   warnings: z.array(lineWarningSchema),
   suggestions: z.array(suggestionSchema).max(2),
 });
@@ -63,14 +65,20 @@ const methodStepSchema = z.looseObject({
 
 export const swapResultSchema = z.looseObject({
   title: z.string().nullable(),
+  /** Warnings for foods that the title names and the ingredient list lacks. */
+  titleWarnings: z.array(lineWarningSchema),
   lines: z.array(ingredientLineSchema),
   method: z.array(methodStepSchema),
   /** Unconfirmed allergies: they screen substitutes, but lines are not matched against them. */
   uncheckedAllergies: z.array(z.looseObject({ childId: z.string(), allergen: allergenSchema })),
+  /** Children without a confirmed allergy, for whom nothing was matched. */
+  uncheckedChildIds: z.array(z.string()),
+  /** Free text of confirmed allergies that is not in the catalog, so only its words were matched. */
+  unresolvedTerms: z.array(z.string()),
 });
 
 export type LineWarning = z.infer<typeof lineWarningSchema>;
 export type Suggestion = z.infer<typeof suggestionSchema>;
 export type IngredientLine = z.infer<typeof ingredientLineSchema>;
-export type MethodStep = z.infer<typeof methodStepSchema>;
+export type CheckedText = z.infer<typeof methodStepSchema>;
 export type SwapResult = z.infer<typeof swapResultSchema>;

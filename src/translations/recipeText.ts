@@ -1,47 +1,139 @@
 import { t } from 'i18next';
 
-import type { IngredientLine, LineWarning, SwapResult } from '@/schemas/swapResult';
+import type { ChildProfile } from '@/domain/children/childProfile';
+import type { LineChange } from '@/domain/recipes/compareResults';
+import { countFindings } from '@/domain/recipes/countFindings';
+import type { FamilySwap } from '@/domain/recipes/swapForFamily';
+import type { LineWarning, Suggestion, SwapResult } from '@/schemas/swapResult';
 
-import { formatAllergenList, joinDetails } from './formatters';
+import { formatAllergenList, formatList, joinDetails } from './formatters';
 
-/** The chosen suggestion's `ruleId` by line index. A line without an entry uses Option 1. */
-export type SwapChoices = Record<number, string>;
+const TITLE_INGREDIENT_COUNT = 2;
+const MAX_GENERATED_TITLE_LENGTH = 50;
 
-export function formatWarnings(warnings: LineWarning[]): string {
-  return (['contains', 'possible'] as const)
-    .flatMap(level => {
-      const allergens = warnings.filter(item => item.level === level).map(item => item.allergen);
-      return allergens.length > 0
-        ? t(`recipes.result.${level}`, { allergens: formatAllergenList(allergens) })
-        : [];
+type ChildAllergen = Pick<LineWarning, 'childId' | 'allergen'>;
+
+interface Notice {
+  title: string;
+  description: string;
+}
+
+/** Lists the names of `profiles`, or only of those with one of `childIds`. */
+export function formatChildNames(profiles: ChildProfile[], childIds?: string[]): string {
+  return formatList(
+    profiles
+      .filter(({ child }) => childIds?.includes(child.id) ?? true)
+      .map(({ child }) => child.name)
+  );
+}
+
+/** Returns one label for each allergen. It names the children when several are eating. */
+export function formatAllergenLabels(entries: ChildAllergen[], profiles: ChildProfile[]): string[] {
+  const getName = (entry: ChildAllergen): string => formatAllergenList([entry.allergen]);
+  return [...new Set(entries.map(getName))].map(allergen => {
+    const childIds = entries
+      .filter(entry => getName(entry) === allergen)
+      .map(entry => entry.childId);
+    const names = profiles.length > 1 ? formatChildNames(profiles, childIds) : '';
+    return names ? t('recipes.warnings.forChildren', { allergen, names }) : allergen;
+  });
+}
+
+/** Returns one sentence for each reason among `warnings`. */
+export function formatWarnings(warnings: LineWarning[], profiles: ChildProfile[]): string {
+  return [...new Set(warnings.map(warning => warning.reason))]
+    .map(reason => {
+      const labels = formatAllergenLabels(
+        warnings.filter(warning => warning.reason === reason),
+        profiles
+      );
+      return t(`recipes.warnings.${reason}`, { allergens: formatList(labels) });
     })
     .join(' ');
 }
 
-export function formatSwapSummary({ lines }: SwapResult): string {
-  const countLines = (state: IngredientLine['state']): number =>
-    lines.filter(line => line.state === state).length;
-  const total = lines.length - countLines('heading');
-  const summary = joinDetails(
-    ...(['clash', 'possible', 'unrecognized'] as const).map(state => {
-      const count = countLines(state);
-      return count > 0 && t(`recipes.result.${state}Count`, { count, total });
-    })
+export function formatCommonAllergenLabels({ containsCommonAllergens }: Suggestion): string[] {
+  return containsCommonAllergens.map(key =>
+    t('recipes.result.commonAllergen', { allergen: t(`allergens.${key}`).toLowerCase() })
   );
-  return summary || t('recipes.result.noMatch');
 }
 
-function appendWarnings({ text, warnings }: { text: string; warnings: LineWarning[] }): string {
-  return warnings.length > 0 ? `${text} [${formatWarnings(warnings)}]` : text;
+/** Returns null when `suggestion` also suits the children who are not eating. */
+export function formatUnsuitableLabel(suggestion: Suggestion, swap: FamilySwap): string | null {
+  const names = formatChildNames(swap.otherProfiles, suggestion.unsuitableChildIds);
+  return names ? t('recipes.result.unsuitable', { names }) : null;
 }
 
-export function formatAdaptedRecipe(result: SwapResult, choices: SwapChoices): string {
-  const lines = result.lines.map((line, index) => {
-    const suggestion =
-      line.suggestions.find(({ ruleId }) => ruleId === choices[index]) ?? line.suggestions[0];
-    return suggestion?.adaptedText ?? appendWarnings(line);
-  });
-  return [result.title, lines.join('\n'), result.method.map(appendWarnings).join('\n')]
-    .filter(Boolean)
-    .join('\n\n');
+/** Returns a notice for each thing that the check did not cover. */
+export function formatCheckNotices({ result, selectedProfiles }: FamilySwap): Notice[] {
+  const { ingredientCount, unrecognizedCount } = countFindings(result);
+  const values = {
+    names: formatChildNames(selectedProfiles, result.uncheckedChildIds),
+    allergens: formatList(formatAllergenLabels(result.uncheckedAllergies, selectedProfiles)),
+    terms: formatList(result.unresolvedTerms.map(term => `“${term}”`)),
+  };
+  const conditions = [
+    ['uncheckedChildren', values.names !== ''],
+    ['uncheckedAllergies', values.allergens !== ''],
+    ['unresolvedTerms', values.terms !== ''],
+    ['noIngredients', ingredientCount === 0],
+    ['mostlyUnrecognized', unrecognizedCount > ingredientCount / 2],
+  ] as const;
+
+  return conditions
+    .filter(([, isPresent]) => isPresent)
+    .map(([key]) => ({
+      title: t(`recipes.notices.${key}.title`, values),
+      description: t(`recipes.notices.${key}.description`),
+    }));
+}
+
+export function formatSwapSummary(swap: FamilySwap): string {
+  const { result, selectedProfiles } = swap;
+  if (result.uncheckedChildIds.length === selectedProfiles.length) {
+    return t('recipes.summary.notChecked');
+  }
+
+  const { ingredientCount, ...counts } = countFindings(result);
+  const total = t('recipes.summary.ingredientCount', { count: ingredientCount });
+  const findings = joinDetails(
+    ...(Object.keys(counts) as (keyof typeof counts)[]).map(
+      name => counts[name] > 0 && t(`recipes.summary.${name}`, { count: counts[name], total })
+    )
+  );
+  const isPartial =
+    formatCheckNotices(swap).length > 0 ||
+    selectedProfiles.some(profile => profile.isAllergyListIncomplete);
+  return findings || t(isPartial ? 'recipes.summary.partlyChecked' : 'recipes.summary.noMatch');
+}
+
+/** Returns `title`, or else the title in the text, or else the first ingredients' names. */
+export function formatRecipeTitle(title: string, result: SwapResult): string {
+  const names = result.lines.filter(line => line.state !== 'heading').map(line => line.name);
+  const ingredients = formatList(names.slice(0, TITLE_INGREDIENT_COUNT)).toLowerCase();
+  const generatedTitle =
+    ingredients !== '' && ingredients.length <= MAX_GENERATED_TITLE_LENGTH
+      ? t('recipes.result.generatedTitle', { ingredients })
+      : t('recipes.result.untitled');
+  return title || result.title || generatedTitle;
+}
+
+export function formatLineChange(change: LineChange, profiles: ChildProfile[]): string {
+  const { savedWarnings, removedSuggestions, addedSuggestions } = change;
+  if (savedWarnings?.length === 0) {
+    return t('recipes.changes.noWarning');
+  }
+
+  const sentences = savedWarnings
+    ? [t('recipes.changes.warning', { warnings: formatWarnings(savedWarnings, profiles) })]
+    : [];
+  const kind = removedSuggestions.length > 0 ? 'removed' : 'added';
+  const names = (kind === 'removed' ? removedSuggestions : addedSuggestions).map(
+    ({ name }, index) => (index === 0 ? name : name.toLowerCase())
+  );
+  const optionSentences =
+    names.length > 0
+      ? [t(`recipes.changes.${kind}`, { count: names.length, names: formatList(names) })]
+      : [];
+  return [...sentences, ...optionSentences].join(' ');
 }

@@ -1,6 +1,6 @@
 import { matchFoods } from '@/domain/foods/matchFoods';
 import { memoize } from '@/domain/foods/memoize';
-import type { TextAnalysis } from '@/domain/foods/types';
+import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { findRecipeRoles } from '@/domain/substitutes/inferRole';
 import type { UnitSystem } from '@/domain/substitutes/measureSubstitute';
 import { isProductSuitable } from '@/domain/substitutes/screenProduct';
@@ -12,6 +12,7 @@ import {
   findTitleWarnings,
   findUnlistedWarnings,
   getListCoverage,
+  type CheckedIngredient,
 } from './findUnlistedWarnings';
 import { findWarnings } from './findWarnings';
 import { parseAmount, type ParsedIngredient } from './parseAmount';
@@ -20,11 +21,6 @@ import { suggestSubstitutes, type SwapContext } from './suggestSubstitutes';
 import type { Unit } from './units';
 
 export type { DietaryProfile };
-
-interface CheckedIngredient extends ParsedIngredient {
-  analysis: TextAnalysis;
-  warnings: LineWarning[];
-}
 
 const IMPERIAL_UNITS: Unit[] = ['cup', 'oz', 'lb', 'fl oz'];
 const METRIC_UNITS: Unit[] = ['g', 'kg', 'ml', 'l'];
@@ -60,23 +56,42 @@ function createIngredientLine(
     qty: amount?.quantity ?? null,
     unit: amount?.unit ?? null,
     name,
+    hasUnrecognizedText: !analysis.isRecognized,
     warnings,
     suggestions: warnings.length > 0 ? suggestSubstitutes(analysis, heading, context) : [],
   };
 }
 
-/** A heading with warnings may be a misclassified ingredient, so it takes the warnings' state. */
 function createHeadingLine(text: string, warnings: LineWarning[]): IngredientLine {
-  const state = getWarningState(warnings) ?? 'heading';
-  return { text, state, qty: null, unit: null, name: text, warnings, suggestions: [] };
+  return {
+    text,
+    state: 'heading',
+    qty: null,
+    unit: null,
+    name: text,
+    hasUnrecognizedText: false,
+    warnings,
+    suggestions: [],
+  };
 }
 
-function getUncheckedAllergies(profiles: DietaryProfile[]): SwapResult['uncheckedAllergies'] {
-  return profiles.flatMap(({ childId, allergies }) =>
-    allergies
-      .filter(allergy => !allergy.confirmed)
-      .map(({ allergenKey, customName }) => ({ childId, allergen: { allergenKey, customName } }))
-  );
+function getCheckLimitations(
+  profiles: DietaryProfile[]
+): Pick<SwapResult, 'uncheckedAllergies' | 'uncheckedChildIds' | 'unresolvedTerms'> {
+  const unresolvedTerms = profiles
+    .flatMap(profile => profile.allergies)
+    .flatMap(allergy => (allergy.confirmed ? resolveAllergen(allergy).unresolvedTerms : []));
+  return {
+    uncheckedAllergies: profiles.flatMap(({ childId, allergies }) =>
+      allergies
+        .filter(allergy => !allergy.confirmed)
+        .map(({ allergenKey, customName }) => ({ childId, allergen: { allergenKey, customName } }))
+    ),
+    uncheckedChildIds: profiles
+      .filter(({ allergies }) => !allergies.some(allergy => allergy.confirmed))
+      .map(profile => profile.childId),
+    unresolvedTerms: [...new Set(unresolvedTerms)],
+  };
 }
 
 /**
@@ -88,17 +103,14 @@ export function swapRecipe(
   selectedProfiles: DietaryProfile[],
   siblingProfiles: DietaryProfile[]
 ): SwapResult {
-  const { title, isTitleCertain, lines: recipeLines, steps } = parseRecipeText(text);
-  const checkedLines = recipeLines.map(line => ({
+  const recipe = parseRecipeText(text);
+  const { title, isTitleCertain, steps } = recipe;
+  const checkedLines = recipe.lines.map(line => ({
     text: line.text,
     ingredient: line.isHeading ? null : checkIngredient(line.text, selectedProfiles),
   }));
   const ingredients = checkedLines.flatMap(line => line.ingredient ?? []);
-  const analyses = ingredients.map(ingredient => ingredient.analysis);
-  const coverage = getListCoverage(
-    analyses,
-    ingredients.flatMap(ingredient => ingredient.warnings)
-  );
+  const coverage = getListCoverage(recipe, ingredients);
   const context: SwapContext = {
     selectedProfiles,
     siblingProfiles,
@@ -109,14 +121,13 @@ export function swapRecipe(
     ),
     recipeRoles: findRecipeRoles(
       title ?? '',
-      analyses.map(analysis => analysis.text),
+      ingredients.map(({ analysis }) => analysis.text),
       steps
     ),
     unitSystem: detectUnitSystem(ingredients),
   };
 
-  const titleWarnings = findTitleWarnings(title ?? '', isTitleCertain, coverage, selectedProfiles);
-  const lines = title && titleWarnings.length > 0 ? [createHeadingLine(title, titleWarnings)] : [];
+  const lines: IngredientLine[] = [];
   let heading = '';
   for (const line of checkedLines) {
     if (line.ingredient) {
@@ -130,11 +141,12 @@ export function swapRecipe(
 
   return {
     title,
+    titleWarnings: findTitleWarnings(title ?? '', isTitleCertain, coverage, selectedProfiles),
     lines,
     method: steps.map(step => ({
       text: step,
       warnings: findUnlistedWarnings(step, coverage, selectedProfiles),
     })),
-    uncheckedAllergies: getUncheckedAllergies(selectedProfiles),
+    ...getCheckLimitations(selectedProfiles),
   };
 }

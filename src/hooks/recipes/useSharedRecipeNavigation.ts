@@ -1,1 +1,34 @@
-export function useSharedRecipeNavigation(): void {}
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useActiveChildProfile } from '../useFamily';
+import { useServices } from '../useServices';
+
+/** Opens the swapper with the text or link that launched the app, or that is shared later. */
+export function useSharedRecipeNavigation(): void {
+  const navigation = useNavigation();
+  const { shareReceiver, logger } = useServices();
+  const childId = useActiveChildProfile()?.child.id;
+
+  useEffect(() => {
+    if (childId === undefined) {
+      return undefined;
+    }
+
+    function openSharedText(): void {
+      // A build without the iOS app group throws here, which must not take Home down.
+      try {
+        const sharedText = shareReceiver.takeSharedText();
+        if (sharedText) {
+          // A push keeps any open draft, including another swap.
+          navigation.dispatch(StackActions.push('SwapInput', { childId, sharedText }));
+        }
+      } catch (error) {
+        logger.logError('takeSharedText', error);
+      }
+    }
+
+    openSharedText();
+    return shareReceiver.subscribe(openSharedText);
+  }, [childId, logger, navigation, shareReceiver]);
+}

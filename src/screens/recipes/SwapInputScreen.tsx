@@ -1,42 +1,124 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { Keyboard } from 'react-native';
 
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { Column } from '@/components/atomic/Layout';
 import { TextField } from '@/components/molecules/fields/TextField';
-import { AllergyChips } from '@/components/organisms/children/AllergyChips';
+import {
+  ImportStatusCard,
+  type ImportStatus,
+} from '@/components/organisms/recipes/ImportStatusCard';
+import { SwapChildrenField } from '@/components/organisms/recipes/SwapChildrenField';
+import { SwapSourceField } from '@/components/organisms/recipes/SwapSourceField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { MAX_RECIPE_LENGTH } from '@/domain/recipes/parseRecipeText';
-import { useChildProfile } from '@/hooks/useFamily';
+import { findSizeProblem } from '@/domain/recipes/recipeLimits';
+import { isLinkText, parseRecipeLink } from '@/domain/recipes/recipeLink';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useServices } from '@/hooks/useServices';
+import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { useZodForm } from '@/hooks/useZodForm';
+import { createSwapFormSchema, type SwapRequest } from '@/schemas/forms/recipeForm';
 import type { ScreenProps } from '@/screens/routes';
+import { importRecipe, type RecipeContent } from '@/store/recipes/importRecipe';
+
+const TEXT_AREA_HEIGHT = 180;
+
+const swapFormSchema = createSwapFormSchema({ findSizeProblem, isLinkText, parseRecipeLink });
+
+function findLink(text: string): string | null {
+  return isLinkText(text) ? parseRecipeLink(text) : null;
+}
 
 export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>): ReactNode {
   const { t } = useTranslation();
-  const { childId } = route.params;
-  const { child, allergies } = useChildProfile(childId);
-  const textSchema = z
-    .string()
-    .trim()
-    .min(1, t('recipes.input.empty'))
-    .max(MAX_RECIPE_LENGTH, t('recipes.input.tooLong'));
-  const form = useZodForm(z.object({ text: textSchema }), { text: '' });
+  const { clipboard, idGenerator } = useServices();
+  const dispatch = useAppDispatch();
+  const showSnackbar = useShowSnackbar();
+  const [importStatus, setImportStatus] = useState<ImportStatus | null>(null);
+  const { childId, sharedText = '' } = route.params;
+  const sharedLink = findLink(sharedText);
+  const form = useZodForm(swapFormSchema, {
+    childIds: [childId],
+    link: sharedLink ?? '',
+    text: sharedLink ? '' : sharedText,
+    source: 'text',
+  });
+
+  const pasteAction = useAsyncAction(async () => {
+    const text = (await clipboard.readText()).trim();
+    const link = findLink(text);
+    const options = { shouldDirty: true, shouldValidate: true };
+    if (text === '') {
+      showSnackbar({ text: t('recipes.input.emptyClipboard') });
+    } else if (link) {
+      form.setValue('link', link, options);
+    } else {
+      form.setValue('text', `${form.getValues('text')}\n${text}`.trim(), options);
+    }
+  });
+
+  async function fetchContent(recipeId: string, url: string): Promise<RecipeContent | null> {
+    setImportStatus('fetching');
+    const result = await dispatch(importRecipe(recipeId, url)).finally(() => setImportStatus(null));
+    if (result.status !== 'imported') {
+      setImportStatus(result.status);
+      return null;
+    }
+    return result.content;
+  }
+
+  async function findSwaps(request: SwapRequest): Promise<void> {
+    Keyboard.dismiss();
+    setImportStatus(null);
+    const id = idGenerator.createId();
+    const content =
+      'url' in request
+        ? await fetchContent(id, request.url)
+        : { title: '', rawText: request.text, sourceUrl: null, photoNames: [] };
+
+    // The parent may have left the screen during the fetch.
+    if (content && navigation.isFocused()) {
+      const [firstChildId = childId, ...siblingIds] = request.childIds;
+      navigation.navigate('SwapResult', { id, childId: firstChildId, siblingIds, ...content });
+    }
+  }
 
   return (
     <FormTemplate
-      title={t('recipes.title', { names: child.name })}
+      title={t('recipes.tile.title')}
       form={form}
       submitLabel={t('recipes.input.submit')}
-      onSubmit={({ text }) => navigation.navigate('SwapResult', { childId, text })}
+      onSubmit={findSwaps}
     >
-      <AllergyChips allergies={allergies} />
-      <TextField
-        control={form.control}
-        name='text'
-        label={t('recipes.input.text')}
-        hint={t('recipes.input.hint')}
-        multiline
-        minHeight={260}
-      />
+      <SwapChildrenField control={form.control} />
+      <Column gap='md'>
+        <TextField
+          control={form.control}
+          name='link'
+          label={t('recipes.input.link')}
+          inputMode='url'
+          autoCapitalize='none'
+          autoCorrect={false}
+        />
+        {importStatus && <ImportStatusCard status={importStatus} />}
+        <SwapSourceField form={form} />
+        <TextField
+          control={form.control}
+          name='text'
+          label={t('recipes.input.text')}
+          hint={t('recipes.input.textHint')}
+          multiline
+          minHeight={TEXT_AREA_HEIGHT}
+        />
+        <ActionButton
+          variant='tonal'
+          icon='content-paste'
+          label={t('recipes.input.paste')}
+          onPress={pasteAction.run}
+        />
+      </Column>
     </FormTemplate>
   );
 }

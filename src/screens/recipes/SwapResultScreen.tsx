@@ -1,92 +1,60 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/atomic/ActionButton';
-import { AppText, Caption, Heading } from '@/components/atomic/AppText';
-import { Column } from '@/components/atomic/Layout';
-import { Section } from '@/components/molecules/Section';
-import { StatusCard } from '@/components/molecules/StatusCard';
-import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
-import { IngredientLineView } from '@/components/organisms/recipes/IngredientLineView';
-import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { toDietaryProfile } from '@/domain/children/childProfile';
-import { swapRecipe } from '@/domain/recipes/swapRecipe';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useCopyText } from '@/hooks/useCopyText';
-import { useChildProfile } from '@/hooks/useFamily';
-import { useNow } from '@/hooks/useNow';
+import { SwapResultView } from '@/components/organisms/recipes/SwapResultView';
+import { DiscardGuard } from '@/components/templates/DiscardGuard';
+import { buildInsert } from '@/domain/records/recordChanges';
+import { useFamilySwap } from '@/hooks/recipes/useFamilySwap';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useWriteRecords } from '@/hooks/useRecordWrites';
+import { useServices } from '@/hooks/useServices';
+import { useShowSnackbar } from '@/hooks/useSnackbar';
+import type { SwapChoices } from '@/schemas/recipe';
 import type { ScreenProps } from '@/screens/routes';
-import { formatAllergenList } from '@/translations/formatters';
-import {
-  formatAdaptedRecipe,
-  formatSwapSummary,
-  formatWarnings,
-  type SwapChoices,
-} from '@/translations/recipeText';
+import { formatRecipeTitle } from '@/translations/recipeText';
 
-export function SwapResultScreen({ route }: ScreenProps<'SwapResult'>): ReactNode {
+export function SwapResultScreen({ navigation, route }: ScreenProps<'SwapResult'>): ReactNode {
   const { t } = useTranslation();
-  const profile = useChildProfile(route.params.childId);
-  const copyText = useCopyText();
+  const { clock } = useServices();
+  const writeRecords = useWriteRecords();
+  const showSnackbar = useShowSnackbar();
+  const { isEdited = false, ...draft } = route.params;
+  const swap = useFamilySwap(draft);
+  const title = formatRecipeTitle(draft.title, swap.result);
   const [choices, setChoices] = useState<SwapChoices>({});
-  const result = swapRecipe(route.params.text, [toDietaryProfile(profile, useNow())], []);
-  const summary = formatSwapSummary(result);
-  const uncheckedAllergens = result.uncheckedAllergies.map(entry => entry.allergen);
-  useAnnouncement(summary);
+  const isSavedRef = useRef(false);
+
+  const saveAction = useAsyncAction(async () => {
+    const { id, childId, ...content } = draft;
+    const savedAt = clock.getNow().toISOString();
+    await writeRecords([
+      buildInsert(
+        'recipe',
+        { id, childId },
+        { ...content, title, choices, savedAt, result: swap.result }
+      ),
+    ]);
+    isSavedRef.current = true;
+    showSnackbar({ text: t('recipes.result.saved') });
+    if (navigation.isFocused()) {
+      navigation.replace('SavedRecipe', { childId, recipeId: id });
+    }
+  }, t('recipes.result.saveFailed'));
 
   return (
-    <ScreenTemplate
-      title={t('recipes.title', { names: profile.child.name })}
-      footer={
-        <ActionButton
-          label={t('recipes.result.copy')}
-          onPress={() => copyText(formatAdaptedRecipe(result, choices), t('recipes.result.copied'))}
-        />
-      }
+    <SwapResultView
+      recipe={draft}
+      swap={swap}
+      choices={choices}
+      onChangeChoices={setChoices}
+      onEdit={() => navigation.navigate('EditRecipeDraft', { ...draft, title })}
+      saveButton={{
+        label: t('recipes.result.save'),
+        isPending: saveAction.isPending,
+        onPress: saveAction.run,
+      }}
     >
-      <Column gap='none'>
-        <Heading variant='headlineMedium'>{result.title ?? t('recipes.result.untitled')}</Heading>
-        <Caption>{summary}</Caption>
-      </Column>
-      <IncompleteAllergiesNotice profiles={[profile]} />
-      {uncheckedAllergens.length > 0 && (
-        <StatusCard
-          tone='info'
-          icon='information-outline'
-          title={t('recipes.result.unchecked', {
-            allergens: formatAllergenList(uncheckedAllergens),
-          })}
-          description={t('recipes.result.uncheckedHint')}
-        />
-      )}
-      <Column>
-        {result.lines.map((line, index) => (
-          <IngredientLineView
-            key={index}
-            line={line}
-            chosenRuleId={choices[index]}
-            onChoose={ruleId => setChoices({ ...choices, [index]: ruleId })}
-          />
-        ))}
-      </Column>
-      {result.method.length > 0 && (
-        <Section title={t('recipes.result.method')}>
-          {result.method.map(({ text, warnings }, index) =>
-            warnings.length > 0 ? (
-              <StatusCard
-                key={index}
-                tone='danger'
-                icon='alert-octagon'
-                title={formatWarnings(warnings)}
-                description={text}
-              />
-            ) : (
-              <AppText key={index}>{text}</AppText>
-            )
-          )}
-        </Section>
-      )}
-      <Caption>{t('recipes.result.footnote')}</Caption>
-    </ScreenTemplate>
+      <DiscardGuard hasChanges={isEdited} isCommitted={() => isSavedRef.current} />
+    </SwapResultView>
   );
 }

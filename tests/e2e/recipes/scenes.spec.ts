@@ -1,22 +1,150 @@
+import type { FakeDeviceState } from '../../../dev/fakes/fakeDevice';
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { SAMPLE_SITE_URL } from '../../../dev/fixtures/recipePages';
+import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
 
-const RECIPE_TEXT = `Lemon cheesecake
-75 g caster sugar
-200 g cream cheese
-2 lemons, zest and juice
-50 g dark chocolate
-2 eggs`;
+const RECIPE_TEXT = `Sticky noodle bowls with crunchy greens and a fried egg on top
+
+For the noodles:
+200 g rice noodles
+2 tbsp peanut butter
+1 tbsp Zingo relish
+For the topping:
+2 fried eggs
+1 tbsp margarine
+
+Method
+Soak the noodles for 5 minutes, then toss them in the sauce.
+Scatter with sesame seeds and serve.`;
+
+async function submitField(app: AppDriver, label: string, text: string, siblingName?: string) {
+  await app.pressButton(/^Swap a recipe/);
+  if (siblingName) {
+    await app.toggleCheckbox(siblingName);
+  }
+  await app.fillField(label, text);
+  await app.pressButton('Find swaps');
+}
+
+function submitLink(app: AppDriver, path: string) {
+  return submitField(app, 'Paste link', `${SAMPLE_SITE_URL}/${path}`);
+}
+
+async function openSavedRecipes(
+  app: AppDriver,
+  storageMode: FakeDeviceState['storageMode'] = 'normal'
+) {
+  await app.getButton(/^Saved recipes/).waitFor();
+  await app.setDeviceState({ storageMode });
+  await app.pressButton(/^Saved recipes/);
+}
+
+async function openSavedRecipe(app: AppDriver, name: RegExp) {
+  await openSavedRecipes(app);
+  await app.pressButton(name);
+}
 
 defineScenes('recipes', [
-  { name: 'input', navigate: app => app.pressButton(/^Swap a recipe/), expectedText: 'Find swaps' },
+  {
+    name: 'input',
+    navigate: app => app.pressButton(/^Swap a recipe/),
+    expectedText: 'Find swaps',
+    isFilled: true,
+  },
+  {
+    name: 'input-invalid',
+    navigate: app => submitField(app, 'Paste link', 'pancakes'),
+    expectedText: /isn’t a web link/,
+  },
+  {
+    name: 'input-offline',
+    deviceState: { isOnline: false },
+    navigate: async app => {
+      await submitLink(app, 'banana-pancakes');
+      await app.fillField('Recipe', '2 eggs\n200 ml milk');
+    },
+    expectedText: /^Can't fetch link offline/,
+    isFilled: true,
+  },
+  {
+    name: 'input-no-recipe',
+    navigate: app => submitLink(app, 'about'),
+    expectedText: /couldn’t find a recipe/,
+  },
   {
     name: 'result',
-    navigate: async app => {
-      await app.pressButton(/^Swap a recipe/);
-      await app.fillField('Recipe', RECIPE_TEXT);
-      await app.pressButton('Find swaps');
-    },
+    navigate: app => submitLink(app, 'lemon-cheesecake'),
     expectedText: 'Option 1',
+    isFilled: true,
+  },
+  {
+    name: 'result-siblings',
+    navigate: app => submitField(app, 'Recipe', RECIPE_TEXT, 'Theo'),
+    expectedText: 'Option 1',
+    isFilled: true,
+  },
+  {
+    name: 'result-long-names',
+    dataSet: 'largeFamily',
+    navigate: app => submitField(app, 'Recipe', RECIPE_TEXT, 'Isla'),
+    expectedText: 'Nothing was checked for Isla',
+    isFilled: true,
+  },
+  {
+    name: 'result-partly-checked',
+    dataSet: { changes: [buildChild('Ada'), buildAllergy('ada', 'Zingo')] },
+    navigate: app => submitField(app, 'Recipe', '2 leeks, 3 potatoes, 1 litre water'),
+    expectedText: 'Only partly checked',
+  },
+  {
+    name: 'saved-list',
+    navigate: app => openSavedRecipes(app),
+    expectedText: 'Lemon cheesecake',
+    isFilled: true,
+  },
+  {
+    name: 'saved-list-empty',
+    dataSet: 'childrenOnly',
+    navigate: app => openSavedRecipes(app),
+    expectedText: 'No saved recipes yet',
+  },
+  {
+    name: 'saved-list-loading',
+    navigate: app => openSavedRecipes(app, 'stalled'),
+    expectedText: 'Saved recipes',
+  },
+  {
+    name: 'saved-list-error',
+    navigate: app => openSavedRecipes(app, 'failingReads'),
+    expectedText: 'This didn’t load',
+  },
+  {
+    name: 'saved-list-no-results',
+    navigate: async app => {
+      await openSavedRecipes(app);
+      await app.page.getByRole('searchbox').fill('haggis');
+    },
+    expectedText: 'No recipes match',
+  },
+  {
+    name: 'saved',
+    navigate: app => openSavedRecipe(app, /^Roast tomato soup/),
+    expectedText: 'Option 1',
+    isFilled: true,
+  },
+  {
+    name: 'saved-changed',
+    navigate: app => openSavedRecipe(app, /^Banana pancakes/),
+    expectedText: 'Changed since you saved it',
+  },
+  {
+    name: 'editor',
+    navigate: async app => {
+      await openSavedRecipe(app, /^Banana pancakes/);
+      await app.pressButton('Edit recipe');
+    },
+    expectedText: 'Save changes',
     isFilled: true,
   },
 ]);

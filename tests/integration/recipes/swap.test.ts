@@ -1,52 +1,144 @@
 import { screen } from '@testing-library/react-native';
 
-import type { RecordChange } from '@/domain/records/recordChanges';
-
+import {
+  ADA_WITH_MILK_ALLERGY,
+  copyAdaptedRecipe,
+  openSwapper,
+  submitField,
+  swapText,
+} from './recipeActions';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
-import { renderApp } from '../../support/renderApp';
-import { fillField, pressButton, selectRadio } from '../../support/userActions';
+import { fillField, pressButton, selectRadio, toggleCheckbox } from '../../support/userActions';
 
-async function swapForMilkAllergy(text: string, otherAllergies: RecordChange[] = []) {
-  const services = await renderApp([
-    buildChild('Ada'),
-    buildAllergy('ada', 'milk'),
-    ...otherAllergies,
-  ]);
-  await pressButton(/^Swap a recipe/);
-  await fillField('Recipe', text);
-  await pressButton('Find swaps');
-  await screen.findByText('Option 1');
-  return services;
+const ADA_AND_THEO = [
+  ...ADA_WITH_MILK_ALLERGY,
+  buildChild('Theo'),
+  buildAllergy('theo', 'treeNuts'),
+];
+
+async function editRecipeText(text: string) {
+  await pressButton('Edit recipe');
+  await fillField('Ingredients and method', text);
+  await pressButton('Check again');
 }
 
 test('acceptance 2: butter is marked as milk and gets a substitute with a quantity', async () => {
-  await swapForMilkAllergy('100 g butter');
+  await swapText('100 g butter');
 
   expect(screen.getByText('milk')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /^Option 1/ })).toHaveTextContent(/\d+ (g|ml)/);
 });
 
 test('acceptance 3: an unconfirmed tree nut allergy removes the cashew option', async () => {
-  await swapForMilkAllergy('200 g cream cheese', [
+  await swapText('200 g cream cheese', [
+    ...ADA_WITH_MILK_ALLERGY,
     buildAllergy('ada', 'treeNuts', { confirmed: false }),
   ]);
 
+  expect(screen.getByText('Option 1')).toBeOnTheScreen();
   expect(screen.queryByText(/cashew/i)).not.toBeOnTheScreen();
 });
 
 test('acceptance 4: the cashew option is labelled as a common allergen', async () => {
-  await swapForMilkAllergy('200 g cream cheese');
+  await swapText('200 g cream cheese');
 
   expect(screen.getByRole('radio', { name: /cashew/i })).toHaveTextContent(
     /Common allergen: tree nuts/
   );
 });
 
+test('suggests omitting an ingredient that has no substitute', async () => {
+  await swapText('2 fried eggs', [buildChild('Ada'), buildAllergy('ada', 'egg')]);
+
+  expect(screen.getByText('No safe swap found — consider omitting')).toBeOnTheScreen();
+});
+
+test('says that nothing was checked for a child without a confirmed allergy', async () => {
+  await swapText('100 g butter', [buildChild('Ada')]);
+
+  expect(screen.getByText('Nothing was checked for Ada')).toBeOnTheScreen();
+});
+
+test('flags an allergen that only the method names', async () => {
+  await swapText('2 leeks\nFry the leeks in butter.');
+
+  expect(screen.getByText('milk')).toBeOnTheScreen();
+});
+
 test('copies the chosen option', async () => {
-  const services = await swapForMilkAllergy('200 g cream cheese');
+  const services = await swapText('200 g cream cheese');
 
   await selectRadio(/^Option 2/);
-  await pressButton('Copy adapted recipe');
 
-  expect(await services.clipboard.readText()).toMatch(/^200 g coconut/i);
+  expect(await copyAdaptedRecipe(services)).toMatch(/^200 g coconut/i);
+});
+
+test('swaps a possible match once the parent asks for it', async () => {
+  const services = await swapText('50 g dark chocolate');
+
+  await pressButton(/^Swap it/);
+
+  expect(screen.getByRole('radio', { name: /^Option 1/ })).toBeChecked();
+  expect(await copyAdaptedRecipe(services)).not.toContain('Some brands contain milk');
+});
+
+describe('siblings', () => {
+  test('names the child of a clash when a sibling is eating too', async () => {
+    await openSwapper(ADA_AND_THEO);
+
+    await toggleCheckbox('Theo');
+    await submitField('Recipe', '50 g walnuts');
+
+    expect(await screen.findByText('tree nuts (Theo)')).toBeOnTheScreen();
+  });
+
+  test('marks an option that does not suit a sibling who is not eating', async () => {
+    await swapText('200 g cream cheese', ADA_AND_THEO);
+
+    expect(screen.getByRole('radio', { name: /cashew/i })).toHaveTextContent(/Not for Theo/);
+  });
+});
+
+describe('input', () => {
+  test.each([
+    ['no text', ' ', 'Paste or type a recipe first.'],
+    ['over 100,000 characters', 'a'.repeat(100_001), /over 100,000 characters/],
+    ['over 300 lines', '1 egg\n'.repeat(301), /over 300 ingredients/],
+  ])('refuses %s', async (_, text, expected) => {
+    await openSwapper();
+
+    await submitField('Recipe', text);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test('pastes the clipboard after the typed text', async () => {
+    const services = await openSwapper();
+    await services.clipboard.writeText('100 g butter');
+    await fillField('Recipe', '2 eggs');
+
+    await pressButton('Paste from clipboard');
+
+    expect(await screen.findByDisplayValue('2 eggs\n100 g butter')).toBeOnTheScreen();
+  });
+});
+
+describe('editing an unsaved result', () => {
+  test('checks the edited lines', async () => {
+    await swapText('2 leeks');
+
+    await editRecipeText('2 leeks\n100 g butter');
+
+    expect(await screen.findByText('1 of 2 ingredients needs a swap')).toBeOnTheScreen();
+  });
+
+  test('asks before discarding the edited lines', async () => {
+    await swapText('2 leeks');
+    await editRecipeText('3 leeks');
+    await screen.findByText('3 leeks');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
 });

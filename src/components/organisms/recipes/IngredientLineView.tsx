@@ -2,65 +2,77 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Heading } from '@/components/atomic/AppText';
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { AppText, Caption, Heading } from '@/components/atomic/AppText';
 import { Grid, WrapRow } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
-import { ToneCard } from '@/components/atomic/ToneCard';
-import { HighlightedText } from '@/components/molecules/HighlightedText';
-import { StatusCard } from '@/components/molecules/StatusCard';
-import type { IngredientLine } from '@/schemas/swapResult';
+import type { ResolvedLine } from '@/domain/recipes/swapChoices';
+import type { FamilySwap } from '@/domain/recipes/swapForFamily';
+import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
-import { formatAllergenList } from '@/translations/formatters';
-import { formatWarnings } from '@/translations/recipeText';
 
 import { SuggestionCard } from './SuggestionCard';
+import { UnlistedFoodCard, WarningCard } from './WarningCard';
 
-interface IngredientLineViewProps {
-  line: IngredientLine;
-  chosenRuleId: string | undefined;
-  onChoose: (ruleId: string) => void;
+interface IngredientLineViewProps extends Omit<ResolvedLine, 'key'> {
+  swap: FamilySwap;
+  /** A null `ruleId` keeps the original ingredient. */
+  onChoose: (ruleId: string | null) => void;
 }
 
-function ClashCard({ line, chosenRuleId, onChoose }: IngredientLineViewProps): ReactNode {
+function FlaggedLine({
+  line,
+  chosenSuggestion,
+  swap,
+  onChoose,
+}: IngredientLineViewProps): ReactNode {
   const { t } = useTranslation();
-  const selectedRuleId = chosenRuleId ?? line.suggestions[0]?.ruleId;
-  const highlights = line.warnings.flatMap(warning =>
-    warning.spans.map(span => ({ ...span, style: styles.underlined }))
-  );
+  const [firstSuggestion] = line.suggestions;
+  const isClash = line.state === 'clash';
 
   return (
-    <ToneCard tone='danger'>
-      <WrapRow>
-        <HighlightedText
-          variant='titleMedium'
-          text={line.text}
-          highlights={highlights}
-          style={styles.lineText}
+    <WarningCard text={line.text} warnings={line.warnings} profiles={swap.selectedProfiles}>
+      {line.hasUnrecognizedText && (
+        <StatusChip
+          tone='info'
+          icon='help-circle-outline'
+          label={t('recipes.result.partlyUnrecognized')}
         />
-        {line.warnings.map((warning, index) => (
-          <StatusChip
-            key={index}
-            tone={warning.level === 'contains' ? 'emergency' : 'warning'}
-            icon={warning.level === 'contains' ? 'alert-octagon' : 'alert-outline'}
-            label={formatAllergenList([warning.allergen])}
-          />
-        ))}
-      </WrapRow>
-      {line.suggestions.length === 0 ? (
-        <AppText variant='bodyMedium'>{t('recipes.result.noSubstitute')}</AppText>
-      ) : (
+      )}
+      {isClash && !firstSuggestion && (
+        <Caption variant='labelLarge'>{t('recipes.result.noSubstitute')}</Caption>
+      )}
+      {chosenSuggestion && (
         <Grid role='radiogroup' aria-label={line.text}>
           {line.suggestions.map(suggestion => (
             <SuggestionCard
               key={suggestion.ruleId}
               suggestion={suggestion}
-              isSelected={suggestion.ruleId === selectedRuleId}
+              swap={swap}
+              isSelected={suggestion === chosenSuggestion}
               onSelect={() => onChoose(suggestion.ruleId)}
             />
           ))}
         </Grid>
       )}
-    </ToneCard>
+      {!isClash && chosenSuggestion && (
+        <ActionButton
+          variant='text'
+          icon='undo'
+          label={t('recipes.result.keepOriginal')}
+          onPress={() => onChoose(null)}
+        />
+      )}
+      {firstSuggestion && !chosenSuggestion && (
+        <ActionButton
+          variant='outlined'
+          icon='swap-horizontal'
+          label={t('recipes.result.showOptions')}
+          aria-label={t('recipes.result.showOptionsFor', { text: line.text })}
+          onPress={() => onChoose(firstSuggestion.ruleId)}
+        />
+      )}
+    </WarningCard>
   );
 }
 
@@ -70,23 +82,19 @@ export function IngredientLineView(props: IngredientLineViewProps): ReactNode {
 
   switch (state) {
     case 'heading':
-      return <Heading>{text}</Heading>;
-    case 'clash':
-      return <ClashCard {...props} />;
-    case 'possible':
-      return (
-        <StatusCard
-          tone='warning'
-          icon='alert-outline'
-          title={text}
-          description={formatWarnings(warnings)}
-        />
+      return warnings.length > 0 ? (
+        <UnlistedFoodCard text={text} warnings={warnings} profiles={props.swap.selectedProfiles} />
+      ) : (
+        <Heading style={styles.heading}>{text}</Heading>
       );
+    case 'clash':
+    case 'possible':
+      return <FlaggedLine {...props} />;
     case 'unrecognized':
     case 'noMatch':
       return (
         <WrapRow style={styles.plainLine}>
-          <AppText style={styles.lineText}>{text}</AppText>
+          <AppText style={[layout.grow, layout.shrink]}>{text}</AppText>
           {state === 'unrecognized' && (
             <StatusChip
               tone='info'
@@ -100,7 +108,6 @@ export function IngredientLineView(props: IngredientLineViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  underlined: { textDecorationLine: 'underline' },
-  lineText: { flexGrow: 1, flexShrink: 1 },
+  heading: { paddingTop: spacing.sm },
   plainLine: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });

@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MainHomeTile } from '@/components/molecules/HomeTile';
+import { HomeTile, MainHomeTile } from '@/components/molecules/HomeTile';
+import { useRecordCount } from '@/hooks/useRecords';
+
+const MAX_SHOWN_COUNT = 200;
 
 export function SwapTile({ childId }: { childId: string }): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +20,23 @@ export function SwapTile({ childId }: { childId: string }): ReactNode {
   );
 }
 
-export function SavedRecipesTile(_props: { childId: string }): ReactNode {
-  return null;
+export function SavedRecipesTile({ childId }: { childId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const recipeCount = useRecordCount({ recordType: 'recipe', limit: MAX_SHOWN_COUNT + 1 }).data;
+
+  function formatCount(count: number): string {
+    return count > MAX_SHOWN_COUNT
+      ? t('recipes.saved.countAbove', { count: MAX_SHOWN_COUNT })
+      : t('recipes.saved.count', { count });
+  }
+
+  return (
+    <HomeTile
+      icon='book-open-page-variant-outline'
+      title={t('recipes.saved.title')}
+      summary={recipeCount === undefined ? undefined : formatCount(recipeCount)}
+      onPress={() => navigation.navigate('SavedRecipes', { childId })}
+    />
+  );
 }

@@ -5,23 +5,28 @@ import { AppText, Caption } from '@/components/atomic/AppText';
 import { Row } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
-import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
 import { RadioIndicator } from '@/components/molecules/ChoiceCards';
+import type { FamilySwap } from '@/domain/recipes/swapForFamily';
 import type { Suggestion } from '@/schemas/swapResult';
 import { layout } from '@/styles/layout';
+import { formatCommonAllergenLabels, formatUnsuitableLabel } from '@/translations/recipeText';
 
 interface SuggestionCardProps {
   suggestion: Suggestion;
+  swap: FamilySwap;
   isSelected: boolean;
   onSelect: () => void;
 }
 
 export function SuggestionCard({
   suggestion,
+  swap,
   isSelected,
   onSelect,
 }: SuggestionCardProps): ReactNode {
   const { t } = useTranslation();
+  const unsuitableLabel = formatUnsuitableLabel(suggestion, swap);
+
   return (
     <ToneCard
       role='radio'
@@ -52,16 +57,12 @@ export function SuggestionCard({
       {suggestion.isShopBought && (
         <Caption variant='labelMedium'>{t('recipes.result.shopBought')}</Caption>
       )}
-      {suggestion.containsCommonAllergens.map(allergenKey => (
-        <StatusChip
-          key={allergenKey}
-          tone='neutral'
-          icon={ALLERGEN_ICONS[allergenKey]}
-          label={t('recipes.result.commonAllergen', {
-            allergen: t(`allergens.${allergenKey}`).toLowerCase(),
-          })}
-        />
+      {formatCommonAllergenLabels(suggestion).map(label => (
+        <StatusChip key={label} tone='neutral' label={label} />
       ))}
+      {unsuitableLabel ? (
+        <StatusChip tone='warning' icon='alert-outline' label={unsuitableLabel} />
+      ) : null}
     </ToneCard>
   );
 }

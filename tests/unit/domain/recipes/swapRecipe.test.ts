@@ -6,8 +6,8 @@ import { swapResultSchema } from '@/schemas/swapResult';
 import { createAllergy, createProfile, swapText } from './swapFixtures';
 
 function getFlaggedTexts(text, allergies) {
-  const { lines, method } = swapText(text, allergies);
-  return [...lines, ...method].flatMap(line =>
+  const { title, titleWarnings, lines, method } = swapText(text, allergies);
+  return [{ text: title, warnings: titleWarnings }, ...lines, ...method].flatMap(line =>
     line.warnings.flatMap(({ spans }) => spans.map(({ start, end }) => line.text.slice(start, end)))
   );
 }
@@ -90,8 +90,37 @@ describe('text outside the ingredient list', () => {
     expect(swapText(text, ['milk', 'egg', 'gluten']).method[0].warnings).toEqual([]);
   });
 
-  test('adds no line for a title whose allergen the list already shows', () => {
-    expect(swapText('Cheese scones\n\n50 g Cheddar', ['milk']).lines).toHaveLength(1);
+  test.each([
+    ['Cheese scones\n\n50 g Cheddar', 'milk'],
+    ['Lemon cheesecake\n75 g sugar\n200 g cream cheese', 'egg'],
+    ['Flourless chocolate cake\nIngredients\n3 eggs\nMethod\nCool the cake.', 'gluten'],
+    ['Cupcakes\nIngredients\n100 g flour\nMethod\nSpoon jam over cooled cupcakes.', 'egg'],
+    ['200 g rice flour\nSift the flour, knead the dough and roll gently.', 'gluten'],
+    ['50 g lard\nRub until it resembles fine breadcrumbs.', 'gluten'],
+    ['1 leek\nFor the pesto\n50 g basil\nSpoon the pesto over the leek.', 'milk'],
+  ])('does not flag the dish or its parts in %j for %s', (text, allergy) => {
+    const { titleWarnings, method } = swapText(text, [allergy]);
+
+    expect([...titleWarnings, ...method.flatMap(step => step.warnings)]).toEqual([]);
+  });
+
+  test.each([
+    ['Walnut cake\nIngredients\n100 g flour', 'treeNuts', 'Walnut'],
+    ['Madeira cake\n200 g strawberries', 'egg', 'Madeira cake'],
+    ['Leek soup\nIngredients\n1 tbsp flour\nMethod\nServe with bread.', 'gluten', 'bread'],
+    ['1 tbsp flour\nToast the bread.', 'gluten', 'bread'],
+    ['1 burger\nServe in a toasted roll.', 'gluten', 'roll'],
+    ['100 g rice flour\nTop with crushed biscuits.', 'gluten', 'biscuits'],
+    ['3 apples\nMake the custard as the packet says.', 'milk', 'custard'],
+    ['2 tbsp peanut butter\nMelt the butter.', 'milk', 'butter'],
+    ['1 tbsp flour\nServe with pancakes.', 'egg', 'pancakes'],
+    [
+      'Chicken pie\nIngredients\n1 tbsp rice flour\nMethod\nUnroll the puff pastry.',
+      'gluten',
+      'puff pastry',
+    ],
+  ])('flags the unlisted food in %j for %s', (text, allergy, expected) => {
+    expect(getFlaggedTexts(text, [allergy])).toContain(expected);
   });
 
   test('flags an allergen at any position and in any format', () => {

@@ -1,0 +1,66 @@
+import axios from 'axios';
+
+import type { PageFailure, PageFetcher, PageResult } from '@/services/recipes';
+
+/** Many recipe sites answer 403 to the default agents of OkHttp and CFNetwork. */
+export const USER_AGENT =
+  'Mozilla/5.0 (iPhone; CPU iPhone OS 18_6 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/26.0 Mobile/15E148 Safari/604.1';
+
+export const MAX_DOWNLOAD_BYTES = 10_000_000;
+
+const PAGE_TIMEOUT_MS = 10_000;
+const REFUSAL_STATUS_CODES = [401, 402, 403, 406, 429, 451];
+const NOT_FOUND_STATUS_CODES = [404, 410];
+
+function getHttpFailure(statusCode: number): PageFailure {
+  if (REFUSAL_STATUS_CODES.includes(statusCode)) {
+    return 'refused';
+  }
+  return NOT_FOUND_STATUS_CODES.includes(statusCode) ? 'notFound' : 'failed';
+}
+
+async function fetchPage(url: string, timeoutMs: number): Promise<PageResult> {
+  const controller = new AbortController();
+  let abortReason: PageFailure | undefined;
+
+  function abortRequest(reason: PageFailure): void {
+    abortReason ??= reason;
+    controller.abort();
+  }
+
+  // On iOS axios's `timeout` limits only the idle time between two packets.
+  const timeoutId = setTimeout(() => abortRequest('timeout'), timeoutMs);
+  try {
+    const { status, data, request } = await axios.get<string>(url, {
+      headers: { 'User-Agent': USER_AGENT, Accept: 'text/html,application/xhtml+xml,*/*;q=0.8' },
+      // Android reports download progress only for a text response.
+      responseType: 'text',
+      // React Native stores and sends cookies by default.
+      withCredentials: false,
+      validateStatus: null,
+      signal: controller.signal,
+      // The XMLHttpRequest adapter ignores `maxContentLength`.
+      onDownloadProgress: ({ loaded, total = 0 }) => {
+        if (Math.max(loaded, total) > MAX_DOWNLOAD_BYTES) {
+          abortRequest('tooLarge');
+        }
+      },
+    });
+    if (status >= 300) {
+      return { status: getHttpFailure(status) };
+    }
+    // Progress events can count compressed bytes.
+    if (data.length > MAX_DOWNLOAD_BYTES) {
+      return { status: 'tooLarge' };
+    }
+    return { status: 'fetched', html: data, finalUrl: request.responseURL || url };
+  } catch {
+    return { status: abortReason ?? 'failed' };
+  } finally {
+    clearTimeout(timeoutId);
+  }
+}
+
+export function createPageFetcher(timeoutMs = PAGE_TIMEOUT_MS): PageFetcher {
+  return { fetchPage: url => fetchPage(url, timeoutMs) };
+}

@@ -1,0 +1,46 @@
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { ImportFailure } from '@/store/recipes/importRecipe';
+import { joinDetails } from '@/translations/formatters';
+
+export type ImportStatus = ImportFailure | 'fetching';
+
+function formatStatus(status: ImportStatus): { title: string; description?: string } {
+  switch (status) {
+    case 'fetching':
+      return { title: t('recipes.input.fetching') };
+    case 'offline':
+    case 'failed':
+      return { title: t('recipes.importFailure.fetchFailed') };
+    case 'timeout':
+    case 'refused':
+    case 'notFound':
+      return {
+        title: t('recipes.importFailure.fetchFailed'),
+        description: t(`recipes.importFailure.${status}`),
+      };
+    case 'noRecipe':
+    case 'tooLarge':
+    case 'recipeTooLong':
+      return {
+        title: t(`recipes.importFailure.${status}`),
+        description: t('recipes.importFailure.pasteInstead'),
+      };
+  }
+}
+
+export function ImportStatusCard({ status }: { status: ImportStatus }): ReactNode {
+  const { title, description } = formatStatus(status);
+  useAnnouncement(joinDetails(title, description));
+  return (
+    <StatusCard
+      tone='info'
+      icon={status === 'fetching' ? 'cloud-download-outline' : 'link-variant-off'}
+      title={title}
+      description={description}
+    />
+  );
+}

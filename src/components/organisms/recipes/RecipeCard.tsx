@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Caption } from '@/components/atomic/AppText';
+import { Illustration } from '@/components/atomic/Illustration';
+import { Column } from '@/components/atomic/Layout';
+import { StatusChip } from '@/components/atomic/StatusChip';
+import { ToneCard } from '@/components/atomic/ToneCard';
+import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
+import { compareResults } from '@/domain/recipes/compareResults';
+import { useFamilySwap } from '@/hooks/recipes/useFamilySwap';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import type { Recipe } from '@/schemas/recipe';
+import { layout } from '@/styles/layout';
+import { spacing } from '@/styles/spacing';
+import { joinDetails } from '@/translations/formatters';
+import { formatChildNames } from '@/translations/recipeText';
+
+const PLACEHOLDER_SIZE = 104;
+
+export function RecipeCard({
+  recipe,
+  onPress,
+}: {
+  recipe: Recipe;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { result, selectedProfiles } = useFamilySwap(recipe);
+  const { title } = recipe;
+  const [photoName] = recipe.photoNames;
+  const hasChanged = compareResults(recipe.result, result).length > 0;
+  const childNames = t('recipes.saved.forChildren', { names: formatChildNames(selectedProfiles) });
+
+  return (
+    <ToneCard
+      padding='none'
+      gap='none'
+      aria-label={joinDetails(title, childNames, hasChanged && t('recipes.changes.chip'))}
+      onPress={onPress}
+      style={layout.grow}
+    >
+      {photoName ? (
+        <RecordPhoto
+          photoName={photoName}
+          label={t('recipes.result.photo', { title })}
+          style={styles.thumbnail}
+        />
+      ) : (
+        <View style={[styles.thumbnail, { backgroundColor: colors.primaryContainer }]}>
+          <Illustration name='pot' size={PLACEHOLDER_SIZE} />
+        </View>
+      )}
+      <Column gap='xs' style={styles.details}>
+        <AppText variant='titleLarge' numberOfLines={3}>
+          {title}
+        </AppText>
+        <Caption variant='bodySmall'>{childNames}</Caption>
+      </Column>
+      {hasChanged && (
+        <View style={styles.badge}>
+          <StatusChip tone='warning' icon='update' label={t('recipes.changes.chip')} />
+        </View>
+      )}
+    </ToneCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { alignItems: 'center', aspectRatio: 4 / 3, justifyContent: 'center', width: '100%' },
+  details: { padding: spacing.md },
+  badge: { left: spacing.sm, position: 'absolute', right: spacing.sm, top: spacing.sm },
+});

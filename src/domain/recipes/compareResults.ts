@@ -1,0 +1,55 @@
+import type { CheckedText, LineWarning, Suggestion, SwapResult } from '@/schemas/swapResult';
+
+import { getAllergyId } from './findWarnings';
+import { indexLines } from './swapChoices';
+
+export interface LineChange {
+  text: string;
+  /** Null when the warnings are unchanged. */
+  savedWarnings: LineWarning[] | null;
+  removedSuggestions: Suggestion[];
+  addedSuggestions: Suggestion[];
+}
+
+type ComparedLine = CheckedText & { suggestions: Suggestion[] };
+
+function indexResult({
+  title,
+  titleWarnings,
+  lines,
+  method,
+}: SwapResult): Map<string, ComparedLine> {
+  const otherTexts = [{ text: title ?? '', warnings: titleWarnings }, ...method];
+  return indexLines([...lines, ...otherTexts.map(line => ({ ...line, suggestions: [] }))]);
+}
+
+function serializeWarnings(warnings: LineWarning[] = []): string {
+  return warnings
+    .map(warning => `${getAllergyId(warning)}:${warning.level}`)
+    .sort()
+    .join();
+}
+
+function subtractSuggestions(from: Suggestion[] = [], others: Suggestion[] = []): Suggestion[] {
+  return from.filter(({ name }) => !others.some(other => other.name === name));
+}
+
+/** Returns the lines whose warnings or options differ between two checks of the same text. */
+export function compareResults(savedResult: SwapResult, currentResult: SwapResult): LineChange[] {
+  const savedLines = indexResult(savedResult);
+  const currentLines = indexResult(currentResult);
+
+  return [...new Map([...savedLines, ...currentLines])].flatMap(([key, { text }]) => {
+    const saved = savedLines.get(key);
+    const current = currentLines.get(key);
+    const hasSameWarnings =
+      serializeWarnings(saved?.warnings) === serializeWarnings(current?.warnings);
+    const removedSuggestions = subtractSuggestions(saved?.suggestions, current?.suggestions);
+    const addedSuggestions = subtractSuggestions(current?.suggestions, saved?.suggestions);
+    if (hasSameWarnings && removedSuggestions.length === 0 && addedSuggestions.length === 0) {
+      return [];
+    }
+    const savedWarnings = hasSameWarnings ? null : (saved?.warnings ?? []);
+    return { text, savedWarnings, removedSuggestions, addedSuggestions };
+  });
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecipeForm } from '@/components/organisms/recipes/RecipeForm';
+import type { ScreenProps } from '@/screens/routes';
+
+export function EditRecipeDraftScreen({
+  navigation,
+  route,
+}: ScreenProps<'EditRecipeDraft'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RecipeForm
+      recipe={route.params}
+      submitLabel={t('recipes.editor.apply')}
+      onSubmit={values =>
+        navigation.popTo('SwapResult', { ...route.params, ...values, isEdited: true })
+      }
+    />
+  );
+}

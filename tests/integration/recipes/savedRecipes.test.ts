@@ -1,0 +1,132 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { ADA_WITH_MILK_ALLERGY, openSavedRecipe, saveRecipe, swapText } from './recipeActions';
+import { buildAllergy } from '../../../dev/fixtures/children';
+import { buildRecipe } from '../../../dev/fixtures/recipes';
+import { seedStorage } from '../../../dev/storage';
+import { launchApp, renderApp, restartApp, setDeviceState } from '../../support/renderApp';
+import { fillField, pressButton, selectRadio } from '../../support/userActions';
+
+const SAVED_RECIPES = [
+  ...ADA_WITH_MILK_ALLERGY,
+  buildRecipe('ada', 'Carrot sticks'),
+  buildRecipe('ada', 'Green soup', { rawText: '2 leeks' }),
+];
+
+/** Its saved result is a check against no allergies. */
+const OUTDATED_RECIPE = buildRecipe('ada', 'Mash', { rawText: '50 g butter' });
+
+async function renameRecipe(title: string) {
+  await pressButton('Edit recipe');
+  await fillField('Recipe name', title);
+  await pressButton('Save changes');
+  await screen.findByRole('heading', { name: title });
+}
+
+test('offers a first swap when no recipe is saved', async () => {
+  await renderApp(ADA_WITH_MILK_ALLERGY);
+
+  await pressButton(/^Saved recipes/);
+
+  expect(await screen.findByText('No saved recipes yet')).toBeOnTheScreen();
+});
+
+test('keeps the option that was chosen before saving', async () => {
+  await swapText('200 ml milk');
+
+  await selectRadio(/^Option 2/);
+  await saveRecipe();
+
+  expect(screen.getByRole('radio', { name: /^Option 2/ })).toBeChecked();
+});
+
+test('keeps an option that is chosen after saving', async () => {
+  const services = await swapText('200 ml milk');
+  await saveRecipe();
+
+  await selectRadio(/^Option 2/);
+  await screen.findByRole('radio', { name: /^Option 2/, checked: true });
+  await restartApp(services);
+  await openSavedRecipe(/^Recipe with milk/);
+
+  expect(screen.getByRole('radio', { name: /^Option 2/ })).toBeChecked();
+});
+
+test('keeps the result on screen when saving fails', async () => {
+  const services = await swapText('200 ml milk');
+  await setDeviceState(services, { storageMode: 'failingWrites' });
+
+  await pressButton('Save recipe');
+
+  expect(await screen.findByText(/^That didn’t save/)).toBeOnTheScreen();
+  expect(screen.getByText('Option 1')).toBeOnTheScreen();
+});
+
+test('finds a recipe by an ingredient', async () => {
+  await renderApp(SAVED_RECIPES);
+  await pressButton(/^Saved recipes/);
+  await screen.findByText('Carrot sticks');
+
+  await fillField('Search by name or ingredient', 'LEEK');
+
+  await waitFor(() => expect(screen.queryByText('Carrot sticks')).not.toBeOnTheScreen());
+  expect(await screen.findByText('Green soup')).toBeOnTheScreen();
+});
+
+test('shows a new name in the list', async () => {
+  await renderApp(SAVED_RECIPES);
+  await openSavedRecipe(/^Green soup/);
+
+  await renameRecipe('Dragon soup');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /^Dragon soup/ })).toBeOnTheScreen();
+});
+
+test('deletes a recipe until the deletion is undone', async () => {
+  await renderApp(SAVED_RECIPES);
+  await openSavedRecipe(/^Green soup/);
+
+  await pressButton('Delete recipe');
+  await screen.findByText('Carrot sticks');
+  await waitFor(() => expect(screen.queryByText('Green soup')).not.toBeOnTheScreen());
+
+  await pressButton('Undo');
+  expect(await screen.findByText('Green soup')).toBeOnTheScreen();
+});
+
+describe('after the allergies change', () => {
+  test('a soy allergy removes a saved soy option and marks the recipe as changed', async () => {
+    const services = await swapText('200 ml milk');
+    await selectRadio(/soya/i);
+    await saveRecipe();
+
+    await screen.unmount();
+    await seedStorage(services, [{ changes: [buildAllergy('ada', 'soy')] }]);
+    await launchApp(services);
+    await openSavedRecipe(/Changed$/);
+
+    expect(screen.queryByRole('radio', { name: /soya/i })).not.toBeOnTheScreen();
+    expect(screen.getByText(/soya drink was an option, and no longer is/)).toBeOnTheScreen();
+  });
+
+  test('renaming the recipe keeps the notice', async () => {
+    await renderApp([...ADA_WITH_MILK_ALLERGY, OUTDATED_RECIPE]);
+    await openSavedRecipe(/^Mash/);
+
+    await renameRecipe('Sunday mash');
+
+    expect(screen.getByText('Changed since you saved it')).toBeOnTheScreen();
+  });
+
+  test('saving the recipe again removes the notice', async () => {
+    await renderApp([...ADA_WITH_MILK_ALLERGY, OUTDATED_RECIPE]);
+    await openSavedRecipe(/^Mash/);
+
+    await pressButton('Save recipe');
+
+    await waitFor(() =>
+      expect(screen.queryByText('Changed since you saved it')).not.toBeOnTheScreen()
+    );
+  });
+});

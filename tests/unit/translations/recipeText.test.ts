@@ -1,0 +1,71 @@
+import '@/translations/i18n';
+
+import { swapForFamily } from '@/domain/recipes/swapForFamily';
+import { formatAdaptedRecipe } from '@/translations/adaptedRecipeText';
+import { formatSwapSummary } from '@/translations/recipeText';
+
+import { createAllergy, createProfile } from '../domain/recipes/swapFixtures';
+
+const UNCONFIRMED_EGG_ALLERGY = createAllergy('egg', { confirmed: false });
+
+function swapForAda(rawText, allergyNames) {
+  const profile = {
+    child: { id: 'ada', name: 'Ada', dob: null },
+    allergies: createProfile(allergyNames).allergies,
+    isAllergyListIncomplete: false,
+  };
+  return swapForFamily({ rawText, childId: 'ada', siblingIds: [] }, [profile], new Date());
+}
+
+function formatCopy(rawText, allergyNames) {
+  return formatAdaptedRecipe({ title: '', sourceUrl: null }, swapForAda(rawText, allergyNames), {});
+}
+
+describe('summary', () => {
+  test.each([
+    ['a clash', '2 leeks\n50 g butter', ['milk'], '1 of 2 ingredients needs a swap'],
+    ['a warning in the method', '2 leeks\nFry in butter.', ['milk'], '1 warning in the method'],
+    ['an unknown food', '2 leeks\n1 zorblax', ['milk'], '1 not recognised'],
+    ['no match', '2 leeks', ['milk'], 'No confirmed allergen found'],
+    ['no confirmed allergy', '2 eggs', [UNCONFIRMED_EGG_ALLERGY], 'Not checked'],
+    ['an allergy outside the catalog', '2 leeks', ['zorblax'], 'Only partly checked'],
+    ['no ingredient list', 'Fry the leeks.', ['milk'], 'Only partly checked'],
+  ])('reports %s', (_, text, allergies, expected) => {
+    expect(formatSwapSummary(swapForAda(text, allergies))).toBe(expected);
+  });
+});
+
+describe('copied recipe', () => {
+  test.each([
+    ['50 g dark chocolate', 'milk', 'Some brands contain milk. Check the label.'],
+    ['50 g pistachios', 'cashew', 'Closely related to cashew. Ask your doctor first.'],
+    ['50 g nuts', 'cashew', 'A general term that can include cashew. Check which kind.'],
+    ['50 g mozarela', 'milk', 'Spelt like a food with milk. Check the spelling.'],
+    ['2 fried eggs', 'egg', 'Contains egg. · No safe swap found — consider omitting'],
+    ['1 zorblax', 'milk', 'Not recognised, so not checked.'],
+  ])('keeps "%s" with its warning for %s', (line, allergy, expected) => {
+    expect(formatCopy(line, [allergy])).toContain(`${line} [${expected}`);
+  });
+
+  test('keeps a warning in the method', () => {
+    expect(formatCopy('2 leeks\nFry in butter.', ['milk'])).toContain(
+      'Fry in butter. [Contains milk.]'
+    );
+  });
+
+  test('says which swaps apply to the method', () => {
+    expect(formatCopy('200 ml milk\nHeat the milk.', ['milk'])).toContain(
+      'In the method, use oat drink instead of milk.'
+    );
+  });
+
+  test('names an allergy that was not checked', () => {
+    expect(formatCopy('2 eggs', ['milk', UNCONFIRMED_EGG_ALLERGY])).toContain(
+      'Not checked for egg.'
+    );
+  });
+
+  test('keeps the common allergen label of a substitute', () => {
+    expect(formatCopy('200 g cream cheese', ['milk'])).toContain('[Common allergen: tree nuts');
+  });
+});
