@@ -1,9 +1,15 @@
 import { t } from 'i18next';
 
+import type { DoseChart } from '@/domain/oit/doseChart';
+import { isDoseTaken } from '@/domain/oit/prescriptions';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 
 import type { DateFormatter } from './dateFormatter';
 import { formatList, joinDetails } from './formatters';
+
+function joinSentences(...sentences: (string | false)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
 
 export function formatFrequency(dailyDoseCount: number): string {
   switch (dailyDoseCount) {
@@ -36,4 +42,66 @@ export function formatOitDoseAmount({ status, doseMg }: OitDose): string {
 
 export function formatCofactors({ cofactors }: OitDose): string {
   return joinDetails(...cofactors.map(cofactor => t(`oit.cofactors.${cofactor}`)));
+}
+
+/** Returns everything about `dose` except its time and the text of its reaction. */
+export function formatOitDoseDetails(dose: OitDose): string {
+  return joinDetails(
+    formatOitDoseAmount(dose),
+    isDoseTaken(dose) && dose.reaction === null && t('oit.dose.noReaction'),
+    formatCofactors(dose),
+    dose.notes
+  );
+}
+
+export function formatActivePlans(plans: OitPlan[]): string {
+  const [firstPlan] = plans;
+  if (!firstPlan) {
+    return t('oit.tile.empty');
+  }
+  return plans.length === 1
+    ? joinDetails(firstPlan.food, t('oit.amount', { doseMg: firstPlan.doseMg }))
+    : formatList(plans.map(plan => plan.food));
+}
+
+/** `todayDoses` must be newest first. */
+export function formatTodayDoses(todayDoses: OitDose[], { formatTime }: DateFormatter): string {
+  const entries = todayDoses.map(({ status, takenAt }) =>
+    t('oit.today.entry', {
+      status: t(`oit.statuses.${status}`).toLowerCase(),
+      time: formatTime(takenAt),
+    })
+  );
+  return entries.length === 0
+    ? t('oit.today.none')
+    : t('oit.today.summary', { entries: entries.reverse().join(', ') });
+}
+
+/** Returns the chart's text alternative. `doses` must be in time order. */
+export function formatDoseHistory(doses: OitDose[], { formatDate }: DateFormatter): string {
+  const describeDose = (dose: OitDose | undefined): string =>
+    dose ? t('oit.history.dose', { doseMg: dose.doseMg, date: formatDate(dose.takenAt) }) : '';
+  const takenDoses = doses.filter(isDoseTaken);
+  const reactionDoses = doses.filter(dose => dose.reaction !== null);
+  const skippedCount = doses.length - takenDoses.length;
+
+  return joinSentences(
+    t('oit.history.taken', {
+      count: takenDoses.length,
+      firstDose: describeDose(takenDoses[0]),
+      lastDose: describeDose(takenDoses.at(-1)),
+    }),
+    t('oit.history.reactions', {
+      count: reactionDoses.length,
+      lastDose: describeDose(reactionDoses.at(-1)),
+    }),
+    skippedCount > 0 && t('oit.history.skipped', { skippedCount })
+  );
+}
+
+export function formatChartNotes({ scale, bucketDayCount }: DoseChart): string {
+  return joinSentences(
+    scale.isLogarithmic && t('oit.chart.logarithmic'),
+    bucketDayCount > 1 && t('oit.chart.downsampled', { bucketDayCount })
+  );
 }

@@ -1,13 +1,14 @@
 import { t } from 'i18next';
 
 import { toCalendarDate } from '@/domain/dates/calendarDate';
+import type { FoodConflict } from '@/domain/trials/foodConflicts';
 import type { LadderProgress } from '@/domain/trials/ladderProgress';
-import type { FoodTrial, LadderStep, StepPause } from '@/schemas/foodTrial';
+import type { FoodTrial, LadderStep, StepPause, TrialEntry } from '@/schemas/foodTrial';
 
 import type { DateFormatter } from './dateFormatter';
-import { joinDetails } from './formatters';
+import { formatAllergenList, formatList, joinDetails } from './formatters';
 
-/** Returns "Milk ladder" or "Trying Salmon". */
+/** Returns "Milk ladder" or "Salmon". */
 export function formatTrialTitle({ kind, food }: FoodTrial): string {
   return t(`trials.kinds.${kind}.title`, { food });
 }
@@ -41,5 +42,47 @@ export function formatPause(pause: StepPause, { formatDate }: DateFormatter): st
     t(pause.resumedAt === null ? 'trials.pauses.open' : 'trials.pauses.closed', { date }),
     t(`trials.pauses.reasons.${pause.reason}`),
     pause.notes
+  );
+}
+
+export function formatActiveTrials([firstTrial, secondTrial]: FoodTrial[]): string {
+  if (!firstTrial) {
+    return t('trials.tile.empty');
+  }
+  const title = formatTrialTitle(firstTrial);
+  return secondTrial ? t('trials.tile.several', { title }) : title;
+}
+
+/** Returns "Contains milk and kiwi (suspected allergy)". */
+export function formatConflict({ level, allergies }: FoodConflict): string {
+  const names = allergies.map(allergy => {
+    const allergen = formatAllergenList([allergy]);
+    return allergy.confirmed ? allergen : t('trials.conflict.unconfirmed', { allergen });
+  });
+  return t(`trials.conflict.${level}`, { allergens: formatList(names) });
+}
+
+/** Returns "Reaction on 9 Jan 2027". */
+export function formatDatedOutcome(entry: TrialEntry, { formatDate }: DateFormatter): string {
+  return t('trials.entries.datedOutcome', {
+    outcome: t(`trials.outcomes.${entry.outcome}`),
+    date: formatDate(entry.date),
+  });
+}
+
+/** Returns "Last tried 2 days ago". A refused food was not tried. */
+export function formatLastEntry(
+  entry: TrialEntry | undefined,
+  { formatRelativeDay }: DateFormatter,
+  now: Date
+): string {
+  if (!entry) {
+    return t('trials.entries.none');
+  }
+  return t(
+    entry.outcome === 'refused' ? 'trials.entries.lastRefused' : 'trials.entries.lastTried',
+    {
+      time: formatRelativeDay(entry.date, now),
+    }
   );
 }

@@ -5,26 +5,31 @@ export interface LadderProgress {
   doneStepCount: number;
   /** The index of the first step that is not done, or null when there is none. */
   currentIndex: number | null;
-  /** The trial's status, except that an active ladder with a paused step is paused. */
+  /** The trial's status, except that an active ladder is paused while its current step is. */
   status: FoodTrial['status'];
 }
 
-export function findOpenPause({ pauses }: LadderStep): StepPause | undefined {
-  return pauses.find(pause => pause.resumedAt === null);
+export function isStepPaused({ pauses }: LadderStep): boolean {
+  return pauses.some(pause => pause.resumedAt === null);
 }
 
-export function closePauses({ pauses }: LadderStep, now: Date): StepPause[] {
+export function closePauses(pauses: StepPause[], now: Date): StepPause[] {
   return pauses.map(pause => ({ ...pause, resumedAt: pause.resumedAt ?? now.toISOString() }));
+}
+
+/** Returns the open pause and every pause for a reaction, which stays relevant after resuming. */
+export function getNotablePauses({ pauses }: LadderStep): StepPause[] {
+  return pauses.filter(pause => pause.resumedAt === null || pause.reason === 'reaction');
 }
 
 /** `steps` must be in ladder order. */
 export function getLadderProgress(trial: FoodTrial, steps: LadderStep[]): LadderProgress {
-  const currentIndex = steps.findIndex(step => step.doneAt === null);
-  const isPaused = trial.status === 'active' && steps.some(findOpenPause);
+  const currentStep = steps.find(step => step.doneAt === null);
+  const isPaused = trial.status === 'active' && currentStep && isStepPaused(currentStep);
   return {
     stepCount: steps.length,
     doneStepCount: steps.filter(step => step.doneAt !== null).length,
-    currentIndex: currentIndex < 0 ? null : currentIndex,
+    currentIndex: currentStep ? steps.indexOf(currentStep) : null,
     status: isPaused ? 'paused' : trial.status,
   };
 }

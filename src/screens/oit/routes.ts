@@ -1,4 +1,6 @@
 export type OitRoutes = {
   OitPlans: { childId: string };
   OitPlan: { childId: string; planId: string };
+  EditOitPlan: { childId: string; planId?: string };
+  EditOitDose: { childId: string; planId: string; doseId?: string };
 };

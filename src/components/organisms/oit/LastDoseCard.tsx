@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconBadge } from '@/components/atomic/IconBadge';
+import { ListGroup, ListRow } from '@/components/molecules/ListRow';
+import { isDoseTaken } from '@/domain/oit/prescriptions';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useNow } from '@/hooks/useNow';
+import type { OitDose } from '@/schemas/oit';
+import { joinDetails } from '@/translations/formatters';
+import { formatOitDoseDetails } from '@/translations/oitText';
+
+import { DoseReactionChip } from './DoseReactionChip';
+
+/** Shows the first of `latestDoses` and, when it was skipped, the last dose that was taken. */
+export function LastDoseCard({ latestDoses }: { latestDoses: OitDose[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime, formatRelativeTime } = useDateFormatter();
+  const now = useNow();
+  const lastTakenDose = latestDoses.find(isDoseTaken);
+  const doses = latestDoses.filter((dose, index) => index === 0 || dose === lastTakenDose);
+  const badge = <IconBadge icon='history' tone='neutral' />;
+
+  return (
+    <ListGroup>
+      {doses.length === 0 && (
+        <ListRow title={t('oit.dose.none')} description={t('oit.dose.noneHint')} leading={badge} />
+      )}
+      {doses.map(dose => (
+        <ListRow
+          key={dose.id}
+          title={t(isDoseTaken(dose) ? 'oit.dose.lastTaken' : 'oit.dose.lastEntry', {
+            time: formatRelativeTime(dose.takenAt, now),
+          })}
+          description={joinDetails(formatDateTime(dose.takenAt, now), formatOitDoseDetails(dose))}
+          leading={badge}
+        >
+          <DoseReactionChip dose={dose} />
+        </ListRow>
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
+import { TextField } from '@/components/molecules/fields/TextField';
+import { TimeListField } from '@/components/molecules/fields/TimeListField';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { FormTemplate } from '@/components/templates/FormTemplate';
+import { useZodForm } from '@/hooks/useZodForm';
+import {
+  createDoseMgSchema,
+  createOitPlanFormSchema,
+  getOitPlanFormValues,
+  type OitPlanFields,
+  type OitPlanFormValues,
+} from '@/schemas/forms/oitPlanForm';
+import type { OitPlan } from '@/schemas/oit';
+import { formatFrequency } from '@/translations/oitText';
+
+const DAILY_DOSE_COUNTS = [1, 2, 3];
+
+interface StaleAmountWarningProps {
+  control: Control<OitPlanFormValues, unknown, OitPlanFields>;
+  plan: OitPlan;
+}
+
+/** Carers give the measured amount, so it must not keep describing a replaced dose. */
+function StaleAmountWarning({ control, plan }: StaleAmountWarningProps): ReactNode {
+  const { t } = useTranslation();
+  const [doseText, measuredAmount] = useWatch({ control, name: ['doseMg', 'measuredAmount'] });
+  const { data: doseMg = plan.doseMg } = createDoseMgSchema().safeParse(doseText);
+  const isStale =
+    doseMg !== plan.doseMg && measuredAmount !== '' && measuredAmount === plan.measuredAmount;
+
+  return (
+    isStale && <StatusCard tone='warning' icon='alert' description={t('oit.plan.staleAmount')} />
+  );
+}
+
+interface OitPlanFormProps {
+  title: string;
+  /** Null for a new plan. */
+  plan: OitPlan | null;
+  onSubmit: (fields: OitPlanFields) => Promise<void>;
+  onDelete: () => Promise<void>;
+}
+
+export function OitPlanForm({ title, plan, onSubmit, onDelete }: OitPlanFormProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useZodForm(createOitPlanFormSchema(), getOitPlanFormValues(plan));
+  const { control } = form;
+
+  return (
+    <FormTemplate
+      title={title}
+      form={form}
+      submitLabel={t('oit.plan.save')}
+      onSubmit={onSubmit}
+      deletion={plan ? { label: t('oit.plan.delete'), onDelete } : undefined}
+    >
+      <StatusCard tone='info' icon='information-outline' description={t('oit.plan.notice')} />
+      <TextField control={control} name='food' label={t('oit.plan.food')} />
+      <TextField
+        control={control}
+        name='doseMg'
+        label={t('oit.plan.doseMg')}
+        hint={plan ? t('oit.plan.doseChangeHint') : t('oit.plan.doseHint')}
+        inputMode='decimal'
+      />
+      {plan && <StaleAmountWarning control={control} plan={plan} />}
+      <TextField
+        control={control}
+        name='measuredAmount'
+        label={t('oit.plan.measuredAmount')}
+        hint={t('oit.plan.measuredAmountHint')}
+      />
+      <ChoiceField
+        control={control}
+        name='dailyDoseCount'
+        label={t('oit.plan.dailyDoseCount')}
+        options={DAILY_DOSE_COUNTS.map(value => ({ value, label: formatFrequency(value) }))}
+      />
+      <TimeListField
+        control={control}
+        name='doseTimes'
+        label={t('oit.plan.doseTimes')}
+        hint={t('oit.plan.doseTimesHint')}
+      />
+      <TextField
+        control={control}
+        name='schedule'
+        label={t('oit.plan.schedule')}
+        hint={t('oit.plan.scheduleHint')}
+      />
+      <TextField
+        control={control}
+        name='clinicRules'
+        label={t('oit.plan.clinicRules')}
+        hint={t('oit.plan.clinicRulesHint')}
+        multiline
+      />
+      {plan && (
+        <ChoiceField
+          control={control}
+          name='active'
+          label={t('oit.plan.status')}
+          hint={t('oit.plan.statusHint')}
+          options={[
+            { value: true, label: t('oit.plan.active') },
+            { value: false, label: t('oit.plan.ended') },
+          ]}
+        />
+      )}
+    </FormTemplate>
+  );
+}

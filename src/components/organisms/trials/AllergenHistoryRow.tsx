@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconBadge } from '@/components/atomic/IconBadge';
+import { StatusChip } from '@/components/atomic/StatusChip';
+import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
+import { ListRow } from '@/components/molecules/ListRow';
+import type { AllergenHistory } from '@/domain/trials/allergenHistory';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatSeverity, joinDetails } from '@/translations/formatters';
+import { formatDatedOutcome, formatLastEntry } from '@/translations/trialText';
+
+import { CONFLICT_INDICATORS, OUTCOME_INDICATORS } from './trialIndicators';
+
+interface AllergenHistoryRowProps {
+  history: AllergenHistory;
+  now: Date;
+}
+
+export function AllergenHistoryRow({ history, now }: AllergenHistoryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatter = useDateFormatter();
+  const { allergenKey, allergies, lastTry, reaction } = history;
+  const entry = reaction ?? lastTry;
+
+  return (
+    <ListRow
+      title={t(`allergens.${allergenKey}`)}
+      description={lastTry && joinDetails(formatLastEntry(lastTry, formatter, now), lastTry.food)}
+      leading={<IconBadge icon={ALLERGEN_ICONS[allergenKey]} tone='neutral' />}
+      onPress={
+        entry &&
+        (() =>
+          navigation.navigate('Introduction', { childId: entry.childId, trialId: entry.parentId }))
+      }
+    >
+      {allergies.map(allergy => (
+        <StatusChip
+          key={allergy.id}
+          {...CONFLICT_INDICATORS.contains}
+          label={joinDetails(
+            allergy.customName,
+            formatSeverity(allergy),
+            !allergy.confirmed && t('trials.history.unconfirmed')
+          )}
+        />
+      ))}
+      {reaction && (
+        <StatusChip
+          {...OUTCOME_INDICATORS[reaction.outcome]}
+          label={joinDetails(formatDatedOutcome(reaction, formatter), reaction.food)}
+        />
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatusChip } from '@/components/atomic/StatusChip';
+import { ListCard } from '@/components/molecules/ListRow';
+import { useIntroductionSummary } from '@/hooks/trials/useIntroductionSummary';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { FoodTrial } from '@/schemas/foodTrial';
+import { joinDetails } from '@/translations/formatters';
+import { formatDatedOutcome, formatLastEntry } from '@/translations/trialText';
+
+import { FoodBadge } from './FoodBadge';
+import { FoodConflictChips } from './FoodConflictChips';
+import { OUTCOME_INDICATORS } from './trialIndicators';
+
+export function IntroductionCard({ trial, now }: { trial: FoodTrial; now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatter = useDateFormatter();
+  const { id: trialId, childId, food, status } = trial;
+  const { data: summary, isError } = useIntroductionSummary(trialId);
+  const pendingText = isError ? t('trials.entries.loadFailed') : t('common.loading');
+
+  return (
+    <ListCard
+      title={food}
+      description={joinDetails(
+        status !== 'active' && t(`trials.statuses.${status}`),
+        summary ? formatLastEntry(summary.lastEntry, formatter, now) : pendingText
+      )}
+      leading={<FoodBadge food={food} />}
+      onPress={() => navigation.navigate('Introduction', { childId, trialId })}
+    >
+      <FoodConflictChips childId={childId} food={food} />
+      {summary?.reactionEntry && (
+        <StatusChip
+          {...OUTCOME_INDICATORS[summary.reactionEntry.outcome]}
+          label={formatDatedOutcome(summary.reactionEntry, formatter)}
+        />
+      )}
+    </ListCard>
+  );
+}

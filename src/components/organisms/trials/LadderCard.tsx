@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { IconBadge } from '@/components/atomic/IconBadge';
+import { ListCard } from '@/components/molecules/ListRow';
+import { getLadderProgress } from '@/domain/trials/ladderProgress';
+import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
+import type { FoodTrial } from '@/schemas/foodTrial';
+import { joinDetails } from '@/translations/formatters';
+import { formatLadderProgress, formatTrialTitle } from '@/translations/trialText';
+
+import { TrialStatusChip } from './TrialStatusChip';
+
+export function LadderCard({ trial }: { trial: FoodTrial }): ReactNode {
+  const navigation = useNavigation();
+  const { data: steps } = useLadderSteps(trial.id);
+  const progress = steps && getLadderProgress(trial, steps);
+
+  return (
+    <ListCard
+      title={formatTrialTitle(trial)}
+      description={
+        progress &&
+        joinDetails(
+          formatLadderProgress(progress),
+          progress.currentIndex !== null && steps[progress.currentIndex]?.description
+        )
+      }
+      leading={<IconBadge icon='stairs' />}
+      onPress={() => navigation.navigate('Ladder', { childId: trial.childId, trialId: trial.id })}
+    >
+      {progress && <TrialStatusChip status={progress.status} />}
+    </ListCard>
+  );
+}

@@ -1,0 +1,125 @@
+import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { toCalendarDate } from '@/domain/dates/calendarDate';
+import type { OitDose } from '@/schemas/oit';
+
+import { createDoseScale, type DoseScale } from './doseScale';
+import { isDoseTaken } from './prescriptions';
+
+const MIN_DAY_COUNT = 7;
+
+/** A bucket is about 2 dp wide on the narrowest phone. */
+export const MAX_BUCKET_COUNT = 120;
+
+/** A period with one dose level. `start` and `end` are fractions of the time axis. */
+export interface DoseSegment {
+  start: number;
+  end: number;
+  doseMg: number;
+}
+
+export interface DoseMarker {
+  kind: 'reaction' | 'skipped';
+  /** A fraction of the time axis. */
+  position: number;
+  doseMg: number;
+}
+
+export interface DoseChart {
+  /** In time order. A period in which no dose was taken has no segment. */
+  segments: DoseSegment[];
+  /** In time order. */
+  markers: DoseMarker[];
+  scale: DoseScale;
+  /** The dates at the start, middle and end of the time axis. */
+  axisDates: string[];
+  /** The number of days whose highest dose one bucket shows. */
+  bucketDayCount: number;
+}
+
+interface DoseBucket {
+  start: number;
+  end: number;
+  doses: OitDose[];
+}
+
+/** Numbers local calendar days consecutively, also across a daylight saving change. */
+function getDayNumber(date: Date): number {
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / millisecondsInDay;
+}
+
+function createSegments(buckets: DoseBucket[]): DoseSegment[] {
+  const segments: DoseSegment[] = [];
+  for (const { start, end, doses } of buckets.filter(bucket => bucket.doses.some(isDoseTaken))) {
+    const doseMg = Math.max(...doses.map(dose => dose.doseMg));
+    const lastSegment = segments.at(-1);
+    if (lastSegment?.end === start && lastSegment.doseMg === doseMg) {
+      lastSegment.end = end;
+    } else {
+      segments.push({ start, end, doseMg });
+    }
+  }
+  return segments;
+}
+
+/** Markers merge only when they would be drawn at the same point. */
+function createMarkers({ start, end, doses }: DoseBucket): DoseMarker[] {
+  const position = (start + end) / 2;
+  const reactionDosesMg = new Set(
+    doses.filter(dose => dose.reaction !== null).map(dose => dose.doseMg)
+  );
+  const markers = [...reactionDosesMg].map((doseMg): DoseMarker => ({
+    kind: 'reaction',
+    position,
+    doseMg,
+  }));
+  return doses.every(isDoseTaken) || reactionDosesMg.has(0)
+    ? markers
+    : [{ kind: 'skipped', position, doseMg: 0 }, ...markers];
+}
+
+/**
+ * `doses` must be in time order. The time axis extends to `minEndDate`, so that the days since the
+ * last dose appear as a gap. Returns null when `doses` is empty.
+ */
+export function createDoseChart(doses: OitDose[], minEndDate?: Date): DoseChart | null {
+  const firstDose = doses[0];
+  const lastDose = doses.at(-1);
+  if (!firstDose || !lastDose) {
+    return null;
+  }
+
+  const startDate = new Date(firstDose.takenAt);
+  const startDayNumber = getDayNumber(startDate);
+  const endDayNumber = Math.max(
+    getDayNumber(new Date(lastDose.takenAt)),
+    getDayNumber(minEndDate ?? startDate)
+  );
+  const dayCount = Math.max(endDayNumber - startDayNumber + 1, MIN_DAY_COUNT);
+  const bucketDayCount = Math.ceil(dayCount / MAX_BUCKET_COUNT);
+
+  const bucketsByDayIndex = new Map<number, DoseBucket>();
+  for (const dose of doses) {
+    const dayIndex = getDayNumber(new Date(dose.takenAt)) - startDayNumber;
+    const firstDayIndex = dayIndex - (dayIndex % bucketDayCount);
+    const bucket = bucketsByDayIndex.get(firstDayIndex) ?? {
+      start: firstDayIndex / dayCount,
+      end: Math.min((firstDayIndex + bucketDayCount) / dayCount, 1),
+      doses: [],
+    };
+    bucket.doses.push(dose);
+    bucketsByDayIndex.set(firstDayIndex, bucket);
+  }
+
+  const buckets = [...bucketsByDayIndex.values()];
+  return {
+    segments: createSegments(buckets),
+    markers: buckets.flatMap(createMarkers),
+    scale: createDoseScale(doses.map(dose => dose.doseMg)),
+    axisDates: [0, Math.floor(dayCount / 2), dayCount - 1].map(dayIndex =>
+      toCalendarDate(addDays(startDate, dayIndex))
+    ),
+    bucketDayCount,
+  };
+}

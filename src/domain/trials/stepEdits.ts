@@ -1,0 +1,34 @@
+import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDate';
+import type { LadderStep } from '@/schemas/foodTrial';
+import type { LadderStepFormValues } from '@/schemas/forms/ladderStepForm';
+import type { RecordFields } from '@/schemas/records';
+
+import { closePauses } from './ladderProgress';
+
+/** Midday keeps the chosen date in most other time zones. */
+const DONE_TIME_OF_DAY = '12:00';
+
+export function toStepFormValues(step: LadderStep | null): LadderStepFormValues {
+  return {
+    description: step?.description ?? '',
+    targetDate: step?.targetDate ?? null,
+    doneDate: step?.doneAt ? toCalendarDate(new Date(step.doneAt)) : null,
+    pauses: step?.pauses ?? [],
+  };
+}
+
+/** An unchanged `doneDate` keeps the step's `doneAt`. A done step has no open pause. */
+export function toStepFields(
+  { doneDate, pauses, ...values }: LadderStepFormValues,
+  step: LadderStep | null,
+  now: Date
+): Omit<RecordFields<'ladderStep'>, 'order'> {
+  if (doneDate === null) {
+    return { ...values, pauses, doneAt: null };
+  }
+  const doneAt =
+    step && doneDate === toStepFormValues(step).doneDate
+      ? step.doneAt
+      : parseCalendarDate(doneDate, DONE_TIME_OF_DAY).toISOString();
+  return { ...values, pauses: closePauses(pauses, now), doneAt };
+}

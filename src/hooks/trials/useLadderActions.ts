@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { buildUpdate } from '@/domain/records/recordChanges';
+import { closePauses } from '@/domain/trials/ladderProgress';
+import { useServices } from '@/hooks/useServices';
+import type { FoodTrial, LadderStep } from '@/schemas/foodTrial';
+
+import { useUndoableWrite } from './useUndoableWrite';
+
+interface LadderActions {
+  markStepDone: (step: LadderStep) => void;
+  reopenStep: (step: LadderStep) => void;
+  resumeStep: (step: LadderStep) => void;
+  setLadderStatus: (trial: FoodTrial, status: 'active' | 'complete') => void;
+}
+
+/** Each action updates one record and offers Undo. */
+export function useLadderActions(): LadderActions {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const writeWithUndo = useUndoableWrite();
+
+  function updateStep(
+    step: LadderStep,
+    fields: Partial<Pick<LadderStep, 'doneAt' | 'pauses'>>,
+    messageKey: 'markedDone' | 'reopened' | 'resumed'
+  ): void {
+    const { description, doneAt, pauses } = step;
+    writeWithUndo({
+      changes: [buildUpdate(step, fields)],
+      undoChanges: [buildUpdate({ ...step, ...fields }, { doneAt, pauses })],
+      text: t(`trials.steps.${messageKey}`, { description }),
+    });
+  }
+
+  return {
+    markStepDone: step => updateStep(step, { doneAt: clock.getNow().toISOString() }, 'markedDone'),
+    reopenStep: step => updateStep(step, { doneAt: null }, 'reopened'),
+    resumeStep: step =>
+      updateStep(step, { pauses: closePauses(step.pauses, clock.getNow()) }, 'resumed'),
+    setLadderStatus: (trial, status) => {
+      const updatedTrial = { ...trial, status };
+      writeWithUndo({
+        changes: [buildUpdate(trial, { status })],
+        undoChanges: [buildUpdate(updatedTrial, { status: trial.status })],
+        text: t(`trials.ladder.statusChanged.${status}`),
+      });
+    },
+  };
+}

@@ -1,0 +1,10 @@
+import { sortSteps } from '@/domain/trials/stepOrder';
+import type { QueryResult } from '@/hooks/queryResult';
+import { useRecords } from '@/hooks/useRecords';
+import type { LadderStep } from '@/schemas/foodTrial';
+
+/** Returns the steps in ladder order. */
+export function useLadderSteps(trialId: string): QueryResult<LadderStep[]> {
+  const result = useRecords({ recordType: 'ladderStep', parentId: trialId });
+  return { ...result, data: result.data && sortSteps(result.data) };
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/molecules/ListRow';
+import { QueryView } from '@/components/molecules/QueryView';
+import { Section } from '@/components/molecules/Section';
+import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
+import { AllergenHistoryRow } from '@/components/organisms/trials/AllergenHistoryRow';
+import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { ALLERGEN_GROUPS, getAllergenHistories } from '@/domain/trials/allergenHistory';
+import { combineResults } from '@/hooks/queryResult';
+import { useChildProfile } from '@/hooks/useFamily';
+import { useNow } from '@/hooks/useNow';
+import { useRecords } from '@/hooks/useRecords';
+import type { ScreenProps } from '@/screens/routes';
+
+export function AllergenHistoryScreen({ route }: ScreenProps<'AllergenHistory'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId } = route.params;
+  const profile = useChildProfile(childId);
+  const { name } = profile.child;
+  const now = useNow();
+  // These queries have no limit, because a limit could hide an old reaction.
+  const { data, ...result } = combineResults({
+    trials: useRecords({ recordType: 'foodTrial', childId }),
+    entries: useRecords({ recordType: 'trialEntry', childId, order: 'descending' }),
+  });
+  const allHistories = data && getAllergenHistories(profile.allergies, data.trials, data.entries);
+
+  return (
+    <ScreenTemplate title={t('trials.history.screenTitle', { name })}>
+      <IncompleteAllergiesNotice profiles={[profile]} />
+      <QueryView result={{ ...result, data: allHistories }}>
+        {histories =>
+          ALLERGEN_GROUPS.filter(group => histories.some(item => item.group === group)).map(
+            group => (
+              <Section
+                key={group}
+                title={t(`trials.history.groups.${group}.title`, { name })}
+                description={t(`trials.history.groups.${group}.description`)}
+              >
+                <ListGroup>
+                  {histories
+                    .filter(history => history.group === group)
+                    .map(history => (
+                      <AllergenHistoryRow key={history.allergenKey} history={history} now={now} />
+                    ))}
+                </ListGroup>
+              </Section>
+            )
+          )
+        }
+      </QueryView>
+    </ScreenTemplate>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LadderStepForm } from '@/components/organisms/trials/LadderStepForm';
+import { QueryScreen } from '@/components/templates/QueryScreen';
+import { getNextStepOrder } from '@/domain/trials/stepOrder';
+import { combineRecordResults } from '@/hooks/trials/combineRecordResults';
+import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
+import { useRecordEditor } from '@/hooks/trials/useRecordEditor';
+import { useChildProfile } from '@/hooks/useFamily';
+import { useRecord } from '@/hooks/useRecords';
+import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
+import type { RecordFields } from '@/schemas/records';
+import type { ScreenProps } from '@/screens/routes';
+
+export function EditLadderStepScreen({
+  navigation,
+  route,
+}: ScreenProps<'EditLadderStep'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId, trialId, stepId } = route.params;
+  const deleteWithUndo = useDeleteWithUndo();
+  const editor = useRecordEditor('ladderStep', { id: stepId, childId, parentId: trialId });
+  const result = combineRecordResults({
+    trial: useRecord('foodTrial', trialId),
+    step: editor.result,
+    steps: useLadderSteps(trialId),
+  });
+  const title = t('trials.steps.editorTitle', { name: useChildProfile(childId).child.name });
+
+  async function saveStep(fields: RecordFields<'ladderStep'>): Promise<void> {
+    await editor.saveRecord(fields);
+    navigation.goBack();
+  }
+
+  async function deleteStep(): Promise<void> {
+    await deleteWithUndo(editor.id, t('trials.steps.deleted'));
+    navigation.goBack();
+  }
+
+  return (
+    <QueryScreen title={title} result={result}>
+      {({ trial, step: { record: step }, steps }) => (
+        <LadderStepForm
+          title={title}
+          trial={trial}
+          step={step}
+          onSubmit={fields =>
+            saveStep({ ...fields, order: step?.order ?? getNextStepOrder(steps) })
+          }
+          onDelete={deleteStep}
+        />
+      )}
+    </QueryScreen>
+  );
+}

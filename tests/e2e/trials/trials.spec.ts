@@ -1,0 +1,40 @@
+import type { AppDriver } from '../support/appDriver';
+import { expect, test } from '../support/test';
+
+async function startTrial(app: AppDriver, kind: RegExp, food: string) {
+  await app.openApp('childrenOnly');
+  await app.pressButton(/^Food trials/);
+  await app.pressButton('Add a trial');
+  await app.pressButton(kind);
+  await app.fillField('Food', food);
+  await app.pressButton(/^Save/);
+}
+
+test('a try of a new food appears under its common allergen', async ({ app }) => {
+  await startTrial(app, /^New food/, 'Salmon');
+
+  await app.pressButton('Record a try');
+  await app.selectRadio('No reaction seen');
+  await app.fillField('Amount', 'One flake');
+  await app.pressButton('Save try');
+  await expect(app.getText('One flake · No reaction seen')).toBeVisible();
+  await app.pressButton('Back');
+  await app.pressButton(/^Common allergens/);
+
+  await expect(app.getButton(/^Fish.*Last tried today · Salmon/)).toBeVisible();
+});
+
+test('a ladder from an outline is advanced, paused and resumed', async ({ app }) => {
+  await startTrial(app, /^Food ladder/, 'Milk');
+
+  await app.pressButton('Use the milk outline');
+  await app.pressButton('Mark done');
+  await expect(app.getHeading('Step 2 of 6')).toBeVisible();
+  await app.pressButton('Pause');
+  await app.selectRadio('Illness');
+  await app.pressButton('Pause step');
+  await expect(app.getText(/^Paused since .* Illness$/)).toBeVisible();
+  await app.pressButton('Resume');
+
+  await expect(app.getButton('Mark done')).toBeVisible();
+});
