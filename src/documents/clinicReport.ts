@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { groupOitDoses, type ReportPeriod, type ReportRecords } from '@/domain/diary/clinicReport';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
-import { sortSteps } from '@/domain/trials/stepOrder';
+import { sortByOrder } from '@/domain/records/recordOrder';
 import type { FoodTrial } from '@/schemas/foodTrial';
 import type { OitPlan } from '@/schemas/oit';
 import type { Reaction } from '@/schemas/reaction';
@@ -125,7 +125,7 @@ function renderLadder(
   trial: FoodTrial,
   { ladderSteps, dateFormatter, now }: ReportSource
 ): Markup[] {
-  const steps = sortSteps(ladderSteps.filter(step => step.parentId === trial.id));
+  const steps = sortByOrder(ladderSteps.filter(step => step.parentId === trial.id));
   const progress = getLadderProgress(trial, steps);
   const caption = joinDetails(
     t('documents.report.currentStatus', { status: t(`trials.statuses.${progress.status}`) }),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LadderStepForm } from '@/components/organisms/trials/LadderStepForm';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { getNextStepOrder } from '@/domain/trials/stepOrder';
+import { getNextOrder } from '@/domain/records/recordOrder';
 import { combineRecordResults } from '@/hooks/trials/combineRecordResults';
 import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
 import { useRecordEditor } from '@/hooks/trials/useRecordEditor';
@@ -45,9 +45,7 @@ export function EditLadderStepScreen({
           title={title}
           trial={trial}
           step={step}
-          onSubmit={fields =>
-            saveStep({ ...fields, order: step?.order ?? getNextStepOrder(steps) })
-          }
+          onSubmit={fields => saveStep({ ...fields, order: step?.order ?? getNextOrder(steps) })}
           onDelete={deleteStep}
         />
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Column } from '@/components/atomic/Layout';
 import { ListCard } from '@/components/molecules/ListRow';
-import { buildStepSwap } from '@/domain/trials/stepOrder';
+import { buildOrderSwap } from '@/domain/records/recordOrder';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
@@ -20,7 +20,7 @@ export function StepReorderList({ steps }: { steps: LadderStep[] }): ReactNode {
 
   const moveAction = useAsyncAction(async (index: number, targetIndex: number) => {
     const description = steps[index]?.description;
-    await writeRecords(buildStepSwap(steps, Math.min(index, targetIndex)));
+    await writeRecords(buildOrderSwap(steps, Math.min(index, targetIndex)));
     setAnnouncement(t('trials.steps.moved', { description, number: targetIndex + 1 }));
   });
 
