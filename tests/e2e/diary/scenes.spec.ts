@@ -1,0 +1,83 @@
+import { buildChild } from '../../../dev/fixtures/children';
+import { buildReaction } from '../../../dev/fixtures/diary';
+import type { AppDriver } from '../support/appDriver';
+import { defineScenes } from '../support/scenes';
+
+const LONG_FOOD_NAME =
+  'The chocolate and hazelnut birthday cake from the bakery beside the swimming pool';
+
+function pressInDiary(...buttonNames: (string | RegExp)[]) {
+  return async (app: AppDriver) => {
+    for (const name of [/^Reaction diary/, ...buttonNames]) {
+      await app.pressButton(name);
+    }
+  };
+}
+
+function openDiaryWithStorage(storageMode: 'stalled' | 'failingReads') {
+  return async (app: AppDriver) => {
+    await app.setDeviceState({ storageMode });
+    await app.pressButton(/^Reaction diary/);
+  };
+}
+
+defineScenes('diary', [
+  {
+    name: 'list',
+    navigate: async app => {
+      await app.pressButton(/^Reaction diary/);
+      await app.selectRadio('Everyone');
+    },
+    expectedText: 'Hummus',
+    isFilled: true,
+  },
+  {
+    name: 'list-empty',
+    dataSet: 'childrenOnly',
+    navigate: pressInDiary(),
+    expectedText: 'No reactions recorded',
+  },
+  { name: 'list-loading', navigate: openDiaryWithStorage('stalled'), expectedText: 'Loading…' },
+  {
+    name: 'list-error',
+    navigate: openDiaryWithStorage('failingReads'),
+    expectedText: 'This didn’t load',
+  },
+  {
+    name: 'entry',
+    navigate: pressInDiary(/^Birthday cake/),
+    expectedText: 'Auto-injector',
+    isFilled: true,
+  },
+  {
+    name: 'entry-long-text',
+    dataSet: { changes: [buildChild('Ada'), buildReaction('ada', { food: LONG_FOOD_NAME })] },
+    navigate: pressInDiary(/^The chocolate/),
+    expectedText: 'No dose recorded.',
+  },
+  {
+    name: 'form-empty',
+    navigate: pressInDiary('Log a reaction'),
+    expectedText: 'Give auto-injector',
+  },
+  {
+    name: 'form',
+    navigate: pressInDiary(/^Birthday cake/, 'Edit entry'),
+    expectedText: 'Add medication',
+    isFilled: true,
+  },
+  {
+    name: 'medication',
+    navigate: pressInDiary('Log a reaction', 'Add medication'),
+    expectedText: 'Add to entry',
+  },
+  {
+    name: 'report',
+    navigate: async app => {
+      await pressInDiary('Clinic report')(app);
+      await app.selectRadio('Choose dates');
+    },
+    expectedText: 'Include photos',
+    isFilled: true,
+  },
+]);

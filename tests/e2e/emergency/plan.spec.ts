@@ -1,0 +1,45 @@
+import { expect, test } from '../support/test';
+
+test('acceptance 12: tapping a contact opens the dialler with that number', async ({
+  app,
+  page,
+}) => {
+  await app.openApp('sampleFamily');
+  await app.pressButton('Ada’s emergency plan');
+
+  await app.pressButton(/^Call Tom Okafor/);
+
+  expect(await page.evaluate(() => pipkinPreview.services.dialer.dialedNumbers)).toEqual([
+    '07700900456',
+  ]);
+});
+
+test('the adrenaline step and the call are visible without scrolling', async ({ app }) => {
+  await app.openApp('sampleFamily');
+
+  await app.pressButton('Ada’s emergency plan');
+
+  await expect(app.getText('Give the adrenaline auto-injector now')).toBeInViewport();
+  await expect(app.getButton('Call 999')).toBeInViewport();
+});
+
+test('the adrenaline timer survives a reload', async ({ app, page }) => {
+  await app.openApp('sampleFamily');
+  await app.pressButton('Ada’s emergency plan');
+  await app.pressButton('Adrenaline given');
+  await app.getText('Adrenaline · Saved').waitFor();
+
+  await page.reload();
+  await app.pressButton(/^Ada had adrenaline/);
+
+  await expect(page.getByRole('timer')).toBeVisible();
+});
+
+test('the preview shows the shared plan', async ({ app, page }) => {
+  await app.openApp('sampleFamily');
+  await app.pressButton('Ada’s emergency plan');
+
+  await app.pressButton('Share as PDF');
+
+  await expect(page.frameLocator('iframe').getByRole('heading', { name: 'Ada' })).toBeVisible();
+});

@@ -1,0 +1,256 @@
+import { screen } from '@testing-library/react-native';
+
+import type { RecordChange } from '@/domain/records/recordChanges';
+
+import { buildChild } from '../../../dev/fixtures/children';
+import { buildReaction } from '../../../dev/fixtures/diary';
+import { buildDoseLog, buildMedicine } from '../../../dev/fixtures/medicines';
+import { advanceTime, readRecords, renderApp, setDeviceState } from '../../support/renderApp';
+import {
+  fillField,
+  pickDate,
+  pressButton,
+  selectRadio,
+  toggleCheckbox,
+} from '../../support/userActions';
+
+const CETIRIZINE = buildMedicine('ada', {
+  name: 'Cetirizine',
+  kind: 'antihistamine',
+  prescribedDose: '5 ml',
+});
+
+const ENTRY_WITH_DOSE = [
+  buildReaction('ada', { id: 'entry', food: 'Cake' }),
+  buildDoseLog('ada', new Date('2020-03-14T12:40Z'), { reactionId: 'entry' }),
+];
+
+async function openDiary(changes: RecordChange[] = []) {
+  const services = await renderApp([buildChild('Ada'), buildChild('Theo'), ...changes]);
+  await pressButton(/^Reaction diary/);
+  return services;
+}
+
+async function startEntry(changes: RecordChange[] = []) {
+  const services = await openDiary(changes);
+  await pressButton('Log a reaction');
+  await fillField('Suspected food', 'Pesto');
+  return services;
+}
+
+async function saveEntry() {
+  await pressButton('Save to Ada’s diary');
+  await screen.findByText('Saved to Ada’s diary.');
+}
+
+async function addMedication(name: string) {
+  await pressButton('Add medication');
+  await selectRadio(name);
+  await pressButton('Add to entry');
+}
+
+async function recordAdrenalineFromForm() {
+  await pressButton('Give auto-injector');
+  await pressButton('Adrenaline given');
+  await screen.findByText(/Saved$/);
+}
+
+test('a half-filled entry is saved and marked to finish', async () => {
+  await startEntry();
+
+  await saveEntry();
+
+  expect(await screen.findByRole('button', { name: /^Pesto.*To finish/ })).toBeOnTheScreen();
+});
+
+test('an entry can be finished later', async () => {
+  await openDiary(ENTRY_WITH_DOSE);
+  await pressButton(/^Cake/);
+  await pressButton('Finish this entry');
+
+  await toggleCheckbox('A few hives');
+  await toggleCheckbox('Vomiting');
+  await selectRadio('Moderate');
+  await fillField('Outcome', 'Settled');
+  await saveEntry();
+
+  expect(await screen.findByText('A few hives, Vomiting')).toBeOnTheScreen();
+  expect(screen.queryByText('To finish')).toBeNull();
+});
+
+test('a future time is refused', async () => {
+  await startEntry();
+
+  await pickDate(/^Started/, '01/01/2099');
+  await pressButton('Save to Ada’s diary');
+
+  expect(await screen.findByText('This time is in the future.')).toBeOnTheScreen();
+});
+
+test('the emergency call keeps the draft and asks nothing', async () => {
+  const services = await startEntry();
+
+  await pressButton('Call emergency services (999)');
+
+  expect(services.dialer.dialedNumbers).toEqual(['999']);
+  expect(screen.getByLabelText('Suspected food')).toHaveDisplayValue('Pesto');
+});
+
+test('opening the auto-injector steps keeps the draft and records no dose', async () => {
+  const services = await startEntry();
+
+  await pressButton('Give auto-injector');
+  await screen.findByText('Give adrenaline now');
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Suspected food')).toHaveDisplayValue('Pesto');
+  expect(await readRecords(services, 'doseLog')).toEqual([]);
+});
+
+test('the emergency button names the nasal spray of a child who has one', async () => {
+  await startEntry([buildMedicine('ada', { kind: 'nasalSpray' })]);
+
+  expect(await screen.findByRole('button', { name: 'Give nasal spray' })).toBeOnTheScreen();
+});
+
+test('adrenaline recorded from the form stores the draft at once', async () => {
+  const services = await startEntry();
+
+  await recordAdrenalineFromForm();
+
+  expect(await readRecords(services, 'reaction')).toMatchObject([{ food: 'Pesto' }]);
+});
+
+test('adrenaline recorded from the form joins the same entry', async () => {
+  const services = await startEntry();
+  await recordAdrenalineFromForm();
+
+  await pressButton('Add details to the diary');
+  await fillField('Outcome', 'Hospital');
+  await saveEntry();
+
+  const reactions = await readRecords(services, 'reaction');
+  expect(reactions).toMatchObject([{ food: 'Pesto', outcome: 'Hospital' }]);
+  expect(await readRecords(services, 'doseLog')).toMatchObject([{ reactionId: reactions[0]!.id }]);
+});
+
+test('the draft can be saved after its adrenaline dose is undone', async () => {
+  const services = await openDiary();
+  await pressButton('Log a reaction');
+  await recordAdrenalineFromForm();
+  await pressButton('Undo dose 1');
+  await screen.findByText(/dose was removed/);
+  await pressButton('Back');
+
+  await fillField('Suspected food', 'Pesto');
+  await saveEntry();
+
+  expect(await readRecords(services, 'reaction')).toMatchObject([{ food: 'Pesto' }]);
+});
+
+test('medication is written to the dose log with the entry', async () => {
+  const services = await startEntry([CETIRIZINE]);
+
+  await addMedication('Cetirizine');
+  await saveEntry();
+
+  const [reaction] = await readRecords(services, 'reaction');
+  expect(await readRecords(services, 'doseLog')).toMatchObject([
+    { drug: 'Cetirizine', amount: '5 ml', reactionId: reaction!.id },
+  ]);
+});
+
+test('medication for a past reaction starts at the time of that reaction', async () => {
+  const services = await startEntry([CETIRIZINE]);
+  await pickDate(/^Started/, '01/02/2020');
+
+  await addMedication('Cetirizine');
+  await saveEntry();
+
+  const [reaction] = await readRecords(services, 'reaction');
+  expect(await readRecords(services, 'doseLog')).toMatchObject([{ givenAt: reaction!.occurredAt }]);
+});
+
+test('a device added as medication is marked as used', async () => {
+  const services = await startEntry([buildMedicine('ada')]);
+
+  await addMedication('Auto-injector');
+  await saveEntry();
+
+  expect(await readRecords(services, 'medicine')).toMatchObject([{ usedAt: expect.any(String) }]);
+});
+
+test('a retry after a failed save logs the medication once', async () => {
+  const services = await startEntry([CETIRIZINE]);
+  await addMedication('Cetirizine');
+  await setDeviceState(services, { storageMode: 'failingWrites' });
+  await pressButton('Save to Ada’s diary');
+  await screen.findByText(/That didn’t save/);
+
+  await setDeviceState(services, { storageMode: 'normal' });
+  await saveEntry();
+
+  expect(await readRecords(services, 'doseLog')).toHaveLength(1);
+});
+
+test('a dose edited from its entry changes in the dose log too', async () => {
+  const services = await openDiary(ENTRY_WITH_DOSE);
+  await pressButton(/^Cake/);
+
+  await pressButton(/^Cetirizine syrup/);
+  await fillField('Amount', '4 ml');
+  await pressButton('Save dose');
+
+  expect(await screen.findByText(/^4 ml/)).toBeOnTheScreen();
+  expect(await readRecords(services, 'doseLog')).toMatchObject([
+    { amount: '4 ml', reactionId: 'entry' },
+  ]);
+});
+
+test('deleting an entry keeps its dose in the dose log', async () => {
+  const services = await openDiary(ENTRY_WITH_DOSE);
+  await pressButton(/^Cake/);
+
+  await pressButton('Delete entry');
+  await advanceTime(10_000);
+
+  expect(screen.getByText('No reactions recorded')).toBeOnTheScreen();
+  expect(await readRecords(services, 'doseLog')).toHaveLength(1);
+});
+
+describe('the list', () => {
+  const entries = [
+    buildReaction('ada', { food: 'Food A', occurredAt: '2020-01-01T12:00:00.000Z' }),
+    buildReaction('ada', { food: 'Food C', occurredAt: '2020-03-01T12:00:00.000Z' }),
+    buildReaction('theo', { food: 'Food B', occurredAt: '2020-02-01T12:00:00.000Z' }),
+  ];
+
+  async function getListedFoods() {
+    await advanceTime(100);
+    return screen.getAllByText(/^Food [A-C]$/).map(element => element.props.children);
+  }
+
+  test('shows the selected child, newest first', async () => {
+    await openDiary(entries);
+
+    expect(await getListedFoods()).toEqual(['Food C', 'Food A']);
+  });
+
+  test('shows every child under Everyone', async () => {
+    await openDiary(entries);
+
+    await selectRadio('Everyone');
+
+    expect(await getListedFoods()).toEqual(['Food C', 'Food B', 'Food A']);
+  });
+
+  test('asks whose reaction it is under Everyone', async () => {
+    await openDiary(entries);
+    await selectRadio('Everyone');
+
+    await pressButton('Log a reaction');
+    await pressButton('Theo');
+
+    expect(await screen.findByRole('button', { name: 'Save to Theo’s diary' })).toBeOnTheScreen();
+  });
+});

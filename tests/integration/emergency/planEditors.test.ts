@@ -1,0 +1,170 @@
+import { screen } from '@testing-library/react-native';
+
+import { openPlan } from './openPlan';
+import { buildChild } from '../../../dev/fixtures/children';
+import { buildActionPlan, buildContact } from '../../../dev/fixtures/emergency';
+import { buildMedicine } from '../../../dev/fixtures/medicines';
+import { advanceTime, readRecords, restartApp } from '../../support/renderApp';
+import { fillField, pickDate, pressButton, selectRadio } from '../../support/userActions';
+
+test('saving unchanged steps stores no step text', async () => {
+  const services = await openPlan();
+
+  await pressButton(/^Severe steps/);
+  await pressButton('Save steps');
+
+  await screen.findByText('Any one severe sign');
+  expect(await readRecords(services, 'actionPlan')).toMatchObject([
+    { id: 'plan-ada', severeSteps: null },
+  ]);
+});
+
+test('the editable text holds no dose, location or emergency number', async () => {
+  await openPlan([buildMedicine('ada', { location: 'Nursery bag' })]);
+
+  await pressButton(/^Severe steps/);
+
+  expect(await screen.findByLabelText('Step 2')).toHaveDisplayValue('Give adrenaline now');
+  expect(screen.getByLabelText('Step 3')).toHaveDisplayValue(
+    'Call emergency services and say “anaphylaxis”'
+  );
+});
+
+test('an added step appears at the index that it was moved to', async () => {
+  await openPlan();
+  await pressButton(/^Severe steps/);
+
+  await pressButton('Add a step');
+  await fillField('Step 7', 'Unlock the front door');
+  await pressButton('Move step 7 up');
+  await pressButton('Save steps');
+
+  await screen.findByText('Unlock the front door');
+  expect(screen.getAllByRole('listitem')[5]).toHaveTextContent(/Unlock the front door/);
+});
+
+test('a step cannot be left empty', async () => {
+  await openPlan();
+  await pressButton(/^Severe steps/);
+
+  await fillField('Step 2', ' ');
+  await pressButton('Save steps');
+
+  expect(await screen.findByText('Write this step.')).toBeOnTheScreen();
+});
+
+test('reset restores the standard steps', async () => {
+  const services = await openPlan([
+    buildActionPlan('ada', { mildSteps: [{ key: null, text: 'Own step' }] }),
+  ]);
+
+  await pressButton(/^Mild steps/);
+  await pressButton('Reset to the standard steps');
+  await pressButton('Save steps');
+
+  expect(await screen.findByText('Watch for severe signs')).toBeOnTheScreen();
+  expect(await readRecords(services, 'actionPlan')).toMatchObject([{ mildSteps: null }]);
+});
+
+test('the template applies to one child only', async () => {
+  await openPlan([buildChild('Theo')]);
+  await pressButton(/^Format and prescriber/);
+  await selectRadio(/^North America/);
+  await pressButton('Save details');
+  await screen.findByText('Give epinephrine now');
+
+  await pressButton('Back');
+  await pressButton('Theo’s emergency plan');
+
+  expect(await screen.findByText('Give adrenaline now')).toBeOnTheScreen();
+});
+
+test('the plan shows the photo of the signed original', async () => {
+  await openPlan();
+  await pressButton(/^Format and prescriber/);
+
+  await pressButton('Add a photo');
+  await pressButton('Take a photo');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+  await pressButton('Save details');
+
+  await screen.findByText('Any one severe sign');
+  expect(await screen.findByLabelText('Photo 1')).toBeOnTheScreen();
+});
+
+test('a past review date prompts a review', async () => {
+  await openPlan();
+  await pressButton(/^Format and prescriber/);
+
+  await pickDate('Review date', '01/02/2020');
+  await pressButton('Save details');
+
+  expect(await screen.findByText('Review due 1 Feb 2020')).toBeOnTheScreen();
+});
+
+test('a contact added from the prompt can be called', async () => {
+  const services = await openPlan();
+  await pressButton(/^Add a contact/);
+  await fillField('Name', 'Clinic');
+  await fillField('Phone number', '020 7946 0321 ext. 24');
+  await pressButton('Save contact');
+
+  await pressButton(/^Call Clinic/);
+
+  expect(services.dialer.dialedNumbers).toEqual(['02079460321,24']);
+});
+
+test('a contact with two numbers is refused with the reason', async () => {
+  await openPlan();
+  await pressButton(/^Add a contact/);
+
+  await fillField('Name', 'Mum');
+  await fillField('Phone number', '07700 900123 / 07700 900456');
+  await pressButton('Save contact');
+
+  expect(await screen.findByText(/more than one number/)).toBeOnTheScreen();
+});
+
+test('the plan lists contacts in their new order', async () => {
+  await openPlan([buildContact('ada', 'Mum'), buildContact('ada', 'Dad', { order: 1 })]);
+  await pressButton('Edit contacts');
+
+  await pressButton('Move Dad up');
+  await advanceTime(100);
+  await pressButton('Back');
+
+  expect(screen.getAllByRole('button', { name: /^Call (Mum|Dad)/ })[0]).toHaveTextContent(/Dad/);
+});
+
+test('a deleted contact returns with Undo', async () => {
+  await openPlan([buildContact('ada', 'Mum')]);
+  await pressButton('Edit contacts');
+  await pressButton(/^Mum/);
+  await pressButton('Delete contact');
+  await screen.findByText('No contacts yet');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Mum')).toBeOnTheScreen();
+});
+
+test('a confirmed emergency number is not asked about again', async () => {
+  const services = await openPlan();
+  await pressButton('Yes, it’s 999');
+
+  await restartApp(services);
+  await pressButton('Ada’s emergency plan');
+
+  expect(screen.queryByText('Is 999 your emergency number?')).toBeNull();
+});
+
+test('a changed emergency number is shown and dialled', async () => {
+  const services = await openPlan();
+  await pressButton('Change number');
+  await fillField('Number for an ambulance', '112');
+  await pressButton('Save number');
+
+  await pressButton('Call 112');
+
+  expect(services.dialer.dialedNumbers).toEqual(['112']);
+});

@@ -1,0 +1,76 @@
+import '@/translations/i18n';
+
+import type { ReportSource } from '@/documents/clinicReport';
+import type { PlanDocumentSource } from '@/documents/planDocument';
+import { getDefaultPlan } from '@/domain/plans/actionPlan';
+import { getRegionDefaults } from '@/domain/plans/regionDefaults';
+import type { RecordChange } from '@/domain/records/recordChanges';
+import type { RecordOf, RecordType } from '@/schemas/records';
+import { getDateFormatter } from '@/translations/dateFormatter';
+
+import { createFakeDevice } from '../../dev/fakes/fakeDevice';
+import { buildAllergy, createSampleChildren } from '../../dev/fixtures/children';
+import { createSamplePlans } from '../../dev/fixtures/emergency';
+import { createSampleMedicines } from '../../dev/fixtures/medicines';
+import { SAMPLE_PHOTO_URIS } from '../../dev/fixtures/photos';
+
+export const NOW = new Date(2027, 0, 9, 12);
+
+const DEVICE_INFO = createFakeDevice().info;
+
+/** Returns Ada's records of `recordType` without a database, so they lack the version fields. */
+export function toRecords<T extends RecordType>(changes: RecordChange[], recordType: T) {
+  return changes.flatMap((change, index) => {
+    if (change.kind !== 'insert' || change.recordType !== recordType || change.childId !== 'ada') {
+      return [];
+    }
+    const { id = `record-${index}`, childId, parentId, fields } = change;
+    const record = { id, childId, parentId, recordType, photoNames: [], ...fields };
+    return record as unknown as RecordOf<T>;
+  });
+}
+
+/** Returns the source of both documents for Ada, whose child record `changes` must insert. */
+export function createDocumentSource(
+  changes: RecordChange[],
+  regionCode = 'GB'
+): PlanDocumentSource & ReportSource {
+  const child = toRecords(changes, 'child')[0]!;
+  const reactions = toRecords(changes, 'reaction');
+  const doseLogs = toRecords(changes, 'doseLog');
+  const reactionPhotoNames = reactions.flatMap(reaction => reaction.photoNames);
+
+  return {
+    ...getRegionDefaults(regionCode),
+    profile: { child, allergies: toRecords(changes, 'allergy'), isAllergyListIncomplete: false },
+    photoUris: new Map([
+      ...child.photoNames.map(name => [name, SAMPLE_PHOTO_URIS.portrait] as const),
+      ...reactionPhotoNames.map(name => [name, SAMPLE_PHOTO_URIS.rash] as const),
+    ]),
+    dateFormatter: getDateFormatter(DEVICE_INFO),
+    now: NOW,
+    plan: toRecords(changes, 'actionPlan').at(-1) ?? getDefaultPlan(regionCode),
+    medicines: toRecords(changes, 'medicine'),
+    contacts: toRecords(changes, 'contact'),
+    period: { startDate: null, endDate: '2027-01-09' },
+    reactions,
+    doseLogs,
+    reactionDoses: doseLogs.filter(dose => dose.reactionId !== null),
+    trials: toRecords(changes, 'foodTrial'),
+    trialEntries: toRecords(changes, 'trialEntry'),
+    ladderSteps: toRecords(changes, 'ladderStep'),
+    oitPlans: toRecords(changes, 'oitPlan'),
+    oitDoses: toRecords(changes, 'oitDose'),
+    hasUnreadableRecords: false,
+  };
+}
+
+/** Gives Ada a photo, 6 allergens, 4 medicines and 3 contacts. */
+export function buildFullPlan() {
+  return [
+    ...createSampleChildren(NOW).changes,
+    ...['peanut', 'treeNuts', 'sesame'].map(allergen => buildAllergy('ada', allergen)),
+    ...createSampleMedicines(NOW).changes,
+    ...createSamplePlans(NOW).changes,
+  ];
+}
