@@ -1,4 +1,5 @@
 import { selectChildIdsWithUnmergedAllergies, selectUnreadFiles } from '@/database/cloudFileIndex';
+import { countStoredRecords } from '@/database/recordRows';
 import { selectQueuedRecordIds } from '@/database/syncQueue';
 import {
   bindAccount,
@@ -111,10 +112,12 @@ async function syncBoundAccount(run: SyncRun, publisher: MergePublisher): Promis
   if (accountId === null) {
     return { outcome: 'signedOut' };
   }
-  if (boundAccountId === null) {
+  if (accountId !== boundAccountId) {
+    // A database without records has nothing to disclose, so it follows the account.
+    if (boundAccountId !== null && (await run.database.runExclusive(countStoredRecords)) > 0) {
+      return { outcome: 'accountChanged' };
+    }
     await run.database.runTransaction(connection => bindAccount(connection, accountId));
-  } else if (accountId !== boundAccountId) {
-    return { outcome: 'accountChanged' };
   }
 
   await transferChanges(run, publisher);

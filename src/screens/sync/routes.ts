@@ -1,3 +1,6 @@
 export type SyncRoutes = {
   Sync: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  Conflicts: undefined;
 };

@@ -1,3 +1,82 @@
-import type { StartListening } from '../types';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
 
-export function registerSyncListeners(_startListening: StartListening): void {}
+import { appForegrounded, appStarted, connectionRestored, recordsChanged } from '../events';
+import type { StartListening } from '../types';
+import { syncRequested, syncStatusChanged } from './syncSlice';
+import { loadSyncStatus, syncWithCloud } from './syncThunks';
+
+export const CHANGE_DEBOUNCE_MS = 2000;
+export const MIN_RETRY_DELAY_MS = 5000;
+const MAX_RETRY_DELAY_MS = 120_000;
+
+const syncFinished = createAction('sync/finished');
+
+/** One run at a time. Any number of requests during a run cause one more run. */
+function registerRunListener(startListening: StartListening): void {
+  const runMutex = new Mutex();
+  let isRunQueued = false;
+
+  startListening({
+    matcher: isAnyOf(appStarted, appForegrounded, connectionRestored, syncRequested),
+    effect: async (_action, { dispatch, signal, extra }) => {
+      if (isRunQueued) {
+        return;
+      }
+      isRunQueued = true;
+      try {
+        await runMutex.runExclusive(() => {
+          isRunQueued = false;
+          return dispatch(syncWithCloud(signal));
+        });
+      } catch (error) {
+        extra.services.logger.logError('syncWithCloud', error);
+        dispatch(syncStatusChanged({ outcome: 'failed' }));
+      }
+      dispatch(syncFinished());
+    },
+  });
+}
+
+function registerRetryListener(startListening: StartListening): void {
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+
+  startListening({
+    actionCreator: syncFinished,
+    effect: async (_action, { cancelActiveListeners, delay, dispatch, getState }) => {
+      cancelActiveListeners();
+      const { outcome } = getState().sync;
+      if (outcome === 'failed' || outcome === 'waiting') {
+        await delay(retryDelayMs);
+        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+        dispatch(syncRequested());
+      } else {
+        retryDelayMs = MIN_RETRY_DELAY_MS;
+      }
+    },
+  });
+}
+
+export function registerSyncListeners(startListening: StartListening): void {
+  registerRunListener(startListening);
+  registerRetryListener(startListening);
+
+  startListening({
+    actionCreator: recordsChanged,
+    effect: (_action, { dispatch }) => dispatch(loadSyncStatus()),
+  });
+
+  startListening({
+    predicate: action => recordsChanged.match(action) && action.payload.origin === 'local',
+    effect: async (_action, { cancelActiveListeners, delay, dispatch }) => {
+      cancelActiveListeners();
+      await delay(CHANGE_DEBOUNCE_MS);
+      dispatch(syncRequested());
+    },
+  });
+
+  startListening({
+    actionCreator: appStarted,
+    effect: (_action, { extra }) => extra.services.backupFiles.deleteTemporaryFiles(),
+  });
+}

@@ -41,18 +41,17 @@ export function mapPhotoName(photoName: string, mapId: MapId): string {
   return mapId(recordId) + photoName.slice(recordId.length);
 }
 
-/** Maps `id`, the photo names and every reference, which is a field whose name ends in `Id(s)`. */
+/** Maps `id`, the photo names and every reference: a field, at any depth, named `…Id` or `…Ids`. */
 export function mapRecordIds(record: StoredRecord, mapId: MapId): StoredRecord {
-  const mappedRecord: StoredRecord = { ...record, id: mapId(record.id) };
-  for (const [name, value] of Object.entries(record)) {
-    if (name.endsWith('Id') && typeof value === 'string') {
-      mappedRecord[name] = mapId(value);
-    } else if (name.endsWith('Ids') && Array.isArray(value)) {
-      mappedRecord[name] = value.map(mapId);
+  function mapField(name: string, value: unknown): unknown {
+    if (typeof value === 'string' && (name === 'id' || name.endsWith('Id'))) {
+      return mapId(value);
     }
+    if (Array.isArray(value) && name === 'photoNames') {
+      return value.map((photoName: string) => mapPhotoName(photoName, mapId));
+    }
+    return Array.isArray(value) && name.endsWith('Ids') ? value.map(mapId) : value;
   }
-  if (record.photoNames) {
-    mappedRecord.photoNames = record.photoNames.map(photoName => mapPhotoName(photoName, mapId));
-  }
-  return mappedRecord;
+
+  return JSON.parse(JSON.stringify(record, mapField)) as StoredRecord;
 }

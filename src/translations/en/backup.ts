@@ -1,1 +1,48 @@
-export const backup = {};
+export const backup = {
+  title: 'Backup file',
+  hint: 'Save or restore a copy of everything',
+  heading: 'A copy you keep',
+  description:
+    'One file with every record and photo, to store somewhere safe or send to a co-parent.',
+  privacy: 'The file has no password. Anyone who has it can read your children’s records.',
+  export: 'Export a backup',
+  exported: 'Backup made. Check that it arrived where you sent it.',
+  exportFailed: 'The backup couldn’t be made. Check this phone has free storage, then try again.',
+  exportTooLarge: 'A backup can be up to {{maxGigabytes}} GB. Remove some photos, or use sync.',
+  import: 'Restore from a backup file',
+  importHint:
+    'Combines it with what’s here, keeping the newer of each record. Up to {{maxGigabytes}} GB.',
+  imported: 'Backup restored.',
+  unchanged: 'That backup has nothing new for this phone.',
+  importFailed: 'The restore didn’t finish. Check this phone has free storage, then try again.',
+  tasks: {
+    export: 'Making your backup…',
+    verify: 'Checking the backup…',
+    import: 'Restoring your backup…',
+  },
+  failures: {
+    foreign: {
+      title: 'That isn’t a Pipkin backup',
+      description: 'Nothing was changed. Look for a file whose name starts with “pipkin-backup”.',
+    },
+    damaged: {
+      title: 'That backup is damaged',
+      description: 'Nothing was changed. Download it again, or export a new one.',
+    },
+    tooLarge: {
+      title: 'That file is too large',
+      description: 'Nothing was changed. A Pipkin backup is never more than {{maxGigabytes}} GB.',
+    },
+    newerFormat: {
+      title: 'That backup needs a newer Pipkin',
+      description: 'Nothing was changed. Update Pipkin, then try again.',
+    },
+  },
+  deletedChildren: {
+    title: 'Bring {{names}} back?',
+    description_one: 'This backup holds {{names}}, who was deleted after it was made.',
+    description_other: 'This backup holds {{names}}, who were deleted after it was made.',
+    restore: 'Bring {{names}} back',
+    skip: 'Restore without {{names}}',
+  },
+};

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { IconBadge } from '@/components/atomic/IconBadge';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { ListGroup } from '@/components/molecules/ListRow';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { BackupImportRow } from '@/components/organisms/sync/BackupImportRow';
+import { BackupProgressCard } from '@/components/organisms/sync/BackupProgressCard';
+import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useShowSnackbar } from '@/hooks/useSnackbar';
+import { exportBackup } from '@/store/sync/backupThunks';
+import { BackupError, MAX_BACKUP_GIGABYTES } from '@/sync/backup/backupFormat';
+
+export function BackupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showSnackbar = useShowSnackbar();
+  const isBusy = useAppSelector(({ sync }) => sync.backupTask !== null);
+
+  const exportAction = useAsyncAction(
+    () =>
+      dispatch(exportBackup()).then(
+        () => showSnackbar({ text: t('backup.exported') }),
+        (error: unknown) =>
+          error instanceof BackupError
+            ? showSnackbar({
+                text: t('backup.exportTooLarge', { maxGigabytes: MAX_BACKUP_GIGABYTES }),
+              })
+            : Promise.reject(error)
+      ),
+    t('backup.exportFailed')
+  );
+
+  return (
+    <ScreenTemplate
+      title={t('backup.title')}
+      footer={
+        <ActionButton
+          icon='export-variant'
+          label={t('backup.export')}
+          isPending={isBusy || exportAction.isPending}
+          onPress={exportAction.run}
+        />
+      }
+    >
+      <BackupProgressCard />
+      <EmptyState
+        picture={<IconBadge icon='archive-outline' size={128} />}
+        title={t('backup.heading')}
+        description={t('backup.description')}
+      />
+      <StatusCard tone='info' icon='lock-open-variant-outline' description={t('backup.privacy')} />
+      <ListGroup>
+        <BackupImportRow />
+      </ListGroup>
+    </ScreenTemplate>
+  );
+}

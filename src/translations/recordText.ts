@@ -1,0 +1,189 @@
+import { t, type ParseKeys } from 'i18next';
+
+import { getPlanSteps } from '@/domain/plans/planSteps';
+import type { ActionPlan, StepListName } from '@/schemas/actionPlan';
+import type { FamilyRecord, RecordOf, RecordType } from '@/schemas/records';
+
+import type { DateFormatter } from './dateFormatter';
+import { formatReactionTitle, formatSymptoms } from './diaryText';
+import { formatStepTitle } from './emergencyText';
+import { formatAllergen, formatList } from './formatters';
+import { formatExpiry } from './medicineText';
+import { formatCofactors, formatOitDoseAmount, formatOitSchedule } from './oitText';
+import { formatPause, formatTrialTitle } from './trialText';
+
+/** A record in the parent's words. */
+export interface RecordText {
+  title: string;
+  typeName: string;
+  /** Values by the translation key of their label. An empty value is null or ''. */
+  fields: Partial<Record<ParseKeys, string | null>>;
+}
+
+export interface RecordTextContext {
+  childName: string;
+  dates: DateFormatter;
+}
+
+function formatBoolean(value: boolean): string {
+  return value ? t('sync.conflicts.yes') : t('sync.conflicts.no');
+}
+
+function formatInstant(instant: string, { formatDate, formatTime }: DateFormatter): string {
+  return t('common.dateTime', { date: formatDate(instant), time: formatTime(instant) });
+}
+
+function formatSteps(plan: ActionPlan, listName: StepListName, childName: string): string {
+  return getPlanSteps(plan, listName)
+    .map(step => formatStepTitle(step, { childName, template: plan.template }))
+    .map((title, index) => `${index + 1}. ${title}`)
+    .join('\n');
+}
+
+type EditableType = Exclude<RecordType, 'scan' | 'scanAlert'>;
+
+type RecordFormatter<TRecord> = (
+  record: TRecord,
+  context: RecordTextContext
+) => Omit<RecordText, 'typeName'>;
+
+const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } = {
+  child: ({ name, dob, weightKg, hasAsthma }, { dates }) => ({
+    title: name,
+    fields: {
+      'children.name': name,
+      'children.birthDate': dob && dates.formatDate(dob),
+      'children.weight': weightKg === null ? null : String(weightKg),
+      'children.asthma': formatBoolean(hasAsthma),
+    },
+  }),
+  allergy: allergy => ({
+    title: formatAllergen(allergy),
+    fields: {
+      'sync.conflicts.fields.food': formatAllergen(allergy),
+      'allergies.type': t(`allergies.types.${allergy.type}`),
+      'allergies.severity': t(`allergies.severities.${allergy.severity}`),
+      'allergies.confirmed': formatBoolean(allergy.confirmed),
+      'allergies.notes': allergy.notes,
+    },
+  }),
+  actionPlan: (plan, { childName, dates }) => ({
+    title: t('emergency.title'),
+    fields: {
+      'emergency.editor.template': t(`emergency.editor.templates.${plan.template}.label`),
+      'emergency.sections.severeSteps.editorTitle': formatSteps(plan, 'severeSteps', childName),
+      'emergency.sections.mildSteps.editorTitle': formatSteps(plan, 'mildSteps', childName),
+      'emergency.editor.prescriber': plan.prescriber,
+      'emergency.editor.reviewDate': plan.reviewDate && dates.formatDate(plan.reviewDate),
+    },
+  }),
+  contact: ({ name, role, phone }) => ({
+    title: name,
+    fields: {
+      'emergency.contacts.name': name,
+      'emergency.contacts.role': role,
+      'emergency.contacts.phone': phone,
+    },
+  }),
+  medicine: (medicine, { dates }) => ({
+    title: medicine.name,
+    fields: {
+      'medicines.fields.name': medicine.name,
+      'medicines.fields.kind': t(`medicines.kinds.${medicine.kind}`),
+      'medicines.fields.prescribedDose': medicine.prescribedDose,
+      'medicines.fields.location': medicine.location,
+      'medicines.fields.expiry': medicine.expiry && formatExpiry(medicine.expiry, dates),
+      'medicines.fields.remindDaysBefore': String(medicine.remindDaysBefore),
+      'medicines.fields.dailyTimes': formatList(medicine.dailyTimes.map(dates.formatTimeOfDay)),
+      'sync.conflicts.fields.usedAt': medicine.usedAt
+        ? dates.formatDate(medicine.usedAt)
+        : formatBoolean(false),
+    },
+  }),
+  doseLog: (dose, { dates }) => ({
+    title: dose.drug,
+    fields: {
+      'medicines.doseLog.drug': dose.drug,
+      'medicines.doseLog.amount': dose.amount,
+      'medicines.doseLog.isAdrenaline': formatBoolean(dose.isAdrenaline),
+      'sync.conflicts.fields.time': formatInstant(dose.givenAt, dates),
+    },
+  }),
+  reaction: (reaction, { dates }) => ({
+    title: formatReactionTitle(reaction),
+    fields: {
+      'sync.conflicts.fields.time': formatInstant(reaction.occurredAt, dates),
+      'sync.conflicts.fields.food': reaction.food,
+      'diary.symptomsTitle': formatSymptoms(reaction),
+      'diary.severity': reaction.severity && t(`diary.severities.${reaction.severity}`),
+      'diary.outcome': reaction.outcome,
+    },
+  }),
+  recipe: recipe => ({
+    title: recipe.title,
+    fields: {
+      'sync.conflicts.fields.title': recipe.title,
+      'sync.conflicts.fields.recipeText': recipe.rawText,
+    },
+  }),
+  foodTrial: (trial, { dates }) => ({
+    title: formatTrialTitle(trial),
+    fields: {
+      'trials.food': trial.food,
+      'trials.status': t(`trials.statuses.${trial.status}`),
+      'trials.prescribedDate': trial.prescribedDate && dates.formatDate(trial.prescribedDate),
+      [`trials.kinds.${trial.kind}.notes` satisfies ParseKeys]: trial.notes,
+    },
+  }),
+  trialEntry: (entry, { dates }) => ({
+    title: dates.formatDate(entry.date),
+    fields: {
+      'trials.entries.date': dates.formatDate(entry.date),
+      'trials.entries.amount': entry.amount,
+      'trials.entries.outcome': t(`trials.outcomes.${entry.outcome}`),
+      'trials.entries.notes': entry.notes,
+    },
+  }),
+  ladderStep: (step, { dates }) => ({
+    title: step.description,
+    fields: {
+      'trials.steps.description': step.description,
+      'trials.steps.targetDate': step.targetDate && dates.formatDate(step.targetDate),
+      'trials.steps.doneDate': step.doneAt && dates.formatDate(step.doneAt),
+      'trials.pauses.title': step.pauses.map(pause => formatPause(pause, dates)).join('\n'),
+    },
+  }),
+  oitPlan: (plan, { dates }) => ({
+    title: plan.food,
+    fields: {
+      'oit.plan.food': plan.food,
+      'oit.plan.doseMg': String(plan.doseMg),
+      'oit.plan.measuredAmount': plan.measuredAmount,
+      'oit.plan.dailyDoseCount': formatOitSchedule(plan, dates),
+      'oit.plan.clinicRules': plan.clinicRules,
+      'oit.plan.status': plan.active ? t('oit.plan.active') : t('oit.plan.ended'),
+    },
+  }),
+  oitDose: (dose, { dates }) => ({
+    title: formatInstant(dose.takenAt, dates),
+    fields: {
+      'sync.conflicts.fields.time': formatInstant(dose.takenAt, dates),
+      'oit.dose.status': formatOitDoseAmount(dose),
+      'oit.dose.reaction': dose.reaction,
+      'oit.dose.cofactors': formatCofactors(dose),
+      'oit.dose.notes': dose.notes,
+    },
+  }),
+};
+
+/** Returns null for a type that a parent never edits. */
+export function formatRecord(record: FamilyRecord, context: RecordTextContext): RecordText | null {
+  if (record.recordType === 'scan' || record.recordType === 'scanAlert') {
+    return null;
+  }
+  const formatFields = RECORD_FORMATTERS[record.recordType] as RecordFormatter<FamilyRecord>;
+  return {
+    ...formatFields(record, context),
+    typeName: t(`sync.conflicts.types.${record.recordType}`),
+  };
+}
