@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildDelete } from '@/domain/records/recordChanges';
+
+import { FAMILY, openRestoreScreen } from './syncActions';
+import { clearStorage } from '../../../dev/storage';
+import { launchApp, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+async function exportBackup() {
+  const services = await renderApp(FAMILY);
+  await pressButton('Settings');
+  await pressButton(/^Backup file/);
+  await pressButton('Export a backup');
+  await screen.findByText(/^Backup made/);
+  return services;
+}
+
+function importBackup() {
+  return pressButton(/^Restore from a backup file/);
+}
+
+test('the first run restores the family from an exported backup', async () => {
+  const services = await exportBackup();
+  await screen.unmount();
+  await clearStorage(services);
+  await launchApp(services);
+
+  await openRestoreScreen();
+  await importBackup();
+
+  expect(await screen.findByText('Milk')).toBeOnTheScreen();
+});
+
+test('says when a backup holds nothing new', async () => {
+  await exportBackup();
+
+  await importBackup();
+
+  expect(await screen.findByText('That backup has nothing new for this phone.')).toBeOnTheScreen();
+});
+
+test('offers to bring back a child who was deleted after the export', async () => {
+  const services = await exportBackup();
+  await screen.unmount();
+  await renderApp([buildDelete('ada')], services);
+  await pressButton(/^Already use Pipkin/);
+  await importBackup();
+
+  await pressButton('Bring Ada back');
+
+  expect(await screen.findByText('Milk')).toBeOnTheScreen();
+});
+
+test('explains a damaged backup', async () => {
+  const { file } = (await exportBackup()).backupFiles;
+  file.bytes = file.bytes.slice(0, -100);
+
+  await importBackup();
+
+  expect(await screen.findByText('That backup is damaged')).toBeOnTheScreen();
+});
+
+test('states the size limit for an oversized file', async () => {
+  const { backupFiles } = await exportBackup();
+  backupFiles.pickFile = async () => ({ size: 3e9, readBytes: jest.fn() });
+
+  await importBackup();
+
+  expect(await screen.findByText(/never more than 2 GB/)).toBeOnTheScreen();
+});

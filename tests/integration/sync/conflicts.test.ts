@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderSyncedApp, returnToForeground } from './syncActions';
+import { readRecords } from '../../support/renderApp';
+import { createSyncDevice } from '../../support/syncDevice';
+import { pressButton, selectRadio } from '../../support/userActions';
+
+/** This phone raises Milk to anaphylaxis risk, and loses to a later edit that makes it mild. */
+async function openConflict() {
+  const services = await renderSyncedApp();
+  const tablet = await createSyncDevice(services.cloud.account!);
+  await tablet.runSync();
+  tablet.device.setState({ clockOffsetMs: 3_600_000 });
+  await tablet.updateRecord('ada-milk', { severity: 'mild' });
+  await tablet.runSync();
+
+  await pressButton(/^Edit/);
+  await pressButton(/^Milk/);
+  await selectRadio('Anaphylaxis risk');
+  await pressButton('Save allergy');
+  await screen.findByLabelText('Weight in kg');
+  await pressButton('Back');
+  await returnToForeground(services);
+  await pressButton(/^1 of your edits was replaced/);
+  return services;
+}
+
+test('shows only the fields that differ, in the parent’s words', async () => {
+  await openConflict();
+
+  expect(await screen.findByText('Anaphylaxis risk')).toBeOnTheScreen();
+  expect(screen.getByText('Mild')).toBeOnTheScreen();
+  expect(screen.queryByText('Confirmed')).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['Restore my edit', 'anaphylaxisRisk'],
+  ['Leave as it is', 'mild'],
+])('"%s" resolves the conflict with severity %s', async (label, severity) => {
+  const services = await openConflict();
+
+  await pressButton(`${label}: Milk`);
+
+  await screen.findByText('Nothing to check');
+  expect(await readRecords(services, 'allergy')).toContainEqual(
+    expect.objectContaining({ id: 'ada-milk', severity })
+  );
+});

@@ -1,0 +1,129 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import type { RecordChange } from '@/domain/records/recordChanges';
+import { BATCH_SIZE } from '@/sync/syncRun';
+
+import { FAMILY, openRestoreScreen, returnToForeground } from './syncActions';
+import { buildReaction } from '../../../dev/fixtures/diary';
+import { createTestServices, launchApp, restartApp } from '../../support/renderApp';
+import { createSyncedDevices, overwriteRecordFile } from '../../support/syncDevice';
+import { pressButton } from '../../support/userActions';
+
+const INCOMPLETE_NOTICE = 'This allergy list may be incomplete';
+
+async function openRestoreOnNewPhone(cloudRecords: RecordChange[] = FAMILY) {
+  const { account, phone: oldPhone } = await createSyncedDevices(cloudRecords);
+  const services = createTestServices();
+  services.cloud.account = account;
+  await launchApp(services);
+  await openRestoreScreen();
+  return { account, oldPhone, services };
+}
+
+function restoreFromCloud() {
+  return pressButton(/^Restore from Google Drive/);
+}
+
+test('the first run restores the family from the cloud', async () => {
+  await openRestoreOnNewPhone();
+
+  await restoreFromCloud();
+
+  expect(await screen.findByText('Milk')).toBeOnTheScreen();
+  expect(screen.queryByText(INCOMPLETE_NOTICE)).not.toBeOnTheScreen();
+});
+
+test('the first run says when the account holds no children', async () => {
+  await openRestoreOnNewPhone([]);
+
+  await restoreFromCloud();
+
+  expect(await screen.findByText('No children found in this account')).toBeOnTheScreen();
+});
+
+test('Home shows progress while the remaining records arrive', async () => {
+  const reactions = Array.from({ length: 2 * BATCH_SIZE }, () => buildReaction('ada'));
+  const { account, services } = await openRestoreOnNewPhone([...FAMILY, ...reactions]);
+  const lastFileId = [...account.files.keys()].at(-1);
+  const { readFile } = services.cloud.store;
+  services.cloud.store.readFile = file =>
+    file.id === lastFileId ? new Promise(() => undefined) : readFile(file);
+
+  await restoreFromCloud();
+
+  await screen.findByRole('heading', { name: 'Ada' });
+  expect(await screen.findByRole('progressbar', { name: 'Syncing…' })).toBeOnTheScreen();
+});
+
+test('a photo’s placeholder is replaced when its file arrives', async () => {
+  const { oldPhone, services } = await openRestoreOnNewPhone([
+    ...FAMILY,
+    buildReaction('ada', { id: 'rash', food: 'Cake' }),
+  ]);
+  await oldPhone.setPhoto('rash', 'arm');
+  await oldPhone.runSync();
+  services.cloud.unavailableNamePattern = /\.jpg$/;
+  await restoreFromCloud();
+  await pressButton(/^Reaction diary/);
+  await pressButton(/^Cake/);
+  await screen.findByLabelText('Photo not on this phone yet');
+
+  services.cloud.unavailableNamePattern = null;
+  await returnToForeground(services);
+
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Photo not on this phone yet')).not.toBeOnTheScreen()
+  );
+});
+
+describe('the incomplete-list notice', () => {
+  async function restoreWithPendingAllergy() {
+    const { services } = await openRestoreOnNewPhone();
+    services.cloud.unavailableNamePattern = /ada-milk/;
+    await restoreFromCloud();
+    await screen.findByText(INCOMPLETE_NOTICE);
+    return services;
+  }
+
+  test('is on the first screen after an offline restart during a restore', async () => {
+    const services = await restoreWithPendingAllergy();
+    services.device.setState({ isOnline: false });
+
+    await restartApp(services);
+
+    expect(screen.getByText(INCOMPLETE_NOTICE)).toBeOnTheScreen();
+  });
+
+  test('is removed when the pending allergy arrives', async () => {
+    const services = await restoreWithPendingAllergy();
+
+    services.cloud.unavailableNamePattern = null;
+
+    await screen.findByText('Milk');
+    expect(screen.queryByText(INCOMPLETE_NOTICE)).not.toBeOnTheScreen();
+  });
+
+  test('appears on an open screen when a changed allergy cannot be read yet', async () => {
+    const { oldPhone, services } = await openRestoreOnNewPhone();
+    await restoreFromCloud();
+    await screen.findByText('Milk');
+    services.cloud.unavailableNamePattern = /ada-milk/;
+    await oldPhone.updateRecord('ada-milk', { severity: 'anaphylaxisRisk' });
+    await oldPhone.runSync();
+
+    await returnToForeground(services);
+
+    expect(await screen.findByText(INCOMPLETE_NOTICE)).toBeOnTheScreen();
+  });
+
+  test('stays for a corrupt allergy file until the parent has checked the list', async () => {
+    const { account } = await openRestoreOnNewPhone();
+    overwriteRecordFile(account, 'ada-milk', '{');
+    await restoreFromCloud();
+    await screen.findByText(INCOMPLETE_NOTICE);
+
+    await pressButton('I’ve checked them');
+
+    await waitFor(() => expect(screen.queryByText(INCOMPLETE_NOTICE)).not.toBeOnTheScreen());
+  });
+});

@@ -1,0 +1,190 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+
+import { concatenateBytes } from '@/adapters/sync/concatenateBytes';
+import { getPlanId } from '@/domain/plans/actionPlan';
+import { buildDelete } from '@/domain/records/recordChanges';
+import { MANIFEST_PATH, MAX_BACKUP_SIZE } from '@/sync/backup/backupFormat';
+import { getGenerationId, mapRecordIds } from '@/sync/backup/restoredIds';
+import { verifyBackup } from '@/sync/backup/verifyBackup';
+import { createZipWriter } from '@/sync/backup/zipWriter';
+import { encodeJson } from '@/sync/recordFiles';
+
+import { createReadableFile } from '../../../../dev/fakes/sync/fakeBackupFiles';
+import { buildAllergy, buildChild } from '../../../../dev/fixtures/children';
+import { createSyncDevice } from '../../../support/syncDevice';
+
+const RESTORE_DELETED = { restoresDeletedChildren: true };
+
+async function createBackup() {
+  const phone = await createSyncDevice(undefined, [buildChild('Ada'), buildAllergy('ada', 'milk')]);
+  await phone.setPhoto('ada', 'portrait');
+  return { phone, archive: await phone.exportBackup(), newPhone: await createSyncDevice() };
+}
+
+async function buildArchive(entries: Record<string, unknown>) {
+  const chunks: Uint8Array[] = [];
+  const zipWriter = createZipWriter(async chunk => void chunks.push(chunk));
+  for (const [path, value] of Object.entries({
+    [MANIFEST_PATH]: { formatVersion: 1 },
+    ...entries,
+  })) {
+    await zipWriter.addEntry(path, encodeJson(value));
+  }
+  await zipWriter.finishArchive();
+  return concatenateBytes(chunks);
+}
+
+describe('import', () => {
+  test('restores every record and photo on a new phone', async () => {
+    const { phone, archive, newPhone } = await createBackup();
+
+    await newPhone.importBackup(archive);
+
+    expect(await newPhone.listStoredRecords()).toEqual(await phone.listStoredRecords());
+    expect(await newPhone.services.photoStorage.listPhotoNames()).toEqual(['ada.portrait.jpg']);
+  });
+
+  test('restores a photo that contains ZIP signatures', async () => {
+    const { phone, newPhone } = await createBackup();
+    const bytes = strToU8('PK\x03\x04 PK\x07\x08 PK\x01\x02 PK\x05\x06');
+    await phone.services.photoStorage.writeBytes('ada.portrait.jpg', bytes);
+
+    await newPhone.importBackup(await phone.exportBackup());
+
+    expect(await newPhone.services.photoStorage.readBytes('ada.portrait.jpg')).toEqual(bytes);
+  });
+
+  test('changes nothing the second time', async () => {
+    const { archive, newPhone } = await createBackup();
+    await newPhone.importBackup(archive);
+
+    expect(await newPhone.importBackup(archive)).toBe(false);
+  });
+
+  test('keeps an edit made after the export', async () => {
+    const { phone, archive } = await createBackup();
+    await phone.setPhoto('ada', 'newer');
+
+    expect(await phone.importBackup(archive)).toBe(false);
+    expect(await phone.services.photoStorage.listPhotoNames()).toEqual(['ada.newer.jpg']);
+  });
+
+  test('shows no child when it is interrupted', async () => {
+    const { archive, newPhone } = await createBackup();
+    newPhone.context.onRecordsMerged = () => Promise.reject(new Error('Simulated interruption'));
+
+    await expect(newPhone.importBackup(archive)).rejects.toThrow('interruption');
+    expect(await newPhone.listProfiles()).toEqual([]);
+  });
+});
+
+test('the archive opens in a general ZIP reader', async () => {
+  const { archive } = await createBackup();
+
+  expect(Object.keys(unzipSync(archive))).toEqual([
+    MANIFEST_PATH,
+    'records/0.json',
+    'photos/ada.portrait.jpg',
+  ]);
+});
+
+describe('a child who was deleted after the export', () => {
+  async function createBackupOfDeletedChild() {
+    const backup = await createBackup();
+    await backup.phone.writeRecords(buildDelete('ada'));
+    return backup;
+  }
+
+  test('stays deleted unless the user asks', async () => {
+    const { phone, archive } = await createBackupOfDeletedChild();
+
+    expect(await phone.importBackup(archive)).toBe(false);
+  });
+
+  test('returns under new ids with allergies and photos', async () => {
+    const { phone, archive } = await createBackupOfDeletedChild();
+
+    await phone.importBackup(archive, RESTORE_DELETED);
+
+    const photoNames = ['ada-r1.portrait.jpg'];
+    expect(await phone.listProfiles()).toMatchObject([
+      { child: { id: 'ada-r1', photoNames }, allergies: [{ id: 'ada-milk-r1' }] },
+    ]);
+    expect(await phone.services.photoStorage.listPhotoNames()).toEqual(photoNames);
+  });
+
+  test('returns only once', async () => {
+    const { phone, archive } = await createBackupOfDeletedChild();
+    await phone.importBackup(archive, RESTORE_DELETED);
+
+    expect(await phone.importBackup(archive, RESTORE_DELETED)).toBe(false);
+  });
+
+  test('returns after a second deletion', async () => {
+    const { phone, archive } = await createBackupOfDeletedChild();
+    await phone.importBackup(archive, RESTORE_DELETED);
+    await phone.writeRecords(buildDelete('ada-r1'));
+
+    await phone.importBackup(archive, RESTORE_DELETED);
+
+    expect(await phone.listProfiles()).toMatchObject([{ allergies: [{ id: 'ada-milk-r2' }] }]);
+  });
+
+  test('keeps an action plan id that derives from the new child id', () => {
+    expect(getGenerationId(getPlanId('ada'), 1)).toBe(getPlanId(getGenerationId('ada', 1)));
+  });
+
+  test('keeps the references between records', async () => {
+    const { phone } = await createBackup();
+    const record = {
+      ...(await phone.readStoredRecord('ada')),
+      medicineId: 'pen',
+      siblingIds: ['theo'],
+    };
+
+    expect(mapRecordIds(record, id => getGenerationId(id, 1))).toMatchObject({
+      medicineId: 'pen-r1',
+      siblingIds: ['theo-r1'],
+    });
+  });
+});
+
+describe('a refused file', () => {
+  test.each<[string, string, (archive: Uint8Array) => Uint8Array | Promise<Uint8Array>]>([
+    ['an empty file', 'foreign', () => new Uint8Array()],
+    ['another ZIP archive', 'foreign', () => zipSync({ 'notes.txt': strToU8('Milk') })],
+    ['a truncated archive', 'damaged', archive => archive.slice(0, -1)],
+    ['an invalid record', 'damaged', () => buildArchive({ 'records/0.json': [{ id: 'ada' }] })],
+    ['an invalid photo path', 'damaged', () => buildArchive({ 'photos/../ada.1.jpg': '' })],
+    [
+      'a later format',
+      'newerFormat',
+      () => buildArchive({ [MANIFEST_PATH]: { formatVersion: 2 } }),
+    ],
+  ])('is %s, reported as %s, and changes nothing', async (_description, reason, buildFile) => {
+    const { archive, newPhone } = await createBackup();
+
+    await expect(newPhone.importBackup(await buildFile(archive))).rejects.toMatchObject({ reason });
+    expect(await newPhone.listStoredRecords()).toEqual([]);
+  });
+
+  test('is not read when it is oversized', async () => {
+    const file = { size: MAX_BACKUP_SIZE + 1, readBytes: jest.fn() };
+
+    await expect(verifyBackup(file, jest.fn())).rejects.toMatchObject({ reason: 'tooLarge' });
+    expect(file.readBytes).not.toHaveBeenCalled();
+  });
+
+  test('is any archive in which one changed byte alters the content', async () => {
+    const { archive } = await createBackup();
+    const readContent = async (bytes: Uint8Array) =>
+      JSON.stringify(await verifyBackup(createReadableFile(bytes), () => undefined));
+    const results = new Set<string>();
+
+    for (const [index, byte] of archive.entries()) {
+      results.add(await readContent(archive.with(index, byte ^ 1)).catch(error => error.reason));
+    }
+
+    expect(results).toEqual(new Set([await readContent(archive), 'foreign', 'damaged']));
+  });
+});
