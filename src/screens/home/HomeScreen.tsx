@@ -6,6 +6,7 @@ import { IconAction } from '@/components/atomic/IconAction';
 import { Column, Grid } from '@/components/atomic/Layout';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
 import { ChildSummary } from '@/components/organisms/children/ChildSummary';
+import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
 import { DiaryTile } from '@/components/organisms/diary/DiaryTile';
 import { EmergencyPlanCard } from '@/components/organisms/emergency/EmergencyPlanCard';
 import { MedicineBanners } from '@/components/organisms/medicines/MedicineBanners';
@@ -14,6 +15,7 @@ import { OitTile } from '@/components/organisms/oit/OitTile';
 import { SavedRecipesTile, SwapTile } from '@/components/organisms/recipes/RecipeTiles';
 import { ScanAlertBanners } from '@/components/organisms/scanner/ScanAlertBanners';
 import { ScanTile, ScanHistoryTile } from '@/components/organisms/scanner/ScannerTiles';
+import { SyncBanners } from '@/components/organisms/sync/SyncBanners';
 import { SyncIndicator } from '@/components/organisms/sync/SyncIndicator';
 import { TrialsTile } from '@/components/organisms/trials/TrialsTile';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
@@ -65,8 +67,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
       <ChildSummary profile={profile} />
       <Column>
         <EmergencyPlanCard />
+        <IncompleteAllergiesNotice profiles={[profile]} />
         <ScanAlertBanners />
         <MedicineBanners />
+        <SyncBanners />
         <Grid>
           <SwapTile childId={childId} />
           <ScanTile childId={childId} />
