@@ -1,8 +1,9 @@
 import { mergeOverlappingSpans } from '@/domain/foods/findAllergenMatch';
 import { findWholeWords } from '@/domain/foods/findWholeWords';
+import { getDefiniteContents } from '@/domain/foods/foodContents';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { getMatchReason } from '@/domain/foods/screenFoods';
-import type { MatchReason, ResolvedAllergen, TextSpan } from '@/domain/foods/types';
+import type { FoodContents, MatchReason, ResolvedAllergen, TextSpan } from '@/domain/foods/types';
 import type { Allergen } from '@/schemas/allergenKeys';
 import type { LabelWarning } from '@/schemas/labelResult';
 
@@ -41,10 +42,21 @@ function isDirectMatch(reason: MatchReason): boolean {
   return reason !== 'closeRelative' && reason !== 'nearMiss';
 }
 
+/** Omits a close relative that is itself only possible: "nuts" is no warning about lupin. */
+function getLabelMatchReason(
+  contents: FoodContents,
+  allergen: ResolvedAllergen
+): MatchReason | undefined {
+  const reason = getMatchReason(contents, allergen);
+  return reason === 'closeRelative'
+    ? getMatchReason(getDefiniteContents(contents), allergen)
+    : reason;
+}
+
 function collectTextEvidence(reading: TextReading, allergen: ResolvedAllergen): TextEvidence[] {
   const evidence: TextEvidence[] = [];
   for (const { contents, span, warningSpan } of reading.foods) {
-    const matchReason = getMatchReason(contents, allergen);
+    const matchReason = getLabelMatchReason(contents, allergen);
     // Words of another language resemble English food names by chance.
     const isCoincidence = matchReason === 'nearMiss' && reading.status === 'unsupportedLanguage';
     if (!matchReason || isCoincidence) continue;
@@ -64,7 +76,7 @@ function collectTagReasons(tags: TagReading[], allergen: ResolvedAllergen): Matc
   return tags.flatMap(({ name, contentsList }) =>
     allergen.unresolvedTerms.some(term => findWholeWords(name, term).length > 0)
       ? 'ingredient'
-      : contentsList.flatMap(contents => getMatchReason(contents, allergen) ?? [])
+      : contentsList.flatMap(contents => getLabelMatchReason(contents, allergen) ?? [])
   );
 }
 

@@ -203,6 +203,10 @@ function readFreeSuffix(terms: Term[], index: number): Statement | null {
   if (startIndex < index && isNegated(terms, startIndex)) {
     return { type: 'warning', startIndex: startIndex - 1, endIndex: index + 1 };
   }
+  // A compound such as "kuhmilchfrei" is too ambiguous to qualify the food after it.
+  if (terms[index - 1]?.start === terms[index]?.start) {
+    return { type: 'claim', startIndex: index - 1, endIndex: index + 1 };
+  }
   const isClaim =
     startIndex > 0 &&
     isSentenceBoundary(terms[startIndex - 1]) &&

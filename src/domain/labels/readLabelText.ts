@@ -5,14 +5,8 @@ import type { KeywordType, Meaning } from '@/domain/foods/vocabulary/vocabulary'
 
 import { cleanLabelText } from './cleanLabelText';
 import { findStatements, type Statement } from './findStatements';
-import { isForeignWord, resolveLabelTerms } from './resolveLabelTerms';
-import {
-  getCoverage,
-  MIN_DECLARED_COVERAGE,
-  MIN_DETECTED_COVERAGE,
-  splitSections,
-  type Section,
-} from './splitSections';
+import { resolveLabelTerms } from './resolveLabelTerms';
+import { splitSections, type Section } from './splitSections';
 import { applySublist, findSublists } from './sublists';
 import { LABEL_LANGUAGES, LABEL_VOCABULARIES, type LabelLanguage } from './vocabulary';
 
@@ -43,7 +37,7 @@ export interface TextReading extends Omit<SectionReading, 'hasIngredients'> {
 
 type TypeReplacements = Partial<Record<Meaning['type'], KeywordType>>;
 
-const LABEL_KEYWORD_REPLACEMENTS: TypeReplacements = {
+const KEYWORD_REPLACEMENTS: TypeReplacements = {
   warningPrefix: 'delimiter',
   warningSuffix: 'delimiter',
   disclaimer: 'delimiter',
@@ -55,19 +49,20 @@ const LABEL_KEYWORD_REPLACEMENTS: TypeReplacements = {
   condition: 'neutral',
   additiveClass: 'neutral',
   sourceConnector: 'neutral',
+  form: 'neutral',
 };
 
 const STATEMENT_REPLACEMENTS: Record<Statement['type'], TypeReplacements> = {
   warning: { freeSuffix: 'neutral', negation: 'neutral', qualifier: 'neutral' },
   claim: { food: 'neutral' },
-  nutrition: { form: 'neutral' },
+  nutrition: {},
   declaration: {},
 };
 
 /** Leaves only meanings that the matcher knows, and hides the foods of a claim. */
 function replaceMeaning(term: Term, statementType: Statement['type'] | undefined): Term {
   const type =
-    LABEL_KEYWORD_REPLACEMENTS[term.meaning.type] ??
+    KEYWORD_REPLACEMENTS[term.meaning.type] ??
     (statementType && STATEMENT_REPLACEMENTS[statementType][term.meaning.type]);
   return type ? { ...term, meaning: { type } } : term;
 }
@@ -106,39 +101,30 @@ function readSection({ language, terms: sectionTerms }: Section, text: string): 
   return {
     foods,
     warningSpans,
-    unrecognizedSpans: unrecognizedSpans.filter(span => !sublists.has(span.start)),
+    // The name of a compound ingredient need not be known when its own list follows.
+    unrecognizedSpans: unrecognizedSpans.filter(
+      span => !sublists.has(span.start) && text[span.end] !== ':'
+    ),
     hasIngredients: matches.some(
       match => match.certainty !== 'nearMiss' && !statementsByOffset.has(match.span.start)
     ),
   };
 }
 
-function isRecognized(sections: Section[], text: string, declaredLanguage: string): boolean {
-  const terms = sections.flatMap(section => section.terms);
-  const coverage = getCoverage(terms);
-  return sections.every(section => section.language === declaredLanguage)
-    ? coverage >= MIN_DECLARED_COVERAGE
-    : coverage >= MIN_DETECTED_COVERAGE && !terms.some(term => isForeignWord(term, text));
-}
-
 /** Reads an ingredient list. `languageCode` is an ISO 639-1 code, or empty when it is unknown. */
 export function readLabelText(rawText: string, languageCode: string): TextReading {
-  const declaredLanguage = languageCode.toLowerCase() || 'en';
-  const supportedLanguage = LABEL_LANGUAGES.find(language => language === declaredLanguage);
-  const defaultLanguage = supportedLanguage ?? 'en';
-  const text = cleanLabelText(
-    rawText.slice(0, MAX_LABEL_LENGTH),
-    LABEL_VOCABULARIES[defaultLanguage]
-  );
-  const sections = splitSections(text, defaultLanguage);
+  const declaredLanguage = LABEL_LANGUAGES.find(language => language === (languageCode || 'en'));
+  const vocabulary = LABEL_VOCABULARIES[declaredLanguage ?? 'en'];
+  const text = cleanLabelText(rawText.slice(0, MAX_LABEL_LENGTH), vocabulary);
+  const { sections, isRecognized } = splitSections(text, declaredLanguage);
   const readings = sections.map(section => readSection(section, text));
   const languages = sections
     .filter((_, index) => readings[index]?.hasIngredients)
     .map(section => section.language);
 
   let status: TextReading['status'] = languages.length > 0 ? 'read' : 'noIngredients';
-  if (rawText.length > MAX_LABEL_LENGTH || !isRecognized(sections, text, declaredLanguage)) {
-    status = supportedLanguage ? 'unreadableText' : 'unsupportedLanguage';
+  if (rawText.length > MAX_LABEL_LENGTH || !isRecognized) {
+    status = declaredLanguage ? 'unreadableText' : 'unsupportedLanguage';
   }
   return {
     text,

@@ -1,6 +1,7 @@
 import type { Term } from '@/domain/foods/findTerms';
 import { readTerms } from '@/domain/foods/matchFoods';
 
+import { isForeignWord } from './resolveLabelTerms';
 import { LABEL_LANGUAGES, LABEL_VOCABULARIES, type LabelLanguage } from './vocabulary';
 
 /** Consecutive terms in one language. Their spans refer to the whole text. */
@@ -10,9 +11,9 @@ export interface Section {
 }
 
 /** The recognized share above which a text counts as read in its declared language. */
-export const MIN_DECLARED_COVERAGE = 0.8;
+const MIN_DECLARED_COVERAGE = 0.8;
 /** Higher than for a declared language, since much of a Portuguese label is also Spanish. */
-export const MIN_DETECTED_COVERAGE = 0.9;
+const MIN_DETECTED_COVERAGE = 0.9;
 /** Below this share, a sentence is not taken to be in another language. */
 const MIN_SENTENCE_COVERAGE = 0.6;
 /** Any text has short words that are in some vocabulary by chance. */
@@ -21,7 +22,7 @@ const MIN_RECOGNIZED_LENGTH = 3;
 const SENTENCE_START_PATTERN = /\.\s|\n\n|\s(?=ingr[eé]dient|zutaten)/gi;
 
 /** Returns the share of the letters of `terms` that are in known words, from 0 to 1. */
-export function getCoverage(terms: Term[]): number {
+function getCoverage(terms: Term[]): number {
   let recognizedLength = 0;
   let unknownLength = 0;
   for (const { meaning, value } of terms) {
@@ -53,14 +54,7 @@ function detectSection(sentence: string, likelyLanguage: LabelLanguage): Section
   return bestSection;
 }
 
-/**
- * Reads `text` in `defaultLanguage`. If too little is recognized, detects the language of each
- * sentence, since a record can declare the wrong language and a pack can print several.
- */
-export function splitSections(text: string, defaultLanguage: LabelLanguage): Section[] {
-  const wholeSection = readSection(text, defaultLanguage);
-  if (getCoverage(wholeSection.terms) >= MIN_DETECTED_COVERAGE) return [wholeSection];
-
+function detectSections(text: string, defaultLanguage: LabelLanguage): Section[] {
   const endOffsets = [...text.matchAll(SENTENCE_START_PATTERN)].map(
     match => match.index + match[0].length
   );
@@ -81,4 +75,24 @@ export function splitSections(text: string, defaultLanguage: LabelLanguage): Sec
     offset = endOffset;
   }
   return sections;
+}
+
+/**
+ * Reads `text` in `declaredLanguage`. If too little is recognized, detects the language of each
+ * sentence, since a record can declare the wrong language and a pack can print several.
+ */
+export function splitSections(
+  text: string,
+  declaredLanguage: LabelLanguage | undefined
+): { sections: Section[]; isRecognized: boolean } {
+  const declaredSection = declaredLanguage && readSection(text, declaredLanguage);
+  const declaredCoverage = declaredSection ? getCoverage(declaredSection.terms) : 0;
+  if (declaredSection && declaredCoverage >= MIN_DETECTED_COVERAGE) {
+    return { sections: [declaredSection], isRecognized: true };
+  }
+  const sections = detectSections(text, declaredLanguage ?? 'en');
+  const terms = sections.flatMap(section => section.terms);
+  const hasCoverage =
+    declaredCoverage >= MIN_DECLARED_COVERAGE || getCoverage(terms) >= MIN_DETECTED_COVERAGE;
+  return { sections, isRecognized: hasCoverage && !terms.some(term => isForeignWord(term, text)) };
 }

@@ -69,6 +69,8 @@ export const SWEETS = {
     contains: ['milk'],
     mayContain: ['soy'],
   },
+  // "Caramel" on a label is either this or the sweet that is made with milk.
+  burntSugar: { mayContain: ['milk'] },
   toffee: {
     aliases: 'toffee sauce, fudge, fudge sauce',
     contains: ['milk'],

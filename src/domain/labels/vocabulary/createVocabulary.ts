@@ -16,8 +16,8 @@ interface LanguageDefinition extends Pick<
   keywords: KeywordPhrases;
   /** Whitespace-separated words that name no allergenic food. */
   neutralWords: string;
-  /** The claim that follows a food to call it gluten-free. */
-  glutenFreePhrase: string;
+  /** The only claim that changes the contents of another food. */
+  glutenFreeClaim: { phrase: string; type: 'qualifier' | 'postfixQualifier' };
   getBaseForms?: Vocabulary['getBaseForms'];
 }
 
@@ -61,7 +61,7 @@ const INTERNATIONAL_WORDS = `g kg mg ml cl l kj kcal min max b c d e k i ii iii 
 
 /** Returns the vocabulary of a language other than English. */
 export function createVocabulary(definition: LanguageDefinition): Vocabulary {
-  const { foods, keywords, neutralWords, glutenFreePhrase, ...wordRules } = definition;
+  const { foods, keywords, neutralWords, glutenFreeClaim, ...wordRules } = definition;
   return {
     getBaseForms: () => [],
     ...wordRules,
@@ -71,8 +71,8 @@ export function createVocabulary(definition: LanguageDefinition): Vocabulary {
       ...createFoodEntries(foods),
       ...createKeywordEntries(keywords),
       {
-        phrases: [glutenFreePhrase],
-        meaning: { type: 'postfixQualifier', clearedKeys: ['gluten'], imitatedKeys: [] },
+        phrases: [glutenFreeClaim.phrase],
+        meaning: { type: glutenFreeClaim.type, clearedKeys: ['gluten'], imitatedKeys: [] },
       },
       ...createFoodEntries(INTERNATIONAL_FOODS),
       createNeutralEntry(`${neutralWords} ${INTERNATIONAL_WORDS}`),

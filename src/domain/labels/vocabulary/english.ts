@@ -18,6 +18,8 @@ const FOODS: FoodPhrases = {
   treeNuts: 'shell|shelled|nut fruits, fruit shell, fruit in|with shell, shell nuts',
   gluten: 'gluten containing cereals|grains, cereals|grains containing|with gluten',
   grain: 'cereal',
+  burntSugar: 'caramel',
+  sourdoughStarter: 'sourdough',
   cocoa: 'unsweetened chocolate, chocolate mass',
 };
 
@@ -44,20 +46,26 @@ const KEYWORDS: KeywordPhrases = {
   nutritionHeading: `nutrition, nutritional information|values|facts, typical values, energy,
     calories, serving size, total fat, carbohydrate, of which, saturates`,
   additiveClass: 'preservative, antioxidant, emulsifier, colour, color, agent, INS, E',
-  neutral: 'trace elements|minerals',
+  neutral: 'trace elements|minerals, product of Brazil, made in Brazil',
 };
 
 const NEUTRAL_WORDS = `
-  alliance rainforest utz rspo msc asc fair trade traded certification standards mass balance
-  information www com org co ltd inc llc manufactured manufacturer produced produce production
-  packaging distributed imported grown harvested caught responsibly biological agricultural
-  controlled source naturally occurring present highlighted underlined capital listed indicated
-  shown allergic vary value kj kcal net wt storage consume consumption sunlight opening expiry
-  laxative effect excessive phenylalanine phenylketonurics attention activity adverse caution
-  warning choke care effort although remain occasional fragment year following exceeding
-  promote preserve retention retard spoilage improve provide insignificant trivial negligible
-  dietary adds ins additive nature identical substance matter vegetal finished expressed excluding
-  bioengineered genetically engineered treated rbst rbgh hormone antibiotic mechanically`;
+  activity additive adds adverse africa agricultural allergic alliance although america antibiotic
+  approved asc asia attention australia bakery balance belgium bio bioengineered biological canada
+  capital care caught caution certification chemical choke co coagulant colorant colourant com
+  complete constituent consume consumption controlled dietary distributed dye east effect effort
+  emulsifying engineered europe exceeding excessive excluding exhausted expiry expressed
+  extractive fair fao finished following fragment genetically germany greece grown harvested
+  herbal highlighted hormone hydrolysate hydrolyzate identical imported improve inc indicated
+  information infusion ins insignificant ireland irradiated kcal kj laxative listed llc ltd
+  manufactured manufacturer mass matter mechanically msc naturally nature negligible net
+  netherlands nonnutritive north norway nutritive occasional occurring olein opening org
+  organically packaging percentage phenylalanine phenylketonurics popping preparation present
+  preserve produce produced production promote proprietary provide rainforest ratio rbgh rbst
+  remain responsible responsibly retard retention rspca rspo shown source south special spent
+  spoilage stabilising stabilizing standards stearin storage substance sunlight switzerland
+  thailand trade traded treated trivial underlined utz value variable vary vegetal vietnam warning
+  west wt www year`;
 
 export const ENGLISH_LABEL_VOCABULARY: Vocabulary = {
   ...ENGLISH_VOCABULARY,

@@ -11,7 +11,8 @@ const ALLERGENIC_FOODS: FoodPhrases = {
     maroilles, morbier, fourme, mimolette, chèvre, emmenthal, bleu d'Auvergne, coulommiers`,
   whiteSauce: 'béchamel',
   custard: 'crème anglaise|pâtissière',
-  egg: 'oeuf, ovoproduit, albumine, ovalbumine, lysozyme',
+  // Text recognition reads the ligature of "œuf" as "ce" or "e".
+  egg: 'oeuf, ceuf, euf,  ovoproduit, albumine, ovalbumine, lysozyme',
   mayonnaise: 'mayonnaise',
   meringue: 'meringue',
   peanut: 'arachide, cacahuète, cacahouète, beurre de|d arachide|cacahuète|cacahouète',
@@ -175,42 +176,62 @@ const KEYWORDS: KeywordPhrases = {
 };
 
 const NEUTRAL_WORDS = `
-  a au aux du des en la le les un une par sur ce ces cet qui que est sont pas non plus moins entre
-  autre tout toute avant apres y n s qu il se son sa ne aussi egalement notamment soit selon
-  acesulfame acetate acetique acide acidifiant acidite acacia additif affine agent agglomerant
-  agriculture agrume ajoute alcalinise alcool alginate algue alimentaire allege allergene amer
-  ammonium ammoniacal aneth anhydre anhydride animal anis anthocyane anti antiagglomerant
-  antioxydant antioxygene arabique aromatique aromatisant aromatise arome artichaut artificiel
-  ascorbate ascorbique asperge aspartame atmosphere aubergine avocat baie base basilic betterave
-  bicarbonate biologique biotine blanc blanche blanchi blond bois boisson boulanger boyau brebis
-  brocoli brun brut cafeine calcique calcium canard canne canneberge capre caramel caramelise
-  carbonate carbonique cardamome carmin carnauba carotene carotenoide carraghenane cassis cellulose
-  cerfeuil certifie chair chanvre chicoree chlorure chou ciboulette cidre cire citrate citrique clou
-  coagulant colorant commerce complet complete compose concasse concentre concombre conditionne
-  confit confiture conservateur conservation conserver consommer contenir controle coriandre
-  cornichon correcteur courge courgette couverture cru cuisine cuisson cuit culture cumin curcuma
-  curcumine decor decortique degraisse demi demineralise denoyaute deshydrate dextrine diglyceride
-  dioxyde diphosphate disodique dore doux douce dur eclat ecorce ecreme edulcorant egoutte elabore
-  elevage eleve emulsifiant enrichi enrobage entier enzyme epaississant equitable equivalent
-  erythorbate essentiel ester eventuel eventuellement exhausteur extra extrait extrude fabrique
-  farce fenouil fenugrec fer ferment fermente feuille fibre figue filet fin fini fleur flocon foie
-  folique fondu fonte fourrage fourre frais fraiche francais france frit froid fume garniture gaz
-  gazeifie gelifiant gellane germe gingembre girofle glace glucide glycerine glycerol gomme gousse
-  gout grain graine graisse gras grasse grille guanylate hache herbe humectant hydrogene hydrolyse
-  inosinate inuline inverti iode issu jaune jus lactate lactique laurier legerement levain levant
-  lever liquide magnesium maigre malique malte marin masse matiere melange menthe mer microbien
-  mineral mineraux minimum modifie monoglyceride monosodique glutamate morceau moulu mout mure
-  myrtille nappage nature naturel naturellement navet niacine nitrate nitrite noir oeuvre oleique
-  ordinaire origan origine ouverture pamplemousse pantothenique partiellement pasteurise pate
-  patissier pectine pele pepite persil petale petit phosphate phosphorique piment plante plein air
-  polyphosphate possible potassium potiron poudre poule precuit preparation prepare present presure
-  presse produit proportion propionate protecteur protectrice proteine provenant prune pruneau pulpe
-  pur puree qualite quantite racine raffine rape rave reconstitue reduit regulateur rehydrate
-  riboflavine riche rocou romarin rose roti rouge roux sale sauce sec seche sirop sodium soluble
-  solide sorbate sorbique souffle source sous stabilisant sterilise substance sulfate surgele
-  tartrique teneur thiamine thym tocopherol torrefie total traite traitement tranche transforme
-  triphosphate type utilisant utilise vache variable vegetal vegetaux vert viande vierge vitamine
-  volaille xanthane zeste zinc`;
+  a abeille abri acacia acerola acesulfame acetate acetique acide acidifiant acidite additif
+  additionne affine agent agglomerant agneau agriculture agrume aile air airelle ajoute alcalinise
+  alcool alginate algue alimentaire allege allemagne allergene allergie aloe amarante ambiante
+  amer ammoniacal ammonium ancien aneth anhydre anhydride animal anis anthocyane anti
+  antiagglomerant antioxydant antioxygene apport apres arabique aromatique aromatisant aromatise
+  arome artichaut artificiel ascorbate ascorbique aspartame asperge assaisonne assaisonnement
+  atlantique atmosphere au aubergine aussi autre aux avant avocat badiane baie bambou base basilic
+  belge belgique benzoate bergamote betterave bicarbonate bigarreau bille biologique biotine blanc
+  blanche blanchi blond bois boisson boite boulanger boulangerie bouteille boyau braise branche
+  brebis brisure brocoli broye brun brut cafeine calcique calcium camomille canard canne
+  canneberge capre caramel caramelise carbonate carbonique carboxymethylcellulose cardamome carmin
+  carnauba carotene carotenoide carraghenane carthame carvi cassis ce cellulose cerfeuil certifie
+  ces cet chair chanvre charge chicoree chlorophylle chlorure chou ciboulette cidre cire citrate
+  citrique clementine clou coagulant cochenille coing colorant colore commerce complet complete
+  compose concasse concentre concombre condiment conditionne confit confiture conservateur
+  conservation conserver consommer contenir controle coriandre cornichon correcteur cote coton
+  coupe courge courgette couverture cremeux cresson croquant croustillant cru cube cuisine cuisse
+  cuisson cuit cuivre cultive culture cumin curcuma curcumine cyclamate decongele decor decoration
+  decortique degraisse delta demi demineralise denoyaute des deshydrate dextrine diglyceride
+  dioxyde diphosphate disodique dore double douce doux du dur durable eclat ecorce ecreme
+  edulcorant effile egalement egoutte egouttee elabore elevage eleve emballage emince emulsifiant
+  en endive enrichi enrobage enrobe entier entre enveloppe enzyme epais epaississant epaule
+  epluche epuise equitable equivalent erythorbate erythritol espagne essentiel est ester estragon
+  europe europeen eventuel eventuellement exhausteur exprime extra extrait extrude fabrique faible
+  farce fenouil fenugrec fer ferme ferment fermente ferreux feuille fibre figue filet fin finement
+  fini fleur flocon foie folique fondu fonte fort four fourrage fourre fraiche frais francais
+  france frit froid fume garniture gaz gazeifie gazeuse gelifiant gellane genievre gentiane germe
+  gigot gingembre girofle glace glucide gluconate glucono glutamate glycerine glycerol glycoside
+  gomme gousse gout goyave grain graine graisse grand granule gras grasse grenade grille grillee
+  griotte groseille grue guanylate hache herbe hibiscus houblon humectant humidite hydrogene
+  hydrolyse hydroxyde hydroxypropylmethylcellulose il information infusion inosinate integral
+  inuline inverti iode iodure issu italie italien jaune jeune jour jus la lactate lactique lactone
+  lactylate laitue lamelle lapin laque laurier le leger legerement les levain levant lever liquide
+  litchi liveche lumiere luteine lycopene lyophilise mache madagascar magnesium maigre malique
+  malte mandarine marin marine marjolaine marmelade masse matiere melange melon menthe mer
+  methylcellulose meule mi microbien mineral mineraux minimum mirabelle mixte modifie moelleux
+  moins monde monoglyceride monosodique morceau moulu mout mouture mure myrtille n nappage nature
+  naturel naturellement navet navette ne net niacine nitrate nitrite noir non nord notamment noyau
+  obtenu oeuvre oleique oligofructose ordinaire origan origine os ouest ouverture oxyde pacifique
+  pamplemousse panais pantothenique papaye par paris partiellement pas passion pasteque pasteurise
+  pate patissier pauvre peau pectine pele pepite persil petale petit phosphate phosphorique pile
+  piment plante plein plus poids poitrine polydextrose polyglycerol polyol polyphosphate
+  polyricinoleate portion possible potassium potiron poudre poule pourcentage pousse precuit
+  preference prefrit premier preparation prepare present presse pression presure produit
+  propionate proportion protecteur protectrice proteine provenant provence prune pruneau psyllium
+  pulpe pur puree qu qualite quantite que qui quinine racine radis raffine rape rave recolte
+  reconstitue reduit reglisse regulateur rehydrate rhubarbe rhum riboflavine riche rissole rocou
+  romarin roquette rose roti rouge roux s sa saccharine sachet safran salade sale sarriette sature
+  sauce sauge saumure sauvage saveur se sec seche selectionne selon shellac silicium sirop sodium
+  soit sol solide soluble son sont sorbate sorbique sorbitane soude souffle source sous special
+  spiruline stabilisant stearoyl sterilise steviol substance sud suisse sulfate sultanine
+  superieur sur sureau surgele table tamise tara tartrate tartrique taurine temperature tendre
+  teneur texture thiamine thym titane toaste tocopherol torrefie total tout toute traditionnel
+  traite traitement tranche transforme triphosphate triple type un une union utilisant utilise
+  vache vapeur variable variete vegetal vegetaux vera vert verveine viande vierge vitamine voir
+  volaille xanthane y zeste zinc`;
 
 const FEMININE_SUFFIX_PATTERN = /([ln])\1e$|e$/;
 
@@ -225,7 +246,7 @@ export const FRENCH_VOCABULARY = createVocabulary({
   foods: { ...ALLERGENIC_FOODS, ...OTHER_FOODS },
   keywords: KEYWORDS,
   neutralWords: NEUTRAL_WORDS,
-  glutenFreePhrase: 'sans gluten',
+  glutenFreeClaim: { phrase: 'sans gluten', type: 'postfixQualifier' },
   stemWord: stemFrenchWord,
   getBaseForms: word => [word.replace(FEMININE_SUFFIX_PATTERN, '$1')],
   hasElision: true,

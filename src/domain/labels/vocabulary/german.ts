@@ -4,7 +4,8 @@ import { createVocabulary } from './createVocabulary';
 // A compound is split into its parts, so the phrase "Kokos Milch" also matches "Kokosmilch".
 
 const ALLERGENIC_FOODS: FoodPhrases = {
-  milk: `Milch, Molke, Laktose, Lactose, Kasein, Casein, Kaseinat, Caseinat, Milch|Molke Eiweiß`,
+  milk: `Milch, Molke, Kasein, Casein, Kaseinat, Caseinat, Milch|Molke Eiweiß`,
+  lactose: 'Laktose, Lactose, Milchzucker',
   butter: 'Butter',
   cream: 'Sahne, Rahm, Schmand, Obers, Crème fraîche',
   yogurt: 'Joghurt, Jogurt',
@@ -40,7 +41,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   pasta: 'Nudel, Teigware',
   eggNoodles: 'Spätzle',
   pastry: 'Blätterteig, Mürbeteig',
-  biscuits: 'Keks, Waffel, Gebäck, Biskuit',
+  biscuits: 'Keks, Waffel, Gebäck, Biskuit, Oblate',
   beer: 'Bier',
   soy: 'Soja, Soja Milch|Eiweiß|Bohne|Joghurt',
   sesame: 'Sesam',
@@ -128,6 +129,7 @@ const OTHER_FOODS: FoodPhrases = {
   spinach: 'Spinat',
   pumpkin: 'Kürbis, Butternusskürbis, Butternut',
   mushroom: 'Pilz, Champignon, Austernpilz, Austernseitling',
+  waterChestnut: 'Wasserkastanie',
   chilli: 'Chili',
   blackPepper: 'Pfeffer',
   vanilla: 'Vanille, Vanillin',
@@ -158,6 +160,7 @@ const KEYWORDS: KeywordPhrases = {
   delimiter: 'mit, für, einschließlich, davon',
   negation: 'ohne',
   freeSuffix: 'frei',
+  sourceConnector: 'aus',
   warningPrefix: 'kann, können, könnte, kann enthalten, Spur, Betrieb, Anlage',
   disclaimer: 'nicht geeignet',
   claimPrefix: 'frei von, enthält kein',
@@ -167,34 +170,54 @@ const KEYWORDS: KeywordPhrases = {
 };
 
 const NEUTRAL_WORDS = `
-  aus von vom der die das dem den ein kein in im an am auf bei zu zum zur als auch nicht nach unter
-  je pro ist sind wird werden ander weiter daraus u z ca mind mindestens enthalten geeignet acesulfam
-  acetat acker alkohol allergen allergiker alginat alpen ammonium anbau anteil antioxidation
-  antioxidans arabicum aroma aromen aromatisiert art ascorbat ascorbin aspartam atmosphare aufguss
-  auszug austausch back bakterie ballast bambus basilikum beere bete bestandteil biologisch bitter
-  blatt blau blute boden bourbon brand branntwein braun brokkoli buchenholz calcium carbonat carnauba
-  carotin carrageen cellulose chlorid citrat citrus cranberry curcuma darm diglycerid dill dick
-  diphosphat dinatrium dioxid dunkel echt edel eingelegt eis eisen emulgator entolt entrahmt enzym
-  erzeugnis extra extrakt farb farbend faser fein feige fenchel fermentiert fest festigung fett
-  fettarm feuchthalte filet fleisch flocke floh flussig fol freiland frisch frucht fullung ganz
-  gefriergetrocknet gegart gehackt gehalt gehartet gekocht gelb gelier gellan gemahlen gemalzt
-  gepufft gerauchert gerieben gerostet gesalzen gesamt geschalt geschmack getrocknet gewonnen
-  gewurzt gezuckert glasur glutamat glycerin granatapfel grun gummi gurke halb haltig haltung hanf
-  hart heidelbeer hell hergestellt holunder hydrogen hydrolysat hydrolysiert ingwer inulin invert
-  isolat jod jodat jodid jodiert johannisbeer kalium kalzium kandiert karamell karamellisiert
-  kardamom keim kern klar kleber kleie knusper koch koffein kohl kondens kondensiert konservierung
-  kontrolliert konzentrat konzentriert koriander korn kraut kuh kultur kummel kurkuma lab land
-  landwirtschaft lang lebensmittel leber liebstockel limette lorbeer loslich mager magnesium majoran
-  mariniert mark masse meer mikrobiell mineral minze mischung mittel modifiziert monoglycerid mus
-  nativ natrium natur naturlich nelke niacin nitrat nitrit obst okologisch oregano paste
-  pasteurisiert pektin petersilie pflanze pflanzlich pflaume phosphat piment pokel poly produkt
-  protein pulver puree quell raffiniert raspel rauch regulator reif rein riboflavin roh rohr rosmarin
-  rost rot rube saat saft salat samen sauce sauer sauerung saure schaf schale schlag schmelz schnitt
-  schote schrot schutz schwarz sirup sorbat sorbin sorbit sosse speise stabilisator stark starter
-  stoff stuck stuckchen suss sussung teig teil teilweise thiamin thymian tocopherol trenn trieb
-  trink trocken uberzug ungehartet veranderlich verarbeitet verdickung verpackt verstarker vitamin
-  voll wachs weich weiss wild wurze wurzel wurz xanthan zart zertifiziert ziege zitrus zubereitung
-  zucchini zusatz gewicht behandlung mehlbehandlungsmittel`;
+  abtropf acesulfam acetat acker akazie alge alginat alkohol allergen allergiker aloe alpen als am
+  amaranth ammoniak ammonium an anbau ander anis annatto anteil anthocyan antioxidans
+  antioxidation arabicum aroma aromatisch aromatisiert aromen aronia art ascorbat ascorbin
+  aspartam atmosphare aubergine auch auf aufguss austausch auszug back bakterie ballast bambus
+  basilikum basis basmati baumwoll bedingt beere behandelt behandlung bei benzoat bestandteil bete
+  biene biologisch biotin bis bitter blanchiert blatt blau blume blute bockshornklee boden bourbon
+  brand branntwein braun brokkoli brombeer brust buchenholz ca calcium carbonat carboxy carnauba
+  carotin carrageen cayenne cellulose chips chlorid chlorophyll citrat citrus couleur cranberry
+  curcuma cyclamat cystein daraus darm das dem den der deutschland dick die diglycerid dill
+  dinatrium dioxid diphosphat direkt distel doppelt dragiert drei dreifach dunkel dunkle echt edel
+  ein eingedickt eingelegt eingeweicht eis eisen emulgator endivie ente entfettet enthalten
+  enthaltend entkernt entolt entrahmt entspricht entsteint enzym erhitzt erste erythrit erzeugnis
+  ester estragon ethyl extra extrahiert extrakt extrudiert farb farbend faser feige fein fenchel
+  fermentiert fest festigung fett fettarm feuchthalte filet fleisch flocke floh flussig fol fond
+  frankreich freiland frisch frittiert frucht fruhling full fullung gans ganz gebacken gebraten
+  geeignet geflugel gefriergetrocknet gegart gegrillt gehackt gehalt gehartet gekocht gekuhlt gelb
+  gelier gellan gemahlen gemalzt geolt gepresst gepufft gerauchert gereift gerieben gerostet
+  gesalzen gesamt geschalt geschmack geschnitten geschrotet gesusst getrocknet gewicht gewonnen
+  gewurfelt gewurzt gezuckert glasur gluconat glutamat glycerin granatapfel grapefruit gross grun
+  guanylat guave gummi gurke hagebutte halb haltbar haltig haltung hanf hart haut heidelbeer hell
+  hergestellt herkunft hibiskus hitze holunder holz homogenisiert hopfen hydrogen hydrolysat
+  hydrolysiert hydroxid hydroxypropyl im in ingwer inosinat insgesamt instant inulin invert iodat
+  iodid isolat ist italien je jod jodat jodid jodiert johannisbeer kalium kalt kalzium kamille
+  kandiert kaper karamell karamellisiert kardamom karmin keim kein kerbel kern keule klar klasse
+  kleber kleie klein knusper koch koffein kohl kohlrabi kondens kondensiert konservierung
+  kontrolliert konzentrat konzentriert koriander korinthe korn kraut kresse kreuz kuh kuhl kulor
+  kultur kummel kupfer kurkuma lab lactat lagern lake laktat lamm land landwirtschaft lang lauge
+  lebensmittel leber leicht liebstockel limette lorbeer loslich mager magnesium majoran maltit
+  mandarine maracuja marille mariniert mark masse meer mehlbehandlungsmittel mehr melisse melone
+  menge methyl mikrobiell mind mindestens mineral minze mischung mittel mittelalt modifiziert
+  monoglycerid mungo mus nach nativ natrium natur naturlich nelke niacin niacinamid nicht nitrat
+  nitrit obst offnen okologisch oligo oregano osterreich oxid packung pantothen papaya parboiled
+  passiert passion paste pasteurisiert pastinake pektin peperoni petersilie pflanze pflanzlich
+  pflaume phosphat piment pokel poly polyglycerin polyricinoleat poulet preiselbeer pro produkt
+  produktion protein pulver puree qualitat quell quitte radieschen raffiniert raspel rauch
+  regulator rehydriert reif rein rettich rhabarber riboflavin riegel roh rohr rose rosmarin rost
+  rot rube rucola saat saccharin saflor safran saft salat salbei samen sanddorn sauce sauer
+  sauerung saure schaf schale scheibe schellack schimmel schlag schmalz schmelz schnitt schote
+  schrot schutz schwarz schweiz siehe silicium sind sirup sorbat sorbin sorbit sorte sosse spanien
+  spargel speise spirulina spitze sprosse stabilisator stachelbeer stark starter staude stein
+  steviolglycoside stoff streifen streu stuck stuckchen stufe sulfat suss sussung tafel tag
+  tartrat taurin teig teil teilweise thiamin thymian tiefgefroren titan tocopherol topping trenn
+  trieb trink trocken u uberzogen uberzug ultrahocherhitzt ungehartet ungeschalt ungesusst
+  unjodiert unraffiniert unter vegan vera veranderlich verarbeitet verbrauchen verdickung verpackt
+  verstarker verwendet viertel vitamin voll vom von vorgekocht wacholder wachs warme weich weiss
+  weiter werden wild wird wirsing wurfel wurz wurze wurzel wurzig wurzung xanthan xylit z zart
+  zerkleinert zertifiziert zichorie ziege zink zitrus zu zubereitung zucchini zugesetzt zum zur
+  zusatz zweifach`;
 
 const TRANSCRIBED_UMLAUT_PATTERN = /([aou])e/g;
 
@@ -202,7 +225,7 @@ export const GERMAN_VOCABULARY = createVocabulary({
   foods: { ...ALLERGENIC_FOODS, ...OTHER_FOODS },
   keywords: KEYWORDS,
   neutralWords: NEUTRAL_WORDS,
-  glutenFreePhrase: 'ohne Gluten',
+  glutenFreeClaim: { phrase: 'Gluten frei', type: 'qualifier' },
   stemWord: word => word.replace(TRANSCRIBED_UMLAUT_PATTERN, '$1'),
   hasElision: false,
   hasCompoundWords: true,

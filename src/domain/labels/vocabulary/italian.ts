@@ -40,7 +40,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   flour: 'farina',
   semolina: 'semola, semolino',
   bread: 'pane, crostino, grissino',
-  breadcrumbs: 'pangrattato, panatura, impanato',
+  breadcrumbs: 'pangrattato, panatura, impanatura, impanato',
   pasta: 'pasta',
   biscuits: 'biscotto, wafer, cialda, savoiardo, pan di Spagna',
   beer: 'birra',
@@ -69,7 +69,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   prawn: 'gambero, gamberetto, gamberone, mazzancolla',
   crab: 'granchio, granchi',
   lobster: 'aragosta, astice',
-  molluscs: 'mollusco, vongola, polpo, seppia, moscardino, lumaca',
+  molluscs: 'mollusco, vongola, polpo, polpi, seppia, moscardino, lumaca',
   mussel: 'cozza, mitilo',
   oyster: 'ostrica',
   scallop: 'capasanta, capesante',
@@ -158,7 +158,7 @@ const KEYWORDS: KeywordPhrases = {
   negation: 'senza',
   sourceConnector: "di, d'",
   warningPrefix: `può|possono|potrebbe|potrebbero contenere, traccia, tracce, stabilimento,
-    impianto, possibile presenza`,
+    impianto, officina, laboratorio, possibile presenza`,
   disclaimer: 'non adatto',
   claimPrefix: 'non contiene, privo di',
   statementEnd: 'ingrediente',
@@ -168,32 +168,52 @@ const KEYWORDS: KeywordPhrases = {
 };
 
 const NEUTRAL_WORDS = `
-  a ad al ai all alla da dal dalla del dei della degli il in la le lo gli un una non che si su nel
-  nella come anche altro questo tutto tra sono acesulfame acetico acidificante acidita acido
-  addensante additivo affumicato agente aggiunto agricoltura agrume alcol alcool alginato alimentare
-  allergene allevamento allevate alloro alto amaro ammonio anidride anidro antiagglomerante
-  antiossidante arabica aroma aromatico aromatizzante aromatizzato ascorbato ascorbico aspartame
-  atmosfera bacca barbabietola base basilico bianco bicarbonato biologico bufala caglio calcio
-  candito canna capra cappero caramellato caramello carbonato carbonica carciofo carne carotene
-  carragenina cavolo cellulosa cera certificato cicoria citrato citrico cloruro colorante
-  concentrato condensato confettura confezionato conservante conservare contenere contenuto
-  copertura coriandolo correttore coscia cotto crudo crusca curcuma decorticato derivato difosfato
-  digliceride disidratato disodico dolce duro edulcorante emulsionante erba esaltatore essenziale
-  essiccato estere estratto etilico eventuale extra extravergine farcitura fermentato fermento ferro
-  fibra finito finocchio fiocco fiore foglia folico fondente fosfato fresco fuso fusione gallina
-  gelificante germe glassa glicerina glicerolo glutammato gocce gomma grani granella grasso
-  grattugiato grezzo gusto idrogenato impasto integrale intero inulina invertito iodato italia
-  italiano lattato lattico lavora lievitante liofilizzato liquido macinato madre magnesio magro
-  malico maltato maltitolo marino massa melanzana menta microbico minerale minimo mirtillo miscela
-  misto modificato monogliceride monosodico mosto naturale nero niacina nitrato nitrito oleico
-  origano origine parzialmente passata pastorizzato pectina pelato percentuale petto pezzetto pezzo
-  polpa polvere potassio preparato preparazione prezzemolo prodotto proporzione proteina protettiva
-  purea puro radice raffinato rapa regolatore reidratato ribes riboflavina ricco ridotto riferite
-  ripieno rivestimento rosmarino rosso salato salsa salvia sapidita sciroppo scorza scremato secco
-  seme sodio soffiato sole solubile sorbato sorbico sorbitolo stabilizzante stagionato succo
-  sucralosio tenero tenore terra tiamina timo tipo tocoferolo tostato totale tritato utilizza
-  utilizzato vaccino variabile vegetale verde vergine vitamina vivo xantano zafferano zenzero
-  zucca zuccherato zucchina giallo`;
+  a acesulfame acetico acidificante acidita acido acquavite ad addensante additivo affumicato
+  affumicatura agente aggiunto agli agnello agricoltura agrodolce agrume ai al alcol alcolico
+  alcool alginato alimentare all alla allergene allevamento allevate alloro alto altro amaranto
+  amaro ammonio anatra anche aneto anguria anice anidride anidro animale annatto antiagglomerante
+  antiossidante antociani apertura arabica aroma aromatico aromatizzante aromatizzato arrostito
+  asciutto ascorbato ascorbico asparago aspartame atmosfera bacca bambu barbabietola base basilico
+  benzoato bergamotto bianco bicarbonato bietola biologico biondo biossido bosco broccolo bruno
+  buccia bufala caffeina caglio calcio camomilla canapa candito canna cappero capra caramellato
+  caramello carbonato carbonica carciofo cardamomo carnauba carne carotene carragenina cartamo
+  categoria cavolfiore cavolo cedro cellulosa cera ceroso certificato cetriolino cetriolo che
+  chiaro chiodo cicoria cipollina citrato citrico clorofilla cloruro coagulante cocciniglia
+  colorante colore coltivato come comune concentrato condensato condimento condito confettura
+  confezionato confezione coniglio conservante conservare consumare consumarsi contenere contenuto
+  copertura corallo coriandolo correttore corrispondente coscia cotenna cotto cremoso croccante
+  crudo crusca cruschello cubetto cucina cumino curcuma curcumina da dal dalla decorticato degli
+  dei del della denocciolato derivato difosfato digliceride direttamente disidratato disodico
+  dolce dopo doppio dorato duro edulcorante emulsionante entro erba eritritolo esaltatore espresso
+  essenziale essiccato estere estratto estruso etilico europa eventuale extra extravergine
+  farcitura fermentato fermento ferro ferroso fetta fibra fico filetto fine finito finocchio
+  fiocco fiore foglia folico fondente forno fosfato francia freddo fresco frigorifero fritto
+  fusione fuso gallina garofano gelificante gellano germania germe germoglio giallo ginepro giorno
+  glassa gli glicerina glicerolo glicoside gluconato glutammato gocce gomma gommalacca grande
+  granella grani granulato grassetto grasso grattugiato grezzo grigliato grosso guanilato gusto
+  idrogenato idrolizzato idrossido idrossipropilmetilcellulosa il impasto in infusione infuso
+  inosinato integrale intero inulina invertito iodato istantaneo italia italiano la lattato
+  lattico lattuga lavora le leggero legume lievitante liofilizzato liquido liquirizia liquore lo
+  lungo luogo luppolo macinato madre maggiorana magnesio magro malico maltato maltitolo mandarino
+  manioca marino massa meccanico mediante melagrana melanzana melograno melone menta mezzo
+  microbico minerale minimo mirtillo miscela misto modificato monogliceride monosodico mora
+  morbido mosto naturale nel nella nero netto niacina nitrato nitrito non oleico oligofruttosio
+  origano origine ossido ottenuto papaya parboiled pari parma parzialmente passa passata
+  pastorizzato pecora pectina pelato percentuale perlato peso petto pezzettino pezzetto pezzo
+  piccante piccolo polidestrosio polifosfato poliglicerolo poliricinoleato polpa polvere pompelmo
+  potassio prataiolo precotto preferibilmente preparato preparazione pressato prezzemolo
+  procedimento prodotto proporzione proteina protettiva proveniente prugna psillio purea puro
+  qualita questo radicchio radice raffinato rapa regolatore reidratate reidratato ribes
+  riboflavina ricco ridotto riferite ripieno rivestimento rosa rosmarino rosso rucola rum
+  saccarina salamoia salato salsa salvia sambuco sapidita sapore scaglia scalogno sciroppo scorza
+  scottato scremato scuro secco selezionato selvatico seme semiconcentrato semigreggio setacciato
+  sgocciolato sgrassato sgusciato si silicio sodio soffiato sole solfato solubile sono sorbato
+  sorbico sorbitolo sott sotto spagna spalla spalmabile speciale spezzato spirulina spremitura
+  stabilizzante stagionato stellato steviolico su succo sucralosio sul sulla sultanina suolo
+  superiore surgelato svizzera tartarico tartrato taurina tavola tenero tenore terra tiamina timo
+  tipo tocoferolo tostato totale tra tradizionale trattamento tricalcico triplo tritato tutto un
+  una unicamente utilizza utilizzato vaccino vapore variabile variegatura vegetale verde vergine
+  vitamina vivo xantano xilitolo zafferano zenzero zucca zuccherato zucchina`;
 
 /** Their stems belong to other words: "pesca" is a peach, and "in grani" is "in grains". */
 const UNSTEMMED_WORDS = new Set([
@@ -205,6 +225,8 @@ const UNSTEMMED_WORDS = new Set([
   'pasta',
   'sarde',
   'aglio',
+  'polpo',
+  'polpi',
 ]);
 const INFLECTION_PATTERN = /h?[aeio]$/;
 
@@ -218,7 +240,7 @@ export const ITALIAN_VOCABULARY = createVocabulary({
   foods: { ...ALLERGENIC_FOODS, ...OTHER_FOODS },
   keywords: KEYWORDS,
   neutralWords: NEUTRAL_WORDS,
-  glutenFreePhrase: 'senza glutine',
+  glutenFreeClaim: { phrase: 'senza glutine', type: 'postfixQualifier' },
   stemWord: stemItalianWord,
   hasElision: true,
   hasCompoundWords: false,

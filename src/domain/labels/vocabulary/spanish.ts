@@ -101,6 +101,7 @@ const OTHER_FOODS: FoodPhrases = {
   rice: 'arroz, leche de arroz',
   corn: 'maíz',
   buckwheat: 'alforfón, trigo sarraceno',
+  quinoa: 'quinua',
   millet: 'mijo',
   sorghum: 'sorgo',
   cassava: 'yuca, mandioca',
@@ -166,36 +167,55 @@ const KEYWORDS: KeywordPhrases = {
 };
 
 const NEUTRAL_WORDS = `
-  a al del el en la las lo los un una por que se su sus es no como mas menos este otro todo entre
-  acesulfamo acetato acetico acidez acido acidulante acidificante aditivo agente agricultura ahumado
-  albahaca alcachofa alcohol alergeno alga alginato alimentario alimenticio alto amarillo amargo
-  amonico amonio anadido anhidrido anhidro animal anis antiaglomerante antiapelmazante antioxidante
-  arabiga arandano aroma aromatico aromatizante artificial asado ascorbato ascorbico aspartamo
-  atmosfera azafran azucarado bajo base bebida berenjena betacaroteno bicarbonato blanco brocoli
-  cabra cafeina calabacin calabaza calcico calcio cana cantidad caramelizado caramelo carbonatado
-  carbonato carbonico carmin carnauba carne caroteno carragenano carragenato carragenina cascara
-  celulosa cera certificado cilantro ciruela citrato citrico claro clavo cloruro cobertura cocido
-  col coliflor color colorante comestible comino concentrado condensado condimento confitado
-  congelado conservador conservante conservar contener contenido copo corrector crudo crujiente
-  cuajo cultivo curado curcuma curcumina derivado descremado desecado desgrasado deshidratado
-  desnatado dextrina difosfato diglicerido dioxido disodico dulce duro ecologico edulcorante
-  elaborado emulgente emulsificante emulsionante endurecedor enriquecido entero envasado enzima
-  eritorbato esencia espana espesante estabilizador estabilizante ester esteviol extra extracto
-  extrudido fermentado fermento fibra filete folico fosfato fosforico fresco frito fruto fundente
-  gallina gasificante gelificante gellan germen glicerina glicerol glucosido glutamato goma grano
-  graso guanilato hidrogenado hidrolizado hierba hierro higado higo hoja humectante humo inosinato
-  integral inulina invertido jarabe jengibre jugo lactato lactico laurel leudante lima liquido
-  liofilizado lugar madre magnesio magro malico malteado marino masa materia menta mezcla mineral
-  minimo modificado molido monoglicerido monosodico moreno natural negro niacina nitrato nitrito
-  oleico oregano organico origen parcialmente partir pasterizado pasteurizado pechuga pectina pelado
-  pepinillo pepino pepita perejil picante piel pipa planta polifosfato polvo posible potasico
-  potasio potenciador preparado procedente producto proporcion propionato protector protectora
-  proteina pulpa pure puro raiz rallado recubrimiento refinado regulador rehidratado relleno
-  remolacha riboflavina rico rojo romero sabor saborizante salado sales salsa salvado seco
-  semidesnatado semilla silicio sirope sodico sodio solido soluble sorbato sorbico sucralosa sulfato
-  tambien tiamina tocoferol tomillo tostado total totalmente tratamiento trifosfato tripa triturado
-  trocito trozo utiliza utilizan vaca oveja variable vegetal verde virgen vitamina xantana yodado
-  zinc zumo`;
+  a abierto acelga acesulfamo acetato acetico achicoria achiote acidez acidificante acido
+  acidulante aditivo agente agricultura aguacate ahumado al albahaca alcachofa alcaparra alcohol
+  alergeno alga alginato algodon alimentario alimenticio alto amaranto amargo amarillo amonico
+  amonio anadido anhidrido anhidro animal anis annato antes antiaglomerante antiapelmazante
+  antioxidante antocianina aperitivo arabiga arandano argentina aroma aromatico aromatizado
+  aromatizante artificial asado ascorbato ascorbico aspartamo atmosfera azafran azucarado azul
+  bajo barbacoa base baya bebida benzoato berenjena betacaroteno bht bicarbonato blanco blando
+  bolita bovino brocoli cabra cafeina calabacin calabaza calcico calcio calidad cana cantidad
+  caramelizado caramelo carbonatado carbonato carbonico carboximetilcelulosa cardamomo carmin
+  carnauba carne caroteno carragenano carragenato carragenina cartamo cascara casero categoria
+  cebollino celulosa cera certificado china chirivia ciclamato cilantro ciruela citrato citrico
+  claro clavo clorofila cloruro coagulante cobertura coccion cochinilla cocido col coliflor color
+  colorante comestible comino como concentrado condensado condimento conejo confitado congelado
+  conservador conservante conservar consumir contener contenido contramuslo copo cordero corrector
+  cortado cremoso crudo crujiente cuajo cubo cultivo curado curcuma curcumina dado del
+  denominacion derivado descremado desecado desengrasado desgrasado deshidratado deshuesado
+  desnatado dextrina dia difosfato diglicerido dioxido directamente disodico doble dorado dulce
+  duro ecologico edulcorante el elaborado emulgente emulsificante emulsionante en endurecedor
+  eneldo enriquecido entero entre envasado envase enzima eritorbato eritritol es escurrido esencia
+  espana espesante espirulina estabilizador estabilizante este estearoil ester esteviol estilo
+  estragon europa evaporado exprimido extra extracto extrudido fecha fenogreco fermentacion
+  fermentado fermento ferroso fibra filete fino folico fosfato fosforico francia fresco frio frito
+  fruto fumarato fundente fundido gallina gas gasificante gelificante gellan germen glaseado
+  glicerina glicerol gluconato glucosido glutamato goma granada grande grano granulado graso
+  griego grosella grueso guanilato guarana guarnicion guayaba guinda hidrogenado hidrolizado
+  hidroxido hierba hierbabuena hierro higado higo hilado hinojo hoja horneado hornear hueso
+  humectante humo iberico identico inactivo inflado informacion inosinato integral inulina
+  invertido italia jarabe jengibre jugo la lactato lactico lactilato laminado las laurel lechuga
+  leudante licor ligero light lima liofilizado liquido lo lomo los lugar lupulo luz machacado
+  madre magnesio magro malico malteado mandarina mantener manzanilla maracuya maravilla marino mas
+  masa materia mecanico mediante mejorador melon membrillo menos menta metilcelulosa mexico mezcla
+  mineral minimo modificado molde molido monocalcico monoglicerido mononitrato monosodico mora
+  moreno mosto muslo nabo natural negrita negro neto niacina nitrato nitrito nixtamalizado no
+  obtenido oleico oleorresina oligofructosa oregano orejon organico oriental origen otro oveja
+  oxido paleta papaya parcial parcialmente particula partido partir pasterizado pasteurizado pato
+  pechuga pectina pelado pepinillo pepino pepita pequeno perejil peso picante piel pipa plano
+  planta polidextrosa polifosfato poliglicerol polirricinoleato polisorbato polvo pomelo por
+  porcino posible potable potasico potasio potenciador precocido preferentemente prefrito
+  preparado procedente procedimiento producto propilenglicol propionato proporcion protector
+  protectora protegido proteina pulpa pure purificado puro que quemado rabano raiz rallado rama
+  reconstituido recubrimiento reducido refinado refrigerado regaliz regulador rehidratado relleno
+  remolacha repollo riboflavina rico roble rojo romero rosa rubio sabor saborizante sacarina
+  salado sales salsa salvado salvaje salvia sandia se seco segun seleccionado semidesnatado
+  semilla serrano sidra silicio simple sirope sodico sodio solar solido soluble sorbato sorbico su
+  suave sucralosa sulfato superior sus tambien tartrato tartrazina taurina tbhq tiamina tierno
+  tipo titanio tocoferol todo tomillo tostado total totalmente tradicional tratamiento tricalcico
+  trifosfato tripa trisodico triturado troceado trocito trozo ultra un una utiliza utilizan vaca
+  variable variedad vegetal ver verde vez virgen vitamina xantana xilitol yodado yodato yodo zinc
+  zumo`;
 
 /** Gives a singular and its plural one stem: "nuez" and "nueces" are both "nuec". */
 function stemSpanishWord(word: string): string {
@@ -208,7 +228,7 @@ export const SPANISH_VOCABULARY = createVocabulary({
   foods: { ...ALLERGENIC_FOODS, ...OTHER_FOODS },
   keywords: KEYWORDS,
   neutralWords: NEUTRAL_WORDS,
-  glutenFreePhrase: 'sin gluten',
+  glutenFreeClaim: { phrase: 'sin gluten', type: 'postfixQualifier' },
   stemWord: stemSpanishWord,
   getBaseForms: word => (word.endsWith('a') ? [`${word.slice(0, -1)}o`] : []),
   hasElision: false,
