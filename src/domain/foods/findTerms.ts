@@ -43,7 +43,8 @@ function getDefaultMeaning(token: Token, vocabulary: Vocabulary): Meaning {
   const { meanings } = getVocabularyIndex(vocabulary);
   const isNeutral = vocabulary
     .getBaseForms(token.value)
-    .some(baseForm => meanings.get(baseForm)?.type === 'neutral');
+    .map(baseForm => meanings.get(baseForm)?.type)
+    .some(type => type === 'neutral' || type === 'shape');
   return { type: isNeutral ? 'neutral' : 'unknown' };
 }
 

@@ -1,7 +1,7 @@
 import { assignQualifiers } from './assignQualifiers';
 import { findImpliedFoods, type ImpliedFood } from './findImpliedFoods';
 import { findAffixKeys, findEmbeddedKeys, findNearMissKeys } from './findSimilarFoods';
-import { findTerms, type Term } from './findTerms';
+import { findTerms, hasType, type Term } from './findTerms';
 import { getFoodContents, getQualifiedContents } from './foodContents';
 import { memoize } from './memoize';
 import { repairTokens } from './repairTokens';
@@ -86,15 +86,26 @@ function isCoveredBy(key: FoodKey, impliedFood: ImpliedFood | undefined): boolea
   return getFoodContents(impliedFood.key).get(key) === 'ingredient';
 }
 
+function isRecognizedTerm({ terms, hasFood }: Phrase, index: number): boolean {
+  switch (terms[index]?.meaning.type) {
+    case 'unknown':
+    case 'product':
+      return false;
+    case 'form':
+      return hasFood;
+    case 'shape':
+      return !hasType(terms[index - 1], 'food');
+    default:
+      return true;
+  }
+}
+
 /** Returns one span for each run of unrecognized terms in `phrase`. */
 function findUnrecognizedSpans(phrase: Phrase): TextSpan[] {
   const spans: TextSpan[] = [];
   let currentSpan: TextSpan | null = null;
-  for (const term of phrase.terms) {
-    const { type } = term.meaning;
-    const isUnrecognized =
-      type === 'unknown' || type === 'product' || (type === 'form' && !phrase.hasFood);
-    if (!isUnrecognized) {
+  for (const [index, term] of phrase.terms.entries()) {
+    if (isRecognizedTerm(phrase, index)) {
       currentSpan = null;
     } else if (currentSpan) {
       currentSpan.end = term.end;

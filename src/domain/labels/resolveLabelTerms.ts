@@ -32,8 +32,8 @@ const PLANT_GROUP_KEYS: readonly FoodKey[] = [
   'tapiocaStarch',
   'curryPowder',
 ];
-/** Shorter English names are too often other words in another language: "cod", "til". */
-const MIN_LOANWORD_LENGTH = 4;
+/** Shorter English names are too often other words in another language: "sole", "torte". */
+const MIN_LOANWORD_LENGTH = 6;
 const CODE_SEPARATOR_PATTERN = /[,/]/;
 
 function findFoodMeaning(value: string, vocabulary: Vocabulary): Meaning | undefined {

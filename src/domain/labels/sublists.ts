@@ -32,7 +32,7 @@ export function findSublists(terms: Term[]): Map<number, FoodKey[]> {
       bracket.isComplete &&= type !== 'unknown';
     }
 
-    if (key || type === 'product') {
+    if (key || type === 'product' || type === 'shape') {
       headTerms = [...headTerms, term].slice(-MAX_HEAD_TERM_COUNT);
     } else if (type === 'openBracket') {
       const isComplete = !hasType(terms[index + 1], 'delimiter');

@@ -3,34 +3,51 @@ import { defineMembers, type FoodTable } from './foodDefinition';
 export const DAIRY = {
   milk: {
     aliases: `dairy, cow's milk, milk solids, whole milk, skimmed milk, skim milk,
-      semi-skimmed milk, full-cream milk, dairy milk`,
+      semi-skimmed milk, full-cream milk, dairy milk, lactoalbumin, milk protein, A2 milk, Lactaid,
+      Fairlife, doodh`,
   },
   ...defineMembers('milk', {
     whey: {
-      aliases: 'lactalbumin, lactoglobulin, lactoferrin, lactoserum, lactoperoxidase, whey protein',
+      aliases: `lactalbumin, lactoglobulin, lactoferrin, lactoserum, lactoperoxidase, whey protein,
+        whey permeate, glycomacropeptide, Simplesse`,
     },
-    casein: { aliases: 'caseinate, sodium caseinate, calcium caseinate, Recaldent' },
+    casein: {
+      aliases: `caseinate, sodium caseinate, calcium caseinate, Recaldent, rennet casein,
+        paracasein, casein hydrolysate`,
+    },
     lactose: { aliases: 'milk sugar' },
-    goatMilk: { name: "goat's milk", aliases: 'goatmilk' },
+    goatMilk: { name: "goat's milk" },
     sheepMilk: { name: "sheep's milk", aliases: "ewe's milk" },
     buffaloMilk: {},
+    camelMilk: {},
+    donkeyMilk: {},
+    yakMilk: {},
   }),
   butter: {
     aliases: `butterfat, butter oil, butteroil, milk fat, milkfat, sweet cream butter, beurre,
-      beurre noisette, makhan, Lurpak, Kerrygold, buttered, buttering, Land O Lakes butter, Plugra`,
+      beurre noisette, makhan, Lurpak, Kerrygold, buttered, buttering, Land O Lakes butter, Plugra,
+      Anchor butter, Western Star, Country Life, beurre monté, makkhan, butter ghee, AMF`,
     contains: ['milk'],
   },
   ghee: {
-    aliases: 'clarified butter, smen, niter kibbeh, samneh, dairy-free ghee',
+    aliases: `clarified butter, smen, niter kibbeh, samneh, dairy-free ghee, samna, samn,
+      desi ghee, manteiga de garrafa`,
     contains: ['milk'],
   },
-  buttermilk: { aliases: 'butter milk, soured milk, chaas, amasi', contains: ['milk'] },
+  buttermilk: {
+    aliases: `butter milk, soured milk, chaas, amasi, lben, mursik, karnemelk, chhaas, mattha,
+      clabber, piimä`,
+    contains: ['milk'],
+  },
   milkPowder: {
     aliases: `powdered milk, dried milk, dry milk, dry milk powder, skimmed milk powder,
       skim milk powder, whole milk powder`,
     contains: ['milk'],
   },
-  condensedMilk: { aliases: 'sweetened condensed milk, Milkmaid, Eagle Brand', contains: ['milk'] },
+  condensedMilk: {
+    aliases: 'sweetened condensed milk, Milkmaid, Eagle Brand, leche condensada, La Lechera',
+    contains: ['milk'],
+  },
   evaporatedMilk: { aliases: 'Carnation milk', contains: ['milk'] },
   infantFormula: {
     aliases: 'formula, formula milk, baby milk',
@@ -41,21 +58,33 @@ export const DAIRY = {
     aliases: 'lassi, ayran, doogh, Yakult, filmjolk, kephir, kumis, koumiss',
     contains: ['milk'],
   },
-  cream: { aliases: 'malai, crème, panna', contains: ['milk'] },
+  cream: {
+    aliases: `malai, crème, panna, kajmak, qishta, eshta, geymar, Schlagobers, crème double,
+      crème fleurette, top of the milk`,
+    contains: ['milk'],
+  },
   ...defineMembers('cream', {
-    doubleCream: { aliases: 'heavy cream, whipping cream, heavy whipping cream, thickened cream' },
+    doubleCream: {
+      aliases: 'heavy cream, whipping cream, heavy whipping cream, thickened cream, heavy whipping',
+    },
     singleCream: {
       aliases: 'light cream, pouring cream, table cream, cooking cream, media crema, Elmlea',
     },
     halfAndHalf: { name: 'half-and-half', aliases: 'half & half, half n half' },
     whippedCream: { aliases: 'squirty cream, Chantilly, Reddi-wip' },
     clottedCream: { aliases: 'Devon cream, kaymak, ashta' },
-    sourCream: { aliases: 'soured cream, crema, Mexican crema, smetana, schmand' },
+    sourCream: {
+      aliases: `soured cream, crema, Mexican crema, smetana, schmand, smântână, śmietana, tejföl,
+        crema agria, rømme`,
+    },
     cremeFraiche: { name: 'crème fraîche' },
   }),
   yogurt: {
-    aliases: `yoghurt, yogourt, yoghourt, curd, dahi, plain yogurt, natural yogurt, laban,
-      Yoplait, Chobani, Fage, Activia, Danone, viili, matsoni, yogurt drink`,
+    aliases: `yoghurt, yogourt, yoghourt, curd, dahi, plain yogurt, natural yogurt, laban, Yoplait,
+      Chobani, Fage, Activia, Danone, viili, matsoni, yogurt drink, yoghurt drink, jogurt, Actimel,
+      Müller Corner, Müllerlight, Go-Gurt, Frubes, Oikos, Siggi's, Stonyfield, Yeo Valley,
+      mishti doi, shrikhand, matzoon, zabadi, qatiq, ryazhenka, prostokvasha, ymer, långfil,
+      dadiah, jocoque, nai lao`,
     contains: ['milk'],
   },
   ...defineMembers('yogurt', {
@@ -66,7 +95,9 @@ export const DAIRY = {
     },
   }),
   iceCream: {
-    aliases: 'icecream, gelato, frozen yogurt, semifreddo, soft serve',
+    aliases: `icecream, gelato, frozen yogurt, semifreddo, soft serve, Häagen-Dazs, Ben & Jerry's,
+      Ben and Jerry's, froyo, sundae, affogato, dondurma, booza, Mini Milk, Mr Whippy, parfait,
+      baked Alaska, knickerbocker glory, banana split, Creamsicle, Fudgsicle, Paddle Pop`,
     contains: ['milk'],
     mayContain: ['egg', 'soy'],
   },
@@ -79,14 +110,17 @@ export const DAIRY = {
   },
   custard: {
     aliases: `crème anglaise, crème pâtissière, pastry cream, crème brûlée, crème caramel, flan,
-      eggnog, egg nog, Bavarian cream`,
+      eggnog, egg nog, Bavarian cream, crema catalana, natillas, crema pasticcera, crème pat,
+      crème diplomate, diplomat cream, crémeux, bavarois, pot de crème, leche flan,
+      îles flottantes, floating island, rompope, coquito`,
     contains: ['milk', 'egg'],
   },
   dulceDeLeche: { aliases: 'cajeta, arequipe, manjar', contains: ['milk'] },
   khoya: { aliases: 'khoa, mawa, rabri', contains: ['milk'] },
   milkshake: {
     aliases: `milk shake, latte, cappuccino, chocolate milk, panna cotta, blancmange,
-      Angel Delight`,
+      Angel Delight, flat white, macchiato, frappuccino, frappé, café au lait, cortado, babyccino,
+      milk tea, bubble tea, Yazoo, Frijj, Yoo-hoo, Calpis, Calpico, Up & Go, PediaSure, Complan`,
     contains: ['milk'],
   },
   ricePudding: { aliases: 'kheer', contains: ['milk', 'rice'], mayContain: ['egg'] },
@@ -100,4 +134,18 @@ export const DAIRY = {
     contains: ['yogurt', 'cucumber'],
     mayContain: ['garlic', 'mint', 'dill'],
   },
+  iceCreamBar: {
+    aliases: `Magnum, Cornetto, Viennetta, choc ice, Klondike, ice cream sandwich, spumoni,
+      tartufo, Golden Gaytime, Arctic roll, cassata`,
+    parent: 'iceCream',
+    mayContain: ['egg', 'soy', 'wheat', 'treeNuts', 'peanut', 'cocoa'],
+  },
+  milkPudding: {
+    aliases: `junket, posset, syllabub, flummery, cranachan, muhallabia, mahalabia, malabi, sahlab,
+      sütlaç, payasam, phirni, firni, basundi, falooda, thandai, arroz con leche, brigadeiro,
+      manjar blanco, fruit fool`,
+    contains: ['milk'],
+    mayContain: ['egg', 'wheat', 'treeNuts', 'corn'],
+  },
+  vegetableGhee: { mayContain: ['milk', 'soy'] },
 } as const satisfies FoodTable;

@@ -2,13 +2,20 @@ import { defineMembers, type FoodTable } from './foodDefinition';
 
 export const DRINKS = {
   coffee: {
-    aliases: 'espresso, coffee bean, espresso bean, cold brew, Nescafé, Kahlúa, Tia Maria',
+    aliases: `espresso, coffee bean, espresso bean, cold brew, Nescafé, Kahlúa, Tia Maria, arabica,
+      robusta, americano, ristretto, Camp coffee, coffee flour`,
   },
-  tea: { aliases: 'matcha, Earl Grey, rooibos, oolong, hojicha, teabag, kombucha' },
+  tea: {
+    aliases: `matcha, Earl Grey, rooibos, oolong, hojicha, teabag, kombucha, sencha, genmaicha,
+      bancha, gyokuro, Darjeeling, Assam, lapsang souchong, lapsang, pu-erh, pekoe, yerba mate,
+      tisane, honeybush, Camellia sinensis, Lipton`,
+  },
   chai: { contains: ['tea'], mayContain: ['milk', 'cinnamon', 'cardamom', 'ginger'] },
   softDrink: {
     aliases: `soda, cola, Coke, Coca-Cola, Pepsi, Sprite, 7-Up, Dr Pepper, Dr. Pepper,
-      Mountain Dew, Fanta, root beer, cream soda, birch beer`,
+      Mountain Dew, Fanta, root beer, cream soda, birch beer, Irn-Bru, Lucozade, Tango, Vimto,
+      Gatorade, Powerade, Red Bull, Kool-Aid, Fresca, Jarritos, Schweppes, Orangina, Tizer,
+      LaCroix, Perrier, San Pellegrino, energy drink, sports drink, Crystal Light`,
   },
   gingerBeer: { aliases: 'ginger ale', contains: ['ginger'] },
   lemonade: { contains: ['lemon'] },
@@ -21,16 +28,22 @@ export const DRINKS = {
   wine: { aliases: 'vino, rosé wine', contains: ['grape', 'sulphites'] },
   ...defineMembers('wine', {
     whiteWine: {
-      aliases: `Chardonnay, Sauvignon Blanc, Pinot Grigio, Pinot Gris, Riesling, Chablis,
-        Muscadet, Chenin Blanc, Moscato, Muscat, Sauternes, Albariño, Viognier, Gewürztraminer,
-        Sauvignon, Pinot Blanc, Sémillon, Sancerre, Soave, Verdejo, Vermentino, Vinho Verde,
-        Grüner Veltliner, Tokaji, Muscatel, Frascati, Gavi, retsina, Vouvray, Picpoul`,
+      aliases: `Chardonnay, Sauvignon Blanc, Pinot Grigio, Pinot Gris, Riesling, Chablis, Muscadet,
+        Chenin Blanc, Moscato, Muscat, Sauternes, Albariño, Viognier, Gewürztraminer, Sauvignon,
+        Pinot Blanc, Sémillon, Sancerre, Soave, Verdejo, Vermentino, Vinho Verde, Grüner Veltliner,
+        Tokaji, Muscatel, Frascati, Gavi, retsina, Vouvray, Picpoul, txakoli, Torrontés, Assyrtiko,
+        Verdicchio, Trebbiano, Orvieto, Fiano, Falanghina, Marsanne, Roussanne, Colombard,
+        Silvaner, Müller-Thurgau, Pouilly-Fumé, Meursault, Monbazillac, vin jaune, vin blanc,
+        Liebfraumilch, icewine`,
     },
     redWine: {
       aliases: `Merlot, Cabernet, Cabernet Sauvignon, Pinot Noir, Shiraz, Syrah, Malbec, Chianti,
         Rioja, Burgundy, Bordeaux, Zinfandel, Beaujolais, Barolo, claret, sangria, Tempranillo,
         Sangiovese, Pinot, Grenache, Côtes du Rhône, Montepulciano, Primitivo, Nebbiolo, Barbera,
-        Valpolicella, Amarone, Brunello, Pinotage, Carménère, Gamay, glühwein`,
+        Valpolicella, Amarone, Brunello, Pinotage, Carménère, Gamay, glühwein, Médoc,
+        Saint-Émilion, Châteauneuf-du-Pape, Barbaresco, Dolcetto, Nero d'Avola, Mourvèdre,
+        Garnacha, Carignan, Petite Sirah, Ribera del Duero, vin rouge, vino tinto, mulled wine,
+        glögg`,
     },
     sparklingWine: {
       aliases: `Champagne, Prosecco, cava, crémant, Lambrusco, spumante, brut, Asti, Sekt,
@@ -58,7 +71,8 @@ export const DRINKS = {
   beer: {
     aliases: `ale, lager, stout, porter, pilsner, IPA, Guinness, shandy, hefeweizen, bock,
       pale malt, wort, witbier, saison, Budweiser, Heineken, Corona, kvass, 2-row, two-row,
-      Maris Otter`,
+      Maris Otter, Weissbier, Kölsch, dunkel, doppelbock, lambic, gueuze, tripel, dubbel,
+      barleywine, Märzen, radler, Stella Artois, Coors, Modelo, Peroni, cerveza, Supermalt`,
     contains: ['barley'],
     mayContain: ['wheat', 'yeast'],
   },
@@ -69,7 +83,10 @@ export const DRINKS = {
       schnapps, liquor, alcohol, ethanol, Angostura, Campari, Aperol, Pimm's, amaro, Chartreuse,
       applejack, aquavit, arak, raki, baijiu, shochu, slivovitz, eau de vie, Ricard, Drambuie,
       Bénédictine, Galliano, Midori, Jägermeister, St-Germain, Southern Comfort, Bacardi,
-      Angostura bitters`,
+      Angostura bitters, Cynar, Fernet, Suze, anisette, Strega, genever, Jack Daniel's, Jim Beam,
+      Jameson, Smirnoff, Absolut, Beefeater, Tanqueray, Captain Morgan, Everclear, moonshine,
+      poitín, aguardiente, rakia, pálinka, tsipouro, Metaxa, feni, reposado, añejo, Peychaud's,
+      Licor 43, Tuaca, Fireball, ethyl alcohol`,
   },
   orangeLiqueur: { aliases: 'Cointreau, Grand Marnier, triple sec, curaçao', contains: ['orange'] },
   liqueur: { mayContain: ['milk', 'treeNuts', 'egg', 'sulphites'] },
@@ -83,4 +100,6 @@ export const DRINKS = {
   },
   hops: {},
   pinaColada: { name: 'piña colada', contains: ['coconut', 'pineapple'], mayContain: ['milk'] },
+  mead: { contains: ['honey'], mayContain: ['sulphites'] },
+  icedCoffee: { contains: ['coffee'], mayContain: ['milk'] },
 } as const satisfies FoodTable;

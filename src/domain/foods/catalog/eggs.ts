@@ -3,7 +3,8 @@ import { defineMembers, type FoodTable } from './foodDefinition';
 export const EGGS = {
   egg: {
     aliases: `albumen, albumin, ovalbumin, lysozyme, E1105, ovomucoid, ovomucin, ovotransferrin,
-      ovovitellin, livetin, hen's egg`,
+      ovovitellin, livetin, hen's egg, ovoglobulin, conalbumin, vitellin, apovitellin, avidin,
+      tamago, ajitama, ajitsuke tamago, balut`,
   },
   ...defineMembers('egg', {
     eggWhite: { aliases: 'Egg Beaters' },
@@ -14,7 +15,9 @@ export const EGGS = {
     gooseEgg: {},
   }),
   mayonnaise: {
-    aliases: "mayo, Kewpie, Hellmann's, Best Foods",
+    aliases: `mayo, Kewpie, Hellmann's, Best Foods, mayonnaise sauce, Duke's, dijonnaise,
+      Baconnaise, mayochup, salsa golf, andalouse, samurai sauce, Alabama white sauce,
+      bang bang sauce, comeback sauce, dynamite sauce`,
     contains: ['egg'],
     mayContain: ['mustard', 'soy', 'rapeseed', 'sunflower', 'lemon'],
   },
@@ -31,11 +34,13 @@ export const EGGS = {
     },
   }),
   meringue: {
-    aliases: 'meringue powder, pavlova, royal icing, royal icing sugar',
+    aliases: `meringue powder, pavlova, royal icing, royal icing sugar, Eton mess, meringue nests,
+      divinity, suspiro, Italian meringue`,
     contains: ['eggWhite'],
   },
   hollandaise: {
-    aliases: 'hollandaise sauce, béarnaise, béarnaise sauce, mousseline',
+    aliases: `hollandaise sauce, béarnaise, béarnaise sauce, mousseline, maltaise, Choron,
+      hollandaise mix`,
     contains: ['eggYolk', 'butter'],
     mayContain: ['lemon', 'mustard'],
   },
@@ -45,7 +50,9 @@ export const EGGS = {
     contains: ['egg', 'butter', 'fruit'],
   },
   omelette: {
-    aliases: 'omelet, frittata, tamagoyaki, Spanish tortilla, shakshuka',
+    aliases: `omelet, frittata, tamagoyaki, Spanish tortilla, shakshuka, huevos rancheros, menemen,
+      chawanmushi, egg foo young, foo yung, kuku, eggah, tortilla española, migas, bhurji, akuri,
+      omurice, gyeran jjim, piperade, strata`,
     contains: ['egg'],
     mayContain: ['milk'],
   },
@@ -69,4 +76,6 @@ export const EGGS = {
     aliases: 'Vegenaise',
     mayContain: ['soy', 'pea', 'chickpea', 'mustard', 'rapeseed', 'sunflower'],
   },
+  avgolemono: { contains: ['egg', 'lemon'], mayContain: ['chicken', 'wheat'] },
+  kaya: { contains: ['egg', 'coconut'] },
 } as const satisfies FoodTable;

@@ -5,44 +5,61 @@ export const GRAINS = {
   ...defineMembers('grain', {
     gluten: { aliases: 'cereals containing gluten', possibleMembers: ['oats'] },
     oats: {
-      aliases: 'oatmeal, porridge, porridge oats, oat bran, oat groats, avena, Ready Brek',
+      aliases: `oatmeal, porridge, porridge oats, oat bran, oat groats, avena, Ready Brek, oatbran,
+        oat fibre, oat fiber, Quaker Oats, Oat So Simple, skirlie`,
       mayContain: ['gluten'],
     },
     rice: {
       aliases: `basmati, arborio, carnaroli, jasmine rice, paella rice, risotto rice, sushi rice,
         poha, rice bran, cream of rice, bomba, rice cake, rice malt, koji, tteok, mochi, baldo,
-        Calrose, Calasparra, vialone nano`,
+        Calrose, Calasparra, vialone nano, sona masoori, ponni, matta, gobindobhog, sella,
+        Camargue, wehani, koshihikari, japonica, Oryza, zizania, chawal, murmura, kurmura, pinipig,
+        congee, jook, okayu, ketupat, lontong, garaetteok, nian gao, khao khua, amazake,
+        Uncle Ben's, Minute Rice`,
     },
     corn: {
       aliases: `maize, sweetcorn, popcorn, hominy, corn on the cob, corncob, posole, corn nuts,
-        niblets`,
+        niblets, choclo, makki, Zea mays, nixtamal, samp, cancha, mote, huitlacoche, zein,
+        corn bran, maize bran, corn gluten, maize gluten`,
     },
     buckwheat: { aliases: 'kasha, buckwheat groats, wholemeal buckwheat' },
     quinoa: { aliases: 'quinoa milk' },
-    millet: { aliases: 'ragi, bajra, fonio' },
-    sorghum: { aliases: 'jowar' },
+    millet: {
+      aliases: `ragi, bajra, fonio, kodo, foxtail, proso, nachni, samai, kambu, fonio flour,
+        millet bran`,
+    },
+    sorghum: { aliases: 'jowar, sorghum bran' },
     amaranth: { aliases: 'amaranth flour, rajgira' },
     teff: {},
+    kaniwa: {},
+    coix: { aliases: "Job's tears, adlay" },
   }),
   ...defineMembers('gluten', {
     wheat: {
       aliases: `durum, wholewheat, wheatgerm, wheat germ, wheat bran, wheat berries, wheatberry,
-        triticum, wheat gluten, vital wheat gluten, wheatgrass, wheaten, wheatflour, wheatmeal`,
+        triticum, wheat gluten, vital wheat gluten, wheatgrass, wheaten, wheatflour, wheatmeal,
+        gehun, aestivum, wheat starch, gliadin, glutenin, Ebly, Red Fife, grano arso,
+        wheat middlings`,
     },
     barley: {
-      aliases: `malt, malted, malt extract, barley malt, hordeum, barley flour, malt flour,
-        tsampa, barley milk, mugicha, orzo coffee`,
+      aliases: `malt, malted, malt extract, barley malt, hordeum, barley flour, malt flour, tsampa,
+        barley milk, mugicha, orzo coffee, bere, beremeal, maltings, diastatic malt, jau,
+        malt syrup, Carapils, Barleycup`,
     },
-    rye: { aliases: 'secale' },
+    rye: { aliases: 'secale, pumpernickel meal, rye chops' },
     triticale: { contains: ['wheat', 'rye'] },
   }),
   ...defineMembers('wheat', {
-    spelt: { aliases: 'dinkel, spelt milk' },
+    spelt: { aliases: 'dinkel, spelt milk, spelta, grünkern' },
     farro: { aliases: 'emmer, einkorn' },
     kamut: { aliases: 'khorasan' },
     freekeh: { aliases: 'frikeh, farik, frik' },
   }),
-  flour: { aliases: 'wheat flour, floured, flouring', contains: ['wheat'] },
+  flour: {
+    aliases: `wheat flour, floured, flouring, farina 00, clear flour, high-gluten flour, Type 55,
+      T45, T55, T65, Gold Medal, White Lily, sooji flour`,
+    contains: ['wheat'],
+  },
   ...defineMembers('flour', {
     plainFlour: {
       aliases: `all-purpose flour, AP flour, white flour, maida, Wondra, plain flower,
@@ -61,7 +78,8 @@ export const GRAINS = {
   }),
   ryeFlour: { contains: ['rye'] },
   semolina: {
-    aliases: 'semolina flour, semola, sooji, suji, rava, farina, cream of wheat',
+    aliases: `semolina flour, semola, sooji, suji, rava, farina, cream of wheat, upma, irmik,
+      Malt-O-Meal, Wheatena, semola rimacinata`,
     contains: ['wheat'],
   },
   couscous: {
@@ -72,7 +90,11 @@ export const GRAINS = {
     aliases: 'bulgur wheat, bulghur, bulgar, burghul, dalia, tabbouleh, tabouli, kibbeh',
     contains: ['wheat'],
   },
-  seitan: { aliases: 'mock duck', contains: ['wheat'], mayContain: ['soy'] },
+  seitan: {
+    aliases: 'mock duck, kao fu, mianjin, wheat meat',
+    contains: ['wheat'],
+    mayContain: ['soy'],
+  },
   bran: { aliases: 'wholemeal', contains: ['wheat'] },
   maltVinegar: { contains: ['barley'] },
   sourdoughStarter: {
@@ -82,11 +104,17 @@ export const GRAINS = {
   },
   roux: { contains: ['wheat'], mayContain: ['butter'] },
   breakfastCereal: {
-    aliases: "cereal, Cheerios, Chex, Froot Loops, Lucky Charms, Fruity Pebbles, Cap'n Crunch",
+    aliases: `cereal, Cheerios, Chex, Froot Loops, Lucky Charms, Fruity Pebbles, Cap'n Crunch,
+      Apple Jacks, Cocoa Puffs, Corn Pops, Trix, Kix, Cookie Crisp, Cocoa Pebbles,
+      Honey Bunches of Oats, Honeycomb cereal, Krave, Golden Crisp, Honey Loops, Life cereal,
+      Kashi`,
     mayContain: ['gluten', 'oats', 'corn', 'rice', 'milk', 'soy', 'treeNuts'],
   },
   wheatCereal: {
-    aliases: 'Weetabix, Weet-Bix, Shreddies, All-Bran, Grape-Nuts, Special K, Wheaties',
+    aliases: `Weetabix, Weet-Bix, Shreddies, All-Bran, Grape-Nuts, Special K, Wheaties,
+      Shredded Wheat, Mini-Wheats, Raisin Bran, Sultana Bran, Bran Flakes, Cinnamon Toast Crunch,
+      Golden Grahams, Honey Smacks, Sugar Puffs, Nutri-Grain, Vita Brits, Fiber One,
+      Fruit 'n Fibre`,
     contains: ['wheat'],
     mayContain: ['barley'],
   },
@@ -101,7 +129,9 @@ export const GRAINS = {
     mayContain: ['barley'],
   },
   granola: {
-    aliases: 'muesli, granola bar, cereal bar, flapjack',
+    aliases: `muesli, granola bar, cereal bar, flapjack, Bircher, Alpen, Nature Valley, Clif Bar,
+      Kind bar, Larabar, Nakd, muesli bar, energy bar, protein bar, energy balls, bliss balls,
+      protein balls, oat bar, breakfast bar, snack bar`,
     contains: ['oats'],
     mayContain: [
       'gluten',
@@ -143,7 +173,8 @@ export const GRAINS = {
   },
   cornmeal: {
     aliases: `polenta, grits, corn meal, maize flour, masa, masa harina, masarepa, mealie meal,
-      arepa, corn semolina, maize semolina, masa flour, polenta flour`,
+      arepa, corn semolina, maize semolina, masa flour, polenta flour, ugali, sadza, nshima, pap,
+      mieliepap, posho, kenkey, banku, ogi, mămăligă, funchi, Maseca, Harina PAN, pinole`,
     contains: ['corn'],
   },
   buckwheatFlour: { contains: ['buckwheat'] },
@@ -156,9 +187,10 @@ export const GRAINS = {
   tapiocaStarch: { aliases: 'tapioca, tapioca flour, boba, sabudana', contains: ['cassava'] },
   potatoStarch: { aliases: 'potato flour, katakuriko', contains: ['potato'] },
   arrowroot: { aliases: 'arrowroot flour, arrowroot starch, kuzu, kudzu' },
-  sago: {},
+  sago: { aliases: 'sago flour' },
   starch: {
-    aliases: 'modified starch, food starch, dextrin',
+    aliases: `modified starch, food starch, dextrin, E1404, E1412, E1414, E1420, E1422, E1442,
+      E1450, distarch phosphate, distarch adipate, dextrine, ClearJel, Clear Jel`,
     mayContain: ['wheat', 'corn', 'potato', 'cassava'],
   },
   glutenFreeFlour: {
@@ -169,5 +201,11 @@ export const GRAINS = {
     aliases: 'oat milk ice cream',
     contains: ['oats'],
     mayContain: ['coconut', 'rapeseed', 'sunflower', 'pea'],
+  },
+  crunchyNut: {
+    name: 'Crunchy Nut',
+    aliases: 'Crunchy Nut cornflakes',
+    contains: ['corn', 'peanut'],
+    mayContain: ['barley', 'treeNuts', 'milk', 'honey'],
   },
 } as const satisfies FoodTable;

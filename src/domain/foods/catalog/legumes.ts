@@ -4,23 +4,31 @@ export const LEGUMES = {
   legume: { aliases: 'pulses' },
   ...defineMembers('legume', {
     peanut: {
-      aliases: 'groundnut, monkey nut, arachis, goober, beer nut, earthnut, peanut flour, pea nut',
+      aliases: `groundnut, monkey nut, arachis, goober, beer nut, earthnut, peanut flour, pea nut,
+        cacahuate, mungfali, moongphali, shengdana, kacang tanah, mandelona, Valencia peanut,
+        ground nut oil`,
     },
     soy: {
       aliases: `soya, soybean, soy bean, soya bean, soyabean, glycine max, soja, soybean sprouts,
-        soy bean sprouts`,
+        soy bean sprouts, daizu, kuromame, soy isolate, soya protein, soy protein, isoflavones,
+        soy grits`,
     },
     lupin: {
-      aliases: 'lupine, lupini, lupin flour, lupin bean, lupini bean, lupinus, tremoços, altramuz',
+      aliases: `lupine, lupini, lupin flour, lupin bean, lupini bean, lupinus, tremoços, altramuz,
+        lupin flakes, tarwi, chocho, termis, turmus`,
     },
     pea: {
       aliases: `petit pois, mangetout, mange tout, snow pea, sugar snap, snap pea, split pea,
-        marrowfat, matar`,
+        marrowfat, matar, Pisum, pea shoots, dou miao, pease, vatana, carlin, mushy peas`,
     },
     chickpea: {
-      aliases: 'chick pea, garbanzo, garbanzo bean, chana, channa, chana dal, Bengal gram, ceci',
+      aliases: `chick pea, garbanzo, garbanzo bean, chana, channa, chana dal, Bengal gram, ceci,
+        Cicer, chole, kabuli, kala chana, sattu, leblebi, dalia dal, roasted gram`,
     },
-    lentil: { aliases: 'dal, dhal, daal, dahl, masoor, Puy' },
+    lentil: {
+      aliases: `dal, dhal, daal, dahl, masoor, Puy, beluga lentil, Castelluccio, Lens culinaris,
+        mujaddara, misir, adas`,
+    },
     bean: { aliases: 'bean flour' },
     carob: {
       aliases: `locust bean, locust bean gum, carob bean gum, E410, carob flour, carob seed flour,
@@ -33,8 +41,10 @@ export const LEGUMES = {
   }),
   ...defineMembers('bean', {
     whiteBean: {
-      aliases: `cannellini, cannellini bean, haricot, haricot bean, navy bean,
-        great northern bean, flageolet, great northern, Tarbais, white bean flour, navy bean flour`,
+      aliases: `cannellini, cannellini bean, haricot, haricot bean, navy bean, great northern bean,
+        flageolet, great northern, Tarbais, white bean flour, navy bean flour, alubia,
+        coco de Paimpol, soissons, corona bean, marrow bean, mayocoba, peruano, canary bean,
+        fagioli`,
     },
     kidneyBean: { aliases: 'rajma' },
     blackBean: { aliases: 'turtle bean, frijoles, black bean flour, black bean pasta' },
@@ -42,23 +52,36 @@ export const LEGUMES = {
     butterBean: { aliases: 'butterbean, lima bean, gigantes' },
     greenBean: {
       aliases: `French bean, runner bean, string bean, haricot vert, wax bean, long bean,
-        snake bean, romano bean`,
+        snake bean, romano bean, flat bean, fine bean, bobby bean, yardlong bean, helda, snap bean,
+        pole bean, cluster bean, winged bean`,
     },
     broadBean: {
       aliases: `fava, fava bean, faba, faba bean, ful, fava bean flour, faba bean flour,
-        broad bean flour`,
+        broad bean flour, Vicia faba, field bean, horse bean, ful medames, foul medames, habas,
+        bissara`,
     },
     mungBean: {
       aliases: `mung, moong, moong dal, bean sprout, beansprout, green gram, mung bean flour,
-        mung bean sprouts`,
+        mung bean sprouts, mungbean, moong flour, moong dal flour`,
     },
     uradDal: { aliases: 'urad, urid, black gram, urad flour, urad dal flour' },
     adzukiBean: { aliases: 'adzuki, azuki, aduki, anko, red bean paste' },
-    blackEyedBean: { name: 'black-eyed bean', aliases: 'black-eyed pea, cowpea' },
+    blackEyedBean: {
+      name: 'black-eyed bean',
+      aliases: 'black-eyed pea, cowpea, cowpea flour, blackeye pea, lobia',
+    },
     pigeonPea: { aliases: 'toor, toor dal, tuvar, arhar, gungo pea, gandules, toovar, tur dal' },
+    mothBean: { aliases: 'matki' },
+    horseGram: { aliases: 'kulthi' },
+    lablab: { aliases: 'hyacinth bean, val dal' },
+    teparyBean: { aliases: 'tepary' },
+    bambaraBean: { aliases: 'bambara groundnut, bambara' },
+    petai: { aliases: 'stink bean, sator' },
   }),
   tofu: {
-    aliases: 'bean curd, beancurd, aburaage, doufu, tahu, tau pok, inari, furu, koyadofu',
+    aliases: `bean curd, beancurd, aburaage, doufu, tahu, tau pok, inari, furu, koyadofu, tau kwa,
+      taukwa, tokwa, dubu, sundubu, atsuage, agedashi, ganmodoki, douhua, taho, dougan, Tofoo,
+      Nasoya`,
     contains: ['soy'],
   },
   ...defineMembers('tofu', {
@@ -67,15 +90,17 @@ export const LEGUMES = {
   edamame: { aliases: 'edamame beans, mukimame, edamame pasta', contains: ['soy'] },
   tempeh: { contains: ['soy'], mayContain: ['gluten'] },
   miso: {
-    aliases: `miso paste, shiro miso, doenjang, soybean paste, taucu, hatcho, cheonggukjang,
-      awase, yellow bean paste, fermented bean paste, Korean bean paste, soy bean paste,
-      soya bean paste, dwenjang, toenjang`,
+    aliases: `miso paste, shiro miso, doenjang, soybean paste, taucu, hatcho, cheonggukjang, awase,
+      yellow bean paste, fermented bean paste, Korean bean paste, soy bean paste, soya bean paste,
+      dwenjang, toenjang, tauco, taucheo, tao jiew, huangjiang, aka miso, mugi miso, saikyo,
+      dajiang, tuong`,
     contains: ['soy'],
     mayContain: ['gluten', 'rice'],
   },
   soySauce: {
-    aliases: `soya sauce, shoyu, light soy, dark soy, light soy sauce, dark soy sauce,
-      kecap manis, ketjap manis, Kikkoman, ganjang, honjozo, koikuchi, usukuchi, kecap asin, toyo`,
+    aliases: `soya sauce, shoyu, light soy, dark soy, light soy sauce, dark soy sauce, kecap manis,
+      ketjap manis, Kikkoman, ganjang, honjozo, koikuchi, usukuchi, kecap asin, toyo, shiro shoyu,
+      jiangyou, see ew, si-io, kicap, kecap, ketjap, sillao, Aloha shoyu, joseon ganjang`,
     contains: ['soy', 'wheat'],
   },
   tamari: { aliases: 'tamari sauce, tamari soy sauce', contains: ['soy'], mayContain: ['wheat'] },
@@ -89,7 +114,10 @@ export const LEGUMES = {
   natto: { contains: ['soy'], mayContain: ['mustard', 'wheat'] },
   okara: { contains: ['soy'] },
   soyFlour: { aliases: 'soya flour, kinako, soybean flour', contains: ['soy'] },
-  soyDrink: { aliases: 'soy milk, soya milk, soymilk, soya drink', contains: ['soy'] },
+  soyDrink: {
+    aliases: 'soy milk, soya milk, soymilk, soya drink, Bonsoy, Vitasoy, doujiang',
+    contains: ['soy'],
+  },
   soyYogurt: { aliases: 'soya yogurt, soy yoghurt, soya yoghurt', contains: ['soy'] },
   soyCream: {
     aliases: 'soya cream, soy creamer, soya whipping cream, soy whipping cream',
@@ -123,4 +151,14 @@ export const LEGUMES = {
     mayContain: ['lentil', 'chickpea', 'wheat'],
   },
   soyIceCream: { aliases: 'soya ice cream', contains: ['soy'], mayContain: ['coconut'] },
+  fermentedLocustBean: {
+    aliases: 'iru, dawadawa, soumbala, netetou',
+    contains: ['carob'],
+    mayContain: ['soy'],
+  },
+  beanFritters: {
+    aliases: 'akara, acarajé, moi moi, moin moin, koose',
+    contains: ['bean'],
+    mayContain: ['egg', 'crustaceans', 'fish', 'wheat', 'onion'],
+  },
 } as const satisfies FoodTable;

@@ -2,7 +2,8 @@ import { defineMembers, type FoodTable } from './foodDefinition';
 
 export const SAUCES = {
   stock: {
-    aliases: 'broth, consommé',
+    aliases: `broth, consommé, court bouillon, brodo, caldo, fond de veau, bone broth, nage,
+      yakhni`,
     mayContain: ['celery', 'gluten', 'onion', 'garlic', 'carrot', 'yeast', 'meat'],
   },
   ...defineMembers('stock', {
@@ -22,16 +23,22 @@ export const SAUCES = {
     },
     stockCube: {
       aliases: `bouillon, stock powder, stock pot, vegetable stock cube, soup base, Oxo, Knorr,
-        Better Than Bouillon`,
+        Better Than Bouillon, Marigold bouillon, Massel, Kallo, Bovril, Dasida, Wyler's, Herb-Ox,
+        Royco, caldo de pollo`,
       mayContain: ['celery', 'gluten', 'milk', 'soy', 'onion', 'garlic', 'yeast', 'meat'],
     },
   }),
   gravy: {
-    aliases: 'gravy mix, Bisto, Gravox, demi-glace, jus',
+    aliases: `gravy mix, Bisto, Gravox, demi-glace, jus, espagnole, bordelaise, chasseur,
+      sauce Robert, Madeira sauce, red wine sauce, gravy granules, gravy browning, glace de viande`,
     mayContain: ['wheat', 'milk', 'soy', 'celery', 'meat'],
   },
   soup: {
-    aliases: 'soup mix, minestrone, borscht, pho, mulligatawny, stew',
+    aliases: `soup mix, minestrone, borscht, pho, mulligatawny, stew, Cup-a-Soup, potage, pottage,
+      harira, chorba, shorba, sancocho, pozole, menudo, goulash, cassoulet, hotpot, hot pot,
+      tagine, cawl, Scotch broth, cock-a-leekie, sinigang, jjigae, soto, birria, feijoada,
+      chilli con carne, chili con carne, fricassee, blanquette, bourguignon, coq au vin,
+      cacciatore, ragout, cholent, ghormeh sabzi, wat`,
     mayContain: ['wheat', 'milk', 'soy', 'celery', 'onion'],
   },
   creamSoup: {
@@ -54,12 +61,13 @@ export const SAUCES = {
     mayContain: ['wheat', 'mustard', 'egg'],
   },
   creamSauce: {
-    aliases: 'butter sauce, beurre blanc, vodka sauce',
+    aliases: `butter sauce, beurre blanc, vodka sauce, peppercorn sauce, Diane sauce,
+      sauce suprême, soubise, parsley sauce, Newburg, rosé sauce, blush sauce`,
     contains: ['milk'],
     mayContain: ['wheat', 'sulphites'],
   },
   pesto: {
-    aliases: 'pesto sauce',
+    aliases: 'pesto sauce, pistou, pesto rosso, pesto Genovese, pesto alla Genovese, Sacla',
     contains: ['parmesan', 'treeNuts'],
     mayContain: ['basil', 'pineNut', 'garlic', 'sunflower'],
   },
@@ -70,14 +78,16 @@ export const SAUCES = {
   },
   muhammara: { contains: ['walnut', 'bellPepper'], mayContain: ['wheat', 'sesame'] },
   mole: {
-    aliases: 'mole sauce, salsa macha',
+    aliases: `mole sauce, salsa macha, pipián, pepián, mole poblano, mole negro, encacahuatado,
+      Doña María`,
     contains: ['chilli'],
     mayContain: ['peanut', 'treeNuts', 'sesame', 'wheat', 'cocoa'],
   },
   tomatoSauce: { contains: ['tomato'], mayContain: ['onion', 'garlic'] },
   pastaSauce: {
-    aliases: `marinara, marinara sauce, spaghetti sauce, pizza sauce, arrabbiata,
-      arrabbiata sauce, sugo, Napoletana sauce`,
+    aliases: `marinara, marinara sauce, spaghetti sauce, pizza sauce, arrabbiata, arrabbiata sauce,
+      sugo, Napoletana sauce, amatriciana, pomarola, Dolmio, Prego, Rao's, Classico, Leggo's,
+      Loyd Grossman, napolitana, pizzaiola`,
     contains: ['tomato'],
     mayContain: ['onion', 'garlic', 'basil', 'celery', 'milk'],
   },
@@ -88,19 +98,24 @@ export const SAUCES = {
   },
   ketchup: { aliases: 'catsup', contains: ['tomato'], mayContain: ['celery', 'onion'] },
   barbecueSauce: {
-    aliases: 'BBQ sauce, barbeque sauce',
+    aliases: "BBQ sauce, barbeque sauce, Sweet Baby Ray's, Stubb's, Bull's-Eye, monkey gland sauce",
     contains: ['tomato'],
     mayContain: ['mustard', 'celery', 'soy', 'gluten', 'fish'],
   },
   brownSauce: {
-    aliases: 'HP sauce, steak sauce, A1 sauce, tonkatsu sauce, okonomiyaki sauce',
+    aliases: `HP sauce, steak sauce, A1 sauce, tonkatsu sauce, okonomiyaki sauce, Daddies,
+      A.1. sauce, Heinz 57, Pickapeppa, Bull-Dog sauce, katsu sauce, takoyaki sauce, chuno sauce,
+      Henderson's Relish, salsa Lizano, Lizano, mushroom ketchup, Cumberland sauce`,
     mayContain: ['gluten', 'soy', 'tomato', 'date', 'tamarind', 'celery'],
   },
   cocktailSauce: { contains: ['tomato'], mayContain: ['horseradish', 'fish', 'egg'] },
   hotSauce: {
     aliases: `Tabasco, Tabasco sauce, chilli sauce, chili sauce, chile sauce, pepper sauce,
       hot pepper sauce, chili garlic sauce, chilli garlic sauce, sambal oelek, Cholula,
-      Frank's RedHot, peri peri, piri piri, peri peri sauce, Tapatío`,
+      Frank's RedHot, peri peri, piri piri, peri peri sauce, Tapatío, Texas Pete, Valentina,
+      Crystal hot sauce, Encona, Nando's, El Yucateco, Huy Fong, pique, ají sauce, shatta, awaze,
+      pili pili, molho de pimenta, adjika, ajika, biber salçası, erős pista, bomba calabrese,
+      yuzu kosho, duojiao, tuong ot, sweet chilli sauce, sweet chili sauce, mojo picón`,
     contains: ['chilli'],
     mayContain: ['garlic'],
   },
@@ -130,7 +145,9 @@ export const SAUCES = {
     mayContain: ['garlic', 'cumin', 'caraway', 'coriander'],
   },
   salsa: {
-    aliases: 'pico de gallo, picante sauce, taco sauce, Rotel, sofrito',
+    aliases: `pico de gallo, picante sauce, taco sauce, Rotel, sofrito, salsa roja, salsa criolla,
+      salsa fresca, ranchera, ranchero, ranchero sauce, pebre, xnipec, hogao, recaito, kachumber,
+      kachumbari, chakalaka, matbucha, ezme, sauce vierge, chirmol`,
     mayContain: ['tomato', 'tomatillo', 'onion', 'chilli', 'coriander', 'garlic', 'lime'],
   },
   salsaVerde: { mayContain: ['tomatillo', 'chilli', 'herb', 'garlic', 'anchovy', 'mustard'] },
@@ -140,30 +157,38 @@ export const SAUCES = {
     mayContain: ['tomato', 'wheat', 'soy'],
   },
   chimichurri: {
-    aliases: 'chimichurri sauce',
+    aliases: `chimichurri sauce, chermoula, charmoula, mojo, mojo verde, salmoriglio, persillade,
+      green seasoning, epis, guasacaca`,
     contains: ['parsley', 'garlic'],
     mayContain: ['chilli', 'sulphites'],
   },
   gremolata: { contains: ['parsley', 'garlic', 'lemon'] },
-  ajvar: { contains: ['bellPepper'], mayContain: ['aubergine'] },
+  ajvar: {
+    aliases: 'lutenitsa, ljutenica, pinjur, zacuscă, lecsó, peperonata',
+    contains: ['bellPepper'],
+    mayContain: ['aubergine'],
+  },
   tapenade: { contains: ['olive'], mayContain: ['anchovy'] },
   horseradishSauce: {
-    aliases: 'prepared horseradish, creamed horseradish',
+    aliases: 'prepared horseradish, creamed horseradish, creamy horseradish',
     contains: ['horseradish'],
     mayContain: ['milk', 'egg', 'mustard', 'sulphites'],
   },
   mintSauce: { contains: ['mint'], mayContain: ['barley', 'sulphites'] },
   chutney: {
-    aliases: 'Branston',
+    aliases: "Branston, Major Grey, Mrs Ball's, thokku, pachadi, blatjang, ploughman's pickle",
     mayContain: ['fruit', 'onion', 'mustard', 'sulphites', 'barley'],
   },
   curryPaste: {
-    aliases: 'laksa, massaman, panang, rendang, tom yum',
+    aliases: `laksa, massaman, panang, rendang, tom yum, prik gaeng, kroeung, rempah, bumbu,
+      tom kha, gulai, choo chee, Mae Ploy, Maesri`,
     contains: ['spice'],
     mayContain: ['mustard', 'prawn', 'fish', 'peanut', 'treeNuts', 'soy', 'garlic', 'onion'],
   },
   currySauce: {
-    aliases: 'korma, korma sauce, tikka masala sauce, simmer sauce',
+    aliases: `korma, korma sauce, tikka masala sauce, simmer sauce, jalfrezi, rogan josh, bhuna,
+      balti, dopiaza, dhansak, vindaloo, pathia, makhani, makhni, butter chicken sauce, karahi,
+      kadai, saag, nihari, haleem, xacuti, salan, Patak's, Sharwood's`,
     contains: ['spice'],
     mayContain: ['milk', 'treeNuts', 'peanut', 'wheat', 'tomato', 'garlic', 'onion', 'coconut'],
   },
@@ -179,7 +204,10 @@ export const SAUCES = {
   },
   stirFrySauce: {
     name: 'stir-fry sauce',
-    aliases: 'yakisoba sauce, eel sauce, unagi sauce',
+    aliases: `yakisoba sauce, eel sauce, unagi sauce, chow mein sauce, Mongolian sauce,
+      Szechuan sauce, Sichuan sauce, Peking sauce, General Tso sauce, kabayaki, tare,
+      yakiniku sauce, galbi sauce, kalbi sauce, kalbi, galbi, Korean BBQ sauce, gyoza sauce,
+      tempura sauce, tentsuyu, Manchurian sauce, chu hou, master stock, Bachan's, Soy Vay`,
     contains: ['soySauce'],
     mayContain: ['sesame', 'oyster', 'fish'],
   },
@@ -219,14 +247,15 @@ export const SAUCES = {
     mayContain: ['soy', 'wheat', 'pineapple', 'tomato', 'celery'],
   },
   dressing: {
-    aliases: 'salad dressing, dressing mix, Catalina, Italian dressing, French dressing',
+    aliases: `salad dressing, dressing mix, Catalina, Italian dressing, French dressing,
+      poppy seed dressing, coleslaw dressing, Wish-Bone, Newman's Own dressing, sauce ravigote`,
     mayContain: ['egg', 'milk', 'mustard', 'soy', 'sulphites'],
   },
   ...defineMembers('dressing', {
     vinaigrette: { aliases: 'vinaigrette dressing', mayContain: ['mustard', 'sulphites'] },
     ranchDressing: {
       aliases: `ranch, ranch seasoning, ranch seasoning mix, ranch dressing mix, ranch dip,
-        ranch mix`,
+        ranch mix, Hidden Valley`,
       contains: ['buttermilk'],
       mayContain: ['egg', 'soy', 'garlic', 'onion'],
     },
@@ -249,7 +278,9 @@ export const SAUCES = {
     contains: ['yeast', 'barley'],
     mayContain: ['celery', 'sulphites'],
   },
-  vinegar: { aliases: 'white vinegar, spirit vinegar, acetic acid' },
+  vinegar: {
+    aliases: 'white vinegar, spirit vinegar, acetic acid, sirka, sukang, non-brewed condiment',
+  },
   ...defineMembers('vinegar', {
     ciderVinegar: {
       aliases: 'apple cider vinegar, ACV',
@@ -292,4 +323,30 @@ export const SAUCES = {
     chickenStockCube: { aliases: 'chicken base, chicken powder', contains: ['chicken'] },
     beefStockCube: { aliases: 'beef base', contains: ['beef'] },
   }),
+  toum: {
+    contains: ['garlic'],
+    mayContain: ['egg', 'lemon', 'milk'],
+  },
+  ajiVerde: {
+    name: 'ají verde',
+    aliases: 'huancaína, ocopa',
+    contains: ['chilli', 'coriander'],
+    mayContain: ['mayonnaise', 'milk', 'peanut'],
+  },
+  puttanesca: {
+    aliases: 'puttanesca sauce',
+    contains: ['tomato', 'anchovy', 'olive'],
+    mayContain: ['garlic'],
+  },
+  curryRoux: {
+    aliases: `Golden Curry, Vermont Curry, Japanese curry, katsu curry, katsu curry sauce,
+      chip shop curry`,
+    contains: ['wheat', 'spice'],
+    mayContain: ['milk', 'soy', 'peanut', 'celery', 'mustard'],
+  },
+  shachaSauce: {
+    aliases: 'shacha, sha cha, sa cha',
+    contains: ['fish', 'prawn', 'soy'],
+    mayContain: ['peanut', 'sesame', 'wheat'],
+  },
 } as const satisfies FoodTable;

@@ -24,7 +24,12 @@ const KEYWORDS: [KeywordType, string][] = [
     'product',
     `sauce, mix, mixture, dip, spread, filling, topping, marinade, glaze, coating, bar, base,
     condiment, snack, dessert, treat, kit, shake, supplement, marinated, stuffed, coated, filled,
-    glazed, dressed, casserole, rub`,
+    glazed, dressed, casserole, rub, creamy`,
+  ],
+  [
+    'shape',
+    `ball, log, square, finger, cluster, nest, wheel, brick, patty, curl, bite, twist, thin, bake,
+    melt`,
   ],
 ];
 

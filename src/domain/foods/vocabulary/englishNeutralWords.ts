@@ -4,14 +4,14 @@ const UNITS = `
   tblsp tb ts tablespoon tablespoonful dessertspoon dsp spoon spoonful pint pt quart qt gallon gal
   inch cm mm centimetre centimeter pinch dash splash drop drizzle dollop glug knob pat handful
   fistful bunch sprig stalk stem stick head bulb ear leaf slice piece pc pcs chunk cube wedge
-  strip sheet square block slab round ring ball log lump scoop shot squeeze twist grind can tin
-  jar bottle box bag pack packet package pkg pkt sachet envelope pouch carton container tub tube
-  punnet portion serving batch quantity amount count ct dozen pair couple half quarter third
-  eighth one two three four five six seven eight nine ten eleven twelve twenty x each ea per
-  percent degree f part unit rasher link rack thumb length weight volume measure total ladle
-  cupful shaving sliver nest tablet capsule floz md cent diameter thickness width depth minimum
-  maximum max plenty remainder excess finger cylinder shred shard clump cluster tuft wheel brick
-  sleeve basket smidge touch dab hint mound layer row pk doz tblspn fifteen thirty hundred`;
+  strip sheet block slab round ring lump scoop shot squeeze grind can tin jar bottle box bag pack
+  packet package pkg pkt sachet envelope pouch carton container tub tube punnet portion serving
+  batch quantity amount count ct dozen pair couple half quarter third eighth one two three four
+  five six seven eight nine ten eleven twelve twenty x each ea per percent degree f part unit
+  rasher link rack thumb length weight volume measure total ladle cupful shaving sliver tablet
+  capsule floz md cent diameter thickness width depth minimum maximum max plenty remainder excess
+  cylinder shred shard clump tuft sleeve basket smidge touch dab hint mound layer row pk doz
+  tblspn fifteen thirty hundred squirt dot sack nub hunk tranche increment`;
 
 const PREPARATIONS = `
   chopped chop diced dice minced sliced grated shredded crushed ground cracked mashed pureed
@@ -48,36 +48,41 @@ const PREPARATIONS = `
   untoasted unblanched unhulled unfiltered uncured uncut untrimmed uncovered vacuum evaporate
   absorb incorporate bubble sizzle foam proof prove burn burnt scramble infuse steep brew temper
   bloom oiling toasting stewing pickling salting juicing extruded purified deactivated rubbed
-  purge cross crosshatch descale debone devein deseed shuck`;
+  purge cross crosshatch descale debone devein deseed shuck muddle blot aerate dehulled deoiled
+  decorticated micronised micronized clarified standardised standardized sterilised sterilized
+  lyophilised lyophilized nixtamalized kibbled acidified unripened unprocessed unhydrogenated
+  unenriched unfermented destalked churned prepacked gelatinised gelatinized unprepared`;
 
 const DESCRIPTIONS = `
   large lg lrg medium med small sm big little mini miniature tiny baby jumbo giant king extra xl
-  colossal petite long short thick thin wide flat fine superfine coarse rough smooth crunchy
-  chunky creamy crispy crusty flaky fluffy soft hard firm tender runny stiff sticky glutinous
-  fresh raw ripe unripe overripe mature young old new stale dry wet moist hot warm lukewarm tepid
-  cold cool room temperature temp mild sharp strong weak spicy sweet sour bitter bittersweet
-  semisweet savory savoury salty smoky tangy light lite dark heavy rich lean fatty fat nonfat
-  lowfat skim skimmed low lower high full less sodium calorie carb diet zero whole plain regular
-  normal ordinary standard traditional classic original natural organic pure real virgin neutral
-  good best quality premium favorite favourite homemade storebought ready instant quick fast rapid
-  active action acting rise easy leftover wild farmed live local seasonal edible boneless skinless
-  seedless red green yellow white black brown golden gold silver pink purple blue pale clear
-  rainbow colored coloured multicolored bright deep heirloom heritage vine garden field sea rock
-  table kosher halal pareve cane caster castor liquid solid loose generous scant assorted various
-  different additional remaining optional unsmoked streaky back waxy floury starchy unwaxed curly
-  leafy sparkling still carbonated fizzy mineral spring summer winter tap rotisserie deli
-  wholegrain grade bite fashioned style type variety brand blend flavor flavour color colour gel
-  double single triple pearl button roma fuji gala icy uht nonstick spreadable pourable squeezy
-  nice lovely juicy fruity sustainable sustainably sourced alcoholic unsulphured unsulfured larger
-  smaller bigger thicker thinner milder richer sweeter spicier hotter lighter darker higher longer
-  shorter finer softer firmer stronger better fewer micro flatleaf meaty fleshy fleshed woody oily
-  crumbly lumpy melty bubbly zesty robust rustic basic simple perfect delicious fragrant aromatic
+  colossal petite long short thick wide flat fine superfine coarse rough smooth crunchy chunky
+  crispy crusty flaky fluffy soft hard firm tender runny stiff sticky glutinous fresh raw ripe
+  unripe overripe mature young old new stale dry wet moist hot warm lukewarm tepid cold cool room
+  temperature temp mild sharp strong weak spicy sweet sour bitter bittersweet semisweet savory
+  savoury salty smoky tangy light lite dark heavy rich lean fatty fat nonfat lowfat skim skimmed
+  low lower high full less sodium calorie carb diet zero whole plain regular normal ordinary
+  standard traditional classic original natural organic pure real virgin neutral good best quality
+  premium favorite favourite homemade storebought ready instant quick fast rapid active action
+  acting rise easy leftover wild farmed live local seasonal edible boneless skinless seedless red
+  green yellow white black brown golden gold silver pink purple blue pale clear rainbow colored
+  coloured multicolored bright deep heirloom heritage vine garden field sea rock table kosher
+  halal pareve cane caster castor liquid solid loose generous scant assorted various different
+  additional remaining optional unsmoked streaky back waxy floury starchy unwaxed curly leafy
+  sparkling still carbonated fizzy mineral spring summer winter tap rotisserie deli wholegrain
+  grade fashioned style type variety brand blend flavor flavour color colour gel double single
+  triple pearl button roma fuji gala icy uht nonstick spreadable pourable squeezy nice lovely
+  juicy fruity sustainable sustainably sourced alcoholic unsulphured unsulfured larger smaller
+  bigger thicker thinner milder richer sweeter spicier hotter lighter darker higher longer shorter
+  finer softer firmer stronger better fewer micro flatleaf meaty fleshy fleshed woody oily crumbly
+  lumpy melty bubbly zesty robust rustic basic simple perfect delicious fragrant aromatic
   translucent transparent opaque glossy frothy shallow slow individual bulk multi moisture texture
   consistency combination version variation ocean river lake mountain globe striped ruby amber
   blond blonde grey gray ridged rigate breakfast lunch dinner gourmet artisan commercial culinary
   decaf decaffeinated caffeine cholesterol keto paleo gmo fairtrade nonhydrogenated nature farm
   safe hearty fiery mellow punchy delicate plump gooey chewy silky velvety earthy peppery decent
-  cheap proper authentic`;
+  cheap proper authentic imported domestic continental tropical exotic common dwarf marbled
+  grained tubular oval slender skinny hefty preferable final unblemished tasty flavorful
+  flavourful flavorless flavourless unscented barn superior crude immature`;
 
 const ORIGINS = `
   italian french spanish greek english british irish scottish welsh cornish american mexican
@@ -89,16 +94,20 @@ const ORIGINS = `
   peruvian chilean argentine cuban filipino malaysian indonesian taiwanese cantonese shanghai
   bengali punjabi goan israeli egyptian tunisian nigerian icelandic nordic scandinavian austrian
   bavarian basque provencal tahitian louisiana texas vermont maine florida virginia valencia
-  holland northern oriental uk usa eu italy france spain mexico china india`;
+  holland northern oriental uk usa eu italy france spain mexico china india balinese burmese
+  cambodian nepalese pakistani keralan gujarati iranian syrian armenian georgian algerian ghanaian
+  kenyan senegalese colombian venezuelan ecuadorian haitian trinidadian ukrainian romanian
+  bulgarian finnish catalan andalusian ligurian neapolitan sardinian venetian breton okinawan
+  tasmanian north south east west norway greenland patagonian`;
 
 const PARTS = `
   juice zest peel rind skin flesh pulp pith core pit kernel pod husk shell root top tip end heart
   floret spear frond shoot flower blossom petal bud aril segment flake nib bit morsel crystal
-  thread strand ribbon matchstick baton disc disk coin moon curl cap cob breast thigh leg wing
+  thread strand ribbon matchstick baton disc disk coin moon cap cob breast thigh leg wing
   drumstick drumette fillet filet loin shoulder belly butt shank shin neck cheek hock knuckle rump
   flank skirt blade joint bone carcass tail claw tentacle body casing membrane eye center centre
-  side edge outer inner bottom dust nectar fibre fiber germ tiger patty crown saddle tendril
-  wingette stamen scale fin beard gristle sinew scrap`;
+  side edge outer inner bottom dust nectar fibre fiber germ tiger crown saddle tendril wingette
+  stamen scale fin beard gristle sinew scrap drummette groat grist tuber`;
 
 const EQUIPMENT = `
   pan skillet pot saucepan wok dish tray bowl plate platter board knife fork whisk spatula sieve
@@ -113,22 +122,22 @@ const EQUIPMENT = `
 const INSTRUCTIONS = `
   serve served garnish garnishing garnished decorate decorating decoration taste need needed
   required desired necessary preferred prefer preferably ideally optionally recommend recommended
-  available possible use used using make making cook cooking bake baking fry frying roasting
-  grilling sauteing searing steaming poaching grease greasing dusting dredging brush brushing
-  drizzling sprinkling dipping rolling kneading shaping spreading glazing finishing finish
-  thinning thicken thickening loosen soaking mixing melting whipping boil melt heat preheat add
-  added adding adjust omit skip swap sub substituted substitution replace see note recipe below
-  above step instruction direction method keep kept leave left save reserve remove discard drain
-  rinse soak stir beat combine pour place put set aside bring brought let get find buy choose try
-  want yield equal equivalent weighing depending choice preference liking minute min hour hr
-  second day overnight time season simmer chill cover fold toss transfer rest stand knead grate
-  according direct label list include follow increase decrease go take taken give allow continue
-  repeat return start begin stop check test ensure sure avoid prevent help look feel become eat
-  enjoy wish love wait run done known call sold found purchase linked option idea post video photo
-  ahead advance prior week month occasionally constantly frequently immediately completely
-  carefully meanwhile halfway especially extremely often typically supermarket market grocery
-  grocer online specialist delicatessen butcher fishmonger health aisle section daily weekly
-  family kid child children guest people party company pantry state barrel spiral massage mist`;
+  available possible use used using make making cook cooking baking fry frying roasting grilling
+  sauteing searing steaming poaching grease greasing dusting dredging brush brushing drizzling
+  sprinkling dipping rolling kneading shaping spreading glazing finishing finish thinning thicken
+  thickening loosen soaking mixing melting whipping boil heat preheat add added adding adjust omit
+  skip swap sub substituted substitution replace see note recipe below above step instruction
+  direction method keep kept leave left save reserve remove discard drain rinse soak stir beat
+  combine pour place put set aside bring brought let get find buy choose try want yield equal
+  equivalent weighing depending choice preference liking minute min hour hr second day overnight
+  time season simmer chill cover fold toss transfer rest stand knead grate according direct label
+  list include follow increase decrease go take taken give allow continue repeat return start
+  begin stop check test ensure sure avoid prevent help look feel become eat enjoy wish love wait
+  run done known call sold found purchase linked option idea post video photo ahead advance prior
+  week month occasionally constantly frequently immediately completely carefully meanwhile halfway
+  especially extremely often typically supermarket market grocery grocer online specialist
+  delicatessen butcher fishmonger health aisle section daily weekly family kid child children
+  guest people party company pantry state barrel spiral massage mist`;
 
 const FUNCTION_WORDS = `
   a an the of at by up off out about approx approximately around almost very more most much many
@@ -162,7 +171,8 @@ const LABEL_TERMS = `
 const MANUFACTURERS = `
   tesco sainsbury's asda waitrose morrisons aldi lidl coles woolworths costco kirkland walmart
   kroger kraft heinz mccormick schwartz masterfoods morton campbell's swanson progresso goya
-  hunt's libby's dole mutti cirio smucker's domino bush's`;
+  hunt's libby's dole mutti cirio smucker's domino bush's nestle quaker barilla alpro pepperidge
+  borden ortega herdez bertolli wegmans publix safeway ocado iceland napolina tilda`;
 
 /** Whitespace-separated words that name no food. */
 export const NEUTRAL_WORDS = [
@@ -193,5 +203,5 @@ export const NEUTRAL_PHRASES = `
   soup spoon, coffee spoon, ice cold, Diamond Crystal, free run, free roaming, cow's milk free,
   not from concentrate, from concentrate, from Brazil, 1:1, 1 to 1, cup for cup,
   measure for measure, New York, New Zealand, Trader Joe's, Bob's Red Mill, King Arthur,
-  Old El Paso, Lee Kum Kee, Blue Dragon, Del Monte, Dr Oetker, mix of, mixture of, non vegan,
+  De Cecco, Old El Paso, Lee Kum Kee, Blue Dragon, Del Monte, Dr Oetker, mix of, mixture of, non vegan,
   non vegetarian, non gluten free, loaf tin, loaf pan, casserole dish`;

@@ -8,6 +8,8 @@ export type KeywordType =
   | 'form'
   /** A product with unknown ingredients, whatever food precedes it: "sauce". */
   | 'product'
+  /** Names a product after a food, as in "coconut balls", and is neutral otherwise. */
+  | 'shape'
   /** Phrase delimiters. */
   | 'and'
   | 'or'

@@ -53,19 +53,18 @@ const NEUTRAL_WORDS = `
   activity additive adds adverse africa agricultural allergic alliance although america antibiotic
   approved asc asia attention australia bakery balance belgium bio bioengineered biological canada
   capital care caught caution certification chemical choke co coagulant colorant colourant com
-  complete constituent consume consumption controlled dietary distributed dye east effect effort
+  complete constituent consume consumption controlled creamy dietary distributed dye effect effort
   emulsifying engineered europe exceeding excessive excluding exhausted expiry expressed
   extractive fair fao finished following fragment genetically germany greece grown harvested
-  herbal highlighted hormone hydrolysate hydrolyzate identical imported improve inc indicated
-  information infusion ins insignificant ireland irradiated kcal kj laxative listed llc ltd
-  manufactured manufacturer mass matter mechanically msc naturally nature negligible net
-  netherlands nonnutritive north norway nutritive occasional occurring olein opening org
-  organically packaging percentage phenylalanine phenylketonurics popping preparation present
-  preserve produce produced production promote proprietary provide rainforest ratio rbgh rbst
-  remain responsible responsibly retard retention rspca rspo shown source south special spent
-  spoilage stabilising stabilizing standards stearin storage substance sunlight switzerland
-  thailand trade traded treated trivial underlined utz value variable vary vegetal vietnam warning
-  west wt www year`;
+  herbal highlighted hormone hydrolysate hydrolyzate identical improve inc indicated information
+  infusion ins insignificant ireland irradiated kcal kj laxative listed llc ltd manufactured
+  manufacturer mass matter mechanically msc naturally nature negligible net netherlands
+  nonnutritive norway nutritive occasional occurring olein opening org organically packaging
+  percentage phenylalanine phenylketonurics popping preparation present preserve produce produced
+  production promote proprietary provide rainforest ratio rbgh rbst remain responsible responsibly
+  retard retention rspca rspo shown source special spent spoilage stabilising stabilizing
+  standards stearin storage substance sunlight switzerland thailand trade traded treated trivial
+  underlined utz value variable vary vegetal vietnam warning wt www year`;
 
 export const ENGLISH_LABEL_VOCABULARY: Vocabulary = {
   ...ENGLISH_VOCABULARY,
