@@ -8,6 +8,7 @@ import {
   getDescendantKeys,
   getFoodAliases,
   getFoodName,
+  getSourceKeys,
   isBaseFood,
   isKindOf,
   sortByFamiliarity,
@@ -18,7 +19,7 @@ import type { FoodKey, MatchReason } from './types';
 export interface AllergenDescription {
   /** The catalog foods that the allergen resolves to. */
   foodNames: string[];
-  /** Its members and synonyms: whey, casein. */
+  /** Its members, plain forms and synonyms: whey, butter, dairy. */
   otherNames: string[];
   /** Products that contain or may contain it, and whose names do not say so: pesto. */
   hiddenSources: string[];
@@ -26,6 +27,20 @@ export interface AllergenDescription {
 }
 
 const MAX_NAME_COUNT = 16;
+/** Later aliases are regional and scientific names. */
+const MAX_ALIAS_COUNT = 8;
+
+/** Returns true for a product with one ingredient whatever the brand, such as butter or tahini. */
+function isPlainForm(key: FoodKey): boolean {
+  return (
+    getSourceKeys(key).length === 1 &&
+    ![...getFoodContents(key).values()].includes('brandDependent')
+  );
+}
+
+function removeSpaces(name: string): string {
+  return name.replace(/ /g, '');
+}
 
 function findProductKeys(foodKeys: FoodKey[], reason: MatchReason): FoodKey[] {
   return FOOD_KEYS.filter(
@@ -35,7 +50,7 @@ function findProductKeys(foodKeys: FoodKey[], reason: MatchReason): FoodKey[] {
 }
 
 /** Returns familiar products first, and within each half the definite sources first. */
-function getHiddenSourceKeys(foodKeys: FoodKey[]): FoodKey[] {
+function getProductKeys(foodKeys: FoodKey[]): FoodKey[] {
   const reasons: MatchReason[] = ['ingredient', 'brandDependent'];
   // Products with unnamed nuts are real sources of cashew, but jam is not a usual source of kiwi.
   if (foodKeys.some(key => isKindOf(key, 'treeNuts') || isKindOf(key, 'seafood')))
@@ -56,7 +71,8 @@ function selectDistinctNames(names: string[], knownNames: string[]): string[] {
   for (const name of names) {
     if (selectedNames.length === MAX_NAME_COUNT) break;
     const isRedundant = [...knownNames, ...selectedNames].some(
-      knownName => findWholeWords(name, knownName).length > 0
+      knownName =>
+        findWholeWords(name, knownName).length > 0 || removeSpaces(name) === removeSpaces(knownName)
     );
     if (!isRedundant) selectedNames.push(name);
   }
@@ -68,15 +84,18 @@ export function describeAllergen(allergen: Allergen): AllergenDescription {
   const { foodKeys, unresolvedTerms } = resolveAllergen(allergen);
   const foodNames = foodKeys.map(getFoodName);
   const memberKeys = sortByFamiliarity(foodKeys.flatMap(getDescendantKeys));
+  const productKeys = getProductKeys(foodKeys);
+  const formKeys = productKeys.filter(key => FAMILIAR_FOOD_KEYS.includes(key) && isPlainForm(key));
   const otherNames = [
-    ...memberKeys.map(getFoodName),
-    ...foodKeys.flatMap(getFoodAliases),
-    ...memberKeys.flatMap(key => getFoodAliases(key).slice(0, 1)),
+    ...[...memberKeys, ...formKeys].map(getFoodName),
+    ...foodKeys.flatMap(key => getFoodAliases(key).slice(0, MAX_ALIAS_COUNT)),
+    ...memberKeys.slice(0, 1).flatMap(key => getFoodAliases(key).slice(0, 1)),
   ];
+  const hiddenSources = productKeys.filter(key => !isPlainForm(key)).map(getFoodName);
   return {
     foodNames,
     otherNames: selectDistinctNames(otherNames, foodNames),
-    hiddenSources: selectDistinctNames(getHiddenSourceKeys(foodKeys).map(getFoodName), foodNames),
+    hiddenSources: selectDistinctNames(hiddenSources, foodNames),
     unresolvedTerms,
   };
 }

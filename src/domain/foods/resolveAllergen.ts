@@ -62,6 +62,13 @@ function expandAllergyKey(key: FoodKey): readonly FoodKey[] {
   return ALLERGY_EXPANSIONS[key] ?? (sourceKeys.length === 1 ? [...sourceKeys, key] : [key]);
 }
 
+/** The catalog has no edges to additives such as lecithin, so it cannot tell what contains them. */
+function isUntrackedFood({ meaning }: Term): boolean {
+  return (
+    meaning.type === 'food' && expandAllergyKey(meaning.key).flatMap(getSourceKeys).length === 0
+  );
+}
+
 function findUnresolvedSpans(terms: Term[]): TextSpan[] {
   const spans: TextSpan[] = [];
   let currentSpan: TextSpan | null = null;
@@ -98,7 +105,9 @@ const resolveFreeText = memoize((text: string): ResolvedAllergen => {
     ...getUndelimitedListKeys(terms),
     ...getSharedNounKeys(terms),
   ].flatMap(expandAllergyKey);
-  const unresolvedTerms = findUnresolvedSpans(terms).map(span => text.slice(span.start, span.end));
+  const unresolvedTerms = [...findUnresolvedSpans(terms), ...terms.filter(isUntrackedFood)].map(
+    span => text.slice(span.start, span.end)
+  );
   const hasNoResult = text !== '' && foodKeys.length === 0 && unresolvedTerms.length === 0;
   return createResolvedAllergen(foodKeys, hasNoResult ? [text] : unresolvedTerms);
 });

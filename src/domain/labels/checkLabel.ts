@@ -1,4 +1,4 @@
-import { isKindOf } from '@/domain/foods/foodGraph';
+import { getSourceKeys, isKindOf } from '@/domain/foods/foodGraph';
 import { memoize } from '@/domain/foods/memoize';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { collectCommonAllergens } from '@/domain/foods/screenFoods';
@@ -24,17 +24,22 @@ const getMatchableKeys = memoize((language: LabelLanguage): FoodKey[] =>
     .filter(isCommonAllergenFood)
 );
 
+function isMatchableFood(key: FoodKey, language: LabelLanguage): boolean {
+  const sourceKeys = getSourceKeys(key);
+  return (
+    sourceKeys.length > 0 &&
+    sourceKeys.every(
+      sourceKey =>
+        isCommonAllergenFood(sourceKey) &&
+        getMatchableKeys(language).some(matchableKey => isKindOf(matchableKey, sourceKey))
+    )
+  );
+}
+
 function isMatchable(allergen: Allergen, language: LabelLanguage): boolean {
   if (language === 'en') return true;
   const { foodKeys, unresolvedTerms } = resolveAllergen(allergen);
-  return (
-    unresolvedTerms.length === 0 &&
-    foodKeys.every(
-      key =>
-        isCommonAllergenFood(key) &&
-        getMatchableKeys(language).some(matchableKey => isKindOf(matchableKey, key))
-    )
-  );
+  return unresolvedTerms.length === 0 && foodKeys.every(key => isMatchableFood(key, language));
 }
 
 /** Returns the common allergens that the label lists as ingredients and in stated warnings. */

@@ -11,6 +11,8 @@ const TWO_LETTERS_PATTERN = /[a-z].*[a-z]/i;
 const TWO_CAPITALS_PATTERN = /[A-HJ-Z].*[A-HJ-Z]/;
 const LIST_SEPARATOR_PATTERN = /[,;]/;
 const LOWERCASE_LAST_WORD_PATTERN = /(?:^| )[a-z]+$/;
+const FREE_START_PATTERN = /^free\b/i;
+const CLAIM_END_PATTERN = /(?:gluten|dairy|,)$/i;
 const CAPITALIZED_WORD_PATTERN = /^[A-Z][a-z]/;
 
 /** What text recognition returns, and the letter that was printed. */
@@ -51,6 +53,8 @@ function joinHyphenatedLines(text: string, vocabulary: Vocabulary): string {
  */
 function isWrappedLine(line: string, nextLine: string): boolean {
   if (nextLine === '') return false;
+  // Joined, "contains milk" and "free delivery" would be a claim.
+  if (FREE_START_PATTERN.test(nextLine) && !CLAIM_END_PATTERN.test(line)) return false;
   if (CAPITALIZED_WORD_PATTERN.test(nextLine) && LOWERCASE_LAST_WORD_PATTERN.test(line)) {
     return false;
   }

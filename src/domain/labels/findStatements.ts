@@ -1,4 +1,4 @@
-import { hasType, type Term } from '@/domain/foods/findTerms';
+import { hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
 import { getFoodName, isBaseFood } from '@/domain/foods/foodGraph';
 import { isListSeparator } from '@/domain/foods/resolveClaims';
 import type { FoodKey } from '@/domain/foods/types';
@@ -41,7 +41,8 @@ const NUTRIENT_KEYS: readonly FoodKey[] = ['sugar', 'salt', 'vitamins', 'starch'
 const ADDITIVE_KEYS: readonly FoodKey[] = ['flavouring', 'foodColouring', 'sweetener', 'msg'];
 /** The length of "people who suffer from a". */
 const MAX_AUDIENCE_TERM_COUNT = 6;
-const MAX_NEGATION_DISTANCE = 3;
+const MAX_NEGATION_DISTANCE = 8;
+const NEGATION_SCOPE_TYPES: MeaningType[] = ['neutral', 'unknown', 'delimiter'];
 
 function hasAnyType(term: Term | undefined, types: MeaningType[]): boolean {
   return term !== undefined && types.includes(term.meaning.type);
@@ -52,8 +53,16 @@ function hasPercentage(terms: Term[], index: number, text: string): boolean {
   return isPercentage(terms[amountIndex], text);
 }
 
-/** A warning lists plain foods, or the oils that a manufacturer alternates between. */
-function isWarningFood(key: FoodKey): boolean {
+/** Returns true for the colon of "filling: milk", but not of "nuts: almond, cashew". */
+function isHeadingEnd(terms: Term[], index: number): boolean {
+  return (
+    terms[index]?.value === ':' &&
+    !hasAnyType(terms[index - 1], ['food', 'delimiter', 'warningPrefix'])
+  );
+}
+
+/** A statement lists base foods, or the oils that a manufacturer alternates between. */
+function isPlainFood(key: FoodKey): boolean {
   return isBaseFood(key) || isCommonAllergenFood(key) || getFoodName(key).endsWith('oil');
 }
 
@@ -81,9 +90,10 @@ function findWarningEnd(terms: Term[], startIndex: number, text: string): number
 
     if (bracketDepth < 0 || hasAnyType(term, WARNING_END_TYPES)) return index;
     if ((isSentenceBoundary(term) && !isWrappedLine) || (isClaim && canEndAtClaim)) return index;
+    if (certainEndIndex > startIndex + 1 && isHeadingEnd(terms, index)) return certainEndIndex;
     if (isListSeparator(term)) isFoodExpected = isConjunction(term);
     if (!key) continue;
-    if (!isWarningFood(key) || hasPercentage(terms, index, text)) {
+    if (!isPlainFood(key) || hasPercentage(terms, index, text)) {
       const isLastItem = isFoodExpected && isListEnd(terms[index + 1]);
       return isLastItem ? index + 1 : certainEndIndex;
     }
@@ -161,8 +171,14 @@ function findClaimEnd(terms: Term[], startIndex: number): number {
     return endIndex;
   }
 
-  const firstFoodEndIndex = getFoodKey(terms[firstIndex]) ? firstIndex + 1 : firstIndex;
-  return Math.max(firstFoodEndIndex, findAllergenListEnd(terms, firstIndex, isConjunction));
+  const firstKey = getFoodKey(terms[firstIndex]);
+  const itemEndIndex =
+    firstKey && isPlainFood(firstKey)
+      ? Math.max(firstIndex + 1, findAllergenListEnd(terms, firstIndex, isConjunction))
+      : firstIndex;
+  // "Free From" is also a product range: "Free From almond bar".
+  const isWholeItem = isPhraseBoundary(terms[itemEndIndex]) || isListEnd(terms[itemEndIndex]);
+  return isWholeItem ? itemEndIndex : firstIndex;
 }
 
 /** Reads "suitable for people with a milk allergy" and "suitable for those allergic to milk". */
@@ -192,7 +208,8 @@ function findNutritionEnd(terms: Term[], startIndex: number): number {
 function isNegated(terms: Term[], index: number): boolean {
   for (let distance = 1; distance <= MAX_NEGATION_DISTANCE; distance++) {
     const term = terms[index - distance];
-    if (!hasType(term, 'neutral')) return hasType(term, 'negation');
+    if (isSentenceBoundary(term) || !hasAnyType(term, NEGATION_SCOPE_TYPES))
+      return hasType(term, 'negation');
   }
   return false;
 }

@@ -1,5 +1,5 @@
 import { hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
-import { isKindOf } from '@/domain/foods/foodGraph';
+import { getSourceKeys, isKindOf } from '@/domain/foods/foodGraph';
 import { normalizeText } from '@/domain/foods/tokenizeText';
 import type { FoodKey } from '@/domain/foods/types';
 import { ENGLISH_VOCABULARY } from '@/domain/foods/vocabulary/english';
@@ -32,6 +32,8 @@ const PLANT_GROUP_KEYS: readonly FoodKey[] = [
   'tapiocaStarch',
   'curryPowder',
 ];
+/** "Vegetable starch" and "cereal flour" do not name their source. */
+const UNSPECIFIC_KEYS: readonly FoodKey[] = ['vegetable', 'grain'];
 /** Shorter English names are too often other words in another language: "sole", "torte". */
 const MIN_LOANWORD_LENGTH = 6;
 const CODE_SEPARATOR_PATTERN = /[,/]/;
@@ -63,20 +65,42 @@ function findLoanwordMeaning(term: Term, text: string): Meaning | undefined {
 
 function isPlantFood(term: Term | undefined): boolean {
   const key = getFoodKey(term);
-  return key !== null && PLANT_GROUP_KEYS.some(groupKey => isKindOf(key, groupKey));
+  if (!key || UNSPECIFIC_KEYS.includes(key)) return false;
+  return PLANT_GROUP_KEYS.some(groupKey => isKindOf(key, groupKey));
 }
 
-/** Returns true for the first food of "farine complète de riz" and the last one of "Reismehl". */
-function hasNamedSource(terms: Term[], index: number): boolean {
-  let previousIndex = index - 1;
-  while (terms[previousIndex]?.start === terms[index]?.start) {
-    if (isPlantFood(terms[previousIndex--])) return true;
-  }
+/** Returns true for "Reismehl" and "Reis-Mehl". */
+function hasSourceInCompound(terms: Term[], index: number, text: string): boolean {
+  const [previousTerm, term] = [terms[index - 1], terms[index]];
+  if (!previousTerm || !term) return false;
+  const isSameWord =
+    previousTerm.start === term.start || text.slice(previousTerm.end, term.start) === '-';
+  return isSameWord && (isPlantFood(previousTerm) || hasSourceInCompound(terms, index - 1, text));
+}
+
+/** Returns true for "farine complète de riz". */
+function hasSourceAfter(terms: Term[], index: number): boolean {
   let nextIndex = index + 1;
   while (hasType(terms[nextIndex], 'neutral') || hasType(terms[nextIndex], 'sourceConnector')) {
     nextIndex++;
   }
   return hasType(terms[nextIndex - 1], 'sourceConnector') && isPlantFood(terms[nextIndex]);
+}
+
+function hasNamedSource(
+  terms: Term[],
+  index: number,
+  text: string,
+  vocabulary: Vocabulary
+): boolean {
+  const key = getFoodKey(terms[index]);
+  if (!key || !SOURCE_DEPENDENT_KEYS.includes(key)) return false;
+  // Adjacency must not clear a definite allergen: "almonds flour" can be a list without commas.
+  if (getSourceKeys(key).length === 0 && isPlantFood(terms[index - 1])) return true;
+  return (
+    hasSourceAfter(terms, index) ||
+    (vocabulary.hasCompoundWords && hasSourceInCompound(terms, index, text))
+  );
 }
 
 /** Reads the numbers of "preservatives (202, 223)", which are E numbers without the letter. */
@@ -100,7 +124,7 @@ export function resolveLabelTerms(terms: Term[], text: string, vocabulary: Vocab
           ? readAdditiveCodes(term, vocabulary)
           : term;
       case 'food':
-        return SOURCE_DEPENDENT_KEYS.includes(meaning.key) && hasNamedSource(terms, index)
+        return hasNamedSource(terms, index, text, vocabulary)
           ? { ...term, meaning: { type: 'neutral' } }
           : term;
       case 'additiveClass':

@@ -1,5 +1,5 @@
 import { hasType, type Term } from '@/domain/foods/findTerms';
-import { getDefiniteContents } from '@/domain/foods/foodContents';
+import { getDefiniteContents, getFoodContents } from '@/domain/foods/foodContents';
 import { isBaseFood } from '@/domain/foods/foodGraph';
 import type { FoodContents, FoodKey, FoodMatch } from '@/domain/foods/types';
 
@@ -14,6 +14,7 @@ interface Bracket {
   isComplete: boolean;
 }
 
+const WHEAT_BY_DEFAULT_KEYS: readonly FoodKey[] = ['flour', 'pasta', 'noodles', 'breadcrumbs'];
 const MAX_BRACKET_DEPTH = 6;
 const MAX_HEAD_TERM_COUNT = 4;
 /** A shorter list can be a note on allergens: "chocolate (milk, soya)". */
@@ -52,9 +53,18 @@ export function findSublists(terms: Term[]): Map<number, FoodKey[]> {
   return sublists;
 }
 
+/** Returns true for "pasta (maize flour, water)", but not for "flour (calcium, niacin)". */
+function isMadeWithoutWheat(key: FoodKey, listedKeys: FoodKey[]): boolean {
+  const hasListedSource = (sourceKey: FoodKey): boolean =>
+    listedKeys.some(listedKey => getFoodContents(listedKey).get(sourceKey) === 'ingredient');
+  return (
+    WHEAT_BY_DEFAULT_KEYS.includes(key) && hasListedSource('grain') && !hasListedSource('wheat')
+  );
+}
+
 /**
  * Returns the contents of `match` without the guesses that its own list replaces: "lecithin
- * (sunflower)" is not possible soy. Its definite contents stay.
+ * (sunflower)" is not possible soy. A definite allergen is never removed.
  */
 export function applySublist({ key, contents }: FoodMatch, listedKeys: FoodKey[]): FoodContents {
   const isGeneralTerm = isBaseFood(key) || key === 'nuts' || SOURCE_DEPENDENT_KEYS.includes(key);
@@ -62,5 +72,11 @@ export function applySublist({ key, contents }: FoodMatch, listedKeys: FoodKey[]
     isGeneralTerm &&
     listedKeys.some(listedKey => (contents.get(listedKey) ?? 'ingredient') !== 'ingredient');
   const isRecipe = listedKeys.length >= MIN_RECIPE_FOOD_COUNT && !listedKeys.every(isBaseFood);
-  return hasNamedMember || isRecipe ? getDefiniteContents(contents) : contents;
+  const hasOtherGrain = isMadeWithoutWheat(key, listedKeys);
+  if (!hasNamedMember && !isRecipe && !hasOtherGrain) return contents;
+
+  const definiteContents = getDefiniteContents(contents);
+  return hasOtherGrain
+    ? new Map([...definiteContents.keys()].map(contentKey => [contentKey, 'brandDependent']))
+    : definiteContents;
 }

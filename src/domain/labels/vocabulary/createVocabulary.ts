@@ -55,7 +55,7 @@ const INTERNATIONAL_FOODS: FoodPhrases = {
   sweetener: 'stevia, sorbitol, maltitol, xylitol, isomalt, sucralose',
 };
 
-const INTERNATIONAL_WORDS = `g kg mg ml cl l kj kcal min max b c d e k i ii iii bio uht ue eu aop
+const INTERNATIONAL_WORDS = `g kg mg ml cl l kj kcal min max b c k i ii iii bio uht ue eu aop
   dop igp ins utz msc asc rspo fairtrade rainforest alliance mono di tri beta alpha www com org
   lactobacillus bifidobacterium streptococcus thermophilus bulgaricus acidophilus bifidus arabica`;
 

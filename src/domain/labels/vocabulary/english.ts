@@ -18,6 +18,7 @@ const FOODS: FoodPhrases = {
   treeNuts: 'shell|shelled|nut fruits, fruit shell, fruit in|with shell, shell nuts',
   gluten: 'gluten containing cereals|grains, cereals|grains containing|with gluten',
   grain: 'cereal',
+  wheat: 'wheat flour',
   burntSugar: 'caramel',
   sourdoughStarter: 'sourdough',
   cocoa: 'unsweetened chocolate, chocolate mass',
@@ -30,11 +31,14 @@ const KEYWORDS: KeywordPhrases = {
     come in|into contact, facility, factory, equipment, premises, machinery,
     shared|same|production line, a line that|which, lines that|which|handling,
     a|an|same|our|shared plant|bakery|kitchen|site|area|environment|workshop|building|establishment,
-    also handles|processes|packs|packages|manufactures|produces, alongside, we handle`,
+    also handles|processes|packs|packages|manufactures|produces, alongside, we handle,
+    may be present :`,
   warningSuffix: `may|might|could be present, may also be present, are|is also handled|processed,
     are|is handled`,
   disclaimer: `unsuitable, not|isn't suitable|recommended|safe, not be suitable,
     cannot|can't|not guarantee|guaranteed, cannot|can't|not be guaranteed, unable to guarantee`,
+  negation: "isn't, aren't, cannot, can't, never, unable",
+  and: 'ingredients and',
   claimPrefix: `free from|of, does|do not contain|process|handle|use, doesn't contain, contains no,
     made without, made with no, not made of|with|from`,
   suitability: 'suitable|safe for',
@@ -46,7 +50,8 @@ const KEYWORDS: KeywordPhrases = {
   nutritionHeading: `nutrition, nutritional information|values|facts, typical values, energy,
     calories, serving size, total fat, carbohydrate, of which, saturates`,
   additiveClass: 'preservative, antioxidant, emulsifier, colour, color, agent, INS, E',
-  neutral: 'trace elements|minerals, product of Brazil, made in Brazil',
+  neutral: `trace elements|minerals, product of Brazil, made in Brazil, no added sugar|salt,
+    low in sugar|salt`,
 };
 
 const NEUTRAL_WORDS = `
@@ -57,7 +62,7 @@ const NEUTRAL_WORDS = `
   emulsifying engineered europe exceeding excessive excluding exhausted expiry expressed
   extractive fair fao finished following fragment genetically germany greece grown harvested
   herbal highlighted hormone hydrolysate hydrolyzate identical improve inc indicated information
-  infusion ins insignificant ireland irradiated kcal kj laxative listed llc ltd manufactured
+  infusion insignificant ireland irradiated kcal kj laxative listed llc ltd manufactured
   manufacturer mass matter mechanically msc naturally nature negligible net netherlands
   nonnutritive norway nutritive occasional occurring olein opening org organically packaging
   percentage phenylalanine phenylketonurics popping preparation present preserve produce produced

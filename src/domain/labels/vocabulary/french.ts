@@ -176,14 +176,14 @@ const KEYWORDS: KeywordPhrases = {
 };
 
 const NEUTRAL_WORDS = `
-  a abeille abri acacia acerola acesulfame acetate acetique acide acidifiant acidite additif
-  additionne affine agent agglomerant agneau agriculture agrume aile air airelle ajoute alcalinise
-  alcool alginate algue alimentaire allege allemagne allergene allergie aloe amarante ambiante
-  amer ammoniacal ammonium ancien aneth anhydre anhydride animal anis anthocyane anti
-  antiagglomerant antioxydant antioxygene apport apres arabique aromatique aromatisant aromatise
-  arome artichaut artificiel ascorbate ascorbique aspartame asperge assaisonne assaisonnement
-  atlantique atmosphere au aubergine aussi autre aux avant avocat badiane baie bambou base basilic
-  belge belgique benzoate bergamote betterave bicarbonate bigarreau bille biologique biotine blanc
+  a abeille abri acacia acesulfame acetate acetique acide acidifiant acidite additif additionne
+  affine agent agglomerant agneau agriculture agrume aile air airelle ajoute alcalinise alcool
+  alginate algue alimentaire allege allemagne allergene allergie aloe amarante ambiante amer
+  ammoniacal ammonium ancien aneth anhydre anhydride animal anis anthocyane anti antiagglomerant
+  antioxydant antioxygene apport apres arabique aromatique aromatisant aromatise arome artichaut
+  artificiel ascorbate ascorbique aspartame asperge assaisonne assaisonnement atlantique
+  atmosphere au aubergine aussi autre aux avant avocat badiane baie bambou base basilic belge
+  belgique benzoate bergamote betterave bicarbonate bigarreau bille biologique biotine blanc
   blanche blanchi blond bois boisson boite boulanger boulangerie bouteille boyau braise branche
   brebis brisure brocoli broye brun brut cafeine calcique calcium camomille canard canne
   canneberge capre caramel caramelise carbonate carbonique carboxymethylcellulose cardamome carmin
@@ -195,7 +195,7 @@ const NEUTRAL_WORDS = `
   coupe courge courgette couverture cremeux cresson croquant croustillant cru cube cuisine cuisse
   cuisson cuit cuivre cultive culture cumin curcuma curcumine cyclamate decongele decor decoration
   decortique degraisse delta demi demineralise denoyaute des deshydrate dextrine diglyceride
-  dioxyde diphosphate disodique dore double douce doux du dur durable eclat ecorce ecreme
+  dioxyde diphosphate disodique dore double douce doux du dur durable e eclat ecorce ecreme
   edulcorant effile egalement egoutte egouttee elabore elevage eleve emballage emince emulsifiant
   en endive enrichi enrobage enrobe entier entre enveloppe enzyme epais epaississant epaule
   epluche epuise equitable equivalent erythorbate erythritol espagne essentiel est ester estragon

@@ -178,9 +178,9 @@ const NEUTRAL_WORDS = `
   biene biologisch biotin bis bitter blanchiert blatt blau blume blute bockshornklee boden bourbon
   brand branntwein braun brokkoli brombeer brust buchenholz ca calcium carbonat carboxy carnauba
   carotin carrageen cayenne cellulose chips chlorid chlorophyll citrat citrus couleur cranberry
-  curcuma cyclamat cystein daraus darm das dem den der deutschland dick die diglycerid dill
-  dinatrium dioxid diphosphat direkt distel doppelt dragiert drei dreifach dunkel dunkle echt edel
-  ein eingedickt eingelegt eingeweicht eis eisen emulgator endivie ente entfettet enthalten
+  curcuma cyclamat cystein d daraus darm das dem den der deutschland dick die diglycerid dill
+  dinatrium dioxid diphosphat direkt distel doppelt dragiert drei dreifach dunkel dunkle e echt
+  edel ein eingedickt eingelegt eingeweicht eis eisen emulgator endivie ente entfettet enthalten
   enthaltend entkernt entolt entrahmt entspricht entsteint enzym erhitzt erste erythrit erzeugnis
   ester estragon ethyl extra extrahiert extrakt extrudiert farb farbend faser feige fein fenchel
   fermentiert fest festigung fett fettarm feuchthalte filet fleisch flocke floh flussig fol fond

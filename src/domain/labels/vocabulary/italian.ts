@@ -132,7 +132,7 @@ const OTHER_FOODS: FoodPhrases = {
   cinnamon: 'cannella',
   fruit: 'frutta',
   apple: 'mela',
-  pear: 'pera',
+  pear: 'pera, pere',
   banana: 'banana',
   strawberry: 'fragola',
   raspberry: 'lampone',
@@ -194,26 +194,26 @@ const NEUTRAL_WORDS = `
   idrogenato idrolizzato idrossido idrossipropilmetilcellulosa il impasto in infusione infuso
   inosinato integrale intero inulina invertito iodato istantaneo italia italiano la lattato
   lattico lattuga lavora le leggero legume lievitante liofilizzato liquido liquirizia liquore lo
-  lungo luogo luppolo macinato madre maggiorana magnesio magro malico maltato maltitolo mandarino
-  manioca marino massa meccanico mediante melagrana melanzana melograno melone menta mezzo
-  microbico minerale minimo mirtillo miscela misto modificato monogliceride monosodico mora
-  morbido mosto naturale nel nella nero netto niacina nitrato nitrito non oleico oligofruttosio
-  origano origine ossido ottenuto papaya parboiled pari parma parzialmente passa passata
-  pastorizzato pecora pectina pelato percentuale perlato peso petto pezzettino pezzetto pezzo
-  piccante piccolo polidestrosio polifosfato poliglicerolo poliricinoleato polpa polvere pompelmo
-  potassio prataiolo precotto preferibilmente preparato preparazione pressato prezzemolo
-  procedimento prodotto proporzione proteina protettiva proveniente prugna psillio purea puro
-  qualita questo radicchio radice raffinato rapa regolatore reidratate reidratato ribes
-  riboflavina ricco ridotto riferite ripieno rivestimento rosa rosmarino rosso rucola rum
-  saccarina salamoia salato salsa salvia sambuco sapidita sapore scaglia scalogno sciroppo scorza
-  scottato scremato scuro secco selezionato selvatico seme semiconcentrato semigreggio setacciato
-  sgocciolato sgrassato sgusciato si silicio sodio soffiato sole solfato solubile sono sorbato
-  sorbico sorbitolo sott sotto spagna spalla spalmabile speciale spezzato spirulina spremitura
-  stabilizzante stagionato stellato steviolico su succo sucralosio sul sulla sultanina suolo
-  superiore surgelato svizzera tartarico tartrato taurina tavola tenero tenore terra tiamina timo
-  tipo tocoferolo tostato totale tra tradizionale trattamento tricalcico triplo tritato tutto un
-  una unicamente utilizza utilizzato vaccino vapore variabile variegatura vegetale verde vergine
-  vitamina vivo xantano xilitolo zafferano zenzero zucca zuccherato zucchina`;
+  lungo luogo luppolo macinato madre maggiorana magnesio magro malico maltato mandarino manioca
+  marino massa meccanico mediante melagrana melanzana melograno melone menta mezzo microbico
+  minerale minimo mirtillo miscela misto modificato monogliceride monosodico mora morbido mosto
+  naturale nel nella nero netto niacina nitrato nitrito non oleico oligofruttosio origano origine
+  ossido ottenuto papaya parboiled pari parma parzialmente passa passata pastorizzato pecora
+  pectina pelato percentuale perlato peso petto pezzettino pezzetto pezzo piccante piccolo
+  polidestrosio polifosfato poliglicerolo poliricinoleato polpa polvere pompelmo potassio
+  prataiolo precotto preferibilmente preparato preparazione pressato prezzemolo procedimento
+  prodotto proporzione proteina protettiva proveniente prugna psillio purea puro qualita questo
+  radicchio radice raffinato rapa regolatore reidratate reidratato ribes riboflavina ricco ridotto
+  riferite ripieno rivestimento rosa rosmarino rosso rucola rum saccarina salamoia salato salsa
+  salvia sambuco sapidita sapore scaglia scalogno sciroppo scorza scottato scremato scuro secco
+  selezionato selvatico seme semiconcentrato semigreggio setacciato sgocciolato sgrassato
+  sgusciato si silicio sodio soffiato sole solfato solubile sono sorbato sorbico sott sotto spagna
+  spalla spalmabile speciale spezzato spirulina spremitura stabilizzante stagionato stellato
+  steviolico su succo sucralosio sul sulla sultanina suolo superiore surgelato svizzera tartarico
+  tartrato taurina tavola tenero tenore terra tiamina timo tipo tocoferolo tostato totale tra
+  tradizionale trattamento tricalcico triplo tritato tutto un una unicamente utilizza utilizzato
+  vaccino vapore variabile variegatura vegetale verde vergine vitamina vivo xantano xilitolo
+  zafferano zenzero zucca zuccherato zucchina`;
 
 /** Their stems belong to other words: "pesca" is a peach, and "in grani" is "in grains". */
 const UNSTEMMED_WORDS = new Set([
@@ -227,6 +227,8 @@ const UNSTEMMED_WORDS = new Set([
   'aglio',
   'polpo',
   'polpi',
+  'pera',
+  'pere',
 ]);
 const INFLECTION_PATTERN = /h?[aeio]$/;
 

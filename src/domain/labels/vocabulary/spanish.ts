@@ -181,10 +181,10 @@ const NEUTRAL_WORDS = `
   claro clavo clorofila cloruro coagulante cobertura coccion cochinilla cocido col coliflor color
   colorante comestible comino como concentrado condensado condimento conejo confitado congelado
   conservador conservante conservar consumir contener contenido contramuslo copo cordero corrector
-  cortado cremoso crudo crujiente cuajo cubo cultivo curado curcuma curcumina dado del
+  cortado cremoso crudo crujiente cuajo cubo cultivo curado curcuma curcumina d dado del
   denominacion derivado descremado desecado desengrasado desgrasado deshidratado deshuesado
   desnatado dextrina dia difosfato diglicerido dioxido directamente disodico doble dorado dulce
-  duro ecologico edulcorante el elaborado emulgente emulsificante emulsionante en endurecedor
+  duro e ecologico edulcorante el elaborado emulgente emulsificante emulsionante en endurecedor
   eneldo enriquecido entero entre envasado envase enzima eritorbato eritritol es escurrido esencia
   espana espesante espirulina estabilizador estabilizante este estearoil ester esteviol estilo
   estragon europa evaporado exprimido extra extracto extrudido fecha fenogreco fermentacion

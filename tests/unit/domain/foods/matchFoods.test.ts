@@ -174,7 +174,7 @@ describe('near misses', () => {
     ['pistacios', 'treeNuts'],
     ['mayonaise', 'egg'],
     ['wheatstarch', 'gluten'],
-    ['rabbitfish', 'fish'],
+    ['lanternfish', 'fish'],
   ])('%s is possible %s', (text, key) => {
     expect(getAllergens(text).possible).toContain(key);
   });

@@ -1,0 +1,121 @@
+import { readTerms } from '@/domain/foods/matchFoods';
+import { checkLabel, LABEL_LANGUAGES } from '@/domain/labels/checkLabel';
+import { LABEL_VOCABULARIES } from '@/domain/labels/vocabulary';
+import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
+
+import { createCommonAllergen, createCustomAllergen } from '../foods/createAllergen';
+import { createLabel, findAllergens } from './labelFixtures';
+
+const getVerdict = (text, language, allergen) =>
+  checkLabel(createLabel(text, { language }), [allergen]).verdict;
+
+test.each([
+  [
+    'fr',
+    `Lait, œufs, arachides, noisettes, blé, soja, sésame, thon, crevettes, moules, moutarde,
+    céleri, lupin, disulfite de sodium`,
+  ],
+  [
+    'de',
+    `Magermilchpulver, Volleipulver, Erdnüsse, Haselnusskerne, Weizenmehl, Sojalecithin, Sesamöl,
+    Lachsfilet, Garnelen, Tintenfisch, Senfsaat, Knollensellerie, Lupinenmehl, Natriumdisulfit`,
+  ],
+  [
+    'es',
+    `Leche, huevos, cacahuetes, nueces, trigo, soja, ajonjolí, atún, gambas, mejillones, mostaza,
+    apio, altramuces, conservador (E-223)`,
+  ],
+  [
+    'it',
+    `Latte, uova, arachidi, nocciole, frumento, soia, sesamo, acciughe, gamberi, vongole, senape,
+    sedano, lupini, anidride solforosa`,
+  ],
+])('finds the 14 allergens in %s', (language, text) => {
+  expect(findAllergens(text, language).contains).toEqual(COMMON_ALLERGEN_KEYS);
+});
+
+test.each([
+  ['fr', 'Farine de blé noir, beurre de cacao, lait de coco, noix de muscade, acide lactique.'],
+  ['fr', "Flocons d'avoine sans gluten, farine complète de riz, pâte de cacao. Sans lait."],
+  ['de', 'Buchweizenmehl, Kakaobutter, Kokosmilchpulver, Muskatnuss, Milchsäure, Schweinefleisch.'],
+  ['de', 'Glutenfreie Haferflocken, Reis-Mehl, Erbseneiweiß, Joghurtkulturen. Laktosefrei.'],
+
+  ['es', 'Harina de maíz, trigo sarraceno, manteca de cacao, nuez moscada. No contiene huevo.'],
+  ['it', 'Grano saraceno, burro di cacao, noce moscata, polpa di pesca, pepe in grani.'],
+])('finds no allergen in the %s text %j', (language, text) => {
+  expect(findAllergens(text, language)).toEqual({ contains: [], traces: [] });
+});
+
+test.each([
+  ['fr', 'Lait sans lactose', 'milk'],
+  ['fr', 'Amidon de blé sans gluten', 'gluten'],
+  ['fr', 'Farine, riz', 'gluten'],
+  ['fr', 'Noix de Saint-Jacques', 'molluscs'],
+  ['fr', 'Tomates, halloumi', 'milk'],
+  ['de', 'Laktosefreie Vollmilch', 'milk'],
+  ['de', 'Kuhmilchfreier Ziegenkäse', 'milk'],
+  ['de', 'Voll_milch_pulver', 'milk'],
+  ['de', 'HASELNUESSE', 'treeNuts'],
+  ['de', 'Zucker, Eiweiß', 'egg'],
+  ['de', 'Allgäumilchtaler', 'milk'],
+  ['de', 'Eierschecke', 'egg'],
+  ['es', 'Pasta de sémola', 'gluten'],
+  ['it', "Tuorlo d'uovo", 'egg'],
+])('the %s text %j contains only %s', (language, text, key) => {
+  expect(findAllergens(text, language).contains).toEqual([key]);
+});
+
+test.each([
+  ['fr', 'Riz. Peut contenir des traces de lait et de fruits à coque.'],
+  ['fr', 'Riz. Fabriqué dans un atelier qui utilise : lait, fruits à coque.'],
+  ['de', 'Reis. Kann Spuren von Milch und Schalenfrüchten enthalten.'],
+  ['de', 'Reis. Hergestellt in einem Betrieb, der auch Milch und Nüsse verarbeitet.'],
+  ['es', 'Arroz. Puede contener leche y frutos de cáscara.'],
+  ['es', 'Arroz. Elaborado en una fábrica que utiliza semillas de lino, leche y frutos secos.'],
+  ['it', 'Riso. Può contenere tracce di latte e frutta a guscio.'],
+])('reads the %s warning %j', (language, text) => {
+  expect(findAllergens(text, language)).toEqual({ contains: [], traces: ['milk', 'treeNuts'] });
+});
+
+test.each([
+  ['cashew', 'Noix de cajou, sel', 'fr', 'contains'],
+  ['cashew', 'Noisettes, sel', 'fr', 'noMatch'],
+  ['cashew', 'Noix, sel', 'fr', 'mayContain'],
+  ['walnut', 'Noci, sale', 'it', 'contains'],
+  ['wheat', 'Dinkelvollkornmehl, Salz', 'de', 'contains'],
+  ['wheat', 'Harina de centeno, sal', 'es', 'mayContain'],
+  ['salmon', 'Salmón ahumado, sal', 'es', 'contains'],
+  ['shellfish', 'Riso, sale', 'it', 'noMatch'],
+  ['nuts', 'Reis, Salz', 'de', 'noMatch'],
+  ['cheese', 'Riz, sel', 'fr', 'noMatch'],
+])('a free-text %s allergy and the text %j in %s give %s', (name, text, language, expected) => {
+  expect(getVerdict(text, language, createCustomAllergen(name))).toBe(expected);
+});
+
+test.each(['en', 'nl', ''])('reads French text that is declared as %j', language => {
+  const text = 'Pommes de terre, huile de tournesol, sel.';
+
+  expect(getVerdict(text, language, createCommonAllergen('milk'))).toBe('noMatch');
+});
+
+test('reads each language of a bilingual label', () => {
+  const text = `Ingredients: sugar, cocoa butter. May contain soy.
+    Ingrédients : sucre, beurre de cacao. Peut contenir du soya.`;
+
+  expect(findAllergens(text)).toEqual({ contains: [], traces: ['soy'] });
+});
+
+test.each(LABEL_LANGUAGES)('each phrase of the %s vocabulary has its own meaning', language => {
+  const vocabulary = LABEL_VOCABULARIES[language];
+
+  const mismatches = vocabulary
+    .getEntries()
+    .flatMap(({ phrases, meaning }) =>
+      phrases.filter(
+        phrase =>
+          JSON.stringify(readTerms(phrase, vocabulary)[0].meaning) !== JSON.stringify(meaning)
+      )
+    );
+
+  expect(mismatches).toEqual([]);
+});
