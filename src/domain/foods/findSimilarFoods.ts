@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
+import { FAMILIAR_FOOD_KEYS } from './catalog/familiarFoods';
 import { memoize } from './memoize';
 import type { FoodKey } from './types';
 import type { VocabularyIndex } from './vocabulary/vocabularyIndex';
@@ -12,6 +13,8 @@ interface Candidate {
 
 const MAX_WORD_LENGTH = 48;
 const MIN_EMBEDDED_LENGTH = 4;
+/** Names below `MIN_EMBEDDED_LENGTH` that start few other words. */
+const SHORT_PREFIXES = ['egg', 'soy'];
 const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 const SHARED_PREFIX_LENGTH = 4;
@@ -48,6 +51,14 @@ const getCandidateBuckets = memoize((index: VocabularyIndex): Map<string, Candid
   return buckets;
 });
 
+/** Familiar foods by their names without the first letter, which the buckets cannot correct. */
+const KEYS_BY_NAME_TAIL = new Map(
+  FAMILIAR_FOOD_KEYS.filter(key => key.length >= MIN_LENGTH_FOR_ONE_EDIT).map(key => [
+    key.slice(1),
+    key,
+  ])
+);
+
 /** Short words tolerate no edit, since one edit turns "mill" into "milk". */
 function isNearMiss(word: string, candidate: string, editCount: number): boolean {
   const length = Math.max(word.length, candidate.length);
@@ -82,6 +93,8 @@ export function findNearMissKeys(word: string, index: VocabularyIndex): FoodKey[
       if (errorCount !== null) nearMisses.push({ key: candidate.key, errorCount });
     }
   }
+  const tailKey = KEYS_BY_NAME_TAIL.get(word) ?? KEYS_BY_NAME_TAIL.get(word.slice(1));
+  if (tailKey) nearMisses.push({ key: tailKey, errorCount: 1 });
   const minErrorCount = Math.min(...nearMisses.map(nearMiss => nearMiss.errorCount));
   const closest = nearMisses.filter(nearMiss => nearMiss.errorCount === minErrorCount);
   return [...new Set(closest.map(nearMiss => nearMiss.key))];
@@ -111,7 +124,7 @@ export function findEmbeddedKeys(word: string, index: VocabularyIndex): FoodKey[
 
 /** Returns the foods whose names start or end `word`: "wheatstarch", but not "imported". */
 export function findAffixKeys(word: string, index: VocabularyIndex): FoodKey[] {
-  const affixes: string[] = [];
+  const affixes = SHORT_PREFIXES.filter(prefix => word.startsWith(prefix));
   for (
     let length = MIN_EMBEDDED_LENGTH;
     length < Math.min(word.length, MAX_WORD_LENGTH);

@@ -13,7 +13,7 @@ interface NormalizedText {
   offsets: number[] | null;
 }
 
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const NON_ASCII_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\u0080-\uffff]/g;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]|[\ufe00-\ufe0f]/g;
 const INVISIBLE_PATTERN = /[\u00ad\u180e\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/;
 
@@ -63,19 +63,24 @@ function normalizeCharacter(character: string): string {
 }
 
 export function normalizeText(text: string): NormalizedText {
-  if (!NON_ASCII_PATTERN.test(text)) return { value: text.toLowerCase(), offsets: null };
+  // Most accented letters normalize to one character, which leaves the offsets unchanged.
+  let hasSameOffsets = true;
+  const value = text.replace(NON_ASCII_PATTERN, character => {
+    const normalized = normalizeCharacter(character);
+    hasSameOffsets &&= normalized.length === character.length;
+    return normalized;
+  });
+  if (hasSameOffsets) return { value: value.toLowerCase(), offsets: null };
 
-  const characters: string[] = [];
   const offsets: number[] = [];
   let offset = 0;
   for (const character of text) {
     const normalized = normalizeCharacter(character);
-    characters.push(normalized);
     for (let index = 0; index < normalized.length; index++) offsets.push(offset);
     offset += character.length;
   }
   offsets.push(offset);
-  return { value: characters.join(''), offsets };
+  return { value: value.toLowerCase(), offsets };
 }
 
 /** Splits `text` into words, numbers and punctuation. "2EGGS" and "E220" are two tokens each. */

@@ -30,6 +30,7 @@ const CONFUSED_CHARACTERS: [string, string][] = [
   ['rn', 'm'],
 ];
 const MAX_CORRECTION_COUNT = 2;
+const MAX_CANDIDATE_COUNT = 6;
 const MIN_CORRECTED_LENGTH = 3;
 const MAX_CORRECTED_LENGTH = 20;
 
@@ -97,7 +98,7 @@ function correctConfusedCharacters(text: string, vocabulary: Vocabulary): string
     if (isKnownWord(word) || !TWO_LETTERS_PATTERN.test(word)) return word;
     let candidates = [word];
     for (let correctionCount = 0; correctionCount < MAX_CORRECTION_COUNT; correctionCount++) {
-      candidates = candidates.flatMap(getCorrections);
+      candidates = candidates.slice(0, MAX_CANDIDATE_COUNT).flatMap(getCorrections);
       const correction = candidates.find(isKnownWord);
       if (correction)
         return TWO_CAPITALS_PATTERN.test(word) ? correction.toUpperCase() : correction;

@@ -1,7 +1,10 @@
 import { hasType, type Term } from '@/domain/foods/findTerms';
-import { isKindOf } from '@/domain/foods/foodGraph';
+import { getFoodName, isBaseFood, isKindOf } from '@/domain/foods/foodGraph';
 import type { FoodKey } from '@/domain/foods/types';
+import type { Meaning } from '@/domain/foods/vocabulary/vocabulary';
 import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
+
+export type MeaningType = Meaning['type'];
 
 const ALLERGEN_GROUP_KEYS: readonly FoodKey[] = [
   ...COMMON_ALLERGEN_KEYS,
@@ -10,6 +13,14 @@ const ALLERGEN_GROUP_KEYS: readonly FoodKey[] = [
   'oats',
 ];
 const SENTENCE_END_VALUES = ['.', '!', '?', '\n'];
+export const STATEMENT_START_TYPES: MeaningType[] = [
+  'warningPrefix',
+  'disclaimer',
+  'claimPrefix',
+  'suitability',
+  'declaration',
+  'statementEnd',
+];
 
 export function getFoodKey(term: Term | undefined): FoodKey | null {
   return term?.meaning.type === 'food' ? term.meaning.key : null;
@@ -29,6 +40,19 @@ export function isConjunction(term: Term | undefined): boolean {
   return hasType(term, 'and') || hasType(term, 'or');
 }
 
-export function isPercentage(term: Term | undefined, text: string): boolean {
-  return term?.meaning.type === 'number' && text.slice(term.end, term.end + 2).includes('%');
+export function hasAnyType(term: Term | undefined, types: MeaningType[]): boolean {
+  return term !== undefined && types.includes(term.meaning.type);
+}
+
+export function isListEnd(term: Term | undefined): boolean {
+  return (
+    isSentenceBoundary(term) ||
+    hasType(term, 'closeBracket') ||
+    hasAnyType(term, STATEMENT_START_TYPES)
+  );
+}
+
+/** A statement lists base foods, or the oils that a manufacturer alternates between. */
+export function isPlainFood(key: FoodKey): boolean {
+  return isBaseFood(key) || isCommonAllergenFood(key) || getFoodName(key).endsWith('oil');
 }

@@ -1,4 +1,4 @@
-import type { Term } from '@/domain/foods/findTerms';
+import { hasType, type Term } from '@/domain/foods/findTerms';
 import { matchTerms } from '@/domain/foods/matchFoods';
 import type { FoodContents, TextSpan } from '@/domain/foods/types';
 import type { KeywordType, Meaning } from '@/domain/foods/vocabulary/vocabulary';
@@ -26,14 +26,21 @@ interface SectionReading {
   unrecognizedSpans: TextSpan[];
   /** False when every food is in a statement, as in a nutrition table. */
   hasIngredients: boolean;
+  hasUnreadableWarning: boolean;
 }
 
-export interface TextReading extends Omit<SectionReading, 'hasIngredients'> {
+export interface TextReading extends Omit<
+  SectionReading,
+  'hasIngredients' | 'hasUnreadableWarning'
+> {
   text: string;
   /** The languages of the ingredient lists in `text`. */
   languages: LabelLanguage[];
   status: 'read' | 'noIngredients' | 'unreadableText' | 'unsupportedLanguage';
 }
+
+/** The stem of "contain" in English, French, Spanish and Italian. */
+const CUT_OFF_WARNING_PATTERN = / cont(?:ain|en)/;
 
 type TypeReplacements = Partial<Record<Meaning['type'], KeywordType>>;
 
@@ -47,6 +54,7 @@ const KEYWORD_REPLACEMENTS: TypeReplacements = {
   statementEnd: 'delimiter',
   nutritionHeading: 'delimiter',
   condition: 'neutral',
+  denial: 'neutral',
   additiveClass: 'neutral',
   sourceConnector: 'neutral',
   form: 'neutral',
@@ -67,13 +75,25 @@ function replaceMeaning(term: Term, statementType: Statement['type'] | undefined
   return type ? { ...term, meaning: { type } } : term;
 }
 
+/** Returns true for a warning that is cut off, or that names allergens only in general. */
+function isUnreadableWarning({ type, startIndex, endIndex }: Statement, terms: Term[]): boolean {
+  if (type !== 'warning') return false;
+  const warningTerms = terms.slice(startIndex, endIndex);
+  return (
+    !warningTerms.some(term => hasType(term, 'food')) &&
+    (CUT_OFF_WARNING_PATTERN.test(terms[endIndex - 1]?.value ?? '') ||
+      warningTerms.some(term => term.value === 'allergen'))
+  );
+}
+
 function readSection({ language, terms: sectionTerms }: Section, text: string): SectionReading {
   const vocabulary = LABEL_VOCABULARIES[language];
   const labelTerms = resolveLabelTerms(sectionTerms, text, vocabulary);
 
+  const statements = findStatements(labelTerms, text);
   const warningSpans: TextSpan[] = [];
   const statementsByOffset = new Map<number, { type: Statement['type']; span: TextSpan }>();
-  for (const { type, startIndex, endIndex } of findStatements(labelTerms, text)) {
+  for (const { type, startIndex, endIndex } of statements) {
     const start = labelTerms[startIndex]?.start ?? 0;
     const statement = { type, span: { start, end: labelTerms[endIndex - 1]?.end ?? start } };
     if (type === 'warning') warningSpans.push(statement.span);
@@ -105,6 +125,7 @@ function readSection({ language, terms: sectionTerms }: Section, text: string): 
     unrecognizedSpans: unrecognizedSpans.filter(
       span => !sublists.has(span.start) && text[span.end] !== ':'
     ),
+    hasUnreadableWarning: statements.some(statement => isUnreadableWarning(statement, labelTerms)),
     hasIngredients: matches.some(
       match => match.certainty !== 'nearMiss' && !statementsByOffset.has(match.span.start)
     ),
@@ -122,10 +143,12 @@ export function readLabelText(rawText: string, languageCode: string): TextReadin
     .filter((_, index) => readings[index]?.hasIngredients)
     .map(section => section.language);
 
+  const isComplete =
+    rawText.length <= MAX_LABEL_LENGTH && !readings.some(reading => reading.hasUnreadableWarning);
   let status: TextReading['status'] = languages.length > 0 ? 'read' : 'noIngredients';
-  if (rawText.length > MAX_LABEL_LENGTH || !isRecognized) {
-    status = declaredLanguage ? 'unreadableText' : 'unsupportedLanguage';
-  }
+  if (!isRecognized || !isComplete) status = 'unreadableText';
+  // Even known words can mean something else there: Dutch "room" is cream.
+  if (!declaredLanguage && text !== '') status = 'unsupportedLanguage';
   return {
     text,
     languages,

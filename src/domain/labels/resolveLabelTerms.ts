@@ -6,13 +6,15 @@ import { ENGLISH_VOCABULARY } from '@/domain/foods/vocabulary/english';
 import type { Meaning, Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
-import { getFoodKey, isSentenceBoundary } from './labelTerms';
+import { getFoodKey, isCommonAllergenFood, isSentenceBoundary } from './labelTerms';
 import { FOREIGN_WORD_VOCABULARY } from './vocabulary/foreignWords';
 
 /** Foods whose default source no longer applies when another is named: "farine de riz". */
 export const SOURCE_DEPENDENT_KEYS: readonly FoodKey[] = [
   'flour',
   'semolina',
+  'bran',
+  'sourdoughStarter',
   'pasta',
   'starch',
   'lecithin',
@@ -63,6 +65,18 @@ function findLoanwordMeaning(term: Term, text: string): Meaning | undefined {
   );
 }
 
+/** Reads an allergen that text recognition split in two: "se same". */
+function findSplitWordMeaning(
+  terms: Term[],
+  index: number,
+  vocabulary: Vocabulary
+): Meaning | undefined {
+  return [index - 1, index]
+    .map(firstIndex => `${terms[firstIndex]?.value}${terms[firstIndex + 1]?.value}`)
+    .map(word => findFoodMeaning(vocabulary.stemWord(word), vocabulary))
+    .find(meaning => meaning?.type === 'food' && isCommonAllergenFood(meaning.key));
+}
+
 function isPlantFood(term: Term | undefined): boolean {
   const key = getFoodKey(term);
   if (!key || UNSPECIFIC_KEYS.includes(key)) return false;
@@ -111,14 +125,20 @@ function readAdditiveCodes(term: Term, vocabulary: Vocabulary): Term[] {
   return meanings.length > 0 ? meanings.map(meaning => ({ ...term, meaning })) : [term];
 }
 
-/** Resolves loanwords, additive codes and foods with a named source. */
+/** Resolves loanwords, split words, additive codes and foods with a named source. */
 export function resolveLabelTerms(terms: Term[], text: string, vocabulary: Vocabulary): Term[] {
   let isInAdditiveList = false;
   return terms.flatMap((term, index): Term | Term[] => {
     const { meaning } = term;
     switch (meaning.type) {
       case 'unknown':
-        return { ...term, meaning: findLoanwordMeaning(term, text) ?? meaning };
+        return {
+          ...term,
+          meaning:
+            findLoanwordMeaning(term, text) ??
+            findSplitWordMeaning(terms, index, vocabulary) ??
+            meaning,
+        };
       case 'number':
         return isInAdditiveList && isPhraseBoundary(terms[index + 1])
           ? readAdditiveCodes(term, vocabulary)

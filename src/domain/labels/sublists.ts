@@ -14,7 +14,13 @@ interface Bracket {
   isComplete: boolean;
 }
 
-const WHEAT_BY_DEFAULT_KEYS: readonly FoodKey[] = ['flour', 'pasta', 'noodles', 'breadcrumbs'];
+const WHEAT_BY_DEFAULT_KEYS: readonly FoodKey[] = [
+  'flour',
+  'pasta',
+  'noodles',
+  'breadcrumbs',
+  'sourdoughStarter',
+];
 const MAX_BRACKET_DEPTH = 6;
 const MAX_HEAD_TERM_COUNT = 4;
 /** A shorter list can be a note on allergens: "chocolate (milk, soya)". */

@@ -256,9 +256,8 @@ export const BAKERY = {
       mayContain: ['egg', 'milk', 'treeNuts'],
     },
     oatBiscuits: {
-      aliases: 'Hobnob, Anzac, Anzac biscuits, Chocolate Hobnob',
+      aliases: 'Hobnob, Chocolate Hobnob',
       contains: ['oats'],
-      mayContain: ['egg', 'milk', 'soy', 'coconut'],
     },
     peanutBiscuits: { aliases: 'Nutter Butter, Tagalongs, Do-si-dos', contains: ['peanut'] },
   }),
@@ -316,5 +315,11 @@ export const BAKERY = {
       tequeño`,
     contains: ['cheese'],
     mayContain: ['wheat', 'egg', 'cassava'],
+  },
+  anzacBiscuits: {
+    name: 'Anzac biscuits',
+    aliases: 'Anzac',
+    parent: 'oatBiscuits',
+    contains: ['coconut'],
   },
 } as const satisfies FoodTable;

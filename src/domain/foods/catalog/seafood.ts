@@ -15,7 +15,7 @@ export const SEAFOOD = {
   }),
   ...defineMembers('shellfish', {
     crustaceans: { aliases: 'crustacea' },
-    molluscs: { aliases: 'mollusks, bivalves, coquillages, gastropod, chiton' },
+    molluscs: { aliases: 'mollusks, bivalves, gastropod, chiton' },
   }),
   ...defineMembers('fish', {
     whiteFish: {

@@ -37,6 +37,8 @@ type LabelKeywordType =
   | 'warningSuffix'
   /** A warning that also overrides a claim after it: "cannot guarantee free from nuts". */
   | 'disclaimer'
+  /** "not", which reverses a claim and never removes a food: "free from nuts but not milk". */
+  | 'denial'
   /** "contains no nuts" */
   | 'claimPrefix'
   /** "suitable for", which is a claim only with a `condition`. */

@@ -56,7 +56,7 @@ const INTERNATIONAL_FOODS: FoodPhrases = {
 };
 
 const INTERNATIONAL_WORDS = `g kg mg ml cl l kj kcal min max b c k i ii iii bio uht ue eu aop
-  dop igp ins utz msc asc rspo fairtrade rainforest alliance mono di tri beta alpha www com org
+  dop igp ins utz msc asc rspo fairtrade rainforest alliance mono tri beta alpha www com org
   lactobacillus bifidobacterium streptococcus thermophilus bulgaricus acidophilus bifidus arabica`;
 
 /** Returns the vocabulary of a language other than English. */

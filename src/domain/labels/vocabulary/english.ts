@@ -37,7 +37,7 @@ const KEYWORDS: KeywordPhrases = {
     are|is handled`,
   disclaimer: `unsuitable, not|isn't suitable|recommended|safe, not be suitable,
     cannot|can't|not guarantee|guaranteed, cannot|can't|not be guaranteed, unable to guarantee`,
-  negation: "isn't, aren't, cannot, can't, never, unable",
+  denial: "not, isn't, aren't, cannot, can't, never, unable, no longer, no guarantee",
   and: 'ingredients and',
   claimPrefix: `free from|of, does|do not contain|process|handle|use, doesn't contain, contains no,
     made without, made with no, not made of|with|from`,
@@ -55,21 +55,30 @@ const KEYWORDS: KeywordPhrases = {
 };
 
 const NEUTRAL_WORDS = `
-  activity additive adds adverse africa agricultural allergic alliance although america antibiotic
-  approved asc asia attention australia bakery balance belgium bio bioengineered biological canada
-  capital care caught caution certification chemical choke co coagulant colorant colourant com
-  complete constituent consume consumption controlled creamy dietary distributed dye effect effort
-  emulsifying engineered europe exceeding excessive excluding exhausted expiry expressed
-  extractive fair fao finished following fragment genetically germany greece grown harvested
-  herbal highlighted hormone hydrolysate hydrolyzate identical improve inc indicated information
-  infusion insignificant ireland irradiated kcal kj laxative listed llc ltd manufactured
-  manufacturer mass matter mechanically msc naturally nature negligible net netherlands
-  nonnutritive norway nutritive occasional occurring olein opening org organically packaging
-  percentage phenylalanine phenylketonurics popping preparation present preserve produce produced
-  production promote proprietary provide rainforest ratio rbgh rbst remain responsible responsibly
-  retard retention rspca rspo shown source special spent spoilage stabilising stabilizing
-  standards stearin storage substance sunlight switzerland thailand trade traded treated trivial
-  underlined utz value variable vary vegetal vietnam warning wt www year`;
+  activity additive adds adult adverse advice africa agricultural allergic alliance although
+  america antibiotic appliance approved approximate asc asia attention australia average baker
+  bakery balance balanced belgium bin bio bioengineered biological box brand caged canada capital
+  care caught caution certification chemical choke choking city co coagulant code colorant
+  colourant com comment complete constituent consume consumer consumption contact contribute
+  controlled copyright corp corporation creamy customer damaged defrosting dietary dispose
+  distributed dye effect effort email emulsifying engineered europe everyone exceeding excessive
+  excluding exhausted expiry expressed extractive fair fao finished following fragment freephone
+  freezing front general genetically germany greece grown guarantee guerande guideline handle
+  harvested hazard health healthy herbal highlighted hormone humidity hydrolysate hydrolyzate
+  identical improve inc indicated infant information infusion insignificant intake ireland
+  irradiated kcal kingdom kj laxative lid lifestyle limited listed litter llc ltd manufactured
+  manufacturer mass matter mechanically monounsaturated msc naturally nature negligible net
+  netherlands nonnutritive normal norway nutritive occasional occur occurring odor odour olein
+  opening org organically packaging panel percentage phenylalanine phenylketonurics piping plc
+  polyunsaturated popping preparation present preserve produce produced production promote
+  proprietary provide purchase question rainforest ratio rbgh rbst recyclable recycle recycling
+  reference refreeze refund registered remain remove responsible responsibly retard retention
+  reverse road rspca rspo satisfaction satisfied saturated service settling shake shown
+  significant sold source special spent spoilage stabilising stabilizing standards statutory
+  stearin storage street substance sunlight supervise switzerland tel telephone thailand thereof
+  thoroughly trade traded trademark trans transit treated trivial typical underlined united
+  unsaturated upright utz value variable varied vary vegetal vietnam visit warning website widely
+  wt www year`;
 
 export const ENGLISH_LABEL_VOCABULARY: Vocabulary = {
   ...ENGLISH_VOCABULARY,

@@ -42,6 +42,8 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   oats: "avoine, lait|crème d'avoine",
   flour: 'farine',
   semolina: 'semoule',
+  bran: 'son',
+  sourdoughStarter: 'levain',
   bread: 'pain, biscotte, croûton',
   breadcrumbs: 'chapelure, panure, pané, panée',
   pasta: 'pâtes, nouille, pâte alimentaire, vermicelle',
@@ -163,6 +165,8 @@ const KEYWORDS: KeywordPhrases = {
   or: 'ou, ni, et/ou',
   delimiter: 'avec, dont, contenant, dans, pour',
   negation: 'sans',
+  denial: 'pas, non',
+  product: 'sauce, fourrage, garniture, farce, nappage, enrobage, assaisonnement',
   sourceConnector: "de, d'",
   warningPrefix: `peut|peuvent|pourrait|pouvant contenir, peut aussi|également contenir,
     susceptible de contenir, trace, présence, atelier, usine, établissement, même ligne`,
@@ -172,7 +176,7 @@ const KEYWORDS: KeywordPhrases = {
   statementEnd: 'ingrédient',
   declaration: 'contient',
   nutritionHeading: 'valeurs nutritionnelles, énergie',
-  neutral: 'fève de cacao',
+  neutral: 'fève de cacao, son jus|emballage',
 };
 
 const NEUTRAL_WORDS = `
@@ -181,12 +185,12 @@ const NEUTRAL_WORDS = `
   alginate algue alimentaire allege allemagne allergene allergie aloe amarante ambiante amer
   ammoniacal ammonium ancien aneth anhydre anhydride animal anis anthocyane anti antiagglomerant
   antioxydant antioxygene apport apres arabique aromatique aromatisant aromatise arome artichaut
-  artificiel ascorbate ascorbique aspartame asperge assaisonne assaisonnement atlantique
-  atmosphere au aubergine aussi autre aux avant avocat badiane baie bambou base basilic belge
-  belgique benzoate bergamote betterave bicarbonate bigarreau bille biologique biotine blanc
-  blanche blanchi blond bois boisson boite boulanger boulangerie bouteille boyau braise branche
-  brebis brisure brocoli broye brun brut cafeine calcique calcium camomille canard canne
-  canneberge capre caramel caramelise carbonate carbonique carboxymethylcellulose cardamome carmin
+  artificiel ascorbate ascorbique aspartame asperge assaisonne atlantique atmosphere au aubergine
+  aussi autre aux avant avocat badiane baie bambou base basilic belge belgique benzoate bergamote
+  betterave bicarbonate bigarreau bille biologique biotine blanc blanche blanchi blond bois
+  boisson boite borlotti boulanger boulangerie bouteille boyau braise branche brebis brisure
+  brocoli broye brun brut cafeine calcique calcium camargue camomille canard canne canneberge
+  cannellini capre caramel caramelise carbonate carbonique carboxymethylcellulose cardamome carmin
   carnauba carotene carotenoide carraghenane carthame carvi cassis ce cellulose cerfeuil certifie
   ces cet chair chanvre charge chicoree chlorophylle chlorure chou ciboulette cidre cire citrate
   citrique clementine clou coagulant cochenille coing colorant colore commerce complet complete
@@ -194,44 +198,44 @@ const NEUTRAL_WORDS = `
   conservation conserver consommer contenir controle coriandre cornichon correcteur cote coton
   coupe courge courgette couverture cremeux cresson croquant croustillant cru cube cuisine cuisse
   cuisson cuit cuivre cultive culture cumin curcuma curcumine cyclamate decongele decor decoration
-  decortique degraisse delta demi demineralise denoyaute des deshydrate dextrine diglyceride
+  decortique degraisse delta demi demineralise denoyaute des deshydrate dextrine di diglyceride
   dioxyde diphosphate disodique dore double douce doux du dur durable e eclat ecorce ecreme
   edulcorant effile egalement egoutte egouttee elabore elevage eleve emballage emince emulsifiant
-  en endive enrichi enrobage enrobe entier entre enveloppe enzyme epais epaississant epaule
-  epluche epuise equitable equivalent erythorbate erythritol espagne essentiel est ester estragon
-  europe europeen eventuel eventuellement exhausteur exprime extra extrait extrude fabrique faible
-  farce fenouil fenugrec fer ferme ferment fermente ferreux feuille fibre figue filet fin finement
-  fini fleur flocon foie folique fondu fonte fort four fourrage fourre fraiche frais francais
-  france frit froid fume garniture gaz gazeifie gazeuse gelifiant gellane genievre gentiane germe
-  gigot gingembre girofle glace glucide gluconate glucono glutamate glycerine glycerol glycoside
-  gomme gousse gout goyave grain graine graisse grand granule gras grasse grenade grille grillee
-  griotte groseille grue guanylate hache herbe hibiscus houblon humectant humidite hydrogene
-  hydrolyse hydroxyde hydroxypropylmethylcellulose il information infusion inosinate integral
-  inuline inverti iode iodure issu italie italien jaune jeune jour jus la lactate lactique lactone
-  lactylate laitue lamelle lapin laque laurier le leger legerement les levain levant lever liquide
-  litchi liveche lumiere luteine lycopene lyophilise mache madagascar magnesium maigre malique
-  malte mandarine marin marine marjolaine marmelade masse matiere melange melon menthe mer
+  en endive enrichi enrobe entier entre enveloppe enzyme epais epaississant epaule epluche epuise
+  equitable equivalent erythorbate erythritol espagne essentiel est ester estragon europe europeen
+  eventuel eventuellement exhausteur exprime extra extrait extrude fabrique faible fenouil
+  fenugrec fer ferme ferment fermente ferreux feuille fibre figue filet fin finement fini fleur
+  flocon foie folique fondu fonte fort fortifie four fourre fraiche frais francais france frit
+  froid fume gaz gazeifie gazeuse gelifiant gellane genievre gentiane germe gigot gingembre
+  girofle glace glucide gluconate glucono glutamate glycerine glycerol glycoside gomme gousse gout
+  goyave grain graine graisse grand granule gras grasse grenade grille grillee griotte groseille
+  grue guanylate guerande hache herbe hibiscus houblon humectant humidite hydrogene hydrolyse
+  hydroxyde hydroxypropylmethylcellulose il information infusion inosinate integral inuline
+  inverti iode iodure issu italie italien jaune jeune jour jus la lactate lactique lactone
+  lactylate laitue lamelle lapin laque laurier le leger legerement les levant lever liquide litchi
+  liveche lumiere luteine lycopene lyophilise mache madagascar magnesium maigre malique malte
+  mandarine marin marine marjolaine marmelade masse matiere melange melon menthe mer
   methylcellulose meule mi microbien mineral mineraux minimum mirabelle mixte modifie moelleux
-  moins monde monoglyceride monosodique morceau moulu mout mouture mure myrtille n nappage nature
-  naturel naturellement navet navette ne net niacine nitrate nitrite noir non nord notamment noyau
-  obtenu oeuvre oleique oligofructose ordinaire origan origine os ouest ouverture oxyde pacifique
-  pamplemousse panais pantothenique papaye par paris partiellement pas passion pasteque pasteurise
-  pate patissier pauvre peau pectine pele pepite persil petale petit phosphate phosphorique pile
-  piment plante plein plus poids poitrine polydextrose polyglycerol polyol polyphosphate
+  moins monde monoglyceride monosodique morceau moulu mout mouture mure myrtille n nature naturel
+  naturellement navet navette ne net niacine nitrate nitrite noir nord notamment noyau obtenu
+  oeuvre oleique oligofructose ordinaire origan origine os ouest ouverture oxyde pacifique
+  pamplemousse panais pantothenique papaye par paris partiellement passion pasteque pasteurise
+  pate patissier pauvre peau pectine pele pepite perle persil petale petit phosphate phosphorique
+  pile piment plante plein plus poids poitrine polydextrose polyglycerol polyol polyphosphate
   polyricinoleate portion possible potassium potiron poudre poule pourcentage pousse precuit
   preference prefrit premier preparation prepare present presse pression presure produit
   propionate proportion protecteur protectrice proteine provenant provence prune pruneau psyllium
   pulpe pur puree qu qualite quantite que qui quinine racine radis raffine rape rave recolte
   reconstitue reduit reglisse regulateur rehydrate rhubarbe rhum riboflavine riche rissole rocou
   romarin roquette rose roti rouge roux s sa saccharine sachet safran salade sale sarriette sature
-  sauce sauge saumure sauvage saveur se sec seche selectionne selon shellac silicium sirop sodium
-  soit sol solide soluble son sont sorbate sorbique sorbitane soude souffle source sous special
-  spiruline stabilisant stearoyl sterilise steviol substance sud suisse sulfate sultanine
-  superieur sur sureau surgele table tamise tara tartrate tartrique taurine temperature tendre
-  teneur texture thiamine thym titane toaste tocopherol torrefie total tout toute traditionnel
-  traite traitement tranche transforme triphosphate triple type un une union utilisant utilise
-  vache vapeur variable variete vegetal vegetaux vera vert verveine viande vierge vitamine voir
-  volaille xanthane y zeste zinc`;
+  sauge saumure sauvage saveur se sec seche selectionne selon shellac silicium sirop sodium soit
+  sol solide soluble sont sorbate sorbique sorbitane soude souffle source sous special spiruline
+  stabilisant stearoyl sterilise steviol substance sud suisse sulfate sultanine superieur sur
+  sureau surgele table tamise tara tartrate tartrique taurine temperature tendre teneur texture
+  thiamine thym titane toaste tocopherol torrefie total tout toute traditionnel traite traitement
+  tranche transforme triphosphate triple type un une union utilisant utilise vache vapeur variable
+  variete vegetal vegetaux vera vert verveine viande vierge vitamine voir volaille xanthane y
+  zeste zinc`;
 
 const FEMININE_SUFFIX_PATTERN = /([ln])\1e$|e$/;
 

@@ -8,6 +8,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   lactose: 'Laktose, Lactose, Milchzucker',
   butter: 'Butter',
   cream: 'Sahne, Rahm, Schmand, Obers, Crème fraîche',
+  iceCream: 'Eiscreme, Speiseeis',
   yogurt: 'Joghurt, Jogurt',
   cheese: 'Käse, Quark, Topfen, Emmentaler, Edamer, Tilsiter',
   egg: `Ei, Eier, Vollei, Hühnerei, Frischei, Eigelb, Eiklar, Eipulver, Dotter, Eiweiß,
@@ -28,7 +29,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   chestnut: 'Kastanie, Marone',
   praline: 'Krokant',
   marzipan: 'Marzipan',
-  gluten: 'Gluten, Gluten haltig Getreide',
+  gluten: 'Gluten, Kleber, Gluten haltig Getreide',
   wheat: 'Weizen, Emmer, Einkorn, Weizen Eiweiß|Malz',
   spelt: 'Dinkel, Grünkern',
   barley: 'Gerste, Malz, Graupe',
@@ -36,6 +37,8 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   oats: 'Hafer, Hafer Milch',
   flour: 'Mehl',
   semolina: 'Grieß',
+  bran: 'Kleie',
+  sourdoughStarter: 'Sauerteig',
   bread: 'Brot, Brötchen, Semmel, Zwieback',
   breadcrumbs: 'Paniermehl, Panade, Brösel, paniert',
   pasta: 'Nudel, Teigware',
@@ -159,12 +162,15 @@ const KEYWORDS: KeywordPhrases = {
   or: 'oder, und/oder',
   delimiter: 'mit, für, einschließlich, davon',
   negation: 'ohne',
+  denial: 'nicht',
+  product: 'Sauce, Soße, Füllung, Teig, Glasur, Würze, Eis',
+  warningSuffix: 'kann|können enthalten sein',
   freeSuffix: 'frei',
   sourceConnector: 'aus',
   warningPrefix: 'kann, können, könnte, kann enthalten, Spur, Betrieb, Anlage',
   disclaimer: 'nicht geeignet',
   claimPrefix: 'frei von, enthält kein',
-  statementEnd: 'Zutat',
+  statementEnd: 'Zutat, enthalten',
   declaration: 'enthält',
   nutritionHeading: 'Nährwert, Brennwert, Energie',
 };
@@ -176,48 +182,47 @@ const NEUTRAL_WORDS = `
   aspartam atmosphare aubergine auch auf aufguss austausch auszug back bakterie ballast bambus
   basilikum basis basmati baumwoll bedingt beere behandelt behandlung bei benzoat bestandteil bete
   biene biologisch biotin bis bitter blanchiert blatt blau blume blute bockshornklee boden bourbon
-  brand branntwein braun brokkoli brombeer brust buchenholz ca calcium carbonat carboxy carnauba
-  carotin carrageen cayenne cellulose chips chlorid chlorophyll citrat citrus couleur cranberry
-  curcuma cyclamat cystein d daraus darm das dem den der deutschland dick die diglycerid dill
-  dinatrium dioxid diphosphat direkt distel doppelt dragiert drei dreifach dunkel dunkle e echt
-  edel ein eingedickt eingelegt eingeweicht eis eisen emulgator endivie ente entfettet enthalten
-  enthaltend entkernt entolt entrahmt entspricht entsteint enzym erhitzt erste erythrit erzeugnis
-  ester estragon ethyl extra extrahiert extrakt extrudiert farb farbend faser feige fein fenchel
-  fermentiert fest festigung fett fettarm feuchthalte filet fleisch flocke floh flussig fol fond
-  frankreich freiland frisch frittiert frucht fruhling full fullung gans ganz gebacken gebraten
-  geeignet geflugel gefriergetrocknet gegart gegrillt gehackt gehalt gehartet gekocht gekuhlt gelb
-  gelier gellan gemahlen gemalzt geolt gepresst gepufft gerauchert gereift gerieben gerostet
-  gesalzen gesamt geschalt geschmack geschnitten geschrotet gesusst getrocknet gewicht gewonnen
-  gewurfelt gewurzt gezuckert glasur gluconat glutamat glycerin granatapfel grapefruit gross grun
-  guanylat guave gummi gurke hagebutte halb haltbar haltig haltung hanf hart haut heidelbeer hell
-  hergestellt herkunft hibiskus hitze holunder holz homogenisiert hopfen hydrogen hydrolysat
+  brand branntwein braun brei brokkoli brombeer brust buchenholz ca calcium carbonat carboxy
+  carnauba carotin carrageen cayenne cellulose chips chlorid chlorophyll citrat citrus couleur
+  cranberry curcuma cyclamat cystein d daraus darm das dem den der deutschland di dick die
+  diglycerid dill dinatrium dioxid diphosphat direkt distel doppelt dragiert drei dreifach dunkel
+  dunkle e echt edel ein eingedickt eingelegt eingeweicht eisberg eisen emulgator endivie ente
+  entfettet enthaltend entkernt entolt entrahmt entspricht entsteint enzym erei erhitzt erste
+  erythrit erzeugnis ester estragon ethyl extra extrahiert extrakt extrudiert farb farbend faser
+  feige fein fenchel fermentiert fest festigung fett fettarm feuchthalte filet fleisch flocke floh
+  flussig fol fond frankreich freiland frisch frittiert frucht fruhling full gans ganz gebacken
+  gebraten geeignet geflugel gefriergetrocknet gegart gegrillt gehackt gehalt gehartet gekocht
+  gekuhlt gelb gelier gellan gemahlen gemalzt geolt gepresst gepufft gerauchert gereift gerieben
+  gerostet gesalzen gesamt geschalt geschmack geschnitten geschrotet gesusst getrocknet gewicht
+  gewonnen gewurfelt gewurzt gezuckert gluconat glutamat glycerin granatapfel grapefruit gross
+  grun guanylat guave gummi gurke hagebutte halb haltbar haltig haltung hanf hart haut heidelbeer
+  hell hergestellt herkunft hibiskus hitze holunder holz homogenisiert hopfen hydrogen hydrolysat
   hydrolysiert hydroxid hydroxypropyl im in ingwer inosinat insgesamt instant inulin invert iodat
   iodid isolat ist italien je jod jodat jodid jodiert johannisbeer kalium kalt kalzium kamille
   kandiert kaper karamell karamellisiert kardamom karmin keim kein kerbel kern keule klar klasse
-  kleber kleie klein knusper koch koffein kohl kohlrabi kondens kondensiert konservierung
-  kontrolliert konzentrat konzentriert koriander korinthe korn kraut kresse kreuz kuh kuhl kulor
-  kultur kummel kupfer kurkuma lab lactat lagern lake laktat lamm land landwirtschaft lang lauge
-  lebensmittel leber leicht liebstockel limette lorbeer loslich mager magnesium majoran maltit
-  mandarine maracuja marille mariniert mark masse meer mehlbehandlungsmittel mehr melisse melone
-  menge methyl mikrobiell mind mindestens mineral minze mischung mittel mittelalt modifiziert
-  monoglycerid mungo mus nach nativ natrium natur naturlich nelke niacin niacinamid nicht nitrat
-  nitrit obst offnen okologisch oligo oregano osterreich oxid packung pantothen papaya parboiled
-  passiert passion paste pasteurisiert pastinake pektin peperoni petersilie pflanze pflanzlich
-  pflaume phosphat piment pokel poly polyglycerin polyricinoleat poulet preiselbeer pro produkt
-  produktion protein pulver puree qualitat quell quitte radieschen raffiniert raspel rauch
-  regulator rehydriert reif rein rettich rhabarber riboflavin riegel roh rohr rose rosmarin rost
-  rot rube rucola saat saccharin saflor safran saft salat salbei samen sanddorn sauce sauer
-  sauerung saure schaf schale scheibe schellack schimmel schlag schmalz schmelz schnitt schote
-  schrot schutz schwarz schweiz siehe silicium sind sirup sorbat sorbin sorbit sorte sosse spanien
-  spargel speise spirulina spitze sprosse stabilisator stachelbeer stark starter staude stein
-  steviolglycoside stoff streifen streu stuck stuckchen stufe sulfat suss sussung tafel tag
-  tartrat taurin teig teil teilweise thiamin thymian tiefgefroren titan tocopherol topping trenn
-  trieb trink trocken u uberzogen uberzug ultrahocherhitzt ungehartet ungeschalt ungesusst
-  unjodiert unraffiniert unter vegan vera veranderlich verarbeitet verbrauchen verdickung verpackt
-  verstarker verwendet viertel vitamin voll vom von vorgekocht wacholder wachs warme weich weiss
-  weiter werden wild wird wirsing wurfel wurz wurze wurzel wurzig wurzung xanthan xylit z zart
-  zerkleinert zertifiziert zichorie ziege zink zitrus zu zubereitung zucchini zugesetzt zum zur
-  zusatz zweifach`;
+  klein knusper koch koffein kohl kohlrabi kondens kondensiert konservierung kontrolliert
+  konzentrat konzentriert koriander korinthe korn kraut kresse kreuz kuh kuhl kulor kultur kummel
+  kupfer kurkuma lab lactat lagern lake laktat lamm land landwirtschaft lang lauge lebensmittel
+  leber leicht liebstockel limette lorbeer loslich mager magnesium majoran maltit mandarine
+  maracuja marille mariniert mark masse meer mehlbehandlungsmittel mehr melisse melone menge
+  methyl mikrobiell mind mindestens mineral minze mischung mittel mittelalt modifiziert molkerei
+  monoglycerid mungo mus nach nativ natrium natur naturlich nelke niacin niacinamid nitrat nitrit
+  obst offnen okologisch oligo oregano osterreich oxid packung pantothen papaya parboiled passiert
+  passion paste pasteurisiert pastinake pektin peperoni petersilie pflanze pflanzlich pflaume
+  phosphat piment pokel poly polyglycerin polyricinoleat poulet preiselbeer pro produkt produktion
+  protein pulver puree qualitat quell quitte radieschen raffiniert raspel rauch regulator
+  rehydriert reif rein rettich rhabarber riboflavin riegel roh rohr rose rosmarin rost rot rube
+  rucola saat saccharin saflor safran saft salat salbei samen sanddorn sauer sauerung saure schaf
+  schale scheibe schellack schimmel schlag schmalz schmelz schnitt schote schrot schutz schwarz
+  schweiz siehe silicium sind sirup sorbat sorbin sorbit sorte spanien spargel speise spirulina
+  spitze sprosse stabilisator stachelbeer stark starter staude stein steviolglycoside stoff
+  streifen streu stuck stuckchen stufe sulfat suss sussung tafel tag tartrat taurin teil teilweise
+  thiamin thymian tiefgefroren titan tocopherol topping trenn trieb trink trocken u uberzogen
+  uberzug ultrahocherhitzt ungehartet ungeschalt ungesusst unjodiert unraffiniert unter vegan vera
+  veranderlich verarbeitet verbrauchen verdickung verpackt verstarker verwendet viertel vitamin
+  voll vom von vorgekocht wacholder wachs warme weich weiss weiter werden wild wird wirsing wurfel
+  wurz wurzel wurzig wurzung xanthan xylit z zart zerkleinert zertifiziert zichorie ziege zink
+  zitrus zu zubereitung zucchini zugesetzt zum zur zusatz zweifach`;
 
 const TRANSCRIBED_UMLAUT_PATTERN = /([aou])e/g;
 

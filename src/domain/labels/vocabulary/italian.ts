@@ -39,6 +39,8 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   oats: "avena, latte di|d' avena",
   flour: 'farina',
   semolina: 'semola, semolino',
+  bran: 'crusca, cruschello',
+  sourdoughStarter: 'lievito|pasta madre',
   bread: 'pane, crostino, grissino',
   breadcrumbs: 'pangrattato, panatura, impanatura, impanato',
   pasta: 'pasta',
@@ -156,6 +158,8 @@ const KEYWORDS: KeywordPhrases = {
   or: 'o, né, e/o',
   delimiter: 'con, per, contenente, cui, incluso, compreso, che contiene|contengono',
   negation: 'senza',
+  denial: 'non',
+  product: 'salsa, ripieno, farcitura, condimento, impasto, glassa',
   sourceConnector: "di, d'",
   warningPrefix: `può|possono|potrebbe|potrebbero contenere, traccia, tracce, stabilimento,
     impianto, officina, laboratorio, possibile presenza`,
@@ -179,41 +183,40 @@ const NEUTRAL_WORDS = `
   caramello carbonato carbonica carciofo cardamomo carnauba carne carotene carragenina cartamo
   categoria cavolfiore cavolo cedro cellulosa cera ceroso certificato cetriolino cetriolo che
   chiaro chiodo cicoria cipollina citrato citrico clorofilla cloruro coagulante cocciniglia
-  colorante colore coltivato come comune concentrato condensato condimento condito confettura
-  confezionato confezione coniglio conservante conservare consumare consumarsi contenere contenuto
-  copertura corallo coriandolo correttore corrispondente coscia cotenna cotto cremoso croccante
-  crudo crusca cruschello cubetto cucina cumino curcuma curcumina da dal dalla decorticato degli
-  dei del della denocciolato derivato difosfato digliceride direttamente disidratato disodico
-  dolce dopo doppio dorato duro edulcorante emulsionante entro erba eritritolo esaltatore espresso
-  essenziale essiccato estere estratto estruso etilico europa eventuale extra extravergine
-  farcitura fermentato fermento ferro ferroso fetta fibra fico filetto fine finito finocchio
-  fiocco fiore foglia folico fondente forno fosfato francia freddo fresco frigorifero fritto
-  fusione fuso gallina garofano gelificante gellano germania germe germoglio giallo ginepro giorno
-  glassa gli glicerina glicerolo glicoside gluconato glutammato gocce gomma gommalacca grande
-  granella grani granulato grassetto grasso grattugiato grezzo grigliato grosso guanilato gusto
-  idrogenato idrolizzato idrossido idrossipropilmetilcellulosa il impasto in infusione infuso
-  inosinato integrale intero inulina invertito iodato istantaneo italia italiano la lattato
-  lattico lattuga lavora le leggero legume lievitante liofilizzato liquido liquirizia liquore lo
-  lungo luogo luppolo macinato madre maggiorana magnesio magro malico maltato mandarino manioca
-  marino massa meccanico mediante melagrana melanzana melograno melone menta mezzo microbico
-  minerale minimo mirtillo miscela misto modificato monogliceride monosodico mora morbido mosto
-  naturale nel nella nero netto niacina nitrato nitrito non oleico oligofruttosio origano origine
-  ossido ottenuto papaya parboiled pari parma parzialmente passa passata pastorizzato pecora
-  pectina pelato percentuale perlato peso petto pezzettino pezzetto pezzo piccante piccolo
-  polidestrosio polifosfato poliglicerolo poliricinoleato polpa polvere pompelmo potassio
-  prataiolo precotto preferibilmente preparato preparazione pressato prezzemolo procedimento
-  prodotto proporzione proteina protettiva proveniente prugna psillio purea puro qualita questo
-  radicchio radice raffinato rapa regolatore reidratate reidratato ribes riboflavina ricco ridotto
-  riferite ripieno rivestimento rosa rosmarino rosso rucola rum saccarina salamoia salato salsa
-  salvia sambuco sapidita sapore scaglia scalogno sciroppo scorza scottato scremato scuro secco
-  selezionato selvatico seme semiconcentrato semigreggio setacciato sgocciolato sgrassato
-  sgusciato si silicio sodio soffiato sole solfato solubile sono sorbato sorbico sott sotto spagna
-  spalla spalmabile speciale spezzato spirulina spremitura stabilizzante stagionato stellato
-  steviolico su succo sucralosio sul sulla sultanina suolo superiore surgelato svizzera tartarico
-  tartrato taurina tavola tenero tenore terra tiamina timo tipo tocoferolo tostato totale tra
-  tradizionale trattamento tricalcico triplo tritato tutto un una unicamente utilizza utilizzato
-  vaccino vapore variabile variegatura vegetale verde vergine vitamina vivo xantano xilitolo
-  zafferano zenzero zucca zuccherato zucchina`;
+  colorante colore coltivato come comune concentrato condensato condito confettura confezionato
+  confezione coniglio conservante conservare consumare consumarsi contenere contenuto copertura
+  corallo coriandolo correttore corrispondente coscia cotenna cotto cremoso croccante crudo
+  cubetto cucina cumino curcuma curcumina da dal dalla decorticato degli dei del della
+  denocciolato derivato difosfato digliceride direttamente disidratato disodico dolce dopo doppio
+  dorato duro edulcorante emulsionante entro erba eritritolo esaltatore espresso essenziale
+  essiccato estere estratto estruso etilico europa eventuale extra extravergine fermentato
+  fermento ferro ferroso fetta fibra fico filetto fine finito finocchio fiocco fiore foglia folico
+  fondente forno fosfato francia freddo fresco frigorifero fritto fusione fuso gallina garofano
+  gelificante gellano germania germe germoglio giallo ginepro giorno gli glicerina glicerolo
+  glicoside gluconato glutammato gocce gomma gommalacca grande granella grani granulato grassetto
+  grasso grattugiato grezzo grigliato grosso guanilato gusto idrogenato idrolizzato idrossido
+  idrossipropilmetilcellulosa il in infusione infuso inosinato integrale intero inulina invertito
+  iodato istantaneo italia italiano la lattato lattico lattuga lavora le leggero legume lievitante
+  liofilizzato liquido liquirizia liquore lo lungo luogo luppolo macinato madre maggiorana
+  magnesio magro malico maltato mandarino manioca marino massa meccanico mediante melagrana
+  melanzana melograno melone menta mezzo microbico minerale minimo mirtillo miscela misto
+  modificato monogliceride monosodico mora morbido mosto naturale nel nella nero netto niacina
+  nitrato nitrito oleico oligofruttosio origano origine ossido ottenuto papaya parboiled pari
+  parma parzialmente passa passata pastorizzato pecora pectina pelato percentuale perlato peso
+  petto pezzettino pezzetto pezzo piccante piccolo polidestrosio polifosfato poliglicerolo
+  poliricinoleato polpa polvere pompelmo potassio prataiolo precotto preferibilmente preparato
+  preparazione pressato prezzemolo procedimento prodotto proporzione proteina protettiva
+  proveniente prugna psillio purea puro qualita questo radicchio radice raffinato rapa regolatore
+  reidratate reidratato ribes riboflavina ricco ridotto riferite rivestimento rosa rosmarino rosso
+  rucola rum saccarina salamoia salato salvia sambuco sapidita sapore scaglia scalogno sciroppo
+  scorza scottato scremato scuro secco selezionato selvatico seme semiconcentrato semigreggio
+  setacciato sgocciolato sgrassato sgusciato si silicio sodio soffiato sole solfato solubile sono
+  sorbato sorbico sott sotto spagna spalla spalmabile speciale spezzato spirulina spremitura
+  stabilizzante stagionato stellato steviolico su succo sucralosio sul sulla sultanina suolo
+  superiore surgelato svizzera tartarico tartrato taurina tavola tenero tenore terra tiamina timo
+  tipo tocoferolo tostato totale tra tradizionale trattamento tricalcico triplo tritato tutto un
+  una unicamente utilizza utilizzato vaccino vapore variabile variegatura vegetale verde vergine
+  vitamina vivo xantano xilitolo zafferano zenzero zucca zuccherato zucchina`;
 
 /** Their stems belong to other words: "pesca" is a peach, and "in grani" is "in grains". */
 const UNSTEMMED_WORDS = new Set([

@@ -10,7 +10,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   margarine: 'margarina, manteca, crema',
   yogurt: 'yogur, yogurt',
   cheese: 'queso, requesón, parmesano, manchego',
-  egg: 'huevo, yema, ovoproducto, albúmina, ovoalbúmina, lisozima',
+  egg: 'huevo, yema, clara, ovoproducto, albúmina, ovoalbúmina, lisozima',
   mayonnaise: 'mayonesa, mahonesa',
   peanut: 'cacahuete, cacahuate, maní, mantequilla|manteca|crema de cacahuete|cacahuate|maní',
   treeNuts: 'frutos|frutas de|con cáscara, frutos secos de|con cáscara, nueces de árbol',
@@ -37,6 +37,8 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   oats: 'avena, leche de avena',
   flour: 'harina',
   semolina: 'sémola, semolina',
+  bran: 'salvado',
+  sourdoughStarter: 'masa madre',
   bread: 'pan, picatoste, empanado, rebozado',
   pasta: 'pasta, fideo, macarrón, espagueti, tallarín',
   pastry: 'hojaldre',
@@ -156,6 +158,10 @@ const KEYWORDS: KeywordPhrases = {
   or: 'o, u, ni, y/o',
   delimiter: 'con, para, incluido, incluida, incluyendo, que contiene|contienen',
   negation: 'sin',
+  denial: 'no',
+  product: 'salsa, relleno, condimento, aderezo',
+  // By itself, "polvo" is the Portuguese for octopus.
+  neutral: 'en polvo, polvo de|para',
   sourceConnector: 'de',
   warningPrefix: `puede|pueden|podría contener, traza, fábrica, instalación, equipo, línea,
     una planta, también procesa|procesan, posible presencia`,
@@ -179,43 +185,42 @@ const NEUTRAL_WORDS = `
   carnauba carne caroteno carragenano carragenato carragenina cartamo cascara casero categoria
   cebollino celulosa cera certificado china chirivia ciclamato cilantro ciruela citrato citrico
   claro clavo clorofila cloruro coagulante cobertura coccion cochinilla cocido col coliflor color
-  colorante comestible comino como concentrado condensado condimento conejo confitado congelado
-  conservador conservante conservar consumir contener contenido contramuslo copo cordero corrector
-  cortado cremoso crudo crujiente cuajo cubo cultivo curado curcuma curcumina d dado del
-  denominacion derivado descremado desecado desengrasado desgrasado deshidratado deshuesado
-  desnatado dextrina dia difosfato diglicerido dioxido directamente disodico doble dorado dulce
-  duro e ecologico edulcorante el elaborado emulgente emulsificante emulsionante en endurecedor
-  eneldo enriquecido entero entre envasado envase enzima eritorbato eritritol es escurrido esencia
-  espana espesante espirulina estabilizador estabilizante este estearoil ester esteviol estilo
-  estragon europa evaporado exprimido extra extracto extrudido fecha fenogreco fermentacion
-  fermentado fermento ferroso fibra filete fino folico fosfato fosforico francia fresco frio frito
-  fruto fumarato fundente fundido gallina gas gasificante gelificante gellan germen glaseado
-  glicerina glicerol gluconato glucosido glutamato goma granada grande grano granulado graso
-  griego grosella grueso guanilato guarana guarnicion guayaba guinda hidrogenado hidrolizado
-  hidroxido hierba hierbabuena hierro higado higo hilado hinojo hoja horneado hornear hueso
-  humectante humo iberico identico inactivo inflado informacion inosinato integral inulina
-  invertido italia jarabe jengibre jugo la lactato lactico lactilato laminado las laurel lechuga
-  leudante licor ligero light lima liofilizado liquido lo lomo los lugar lupulo luz machacado
-  madre magnesio magro malico malteado mandarina mantener manzanilla maracuya maravilla marino mas
-  masa materia mecanico mediante mejorador melon membrillo menos menta metilcelulosa mexico mezcla
-  mineral minimo modificado molde molido monocalcico monoglicerido mononitrato monosodico mora
-  moreno mosto muslo nabo natural negrita negro neto niacina nitrato nitrito nixtamalizado no
-  obtenido oleico oleorresina oligofructosa oregano orejon organico oriental origen otro oveja
-  oxido paleta papaya parcial parcialmente particula partido partir pasterizado pasteurizado pato
-  pechuga pectina pelado pepinillo pepino pepita pequeno perejil peso picante piel pipa plano
-  planta polidextrosa polifosfato poliglicerol polirricinoleato polisorbato polvo pomelo por
-  porcino posible potable potasico potasio potenciador precocido preferentemente prefrito
-  preparado procedente procedimiento producto propilenglicol propionato proporcion protector
-  protectora protegido proteina pulpa pure purificado puro que quemado rabano raiz rallado rama
-  reconstituido recubrimiento reducido refinado refrigerado regaliz regulador rehidratado relleno
-  remolacha repollo riboflavina rico roble rojo romero rosa rubio sabor saborizante sacarina
-  salado sales salsa salvado salvaje salvia sandia se seco segun seleccionado semidesnatado
-  semilla serrano sidra silicio simple sirope sodico sodio solar solido soluble sorbato sorbico su
-  suave sucralosa sulfato superior sus tambien tartrato tartrazina taurina tbhq tiamina tierno
-  tipo titanio tocoferol todo tomillo tostado total totalmente tradicional tratamiento tricalcico
-  trifosfato tripa trisodico triturado troceado trocito trozo ultra un una utiliza utilizan vaca
-  variable variedad vegetal ver verde vez virgen vitamina xantana xilitol yodado yodato yodo zinc
-  zumo`;
+  colorante comestible comino como concentrado condensado conejo confitado congelado conservador
+  conservante conservar consumir contener contenido contramuslo copo cordero corrector cortado
+  cremoso crudo crujiente cuajo cubo cultivo curado curcuma curcumina d dado del denominacion
+  derivado descremado desecado desengrasado desgrasado deshidratado deshuesado desnatado dextrina
+  di dia difosfato diglicerido dioxido directamente disodico doble dorado dulce duro e ecologico
+  edulcorante el elaborado emulgente emulsificante emulsionante en endurecedor eneldo enriquecido
+  entero entre envasado envase enzima eritorbato eritritol es escurrido esencia espana espesante
+  espirulina esta estabilizador estabilizante este estearoil ester esteviol estilo estragon europa
+  evaporado exprimido extra extracto extrudido fecha fenogreco fermentacion fermentado fermento
+  ferroso fibra filete fino folico fortificado fosfato fosforico francia fresco frio frito fruto
+  fumarato fundente fundido gallina gas gasificante gelificante gellan germen glaseado glicerina
+  glicerol gluconato glucosido glutamato goma granada grande grano granulado graso griego grosella
+  grueso guanilato guarana guarnicion guayaba guinda hidrogenado hidrolizado hidroxido hierba
+  hierbabuena hierro higado higo hilado hinojo hoja horneado hornear hueso humectante humo iberico
+  identico inactivo inflado informacion inosinato integral inulina invertido italia jarabe
+  jengibre jugo la lactato lactico lactilato laminado las laurel lechuga leudante licor ligero
+  light lima liofilizado liquido lo lomo los lugar lupulo luz machacado madre magnesio magro
+  malico malteado mandarina mantener manzanilla maracuya maravilla marino mas masa materia
+  mecanico mediante mejorador melon membrillo menos menta metilcelulosa mexico mezcla mineral
+  minimo modificado molde molido monocalcico monoglicerido mononitrato monosodico mora moreno
+  mosto muslo nabo natural negrita negro neto niacina nitrato nitrito nixtamalizado obtenido
+  oleico oleorresina oligofructosa oregano orejon organico oriental origen otro oveja oxido paleta
+  papaya parcial parcialmente particula partido partir pasterizado pasteurizado pato pechuga
+  pectina pelado pepinillo pepino pepita pequeno perejil peso picante piel pipa plano planta
+  polidextrosa polifosfato poliglicerol polirricinoleato polisorbato pomelo por porcino posible
+  potable potasico potasio potenciador precocido preferentemente prefrito preparado procedente
+  procedimiento producto propilenglicol propionato proporcion protector protectora protegido
+  proteina pulpa pure purificado puro que quemado rabano raiz rallado rama reconstituido
+  recubrimiento reducido refinado refrigerado regaliz regulador rehidratado remolacha repollo
+  riboflavina rico roble rojo romero rosa rubio sabor saborizante sacarina salado sales salvaje
+  salvia sandia se seco segun seleccionado semidesnatado semilla serrano sidra silicio simple
+  sirope sodico sodio solar solido soluble sorbato sorbico su suave sucralosa sulfato superior sus
+  tambien tartrato tartrazina taurina tbhq tiamina tierno tipo titanio tocoferol todo tomillo
+  tostado total totalmente tradicional tratamiento tricalcico trifosfato tripa trisodico triturado
+  troceado trocito trozo ultra un una utiliza utilizan vaca variable variedad vegetal ver verde
+  vez virgen vitamina xantana xilitol yodado yodato yodo zinc zumo`;
 
 /** Gives a singular and its plural one stem: "nuez" and "nueces" are both "nuec". */
 function stemSpanishWord(word: string): string {

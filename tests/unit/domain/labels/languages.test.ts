@@ -59,7 +59,11 @@ test.each([
   ['de', 'Zucker, Eiweiß', 'egg'],
   ['de', 'Allgäumilchtaler', 'milk'],
   ['de', 'Eierschecke', 'egg'],
+  ['de', 'Nicht glutenfreie Haferflocken', 'gluten'],
+  ['de', 'Reis. Kann Soja enthalten Weizenmehl', 'gluten'],
+  ['es', 'Clara pasteurizada', 'egg'],
   ['es', 'Pasta de sémola', 'gluten'],
+  ['it', 'Crusca', 'gluten'],
   ['it', "Tuorlo d'uovo", 'egg'],
 ])('the %s text %j contains only %s', (language, text, key) => {
   expect(findAllergens(text, language).contains).toEqual([key]);
@@ -92,7 +96,7 @@ test.each([
   expect(getVerdict(text, language, createCustomAllergen(name))).toBe(expected);
 });
 
-test.each(['en', 'nl', ''])('reads French text that is declared as %j', language => {
+test.each(['en', 'de', ''])('reads French text that is declared as %j', language => {
   const text = 'Pommes de terre, huile de tournesol, sel.';
 
   expect(getVerdict(text, language, createCommonAllergen('milk'))).toBe('noMatch');

@@ -12,6 +12,7 @@ test.each([
   ['I for l', 'sugar, aImonds, barIey', ['treeNuts', 'gluten']],
   ['digits for letters', 'SUGAR, S0YA, M1LK, 5ESAME', ['milk', 'soy', 'sesame']],
   ['rn for m', 'sugar, rnustard', ['mustard']],
+  ['a split word', 'sugar, mi lk, se same', ['milk', 'sesame']],
   ['emphasis marks', 'sugar, <b>egg</b>, _milk_powder', ['milk', 'egg']],
   ['an HTML entity', 'sugar, &quot;egg&quot;', ['egg']],
 ])('reads %s', (_, text, expected) => {

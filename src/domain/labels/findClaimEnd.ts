@@ -1,0 +1,90 @@
+import { hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
+import { isListSeparator } from '@/domain/foods/resolveClaims';
+import type { FoodKey } from '@/domain/foods/types';
+
+import {
+  getFoodKey,
+  hasAnyType,
+  isCommonAllergenFood,
+  isConjunction,
+  isListEnd,
+  isPlainFood,
+  isSentenceBoundary,
+} from './labelTerms';
+
+/** Foods that a claim lists beside allergens: "free from artificial flavouring, milk and egg". */
+const ADDITIVE_KEYS: readonly FoodKey[] = ['flavouring', 'foodColouring', 'sweetener', 'msg'];
+/** The length of "people who suffer from a". */
+const MAX_AUDIENCE_TERM_COUNT = 6;
+
+/** Returns the end of the list "milk, egg or soy" that starts at `startIndex`. */
+export function findAllergenListEnd(
+  terms: Term[],
+  startIndex: number,
+  isSeparator: (term: Term | undefined) => boolean = isListSeparator
+): number {
+  let endIndex = startIndex;
+  let index = startIndex;
+  while (isCommonAllergenFood(getFoodKey(terms[index]))) {
+    endIndex = ++index;
+    while (isSeparator(terms[index])) index++;
+    if (index === endIndex) break;
+    if (hasType(terms[index], 'sourceConnector')) index++;
+  }
+  return endIndex;
+}
+
+function isAdditiveListTerm(term: Term | undefined): boolean {
+  const key = getFoodKey(term);
+  if (key) return ADDITIVE_KEYS.includes(key);
+  return isListSeparator(term) || hasType(term, 'additiveClass') || term?.value === 'artificial';
+}
+
+/** Returns true when no food precedes `index` in its sentence. */
+export function isBeforeFirstFood(terms: Term[], index: number): boolean {
+  let previousIndex = index - 1;
+  while (hasType(terms[previousIndex], 'neutral')) previousIndex--;
+  return isSentenceBoundary(terms[previousIndex]) || hasType(terms[previousIndex], 'openBracket');
+}
+
+/**
+ * Reads "free from milk, egg and soy". A claim hides its foods, so it extends past a comma only
+ * when it is a whole sentence.
+ */
+export function findClaimEnd(terms: Term[], startIndex: number): number {
+  const hasConnector =
+    terms[startIndex + 1]?.value === ':' || hasType(terms[startIndex + 1], 'sourceConnector');
+  const firstIndex = startIndex + (hasConnector ? 2 : 1);
+
+  let listIndex = firstIndex;
+  while (isAdditiveListTerm(terms[listIndex])) listIndex++;
+  const isOneList = listIndex === firstIndex || isListSeparator(terms[listIndex - 1]);
+  let endIndex = findAllergenListEnd(terms, listIndex);
+  while (isAdditiveListTerm(terms[endIndex])) endIndex++;
+  if (isOneList && isListEnd(terms[endIndex]) && isBeforeFirstFood(terms, startIndex)) {
+    return endIndex;
+  }
+
+  const firstKey = getFoodKey(terms[firstIndex]);
+  const itemEndIndex =
+    firstKey && isPlainFood(firstKey)
+      ? Math.max(firstIndex + 1, findAllergenListEnd(terms, firstIndex, isConjunction))
+      : firstIndex;
+  // "Free From" is also a product range: "Free From almond bar".
+  const isWholeItem = isPhraseBoundary(terms[itemEndIndex]) || isListEnd(terms[itemEndIndex]);
+  return isWholeItem ? itemEndIndex : firstIndex;
+}
+
+/** Reads "suitable for people with a milk allergy" and "suitable for those allergic to milk". */
+export function findSuitabilityEnd(terms: Term[], startIndex: number): number {
+  for (let index = startIndex + 1; index <= startIndex + MAX_AUDIENCE_TERM_COUNT; index++) {
+    if (isListEnd(terms[index]) || hasAnyType(terms[index], ['comma', 'negation', 'denial'])) break;
+    if (!getFoodKey(terms[index])) continue;
+    const endIndex = findAllergenListEnd(terms, index);
+    const hasCondition =
+      hasType(terms[endIndex], 'condition') ||
+      (hasType(terms[index - 1], 'condition') && isListEnd(terms[endIndex]));
+    return hasCondition ? endIndex : startIndex + 1;
+  }
+  return startIndex + 1;
+}

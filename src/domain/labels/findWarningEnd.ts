@@ -1,0 +1,75 @@
+import { hasType, type Term } from '@/domain/foods/findTerms';
+import { isListSeparator } from '@/domain/foods/resolveClaims';
+
+import {
+  getFoodKey,
+  hasAnyType,
+  isConjunction,
+  isListEnd,
+  isPlainFood,
+  isSentenceBoundary,
+  type MeaningType,
+} from './labelTerms';
+
+const WARNING_END_TYPES: MeaningType[] = ['declaration', 'statementEnd', 'nutritionHeading'];
+const CLAIM_START_TYPES: MeaningType[] = [
+  'claimPrefix',
+  'suitability',
+  'postfixQualifier',
+  'negation',
+  'denial',
+];
+
+function isPercentage(term: Term | undefined, text: string): boolean {
+  return term?.meaning.type === 'number' && text.slice(term.end, term.end + 2).includes('%');
+}
+
+function hasPercentage(terms: Term[], index: number, text: string): boolean {
+  const amountIndex = hasType(terms[index + 1], 'openBracket') ? index + 2 : index + 1;
+  return isPercentage(terms[amountIndex], text);
+}
+
+/** Returns true for the colon of "filling: milk", but not of "nuts: almond, cashew". */
+function isHeadingEnd(terms: Term[], index: number): boolean {
+  return (
+    terms[index]?.value === ':' &&
+    !hasAnyType(terms[index - 1], ['food', 'delimiter', 'warningPrefix'])
+  );
+}
+
+/**
+ * Returns the end of the warning that starts at `startIndex`. When the ingredient list resumes
+ * within the sentence ("may contain nuts, milk, sugar"), the ambiguous foods are ingredients.
+ */
+export function findWarningEnd(terms: Term[], startIndex: number, text: string): number {
+  const canEndAtClaim = hasType(terms[startIndex], 'warningPrefix');
+  let certainEndIndex = startIndex + 1;
+  let isFoodExpected = true;
+  let bracketDepth = 0;
+  for (let index = startIndex + 1; index < terms.length; index++) {
+    const term = terms[index];
+    const key = getFoodKey(term);
+    const isWrappedLine =
+      term?.value === '\n' &&
+      terms[index + 1]?.value !== '\n' &&
+      (isFoodExpected || isListSeparator(terms[index - 1]) || isConjunction(terms[index + 1]));
+    const isClaim =
+      hasAnyType(term, CLAIM_START_TYPES) ||
+      (key !== null && hasType(terms[index + 1], 'freeSuffix'));
+    if (hasType(term, 'openBracket')) bracketDepth++;
+    if (hasType(term, 'closeBracket')) bracketDepth--;
+
+    if (bracketDepth < 0 || hasAnyType(term, WARNING_END_TYPES)) return index;
+    if ((isSentenceBoundary(term) && !isWrappedLine) || (isClaim && canEndAtClaim)) return index;
+    if (certainEndIndex > startIndex + 1 && isHeadingEnd(terms, index)) return certainEndIndex;
+    if (isListSeparator(term)) isFoodExpected = isConjunction(term);
+    if (!key) continue;
+    if (!isPlainFood(key) || hasPercentage(terms, index, text)) {
+      const isLastItem = isFoodExpected && isListEnd(terms[index + 1]);
+      return isLastItem ? index + 1 : certainEndIndex;
+    }
+    if (isFoodExpected || bracketDepth > 0) certainEndIndex = index + 1;
+    isFoodExpected = false;
+  }
+  return terms.length;
+}
