@@ -1,0 +1,228 @@
+import {
+  completeFirstSync,
+  enableSync,
+  exportBackup,
+  openBackup,
+  openSync,
+  restoreFrom,
+} from './syncActions';
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildReaction } from '../../../dev/fixtures/diary';
+import type { AppDriver } from '../support/appDriver';
+import { defineScenes } from '../support/scenes';
+
+const LONG_DIARY = {
+  changes: [
+    buildChild('Ada'),
+    buildAllergy('ada', 'milk'),
+    ...Array.from({ length: 120 }, () => buildReaction('ada')),
+  ],
+};
+
+async function stallUpload(app: AppDriver) {
+  await app.page.evaluate(() => {
+    const { store, account } = pipkinPreview.services.cloud;
+    const { createFile } = store;
+    store.createFile = (name, bytes) =>
+      account!.files.size < 60 ? createFile(name, bytes) : new Promise(() => undefined);
+  });
+  await enableSync(app);
+}
+
+async function changeAccount(app: AppDriver) {
+  await completeFirstSync(app);
+  await app.page.evaluate(() => {
+    pipkinPreview.services.cloud.account!.id = 'other-account';
+  });
+  await app.pressButton('Sync now');
+}
+
+/** Syncs, then receives a concurrent version of the first record of each type in `fieldsByType`. */
+async function receiveVersions(app: AppDriver, fieldsByType: Record<string, object>) {
+  await completeFirstSync(app);
+  await app.page.evaluate(entries => {
+    const account = pipkinPreview.services.cloud.account!;
+    for (const [recordType, fields] of entries) {
+      const file = [...account.files.values()].find(({ name }) =>
+        name.startsWith(`${recordType}.`)
+      )!;
+      const record = JSON.parse(new TextDecoder().decode(file.bytes));
+      const version = {
+        ...record,
+        updatedAt: '2100-01-01T00:00:00.000Z',
+        changeTag: 'other',
+        ...fields,
+      };
+      account.writeFile(file.name, new TextEncoder().encode(JSON.stringify(version)), file.id);
+    }
+  }, Object.entries(fieldsByType));
+  await app.pressButton('Sync now');
+}
+
+async function openConflicts(app: AppDriver, storageMode: 'normal' | 'stalled' | 'failingReads') {
+  await receiveVersions(app, {
+    allergy: { severity: 'moderate', notes: 'Reviewed at the clinic' },
+    reaction: { deleted: true },
+    medicine: { location: 'Grandad’s house' },
+  });
+  await app.getText('3 of your edits were replaced').waitFor();
+  await app.getText('Up to date').waitFor();
+  await app.setDeviceState({ storageMode });
+  await app.pressButton(/^3 of your edits/);
+}
+
+defineScenes('sync', [
+  { name: 'off', navigate: openSync, expectedText: 'How sync works', isFilled: true },
+  { name: 'synced', navigate: enableSync, expectedText: 'Up to date', isFilled: true },
+  { name: 'progress', dataSet: LONG_DIARY, navigate: stallUpload, expectedText: '42%' },
+  {
+    name: 'home-progress',
+    dataSet: LONG_DIARY,
+    navigate: async app => {
+      await stallUpload(app);
+      await app.pressButton('Back');
+    },
+    expectedText: '42%',
+  },
+  {
+    name: 'offline',
+    navigate: async app => {
+      await completeFirstSync(app);
+      await app.setDeviceState({ isOnline: false });
+      await app.pressButton('Sync now');
+    },
+    expectedText: 'Offline',
+  },
+  {
+    name: 'failed',
+    navigate: async app => {
+      await app.page.evaluate(() => {
+        pipkinPreview.services.cloud.store.listFiles = () =>
+          Promise.reject(new Error('Simulated timeout'));
+      });
+      await enableSync(app);
+    },
+    expectedText: /^Sync didn’t finish/,
+  },
+  {
+    name: 'icloud-signed-out',
+    navigate: async app => {
+      await app.page.evaluate(() => {
+        Object.assign(pipkinPreview.services.cloud, {
+          id: 'iCloud',
+          signIn: undefined,
+          account: null,
+        });
+        return pipkinPreview.loadDataSet('childrenOnly');
+      });
+      await openSync(app);
+    },
+    expectedText: 'Open phone settings',
+  },
+  {
+    name: 'storage-full',
+    navigate: async app => {
+      await app.page.evaluate(() => {
+        pipkinPreview.services.cloud.account!.isStorageFull = true;
+      });
+      await enableSync(app);
+    },
+    expectedText: 'Google Drive is full',
+  },
+  {
+    name: 'account-changed',
+    navigate: changeAccount,
+    expectedText: 'Use this account',
+    isFilled: true,
+  },
+  {
+    name: 'account-confirmation',
+    navigate: async app => {
+      await changeAccount(app);
+      await app.pressButton('Use this account');
+    },
+    expectedText: 'Copy records',
+  },
+  {
+    name: 'unreadable-records',
+    navigate: async app => {
+      await app.page.evaluate(() =>
+        pipkinPreview.services.cloud.account!.writeFile('allergy.ada.soy.json', new Uint8Array())
+      );
+      await receiveVersions(app, { scan: { schemaVersion: 2 } });
+    },
+    expectedText: 'Update Pipkin to see everything',
+  },
+  {
+    name: 'conflicts',
+    navigate: app => openConflicts(app, 'normal'),
+    expectedText: 'Your edit',
+    isFilled: true,
+  },
+  {
+    name: 'conflicts-loading',
+    navigate: app => openConflicts(app, 'stalled'),
+    expectedText: 'Loading…',
+  },
+  {
+    name: 'conflicts-error',
+    navigate: app => openConflicts(app, 'failingReads'),
+    expectedText: 'This didn’t load',
+  },
+  {
+    name: 'conflicts-empty',
+    navigate: async app => {
+      await receiveVersions(app, { allergy: { severity: 'mild' } });
+      await app.pressButton(/^1 of your edits/);
+      await app.pressButton(/^Restore my edit/);
+    },
+    expectedText: 'Nothing to check',
+  },
+  {
+    name: 'restore',
+    dataSet: { changes: [] },
+    navigate: app => app.pressButton(/^Already use Pipkin/),
+    expectedText: 'Welcome back',
+    isFilled: true,
+  },
+  {
+    name: 'restore-empty',
+    dataSet: { changes: [] },
+    navigate: app => restoreFrom(app, 'Google Drive'),
+    expectedText: 'No children found in this account',
+  },
+  { name: 'backup', navigate: openBackup, expectedText: 'A copy you keep', isFilled: true },
+  {
+    name: 'backup-progress',
+    navigate: async app => {
+      await app.page.evaluate(() => {
+        pipkinPreview.services.backupFiles.shareFile = (_name, writeContent) =>
+          writeContent(() => new Promise(() => undefined));
+      });
+      await openBackup(app);
+      await app.pressButton('Export a backup');
+    },
+    expectedText: 'Making your backup…',
+  },
+  {
+    name: 'backup-refused',
+    navigate: async app => {
+      await openBackup(app);
+      await app.pressButton(/^Restore from a backup file/);
+    },
+    expectedText: 'That isn’t a Pipkin backup',
+  },
+  {
+    name: 'backup-deleted-child',
+    dataSet: { changes: [buildChild('Ada')] },
+    navigate: async app => {
+      await exportBackup(app);
+      for (const name of ['Back', 'Back', /^Edit Ada/, 'Delete Ada', 'Delete']) {
+        await app.pressButton(name);
+      }
+      await restoreFrom(app, 'a backup file');
+    },
+    expectedText: 'Bring Ada back?',
+    isFilled: true,
+  },
+]);
