@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 
 import { groupOitDoses, type ReportPeriod, type ReportRecords } from '@/domain/diary/clinicReport';
-import { getLadderProgress } from '@/domain/trials/ladderProgress';
 import { sortByOrder } from '@/domain/records/recordOrder';
+import { getLadderProgress } from '@/domain/trials/ladderProgress';
 import type { FoodTrial } from '@/schemas/foodTrial';
 import type { OitPlan } from '@/schemas/oit';
 import type { Reaction } from '@/schemas/reaction';

@@ -10,6 +10,7 @@ export const DOCUMENT_STYLES = `
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
   body { font: 12px/1.28 Helvetica, Arial, sans-serif; color: #000; overflow-wrap: anywhere; }
+  body { padding: 0 1px; }
   h1, h2 { font-family: Georgia, serif; }
   h1 { font-size: 25px; line-height: 1.15; }
   h2 { font-size: 15px; }
@@ -28,17 +29,18 @@ export const DOCUMENT_STYLES = `
   .facts dt { color: ${onSurfaceVariant}; }
   .allergens { font-size: 14px; font-weight: bold; line-height: 1.15; }
 
-  .panel { margin: 6px 0; border: 1.5px solid ${outline}; }
+  .panel { margin: 8px 0; border: 1.5px solid ${outline}; }
   .panel h2 { padding: 3px 8px; background: ${warningContainer}; border-bottom: 1px solid ${outline}; }
   .panel-body { display: flex; }
   .signs { flex: 0 0 35%; padding: 6px 8px 3px; border-right: 1px solid ${outline}; }
-  .steps { flex: 1; padding: 6px 8px 3px 30px; list-style: decimal; font-weight: bold; }
+  .steps { flex: 1; padding: 6px 8px 3px 34px; list-style: decimal; font-weight: bold; }
   .panel li { margin-bottom: 3px; }
-  .steps p { font-size: 11.5px; font-weight: normal; }
+  .steps p { font-size: 12px; font-weight: normal; }
   .severe { border: 3px solid ${emergency}; }
   .severe h2 { background: ${emergency}; border: 0; color: #fff; font-size: 17px; }
-  .severe .signs { background: ${errorContainer}; }
-  .severe .steps { font-size: 13.5px; }
+  .severe .signs { background: ${errorContainer}; font-size: 13.5px; }
+  .severe li { margin-bottom: 5px; }
+  .severe .steps { font-size: 15px; }
   .signatures { display: grid; grid-template-columns: 1fr 1fr; gap: 0 24px; margin-top: 6px; }
   .signature { margin-top: 26px; border-top: 1px solid #000; font-size: 10px; }
 

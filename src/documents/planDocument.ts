@@ -13,6 +13,7 @@ import {
   type StepText,
 } from '@/translations/emergencyText';
 import { formatAllergen, joinDetails } from '@/translations/formatters';
+import { formatExpiry } from '@/translations/medicineText';
 
 import {
   buildDocument,
@@ -24,17 +25,28 @@ import {
 import { html, type Markup } from './markup';
 
 export type PlanDocumentSource = DocumentContext &
-  PlanSource & { medicines: Medicine[]; contacts: Contact[] };
+  PlanSource & { medicines: Medicine[]; contacts: Contact[]; hasUnreadableRecords: boolean };
 
 function formatAllergy(allergy: Allergy): string {
   const name = formatAllergen(allergy);
   return allergy.confirmed ? name : t('documents.plan.unconfirmed', { name });
 }
 
-function renderSummary({ profile, medicines, now }: PlanDocumentSource): Markup {
+/** Includes the expiry date, because a printed plan cannot show that a medicine has since expired. */
+function renderMedicine(medicine: Medicine, { dateFormatter, now }: PlanSource): Markup {
+  const date = medicine.expiry && formatExpiry(medicine.expiry, dateFormatter);
+  const details = joinDetails(
+    formatMedicineDetails(medicine, now),
+    date && t('documents.plan.expiry', { date })
+  );
+  return html`<b>${medicine.name}</b> · ${details}`;
+}
+
+function renderSummary(source: PlanDocumentSource): Markup {
+  const { profile, medicines, now } = source;
   const allergens = profile.allergies.map(formatAllergy).join(', ') || t('allergies.none');
-  const medicineLines = getPlanMedicines(medicines, now).map(
-    medicine => html`<b>${medicine.name}</b> · ${formatMedicineDetails(medicine, now)}`
+  const medicineLines = getPlanMedicines(medicines, now).map(medicine =>
+    renderMedicine(medicine, source)
   );
   return renderFacts([
     [t('allergies.title'), html`<p class="allergens">${allergens}</p>`],
@@ -89,6 +101,7 @@ function renderSignatures({ plan, dateFormatter: { formatDate }, now }: PlanSour
 
 export function buildPlanDocument(source: PlanDocumentSource): PrintableDocument {
   const body = [
+    source.hasUnreadableRecords && renderNotice(t('emergency.unreadable')),
     renderSummary(source),
     renderSection(source, 'severeSteps'),
     renderNotice(renderLines(formatPlanWarnings(source.plan.template))),

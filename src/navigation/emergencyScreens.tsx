@@ -6,6 +6,7 @@ import { EditPlanDetailsScreen } from '@/screens/emergency/EditPlanDetailsScreen
 import { EditPlanStepsScreen } from '@/screens/emergency/EditPlanStepsScreen';
 import { EmergencyPlanScreen } from '@/screens/emergency/EmergencyPlanScreen';
 import { FullScreenPlanScreen } from '@/screens/emergency/FullScreenPlanScreen';
+import { PhotoScreen } from '@/screens/emergency/PhotoScreen';
 
 import { Stack } from './stack';
 
@@ -19,5 +20,6 @@ export const emergencyScreens = (
     <Stack.Screen name='EditEmergencyNumber' component={EditEmergencyNumberScreen} />
     <Stack.Screen name='Contacts' component={ContactsScreen} />
     <Stack.Screen name='EditContact' component={EditContactScreen} />
+    <Stack.Screen name='Photo' component={PhotoScreen} />
   </Stack.Group>
 );

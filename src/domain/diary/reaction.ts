@@ -1,4 +1,8 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
+
 import type { ReactionFields } from '@/schemas/forms/reactionForm';
+
+const MAX_REACTION_DURATION_HOURS = 24;
 
 /** An entry that is open in the diary form, and may not be stored yet. */
 export interface ReactionDraft {
@@ -8,6 +12,11 @@ export interface ReactionDraft {
 
 export function createBlankReaction(occurredAt: string): ReactionFields {
   return { occurredAt, food: '', symptoms: [], severity: null, outcome: '', photoNames: [] };
+}
+
+/** A dose given at `now` can belong only to a recent reaction. */
+export function isReactionRecent({ occurredAt }: ReactionFields, now: Date): boolean {
+  return differenceInHours(now, occurredAt) < MAX_REACTION_DURATION_HOURS;
 }
 
 export function isReactionBlank(reaction: ReactionFields): boolean {

@@ -1,4 +1,5 @@
 import { getDefaultPlan, getPlanId, type PlanFields } from '@/domain/plans/actionPlan';
+import { sortByOrder } from '@/domain/records/recordOrder';
 import type { Contact, PlanTemplate } from '@/schemas/actionPlan';
 import type { PlanSource } from '@/translations/emergencyText';
 
@@ -28,7 +29,8 @@ export function usePlanTemplate(childId: string): PlanTemplate {
 }
 
 export function useContacts(childId: string): QueryResult<Contact[]> {
-  return useRecords({ recordType: 'contact', childId });
+  const result = useRecords({ recordType: 'contact', childId });
+  return { ...result, data: result.data && sortByOrder(result.data) };
 }
 
 /** `source` is usable from the first render. `result` tells whether all of its records loaded. */

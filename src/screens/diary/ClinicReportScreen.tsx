@@ -7,9 +7,9 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { DateField } from '@/components/molecules/fields/DateField';
+import { Section } from '@/components/molecules/Section';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
-import { Section } from '@/components/molecules/Section';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import {

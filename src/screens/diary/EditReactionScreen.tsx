@@ -6,7 +6,7 @@ import { ReactionEmergencyCard } from '@/components/organisms/diary/ReactionEmer
 import { ReactionFormFields } from '@/components/organisms/diary/ReactionFormFields';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { createBlankReaction } from '@/domain/diary/reaction';
+import { createBlankReaction, isReactionRecent } from '@/domain/diary/reaction';
 import { buildReactionDose } from '@/domain/diary/reactionDoses';
 import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
 import { useInitialResult } from '@/hooks/queryResult';
@@ -58,7 +58,9 @@ function ReactionEditor({
   }
 
   function openSteps(): void {
-    navigation.push('FullScreenPlan', { childId, reactionDraft: { id, fields: form.getValues() } });
+    const fields = form.getValues();
+    const reactionDraft = isReactionRecent(fields, clock.getNow()) ? { id, fields } : undefined;
+    navigation.navigate('FullScreenPlan', { childId, reactionDraft, areStepsFirst: true });
   }
 
   function openDoseDraft(draftIndex: number): void {

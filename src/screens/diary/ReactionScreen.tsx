@@ -71,7 +71,7 @@ function ReactionDetails({ title, reaction }: { title: string; reaction: Reactio
       <Section title={t('diary.doses.title')}>
         <StoredDoses childId={childId} reactionId={reactionId} emptyText={t('diary.doses.none')} />
       </Section>
-      <PhotoGallery title={t('diary.photos')} photoNames={photoNames} aspectRatio={1} />
+      <PhotoGallery title={t('diary.photos')} photoNames={photoNames} childId={childId} />
     </ScreenTemplate>
   );
 }

@@ -28,6 +28,8 @@ import { layout } from '@/styles/layout';
 import { darkTheme } from '@/styles/theme';
 import { formatDrugName, formatPlanSection } from '@/translations/emergencyText';
 
+const HEADING_PROPS = { variant: 'headlineSmall', maxFontSizeMultiplier: 1.4 } as const;
+
 export function AdrenalineTimerScreen({
   navigation,
   route,
@@ -41,6 +43,7 @@ export function AdrenalineTimerScreen({
 
   const { name } = source.profile.child;
   const { steps } = formatPlanSection(source, 'severeSteps');
+  const callStep = steps.find(step => step.key === 'emergencyCall');
   const positionStep = steps.find(step => step.key === 'position');
   const secondDoseStep = steps.find(step => step.key === 'secondDose');
   const hasSecondDose = adrenalineDoses.length > 1;
@@ -54,10 +57,18 @@ export function AdrenalineTimerScreen({
         footer={<EmergencyActions childId={childId} reactionDraft={reactionDraft} />}
       >
         <Column gap='xs'>
-          <Heading variant='headlineMedium' maxFontSizeMultiplier={1.4} style={layout.centeredText}>
+          <Heading
+            {...HEADING_PROPS}
+            style={[layout.centeredText, { color: darkTheme.colors.error }]}
+          >
+            {callStep?.title}
+          </Heading>
+          <Heading {...HEADING_PROPS} style={layout.centeredText}>
             {positionStep?.title}
           </Heading>
-          <AppText style={layout.centeredText}>{positionStep?.note}</AppText>
+          <AppText variant='bodyMedium' style={layout.centeredText}>
+            {positionStep?.note}
+          </AppText>
         </Column>
         {latestDose ? (
           <>
@@ -90,7 +101,7 @@ export function AdrenalineTimerScreen({
         <ToneCard>
           <PlanHeader source={source} />
         </ToneCard>
-        <Section title={t('emergency.title')}>
+        <Section title={t('emergency.timer.allSteps')}>
           <ToneCard>
             <StepList steps={steps} badgeTone='emergency' />
           </ToneCard>

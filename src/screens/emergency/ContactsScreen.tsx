@@ -6,7 +6,7 @@ import { IconAction } from '@/components/atomic/IconAction';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListCard } from '@/components/molecules/ListRow';
 import { ListTemplate } from '@/components/templates/ListTemplate';
-import { buildContactMove } from '@/domain/plans/contactOrder';
+import { buildOrderSwap } from '@/domain/records/recordOrder';
 import { useContacts } from '@/hooks/emergency/usePlan';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfile } from '@/hooks/useFamily';
@@ -22,8 +22,8 @@ export function ContactsScreen({ navigation, route }: ScreenProps<'Contacts'>): 
   const writeRecords = useWriteRecords();
   const result = useContacts(childId);
   const contacts = result.data ?? [];
-  const moveContact = useAsyncAction((fromIndex: number, toIndex: number) =>
-    writeRecords(buildContactMove(contacts, fromIndex, toIndex))
+  const swapContacts = useAsyncAction((index: number) =>
+    writeRecords(buildOrderSwap(contacts, index))
   );
 
   function renderContact({ id, name, role, phone }: Contact): ReactNode {
@@ -40,13 +40,13 @@ export function ContactsScreen({ navigation, route }: ScreenProps<'Contacts'>): 
                 icon='arrow-up'
                 label={t('emergency.contacts.moveUp', { name })}
                 isDisabled={index === 0}
-                onPress={() => moveContact.run(index, index - 1)}
+                onPress={() => swapContacts.run(index - 1)}
               />
               <IconAction
                 icon='arrow-down'
                 label={t('emergency.contacts.moveDown', { name })}
                 isDisabled={index === contacts.length - 1}
-                onPress={() => moveContact.run(index, index + 1)}
+                onPress={() => swapContacts.run(index)}
               />
             </>
           )

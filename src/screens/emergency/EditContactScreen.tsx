@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { getNextContactOrder } from '@/domain/plans/contactOrder';
 import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
+import { getNextOrder } from '@/domain/records/recordOrder';
 import { useContacts } from '@/hooks/emergency/usePlan';
 import { useInitialResult } from '@/hooks/queryResult';
 import { useChildProfile } from '@/hooks/useFamily';
@@ -37,11 +37,7 @@ function ContactForm({ title, childId, contactId, contacts }: ContactFormProps):
     await writeRecords([
       contact
         ? buildUpdate(contact, values)
-        : buildInsert(
-            'contact',
-            { id, childId },
-            { ...values, order: getNextContactOrder(contacts) }
-          ),
+        : buildInsert('contact', { id, childId }, { ...values, order: getNextOrder(contacts) }),
     ]);
     navigation.goBack();
   }

@@ -19,8 +19,6 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { ScreenProps } from '@/screens/routes';
 import { sharePlanDocument } from '@/store/emergency/documentThunks';
 
-const PAGE_ASPECT_RATIO = 3 / 4;
-
 export function EmergencyPlanScreen({
   navigation,
   route,
@@ -64,7 +62,7 @@ export function EmergencyPlanScreen({
       <PhotoGallery
         title={t('emergency.original')}
         photoNames={source.plan.photoNames}
-        aspectRatio={PAGE_ASPECT_RATIO}
+        childId={childId}
       />
       {result.data !== undefined && <PlanEditorLinks source={source} />}
       <Caption>{t('emergency.disclaimer', { number: source.emergencyNumber })}</Caption>

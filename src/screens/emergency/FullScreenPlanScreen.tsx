@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/screens/routes';
 
 export function FullScreenPlanScreen({ route }: ScreenProps<'FullScreenPlan'>): ReactNode {
   const { t } = useTranslation();
-  const { childId, reactionDraft } = route.params;
+  const { childId, reactionDraft, areStepsFirst } = route.params;
   const { source, result } = usePlanSource(childId);
   const { child } = source.profile;
   useWakeLock();
@@ -25,12 +25,7 @@ export function FullScreenPlanScreen({ route }: ScreenProps<'FullScreenPlan'>): 
       footer={<EmergencyActions childId={childId} reactionDraft={reactionDraft} />}
     >
       <AdrenalineBanner child={child} reactionDraft={reactionDraft} />
-      <PlanSections
-        isLarge
-        source={source}
-        result={result}
-        areStepsFirst={reactionDraft !== undefined}
-      />
+      <PlanSections isLarge source={source} result={result} areStepsFirst={areStepsFirst} />
       <ContactCallList isLarge contacts={source.contacts} />
       <PlanHeader source={source} />
       <PlanMedicines source={source} />

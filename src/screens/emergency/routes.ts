@@ -6,11 +6,12 @@ type EpisodeParams = { childId: string; reactionDraft?: ReactionDraft };
 
 export type EmergencyRoutes = {
   EmergencyPlan: { childId: string };
-  FullScreenPlan: EpisodeParams;
+  FullScreenPlan: EpisodeParams & { areStepsFirst?: boolean };
   AdrenalineTimer: EpisodeParams;
   EditPlanSteps: { childId: string; listName: StepListName };
   EditPlanDetails: { childId: string };
   EditEmergencyNumber: undefined;
   Contacts: { childId: string };
   EditContact: { childId: string; contactId?: string };
+  Photo: { childId: string; photoName: string; label: string };
 };

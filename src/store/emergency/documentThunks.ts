@@ -1,11 +1,12 @@
 import { readReportRecords } from '@/database/reportRecords';
 import { buildClinicReport } from '@/documents/clinicReport';
+import type { DocumentContext } from '@/documents/documentLayout';
 import { buildPlanDocument } from '@/documents/planDocument';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { MAX_REPORT_PHOTO_COUNT, type ReportPeriod } from '@/domain/diary/clinicReport';
-import { getDefaultPlan, getPlanId } from '@/domain/plans/actionPlan';
+import { getDefaultPlan } from '@/domain/plans/actionPlan';
 import { getRegionDefaults } from '@/domain/plans/regionDefaults';
-import type { DocumentContext } from '@/documents/documentLayout';
+import { sortByOrder } from '@/domain/records/recordOrder';
 import type { Services } from '@/services';
 import { getDateFormatter } from '@/translations/dateFormatter';
 
@@ -33,14 +34,20 @@ async function createDocumentContext(
 export function sharePlanDocument(profile: ChildProfile, emergencyNumber: string): AppThunk {
   return async (_dispatch, _getState, { recordRepository, services }) => {
     const { id: childId, photoNames } = profile.child;
-    const [plan = getDefaultPlan(services.deviceInfo.regionCode)] =
-      await recordRepository.listRecords({ recordType: 'actionPlan', id: getPlanId(childId) });
-    const medicines = await recordRepository.listRecords({ recordType: 'medicine', childId });
-    const contacts = await recordRepository.listRecords({ recordType: 'contact', childId });
-    const context = await createDocumentContext(services, profile, photoNames);
-    await services.documentExporter.sharePdf(
-      buildPlanDocument({ ...context, plan, medicines, contacts, emergencyNumber })
-    );
+    const plans = await recordRepository.getRecordPage({ recordType: 'actionPlan', childId });
+    const medicines = await recordRepository.getRecordPage({ recordType: 'medicine', childId });
+    const contacts = await recordRepository.getRecordPage({ recordType: 'contact', childId });
+    const document = buildPlanDocument({
+      ...(await createDocumentContext(services, profile, photoNames)),
+      plan: plans.records[0] ?? getDefaultPlan(services.deviceInfo.regionCode),
+      medicines: medicines.records,
+      contacts: sortByOrder(contacts.records),
+      emergencyNumber,
+      hasUnreadableRecords: [plans, medicines, contacts].some(
+        page => page.records.length < page.rowCount
+      ),
+    });
+    await services.documentExporter.sharePdf(document);
   };
 }
 

@@ -5,6 +5,7 @@ export const documents = {
   plan: {
     title: 'Allergy emergency plan',
     unconfirmed: '{{name}} (not confirmed)',
+    expiry: 'Expiry {{date}}',
     noMedicines: 'No medicine is recorded.',
     noContacts: 'No contact is recorded.',
     parentSignature: 'Parent’s signature and date',

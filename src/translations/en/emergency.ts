@@ -70,7 +70,7 @@ export const emergency = {
   devices: {
     autoInjector: { first: 'the {{drug}} auto-injector', second: 'a second auto-injector' },
     nasalSpray: { first: 'the {{drug}} nasal spray', second: 'a second nasal spray' },
-    generic: { first: '{{drug}}', second: 'a second dose from a new device' },
+    generic: { first: '{{drug}}', second: 'a second dose' },
   },
   details: {
     noDevice: 'No device is recorded. Use one if it is at hand.',
@@ -86,6 +86,8 @@ export const emergency = {
     inhaler: 'Sudden trouble breathing? Give {{drug}} before the inhaler, rash or no rash.',
   },
   loading: 'Loading {{name}}’s own steps, medicines and contacts…',
+  unreadable:
+    'Edited steps, medicines or contacts are missing here, because they need a newer Pipkin.',
   loadFailed: {
     title: 'Part of {{name}}’s plan didn’t load',
     description: 'Edited steps, medicines or contacts may be missing. Tap to try again.',
@@ -174,6 +176,8 @@ export const emergency = {
     saveDetails: 'Save details',
   },
   original: 'Signed original',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
   reviewDue: 'Review due {{date}}',
   reviewOverdueHint: 'Check this plan with {{name}}’s doctor, then set a new date.',
   timer: {
@@ -184,10 +188,11 @@ export const emergency = {
     repeatedTap: 'A dose was recorded a moment ago.',
     sinceFirst: 'since {{drug}}',
     sinceLatest: 'since the last dose',
-    afterSecondDose: 'Call {{number}} if you haven’t, and follow what they tell you',
+    afterSecondDose: 'Tell {{number}} about each dose, and follow what they say',
     elapsedLabel: '{{minuteCount}} min {{caption}}',
     bannerTitle: '{{name}} had {{drug}} at {{time}}',
-    bannerDescription: '{{minuteCount}} min ago · Open the timer',
+    bannerDescription: 'That was {{relativeTime}}. Open the timer.',
+    allSteps: 'All the steps',
     paramedics: 'Tell the paramedics',
     dose: 'Dose {{number}} at {{time}}',
     otherDose: '{{drug}} at {{time}}',

@@ -49,6 +49,12 @@ defineScenes('diary', [
     expectedText: 'Auto-injector',
     isFilled: true,
   },
+  { name: 'photo', navigate: pressInDiary(/^Birthday cake/, 'Photo 1'), expectedText: 'Zoom in' },
+  {
+    name: 'photo-zoomed',
+    navigate: pressInDiary(/^Birthday cake/, 'Photo 1', 'Zoom in'),
+    expectedText: 'Zoom out',
+  },
   {
     name: 'entry-long-text',
     dataSet: { changes: [buildChild('Ada'), buildReaction('ada', { food: LONG_FOOD_NAME })] },
@@ -69,7 +75,7 @@ defineScenes('diary', [
   {
     name: 'medication',
     navigate: pressInDiary('Log a reaction', 'Add medication'),
-    expectedText: 'Add to entry',
+    expectedText: 'Last recorded dose',
   },
   {
     name: 'report',

@@ -79,9 +79,14 @@ test('a name with markup prints as typed', async ({ page }) => {
 });
 
 test('the clinic report prints with its photos decoded', async ({ page }) => {
-  const samples = [createSampleReactions(NOW), createSampleTrials(NOW), createSampleOitPlans(NOW)];
+  const samples = [createSampleReactions(NOW), createSampleTrials(NOW)];
+  const oitChanges = createSampleOitPlans(NOW).changes.map(change => ({
+    ...change,
+    childId: 'ada',
+  }));
   const source = createDocumentSource([
     ...buildFullPlan(),
+    ...oitChanges,
     ...samples.flatMap(sample => sample.changes),
   ]);
 

@@ -74,7 +74,7 @@ defineScenes('emergency', [
   {
     name: 'timer-second-dose',
     navigate: async app => {
-      await pressInPlan('Adrenaline given', /^Auto-injector · Nursery/)(app);
+      await pressInPlan('Adrenaline given', /^Auto-injector Nursery/)(app);
       await app.setDeviceState({ clockOffsetMs: 320_000 });
       await app.pressButton('Second dose given');
       await app.setDeviceState({ clockOffsetMs: 398_000 });
@@ -133,5 +133,18 @@ defineScenes('emergency', [
       await app.pressButton('Save contact');
     },
     expectedText: /^Use digits only/,
+  },
+  {
+    name: 'crash',
+    navigate: async app => {
+      await app.page.evaluate(() => {
+        pipkinPreview.services.DateTimePicker = () => {
+          throw new Error('Simulated render failure');
+        };
+      });
+      await pressInPlan(/^Format and prescriber/, /^Review date/)(app);
+    },
+    expectedText: 'Something went wrong',
+    isFilled: true,
   },
 ]);

@@ -134,6 +134,16 @@ test('adrenaline recorded from the form joins the same entry', async () => {
   expect(await readRecords(services, 'doseLog')).toMatchObject([{ reactionId: reactions[0]!.id }]);
 });
 
+test('adrenaline recorded while editing an old entry starts a new one', async () => {
+  const services = await openDiary(ENTRY_WITH_DOSE);
+  await pressButton(/^Cake/);
+  await pressButton('Finish this entry');
+
+  await recordAdrenalineFromForm();
+
+  expect(await readRecords(services, 'reaction')).toHaveLength(2);
+});
+
 test('the draft can be saved after its adrenaline dose is undone', async () => {
   const services = await openDiary();
   await pressButton('Log a reaction');

@@ -148,14 +148,14 @@ test('of several devices only the one that the parent names is marked as used', 
   const services = await recordFirstDose(TWO_DEVICES);
   expect(await getUsedDeviceIds(services)).toEqual([]);
 
-  await pressButton(/^Auto-injector · Car/);
+  await pressButton(/^Auto-injector.*Car/);
 
   expect(await getUsedDeviceIds(services)).toEqual(['car']);
 });
 
 test('a second dose is not assumed to come from the remaining device', async () => {
   const services = await recordFirstDose(TWO_DEVICES);
-  await pressButton(/^Auto-injector · Car/);
+  await pressButton(/^Auto-injector.*Car/);
 
   await recordSecondDose(services);
 
@@ -172,17 +172,30 @@ test('Undo removes the dose and its blank entry and restores the device', async 
   expect(await readRecords(services, 'reaction')).toEqual([]);
 });
 
-test('Undo keeps an entry that has details', async () => {
+async function undoDoseOfDetailedEntry() {
   const services = await openPlanAtNoon([
     buildReaction('ada', { id: 'entry', food: 'Cake' }),
     buildDoseLog('ada', new Date('2027-03-10T11:58'), { isAdrenaline: true, reactionId: 'entry' }),
   ]);
   await pressButton(/^Ada had adrenaline/);
-
   await pressButton('Undo dose 1');
-
   await screen.findByText('The 11:58 dose was removed.');
+  return services;
+}
+
+test('Undo keeps an entry that has details', async () => {
+  const services = await undoDoseOfDetailedEntry();
+
   expect(await readRecords(services, 'reaction')).toMatchObject([{ food: 'Cake' }]);
+});
+
+test('a dose that is put back rejoins its entry', async () => {
+  const services = await undoDoseOfDetailedEntry();
+
+  await pressButton('Put back');
+
+  await advanceTime(100);
+  expect(await readRecords(services, 'doseLog')).toMatchObject([{ reactionId: 'entry' }]);
 });
 
 test('an undone dose can be put back with its original time', async () => {

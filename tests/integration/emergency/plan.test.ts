@@ -9,6 +9,7 @@ import {
   createTestServices,
   readRecords,
   renderApp,
+  restartApp,
   setDeviceState,
 } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
@@ -93,6 +94,19 @@ describe.each(['stalled', 'failingReads'] as const)('with storageMode=%s', stora
     expect(screen.getAllByText(/medicine list hasn’t loaded/)).not.toHaveLength(0);
     expect(screen.queryByText(/No device is recorded|Add a contact/)).toBeNull();
   });
+});
+
+test('a medicine that only a later release can read is reported as missing', async () => {
+  const services = await openPlan([buildMedicine('ada', { id: 'device' })]);
+  const connection = await services.openSqlConnection();
+  await connection.executeScript(
+    "UPDATE records SET payload = json_set(payload, '$.schemaVersion', 99) WHERE id = 'device'"
+  );
+  await restartApp(services);
+
+  await pressButton('Ada’s emergency plan');
+
+  expect(await screen.findByText(/missing here, because they need a newer/)).toBeOnTheScreen();
 });
 
 test('without a dialler the number is shown to copy', async () => {

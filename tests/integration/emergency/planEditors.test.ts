@@ -89,7 +89,7 @@ test('the plan shows the photo of the signed original', async () => {
   await pressButton('Save details');
 
   await screen.findByText('Any one severe sign');
-  expect(await screen.findByLabelText('Photo 1')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
 });
 
 test('a past review date prompts a review', async () => {

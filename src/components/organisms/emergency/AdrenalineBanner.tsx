@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
 import type { ReactionDraft } from '@/domain/diary/reaction';
-import { getElapsedSeconds } from '@/domain/plans/adrenalineDoses';
 import { useEpisodeDoses } from '@/hooks/emergency/useEpisodeDoses';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -26,16 +25,17 @@ function DoseBanner({
 }: AdrenalineBannerProps & { givenAt: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const time = useDateFormatter().formatTime(givenAt);
+  const { formatTime, formatRelativeTime } = useDateFormatter();
+  const time = formatTime(givenAt);
   const drug = formatDrugName(usePlanTemplate(child.id));
-  const minuteCount = Math.floor(getElapsedSeconds(givenAt, useNow(REFRESH_INTERVAL_MS)) / 60);
+  const relativeTime = formatRelativeTime(givenAt, useNow(REFRESH_INTERVAL_MS));
 
   return (
     <StatusCard
       tone='danger'
       icon='timer-outline'
       title={t('emergency.timer.bannerTitle', { name: child.name, drug, time })}
-      description={t('emergency.timer.bannerDescription', { minuteCount })}
+      description={t('emergency.timer.bannerDescription', { relativeTime })}
       onPress={() => navigation.navigate('AdrenalineTimer', { childId: child.id, reactionDraft })}
     />
   );

@@ -13,8 +13,8 @@ import { layout } from '@/styles/layout';
 import { radius, spacing } from '@/styles/spacing';
 import { joinDetails } from '@/translations/formatters';
 
-import { PhoneCall } from './PhoneCall';
 import { largeText } from './largeText';
+import { PhoneCall } from './PhoneCall';
 
 interface ContactCallListProps {
   contacts: Contact[] | undefined;

@@ -11,7 +11,7 @@ import { layout } from '@/styles/layout';
 import { formatElapsedTime } from '@/translations/emergencyText';
 
 const TICK_INTERVAL_MS = 1000;
-const SIZE = 216;
+const SIZE = 200;
 const STROKE_WIDTH = 12;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   digits: { fontSize: 60, fontVariant: ['tabular-nums'], lineHeight: 68 },
-  digitsWithHours: { fontSize: 44 },
+  digitsWithHours: { fontSize: 42 },
 });

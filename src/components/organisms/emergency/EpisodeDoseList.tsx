@@ -32,17 +32,16 @@ export function EpisodeDoseList({ source, reactionDraft }: EpisodeDoseListProps)
   const recordAdrenaline = useRecordAdrenaline(childId, reactionDraft);
 
   const undoDose = useAsyncAction(async (dose: AdrenalineDose) => {
-    const remainingDose = adrenalineDoses.find(({ id }) => id !== dose.id);
     await dispatch(undoAdrenalineDose(dose, reactionDraft?.id));
     // An accidental Undo must not lose the time of the dose.
     showSnackbar({
       text: t('emergency.timer.undone', { time: formatTime(dose.givenAt) }),
       action: {
         label: t('emergency.timer.restore'),
-        onPress: () => recordAdrenaline(dose.givenAt, remainingDose),
+        onPress: () => recordAdrenaline(dose.givenAt, dose),
       },
     });
-    if (!remainingDose) {
+    if (adrenalineDoses.length === 1) {
       navigation.goBack();
     }
   });

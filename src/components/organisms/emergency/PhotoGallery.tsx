@@ -1,37 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { ToneCard } from '@/components/atomic/ToneCard';
 import { Section } from '@/components/molecules/Section';
 import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
-import { radius } from '@/styles/spacing';
+
+const PREVIEW_STYLE = { aspectRatio: 4 / 3 };
 
 interface PhotoGalleryProps {
   title: string;
+  childId: string;
   photoNames: string[];
-  aspectRatio: number;
 }
 
-/** Shows each photo uncropped at the full width of the screen. It renders nothing without photos. */
-export function PhotoGallery({ title, photoNames, aspectRatio }: PhotoGalleryProps): ReactNode {
+/** Each photo opens at full size. Renders nothing without `photoNames`. */
+export function PhotoGallery({ title, childId, photoNames }: PhotoGalleryProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+
   return (
     photoNames.length > 0 && (
       <Section title={title}>
-        {photoNames.map((photoName, index) => (
-          <RecordPhoto
-            key={photoName}
-            photoName={photoName}
-            label={t('photos.numbered', { number: index + 1 })}
-            contentFit='contain'
-            style={[styles.photo, { aspectRatio }]}
-          />
-        ))}
+        {photoNames.map((photoName, index) => {
+          const label = t('photos.numbered', { number: index + 1 });
+          return (
+            <ToneCard
+              key={photoName}
+              padding='none'
+              aria-label={label}
+              onPress={() => navigation.navigate('Photo', { childId, photoName, label })}
+            >
+              <RecordPhoto photoName={photoName} label={label} style={PREVIEW_STYLE} />
+            </ToneCard>
+          );
+        })}
       </Section>
     )
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { borderRadius: radius.card, width: '100%' },
-});

@@ -23,6 +23,9 @@ export function PlanLoadNotice({ childName: name, result }: PlanLoadNoticeProps)
       />
     );
   }
+  if (result.isIncomplete) {
+    return <StatusCard tone='warning' icon='update' description={t('emergency.unreadable')} />;
+  }
   return (
     result.data === undefined && (
       <StatusCard tone='info' icon='timer-sand' description={t('emergency.loading', { name })} />

@@ -2,21 +2,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Caption } from '@/components/atomic/AppText';
-import { ChoiceChip } from '@/components/atomic/ChoiceChip';
-import { Column, WrapRow } from '@/components/atomic/Layout';
+import { Column } from '@/components/atomic/Layout';
+import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { buildDeviceAssignment, getCandidateDevices } from '@/domain/plans/adrenalineDoses';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 import { joinDetails } from '@/translations/formatters';
-import { formatExpiry } from '@/translations/medicineText';
+import { formatMedicineStatus } from '@/translations/medicineText';
 
 /** Asks which device `dose` came from. It renders nothing when there is nothing to choose. */
 export function UsedDeviceQuestion({ dose }: { dose: DoseLog }): ReactNode {
   const { t } = useTranslation();
   const dateFormatter = useDateFormatter();
+  const now = useNow();
   const writeRecords = useWriteRecords();
   const medicines = useRecords({ recordType: 'medicine', childId: dose.childId });
   const devices = getCandidateDevices(dose, medicines.data ?? []);
@@ -31,20 +33,19 @@ export function UsedDeviceQuestion({ dose }: { dose: DoseLog }): ReactNode {
           <AppText variant='titleSmall'>{t('emergency.timer.whichDevice')}</AppText>
           <Caption>{t('emergency.timer.whichDeviceHint')}</Caption>
         </Column>
-        <WrapRow>
+        <ListGroup>
           {devices.map(device => (
-            <ChoiceChip
+            <ListRow
               key={device.id}
-              role='button'
-              label={joinDetails(
-                device.name,
+              title={device.name}
+              description={joinDetails(
                 device.location,
-                device.expiry && formatExpiry(device.expiry, dateFormatter)
+                formatMedicineStatus(device, now, dateFormatter)
               )}
               onPress={() => assignDevice.run(device)}
             />
           ))}
-        </WrapRow>
+        </ListGroup>
       </Column>
     )
   );

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
+import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { useChildProfile } from '@/hooks/useFamily';
+import type { ScreenProps } from '@/screens/routes';
+import { joinDetails } from '@/translations/formatters';
+
+/** Enough to read the small print on a photographed page. */
+const ZOOM_SCALE = 3;
+
+export function PhotoScreen({ route }: ScreenProps<'Photo'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId, photoName, label } = route.params;
+  const { child } = useChildProfile(childId);
+  const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const [isZoomed, setIsZoomed] = useState(false);
+  // A square frame keeps the empty margin small for both portrait and landscape photos.
+  const zoomedSize = { width: viewport.width * ZOOM_SCALE, aspectRatio: 1 };
+
+  return (
+    <ScreenTemplate
+      title={joinDetails(child.name, label)}
+      isScrollable={false}
+      footer={
+        <ActionButton
+          variant='tonal'
+          icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+          label={t(isZoomed ? 'emergency.zoomOut' : 'emergency.zoomIn')}
+          onPress={() => setIsZoomed(!isZoomed)}
+        />
+      }
+    >
+      <ScrollView
+        onLayout={({ nativeEvent: { layout } }) =>
+          setViewport({ width: layout.width, height: layout.height })
+        }
+      >
+        <ScrollView horizontal>
+          <RecordPhoto
+            photoName={photoName}
+            label={label}
+            contentFit='contain'
+            style={isZoomed ? zoomedSize : viewport}
+          />
+        </ScrollView>
+      </ScrollView>
+    </ScreenTemplate>
+  );
+}

@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+
+import type { FakeServices } from '../../../dev/fakes';
+import { seedStorage } from '../../../dev/storage';
+import { createCompleteFamily, RECORD_TYPES } from '../../support/completeFamily';
+import { advanceTime, createTestServices, launchApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+async function renderCompleteFamily() {
+  const services = createTestServices();
+  await seedStorage(services, [createCompleteFamily(services.clock.getNow())]);
+  // Offline, so that no retried scan changes a record during the test.
+  services.device.setState({ isOnline: false });
+  return launchApp(services);
+}
+
+/** Reads the table directly, because queries hide the records of a deleted child in any case. */
+async function selectRowsWithPayload(services: FakeServices, childId: string) {
+  const connection = await services.openSqlConnection();
+  return connection.selectRows<{ record_type: string }>(
+    "SELECT * FROM records WHERE child_id = ? AND payload != '{}'",
+    [childId]
+  );
+}
+
+async function deleteAda() {
+  await pressButton('Edit Ada');
+  await pressButton('Delete Ada');
+  await pressButton('Delete');
+  await screen.findByRole('heading', { name: 'Theo' });
+  await advanceTime(100);
+}
+
+test('acceptance 10: deleting a child erases their records of every type', async () => {
+  const services = await renderCompleteFamily();
+  const rows = await selectRowsWithPayload(services, 'ada');
+  expect(new Set(rows.map(row => row.record_type))).toEqual(new Set(RECORD_TYPES));
+
+  await deleteAda();
+
+  expect(await selectRowsWithPayload(services, 'ada')).toEqual([]);
+});
+
+test('acceptance 10: deleting a child deletes their photo files', async () => {
+  const { photoStorage } = await renderCompleteFamily();
+  expect(await photoStorage.listPhotoNames()).toEqual(
+    expect.arrayContaining([
+      'ada.sample.jpg',
+      'ada-cake.arm.jpg',
+      'plan-ada.signed.jpg',
+      expect.stringMatching(/^recipe/),
+    ])
+  );
+
+  await deleteAda();
+
+  expect(await photoStorage.listPhotoNames()).toEqual([]);
+});
+
+test('acceptance 10: the diary then lists only the entries of the sibling', async () => {
+  await renderCompleteFamily();
+  await deleteAda();
+
+  await pressButton(/^Reaction diary/);
+
+  expect(await screen.findByText('Hummus')).toBeOnTheScreen();
+  expect(screen.queryByText('Birthday cake')).toBeNull();
+});
+
+test('deleting a child leaves the records of a sibling unchanged', async () => {
+  const services = await renderCompleteFamily();
+  const rows = await selectRowsWithPayload(services, 'theo');
+
+  await deleteAda();
+
+  expect(await selectRowsWithPayload(services, 'theo')).toEqual(rows);
+});

@@ -1,0 +1,29 @@
+import { familyRecordSchema } from '@/schemas/records';
+
+import { ADA_ID } from '../../dev/fixtures/children';
+import { buildActionPlan } from '../../dev/fixtures/emergency';
+import { buildOitDose, buildOitPlan } from '../../dev/fixtures/oit';
+import { SAMPLE_PHOTO_URIS } from '../../dev/fixtures/photos';
+import type { SampleData } from '../../dev/fixtures/sampleData';
+import { createSampleFamily } from '../../dev/fixtures/sampleFamily';
+
+export const RECORD_TYPES = familyRecordSchema.options.map(schema => schema.shape.recordType.value);
+
+/** Extends the sample family so that Ada has a record of every type, and owns every photo. */
+export function createCompleteFamily(now: Date): SampleData {
+  const oitPlan = { id: 'ada-oit', childId: ADA_ID };
+  const planPhotoName = 'plan-ada.signed.jpg';
+  const samples = createSampleFamily(now);
+  return {
+    photos: Object.assign(
+      { [planPhotoName]: SAMPLE_PHOTO_URIS.rash },
+      ...samples.map(sample => sample.photos)
+    ),
+    changes: [
+      ...samples.flatMap(sample => sample.changes),
+      buildActionPlan(ADA_ID, { photoNames: [planPhotoName] }),
+      buildOitPlan(oitPlan),
+      buildOitDose(oitPlan, now.toISOString()),
+    ],
+  };
+}
