@@ -1,10 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-import { ChoiceChip } from '@/components/atomic/ChoiceChip';
+import { AppText } from '@/components/atomic/AppText';
 import { WrapRow } from '@/components/atomic/Layout';
+import { ToneCard } from '@/components/atomic/ToneCard';
 import type { BarcodeCameraProps } from '@/services/scanner';
 import { spacing } from '@/styles/spacing';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SamplePack } from './SamplePack';
 import { SAMPLE_BARCODES } from '../../fixtures/scanProducts';
@@ -38,12 +38,14 @@ export function FakeBarcodeCamera({
       <SamplePack isTorchOn={cameraProps.isTorchOn} />
       <WrapRow gap='xs' style={styles.samples}>
         {Object.entries(SAMPLE_BUTTONS).map(([label, data]) => (
-          <ChoiceChip
+          <ToneCard
             key={label}
-            role='button'
-            label={label}
+            padding='none'
+            style={styles.sample}
             onPress={() => cameraProps.onDecode({ format: 'linear', data })}
-          />
+          >
+            <AppText variant='labelMedium'>{label}</AppText>
+          </ToneCard>
         ))}
       </WrapRow>
     </View>
@@ -51,5 +53,6 @@ export function FakeBarcodeCamera({
 }
 
 const styles = StyleSheet.create({
-  samples: { justifyContent: 'center', padding: spacing.sm },
+  samples: { padding: spacing.sm },
+  sample: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', minWidth: '30%' },
 });

@@ -1,5 +1,3 @@
-import { createElement } from 'react';
-
 import type { Product } from '@/domain/scans/scanFields';
 import type {
   BarcodeCameraProps,
@@ -7,6 +5,7 @@ import type {
   CameraPermissionStatus,
   ScannerServices,
 } from '@/services/scanner';
+import { createElement } from 'react';
 
 import { SAMPLE_LABEL_LINES, SAMPLE_PRODUCTS } from '../../fixtures/scanProducts';
 import type { FakeDevice } from '../fakeDevice';

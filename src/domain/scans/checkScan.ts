@@ -34,6 +34,8 @@ export interface ScanResult {
   labels: CheckedLabel[];
   /** The label whose `insufficientReason` applies to the whole scan. */
   insufficientLabel: CheckedLabel | null;
+  /** The unknown ingredients of the labels that were otherwise read. */
+  unrecognizedIngredients: string[];
   otherAllergens: CommonAllergenKey[];
   otherTraces: CommonAllergenKey[];
 }
@@ -73,7 +75,7 @@ function mergeWarnings(labels: CheckedLabel[]): ScanWarning[] {
   return [...warningsByAllergenId.values()];
 }
 
-/** One readable label is enough, but the database never vouches for a pack that was just entered. */
+/** Any readable label suffices, except in a manual scan, whose pack label must be readable. */
 function findInsufficientLabel(
   labels: CheckedLabel[],
   status: Scan['status']
@@ -117,10 +119,14 @@ export function checkScan(
   const otherTraces = COMMON_ALLERGEN_KEYS.filter(
     key => !otherAllergens.includes(key) && labels.some(label => label.otherTraces.includes(key))
   );
+  const unrecognizedIngredients = labels.flatMap(label =>
+    label.insufficientReason ? [] : label.unrecognizedIngredients
+  );
   const findings = {
     labels,
     warnings: mergeWarnings(labels),
     insufficientLabel: findInsufficientLabel(labels, status),
+    unrecognizedIngredients: [...new Set(unrecognizedIngredients)],
     otherAllergens,
     otherTraces,
   };

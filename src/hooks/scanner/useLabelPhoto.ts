@@ -15,8 +15,7 @@ function toRecognition(lines: string[] | null): Recognition {
   if (lines === null) {
     return { status: 'notReady', text: '' };
   }
-  // A line break in print is not a separator: it can fall inside "may contain".
-  const text = lines.join(' ').replace(/\s+/g, ' ').trim();
+  const text = lines.join('\n').trim();
   return { status: text === '' ? 'noText' : 'recognized', text };
 }
 

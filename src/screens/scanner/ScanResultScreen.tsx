@@ -8,6 +8,7 @@ import { CheckedScanView } from '@/components/organisms/scanner/CheckedScanView'
 import { UncheckedScanState } from '@/components/organisms/scanner/UncheckedScanState';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { checkScan, readScan } from '@/domain/scans/checkScan';
 import { useLabelPhoto, type Recognition } from '@/hooks/scanner/useLabelPhoto';
 import { useScanAlertDismissal } from '@/hooks/scanner/useScanAlertDismissal';
 import { useChildProfile } from '@/hooks/useFamily';
@@ -23,22 +24,29 @@ function LoadedScanResult({ scan, navigation }: LoadedScanResultProps): ReactNod
   const { t } = useTranslation();
   const { id: scanId, childId } = scan;
   const profile = useChildProfile(childId);
-  const hasLabel = scan.listing !== null || scan.packLabel !== null;
+  const reading = readScan(scan);
+  const result = checkScan(reading, profile);
+  const hasLabel = result.labels.length > 0;
+  const isInsufficient = result.verdict === 'insufficientData';
   useScanAlertDismissal(scanId);
 
   function openPackLabel(recognition?: Recognition): void {
-    navigation.navigate('PackLabel', { childId, scanId, recognition });
+    // Recognition can complete after this screen has lost focus.
+    if (navigation.isFocused()) {
+      navigation.navigate('PackLabel', { childId, scanId, recognition });
+    }
   }
   const photoAction = useLabelPhoto(openPackLabel);
 
   const checkedFooter = (
     <ButtonRow>
       <ActionButton
-        variant='outlined'
+        variant={isInsufficient ? 'primary' : 'outlined'}
         label={t(scan.status === 'manual' ? 'scanner.result.editPack' : 'scanner.checkPack')}
         onPress={openPackLabel}
       />
       <ActionButton
+        variant={isInsufficient ? 'outlined' : 'primary'}
         icon='barcode-scan'
         label={t('scanner.result.scanAnother')}
         onPress={() => navigation.popTo('Scanner', { childId })}
@@ -74,7 +82,7 @@ function LoadedScanResult({ scan, navigation }: LoadedScanResultProps): ReactNod
       footer={hasLabel ? checkedFooter : uncheckedFooter}
     >
       {hasLabel ? (
-        <CheckedScanView scan={scan} profile={profile} />
+        <CheckedScanView scan={scan} profile={profile} reading={reading} result={result} />
       ) : (
         <UncheckedScanState scan={scan} childName={profile.child.name} />
       )}

@@ -14,8 +14,8 @@ export const scanner = {
     torchOn: 'Turn the torch on',
     torchOff: 'Turn the torch off',
     undetermined: {
-      title: 'Scan barcodes with your camera',
-      description: 'The camera reads the barcode on this phone. Only its number is looked up.',
+      title: 'Scan a barcode',
+      description: 'The picture stays on this phone. Only the number is looked up.',
       action: 'Use the camera',
     },
     denied: {
@@ -82,9 +82,9 @@ export const scanner = {
   lookup: {
     active: 'Looking this up for {{name}}…',
     pending:
-      'We couldn’t reach the product database, so it hasn’t been checked for {{name}}. The scan is saved and we’ll keep trying. You can check the ingredients on the pack right now.',
+      'We couldn’t connect to check this for {{name}}. We’ll keep trying while Pipkin is open. For an answer now, check the pack.',
     notFound:
-      'It hasn’t been checked for {{name}}. The scan is saved, and we look again daily for a month. You can check the ingredients on the pack right now.',
+      'It hasn’t been checked for {{name}}. The scan is saved and we keep looking for a month. For an answer now, check the pack.',
     retry: 'Look again',
     retryFailed: {
       notFound: 'It still isn’t in the product database.',
@@ -115,6 +115,8 @@ export const scanner = {
     otherTrace: '{{allergen}} · may contain',
     family: 'Rest of the family',
     unrecognized: 'Not recognised, so please check these yourself',
+    unrecognizedCount_one: '1 ingredient not recognised',
+    unrecognizedCount_other: '{{count}} ingredients not recognised',
     advice: 'Recipes change, so always read the pack.',
     source: 'From {{host}}',
     edited: 'Last edited {{day}}',

@@ -20,7 +20,7 @@ defineScenes('scanner', [
   {
     name: 'camera-permission',
     navigate: app => app.pressButton(/^Scan a label/),
-    expectedText: 'Scan barcodes with your camera',
+    expectedText: 'Scan a barcode',
     isFilled: true,
   },
   {

@@ -126,7 +126,7 @@ describe('a photographed label', () => {
 
     await pressButton('Photograph the ingredients');
     expect(await screen.findByLabelText('Ingredients')).toHaveDisplayValue(
-      SAMPLE_LABEL_LINES.join(' ')
+      SAMPLE_LABEL_LINES.join('\n')
     );
     await pressButton('Check the ingredients');
 
@@ -146,7 +146,7 @@ describe('a photographed label', () => {
 
   test('is appended to the typed text', async () => {
     const services = await openPackLabelForm();
-    services.textRecognizer.lines = ['May', 'contain milk.'];
+    services.textRecognizer.lines = ['May contain milk.'];
     await fillField('Ingredients', 'Rice, salt.');
 
     await pressButton('Take a photo');
@@ -154,15 +154,18 @@ describe('a photographed label', () => {
     expect(await screen.findByDisplayValue('Rice, salt.\nMay contain milk.')).toBeOnTheScreen();
   });
 
-  test('matches an allergen that is hyphenated across two lines', async () => {
+  test.each([
+    [['Rice, sugar, but-', 'ter, salt.'], 'Contains milk'],
+    [['Rice, sugar, salt. May', 'contain milk.'], 'May contain milk'],
+  ])('is read across the line break in %j', async (lines, expectedTitle) => {
     const services = await openPackLabelForm();
-    services.textRecognizer.lines = ['Rice, sugar, but-', 'ter, salt.'];
+    services.textRecognizer.lines = lines;
 
     await pressButton('Take a photo');
     await screen.findByText('Compare this with the pack');
     await pressButton('Check the ingredients');
 
-    expect(await screen.findByText('Contains milk')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
   test.each([

@@ -105,16 +105,25 @@ test('a product without ingredients has not enough information', async () => {
   expect(screen.queryByText(NO_MATCH_TITLE)).not.toBeOnTheScreen();
 });
 
-test('a no-match result lists the ingredients that were not recognised', async () => {
-  const services = await openScanner();
-  services.productLookup.products[SAMPLE_BARCODES.notFound] = buildProduct({
-    ingredientsText: 'Rice, sugar, sunflower oil, cocoa, water, apple, banana, zorblax, salt.',
+describe('a no-match result with an unrecognised ingredient', () => {
+  beforeEach(async () => {
+    const services = await openScanner();
+    services.productLookup.products[SAMPLE_BARCODES.notFound] = buildProduct({
+      ingredientsText: 'Rice, sugar, sunflower oil, cocoa, water, apple, banana, zorblax, salt.',
+    });
+    await pressButton('Unknown');
   });
 
-  await pressButton('Unknown');
+  test('names the ingredient', async () => {
+    expect(await screen.findByText(/^Not recognised/)).toBeOnTheScreen();
+    expect(screen.getByText('zorblax')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/^Not recognised/)).toBeOnTheScreen();
-  expect(screen.getByText('zorblax')).toBeOnTheScreen();
+  test('is marked in the history', async () => {
+    await pressButton('Scan history');
+
+    expect(await screen.findByText('1 ingredient not recognised')).toBeOnTheScreen();
+  });
 });
 
 test('the credit opens the product’s page at its source', async () => {

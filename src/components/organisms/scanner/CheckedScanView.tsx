@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Caption } from '@/components/atomic/AppText';
 import { Column } from '@/components/atomic/Layout';
-import type { ChildProfile } from '@/domain/children/childProfile';
-import { checkScan, readScan } from '@/domain/scans/checkScan';
-import { areSummariesEqual, summarizeResult } from '@/domain/scans/scanSummary';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import type { ChildProfile } from '@/domain/children/childProfile';
+import type { ScanReading, ScanResult } from '@/domain/scans/checkScan';
+import { areSummariesEqual, summarizeResult } from '@/domain/scans/scanSummary';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Scan } from '@/schemas/scan';
 import { joinDetails } from '@/translations/formatters';
@@ -23,13 +23,18 @@ import { VerdictCards } from './VerdictCards';
 interface CheckedScanViewProps {
   scan: Scan;
   profile: ChildProfile;
+  reading: ScanReading;
+  result: ScanResult;
 }
 
 /** The body of a result: the scan's stored labels, checked against the current allergies. */
-export function CheckedScanView({ scan, profile }: CheckedScanViewProps): ReactNode {
+export function CheckedScanView({
+  scan,
+  profile,
+  reading,
+  result,
+}: CheckedScanViewProps): ReactNode {
   const { t } = useTranslation();
-  const reading = readScan(scan);
-  const result = checkScan(reading, profile);
   const summary = summarizeResult(result);
   useAnnouncement(
     joinDetails(profile.child.name, formatScanSummary(summary), formatProductName(scan))

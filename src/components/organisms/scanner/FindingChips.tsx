@@ -17,6 +17,7 @@ interface FindingChipsProps {
 
 export function FindingChips({ result, children }: FindingChipsProps): ReactNode {
   const { t } = useTranslation();
+  const unrecognizedCount = result.unrecognizedIngredients.length;
   return (
     <WrapRow gap='xs'>
       {formatFindings(summarizeResult(result)).map(({ verdict, text }) => (
@@ -26,6 +27,13 @@ export function FindingChips({ result, children }: FindingChipsProps): ReactNode
         <StatusChip
           {...VERDICT_STYLES.insufficientData}
           label={t('scanner.verdicts.insufficientData')}
+        />
+      )}
+      {result.verdict === 'noMatch' && unrecognizedCount > 0 && (
+        <StatusChip
+          tone='info'
+          icon='help-circle-outline'
+          label={t('scanner.result.unrecognizedCount', { count: unrecognizedCount })}
         />
       )}
       {children}

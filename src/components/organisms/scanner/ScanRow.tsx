@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconAction } from '@/components/atomic/IconAction';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListCard } from '@/components/molecules/ListRow';
+import type { ChildProfile } from '@/domain/children/childProfile';
 import { checkScan, readScan } from '@/domain/scans/checkScan';
 import { getEarlierDataInstant } from '@/domain/scans/scanFields';
 import { areSummariesEqual, summarizeResult } from '@/domain/scans/scanSummary';
@@ -15,7 +16,6 @@ import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import type { Scan } from '@/schemas/scan';
 import { joinDetails } from '@/translations/formatters';
 import { formatProductName } from '@/translations/scannerText';
-import type { ChildProfile } from '@/domain/children/childProfile';
 
 import { FindingChips } from './FindingChips';
 

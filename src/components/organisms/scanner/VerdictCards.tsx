@@ -50,11 +50,8 @@ function WarningCard({
 export function VerdictCards({ result, profile }: VerdictCardsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { verdict, warnings, insufficientLabel, labels } = result;
+  const { verdict, warnings, insufficientLabel, unrecognizedIngredients } = result;
   const { id: childId, name } = profile.child;
-  const unrecognizedIngredients = labels.flatMap(label =>
-    label.insufficientReason ? [] : label.unrecognizedIngredients
-  );
 
   return (
     <>

@@ -12,6 +12,6 @@ export const VERDICT_STYLES: Record<
   incompleteAllergies: { tone: 'info', icon: 'cloud-alert-outline' },
   noAllergies: { tone: 'info', icon: 'account-question-outline' },
   noMatch: { tone: 'neutral', icon: 'text-search' },
-  pending: { tone: 'info', icon: 'clock-outline' },
+  pending: { tone: 'info', icon: 'cloud-off-outline' },
   notFound: { tone: 'info', icon: 'help-circle-outline' },
 };
