@@ -5,7 +5,7 @@ import { baseRecordSchema } from './recordEnvelope';
 
 export const TRIAL_STATUSES = ['active', 'paused', 'complete'] as const;
 
-export const TRIAL_OUTCOMES = ['noReaction', 'reaction', 'unsure', 'refused'] as const;
+export const TRIAL_OUTCOMES = ['noReaction', 'refused', 'unsure', 'reaction'] as const;
 
 export const PAUSE_REASONS = ['reaction', 'illness', 'refused', 'clinicAdvice', 'other'] as const;
 

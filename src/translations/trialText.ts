@@ -6,7 +6,7 @@ import type { LadderProgress } from '@/domain/trials/ladderProgress';
 import type { FoodTrial, LadderStep, StepPause, TrialEntry } from '@/schemas/foodTrial';
 
 import type { DateFormatter } from './dateFormatter';
-import { formatAllergenList, formatList, joinDetails } from './formatters';
+import { formatAllergenList, joinDetails } from './formatters';
 
 /** Returns "Milk ladder" or "Salmon". */
 export function formatTrialTitle({ kind, food }: FoodTrial): string {
@@ -53,13 +53,9 @@ export function formatActiveTrials([firstTrial, secondTrial]: FoodTrial[]): stri
   return secondTrial ? t('trials.tile.several', { title }) : title;
 }
 
-/** Returns "Contains milk and kiwi (suspected allergy)". */
+/** Returns "Contains milk and kiwi". */
 export function formatConflict({ level, allergies }: FoodConflict): string {
-  const names = allergies.map(allergy => {
-    const allergen = formatAllergenList([allergy]);
-    return allergy.confirmed ? allergen : t('trials.conflict.unconfirmed', { allergen });
-  });
-  return t(`trials.conflict.${level}`, { allergens: formatList(names) });
+  return t(`trials.conflict.${level}`, { allergens: formatAllergenList(allergies) });
 }
 
 /** Returns "Reaction on 9 Jan 2027". */

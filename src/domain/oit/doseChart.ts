@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay } from 'date-fns/constants';
+import { max } from 'date-fns/max';
 
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import type { OitDose } from '@/schemas/oit';
@@ -90,13 +91,13 @@ export function createDoseChart(doses: OitDose[], minEndDate?: Date): DoseChart 
     return null;
   }
 
-  const startDate = new Date(firstDose.takenAt);
-  const startDayNumber = getDayNumber(startDate);
-  const endDayNumber = Math.max(
-    getDayNumber(new Date(lastDose.takenAt)),
-    getDayNumber(minEndDate ?? startDate)
+  const endDate = max([lastDose.takenAt, minEndDate ?? lastDose.takenAt]);
+  const dayCount = Math.max(
+    getDayNumber(endDate) - getDayNumber(new Date(firstDose.takenAt)) + 1,
+    MIN_DAY_COUNT
   );
-  const dayCount = Math.max(endDayNumber - startDayNumber + 1, MIN_DAY_COUNT);
+  const startDate = addDays(endDate, 1 - dayCount);
+  const startDayNumber = getDayNumber(startDate);
   const bucketDayCount = Math.ceil(dayCount / MAX_BUCKET_COUNT);
 
   const bucketsByDayIndex = new Map<number, DoseBucket>();

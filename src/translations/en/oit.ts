@@ -62,7 +62,7 @@ export const oit = {
   dose: {
     listTitle: 'Recent doses',
     emptyTitle: 'No doses recorded',
-    emptyDescription: 'Doses that you log will appear here, with a chart.',
+    emptyDescription: 'Each dose you log is charted here.',
     logToday: 'Log today’s dose',
     logOther: 'Add to the log',
     editorTitle: '{{name}}’s dose: {{food}}',

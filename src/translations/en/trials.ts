@@ -49,11 +49,16 @@ export const trials = {
     unsure: 'Possible reaction',
     refused: 'Wouldn’t eat it',
   },
+  outcomeHints: {
+    noReaction: 'Eaten, with no symptoms so far',
+    refused: 'Doesn’t count as a try',
+    unsure: 'Something seemed wrong',
+    reaction: 'Clear symptoms, however mild',
+  },
   conflict: {
     contains: 'Contains {{allergens}}',
     possible: 'May contain {{allergens}}',
     related: 'Closely related to {{allergens}}',
-    unconfirmed: '{{allergen}} (suspected allergy)',
     advice_one: 'It’s on {{name}}’s allergy list. Offer it only if the allergist has told you to.',
     advice_other:
       'They’re on {{name}}’s allergy list. Offer it only if the allergist has told you to.',

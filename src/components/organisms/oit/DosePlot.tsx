@@ -55,15 +55,18 @@ export function DosePlot({ chart }: { chart: DoseChart }): ReactNode {
   const [containerWidth, setContainerWidth] = useState(0);
   const { segments, markers, scale, axisDates, bucketDayCount } = chart;
   const tickLabels = scale.ticks.map(String);
+  const sectionCount = tickLabels.length - 1;
   const tickLabelWidth =
     Math.max(...tickLabels.map(label => label.length)) * TICK_CHARACTER_WIDTH + spacing.sm;
   const plotWidth = containerWidth - tickLabelWidth;
+  // `LineChart` clips whatever extends below the baseline.
+  const minMarkerHeight = (sectionCount * PLOT_INSET) / PLOT_HEIGHT;
   const formatAxisDate = bucketDayCount > 1 ? formatDate : formatDayAndMonth;
 
   /** `LineChart` positions a point by the `spacing` that follows the previous point. */
   function createSeries(points: PlotPoint[]): LineChartProps['data'] {
     return [ORIGIN, ...points].map(({ position, doseMg, kind }, index) => ({
-      value: scale.getHeight(doseMg),
+      value: Math.max(scale.getHeight(doseMg), kind ? minMarkerHeight : 0),
       spacing: ((points[index]?.position ?? 1) - position) * (plotWidth - PLOT_INSET * 2),
       hideDataPoint: !kind,
       dataPointWidth: MARKER_SIZE,
@@ -100,8 +103,8 @@ export function DosePlot({ chart }: { chart: DoseChart }): ReactNode {
             strokeLinecap2='round'
             data3={createSeries(markers)}
             color3='transparent'
-            maxValue={tickLabels.length - 1}
-            noOfSections={tickLabels.length - 1}
+            maxValue={sectionCount}
+            noOfSections={sectionCount}
             yAxisLabelTexts={tickLabels}
             yAxisLabelWidth={tickLabelWidth}
             yAxisTextStyle={[fonts.bodySmall, { color: colors.onSurfaceVariant }]}
@@ -131,5 +134,5 @@ export function DosePlot({ chart }: { chart: DoseChart }): ReactNode {
 
 const styles = StyleSheet.create({
   container: { overflow: 'hidden', pointerEvents: 'none' },
-  plot: { height: PLOT_HEIGHT + spacing.xxl },
+  plot: { height: PLOT_HEIGHT + spacing.xl, paddingTop: spacing.xs },
 });

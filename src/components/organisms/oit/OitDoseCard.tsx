@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/atomic/AppIcon';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListCard } from '@/components/molecules/ListRow';
@@ -13,11 +12,12 @@ import { formatOitDoseDetails } from '@/translations/oitText';
 
 import { DoseReactionChip } from './DoseReactionChip';
 
-const STATUS_ICONS: Record<OitDose['status'], IconName> = {
-  given: 'circle-slice-8',
-  partial: 'circle-slice-4',
-  skipped: 'minus',
-};
+const DOSE_BADGES = {
+  given: { icon: 'check', tone: 'primary' },
+  partial: { icon: 'circle-half-full', tone: 'neutral' },
+  skipped: { icon: 'minus', tone: 'neutral' },
+  reaction: { icon: 'triangle', tone: 'warning' },
+} as const;
 
 interface OitDoseCardProps {
   plan: OitPlan;
@@ -35,12 +35,7 @@ export function OitDoseCard({ plan, dose, now }: OitDoseCardProps): ReactNode {
     <ListCard
       title={formatDateTime(dose.takenAt, now)}
       description={formatOitDoseDetails(dose)}
-      leading={
-        <IconBadge
-          icon={STATUS_ICONS[dose.status]}
-          tone={dose.reaction === null ? 'neutral' : 'warning'}
-        />
-      }
+      leading={<IconBadge {...DOSE_BADGES[dose.reaction === null ? dose.status : 'reaction']} />}
       onPress={() =>
         navigation.navigate('EditOitDose', {
           childId: dose.childId,

@@ -85,11 +85,6 @@ export function LadderView({ childName, trial, steps }: LadderViewProps): ReactN
       {hasSteps && !isReordering && (
         <>
           <LadderTimeline trial={trial} steps={steps} currentIndex={progress.currentIndex} />
-          <StatusCard
-            tone='info'
-            icon='information-outline'
-            description={t('trials.ladder.advice', { name: childName })}
-          />
           <ButtonRow>
             <ActionButton variant='tonal' {...addStepAction} />
             {steps.length > 1 && (
@@ -101,6 +96,11 @@ export function LadderView({ childName, trial, steps }: LadderViewProps): ReactN
               />
             )}
           </ButtonRow>
+          <StatusCard
+            tone='info'
+            icon='information-outline'
+            description={t('trials.ladder.advice', { name: childName })}
+          />
         </>
       )}
     </ScreenTemplate>

@@ -55,7 +55,11 @@ export function TrialEntryForm({
         control={control}
         name='outcome'
         label={t('trials.entries.outcome')}
-        options={TRIAL_OUTCOMES.map(value => ({ value, label: t(`trials.outcomes.${value}`) }))}
+        options={TRIAL_OUTCOMES.map(value => ({
+          value,
+          label: t(`trials.outcomes.${value}`),
+          description: t(`trials.outcomeHints.${value}`),
+        }))}
       />
       <Watch
         control={control}

@@ -1,0 +1,180 @@
+import { screen } from '@testing-library/react-native';
+
+import { getInstant, openPlan, PLAN } from './oitActions';
+import type { FakeServices } from '../../../dev/fakes';
+import { buildOitDose } from '../../../dev/fixtures/oit';
+import { advanceTime, readRecords } from '../../support/renderApp';
+import {
+  fillField,
+  pickDate,
+  pickTime,
+  pressButton,
+  selectRadio,
+  toggleCheckbox,
+} from '../../support/userActions';
+
+const AMOUNT_LABEL = 'Amount in mg of protein';
+const EXTRA_DOSE_WARNING = /already recorded for this day/;
+const INCREASED_PLAN = {
+  previousPrescriptions: [{ doseMg: 80, dailyDoseCount: 1, replacedAt: getInstant(20, 10) }],
+};
+
+async function openNewDose(...args: Parameters<typeof openPlan>) {
+  const services = await openPlan(...args);
+  await pressButton(/^(Log today’s dose|Add to the log)$/);
+  await screen.findByLabelText(AMOUNT_LABEL);
+  await advanceTime(100);
+  return services;
+}
+
+async function saveDose(services: FakeServices) {
+  await pressButton('Save dose');
+  await screen.findByText('Saved to the log.');
+  return readRecords(services, 'oitDose');
+}
+
+test('logs the prescribed dose in two taps from the plan', async () => {
+  await openPlan();
+
+  await pressButton('Log today’s dose');
+  await pressButton('Save dose');
+
+  expect(await screen.findByText('Today: given at 18:00')).toBeOnTheScreen();
+  expect(await screen.findByText('120 mg · No reaction recorded')).toBeOnTheScreen();
+});
+
+test('shows the last dose and the clinic’s rules before a dose is logged', async () => {
+  await openNewDose([buildOitDose(PLAN, getInstant(19, 20))], { clinicRules: 'Rest for 2 hours.' });
+
+  expect(screen.getByText('Last dose 22 hours ago')).toBeOnTheScreen();
+  expect(screen.getByText('Rest for 2 hours.')).toBeOnTheScreen();
+});
+
+test('a skipped dose does not count as the last dose', async () => {
+  await openNewDose([
+    buildOitDose(PLAN, getInstant(16, 18)),
+    buildOitDose(PLAN, getInstant(19, 18), { status: 'skipped', doseMg: 0 }),
+  ]);
+
+  expect(screen.getByText('Last dose 4 days ago')).toBeOnTheScreen();
+});
+
+test('a second dose on a once-daily plan warns and is still recorded', async () => {
+  const services = await openNewDose([buildOitDose(PLAN, getInstant(20, 0))]);
+
+  expect(screen.getByText(EXTRA_DOSE_WARNING)).toBeOnTheScreen();
+  expect(await saveDose(services)).toHaveLength(2);
+});
+
+test.each([
+  ['a dose late yesterday', buildOitDose(PLAN, getInstant(19, 23)), 1],
+  ['a skipped dose', buildOitDose(PLAN, getInstant(20, 8), { status: 'skipped', doseMg: 0 }), 1],
+  ['the first dose of a twice-daily plan', buildOitDose(PLAN, getInstant(20, 8)), 2],
+])('%s causes no extra-dose warning', async (_name, dose, dailyDoseCount) => {
+  await openNewDose([dose], { dailyDoseCount });
+
+  expect(screen.queryByText(EXTRA_DOSE_WARNING)).not.toBeOnTheScreen();
+});
+
+test('warns when a dose is backdated to a day that has one', async () => {
+  await openNewDose([buildOitDose(PLAN, getInstant(19, 8))]);
+
+  await pickDate(/^Date/, '19/03/2027');
+
+  expect(await screen.findByText(EXTRA_DOSE_WARNING)).toBeOnTheScreen();
+});
+
+test('an amount that differs from the plan warns and is still recorded', async () => {
+  const services = await openNewDose();
+
+  await fillField(AMOUNT_LABEL, '0,5');
+
+  expect(screen.getByText('This isn’t the prescribed 120 mg')).toBeOnTheScreen();
+  expect(await saveDose(services)).toMatchObject([{ doseMg: 0.5 }]);
+});
+
+test.each([
+  ['-5', /^Enter a number from/],
+  ['0', /^Enter a number from/],
+  ['lots', /^Enter a number, such as/],
+  ['1,000', /^Do you mean 1000 or 1/],
+])('the amount "%s" gets a message and keeps the draft', async (text, message) => {
+  await openNewDose();
+
+  await fillField(AMOUNT_LABEL, text);
+  await pressButton('Save dose');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue(text);
+});
+
+test('a partial dose requires its own amount', async () => {
+  await openNewDose();
+
+  await selectRadio('Partly taken');
+  await pressButton('Save dose');
+
+  expect(await screen.findByText('Enter the amount in mg of protein.')).toBeOnTheScreen();
+});
+
+test('records a skipped dose with its cofactor and no amount', async () => {
+  const services = await openNewDose();
+
+  await selectRadio('Skipped');
+  await toggleCheckbox('Illness');
+
+  expect(await saveDose(services)).toMatchObject([
+    { status: 'skipped', doseMg: 0, cofactors: ['illness'] },
+  ]);
+});
+
+test('rejects a time in the future', async () => {
+  await openNewDose();
+
+  await pickTime(/^Time/, '19:00');
+  await pressButton('Save dose');
+
+  expect(await screen.findByText('This time is in the future.')).toBeOnTheScreen();
+});
+
+test('compares an old dose with the plan as it was then', async () => {
+  await openPlan([buildOitDose(PLAN, getInstant(19, 18), { doseMg: 80 })], INCREASED_PLAN);
+  await pressButton(/^Yesterday/);
+  await screen.findByLabelText(AMOUNT_LABEL);
+  expect(screen.queryByText(/isn’t the prescribed/)).not.toBeOnTheScreen();
+
+  await fillField(AMOUNT_LABEL, '120');
+
+  expect(screen.getByText('This isn’t the prescribed 80 mg')).toBeOnTheScreen();
+});
+
+test('adds a reaction to an earlier dose', async () => {
+  await openPlan([buildOitDose(PLAN, getInstant(19, 18))]);
+
+  await pressButton(/^Yesterday/);
+  await toggleCheckbox(/^There was a reaction/);
+  await fillField('What did you notice?', 'Hives');
+  await pressButton('Save dose');
+
+  expect(await screen.findByText('Reaction: Hives')).toBeOnTheScreen();
+});
+
+test('a reaction offers the emergency plan', async () => {
+  await openNewDose();
+
+  await toggleCheckbox(/^There was a reaction/);
+  await pressButton('Open emergency plan');
+
+  expect(await screen.findByText('Any one severe sign')).toBeOnTheScreen();
+});
+
+test('a deleted dose is restored by Undo', async () => {
+  await openPlan([buildOitDose(PLAN, getInstant(19, 18))]);
+  await pressButton(/^Yesterday/);
+  await pressButton('Delete dose');
+  await screen.findByText('No doses recorded');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Yesterday, 18:00')).toBeOnTheScreen();
+});

@@ -1,0 +1,152 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getInstant, openPlan, PLAN, renderHome } from './oitActions';
+import { buildDailyOitDoses, buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
+import { readRecords, setDeviceState } from '../../support/renderApp';
+import { fillField, pickTime, pressButton, selectRadio } from '../../support/userActions';
+
+async function fillNewPlan(doseText: string) {
+  const services = await renderHome([]);
+  await pressButton(/^OIT doses/);
+  await pressButton('Add a plan');
+  await fillField('Food', 'Peanut');
+  await fillField('Dose in mg of protein', doseText);
+  return services;
+}
+
+test('reads "0,5" as 0.5 mg', async () => {
+  await fillNewPlan('0,5');
+
+  await pressButton('Save plan');
+
+  expect(await screen.findByText('0.5 mg protein')).toBeOnTheScreen();
+});
+
+test('asks for notification permission when a plan has a dose time', async () => {
+  const services = await fillNewPlan('3');
+  services.notificationScheduler.permission = 'requestable';
+
+  await pickTime('Add a time', '17:30');
+  await pressButton('Save plan');
+
+  await waitFor(() => expect(services.notificationScheduler.permission).toBe('granted'));
+});
+
+test('rejects more dose times than daily doses', async () => {
+  await fillNewPlan('3');
+
+  await pickTime('Add a time', '08:00');
+  await pickTime('Add a time', '17:30');
+  await pressButton('Save plan');
+
+  expect(await screen.findByText(/more times here than doses/)).toBeOnTheScreen();
+});
+
+test('changing the dose leaves earlier doses as recorded', async () => {
+  const services = await openPlan([buildOitDose(PLAN, getInstant(19, 18))]);
+
+  await pressButton('Edit plan');
+  await fillField('Dose in mg of protein', '160');
+  await pressButton('Save plan');
+  await screen.findByText('160 mg protein');
+
+  expect(await readRecords(services, 'oitDose')).toMatchObject([{ doseMg: 120 }]);
+  expect(screen.queryByText(/^The plan said/)).not.toBeOnTheScreen();
+});
+
+test('warns when the dose changes and the measured amount does not', async () => {
+  await openPlan([], { measuredAmount: '2 ml' });
+
+  await pressButton('Edit plan');
+  await fillField('Dose in mg of protein', '80');
+
+  expect(screen.getByText(/^The dose has changed/)).toBeOnTheScreen();
+});
+
+test('an ended plan does not ask for today’s dose', async () => {
+  await openPlan();
+
+  await pressButton('Edit plan');
+  await selectRadio('Ended');
+  await pressButton('Save plan');
+
+  expect(await screen.findByText('This plan has ended')).toBeOnTheScreen();
+  expect(screen.queryByText('Log today’s dose')).not.toBeOnTheScreen();
+});
+
+test('the tile opens the list when two plans are active', async () => {
+  await renderHome([buildOitPlan(PLAN), buildOitPlan({ ...PLAN, id: 'egg' }, { food: 'Egg' })]);
+
+  await pressButton(/^OIT doses.*Peanut and Egg/);
+
+  expect(await screen.findByRole('button', { name: /^Egg OIT/ })).toBeOnTheScreen();
+});
+
+test('an ended plan is reachable from the only active plan', async () => {
+  await openPlan([buildOitPlan({ ...PLAN, id: 'egg' }, { food: 'Egg', active: false })]);
+
+  await pressButton('All plans');
+
+  expect(await screen.findByRole('button', { name: /^Egg OIT.*Ended/ })).toBeOnTheScreen();
+});
+
+test('Undo restores a deleted plan with its doses', async () => {
+  await openPlan([buildOitDose(PLAN, getInstant(19, 18))]);
+  await pressButton('Edit plan');
+  await pressButton('Delete plan and its doses');
+  await screen.findByText('No active plan');
+
+  await pressButton('Undo');
+  await pressButton(/^OIT doses.*Peanut/);
+
+  expect(await screen.findByText('Yesterday, 18:00')).toBeOnTheScreen();
+});
+
+test('a failed read never says that no dose is recorded', async () => {
+  const services = await renderHome([buildOitPlan(PLAN), buildOitDose(PLAN, getInstant(20, 8))]);
+  await screen.findByText('Peanut · 120 mg');
+  await setDeviceState(services, { storageMode: 'failingReads' });
+
+  await pressButton(/^OIT doses/);
+
+  expect(await screen.findByText('This didn’t load')).toBeOnTheScreen();
+  expect(screen.queryByText(/^No dose/)).not.toBeOnTheScreen();
+});
+
+describe('the chart', () => {
+  const doses = [
+    buildOitDose(PLAN, getInstant(10, 18), { doseMg: 80, reaction: 'Hives' }),
+    buildOitDose(PLAN, getInstant(11, 18), { status: 'skipped', doseMg: 0 }),
+    buildOitDose(PLAN, getInstant(19, 18)),
+  ];
+
+  test('has a text alternative', async () => {
+    await openPlan(doses);
+
+    expect(
+      await screen.findByText(
+        '2 doses, from 80 mg on 10 Mar 2027 to 120 mg on 19 Mar 2027. One reaction, at 80 mg on 10 Mar 2027. 1 skipped.'
+      )
+    ).toBeOnTheScreen();
+  });
+
+  test('draws its dose axis once its width is known', async () => {
+    const queryOptions = { includeHiddenElements: true };
+    await openPlan(doses);
+
+    await fireEvent(await screen.findByText('10 Mar', queryOptions), 'layout', {
+      nativeEvent: { layout: { width: 300 } },
+    });
+
+    expect(await screen.findByText('40', queryOptions)).toBeOnTheScreen();
+  });
+
+  test('loads a long history on request', async () => {
+    await openPlan(buildDailyOitDoses(PLAN, new Date(getInstant(20, 18)), 100, () => ({})));
+    await screen.findByText(/^90 doses/);
+
+    await selectRadio('From the start');
+
+    expect(await screen.findByText(/^100 doses/)).toBeOnTheScreen();
+  });
+});

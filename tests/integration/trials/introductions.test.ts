@@ -1,0 +1,161 @@
+import { screen } from '@testing-library/react-native';
+
+import type { RecordChange } from '@/domain/records/recordChanges';
+
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildFoodTrial, buildTrialEntry } from '../../../dev/fixtures/trials';
+import { renderApp } from '../../support/renderApp';
+import { fillField, pickDate, pressButton, selectRadio } from '../../support/userActions';
+
+const TRIAL = { id: 'trial', childId: 'ada' };
+
+async function openTrials(changes: RecordChange[] = []) {
+  await renderApp([buildChild('Ada'), ...changes]);
+  await pressButton(/^Food trials/);
+}
+
+async function typeNewFood(food: string, changes: RecordChange[] = []) {
+  await openTrials(changes);
+  await pressButton('Add a trial');
+  await pressButton(/^New food/);
+  await fillField('Food', food);
+}
+
+async function openSalmonTrial(changes: RecordChange[] = []) {
+  await openTrials([buildFoodTrial(TRIAL, 'Salmon'), ...changes]);
+  await pressButton(/^Salmon/);
+}
+
+test('records the first try of a new food', async () => {
+  await typeNewFood('Salmon');
+
+  await pressButton('Save food');
+  await pressButton('Record a try');
+  await selectRadio(/^No reaction seen/);
+  await fillField('Amount', 'One flake');
+  await pressButton('Save try');
+
+  expect(await screen.findByText('One flake · No reaction seen')).toBeOnTheScreen();
+});
+
+test('warns about a new food that contains an unconfirmed allergen', async () => {
+  await typeNewFood('Yoghurt', [buildAllergy('ada', 'milk', { confirmed: false })]);
+
+  expect(screen.getByText('Contains milk')).toBeOnTheScreen();
+});
+
+test('says that an unrecognized food was not checked', async () => {
+  await typeNewFood('Zumbly', [buildAllergy('ada', 'milk')]);
+
+  expect(screen.getByText('Not fully checked against Ada’s list')).toBeOnTheScreen();
+});
+
+test('warns about a listed food on each later try', async () => {
+  await openSalmonTrial([buildTrialEntry(TRIAL, '2020-03-01'), buildAllergy('ada', 'fish')]);
+
+  await pressButton('Record a try');
+  await screen.findByText('How did it go?');
+
+  expect(screen.getByText('Contains fish')).toBeOnTheScreen();
+});
+
+test('shows a past reaction before another try', async () => {
+  await openSalmonTrial([
+    buildTrialEntry(TRIAL, '2020-03-01', { outcome: 'reaction' }),
+    buildTrialEntry(TRIAL, '2020-03-08'),
+  ]);
+
+  await pressButton('Record a try');
+  await screen.findByText('How did it go?');
+
+  expect(await screen.findByText('Reaction on 1 Mar 2020')).toBeOnTheScreen();
+});
+
+test('requires an explicit outcome', async () => {
+  await openSalmonTrial();
+
+  await pressButton('Record a try');
+  await pressButton('Save try');
+
+  expect(await screen.findByText('Choose how it went.')).toBeOnTheScreen();
+});
+
+test('rejects a try in the future', async () => {
+  await openSalmonTrial();
+
+  await pressButton('Record a try');
+  await pickDate(/^Date/, '01/01/2099');
+  await pressButton('Save try');
+
+  expect(await screen.findByText('This date is in the future.')).toBeOnTheScreen();
+});
+
+test('a reaction offers a diary entry with the food filled in', async () => {
+  await openSalmonTrial();
+
+  await pressButton('Record a try');
+  await selectRadio(/^Reaction/);
+  await pressButton('Add to reaction diary');
+
+  expect(await screen.findByLabelText('Suspected food')).toHaveDisplayValue('Salmon');
+});
+
+test('keeps the draft of a possible reaction while the emergency plan is open', async () => {
+  await openSalmonTrial();
+  await pressButton('Record a try');
+  await selectRadio(/^Possible reaction/);
+
+  await pressButton('Open emergency plan');
+  await screen.findByText('Any one severe sign');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('radio', { name: /^Possible reaction/ })).toBeChecked();
+});
+
+test('edits a try', async () => {
+  await openSalmonTrial([buildTrialEntry(TRIAL, '2020-03-01')]);
+
+  await pressButton(/^1 Mar 2020/);
+  await selectRadio(/^Reaction/);
+  await pressButton('Save try');
+
+  expect(await screen.findByText('1 teaspoon · Reaction')).toBeOnTheScreen();
+});
+
+test('Undo restores a deleted try', async () => {
+  await openSalmonTrial([buildTrialEntry(TRIAL, '2020-03-01')]);
+  await pressButton(/^1 Mar 2020/);
+  await pressButton('Delete try');
+  await screen.findByText('No tries yet');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('1 Mar 2020')).toBeOnTheScreen();
+});
+
+test('Undo restores a deleted food with its tries', async () => {
+  await openSalmonTrial([buildTrialEntry(TRIAL, '2020-03-01')]);
+  await pressButton('Edit food');
+  await pressButton('Delete food and its tries');
+  await screen.findByText('No food trials yet');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('button', { name: /^Salmon.*Last tried/ })).toBeOnTheScreen();
+});
+
+test('the common allergens show only this child’s tries', async () => {
+  const siblingTrial = { id: 'sibling-trial', childId: 'theo' };
+  await openTrials([
+    buildFoodTrial(TRIAL, 'Salmon'),
+    buildTrialEntry(TRIAL, '2020-03-01'),
+    buildChild('Theo'),
+    buildFoodTrial(siblingTrial, 'Omelette'),
+    buildTrialEntry(siblingTrial, '2020-03-01'),
+  ]);
+
+  await pressButton(/^Common allergens/);
+
+  expect(await screen.findByRole('button', { name: /^Fish.*Salmon/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/Omelette/)).not.toBeOnTheScreen();
+});

@@ -1,0 +1,126 @@
+/** @jest-environment ./tests/support/timeZoneEnvironment.js */
+import * as fc from 'fast-check';
+
+import { createDoseChart, MAX_BUCKET_COUNT } from '@/domain/oit/doseChart';
+import type { OitDose } from '@/schemas/oit';
+
+import { buildOitDose } from '../../../../dev/fixtures/oit';
+import { createRecord } from '../../../support/recordFactory';
+
+const SKIPPED = { status: 'skipped', doseMg: 0 } as const;
+
+function getDate(dayIndex: number, hour = 17) {
+  return new Date(2027, 2, 10 + dayIndex, hour, 30);
+}
+
+function createDose(dayIndex: number, fields: Partial<OitDose> = {}, hour?: number) {
+  const takenAt = getDate(dayIndex, hour).toISOString();
+  return createRecord<'oitDose'>(buildOitDose({ id: 'plan', childId: 'theo' }, takenAt, fields));
+}
+
+/** The time axis has ten days, so one day is 0.1 wide. */
+function createTenDayChart(doses: OitDose[]) {
+  return createDoseChart(doses, getDate(9))!;
+}
+
+test('returns null without doses', () => {
+  expect(createDoseChart([])).toBeNull();
+});
+
+test('draws a single dose as the last day of a week', () => {
+  const chart = createDoseChart([createDose(0)]);
+
+  expect(chart).toMatchObject({
+    segments: [{ start: 6 / 7, end: 1, doseMg: 120 }],
+    axisDates: ['2027-03-04', '2027-03-07', '2027-03-10'],
+  });
+});
+
+test('starts a new segment when the dose changes', () => {
+  const doses = [createDose(0, { doseMg: 80 }), createDose(1, { doseMg: 80 }), createDose(2)];
+
+  expect(createTenDayChart(doses).segments).toEqual([
+    { start: 0, end: 0.2, doseMg: 80 },
+    { start: 0.2, end: 0.3, doseMg: 120 },
+  ]);
+});
+
+test('leaves days without a dose empty', () => {
+  expect(createTenDayChart([createDose(0), createDose(7)]).segments).toEqual([
+    { start: 0, end: 0.1, doseMg: 120 },
+    { start: 0.7, end: 0.8, doseMg: 120 },
+  ]);
+});
+
+test('draws a skipped dose as a marker and not as a dose of zero', () => {
+  expect(createTenDayChart([createDose(0, SKIPPED)])).toMatchObject({
+    segments: [],
+    markers: [{ kind: 'skipped', position: 0.05 }],
+  });
+});
+
+test('marks a reaction at its own dose when the day has a higher one', () => {
+  const doses = [createDose(0, { doseMg: 60, reaction: 'Hives' }, 8), createDose(0)];
+
+  expect(createTenDayChart(doses).markers).toEqual([
+    { kind: 'reaction', position: 0.05, doseMg: 60 },
+  ]);
+});
+
+test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
+  'keeps late daily doses contiguous over a daylight saving change in %s',
+  timeZone => {
+    setTimeZone(timeZone);
+    const doses = Array.from({ length: 40 }, (_, dayIndex) => createDose(dayIndex, {}, 23));
+
+    expect(createDoseChart(doses)!.segments).toEqual([{ start: 0, end: 1, doseMg: 120 }]);
+  }
+);
+
+describe('with up to three years of doses', () => {
+  const propertyOptions = { seed: 1, numRuns: 25 };
+  const dosesArbitrary = fc
+    .array(
+      fc.record({
+        dayIndex: fc.nat(1095),
+        doseMg: fc.constantFrom(0.1, 3, 120, 4000),
+        reaction: fc.constantFrom(null, null, null, 'Hives'),
+      }),
+      { maxLength: 1000, size: 'max' }
+    )
+    .map(items => [
+      { dayIndex: 0, doseMg: 1, reaction: null },
+      ...items.toSorted((first, second) => first.dayIndex - second.dayIndex),
+    ]);
+
+  function createChart(items: ({ dayIndex: number } & Partial<OitDose>)[]) {
+    const doses = items.map(({ dayIndex, ...fields }) => createDose(dayIndex, fields));
+    return createDoseChart(doses, getDate(1095))!;
+  }
+
+  test('has at most one segment for each bucket', () => {
+    const property = fc.property(dosesArbitrary, items => {
+      expect(createChart(items).segments.length).toBeLessThanOrEqual(MAX_BUCKET_COUNT);
+    });
+
+    fc.assert(property, propertyOptions);
+  });
+
+  test('marks every reaction at its dose and within a bucket of its day', () => {
+    const property = fc.property(dosesArbitrary, items => {
+      const { markers } = createChart(items);
+      const unmarkedItems = items.filter(
+        ({ dayIndex, doseMg, reaction }) =>
+          reaction !== null &&
+          !markers.some(
+            marker =>
+              marker.doseMg === doseMg &&
+              Math.abs(marker.position - dayIndex / 1096) < 1 / MAX_BUCKET_COUNT
+          )
+      );
+      expect(unmarkedItems).toEqual([]);
+    });
+
+    fc.assert(property, propertyOptions);
+  });
+});

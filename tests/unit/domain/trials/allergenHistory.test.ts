@@ -1,0 +1,58 @@
+import { getAllergenHistories } from '@/domain/trials/allergenHistory';
+import type { CommonAllergenKey } from '@/schemas/allergenKeys';
+import type { TrialEntry } from '@/schemas/foodTrial';
+
+import { buildAllergy } from '../../../../dev/fixtures/children';
+import { buildFoodTrial, buildTrialEntry } from '../../../../dev/fixtures/trials';
+import { createRecord } from '../../../support/recordFactory';
+
+/** `outcomesByFood` lists the newest try first. */
+function getHistory(
+  allergenKey: CommonAllergenKey,
+  outcomesByFood: Record<string, TrialEntry['outcome']>,
+  allergens: string[] = []
+) {
+  const foods = Object.keys(outcomesByFood);
+  const histories = getAllergenHistories(
+    allergens.map(allergen => createRecord<'allergy'>(buildAllergy('ada', allergen))),
+    foods.map(id => createRecord<'foodTrial'>(buildFoodTrial({ id, childId: 'ada' }, id))),
+    foods.map(id =>
+      createRecord<'trialEntry'>(
+        buildTrialEntry({ id, childId: 'ada' }, '2027-01-01', { outcome: outcomesByFood[id] })
+      )
+    )
+  );
+  return histories.find(history => history.allergenKey === allergenKey)!;
+}
+
+test('the last try is the newest of all foods with the allergen', () => {
+  const history = getHistory('fish', { cod: 'noReaction', salmon: 'noReaction' });
+
+  expect(history).toMatchObject({ group: 'tried', lastTry: { food: 'cod' } });
+});
+
+test('a refused food was not tried', () => {
+  expect(getHistory('fish', { salmon: 'refused' }).group).toBe('untried');
+});
+
+test('a food that only may contain the allergen is not a try of it', () => {
+  expect(getHistory('milk', { bread: 'noReaction' }).group).toBe('untried');
+});
+
+test('a reaction to a food that may contain the allergen is shown', () => {
+  expect(getHistory('milk', { bread: 'reaction' }).group).toBe('reacted');
+});
+
+test.each(['reaction', 'unsure'] as const)('the outcome %s outlasts a later try', outcome => {
+  const history = getHistory('fish', { cod: 'noReaction', salmon: outcome });
+
+  expect(history).toMatchObject({ group: 'reacted', reaction: { food: 'salmon' } });
+});
+
+test('a reaction takes precedence over a later possible reaction', () => {
+  expect(getHistory('fish', { cod: 'unsure', salmon: 'reaction' }).reaction?.food).toBe('salmon');
+});
+
+test('a tried nut does not hide an allergy to another nut', () => {
+  expect(getHistory('treeNuts', { almond: 'noReaction' }, ['Cashew']).group).toBe('listed');
+});
