@@ -131,14 +131,13 @@ describe('the chart', () => {
   });
 
   test('draws its dose axis once its width is known', async () => {
-    const queryOptions = { includeHiddenElements: true };
     await openPlan(doses);
+    await screen.findByText(/^2 doses/);
+    const [plot] = screen.container.queryAll(({ props }) => props['aria-hidden'] && props.onLayout);
 
-    await fireEvent(await screen.findByText('10 Mar', queryOptions), 'layout', {
-      nativeEvent: { layout: { width: 300 } },
-    });
+    await fireEvent(plot!, 'layout', { nativeEvent: { layout: { width: 300 } } });
 
-    expect(await screen.findByText('40', queryOptions)).toBeOnTheScreen();
+    expect(await screen.findByText('40', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test('loads a long history on request', async () => {

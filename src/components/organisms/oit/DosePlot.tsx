@@ -1,5 +1,5 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 // The package root requires a gradient library that the app does not install.
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 
@@ -20,7 +20,7 @@ const AXIS_DATE_ALIGNMENTS = ['left', 'center', 'right'] as const;
 
 type LineChartProps = ComponentProps<typeof LineChart>;
 
-type PlotPoint = Omit<DoseMarker, 'kind'> & Partial<Pick<DoseMarker, 'kind'>>;
+type PlotPoint = Omit<DoseMarker, 'kind'>;
 
 /** `LineChart` draws the first point of every series at the left edge. */
 const ORIGIN: PlotPoint = { position: 0, doseMg: 0 };
@@ -59,20 +59,24 @@ export function DosePlot({ chart }: { chart: DoseChart }): ReactNode {
   const tickLabelWidth =
     Math.max(...tickLabels.map(label => label.length)) * TICK_CHARACTER_WIDTH + spacing.sm;
   const plotWidth = containerWidth - tickLabelWidth;
-  // `LineChart` clips whatever extends below the baseline.
-  const minMarkerHeight = (sectionCount * PLOT_INSET) / PLOT_HEIGHT;
+  const timeAxisWidth = plotWidth - PLOT_INSET * 2;
   const formatAxisDate = bucketDayCount > 1 ? formatDate : formatDayAndMonth;
 
   /** `LineChart` positions a point by the `spacing` that follows the previous point. */
   function createSeries(points: PlotPoint[]): LineChartProps['data'] {
-    return [ORIGIN, ...points].map(({ position, doseMg, kind }, index) => ({
-      value: Math.max(scale.getHeight(doseMg), kind ? minMarkerHeight : 0),
-      spacing: ((points[index]?.position ?? 1) - position) * (plotWidth - PLOT_INSET * 2),
-      hideDataPoint: !kind,
-      dataPointWidth: MARKER_SIZE,
-      dataPointHeight: MARKER_SIZE,
-      customDataPoint: kind && (() => <DoseMarkerIcon kind={kind} />),
+    return [ORIGIN, ...points].map(({ position, doseMg }, index) => ({
+      value: scale.getHeight(doseMg),
+      spacing: ((points[index]?.position ?? 1) - position) * timeAxisWidth,
     }));
+  }
+
+  /** Markers overlay the chart, because its `customDataPoint` is clipped at the baseline. */
+  function getMarkerStyle({ position, doseMg }: DoseMarker): ViewStyle {
+    return {
+      position: 'absolute',
+      left: tickLabelWidth + position * timeAxisWidth,
+      top: (1 - scale.getHeight(doseMg) / sectionCount) * PLOT_HEIGHT,
+    };
   }
 
   return (
@@ -88,7 +92,9 @@ export function DosePlot({ chart }: { chart: DoseChart }): ReactNode {
             height={PLOT_HEIGHT}
             initialSpacing={PLOT_INSET}
             endSpacing={PLOT_INSET}
+            yAxisExtraHeight={PLOT_INSET}
             disableScroll
+            hideDataPoints
             data={createSeries(segments.flatMap(getAreaPoints))}
             areaChart1
             color1='transparent'
@@ -101,8 +107,6 @@ export function DosePlot({ chart }: { chart: DoseChart }): ReactNode {
             color2={colors.primary}
             thickness2={2.5}
             strokeLinecap2='round'
-            data3={createSeries(markers)}
-            color3='transparent'
             maxValue={sectionCount}
             noOfSections={sectionCount}
             yAxisLabelTexts={tickLabels}
@@ -115,6 +119,12 @@ export function DosePlot({ chart }: { chart: DoseChart }): ReactNode {
             rulesType='solid'
           />
         )}
+        {plotWidth > 0 &&
+          markers.map((marker, index) => (
+            <View key={index} style={getMarkerStyle(marker)}>
+              <DoseMarkerIcon kind={marker.kind} />
+            </View>
+          ))}
       </View>
       <Row gap='none' style={{ marginLeft: tickLabelWidth }}>
         {axisDates.map((date, index) => (
@@ -134,5 +144,5 @@ export function DosePlot({ chart }: { chart: DoseChart }): ReactNode {
 
 const styles = StyleSheet.create({
   container: { overflow: 'hidden', pointerEvents: 'none' },
-  plot: { height: PLOT_HEIGHT + spacing.xl, paddingTop: spacing.xs },
+  plot: { height: PLOT_HEIGHT + MARKER_SIZE + spacing.xs, marginTop: spacing.xs },
 });
