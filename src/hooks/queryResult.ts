@@ -37,3 +37,12 @@ export function combineResults<TData extends object>(results: {
     refetch: () => entries.forEach(([, result]) => result.refetch()),
   };
 }
+
+/** Like `combineResults`, but `data` is null when any of `results` is a deleted record. */
+export function combineRecordResults<TData extends object>(results: {
+  [TName in keyof TData]: QueryResult<TData[TName] | null>;
+}): QueryResult<TData | null> {
+  const { data, ...result } =
+    combineResults<{ [TName in keyof TData]: TData[TName] | null }>(results);
+  return { ...result, data: data && (Object.values(data).includes(null) ? null : (data as TData)) };
+}

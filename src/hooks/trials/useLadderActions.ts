@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { buildUpdate } from '@/domain/records/recordChanges';
 import { closePauses } from '@/domain/trials/ladderProgress';
 import { useServices } from '@/hooks/useServices';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import type { FoodTrial, LadderStep } from '@/schemas/foodTrial';
-
-import { useUndoableWrite } from './useUndoableWrite';
 
 interface LadderActions {
   markStepDone: (step: LadderStep) => void;

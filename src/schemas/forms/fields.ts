@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
+import { calendarDateSchema, instantSchema } from '../primitives';
+
 const MAX_LINE_LENGTH = 120;
 const MAX_NOTES_LENGTH = 2000;
 
@@ -34,5 +36,20 @@ export function requireValue<TOutput, TInput>(
       return z.NEVER;
     }
     return value;
+  });
+}
+
+/** Accepts a `YYYY-MM-DD` date up to and including `today`. */
+export function createPastDateSchema(
+  today: string,
+  getMessage: GetMessage = () => t('validation.futureDate')
+): z.ZodType<string, string> {
+  return calendarDateSchema.refine(date => date <= today, { error: getMessage });
+}
+
+/** Accepts a UTC instant up to `getNow()`, which is read at validation time. */
+export function createPastInstantSchema(getNow: () => Date): z.ZodType<string, string> {
+  return instantSchema.refine(instant => instant <= getNow().toISOString(), {
+    error: () => t('validation.futureTime'),
   });
 }

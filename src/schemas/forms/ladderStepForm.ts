@@ -2,8 +2,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { ladderStepSchema, stepPauseSchema, type LadderStep } from '../foodTrial';
-import { calendarDateSchema } from '../primitives';
-import { createRequiredLineSchema, lineSchema, requireValue } from './fields';
+import { createPastDateSchema, createRequiredLineSchema, lineSchema, requireValue } from './fields';
 
 export type LadderStepFormValues = Pick<LadderStep, 'description' | 'targetDate' | 'pauses'> & {
   doneDate: string | null;
@@ -14,9 +13,7 @@ export function createLadderStepFormSchema(
 ): z.ZodType<LadderStepFormValues, LadderStepFormValues> {
   return ladderStepSchema.pick({ targetDate: true, pauses: true }).extend({
     description: createRequiredLineSchema(() => t('trials.errors.description')),
-    doneDate: calendarDateSchema
-      .refine(date => date <= today, { error: () => t('validation.futureDate') })
-      .nullable(),
+    doneDate: createPastDateSchema(today).nullable(),
   });
 }
 

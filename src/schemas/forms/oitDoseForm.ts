@@ -2,10 +2,9 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { oitDoseSchema, type OitDose } from '../oit';
-import { instantSchema } from '../primitives';
 import type { RecordFields } from '../records';
 import { formatDecimalInput } from './decimal';
-import { notesSchema } from './fields';
+import { createPastInstantSchema, notesSchema } from './fields';
 import { createDoseMgSchema } from './oitPlanForm';
 
 export type OitDoseFields = RecordFields<'oitDose'>;
@@ -25,9 +24,7 @@ export function createOitDoseFormSchema(
   return oitDoseSchema
     .pick({ status: true, cofactors: true })
     .extend({
-      takenAt: instantSchema.refine(instant => instant <= getNow().toISOString(), {
-        error: () => t('validation.futureTime'),
-      }),
+      takenAt: createPastInstantSchema(getNow),
       doseMgByStatus: z.object({ given: z.string(), partial: z.string() }),
       hasReaction: z.boolean(),
       reaction: notesSchema,

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { oitPlanSchema, type OitPlan } from '../oit';
 import type { RecordFields } from '../records';

@@ -2,9 +2,8 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { trialEntrySchema, type TrialEntry } from '../foodTrial';
-import { calendarDateSchema } from '../primitives';
 import type { RecordFields } from '../records';
-import { lineSchema, notesSchema, requireValue } from './fields';
+import { createPastDateSchema, lineSchema, notesSchema, requireValue } from './fields';
 
 export type TrialEntryFields = RecordFields<'trialEntry'>;
 
@@ -16,9 +15,7 @@ export function createTrialEntryFormSchema(
   today: string
 ): z.ZodType<TrialEntryFields, TrialEntryFormValues> {
   return z.object({
-    date: calendarDateSchema.refine(date => date <= today, {
-      error: () => t('validation.futureDate'),
-    }),
+    date: createPastDateSchema(today),
     amount: lineSchema,
     outcome: requireValue(trialEntrySchema.shape.outcome.nullable(), () =>
       t('trials.errors.outcome')

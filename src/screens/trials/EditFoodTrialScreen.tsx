@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FoodTrialForm } from '@/components/organisms/trials/FoodTrialForm';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { useRecordEditor } from '@/hooks/trials/useRecordEditor';
 import { useChildProfile } from '@/hooks/useFamily';
+import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import type { FoodTrialFields } from '@/schemas/forms/foodTrialForm';
 import type { ScreenProps } from '@/screens/routes';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { TrialEntryForm } from '@/components/organisms/trials/TrialEntryForm';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { combineRecordResults } from '@/hooks/trials/combineRecordResults';
-import { useRecordEditor } from '@/hooks/trials/useRecordEditor';
+import { combineRecordResults } from '@/hooks/queryResult';
 import { useChildProfile } from '@/hooks/useFamily';
+import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useRecord } from '@/hooks/useRecords';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import type { TrialEntryFields } from '@/schemas/forms/trialEntryForm';

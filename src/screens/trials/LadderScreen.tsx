@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LadderView } from '@/components/organisms/trials/LadderView';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { combineRecordResults } from '@/hooks/trials/combineRecordResults';
+import { combineRecordResults } from '@/hooks/queryResult';
 import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useRecord } from '@/hooks/useRecords';

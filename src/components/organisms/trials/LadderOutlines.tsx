@@ -5,8 +5,8 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { buildDelete, buildInsert } from '@/domain/records/recordChanges';
 import { findFoodAllergens } from '@/domain/trials/foodConflicts';
-import { useUndoableWrite } from '@/hooks/trials/useUndoableWrite';
 import { useRecordId } from '@/hooks/useRecordWrites';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import type { FoodTrial } from '@/schemas/foodTrial';
 
 /** Offers the outline for the food of an empty ladder, if there is one. */
