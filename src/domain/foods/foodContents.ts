@@ -105,3 +105,7 @@ export function getDefiniteContents(contents: FoodContents): FoodContents {
   });
   return definiteContents;
 }
+
+export function replaceReasons(contents: FoodContents, reason: MatchReason): FoodContents {
+  return new Map([...contents.keys()].map(key => [key, reason]));
+}

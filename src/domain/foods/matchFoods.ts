@@ -2,7 +2,13 @@ import { assignQualifiers } from './assignQualifiers';
 import { findImpliedFoods, type ImpliedFood } from './findImpliedFoods';
 import { findAffixKeys, findEmbeddedKeys, findNearMissKeys } from './findSimilarFoods';
 import { findTerms, hasType, type Term } from './findTerms';
-import { getFoodContents, getQualifiedContents } from './foodContents';
+import {
+  getDefiniteContents,
+  getFoodContents,
+  getQualifiedContents,
+  replaceReasons,
+} from './foodContents';
+import { isBaseFood } from './foodGraph';
 import { memoize } from './memoize';
 import { repairTokens } from './repairTokens';
 import { resolveClaims } from './resolveClaims';
@@ -12,7 +18,6 @@ import type {
   FoodContents,
   FoodKey,
   FoodMatch,
-  PossibleReason,
   Qualifiers,
   TextAnalysis,
   TextSource,
@@ -27,12 +32,18 @@ interface MatchOptions {
   vocabulary: Vocabulary;
 }
 
-function getPossibleContents(key: FoodKey, reason: PossibleReason): FoodContents {
-  return new Map([...getFoodContents(key).keys()].map(contentKey => [contentKey, reason]));
-}
+/** Omits what depends on the brand, since the food itself is only a guess. */
+const getNearMissContents = memoize((key: FoodKey): FoodContents => {
+  const contents =
+    key === 'nuts' || isBaseFood(key)
+      ? getFoodContents(key)
+      : getDefiniteContents(getFoodContents(key));
+  return replaceReasons(contents, 'nearMiss');
+});
 
-const getNearMissContents = memoize((key: FoodKey) => getPossibleContents(key, 'nearMiss'));
-const getImpliedContents = memoize((key: FoodKey) => getPossibleContents(key, 'generalTerm'));
+const getImpliedContents = memoize((key: FoodKey) =>
+  replaceReasons(getFoodContents(key), 'generalTerm')
+);
 
 function getSpan({ start, end }: TextSpan): TextSpan {
   return { start, end };

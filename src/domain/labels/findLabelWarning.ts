@@ -1,6 +1,7 @@
 import { mergeOverlappingSpans } from '@/domain/foods/findAllergenMatch';
 import { findWholeWords } from '@/domain/foods/findWholeWords';
 import { getDefiniteContents } from '@/domain/foods/foodContents';
+import { isBaseFood } from '@/domain/foods/foodGraph';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { getMatchReason } from '@/domain/foods/screenFoods';
 import type { FoodContents, MatchReason, ResolvedAllergen, TextSpan } from '@/domain/foods/types';
@@ -19,6 +20,8 @@ interface TextEvidence {
   reading: TextReading;
   span: TextSpan;
   warningSpan: TextSpan | null;
+  /** True for "pesto", which explains a milk warning less well than "milk". */
+  isProduct: boolean;
 }
 
 const REASONS_BY_STRENGTH: readonly Reason[] = [
@@ -55,19 +58,19 @@ function getLabelMatchReason(
 
 function collectTextEvidence(reading: TextReading, allergen: ResolvedAllergen): TextEvidence[] {
   const evidence: TextEvidence[] = [];
-  for (const { contents, span, warningSpan } of reading.foods) {
+  for (const { key, contents, span, warningSpan } of reading.foods) {
     const matchReason = getLabelMatchReason(contents, allergen);
     // Words of another language resemble English food names by chance.
     const isCoincidence = matchReason === 'nearMiss' && reading.status === 'unsupportedLanguage';
     if (!matchReason || isCoincidence) continue;
     const reason = warningSpan && isDirectMatch(matchReason) ? 'statedWarning' : matchReason;
-    evidence.push({ reason, reading, span, warningSpan });
+    evidence.push({ reason, reading, span, warningSpan, isProduct: !isBaseFood(key) });
   }
   for (const span of allergen.unresolvedTerms.flatMap(term => findWholeWords(reading.text, term))) {
     const warningSpan =
       reading.warningSpans.find(({ start, end }) => start <= span.start && span.end <= end) ?? null;
     const reason = warningSpan ? 'statedWarning' : 'ingredient';
-    evidence.push({ reason, reading, span, warningSpan });
+    evidence.push({ reason, reading, span, warningSpan, isProduct: false });
   }
   return evidence.sort((first, second) => first.span.start - second.span.start);
 }
@@ -97,7 +100,8 @@ export function findLabelWarning(reading: LabelReading, allergen: Allergen): Lab
   if (!reason) return null;
 
   const level = getLevel(reason);
-  const cause = evidence.find(item => item.reason === reason);
+  const causes = evidence.filter(item => item.reason === reason);
+  const cause = causes.find(item => !item.isProduct) ?? causes[0];
   const spans = evidence
     .filter(item => item.reading === reading.mainText && getLevel(item.reason) === level)
     .map(item => item.span);

@@ -1,6 +1,6 @@
 import { hasType, type Term } from '@/domain/foods/findTerms';
 import { matchTerms } from '@/domain/foods/matchFoods';
-import type { FoodContents, TextSpan } from '@/domain/foods/types';
+import type { FoodContents, FoodKey, TextSpan } from '@/domain/foods/types';
 import type { KeywordType, Meaning } from '@/domain/foods/vocabulary/vocabulary';
 
 import { cleanLabelText } from './cleanLabelText';
@@ -14,6 +14,7 @@ import { LABEL_LANGUAGES, LABEL_VOCABULARIES, type LabelLanguage } from './vocab
 export const MAX_LABEL_LENGTH = 10_000;
 
 interface LabelFood {
+  key: FoodKey;
   contents: FoodContents;
   span: TextSpan;
   /** The "may contain" statement that names the food, or null for an ingredient. */
@@ -108,11 +109,12 @@ function readSection({ language, terms: sectionTerms }: Section, text: string): 
   const { matches, unrecognizedSpans } = matchTerms(terms, text, { source: 'label', vocabulary });
   const sublists = findSublists(terms);
   const foods = matches.map((match): LabelFood => {
-    const { span, contents } = match;
+    const { key, span, contents } = match;
     const statement = statementsByOffset.get(span.start);
-    if (statement?.type === 'warning') return { contents, span, warningSpan: statement.span };
+    if (statement?.type === 'warning') return { key, contents, span, warningSpan: statement.span };
     const listedKeys = sublists.get(span.start);
     return {
+      key,
       contents: listedKeys ? applySublist(match, listedKeys) : contents,
       span,
       warningSpan: null,

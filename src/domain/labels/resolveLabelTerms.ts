@@ -98,7 +98,8 @@ function hasSourceAfter(terms: Term[], index: number): boolean {
   while (hasType(terms[nextIndex], 'neutral') || hasType(terms[nextIndex], 'sourceConnector')) {
     nextIndex++;
   }
-  return hasType(terms[nextIndex - 1], 'sourceConnector') && isPlantFood(terms[nextIndex]);
+  const hasConnector = terms.slice(index, nextIndex).some(term => hasType(term, 'sourceConnector'));
+  return hasConnector && isPlantFood(terms[nextIndex]);
 }
 
 function hasNamedSource(

@@ -18,8 +18,11 @@ const MIN_DETECTED_COVERAGE = 0.9;
 const MIN_SENTENCE_COVERAGE = 0.6;
 /** Any text has short words that are in some vocabulary by chance. */
 const MIN_RECOGNIZED_LENGTH = 3;
+/** Detection reads a sentence five times, so it pauses until the next heading after these. */
+const MAX_DETECTION_FAILURE_COUNT = 3;
 
-const SENTENCE_START_PATTERN = /\.\s|\n\n|\s(?=ingr[eé]dient|zutaten)/gi;
+const HEADING_PATTERN = /ingr[eé]dient|zutaten/i;
+const SENTENCE_START_PATTERN = new RegExp(`\\.\\s|\\n\\n|\\s(?=${HEADING_PATTERN.source})`, 'gi');
 
 /** Returns the share of the letters of `terms` that are in known words, from 0 to 1. */
 function getCoverage(terms: Term[]): number {
@@ -60,12 +63,16 @@ function detectSections(text: string, defaultLanguage: LabelLanguage): Section[]
   );
   const sections: Section[] = [];
   let offset = 0;
+  let failureCount = 0;
   for (const endOffset of [...endOffsets, text.length]) {
     const sentence = text.slice(offset, endOffset);
     const lastSection = sections[sections.length - 1];
-    const section =
-      detectSection(sentence, lastSection?.language ?? defaultLanguage) ??
-      readSection(sentence, defaultLanguage);
+    const detectedSection =
+      failureCount < MAX_DETECTION_FAILURE_COUNT || HEADING_PATTERN.test(sentence)
+        ? detectSection(sentence, lastSection?.language ?? defaultLanguage)
+        : null;
+    failureCount = detectedSection ? 0 : failureCount + 1;
+    const section = detectedSection ?? readSection(sentence, defaultLanguage);
     for (const term of section.terms) {
       term.start += offset;
       term.end += offset;

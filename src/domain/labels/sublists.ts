@@ -1,5 +1,5 @@
 import { hasType, type Term } from '@/domain/foods/findTerms';
-import { getDefiniteContents, getFoodContents } from '@/domain/foods/foodContents';
+import { getDefiniteContents, getFoodContents, replaceReasons } from '@/domain/foods/foodContents';
 import { isBaseFood } from '@/domain/foods/foodGraph';
 import type { FoodContents, FoodKey, FoodMatch } from '@/domain/foods/types';
 
@@ -82,7 +82,5 @@ export function applySublist({ key, contents }: FoodMatch, listedKeys: FoodKey[]
   if (!hasNamedMember && !isRecipe && !hasOtherGrain) return contents;
 
   const definiteContents = getDefiniteContents(contents);
-  return hasOtherGrain
-    ? new Map([...definiteContents.keys()].map(contentKey => [contentKey, 'brandDependent']))
-    : definiteContents;
+  return hasOtherGrain ? replaceReasons(definiteContents, 'brandDependent') : definiteContents;
 }

@@ -36,7 +36,7 @@ export const FRUIT = {
     date: { aliases: 'Medjool, Deglet Noor' },
     coconut: {
       aliases: `copra, coco, cocoanut, coconut meat, coconut chips, nariyal, kopra, buko, macapuno,
-        nata de coco, santan, gata, Coco López, Malibu, Cocos nucifera`,
+        nata de coco, santan, gata, Coco López, Malibu, Cocos nucifera, coconut nut`,
     },
     olive: {
       aliases: `Kalamata, Castelvetrano, Niçoise olive, Picholine, Gaeta, Manzanilla olive,

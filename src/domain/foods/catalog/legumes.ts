@@ -11,7 +11,7 @@ export const LEGUMES = {
     soy: {
       aliases: `soya, soybean, soy bean, soya bean, soyabean, glycine max, soja, soybean sprouts,
         soy bean sprouts, daizu, kuromame, soy isolate, soya protein, soy protein, isoflavones,
-        soy grits`,
+        soy grits, soya bran, soy bran`,
     },
     lupin: {
       aliases: `lupine, lupini, lupin flour, lupin bean, lupini bean, lupinus, tremoços, altramuz,

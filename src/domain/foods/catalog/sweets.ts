@@ -122,7 +122,7 @@ export const SWEETS = {
     mayContain: ['soy', 'wheat', 'milk', 'corn', 'foodColouring'],
   },
   candy: {
-    aliases: 'confectionery, lolly, lollipop',
+    aliases: 'confectionery, lolly, lollipop, confectionary',
     mayContain: ['milk', 'soy', 'wheat', 'egg', 'peanut', 'treeNuts', 'gelatine', 'foodColouring'],
   },
   boiledSweets: {

@@ -18,7 +18,7 @@ const FOODS: FoodPhrases = {
   soy: 'soy, soya, shoyu, soia, sojowa, sojowe, sojowy, sojalecithine',
   sesame: 'Sesam, sésamo, gergelim, sesamzaad, sezam',
   fish: 'poisson, Fisch, pescado, pesce, peixe, ryby, fish',
-  octopus: 'polvo',
+
   mustard: 'moutarde, Senf, mostaza, senape, mosterd, gorczyca',
   celery: 'Sellerie, sedano, aipo, selderij, seler',
   sugar: 'açúcar, suiker, cukier',

@@ -139,6 +139,7 @@ describe('recognition', () => {
   test.each([
     '2 large carrots, peeled and thinly sliced',
     '1 x 400g tin tomatoes',
+    '1 ball mozzarella',
     'oil, for oiling the tray',
   ])('recognizes %s', text => {
     expect(matchFoods(text).isRecognized).toBe(true);
@@ -149,6 +150,8 @@ describe('recognition', () => {
     ['salt and zorblax', 'zorblax'],
     ['4 tbsp garlic sauce', 'sauce'],
     ['salt and red paste', 'paste'],
+    ['6 coconut balls', 'balls'],
+    ['creamy mushrooms', 'creamy'],
     ['marinated chicken', 'marinated'],
     ['rice and 花生', '花生'],
     ['rice and 🥜', '🥜'],
@@ -175,6 +178,8 @@ describe('near misses', () => {
     ['mayonaise', 'egg'],
     ['wheatstarch', 'gluten'],
     ['lanternfish', 'fish'],
+    ['eggpowder', 'egg'],
+    ['eanuts', 'peanut'],
   ])('%s is possible %s', (text, key) => {
     expect(getAllergens(text).possible).toContain(key);
   });

@@ -32,6 +32,7 @@ describe('warnings', () => {
   });
 
   test.each([
+    ['Pesto (basil, skimmed milk)', MILK, 'skimmed milk'],
     ['Sugar, dried egg white, salt', EGG, 'dried egg white'],
     ['Sugar, emulsifier: lecithin (soya), salt', SOY, 'lecithin (soya)'],
     ['Sugar - whole _milk_ 12,5% - salt', MILK, 'whole milk 12,5%'],
