@@ -9,7 +9,9 @@ import type { VocabularyIndex } from './vocabulary/vocabularyIndex';
 const IMITATED_BY_NAME_KEYS: readonly FoodKey[] = ['seafood', 'meat'];
 
 function mergeQualifiers(first: Qualifiers, second: Qualifiers): Qualifiers {
-  if (second === NO_QUALIFIERS) return first;
+  if (second === NO_QUALIFIERS) {
+    return first;
+  }
   return {
     clearedKeys: [...new Set([...first.clearedKeys, ...second.clearedKeys])],
     imitatedKeys: [...new Set([...first.imitatedKeys, ...second.imitatedKeys])],
@@ -20,7 +22,9 @@ function filterQualifiers(
   qualifiers: Qualifiers,
   predicate: (key: FoodKey) => boolean
 ): Qualifiers {
-  if (qualifiers === NO_QUALIFIERS) return qualifiers;
+  if (qualifiers === NO_QUALIFIERS) {
+    return qualifiers;
+  }
   const clearedKeys = qualifiers.clearedKeys.filter(predicate);
   const imitatedKeys = qualifiers.imitatedKeys.filter(predicate);
   return clearedKeys.length + imitatedKeys.length > 0
@@ -30,18 +34,25 @@ function filterQualifiers(
 
 /** Returns the qualifiers of a phrase that has no food and ends in one: "2 tsp vegan". */
 function getDanglingQualifiers(phrase: Phrase | undefined): Qualifiers {
-  if (!phrase || phrase.hasFood) return NO_QUALIFIERS;
+  if (!phrase || phrase.hasFood) {
+    return NO_QUALIFIERS;
+  }
   let qualifiers = NO_QUALIFIERS;
   for (const { meaning } of phrase.terms) {
-    if (meaning.type === 'qualifier') qualifiers = mergeQualifiers(qualifiers, meaning);
-    else if (meaning.type !== 'freeSuffix') qualifiers = NO_QUALIFIERS;
+    if (meaning.type === 'qualifier') {
+      qualifiers = mergeQualifiers(qualifiers, meaning);
+    } else if (meaning.type !== 'freeSuffix') {
+      qualifiers = NO_QUALIFIERS;
+    }
   }
   return qualifiers;
 }
 
 /** The phrase between a comma and "and" is empty, and does not end the list. */
 function isQualifierListItem(phrase: Phrase | undefined): boolean {
-  if (phrase?.delimiterType !== 'and' && phrase?.delimiterType !== 'comma') return false;
+  if (phrase?.delimiterType !== 'and' && phrase?.delimiterType !== 'comma') {
+    return false;
+  }
   return phrase.terms.length === 0 || hasType(phrase.terms[0], 'qualifier');
 }
 
@@ -49,7 +60,9 @@ function isQualifierListItem(phrase: Phrase | undefined): boolean {
 function getLeadingQualifiers(phrases: Phrase[], phraseIndex: number): Qualifiers {
   let qualifiers = NO_QUALIFIERS;
   for (let index = phraseIndex; isQualifierListItem(phrases[index]); index--) {
-    if (phrases[index - 1]?.hasFood) break;
+    if (phrases[index - 1]?.hasFood) {
+      break;
+    }
     qualifiers = mergeQualifiers(qualifiers, getDanglingQualifiers(phrases[index - 1]));
   }
   return qualifiers;
@@ -70,7 +83,9 @@ function getBracketedQualifiers(
 /** Returns the qualifier that follows the food at `foodIndex`: "avoine complète sans gluten". */
 function getPostfixQualifiers(terms: Term[], foodIndex: number): Qualifiers {
   let index = foodIndex + 1;
-  while (hasType(terms[index], 'neutral')) index++;
+  while (hasType(terms[index], 'neutral')) {
+    index++;
+  }
   const meaning = terms[index]?.meaning;
   return meaning?.type === 'postfixQualifier' ? meaning : NO_QUALIFIERS;
 }
@@ -79,7 +94,9 @@ function getPostfixQualifiers(terms: Term[], foodIndex: number): Qualifiers {
  * Returns true when a word of `term` is a member of `groupKey`, as in "gluten-free wheat starch".
  */
 function hasNamedMember(term: Term, groupKey: FoodKey, index: VocabularyIndex): boolean {
-  if (IMITATED_BY_NAME_KEYS.includes(groupKey)) return false;
+  if (IMITATED_BY_NAME_KEYS.includes(groupKey)) {
+    return false;
+  }
   return [term.value, ...term.value.split(' ')].some(value => {
     const meaning = index.meanings.get(value);
     return meaning?.type === 'food' && meaning.key !== groupKey && isKindOf(meaning.key, groupKey);
@@ -114,10 +131,16 @@ function getPrefixQualifiers(
   phrase.terms.forEach((term, termIndex) => {
     const { meaning } = term;
     const isNegated = hasType(phrase.terms[termIndex - 1], 'negation');
-    if (meaning.type === 'qualifier' && !isNegated) pending = mergeQualifiers(pending, meaning);
+    if (meaning.type === 'qualifier' && !isNegated) {
+      pending = mergeQualifiers(pending, meaning);
+    }
     // In text without punctuation, an amount starts the next ingredient.
-    if (meaning.type === 'number') pending = NO_QUALIFIERS;
-    if (meaning.type !== 'food' || pending === NO_QUALIFIERS) return;
+    if (meaning.type === 'number') {
+      pending = NO_QUALIFIERS;
+    }
+    if (meaning.type !== 'food' || pending === NO_QUALIFIERS) {
+      return;
+    }
 
     qualifiersByTerm.set(
       term,
@@ -135,7 +158,9 @@ function getPrefixQualifiers(
 export function assignQualifiers(phrases: Phrase[], index: VocabularyIndex): Map<Term, Qualifiers> {
   const qualifiersByTerm = new Map<Term, Qualifiers>();
   phrases.forEach((phrase, phraseIndex) => {
-    if (!phrase.hasFood) return;
+    if (!phrase.hasFood) {
+      return;
+    }
     const prefixQualifiers = getPrefixQualifiers(
       phrase,
       phrases[phraseIndex - 1],
@@ -143,7 +168,9 @@ export function assignQualifiers(phrases: Phrase[], index: VocabularyIndex): Map
     );
 
     phrase.terms.forEach((term, termIndex) => {
-      if (term.meaning.type !== 'food') return;
+      if (term.meaning.type !== 'food') {
+        return;
+      }
       const foodKey = term.meaning.key;
       const nextTerm = phrase.terms[termIndex + 1];
       let suffixQualifiers = NO_QUALIFIERS;
@@ -164,7 +191,9 @@ export function assignQualifiers(phrases: Phrase[], index: VocabularyIndex): Map
       );
       const hasEffect =
         filterQualifiers(qualifiers, key => getFoodContents(foodKey).has(key)) !== NO_QUALIFIERS;
-      if (hasEffect) qualifiersByTerm.set(term, qualifiers);
+      if (hasEffect) {
+        qualifiersByTerm.set(term, qualifiers);
+      }
     });
   });
   return qualifiersByTerm;

@@ -53,8 +53,9 @@ function findProductKeys(foodKeys: FoodKey[], reason: MatchReason): FoodKey[] {
 function getProductKeys(foodKeys: FoodKey[]): FoodKey[] {
   const reasons: MatchReason[] = ['ingredient', 'brandDependent'];
   // Products with unnamed nuts are real sources of cashew, but jam is not a usual source of kiwi.
-  if (foodKeys.some(key => isKindOf(key, 'treeNuts') || isKindOf(key, 'seafood')))
+  if (foodKeys.some(key => isKindOf(key, 'treeNuts') || isKindOf(key, 'seafood'))) {
     reasons.push('generalTerm');
+  }
 
   const keys = [
     ...new Set(reasons.flatMap(reason => sortByFamiliarity(findProductKeys(foodKeys, reason)))),
@@ -69,12 +70,16 @@ function getProductKeys(foodKeys: FoodKey[]): FoodKey[] {
 function selectDistinctNames(names: string[], knownNames: string[]): string[] {
   const selectedNames: string[] = [];
   for (const name of names) {
-    if (selectedNames.length === MAX_NAME_COUNT) break;
+    if (selectedNames.length === MAX_NAME_COUNT) {
+      break;
+    }
     const isRedundant = [...knownNames, ...selectedNames].some(
       knownName =>
         findWholeWords(name, knownName).length > 0 || removeSpaces(name) === removeSpaces(knownName)
     );
-    if (!isRedundant) selectedNames.push(name);
+    if (!isRedundant) {
+      selectedNames.push(name);
+    }
   }
   return selectedNames;
 }

@@ -17,11 +17,14 @@ function collectEvidence(analysis: TextAnalysis, allergen: Allergen): Evidence[]
   const evidence: Evidence[] = [];
   for (const { key, span, contents } of analysis.matches) {
     const reason = getMatchReason(contents, resolved);
-    if (reason) evidence.push({ reason, span, key });
+    if (reason) {
+      evidence.push({ reason, span, key });
+    }
   }
   for (const term of resolved.unresolvedTerms) {
-    for (const span of findWholeWords(analysis.text, term))
+    for (const span of findWholeWords(analysis.text, term)) {
       evidence.push({ reason: 'ingredient', span });
+    }
   }
   return evidence.sort((first, second) => first.span.start - second.span.start);
 }
@@ -30,8 +33,11 @@ export function mergeOverlappingSpans(sortedSpans: TextSpan[]): TextSpan[] {
   const mergedSpans: TextSpan[] = [];
   for (const span of sortedSpans) {
     const lastSpan = mergedSpans[mergedSpans.length - 1];
-    if (lastSpan && span.start < lastSpan.end) lastSpan.end = Math.max(lastSpan.end, span.end);
-    else mergedSpans.push({ ...span });
+    if (lastSpan && span.start < lastSpan.end) {
+      lastSpan.end = Math.max(lastSpan.end, span.end);
+    } else {
+      mergedSpans.push({ ...span });
+    }
   }
   return mergedSpans;
 }
@@ -42,7 +48,9 @@ export function findAllergenMatch(
   allergen: Allergen
 ): AllergenMatch | null {
   const evidence = collectEvidence(analysis, allergen);
-  if (evidence.length === 0) return null;
+  if (evidence.length === 0) {
+    return null;
+  }
 
   const { reason } = evidence.reduce((strongest, item) =>
     isStrongerReason(item.reason, strongest.reason) ? item : strongest

@@ -27,17 +27,23 @@ function combineWithNoun(
   nounTerm: Term | undefined,
   context: Context
 ): FoodKey | null {
-  if (nounTerm?.meaning.type !== 'food') return null;
+  if (nounTerm?.meaning.type !== 'food') {
+    return null;
+  }
   const { text, vocabulary, qualifiersByTerm } = context;
   const { meanings } = getVocabularyIndex(vocabulary);
   const isQualified = qualifiersByTerm.has(nounTerm);
   const isStandard =
     vocabulary.standardWords.includes(modifier.value) || text[modifier.end] === '%';
-  if (isStandard && isQualified) return nounTerm.meaning.key;
+  if (isStandard && isQualified) {
+    return nounTerm.meaning.key;
+  }
 
   const noun = nounTerm.value.slice(nounTerm.value.lastIndexOf(' ') + 1);
   const meaning = meanings.get(isStandard ? noun : `${modifier.value} ${noun}`);
-  if (meaning?.type !== 'food') return null;
+  if (meaning?.type !== 'food') {
+    return null;
+  }
   return isQualified || meaning.key !== nounTerm.meaning.key ? meaning.key : null;
 }
 
@@ -58,8 +64,12 @@ function readNounAfter(
   const nounTerm = getLastFoodTerm(alternative);
   const firstTerm = alternative?.terms[0];
   // A bare noun is a complete alternative: "cream or cheese" is not cream cheese.
-  if (firstTerm === nounTerm && !nounTerm?.value.includes(' ')) return null;
-  if (hasType(firstTerm, 'number')) return null;
+  if (firstTerm === nounTerm && !nounTerm?.value.includes(' ')) {
+    return null;
+  }
+  if (hasType(firstTerm, 'number')) {
+    return null;
+  }
 
   const key = combineWithNoun(modifier, nounTerm, context);
   return key && { key, isCertain: !hasType(firstTerm, 'neutral') };
@@ -72,7 +82,9 @@ function readNounBefore(
   phraseIndex: number,
   context: Context
 ): ImpliedFood | null {
-  if (phrases[phraseIndex]?.delimiterType !== 'or') return null;
+  if (phrases[phraseIndex]?.delimiterType !== 'or') {
+    return null;
+  }
   const previousPhrase = phrases[phraseIndex - 1];
   const nounPhrase = previousPhrase?.terms.length === 0 ? phrases[phraseIndex - 2] : previousPhrase;
   const key = combineWithNoun(modifier, getLastFoodTerm(nounPhrase), context);
@@ -85,15 +97,21 @@ function readNounBefore(
  */
 export function findImpliedFoods(phrases: Phrase[], context: Context): Map<Term, ImpliedFood> {
   const impliedFoods = new Map<Term, ImpliedFood>();
-  if (!phrases.some(phrase => phrase.delimiterType === 'or')) return impliedFoods;
+  if (!phrases.some(phrase => phrase.delimiterType === 'or')) {
+    return impliedFoods;
+  }
 
   phrases.forEach(({ terms }, phraseIndex) => {
     const modifier = terms[terms.length - 1];
-    if (!modifier) return;
+    if (!modifier) {
+      return;
+    }
     const impliedFood =
       readNounAfter(modifier, getLastAlternative(phrases, phraseIndex), context) ??
       readNounBefore(modifier, phrases, phraseIndex, context);
-    if (impliedFood) impliedFoods.set(modifier, impliedFood);
+    if (impliedFood) {
+      impliedFoods.set(modifier, impliedFood);
+    }
   });
   return impliedFoods;
 }

@@ -28,7 +28,9 @@ function getBucketKey(word: string, length: number): string {
 /** Returns a bit set with one bit for each letter of the alphabet that `word` has. */
 function getLetterMask(word: string): number {
   let mask = 0;
-  for (let index = 0; index < word.length; index++) mask |= 1 << (word.charCodeAt(index) % 32);
+  for (let index = 0; index < word.length; index++) {
+    mask |= 1 << (word.charCodeAt(index) % 32);
+  }
   return mask;
 }
 
@@ -42,7 +44,9 @@ function isWithinEditLimit(mask: number): boolean {
 const getCandidateBuckets = memoize((index: VocabularyIndex): Map<string, Candidate[]> => {
   const buckets = new Map<string, Candidate[]>();
   index.meanings.forEach((meaning, word) => {
-    if (meaning.type !== 'food' || word.includes(' ')) return;
+    if (meaning.type !== 'food' || word.includes(' ')) {
+      return;
+    }
     const bucketKey = getBucketKey(word, word.length);
     const bucket = buckets.get(bucketKey) ?? [];
     bucket.push({ word, key: meaning.key, letterMask: getLetterMask(word) });
@@ -62,7 +66,9 @@ const KEYS_BY_NAME_TAIL = new Map(
 /** Short words tolerate no edit, since one edit turns "mill" into "milk". */
 function isNearMiss(word: string, candidate: string, editCount: number): boolean {
   const length = Math.max(word.length, candidate.length);
-  if (editCount === 1) return length >= MIN_LENGTH_FOR_ONE_EDIT;
+  if (editCount === 1) {
+    return length >= MIN_LENGTH_FOR_ONE_EDIT;
+  }
   return (
     length >= MIN_LENGTH_FOR_TWO_EDITS ||
     word.slice(0, SHARED_PREFIX_LENGTH) === candidate.slice(0, SHARED_PREFIX_LENGTH)
@@ -72,13 +78,21 @@ function isNearMiss(word: string, candidate: string, editCount: number): boolean
 /** Returns the typing errors between `word` and `candidate`, or null when they are not similar. */
 function countTypingErrors(word: string, letterMask: number, candidate: Candidate): number | null {
   // An edit adds at most one letter and removes at most one, so most candidates need no distance.
-  if (!isWithinEditLimit(letterMask & ~candidate.letterMask)) return null;
-  if (!isWithinEditLimit(candidate.letterMask & ~letterMask)) return null;
+  if (!isWithinEditLimit(letterMask & ~candidate.letterMask)) {
+    return null;
+  }
+  if (!isWithinEditLimit(candidate.letterMask & ~letterMask)) {
+    return null;
+  }
 
   const editCount = distance(word, candidate.word);
-  if (editCount > MAX_EDIT_COUNT) return null;
+  if (editCount > MAX_EDIT_COUNT) {
+    return null;
+  }
   // Swapped or doubled letters are one error in a word of any length: "mlik", "eggg".
-  if (letterMask === candidate.letterMask) return 1;
+  if (letterMask === candidate.letterMask) {
+    return 1;
+  }
   return isNearMiss(word, candidate.word, editCount) ? editCount : null;
 }
 
@@ -90,11 +104,15 @@ export function findNearMissKeys(word: string, index: VocabularyIndex): FoodKey[
   for (const difference of LENGTH_DIFFERENCES) {
     for (const candidate of buckets.get(getBucketKey(word, word.length + difference)) ?? []) {
       const errorCount = countTypingErrors(word, letterMask, candidate);
-      if (errorCount !== null) nearMisses.push({ key: candidate.key, errorCount });
+      if (errorCount !== null) {
+        nearMisses.push({ key: candidate.key, errorCount });
+      }
     }
   }
   const tailKey = KEYS_BY_NAME_TAIL.get(word) ?? KEYS_BY_NAME_TAIL.get(word.slice(1));
-  if (tailKey) nearMisses.push({ key: tailKey, errorCount: 1 });
+  if (tailKey) {
+    nearMisses.push({ key: tailKey, errorCount: 1 });
+  }
   const minErrorCount = Math.min(...nearMisses.map(nearMiss => nearMiss.errorCount));
   const closest = nearMisses.filter(nearMiss => nearMiss.errorCount === minErrorCount);
   return [...new Set(closest.map(nearMiss => nearMiss.key))];
@@ -109,14 +127,20 @@ function getFoodKey(name: string, index: VocabularyIndex): FoodKey | null {
  * Returns the foods named inside the compound `word`, taking the longest known word at each letter.
  */
 export function findEmbeddedKeys(word: string, index: VocabularyIndex): FoodKey[] {
-  if (word.length > MAX_WORD_LENGTH) return [];
+  if (word.length > MAX_WORD_LENGTH) {
+    return [];
+  }
   const keys: FoodKey[] = [];
   let start = 0;
   while (start + MIN_EMBEDDED_LENGTH <= word.length) {
     let end = word.length;
-    while (end - start > MIN_EMBEDDED_LENGTH && !index.meanings.has(word.slice(start, end))) end--;
+    while (end - start > MIN_EMBEDDED_LENGTH && !index.meanings.has(word.slice(start, end))) {
+      end--;
+    }
     const key = getFoodKey(word.slice(start, end), index);
-    if (key) keys.push(key);
+    if (key) {
+      keys.push(key);
+    }
     start = key ? end : start + 1;
   }
   return keys;

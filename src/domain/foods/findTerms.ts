@@ -38,8 +38,12 @@ export function isPhraseBoundary(term: Term | undefined): boolean {
 }
 
 function getDefaultMeaning(token: Token, vocabulary: Vocabulary): Meaning {
-  if (token.type === 'punctuation') return { type: PUNCTUATION_TYPES[token.value] ?? 'delimiter' };
-  if (token.type === 'number') return { type: 'number' };
+  if (token.type === 'punctuation') {
+    return { type: PUNCTUATION_TYPES[token.value] ?? 'delimiter' };
+  }
+  if (token.type === 'number') {
+    return { type: 'number' };
+  }
   const { meanings } = getVocabularyIndex(vocabulary);
   const isNeutral = vocabulary
     .getBaseForms(token.value)
@@ -54,7 +58,9 @@ export function findTerms(tokens: Token[], vocabulary: Vocabulary): Term[] {
   const terms: Term[] = [];
   let nextIndex = 0;
   tokens.forEach((token, startIndex) => {
-    if (startIndex < nextIndex) return;
+    if (startIndex < nextIndex) {
+      return;
+    }
     const { start } = token;
     let { value } = token;
     const tokenMeaning = index.meanings.get(value) ?? getDefaultMeaning(token, vocabulary);
@@ -62,7 +68,9 @@ export function findTerms(tokens: Token[], vocabulary: Vocabulary): Term[] {
 
     for (let endIndex = startIndex + 1; index.prefixes.has(value); endIndex++) {
       const endToken = tokens[endIndex];
-      if (!endToken) break;
+      if (!endToken) {
+        break;
+      }
       value = `${value} ${endToken.value}`;
       const meaning = index.meanings.get(value);
       if (meaning) {

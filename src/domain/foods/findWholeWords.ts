@@ -5,7 +5,9 @@ import { ENGLISH_VOCABULARY } from './vocabulary/english';
 /** Returns each occurrence of `phrase` in `text`, ignoring case, accents, hyphens and plurals. */
 export function findWholeWords(text: string, phrase: string): TextSpan[] {
   const phraseTokens = tokenizeText(phrase, ENGLISH_VOCABULARY);
-  if (phraseTokens.length === 0) return [];
+  if (phraseTokens.length === 0) {
+    return [];
+  }
 
   const tokens = tokenizeText(text, ENGLISH_VOCABULARY);
   return tokens.flatMap((token, index) => {

@@ -33,8 +33,12 @@ interface Traversal extends Qualifiers {
 }
 
 function recordFood(traversal: Traversal, key: FoodKey, reason: MatchReason): void {
-  if (isInGroups(key, traversal.clearedKeys)) return;
-  if (isStrongerReason(reason, traversal.contents.get(key))) traversal.contents.set(key, reason);
+  if (isInGroups(key, traversal.clearedKeys)) {
+    return;
+  }
+  if (isStrongerReason(reason, traversal.contents.get(key))) {
+    traversal.contents.set(key, reason);
+  }
 }
 
 /** Visits `key`, its groups and its ingredients, but not the other members of its groups. */
@@ -47,7 +51,9 @@ function visitFood(
   const { parent, contains = [], mayContain, freeFrom } = FOOD_CATALOG[key];
   if (isInGroups(key, traversal.clearedKeys)) {
     // A claim does not cover the rest of the group: wheat-free bread can contain gluten.
-    if (parent) visitFood(traversal, parent, weakenReason(pathReason, 'brandDependent'));
+    if (parent) {
+      visitFood(traversal, parent, weakenReason(pathReason, 'brandDependent'));
+    }
     return;
   }
 
@@ -58,9 +64,15 @@ function visitFood(
     : traversal;
 
   recordFood(scope, key, reason);
-  if (parent) visitFood(scope, parent, reason, isMayContainOverridden || mayContain !== undefined);
-  for (const ingredientKey of contains) visitIngredient(scope, ingredientKey, reason);
-  if (isMayContainOverridden) return;
+  if (parent) {
+    visitFood(scope, parent, reason, isMayContainOverridden || mayContain !== undefined);
+  }
+  for (const ingredientKey of contains) {
+    visitIngredient(scope, ingredientKey, reason);
+  }
+  if (isMayContainOverridden) {
+    return;
+  }
   for (const ingredientKey of mayContain ?? []) {
     visitIngredient(scope, ingredientKey, weakenReason(reason, 'brandDependent'));
   }
@@ -69,7 +81,9 @@ function visitFood(
 /** Visits a food that is named directly. A group that is named stands for any of its members. */
 function visitIngredient(traversal: Traversal, key: FoodKey, reason: MatchReason): void {
   visitFood(traversal, key, reason);
-  if (isInGroups(key, traversal.clearedKeys)) return;
+  if (isInGroups(key, traversal.clearedKeys)) {
+    return;
+  }
   const { possibleMembers = [] } = FOOD_CATALOG[key];
   for (const memberKey of getDescendantKeys(key).concat(possibleMembers)) {
     recordFood(traversal, memberKey, 'generalTerm');
@@ -92,8 +106,12 @@ export function getQualifiedContents(key: FoodKey, qualifiers: Qualifiers): Food
     const isReplaced =
       originalContents.get(replacedKey) === 'ingredient' &&
       traversal.contents.get(replacedKey) !== 'ingredient';
-    if (!isReplaced) continue;
-    for (const baseKey of baseKeys) visitIngredient(traversal, baseKey, 'imitation');
+    if (!isReplaced) {
+      continue;
+    }
+    for (const baseKey of baseKeys) {
+      visitIngredient(traversal, baseKey, 'imitation');
+    }
   }
   return traversal.contents;
 }
@@ -101,7 +119,9 @@ export function getQualifiedContents(key: FoodKey, qualifiers: Qualifiers): Food
 export function getDefiniteContents(contents: FoodContents): FoodContents {
   const definiteContents = new Map<FoodKey, MatchReason>();
   contents.forEach((reason, key) => {
-    if (reason === 'ingredient') definiteContents.set(key, reason);
+    if (reason === 'ingredient') {
+      definiteContents.set(key, reason);
+    }
   });
   return definiteContents;
 }

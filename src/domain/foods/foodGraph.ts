@@ -30,7 +30,9 @@ const getMemberIndex = memoize<void, Map<FoodKey, FoodKey[]>>(() => {
   const memberIndex = new Map<FoodKey, FoodKey[]>();
   for (const key of FOOD_KEYS) {
     const { parent } = FOOD_CATALOG[key];
-    if (!parent) continue;
+    if (!parent) {
+      continue;
+    }
     const memberKeys = memberIndex.get(parent) ?? [];
     memberKeys.push(key);
     memberIndex.set(parent, memberKeys);
@@ -51,7 +53,9 @@ export function isBaseFood(key: FoodKey): boolean {
 
 /** Returns the base foods that `key` is always made from. A base food is its own source. */
 export function getSourceKeys(key: FoodKey): FoodKey[] {
-  if (isBaseFood(key)) return [key];
+  if (isBaseFood(key)) {
+    return [key];
+  }
   const ingredientKeys = [key, ...getAncestorKeys(key)].flatMap(
     lineageKey => FOOD_CATALOG[lineageKey].contains ?? []
   );

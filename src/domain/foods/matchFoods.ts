@@ -93,7 +93,9 @@ function createImpliedMatch(
  * butter.
  */
 function isCoveredBy(key: FoodKey, impliedFood: ImpliedFood | undefined): boolean {
-  if (!impliedFood?.isCertain) return false;
+  if (!impliedFood?.isCertain) {
+    return false;
+  }
   return getFoodContents(impliedFood.key).get(key) === 'ingredient';
 }
 
@@ -146,7 +148,9 @@ export function matchTerms(
   const matches: FoodMatch[] = [];
   for (const term of phrases.flatMap(phrase => phrase.terms)) {
     const impliedFood = impliedFoods.get(term);
-    if (impliedFood) matches.push(createImpliedMatch(impliedFood, term, source));
+    if (impliedFood) {
+      matches.push(createImpliedMatch(impliedFood, term, source));
+    }
     if (term.meaning.type === 'food' && !isCoveredBy(term.meaning.key, impliedFood)) {
       matches.push(createMatch(term.meaning.key, term, source, qualifiersByTerm.get(term)));
     } else if (term.meaning.type === 'unknown') {

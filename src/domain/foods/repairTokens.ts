@@ -23,7 +23,9 @@ function splitUnitPrefix(token: Token, vocabulary: Vocabulary): Repair | null {
       token.value.startsWith(prefix) &&
       meanings.get(token.value.slice(prefix.length))?.type === 'food'
   );
-  if (!unit) return null;
+  if (!unit) {
+    return null;
+  }
   const splitOffset = token.start + unit.length;
   const unitToken = { ...token, value: vocabulary.stemWord(unit), end: splitOffset };
   const foodToken = { ...token, value: token.value.slice(unit.length), start: splitOffset };
@@ -36,14 +38,20 @@ function joinHyphenatedWord(tokens: Token[], text: string, vocabulary: Vocabular
   const lastIndex = tokens.findIndex((token, index) => index > 0 && token.type === 'word');
   const [first, last] = [tokens[0], tokens[lastIndex]];
   // Two known words are a list, not a broken word: "milk-fish" is not milkfish.
-  if (!first || !last || (meanings.has(first.value) && meanings.has(last.value))) return null;
+  if (!first || !last || (meanings.has(first.value) && meanings.has(last.value))) {
+    return null;
+  }
 
   const halves = HYPHENATED_WORD_PATTERN.exec(
     normalizeText(text.slice(first.start, last.end)).value
   );
-  if (!halves) return null;
+  if (!halves) {
+    return null;
+  }
   const value = vocabulary.stemWord(`${halves[1]}${halves[2]}`);
-  if (meanings.get(value)?.type !== 'food') return null;
+  if (meanings.get(value)?.type !== 'food') {
+    return null;
+  }
   return { tokens: [{ ...first, value, end: last.end }], tokenCount: lastIndex + 1 };
 }
 
@@ -59,7 +67,9 @@ export function repairTokens(tokens: Token[], text: string, vocabulary: Vocabula
   const repairedTokens: Token[] = [];
   let nextIndex = 0;
   tokens.forEach((token, index) => {
-    if (index < nextIndex) return;
+    if (index < nextIndex) {
+      return;
+    }
     let repair: Repair | null = null;
     if (text[token.end] === '-' || text[token.end] === '\u2010') {
       repair = joinHyphenatedWord(

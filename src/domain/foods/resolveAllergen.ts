@@ -1,8 +1,8 @@
 import type { Allergen } from '@/schemas/allergenKeys';
 
 import { ALLERGY_EXPANSIONS } from './catalog/allergyRelations';
-import { findTerms, hasType, isPhraseBoundary, type Term } from './findTerms';
 import { findAffixKeys, findNearMissKeys } from './findSimilarFoods';
+import { findTerms, hasType, isPhraseBoundary, type Term } from './findTerms';
 import { getCloseRelativeKeys, getSourceKeys, isBaseFood } from './foodGraph';
 import { memoize } from './memoize';
 import { tokenizeText } from './tokenizeText';
@@ -23,9 +23,13 @@ function findAllergyTerms(text: string): Term[] {
 }
 
 function getTermKeys({ meaning, value }: Term): FoodKey[] {
-  if (meaning.type === 'food') return [meaning.key];
+  if (meaning.type === 'food') {
+    return [meaning.key];
+  }
   const index = getVocabularyIndex(ENGLISH_VOCABULARY);
-  if (meaning.type !== 'unknown' || index.meanings.has(value)) return [];
+  if (meaning.type !== 'unknown' || index.meanings.has(value)) {
+    return [];
+  }
   const nearMissKeys = findNearMissKeys(value, index);
   const keys = nearMissKeys.length > 0 ? nearMissKeys : findAffixKeys(value, index);
   return keys.some(isBaseFood) ? keys.filter(isBaseFood) : keys;
@@ -49,7 +53,9 @@ function getUndelimitedListKeys(terms: Term[]): FoodKey[] {
 function getSharedNounKeys(terms: Term[]): FoodKey[] {
   return terms.flatMap((nounTerm, index) => {
     const separatorIndex = nounTerm.value.lastIndexOf(' ');
-    if (separatorIndex < 0) return [];
+    if (separatorIndex < 0) {
+      return [];
+    }
     return terms
       .slice(0, index)
       .flatMap(term => findBaseFoodKeys(term.value + nounTerm.value.slice(separatorIndex)));

@@ -15,7 +15,9 @@ function isFollowedByHyphen(term: Term, text: string): boolean {
 
 /** Returns the allergen that `term` names in a claim. "Nut-free" makes no claim about peanut. */
 function getClaimKey(term: Term | undefined): FoodKey | null {
-  if (term?.meaning.type !== 'food') return null;
+  if (term?.meaning.type !== 'food') {
+    return null;
+  }
   return term.meaning.key === 'nuts' ? 'treeNuts' : term.meaning.key;
 }
 
@@ -36,14 +38,20 @@ function readFreeSuffix(
   for (let index = suffixIndex - 1; index >= 0; index -= 2) {
     const term = terms[index];
     const key = getClaimKey(term);
-    if (!term || !key) break;
+    if (!term || !key) {
+      break;
+    }
     const isClaim =
       index === suffixIndex - 1 ||
       isFollowedByHyphen(term, text) ||
       (vocabulary.claimWords.includes(term.value) && hasType(terms[index + 1], 'and'));
-    if (!isClaim) break;
+    if (!isClaim) {
+      break;
+    }
     replacements.set(index, { type: 'qualifier', clearedKeys: [key], imitatedKeys: [] });
-    if (!isListSeparator(terms[index - 1])) break;
+    if (!isListSeparator(terms[index - 1])) {
+      break;
+    }
   }
   return replacements;
 }
@@ -54,14 +62,20 @@ function readFreePrefix(terms: Term[], prefixIndex: number): Replacements {
   let pendingIndexes: number[] = [];
   for (let index = prefixIndex + 1; index < terms.length; index += 2) {
     const key = getClaimKey(terms[index]);
-    if (!key || !isBaseFood(key) || !isPhraseBoundary(terms[index + 1])) break;
+    if (!key || !isBaseFood(key) || !isPhraseBoundary(terms[index + 1])) {
+      break;
+    }
     pendingIndexes.push(index);
     if (!hasType(terms[index - 1], 'comma')) {
       pendingIndexes.forEach(pendingIndex => replacements.set(pendingIndex, NEUTRAL));
       pendingIndexes = [];
-      if (index > prefixIndex + 1) break;
+      if (index > prefixIndex + 1) {
+        break;
+      }
     }
-    if (!isListSeparator(terms[index + 1])) break;
+    if (!isListSeparator(terms[index + 1])) {
+      break;
+    }
   }
   return replacements;
 }
@@ -72,7 +86,9 @@ function readFreePrefix(terms: Term[], prefixIndex: number): Replacements {
 function readNegation(terms: Term[], negationIndex: number): Replacements {
   const term = terms[negationIndex + 1];
   const key = getClaimKey(term);
-  if (!term || !key) return new Map();
+  if (!term || !key) {
+    return new Map();
+  }
   const isWholeAside =
     hasType(terms[negationIndex - 1], 'openBracket') &&
     hasType(terms[negationIndex + 2], 'closeBracket');

@@ -20,7 +20,9 @@ export interface CommonAllergens {
  */
 function getContentReason(contents: FoodContents, key: FoodKey): MatchReason | undefined {
   const reason = contents.get(key);
-  if (reason !== 'generalTerm') return reason;
+  if (reason !== 'generalTerm') {
+    return reason;
+  }
   const groupReason = getAncestorKeys(key)
     .map(groupKey => contents.get(groupKey))
     .find(ancestorReason => ancestorReason !== 'generalTerm');
@@ -37,9 +39,13 @@ export function getMatchReason(
   let strongestReason: MatchReason | undefined;
   for (const key of allergen.foodKeys) {
     const reason = getContentReason(contents, key);
-    if (reason && isStrongerReason(reason, strongestReason)) strongestReason = reason;
+    if (reason && isStrongerReason(reason, strongestReason)) {
+      strongestReason = reason;
+    }
   }
-  if (strongestReason) return strongestReason;
+  if (strongestReason) {
+    return strongestReason;
+  }
 
   // "Spices" covers pink peppercorn, which is too remote a reason to warn about cashew.
   const hasRelative = allergen.relativeKeys.some(

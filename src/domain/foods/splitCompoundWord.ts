@@ -12,19 +12,31 @@ const PART_ENDINGS = ['', 'n', 'e', 's', 'en', 'er', 'es', 'em'];
  * none: "magermilchpulver" is "mager", "milch" and "pulver".
  */
 export function splitCompoundWord(word: string, { meanings }: VocabularyIndex): string[] | null {
-  if (word.length > MAX_WORD_LENGTH) return null;
+  if (word.length > MAX_WORD_LENGTH) {
+    return null;
+  }
   const failedOffsets = new Set<number>();
 
   function splitFrom(start: number): string[] | null {
-    if (start === word.length) return [];
-    if (failedOffsets.has(start)) return null;
+    if (start === word.length) {
+      return [];
+    }
+    if (failedOffsets.has(start)) {
+      return null;
+    }
     for (let end = word.length; end > start + 1; end--) {
       const part = word.slice(start, end);
-      if (!meanings.has(part)) continue;
-      if (part.length < MIN_PART_LENGTH && !SHORT_PARTS.includes(part)) continue;
+      if (!meanings.has(part)) {
+        continue;
+      }
+      if (part.length < MIN_PART_LENGTH && !SHORT_PARTS.includes(part)) {
+        continue;
+      }
       for (const ending of PART_ENDINGS) {
         const otherParts = word.startsWith(ending, end) && splitFrom(end + ending.length);
-        if (otherParts) return [part, ...otherParts];
+        if (otherParts) {
+          return [part, ...otherParts];
+        }
       }
     }
     failedOffsets.add(start);

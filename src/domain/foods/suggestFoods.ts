@@ -42,27 +42,37 @@ function getRank(
   query: string,
   queryStem: string
 ): number | null {
-  if (searchText[0] === query[0] && ENGLISH_VOCABULARY.stemWord(searchText) === queryStem) return 0;
-  if (searchText.startsWith(query)) return isAlias ? 3 : 1;
+  if (searchText[0] === query[0] && ENGLISH_VOCABULARY.stemWord(searchText) === queryStem) {
+    return 0;
+  }
+  if (searchText.startsWith(query)) {
+    return isAlias ? 3 : 1;
+  }
   return !isAlias && searchText.includes(` ${query}`) ? 2 : null;
 }
 
 /** Returns up to `limit` sentence-case names of base foods for `query`, one name for each food. */
 export function suggestFoodNames(query: string, limit: number): string[] {
   const searchText = getSearchText(query);
-  if (searchText === '' || limit <= 0) return [];
+  if (searchText === '' || limit <= 0) {
+    return [];
+  }
   const queryStem = ENGLISH_VOCABULARY.stemWord(searchText);
 
   const rankedSuggestions: { suggestion: Suggestion; rank: number }[] = [];
   for (const suggestion of getAllSuggestions()) {
     const rank = getRank(suggestion, searchText, queryStem);
-    if (rank !== null) rankedSuggestions.push({ suggestion, rank });
+    if (rank !== null) {
+      rankedSuggestions.push({ suggestion, rank });
+    }
   }
   rankedSuggestions.sort((first, second) => first.rank - second.rank);
 
   const namesByKey = new Map<FoodKey, string>();
   for (const { suggestion } of rankedSuggestions) {
-    if (!namesByKey.has(suggestion.key)) namesByKey.set(suggestion.key, suggestion.name);
+    if (!namesByKey.has(suggestion.key)) {
+      namesByKey.set(suggestion.key, suggestion.name);
+    }
   }
   const names =
     namesByKey.size > 0

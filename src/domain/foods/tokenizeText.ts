@@ -54,8 +54,12 @@ const TOKEN_PATTERN = new RegExp(
 
 function normalizeCharacter(character: string): string {
   const lowercase = character.toLowerCase();
-  if (character < '\u0080') return lowercase;
-  if (INVISIBLE_PATTERN.test(character)) return '';
+  if (character < '\u0080') {
+    return lowercase;
+  }
+  if (INVISIBLE_PATTERN.test(character)) {
+    return '';
+  }
   return (
     CHARACTER_REPLACEMENTS[lowercase] ??
     character.normalize('NFKD').toLowerCase().replace(COMBINING_MARK_PATTERN, '')
@@ -70,13 +74,17 @@ export function normalizeText(text: string): NormalizedText {
     hasSameOffsets &&= normalized.length === character.length;
     return normalized;
   });
-  if (hasSameOffsets) return { value: value.toLowerCase(), offsets: null };
+  if (hasSameOffsets) {
+    return { value: value.toLowerCase(), offsets: null };
+  }
 
   const offsets: number[] = [];
   let offset = 0;
   for (const character of text) {
     const normalized = normalizeCharacter(character);
-    for (let index = 0; index < normalized.length; index++) offsets.push(offset);
+    for (let index = 0; index < normalized.length; index++) {
+      offsets.push(offset);
+    }
     offset += character.length;
   }
   offsets.push(offset);

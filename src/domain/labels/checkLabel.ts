@@ -4,12 +4,12 @@ import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { collectCommonAllergens } from '@/domain/foods/screenFoods';
 import type { FoodKey } from '@/domain/foods/types';
 import { getAllergenId, type Allergen, type CommonAllergenKey } from '@/schemas/allergenKeys';
-import type { LabelData, LabelResult, LabelWarning } from '@/schemas/labelResult';
+import type { LabelResult, LabelWarning } from '@/schemas/labelResult';
 
 import { findLabelWarning } from './findLabelWarning';
 import { getIngredientText } from './getIngredientText';
 import { isCommonAllergenFood } from './labelTerms';
-import { readLabel, type LabelReading } from './readLabel';
+import type { LabelReading } from './readLabel';
 import type { TextReading } from './readLabelText';
 import { LABEL_VOCABULARIES, type LabelLanguage } from './vocabulary';
 
@@ -37,7 +37,9 @@ function isMatchableFood(key: FoodKey, language: LabelLanguage): boolean {
 }
 
 function isMatchable(allergen: Allergen, language: LabelLanguage): boolean {
-  if (language === 'en') return true;
+  if (language === 'en') {
+    return true;
+  }
   const { foodKeys, unresolvedTerms } = resolveAllergen(allergen);
   return unresolvedTerms.length === 0 && foodKeys.every(key => isMatchableFood(key, language));
 }
@@ -59,7 +61,9 @@ export function findLabelAllergens({ texts, contentTags, traceTags }: LabelReadi
 }
 
 function getUnrecognizedIngredients({ text, status, unrecognizedSpans }: TextReading): string[] {
-  if (status === 'unsupportedLanguage' || status === 'noIngredients') return [];
+  if (status === 'unsupportedLanguage' || status === 'noIngredients') {
+    return [];
+  }
   return [...new Set(unrecognizedSpans.map(span => getIngredientText(text, span)))];
 }
 
@@ -67,6 +71,7 @@ function isDefinite(warning: LabelWarning | null): boolean {
   return warning?.level === 'contains';
 }
 
+/** Returns the result for one child. One `reading` serves any number of children. */
 export function checkLabelReading(reading: LabelReading, allergens: Allergen[]): LabelResult {
   const { text, status, languages } = reading.mainText;
   const allergensById = new Map(allergens.map(allergen => [getAllergenId(allergen), allergen]));
@@ -97,9 +102,4 @@ export function checkLabelReading(reading: LabelReading, allergens: Allergen[]):
     unrecognizedIngredients: getUnrecognizedIngredients(reading.mainText),
     text,
   };
-}
-
-/** To check several children, call `readLabel` once and `checkLabelReading` for each. */
-export function checkLabel(label: LabelData, allergens: Allergen[]): LabelResult {
-  return checkLabelReading(readLabel(label), allergens);
 }

@@ -1,9 +1,11 @@
+import { decode } from 'html-entities';
+
 import { hasType } from '@/domain/foods/findTerms';
 import { readTerms } from '@/domain/foods/matchFoods';
 import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
-const MARKUP_PATTERN = /<\/?(?:span|b|strong|em|i|u)\b[^<>]{0,40}>|&quot;/g;
+const MARKUP_PATTERN = /<\/?(?:span|b|strong|em|i|u)\b[^<>]{0,40}>/g;
 const INNER_UNDERSCORE_PATTERN = /([a-z])_+(?=[a-z])/gi;
 const LINE_END_HYPHEN_PATTERN = /([a-zß-ÿ]{1,30})[-\u00ad\u2010]\n([a-zß-ÿ]+)/gi;
 const WORD_PATTERN = /[a-zß-ÿ\d|]+/gi;
@@ -40,7 +42,9 @@ function isRecognizedWord(word: string, vocabulary: Vocabulary): boolean {
 
 /** Joins "coco-" and "nut", but keeps the hyphen of "milk-" and "based". */
 function joinHyphenatedLines(text: string, vocabulary: Vocabulary): string {
-  if (!text.includes('\n')) return text;
+  if (!text.includes('\n')) {
+    return text;
+  }
   return text.replace(LINE_END_HYPHEN_PATTERN, (_, head: string, tail: string) => {
     const isTwoWords =
       !isRecognizedWord(head + tail, vocabulary) && isRecognizedWord(`${head} ${tail}`, vocabulary);
@@ -53,9 +57,13 @@ function joinHyphenatedLines(text: string, vocabulary: Vocabulary): string {
  * and "milk" must stay two ingredients.
  */
 function isWrappedLine(line: string, nextLine: string): boolean {
-  if (nextLine === '') return false;
+  if (nextLine === '') {
+    return false;
+  }
   // Joined, "contains milk" and "free delivery" would be a claim.
-  if (FREE_START_PATTERN.test(nextLine) && !CLAIM_END_PATTERN.test(line)) return false;
+  if (FREE_START_PATTERN.test(nextLine) && !CLAIM_END_PATTERN.test(line)) {
+    return false;
+  }
   if (CAPITALIZED_WORD_PATTERN.test(nextLine) && LOWERCASE_LAST_WORD_PATTERN.test(line)) {
     return false;
   }
@@ -94,22 +102,29 @@ function correctConfusedCharacters(text: string, vocabulary: Vocabulary): string
   }
 
   return text.replace(WORD_PATTERN, word => {
-    if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH) return word;
-    if (isKnownWord(word) || !TWO_LETTERS_PATTERN.test(word)) return word;
+    if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH) {
+      return word;
+    }
+    if (isKnownWord(word) || !TWO_LETTERS_PATTERN.test(word)) {
+      return word;
+    }
     let candidates = [word];
     for (let correctionCount = 0; correctionCount < MAX_CORRECTION_COUNT; correctionCount++) {
       candidates = candidates.slice(0, MAX_CANDIDATE_COUNT).flatMap(getCorrections);
       const correction = candidates.find(isKnownWord);
-      if (correction)
+      if (correction) {
         return TWO_CAPITALS_PATTERN.test(word) ? correction.toUpperCase() : correction;
+      }
     }
     return word;
   });
 }
 
-/** Removes emphasis marks and the artifacts of text recognition. The result is shown to the user. */
+/**
+ * Removes emphasis marks and the artifacts of text recognition. The result is shown to the user.
+ */
 export function cleanLabelText(rawText: string, vocabulary: Vocabulary): string {
-  const text = rawText
+  const text = decode(rawText, { scope: 'strict' })
     .replace(MARKUP_PATTERN, '')
     .replace(INNER_UNDERSCORE_PATTERN, vocabulary.hasCompoundWords ? '$1' : '$1 ')
     .replace(/_/g, '')

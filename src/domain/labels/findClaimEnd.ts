@@ -27,23 +27,33 @@ export function findAllergenListEnd(
   let index = startIndex;
   while (isCommonAllergenFood(getFoodKey(terms[index]))) {
     endIndex = ++index;
-    while (isSeparator(terms[index])) index++;
-    if (index === endIndex) break;
-    if (hasType(terms[index], 'sourceConnector')) index++;
+    while (isSeparator(terms[index])) {
+      index++;
+    }
+    if (index === endIndex) {
+      break;
+    }
+    if (hasType(terms[index], 'sourceConnector')) {
+      index++;
+    }
   }
   return endIndex;
 }
 
 function isAdditiveListTerm(term: Term | undefined): boolean {
   const key = getFoodKey(term);
-  if (key) return ADDITIVE_KEYS.includes(key);
+  if (key) {
+    return ADDITIVE_KEYS.includes(key);
+  }
   return isListSeparator(term) || hasType(term, 'additiveClass') || term?.value === 'artificial';
 }
 
 /** Returns true when no food precedes `index` in its sentence. */
 export function isBeforeFirstFood(terms: Term[], index: number): boolean {
   let previousIndex = index - 1;
-  while (hasType(terms[previousIndex], 'neutral')) previousIndex--;
+  while (hasType(terms[previousIndex], 'neutral')) {
+    previousIndex--;
+  }
   return isSentenceBoundary(terms[previousIndex]) || hasType(terms[previousIndex], 'openBracket');
 }
 
@@ -57,10 +67,14 @@ export function findClaimEnd(terms: Term[], startIndex: number): number {
   const firstIndex = startIndex + (hasConnector ? 2 : 1);
 
   let listIndex = firstIndex;
-  while (isAdditiveListTerm(terms[listIndex])) listIndex++;
+  while (isAdditiveListTerm(terms[listIndex])) {
+    listIndex++;
+  }
   const isOneList = listIndex === firstIndex || isListSeparator(terms[listIndex - 1]);
   let endIndex = findAllergenListEnd(terms, listIndex);
-  while (isAdditiveListTerm(terms[endIndex])) endIndex++;
+  while (isAdditiveListTerm(terms[endIndex])) {
+    endIndex++;
+  }
   if (isOneList && isListEnd(terms[endIndex]) && isBeforeFirstFood(terms, startIndex)) {
     return endIndex;
   }
@@ -78,8 +92,12 @@ export function findClaimEnd(terms: Term[], startIndex: number): number {
 /** Reads "suitable for people with a milk allergy" and "suitable for those allergic to milk". */
 export function findSuitabilityEnd(terms: Term[], startIndex: number): number {
   for (let index = startIndex + 1; index <= startIndex + MAX_AUDIENCE_TERM_COUNT; index++) {
-    if (isListEnd(terms[index]) || hasAnyType(terms[index], ['comma', 'negation', 'denial'])) break;
-    if (!getFoodKey(terms[index])) continue;
+    if (isListEnd(terms[index]) || hasAnyType(terms[index], ['comma', 'negation', 'denial'])) {
+      break;
+    }
+    if (!getFoodKey(terms[index])) {
+      continue;
+    }
     const endIndex = findAllergenListEnd(terms, index);
     const hasCondition =
       hasType(terms[endIndex], 'condition') ||

@@ -62,7 +62,9 @@ function collectTextEvidence(reading: TextReading, allergen: ResolvedAllergen): 
     const matchReason = getLabelMatchReason(contents, allergen);
     // Words of another language resemble English food names by chance.
     const isCoincidence = matchReason === 'nearMiss' && reading.status === 'unsupportedLanguage';
-    if (!matchReason || isCoincidence) continue;
+    if (!matchReason || isCoincidence) {
+      continue;
+    }
     const reason = warningSpan && isDirectMatch(matchReason) ? 'statedWarning' : matchReason;
     evidence.push({ reason, reading, span, warningSpan, isProduct: !isBaseFood(key) });
   }
@@ -97,7 +99,9 @@ export function findLabelWarning(reading: LabelReading, allergen: Allergen): Lab
     ),
   ]);
   const reason = REASONS_BY_STRENGTH.find(candidate => reasons.has(candidate));
-  if (!reason) return null;
+  if (!reason) {
+    return null;
+  }
 
   const level = getLevel(reason);
   const causes = evidence.filter(item => item.reason === reason);

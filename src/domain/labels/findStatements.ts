@@ -36,8 +36,12 @@ function findAllergenListStart(terms: Term[], endIndex: number): number {
   let index = endIndex - 1;
   while (isCommonAllergenFood(getFoodKey(terms[index]))) {
     startIndex = index--;
-    if (!isListSeparator(terms[index])) break;
-    while (isListSeparator(terms[index])) index--;
+    if (!isListSeparator(terms[index])) {
+      break;
+    }
+    while (isListSeparator(terms[index])) {
+      index--;
+    }
   }
   return startIndex;
 }
@@ -46,7 +50,9 @@ function findNutritionEnd(terms: Term[], startIndex: number): number {
   let index = startIndex + 1;
   for (; index < terms.length; index++) {
     const key = getFoodKey(terms[index]);
-    if (key ? !NUTRIENT_KEYS.includes(key) : hasAnyType(terms[index], STATEMENT_START_TYPES)) break;
+    if (key ? !NUTRIENT_KEYS.includes(key) : hasAnyType(terms[index], STATEMENT_START_TYPES)) {
+      break;
+    }
   }
   return index;
 }
@@ -55,8 +61,9 @@ function findNutritionEnd(terms: Term[], startIndex: number): number {
 function isDenied(terms: Term[], index: number): boolean {
   for (let distance = 1; distance <= MAX_DENIAL_DISTANCE; distance++) {
     const term = terms[index - distance];
-    if (isSentenceBoundary(term) || !hasAnyType(term, DENIAL_SCOPE_TYPES))
+    if (isSentenceBoundary(term) || !hasAnyType(term, DENIAL_SCOPE_TYPES)) {
       return hasType(term, 'denial');
+    }
   }
   return false;
 }
@@ -125,7 +132,9 @@ export function findStatements(terms: Term[], text: string): Statement[] {
   let lastEndIndex = 0;
   for (let index = 0; index < terms.length; index = Math.max(index + 1, lastEndIndex)) {
     const statement = readStatement(terms, index, text);
-    if (!statement) continue;
+    if (!statement) {
+      continue;
+    }
     statements.push({ ...statement, startIndex: Math.max(statement.startIndex, lastEndIndex) });
     lastEndIndex = statement.endIndex;
   }

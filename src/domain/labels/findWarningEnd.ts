@@ -56,19 +56,35 @@ export function findWarningEnd(terms: Term[], startIndex: number, text: string):
     const isClaim =
       hasAnyType(term, CLAIM_START_TYPES) ||
       (key !== null && hasType(terms[index + 1], 'freeSuffix'));
-    if (hasType(term, 'openBracket')) bracketDepth++;
-    if (hasType(term, 'closeBracket')) bracketDepth--;
+    if (hasType(term, 'openBracket')) {
+      bracketDepth++;
+    }
+    if (hasType(term, 'closeBracket')) {
+      bracketDepth--;
+    }
 
-    if (bracketDepth < 0 || hasAnyType(term, WARNING_END_TYPES)) return index;
-    if ((isSentenceBoundary(term) && !isWrappedLine) || (isClaim && canEndAtClaim)) return index;
-    if (certainEndIndex > startIndex + 1 && isHeadingEnd(terms, index)) return certainEndIndex;
-    if (isListSeparator(term)) isFoodExpected = isConjunction(term);
-    if (!key) continue;
+    if (bracketDepth < 0 || hasAnyType(term, WARNING_END_TYPES)) {
+      return index;
+    }
+    if ((isSentenceBoundary(term) && !isWrappedLine) || (isClaim && canEndAtClaim)) {
+      return index;
+    }
+    if (certainEndIndex > startIndex + 1 && isHeadingEnd(terms, index)) {
+      return certainEndIndex;
+    }
+    if (isListSeparator(term)) {
+      isFoodExpected = isConjunction(term);
+    }
+    if (!key) {
+      continue;
+    }
     if (!isPlainFood(key) || hasPercentage(terms, index, text)) {
       const isLastItem = isFoodExpected && isListEnd(terms[index + 1]);
       return isLastItem ? index + 1 : certainEndIndex;
     }
-    if (isFoodExpected || bracketDepth > 0) certainEndIndex = index + 1;
+    if (isFoodExpected || bracketDepth > 0) {
+      certainEndIndex = index + 1;
+    }
     isFoodExpected = false;
   }
   return terms.length;

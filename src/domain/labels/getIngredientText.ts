@@ -8,19 +8,27 @@ const EDGE_PATTERN = /^[\s*-]+|[\s*-]+$/g;
 
 function isSeparator(text: string, offset: number): boolean {
   const character = text.charAt(offset);
-  if (character === '-') return text[offset - 1] === ' ' && text[offset + 1] === ' ';
+  if (character === '-') {
+    return text[offset - 1] === ' ' && text[offset + 1] === ' ';
+  }
   return (
     SEPARATORS.includes(character) && !DECIMAL_PATTERN.test(text.slice(offset - 1, offset + 2))
   );
 }
 
-/** Returns the offset of the nearest separator in `direction`, or of the farthest space in range. */
+/**
+ * Returns the offset of the nearest separator in `direction`, or of the farthest space in range.
+ */
 function findBoundary(text: string, startOffset: number, direction: 1 | -1): number {
   let spaceOffset = startOffset;
   for (let distance = 0; distance <= MAX_CONTEXT_LENGTH; distance++) {
     const offset = startOffset + distance * direction;
-    if (offset < 0 || offset >= text.length || isSeparator(text, offset)) return offset;
-    if (text[offset] === ' ') spaceOffset = offset;
+    if (offset < 0 || offset >= text.length || isSeparator(text, offset)) {
+      return offset;
+    }
+    if (text[offset] === ' ') {
+      spaceOffset = offset;
+    }
   }
   return spaceOffset;
 }

@@ -78,7 +78,9 @@ function replaceMeaning(term: Term, statementType: Statement['type'] | undefined
 
 /** Returns true for a warning that is cut off, or that names allergens only in general. */
 function isUnreadableWarning({ type, startIndex, endIndex }: Statement, terms: Term[]): boolean {
-  if (type !== 'warning') return false;
+  if (type !== 'warning') {
+    return false;
+  }
   const warningTerms = terms.slice(startIndex, endIndex);
   return (
     !warningTerms.some(term => hasType(term, 'food')) &&
@@ -97,7 +99,9 @@ function readSection({ language, terms: sectionTerms }: Section, text: string): 
   for (const { type, startIndex, endIndex } of statements) {
     const start = labelTerms[startIndex]?.start ?? 0;
     const statement = { type, span: { start, end: labelTerms[endIndex - 1]?.end ?? start } };
-    if (type === 'warning') warningSpans.push(statement.span);
+    if (type === 'warning') {
+      warningSpans.push(statement.span);
+    }
     for (const term of labelTerms.slice(startIndex, endIndex)) {
       statementsByOffset.set(term.start, statement);
     }
@@ -111,7 +115,9 @@ function readSection({ language, terms: sectionTerms }: Section, text: string): 
   const foods = matches.map((match): LabelFood => {
     const { key, span, contents } = match;
     const statement = statementsByOffset.get(span.start);
-    if (statement?.type === 'warning') return { key, contents, span, warningSpan: statement.span };
+    if (statement?.type === 'warning') {
+      return { key, contents, span, warningSpan: statement.span };
+    }
     const listedKeys = sublists.get(span.start);
     return {
       key,
@@ -148,9 +154,13 @@ export function readLabelText(rawText: string, languageCode: string): TextReadin
   const isComplete =
     rawText.length <= MAX_LABEL_LENGTH && !readings.some(reading => reading.hasUnreadableWarning);
   let status: TextReading['status'] = languages.length > 0 ? 'read' : 'noIngredients';
-  if (!isRecognized || !isComplete) status = 'unreadableText';
+  if (!isRecognized || !isComplete) {
+    status = 'unreadableText';
+  }
   // Even known words can mean something else there: Dutch "room" is cream.
-  if (!declaredLanguage && text !== '') status = 'unsupportedLanguage';
+  if (!declaredLanguage && text !== '') {
+    status = 'unsupportedLanguage';
+  }
   return {
     text,
     languages,

@@ -79,14 +79,18 @@ function findSplitWordMeaning(
 
 function isPlantFood(term: Term | undefined): boolean {
   const key = getFoodKey(term);
-  if (!key || UNSPECIFIC_KEYS.includes(key)) return false;
+  if (!key || UNSPECIFIC_KEYS.includes(key)) {
+    return false;
+  }
   return PLANT_GROUP_KEYS.some(groupKey => isKindOf(key, groupKey));
 }
 
 /** Returns true for "Reismehl" and "Reis-Mehl". */
 function hasSourceInCompound(terms: Term[], index: number, text: string): boolean {
   const [previousTerm, term] = [terms[index - 1], terms[index]];
-  if (!previousTerm || !term) return false;
+  if (!previousTerm || !term) {
+    return false;
+  }
   const isSameWord =
     previousTerm.start === term.start || text.slice(previousTerm.end, term.start) === '-';
   return isSameWord && (isPlantFood(previousTerm) || hasSourceInCompound(terms, index - 1, text));
@@ -109,9 +113,13 @@ function hasNamedSource(
   vocabulary: Vocabulary
 ): boolean {
   const key = getFoodKey(terms[index]);
-  if (!key || !SOURCE_DEPENDENT_KEYS.includes(key)) return false;
+  if (!key || !SOURCE_DEPENDENT_KEYS.includes(key)) {
+    return false;
+  }
   // Adjacency must not clear a definite allergen: "almonds flour" can be a list without commas.
-  if (getSourceKeys(key).length === 0 && isPlantFood(terms[index - 1])) return true;
+  if (getSourceKeys(key).length === 0 && isPlantFood(terms[index - 1])) {
+    return true;
+  }
   return (
     hasSourceAfter(terms, index) ||
     (vocabulary.hasCompoundWords && hasSourceInCompound(terms, index, text))

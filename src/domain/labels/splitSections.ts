@@ -51,8 +51,12 @@ function detectSection(sentence: string, likelyLanguage: LabelLanguage): Section
   for (const language of new Set([likelyLanguage, ...LABEL_LANGUAGES])) {
     const section = readSection(sentence, language);
     const coverage = getCoverage(section.terms);
-    if (coverage >= MIN_DETECTED_COVERAGE) return section;
-    if (coverage > bestCoverage) [bestSection, bestCoverage] = [section, coverage];
+    if (coverage >= MIN_DETECTED_COVERAGE) {
+      return section;
+    }
+    if (coverage > bestCoverage) {
+      [bestSection, bestCoverage] = [section, coverage];
+    }
   }
   return bestSection;
 }
@@ -77,8 +81,11 @@ function detectSections(text: string, defaultLanguage: LabelLanguage): Section[]
       term.start += offset;
       term.end += offset;
     }
-    if (lastSection?.language === section.language) lastSection.terms.push(...section.terms);
-    else sections.push(section);
+    if (lastSection?.language === section.language) {
+      lastSection.terms.push(...section.terms);
+    } else {
+      sections.push(section);
+    }
     offset = endOffset;
   }
   return sections;

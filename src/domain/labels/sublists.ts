@@ -35,7 +35,9 @@ export function findSublists(terms: Term[]): Map<number, FoodKey[]> {
     const { type } = term.meaning;
     const key = getFoodKey(term);
     for (const bracket of openBrackets) {
-      if (key) bracket.foodKeys.push(key);
+      if (key) {
+        bracket.foodKeys.push(key);
+      }
       bracket.isComplete &&= type !== 'unknown';
     }
 
@@ -50,8 +52,12 @@ export function findSublists(terms: Term[]): Map<number, FoodKey[]> {
       const bracket = openBrackets.pop();
       // The ingredient continues after a bracket without foods: "chocolate (20%) (sugar, cocoa)".
       headTerms = bracket?.foodKeys.length === 0 ? bracket.headTerms : [];
-      if (!bracket?.isComplete || bracket.foodKeys.length === 0) return;
-      for (const headTerm of bracket.headTerms) sublists.set(headTerm.start, bracket.foodKeys);
+      if (!bracket?.isComplete || bracket.foodKeys.length === 0) {
+        return;
+      }
+      for (const headTerm of bracket.headTerms) {
+        sublists.set(headTerm.start, bracket.foodKeys);
+      }
     } else if (type !== 'neutral' && type !== 'number') {
       headTerms = [];
     }
@@ -79,7 +85,9 @@ export function applySublist({ key, contents }: FoodMatch, listedKeys: FoodKey[]
     listedKeys.some(listedKey => (contents.get(listedKey) ?? 'ingredient') !== 'ingredient');
   const isRecipe = listedKeys.length >= MIN_RECIPE_FOOD_COUNT && !listedKeys.every(isBaseFood);
   const hasOtherGrain = isMadeWithoutWheat(key, listedKeys);
-  if (!hasNamedMember && !isRecipe && !hasOtherGrain) return contents;
+  if (!hasNamedMember && !isRecipe && !hasOtherGrain) {
+    return contents;
+  }
 
   const definiteContents = getDefiniteContents(contents);
   return hasOtherGrain ? replaceReasons(definiteContents, 'brandDependent') : definiteContents;

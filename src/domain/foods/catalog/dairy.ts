@@ -16,7 +16,7 @@ export const DAIRY = {
         paracasein, casein hydrolysate`,
     },
     lactose: { aliases: 'milk sugar' },
-    goatMilk: { name: "goat's milk" },
+    goatMilk: { name: "goat's milk", aliases: 'goatmilk, goatsmilk' },
     sheepMilk: { name: "sheep's milk", aliases: "ewe's milk" },
     buffaloMilk: {},
     camelMilk: {},

@@ -15,7 +15,7 @@ export const GRAINS = {
         Calrose, Calasparra, vialone nano, sona masoori, ponni, matta, gobindobhog, sella,
         Camargue, wehani, koshihikari, japonica, Oryza, zizania, chawal, murmura, kurmura, pinipig,
         congee, jook, okayu, ketupat, lontong, garaetteok, nian gao, khao khua, amazake,
-        Uncle Ben's, Minute Rice`,
+        Uncle Ben's, Minute Rice, rice waffle`,
     },
     corn: {
       aliases: `maize, sweetcorn, popcorn, hominy, corn on the cob, corncob, posole, corn nuts,
@@ -164,7 +164,8 @@ export const GRAINS = {
   },
   riceDrink: { aliases: 'rice milk', contains: ['rice'], mayContain: ['sunflower'] },
   riceFlour: {
-    aliases: 'glutinous rice flour, sweet rice flour, mochiko, rice starch, rice semolina',
+    aliases: `glutinous rice flour, sweet rice flour, mochiko, rice starch, rice semolina,
+      wholemeal rice flour`,
     contains: ['rice'],
   },
   cornflour: {

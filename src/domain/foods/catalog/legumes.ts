@@ -64,7 +64,7 @@ export const LEGUMES = {
       aliases: `mung, moong, moong dal, bean sprout, beansprout, green gram, mung bean flour,
         mung bean sprouts, mungbean, moong flour, moong dal flour`,
     },
-    uradDal: { aliases: 'urad, urid, black gram, urad flour, urad dal flour' },
+    uradDal: { aliases: 'urad, urid, black gram, urad flour, urad dal flour, matpe, matpe flour' },
     adzukiBean: { aliases: 'adzuki, azuki, aduki, anko, red bean paste' },
     blackEyedBean: {
       name: 'black-eyed bean',
@@ -126,7 +126,7 @@ export const LEGUMES = {
   soyNutButter: { aliases: 'soy butter, WowButter, soy nut, soya nut', contains: ['soy'] },
   soyOil: { aliases: 'soybean oil, soya oil', contains: ['soy'] },
   peaDrink: { aliases: 'pea milk', contains: ['pea'], mayContain: ['sunflower'] },
-  peaProtein: { aliases: 'pea flour', contains: ['pea'] },
+  peaProtein: { aliases: 'pea flour, pea pasta', contains: ['pea'] },
   chickpeaFlour: {
     aliases: 'gram flour, besan, besan flour, garbanzo flour, garbanzo bean flour',
     contains: ['chickpea'],

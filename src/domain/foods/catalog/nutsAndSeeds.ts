@@ -12,7 +12,7 @@ export const NUTS_AND_SEEDS = {
     },
     cashew: {
       aliases: `cashew nut, cashewnut, kaju, cashew flour, Anacardium, anacardo, cajou, caju,
-        kasoy`,
+        kasoy, cashew nut flour`,
     },
     hazelnut: {
       aliases: 'filbert, cobnut, hazel nut, Corylus, noisette, nocciola, fındık',

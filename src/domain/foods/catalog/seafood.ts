@@ -130,7 +130,8 @@ export const SEAFOOD = {
         Macrobrachium, Palaemon, Solenocera, Acetes, Aristeus, gamberi, camarón, carabinero,
         jhinga, Penaeidae, Pandalidae, scampo, gamberetti, gamberoni, camarão, udang, hipon, goong,
         saeu, chingri, sakura ebi, amaebi, hae bee, opae, Trachypenaeus, Marsupenaeus, Melicertus,
-        Farfantepenaeus, Xiphopenaeus, Heterocarpus, Plesionika, Aristaeomorpha, Squilla`,
+        Farfantepenaeus, Xiphopenaeus, Heterocarpus, Plesionika, Aristaeomorpha, Squilla,
+        mantis shrimp`,
       mayContain: ['sulphites'],
     },
     crab: {

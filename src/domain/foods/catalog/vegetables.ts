@@ -4,8 +4,8 @@ export const VEGETABLES = {
   vegetable: { aliases: 'veg, veggie, crudités, vegetable mix' },
   ...defineMembers('vegetable', {
     celery: {
-      aliases: `celery seed, celery salt, celery rib, rib celery, rib of celery, apium, smallage, celery stalk, ajmoda,
-        ajmud, radhuni, kinchay, Cel-Ray`,
+      aliases: `celery seed, celery salt, celery rib, rib celery, rib of celery, apium, smallage,
+        celery stalk, ajmoda, ajmud, radhuni, kinchay, Cel-Ray`,
     },
     allium: {},
     nightshade: {},

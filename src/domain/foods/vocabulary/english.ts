@@ -11,8 +11,8 @@ const KEYWORDS: [KeywordType, string][] = [
   [
     'delimiter',
     `with, w/, plus, in, into, on, onto, over, for, from, to, then, but, if, such as, like, e.g.,
-    eg, instead of, rather than, otherwise, contains, containing, including, except, unless, as, if not,
-    with or without`,
+    eg, instead of, rather than, otherwise, contains, containing, including, except, unless, as,
+    if not, with or without`,
   ],
   ['freeSuffix', 'free'],
   ['freePrefix', 'free from, free of, does not contain'],
@@ -62,18 +62,26 @@ const SILENT_E_PATTERN = /(?:ch|sh|ss|x|o|i)e$/;
 
 /** Gives a singular and its plural one stem: "berry" and "berries" are both "berri". */
 function stemEnglishWord(word: string): string {
-  if (word.length <= 3) return word;
+  if (word.length <= 3) {
+    return word;
+  }
   const isPlural = word.endsWith('s') && !word.endsWith('ss');
   const stem = isPlural ? (IRREGULAR_PLURALS.get(word) ?? word.slice(0, -1)) : word;
-  if (stem.length <= 3) return stem;
+  if (stem.length <= 3) {
+    return stem;
+  }
   const lastLetter = stem[stem.length - 1];
-  if (lastLetter === 'y') return `${stem.slice(0, -1)}i`;
+  if (lastLetter === 'y') {
+    return `${stem.slice(0, -1)}i`;
+  }
   return lastLetter === 'e' && SILENT_E_PATTERN.test(stem) ? stem.slice(0, -1) : stem;
 }
 
 function getEnglishBaseForms(word: string): string[] {
   const root = word.replace(DERIVATION_SUFFIX_PATTERN, '');
-  if (root === word || root.length < 3) return [];
+  if (root === word || root.length < 3) {
+    return [];
+  }
   const hasDoubledConsonant = root[root.length - 1] === root[root.length - 2];
   const baseForms = [root, `${root}e`, ...(hasDoubledConsonant ? [root.slice(0, -1)] : [])];
   return baseForms.map(stemEnglishWord);
@@ -83,7 +91,9 @@ function createFoodEntry(key: FoodKey): VocabularyEntry {
   const name = getFoodName(key);
   const phrases = getFoodAliases(key);
   // As one phrase, "gluten-free flour" would hide the wheat in "plain or gluten-free flour".
-  if (!QUALIFIED_NAME_PATTERN.test(name)) phrases.push(name);
+  if (!QUALIFIED_NAME_PATTERN.test(name)) {
+    phrases.push(name);
+  }
   return { phrases, meaning: { type: 'food', key } };
 }
 

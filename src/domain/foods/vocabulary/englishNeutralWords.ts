@@ -202,6 +202,6 @@ export const NEUTRAL_PHRASES = `
   butter knife, vegetable peeler, cheese grater, cocktail stick, al dente, dessert spoon,
   soup spoon, coffee spoon, ice cold, Diamond Crystal, free run, free roaming, cow's milk free,
   not from concentrate, from concentrate, from Brazil, 1:1, 1 to 1, cup for cup,
-  measure for measure, New York, New Zealand, Trader Joe's, Bob's Red Mill, King Arthur,
-  De Cecco, Old El Paso, Lee Kum Kee, Blue Dragon, Del Monte, Dr Oetker, mix of, mixture of, non vegan,
+  measure for measure, New York, New Zealand, Trader Joe's, Bob's Red Mill, King Arthur, De Cecco,
+  Old El Paso, Lee Kum Kee, Blue Dragon, Del Monte, Dr Oetker, mix of, mixture of, non vegan,
   non vegetarian, non gluten free, loaf tin, loaf pan, casserole dish`;

@@ -29,7 +29,9 @@ export const getVocabularyIndex = memoize((vocabulary: Vocabulary): VocabularyIn
     for (const phrase of phrases) {
       let lookupKey = '';
       for (const value of getPhraseValues(phrase, vocabulary)) {
-        if (lookupKey) prefixes.add(lookupKey);
+        if (lookupKey) {
+          prefixes.add(lookupKey);
+        }
         lookupKey = lookupKey ? `${lookupKey} ${value}` : value;
       }
       meanings.set(lookupKey, meaning);

@@ -7,7 +7,9 @@ export type FoodPhrases = Partial<Record<FoodKey, string>>;
 export type KeywordPhrases = Partial<Record<KeywordType, string>>;
 
 function expandAlternatives(phrase: string): string[] {
-  if (!phrase.includes('|')) return [phrase];
+  if (!phrase.includes('|')) {
+    return [phrase];
+  }
   return phrase
     .split(' ')
     .map(word => word.split('|'))

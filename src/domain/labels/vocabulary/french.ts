@@ -6,6 +6,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
     lactalbumine, lactoglobuline, lactoferrine, caséine, caséinate, babeurre, caillé, butyrique`,
   butter: 'beurre',
   cream: 'crème, chantilly',
+  iceCream: 'crème glacée',
   yogurt: 'yaourt, yogourt, yoghourt',
   cheese: `fromage, fromager, fromagère, comté, reblochon, tomme, cantal, beaufort, munster,
     maroilles, morbier, fourme, mimolette, chèvre, emmenthal, bleu d'Auvergne, coulommiers`,
@@ -48,7 +49,8 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   breadcrumbs: 'chapelure, panure, pané, panée',
   pasta: 'pâtes, nouille, pâte alimentaire, vermicelle',
   pastry: 'pâte feuilletée|brisée|sablée',
-  biscuits: 'biscuit, gaufrette, génoise, gâteau',
+  biscuits: 'biscuit, gaufrette, spéculoos, sablé, crêpe, gaufre',
+  cake: 'gâteau, génoise, brioche, madeleine',
   beer: 'bière',
   soy: 'soja, soya, lait|crème|yaourt de soja|soya',
   sesame: 'sésame, crème de sésame',
@@ -85,6 +87,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   chocolate: 'chocolat',
   margarine: 'margarine',
   stock: 'bouillon',
+  sausage: 'saucisse, saucisson',
   wine: 'vin',
   wineVinegar: 'vinaigre de vin, balsamique',
   spice: 'épice, aromate',
@@ -181,61 +184,62 @@ const KEYWORDS: KeywordPhrases = {
 
 const NEUTRAL_WORDS = `
   a abeille abri acacia acesulfame acetate acetique acide acidifiant acidite additif additionne
-  affine agent agglomerant agneau agriculture agrume aile air airelle ajoute alcalinise alcool
-  alginate algue alimentaire allege allemagne allergene allergie aloe amarante ambiante amer
-  ammoniacal ammonium ancien aneth anhydre anhydride animal anis anthocyane anti antiagglomerant
-  antioxydant antioxygene apport apres arabique aromatique aromatisant aromatise arome artichaut
-  artificiel ascorbate ascorbique aspartame asperge assaisonne atlantique atmosphere au aubergine
-  aussi autre aux avant avocat badiane baie bambou base basilic belge belgique benzoate bergamote
-  betterave bicarbonate bigarreau bille biologique biotine blanc blanche blanchi blond bois
-  boisson boite borlotti boulanger boulangerie bouteille boyau braise branche brebis brisure
-  brocoli broye brun brut cafeine calcique calcium camargue camomille canard canne canneberge
-  cannellini capre caramel caramelise carbonate carbonique carboxymethylcellulose cardamome carmin
-  carnauba carotene carotenoide carraghenane carthame carvi cassis ce cellulose cerfeuil certifie
-  ces cet chair chanvre charge chicoree chlorophylle chlorure chou ciboulette cidre cire citrate
-  citrique clementine clou coagulant cochenille coing colorant colore commerce complet complete
-  compose concasse concentre concombre condiment conditionne confit confiture conservateur
-  conservation conserver consommer contenir controle coriandre cornichon correcteur cote coton
-  coupe courge courgette couverture cremeux cresson croquant croustillant cru cube cuisine cuisse
-  cuisson cuit cuivre cultive culture cumin curcuma curcumine cyclamate decongele decor decoration
-  decortique degraisse delta demi demineralise denoyaute des deshydrate dextrine di diglyceride
+  affermissant affine agent agglomerant agneau agriculture agrume aile air airelle ajoute
+  alcalinise alcool alginate algue alimentaire allege allemagne allergene allergie aloe amarante
+  ambiante amer ammoniacal ammonium ancien aneth anhydre anhydride animal anis anthocyane anti
+  antiagglomerant antioxydant antioxygene apport apres arabique aromatique aromatisant aromatise
+  arome artichaut artificiel ascorbate ascorbique aspartame asperge assaisonne atlantique
+  atmosphere au aubergine aussi autre aux avant avocat badiane baie bambou base basilic batonnet
+  belge belgique benzoate bergamote betterave bicarbonate bigarreau bille biologique biotine blanc
+  blanche blanchi bloc blond bois boisson boite borlotti boulanger boulangerie bouteille boyau
+  braise branche brebis brisure brocoli broye brun brut cafeine calcique calcium camargue
+  camomille canard canne canneberge cannellini capre caramel caramelise carbonate carbone
+  carbonique carboxymethylcellulose cardamome carmin carnauba carotene carotenoide carraghenane
+  carthame carvi cassis ce cellulose cerfeuil certifie ces cet chair chanvre charge chicoree
+  chlorophylle chlorure chou ciboulette cidre cire citrate citrique citrouille clementine clou
+  coagulant cochenille coing colorant colore commerce complet complete compose concasse concentre
+  concombre condiment conditionne confit confiture conservateur conservation conserver consommer
+  contenir controle coriandre cornichon correcteur cote coton coupe courge courgette couverture
+  cremeux cresson croquant croustillant cru cube cuisine cuisse cuisson cuit cuivre cultive
+  culture cumin curcuma curcumine cyclamate decongele decor decoration decortique degraisse delta
+  demi demineralise denoyaute derive des desactive deshydrate desosse dextrine di diglyceride
   dioxyde diphosphate disodique dore double douce doux du dur durable e eclat ecorce ecreme
   edulcorant effile egalement egoutte egouttee elabore elevage eleve emballage emince emulsifiant
   en endive enrichi enrobe entier entre enveloppe enzyme epais epaississant epaule epluche epuise
   equitable equivalent erythorbate erythritol espagne essentiel est ester estragon europe europeen
   eventuel eventuellement exhausteur exprime extra extrait extrude fabrique faible fenouil
-  fenugrec fer ferme ferment fermente ferreux feuille fibre figue filet fin finement fini fleur
-  flocon foie folique fondu fonte fort fortifie four fourre fraiche frais francais france frit
-  froid fume gaz gazeifie gazeuse gelifiant gellane genievre gentiane germe gigot gingembre
-  girofle glace glucide gluconate glucono glutamate glycerine glycerol glycoside gomme gousse gout
-  goyave grain graine graisse grand granule gras grasse grenade grille grillee griotte groseille
-  grue guanylate guerande hache herbe hibiscus houblon humectant humidite hydrogene hydrolyse
-  hydroxyde hydroxypropylmethylcellulose il information infusion inosinate integral inuline
-  inverti iode iodure issu italie italien jaune jeune jour jus la lactate lactique lactone
-  lactylate laitue lamelle lapin laque laurier le leger legerement les levant lever liquide litchi
-  liveche lumiere luteine lycopene lyophilise mache madagascar magnesium maigre malique malte
-  mandarine marin marine marjolaine marmelade masse matiere melange melon menthe mer
-  methylcellulose meule mi microbien mineral mineraux minimum mirabelle mixte modifie moelleux
-  moins monde monoglyceride monosodique morceau moulu mout mouture mure myrtille n nature naturel
-  naturellement navet navette ne net niacine nitrate nitrite noir nord notamment noyau obtenu
-  oeuvre oleique oligofructose ordinaire origan origine os ouest ouverture oxyde pacifique
-  pamplemousse panais pantothenique papaye par paris partiellement passion pasteque pasteurise
-  pate patissier pauvre peau pectine pele pepite perle persil petale petit phosphate phosphorique
-  pile piment plante plein plus poids poitrine polydextrose polyglycerol polyol polyphosphate
-  polyricinoleate portion possible potassium potiron poudre poule pourcentage pousse precuit
-  preference prefrit premier preparation prepare present presse pression presure produit
-  propionate proportion protecteur protectrice proteine provenant provence prune pruneau psyllium
-  pulpe pur puree qu qualite quantite que qui quinine racine radis raffine rape rave recolte
-  reconstitue reduit reglisse regulateur rehydrate rhubarbe rhum riboflavine riche rissole rocou
-  romarin roquette rose roti rouge roux s sa saccharine sachet safran salade sale sarriette sature
-  sauge saumure sauvage saveur se sec seche selectionne selon shellac silicium sirop sodium soit
-  sol solide soluble sont sorbate sorbique sorbitane soude souffle source sous special spiruline
-  stabilisant stearoyl sterilise steviol substance sud suisse sulfate sultanine superieur sur
-  sureau surgele table tamise tara tartrate tartrique taurine temperature tendre teneur texture
-  thiamine thym titane toaste tocopherol torrefie total tout toute traditionnel traite traitement
-  tranche transforme triphosphate triple type un une union utilisant utilise vache vapeur variable
-  variete vegetal vegetaux vera vert verveine viande vierge vitamine voir volaille xanthane y
-  zeste zinc`;
+  fenugrec fer ferme ferment fermente ferreux feuille fibre figue filet fin final finement fini
+  fleur flocon foie folique fondu fonte fort fortifie four fourre fraiche frais francais france
+  frit froid fume gaz gazeifie gazeuse gelifiant gellane genievre gentiane germe gigot gingembre
+  girofle glacage glace glucide gluconate glucono glutamate glycerine glycerol glycoside gomme
+  gousse gout goyave grain graine graisse grand granule gras grasse grenade grille grillee griotte
+  groseille grue guanylate guerande hache haut herbe hetre hibiscus houblon humectant humidite
+  hydrogene hydrolyse hydroxyde hydroxypropylmethylcellulose il information infusion inosinate
+  integral inuline inverti iode iodure issu italie italien jaune jeune jour jus la lactate
+  lactique lactone lactylate laitue lamelle lapin laque laurier le leger legerement les leur
+  levant lever libre liquide litchi liveche lumiere luteine lycopene lyophilise mache madagascar
+  magnesium maigre malique malte mandarine marin marine marjolaine marmelade masse matiere melange
+  melon menthe mer methylcellulose meule mi microbien mineral mineraux mini minimum mirabelle
+  mixte modifie moelleux moins monde monoglyceride monosodique morceau moulu mout mouture mure
+  myrtille n nature naturel naturellement navet navette ne net niacine nitrate nitrite noir nord
+  notamment noyau obtenu oeuvre oleique oligofructose ordinaire origan origine os ouest ouverture
+  oxydant oxyde pacifique pamplemousse panais pantothenique papaye par paris partiellement passion
+  pasteque pasteurise pate patissier pauvre peau pectine pele pepite perle persil petale petit
+  phosphate phosphorique pile piment plante plein plus poids poitrine polydextrose polyglycerol
+  polyol polyphosphate polyricinoleate portion possible potassium potiron poudre poule pourcentage
+  pousse precuit preference prefrit pregelatinise premier preparation prepare present presse
+  pression presure produit propionate proportion protecteur protectrice proteine provenant
+  provence prune pruneau psyllium pulpe pur puree qu qualite quantite que qui quinine racine radis
+  raffine rape rave recette recolte reconstitue reduit reglisse regulateur rehydrate rhubarbe rhum
+  riboflavine riche rissole rocou romarin roquette rose roti rouge roux s sa saccharine sachet
+  safran salade sale sarriette sature sauge saumure sauvage saveur se sec seche selectionne selon
+  shellac silicium sirop sodium soit sol solide soluble sont sorbate sorbique sorbitane soude
+  souffle source sous special spiruline stabilisant stearoyl sterilise steviol substance sud
+  suisse sulfate sultanine superieur sur sureau surgele table tamise tara tartrate tartrique
+  taurine temperature tendre teneur texture thiamine thym titane toaste tocopherol torrefie total
+  tout toute traditionnel traite traitement tranche transforme triphosphate triple type un une
+  union utilisant utilise vache vapeur variable variete vegetal vegetaux vera vert verveine viande
+  vierge vitamine voir volaille xanthane y zeste zinc`;
 
 const FEMININE_SUFFIX_PATTERN = /([ln])\1e$|e$/;
 

@@ -6,11 +6,13 @@ const ALLERGENIC_FOODS: FoodPhrases = {
     lattoproteine, lattoalbumina, caseina, caseinato, cagliata`,
   butter: 'burro',
   cream: 'panna, crema di latte',
+  iceCream: 'gelato',
   yogurt: 'yogurt',
   cheese: `formaggio, formaggi, grana, cacio, caciocavallo, caciotta, fontina, scamorza, provola,
     stracchino, taleggio, asiago, burrata, fiordilatte`,
   whiteSauce: 'besciamella',
   egg: 'uovo, tuorlo, albume, albumina, ovoalbumina, ovoprodotto, lisozima',
+  meringue: 'meringa',
   mayonnaise: 'maionese',
   peanut: "arachide, nocciolina, burro di|d' arachidi",
   treeNuts: 'frutta a|con|in|da guscio, frutta secca a|con|in guscio',
@@ -44,7 +46,8 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   bread: 'pane, crostino, grissino',
   breadcrumbs: 'pangrattato, panatura, impanatura, impanato',
   pasta: 'pasta',
-  biscuits: 'biscotto, wafer, cialda, savoiardo, pan di Spagna',
+  biscuits: 'biscotto, wafer, cialda, frollino',
+  cake: 'savoiardo, pan di Spagna',
   beer: 'birra',
   soy: 'soia, soja, latte|panna|yogurt di soia',
   sesame: 'sesamo',
@@ -55,7 +58,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
     biossido|diossido di zolfo`,
   sulphiteCaramel: 'caramello solfito',
   fish: `pesce, pesci, uova di pesce|lompo, bottarga, branzino, spigola, orata, platessa, sogliola,
-    cernia, anguilla, triglia, pangasio, muggine`,
+    cernia, anguilla, triglia, pangasio, muggine, rombo, rana pescatrice`,
   cod: 'merluzzo, baccalà, stoccafisso',
   haddock: 'eglefino',
   hake: 'nasello',
@@ -81,6 +84,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   chocolate: 'cioccolato',
   margarine: 'margarina, crema',
   stock: 'brodo',
+  sausage: 'salsiccia, salame, würstel',
   wine: 'vino, marsala',
   wineVinegar: 'aceto di vino, balsamico',
   spice: 'spezia',
@@ -176,47 +180,50 @@ const NEUTRAL_WORDS = `
   affumicatura agente aggiunto agli agnello agricoltura agrodolce agrume ai al alcol alcolico
   alcool alginato alimentare all alla allergene allevamento allevate alloro alto altro amaranto
   amaro ammonio anatra anche aneto anguria anice anidride anidro animale annatto antiagglomerante
-  antiossidante antociani apertura arabica aroma aromatico aromatizzante aromatizzato arrostito
-  asciutto ascorbato ascorbico asparago aspartame atmosfera bacca bambu barbabietola base basilico
-  benzoato bergamotto bianco bicarbonato bietola biologico biondo biossido bosco broccolo bruno
-  buccia bufala caffeina caglio calcio camomilla canapa candito canna cappero capra caramellato
-  caramello carbonato carbonica carciofo cardamomo carnauba carne carotene carragenina cartamo
-  categoria cavolfiore cavolo cedro cellulosa cera ceroso certificato cetriolino cetriolo che
-  chiaro chiodo cicoria cipollina citrato citrico clorofilla cloruro coagulante cocciniglia
-  colorante colore coltivato come comune concentrato condensato condito confettura confezionato
-  confezione coniglio conservante conservare consumare consumarsi contenere contenuto copertura
-  corallo coriandolo correttore corrispondente coscia cotenna cotto cremoso croccante crudo
-  cubetto cucina cumino curcuma curcumina da dal dalla decorticato degli dei del della
-  denocciolato derivato difosfato digliceride direttamente disidratato disodico dolce dopo doppio
-  dorato duro edulcorante emulsionante entro erba eritritolo esaltatore espresso essenziale
-  essiccato estere estratto estruso etilico europa eventuale extra extravergine fermentato
-  fermento ferro ferroso fetta fibra fico filetto fine finito finocchio fiocco fiore foglia folico
-  fondente forno fosfato francia freddo fresco frigorifero fritto fusione fuso gallina garofano
-  gelificante gellano germania germe germoglio giallo ginepro giorno gli glicerina glicerolo
-  glicoside gluconato glutammato gocce gomma gommalacca grande granella grani granulato grassetto
-  grasso grattugiato grezzo grigliato grosso guanilato gusto idrogenato idrolizzato idrossido
-  idrossipropilmetilcellulosa il in infusione infuso inosinato integrale intero inulina invertito
-  iodato istantaneo italia italiano la lattato lattico lattuga lavora le leggero legume lievitante
-  liofilizzato liquido liquirizia liquore lo lungo luogo luppolo macinato madre maggiorana
-  magnesio magro malico maltato mandarino manioca marino massa meccanico mediante melagrana
-  melanzana melograno melone menta mezzo microbico minerale minimo mirtillo miscela misto
-  modificato monogliceride monosodico mora morbido mosto naturale nel nella nero netto niacina
-  nitrato nitrito oleico oligofruttosio origano origine ossido ottenuto papaya parboiled pari
-  parma parzialmente passa passata pastorizzato pecora pectina pelato percentuale perlato peso
-  petto pezzettino pezzetto pezzo piccante piccolo polidestrosio polifosfato poliglicerolo
-  poliricinoleato polpa polvere pompelmo potassio prataiolo precotto preferibilmente preparato
-  preparazione pressato prezzemolo procedimento prodotto proporzione proteina protettiva
-  proveniente prugna psillio purea puro qualita questo radicchio radice raffinato rapa regolatore
-  reidratate reidratato ribes riboflavina ricco ridotto riferite rivestimento rosa rosmarino rosso
-  rucola rum saccarina salamoia salato salvia sambuco sapidita sapore scaglia scalogno sciroppo
-  scorza scottato scremato scuro secco selezionato selvatico seme semiconcentrato semigreggio
-  setacciato sgocciolato sgrassato sgusciato si silicio sodio soffiato sole solfato solubile sono
-  sorbato sorbico sott sotto spagna spalla spalmabile speciale spezzato spirulina spremitura
+  antiossidante antociani aperto apertura arabica aroma aromatico aromatizzante aromatizzato
+  arrostito asciutto ascorbato ascorbico asparago aspartame atlantico atmosfera bacca bambu
+  barbabietola base basilico benzoato bergamotto bianco bicarbonato bietola biologico biondo
+  biossido biotina bosco broccolo bruno buccia bufala caffeina caglio calcio camomilla canapa
+  candito canna cappero capra caramellato caramellizzato caramello carbonato carbonica carciofo
+  cardamomo carnauba carne carotene carragenina cartamo categoria cavolfiore cavolo cedro
+  cellulosa cera ceroso certificato cetriolino cetriolo che chiaro chiodo cicoria cipollina
+  citrato citrico clorofilla cloruro coagulante cocciniglia colorante colore coltivato come comune
+  concentrato condensato condito confettura confezionato confezione coniglio conservante
+  conservare consumare consumarsi contenere contenuto copertura corallo coriandolo correttore
+  corrispondente coscia cotenna cotone cotto cremoso croccante crudo cubetto cucina cumino curcuma
+  curcumina da dal dalla decorticato degli dei del della denocciolato derivato difosfato
+  digliceride direttamente disidratato disodico dolce dopo doppio dorato duro edulcorante
+  emulsionante entro equivalente erba eritritolo esaltatore espresso essenziale essiccato estere
+  estratto estruso etilico europa eventuale extra extravergine fabbricato fermentato fermento
+  ferro ferroso fetta fibra fico filetto fine finemente finito finocchio fiocco fiore foglia
+  folico fondente forno fortemente fosfato francia freddo fresco frigorifero fritto fusione fuso
+  gallina garofano gelificante gellano germania germe germoglio giallo ginepro giorno gli
+  glicerina glicerolo glicoside gluconato glutammato gocce gomma gommalacca grande granella grani
+  granulato grassetto grasso grattugiato grezzo grigliato grosso gruppo guanilato gusto idrogenato
+  idrolizzato idrossido idrossipropilmetilcellulosa il in infusione infuso inosinato integrale
+  intero inulina invertito iodato istantaneo italia italiano la lamella lattato lattico lattuga
+  lavora le leggero legume lievitante liofilizzato liquido liquirizia liquore lo lungo luogo
+  luppolo macinato madre maggiorana magnesio magro malico maltato mandarino manioca marino massa
+  meccanico mediante melagrana melanzana melograno melone menta mezzo microbico minerale minimo
+  mirtillo miscela misto modificato monogliceride monosodico mora morbido mosto naturale nel nella
+  nero netto niacina nitrato nitrito oleico oligofruttosio origano origine ossido ottenuto
+  pacifico pantotenico papaya parboiled pari parma parte parzialmente passa passata pastorizzato
+  pecora pectina pelato percentuale perlato peso petto pezzettino pezzetto pezzo piccante piccolo
+  polidestrosio polifosfato poliglicerolo poliricinoleato polpa polvere pompelmo potassio
+  prataiolo precotto preferibilmente prefritto preparato preparazione pressato prezzemolo
+  procedimento prodotto proporzione proteina protettiva proveniente prugna psillio purea puro
+  qualita questo radicchio radice raffinato rapa regolatore reidratate reidratato ribes
+  riboflavina ricco ricostituito ridotto riferite rivestimento rosa rosmarino rosso rucola rum
+  saccarina salamoia salato salvia sambuco sapidita sapore scaglia scalogno sciroppo scorza
+  scottato scremato scuro secco selezionato selvatico seme semiconcentrato semigreggio setacciato
+  sgocciolato sgrassato sgusciato si silicio sodio soffiato sole solfato solubile sono sorbato
+  sorbico sott sotto spagna spalla spalmabile speciale speziato spezzato spirulina spremitura
   stabilizzante stagionato stellato steviolico su succo sucralosio sul sulla sultanina suolo
-  superiore surgelato svizzera tartarico tartrato taurina tavola tenero tenore terra tiamina timo
-  tipo tocoferolo tostato totale tra tradizionale trattamento tricalcico triplo tritato tutto un
-  una unicamente utilizza utilizzato vaccino vapore variabile variegatura vegetale verde vergine
-  vitamina vivo xantano xilitolo zafferano zenzero zucca zuccherato zucchina`;
+  superiore surgelato svizzera tagliato tartarico tartrato taurina tavola tenero tenore terra
+  tiamina timo tipo tocoferolo tostato totale tra tradizionale trattamento tricalcico triplo
+  tritato tutto umettante un una unicamente utilizza utilizzato vaccino vapore variabile
+  variegatura vegetale verde vergine verza vitamina vivo xantano xilitolo zafferano zenzero zucca
+  zuccherato zucchina`;
 
 /** Their stems belong to other words: "pesca" is a peach, and "in grani" is "in grains". */
 const UNSTEMMED_WORDS = new Set([

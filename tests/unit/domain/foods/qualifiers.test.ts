@@ -3,7 +3,9 @@ import { matchFoods } from '@/domain/foods/matchFoods';
 
 function getLevel(text, key) {
   const { contains, possible } = findCommonAllergens(matchFoods(text));
-  if (contains.includes(key)) return 'contains';
+  if (contains.includes(key)) {
+    return 'contains';
+  }
   return possible.includes(key) ? 'possible' : 'none';
 }
 

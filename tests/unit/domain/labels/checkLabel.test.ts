@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
 
-import { checkLabel, LABEL_LANGUAGES, MAX_LABEL_LENGTH } from '@/domain/labels/checkLabel';
-import { labelResultSchema } from '@/schemas/labelResult';
+import { LABEL_LANGUAGES, MAX_LABEL_LENGTH } from '@/domain/labels/checkLabel';
 
+import { checkLabel, createLabel, findAllergens, findWarning } from './labelFixtures';
 import { createCommonAllergen, createCustomAllergen } from '../foods/createAllergen';
-import { createLabel, findAllergens, findWarning } from './labelFixtures';
 
 const MILK = createCommonAllergen('milk');
 const EGG = createCommonAllergen('egg');
@@ -57,6 +56,10 @@ describe('warnings', () => {
     ['Tomatoes, vegan cheese', MILK, 'imitation'],
   ])('%j may contain the allergen', (text, allergen, reason) => {
     expect(findWarning(text, allergen)).toMatchObject({ level: 'mayContain', reason });
+  });
+
+  test('a number is not highlighted', () => {
+    expect(findWarning('Rice 72.0%, egg 22.0%', EGG).spans).toEqual([{ start: 12, end: 15 }]);
   });
 
   test('a close relative that is only possible gives no warning', () => {
@@ -241,14 +244,15 @@ describe('properties', () => {
     );
   });
 
-  test('any text gives a valid result', () => {
+  test('no text after a sentence hides its allergen or moves its span', () => {
     const languages = fc.constantFrom(...LABEL_LANGUAGES, 'pl', '');
 
     fc.assert(
-      fc.property(fc.string({ unit: 'grapheme' }), languages, (text, language) => {
-        const result = checkText(text, [MILK, KIWI], { language, allergenTags: [text] });
+      fc.property(fc.string({ unit: 'grapheme' }), languages, (suffix, language) => {
+        const { text, warnings } = checkText(`Sucre, ricotta. ${suffix}`, [MILK], { language });
 
-        expect(labelResultSchema.parse(result)).toEqual(result);
+        const { start, end } = warnings[0].spans[0];
+        expect(text.slice(start, end)).toBe('ricotta');
       }),
       { seed: 1 }
     );

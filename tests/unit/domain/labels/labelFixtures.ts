@@ -1,4 +1,4 @@
-import { checkLabel, findLabelAllergens } from '@/domain/labels/checkLabel';
+import { checkLabelReading, findLabelAllergens } from '@/domain/labels/checkLabel';
 import { readLabel } from '@/domain/labels/readLabel';
 import type { Allergen } from '@/schemas/allergenKeys';
 import type { LabelData } from '@/schemas/labelResult';
@@ -13,6 +13,10 @@ export function createLabel(ingredientsText: string, fields: Partial<LabelData> 
     ingredientTags: [],
     ...fields,
   };
+}
+
+export function checkLabel(label: LabelData, allergens: Allergen[]) {
+  return checkLabelReading(readLabel(label), allergens);
 }
 
 export function findAllergens(text: string, language = 'en') {

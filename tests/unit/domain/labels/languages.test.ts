@@ -1,10 +1,10 @@
 import { readTerms } from '@/domain/foods/matchFoods';
-import { checkLabel, LABEL_LANGUAGES } from '@/domain/labels/checkLabel';
+import { LABEL_LANGUAGES } from '@/domain/labels/checkLabel';
 import { LABEL_VOCABULARIES } from '@/domain/labels/vocabulary';
 import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
 
+import { checkLabel, createLabel, findAllergens } from './labelFixtures';
 import { createCommonAllergen, createCustomAllergen } from '../foods/createAllergen';
-import { createLabel, findAllergens } from './labelFixtures';
 
 const getVerdict = (text, language, allergen) =>
   checkLabel(createLabel(text, { language }), [allergen]).verdict;

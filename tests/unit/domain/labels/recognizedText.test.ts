@@ -1,6 +1,4 @@
-import { checkLabel } from '@/domain/labels/checkLabel';
-
-import { createLabel, findAllergens } from './labelFixtures';
+import { checkLabel, createLabel, findAllergens } from './labelFixtures';
 
 test.each([
   ['a name that is wrapped', 'Sugar, cocoa\nbutter, salt', []],

@@ -1,7 +1,5 @@
-import { checkLabel } from '@/domain/labels/checkLabel';
-
+import { checkLabel, createLabel, findWarning } from './labelFixtures';
 import { createCommonAllergen, createCustomAllergen } from '../foods/createAllergen';
-import { createLabel, findWarning } from './labelFixtures';
 
 const getTagAllergens = fields => checkLabel(createLabel('', fields), []).otherAllergens;
 
