@@ -57,3 +57,16 @@ export function formatAlertTitle(
 export function formatDose({ drug, amount }: DoseLog): string {
   return joinDetails(drug, amount);
 }
+
+/** Returns the name with the details that distinguish it from others in `medicines`. */
+export function formatMedicineOption(
+  { id, name, location, usedAt }: Medicine,
+  medicines: Medicine[]
+): string {
+  const isNameShared = medicines.some(medicine => medicine.id !== id && medicine.name === name);
+  return joinDetails(
+    name,
+    isNameShared && location,
+    usedAt !== null && t('medicines.doseLog.used')
+  );
+}

@@ -12,7 +12,7 @@ import { isAdrenalineDevice } from './medicineStatus';
 /** Lets a dose recorded just before midnight count for a daily time just after it. */
 const EARLY_DOSE_HOURS = 2;
 
-export type DrugReference = Pick<DoseLog, 'medicineId' | 'drug'>;
+export type DrugReference = Pick<DoseLog, 'medicineId' | 'drug' | 'isAdrenaline'>;
 
 /** Returns the fields that a new dose copies from `medicine`, or empty ones without it. */
 export function toDoseSource(medicine: Medicine | undefined): DoseSource {
@@ -42,16 +42,36 @@ export function findConsumedDevice(
   );
 }
 
-/** Also compares names, because two packs of one drug are separate medicine records. */
-export function isSameDrug(first: DrugReference, second: DrugReference): boolean {
+/** Compares more than `medicineId`, because two packs of one drug are separate records. */
+function isSameDrug(first: DrugReference, second: DrugReference): boolean {
   return (
     (first.medicineId !== null && first.medicineId === second.medicineId) ||
+    (first.isAdrenaline && second.isAdrenaline) ||
     normalizeSearchText(first.drug.trim()) === normalizeSearchText(second.drug.trim())
   );
 }
 
 export function isDoseOfMedicine(dose: DoseLog, medicine: Medicine): boolean {
   return dose.childId === medicine.childId && isSameDrug(dose, toDoseSource(medicine));
+}
+
+interface LastDoses {
+  lastDose: DoseLog | undefined;
+  /** The last dose of each other name within 24 hours. One may be the same drug's brand name. */
+  otherDoses: DoseLog[];
+}
+
+/** `doses` are ordered newest first. An empty `reference.drug` matches any dose. */
+export function findLastDoses(doses: DoseLog[], reference: DrugReference, now: Date): LastDoses {
+  const lastDose = doses.find(dose => reference.drug === '' || isSameDrug(dose, reference));
+  const minGivenAt = subHours(now, 24).toISOString();
+  const otherDoses = doses
+    .filter(dose => dose.givenAt >= minGivenAt && !(lastDose && isSameDrug(dose, lastDose)))
+    .filter(
+      (dose, index, candidates) =>
+        candidates.findIndex(candidate => isSameDrug(candidate, dose)) === index
+    );
+  return { lastDose, otherDoses };
 }
 
 /** Adrenaline is never a routine dose, so `dailyTimes` left from another `kind` are ignored. */

@@ -10,6 +10,7 @@ import { MedicineStatusCard } from '@/components/organisms/medicines/MedicineSta
 import { ReminderNotice } from '@/components/organisms/reminders/ReminderNotice';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { toDoseSource } from '@/domain/medicines/doses';
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useRecord } from '@/hooks/useRecords';
@@ -36,7 +37,7 @@ export function MedicineScreen({ navigation, route }: ScreenProps<'Medicine'>): 
           <MedicineHeading medicine={medicine} />
           <MedicineStatusCard medicine={medicine} onAddExpiry={openEditor} />
           {!isAdrenalineDevice(medicine) && (
-            <LastDoseCard childId={childId} medicineId={medicineId} drug={medicine.name} />
+            <LastDoseCard childId={childId} drugReference={toDoseSource(medicine)} />
           )}
           <MedicineDetails medicine={medicine} />
           <ReminderNotice />

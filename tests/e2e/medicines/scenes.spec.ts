@@ -86,7 +86,7 @@ defineScenes('medicines', [
   {
     name: 'details',
     navigate: app => pressInMedicines(app, /^Cetirizine/),
-    expectedText: 'Last recorded dose',
+    expectedText: 'Prescribed dose',
     isFilled: true,
   },
   {

@@ -58,15 +58,15 @@ test('shows the time since the last recorded dose, rounded down', async () => {
 
   await openNewDose('Cetirizine syrup');
 
-  expect(await screen.findByText('Today, 08:20 · 3 hours ago')).toBeOnTheScreen();
+  expect(await screen.findByText('Last recorded dose 3 hours ago')).toBeOnTheScreen();
 });
 
-test('shows a later dose that was recorded under another name', async () => {
+test('shows a recent dose that was recorded under another name', async () => {
   await renderFamily([buildSyrup(), buildDoseLog('ada', morning, { drug: 'Allergy syrup' })]);
 
   await openNewDose('Cetirizine syrup');
 
-  expect(await screen.findByText(/Allergy syrup · 2.5 ml, 3 hours ago/)).toBeOnTheScreen();
+  expect(await screen.findByText('Allergy syrup · 2.5 ml · Today, 08:20')).toBeOnTheScreen();
 });
 
 test('does not show a sibling’s dose as the last one', async () => {

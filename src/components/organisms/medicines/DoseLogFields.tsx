@@ -15,7 +15,7 @@ import { getMedicineStatus } from '@/domain/medicines/medicineStatus';
 import { useNow } from '@/hooks/useNow';
 import type { DoseLogFormValues } from '@/schemas/forms/doseLogForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
-import { joinDetails } from '@/translations/formatters';
+import { formatMedicineOption } from '@/translations/medicineText';
 
 import { DoseAmountField } from './DoseAmountField';
 import { LastDoseCard } from './LastDoseCard';
@@ -28,11 +28,6 @@ interface DoseLogFieldsProps {
   medicines: Medicine[];
   /** Undefined for a new dose. */
   initialDose: DoseLog | undefined;
-}
-
-function getOptionLabel({ id, name, location }: Medicine, medicines: Medicine[]): string {
-  const isNameShared = medicines.some(medicine => medicine.id !== id && medicine.name === name);
-  return joinDetails(name, isNameShared && location);
 }
 
 function DrugField({ form, medicines, initialDose }: DoseLogFieldsProps): ReactNode {
@@ -63,7 +58,7 @@ function DrugField({ form, medicines, initialDose }: DoseLogFieldsProps): ReactN
           options={[
             ...medicines.map(medicine => ({
               value: medicine.id,
-              label: getOptionLabel(medicine, medicines),
+              label: formatMedicineOption(medicine, medicines),
               icon: MEDICINE_ICONS[medicine.kind],
             })),
             { value: null, label: t('medicines.doseLog.otherMedicine'), icon: 'pencil-outline' },
@@ -97,8 +92,11 @@ function DrugField({ form, medicines, initialDose }: DoseLogFieldsProps): ReactN
 }
 
 function SelectedDrugLastDose({ form, childId }: DoseLogFieldsProps): ReactNode {
-  const [medicineId, drug] = useWatch({ control: form.control, name: ['medicineId', 'drug'] });
-  return <LastDoseCard childId={childId} medicineId={medicineId} drug={drug} />;
+  const [medicineId, drug, isAdrenaline] = useWatch({
+    control: form.control,
+    name: ['medicineId', 'drug', 'isAdrenaline'],
+  });
+  return <LastDoseCard childId={childId} drugReference={{ medicineId, drug, isAdrenaline }} />;
 }
 
 function AdrenalineFields({

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Caption } from '@/components/atomic/AppText';
+import { IconBadge } from '@/components/atomic/IconBadge';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListCard } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
@@ -19,8 +21,6 @@ import { useRecords } from '@/hooks/useRecords';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 import { spacing } from '@/styles/spacing';
 import { joinDetails } from '@/translations/formatters';
-import { IconBadge } from '@/components/atomic/IconBadge';
-import { StyleSheet, View } from 'react-native';
 
 import { MEDICINE_ICONS } from './medicineIcons';
 import { MedicineStatusChip } from './MedicineStatusChip';
@@ -49,7 +49,7 @@ function MedicineCard({ medicine, recentDoses, now }: MedicineCardProps): ReactN
     >
       {lastDose && (
         <Caption>
-          {t('medicines.details.lastDose', {
+          {t('medicines.doseLog.lastDose', {
             relativeTime: formatRelativeTime(lastDose.givenAt, now),
           })}
         </Caption>
@@ -79,7 +79,7 @@ export function MedicineList({ childId, ...templateProps }: MedicineListProps): 
     <ListTemplate
       {...templateProps}
       result={{ ...result, data: result.data && groupMedicinesByKind(result.data.medicines) }}
-      header={<ReminderNotice />}
+      header={result.data && <ReminderNotice />}
       renderItem={({ id: kind, medicines }) => (
         <View style={styles.section}>
           <Section title={t(`medicines.kindHeadings.${kind}`)}>
@@ -110,5 +110,5 @@ export function MedicineList({ childId, ...templateProps }: MedicineListProps): 
 }
 
 const styles = StyleSheet.create({
-  section: { paddingBottom: spacing.sm },
+  section: { paddingVertical: spacing.xs },
 });

@@ -1,0 +1,247 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import type { ReminderTarget } from '@/schemas/reminderTarget';
+import { createStore } from '@/store/createStore';
+import { publishWriteResult } from '@/store/recordThunks';
+import { createStoreContext } from '@/store/storeContext';
+
+import {
+  addInjector,
+  buildInjector,
+  deleteInjector,
+  fillNewInjector,
+  openMedicine,
+  renderFamily,
+} from './medicineSupport';
+import type { FakeServices } from '../../../dev/fakes';
+import { buildChild } from '../../../dev/fixtures/children';
+import { buildMedicine } from '../../../dev/fixtures/medicines';
+import { buildOitPlan } from '../../../dev/fixtures/oit';
+import {
+  advanceTime,
+  createTestServices,
+  restartApp,
+  setDeviceState,
+} from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+const theoInjector = buildMedicine('theo', { id: 'theo-injector', location: 'School office' });
+const theoTarget: ReminderTarget = {
+  recordType: 'medicine',
+  recordId: 'theo-injector',
+  childId: 'theo',
+};
+const oitPlan = buildOitPlan(
+  { id: 'plan', childId: 'ada' },
+  { food: 'Peanut', doseTimes: ['17:30'] }
+);
+
+async function waitForNotifications(
+  { notificationScheduler }: FakeServices,
+  expectedCount: number
+) {
+  await waitFor(() =>
+    expect(notificationScheduler.scheduledNotifications.size).toBe(expectedCount)
+  );
+  return [...notificationScheduler.scheduledNotifications.values()];
+}
+
+function tapNotification(services: FakeServices, target: ReminderTarget) {
+  return act(async () => services.notificationScheduler.tapNotification(target));
+}
+
+function createUnpromptedServices() {
+  const services = createTestServices();
+  services.notificationScheduler.permission = 'requestable';
+  return services;
+}
+
+function renderWithDeniedPermission() {
+  const services = createTestServices();
+  services.device.setState({ arePermissionsDenied: true });
+  return renderFamily([buildInjector({ expiry: '2027-01-19' })], services);
+}
+
+function launchFromTap(target: ReminderTarget) {
+  const services = createTestServices();
+  services.notificationScheduler.tapNotification(target);
+  return renderFamily([theoInjector], services);
+}
+
+describe('scheduling', () => {
+  test('deleting a medicine cancels its reminders', async () => {
+    const services = await renderFamily([buildInjector(), theoInjector]);
+    await waitForNotifications(services, 4);
+
+    await deleteInjector();
+
+    expect(await waitForNotifications(services, 2)).toMatchObject([
+      { target: theoTarget },
+      { target: theoTarget },
+    ]);
+  });
+
+  test('deleting a child cancels their medicine and OIT reminders', async () => {
+    const services = await renderFamily([buildInjector(), oitPlan, theoInjector]);
+    await waitForNotifications(services, 5);
+
+    await pressButton('Edit Ada');
+    await pressButton('Delete Ada');
+    await pressButton('Delete');
+
+    expect(await waitForNotifications(services, 2)).toMatchObject([
+      { target: theoTarget },
+      { target: theoTarget },
+    ]);
+  });
+
+  test('a medicine that arrives from the cloud is scheduled', async () => {
+    const services = createTestServices();
+    const context = await createStoreContext(services);
+    const store = await createStore(context);
+    const result = await context.recordRepository.writeRecords([buildChild('Theo'), theoInjector]);
+
+    await store.dispatch(publishWriteResult(result, 'cloud'));
+
+    const [notification] = await waitForNotifications(services, 2);
+    expect(notification?.target).toEqual(theoTarget);
+  });
+
+  test('a change during a slow reconciliation leaves no stale reminder', async () => {
+    const services = createTestServices();
+    const permission = Promise.withResolvers<'granted'>();
+    jest
+      .spyOn(services.notificationScheduler, 'getPermission')
+      .mockReturnValueOnce(permission.promise);
+    await renderFamily([buildInjector()], services);
+    await openMedicine(/^Auto-injector/);
+    await pressButton('Mark as used');
+    await screen.findByText('Used 9 Jan 2027');
+
+    permission.resolve('granted');
+    await advanceTime(0);
+
+    expect(services.notificationScheduler.scheduledNotifications.size).toBe(0);
+  });
+});
+
+describe('permission', () => {
+  test('is not requested for a medicine without reminders', async () => {
+    const services = await renderFamily([], createUnpromptedServices());
+
+    await addInjector('');
+
+    await screen.findByText('No expiry date recorded');
+    expect(services.notificationScheduler.permission).toBe('requestable');
+  });
+
+  test('is requested when the first reminder is saved', async () => {
+    const services = await renderFamily([], createUnpromptedServices());
+
+    await addInjector('03/2028');
+
+    await waitForNotifications(services, 2);
+    expect(services.notificationScheduler.permission).toBe('granted');
+  });
+
+  test('a failed request does not fail the save', async () => {
+    const services = await renderFamily([], createUnpromptedServices());
+    jest
+      .spyOn(services.notificationScheduler, 'requestPermission')
+      .mockRejectedValue(new Error('Simulated prompt failure'));
+
+    await addInjector('03/2028');
+
+    expect(await screen.findByText('Expires March 2028')).toBeOnTheScreen();
+  });
+
+  test('can be granted for medicines that another device added', async () => {
+    const services = await renderFamily([buildInjector()], createUnpromptedServices());
+
+    await pressButton(/^Medicines/);
+    await screen.findByText('Expires March 2028');
+    await pressButton('Turn on reminders');
+
+    await waitForNotifications(services, 2);
+    expect(screen.queryByText('Reminders aren’t on yet')).not.toBeOnTheScreen();
+  });
+
+  test('when denied, only the banner shows', async () => {
+    const services = await renderWithDeniedPermission();
+
+    expect(await screen.findByText('Auto-injector expires in 10 days')).toBeOnTheScreen();
+    expect(services.notificationScheduler.scheduledNotifications.size).toBe(0);
+  });
+
+  test('when denied, the notice opens the system settings', async () => {
+    const services = await renderWithDeniedPermission();
+
+    await pressButton(/expires in 10 days/);
+    await pressButton('Open phone settings');
+
+    expect(services.systemUi.openedUrls).toEqual(['app-settings:']);
+  });
+
+  test('when granted in the system settings, reminders are scheduled on return', async () => {
+    const services = await renderWithDeniedPermission();
+    await advanceTime(0);
+
+    await setDeviceState(services, { isInForeground: false, arePermissionsDenied: false });
+    await setDeviceState(services, { isInForeground: true });
+
+    expect(await waitForNotifications(services, 1)).toMatchObject([
+      { title: 'Ada: Auto-injector expires today' },
+    ]);
+  });
+});
+
+describe('a tap', () => {
+  test('that launches the app opens the medicine of its child', async () => {
+    await launchFromTap(theoTarget);
+
+    expect(await screen.findByText('School office')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Theo’s medicine' })).toBeOnTheScreen();
+  });
+
+  test('is not replayed at the next launch', async () => {
+    const services = await launchFromTap(theoTarget);
+    await screen.findByText('School office');
+
+    await restartApp(services);
+    await advanceTime(0);
+
+    expect(screen.getByRole('heading', { name: 'Ada' })).toBeOnTheScreen();
+  });
+
+  test('on an OIT reminder opens the plan', async () => {
+    const services = await renderFamily([oitPlan]);
+    const [notification] = await waitForNotifications(services, 1);
+
+    await tapNotification(services, notification!.target);
+
+    expect(await screen.findByRole('heading', { name: 'Peanut OIT' })).toBeOnTheScreen();
+  });
+
+  test.each([{ recordId: 'deleted' }, { childId: 'deleted' }])(
+    'with %j explains the deletion and leads to Home',
+    async ids => {
+      await launchFromTap({ ...theoTarget, ...ids });
+      await screen.findByText('This was deleted');
+
+      await pressButton('Go back');
+
+      expect(await screen.findByRole('heading', { name: 'Ada' })).toBeOnTheScreen();
+    }
+  );
+
+  test('keeps an open draft', async () => {
+    const services = await renderFamily([theoInjector]);
+    await fillNewInjector();
+
+    await tapNotification(services, theoTarget);
+    await screen.findByText('School office');
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Junior pen');
+  });
+});
