@@ -107,7 +107,8 @@ export const medicines = {
     showFewer: 'Show fewer',
     loadFailed: {
       title: 'Medicines couldn’t be checked',
-      description: 'Warnings may be missing. Tap to try again.',
+      error: 'Warnings may be missing. Tap to try again.',
+      incomplete: 'Some were saved by a newer Pipkin. Update the app to see their warnings.',
     },
   },
   doseLog: {

@@ -5,7 +5,7 @@ import { lightTheme } from '@/styles/theme';
 import { buildInjector, buildSyrup, fillNewInjector, renderFamily } from './medicineSupport';
 import type { FakeServices } from '../../../dev/fakes';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
-import { advanceTime, setDeviceState } from '../../support/renderApp';
+import { advanceTime, restartApp, setDeviceState } from '../../support/renderApp';
 import { fillField, pickDate, pressButton, selectRadio } from '../../support/userActions';
 
 const RED_STYLE = { backgroundColor: lightTheme.tones.danger.fill };
@@ -99,6 +99,19 @@ test('the expand button counts the red banners that it reveals', async () => {
   await pressButton('Show 2 more (1 urgent)');
 
   expect(screen.getAllByText('Auto-injector has expired')).toHaveLength(3);
+});
+
+test('a medicine that this release cannot read raises a banner', async () => {
+  const services = await renderFamily([buildInjector()]);
+  const connection = await services.openSqlConnection();
+  await connection.runStatement(
+    `UPDATE records SET payload = json_set(payload, '$.schemaVersion', 99) WHERE id = ?`,
+    ['injector']
+  );
+
+  await restartApp(services);
+
+  expect(await screen.findByText(/Update the app to see their warnings/)).toBeOnTheScreen();
 });
 
 describe('after a failed load', () => {

@@ -62,7 +62,7 @@ export function MedicineBanners(): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const medicines = useRecords({ recordType: 'medicine' });
   const doses = useRecords({ recordType: 'doseLog', minSortKey: getOverdueRangeStart(now) });
-  const { isError, refetch } = combineResults({ medicines, doses });
+  const { isError, isIncomplete, refetch } = combineResults({ medicines, doses });
 
   const alerts = listMedicineAlerts(medicines.data ?? [], doses.data, now);
   // The button is as tall as a banner, so it replaces at least two.
@@ -88,13 +88,13 @@ export function MedicineBanners(): ReactNode {
           onPress={() => setIsExpanded(false)}
         />
       )}
-      {isError && (
+      {(isError || isIncomplete) && (
         <StatusCard
           tone='warning'
           icon='alert-outline'
           title={t('medicines.banners.loadFailed.title')}
-          description={t('medicines.banners.loadFailed.description')}
-          onPress={refetch}
+          description={t(`medicines.banners.loadFailed.${isError ? 'error' : 'incomplete'}`)}
+          onPress={isError ? refetch : undefined}
         />
       )}
     </>
