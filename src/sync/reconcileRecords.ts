@@ -8,30 +8,36 @@ import {
 import { selectLocalVersions } from '@/database/recordRows';
 import { deferRecords, dequeueRecords, hasAllergyWithoutFile } from '@/database/syncQueue';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
+import type { SqlConnection } from '@/services/core';
 import { CloudError, type CloudFile } from '@/services/sync';
 
 import { encodeJson, getRecordFileName, isIncompatibleRecord, toIndexedFile } from './recordFiles';
 import { transferItems, type SyncRun } from './syncRun';
 
-async function indexFile(
+function indexFile(
   run: SyncRun,
   file: CloudFile,
   status: IndexedFile['status'],
   changeTag: string | null = null
-): Promise<void> {
+): void {
   const indexedFile = toIndexedFile(file);
-  // A cancelled run stores nothing more. The next listing finds the file.
-  if (indexedFile && !run.isCancelled()) {
-    await run.database.runExclusive(connection =>
-      upsertIndexedFiles(connection, [{ ...indexedFile, status, changeTag }])
-    );
+  if (indexedFile) {
+    run.indexChanges.files.push({ ...indexedFile, status, changeTag });
   }
+}
+
+async function commitIndexChanges(
+  { indexChanges }: SyncRun,
+  connection: SqlConnection
+): Promise<void> {
+  await upsertIndexedFiles(connection, indexChanges.files.splice(0));
+  await deleteIndexedFiles(connection, indexChanges.removedFileIds.splice(0));
 }
 
 async function deleteFiles(run: SyncRun, files: IndexedFile[]): Promise<void> {
   for (const file of files) {
     await run.cloudStore.deleteFile(file);
-    await run.database.runExclusive(connection => deleteIndexedFiles(connection, [file.id]));
+    run.indexChanges.removedFileIds.push(file.id);
   }
 }
 
@@ -62,7 +68,7 @@ async function reconcileRecordFiles(
   if (primaryFile?.changeTag !== record.changeTag) {
     const file = await uploadFile(run, name, encodeJson(record), primaryFile);
     const status = isIncompatibleRecord(record) ? 'incompatible' : 'merged';
-    await indexFile(run, file, status, record.changeTag);
+    indexFile(run, file, status, record.changeTag);
   }
   const duplicateFiles = files.filter(file => file !== primaryFile);
   await deleteFiles(run, duplicateFiles);
@@ -74,12 +80,12 @@ async function transferPhoto(run: SyncRun, name: string, files: IndexedFile[]): 
   const isOnDevice = (await photoStorage.getPhotoUri(name)) !== null;
   const [cloudFile] = files;
   for (const file of files.filter(({ status }) => status === 'unreferenced')) {
-    await indexFile(run, file, 'referenced');
+    indexFile(run, file, 'referenced');
   }
 
   if (isOnDevice && !cloudFile) {
     const file = await uploadFile(run, name, await photoStorage.readBytes(name));
-    await indexFile(run, file, 'referenced');
+    indexFile(run, file, 'referenced');
   } else if (!isOnDevice && cloudFile) {
     const bytes = await run.cloudStore.readFile(cloudFile);
     if (!bytes) {
@@ -152,11 +158,16 @@ export async function reconcileRecords(run: SyncRun, recordIds: string[]): Promi
 
   const deferredIds = recordIds.filter(id => !versions.some(version => version.recordId === id));
   await run.database.runTransaction(async connection => {
+    await commitIndexChanges(run, connection);
     await dequeueRecords(connection, versions);
     await deferRecords(connection, run.runId, deferredIds);
   });
 }
 
 export async function deleteOrphanedFiles(run: SyncRun): Promise<void> {
-  await deleteFiles(run, await run.database.runExclusive(selectOrphanedFiles));
+  const files = await run.database.runExclusive(selectOrphanedFiles);
+  if (files.length > 0) {
+    await deleteFiles(run, files);
+    await run.database.runTransaction(connection => commitIndexChanges(run, connection));
+  }
 }

@@ -138,6 +138,7 @@ export async function runSync(context: SyncContext): Promise<SyncResult> {
   const run: SyncRun = {
     ...context,
     runId: context.services.idGenerator.createId(),
+    indexChanges: { files: [], removedFileIds: [] },
     hasUploaded: false,
     hasFailedTransfer: false,
     isStorageFull: false,

@@ -1,5 +1,6 @@
 import { Semaphore } from 'async-mutex';
 
+import type { IndexedFile } from '@/database/cloudFileIndex';
 import type { Database } from '@/database/database';
 import type { WriteResult } from '@/database/recordWrites';
 import type { CoreServices } from '@/services/core';
@@ -32,6 +33,8 @@ export interface SyncContext extends TransferContext {
 /** The state of one call of `runSync`. */
 export interface SyncRun extends SyncContext {
   runId: string;
+  /** Committed once for each batch. After an interruption, the next listing reports them. */
+  indexChanges: { files: IndexedFile[]; removedFileIds: string[] };
   hasUploaded: boolean;
   hasFailedTransfer: boolean;
   isStorageFull: boolean;

@@ -1,6 +1,7 @@
 import { t, type ParseKeys } from 'i18next';
 
 import { getPlanSteps } from '@/domain/plans/planSteps';
+import { resolveChoices } from '@/domain/recipes/swapChoices';
 import type { ActionPlan, StepListName } from '@/schemas/actionPlan';
 import type { FamilyRecord, RecordOf, RecordType } from '@/schemas/records';
 
@@ -124,6 +125,10 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
     fields: {
       'sync.conflicts.fields.title': recipe.title,
       'sync.conflicts.fields.recipeText': recipe.rawText,
+      'sync.conflicts.fields.siblingCount': String(recipe.siblingIds.length),
+      'sync.conflicts.fields.swaps': resolveChoices(recipe.result, recipe.choices)
+        .flatMap(line => line.chosenSuggestion?.adaptedText ?? [])
+        .join('\n'),
     },
   }),
   foodTrial: (trial, { dates }) => ({

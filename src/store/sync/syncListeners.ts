@@ -8,7 +8,7 @@ import { loadSyncStatus, syncWithCloud } from './syncThunks';
 
 export const CHANGE_DEBOUNCE_MS = 2000;
 export const MIN_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 120_000;
+export const POLL_INTERVAL_MS = 60_000;
 
 const syncFinished = createAction('sync/finished');
 
@@ -38,7 +38,8 @@ function registerRunListener(startListening: StartListening): void {
   });
 }
 
-function registerRetryListener(startListening: StartListening): void {
+/** Polls because neither cloud pushes changes, and iCloud can list a new phone's files late. */
+function registerNextRunListener(startListening: StartListening): void {
   let retryDelayMs = MIN_RETRY_DELAY_MS;
 
   startListening({
@@ -48,10 +49,12 @@ function registerRetryListener(startListening: StartListening): void {
       const { outcome } = getState().sync;
       if (outcome === 'failed' || outcome === 'waiting') {
         await delay(retryDelayMs);
-        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+        retryDelayMs = Math.min(retryDelayMs * 2, POLL_INTERVAL_MS);
         dispatch(syncRequested());
-      } else {
+      } else if (outcome === 'synced') {
         retryDelayMs = MIN_RETRY_DELAY_MS;
+        await delay(POLL_INTERVAL_MS);
+        dispatch(syncRequested());
       }
     },
   });
@@ -59,7 +62,7 @@ function registerRetryListener(startListening: StartListening): void {
 
 export function registerSyncListeners(startListening: StartListening): void {
   registerRunListener(startListening);
-  registerRetryListener(startListening);
+  registerNextRunListener(startListening);
 
   startListening({
     actionCreator: recordsChanged,

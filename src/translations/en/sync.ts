@@ -96,7 +96,8 @@ export const sync = {
     fromProvider: 'Restore from {{provider}}',
     fromProviderHint: 'Use the same account as on your other phone.',
     emptyTitle: 'No children found in this account',
-    emptyDescription: 'Check that sync is on and up to date on your other phone, then try again.',
+    emptyDescription:
+      'A new phone can take a few minutes to see them. Check that sync is up to date on your other phone.',
   },
   conflicts: {
     title: 'Replaced edits',

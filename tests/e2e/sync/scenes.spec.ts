@@ -5,6 +5,7 @@ import {
   openBackup,
   openSync,
   restoreFrom,
+  returnToForeground,
 } from './syncActions';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
@@ -113,8 +114,8 @@ defineScenes('sync', [
           signIn: undefined,
           account: null,
         });
-        return pipkinPreview.loadDataSet('childrenOnly');
       });
+      await returnToForeground(app);
       await openSync(app);
     },
     expectedText: 'Open phone settings',

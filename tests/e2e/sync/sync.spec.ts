@@ -1,4 +1,4 @@
-import { completeFirstSync, exportBackup, restoreFrom } from './syncActions';
+import { completeFirstSync, exportBackup, restoreFrom, returnToForeground } from './syncActions';
 import { SAMPLE_PHOTO_URIS } from '../../../dev/fixtures/photos';
 import { ACCESS_TOKEN, startDriveServer, type DriveServer } from '../../support/driveServer';
 import { AppDriver } from '../support/appDriver';
@@ -43,8 +43,7 @@ test.describe('two browser contexts', () => {
     await phone.getButton('Remove photo 1').waitFor();
     await phone.pressButton('Save to Ada’s diary');
     await expect.poll(() => server.account.files.size).toBe(expectedFileCount);
-    await tablet.setDeviceState({ isInForeground: false });
-    await tablet.setDeviceState({ isInForeground: true });
+    await returnToForeground(tablet);
 
     await tablet.pressButton(/Birthday cake/);
     await expect(tablet.page.getByRole('img', { name: 'Photo 1' }).last()).toHaveAttribute(

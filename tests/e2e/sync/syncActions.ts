@@ -29,3 +29,8 @@ export async function restoreFrom(app: AppDriver, source: 'Google Drive' | 'a ba
   await app.pressButton(/^Already use Pipkin/);
   await app.pressButton(new RegExp(`^Restore from ${source}`));
 }
+
+export async function returnToForeground(app: AppDriver) {
+  await app.setDeviceState({ isInForeground: false });
+  await app.setDeviceState({ isInForeground: true });
+}

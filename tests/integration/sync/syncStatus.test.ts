@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { CHANGE_DEBOUNCE_MS, MIN_RETRY_DELAY_MS } from '@/store/sync/syncListeners';
+import {
+  CHANGE_DEBOUNCE_MS,
+  MIN_RETRY_DELAY_MS,
+  POLL_INTERVAL_MS,
+} from '@/store/sync/syncListeners';
 
 import { FAMILY, findSyncIndicator, renderSyncedApp, returnToForeground } from './syncActions';
 import { createFakeCloudAccount } from '../../../dev/fakes/sync/fakeCloudAccount';
@@ -30,6 +34,7 @@ describe('triggers', () => {
   test.each<[string, (services: Services) => Promise<void>]>([
     ['at launch', restartApp],
     ['on foreground', returnToForeground],
+    ['while the app stays open', () => advanceTime(POLL_INTERVAL_MS)],
     [
       'on "Sync now"',
       async () => {
