@@ -118,22 +118,27 @@ export function formatRecipeTitle(title: string, result: SwapResult): string {
   return title || result.title || generatedTitle;
 }
 
-export function formatLineChange(change: LineChange, profiles: ChildProfile[]): string {
-  const { savedWarnings, removedSuggestions, addedSuggestions } = change;
-  if (savedWarnings?.length === 0) {
-    return t('recipes.changes.noWarning');
-  }
-
-  const sentences = savedWarnings
-    ? [t('recipes.changes.warning', { warnings: formatWarnings(savedWarnings, profiles) })]
-    : [];
+function formatOptionChange({ removedSuggestions, addedSuggestions }: LineChange): string {
   const kind = removedSuggestions.length > 0 ? 'removed' : 'added';
-  const names = (kind === 'removed' ? removedSuggestions : addedSuggestions).map(
-    ({ name }, index) => (index === 0 ? name : name.toLowerCase())
+  const suggestions = kind === 'removed' ? removedSuggestions : addedSuggestions;
+  const names = formatList(
+    suggestions.map(({ name }, index) => (index === 0 ? name : name.toLowerCase()))
   );
-  const optionSentences =
-    names.length > 0
-      ? [t(`recipes.changes.${kind}`, { count: names.length, names: formatList(names) })]
-      : [];
-  return [...sentences, ...optionSentences].join(' ');
+  return names && t(`recipes.changes.${kind}`, { count: suggestions.length, names });
+}
+
+/** States the current warnings first, so that the saved ones are not mistaken for them. */
+export function formatLineChange(change: LineChange, profiles: ChildProfile[]): string {
+  const { currentWarnings, savedWarnings } = change;
+  if (!savedWarnings) {
+    return formatOptionChange(change);
+  }
+  const savedSentences =
+    savedWarnings.length === 0
+      ? [t('recipes.changes.noWarning')]
+      : [
+          t('recipes.changes.warning', { warnings: formatWarnings(savedWarnings, profiles) }),
+          formatOptionChange(change),
+        ];
+  return [formatWarnings(currentWarnings, profiles), ...savedSentences].join(' ').trim();
 }

@@ -1,11 +1,12 @@
 import { findCommonAllergens } from '@/domain/foods/findAllergenMatch';
 import { matchFoods } from '@/domain/foods/matchFoods';
-import { classifyLine } from '@/domain/recipes/classifyLine';
-import { extractRecipe as extractPageRecipe } from '@/domain/recipes/extraction/extractRecipe';
 import { parseAmount as parseIngredient } from '@/domain/recipes/parseAmount';
 import { cleanLine } from '@/domain/recipes/parseRecipeText';
 
 import { getSuggestions } from '../unit/domain/recipes/swapFixtures';
+
+export { extractRecipe } from '@/domain/recipes/extraction/extractRecipe';
+export { analyzeLabel } from './labels';
 
 export function detectLineAllergens(text: string) {
   const analysis = matchFoods(cleanLine(text));
@@ -24,14 +25,4 @@ export function parseAmount(text: string) {
 /** Each of `allergies` is a common allergen's key or free text, and counts as confirmed. */
 export function suggestSubstitutes(line: string, allergies: string[]): { name: string }[] {
   return getSuggestions(line, allergies);
-}
-
-export function extractRecipe(html: string, pageUrl: string) {
-  const recipe = extractPageRecipe(html, pageUrl);
-  return (
-    recipe && {
-      title: recipe.title,
-      ingredients: recipe.ingredients.filter(line => classifyLine(line).kind !== 'heading'),
-    }
-  );
 }

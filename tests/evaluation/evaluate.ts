@@ -1,3 +1,4 @@
+import { scoreLabels } from './scoreLabels';
 import { scoreRecipes } from './scoreRecipes';
 import type { Metric } from './scoring';
 
@@ -18,7 +19,7 @@ if (!corpusDirectory) {
   process.exit(2);
 }
 
-const scores = scoreRecipes(corpusDirectory);
+const scores = [...scoreRecipes(corpusDirectory), ...scoreLabels(corpusDirectory)];
 
 for (const { setName, failures } of scores.filter(score => score.failures.length > 0)) {
   console.log(`\nFailing rows of ${setName}`);

@@ -27,6 +27,8 @@ const BAKED_DISH_PATTERN =
 const DOUGH_PATTERN = /^(?:crumb|crust|dough|pastry)$/;
 /** Made by the recipe only when it both lists a flour and has this name. */
 const BREAD_PATTERN = /^(?:bagel|biscuit|\w*bread|bun|naan|roll|tortilla)$/;
+/** "Add batter to the pan" adds nothing to the recipe. */
+const MIXTURE_PATTERN = /^(?:batter|dough)$/;
 const COMPONENT_PATTERN =
   /\b(?:batter|burger|burrito|buttercream|cake|crust|custard|dough|dressing|frosting|gravy|icing|meringue|sandwich(?:es)?|taco|whipped cream|(?:caramel|cheese|chocolate|cream|meat|tomato|white) sauce)s?$|^seasonings?$/i;
 /** A method shortens "rice flour" to "the flour". "The butter" may not be the peanut butter. */
@@ -38,13 +40,15 @@ const ADDITION_PATTERN =
 /** Follows a dish's name that only describes another noun: "cake tin". */
 const DESCRIBED_NOUN_PATTERN =
   /^[ -](?:tin|pan|tray|sheet|case|liner|cutter|brush|dish|rack|hook|iron|press|stone|scoop|ingredient|like)s?\b/i;
+/** Follows any food's name in the name of a tool: "butter knife". */
+const TOOL_PATTERN = /^ (?:grater|knife|machine|maker)\b/i;
 /** Precedes a food that was named before: "melt the butter". */
 const BACK_REFERENCE_PATTERN = /\b(?:the|your|remaining)(?: \w+,| \w+ and){0,4} $/i;
 const COMPARISON_PATTERN =
   /\b(?:resembles?|resembling|looks? like|(?:size|consistency|texture) of)(?: an?)?(?: (?:fine|coarse|thick|large|small))? $/i;
 /** A food's name that is a verb and adds no such food: "cream the butter", "wrap in foil". */
 const VERB_PHRASE_PATTERN =
-  /^(?:(?:cream|toast|sandwich|crumble|wrap) (?:the|together|each|it|them)|cream (?:wet|softened)|toast (?:for|in|until)|wrap (?:in|tightly|well))\b/i;
+  /^(?:(?:cream|toast|sandwich|crumble|wrap) (?:the|together|each|it|them)|cream (?:wet|softened)|toast (?:for|in|until)|wrap (?:dough|in|tightly|well))\b/i;
 const CLAUSE_START_PATTERN = /(?:^|[.,;] |\b(?:then|to|\w+ly) )$/i;
 /** Cooking words that the matcher reads as sprinkles, crisps, pulses and a spice rub. */
 const HOMOGRAPH_PATTERN = /^(?:sprinkle|crisp|pulse|rub)$/i;
@@ -92,6 +96,7 @@ function isOrdinaryWord({ certainty, span }: FoodMatch, text: string, textBefore
   return (
     HOMOGRAPH_PATTERN.test(word) ||
     (/^roll$/i.test(word) && !DETERMINER_PATTERN.test(textBefore)) ||
+    TOOL_PATTERN.test(phrase.slice(word.length)) ||
     COMPARISON_PATTERN.test(textBefore) ||
     (VERB_PHRASE_PATTERN.test(phrase) && CLAUSE_START_PATTERN.test(textBefore))
   );
@@ -104,9 +109,10 @@ function isListedFood(key: FoodKey, name: string, textBefore: string, terms: Rec
   const noun = getHeadNoun(name);
   const isShortenedName =
     !name.includes(' ') && SHORTENED_NAME_PATTERN.test(noun) && terms.listedNouns.has(noun);
-  return (
-    (isShortenedName || terms.qualifiedFoodKeys.has(key)) && BACK_REFERENCE_PATTERN.test(textBefore)
-  );
+  if (BACK_REFERENCE_PATTERN.test(textBefore)) {
+    return isShortenedName || terms.qualifiedFoodKeys.has(key);
+  }
+  return isShortenedName && terms.titleNouns.has(noun) && !ADDITION_PATTERN.test(textBefore);
 }
 
 /** Decides whether a food in a step, a heading or a title is additional to the ingredient list. */
@@ -132,7 +138,8 @@ export function classifyMention(match: FoodMatch, text: string, terms: RecipeTer
   // A longer name such as "Yorkshire pudding" is a specific food, not the dish in general.
   const isGeneralName = !name.includes(' ');
   const isNamed = terms.titleNouns.has(noun);
-  if (ADDITION_PATTERN.test(textBefore) && !(isNamed && isGeneralName)) {
+  const isOwnMixture = MIXTURE_PATTERN.test(noun) && isOwnProduct(noun, terms);
+  if (ADDITION_PATTERN.test(textBefore) && !(isGeneralName && (isNamed || isOwnMixture))) {
     return 'addition';
   }
   if (isOwnProduct(noun, terms) && isGeneralName) {

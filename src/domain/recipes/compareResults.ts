@@ -5,6 +5,7 @@ import { indexLines } from './swapChoices';
 
 export interface LineChange {
   text: string;
+  currentWarnings: LineWarning[];
   /** Null when the warnings are unchanged. */
   savedWarnings: LineWarning[] | null;
   removedSuggestions: Suggestion[];
@@ -50,6 +51,7 @@ export function compareResults(savedResult: SwapResult, currentResult: SwapResul
       return [];
     }
     const savedWarnings = hasSameWarnings ? null : (saved?.warnings ?? []);
-    return { text, savedWarnings, removedSuggestions, addedSuggestions };
+    const currentWarnings = current?.warnings ?? [];
+    return { text, currentWarnings, savedWarnings, removedSuggestions, addedSuggestions };
   });
 }

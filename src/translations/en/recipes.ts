@@ -54,7 +54,7 @@ export const recipes = {
       description: 'Only confirmed allergies are flagged.',
     },
     unresolvedTerms: {
-      title: 'Only looked for the words {{terms}}',
+      title: 'Only looked for {{terms}} by name',
       description: 'Pipkin doesn’t know its other names or what it’s in. Check each ingredient.',
     },
     noIngredients: {
@@ -114,9 +114,9 @@ export const recipes = {
   changes: {
     chip: 'Changed',
     title: 'Changed since you saved it',
-    description: 'Below is today’s check. When you saved it:',
-    noWarning: 'It had no warning.',
-    warning: 'It said “{{warnings}}”',
+    description: 'The recipe below shows today’s check.',
+    noWarning: 'It had no warning when you saved it.',
+    warning: 'When you saved it, it said “{{warnings}}”',
     removed_one: '{{names}} was an option, and no longer is.',
     removed_other: '{{names}} were options, and no longer are.',
     added_one: '{{names}} wasn’t an option yet.',
@@ -138,7 +138,7 @@ export const recipes = {
     count_one: '1 recipe',
     count_other: '{{count}} recipes',
     countAbove: 'Over {{count}} recipes',
-    search: 'Search by name or ingredient',
+    search: 'Search recipes',
     forChildren: 'For {{names}}',
     delete: 'Delete recipe',
     deleted: 'Recipe deleted',

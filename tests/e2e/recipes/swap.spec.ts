@@ -97,6 +97,7 @@ test('a new soy allergy removes a saved soy option and marks the recipe as chang
   await app.pressButton('Add allergy');
   await app.selectRadio(/^Soy/);
   await app.selectRadio(/^Mild/);
+  await app.selectRadio(/^Confirmed/);
   await app.pressButton('Save allergy');
   await app.getHeading('Ada’s profile').waitFor();
   await app.pressButton('Back');

@@ -67,7 +67,7 @@ test('finds a recipe by an ingredient', async () => {
   await pressButton(/^Saved recipes/);
   await screen.findByText('Carrot sticks');
 
-  await fillField('Search by name or ingredient', 'LEEK');
+  await fillField('Search recipes', 'LEEK');
 
   await waitFor(() => expect(screen.queryByText('Carrot sticks')).not.toBeOnTheScreen());
   expect(await screen.findByText('Green soup')).toBeOnTheScreen();

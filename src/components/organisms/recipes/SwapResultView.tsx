@@ -99,8 +99,10 @@ export function SwapResultView({
         </ButtonRow>
       }
     >
-      <Column gap='none'>
-        <Heading variant='headlineMedium'>{title}</Heading>
+      <Column gap='xs'>
+        <Heading variant='headlineMedium' maxFontSizeMultiplier={1.4}>
+          {title}
+        </Heading>
         <Caption>{summary}</Caption>
       </Column>
       {children}

@@ -21,7 +21,8 @@ export function getNodeText(node: HtmlNode, formatText = (text: string) => text)
   return BLOCK_TAG_PATTERN.test(node.name) ? `\n${text}\n` : text;
 }
 
-function stripMarkup(html: string): string {
+/** Removes the tags of `html` and decodes its entities. */
+export function stripMarkup(html: string): string {
   if (!/[<&]/.test(html)) {
     return html;
   }

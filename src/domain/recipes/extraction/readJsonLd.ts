@@ -1,12 +1,14 @@
 import { jsonrepair } from 'jsonrepair';
 
-import { getHtmlLines } from './htmlText';
+import { getHtmlLines, stripMarkup } from './htmlText';
 import type { ImageCandidate, RecipeMarkup } from './types';
 
 type JsonObject = Record<string, unknown>;
 
 const SCRIPT_START_PATTERN = /<script\b[^<>]{0,500}?ld(?:\+|&#x2b;|&#43;)json[^<>]{0,500}>/gi;
 const SCRIPT_END_PATTERN = /<\/script/gi;
+/** Some Nuxt sites render a script's content as its `children` attribute. */
+const SCRIPT_ATTRIBUTE_PATTERN = / children="(\{&quot;@context[^"]*)"/g;
 const RECIPE_TYPE_PATTERN = /(?:^|[/:,])recipe(?:,|$)/i;
 const MAX_NESTING_DEPTH = 12;
 
@@ -15,7 +17,7 @@ function isJsonObject(value: unknown): value is JsonObject {
 }
 
 /** Scans for the script elements, because parsing the whole page is far slower. */
-function* findJsonLdScripts(html: string): Generator<string> {
+function* findScriptContents(html: string): Generator<string> {
   let offset = 0;
   while (offset < html.length) {
     SCRIPT_START_PATTERN.lastIndex = offset;
@@ -31,6 +33,13 @@ function* findJsonLdScripts(html: string): Generator<string> {
     }
     offset = scriptEnd.index;
     yield html.slice(contentStart, offset);
+  }
+}
+
+function* findJsonLdScripts(html: string): Generator<string> {
+  yield* findScriptContents(html);
+  for (const [, escapedJson = ''] of html.matchAll(SCRIPT_ATTRIBUTE_PATTERN)) {
+    yield stripMarkup(escapedJson);
   }
 }
 

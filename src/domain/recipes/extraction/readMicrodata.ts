@@ -1,12 +1,15 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
 
-import { getNodeText, splitTextLines, type HtmlNode } from './htmlText';
+import { getHtmlLines, getNodeText, splitTextLines, type HtmlNode } from './htmlText';
 import type { RecipeMarkup } from './types';
 
 type HtmlElement = Extract<HtmlNode, { attribs: object }>;
 
 const RECIPE_SCOPE_PATTERN = /itemtype ?= ?["']?https?:\/\/[\w.-]{1,40}\/Recipe\b/i;
 const INGREDIENT_PROPERTY_PATTERN = /\b(?:recipeIngredient|ingredient)s?\b/i;
+const MAX_PROPERTY_LENGTH = 100_000;
+/** Parsing more than this blocks the interface for several seconds. */
+const MAX_REGION_LENGTH = 1_000_000;
 
 function findProperties(nodes: HtmlNode[], namePattern: RegExp): HtmlElement[] {
   return DomUtils.findAll(({ attribs }) => namePattern.test(attribs.itemprop ?? ''), nodes);
@@ -22,9 +25,12 @@ function isRecipeProperty({ parent }: HtmlElement): boolean {
 }
 
 function readLines(element: HtmlElement): string[] {
+  const { content } = element.attribs;
+  if (content) {
+    return getHtmlLines(content);
+  }
   // A line break in HTML source is only a space.
-  const text = element.attribs.content || getNodeText(element, data => data.replace(/\s+/g, ' '));
-  return splitTextLines(text);
+  return splitTextLines(getNodeText(element, text => text.replace(/\s+/g, ' ')));
 }
 
 /** One element can hold a whole list. Otherwise its blocks are the columns of one ingredient. */
@@ -41,14 +47,20 @@ function removeSecondCopy(lines: string[]): string[] {
   return firstHalf.join('\n') === lines.slice(firstHalf.length).join('\n') ? firstHalf : lines;
 }
 
-export function readMicrodata(html: string): RecipeMarkup | null {
+/** Returns the part of `html` that holds a recipe's properties, or null if none or too much does. */
+function findRecipeRegion(html: string): string | null {
   const scopeIndex = html.search(RECIPE_SCOPE_PATTERN);
   if (scopeIndex < 0) {
     return null;
   }
+  // A stray end tag often closes the scope early, so the region ends at the page's last property.
+  const end = html.toLowerCase().lastIndexOf('itemprop') + MAX_PROPERTY_LENGTH;
+  const region = html.slice(html.lastIndexOf('<', scopeIndex), end);
+  return region.length > MAX_REGION_LENGTH ? null : region;
+}
 
-  // A stray end tag often closes the scope early, so the rest of the page is searched too.
-  const { children } = parseDocument(html.slice(html.lastIndexOf('<', scopeIndex)));
+export function readMicrodata(html: string): RecipeMarkup | null {
+  const { children } = parseDocument(findRecipeRegion(html) ?? '');
   const ingredientElements = findProperties(children, INGREDIENT_PROPERTY_PATTERN);
   const ingredients = ingredientElements
     .filter(element => findProperties(element.children, INGREDIENT_PROPERTY_PATTERN).length === 0)

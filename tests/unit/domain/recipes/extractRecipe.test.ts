@@ -31,6 +31,13 @@ describe('JSON-LD', () => {
     ],
     ['an unquoted attribute', buildScript(RECIPE, 'id=a type=application/ld+json')],
     ['an escaped attribute', buildScript(RECIPE, 'type="application/ld&#x2B;json"')],
+    [
+      'a children attribute',
+      buildScript(
+        '',
+        `children="${JSON.stringify({ '@context': '', ...RECIPE }).replaceAll('"', '&quot;')}"`
+      ),
+    ],
     ['a trailing comma', buildScript(RECIPE_JSON.replace(']', ',]'))],
     ['a raw line break', buildScript(RECIPE_JSON.replace('Omelette', 'Omelette\n'))],
     ['a CDATA wrapper', buildScript(`//<![CDATA[\n${RECIPE_JSON};\n//]]>`)],
@@ -102,6 +109,13 @@ describe('microdata', () => {
       steps: ['Beat.', 'Fry.'],
       imageUrl: 'https://example.test/a.jpg',
     });
+  });
+
+  test('is read from a content attribute that holds markup', () => {
+    const metaHtml = `<div itemtype="http://schema.org/Recipe">
+      <meta itemprop="ingredients" content="<p>3 eggs<br>10 g butter</p>"></div>`;
+
+    expect(extractRecipe(metaHtml, PAGE_URL)?.ingredients).toEqual(EXPECTED.ingredients);
   });
 
   test('is read once when a page repeats the recipe', () => {

@@ -85,6 +85,7 @@ describe('text outside the ingredient list', () => {
       'cooking words that resemble foods',
       '1 leek\nSprinkle with salt and bake until it comes out crisp.',
     ],
+    ['a tool', '100 g flour\nAdd batter to the pan and level it with a butter knife.'],
     ['what the recipe makes', '100 g flour\nPour the batter into a cake tin.'],
   ])('does not flag a step that names %s', (_, text) => {
     expect(swapText(text, ['milk', 'egg', 'gluten']).method[0].warnings).toEqual([]);
@@ -96,6 +97,7 @@ describe('text outside the ingredient list', () => {
     ['Flourless chocolate cake\nIngredients\n3 eggs\nMethod\nCool the cake.', 'gluten'],
     ['Cupcakes\nIngredients\n100 g flour\nMethod\nSpoon jam over cooled cupcakes.', 'egg'],
     ['200 g rice flour\nSift the flour, knead the dough and roll gently.', 'gluten'],
+    ['Noodle bowls\nIngredients\n200 g rice noodles', 'gluten'],
     ['50 g lard\nRub until it resembles fine breadcrumbs.', 'gluten'],
     ['1 leek\nFor the pesto\n50 g basil\nSpoon the pesto over the leek.', 'milk'],
   ])('does not flag the dish or its parts in %j for %s', (text, allergy) => {
