@@ -4,7 +4,7 @@ import { parseAmount } from './parseAmount';
 const MAX_LINK_TEXT_LENGTH = 2500;
 const MAX_CAPTION_LENGTH = 200;
 const MAX_CAPTION_SEGMENT_COUNT = 2;
-const HOST_NAME_PATTERN = /^(?:[\w-]+\.)+[a-z][a-z\d-]+$/;
+const HOST_NAME_PATTERN = /^(?:[\w-]+\.)+[a-z][a-z\d-]+$/i;
 /** A word with a scheme, with "www." or with a host name and a path. "tsp.salt" has none. */
 const LINK_WORD_PATTERN = /^[("'<“]?(?:[a-z]+:\/\/|www\.|(?:[a-z\d-]+\.)+[a-z]{2,}\/[a-z])/i;
 const ENCLOSING_PUNCTUATION_PATTERN = /^[("'<“]|["'>”.,;!]+$/g;
