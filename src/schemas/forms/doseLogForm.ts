@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { doseLogSchema, type DoseLog } from '../medicine';
 import { doseAmountSchema } from './doseAmount';
-import { createRequiredLineSchema } from './fields';
+import { createPastInstantSchema, createRequiredLineSchema } from './fields';
 
 export type DoseSource = Pick<DoseLog, 'medicineId' | 'drug' | 'amount' | 'isAdrenaline'>;
 
@@ -13,15 +13,13 @@ export type DoseLogFormValues = DoseSource &
 export function createDoseLogFormSchema(
   getNow: () => Date
 ): z.ZodType<DoseLogFormValues, DoseLogFormValues> {
-  const { medicineId, isAdrenaline, givenAt } = doseLogSchema.shape;
+  const { medicineId, isAdrenaline } = doseLogSchema.shape;
   return z.object({
     medicineId,
     drug: createRequiredLineSchema(() => t('medicines.errors.drug')),
     amount: doseAmountSchema,
     isAdrenaline,
-    givenAt: givenAt.refine(instant => instant <= getNow().toISOString(), {
-      error: () => t('validation.futureTime'),
-    }),
+    givenAt: createPastInstantSchema(getNow),
     shouldMarkDeviceUsed: z.boolean(),
   });
 }

@@ -6,11 +6,12 @@ import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { findConsumedDevice, toDoseSource } from '@/domain/medicines/doses';
 import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
-import { useInitialResult } from '@/hooks/queryResult';
+import { combineRecordResults, useInitialResult } from '@/hooks/queryResult';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
-import { useRecord, useRecords } from '@/hooks/useRecords';
-import { useDeleteWithUndo, useRecordId, useWriteRecords } from '@/hooks/useRecordWrites';
+import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecords } from '@/hooks/useRecords';
+import { useDeleteWithUndo, useWriteRecords } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -22,20 +23,18 @@ import {
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 import type { ScreenProps } from '@/screens/routes';
 
-type EditorProps = ScreenProps<'EditDoseLog'> & { title: string; medicines: Medicine[] };
+interface DoseFormProps extends ScreenProps<'EditDoseLog'> {
+  title: string;
+  id: string;
+  dose: DoseLog | undefined;
+  medicines: Medicine[];
+}
 
-function DoseEditor({
-  navigation,
-  route,
-  title,
-  medicines,
-  dose,
-}: EditorProps & { dose?: DoseLog }): ReactNode {
+function DoseForm({ navigation, route, title, id, dose, medicines }: DoseFormProps): ReactNode {
   const { t } = useTranslation();
   const { childId, medicineId } = route.params;
   const { clock } = useServices();
   const now = useNow();
-  const id = useRecordId(dose?.id);
   const writeRecords = useWriteRecords();
   const deleteWithUndo = useDeleteWithUndo();
   const showSnackbar = useShowSnackbar();
@@ -78,39 +77,28 @@ function DoseEditor({
   );
 }
 
-function ExistingDoseEditor({
-  doseLogId,
-  ...props
-}: EditorProps & { doseLogId: string }): ReactNode {
-  const result = useInitialResult(useRecord('doseLog', doseLogId));
-  return (
-    <QueryScreen title={props.title} result={result}>
-      {dose => <DoseEditor {...props} dose={dose} />}
-    </QueryScreen>
-  );
-}
-
 export function EditDoseLogScreen(props: ScreenProps<'EditDoseLog'>): ReactNode {
   const { t } = useTranslation();
   const { childId, doseLogId } = props.route.params;
   const { name } = useChildProfile(childId).child;
-  const result = useInitialResult(useRecords({ recordType: 'medicine', childId }));
+  const editor = useRecordEditor('doseLog', { id: doseLogId, childId });
+  const result = combineRecordResults({
+    dose: editor.result,
+    medicines: useInitialResult(useRecords({ recordType: 'medicine', childId })),
+  });
   const title = t(`medicines.doseLog.${doseLogId ? 'editTitle' : 'addTitle'}`, { name });
 
   return (
     <QueryScreen title={title} result={result}>
-      {medicines =>
-        doseLogId ? (
-          <ExistingDoseEditor
-            {...props}
-            title={title}
-            medicines={medicines}
-            doseLogId={doseLogId}
-          />
-        ) : (
-          <DoseEditor {...props} title={title} medicines={medicines} />
-        )
-      }
+      {({ dose, medicines }) => (
+        <DoseForm
+          {...props}
+          title={title}
+          id={editor.id}
+          dose={dose.record ?? undefined}
+          medicines={medicines}
+        />
+      )}
     </QueryScreen>
   );
 }

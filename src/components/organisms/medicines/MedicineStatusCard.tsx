@@ -38,7 +38,11 @@ export function MedicineStatusCard({ medicine, onAddExpiry }: MedicineStatusCard
       description={status === 'inDate' ? undefined : t(`medicines.advice.${category}.${status}`)}
     >
       {status === 'noExpiry' && (
-        <ActionButton label={t('medicines.details.addExpiry')} onPress={onAddExpiry} />
+        <ActionButton
+          variant='outlined'
+          label={t('medicines.details.addExpiry')}
+          onPress={onAddExpiry}
+        />
       )}
       {status === 'used' && (
         <ActionButton

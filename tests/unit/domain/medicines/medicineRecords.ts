@@ -1,16 +1,12 @@
-import type { InsertChange } from '@/domain/records/recordChanges';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 import type { OitPlan } from '@/schemas/oit';
 
 import { buildDoseLog, buildMedicine } from '../../../../dev/fixtures/medicines';
 import { buildOitPlan } from '../../../../dev/fixtures/oit';
-
-function toRecord({ recordType, id = recordType, childId, fields }: InsertChange) {
-  return { id, recordType, childId, ...fields };
-}
+import { createRecord } from '../../../support/recordFactory';
 
 export function createMedicine(fields: Partial<Medicine> = {}) {
-  return toRecord(buildMedicine('ada', fields)) as Medicine;
+  return createRecord<'medicine'>(buildMedicine('ada', fields));
 }
 
 export function createDailyMedicine(dailyTimes: string[], fields: Partial<Medicine> = {}) {
@@ -24,9 +20,11 @@ export function createDailyMedicine(dailyTimes: string[], fields: Partial<Medici
 }
 
 export function createDose(localTime: string, fields: Partial<DoseLog> = {}) {
-  return toRecord(buildDoseLog('ada', new Date(localTime), fields)) as DoseLog;
+  return createRecord<'doseLog'>(
+    buildDoseLog(fields.childId ?? 'ada', new Date(localTime), fields)
+  );
 }
 
 export function createOitPlan(fields: Partial<OitPlan>) {
-  return toRecord(buildOitPlan({ id: 'plan', childId: 'ada' }, fields)) as OitPlan;
+  return createRecord<'oitPlan'>(buildOitPlan({ id: 'plan', childId: 'ada' }, fields));
 }
