@@ -30,6 +30,12 @@ function openOnlyPlan(app: AppDriver) {
   return app.pressButton(/^OIT doses.* mg/);
 }
 
+async function openChart(app: AppDriver) {
+  await openOnlyPlan(app);
+  await app.getText(/^(One dose|\d+ doses)/).waitFor();
+  await app.getHeading('Dose over time').evaluate(heading => heading.scrollIntoView());
+}
+
 defineScenes('oit', [
   { name: 'plans-empty', navigate: pressTile, expectedText: 'No OIT plan yet' },
   {
@@ -92,7 +98,7 @@ defineScenes('oit', [
       { doseMg: 0.5 },
       buildDailyOitDoses(PLAN, NOW, 1, () => ({ doseMg: 0.5 }))
     ),
-    navigate: openOnlyPlan,
+    navigate: openChart,
     expectedText: /^One dose/,
     isFilled: true,
   },
@@ -105,7 +111,7 @@ defineScenes('oit', [
         reaction: daysAgo % 33 === 0 ? 'Itchy mouth' : null,
       }))
     ),
-    navigate: openOnlyPlan,
+    navigate: openChart,
     expectedText: /^Each grid line/,
     isFilled: true,
   },
@@ -123,7 +129,7 @@ defineScenes('oit', [
       )
     ),
     navigate: async app => {
-      await openOnlyPlan(app);
+      await openChart(app);
       await app.selectRadio('From the start');
     },
     expectedText: /^1000 doses/,

@@ -82,7 +82,7 @@ defineScenes('trials', [
     name: 'entry-reaction',
     navigate: async app => {
       await openTrials(app, /^Salmon/, 'Record a try');
-      await app.selectRadio('Reaction');
+      await app.selectRadio(/^Reaction/);
     },
     expectedText: 'Open emergency plan',
     isFilled: true,

@@ -14,7 +14,7 @@ test('a try of a new food appears under its common allergen', async ({ app }) =>
   await startTrial(app, /^New food/, 'Salmon');
 
   await app.pressButton('Record a try');
-  await app.selectRadio('No reaction seen');
+  await app.selectRadio(/^No reaction seen/);
   await app.fillField('Amount', 'One flake');
   await app.pressButton('Save try');
   await expect(app.getText('One flake · No reaction seen')).toBeVisible();
