@@ -1,3 +1,4 @@
+import { buildInsert } from '@/domain/records/recordChanges';
 import { familyRecordSchema } from '@/schemas/records';
 
 import { ADA_ID } from '../../dev/fixtures/children';
@@ -6,6 +7,7 @@ import { buildOitDose, buildOitPlan } from '../../dev/fixtures/oit';
 import { SAMPLE_PHOTO_URIS } from '../../dev/fixtures/photos';
 import type { SampleData } from '../../dev/fixtures/sampleData';
 import { createSampleFamily } from '../../dev/fixtures/sampleFamily';
+import { buildScan } from '../../dev/fixtures/scans';
 
 export const RECORD_TYPES = familyRecordSchema.options.map(schema => schema.shape.recordType.value);
 
@@ -22,6 +24,8 @@ export function createCompleteFamily(now: Date): SampleData {
     changes: [
       ...samples.flatMap(sample => sample.changes),
       buildActionPlan(ADA_ID, { photoNames: [planPhotoName] }),
+      buildScan(ADA_ID, { id: 'ada-scan' }),
+      buildInsert('scanAlert', { childId: ADA_ID, parentId: 'ada-scan' }, {}),
       buildOitPlan(oitPlan),
       buildOitDose(oitPlan, now.toISOString()),
     ],

@@ -5,9 +5,10 @@ import type { PlanDocumentSource } from '@/documents/planDocument';
 import { getDefaultPlan } from '@/domain/plans/actionPlan';
 import { getRegionDefaults } from '@/domain/plans/regionDefaults';
 import type { RecordChange } from '@/domain/records/recordChanges';
-import type { RecordOf, RecordType } from '@/schemas/records';
+import type { RecordType } from '@/schemas/records';
 import { getDateFormatter } from '@/translations/dateFormatter';
 
+import { createRecord } from './recordFactory';
 import { createFakeDevice } from '../../dev/fakes/fakeDevice';
 import { buildAllergy, createSampleChildren } from '../../dev/fixtures/children';
 import { createSamplePlans } from '../../dev/fixtures/emergency';
@@ -18,16 +19,13 @@ export const NOW = new Date(2027, 0, 9, 12);
 
 const DEVICE_INFO = createFakeDevice().info;
 
-/** Returns Ada's records of `recordType` without a database, so they lack the version fields. */
-export function toRecords<T extends RecordType>(changes: RecordChange[], recordType: T) {
-  return changes.flatMap((change, index) => {
-    if (change.kind !== 'insert' || change.recordType !== recordType || change.childId !== 'ada') {
-      return [];
-    }
-    const { id = `record-${index}`, childId, parentId, fields } = change;
-    const record = { id, childId, parentId, recordType, photoNames: [], ...fields };
-    return record as unknown as RecordOf<T>;
-  });
+/** Returns the records of `recordType` that `changes` insert for Ada. */
+function toRecords<T extends RecordType>(changes: RecordChange[], recordType: T) {
+  return changes.flatMap(change =>
+    change.kind === 'insert' && change.recordType === recordType && change.childId === 'ada'
+      ? [createRecord<T>(change)]
+      : []
+  );
 }
 
 /** Returns the source of both documents for Ada, whose child record `changes` must insert. */

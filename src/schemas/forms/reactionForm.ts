@@ -1,10 +1,8 @@
-import { t } from 'i18next';
 import { z } from 'zod';
 
-import { instantSchema } from '../primitives';
 import { reactionSchema } from '../reaction';
 import type { RecordFields } from '../records';
-import { lineSchema, notesSchema } from './fields';
+import { createPastInstantSchema, lineSchema, notesSchema } from './fields';
 
 export type ReactionFields = Required<RecordFields<'reaction'>>;
 
@@ -14,9 +12,7 @@ export function createReactionFormSchema(
 ): z.ZodType<ReactionFields, ReactionFields> {
   const { symptoms, severity, photoNames } = reactionSchema.shape;
   return z.object({
-    occurredAt: instantSchema.refine(instant => instant <= getNow().toISOString(), {
-      error: () => t('validation.futureTime'),
-    }),
+    occurredAt: createPastInstantSchema(getNow),
     food: lineSchema,
     symptoms,
     severity,

@@ -23,6 +23,14 @@ test('the adrenaline step and the call are visible without scrolling', async ({ 
   await expect(app.getButton('Call 999')).toBeInViewport();
 });
 
+test('a tap on the avatar opens that child’s plan', async ({ app }) => {
+  await app.openApp('sampleFamily');
+
+  await app.getButton('Theo’s emergency plan').click({ position: { x: 26, y: 28 } });
+
+  await expect(app.getText('Lay Theo flat, legs raised')).toBeVisible();
+});
+
 test('the adrenaline timer survives a reload', async ({ app, page }) => {
   await app.openApp('sampleFamily');
   await app.pressButton('Ada’s emergency plan');

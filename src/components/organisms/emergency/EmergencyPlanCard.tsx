@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '@/components/atomic/AppIcon';
 import { AppText } from '@/components/atomic/AppText';
@@ -11,9 +12,11 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useChildProfiles } from '@/hooks/useFamily';
 import type { Child } from '@/schemas/child';
 import { layout } from '@/styles/layout';
-import { iconSize } from '@/styles/spacing';
+import { iconSize, spacing } from '@/styles/spacing';
 
 import { AdrenalineBanner } from './AdrenalineBanner';
+
+const AVATAR_SIZE = 36;
 
 /** With one child the whole card is the button. With several, no child is the default. */
 export function EmergencyPlanCard(): ReactNode {
@@ -51,15 +54,20 @@ export function EmergencyPlanCard(): ReactNode {
           {title}
           <Grid>
             {children.map(child => (
-              <ToneCard key={child.id} padding='sm' style={layout.grow} {...getButtonProps(child)}>
-                <Row style={layout.grow}>
-                  <ChildAvatar child={child} size={36} />
-                  <AppText variant='titleMedium' numberOfLines={2} style={layout.fill}>
-                    {child.name}
-                  </AppText>
-                  <AppIcon name='chevron-right' color={colors.error} />
-                </Row>
-              </ToneCard>
+              <View key={child.id} style={styles.childButton}>
+                <ToneCard padding='sm' style={styles.childButton} {...getButtonProps(child)}>
+                  <Row style={styles.childLabel}>
+                    <AppText variant='titleMedium' numberOfLines={2} style={layout.fill}>
+                      {child.name}
+                    </AppText>
+                    <AppIcon name='chevron-right' color={colors.error} />
+                  </Row>
+                </ToneCard>
+                {/* Outside the button, so that an initial is not part of its visible label. */}
+                <View aria-hidden style={styles.avatar}>
+                  <ChildAvatar child={child} size={AVATAR_SIZE} />
+                </View>
+              </View>
             ))}
           </Grid>
         </ToneCard>
@@ -70,3 +78,9 @@ export function EmergencyPlanCard(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  childButton: { flexGrow: 1, justifyContent: 'center' },
+  childLabel: { minHeight: AVATAR_SIZE, paddingLeft: AVATAR_SIZE + spacing.sm },
+  avatar: { left: spacing.sm, pointerEvents: 'none', position: 'absolute' },
+});
