@@ -12,19 +12,24 @@ interface UndoableWrite {
   text: string;
 }
 
-/** The returned function writes `changes` and shows `text` with an Undo button. */
-export function useUndoableWrite(): (write: UndoableWrite) => void {
+/** The returned function writes `changes` and shows `text` with Undo. It rejects on failure. */
+export function useWriteWithUndo(): (write: UndoableWrite) => Promise<void> {
   const { t } = useTranslation();
   const writeRecords = useWriteRecords();
   const showSnackbar = useShowSnackbar();
   const undoAction = useAsyncAction(writeRecords);
 
-  return useAsyncAction(async ({ changes, undoChanges, text }: UndoableWrite) => {
+  return async ({ changes, undoChanges, text }) => {
     await writeRecords(changes);
     showSnackbar({
       text,
       durationMs: UNDO_TIMEOUT_MS,
       action: { label: t('common.undo'), onPress: () => undoAction.run(undoChanges) },
     });
-  }).run;
+  };
+}
+
+/** `useWriteWithUndo` for a button: it ignores a double tap and shows a failure. */
+export function useUndoableWrite(): (write: UndoableWrite) => void {
+  return useAsyncAction(useWriteWithUndo()).run;
 }
