@@ -16,7 +16,7 @@ import {
 import { resolveAllergen } from './resolveAllergen';
 import type { FoodKey, MatchReason } from './types';
 
-export interface AllergenDescription {
+interface AllergenDescription {
   /** The catalog foods that the allergen resolves to. */
   foodNames: string[];
   /** Its members, plain forms and synonyms: whey, butter, dairy. */

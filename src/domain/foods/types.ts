@@ -16,8 +16,7 @@ export interface Token extends TextSpan {
 
 export type TextSource = 'recipe' | 'label';
 
-export type PossibleReason =
-  'brandDependent' | 'closeRelative' | 'generalTerm' | 'nearMiss' | 'imitation';
+type PossibleReason = 'brandDependent' | 'closeRelative' | 'generalTerm' | 'nearMiss' | 'imitation';
 
 /** `ingredient` is the only reason that makes a match definite. */
 export type MatchReason = 'ingredient' | PossibleReason;

@@ -19,7 +19,8 @@ const MIN_SENTENCE_COVERAGE = 0.6;
 /** Any text has short words that are in some vocabulary by chance. */
 const MIN_RECOGNIZED_LENGTH = 3;
 /** Detection reads a sentence five times, so it pauses until the next heading after these. */
-const MAX_DETECTION_FAILURE_COUNT = 3;
+const MAX_DETECTION_FAILURE_COUNT = 2;
+const DETECTION_SAMPLE_LENGTH = 150;
 
 const HEADING_PATTERN = /ingr[eé]dient|zutaten/i;
 const SENTENCE_START_PATTERN = new RegExp(`\\.\\s|\\n\\n|\\s(?=${HEADING_PATTERN.source})`, 'gi');
@@ -44,21 +45,21 @@ function readSection(text: string, language: LabelLanguage): Section {
   return { language, terms: readTerms(text, LABEL_VOCABULARIES[language]) };
 }
 
-/** Returns `sentence` in the language that knows most of it, or null when none knows enough. */
-function detectSection(sentence: string, likelyLanguage: LabelLanguage): Section | null {
-  let bestSection: Section | null = null;
+/** Returns the language that knows most of `sentence`'s start, or null when none knows enough. */
+function detectLanguage(sentence: string, likelyLanguage: LabelLanguage): LabelLanguage | null {
+  const sample = sentence.slice(0, DETECTION_SAMPLE_LENGTH);
+  let bestLanguage: LabelLanguage | null = null;
   let bestCoverage = MIN_SENTENCE_COVERAGE;
   for (const language of new Set([likelyLanguage, ...LABEL_LANGUAGES])) {
-    const section = readSection(sentence, language);
-    const coverage = getCoverage(section.terms);
+    const coverage = getCoverage(readSection(sample, language).terms);
     if (coverage >= MIN_DETECTED_COVERAGE) {
-      return section;
+      return language;
     }
     if (coverage > bestCoverage) {
-      [bestSection, bestCoverage] = [section, coverage];
+      [bestLanguage, bestCoverage] = [language, coverage];
     }
   }
-  return bestSection;
+  return bestLanguage;
 }
 
 function detectSections(text: string, defaultLanguage: LabelLanguage): Section[] {
@@ -71,12 +72,12 @@ function detectSections(text: string, defaultLanguage: LabelLanguage): Section[]
   for (const endOffset of [...endOffsets, text.length]) {
     const sentence = text.slice(offset, endOffset);
     const lastSection = sections[sections.length - 1];
-    const detectedSection =
+    const language =
       failureCount < MAX_DETECTION_FAILURE_COUNT || HEADING_PATTERN.test(sentence)
-        ? detectSection(sentence, lastSection?.language ?? defaultLanguage)
+        ? detectLanguage(sentence, lastSection?.language ?? defaultLanguage)
         : null;
-    failureCount = detectedSection ? 0 : failureCount + 1;
-    const section = detectedSection ?? readSection(sentence, defaultLanguage);
+    failureCount = language ? 0 : failureCount + 1;
+    const section = readSection(sentence, language ?? defaultLanguage);
     for (const term of section.terms) {
       term.start += offset;
       term.end += offset;
