@@ -1,4 +1,4 @@
-export type BarcodeError = 'empty' | 'invalidCharacters' | 'invalidLength' | 'invalidCheckDigit';
+type BarcodeError = 'empty' | 'invalidCharacters' | 'invalidLength' | 'invalidCheckDigit';
 
 type BarcodeParseResult = { barcode: string; error: null } | { barcode: null; error: BarcodeError };
 
