@@ -38,7 +38,7 @@ export function readRows<TRow>(corpusDirectory: string, fileName: string): TRow[
     .map(line => JSON.parse(line));
 }
 
-export function getPassRate<TItem>(items: TItem[], isPassing: (item: TItem) => boolean) {
+function getPassRate<TItem>(items: TItem[], isPassing: (item: TItem) => boolean) {
   return items.filter(isPassing).length / items.length;
 }
 

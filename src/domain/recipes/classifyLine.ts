@@ -1,6 +1,6 @@
 import { parseAmount } from './parseAmount';
 
-export type LineKind =
+type LineKind =
   | 'ingredientsMarker'
   | 'methodMarker'
   | 'notesMarker'

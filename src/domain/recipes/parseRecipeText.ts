@@ -6,7 +6,7 @@ import { normalizeLine } from './normalizeLine';
 import { separateUnits } from './separateUnits';
 import { isIngredientList, splitIngredientList } from './splitIngredientList';
 
-export interface RecipeLine {
+interface RecipeLine {
   text: string;
   /** True for a section heading and for metadata such as "Serves 4". */
   isHeading: boolean;

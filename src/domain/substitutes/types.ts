@@ -26,7 +26,7 @@ export type Role =
   | 'thickener'
   | 'whipping';
 
-export interface FixedMeasure {
+interface FixedMeasure {
   quantity: number;
   unit: Unit;
 }
