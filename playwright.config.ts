@@ -18,7 +18,11 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
-  projects: [{ name: 'e2e' }, { name: 'screenshots', testMatch: '**/scenes.spec.ts' }],
+  projects: [
+    { name: 'e2e' },
+    { name: 'screenshots', testMatch: '**/scenes.spec.ts' },
+    { name: 'benchmark', testDir: 'tests/perf', timeout: 1_800_000 },
+  ],
   webServer: {
     command: `npm run export -w dev && npm run serve -w dev -- --port ${port}`,
     port,

@@ -5,10 +5,11 @@ import { Column } from '@/components/atomic/Layout';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SAMPLE_SITE_URL } from '../fixtures/recipePages';
 import type { PreviewController } from './previewController';
 
 export function PreviewControls({ controller }: { controller: PreviewController }): ReactNode {
-  const { device } = controller.services;
+  const { device, shareReceiver } = controller.services;
   const isOnline = useSyncExternalStore(
     listener => device.subscribe('isOnline', listener),
     () => device.getState().isOnline
@@ -30,6 +31,11 @@ export function PreviewControls({ controller }: { controller: PreviewController 
         variant='outlined'
         label='Reset'
         onPress={() => void controller.loadDataSet('freshInstall')}
+      />
+      <ActionButton
+        variant='outlined'
+        label='Share a recipe link'
+        onPress={() => shareReceiver.simulateShare(`${SAMPLE_SITE_URL}/lemon-cheesecake`)}
       />
       <ChoiceChip
         role='checkbox'

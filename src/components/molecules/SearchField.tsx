@@ -46,5 +46,11 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
 
 const styles = StyleSheet.create({
   field: { borderRadius: radius.pill, paddingLeft: spacing.lg },
-  input: { flex: 1, minHeight: MIN_TOUCH_TARGET, minWidth: 0 },
+  input: {
+    flex: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    minWidth: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });
