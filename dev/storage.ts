@@ -1,4 +1,5 @@
 import type { Services } from '@/services';
+import type { SqlConnection } from '@/services/core';
 import { createStoreContext } from '@/store/storeContext';
 
 import type { SampleData } from './fixtures/sampleData';
@@ -13,6 +14,21 @@ export async function seedStorage(services: Services, samples: SampleData[]): Pr
   }
 }
 
+/** Retries because an unmounted app shares `connection`, and may still be committing a batch. */
+async function beginTransaction(
+  connection: SqlConnection,
+  remainingRetryCount = 1000
+): Promise<void> {
+  try {
+    await connection.executeScript('BEGIN');
+  } catch (error) {
+    if (remainingRetryCount === 0) {
+      throw error;
+    }
+    await beginTransaction(connection, remainingRetryCount - 1);
+  }
+}
+
 /** Returns the device to a fresh install. The app must not be mounted. */
 export async function clearStorage(services: Services): Promise<void> {
   const connection = await services.openSqlConnection();
@@ -20,9 +36,10 @@ export async function clearStorage(services: Services): Promise<void> {
     "SELECT name FROM sqlite_schema WHERE type = 'table'",
     []
   );
-  for (const table of tables) {
-    await connection.executeScript(`DELETE FROM ${table.name}`);
-  }
+  await beginTransaction(connection);
+  await connection.executeScript(
+    `${tables.map(table => `DELETE FROM ${table.name};`).join('')} COMMIT`
+  );
   for (const photoName of await services.photoStorage.listPhotoNames()) {
     await services.photoStorage.deletePhoto(photoName);
   }

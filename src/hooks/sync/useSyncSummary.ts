@@ -6,7 +6,8 @@ import type { SyncStatus } from '@/store/sync/syncSlice';
 import { useAppSelector } from '../useAppStore';
 import { useServices } from '../useServices';
 
-export type SyncDisplayState = NonNullable<SyncStatus['outcome']> | 'off' | 'syncing';
+export type SyncDisplayState =
+  NonNullable<SyncStatus['outcome']> | 'off' | 'syncing' | 'incomplete';
 
 interface SyncSummary {
   state: SyncDisplayState;
@@ -32,7 +33,13 @@ function getDisplayState(status: SyncStatus): SyncDisplayState {
   if (isRunning || outcome === null) {
     return 'syncing';
   }
-  return outcome === 'synced' && countWaitingChanges(status) > 0 ? 'waiting' : outcome;
+  if (outcome !== 'synced') {
+    return outcome;
+  }
+  if (status.corruptFileCount + status.incompatibleFileCount > 0) {
+    return 'incomplete';
+  }
+  return countWaitingChanges(status) > 0 ? 'waiting' : 'synced';
 }
 
 export function useSyncSummary(): SyncSummary {

@@ -31,11 +31,16 @@ export const sync = {
       title_other: 'Offline, {{count}} changes waiting',
       description: 'Sync will carry on when you’re back online.',
     },
+    incomplete: {
+      title: 'Some records are missing',
+      description: 'Everything else is up to date with your {{provider}}.',
+    },
     failed: {
-      title_zero: 'Sync didn’t finish',
-      title_one: 'Sync didn’t finish, 1 change waiting',
-      title_other: 'Sync didn’t finish, {{count}} changes waiting',
-      description: 'Nothing on this phone is lost. Pipkin will keep trying.',
+      title: 'Sync didn’t finish',
+      description_zero: 'Nothing on this phone is lost. Pipkin will keep trying.',
+      description_one: '1 change is waiting. Nothing is lost, and Pipkin will keep trying.',
+      description_other:
+        '{{count}} changes are waiting. Nothing is lost, and Pipkin will keep trying.',
     },
     storageFull: {
       title: '{{provider}} is full',
@@ -59,6 +64,7 @@ export const sync = {
   switchProvider: 'Use {{provider}} instead',
   switchAccount: 'Choose another account',
   disable: 'Turn off sync',
+  keepDisabled: 'Keep sync off',
   disableHint: 'Your records stay on this phone and in your cloud.',
   accountChange: {
     open: 'Use this account',

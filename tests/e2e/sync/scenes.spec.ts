@@ -9,8 +9,25 @@ import {
 } from './syncActions';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
+import { buildMedicine } from '../../../dev/fixtures/medicines';
+import { SAMPLE_PHOTO_URIS } from '../../../dev/fixtures/photos';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
+
+const SMALL_FAMILY = {
+  photos: { 'rash.arm.jpg': SAMPLE_PHOTO_URIS.rash },
+  changes: [
+    buildChild('Ada'),
+    buildAllergy('ada', 'milk', { severity: 'anaphylaxisRisk' }),
+    buildMedicine('ada', { location: 'Nursery bag' }),
+    buildReaction('ada', {
+      id: 'rash',
+      food: 'Birthday cake',
+      symptoms: ['fewHives'],
+      photoNames: ['rash.arm.jpg'],
+    }),
+  ],
+};
 
 const LONG_DIARY = {
   changes: [
@@ -35,7 +52,7 @@ async function changeAccount(app: AppDriver) {
   await app.page.evaluate(() => {
     pipkinPreview.services.cloud.account!.id = 'other-account';
   });
-  await app.pressButton('Sync now');
+  await returnToForeground(app);
 }
 
 /** Syncs, then receives a concurrent version of the first record of each type in `fieldsByType`. */
@@ -57,7 +74,7 @@ async function receiveVersions(app: AppDriver, fieldsByType: Record<string, obje
       account.writeFile(file.name, new TextEncoder().encode(JSON.stringify(version)), file.id);
     }
   }, Object.entries(fieldsByType));
-  await app.pressButton('Sync now');
+  await returnToForeground(app);
 }
 
 async function openConflicts(app: AppDriver, storageMode: 'normal' | 'stalled' | 'failingReads') {
@@ -73,8 +90,20 @@ async function openConflicts(app: AppDriver, storageMode: 'normal' | 'stalled' |
 }
 
 defineScenes('sync', [
-  { name: 'off', navigate: openSync, expectedText: 'How sync works', isFilled: true },
-  { name: 'synced', navigate: enableSync, expectedText: 'Up to date', isFilled: true },
+  {
+    name: 'off',
+    dataSet: 'childrenOnly',
+    navigate: openSync,
+    expectedText: 'How sync works',
+    isFilled: true,
+  },
+  {
+    name: 'synced',
+    dataSet: 'childrenOnly',
+    navigate: enableSync,
+    expectedText: 'Up to date',
+    isFilled: true,
+  },
   { name: 'progress', dataSet: LONG_DIARY, navigate: stallUpload, expectedText: '42%' },
   {
     name: 'home-progress',
@@ -87,15 +116,17 @@ defineScenes('sync', [
   },
   {
     name: 'offline',
+    dataSet: 'childrenOnly',
     navigate: async app => {
       await completeFirstSync(app);
       await app.setDeviceState({ isOnline: false });
-      await app.pressButton('Sync now');
+      await returnToForeground(app);
     },
     expectedText: 'Offline',
   },
   {
     name: 'failed',
+    dataSet: 'childrenOnly',
     navigate: async app => {
       await app.page.evaluate(() => {
         pipkinPreview.services.cloud.store.listFiles = () =>
@@ -107,6 +138,7 @@ defineScenes('sync', [
   },
   {
     name: 'icloud-signed-out',
+    dataSet: 'childrenOnly',
     navigate: async app => {
       await app.page.evaluate(() => {
         Object.assign(pipkinPreview.services.cloud, {
@@ -122,6 +154,7 @@ defineScenes('sync', [
   },
   {
     name: 'storage-full',
+    dataSet: 'childrenOnly',
     navigate: async app => {
       await app.page.evaluate(() => {
         pipkinPreview.services.cloud.account!.isStorageFull = true;
@@ -132,12 +165,14 @@ defineScenes('sync', [
   },
   {
     name: 'account-changed',
+    dataSet: 'childrenOnly',
     navigate: changeAccount,
     expectedText: 'Use this account',
     isFilled: true,
   },
   {
     name: 'account-confirmation',
+    dataSet: 'childrenOnly',
     navigate: async app => {
       await changeAccount(app);
       await app.pressButton('Use this account');
@@ -146,32 +181,37 @@ defineScenes('sync', [
   },
   {
     name: 'unreadable-records',
+    dataSet: SMALL_FAMILY,
     navigate: async app => {
       await app.page.evaluate(() =>
         pipkinPreview.services.cloud.account!.writeFile('allergy.ada.soy.json', new Uint8Array())
       );
-      await receiveVersions(app, { scan: { schemaVersion: 2 } });
+      await receiveVersions(app, { reaction: { schemaVersion: 2 } });
     },
     expectedText: 'Update Pipkin to see everything',
   },
   {
     name: 'conflicts',
+    dataSet: SMALL_FAMILY,
     navigate: app => openConflicts(app, 'normal'),
     expectedText: 'Your edit',
     isFilled: true,
   },
   {
     name: 'conflicts-loading',
+    dataSet: SMALL_FAMILY,
     navigate: app => openConflicts(app, 'stalled'),
     expectedText: 'Loading…',
   },
   {
     name: 'conflicts-error',
+    dataSet: SMALL_FAMILY,
     navigate: app => openConflicts(app, 'failingReads'),
     expectedText: 'This didn’t load',
   },
   {
     name: 'conflicts-empty',
+    dataSet: 'childrenOnly',
     navigate: async app => {
       await receiveVersions(app, { allergy: { severity: 'mild' } });
       await app.pressButton(/^1 of your edits/);
@@ -192,9 +232,16 @@ defineScenes('sync', [
     navigate: app => restoreFrom(app, 'Google Drive'),
     expectedText: 'No children found in this account',
   },
-  { name: 'backup', navigate: openBackup, expectedText: 'A copy you keep', isFilled: true },
+  {
+    name: 'backup',
+    dataSet: 'childrenOnly',
+    navigate: openBackup,
+    expectedText: 'A copy you keep',
+    isFilled: true,
+  },
   {
     name: 'backup-progress',
+    dataSet: 'childrenOnly',
     navigate: async app => {
       await app.page.evaluate(() => {
         pipkinPreview.services.backupFiles.shareFile = (_name, writeContent) =>
@@ -207,6 +254,7 @@ defineScenes('sync', [
   },
   {
     name: 'backup-refused',
+    dataSet: 'childrenOnly',
     navigate: async app => {
       await openBackup(app);
       await app.pressButton(/^Restore from a backup file/);

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { RecordChange } from '@/domain/records/recordChanges';
 import { BATCH_SIZE } from '@/sync/syncRun';
 
-import { FAMILY, openRestoreScreen, returnToForeground } from './syncActions';
+import { FAMILY, findSyncIndicator, openRestoreScreen, returnToForeground } from './syncActions';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { createTestServices, launchApp, restartApp } from '../../support/renderApp';
 import { createSyncedDevices, overwriteRecordFile } from '../../support/syncDevice';
@@ -74,6 +74,15 @@ test('a photo’s placeholder is replaced when its file arrives', async () => {
   await waitFor(() =>
     expect(screen.queryByLabelText('Photo not on this phone yet')).not.toBeOnTheScreen()
   );
+});
+
+test('the status is not "Up to date" while a cloud file is corrupt', async () => {
+  const { account } = await openRestoreOnNewPhone();
+  overwriteRecordFile(account, 'ada-milk', '{');
+
+  await restoreFromCloud();
+
+  expect(await findSyncIndicator('Some records are missing')).toBeOnTheScreen();
 });
 
 describe('the incomplete-list notice', () => {

@@ -154,6 +154,17 @@ describe('the account', () => {
     expect(phone.cloud.account.files.size).toBe(0);
   });
 
+  test('can change without confirmation while the device has no records', async () => {
+    const { account } = await createSyncedDevices(FAMILY);
+    const newPhone = await createSyncDevice(createFakeCloudAccount('empty-account'));
+    await newPhone.runSync();
+    newPhone.cloud.account = account;
+
+    await newPhone.runSync();
+
+    expect(await newPhone.listProfiles()).toHaveLength(1);
+  });
+
   test('still delivers photos and accepts deletions when its storage is full', async () => {
     const { account, phone, tablet } = await createSyncedDevices(FAMILY);
     const photoName = await tablet.setPhoto('ada', 'portrait');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { useEnableSync } from '@/hooks/sync/useEnableSync';
+import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
@@ -13,6 +14,7 @@ import { disableSync } from '@/store/sync/syncThunks';
 export function SyncOptions({ provider }: { provider: CloudProvider }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { state } = useSyncSummary();
   const otherProviders = useServices().cloudProviders.filter(({ id }) => id !== provider.id);
   const enableAction = useEnableSync();
   const disableAction = useAsyncAction(() => dispatch(disableSync()));
@@ -35,7 +37,7 @@ export function SyncOptions({ provider }: { provider: CloudProvider }): ReactNod
         />
       ))}
       <ListRow
-        title={t('sync.disable')}
+        title={state === 'signedOut' ? t('sync.keepDisabled') : t('sync.disable')}
         description={t('sync.disableHint')}
         leading={<IconBadge icon='cloud-off-outline' tone='neutral' />}
         onPress={disableAction.run}

@@ -9,6 +9,7 @@ export const SYNC_APPEARANCES: Record<SyncDisplayState, { icon: IconName; tone: 
   synced: { icon: 'cloud-check-outline', tone: 'primary' },
   waiting: { icon: 'cloud-clock-outline', tone: 'info' },
   offline: { icon: 'cloud-clock-outline', tone: 'info' },
+  incomplete: { icon: 'cloud-alert-outline', tone: 'neutral' },
   failed: { icon: 'cloud-alert-outline', tone: 'warning' },
   storageFull: { icon: 'cloud-alert-outline', tone: 'warning' },
   accountChanged: { icon: 'account-alert-outline', tone: 'warning' },
