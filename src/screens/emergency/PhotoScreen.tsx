@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -16,6 +16,8 @@ export function PhotoScreen({ route }: ScreenProps<'Photo'>): ReactNode {
   const { t } = useTranslation();
   const { childId, photoName, label } = route.params;
   const { child } = useChildProfile(childId);
+  const verticalScrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const horizontalScrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
   // A square frame keeps the empty margin small for both portrait and landscape photos.
@@ -35,11 +37,27 @@ export function PhotoScreen({ route }: ScreenProps<'Photo'>): ReactNode {
       }
     >
       <ScrollView
+        ref={verticalScrollRef}
+        onContentSizeChange={(_width, height) =>
+          verticalScrollRef.current?.scrollTo({
+            y: (height - viewport.height) / 2,
+            animated: false,
+          })
+        }
         onLayout={({ nativeEvent: { layout } }) =>
           setViewport({ width: layout.width, height: layout.height })
         }
       >
-        <ScrollView horizontal>
+        <ScrollView
+          horizontal
+          ref={horizontalScrollRef}
+          onContentSizeChange={width =>
+            horizontalScrollRef.current?.scrollTo({
+              x: (width - viewport.width) / 2,
+              animated: false,
+            })
+          }
+        >
           <RecordPhoto
             photoName={photoName}
             label={label}

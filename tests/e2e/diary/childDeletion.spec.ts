@@ -3,6 +3,15 @@ import type { Page } from '@playwright/test';
 import { createCompleteFamily, RECORD_TYPES } from '../../support/completeFamily';
 import { expect, test } from '../support/test';
 
+const LISTS = [
+  { tileName: /^Reaction diary/, deletedTitle: 'Birthday cake', remainingTitle: 'Hummus' },
+  {
+    tileName: /^Scan history/,
+    deletedTitle: 'Party biscuits',
+    remainingTitle: 'Galettes au beurre',
+  },
+];
+
 function readStorageOfAda(page: Page) {
   return page.evaluate(async () => {
     const { openSqlConnection, photoStorage } = pipkinPreview.services;
@@ -29,11 +38,10 @@ test('acceptance 10: deleting a child removes every record and photo', async ({ 
   await app.pressButton('Delete');
 
   await expect.poll(() => readStorageOfAda(page)).toEqual({ recordTypes: [], photoNames: [] });
-  for (const tileName of [/^Reaction diary/, /^Scan history/]) {
+  for (const { tileName, deletedTitle, remainingTitle } of LISTS) {
     await app.pressButton(tileName);
-    await app.selectRadio('Everyone');
-    await expect(app.getButton(/Theo/).first()).toBeVisible();
-    await expect(app.getButton(/Birthday cake|Party biscuits/)).toHaveCount(0);
+    await expect(app.getText(remainingTitle)).toBeVisible();
+    await expect(app.getText(deletedTitle)).toHaveCount(0);
     await app.pressButton('Back');
   }
 });

@@ -75,7 +75,7 @@ defineScenes('diary', [
   {
     name: 'medication',
     navigate: pressInDiary('Log a reaction', 'Add medication'),
-    expectedText: 'Last recorded dose',
+    expectedText: /^Last recorded dose/,
   },
   {
     name: 'report',

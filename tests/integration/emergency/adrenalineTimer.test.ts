@@ -80,6 +80,15 @@ test('after a restart Home leads back to the running timer', async () => {
   expect(await screen.findByRole('timer')).toHaveAccessibleName('7 min since adrenaline');
 });
 
+test('the diary tile on Home shows the new entry', async () => {
+  await recordFirstDose();
+
+  await pressButton('Back');
+  await pressButton('Back');
+
+  expect(await screen.findByText('Last: today')).toBeOnTheScreen();
+});
+
 test('a dose from hours ago starts no timer', async () => {
   await openPlanAtNoon([buildDoseLog('ada', new Date('2027-03-10T07:30'), { isAdrenaline: true })]);
 
