@@ -36,6 +36,7 @@ test('acceptance 10: deleting a child removes every record and photo', async ({ 
   await app.pressButton('Edit Ada');
   await app.pressButton('Delete Ada');
   await app.pressButton('Delete');
+  await app.getHeading('Theo').waitFor();
 
   await expect.poll(() => readStorageOfAda(page)).toEqual({ recordTypes: [], photoNames: [] });
   for (const { tileName, deletedTitle, remainingTitle } of LISTS) {
