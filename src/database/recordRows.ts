@@ -60,7 +60,7 @@ export async function selectStoredRecord(
   return row ? toStoredRecord(row) : null;
 }
 
-export interface LocalVersion {
+interface LocalVersion {
   record: StoredRecord;
   /** True when this device wrote the version. */
   isLocalEdit: boolean;

@@ -120,7 +120,7 @@ async function insertRecord(context: WriteContext, change: InsertChange): Promis
 }
 
 /** Replaces the record with `id`, and every record that it owns, with tombstones. */
-export async function deleteRecordTree(context: WriteContext, id: string): Promise<WriteResult> {
+async function deleteRecordTree(context: WriteContext, id: string): Promise<WriteResult> {
   const copyPhotoNames = await deleteOwnedConflictCopies(context.connection, id);
   const condition = `(deleted = 0 AND id = ?)
     OR (deleted = 0 AND child_id = ?) OR (deleted = 0 AND parent_id = ?)`;

@@ -1,6 +1,6 @@
 import { CloudError, type CloudFile, type CloudListing } from '@/services/sync';
 
-export interface FakeCloudFile extends CloudFile {
+interface FakeCloudFile extends CloudFile {
   bytes: Uint8Array;
 }
 

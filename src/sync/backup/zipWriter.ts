@@ -7,7 +7,7 @@ import { BackupError, MAX_BACKUP_SIZE } from './backupFormat';
 /** More entries would need the ZIP64 extension, which the reader does not support. */
 const MAX_ENTRY_COUNT = 65_534;
 
-export interface ZipWriter {
+interface ZipWriter {
   addEntry(path: string, bytes: Uint8Array): Promise<void>;
   finishArchive(): Promise<void>;
 }
