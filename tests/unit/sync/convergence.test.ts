@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { createSimulation, FAULTS, type Operation } from './syncSimulation';
 import { createSyncDevice, listFileNames, type SyncDevice } from '../../support/syncDevice';
 
+const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 0);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 20);
 
 const operationArbitrary: fc.Arbitrary<Operation> = fc.record({
@@ -77,7 +78,7 @@ async function checkConvergence(operations: Operation[]) {
   expect(await findOrphans(simulation)).toEqual([]);
 }
 
-test.each(Array.from({ length: SEED_COUNT }, (_value, seed) => seed))(
+test.each(Array.from({ length: SEED_COUNT }, (_value, index) => FIRST_SEED + index))(
   'three devices converge without a lost write, seed %d',
   seed =>
     fc.assert(
