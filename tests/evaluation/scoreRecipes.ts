@@ -96,14 +96,8 @@ function findAmountFailure(row: AmountRow) {
   return isCorrect ? null : `${JSON.stringify(row.text)} returned ${JSON.stringify(actual)}`;
 }
 
-/** NFKC gives "½" the same digits as "1/2". */
 function toWords(text: string) {
-  return (
-    text
-      .normalize('NFKC')
-      .toLowerCase()
-      .match(/[\p{L}\p{N}]+/gu) ?? []
-  );
+  return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
 function findScreeningFailure({ line, allergies, forbiddenWords }: SwapRow) {

@@ -1,3 +1,4 @@
+import { readHeadedSections } from './readHeadedSections';
 import { readJsonLd } from './readJsonLd';
 import { readMicrodata } from './readMicrodata';
 import { selectImageUrl } from './selectImageUrl';
@@ -21,9 +22,9 @@ function splitConcatenatedIngredients(text: string): string[] {
   return lines.length > 1 ? lines : splitIngredientList(text);
 }
 
-/** Returns null when `html` has no schema.org Recipe with ingredients. */
+/** Returns null when `html` has neither a schema.org Recipe nor a headed ingredient list. */
 export function extractRecipe(html: string, pageUrl: string): ExtractedRecipe | null {
-  const markup = readJsonLd(html) ?? readMicrodata(html);
+  const markup = readJsonLd(html) ?? readMicrodata(html) ?? readHeadedSections(html);
   if (!markup) {
     return null;
   }

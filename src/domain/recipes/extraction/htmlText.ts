@@ -3,6 +3,7 @@ import { ElementType, parseDocument } from 'htmlparser2';
 import { normalizeLine } from '../normalizeLine';
 
 export type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
+export type HtmlElement = Extract<HtmlNode, { attribs: object }>;
 
 const BLOCK_TAG_PATTERN = /^(?:br|div|h[1-6]|li|p|tr)$/;
 /** The "<" of a remark such as "oil <peanut>", which a parser would drop as an unknown tag. */
@@ -10,7 +11,7 @@ const NON_TAG_BRACKET_PATTERN =
   /<(?!!--|\/|\w+ [\w-]+=|(?:[abipu]|br|div|em|font|h[1-6]|li|[ou]l|small|span|strong|su[bp]|table|tbody|t[dhr]) ?\/?>)/gi;
 
 /** Returns the visible text of `node`, with a line break around each block element. */
-export function getNodeText(node: HtmlNode, formatText = (text: string) => text): string {
+function getNodeText(node: HtmlNode, formatText = (text: string) => text): string {
   if (node.type === ElementType.Text) {
     return formatText(node.data);
   }
@@ -31,11 +32,16 @@ export function stripMarkup(html: string): string {
     .join('');
 }
 
-export function splitTextLines(text: string): string[] {
+function splitTextLines(text: string): string[] {
   return text
     .split(/[\n\r]/)
     .map(normalizeLine)
     .filter(line => line !== '');
+}
+
+/** Returns the non-blank lines that `node` displays. A line break in HTML source is only a space. */
+export function getNodeLines(node: HtmlNode): string[] {
+  return splitTextLines(getNodeText(node, text => text.replace(/\s+/g, ' ')));
 }
 
 /** Returns the non-blank lines of `html`. Many sites escape their JSON-LD strings twice. */

@@ -1,9 +1,7 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
 
-import { getHtmlLines, getNodeText, splitTextLines, type HtmlNode } from './htmlText';
+import { getHtmlLines, getNodeLines, type HtmlElement, type HtmlNode } from './htmlText';
 import type { RecipeMarkup } from './types';
-
-type HtmlElement = Extract<HtmlNode, { attribs: object }>;
 
 const RECIPE_SCOPE_PATTERN = /itemtype ?= ?["']?https?:\/\/[\w.-]{1,40}\/Recipe\b/i;
 const INGREDIENT_PROPERTY_PATTERN = /\b(?:recipeIngredient|ingredient)s?\b/i;
@@ -26,11 +24,7 @@ function isRecipeProperty({ parent }: HtmlElement): boolean {
 
 function readLines(element: HtmlElement): string[] {
   const { content } = element.attribs;
-  if (content) {
-    return getHtmlLines(content);
-  }
-  // A line break in HTML source is only a space.
-  return splitTextLines(getNodeText(element, text => text.replace(/\s+/g, ' ')));
+  return content ? getHtmlLines(content) : getNodeLines(element);
 }
 
 /** One element can hold a whole list. Otherwise its blocks are the columns of one ingredient. */

@@ -5,7 +5,7 @@ export interface ImageCandidate {
   width?: number;
 }
 
-/** The plain text of a schema.org Recipe, from either JSON-LD or microdata. */
+/** The plain text of a page's recipe. */
 export interface RecipeMarkup {
   title: string;
   /** Includes any section headings that the page lists among the ingredients. */

@@ -157,8 +157,36 @@ describe('photo', () => {
   });
 });
 
+describe('a page with only headings', () => {
+  const LIST_HTML = `<h2>Ingredients</h2><button>Print</button><p>1x 2x</p>
+    <ul><li><b>3</b> eggs</li><li>10 g butter</li></ul>`;
+  const PAGE_HTML = `<h1>Omelette</h1>${LIST_HTML}<h2>Method</h2><p>Fry.</p>`;
+
+  test('gives the title, the list and the method', () => {
+    expect(extractRecipe(`${PAGE_HTML}<h2>Comments</h2>`, PAGE_URL)).toMatchObject({
+      ...EXPECTED,
+      steps: ['Fry.'],
+    });
+  });
+
+  test('joins the lists of two parts', () => {
+    const sauceHtml = '<h2>Ingredients</h2><p>1 tsp tahini<br>1 lemon</p><h2>Method</h2>';
+
+    expect(extractRecipe(PAGE_HTML + sauceHtml, PAGE_URL)?.ingredients).toEqual([
+      ...EXPECTED.ingredients,
+      '1 tsp tahini',
+      '1 lemon',
+    ]);
+  });
+
+  test('gives null when no method heading ends the list', () => {
+    expect(extractRecipe(LIST_HTML, PAGE_URL)).toBeNull();
+  });
+});
+
 test.each([
   ['no markup', '<h1>Ingredients</h1>'],
+  ['a menu', '<li>Ingredients</li><li>Eggs</li><li>Fish</li><li>Method</li>'],
   ['a product', buildScript({ '@type': 'Product', ingredients: ['milk'] })],
   ['a truncated script', buildScript(RECIPE).split('"10 g')[0]!],
 ])('returns null for a page with %s', (_, html) => {
