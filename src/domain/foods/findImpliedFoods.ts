@@ -1,6 +1,6 @@
 import { hasType, type Term } from './findTerms';
 import type { Phrase } from './splitPhrases';
-import type { FoodKey, Qualifiers } from './types';
+import type { FoodKey, Qualifiers, TextSource } from './types';
 import type { Vocabulary } from './vocabulary/vocabulary';
 import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 
@@ -11,11 +11,15 @@ export interface ImpliedFood {
 
 interface Context {
   text: string;
+  source: TextSource;
   vocabulary: Vocabulary;
   qualifiersByTerm: Map<Term, Qualifiers>;
 }
 
 const MAX_ALTERNATIVE_COUNT = 4;
+/** Stemmed words of a remark that permits another kind of a food: "whole works too". */
+const PERMISSION_WORDS = new Set(['work', 'fine', 'too', 'also', 'ok', 'okai', 'you', 'any']);
+const SAUCE_MEASURE_PATTERN = /^(?:tb?sp|tbs|(?:tea|table)spoon|splash|dash|drizzle|sodium)$/;
 
 function getLastFoodTerm(phrase: Phrase | undefined): Term | undefined {
   return phrase?.terms.filter(term => hasType(term, 'food')).pop();
@@ -75,6 +79,14 @@ function readNounAfter(
   return key && { key, isCertain: !hasType(firstTerm, 'neutral') };
 }
 
+/** Returns the food that a remark or an alternative at `phraseIndex` refers to. */
+function findPrecedingFoodTerm(phrases: Phrase[], phraseIndex: number): Term | undefined {
+  const previousPhrase = phrases[phraseIndex - 1];
+  return getLastFoodTerm(
+    previousPhrase?.terms.length === 0 ? phrases[phraseIndex - 2] : previousPhrase
+  );
+}
+
 /** Reads "oat milk (or whole)". */
 function readNounBefore(
   modifier: Term,
@@ -85,30 +97,50 @@ function readNounBefore(
   if (phrases[phraseIndex]?.delimiterType !== 'or') {
     return null;
   }
-  const previousPhrase = phrases[phraseIndex - 1];
-  const nounPhrase = previousPhrase?.terms.length === 0 ? phrases[phraseIndex - 2] : previousPhrase;
-  const key = combineWithNoun(modifier, getLastFoodTerm(nounPhrase), context);
+  const key = combineWithNoun(modifier, findPrecedingFoodTerm(phrases, phraseIndex), context);
   // A food is a complete alternative too: "fish sauce (or soy)".
   return key && { key, isCertain: !hasType(modifier, 'food') };
 }
 
-/**
- * Returns the foods that alternatives name by sharing a noun, keyed by the term without the noun.
- */
+function isPermissionRemark({ terms, hasFood }: Phrase): boolean {
+  return !hasFood && terms.some(term => PERMISSION_WORDS.has(term.value));
+}
+
+/** Reads "2 tbsp soy", by which a recipe means soy sauce. */
+function readBareSoy(lastTerm: Term, { terms }: Phrase, { source }: Context): ImpliedFood | null {
+  const isSoySauce =
+    source === 'recipe' &&
+    lastTerm.value === 'soy' &&
+    terms.some(term => SAUCE_MEASURE_PATTERN.test(term.value)) &&
+    !terms.slice(0, -1).some(term => hasType(term, 'qualifier') || hasType(term, 'food'));
+  return isSoySauce ? { key: 'soySauce', isCertain: true } : null;
+}
+
+/** Returns the foods whose noun the text omits, keyed by the term without the noun. */
 export function findImpliedFoods(phrases: Phrase[], context: Context): Map<Term, ImpliedFood> {
   const impliedFoods = new Map<Term, ImpliedFood>();
-  if (!phrases.some(phrase => phrase.delimiterType === 'or')) {
-    return impliedFoods;
-  }
+  const hasAlternatives = phrases.some(phrase => phrase.delimiterType === 'or');
 
-  phrases.forEach(({ terms }, phraseIndex) => {
-    const modifier = terms[terms.length - 1];
+  phrases.forEach((phrase, phraseIndex) => {
+    if (isPermissionRemark(phrase)) {
+      const nounTerm = findPrecedingFoodTerm(phrases, phraseIndex);
+      for (const term of phrase.terms) {
+        const key = combineWithNoun(term, nounTerm, context);
+        if (key) {
+          impliedFoods.set(term, { key, isCertain: false });
+        }
+      }
+    }
+
+    const modifier = phrase.terms[phrase.terms.length - 1];
     if (!modifier) {
       return;
     }
-    const impliedFood =
-      readNounAfter(modifier, getLastAlternative(phrases, phraseIndex), context) ??
-      readNounBefore(modifier, phrases, phraseIndex, context);
+    const sharedNounFood = hasAlternatives
+      ? (readNounAfter(modifier, getLastAlternative(phrases, phraseIndex), context) ??
+        readNounBefore(modifier, phrases, phraseIndex, context))
+      : null;
+    const impliedFood = sharedNounFood ?? readBareSoy(modifier, phrase, context);
     if (impliedFood) {
       impliedFoods.set(modifier, impliedFood);
     }

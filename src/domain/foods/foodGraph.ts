@@ -20,6 +20,11 @@ export function getAncestorKeys(key: FoodKey): FoodKey[] {
   return parent ? [parent, ...getAncestorKeys(parent)] : [];
 }
 
+/** Returns `key`, followed by its groups. */
+export function getLineageKeys(key: FoodKey): FoodKey[] {
+  return [key, ...getAncestorKeys(key)];
+}
+
 /** Returns true when `key` is `groupKey` or one of its descendants. */
 export function isKindOf(key: FoodKey, groupKey: FoodKey): boolean {
   const { parent } = FOOD_CATALOG[key];
@@ -56,7 +61,7 @@ export function getSourceKeys(key: FoodKey): FoodKey[] {
   if (isBaseFood(key)) {
     return [key];
   }
-  const ingredientKeys = [key, ...getAncestorKeys(key)].flatMap(
+  const ingredientKeys = getLineageKeys(key).flatMap(
     lineageKey => FOOD_CATALOG[lineageKey].contains ?? []
   );
   return [...new Set(ingredientKeys.flatMap(getSourceKeys))];

@@ -30,7 +30,12 @@ import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 interface MatchOptions {
   source: TextSource;
   vocabulary: Vocabulary;
+  /** True for text in another language, whose words resemble food names only by chance. */
+  shouldSkipNearMisses?: boolean;
 }
+
+/** Words that introduce what an ingredient is prepared with, and not the ingredient itself. */
+const ACCOMPANIMENT_WORDS = ['with', 'in', 'over'];
 
 /** Omits what depends on the brand, since the food itself is only a guess. */
 const getNearMissContents = memoize((key: FoodKey): FoodContents => {
@@ -63,10 +68,13 @@ function createMatch(
   return { key, span: getSpan(term), certainty: qualifiers ? 'qualified' : 'exact', contents };
 }
 
-function matchUnknownTerm(term: Term, source: TextSource, vocabulary: Vocabulary): FoodMatch[] {
+function matchUnknownTerm(
+  term: Term,
+  { source, vocabulary, shouldSkipNearMisses }: MatchOptions
+): FoodMatch[] {
   const index = getVocabularyIndex(vocabulary);
   const embeddedKeys = vocabulary.hasCompoundWords ? findEmbeddedKeys(term.value, index) : [];
-  if (embeddedKeys.length > 0) {
+  if (embeddedKeys.length > 0 || shouldSkipNearMisses) {
     return embeddedKeys.map(key => createMatch(key, term, source));
   }
   const similarKeys = [...findNearMissKeys(term.value, index), ...findAffixKeys(term.value, index)];
@@ -138,12 +146,13 @@ export function readTerms(text: string, vocabulary: Vocabulary): Term[] {
 export function matchTerms(
   terms: Term[],
   text: string,
-  { source, vocabulary }: MatchOptions
+  options: MatchOptions
 ): Pick<TextAnalysis, 'matches' | 'unrecognizedSpans'> {
+  const { source, vocabulary } = options;
   const index = getVocabularyIndex(vocabulary);
   const phrases = splitPhrases(resolveClaims(terms, text, vocabulary));
   const qualifiersByTerm = assignQualifiers(phrases, index);
-  const impliedFoods = findImpliedFoods(phrases, { text, vocabulary, qualifiersByTerm });
+  const impliedFoods = findImpliedFoods(phrases, { text, source, vocabulary, qualifiersByTerm });
 
   const matches: FoodMatch[] = [];
   for (const term of phrases.flatMap(phrase => phrase.terms)) {
@@ -154,11 +163,31 @@ export function matchTerms(
     if (term.meaning.type === 'food' && !isCoveredBy(term.meaning.key, impliedFood)) {
       matches.push(createMatch(term.meaning.key, term, source, qualifiersByTerm.get(term)));
     } else if (term.meaning.type === 'unknown') {
-      matches.push(...matchUnknownTerm(term, source, vocabulary));
+      matches.push(...matchUnknownTerm(term, options));
     }
   }
 
   return { matches, unrecognizedSpans: phrases.flatMap(findUnrecognizedSpans) };
+}
+
+/**
+ * Returns the span of an ingredient that is named only by neutral words: "1 cup Half Baked", or the
+ * start of "2 whites, whisked with sugar".
+ */
+function findUnnamedIngredient(
+  terms: Term[],
+  [firstMatch]: FoodMatch[],
+  text: string
+): TextSpan | null {
+  if (!firstMatch) {
+    return terms.length > 0 ? { start: 0, end: text.length } : null;
+  }
+  // After a number, "in" is a unit.
+  const lastTerm = terms.find(
+    (term, index) =>
+      !hasType(term, 'number') && ACCOMPANIMENT_WORDS.includes(terms[index + 1]?.value ?? '')
+  );
+  return lastTerm && lastTerm.end < firstMatch.span.start ? { start: 0, end: lastTerm.end } : null;
 }
 
 /** Finds the foods that English `text` names. A near miss is a match and an unrecognized span. */
@@ -166,9 +195,9 @@ export function matchFoods(text: string): TextAnalysis {
   const vocabulary = ENGLISH_VOCABULARY;
   const terms = readTerms(text, vocabulary);
   const { matches, unrecognizedSpans } = matchTerms(terms, text, { source: 'recipe', vocabulary });
-  // Neutral words alone can spell a product that the catalog lacks: "1 cup Half Baked".
-  if (matches.length === 0 && unrecognizedSpans.length === 0 && terms.length > 0) {
-    unrecognizedSpans.push({ start: 0, end: text.length });
+  const unnamedSpan = unrecognizedSpans.length === 0 && findUnnamedIngredient(terms, matches, text);
+  if (unnamedSpan) {
+    unrecognizedSpans.push(unnamedSpan);
   }
   const isRecognized = matches.length > 0 && unrecognizedSpans.length === 0;
   return { text, matches, unrecognizedSpans, isRecognized };

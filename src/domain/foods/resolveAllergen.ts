@@ -11,6 +11,9 @@ import { ALLERGY_VOCABULARY } from './vocabulary/allergyVocabulary';
 import { ENGLISH_VOCABULARY } from './vocabulary/english';
 import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 
+/** Milk soy protein intolerance. A vocabulary entry can stand for only one food. */
+const MSPI_PATTERN = /\bMSPI\b/gi;
+
 /** Finds food names first, then reads the remaining words with the allergy vocabulary. */
 function findAllergyTerms(text: string): Term[] {
   const tokens = tokenizeText(text, ENGLISH_VOCABULARY);
@@ -124,6 +127,6 @@ const resolveFreeText = memoize((text: string): ResolvedAllergen => {
  */
 export function resolveAllergen({ allergenKey, customName }: Allergen): ResolvedAllergen {
   return allergenKey === 'custom'
-    ? resolveFreeText(customName?.trim() ?? '')
+    ? resolveFreeText(customName?.trim().replace(MSPI_PATTERN, 'milk, soy') ?? '')
     : resolveFoodKey(allergenKey);
 }

@@ -1,3 +1,4 @@
+import { capitalizeText } from './capitalizeText';
 import { FOOD_KEYS } from './catalog';
 import { findNearMissKeys } from './findSimilarFoods';
 import { getFoodAliases, getFoodName, isBaseFood, sortByFamiliarity } from './foodGraph';
@@ -19,10 +20,6 @@ function getSearchText(text: string): string {
     .value.replace(/'/g, '')
     .replace(/[\s-]+/g, ' ')
     .trim();
-}
-
-function capitalizeName(name: string): string {
-  return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
 const getAllSuggestions = memoize<void, Suggestion[]>(() =>
@@ -80,5 +77,5 @@ export function suggestFoodNames(query: string, limit: number): string[] {
       : findNearMissKeys(queryStem, getVocabularyIndex(ENGLISH_VOCABULARY))
           .filter(isBaseFood)
           .map(getFoodName);
-  return names.slice(0, limit).map(capitalizeName);
+  return names.slice(0, limit).map(capitalizeText);
 }

@@ -60,9 +60,7 @@ function collectTextEvidence(reading: TextReading, allergen: ResolvedAllergen): 
   const evidence: TextEvidence[] = [];
   for (const { key, contents, span, warningSpan } of reading.foods) {
     const matchReason = getLabelMatchReason(contents, allergen);
-    // Words of another language resemble English food names by chance.
-    const isCoincidence = matchReason === 'nearMiss' && reading.status === 'unsupportedLanguage';
-    if (!matchReason || isCoincidence) {
+    if (!matchReason) {
       continue;
     }
     const reason = warningSpan && isDirectMatch(matchReason) ? 'statedWarning' : matchReason;

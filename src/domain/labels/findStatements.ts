@@ -96,6 +96,17 @@ function readWarningSuffix(terms: Term[], index: number): Statement {
   return { type: 'warning', startIndex, endIndex: index + 1 };
 }
 
+/** Reads the whole sentences "Ohne Milch und Ei" and "Sin gluten ni lactosa". */
+function readNegatedList(terms: Term[], startIndex: number): Statement | null {
+  const listIndex = startIndex + (isConjunction(terms[startIndex + 1]) ? 2 : 1);
+  const endIndex = findAllergenListEnd(terms, listIndex, isConjunction);
+  const isClaim =
+    isConjunction(terms[endIndex - 2]) &&
+    isSentenceBoundary(terms[startIndex - 1]) &&
+    isSentenceBoundary(terms[endIndex]);
+  return isClaim ? { type: 'claim', startIndex, endIndex } : null;
+}
+
 function readStatement(terms: Term[], startIndex: number, text: string): Statement | null {
   const type = terms[startIndex]?.meaning.type;
   const isClaim = type === 'claimPrefix' || type === 'suitability';
@@ -113,6 +124,9 @@ function readStatement(terms: Term[], startIndex: number, text: string): Stateme
       return { type: 'claim', startIndex, endIndex: findClaimEnd(terms, startIndex) };
     case 'suitability':
       return { type: 'claim', startIndex, endIndex: findSuitabilityEnd(terms, startIndex) };
+    case 'negation':
+    case 'postfixQualifier':
+      return readNegatedList(terms, startIndex);
     case 'freeSuffix':
       return readFreeSuffix(terms, startIndex);
     case 'nutritionHeading':

@@ -89,7 +89,11 @@ function isUnreadableWarning({ type, startIndex, endIndex }: Statement, terms: T
   );
 }
 
-function readSection({ language, terms: sectionTerms }: Section, text: string): SectionReading {
+function readSection(
+  { language, terms: sectionTerms }: Section,
+  text: string,
+  isLanguageSupported: boolean
+): SectionReading {
   const vocabulary = LABEL_VOCABULARIES[language];
   const labelTerms = resolveLabelTerms(sectionTerms, text, vocabulary);
 
@@ -110,7 +114,11 @@ function readSection({ language, terms: sectionTerms }: Section, text: string): 
   const terms = labelTerms.map(term =>
     replaceMeaning(term, statementsByOffset.get(term.start)?.type)
   );
-  const { matches, unrecognizedSpans } = matchTerms(terms, text, { source: 'label', vocabulary });
+  const { matches, unrecognizedSpans } = matchTerms(terms, text, {
+    source: 'label',
+    vocabulary,
+    shouldSkipNearMisses: !isLanguageSupported,
+  });
   const sublists = findSublists(terms);
   const foods = matches.map((match): LabelFood => {
     const { key, span, contents } = match;
@@ -146,7 +154,9 @@ export function readLabelText(rawText: string, languageCode: string): TextReadin
   const vocabulary = LABEL_VOCABULARIES[declaredLanguage ?? 'en'];
   const text = cleanLabelText(rawText.slice(0, MAX_LABEL_LENGTH), vocabulary);
   const { sections, isRecognized } = splitSections(text, declaredLanguage);
-  const readings = sections.map(section => readSection(section, text));
+  const readings = sections.map(section =>
+    readSection(section, text, declaredLanguage !== undefined)
+  );
   const languages = sections
     .filter((_, index) => readings[index]?.hasIngredients)
     .map(section => section.language);

@@ -30,6 +30,7 @@ const PLANT_GROUP_KEYS: readonly FoodKey[] = [
   'vegetable',
   'fruit',
   'cocoa',
+  'mustard',
   'palmOil',
   'tapiocaStarch',
   'curryPowder',
@@ -38,6 +39,8 @@ const PLANT_GROUP_KEYS: readonly FoodKey[] = [
 const UNSPECIFIC_KEYS: readonly FoodKey[] = ['vegetable', 'grain'];
 /** Shorter English names are too often other words in another language: "sole", "torte". */
 const MIN_LOANWORD_LENGTH = 6;
+/** German "Eiweiß" is egg white in an ingredient list, and protein in a nutrition table. */
+const PROTEIN_ROW_PATTERN = /\bEiwei(?:ß|ss)[\s:<]{1,4}[\d.,]{1,5} ?g\b/iy;
 const CODE_SEPARATOR_PATTERN = /[,/]/;
 
 function findFoodMeaning(value: string, vocabulary: Vocabulary): Meaning | undefined {
@@ -134,9 +137,15 @@ function readAdditiveCodes(term: Term, vocabulary: Vocabulary): Term[] {
   return meanings.length > 0 ? meanings.map(meaning => ({ ...term, meaning })) : [term];
 }
 
+function isProteinRow(term: Term, text: string): boolean {
+  PROTEIN_ROW_PATTERN.lastIndex = term.start;
+  return PROTEIN_ROW_PATTERN.test(text);
+}
+
 /** Resolves loanwords, split words, additive codes and foods with a named source. */
 export function resolveLabelTerms(terms: Term[], text: string, vocabulary: Vocabulary): Term[] {
   let isInAdditiveList = false;
+  let isInNutritionTable = false;
   return terms.flatMap((term, index): Term | Term[] => {
     const { meaning } = term;
     switch (meaning.type) {
@@ -153,14 +162,22 @@ export function resolveLabelTerms(terms: Term[], text: string, vocabulary: Vocab
           ? readAdditiveCodes(term, vocabulary)
           : term;
       case 'food':
-        return hasNamedSource(terms, index, text, vocabulary)
+        return hasNamedSource(terms, index, text, vocabulary) ||
+          (isInNutritionTable && isProteinRow(term, text))
           ? { ...term, meaning: { type: 'neutral' } }
           : term;
       case 'additiveClass':
         isInAdditiveList = true;
         return term;
+      case 'nutritionHeading':
+        isInAdditiveList = false;
+        isInNutritionTable = true;
+        return term;
+      case 'statementEnd':
+        isInNutritionTable = false;
+        return term;
       default:
-        isInAdditiveList &&= meaning.type !== 'nutritionHeading' && !isSentenceBoundary(term);
+        isInAdditiveList &&= !isSentenceBoundary(term);
         return term;
     }
   });

@@ -1,3 +1,4 @@
+import { getSourceKeys } from '@/domain/foods/foodGraph';
 import type { FoodKey, FoodMatch } from '@/domain/foods/types';
 
 /** What a recipe's title, headings and ingredient list name. */
@@ -6,6 +7,8 @@ export interface RecipeTerms {
   foodKeys: Set<FoodKey>;
   /** The same for foods that are listed with a qualifier, such as "dairy-free butter". */
   qualifiedFoodKeys: Set<FoodKey>;
+  /** The base foods that the listed foods are made from. */
+  sourceKeys: Set<FoodKey>;
   /** The result of `getHeadNoun` for each listed food. */
   listedNouns: Set<string>;
   /** The same for each word of the title and the headings. */
@@ -14,8 +17,11 @@ export interface RecipeTerms {
   preparedFoodKeys: Set<FoodKey>;
 }
 
-/** A `component` is a part of the dish that can be either made from the list or bought. */
-type MentionKind = 'ignored' | 'component' | 'addition';
+/**
+ * A component is a part of the dish that can be either made from the list or bought. It is an
+ * `ownComponent` when the recipe shows that it is made.
+ */
+export type MentionKind = 'ignored' | 'ownComponent' | 'component' | 'addition';
 
 /** Names of what a recipe makes, which are rarely an ingredient of another recipe. */
 const DISH_PATTERN =
@@ -29,8 +35,10 @@ const DOUGH_PATTERN = /^(?:crumb|crust|dough|pastry)$/;
 const BREAD_PATTERN = /^(?:bagel|biscuit|\w*bread|bun|naan|roll|tortilla)$/;
 /** "Add batter to the pan" adds nothing to the recipe. */
 const MIXTURE_PATTERN = /^(?:batter|dough)$/;
+/** Names for several listed ingredients once they are put together. */
+const ASSEMBLY_PATTERN = /\b(?:batter|burger|burrito|sandwich(?:es)?|taco)s?$|^seasonings?$/i;
 const COMPONENT_PATTERN =
-  /\b(?:batter|burger|burrito|buttercream|cake|crust|custard|dough|dressing|frosting|gravy|icing|meringue|sandwich(?:es)?|taco|whipped cream|(?:caramel|cheese|chocolate|cream|meat|tomato|white) sauce)s?$|^seasonings?$/i;
+  /\b(?:buttercream|cake|crust|custard|dough|dressing|frosting|gravy|icing|meringue|whipped cream|(?:caramel|cheese|chocolate|cream|meat|tomato|white) sauce)s?$/i;
 /** A method shortens "rice flour" to "the flour". "The butter" may not be the peanut butter. */
 const SHORTENED_NAME_PATTERN = /^(?:broth|flour|noodle|pasta|sausage|stock|tortilla|wrap)$/;
 
@@ -125,11 +133,13 @@ export function classifyMention(match: FoodMatch, text: string, terms: RecipeTer
   }
 
   if (terms.preparedFoodKeys.has(match.key)) {
-    return 'component';
+    return 'ownComponent';
   }
 
   const noun = getHeadNoun(name);
-  if (!DISH_PATTERN.test(noun) && !isFlourProduct(noun) && !COMPONENT_PATTERN.test(name)) {
+  const isAssembly = ASSEMBLY_PATTERN.test(name);
+  const isComponent = isAssembly || COMPONENT_PATTERN.test(name);
+  if (!DISH_PATTERN.test(noun) && !isFlourProduct(noun) && !isComponent) {
     return 'addition';
   }
   if (DESCRIBED_NOUN_PATTERN.test(text.slice(end, end + CONTEXT_LENGTH))) {
@@ -145,5 +155,11 @@ export function classifyMention(match: FoodMatch, text: string, terms: RecipeTer
   if (isOwnProduct(noun, terms) && isGeneralName) {
     return 'ignored';
   }
-  return isNamed || COMPONENT_PATTERN.test(name) ? 'component' : 'addition';
+  if (!isNamed && !isComponent) {
+    return 'addition';
+  }
+  // "Crumble and custard" names the custard, but does not make it unless it lists milk and egg.
+  const isMadeFromList =
+    isNamed && getSourceKeys(match.key).every(key => terms.sourceKeys.has(key));
+  return isAssembly || isMadeFromList || isOwnProduct(noun, terms) ? 'ownComponent' : 'component';
 }

@@ -130,6 +130,9 @@ function hasSecondClash(
   const matches = analysis.matches.filter(
     ({ span }) => span.start >= part.start && span.end <= end
   );
+  if (matches.length === 1) {
+    return false;
+  }
   const allergyIds = findFoodWarnings([food], profiles).map(getAllergyId);
   return findFoodWarnings(matches, profiles).some(
     warning => warning.level === 'contains' && !allergyIds.includes(getAllergyId(warning))
@@ -152,9 +155,11 @@ export function findSwapTarget(
   analysis: TextAnalysis,
   profiles: DietaryProfile[]
 ): SwapTarget | null {
-  const hasWarning = (food: FoodMatch): boolean => findFoodWarnings([food], profiles).length > 0;
-  const part = splitLineParts(analysis).find(({ foods }) => foods.some(hasWarning));
-  const food = part?.foods.find(hasWarning);
+  const parts = splitLineParts(analysis);
+  const food = parts
+    .flatMap(({ foods }) => foods)
+    .find(candidate => findFoodWarnings([candidate], profiles).length > 0);
+  const part = food && parts.find(({ foods }) => foods.includes(food));
   if (!part || !food || !isIngredientOfPart(food, part, analysis.text)) {
     return null;
   }

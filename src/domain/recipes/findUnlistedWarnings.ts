@@ -1,10 +1,16 @@
-import { getAncestorKeys, isBaseFood } from '@/domain/foods/foodGraph';
+import { getLineageKeys, getSourceKeys, isBaseFood } from '@/domain/foods/foodGraph';
 import { matchFoods } from '@/domain/foods/matchFoods';
 import type { FoodKey, FoodMatch, TextAnalysis } from '@/domain/foods/types';
 import type { DietaryProfile } from '@/domain/substitutes/types';
 import type { LineWarning } from '@/schemas/swapResult';
 
-import { classifyMention, getHeadNoun, isOwnProduct, type RecipeTerms } from './classifyMention';
+import {
+  classifyMention,
+  getHeadNoun,
+  isOwnProduct,
+  type MentionKind,
+  type RecipeTerms,
+} from './classifyMention';
 import { findFoodWarnings, findWarnings, getAllergyId } from './findWarnings';
 import type { ParsedIngredient } from './parseAmount';
 import type { ParsedRecipe } from './parseRecipeText';
@@ -46,7 +52,7 @@ export function getListCoverage(
     new Set(
       matches
         .filter(match => match.certainty === certainty)
-        .flatMap(({ key }) => [key, ...getAncestorKeys(key)])
+        .flatMap(({ key }) => getLineageKeys(key))
     );
   const listedNames = ingredients.flatMap(({ name, analysis }) => [
     name,
@@ -67,6 +73,7 @@ export function getListCoverage(
   return {
     foodKeys: new Set([...collectKeys('exact'), ...findPreparedFoodKeys(sectionHeadings)]),
     qualifiedFoodKeys: collectKeys('qualified'),
+    sourceKeys: new Set(matches.flatMap(({ key }) => getSourceKeys(key)).flatMap(getLineageKeys)),
     listedNouns: new Set(listedNames.map(getHeadNoun)),
     titleNouns: new Set(titleWords.map(getHeadNoun)),
     preparedFoodKeys: findPreparedFoodKeys(steps),
@@ -85,6 +92,10 @@ function removeDuplicateWarnings(warnings: LineWarning[]): LineWarning[] {
   return warnings.filter((warning, index) => allergyIds.indexOf(getAllergyId(warning)) === index);
 }
 
+function toPossibleWarning(warning: LineWarning): LineWarning {
+  return { ...warning, level: 'possible', reason: 'brandDependent' };
+}
+
 /** Returns the warnings of a step or a heading for the foods that the ingredient list lacks. */
 export function findUnlistedWarnings(
   text: string,
@@ -93,18 +104,22 @@ export function findUnlistedWarnings(
 ): LineWarning[] {
   const analysis = matchFoods(text);
   const mentions = analysis.matches.map(match => classifyMention(match, text, coverage));
-  const additions = analysis.matches.filter((_, index) => mentions[index] === 'addition');
-  const components = analysis.matches.filter((_, index) => mentions[index] === 'component');
+  const findKindWarnings = (kind: MentionKind): LineWarning[] =>
+    findFoodWarnings(
+      analysis.matches.filter((_, index) => mentions[index] === kind),
+      profiles
+    );
+  const isNew = (warning: LineWarning): boolean => isNewWarning(warning, coverage);
 
-  const freeTextWarnings = findWarnings({ ...analysis, matches: [] }, profiles);
-  // The pastry of "roll out the pastry" may be bought, so it warns when no listed food does.
-  const componentWarnings = findFoodWarnings(components, profiles)
-    .filter(warning => warning.level === 'contains')
-    .map((warning): LineWarning => ({ ...warning, level: 'possible', reason: 'brandDependent' }));
   return removeDuplicateWarnings([
-    ...freeTextWarnings.filter(warning => isNewWarning(warning, coverage)),
-    ...findFoodWarnings(additions, profiles),
-    ...componentWarnings.filter(warning => isNewWarning(warning, coverage)),
+    ...findWarnings({ ...analysis, matches: [] }, profiles).filter(isNew),
+    ...findKindWarnings('addition'),
+    // A bought component stays in the dish after every listed line is swapped.
+    ...findKindWarnings('component').map(toPossibleWarning),
+    ...findKindWarnings('ownComponent')
+      .filter(warning => warning.level === 'contains')
+      .map(toPossibleWarning)
+      .filter(isNew),
   ]);
 }
 

@@ -76,7 +76,7 @@ function readNumeral(text: string, index: number): ReadResult<number> | null {
 
   const decimal = matchAt(DECIMAL_PATTERN, text, index)?.[0];
   if (decimal) {
-    return { value: numericQuantity(decimal.replace(',', '.')), end: index + decimal.length };
+    return { value: Number(decimal.replace(',', '.')), end: index + decimal.length };
   }
   const [source = '', word = ''] = matchAt(NUMBER_WORD_PATTERN, text, index) ?? [];
   const value = NUMBER_WORDS[word.toLowerCase()];

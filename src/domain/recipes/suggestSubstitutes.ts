@@ -1,3 +1,4 @@
+import { capitalizeText } from '@/domain/foods/capitalizeText';
 import { getCommonAllergens } from '@/domain/foods/screenFoods';
 import type { TextAnalysis } from '@/domain/foods/types';
 import { inferRole, type RecipeRoles } from '@/domain/substitutes/inferRole';
@@ -11,7 +12,7 @@ import {
 } from '@/domain/substitutes/measureSubstitute';
 import { rankRules } from '@/domain/substitutes/rankRules';
 import { isProductSuitable } from '@/domain/substitutes/screenProduct';
-import type { DietaryProfile, Product, RuleSet, SubstituteRule } from '@/domain/substitutes/types';
+import type { DietaryProfile, Product, SubstituteRule } from '@/domain/substitutes/types';
 import type { Suggestion } from '@/schemas/swapResult';
 
 import { findSwapTarget, hasRecordedAllergen, type SwapTarget } from './findSwapTarget';
@@ -19,8 +20,6 @@ import { findSwapTarget, hasRecordedAllergen, type SwapTarget } from './findSwap
 export interface SwapContext {
   selectedProfiles: DietaryProfile[];
   siblingProfiles: DietaryProfile[];
-  /** Returns the rules of a set that suit every selected child. */
-  getSuitableRules: (ruleSet: RuleSet) => SubstituteRule[];
   recipeRoles: RecipeRoles;
   unitSystem: UnitSystem;
 }
@@ -31,12 +30,14 @@ const PURPOSE_PATTERN =
 
 const THINNING_PATTERN = /^,? (?:lightly )?(?:beaten|whisked|mixed|thinned) with /i;
 
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-function formatPreparation({ instruction }: Product, { componentTexts }: SubstituteAmount): string {
-  return [componentTexts.join(' + '), instruction].filter(Boolean).join(', ');
+function formatPreparation(
+  product: Product,
+  { measure, componentTexts }: SubstituteAmount
+): string {
+  // Without a total, the components are measured for a reference batch.
+  const isRatio = !measure && componentTexts.length > 0 && !isMeasuredByComponents(product);
+  const components = (isRatio ? 'in the ratio ' : '') + componentTexts.join(' + ');
+  return [components, product.instruction].filter(Boolean).join(', ');
 }
 
 function formatReplacement(product: Product, amount: SubstituteAmount, itemName?: string): string {
@@ -100,10 +101,10 @@ export function suggestSubstitutes(
     return [];
   }
 
-  const workableRules = context
-    .getSuitableRules(ruleSet)
-    .filter(({ maxQuantity = Infinity }) => (size ?? 0) <= maxQuantity);
-  return rankRules(workableRules, role).map((rule, index) => {
+  const isUsable = ({ product, maxQuantity = Infinity }: SubstituteRule): boolean =>
+    (size ?? 0) <= maxQuantity &&
+    selectedProfiles.every(profile => isProductSuitable(product, profile));
+  return rankRules(ruleSet.rules, role, isUsable).map((rule, index) => {
     const { product } = rule;
     const substituteAmount = measureSubstitute(rule, ruleSet, amount, unitSystem);
     return {

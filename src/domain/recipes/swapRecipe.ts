@@ -1,9 +1,7 @@
 import { matchFoods } from '@/domain/foods/matchFoods';
-import { memoize } from '@/domain/foods/memoize';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { findRecipeRoles } from '@/domain/substitutes/inferRole';
 import type { UnitSystem } from '@/domain/substitutes/measureSubstitute';
-import { isProductSuitable } from '@/domain/substitutes/screenProduct';
 import type { DietaryProfile } from '@/domain/substitutes/types';
 import type { IngredientLine, LineWarning, SwapResult } from '@/schemas/swapResult';
 
@@ -114,11 +112,6 @@ export function swapRecipe(
   const context: SwapContext = {
     selectedProfiles,
     siblingProfiles,
-    getSuitableRules: memoize(({ rules }) =>
-      rules.filter(rule =>
-        selectedProfiles.every(profile => isProductSuitable(rule.product, profile))
-      )
-    ),
     recipeRoles: findRecipeRoles(
       title ?? '',
       ingredients.map(({ analysis }) => analysis.text),

@@ -1,4 +1,4 @@
-import { getAncestorKeys } from '@/domain/foods/foodGraph';
+import { getLineageKeys } from '@/domain/foods/foodGraph';
 import { memoize } from '@/domain/foods/memoize';
 import type { FoodKey } from '@/domain/foods/types';
 
@@ -7,7 +7,7 @@ import type { RuleSet } from './types';
 
 /** Returns the sets of `key` and of its groups: nearest food first, then sets with a pattern. */
 const getCandidateRuleSets = memoize((key: FoodKey): RuleSet[] =>
-  [key, ...getAncestorKeys(key)].flatMap(lineageKey => {
+  getLineageKeys(key).flatMap(lineageKey => {
     const ruleSets = RULE_SETS.filter(ruleSet => ruleSet.foodKeys.includes(lineageKey));
     return [
       ...ruleSets.filter(ruleSet => ruleSet.textPattern),

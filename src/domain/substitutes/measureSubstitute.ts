@@ -97,6 +97,9 @@ export function resolveAmount(
     const total = { ...multiplyMeasure(amount, unitMeasure.quantity), unit: unitMeasure.unit };
     return createAmount(convertToSystem(total, unitSystem));
   }
+  if (amount.unit === 'slice') {
+    return ruleSet.isSliceable ? amount : null;
+  }
   return amount.unit === null || PACKAGE_UNITS.has(amount.unit) ? null : amount;
 }
 

@@ -6,19 +6,29 @@ function getScore({ taste: [tasteScore], texture: [textureScore] }: SubstituteRu
   return (tasteScore + textureScore) / 2;
 }
 
-/** Returns the best rule for `role`, and the next one when it is a real alternative. */
+function compareScores(first: SubstituteRule, second: SubstituteRule): number {
+  return getScore(second) - getScore(first);
+}
+
+/**
+ * Returns the best usable rule for `role`, and the next one when it is a real alternative.
+ * `isUsable` is expensive, so it is called in rank order and only until two rules pass.
+ */
 export function rankRules(
   rules: readonly SubstituteRule[],
-  role: Role | undefined
+  role: Role | undefined,
+  isUsable: (rule: SubstituteRule) => boolean = () => true
 ): SubstituteRule[] {
-  const sortedRules = [...rules].sort((first, second) => getScore(second) - getScore(first));
-  const [best, next] = [
-    ...sortedRules.filter(rule => role && rule.roles?.includes(role)),
-    ...sortedRules.filter(rule => !rule.roles),
+  const rankedRules = [
+    ...rules.filter(rule => role && rule.roles?.includes(role)).sort(compareScores),
+    ...rules.filter(rule => !rule.roles).sort(compareScores),
   ];
+  const bestIndex = rankedRules.findIndex(isUsable);
+  const best = rankedRules[bestIndex];
   if (!best) {
     return [];
   }
+  const next = rankedRules.slice(bestIndex + 1).find(isUsable);
   return next && getScore(next) / getScore(best) >= MIN_SECOND_OPTION_SCORE_RATIO
     ? [best, next]
     : [best];

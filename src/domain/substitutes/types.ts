@@ -86,6 +86,8 @@ export interface RuleSet {
   itemName?: string;
   /** True when one item is replaced by one item, as with tortillas. */
   isCountable?: boolean;
+  /** True when one slice is replaced by one slice, as with bread. */
+  isSliceable?: boolean;
   rules: readonly SubstituteRule[];
 }
 

@@ -109,7 +109,7 @@ export const CHEESES = {
   ...defineMembers('softCheese', {
     creamCheese: {
       aliases: `Philadelphia, Neufchâtel, Boursin, cheese spread, Dairylea, Laughing Cow,
-        cream cheese spread, Kiri, Saint Môret, schmear`,
+        cream cheese spread, Kiri, Saint Môret, schmear, Philly, whipped cream cheese`,
     },
     mascarpone: { aliases: 'mascarpone cheese' },
     ricotta: {

@@ -4,7 +4,7 @@ export const DAIRY = {
   milk: {
     aliases: `dairy, cow's milk, milk solids, whole milk, skimmed milk, skim milk,
       semi-skimmed milk, full-cream milk, dairy milk, lactoalbumin, milk protein, A2 milk, Lactaid,
-      Fairlife, doodh`,
+      Fairlife, doodh, colostrum`,
   },
   ...defineMembers('milk', {
     whey: {
@@ -41,14 +41,15 @@ export const DAIRY = {
   },
   milkPowder: {
     aliases: `powdered milk, dried milk, dry milk, dry milk powder, skimmed milk powder,
-      skim milk powder, whole milk powder`,
+      skim milk powder, whole milk powder, powdered buttermilk, buttermilk powder,
+      dried buttermilk`,
     contains: ['milk'],
   },
   condensedMilk: {
     aliases: 'sweetened condensed milk, Milkmaid, Eagle Brand, leche condensada, La Lechera',
     contains: ['milk'],
   },
-  evaporatedMilk: { aliases: 'Carnation milk', contains: ['milk'] },
+  evaporatedMilk: { aliases: 'Carnation milk, evap milk', contains: ['milk'] },
   infantFormula: {
     aliases: 'formula, formula milk, baby milk',
     contains: ['milk'],
@@ -95,9 +96,8 @@ export const DAIRY = {
     },
   }),
   iceCream: {
-    aliases: `icecream, gelato, frozen yogurt, semifreddo, soft serve, Häagen-Dazs, Ben & Jerry's,
-      Ben and Jerry's, froyo, sundae, affogato, dondurma, booza, Mini Milk, Mr Whippy, parfait,
-      baked Alaska, knickerbocker glory, banana split, Creamsicle, Fudgsicle, Paddle Pop`,
+    aliases: `icecream, gelato, frozen yogurt, semifreddo, soft serve, Häagen-Dazs, froyo,
+      affogato, dondurma, booza, Mini Milk, Mr Whippy, parfait, Creamsicle, Fudgsicle, Paddle Pop`,
     contains: ['milk'],
     mayContain: ['egg', 'soy'],
   },
@@ -136,7 +136,8 @@ export const DAIRY = {
   },
   iceCreamBar: {
     aliases: `Magnum, Cornetto, Viennetta, choc ice, Klondike, ice cream sandwich, spumoni,
-      tartufo, Golden Gaytime, Arctic roll, cassata`,
+      tartufo, Golden Gaytime, Arctic roll, cassata, Ben & Jerry's, Ben and Jerry's, sundae,
+      baked Alaska, knickerbocker glory, banana split`,
     parent: 'iceCream',
     mayContain: ['egg', 'soy', 'wheat', 'treeNuts', 'peanut', 'cocoa'],
   },

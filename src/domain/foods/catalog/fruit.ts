@@ -20,7 +20,7 @@ export const FRUIT = {
         kelewele, plátano`,
     },
     kiwi: { aliases: 'kiwifruit, kiwi fruit, Chinese gooseberry' },
-    avocado: { aliases: 'Hass' },
+    avocado: { aliases: 'Hass, avo' },
     mango: {
       aliases: 'amchur, amchoor, aamchur, mango butter, champagne mango, Alphonso, Ataulfo',
     },
@@ -177,8 +177,8 @@ export const FRUIT = {
   mixedPeel: { aliases: 'candied peel', contains: ['citrus'], mayContain: ['sulphites'] },
   mincemeat: { contains: ['driedFruit'], mayContain: ['treeNuts', 'suet'] },
   jam: {
-    aliases: `preserves, conserve, fruit spread, pie filling, lekvar, powidl, pâte de fruit,
-      fruit leather, Fruit Roll-Up, fruit snacks, Bonne Maman`,
+    aliases: `preserves, conserve, fruit spread, lekvar, powidl, pâte de fruit, fruit leather,
+      Fruit Roll-Up, fruit snacks, Bonne Maman`,
     contains: ['fruit'],
   },
   marmalade: { contains: ['citrus'] },

@@ -20,7 +20,7 @@ export const GRAINS = {
     corn: {
       aliases: `maize, sweetcorn, popcorn, hominy, corn on the cob, corncob, posole, corn nuts,
         niblets, choclo, makki, Zea mays, nixtamal, samp, cancha, mote, huitlacoche, zein,
-        corn bran, maize bran, corn gluten, maize gluten`,
+        corn bran, maize bran, corn gluten, maize gluten, sweet corn`,
     },
     buckwheat: { aliases: 'kasha, buckwheat groats, wholemeal buckwheat' },
     quinoa: { aliases: 'quinoa milk' },
@@ -78,7 +78,7 @@ export const GRAINS = {
   }),
   ryeFlour: { contains: ['rye'] },
   semolina: {
-    aliases: `semolina flour, semola, sooji, suji, rava, farina, cream of wheat, upma, irmik,
+    aliases: `semolina flour, semola, sooji, suji, rava, farina, cream of wheat, irmik,
       Malt-O-Meal, Wheatena, semola rimacinata`,
     contains: ['wheat'],
   },
@@ -87,7 +87,7 @@ export const GRAINS = {
     contains: ['wheat'],
   },
   bulgur: {
-    aliases: 'bulgur wheat, bulghur, bulgar, burghul, dalia, tabbouleh, tabouli, kibbeh',
+    aliases: 'bulgur wheat, bulghur, bulgar, burghul, dalia, tabbouleh, tabouli',
     contains: ['wheat'],
   },
   seitan: {

@@ -130,7 +130,10 @@ export const HERBS_AND_SPICES = {
         mei cai, xue cai, kai choi, sarson ka saag`,
     },
   }),
-  mustardPowder: { aliases: 'dry mustard, ground mustard, mustard flour', contains: ['mustard'] },
+  mustardPowder: {
+    aliases: 'dry mustard, ground mustard, mustard flour, mustard bran',
+    contains: ['mustard'],
+  },
   dijonMustard: {
     name: 'Dijon mustard',
     aliases: `Dijon, Grey Poupon, Maille, Düsseldorf mustard, Pommery, Gulden's, French's mustard,

@@ -15,11 +15,12 @@ export const LEGUMES = {
     },
     lupin: {
       aliases: `lupine, lupini, lupin flour, lupin bean, lupini bean, lupinus, tremoços, altramuz,
-        lupin flakes, tarwi, chocho, termis, turmus`,
+        lupin flakes, tarwi, chocho, termis, turmus, lupine flour, lupin bran`,
     },
     pea: {
       aliases: `petit pois, mangetout, mange tout, snow pea, sugar snap, snap pea, split pea,
-        marrowfat, matar, Pisum, pea shoots, dou miao, pease, vatana, carlin, mushy peas`,
+        marrowfat, matar, Pisum, pea shoots, dou miao, pease, vatana, carlin, mushy peas,
+        garden pea`,
     },
     chickpea: {
       aliases: `chick pea, garbanzo, garbanzo bean, chana, channa, chana dal, Bengal gram, ceci,
@@ -79,9 +80,8 @@ export const LEGUMES = {
     petai: { aliases: 'stink bean, sator' },
   }),
   tofu: {
-    aliases: `bean curd, beancurd, aburaage, doufu, tahu, tau pok, inari, furu, koyadofu, tau kwa,
-      taukwa, tokwa, dubu, sundubu, atsuage, agedashi, ganmodoki, douhua, taho, dougan, Tofoo,
-      Nasoya`,
+    aliases: `bean curd, beancurd, aburaage, doufu, tahu, tau pok, furu, koyadofu, tau kwa, taukwa,
+      tokwa, dubu, sundubu, atsuage, ganmodoki, douhua, taho, dougan, Tofoo, Nasoya, tofu puff`,
     contains: ['soy'],
   },
   ...defineMembers('tofu', {
@@ -115,7 +115,7 @@ export const LEGUMES = {
   okara: { contains: ['soy'] },
   soyFlour: { aliases: 'soya flour, kinako, soybean flour', contains: ['soy'] },
   soyDrink: {
-    aliases: 'soy milk, soya milk, soymilk, soya drink, Bonsoy, Vitasoy, doujiang',
+    aliases: `soy milk, soya milk, soymilk, soya drink, Bonsoy, Vitasoy, doujiang, tonyu`,
     contains: ['soy'],
   },
   soyYogurt: { aliases: 'soya yogurt, soy yoghurt, soya yoghurt', contains: ['soy'] },

@@ -6,7 +6,7 @@ export const MEAT = {
       dripping, keema, tenderloin, cutlet`,
   },
   ...defineMembers('meat', {
-    redMeat: {},
+    redMeat: { aliases: 'mammalian meat, mammal meat' },
     poultry: { aliases: 'giblets, gizzard, ostrich, emu' },
     crocodile: { aliases: 'alligator' },
     frog: {},

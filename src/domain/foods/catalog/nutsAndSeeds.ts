@@ -113,7 +113,10 @@ export const NUTS_AND_SEEDS = {
   },
   macaron: { aliases: 'dacquoise', contains: ['almond', 'eggWhite'], mayContain: ['milk'] },
   macaroon: { contains: ['eggWhite'], mayContain: ['almond', 'coconut', 'milk', 'wheat'] },
-  amaretto: { aliases: 'Disaronno, persipan', mayContain: ['almond', 'apricot'] },
+  amaretto: {
+    aliases: 'Disaronno, persipan, apricot kernel, peach kernel',
+    mayContain: ['almond', 'apricot'],
+  },
   nutLiqueur: { aliases: 'Frangelico, nocino', contains: ['treeNuts'] },
   orgeat: { contains: ['almond'] },
   dukkah: {
@@ -124,7 +127,7 @@ export const NUTS_AND_SEEDS = {
   trailMix: {
     aliases: `Bombay mix, chevda, namkeen, chivda, bhel, bhel puri, chaat, gorp, scroggin,
       party mix, snack mix, bar mix`,
-    mayContain: ['treeNuts', 'peanut', 'driedFruit', 'milk', 'soy', 'seed'],
+    mayContain: ['treeNuts', 'peanut', 'driedFruit', 'milk', 'soy', 'seed', 'wheat'],
   },
   peanutButter: {
     aliases: `PB, PB2, Skippy, Jif, groundnut paste, peanutbutter, Peter Pan, Sun-Pat, PBfit, PB&J,

@@ -68,7 +68,7 @@ export const PANTRY = {
   yeast: { aliases: "Saccharomyces, cerevisiae, torula, levure, Fleischmann's" },
   nutritionalYeast: { aliases: 'nooch', contains: ['yeast'] },
   brewersYeast: { name: "brewer's yeast", contains: ['yeast'], mayContain: ['barley'] },
-  bakingPowder: { mayContain: ['corn'] },
+  bakingPowder: { mayContain: ['corn', 'wheat'] },
   bakingSoda: { aliases: 'bicarbonate of soda, bicarb, sodium bicarbonate, bicarb soda' },
   creamOfTartar: { aliases: 'tartaric acid' },
   xanthanGum: { aliases: 'xanthan, E415, xantham gum, xantham' },

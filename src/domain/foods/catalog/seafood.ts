@@ -9,7 +9,7 @@ export const SEAFOOD = {
     fish: {
       aliases: `isinglass, ikan, machli, machh, meen, samak, fish maw, fishmeal, fish gelatine,
         fish gelatin, marine collagen, parvalbumin, rakfisk, surströmming, hákarl, fesikh, bokkoms,
-        koobi, momoni, guedj, karuvadu, bugeo, hwangtae, omega-3 fish oil`,
+        koobi, momoni, guedj, karuvadu, bugeo, hwangtae, omega-3 fish oil, finned fish`,
     },
     shellfish: { aliases: 'shell fish, mariscos, glucosamine, chitosan' },
   }),
@@ -77,14 +77,15 @@ export const SEAFOOD = {
     roe: {
       aliases: `caviar, fish eggs, bottarga, tobiko, masago, ikura, mentaiko, tarama, lumpfish,
         kazunoko, tarako, sujiko, karasumi, avgotaraho, botargo, poutargue, löjrom, Kalles,
-        beluga caviar, osetra, ossetra, oscietra, sevruga, Avruga, milt, shirako`,
+        beluga caviar, osetra, ossetra, oscietra, sevruga, Avruga, milt, shirako, lumpfish eggs,
+        salmon eggs, trout eggs, Cyclopterus`,
     },
     bonito: { aliases: 'katsuobushi, Maldive fish' },
   }),
   ...defineMembers('whiteFish', {
     cod: {
       aliases: `codfish, bacalao, bacalhau, baccalà, saltfish, stockfish, scrod, lingcod,
-        cod steak, Gadus, skrei, lutefisk, cod liver oil`,
+        cod steak, Gadus, skrei, lutefisk, cod liver oil, ling`,
     },
     haddock: { aliases: 'finnan haddie, Arbroath smokie' },
     halibut: { aliases: 'halibut steak' },
@@ -105,7 +106,7 @@ export const SEAFOOD = {
     catfish: { aliases: 'basa, pangasius, swai, river cobbler, panga, tra fish' },
     monkfish: { aliases: 'anglerfish' },
     mahiMahi: { aliases: 'mahi, mahimahi' },
-    perch: { aliases: 'pike, walleye, zander, carp, rohu, crappie, sturgeon' },
+    perch: { aliases: 'pike, walleye, zander, carp, rohu, crappie, sturgeon, Lates' },
     skate: { aliases: 'ray wing' },
   }),
   ...defineMembers('oilyFish', {
@@ -138,7 +139,7 @@ export const SEAFOOD = {
       aliases: `crabmeat, crab meat, Dungeness, Cancer pagurus, Portunus, Callinectes,
         Chionoecetes, Paralithodes, Lithodes, Scylla, Maja, kani, jaiba, cangrejo, centolla,
         granchio, tourteau, alimango, gejang, peekytoe, Carcinus, Necora, Charybdis, Eriocheir,
-        Chaceon, Menippe, Metacarcinus, Ranina`,
+        Chaceon, Menippe, Metacarcinus, Ranina, dressed crab`,
     },
     lobster: {
       aliases: `lobster meat, Moreton Bay bug, Balmain bug, Homarus, Panulirus, Palinurus, Jasus,
@@ -234,7 +235,7 @@ export const SEAFOOD = {
     contains: ['whiteFish', 'wheat'],
     mayContain: ['egg', 'milk', 'mustard'],
   },
-  taramasalata: { contains: ['roe'], mayContain: ['wheat'] },
+  taramasalata: { contains: ['roe'], mayContain: ['wheat', 'egg', 'milk'] },
   shrimpPaste: {
     aliases: `belacan, belachan, blachan, terasi, kapi, bagoong, saeujeot, mam tom, trassi, trasi,
       ngapi, mam ruoc, hae ko, petis, cincalok, balachaung, balchão, alamang`,

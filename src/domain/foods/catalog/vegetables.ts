@@ -216,7 +216,7 @@ export const VEGETABLES = {
     contains: ['celery', 'carrot', 'onion'],
   },
   vegetableJuice: {
-    aliases: 'V8, Bloody Mary mix',
+    aliases: 'V8',
     contains: ['tomato'],
     mayContain: ['celery', 'vegetable'],
   },
@@ -230,13 +230,12 @@ export const VEGETABLES = {
   kimchi: {
     aliases: 'kimchee',
     contains: ['cabbage', 'chilli', 'garlic'],
-    mayContain: ['crustaceans', 'fish', 'soy'],
+    mayContain: ['crustaceans', 'fish', 'soy', 'wheat', 'sesame'],
   },
   fries: {
     aliases: `French fries, hash browns, hashbrowns, tater tots, oven chips, rösti, potato waffles,
-      potato smiles, potato cakes, potato scallops, potato gems, curly fries, waffle fries,
-      home fries, frites, patatas bravas, latke, boxty, tattie scone, aloo tikki, tikki,
-      pommes duchesse, potato wedges`,
+      potato smiles, potato scallops, potato gems, curly fries, waffle fries, home fries, frites,
+      patatas bravas, tattie scone, aloo tikki, tikki, potato wedges`,
     contains: ['potato'],
     mayContain: ['wheat', 'milk'],
   },

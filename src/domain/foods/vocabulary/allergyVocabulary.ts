@@ -7,7 +7,7 @@ import type { Vocabulary, VocabularyEntry } from './vocabulary';
 const CONDITION_NAMES: [FoodKey, string][] = [
   ['milk', 'CMPA, CMA, CMPI, galactosaemia, galactosemia'],
   ['gluten', 'coeliac, celiac, NCGS'],
-  ['redMeat', 'alpha gal, mammalian meat, mammal'],
+  ['redMeat', 'alpha gal, mammal'],
   ['broadBean', 'favism, G6PD'],
   ['foodColouring', 'dye, colour, color'],
 ];
@@ -18,7 +18,7 @@ const FILLER_WORDS = `allergy, allergic, allergen, intolerance, intolerant, sens
   both, kind, type, of, the, a, an, to, and, or, with, plus, including, like, such as, eg, e.g.,
   raw, cooked, uncooked, baked, fresh, dried, whole, red, green, white, black, yellow, artificial,
   mild, moderate, severe, suspected, possible, possibly, maybe, no, not, but, except, free, avoid,
-  trace, containing, etc`;
+  trace, containing, etc, is, are, ok, okay, fine, tolerates, tolerated`;
 
 /** Listed so that they are not taken for misspelled foods. They stay unresolved. */
 const NON_FOOD_ALLERGENS = `pollen, birch, grass, ragweed, latex, dust, mite, mould, mold, cat, dog,

@@ -41,12 +41,12 @@ const IMITATION_PREFIXES: [string, FoodKey[]][] = [
 
 const FREE_FROM_WORDS: [string, FoodKey[]][] = [
   ['gf, glutenfree', ['gluten']],
-  ['dairyfree', ['milk']],
+  ['df, dairyfree', ['milk']],
   ['eggless, eggfree', ['egg']],
 ];
 
 const STANDARD_WORDS =
-  'regular, normal, ordinary, standard, conventional, real, fat, nonfat, lowfat';
+  'regular, normal, ordinary, standard, conventional, real, any, fat, nonfat, lowfat';
 
 const IRREGULAR_PLURALS = new Map([
   ['leaves', 'leaf'],

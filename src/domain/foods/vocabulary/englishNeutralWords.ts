@@ -51,7 +51,8 @@ const PREPARATIONS = `
   purge cross crosshatch descale debone devein deseed shuck muddle blot aerate dehulled deoiled
   decorticated micronised micronized clarified standardised standardized sterilised sterilized
   lyophilised lyophilized nixtamalized kibbled acidified unripened unprocessed unhydrogenated
-  unenriched unfermented destalked churned prepacked gelatinised gelatinized unprepared`;
+  unenriched unfermented destalked churned prepacked gelatinised gelatinized unprepared unwrapped
+  unrolled unfolded undyed undiluted unthawed unpacked thermised thermized recombined mop`;
 
 const DESCRIPTIONS = `
   large lg lrg medium med small sm big little mini miniature tiny baby jumbo giant king extra xl
@@ -82,7 +83,9 @@ const DESCRIPTIONS = `
   safe hearty fiery mellow punchy delicate plump gooey chewy silky velvety earthy peppery decent
   cheap proper authentic imported domestic continental tropical exotic common dwarf marbled
   grained tubular oval slender skinny hefty preferable final unblemished tasty flavorful
-  flavourful flavorless flavourless unscented barn superior crude immature`;
+  flavourful flavorless flavourless unscented barn superior crude immature intact jammy spotty spottier
+  speckled fancy fave fav blanco ripest freshest riper ish super ultra dolce friendly
+  springwater`;
 
 const ORIGINS = `
   italian french spanish greek english british irish scottish welsh cornish american mexican
@@ -107,7 +110,7 @@ const PARTS = `
   drumstick drumette fillet filet loin shoulder belly butt shank shin neck cheek hock knuckle rump
   flank skirt blade joint bone carcass tail claw tentacle body casing membrane eye center centre
   side edge outer inner bottom dust nectar fibre fiber germ tiger crown saddle tendril wingette
-  stamen scale fin beard gristle sinew scrap drummette groat grist tuber`;
+  stamen scale fin beard gristle sinew scrap drummette groat grist tuber hood quill`;
 
 const EQUIPMENT = `
   pan skillet pot saucepan wok dish tray bowl plate platter board knife fork whisk spatula sieve
@@ -150,7 +153,8 @@ const FUNCTION_WORDS = `
   beneath near within among every always never already now yet because since though although
   however whether whichever whose who he she his her me us own none nothing something anything
   everything thing way lot were being did won't isn't they're i'll i'd instead rather widthways
-  angle aka s es must shall right true actually probably definitely simply mostly`;
+  angle aka s es must shall right true actually probably definitely simply mostly haven't didn't
+  aren't wouldn't shouldn't we've you've honestly totally personally highly trust`;
 
 const LABEL_TERMS = `
   ingredient trace allergen allergy advice bold emulsifier stabiliser stabilizer thickener
@@ -204,4 +208,5 @@ export const NEUTRAL_PHRASES = `
   not from concentrate, from concentrate, from Brazil, 1:1, 1 to 1, cup for cup,
   measure for measure, New York, New Zealand, Trader Joe's, Bob's Red Mill, King Arthur, De Cecco,
   Old El Paso, Lee Kum Kee, Blue Dragon, Del Monte, Dr Oetker, mix of, mixture of, non vegan,
-  non vegetarian, non gluten free, loaf tin, loaf pan, casserole dish`;
+  non vegetarian, non gluten free, loaf tin, loaf pan, casserole dish, bone in, in shell,
+  boil in bag, shelf stable, the mother, to toast the`;

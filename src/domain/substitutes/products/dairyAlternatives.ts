@@ -49,7 +49,7 @@ export const DAIRY_ALTERNATIVES = {
     isShopBought: true,
     components: [
       { share: 1, name: 'soya drink' },
-      { quantity: 1, unit: 'tbsp', name: 'lemon juice' },
+      { quantity: 1, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
     instruction: 'left for 5 minutes',
   },
@@ -59,7 +59,7 @@ export const DAIRY_ALTERNATIVES = {
     isShopBought: true,
     components: [
       { share: 1, name: 'oat drink' },
-      { quantity: 1, unit: 'tbsp', name: 'lemon juice' },
+      { quantity: 1, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
     instruction: 'left for 5 minutes',
   },
@@ -99,20 +99,20 @@ export const DAIRY_ALTERNATIVES = {
     name: 'coconut cream',
     ingredientKeys: ['coconutCream'],
     isShopBought: true,
-    possibleKeys: ['guarGum'],
+    possibleKeys: ['guarGum', 'sulphites'],
   },
   chilledCoconutCream: {
     name: 'chilled coconut cream',
     ingredientKeys: ['coconutCream'],
     isShopBought: true,
-    possibleKeys: ['guarGum'],
+    possibleKeys: ['guarGum', 'sulphites'],
     preparationWords: ['whipped'],
   },
   coconutMilk: {
     name: 'tinned coconut milk',
     ingredientKeys: ['coconutMilk'],
     isShopBought: true,
-    possibleKeys: ['guarGum'],
+    possibleKeys: ['guarGum', 'sulphites'],
   },
   cashewCream: {
     name: 'cashew cream',
@@ -138,7 +138,7 @@ export const DAIRY_ALTERNATIVES = {
     components: [
       { share: 2 / 3, name: 'soaked cashews' },
       { share: 1 / 3, name: 'water' },
-      { quantity: 2, unit: 'tbsp', name: 'lemon juice' },
+      { quantity: 2, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
     instruction: 'blended smooth',
   },
@@ -210,7 +210,12 @@ export const DAIRY_ALTERNATIVES = {
     instruction: 'simmered and flavoured to taste',
   },
   soyaYogurt: { name: 'plain soya yogurt', ingredientKeys: ['soyYogurt'], isShopBought: true },
-  coconutYogurt: { name: 'coconut yogurt', ingredientKeys: ['coconutYogurt'], isShopBought: true },
+  coconutYogurt: {
+    name: 'coconut yogurt',
+    ingredientKeys: ['coconutYogurt'],
+    isShopBought: true,
+    possibleKeys: ['potato', 'rice', 'carob'],
+  },
   oatYogurt: { name: 'oat yogurt', ingredientKeys: ['oatYogurt'], isShopBought: true },
   coconutIceCream: {
     name: 'dairy-free coconut ice cream',
@@ -231,7 +236,7 @@ export const DAIRY_ALTERNATIVES = {
     components: [
       { share: 0.75, name: 'soaked cashews' },
       { share: 0.25, name: 'water' },
-      { quantity: 2, unit: 'tbsp', name: 'lemon juice' },
+      { quantity: 2, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
     instruction: 'blended smooth',
   },
@@ -239,11 +244,13 @@ export const DAIRY_ALTERNATIVES = {
     name: 'coconut soft cheese',
     ingredientKeys: ['coconutCheese'],
     isShopBought: true,
+    possibleKeys: ['soy', 'glutenFreeOats'],
   },
   coconutCheese: {
     name: 'coconut-based cheese',
     ingredientKeys: ['coconutCheese'],
     isShopBought: true,
+    possibleKeys: ['glutenFreeOats'],
     preparationWords: ['grated', 'shredded', 'sliced', 'cubed', 'crumbled'],
   },
   silkenTofu: { name: 'blended silken tofu', ingredientKeys: ['silkenTofu'] },
@@ -253,7 +260,7 @@ export const DAIRY_ALTERNATIVES = {
     components: [
       { share: 0.75, name: 'soaked sunflower seeds' },
       { share: 0.25, name: 'water' },
-      { quantity: 2, unit: 'tbsp', name: 'lemon juice' },
+      { quantity: 2, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
     instruction: 'blended smooth',
   },
@@ -262,7 +269,7 @@ export const DAIRY_ALTERNATIVES = {
     ingredientKeys: ['tofu', 'lemon'],
     components: [
       { share: 1, name: 'firm tofu' },
-      { quantity: 2, unit: 'tbsp', name: 'lemon juice' },
+      { quantity: 2, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
   },
   nutritionalYeast: { name: 'nutritional yeast', ingredientKeys: ['nutritionalYeast'] },

@@ -58,7 +58,7 @@ export const FRESH_FOODS = {
     components: [
       { share: 1, name: 'cooked chickpeas' },
       { quantity: 3, unit: 'tbsp', name: 'olive oil' },
-      { quantity: 1, unit: 'tbsp', name: 'lemon juice' },
+      { quantity: 1, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
   },
   potatoes: { name: 'diced new potatoes', ingredientKeys: ['potato'] },
@@ -77,8 +77,13 @@ export const FRESH_FOODS = {
       { quantity: 1, unit: 'tsp', name: 'chilli flakes' },
     ],
   },
-  capers: { name: 'chopped capers', ingredientKeys: ['capers'] },
-  olives: { name: 'chopped black olives', ingredientKeys: ['olive'] },
+  capers: {
+    name: 'chopped capers',
+    ingredientKeys: ['capers'],
+    isShopBought: true,
+    possibleKeys: ['sulphites'],
+  },
+  olives: { name: 'chopped black olives', ingredientKeys: ['olive'], isShopBought: true },
   firmTofu: {
     name: 'firm tofu',
     ingredientKeys: ['tofu'],

@@ -1,16 +1,36 @@
 import type { Product } from '../types';
 
+const GLUTEN_FREE_BREAD_ADDITIONS = [
+  'milk',
+  'sesame',
+  'buckwheat',
+  'sorghum',
+  'millet',
+  'quinoa',
+  'chickpea',
+  'pea',
+  'flaxseed',
+  'sunflower',
+  'rapeseed',
+  'lupin',
+  'glutenFreeOats',
+  'apple',
+  'guarGum',
+] as const;
+
 export const GRAIN_PRODUCTS = {
   riceFlourBlend: {
     name: 'gluten-free rice flour blend',
     ingredientKeys: ['riceFlour', 'glutenFreeFlour'],
     isShopBought: true,
+    possibleKeys: ['guarGum'],
     preparationWords: ['sifted'],
   },
   raisingFlourBlend: {
     name: 'gluten-free self-raising rice flour blend',
-    ingredientKeys: ['riceFlour', 'glutenFreeFlour', 'bakingPowder'],
+    ingredientKeys: ['riceFlour', 'glutenFreeFlour', 'bakingSoda'],
     isShopBought: true,
+    possibleKeys: ['guarGum'],
     preparationWords: ['sifted'],
   },
   homeFlourBlend: {
@@ -28,6 +48,16 @@ export const GRAIN_PRODUCTS = {
     components: [
       { share: 2 / 3, name: 'rice flour' },
       { share: 1 / 3, name: 'tapioca flour' },
+      { quantity: 1.5, unit: 'tsp', name: 'cream of tartar' },
+      { quantity: 0.75, unit: 'tsp', name: 'bicarbonate of soda' },
+    ],
+  },
+  sorghumRaisingBlend: {
+    name: 'sorghum flour with raising agents',
+    ingredientKeys: ['sorghumFlour', 'potatoStarch', 'creamOfTartar', 'bakingSoda'],
+    components: [
+      { share: 2 / 3, name: 'sorghum flour' },
+      { share: 1 / 3, name: 'potato starch' },
       { quantity: 1.5, unit: 'tsp', name: 'cream of tartar' },
       { quantity: 0.75, unit: 'tsp', name: 'bicarbonate of soda' },
     ],
@@ -93,14 +123,20 @@ export const GRAIN_PRODUCTS = {
   buckwheatFlakes: { name: 'buckwheat flakes', ingredientKeys: ['buckwheat'] },
   glutenFreeOats: { name: 'gluten-free oats', ingredientKeys: ['glutenFreeOats'] },
   groundGlutenFreeOats: { name: 'ground gluten-free oats', ingredientKeys: ['glutenFreeOats'] },
-  puffedRice: { name: 'plain puffed rice', ingredientKeys: ['rice'] },
+  puffedRice: { name: 'plain puffed rice', ingredientKeys: ['rice'], isShopBought: true },
   riceCakes: {
     name: 'plain rice cakes',
     ingredientKeys: ['rice'],
     isShopBought: true,
+    possibleKeys: ['sesame'],
     preparationWords: ['crushed'],
   },
-  crushedRiceCakes: { name: 'crushed rice cakes', ingredientKeys: ['rice'], isShopBought: true },
+  crushedRiceCakes: {
+    name: 'crushed rice cakes',
+    ingredientKeys: ['rice'],
+    isShopBought: true,
+    possibleKeys: ['sesame'],
+  },
   cornPasta: {
     name: 'gluten-free corn pasta',
     ingredientKeys: ['corn', 'glutenFreePasta'],
@@ -124,6 +160,7 @@ export const GRAIN_PRODUCTS = {
     name: 'egg-free dried durum pasta',
     ingredientKeys: ['wheat'],
     isShopBought: true,
+    possibleKeys: ['soy', 'mustard'],
     preparationWords: ['cooked'],
   },
   cornLasagne: {
@@ -141,6 +178,7 @@ export const GRAIN_PRODUCTS = {
     name: 'egg-free durum lasagne sheets',
     ingredientKeys: ['wheat'],
     isShopBought: true,
+    possibleKeys: ['soy', 'mustard'],
   },
   potatoGnocchi: {
     name: 'gluten-free potato gnocchi',
@@ -165,18 +203,7 @@ export const GRAIN_PRODUCTS = {
     name: 'gluten-free rice flour bread',
     ingredientKeys: ['riceFlour', 'glutenFreeBread'],
     isShopBought: true,
-    possibleKeys: [
-      'milk',
-      'sesame',
-      'buckwheat',
-      'sorghum',
-      'chickpea',
-      'pea',
-      'flaxseed',
-      'sunflower',
-      'lupin',
-      'glutenFreeOats',
-    ],
+    possibleKeys: GLUTEN_FREE_BREAD_ADDITIONS,
     preparationWords: ['toasted', 'sliced', 'cubed'],
   },
   homeBread: {
@@ -204,18 +231,7 @@ export const GRAIN_PRODUCTS = {
     singularName: 'gluten-free rice flour roll',
     ingredientKeys: ['riceFlour', 'glutenFreeBread'],
     isShopBought: true,
-    possibleKeys: [
-      'milk',
-      'sesame',
-      'buckwheat',
-      'sorghum',
-      'chickpea',
-      'pea',
-      'flaxseed',
-      'sunflower',
-      'lupin',
-      'glutenFreeOats',
-    ],
+    possibleKeys: GLUTEN_FREE_BREAD_ADDITIONS,
     preparationWords: ['toasted'],
   },
   plainDough: {
@@ -258,7 +274,7 @@ export const GRAIN_PRODUCTS = {
   },
   sweetFlourBlend: {
     name: 'rice flour blend with sugar',
-    ingredientKeys: ['riceFlour', 'glutenFreeFlour', 'sugar', 'bakingPowder'],
+    ingredientKeys: ['riceFlour', 'glutenFreeFlour', 'sugar', 'bakingSoda'],
     isShopBought: true,
     components: [
       { share: 0.55, name: 'gluten-free rice flour blend' },
@@ -298,12 +314,14 @@ export const GRAIN_PRODUCTS = {
     singularName: 'pure corn tortilla',
     ingredientKeys: ['cornTortilla'],
     isShopBought: true,
+    possibleKeys: ['guarGum'],
   },
   flourTortillas: {
     name: 'flour tortillas',
     singularName: 'flour tortilla',
     ingredientKeys: ['flourTortilla'],
     isShopBought: true,
+    possibleKeys: ['milk', 'lard', 'rapeseed', 'sunflower'],
   },
   lettuceLeaves: {
     name: 'large lettuce leaves',

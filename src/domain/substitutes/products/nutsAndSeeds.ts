@@ -23,7 +23,7 @@ export const NUT_AND_SEED_PRODUCTS = {
   roastedChickpeas: {
     name: 'roasted chickpeas',
     ingredientKeys: ['chickpea'],
-    preparationWords: ['chopped', 'crushed'],
+    instruction: 'crush them for a child under five',
   },
   buckwheatGroats: { name: 'toasted buckwheat groats', ingredientKeys: ['buckwheat'] },
   groundSunflowerSeeds: { name: 'ground sunflower seeds', ingredientKeys: ['sunflower'] },

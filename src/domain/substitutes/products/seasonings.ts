@@ -22,6 +22,7 @@ export const SEASONINGS = {
   treacleWater: {
     name: 'salted black treacle',
     ingredientKeys: ['syrup', 'water', 'salt'],
+    possibleKeys: ['sulphites'],
     components: [
       { share: 0.75, name: 'hot water' },
       { share: 0.25, name: 'black treacle' },
@@ -78,7 +79,7 @@ export const SEASONINGS = {
     components: [
       { share: 0.5, name: 'sunflower seed butter' },
       { share: 0.5, name: 'hot water' },
-      { quantity: 2, unit: 'tbsp', name: 'lime juice' },
+      { quantity: 2, unit: 'tbsp', name: 'fresh lime juice' },
     ],
   },
   sunflowerPaste: {

@@ -5,6 +5,7 @@ export const BAKERY_RULE_SETS: RuleSet[] = [
   {
     id: 'bread',
     foodKeys: ['bread'],
+    isSliceable: true,
     rules: [
       { product: PRODUCTS.homeBread, taste: [9, 'plain, fresh'], texture: [8, 'firmer crust'] },
       { product: PRODUCTS.riceBread, taste: [8, 'mild'], texture: [7, 'drier, best toasted'] },

@@ -77,7 +77,7 @@ export const CHEESE_RULE_SETS: RuleSet[] = [
   {
     id: 'meltingCheese',
     foodKeys: ['cheese', 'brie'],
-    unitMeasures: { ball: { quantity: 125, unit: 'g' } },
+    unitMeasures: { ball: { quantity: 125, unit: 'g' }, slice: { quantity: 20, unit: 'g' } },
     rules: [
       {
         product: PRODUCTS.coconutCheese,

@@ -92,6 +92,11 @@ export const GRAIN_RULE_SETS: RuleSet[] = [
         taste: [8, 'neutral'],
         texture: [7, 'light, slightly sandy'],
       },
+      {
+        product: PRODUCTS.sorghumRaisingBlend,
+        taste: [7, 'mild, slightly sweet'],
+        texture: [7, 'soft, more crumbly'],
+      },
     ],
   },
   {
@@ -127,6 +132,7 @@ export const GRAIN_RULE_SETS: RuleSet[] = [
     rules: [
       { product: PRODUCTS.polenta, taste: [8, 'sweeter'], texture: [8, 'slightly grittier'] },
       { product: PRODUCTS.groundRice, taste: [8, 'neutral'], texture: [8, 'fine and sandy'] },
+      { product: PRODUCTS.sorghumFlour, taste: [7, 'mild'], texture: [5, 'finer, no grit'] },
     ],
   },
   {

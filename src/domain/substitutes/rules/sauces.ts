@@ -35,6 +35,7 @@ export const SAUCE_RULE_SETS: RuleSet[] = [
         texture: [8, 'thick, sticky'],
       },
       { product: PRODUCTS.treacleWater, taste: [5, 'bittersweet, salty'], texture: [6, 'thinner'] },
+      { product: PRODUCTS.mushroomLiquor, taste: [5, 'earthy, not sweet'], texture: [5, 'thin'] },
     ],
   },
   {

@@ -1,5 +1,11 @@
 import { PRODUCTS } from '../products';
-import type { RuleSet } from '../types';
+import type { RuleSet, SubstituteRule } from '../types';
+
+const SHELLFISH_RULES: readonly SubstituteRule[] = [
+  { product: PRODUCTS.chickenBreast, taste: [6, 'mild, meaty'], texture: [7, 'firm bites'] },
+  { product: PRODUCTS.kingMushrooms, taste: [6, 'earthy, savoury'], texture: [7, 'springy'] },
+  { product: PRODUCTS.heartsOfPalm, taste: [6, 'mild, briny'], texture: [6, 'tender'] },
+];
 
 export const SEAFOOD_RULE_SETS: RuleSet[] = [
   {
@@ -26,6 +32,7 @@ export const SEAFOOD_RULE_SETS: RuleSet[] = [
     unitMeasures: { item: { quantity: 140, unit: 'g' }, piece: { quantity: 140, unit: 'g' } },
     rules: [
       { product: PRODUCTS.chickenThigh, taste: [6, 'rich, meaty'], texture: [7, 'juicy, firmer'] },
+      { product: PRODUCTS.pork, taste: [4, 'meaty'], texture: [5, 'firmer, cook right through'] },
       {
         product: PRODUCTS.firmTofu,
         taste: [5, 'plain, season well'],
@@ -63,11 +70,13 @@ export const SEAFOOD_RULE_SETS: RuleSet[] = [
     id: 'shellfish',
     foodKeys: ['shellfish'],
     unitMeasures: { item: { quantity: 20, unit: 'g' }, can: { quantity: 120, unit: 'g' } },
-    rules: [
-      { product: PRODUCTS.chickenBreast, taste: [6, 'mild, meaty'], texture: [7, 'firm bites'] },
-      { product: PRODUCTS.kingMushrooms, taste: [6, 'earthy, savoury'], texture: [7, 'springy'] },
-      { product: PRODUCTS.heartsOfPalm, taste: [6, 'mild, briny'], texture: [6, 'tender'] },
-    ],
+    rules: SHELLFISH_RULES,
+  },
+  {
+    id: 'mussels',
+    foodKeys: ['mussel'],
+    // Two thirds of the weight is shell.
+    rules: SHELLFISH_RULES.map(rule => ({ ...rule, ratio: 1 / 3 })),
   },
   {
     id: 'fishSauce',

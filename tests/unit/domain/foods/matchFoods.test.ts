@@ -188,3 +188,25 @@ describe('near misses', () => {
     expect(matchFoods('mozarella').isRecognized).toBe(false);
   });
 });
+
+describe('an ingredient without its noun', () => {
+  test.each(['2 whites, whisked with sugar', '100 g blue, crumbled over the pears'])(
+    'is unrecognized in "%s"',
+    text => {
+      expect(matchFoods(text).isRecognized).toBe(false);
+    }
+  );
+
+  test.each(['4 bone-in chicken thighs', '1 in piece ginger'])('is not found in "%s"', text => {
+    expect(matchFoods(text).isRecognized).toBe(true);
+  });
+});
+
+test.each([
+  ['whipped cream cheese', ['creamCheese']],
+  ['powdered buttermilk', ['milkPowder']],
+  ['buttermilk biscuits', ['scone']],
+  ['butter, to toast the oats', ['butter', 'oats']],
+])('reads "%s" as %j', (text, expected) => {
+  expect(getKeys(text)).toEqual(expected);
+});

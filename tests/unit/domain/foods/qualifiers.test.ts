@@ -105,3 +105,39 @@ test.each([
 ])('%s only resembles a claim about %s', (text, key) => {
   expect(getLevel(text, key)).toBe('contains');
 });
+
+test.each([
+  ['almond milk (whole works too)', 'milk'],
+  ['oat milk, or any kind', 'milk'],
+  ['coconut cream (you can use heavy)', 'milk'],
+  ['gluten-free pasta (regular is fine)', 'gluten'],
+])('the remark in %s makes %s possible', (text, key) => {
+  expect(getLevel(text, key)).toBe('possible');
+});
+
+test.each(['coconut milk (full fat)', 'coconut milk (1 whole can)'])(
+  'the description in %s implies no milk',
+  text => {
+    expect(getLevel(text, 'milk')).toBe('none');
+  }
+);
+
+test.each([
+  ['2 tbsp soy', 'contains'],
+  ['2 tbsp gluten-free soy', 'none'],
+  ['2 tbsp soy or almond milk', 'none'],
+])('the gluten level of %s is %s', (text, expected) => {
+  expect(getLevel(text, 'gluten')).toBe(expected);
+});
+
+test.each([
+  ['Bloody Mary mix', 'fish'],
+  ['lemon pie filling', 'egg'],
+  ['pesto', 'egg'],
+  ['rugelach', 'treeNuts'],
+  ['instant noodles', 'sesame'],
+  ['nasi lemak', 'peanut'],
+  ['baking powder', 'gluten'],
+])('%s may contain %s', (text, key) => {
+  expect(getLevel(text, key)).toBe('possible');
+});

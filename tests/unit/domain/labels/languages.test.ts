@@ -123,3 +123,15 @@ test.each(LABEL_LANGUAGES)('each phrase of the %s vocabulary has its own meaning
 
   expect(mismatches).toEqual([]);
 });
+
+test.each([
+  ['de', 'Reis. Nährwerte: Fett 1 g, Eiweiß 7,5 g, Salz 0 g', []],
+  ['de', 'Nährwerte: Eiweiß 7 g. Zutaten: Zucker, Eiweiß 30 g', ['egg']],
+  ['de', 'Energie-Riegel: Zucker, Eiweiß 7 %, Salz', ['egg']],
+  ['de', 'Reis. Ohne Milch und Ei.', []],
+  ['es', 'Arroz. Sin gluten ni lactosa.', []],
+  ['es', 'Avena sin gluten y leche.', ['milk']],
+  ['de', 'Senfmehl', ['mustard']],
+])('the %s label "%s" contains %j', (language, text, expected) => {
+  expect(findAllergens(text, language).contains).toEqual(expected);
+});

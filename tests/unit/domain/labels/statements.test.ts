@@ -34,6 +34,8 @@ describe('warnings', () => {
     "Not made in a milk-free bakery. It isn't free of sesame.",
     'Milk free: no. Sesame free: no.',
     'Milk and sesame may be present.',
+    'Milk and sesame are used in the same factory.',
+    'Packed on a line shared with milk and sesame.',
     'May be present: milk, sesame.',
     'May contain\nMilk\nand sesame',
   ])('%j is a warning', statement => {
@@ -75,6 +77,8 @@ describe('claims', () => {
     'Contains no milk, egg or soy.',
     'Egg, milk and nut free.',
     'No nuts.',
+    'No milk or egg.',
+    'Made in a facility free of peanuts, eggs and dairy.',
     'Suitable for children with a soya, sesame or fish allergy.',
     'Suitable for those allergic to milk and egg.',
     'Made in a nut-free factory.',
@@ -95,6 +99,8 @@ describe('claims', () => {
 
     'Free From milk chocolate, rice',
     'Rice, no added sugar, milk',
+    'No nuts, milk and egg.',
+    'No nuts and milk chocolate.',
     'Suitable for vegetarians, milk',
     'Suitable for vegetarians Milk, rice',
     'Rice. Free from gluten and nuts but not milk.',

@@ -171,3 +171,16 @@ describe('adapted text', () => {
     }
   );
 });
+
+test('gives the components as a ratio when the line has no measurable amount', () => {
+  expect(getSuggestions('Buttermilk', ['milk'])[0].preparation).toMatch(/^In the ratio 6 tbsp/);
+});
+
+test.each([
+  ['4 slices Cheddar', 'milk', '80 g'],
+  ['4 slices smoked salmon', 'fish', 'Same amount'],
+  ['4 slices bread', 'gluten', '4 slices'],
+  ['600 g mussels', 'molluscs', '200 g'],
+])('measures the substitute for "%s" with a %s allergy as "%s"', (line, allergy, expected) => {
+  expect(getSuggestions(line, [allergy])[0].amountText).toBe(expected);
+});

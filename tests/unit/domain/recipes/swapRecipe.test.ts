@@ -96,6 +96,7 @@ describe('text outside the ingredient list', () => {
     ['Lemon cheesecake\n75 g sugar\n200 g cream cheese', 'egg'],
     ['Flourless chocolate cake\nIngredients\n3 eggs\nMethod\nCool the cake.', 'gluten'],
     ['Cupcakes\nIngredients\n100 g flour\nMethod\nSpoon jam over cooled cupcakes.', 'egg'],
+    ['Baked custard\nIngredients\n2 eggs\n1 cup milk\nMethod\nStrain the custard.', 'milk'],
     ['200 g rice flour\nSift the flour, knead the dough and roll gently.', 'gluten'],
     ['Noodle bowls\nIngredients\n200 g rice noodles', 'gluten'],
     ['50 g lard\nRub until it resembles fine breadcrumbs.', 'gluten'],
@@ -114,6 +115,9 @@ describe('text outside the ingredient list', () => {
     ['1 burger\nServe in a toasted roll.', 'gluten', 'roll'],
     ['100 g rice flour\nTop with crushed biscuits.', 'gluten', 'biscuits'],
     ['3 apples\nMake the custard as the packet says.', 'milk', 'custard'],
+    ['50 g butter\nPour the custard into a jug.', 'milk', 'custard'],
+    ['2 boiled eggs\nToss the leaves in the dressing.', 'egg', 'dressing'],
+    ['Crumble and custard\nIngredients\n50 g butter\nMethod\nWarm the custard.', 'milk', 'custard'],
     ['2 tbsp peanut butter\nMelt the butter.', 'milk', 'butter'],
     ['1 tbsp flour\nServe with pancakes.', 'egg', 'pancakes'],
     [

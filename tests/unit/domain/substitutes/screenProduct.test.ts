@@ -42,8 +42,15 @@ test.each([
   expect(isProductSuitable(createProduct(foodKey), createProfile([allergy]))).toBe(false);
 });
 
-test('rejects a product that only some brands make with the allergen', () => {
-  expect(isProductSuitable(PRODUCTS.sunflowerSpread, createProfile(['soy']))).toBe(false);
+test.each([
+  ['sunflowerSpread', 'soy'],
+  ['coconutSoftCheese', 'soy'],
+  ['coconutMilk', 'sulphites'],
+  ['aquafaba', 'sulphites'],
+  ['riceCakes', 'sesame'],
+  ['flourTortillas', 'milk'],
+])('rejects %s, which some brands make with %s', (productKey, allergy) => {
+  expect(isProductSuitable(PRODUCTS[productKey], createProfile([allergy]))).toBe(false);
 });
 
 test('rejects a product that is itself the recorded dish', () => {
