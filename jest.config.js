@@ -37,6 +37,13 @@ function createIntegrationProject(platform) {
     ...baseProject,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // The same transform as the app's build, so that tests run the React Compiler's output.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupIntegration.ts'],
     testMatch: ['<rootDir>/tests/integration/**/*.test.ts?(x)'],

@@ -1,5 +1,6 @@
 import type { ChildProfile } from '@/domain/children/childProfile';
 
+import { hasUnreadableRows } from './recordQueries';
 import type { RecordRepository } from './recordRepository';
 
 export async function listChildProfiles(repository: RecordRepository): Promise<ChildProfile[]> {
@@ -12,8 +13,7 @@ export async function listChildProfiles(repository: RecordRepository): Promise<C
       return {
         child,
         allergies: page.records,
-        isAllergyListIncomplete:
-          incompleteChildIds.includes(child.id) || page.records.length < page.rowCount,
+        isAllergyListIncomplete: incompleteChildIds.includes(child.id) || hasUnreadableRows(page),
       };
     })
   );

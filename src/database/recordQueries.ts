@@ -76,6 +76,10 @@ export interface RecordPage<TRecord = FamilyRecord> {
   rowCount: number;
 }
 
+export function hasUnreadableRows(page: RecordPage<unknown>): boolean {
+  return page.records.length < page.rowCount;
+}
+
 export async function selectRecordPage<T extends RecordType>(
   connection: SqlConnection,
   query: RecordQuery<T>

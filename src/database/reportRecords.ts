@@ -9,6 +9,7 @@ import {
 } from '@/domain/diary/clinicReport';
 import type { RecordOf, RecordType } from '@/schemas/records';
 
+import { hasUnreadableRows } from './recordQueries';
 import type { RecordPage, RecordQuery } from './recordQueries';
 import type { RecordRepository } from './recordRepository';
 
@@ -71,6 +72,6 @@ export async function readReportRecords(
     ladderSteps: await listRecords('ladderStep'),
     oitPlans: await listRecords('oitPlan'),
     oitDoses: await listRecords('oitDose', instantRange),
-    hasUnreadableRecords: pages.some(page => page.records.length < page.rowCount),
+    hasUnreadableRecords: pages.some(hasUnreadableRows),
   };
 }

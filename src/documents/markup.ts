@@ -1,4 +1,4 @@
-import { encode } from 'html-entities';
+import { escapeUTF8 } from 'entities/escape';
 
 /** HTML in which every interpolated string has been escaped. */
 export interface Markup {
@@ -12,7 +12,7 @@ function serializeContent(content: Content): string {
     return content.map(serializeContent).join('');
   }
   if (typeof content === 'string' || typeof content === 'number') {
-    return encode(String(content));
+    return escapeUTF8(String(content));
   }
   return content ? content.escapedHtml : '';
 }

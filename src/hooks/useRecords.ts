@@ -1,12 +1,8 @@
-import type { RecordPage, RecordQuery } from '@/database/recordQueries';
+import { hasUnreadableRows, type RecordQuery } from '@/database/recordQueries';
 import type { RecordOf, RecordType } from '@/schemas/records';
 import { recordsApi } from '@/store/recordsApi';
 
 import type { PagedQueryResult, QueryResult } from './queryResult';
-
-function hasUnreadableRows(page: RecordPage): boolean {
-  return page.records.length < page.rowCount;
-}
 
 export function useRecords<T extends RecordType>(
   query: RecordQuery<T>

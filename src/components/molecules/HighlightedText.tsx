@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { AppText, type AppTextProps } from '@/components/atomic/AppText';
 
-export interface Highlight {
+interface Highlight {
   start: number;
   end: number;
   style: TextProps['style'];

@@ -11,7 +11,7 @@ import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { FormDiscardGuard } from './DiscardGuard';
 import { ScreenTemplate } from './ScreenTemplate';
 
-export interface FormDeletion {
+interface FormDeletion {
   label: string;
   /** Deletes the record and leaves the screen. */
   onDelete: () => Promise<void> | void;

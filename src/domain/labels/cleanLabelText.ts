@@ -1,4 +1,4 @@
-import { decode } from 'html-entities';
+import { decodeHTMLStrict } from 'entities/decode';
 
 import { hasType } from '@/domain/foods/findTerms';
 import { readTerms } from '@/domain/foods/matchFoods';
@@ -124,7 +124,7 @@ function correctConfusedCharacters(text: string, vocabulary: Vocabulary): string
  * Removes emphasis marks and the artifacts of text recognition. The result is shown to the user.
  */
 export function cleanLabelText(rawText: string, vocabulary: Vocabulary): string {
-  const text = decode(rawText, { scope: 'strict' })
+  const text = decodeHTMLStrict(rawText)
     .replace(MARKUP_PATTERN, '')
     .replace(INNER_UNDERSCORE_PATTERN, vocabulary.hasCompoundWords ? '$1' : '$1 ')
     .replace(/_/g, '')

@@ -6,7 +6,7 @@ import { findFoodAllergens } from './foodConflicts';
 
 export const ALLERGEN_GROUPS = ['reacted', 'tried', 'listed', 'untried'] as const;
 
-export type FoodEntry = TrialEntry & { food: string };
+type FoodEntry = TrialEntry & { food: string };
 
 export interface AllergenHistory {
   allergenKey: CommonAllergenKey;

@@ -2,10 +2,9 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import type { Child } from '../child';
-import { calendarDateSchema } from '../primitives';
 import type { RecordFields } from '../records';
 import { createDecimalSchema, formatDecimalInput } from './decimal';
-import { createRequiredLineSchema } from './fields';
+import { createPastDateSchema, createRequiredLineSchema } from './fields';
 
 export type ChildFormValues = Pick<Child, 'name' | 'dob' | 'hasAsthma' | 'photoNames'> & {
   weightKg: string;
@@ -16,9 +15,7 @@ export function createChildFormSchema(
 ): z.ZodType<RecordFields<'child'>, ChildFormValues> {
   return z.object({
     name: createRequiredLineSchema(() => t('children.errors.nameRequired')),
-    dob: calendarDateSchema
-      .refine(date => date <= today, { error: () => t('children.errors.futureBirthDate') })
-      .nullable(),
+    dob: createPastDateSchema(today, () => t('children.errors.futureBirthDate')).nullable(),
     weightKg: createDecimalSchema({ min: 0.5, max: 200, unit: t('children.weightUnit') }),
     hasAsthma: z.boolean(),
     photoNames: z.array(z.string()),

@@ -1,3 +1,4 @@
+import { hasUnreadableRows } from '@/database/recordQueries';
 import { readReportRecords } from '@/database/reportRecords';
 import { buildClinicReport } from '@/documents/clinicReport';
 import type { DocumentContext } from '@/documents/documentLayout';
@@ -43,9 +44,7 @@ export function sharePlanDocument(profile: ChildProfile, emergencyNumber: string
       medicines: medicines.records,
       contacts: sortByOrder(contacts.records),
       emergencyNumber,
-      hasUnreadableRecords: [plans, medicines, contacts].some(
-        page => page.records.length < page.rowCount
-      ),
+      hasUnreadableRecords: [plans, medicines, contacts].some(hasUnreadableRows),
     });
     await services.documentExporter.sharePdf(document);
   };

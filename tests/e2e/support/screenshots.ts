@@ -8,7 +8,10 @@ const MAX_VIEWPORT_HEIGHT = 2400;
 
 async function saveScreenshot(page: Page, variant: string, name: string) {
   await page.waitForTimeout(RENDER_DELAY_MS);
-  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
+  await page.screenshot({
+    path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png`,
+    animations: 'disabled',
+  });
 }
 
 async function fitViewportToContent(page: Page) {

@@ -12,7 +12,11 @@ jest.mock('expo-sqlite', () => ({
   },
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-text-extractor', () => ({}));
 jest.mock('react-native-image-crop-picker', () => ({}));
+jest.mock('@react-native-google-signin/google-signin', () => ({
+  GoogleSignin: { configure: jest.fn() },
+}));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );

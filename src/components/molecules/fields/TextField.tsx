@@ -17,6 +17,7 @@ type InputProps = Pick<
   | 'autoCapitalize'
   | 'autoComplete'
   | 'autoCorrect'
+  | 'autoFocus'
   | 'inputMode'
   | 'keyboardType'
   | 'multiline'
