@@ -25,10 +25,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: {
-      LSApplicationQueriesSchemes: ['tel'],
-      NSPhotoLibraryUsageDescription: PHOTO_LIBRARY_PERMISSION_TEXT,
-    },
+    infoPlist: { NSPhotoLibraryUsageDescription: PHOTO_LIBRARY_PERMISSION_TEXT },
   },
   android: {
     package: APP_ID,
@@ -37,6 +34,8 @@ const config: ExpoConfig = {
       monochromeImage: `${IMAGE_DIRECTORY}/adaptive-icon.png`,
       backgroundColor: BRAND_COLOR,
     },
+    // Auto Backup would upload records while sync is off, and past 25 MB it keeps a stale copy.
+    allowBackup: false,
     predictiveBackGestureEnabled: false,
     // Without this permission Android 12 and later may delay a dose reminder by up to an hour.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
@@ -48,6 +47,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    '@react-native-vector-icons/material-design-icons',
     [
       'expo-camera',
       {
@@ -86,7 +86,6 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withCloudSync',
-    './plugins/withDialerQuery',
     './plugins/withoutMlKitTelemetry',
   ],
   experiments: { reactCompiler: true },

@@ -24,8 +24,8 @@ describe('iOS', () => {
     expect(entitlements).not.toHaveProperty('aps-environment');
   });
 
-  test('declares the tel scheme', () => {
-    expect(infoPlist.LSApplicationQueriesSchemes).toContain('tel');
+  test('registers the icon font', () => {
+    expect(infoPlist.UIAppFonts).toContain('MaterialDesignIcons.ttf');
   });
 });
 
@@ -49,8 +49,12 @@ describe('Android', () => {
     });
   });
 
-  test('declares the tel scheme', () => {
-    expect(JSON.stringify(manifest.queries)).toContain('"android:scheme":"tel"');
+  test('has no Firebase project for the linked messaging library to register with', () => {
+    expect(config.android).not.toHaveProperty('googleServicesFile');
+  });
+
+  test('disables Auto Backup', () => {
+    expect(application.$['android:allowBackup']).toBe('false');
   });
 
   test('disables predictive back', () => {
