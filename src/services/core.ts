@@ -91,6 +91,8 @@ export interface DateTimePickerProps {
 
 export interface CoreServices {
   openSqlConnection(): Promise<SqlConnection>;
+  /** Deletes the cached copies of picked photos, exported PDFs and backup files. */
+  deleteTemporaryFiles(): Promise<void>;
   clock: Clock;
   idGenerator: IdGenerator;
   logger: Logger;

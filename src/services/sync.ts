@@ -64,7 +64,6 @@ export interface BackupFiles {
   shareFile(name: string, writeContent: (appendBytes: AppendBytes) => Promise<void>): Promise<void>;
   /** Returns null when the user cancels. */
   pickFile(): Promise<ReadableFile | null>;
-  deleteTemporaryFiles(): Promise<void>;
 }
 
 export interface SyncServices {

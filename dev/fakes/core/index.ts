@@ -58,6 +58,7 @@ export function createCoreFakes(device: FakeDevice, openConnection: OpenConnecti
 
   return {
     openSqlConnection: async () => addStorageFaults(await recordConnection, device),
+    deleteTemporaryFiles: async () => undefined,
     clock: { getNow: () => new Date(Date.now() + device.getState().clockOffsetMs) },
     idGenerator: { createId: () => Math.random().toString(36).slice(2) },
     logger: createFakeLogger(),

@@ -22,7 +22,6 @@ export function createFakeBackupFiles(): FakeBackupFiles {
       backupFiles.file = { name, bytes: concatenateBytes(chunks) };
     },
     pickFile: async () => createReadableFile(backupFiles.file.bytes),
-    deleteTemporaryFiles: async () => undefined,
   };
   return backupFiles;
 }

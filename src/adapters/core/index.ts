@@ -12,10 +12,12 @@ import { createPhotoPicker } from './photoPicker';
 import { createPhotoStorage } from './photoStorage';
 import { openSqliteConnection } from './sqliteConnection';
 import { createSystemUi } from './systemUi';
+import { deleteTemporaryFiles } from './temporaryFiles';
 
 export function createCoreAdapters(): CoreServices {
   return {
     openSqlConnection: () => openSqliteConnection('pipkin.db'),
+    deleteTemporaryFiles,
     clock: { getNow: () => new Date() },
     idGenerator: { createId: randomUUID },
     logger: createLogger(),

@@ -4,6 +4,7 @@ import { photoNameSchema } from '@/schemas/primitives';
 import type { PhotoStorage } from '@/services/core';
 
 import { renderJpeg } from './renderJpeg';
+import { deleteIfExists, getTemporaryFile } from './temporaryFiles';
 
 const MAX_PHOTO_DIMENSION = 1200;
 
@@ -35,7 +36,7 @@ export function createPhotoStorage(): PhotoStorage {
     writeBytes: async (photoName, bytes) => {
       const file = getPhotoFile(photoName);
       // An interrupted write must not leave a truncated file under the final name.
-      const temporaryFile = new File(Paths.cache, file.name);
+      const temporaryFile = getTemporaryFile(file.name);
       await temporaryFile.write(bytes);
       await temporaryFile.move(file, { overwrite: true });
     },
@@ -43,11 +44,6 @@ export function createPhotoStorage(): PhotoStorage {
       getPhotoDirectory()
         .list()
         .map(file => file.name),
-    deletePhoto: async photoName => {
-      const file = getPhotoFile(photoName);
-      if (file.exists) {
-        file.delete();
-      }
-    },
+    deletePhoto: async photoName => deleteIfExists(getPhotoFile(photoName)),
   };
 }

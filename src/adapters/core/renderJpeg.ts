@@ -8,13 +8,10 @@ const JPEG_QUALITY = 0.8;
  * `maxDimension` px. Re-encoding also removes the EXIF location.
  */
 export async function renderJpeg(sourceUri: string, maxDimension: number): Promise<File> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  const original = await context.renderAsync();
-  const { width, height } = original;
-  original.release();
-  if (Math.max(width, height) > maxDimension) {
-    context.resize(width > height ? { width: maxDimension } : { height: maxDimension });
-  }
+  const context = ImageManipulator.manipulate(sourceUri, {
+    maxWidth: maxDimension,
+    maxHeight: maxDimension,
+  });
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   image.release();

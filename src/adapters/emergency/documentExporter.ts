@@ -1,9 +1,11 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { DocumentExporter, PrintableDocument } from '@/services/emergency';
+
+import { deleteTemporaryFiles, getTemporaryFile } from '../core/temporaryFiles';
 
 const PAPER_SIZES_IN_POINTS = {
   A4: { width: 595, height: 842 },
@@ -24,26 +26,15 @@ function getPrintOptions({ html, paperSize, marginPoints }: PrintableDocument): 
   };
 }
 
-function getOutputDirectory(): Directory {
-  return new Directory(Paths.cache, 'exported-documents');
-}
-
 export function createDocumentExporter(): DocumentExporter {
   return {
     // The file outlives the call: on Android the receiving app reads it after `shareAsync` resolves.
     sharePdf: async document => {
       const { uri } = await printToFileAsync(getPrintOptions(document));
-      const outputDirectory = getOutputDirectory();
-      outputDirectory.create({ idempotent: true });
-      const outputFile = new File(outputDirectory, document.fileName);
+      const outputFile = getTemporaryFile(document.fileName);
       await new File(uri).move(outputFile, { overwrite: true });
       await shareAsync(outputFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
     },
-    deleteExportedFiles: async () => {
-      const outputDirectory = getOutputDirectory();
-      if (outputDirectory.exists) {
-        outputDirectory.delete();
-      }
-    },
+    deleteExportedFiles: deleteTemporaryFiles,
   };
 }

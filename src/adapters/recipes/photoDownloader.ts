@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
 import type { PhotoDownloader } from '@/services/recipes';
 
 import { MAX_DOWNLOAD_BYTES, USER_AGENT } from './pageFetcher';
+import { deleteIfExists, getTemporaryFile } from '../core/temporaryFiles';
 
 /** Shorter than the page's timeout, because the swap result waits for the photo. */
 const PHOTO_TIMEOUT_MS = 6000;
@@ -11,7 +12,7 @@ const PHOTO_TIMEOUT_MS = 6000;
 export function createPhotoDownloader(): PhotoDownloader {
   return {
     downloadPhoto: async (url, consumeFile) => {
-      const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+      const file = getTemporaryFile(`${randomUUID()}.jpg`);
       const controller = new AbortController();
       const timeoutId = setTimeout(() => controller.abort(), PHOTO_TIMEOUT_MS);
       try {
@@ -27,9 +28,7 @@ export function createPhotoDownloader(): PhotoDownloader {
         return await consumeFile(file.uri);
       } finally {
         clearTimeout(timeoutId);
-        if (file.exists) {
-          file.delete();
-        }
+        deleteIfExists(file);
       }
     },
   };

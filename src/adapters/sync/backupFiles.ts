@@ -1,28 +1,30 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { BackupFiles, ReadableFile } from '@/services/sync';
 
-function getTemporaryDirectory(): Directory {
-  return new Directory(Paths.cache, 'backups');
+import { getTemporaryFile } from '../core/temporaryFiles';
+
+/**
+ * The iOS picker returns a copy that nothing else deletes. An Android document provider returns
+ * the original, possibly as a stream that cannot seek.
+ */
+function transferPickedFile(pickedFile: File, destination: File): Promise<void> {
+  return Platform.OS === 'ios'
+    ? pickedFile.move(destination, { overwrite: true })
+    : pickedFile.copy(destination, { overwrite: true });
 }
 
-function getTemporaryFile(name: string): File {
-  const directory = getTemporaryDirectory();
-  directory.create({ idempotent: true });
-  return new File(directory, name);
-}
-
-/** An Android document provider can return a stream that cannot seek, so reads use a copy. */
 function toReadableFile(pickedFile: File): ReadableFile {
   const localFile = getTemporaryFile('import.zip');
-  let copyOperation: Promise<void> | undefined;
+  let transfer: Promise<void> | undefined;
   return {
     size: pickedFile.size,
     readBytes: async (offset, length) => {
       // Deferred, so that an oversized file is refused without being copied.
-      copyOperation ??= pickedFile.copy(localFile, { overwrite: true });
-      await copyOperation;
+      transfer ??= transferPickedFile(pickedFile, localFile);
+      await transfer;
       const handle = localFile.open(FileMode.ReadOnly);
       try {
         handle.offset = offset;
@@ -52,12 +54,6 @@ export function createBackupFiles(): BackupFiles {
       // No type filter: messaging apps and cloud drives report ZIP files under various types.
       const { result: pickedFile } = await File.pickFileAsync({ mimeTypes: '*/*' });
       return pickedFile && toReadableFile(pickedFile);
-    },
-    deleteTemporaryFiles: async () => {
-      const directory = getTemporaryDirectory();
-      if (directory.exists) {
-        directory.delete();
-      }
     },
   };
 }

@@ -77,9 +77,4 @@ export function registerSyncListeners(startListening: StartListening): void {
       dispatch(syncRequested());
     },
   });
-
-  startListening({
-    actionCreator: appStarted,
-    effect: (_action, { extra }) => extra.services.backupFiles.deleteTemporaryFiles(),
-  });
 }

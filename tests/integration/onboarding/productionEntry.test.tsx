@@ -12,7 +12,15 @@ jest.mock('expo-sqlite', () => ({
   },
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+// jest-expo's automatic mocks of these native functions return values of the wrong type.
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getLastNotificationResponse: () => null,
+  getAllScheduledNotificationsAsync: async () => [],
+  getPermissionsAsync: async () => ({ status: 'undetermined', granted: false, canAskAgain: true }),
+}));
 jest.mock('expo-text-extractor', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-image-crop-picker', () => ({}));
 jest.mock('@react-native-google-signin/google-signin', () => ({
   GoogleSignin: { configure: jest.fn() },
@@ -21,7 +29,8 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );
 
-test('the production entry reaches Home with the device adapters', async () => {
+test('the production entry reaches Home with the device adapters, logging nothing', async () => {
+  const consoleSpies = (['log', 'warn', 'error'] as const).map(level => jest.spyOn(console, level));
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../../../index');
   const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main')!;
@@ -33,4 +42,5 @@ test('the production entry reaches Home with the device adapters', async () => {
   await pressButton('Save child');
 
   expect(await screen.findByRole('heading', { name: 'Ada' })).toBeOnTheScreen();
+  expect(consoleSpies.flatMap(spy => spy.mock.calls)).toEqual([]);
 });
