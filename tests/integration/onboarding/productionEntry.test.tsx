@@ -12,13 +12,17 @@ jest.mock('expo-sqlite', () => ({
   },
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-// jest-expo's automatic mocks of these native functions return values of the wrong type.
+// jest-expo's automatic mocks of these two packages return values of the wrong type.
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: {},
+  setNotificationChannelAsync: async () => null,
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   getLastNotificationResponse: () => null,
   getAllScheduledNotificationsAsync: async () => [],
   getPermissionsAsync: async () => ({ status: 'undetermined', granted: false, canAskAgain: true }),
 }));
+jest.mock('expo-sharing', () => ({ getSharedPayloads: () => [] }));
+// These packages throw on import without their native modules.
 jest.mock('expo-text-extractor', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-image-crop-picker', () => ({}));
