@@ -3,35 +3,40 @@ import {
   selectFileIdsAfter,
   selectRevisions,
   upsertIndexedFiles,
-  type IndexedFile,
 } from '@/database/cloudFileIndex';
 import type { Database } from '@/database/database';
 import { selectSyncState, updateSyncState } from '@/database/syncState';
+import type { SqlConnection } from '@/services/core';
 import type { CloudFile } from '@/services/sync';
 
 import { toIndexedFile } from './recordFiles';
 import { throwIfCancelled, type SyncRun } from './syncRun';
 
-const INDEX_PAGE_SIZE = 1000;
+/** Bounds the time for which one statement blocks the queries of open screens. */
+const INDEX_PAGE_SIZE = 250;
 
 /** Bounds the time for which a removal that the change feed omitted can go unnoticed. */
 const COMPLETE_LISTING_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
 
-async function findChangedFiles(database: Database, files: CloudFile[]): Promise<IndexedFile[]> {
-  const changedFiles: IndexedFile[] = [];
-  for (let offset = 0; offset < files.length; offset += INDEX_PAGE_SIZE) {
-    const page = files.slice(offset, offset + INDEX_PAGE_SIZE);
-    const fileIds = page.map(file => file.id);
-    const revisions = await database.runExclusive(connection =>
-      selectRevisions(connection, fileIds)
-    );
-    changedFiles.push(
-      ...page
-        .filter(file => revisions.get(file.id) !== file.revision)
-        .flatMap(file => toIndexedFile(file) ?? [])
-    );
+async function writeInPages<TItem>(
+  run: SyncRun,
+  items: TItem[],
+  writePage: (connection: SqlConnection, page: TItem[]) => Promise<void>
+): Promise<void> {
+  for (let offset = 0; offset < items.length; offset += INDEX_PAGE_SIZE) {
+    throwIfCancelled(run);
+    const page = items.slice(offset, offset + INDEX_PAGE_SIZE);
+    await run.database.runTransaction(connection => writePage(connection, page));
   }
-  return changedFiles;
+}
+
+async function indexChangedFiles(connection: SqlConnection, files: CloudFile[]): Promise<void> {
+  const fileIds = files.map(file => file.id);
+  const revisions = await selectRevisions(connection, fileIds);
+  const changedFiles = files
+    .filter(file => revisions.get(file.id) !== file.revision)
+    .flatMap(file => toIndexedFile(file) ?? []);
+  await upsertIndexedFiles(connection, changedFiles);
 }
 
 async function findUnlistedFileIds(database: Database, files: CloudFile[]): Promise<string[]> {
@@ -48,7 +53,10 @@ async function findUnlistedFileIds(database: Database, files: CloudFile[]): Prom
   return unlistedIds;
 }
 
-/** Stores the cloud's changes in the file index, in one transaction with the new cursor. */
+/**
+ * Stores the cloud's changes in the file index. The cursor is stored last, so that it is never
+ * ahead of the index and an interrupted refresh is repeated.
+ */
 export async function refreshFileIndex(run: SyncRun): Promise<void> {
   const { database, cloudStore, services } = run;
   const now = services.clock.getNow();
@@ -58,20 +66,19 @@ export async function refreshFileIndex(run: SyncRun): Promise<void> {
     Math.abs(now.getTime() - Date.parse(completeListingAt)) > COMPLETE_LISTING_INTERVAL_MS;
 
   const listing = await cloudStore.listFiles(isCompleteListingDue ? null : cursor);
-  const changedFiles = await findChangedFiles(database, listing.files);
   const removedFileIds = listing.isComplete
     ? await findUnlistedFileIds(database, listing.files)
     : listing.removedFileIds;
 
+  await writeInPages(run, listing.files, indexChangedFiles);
+  await writeInPages(run, removedFileIds, deleteIndexedFiles);
   throwIfCancelled(run);
-  await database.runTransaction(async connection => {
-    await upsertIndexedFiles(connection, changedFiles);
-    await deleteIndexedFiles(connection, removedFileIds);
-    await updateSyncState(connection, {
+  await database.runExclusive(connection =>
+    updateSyncState(connection, {
       cursor: listing.cursor,
       completeListingAt: listing.isComplete ? now.toISOString() : completeListingAt,
-    });
-  });
+    })
+  );
   run.uploadBacklogCount = listing.uploadBacklog?.fileCount ?? 0;
   run.isStorageFull ||= listing.uploadBacklog?.isStorageFull ?? false;
 }

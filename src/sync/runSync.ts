@@ -63,12 +63,14 @@ async function watchUnmergedAllergies<TResult>(
   step: () => Promise<TResult>
 ): Promise<TResult> {
   const previousIds = await run.database.runExclusive(selectChildIdsWithUnmergedAllergies);
-  const result = await step();
-  const childIds = await run.database.runExclusive(selectChildIdsWithUnmergedAllergies);
-  if (childIds.join() !== previousIds.join()) {
-    run.onUnmergedAllergiesChanged();
+  try {
+    return await step();
+  } finally {
+    const childIds = await run.database.runExclusive(selectChildIdsWithUnmergedAllergies);
+    if (childIds.join() !== previousIds.join()) {
+      run.onUnmergedAllergiesChanged();
+    }
   }
-  return result;
 }
 
 async function transferChanges(run: SyncRun, publisher: MergePublisher): Promise<void> {
