@@ -11,12 +11,7 @@ import {
   type RecordPage,
   type RecordQuery,
 } from './recordQueries';
-import {
-  applyChanges,
-  excludeReferencedPhotos,
-  type WriteContext,
-  type WriteResult,
-} from './recordWrites';
+import { applyChanges, type WriteContext, type WriteResult } from './recordWrites';
 import { deleteStagedRecords, updateDeletionStaged } from './stagedDeletions';
 
 export interface RecordRepository {
@@ -40,9 +35,7 @@ export function createRecordRepository(
     database.runExclusive(connection => selectRecordPage(connection, query));
 
   function runWrite(write: (context: WriteContext) => Promise<WriteResult>): Promise<WriteResult> {
-    return database.runTransaction(async connection =>
-      excludeReferencedPhotos(connection, await write({ connection, clock, idGenerator }))
-    );
+    return database.runTransaction(connection => write({ connection, clock, idGenerator }));
   }
 
   return {

@@ -8,7 +8,6 @@ import { familyRecordSchema } from '@/schemas/records';
 import type { Clock, IdGenerator, SqlConnection, SqlValue } from '@/services/core';
 
 import { deleteOwnedConflictCopies } from './conflictCopies';
-import { selectUnreferencedPhotoNames } from './recordQueries';
 import { selectStoredRecord, toRecordRow, upsertStoredRecord } from './recordRows';
 
 export interface WriteContext {
@@ -19,7 +18,7 @@ export interface WriteContext {
 
 export interface WriteResult {
   recordTypes: string[];
-  /** Photos that the write left without a record. The caller deletes their files. */
+  /** Photos of the replaced versions. The caller deletes those that nothing references any more. */
   removedPhotoNames: string[];
 }
 
@@ -28,21 +27,6 @@ export function mergeWriteResults(results: WriteResult[]): WriteResult {
     recordTypes: [...new Set(results.flatMap(result => result.recordTypes))],
     removedPhotoNames: results.flatMap(result => result.removedPhotoNames),
   };
-}
-
-/** Returns `result` without the photos that a record or a conflict copy still lists. */
-export async function excludeReferencedPhotos(
-  connection: SqlConnection,
-  result: WriteResult
-): Promise<WriteResult> {
-  if (result.removedPhotoNames.length === 0) {
-    return result;
-  }
-  const removedPhotoNames = await selectUnreferencedPhotoNames(
-    connection,
-    result.removedPhotoNames
-  );
-  return { ...result, removedPhotoNames };
 }
 
 /** `updated_at` increases even when this device's clock is behind the previous writer's. */

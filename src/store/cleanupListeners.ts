@@ -30,9 +30,10 @@ export function registerCleanupListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: appStarted,
-    effect: async (_action, { dispatch }) => {
+    effect: async (_action, { dispatch, extra }) => {
       await dispatch(commitStagedDeletions());
-      await dispatch(deleteUnreferencedPhotos());
+      // Only at launch is no draft open, so that an unreferenced photo is a discarded one.
+      await dispatch(deleteUnreferencedPhotos(await extra.services.photoStorage.listPhotoNames()));
     },
   });
 

@@ -9,21 +9,20 @@ export function importPhoto(recordId: string, sourceUri: string): AppThunk<strin
   };
 }
 
-/** Never rejects: a file that remains is deleted by `deleteUnreferencedPhotos` at the next launch. */
-export function deletePhotos(photoNames: string[]): AppThunk {
-  return async (_dispatch, _getState, { services }) => {
-    for (const photoName of photoNames) {
-      await services.photoStorage
-        .deletePhoto(photoName)
-        .catch((error: unknown) => services.logger.logError('deletePhoto', error));
+/**
+ * Deletes those of `photoNames` that no record or conflict copy lists at this moment: a later merge
+ * can have restored a reference. Never rejects, because the next launch tries again.
+ */
+export function deleteUnreferencedPhotos(photoNames: string[]): AppThunk {
+  return async (_dispatch, _getState, { services, recordRepository }) => {
+    if (photoNames.length === 0) {
+      return;
     }
-  };
-}
-
-/** Deletes the photos of discarded drafts. Run it only at launch, when no draft is open. */
-export function deleteUnreferencedPhotos(): AppThunk {
-  return async (dispatch, _getState, { services, recordRepository }) => {
-    const photoNames = await services.photoStorage.listPhotoNames();
-    await dispatch(deletePhotos(await recordRepository.filterUnreferencedPhotoNames(photoNames)));
+    try {
+      const unreferencedNames = await recordRepository.filterUnreferencedPhotoNames(photoNames);
+      await Promise.all(unreferencedNames.map(name => services.photoStorage.deletePhoto(name)));
+    } catch (error) {
+      services.logger.logError('deleteUnreferencedPhotos', error);
+    }
   };
 }

@@ -4,7 +4,7 @@ import type { WriteResult } from '@/database/recordWrites';
 import type { RecordChange } from '@/domain/records/recordChanges';
 
 import { recordsChanged, type ChangeOrigin } from './events';
-import { deletePhotos } from './photoThunks';
+import { deleteUnreferencedPhotos } from './photoThunks';
 import { getRecordTag, recordsApi } from './recordsApi';
 import type { AppThunk } from './types';
 
@@ -20,7 +20,7 @@ export function publishWriteResult(result: WriteResult, origin: ChangeOrigin): A
       dispatch(recordsApi.util.invalidateTags(recordTypes.map(getRecordTag)));
       dispatch(recordsChanged({ recordTypes, origin }));
     }
-    await dispatch(deletePhotos(removedPhotoNames));
+    await dispatch(deleteUnreferencedPhotos(removedPhotoNames));
   };
 }
 

@@ -1,7 +1,6 @@
 import { deleteRedundantConflictCopies, insertConflictCopy } from '@/database/conflictCopies';
 import { selectLocalVersions, upsertStoredRecord } from '@/database/recordRows';
 import {
-  excludeReferencedPhotos,
   mergeWriteResults,
   repeatCascades,
   type WriteContext,
@@ -51,5 +50,5 @@ export async function mergeRecords(
 
   results.push(await repeatCascades(context, ownerIds));
   await deleteRedundantConflictCopies(connection);
-  return excludeReferencedPhotos(connection, mergeWriteResults(results));
+  return mergeWriteResults(results);
 }

@@ -1,10 +1,5 @@
 import { deleteConflictCopy } from '@/database/conflictCopies';
-import {
-  applyChanges,
-  excludeReferencedPhotos,
-  mergeWriteResults,
-  type WriteResult,
-} from '@/database/recordWrites';
+import { applyChanges, mergeWriteResults, type WriteResult } from '@/database/recordWrites';
 import { buildDelete, type RecordChange } from '@/domain/records/recordChanges';
 import { getDifferingFieldNames, type Conflict } from '@/domain/sync/conflict';
 import { familyRecordSchema } from '@/schemas/records';
@@ -67,10 +62,9 @@ export async function resolveConflict(
   const changes = resolution === 'restoreEdit' ? [await buildRestoration(context, conflict)] : [];
   return context.database.runTransaction(async connection => {
     await deleteConflictCopy(connection, conflict.losingRecord);
-    const result = mergeWriteResults([
+    return mergeWriteResults([
       await applyChanges({ ...context.services, connection }, changes),
       { recordTypes: [], removedPhotoNames: conflict.losingRecord.photoNames ?? [] },
     ]);
-    return excludeReferencedPhotos(connection, result);
   });
 }

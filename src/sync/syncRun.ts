@@ -16,7 +16,7 @@ const MAX_CONSECUTIVE_FAILURE_COUNT = 8;
 export interface TransferContext {
   database: Database;
   services: Pick<CoreServices, 'clock' | 'idGenerator' | 'logger' | 'photoStorage'>;
-  /** Must delete the files of `result.removedPhotoNames`. */
+  /** Must delete the unreferenced files among `result.removedPhotoNames`. */
   onRecordsMerged(result: WriteResult): Promise<void>;
   onPhotoStored(photoName: string): void;
   /** `fraction` is between 0 and 1. */

@@ -6,7 +6,7 @@ import { selectConflicts } from '@/database/conflictCopies';
 import { selectStoredRecordsAfter } from '@/database/recordRows';
 import type { WriteResult } from '@/database/recordWrites';
 import type { RecordChange } from '@/domain/records/recordChanges';
-import { mergeBackup } from '@/sync/backup/mergeBackup';
+import { mergeBackup, type ImportOptions } from '@/sync/backup/mergeBackup';
 import { verifyBackup } from '@/sync/backup/verifyBackup';
 import { writeBackup } from '@/sync/backup/writeBackup';
 import { resolveConflict, type ConflictResolution } from '@/sync/resolveConflict';
@@ -33,7 +33,8 @@ export async function createSyncDevice(
   const cloud = Object.assign(createFakeCloudProvider(device), { account });
 
   async function deleteRemovedPhotos({ removedPhotoNames }: WriteResult) {
-    await Promise.all(removedPhotoNames.map(services.photoStorage.deletePhoto));
+    const photoNames = await repository.filterUnreferencedPhotoNames(removedPhotoNames);
+    await Promise.all(photoNames.map(services.photoStorage.deletePhoto));
   }
 
   const context: TransferContext = {
@@ -88,7 +89,7 @@ export async function createSyncDevice(
       await writeBackup(context, async chunk => void chunks.push(chunk));
       return concatenateBytes(chunks);
     },
-    importBackup: async (archive: Uint8Array, options = { restoresDeletedChildren: false }) =>
+    importBackup: async (archive: Uint8Array, options: ImportOptions = {}) =>
       mergeBackup(
         context,
         await verifyBackup(createReadableFile(archive), context.onProgress),

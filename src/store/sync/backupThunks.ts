@@ -1,5 +1,10 @@
 import { toCalendarDate } from '@/domain/dates/calendarDate';
-import { listDeletedChildNames, mergeBackup } from '@/sync/backup/mergeBackup';
+import {
+  listAffectedChildNames,
+  mergeBackup,
+  type AffectedChildNames,
+  type ImportOptions,
+} from '@/sync/backup/mergeBackup';
 import { verifyBackup, type VerifiedBackup } from '@/sync/backup/verifyBackup';
 import { writeBackup } from '@/sync/backup/writeBackup';
 import type { TransferContext } from '@/sync/syncRun';
@@ -10,7 +15,7 @@ import { createTransferContext } from './transferContext';
 
 export interface PickedBackup {
   backup: VerifiedBackup;
-  deletedChildNames: string[];
+  affectedChildNames: AffectedChildNames;
 }
 
 function runBackupTask<TResult>(
@@ -45,16 +50,11 @@ export function pickBackup(): AppThunk<PickedBackup | null> {
     const backup = await dispatch(
       runBackupTask('verify', context => verifyBackup(file, context.onProgress))
     );
-    return { backup, deletedChildNames: await listDeletedChildNames(database, backup) };
+    return { backup, affectedChildNames: await listAffectedChildNames(database, backup) };
   };
 }
 
 /** Returns false when `backup` held nothing new. */
-export function importBackup(
-  backup: VerifiedBackup,
-  restoresDeletedChildren: boolean
-): AppThunk<boolean> {
-  return runBackupTask('import', context =>
-    mergeBackup(context, backup, { restoresDeletedChildren })
-  );
+export function importBackup(backup: VerifiedBackup, options: ImportOptions): AppThunk<boolean> {
+  return runBackupTask('import', context => mergeBackup(context, backup, options));
 }

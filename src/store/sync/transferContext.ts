@@ -1,6 +1,7 @@
 import type { TransferContext } from '@/sync/syncRun';
 
 import type { ChangeOrigin } from '../events';
+import { deleteUnreferencedPhotos } from '../photoThunks';
 import { recordsApi } from '../recordsApi';
 import { publishWriteResult } from '../recordThunks';
 import type { StoreContext } from '../storeContext';
@@ -18,7 +19,11 @@ export function createTransferContext(
     database,
     services,
     onRecordsMerged: result => dispatch(publishWriteResult(result, origin)),
-    onPhotoStored: id => dispatch(recordsApi.util.invalidateTags([{ type: 'Photo', id }])),
+    onPhotoStored: photoName => {
+      dispatch(recordsApi.util.invalidateTags([{ type: 'Photo', id: photoName }]));
+      // The photo's record can have been deleted during the download.
+      void dispatch(deleteUnreferencedPhotos([photoName]));
+    },
     onProgress: fraction =>
       dispatch(syncStatusChanged({ [percentField]: Math.floor(fraction * 100) })),
   };

@@ -1,5 +1,6 @@
 import type { Database } from '@/database/database';
 import { selectUnreferencedPhotoNames } from '@/database/recordQueries';
+import { selectLocalVersions } from '@/database/recordRows';
 import { enqueueRecord } from '@/database/syncQueue';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
@@ -18,6 +19,16 @@ import {
 import { isLiveChild, readRecordEntry, type VerifiedBackup } from './verifyBackup';
 import { readZipEntry } from './zipReader';
 
+/** Exceptions to the rule that a child's deletion is final. Each needs the user's choice. */
+export interface ImportOptions {
+  /** Restores, under new ids, the backup's children that this device has deleted. */
+  restoresDeletedChildren?: boolean;
+  /** Keeps this device's children for which the backup holds a tombstone. */
+  keepsLocalChildren?: boolean;
+}
+
+export type AffectedChildNames = Record<keyof ImportOptions, string[]>;
+
 function listChildGenerations(
   database: Database,
   backup: VerifiedBackup
@@ -29,13 +40,30 @@ function listChildGenerations(
   );
 }
 
-/** Returns the names of the backup's children that have since been deleted. */
-export async function listDeletedChildNames(
+/** Returns this device's children for which `backup` holds a tombstone. */
+async function listChildrenDeletedInBackup(
   database: Database,
   backup: VerifiedBackup
-): Promise<string[]> {
+): Promise<StoredRecord[]> {
+  const versions = await database.runExclusive(connection =>
+    selectLocalVersions(connection, backup.deletedChildIds)
+  );
+  return [...versions.values()].map(({ record }) => record).filter(isLiveChild);
+}
+
+/** Returns, for each import option, the names of the children that it applies to. */
+export async function listAffectedChildNames(
+  database: Database,
+  backup: VerifiedBackup
+): Promise<AffectedChildNames> {
   const generations = await listChildGenerations(database, backup);
-  return generations.filter(({ isDeleted }) => isDeleted).map(({ child }) => String(child.name));
+  const localChildren = await listChildrenDeletedInBackup(database, backup);
+  return {
+    restoresDeletedChildren: generations
+      .filter(({ isDeleted }) => isDeleted)
+      .map(({ child }) => String(child.name)),
+    keepsLocalChildren: localChildren.map(child => String(child.name)),
+  };
 }
 
 async function createIdMapper(
@@ -71,17 +99,22 @@ async function isPhotoMissing(
 export async function mergeBackup(
   context: TransferContext,
   backup: VerifiedBackup,
-  { restoresDeletedChildren }: { restoresDeletedChildren: boolean }
+  { restoresDeletedChildren = false, keepsLocalChildren = false }: ImportOptions
 ): Promise<boolean> {
   const { database, services } = context;
   const { file, recordEntries, photoEntries } = backup;
   const entryCount = recordEntries.length + photoEntries.length;
   const mapId = await createIdMapper(database, backup, restoresDeletedChildren);
+  const keptChildren = keepsLocalChildren
+    ? await listChildrenDeletedInBackup(database, backup)
+    : [];
   const publisher = createMergePublisher(context);
   let hasChanges = false;
 
   async function mergeBatch(records: StoredRecord[]): Promise<void> {
-    const mappedRecords = records.map(record => mapRecordIds(record, mapId));
+    const mappedRecords = records
+      .filter(record => !keptChildren.some(child => child.id === record.childId))
+      .map(record => mapRecordIds(record, mapId));
     const result = await database.runTransaction(connection =>
       mergeRecords({ ...services, connection }, mappedRecords)
     );

@@ -22,6 +22,7 @@ export interface VerifiedBackup {
   photoEntries: (ZipEntry & { photoName: string })[];
   /** The child records, without tombstones. */
   children: StoredRecord[];
+  deletedChildIds: string[];
   childIdsByRecordId: Map<string, string>;
 }
 
@@ -67,6 +68,7 @@ export async function verifyBackup(
     recordEntries: [],
     photoEntries: [],
     children: [],
+    deletedChildIds: [],
     childIdsByRecordId: new Map(),
   };
   for (const entry of entries) {
@@ -75,6 +77,7 @@ export async function verifyBackup(
       const records = await readRecordEntry(file, entry);
       records.forEach(record => backup.childIdsByRecordId.set(record.id, record.childId));
       backup.children.push(...records.filter(isLiveChild));
+      backup.deletedChildIds.push(...records.filter(isDeletedChild).map(child => child.id));
       backup.recordEntries.push(entry);
     } else if (
       entry.path.startsWith(PHOTO_DIRECTORY) &&
@@ -88,6 +91,10 @@ export async function verifyBackup(
     onProgress(entry.headerOffset / file.size);
   }
   return backup;
+}
+
+function isDeletedChild(record: StoredRecord): boolean {
+  return record.recordType === 'child' && record.deleted;
 }
 
 export function isLiveChild(record: StoredRecord): boolean {

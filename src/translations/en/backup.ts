@@ -38,11 +38,20 @@ export const backup = {
       description: 'Nothing was changed. Update Pipkin, then try again.',
     },
   },
-  deletedChildren: {
+  keepsLocalChildren: {
+    title: 'Keep {{names}}?',
+    description_one:
+      '{{names}} was deleted on the phone that made this backup. Deleting {{names}} here removes their records and photos too.',
+    description_other:
+      '{{names}} were deleted on the phone that made this backup. Deleting them here removes their records and photos too.',
+    accept: 'Keep {{names}}',
+    decline: 'Delete {{names}}',
+  },
+  restoresDeletedChildren: {
     title: 'Bring {{names}} back?',
     description_one: 'This backup holds {{names}}, who was deleted after it was made.',
     description_other: 'This backup holds {{names}}, who were deleted after it was made.',
-    restore: 'Bring {{names}} back',
-    skip: 'Restore without {{names}}',
+    accept: 'Bring {{names}} back',
+    decline: 'Restore without {{names}}',
   },
 };

@@ -121,6 +121,7 @@ export const sync = {
     deleteAgain: 'Delete again',
     keepCurrent: 'Leave as it is',
     buttonLabel: '{{action}}: {{title}}',
+    deletedAgain: 'Deleted again.',
     restored: 'Your edit was restored.',
     blank: 'Nothing entered',
     yes: 'Yes',

@@ -1,3 +1,5 @@
+import { buildDelete } from '@/domain/records/recordChanges';
+
 import {
   completeFirstSync,
   enableSync,
@@ -13,6 +15,7 @@ import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { SAMPLE_PHOTO_URIS } from '../../../dev/fixtures/photos';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
+import { createSyncDevice } from '../../support/syncDevice';
 
 const SMALL_FAMILY = {
   photos: { 'rash.arm.jpg': SAMPLE_PHOTO_URIS.rash },
@@ -261,6 +264,23 @@ defineScenes('sync', [
       await app.pressButton(/^Restore from a backup file/);
     },
     expectedText: 'That isn’t a Pipkin backup',
+  },
+  {
+    name: 'backup-kept-child',
+    dataSet: { changes: [buildChild('Ada')] },
+    navigate: async app => {
+      const otherPhone = await createSyncDevice(undefined, [buildChild('Ada'), buildDelete('ada')]);
+      await app.page.evaluate(
+        bytes => {
+          pipkinPreview.services.backupFiles.file.bytes = Uint8Array.from(bytes);
+        },
+        [...(await otherPhone.exportBackup())]
+      );
+      await openBackup(app);
+      await app.pressButton(/^Restore from a backup file/);
+    },
+    expectedText: 'Keep Ada?',
+    isFilled: true,
   },
   {
     name: 'backup-deleted-child',

@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDelete } from '@/domain/records/recordChanges';
+import { buildDelete, type RecordChange } from '@/domain/records/recordChanges';
+import { createStoreContext } from '@/store/storeContext';
 
 import { FAMILY, openRestoreScreen } from './syncActions';
+import { buildChild } from '../../../dev/fixtures/children';
 import { clearStorage } from '../../../dev/storage';
 import { launchApp, renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
-async function exportBackup() {
-  const services = await renderApp(FAMILY);
+async function exportBackup(changes: RecordChange[] = FAMILY) {
+  const services = await renderApp(changes);
   await pressButton('Settings');
   await pressButton(/^Backup file/);
   await pressButton('Export a backup');
@@ -50,6 +52,26 @@ test('offers to bring back a child who was deleted after the export', async () =
   await pressButton('Bring Ada back');
 
   expect(await screen.findByText('Milk')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Keep Ada', ['Ada', 'Ben']],
+  ['Delete Ada', ['Ben']],
+])('after "%s", a backup in which Ada is deleted leaves %j', async (choice, expectedNames) => {
+  const services = await exportBackup([...FAMILY, buildChild('Ben'), buildDelete('ada')]);
+  await screen.unmount();
+  await clearStorage(services);
+  await renderApp(FAMILY, services);
+  await pressButton('Settings');
+  await pressButton(/^Backup file/);
+  await importBackup();
+
+  await pressButton(choice);
+
+  await screen.findByText('Backup restored.');
+  const { recordRepository } = await createStoreContext(services);
+  const children = await recordRepository.listRecords({ recordType: 'child' });
+  expect(children.map(child => child.name).toSorted()).toEqual(expectedNames);
 });
 
 test('explains a damaged backup', async () => {

@@ -134,6 +134,27 @@ describe('photos', () => {
     expect(await tablet.services.photoStorage.listPhotoNames()).toEqual(['ada.second.jpg']);
   });
 
+  test('a photo is kept when one batch removes it and the next lists it again', async () => {
+    const { account, phone } = await createSyncedDevices([
+      buildChild('Ada'),
+      buildReaction('ada', { id: 'rash' }),
+    ]);
+    const photoName = await phone.setPhoto('rash', 'arm');
+    const record = await phone.readStoredRecord('rash');
+    const writeVersion = (fields: object) =>
+      account.writeFile('reaction.ada.rash.json', encodeJson({ ...record, ...fields }));
+    const descendant = { ancestorTags: [record.changeTag], updatedAt: '2100-01-01T00:00:00.000Z' };
+    for (let index = 0; index < BATCH_SIZE; index += 1) {
+      writeVersion({ ...descendant, changeTag: 'a', photoNames: [] });
+    }
+    writeVersion({ ...descendant, changeTag: 'b' });
+    jest.spyOn(phone.services.clock, 'getNow').mockReturnValue(new Date());
+
+    await phone.runSync();
+
+    expect(await phone.services.photoStorage.listPhotoNames()).toEqual([photoName]);
+  });
+
   test('a photo that is listed before its version of the record is kept', async () => {
     const { account, phone } = await createSyncedDevices(FAMILY);
     account.writeFile('ada.early.jpg', Uint8Array.of(1));
@@ -203,6 +224,20 @@ describe('a large restore', () => {
     expect(await newPhone.runSync({ onProgress, isCancelled })).toBe('cancelled');
 
     expect(await newPhone.runSync()).toBe('synced');
+    expect(readFile).toHaveBeenCalledTimes(account.files.size);
+  });
+
+  test('indexes the remaining files after an interrupted listing', async () => {
+    const { account, newPhone, readFile } = await createNewPhone();
+    for (let index = 0; index < 300; index += 1) {
+      account.writeFile(`reaction.ada.extra-${index}.json`, encodeJson({}));
+    }
+    const isCancelled = jest.fn(() => true);
+    isCancelled.mockReturnValueOnce(false).mockReturnValueOnce(false);
+    await newPhone.runSync({ isCancelled });
+
+    await newPhone.runSync();
+
     expect(readFile).toHaveBeenCalledTimes(account.files.size);
   });
 

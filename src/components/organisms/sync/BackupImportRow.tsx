@@ -10,35 +10,48 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { importBackup, pickBackup, type PickedBackup } from '@/store/sync/backupThunks';
 import { BackupError, MAX_BACKUP_GIGABYTES, type BackupFailure } from '@/sync/backup/backupFormat';
+import type { ImportOptions } from '@/sync/backup/mergeBackup';
 import { formatList } from '@/translations/formatters';
 
-interface DeletedChildrenDialogProps {
-  childNames: string[];
-  onChoose: (restoresDeletedChildren: boolean) => void;
+/** The choice that can delete a child comes first, so that a double tap cannot reach it. */
+const OPTION_NAMES = ['keepsLocalChildren', 'restoresDeletedChildren'] as const;
+
+/** An import that waits for the user's choice of `optionName`. */
+interface PendingImport {
+  pickedBackup: PickedBackup;
+  options: ImportOptions;
+  optionName: keyof ImportOptions;
+}
+
+interface ImportOptionDialogProps extends PendingImport {
+  onChoose: (pickedBackup: PickedBackup, options: ImportOptions) => void;
   onDismiss: () => void;
 }
 
-function DeletedChildrenDialog({
-  childNames,
+function ImportOptionDialog({
+  pickedBackup,
+  options,
+  optionName,
   onChoose,
   onDismiss,
-}: DeletedChildrenDialogProps): ReactNode {
+}: ImportOptionDialogProps): ReactNode {
   const { t } = useTranslation();
+  const childNames = pickedBackup.affectedChildNames[optionName];
   const names = formatList(childNames);
   return (
     <AppDialog
-      title={t('backup.deletedChildren.title', { names })}
-      description={t('backup.deletedChildren.description', { names, count: childNames.length })}
+      title={t(`backup.${optionName}.title`, { names })}
+      description={t(`backup.${optionName}.description`, { names, count: childNames.length })}
       onDismiss={onDismiss}
     >
       <ActionButton
-        label={t('backup.deletedChildren.restore', { names })}
-        onPress={() => onChoose(true)}
+        label={t(`backup.${optionName}.accept`, { names })}
+        onPress={() => onChoose(pickedBackup, { ...options, [optionName]: true })}
       />
       <ActionButton
-        variant='outlined'
-        label={t('backup.deletedChildren.skip', { names })}
-        onPress={() => onChoose(false)}
+        variant={optionName === 'keepsLocalChildren' ? 'destructive' : 'outlined'}
+        label={t(`backup.${optionName}.decline`, { names })}
+        onPress={() => onChoose(pickedBackup, { ...options, [optionName]: false })}
       />
     </AppDialog>
   );
@@ -51,25 +64,29 @@ export function BackupImportRow(): ReactNode {
   const showSnackbar = useShowSnackbar();
   const isBusy = useAppSelector(({ sync }) => sync.backupTask !== null);
   const [failure, setFailure] = useState<BackupFailure | null>(null);
-  const [unconfirmedBackup, setUnconfirmedBackup] = useState<PickedBackup | null>(null);
+  const [pendingImport, setPendingImport] = useState<PendingImport | null>(null);
 
-  const importAction = useAsyncAction(
-    async ({ backup }: PickedBackup, restoresDeletedChildren: boolean) => {
-      setUnconfirmedBackup(null);
-      const hasChanges = await dispatch(importBackup(backup, restoresDeletedChildren));
-      showSnackbar({ text: hasChanges ? t('backup.imported') : t('backup.unchanged') });
-    },
-    t('backup.importFailed')
-  );
+  const importAction = useAsyncAction(async ({ backup }: PickedBackup, options: ImportOptions) => {
+    const hasChanges = await dispatch(importBackup(backup, options));
+    showSnackbar({ text: hasChanges ? t('backup.imported') : t('backup.unchanged') });
+  }, t('backup.importFailed'));
+
+  function continueImport(pickedBackup: PickedBackup, options: ImportOptions): void {
+    const optionName = OPTION_NAMES.find(
+      name => options[name] === undefined && pickedBackup.affectedChildNames[name].length > 0
+    );
+    setPendingImport(optionName ? { pickedBackup, options, optionName } : null);
+    if (!optionName) {
+      importAction.run(pickedBackup, options);
+    }
+  }
 
   const pickAction = useAsyncAction(async () => {
     const pickedBackup = await dispatch(pickBackup()).catch((error: unknown) =>
       error instanceof BackupError ? setFailure(error.reason) : Promise.reject(error)
     );
-    if (pickedBackup?.deletedChildNames.length) {
-      setUnconfirmedBackup(pickedBackup);
-    } else if (pickedBackup) {
-      importAction.run(pickedBackup, false);
+    if (pickedBackup) {
+      continueImport(pickedBackup, {});
     }
   }, t('backup.importFailed'));
 
@@ -91,13 +108,11 @@ export function BackupImportRow(): ReactNode {
           onDismiss={() => setFailure(null)}
         />
       )}
-      {unconfirmedBackup && (
-        <DeletedChildrenDialog
-          childNames={unconfirmedBackup.deletedChildNames}
-          onChoose={restoresDeletedChildren =>
-            importAction.run(unconfirmedBackup, restoresDeletedChildren)
-          }
-          onDismiss={() => setUnconfirmedBackup(null)}
+      {pendingImport && (
+        <ImportOptionDialog
+          {...pendingImport}
+          onChoose={continueImport}
+          onDismiss={() => setPendingImport(null)}
         />
       )}
     </>

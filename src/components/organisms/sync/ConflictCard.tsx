@@ -64,15 +64,14 @@ export function ConflictCard({ conflict }: { conflict: Conflict }): ReactNode {
     conflict,
     context
   );
-  const restoreLabel = t(
-    `sync.conflicts.${conflict.losingRecord.deleted ? 'deleteAgain' : 'restoreEdit'}`
-  );
+  const isDeletion = conflict.losingRecord.deleted;
+  const restoreLabel = t(`sync.conflicts.${isDeletion ? 'deleteAgain' : 'restoreEdit'}`);
   const keepLabel = t('sync.conflicts.keepCurrent');
 
   const resolveAction = useAsyncAction(async (resolution: ConflictResolution) => {
     await dispatch(applyResolution(conflict, resolution));
     if (resolution === 'restoreEdit') {
-      showSnackbar({ text: t('sync.conflicts.restored') });
+      showSnackbar({ text: t(`sync.conflicts.${isDeletion ? 'deletedAgain' : 'restored'}`) });
     }
   });
 

@@ -16,7 +16,7 @@ function AcceptAccountButton({ provider }: { provider: CloudProvider }): ReactNo
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  const acceptance = useAsyncAction(() => {
+  const acceptAction = useAsyncAction(() => {
     setIsConfirming(false);
     return dispatch(acceptAccountChange(provider));
   });
@@ -25,7 +25,7 @@ function AcceptAccountButton({ provider }: { provider: CloudProvider }): ReactNo
     <>
       <ActionButton
         label={t('sync.accountChange.open')}
-        isPending={acceptance.isPending}
+        isPending={acceptAction.isPending}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
@@ -34,7 +34,7 @@ function AcceptAccountButton({ provider }: { provider: CloudProvider }): ReactNo
           description={t('sync.accountChange.description', {
             provider: t(`sync.providers.${provider.id}`),
           })}
-          action={{ label: t('sync.accountChange.confirm'), onPress: acceptance.run }}
+          action={{ label: t('sync.accountChange.confirm'), onPress: acceptAction.run }}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

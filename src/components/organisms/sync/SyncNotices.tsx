@@ -16,7 +16,7 @@ export function SyncNotices(): ReactNode {
   const conflictCount = useAppSelector(({ sync }) => sync.conflictCount);
   const corruptFileCount = useAppSelector(({ sync }) => sync.corruptFileCount);
   const hasIncompatibleFiles = useAppSelector(({ sync }) => sync.incompatibleFileCount > 0);
-  const acknowledgement = useAsyncAction(() => dispatch(acknowledgeCorruptFiles()));
+  const acknowledgeAction = useAsyncAction(() => dispatch(acknowledgeCorruptFiles()));
 
   return (
     <>
@@ -39,7 +39,7 @@ export function SyncNotices(): ReactNode {
           <ActionButton
             variant='outlined'
             label={t('sync.corrupt.acknowledge')}
-            onPress={acknowledgement.run}
+            onPress={acknowledgeAction.run}
           />
         </StatusCard>
       )}
