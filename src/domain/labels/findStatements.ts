@@ -119,7 +119,10 @@ function readStatement(terms: Term[], startIndex: number, text: string): Stateme
         ? { type: 'warning', startIndex, endIndex: startIndex + 2 }
         : null;
     case 'warningSuffix':
-      return readWarningSuffix(terms, startIndex);
+      // At the start of a sentence, the list follows: "Possono essere presenti latte e noci".
+      return isSentenceBoundary(terms[startIndex - 1])
+        ? { type: 'warning', startIndex, endIndex: findWarningEnd(terms, startIndex, text) }
+        : readWarningSuffix(terms, startIndex);
     case 'claimPrefix':
       return { type: 'claim', startIndex, endIndex: findClaimEnd(terms, startIndex) };
     case 'suitability':

@@ -1,6 +1,8 @@
 import { hasType, type Term } from '@/domain/foods/findTerms';
 import { isListSeparator } from '@/domain/foods/resolveClaims';
+import { getCommonAllergens } from '@/domain/foods/screenFoods';
 
+import { isBeforeFirstFood } from './findClaimEnd';
 import {
   getFoodKey,
   hasAnyType,
@@ -35,6 +37,20 @@ function isHeadingEnd(terms: Term[], index: number): boolean {
     terms[index]?.value === ':' &&
     !hasAnyType(terms[index - 1], ['food', 'delimiter', 'warningPrefix'])
   );
+}
+
+function isAllergenicFood(term: Term | undefined): boolean {
+  const key = getFoodKey(term);
+  return key !== null && getCommonAllergens([key]).contains.length > 0;
+}
+
+/** Returns the end of a sentence whose remainder is only "soy lecithin, egg and sesame". */
+function findClosedListEnd(terms: Term[], startIndex: number): number | null {
+  let index = startIndex;
+  while (isAllergenicFood(terms[index]) || isListSeparator(terms[index])) {
+    index++;
+  }
+  return isConjunction(terms[index - 2]) && isSentenceBoundary(terms[index]) ? index : null;
 }
 
 /**
@@ -79,8 +95,13 @@ export function findWarningEnd(terms: Term[], startIndex: number, text: string):
       continue;
     }
     if (!isPlainFood(key) || hasPercentage(terms, index, text)) {
-      const isLastItem = isFoodExpected && isListEnd(terms[index + 1]);
-      return isLastItem ? index + 1 : certainEndIndex;
+      if (isFoodExpected && isListEnd(terms[index + 1])) {
+        return index + 1;
+      }
+      const canContinue =
+        (isFoodExpected || isListSeparator(terms[index - 1])) &&
+        isBeforeFirstFood(terms, startIndex);
+      return (canContinue ? findClosedListEnd(terms, index) : null) ?? certainEndIndex;
     }
     if (isFoodExpected || bracketDepth > 0) {
       certainEndIndex = index + 1;

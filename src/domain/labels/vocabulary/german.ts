@@ -163,21 +163,26 @@ const OTHER_FOODS: FoodPhrases = {
 };
 
 const KEYWORDS: KeywordPhrases = {
-  and: 'und, sowie',
-  or: 'oder, und/oder',
-  delimiter: 'mit, für, einschließlich, davon',
+  and: 'und, sowie, u.',
+  or: 'oder, und/oder, bzw.',
+  delimiter: 'mit, für, einschließlich, davon, einschl., inkl.',
   negation: 'ohne',
   denial: 'nicht',
   product: 'Sauce, Soße, Füllung, Teig, Glasur, Würze, Eis',
-  warningSuffix: 'kann|können enthalten sein',
+  warningSuffix: `kann|können enthalten sein, kann|können in Spuren enthalten sein,
+    kann|können vorhanden sein`,
   freeSuffix: 'frei',
   sourceConnector: 'aus',
-  warningPrefix: 'kann, können, könnte, kann enthalten, Spur, Betrieb, Anlage',
+  warningPrefix: `kann, können, könnte, kann enthalten, Spur, Betrieb, Anlage,
+    kann|können Spuren enthalten, Spuren v., Spurenhinweis, enthält möglicherweise|eventuell,
+    Kreuzkontamination, Kreuzkontakt, verarbeiten|verarbeitet auch, Spuren,
+    Produktion werden|wird auch, derselben|gleichen Linie`,
   disclaimer: 'nicht geeignet',
   claimPrefix: 'frei von, enthält kein',
   statementEnd: 'Zutat, enthalten',
   declaration: 'enthält',
   nutritionHeading: 'Nährwert, Brennwert, Energie',
+  neutral: 'ggf., evtl.',
 };
 
 const NEUTRAL_WORDS = `

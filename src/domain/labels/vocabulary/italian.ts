@@ -167,13 +167,16 @@ const KEYWORDS: KeywordPhrases = {
   sourceConnector: "di, d'",
   warningPrefix: `può|possono|potrebbe|potrebbero contenere, traccia, tracce, stabilimento,
     impianto, officina, laboratorio, possibile|eventuale presenza, su|stessa|una linea,
-    contaminazione`,
-  disclaimer: 'non adatto, non si esclude, non si può escludere',
+    contaminazione, può|potrebbe anche|inoltre contenere, può presentare, contiene in tracce,
+    ambiente|locale|sito dove, ambiente|locale|sito in cui, un sito,
+    lavora|lavorano|utilizza anche, non è esclusa`,
+  disclaimer: 'non adatto, non si esclude, non si può escludere, sconsigliato',
   claimPrefix: 'non contiene, privo di',
   statementEnd: 'ingrediente',
   declaration: 'contiene, contengono',
   nutritionHeading: 'valori nutrizionali, energia',
   neutral: 'pasta filata|dura|molle, in pasta',
+  warningSuffix: 'può|possono|potrebbe|potrebbero essere presente, in tracce',
 };
 
 const NEUTRAL_WORDS = `

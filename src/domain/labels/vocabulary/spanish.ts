@@ -167,13 +167,17 @@ const KEYWORDS: KeywordPhrases = {
   // By itself, "polvo" is the Portuguese for octopus.
   neutral: 'en polvo, polvo de|para',
   sourceConnector: 'de',
-  warningPrefix: `puede|pueden|podría contener, traza, fábrica, instalación, equipo, línea,
-    una planta, también procesa|procesan, posible presencia, contaminación cruzada`,
+  warningPrefix: `traza, fábrica, instalación, equipo, línea, una planta,
+    también procesa|procesan, posible presencia, contaminación cruzada,
+    puede|pueden|podría|pudiera|pude contener|tener|incluir|presentar, puede también contener,
+    establecimiento, obrador, maquinaria, planta|lugar donde, planta que procesa|maneja|utiliza,
+    posible contenido`,
   disclaimer: 'no apto|apta|recomendado, no se descarta',
   claimPrefix: 'no contiene, libre|exento de',
   statementEnd: 'ingrediente',
   declaration: 'contiene, contienen',
   nutritionHeading: 'información nutricional, valor energético',
+  warningSuffix: 'puede|pueden estar presente',
 };
 
 const NEUTRAL_WORDS = `

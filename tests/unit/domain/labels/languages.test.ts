@@ -72,7 +72,12 @@ test.each([
 test.each([
   ['fr', 'Riz. Peut contenir des traces de lait et de fruits à coque.'],
   ['fr', 'Riz. Fabriqué dans un atelier qui utilise : lait, fruits à coque.'],
+  ['fr', 'Riz. Fabriqué dans un atelier qui contient du lait et des amandes.'],
   ['de', 'Reis. Kann Spuren von Milch und Schalenfrüchten enthalten.'],
+  ['de', 'Reis. Kann ggf. Spuren v. Milch u. Mandeln enthalten.'],
+  ['de', 'Reis. Kann Spuren enthalten: Milch, Mandeln.'],
+  ['es', 'Arroz. Leche y almendras pueden estar presentes.'],
+  ['it', 'Riso. Possono essere presenti latte e mandorle.'],
   ['de', 'Reis. Hergestellt in einem Betrieb, der auch Milch und Nüsse verarbeitet.'],
   ['es', 'Arroz. Puede contener leche y frutos de cáscara.'],
   ['es', 'Arroz. Elaborado en una fábrica que utiliza semillas de lino, leche y frutos secos.'],

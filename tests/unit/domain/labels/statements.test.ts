@@ -37,6 +37,12 @@ describe('warnings', () => {
     'Milk and sesame are used in the same factory.',
     'Packed on a line shared with milk and sesame.',
     'May be present: milk, sesame.',
+    'May cont. milk and sesame.',
+    'May contain milk powder and sesame.',
+    'May contain ingredients derived from milk and sesame.',
+    'Made where milk and sesame are used.',
+    'Made on equipment used for products made with milk and sesame.',
+    'Milk and sesame are used in our factory.',
     'May contain\nMilk\nand sesame',
   ])('%j is a warning', statement => {
     expect(findAllergens(`Rice. ${statement}`)).toEqual({
@@ -57,6 +63,8 @@ describe('warnings', () => {
     'Oil [may contain one or more of the following: corn oil, soybean oil, palm oil], milk',
     'Rice, may contain soy, milk, sugar',
     'Rice, may contain soy, milk powder',
+    'Rice, may contain soy, milk powder and butter',
+    'May contain soy, milk powder and sugar',
     'Rice, may contain soy, milk 20%',
     'Rice. May contain soy. Filling: milk',
     'Rice, may contain soy Filling: milk, strawberries',
