@@ -126,7 +126,7 @@ export const CHEESES = {
         Chavignol, Chevrotin, Rigotte, goat cheese crumbles, goat log, soft goat, Charolais cheese,
         Mâconnais, Mothais, Couronne Lochoise, bûchette, Capricho de Cabra, Monte Enebro,
         Murcia al Vino, Drunken Goat, Ticklemore, Ragstone, Golden Cross, Snøfrisk, geitost,
-        chevre log`,
+        chevre log, goat cheese log`,
       contains: ['goatMilk'],
     },
     brie: {
@@ -143,4 +143,5 @@ export const CHEESES = {
     mayContain: ['milk', 'soy', 'treeNuts', 'oats', 'coconut', 'pea'],
   },
   pimentoCheese: { contains: ['cheese', 'bellPepper'], mayContain: ['mayonnaise'] },
+  cheeseStick: { contains: ['cheese'], mayContain: ['wheat', 'egg'] },
 } as const satisfies FoodTable;

@@ -4,7 +4,7 @@ export const DAIRY = {
   milk: {
     aliases: `dairy, cow's milk, milk solids, whole milk, skimmed milk, skim milk,
       semi-skimmed milk, full-cream milk, dairy milk, lactoalbumin, milk protein, A2 milk, Lactaid,
-      Fairlife, doodh, colostrum`,
+      Fairlife, doodh, colostrum, gold top, Jersey milk`,
   },
   ...defineMembers('milk', {
     whey: {
@@ -26,7 +26,8 @@ export const DAIRY = {
   butter: {
     aliases: `butterfat, butter oil, butteroil, milk fat, milkfat, sweet cream butter, beurre,
       beurre noisette, makhan, Lurpak, Kerrygold, buttered, buttering, Land O Lakes butter, Plugra,
-      Anchor butter, Western Star, Country Life, beurre monté, makkhan, butter ghee, AMF`,
+      Anchor butter, Western Star, Country Life, beurre monté, makkhan, butter ghee, AMF,
+      Land O Lakes, Land O'Lakes, drawn butter, hard sauce`,
     contains: ['milk'],
   },
   ghee: {
@@ -42,14 +43,14 @@ export const DAIRY = {
   milkPowder: {
     aliases: `powdered milk, dried milk, dry milk, dry milk powder, skimmed milk powder,
       skim milk powder, whole milk powder, powdered buttermilk, buttermilk powder,
-      dried buttermilk`,
+      dried buttermilk, Nido`,
     contains: ['milk'],
   },
   condensedMilk: {
     aliases: 'sweetened condensed milk, Milkmaid, Eagle Brand, leche condensada, La Lechera',
     contains: ['milk'],
   },
-  evaporatedMilk: { aliases: 'Carnation milk, evap milk', contains: ['milk'] },
+  evaporatedMilk: { aliases: 'Carnation milk, evap milk, evap', contains: ['milk'] },
   infantFormula: {
     aliases: 'formula, formula milk, baby milk',
     contains: ['milk'],
@@ -96,8 +97,8 @@ export const DAIRY = {
     },
   }),
   iceCream: {
-    aliases: `icecream, gelato, frozen yogurt, semifreddo, soft serve, Häagen-Dazs, froyo,
-      affogato, dondurma, booza, Mini Milk, Mr Whippy, parfait, Creamsicle, Fudgsicle, Paddle Pop`,
+    aliases: `icecream, gelato, frozen yogurt, soft serve, Häagen-Dazs, froyo, affogato, dondurma,
+      booza, Mini Milk, Mr Whippy, parfait, Creamsicle, Fudgsicle, Paddle Pop`,
     contains: ['milk'],
     mayContain: ['egg', 'soy'],
   },
@@ -112,10 +113,13 @@ export const DAIRY = {
     aliases: `crème anglaise, crème pâtissière, pastry cream, crème brûlée, crème caramel, flan,
       eggnog, egg nog, Bavarian cream, crema catalana, natillas, crema pasticcera, crème pat,
       crème diplomate, diplomat cream, crémeux, bavarois, pot de crème, leche flan,
-      îles flottantes, floating island, rompope, coquito`,
+      îles flottantes, floating island, rompope, coquito, crème diplomat`,
     contains: ['milk', 'egg'],
   },
-  dulceDeLeche: { aliases: 'cajeta, arequipe, manjar', contains: ['milk'] },
+  dulceDeLeche: {
+    aliases: 'cajeta, arequipe, manjar, Top n Fill, Carnation caramel',
+    contains: ['milk'],
+  },
   khoya: { aliases: 'khoa, mawa, rabri', contains: ['milk'] },
   milkshake: {
     aliases: `milk shake, latte, cappuccino, chocolate milk, panna cotta, blancmange,
@@ -144,9 +148,26 @@ export const DAIRY = {
   milkPudding: {
     aliases: `junket, posset, syllabub, flummery, cranachan, muhallabia, mahalabia, malabi, sahlab,
       sütlaç, payasam, phirni, firni, basundi, falooda, thandai, arroz con leche, brigadeiro,
-      manjar blanco, fruit fool`,
+      manjar blanco, fruit fool, brandy sauce`,
     contains: ['milk'],
     mayContain: ['egg', 'wheat', 'treeNuts', 'corn'],
   },
   vegetableGhee: { mayContain: ['milk', 'soy'] },
+  eggIceCream: {
+    aliases: 'French vanilla ice cream, semifreddo',
+    parent: 'iceCream',
+    contains: ['egg'],
+  },
+  yogurtSauce: {
+    aliases: 'yoghurt sauce, yogurt dip, yoghurt dip',
+    contains: ['yogurt'],
+    mayContain: ['garlic', 'herb', 'lemon', 'cucumber', 'tahini', 'mayonnaise'],
+  },
+  creamyDip: {
+    aliases: `onion dip, spinach dip, artichoke dip, sour cream dip, cheese dip,
+      buffalo chicken dip`,
+    contains: ['milk'],
+    mayContain: ['mayonnaise', 'vegetable', 'wheat', 'chicken'],
+  },
+  lemonButter: { parent: 'butter', contains: ['lemon'], mayContain: ['egg'] },
 } as const satisfies FoodTable;

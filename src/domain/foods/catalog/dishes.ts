@@ -41,8 +41,7 @@ export const DISHES = {
   },
   friedChicken: {
     aliases: `karaage, crispy chicken, buffalo wings, hot wings, chicken tenders, chicken fingers,
-      chicken dippers, chicken fries, chicken bites, cordon bleu, chicken parmigiana, chicken parm,
-      turkey dinosaurs, chicken strips`,
+      chicken dippers, chicken fries, chicken bites, cordon bleu, turkey dinosaurs, chicken strips`,
     contains: ['chicken'],
     mayContain: ['wheat', 'milk', 'egg', 'soy', 'celery'],
   },
@@ -69,9 +68,9 @@ export const DISHES = {
     contains: ['wheat'],
     mayContain: ['egg', 'milk', 'potato'],
   },
-  garlicBread: { aliases: 'Texas toast', contains: ['bread', 'garlic'] },
+  garlicBread: { aliases: 'Texas toast, garlic knots', contains: ['bread', 'garlic'] },
   cheeseStraws: {
-    aliases: 'mozzarella sticks, Welsh rarebit, croque monsieur, grilled cheese',
+    aliases: 'mozzarella sticks, Welsh rarebit, croque monsieur, grilled cheese, cheese twists',
     contains: ['cheese', 'wheat'],
     mayContain: ['egg', 'mustard'],
   },
@@ -85,7 +84,7 @@ export const DISHES = {
   gratin: {
     aliases: `dauphinoise, scalloped potatoes, tartiflette, moussaka, poutine, stroganoff,
       colcannon, aligot, cauliflower cheese, shepherd's pie, cottage pie, Jansson's temptation,
-      funeral potatoes, rumbledethumps, pommes Anna`,
+      funeral potatoes, rumbledethumps, pommes Anna, potato bake, twice-baked potatoes`,
     contains: ['milk'],
     mayContain: ['wheat', 'egg', 'potato', 'fish', 'mustard', 'celery'],
   },
@@ -279,4 +278,33 @@ export const DISHES = {
     mayContain: ['wine', 'worcestershireSauce', 'mustard', 'almond'],
   },
   adjika: { aliases: 'ajika', contains: ['chilli'], mayContain: ['walnut'] },
+  elote: {
+    aliases: 'esquites, street corn',
+    contains: ['corn', 'cheese'],
+    mayContain: ['mayonnaise', 'chilli', 'lime'],
+  },
+  jalapenoPoppers: {
+    name: 'jalapeño poppers',
+    contains: ['chilli', 'cheese'],
+    mayContain: ['wheat', 'egg', 'pork'],
+  },
+  prawnDumplings: { aliases: 'har gow', contains: ['dumplings', 'prawn'] },
+  crabRangoon: { contains: ['dumplings', 'crab', 'creamCheese'] },
+  frenchFriedOnions: {
+    name: 'French-fried onions',
+    aliases: "French's crispy fried onions",
+    parent: 'friedOnions',
+    contains: ['wheat'],
+  },
+  aubergineParmigiana: {
+    aliases: 'eggplant Parmesan, eggplant parmigiana',
+    contains: ['aubergine', 'parmesan'],
+    mayContain: ['wheat', 'egg', 'tomato'],
+  },
+  chickenParmigiana: {
+    aliases: 'chicken Parmesan, chicken parm',
+    contains: ['friedChicken', 'parmesan'],
+    mayContain: ['tomato'],
+  },
+  microwavePopcorn: { contains: ['corn'], mayContain: ['milk', 'soy'] },
 } as const satisfies FoodTable;

@@ -20,12 +20,16 @@ export const DRINKS = {
   gingerBeer: { aliases: 'ginger ale', contains: ['ginger'] },
   lemonade: { contains: ['lemon'] },
   cordial: {
-    aliases: 'orange squash, lemon squash, blackcurrant squash, fruit squash',
+    aliases: 'orange squash, lemon squash, blackcurrant squash, fruit squash, margarita mix',
     contains: ['fruit'],
     mayContain: ['sulphites'],
   },
   smoothie: { contains: ['fruit'], mayContain: ['milk'] },
-  wine: { aliases: 'vino, rosé wine', contains: ['grape', 'sulphites'] },
+  wine: {
+    aliases: `vino, rosé wine, dessert wine, dry rosé, sparkling rosé, bottle of rosé,
+      glass of rosé`,
+    contains: ['grape', 'sulphites'],
+  },
   ...defineMembers('wine', {
     whiteWine: {
       aliases: `Chardonnay, Sauvignon Blanc, Pinot Grigio, Pinot Gris, Riesling, Chablis, Muscadet,
@@ -52,7 +56,7 @@ export const DRINKS = {
     fortifiedWine: {
       aliases: `sherry, port, Marsala, Madeira, vermouth, oloroso, amontillado, fino,
         Pedro Ximénez, Vin Santo, Lillet, Dubonnet, Noilly Prat, Marsala wine, tawny port,
-        ruby port, Banyuls, Pineau, Martini`,
+        ruby port, Banyuls, Pineau, Martini, manzanilla sherry, Pedro Jiménez`,
     },
   }),
   shaoxingWine: {
@@ -72,7 +76,8 @@ export const DRINKS = {
     aliases: `ale, lager, stout, porter, pilsner, IPA, Guinness, shandy, hefeweizen, bock,
       pale malt, wort, witbier, saison, Budweiser, Heineken, Corona, kvass, 2-row, two-row,
       Maris Otter, Weissbier, Kölsch, dunkel, doppelbock, lambic, gueuze, tripel, dubbel,
-      barleywine, Märzen, radler, Stella Artois, Coors, Modelo, Peroni, cerveza, Supermalt`,
+      barleywine, Märzen, radler, Stella Artois, Coors, Modelo, Peroni, cerveza, Supermalt,
+      Blue Moon, Newcastle Brown, Bud Light`,
     contains: ['barley'],
     mayContain: ['wheat', 'yeast'],
   },
@@ -102,4 +107,5 @@ export const DRINKS = {
   pinaColada: { name: 'piña colada', contains: ['coconut', 'pineapple'], mayContain: ['milk'] },
   mead: { contains: ['honey'], mayContain: ['sulphites'] },
   icedCoffee: { contains: ['coffee'], mayContain: ['milk'] },
+  whiteCoffee: { contains: ['coffee', 'milk'] },
 } as const satisfies FoodTable;

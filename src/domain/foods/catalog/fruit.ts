@@ -60,7 +60,7 @@ export const FRUIT = {
     acerola: {},
     lucuma: {},
     citrus: { aliases: 'citrus fruit' },
-    berry: {},
+    berry: { aliases: 'berry mix' },
     stoneFruit: {},
     melon: {
       aliases: `cantaloupe, honeydew, rockmelon, galia, Charentais, muskmelon, casaba, Crenshaw,

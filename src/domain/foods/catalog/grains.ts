@@ -57,7 +57,7 @@ export const GRAINS = {
   }),
   flour: {
     aliases: `wheat flour, floured, flouring, farina 00, clear flour, high-gluten flour, Type 55,
-      T45, T55, T65, Gold Medal, White Lily, sooji flour`,
+      T45, T55, T65, Gold Medal, White Lily, sooji flour, doppio zero, sauce flour`,
     contains: ['wheat'],
   },
   ...defineMembers('flour', {
@@ -96,7 +96,7 @@ export const GRAINS = {
     mayContain: ['soy'],
   },
   bran: { aliases: 'wholemeal', contains: ['wheat'] },
-  maltVinegar: { contains: ['barley'] },
+  maltVinegar: { aliases: "Sarson's vinegar", contains: ['barley'] },
   sourdoughStarter: {
     aliases: 'starter, levain, sourdough discard, poolish, biga, tangzhong',
     contains: ['wheat'],
@@ -114,7 +114,7 @@ export const GRAINS = {
     aliases: `Weetabix, Weet-Bix, Shreddies, All-Bran, Grape-Nuts, Special K, Wheaties,
       Shredded Wheat, Mini-Wheats, Raisin Bran, Sultana Bran, Bran Flakes, Cinnamon Toast Crunch,
       Golden Grahams, Honey Smacks, Sugar Puffs, Nutri-Grain, Vita Brits, Fiber One,
-      Fruit 'n Fibre`,
+      Fruit 'n Fibre, Frosted Mini Wheats, Curiously Cinnamon`,
     contains: ['wheat'],
     mayContain: ['barley'],
   },

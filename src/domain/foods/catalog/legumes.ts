@@ -6,7 +6,7 @@ export const LEGUMES = {
     peanut: {
       aliases: `groundnut, monkey nut, arachis, goober, beer nut, earthnut, peanut flour, pea nut,
         cacahuate, mungfali, moongphali, shengdana, kacang tanah, mandelona, Valencia peanut,
-        ground nut oil`,
+        ground nut oil, cocktail peanuts, redskin peanuts`,
     },
     soy: {
       aliases: `soya, soybean, soy bean, soya bean, soyabean, glycine max, soja, soybean sprouts,
@@ -30,7 +30,7 @@ export const LEGUMES = {
       aliases: `dal, dhal, daal, dahl, masoor, Puy, beluga lentil, Castelluccio, Lens culinaris,
         mujaddara, misir, adas`,
     },
-    bean: { aliases: 'bean flour' },
+    bean: { aliases: 'bean flour, bean mix' },
     carob: {
       aliases: `locust bean, locust bean gum, carob bean gum, E410, carob flour, carob seed flour,
         carob kernel flour, carob bean flour, locust bean flour`,
@@ -88,7 +88,7 @@ export const LEGUMES = {
     silkenTofu: { aliases: 'soft tofu' },
   }),
   edamame: { aliases: 'edamame beans, mukimame, edamame pasta', contains: ['soy'] },
-  tempeh: { contains: ['soy'], mayContain: ['gluten'] },
+  tempeh: { aliases: 'tempe', contains: ['soy'], mayContain: ['gluten'] },
   miso: {
     aliases: `miso paste, shiro miso, doenjang, soybean paste, taucu, hatcho, cheonggukjang, awase,
       yellow bean paste, fermented bean paste, Korean bean paste, soy bean paste, soya bean paste,
@@ -106,11 +106,12 @@ export const LEGUMES = {
   tamari: { aliases: 'tamari sauce, tamari soy sauce', contains: ['soy'], mayContain: ['wheat'] },
   glutenFreeTamari: { name: 'gluten-free tamari', aliases: 'liquid aminos', contains: ['soy'] },
   texturedVegetableProtein: {
-    aliases: 'TVP, soya mince, soy curls, soya chunks, soyrizo',
+    aliases: `TVP, soya mince, soy curls, soya chunks, soyrizo, meal maker, Nutrela,
+      Impossible beef`,
     contains: ['soy'],
     mayContain: ['wheat'],
   },
-  yuba: { aliases: 'tofu skin, bean curd skin', contains: ['soy'] },
+  yuba: { aliases: 'tofu skin, bean curd skin, soy wrappers, bean curd sheets', contains: ['soy'] },
   natto: { contains: ['soy'], mayContain: ['mustard', 'wheat'] },
   okara: { contains: ['soy'] },
   soyFlour: { aliases: 'soya flour, kinako, soybean flour', contains: ['soy'] },
@@ -136,7 +137,7 @@ export const LEGUMES = {
   lentilFlour: { contains: ['lentil'] },
   aquafaba: { contains: ['chickpea'] },
   hummus: {
-    aliases: 'houmous, hummous, humous, hommus',
+    aliases: 'houmous, hummous, humous, hommus, hummus dip, msabbaha',
     contains: ['chickpea', 'tahini'],
     mayContain: ['garlic', 'lemon'],
   },
@@ -144,7 +145,10 @@ export const LEGUMES = {
     contains: ['chickpea'],
     mayContain: ['broadBean', 'wheat', 'sesame', 'garlic', 'onion'],
   },
-  bakedBeans: { contains: ['whiteBean', 'tomato'], mayContain: ['mustard', 'corn', 'pork'] },
+  bakedBeans: {
+    contains: ['whiteBean', 'tomato'],
+    mayContain: ['mustard', 'corn', 'pork'],
+  },
   poppadom: {
     aliases: 'papad, pappadum, papadum, poppadum',
     contains: ['uradDal'],

@@ -18,12 +18,14 @@ export const MEAT = {
         pastrami, bresaola, tallow, porterhouse, T-bone, tri-tip, London broil, oyster blade,
         carne asada, prime rib, Angus, onglet, bavette, picanha, entrecôte, chateaubriand, flanken,
         flat iron, hanger, Denver steak, Delmonico, Scotch fillet, tournedos, barbacoa, arrachera,
-        cecina, machaca, Kobe, Hereford, bistec`,
+        cecina, machaca, Kobe, Hereford, bistec, osso buco, New York strip, eye fillet,
+        ground round`,
     },
     pork: {
       aliases: `pig, porcine, spareribs, spare ribs, baby back ribs, pork steak, boar, carnitas,
         chicharrón, crackling, trotter, fatback, porchetta, lechon, pernil, chitterlings, chitlins,
-        scratchings, Boston butt, Berkshire, Kurobuta, Ibérico, puerco, hog, samgyeopsal`,
+        scratchings, Boston butt, Berkshire, Kurobuta, Ibérico, puerco, hog, samgyeopsal,
+        St. Louis ribs, picnic shoulder`,
     },
     lamb: { aliases: 'mutton, hogget, sheep, lamb steak' },
     goat: { aliases: 'chevon' },
@@ -41,7 +43,7 @@ export const MEAT = {
   ...defineMembers('poultry', {
     chicken: {
       aliases: `hen, poussin, capon, schmaltz, pollo, murgh, Cornish hen, spatchcock,
-        broiler chicken, chook`,
+        broiler chicken, chook, party wings, leg quarters`,
     },
     turkey: {},
     duck: { aliases: 'duckling' },
@@ -54,7 +56,7 @@ export const MEAT = {
   }),
   bacon: {
     aliases: `pancetta, lardons, guanciale, speck, lardo, bacon crumbles, tocino, ventrèche, salo,
-      szalonna, peameal`,
+      szalonna, peameal, shortcut bacon`,
     contains: ['pork'],
   },
   ham: {
@@ -76,7 +78,8 @@ export const MEAT = {
       Leberkäse, wurst, brats, polony, baloney, cheerio sausage, Vienna sausage, hot links,
       andouillette, butifarra, chistorra, loukaniko, soujouk, sujuk, makanek, ćevapi, ćevapčići,
       mititei, sai ua, cha lua, lap chong, lop cheong, zampone, scrapple, goetta, pigs in blankets,
-      Peperami, Slim Jim, cold cuts, lunch meat, deli meat, charcuterie, Toulouse sausage`,
+      Peperami, Slim Jim, cold cuts, lunch meat, deli meat, charcuterie, Toulouse sausage,
+      Lit'l Smokies, little smokies`,
     mayContain: ['pork', 'beef', 'wheat', 'sulphites', 'milk', 'soy', 'mustard', 'celery'],
   },
   salami: {
@@ -130,7 +133,7 @@ export const MEAT = {
     aliases: `veggie sausage, veggie mince, Beyond Meat, Beyond Burger, Impossible Burger, Tofurky,
       veggie patty, vegetable patty, veggie crumbles, veggie balls, bean burger, bean patty,
       veggie nuggets, veggie grounds, Gardein, MorningStar, Boca burger, Linda McCartney,
-      Field Roast`,
+      Field Roast, vegetable mince`,
     mayContain: ['soy', 'lupin', 'wheat', 'pea', 'egg', 'milk', 'treeNuts'],
   },
   vegetableSuet: { mayContain: ['wheat', 'sunflower', 'rice'] },

@@ -8,7 +8,8 @@ export const NUTS_AND_SEEDS = {
   },
   ...defineMembers('treeNuts', {
     almond: {
-      aliases: 'badam, Marcona, Prunus dulcis, mandel, Prunus amygdalus, Mamra, Nonpareil almond',
+      aliases: `badam, Marcona, Prunus dulcis, mandel, Prunus amygdalus, Mamra, Nonpareil almond,
+        smokehouse almonds`,
     },
     cashew: {
       aliases: `cashew nut, cashewnut, kaju, cashew flour, Anacardium, anacardo, cajou, caju,
@@ -29,7 +30,7 @@ export const NUTS_AND_SEEDS = {
     piliNut: {},
   }),
   nuts: {
-    aliases: 'mixed nuts, nutmeat, nut oil, nut flour, nut milk',
+    aliases: 'mixed nuts, nutmeat, nut oil, nut flour, nut milk, nut mix',
     contains: ['treeNuts'],
     mayContain: ['peanut'],
   },
@@ -40,7 +41,7 @@ export const NUTS_AND_SEEDS = {
     mayContain: ['treeNuts'],
   },
   chestnut: {
-    aliases: 'marron, chestnut flour, Castanea, castagne, marron glacé, crème de marrons',
+    aliases: 'chestnut flour, Castanea, castagne, marron glacé, crème de marrons',
     mayContain: ['treeNuts'],
   },
   shea: { aliases: 'shea butter, shea nut, illipe, sal fat, sheanut' },
@@ -50,7 +51,7 @@ export const NUTS_AND_SEEDS = {
     aliases: 'almond essence, almond flavouring, almond flavoring',
     mayContain: ['almond'],
   },
-  nutButter: { aliases: 'creamy nut butter', contains: ['nuts'] },
+  nutButter: { aliases: 'creamy nut butter, ABC butter', contains: ['nuts'] },
   almondButter: { aliases: 'almond nut butter, creamy almond butter', contains: ['almond'] },
   cashewButter: { aliases: 'cashew nut butter, creamy cashew butter', contains: ['cashew'] },
   hazelnutButter: { contains: ['hazelnut'] },
@@ -58,7 +59,7 @@ export const NUTS_AND_SEEDS = {
   pecanButter: { contains: ['pecan'], mayContain: ['milk'] },
   macadamiaButter: { contains: ['macadamia'] },
   pistachioPaste: {
-    aliases: 'pistachio cream, pistachio butter',
+    aliases: 'pistachio cream, pistachio butter, pistachio spread',
     contains: ['pistachio'],
     mayContain: ['milk', 'soy'],
   },
@@ -85,7 +86,7 @@ export const NUTS_AND_SEEDS = {
     mayContain: ['egg'],
   },
   frangipane: {
-    aliases: 'Bakewell, financier, friand',
+    aliases: "Bakewell, financier, friand, crème d'amande",
     contains: ['almond', 'egg', 'butter'],
     mayContain: ['wheat'],
   },
@@ -95,7 +96,11 @@ export const NUTS_AND_SEEDS = {
     contains: ['treeNuts'],
     mayContain: ['milk', 'soy'],
   },
-  gianduja: { aliases: 'gianduia', contains: ['hazelnut', 'cocoa'], mayContain: ['milk', 'soy'] },
+  gianduja: {
+    aliases: 'gianduia, Nocciolata',
+    contains: ['hazelnut', 'cocoa'],
+    mayContain: ['milk', 'soy'],
+  },
   chocolateHazelnutSpread: {
     aliases: 'Nutella, hazelnut spread, hazelnut chocolate spread',
     contains: ['hazelnut', 'milk', 'soy', 'cocoa'],
@@ -131,13 +136,15 @@ export const NUTS_AND_SEEDS = {
   },
   peanutButter: {
     aliases: `PB, PB2, Skippy, Jif, groundnut paste, peanutbutter, Peter Pan, Sun-Pat, PBfit, PB&J,
-      Fluffernutter, pindakaas, creamy peanut butter, creamy natural peanut butter`,
+      Fluffernutter, pindakaas, creamy peanut butter, creamy natural peanut butter,
+      peanut butter spread`,
     contains: ['peanut'],
   },
   peanutOil: { aliases: 'groundnut oil, arachis oil', contains: ['peanut'] },
   sataySauce: {
     aliases: `satay, peanut sauce, gado gado, kung pao, kung pao sauce, saté, bumbu kacang, pecel,
-      kare-kare, maafe, mafé, domoda, groundnut stew, dan dan, dandan, bang bang chicken, rojak`,
+      kare-kare, maafe, mafé, domoda, groundnut stew, dan dan, dandan, bang bang chicken, rojak,
+      peanut dipping sauce, satay marinade`,
     contains: ['peanut'],
     mayContain: ['soy', 'wheat', 'fish', 'crustaceans', 'coconut'],
   },
@@ -187,7 +194,7 @@ export const NUTS_AND_SEEDS = {
       tehini, tahin, tahine, tehine, nerigoma, zhima jiang, goma dare, gomadare`,
     contains: ['sesame'],
   },
-  sesameOil: { aliases: 'sesame seed oil, gingelly oil', contains: ['sesame'] },
+  sesameOil: { aliases: 'sesame seed oil, gingelly oil, chamgireum, Kadoya', contains: ['sesame'] },
   halva: {
     aliases: 'halvah, halwa, pasteli, sesame snaps, til ladoo, gajak, rewri, helva',
     contains: ['sesame'],
@@ -207,4 +214,5 @@ export const NUTS_AND_SEEDS = {
     mayContain: ['wheat', 'milk', 'sesame', 'garlic'],
   },
   argan: { mayContain: ['treeNuts'] },
+  lsa: { name: 'LSA', contains: ['flaxseed', 'sunflower', 'almond'] },
 } as const satisfies FoodTable;

@@ -38,7 +38,7 @@ export const PANTRY = {
     aliases: `caster sugar, demerara, muscovado, turbinado, jaggery, piloncillo, rapadura, sucanat,
       palm sugar, sucrose, sugarcane, sugar beet, beet sugar, panela, gur, rock candy, trehalose,
       isomaltulose, oligofructose, cassonade, vergeoise, kokuto, gula melaka, gula jawa, chancaca,
-      khand, mishri, panocha`,
+      khand, mishri, panocha, sanding sugar`,
   },
   icingSugar: {
     aliases: "powdered sugar, confectioners' sugar, icing mixture",
@@ -92,7 +92,7 @@ export const PANTRY = {
       indigo carmine, erythrosine, carmoisine, azorubine, ponceau, quinoline yellow,
       brilliant blue, patent blue, vegetable carbon, blue 1, blue 2, red 3, E104, E122, E124, E127,
       E131, E132, E133, E150a, E150c, E160a, lustre dust, luster dust, edible glitter, gold leaf,
-      silver leaf, vark`,
+      silver leaf, vark, gel colour, gel color`,
   },
   ...defineMembers('foodColouring', {
     carmine: { aliases: 'cochineal, E120' },

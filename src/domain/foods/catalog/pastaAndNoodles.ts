@@ -48,7 +48,7 @@ export const PASTA_AND_NOODLES = {
     contains: ['wheat', 'potato'],
     mayContain: ['egg', 'milk'],
   },
-  noodles: { contains: ['wheat'], mayContain: ['egg'] },
+  noodles: { aliases: 'straight to wok noodles', contains: ['wheat'], mayContain: ['egg'] },
   ...defineMembers('noodles', {
     eggNoodles: {
       aliases: `lo mein, chow mein, Hokkien noodles, spaetzle, spätzle, lokshen, wonton noodles,
@@ -102,16 +102,16 @@ export const PASTA_AND_NOODLES = {
   },
   dumplingWrappers: {
     aliases: `wonton wrappers, wonton skins, gyoza wrappers, spring roll wrappers,
-      egg roll wrappers, lumpia wrappers, spring roll pastry`,
+      egg roll wrappers, lumpia wrappers, spring roll pastry, gow gee wrappers, samosa pads`,
     contains: ['wheat'],
     mayContain: ['egg'],
   },
   dumplings: {
     aliases: `wonton, won ton, gyoza, potsticker, pierogi, momo, mandu, spring roll, egg roll,
       dim sum, siu mai, lumpia, pelmeni, jiaozi, xiaolongbao, xiao long bao, shumai, shaomai,
-      har gow, guotie, wantan, wun tun, dim sim, manti, khinkali, vareniki, varenyky, uszka,
-      perogies, pirogi, buuz, mantu, ashak, shishbarak, knödel, canederli, knedlíky, kneidlach,
-      crab rangoon, Chiko Roll, cha gio, popiah, nem`,
+      guotie, wantan, wun tun, dim sim, manti, khinkali, vareniki, varenyky, uszka, perogies,
+      pirogi, buuz, mantu, ashak, shishbarak, knödel, canederli, knedlíky, kneidlach, Chiko Roll,
+      cha gio, popiah, nem`,
     contains: ['wheat'],
     mayContain: ['egg', 'milk', 'soy', 'sesame', 'prawn', 'meat', 'fish', 'molluscs'],
   },

@@ -2,8 +2,7 @@ import { defineMembers, type FoodTable } from './foodDefinition';
 
 export const SEAFOOD = {
   seafood: {
-    aliases: `fruits de mer, frutti di mare, seafood mix, marinara mix, sea food, sea urchin, uni,
-      sea cucumber, jellyfish`,
+    aliases: 'fruits de mer, sea food, sea urchin, uni, sea cucumber, jellyfish',
   },
   ...defineMembers('seafood', {
     fish: {
@@ -42,15 +41,15 @@ export const SEAFOOD = {
         steenbras, panga fish, Nile perch, mrigal, gourami, climbing perch, featherback, arapaima,
         pirarucu, tambaqui, pacu, surubi, huachinango, robalo, mojarra, lenguado, lubina,
         rodaballo, cabillaud, merlan, rouget, spigola, orata, merluzzo, kinmedai, madai, karei,
-        ayu, hokke, lapu-lapu, galunggong, tulingan, karimeen, rawas, bombil, betki, hamour,
-        hammour, yellow croaker, quillback, petrale, rex sole, arrowtooth, Hippoglossus,
-        Reinhardtius, Solea, Platichthys, Lepidopsetta, Atheresthes, Scophthalmus, Psetta,
-        Lepidorhombus, Glyptocephalus, Microstomus, Paralichthys, Lutjanus, Epinephelus, Perca,
-        Sander, Esox, Cyprinus, Clarias, Ictalurus, Silurus, Pangasianodon, Mugil, Mullus,
-        Zeus faber, Pagrus, Pagellus, Dissostichus, Genypterus, Anarhichas, Brosme, Trisopterus,
-        Argyrosomus, Coryphaena, Acipenser, Priacanthus, Saurida, Upeneus, Trichiurus, Aphanopus,
-        Hoplostethus, Chelidonichthys, Raja, Squalus, Mustelus, Scyliorhinus, Prionace,
-        flake fillet, drum fillet, angler fish, monk fish, cat fish, rock fish`,
+        ayu, hokke, lapu-lapu, galunggong, tulingan, karimeen, bombil, betki, hamour, hammour,
+        yellow croaker, quillback, petrale, rex sole, arrowtooth, Hippoglossus, Reinhardtius,
+        Solea, Platichthys, Lepidopsetta, Atheresthes, Scophthalmus, Psetta, Lepidorhombus,
+        Glyptocephalus, Microstomus, Paralichthys, Lutjanus, Epinephelus, Perca, Sander, Esox,
+        Cyprinus, Clarias, Ictalurus, Silurus, Pangasianodon, Mugil, Mullus, Zeus faber, Pagrus,
+        Pagellus, Dissostichus, Genypterus, Anarhichas, Brosme, Trisopterus, Argyrosomus,
+        Coryphaena, Acipenser, Priacanthus, Saurida, Upeneus, Trichiurus, Aphanopus, Hoplostethus,
+        Chelidonichthys, Raja, Squalus, Mustelus, Scyliorhinus, Prionace, flake fillet,
+        drum fillet, angler fish, monk fish, cat fish, rock fish, Murray cod, white fillets`,
     },
     oilyFish: {
       aliases: `saury, scad, alewife, bloater, buckling, kahawai, surmai, bangus, kapenta, omena,
@@ -66,7 +65,8 @@ export const SEAFOOD = {
     tuna: {
       aliases: `tuna fish, tunafish, albacore, ahi, skipjack, yellowfin, bluefin, tuna steak,
         Thunnus, Katsuwonus, bigeye, tongol, maguro, ventresca, mojama, tonno, Chicken of the Sea,
-        Euthynnus, Auxis, katsuo, otoro, chutoro, toro, akami, kawakawa, StarKist, Bumble Bee`,
+        Euthynnus, Auxis, katsuo, otoro, chutoro, toro, akami, kawakawa, StarKist, Bumble Bee,
+        chunk light`,
     },
     anchovy: {
       aliases: `boquerones, ikan bilis, niboshi, alici, Gentleman's Relish, Engraulis, anchoïade,
@@ -132,19 +132,20 @@ export const SEAFOOD = {
         jhinga, Penaeidae, Pandalidae, scampo, gamberetti, gamberoni, camarão, udang, hipon, goong,
         saeu, chingri, sakura ebi, amaebi, hae bee, opae, Trachypenaeus, Marsupenaeus, Melicertus,
         Farfantepenaeus, Xiphopenaeus, Heterocarpus, Plesionika, Aristaeomorpha, Squilla,
-        mantis shrimp`,
+        mantis shrimp, school prawn, spot prawn`,
       mayContain: ['sulphites'],
     },
     crab: {
       aliases: `crabmeat, crab meat, Dungeness, Cancer pagurus, Portunus, Callinectes,
         Chionoecetes, Paralithodes, Lithodes, Scylla, Maja, kani, jaiba, cangrejo, centolla,
         granchio, tourteau, alimango, gejang, peekytoe, Carcinus, Necora, Charybdis, Eriocheir,
-        Chaceon, Menippe, Metacarcinus, Ranina, dressed crab`,
+        Chaceon, Menippe, Metacarcinus, Ranina, dressed crab, blue swimmer, mud crab, claw meat,
+        jumbo lump, backfin, snow crab`,
     },
     lobster: {
       aliases: `lobster meat, Moreton Bay bug, Balmain bug, Homarus, Panulirus, Palinurus, Jasus,
         langouste, tomalley, homard, langosta, aragosta, astice, Thenus, Scyllarides, Munida,
-        Pleuroncodes`,
+        Pleuroncodes, bug tails`,
     },
     crayfish: {
       aliases: `crawfish, crawdad, yabby, Procambarus, Astacus, Pacifastacus, Cherax, écrevisse,
@@ -157,7 +158,7 @@ export const SEAFOOD = {
   ...defineMembers('molluscs', {
     mussel: {
       aliases: `moules, Mytilus, Perna, cozze, mejillones, tahong, kūtai, moules marinière, midye,
-        Choromytilus, Aulacomya`,
+        Choromytilus, Aulacomya, green-lipped mussel`,
     },
     clam: {
       aliases: `quahog, littleneck, cherrystone, vongole, geoduck, pipi, razor clam, Ruditapes,
@@ -165,11 +166,11 @@ export const SEAFOOD = {
         tuatua, Mesodesma, Mactra, Donax, Tapes, Chamelea, Arctica, Veneridae, steamer clam,
         surf clam, surfclam, razorfish, razor shell, spoot, carpet shell, venus shell, ark shell,
         amande de mer, praire, coquina, hamaguri, shijimi, hokkigai, akagai, mirugai, toheroa,
-        Corbicula, Glycymeris, Callista, Panopea, Mya arenaria, Solen`,
+        Corbicula, Glycymeris, Callista, Panopea, Mya arenaria, Solen, Manila clam`,
     },
     oyster: {
       aliases: `Crassostrea, Ostrea, huître, ostra, ostiones, Kumamoto, Belon, Saccostrea,
-        Magallana`,
+        Magallana, Sydney rock oyster`,
     },
     scallop: {
       aliases: `coquille, bay scallop, conpoy, Pecten, Placopecten, Argopecten, Zygochlamys,
@@ -197,7 +198,8 @@ export const SEAFOOD = {
   fishSauce: {
     aliases: `nam pla, nuoc mam, nuoc cham, patis, colatura, garum, anchovy sauce, prahok, pla ra,
       fish gravy, budu, shottsuru, ishiri, aekjeot, padaek, teuk trey, ngan bya yay, mam nem,
-      prik nam pla, nam jim, nam jim jaew, mahyawa, Red Boat, pissalat, Patum Peperium`,
+      prik nam pla, nam jim, nam jim jaew, mahyawa, Red Boat, pissalat, Patum Peperium,
+      Three Crabs brand, Squid brand`,
     contains: ['anchovy'],
     mayContain: ['crustaceans'],
   },
@@ -218,8 +220,8 @@ export const SEAFOOD = {
     mayContain: ['shellfish', 'celery'],
   },
   seafoodStock: {
-    aliases: `seafood broth, bouillabaisse, paella, cioppino, zarzuela, caldeirada, cacciucco,
-      bourride, moqueca, fideuà, cullen skink, sinigang na hipon, jjamppong`,
+    aliases: `seafood broth, paella, zarzuela, caldeirada, cacciucco, bourride, moqueca, fideuà,
+      sinigang na hipon, jjamppong`,
     contains: ['seafood'],
     mayContain: ['celery'],
   },
@@ -272,5 +274,16 @@ export const SEAFOOD = {
     aliases: 'fried calamari, crispy squid, salt and pepper squid',
     contains: ['squid'],
     mayContain: ['wheat', 'egg', 'milk'],
+  },
+  fishStew: {
+    aliases: 'Cullen skink, bouillabaisse, cioppino',
+    contains: ['fish'],
+    mayContain: ['shellfish', 'milk', 'celery', 'wine'],
+  },
+  fishPieMix: { contains: ['fish'], mayContain: ['prawn'] },
+  mixedSeafood: {
+    aliases: 'seafood mix, marinara mix, frutti di mare, seafood medley',
+    contains: ['prawn', 'molluscs'],
+    mayContain: ['seafood'],
   },
 } as const satisfies FoodTable;

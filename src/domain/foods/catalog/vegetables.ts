@@ -5,7 +5,7 @@ export const VEGETABLES = {
   ...defineMembers('vegetable', {
     celery: {
       aliases: `celery seed, celery salt, celery rib, rib celery, rib of celery, apium, smallage,
-        celery stalk, ajmoda, ajmud, radhuni, kinchay, Cel-Ray`,
+        celery stalk, ajmoda, ajmud, radhuni, kinchay, Cel-Ray, ajmod`,
     },
     allium: {},
     nightshade: {},
@@ -24,7 +24,7 @@ export const VEGETABLES = {
     },
     pumpkin: { aliases: 'calabaza, pumpkin butter, pie pumpkin, pumpkin flour' },
     courgette: { aliases: 'zucchini, marrow' },
-    cucumber: { aliases: 'cucumber noodles' },
+    cucumber: { aliases: 'cucumber noodles, Kirby' },
     carrot: { aliases: 'Chantenay, carrot noodles, carrot flour' },
     parsnip: {},
     beetroot: { aliases: 'beet, E162, Chioggia, beet noodles' },
@@ -97,7 +97,7 @@ export const VEGETABLES = {
     loroco: {},
   }),
   ...defineMembers('celery', {
-    celeriac: { aliases: 'celery root' },
+    celeriac: { aliases: 'celery root, céleri-rave' },
   }),
   ...defineMembers('seaweed', {
     nori: { aliases: 'aonori, gim, nori wraps' },
@@ -108,7 +108,7 @@ export const VEGETABLES = {
         Bermuda onion, Roscoff, Tropea, calçot, pyaz, kanda, silverskin, cipolline, borettane`,
     },
     shallot: { aliases: 'eschalot, echalion, banana shallot' },
-    garlic: { aliases: 'garlic clove, clove garlic, clove of garlic, ramps, ramsons' },
+    garlic: { aliases: 'garlic clove, clove garlic, clove of garlic, ramps, ramsons, scapes' },
     leek: {},
     chives: {},
   }),
@@ -117,14 +117,14 @@ export const VEGETABLES = {
       aliases: `cherry tomato, grape tomato, plum tomato, beef tomato, beefsteak tomato, passata,
         tomato paste, tomato purée, San Marzano, pomodoro, egg tomato, Campari tomato, Kumato,
         Sungold, Brandywine, datterini, pomodorini, Marmande, jitomate, tamatar, concassé, Pomì,
-        polpa`,
+        polpa, truss tomatoes, Cherokee tomatoes`,
     },
     potato: {
       aliases: `russet, Yukon Gold, Maris Piper, King Edward, fingerling, spud, aloo, Jersey Royal,
         kipfler, Desiree, Charlotte potato, Anya, Estima, Kennebec, Sebago, Dutch cream potato,
         creamer potato, potato milk, Rooster potato, Vivaldi, Marfona, Cara, Wilja, Nicola, Ratte,
         Bintje, Agria, Pontiac, Coliban, Pink Fir Apple, Kerr's Pink, tatties, taters, papas,
-        patatas, chuño, Yukon, Maris Peer`,
+        patatas, chuño, Yukon, Maris Peer, chat potatoes, red bliss, chipping potatoes`,
     },
     aubergine: { aliases: 'eggplant, egg plant, brinjal, baingan' },
     bellPepper: {
@@ -178,8 +178,8 @@ export const VEGETABLES = {
   ...defineMembers('leafyGreens', {
     lettuce: {
       aliases: `romaine, iceberg, cos, little gem, butter lettuce, butterhead, Bibb,
-        lamb's lettuce, mâche, gem lettuce, oakleaf, lollo rosso, batavia, celtuce,
-        celery lettuce, lettuce wraps, buttercrunch lettuce`,
+        lamb's lettuce, mâche, gem lettuce, oakleaf, lollo rosso, batavia, celtuce, celery lettuce,
+        lettuce wraps, buttercrunch lettuce, oak leaf, baby gem`,
     },
     spinach: { aliases: 'palak, callaloo, morning glory' },
     rocket: { aliases: 'arugula, mizuna, roquette, rucola' },
@@ -212,7 +212,8 @@ export const VEGETABLES = {
     mayContain: ['sulphites'],
   },
   mirepoix: {
-    aliases: 'soffritto, holy trinity, soup greens',
+    aliases: `soffritto, holy trinity, soup greens, Cajun trinity, battuto, soffritto mix,
+      sofritto`,
     contains: ['celery', 'carrot', 'onion'],
   },
   vegetableJuice: {
@@ -235,7 +236,7 @@ export const VEGETABLES = {
   fries: {
     aliases: `French fries, hash browns, hashbrowns, tater tots, oven chips, rösti, potato waffles,
       potato smiles, potato scallops, potato gems, curly fries, waffle fries, home fries, frites,
-      patatas bravas, tattie scone, aloo tikki, tikki, potato wedges`,
+      patatas bravas, aloo tikki, tikki, potato wedges`,
     contains: ['potato'],
     mayContain: ['wheat', 'milk'],
   },
@@ -245,7 +246,8 @@ export const VEGETABLES = {
     mayContain: ['potato', 'corn', 'wheat', 'milk', 'sunflower'],
   },
   mashedPotato: {
-    aliases: 'instant mash, potato flakes, whipped potatoes, creamed potatoes, potato mash',
+    aliases: `instant mash, potato flakes, whipped potatoes, creamed potatoes, potato mash,
+      potato purée`,
     contains: ['potato'],
     mayContain: ['milk', 'sulphites'],
   },

@@ -83,9 +83,9 @@ const DESCRIPTIONS = `
   safe hearty fiery mellow punchy delicate plump gooey chewy silky velvety earthy peppery decent
   cheap proper authentic imported domestic continental tropical exotic common dwarf marbled
   grained tubular oval slender skinny hefty preferable final unblemished tasty flavorful
-  flavourful flavorless flavourless unscented barn superior crude immature intact jammy spotty spottier
-  speckled fancy fave fav blanco ripest freshest riper ish super ultra dolce friendly
-  springwater`;
+  flavourful flavorless flavourless unscented barn superior crude immature intact jammy spotty
+  spottier speckled fancy fave fav blanco ripest freshest riper ish super ultra dolce friendly
+  springwater tawny rippled scallopini scaloppine superb incredible`;
 
 const ORIGINS = `
   italian french spanish greek english british irish scottish welsh cornish american mexican
@@ -140,7 +140,22 @@ const INSTRUCTIONS = `
   week month occasionally constantly frequently immediately completely carefully meanwhile halfway
   especially extremely often typically supermarket market grocery grocer online specialist
   delicatessen butcher fishmonger health aisle section daily weekly family kid child children
-  guest people party company pantry state barrel spiral massage mist`;
+  guest people party company pantry state barrel spiral massage mist vintage shaken sunny drippy
+  tidbits kick kettle absolutely afterwards alternatively amazing anyway appear assemble awesome
+  beautiful beforehand beyond blemish bother brightness briefly careful certain cheaper
+  comfortable convenient correct cute dense detail difference difficult drier easier elsewhere
+  entire essential exact exactly expensive experiment fabulous fairly fantastic fit flexible
+  fluffier forget fresher fun further gorgeous gradually guess guide handy happy hardy helpful
+  huge ideal important indeed inexpensive intense likely luxury manageable moderately narrow neat
+  obviously overly particularly perhaps personal picture pinky pliable popular pretty previously
+  pungent reasonably relatively reliable remember roomy saltiness seems slim smoother snug
+  somewhat specific specified spiciness sturdy subtle sufficient suggest suit supple sweetness
+  tolerance twice typical underripe uniform unsliced useful usual vibrant warmth watery wonderful
+  wonky worth wrinkled zing zingy whizzed smooshed squished colander cupboard farmers homegrown
+  foraged budget economy value multipack resealable canister slug smidgen thimble ladleful capful
+  mugful jarful lobe fist pencil nail golf tennis toddler adults person morning tomorrow yesterday
+  today daytime autumn holiday festive colourful colorful cloudy slurry hole encouraged straight
+  dunk gills`;
 
 const FUNCTION_WORDS = `
   a an the of at by up off out about approx approximately around almost very more most much many
@@ -175,8 +190,8 @@ const LABEL_TERMS = `
 const MANUFACTURERS = `
   tesco sainsbury's asda waitrose morrisons aldi lidl coles woolworths costco kirkland walmart
   kroger kraft heinz mccormick schwartz masterfoods morton campbell's swanson progresso goya
-  hunt's libby's dole mutti cirio smucker's domino bush's nestle quaker barilla alpro pepperidge
-  borden ortega herdez bertolli wegmans publix safeway ocado iceland napolina tilda`;
+  hunt's libby's dole mutti cirio smucker's domino bush's nestle quaker barilla alpro borden
+  ortega herdez bertolli wegmans publix safeway ocado iceland napolina tilda bustelo pepperidge`;
 
 /** Whitespace-separated words that name no food. */
 export const NEUTRAL_WORDS = [
@@ -209,4 +224,5 @@ export const NEUTRAL_PHRASES = `
   measure for measure, New York, New Zealand, Trader Joe's, Bob's Red Mill, King Arthur, De Cecco,
   Old El Paso, Lee Kum Kee, Blue Dragon, Del Monte, Dr Oetker, mix of, mixture of, non vegan,
   non vegetarian, non gluten free, loaf tin, loaf pan, casserole dish, bone in, in shell,
-  boil in bag, shelf stable, the mother, to toast the`;
+  boil in bag, shelf stable, the mother, to toast the, to pour, to spoon, to dip, for dipping,
+  to fill, to stuff, for the base`;

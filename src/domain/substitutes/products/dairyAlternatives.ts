@@ -282,4 +282,37 @@ export const DAIRY_ALTERNATIVES = {
     ],
     instruction: 'finely ground',
   },
+  oatYeastSauce: {
+    name: 'oat drink with nutritional yeast',
+    ingredientKeys: ['oatDrink', 'cornflour', 'nutritionalYeast'],
+    isShopBought: true,
+    components: [
+      { share: 1, name: 'oat drink' },
+      { quantity: 4, unit: 'tbsp', name: 'nutritional yeast' },
+      { quantity: 1.5, unit: 'tbsp', name: 'cornflour' },
+    ],
+    instruction: 'simmered until thick',
+  },
+  potatoYeastSauce: {
+    name: 'blended potato with nutritional yeast',
+    ingredientKeys: ['potato', 'water', 'nutritionalYeast', 'oliveOil'],
+    components: [
+      { share: 0.5, name: 'boiled potato' },
+      { share: 0.5, name: 'hot water' },
+      { quantity: 3, unit: 'tbsp', name: 'nutritional yeast' },
+      { quantity: 2, unit: 'tbsp', name: 'olive oil' },
+    ],
+    instruction: 'blended smooth',
+  },
+  coconutCaramel: {
+    name: 'coconut cream simmered with sugar',
+    ingredientKeys: ['coconutCream', 'sugar'],
+    isShopBought: true,
+    possibleKeys: ['guarGum', 'sulphites'],
+    components: [
+      { share: 0.75, name: 'coconut cream' },
+      { share: 0.5, name: 'brown sugar' },
+    ],
+    instruction: 'simmered until thick',
+  },
 } satisfies Record<string, Product>;

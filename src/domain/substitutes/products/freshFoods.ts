@@ -137,4 +137,47 @@ export const FRESH_FOODS = {
     preparationWords: ['peeled', 'sliced', 'diced', 'mashed'],
   },
   crushedPeas: { name: 'crushed garden peas', ingredientKeys: ['pea'] },
+  seasonedPork: {
+    name: 'minced pork with sage',
+    ingredientKeys: ['pork', 'sage', 'salt'],
+    instruction: 'season with salt, shape and cook through',
+  },
+  seasonedTurkey: {
+    name: 'minced turkey with sage',
+    ingredientKeys: ['turkey', 'sage', 'salt'],
+    instruction: 'season with salt, shape and cook through',
+  },
+  polentaChicken: {
+    name: 'chicken breast in polenta',
+    ingredientKeys: ['chicken', 'cornmeal'],
+    instruction: 'press into polenta and roast until cooked through',
+  },
+  oliveOilMash: { name: 'potatoes crushed with olive oil', ingredientKeys: ['potato', 'oliveOil'] },
+  friedShallots: {
+    name: 'shallots fried in olive oil',
+    ingredientKeys: ['shallot', 'oliveOil'],
+    instruction: 'slice thinly and cook until golden',
+  },
+  fennelMirepoix: {
+    name: 'diced onion, carrot and fennel',
+    ingredientKeys: ['onion', 'carrot', 'fennel'],
+    components: [
+      { share: 0.5, name: 'diced onion' },
+      { share: 0.25, name: 'diced carrot' },
+      { share: 0.25, name: 'diced fennel' },
+    ],
+  },
+  blendedAubergine: {
+    name: 'roasted aubergine with olive oil',
+    ingredientKeys: ['aubergine', 'oliveOil'],
+    components: [
+      { share: 1, name: 'roasted aubergine' },
+      { quantity: 2, unit: 'tbsp', name: 'olive oil' },
+    ],
+    instruction: 'blended smooth',
+  },
+  vinegarCucumber: {
+    name: 'cucumber steeped in spirit vinegar',
+    ingredientKeys: ['cucumber', 'vinegar'],
+  },
 } satisfies Record<string, Product>;

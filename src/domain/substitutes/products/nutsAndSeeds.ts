@@ -60,4 +60,21 @@ export const NUT_AND_SEED_PRODUCTS = {
       { share: 0.25, name: 'dried garlic' },
     ],
   },
+  spicedPumpkinSeeds: {
+    name: 'crushed pumpkin seeds with cumin',
+    ingredientKeys: ['pumpkinSeed', 'cumin', 'salt'],
+    components: [
+      { share: 0.75, name: 'crushed pumpkin seeds' },
+      { share: 0.25, name: 'toasted cumin seeds' },
+      { quantity: 1, unit: 'tsp', name: 'salt' },
+    ],
+  },
+  saltedHempSeeds: {
+    name: 'toasted hemp seeds with salt',
+    ingredientKeys: ['hemp', 'salt'],
+    components: [
+      { share: 1, name: 'toasted hemp seeds' },
+      { quantity: 2, unit: 'tsp', name: 'salt' },
+    ],
+  },
 } satisfies Record<string, Product>;

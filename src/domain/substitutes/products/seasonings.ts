@@ -260,4 +260,135 @@ export const SEASONINGS = {
       { share: 1 / 3, name: 'bicarbonate of soda' },
     ],
   },
+  cocoaSyrup: {
+    name: 'cocoa with maple syrup',
+    ingredientKeys: ['cocoa', 'mapleSyrup'],
+    components: [
+      { share: 0.75, name: 'maple syrup' },
+      { share: 0.25, name: 'cocoa powder' },
+    ],
+    instruction: 'warmed and whisked',
+  },
+  coconutGanache: {
+    name: 'cocoa with coconut cream',
+    ingredientKeys: ['cocoa', 'coconutCream', 'icingSugar'],
+    isShopBought: true,
+    possibleKeys: ['guarGum', 'sulphites'],
+    components: [
+      { share: 0.5, name: 'coconut cream' },
+      { share: 0.25, name: 'cocoa powder' },
+      { share: 0.25, name: 'icing sugar' },
+    ],
+    instruction: 'warmed, whisked and chilled',
+  },
+  thickenedLemon: {
+    name: 'thickened lemon juice with sugar',
+    ingredientKeys: ['lemon', 'sugar', 'water', 'cornflour'],
+    components: [
+      { share: 1 / 3, name: 'fresh lemon juice' },
+      { share: 1 / 3, name: 'sugar' },
+      { share: 1 / 3, name: 'water' },
+      { quantity: 2, unit: 'tbsp', name: 'cornflour' },
+    ],
+    instruction: 'simmered until thick',
+  },
+  limeTamari: {
+    name: 'gluten-free tamari with lime',
+    ingredientKeys: ['glutenFreeTamari', 'lime'],
+    isShopBought: true,
+    possibleKeys: ['rice'],
+    components: [
+      { share: 0.5, name: 'gluten-free tamari' },
+      { share: 0.5, name: 'fresh lime juice' },
+    ],
+  },
+  limeAminos: {
+    name: 'coconut aminos with lime',
+    ingredientKeys: ['coconutAminos', 'lime'],
+    isShopBought: true,
+    components: [
+      { share: 2 / 3, name: 'coconut aminos' },
+      { share: 1 / 3, name: 'fresh lime juice' },
+    ],
+  },
+  sweetTamarind: {
+    name: 'tamarind with brown sugar',
+    ingredientKeys: ['tamarind', 'sugar', 'water', 'salt'],
+    isShopBought: true,
+    components: [
+      { share: 1 / 3, name: 'tamarind paste' },
+      { share: 1 / 3, name: 'brown sugar' },
+      { share: 1 / 3, name: 'water' },
+      { quantity: 1, unit: 'tsp', name: 'salt' },
+    ],
+  },
+  smokyPassata: {
+    name: 'passata with smoked paprika',
+    ingredientKeys: ['tomato', 'sugar', 'vinegar', 'paprika'],
+    components: [
+      { share: 0.75, name: 'plain passata' },
+      { share: 0.25, name: 'brown sugar' },
+      { quantity: 2, unit: 'tbsp', name: 'spirit vinegar' },
+      { quantity: 2, unit: 'tsp', name: 'smoked paprika' },
+    ],
+    instruction: 'simmered until thick',
+  },
+  chilliVinegar: {
+    name: 'fresh chillies blended with vinegar',
+    ingredientKeys: ['chilli', 'vinegar', 'salt'],
+    components: [
+      { share: 2 / 3, name: 'fresh red chillies' },
+      { share: 1 / 3, name: 'spirit vinegar' },
+      { quantity: 1, unit: 'tsp', name: 'salt' },
+    ],
+  },
+  chilliOliveOil: {
+    name: 'chilli flakes in olive oil',
+    ingredientKeys: ['chilli', 'oliveOil'],
+    components: [
+      { share: 0.75, name: 'warm olive oil' },
+      { share: 0.25, name: 'chilli flakes' },
+    ],
+  },
+  paprikaSalt: {
+    name: 'paprika with cumin and salt',
+    ingredientKeys: ['paprika', 'cumin', 'salt'],
+    components: [
+      { share: 0.5, name: 'paprika' },
+      { share: 0.25, name: 'ground cumin' },
+      { share: 0.25, name: 'salt' },
+    ],
+  },
+  wholeSpices: {
+    name: 'coriander seeds and peppercorns',
+    ingredientKeys: ['coriander', 'blackPepper'],
+    components: [
+      { share: 2 / 3, name: 'coriander seeds' },
+      { share: 1 / 3, name: 'black peppercorns' },
+    ],
+  },
+  chilliFlakes: { name: 'chilli flakes', ingredientKeys: ['chilli'] },
+  garlicPowder: { name: 'garlic powder', ingredientKeys: ['garlic'] },
+  groundShiitake: { name: 'ground dried shiitake', ingredientKeys: ['mushroom'] },
+  vanillaSyrup: {
+    name: 'sugar syrup with vanilla',
+    ingredientKeys: ['sugar', 'syrup', 'water', 'vanilla'],
+    isShopBought: true,
+    components: [
+      { share: 0.5, name: 'sugar' },
+      { share: 0.5, name: 'hot water' },
+      { quantity: 2, unit: 'tsp', name: 'vanilla extract' },
+    ],
+  },
+  spicedPassata: {
+    name: 'spiced passata',
+    ingredientKeys: ['tomato', 'cumin', 'coriander', 'turmeric'],
+    components: [
+      { share: 1, name: 'plain passata' },
+      { quantity: 1, unit: 'tsp', name: 'ground cumin' },
+      { quantity: 1, unit: 'tsp', name: 'ground coriander' },
+      { quantity: 0.5, unit: 'tsp', name: 'turmeric' },
+    ],
+    instruction: 'simmered for 10 minutes',
+  },
 } satisfies Record<string, Product>;

@@ -1,10 +1,33 @@
 import { PRODUCTS } from '../products';
-import type { RuleSet } from '../types';
+import type { RuleSet, SubstituteRule } from '../types';
+
+const SHORTCRUST_RULES: SubstituteRule[] = [
+  {
+    product: PRODUCTS.lardPastry,
+    taste: [8, 'slightly savoury'],
+    texture: [9, 'short and flaky'],
+  },
+  {
+    product: PRODUCTS.ricePastry,
+    taste: [8, 'neutral'],
+    texture: [7, 'crumbly, patch any cracks'],
+  },
+  {
+    product: PRODUCTS.coconutRicePastry,
+    taste: [7, 'neutral'],
+    texture: [6, 'crumbly, press into the tin'],
+  },
+  {
+    product: PRODUCTS.palmRicePastry,
+    taste: [6, 'neutral'],
+    texture: [6, 'crumbly, press into the tin'],
+  },
+];
 
 export const BAKERY_RULE_SETS: RuleSet[] = [
   {
     id: 'bread',
-    foodKeys: ['bread'],
+    foodKeys: ['bread', 'garlicBread', 'glutenFreeBread', 'ketoBread'],
     isSliceable: true,
     rules: [
       { product: PRODUCTS.homeBread, taste: [9, 'plain, fresh'], texture: [8, 'firmer crust'] },
@@ -86,7 +109,7 @@ export const BAKERY_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'breadcrumbs',
-    foodKeys: ['breadcrumbs'],
+    foodKeys: ['breadcrumbs', 'glutenFreeBreadcrumbs'],
     rules: [
       {
         product: PRODUCTS.crushedRiceCakes,
@@ -117,29 +140,9 @@ export const BAKERY_RULE_SETS: RuleSet[] = [
   {
     id: 'shortcrust',
     foodKeys: ['shortcrustPastry'],
-    rules: [
-      {
-        product: PRODUCTS.lardPastry,
-        taste: [8, 'slightly savoury'],
-        texture: [9, 'short and flaky'],
-      },
-      {
-        product: PRODUCTS.ricePastry,
-        taste: [8, 'neutral'],
-        texture: [7, 'crumbly, patch any cracks'],
-      },
-      {
-        product: PRODUCTS.coconutRicePastry,
-        taste: [7, 'neutral'],
-        texture: [6, 'crumbly, press into the tin'],
-      },
-      {
-        product: PRODUCTS.palmRicePastry,
-        taste: [6, 'neutral'],
-        texture: [6, 'crumbly, press into the tin'],
-      },
-    ],
+    rules: SHORTCRUST_RULES,
   },
+  { id: 'pastry', foodKeys: ['pastry'], textPattern: /^pastry$/i, rules: SHORTCRUST_RULES },
   {
     id: 'puffPastry',
     foodKeys: ['puffPastry'],
@@ -172,7 +175,7 @@ export const BAKERY_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'biscuits',
-    foodKeys: ['biscuits'],
+    foodKeys: ['biscuits', 'amaretti', 'festiveBiscuits'],
     unitMeasures: { item: { quantity: 15, unit: 'g' }, sheet: { quantity: 15, unit: 'g' } },
     rules: [
       {
@@ -194,9 +197,35 @@ export const BAKERY_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'crackers',
-    foodKeys: ['crackers', 'crispbread', 'pretzel', 'cheeseCrackers', 'oatcake'],
+    foodKeys: [
+      'crackers',
+      'crispbread',
+      'pretzel',
+      'cheeseCrackers',
+      'oatcake',
+      'riceCrackers',
+      'prawnCrackers',
+      'poppadom',
+    ],
     rules: [
       { product: PRODUCTS.riceCakes, taste: [6, 'plainer'], texture: [7, 'light and crisp'] },
+    ],
+  },
+  {
+    id: 'bakingMix',
+    foodKeys: ['cakeMix'],
+    textPattern: /\b(?:(?:pancake|waffle|baking) mix|bisquick)/i,
+    rules: [
+      {
+        product: PRODUCTS.raisingFlourBlend,
+        taste: [7, 'plain, less rich'],
+        texture: [7, 'a little drier'],
+      },
+      {
+        product: PRODUCTS.homeRaisingBlend,
+        taste: [7, 'plain, less rich'],
+        texture: [6, 'more crumbly'],
+      },
     ],
   },
 ];

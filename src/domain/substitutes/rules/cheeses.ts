@@ -4,7 +4,7 @@ import type { RuleSet } from '../types';
 export const CHEESE_RULE_SETS: RuleSet[] = [
   {
     id: 'creamCheese',
-    foodKeys: ['softCheese'],
+    foodKeys: ['softCheese', 'cashewCheese', 'pimentoCheese'],
     rules: [
       {
         product: PRODUCTS.cashewSoftCheese,
@@ -76,7 +76,7 @@ export const CHEESE_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'meltingCheese',
-    foodKeys: ['cheese', 'brie'],
+    foodKeys: ['cheese', 'brie', 'veganCheese', 'cheeseStick'],
     unitMeasures: { ball: { quantity: 125, unit: 'g' }, slice: { quantity: 20, unit: 'g' } },
     rules: [
       {
@@ -119,6 +119,23 @@ export const CHEESE_RULE_SETS: RuleSet[] = [
       { product: PRODUCTS.firmTofu, taste: [7, 'plainer'], texture: [9, 'holds its shape'] },
       { product: PRODUCTS.chickpeas, taste: [6, 'nutty'], texture: [5, 'small, firm bites'] },
       { product: PRODUCTS.kingMushrooms, taste: [5, 'earthy'], texture: [6, 'juicy, browns well'] },
+    ],
+  },
+  {
+    id: 'cheeseSauce',
+    foodKeys: ['cheeseSauce'],
+    unitMeasures: { jar: { quantity: 425, unit: 'g' } },
+    rules: [
+      {
+        product: PRODUCTS.oatYeastSauce,
+        taste: [7, 'savoury, milder'],
+        texture: [8, 'smooth, pourable'],
+      },
+      {
+        product: PRODUCTS.potatoYeastSauce,
+        taste: [6, 'savoury, less rich'],
+        texture: [7, 'thick, smooth'],
+      },
     ],
   },
 ];

@@ -107,7 +107,7 @@ export const DAIRY_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'cream',
-    foodKeys: ['cream'],
+    foodKeys: ['cream', 'coffeeCreamer'],
     roles: ['whipping'],
     defaultRole: 'liquid',
     rules: [
@@ -247,7 +247,7 @@ export const DAIRY_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'iceCream',
-    foodKeys: ['iceCream'],
+    foodKeys: ['iceCream', 'kulfi', 'soyIceCream', 'oatIceCream', 'coconutIceCream'],
     rules: [
       { product: PRODUCTS.oatIceCream, taste: [8, 'mild, oaty'], texture: [8, 'creamy'] },
       {
@@ -286,9 +286,15 @@ export const DAIRY_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'caramel',
-    foodKeys: ['caramel', 'dulceDeLeche'],
-    textPattern: /\b(?:sauce|dulce|tin|can)\b/i,
+    foodKeys: ['caramel', 'dulceDeLeche', 'toffee'],
+    textPattern: /\b(?:sauce|dulce|tin|can|jar|topping|syrup|caramel$)\b/i,
+    unitMeasures: { can: { quantity: 397, unit: 'g' } },
     rules: [
+      {
+        product: PRODUCTS.coconutCaramel,
+        taste: [8, 'toffee, light coconut'],
+        texture: [7, 'pourable, softer set'],
+      },
       {
         product: PRODUCTS.datePaste,
         taste: [7, 'fruity toffee'],

@@ -263,7 +263,7 @@ export const EGG_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'mayonnaise',
-    foodKeys: ['mayonnaise'],
+    foodKeys: ['mayonnaise', 'veganMayonnaise', 'dijonnaise'],
     rules: [
       {
         product: PRODUCTS.soyaMayonnaise,
@@ -297,6 +297,34 @@ export const EGG_RULE_SETS: RuleSet[] = [
         product: PRODUCTS.aquafabaFoam,
         taste: [9, 'sweet, very close'],
         texture: [7, 'crisp, more fragile'],
+      },
+    ],
+  },
+  {
+    id: 'hollandaise',
+    foodKeys: ['hollandaise'],
+    rules: [
+      {
+        product: PRODUCTS.soyaMayonnaise,
+        taste: [6, 'tangy, not buttery'],
+        texture: [7, 'thicker, warm gently'],
+      },
+      {
+        product: PRODUCTS.aquafabaEmulsion,
+        taste: [6, 'lemony, not buttery'],
+        texture: [6, 'thicker, serve cool'],
+      },
+      { product: PRODUCTS.lemonOil, taste: [5, 'sharp, fruity'], texture: [3, 'thin'] },
+    ],
+  },
+  {
+    id: 'lemonCurd',
+    foodKeys: ['lemonCurd', 'fruitCurd'],
+    rules: [
+      {
+        product: PRODUCTS.thickenedLemon,
+        taste: [7, 'sharp lemon, less rich'],
+        texture: [7, 'glossy, sets when cold'],
       },
     ],
   },

@@ -4,7 +4,7 @@ import type { RuleSet } from '../types';
 export const FAT_RULE_SETS: RuleSet[] = [
   {
     id: 'butter',
-    foodKeys: ['butter', 'margarine'],
+    foodKeys: ['butter', 'margarine', 'veganSpread', 'dairyFreeSpread'],
     roles: ['greasing', 'frying', 'spreading', 'melted', 'icing', 'pastry', 'baking'],
     defaultRole: 'frying',
     unitMeasures: {
@@ -169,7 +169,7 @@ export const FAT_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'ghee',
-    foodKeys: ['ghee'],
+    foodKeys: ['ghee', 'vegetableGhee'],
     rules: [
       {
         product: PRODUCTS.coconutOil,
@@ -196,7 +196,7 @@ export const FAT_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'cookingOil',
-    foodKeys: ['oil', 'peanutOil', 'soyOil', 'mustardOil', 'cookingSpray', 'bakingSpray'],
+    foodKeys: ['oil', 'peanutOil', 'soyOil', 'mustardOil', 'cookingSpray', 'bakingSpray', 'wokOil'],
     rules: [
       { product: PRODUCTS.rapeseedOil, taste: [9, 'neutral'], texture: [10, 'takes a high heat'] },
       { product: PRODUCTS.sunflowerOil, taste: [9, 'neutral'], texture: [10, 'takes a high heat'] },

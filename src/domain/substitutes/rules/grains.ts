@@ -218,7 +218,7 @@ export const GRAIN_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'noodles',
-    foodKeys: ['noodles', 'soba'],
+    foodKeys: ['noodles', 'soba', 'buckwheatNoodles'],
     rules: [
       { product: PRODUCTS.riceNoodles, taste: [8, 'mild'], texture: [8, 'softer, slippery'] },
       {
@@ -326,7 +326,7 @@ export const GRAIN_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'cereal',
-    foodKeys: ['cornflakes', 'crispedRice'],
+    foodKeys: ['cornflakes', 'crispedRice', 'wheatCereal', 'crunchyNut', 'breakfastCereal'],
     rules: [
       {
         product: PRODUCTS.puffedRice,
@@ -357,6 +357,49 @@ export const GRAIN_RULE_SETS: RuleSet[] = [
         texture: [7, 'tender, binds less'],
       },
       { product: PRODUCTS.riceFlour, taste: [7, 'neutral'], texture: [6, 'slightly sandy'] },
+    ],
+  },
+  {
+    id: 'granola',
+    foodKeys: ['granola'],
+    textPattern: /\b(?:granola|muesli)$/i,
+    rules: [
+      {
+        product: PRODUCTS.toastedOats,
+        taste: [7, 'toasty, plainer'],
+        texture: [7, 'loose, no clusters'],
+      },
+      {
+        product: PRODUCTS.toastedBuckwheat,
+        taste: [6, 'earthy, sweet'],
+        texture: [7, 'loose, no clusters'],
+      },
+    ],
+  },
+  {
+    id: 'bran',
+    foodKeys: ['bran', 'wheat'],
+    textPattern: /(?:bran|germ)\b/i,
+    rules: [
+      {
+        product: PRODUCTS.groundGlutenFreeOats,
+        taste: [7, 'mild, oaty'],
+        texture: [7, 'softer, less fibre'],
+      },
+      { product: PRODUCTS.quinoaFlakes, taste: [6, 'nutty'], texture: [7, 'light flakes'] },
+    ],
+  },
+  {
+    id: 'barleyFlour',
+    foodKeys: ['barley', 'triticale'],
+    textPattern: /\bflour\b/i,
+    rules: [
+      {
+        product: PRODUCTS.sorghumBlend,
+        taste: [7, 'mild, less malty'],
+        texture: [7, 'more crumbly'],
+      },
+      { product: PRODUCTS.homeFlourBlend, taste: [6, 'neutral'], texture: [7, 'lighter'] },
     ],
   },
 ];

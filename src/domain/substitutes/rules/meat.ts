@@ -32,4 +32,23 @@ export const MEAT_RULE_SETS: RuleSet[] = [
       },
     ],
   },
+  {
+    id: 'sausage',
+    foodKeys: ['sausage', 'meatballs'],
+    rules: [
+      { product: PRODUCTS.seasonedPork, taste: [7, 'milder'], texture: [7, 'firmer'] },
+      { product: PRODUCTS.seasonedTurkey, taste: [6, 'milder'], texture: [6, 'firmer, leaner'] },
+    ],
+  },
+  {
+    id: 'breadedMeat',
+    foodKeys: ['chickenNuggets', 'schnitzel', 'friedChicken', 'fishFingers'],
+    rules: [
+      {
+        product: PRODUCTS.polentaChicken,
+        taste: [6, 'mild chicken'],
+        texture: [7, 'crunchy coating'],
+      },
+    ],
+  },
 ];

@@ -231,4 +231,60 @@ export const NUT_AND_SEED_RULE_SETS: RuleSet[] = [
       },
     ],
   },
+  {
+    id: 'dukkah',
+    foodKeys: ['dukkah'],
+    rules: [
+      {
+        product: PRODUCTS.spicedPumpkinSeeds,
+        taste: [7, 'toasty, spiced'],
+        texture: [9, 'coarse crunch'],
+      },
+    ],
+  },
+  {
+    id: 'sesameSeasoning',
+    foodKeys: ['furikake', 'gomasio'],
+    rules: [
+      {
+        product: PRODUCTS.saltedHempSeeds,
+        taste: [6, 'nutty, salty'],
+        texture: [7, 'softer crunch'],
+      },
+    ],
+  },
+  {
+    id: 'nutSyrup',
+    foodKeys: ['amaretto', 'nutLiqueur', 'orgeat'],
+    rules: [
+      {
+        product: PRODUCTS.vanillaSyrup,
+        taste: [6, 'sweet, not nutty'],
+        texture: [9, 'thin syrup'],
+      },
+      {
+        product: PRODUCTS.mapleSyrup,
+        taste: [5, 'caramel, sweeter'],
+        texture: [7, 'thicker'],
+        ratio: 0.5,
+      },
+    ],
+  },
+  {
+    id: 'chestnuts',
+    foodKeys: ['chestnut'],
+    textPattern: /\bchestnuts\b/i,
+    rules: [
+      {
+        product: PRODUCTS.chickpeas,
+        taste: [6, 'nutty, less sweet'],
+        texture: [7, 'soft, floury'],
+      },
+      {
+        product: PRODUCTS.sweetPotato,
+        taste: [6, 'sweeter'],
+        texture: [6, 'softer, roast it first'],
+      },
+    ],
+  },
 ];

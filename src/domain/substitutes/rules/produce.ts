@@ -272,4 +272,41 @@ export const PRODUCE_RULE_SETS: RuleSet[] = [
       },
     ],
   },
+  {
+    id: 'mirepoix',
+    foodKeys: ['mirepoix'],
+    rules: [
+      { product: PRODUCTS.fennelMirepoix, taste: [8, 'faint aniseed'], texture: [10, 'no change'] },
+    ],
+  },
+  {
+    id: 'mashedPotato',
+    foodKeys: ['mashedPotato'],
+    textPattern: /^(?!.*instant).*\bmash(?:ed potato(?:es)?)?$/i,
+    rules: [
+      { product: PRODUCTS.oliveOilMash, taste: [7, 'fruity, less creamy'], texture: [8, 'soft'] },
+    ],
+  },
+  {
+    id: 'friedOnions',
+    foodKeys: ['friedOnions'],
+    rules: [
+      {
+        product: PRODUCTS.friedShallots,
+        taste: [8, 'sweet, toasty'],
+        texture: [7, 'lighter crunch'],
+      },
+    ],
+  },
+  {
+    id: 'babaGanoush',
+    foodKeys: ['babaGanoush'],
+    rules: [
+      {
+        product: PRODUCTS.blendedAubergine,
+        taste: [7, 'smoky, less nutty'],
+        texture: [8, 'soft, lighter'],
+      },
+    ],
+  },
 ];

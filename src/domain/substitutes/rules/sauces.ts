@@ -4,7 +4,14 @@ import type { RuleSet } from '../types';
 export const SAUCE_RULE_SETS: RuleSet[] = [
   {
     id: 'soySauce',
-    foodKeys: ['soySauce', 'tamari', 'glutenFreeTamari', 'liquidSeasoning', 'coconutAminos'],
+    foodKeys: [
+      'soySauce',
+      'tamari',
+      'glutenFreeTamari',
+      'liquidSeasoning',
+      'coconutAminos',
+      'mentsuyu',
+    ],
     rules: [
       { product: PRODUCTS.tamari, taste: [9, 'rich, salty'], texture: [10, 'thin and dark'] },
       {
@@ -26,7 +33,14 @@ export const SAUCE_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'sweetSoySauce',
-    foodKeys: ['oysterSauce', 'hoisinSauce', 'teriyakiSauce', 'stirFrySauce', 'blackBeanSauce'],
+    foodKeys: [
+      'oysterSauce',
+      'hoisinSauce',
+      'teriyakiSauce',
+      'stirFrySauce',
+      'blackBeanSauce',
+      'vegetarianOysterSauce',
+    ],
     rules: [
       { product: PRODUCTS.sweetTamari, taste: [7, 'sweet and salty'], texture: [7, 'thinner'] },
       {
@@ -124,7 +138,7 @@ export const SAUCE_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'ranchSeasoning',
-    foodKeys: ['ranchDressing'],
+    foodKeys: ['ranchDressing', 'ranchSeasoning'],
     textPattern: /\b(?:seasoning|mix|powder|packet|dry)\b/i,
     unitMeasures: { pack: { quantity: 2, unit: 'tbsp' }, sachet: { quantity: 2, unit: 'tbsp' } },
     rules: [
@@ -137,7 +151,7 @@ export const SAUCE_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'creamyDressing',
-    foodKeys: ['ranchDressing', 'caesarDressing', 'tzatziki'],
+    foodKeys: ['ranchDressing', 'caesarDressing', 'tzatziki', 'yogurtSauce', 'creamyDip'],
     rules: [
       { product: PRODUCTS.herbSoyaYogurt, taste: [7, 'tangy, herby'], texture: [8, 'creamy'] },
       {
@@ -214,6 +228,134 @@ export const SAUCE_RULE_SETS: RuleSet[] = [
     rules: [
       { product: PRODUCTS.sparklingWater, taste: [5, 'plain'], texture: [9, 'the same fizz'] },
       { product: PRODUCTS.appleJuice, taste: [6, 'fruity, sweeter'], texture: [6, 'no fizz'] },
+    ],
+  },
+  {
+    id: 'ponzu',
+    foodKeys: ['ponzu'],
+    rules: [
+      { product: PRODUCTS.limeTamari, taste: [8, 'salty, sharp'], texture: [10, 'thin and dark'] },
+      { product: PRODUCTS.limeAminos, taste: [7, 'sweeter, sharp'], texture: [9, 'thin and dark'] },
+    ],
+  },
+  {
+    id: 'tangySauce',
+    foodKeys: ['padThaiSauce', 'brownSauce', 'plumSauce', 'sweetAndSourSauce'],
+    rules: [
+      {
+        product: PRODUCTS.sweetTamarind,
+        taste: [7, 'sweet-sour, less savoury'],
+        texture: [7, 'thinner'],
+      },
+      {
+        product: PRODUCTS.sweetVinegar,
+        taste: [5, 'sharper, plain'],
+        texture: [4, 'thin'],
+        ratio: 0.5,
+      },
+    ],
+  },
+  {
+    id: 'barbecueSauce',
+    foodKeys: ['barbecueSauce'],
+    rules: [
+      {
+        product: PRODUCTS.smokyPassata,
+        taste: [8, 'smoky, sweet'],
+        texture: [8, 'thick, less sticky'],
+      },
+      {
+        product: PRODUCTS.sweetTamarind,
+        taste: [5, 'sweet-sour, not smoky'],
+        texture: [6, 'thinner'],
+      },
+    ],
+  },
+  {
+    id: 'chilliSauce',
+    foodKeys: ['sriracha', 'buffaloSauce', 'sambal'],
+    rules: [
+      {
+        product: PRODUCTS.chilliVinegar,
+        taste: [7, 'hotter, fresher'],
+        texture: [7, 'coarser'],
+        ratio: 0.5,
+      },
+    ],
+  },
+  {
+    id: 'chilliOil',
+    foodKeys: ['chilliOil', 'chilliCrisp'],
+    rules: [
+      {
+        product: PRODUCTS.chilliOliveOil,
+        taste: [7, 'hot, less savoury'],
+        texture: [8, 'oily, less crunch'],
+      },
+    ],
+  },
+  {
+    id: 'yeastExtract',
+    foodKeys: ['marmite', 'yeastExtract'],
+    rules: [
+      { product: PRODUCTS.tamari, taste: [7, 'salty, milder'], texture: [5, 'liquid'] },
+      {
+        product: PRODUCTS.nutritionalYeast,
+        taste: [6, 'savoury, unsalted'],
+        texture: [5, 'flakes that dissolve'],
+        ratio: 2,
+      },
+    ],
+  },
+  {
+    id: 'pepperDip',
+    foodKeys: ['romesco', 'muhammara'],
+    rules: [
+      {
+        product: PRODUCTS.pepperPuree,
+        taste: [6, 'sweet, not nutty'],
+        texture: [6, 'smoother, looser'],
+      },
+    ],
+  },
+  {
+    id: 'pickles',
+    foodKeys: ['pickles', 'piccalilli', 'giardiniera'],
+    textPattern: /\b(?:pickles?|gherkins?|cornichons?|piccalilli|giardiniera)$/i,
+    rules: [
+      { product: PRODUCTS.vinegarCucumber, taste: [6, 'sharp, unspiced'], texture: [7, 'crisp'] },
+    ],
+  },
+  {
+    id: 'gravyPowder',
+    foodKeys: ['gravy'],
+    textPattern: /\b(?:granules|powder)\b/i,
+    rules: [
+      {
+        product: PRODUCTS.cornflour,
+        taste: [4, 'plain, season well'],
+        texture: [8, 'thickens, paler'],
+        ratio: 0.5,
+      },
+      {
+        product: PRODUCTS.potatoStarch,
+        taste: [4, 'plain, season well'],
+        texture: [7, 'glossy, paler'],
+        ratio: 0.5,
+      },
+    ],
+  },
+  {
+    id: 'currySauce',
+    foodKeys: ['currySauce'],
+    textPattern: /\bsauce\b/i,
+    unitMeasures: { jar: { quantity: 450, unit: 'g' } },
+    rules: [
+      {
+        product: PRODUCTS.spicedPassata,
+        taste: [6, 'sharper, not creamy'],
+        texture: [7, 'smooth, lighter'],
+      },
     ],
   },
 ];

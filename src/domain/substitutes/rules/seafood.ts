@@ -10,7 +10,7 @@ const SHELLFISH_RULES: readonly SubstituteRule[] = [
 export const SEAFOOD_RULE_SETS: RuleSet[] = [
   {
     id: 'fish',
-    foodKeys: ['fish', 'seafood'],
+    foodKeys: ['fish', 'seafood', 'fishPieMix'],
     unitMeasures: {
       item: { quantity: 140, unit: 'g' },
       piece: { quantity: 140, unit: 'g' },
@@ -68,7 +68,7 @@ export const SEAFOOD_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'shellfish',
-    foodKeys: ['shellfish'],
+    foodKeys: ['shellfish', 'mixedSeafood'],
     unitMeasures: { item: { quantity: 20, unit: 'g' }, can: { quantity: 120, unit: 'g' } },
     rules: SHELLFISH_RULES,
   },
@@ -107,7 +107,19 @@ export const SEAFOOD_RULE_SETS: RuleSet[] = [
   // These members must not inherit the rules of their group.
   {
     id: 'fishGarnish',
-    foodKeys: ['roe', 'bonito'],
+    foodKeys: ['roe'],
     rules: [],
+  },
+  {
+    id: 'bonito',
+    foodKeys: ['bonito'],
+    rules: [
+      {
+        product: PRODUCTS.groundShiitake,
+        taste: [6, 'savoury, not smoky'],
+        texture: [5, 'powder, not flakes'],
+        ratio: 0.25,
+      },
+    ],
   },
 ];

@@ -35,7 +35,7 @@ export const SEASONING_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'mustardSeed',
-    foodKeys: ['mustardSeed'],
+    foodKeys: ['mustardSeed', 'panchPhoron'],
     rules: [
       {
         product: PRODUCTS.cuminSeeds,
@@ -135,6 +135,60 @@ export const SEASONING_RULE_SETS: RuleSet[] = [
         taste: [10, 'neutral'],
         texture: [8, 'bake straight away'],
         ratio: 0.75,
+      },
+    ],
+  },
+  {
+    id: 'spiceBlend',
+    foodKeys: ['oldBay', 'seasoning', 'suyaSpice', 'rasElHanout'],
+    unitMeasures: { pack: { quantity: 2, unit: 'tbsp' }, sachet: { quantity: 2, unit: 'tbsp' } },
+    rules: [
+      { product: PRODUCTS.paprikaSalt, taste: [6, 'warm, simpler'], texture: [9, 'dry blend'] },
+    ],
+  },
+  {
+    id: 'picklingSpice',
+    foodKeys: ['picklingSpice'],
+    rules: [
+      {
+        product: PRODUCTS.wholeSpices,
+        taste: [7, 'citrusy, peppery'],
+        texture: [9, 'whole spices'],
+      },
+    ],
+  },
+  {
+    id: 'shichimi',
+    foodKeys: ['shichimi'],
+    rules: [
+      {
+        product: PRODUCTS.chilliFlakes,
+        taste: [6, 'hotter, simpler'],
+        texture: [8, 'dry flakes'],
+        ratio: 0.5,
+      },
+    ],
+  },
+  {
+    id: 'asafoetida',
+    foodKeys: ['asafoetida'],
+    rules: [
+      {
+        product: PRODUCTS.garlicPowder,
+        taste: [7, 'savoury, milder'],
+        texture: [10, 'fine powder'],
+      },
+    ],
+  },
+  {
+    id: 'horseradishSauce',
+    foodKeys: ['horseradishSauce', 'wasabi'],
+    rules: [
+      {
+        product: PRODUCTS.horseradish,
+        taste: [8, 'hotter, fresher'],
+        texture: [6, 'coarse, not creamy'],
+        ratio: 0.5,
       },
     ],
   },

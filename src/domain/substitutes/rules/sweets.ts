@@ -85,11 +85,16 @@ export const SWEET_RULE_SETS: RuleSet[] = [
       },
     ],
   },
-  // These members must not inherit the rules of their group.
   {
     id: 'confectionery',
-    foodKeys: ['ganache', 'chocolateSauce', 'chocolateBar', 'chocolateWafer'],
-    rules: [],
+    foodKeys: ['chocolateBar', 'chocolateWafer'],
+    rules: [
+      {
+        product: PRODUCTS.freeFromChocolate,
+        taste: [6, 'plain chocolate'],
+        texture: [5, 'solid, no filling'],
+      },
+    ],
   },
   {
     id: 'icing',
@@ -159,6 +164,48 @@ export const SWEET_RULE_SETS: RuleSet[] = [
       },
       { product: PRODUCTS.honey, taste: [7, 'floral, sweeter'], texture: [9, 'thick and sticky'] },
       { product: PRODUCTS.mapleSyrup, taste: [8, 'caramel, woody'], texture: [7, 'runnier'] },
+    ],
+  },
+  {
+    id: 'ganache',
+    foodKeys: ['ganache'],
+    rules: [
+      {
+        product: PRODUCTS.coconutGanache,
+        taste: [7, 'dark, light coconut'],
+        texture: [7, 'softer set'],
+      },
+      { product: PRODUCTS.cocoaSyrup, taste: [6, 'sweeter'], texture: [4, 'pours, will not set'] },
+    ],
+  },
+  {
+    id: 'chocolateSauce',
+    foodKeys: ['chocolateSauce'],
+    textPattern: /\b(?:sauce|syrup|topping)\b/i,
+    rules: [
+      { product: PRODUCTS.cocoaSyrup, taste: [8, 'dark, sweet'], texture: [7, 'a smooth syrup'] },
+    ],
+  },
+  // A drink must not inherit the rules of solid chocolate.
+  { id: 'drinkingChocolate', foodKeys: ['chocolateSauce'], rules: [] },
+  {
+    id: 'maltExtract',
+    foodKeys: ['barley'],
+    textPattern: /\bmalt (?:extract|syrup)\b/i,
+    rules: [
+      {
+        product: PRODUCTS.goldenSyrup,
+        taste: [6, 'sweeter, not malty'],
+        texture: [9, 'thick and sticky'],
+      },
+    ],
+  },
+  {
+    id: 'royalIcing',
+    foodKeys: ['meringue'],
+    textPattern: /\broyal icing$/i,
+    rules: [
+      { product: PRODUCTS.waterIcing, taste: [8, 'plain, sweet'], texture: [6, 'sets less hard'] },
     ],
   },
 ];

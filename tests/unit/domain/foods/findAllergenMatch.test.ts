@@ -18,6 +18,16 @@ test.each([
   ['almond thins', 'almond'],
   ['chicken stock cube', 'chicken'],
   ['mango pickle', 'mango'],
+  ['tikka masala', 'milk'],
+  ['flan case', 'wheat'],
+  ['caramel slice', 'wheat'],
+  ['cream of broccoli soup', 'wheat'],
+  ['white cooking chocolate', 'milk'],
+  ['ranch dressing', 'egg'],
+  ['everything bagel', 'sesame'],
+  ['Japanese seven spice', 'sesame'],
+  ['seafood mix', 'prawn'],
+  ['dry rosé', 'sulphites'],
 ])('%s contains %s', (text, allergenName) => {
   expect(findMatch(text, allergenName)).toMatchObject({ level: 'contains' });
 });
@@ -29,6 +39,7 @@ test.each([
   ['coconut', 'tree nuts'],
   ['salmon', 'shellfish'],
   ['olive oil', 'sunflower'],
+  ['rose petals', 'sulphites'],
 ])('%s does not match %s', (text, allergenName) => {
   expect(findMatch(text, allergenName)).toBeNull();
 });
@@ -42,6 +53,8 @@ test.each([
   ['vegan cheese', 'coconut', 'imitation'],
   ['vegan cheese', 'cashew', 'imitation'],
   ['granola', 'cashew', 'brandDependent'],
+  ['1 cup rosé', 'sulphites', 'brandDependent'],
+  ['eggplant Parmesan', 'wheat', 'brandDependent'],
 ])('%s is possible for %s with the reason %s', (text, allergenName, reason) => {
   expect(findMatch(text, allergenName)).toMatchObject({ level: 'possible', reason });
 });

@@ -184,3 +184,23 @@ test.each([
 ])('measures the substitute for "%s" with a %s allergy as "%s"', (line, allergy, expected) => {
   expect(getSuggestions(line, [allergy])[0].amountText).toBe(expected);
 });
+
+describe('prepared foods', () => {
+  test.each([
+    ['1 jar Alfredo sauce', ['milk', 'oats'], 'Blended potato with nutritional yeast'],
+    ['4 tbsp lemon curd', ['egg'], 'Thickened lemon juice with sugar'],
+    ['4 brioche buns', ['egg'], 'Home-baked wheat flour rolls'],
+    ['1 tbsp ponzu', ['soy'], 'Coconut aminos with lime'],
+    ['2 tbsp chocolate syrup', ['milk'], 'Cocoa with maple syrup'],
+  ])('the first option for %j with allergies %j is %j', (line, allergies, expectedName) => {
+    expect(getSuggestionNames(line, allergies)[0]).toBe(expectedName);
+  });
+
+  test.each([
+    ['2 cups hot chocolate', 'milk'],
+    ['20 soft caramels', 'milk'],
+    ['1 can refrigerated biscuits', 'wheat'],
+  ])('%j gets no rule that is for another form of the food', (line, allergy) => {
+    expect(getSuggestions(line, [allergy])).toEqual([]);
+  });
+});
