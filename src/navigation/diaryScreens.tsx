@@ -1,6 +1,5 @@
 import { ClinicReportScreen } from '@/screens/diary/ClinicReportScreen';
 import { DiaryScreen } from '@/screens/diary/DiaryScreen';
-import { DraftDoseScreen } from '@/screens/diary/DraftDoseScreen';
 import { EditReactionScreen } from '@/screens/diary/EditReactionScreen';
 import { ReactionScreen } from '@/screens/diary/ReactionScreen';
 
@@ -11,7 +10,6 @@ export const diaryScreens = (
     <Stack.Screen name='Diary' component={DiaryScreen} />
     <Stack.Screen name='Reaction' component={ReactionScreen} />
     <Stack.Screen name='EditReaction' component={EditReactionScreen} />
-    <Stack.Screen name='DraftDose' component={DraftDoseScreen} />
     <Stack.Screen name='ClinicReport' component={ClinicReportScreen} />
   </Stack.Group>
 );

@@ -19,7 +19,7 @@ export const foodTrialSchema = baseRecordSchema.extend({
   notes: z.string(),
 });
 
-/** One try of an introduction. `parentId` is the trial. */
+/** One offer of an introduction's food. `parentId` is the trial. */
 export const trialEntrySchema = baseRecordSchema.extend({
   recordType: z.literal('trialEntry'),
   parentId: idSchema,

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import type { FoodConflict } from '@/domain/trials/foodConflicts';
-import type { LadderProgress } from '@/domain/trials/ladderProgress';
+import { getLadderProgress, type LadderProgress } from '@/domain/trials/ladderProgress';
 import type { FoodTrial, LadderStep, StepPause, TrialEntry } from '@/schemas/foodTrial';
 
 import type { DateFormatter } from './dateFormatter';
@@ -45,12 +45,22 @@ export function formatPause(pause: StepPause, { formatDate }: DateFormatter): st
   );
 }
 
-export function formatActiveTrials([firstTrial, secondTrial]: FoodTrial[]): string {
-  if (!firstTrial) {
+/** Returns "Milk, step 3 of 6" or "Latest: Salmon". */
+export function formatTrialSummary(trial: FoodTrial | undefined, steps: LadderStep[]): string {
+  if (!trial) {
     return t('trials.tile.empty');
   }
-  const title = formatTrialTitle(firstTrial);
-  return secondTrial ? t('trials.tile.several', { title }) : title;
+  const { kind, food } = trial;
+  if (kind === 'intro') {
+    return t('trials.tile.introduction', { food });
+  }
+  const { currentIndex, stepCount, status } = getLadderProgress(trial, steps);
+  if (currentIndex === null) {
+    return formatTrialTitle(trial);
+  }
+  return status === 'paused'
+    ? t('trials.tile.paused', { food })
+    : t('trials.tile.step', { food, number: currentIndex + 1, stepCount });
 }
 
 /** Returns "Contains milk and kiwi". */

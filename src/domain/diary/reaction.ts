@@ -3,6 +3,7 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import type { ReactionFields } from '@/schemas/forms/reactionForm';
 
 const MAX_REACTION_DURATION_HOURS = 24;
+const ONGOING_REACTION_HOURS = 4;
 
 /** An entry that is open in the diary form, and may not be stored yet. */
 export interface ReactionDraft {
@@ -27,4 +28,11 @@ export function isReactionBlank(reaction: ReactionFields): boolean {
 /** The suspected food is not required, because it is often unknown. */
 export function isReactionUnfinished({ symptoms, severity, outcome }: ReactionFields): boolean {
   return symptoms.length === 0 || !severity || !outcome;
+}
+
+/** Returns `now` for a reaction in progress, and `occurredAt` for one that is written up later. */
+export function getInitialDoseTime({ occurredAt }: ReactionFields, now: Date): string {
+  return differenceInHours(now, occurredAt) < ONGOING_REACTION_HOURS
+    ? now.toISOString()
+    : occurredAt;
 }

@@ -24,24 +24,6 @@ export function toDoseSource(medicine: Medicine | undefined): DoseSource {
   };
 }
 
-/**
- * Returns the adrenaline device that saving a dose with `medicineId` would mark as used. An edit
- * that keeps `initialDose.medicineId` marks none, because the device may have been replaced since.
- */
-export function findConsumedDevice(
-  medicines: Medicine[],
-  medicineId: string | null,
-  initialDose: DoseLog | undefined
-): Medicine | undefined {
-  return medicines.find(
-    medicine =>
-      medicine.id === medicineId &&
-      medicine.id !== initialDose?.medicineId &&
-      medicine.usedAt === null &&
-      isAdrenalineDevice(medicine)
-  );
-}
-
 /** Compares more than `medicineId`, because two packs of one drug are separate records. */
 function isSameDrug(first: DrugReference, second: DrugReference): boolean {
   return (

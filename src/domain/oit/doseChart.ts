@@ -21,16 +21,17 @@ export interface DoseSegment {
 }
 
 export interface DoseMarker {
-  kind: 'reaction' | 'skipped';
+  /** `isolated` is a dose with no neighbour to draw a line to. */
+  kind: 'reaction' | 'skipped' | 'isolated';
   /** A fraction of the time axis. */
   position: number;
   doseMg: number;
 }
 
 export interface DoseChart {
-  /** In time order. A period in which no dose was taken has no segment. */
+  /** In time order. A period without a taken dose, or with an isolated one, has no segment. */
   segments: DoseSegment[];
-  /** In time order. */
+  /** In drawing order. */
   markers: DoseMarker[];
   scale: DoseScale;
   /** The dates at the start, middle and end of the time axis. */
@@ -50,10 +51,18 @@ function getDayNumber(date: Date): number {
   return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / millisecondsInDay;
 }
 
+function getMaxDoseMg(doses: OitDose[]): number {
+  return Math.max(...doses.map(dose => dose.doseMg));
+}
+
+function isIsolated({ start, end }: DoseBucket, index: number, buckets: DoseBucket[]): boolean {
+  return buckets[index - 1]?.end !== start && buckets[index + 1]?.start !== end;
+}
+
 function createSegments(buckets: DoseBucket[]): DoseSegment[] {
   const segments: DoseSegment[] = [];
-  for (const { start, end, doses } of buckets.filter(bucket => bucket.doses.some(isDoseTaken))) {
-    const doseMg = Math.max(...doses.map(dose => dose.doseMg));
+  for (const { start, end, doses } of buckets) {
+    const doseMg = getMaxDoseMg(doses);
     const lastSegment = segments.at(-1);
     if (lastSegment?.end === start && lastSegment.doseMg === doseMg) {
       lastSegment.end = end;
@@ -62,6 +71,10 @@ function createSegments(buckets: DoseBucket[]): DoseSegment[] {
     }
   }
   return segments;
+}
+
+function createIsolatedMarker({ start, end, doses }: DoseBucket): DoseMarker {
+  return { kind: 'isolated', position: (start + end) / 2, doseMg: getMaxDoseMg(doses) };
 }
 
 /** Markers merge only when they would be drawn at the same point. */
@@ -114,9 +127,11 @@ export function createDoseChart(doses: OitDose[], minEndDate?: Date): DoseChart 
   }
 
   const buckets = [...bucketsByDayIndex.values()];
+  const takenBuckets = buckets.filter(bucket => bucket.doses.some(isDoseTaken));
+  const isolatedBuckets = takenBuckets.filter(isIsolated);
   return {
-    segments: createSegments(buckets),
-    markers: buckets.flatMap(createMarkers),
+    segments: createSegments(takenBuckets.filter(bucket => !isolatedBuckets.includes(bucket))),
+    markers: [...isolatedBuckets.map(createIsolatedMarker), ...buckets.flatMap(createMarkers)],
     scale: createDoseScale(doses.map(dose => dose.doseMg)),
     axisDates: [0, Math.floor(dayCount / 2), dayCount - 1].map(dayIndex =>
       toCalendarDate(addDays(startDate, dayIndex))

@@ -1,5 +1,3 @@
-import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
-import type { ActionPlan } from '@/schemas/actionPlan';
 import type { RecordFields } from '@/schemas/records';
 
 import { getRegionDefaults } from './regionDefaults';
@@ -21,15 +19,4 @@ export function getDefaultPlan(regionCode: string | null): PlanFields {
     reviewDate: null,
     photoNames: [],
   };
-}
-
-/** Applies `changes` to `plan`, which is the child's stored record or the default plan. */
-export function buildPlanChange(
-  childId: string,
-  plan: ActionPlan | PlanFields,
-  changes: Partial<PlanFields>
-): RecordChange {
-  return 'id' in plan
-    ? buildUpdate(plan, changes)
-    : buildInsert('actionPlan', { id: getPlanId(childId), childId }, { ...plan, ...changes });
 }

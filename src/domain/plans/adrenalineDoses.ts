@@ -1,10 +1,7 @@
 import type { ReactionDraft } from '@/domain/diary/reaction';
-import { buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
-import type { DoseLog, Medicine } from '@/schemas/medicine';
+import type { DoseLog } from '@/schemas/medicine';
 
-import { getAvailableDevices } from './planMedicines';
-
-/** A dose stays on the timer for this long, which covers the handover at a hospital. */
+/** An episode ends this long after its last dose, which covers the handover at a hospital. */
 const EPISODE_DURATION_MS = 4 * 60 * 60 * 1000;
 
 /** Two taps within this interval are one dose. */
@@ -27,9 +24,13 @@ export function getReactionId(dose: AdrenalineDose): string | null {
   return isUnsavedDose(dose) ? dose.reaction.id : dose.reactionId;
 }
 
-/** Returns the earliest instant that belongs to an episode that is in progress at `now`. */
+/** Returns the earliest `givenAt` of a dose whose episode is still in progress at `now`. */
 export function getEpisodeStart(now: Date): string {
   return new Date(now.getTime() - EPISODE_DURATION_MS).toISOString();
+}
+
+function getEarliestTime(doses: AdrenalineDose[], now: Date): Date {
+  return new Date(Math.min(now.getTime(), ...doses.map(dose => Date.parse(dose.givenAt))));
 }
 
 /** Returns the adrenaline doses of the episode in progress at `now`, oldest first. */
@@ -38,13 +39,28 @@ export function getEpisodeDoses(
   unsavedDoses: UnsavedDose[],
   now: Date
 ): AdrenalineDose[] {
-  const episodeStart = getEpisodeStart(now);
-  return [
+  const latestDoses = [
     ...doseLogs.filter(dose => dose.isAdrenaline),
     ...unsavedDoses.filter(dose => !doseLogs.some(doseLog => doseLog.id === dose.id)),
-  ]
-    .filter(dose => dose.givenAt >= episodeStart)
-    .sort((a, b) => Date.parse(a.givenAt) - Date.parse(b.givenAt));
+  ].sort((first, second) => Date.parse(second.givenAt) - Date.parse(first.givenAt));
+
+  const episodeDoses: AdrenalineDose[] = [];
+  for (const dose of latestDoses) {
+    if (dose.givenAt >= getEpisodeStart(getEarliestTime(episodeDoses, now))) {
+      episodeDoses.unshift(dose);
+    }
+  }
+  return episodeDoses;
+}
+
+/** Returns the other drugs given during or shortly before the episode of `adrenalineDoses`. */
+export function getAccompanyingDoses(
+  doseLogs: DoseLog[],
+  adrenalineDoses: AdrenalineDose[],
+  now: Date
+): DoseLog[] {
+  const minGivenAt = getEpisodeStart(getEarliestTime(adrenalineDoses, now));
+  return doseLogs.filter(dose => !dose.isAdrenaline && dose.givenAt >= minGivenAt);
 }
 
 export function isRepeatedTap(doses: AdrenalineDose[], now: Date): boolean {
@@ -56,29 +72,4 @@ export function isRepeatedTap(doses: AdrenalineDose[], now: Date): boolean {
 /** Returns 0 when `givenAt` is after `now`, which another device's clock can cause. */
 export function getElapsedSeconds(givenAt: string, now: Date): number {
   return Math.max(0, Math.floor((now.getTime() - Date.parse(givenAt)) / 1000));
-}
-
-/** Returns the devices that an unassigned `dose` can have come from: not one that was added later. */
-export function getCandidateDevices(dose: DoseLog, medicines: Medicine[]): Medicine[] {
-  return dose.isAdrenaline && dose.medicineId === null
-    ? getAvailableDevices(medicines).filter(device => device.createdAt <= dose.givenAt)
-    : [];
-}
-
-/** Records that `dose` came from `device`, which then stops counting as stock. */
-export function buildDeviceAssignment(
-  { id, givenAt }: Pick<DoseLog, 'id' | 'givenAt'>,
-  device: Medicine
-): RecordChange[] {
-  const fields = { medicineId: device.id, drug: device.name, amount: device.prescribedDose };
-  return [
-    buildUpdate({ id, recordType: 'doseLog' }, fields),
-    buildUpdate(device, { usedAt: givenAt }),
-  ];
-}
-
-/** Returns the device of `dose` to stock, unless it is no longer among `medicines`. */
-export function buildDeviceRelease(dose: DoseLog, medicines: Medicine[]): RecordChange[] {
-  const device = medicines.find(medicine => medicine.id === dose.medicineId);
-  return device ? [buildUpdate(device, { usedAt: null })] : [];
 }

@@ -14,14 +14,14 @@ export interface AllergenHistory {
   /** The child's allergies to this allergen or to a food that contains it, such as cashew. */
   allergies: Allergy[];
   /** The last eaten food that always contains the allergen. */
-  lastTry: FoodEntry | undefined;
+  lastExposure: FoodEntry | undefined;
   /** The most significant reaction to a food that contains or may contain the allergen. */
   reaction: FoodEntry | undefined;
 }
 
 /**
  * Returns the latest reaction of `entries`, which must be newest first, or else the latest possible
- * reaction. A later try without a reaction does not clear either.
+ * reaction. A later entry without a reaction does not clear either.
  */
 export function findReactionEntry<TEntry extends TrialEntry>(
   entries: TEntry[]
@@ -43,7 +43,7 @@ function getGroup(history: Omit<AllergenHistory, 'group'>): AllergenHistory['gro
   if (history.reaction) {
     return 'reacted';
   }
-  return history.lastTry ? 'tried' : 'untried';
+  return history.lastExposure ? 'tried' : 'untried';
 }
 
 /** Returns one history for each common allergen. `entries` must be newest first. */
@@ -68,7 +68,7 @@ export function getAllergenHistories(
     const history = {
       allergenKey,
       allergies: allergies.filter((_, index) => allergyKeys[index]?.includes(allergenKey)),
-      lastTry: relatedEntries.find(
+      lastExposure: relatedEntries.find(
         ({ outcome, contains }) => outcome !== 'refused' && contains.includes(allergenKey)
       ),
       reaction: findReactionEntry(relatedEntries),

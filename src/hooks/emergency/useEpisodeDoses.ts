@@ -1,9 +1,10 @@
 import { startOfHour } from 'date-fns/startOfHour';
+import { subHours } from 'date-fns/subHours';
 import { useState } from 'react';
 
 import {
+  getAccompanyingDoses,
   getEpisodeDoses,
-  getEpisodeStart,
   type AdrenalineDose,
 } from '@/domain/plans/adrenalineDoses';
 import type { DoseLog } from '@/schemas/medicine';
@@ -12,6 +13,8 @@ import type { QueryResult } from '../queryResult';
 import { useAppSelector } from '../useAppStore';
 import { useNow } from '../useNow';
 import { useRecords } from '../useRecords';
+
+const MAX_EPISODE_HOURS = 24;
 
 interface EpisodeDoses {
   /** Oldest first. It includes unsaved doses, also while `result` is loading or has failed. */
@@ -23,16 +26,17 @@ interface EpisodeDoses {
 export function useEpisodeDoses(childId: string): EpisodeDoses {
   const now = useNow();
   // A changing bound would reload the query. Rounding it lets screens share one cache entry.
-  const [minSortKey] = useState(() => getEpisodeStart(startOfHour(now)));
+  const [minSortKey] = useState(() => subHours(startOfHour(now), MAX_EPISODE_HOURS).toISOString());
   const result = useRecords({ recordType: 'doseLog', childId, minSortKey });
   const unsavedDoses = useAppSelector(state => state.unsavedDoses).filter(
     dose => dose.childId === childId
   );
   const doseLogs = result.data ?? [];
+  const adrenalineDoses = getEpisodeDoses(doseLogs, unsavedDoses, now);
 
   return {
-    adrenalineDoses: getEpisodeDoses(doseLogs, unsavedDoses, now),
-    otherDoses: doseLogs.filter(dose => !dose.isAdrenaline),
+    adrenalineDoses,
+    otherDoses: getAccompanyingDoses(doseLogs, adrenalineDoses, now),
     result,
   };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { buildUpdate } from '@/domain/records/recordChanges';
+import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
 import { closePauses } from '@/domain/trials/ladderProgress';
 import { useServices } from '@/hooks/useServices';
 import { useUndoableWrite } from '@/hooks/useUndoableWrite';
@@ -24,11 +24,9 @@ export function useLadderActions(): LadderActions {
     fields: Partial<Pick<LadderStep, 'doneAt' | 'pauses'>>,
     messageKey: 'markedDone' | 'reopened' | 'resumed'
   ): void {
-    const { description, doneAt, pauses } = step;
     writeWithUndo({
-      changes: [buildUpdate(step, fields)],
-      undoChanges: [buildUpdate({ ...step, ...fields }, { doneAt, pauses })],
-      text: t(`trials.steps.${messageKey}`, { description }),
+      ...buildUndoableUpdate(step, fields),
+      text: t(`trials.steps.${messageKey}`, { description: step.description }),
     });
   }
 
@@ -37,13 +35,10 @@ export function useLadderActions(): LadderActions {
     reopenStep: step => updateStep(step, { doneAt: null }, 'reopened'),
     resumeStep: step =>
       updateStep(step, { pauses: closePauses(step.pauses, clock.getNow()) }, 'resumed'),
-    setLadderStatus: (trial, status) => {
-      const updatedTrial = { ...trial, status };
+    setLadderStatus: (trial, status) =>
       writeWithUndo({
-        changes: [buildUpdate(trial, { status })],
-        undoChanges: [buildUpdate(updatedTrial, { status: trial.status })],
+        ...buildUndoableUpdate(trial, { status }),
         text: t(`trials.ladder.statusChanged.${status}`),
-      });
-    },
+      }),
   };
 }

@@ -24,7 +24,7 @@ export function createTrialEntryFormSchema(
   });
 }
 
-/** `outcome` has no default, so that a try is never recorded as reaction-free by omission. */
+/** `outcome` has no default, so that an entry is never recorded as reaction-free by omission. */
 export function getTrialEntryFormValues(
   entry: TrialEntry | null,
   today: string

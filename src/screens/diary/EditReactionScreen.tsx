@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReactionDoseEditor } from '@/components/organisms/diary/ReactionDoses';
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { ReactionDoses } from '@/components/organisms/diary/ReactionDoses';
 import { ReactionEmergencyCard } from '@/components/organisms/diary/ReactionEmergencyCard';
 import { ReactionFormFields } from '@/components/organisms/diary/ReactionFormFields';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { createBlankReaction, isReactionRecent } from '@/domain/diary/reaction';
-import { buildReactionDose } from '@/domain/diary/reactionDoses';
+import { createBlankReaction, getInitialDoseTime, isReactionRecent } from '@/domain/diary/reaction';
+import { Section } from '@/components/molecules/Section';
 import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
+import { useReactionDoses } from '@/hooks/diary/useReactionDoses';
 import { useInitialResult } from '@/hooks/queryResult';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
-import { useRecord, useRecords } from '@/hooks/useRecords';
+import { useRecord } from '@/hooks/useRecords';
 import { useRecordId, useWriteRecords } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
@@ -25,23 +27,22 @@ import {
 import type { Reaction } from '@/schemas/reaction';
 import type { ScreenProps } from '@/screens/routes';
 
-type EditorProps = ScreenProps<'EditReaction'>;
+interface ReactionFormProps extends ScreenProps<'EditReaction'> {
+  id: string;
+  /** The first stored version. A new entry gets one when adrenaline is recorded from its form. */
+  reaction: Reaction | undefined;
+}
 
-function ReactionEditor({
-  navigation,
-  route,
-  reaction,
-}: EditorProps & { reaction?: Reaction }): ReactNode {
+function ReactionForm({ navigation, route, id, reaction }: ReactionFormProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { childId, food = '', doseDrafts = [] } = route.params;
+  const { childId, food = '' } = route.params;
   const { child } = useChildProfile(childId);
   const { name } = child;
-  const id = useRecordId(reaction?.id);
   const now = useNow();
   const writeRecords = useWriteRecords();
   const showSnackbar = useShowSnackbar();
-  const { data: medicines = [] } = useRecords({ recordType: 'medicine', childId });
+  const { data: doses = [] } = useReactionDoses(childId, id);
   const form = useZodForm(
     createReactionFormSchema(clock.getNow),
     getReactionFormValues(reaction ?? { ...createBlankReaction(now.toISOString()), food })
@@ -49,9 +50,7 @@ function ReactionEditor({
 
   async function saveReaction(fields: ReactionFields): Promise<void> {
     await writeRecords([
-      // If adrenaline was recorded from this form, the entry exists and the insert updates it.
       reaction ? buildUpdate(reaction, fields) : buildInsert('reaction', { id, childId }, fields),
-      ...doseDrafts.flatMap(draft => buildReactionDose({ id, childId }, draft, medicines)),
     ]);
     showSnackbar({ text: t('diary.saved', { name }) });
     navigation.goBack();
@@ -63,50 +62,53 @@ function ReactionEditor({
     navigation.navigate('FullScreenPlan', { childId, reactionDraft, areStepsFirst: true });
   }
 
-  function openDoseDraft(draftIndex: number): void {
-    const occurredAt = form.getValues('occurredAt');
-    navigation.navigate('DraftDose', { childId, occurredAt, doseDrafts, draftIndex });
+  function openDoseForm(): void {
+    const givenAt = getInitialDoseTime(form.getValues(), clock.getNow());
+    navigation.navigate('EditDoseLog', { childId, reactionId: id, givenAt });
   }
 
   return (
     <FormTemplate
       title={reaction ? t('diary.entryTitle', { name }) : t('diary.add')}
       form={form}
-      hasExternalChanges={doseDrafts.length > 0}
+      hasExternalChanges={!reaction && doses.length > 0}
       submitLabel={t('diary.save', { name })}
       onSubmit={saveReaction}
     >
-      <ReactionEmergencyCard child={child} medicines={medicines} onOpenSteps={openSteps} />
+      <ReactionEmergencyCard
+        child={child}
+        isPastEntry={reaction !== undefined && !isReactionRecent(reaction, now)}
+        onOpenSteps={openSteps}
+      />
       <ReactionFormFields control={form.control} reactionId={id}>
-        <ReactionDoseEditor
-          childId={childId}
-          reactionId={id}
-          doseDrafts={doseDrafts}
-          onOpenDraft={openDoseDraft}
-        />
+        <Section title={t('diary.doses.title')} description={t('diary.doses.hint')}>
+          <ReactionDoses childId={childId} reactionId={id} />
+          <ActionButton
+            variant='tonal'
+            icon='plus'
+            label={t('diary.doses.add')}
+            onPress={openDoseForm}
+          />
+        </Section>
       </ReactionFormFields>
     </FormTemplate>
   );
 }
 
-function StoredReactionEditor({
-  reactionId,
-  ...props
-}: EditorProps & { reactionId: string }): ReactNode {
+/** Unlike `useRecordEditor`, a new entry waits for no query: its form holds the emergency buttons. */
+export function EditReactionScreen(props: ScreenProps<'EditReaction'>): ReactNode {
   const { t } = useTranslation();
-  const result = useInitialResult(useRecord('reaction', reactionId));
-  return (
-    <QueryScreen title={t('diary.edit')} result={result}>
-      {reaction => <ReactionEditor {...props} reaction={reaction} />}
-    </QueryScreen>
-  );
-}
-
-export function EditReactionScreen(props: EditorProps): ReactNode {
   const { reactionId } = props.route.params;
-  return reactionId ? (
-    <StoredReactionEditor {...props} reactionId={reactionId} />
+  const id = useRecordId(reactionId);
+  const result = useRecord('reaction', id);
+  const { data: reaction } = useInitialResult({ ...result, data: result.data ?? undefined });
+  const form = <ReactionForm {...props} id={id} reaction={reaction} />;
+
+  return reactionId === undefined || reaction ? (
+    form
   ) : (
-    <ReactionEditor {...props} />
+    <QueryScreen title={t('diary.edit')} result={result}>
+      {() => form}
+    </QueryScreen>
   );
 }

@@ -9,7 +9,7 @@ import { Column } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { Section } from '@/components/molecules/Section';
 import { ReactionChips } from '@/components/organisms/diary/ReactionChips';
-import { StoredDoses } from '@/components/organisms/diary/ReactionDoses';
+import { ReactionDoses } from '@/components/organisms/diary/ReactionDoses';
 import { PhotoGallery } from '@/components/organisms/emergency/PhotoGallery';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
@@ -30,7 +30,7 @@ function ReactionDetails({ title, reaction }: { title: string; reaction: Reactio
   const deleteWithUndo = useDeleteWithUndo();
   const { id: reactionId, childId, occurredAt, outcome, photoNames } = reaction;
   const time = useDateFormatter().formatDateTime(occurredAt, useNow());
-  const deleteReaction = useAsyncAction(async () => {
+  const deleteAction = useAsyncAction(async () => {
     await deleteWithUndo(reactionId, t('diary.deleted'));
     navigation.goBack();
   });
@@ -39,11 +39,7 @@ function ReactionDetails({ title, reaction }: { title: string; reaction: Reactio
     <ScreenTemplate
       title={title}
       actions={
-        <IconAction
-          icon='trash-can-outline'
-          label={t('diary.delete')}
-          onPress={deleteReaction.run}
-        />
+        <IconAction icon='trash-can-outline' label={t('diary.delete')} onPress={deleteAction.run} />
       }
       footer={
         <ActionButton
@@ -69,7 +65,11 @@ function ReactionDetails({ title, reaction }: { title: string; reaction: Reactio
         </Section>
       </ToneCard>
       <Section title={t('diary.doses.title')}>
-        <StoredDoses childId={childId} reactionId={reactionId} emptyText={t('diary.doses.none')} />
+        <ReactionDoses
+          childId={childId}
+          reactionId={reactionId}
+          emptyText={t('diary.doses.none')}
+        />
       </Section>
       <PhotoGallery title={t('diary.photos')} photoNames={photoNames} childId={childId} />
     </ScreenTemplate>

@@ -1,5 +1,3 @@
-import type { DoseLogFormValues } from '@/schemas/forms/doseLogForm';
-
 export type DiaryRoutes = {
   Diary: { childId: string };
   Reaction: { childId: string; reactionId: string };
@@ -8,15 +6,6 @@ export type DiaryRoutes = {
     reactionId?: string;
     /** Prefills the suspected food of a new entry. */
     food?: string;
-    /** New doses are held in the route until the entry is saved. */
-    doseDrafts?: DoseLogFormValues[];
-  };
-  DraftDose: {
-    childId: string;
-    occurredAt: string;
-    doseDrafts: DoseLogFormValues[];
-    /** `doseDrafts.length` adds a draft. */
-    draftIndex: number;
   };
   ClinicReport: { childId: string };
 };

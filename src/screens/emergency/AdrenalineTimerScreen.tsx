@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThemeProvider } from 'react-native-paper';
 
-import { ActionButton } from '@/components/atomic/ActionButton';
 import { AppText, Heading } from '@/components/atomic/AppText';
 import { Column } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
@@ -10,10 +9,11 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { QueryView } from '@/components/molecules/QueryView';
 import { Section } from '@/components/molecules/Section';
 import { ContactCallList } from '@/components/organisms/emergency/ContactCallList';
+import { DiaryEntryButton } from '@/components/organisms/emergency/DiaryEntryButton';
 import { ElapsedTimer } from '@/components/organisms/emergency/ElapsedTimer';
 import { EmergencyActions } from '@/components/organisms/emergency/EmergencyActions';
 import { EpisodeDoseList } from '@/components/organisms/emergency/EpisodeDoseList';
-import { largeText } from '@/components/organisms/emergency/largeText';
+import { largeText, MAX_LARGE_TEXT_SCALE } from '@/components/organisms/emergency/largeText';
 import { PlanHeader } from '@/components/organisms/emergency/PlanHeader';
 import { PlanLoadNotice } from '@/components/organisms/emergency/PlanLoadNotice';
 import { StepList } from '@/components/organisms/emergency/StepList';
@@ -28,12 +28,12 @@ import { layout } from '@/styles/layout';
 import { darkTheme } from '@/styles/theme';
 import { formatDrugName, formatPlanSection } from '@/translations/emergencyText';
 
-const HEADING_PROPS = { variant: 'headlineSmall', maxFontSizeMultiplier: 1.4 } as const;
+const HEADING_PROPS = {
+  variant: 'headlineSmall',
+  maxFontSizeMultiplier: MAX_LARGE_TEXT_SCALE,
+} as const;
 
-export function AdrenalineTimerScreen({
-  navigation,
-  route,
-}: ScreenProps<'AdrenalineTimer'>): ReactNode {
+export function AdrenalineTimerScreen({ route }: ScreenProps<'AdrenalineTimer'>): ReactNode {
   const { t } = useTranslation();
   const { animation } = useAppTheme();
   const { childId, reactionDraft } = route.params;
@@ -54,7 +54,7 @@ export function AdrenalineTimerScreen({
     <ThemeProvider theme={{ ...darkTheme, animation }}>
       <ScreenTemplate
         title={t('emergency.timer.title', { name })}
-        footer={<EmergencyActions childId={childId} reactionDraft={reactionDraft} />}
+        footer={<EmergencyActions isProminent childId={childId} reactionDraft={reactionDraft} />}
       >
         <Column gap='xs'>
           <Heading
@@ -79,7 +79,11 @@ export function AdrenalineTimerScreen({
                 drug: formatDrugName(source.plan.template),
               })}
             />
-            <AppText variant='titleMedium' style={[largeText.body, layout.centeredText]}>
+            <AppText
+              variant='titleMedium'
+              maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
+              style={[largeText.body, layout.centeredText]}
+            >
               {hasSecondDose
                 ? t('emergency.timer.afterSecondDose', { number: source.emergencyNumber })
                 : secondDoseStep?.title}
@@ -108,15 +112,10 @@ export function AdrenalineTimerScreen({
         </Section>
         <ContactCallList contacts={source.contacts} />
         {reactionId !== null && (
-          <ActionButton
-            variant='outlined'
-            icon='notebook-edit-outline'
-            label={t('emergency.timer.openDiary')}
-            onPress={() =>
-              reactionDraft
-                ? navigation.popTo('EditReaction', { childId }, { merge: true })
-                : navigation.navigate('EditReaction', { childId, reactionId })
-            }
+          <DiaryEntryButton
+            childId={childId}
+            reactionId={reactionId}
+            isFormOpen={reactionDraft?.id === reactionId}
           />
         )}
       </ScreenTemplate>

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption } from '@/components/atomic/AppText';
-import { IconAction } from '@/components/atomic/IconAction';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListCard } from '@/components/molecules/ListRow';
+import { ReorderButtons } from '@/components/molecules/ReorderButtons';
 import { ListTemplate } from '@/components/templates/ListTemplate';
 import { buildOrderSwap } from '@/domain/records/recordOrder';
 import { useContacts } from '@/hooks/emergency/usePlan';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import type { Contact } from '@/schemas/actionPlan';
@@ -22,9 +21,6 @@ export function ContactsScreen({ navigation, route }: ScreenProps<'Contacts'>): 
   const writeRecords = useWriteRecords();
   const result = useContacts(childId);
   const contacts = result.data ?? [];
-  const swapContacts = useAsyncAction((index: number) =>
-    writeRecords(buildOrderSwap(contacts, index))
-  );
 
   function renderContact({ id, name, role, phone }: Contact): ReactNode {
     const index = contacts.findIndex(contact => contact.id === id);
@@ -35,20 +31,14 @@ export function ContactsScreen({ navigation, route }: ScreenProps<'Contacts'>): 
         onPress={() => navigation.navigate('EditContact', { childId, contactId: id })}
         trailing={
           contacts.length > 1 && (
-            <>
-              <IconAction
-                icon='arrow-up'
-                label={t('emergency.contacts.moveUp', { name })}
-                isDisabled={index === 0}
-                onPress={() => swapContacts.run(index - 1)}
-              />
-              <IconAction
-                icon='arrow-down'
-                label={t('emergency.contacts.moveDown', { name })}
-                isDisabled={index === contacts.length - 1}
-                onPress={() => swapContacts.run(index)}
-              />
-            </>
+            <ReorderButtons
+              name={name}
+              index={index}
+              itemCount={contacts.length}
+              onMove={targetIndex =>
+                writeRecords(buildOrderSwap(contacts, Math.min(index, targetIndex)))
+              }
+            />
           )
         }
       />

@@ -1,59 +1,45 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/molecules/fields/TextField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
 import { getNextOrder } from '@/domain/records/recordOrder';
 import { useContacts } from '@/hooks/emergency/usePlan';
-import { useInitialResult } from '@/hooks/queryResult';
+import { combineRecordResults, useInitialResult } from '@/hooks/queryResult';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useDeleteWithUndo, useRecordId, useWriteRecords } from '@/hooks/useRecordWrites';
+import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { Contact } from '@/schemas/actionPlan';
 import { contactFormSchema, type ContactFormValues } from '@/schemas/forms/contactForm';
+import type { RecordFields } from '@/schemas/records';
 import type { ScreenProps } from '@/screens/routes';
 
 interface ContactFormProps {
   title: string;
-  childId: string;
-  contactId?: string;
-  contacts: Contact[];
+  /** Null for a new contact. */
+  contact: Contact | null;
+  onSubmit: (values: ContactFormValues) => Promise<void>;
+  onDelete: (contact: Contact) => Promise<void>;
 }
 
-function ContactForm({ title, childId, contactId, contacts }: ContactFormProps): ReactNode {
+function ContactForm({ title, contact, onSubmit, onDelete }: ContactFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const writeRecords = useWriteRecords();
-  const deleteWithUndo = useDeleteWithUndo();
-  const id = useRecordId(contactId);
-  const contact = contacts.find(candidate => candidate.id === id);
   const { name = '', role = '', phone = '' } = contact ?? {};
   const form = useZodForm(contactFormSchema, { name, role, phone });
-
-  async function saveContact(values: ContactFormValues): Promise<void> {
-    await writeRecords([
-      contact
-        ? buildUpdate(contact, values)
-        : buildInsert('contact', { id, childId }, { ...values, order: getNextOrder(contacts) }),
-    ]);
-    navigation.goBack();
-  }
-
-  async function deleteContact(): Promise<void> {
-    await deleteWithUndo(id, t('emergency.contacts.deleted', { name }));
-    navigation.goBack();
-  }
 
   return (
     <FormTemplate
       title={title}
       form={form}
       submitLabel={t('emergency.contacts.save')}
-      onSubmit={saveContact}
-      deletion={contact && { label: t('emergency.contacts.delete'), onDelete: deleteContact }}
+      onSubmit={onSubmit}
+      deletion={
+        contact
+          ? { label: t('emergency.contacts.delete'), onDelete: () => onDelete(contact) }
+          : undefined
+      }
     >
       <TextField
         control={form.control}
@@ -78,15 +64,39 @@ function ContactForm({ title, childId, contactId, contacts }: ContactFormProps):
   );
 }
 
-export function EditContactScreen({ route }: ScreenProps<'EditContact'>): ReactNode {
+export function EditContactScreen({ navigation, route }: ScreenProps<'EditContact'>): ReactNode {
   const { t } = useTranslation();
-  const { child } = useChildProfile(route.params.childId);
-  const title = t('emergency.contacts.editorTitle', { name: child.name });
-  const result = useInitialResult(useContacts(child.id));
+  const { childId, contactId } = route.params;
+  const deleteWithUndo = useDeleteWithUndo();
+  const editor = useRecordEditor('contact', { id: contactId, childId });
+  const result = combineRecordResults({
+    contact: editor.result,
+    contacts: useInitialResult(useContacts(childId)),
+  });
+  const title = t('emergency.contacts.editorTitle', { name: useChildProfile(childId).child.name });
+
+  async function saveContact(fields: RecordFields<'contact'>): Promise<void> {
+    await editor.saveRecord(fields);
+    navigation.goBack();
+  }
+
+  async function deleteContact({ id, name }: Contact): Promise<void> {
+    await deleteWithUndo(id, t('emergency.contacts.deleted', { name }));
+    navigation.goBack();
+  }
 
   return (
     <QueryScreen title={title} result={result}>
-      {contacts => <ContactForm {...route.params} title={title} contacts={contacts} />}
+      {({ contact: { record: contact }, contacts }) => (
+        <ContactForm
+          title={title}
+          contact={contact}
+          onSubmit={values =>
+            saveContact({ ...values, order: contact?.order ?? getNextOrder(contacts) })
+          }
+          onDelete={deleteContact}
+        />
+      )}
     </QueryScreen>
   );
 }

@@ -8,15 +8,16 @@ import { TextField } from '@/components/molecules/fields/TextField';
 import { PhotoListField } from '@/components/organisms/photos/PhotoListField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { buildPlanChange, getPlanId, type PlanFields } from '@/domain/plans/actionPlan';
+import { getPlanId, type PlanFields } from '@/domain/plans/actionPlan';
 import { useActionPlan } from '@/hooks/emergency/usePlan';
 import { useInitialResult } from '@/hooks/queryResult';
+import { useAppDispatch } from '@/hooks/useAppStore';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useWriteRecords } from '@/hooks/useRecordWrites';
 import { useZodForm } from '@/hooks/useZodForm';
 import { PLAN_TEMPLATES } from '@/schemas/actionPlan';
 import { planDetailsFormSchema } from '@/schemas/forms/planForm';
 import type { ScreenProps } from '@/screens/routes';
+import { savePlanChanges } from '@/store/emergency/planThunks';
 
 const MAX_PAGE_COUNT = 4;
 
@@ -29,13 +30,13 @@ interface DetailsFormProps {
 function DetailsForm({ title, childId, plan }: DetailsFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const writeRecords = useWriteRecords();
+  const dispatch = useAppDispatch();
   const { template, prescriber, reviewDate, photoNames } = plan;
   const form = useZodForm(planDetailsFormSchema, { template, prescriber, reviewDate, photoNames });
   const { control } = form;
 
   async function saveDetails(changes: Partial<PlanFields>): Promise<void> {
-    await writeRecords([buildPlanChange(childId, plan, changes)]);
+    await dispatch(savePlanChanges(childId, plan, changes));
     navigation.goBack();
   }
 

@@ -8,17 +8,18 @@ import { StatusCard } from '@/components/molecules/StatusCard';
 import { StepField } from '@/components/organisms/emergency/StepField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { buildPlanChange, type PlanFields } from '@/domain/plans/actionPlan';
+import type { PlanFields } from '@/domain/plans/actionPlan';
 import { getDefaultSteps, getPlanSteps, toStoredSteps } from '@/domain/plans/planSteps';
 import { useActionPlan } from '@/hooks/emergency/usePlan';
 import { useInitialResult } from '@/hooks/queryResult';
+import { useAppDispatch } from '@/hooks/useAppStore';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useWriteRecords } from '@/hooks/useRecordWrites';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { PlanStep, StepListName } from '@/schemas/actionPlan';
 import type { Child } from '@/schemas/child';
 import { planStepsFormSchema, type PlanStepsFormValues } from '@/schemas/forms/planForm';
 import type { ScreenProps } from '@/screens/routes';
+import { savePlanChanges } from '@/store/emergency/planThunks';
 import { formatStepTitle } from '@/translations/emergencyText';
 
 const MAX_STEP_COUNT = 20;
@@ -35,7 +36,7 @@ interface StepsFormProps {
 function StepsForm({ title, child, plan, listName }: StepsFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const writeRecords = useWriteRecords();
+  const dispatch = useAppDispatch();
   const titleOptions = { childName: child.name, template: plan.template };
 
   function toEditableStep(step: PlanStep): EditableStep {
@@ -62,7 +63,7 @@ function StepsForm({ title, child, plan, listName }: StepsFormProps): ReactNode 
 
   async function saveSteps({ steps }: PlanStepsFormValues): Promise<void> {
     const storedSteps = toStoredSteps(steps.map(toPlanStep), plan.template, listName);
-    await writeRecords([buildPlanChange(child.id, plan, { [listName]: storedSteps })]);
+    await dispatch(savePlanChanges(child.id, plan, { [listName]: storedSteps }));
     navigation.goBack();
   }
 

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { DoseLogFields } from '@/components/organisms/medicines/DoseLogFields';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { findConsumedDevice, toDoseSource } from '@/domain/medicines/doses';
-import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
+import { buildDeviceUpdates } from '@/domain/medicines/deviceStock';
+import { toDoseSource } from '@/domain/medicines/doses';
+import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
 import { combineRecordResults, useInitialResult } from '@/hooks/queryResult';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
@@ -32,7 +33,7 @@ interface DoseFormProps extends ScreenProps<'EditDoseLog'> {
 
 function DoseForm({ navigation, route, title, id, dose, medicines }: DoseFormProps): ReactNode {
   const { t } = useTranslation();
-  const { childId, medicineId } = route.params;
+  const { childId, medicineId, reactionId = null, givenAt } = route.params;
   const { clock } = useServices();
   const now = useNow();
   const writeRecords = useWriteRecords();
@@ -41,20 +42,16 @@ function DoseForm({ navigation, route, title, id, dose, medicines }: DoseFormPro
   const source = dose ?? toDoseSource(medicines.find(medicine => medicine.id === medicineId));
   const form = useZodForm(
     createDoseLogFormSchema(clock.getNow),
-    getDoseLogFormValues(source, dose?.givenAt ?? now.toISOString())
+    getDoseLogFormValues(source, dose?.givenAt ?? givenAt ?? now.toISOString())
   );
 
   async function saveDose({ shouldMarkDeviceUsed, ...fields }: DoseLogFormValues): Promise<void> {
-    const changes: RecordChange[] = [
+    await writeRecords([
       dose
         ? buildUpdate(dose, fields)
-        : buildInsert('doseLog', { id, childId }, { ...fields, reactionId: null }),
-    ];
-    const device = findConsumedDevice(medicines, fields.medicineId, dose);
-    if (device && shouldMarkDeviceUsed) {
-      changes.push(buildUpdate(device, { usedAt: fields.givenAt }));
-    }
-    await writeRecords(changes);
+        : buildInsert('doseLog', { id, childId }, { ...fields, reactionId }),
+      ...buildDeviceUpdates({ ...fields, shouldMarkDeviceUsed }, dose, medicines),
+    ]);
     showSnackbar({ text: t('medicines.doseLog.saved') });
     navigation.goBack();
   }
@@ -82,9 +79,10 @@ export function EditDoseLogScreen(props: ScreenProps<'EditDoseLog'>): ReactNode 
   const { childId, doseLogId } = props.route.params;
   const { name } = useChildProfile(childId).child;
   const editor = useRecordEditor('doseLog', { id: doseLogId, childId });
+  const medicinesResult = useRecords({ recordType: 'medicine', childId });
   const result = combineRecordResults({
     dose: editor.result,
-    medicines: useInitialResult(useRecords({ recordType: 'medicine', childId })),
+    medicines: useInitialResult(medicinesResult),
   });
   const title = t(`medicines.doseLog.${doseLogId ? 'editTitle' : 'addTitle'}`, { name });
 
@@ -96,7 +94,8 @@ export function EditDoseLogScreen(props: ScreenProps<'EditDoseLog'>): ReactNode 
           title={title}
           id={editor.id}
           dose={dose.record ?? undefined}
-          medicines={medicines}
+          // A sync can replace or delete a device while the form is open.
+          medicines={medicinesResult.data ?? medicines}
         />
       )}
     </QueryScreen>

@@ -7,6 +7,8 @@ import { MarkUsedButton, MedicineActions } from '@/components/organisms/medicine
 import { MedicineDetails } from '@/components/organisms/medicines/MedicineDetails';
 import { MedicineHeading } from '@/components/organisms/medicines/MedicineHeading';
 import { MedicineStatusCard } from '@/components/organisms/medicines/MedicineStatusCard';
+import { OtherDeviceList } from '@/components/organisms/medicines/OtherDeviceList';
+import { RecentDoseList } from '@/components/organisms/medicines/RecentDoseList';
 import { ReminderNotice } from '@/components/organisms/reminders/ReminderNotice';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
@@ -42,6 +44,11 @@ export function MedicineScreen({ navigation, route }: ScreenProps<'Medicine'>): 
           <MedicineDetails medicine={medicine} />
           <ReminderNotice />
           {medicine.usedAt === null && <MarkUsedButton medicine={medicine} />}
+          {isAdrenalineDevice(medicine) ? (
+            <OtherDeviceList device={medicine} />
+          ) : (
+            <RecentDoseList medicine={medicine} />
+          )}
         </ScreenTemplate>
       )}
     </QueryScreen>

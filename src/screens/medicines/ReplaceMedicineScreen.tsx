@@ -8,12 +8,13 @@ import { ExpiryField } from '@/components/organisms/medicines/ExpiryField';
 import { MedicineHeading } from '@/components/organisms/medicines/MedicineHeading';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { useUpdateMedicineWithUndo } from '@/hooks/medicines/useUpdateMedicineWithUndo';
+import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
 import { useInitialResult } from '@/hooks/queryResult';
 import { useRequestReminderPermission } from '@/hooks/reminders/useRequestReminderPermission';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecord } from '@/hooks/useRecords';
+import { useWriteWithUndo } from '@/hooks/useUndoableWrite';
 import { useZodForm } from '@/hooks/useZodForm';
 import {
   createReplacementFormSchema,
@@ -26,7 +27,7 @@ import type { ScreenProps } from '@/screens/routes';
 function ReplacementForm({ title, medicine }: { title: string; medicine: Medicine }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const updateMedicine = useUpdateMedicineWithUndo();
+  const writeWithUndo = useWriteWithUndo();
   const requestReminderPermission = useRequestReminderPermission();
   const form = useZodForm(
     createReplacementFormSchema(useNow()),
@@ -35,7 +36,7 @@ function ReplacementForm({ title, medicine }: { title: string; medicine: Medicin
 
   async function replaceMedicine(fields: ReplacementFields): Promise<void> {
     const text = t('medicines.replacement.saved', { name: medicine.name });
-    await updateMedicine(medicine, { ...fields, usedAt: null }, text);
+    await writeWithUndo({ ...buildUndoableUpdate(medicine, { ...fields, usedAt: null }), text });
     navigation.goBack();
     requestReminderPermission();
   }

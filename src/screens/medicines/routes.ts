@@ -3,6 +3,12 @@ export type MedicineRoutes = {
   Medicine: { childId: string; medicineId: string };
   EditMedicine: { childId: string; medicineId?: string };
   ReplaceMedicine: { childId: string; medicineId: string };
-  /** `medicineId` prefills a new dose. */
-  EditDoseLog: { childId: string; doseLogId?: string; medicineId?: string };
+  /** `medicineId`, `reactionId` and `givenAt` prefill a new dose. */
+  EditDoseLog: {
+    childId: string;
+    doseLogId?: string;
+    medicineId?: string;
+    reactionId?: string;
+    givenAt?: string;
+  };
 };

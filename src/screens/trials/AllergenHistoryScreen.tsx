@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/molecules/ListRow';
+import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { QueryView } from '@/components/molecules/QueryView';
 import { Section } from '@/components/molecules/Section';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
@@ -30,6 +31,9 @@ export function AllergenHistoryScreen({ route }: ScreenProps<'AllergenHistory'>)
   return (
     <ScreenTemplate title={t('trials.history.screenTitle', { name })}>
       <IncompleteAllergiesNotice profiles={[profile]} />
+      {data && (
+        <PartialResultNotice title={t('trials.entries.loadFailed')} result={{ ...result, data }} />
+      )}
       <QueryView result={{ ...result, data: allHistories }}>
         {histories =>
           ALLERGEN_GROUPS.filter(group => histories.some(item => item.group === group)).map(

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { StatusCard } from '@/components/molecules/StatusCard';
-import { ReactionHelpCard } from '@/components/organisms/trials/ReactionHelpCard';
+import { ReactionHelpCard } from '@/components/organisms/emergency/ReactionHelpCard';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { buildUpdate } from '@/domain/records/recordChanges';

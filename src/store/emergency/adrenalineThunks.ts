@@ -1,8 +1,7 @@
 import { selectStoredRecord } from '@/database/recordRows';
 import { createBlankReaction, isReactionBlank } from '@/domain/diary/reaction';
+import { buildDeviceAssignment, buildDeviceRelease } from '@/domain/medicines/deviceStock';
 import {
-  buildDeviceAssignment,
-  buildDeviceRelease,
   getEpisodeStart,
   isUnsavedDose,
   type AdrenalineDose,
@@ -12,11 +11,11 @@ import { getAvailableDevices } from '@/domain/plans/planMedicines';
 import { buildDelete, buildInsert, type RecordChange } from '@/domain/records/recordChanges';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 
+import { unsavedDosesSlice } from './unsavedDosesSlice';
 import { recordsApi } from '../recordsApi';
 import { writeRecords } from '../recordThunks';
 import type { StoreContext } from '../storeContext';
 import type { AppThunk } from '../types';
-import { unsavedDosesSlice } from './unsavedDosesSlice';
 
 const { doseUpserted, doseRemoved } = unsavedDosesSlice.actions;
 

@@ -24,7 +24,13 @@ export const common = {
   loading: 'Loading…',
   needsUpdate: 'Some records come from a newer Pipkin. Update the app to see them.',
   removeItem: 'Remove {{name}}',
+  reorder: {
+    up: 'Move {{name}} up',
+    down: 'Move {{name}} down',
+    moved: 'Moved to number {{number}}.',
+  },
   retry: 'Try again',
+  retryHint: 'Tap to try again.',
   settings: 'Settings',
   time: 'Time',
   today: 'Today',

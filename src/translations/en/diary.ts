@@ -18,9 +18,19 @@ export const diary = {
   notRecorded: 'Not recorded',
   unfinished: 'To finish',
   emergency: {
-    title: 'Trouble breathing, floppy or faint?',
-    description: 'Or any other severe sign on {{name}}’s plan. Act first: your notes will wait.',
-    give: { autoInjector: 'Give auto-injector', nasalSpray: 'Give nasal spray' },
+    currentEntry: {
+      title: 'Trouble breathing, floppy or faint?',
+      description: 'Or any other severe sign on {{name}}’s plan. Act first: your notes will wait.',
+    },
+    pastEntry: {
+      title: 'Is {{name}} having a severe reaction right now?',
+      description: 'These buttons are for an emergency. The earlier reaction’s notes are below.',
+    },
+    give: {
+      autoInjector: 'Give auto-injector',
+      nasalSpray: 'Give nasal spray',
+      generic: 'Give {{drug}}',
+    },
     call: 'Call emergency services ({{number}})',
   },
   occurredAt: 'Started',
@@ -70,11 +80,8 @@ export const diary = {
   outcomeHint: 'How it ended and how long it took. You can save now and finish later.',
   doses: {
     title: 'Medication given',
-    hint: 'Each one also goes in the dose log.',
+    hint: 'Each one goes in the dose log straight away.',
     add: 'Add medication',
-    draftTitle: 'Medication for {{name}}',
-    confirm: 'Add to entry',
-    remove: 'Remove from entry',
     none: 'No dose recorded.',
   },
   report: {

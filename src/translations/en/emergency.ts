@@ -7,6 +7,11 @@ export const emergency = {
   disclaimer:
     'Prepared by a parent. Pipkin gives guidance only and is not a medical device. Check this plan with your doctor, and in an emergency call {{number}}.',
   failureAdvice: 'Severe reaction? Give {{drug}} if it is at hand, then call.',
+  help: {
+    title: 'If {{name}} is reacting now, follow the plan',
+    openPlan: 'Open emergency plan',
+    addDiaryEntry: 'Add to reaction diary',
+  },
   sections: {
     severeSteps: { title: 'Any one severe sign', editorTitle: 'Severe steps' },
     mildSteps: { title: 'Mild signs', editorTitle: 'Mild steps' },
@@ -137,8 +142,6 @@ export const emergency = {
     save: 'Save contact',
     delete: 'Delete contact',
     deleted: '{{name}} deleted.',
-    moveUp: 'Move {{name}} up',
-    moveDown: 'Move {{name}} down',
   },
   editor: {
     title: 'Edit this plan',
@@ -151,8 +154,6 @@ export const emergency = {
     noteHint: 'Shown with it: {{note}}',
     addStep: 'Add a step',
     removeStep: 'Remove step {{number}}',
-    moveStepUp: 'Move step {{number}} up',
-    moveStepDown: 'Move step {{number}} down',
     resetSteps: 'Reset to the standard steps',
     saveSteps: 'Save steps',
     details: 'Format and prescriber',
@@ -163,11 +164,12 @@ export const emergency = {
       international: {
         label: 'UK, Europe and Australasia',
         description:
-          'Lie flat, give adrenaline, call. Signs by airway, breathing and consciousness.',
+          'In the order position, adrenaline, call. Signs by airway, breathing and consciousness.',
       },
       northAmerica: {
         label: 'North America',
-        description: 'Give epinephrine, call, lie flat. Mild signs in two body areas are severe.',
+        description:
+          'In the order epinephrine, call, position. Mild signs in two body areas are severe.',
       },
     },
     prescriber: 'Prescriber',

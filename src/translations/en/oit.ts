@@ -65,7 +65,7 @@ export const oit = {
     emptyDescription: 'Each dose you log is charted here.',
     logToday: 'Log today’s dose',
     logOther: 'Add to the log',
-    editorTitle: '{{name}}’s dose: {{food}}',
+    editorTitle: '{{food}} dose for {{name}}',
     lastTaken: 'Last dose {{time}}',
     lastEntry: 'Last entry {{time}}',
     none: 'No dose recorded yet',

@@ -46,7 +46,7 @@ defineScenes('medicines', [
       await app.setDeviceState({ isInForeground: false });
       await app.setDeviceState({ isInForeground: true });
     },
-    expectedText: 'Medicines couldn’t be checked',
+    expectedText: 'Medicine warnings may be missing',
   },
   {
     name: 'list',

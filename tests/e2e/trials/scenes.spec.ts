@@ -76,12 +76,12 @@ defineScenes('trials', [
       await typeTrialFood(app, /^New food/, 'Almond butter');
       await app.pressButton('Save food');
     },
-    expectedText: 'No tries yet',
+    expectedText: 'Nothing recorded yet',
   },
   {
     name: 'entry-reaction',
     navigate: async app => {
-      await openTrials(app, /^Salmon/, 'Record a try');
+      await openTrials(app, /^Salmon/, 'Record how it went');
       await app.selectRadio(/^Reaction/);
     },
     expectedText: 'Open emergency plan',

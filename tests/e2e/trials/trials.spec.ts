@@ -10,13 +10,13 @@ async function startTrial(app: AppDriver, kind: RegExp, food: string) {
   await app.pressButton(/^Save/);
 }
 
-test('a try of a new food appears under its common allergen', async ({ app }) => {
+test('an entry of a new food appears under its common allergen', async ({ app }) => {
   await startTrial(app, /^New food/, 'Salmon');
 
-  await app.pressButton('Record a try');
+  await app.pressButton('Record how it went');
   await app.selectRadio(/^No reaction seen/);
   await app.fillField('Amount', 'One flake');
-  await app.pressButton('Save try');
+  await app.pressButton('Save entry');
   await expect(app.getText('One flake · No reaction seen')).toBeVisible();
   await app.pressButton('Back');
   await app.pressButton(/^Common allergens/);

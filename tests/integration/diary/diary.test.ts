@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import type { RecordChange } from '@/domain/records/recordChanges';
+import { buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
+import { createStoreContext } from '@/store/storeContext';
 
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
@@ -46,7 +47,8 @@ async function saveEntry() {
 async function addMedication(name: string) {
   await pressButton('Add medication');
   await selectRadio(name);
-  await pressButton('Add to entry');
+  await pressButton('Save dose');
+  await screen.findByText('Dose recorded.');
 }
 
 async function recordAdrenalineFromForm() {
@@ -158,7 +160,7 @@ test('the draft can be saved after its adrenaline dose is undone', async () => {
   expect(await readRecords(services, 'reaction')).toMatchObject([{ food: 'Pesto' }]);
 });
 
-test('medication is written to the dose log with the entry', async () => {
+test('medication is written to the dose log and linked to the entry', async () => {
   const services = await startEntry([CETIRIZINE]);
 
   await addMedication('Cetirizine');
@@ -211,7 +213,7 @@ test('a dose edited from its entry changes in the dose log too', async () => {
   await fillField('Amount', '4 ml');
   await pressButton('Save dose');
 
-  expect(await screen.findByText(/^4 ml/)).toBeOnTheScreen();
+  expect(await screen.findByText('Cetirizine syrup · 4 ml')).toBeOnTheScreen();
   expect(await readRecords(services, 'doseLog')).toMatchObject([
     { amount: '4 ml', reactionId: 'entry' },
   ]);
@@ -226,6 +228,65 @@ test('deleting an entry keeps its dose in the dose log', async () => {
 
   expect(screen.getByText('No reactions recorded')).toBeOnTheScreen();
   expect(await readRecords(services, 'doseLog')).toHaveLength(1);
+});
+
+test('medication added to an unsaved entry is listed for the paramedics', async () => {
+  await startEntry([CETIRIZINE]);
+  await addMedication('Cetirizine');
+
+  await recordAdrenalineFromForm();
+
+  expect(screen.getByText(/^Cetirizine at /)).toBeOnTheScreen();
+});
+
+test('leaving an unsaved entry that has only medication asks first', async () => {
+  await openDiary([CETIRIZINE]);
+  await pressButton('Log a reaction');
+  await addMedication('Cetirizine');
+  await screen.findByText('Cetirizine · 5 ml');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('saving keeps what another device added after adrenaline stored the entry', async () => {
+  const services = await startEntry();
+  await recordAdrenalineFromForm();
+  const [reaction] = await readRecords(services, 'reaction');
+  const { recordRepository } = await createStoreContext(services);
+  await recordRepository.writeRecords([buildUpdate(reaction!, { outcome: 'Hospital' })]);
+
+  await pressButton('Add details to the diary');
+  await saveEntry();
+
+  expect(await readRecords(services, 'reaction')).toMatchObject([{ outcome: 'Hospital' }]);
+});
+
+test('a new entry offers the emergency call while the database is not responding', async () => {
+  const services = await openDiary();
+  await setDeviceState(services, { storageMode: 'stalled' });
+
+  await pressButton('Log a reaction');
+
+  expect(screen.getByRole('button', { name: 'Call emergency services (999)' })).toBeOnTheScreen();
+});
+
+test('the emergency button names no auto-injector for a child whose nasal spray is used', async () => {
+  await startEntry([
+    buildMedicine('ada', { kind: 'nasalSpray', usedAt: '2020-01-01T12:00:00.000Z' }),
+  ]);
+
+  expect(await screen.findByRole('button', { name: 'Give adrenaline' })).toBeOnTheScreen();
+});
+
+test('the emergency card of an old entry asks about the present', async () => {
+  await openDiary(ENTRY_WITH_DOSE);
+  await pressButton(/^Cake/);
+
+  await pressButton('Finish this entry');
+
+  expect(await screen.findByText('Is Ada having a severe reaction right now?')).toBeOnTheScreen();
 });
 
 describe('the list', () => {

@@ -15,7 +15,7 @@ import {
   restartApp,
   setDeviceState,
 } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { fillField, pressButton, selectRadio } from '../../support/userActions';
 
 const TWO_DEVICES = [
   buildMedicine('ada', { id: 'bag', location: 'Bag' }),
@@ -219,6 +219,98 @@ test('an undone dose can be put back with its original time', async () => {
   expect(await readRecords(services, 'doseLog')).toMatchObject([
     { givenAt: originalDose!.givenAt },
   ]);
+});
+
+test('the first dose stays listed for as long as the second', async () => {
+  await openPlanAtNoon([
+    buildDoseLog('ada', new Date('2027-03-10T07:50'), { isAdrenaline: true }),
+    buildDoseLog('ada', new Date('2027-03-10T11:45'), { isAdrenaline: true }),
+  ]);
+
+  await pressButton(/^Ada had adrenaline/);
+
+  expect(await screen.findByText('Dose 1 at 07:50')).toBeOnTheScreen();
+});
+
+test('the timer omits another drug that was given the day before', async () => {
+  await recordFirstDose([buildDoseLog('ada', new Date('2027-03-09T19:00'))]);
+
+  expect(screen.queryByText(/at 19:00/)).toBeNull();
+});
+
+test('the timer does not link to a deleted entry', async () => {
+  await openPlanAtNoon([
+    buildDoseLog('ada', new Date('2027-03-10T11:58'), {
+      isAdrenaline: true,
+      reactionId: 'deleted',
+    }),
+  ]);
+
+  await pressButton(/^Ada had adrenaline/);
+
+  await advanceTime(100);
+  expect(screen.queryByText('Add details to the diary')).toBeNull();
+});
+
+test('Undo does not restore a device that was already used before the dose', async () => {
+  const services = await openPlanAtNoon([
+    buildMedicine('ada', { id: 'bag', usedAt: '2027-01-01T12:00:00.000Z' }),
+    buildDoseLog('ada', new Date('2027-03-10T11:58'), { isAdrenaline: true, medicineId: 'bag' }),
+  ]);
+  await pressButton(/^Ada had adrenaline/);
+
+  await pressButton('Undo dose 1');
+
+  expect(await getUsedDeviceIds(services)).toEqual(['bag']);
+});
+
+test('changing the device in the dose form returns the first one to stock', async () => {
+  const services = await recordFirstDose(TWO_DEVICES);
+  await pressButton(/^Auto-injector.*Car/);
+  await screen.findByText('It was a different device');
+
+  await pressButton('Edit dose 1');
+  await selectRadio('Auto-injector · Bag');
+  await pressButton('Save dose');
+
+  expect(await getUsedDeviceIds(services)).toEqual(['bag']);
+});
+
+describe('hours after a dose whose device was not named', () => {
+  const PROMPT = /^Which of Ada’s devices was used/;
+
+  async function openHomeInEvening() {
+    const services = await recordFirstDose(TWO_DEVICES);
+    setTime(services, '20:00');
+    await restartApp(services);
+    await screen.findByText(PROMPT);
+    return services;
+  }
+
+  test('the banner on Home leads to marking the device as used', async () => {
+    const services = await openHomeInEvening();
+
+    await pressButton(PROMPT);
+    await selectRadio('Auto-injector · Car');
+    await pressButton('Save dose');
+
+    expect(await getUsedDeviceIds(services)).toEqual(['car']);
+  });
+
+  test('replacing a device removes the banner', async () => {
+    const services = await openHomeInEvening();
+
+    await pressButton(/^Medicines/);
+    await pressButton(/^Auto-injector.*Car/);
+    await pressButton('Replace');
+    await fillField('Expiry month', '03/2029');
+    await pressButton('Save replacement');
+    await screen.findByText('Auto-injector replaced.');
+    await restartApp(services);
+
+    await advanceTime(100);
+    expect(screen.queryByText(PROMPT)).toBeNull();
+  });
 });
 
 test('the timer starts while the database is not responding', async () => {

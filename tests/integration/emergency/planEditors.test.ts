@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { createStoreContext } from '@/store/storeContext';
+
 import { openPlan } from './openPlan';
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildActionPlan, buildContact } from '../../../dev/fixtures/emergency';
@@ -167,4 +169,20 @@ test('a changed emergency number is shown and dialled', async () => {
   await pressButton('Call 112');
 
   expect(services.dialer.dialedNumbers).toEqual(['112']);
+});
+
+test('a first edit keeps the steps that another device stored in the meantime', async () => {
+  const mildSteps = [{ key: null, text: 'Own step' }];
+  const services = await openPlan();
+  await pressButton(/^Format and prescriber/);
+  await fillField('Prescriber', 'Dr Rao');
+  const { recordRepository } = await createStoreContext(services);
+  await recordRepository.writeRecords([buildActionPlan('ada', { mildSteps })]);
+
+  await pressButton('Save details');
+
+  await advanceTime(100);
+  expect(await readRecords(services, 'actionPlan')).toMatchObject([
+    { prescriber: 'Dr Rao', mildSteps },
+  ]);
 });

@@ -78,7 +78,7 @@ test('logging a dose removes the overdue banner', async () => {
   await pressButton(/^Cetirizine syrup: no dose recorded for 08:00/);
   await pressButton('Log a dose');
   await pressButton('Save dose');
-  await screen.findByText('Dose recorded');
+  await screen.findByText('Dose recorded.');
   await pressButton('Back');
 
   await screen.findByText('1 medicine');
@@ -111,7 +111,7 @@ test('a medicine that this release cannot read raises a banner', async () => {
 
   await restartApp(services);
 
-  expect(await screen.findByText(/Update the app to see their warnings/)).toBeOnTheScreen();
+  expect(await screen.findByText('Medicine warnings may be missing')).toBeOnTheScreen();
 });
 
 describe('after a failed load', () => {
@@ -126,18 +126,18 @@ describe('after a failed load', () => {
   test('a failure banner joins the known banners', async () => {
     await renderFailedLoad();
 
-    expect(await findBanner(/^Medicines couldn’t be checked/)).toHaveStyle(AMBER_STYLE);
+    expect(await findBanner(/^Medicine warnings may be missing/)).toHaveStyle(AMBER_STYLE);
     expect(screen.getByText('Auto-injector has expired')).toBeOnTheScreen();
   });
 
   test('pressing the failure banner loads again', async () => {
     const services = await renderFailedLoad();
-    await findBanner(/^Medicines couldn’t be checked/);
+    await findBanner(/^Medicine warnings may be missing/);
     await setDeviceState(services, { storageMode: 'normal' });
 
-    await pressButton(/^Medicines couldn’t be checked/);
+    await pressButton(/^Medicine warnings may be missing/);
     await advanceTime(0);
 
-    expect(screen.queryByText('Medicines couldn’t be checked')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Medicine warnings may be missing')).not.toBeOnTheScreen();
   });
 });

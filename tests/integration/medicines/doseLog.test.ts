@@ -4,7 +4,7 @@ import { RECENT_DOSE_LIMIT } from '@/hooks/medicines/useRecentDoses';
 
 import { buildInjector, buildSyrup, openMedicine, renderFamily } from './medicineSupport';
 import { buildDoseLog } from '../../../dev/fixtures/medicines';
-import { readRecords } from '../../support/renderApp';
+import { readRecords, restartApp } from '../../support/renderApp';
 import {
   fillField,
   pickTime,
@@ -28,7 +28,7 @@ async function openNewDose(medicineName: string) {
 
 async function saveDose() {
   await pressButton('Save dose');
-  await screen.findByText('Dose recorded');
+  await screen.findByText('Dose recorded.');
 }
 
 test('prefills a dose from the chosen medicine', async () => {
@@ -164,4 +164,25 @@ test('Undo restores a deleted dose', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByText('Cetirizine syrup · 2.5 ml')).toBeOnTheScreen();
+});
+
+test('a dose that only a later release can read is reported as missing', async () => {
+  const services = await renderFamily([buildSyrup(), buildDoseLog('ada', morning)]);
+  const connection = await services.openSqlConnection();
+  await connection.executeScript(`UPDATE records SET payload = json_set(payload, '$.schemaVersion', 99)
+     WHERE record_type = 'doseLog'`);
+  await restartApp(services);
+
+  await openMedicine(/^Cetirizine/);
+
+  expect(await screen.findByText('Some doses may be missing here')).toBeOnTheScreen();
+});
+
+test('a dose can be opened from its medicine', async () => {
+  await renderFamily([buildSyrup(), buildDoseLog('ada', morning)]);
+  await openMedicine(/^Cetirizine/);
+
+  await pressButton(/^Cetirizine syrup · 2.5 ml.*08:20/);
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('2.5 ml');
 });

@@ -26,14 +26,14 @@ async function openSalmonTrial(changes: RecordChange[] = []) {
   await pressButton(/^Salmon/);
 }
 
-test('records the first try of a new food', async () => {
+test('records the first entry of a new food', async () => {
   await typeNewFood('Salmon');
 
   await pressButton('Save food');
-  await pressButton('Record a try');
+  await pressButton('Record how it went');
   await selectRadio(/^No reaction seen/);
   await fillField('Amount', 'One flake');
-  await pressButton('Save try');
+  await pressButton('Save entry');
 
   expect(await screen.findByText('One flake · No reaction seen')).toBeOnTheScreen();
 });
@@ -50,22 +50,22 @@ test('says that an unrecognized food was not checked', async () => {
   expect(screen.getByText('Not fully checked against Ada’s list')).toBeOnTheScreen();
 });
 
-test('warns about a listed food on each later try', async () => {
+test('warns about a listed food on each later entry', async () => {
   await openSalmonTrial([buildTrialEntry(TRIAL, '2020-03-01'), buildAllergy('ada', 'fish')]);
 
-  await pressButton('Record a try');
+  await pressButton('Record how it went');
   await screen.findByText('How did it go?');
 
   expect(screen.getByText('Contains fish')).toBeOnTheScreen();
 });
 
-test('shows a past reaction before another try', async () => {
+test('shows a past reaction before another entry', async () => {
   await openSalmonTrial([
     buildTrialEntry(TRIAL, '2020-03-01', { outcome: 'reaction' }),
     buildTrialEntry(TRIAL, '2020-03-08'),
   ]);
 
-  await pressButton('Record a try');
+  await pressButton('Record how it went');
   await screen.findByText('How did it go?');
 
   expect(await screen.findByText('Reaction on 1 Mar 2020')).toBeOnTheScreen();
@@ -74,18 +74,18 @@ test('shows a past reaction before another try', async () => {
 test('requires an explicit outcome', async () => {
   await openSalmonTrial();
 
-  await pressButton('Record a try');
-  await pressButton('Save try');
+  await pressButton('Record how it went');
+  await pressButton('Save entry');
 
   expect(await screen.findByText('Choose how it went.')).toBeOnTheScreen();
 });
 
-test('rejects a try in the future', async () => {
+test('rejects an entry in the future', async () => {
   await openSalmonTrial();
 
-  await pressButton('Record a try');
+  await pressButton('Record how it went');
   await pickDate(/^Date/, '01/01/2099');
-  await pressButton('Save try');
+  await pressButton('Save entry');
 
   expect(await screen.findByText('This date is in the future.')).toBeOnTheScreen();
 });
@@ -93,7 +93,7 @@ test('rejects a try in the future', async () => {
 test('a reaction offers a diary entry with the food filled in', async () => {
   await openSalmonTrial();
 
-  await pressButton('Record a try');
+  await pressButton('Record how it went');
   await selectRadio(/^Reaction/);
   await pressButton('Add to reaction diary');
 
@@ -102,7 +102,7 @@ test('a reaction offers a diary entry with the food filled in', async () => {
 
 test('keeps the draft of a possible reaction while the emergency plan is open', async () => {
   await openSalmonTrial();
-  await pressButton('Record a try');
+  await pressButton('Record how it went');
   await selectRadio(/^Possible reaction/);
 
   await pressButton('Open emergency plan');
@@ -112,31 +112,31 @@ test('keeps the draft of a possible reaction while the emergency plan is open', 
   expect(await screen.findByRole('radio', { name: /^Possible reaction/ })).toBeChecked();
 });
 
-test('edits a try', async () => {
+test('edits an entry', async () => {
   await openSalmonTrial([buildTrialEntry(TRIAL, '2020-03-01')]);
 
   await pressButton(/^1 Mar 2020/);
   await selectRadio(/^Reaction/);
-  await pressButton('Save try');
+  await pressButton('Save entry');
 
   expect(await screen.findByText('1 teaspoon · Reaction')).toBeOnTheScreen();
 });
 
-test('Undo restores a deleted try', async () => {
+test('Undo restores a deleted entry', async () => {
   await openSalmonTrial([buildTrialEntry(TRIAL, '2020-03-01')]);
   await pressButton(/^1 Mar 2020/);
-  await pressButton('Delete try');
-  await screen.findByText('No tries yet');
+  await pressButton('Delete entry');
+  await screen.findByText('Nothing recorded yet');
 
   await pressButton('Undo');
 
   expect(await screen.findByText('1 Mar 2020')).toBeOnTheScreen();
 });
 
-test('Undo restores a deleted food with its tries', async () => {
+test('Undo restores a deleted food with its entries', async () => {
   await openSalmonTrial([buildTrialEntry(TRIAL, '2020-03-01')]);
   await pressButton('Edit food');
-  await pressButton('Delete food and its tries');
+  await pressButton('Delete food and its history');
   await screen.findByText('No food trials yet');
 
   await pressButton('Undo');
@@ -144,7 +144,7 @@ test('Undo restores a deleted food with its tries', async () => {
   expect(await screen.findByRole('button', { name: /^Salmon.*Last tried/ })).toBeOnTheScreen();
 });
 
-test('the common allergens show only this child’s tries', async () => {
+test('the common allergens show only this child’s entries', async () => {
   const siblingTrial = { id: 'sibling-trial', childId: 'theo' };
   await openTrials([
     buildFoodTrial(TRIAL, 'Salmon'),

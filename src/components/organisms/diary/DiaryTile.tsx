@@ -13,7 +13,12 @@ export function DiaryTile({ childId }: { childId: string }): ReactNode {
   const navigation = useNavigation();
   const { formatRelativeDay } = useDateFormatter();
   const now = useNow();
-  const { data } = useRecords({ recordType: 'reaction', childId, order: 'descending', limit: 1 });
+  const { data, isIncomplete } = useRecords({
+    recordType: 'reaction',
+    childId,
+    order: 'descending',
+    limit: 1,
+  });
 
   function formatSummary([latest]: Reaction[]): string {
     return latest
@@ -25,7 +30,7 @@ export function DiaryTile({ childId }: { childId: string }): ReactNode {
     <HomeTile
       icon='notebook-outline'
       title={t('diary.title')}
-      summary={data && formatSummary(data)}
+      summary={data && !isIncomplete ? formatSummary(data) : undefined}
       onPress={() => navigation.navigate('Diary', { childId })}
     />
   );

@@ -9,23 +9,30 @@ import { PhoneCall } from '@/components/organisms/emergency/PhoneCall';
 import { MEDICINE_ICONS } from '@/components/organisms/medicines/medicineIcons';
 import { getDeviceWording } from '@/domain/plans/planMedicines';
 import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
+import { usePlanTemplate } from '@/hooks/emergency/usePlan';
+import { useRecords } from '@/hooks/useRecords';
 import type { Child } from '@/schemas/child';
-import type { Medicine } from '@/schemas/medicine';
+import { formatDrugName } from '@/translations/emergencyText';
 
 interface ReactionEmergencyCardProps {
   child: Child;
-  medicines: Medicine[];
+  /** Rewords the card, so that it does not read as a question about the recorded reaction. */
+  isPastEntry: boolean;
   onOpenSteps: () => void;
 }
 
 export function ReactionEmergencyCard({
   child,
-  medicines,
+  isPastEntry,
   onOpenSteps,
 }: ReactionEmergencyCardProps): ReactNode {
   const { t } = useTranslation();
   const number = useEmergencyNumber();
-  const deviceKind = getDeviceWording(medicines) === 'nasalSpray' ? 'nasalSpray' : 'autoInjector';
+  const drug = formatDrugName(usePlanTemplate(child.id));
+  const { data: medicines = [] } = useRecords({ recordType: 'medicine', childId: child.id });
+  const hasNasalSpray = medicines.some(medicine => medicine.kind === 'nasalSpray');
+  const deviceWording = hasNasalSpray ? getDeviceWording(medicines) : 'autoInjector';
+  const textKey = isPastEntry ? 'pastEntry' : 'currentEntry';
 
   function openSteps(): void {
     Keyboard.dismiss();
@@ -35,15 +42,17 @@ export function ReactionEmergencyCard({
   return (
     <ToneCard tone='danger'>
       <View>
-        <Heading maxFontSizeMultiplier={1.5}>{t('diary.emergency.title')}</Heading>
+        <Heading maxFontSizeMultiplier={1.5}>
+          {t(`diary.emergency.${textKey}.title`, { name: child.name })}
+        </Heading>
         <Caption maxFontSizeMultiplier={1.5}>
-          {t('diary.emergency.description', { name: child.name })}
+          {t(`diary.emergency.${textKey}.description`, { name: child.name })}
         </Caption>
       </View>
       <ActionButton
         variant='emergency'
-        icon={MEDICINE_ICONS[deviceKind]}
-        label={t(`diary.emergency.give.${deviceKind}`)}
+        icon={deviceWording === 'generic' ? 'medical-bag' : MEDICINE_ICONS[deviceWording]}
+        label={t(`diary.emergency.give.${deviceWording}`, { drug })}
         onPress={openSteps}
       />
       <PhoneCall phone={number}>

@@ -9,11 +9,8 @@ import { IconAction } from '@/components/atomic/IconAction';
 import { Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { StatusCard } from '@/components/molecules/StatusCard';
-import {
-  buildDeviceRelease,
-  isUnsavedDose,
-  type AdrenalineDose,
-} from '@/domain/plans/adrenalineDoses';
+import { buildDeviceRelease } from '@/domain/medicines/deviceStock';
+import { isUnsavedDose, type AdrenalineDose } from '@/domain/plans/adrenalineDoses';
 import { buildUpdate } from '@/domain/records/recordChanges';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -30,7 +27,7 @@ function DeviceControls({ dose, source }: { dose: DoseLog; source: PlanSource })
   const { t } = useTranslation();
   const writeRecords = useWriteRecords();
   const drug = t(`emergency.drugs.${source.plan.template}`);
-  const clearDevice = useAsyncAction(() =>
+  const releaseAction = useAsyncAction(() =>
     writeRecords([
       buildUpdate(dose, { medicineId: null, drug, amount: '' }),
       ...buildDeviceRelease(dose, source.medicines ?? []),
@@ -41,7 +38,7 @@ function DeviceControls({ dose, source }: { dose: DoseLog; source: PlanSource })
     <ActionButton
       variant='outlined'
       label={t('emergency.timer.wrongDevice')}
-      onPress={clearDevice.run}
+      onPress={releaseAction.run}
     />
   ) : (
     <UsedDeviceQuestion dose={dose} />

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppIcon } from '@/components/atomic/AppIcon';
 import { AppText } from '@/components/atomic/AppText';
-import { Grid, Row } from '@/components/atomic/Layout';
+import { Column, Grid, Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import type { ReactionDraft } from '@/domain/diary/reaction';
 import { isRepeatedTap } from '@/domain/plans/adrenalineDoses';
@@ -17,21 +17,30 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { layout } from '@/styles/layout';
-import { iconSize } from '@/styles/spacing';
+import { iconSize, MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
 
 import { EmergencyCallButton } from './PhoneCall';
 
 const LABEL_KEYS_BY_DOSE_COUNT = ['recordFirst', 'recordSecond'] as const;
+/** In a shorter window, two rows of buttons would cover the timer. */
+const MIN_STACKED_WINDOW_HEIGHT = 760;
 
 interface EmergencyActionsProps {
   childId: string;
   reactionDraft?: ReactionDraft;
+  /** Gives each button the full width if the window is tall enough. */
+  isProminent?: boolean;
 }
 
 /** The pinned buttons that record adrenaline and call for help. Neither waits for the database. */
-export function EmergencyActions({ childId, reactionDraft }: EmergencyActionsProps): ReactNode {
+export function EmergencyActions({
+  childId,
+  reactionDraft,
+  isProminent,
+}: EmergencyActionsProps): ReactNode {
   const { t } = useTranslation();
   const { tones } = useAppTheme();
+  const { height } = useWindowDimensions();
   const { clock } = useServices();
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
@@ -52,21 +61,31 @@ export function EmergencyActions({ childId, reactionDraft }: EmergencyActionsPro
     navigation.navigate('AdrenalineTimer', { childId, reactionDraft });
   }
 
-  return (
+  const callButton = <EmergencyCallButton emergencyNumber={emergencyNumber} />;
+  const doseButton = (
+    <ToneCard tone='danger' padding='sm' onPress={recordDose} style={layout.grow}>
+      <Row gap='xs' style={styles.doseButton}>
+        <AppIcon name='timer-outline' color={tones.danger.text} size={iconSize.medium} />
+        <AppText variant='titleSmall' style={[layout.shrink, layout.centeredText]}>
+          {t(`emergency.timer.${labelKey}`, { drug: t(`emergency.drugs.${template}`) })}
+        </AppText>
+      </Row>
+    </ToneCard>
+  );
+
+  return isProminent && height >= MIN_STACKED_WINDOW_HEIGHT ? (
+    <Column>
+      {callButton}
+      {doseButton}
+    </Column>
+  ) : (
     <Grid>
-      <ToneCard tone='danger' padding='sm' onPress={recordDose} style={layout.grow}>
-        <Row gap='xs' style={styles.doseButton}>
-          <AppIcon name='timer-outline' color={tones.danger.text} size={iconSize.medium} />
-          <AppText variant='titleSmall' style={[layout.shrink, layout.centeredText]}>
-            {t(`emergency.timer.${labelKey}`, { drug: t(`emergency.drugs.${template}`) })}
-          </AppText>
-        </Row>
-      </ToneCard>
-      <EmergencyCallButton emergencyNumber={emergencyNumber} />
+      {doseButton}
+      {callButton}
     </Grid>
   );
 }
 
 const styles = StyleSheet.create({
-  doseButton: { flexGrow: 1, justifyContent: 'center' },
+  doseButton: { flexGrow: 1, justifyContent: 'center', minHeight: MIN_TOUCH_TARGET - spacing.sm },
 });

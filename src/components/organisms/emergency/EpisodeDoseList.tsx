@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/molecules/ListRow';
+import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { Section } from '@/components/molecules/Section';
 import type { ReactionDraft } from '@/domain/diary/reaction';
 import type { AdrenalineDose } from '@/domain/plans/adrenalineDoses';
@@ -28,10 +29,10 @@ export function EpisodeDoseList({ source, reactionDraft }: EpisodeDoseListProps)
   const showSnackbar = useShowSnackbar();
   const childId = source.profile.child.id;
   const { formatTime } = source.dateFormatter;
-  const { adrenalineDoses, otherDoses } = useEpisodeDoses(childId);
+  const { adrenalineDoses, otherDoses, result } = useEpisodeDoses(childId);
   const recordAdrenaline = useRecordAdrenaline(childId, reactionDraft);
 
-  const undoDose = useAsyncAction(async (dose: AdrenalineDose) => {
+  const undoAction = useAsyncAction(async (dose: AdrenalineDose) => {
     await dispatch(undoAdrenalineDose(dose, reactionDraft?.id));
     // An accidental Undo must not lose the time of the dose.
     showSnackbar({
@@ -48,13 +49,14 @@ export function EpisodeDoseList({ source, reactionDraft }: EpisodeDoseListProps)
 
   return (
     <Section title={t('emergency.timer.paramedics')}>
+      <PartialResultNotice title={t('medicines.doseLog.loadFailed')} result={result} />
       {adrenalineDoses.map((dose, index) => (
         <AdrenalineDoseCard
           key={dose.id}
           dose={dose}
           doseNumber={index + 1}
           source={source}
-          onUndo={() => undoDose.run(dose)}
+          onUndo={() => undoAction.run(dose)}
         />
       ))}
       {otherDoses.map(({ id, drug, amount, givenAt }) => (

@@ -14,7 +14,7 @@ function NumberDialog({ phone, onClose }: { phone: string; onClose: () => void }
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const [isCopied, setIsCopied] = useState(false);
-  const copyNumber = useAsyncAction(async () => {
+  const copyAction = useAsyncAction(async () => {
     await clipboard.writeText(phone);
     setIsCopied(true);
   });
@@ -25,7 +25,7 @@ function NumberDialog({ phone, onClose }: { phone: string; onClose: () => void }
       description={t('emergency.call.failedDescription')}
       dismissLabel={t('common.close')}
       onDismiss={onClose}
-      action={{ label: t('emergency.call.copy'), onPress: copyNumber.run }}
+      action={{ label: t('emergency.call.copy'), onPress: copyAction.run }}
     >
       <AppText selectable variant='displaySmall'>
         {phone}

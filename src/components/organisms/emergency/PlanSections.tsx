@@ -13,7 +13,7 @@ import {
   type SectionText,
 } from '@/translations/emergencyText';
 
-import { largeText } from './largeText';
+import { largeText, MAX_LARGE_TEXT_SCALE } from './largeText';
 import { PlanLoadNotice } from './PlanLoadNotice';
 import { StepList } from './StepList';
 
@@ -30,7 +30,8 @@ interface SectionCardProps extends LayoutOptions {
 
 function SectionCard({ section, isSevere, isLarge, areStepsFirst }: SectionCardProps): ReactNode {
   const { colors } = useAppTheme();
-  const bodyStyle = isLarge && largeText.body;
+  const maxFontSizeMultiplier = isLarge ? MAX_LARGE_TEXT_SCALE : undefined;
+  const bodyProps = { maxFontSizeMultiplier, style: isLarge && largeText.body };
   const steps = (
     <View style={styles.steps}>
       <StepList
@@ -49,10 +50,15 @@ function SectionCard({ section, isSevere, isLarge, areStepsFirst }: SectionCardP
     >
       {areStepsFirst && steps}
       <ToneCard tone={isSevere ? 'danger' : 'warning'} gap='xs' style={styles.signs}>
-        <Heading variant={isLarge ? 'headlineLarge' : 'headlineSmall'}>{section.title}</Heading>
+        <Heading
+          variant={isLarge ? 'headlineLarge' : 'headlineSmall'}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
+          {section.title}
+        </Heading>
         {section.signs.map(({ label, text }) => (
-          <AppText key={label} variant='bodyMedium' style={bodyStyle}>
-            <AppText variant='labelLarge' style={bodyStyle}>
+          <AppText key={label} variant='bodyMedium' {...bodyProps}>
+            <AppText variant='labelLarge' {...bodyProps}>
               {label}
             </AppText>{' '}
             {text}

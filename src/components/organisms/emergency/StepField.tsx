@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Row } from '@/components/atomic/Layout';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { ReorderButtons } from '@/components/molecules/ReorderButtons';
 import { isRequiredStep } from '@/domain/plans/planSteps';
 import type { StepKey } from '@/schemas/actionPlan';
 import type { PlanStepsFormValues } from '@/schemas/forms/planForm';
-import { layout } from '@/styles/layout';
-import { FIELD_HEIGHT } from '@/styles/spacing';
+import { FIELD_HEIGHT, spacing } from '@/styles/spacing';
 import { formatStepNote } from '@/translations/emergencyText';
 
 interface StepFieldProps {
@@ -33,47 +33,41 @@ export function StepField({
 }: StepFieldProps): ReactNode {
   const { t } = useTranslation();
   const number = index + 1;
+  const label = t('emergency.editor.step', { number });
   const note = formatStepNote(stepKey);
 
   return (
-    <Row gap='none' style={styles.row}>
-      <View style={layout.fill}>
-        <TextField
-          multiline
-          control={control}
-          name={`steps.${index}.text`}
-          label={t('emergency.editor.step', { number })}
-          hint={note ? t('emergency.editor.noteHint', { note }) : undefined}
-          minHeight={FIELD_HEIGHT}
-        />
-        {stepKey === null && (
-          <Row gap='none'>
-            <IconAction
-              icon='arrow-up'
-              label={t('emergency.editor.moveStepUp', { number })}
-              isDisabled={index === 0}
-              onPress={() => onMove(index - 1)}
-            />
-            <IconAction
-              icon='arrow-down'
-              label={t('emergency.editor.moveStepDown', { number })}
-              isDisabled={number === stepCount}
-              onPress={() => onMove(index + 1)}
-            />
-          </Row>
-        )}
-      </View>
+    <View>
+      <TextField
+        multiline
+        control={control}
+        name={`steps.${index}.text`}
+        label={label}
+        hint={note ? t('emergency.editor.noteHint', { note }) : undefined}
+        minHeight={FIELD_HEIGHT}
+      />
       {!isRequiredStep(stepKey) && (
-        <IconAction
-          icon='trash-can-outline'
-          label={t('emergency.editor.removeStep', { number })}
-          onPress={onRemove}
-        />
+        <Row gap='none' style={styles.actions}>
+          {stepKey === null && (
+            <ReorderButtons
+              name={label.toLowerCase()}
+              index={index}
+              itemCount={stepCount}
+              onMove={onMove}
+            />
+          )}
+          <IconAction
+            icon='trash-can-outline'
+            label={t('emergency.editor.removeStep', { number })}
+            onPress={onRemove}
+          />
+        </Row>
       )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
+  // The buttons' own padding already separates this step from the next.
+  actions: { justifyContent: 'flex-end', marginBottom: -spacing.md },
 });

@@ -8,10 +8,7 @@ import { radius, spacing } from '@/styles/spacing';
 import type { Tone } from '@/styles/theme';
 import type { StepText } from '@/translations/emergencyText';
 
-import { largeText } from './largeText';
-
-/** Text that is already large would otherwise break inside words at a 200% font scale. */
-const MAX_LARGE_TEXT_SCALE = 1.4;
+import { largeText, MAX_LARGE_TEXT_SCALE } from './largeText';
 
 interface StepListProps {
   steps: StepText[];

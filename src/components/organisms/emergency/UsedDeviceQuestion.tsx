@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { Column } from '@/components/atomic/Layout';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
-import { buildDeviceAssignment, getCandidateDevices } from '@/domain/plans/adrenalineDoses';
+import { buildDeviceAssignment, getCandidateDevices } from '@/domain/medicines/deviceStock';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
@@ -22,7 +22,7 @@ export function UsedDeviceQuestion({ dose }: { dose: DoseLog }): ReactNode {
   const writeRecords = useWriteRecords();
   const medicines = useRecords({ recordType: 'medicine', childId: dose.childId });
   const devices = getCandidateDevices(dose, medicines.data ?? []);
-  const assignDevice = useAsyncAction((device: Medicine) =>
+  const assignAction = useAsyncAction((device: Medicine) =>
     writeRecords(buildDeviceAssignment(dose, device))
   );
 
@@ -42,7 +42,7 @@ export function UsedDeviceQuestion({ dose }: { dose: DoseLog }): ReactNode {
                 device.location,
                 formatMedicineStatus(device, now, dateFormatter)
               )}
-              onPress={() => assignDevice.run(device)}
+              onPress={() => assignAction.run(device)}
             />
           ))}
         </ListGroup>

@@ -1,20 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/atomic/ActionButton';
 import { ChoiceChips } from '@/components/molecules/ChoiceChips';
 import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
 import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { Section } from '@/components/molecules/Section';
-import { StatusCard } from '@/components/molecules/StatusCard';
-import { findConsumedDevice, toDoseSource } from '@/domain/medicines/doses';
+import { ReactionHelpCard } from '@/components/organisms/emergency/ReactionHelpCard';
+import { findConsumedDevice } from '@/domain/medicines/deviceStock';
+import { toDoseSource } from '@/domain/medicines/doses';
 import { getMedicineStatus } from '@/domain/medicines/medicineStatus';
+import { usePlanTemplate } from '@/hooks/emergency/usePlan';
+import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import type { DoseLogFormValues } from '@/schemas/forms/doseLogForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
+import { formatDrugName } from '@/translations/emergencyText';
 import { formatMedicineOption } from '@/translations/medicineText';
 
 import { DoseAmountField } from './DoseAmountField';
@@ -106,25 +108,19 @@ function AdrenalineFields({
   initialDose,
 }: DoseLogFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { name } = useChildProfile(childId).child;
+  const drug = formatDrugName(usePlanTemplate(childId));
   const { control } = form;
   const [medicineId, isAdrenaline] = useWatch({ control, name: ['medicineId', 'isAdrenaline'] });
 
   return (
     <>
       {isAdrenaline && !initialDose && (
-        <StatusCard
-          tone='danger'
-          icon='phone-alert'
-          title={t('medicines.doseLog.adrenaline.title')}
-          description={t('medicines.doseLog.adrenaline.description')}
-        >
-          <ActionButton
-            variant='emergency'
-            label={t('medicines.doseLog.adrenaline.openPlan')}
-            onPress={() => navigation.navigate('EmergencyPlan', { childId })}
-          />
-        </StatusCard>
+        <ReactionHelpCard
+          childId={childId}
+          title={t('medicines.doseLog.adrenalineTitle', { drug })}
+          description={t('medicines.doseLog.adrenalineDescription', { name })}
+        />
       )}
       {findConsumedDevice(medicines, medicineId, initialDose) && (
         <CheckboxField

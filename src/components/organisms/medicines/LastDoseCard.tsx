@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Caption } from '@/components/atomic/AppText';
+import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { QueryView } from '@/components/molecules/QueryView';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { findLastDoses, type DrugReference } from '@/domain/medicines/doses';
@@ -63,9 +64,16 @@ interface LastDoseCardProps {
 }
 
 export function LastDoseCard({ childId, drugReference }: LastDoseCardProps): ReactNode {
+  const { t } = useTranslation();
+  const result = useRecentDoses(childId);
   return (
-    <QueryView result={useRecentDoses(childId)}>
-      {recentDoses => <LastDoseSummary drugReference={drugReference} recentDoses={recentDoses} />}
-    </QueryView>
+    <>
+      {result.data && (
+        <PartialResultNotice title={t('medicines.doseLog.loadFailed')} result={result} />
+      )}
+      <QueryView result={result}>
+        {recentDoses => <LastDoseSummary drugReference={drugReference} recentDoses={recentDoses} />}
+      </QueryView>
+    </>
   );
 }

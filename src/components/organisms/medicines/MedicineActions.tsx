@@ -5,31 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { ButtonRow } from '@/components/atomic/Layout';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
-import { useUpdateMedicineWithUndo } from '@/hooks/medicines/useUpdateMedicineWithUndo';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import type { Medicine } from '@/schemas/medicine';
 
 export function MarkUsedButton({ medicine }: { medicine: Medicine }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const updateMedicine = useUpdateMedicineWithUndo();
-  const markUsed = useAsyncAction(() =>
-    updateMedicine(
-      medicine,
-      { usedAt: clock.getNow().toISOString() },
-      t('medicines.markedUsed', { name: medicine.name })
-    )
-  );
+  const writeWithUndo = useUndoableWrite();
+
+  function markUsed(): void {
+    writeWithUndo({
+      ...buildUndoableUpdate(medicine, { usedAt: clock.getNow().toISOString() }),
+      text: t('medicines.markedUsed', { name: medicine.name }),
+    });
+  }
 
   return (
     <ActionButton
       variant='outlined'
       icon='package-variant-remove'
       label={t('medicines.markUsed')}
-      isPending={markUsed.isPending}
-      onPress={markUsed.run}
+      onPress={markUsed}
     />
   );
 }

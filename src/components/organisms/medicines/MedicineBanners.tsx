@@ -3,7 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
+import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { getDevicePromptStart, listUnassignedDoses } from '@/domain/medicines/deviceStock';
 import { getOverdueRangeStart } from '@/domain/medicines/doses';
 import { listMedicineAlerts, type MedicineAlert } from '@/domain/medicines/medicineAlerts';
 import { combineResults } from '@/hooks/queryResult';
@@ -11,6 +13,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useOptionalChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
+import type { DoseLog } from '@/schemas/medicine';
 import { joinDetails } from '@/translations/formatters';
 import { formatAlertTitle } from '@/translations/medicineText';
 
@@ -31,6 +34,24 @@ function AlertBanner({ alert, now }: { alert: MedicineAlert; now: Date }): React
       title={formatAlertTitle(alert, now, dateFormatter)}
       description={joinDetails(profile?.child.name, location)}
       onPress={() => navigation.navigate('Medicine', { childId, medicineId })}
+    />
+  );
+}
+
+function UnassignedDoseBanner({ dose, now }: { dose: DoseLog; now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: doseLogId, childId, drug, givenAt } = dose;
+  const name = useOptionalChildProfile(childId)?.child.name ?? '';
+  const time = useDateFormatter().formatDateTime(givenAt, now);
+
+  return (
+    <StatusCard
+      tone='warning'
+      icon='help-circle-outline'
+      title={t('medicines.banners.unknownDevice', { name })}
+      description={t('medicines.banners.unknownDeviceHint', { dose: joinDetails(drug, time) })}
+      onPress={() => navigation.navigate('EditDoseLog', { childId, doseLogId })}
     />
   );
 }
@@ -62,7 +83,16 @@ export function MedicineBanners(): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const medicines = useRecords({ recordType: 'medicine' });
   const doses = useRecords({ recordType: 'doseLog', minSortKey: getOverdueRangeStart(now) });
-  const { isError, isIncomplete, refetch } = combineResults({ medicines, doses });
+  const adrenalineDoses = useRecords({
+    recordType: 'doseLog',
+    minSortKey: getDevicePromptStart(now),
+    fieldValues: { isAdrenaline: true },
+  });
+  const unassignedDoses = listUnassignedDoses(
+    adrenalineDoses.data ?? [],
+    medicines.data ?? [],
+    now
+  );
 
   const alerts = listMedicineAlerts(medicines.data ?? [], doses.data, now);
   // The button is as tall as a banner, so it replaces at least two.
@@ -71,6 +101,9 @@ export function MedicineBanners(): ReactNode {
 
   return (
     <>
+      {unassignedDoses.map(dose => (
+        <UnassignedDoseBanner key={dose.id} dose={dose} now={now} />
+      ))}
       {alerts.slice(0, visibleCount).map(alert => (
         <AlertBanner key={`${alert.medicine.id}.${alert.kind}`} alert={alert} now={now} />
       ))}
@@ -88,15 +121,10 @@ export function MedicineBanners(): ReactNode {
           onPress={() => setIsExpanded(false)}
         />
       )}
-      {(isError || isIncomplete) && (
-        <StatusCard
-          tone='warning'
-          icon='alert-outline'
-          title={t('medicines.banners.loadFailed.title')}
-          description={t(`medicines.banners.loadFailed.${isError ? 'error' : 'incomplete'}`)}
-          onPress={isError ? refetch : undefined}
-        />
-      )}
+      <PartialResultNotice
+        title={t('medicines.banners.loadFailed')}
+        result={combineResults({ medicines, doses, adrenalineDoses })}
+      />
     </>
   );
 }

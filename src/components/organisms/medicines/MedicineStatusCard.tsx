@@ -5,10 +5,10 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { getStatusSeverity } from '@/domain/medicines/medicineAlerts';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
-import { useUpdateMedicineWithUndo } from '@/hooks/medicines/useUpdateMedicineWithUndo';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import type { Medicine } from '@/schemas/medicine';
 import { formatMedicineStatus } from '@/translations/medicineText';
 
@@ -25,10 +25,14 @@ export function MedicineStatusCard({ medicine, onAddExpiry }: MedicineStatusCard
   const now = useNow();
   const status = getMedicineStatus(medicine, now);
   const category = isAdrenalineDevice(medicine) ? 'adrenaline' : 'other';
-  const updateMedicine = useUpdateMedicineWithUndo();
-  const markUnused = useAsyncAction(() =>
-    updateMedicine(medicine, { usedAt: null }, t('medicines.markedUnused', { name: medicine.name }))
-  );
+  const writeWithUndo = useUndoableWrite();
+
+  function markUnused(): void {
+    writeWithUndo({
+      ...buildUndoableUpdate(medicine, { usedAt: null }),
+      text: t('medicines.markedUnused', { name: medicine.name }),
+    });
+  }
 
   return (
     <StatusCard
@@ -45,11 +49,7 @@ export function MedicineStatusCard({ medicine, onAddExpiry }: MedicineStatusCard
         />
       )}
       {status === 'used' && (
-        <ActionButton
-          variant='outlined'
-          label={t('medicines.markUnused')}
-          onPress={markUnused.run}
-        />
+        <ActionButton variant='outlined' label={t('medicines.markUnused')} onPress={markUnused} />
       )}
     </StatusCard>
   );

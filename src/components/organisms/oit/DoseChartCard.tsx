@@ -35,7 +35,9 @@ function DoseChartContent({ latestDoses, minEndDate }: DoseChartContentProps): R
   if (!chart) {
     return null;
   }
-  const markerKinds = [...new Set(chart.markers.map(marker => marker.kind))].sort();
+  const markerKinds = [...new Set(chart.markers.map(marker => marker.kind))]
+    .filter(kind => kind !== 'isolated')
+    .sort();
   const notes = formatChartNotes(chart);
 
   return (

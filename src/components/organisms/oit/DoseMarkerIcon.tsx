@@ -10,10 +10,13 @@ export const MARKER_SIZE = iconSize.small;
 
 const RING_SIZE = 10;
 
-/** The kinds differ in shape as well as colour: a triangle for a reaction, a ring for a skip. */
+/** The kinds differ in shape as well as colour: a triangle, a ring or a dot. */
 export function DoseMarkerIcon({ kind }: Pick<DoseMarker, 'kind'>): ReactNode {
   const { colors } = useAppTheme();
-  const ringColors = { backgroundColor: colors.surface, borderColor: colors.onSurfaceVariant };
+  const ringColors =
+    kind === 'isolated'
+      ? { backgroundColor: colors.primary, borderColor: colors.primary }
+      : { backgroundColor: colors.surface, borderColor: colors.onSurfaceVariant };
 
   return (
     <View style={styles.marker}>

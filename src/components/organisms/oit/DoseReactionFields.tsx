@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
 import { TextField } from '@/components/molecules/fields/TextField';
-import { ReactionHelpCard } from '@/components/organisms/trials/ReactionHelpCard';
+import { ReactionHelpCard } from '@/components/organisms/emergency/ReactionHelpCard';
 import type { OitDoseFields, OitDoseFormValues } from '@/schemas/forms/oitDoseForm';
 import type { OitPlan } from '@/schemas/oit';
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { getPrescriptionAt, isDoseTaken } from '@/domain/oit/prescriptions';
 import { useDayDoses } from '@/hooks/oit/useOitDoses';
@@ -19,34 +20,27 @@ interface ExtraDoseWarningProps {
 export function ExtraDoseWarning({ control, plan, doseId }: ExtraDoseWarningProps): ReactNode {
   const { t } = useTranslation();
   const [takenAt, status] = useWatch({ control, name: ['takenAt', 'status'] });
-  const { data: dayDoses = [], isError, refetch } = useDayDoses(plan.id, new Date(takenAt));
+  const result = useDayDoses(plan.id, new Date(takenAt));
+  const dayDoses = result.data ?? [];
   const { dailyDoseCount } = getPrescriptionAt(plan, takenAt);
   const otherDoseCount = dayDoses.filter(dose => dose.id !== doseId && isDoseTaken(dose)).length;
   const isExtraDose = isDoseTaken({ status }) && otherDoseCount >= dailyDoseCount;
   const title = t('oit.warnings.extraDoseTitle', { count: otherDoseCount });
   useAnnouncement(isExtraDose ? title : null);
 
-  if (isError) {
-    return (
-      <StatusCard
-        tone='warning'
-        icon='alert'
-        title={t('oit.warnings.checkFailed')}
-        description={t('common.retry')}
-        onPress={refetch}
-      />
-    );
-  }
   return (
-    isExtraDose && (
-      <StatusCard
-        tone='warning'
-        icon='alert'
-        title={title}
-        description={t('oit.warnings.extraDoseDescription', {
-          frequency: formatFrequency(dailyDoseCount).toLowerCase(),
-        })}
-      />
-    )
+    <>
+      <PartialResultNotice title={t('oit.warnings.checkFailed')} result={result} />
+      {isExtraDose && (
+        <StatusCard
+          tone='warning'
+          icon='alert'
+          title={title}
+          description={t('oit.warnings.extraDoseDescription', {
+            frequency: formatFrequency(dailyDoseCount).toLowerCase(),
+          })}
+        />
+      )}
+    </>
   );
 }

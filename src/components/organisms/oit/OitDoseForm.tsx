@@ -18,10 +18,10 @@ import {
 } from '@/schemas/forms/oitDoseForm';
 import { COFACTORS, OIT_DOSE_STATUSES, type OitDose, type OitPlan } from '@/schemas/oit';
 
-import { DoseAmountField } from './DoseAmountField';
+import { OitDoseAmountField } from './OitDoseAmountField';
 import { DoseReactionFields } from './DoseReactionFields';
 import { ExtraDoseWarning } from './ExtraDoseWarning';
-import { LastDoseCard } from './LastDoseCard';
+import { LastOitDoseCard } from './LastOitDoseCard';
 
 interface OitDoseFormProps {
   title: string;
@@ -65,7 +65,7 @@ export function OitDoseForm({
         <ExtraDoseWarning control={control} plan={plan} doseId={doseId} />
         {!dose && (
           <>
-            <LastDoseCard latestDoses={latestDoses} />
+            <LastOitDoseCard latestDoses={latestDoses} />
             <StatusCard
               tone='info'
               icon='clipboard-text-outline'
@@ -82,7 +82,7 @@ export function OitDoseForm({
         label={t('oit.dose.status')}
         options={OIT_DOSE_STATUSES.map(value => ({ value, label: t(`oit.statuses.${value}`) }))}
       />
-      <DoseAmountField control={control} plan={plan} />
+      <OitDoseAmountField control={control} plan={plan} />
       <DoseReactionFields control={control} plan={plan} />
       <MultiChoiceField
         control={control}

@@ -23,7 +23,7 @@ export function OitPlanSummary({ plan, childName, now }: OitPlanSummaryProps): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useDateFormatter();
-  const { data: todayDoses } = useDayDoses(plan.id, now);
+  const { data: todayDoses, isIncomplete } = useDayDoses(plan.id, now);
   const isEntryExpected = plan.active && (todayDoses?.length ?? 0) < plan.dailyDoseCount;
 
   return (
@@ -41,7 +41,7 @@ export function OitPlanSummary({ plan, childName, now }: OitPlanSummaryProps): R
         {plan.measuredAmount ? <AppText variant='titleSmall'>{plan.measuredAmount}</AppText> : null}
         <Caption>{formatOitSchedule(plan, formatter)}</Caption>
       </View>
-      {plan.active && todayDoses && (
+      {plan.active && todayDoses && !isIncomplete && (
         <StatusChip
           tone='plain'
           icon='clock-outline'

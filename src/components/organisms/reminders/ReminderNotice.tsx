@@ -15,14 +15,14 @@ export function ReminderNotice(): ReactNode {
   const { systemUi } = useServices();
   const failure = useAppSelector(state => state.reminders.failure);
   const requestReminderPermission = useRequestReminderPermission();
-  const openSettings = useAsyncAction(() => systemUi.openAppSettings());
+  const settingsAction = useAsyncAction(() => systemUi.openAppSettings());
   if (failure === null) {
     return null;
   }
 
   const action = {
     requestable: { label: t('reminders.allow'), onPress: requestReminderPermission },
-    denied: { label: t('reminders.openSettings'), onPress: openSettings.run },
+    denied: { label: t('reminders.openSettings'), onPress: settingsAction.run },
     error: { label: t('common.retry'), onPress: requestReminderPermission },
     limitExceeded: null,
   }[failure];

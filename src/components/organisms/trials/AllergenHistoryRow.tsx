@@ -22,13 +22,16 @@ export function AllergenHistoryRow({ history, now }: AllergenHistoryRowProps): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useDateFormatter();
-  const { allergenKey, allergies, lastTry, reaction } = history;
-  const entry = reaction ?? lastTry;
+  const { allergenKey, allergies, lastExposure, reaction } = history;
+  const entry = reaction ?? lastExposure;
 
   return (
     <ListRow
       title={t(`allergens.${allergenKey}`)}
-      description={lastTry && joinDetails(formatLastEntry(lastTry, formatter, now), lastTry.food)}
+      description={
+        lastExposure &&
+        joinDetails(formatLastEntry(lastExposure, formatter, now), lastExposure.food)
+      }
       leading={<IconBadge icon={ALLERGEN_ICONS[allergenKey]} tone='neutral' />}
       onPress={
         entry &&

@@ -19,15 +19,16 @@ export function IntroductionCard({ trial, now }: { trial: FoodTrial; now: Date }
   const navigation = useNavigation();
   const formatter = useDateFormatter();
   const { id: trialId, childId, food, status } = trial;
-  const { data: summary, isError } = useIntroductionSummary(trialId);
-  const pendingText = isError ? t('trials.entries.loadFailed') : t('common.loading');
+  const { data: summary, isError, isIncomplete } = useIntroductionSummary(trialId);
+  const pendingText =
+    isError || isIncomplete ? t('trials.entries.loadFailed') : t('common.loading');
 
   return (
     <ListCard
       title={food}
       description={joinDetails(
         status !== 'active' && t(`trials.statuses.${status}`),
-        summary ? formatLastEntry(summary.lastEntry, formatter, now) : pendingText
+        summary && !isIncomplete ? formatLastEntry(summary.lastEntry, formatter, now) : pendingText
       )}
       leading={<FoodBadge food={food} />}
       onPress={() => navigation.navigate('Introduction', { childId, trialId })}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useIntroductionSummary } from '@/hooks/trials/useIntroductionSummary';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -11,26 +12,19 @@ import { OUTCOME_INDICATORS } from './trialIndicators';
 export function PastReactionNotice({ trialId }: { trialId: string }): ReactNode {
   const { t } = useTranslation();
   const formatter = useDateFormatter();
-  const { data: summary, isError, refetch } = useIntroductionSummary(trialId);
+  const result = useIntroductionSummary(trialId);
+  const entry = result.data?.reactionEntry;
 
-  if (isError) {
-    return (
-      <StatusCard
-        tone='warning'
-        icon='alert'
-        title={t('trials.entries.loadFailed')}
-        description={t('common.retry')}
-        onPress={refetch}
-      />
-    );
-  }
   return (
-    summary?.reactionEntry && (
-      <StatusCard
-        {...OUTCOME_INDICATORS[summary.reactionEntry.outcome]}
-        title={formatDatedOutcome(summary.reactionEntry, formatter)}
-        description={t('trials.entries.reactionAdvice')}
-      />
-    )
+    <>
+      <PartialResultNotice title={t('trials.entries.loadFailed')} result={result} />
+      {entry && (
+        <StatusCard
+          {...OUTCOME_INDICATORS[entry.outcome]}
+          title={formatDatedOutcome(entry, formatter)}
+          description={t('trials.entries.reactionAdvice')}
+        />
+      )}
+    </>
   );
 }

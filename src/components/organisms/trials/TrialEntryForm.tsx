@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { DateField } from '@/components/molecules/fields/DateField';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { ReactionHelpCard } from '@/components/organisms/emergency/ReactionHelpCard';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { useNow } from '@/hooks/useNow';
@@ -18,7 +19,6 @@ import {
 
 import { FoodConflictNotices } from './FoodConflictNotices';
 import { PastReactionNotice } from './PastReactionNotice';
-import { ReactionHelpCard } from './ReactionHelpCard';
 
 interface TrialEntryFormProps {
   title: string;

@@ -3,8 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeTile } from '@/components/molecules/HomeTile';
+import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
 import { useRecords } from '@/hooks/useRecords';
-import { formatActiveTrials } from '@/translations/trialText';
+import { formatTrialSummary } from '@/translations/trialText';
+
+/** The number of active trials that are searched for a ladder. */
+const ACTIVE_TRIAL_LIMIT = 20;
 
 export function TrialsTile({ childId }: { childId: string }): ReactNode {
   const { t } = useTranslation();
@@ -14,14 +18,16 @@ export function TrialsTile({ childId }: { childId: string }): ReactNode {
     childId,
     fieldValues: { status: 'active' },
     order: 'descending',
-    limit: 2,
+    limit: ACTIVE_TRIAL_LIMIT,
   });
+  const trial = activeTrials?.find(({ kind }) => kind === 'ladder') ?? activeTrials?.[0];
+  const { data: steps = [] } = useLadderSteps(trial?.id ?? '');
 
   return (
     <HomeTile
       icon='stairs'
       title={t('trials.tile.title')}
-      summary={activeTrials && formatActiveTrials(activeTrials)}
+      summary={activeTrials && formatTrialSummary(trial, steps)}
       onPress={() => navigation.navigate('FoodTrials', { childId })}
     />
   );

@@ -4,7 +4,7 @@ import type { TrialEntry } from '@/schemas/foodTrial';
 
 type Indicator = Pick<StatusCardProps, 'tone' | 'icon'>;
 
-/** No outcome is green or has a tick: one try without a reaction does not prove tolerance. */
+/** No outcome is green or has a tick: one exposure without a reaction does not prove tolerance. */
 export const OUTCOME_INDICATORS: Record<TrialEntry['outcome'], Indicator> = {
   noReaction: { tone: 'neutral', icon: 'silverware-spoon' },
   reaction: { tone: 'danger', icon: 'alert-octagon' },

@@ -1,9 +1,5 @@
-import {
-  findConsumedDevice,
-  findLastDoses,
-  findOverdueTime,
-  toDoseSource,
-} from '@/domain/medicines/doses';
+import { findConsumedDevice } from '@/domain/medicines/deviceStock';
+import { findLastDoses, findOverdueTime, toDoseSource } from '@/domain/medicines/doses';
 
 import { createDailyMedicine, createDose, createMedicine } from './medicineRecords';
 

@@ -28,14 +28,14 @@ function getHistory(
 test('the last try is the newest of all foods with the allergen', () => {
   const history = getHistory('fish', { cod: 'noReaction', salmon: 'noReaction' });
 
-  expect(history).toMatchObject({ group: 'tried', lastTry: { food: 'cod' } });
+  expect(history).toMatchObject({ group: 'tried', lastExposure: { food: 'cod' } });
 });
 
 test('a refused food was not tried', () => {
   expect(getHistory('fish', { salmon: 'refused' }).group).toBe('untried');
 });
 
-test('a food that only may contain the allergen is not a try of it', () => {
+test('a food that only may contain the allergen is not an exposure to it', () => {
   expect(getHistory('milk', { bread: 'noReaction' }).group).toBe('untried');
 });
 
@@ -43,7 +43,7 @@ test('a reaction to a food that may contain the allergen is shown', () => {
   expect(getHistory('milk', { bread: 'reaction' }).group).toBe('reacted');
 });
 
-test.each(['reaction', 'unsure'] as const)('the outcome %s outlasts a later try', outcome => {
+test.each(['reaction', 'unsure'] as const)('the outcome %s outlasts a later entry', outcome => {
   const history = getHistory('fish', { cod: 'noReaction', salmon: outcome });
 
   expect(history).toMatchObject({ group: 'reacted', reaction: { food: 'salmon' } });

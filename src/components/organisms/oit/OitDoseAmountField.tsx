@@ -9,13 +9,13 @@ import type { OitDoseFields, OitDoseFormValues } from '@/schemas/forms/oitDoseFo
 import { createDoseMgSchema } from '@/schemas/forms/oitPlanForm';
 import type { OitPlan } from '@/schemas/oit';
 
-interface DoseAmountFieldProps {
+interface OitDoseAmountFieldProps {
   control: Control<OitDoseFormValues, unknown, OitDoseFields>;
   plan: OitPlan;
 }
 
 /** Compares the amount with the prescription at the dose's time. A skipped dose has no amount. */
-export function DoseAmountField({ control, plan }: DoseAmountFieldProps): ReactNode {
+export function OitDoseAmountField({ control, plan }: OitDoseAmountFieldProps): ReactNode {
   const { t } = useTranslation();
   const [takenAt, status, doseMgByStatus] = useWatch({
     control,

@@ -13,7 +13,7 @@ import { formatOitDoseDetails } from '@/translations/oitText';
 import { DoseReactionChip } from './DoseReactionChip';
 
 /** Shows the first of `latestDoses` and, when it was skipped, the last dose that was taken. */
-export function LastDoseCard({ latestDoses }: { latestDoses: OitDose[] }): ReactNode {
+export function LastOitDoseCard({ latestDoses }: { latestDoses: OitDose[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatRelativeTime } = useDateFormatter();
   const now = useNow();

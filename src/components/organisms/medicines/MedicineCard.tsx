@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Caption } from '@/components/atomic/AppText';
+import { IconBadge } from '@/components/atomic/IconBadge';
+import { ListCard } from '@/components/molecules/ListRow';
+import { isDoseOfMedicine } from '@/domain/medicines/doses';
+import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { DoseLog, Medicine } from '@/schemas/medicine';
+import { joinDetails } from '@/translations/formatters';
+
+import { MEDICINE_ICONS } from './medicineIcons';
+import { MedicineStatusChip } from './MedicineStatusChip';
+
+interface MedicineCardProps {
+  medicine: Medicine;
+  recentDoses?: DoseLog[];
+  now: Date;
+}
+
+export function MedicineCard({ medicine, recentDoses = [], now }: MedicineCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatRelativeTime } = useDateFormatter();
+  const { id: medicineId, childId, name, kind, prescribedDose, location } = medicine;
+  // On an adrenaline device's card, a dose would suggest that this device has been used.
+  const lastDose =
+    !isAdrenalineDevice(medicine) && recentDoses.find(dose => isDoseOfMedicine(dose, medicine));
+
+  return (
+    <ListCard
+      leading={<IconBadge icon={MEDICINE_ICONS[kind]} />}
+      title={name}
+      description={joinDetails(prescribedDose, location)}
+      onPress={() => navigation.navigate('Medicine', { childId, medicineId })}
+    >
+      {lastDose && (
+        <Caption>
+          {t('medicines.doseLog.lastDose', {
+            relativeTime: formatRelativeTime(lastDose.givenAt, now),
+          })}
+        </Caption>
+      )}
+      <MedicineStatusChip medicine={medicine} now={now} />
+    </ListCard>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '@/components/molecules/Section';
+import { isDoseOfMedicine } from '@/domain/medicines/doses';
+import { useRecentDoses } from '@/hooks/medicines/useRecentDoses';
+import { useNow } from '@/hooks/useNow';
+import type { Medicine } from '@/schemas/medicine';
+
+import { DoseLogCard } from './DoseLogCard';
+
+const MAX_DOSE_COUNT = 5;
+
+export function RecentDoseList({ medicine }: { medicine: Medicine }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { data: recentDoses = [] } = useRecentDoses(medicine.childId);
+  const doses = recentDoses.filter(dose => isDoseOfMedicine(dose, medicine));
+
+  return (
+    doses.length > 0 && (
+      <Section title={t('medicines.details.recentDoses')}>
+        {doses.slice(0, MAX_DOSE_COUNT).map(dose => (
+          <DoseLogCard key={dose.id} dose={dose} now={now} />
+        ))}
+      </Section>
+    )
+  );
+}
