@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { RecordChange } from '@/domain/records/recordChanges';
-import { setDeletionStaged, UNDO_TIMEOUT_MS, writeRecords } from '@/store/recordThunks';
+import { setDeletionStaged, writeRecords } from '@/store/recordThunks';
 
 import { useAppDispatch } from './useAppStore';
-import { useAsyncAction } from './useAsyncAction';
 import { useServices } from './useServices';
-import { useShowSnackbar } from './useSnackbar';
+import { useUndoSnackbar } from './useUndoSnackbar';
 
 /** The returned function rejects on failure. Call it from a form's `onSubmit` or `useAsyncAction`. */
 export function useWriteRecords(): (changes: RecordChange[]) => Promise<void> {
@@ -24,17 +22,11 @@ export function useRecordId(existingId?: string): string {
 
 /** The returned function deletes the record with `id` and shows `text` with an Undo button. */
 export function useDeleteWithUndo(): (id: string, text: string) => Promise<void> {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showSnackbar = useShowSnackbar();
-  const undoDeletion = useAsyncAction((id: string) => dispatch(setDeletionStaged(id, false)));
+  const showUndoSnackbar = useUndoSnackbar();
 
   return async (id, text) => {
     await dispatch(setDeletionStaged(id, true));
-    showSnackbar({
-      text,
-      durationMs: UNDO_TIMEOUT_MS,
-      action: { label: t('common.undo'), onPress: () => undoDeletion.run(id) },
-    });
+    showUndoSnackbar(text, () => dispatch(setDeletionStaged(id, false)));
   };
 }

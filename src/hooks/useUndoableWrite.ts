@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import type { RecordChange } from '@/domain/records/recordChanges';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useWriteRecords } from '@/hooks/useRecordWrites';
-import { useShowSnackbar } from '@/hooks/useSnackbar';
-import { UNDO_TIMEOUT_MS } from '@/store/recordThunks';
+
+import { useAsyncAction } from './useAsyncAction';
+import { useWriteRecords } from './useRecordWrites';
+import { useUndoSnackbar } from './useUndoSnackbar';
 
 interface UndoableWrite {
   changes: RecordChange[];
@@ -14,18 +12,12 @@ interface UndoableWrite {
 
 /** The returned function writes `changes` and shows `text` with Undo. It rejects on failure. */
 export function useWriteWithUndo(): (write: UndoableWrite) => Promise<void> {
-  const { t } = useTranslation();
   const writeRecords = useWriteRecords();
-  const showSnackbar = useShowSnackbar();
-  const undoAction = useAsyncAction(writeRecords);
+  const showUndoSnackbar = useUndoSnackbar();
 
   return async ({ changes, undoChanges, text }) => {
     await writeRecords(changes);
-    showSnackbar({
-      text,
-      durationMs: UNDO_TIMEOUT_MS,
-      action: { label: t('common.undo'), onPress: () => undoAction.run(undoChanges) },
-    });
+    showUndoSnackbar(text, () => writeRecords(undoChanges));
   };
 }
 
