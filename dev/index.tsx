@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview/preview.css';
 
 import { createClipboard } from '@/adapters/core/clipboard';
 import { openSqliteConnection } from '@/adapters/core/sqliteConnection';

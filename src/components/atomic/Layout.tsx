@@ -1,11 +1,11 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { spacing, type SpacingName } from '@/styles/spacing';
 
 const MIN_GRID_CELL_WIDTH = 132;
 
-type LayoutProps = ViewProps & { gap?: SpacingName };
+type LayoutProps = ComponentProps<typeof View> & { gap?: SpacingName };
 
 export function Column({ gap = 'sm', style, ...viewProps }: LayoutProps): ReactNode {
   return <View style={[{ gap: spacing[gap] }, style]} {...viewProps} />;
@@ -31,9 +31,13 @@ export function ButtonRow({ children, ...layoutProps }: LayoutProps): ReactNode 
 }
 
 /** Two equal columns, or one when large text or a narrow screen leaves too little room. */
-export function Grid({ children, ...layoutProps }: LayoutProps): ReactNode {
+export function Grid({
+  minCellWidth = MIN_GRID_CELL_WIDTH,
+  children,
+  ...layoutProps
+}: LayoutProps & { minCellWidth?: number }): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const minWidth = MIN_GRID_CELL_WIDTH * Math.min(fontScale, 1.8);
+  const minWidth = minCellWidth * Math.min(fontScale, 1.8);
   return (
     <WrapRow style={styles.grid} {...layoutProps}>
       {wrapInCells(children, [styles.cell, styles.gridCell, { minWidth }])}

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Button, Dialog, Portal } from 'react-native-paper';
 
 import { AppText } from '@/components/atomic/AppText';
@@ -28,6 +28,8 @@ export function AppDialog({
 }: AppDialogProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  // An open keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>

@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { AppDialog } from '@/components/dialogs/AppDialog';
 
@@ -22,7 +21,6 @@ export function DiscardGuard({ hasChanges, isCommitted }: DiscardGuardProps): Re
     if (isCommitted()) {
       navigation.dispatch(data.action);
     } else {
-      Keyboard.dismiss();
       setBlockedAction(data.action);
     }
   });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
-import type { FieldErrors, FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
@@ -64,13 +64,8 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
     }
   }
 
-  /** The invalid field may be scrolled out of view. */
-  function reportErrors(errors: FieldErrors<TValues>): void {
-    showSnackbar({ text: t('forms.invalid', { count: Object.keys(errors).length }) });
-  }
-
   const submitAction = useAsyncAction(
-    () => form.handleSubmit(values => commitForm(() => onSubmit(values)), reportErrors)(),
+    () => form.handleSubmit(values => commitForm(() => onSubmit(values)))(),
     t('forms.saveFailed')
   );
   const deleteAction = useAsyncAction(() => {

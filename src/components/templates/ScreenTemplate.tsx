@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { spacing } from '@/styles/spacing';
 
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScreenScrollView } from './ScreenScrollView';
 import { ScreenSnackbar } from './ScreenSnackbar';
 
 /** The bottom padding that lets content scroll clear of the floating add button. */
@@ -47,18 +48,12 @@ export function ScreenTemplate({
     <ScreenFrame>
       <ScreenHeader title={title} actions={actions} />
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={footerOffset + spacing.xxl}
-          keyboardShouldPersistTaps='handled'
-          keyboardDismissMode='on-drag'
-          style={layout.fill}
-          contentContainerStyle={layout.grow}
-        >
+        <ScreenScrollView footerHeight={footerOffset}>
           {cover}
           <View style={[layout.screenContent, addButton && styles.addButtonClearance]}>
             {children}
           </View>
-        </KeyboardAwareScrollView>
+        </ScreenScrollView>
       ) : (
         <View style={layout.fill}>{children}</View>
       )}

@@ -14,7 +14,6 @@ export const common = {
     description: 'It was removed on this phone or on another family device.',
   },
   done: 'Done',
-  edit: 'Edit',
   goBack: 'Go back',
   list: '{{items}} and {{lastItem}}',
   loadFailed: {
@@ -41,8 +40,6 @@ export const common = {
 
 export const forms = {
   saveFailed: 'That didn’t save. What you entered is still here, so please try again.',
-  invalid_one: 'One answer needs a look. It’s marked in red.',
-  invalid_other: '{{count}} answers need a look. They’re marked in red.',
   discard: {
     title: 'Discard changes?',
     description: 'What you entered here hasn’t been saved.',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
+import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import { ChoiceCards } from '../ChoiceCards';
 import { ChoiceChips, type ChoiceOption } from '../ChoiceChips';
 import { Section } from '../Section';
@@ -23,10 +24,11 @@ export function ChoiceField<TValues extends FieldValues, TOutput>({
   options,
 }: ChoiceFieldProps<TValues, TOutput>): ReactNode {
   const { field, fieldState } = useController({ control, name });
+  const containerRef = useScrollOnFocus(field.ref);
   const Choices = options.some(option => option.description) ? ChoiceCards : ChoiceChips;
 
   return (
-    <Section title={label}>
+    <Section ref={containerRef} title={label}>
       <Choices label={label} options={options} value={field.value} onChange={field.onChange} />
       <FieldMessage error={fieldState.error?.message} hint={hint} />
     </Section>

@@ -3,6 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Column, Row } from '@/components/atomic/Layout';
 import { layout } from '@/styles/layout';
@@ -28,9 +29,10 @@ export function DateField<TValues extends FieldValues, TOutput>({
 }: DateFieldProps<TValues, TOutput>): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  const containerRef = useScrollOnFocus(field.ref);
 
   return (
-    <Column gap='xs'>
+    <Column ref={containerRef} gap='xs'>
       <Row gap='xs'>
         <View style={layout.fill}>
           <PickerButton

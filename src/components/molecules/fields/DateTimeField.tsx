@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import { Column, Grid } from '@/components/atomic/Layout';
 import { parseCalendarDate, toCalendarDate, toTimeOfDay } from '@/domain/dates/calendarDate';
 
@@ -18,12 +19,13 @@ export function DateTimeField<TValues extends FieldValues, TOutput>({
 }: FieldProps<TValues, TOutput>): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  const containerRef = useScrollOnFocus(field.ref);
   const instant = new Date(field.value);
   const calendarDate = toCalendarDate(instant);
   const timeOfDay = toTimeOfDay(instant);
 
   return (
-    <Column gap='xs'>
+    <Column ref={containerRef} gap='xs'>
       <Grid>
         <PickerButton
           mode='date'

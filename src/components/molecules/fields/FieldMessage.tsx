@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppIcon } from '@/components/atomic/AppIcon';
 import { Caption } from '@/components/atomic/AppText';
 import { Row } from '@/components/atomic/Layout';
@@ -14,6 +15,8 @@ interface FieldMessageProps {
 
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactNode {
   const { colors } = useAppTheme();
+  useAnnouncement(error ?? null);
+
   if (error) {
     return (
       <Row gap='xs'>

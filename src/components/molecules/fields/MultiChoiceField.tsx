@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
+import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import { Caption, Heading } from '@/components/atomic/AppText';
 import { ChoiceChip } from '@/components/atomic/ChoiceChip';
 import { Column, WrapRow } from '@/components/atomic/Layout';
@@ -28,6 +29,7 @@ export function MultiChoiceField<TValues extends FieldValues, TOutput>({
   isSubgroup,
 }: MultiChoiceFieldProps<TValues, TOutput>): ReactNode {
   const { field, fieldState } = useController({ control, name });
+  const containerRef = useScrollOnFocus(field.ref);
   const selectedValues: string[] = field.value;
   const Label = isSubgroup ? Caption : Heading;
 
@@ -40,7 +42,7 @@ export function MultiChoiceField<TValues extends FieldValues, TOutput>({
   }
 
   return (
-    <Column>
+    <Column ref={containerRef}>
       <Label>{label}</Label>
       <WrapRow role='group' aria-label={label}>
         {options.map(option => (

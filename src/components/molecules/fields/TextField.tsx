@@ -5,7 +5,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { Column } from '@/components/atomic/Layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { FIELD_HEIGHT, radius } from '@/styles/spacing';
+import { FIELD_HEIGHT, radius, spacing } from '@/styles/spacing';
 
 import { FieldMessage } from './FieldMessage';
 import type { FieldProps } from './fieldProps';
@@ -62,7 +62,11 @@ export function TextField<TValues extends FieldValues, TOutput>({
         maxFontSizeMultiplier={2}
         style={[styles.box, boxStyle]}
         underlineStyle={styles.underline}
-        contentStyle={{ minHeight: inputProps.multiline ? minHeight : FIELD_HEIGHT * fontScale }}
+        contentStyle={
+          inputProps.multiline
+            ? [styles.multiline, { minHeight }]
+            : { minHeight: FIELD_HEIGHT * fontScale }
+        }
         {...inputProps}
       />
       <FieldMessage error={fieldState.error?.message} hint={hint} />
@@ -78,5 +82,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
+  // Paper's top padding is 24 dp on Android, which its label overlaps at a 200% font scale.
+  multiline: { paddingBottom: spacing.md, paddingTop: spacing.xxl },
   underline: { display: 'none' },
 });

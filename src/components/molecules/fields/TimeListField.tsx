@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import { ChoiceChip } from '@/components/atomic/ChoiceChip';
 import { WrapRow } from '@/components/atomic/Layout';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -21,10 +22,11 @@ export function TimeListField<TValues extends FieldValues, TOutput>({
   const { t } = useTranslation();
   const { formatTimeOfDay } = useDateFormatter();
   const { field, fieldState } = useController({ control, name });
+  const containerRef = useScrollOnFocus(field.ref);
   const times: string[] = field.value;
 
   return (
-    <Section title={label}>
+    <Section ref={containerRef} title={label}>
       {times.length > 0 && (
         <WrapRow>
           {times.map(time => (
