@@ -23,6 +23,8 @@ export const lightPalette = {
   warning: '#805600',
   warningContainer: '#FFEFC7',
   onWarningContainer: '#4F3300',
+  info: '#2B5398',
+  onInfo: '#FFFFFF',
   infoContainer: '#E0EAFB',
   onInfoContainer: '#12305F',
 };
@@ -54,6 +56,8 @@ export const darkPalette: Palette = {
   warning: '#F5C462',
   warningContainer: '#40300A',
   onWarningContainer: '#FFE6AE',
+  info: '#2B5398',
+  onInfo: '#FFFFFF',
   infoContainer: '#1B3152',
   onInfoContainer: '#DAE6FD',
 };

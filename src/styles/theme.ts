@@ -7,7 +7,16 @@ import { darkPalette, lightPalette, type Palette } from './palettes';
  * The meaning of a card, chip or badge. `primary` marks actions and selection and is never a
  * verdict on food; a food with no match is `neutral`.
  */
-export type Tone = 'plain' | 'primary' | 'neutral' | 'info' | 'warning' | 'danger' | 'emergency';
+export type Tone =
+  | 'plain'
+  | 'primary'
+  | 'neutral'
+  | 'info'
+  | 'infoOutlined'
+  | 'infoSolid'
+  | 'warning'
+  | 'danger'
+  | 'emergency';
 
 interface ToneColors {
   fill: string;
@@ -38,6 +47,11 @@ function createTones(palette: Palette): AppTheme['tones'] {
     primary: createTone(palette.primaryContainer, palette.onPrimaryContainer),
     neutral: createTone(palette.surfaceVariant, palette.onNeutralContainer),
     info: createTone(palette.infoContainer, palette.onInfoContainer),
+    infoOutlined: {
+      ...createTone(palette.surface, palette.onInfoContainer),
+      border: palette.onInfoContainer,
+    },
+    infoSolid: createTone(palette.info, palette.onInfo),
     warning: createTone(palette.warningContainer, palette.onWarningContainer, palette.warning),
     danger: createTone(palette.errorContainer, palette.onErrorContainer, palette.error),
     emergency: createTone(palette.emergency, palette.onEmergency),

@@ -16,12 +16,14 @@ export function IconBadge({ icon, tone = 'primary', size = 40 }: IconBadgeProps)
   const colors = useAppTheme().tones[tone];
   const shape = { width: size, height: size, borderRadius: size / 2 };
   return (
-    <View style={[styles.badge, shape, { backgroundColor: colors.fill }]}>
+    <View
+      style={[styles.badge, shape, { backgroundColor: colors.fill, borderColor: colors.border }]}
+    >
       <AppIcon name={icon} color={colors.icon} size={Math.round(size * 0.55)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { alignItems: 'center', justifyContent: 'center' },
+  badge: { alignItems: 'center', borderWidth: 1, justifyContent: 'center' },
 });

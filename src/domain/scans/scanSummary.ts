@@ -1,7 +1,8 @@
+import type { ChildProfile } from '@/domain/children/childProfile';
 import { getAllergenId } from '@/schemas/allergenKeys';
-import type { ScanSummary } from '@/schemas/scan';
+import type { Scan, ScanSummary } from '@/schemas/scan';
 
-import type { ScanResult } from './checkScan';
+import { checkScan, readScan, type ScanResult } from './checkScan';
 
 export function summarizeResult({ verdict, warnings }: ScanResult): ScanSummary {
   return {
@@ -14,7 +15,7 @@ export function summarizeResult({ verdict, warnings }: ScanResult): ScanSummary 
 }
 
 /** Returns true when `summary` warns of an allergen at a level that `previousSummary` does not. */
-export function hasNewWarning(summary: ScanSummary, previousSummary: ScanSummary): boolean {
+function hasNewWarning(summary: ScanSummary, previousSummary: ScanSummary): boolean {
   return summary.warnings.some(
     ({ allergen, level }) =>
       !previousSummary.warnings.some(
@@ -22,6 +23,23 @@ export function hasNewWarning(summary: ScanSummary, previousSummary: ScanSummary
           previous.level === level && getAllergenId(previous.allergen) === getAllergenId(allergen)
       )
   );
+}
+
+/** Returns true when `scan` gives any of `profiles` a warning that `previousScan` did not. */
+export function hasNewFamilyWarning(
+  scan: Scan,
+  previousScan: Scan,
+  profiles: ChildProfile[]
+): boolean {
+  const reading = readScan(scan);
+  const previousReading = readScan(previousScan);
+  return profiles.some(profile => {
+    const previousSummary =
+      profile.child.id === scan.childId
+        ? previousScan.savedResult
+        : summarizeResult(checkScan(previousReading, profile));
+    return hasNewWarning(summarizeResult(checkScan(reading, profile)), previousSummary);
+  });
 }
 
 export function areSummariesEqual(first: ScanSummary, second: ScanSummary): boolean {

@@ -54,6 +54,7 @@ export function BarcodeEntryScreen({ navigation, route }: ScreenProps<'BarcodeEn
         hint={t('scanner.barcode.hint')}
         inputMode='numeric'
         autoComplete='off'
+        autoFocus
       />
     </FormTemplate>
   );

@@ -6,7 +6,7 @@ import { SearchField } from '@/components/molecules/SearchField';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
 import { ScanRow } from '@/components/organisms/scanner/ScanRow';
 import { ListTemplate } from '@/components/templates/ListTemplate';
-import { useChildProfiles } from '@/hooks/useFamily';
+import { useChildProfiles, useOptionalChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { usePagedRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/screens/routes';
@@ -15,7 +15,9 @@ export function ScanHistoryScreen({ navigation, route }: ScreenProps<'ScanHistor
   const { t } = useTranslation();
   const now = useNow();
   const hasSiblings = useChildProfiles().length > 1;
-  const [childId, setChildId] = useState<string | undefined>(route.params.childId);
+  const [filterChildId, setFilterChildId] = useState<string | null>(route.params.childId);
+  // The filter of a deleted child falls back to everyone.
+  const childId = useOptionalChildProfile(filterChildId)?.child.id;
   const [searchInput, setSearchInput] = useState('');
   const searchText = useDeferredValue(searchInput.trim());
   const result = usePagedRecords({ recordType: 'scan', childId, searchText, order: 'descending' });
@@ -44,8 +46,8 @@ export function ScanHistoryScreen({ navigation, route }: ScreenProps<'ScanHistor
           {hasSiblings && (
             <ChildSelector
               selectedChildId={childId}
-              onSelectChild={setChildId}
-              onSelectEveryone={() => setChildId(undefined)}
+              onSelectChild={setFilterChildId}
+              onSelectEveryone={() => setFilterChildId(null)}
             />
           )}
         </>

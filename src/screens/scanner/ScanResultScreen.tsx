@@ -36,6 +36,7 @@ function LoadedScanResult({ scan, navigation }: LoadedScanResultProps): ReactNod
       navigation.navigate('PackLabel', { childId, scanId, recognition });
     }
   }
+  const openScanner = (): void => navigation.popTo('Scanner', { childId });
   const photoAction = useLabelPhoto(openPackLabel);
 
   const checkedFooter = (
@@ -49,7 +50,7 @@ function LoadedScanResult({ scan, navigation }: LoadedScanResultProps): ReactNod
         variant={isInsufficient ? 'outlined' : 'primary'}
         icon='barcode-scan'
         label={t('scanner.result.scanAnother')}
-        onPress={() => navigation.popTo('Scanner', { childId })}
+        onPress={openScanner}
       />
     </ButtonRow>
   );
@@ -61,11 +62,19 @@ function LoadedScanResult({ scan, navigation }: LoadedScanResultProps): ReactNod
         isPending={photoAction.isPending}
         onPress={() => photoAction.run('camera')}
       />
-      <ActionButton
-        variant='outlined'
-        label={t('scanner.typeIngredients')}
-        onPress={openPackLabel}
-      />
+      <ButtonRow>
+        {' '}
+        <ActionButton
+          variant='outlined'
+          label={t('scanner.typeIngredients')}
+          onPress={openPackLabel}
+        />
+        <ActionButton
+          variant='outlined'
+          label={t('scanner.result.scanAnother')}
+          onPress={openScanner}
+        />
+      </ButtonRow>
     </>
   );
 

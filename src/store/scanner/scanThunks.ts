@@ -10,7 +10,7 @@ import {
 } from '@/domain/records/recordChanges';
 import { addRetryTimes } from '@/domain/scans/retryRules';
 import { applyLookup, createManualScan, createPendingScan } from '@/domain/scans/scanFields';
-import { hasNewWarning } from '@/domain/scans/scanSummary';
+import { hasNewFamilyWarning } from '@/domain/scans/scanSummary';
 import type { PackEntry } from '@/schemas/forms/packLabelForm';
 import type { Scan } from '@/schemas/scan';
 import type { LookupResult } from '@/services/scanner';
@@ -60,7 +60,7 @@ function saveLookupResult(barcode: string, result: LookupResult): AppThunk {
         const fields = applyLookup(scan, product, profile, services.clock.getNow());
         const isResultVisible = scan.childId === visibleScan?.childId;
         changes.push(buildUpdate(scan, fields));
-        if (!isResultVisible && hasNewWarning(fields.savedResult, scan.savedResult)) {
+        if (!isResultVisible && hasNewFamilyWarning({ ...scan, ...fields }, scan, profiles)) {
           changes.push(buildInsert('scanAlert', { childId: scan.childId, parentId: scan.id }, {}));
         }
       }

@@ -84,7 +84,7 @@ export const scanner = {
     pending:
       'We couldn’t connect to check this for {{name}}. We’ll keep trying while Pipkin is open. For an answer now, check the pack.',
     notFound:
-      'It hasn’t been checked for {{name}}. The scan is saved and we keep looking for a month. For an answer now, check the pack.',
+      'It hasn’t been checked for {{name}}. We’ll keep looking for a month. For an answer now, check the pack.',
     retry: 'Look again',
     retryFailed: {
       notFound: 'It still isn’t in the product database.',
@@ -159,5 +159,5 @@ export const scanner = {
     emptyDescription: 'Every label you check is kept here, ready to open without a signal.',
     noResults: { title: 'No scans match', description: 'Try another name, brand or barcode.' },
   },
-  alert: '{{product}}, scanned earlier for {{name}}',
+  alert: { warning: '{{name}}: {{result}}', product: '{{product}}, scanned earlier' },
 };

@@ -155,7 +155,7 @@ defineScenes('scanner', [
         buildScan('ada', { barcode: SAMPLE_BARCODES.containsEgg, status: 'pending' }),
       ],
     },
-    expectedText: 'Oat and honey bars, scanned earlier for Ada',
+    expectedText: 'Oat and honey bars, scanned earlier',
   },
   { name: 'history', navigate: openHistory, expectedText: 'Oat and honey bars', isFilled: true },
   {

@@ -133,7 +133,7 @@ describe('a photographed label', () => {
     expect(await screen.findByText('Contains milk')).toBeOnTheScreen();
   });
 
-  test('is not discarded without a question', async () => {
+  test('is not discarded without confirmation', async () => {
     await openScanner();
     await pressButton('Unknown');
     await pressButton('Photograph the ingredients');

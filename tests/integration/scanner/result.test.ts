@@ -35,6 +35,16 @@ test('acceptance 8: an unknown product is saved as unresolved and offers manual 
   expect(await readRecords(services, 'scan')).toMatchObject([{ status: 'unresolved' }]);
 });
 
+test('a pending result leads to the next scan', async () => {
+  await openScanner([], { isOnline: false });
+  await pressButton('Crisps');
+  await screen.findByText('Not checked yet');
+
+  await pressButton('Scan another');
+
+  expect(await screen.findByRole('heading', { name: 'Scan for Ada' })).toBeOnTheScreen();
+});
+
 test('an unconfirmed mild allergy gets a red card with its cause', async () => {
   await openScanner([buildAllergy('ada', 'egg', { confirmed: false, severity: 'mild' })]);
 

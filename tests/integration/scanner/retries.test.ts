@@ -3,12 +3,13 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { openScanner, renderHome } from './scannerActions';
 import type { FakeServices } from '../../../dev/fakes';
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildProduct, SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
 import { buildScan } from '../../../dev/fixtures/scans';
 import { advanceTime, readRecords, restartApp, setDeviceState } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
-const BANNER_NAME = /May contain milk.*Sea salt crisps, scanned earlier for Ada/;
+const BANNER_NAME = /^Ada: May contain milk.*Sea salt crisps, scanned earlier/;
 
 function renderPendingScans(...barcodes: string[]) {
   return renderHome(barcodes.map(barcode => buildScan('ada', { barcode, status: 'pending' })));
@@ -83,7 +84,7 @@ describe('a pending scan', () => {
 });
 
 describe('several pending scans', () => {
-  test('are retried 4 seconds apart, even when the connection flaps', async () => {
+  test('are retried 4 seconds apart, even across a reconnection', async () => {
     const { noMatch, french, notFound } = SAMPLE_BARCODES;
     const services = await renderPendingScans(noMatch, french, notFound);
 
@@ -148,7 +149,7 @@ describe('an unresolved scan', () => {
 });
 
 describe('the Home banner', () => {
-  test('appears when a retry at launch finds an allergen, and survives a restart', async () => {
+  test('of a retry at launch persists across a restart', async () => {
     const services = await renderPendingScans(SAMPLE_BARCODES.tracesOfMilk);
     await screen.findByRole('button', { name: BANNER_NAME });
 
@@ -179,6 +180,16 @@ describe('the Home banner', () => {
     await advanceTime(8000);
 
     expect(await screen.findByRole('button', { name: BANNER_NAME })).toBeOnTheScreen();
+  });
+
+  test('names a sibling when a retry finds only that sibling’s allergen', async () => {
+    await renderHome([
+      buildChild('Theo'),
+      buildAllergy('theo', 'sesame'),
+      buildScan('ada', { barcode: SAMPLE_BARCODES.noMatch, status: 'pending' }),
+    ]);
+
+    expect(await screen.findByText('Theo: Contains sesame')).toBeOnTheScreen();
   });
 
   test('does not appear when a retry finds none of the child’s allergens', async () => {

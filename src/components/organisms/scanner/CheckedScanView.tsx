@@ -43,7 +43,7 @@ export function CheckedScanView({
   return (
     <>
       <ProductHeader scan={scan} />
-      <Column>
+      <Column gap='md'>
         <VerdictCards result={result} profile={profile} />
         <LookupNotice scan={scan} />
         {!areSummariesEqual(summary, scan.savedResult) && (
@@ -58,8 +58,8 @@ export function CheckedScanView({
         )}
         <Caption>{t('scanner.result.advice')}</Caption>
       </Column>
-      <OtherAllergensSection result={result} />
       <SiblingSection reading={reading} childId={scan.childId} />
+      <OtherAllergensSection result={result} />
       {result.labels.map(label => (
         <IngredientsSection key={label.source} label={label} />
       ))}

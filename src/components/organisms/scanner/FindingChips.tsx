@@ -9,6 +9,12 @@ import { formatFindings } from '@/translations/scannerText';
 
 import { VERDICT_STYLES } from './verdictStyles';
 
+/** A definite allergen has the solid red chip that it has in a recipe. */
+const CHIP_STYLES: typeof VERDICT_STYLES = {
+  ...VERDICT_STYLES,
+  contains: { ...VERDICT_STYLES.contains, tone: 'emergency' },
+};
+
 interface FindingChipsProps {
   result: ScanResult;
   /** Further chips for the same row. */
@@ -21,11 +27,11 @@ export function FindingChips({ result, children }: FindingChipsProps): ReactNode
   return (
     <WrapRow gap='xs'>
       {formatFindings(summarizeResult(result)).map(({ verdict, text }) => (
-        <StatusChip key={verdict} {...VERDICT_STYLES[verdict]} label={text} />
+        <StatusChip key={verdict} {...CHIP_STYLES[verdict]} label={text} />
       ))}
       {result.insufficientLabel && result.verdict !== 'insufficientData' && (
         <StatusChip
-          {...VERDICT_STYLES.insufficientData}
+          {...CHIP_STYLES.insufficientData}
           label={t('scanner.verdicts.insufficientData')}
         />
       )}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { checkScan, readScan } from '@/domain/scans/checkScan';
 import { summarizeResult } from '@/domain/scans/scanSummary';
-import { useOptionalChildProfile } from '@/hooks/useFamily';
+import { useChildProfiles } from '@/hooks/useFamily';
 import { useRecord, useRecords } from '@/hooks/useRecords';
 import { formatProductName, formatScanSummary } from '@/translations/scannerText';
 
@@ -17,27 +17,38 @@ const MAX_BANNER_COUNT = 5;
 function ScanAlertBanner({ scanId }: { scanId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const profiles = useChildProfiles();
   const scan = useRecord('scan', scanId).data;
-  const profile = useOptionalChildProfile(scan?.childId ?? null);
-  if (!scan || !profile) {
+  if (!scan) {
     return null;
   }
 
-  const summary = summarizeResult(checkScan(readScan(scan), profile));
-  return (
+  const reading = readScan(scan);
+  const childResults = profiles
+    .map(profile => ({ name: profile.child.name, result: checkScan(reading, profile) }))
+    .filter(({ result }) => result.warnings.length > 0);
+  const lines = childResults.map(({ name, result }) =>
+    t('scanner.alert.warning', { name, result: formatScanSummary(summarizeResult(result)) })
+  );
+  const hasDefiniteWarning = childResults.some(({ result }) => result.verdict === 'contains');
+  const cardProps = {
+    description: t('scanner.alert.product', { product: formatProductName(scan) }),
+    onPress: () => navigation.navigate('ScanResult', { childId: scan.childId, scanId }),
+  };
+
+  // The allergy that caused the alert may have been deleted since.
+  return lines.length === 0 ? (
+    <StatusCard tone='info' icon='update' title={t('scanner.result.changed')} {...cardProps} />
+  ) : (
     <StatusCard
-      {...VERDICT_STYLES[summary.verdict]}
-      title={formatScanSummary(summary)}
-      description={t('scanner.alert', {
-        product: formatProductName(scan),
-        name: profile.child.name,
-      })}
-      onPress={() => navigation.navigate('ScanResult', { childId: scan.childId, scanId })}
+      {...VERDICT_STYLES[hasDefiniteWarning ? 'contains' : 'mayContain']}
+      title={lines.join('\n')}
+      {...cardProps}
     />
   );
 }
 
-/** One banner for each scan, of any child, in which a later lookup found an allergen. */
+/** One banner for each scan in which a later lookup found an allergen of any child. */
 export function ScanAlertBanners(): ReactNode {
   const { data: alerts = [] } = useRecords({
     recordType: 'scanAlert',

@@ -32,7 +32,7 @@ export function UncheckedScanState({ scan, childName }: UncheckedScanStateProps)
         <LoadingState label={t('scanner.lookup.active', { name: childName })} />
       ) : (
         <EmptyState
-          picture={<IconBadge {...VERDICT_STYLES[verdict]} size={112} />}
+          picture={<IconBadge {...VERDICT_STYLES[verdict]} size={96} />}
           title={title}
           description={t(`scanner.lookup.${verdict}`, { name: childName })}
           action={{

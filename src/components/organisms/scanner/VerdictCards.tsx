@@ -22,7 +22,7 @@ interface VerdictCardsProps {
   profile: ChildProfile;
 }
 
-function WarningCard({
+function ScanWarningCard({
   warning,
   result,
   profile,
@@ -56,7 +56,7 @@ export function VerdictCards({ result, profile }: VerdictCardsProps): ReactNode 
   return (
     <>
       {warnings.map(warning => (
-        <WarningCard
+        <ScanWarningCard
           key={getAllergenId(warning.allergen)}
           warning={warning}
           result={result}
@@ -81,7 +81,7 @@ export function VerdictCards({ result, profile }: VerdictCardsProps): ReactNode 
           {...VERDICT_STYLES.noAllergies}
           title={t('scanner.verdicts.noAllergies')}
           description={t('scanner.result.noAllergies', { name })}
-          onPress={() => navigation.navigate('EditChild', { childId })}
+          onPress={() => navigation.navigate('EditAllergy', { childId })}
         />
       )}
       {verdict === 'noMatch' && (

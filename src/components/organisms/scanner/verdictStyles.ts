@@ -8,10 +8,10 @@ export const VERDICT_STYLES: Record<
 > = {
   contains: { tone: 'danger', icon: 'alert-octagon' },
   mayContain: { tone: 'warning', icon: 'alert-outline' },
-  insufficientData: { tone: 'info', icon: 'file-question-outline' },
+  insufficientData: { tone: 'infoSolid', icon: 'file-question-outline' },
   incompleteAllergies: { tone: 'info', icon: 'cloud-alert-outline' },
   noAllergies: { tone: 'info', icon: 'account-question-outline' },
   noMatch: { tone: 'neutral', icon: 'text-search' },
-  pending: { tone: 'info', icon: 'cloud-off-outline' },
+  pending: { tone: 'infoOutlined', icon: 'timer-sand' },
   notFound: { tone: 'info', icon: 'help-circle-outline' },
 };
