@@ -40,15 +40,15 @@ export function AppNavigator(): ReactNode {
         )}
       >
         {hasAcceptedDisclaimer ? (
-          // The key closes the screens that both stages share when the stage changes.
-          <Stack.Group navigationKey={hasChildren ? 'family' : 'firstRun'}>
-            {hasChildren ? (
-              familyScreens
-            ) : (
-              <Stack.Screen name='AddFirstChild' component={AddChildScreen} />
-            )}
+          <Stack.Group>
+            {hasChildren && familyScreens}
+            {/* The initial route of a family without children. Its draft outlives that stage. */}
+            <Stack.Screen name='AddChild' component={AddChildScreen} />
             <Stack.Screen name='DraftAllergy' component={DraftAllergyScreen} />
-            {syncScreens}
+            {/* The key closes these screens when the stage changes. */}
+            <Stack.Group navigationKey={hasChildren ? 'family' : 'firstRun'}>
+              {syncScreens}
+            </Stack.Group>
           </Stack.Group>
         ) : (
           <Stack.Screen name='Welcome' component={WelcomeScreen} />

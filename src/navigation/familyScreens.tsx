@@ -1,4 +1,3 @@
-import { AddChildScreen } from '@/screens/children/AddChildScreen';
 import { EditAllergyScreen } from '@/screens/children/EditAllergyScreen';
 import { EditChildScreen } from '@/screens/children/EditChildScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -19,7 +18,6 @@ import { trialScreens } from './trialScreens';
 export const familyScreens = (
   <Stack.Group>
     <Stack.Screen name='Home' component={HomeScreen} />
-    <Stack.Screen name='AddChild' component={AddChildScreen} />
     <Stack.Screen name='EditChild' component={EditChildScreen} />
     <Stack.Screen name='EditAllergy' component={EditAllergyScreen} />
     <Stack.Screen name='Settings' component={SettingsScreen} />

@@ -5,10 +5,9 @@ import type { FamilySwap } from '@/domain/recipes/swapForFamily';
 import type { RecipeDraft, SwapChoices } from '@/schemas/recipe';
 import type { CheckedText } from '@/schemas/swapResult';
 
-import { formatList, joinDetails } from './formatters';
+import { formatChildNames, formatList, joinDetails } from './formatters';
 import {
   formatCheckNotices,
-  formatChildNames,
   formatCommonAllergenLabels,
   formatUnsuitableLabel,
   formatWarnings,

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { getAgeInMonths } from '@/domain/children/childProfile';
+import { getAgeInMonths, type ChildProfile } from '@/domain/children/childProfile';
 import type { Allergen } from '@/schemas/allergenKeys';
 import type { Allergy } from '@/schemas/allergy';
 import type { Child } from '@/schemas/child';
@@ -19,6 +19,15 @@ export function formatList(items: string[]): string {
 /** Joins the non-empty `details` with a middle dot. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
+}
+
+/** Lists the names of `profiles`, or only of those with one of `childIds`. */
+export function formatChildNames(profiles: ChildProfile[], childIds?: string[]): string {
+  return formatList(
+    profiles
+      .filter(({ child }) => childIds?.includes(child.id) ?? true)
+      .map(({ child }) => child.name)
+  );
 }
 
 export function formatAllergen({ allergenKey, customName }: Allergen): string {

@@ -6,7 +6,7 @@ import { countFindings } from '@/domain/recipes/countFindings';
 import type { FamilySwap } from '@/domain/recipes/swapForFamily';
 import type { LineWarning, Suggestion, SwapResult } from '@/schemas/swapResult';
 
-import { formatAllergenList, formatList, joinDetails } from './formatters';
+import { formatAllergenList, formatChildNames, formatList, joinDetails } from './formatters';
 
 const TITLE_INGREDIENT_COUNT = 2;
 const MAX_GENERATED_TITLE_LENGTH = 50;
@@ -16,15 +16,8 @@ type ChildAllergen = Pick<LineWarning, 'childId' | 'allergen'>;
 interface Notice {
   title: string;
   description: string;
-}
-
-/** Lists the names of `profiles`, or only of those with one of `childIds`. */
-export function formatChildNames(profiles: ChildProfile[], childIds?: string[]): string {
-  return formatList(
-    profiles
-      .filter(({ child }) => childIds?.includes(child.id) ?? true)
-      .map(({ child }) => child.name)
-  );
+  /** The first child whose allergy list causes the notice, if a list does. */
+  childId: string | undefined;
 }
 
 /** Returns one label for each allergen. It names the children when several are eating. */
@@ -73,18 +66,27 @@ export function formatCheckNotices({ result, selectedProfiles }: FamilySwap): No
     terms: formatList(result.unresolvedTerms.map(term => `“${term}”`)),
   };
   const conditions = [
-    ['uncheckedChildren', values.names !== ''],
-    ['uncheckedAllergies', values.allergens !== ''],
-    ['unresolvedTerms', values.terms !== ''],
-    ['noIngredients', ingredientCount === 0],
-    ['mostlyUnrecognized', unrecognizedCount > ingredientCount / 2],
+    {
+      key: 'uncheckedChildren',
+      isPresent: values.names !== '',
+      childId: result.uncheckedChildIds[0],
+    },
+    {
+      key: 'uncheckedAllergies',
+      isPresent: values.allergens !== '',
+      childId: result.uncheckedAllergies[0]?.childId,
+    },
+    { key: 'unresolvedTerms', isPresent: values.terms !== '' },
+    { key: 'noIngredients', isPresent: ingredientCount === 0 },
+    { key: 'mostlyUnrecognized', isPresent: unrecognizedCount > ingredientCount / 2 },
   ] as const;
 
   return conditions
-    .filter(([, isPresent]) => isPresent)
-    .map(([key]) => ({
-      title: t(`recipes.notices.${key}.title`, values),
-      description: t(`recipes.notices.${key}.description`),
+    .filter(condition => condition.isPresent)
+    .map(condition => ({
+      title: t(`recipes.notices.${condition.key}.title`, values),
+      description: t(`recipes.notices.${condition.key}.description`),
+      childId: 'childId' in condition ? condition.childId : undefined,
     }));
 }
 

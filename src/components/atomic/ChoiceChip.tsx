@@ -16,6 +16,7 @@ interface ChoiceChipProps {
   onPress: () => void;
   isSelected?: boolean;
   icon?: IconName;
+  numberOfLines?: number;
   'aria-label'?: string;
 }
 
@@ -26,6 +27,7 @@ export function ChoiceChip({
   onPress,
   isSelected,
   icon,
+  numberOfLines,
   'aria-label': accessibleLabel = label,
 }: ChoiceChipProps): ReactNode {
   const tone = isSelected ? 'primary' : 'plain';
@@ -44,7 +46,7 @@ export function ChoiceChip({
     >
       <Row gap='xs' style={styles.content}>
         {visibleIcon && <AppIcon name={visibleIcon} color={colors.text} size={iconSize.small} />}
-        <AppText variant='labelLarge' style={layout.shrink}>
+        <AppText variant='labelLarge' numberOfLines={numberOfLines} style={layout.shrink}>
           {label}
         </AppText>
       </Row>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, TouchableRipple } from 'react-native-paper';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { layout } from '@/styles/layout';
-import { iconSize, radius, spacing } from '@/styles/spacing';
+import { iconSize, MIN_TOUCH_TARGET, radius, spacing } from '@/styles/spacing';
 import type { Tone } from '@/styles/theme';
 
 import { AppIcon, type IconName } from './AppIcon';
@@ -28,7 +28,38 @@ export function StatusChip({ tone, icon, label }: StatusChipProps): ReactNode {
   );
 }
 
+interface ChipButtonProps extends StatusChipProps {
+  onPress: () => void;
+  'aria-label'?: string;
+}
+
+/** A `StatusChip` whose touch target extends above and below its row. */
+export function ChipButton({
+  onPress,
+  'aria-label': accessibleLabel,
+  ...chipProps
+}: ChipButtonProps): ReactNode {
+  return (
+    <TouchableRipple
+      borderless
+      role='button'
+      aria-label={accessibleLabel}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <StatusChip {...chipProps} />
+    </TouchableRipple>
+  );
+}
+
 const styles = StyleSheet.create({
+  button: {
+    borderRadius: radius.pill,
+    justifyContent: 'center',
+    marginVertical: -spacing.md,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: spacing.md,
+  },
   chip: {
     alignSelf: 'flex-start',
     borderRadius: radius.card,

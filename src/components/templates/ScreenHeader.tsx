@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Heading } from '@/components/atomic/AppText';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Row } from '@/components/atomic/Layout';
+import { useIsRootScreen } from '@/hooks/useIsRootScreen';
 import { MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
 
 export interface ScreenHeaderProps {
@@ -18,12 +19,13 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isRootScreen = useIsRootScreen();
 
   return (
     <Row gap='none' style={styles.header}>
       {typeof title === 'string' ? (
         <>
-          {navigation.canGoBack() && (
+          {!isRootScreen && (
             <IconAction icon='arrow-left' label={t('common.back')} onPress={navigation.goBack} />
           )}
           <Heading

@@ -2,7 +2,7 @@ import { differenceInMonths } from 'date-fns/differenceInMonths';
 
 import { parseCalendarDate } from '@/domain/dates/calendarDate';
 import type { DietaryProfile } from '@/domain/recipes/swapRecipe';
-import type { Allergy } from '@/schemas/allergy';
+import { SEVERITIES, type Allergy } from '@/schemas/allergy';
 import type { Child } from '@/schemas/child';
 
 export interface ChildProfile {
@@ -14,6 +14,12 @@ export interface ChildProfile {
 
 export function getAgeInMonths(child: Child, now: Date): number | null {
   return child.dob === null ? null : differenceInMonths(now, parseCalendarDate(child.dob));
+}
+
+/** Returns `allergies` with the most severe first. */
+export function sortBySeverity(allergies: Allergy[]): Allergy[] {
+  const getRank = (allergy: Allergy): number => SEVERITIES.indexOf(allergy.severity);
+  return [...allergies].sort((first, second) => getRank(second) - getRank(first));
 }
 
 export function toDietaryProfile({ child, allergies }: ChildProfile, now: Date): DietaryProfile {

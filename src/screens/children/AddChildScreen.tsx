@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AllergyList } from '@/components/organisms/children/AllergyList';
 import { ChildFields } from '@/components/organisms/children/ChildFields';
-import { RestorePrompt } from '@/components/organisms/sync/RestorePrompt';
+import { FirstRunPrompt } from '@/components/organisms/children/FirstRunPrompt';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { buildInsert } from '@/domain/records/recordChanges';
+import { useIsRootScreen } from '@/hooks/useIsRootScreen';
 import { useNow } from '@/hooks/useNow';
 import { useRecordId, useWriteRecords } from '@/hooks/useRecordWrites';
 import { useUpdateSettings } from '@/hooks/useSettings';
@@ -15,21 +16,18 @@ import { createChildFormSchema, getChildFormValues } from '@/schemas/forms/child
 import type { RecordFields } from '@/schemas/records';
 import type { ScreenProps } from '@/screens/routes';
 
-export function AddChildScreen({
-  navigation,
-  route,
-}: ScreenProps<'AddChild' | 'AddFirstChild'>): ReactNode {
+export function AddChildScreen({ navigation, route }: ScreenProps<'AddChild'>): ReactNode {
   const { t } = useTranslation();
   const writeRecords = useWriteRecords();
   const updateSettings = useUpdateSettings();
   const childId = useRecordId();
   const form = useZodForm(createChildFormSchema(toCalendarDate(useNow())), getChildFormValues());
   const allergyDrafts = route.params?.allergyDrafts ?? [];
-  const isFirstChild = route.name === 'AddFirstChild';
+  const hasAllergyDrafts = allergyDrafts.length > 0;
+  const isFirstRun = useIsRootScreen();
 
   function openAllergyEditor(draftIndex: number): void {
     navigation.navigate('DraftAllergy', {
-      returnRouteName: route.name,
       childName: form.getValues('name').trim(),
       allergyDrafts,
       draftIndex,
@@ -45,27 +43,34 @@ export function AddChildScreen({
       ),
     ]);
     updateSettings({ activeChildId: childId });
-    // The navigator replaces the first-run screen by itself once the family has a child.
-    if (!isFirstChild) {
+    // On the first run, `FirstRunPrompt` opens Home once the profiles have reloaded.
+    if (!isFirstRun) {
       navigation.goBack();
     }
   }
 
   return (
     <FormTemplate
-      title={isFirstChild ? t('children.firstTitle') : t('children.addTitle')}
+      title={isFirstRun ? t('children.firstTitle') : t('children.addTitle')}
       form={form}
-      hasExternalChanges={allergyDrafts.length > 0}
+      hasExternalChanges={hasAllergyDrafts}
       submitLabel={t('children.save')}
       onSubmit={saveChild}
     >
-      {isFirstChild && <RestorePrompt />}
-      <ChildFields control={form.control} childId={childId} />
-      <AllergyList
-        allergies={allergyDrafts}
-        onAdd={() => openAllergyEditor(allergyDrafts.length)}
-        onEdit={openAllergyEditor}
-      />
+      {isFirstRun && (
+        <FirstRunPrompt
+          control={form.control}
+          childId={childId}
+          hasAllergyDrafts={hasAllergyDrafts}
+        />
+      )}
+      <ChildFields control={form.control} childId={childId}>
+        <AllergyList
+          allergies={allergyDrafts}
+          onAdd={() => openAllergyEditor(allergyDrafts.length)}
+          onEdit={openAllergyEditor}
+        />
+      </ChildFields>
     </FormTemplate>
   );
 }

@@ -6,13 +6,13 @@ import type { ScreenProps } from '@/screens/routes';
 
 /** Edits an allergy of a child who has not been saved yet. */
 export function DraftAllergyScreen({ navigation, route }: ScreenProps<'DraftAllergy'>): ReactNode {
-  const { returnRouteName, childName, allergyDrafts, draftIndex } = route.params;
+  const { childName, allergyDrafts, draftIndex } = route.params;
   const precedingDrafts = allergyDrafts.slice(0, draftIndex);
   const followingDrafts = allergyDrafts.slice(draftIndex + 1);
   const otherDrafts = [...precedingDrafts, ...followingDrafts];
 
   function returnDrafts(drafts: AllergyFields[]): void {
-    navigation.popTo(returnRouteName, { allergyDrafts: drafts });
+    navigation.popTo('AddChild', { allergyDrafts: drafts });
   }
 
   return (

@@ -11,12 +11,15 @@ export function EditAllergyScreen({ navigation, route }: ScreenProps<'EditAllerg
   const { childId, allergyId } = route.params;
   const { child, allergies } = useChildProfile(childId);
   const writeRecords = useWriteRecords();
-  const id = useRecordId(allergyId);
-  const [initialAllergy] = useState(() => allergies.find(allergy => allergy.id === id));
+  const newId = useRecordId();
+  const storedAllergy = allergies.find(allergy => allergy.id === allergyId);
+  const [initialAllergy] = useState(storedAllergy);
+  // An allergy that another device deleted during the edit is saved as a new record.
+  const id = storedAllergy?.id ?? newId;
 
   async function saveAllergy(fields: AllergyFields): Promise<void> {
     await writeRecords([
-      initialAllergy
+      initialAllergy && storedAllergy
         ? buildUpdate(initialAllergy, fields)
         : buildInsert('allergy', { id, childId }, fields),
     ]);

@@ -52,15 +52,16 @@ export function EditChildScreen({ navigation, route }: ScreenProps<'EditChild'>)
         },
       }}
     >
-      <ChildFields control={form.control} childId={childId} />
-      <IncompleteAllergiesNotice profiles={[profile]} />
-      <AllergyList
-        allergies={profile.allergies}
-        onAdd={() => navigation.navigate('EditAllergy', { childId })}
-        onEdit={index =>
-          navigation.navigate('EditAllergy', { childId, allergyId: profile.allergies[index]?.id })
-        }
-      />
+      <ChildFields control={form.control} childId={childId}>
+        <IncompleteAllergiesNotice profiles={[profile]} />
+        <AllergyList
+          allergies={profile.allergies}
+          onAdd={() => navigation.navigate('EditAllergy', { childId })}
+          onEdit={index =>
+            navigation.navigate('EditAllergy', { childId, allergyId: profile.allergies[index]?.id })
+          }
+        />
+      </ChildFields>
     </FormTemplate>
   );
 }

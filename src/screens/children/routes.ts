@@ -1,13 +1,9 @@
 import type { AllergyFields } from '@/schemas/forms/allergyForm';
 
-/** A new child's allergies are held in the route until the child is saved. */
-type AddChildParams = { allergyDrafts: AllergyFields[] } | undefined;
-
 export type ChildRoutes = {
-  AddFirstChild: AddChildParams;
-  AddChild: AddChildParams;
+  /** A new child's allergies are held in the route until the child is saved. */
+  AddChild: { allergyDrafts: AllergyFields[] } | undefined;
   DraftAllergy: {
-    returnRouteName: 'AddFirstChild' | 'AddChild';
     childName: string;
     allergyDrafts: AllergyFields[];
     /** `allergyDrafts.length` adds a draft. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconAction } from '@/components/atomic/IconAction';
-import { Column, Grid } from '@/components/atomic/Layout';
+import { Column, Grid, Row } from '@/components/atomic/Layout';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
 import { ChildSummary } from '@/components/organisms/children/ChildSummary';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
@@ -40,18 +40,17 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   return (
     <ScreenTemplate
       title={
-        <View style={styles.childSelector}>
+        <Row gap='none' style={styles.childSelector}>
           <ChildSelector
             selectedChildId={childId}
             onSelectChild={activeChildId => updateSettings({ activeChildId })}
-          >
-            <IconAction
-              icon='plus'
-              label={t('children.addTitle')}
-              onPress={() => navigation.navigate('AddChild')}
-            />
-          </ChildSelector>
-        </View>
+          />
+          <IconAction
+            icon='plus'
+            label={t('children.addTitle')}
+            onPress={() => navigation.navigate('AddChild')}
+          />
+        </Row>
       }
       actions={
         <>
@@ -64,14 +63,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         </>
       }
     >
-      <ChildSummary profile={profile} />
-      <Column>
+      <Column gap='md'>
+        <ChildSummary profile={profile} />
         <EmergencyPlanCard />
         <IncompleteAllergiesNotice profiles={[profile]} />
         <ScanAlertBanners />
         <MedicineBanners />
         <SyncBanners />
-        <Grid>
+        <Grid gap='md'>
           <SwapTile childId={childId} />
           <ScanTile childId={childId} />
           <SavedRecipesTile childId={childId} />

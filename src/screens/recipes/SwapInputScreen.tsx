@@ -16,6 +16,7 @@ import { findSizeProblem } from '@/domain/recipes/recipeLimits';
 import { isLinkText, parseRecipeLink } from '@/domain/recipes/recipeLink';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useChildProfiles } from '@/hooks/useFamily';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -34,6 +35,7 @@ function findLink(text: string): string | null {
 export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>): ReactNode {
   const { t } = useTranslation();
   const { clipboard, idGenerator } = useServices();
+  const profiles = useChildProfiles();
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
   const [importStatus, setImportStatus] = useState<ImportStatus | null>(null);
@@ -80,7 +82,10 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
 
     // The parent may have left the screen during the fetch.
     if (content && navigation.isFocused()) {
-      const [firstChildId = childId, ...siblingIds] = request.childIds;
+      // A selected child whom another device deleted has no chip left to deselect.
+      const [firstChildId = childId, ...siblingIds] = request.childIds.filter(selectedId =>
+        profiles.some(({ child }) => child.id === selectedId)
+      );
       navigation.navigate('SwapResult', { id, childId: firstChildId, siblingIds, ...content });
     }
   }

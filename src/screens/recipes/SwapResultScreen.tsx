@@ -37,7 +37,9 @@ export function SwapResultScreen({ navigation, route }: ScreenProps<'SwapResult'
     isSavedRef.current = true;
     showSnackbar({ text: t('recipes.result.saved') });
     if (navigation.isFocused()) {
-      navigation.replace('SavedRecipe', { childId, recipeId: id });
+      // The input screen closes too: its content is now the saved recipe.
+      navigation.pop(2);
+      navigation.push('SavedRecipe', { childId, recipeId: id });
     }
   }, t('recipes.result.saveFailed'));
 

@@ -3,6 +3,7 @@ export const allergens = {
   egg: 'Egg',
   peanut: 'Peanut',
   treeNuts: 'Tree nuts',
+  wheat: 'Wheat',
   gluten: 'Gluten',
   soy: 'Soy',
   sesame: 'Sesame',

@@ -1,8 +1,11 @@
 export const children = {
   addTitle: 'Add a child',
   firstTitle: 'Add your child',
+  restoredTitle: 'We found {{names}}',
+  restoredDescription: 'Go to your family, or finish adding another child below.',
   editTitle: '{{name}}’s profile',
   name: 'Name',
+  health: 'Age and health',
   birthDate: 'Date of birth',
   weight: 'Weight in kg',
   weightUnit: 'kg',

@@ -38,6 +38,20 @@ test('rejects an allergen that the child already has', async () => {
   expect(await screen.findByText('This one is already on the list.')).toBeOnTheScreen();
 });
 
+test('stores the wheat option as a custom allergen', async () => {
+  const services = await openAllergyEditor();
+
+  await selectRadio('Wheat');
+  await selectRadio('Severe');
+  await selectRadio(/^Confirmed/);
+  await pressButton('Save allergy');
+
+  await screen.findByRole('heading', { name: 'Ada’s profile' });
+  expect(await readRecords(services, 'allergy')).toContainEqual(
+    expect.objectContaining({ allergenKey: 'custom', customName: 'Wheat' })
+  );
+});
+
 test('completes a partly typed food from a suggestion', async () => {
   await typeCustomAllergen('cash');
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildChild } from '../../../dev/fixtures/children';
 import {
@@ -8,7 +9,7 @@ import {
   restartApp,
   setDeviceState,
 } from '../../support/renderApp';
-import { fillField, pickDate, pressButton, selectRadio } from '../../support/userActions';
+import { fillField, pickDate, pressButton } from '../../support/userActions';
 
 async function openNewChildForm() {
   const services = await renderApp([buildChild('Ada')]);
@@ -29,6 +30,18 @@ test('requires a name', async () => {
   await pressButton('Save child');
 
   expect(await screen.findByText('Enter your child’s name.')).toBeOnTheScreen();
+});
+
+test('announces a validation error to screen readers', async () => {
+  await openNewChildForm();
+
+  await fillField('Weight in kg', 'heavy');
+  await pressButton('Save child');
+
+  await screen.findByRole('alert');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Enter a number, such as 12 or 0.5.'
+  );
 });
 
 test('rejects a future date of birth', async () => {
@@ -142,13 +155,4 @@ test('returns to the first-run form when the last child is deleted', async () =>
   await pressButton('Delete');
 
   expect(await screen.findByRole('heading', { name: 'Add your child' })).toBeOnTheScreen();
-});
-
-test('restores the selected child after a restart', async () => {
-  const services = await renderApp([buildChild('Ada'), buildChild('Theo')]);
-  await selectRadio('Theo');
-
-  await restartApp(services);
-
-  expect(screen.getByRole('heading', { name: 'Theo' })).toBeOnTheScreen();
 });

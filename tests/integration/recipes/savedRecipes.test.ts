@@ -52,6 +52,15 @@ test('keeps an option that is chosen after saving', async () => {
   expect(screen.getByRole('radio', { name: /^Option 2/ })).toBeChecked();
 });
 
+test('returns to Home from a recipe that was just saved', async () => {
+  await swapText('200 ml milk');
+  await saveRecipe();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Ada' })).toBeOnTheScreen();
+});
+
 test('keeps the result on screen when saving fails', async () => {
   const services = await swapText('200 ml milk');
   await setDeviceState(services, { storageMode: 'failingWrites' });

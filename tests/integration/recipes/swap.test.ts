@@ -4,6 +4,7 @@ import {
   ADA_WITH_MILK_ALLERGY,
   copyAdaptedRecipe,
   openSwapper,
+  saveRecipe,
   submitField,
   swapText,
 } from './recipeActions';
@@ -57,6 +58,21 @@ test('says that nothing was checked for a child without a confirmed allergy', as
   await swapText('100 g butter', [buildChild('Ada')]);
 
   expect(screen.getByText('Nothing was checked for Ada')).toBeOnTheScreen();
+});
+
+test('checks the open recipe again once an allergy is confirmed from its notice', async () => {
+  await swapText('2 eggs', [
+    ...ADA_WITH_MILK_ALLERGY,
+    buildAllergy('ada', 'egg', { confirmed: false }),
+  ]);
+
+  await pressButton(/^Not checked for egg/);
+  await pressButton(/^Egg/);
+  await selectRadio(/^Confirmed/);
+  await pressButton('Save allergy');
+  await pressButton('Save child');
+
+  expect(await screen.findByText('1 of 1 ingredient needs a swap')).toBeOnTheScreen();
 });
 
 test('flags an allergen that only the method names', async () => {
@@ -130,6 +146,16 @@ describe('editing an unsaved result', () => {
     await editRecipeText('2 leeks\n100 g butter');
 
     expect(await screen.findByText('1 of 2 ingredients needs a swap')).toBeOnTheScreen();
+  });
+
+  test('saves the edited lines without a discard prompt', async () => {
+    await swapText('2 leeks');
+    await editRecipeText('3 leeks');
+
+    await saveRecipe();
+
+    expect(screen.getByText('3 leeks')).toBeOnTheScreen();
+    expect(screen.queryByText('Discard changes?')).not.toBeOnTheScreen();
   });
 
   test('asks before discarding the edited lines', async () => {

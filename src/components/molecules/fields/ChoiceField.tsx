@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
 import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
+
 import { ChoiceCards } from '../ChoiceCards';
 import { ChoiceChips, type ChoiceOption } from '../ChoiceChips';
 import { Section } from '../Section';

@@ -3,9 +3,9 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Column, Row } from '@/components/atomic/Layout';
+import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import { layout } from '@/styles/layout';
 
 import { FieldMessage } from './FieldMessage';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import { Column, Grid } from '@/components/atomic/Layout';
 import { parseCalendarDate, toCalendarDate, toTimeOfDay } from '@/domain/dates/calendarDate';
+import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 
 import { FieldMessage } from './FieldMessage';
 import type { FieldProps } from './fieldProps';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppIcon } from '@/components/atomic/AppIcon';
 import { Caption } from '@/components/atomic/AppText';
 import { Row } from '@/components/atomic/Layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { layout } from '@/styles/layout';
 import { iconSize } from '@/styles/spacing';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import { Caption, Heading } from '@/components/atomic/AppText';
 import { ChoiceChip } from '@/components/atomic/ChoiceChip';
 import { Column, WrapRow } from '@/components/atomic/Layout';
+import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 
 import type { ChoiceOption } from '../ChoiceChips';
 import { FieldMessage } from './FieldMessage';

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import { ChoiceChip } from '@/components/atomic/ChoiceChip';
 import { WrapRow } from '@/components/atomic/Layout';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 
 import { Section } from '../Section';
 import { FieldMessage } from './FieldMessage';

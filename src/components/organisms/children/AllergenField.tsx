@@ -10,11 +10,12 @@ import { Section } from '@/components/molecules/Section';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { describeAllergen } from '@/domain/foods/describeAllergen';
 import { suggestFoodNames } from '@/domain/foods/suggestFoods';
+import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import type { Allergen } from '@/schemas/allergenKeys';
 import type { AllergyFields, AllergyFormValues } from '@/schemas/forms/allergyForm';
 import { formatList } from '@/translations/formatters';
 
-import { AllergenGrid } from './AllergenGrid';
+import { AllergenGrid, type AllergenOption } from './AllergenGrid';
 
 const MAX_SUGGESTION_COUNT = 4;
 const MAX_EXAMPLE_COUNT = 5;
@@ -78,7 +79,12 @@ function CustomAllergenField({ control }: AllergenFieldProps): ReactNode {
           ))}
         </WrapRow>
       )}
-      <TextField control={control} name='customName' label={t('allergies.customName')} />
+      <TextField
+        control={control}
+        name='customName'
+        label={t('allergies.customName')}
+        autoFocus={customName === ''}
+      />
       {customName !== '' && <AllergenCoverage allergen={{ allergenKey: 'custom', customName }} />}
     </>
   );
@@ -87,12 +93,31 @@ function CustomAllergenField({ control }: AllergenFieldProps): ReactNode {
 export function AllergenField({ control }: AllergenFieldProps): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'allergenKey' });
+  const containerRef = useScrollOnFocus(field.ref);
+  const { value: customName, onChange: setCustomName } = useController({
+    control,
+    name: 'customName',
+  }).field;
   const allergenKey = field.value;
+  const wheatName = t('allergens.wheat');
+  const hasWheatName = customName === wheatName;
+
+  function selectOption(option: AllergenOption): void {
+    if (option === 'wheat') {
+      setCustomName(wheatName);
+    } else if (hasWheatName) {
+      setCustomName('');
+    }
+    field.onChange(option === 'wheat' ? 'custom' : option);
+  }
 
   return (
-    <Section title={t('allergies.allergen')}>
-      <AllergenGrid value={allergenKey} onChange={field.onChange} />
+    <Section ref={containerRef} title={t('allergies.allergen')}>
       <FieldMessage error={fieldState.error?.message} />
+      <AllergenGrid
+        value={allergenKey === 'custom' && hasWheatName ? 'wheat' : allergenKey}
+        onChange={selectOption}
+      />
       {allergenKey === 'custom' ? (
         <CustomAllergenField control={control} />
       ) : (

@@ -8,14 +8,24 @@ import { WrapRow } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { allergySchema, type Allergy } from '@/schemas/allergy';
+import { COMMON_ALLERGEN_KEYS, type Allergen } from '@/schemas/allergenKeys';
 import { spacing } from '@/styles/spacing';
 
 const MIN_CELL_WIDTH = 90;
 
+/** Wheat is not one of the 14 common allergens, so it is stored as a custom allergen. */
+export type AllergenOption = Allergen['allergenKey'] | 'wheat';
+
+const OPTIONS: AllergenOption[] = [
+  ...COMMON_ALLERGEN_KEYS.flatMap<AllergenOption>(key => (key === 'gluten' ? ['wheat', key] : key)),
+  'custom',
+];
+
+const OPTION_ICONS = { ...ALLERGEN_ICONS, wheat: 'bread-slice-outline' } as const;
+
 interface AllergenGridProps {
-  value: Allergy['allergenKey'] | null;
-  onChange: (value: Allergy['allergenKey']) => void;
+  value: AllergenOption | null;
+  onChange: (value: AllergenOption) => void;
 }
 
 export function AllergenGrid({ value, onChange }: AllergenGridProps): ReactNode {
@@ -26,23 +36,23 @@ export function AllergenGrid({ value, onChange }: AllergenGridProps): ReactNode 
 
   return (
     <WrapRow role='radiogroup' aria-label={t('allergies.allergen')} style={styles.grid}>
-      {allergySchema.shape.allergenKey.options.map(allergenKey => {
-        const isSelected = allergenKey === value;
+      {OPTIONS.map(option => {
+        const isSelected = option === value;
         const tone = isSelected ? 'primary' : 'plain';
         return (
           <ToneCard
-            key={allergenKey}
+            key={option}
             role='radio'
             aria-checked={isSelected}
             tone={tone}
             padding='xs'
             gap='xs'
             isOutlined={isSelected}
-            onPress={() => onChange(allergenKey)}
+            onPress={() => onChange(option)}
             style={[styles.cell, { minWidth }]}
           >
-            <AppIcon name={ALLERGEN_ICONS[allergenKey]} color={tones[tone].icon} />
-            <AppText variant='labelMedium'>{t(`allergens.${allergenKey}`)}</AppText>
+            <AppIcon name={OPTION_ICONS[option]} color={tones[tone].icon} />
+            <AppText variant='labelMedium'>{t(`allergens.${option}`)}</AppText>
           </ToneCard>
         );
       })}
@@ -57,6 +67,6 @@ const styles = StyleSheet.create({
     flexBasis: '30%',
     flexGrow: 1,
     justifyContent: 'center',
-    minHeight: spacing.xxl * 2 + spacing.xs,
+    minHeight: spacing.xxl * 2,
   },
 });

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Column } from '@/components/atomic/Layout';
 import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
 import { DateField } from '@/components/molecules/fields/DateField';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { Section } from '@/components/molecules/Section';
 import type { ChildFormValues } from '@/schemas/forms/childForm';
 import type { RecordFields } from '@/schemas/records';
 
@@ -13,9 +15,11 @@ import { ChildPhotoField } from './ChildPhotoField';
 interface ChildFieldsProps {
   control: Control<ChildFormValues, unknown, RecordFields<'child'>>;
   childId: string;
+  /** Rendered directly below the name, where it is visible without scrolling. */
+  children: ReactNode;
 }
 
-export function ChildFields({ control, childId }: ChildFieldsProps): ReactNode {
+export function ChildFields({ control, childId, children }: ChildFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -32,19 +36,24 @@ export function ChildFields({ control, childId }: ChildFieldsProps): ReactNode {
         autoCapitalize='words'
         autoCorrect={false}
       />
-      <DateField control={control} name='dob' label={t('children.birthDate')} isClearable />
-      <TextField
-        control={control}
-        name='weightKg'
-        label={t('children.weight')}
-        inputMode='decimal'
-      />
-      <CheckboxField
-        control={control}
-        name='hasAsthma'
-        label={t('children.asthma')}
-        hint={t('children.asthmaHint')}
-      />
+      {children}
+      <Section title={t('children.health')}>
+        <Column gap='lg'>
+          <DateField control={control} name='dob' label={t('children.birthDate')} isClearable />
+          <TextField
+            control={control}
+            name='weightKg'
+            label={t('children.weight')}
+            inputMode='decimal'
+          />
+          <CheckboxField
+            control={control}
+            name='hasAsthma'
+            label={t('children.asthma')}
+            hint={t('children.asthmaHint')}
+          />
+        </Column>
+      </Section>
     </>
   );
 }

@@ -6,8 +6,9 @@ import { View } from 'react-native';
 import { Caption, Heading } from '@/components/atomic/AppText';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Column, Row } from '@/components/atomic/Layout';
-import { StatusChip } from '@/components/atomic/StatusChip';
-import type { ChildProfile } from '@/domain/children/childProfile';
+import { ChipButton } from '@/components/atomic/StatusChip';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { sortBySeverity, type ChildProfile } from '@/domain/children/childProfile';
 import { useNow } from '@/hooks/useNow';
 import { layout } from '@/styles/layout';
 import { formatAgeAndWeight } from '@/translations/formatters';
@@ -15,24 +16,63 @@ import { formatAgeAndWeight } from '@/translations/formatters';
 import { AllergyChips } from './AllergyChips';
 import { ChildAvatar } from './ChildAvatar';
 
-/** More chips would push the emergency button off a small screen. */
-const MAX_CHIP_COUNT = 6;
+/** More chips would push the emergency buttons off a small screen. */
+const MAX_CHIP_COUNT = 5;
+
+function AllergySummary({ profile }: { profile: ChildProfile }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { child, allergies, isAllergyListIncomplete } = profile;
+  const hiddenCount = allergies.length - MAX_CHIP_COUNT;
+  const addAllergy = (): void => navigation.navigate('EditAllergy', { childId: child.id });
+
+  if (allergies.length === 0) {
+    return (
+      !isAllergyListIncomplete && (
+        <StatusCard
+          tone='info'
+          icon='plus-circle-outline'
+          title={t('allergies.none')}
+          description={t('home.noAllergiesHint')}
+          onPress={addAllergy}
+        />
+      )
+    );
+  }
+  return (
+    <AllergyChips allergies={sortBySeverity(allergies).slice(0, MAX_CHIP_COUNT)}>
+      {hiddenCount > 0 ? (
+        <ChipButton
+          tone='danger'
+          icon='dots-horizontal'
+          label={t('home.more', { count: hiddenCount })}
+          onPress={() => navigation.navigate('EditChild', { childId: child.id })}
+        />
+      ) : (
+        <ChipButton
+          tone='primary'
+          icon='plus'
+          label={t('home.add')}
+          aria-label={t('allergies.add')}
+          onPress={addAllergy}
+        />
+      )}
+    </AllergyChips>
+  );
+}
 
 export function ChildSummary({ profile }: { profile: ChildProfile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { child, allergies } = profile;
+  const { child } = profile;
   const details = formatAgeAndWeight(child, useNow());
-  const visibleAllergies =
-    allergies.length > MAX_CHIP_COUNT ? allergies.slice(0, MAX_CHIP_COUNT - 1) : allergies;
-  const hiddenCount = allergies.length - visibleAllergies.length;
 
   return (
     <Column gap='md'>
       <Row gap='md'>
         <ChildAvatar child={child} size={60} />
         <View style={layout.fill}>
-          <Heading variant='headlineMedium' numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Heading variant='headlineMedium' numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {child.name}
           </Heading>
           {details ? <Caption>{details}</Caption> : null}
@@ -43,11 +83,7 @@ export function ChildSummary({ profile }: { profile: ChildProfile }): ReactNode 
           onPress={() => navigation.navigate('EditChild', { childId: child.id })}
         />
       </Row>
-      <AllergyChips allergies={visibleAllergies}>
-        {hiddenCount > 0 && (
-          <StatusChip tone='danger' icon='plus' label={t('home.more', { count: hiddenCount })} />
-        )}
-      </AllergyChips>
+      <AllergySummary profile={profile} />
     </Column>
   );
 }

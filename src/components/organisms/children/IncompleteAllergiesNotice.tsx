@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
 import type { ChildProfile } from '@/domain/children/childProfile';
-import { formatList } from '@/translations/formatters';
+import { formatChildNames } from '@/translations/formatters';
 
 /** Renders nothing when the allergy lists of all `profiles` are complete. */
 export function IncompleteAllergiesNotice({ profiles }: { profiles: ChildProfile[] }): ReactNode {
   const { t } = useTranslation();
-  const names = profiles
-    .filter(profile => profile.isAllergyListIncomplete)
-    .map(profile => profile.child.name);
+  const incompleteProfiles = profiles.filter(profile => profile.isAllergyListIncomplete);
 
   return (
-    names.length > 0 && (
+    incompleteProfiles.length > 0 && (
       <StatusCard
         tone='warning'
         icon='cloud-alert-outline'
         title={t('allergies.incompleteTitle')}
-        description={t('allergies.incompleteDescription', { names: formatList(names) })}
+        description={t('allergies.incompleteDescription', {
+          names: formatChildNames(incompleteProfiles),
+        })}
       />
     )
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppIcon } from '@/components/atomic/AppIcon';
 import { AppText } from '@/components/atomic/AppText';
@@ -17,12 +17,17 @@ import { iconSize, spacing } from '@/styles/spacing';
 import { AdrenalineBanner } from './AdrenalineBanner';
 
 const AVATAR_SIZE = 36;
+/** Two columns fit a 320 dp screen, which keeps six buttons visible without scrolling. */
+const MIN_BUTTON_WIDTH = 120;
+/** In a narrower window the name needs the width of the chevron. */
+const MIN_CHEVRON_WINDOW_WIDTH = 360;
 
 /** With one child the whole card is the button. With several, no child is the default. */
 export function EmergencyPlanCard(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
+  const hasChevrons = useWindowDimensions().width >= MIN_CHEVRON_WINDOW_WIDTH;
   const children = useChildProfiles().map(profile => profile.child);
   const onlyChild = children.length === 1 ? children[0] : undefined;
 
@@ -36,7 +41,7 @@ export function EmergencyPlanCard(): ReactNode {
   const title = (
     <Row gap='md'>
       <AppIcon name='medical-bag' color={colors.onEmergency} size={iconSize.extraLarge} />
-      <AppText variant='headlineSmall' style={layout.fill}>
+      <AppText variant='headlineSmall' maxFontSizeMultiplier={1.4} style={layout.fill}>
         {t('emergency.title')}
       </AppText>
       {onlyChild && <AppIcon name='chevron-right' color={colors.onEmergency} />}
@@ -52,7 +57,7 @@ export function EmergencyPlanCard(): ReactNode {
       ) : (
         <ToneCard tone='emergency'>
           {title}
-          <Grid>
+          <Grid minCellWidth={MIN_BUTTON_WIDTH}>
             {children.map(child => (
               <View key={child.id} style={styles.childButton}>
                 <ToneCard padding='sm' style={styles.childButton} {...getButtonProps(child)}>
@@ -60,7 +65,7 @@ export function EmergencyPlanCard(): ReactNode {
                     <AppText variant='titleMedium' numberOfLines={2} style={layout.fill}>
                       {child.name}
                     </AppText>
-                    <AppIcon name='chevron-right' color={colors.error} />
+                    {hasChevrons && <AppIcon name='chevron-right' color={colors.error} />}
                   </Row>
                 </ToneCard>
                 {/* Outside the button, so that an initial is not part of its visible label. */}

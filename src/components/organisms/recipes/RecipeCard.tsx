@@ -14,8 +14,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import type { Recipe } from '@/schemas/recipe';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
-import { joinDetails } from '@/translations/formatters';
-import { formatChildNames } from '@/translations/recipeText';
+import { formatChildNames, joinDetails } from '@/translations/formatters';
 
 const PLACEHOLDER_SIZE = 104;
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,9 +21,9 @@ import { useServices } from '@/hooks/useServices';
 import type { RecipeDraft, SwapChoices } from '@/schemas/recipe';
 import { spacing } from '@/styles/spacing';
 import { formatAdaptedRecipe } from '@/translations/adaptedRecipeText';
+import { formatChildNames } from '@/translations/formatters';
 import {
   formatCheckNotices,
-  formatChildNames,
   formatRecipeTitle,
   formatSwapSummary,
 } from '@/translations/recipeText';
@@ -57,6 +58,7 @@ export function SwapResultView({
   children,
 }: SwapResultViewProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { systemUi } = useServices();
   const copyText = useCopyText();
   const openSource = useAsyncAction((url: string) => systemUi.openUrl(url));
@@ -108,8 +110,14 @@ export function SwapResultView({
       {children}
       <IncompleteAllergiesNotice profiles={selectedProfiles} />
       <Column>
-        {formatCheckNotices(swap).map(notice => (
-          <StatusCard key={notice.title} tone='info' icon='information-outline' {...notice} />
+        {formatCheckNotices(swap).map(({ childId, ...notice }) => (
+          <StatusCard
+            key={notice.title}
+            tone='info'
+            icon='information-outline'
+            onPress={childId ? () => navigation.navigate('EditChild', { childId }) : undefined}
+            {...notice}
+          />
         ))}
         {result.titleWarnings.length > 0 && (
           <UnlistedFoodCard
