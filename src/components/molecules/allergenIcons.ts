@@ -16,5 +16,5 @@ export const ALLERGEN_ICONS: Record<Allergen['allergenKey'], IconName> = {
   celery: 'leek',
   lupin: 'flower-pollen-outline',
   sulphites: 'glass-wine',
-  custom: 'food-apple-outline',
+  custom: 'silverware-fork-knife',
 };
