@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 
 import type { Services } from '@/services';
 import { createStore, type AppStore } from '@/store/createStore';
+import { recordsApi } from '@/store/recordsApi';
 import { createStoreContext } from '@/store/storeContext';
 import { FONT_FILES } from '@/styles/fonts';
 
@@ -42,6 +43,7 @@ export function useStartup(services: Services): Startup {
   useEffect(
     () => () => {
       store?.dispatch(clearAllListeners());
+      store?.dispatch(recordsApi.util.resetApiState());
     },
     [store]
   );
