@@ -22,6 +22,7 @@ export interface PreviewController {
   setFontScale(fontScale: number): void;
   isAppMounted(): boolean;
   subscribe(listener: () => void): Unsubscribe;
+  restartApp(): Promise<void>;
   /** Unmounts the app, replaces all stored data with `dataSet`, and mounts the app again. */
   loadDataSet(dataSet: DataSet): Promise<void>;
 }
@@ -42,6 +43,12 @@ export function createPreviewController(services: FakeServices): PreviewControll
     subscribe: listener => {
       listeners.add(listener);
       return () => void listeners.delete(listener);
+    },
+    restartApp: async () => {
+      setAppMounted(false);
+      // React would batch two synchronous updates, and keep the app mounted.
+      await new Promise(resolve => setTimeout(resolve));
+      setAppMounted(true);
     },
     loadDataSet: async dataSet => {
       const samples =

@@ -10,11 +10,10 @@ defineScenes('onboarding', [
   },
   {
     name: 'startup-error',
-    navigate: app =>
-      app.page.evaluate(async () => {
-        await pipkinPreview.loadDataSet('childrenOnly');
-        pipkinPreview.services.device.setState({ storageMode: 'failingReads' });
-      }),
+    navigate: async app => {
+      await app.setDeviceState({ storageMode: 'failingReads' });
+      await app.page.evaluate(() => pipkinPreview.restartApp());
+    },
     expectedText: 'Pipkin couldn’t start',
   },
 ]);
