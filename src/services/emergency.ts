@@ -22,7 +22,6 @@ export interface PrintableDocument {
 export interface DocumentExporter {
   /** Prints `document` to a PDF in the cache directory and opens the share sheet. */
   sharePdf(document: PrintableDocument): Promise<void>;
-  deleteExportedFiles(): Promise<void>;
 }
 
 export interface EmergencyServices {

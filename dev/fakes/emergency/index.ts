@@ -37,7 +37,6 @@ export function createEmergencyFakes(device: FakeDevice): EmergencyFakes {
         documents.push(document);
         showSystemDialog(`A phone would now share “${document.fileName}”`, document.html);
       },
-      deleteExportedFiles: async () => void documents.splice(0),
     },
   };
 }

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import type { DocumentExporter, PrintableDocument } from '@/services/emergency';
 
-import { deleteTemporaryFiles, getTemporaryFile } from '../core/temporaryFiles';
+import { getTemporaryFile } from '../core/temporaryFiles';
 
 const PAPER_SIZES_IN_POINTS = {
   A4: { width: 595, height: 842 },
@@ -35,6 +35,5 @@ export function createDocumentExporter(): DocumentExporter {
       await new File(uri).move(outputFile, { overwrite: true });
       await shareAsync(outputFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
     },
-    deleteExportedFiles: deleteTemporaryFiles,
   };
 }

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
+import { Section } from '@/components/molecules/Section';
 import { ReactionDoses } from '@/components/organisms/diary/ReactionDoses';
 import { ReactionEmergencyCard } from '@/components/organisms/diary/ReactionEmergencyCard';
 import { ReactionFormFields } from '@/components/organisms/diary/ReactionFormFields';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { createBlankReaction, getInitialDoseTime, isReactionRecent } from '@/domain/diary/reaction';
-import { Section } from '@/components/molecules/Section';
 import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
 import { useReactionDoses } from '@/hooks/diary/useReactionDoses';
 import { useInitialResult } from '@/hooks/queryResult';

@@ -9,7 +9,12 @@ import { StepField } from '@/components/organisms/emergency/StepField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import type { PlanFields } from '@/domain/plans/actionPlan';
-import { getDefaultSteps, getPlanSteps, toStoredSteps } from '@/domain/plans/planSteps';
+import {
+  getDefaultSteps,
+  getPlanSteps,
+  isRequiredStep,
+  toStoredSteps,
+} from '@/domain/plans/planSteps';
 import { useActionPlan } from '@/hooks/emergency/usePlan';
 import { useInitialResult } from '@/hooks/queryResult';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -86,6 +91,7 @@ function StepsForm({ title, child, plan, listName }: StepsFormProps): ReactNode 
           stepKey={field.key}
           index={index}
           stepCount={fields.length}
+          hasRemoveColumn={fields.some(({ key }) => !isRequiredStep(key))}
           onMove={toIndex => move(index, toIndex)}
           onRemove={() => remove(index)}
         />

@@ -1,13 +1,8 @@
-import { appForegrounded, appStarted } from '../events';
+import { appForegrounded } from '../events';
 import type { StartListening } from '../types';
 import { saveAdrenalineDose } from './adrenalineThunks';
 
 export function registerEmergencyListeners(startListening: StartListening): void {
-  startListening({
-    actionCreator: appStarted,
-    effect: (_action, { extra }) => extra.services.documentExporter.deleteExportedFiles(),
-  });
-
   startListening({
     actionCreator: appForegrounded,
     effect: async (_action, { dispatch, getState }) => {

@@ -23,8 +23,9 @@ export const diary = {
       description: 'Or any other severe sign on {{name}}’s plan. Act first: your notes will wait.',
     },
     pastEntry: {
-      title: 'Is {{name}} having a severe reaction right now?',
-      description: 'These buttons are for an emergency. The earlier reaction’s notes are below.',
+      title: 'A severe reaction right now?',
+      description:
+        'These buttons are for an emergency. The notes on {{name}}’s earlier reaction are below.',
     },
     give: {
       autoInjector: 'Give auto-injector',

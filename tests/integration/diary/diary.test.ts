@@ -286,7 +286,7 @@ test('the emergency card of an old entry asks about the present', async () => {
 
   await pressButton('Finish this entry');
 
-  expect(await screen.findByText('Is Ada having a severe reaction right now?')).toBeOnTheScreen();
+  expect(await screen.findByText('A severe reaction right now?')).toBeOnTheScreen();
 });
 
 describe('the list', () => {

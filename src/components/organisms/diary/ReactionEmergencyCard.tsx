@@ -42,9 +42,7 @@ export function ReactionEmergencyCard({
   return (
     <ToneCard tone='danger'>
       <View>
-        <Heading maxFontSizeMultiplier={1.5}>
-          {t(`diary.emergency.${textKey}.title`, { name: child.name })}
-        </Heading>
+        <Heading maxFontSizeMultiplier={1.5}>{t(`diary.emergency.${textKey}.title`)}</Heading>
         <Caption maxFontSizeMultiplier={1.5}>
           {t(`diary.emergency.${textKey}.description`, { name: child.name })}
         </Caption>

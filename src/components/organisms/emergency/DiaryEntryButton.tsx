@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { useRecord } from '@/hooks/useRecords';
-import type { ScreenProps } from '@/screens/routes';
 
 interface DiaryEntryButtonProps {
   childId: string;
@@ -20,7 +19,7 @@ export function DiaryEntryButton({
   isFormOpen,
 }: DiaryEntryButtonProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation<ScreenProps<'AdrenalineTimer'>['navigation']>();
+  const navigation = useNavigation();
   const { data: reaction } = useRecord('reaction', reactionId);
 
   return (
@@ -31,7 +30,7 @@ export function DiaryEntryButton({
         label={t('emergency.timer.openDiary')}
         onPress={() =>
           isFormOpen
-            ? navigation.popTo('EditReaction', { childId }, { merge: true })
+            ? navigation.dispatch(StackActions.popTo('EditReaction', { childId }, { merge: true }))
             : navigation.navigate('EditReaction', { childId, reactionId })
         }
       />

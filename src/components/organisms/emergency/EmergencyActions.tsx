@@ -61,28 +61,21 @@ export function EmergencyActions({
     navigation.navigate('AdrenalineTimer', { childId, reactionDraft });
   }
 
-  const callButton = <EmergencyCallButton emergencyNumber={emergencyNumber} />;
-  const doseButton = (
-    <ToneCard tone='danger' padding='sm' onPress={recordDose} style={layout.grow}>
-      <Row gap='xs' style={styles.doseButton}>
-        <AppIcon name='timer-outline' color={tones.danger.text} size={iconSize.medium} />
-        <AppText variant='titleSmall' style={[layout.shrink, layout.centeredText]}>
-          {t(`emergency.timer.${labelKey}`, { drug: t(`emergency.drugs.${template}`) })}
-        </AppText>
-      </Row>
-    </ToneCard>
-  );
+  // The call stays last in both layouts, so that it is in the same corner of the plan and the timer.
+  const Layout = isProminent && height >= MIN_STACKED_WINDOW_HEIGHT ? Column : Grid;
 
-  return isProminent && height >= MIN_STACKED_WINDOW_HEIGHT ? (
-    <Column>
-      {callButton}
-      {doseButton}
-    </Column>
-  ) : (
-    <Grid>
-      {doseButton}
-      {callButton}
-    </Grid>
+  return (
+    <Layout>
+      <ToneCard tone='danger' padding='sm' onPress={recordDose} style={layout.grow}>
+        <Row gap='xs' style={styles.doseButton}>
+          <AppIcon name='timer-outline' color={tones.danger.text} size={iconSize.medium} />
+          <AppText variant='titleSmall' style={[layout.shrink, layout.centeredText]}>
+            {t(`emergency.timer.${labelKey}`, { drug: t(`emergency.drugs.${template}`) })}
+          </AppText>
+        </Row>
+      </ToneCard>
+      <EmergencyCallButton emergencyNumber={emergencyNumber} />
+    </Layout>
   );
 }
 

@@ -10,7 +10,8 @@ import { ReorderButtons } from '@/components/molecules/ReorderButtons';
 import { isRequiredStep } from '@/domain/plans/planSteps';
 import type { StepKey } from '@/schemas/actionPlan';
 import type { PlanStepsFormValues } from '@/schemas/forms/planForm';
-import { FIELD_HEIGHT, spacing } from '@/styles/spacing';
+import { layout } from '@/styles/layout';
+import { FIELD_HEIGHT, MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
 import { formatStepNote } from '@/translations/emergencyText';
 
 interface StepFieldProps {
@@ -18,6 +19,8 @@ interface StepFieldProps {
   stepKey: StepKey | null;
   index: number;
   stepCount: number;
+  /** True when any step of the list can be removed, so that all fields have one width. */
+  hasRemoveColumn: boolean;
   onMove: (toIndex: number) => void;
   onRemove: () => void;
 }
@@ -28,6 +31,7 @@ export function StepField({
   stepKey,
   index,
   stepCount,
+  hasRemoveColumn,
   onMove,
   onRemove,
 }: StepFieldProps): ReactNode {
@@ -37,37 +41,43 @@ export function StepField({
   const note = formatStepNote(stepKey);
 
   return (
-    <View>
-      <TextField
-        multiline
-        control={control}
-        name={`steps.${index}.text`}
-        label={label}
-        hint={note ? t('emergency.editor.noteHint', { note }) : undefined}
-        minHeight={FIELD_HEIGHT}
-      />
-      {!isRequiredStep(stepKey) && (
-        <Row gap='none' style={styles.actions}>
-          {stepKey === null && (
+    <Row gap='none' style={styles.row}>
+      <View style={layout.fill}>
+        <TextField
+          multiline
+          control={control}
+          name={`steps.${index}.text`}
+          label={label}
+          hint={note ? t('emergency.editor.noteHint', { note }) : undefined}
+          minHeight={FIELD_HEIGHT}
+        />
+        {stepKey === null && (
+          <Row gap='none'>
             <ReorderButtons
               name={label.toLowerCase()}
               index={index}
               itemCount={stepCount}
               onMove={onMove}
             />
+          </Row>
+        )}
+      </View>
+      {hasRemoveColumn && (
+        <View style={styles.removeColumn}>
+          {!isRequiredStep(stepKey) && (
+            <IconAction
+              icon='trash-can-outline'
+              label={t('emergency.editor.removeStep', { number })}
+              onPress={onRemove}
+            />
           )}
-          <IconAction
-            icon='trash-can-outline'
-            label={t('emergency.editor.removeStep', { number })}
-            onPress={onRemove}
-          />
-        </Row>
+        </View>
       )}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  // The buttons' own padding already separates this step from the next.
-  actions: { justifyContent: 'flex-end', marginBottom: -spacing.md },
+  row: { alignItems: 'flex-start' },
+  removeColumn: { paddingTop: spacing.sm, width: MIN_TOUCH_TARGET },
 });

@@ -101,9 +101,6 @@ export function MedicineBanners(): ReactNode {
 
   return (
     <>
-      {unassignedDoses.map(dose => (
-        <UnassignedDoseBanner key={dose.id} dose={dose} now={now} />
-      ))}
       {alerts.slice(0, visibleCount).map(alert => (
         <AlertBanner key={`${alert.medicine.id}.${alert.kind}`} alert={alert} now={now} />
       ))}
@@ -121,6 +118,9 @@ export function MedicineBanners(): ReactNode {
           onPress={() => setIsExpanded(false)}
         />
       )}
+      {unassignedDoses.map(dose => (
+        <UnassignedDoseBanner key={dose.id} dose={dose} now={now} />
+      ))}
       <PartialResultNotice
         title={t('medicines.banners.loadFailed')}
         result={combineResults({ medicines, doses, adrenalineDoses })}

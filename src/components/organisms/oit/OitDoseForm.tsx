@@ -18,10 +18,10 @@ import {
 } from '@/schemas/forms/oitDoseForm';
 import { COFACTORS, OIT_DOSE_STATUSES, type OitDose, type OitPlan } from '@/schemas/oit';
 
-import { OitDoseAmountField } from './OitDoseAmountField';
 import { DoseReactionFields } from './DoseReactionFields';
 import { ExtraDoseWarning } from './ExtraDoseWarning';
 import { LastOitDoseCard } from './LastOitDoseCard';
+import { OitDoseAmountField } from './OitDoseAmountField';
 
 interface OitDoseFormProps {
   title: string;
