@@ -33,10 +33,12 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );
 
+const consoleSpies = (['log', 'warn', 'error'] as const).map(level => jest.spyOn(console, level));
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+// Loaded outside the test, so that transforming the whole app does not count towards its timeout.
+jest.requireActual('../../../index');
+
 test('the production entry reaches Home with the device adapters, logging nothing', async () => {
-  const consoleSpies = (['log', 'warn', 'error'] as const).map(level => jest.spyOn(console, level));
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  jest.requireActual('../../../index');
   const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main')!;
   const RootComponent = getRootComponent();
   await render(<RootComponent />);
