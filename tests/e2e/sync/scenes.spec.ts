@@ -13,9 +13,9 @@ import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { SAMPLE_PHOTO_URIS } from '../../../dev/fixtures/photos';
+import { createSyncDevice } from '../../support/syncDevice';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
-import { createSyncDevice } from '../../support/syncDevice';
 
 const SMALL_FAMILY = {
   photos: { 'rash.arm.jpg': SAMPLE_PHOTO_URIS.rash },

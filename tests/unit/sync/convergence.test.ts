@@ -60,6 +60,19 @@ async function findOrphans({ devices, account }: Simulation) {
   ];
 }
 
+/** Returns the writes that their own ancestor replaced, and the child deletions that were undone. */
+async function findRevertedWrites({ devices, writtenVersions }: Simulation) {
+  const records = await devices[0]!.listStoredRecords();
+  return writtenVersions.filter(version => {
+    const currentRecord = records.find(record => record.id === version.id)!;
+    const isChildDeletion = version.recordType === 'child' && version.deleted;
+    return (
+      version.ancestorTags.includes(currentRecord.changeTag) ||
+      (isChildDeletion && !currentRecord.deleted)
+    );
+  });
+}
+
 async function checkConvergence(operations: Operation[]) {
   const simulation = await createSimulation();
   for (const operation of operations) {
@@ -75,6 +88,7 @@ async function checkConvergence(operations: Operation[]) {
     expect(await readDeviceState(device)).toEqual(expectedState);
   }
   expect(await findLostWrites(simulation)).toEqual([]);
+  expect(await findRevertedWrites(simulation)).toEqual([]);
   expect(await findOrphans(simulation)).toEqual([]);
 }
 
