@@ -31,9 +31,10 @@ export function registerCleanupListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appStarted,
     effect: async (_action, { dispatch, extra }) => {
+      // Listed before awaiting the database, while no draft can have imported a photo yet.
+      const photoNames = await extra.services.photoStorage.listPhotoNames();
       await dispatch(commitStagedDeletions());
-      // Only at launch is no draft open, so that an unreferenced photo is a discarded one.
-      await dispatch(deleteUnreferencedPhotos(await extra.services.photoStorage.listPhotoNames()));
+      await dispatch(deleteUnreferencedPhotos(photoNames));
     },
   });
 
