@@ -5,8 +5,8 @@ import { Column } from '@/components/atomic/Layout';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SAMPLE_SITE_URL } from '../fixtures/recipePages';
 import type { PreviewController } from './previewController';
+import { SAMPLE_SITE_URL } from '../fixtures/recipePages';
 
 export function PreviewControls({ controller }: { controller: PreviewController }): ReactNode {
   const { device, shareReceiver } = controller.services;

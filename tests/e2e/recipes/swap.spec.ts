@@ -70,6 +70,15 @@ test('acceptance 5: offline, a link gives the offline message and text still swa
   await expect(app.getText('Option 1')).toBeVisible();
 });
 
+test('a link failure is scrolled into view on a small screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openApp('largeFamily', { isOnline: false });
+
+  await submitPancakesLink(app);
+
+  await expect(app.getText(/^Can't fetch link offline/)).toBeInViewport({ ratio: 1 });
+});
+
 test('acceptance 6: a recipe saved from a link shows its photo offline', async ({ app, page }) => {
   await app.openApp('childrenOnly');
   await submitPancakesLink(app);

@@ -1,8 +1,10 @@
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { ScrollToViewContext, type ViewInstance } from '@/hooks/useScrollOnFocus';
 import type { ImportFailure } from '@/store/recipes/importRecipe';
 import { joinDetails } from '@/translations/formatters';
 
@@ -35,12 +37,24 @@ function formatStatus(status: ImportStatus): { title: string; description?: stri
 export function ImportStatusCard({ status }: { status: ImportStatus }): ReactNode {
   const { title, description } = formatStatus(status);
   useAnnouncement(joinDetails(title, description));
+  const scrollToView = use(ScrollToViewContext);
+  const containerRef = useRef<ViewInstance>(null);
+
+  // On a small screen the card can be outside the visible part of the form.
+  useEffect(() => {
+    if (status !== 'fetching' && containerRef.current) {
+      scrollToView?.(containerRef.current);
+    }
+  }, [scrollToView, status]);
+
   return (
-    <StatusCard
-      tone='info'
-      icon={status === 'fetching' ? 'cloud-download-outline' : 'link-variant-off'}
-      title={title}
-      description={description}
-    />
+    <View ref={containerRef}>
+      <StatusCard
+        tone='info'
+        icon={status === 'fetching' ? 'cloud-download-outline' : 'link-variant-off'}
+        title={title}
+        description={description}
+      />
+    </View>
   );
 }
