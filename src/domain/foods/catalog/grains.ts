@@ -111,7 +111,7 @@ export const GRAINS = {
     mayContain: ['gluten', 'oats', 'corn', 'rice', 'milk', 'soy', 'treeNuts'],
   },
   wheatCereal: {
-    aliases: `Weetabix, Weet-Bix, Shreddies, All-Bran, Grape-Nuts, Special K, Wheaties,
+    aliases: `Weetabix, Weet-Bix, Weetbix, Shreddies, All-Bran, Grape-Nuts, Special K, Wheaties,
       Shredded Wheat, Mini-Wheats, Raisin Bran, Sultana Bran, Bran Flakes, Cinnamon Toast Crunch,
       Golden Grahams, Honey Smacks, Sugar Puffs, Nutri-Grain, Vita Brits, Fiber One,
       Fruit 'n Fibre, Frosted Mini Wheats, Curiously Cinnamon`,
