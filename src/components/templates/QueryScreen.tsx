@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { QueryView } from '@/components/molecules/QueryView';
 import type { QueryResult } from '@/hooks/queryResult';
 
@@ -26,6 +27,8 @@ interface QueryScreenProps<TData> {
   title: string;
   /** Null `data` means that the record was deleted. */
   result: QueryResult<TData | null>;
+  /** Keeps `children` mounted with the previous data when a refetch fails. */
+  hasDraft?: boolean;
   /** Renders the whole screen, template included. */
   children: (data: TData) => ReactNode;
 }
@@ -33,14 +36,23 @@ interface QueryScreenProps<TData> {
 export function QueryScreen<TData>({
   title,
   result,
+  hasDraft,
   children,
 }: QueryScreenProps<TData>): ReactNode {
-  if (result.data && !result.isError) {
+  if (result.data && (hasDraft || !result.isError)) {
     return children(result.data);
   }
   return (
     <ScreenTemplate title={title}>
-      <QueryView result={result}>{() => <DeletedState />}</QueryView>
+      <QueryView result={result}>
+        {() =>
+          result.isIncomplete ? (
+            <PartialResultNotice title={title} result={result} />
+          ) : (
+            <DeletedState />
+          )
+        }
+      </QueryView>
     </ScreenTemplate>
   );
 }

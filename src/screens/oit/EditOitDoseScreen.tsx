@@ -41,7 +41,7 @@ export function EditOitDoseScreen({ navigation, route }: ScreenProps<'EditOitDos
   }
 
   return (
-    <QueryScreen title={t('oit.title', { name: child.name })} result={result}>
+    <QueryScreen title={t('oit.title', { name: child.name })} result={result} hasDraft>
       {({ plan, dose, latestDoses }) => (
         <OitDoseForm
           title={t('oit.dose.editorTitle', { name: child.name, food: plan.food })}

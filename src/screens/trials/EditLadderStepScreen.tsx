@@ -39,7 +39,7 @@ export function EditLadderStepScreen({
   }
 
   return (
-    <QueryScreen title={title} result={result}>
+    <QueryScreen title={title} result={result} hasDraft>
       {({ trial, step: { record: step }, steps }) => (
         <LadderStepForm
           title={title}

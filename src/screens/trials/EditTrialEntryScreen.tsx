@@ -36,7 +36,7 @@ export function EditTrialEntryScreen({
   }
 
   return (
-    <QueryScreen title={t('trials.kinds.intro.editorTitle', { name })} result={result}>
+    <QueryScreen title={t('trials.kinds.intro.editorTitle', { name })} result={result} hasDraft>
       {({ trial, entry }) => (
         <TrialEntryForm
           title={t('trials.entries.editorTitle', { name, food: trial.food })}

@@ -39,7 +39,7 @@ export function PauseLadderStepScreen({
   }
 
   return (
-    <QueryScreen title={title} result={stepResult}>
+    <QueryScreen title={title} result={stepResult} hasDraft>
       {step => (
         <FormTemplate
           title={title}
