@@ -35,6 +35,14 @@ const MIGRATIONS = [
   CREATE INDEX records_by_type ON records (record_type, sort_key) WHERE deleted = 0;
   CREATE INDEX records_by_child ON records (child_id, record_type, sort_key) WHERE deleted = 0;
   CREATE INDEX records_by_parent ON records (parent_id, record_type, sort_key) WHERE deleted = 0;
+  CREATE INDEX records_by_barcode ON records (record_type, payload ->> 'barcode', sort_key)
+    WHERE deleted = 0 AND payload ->> 'barcode' IS NOT NULL;
+  CREATE INDEX records_by_lookup_status ON records (record_type, payload ->> 'lookupStatus', sort_key)
+    WHERE deleted = 0 AND payload ->> 'lookupStatus' IS NOT NULL;
+  CREATE INDEX records_by_outcome ON records (parent_id, record_type, payload ->> 'outcome', sort_key)
+    WHERE deleted = 0 AND payload ->> 'outcome' IS NOT NULL;
+  CREATE INDEX records_by_reaction ON records (child_id, record_type, payload ->> 'reactionId', sort_key)
+    WHERE deleted = 0 AND payload ->> 'reactionId' IS NOT NULL;
   CREATE INDEX staged_deletions ON records (id) WHERE deletion_staged = 1;
 
   CREATE TABLE settings (name TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);

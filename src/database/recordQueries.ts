@@ -17,8 +17,8 @@ export interface RecordQuery<T extends RecordType = RecordType> {
   /** Inclusive bounds on the record type's sort field. */
   minSortKey?: string;
   maxSortKey?: string;
-  /** Payload fields and the values that they must equal. These are not indexed. */
-  fieldValues?: Record<string, string | number | boolean | null>;
+  /** Payload fields and their required values. A field without an index is scanned row by row. */
+  fieldValues?: Record<string, string | number | boolean>;
   /** Words that must all occur in the record type's search fields. */
   searchText?: string;
   order?: 'ascending' | 'descending';
@@ -60,8 +60,9 @@ function buildFilter(query: RecordQuery): SqlFilter {
     }
   }
   for (const [field, value] of Object.entries(query.fieldValues ?? {})) {
-    conditions.push('json_extract(payload, ?) IS ?');
-    parameters.push(`$.${field}`, typeof value === 'boolean' ? Number(value) : value);
+    // An expression index applies only to a literal path. `field` is a constant, never user input.
+    conditions.push(`payload ->> '${field}' = ?`);
+    parameters.push(typeof value === 'boolean' ? Number(value) : value);
   }
   for (const word of normalizeSearchText(query.searchText ?? '').match(/\S+/g) ?? []) {
     conditions.push('instr(search_text, ?) > 0');
