@@ -1,9 +1,10 @@
 import '@expo/metro-runtime';
 import './preview/preview.css';
 
+import { registerRootComponent } from 'expo';
+
 import { createClipboard } from '@/adapters/core/clipboard';
 import { openSqliteConnection } from '@/adapters/core/sqliteConnection';
-import { registerRootComponent } from 'expo';
 
 import { createFakeServices } from './fakes';
 import { createFakeDevice } from './fakes/fakeDevice';

@@ -1,11 +1,12 @@
-import { App } from '@/App';
-import { layout } from '@/styles/layout';
-import { spacing } from '@/styles/spacing';
-import { lightTheme } from '@/styles/theme';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '@/App';
+import { layout } from '@/styles/layout';
+import { spacing } from '@/styles/spacing';
+import { lightTheme } from '@/styles/theme';
 
 import type { PreviewController } from './previewController';
 import { PreviewControls } from './PreviewControls';

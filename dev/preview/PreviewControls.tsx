@@ -1,9 +1,10 @@
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { Caption, Heading } from '@/components/atomic/AppText';
 import { ChoiceChip } from '@/components/atomic/ChoiceChip';
 import { Column } from '@/components/atomic/Layout';
-import { useSyncExternalStore, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { PreviewController } from './previewController';
 import { SAMPLE_SITE_URL } from '../fixtures/recipePages';

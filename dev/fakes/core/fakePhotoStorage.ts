@@ -1,5 +1,6 @@
-import type { PhotoStorage, SqlConnection } from '@/services/core';
 import { strFromU8, strToU8 } from 'fflate';
+
+import type { PhotoStorage, SqlConnection } from '@/services/core';
 
 /**
  * Keeps each photo as its `data:` URI in a database of its own, so that it survives a reload.

@@ -1,10 +1,11 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@/components/atomic/AppText';
 import { WrapRow } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import type { BarcodeCameraProps } from '@/services/scanner';
 import { spacing } from '@/styles/spacing';
-import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { SamplePack } from './SamplePack';
 import { SAMPLE_BARCODES } from '../../fixtures/scanProducts';

@@ -1,3 +1,5 @@
+import { createElement } from 'react';
+
 import type { Product } from '@/domain/scans/scanFields';
 import type {
   BarcodeCameraProps,
@@ -5,7 +7,6 @@ import type {
   CameraPermissionStatus,
   ScannerServices,
 } from '@/services/scanner';
-import { createElement } from 'react';
 
 import { SAMPLE_LABEL_LINES, SAMPLE_PRODUCTS } from '../../fixtures/scanProducts';
 import type { FakeDevice } from '../fakeDevice';
