@@ -23,12 +23,14 @@ const config: ExpoConfig = {
   icon: `${IMAGE_DIRECTORY}/icon.png`,
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSPhotoLibraryUsageDescription: PHOTO_LIBRARY_PERMISSION_TEXT },
   },
   android: {
     package: APP_ID,
+    versionCode: 1,
     adaptiveIcon: {
       foregroundImage: `${IMAGE_DIRECTORY}/adaptive-icon.png`,
       monochromeImage: `${IMAGE_DIRECTORY}/adaptive-icon.png`,
