@@ -4,6 +4,7 @@ import { SAMPLE_PHOTO_URIS } from '../../fixtures/photos';
 import type { FakeDevice } from '../fakeDevice';
 import { createFakePhotoStorage } from './fakePhotoStorage';
 import { addStorageFaults } from './faultySqlConnection';
+import { serializeTransactions } from './serializeTransactions';
 
 export type OpenConnection = (databaseName: string) => Promise<SqlConnection>;
 
@@ -53,7 +54,7 @@ function createFakePhotoPicker(device: FakeDevice): PhotoPicker {
 
 export function createCoreFakes(device: FakeDevice, openConnection: OpenConnection): CoreFakes {
   // Opened once, so that an in-memory database survives a simulated restart.
-  const recordConnection = openConnection('pipkin-dev.db');
+  const recordConnection = openConnection('pipkin-dev.db').then(serializeTransactions);
   const photoConnection = recordConnection.then(() => openConnection('pipkin-dev-photos.db'));
 
   return {
