@@ -30,23 +30,12 @@ export function StatusChip({ tone, icon, label }: StatusChipProps): ReactNode {
 
 interface ChipButtonProps extends StatusChipProps {
   onPress: () => void;
-  'aria-label'?: string;
 }
 
 /** A `StatusChip` whose touch target extends above and below its row. */
-export function ChipButton({
-  onPress,
-  'aria-label': accessibleLabel,
-  ...chipProps
-}: ChipButtonProps): ReactNode {
+export function ChipButton({ onPress, ...chipProps }: ChipButtonProps): ReactNode {
   return (
-    <TouchableRipple
-      borderless
-      role='button'
-      aria-label={accessibleLabel}
-      onPress={() => onPress()}
-      style={styles.button}
-    >
+    <TouchableRipple borderless role='button' onPress={() => onPress()} style={styles.button}>
       <StatusChip {...chipProps} />
     </TouchableRipple>
   );

@@ -4,6 +4,7 @@ test.use({ viewport: { width: 320, height: 568 } });
 
 test('submitting scrolls the first invalid choice into view', async ({ app }) => {
   await app.openApp('childrenOnly');
+  await app.pressButton('Edit Ada');
   await app.pressButton('Add allergy');
   await app.selectRadio('Peanut');
 

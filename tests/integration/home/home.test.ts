@@ -21,10 +21,10 @@ test('prompts for the allergies of a child who has none', async () => {
 });
 
 test('opens a new allergy for the selected child', async () => {
-  await renderApp([buildChild('Ada'), buildChild('Theo'), buildAllergy('theo', 'egg')]);
+  await renderApp([buildChild('Ada'), buildChild('Theo')]);
   await selectRadio('Theo');
 
-  await pressButton('Add allergy');
+  await pressButton(/^No allergies added yet/);
 
   expect(await screen.findByRole('heading', { name: 'Theo’s allergy' })).toBeOnTheScreen();
 });

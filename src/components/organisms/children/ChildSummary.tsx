@@ -41,20 +41,12 @@ function AllergySummary({ profile }: { profile: ChildProfile }): ReactNode {
   }
   return (
     <AllergyChips allergies={sortBySeverity(allergies).slice(0, MAX_CHIP_COUNT)}>
-      {hiddenCount > 0 ? (
+      {hiddenCount > 0 && (
         <ChipButton
           tone='danger'
           icon='dots-horizontal'
           label={t('home.more', { count: hiddenCount })}
           onPress={() => navigation.navigate('EditChild', { childId: child.id })}
-        />
-      ) : (
-        <ChipButton
-          tone='primary'
-          icon='plus'
-          label={t('home.add')}
-          aria-label={t('allergies.add')}
-          onPress={addAllergy}
         />
       )}
     </AllergyChips>
