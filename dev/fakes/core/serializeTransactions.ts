@@ -15,7 +15,7 @@ export function serializeTransactions(connection: SqlConnection): SqlConnection 
         await mutex.acquire();
       }
       await connection.executeScript(sql);
-      if (sql === 'COMMIT' || sql === 'ROLLBACK') {
+      if (/\b(COMMIT|ROLLBACK)\b/.test(sql)) {
         mutex.release();
       }
     },
