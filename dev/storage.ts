@@ -14,21 +14,6 @@ export async function seedStorage(services: Services, samples: SampleData[]): Pr
   }
 }
 
-/** Retries because an unmounted app shares `connection`, and may still be committing a batch. */
-async function beginTransaction(
-  connection: SqlConnection,
-  remainingRetryCount = 1000
-): Promise<void> {
-  try {
-    await connection.executeScript('BEGIN');
-  } catch (error) {
-    if (remainingRetryCount === 0) {
-      throw error;
-    }
-    await beginTransaction(connection, remainingRetryCount - 1);
-  }
-}
-
 /** Returns the device to a fresh install. The app must not be mounted. */
 export async function clearStorage(services: Services): Promise<void> {
   const connection = await services.openSqlConnection();
@@ -36,7 +21,7 @@ export async function clearStorage(services: Services): Promise<void> {
     "SELECT name FROM sqlite_schema WHERE type = 'table'",
     []
   );
-  await beginTransaction(connection);
+  await connection.executeScript('BEGIN');
   await connection.executeScript(
     `${tables.map(table => `DELETE FROM ${table.name};`).join('')} COMMIT`
   );
