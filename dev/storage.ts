@@ -1,5 +1,4 @@
 import type { Services } from '@/services';
-import type { SqlConnection } from '@/services/core';
 import { createStoreContext } from '@/store/storeContext';
 
 import type { SampleData } from './fixtures/sampleData';
