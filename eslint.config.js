@@ -19,6 +19,7 @@ const LAYERS = [
   ['src/sync'],
   ['src/database'],
   ['src/documents'],
+  ['src/presenters'],
   ['src/translations', 'src/styles', 'src/assets'],
   ['src/services'],
   ['src/domain'],

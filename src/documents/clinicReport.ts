@@ -3,21 +3,21 @@ import { t } from 'i18next';
 import { groupOitDoses, type ReportPeriod, type ReportRecords } from '@/domain/diary/clinicReport';
 import { sortByOrder } from '@/domain/records/recordOrder';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
-import type { FoodTrial } from '@/schemas/foodTrial';
-import type { OitPlan } from '@/schemas/oit';
-import type { Reaction } from '@/schemas/reaction';
-import type { PrintableDocument } from '@/services/emergency';
-import { formatReactionTitle, formatSymptoms } from '@/translations/diaryText';
-import type { documents } from '@/translations/en/documents';
-import { formatAllergen, joinDetails } from '@/translations/formatters';
-import { formatDose } from '@/translations/medicineText';
-import { formatCofactors, formatOitDoseAmount, formatOitSchedule } from '@/translations/oitText';
+import { formatReactionTitle, formatSymptoms } from '@/presenters/diaryText';
+import { formatAllergen, joinDetails } from '@/presenters/formatters';
+import { formatDose } from '@/presenters/medicineText';
+import { formatCofactors, formatOitDoseAmount, formatOitSchedule } from '@/presenters/oitText';
 import {
   formatLadderProgress,
   formatPause,
   formatStepDate,
   formatTrialTitle,
-} from '@/translations/trialText';
+} from '@/presenters/trialText';
+import type { FoodTrial } from '@/schemas/foodTrial';
+import type { OitPlan } from '@/schemas/oit';
+import type { Reaction } from '@/schemas/reaction';
+import type { PrintableDocument } from '@/services/emergency';
+import type { documents } from '@/translations/en/documents';
 
 import {
   buildDocument,

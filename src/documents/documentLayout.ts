@@ -2,10 +2,10 @@ import { t } from 'i18next';
 
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
-import type { PaperSize } from '@/domain/plans/regionDefaults';
+import type { PaperSize } from '@/domain/emergency/regionDefaults';
+import type { DateFormatter } from '@/presenters/dateFormatter';
+import { formatAgeAndWeight, joinDetails } from '@/presenters/formatters';
 import type { PrintableDocument } from '@/services/emergency';
-import type { DateFormatter } from '@/translations/dateFormatter';
-import { formatAgeAndWeight, joinDetails } from '@/translations/formatters';
 
 import { DOCUMENT_STYLES, PAGE_MARGIN_POINTS } from './documentStyles';
 import { buildPdfFileName } from './fileName';

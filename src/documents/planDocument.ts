@@ -1,19 +1,19 @@
 import { t } from 'i18next';
 
-import { getPlanMedicines } from '@/domain/plans/planMedicines';
-import type { Contact, StepListName } from '@/schemas/actionPlan';
-import type { Allergy } from '@/schemas/allergy';
-import type { Medicine } from '@/schemas/medicine';
-import type { PrintableDocument } from '@/services/emergency';
+import { getPlanMedicines } from '@/domain/emergency/planMedicines';
 import {
   formatMedicineDetails,
   formatPlanSection,
   formatPlanWarnings,
   type PlanSource,
   type StepText,
-} from '@/translations/emergencyText';
-import { formatAllergen, joinDetails } from '@/translations/formatters';
-import { formatExpiry } from '@/translations/medicineText';
+} from '@/presenters/emergencyText';
+import { formatAllergen, joinDetails } from '@/presenters/formatters';
+import { formatExpiry } from '@/presenters/medicineText';
+import type { Contact, StepListName } from '@/schemas/actionPlan';
+import type { Allergy } from '@/schemas/allergy';
+import type { Medicine } from '@/schemas/medicine';
+import type { PrintableDocument } from '@/services/emergency';
 
 import {
   buildDocument,

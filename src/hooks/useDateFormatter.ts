@@ -1,4 +1,4 @@
-import { getDateFormatter, type DateFormatter } from '@/translations/dateFormatter';
+import { getDateFormatter, type DateFormatter } from '@/presenters/dateFormatter';
 
 import { useServices } from './useServices';
 

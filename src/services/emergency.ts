@@ -1,4 +1,4 @@
-import type { PaperSize } from '@/domain/plans/regionDefaults';
+import type { PaperSize } from '@/domain/emergency/regionDefaults';
 
 export interface Dialer {
   /** Rejects when the call does not start: there is no dialler, or the iOS prompt was cancelled. */

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
-import type { DecodedSymbol } from '@/domain/scans/barcode';
-import type { Product } from '@/domain/scans/scanFields';
+import type { DecodedSymbol } from '@/domain/scanner/barcode';
+import type { Product } from '@/domain/scanner/scanFields';
 
 export type LookupResult =
   { status: 'found'; product: Product } | { status: 'notFound' | 'unavailable' };

@@ -1,6 +1,6 @@
+import { parseAmount as parseIngredient } from '@/domain/amounts/parseAmount';
 import { findCommonAllergens } from '@/domain/foods/findAllergenMatch';
 import { matchFoods } from '@/domain/foods/matchFoods';
-import { parseAmount as parseIngredient } from '@/domain/recipes/parseAmount';
 import { cleanLine } from '@/domain/recipes/parseRecipeText';
 
 import { getSuggestions } from '../unit/domain/recipes/swapFixtures';

@@ -7,7 +7,7 @@ import { buildOitDose, buildOitPlan } from '../../dev/fixtures/oit';
 import { SAMPLE_PHOTO_URIS } from '../../dev/fixtures/photos';
 import type { SampleData } from '../../dev/fixtures/sampleData';
 import { createSampleFamily } from '../../dev/fixtures/sampleFamily';
-import { buildScan } from '../../dev/fixtures/scans';
+import { buildScan } from '../../dev/fixtures/scanner';
 
 export const RECORD_TYPES = familyRecordSchema.options.map(schema => schema.shape.recordType.value);
 

@@ -2,11 +2,11 @@ import '@/translations/i18n';
 
 import type { ReportSource } from '@/documents/clinicReport';
 import type { PlanDocumentSource } from '@/documents/planDocument';
-import { getDefaultPlan } from '@/domain/plans/actionPlan';
-import { getRegionDefaults } from '@/domain/plans/regionDefaults';
+import { getDefaultPlan } from '@/domain/emergency/actionPlan';
+import { getRegionDefaults } from '@/domain/emergency/regionDefaults';
 import type { RecordChange } from '@/domain/records/recordChanges';
+import { getDateFormatter } from '@/presenters/dateFormatter';
 import type { RecordType } from '@/schemas/records';
-import { getDateFormatter } from '@/translations/dateFormatter';
 
 import { createRecord } from './recordFactory';
 import { createFakeDevice } from '../../dev/fakes/fakeDevice';

@@ -1,6 +1,6 @@
 import { createElement } from 'react';
 
-import type { Product } from '@/domain/scans/scanFields';
+import type { Product } from '@/domain/scanner/scanFields';
 import type {
   BarcodeCameraProps,
   CameraPermission,

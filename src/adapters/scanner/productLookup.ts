@@ -1,6 +1,6 @@
 import { create as createHttpClient } from 'axios';
 
-import { expandUpcE } from '@/domain/scans/barcode';
+import { expandUpcE } from '@/domain/scanner/barcode';
 import type { LookupResult, ProductLookup } from '@/services/scanner';
 
 import { parseProductReply, PRODUCT_FIELDS } from './productReply';

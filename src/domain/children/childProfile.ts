@@ -1,7 +1,7 @@
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 
 import { parseCalendarDate } from '@/domain/dates/calendarDate';
-import type { DietaryProfile } from '@/domain/recipes/swapRecipe';
+import type { DietaryProfile } from '@/domain/substitutes/types';
 import { SEVERITIES, type Allergy } from '@/schemas/allergy';
 import type { Child } from '@/schemas/child';
 

@@ -1,16 +1,20 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
-import { getEpisodeStart } from '@/domain/plans/adrenalineDoses';
-import { getAvailableDevices } from '@/domain/plans/planMedicines';
 import { buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
 import type { DoseLogFormValues } from '@/schemas/forms/doseLogForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 
+import { getEpisodeStart } from './adrenalineDoses';
 import { toDoseSource } from './doses';
+import { isAdrenalineDevice } from './medicineStatus';
 
 /** The prompt cannot be answered for someone else's device, so it has to expire. */
 const DEVICE_PROMPT_DAY_COUNT = 7;
+
+export function getAvailableDevices(medicines: Medicine[]): Medicine[] {
+  return medicines.filter(medicine => isAdrenalineDevice(medicine) && medicine.usedAt === null);
+}
 
 /** Returns the devices that an unassigned `dose` can have come from: not one that was added later. */
 export function getCandidateDevices(dose: DoseLog, medicines: Medicine[]): Medicine[] {

@@ -1,4 +1,4 @@
-import { parseAmount } from './parseAmount';
+import { parseAmount } from '@/domain/amounts/parseAmount';
 
 type LineKind =
   | 'ingredientsMarker'

@@ -1,8 +1,8 @@
+import { parseAmount } from '@/domain/amounts/parseAmount';
 import { matchFoods } from '@/domain/foods/matchFoods';
 import { findRuleSet } from '@/domain/substitutes/findRuleSet';
 
 import { type ClassifiedLine, hasAmount } from './classifyLine';
-import { parseAmount } from './parseAmount';
 
 type TitleCertainty = 'certain' | 'probable' | 'none';
 

@@ -1,3 +1,4 @@
+import { type Amount, parseAmount } from '@/domain/amounts/parseAmount';
 import { findAllergenMatch } from '@/domain/foods/findAllergenMatch';
 import { isBaseFood, isKindOf } from '@/domain/foods/foodGraph';
 import { matchFoods } from '@/domain/foods/matchFoods';
@@ -6,7 +7,6 @@ import { findRuleSet } from '@/domain/substitutes/findRuleSet';
 import type { DietaryProfile, RuleSet } from '@/domain/substitutes/types';
 
 import { findFoodWarnings, getAllergyId } from './findWarnings';
-import { type Amount, parseAmount } from './parseAmount';
 
 /** The part of a line that a substitute replaces, and the text that stays on either side of it. */
 export interface SwapTarget {

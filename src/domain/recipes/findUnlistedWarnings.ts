@@ -1,3 +1,4 @@
+import type { ParsedIngredient } from '@/domain/amounts/parseAmount';
 import { getLineageKeys, getSourceKeys, isBaseFood } from '@/domain/foods/foodGraph';
 import { matchFoods } from '@/domain/foods/matchFoods';
 import type { FoodKey, FoodMatch, TextAnalysis } from '@/domain/foods/types';
@@ -12,7 +13,6 @@ import {
   type RecipeTerms,
 } from './classifyMention';
 import { findFoodWarnings, findWarnings, getAllergyId } from './findWarnings';
-import type { ParsedIngredient } from './parseAmount';
 import type { ParsedRecipe } from './parseRecipeText';
 
 export interface CheckedIngredient extends ParsedIngredient {

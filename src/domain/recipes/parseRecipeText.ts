@@ -1,8 +1,8 @@
+import { normalizeLine } from '@/domain/amounts/normalizeLine';
 import { matchFoods } from '@/domain/foods/matchFoods';
 
 import { type ClassifiedLine, classifyLine, hasAmount } from './classifyLine';
 import { detectTitle } from './detectTitle';
-import { normalizeLine } from './normalizeLine';
 import { separateUnits } from './separateUnits';
 import { isIngredientList, splitIngredientList } from './splitIngredientList';
 

@@ -1,5 +1,5 @@
-import { normalizeLine } from './normalizeLine';
-import { parseAmount } from './parseAmount';
+import { normalizeLine } from '@/domain/amounts/normalizeLine';
+import { parseAmount } from '@/domain/amounts/parseAmount';
 
 const MAX_LINK_TEXT_LENGTH = 2500;
 const MAX_CAPTION_LENGTH = 200;

@@ -1,3 +1,5 @@
+import { parseAmount, type ParsedIngredient } from '@/domain/amounts/parseAmount';
+import type { Unit } from '@/domain/amounts/units';
 import { matchFoods } from '@/domain/foods/matchFoods';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { findRecipeRoles } from '@/domain/substitutes/inferRole';
@@ -13,10 +15,8 @@ import {
   type CheckedIngredient,
 } from './findUnlistedWarnings';
 import { findWarnings } from './findWarnings';
-import { parseAmount, type ParsedIngredient } from './parseAmount';
 import { parseRecipeText } from './parseRecipeText';
 import { suggestSubstitutes, type SwapContext } from './suggestSubstitutes';
-import type { Unit } from './units';
 
 export type { DietaryProfile };
 

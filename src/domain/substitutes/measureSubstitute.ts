@@ -1,5 +1,5 @@
-import { formatAmount, formatMeasure, formatRatio } from '@/domain/recipes/formatAmount';
-import type { Amount } from '@/domain/recipes/parseAmount';
+import { formatAmount, formatMeasure, formatRatio } from '@/domain/amounts/formatAmount';
+import type { Amount } from '@/domain/amounts/parseAmount';
 import {
   convertMeasure,
   getTotalMeasure,
@@ -7,8 +7,8 @@ import {
   roundMeasure,
   roundSpoons,
   scaleAmount,
-} from '@/domain/recipes/scaleAmount';
-import { getDimension, getUnitSize, type Measure, type Unit } from '@/domain/recipes/units';
+} from '@/domain/amounts/scaleAmount';
+import { getDimension, getUnitSize, type Measure, type Unit } from '@/domain/amounts/units';
 
 import type { Component, Product, RuleSet, SubstituteRule } from './types';
 

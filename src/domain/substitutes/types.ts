@@ -1,5 +1,5 @@
+import type { Unit } from '@/domain/amounts/units';
 import type { FoodKey } from '@/domain/foods/types';
-import type { Unit } from '@/domain/recipes/units';
 import type { Allergen } from '@/schemas/allergenKeys';
 
 /** What a food does in a recipe. */

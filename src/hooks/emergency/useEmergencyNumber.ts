@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { selectEmergencyNumber } from '@/database/emergencyNumber';
-import { getRegionDefaults } from '@/domain/plans/regionDefaults';
+import { getRegionDefaults } from '@/domain/emergency/regionDefaults';
 
 import { useServices } from '../useServices';
 import { useSetting } from '../useSettings';

@@ -6,7 +6,7 @@ import {
   getAccompanyingDoses,
   getEpisodeDoses,
   type AdrenalineDose,
-} from '@/domain/plans/adrenalineDoses';
+} from '@/domain/medicines/adrenalineDoses';
 import type { DoseLog } from '@/schemas/medicine';
 
 import type { QueryResult } from '../queryResult';

@@ -1,7 +1,7 @@
-import { getDefaultPlan, getPlanId, type PlanFields } from '@/domain/plans/actionPlan';
+import { getDefaultPlan, getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
 import { sortByOrder } from '@/domain/records/recordOrder';
+import type { PlanSource } from '@/presenters/emergencyText';
 import type { Contact, PlanTemplate } from '@/schemas/actionPlan';
-import type { PlanSource } from '@/translations/emergencyText';
 
 import { combineResults, type QueryResult } from '../queryResult';
 import { useDateFormatter } from '../useDateFormatter';

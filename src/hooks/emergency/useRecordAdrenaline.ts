@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { createBlankReaction, type ReactionDraft } from '@/domain/diary/reaction';
-import { getReactionId, type AdrenalineDose } from '@/domain/plans/adrenalineDoses';
+import { getReactionId, type AdrenalineDose } from '@/domain/medicines/adrenalineDoses';
 import { saveAdrenalineDose } from '@/store/emergency/adrenalineThunks';
 
 import { useAppDispatch } from '../useAppStore';

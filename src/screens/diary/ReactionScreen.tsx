@@ -20,9 +20,9 @@ import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecord } from '@/hooks/useRecords';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
+import { formatReactionTitle, formatSymptoms } from '@/presenters/diaryText';
 import type { Reaction } from '@/schemas/reaction';
 import type { ScreenProps } from '@/screens/routes';
-import { formatReactionTitle, formatSymptoms } from '@/translations/diaryText';
 
 function ReactionDetails({ title, reaction }: { title: string; reaction: Reaction }): ReactNode {
   const { t } = useTranslation();

@@ -18,15 +18,15 @@ import { PlanHeader } from '@/components/organisms/emergency/PlanHeader';
 import { PlanLoadNotice } from '@/components/organisms/emergency/PlanLoadNotice';
 import { StepList } from '@/components/organisms/emergency/StepList';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { isUnsavedDose } from '@/domain/plans/adrenalineDoses';
+import { isUnsavedDose } from '@/domain/medicines/adrenalineDoses';
 import { useEpisodeDoses } from '@/hooks/emergency/useEpisodeDoses';
 import { usePlanSource } from '@/hooks/emergency/usePlan';
 import { useWakeLock } from '@/hooks/emergency/useWakeLock';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { formatDrugName, formatPlanSection } from '@/presenters/emergencyText';
 import type { ScreenProps } from '@/screens/routes';
 import { layout } from '@/styles/layout';
 import { darkTheme } from '@/styles/theme';
-import { formatDrugName, formatPlanSection } from '@/translations/emergencyText';
 
 const HEADING_PROPS = {
   variant: 'headlineSmall',

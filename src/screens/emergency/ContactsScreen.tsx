@@ -10,9 +10,9 @@ import { buildOrderSwap } from '@/domain/records/recordOrder';
 import { useContacts } from '@/hooks/emergency/usePlan';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
+import { joinDetails } from '@/presenters/formatters';
 import type { Contact } from '@/schemas/actionPlan';
 import type { ScreenProps } from '@/screens/routes';
-import { joinDetails } from '@/translations/formatters';
 
 export function ContactsScreen({ navigation, route }: ScreenProps<'Contacts'>): ReactNode {
   const { t } = useTranslation();

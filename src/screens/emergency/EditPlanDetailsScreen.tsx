@@ -8,7 +8,7 @@ import { TextField } from '@/components/molecules/fields/TextField';
 import { PhotoListField } from '@/components/organisms/photos/PhotoListField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { getPlanId, type PlanFields } from '@/domain/plans/actionPlan';
+import { getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
 import { useActionPlan } from '@/hooks/emergency/usePlan';
 import { useInitialResult } from '@/hooks/queryResult';
 import { useAppDispatch } from '@/hooks/useAppStore';

@@ -8,24 +8,24 @@ import { StatusCard } from '@/components/molecules/StatusCard';
 import { StepField } from '@/components/organisms/emergency/StepField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import type { PlanFields } from '@/domain/plans/actionPlan';
+import type { PlanFields } from '@/domain/emergency/actionPlan';
 import {
   getDefaultSteps,
   getPlanSteps,
   isRequiredStep,
   toStoredSteps,
-} from '@/domain/plans/planSteps';
+} from '@/domain/emergency/planSteps';
 import { useActionPlan } from '@/hooks/emergency/usePlan';
 import { useInitialResult } from '@/hooks/queryResult';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useZodForm } from '@/hooks/useZodForm';
+import { formatStepTitle } from '@/presenters/emergencyText';
 import type { PlanStep, StepListName } from '@/schemas/actionPlan';
 import type { Child } from '@/schemas/child';
 import { planStepsFormSchema, type PlanStepsFormValues } from '@/schemas/forms/planForm';
 import type { ScreenProps } from '@/screens/routes';
 import { savePlanChanges } from '@/store/emergency/planThunks';
-import { formatStepTitle } from '@/translations/emergencyText';
 
 const MAX_STEP_COUNT = 20;
 

@@ -6,8 +6,8 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { useChildProfile } from '@/hooks/useFamily';
+import { joinDetails } from '@/presenters/formatters';
 import type { ScreenProps } from '@/screens/routes';
-import { joinDetails } from '@/translations/formatters';
 
 /** Enough to read the small print on a photographed page. */
 const ZOOM_SCALE = 3;

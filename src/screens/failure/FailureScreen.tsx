@@ -7,12 +7,12 @@ import { ToneCard } from '@/components/atomic/ToneCard';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { EmergencyCallButton } from '@/components/organisms/emergency/PhoneCall';
 import { ScreenFrame } from '@/components/templates/ScreenFrame';
-import { getRegionDefaults } from '@/domain/plans/regionDefaults';
+import { getRegionDefaults } from '@/domain/emergency/regionDefaults';
 import { useEmergencyNumberWithoutStore } from '@/hooks/emergency/useEmergencyNumber';
 import { useServices } from '@/hooks/useServices';
+import { formatDrugName } from '@/presenters/emergencyText';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
-import { formatDrugName } from '@/translations/emergencyText';
 
 interface FailureScreenProps {
   kind: 'startup' | 'crash';

@@ -9,9 +9,9 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
+import { formatRecipeTitle } from '@/presenters/recipeText';
 import type { SwapChoices } from '@/schemas/recipe';
 import type { ScreenProps } from '@/screens/routes';
-import { formatRecipeTitle } from '@/translations/recipeText';
 
 export function SwapResultScreen({ navigation, route }: ScreenProps<'SwapResult'>): ReactNode {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { Illustration } from '@/components/atomic/Illustration';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { parseBarcode } from '@/domain/scans/barcode';
+import { parseBarcode } from '@/domain/scanner/barcode';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useZodForm } from '@/hooks/useZodForm';

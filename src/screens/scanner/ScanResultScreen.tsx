@@ -8,7 +8,7 @@ import { CheckedScanView } from '@/components/organisms/scanner/CheckedScanView'
 import { UncheckedScanState } from '@/components/organisms/scanner/UncheckedScanState';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { checkScan, readScan } from '@/domain/scans/checkScan';
+import { checkScan, readScan } from '@/domain/scanner/checkScan';
 import { useLabelPhoto, type Recognition } from '@/hooks/scanner/useLabelPhoto';
 import { useScanAlertDismissal } from '@/hooks/scanner/useScanAlertDismissal';
 import { useChildProfile } from '@/hooks/useFamily';

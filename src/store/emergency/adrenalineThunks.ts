@@ -1,13 +1,16 @@
 import { selectStoredRecord } from '@/database/recordRows';
 import { createBlankReaction, isReactionBlank } from '@/domain/diary/reaction';
-import { buildDeviceAssignment, buildDeviceRelease } from '@/domain/medicines/deviceStock';
 import {
   getEpisodeStart,
   isUnsavedDose,
   type AdrenalineDose,
   type UnsavedDose,
-} from '@/domain/plans/adrenalineDoses';
-import { getAvailableDevices } from '@/domain/plans/planMedicines';
+} from '@/domain/medicines/adrenalineDoses';
+import {
+  buildDeviceAssignment,
+  buildDeviceRelease,
+  getAvailableDevices,
+} from '@/domain/medicines/deviceStock';
 import { buildDelete, buildInsert, type RecordChange } from '@/domain/records/recordChanges';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 

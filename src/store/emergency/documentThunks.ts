@@ -5,11 +5,11 @@ import type { DocumentContext } from '@/documents/documentLayout';
 import { buildPlanDocument } from '@/documents/planDocument';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { MAX_REPORT_PHOTO_COUNT, type ReportPeriod } from '@/domain/diary/clinicReport';
-import { getDefaultPlan } from '@/domain/plans/actionPlan';
-import { getRegionDefaults } from '@/domain/plans/regionDefaults';
+import { getDefaultPlan } from '@/domain/emergency/actionPlan';
+import { getRegionDefaults } from '@/domain/emergency/regionDefaults';
 import { sortByOrder } from '@/domain/records/recordOrder';
+import { getDateFormatter } from '@/presenters/dateFormatter';
 import type { Services } from '@/services';
-import { getDateFormatter } from '@/translations/dateFormatter';
 
 import type { AppThunk } from '../types';
 

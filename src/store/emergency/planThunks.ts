@@ -1,4 +1,4 @@
-import { getPlanId, type PlanFields } from '@/domain/plans/actionPlan';
+import { getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
 import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
 import { writeRecords } from '@/store/recordThunks';
 import type { AppThunk } from '@/store/types';

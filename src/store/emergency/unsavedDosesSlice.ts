@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { UnsavedDose } from '@/domain/plans/adrenalineDoses';
+import type { UnsavedDose } from '@/domain/medicines/adrenalineDoses';
 
 /** Starts the adrenaline timer before the database responds, and keeps it if the write fails. */
 export const unsavedDosesSlice = createSlice({

@@ -1,9 +1,9 @@
 import { computeReminderSchedule, type Reminder } from '@/domain/reminders/reminderSchedule';
+import { getDateFormatter } from '@/presenters/dateFormatter';
+import { formatReminder } from '@/presenters/reminderText';
 import type { Child } from '@/schemas/child';
 import type { DeviceInfo } from '@/services/core';
 import type { LocalNotification } from '@/services/reminders';
-import { getDateFormatter } from '@/translations/dateFormatter';
-import { formatReminder } from '@/translations/reminderText';
 
 import type { StoreContext } from '../storeContext';
 import type { ReminderFailure } from './remindersSlice';

@@ -5,7 +5,7 @@ import {
   getRecentScanCutoff,
   isDailyRetryDue,
   LOOKUP_INTERVAL_MS,
-} from '@/domain/scans/retryRules';
+} from '@/domain/scanner/retryRules';
 
 import { appForegrounded, appStarted, connectionRestored, recordsChanged } from '../events';
 import type { StoreContext } from '../storeContext';

@@ -8,9 +8,9 @@ import {
   buildUpdate,
   type RecordChange,
 } from '@/domain/records/recordChanges';
-import { addRetryTimes } from '@/domain/scans/retryRules';
-import { applyLookup, createManualScan, createPendingScan } from '@/domain/scans/scanFields';
-import { hasNewFamilyWarning } from '@/domain/scans/scanSummary';
+import { addRetryTimes } from '@/domain/scanner/retryRules';
+import { applyLookup, createManualScan, createPendingScan } from '@/domain/scanner/scanFields';
+import { hasNewFamilyWarning } from '@/domain/scanner/scanSummary';
 import type { PackEntry } from '@/schemas/forms/packLabelForm';
 import type { Scan } from '@/schemas/scan';
 import type { LookupResult } from '@/services/scanner';

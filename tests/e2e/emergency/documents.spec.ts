@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { buildClinicReport } from '@/documents/clinicReport';
 import { buildPlanDocument } from '@/documents/planDocument';
-import { getDefaultSteps } from '@/domain/plans/planSteps';
+import { getDefaultSteps } from '@/domain/emergency/planSteps';
 import { PLAN_TEMPLATES } from '@/schemas/actionPlan';
 
 import { buildChild } from '../../../dev/fixtures/children';

@@ -1,8 +1,8 @@
 import { openScanner } from './scannerActions';
 import type { FakeDeviceState } from '../../../dev/fakes/fakeDevice';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildScan } from '../../../dev/fixtures/scanner';
 import { SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
-import { buildScan } from '../../../dev/fixtures/scans';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
 

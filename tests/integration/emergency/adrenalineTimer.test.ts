@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getDefaultSteps } from '@/domain/plans/planSteps';
+import { getDefaultSteps } from '@/domain/emergency/planSteps';
 import { buildDelete, type RecordChange } from '@/domain/records/recordChanges';
 
 import { openPlan } from './openPlan';

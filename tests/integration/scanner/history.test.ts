@@ -4,8 +4,8 @@ import type { RecordChange } from '@/domain/records/recordChanges';
 
 import { renderHome } from './scannerActions';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildScan } from '../../../dev/fixtures/scanner';
 import { SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
-import { buildScan } from '../../../dev/fixtures/scans';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
 
 const PRODUCT_NAME_PATTERN = /^(Sea salt crisps|Sesame rice cakes|Galettes au beurre)$/;

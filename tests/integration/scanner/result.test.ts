@@ -4,8 +4,8 @@ import { lightTheme } from '@/styles/theme';
 
 import { openScanner, renderHome } from './scannerActions';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildScan } from '../../../dev/fixtures/scanner';
 import { buildProduct, SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
-import { buildScan } from '../../../dev/fixtures/scans';
 import { readRecords, restartApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 

@@ -4,8 +4,8 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { openScanner, renderHome } from './scannerActions';
 import type { FakeServices } from '../../../dev/fakes';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildScan } from '../../../dev/fixtures/scanner';
 import { buildProduct, SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
-import { buildScan } from '../../../dev/fixtures/scans';
 import { advanceTime, readRecords, restartApp, setDeviceState } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 

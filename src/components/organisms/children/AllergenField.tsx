@@ -11,9 +11,9 @@ import { StatusCard } from '@/components/molecules/StatusCard';
 import { describeAllergen } from '@/domain/foods/describeAllergen';
 import { suggestFoodNames } from '@/domain/foods/suggestFoods';
 import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
+import { formatList } from '@/presenters/formatters';
 import type { Allergen } from '@/schemas/allergenKeys';
 import type { AllergyFields, AllergyFormValues } from '@/schemas/forms/allergyForm';
-import { formatList } from '@/translations/formatters';
 
 import { AllergenGrid, type AllergenOption } from './AllergenGrid';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { WrapRow } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
+import { formatAllergen } from '@/presenters/formatters';
 import type { Allergy } from '@/schemas/allergy';
-import { formatAllergen } from '@/translations/formatters';
 
 interface AllergyChipsProps {
   allergies: Allergy[];

@@ -5,6 +5,7 @@ import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { useZodForm } from '@/hooks/useZodForm';
+import { formatAllergenList } from '@/presenters/formatters';
 import type { Allergen } from '@/schemas/allergenKeys';
 import { ALLERGY_TYPES, SEVERITIES } from '@/schemas/allergy';
 import {
@@ -12,7 +13,6 @@ import {
   getAllergyFormValues,
   type AllergyFields,
 } from '@/schemas/forms/allergyForm';
-import { formatAllergenList } from '@/translations/formatters';
 
 import { AllergenField } from './AllergenField';
 

@@ -6,8 +6,8 @@ import { IconBadge } from '@/components/atomic/IconBadge';
 import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
+import { formatAllergen, formatSeverity } from '@/presenters/formatters';
 import type { AllergyFields } from '@/schemas/forms/allergyForm';
-import { formatAllergen, formatSeverity } from '@/translations/formatters';
 
 interface AllergyListProps {
   allergies: AllergyFields[];

@@ -10,8 +10,8 @@ import { ChipButton } from '@/components/atomic/StatusChip';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { sortBySeverity, type ChildProfile } from '@/domain/children/childProfile';
 import { useNow } from '@/hooks/useNow';
+import { formatAgeAndWeight } from '@/presenters/formatters';
 import { layout } from '@/styles/layout';
-import { formatAgeAndWeight } from '@/translations/formatters';
 
 import { AllergyChips } from './AllergyChips';
 import { ChildAvatar } from './ChildAvatar';

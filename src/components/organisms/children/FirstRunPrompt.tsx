@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { RestorePrompt } from '@/components/organisms/sync/RestorePrompt';
 import { useChildProfiles } from '@/hooks/useFamily';
+import { formatChildNames } from '@/presenters/formatters';
 import type { ChildFormValues } from '@/schemas/forms/childForm';
 import type { RecordFields } from '@/schemas/records';
-import { formatChildNames } from '@/translations/formatters';
 
 const RESET_TO_HOME_ACTION = CommonActions.reset({ routes: [{ name: 'Home' }] });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
 import type { ChildProfile } from '@/domain/children/childProfile';
-import { formatChildNames } from '@/translations/formatters';
+import { formatChildNames } from '@/presenters/formatters';
 
 /** Renders nothing when the allergy lists of all `profiles` are complete. */
 export function IncompleteAllergiesNotice({ profiles }: { profiles: ChildProfile[] }): ReactNode {

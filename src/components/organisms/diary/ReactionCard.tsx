@@ -9,11 +9,11 @@ import { ToneCard } from '@/components/atomic/ToneCard';
 import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useOptionalChildProfile } from '@/hooks/useFamily';
+import { formatReactionTitle, formatSymptoms } from '@/presenters/diaryText';
+import { joinDetails } from '@/presenters/formatters';
 import type { Reaction } from '@/schemas/reaction';
 import { layout } from '@/styles/layout';
 import { radius } from '@/styles/spacing';
-import { formatReactionTitle, formatSymptoms } from '@/translations/diaryText';
-import { joinDetails } from '@/translations/formatters';
 
 import { ReactionChips } from './ReactionChips';
 

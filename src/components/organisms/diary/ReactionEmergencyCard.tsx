@@ -5,14 +5,14 @@ import { Keyboard, View } from 'react-native';
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { Caption, Heading } from '@/components/atomic/AppText';
 import { ToneCard } from '@/components/atomic/ToneCard';
+import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
 import { PhoneCall } from '@/components/organisms/emergency/PhoneCall';
-import { MEDICINE_ICONS } from '@/components/organisms/medicines/medicineIcons';
-import { getDeviceWording } from '@/domain/plans/planMedicines';
+import { getDeviceWording } from '@/domain/emergency/planMedicines';
 import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
 import { useRecords } from '@/hooks/useRecords';
+import { formatDrugName } from '@/presenters/emergencyText';
 import type { Child } from '@/schemas/child';
-import { formatDrugName } from '@/translations/emergencyText';
 
 interface ReactionEmergencyCardProps {
   child: Child;

@@ -8,8 +8,8 @@ import { useEpisodeDoses } from '@/hooks/emergency/useEpisodeDoses';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
+import { formatDrugName } from '@/presenters/emergencyText';
 import type { Child } from '@/schemas/child';
-import { formatDrugName } from '@/translations/emergencyText';
 
 const REFRESH_INTERVAL_MS = 5000;
 

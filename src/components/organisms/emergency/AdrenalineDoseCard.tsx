@@ -9,17 +9,17 @@ import { IconAction } from '@/components/atomic/IconAction';
 import { Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { isUnsavedDose, type AdrenalineDose } from '@/domain/medicines/adrenalineDoses';
 import { buildDeviceRelease } from '@/domain/medicines/deviceStock';
-import { isUnsavedDose, type AdrenalineDose } from '@/domain/plans/adrenalineDoses';
 import { buildUpdate } from '@/domain/records/recordChanges';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
+import type { PlanSource } from '@/presenters/emergencyText';
+import { joinDetails } from '@/presenters/formatters';
 import type { DoseLog } from '@/schemas/medicine';
 import { saveAdrenalineDose } from '@/store/emergency/adrenalineThunks';
 import { layout } from '@/styles/layout';
-import type { PlanSource } from '@/translations/emergencyText';
-import { joinDetails } from '@/translations/formatters';
 
 import { UsedDeviceQuestion } from './UsedDeviceQuestion';
 

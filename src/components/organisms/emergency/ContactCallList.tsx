@@ -8,10 +8,10 @@ import { Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { Section } from '@/components/molecules/Section';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { joinDetails } from '@/presenters/formatters';
 import type { Contact } from '@/schemas/actionPlan';
 import { layout } from '@/styles/layout';
 import { radius, spacing } from '@/styles/spacing';
-import { joinDetails } from '@/translations/formatters';
 
 import { largeText } from './largeText';
 import { PhoneCall } from './PhoneCall';

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { AppText, Caption } from '@/components/atomic/AppText';
-import { getElapsedSeconds } from '@/domain/plans/adrenalineDoses';
+import { getElapsedSeconds } from '@/domain/medicines/adrenalineDoses';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useNow } from '@/hooks/useNow';
+import { formatElapsedTime } from '@/presenters/emergencyText';
 import { layout } from '@/styles/layout';
-import { formatElapsedTime } from '@/translations/emergencyText';
 
 const TICK_INTERVAL_MS = 1000;
 const SIZE = 200;

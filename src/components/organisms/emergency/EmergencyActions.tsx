@@ -8,7 +8,7 @@ import { AppText } from '@/components/atomic/AppText';
 import { Column, Grid, Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import type { ReactionDraft } from '@/domain/diary/reaction';
-import { isRepeatedTap } from '@/domain/plans/adrenalineDoses';
+import { isRepeatedTap } from '@/domain/medicines/adrenalineDoses';
 import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
 import { useEpisodeDoses } from '@/hooks/emergency/useEpisodeDoses';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';

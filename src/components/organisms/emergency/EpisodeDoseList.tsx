@@ -6,14 +6,14 @@ import { ListCard } from '@/components/molecules/ListRow';
 import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { Section } from '@/components/molecules/Section';
 import type { ReactionDraft } from '@/domain/diary/reaction';
-import type { AdrenalineDose } from '@/domain/plans/adrenalineDoses';
+import type { AdrenalineDose } from '@/domain/medicines/adrenalineDoses';
 import { useEpisodeDoses } from '@/hooks/emergency/useEpisodeDoses';
 import { useRecordAdrenaline } from '@/hooks/emergency/useRecordAdrenaline';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
+import type { PlanSource } from '@/presenters/emergencyText';
 import { undoAdrenalineDose } from '@/store/emergency/adrenalineThunks';
-import type { PlanSource } from '@/translations/emergencyText';
 
 import { AdrenalineDoseCard } from './AdrenalineDoseCard';
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
-import type { PlanSource } from '@/translations/emergencyText';
-import { joinDetails } from '@/translations/formatters';
+import type { PlanSource } from '@/presenters/emergencyText';
+import { joinDetails } from '@/presenters/formatters';
 
 import { EmergencyNumberRow } from './EmergencyNumberRow';
 

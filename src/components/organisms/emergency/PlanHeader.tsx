@@ -7,9 +7,9 @@ import { Column, Row } from '@/components/atomic/Layout';
 import { AllergyChips } from '@/components/organisms/children/AllergyChips';
 import { ChildAvatar } from '@/components/organisms/children/ChildAvatar';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
+import type { PlanSource } from '@/presenters/emergencyText';
+import { formatAgeAndWeight, joinDetails } from '@/presenters/formatters';
 import { layout } from '@/styles/layout';
-import type { PlanSource } from '@/translations/emergencyText';
-import { formatAgeAndWeight, joinDetails } from '@/translations/formatters';
 
 export function PlanHeader({ source: { profile, now } }: { source: PlanSource }): ReactNode {
   const { t } = useTranslation();

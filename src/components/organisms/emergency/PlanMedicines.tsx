@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
+import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
 import { Section } from '@/components/molecules/Section';
-import { MEDICINE_ICONS } from '@/components/organisms/medicines/medicineIcons';
-import { getPlanMedicines } from '@/domain/plans/planMedicines';
-import { formatMedicineDetails, type PlanSource } from '@/translations/emergencyText';
+import { getPlanMedicines } from '@/domain/emergency/planMedicines';
+import { formatMedicineDetails, type PlanSource } from '@/presenters/emergencyText';
 
 export function PlanMedicines({ source }: { source: PlanSource }): ReactNode {
   const { t } = useTranslation();

@@ -6,9 +6,9 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { ButtonRow } from '@/components/atomic/Layout';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
-import { getAvailableDevices } from '@/domain/plans/planMedicines';
+import { getAvailableDevices } from '@/domain/medicines/deviceStock';
 import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
-import { formatDrugName, type PlanSource } from '@/translations/emergencyText';
+import { formatDrugName, type PlanSource } from '@/presenters/emergencyText';
 
 /** Asks for what the plan lacks. A list that has not loaded is not reported as empty. */
 export function PlanPrompts({ source }: { source: PlanSource }): ReactNode {

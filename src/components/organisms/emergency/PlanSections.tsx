@@ -5,13 +5,13 @@ import { AppText, Heading } from '@/components/atomic/AppText';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import type { QueryResult } from '@/hooks/queryResult';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { spacing } from '@/styles/spacing';
 import {
   formatPlanSection,
   formatPlanWarnings,
   type PlanSource,
   type SectionText,
-} from '@/translations/emergencyText';
+} from '@/presenters/emergencyText';
+import { spacing } from '@/styles/spacing';
 
 import { largeText, MAX_LARGE_TEXT_SCALE } from './largeText';
 import { PlanLoadNotice } from './PlanLoadNotice';

@@ -7,12 +7,12 @@ import { IconAction } from '@/components/atomic/IconAction';
 import { Row } from '@/components/atomic/Layout';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { ReorderButtons } from '@/components/molecules/ReorderButtons';
-import { isRequiredStep } from '@/domain/plans/planSteps';
+import { isRequiredStep } from '@/domain/emergency/planSteps';
+import { formatStepNote } from '@/presenters/emergencyText';
 import type { StepKey } from '@/schemas/actionPlan';
 import type { PlanStepsFormValues } from '@/schemas/forms/planForm';
 import { layout } from '@/styles/layout';
 import { FIELD_HEIGHT, MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
-import { formatStepNote } from '@/translations/emergencyText';
 
 interface StepFieldProps {
   control: Control<PlanStepsFormValues>;

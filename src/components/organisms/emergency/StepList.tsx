@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { Column, Row } from '@/components/atomic/Layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import type { StepText } from '@/presenters/emergencyText';
 import { radius, spacing } from '@/styles/spacing';
 import type { Tone } from '@/styles/theme';
-import type { StepText } from '@/translations/emergencyText';
 
 import { largeText, MAX_LARGE_TEXT_SCALE } from './largeText';
 

@@ -10,9 +10,9 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
+import { joinDetails } from '@/presenters/formatters';
+import { formatMedicineStatus } from '@/presenters/medicineText';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
-import { joinDetails } from '@/translations/formatters';
-import { formatMedicineStatus } from '@/translations/medicineText';
 
 /** Asks which device `dose` came from. It renders nothing when there is nothing to choose. */
 export function UsedDeviceQuestion({ dose }: { dose: DoseLog }): ReactNode {

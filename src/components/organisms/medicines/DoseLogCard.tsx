@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListCard } from '@/components/molecules/ListRow';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { joinDetails } from '@/presenters/formatters';
+import { formatDose } from '@/presenters/medicineText';
 import type { DoseLog } from '@/schemas/medicine';
-import { joinDetails } from '@/translations/formatters';
-import { formatDose } from '@/translations/medicineText';
 
 interface DoseLogCardProps {
   dose: DoseLog;

@@ -6,6 +6,7 @@ import { ChoiceChips } from '@/components/molecules/ChoiceChips';
 import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
 import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
 import { Section } from '@/components/molecules/Section';
 import { ReactionHelpCard } from '@/components/organisms/emergency/ReactionHelpCard';
 import { findConsumedDevice } from '@/domain/medicines/deviceStock';
@@ -14,14 +15,13 @@ import { getMedicineStatus } from '@/domain/medicines/medicineStatus';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
+import { formatDrugName } from '@/presenters/emergencyText';
+import { formatMedicineOption } from '@/presenters/medicineText';
 import type { DoseLogFormValues } from '@/schemas/forms/doseLogForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
-import { formatDrugName } from '@/translations/emergencyText';
-import { formatMedicineOption } from '@/translations/medicineText';
 
 import { DoseAmountField } from './DoseAmountField';
 import { LastDoseCard } from './LastDoseCard';
-import { MEDICINE_ICONS } from './medicineIcons';
 import { MedicineStatusChip } from './MedicineStatusChip';
 
 interface DoseLogFieldsProps {

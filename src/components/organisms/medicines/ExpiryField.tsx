@@ -10,12 +10,12 @@ import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { getExpiryDate } from '@/domain/medicines/medicineStatus';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
+import { formatExpiry } from '@/presenters/medicineText';
 import {
   EXPIRY_PRECISIONS,
   parseExpiry,
   type ExpiryFormValues,
 } from '@/schemas/forms/medicineForm';
-import { formatExpiry } from '@/translations/medicineText';
 
 /** Edits the form's `expiry` as a typed month or a picked day, and shows how it was read. */
 export function ExpiryField<TValues extends { expiry: ExpiryFormValues }, TOutput>({

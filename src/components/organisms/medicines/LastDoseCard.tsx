@@ -10,9 +10,9 @@ import { findLastDoses, type DrugReference } from '@/domain/medicines/doses';
 import { RECENT_DOSE_LIMIT, useRecentDoses } from '@/hooks/medicines/useRecentDoses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
+import { joinDetails } from '@/presenters/formatters';
+import { formatDose } from '@/presenters/medicineText';
 import type { DoseLog } from '@/schemas/medicine';
-import { joinDetails } from '@/translations/formatters';
-import { formatDose } from '@/translations/medicineText';
 
 interface LastDoseSummaryProps {
   drugReference: DrugReference;

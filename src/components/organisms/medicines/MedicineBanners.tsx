@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
+import { MEDICINE_STATUS_ICONS } from '@/components/molecules/medicineIcons';
 import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { getDevicePromptStart, listUnassignedDoses } from '@/domain/medicines/deviceStock';
@@ -13,11 +14,9 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useOptionalChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
+import { joinDetails } from '@/presenters/formatters';
+import { formatAlertTitle } from '@/presenters/medicineText';
 import type { DoseLog } from '@/schemas/medicine';
-import { joinDetails } from '@/translations/formatters';
-import { formatAlertTitle } from '@/translations/medicineText';
-
-import { MEDICINE_STATUS_ICONS } from './medicineIcons';
 
 const COLLAPSED_BANNER_COUNT = 2;
 

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/atomic/AppText';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListCard } from '@/components/molecules/ListRow';
+import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
 import { isDoseOfMedicine } from '@/domain/medicines/doses';
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { joinDetails } from '@/presenters/formatters';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
-import { joinDetails } from '@/translations/formatters';
 
-import { MEDICINE_ICONS } from './medicineIcons';
 import { MedicineStatusChip } from './MedicineStatusChip';
 
 interface MedicineCardProps {

@@ -7,9 +7,9 @@ import { Grid } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { getActiveDailyTimes } from '@/domain/medicines/doses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatList } from '@/presenters/formatters';
+import { formatExpiry } from '@/presenters/medicineText';
 import type { Medicine } from '@/schemas/medicine';
-import { formatList } from '@/translations/formatters';
-import { formatExpiry } from '@/translations/medicineText';
 
 function LabelledValue({ label, value }: { label: string; value: string | null }): ReactNode {
   const { t } = useTranslation();

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { TimeListField } from '@/components/molecules/fields/TimeListField';
+import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import type { MedicineFormFields, MedicineFormValues } from '@/schemas/forms/medicineForm';
 import { MEDICINE_KINDS } from '@/schemas/medicine';
 
 import { DoseAmountField } from './DoseAmountField';
 import { ExpiryField } from './ExpiryField';
-import { MEDICINE_ICONS } from './medicineIcons';
 
 interface MedicineFieldsProps {
   control: Control<MedicineFormValues, unknown, MedicineFormFields>;

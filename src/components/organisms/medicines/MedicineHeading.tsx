@@ -5,11 +5,10 @@ import { View } from 'react-native';
 import { Caption, Heading } from '@/components/atomic/AppText';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { Row } from '@/components/atomic/Layout';
+import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
+import { joinDetails } from '@/presenters/formatters';
 import type { Medicine } from '@/schemas/medicine';
 import { layout } from '@/styles/layout';
-import { joinDetails } from '@/translations/formatters';
-
-import { MEDICINE_ICONS } from './medicineIcons';
 
 const BADGE_SIZE = 56;
 

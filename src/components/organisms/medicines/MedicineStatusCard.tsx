@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
+import { MEDICINE_STATUS_ICONS } from '@/components/molecules/medicineIcons';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { getStatusSeverity } from '@/domain/medicines/medicineAlerts';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
@@ -9,10 +10,8 @@ import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useUndoableWrite } from '@/hooks/useUndoableWrite';
+import { formatMedicineStatus } from '@/presenters/medicineText';
 import type { Medicine } from '@/schemas/medicine';
-import { formatMedicineStatus } from '@/translations/medicineText';
-
-import { MEDICINE_STATUS_ICONS } from './medicineIcons';
 
 interface MedicineStatusCardProps {
   medicine: Medicine;

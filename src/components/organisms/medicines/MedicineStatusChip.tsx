@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { StatusChip } from '@/components/atomic/StatusChip';
+import { MEDICINE_STATUS_ICONS } from '@/components/molecules/medicineIcons';
 import { getStatusSeverity } from '@/domain/medicines/medicineAlerts';
 import { getMedicineStatus } from '@/domain/medicines/medicineStatus';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatMedicineStatus } from '@/presenters/medicineText';
 import type { Medicine } from '@/schemas/medicine';
-import { formatMedicineStatus } from '@/translations/medicineText';
-
-import { MEDICINE_STATUS_ICONS } from './medicineIcons';
 
 interface MedicineStatusChipProps {
   medicine: Medicine;

@@ -10,9 +10,9 @@ import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDate';
 import { createDoseChart } from '@/domain/oit/doseChart';
 import { useLatestDoses } from '@/hooks/oit/useOitDoses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatChartNotes, formatDoseHistory } from '@/presenters/oitText';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 import { layout } from '@/styles/layout';
-import { formatChartNotes, formatDoseHistory } from '@/translations/oitText';
 
 import { DoseMarkerIcon } from './DoseMarkerIcon';
 import { DosePlot } from './DosePlot';

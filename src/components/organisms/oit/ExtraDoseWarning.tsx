@@ -7,9 +7,9 @@ import { StatusCard } from '@/components/molecules/StatusCard';
 import { getPrescriptionAt, isDoseTaken } from '@/domain/oit/prescriptions';
 import { useDayDoses } from '@/hooks/oit/useOitDoses';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { formatFrequency } from '@/presenters/oitText';
 import type { OitDoseFields, OitDoseFormValues } from '@/schemas/forms/oitDoseForm';
 import type { OitPlan } from '@/schemas/oit';
-import { formatFrequency } from '@/translations/oitText';
 
 interface ExtraDoseWarningProps {
   control: Control<OitDoseFormValues, unknown, OitDoseFields>;

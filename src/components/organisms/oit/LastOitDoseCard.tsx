@@ -6,9 +6,9 @@ import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { isDoseTaken } from '@/domain/oit/prescriptions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
+import { joinDetails } from '@/presenters/formatters';
+import { formatOitDoseDetails } from '@/presenters/oitText';
 import type { OitDose } from '@/schemas/oit';
-import { joinDetails } from '@/translations/formatters';
-import { formatOitDoseDetails } from '@/translations/oitText';
 
 import { DoseReactionChip } from './DoseReactionChip';
 

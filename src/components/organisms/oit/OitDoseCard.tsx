@@ -7,8 +7,8 @@ import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListCard } from '@/components/molecules/ListRow';
 import { getPrescriptionAt, hasUnprescribedAmount } from '@/domain/oit/prescriptions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatOitDoseDetails } from '@/presenters/oitText';
 import type { OitDose, OitPlan } from '@/schemas/oit';
-import { formatOitDoseDetails } from '@/translations/oitText';
 
 import { DoseReactionChip } from './DoseReactionChip';
 

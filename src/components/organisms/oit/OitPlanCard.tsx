@@ -6,9 +6,9 @@ import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListCard } from '@/components/molecules/ListRow';
 import { FoodBadge } from '@/components/organisms/trials/FoodBadge';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { joinDetails } from '@/presenters/formatters';
+import { formatOitSchedule } from '@/presenters/oitText';
 import type { OitPlan } from '@/schemas/oit';
-import { joinDetails } from '@/translations/formatters';
-import { formatOitSchedule } from '@/translations/oitText';
 
 export function OitPlanCard({ plan }: { plan: OitPlan }): ReactNode {
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import { TimeListField } from '@/components/molecules/fields/TimeListField';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { useZodForm } from '@/hooks/useZodForm';
+import { formatFrequency } from '@/presenters/oitText';
 import {
   createDoseMgSchema,
   createOitPlanFormSchema,
@@ -16,7 +17,6 @@ import {
   type OitPlanFormValues,
 } from '@/schemas/forms/oitPlanForm';
 import type { OitPlan } from '@/schemas/oit';
-import { formatFrequency } from '@/translations/oitText';
 
 const DAILY_DOSE_COUNTS = [1, 2, 3];
 

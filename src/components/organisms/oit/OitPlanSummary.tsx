@@ -9,9 +9,9 @@ import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { useDayDoses } from '@/hooks/oit/useOitDoses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { joinDetails } from '@/presenters/formatters';
+import { formatOitSchedule, formatTodayDoses } from '@/presenters/oitText';
 import type { OitPlan } from '@/schemas/oit';
-import { joinDetails } from '@/translations/formatters';
-import { formatOitSchedule, formatTodayDoses } from '@/translations/oitText';
 
 interface OitPlanSummaryProps {
   plan: OitPlan;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HomeTile } from '@/components/molecules/HomeTile';
 import { useRecords } from '@/hooks/useRecords';
-import { formatActivePlans } from '@/translations/oitText';
+import { formatActivePlans } from '@/presenters/oitText';
 
 const ACTIVE_PLAN_LIMIT = 10;
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ScrollToViewContext, type ViewInstance } from '@/hooks/useScrollOnFocus';
+import { joinDetails } from '@/presenters/formatters';
 import type { ImportFailure } from '@/store/recipes/importRecipe';
-import { joinDetails } from '@/translations/formatters';
 
 export type ImportStatus = ImportFailure | 'fetching';
 

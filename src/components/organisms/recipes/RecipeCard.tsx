@@ -11,10 +11,10 @@ import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
 import { compareResults } from '@/domain/recipes/compareResults';
 import { useFamilySwap } from '@/hooks/recipes/useFamilySwap';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { formatChildNames, joinDetails } from '@/presenters/formatters';
 import type { Recipe } from '@/schemas/recipe';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
-import { formatChildNames, joinDetails } from '@/translations/formatters';
 
 const PLACEHOLDER_SIZE = 104;
 

@@ -7,9 +7,9 @@ import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { RadioIndicator } from '@/components/molecules/ChoiceCards';
 import type { FamilySwap } from '@/domain/recipes/swapForFamily';
+import { formatCommonAllergenLabels, formatUnsuitableLabel } from '@/presenters/recipeText';
 import type { Suggestion } from '@/schemas/swapResult';
 import { layout } from '@/styles/layout';
-import { formatCommonAllergenLabels, formatUnsuitableLabel } from '@/translations/recipeText';
 
 interface SuggestionCardProps {
   suggestion: Suggestion;

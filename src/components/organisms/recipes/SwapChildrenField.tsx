@@ -6,8 +6,8 @@ import { Column } from '@/components/atomic/Layout';
 import { MultiChoiceField } from '@/components/molecules/fields/MultiChoiceField';
 import { AllergyChips } from '@/components/organisms/children/AllergyChips';
 import { useChildProfiles } from '@/hooks/useFamily';
+import { formatAllergen } from '@/presenters/formatters';
 import type { SwapFormValues, SwapRequest } from '@/schemas/forms/recipeForm';
-import { formatAllergen } from '@/translations/formatters';
 
 interface SwapChildrenFieldProps {
   control: Control<SwapFormValues, unknown, SwapRequest>;

@@ -18,15 +18,11 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useServices } from '@/hooks/useServices';
+import { formatAdaptedRecipe } from '@/presenters/adaptedRecipeText';
+import { formatChildNames } from '@/presenters/formatters';
+import { formatCheckNotices, formatRecipeTitle, formatSwapSummary } from '@/presenters/recipeText';
 import type { RecipeDraft, SwapChoices } from '@/schemas/recipe';
 import { spacing } from '@/styles/spacing';
-import { formatAdaptedRecipe } from '@/translations/adaptedRecipeText';
-import { formatChildNames } from '@/translations/formatters';
-import {
-  formatCheckNotices,
-  formatRecipeTitle,
-  formatSwapSummary,
-} from '@/translations/recipeText';
 
 import { IngredientLineView } from './IngredientLineView';
 import { MethodSection } from './MethodSection';

@@ -8,9 +8,9 @@ import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { HighlightedText } from '@/components/molecules/HighlightedText';
 import type { ChildProfile } from '@/domain/children/childProfile';
+import { formatAllergenLabels, formatWarnings } from '@/presenters/recipeText';
 import type { LineWarning } from '@/schemas/swapResult';
 import { layout } from '@/styles/layout';
-import { formatAllergenLabels, formatWarnings } from '@/translations/recipeText';
 
 interface WarningCardProps {
   text: string;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { LoadingState } from '@/components/molecules/QueryView';
-import { extractBarcode, type DecodedSymbol } from '@/domain/scans/barcode';
+import { extractBarcode, type DecodedSymbol } from '@/domain/scanner/barcode';
 import { useCameraPermission } from '@/hooks/scanner/useCameraPermission';
 import { useIsScreenVisible } from '@/hooks/scanner/useIsScreenVisible';
 import { useRepeatReadFilter } from '@/hooks/scanner/useRepeatReadFilter';

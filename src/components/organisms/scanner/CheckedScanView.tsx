@@ -5,12 +5,12 @@ import { Caption } from '@/components/atomic/AppText';
 import { Column } from '@/components/atomic/Layout';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import type { ChildProfile } from '@/domain/children/childProfile';
-import type { ScanReading, ScanResult } from '@/domain/scans/checkScan';
-import { areSummariesEqual, summarizeResult } from '@/domain/scans/scanSummary';
+import type { ScanReading, ScanResult } from '@/domain/scanner/checkScan';
+import { areSummariesEqual, summarizeResult } from '@/domain/scanner/scanSummary';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { joinDetails } from '@/presenters/formatters';
+import { formatProductName, formatScanSummary } from '@/presenters/scannerText';
 import type { Scan } from '@/schemas/scan';
-import { joinDetails } from '@/translations/formatters';
-import { formatProductName, formatScanSummary } from '@/translations/scannerText';
 
 import { IngredientsSection } from './IngredientsSection';
 import { LookupNotice } from './LookupNotice';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { WrapRow } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
-import type { ScanResult } from '@/domain/scans/checkScan';
-import { summarizeResult } from '@/domain/scans/scanSummary';
-import { formatFindings } from '@/translations/scannerText';
+import type { ScanResult } from '@/domain/scanner/checkScan';
+import { summarizeResult } from '@/domain/scanner/scanSummary';
+import { formatFindings } from '@/presenters/scannerText';
 
 import { VERDICT_STYLES } from './verdictStyles';
 

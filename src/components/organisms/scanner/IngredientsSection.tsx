@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HighlightedText } from '@/components/molecules/HighlightedText';
 import { Section } from '@/components/molecules/Section';
-import type { CheckedLabel } from '@/domain/scans/checkScan';
+import type { CheckedLabel } from '@/domain/scanner/checkScan';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { fontFamily } from '@/styles/fonts';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { StatusCard } from '@/components/molecules/StatusCard';
-import { getEarlierDataInstant } from '@/domain/scans/scanFields';
+import { getEarlierDataInstant } from '@/domain/scanner/scanFields';
 import { useScanLookup } from '@/hooks/scanner/useScanLookup';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { Scan } from '@/schemas/scan';

@@ -5,7 +5,7 @@ import { WrapRow } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
 import { Section } from '@/components/molecules/Section';
-import type { ScanResult } from '@/domain/scans/checkScan';
+import type { ScanResult } from '@/domain/scanner/checkScan';
 
 export function OtherAllergensSection({ result }: { result: ScanResult }): ReactNode {
   const { t } = useTranslation();

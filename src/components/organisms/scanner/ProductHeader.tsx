@@ -7,10 +7,10 @@ import { IconBadge } from '@/components/atomic/IconBadge';
 import { Row } from '@/components/atomic/Layout';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
+import { joinDetails } from '@/presenters/formatters';
+import { formatProductName } from '@/presenters/scannerText';
 import type { Scan } from '@/schemas/scan';
 import { layout } from '@/styles/layout';
-import { joinDetails } from '@/translations/formatters';
-import { formatProductName } from '@/translations/scannerText';
 
 export function ProductHeader({ scan }: { scan: Scan }): ReactNode {
   const { t } = useTranslation();

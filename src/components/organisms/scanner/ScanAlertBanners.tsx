@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
-import { checkScan, readScan } from '@/domain/scans/checkScan';
-import { summarizeResult } from '@/domain/scans/scanSummary';
+import { checkScan, readScan } from '@/domain/scanner/checkScan';
+import { summarizeResult } from '@/domain/scanner/scanSummary';
 import { useChildProfiles } from '@/hooks/useFamily';
 import { useRecord, useRecords } from '@/hooks/useRecords';
-import { formatProductName, formatScanSummary } from '@/translations/scannerText';
+import { formatProductName, formatScanSummary } from '@/presenters/scannerText';
 
 import { VERDICT_STYLES } from './verdictStyles';
 

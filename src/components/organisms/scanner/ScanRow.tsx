@@ -6,16 +6,16 @@ import { IconAction } from '@/components/atomic/IconAction';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListCard } from '@/components/molecules/ListRow';
 import type { ChildProfile } from '@/domain/children/childProfile';
-import { checkScan, readScan } from '@/domain/scans/checkScan';
-import { getEarlierDataInstant } from '@/domain/scans/scanFields';
-import { areSummariesEqual, summarizeResult } from '@/domain/scans/scanSummary';
+import { checkScan, readScan } from '@/domain/scanner/checkScan';
+import { getEarlierDataInstant } from '@/domain/scanner/scanFields';
+import { areSummariesEqual, summarizeResult } from '@/domain/scanner/scanSummary';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useOptionalChildProfile } from '@/hooks/useFamily';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
+import { joinDetails } from '@/presenters/formatters';
+import { formatProductName } from '@/presenters/scannerText';
 import type { Scan } from '@/schemas/scan';
-import { joinDetails } from '@/translations/formatters';
-import { formatProductName } from '@/translations/scannerText';
 
 import { FindingChips } from './FindingChips';
 

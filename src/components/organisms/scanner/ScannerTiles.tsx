@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeTile, MainHomeTile } from '@/components/molecules/HomeTile';
-import { getRecentScanCutoff } from '@/domain/scans/retryRules';
+import { getRecentScanCutoff } from '@/domain/scanner/retryRules';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useRecordCount, useRecords } from '@/hooks/useRecords';

@@ -5,7 +5,7 @@ import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { ChildAvatar } from '@/components/organisms/children/ChildAvatar';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
-import { checkScan, type ScanReading } from '@/domain/scans/checkScan';
+import { checkScan, type ScanReading } from '@/domain/scanner/checkScan';
 import { useChildProfiles } from '@/hooks/useFamily';
 
 import { FindingChips } from './FindingChips';

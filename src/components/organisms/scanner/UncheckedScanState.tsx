@@ -7,9 +7,9 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { LoadingState } from '@/components/molecules/QueryView';
 import { useScanLookup } from '@/hooks/scanner/useScanLookup';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { formatProductName } from '@/presenters/scannerText';
 import type { Scan } from '@/schemas/scan';
 import { layout } from '@/styles/layout';
-import { formatProductName } from '@/translations/scannerText';
 
 import { VERDICT_STYLES } from './verdictStyles';
 

@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
 import type { ChildProfile } from '@/domain/children/childProfile';
-import type { ScanResult, ScanWarning } from '@/domain/scans/checkScan';
-import { getAllergenId } from '@/schemas/allergenKeys';
+import type { ScanResult, ScanWarning } from '@/domain/scanner/checkScan';
 import {
   formatAllergenList,
   formatList,
   formatSeverity,
   joinDetails,
-} from '@/translations/formatters';
-import { formatWarningCause } from '@/translations/scannerText';
+} from '@/presenters/formatters';
+import { formatWarningCause } from '@/presenters/scannerText';
+import { getAllergenId } from '@/schemas/allergenKeys';
 
 import { VERDICT_STYLES } from './verdictStyles';
 

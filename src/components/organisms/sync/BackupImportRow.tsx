@@ -8,10 +8,10 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
+import { formatList } from '@/presenters/formatters';
 import { importBackup, pickBackup, type PickedBackup } from '@/store/sync/backupThunks';
 import { BackupError, MAX_BACKUP_GIGABYTES, type BackupFailure } from '@/sync/backup/backupFormat';
 import type { ImportOptions } from '@/sync/backup/mergeBackup';
-import { formatList } from '@/translations/formatters';
 
 /** The choice that can delete a child comes first, so that a double tap cannot reach it. */
 const OPTION_NAMES = ['keepsLocalChildren', 'restoresDeletedChildren'] as const;

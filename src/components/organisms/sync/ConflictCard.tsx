@@ -12,12 +12,12 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useOptionalChildProfile } from '@/hooks/useFamily';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
+import { formatConflict, type VersionText } from '@/presenters/conflictText';
 import { applyResolution } from '@/store/sync/conflictsApi';
 import { layout } from '@/styles/layout';
 import { radius } from '@/styles/spacing';
 import type { Tone } from '@/styles/theme';
 import type { ConflictResolution } from '@/sync/resolveConflict';
-import { formatConflict, type VersionText } from '@/translations/conflictText';
 
 import { RecordPhoto } from '../photos/RecordPhoto';
 

@@ -8,8 +8,8 @@ import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
 import { ListRow } from '@/components/molecules/ListRow';
 import type { AllergenHistory } from '@/domain/trials/allergenHistory';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { formatSeverity, joinDetails } from '@/translations/formatters';
-import { formatDatedOutcome, formatLastEntry } from '@/translations/trialText';
+import { formatSeverity, joinDetails } from '@/presenters/formatters';
+import { formatDatedOutcome, formatLastEntry } from '@/presenters/trialText';
 
 import { CONFLICT_INDICATORS, OUTCOME_INDICATORS } from './trialIndicators';
 

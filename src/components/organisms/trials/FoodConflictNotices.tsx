@@ -5,8 +5,8 @@ import { StatusCard } from '@/components/molecules/StatusCard';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
 import { checkFood, excludeLadderAllergies } from '@/domain/trials/foodConflicts';
 import { useChildProfile } from '@/hooks/useFamily';
-import { formatAllergenList } from '@/translations/formatters';
-import { formatConflict } from '@/translations/trialText';
+import { formatAllergenList } from '@/presenters/formatters';
+import { formatConflict } from '@/presenters/trialText';
 
 import { CONFLICT_INDICATORS } from './trialIndicators';
 

@@ -6,9 +6,9 @@ import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListCard } from '@/components/molecules/ListRow';
 import { useIntroductionSummary } from '@/hooks/trials/useIntroductionSummary';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { joinDetails } from '@/presenters/formatters';
+import { formatDatedOutcome, formatLastEntry } from '@/presenters/trialText';
 import type { FoodTrial } from '@/schemas/foodTrial';
-import { joinDetails } from '@/translations/formatters';
-import { formatDatedOutcome, formatLastEntry } from '@/translations/trialText';
 
 import { FoodBadge } from './FoodBadge';
 import { FoodConflictChips } from './FoodConflictChips';

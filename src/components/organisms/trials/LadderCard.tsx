@@ -5,9 +5,9 @@ import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListCard } from '@/components/molecules/ListRow';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
 import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
+import { joinDetails } from '@/presenters/formatters';
+import { formatLadderProgress, formatTrialTitle } from '@/presenters/trialText';
 import type { FoodTrial } from '@/schemas/foodTrial';
-import { joinDetails } from '@/translations/formatters';
-import { formatLadderProgress, formatTrialTitle } from '@/translations/trialText';
 
 import { TrialStatusChip } from './TrialStatusChip';
 

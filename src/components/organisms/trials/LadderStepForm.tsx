@@ -14,13 +14,13 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useZodForm } from '@/hooks/useZodForm';
+import { formatPause } from '@/presenters/trialText';
 import type { FoodTrial, LadderStep } from '@/schemas/foodTrial';
 import {
   createLadderStepFormSchema,
   type LadderStepFormValues,
 } from '@/schemas/forms/ladderStepForm';
 import type { RecordFields } from '@/schemas/records';
-import { formatPause } from '@/translations/trialText';
 
 import { FoodConflictNotices } from './FoodConflictNotices';
 

@@ -9,11 +9,11 @@ import { ToneCard } from '@/components/atomic/ToneCard';
 import type { LadderProgress } from '@/domain/trials/ladderProgress';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { joinDetails } from '@/presenters/formatters';
+import { formatLadderProgress } from '@/presenters/trialText';
 import type { FoodTrial } from '@/schemas/foodTrial';
 import { layout } from '@/styles/layout';
 import { radius, spacing } from '@/styles/spacing';
-import { joinDetails } from '@/translations/formatters';
-import { formatLadderProgress } from '@/translations/trialText';
 
 import { TrialStatusChip } from './TrialStatusChip';
 

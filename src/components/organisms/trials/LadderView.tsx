@@ -10,8 +10,8 @@ import { StatusCard } from '@/components/molecules/StatusCard';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
 import { useLadderActions } from '@/hooks/trials/useLadderActions';
+import { formatTrialTitle } from '@/presenters/trialText';
 import type { FoodTrial, LadderStep } from '@/schemas/foodTrial';
-import { formatTrialTitle } from '@/translations/trialText';
 
 import { LadderOutlines } from './LadderOutlines';
 import { LadderSummary } from './LadderSummary';

@@ -9,9 +9,9 @@ import { Column } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { getNotablePauses } from '@/domain/trials/ladderProgress';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatPause, formatStepDate } from '@/presenters/trialText';
 import type { LadderStep } from '@/schemas/foodTrial';
 import { MIN_TOUCH_TARGET } from '@/styles/spacing';
-import { formatPause, formatStepDate } from '@/translations/trialText';
 
 interface StepDetailsProps {
   step: LadderStep;

@@ -6,8 +6,8 @@ import { Caption } from '@/components/atomic/AppText';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListCard } from '@/components/molecules/ListRow';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { joinDetails } from '@/presenters/formatters';
 import type { TrialEntry } from '@/schemas/foodTrial';
-import { joinDetails } from '@/translations/formatters';
 
 import { OUTCOME_INDICATORS } from './trialIndicators';
 

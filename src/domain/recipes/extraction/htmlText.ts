@@ -1,6 +1,6 @@
 import { ElementType, parseDocument } from 'htmlparser2';
 
-import { normalizeLine } from '../normalizeLine';
+import { normalizeLine } from '@/domain/amounts/normalizeLine';
 
 export type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
 export type HtmlElement = Extract<HtmlNode, { attribs: object }>;

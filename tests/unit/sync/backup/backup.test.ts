@@ -1,7 +1,7 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { concatenateBytes } from '@/adapters/sync/concatenateBytes';
-import { getPlanId } from '@/domain/plans/actionPlan';
+import { getPlanId } from '@/domain/emergency/actionPlan';
 import { buildDelete } from '@/domain/records/recordChanges';
 import { MANIFEST_PATH, MAX_BACKUP_SIZE } from '@/sync/backup/backupFormat';
 import { getGenerationId, mapRecordIds } from '@/sync/backup/restoredIds';

@@ -1,13 +1,13 @@
 import '@/translations/i18n';
 
-import type { Child } from '@/schemas/child';
 import {
   formatAgeAndWeight,
   formatAllergenList,
   formatList,
   formatSeverity,
   joinDetails,
-} from '@/translations/formatters';
+} from '@/presenters/formatters';
+import type { Child } from '@/schemas/child';
 
 test.each([
   [[], ''],

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { expandUpcE, extractBarcode, parseBarcode } from '@/domain/scans/barcode';
+import { expandUpcE, extractBarcode, parseBarcode } from '@/domain/scanner/barcode';
 
 const EAN_13 = '2000000001012';
 

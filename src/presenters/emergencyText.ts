@@ -1,14 +1,14 @@
 import { t } from 'i18next';
 
 import type { ChildProfile } from '@/domain/children/childProfile';
-import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
-import type { PlanFields } from '@/domain/plans/actionPlan';
+import type { PlanFields } from '@/domain/emergency/actionPlan';
 import {
   getDeviceWording,
   getPlanMedicines,
   type DeviceWording,
-} from '@/domain/plans/planMedicines';
-import { getPlanSteps } from '@/domain/plans/planSteps';
+} from '@/domain/emergency/planMedicines';
+import { getPlanSteps } from '@/domain/emergency/planSteps';
+import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import type { Contact, PlanStep, PlanTemplate, StepKey, StepListName } from '@/schemas/actionPlan';
 import type { Medicine } from '@/schemas/medicine';
 

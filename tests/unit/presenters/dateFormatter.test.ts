@@ -1,8 +1,8 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
 import '@/translations/i18n';
 
+import { getDateFormatter } from '@/presenters/dateFormatter';
 import type { DeviceInfo } from '@/services/core';
-import { getDateFormatter } from '@/translations/dateFormatter';
 
 function createFormatter(languageTag = 'en-GB', uses24HourClock = true) {
   return getDateFormatter({ languageTag, uses24HourClock } as DeviceInfo);

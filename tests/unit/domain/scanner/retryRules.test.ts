@@ -1,4 +1,4 @@
-import { addRetryTimes, getBackoffMs, isDailyRetryDue } from '@/domain/scans/retryRules';
+import { addRetryTimes, getBackoffMs, isDailyRetryDue } from '@/domain/scanner/retryRules';
 
 const NOW = new Date('2027-01-09T10:00:00.000Z');
 const ONE_HOUR_AGO = '2027-01-09T09:00:00.000Z';

@@ -1,6 +1,6 @@
 import { t, type ParseKeys } from 'i18next';
 
-import { getPlanSteps } from '@/domain/plans/planSteps';
+import { getPlanSteps } from '@/domain/emergency/planSteps';
 import { resolveChoices } from '@/domain/recipes/swapChoices';
 import type { ActionPlan, StepListName } from '@/schemas/actionPlan';
 import type { FamilyRecord, RecordOf, RecordType } from '@/schemas/records';

@@ -1,12 +1,12 @@
 import '@/translations/i18n';
 
 import { AUTOMATIC_RECORD_TYPES, isContentField } from '@/domain/sync/conflict';
+import { formatConflict } from '@/presenters/conflictText';
+import { getDateFormatter } from '@/presenters/dateFormatter';
+import { formatRecord } from '@/presenters/recordText';
 import { envelopeSchema } from '@/schemas/recordEnvelope';
 import type { FamilyRecord, RecordType } from '@/schemas/records';
 import { KNOWN_RECORD_TYPES } from '@/sync/recordFiles';
-import { formatConflict } from '@/translations/conflictText';
-import { getDateFormatter } from '@/translations/dateFormatter';
-import { formatRecord } from '@/translations/recordText';
 
 import { createFakeDevice } from '../../../dev/fakes/fakeDevice';
 import { createSampleFamily } from '../../../dev/fixtures/sampleFamily';

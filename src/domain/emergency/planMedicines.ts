@@ -1,11 +1,8 @@
+import { getAvailableDevices } from '@/domain/medicines/deviceStock';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { MEDICINE_KINDS, type Medicine } from '@/schemas/medicine';
 
 export type DeviceWording = 'autoInjector' | 'nasalSpray' | 'generic';
-
-export function getAvailableDevices(medicines: Medicine[]): Medicine[] {
-  return medicines.filter(medicine => isAdrenalineDevice(medicine) && medicine.usedAt === null);
-}
 
 /** Names a kind of device only when all the available devices in `medicines` are of that kind. */
 export function getDeviceWording(medicines: Medicine[]): DeviceWording {

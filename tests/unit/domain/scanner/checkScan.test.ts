@@ -1,4 +1,4 @@
-import { checkScan, readScan } from '@/domain/scans/checkScan';
+import { checkScan, readScan } from '@/domain/scanner/checkScan';
 import {
   applyLookup,
   createManualScan,
@@ -6,7 +6,7 @@ import {
   getEarlierDataInstant,
   type Product,
   type ScanFields,
-} from '@/domain/scans/scanFields';
+} from '@/domain/scanner/scanFields';
 import type { Allergen } from '@/schemas/allergenKeys';
 
 import { buildProduct, SAMPLE_BARCODES } from '../../../../dev/fixtures/scanProducts';

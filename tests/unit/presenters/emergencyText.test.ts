@@ -1,7 +1,7 @@
-import { getDefaultSteps } from '@/domain/plans/planSteps';
+import { getDefaultSteps } from '@/domain/emergency/planSteps';
 import type { RecordChange } from '@/domain/records/recordChanges';
+import { formatElapsedTime, formatPlanSection } from '@/presenters/emergencyText';
 import type { StepKey } from '@/schemas/actionPlan';
-import { formatElapsedTime, formatPlanSection } from '@/translations/emergencyText';
 
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildActionPlan } from '../../../dev/fixtures/emergency';

@@ -1,4 +1,4 @@
-import { parseAmount } from '@/domain/recipes/parseAmount';
+import { parseAmount } from '@/domain/amounts/parseAmount';
 
 describe('quantity, unit and name', () => {
   test.each([

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { formatAmount, formatRatio } from '@/domain/recipes/formatAmount';
-import { parseAmount } from '@/domain/recipes/parseAmount';
-import { scaleAmount } from '@/domain/recipes/scaleAmount';
+import { formatAmount, formatRatio } from '@/domain/amounts/formatAmount';
+import { parseAmount } from '@/domain/amounts/parseAmount';
+import { scaleAmount } from '@/domain/amounts/scaleAmount';
 
 function scaleLine(line, ratio) {
   return formatAmount(scaleAmount(parseAmount(line).amount, ratio));
