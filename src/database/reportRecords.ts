@@ -6,7 +6,7 @@ import {
   MAX_REPORT_RECORD_COUNT,
   type ReportPeriod,
   type ReportRecords,
-} from '@/domain/diary/clinicReport';
+} from '@/domain/clinic/clinicReport';
 import type { RecordOf, RecordType } from '@/schemas/records';
 
 import { hasUnreadableRows } from './recordQueries';

@@ -1,18 +1,18 @@
 import { t } from 'i18next';
 
-import { groupOitDoses, type ReportPeriod, type ReportRecords } from '@/domain/diary/clinicReport';
+import { groupOitDoses, type ReportPeriod, type ReportRecords } from '@/domain/clinic/clinicReport';
 import { sortByOrder } from '@/domain/records/recordOrder';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
 import { formatReactionTitle, formatSymptoms } from '@/presenters/diaryText';
 import { formatAllergen, joinDetails } from '@/presenters/formatters';
-import { formatDose } from '@/presenters/medicineText';
+import { formatDose } from '@/presenters/medicinesText';
 import { formatCofactors, formatOitDoseAmount, formatOitSchedule } from '@/presenters/oitText';
 import {
   formatLadderProgress,
   formatPause,
   formatStepDate,
   formatTrialTitle,
-} from '@/presenters/trialText';
+} from '@/presenters/trialsText';
 import type { FoodTrial } from '@/schemas/foodTrial';
 import type { OitPlan } from '@/schemas/oit';
 import type { Reaction } from '@/schemas/reaction';

@@ -9,7 +9,7 @@ import {
   type StepText,
 } from '@/presenters/emergencyText';
 import { formatAllergen, joinDetails } from '@/presenters/formatters';
-import { formatExpiry } from '@/presenters/medicineText';
+import { formatExpiry } from '@/presenters/medicinesText';
 import type { Contact, StepListName } from '@/schemas/actionPlan';
 import type { Allergy } from '@/schemas/allergy';
 import type { Medicine } from '@/schemas/medicine';

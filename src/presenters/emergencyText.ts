@@ -3,9 +3,9 @@ import { t } from 'i18next';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import type { PlanFields } from '@/domain/emergency/actionPlan';
 import {
-  getDeviceWording,
+  getDeviceTextKey,
   getPlanMedicines,
-  type DeviceWording,
+  type DeviceTextKey,
 } from '@/domain/emergency/planMedicines';
 import { getPlanSteps } from '@/domain/emergency/planSteps';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
@@ -58,24 +58,24 @@ export function formatMedicineDetails(medicine: Medicine, now: Date): string {
 interface StepTitleOptions {
   childName: string;
   template: PlanTemplate;
-  deviceWording?: DeviceWording;
+  deviceTextKey?: DeviceTextKey;
   emergencyNumber?: string;
 }
 
-/** Without `deviceWording` and `emergencyNumber`, the title names neither, so it is safe to store. */
+/** Without `deviceTextKey` and `emergencyNumber`, the title names neither, so it is safe to store. */
 export function formatStepTitle({ key, text }: PlanStep, options: StepTitleOptions): string {
   if (key === null) {
     return text;
   }
-  const { childName, template, deviceWording = 'generic', emergencyNumber } = options;
+  const { childName, template, deviceTextKey = 'generic', emergencyNumber } = options;
   const drug = formatDrugName(template);
   return (
     text ??
     t(`emergency.steps.${key}`, {
       name: childName,
       drug,
-      device: t(`emergency.devices.${deviceWording}.first`, { drug }),
-      secondDevice: t(`emergency.devices.${deviceWording}.second`),
+      device: t(`emergency.devices.${deviceTextKey}.first`, { drug }),
+      secondDevice: t(`emergency.devices.${deviceTextKey}.second`),
       number: emergencyNumber ?? t('emergency.call.services'),
     })
   );
@@ -125,7 +125,7 @@ export function formatPlanSection(source: PlanSource, listName: StepListName): S
   const titleOptions = {
     childName: profile.child.name,
     template: plan.template,
-    deviceWording: getDeviceWording(medicines),
+    deviceTextKey: getDeviceTextKey(medicines),
     emergencyNumber,
   };
 

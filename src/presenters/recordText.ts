@@ -9,9 +9,9 @@ import type { DateFormatter } from './dateFormatter';
 import { formatReactionTitle, formatSymptoms } from './diaryText';
 import { formatStepTitle } from './emergencyText';
 import { formatAllergen, formatList } from './formatters';
-import { formatExpiry } from './medicineText';
+import { formatExpiry } from './medicinesText';
 import { formatCofactors, formatOitDoseAmount, formatOitSchedule } from './oitText';
-import { formatPause, formatTrialTitle } from './trialText';
+import { formatPause, formatTrialTitle } from './trialsText';
 
 /** A record in the parent's words. */
 export interface RecordText {

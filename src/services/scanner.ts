@@ -8,7 +8,7 @@ export type LookupResult =
 
 export interface ProductLookup {
   /** A timeout, a network error, a refusal and an unreadable reply are all `unavailable`. */
-  find(barcode: string): Promise<LookupResult>;
+  findProduct(barcode: string): Promise<LookupResult>;
 }
 
 /** `blocked` is a denial that only the system settings can reverse. */

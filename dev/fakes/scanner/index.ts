@@ -33,7 +33,7 @@ function createFakeProductLookup(device: FakeDevice): ScannerFakes['productLooku
     latencyMs: 400,
     isUnavailable: false,
     requests: [],
-    find: async barcode => {
+    findProduct: async barcode => {
       if (!device.getState().isOnline) {
         return { status: 'unavailable' };
       }

@@ -40,7 +40,7 @@ export function createProductLookup({
   }
 
   return {
-    find: async barcode => {
+    findProduct: async barcode => {
       const result = await fetchProduct(barcode);
       // The server does not expand UPC-E, and a product can be stored under either form.
       const upcA = expandUpcE(barcode);

@@ -26,7 +26,7 @@ export function isReactionBlank(reaction: ReactionFields): boolean {
 }
 
 /** The suspected food is not required, because it is often unknown. */
-export function isReactionUnfinished({ symptoms, severity, outcome }: ReactionFields): boolean {
+export function isReactionIncomplete({ symptoms, severity, outcome }: ReactionFields): boolean {
   return symptoms.length === 0 || !severity || !outcome;
 }
 

@@ -2,10 +2,10 @@ import { getAvailableDevices } from '@/domain/medicines/deviceStock';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { MEDICINE_KINDS, type Medicine } from '@/schemas/medicine';
 
-export type DeviceWording = 'autoInjector' | 'nasalSpray' | 'generic';
+export type DeviceTextKey = 'autoInjector' | 'nasalSpray' | 'generic';
 
 /** Names a kind of device only when all the available devices in `medicines` are of that kind. */
-export function getDeviceWording(medicines: Medicine[]): DeviceWording {
+export function getDeviceTextKey(medicines: Medicine[]): DeviceTextKey {
   const kinds = new Set(getAvailableDevices(medicines).map(device => device.kind));
   if (kinds.size !== 1) {
     return 'generic';

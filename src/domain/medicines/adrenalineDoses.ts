@@ -54,7 +54,7 @@ export function getEpisodeDoses(
 }
 
 /** Returns the other drugs given during or shortly before the episode of `adrenalineDoses`. */
-export function getAccompanyingDoses(
+export function getNonAdrenalineDoses(
   doseLogs: DoseLog[],
   adrenalineDoses: AdrenalineDose[],
   now: Date

@@ -18,7 +18,7 @@ export function closePauses(pauses: StepPause[], now: Date): StepPause[] {
 }
 
 /** Returns the open pause and every pause for a reaction, which stays relevant after resuming. */
-export function getNotablePauses({ pauses }: LadderStep): StepPause[] {
+export function getOpenOrReactionPauses({ pauses }: LadderStep): StepPause[] {
   return pauses.filter(pause => pause.resumedAt === null || pause.reason === 'reaction');
 }
 

@@ -3,7 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import { useState } from 'react';
 
 import {
-  getAccompanyingDoses,
+  getNonAdrenalineDoses,
   getEpisodeDoses,
   type AdrenalineDose,
 } from '@/domain/medicines/adrenalineDoses';
@@ -36,7 +36,7 @@ export function useEpisodeDoses(childId: string): EpisodeDoses {
 
   return {
     adrenalineDoses,
-    otherDoses: getAccompanyingDoses(doseLogs, adrenalineDoses, now),
+    otherDoses: getNonAdrenalineDoses(doseLogs, adrenalineDoses, now),
     result,
   };
 }

@@ -16,7 +16,7 @@ import {
   getReportPeriod,
   MAX_REPORT_PHOTO_COUNT,
   MAX_REPORT_RECORD_COUNT,
-} from '@/domain/diary/clinicReport';
+} from '@/domain/clinic/clinicReport';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfile } from '@/hooks/useFamily';

@@ -13,7 +13,7 @@ import { ReactionDoses } from '@/components/organisms/diary/ReactionDoses';
 import { PhotoGallery } from '@/components/organisms/emergency/PhotoGallery';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { isReactionUnfinished } from '@/domain/diary/reaction';
+import { isReactionIncomplete } from '@/domain/diary/reaction';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useChildProfile } from '@/hooks/useFamily';
@@ -44,7 +44,7 @@ function ReactionDetails({ title, reaction }: { title: string; reaction: Reactio
       footer={
         <ActionButton
           icon='pencil-outline'
-          label={t(isReactionUnfinished(reaction) ? 'diary.finish' : 'diary.edit')}
+          label={t(isReactionIncomplete(reaction) ? 'diary.finish' : 'diary.edit')}
           onPress={() => navigation.navigate('EditReaction', { childId, reactionId })}
         />
       }

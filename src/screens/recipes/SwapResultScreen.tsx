@@ -9,7 +9,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
-import { formatRecipeTitle } from '@/presenters/recipeText';
+import { formatRecipeTitle } from '@/presenters/recipesText';
 import type { SwapChoices } from '@/schemas/recipe';
 import type { ScreenProps } from '@/screens/routes';
 

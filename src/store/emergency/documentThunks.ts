@@ -4,7 +4,7 @@ import { buildClinicReport } from '@/documents/clinicReport';
 import type { DocumentContext } from '@/documents/documentLayout';
 import { buildPlanDocument } from '@/documents/planDocument';
 import type { ChildProfile } from '@/domain/children/childProfile';
-import { MAX_REPORT_PHOTO_COUNT, type ReportPeriod } from '@/domain/diary/clinicReport';
+import { MAX_REPORT_PHOTO_COUNT, type ReportPeriod } from '@/domain/clinic/clinicReport';
 import { getDefaultPlan } from '@/domain/emergency/actionPlan';
 import { getRegionDefaults } from '@/domain/emergency/regionDefaults';
 import { sortByOrder } from '@/domain/records/recordOrder';

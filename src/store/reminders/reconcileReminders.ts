@@ -1,6 +1,6 @@
 import { computeReminderSchedule, type Reminder } from '@/domain/reminders/reminderSchedule';
 import { getDateFormatter } from '@/presenters/dateFormatter';
-import { formatReminder } from '@/presenters/reminderText';
+import { formatReminder } from '@/presenters/remindersText';
 import type { Child } from '@/schemas/child';
 import type { DeviceInfo } from '@/services/core';
 import type { LocalNotification } from '@/services/reminders';

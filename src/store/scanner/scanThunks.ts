@@ -74,7 +74,7 @@ export function lookUpBarcode(barcode: string): AppThunk<LookupResult['status']>
   return async (dispatch, _getState, { services }) => {
     dispatch(lookupStarted(barcode));
     try {
-      const result = await services.productLookup.find(barcode);
+      const result = await services.productLookup.findProduct(barcode);
       await dispatch(saveLookupResult(barcode, result));
       // Until its query has refreshed, an open result would show the lookup as failed.
       await Promise.all(dispatch(recordsApi.util.getRunningQueriesThunk()));

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { MAX_REPORT_PHOTO_COUNT } from '@/domain/diary/clinicReport';
+import { MAX_REPORT_PHOTO_COUNT } from '@/domain/clinic/clinicReport';
 
 import type { FakeServices } from '../../../dev/fakes';
 import { buildChild } from '../../../dev/fixtures/children';

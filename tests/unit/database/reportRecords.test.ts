@@ -1,5 +1,5 @@
 import { readReportRecords } from '@/database/reportRecords';
-import { MAX_REPORT_RECORD_COUNT } from '@/domain/diary/clinicReport';
+import { MAX_REPORT_RECORD_COUNT } from '@/domain/clinic/clinicReport';
 import type { RecordChange } from '@/domain/records/recordChanges';
 
 import { buildChild } from '../../../dev/fixtures/children';

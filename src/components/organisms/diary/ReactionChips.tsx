@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { WrapRow } from '@/components/atomic/Layout';
 import { StatusChip, type StatusChipProps } from '@/components/atomic/StatusChip';
-import { isReactionUnfinished } from '@/domain/diary/reaction';
+import { isReactionIncomplete } from '@/domain/diary/reaction';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
 import { useRecordCount } from '@/hooks/useRecords';
 import type { Reaction } from '@/schemas/reaction';
@@ -41,7 +41,7 @@ export function ReactionChips({ reaction }: { reaction: Reaction }): ReactNode {
           label={t('emergency.timer.recordFirst', { drug })}
         />
       )}
-      {isReactionUnfinished(reaction) && (
+      {isReactionIncomplete(reaction) && (
         <StatusChip tone='info' icon='pencil-outline' label={t('diary.unfinished')} />
       )}
     </WrapRow>

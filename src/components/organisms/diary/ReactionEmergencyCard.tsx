@@ -7,7 +7,7 @@ import { Caption, Heading } from '@/components/atomic/AppText';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
 import { PhoneCall } from '@/components/organisms/emergency/PhoneCall';
-import { getDeviceWording } from '@/domain/emergency/planMedicines';
+import { getDeviceTextKey } from '@/domain/emergency/planMedicines';
 import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
 import { useRecords } from '@/hooks/useRecords';
@@ -31,7 +31,7 @@ export function ReactionEmergencyCard({
   const drug = formatDrugName(usePlanTemplate(child.id));
   const { data: medicines = [] } = useRecords({ recordType: 'medicine', childId: child.id });
   const hasNasalSpray = medicines.some(medicine => medicine.kind === 'nasalSpray');
-  const deviceWording = hasNasalSpray ? getDeviceWording(medicines) : 'autoInjector';
+  const deviceTextKey = hasNasalSpray ? getDeviceTextKey(medicines) : 'autoInjector';
   const textKey = isPastEntry ? 'pastEntry' : 'currentEntry';
 
   function openSteps(): void {
@@ -49,8 +49,8 @@ export function ReactionEmergencyCard({
       </View>
       <ActionButton
         variant='emergency'
-        icon={deviceWording === 'generic' ? 'medical-bag' : MEDICINE_ICONS[deviceWording]}
-        label={t(`diary.emergency.give.${deviceWording}`, { drug })}
+        icon={deviceTextKey === 'generic' ? 'medical-bag' : MEDICINE_ICONS[deviceTextKey]}
+        label={t(`diary.emergency.give.${deviceTextKey}`, { drug })}
         onPress={openSteps}
       />
       <PhoneCall phone={number}>

@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import { joinDetails } from '@/presenters/formatters';
-import { formatMedicineStatus } from '@/presenters/medicineText';
+import { formatMedicineStatus } from '@/presenters/medicinesText';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 
 /** Asks which device `dose` came from. It renders nothing when there is nothing to choose. */

@@ -6,7 +6,7 @@ import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListCard } from '@/components/molecules/ListRow';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { joinDetails } from '@/presenters/formatters';
-import { formatDose } from '@/presenters/medicineText';
+import { formatDose } from '@/presenters/medicinesText';
 import type { DoseLog } from '@/schemas/medicine';
 
 interface DoseLogCardProps {

@@ -16,7 +16,7 @@ import { usePlanTemplate } from '@/hooks/emergency/usePlan';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { formatDrugName } from '@/presenters/emergencyText';
-import { formatMedicineOption } from '@/presenters/medicineText';
+import { formatMedicineOption } from '@/presenters/medicinesText';
 import type { DoseLogFormValues } from '@/schemas/forms/doseLogForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 

@@ -10,7 +10,7 @@ import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { getExpiryDate } from '@/domain/medicines/medicineStatus';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
-import { formatExpiry } from '@/presenters/medicineText';
+import { formatExpiry } from '@/presenters/medicinesText';
 import {
   EXPIRY_PRECISIONS,
   parseExpiry,

@@ -11,7 +11,7 @@ import { RECENT_DOSE_LIMIT, useRecentDoses } from '@/hooks/medicines/useRecentDo
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { joinDetails } from '@/presenters/formatters';
-import { formatDose } from '@/presenters/medicineText';
+import { formatDose } from '@/presenters/medicinesText';
 import type { DoseLog } from '@/schemas/medicine';
 
 interface LastDoseSummaryProps {

@@ -15,7 +15,7 @@ import { useOptionalChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { joinDetails } from '@/presenters/formatters';
-import { formatAlertTitle } from '@/presenters/medicineText';
+import { formatAlertTitle } from '@/presenters/medicinesText';
 import type { DoseLog } from '@/schemas/medicine';
 
 const COLLAPSED_BANNER_COUNT = 2;

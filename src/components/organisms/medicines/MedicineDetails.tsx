@@ -8,7 +8,7 @@ import { ToneCard } from '@/components/atomic/ToneCard';
 import { getActiveDailyTimes } from '@/domain/medicines/doses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { formatList } from '@/presenters/formatters';
-import { formatExpiry } from '@/presenters/medicineText';
+import { formatExpiry } from '@/presenters/medicinesText';
 import type { Medicine } from '@/schemas/medicine';
 
 function LabelledValue({ label, value }: { label: string; value: string | null }): ReactNode {

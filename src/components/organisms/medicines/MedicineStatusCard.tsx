@@ -10,7 +10,7 @@ import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useUndoableWrite } from '@/hooks/useUndoableWrite';
-import { formatMedicineStatus } from '@/presenters/medicineText';
+import { formatMedicineStatus } from '@/presenters/medicinesText';
 import type { Medicine } from '@/schemas/medicine';
 
 interface MedicineStatusCardProps {

@@ -5,7 +5,7 @@ import { MEDICINE_STATUS_ICONS } from '@/components/molecules/medicineIcons';
 import { getStatusSeverity } from '@/domain/medicines/medicineAlerts';
 import { getMedicineStatus } from '@/domain/medicines/medicineStatus';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { formatMedicineStatus } from '@/presenters/medicineText';
+import { formatMedicineStatus } from '@/presenters/medicinesText';
 import type { Medicine } from '@/schemas/medicine';
 
 interface MedicineStatusChipProps {

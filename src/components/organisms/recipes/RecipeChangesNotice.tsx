@@ -6,7 +6,7 @@ import { AppText, Caption } from '@/components/atomic/AppText';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import type { LineChange } from '@/domain/recipes/compareResults';
-import { formatLineChange } from '@/presenters/recipeText';
+import { formatLineChange } from '@/presenters/recipesText';
 
 interface RecipeChangesNoticeProps {
   changes: LineChange[];

@@ -7,7 +7,7 @@ import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { RadioIndicator } from '@/components/molecules/ChoiceCards';
 import type { FamilySwap } from '@/domain/recipes/swapForFamily';
-import { formatCommonAllergenLabels, formatUnsuitableLabel } from '@/presenters/recipeText';
+import { formatCommonAllergenLabels, formatUnsuitableLabel } from '@/presenters/recipesText';
 import type { Suggestion } from '@/schemas/swapResult';
 import { layout } from '@/styles/layout';
 

@@ -18,9 +18,9 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useServices } from '@/hooks/useServices';
-import { formatAdaptedRecipe } from '@/presenters/adaptedRecipeText';
+import { formatAdaptedRecipe } from '@/presenters/recipesClipboardText';
 import { formatChildNames } from '@/presenters/formatters';
-import { formatCheckNotices, formatRecipeTitle, formatSwapSummary } from '@/presenters/recipeText';
+import { formatCheckNotices, formatRecipeTitle, formatSwapSummary } from '@/presenters/recipesText';
 import type { RecipeDraft, SwapChoices } from '@/schemas/recipe';
 import { spacing } from '@/styles/spacing';
 

@@ -8,7 +8,7 @@ import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { HighlightedText } from '@/components/molecules/HighlightedText';
 import type { ChildProfile } from '@/domain/children/childProfile';
-import { formatAllergenLabels, formatWarnings } from '@/presenters/recipeText';
+import { formatAllergenLabels, formatWarnings } from '@/presenters/recipesText';
 import type { LineWarning } from '@/schemas/swapResult';
 import { layout } from '@/styles/layout';
 

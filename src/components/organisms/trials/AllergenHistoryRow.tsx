@@ -9,7 +9,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import type { AllergenHistory } from '@/domain/trials/allergenHistory';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { formatSeverity, joinDetails } from '@/presenters/formatters';
-import { formatDatedOutcome, formatLastEntry } from '@/presenters/trialText';
+import { formatDatedOutcome, formatLastEntry } from '@/presenters/trialsText';
 
 import { CONFLICT_INDICATORS, OUTCOME_INDICATORS } from './trialIndicators';
 

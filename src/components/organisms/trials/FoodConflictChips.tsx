@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { checkFood, excludeLadderAllergies } from '@/domain/trials/foodConflicts';
 import { useChildProfile } from '@/hooks/useFamily';
-import { formatConflict } from '@/presenters/trialText';
+import { formatConflict } from '@/presenters/trialsText';
 
 import type { FoodConflictProps } from './FoodConflictNotices';
 import { CONFLICT_INDICATORS } from './trialIndicators';

@@ -6,7 +6,7 @@ import { IncompleteAllergiesNotice } from '@/components/organisms/children/Incom
 import { checkFood, excludeLadderAllergies } from '@/domain/trials/foodConflicts';
 import { useChildProfile } from '@/hooks/useFamily';
 import { formatAllergenList } from '@/presenters/formatters';
-import { formatConflict } from '@/presenters/trialText';
+import { formatConflict } from '@/presenters/trialsText';
 
 import { CONFLICT_INDICATORS } from './trialIndicators';
 

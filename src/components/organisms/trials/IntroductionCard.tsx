@@ -7,7 +7,7 @@ import { ListCard } from '@/components/molecules/ListRow';
 import { useIntroductionSummary } from '@/hooks/trials/useIntroductionSummary';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { joinDetails } from '@/presenters/formatters';
-import { formatDatedOutcome, formatLastEntry } from '@/presenters/trialText';
+import { formatDatedOutcome, formatLastEntry } from '@/presenters/trialsText';
 import type { FoodTrial } from '@/schemas/foodTrial';
 
 import { FoodBadge } from './FoodBadge';

@@ -6,7 +6,7 @@ import { ListCard } from '@/components/molecules/ListRow';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
 import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
 import { joinDetails } from '@/presenters/formatters';
-import { formatLadderProgress, formatTrialTitle } from '@/presenters/trialText';
+import { formatLadderProgress, formatTrialTitle } from '@/presenters/trialsText';
 import type { FoodTrial } from '@/schemas/foodTrial';
 
 import { TrialStatusChip } from './TrialStatusChip';

@@ -14,7 +14,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useZodForm } from '@/hooks/useZodForm';
-import { formatPause } from '@/presenters/trialText';
+import { formatPause } from '@/presenters/trialsText';
 import type { FoodTrial, LadderStep } from '@/schemas/foodTrial';
 import {
   createLadderStepFormSchema,

@@ -10,7 +10,7 @@ import type { LadderProgress } from '@/domain/trials/ladderProgress';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { joinDetails } from '@/presenters/formatters';
-import { formatLadderProgress } from '@/presenters/trialText';
+import { formatLadderProgress } from '@/presenters/trialsText';
 import type { FoodTrial } from '@/schemas/foodTrial';
 import { layout } from '@/styles/layout';
 import { radius, spacing } from '@/styles/spacing';

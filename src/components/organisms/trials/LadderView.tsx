@@ -10,7 +10,7 @@ import { StatusCard } from '@/components/molecules/StatusCard';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
 import { useLadderActions } from '@/hooks/trials/useLadderActions';
-import { formatTrialTitle } from '@/presenters/trialText';
+import { formatTrialTitle } from '@/presenters/trialsText';
 import type { FoodTrial, LadderStep } from '@/schemas/foodTrial';
 
 import { LadderOutlines } from './LadderOutlines';

@@ -5,7 +5,7 @@ import { PartialResultNotice } from '@/components/molecules/PartialResultNotice'
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useIntroductionSummary } from '@/hooks/trials/useIntroductionSummary';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { formatDatedOutcome } from '@/presenters/trialText';
+import { formatDatedOutcome } from '@/presenters/trialsText';
 
 import { OUTCOME_INDICATORS } from './trialIndicators';
 

@@ -7,9 +7,9 @@ import { TouchableRipple } from 'react-native-paper';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { Column } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
-import { getNotablePauses } from '@/domain/trials/ladderProgress';
+import { getOpenOrReactionPauses } from '@/domain/trials/ladderProgress';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { formatPause, formatStepDate } from '@/presenters/trialText';
+import { formatPause, formatStepDate } from '@/presenters/trialsText';
 import type { LadderStep } from '@/schemas/foodTrial';
 import { MIN_TOUCH_TARGET } from '@/styles/spacing';
 
@@ -41,7 +41,7 @@ export function StepDetails({ step, stepNumber, isCurrent, now }: StepDetailsPro
           <Caption>{details}</Caption>
         </View>
       </TouchableRipple>
-      {getNotablePauses(step).map(pause => (
+      {getOpenOrReactionPauses(step).map(pause => (
         <StatusChip
           key={pause.pausedAt}
           tone={pause.reason === 'reaction' ? 'danger' : 'neutral'}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { HomeTile } from '@/components/molecules/HomeTile';
 import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
 import { useRecords } from '@/hooks/useRecords';
-import { formatTrialSummary } from '@/presenters/trialText';
+import { formatTrialSummary } from '@/presenters/trialsText';
 
 /** The number of active trials that are searched for a ladder. */
 const ACTIVE_TRIAL_LIMIT = 20;

@@ -29,7 +29,7 @@ async function findProduct(handleRequest: RequestListener, barcode = BARCODE, ti
     contactEmail: 'team@pipkin.example',
     timeoutMs,
   });
-  const result = await lookup.find(barcode).finally(stopServer);
+  const result = await lookup.findProduct(barcode).finally(stopServer);
   return { result, requests, baseUrl };
 }
 

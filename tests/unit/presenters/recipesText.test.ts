@@ -1,8 +1,8 @@
 import '@/translations/i18n';
 
 import { swapForFamily } from '@/domain/recipes/swapForFamily';
-import { formatAdaptedRecipe } from '@/presenters/adaptedRecipeText';
-import { formatSwapSummary } from '@/presenters/recipeText';
+import { formatAdaptedRecipe } from '@/presenters/recipesClipboardText';
+import { formatSwapSummary } from '@/presenters/recipesText';
 
 import { createAllergy, createProfile } from '../domain/recipes/swapFixtures';
 

@@ -11,7 +11,7 @@ import {
   formatCommonAllergenLabels,
   formatUnsuitableLabel,
   formatWarnings,
-} from './recipeText';
+} from './recipesText';
 
 function appendNotes(text: string, ...notes: Parameters<typeof joinDetails>): string {
   const details = joinDetails(...notes);
