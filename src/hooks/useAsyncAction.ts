@@ -10,8 +10,12 @@ export interface AsyncAction<TArguments extends unknown[]> {
   isPending: boolean;
 }
 
-/** Wraps `operation` for a button. A rejection is logged and shown as `failureText`. */
+/**
+ * Wraps `operation` for a button. A rejection is shown as `failureText` and logged under
+ * `operationName`, which must be a constant that contains no family data.
+ */
 export function useAsyncAction<TArguments extends unknown[]>(
+  operationName: string,
   operation: (...args: TArguments) => Promise<unknown>,
   failureText?: string
 ): AsyncAction<TArguments> {
@@ -30,7 +34,7 @@ export function useAsyncAction<TArguments extends unknown[]>(
     setIsPending(true);
     operation(...args)
       .catch((error: unknown) => {
-        logger.logError('User action', error);
+        logger.logError(operationName, error);
         showSnackbar({ text: failureText ?? t('common.actionFailed') });
       })
       .finally(() => {

@@ -6,7 +6,7 @@ import { useShowSnackbar } from './useSnackbar';
 export function useCopyText(): (text: string, confirmation: string) => void {
   const { clipboard } = useServices();
   const showSnackbar = useShowSnackbar();
-  return useAsyncAction(async (text: string, confirmation: string) => {
+  return useAsyncAction('copyText', async (text: string, confirmation: string) => {
     await clipboard.writeText(text);
     showSnackbar({ text: confirmation });
   }).run;

@@ -10,9 +10,9 @@ export function useNow(intervalMs = DEFAULT_INTERVAL_MS): Date {
   const [now, setNow] = useState(() => clock.getNow());
 
   useEffect(() => {
-    const readClock = (): void => setNow(clock.getNow());
-    const intervalId = setInterval(readClock, intervalMs);
-    const unsubscribe = appLifecycle.subscribe(readClock);
+    const updateNow = (): void => setNow(clock.getNow());
+    const intervalId = setInterval(updateNow, intervalMs);
+    const unsubscribe = appLifecycle.subscribe(updateNow);
     return () => {
       clearInterval(intervalId);
       unsubscribe();

@@ -6,7 +6,7 @@ import type { PhotoPickerOptions } from '@/services/core';
 import { useServices } from './useServices';
 import { useShowSnackbar } from './useSnackbar';
 
-/** The returned function resolves to the picked file's URI, or to null after explaining a failure. */
+/** The returned function resolves to the picked file's URI, or to null if none was picked. */
 export function usePhotoPicker(): (options: PhotoPickerOptions) => Promise<string | null> {
   const { t } = useTranslation();
   const { photoPicker, systemUi } = useServices();

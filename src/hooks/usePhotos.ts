@@ -23,10 +23,14 @@ export function usePhotoImport(
   const dispatch = useAppDispatch();
   const pickPhoto = usePhotoPicker();
 
-  return useAsyncAction(async options => {
-    const sourceUri = await pickPhoto(options);
-    if (sourceUri !== null) {
-      onImport(await dispatch(importPhoto(recordId, sourceUri)));
-    }
-  }, t('photos.failed'));
+  return useAsyncAction(
+    'importPhoto',
+    async options => {
+      const sourceUri = await pickPhoto(options);
+      if (sourceUri !== null) {
+        onImport(await dispatch(importPhoto(recordId, sourceUri)));
+      }
+    },
+    t('photos.failed')
+  );
 }

@@ -3,7 +3,7 @@ import { use, type Context } from 'react';
 export function useRequiredContext<TValue>(context: Context<TValue | null>, name: string): TValue {
   const value = use(context);
   if (value === null) {
-    throw new Error(`${name} has no provider`);
+    throw new Error(`Context name=${name} has no provider`);
   }
   return value;
 }

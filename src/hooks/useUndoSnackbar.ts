@@ -11,7 +11,7 @@ type UndoOperation = () => Promise<void>;
 export function useUndoSnackbar(): (text: string, operation: UndoOperation) => void {
   const { t } = useTranslation();
   const showSnackbar = useShowSnackbar();
-  const undoAction = useAsyncAction((operation: UndoOperation) => operation());
+  const undoAction = useAsyncAction('undoWrite', (operation: UndoOperation) => operation());
 
   return (text, operation) =>
     showSnackbar({

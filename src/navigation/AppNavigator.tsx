@@ -6,15 +6,11 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useChildProfiles } from '@/hooks/useFamily';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSettings';
-import { AddChildScreen } from '@/screens/children/AddChildScreen';
-import { DraftAllergyScreen } from '@/screens/children/DraftAllergyScreen';
-import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 import type { AppTheme } from '@/styles/theme';
 
 import { ChildRouteGuard } from './ChildRouteGuard';
-import { familyScreens } from './familyScreens';
+import { renderScreens } from './screens';
 import { Stack } from './stack';
-import { syncScreens } from './syncScreens';
 
 function toNavigationTheme({ dark: isDark, colors }: AppTheme): Theme {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -41,17 +37,16 @@ export function AppNavigator(): ReactNode {
       >
         {hasAcceptedDisclaimer ? (
           <Stack.Group>
-            {hasChildren && familyScreens}
-            {/* The initial route of a family without children. Its draft outlives that stage. */}
-            <Stack.Screen name='AddChild' component={AddChildScreen} />
-            <Stack.Screen name='DraftAllergy' component={DraftAllergyScreen} />
-            {/* The key closes these screens when the stage changes. */}
+            {hasChildren && renderScreens('family')}
+            {/* Has no `navigationKey`, so that a draft stays mounted when `hasChildren` changes. */}
+            {renderScreens('newChild')}
+            {/* `navigationKey` closes these screens when `hasChildren` changes. */}
             <Stack.Group navigationKey={hasChildren ? 'family' : 'firstRun'}>
-              {syncScreens}
+              {renderScreens('sync')}
             </Stack.Group>
           </Stack.Group>
         ) : (
-          <Stack.Screen name='Welcome' component={WelcomeScreen} />
+          renderScreens('welcome')
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -4,7 +4,7 @@ import { FamilyContext } from '@/hooks/useFamily';
 import { FailureScreen } from '@/screens/failure/FailureScreen';
 import { recordsApi } from '@/store/recordsApi';
 
-/** Renders `children` only with loaded profiles, so that no screen mistakes loading for "no allergies". */
+/** Renders `children` only with loaded profiles, so that loading never appears as "no allergies". */
 export function FamilyProvider({ children }: { children: ReactNode }): ReactNode {
   const { currentData, isError, refetch } = recordsApi.useListChildProfilesQuery();
   if (!currentData) {

@@ -1,10 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ChildRoutes } from './children/routes';
+import type { ClinicRoutes } from './clinic/routes';
 import type { DiaryRoutes } from './diary/routes';
 import type { EmergencyRoutes } from './emergency/routes';
 import type { MedicineRoutes } from './medicines/routes';
 import type { OitRoutes } from './oit/routes';
+import type { PhotoRoutes } from './photos/routes';
 import type { RecipeRoutes } from './recipes/routes';
 import type { ScannerRoutes } from './scanner/routes';
 import type { SettingsRoutes } from './settings/routes';
@@ -16,13 +18,14 @@ export type RouteParams = { Welcome: undefined; Home: undefined } & ChildRoutes 
   ScannerRoutes &
   EmergencyRoutes &
   DiaryRoutes &
+  ClinicRoutes &
   MedicineRoutes &
   TrialRoutes &
   OitRoutes &
+  PhotoRoutes &
   SyncRoutes &
   SettingsRoutes;
 
-export type ScreenProps<TName extends keyof RouteParams> = NativeStackScreenProps<
-  RouteParams,
-  TName
->;
+export type RouteName = keyof RouteParams;
+
+export type ScreenProps<TName extends RouteName> = NativeStackScreenProps<RouteParams, TName>;

@@ -14,7 +14,7 @@ interface ReorderButtonsProps {
 
 export function ReorderButtons({ name, index, itemCount, onMove }: ReorderButtonsProps): ReactNode {
   const { t } = useTranslation();
-  const moveAction = useAsyncAction(async (targetIndex: number) => {
+  const moveAction = useAsyncAction('moveListItem', async (targetIndex: number) => {
     await onMove(targetIndex);
     AccessibilityInfo.announceForAccessibility(
       t('common.reorder.moved', { number: targetIndex + 1 })

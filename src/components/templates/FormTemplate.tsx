@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -44,13 +44,14 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
 }: FormTemplateProps<TValues, TOutput>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { name: routeName } = useRoute();
   const showSnackbar = useShowSnackbar();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   /** The serialized values of the last submission. Leaving with these values discards nothing. */
   const committedValuesRef = useRef<string | null>(null);
 
   async function commitForm(operation: () => Promise<void> | void): Promise<void> {
-    // A second tap can land while the screen animates out.
+    // The button still receives presses during the screen's exit animation.
     if (!navigation.isFocused()) {
       return;
     }
@@ -65,10 +66,11 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
   }
 
   const submitAction = useAsyncAction(
+    `${routeName}.submit`,
     () => form.handleSubmit(values => commitForm(() => onSubmit(values)))(),
     t('forms.saveFailed')
   );
-  const deleteAction = useAsyncAction(() => {
+  const deleteAction = useAsyncAction(`${routeName}.delete`, () => {
     setIsConfirmingDeletion(false);
     return commitForm(() => deletion?.onDelete());
   });

@@ -9,7 +9,7 @@ import { useServices } from '../useServices';
 import { usePlanTemplate } from './usePlan';
 
 /**
- * The returned function records a dose at `givenAt`. The dose joins `reactionDraft`, or else the
+ * The returned function records a dose at `givenAt`. It references `reactionDraft`, or else the
  * diary entry of `relatedDose`, or else a new entry.
  */
 export function useRecordAdrenaline(

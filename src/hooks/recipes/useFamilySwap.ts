@@ -9,7 +9,7 @@ import { useServices } from '../useServices';
 export function useFamilySwap({ rawText, childId, siblingIds }: SwapInputs): FamilySwap {
   const { clock } = useServices();
   const profiles = useChildProfiles();
-  // The time only gives ages, and an outdated age can only withhold a substitute.
+  // The time is used only to compute ages, and a stale age can only exclude a substitute.
   const [now] = useState(() => clock.getNow());
   return swapForFamily({ rawText, childId, siblingIds }, profiles, now);
 }

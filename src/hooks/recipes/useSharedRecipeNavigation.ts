@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useActiveChildProfile } from '../useFamily';
 import { useServices } from '../useServices';
 
-/** Opens the swapper with the text or link that launched the app, or that is shared later. */
+/** Opens `SwapInput` with the text or link that launched the app, or that is shared later. */
 export function useSharedRecipeNavigation(): void {
   const navigation = useNavigation();
   const { shareReceiver, logger } = useServices();
@@ -16,11 +16,11 @@ export function useSharedRecipeNavigation(): void {
     }
 
     function openSharedText(): void {
-      // A build without the iOS app group throws here, which must not take Home down.
+      // A build without the iOS app group throws here. Uncaught, the error would unmount Home.
       try {
         const sharedText = shareReceiver.takeSharedText();
         if (sharedText) {
-          // A push keeps any open draft, including another swap.
+          // `push` keeps open forms mounted, including another `SwapInput`.
           navigation.dispatch(StackActions.push('SwapInput', { childId, sharedText }));
         }
       } catch (error) {

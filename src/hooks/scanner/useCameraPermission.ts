@@ -28,7 +28,7 @@ export function useCameraPermission(): CameraPermissionState {
     }
   }, [cameraPermission, logger, isScreenVisible]);
 
-  const requestAction = useAsyncAction(() =>
+  const requestAction = useAsyncAction('requestCameraPermission', () =>
     status === 'blocked'
       ? systemUi.openAppSettings()
       : cameraPermission.requestAccess().then(setStatus)

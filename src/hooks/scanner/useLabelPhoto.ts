@@ -27,10 +27,14 @@ export function useLabelPhoto(
   const { textRecognizer } = useServices();
   const pickPhoto = usePhotoPicker();
 
-  return useAsyncAction(async source => {
-    const imageUri = await pickPhoto({ source, crop: 'free' });
-    if (imageUri !== null) {
-      onRecognize(toRecognition(await textRecognizer.recognizeLines(imageUri)));
-    }
-  }, t('scanner.pack.photoFailed'));
+  return useAsyncAction(
+    'recognizeLabelPhoto',
+    async source => {
+      const imageUri = await pickPhoto({ source, crop: 'free' });
+      if (imageUri !== null) {
+        onRecognize(toRecognition(await textRecognizer.recognizeLines(imageUri)));
+      }
+    },
+    t('scanner.pack.photoFailed')
+  );
 }

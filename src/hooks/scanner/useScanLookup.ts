@@ -21,7 +21,7 @@ export function useScanLookup({ barcode, lookupStatus }: Scan): ScanLookup {
     state => barcode !== null && state.scanner.activeBarcodes.includes(barcode)
   );
 
-  const { run: retryLookup } = useAsyncAction(async () => {
+  const { run: retryLookup } = useAsyncAction('retryLookup', async () => {
     const status = barcode && (await dispatch(lookUpBarcode(barcode)));
     if (status === 'notFound' || status === 'unavailable') {
       showSnackbar({ text: t(`scanner.lookup.retryFailed.${status}`) });

@@ -9,5 +9,9 @@ import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 export function useEnableSync(): AsyncAction<[CloudProvider]> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  return useAsyncAction(provider => dispatch(enableSync(provider)), t('sync.signInFailed'));
+  return useAsyncAction(
+    'enableSync',
+    provider => dispatch(enableSync(provider)),
+    t('sync.signInFailed')
+  );
 }

@@ -17,7 +17,7 @@ interface SyncSummary {
   description: string;
 }
 
-function countWaitingChanges(status: SyncStatus): number {
+function countPendingChanges(status: SyncStatus): number {
   return status.providerId === null ? 0 : status.queuedRecordCount + status.uploadBacklogCount;
 }
 
@@ -26,7 +26,7 @@ function getDisplayState(status: SyncStatus): SyncDisplayState {
   if (providerId === null) {
     return 'off';
   }
-  // These stay during the next attempt, so that Home's banner does not flicker after each edit.
+  // These states persist during a retry, so that Home's banner does not flicker after each edit.
   if (outcome === 'accountChanged' || outcome === 'storageFull' || outcome === 'signedOut') {
     return status.syncPercent === null ? outcome : 'syncing';
   }
@@ -39,14 +39,14 @@ function getDisplayState(status: SyncStatus): SyncDisplayState {
   if (status.corruptFileCount + status.incompatibleFileCount > 0) {
     return 'incomplete';
   }
-  return countWaitingChanges(status) > 0 ? 'waiting' : 'synced';
+  return countPendingChanges(status) > 0 ? 'waiting' : 'synced';
 }
 
 export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation();
   const { cloudProviders } = useServices();
   const state = useAppSelector(({ sync }) => getDisplayState(sync));
-  const count = useAppSelector(({ sync }) => countWaitingChanges(sync));
+  const count = useAppSelector(({ sync }) => countPendingChanges(sync));
   const providerId = useAppSelector(({ sync }) => sync.providerId);
   const values = { count, provider: providerId ? t(`sync.providers.${providerId}`) : '' };
 

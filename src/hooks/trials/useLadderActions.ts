@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
 import { closePauses } from '@/domain/trials/ladderProgress';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
-import { useUndoableWrite } from '@/hooks/useUndoableWrite';
+import { useWriteWithUndo } from '../useWriteWithUndo';
 import type { FoodTrial, LadderStep } from '@/schemas/foodTrial';
 
 interface LadderActions {
@@ -17,14 +18,14 @@ interface LadderActions {
 export function useLadderActions(): LadderActions {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const writeWithUndo = useUndoableWrite();
+  const writeAction = useAsyncAction('updateLadder', useWriteWithUndo());
 
   function updateStep(
     step: LadderStep,
     fields: Partial<Pick<LadderStep, 'doneAt' | 'pauses'>>,
     messageKey: 'markedDone' | 'reopened' | 'resumed'
   ): void {
-    writeWithUndo({
+    writeAction.run({
       ...buildUndoableUpdate(step, fields),
       text: t(`trials.steps.${messageKey}`, { description: step.description }),
     });
@@ -36,7 +37,7 @@ export function useLadderActions(): LadderActions {
     resumeStep: step =>
       updateStep(step, { pauses: closePauses(step.pauses, clock.getNow()) }, 'resumed'),
     setLadderStatus: (trial, status) =>
-      writeWithUndo({
+      writeAction.run({
         ...buildUndoableUpdate(trial, { status }),
         text: t(`trials.ladder.statusChanged.${status}`),
       }),

@@ -10,7 +10,7 @@ import { ToneCard } from '@/components/atomic/ToneCard';
 import { Section } from '@/components/molecules/Section';
 import { ReactionChips } from '@/components/organisms/diary/ReactionChips';
 import { ReactionDoses } from '@/components/organisms/diary/ReactionDoses';
-import { PhotoGallery } from '@/components/organisms/emergency/PhotoGallery';
+import { PhotoGallery } from '@/components/organisms/photos/PhotoGallery';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { isReactionIncomplete } from '@/domain/diary/reaction';
@@ -30,7 +30,7 @@ function ReactionDetails({ title, reaction }: { title: string; reaction: Reactio
   const deleteWithUndo = useDeleteWithUndo();
   const { id: reactionId, childId, occurredAt, outcome, photoNames } = reaction;
   const time = useDateFormatter().formatDateTime(occurredAt, useNow());
-  const deleteAction = useAsyncAction(async () => {
+  const deleteAction = useAsyncAction('deleteReaction', async () => {
     await deleteWithUndo(reactionId, t('diary.deleted'));
     navigation.goBack();
   });

@@ -7,5 +7,4 @@ export type DiaryRoutes = {
     /** Prefills the suspected food of a new entry. */
     food?: string;
   };
-  ClinicReport: { childId: string };
 };

@@ -48,7 +48,7 @@ function StepsForm({ title, child, plan, listName }: StepsFormProps): ReactNode 
     return { ...step, text: formatStepTitle(step, titleOptions) };
   }
 
-  /** A standard step with unchanged text keeps following the child's device and the template. */
+  /** An unedited standard step stores `text: null`, so that its text is derived when displayed. */
   function toPlanStep({ key, ...fields }: EditableStep): PlanStep {
     if (key === null) {
       return { ...fields, key };

@@ -6,7 +6,7 @@ import { IconAction } from '@/components/atomic/IconAction';
 import { AdrenalineBanner } from '@/components/organisms/emergency/AdrenalineBanner';
 import { ContactCallList } from '@/components/organisms/emergency/ContactCallList';
 import { EmergencyActions } from '@/components/organisms/emergency/EmergencyActions';
-import { PhotoGallery } from '@/components/organisms/emergency/PhotoGallery';
+import { PhotoGallery } from '@/components/organisms/photos/PhotoGallery';
 import { PlanEditorLinks } from '@/components/organisms/emergency/PlanEditorLinks';
 import { PlanHeader } from '@/components/organisms/emergency/PlanHeader';
 import { PlanMedicines } from '@/components/organisms/emergency/PlanMedicines';
@@ -29,6 +29,7 @@ export function EmergencyPlanScreen({
   const { child } = source.profile;
   const dispatch = useAppDispatch();
   const shareAction = useAsyncAction(
+    'sharePlanDocument',
     () => dispatch(sharePlanDocument(source.profile, source.emergencyNumber)),
     t('documents.shareFailed')
   );

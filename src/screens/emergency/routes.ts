@@ -1,7 +1,7 @@
 import type { ReactionDraft } from '@/domain/diary/reaction';
 import type { StepListName } from '@/schemas/actionPlan';
 
-/** `reactionDraft` is set when the diary form opened the screen. Adrenaline joins that entry. */
+/** `reactionDraft` is set when the diary form opened the screen. New doses reference its `id`. */
 type EpisodeParams = { childId: string; reactionDraft?: ReactionDraft };
 
 export type EmergencyRoutes = {
@@ -13,5 +13,4 @@ export type EmergencyRoutes = {
   EditEmergencyNumber: undefined;
   Contacts: { childId: string };
   EditContact: { childId: string; contactId?: string };
-  Photo: { childId: string; photoName: string; label: string };
 };

@@ -7,6 +7,7 @@ import { QueryScreen } from '@/components/templates/QueryScreen';
 import { useRequestReminderPermission } from '@/hooks/reminders/useRequestReminderPermission';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
+import { usePopThrough } from '@/hooks/usePopThrough';
 import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -44,6 +45,7 @@ export function EditMedicineScreen({ navigation, route }: ScreenProps<'EditMedic
   const { childId, medicineId } = route.params;
   const { child } = useChildProfile(childId);
   const editor = useRecordEditor('medicine', { id: medicineId, childId });
+  const popThrough = usePopThrough();
   const deleteWithUndo = useDeleteWithUndo();
   const requestReminderPermission = useRequestReminderPermission();
   const title = t(medicineId ? 'medicines.editTitle' : 'medicines.addTitle', { name: child.name });
@@ -58,8 +60,7 @@ export function EditMedicineScreen({ navigation, route }: ScreenProps<'EditMedic
 
   async function deleteMedicine({ id, name }: Medicine): Promise<void> {
     await deleteWithUndo(id, t('medicines.deleted', { name }));
-    const isOpenedFromDetails = navigation.getState().routes.at(-2)?.name === 'Medicine';
-    navigation.pop(isOpenedFromDetails ? 2 : 1);
+    popThrough('Medicine', { medicineId: id });
   }
 
   return (

@@ -14,7 +14,7 @@ import { useRequestReminderPermission } from '@/hooks/reminders/useRequestRemind
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecord } from '@/hooks/useRecords';
-import { useWriteWithUndo } from '@/hooks/useUndoableWrite';
+import { useWriteWithUndo } from '@/hooks/useWriteWithUndo';
 import { useZodForm } from '@/hooks/useZodForm';
 import {
   createReplacementFormSchema,

@@ -6,6 +6,7 @@ import { QueryScreen } from '@/components/templates/QueryScreen';
 import { getPreviousPrescriptions } from '@/domain/oit/prescriptions';
 import { useRequestReminderPermission } from '@/hooks/reminders/useRequestReminderPermission';
 import { useChildProfile } from '@/hooks/useFamily';
+import { usePopThrough } from '@/hooks/usePopThrough';
 import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
@@ -17,6 +18,7 @@ export function EditOitPlanScreen({ navigation, route }: ScreenProps<'EditOitPla
   const { t } = useTranslation();
   const { childId, planId } = route.params;
   const { clock } = useServices();
+  const popThrough = usePopThrough();
   const deleteWithUndo = useDeleteWithUndo();
   const requestReminderPermission = useRequestReminderPermission();
   const editor = useRecordEditor('oitPlan', { id: planId, childId });
@@ -39,8 +41,7 @@ export function EditOitPlanScreen({ navigation, route }: ScreenProps<'EditOitPla
 
   async function deletePlan(): Promise<void> {
     await deleteWithUndo(editor.id, t('oit.plan.deleted'));
-    // Also closes the deleted plan's screen.
-    navigation.pop(2);
+    popThrough('OitPlan', { planId });
   }
 
   return (

@@ -26,14 +26,14 @@ function SavedRecipeView({ recipe }: { recipe: Recipe }): ReactNode {
   const changes = compareResults(recipe.result, swap.result);
   const hasChanged = changes.length > 0;
 
-  const chooseAction = useAsyncAction((choices: SwapChoices) =>
+  const chooseAction = useAsyncAction('saveSwapChoices', (choices: SwapChoices) =>
     writeRecords([buildUpdate(recipe, { choices })])
   );
-  const updateAction = useAsyncAction(async () => {
+  const updateAction = useAsyncAction('updateSwapResult', async () => {
     await writeRecords([buildUpdate(recipe, { result: swap.result })]);
     showSnackbar({ text: t('recipes.result.saved') });
   });
-  const deleteAction = useAsyncAction(async () => {
+  const deleteAction = useAsyncAction('deleteRecipe', async () => {
     await deleteWithUndo(recipe.id, t('recipes.saved.deleted'));
     navigation.goBack();
   });

@@ -48,7 +48,7 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
     source: 'text',
   });
 
-  const pasteAction = useAsyncAction(async () => {
+  const pasteAction = useAsyncAction('pasteRecipe', async () => {
     const text = (await clipboard.readText()).trim();
     const link = findLink(text);
     const options = { shouldDirty: true, shouldValidate: true };
@@ -80,9 +80,9 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
         ? await fetchContent(id, request.url)
         : { title: '', rawText: request.text, sourceUrl: null, photoNames: [] };
 
-    // The parent may have left the screen during the fetch.
+    // The screen can lose focus during the fetch.
     if (content && navigation.isFocused()) {
-      // A selected child whom another device deleted has no chip left to deselect.
+      // `childIds` can contain the id of a child that another device deleted.
       const [firstChildId = childId, ...siblingIds] = request.childIds.filter(selectedId =>
         profiles.some(({ child }) => child.id === selectedId)
       );

@@ -6,6 +6,7 @@ import { DiscardGuard } from '@/components/templates/DiscardGuard';
 import { buildInsert } from '@/domain/records/recordChanges';
 import { useFamilySwap } from '@/hooks/recipes/useFamilySwap';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { usePopThrough } from '@/hooks/usePopThrough';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
@@ -16,6 +17,7 @@ import type { ScreenProps } from '@/screens/routes';
 export function SwapResultScreen({ navigation, route }: ScreenProps<'SwapResult'>): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const popThrough = usePopThrough();
   const writeRecords = useWriteRecords();
   const showSnackbar = useShowSnackbar();
   const { isEdited = false, ...draft } = route.params;
@@ -24,24 +26,28 @@ export function SwapResultScreen({ navigation, route }: ScreenProps<'SwapResult'
   const [choices, setChoices] = useState<SwapChoices>({});
   const isSavedRef = useRef(false);
 
-  const saveAction = useAsyncAction(async () => {
-    const { id, childId, ...content } = draft;
-    const savedAt = clock.getNow().toISOString();
-    await writeRecords([
-      buildInsert(
-        'recipe',
-        { id, childId },
-        { ...content, title, choices, savedAt, result: swap.result }
-      ),
-    ]);
-    isSavedRef.current = true;
-    showSnackbar({ text: t('recipes.result.saved') });
-    if (navigation.isFocused()) {
-      // The input screen closes too: its content is now the saved recipe.
-      navigation.pop(2);
-      navigation.push('SavedRecipe', { childId, recipeId: id });
-    }
-  }, t('recipes.result.saveFailed'));
+  const saveAction = useAsyncAction(
+    'saveRecipe',
+    async () => {
+      const { id, childId, ...content } = draft;
+      const savedAt = clock.getNow().toISOString();
+      await writeRecords([
+        buildInsert(
+          'recipe',
+          { id, childId },
+          { ...content, title, choices, savedAt, result: swap.result }
+        ),
+      ]);
+      isSavedRef.current = true;
+      showSnackbar({ text: t('recipes.result.saved') });
+      if (navigation.isFocused()) {
+        // The input screen closes too: its content is now the saved recipe.
+        popThrough('SwapInput');
+        navigation.push('SavedRecipe', { childId, recipeId: id });
+      }
+    },
+    t('recipes.result.saveFailed')
+  );
 
   return (
     <SwapResultView

@@ -16,7 +16,7 @@ export function ScanHistoryScreen({ navigation, route }: ScreenProps<'ScanHistor
   const now = useNow();
   const hasSiblings = useChildProfiles().length > 1;
   const [filterChildId, setFilterChildId] = useState<string | null>(route.params.childId);
-  // The filter of a deleted child falls back to everyone.
+  // If the selected child is deleted, the list is unfiltered.
   const childId = useOptionalChildProfile(filterChildId)?.child.id;
   const [searchInput, setSearchInput] = useState('');
   const searchText = useDeferredValue(searchInput.trim());

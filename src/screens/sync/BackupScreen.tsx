@@ -19,9 +19,10 @@ export function BackupScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
-  const isBusy = useAppSelector(({ sync }) => sync.backupTask !== null);
+  const isBackupRunning = useAppSelector(({ sync }) => sync.backupTask !== null);
 
   const exportAction = useAsyncAction(
+    'exportBackup',
     () =>
       dispatch(exportBackup()).then(
         () => showSnackbar({ text: t('backup.exported') }),
@@ -42,7 +43,7 @@ export function BackupScreen(): ReactNode {
         <ActionButton
           icon='export-variant'
           label={t('backup.export')}
-          isPending={isBusy || exportAction.isPending}
+          isPending={isBackupRunning || exportAction.isPending}
           onPress={exportAction.run}
         />
       }

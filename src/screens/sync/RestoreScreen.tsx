@@ -15,7 +15,7 @@ import { useEnableSync } from '@/hooks/sync/useEnableSync';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useServices } from '@/hooks/useServices';
 
-/** Part of the first run. The navigator closes it when the first child arrives. */
+/** Part of the first run. The navigator closes it when the first child is stored. */
 export function RestoreScreen(): ReactNode {
   const { t } = useTranslation();
   const { cloudProviders } = useServices();

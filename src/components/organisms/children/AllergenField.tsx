@@ -24,7 +24,7 @@ interface AllergenFieldProps {
   control: Control<AllergyFormValues, unknown, AllergyFields>;
 }
 
-/** Tells the parent what the matcher will look for, and what it does not know. */
+/** Shows the foods that the matcher resolves from the input, and any unrecognized text. */
 function AllergenCoverage({ allergen }: { allergen: Allergen }): ReactNode {
   const { t } = useTranslation();
   const { foodNames, otherNames, hiddenSources, unresolvedTerms } = describeAllergen(allergen);

@@ -35,7 +35,7 @@ export function ChildSelector({
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const maxWidth = MAX_CHIP_WIDTH * Math.min(fontScale, 1.5);
 
-  function revealSelectedChip(childId: string, { nativeEvent }: LayoutChangeEvent): void {
+  function scrollToSelectedChip(childId: string, { nativeEvent }: LayoutChangeEvent): void {
     if (childId === selectedChildId) {
       const x = Math.max(0, nativeEvent.layout.x - spacing.xxl);
       scrollViewRef.current?.scrollTo({ x, animated: false });
@@ -62,7 +62,7 @@ export function ChildSelector({
         {profiles.map(({ child }) => (
           <View
             key={child.id}
-            onLayout={event => revealSelectedChip(child.id, event)}
+            onLayout={event => scrollToSelectedChip(child.id, event)}
             style={{ maxWidth }}
           >
             <ChoiceChip

@@ -16,7 +16,7 @@ import { layout } from '@/styles/layout';
 import { AllergyChips } from './AllergyChips';
 import { ChildAvatar } from './ChildAvatar';
 
-/** More chips would push the emergency buttons off a small screen. */
+/** With more chips, the emergency buttons would be outside a small viewport. */
 const MAX_CHIP_COUNT = 5;
 
 function AllergySummary({ profile }: { profile: ChildProfile }): ReactNode {

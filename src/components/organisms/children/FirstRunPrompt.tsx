@@ -20,7 +20,7 @@ interface FirstRunPromptProps {
 }
 
 /**
- * Offers a restore, and opens Home once the family has a child. When children arrive while the
+ * Offers a restore, and opens Home once the family has a child. When children are synced while the
  * form holds unsaved input, it names them instead and leaves the form open.
  */
 export function FirstRunPrompt({

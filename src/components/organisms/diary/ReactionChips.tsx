@@ -20,7 +20,7 @@ export function ReactionChips({ reaction }: { reaction: Reaction }): ReactNode {
   const { t } = useTranslation();
   const { id, childId, occurredAt, severity } = reaction;
   const drug = t(`emergency.drugs.${usePlanTemplate(childId)}`);
-  // The range keeps each row of the diary from scanning the whole dose log.
+  // The range avoids a full scan of the dose log for each diary row.
   const { data: adrenalineDoseCount } = useRecordCount({
     recordType: 'doseLog',
     childId,

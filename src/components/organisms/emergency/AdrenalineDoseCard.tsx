@@ -27,7 +27,7 @@ function DeviceControls({ dose, source }: { dose: DoseLog; source: PlanSource })
   const { t } = useTranslation();
   const writeRecords = useWriteRecords();
   const drug = t(`emergency.drugs.${source.plan.template}`);
-  const releaseAction = useAsyncAction(() =>
+  const unassignAction = useAsyncAction('unassignDoseDevice', () =>
     writeRecords([
       buildUpdate(dose, { medicineId: null, drug, amount: '' }),
       ...buildDeviceRelease(dose, source.medicines ?? []),
@@ -38,7 +38,7 @@ function DeviceControls({ dose, source }: { dose: DoseLog; source: PlanSource })
     <ActionButton
       variant='outlined'
       label={t('emergency.timer.wrongDevice')}
-      onPress={releaseAction.run}
+      onPress={unassignAction.run}
     />
   ) : (
     <UsedDeviceQuestion dose={dose} />

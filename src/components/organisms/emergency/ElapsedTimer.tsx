@@ -17,7 +17,7 @@ const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
-/** The ring is a second hand, not a countdown: only the plan's text says when a dose is due. */
+/** The ring shows elapsed seconds, not a countdown: only the plan defines when a dose is due. */
 export function ElapsedTimer({
   givenAt,
   caption,

@@ -61,7 +61,7 @@ export function EmergencyActions({
     navigation.navigate('AdrenalineTimer', { childId, reactionDraft });
   }
 
-  // The call stays last in both layouts, so that it is in the same corner of the plan and the timer.
+  // The call button is last in both layouts, so that it has one position on the plan and the timer.
   const Layout = isProminent && height >= MIN_STACKED_WINDOW_HEIGHT ? Column : Grid;
 
   return (

@@ -32,7 +32,7 @@ export function EpisodeDoseList({ source, reactionDraft }: EpisodeDoseListProps)
   const { adrenalineDoses, otherDoses, result } = useEpisodeDoses(childId);
   const recordAdrenaline = useRecordAdrenaline(childId, reactionDraft);
 
-  const undoAction = useAsyncAction(async (dose: AdrenalineDose) => {
+  const undoAction = useAsyncAction('undoAdrenalineDose', async (dose: AdrenalineDose) => {
     await dispatch(undoAdrenalineDose(dose, reactionDraft?.id));
     // An accidental Undo must not lose the time of the dose.
     showSnackbar({

@@ -14,7 +14,7 @@ function NumberDialog({ phone, onClose }: { phone: string; onClose: () => void }
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const [isCopied, setIsCopied] = useState(false);
-  const copyAction = useAsyncAction(async () => {
+  const copyAction = useAsyncAction('copyPhoneNumber', async () => {
     await clipboard.writeText(phone);
     setIsCopied(true);
   });
@@ -40,7 +40,7 @@ interface PhoneCallProps {
   children: (startCall: () => void) => ReactNode;
 }
 
-/** Gives its control a function that dials `phone`, or shows it to copy. It needs no store. */
+/** Passes `children` a function that dials `phone` or opens a copy dialog. It needs no store. */
 export function PhoneCall({ phone, children }: PhoneCallProps): ReactNode {
   const { dialer } = useServices();
   const [hasFailed, setHasFailed] = useState(false);

@@ -9,7 +9,7 @@ interface PlanLoadNoticeProps {
   result: QueryResult<unknown>;
 }
 
-/** Renders nothing once the records behind the plan have loaded. */
+/** Renders nothing once the plan's records have loaded. */
 export function PlanLoadNotice({ childName: name, result }: PlanLoadNoticeProps): ReactNode {
   const { t } = useTranslation();
   if (result.isError) {

@@ -10,7 +10,7 @@ import { getAvailableDevices } from '@/domain/medicines/deviceStock';
 import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
 import { formatDrugName, type PlanSource } from '@/presenters/emergencyText';
 
-/** Asks for what the plan lacks. A list that has not loaded is not reported as empty. */
+/** Prompts for missing plan data. A list that has not loaded is not reported as empty. */
 export function PlanPrompts({ source }: { source: PlanSource }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

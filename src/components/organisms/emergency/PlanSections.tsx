@@ -19,7 +19,7 @@ import { StepList } from './StepList';
 
 interface LayoutOptions {
   isLarge?: boolean;
-  /** Puts the severe steps above their signs, for someone who has already decided to act. */
+  /** Renders the steps for a severe reaction above its signs. */
   areStepsFirst?: boolean;
 }
 

@@ -25,7 +25,7 @@ interface StepFieldProps {
   onRemove: () => void;
 }
 
-/** Only an added step can be moved, so that adrenaline always stays ahead of the call. */
+/** Only an added step can be moved, so that the adrenaline step precedes the call step. */
 export function StepField({
   control,
   stepKey,

@@ -22,7 +22,7 @@ export function UsedDeviceQuestion({ dose }: { dose: DoseLog }): ReactNode {
   const writeRecords = useWriteRecords();
   const medicines = useRecords({ recordType: 'medicine', childId: dose.childId });
   const devices = getCandidateDevices(dose, medicines.data ?? []);
-  const assignAction = useAsyncAction((device: Medicine) =>
+  const assignAction = useAsyncAction('assignDoseDevice', (device: Medicine) =>
     writeRecords(buildDeviceAssignment(dose, device))
   );
 

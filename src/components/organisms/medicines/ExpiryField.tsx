@@ -17,7 +17,7 @@ import {
   type ExpiryFormValues,
 } from '@/schemas/forms/medicineForm';
 
-/** Edits the form's `expiry` as a typed month or a picked day, and shows how it was read. */
+/** Edits the form's `expiry` as a typed month or a picked day, and shows the parsed date. */
 export function ExpiryField<TValues extends { expiry: ExpiryFormValues }, TOutput>({
   control,
 }: {

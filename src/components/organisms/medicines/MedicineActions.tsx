@@ -6,18 +6,19 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { ButtonRow } from '@/components/atomic/Layout';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
-import { useUndoableWrite } from '@/hooks/useUndoableWrite';
+import { useWriteWithUndo } from '@/hooks/useWriteWithUndo';
 import type { Medicine } from '@/schemas/medicine';
 
 export function MarkUsedButton({ medicine }: { medicine: Medicine }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const writeWithUndo = useUndoableWrite();
+  const writeAction = useAsyncAction('markMedicineUsed', useWriteWithUndo());
 
   function markUsed(): void {
-    writeWithUndo({
+    writeAction.run({
       ...buildUndoableUpdate(medicine, { usedAt: clock.getNow().toISOString() }),
       text: t('medicines.markedUsed', { name: medicine.name }),
     });

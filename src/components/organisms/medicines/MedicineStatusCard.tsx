@@ -7,9 +7,10 @@ import { StatusCard } from '@/components/molecules/StatusCard';
 import { getStatusSeverity } from '@/domain/medicines/medicineAlerts';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
-import { useUndoableWrite } from '@/hooks/useUndoableWrite';
+import { useWriteWithUndo } from '@/hooks/useWriteWithUndo';
 import { formatMedicineStatus } from '@/presenters/medicinesText';
 import type { Medicine } from '@/schemas/medicine';
 
@@ -24,10 +25,10 @@ export function MedicineStatusCard({ medicine, onAddExpiry }: MedicineStatusCard
   const now = useNow();
   const status = getMedicineStatus(medicine, now);
   const category = isAdrenalineDevice(medicine) ? 'adrenaline' : 'other';
-  const writeWithUndo = useUndoableWrite();
+  const writeAction = useAsyncAction('markMedicineUnused', useWriteWithUndo());
 
   function markUnused(): void {
-    writeWithUndo({
+    writeAction.run({
       ...buildUndoableUpdate(medicine, { usedAt: null }),
       text: t('medicines.markedUnused', { name: medicine.name }),
     });

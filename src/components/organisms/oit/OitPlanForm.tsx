@@ -25,7 +25,7 @@ interface StaleAmountWarningProps {
   plan: OitPlan;
 }
 
-/** Carers give the measured amount, so it must not keep describing a replaced dose. */
+/** Warns when `doseMg` changed and `measuredAmount`, which carers dose by, did not. */
 function StaleAmountWarning({ control, plan }: StaleAmountWarningProps): ReactNode {
   const { t } = useTranslation();
   const [doseText, measuredAmount] = useWatch({ control, name: ['doseMg', 'measuredAmount'] });

@@ -13,7 +13,7 @@ interface SwapChildrenFieldProps {
   control: Control<SwapFormValues, unknown, SwapRequest>;
 }
 
-/** Selects the children who are eating, and shows their allergies. */
+/** Edits `childIds`, and shows the allergies of the selected children. */
 export function SwapChildrenField({ control }: SwapChildrenFieldProps): ReactNode {
   const { t } = useTranslation();
   const profiles = useChildProfiles();

@@ -57,7 +57,9 @@ export function SwapResultView({
   const navigation = useNavigation();
   const { systemUi } = useServices();
   const copyText = useCopyText();
-  const openSource = useAsyncAction((url: string) => systemUi.openUrl(url));
+  const openSourceAction = useAsyncAction('openRecipeSource', (url: string) =>
+    systemUi.openUrl(url)
+  );
   const { result, selectedProfiles } = swap;
   const { sourceUrl } = recipe;
   const [photoName] = recipe.photoNames;
@@ -138,7 +140,7 @@ export function SwapResultView({
           icon='open-in-new'
           title={t('recipes.result.source', { host: getSiteName(sourceUrl) })}
           description={t('recipes.result.sourceHint')}
-          onPress={() => openSource.run(sourceUrl)}
+          onPress={() => openSourceAction.run(sourceUrl)}
         />
       ) : null}
       {result.method.length > 0 && (

@@ -15,7 +15,7 @@ import { layout } from '@/styles/layout';
 interface WarningCardProps {
   text: string;
   warnings: LineWarning[];
-  /** The children who are eating. */
+  /** The children selected for the swap. */
   profiles: ChildProfile[];
   textVariant?: AppTextProps['variant'];
   children?: ReactNode;

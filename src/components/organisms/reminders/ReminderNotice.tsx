@@ -15,7 +15,7 @@ export function ReminderNotice(): ReactNode {
   const { systemUi } = useServices();
   const failure = useAppSelector(state => state.reminders.failure);
   const requestReminderPermission = useRequestReminderPermission();
-  const settingsAction = useAsyncAction(() => systemUi.openAppSettings());
+  const settingsAction = useAsyncAction('openAppSettings', () => systemUi.openAppSettings());
   if (failure === null) {
     return null;
   }

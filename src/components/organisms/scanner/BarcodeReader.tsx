@@ -28,10 +28,14 @@ export function BarcodeReader({ onRead }: BarcodeReaderProps): ReactNode {
   const recordRead = useRepeatReadFilter(isScreenVisible);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isRepeatInView, setIsRepeatInView] = useState(false);
-  const readAction = useAsyncAction((barcode: string) => {
-    haptics.playImpact();
-    return onRead(barcode);
-  }, t('scanner.camera.saveFailed'));
+  const readAction = useAsyncAction(
+    'readBarcode',
+    (barcode: string) => {
+      haptics.playImpact();
+      return onRead(barcode);
+    },
+    t('scanner.camera.saveFailed')
+  );
 
   function handleDecode(symbol: DecodedSymbol): void {
     const barcode = extractBarcode(symbol);

@@ -8,7 +8,7 @@ import { useScanLookup } from '@/hooks/scanner/useScanLookup';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { Scan } from '@/schemas/scan';
 
-/** Says when a result rests on an earlier scan or lacks the product database's reply. */
+/** Shown when a result is derived from an earlier scan or has no lookup response. */
 export function LookupNotice({ scan }: { scan: Scan }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();

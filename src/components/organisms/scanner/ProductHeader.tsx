@@ -19,7 +19,7 @@ export function ProductHeader({ scan }: { scan: Scan }): ReactNode {
     <Row gap='md'>
       <IconBadge icon='package-variant-closed' tone='neutral' size={56} />
       <View style={layout.fill}>
-        {/* The limits keep the warnings below on the first screen. */}
+        {/* The line limits keep the warnings below inside the initial viewport. */}
         <Heading variant='headlineSmall' numberOfLines={3} maxFontSizeMultiplier={1.4}>
           {formatProductName(scan)}
         </Heading>

@@ -42,7 +42,9 @@ export function ScanRow({ scan, now }: { scan: Scan; now: Date }): ReactNode {
   const { id: scanId, childId } = scan;
   const profile = useOptionalChildProfile(childId);
   const deleteWithUndo = useDeleteWithUndo();
-  const deleteAction = useAsyncAction(() => deleteWithUndo(scanId, t('scanner.history.deleted')));
+  const deleteAction = useAsyncAction('deleteScan', () =>
+    deleteWithUndo(scanId, t('scanner.history.deleted'))
+  );
   if (!profile) {
     return null;
   }

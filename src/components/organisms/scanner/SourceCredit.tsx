@@ -16,7 +16,7 @@ export function SourceCredit({ listing }: { listing: NonNullable<Scan['listing']
   const { formatRelativeDay } = useDateFormatter();
   const now = useNow();
   const { sourceUrl, editedAt } = listing;
-  const openSource = useAsyncAction(() => systemUi.openUrl(sourceUrl));
+  const openSourceAction = useAsyncAction('openProductSource', () => systemUi.openUrl(sourceUrl));
 
   return (
     <ListCard
@@ -27,7 +27,7 @@ export function SourceCredit({ listing }: { listing: NonNullable<Scan['listing']
           : t('scanner.result.undated')
       }
       leading={<IconBadge icon='web' tone='neutral' />}
-      onPress={openSource.run}
+      onPress={openSourceAction.run}
     />
   );
 }

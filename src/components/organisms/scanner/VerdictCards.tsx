@@ -46,7 +46,7 @@ function ScanWarningCard({
   );
 }
 
-/** The answer for one child: each warning, and everything that limits the check. */
+/** The verdict for one child: each warning, and each limitation of the check. */
 export function VerdictCards({ result, profile }: VerdictCardsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -62,14 +62,18 @@ export function BackupImportRow(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
-  const isBusy = useAppSelector(({ sync }) => sync.backupTask !== null);
+  const isBackupRunning = useAppSelector(({ sync }) => sync.backupTask !== null);
   const [failure, setFailure] = useState<BackupFailure | null>(null);
   const [pendingImport, setPendingImport] = useState<PendingImport | null>(null);
 
-  const importAction = useAsyncAction(async ({ backup }: PickedBackup, options: ImportOptions) => {
-    const hasChanges = await dispatch(importBackup(backup, options));
-    showSnackbar({ text: hasChanges ? t('backup.imported') : t('backup.unchanged') });
-  }, t('backup.importFailed'));
+  const importAction = useAsyncAction(
+    'importBackup',
+    async ({ backup }: PickedBackup, options: ImportOptions) => {
+      const hasChanges = await dispatch(importBackup(backup, options));
+      showSnackbar({ text: hasChanges ? t('backup.imported') : t('backup.unchanged') });
+    },
+    t('backup.importFailed')
+  );
 
   function continueImport(pickedBackup: PickedBackup, options: ImportOptions): void {
     const optionName = OPTION_NAMES.find(
@@ -81,14 +85,18 @@ export function BackupImportRow(): ReactNode {
     }
   }
 
-  const pickAction = useAsyncAction(async () => {
-    const pickedBackup = await dispatch(pickBackup()).catch((error: unknown) =>
-      error instanceof BackupError ? setFailure(error.reason) : Promise.reject(error)
-    );
-    if (pickedBackup) {
-      continueImport(pickedBackup, {});
-    }
-  }, t('backup.importFailed'));
+  const pickAction = useAsyncAction(
+    'pickBackup',
+    async () => {
+      const pickedBackup = await dispatch(pickBackup()).catch((error: unknown) =>
+        error instanceof BackupError ? setFailure(error.reason) : Promise.reject(error)
+      );
+      if (pickedBackup) {
+        continueImport(pickedBackup, {});
+      }
+    },
+    t('backup.importFailed')
+  );
 
   return (
     <>
@@ -96,7 +104,7 @@ export function BackupImportRow(): ReactNode {
         title={t('backup.import')}
         description={t('backup.importHint', { maxGigabytes: MAX_BACKUP_GIGABYTES })}
         leading={<IconBadge icon='archive-arrow-down-outline' />}
-        onPress={isBusy ? undefined : pickAction.run}
+        onPress={isBackupRunning ? undefined : pickAction.run}
       />
       {failure && (
         <AppDialog

@@ -68,12 +68,15 @@ export function ConflictCard({ conflict }: { conflict: Conflict }): ReactNode {
   const restoreLabel = t(`sync.conflicts.${isDeletion ? 'deleteAgain' : 'restoreEdit'}`);
   const keepLabel = t('sync.conflicts.keepCurrent');
 
-  const resolveAction = useAsyncAction(async (resolution: ConflictResolution) => {
-    await dispatch(applyResolution(conflict, resolution));
-    if (resolution === 'restoreEdit') {
-      showSnackbar({ text: t(`sync.conflicts.${isDeletion ? 'deletedAgain' : 'restored'}`) });
+  const resolveAction = useAsyncAction(
+    'resolveConflict',
+    async (resolution: ConflictResolution) => {
+      await dispatch(applyResolution(conflict, resolution));
+      if (resolution === 'restoreEdit') {
+        showSnackbar({ text: t(`sync.conflicts.${isDeletion ? 'deletedAgain' : 'restored'}`) });
+      }
     }
-  });
+  );
 
   return (
     <ToneCard gap='md'>

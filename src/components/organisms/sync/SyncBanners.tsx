@@ -8,19 +8,19 @@ import { BackupProgressCard } from './BackupProgressCard';
 import { SyncNotices } from './SyncNotices';
 import { SyncStatusCard } from './SyncStatusCard';
 
-/** Home's cards for a long transfer, and for the problems that only the parent can resolve. */
+/** Home's cards for a long transfer, and for sync errors that require user action. */
 export function SyncBanners(): ReactNode {
   const navigation = useNavigation();
   const { state } = useSyncSummary();
-  const isLongRun = useAppSelector(({ sync }) => sync.syncPercent !== null);
+  const hasTransferProgress = useAppSelector(({ sync }) => sync.syncPercent !== null);
   const hasSynced = useAppSelector(({ sync }) => sync.lastSyncedAt !== null);
   const isRestoreUnfinished = useAppSelector(({ sync }) => !hasSynced && sync.unreadFileCount > 0);
-  const needsAction =
+  const requiresUserAction =
     state === 'accountChanged' || state === 'storageFull' || (state === 'signedOut' && hasSynced);
 
   return (
     <>
-      {state !== 'off' && (isLongRun || isRestoreUnfinished || needsAction) && (
+      {state !== 'off' && (hasTransferProgress || isRestoreUnfinished || requiresUserAction) && (
         <SyncStatusCard onPress={() => navigation.navigate('Sync')} />
       )}
       <BackupProgressCard />

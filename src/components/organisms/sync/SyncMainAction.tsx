@@ -16,7 +16,7 @@ function AcceptAccountButton({ provider }: { provider: CloudProvider }): ReactNo
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  const acceptAction = useAsyncAction(() => {
+  const acceptAction = useAsyncAction('acceptAccountChange', () => {
     setIsConfirming(false);
     return dispatch(acceptAccountChange(provider));
   });

@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { acknowledgeCorruptFiles } from '@/store/sync/syncThunks';
 
-/** One card for each kind of record that sync holds but no screen shows. */
+/** One card for each kind of record that is synced but cannot be displayed. */
 export function SyncNotices(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -16,7 +16,9 @@ export function SyncNotices(): ReactNode {
   const conflictCount = useAppSelector(({ sync }) => sync.conflictCount);
   const corruptFileCount = useAppSelector(({ sync }) => sync.corruptFileCount);
   const hasIncompatibleFiles = useAppSelector(({ sync }) => sync.incompatibleFileCount > 0);
-  const acknowledgeAction = useAsyncAction(() => dispatch(acknowledgeCorruptFiles()));
+  const acknowledgeAction = useAsyncAction('acknowledgeCorruptFiles', () =>
+    dispatch(acknowledgeCorruptFiles())
+  );
 
   return (
     <>

@@ -17,7 +17,7 @@ export function SyncOptions({ provider }: { provider: CloudProvider }): ReactNod
   const { state } = useSyncSummary();
   const otherProviders = useServices().cloudProviders.filter(({ id }) => id !== provider.id);
   const enableAction = useEnableSync();
-  const disableAction = useAsyncAction(() => dispatch(disableSync()));
+  const disableAction = useAsyncAction('disableSync', () => dispatch(disableSync()));
 
   return (
     <ListGroup>

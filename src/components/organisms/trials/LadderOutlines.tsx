@@ -5,14 +5,15 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { buildDelete, buildInsert } from '@/domain/records/recordChanges';
 import { findFoodAllergens } from '@/domain/trials/foodConflicts';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useRecordId } from '@/hooks/useRecordWrites';
-import { useUndoableWrite } from '@/hooks/useUndoableWrite';
+import { useWriteWithUndo } from '@/hooks/useWriteWithUndo';
 import type { FoodTrial } from '@/schemas/foodTrial';
 
 /** Offers the outline for the food of an empty ladder, if there is one. */
 export function LadderOutlines({ trial }: { trial: FoodTrial }): ReactNode {
   const { t } = useTranslation();
-  const writeWithUndo = useUndoableWrite();
+  const writeAction = useAsyncAction('insertLadderSteps', useWriteWithUndo());
   // Stable step ids make a repeated tap idempotent.
   const idPrefix = useRecordId();
   const outlineKeys = findFoodAllergens(trial.food).contains.filter(
@@ -21,7 +22,7 @@ export function LadderOutlines({ trial }: { trial: FoodTrial }): ReactNode {
 
   function insertSteps(descriptions: string[]): void {
     const getStepId = (index: number): string => `${idPrefix}-${index}`;
-    writeWithUndo({
+    writeAction.run({
       changes: descriptions.map((description, index) =>
         buildInsert(
           'ladderStep',

@@ -28,7 +28,7 @@ import {
   REPORT_PERIOD_NAMES,
   type ClinicReportFormValues,
 } from '@/schemas/forms/clinicReportForm';
-import type { ScreenProps } from '@/screens/routes';
+import type { ScreenProps } from '../routes';
 import { shareClinicReport } from '@/store/emergency/documentThunks';
 
 /** Not a `FormTemplate`: nothing is saved, so leaving needs no confirmation. */
@@ -54,7 +54,11 @@ export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicRep
     }
   }
 
-  const shareAction = useAsyncAction(() => handleSubmit(shareReport)(), t('documents.shareFailed'));
+  const shareAction = useAsyncAction(
+    'shareClinicReport',
+    () => handleSubmit(shareReport)(),
+    t('documents.shareFailed')
+  );
 
   return (
     <ScreenTemplate

@@ -7,9 +7,9 @@ import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { useChildProfile } from '@/hooks/useFamily';
 import { joinDetails } from '@/presenters/formatters';
-import type { ScreenProps } from '@/screens/routes';
+import type { ScreenProps } from '../routes';
 
-/** Enough to read the small print on a photographed page. */
+/** The zoom factor at which small text on a photographed page is legible. */
 const ZOOM_SCALE = 3;
 
 export function PhotoScreen({ route }: ScreenProps<'Photo'>): ReactNode {

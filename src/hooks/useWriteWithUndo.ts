@@ -1,6 +1,5 @@
 import type { RecordChange } from '@/domain/records/recordChanges';
 
-import { useAsyncAction } from './useAsyncAction';
 import { useWriteRecords } from './useRecordWrites';
 import { useUndoSnackbar } from './useUndoSnackbar';
 
@@ -10,7 +9,10 @@ interface UndoableWrite {
   text: string;
 }
 
-/** The returned function writes `changes` and shows `text` with Undo. It rejects on failure. */
+/**
+ * The returned function writes `changes` and shows `text` with an Undo button. It rejects on
+ * failure, so call it from a form's `onSubmit` or `useAsyncAction`.
+ */
 export function useWriteWithUndo(): (write: UndoableWrite) => Promise<void> {
   const writeRecords = useWriteRecords();
   const showUndoSnackbar = useUndoSnackbar();
@@ -19,9 +21,4 @@ export function useWriteWithUndo(): (write: UndoableWrite) => Promise<void> {
     await writeRecords(changes);
     showUndoSnackbar(text, () => writeRecords(undoChanges));
   };
-}
-
-/** `useWriteWithUndo` for a button: it ignores a double tap and shows a failure. */
-export function useUndoableWrite(): (write: UndoableWrite) => void {
-  return useAsyncAction(useWriteWithUndo()).run;
 }

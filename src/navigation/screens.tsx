@@ -1,0 +1,146 @@
+import type { ComponentType, ReactNode } from 'react';
+
+import { AddChildScreen } from '@/screens/children/AddChildScreen';
+import { DraftAllergyScreen } from '@/screens/children/DraftAllergyScreen';
+import { EditAllergyScreen } from '@/screens/children/EditAllergyScreen';
+import { EditChildScreen } from '@/screens/children/EditChildScreen';
+import { ClinicReportScreen } from '@/screens/clinic/ClinicReportScreen';
+import { DiaryScreen } from '@/screens/diary/DiaryScreen';
+import { EditReactionScreen } from '@/screens/diary/EditReactionScreen';
+import { ReactionScreen } from '@/screens/diary/ReactionScreen';
+import { AdrenalineTimerScreen } from '@/screens/emergency/AdrenalineTimerScreen';
+import { ContactsScreen } from '@/screens/emergency/ContactsScreen';
+import { EditContactScreen } from '@/screens/emergency/EditContactScreen';
+import { EditEmergencyNumberScreen } from '@/screens/emergency/EditEmergencyNumberScreen';
+import { EditPlanDetailsScreen } from '@/screens/emergency/EditPlanDetailsScreen';
+import { EditPlanStepsScreen } from '@/screens/emergency/EditPlanStepsScreen';
+import { EmergencyPlanScreen } from '@/screens/emergency/EmergencyPlanScreen';
+import { FullScreenPlanScreen } from '@/screens/emergency/FullScreenPlanScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { EditDoseLogScreen } from '@/screens/medicines/EditDoseLogScreen';
+import { EditMedicineScreen } from '@/screens/medicines/EditMedicineScreen';
+import { MedicineScreen } from '@/screens/medicines/MedicineScreen';
+import { MedicinesScreen } from '@/screens/medicines/MedicinesScreen';
+import { ReplaceMedicineScreen } from '@/screens/medicines/ReplaceMedicineScreen';
+import { EditOitDoseScreen } from '@/screens/oit/EditOitDoseScreen';
+import { EditOitPlanScreen } from '@/screens/oit/EditOitPlanScreen';
+import { OitPlanScreen } from '@/screens/oit/OitPlanScreen';
+import { OitPlansScreen } from '@/screens/oit/OitPlansScreen';
+import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
+import { PhotoScreen } from '@/screens/photos/PhotoScreen';
+import { EditRecipeDraftScreen } from '@/screens/recipes/EditRecipeDraftScreen';
+import { EditSavedRecipeScreen } from '@/screens/recipes/EditSavedRecipeScreen';
+import { SavedRecipeScreen } from '@/screens/recipes/SavedRecipeScreen';
+import { SavedRecipesScreen } from '@/screens/recipes/SavedRecipesScreen';
+import { SwapInputScreen } from '@/screens/recipes/SwapInputScreen';
+import { SwapResultScreen } from '@/screens/recipes/SwapResultScreen';
+import type { RouteName, ScreenProps } from '@/screens/routes';
+import { BarcodeEntryScreen } from '@/screens/scanner/BarcodeEntryScreen';
+import { PackLabelScreen } from '@/screens/scanner/PackLabelScreen';
+import { ScanHistoryScreen } from '@/screens/scanner/ScanHistoryScreen';
+import { ScannerScreen } from '@/screens/scanner/ScannerScreen';
+import { ScanResultScreen } from '@/screens/scanner/ScanResultScreen';
+import { AllergenReferenceScreen } from '@/screens/settings/AllergenReferenceScreen';
+import { CommonAllergensScreen } from '@/screens/settings/CommonAllergensScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { BackupScreen } from '@/screens/sync/BackupScreen';
+import { ConflictsScreen } from '@/screens/sync/ConflictsScreen';
+import { RestoreScreen } from '@/screens/sync/RestoreScreen';
+import { SyncScreen } from '@/screens/sync/SyncScreen';
+import { AllergenHistoryScreen } from '@/screens/trials/AllergenHistoryScreen';
+import { EditFoodTrialScreen } from '@/screens/trials/EditFoodTrialScreen';
+import { EditLadderStepScreen } from '@/screens/trials/EditLadderStepScreen';
+import { EditTrialEntryScreen } from '@/screens/trials/EditTrialEntryScreen';
+import { FoodTrialsScreen } from '@/screens/trials/FoodTrialsScreen';
+import { IntroductionScreen } from '@/screens/trials/IntroductionScreen';
+import { LadderScreen } from '@/screens/trials/LadderScreen';
+import { PauseLadderStepScreen } from '@/screens/trials/PauseLadderStepScreen';
+
+import { Stack } from './stack';
+
+/** `AppNavigator` decides when each group is available. `family` requires at least one child. */
+type ScreenGroup = 'welcome' | 'family' | 'newChild' | 'sync';
+
+interface ScreenDefinition<TName extends RouteName> {
+  component: ComponentType<ScreenProps<TName>>;
+  /** Defaults to `family`. */
+  group?: ScreenGroup;
+}
+
+/** Has one entry for each route in `RouteParams`. A group's first entry is its initial route. */
+const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
+  Home: { component: HomeScreen },
+
+  Welcome: { component: WelcomeScreen, group: 'welcome' },
+
+  AddChild: { component: AddChildScreen, group: 'newChild' },
+  DraftAllergy: { component: DraftAllergyScreen, group: 'newChild' },
+  EditChild: { component: EditChildScreen },
+  EditAllergy: { component: EditAllergyScreen },
+
+  SwapInput: { component: SwapInputScreen },
+  SwapResult: { component: SwapResultScreen },
+  EditRecipeDraft: { component: EditRecipeDraftScreen },
+  SavedRecipes: { component: SavedRecipesScreen },
+  SavedRecipe: { component: SavedRecipeScreen },
+  EditSavedRecipe: { component: EditSavedRecipeScreen },
+
+  Scanner: { component: ScannerScreen },
+  BarcodeEntry: { component: BarcodeEntryScreen },
+  PackLabel: { component: PackLabelScreen },
+  ScanResult: { component: ScanResultScreen },
+  ScanHistory: { component: ScanHistoryScreen },
+
+  EmergencyPlan: { component: EmergencyPlanScreen },
+  FullScreenPlan: { component: FullScreenPlanScreen },
+  AdrenalineTimer: { component: AdrenalineTimerScreen },
+  EditPlanSteps: { component: EditPlanStepsScreen },
+  EditPlanDetails: { component: EditPlanDetailsScreen },
+  EditEmergencyNumber: { component: EditEmergencyNumberScreen },
+  Contacts: { component: ContactsScreen },
+  EditContact: { component: EditContactScreen },
+
+  Diary: { component: DiaryScreen },
+  Reaction: { component: ReactionScreen },
+  EditReaction: { component: EditReactionScreen },
+  ClinicReport: { component: ClinicReportScreen },
+
+  Medicines: { component: MedicinesScreen },
+  Medicine: { component: MedicineScreen },
+  EditMedicine: { component: EditMedicineScreen },
+  ReplaceMedicine: { component: ReplaceMedicineScreen },
+  EditDoseLog: { component: EditDoseLogScreen },
+
+  FoodTrials: { component: FoodTrialsScreen },
+  AllergenHistory: { component: AllergenHistoryScreen },
+  EditFoodTrial: { component: EditFoodTrialScreen },
+  Introduction: { component: IntroductionScreen },
+  EditTrialEntry: { component: EditTrialEntryScreen },
+  Ladder: { component: LadderScreen },
+  EditLadderStep: { component: EditLadderStepScreen },
+  PauseLadderStep: { component: PauseLadderStepScreen },
+
+  OitPlans: { component: OitPlansScreen },
+  OitPlan: { component: OitPlanScreen },
+  EditOitPlan: { component: EditOitPlanScreen },
+  EditOitDose: { component: EditOitDoseScreen },
+
+  Photo: { component: PhotoScreen },
+
+  Sync: { component: SyncScreen, group: 'sync' },
+  Backup: { component: BackupScreen, group: 'sync' },
+  Restore: { component: RestoreScreen, group: 'sync' },
+  Conflicts: { component: ConflictsScreen, group: 'sync' },
+
+  Settings: { component: SettingsScreen },
+  CommonAllergens: { component: CommonAllergensScreen },
+  AllergenReference: { component: AllergenReferenceScreen },
+};
+
+export function renderScreens(group: ScreenGroup): ReactNode {
+  return (Object.keys(SCREENS) as RouteName[])
+    .filter(name => (SCREENS[name].group ?? 'family') === group)
+    .map(name => (
+      <Stack.Screen key={name} name={name} component={SCREENS[name].component as ComponentType} />
+    ));
+}

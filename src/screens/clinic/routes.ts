@@ -1,0 +1,3 @@
+export type ClinicRoutes = {
+  ClinicReport: { childId: string };
+};

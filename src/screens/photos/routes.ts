@@ -1,0 +1,3 @@
+export type PhotoRoutes = {
+  Photo: { childId: string; photoName: string; label: string };
+};
