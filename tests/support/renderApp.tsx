@@ -5,15 +5,38 @@ import { App } from '@/App';
 import { selectRecordPage } from '@/database/recordQueries';
 import type { RecordChange } from '@/domain/records/recordChanges';
 import type { RecordType } from '@/schemas/records';
-import type { DeviceInfo } from '@/services/core';
+import type { DeviceInfo, SqlConnection } from '@/services/core';
 
 import { openSqlJsConnection } from './sqlJsConnection';
 import { createFakeServices, type FakeServices } from '../../dev/fakes';
 import { createFakeDevice, type FakeDeviceState } from '../../dev/fakes/fakeDevice';
 import { seedStorage } from '../../dev/storage';
 
+let queryCount = 0;
+
+async function openInstrumentedConnection(): Promise<SqlConnection> {
+  const connection = await openSqlJsConnection();
+  return {
+    ...connection,
+    selectRows: (sql, parameters) => {
+      queryCount += 1;
+      return connection.selectRows(sql, parameters);
+    },
+  };
+}
+
 export function createTestServices(deviceInfo: Partial<DeviceInfo> = {}) {
-  return createFakeServices(createFakeDevice(deviceInfo), openSqlJsConnection);
+  return createFakeServices(createFakeDevice(deviceInfo), openInstrumentedConnection);
+}
+
+/** Waits until no SQL query runs between two polls. Precedes an assertion that nothing happened. */
+export function waitForIdleDatabase() {
+  let previousQueryCount = -1;
+  return waitFor(() => {
+    const newQueryCount = queryCount - previousQueryCount;
+    previousQueryCount = queryCount;
+    expect(newQueryCount).toBe(0);
+  });
 }
 
 /** Renders the whole app on whatever `services` have stored, and waits for its first screen. */

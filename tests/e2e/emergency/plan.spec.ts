@@ -31,7 +31,7 @@ test('a tap on the avatar opens that child’s plan', async ({ app }) => {
   await expect(app.getText('Lay Theo flat, legs raised')).toBeVisible();
 });
 
-test('the adrenaline timer survives a reload', async ({ app, page }) => {
+test('the adrenaline timer persists across a reload', async ({ app, page }) => {
   await app.openApp('sampleFamily');
   await app.pressButton('Ada’s emergency plan');
   await app.pressButton('Adrenaline given');

@@ -16,7 +16,7 @@ test('acceptance 1: a fresh install leads to Home with the added child', async (
   await expect(app.getText('Milk')).toBeVisible();
 });
 
-test('the preview keeps its records over a reload', async ({ app, page }) => {
+test('the preview persists its records across a reload', async ({ app, page }) => {
   await app.openApp('childrenOnly');
 
   await page.reload();

@@ -95,9 +95,7 @@ test('acceptance 6: a recipe saved from a link shows its photo offline', async (
   );
 });
 
-test('a new soy allergy removes a saved soy option and marks the recipe as changed', async ({
-  app,
-}) => {
+test('a new soy allergy invalidates a saved soy option', async ({ app }) => {
   await swapForMilkAllergy(app, '200 ml milk');
   await app.selectRadio(/soya/i);
   await saveRecipeAndReload(app);

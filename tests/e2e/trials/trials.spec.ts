@@ -24,17 +24,35 @@ test('an entry of a new food appears under its common allergen', async ({ app })
   await expect(app.getButton(/^Fish.*Last tried today · Salmon/)).toBeVisible();
 });
 
-test('a ladder from an outline is advanced, paused and resumed', async ({ app }) => {
-  await startTrial(app, /^Food ladder/, 'Milk');
+test.describe('a ladder from an outline', () => {
+  async function pauseCurrentStep(app: AppDriver) {
+    await app.pressButton('Pause');
+    await app.selectRadio('Illness');
+    await app.pressButton('Pause step');
+  }
 
-  await app.pressButton('Use the milk outline');
-  await app.pressButton('Mark done');
-  await expect(app.getHeading('Step 2 of 6')).toBeVisible();
-  await app.pressButton('Pause');
-  await app.selectRadio('Illness');
-  await app.pressButton('Pause step');
-  await expect(app.getText(/^Paused since .* Illness$/)).toBeVisible();
-  await app.pressButton('Resume');
+  test.beforeEach(async ({ app }) => {
+    await startTrial(app, /^Food ladder/, 'Milk');
+    await app.pressButton('Use the milk outline');
+  });
 
-  await expect(app.getButton('Mark done')).toBeVisible();
+  test('advances when a step is marked done', async ({ app }) => {
+    await app.pressButton('Mark done');
+
+    await expect(app.getHeading('Step 2 of 6')).toBeVisible();
+  });
+
+  test('shows the reason for a pause', async ({ app }) => {
+    await pauseCurrentStep(app);
+
+    await expect(app.getText(/^Paused since .* Illness$/)).toBeVisible();
+  });
+
+  test('shows "Mark done" again when a paused step is resumed', async ({ app }) => {
+    await pauseCurrentStep(app);
+
+    await app.pressButton('Resume');
+
+    await expect(app.getButton('Mark done')).toBeVisible();
+  });
 });

@@ -1,14 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { deleteChild } from './childActions';
 import { buildChild } from '../../../dev/fixtures/children';
-import {
-  advanceTime,
-  readRecords,
-  renderApp,
-  restartApp,
-  setDeviceState,
-} from '../../support/renderApp';
+import { readRecords, renderApp, restartApp, setDeviceState } from '../../support/renderApp';
 import { fillField, pickDate, pressButton } from '../../support/userActions';
 
 async function openNewChildForm() {
@@ -53,7 +48,7 @@ test('rejects a future date of birth', async () => {
   expect(await screen.findByText('A date of birth can’t be in the future.')).toBeOnTheScreen();
 });
 
-test('rejects an impossible weight', async () => {
+test('rejects an out-of-range weight', async () => {
   await openNewChildForm();
 
   await fillField('Weight in kg', '1650');
@@ -62,7 +57,7 @@ test('rejects an impossible weight', async () => {
   expect(await screen.findByText('Enter a number from 0.5 to 200 kg.')).toBeOnTheScreen();
 });
 
-test('reads a decimal comma in the weight', async () => {
+test('parses a decimal comma in the weight', async () => {
   await openNewChildForm();
 
   await fillField('Weight in kg', '16,5');
@@ -113,7 +108,7 @@ test('saves once on a double tap', async () => {
   expect(await readRecords(services, 'child')).toHaveLength(2);
 });
 
-test('explains a denied photo permission', async () => {
+test('reports a denied photo permission', async () => {
   const services = await openNewChildForm();
   await setDeviceState(services, { arePermissionsDenied: true });
 
@@ -126,22 +121,21 @@ test('deletes the photo of an unsaved draft at the next launch', async () => {
   const services = await openNewChildForm();
   await addPhoto();
   await screen.findByRole('button', { name: 'Change photo' });
+  expect(await services.photoStorage.listPhotoNames()).toHaveLength(1);
 
   await restartApp(services);
 
-  await advanceTime(0);
-  expect(await services.photoStorage.listPhotoNames()).toEqual([]);
+  await waitFor(async () => expect(await services.photoStorage.listPhotoNames()).toEqual([]));
 });
 
 test('deletes the photo file with the child', async () => {
   const services = await openNewChildForm();
   await addPhoto();
   await screen.findByRole('button', { name: 'Change photo' });
+  expect(await services.photoStorage.listPhotoNames()).toHaveLength(1);
   await pressButton('Save child');
 
-  await pressButton('Edit Theo');
-  await pressButton('Delete Theo');
-  await pressButton('Delete');
+  await deleteChild('Theo');
 
   await screen.findByRole('heading', { name: 'Ada' });
   expect(await services.photoStorage.listPhotoNames()).toEqual([]);
@@ -150,9 +144,7 @@ test('deletes the photo file with the child', async () => {
 test('returns to the first-run form when the last child is deleted', async () => {
   await renderApp([buildChild('Ada')]);
 
-  await pressButton('Edit Ada');
-  await pressButton('Delete Ada');
-  await pressButton('Delete');
+  await deleteChild('Ada');
 
   expect(await screen.findByRole('heading', { name: 'Add your child' })).toBeOnTheScreen();
 });

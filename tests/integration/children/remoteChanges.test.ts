@@ -4,7 +4,7 @@ import { buildDelete, type RecordChange } from '@/domain/records/recordChanges';
 
 import type { FakeServices } from '../../../dev/fakes';
 import { buildChild } from '../../../dev/fixtures/children';
-import { advanceTime, launchApp, readRecords } from '../../support/renderApp';
+import { launchApp, readRecords, waitForIdleDatabase } from '../../support/renderApp';
 import { createSyncDevice } from '../../support/syncDevice';
 import { fillField, pressButton, selectRadio, toggleCheckbox } from '../../support/userActions';
 import {
@@ -18,15 +18,15 @@ const THREE_CHILDREN = [...FAMILY, buildChild('Theo'), buildChild('Isla')];
 
 /** Writes `changes` on another device of the same cloud account, and syncs them to the app. */
 async function receiveChanges(services: FakeServices, ...changes: RecordChange[]) {
-  const otherDevice = await createSyncDevice(services.cloud.account);
+  const otherDevice = await createSyncDevice(services.cloud.account!);
   await otherDevice.runSync();
   await otherDevice.writeRecords(...changes);
   await otherDevice.runSync();
   await returnToForeground(services);
-  await advanceTime(10_000);
+  await waitForIdleDatabase();
 }
 
-describe('when the first child arrives while the first-run form has input', () => {
+describe('when the first child is synced while the first-run form has input', () => {
   beforeEach(async () => {
     const services = await launchApp();
     await openRestoreScreen();

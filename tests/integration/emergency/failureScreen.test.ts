@@ -6,7 +6,7 @@ import { buildChild } from '../../../dev/fixtures/children';
 import { createTestServices, launchApp, renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
-test('an unreadable database still offers the number of the region', async () => {
+test('an unreadable database falls back to the emergency number of the region', async () => {
   const services = createTestServices({ regionCode: 'NZ' });
   services.device.setState({ storageMode: 'failingReads' });
   await launchApp(services);
@@ -16,7 +16,7 @@ test('an unreadable database still offers the number of the region', async () =>
   expect(services.dialer.dialedNumbers).toEqual(['111']);
 });
 
-test('a failed migration offers the number that the parent saved', async () => {
+test('the stored emergency number is dialled after a failed migration', async () => {
   const services = createTestServices();
   const { database, settingsRepository } = await createStoreContext(services);
   await settingsRepository.writeSettings({ emergencyNumber: '144' });
@@ -41,7 +41,7 @@ test('without a dialler the failure screen shows the number to copy', async () =
   expect(await services.clipboard.readText()).toBe('999');
 });
 
-test('a render error still offers the emergency call', async () => {
+test('the emergency number can be dialled after a render error', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const services = createTestServices();
   services.DateTimePicker = () => {

@@ -1,46 +1,56 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { openPlan } from './openPlan';
+import { openEmergencyPlan } from './emergencyActions';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildContact } from '../../../dev/fixtures/emergency';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
 import {
-  advanceTime,
   createTestServices,
   readRecords,
   renderApp,
   restartApp,
   setDeviceState,
+  waitForIdleDatabase,
 } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
 
-test('acceptance 12: tapping a contact opens the dialler with that number', async () => {
-  const services = await openPlan([
-    buildContact('ada', 'Mum', { phone: '07700 900456' }),
-    buildContact('ada', 'Dad', { phone: '+44 (0)7700 900-123', order: 1 }),
-  ]);
+describe('an unedited plan, offline in Australia', () => {
+  function openOfflinePlan() {
+    const services = createTestServices({ regionCode: 'AU', languageTag: 'en-US' });
+    services.device.setState({ isOnline: false });
+    return openEmergencyPlan([buildAllergy('ada', 'milk')], services);
+  }
 
-  await pressButton(/^Call Dad/);
+  test('lists the allergies', async () => {
+    await openOfflinePlan();
 
-  expect(services.dialer.dialedNumbers).toEqual(['+447700900123']);
-});
+    expect(screen.getByText('Milk')).toBeOnTheScreen();
+  });
 
-test('an unedited plan in Australia is complete offline and dials 000', async () => {
-  const services = createTestServices({ regionCode: 'AU', languageTag: 'en-US' });
-  services.device.setState({ isOnline: false });
-  await openPlan([buildAllergy('ada', 'milk')], services);
+  test('shows the default steps', async () => {
+    await openOfflinePlan();
 
-  await pressButton('Call 000');
+    expect(screen.getAllByRole('listitem')).toHaveLength(11);
+    expect(screen.getByText('Antihistamine does not treat anaphylaxis.')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Milk')).toBeOnTheScreen();
-  expect(screen.getAllByRole('listitem')).toHaveLength(11);
-  expect(screen.getByText('Call 000 and say “anaphylaxis”')).toBeOnTheScreen();
-  expect(screen.getByText('Antihistamine does not treat anaphylaxis.')).toBeOnTheScreen();
-  expect(services.dialer.dialedNumbers).toEqual(['000']);
+  test('shows 000 in the call step', async () => {
+    await openOfflinePlan();
+
+    expect(screen.getByText('Call 000 and say “anaphylaxis”')).toBeOnTheScreen();
+  });
+
+  test('dials 000', async () => {
+    const services = await openOfflinePlan();
+
+    await pressButton('Call 000');
+
+    expect(services.dialer.dialedNumbers).toEqual(['000']);
+  });
 });
 
 test('opening a plan stores nothing', async () => {
-  const services = await openPlan();
+  const services = await openEmergencyPlan();
 
   expect(await readRecords(services, 'actionPlan')).toEqual([]);
 });
@@ -75,16 +85,21 @@ describe.each(['stalled', 'failingReads'] as const)('with storageMode=%s', stora
     ]);
     await setDeviceState(services, { storageMode });
     await pressButton('Theo’s emergency plan');
-    await advanceTime(100);
+    await waitForIdleDatabase();
     return services;
   }
 
-  test('the steps and the emergency call still work', async () => {
+  test('the steps are shown', async () => {
+    await openUnloadedPlan();
+
+    expect(screen.getByText('Give adrenaline now')).toBeOnTheScreen();
+  });
+
+  test('the emergency number can be dialled', async () => {
     const services = await openUnloadedPlan();
 
     await pressButton('Call 999');
 
-    expect(screen.getByText('Give adrenaline now')).toBeOnTheScreen();
     expect(services.dialer.dialedNumbers).toEqual(['999']);
   });
 
@@ -96,8 +111,8 @@ describe.each(['stalled', 'failingReads'] as const)('with storageMode=%s', stora
   });
 });
 
-test('a medicine that only a later release can read is reported as missing', async () => {
-  const services = await openPlan([buildMedicine('ada', { id: 'device' })]);
+test('a medicine with a newer schemaVersion is reported as missing', async () => {
+  const services = await openEmergencyPlan([buildMedicine('ada', { id: 'device' })]);
   const connection = await services.openSqlConnection();
   await connection.executeScript(
     "UPDATE records SET payload = json_set(payload, '$.schemaVersion', 99) WHERE id = 'device'"
@@ -110,7 +125,7 @@ test('a medicine that only a later release can read is reported as missing', asy
 });
 
 test('without a dialler the number is shown to copy', async () => {
-  const services = await openPlan([buildContact('ada', 'Mum')]);
+  const services = await openEmergencyPlan([buildContact('ada', 'Mum')]);
   await setDeviceState(services, { arePermissionsDenied: true });
 
   await pressButton(/^Call Mum/);
@@ -120,8 +135,8 @@ test('without a dialler the number is shown to copy', async () => {
   expect(await services.clipboard.readText()).toBe('07700 900123');
 });
 
-test('the screen stays awake only while the full-screen plan is open', async () => {
-  const { wakeLock } = await openPlan();
+test('the wake lock is held only while the full-screen plan is open', async () => {
+  const { wakeLock } = await openEmergencyPlan();
 
   await pressButton('Show full screen');
   expect(wakeLock.tags.size).toBe(1);
@@ -130,17 +145,17 @@ test('the screen stays awake only while the full-screen plan is open', async () 
   expect(wakeLock.tags.size).toBe(0);
 });
 
-test('the shared plan holds the contacts and medicines', async () => {
-  const services = await openPlan([buildContact('ada', 'Mum'), buildMedicine('ada')]);
+test('the shared plan contains the contacts and medicines', async () => {
+  const services = await openEmergencyPlan([buildContact('ada', 'Mum'), buildMedicine('ada')]);
 
   await pressButton('Share as PDF');
-  await advanceTime(100);
 
+  await waitFor(() => expect(services.documentExporter.documents).toHaveLength(1));
   expect(services.documentExporter.documents[0]?.html).toMatch(/0\.15 mg.*07700 900123/s);
 });
 
 test('a plan whose records cannot be read is not shared', async () => {
-  const services = await openPlan();
+  const services = await openEmergencyPlan();
   await setDeviceState(services, { storageMode: 'failingReads' });
 
   await pressButton('Share as PDF');

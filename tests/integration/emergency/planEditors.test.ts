@@ -2,15 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { createStoreContext } from '@/store/storeContext';
 
-import { openPlan } from './openPlan';
+import { openEmergencyPlan } from './emergencyActions';
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildActionPlan, buildContact } from '../../../dev/fixtures/emergency';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
-import { advanceTime, readRecords, restartApp } from '../../support/renderApp';
+import { readRecords, restartApp, waitForIdleDatabase } from '../../support/renderApp';
 import { fillField, pickDate, pressButton, selectRadio } from '../../support/userActions';
 
 test('saving unchanged steps stores no step text', async () => {
-  const services = await openPlan();
+  const services = await openEmergencyPlan();
 
   await pressButton(/^Severe steps/);
   await pressButton('Save steps');
@@ -21,8 +21,8 @@ test('saving unchanged steps stores no step text', async () => {
   ]);
 });
 
-test('the editable text holds no dose, location or emergency number', async () => {
-  await openPlan([buildMedicine('ada', { location: 'Nursery bag' })]);
+test('the editable text contains no dose, location or emergency number', async () => {
+  await openEmergencyPlan([buildMedicine('ada', { location: 'Nursery bag' })]);
 
   await pressButton(/^Severe steps/);
 
@@ -33,7 +33,7 @@ test('the editable text holds no dose, location or emergency number', async () =
 });
 
 test('an added step appears at the index that it was moved to', async () => {
-  await openPlan();
+  await openEmergencyPlan();
   await pressButton(/^Severe steps/);
 
   await pressButton('Add a step');
@@ -45,8 +45,8 @@ test('an added step appears at the index that it was moved to', async () => {
   expect(screen.getAllByRole('listitem')[5]).toHaveTextContent(/Unlock the front door/);
 });
 
-test('a step cannot be left empty', async () => {
-  await openPlan();
+test('an empty step fails validation', async () => {
+  await openEmergencyPlan();
   await pressButton(/^Severe steps/);
 
   await fillField('Step 2', ' ');
@@ -56,7 +56,7 @@ test('a step cannot be left empty', async () => {
 });
 
 test('reset restores the standard steps', async () => {
-  const services = await openPlan([
+  const services = await openEmergencyPlan([
     buildActionPlan('ada', { mildSteps: [{ key: null, text: 'Own step' }] }),
   ]);
 
@@ -69,7 +69,7 @@ test('reset restores the standard steps', async () => {
 });
 
 test('the template applies to one child only', async () => {
-  await openPlan([buildChild('Theo')]);
+  await openEmergencyPlan([buildChild('Theo')]);
   await pressButton(/^Format and prescriber/);
   await selectRadio(/^North America/);
   await pressButton('Save details');
@@ -82,7 +82,7 @@ test('the template applies to one child only', async () => {
 });
 
 test('the plan shows the photo of the signed original', async () => {
-  await openPlan();
+  await openEmergencyPlan();
   await pressButton(/^Format and prescriber/);
 
   await pressButton('Add a photo');
@@ -95,7 +95,7 @@ test('the plan shows the photo of the signed original', async () => {
 });
 
 test('a past review date prompts a review', async () => {
-  await openPlan();
+  await openEmergencyPlan();
   await pressButton(/^Format and prescriber/);
 
   await pickDate('Review date', '01/02/2020');
@@ -105,7 +105,7 @@ test('a past review date prompts a review', async () => {
 });
 
 test('a contact added from the prompt can be called', async () => {
-  const services = await openPlan();
+  const services = await openEmergencyPlan();
   await pressButton(/^Add a contact/);
   await fillField('Name', 'Clinic');
   await fillField('Phone number', '020 7946 0321 ext. 24');
@@ -116,8 +116,8 @@ test('a contact added from the prompt can be called', async () => {
   expect(services.dialer.dialedNumbers).toEqual(['02079460321,24']);
 });
 
-test('a contact with two numbers is refused with the reason', async () => {
-  await openPlan();
+test('a contact with two numbers fails validation', async () => {
+  await openEmergencyPlan();
   await pressButton(/^Add a contact/);
 
   await fillField('Name', 'Mum');
@@ -128,18 +128,18 @@ test('a contact with two numbers is refused with the reason', async () => {
 });
 
 test('the plan lists contacts in their new order', async () => {
-  await openPlan([buildContact('ada', 'Mum'), buildContact('ada', 'Dad', { order: 1 })]);
+  await openEmergencyPlan([buildContact('ada', 'Mum'), buildContact('ada', 'Dad', { order: 1 })]);
   await pressButton('Edit contacts');
 
   await pressButton('Move Dad up');
-  await advanceTime(100);
+  await waitForIdleDatabase();
   await pressButton('Back');
 
   expect(screen.getAllByRole('button', { name: /^Call (Mum|Dad)/ })[0]).toHaveTextContent(/Dad/);
 });
 
-test('a deleted contact returns with Undo', async () => {
-  await openPlan([buildContact('ada', 'Mum')]);
+test('Undo restores a deleted contact', async () => {
+  await openEmergencyPlan([buildContact('ada', 'Mum')]);
   await pressButton('Edit contacts');
   await pressButton(/^Mum/);
   await pressButton('Delete contact');
@@ -150,18 +150,20 @@ test('a deleted contact returns with Undo', async () => {
   expect(await screen.findByText('Mum')).toBeOnTheScreen();
 });
 
-test('a confirmed emergency number is not asked about again', async () => {
-  const services = await openPlan();
+test('the confirmation of the emergency number persists across a restart', async () => {
+  const services = await openEmergencyPlan();
+  await screen.findByText('Is 999 your emergency number?');
   await pressButton('Yes, it’s 999');
 
   await restartApp(services);
   await pressButton('Ada’s emergency plan');
 
+  await screen.findByRole('heading', { name: 'Edit this plan' });
   expect(screen.queryByText('Is 999 your emergency number?')).toBeNull();
 });
 
 test('a changed emergency number is shown and dialled', async () => {
-  const services = await openPlan();
+  const services = await openEmergencyPlan();
   await pressButton('Change number');
   await fillField('Number for an ambulance', '112');
   await pressButton('Save number');
@@ -171,9 +173,9 @@ test('a changed emergency number is shown and dialled', async () => {
   expect(services.dialer.dialedNumbers).toEqual(['112']);
 });
 
-test('a first edit keeps the steps that another device stored in the meantime', async () => {
+test('a first edit keeps the steps that another device stored concurrently', async () => {
   const mildSteps = [{ key: null, text: 'Own step' }];
-  const services = await openPlan();
+  const services = await openEmergencyPlan();
   await pressButton(/^Format and prescriber/);
   await fillField('Prescriber', 'Dr Rao');
   const { recordRepository } = await createStoreContext(services);
@@ -181,7 +183,7 @@ test('a first edit keeps the steps that another device stored in the meantime', 
 
   await pressButton('Save details');
 
-  await advanceTime(100);
+  await screen.findByText('Any one severe sign');
   expect(await readRecords(services, 'actionPlan')).toMatchObject([
     { prescriber: 'Dr Rao', mildSteps },
   ]);

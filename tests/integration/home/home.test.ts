@@ -29,7 +29,7 @@ test('opens a new allergy for the selected child', async () => {
   expect(await screen.findByRole('heading', { name: 'Theo’s allergy' })).toBeOnTheScreen();
 });
 
-test('includes the most severe allergy when it cannot show them all', async () => {
+test('includes the most severe allergy in a truncated list', async () => {
   await renderApp(CHILD_WITH_SEVEN_ALLERGIES);
 
   expect(screen.getByText('Sesame')).toBeOnTheScreen();

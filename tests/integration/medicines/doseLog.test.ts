@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { RECENT_DOSE_LIMIT } from '@/hooks/medicines/useRecentDoses';
 
-import { buildInjector, buildSyrup, openMedicine, renderFamily } from './medicineSupport';
+import { buildInjector, buildSyrup, openMedicine, renderMedicineFamily } from './medicineActions';
 import { buildDoseLog } from '../../../dev/fixtures/medicines';
 import { readRecords, restartApp } from '../../support/renderApp';
 import {
@@ -13,7 +13,7 @@ import {
   toggleCheckbox,
 } from '../../support/userActions';
 
-const morning = new Date('2027-01-09T08:20');
+const doseTime = new Date('2027-01-09T08:20');
 
 async function pressInDoseLog(buttonName: string | RegExp) {
   await pressButton(/^Medicines/);
@@ -32,7 +32,7 @@ async function saveDose() {
 }
 
 test('prefills a dose from the chosen medicine', async () => {
-  await renderFamily([buildSyrup()]);
+  await renderMedicineFamily([buildSyrup()]);
   await openNewDose('Cetirizine syrup');
 
   await saveDose();
@@ -43,7 +43,7 @@ test('prefills a dose from the chosen medicine', async () => {
 });
 
 test('records a drug that is not in the medicine list', async () => {
-  await renderFamily([]);
+  await renderMedicineFamily([]);
   await pressInDoseLog('Log a dose');
 
   await fillField('Medicine name', 'Paracetamol');
@@ -54,7 +54,7 @@ test('records a drug that is not in the medicine list', async () => {
 });
 
 test('shows the time since the last recorded dose, rounded down', async () => {
-  await renderFamily([buildSyrup(), buildDoseLog('ada', morning)]);
+  await renderMedicineFamily([buildSyrup(), buildDoseLog('ada', doseTime)]);
 
   await openNewDose('Cetirizine syrup');
 
@@ -62,7 +62,10 @@ test('shows the time since the last recorded dose, rounded down', async () => {
 });
 
 test('shows a recent dose that was recorded under another name', async () => {
-  await renderFamily([buildSyrup(), buildDoseLog('ada', morning, { drug: 'Allergy syrup' })]);
+  await renderMedicineFamily([
+    buildSyrup(),
+    buildDoseLog('ada', doseTime, { drug: 'Allergy syrup' }),
+  ]);
 
   await openNewDose('Cetirizine syrup');
 
@@ -70,7 +73,7 @@ test('shows a recent dose that was recorded under another name', async () => {
 });
 
 test('does not show a sibling’s dose as the last one', async () => {
-  await renderFamily([buildSyrup(), buildDoseLog('theo', morning)]);
+  await renderMedicineFamily([buildSyrup(), buildDoseLog('theo', doseTime)]);
 
   await openNewDose('Cetirizine syrup');
 
@@ -81,7 +84,7 @@ test('states the searched period when older doses were not read', async () => {
   const doses = Array.from({ length: RECENT_DOSE_LIMIT }, () =>
     buildDoseLog('ada', new Date('2026-12-01T08:00'), { drug: 'Inhaler' })
   );
-  await renderFamily([buildSyrup(), ...doses]);
+  await renderMedicineFamily([buildSyrup(), ...doses]);
 
   await openMedicine(/^Cetirizine/);
 
@@ -89,7 +92,7 @@ test('states the searched period when older doses were not read', async () => {
 });
 
 test('keeps the draft when the amount is negative', async () => {
-  await renderFamily([buildSyrup()]);
+  await renderMedicineFamily([buildSyrup()]);
   await openNewDose('Cetirizine syrup');
 
   await fillField('Amount', '-5 ml');
@@ -100,7 +103,7 @@ test('keeps the draft when the amount is negative', async () => {
 });
 
 test('rejects a time in the future', async () => {
-  await renderFamily([buildSyrup()]);
+  await renderMedicineFamily([buildSyrup()]);
   await openNewDose('Cetirizine syrup');
 
   await pickTime(/^Time/, '18:00');
@@ -109,8 +112,8 @@ test('rejects a time in the future', async () => {
   expect(await screen.findByText('This time is in the future.')).toBeOnTheScreen();
 });
 
-test('an adrenaline dose says to call emergency services', async () => {
-  await renderFamily([buildInjector()]);
+test('an adrenaline dose shows the instruction to call emergency services', async () => {
+  await renderMedicineFamily([buildInjector()]);
 
   await openNewDose('Auto-injector');
 
@@ -118,7 +121,7 @@ test('an adrenaline dose says to call emergency services', async () => {
 });
 
 test('an adrenaline dose marks its device as used', async () => {
-  await renderFamily([buildInjector()]);
+  await renderMedicineFamily([buildInjector()]);
   await openNewDose('Auto-injector');
 
   await saveDose();
@@ -128,7 +131,7 @@ test('an adrenaline dose marks its device as used', async () => {
 });
 
 test('an adrenaline dose leaves its device unused when the checkbox is cleared', async () => {
-  const services = await renderFamily([buildInjector()]);
+  const services = await renderMedicineFamily([buildInjector()]);
   await openNewDose('Auto-injector');
 
   await toggleCheckbox(/^Mark this device as used/);
@@ -144,19 +147,19 @@ test('an edit keeps the references of a dose whose medicine was deleted', async 
     drug: 'Junior pen',
     isAdrenaline: true,
   };
-  const services = await renderFamily([buildDoseLog('ada', morning, fields)]);
+  const services = await renderMedicineFamily([buildDoseLog('ada', doseTime, fields)]);
   await pressInDoseLog(/^Junior pen/);
 
   await fillField('Amount', '0.15 mg');
   await saveDose();
 
   expect(await readRecords(services, 'doseLog')).toMatchObject([
-    { ...fields, amount: '0.15 mg', givenAt: morning.toISOString() },
+    { ...fields, amount: '0.15 mg', givenAt: doseTime.toISOString() },
   ]);
 });
 
 test('Undo restores a deleted dose', async () => {
-  await renderFamily([buildDoseLog('ada', morning)]);
+  await renderMedicineFamily([buildDoseLog('ada', doseTime)]);
   await pressInDoseLog(/^Cetirizine/);
   await pressButton('Delete dose');
   await screen.findByText('No doses recorded');
@@ -166,8 +169,8 @@ test('Undo restores a deleted dose', async () => {
   expect(await screen.findByText('Cetirizine syrup · 2.5 ml')).toBeOnTheScreen();
 });
 
-test('a dose that only a later release can read is reported as missing', async () => {
-  const services = await renderFamily([buildSyrup(), buildDoseLog('ada', morning)]);
+test('a dose with a newer schemaVersion is reported as missing', async () => {
+  const services = await renderMedicineFamily([buildSyrup(), buildDoseLog('ada', doseTime)]);
   const connection = await services.openSqlConnection();
   await connection.executeScript(`UPDATE records SET payload = json_set(payload, '$.schemaVersion', 99)
      WHERE record_type = 'doseLog'`);
@@ -179,7 +182,7 @@ test('a dose that only a later release can read is reported as missing', async (
 });
 
 test('a dose can be opened from its medicine', async () => {
-  await renderFamily([buildSyrup(), buildDoseLog('ada', morning)]);
+  await renderMedicineFamily([buildSyrup(), buildDoseLog('ada', doseTime)]);
   await openMedicine(/^Cetirizine/);
 
   await pressButton(/^Cetirizine syrup · 2.5 ml.*08:20/);

@@ -6,15 +6,15 @@ import {
   buildSyrup,
   deleteInjector,
   openMedicine,
-  renderFamily,
-} from './medicineSupport';
+  renderMedicineFamily,
+} from './medicineActions';
 import { readRecords } from '../../support/renderApp';
 import { fillField, pickTime, pressButton } from '../../support/userActions';
 
 const usedInjector = buildInjector({ usedAt: new Date('2027-01-02T10:00').toISOString() });
 
 async function replaceUsedInjector(expiryMonth: string) {
-  const services = await renderFamily([usedInjector]);
+  const services = await renderMedicineFamily([usedInjector]);
   await pressButton(/needs replacing/);
   await pressButton('Replace');
   await fillField('Expiry month', expiryMonth);
@@ -23,7 +23,7 @@ async function replaceUsedInjector(expiryMonth: string) {
 }
 
 test('lists adrenaline before other kinds', async () => {
-  await renderFamily([buildSyrup(), buildInjector()]);
+  await renderMedicineFamily([buildSyrup(), buildInjector()]);
 
   await pressButton(/^Medicines/);
 
@@ -32,7 +32,7 @@ test('lists adrenaline before other kinds', async () => {
 });
 
 test('does not list a sibling’s medicines', async () => {
-  await renderFamily([{ ...buildInjector(), childId: 'theo' }]);
+  await renderMedicineFamily([{ ...buildInjector(), childId: 'theo' }]);
 
   await pressButton(/^Medicines/);
 
@@ -40,7 +40,7 @@ test('does not list a sibling’s medicines', async () => {
 });
 
 test('stores a typed month with 30 days of warning', async () => {
-  const services = await renderFamily([]);
+  const services = await renderMedicineFamily([]);
 
   await addInjector('MAR 28');
 
@@ -50,8 +50,8 @@ test('stores a typed month with 30 days of warning', async () => {
   ]);
 });
 
-test('keeps the draft when the expiry cannot be read', async () => {
-  await renderFamily([]);
+test('keeps the draft when the expiry cannot be parsed', async () => {
+  await renderMedicineFamily([]);
 
   await addInjector('13/28');
 
@@ -60,7 +60,7 @@ test('keeps the draft when the expiry cannot be read', async () => {
 });
 
 test('adds a daily reminder time to a medicine', async () => {
-  await renderFamily([buildSyrup()]);
+  await renderMedicineFamily([buildSyrup()]);
   await openMedicine(/^Cetirizine/);
 
   await pressButton('Edit medicine');
@@ -72,7 +72,7 @@ test('adds a daily reminder time to a medicine', async () => {
 });
 
 test('deleting a medicine returns to the list, where Undo restores it', async () => {
-  await renderFamily([buildInjector()]);
+  await renderMedicineFamily([buildInjector()]);
   await deleteInjector();
   await screen.findByText('No medicines yet');
 
@@ -82,7 +82,7 @@ test('deleting a medicine returns to the list, where Undo restores it', async ()
 });
 
 test.each(['Undo', 'Mark as not used'])('"%s" reverts "Mark as used"', async buttonName => {
-  await renderFamily([buildInjector()]);
+  await renderMedicineFamily([buildInjector()]);
   await openMedicine(/^Auto-injector/);
   await pressButton('Mark as used');
   await screen.findByText('Used 9 Jan 2027');
@@ -92,7 +92,7 @@ test.each(['Undo', 'Mark as not used'])('"%s" reverts "Mark as used"', async but
   expect(await screen.findByText('Expires March 2028')).toBeOnTheScreen();
 });
 
-test('a replaced device is in date until its new expiry', async () => {
+test('a replaced device shows its new expiry', async () => {
   await replaceUsedInjector('06/2028');
 
   expect(await screen.findByText('Expires June 2028')).toBeOnTheScreen();

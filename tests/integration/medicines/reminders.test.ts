@@ -11,19 +11,20 @@ import {
   deleteInjector,
   fillNewInjector,
   openMedicine,
-  renderFamily,
-} from './medicineSupport';
+  renderMedicineFamily,
+} from './medicineActions';
 import type { FakeServices } from '../../../dev/fakes';
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { buildOitPlan } from '../../../dev/fixtures/oit';
 import {
-  advanceTime,
   createTestServices,
   restartApp,
   setDeviceState,
+  waitForIdleDatabase,
 } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
+import { deleteChild } from '../children/childActions';
 
 const theoInjector = buildMedicine('theo', { id: 'theo-injector', location: 'School office' });
 const theoTarget: ReminderTarget = {
@@ -50,7 +51,7 @@ function tapNotification(services: FakeServices, target: ReminderTarget) {
   return act(async () => services.notificationScheduler.tapNotification(target));
 }
 
-function createUnpromptedServices() {
+function createServicesWithRequestablePermission() {
   const services = createTestServices();
   services.notificationScheduler.permission = 'requestable';
   return services;
@@ -59,18 +60,18 @@ function createUnpromptedServices() {
 function renderWithDeniedPermission() {
   const services = createTestServices();
   services.device.setState({ arePermissionsDenied: true });
-  return renderFamily([buildInjector({ expiry: '2027-01-19' })], services);
+  return renderMedicineFamily([buildInjector({ expiry: '2027-01-19' })], services);
 }
 
 function launchFromTap(target: ReminderTarget) {
   const services = createTestServices();
   services.notificationScheduler.tapNotification(target);
-  return renderFamily([theoInjector], services);
+  return renderMedicineFamily([theoInjector], services);
 }
 
 describe('scheduling', () => {
   test('deleting a medicine cancels its reminders', async () => {
-    const services = await renderFamily([buildInjector(), theoInjector]);
+    const services = await renderMedicineFamily([buildInjector(), theoInjector]);
     await waitForNotifications(services, 4);
 
     await deleteInjector();
@@ -82,12 +83,10 @@ describe('scheduling', () => {
   });
 
   test('deleting a child cancels their medicine and OIT reminders', async () => {
-    const services = await renderFamily([buildInjector(), oitPlan, theoInjector]);
+    const services = await renderMedicineFamily([buildInjector(), oitPlan, theoInjector]);
     await waitForNotifications(services, 5);
 
-    await pressButton('Edit Ada');
-    await pressButton('Delete Ada');
-    await pressButton('Delete');
+    await deleteChild('Ada');
 
     expect(await waitForNotifications(services, 2)).toMatchObject([
       { target: theoTarget },
@@ -95,7 +94,7 @@ describe('scheduling', () => {
     ]);
   });
 
-  test('a medicine that arrives from the cloud is scheduled', async () => {
+  test('a synced medicine gets its reminders', async () => {
     const services = createTestServices();
     const context = await createStoreContext(services);
     const store = await createStore(context);
@@ -113,13 +112,13 @@ describe('scheduling', () => {
     jest
       .spyOn(services.notificationScheduler, 'getPermission')
       .mockReturnValueOnce(permission.promise);
-    await renderFamily([buildInjector()], services);
+    await renderMedicineFamily([buildInjector()], services);
     await openMedicine(/^Auto-injector/);
     await pressButton('Mark as used');
     await screen.findByText('Used 9 Jan 2027');
 
     permission.resolve('granted');
-    await advanceTime(0);
+    await waitForIdleDatabase();
 
     expect(services.notificationScheduler.scheduledNotifications.size).toBe(0);
   });
@@ -127,7 +126,7 @@ describe('scheduling', () => {
 
 describe('permission', () => {
   test('is not requested for a medicine without reminders', async () => {
-    const services = await renderFamily([], createUnpromptedServices());
+    const services = await renderMedicineFamily([], createServicesWithRequestablePermission());
 
     await addInjector('');
 
@@ -136,7 +135,7 @@ describe('permission', () => {
   });
 
   test('is requested when the first reminder is saved', async () => {
-    const services = await renderFamily([], createUnpromptedServices());
+    const services = await renderMedicineFamily([], createServicesWithRequestablePermission());
 
     await addInjector('03/2028');
 
@@ -145,7 +144,7 @@ describe('permission', () => {
   });
 
   test('a failed request does not fail the save', async () => {
-    const services = await renderFamily([], createUnpromptedServices());
+    const services = await renderMedicineFamily([], createServicesWithRequestablePermission());
     jest
       .spyOn(services.notificationScheduler, 'requestPermission')
       .mockRejectedValue(new Error('Simulated prompt failure'));
@@ -156,7 +155,10 @@ describe('permission', () => {
   });
 
   test('can be granted for medicines that another device added', async () => {
-    const services = await renderFamily([buildInjector()], createUnpromptedServices());
+    const services = await renderMedicineFamily(
+      [buildInjector()],
+      createServicesWithRequestablePermission()
+    );
 
     await pressButton(/^Medicines/);
     await screen.findByText('Expires March 2028');
@@ -182,9 +184,9 @@ describe('permission', () => {
     expect(services.systemUi.openedUrls).toEqual(['app-settings:']);
   });
 
-  test('when granted in the system settings, reminders are scheduled on return', async () => {
+  test('when granted in the system settings, reminders are scheduled on foreground', async () => {
     const services = await renderWithDeniedPermission();
-    await advanceTime(0);
+    await waitForIdleDatabase();
 
     await setDeviceState(services, { isInForeground: false, arePermissionsDenied: false });
     await setDeviceState(services, { isInForeground: true });
@@ -208,13 +210,13 @@ describe('a tap', () => {
     await screen.findByText('School office');
 
     await restartApp(services);
-    await advanceTime(0);
+    await waitForIdleDatabase();
 
     expect(screen.getByRole('heading', { name: 'Ada' })).toBeOnTheScreen();
   });
 
   test('on an OIT reminder opens the plan', async () => {
-    const services = await renderFamily([oitPlan]);
+    const services = await renderMedicineFamily([oitPlan]);
     const [notification] = await waitForNotifications(services, 1);
 
     await tapNotification(services, notification!.target);
@@ -223,7 +225,7 @@ describe('a tap', () => {
   });
 
   test.each([{ recordId: 'deleted' }, { childId: 'deleted' }])(
-    'with %j explains the deletion and leads to Home',
+    'with %j shows the deleted state, which links to Home',
     async ids => {
       await launchFromTap({ ...theoTarget, ...ids });
       await screen.findByText('This was deleted');
@@ -235,7 +237,7 @@ describe('a tap', () => {
   );
 
   test('keeps an open draft', async () => {
-    const services = await renderFamily([theoInjector]);
+    const services = await renderMedicineFamily([theoInjector]);
     await fillNewInjector();
 
     await tapNotification(services, theoTarget);

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getInstant, openPlan, PLAN } from './oitActions';
+import { getInstant, openOitPlan, PLAN } from './oitActions';
 import type { FakeServices } from '../../../dev/fakes';
 import { buildOitDose } from '../../../dev/fixtures/oit';
-import { advanceTime, readRecords } from '../../support/renderApp';
+import { readRecords, waitForIdleDatabase } from '../../support/renderApp';
 import {
   fillField,
   pickDate,
@@ -19,11 +19,11 @@ const INCREASED_PLAN = {
   previousPrescriptions: [{ doseMg: 80, dailyDoseCount: 1, replacedAt: getInstant(20, 10) }],
 };
 
-async function openNewDose(...args: Parameters<typeof openPlan>) {
-  const services = await openPlan(...args);
+async function openNewDose(...args: Parameters<typeof openOitPlan>) {
+  const services = await openOitPlan(...args);
   await pressButton(/^(Log today’s dose|Add to the log)$/);
   await screen.findByLabelText(AMOUNT_LABEL);
-  await advanceTime(100);
+  await waitForIdleDatabase();
   return services;
 }
 
@@ -34,7 +34,7 @@ async function saveDose(services: FakeServices) {
 }
 
 test('logs the prescribed dose in two taps from the plan', async () => {
-  await openPlan();
+  await openOitPlan();
 
   await pressButton('Log today’s dose');
   await pressButton('Save dose');
@@ -43,10 +43,15 @@ test('logs the prescribed dose in two taps from the plan', async () => {
   expect(await screen.findByText('120 mg · No reaction recorded')).toBeOnTheScreen();
 });
 
-test('shows the last dose and the clinic’s rules before a dose is logged', async () => {
-  await openNewDose([buildOitDose(PLAN, getInstant(19, 20))], { clinicRules: 'Rest for 2 hours.' });
+test('the dose form shows the time since the last dose', async () => {
+  await openNewDose([buildOitDose(PLAN, getInstant(19, 20))]);
 
   expect(screen.getByText('Last dose 22 hours ago')).toBeOnTheScreen();
+});
+
+test('the dose form shows the clinic’s rules', async () => {
+  await openNewDose([], { clinicRules: 'Rest for 2 hours.' });
+
   expect(screen.getByText('Rest for 2 hours.')).toBeOnTheScreen();
 });
 
@@ -59,7 +64,7 @@ test('a skipped dose does not count as the last dose', async () => {
   expect(screen.getByText('Last dose 4 days ago')).toBeOnTheScreen();
 });
 
-test('a second dose on a once-daily plan warns and is still recorded', async () => {
+test('a second dose on a once-daily plan shows a non-blocking warning', async () => {
   const services = await openNewDose([buildOitDose(PLAN, getInstant(20, 0))]);
 
   expect(screen.getByText(EXTRA_DOSE_WARNING)).toBeOnTheScreen();
@@ -84,7 +89,7 @@ test('warns when a dose is backdated to a day that has one', async () => {
   expect(await screen.findByText(EXTRA_DOSE_WARNING)).toBeOnTheScreen();
 });
 
-test('an amount that differs from the plan warns and is still recorded', async () => {
+test('an amount that differs from the plan shows a non-blocking warning', async () => {
   const services = await openNewDose();
 
   await fillField(AMOUNT_LABEL, '0,5');
@@ -98,7 +103,7 @@ test.each([
   ['0', /^Enter a number from/],
   ['lots', /^Enter a number, such as/],
   ['1,000', /^Do you mean 1000 or 1/],
-])('the amount "%s" gets a message and keeps the draft', async (text, message) => {
+])('the amount "%s" fails validation without clearing the field', async (text, message) => {
   await openNewDose();
 
   await fillField(AMOUNT_LABEL, text);
@@ -137,8 +142,8 @@ test('rejects a time in the future', async () => {
   expect(await screen.findByText('This time is in the future.')).toBeOnTheScreen();
 });
 
-test('compares an old dose with the plan as it was then', async () => {
-  await openPlan([buildOitDose(PLAN, getInstant(19, 18), { doseMg: 80 })], INCREASED_PLAN);
+test('compares an old dose with the prescription in effect at its time', async () => {
+  await openOitPlan([buildOitDose(PLAN, getInstant(19, 18), { doseMg: 80 })], INCREASED_PLAN);
   await pressButton(/^Yesterday/);
   await screen.findByLabelText(AMOUNT_LABEL);
   expect(screen.queryByText(/isn’t the prescribed/)).not.toBeOnTheScreen();
@@ -149,7 +154,7 @@ test('compares an old dose with the plan as it was then', async () => {
 });
 
 test('adds a reaction to an earlier dose', async () => {
-  await openPlan([buildOitDose(PLAN, getInstant(19, 18))]);
+  await openOitPlan([buildOitDose(PLAN, getInstant(19, 18))]);
 
   await pressButton(/^Yesterday/);
   await toggleCheckbox(/^There was a reaction/);
@@ -169,7 +174,7 @@ test('a reaction offers the emergency plan', async () => {
 });
 
 test('a deleted dose is restored by Undo', async () => {
-  await openPlan([buildOitDose(PLAN, getInstant(19, 18))]);
+  await openOitPlan([buildOitDose(PLAN, getInstant(19, 18))]);
   await pressButton(/^Yesterday/);
   await pressButton('Delete dose');
   await screen.findByText('No doses recorded');

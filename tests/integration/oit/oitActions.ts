@@ -13,18 +13,18 @@ export function getInstant(day: number, hour: number) {
   return new Date(2027, 2, day, hour).toISOString();
 }
 
-export function renderHome(changes: RecordChange[]) {
+export function renderOitFamily(changes: RecordChange[]) {
   const services = createTestServices();
   services.device.setNow(getInstant(20, 18));
   return renderApp([buildChild('Theo'), ...changes], services);
 }
 
 /** Opens a plan of 120 mg once a day from Home. */
-export async function openPlan(
+export async function openOitPlan(
   doses: RecordChange[] = [],
   planFields: Partial<RecordFields<'oitPlan'>> = {}
 ) {
-  const services = await renderHome([buildOitPlan(PLAN, planFields), ...doses]);
+  const services = await renderOitFamily([buildOitPlan(PLAN, planFields), ...doses]);
   await pressButton(/^OIT doses.*Peanut/);
   return services;
 }

@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getInstant, openPlan, PLAN, renderHome } from './oitActions';
+import { getInstant, openOitPlan, PLAN, renderOitFamily } from './oitActions';
 import { buildDailyOitDoses, buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
 import { readRecords, setDeviceState } from '../../support/renderApp';
 import { fillField, pickTime, pressButton, selectRadio } from '../../support/userActions';
 
 async function fillNewPlan(doseText: string) {
-  const services = await renderHome([]);
+  const services = await renderOitFamily([]);
   await pressButton(/^OIT doses/);
   await pressButton('Add a plan');
   await fillField('Food', 'Peanut');
@@ -14,7 +14,7 @@ async function fillNewPlan(doseText: string) {
   return services;
 }
 
-test('reads "0,5" as 0.5 mg', async () => {
+test('parses "0,5" as 0.5 mg', async () => {
   await fillNewPlan('0,5');
 
   await pressButton('Save plan');
@@ -22,7 +22,7 @@ test('reads "0,5" as 0.5 mg', async () => {
   expect(await screen.findByText('0.5 mg protein')).toBeOnTheScreen();
 });
 
-test('asks for notification permission when a plan has a dose time', async () => {
+test('requests notification permission when a plan has a dose time', async () => {
   const services = await fillNewPlan('3');
   services.notificationScheduler.permission = 'requestable';
 
@@ -43,7 +43,7 @@ test('rejects more dose times than daily doses', async () => {
 });
 
 test('changing the dose leaves earlier doses as recorded', async () => {
-  const services = await openPlan([buildOitDose(PLAN, getInstant(19, 18))]);
+  const services = await openOitPlan([buildOitDose(PLAN, getInstant(19, 18))]);
 
   await pressButton('Edit plan');
   await fillField('Dose in mg of protein', '160');
@@ -55,7 +55,7 @@ test('changing the dose leaves earlier doses as recorded', async () => {
 });
 
 test('warns when the dose changes and the measured amount does not', async () => {
-  await openPlan([], { measuredAmount: '2 ml' });
+  await openOitPlan([], { measuredAmount: '2 ml' });
 
   await pressButton('Edit plan');
   await fillField('Dose in mg of protein', '80');
@@ -63,8 +63,8 @@ test('warns when the dose changes and the measured amount does not', async () =>
   expect(screen.getByText(/^The dose has changed/)).toBeOnTheScreen();
 });
 
-test('an ended plan does not ask for today’s dose', async () => {
-  await openPlan();
+test('an ended plan does not prompt for today’s dose', async () => {
+  await openOitPlan();
 
   await pressButton('Edit plan');
   await selectRadio('Ended');
@@ -75,7 +75,10 @@ test('an ended plan does not ask for today’s dose', async () => {
 });
 
 test('the tile opens the list when two plans are active', async () => {
-  await renderHome([buildOitPlan(PLAN), buildOitPlan({ ...PLAN, id: 'egg' }, { food: 'Egg' })]);
+  await renderOitFamily([
+    buildOitPlan(PLAN),
+    buildOitPlan({ ...PLAN, id: 'egg' }, { food: 'Egg' }),
+  ]);
 
   await pressButton(/^OIT doses.*Peanut and Egg/);
 
@@ -83,7 +86,7 @@ test('the tile opens the list when two plans are active', async () => {
 });
 
 test('an ended plan is reachable from the only active plan', async () => {
-  await openPlan([buildOitPlan({ ...PLAN, id: 'egg' }, { food: 'Egg', active: false })]);
+  await openOitPlan([buildOitPlan({ ...PLAN, id: 'egg' }, { food: 'Egg', active: false })]);
 
   await pressButton('All plans');
 
@@ -91,7 +94,7 @@ test('an ended plan is reachable from the only active plan', async () => {
 });
 
 test('Undo restores a deleted plan with its doses', async () => {
-  await openPlan([buildOitDose(PLAN, getInstant(19, 18))]);
+  await openOitPlan([buildOitDose(PLAN, getInstant(19, 18))]);
   await pressButton('Edit plan');
   await pressButton('Delete plan and its doses');
   await screen.findByText('No active plan');
@@ -102,8 +105,11 @@ test('Undo restores a deleted plan with its doses', async () => {
   expect(await screen.findByText('Yesterday, 18:00')).toBeOnTheScreen();
 });
 
-test('a failed read never says that no dose is recorded', async () => {
-  const services = await renderHome([buildOitPlan(PLAN), buildOitDose(PLAN, getInstant(20, 8))]);
+test('a failed read shows the error state instead of the empty state', async () => {
+  const services = await renderOitFamily([
+    buildOitPlan(PLAN),
+    buildOitDose(PLAN, getInstant(20, 8)),
+  ]);
   await screen.findByText('Peanut · 120 mg');
   await setDeviceState(services, { storageMode: 'failingReads' });
 
@@ -121,7 +127,7 @@ describe('the chart', () => {
   ];
 
   test('has a text alternative', async () => {
-    await openPlan(doses);
+    await openOitPlan(doses);
 
     expect(
       await screen.findByText(
@@ -130,8 +136,8 @@ describe('the chart', () => {
     ).toBeOnTheScreen();
   });
 
-  test('draws its dose axis once its width is known', async () => {
-    await openPlan(doses);
+  test('renders its dose axis after layout', async () => {
+    await openOitPlan(doses);
     await screen.findByText(/^2 doses/);
     const [plot] = screen.container.queryAll(({ props }) => props['aria-hidden'] && props.onLayout);
 
@@ -141,7 +147,7 @@ describe('the chart', () => {
   });
 
   test('loads a long history on request', async () => {
-    await openPlan(buildDailyOitDoses(PLAN, new Date(getInstant(20, 18)), 100, () => ({})));
+    await openOitPlan(buildDailyOitDoses(PLAN, new Date(getInstant(20, 18)), 100, () => ({})));
     await screen.findByText(/^90 doses/);
 
     await selectRadio('From the start');

@@ -3,23 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildChild } from '../../../dev/fixtures/children';
 import { seedStorage } from '../../../dev/storage';
 import { createTestServices, launchApp, renderApp, restartApp } from '../../support/renderApp';
-import { fillField, pressButton, selectRadio } from '../../support/userActions';
-
-test('acceptance 1: a fresh install leads to Home with the added child', async () => {
-  await launchApp();
-
-  await pressButton('I understand');
-  await fillField('Name', 'Ada');
-  await pressButton('Add allergy');
-  await selectRadio('Milk');
-  await selectRadio('Severe');
-  await selectRadio(/^Confirmed/);
-  await pressButton('Save allergy');
-  await pressButton('Save child');
-
-  expect(await screen.findByRole('heading', { name: 'Ada' })).toBeOnTheScreen();
-  expect(screen.getByText('Milk')).toBeOnTheScreen();
-});
+import { pressButton } from '../../support/userActions';
 
 test('does not show the disclaimer again after a restart', async () => {
   const services = await launchApp();

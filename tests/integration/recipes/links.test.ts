@@ -2,56 +2,26 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   ADA_WITH_MILK_ALLERGY,
-  openSavedRecipe,
+  OFFLINE_MESSAGE,
   openSwapper,
   PANCAKES_URL,
   saveRecipe,
   submitField,
 } from './recipeActions';
 import { SAMPLE_SITE_URL } from '../../../dev/fixtures/recipePages';
-import {
-  createTestServices,
-  readRecords,
-  renderApp,
-  restartApp,
-  setDeviceState,
-} from '../../support/renderApp';
+import { createTestServices, readRecords, renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
-
-const OFFLINE_MESSAGE = "Can't fetch link offline; paste the ingredients instead.";
 
 function findPancakesHeading() {
   return screen.findByRole('heading', { name: 'Banana pancakes' });
 }
-
-test('acceptance 5: offline, a link gives the offline message and text still swaps', async () => {
-  await setDeviceState(await openSwapper(), { isOnline: false });
-
-  await submitField('Paste link', PANCAKES_URL);
-  expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
-
-  await submitField('Recipe', '100 g butter');
-  expect(await screen.findByText('Option 1')).toBeOnTheScreen();
-});
-
-test('acceptance 6: a recipe saved from a link shows its photo offline', async () => {
-  const services = await openSwapper();
-  await submitField('Paste link', PANCAKES_URL);
-  await saveRecipe();
-
-  await setDeviceState(services, { isOnline: false });
-  await restartApp(services);
-  await openSavedRecipe(/^Banana pancakes/);
-
-  expect(await screen.findByLabelText('Photo of Banana pancakes')).toBeOnTheScreen();
-});
 
 test.each([
   ['slow', OFFLINE_MESSAGE, 'The site took too long to answer.'],
   ['members-only', OFFLINE_MESSAGE, 'The site wouldn’t let Pipkin open this page.'],
   ['about', 'We couldn’t find a recipe on that page.', /paste them below/],
   ['huge', /over 10 MB/, /paste them below/],
-])('explains why the page /%s gives no recipe', async (path, expectedTitle, expectedDetail) => {
+])('shows the failure reason for the page /%s', async (path, expectedTitle, expectedDetail) => {
   await openSwapper();
 
   await submitField('Paste link', `${SAMPLE_SITE_URL}/${path}`);
@@ -60,7 +30,7 @@ test.each([
   expect(screen.getByText(expectedDetail)).toBeOnTheScreen();
 });
 
-test('refuses a link that is not http or https', async () => {
+test('rejects a link that is not http or https', async () => {
   await openSwapper();
 
   await submitField('Paste link', 'ftp://recipes.example.test/pancakes');

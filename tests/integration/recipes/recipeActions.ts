@@ -10,6 +10,8 @@ import { fillField, pressButton } from '../../support/userActions';
 
 export const PANCAKES_URL = `${SAMPLE_SITE_URL}/banana-pancakes`;
 
+export const OFFLINE_MESSAGE = "Can't fetch link offline; paste the ingredients instead.";
+
 export const ADA_WITH_MILK_ALLERGY = [buildChild('Ada'), buildAllergy('ada', 'milk')];
 
 export async function openSwapper(changes: RecordChange[] = ADA_WITH_MILK_ALLERGY) {

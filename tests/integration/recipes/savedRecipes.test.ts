@@ -3,8 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ADA_WITH_MILK_ALLERGY, openSavedRecipe, saveRecipe, swapText } from './recipeActions';
 import { buildAllergy } from '../../../dev/fixtures/children';
 import { buildRecipe } from '../../../dev/fixtures/recipes';
-import { seedStorage } from '../../../dev/storage';
-import { launchApp, renderApp, restartApp, setDeviceState } from '../../support/renderApp';
+import { renderApp, restartApp, setDeviceState } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
 
 const SAVED_RECIPES = [
@@ -23,7 +22,7 @@ async function renameRecipe(title: string) {
   await screen.findByRole('heading', { name: title });
 }
 
-test('offers a first swap when no recipe is saved', async () => {
+test('shows the empty state when no recipe is saved', async () => {
   await renderApp(ADA_WITH_MILK_ALLERGY);
 
   await pressButton(/^Saved recipes/);
@@ -92,7 +91,7 @@ test('shows a new name in the list', async () => {
   expect(await screen.findByRole('button', { name: /^Dragon soup/ })).toBeOnTheScreen();
 });
 
-test('deletes a recipe until the deletion is undone', async () => {
+test('Undo restores a deleted recipe', async () => {
   await renderApp(SAVED_RECIPES);
   await openSavedRecipe(/^Green soup/);
 
@@ -105,18 +104,31 @@ test('deletes a recipe until the deletion is undone', async () => {
 });
 
 describe('after the allergies change', () => {
-  test('a soy allergy removes a saved soy option and marks the recipe as changed', async () => {
+  async function addSoyAllergyAfterSave() {
     const services = await swapText('200 ml milk');
     await selectRadio(/soya/i);
     await saveRecipe();
-
     await screen.unmount();
-    await seedStorage(services, [{ changes: [buildAllergy('ada', 'soy')] }]);
-    await launchApp(services);
-    await openSavedRecipe(/Changed$/);
+    await renderApp([buildAllergy('ada', 'soy')], services);
+  }
+
+  test('a soy allergy removes a saved soy option', async () => {
+    await addSoyAllergyAfterSave();
+
+    await openSavedRecipe(/^Recipe with milk/);
 
     expect(screen.queryByRole('radio', { name: /soya/i })).not.toBeOnTheScreen();
     expect(screen.getByText(/soya drink was an option, and no longer is/)).toBeOnTheScreen();
+  });
+
+  test('the list marks an affected recipe as changed', async () => {
+    await addSoyAllergyAfterSave();
+
+    await pressButton(/^Saved recipes/);
+
+    expect(
+      await screen.findByRole('button', { name: /^Recipe with milk.*Changed$/ })
+    ).toBeOnTheScreen();
   });
 
   test('renaming the recipe keeps the notice', async () => {

@@ -23,38 +23,13 @@ async function editRecipeText(text: string) {
   await pressButton('Check again');
 }
 
-test('acceptance 2: butter is marked as milk and gets a substitute with a quantity', async () => {
-  await swapText('100 g butter');
-
-  expect(screen.getByText('milk')).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: /^Option 1/ })).toHaveTextContent(/\d+ (g|ml)/);
-});
-
-test('acceptance 3: an unconfirmed tree nut allergy removes the cashew option', async () => {
-  await swapText('200 g cream cheese', [
-    ...ADA_WITH_MILK_ALLERGY,
-    buildAllergy('ada', 'treeNuts', { confirmed: false }),
-  ]);
-
-  expect(screen.getByText('Option 1')).toBeOnTheScreen();
-  expect(screen.queryByText(/cashew/i)).not.toBeOnTheScreen();
-});
-
-test('acceptance 4: the cashew option is labelled as a common allergen', async () => {
-  await swapText('200 g cream cheese');
-
-  expect(screen.getByRole('radio', { name: /cashew/i })).toHaveTextContent(
-    /Common allergen: tree nuts/
-  );
-});
-
 test('suggests omitting an ingredient that has no substitute', async () => {
   await swapText('2 fried eggs', [buildChild('Ada'), buildAllergy('ada', 'egg')]);
 
   expect(screen.getByText('No safe swap found — consider omitting')).toBeOnTheScreen();
 });
 
-test('says that nothing was checked for a child without a confirmed allergy', async () => {
+test('reports the recipe as unchecked for a child without a confirmed allergy', async () => {
   await swapText('100 g butter', [buildChild('Ada')]);
 
   expect(screen.getByText('Nothing was checked for Ada')).toBeOnTheScreen();
@@ -89,7 +64,7 @@ test('copies the chosen option', async () => {
   expect(await copyAdaptedRecipe(services)).toMatch(/^200 g coconut/i);
 });
 
-test('swaps a possible match once the parent asks for it', async () => {
+test('swaps a possible match on request', async () => {
   const services = await swapText('50 g dark chocolate');
 
   await pressButton(/^Swap it/);
@@ -99,7 +74,7 @@ test('swaps a possible match once the parent asks for it', async () => {
 });
 
 describe('siblings', () => {
-  test('names the child of a clash when a sibling is eating too', async () => {
+  test('labels a match with its child when several children are selected', async () => {
     await openSwapper(ADA_AND_THEO);
 
     await toggleCheckbox('Theo');
@@ -108,7 +83,7 @@ describe('siblings', () => {
     expect(await screen.findByText('tree nuts (Theo)')).toBeOnTheScreen();
   });
 
-  test('marks an option that does not suit a sibling who is not eating', async () => {
+  test('marks an option that contains an allergen of an unselected sibling', async () => {
     await swapText('200 g cream cheese', ADA_AND_THEO);
 
     expect(screen.getByRole('radio', { name: /cashew/i })).toHaveTextContent(/Not for Theo/);
@@ -120,7 +95,7 @@ describe('input', () => {
     ['no text', ' ', 'Paste or type a recipe first.'],
     ['over 100,000 characters', 'a'.repeat(100_001), /over 100,000 characters/],
     ['over 300 lines', '1 egg\n'.repeat(301), /over 300 ingredients/],
-  ])('refuses %s', async (_, text, expected) => {
+  ])('rejects %s', async (_, text, expected) => {
     await openSwapper();
 
     await submitField('Recipe', text);
@@ -158,7 +133,7 @@ describe('editing an unsaved result', () => {
     expect(screen.queryByText('Discard changes?')).not.toBeOnTheScreen();
   });
 
-  test('asks before discarding the edited lines', async () => {
+  test('requires confirmation to discard the edited lines', async () => {
     await swapText('2 leeks');
     await editRecipeText('3 leeks');
     await screen.findByText('3 leeks');

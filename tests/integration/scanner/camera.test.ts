@@ -6,9 +6,10 @@ import { advanceTime, readRecords, setDeviceState } from '../../support/renderAp
 import { fillField, pressButton } from '../../support/userActions';
 
 const BARCODE = SAMPLE_BARCODES.tracesOfMilk;
+const REPEAT_TIMEOUT_MS = 3000;
 
 describe('reading a barcode', () => {
-  test('many frames of one pack give one scan and one haptic', async () => {
+  test('consecutive decoded frames are handled once', async () => {
     const services = await openScanner();
 
     await decodeBarcodes(services, BARCODE, BARCODE, SAMPLE_BARCODES.noMatch, BARCODE);
@@ -18,10 +19,10 @@ describe('reading a barcode', () => {
     expect(services.haptics.impactCount).toBe(1);
   });
 
-  test('a pack that is still in view after "Scan another" is not scanned again', async () => {
+  test('the same barcode is ignored immediately after "Scan another"', async () => {
     const services = await openScanner();
     await decodeBarcodes(services, BARCODE);
-    await advanceTime(20_000);
+    await advanceTime(2 * REPEAT_TIMEOUT_MS);
 
     await pressButton('Scan another');
     await decodeBarcodes(services, BARCODE);
@@ -30,12 +31,12 @@ describe('reading a barcode', () => {
     expect(await readRecords(services, 'scan')).toHaveLength(1);
   });
 
-  test('a pack that has left the view can be scanned again', async () => {
+  test('the same barcode is accepted after the repeat timeout', async () => {
     const services = await openScanner();
     await decodeBarcodes(services, BARCODE);
     await pressButton('Scan another');
 
-    await advanceTime(3000);
+    await advanceTime(REPEAT_TIMEOUT_MS);
     await decodeBarcodes(services, BARCODE);
     await screen.findByText('May contain milk');
 
@@ -61,7 +62,7 @@ describe('the camera', () => {
     expect(services.camera.props?.isTorchOn).toBe(true);
   });
 
-  test('stops behind another screen', async () => {
+  test('unmounts when its screen loses focus', async () => {
     const services = await openScanner();
 
     await pressButton('Crisps');
@@ -103,7 +104,7 @@ describe('without camera permission', () => {
     expect(await screen.findByText('May contain milk')).toBeOnTheScreen();
   });
 
-  test('a wrong check digit is explained and not looked up', async () => {
+  test('an invalid check digit fails validation before any lookup', async () => {
     const services = await openScanner([], { arePermissionsDenied: true });
 
     await pressButton('Type the barcode');
@@ -114,7 +115,7 @@ describe('without camera permission', () => {
     expect(services.productLookup.requests).toEqual([]);
   });
 
-  test('a permanent denial leads to the system settings', async () => {
+  test('a permanent denial links to the system settings', async () => {
     const services = await openScanner([], { arePermissionsDenied: true });
 
     await pressButton('Allow the camera');
@@ -123,7 +124,7 @@ describe('without camera permission', () => {
     expect(services.systemUi.openedUrls).toEqual(['app-settings:']);
   });
 
-  test('the camera starts on return from granting it in the system settings', async () => {
+  test('the camera starts on foreground after permission is granted', async () => {
     const services = await openScanner([], { arePermissionsDenied: true });
 
     await setDeviceState(services, { isInForeground: false, arePermissionsDenied: false });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { RecordChange } from '@/domain/records/recordChanges';
 
-import { renderHome } from './scannerActions';
+import { renderScannerFamily } from './scannerActions';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildScan } from '../../../dev/fixtures/scanner';
 import { SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
@@ -11,7 +11,7 @@ import { fillField, pressButton, selectRadio } from '../../support/userActions';
 const PRODUCT_NAME_PATTERN = /^(Sea salt crisps|Sesame rice cakes|Galettes au beurre)$/;
 
 async function openHistoryOffline(changes: RecordChange[] = []) {
-  await renderHome(
+  await renderScannerFamily(
     [
       buildChild('Theo'),
       buildScan('ada', { scannedAt: new Date(2025, 0, 3) }),
@@ -85,7 +85,7 @@ describe('after an allergy is added', () => {
     );
   });
 
-  test('shows today’s result and states the saved one', async () => {
+  test('shows the current result with a notice of the saved result', async () => {
     await openHistoryOffline([buildAllergy('ada', 'sesame')]);
 
     await pressButton(/^Sesame rice cakes/);
@@ -95,8 +95,8 @@ describe('after an allergy is added', () => {
   });
 });
 
-test('the Home tile counts the scans that are waiting', async () => {
-  await renderHome([buildScan('ada', { status: 'pending' })], { isOnline: false });
+test('the Home tile counts the pending scans', async () => {
+  await renderScannerFamily([buildScan('ada', { status: 'pending' })], { isOnline: false });
 
   expect(await screen.findByText('1 waiting')).toBeOnTheScreen();
 });

@@ -8,8 +8,8 @@ import { SAMPLE_LABEL_LINES } from '../../../dev/fixtures/scanProducts';
 import { advanceTime, readRecords, setDeviceState } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
 
-const PLAIN_INGREDIENTS = 'Potatoes, rapeseed oil, salt';
-const TYPED_SCAN = { status: 'manual', packLabel: { ingredientsText: PLAIN_INGREDIENTS } };
+const NO_MATCH_INGREDIENTS = 'Potatoes, rapeseed oil, salt';
+const TYPED_SCAN = { status: 'manual', packLabel: { ingredientsText: NO_MATCH_INGREDIENTS } };
 
 async function openPackLabelForm() {
   const services = await openScanner([], { isOnline: false });
@@ -18,18 +18,25 @@ async function openPackLabelForm() {
 }
 
 describe('typed ingredients', () => {
-  test('are checked offline and saved as a manual scan without a barcode', async () => {
-    const services = await openPackLabelForm();
+  test('are checked offline', async () => {
+    await openPackLabelForm();
 
     await submitIngredients('sugar, WHEY powder');
 
     expect(screen.getByText('Contains milk')).toBeOnTheScreen();
+  });
+
+  test('are saved as a manual scan without a barcode', async () => {
+    const services = await openPackLabelForm();
+
+    await submitIngredients('sugar, WHEY powder');
+
     expect(await readRecords(services, 'scan')).toMatchObject([
       { status: 'manual', barcode: null },
     ]);
   });
 
-  test('are read in the chosen language', async () => {
+  test('are parsed in the selected language', async () => {
     await openPackLabelForm();
 
     await selectRadio('German');
@@ -44,7 +51,7 @@ describe('typed ingredients', () => {
 
     await pressButton('Edit ingredients');
     expect(await screen.findByLabelText('Ingredients')).toHaveDisplayValue('Potatoes');
-    await submitIngredients(PLAIN_INGREDIENTS);
+    await submitIngredients(NO_MATCH_INGREDIENTS);
 
     expect(await readRecords(services, 'scan')).toMatchObject([TYPED_SCAN]);
   });
@@ -52,7 +59,7 @@ describe('typed ingredients', () => {
   test.each([
     ['blank', ' \n', /^Type the ingredients, or take a photo/],
     ['too long', 'a'.repeat(MAX_LABEL_LENGTH + 1), /^Please keep this to/],
-  ])('are refused when %s', async (_description, text, expectedMessage) => {
+  ])('are rejected when %s', async (_description, text, expectedMessage) => {
     await openPackLabelForm();
 
     await fillField('Ingredients', text);
@@ -67,7 +74,7 @@ describe('typed ingredients', () => {
     await screen.findByText('May contain milk');
 
     await pressButton('Check the pack');
-    await submitIngredients(PLAIN_INGREDIENTS);
+    await submitIngredients(NO_MATCH_INGREDIENTS);
 
     expect(screen.getByText('May contain milk')).toBeOnTheScreen();
     expect(screen.getByText(/in the product database$/)).toBeOnTheScreen();
@@ -79,7 +86,7 @@ describe('ingredients typed for a pending scan', () => {
     const services = await openScanner([], { isOnline: false });
     await pressButton('Crisps');
     await pressButton('Type the ingredients');
-    await submitIngredients(PLAIN_INGREDIENTS);
+    await submitIngredients(NO_MATCH_INGREDIENTS);
 
     await setDeviceState(services, { isOnline: true });
 
@@ -92,9 +99,9 @@ describe('ingredients typed for a pending scan', () => {
     services.productLookup.latencyMs = 60_000;
     await pressButton('Crisps');
     await pressButton('Type the ingredients');
-    await submitIngredients(PLAIN_INGREDIENTS);
+    await submitIngredients(NO_MATCH_INGREDIENTS);
 
-    await advanceTime(60_000);
+    await advanceTime(services.productLookup.latencyMs);
 
     expect(await readRecords(services, 'scan')).toMatchObject([
       { ...TYPED_SCAN, traces: ['milk'] },
@@ -106,7 +113,7 @@ describe('ingredients typed for a pending scan', () => {
     await pressButton('Crisps');
     await pressButton('Type the ingredients');
     const [pendingScan] = await readRecords(services, 'scan');
-    await submitIngredients(PLAIN_INGREDIENTS);
+    await submitIngredients(NO_MATCH_INGREDIENTS);
 
     await upsertStoredRecord(await services.openSqlConnection(), {
       ...pendingScan!,
@@ -157,7 +164,7 @@ describe('a photographed label', () => {
   test.each([
     [['Rice, sugar, but-', 'ter, salt.'], 'Contains milk'],
     [['Rice, sugar, salt. May', 'contain milk.'], 'May contain milk'],
-  ])('is read across the line break in %j', async (lines, expectedTitle) => {
+  ])('is parsed across the line break in %j', async (lines, expectedTitle) => {
     const services = await openPackLabelForm();
     services.textRecognizer.lines = lines;
 
@@ -171,7 +178,7 @@ describe('a photographed label', () => {
   test.each([
     ['the recogniser is not ready', null, 'This phone can’t read photos yet'],
     ['the photo has no text', [], 'No words found in that photo'],
-  ])('offers typing when %s', async (_description, lines, expectedTitle) => {
+  ])('falls back to manual entry when %s', async (_description, lines, expectedTitle) => {
     const services = await openScanner();
     services.textRecognizer.lines = lines;
     await pressButton('Unknown');

@@ -9,7 +9,7 @@ import { createTestServices, renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
 
 /** Launches the app for Ada, who has a milk allergy, with `changes` also stored. */
-export function renderHome(
+export function renderScannerFamily(
   changes: RecordChange[] = [],
   deviceState: Partial<FakeDeviceState> = {}
 ) {
@@ -18,8 +18,8 @@ export function renderHome(
   return renderApp([buildChild('Ada'), buildAllergy('ada', 'milk'), ...changes], services);
 }
 
-export async function openScanner(...parameters: Parameters<typeof renderHome>) {
-  const services = await renderHome(...parameters);
+export async function openScanner(...parameters: Parameters<typeof renderScannerFamily>) {
+  const services = await renderScannerFamily(...parameters);
   await pressButton(/^Scan a label/);
   await pressButton('Use the camera');
   return services;

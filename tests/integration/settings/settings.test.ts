@@ -6,7 +6,7 @@ import { buildChild } from '../../../dev/fixtures/children';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { pressButton, selectRadio } from '../../support/userActions';
 
-test('lists the other names of a common allergen', async () => {
+test('lists the synonyms of a common allergen', async () => {
   await renderApp([buildChild('Ada')]);
 
   await pressButton('Settings');

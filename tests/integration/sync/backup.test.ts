@@ -34,7 +34,7 @@ test('the first run restores the family from an exported backup', async () => {
   expect(await screen.findByText('Milk')).toBeOnTheScreen();
 });
 
-test('says when a backup holds nothing new', async () => {
+test('reports a backup that contains no new records', async () => {
   await exportBackup();
 
   await importBackup();
@@ -42,7 +42,7 @@ test('says when a backup holds nothing new', async () => {
   expect(await screen.findByText('That backup has nothing new for this phone.')).toBeOnTheScreen();
 });
 
-test('offers to bring back a child who was deleted after the export', async () => {
+test('prompts to restore a child who was deleted after the export', async () => {
   const services = await exportBackup();
   await screen.unmount();
   await renderApp([buildDelete('ada')], services);
@@ -74,7 +74,7 @@ test.each([
   expect(children.map(child => child.name).toSorted()).toEqual(expectedNames);
 });
 
-test('explains a damaged backup', async () => {
+test('reports a corrupt backup', async () => {
   const { file } = (await exportBackup()).backupFiles;
   file.bytes = file.bytes.slice(0, -100);
 

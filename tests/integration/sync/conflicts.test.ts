@@ -5,7 +5,7 @@ import { readRecords } from '../../support/renderApp';
 import { createSyncDevice } from '../../support/syncDevice';
 import { pressButton, selectRadio } from '../../support/userActions';
 
-/** This phone raises Milk to anaphylaxis risk, and loses to a later edit that makes it mild. */
+/** A local edit sets severity=anaphylaxisRisk; a later remote edit overwrites it with mild. */
 async function openConflict() {
   const services = await renderSyncedApp();
   const tablet = await createSyncDevice(services.cloud.account!);
@@ -25,7 +25,7 @@ async function openConflict() {
   return services;
 }
 
-test('shows only the fields that differ, in the parent’s words', async () => {
+test('shows only the fields that differ, as display text', async () => {
   await openConflict();
 
   expect(await screen.findByText('Anaphylaxis risk')).toBeOnTheScreen();

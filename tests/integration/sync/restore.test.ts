@@ -33,7 +33,7 @@ test('the first run restores the family from the cloud', async () => {
   expect(screen.queryByText(INCOMPLETE_NOTICE)).not.toBeOnTheScreen();
 });
 
-test('the first run says when the account holds no children', async () => {
+test('the first run reports an account that contains no children', async () => {
   await openRestoreOnNewPhone([]);
 
   await restoreFromCloud();
@@ -41,7 +41,7 @@ test('the first run says when the account holds no children', async () => {
   expect(await screen.findByText('No children found in this account')).toBeOnTheScreen();
 });
 
-test('Home shows progress while the remaining records arrive', async () => {
+test('Home shows progress while the remaining records download', async () => {
   const reactions = Array.from({ length: 2 * BATCH_SIZE }, () => buildReaction('ada'));
   const { account, services } = await openRestoreOnNewPhone([...FAMILY, ...reactions]);
   const lastFileId = [...account.files.keys()].at(-1);
@@ -55,7 +55,7 @@ test('Home shows progress while the remaining records arrive', async () => {
   expect(await screen.findByRole('progressbar', { name: 'Syncing…' })).toBeOnTheScreen();
 });
 
-test('a photo’s placeholder is replaced when its file arrives', async () => {
+test('a photo’s placeholder is replaced when its file is downloaded', async () => {
   const { oldPhone, services } = await openRestoreOnNewPhone([
     ...FAMILY,
     buildReaction('ada', { id: 'rash', food: 'Cake' }),
@@ -103,7 +103,7 @@ describe('the incomplete-list notice', () => {
     expect(screen.getByText(INCOMPLETE_NOTICE)).toBeOnTheScreen();
   });
 
-  test('is removed when the pending allergy arrives', async () => {
+  test('is removed when the pending allergy is downloaded', async () => {
     const services = await restoreWithPendingAllergy();
 
     services.cloud.unavailableNamePattern = null;
@@ -125,7 +125,7 @@ describe('the incomplete-list notice', () => {
     expect(await screen.findByText(INCOMPLETE_NOTICE)).toBeOnTheScreen();
   });
 
-  test('stays for a corrupt allergy file until the parent has checked the list', async () => {
+  test('persists for a corrupt allergy file until it is acknowledged', async () => {
     const { account } = await openRestoreOnNewPhone();
     overwriteRecordFile(account, 'ada-milk', '{');
     await restoreFromCloud();

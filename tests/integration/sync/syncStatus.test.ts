@@ -34,7 +34,7 @@ describe('triggers', () => {
   test.each<[string, (services: Services) => Promise<void>]>([
     ['at launch', restartApp],
     ['on foreground', returnToForeground],
-    ['while the app stays open', () => advanceTime(POLL_INTERVAL_MS)],
+    ['after the poll interval', () => advanceTime(POLL_INTERVAL_MS)],
     [
       'on "Sync now"',
       async () => {
@@ -55,7 +55,7 @@ describe('triggers', () => {
     expect(await screen.findByRole('heading', { name: 'Adaeze' })).toBeOnTheScreen();
   });
 
-  test('uploads shortly after a change', async () => {
+  test('uploads a change after the debounce delay', async () => {
     const services = await renderSyncedApp();
 
     await editWeight();
@@ -64,7 +64,7 @@ describe('triggers', () => {
     expect(readCloudWeight(services)).toBe(17);
   });
 
-  test('uploads a waiting change on reconnection', async () => {
+  test('uploads a pending change on reconnection', async () => {
     const services = await renderSyncedApp();
     await setDeviceState(services, { isOnline: false });
     await editWeight();
@@ -128,7 +128,7 @@ describe('a provider that uses the device’s account', () => {
     expect(await findSyncIndicator('Up to date')).toBeOnTheScreen();
   });
 
-  test('shows "Sync off" with the reason and the remedy when signed out', async () => {
+  test('shows "Sync off" with sign-in instructions when signed out', async () => {
     const services = createICloudServices();
     services.cloud.account = null;
     await renderApp(FAMILY, services);
@@ -140,7 +140,7 @@ describe('a provider that uses the device’s account', () => {
   });
 });
 
-test('Home says when the cloud storage is full', async () => {
+test('Home reports that the cloud storage is full', async () => {
   const services = await renderSyncedApp();
   services.cloud.account!.isStorageFull = true;
 
@@ -149,7 +149,7 @@ test('Home says when the cloud storage is full', async () => {
   expect(await screen.findByText('Google Drive is full')).toBeOnTheScreen();
 });
 
-test('records reach a different account only after confirmation', async () => {
+test('records are uploaded to a different account only after confirmation', async () => {
   const services = await renderSyncedApp();
   const otherAccount = createFakeCloudAccount('other-account');
   services.cloud.account = otherAccount;

@@ -44,7 +44,7 @@ test('warns about a new food that contains an unconfirmed allergen', async () =>
   expect(screen.getByText('Contains milk')).toBeOnTheScreen();
 });
 
-test('says that an unrecognized food was not checked', async () => {
+test('reports an unrecognized food as unchecked', async () => {
   await typeNewFood('Zumbly', [buildAllergy('ada', 'milk')]);
 
   expect(screen.getByText('Not fully checked against Ada’s list')).toBeOnTheScreen();
@@ -90,7 +90,7 @@ test('rejects an entry in the future', async () => {
   expect(await screen.findByText('This date is in the future.')).toBeOnTheScreen();
 });
 
-test('a reaction offers a diary entry with the food filled in', async () => {
+test('a reaction links to a diary form prefilled with the food', async () => {
   await openSalmonTrial();
 
   await pressButton('Record how it went');

@@ -37,17 +37,27 @@ function findStep(name: RegExp) {
   return screen.findByRole('button', { name });
 }
 
-test('a new ladder starts empty and offers only the outline for its food', async () => {
+async function createEggLadder() {
   await renderApp([buildChild('Ada')]);
-
   await pressButton(/^Food trials/);
   await pressButton('Add a trial');
   await pressButton(/^Food ladder/);
   await fillField('Food', 'Egg');
   await pressButton('Save ladder');
+}
+
+test('a new ladder has no steps', async () => {
+  await createEggLadder();
 
   expect(await screen.findByRole('heading', { name: 'No steps yet' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /outline/ })).toHaveTextContent('Use the egg outline');
+});
+
+test('a new ladder offers only the outline for its food', async () => {
+  await createEggLadder();
+
+  expect(await screen.findByRole('button', { name: /outline/ })).toHaveTextContent(
+    'Use the egg outline'
+  );
 });
 
 test('an outline can be added again after Undo', async () => {
@@ -115,7 +125,7 @@ test('Undo reverts marking a step done', async () => {
   expect(await screen.findByText('Step 1 of 2')).toBeOnTheScreen();
 });
 
-test('a failed write leaves the step open and says so', async () => {
+test('a failed write shows an error instead of advancing the step', async () => {
   const services = await openLadder({ Muffin: {} });
   await setDeviceState(services, { storageMode: 'failingWrites' });
 
@@ -133,12 +143,19 @@ test('reopens the last done step', async () => {
   expect(await screen.findByText('Step 1 of 2')).toBeOnTheScreen();
 });
 
-test('a paused step shows its reason and cannot be marked done', async () => {
+test('a paused step shows its reason', async () => {
   await openLadder({ Muffin: {} });
 
   await pauseCurrentStep('Illness');
 
   expect(screen.getByText(/^Paused since .* · Illness$/)).toBeOnTheScreen();
+});
+
+test('a paused step cannot be marked done', async () => {
+  await openLadder({ Muffin: {} });
+
+  await pauseCurrentStep('Illness');
+
   expect(screen.queryByRole('button', { name: 'Mark done' })).not.toBeOnTheScreen();
 });
 

@@ -19,7 +19,7 @@ test('accepts valid settings', () => {
   expect(checkBuildSettings(VALID_SETTINGS).status).toBe(0);
 });
 
-test.each(Object.keys(VALID_SETTINGS))('stops the build and names a missing %s', name => {
+test.each(Object.keys(VALID_SETTINGS))('exits with status 1 when %s is not set', name => {
   expect(checkBuildSettings({ ...VALID_SETTINGS, [name]: '' })).toMatchObject({
     status: 1,
     stderr: expect.stringContaining(`${name} is not set`),

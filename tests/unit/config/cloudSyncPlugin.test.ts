@@ -9,7 +9,7 @@ function readIosConfig(settings: Record<string, string>) {
   return JSON.parse(output)._internal.modResults.ios;
 }
 
-test('entitles the iCloud container of the app id', () => {
+test('adds the iCloud container entitlement for the app id', () => {
   const { entitlements } = readIosConfig({ PIPKIN_APP_ID: 'org.example.app' });
 
   expect(entitlements).toMatchObject({

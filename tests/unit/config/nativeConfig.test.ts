@@ -12,9 +12,12 @@ const { manifest } = config._internal.modResults.android.manifest;
 const [application] = manifest.application;
 
 describe('iOS', () => {
-  test.each(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'])('explains %s', key => {
-    expect(infoPlist[key]).toMatch(/^Pipkin uses/);
-  });
+  test.each(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'])(
+    'sets a usage description for %s',
+    key => {
+      expect(infoPlist[key]).toMatch(/^Pipkin uses/);
+    }
+  );
 
   test('declares no microphone use', () => {
     expect(infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/fakes';
 import { seedStorage } from '../../../dev/storage';
 import { createCompleteFamily, RECORD_TYPES } from '../../support/completeFamily';
-import { advanceTime, createTestServices, launchApp } from '../../support/renderApp';
+import { createTestServices, launchApp, waitForIdleDatabase } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
+import { deleteChild } from '../children/childActions';
 
 async function renderCompleteFamily() {
   const services = createTestServices();
@@ -14,7 +15,7 @@ async function renderCompleteFamily() {
   return launchApp(services);
 }
 
-/** Reads the table directly, because queries hide the records of a deleted child in any case. */
+/** Reads the table directly, because record queries exclude the rows of a deleted child. */
 async function selectRowsWithPayload(services: FakeServices, childId: string) {
   const connection = await services.openSqlConnection();
   return connection.selectRows<{ record_type: string }>(
@@ -24,11 +25,9 @@ async function selectRowsWithPayload(services: FakeServices, childId: string) {
 }
 
 async function deleteAda() {
-  await pressButton('Edit Ada');
-  await pressButton('Delete Ada');
-  await pressButton('Delete');
+  await deleteChild('Ada');
   await screen.findByRole('heading', { name: 'Theo' });
-  await advanceTime(100);
+  await waitForIdleDatabase();
 }
 
 test('acceptance 10: deleting a child erases their records of every type', async () => {
@@ -67,9 +66,10 @@ test('acceptance 10: the diary then lists only the entries of the sibling', asyn
   expect(screen.queryByText('Birthday cake')).toBeNull();
 });
 
-test('deleting a child leaves the records of a sibling unchanged', async () => {
+test('acceptance 10: deleting a child leaves the records of a sibling unchanged', async () => {
   const services = await renderCompleteFamily();
   const rows = await selectRowsWithPayload(services, 'theo');
+  expect(rows).not.toEqual([]);
 
   await deleteAda();
 

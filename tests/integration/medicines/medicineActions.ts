@@ -23,7 +23,7 @@ export function buildSyrup(fields?: MedicineFields) {
 }
 
 /** Launches the app at 12:00 local time on 9 January 2027, with Ada selected and Theo stored. */
-export function renderFamily(changes: RecordChange[], services = createTestServices()) {
+export function renderMedicineFamily(changes: RecordChange[], services = createTestServices()) {
   services.device.setNow('2027-01-09T12:00');
   return renderApp([buildChild('Ada'), buildChild('Theo'), ...changes], services);
 }

@@ -3,7 +3,7 @@ import { AppRegistry } from 'react-native';
 
 import { fillField, pressButton } from '../../support/userActions';
 
-// The native SQLite module is unavailable under Jest, so sql.js stands behind the real adapter.
+// The native SQLite module is unavailable under Jest, so the real adapter runs on sql.js.
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: async () => {
     const { openSqlJsConnection } = jest.requireActual('../../support/sqlJsConnection');

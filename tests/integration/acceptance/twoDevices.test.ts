@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { FAMILY, findSyncIndicator, openRestoreScreen, renderSyncedApp } from './syncActions';
 import { SAMPLE_PHOTO_URIS } from '../../../dev/fixtures/photos';
 import { ACCESS_TOKEN, startDriveServer, type DriveServer } from '../../support/driveServer';
 import { createTestServices, launchApp, readRecords, restartApp } from '../../support/renderApp';
 import { listFileNames } from '../../support/syncDevice';
 import { fillField, pressButton } from '../../support/userActions';
+import { FAMILY, findSyncIndicator, openRestoreScreen, renderSyncedApp } from '../sync/syncActions';
 
 let server: DriveServer;
 

@@ -1,0 +1,9 @@
+import { test, type Page } from '@playwright/test';
+
+/** Prints `html` into the test's output directory and returns the page count. */
+export async function printPdf(page: Page, html: string, scale = 1) {
+  await page.setContent(html);
+  const path = test.info().outputPath(`scale-${scale.toFixed(2)}.pdf`);
+  const pdf = await page.pdf({ path, scale, preferCSSPageSize: true });
+  return pdf.toString('latin1').match(/\/Type \/Page\b/g)!.length;
+}
