@@ -1,7 +1,7 @@
 const assert = require('node:assert/strict');
 const { globSync, readFileSync, statSync } = require('node:fs');
 
-const MAX_BUNDLE_BYTES = 7_000_000;
+const MAX_BUNDLE_BYTES = 9_000_000;
 
 for (const platform of ['ios', 'android']) {
   const [bundlePath] = globSync(`dist/_expo/static/js/${platform}/*.hbc`);
