@@ -1,3 +1,4 @@
+import { TRANSFER_PRIORITIES } from '@/schemas/recordDefinition';
 import type { SqlConnection } from '@/services/core';
 import type { CloudFile } from '@/services/sync';
 
@@ -75,7 +76,7 @@ export function selectFilesOfRecords(
   );
 }
 
-/** Returns the most urgent unread files that the run with `runId` has not deferred. */
+/** Returns the unread files of highest priority that the run with `runId` has not deferred. */
 export function selectUnreadFiles(
   connection: SqlConnection,
   runId: string,
@@ -112,11 +113,11 @@ export function selectOrphanedFiles(connection: SqlConnection): Promise<IndexedF
 export async function selectChildIdsWithUnmergedAllergies(
   connection: SqlConnection
 ): Promise<string[]> {
-  // Only allergies have priority 0, and that column is indexed.
+  // `priority` is indexed, and `record_type` is not.
   const rows = await connection.selectRows<{ child_id: string }>(
     `SELECT DISTINCT child_id FROM cloud_files
-     WHERE status IN ('unread', 'corrupt') AND priority = 0 ORDER BY child_id`,
-    []
+     WHERE status IN ('unread', 'corrupt') AND priority = ? ORDER BY child_id`,
+    [TRANSFER_PRIORITIES.indexOf('allergies')]
   );
   return rows.map(row => row.child_id);
 }

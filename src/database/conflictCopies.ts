@@ -1,3 +1,4 @@
+import { upgradeStoredRecord } from '@/domain/records/parseRecord';
 import type { Conflict } from '@/domain/sync/conflict';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
@@ -20,7 +21,7 @@ export async function selectConflicts(connection: SqlConnection): Promise<Confli
     []
   );
   return rows.map(row => {
-    const losingRecord = JSON.parse(row.record) as StoredRecord;
+    const losingRecord = upgradeStoredRecord(JSON.parse(row.record) as StoredRecord);
     const id = `${losingRecord.id}.${losingRecord.changeTag}`;
     return { id, losingRecord, currentRecord: toStoredRecord(row) };
   });

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { SqlConnection } from '@/services/core';
 
+import { applyRecordDefinitions } from './applyRecordDefinitions';
 import { applyMigrations } from './migrations';
 
 type Operation<TResult> = (connection: SqlConnection) => Promise<TResult>;
@@ -13,6 +14,7 @@ type Operation<TResult> = (connection: SqlConnection) => Promise<TResult>;
 export interface Database {
   runExclusive<TResult>(operation: Operation<TResult>): Promise<TResult>;
   runTransaction<TResult>(operation: Operation<TResult>): Promise<TResult>;
+  close(): Promise<void>;
 }
 
 async function runInTransaction<TResult>(
@@ -31,14 +33,24 @@ async function runInTransaction<TResult>(
   }
 }
 
+/** Closes `connection` if it rejects. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   const mutex = new Mutex();
   const database: Database = {
     runExclusive: operation => mutex.runExclusive(() => operation(connection)),
     runTransaction: operation => mutex.runExclusive(() => runInTransaction(connection, operation)),
+    close: () => mutex.runExclusive(() => connection.close()),
   };
-  // Overwrites freed pages, so that a deleted child's payloads do not remain in the file.
-  await connection.executeScript('PRAGMA secure_delete = ON');
-  await database.runTransaction(applyMigrations);
-  return database;
+  try {
+    // Overwrites freed pages, so that a deleted child's payloads do not remain in the file.
+    await connection.executeScript('PRAGMA secure_delete = ON');
+    await database.runTransaction(async () => {
+      await applyMigrations(connection);
+      await applyRecordDefinitions(connection);
+    });
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
 }

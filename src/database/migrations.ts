@@ -1,12 +1,5 @@
 import type { SqlConnection } from '@/services/core';
 
-/** Allergies precede their child, so that no device shows a child before the allergies arrive. */
-const TRANSFER_PRIORITY_COLUMN = `priority INTEGER GENERATED ALWAYS AS (CASE
-      WHEN record_type = 'allergy' THEN 0
-      WHEN record_type = 'child' THEN 1
-      WHEN record_type IN ('actionPlan', 'contact', 'medicine') THEN 2
-      ELSE 3 END)`;
-
 function buildQueueTrigger(name: string, event: string, values: string): string {
   return `CREATE TRIGGER ${name} AFTER ${event} BEGIN
     INSERT INTO sync_queue (record_id, record_type) VALUES (${values})
@@ -14,7 +7,10 @@ function buildQueueTrigger(name: string, event: string, values: string): string 
   END;`;
 }
 
-/** Entry N upgrades `user_version` N to N + 1. A released entry is never edited. */
+/**
+ * Entry N upgrades `user_version` N to N + 1. `applyRecordDefinitions` then defines the `priority`
+ * columns and the filter indexes. A change to a released schema is a new entry.
+ */
 const MIGRATIONS = [
   `
   CREATE TABLE records (
@@ -59,7 +55,7 @@ const MIGRATIONS = [
     status TEXT NOT NULL,
     change_tag TEXT,
     deferred_run_id TEXT,
-    ${TRANSFER_PRIORITY_COLUMN}
+    priority INTEGER
   );
   CREATE INDEX cloud_files_by_record ON cloud_files (record_id);
   CREATE INDEX cloud_files_by_status ON cloud_files (status, priority);
@@ -68,7 +64,7 @@ const MIGRATIONS = [
     record_id TEXT PRIMARY KEY NOT NULL,
     record_type TEXT,
     deferred_run_id TEXT,
-    ${TRANSFER_PRIORITY_COLUMN}
+    priority INTEGER
   );
   CREATE INDEX sync_queue_by_priority ON sync_queue (priority);
   ${buildQueueTrigger('record_inserted', 'INSERT ON records', 'new.id, new.record_type')}
@@ -84,6 +80,13 @@ const MIGRATIONS = [
     parent_id TEXT,
     record TEXT NOT NULL
   );
+  `,
+  `
+  CREATE TABLE record_types (name TEXT PRIMARY KEY NOT NULL, signature TEXT NOT NULL);
+  DROP INDEX records_by_barcode;
+  DROP INDEX records_by_lookup_status;
+  DROP INDEX records_by_outcome;
+  DROP INDEX records_by_reaction;
   `,
 ];
 

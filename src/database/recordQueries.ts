@@ -1,29 +1,36 @@
+import { parseRecord } from '@/domain/records/parseRecord';
 import { normalizeSearchText } from '@/domain/records/searchText';
-import {
-  familyRecordSchema,
-  type FamilyRecord,
-  type RecordOf,
-  type RecordType,
-} from '@/schemas/records';
+import { FAMILY_ID } from '@/schemas/recordEnvelope';
+import type { FamilyRecord, RecordFields, RecordOf, RecordType } from '@/schemas/records';
 import type { SqlConnection, SqlValue } from '@/services/core';
 
 import { toStoredRecord, type RecordRow } from './recordRows';
 
-export interface RecordQuery<T extends RecordType = RecordType> {
-  recordType: T;
+type FilterValue = string | number | boolean;
+
+/** A query of any record type. Callers use `RecordQuery`, which checks the field names. */
+export interface BaseRecordQuery {
+  recordType: RecordType;
   id?: string;
   childId?: string;
   parentId?: string;
   /** Inclusive bounds on the record type's sort field. */
   minSortKey?: string;
   maxSortKey?: string;
-  /** Payload fields and their required values. A field without an index is scanned row by row. */
-  fieldValues?: Record<string, string | number | boolean>;
+  /** Fields and their required values, as stored: a schema's default does not apply. */
+  fieldValues?: object;
   /** Words that must all occur in the record type's search fields. */
   searchText?: string;
   order?: 'ascending' | 'descending';
   limit?: number;
   offset?: number;
+}
+
+type FieldValues<TFields> = { [K in keyof TFields]?: Extract<TFields[K], FilterValue> };
+
+export interface RecordQuery<T extends RecordType> extends BaseRecordQuery {
+  recordType: T;
+  fieldValues?: FieldValues<RecordFields<NoInfer<T>>>;
 }
 
 interface SqlFilter {
@@ -38,10 +45,10 @@ function buildOwnerCondition(column: 'child_id' | 'parent_id'): string {
 
 /** Sync can deliver a record before its owner. Such a record is hidden until the owner arrives. */
 const VISIBLE_CONDITION = `deleted = 0 AND deletion_staged = 0
-  AND ${buildOwnerCondition('child_id')}
+  AND (child_id = '${FAMILY_ID}' OR ${buildOwnerCondition('child_id')})
   AND (parent_id IS NULL OR ${buildOwnerCondition('parent_id')})`;
 
-function buildFilter(query: RecordQuery): SqlFilter {
+function buildFilter(query: BaseRecordQuery): SqlFilter {
   const conditions = [VISIBLE_CONDITION];
   const parameters: SqlValue[] = [];
   const columnConditions = {
@@ -59,7 +66,7 @@ function buildFilter(query: RecordQuery): SqlFilter {
       parameters.push(value);
     }
   }
-  for (const [field, value] of Object.entries(query.fieldValues ?? {})) {
+  for (const [field, value] of Object.entries<FilterValue>({ ...query.fieldValues })) {
     // An expression index applies only to a literal path. `field` is a constant, never user input.
     conditions.push(`payload ->> '${field}' = ?`);
     parameters.push(typeof value === 'boolean' ? Number(value) : value);
@@ -92,14 +99,14 @@ export async function selectRecordPage<T extends RecordType>(
      ORDER BY sort_key ${direction}, rowid ${direction} LIMIT ? OFFSET ?`,
     [...filter.parameters, query.limit ?? -1, query.offset ?? 0]
   );
-  const records = rows.flatMap(row => familyRecordSchema.safeParse(toStoredRecord(row)).data ?? []);
+  const records = rows.flatMap(row => parseRecord(toStoredRecord(row)) ?? []);
   return { records: records as RecordOf<T>[], rowCount: rows.length };
 }
 
 /** Counts the matching rows, up to `query.limit`. */
 export async function selectRecordCount(
   connection: SqlConnection,
-  query: RecordQuery
+  query: BaseRecordQuery
 ): Promise<number> {
   const filter = buildFilter(query);
   const [row] = await connection.selectRows<{ row_count: number }>(

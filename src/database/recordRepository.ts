@@ -17,7 +17,7 @@ import { deleteStagedRecords, updateDeletionStaged } from './stagedDeletions';
 export interface RecordRepository {
   getRecordPage<T extends RecordType>(query: RecordQuery<T>): Promise<RecordPage<RecordOf<T>>>;
   listRecords<T extends RecordType>(query: RecordQuery<T>): Promise<RecordOf<T>[]>;
-  countRecords(query: RecordQuery): Promise<number>;
+  countRecords<T extends RecordType>(query: RecordQuery<T>): Promise<number>;
   filterUnreferencedPhotoNames(photoNames: string[]): Promise<string[]>;
   /** Returns the children that have an unread or corrupt allergy file in the cloud. */
   listChildIdsWithUnmergedAllergies(): Promise<string[]>;

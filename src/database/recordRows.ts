@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@/domain/records/searchText';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
-import { getIndexedFields } from '@/schemas/records';
+import { getRecordRules } from '@/schemas/records';
 import type { SqlConnection, SqlValue } from '@/services/core';
 
 export interface RecordRow {
@@ -34,7 +34,7 @@ export function toStoredRecord(row: RecordRow): StoredRecord {
 export function toRecordRow(record: StoredRecord): RecordRow {
   const { id, recordType, childId, parentId, ...versionedFields } = record;
   const { updatedAt, changeTag, ancestorTags, deleted, ...payload } = versionedFields;
-  const { sortField, searchFields = [] } = getIndexedFields(recordType);
+  const { sortField, searchFields = [] } = getRecordRules(recordType);
   const sortKey = payload[sortField];
   return {
     id,

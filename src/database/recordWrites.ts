@@ -1,10 +1,7 @@
+import { validateRecord } from '@/domain/records/parseRecord';
 import { buildDelete, type InsertChange, type RecordChange } from '@/domain/records/recordChanges';
-import {
-  MAX_ANCESTOR_TAG_COUNT,
-  SCHEMA_VERSION,
-  type StoredRecord,
-} from '@/schemas/recordEnvelope';
-import { familyRecordSchema } from '@/schemas/records';
+import { FAMILY_ID, MAX_ANCESTOR_TAG_COUNT, type StoredRecord } from '@/schemas/recordEnvelope';
+import { getRecordRules } from '@/schemas/records';
 import type { Clock, IdGenerator, SqlConnection, SqlValue } from '@/services/core';
 
 import { deleteOwnedConflictCopies } from './conflictCopies';
@@ -57,7 +54,7 @@ async function updateRecord(
   const previousRecord = await requireLiveRecord(context.connection, id);
   // The unparsed record is stored, because parsing drops the fields that a later release added.
   const record = { ...previousRecord, ...fields };
-  const { photoNames } = familyRecordSchema.parse(record);
+  const { photoNames } = validateRecord(record);
   if (JSON.stringify(record) === JSON.stringify(previousRecord)) {
     return { recordTypes: [], removedPhotoNames: [] };
   }
@@ -80,19 +77,20 @@ async function insertRecord(context: WriteContext, change: InsertChange): Promis
   if (await selectStoredRecord(connection, id)) {
     return updateRecord(context, id, fields);
   }
-  if (recordType !== 'child') {
-    await requireLiveRecord(connection, parentId ?? childId);
+  const ownerId = parentId ?? childId;
+  if (ownerId !== id && ownerId !== FAMILY_ID) {
+    await requireLiveRecord(connection, ownerId);
   }
 
   const now = clock.getNow().toISOString();
-  const record = familyRecordSchema.parse({
+  const record = validateRecord({
     photoNames: [],
     ...fields,
     id,
     recordType,
     childId,
     parentId,
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: getRecordRules(recordType).version,
     createdAt: now,
     updatedAt: now,
     changeTag: idGenerator.createId(),

@@ -10,13 +10,13 @@ import {
 import type { RecordOf, RecordType } from '@/schemas/records';
 
 import { hasUnreadableRows } from './recordQueries';
-import type { RecordPage, RecordQuery } from './recordQueries';
+import type { RecordPage, BaseRecordQuery } from './recordQueries';
 import type { RecordRepository } from './recordRepository';
 
 /** A reaction near either end of the period can have doses on the days beyond it. */
 const REACTION_DOSE_MARGIN_DAYS = 7;
 
-type SortKeyRange = Pick<RecordQuery, 'minSortKey' | 'maxSortKey'>;
+type SortKeyRange = Pick<BaseRecordQuery, 'minSortKey' | 'maxSortKey'>;
 
 function getInstantRange({ startDate, endDate }: ReportPeriod, marginDays = 0): SortKeyRange {
   return {

@@ -1,7 +1,7 @@
 import type { SqlConnection } from '@/services/core';
 
 /**
- * Returns queued record ids of the most urgent priority, without those that the run with `runId`
+ * Returns queued record ids of the highest priority, without those that the run with `runId`
  * deferred. Triggers queue a record for comparison whenever it or one of its cloud files changes.
  */
 export async function selectQueuedRecordIds(

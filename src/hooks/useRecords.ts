@@ -39,7 +39,7 @@ export function usePagedRecords<T extends RecordType>(
   };
 }
 
-export function useRecordCount(query: RecordQuery): QueryResult<number> {
+export function useRecordCount<T extends RecordType>(query: RecordQuery<T>): QueryResult<number> {
   const { currentData, isError, refetch } = recordsApi.useCountRecordsQuery(query);
   return { data: currentData, isError, refetch };
 }

@@ -15,13 +15,23 @@ interface Startup {
   retryStartup: () => void;
 }
 
+async function openStore(services: Services): Promise<AppStore> {
+  const context = await createStoreContext(services);
+  try {
+    return await createStore(context);
+  } catch (error) {
+    await context.database.close();
+    throw error;
+  }
+}
+
 async function startApp(services: Services): Promise<AppStore> {
   // A font failure falls back to the system font, so it must not block the emergency plan.
   const fontLoading = loadFonts(FONT_FILES).catch((error: unknown) =>
     services.logger.logError('loadFonts', error)
   );
   try {
-    return await createStore(await createStoreContext(services));
+    return await openStore(services);
   } finally {
     await fontLoading;
   }

@@ -1,8 +1,8 @@
 import { t, type ParseKeys } from 'i18next';
 
+import { parseRecord } from '@/domain/records/parseRecord';
 import type { Conflict } from '@/domain/sync/conflict';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
-import { familyRecordSchema } from '@/schemas/records';
 
 import { joinDetails } from './formatters';
 import { formatRecord, type RecordText, type RecordTextContext } from './recordText';
@@ -26,7 +26,7 @@ function formatStoredRecord(
   storedRecord: StoredRecord,
   context: RecordTextContext
 ): RecordText | null {
-  const record = familyRecordSchema.safeParse(storedRecord).data;
+  const record = parseRecord(storedRecord);
   return record ? formatRecord(record, context) : null;
 }
 

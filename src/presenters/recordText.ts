@@ -41,15 +41,11 @@ function formatSteps(plan: ActionPlan, listName: StepListName, childName: string
     .join('\n');
 }
 
-type EditableType = Exclude<RecordType, 'scan' | 'scanAlert'>;
+type RecordFormatter<TRecord> = (record: TRecord, context: RecordTextContext) => RecordText;
 
-type RecordFormatter<TRecord> = (
-  record: TRecord,
-  context: RecordTextContext
-) => Omit<RecordText, 'typeName'>;
-
-const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } = {
+const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | null } = {
   child: ({ name, dob, weightKg, hasAsthma }, { dates }) => ({
+    typeName: t('sync.conflicts.types.child'),
     title: name,
     fields: {
       'children.name': name,
@@ -59,6 +55,7 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
     },
   }),
   allergy: allergy => ({
+    typeName: t('sync.conflicts.types.allergy'),
     title: formatAllergen(allergy),
     fields: {
       'sync.conflicts.fields.food': formatAllergen(allergy),
@@ -69,6 +66,7 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
     },
   }),
   actionPlan: (plan, { childName, dates }) => ({
+    typeName: t('sync.conflicts.types.actionPlan'),
     title: t('emergency.title'),
     fields: {
       'emergency.editor.template': t(`emergency.editor.templates.${plan.template}.label`),
@@ -79,6 +77,7 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
     },
   }),
   contact: ({ name, role, phone }) => ({
+    typeName: t('sync.conflicts.types.contact'),
     title: name,
     fields: {
       'emergency.contacts.name': name,
@@ -87,6 +86,7 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
     },
   }),
   medicine: (medicine, { dates }) => ({
+    typeName: t('sync.conflicts.types.medicine'),
     title: medicine.name,
     fields: {
       'medicines.fields.name': medicine.name,
@@ -102,6 +102,7 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
     },
   }),
   doseLog: (dose, { dates }) => ({
+    typeName: t('sync.conflicts.types.doseLog'),
     title: dose.drug,
     fields: {
       'medicines.doseLog.drug': dose.drug,
@@ -111,6 +112,7 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
     },
   }),
   reaction: (reaction, { dates }) => ({
+    typeName: t('sync.conflicts.types.reaction'),
     title: formatReactionTitle(reaction),
     fields: {
       'sync.conflicts.fields.time': formatInstant(reaction.occurredAt, dates),
@@ -121,6 +123,7 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
     },
   }),
   recipe: recipe => ({
+    typeName: t('sync.conflicts.types.recipe'),
     title: recipe.title,
     fields: {
       'sync.conflicts.fields.title': recipe.title,
@@ -131,7 +134,10 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
         .join('\n'),
     },
   }),
+  scan: null,
+  scanAlert: null,
   foodTrial: (trial, { dates }) => ({
+    typeName: t('sync.conflicts.types.foodTrial'),
     title: formatTrialTitle(trial),
     fields: {
       'trials.food': trial.food,
@@ -141,6 +147,7 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
     },
   }),
   trialEntry: (entry, { dates }) => ({
+    typeName: t('sync.conflicts.types.trialEntry'),
     title: dates.formatDate(entry.date),
     fields: {
       'trials.entries.date': dates.formatDate(entry.date),
@@ -150,6 +157,7 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
     },
   }),
   ladderStep: (step, { dates }) => ({
+    typeName: t('sync.conflicts.types.ladderStep'),
     title: step.description,
     fields: {
       'trials.steps.description': step.description,
@@ -159,6 +167,7 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
     },
   }),
   oitPlan: (plan, { dates }) => ({
+    typeName: t('sync.conflicts.types.oitPlan'),
     title: plan.food,
     fields: {
       'oit.plan.food': plan.food,
@@ -170,6 +179,7 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
     },
   }),
   oitDose: (dose, { dates }) => ({
+    typeName: t('sync.conflicts.types.oitDose'),
     title: formatInstant(dose.takenAt, dates),
     fields: {
       'sync.conflicts.fields.time': formatInstant(dose.takenAt, dates),
@@ -183,12 +193,6 @@ const RECORD_FORMATTERS: { [T in EditableType]: RecordFormatter<RecordOf<T>> } =
 
 /** Returns null for a type that a parent never edits. */
 export function formatRecord(record: FamilyRecord, context: RecordTextContext): RecordText | null {
-  if (record.recordType === 'scan' || record.recordType === 'scanAlert') {
-    return null;
-  }
-  const formatFields = RECORD_FORMATTERS[record.recordType] as RecordFormatter<FamilyRecord>;
-  return {
-    ...formatFields(record, context),
-    typeName: t(`sync.conflicts.types.${record.recordType}`),
-  };
+  const formatFields = RECORD_FORMATTERS[record.recordType] as RecordFormatter<FamilyRecord> | null;
+  return formatFields && formatFields(record, context);
 }

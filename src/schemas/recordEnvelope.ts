@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema, photoNameSchema } from './primitives';
 
-/** Raised only for a change that an earlier release cannot read or edit correctly. */
-export const SCHEMA_VERSION = 1;
+/** The `childId` of a record that the family owns. No child's deletion removes such a record. */
+export const FAMILY_ID = 'family';
 
 export const MAX_ANCESTOR_TAG_COUNT = 16;
 
@@ -11,7 +11,7 @@ export const MAX_ANCESTOR_TAG_COUNT = 16;
 export const envelopeSchema = z.object({
   id: idSchema,
   recordType: idSchema,
-  /** For a child record, its own id. */
+  /** The owning child, or `FAMILY_ID`. For a child record, its own id. */
   childId: idSchema,
   /** The owning record other than the child, such as a ladder step's trial. */
   parentId: idSchema.nullable(),
@@ -31,7 +31,7 @@ export type StoredRecord = z.infer<typeof storedRecordSchema>;
 
 /** The base that each record type's schema extends. */
 export const baseRecordSchema = envelopeSchema.extend({
-  schemaVersion: z.literal(SCHEMA_VERSION),
+  schemaVersion: z.int().positive(),
   createdAt: instantSchema,
   photoNames: z.array(photoNameSchema),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { actionPlanSchema, contactSchema } from './actionPlan';
 import { allergySchema } from './allergy';
@@ -8,30 +8,134 @@ import { medicineSchema, doseLogSchema } from './medicine';
 import { oitPlanSchema, oitDoseSchema } from './oit';
 import { reactionSchema } from './reaction';
 import { recipeSchema } from './recipe';
+import { defineRecord, type RecordRules } from './recordDefinition';
 import type { BaseRecord } from './recordEnvelope';
 import { scanAlertSchema, scanSchema } from './scan';
 
-export const familyRecordSchema = z.discriminatedUnion('recordType', [
-  childSchema,
-  allergySchema,
-  actionPlanSchema,
-  contactSchema,
-  medicineSchema,
-  doseLogSchema,
-  reactionSchema,
-  recipeSchema,
-  scanSchema,
-  scanAlertSchema,
-  foodTrialSchema,
-  trialEntrySchema,
-  ladderStepSchema,
-  oitPlanSchema,
-  oitDoseSchema,
-]);
+/** The only list of record types. Storage, sync, backups and reminders derive their rules from it. */
+export const RECORD_DEFINITIONS = {
+  child: defineRecord(childSchema, {
+    version: 1,
+    sortField: 'createdAt',
+    transferPriority: 'children',
+    deletionRule: 'final',
+    affectsReminders: true,
+  }),
+  allergy: defineRecord(allergySchema, {
+    version: 1,
+    sortField: 'createdAt',
+    mergeUnits: { fieldGroups: [['allergenKey', 'customName']] },
+    transferPriority: 'allergies',
+    deletionRule: 'revivable',
+  }),
+  actionPlan: defineRecord(actionPlanSchema, {
+    version: 1,
+    sortField: 'createdAt',
+    mergeUnits: { entryFields: ['photoNames'] },
+    transferPriority: 'emergency',
+    deletionRule: 'final',
+  }),
+  contact: defineRecord(contactSchema, {
+    version: 1,
+    sortField: 'order',
+    transferPriority: 'emergency',
+    deletionRule: 'revivable',
+  }),
+  medicine: defineRecord(medicineSchema, {
+    version: 1,
+    sortField: 'createdAt',
+    transferPriority: 'emergency',
+    deletionRule: 'revivable',
+    affectsReminders: true,
+  }),
+  doseLog: defineRecord(doseLogSchema, {
+    version: 1,
+    sortField: 'givenAt',
+    filterIndexes: [{ field: 'reactionId', scope: 'childId' }],
+    referenceFields: ['medicineId', 'reactionId'],
+    mergeUnits: { fieldGroups: [['medicineId', 'drug', 'isAdrenaline']] },
+    transferPriority: 'normal',
+    deletionRule: 'revivable',
+  }),
+  reaction: defineRecord(reactionSchema, {
+    version: 1,
+    sortField: 'occurredAt',
+    mergeUnits: { entryFields: ['photoNames'] },
+    transferPriority: 'normal',
+    deletionRule: 'final',
+  }),
+  recipe: defineRecord(recipeSchema, {
+    version: 1,
+    sortField: 'savedAt',
+    searchFields: ['title', 'rawText'],
+    referenceFields: [
+      'siblingIds',
+      'result.titleWarnings.childId',
+      'result.lines.warnings.childId',
+      'result.lines.suggestions.unsuitableChildIds',
+      'result.method.warnings.childId',
+      'result.uncheckedAllergies.childId',
+      'result.uncheckedChildIds',
+    ],
+    mergeUnits: { entryFields: ['choices'] },
+    transferPriority: 'normal',
+    deletionRule: 'final',
+  }),
+  scan: defineRecord(scanSchema, {
+    version: 1,
+    sortField: 'scannedAt',
+    searchFields: ['productName', 'brand', 'barcode'],
+    filterIndexes: [{ field: 'barcode' }, { field: 'lookupStatus' }],
+    transferPriority: 'normal',
+    deletionRule: 'final',
+    hasOnlyAutomaticUpdates: true,
+  }),
+  scanAlert: defineRecord(scanAlertSchema, {
+    version: 1,
+    sortField: 'createdAt',
+    transferPriority: 'normal',
+    deletionRule: 'final',
+    hasOnlyAutomaticUpdates: true,
+  }),
+  foodTrial: defineRecord(foodTrialSchema, {
+    version: 1,
+    sortField: 'createdAt',
+    transferPriority: 'normal',
+    deletionRule: 'final',
+  }),
+  trialEntry: defineRecord(trialEntrySchema, {
+    version: 1,
+    sortField: 'date',
+    filterIndexes: [{ field: 'outcome', scope: 'parentId' }],
+    transferPriority: 'normal',
+    deletionRule: 'revivable',
+  }),
+  ladderStep: defineRecord(ladderStepSchema, {
+    version: 1,
+    sortField: 'order',
+    transferPriority: 'normal',
+    deletionRule: 'revivable',
+  }),
+  oitPlan: defineRecord(oitPlanSchema, {
+    version: 1,
+    sortField: 'createdAt',
+    mergeUnits: { fieldGroups: [['doseMg', 'measuredAmount']] },
+    transferPriority: 'normal',
+    deletionRule: 'final',
+    affectsReminders: true,
+  }),
+  oitDose: defineRecord(oitDoseSchema, {
+    version: 1,
+    sortField: 'takenAt',
+    mergeUnits: { fieldGroups: [['status', 'doseMg']] },
+    transferPriority: 'normal',
+    deletionRule: 'revivable',
+  }),
+};
 
-export type FamilyRecord = z.infer<typeof familyRecordSchema>;
+export type RecordType = keyof typeof RECORD_DEFINITIONS;
 
-export type RecordType = FamilyRecord['recordType'];
+export type FamilyRecord = z.infer<(typeof RECORD_DEFINITIONS)[RecordType]['schema']>;
 
 export type RecordOf<T extends RecordType> = Extract<FamilyRecord, { recordType: T }>;
 
@@ -40,34 +144,20 @@ export type RecordFields<T extends RecordType> = Omit<RecordOf<T>, keyof BaseRec
   photoNames?: string[];
 };
 
-interface IndexedFields<TField> {
-  sortField: TField;
-  searchFields?: TField[];
-}
+export const RECORD_TYPES = Object.keys(RECORD_DEFINITIONS) as RecordType[];
 
-const INDEXED_FIELDS: { [T in RecordType]: IndexedFields<keyof RecordOf<T>> } = {
-  child: { sortField: 'createdAt' },
-  allergy: { sortField: 'createdAt' },
-  actionPlan: { sortField: 'createdAt' },
-  contact: { sortField: 'order' },
-  medicine: { sortField: 'createdAt' },
-  doseLog: { sortField: 'givenAt' },
-  reaction: { sortField: 'occurredAt' },
-  recipe: { sortField: 'savedAt', searchFields: ['title', 'rawText'] },
-  scan: { sortField: 'scannedAt', searchFields: ['productName', 'brand', 'barcode'] },
-  scanAlert: { sortField: 'createdAt' },
-  foodTrial: { sortField: 'createdAt' },
-  trialEntry: { sortField: 'date' },
-  ladderStep: { sortField: 'order' },
-  oitPlan: { sortField: 'createdAt' },
-  oitDose: { sortField: 'takenAt' },
+/** The rules for a type that only a later release defines. No `schemaVersion` is readable. */
+const UNKNOWN_TYPE_RULES: RecordRules = {
+  version: 0,
+  sortField: 'createdAt',
+  transferPriority: 'normal',
+  deletionRule: 'final',
 };
 
-function isKnownRecordType(recordType: string): recordType is RecordType {
-  return Object.hasOwn(INDEXED_FIELDS, recordType);
+export function isRecordType(name: string): name is RecordType {
+  return Object.hasOwn(RECORD_DEFINITIONS, name);
 }
 
-/** Returns the fields by which lists of `recordType` are sorted and searched. */
-export function getIndexedFields(recordType: string): IndexedFields<string> {
-  return isKnownRecordType(recordType) ? INDEXED_FIELDS[recordType] : { sortField: 'createdAt' };
+export function getRecordRules(recordType: string): RecordRules {
+  return isRecordType(recordType) ? RECORD_DEFINITIONS[recordType] : UNKNOWN_TYPE_RULES;
 }

@@ -9,6 +9,7 @@ export interface SqlConnection {
   executeScript(sql: string): Promise<void>;
   runStatement(sql: string, parameters: SqlValue[]): Promise<void>;
   selectRows<TRow>(sql: string, parameters: SqlValue[]): Promise<TRow[]>;
+  close(): Promise<void>;
 }
 
 export interface Clock {

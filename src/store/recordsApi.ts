@@ -1,7 +1,7 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
 import { listChildProfiles } from '@/database/childProfiles';
-import type { RecordPage, RecordQuery } from '@/database/recordQueries';
+import type { RecordPage, BaseRecordQuery } from '@/database/recordQueries';
 import type { ChildProfile } from '@/domain/children/childProfile';
 
 import type { StoreContext } from './storeContext';
@@ -33,11 +33,11 @@ export const recordsApi = createApi({
       query: () => context => listChildProfiles(context.recordRepository),
       providesTags: [getRecordTag('child'), getRecordTag('allergy')],
     }),
-    listRecords: build.query<RecordPage, RecordQuery>({
+    listRecords: build.query<RecordPage, BaseRecordQuery>({
       query: query => context => context.recordRepository.getRecordPage(query),
       providesTags: (_result, _error, query) => [getRecordTag(query.recordType)],
     }),
-    listRecordPages: build.infiniteQuery<RecordPage, RecordQuery, number>({
+    listRecordPages: build.infiniteQuery<RecordPage, BaseRecordQuery, number>({
       infiniteQueryOptions: {
         initialPageParam: 0,
         getNextPageParam: (page, _pages, offset) =>
@@ -49,7 +49,7 @@ export const recordsApi = createApi({
           context.recordRepository.getRecordPage({ ...query, limit: PAGE_SIZE, offset }),
       providesTags: (_result, _error, query) => [getRecordTag(query.recordType)],
     }),
-    countRecords: build.query<number, RecordQuery>({
+    countRecords: build.query<number, BaseRecordQuery>({
       query: query => context => context.recordRepository.countRecords(query),
       providesTags: (_result, _error, query) => [getRecordTag(query.recordType)],
     }),

@@ -1,14 +1,10 @@
 import { deferFiles, upsertIndexedFiles, type IndexedFile } from '@/database/cloudFileIndex';
 import type { WriteResult } from '@/database/recordWrites';
+import { isIncompatibleRecord } from '@/domain/records/parseRecord';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
 import { mergeRecords } from './mergeRecords';
-import {
-  decodeJson,
-  getRecordFileName,
-  isIncompatibleRecord,
-  parseExternalRecord,
-} from './recordFiles';
+import { decodeJson, getRecordFileName, parseExternalRecord } from './recordFiles';
 import { transferItems, type SyncRun } from './syncRun';
 
 interface Download {

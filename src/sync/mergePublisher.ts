@@ -1,9 +1,9 @@
 import { mergeWriteResults, type WriteResult } from '@/database/recordWrites';
+import { getRecordRules } from '@/schemas/records';
 
 import type { TransferContext } from './syncRun';
 
 const PUBLISH_INTERVAL_MS = 3000;
-const URGENT_RECORD_TYPES = ['allergy', 'child', 'actionPlan', 'contact', 'medicine'];
 
 export interface MergePublisher {
   addResult(result: WriteResult): Promise<void>;
@@ -27,8 +27,10 @@ export function createMergePublisher(context: TransferContext): MergePublisher {
     flushResults,
     addResult: async result => {
       pendingResults.push(result);
-      const isUrgent = result.recordTypes.some(type => URGENT_RECORD_TYPES.includes(type));
-      if (isUrgent || getTime() - publishTime >= PUBLISH_INTERVAL_MS) {
+      const hasHighPriority = result.recordTypes.some(
+        type => getRecordRules(type).transferPriority !== 'normal'
+      );
+      if (hasHighPriority || getTime() - publishTime >= PUBLISH_INTERVAL_MS) {
         await flushResults();
       }
     },

@@ -7,11 +7,12 @@ import {
 } from '@/database/cloudFileIndex';
 import { selectLocalVersions } from '@/database/recordRows';
 import { deferRecords, dequeueRecords, hasAllergyWithoutFile } from '@/database/syncQueue';
+import { isIncompatibleRecord } from '@/domain/records/parseRecord';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
 import { CloudError, type CloudFile } from '@/services/sync';
 
-import { encodeJson, getRecordFileName, isIncompatibleRecord, toIndexedFile } from './recordFiles';
+import { encodeJson, getRecordFileName, toIndexedFile } from './recordFiles';
 import { transferItems, type SyncRun } from './syncRun';
 
 function indexFile(

@@ -1,19 +1,15 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import type { IndexedFile } from '@/database/cloudFileIndex';
-import { idSchema, photoNameSchema } from '@/schemas/primitives';
 import {
-  envelopeSchema,
-  SCHEMA_VERSION,
-  storedRecordSchema,
-  type StoredRecord,
-} from '@/schemas/recordEnvelope';
-import { familyRecordSchema } from '@/schemas/records';
+  isIncompatibleRecord,
+  parseRecord,
+  upgradeStoredRecord,
+} from '@/domain/records/parseRecord';
+import { getPhotoRecordId } from '@/domain/records/recordReferences';
+import { idSchema, photoNameSchema } from '@/schemas/primitives';
+import { envelopeSchema, storedRecordSchema, type StoredRecord } from '@/schemas/recordEnvelope';
 import type { CloudFile } from '@/services/sync';
-
-export const KNOWN_RECORD_TYPES: string[] = familyRecordSchema.options.map(
-  schema => schema.shape.recordType.value
-);
 
 export function encodeJson(value: unknown): Uint8Array {
   return strToU8(JSON.stringify(value));
@@ -33,10 +29,6 @@ export function getRecordFileName({ recordType, childId, id }: StoredRecord): st
   return `${recordType}.${childId}.${id}.json`;
 }
 
-export function getPhotoRecordId(photoName: string): string {
-  return photoName.slice(0, photoName.indexOf('.'));
-}
-
 /** Returns the index entry of a newly listed `file`, or null when its name is not valid. */
 export function toIndexedFile({ id, name, revision }: CloudFile): IndexedFile | null {
   const file = { id, name, revision, changeTag: null };
@@ -50,13 +42,7 @@ export function toIndexedFile({ id, name, revision }: CloudFile): IndexedFile | 
   return isValid ? { ...file, recordId, recordType, childId, status: 'unread' } : null;
 }
 
-/** True when only a later release can read `record`. Such a record is stored and never edited. */
-export function isIncompatibleRecord(record: StoredRecord): boolean {
-  const isKnownType = KNOWN_RECORD_TYPES.includes(record.recordType);
-  return !record.deleted && (!isKnownType || Number(record.schemaVersion) > SCHEMA_VERSION);
-}
-
-/** Validates a record from the cloud or a backup, keeping unknown fields. Null means corrupt. */
+/** Upgrades and validates a cloud or backup record, keeping unknown fields. Null means corrupt. */
 export function parseExternalRecord(value: unknown): StoredRecord | null {
   const record = storedRecordSchema.safeParse(value).data;
   if (!record) {
@@ -65,7 +51,6 @@ export function parseExternalRecord(value: unknown): StoredRecord | null {
   if (record.deleted) {
     return envelopeSchema.parse(record);
   }
-  return isIncompatibleRecord(record) || familyRecordSchema.safeParse(record).success
-    ? record
-    : null;
+  const upgradedRecord = upgradeStoredRecord(record);
+  return isIncompatibleRecord(record) || parseRecord(upgradedRecord) ? upgradedRecord : null;
 }

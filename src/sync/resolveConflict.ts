@@ -1,8 +1,8 @@
 import { deleteConflictCopy } from '@/database/conflictCopies';
 import { applyChanges, mergeWriteResults, type WriteResult } from '@/database/recordWrites';
+import { validateRecord } from '@/domain/records/parseRecord';
 import { buildDelete, type RecordChange } from '@/domain/records/recordChanges';
 import { getDifferingFieldNames, type Conflict } from '@/domain/sync/conflict';
-import { familyRecordSchema } from '@/schemas/records';
 
 import type { TransferContext } from './syncRun';
 
@@ -49,7 +49,7 @@ async function buildRestoration(
   if (!currentRecord.deleted) {
     return { kind: 'update', id, fields };
   }
-  const { recordType, childId, parentId } = familyRecordSchema.parse(losingRecord);
+  const { recordType, childId, parentId } = validateRecord(losingRecord);
   return { kind: 'insert', id, recordType, childId, parentId: parentId ?? undefined, fields };
 }
 

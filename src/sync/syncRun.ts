@@ -52,7 +52,7 @@ export function throwIfCancelled(context: SyncContext): void {
 /**
  * Calls `transferItem` for each of `items`, a few at a time, and returns the non-null results. One
  * failure does not stop the rest. A sign-out or a series of failures rejects, but only after every
- * started transfer has settled, so that none outlives its run.
+ * started transfer has settled, so that none continues after the run.
  */
 export async function transferItems<TItem, TResult>(
   run: SyncRun,

@@ -1,5 +1,4 @@
 import { buildInsert } from '@/domain/records/recordChanges';
-import { familyRecordSchema } from '@/schemas/records';
 
 import { ADA_ID } from '../../dev/fixtures/children';
 import { buildActionPlan } from '../../dev/fixtures/emergency';
@@ -8,8 +7,6 @@ import { SAMPLE_PHOTO_URIS } from '../../dev/fixtures/photos';
 import type { SampleData } from '../../dev/fixtures/sampleData';
 import { createSampleFamily } from '../../dev/fixtures/sampleFamily';
 import { buildScan } from '../../dev/fixtures/scanner';
-
-export const RECORD_TYPES = familyRecordSchema.options.map(schema => schema.shape.recordType.value);
 
 /** Extends the sample family so that Ada has a record of every type, and owns every photo. */
 export function createCompleteFamily(now: Date): SampleData {

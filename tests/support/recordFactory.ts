@@ -1,6 +1,6 @@
+import { validateRecord } from '@/domain/records/parseRecord';
 import type { InsertChange } from '@/domain/records/recordChanges';
-import { SCHEMA_VERSION } from '@/schemas/recordEnvelope';
-import { familyRecordSchema, type RecordOf, type RecordType } from '@/schemas/records';
+import { getRecordRules, type RecordOf, type RecordType } from '@/schemas/records';
 
 const CREATED_AT = '2026-01-01T00:00:00.000Z';
 
@@ -10,14 +10,14 @@ let recordCount = 0;
 export function createRecord<T extends RecordType>(change: InsertChange) {
   recordCount += 1;
   const { id = `record-${recordCount}`, recordType, childId, parentId = null, fields } = change;
-  return familyRecordSchema.parse({
+  return validateRecord({
     photoNames: [],
     ...fields,
     id,
     recordType,
     childId,
     parentId,
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: getRecordRules(recordType).version,
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
     changeTag: id,

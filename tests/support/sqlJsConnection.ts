@@ -16,5 +16,6 @@ export async function openSqlJsConnection(): Promise<SqlConnection> {
         row => Object.fromEntries(columns.map((column, index) => [column, row[index]])) as never
       );
     },
+    close: async () => database.close(),
   };
 }

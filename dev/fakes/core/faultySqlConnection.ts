@@ -11,7 +11,7 @@ export function addStorageFaults(connection: SqlConnection, device: FakeDevice):
   }
 
   return {
-    executeScript: connection.executeScript,
+    ...connection,
     runStatement: async (sql, parameters) => {
       throwInMode('failingWrites');
       await connection.runStatement(sql, parameters);

@@ -10,6 +10,7 @@ export type OpenConnection = (databaseName: string) => Promise<SqlConnection>;
 
 /** Excludes components, so that unit tests and benchmarks can load these without React Native. */
 export interface CoreFakes extends Omit<CoreServices, 'DateTimePicker'> {
+  openConnections: Set<SqlConnection>;
   logger: CoreServices['logger'] & { entries: { operation: string; error: unknown }[] };
   systemUi: CoreServices['systemUi'] & { isSplashScreenVisible: boolean; openedUrls: string[] };
 }
@@ -56,9 +57,18 @@ export function createCoreFakes(device: FakeDevice, openConnection: OpenConnecti
   // Opened once, so that an in-memory database survives a simulated restart.
   const recordConnection = openConnection('pipkin-dev.db').then(serializeTransactions);
   const photoConnection = recordConnection.then(() => openConnection('pipkin-dev-photos.db'));
+  const openConnections = new Set<SqlConnection>();
 
   return {
-    openSqlConnection: async () => addStorageFaults(await recordConnection, device),
+    openConnections,
+    openSqlConnection: async () => {
+      const connection: SqlConnection = {
+        ...addStorageFaults(await recordConnection, device),
+        close: async () => void openConnections.delete(connection),
+      };
+      openConnections.add(connection);
+      return connection;
+    },
     deleteTemporaryFiles: async () => undefined,
     clock: { getNow: () => new Date(Date.now() + device.getState().clockOffsetMs) },
     idGenerator: { createId: () => Math.random().toString(36).slice(2) },

@@ -11,5 +11,6 @@ export async function openSqliteConnection(databaseName: string): Promise<SqlCon
       await database.runAsync(sql, parameters);
     },
     selectRows: (sql, parameters) => database.getAllAsync(sql, parameters),
+    close: () => database.closeAsync(),
   };
 }

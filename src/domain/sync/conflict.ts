@@ -1,4 +1,5 @@
 import { baseRecordSchema, type StoredRecord } from '@/schemas/recordEnvelope';
+import { getRecordRules } from '@/schemas/records';
 
 /** An edit made on this device, and the version that replaced it. Either can be a tombstone. */
 export interface Conflict {
@@ -6,9 +7,6 @@ export interface Conflict {
   losingRecord: StoredRecord;
   currentRecord: StoredRecord;
 }
-
-/** Only automatic lookups update these, so a lost version holds nothing that a parent entered. */
-export const AUTOMATIC_RECORD_TYPES = ['scan', 'scanAlert'];
 
 /** True for a field that the user edits, as opposed to one that the repository assigns. */
 export function isContentField(fieldName: string): boolean {
@@ -25,7 +23,7 @@ export function getDifferingFieldNames(first: StoredRecord, second: StoredRecord
 export function isLostEdit(localEdit: StoredRecord, winner: StoredRecord): boolean {
   return (
     !winner.ancestorTags.includes(localEdit.changeTag) &&
-    !AUTOMATIC_RECORD_TYPES.includes(localEdit.recordType) &&
+    !getRecordRules(localEdit.recordType).hasOnlyAutomaticUpdates &&
     getDifferingFieldNames(localEdit, winner).length > 0
   );
 }

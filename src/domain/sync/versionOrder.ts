@@ -1,21 +1,8 @@
 import type { StoredRecord } from '@/schemas/recordEnvelope';
-
-/**
- * The types that own no records or photos, so that a later edit can outlive their deletion. The
- * list is part of the data format: releases that disagreed on it would never converge.
- */
-const REVIVABLE_RECORD_TYPES = [
-  'allergy',
-  'contact',
-  'medicine',
-  'doseLog',
-  'trialEntry',
-  'ladderStep',
-  'oitDose',
-];
+import { getRecordRules } from '@/schemas/records';
 
 function isFinalTombstone(record: StoredRecord): boolean {
-  return record.deleted && !REVIVABLE_RECORD_TYPES.includes(record.recordType);
+  return record.deleted && getRecordRules(record.recordType).deletionRule === 'final';
 }
 
 /** A strict total order on the versions of one record, so merge order never affects the result. */

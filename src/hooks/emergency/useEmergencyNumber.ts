@@ -23,7 +23,7 @@ export function useEmergencyNumberWithoutStore(): string {
   useEffect(() => {
     services
       .openSqlConnection()
-      .then(selectEmergencyNumber)
+      .then(connection => selectEmergencyNumber(connection).finally(() => connection.close()))
       .then(setStoredNumber)
       .catch((error: unknown) => services.logger.logError('selectEmergencyNumber', error));
   }, [services]);

@@ -1,6 +1,7 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 
+import { getRecordRules } from '@/schemas/records';
 import type { Services } from '@/services';
 
 import { appForegrounded, appStarted, recordsChanged } from '../events';
@@ -9,11 +10,9 @@ import type { AppDispatch, StartListening } from '../types';
 import { reconcileReminders, type ScheduleCache } from './reconcileReminders';
 import { reminderPermissionRequested, remindersSlice } from './remindersSlice';
 
-const SCHEDULE_RECORD_TYPES = ['child', 'medicine', 'oitPlan'];
-
 function isScheduleAffected(action: UnknownAction): boolean {
   return recordsChanged.match(action)
-    ? action.payload.recordTypes.some(recordType => SCHEDULE_RECORD_TYPES.includes(recordType))
+    ? action.payload.recordTypes.some(recordType => getRecordRules(recordType).affectsReminders)
     : isAnyOf(appStarted, appForegrounded)(action);
 }
 

@@ -1,6 +1,6 @@
 import { selectConflicts } from '@/database/conflictCopies';
 import type { Conflict } from '@/domain/sync/conflict';
-import { KNOWN_RECORD_TYPES } from '@/sync/recordFiles';
+import { RECORD_TYPES } from '@/schemas/records';
 import { resolveConflict, type ConflictResolution } from '@/sync/resolveConflict';
 
 import { getRecordTag, recordsApi } from '../recordsApi';
@@ -14,7 +14,7 @@ export const conflictsApi = recordsApi
     endpoints: build => ({
       listConflicts: build.query<Conflict[], void>({
         query: () => context => context.database.runExclusive(selectConflicts),
-        providesTags: ['Conflict', ...KNOWN_RECORD_TYPES.map(getRecordTag)],
+        providesTags: ['Conflict', ...RECORD_TYPES.map(getRecordTag)],
       }),
     }),
   });

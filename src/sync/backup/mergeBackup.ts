@@ -2,20 +2,18 @@ import type { Database } from '@/database/database';
 import { selectUnreferencedPhotoNames } from '@/database/recordQueries';
 import { selectLocalVersions } from '@/database/recordRows';
 import { enqueueRecord } from '@/database/syncQueue';
+import {
+  getPhotoRecordId,
+  mapPhotoName,
+  mapRecordIds,
+  type MapId,
+} from '@/domain/records/recordReferences';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
 import { createMergePublisher } from '../mergePublisher';
 import { mergeRecords } from '../mergeRecords';
-import { getPhotoRecordId } from '../recordFiles';
 import type { TransferContext } from '../syncRun';
-import {
-  getGenerationId,
-  mapPhotoName,
-  mapRecordIds,
-  selectChildGeneration,
-  type ChildGeneration,
-  type MapId,
-} from './restoredIds';
+import { getGenerationId, selectChildGeneration, type ChildGeneration } from './restoredIds';
 import { isLiveChild, readRecordEntry, type VerifiedBackup } from './verifyBackup';
 import { readZipEntry } from './zipReader';
 

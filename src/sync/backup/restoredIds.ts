@@ -2,11 +2,6 @@ import { selectStoredRecord } from '@/database/recordRows';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
 
-import { getPhotoRecordId } from '../recordFiles';
-
-/** Maps an id in a backup to its id on this device. */
-export type MapId = (id: string) => string;
-
 /**
  * A child's deletion is final, so the child returns under the ids of the next generation. They are
  * derived rather than random, so that a repeated import, on any device, creates no second copy.
@@ -34,24 +29,4 @@ export async function selectChildGeneration(
       return { child, generation, isDeleted: generation > 0 && !record };
     }
   }
-}
-
-export function mapPhotoName(photoName: string, mapId: MapId): string {
-  const recordId = getPhotoRecordId(photoName);
-  return mapId(recordId) + photoName.slice(recordId.length);
-}
-
-/** Maps `id`, the photo names and every reference: a field, at any depth, named `…Id` or `…Ids`. */
-export function mapRecordIds(record: StoredRecord, mapId: MapId): StoredRecord {
-  function mapField(name: string, value: unknown): unknown {
-    if (typeof value === 'string' && (name === 'id' || name.endsWith('Id'))) {
-      return mapId(value);
-    }
-    if (Array.isArray(value) && name === 'photoNames') {
-      return value.map((photoName: string) => mapPhotoName(photoName, mapId));
-    }
-    return Array.isArray(value) && name.endsWith('Ids') ? value.map(mapId) : value;
-  }
-
-  return JSON.parse(JSON.stringify(record, mapField)) as StoredRecord;
 }

@@ -33,7 +33,7 @@ export async function readRecordEntry(
   const values = decodeJson(await readZipEntry(file, entry));
   const records = Array.isArray(values) ? values.map(parseExternalRecord) : null;
   if (!records?.every(record => record !== null)) {
-    throw new BackupError('damaged', `invalid record in path=${entry.path}`);
+    throw new BackupError('corrupt', `invalid record in path=${entry.path}`);
   }
   return records;
 }
@@ -42,7 +42,7 @@ async function verifyManifest(file: ReadableFile, entry: ZipEntry | undefined): 
   const manifest =
     entry && manifestSchema.safeParse(decodeJson(await readZipEntry(file, entry))).data;
   if (!manifest) {
-    throw new BackupError('damaged', `invalid ${MANIFEST_PATH}`);
+    throw new BackupError('corrupt', `invalid ${MANIFEST_PATH}`);
   }
   if (manifest.formatVersion > BACKUP_FORMAT_VERSION) {
     throw new BackupError('newerFormat', `formatVersion=${manifest.formatVersion}`);
@@ -58,7 +58,7 @@ export async function verifyBackup(
     throw new BackupError('tooLarge', `size=${file.size}`);
   }
   if (!(await hasEntryAt(file, 0, MANIFEST_PATH))) {
-    throw new BackupError('foreign', `first entry is not ${MANIFEST_PATH}`);
+    throw new BackupError('unknownFormat', `first entry is not ${MANIFEST_PATH}`);
   }
   const [manifestEntry, ...entries] = await readZipEntries(file);
   await verifyManifest(file, manifestEntry);
@@ -86,7 +86,7 @@ export async function verifyBackup(
       await readZipEntry(file, entry);
       backup.photoEntries.push({ ...entry, photoName });
     } else {
-      throw new BackupError('damaged', `unexpected path=${entry.path}`);
+      throw new BackupError('corrupt', `unexpected path=${entry.path}`);
     }
     onProgress(entry.headerOffset / file.size);
   }

@@ -26,7 +26,7 @@ async function readExactBytes(
   length: number
 ): Promise<Uint8Array> {
   if (offset < 0 || offset + length > file.size || length > MAX_READ_SIZE) {
-    throw new BackupError('damaged', `offset=${offset} length=${length} size=${file.size}`);
+    throw new BackupError('corrupt', `offset=${offset} length=${length} size=${file.size}`);
   }
   return file.readBytes(offset, length);
 }
@@ -58,7 +58,7 @@ export async function readZipEntries(file: ReadableFile): Promise<ZipEntry[]> {
   const endOffset = file.size - END_RECORD_SIZE;
   const endRecord = createDataView(await readExactBytes(file, endOffset, END_RECORD_SIZE));
   if (endRecord.getUint32(0, true) !== END_RECORD_SIGNATURE) {
-    throw new BackupError('damaged', `no end record at offset=${endOffset}`);
+    throw new BackupError('corrupt', `no end record at offset=${endOffset}`);
   }
   const entryCount = endRecord.getUint16(10, true);
   const directorySize = endRecord.getUint32(12, true);
@@ -80,7 +80,7 @@ export async function readZipEntries(file: ReadableFile): Promise<ZipEntry[]> {
     });
   }
   if (entries.length !== entryCount) {
-    throw new BackupError('damaged', `entryCount=${entries.length} expected=${entryCount}`);
+    throw new BackupError('corrupt', `entryCount=${entries.length} expected=${entryCount}`);
   }
   return entries;
 }
@@ -90,7 +90,7 @@ export async function readZipEntry(file: ReadableFile, entry: ZipEntry): Promise
   const { path, crc32, size, headerOffset } = entry;
   const bytes = await readExactBytes(file, headerOffset + LOCAL_HEADER_SIZE + path.length, size);
   if (computeCrc32(bytes) !== crc32 || !(await hasEntryAt(file, headerOffset, path))) {
-    throw new BackupError('damaged', `path or checksum mismatch at headerOffset=${headerOffset}`);
+    throw new BackupError('corrupt', `path or checksum mismatch at headerOffset=${headerOffset}`);
   }
   return bytes;
 }

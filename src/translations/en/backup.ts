@@ -21,11 +21,11 @@ export const backup = {
     import: 'Restoring your backup…',
   },
   failures: {
-    foreign: {
+    unknownFormat: {
       title: 'That isn’t a Pipkin backup',
       description: 'Nothing was changed. Look for a file whose name starts with “pipkin-backup”.',
     },
-    damaged: {
+    corrupt: {
       title: 'That backup is damaged',
       description: 'Nothing was changed. Download it again, or export a new one.',
     },

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { createCompleteFamily, RECORD_TYPES } from '../../support/completeFamily';
+import { RECORD_TYPES } from '@/schemas/records';
+
+import { createCompleteFamily } from '../../support/completeFamily';
 import { expect, test } from '../support/test';
 
 const LISTS = [

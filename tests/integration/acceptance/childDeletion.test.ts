@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { RECORD_TYPES } from '@/schemas/records';
+
 import type { FakeServices } from '../../../dev/fakes';
 import { seedStorage } from '../../../dev/storage';
-import { createCompleteFamily, RECORD_TYPES } from '../../support/completeFamily';
+import { createCompleteFamily } from '../../support/completeFamily';
 import { createTestServices, launchApp, waitForIdleDatabase } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 import { deleteChild } from '../children/childActions';

@@ -1,8 +1,8 @@
-import { selectRecordPage, type RecordQuery } from '@/database/recordQueries';
+import { selectRecordPage, type BaseRecordQuery } from '@/database/recordQueries';
 
 import { createTestRepository } from '../../support/testRepository';
 
-async function explainQuery(query: RecordQuery) {
+async function explainQuery(query: BaseRecordQuery) {
   const { services } = await createTestRepository();
   const connection = await services.openSqlConnection();
   const selectRows = jest.spyOn(connection, 'selectRows');
@@ -15,17 +15,17 @@ async function explainQuery(query: RecordQuery) {
   return steps.map(step => step.detail).join('\n');
 }
 
-test.each<[string, RecordQuery]>([
+test.each<[string, BaseRecordQuery]>([
   ['records_by_child', { recordType: 'scan', childId: 'ada' }],
   ['records_by_parent', { recordType: 'oitDose', parentId: 'plan' }],
-  ['records_by_barcode', { recordType: 'scan', fieldValues: { barcode: '1' } }],
-  ['records_by_lookup_status', { recordType: 'scan', fieldValues: { lookupStatus: 'pending' } }],
+  ['filter_barcode', { recordType: 'scan', fieldValues: { barcode: '1' } }],
+  ['filter_lookupStatus', { recordType: 'scan', fieldValues: { lookupStatus: 'pending' } }],
   [
-    'records_by_outcome',
+    'filter_parent_id_outcome',
     { recordType: 'trialEntry', parentId: 'trial', fieldValues: { outcome: 'reaction' } },
   ],
   [
-    'records_by_reaction',
+    'filter_child_id_reactionId',
     { recordType: 'doseLog', childId: 'ada', fieldValues: { reactionId: 'entry' } },
   ],
 ])('uses the index %s', async (indexName, query) => {

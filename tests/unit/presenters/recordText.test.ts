@@ -1,12 +1,11 @@
 import '@/translations/i18n';
 
-import { AUTOMATIC_RECORD_TYPES, isContentField } from '@/domain/sync/conflict';
+import { isContentField } from '@/domain/sync/conflict';
 import { formatConflict } from '@/presenters/conflictText';
 import { getDateFormatter } from '@/presenters/dateFormatter';
 import { formatRecord } from '@/presenters/recordText';
 import { envelopeSchema } from '@/schemas/recordEnvelope';
-import type { FamilyRecord, RecordType } from '@/schemas/records';
-import { KNOWN_RECORD_TYPES } from '@/sync/recordFiles';
+import { getRecordRules, RECORD_TYPES, type FamilyRecord } from '@/schemas/records';
 
 import { createFakeDevice } from '../../../dev/fakes/fakeDevice';
 import { createSampleFamily } from '../../../dev/fixtures/sampleFamily';
@@ -25,9 +24,9 @@ const UNFORMATTED_FIELDS = [
   'previousPrescriptions',
 ];
 
-const EDITABLE_TYPES = KNOWN_RECORD_TYPES.filter(type => !AUTOMATIC_RECORD_TYPES.includes(type));
+const EDITABLE_TYPES = RECORD_TYPES.filter(type => !getRecordRules(type).hasOnlyAutomaticUpdates);
 
-describe.each(EDITABLE_TYPES as RecordType[])('%s', recordType => {
+describe.each(EDITABLE_TYPES)('%s', recordType => {
   let record: FamilyRecord;
 
   beforeAll(async () => {

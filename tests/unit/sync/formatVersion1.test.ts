@@ -6,9 +6,8 @@ import { strToU8 } from 'fflate';
 import { openDatabase } from '@/database/database';
 import { selectRecordPage } from '@/database/recordQueries';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
-import type { RecordType } from '@/schemas/records';
+import { RECORD_TYPES } from '@/schemas/records';
 import type { SqlConnection } from '@/services/core';
-import { KNOWN_RECORD_TYPES } from '@/sync/recordFiles';
 
 import { openSqlJsConnection } from '../../support/sqlJsConnection';
 import { createSyncDevice, type SyncDevice } from '../../support/syncDevice';
@@ -28,9 +27,7 @@ const RECORDS_BY_ID = Object.fromEntries(
 
 async function readVisibleRecords(connection: SqlConnection) {
   const pages = await Promise.all(
-    (KNOWN_RECORD_TYPES as RecordType[]).map(recordType =>
-      selectRecordPage(connection, { recordType })
-    )
+    RECORD_TYPES.map(recordType => selectRecordPage(connection, { recordType }))
   );
   return Object.fromEntries(pages.flatMap(page => page.records).map(record => [record.id, record]));
 }

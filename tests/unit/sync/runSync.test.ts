@@ -185,16 +185,38 @@ describe('the account', () => {
 
     expect(await newPhone.listProfiles()).toHaveLength(1);
   });
+});
 
-  test('still delivers photos and accepts deletions when its storage is full', async () => {
+describe('full cloud storage', () => {
+  async function createBlockedUpload() {
     const { account, phone, tablet } = await createSyncedDevices(FAMILY);
     const photoName = await tablet.setPhoto('ada', 'portrait');
     await tablet.runSync();
-    await phone.writeRecords(buildAllergy('ada', 'soy'), buildDelete('ada-egg'));
+    await phone.writeRecords(buildAllergy('ada', 'soy'));
     account.isStorageFull = true;
+    return { account, phone, photoName };
+  }
+
+  test('is the outcome of the run', async () => {
+    const { phone } = await createBlockedUpload();
 
     expect(await phone.runSync()).toBe('storageFull');
+  });
+
+  test('does not prevent a photo download', async () => {
+    const { phone, photoName } = await createBlockedUpload();
+
+    await phone.runSync();
+
     expect(await phone.services.photoStorage.listPhotoNames()).toEqual([photoName]);
+  });
+
+  test('does not prevent the upload of a tombstone', async () => {
+    const { account, phone } = await createBlockedUpload();
+    await phone.writeRecords(buildDelete('ada-egg'));
+
+    await phone.runSync();
+
     expect(readCloudRecord(account, 'ada-egg').deleted).toBe(true);
   });
 });
