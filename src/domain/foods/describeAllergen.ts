@@ -1,7 +1,7 @@
 import type { Allergen } from '@/schemas/allergenKeys';
 
 import { FOOD_KEYS } from './catalog';
-import { FAMILIAR_FOOD_KEYS } from './catalog/familiarFoods';
+import { FAMILIAR_FOOD_KEYS } from './catalog/priorityFoods';
 import { findWholeWords } from './findWholeWords';
 import { getFoodContents } from './foodContents';
 import {

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { FAMILIAR_FOOD_KEYS } from './catalog/familiarFoods';
+import { FAMILIAR_FOOD_KEYS } from './catalog/priorityFoods';
 import { memoize } from './memoize';
 import type { FoodKey } from './types';
 import type { VocabularyIndex } from './vocabulary/vocabularyIndex';

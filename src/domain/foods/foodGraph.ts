@@ -1,6 +1,6 @@
 import { FOOD_CATALOG, FOOD_KEYS } from './catalog';
 import { BASE_FOOD_GROUP_KEYS, CLOSE_RELATIVE_GROUPS } from './catalog/allergyRelations';
-import { FAMILIAR_FOOD_KEYS } from './catalog/familiarFoods';
+import { FAMILIAR_FOOD_KEYS } from './catalog/priorityFoods';
 import { memoize } from './memoize';
 import { splitList } from './tokenizeText';
 import type { FoodKey } from './types';
