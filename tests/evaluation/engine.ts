@@ -1,12 +1,16 @@
 import { parseAmount as parseIngredient } from '@/domain/amounts/parseAmount';
 import { findCommonAllergens } from '@/domain/foods/findAllergenMatch';
 import { matchFoods } from '@/domain/foods/matchFoods';
+import {
+  extractRecipe as extractPageRecipe,
+  toRecipeText,
+} from '@/domain/recipes/extraction/extractRecipe';
 import { cleanLine } from '@/domain/recipes/parseRecipeText';
+import { resolveChoices } from '@/domain/recipes/swapChoices';
 
-import { getSuggestions } from '../unit/domain/recipes/swapFixtures';
+import { getSuggestions, swapText } from '../unit/domain/recipes/swapFixtures';
 
-export { extractRecipe } from '@/domain/recipes/extraction/extractRecipe';
-export { analyzeLabel } from './labels';
+export { analyzeLabel, checkLabel } from './labels';
 
 export function detectLineAllergens(text: string) {
   const analysis = matchFoods(cleanLine(text));
@@ -25,4 +29,34 @@ export function parseAmount(text: string) {
 /** Each of `allergies` is a common allergen's key or free text, and counts as confirmed. */
 export function suggestSubstitutes(line: string, allergies: string[]): { name: string }[] {
   return getSuggestions(line, allergies);
+}
+
+/** `servings` and `totalMinutes` are null, because the app extracts neither. */
+export function extractRecipe(html: string, pageUrl: string) {
+  const recipe = extractPageRecipe(html, pageUrl);
+  if (!recipe) {
+    return null;
+  }
+  const { title, ingredients } = recipe;
+  return { title, ingredients, servings: null, totalMinutes: null, text: toRecipeText(recipe) };
+}
+
+/** Swaps `text` with the preselected choices. `allergies` are as in `suggestSubstitutes`. */
+export function adaptRecipe(text: string, allergies: string[]) {
+  const result = swapText(text, allergies);
+  return {
+    title: result.title,
+    lines: resolveChoices(result, {}).map(({ line, chosenSuggestion }) => ({
+      text: line.text,
+      state: line.state,
+      hasWarning: line.warnings.length > 0,
+      hasUnrecognizedText: line.hasUnrecognizedText,
+      adaptedText: chosenSuggestion?.adaptedText ?? null,
+    })),
+    steps: result.method.map(step => ({
+      text: step.text,
+      hasWarning: step.warnings.length > 0,
+      markedSpans: step.warnings.flatMap(warning => warning.spans),
+    })),
+  };
 }
