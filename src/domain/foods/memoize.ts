@@ -14,3 +14,15 @@ export function memoize<Key, Value extends object>(
     return value;
   };
 }
+
+/** Caches only the latest result of `compute`, for an unbounded set of arguments. */
+export function memoizeLast<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  let entry: { key: Key; value: Value } | undefined;
+
+  return key => {
+    if (!entry || entry.key !== key) {
+      entry = { key, value: compute(key) };
+    }
+    return entry.value;
+  };
+}

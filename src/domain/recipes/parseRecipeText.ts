@@ -1,5 +1,6 @@
 import { normalizeLine } from '@/domain/amounts/normalizeLine';
 import { matchFoods } from '@/domain/foods/matchFoods';
+import { memoizeLast } from '@/domain/foods/memoize';
 
 import { type ClassifiedLine, classifyLine, hasAmount } from './classifyLine';
 import { detectTitle } from './detectTitle';
@@ -106,3 +107,9 @@ export function parseRecipeText(recipeText: string): ParsedRecipe {
     steps: steps.concat(introduction),
   };
 }
+
+/**
+ * Lets the size check of a form and the swap on the next screen use one parse of the same text.
+ * Callers must not mutate the result.
+ */
+export const getParsedRecipe = memoizeLast(parseRecipeText);

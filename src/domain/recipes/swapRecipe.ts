@@ -15,7 +15,7 @@ import {
   type CheckedIngredient,
 } from './findUnlistedWarnings';
 import { findWarnings } from './findWarnings';
-import { parseRecipeText } from './parseRecipeText';
+import { getParsedRecipe } from './parseRecipeText';
 import { suggestSubstitutes, type SwapContext } from './suggestSubstitutes';
 
 export type { DietaryProfile };
@@ -73,7 +73,7 @@ function createHeadingLine(text: string, warnings: LineWarning[]): IngredientLin
   };
 }
 
-function getCheckLimitations(
+function getUncheckedInputs(
   profiles: DietaryProfile[]
 ): Pick<SwapResult, 'uncheckedAllergies' | 'uncheckedChildIds' | 'unresolvedTerms'> {
   const unresolvedTerms = profiles
@@ -101,7 +101,7 @@ export function swapRecipe(
   selectedProfiles: DietaryProfile[],
   siblingProfiles: DietaryProfile[]
 ): SwapResult {
-  const recipe = parseRecipeText(text);
+  const recipe = getParsedRecipe(text);
   const { title, isTitleCertain, steps } = recipe;
   const checkedLines = recipe.lines.map(line => ({
     text: line.text,
@@ -140,6 +140,6 @@ export function swapRecipe(
       text: step,
       warnings: findUnlistedWarnings(step, coverage, selectedProfiles),
     })),
-    ...getCheckLimitations(selectedProfiles),
+    ...getUncheckedInputs(selectedProfiles),
   };
 }

@@ -1,4 +1,4 @@
-import { parseRecipeText } from '@/domain/recipes/parseRecipeText';
+import { getParsedRecipe, parseRecipeText } from '@/domain/recipes/parseRecipeText';
 
 function getIngredientTexts(text) {
   return parseRecipeText(text)
@@ -108,4 +108,16 @@ test('keeps an introduction after the method', () => {
 
 test('returns no lines for blank text', () => {
   expect(parseRecipeText(' \n\n')).toMatchObject({ title: null, lines: [], steps: [] });
+});
+
+describe('getParsedRecipe', () => {
+  test('returns the cached result for the same text', () => {
+    expect(getParsedRecipe('3 eggs')).toBe(getParsedRecipe('3 eggs'));
+  });
+
+  test('parses again when the text changes', () => {
+    getParsedRecipe('3 eggs');
+
+    expect(getParsedRecipe('1 leek')).toEqual(parseRecipeText('1 leek'));
+  });
 });
