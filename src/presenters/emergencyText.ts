@@ -4,8 +4,10 @@ import type { ChildProfile } from '@/domain/children/childProfile';
 import type { PlanFields } from '@/domain/emergency/actionPlan';
 import {
   getDeviceTextKey,
-  getPlanMedicines,
+  getStepMedicines,
+  isMedicineStep,
   type DeviceTextKey,
+  type MedicineStepKey,
 } from '@/domain/emergency/planMedicines';
 import { getPlanSteps } from '@/domain/emergency/planSteps';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
@@ -86,38 +88,27 @@ export function formatStepNote(key: StepKey | null): string | null {
   return hasNote ? t(`emergency.notes.${key}`) : null;
 }
 
-function formatMedicineLines(
-  { medicines, now }: PlanSource,
-  isIncluded: (medicine: Medicine) => boolean,
-  emptyText: string
-): string[] {
+function formatMedicineLines(key: MedicineStepKey, { medicines, now }: PlanSource): string[] {
   if (medicines === undefined) {
     return [t('emergency.details.notLoaded')];
   }
-  const lines = getPlanMedicines(medicines.filter(isIncluded), now).map(medicine =>
+  const result = getStepMedicines(key, medicines, now);
+  if (result.status !== 'available') {
+    return [t(`emergency.details.${result.status}`)];
+  }
+  const lines = result.medicines.map(medicine =>
     joinDetails(medicine.name, formatMedicineDetails(medicine, now))
   );
-  return lines.length > 0 ? [...new Set(lines)] : [emptyText];
+  return [...new Set(lines)];
 }
 
-function formatStepDetails(step: PlanStep, source: PlanSource): string[] {
-  switch (step.key) {
-    case 'adrenaline':
-    case 'findAdrenaline': {
-      const emptyKey = source.medicines?.some(isAdrenalineDevice) ? 'allDevicesUsed' : 'noDevice';
-      return formatMedicineLines(source, isAdrenalineDevice, t(`emergency.details.${emptyKey}`));
-    }
-    case 'antihistamine':
-      return formatMedicineLines(
-        source,
-        medicine => medicine.kind === 'antihistamine',
-        t('emergency.details.noAntihistamine')
-      );
-    case 'emergencyCall':
-      return step.text ? [t('emergency.details.number', { number: source.emergencyNumber })] : [];
-    default:
-      return [];
+function formatStepDetails({ key, text }: PlanStep, source: PlanSource): string[] {
+  if (isMedicineStep(key)) {
+    return formatMedicineLines(key, source);
   }
+  return key === 'emergencyCall' && text
+    ? [t('emergency.details.number', { number: source.emergencyNumber })]
+    : [];
 }
 
 export function formatPlanSection(source: PlanSource, listName: StepListName): SectionText {

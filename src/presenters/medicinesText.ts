@@ -1,9 +1,8 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { t } from 'i18next';
 
-import { parseCalendarDate } from '@/domain/dates/calendarDate';
+import { hasDuplicateName } from '@/domain/medicines/groupMedicines';
 import type { MedicineAlert } from '@/domain/medicines/medicineAlerts';
-import { getExpiryDate, getMedicineStatus } from '@/domain/medicines/medicineStatus';
+import { getDaysToExpiry, getMedicineStatus } from '@/domain/medicines/medicineStatus';
 import { isCalendarMonth, type DoseLog, type Medicine } from '@/schemas/medicine';
 
 import type { DateFormatter } from './dateFormatter';
@@ -16,8 +15,7 @@ export function formatExpiry(expiry: string, { formatDate, formatMonth }: DateFo
 
 /** Counts days, because rounding 45 days to "2 months" would overstate the time left. */
 function formatTimeToExpiry(expiry: string, now: Date): string {
-  const dayCount = differenceInCalendarDays(parseCalendarDate(getExpiryDate(expiry)), now);
-  return t('medicines.timeToExpiry', { count: dayCount });
+  return t('medicines.timeToExpiry', { count: getDaysToExpiry(expiry, now) });
 }
 
 export function formatMedicineStatus(
@@ -59,14 +57,10 @@ export function formatDose({ drug, amount }: DoseLog): string {
 }
 
 /** Returns the name with the details that distinguish it from others in `medicines`. */
-export function formatMedicineOption(
-  { id, name, location, usedAt }: Medicine,
-  medicines: Medicine[]
-): string {
-  const isNameShared = medicines.some(medicine => medicine.id !== id && medicine.name === name);
+export function formatMedicineOption(medicine: Medicine, medicines: Medicine[]): string {
   return joinDetails(
-    name,
-    isNameShared && location,
-    usedAt !== null && t('medicines.doseLog.used')
+    medicine.name,
+    hasDuplicateName(medicine, medicines) && medicine.location,
+    medicine.usedAt !== null && t('medicines.doseLog.used')
   );
 }

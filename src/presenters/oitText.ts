@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import type { DoseChart } from '@/domain/oit/doseChart';
-import { isDoseTaken } from '@/domain/oit/prescriptions';
+import { isDoseTakenWithoutReaction, summarizeDoseHistory } from '@/domain/oit/doseHistory';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 
 import type { DateFormatter } from './dateFormatter';
@@ -48,7 +48,7 @@ export function formatCofactors({ cofactors }: OitDose): string {
 export function formatOitDoseDetails(dose: OitDose): string {
   return joinDetails(
     formatOitDoseAmount(dose),
-    isDoseTaken(dose) && dose.reaction === null && t('oit.dose.noReaction'),
+    isDoseTakenWithoutReaction(dose) && t('oit.dose.noReaction'),
     formatCofactors(dose),
     dose.notes
   );
@@ -81,9 +81,7 @@ export function formatTodayDoses(todayDoses: OitDose[], { formatTime }: DateForm
 export function formatDoseHistory(doses: OitDose[], { formatDate }: DateFormatter): string {
   const describeDose = (dose: OitDose | undefined): string =>
     dose ? t('oit.history.dose', { doseMg: dose.doseMg, date: formatDate(dose.takenAt) }) : '';
-  const takenDoses = doses.filter(isDoseTaken);
-  const reactionDoses = doses.filter(dose => dose.reaction !== null);
-  const skippedCount = doses.length - takenDoses.length;
+  const { takenDoses, reactionDoses, skippedCount } = summarizeDoseHistory(doses);
 
   return joinSentences(
     t('oit.history.taken', {

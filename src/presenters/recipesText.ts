@@ -1,6 +1,11 @@
 import { t } from 'i18next';
 
 import type { ChildProfile } from '@/domain/children/childProfile';
+import {
+  getCheckCoverage,
+  listCheckLimitations,
+  type CheckLimitation,
+} from '@/domain/recipes/checkCoverage';
 import type { LineChange } from '@/domain/recipes/compareResults';
 import { countFindings } from '@/domain/recipes/countFindings';
 import type { FamilySwap } from '@/domain/recipes/swapForFamily';
@@ -13,11 +18,9 @@ const MAX_GENERATED_TITLE_LENGTH = 50;
 
 type ChildAllergen = Pick<LineWarning, 'childId' | 'allergen'>;
 
-interface Notice {
+interface Notice extends Pick<CheckLimitation, 'childId'> {
   title: string;
   description: string;
-  /** The first child whose allergy list causes the notice, if a list does. */
-  childId: string | undefined;
 }
 
 /** Returns one label for each allergen. It names the children when several are eating. */
@@ -57,56 +60,33 @@ export function formatUnsuitableLabel(suggestion: Suggestion, swap: FamilySwap):
   return names ? t('recipes.result.unsuitable', { names }) : null;
 }
 
-/** Returns a notice for each thing that the check did not cover. */
 export function formatCheckNotices({ result, selectedProfiles }: FamilySwap): Notice[] {
-  const { ingredientCount, unrecognizedCount } = countFindings(result);
   const values = {
     names: formatChildNames(selectedProfiles, result.uncheckedChildIds),
     allergens: formatList(formatAllergenLabels(result.uncheckedAllergies, selectedProfiles)),
     terms: formatList(result.unresolvedTerms.map(term => `“${term}”`)),
   };
-  const conditions = [
-    {
-      key: 'uncheckedChildren',
-      isPresent: values.names !== '',
-      childId: result.uncheckedChildIds[0],
-    },
-    {
-      key: 'uncheckedAllergies',
-      isPresent: values.allergens !== '',
-      childId: result.uncheckedAllergies[0]?.childId,
-    },
-    { key: 'unresolvedTerms', isPresent: values.terms !== '' },
-    { key: 'noIngredients', isPresent: ingredientCount === 0 },
-    { key: 'mostlyUnrecognized', isPresent: unrecognizedCount > ingredientCount / 2 },
-  ] as const;
-
-  return conditions
-    .filter(condition => condition.isPresent)
-    .map(condition => ({
-      title: t(`recipes.notices.${condition.key}.title`, values),
-      description: t(`recipes.notices.${condition.key}.description`),
-      childId: 'childId' in condition ? condition.childId : undefined,
-    }));
+  return listCheckLimitations(result).map(({ kind, childId }) => ({
+    title: t(`recipes.notices.${kind}.title`, values),
+    description: t(`recipes.notices.${kind}.description`),
+    childId,
+  }));
 }
 
 export function formatSwapSummary(swap: FamilySwap): string {
-  const { result, selectedProfiles } = swap;
-  if (result.uncheckedChildIds.length === selectedProfiles.length) {
+  const coverage = getCheckCoverage(swap);
+  if (coverage === 'none') {
     return t('recipes.summary.notChecked');
   }
 
-  const { ingredientCount, ...counts } = countFindings(result);
+  const { ingredientCount, ...counts } = countFindings(swap.result);
   const total = t('recipes.summary.ingredientCount', { count: ingredientCount });
   const findings = joinDetails(
     ...(Object.keys(counts) as (keyof typeof counts)[]).map(
       name => counts[name] > 0 && t(`recipes.summary.${name}`, { count: counts[name], total })
     )
   );
-  const isPartial =
-    formatCheckNotices(swap).length > 0 ||
-    selectedProfiles.some(profile => profile.isAllergyListIncomplete);
-  return findings || t(isPartial ? 'recipes.summary.partlyChecked' : 'recipes.summary.noMatch');
+  return findings || t(`recipes.summary.${coverage === 'partial' ? 'partlyChecked' : 'noMatch'}`);
 }
 
 /** Returns `title`, or else the title in the text, or else the first ingredients' names. */

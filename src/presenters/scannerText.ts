@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { listScanFindings, resolveWarningReason } from '@/domain/scanner/scanFindings';
 import type { LabelWarning } from '@/schemas/labelResult';
 import type { Scan, ScanSummary, ScanVerdict } from '@/schemas/scan';
 
@@ -12,14 +13,11 @@ export function formatProductName({ productName, barcode }: Scan): string {
   return barcode ? t('scanner.result.barcode', { barcode }) : t('scanner.result.unnamed');
 }
 
-/** Returns one finding for each warning level in `summary`, or its verdict when it has no warnings. */
 export function formatFindings(summary: ScanSummary): { verdict: ScanVerdict; text: string }[] {
-  const verdicts = new Set([summary.verdict, ...summary.warnings.map(warning => warning.level)]);
-  return [...verdicts].map(verdict => {
-    const warnings = summary.warnings.filter(warning => warning.level === verdict);
-    const allergens = formatAllergenList(warnings.map(warning => warning.allergen));
-    return { verdict, text: t(`scanner.verdicts.${verdict}`, { allergens }) };
-  });
+  return listScanFindings(summary).map(({ verdict, allergens }) => ({
+    verdict,
+    text: t(`scanner.verdicts.${verdict}`, { allergens: formatAllergenList(allergens) }),
+  }));
 }
 
 /** Returns "Contains egg · May contain milk". */
@@ -27,9 +25,6 @@ export function formatScanSummary(summary: ScanSummary): string {
   return joinDetails(...formatFindings(summary).map(finding => finding.text));
 }
 
-export function formatWarningCause({ level, reason, cause }: LabelWarning): string {
-  if (cause !== null || reason === 'traceTag') {
-    return t(`scanner.result.reasons.${reason}`, { cause });
-  }
-  return t(`scanner.result.reasons.${level === 'contains' ? 'tag' : 'relatedTag'}`);
+export function formatWarningCause(warning: LabelWarning): string {
+  return t(`scanner.result.reasons.${resolveWarningReason(warning)}`, { cause: warning.cause });
 }

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
-import { toCalendarDate } from '@/domain/dates/calendarDate';
+import { isPastDate } from '@/domain/dates/calendarDate';
+import { isExposure } from '@/domain/trials/allergenHistory';
 import type { FoodConflict } from '@/domain/trials/foodConflicts';
 import { getLadderProgress, type LadderProgress } from '@/domain/trials/ladderProgress';
 import type { FoodTrial, LadderStep, StepPause, TrialEntry } from '@/schemas/foodTrial';
@@ -31,7 +32,7 @@ export function formatStepDate(step: LadderStep, formatter: DateFormatter, now: 
   }
   return joinDetails(
     t('trials.steps.target', { date: formatter.formatDate(targetDate) }),
-    targetDate >= toCalendarDate(now) && formatter.formatRelativeDay(targetDate, now)
+    !isPastDate(targetDate, now) && formatter.formatRelativeDay(targetDate, now)
   );
 }
 
@@ -76,7 +77,7 @@ export function formatDatedOutcome(entry: TrialEntry, { formatDate }: DateFormat
   });
 }
 
-/** Returns "Last tried 2 days ago". A refused food was not tried. */
+/** Returns "Last tried 2 days ago". */
 export function formatLastEntry(
   entry: TrialEntry | undefined,
   { formatRelativeDay }: DateFormatter,
@@ -85,10 +86,6 @@ export function formatLastEntry(
   if (!entry) {
     return t('trials.entries.none');
   }
-  return t(
-    entry.outcome === 'refused' ? 'trials.entries.lastRefused' : 'trials.entries.lastTried',
-    {
-      time: formatRelativeDay(entry.date, now),
-    }
-  );
+  const time = formatRelativeDay(entry.date, now);
+  return t(`trials.entries.${isExposure(entry) ? 'lastTried' : 'lastRefused'}`, { time });
 }

@@ -15,3 +15,8 @@ export function toTimeOfDay(date: Date): string {
 export function parseCalendarDate(calendarDate: string, timeOfDay = '00:00'): Date {
   return parseISO(`${calendarDate}T${timeOfDay}`);
 }
+
+/** Returns true when `calendarDate` is before the local date of `now`. */
+export function isPastDate(calendarDate: string, now: Date): boolean {
+  return calendarDate < toCalendarDate(now);
+}

@@ -1,5 +1,6 @@
 import { getAvailableDevices } from '@/domain/medicines/deviceStock';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import type { StepKey } from '@/schemas/actionPlan';
 import { MEDICINE_KINDS, type Medicine } from '@/schemas/medicine';
 
 export type DeviceTextKey = 'autoInjector' | 'nasalSpray' | 'generic';
@@ -23,4 +24,33 @@ export function getPlanMedicines(medicines: Medicine[], now: Date): Medicine[] {
   return medicines
     .filter(medicine => medicine.usedAt === null)
     .sort((a, b) => getKindRank(a) - getKindRank(b) || getExpiryRank(a) - getExpiryRank(b));
+}
+
+export type MedicineStepKey = Extract<StepKey, 'adrenaline' | 'findAdrenaline' | 'antihistamine'>;
+
+type StepMedicines =
+  | { status: 'available'; medicines: Medicine[] }
+  | { status: 'noDevice' | 'allDevicesUsed' | 'noAntihistamine' };
+
+export function isMedicineStep(key: StepKey | null): key is MedicineStepKey {
+  return key === 'adrenaline' || key === 'findAdrenaline' || key === 'antihistamine';
+}
+
+/** Returns the unused `medicines` that the step with `key` lists, or the reason why it has none. */
+export function getStepMedicines(
+  key: MedicineStepKey,
+  medicines: Medicine[],
+  now: Date
+): StepMedicines {
+  const recordedMedicines = medicines.filter(medicine =>
+    key === 'antihistamine' ? medicine.kind === 'antihistamine' : isAdrenalineDevice(medicine)
+  );
+  const unusedMedicines = getPlanMedicines(recordedMedicines, now);
+  if (unusedMedicines.length > 0) {
+    return { status: 'available', medicines: unusedMedicines };
+  }
+  if (key === 'antihistamine') {
+    return { status: 'noAntihistamine' };
+  }
+  return { status: recordedMedicines.length > 0 ? 'allDevicesUsed' : 'noDevice' };
 }

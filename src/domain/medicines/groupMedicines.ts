@@ -14,3 +14,7 @@ export function groupMedicinesByKind(medicines: Medicine[]): MedicineGroup[] {
     medicines: medicines.filter(medicine => medicine.kind === kind).sort(compareByExpiry),
   })).filter(group => group.medicines.length > 0);
 }
+
+export function hasDuplicateName({ id, name }: Medicine, medicines: Medicine[]): boolean {
+  return medicines.some(medicine => medicine.id !== id && medicine.name === name);
+}

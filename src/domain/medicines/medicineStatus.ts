@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { subDays } from 'date-fns/subDays';
 
@@ -15,6 +16,11 @@ export function getExpiryDate(expiry: string): string {
   return isCalendarMonth(expiry)
     ? toCalendarDate(lastDayOfMonth(parseCalendarDate(`${expiry}-01`)))
     : expiry;
+}
+
+/** Returns 0 on the last in-date day of `expiry`, and a negative count after it. */
+export function getDaysToExpiry(expiry: string, now: Date): number {
+  return differenceInCalendarDays(parseCalendarDate(getExpiryDate(expiry)), now);
 }
 
 /** Returns the first `YYYY-MM-DD` date on which a medicine with `expiry` is `expiring`. */

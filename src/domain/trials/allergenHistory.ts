@@ -32,6 +32,11 @@ export function findReactionEntry<TEntry extends TrialEntry>(
   );
 }
 
+/** A refused food was not eaten. */
+export function isExposure({ outcome }: Pick<TrialEntry, 'outcome'>): boolean {
+  return outcome !== 'refused';
+}
+
 function getAllergyKeys({ allergenKey, customName }: Allergy): CommonAllergenKey[] {
   return allergenKey === 'custom' ? findFoodAllergens(customName ?? '').contains : [allergenKey];
 }
@@ -69,7 +74,7 @@ export function getAllergenHistories(
       allergenKey,
       allergies: allergies.filter((_, index) => allergyKeys[index]?.includes(allergenKey)),
       lastExposure: relatedEntries.find(
-        ({ outcome, contains }) => outcome !== 'refused' && contains.includes(allergenKey)
+        entry => isExposure(entry) && entry.contains.includes(allergenKey)
       ),
       reaction: findReactionEntry(relatedEntries),
     };

@@ -1,5 +1,9 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
-import { getExpiryDate, getMedicineStatus } from '@/domain/medicines/medicineStatus';
+import {
+  getDaysToExpiry,
+  getExpiryDate,
+  getMedicineStatus,
+} from '@/domain/medicines/medicineStatus';
 import { parseExpiryMonth } from '@/schemas/forms/expiryMonth';
 
 import { createMedicine } from './medicineRecords';
@@ -46,4 +50,13 @@ test('a used device is not in date whatever its expiry', () => {
 
 test('a device without an expiry is not in date', () => {
   expect(getMedicineStatus(createMedicine({ expiry: null }), new Date())).toBe('noExpiry');
+});
+
+test.each([
+  ['2027-01-08', -1],
+  ['2027-01-09', 0],
+  ['2027-01-10', 1],
+  ['2027-01', 22],
+])('at 23:30 on 9 January, the expiry %s is %d calendar days away', (expiry, expected) => {
+  expect(getDaysToExpiry(expiry, new Date('2027-01-09T23:30'))).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { getAllergenHistories } from '@/domain/trials/allergenHistory';
+import { getAllergenHistories, isExposure } from '@/domain/trials/allergenHistory';
 import type { CommonAllergenKey } from '@/schemas/allergenKeys';
 import type { TrialEntry } from '@/schemas/foodTrial';
 
@@ -55,4 +55,13 @@ test('a reaction takes precedence over a later possible reaction', () => {
 
 test('a tried nut does not hide an allergy to another nut', () => {
   expect(getHistory('treeNuts', { almond: 'noReaction' }, ['Cashew']).group).toBe('listed');
+});
+
+test.each([
+  ['noReaction', true],
+  ['unsure', true],
+  ['reaction', true],
+  ['refused', false],
+] as const)('isExposure of the outcome %s is %s', (outcome, expected) => {
+  expect(isExposure({ outcome })).toBe(expected);
 });
