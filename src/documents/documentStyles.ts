@@ -5,7 +5,7 @@ export const PAGE_MARGIN_POINTS = 28;
 const { brand, emergency, errorContainer, onSurfaceVariant, outline, warningContainer } =
   lightPalette;
 
-/** Emphasis comes from weight, borders and a dark band, so that it survives a greyscale printer. */
+/** Emphasis comes from weight, borders and a dark band, so that it is preserved in greyscale. */
 export const DOCUMENT_STYLES = `
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }

@@ -17,7 +17,9 @@ import type { Medicine } from '@/schemas/medicine';
 import type { DateFormatter } from './dateFormatter';
 import { joinDetails } from './formatters';
 
-/** Everything that a plan shows. `medicines` and `contacts` are undefined until they have loaded. */
+/**
+ * The data that a plan renders. `medicines` and `contacts` are undefined until they have loaded.
+ */
 export interface PlanSource {
   profile: ChildProfile;
   plan: PlanFields;

@@ -32,7 +32,7 @@ export interface LabelWarning {
 }
 
 export interface LabelResult {
-  /** The most serious finding. `insufficientReason` can also be set beside warnings. */
+  /** The highest-severity finding. `insufficientReason` can also be set beside warnings. */
   verdict: 'contains' | 'mayContain' | 'insufficientData' | 'noMatch';
   /** At most one for each allergen, with the level `contains` first. */
   warnings: LabelWarning[];

@@ -11,7 +11,7 @@ interface FakeNotificationScheduler extends NotificationScheduler {
   /** The device's `arePermissionsDenied` overrides it. */
   permission: NotificationPermission;
   scheduledNotifications: Map<string, LocalNotification>;
-  /** Without a subscriber the tap is held, like one that launches the app. */
+  /** Without a subscriber the tap is queued, like one that launches the app. */
   tapNotification(target: ReminderTarget): void;
 }
 

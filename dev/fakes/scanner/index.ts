@@ -49,7 +49,7 @@ function createFakeProductLookup(device: FakeDevice): ScannerFakes['productLooku
   return lookup;
 }
 
-/** As on Android, the second refusal is permanent. */
+/** As on Android, the second denial is permanent. */
 function createFakeCameraPermission(device: FakeDevice): CameraPermission {
   let requestCount = 0;
 

@@ -28,7 +28,8 @@ function getPrintOptions({ html, paperSize, marginPoints }: PrintableDocument): 
 
 export function createDocumentExporter(): DocumentExporter {
   return {
-    // The file outlives the call: on Android the receiving app reads it after `shareAsync` resolves.
+    // The file is not deleted here: on Android the receiving app reads it after `shareAsync`
+    // resolves.
     sharePdf: async document => {
       const { uri } = await printToFileAsync(getPrintOptions(document));
       const outputFile = getTemporaryFile(document.fileName);

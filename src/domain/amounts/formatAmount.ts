@@ -43,7 +43,7 @@ function formatUnitSuffix({ quantity, quantityMax, unit }: Measure): string {
     return '';
   }
   const isPlural = (quantityMax ?? quantity) > 1;
-  // A lone "l" is easily read as the digit 1.
+  // The symbol "l" is confusable with the digit 1.
   if (unit === 'l') {
     return isPlural ? ' litres' : ' litre';
   }

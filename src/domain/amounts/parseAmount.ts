@@ -47,7 +47,7 @@ const FIRST_NUMBER_PATTERN = /[ (:=x×-][\d¼-¾⅐-⅞]/;
 const TRAILING_SEPARATOR_PATTERN = /(?: ?[,:=(–—-]| [x×])? ?$/;
 const AFTER_TRAILING_AMOUNT_PATTERN = /^\)?(?:\.?$|,| \()/;
 
-/** Reads a measure that restates the previous one or gives its package size. */
+/** Reads the previous measure's equivalent in another unit, or its package size. */
 function readSecondMeasure(text: string, index: number): ReadResult<Measure> | null {
   const start = skipPattern(SECOND_MEASURE_PREFIX_PATTERN, text, index);
   const measure = readMeasure(text, start);

@@ -65,8 +65,8 @@ export function skipPattern(pattern: RegExp, text: string, index: number): numbe
 function readNumeral(text: string, index: number): ReadResult<number> | null {
   const fraction = matchAt(FRACTION_PATTERN, text, index);
   if (fraction) {
-    const [source, whole = '', part = ''] = fraction;
-    const value = numericQuantity(`${whole} ${part.replace(/ /g, '')}`, { round: false });
+    const [source, integerPart = '', part = ''] = fraction;
+    const value = numericQuantity(`${integerPart} ${part.replace(/ /g, '')}`, { round: false });
     return { value, end: index + source.length };
   }
   const thousands = matchAt(THOUSANDS_PATTERN, text, index)?.[0];

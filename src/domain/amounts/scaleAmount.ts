@@ -39,7 +39,7 @@ const LARGER_UNITS: Partial<Record<Unit, { threshold: number; unit: Unit }>> = {
   tbsp: { threshold: 8, unit: 'cup' },
 };
 
-/** Units that are too imprecise for a fraction of one to mean anything. */
+/** Units without a defined size, whose quantities are rounded to integers. */
 const IMPRECISE_UNITS = new Set<Unit | null>([
   'dash',
   'dollop',
@@ -70,9 +70,9 @@ function roundQuantity(quantity: number, unit: Unit | null): number {
     return roundToStep(quantity, quantity < 2 ? 0.25 : 0.5);
   }
 
-  const whole = Math.floor(quantity);
+  const integerPart = Math.floor(quantity);
   return ((unit && MEASURABLE_FRACTIONS[unit]) ?? QUARTERS)
-    .map(fraction => whole + fraction)
+    .map(fraction => integerPart + fraction)
     .filter(candidate => candidate > 0)
     .reduce((nearest, candidate) =>
       Math.abs(candidate - quantity) < Math.abs(nearest - quantity) ? candidate : nearest
@@ -101,7 +101,7 @@ function roundInLargestUnit(measure: Measure): Measure {
   const { quantity, unit } = measure;
   const rounded = roundInUnit(measure);
   const smaller = unit && SMALLER_UNITS[unit];
-  // The nearest fraction is more practical than a long count of smaller spoons.
+  // A large `quantity` keeps its unit, because the smaller unit would need a high count.
   const isLarge = quantity >= (unit === 'cup' ? 1 : 2);
   const isAccurate = Math.abs(rounded.quantity - quantity) <= quantity * ROUNDING_TOLERANCE;
   return smaller && (rounded.quantity < smaller.minimum || !(isAccurate || isLarge))
@@ -138,8 +138,8 @@ export function getTotalMeasure(amount: Amount): Measure {
 
 /** Scales every part of `amount`. Packages become their total, since pack sizes differ. */
 export function scaleAmount(amount: Amount, ratio: number): Amount {
-  const isPractical = isMeasurable(amount) && !amount.packageSize && !findLargerUnit(amount);
-  if (ratio === 1 && isPractical) {
+  const isNormalized = isMeasurable(amount) && !amount.packageSize && !findLargerUnit(amount);
+  if (ratio === 1 && isNormalized) {
     return amount;
   }
   const { secondaryAmount } = amount;

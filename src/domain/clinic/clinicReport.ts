@@ -53,16 +53,20 @@ export interface OitDoseRun {
   doseCount: number;
 }
 
-function isUneventful({ status, reaction, cofactors, notes }: OitDose): boolean {
+function isMergeableDose({ status, reaction, cofactors, notes }: OitDose): boolean {
   return status === 'given' && reaction === null && cofactors.length === 0 && !notes;
 }
 
-/** Merges consecutive uneventful `doses` of one amount, so that the other doses stand out. */
+/** Merges consecutive given `doses` with equal `doseMg` and no reaction, cofactor or note. */
 export function groupOitDoses(doses: OitDose[]): OitDoseRun[] {
   const runs: OitDoseRun[] = [];
   for (const dose of doses) {
     const run = runs.at(-1);
-    if (run?.lastDose.doseMg === dose.doseMg && isUneventful(run.lastDose) && isUneventful(dose)) {
+    if (
+      run?.lastDose.doseMg === dose.doseMg &&
+      isMergeableDose(run.lastDose) &&
+      isMergeableDose(dose)
+    ) {
       run.lastDose = dose;
       run.doseCount += 1;
     } else {

@@ -30,7 +30,10 @@ export function isReactionIncomplete({ symptoms, severity, outcome }: ReactionFi
   return symptoms.length === 0 || !severity || !outcome;
 }
 
-/** Returns `now` for a reaction in progress, and `occurredAt` for one that is written up later. */
+/**
+ * Returns `now` for a reaction in progress, and `occurredAt` for one that is entered
+ * retrospectively.
+ */
 export function getInitialDoseTime({ occurredAt }: ReactionFields, now: Date): string {
   return differenceInHours(now, occurredAt) < ONGOING_REACTION_HOURS
     ? now.toISOString()

@@ -8,27 +8,27 @@ interface RegionDefaults {
   paperSize: PaperSize;
 }
 
-const FALLBACK: RegionDefaults = {
+const FALLBACK_DEFAULTS: RegionDefaults = {
   emergencyNumber: '112',
   template: 'international',
   paperSize: 'A4',
 };
 
-const NORTH_AMERICA: RegionDefaults = {
+const NORTH_AMERICA_DEFAULTS: RegionDefaults = {
   emergencyNumber: '911',
   template: 'northAmerica',
   paperSize: 'Letter',
 };
 
 const DEFAULTS_BY_REGION: Record<string, RegionDefaults> = {
-  US: NORTH_AMERICA,
-  PR: NORTH_AMERICA,
-  CA: NORTH_AMERICA,
-  GB: { ...FALLBACK, emergencyNumber: '999' },
-  AU: { ...FALLBACK, emergencyNumber: '000' },
-  NZ: { ...FALLBACK, emergencyNumber: '111' },
+  US: NORTH_AMERICA_DEFAULTS,
+  PR: NORTH_AMERICA_DEFAULTS,
+  CA: NORTH_AMERICA_DEFAULTS,
+  GB: { ...FALLBACK_DEFAULTS, emergencyNumber: '999' },
+  AU: { ...FALLBACK_DEFAULTS, emergencyNumber: '000' },
+  NZ: { ...FALLBACK_DEFAULTS, emergencyNumber: '111' },
 };
 
 export function getRegionDefaults(regionCode: string | null): RegionDefaults {
-  return DEFAULTS_BY_REGION[regionCode ?? ''] ?? FALLBACK;
+  return DEFAULTS_BY_REGION[regionCode ?? ''] ?? FALLBACK_DEFAULTS;
 }

@@ -33,7 +33,7 @@ function filterQualifiers(
 }
 
 /** Returns the qualifiers of a phrase that has no food and ends in one: "2 tsp vegan". */
-function getDanglingQualifiers(phrase: Phrase | undefined): Qualifiers {
+function getUnboundQualifiers(phrase: Phrase | undefined): Qualifiers {
   if (!phrase || phrase.hasFood) {
     return NO_QUALIFIERS;
   }
@@ -63,7 +63,7 @@ function getLeadingQualifiers(phrases: Phrase[], phraseIndex: number): Qualifier
     if (phrases[index - 1]?.hasFood) {
       break;
     }
-    qualifiers = mergeQualifiers(qualifiers, getDanglingQualifiers(phrases[index - 1]));
+    qualifiers = mergeQualifiers(qualifiers, getUnboundQualifiers(phrases[index - 1]));
   }
   return qualifiers;
 }
@@ -77,7 +77,7 @@ function getBracketedQualifiers(
     phrase?.delimiterType === 'openBracket' &&
     nextPhrase?.delimiterType === 'closeBracket' &&
     phrase.terms.every(term => hasType(term, 'qualifier') || hasType(term, 'freeSuffix'));
-  return isClaim ? getDanglingQualifiers(phrase) : NO_QUALIFIERS;
+  return isClaim ? getUnboundQualifiers(phrase) : NO_QUALIFIERS;
 }
 
 /** Returns the qualifier that follows the food at `foodIndex`: "avoine complète sans gluten". */
@@ -104,8 +104,8 @@ function hasNamedMember(term: Term, groupKey: FoodKey, index: VocabularyIndex): 
 }
 
 /**
- * Returns what holds for both alternatives: nothing in "regular or gluten-free pasta", and only an
- * imitation in "vegan or dairy-free butter".
+ * Returns the qualifiers common to `first` and `second`: none in "regular or gluten-free pasta",
+ * and only an imitation in "vegan or dairy-free butter".
  */
 function intersectQualifiers(first: Qualifiers, second: Qualifiers): Qualifiers {
   const firstKeys = [...first.clearedKeys, ...first.imitatedKeys];
@@ -124,7 +124,7 @@ function getPrefixQualifiers(
     hasType(phrase.terms[0], 'qualifier') &&
     previousPhrase?.hasFood === false &&
     previousPhrase.terms.length > 0;
-  const otherQualifiers = isAlternative ? getDanglingQualifiers(previousPhrase) : null;
+  const otherQualifiers = isAlternative ? getUnboundQualifiers(previousPhrase) : null;
 
   const qualifiersByTerm = new Map<Term, Qualifiers>();
   let pending = leadingQualifiers;

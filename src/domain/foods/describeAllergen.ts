@@ -1,7 +1,7 @@
 import type { Allergen } from '@/schemas/allergenKeys';
 
 import { FOOD_KEYS } from './catalog';
-import { FAMILIAR_FOOD_KEYS } from './catalog/priorityFoods';
+import { PRIORITY_FOOD_KEYS } from './catalog/priorityFoods';
 import { findWholeWords } from './findWholeWords';
 import { getFoodContents } from './foodContents';
 import {
@@ -11,7 +11,7 @@ import {
   getSourceKeys,
   isBaseFood,
   isKindOf,
-  sortByFamiliarity,
+  sortByDisplayPriority,
 } from './foodGraph';
 import { resolveAllergen } from './resolveAllergen';
 import type { FoodKey, MatchReason } from './types';
@@ -19,9 +19,9 @@ import type { FoodKey, MatchReason } from './types';
 interface AllergenDescription {
   /** The catalog foods that the allergen resolves to. */
   foodNames: string[];
-  /** Its members, plain forms and synonyms: whey, butter, dairy. */
+  /** Its members, single-ingredient products and aliases: whey, butter, dairy. */
   otherNames: string[];
-  /** Products that contain or may contain it, and whose names do not say so: pesto. */
+  /** Products that contain or may contain it, and whose names do not include it: pesto. */
   hiddenSources: string[];
   unresolvedTerms: string[];
 }
@@ -31,7 +31,7 @@ const MAX_NAME_COUNT = 16;
 const MAX_ALIAS_COUNT = 8;
 
 /** Returns true for a product with one ingredient whatever the brand, such as butter or tahini. */
-function isPlainForm(key: FoodKey): boolean {
+function isSingleIngredientProduct(key: FoodKey): boolean {
   return (
     getSourceKeys(key).length === 1 &&
     ![...getFoodContents(key).values()].includes('brandDependent')
@@ -49,7 +49,7 @@ function findProductKeys(foodKeys: FoodKey[], reason: MatchReason): FoodKey[] {
   );
 }
 
-/** Returns familiar products first, and within each half the definite sources first. */
+/** Returns `PRIORITY_FOOD_KEYS` first, and within each partition the definite sources first. */
 function getProductKeys(foodKeys: FoodKey[]): FoodKey[] {
   const reasons: MatchReason[] = ['ingredient', 'brandDependent'];
   // Products with unnamed nuts are real sources of cashew, but jam is not a usual source of kiwi.
@@ -58,15 +58,15 @@ function getProductKeys(foodKeys: FoodKey[]): FoodKey[] {
   }
 
   const keys = [
-    ...new Set(reasons.flatMap(reason => sortByFamiliarity(findProductKeys(foodKeys, reason)))),
+    ...new Set(reasons.flatMap(reason => sortByDisplayPriority(findProductKeys(foodKeys, reason)))),
   ];
   return [
-    ...keys.filter(key => FAMILIAR_FOOD_KEYS.includes(key)),
-    ...keys.filter(key => !FAMILIAR_FOOD_KEYS.includes(key)),
+    ...keys.filter(key => PRIORITY_FOOD_KEYS.includes(key)),
+    ...keys.filter(key => !PRIORITY_FOOD_KEYS.includes(key)),
   ];
 }
 
-/** Omits each name that includes an earlier one: "whole milk" adds nothing to "milk". */
+/** Omits each name that includes an earlier one: "whole milk" is redundant after "milk". */
 function selectDistinctNames(names: string[], knownNames: string[]): string[] {
   const selectedNames: string[] = [];
   for (const name of names) {
@@ -84,19 +84,23 @@ function selectDistinctNames(names: string[], knownNames: string[]): string[] {
   return selectedNames;
 }
 
-/** Returns what the matcher looks for, most useful first. Names are cased as inside a sentence. */
+/**
+ * Returns the names that match `allergen`, in display order. Names are cased as inside a sentence.
+ */
 export function describeAllergen(allergen: Allergen): AllergenDescription {
   const { foodKeys, unresolvedTerms } = resolveAllergen(allergen);
   const foodNames = foodKeys.map(getFoodName);
-  const memberKeys = sortByFamiliarity(foodKeys.flatMap(getDescendantKeys));
+  const memberKeys = sortByDisplayPriority(foodKeys.flatMap(getDescendantKeys));
   const productKeys = getProductKeys(foodKeys);
-  const formKeys = productKeys.filter(key => FAMILIAR_FOOD_KEYS.includes(key) && isPlainForm(key));
+  const formKeys = productKeys.filter(
+    key => PRIORITY_FOOD_KEYS.includes(key) && isSingleIngredientProduct(key)
+  );
   const otherNames = [
     ...[...memberKeys, ...formKeys].map(getFoodName),
     ...foodKeys.flatMap(key => getFoodAliases(key).slice(0, MAX_ALIAS_COUNT)),
     ...memberKeys.slice(0, 1).flatMap(key => getFoodAliases(key).slice(0, 1)),
   ];
-  const hiddenSources = productKeys.filter(key => !isPlainForm(key)).map(getFoodName);
+  const hiddenSources = productKeys.filter(key => !isSingleIngredientProduct(key)).map(getFoodName);
   return {
     foodNames,
     otherNames: selectDistinctNames(otherNames, foodNames),

@@ -1,7 +1,7 @@
 import type { Allergen } from '@/schemas/allergenKeys';
 
 import { findWholeWords } from './findWholeWords';
-import { isStrongerReason } from './foodContents';
+import { hasHigherPrecedence } from './foodContents';
 import { resolveAllergen } from './resolveAllergen';
 import { collectCommonAllergens, getMatchReason, type CommonAllergens } from './screenFoods';
 import type { AllergenMatch, FoodKey, MatchReason, TextAnalysis, TextSpan } from './types';
@@ -42,7 +42,9 @@ export function mergeOverlappingSpans(sortedSpans: TextSpan[]): TextSpan[] {
   return mergedSpans;
 }
 
-/** Returns the strongest match for `allergen`. A definite match omits the possible spans. */
+/**
+ * Returns the highest-precedence match for `allergen`. A definite match omits the possible spans.
+ */
 export function findAllergenMatch(
   analysis: TextAnalysis,
   allergen: Allergen
@@ -52,8 +54,8 @@ export function findAllergenMatch(
     return null;
   }
 
-  const { reason } = evidence.reduce((strongest, item) =>
-    isStrongerReason(item.reason, strongest.reason) ? item : strongest
+  const { reason } = evidence.reduce((selected, item) =>
+    hasHigherPrecedence(item.reason, selected.reason) ? item : selected
   );
   const causes =
     reason === 'ingredient' ? evidence.filter(item => item.reason === reason) : evidence;

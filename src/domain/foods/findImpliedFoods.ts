@@ -17,8 +17,10 @@ interface Context {
 }
 
 const MAX_ALTERNATIVE_COUNT = 4;
-/** Stemmed words of a remark that permits another kind of a food: "whole works too". */
-const PERMISSION_WORDS = new Set(['work', 'fine', 'too', 'also', 'ok', 'okai', 'you', 'any']);
+/**
+ * Stemmed keywords of a clause that names an alternative to the preceding food: "whole works too".
+ */
+const ALTERNATIVE_KEYWORDS = new Set(['work', 'fine', 'too', 'also', 'ok', 'okai', 'you', 'any']);
 const SAUCE_MEASURE_PATTERN = /^(?:tb?sp|tbs|(?:tea|table)spoon|splash|dash|drizzle|sodium)$/;
 
 function getLastFoodTerm(phrase: Phrase | undefined): Term | undefined {
@@ -67,7 +69,7 @@ function readNounAfter(
 ): ImpliedFood | null {
   const nounTerm = getLastFoodTerm(alternative);
   const firstTerm = alternative?.terms[0];
-  // A bare noun is a complete alternative: "cream or cheese" is not cream cheese.
+  // An unmodified noun is a complete alternative: "cream or cheese" is not cream cheese.
   if (firstTerm === nounTerm && !nounTerm?.value.includes(' ')) {
     return null;
   }
@@ -79,7 +81,7 @@ function readNounAfter(
   return key && { key, isCertain: !hasType(firstTerm, 'neutral') };
 }
 
-/** Returns the food that a remark or an alternative at `phraseIndex` refers to. */
+/** Returns the food that the alternative at `phraseIndex` refers to. */
 function findPrecedingFoodTerm(phrases: Phrase[], phraseIndex: number): Term | undefined {
   const previousPhrase = phrases[phraseIndex - 1];
   return getLastFoodTerm(
@@ -102,12 +104,12 @@ function readNounBefore(
   return key && { key, isCertain: !hasType(modifier, 'food') };
 }
 
-function isPermissionRemark({ terms, hasFood }: Phrase): boolean {
-  return !hasFood && terms.some(term => PERMISSION_WORDS.has(term.value));
+function isAlternativeClause({ terms, hasFood }: Phrase): boolean {
+  return !hasFood && terms.some(term => ALTERNATIVE_KEYWORDS.has(term.value));
 }
 
 /** Reads "2 tbsp soy", by which a recipe means soy sauce. */
-function readBareSoy(lastTerm: Term, { terms }: Phrase, { source }: Context): ImpliedFood | null {
+function inferSoySauce(lastTerm: Term, { terms }: Phrase, { source }: Context): ImpliedFood | null {
   const isSoySauce =
     source === 'recipe' &&
     lastTerm.value === 'soy' &&
@@ -122,7 +124,7 @@ export function findImpliedFoods(phrases: Phrase[], context: Context): Map<Term,
   const hasAlternatives = phrases.some(phrase => phrase.delimiterType === 'or');
 
   phrases.forEach((phrase, phraseIndex) => {
-    if (isPermissionRemark(phrase)) {
+    if (isAlternativeClause(phrase)) {
       const nounTerm = findPrecedingFoodTerm(phrases, phraseIndex);
       for (const term of phrase.terms) {
         const key = combineWithNoun(term, nounTerm, context);
@@ -140,7 +142,7 @@ export function findImpliedFoods(phrases: Phrase[], context: Context): Map<Term,
       ? (readNounAfter(modifier, getLastAlternative(phrases, phraseIndex), context) ??
         readNounBefore(modifier, phrases, phraseIndex, context))
       : null;
-    const impliedFood = sharedNounFood ?? readBareSoy(modifier, phrase, context);
+    const impliedFood = sharedNounFood ?? inferSoySauce(modifier, phrase, context);
     if (impliedFood) {
       impliedFoods.set(modifier, impliedFood);
     }

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { FAMILIAR_FOOD_KEYS } from './catalog/priorityFoods';
+import { PRIORITY_FOOD_KEYS } from './catalog/priorityFoods';
 import { memoize } from './memoize';
 import type { FoodKey } from './types';
 import type { VocabularyIndex } from './vocabulary/vocabularyIndex';
@@ -55,15 +55,15 @@ const getCandidateBuckets = memoize((index: VocabularyIndex): Map<string, Candid
   return buckets;
 });
 
-/** Familiar foods by their names without the first letter, which the buckets cannot correct. */
-const KEYS_BY_NAME_TAIL = new Map(
-  FAMILIAR_FOOD_KEYS.filter(key => key.length >= MIN_LENGTH_FOR_ONE_EDIT).map(key => [
+/** Keyed by the name without its first letter, because a bucket lookup requires that letter. */
+const KEYS_BY_NAME_SUFFIX = new Map(
+  PRIORITY_FOOD_KEYS.filter(key => key.length >= MIN_LENGTH_FOR_ONE_EDIT).map(key => [
     key.slice(1),
     key,
   ])
 );
 
-/** Short words tolerate no edit, since one edit turns "mill" into "milk". */
+/** A short `word` requires an edit distance of 0, since one edit turns "mill" into "milk". */
 function isNearMiss(word: string, candidate: string, editCount: number): boolean {
   const length = Math.max(word.length, candidate.length);
   if (editCount === 1) {
@@ -109,9 +109,9 @@ export function findNearMissKeys(word: string, index: VocabularyIndex): FoodKey[
       }
     }
   }
-  const tailKey = KEYS_BY_NAME_TAIL.get(word) ?? KEYS_BY_NAME_TAIL.get(word.slice(1));
-  if (tailKey) {
-    nearMisses.push({ key: tailKey, errorCount: 1 });
+  const suffixKey = KEYS_BY_NAME_SUFFIX.get(word) ?? KEYS_BY_NAME_SUFFIX.get(word.slice(1));
+  if (suffixKey) {
+    nearMisses.push({ key: suffixKey, errorCount: 1 });
   }
   const minErrorCount = Math.min(...nearMisses.map(nearMiss => nearMiss.errorCount));
   const closest = nearMisses.filter(nearMiss => nearMiss.errorCount === minErrorCount);

@@ -6,7 +6,7 @@ import type { FoodContents, FoodKey, MatchReason, Qualifiers } from './types';
 
 export const NO_QUALIFIERS: Qualifiers = { clearedKeys: [], imitatedKeys: [] };
 
-const REASON_STRENGTH: Record<MatchReason, number> = {
+const REASON_PRECEDENCE: Record<MatchReason, number> = {
   ingredient: 5,
   imitation: 4,
   closeRelative: 3,
@@ -15,12 +15,12 @@ const REASON_STRENGTH: Record<MatchReason, number> = {
   nearMiss: 0,
 };
 
-export function isStrongerReason(reason: MatchReason, other: MatchReason | undefined): boolean {
-  return other === undefined || REASON_STRENGTH[reason] > REASON_STRENGTH[other];
+export function hasHigherPrecedence(reason: MatchReason, other: MatchReason | undefined): boolean {
+  return other === undefined || REASON_PRECEDENCE[reason] > REASON_PRECEDENCE[other];
 }
 
-/** A path through the graph keeps the first reason that made it uncertain. */
-function weakenReason(pathReason: MatchReason, edgeReason: MatchReason): MatchReason {
+/** Returns the first reason other than `ingredient` on a path through the graph. */
+function combinePathReason(pathReason: MatchReason, edgeReason: MatchReason): MatchReason {
   return pathReason === 'ingredient' ? edgeReason : pathReason;
 }
 
@@ -36,7 +36,7 @@ function recordFood(traversal: Traversal, key: FoodKey, reason: MatchReason): vo
   if (isInGroups(key, traversal.clearedKeys)) {
     return;
   }
-  if (isStrongerReason(reason, traversal.contents.get(key))) {
+  if (hasHigherPrecedence(reason, traversal.contents.get(key))) {
     traversal.contents.set(key, reason);
   }
 }
@@ -52,13 +52,13 @@ function visitFood(
   if (isInGroups(key, traversal.clearedKeys)) {
     // A claim does not cover the rest of the group: wheat-free bread can contain gluten.
     if (parent) {
-      visitFood(traversal, parent, weakenReason(pathReason, 'brandDependent'));
+      visitFood(traversal, parent, combinePathReason(pathReason, 'brandDependent'));
     }
     return;
   }
 
   const isImitated = isInGroups(key, traversal.imitatedKeys);
-  const reason = isImitated ? weakenReason(pathReason, 'imitation') : pathReason;
+  const reason = isImitated ? combinePathReason(pathReason, 'imitation') : pathReason;
   const scope = freeFrom
     ? { ...traversal, clearedKeys: [...traversal.clearedKeys, ...freeFrom] }
     : traversal;
@@ -74,11 +74,13 @@ function visitFood(
     return;
   }
   for (const ingredientKey of mayContain ?? []) {
-    visitIngredient(scope, ingredientKey, weakenReason(reason, 'brandDependent'));
+    visitIngredient(scope, ingredientKey, combinePathReason(reason, 'brandDependent'));
   }
 }
 
-/** Visits a food that is named directly. A group that is named stands for any of its members. */
+/**
+ * Visits a food that is named directly. Each member of a named group is recorded as `generalTerm`.
+ */
 function visitIngredient(traversal: Traversal, key: FoodKey, reason: MatchReason): void {
   visitFood(traversal, key, reason);
   if (isInGroups(key, traversal.clearedKeys)) {

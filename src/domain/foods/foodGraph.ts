@@ -1,6 +1,6 @@
 import { FOOD_CATALOG, FOOD_KEYS } from './catalog';
 import { BASE_FOOD_GROUP_KEYS, CLOSE_RELATIVE_GROUPS } from './catalog/allergyRelations';
-import { FAMILIAR_FOOD_KEYS } from './catalog/priorityFoods';
+import { PRIORITY_FOOD_KEYS } from './catalog/priorityFoods';
 import { memoize } from './memoize';
 import { splitList } from './tokenizeText';
 import type { FoodKey } from './types';
@@ -21,7 +21,7 @@ export function getAncestorKeys(key: FoodKey): FoodKey[] {
 }
 
 /** Returns `key`, followed by its groups. */
-export function getLineageKeys(key: FoodKey): FoodKey[] {
+export function getSelfAndAncestorKeys(key: FoodKey): FoodKey[] {
   return [key, ...getAncestorKeys(key)];
 }
 
@@ -61,8 +61,8 @@ export function getSourceKeys(key: FoodKey): FoodKey[] {
   if (isBaseFood(key)) {
     return [key];
   }
-  const ingredientKeys = getLineageKeys(key).flatMap(
-    lineageKey => FOOD_CATALOG[lineageKey].contains ?? []
+  const ingredientKeys = getSelfAndAncestorKeys(key).flatMap(
+    foodKey => FOOD_CATALOG[foodKey].contains ?? []
   );
   return [...new Set(ingredientKeys.flatMap(getSourceKeys))];
 }
@@ -76,7 +76,7 @@ export function getCloseRelativeKeys(key: FoodKey): FoodKey[] {
     .filter(relativeKey => !isKindOf(relativeKey, key));
 }
 
-export function sortByFamiliarity(keys: readonly FoodKey[]): FoodKey[] {
+export function sortByDisplayPriority(keys: readonly FoodKey[]): FoodKey[] {
   const keySet = new Set(keys);
-  return [...new Set([...FAMILIAR_FOOD_KEYS.filter(key => keySet.has(key)), ...keys])];
+  return [...new Set([...PRIORITY_FOOD_KEYS.filter(key => keySet.has(key)), ...keys])];
 }

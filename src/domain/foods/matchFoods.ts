@@ -34,10 +34,10 @@ interface MatchOptions {
   shouldSkipNearMisses?: boolean;
 }
 
-/** Words that introduce what an ingredient is prepared with, and not the ingredient itself. */
-const ACCOMPANIMENT_WORDS = ['with', 'in', 'over'];
+/** A food after one of these prepositions is not the line's main ingredient. */
+const PREPOSITIONS = ['with', 'in', 'over'];
 
-/** Omits what depends on the brand, since the food itself is only a guess. */
+/** Omits `brandDependent` contents, since `key` is only a fuzzy match. */
 const getNearMissContents = memoize((key: FoodKey): FoodContents => {
   const contents =
     key === 'nuts' || isBaseFood(key)
@@ -97,10 +97,10 @@ function createImpliedMatch(
 }
 
 /**
- * In "soy or oat milk" the soy drink stands for the soy, but "butter or black beans" keeps its
- * butter.
+ * Returns true when `impliedFood` replaces the match for `key`: the soy of "soy or oat milk", but
+ * not the butter of "butter or black beans".
  */
-function isCoveredBy(key: FoodKey, impliedFood: ImpliedFood | undefined): boolean {
+function isInImpliedFood(key: FoodKey, impliedFood: ImpliedFood | undefined): boolean {
   if (!impliedFood?.isCertain) {
     return false;
   }
@@ -160,7 +160,7 @@ export function matchTerms(
     if (impliedFood) {
       matches.push(createImpliedMatch(impliedFood, term, source));
     }
-    if (term.meaning.type === 'food' && !isCoveredBy(term.meaning.key, impliedFood)) {
+    if (term.meaning.type === 'food' && !isInImpliedFood(term.meaning.key, impliedFood)) {
       matches.push(createMatch(term.meaning.key, term, source, qualifiersByTerm.get(term)));
     } else if (term.meaning.type === 'unknown') {
       matches.push(...matchUnknownTerm(term, options));
@@ -185,7 +185,7 @@ function findUnnamedIngredient(
   // After a number, "in" is a unit.
   const lastTerm = terms.find(
     (term, index) =>
-      !hasType(term, 'number') && ACCOMPANIMENT_WORDS.includes(terms[index + 1]?.value ?? '')
+      !hasType(term, 'number') && PREPOSITIONS.includes(terms[index + 1]?.value ?? '')
   );
   return lastTerm && lastTerm.end < firstMatch.span.start ? { start: 0, end: lastTerm.end } : null;
 }

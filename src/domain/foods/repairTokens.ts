@@ -12,7 +12,7 @@ interface Repair {
 
 const UNIT_PREFIXES = ['g', 'kg', 'ml', 'oz', 'lb', 'lbs', 'cup', 'cups', 'tsp', 'tbsp'];
 const HYPHENATED_WORD_PATTERN = /^([a-z]+)[-\u2010]\s*([a-z]+)$/;
-/** Two halves with a CR LF line break between them. */
+/** Two word fragments and the CR and LF tokens between them. */
 const MAX_HYPHENATED_TOKEN_COUNT = 4;
 
 /** Splits the unit from the food in "250mlcream". */
@@ -37,7 +37,7 @@ function joinHyphenatedWord(tokens: Token[], text: string, vocabulary: Vocabular
   const { meanings } = getVocabularyIndex(vocabulary);
   const lastIndex = tokens.findIndex((token, index) => index > 0 && token.type === 'word');
   const [first, last] = [tokens[0], tokens[lastIndex]];
-  // Two known words are a list, not a broken word: "milk-fish" is not milkfish.
+  // Two known words are a list, not a hyphenated word: "milk-fish" is not milkfish.
   if (!first || !last || (meanings.has(first.value) && meanings.has(last.value))) {
     return null;
   }

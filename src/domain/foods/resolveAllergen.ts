@@ -11,7 +11,7 @@ import { ALLERGY_VOCABULARY } from './vocabulary/allergyVocabulary';
 import { ENGLISH_VOCABULARY } from './vocabulary/english';
 import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 
-/** Milk soy protein intolerance. A vocabulary entry can stand for only one food. */
+/** Milk soy protein intolerance. A vocabulary entry maps to only one food. */
 const MSPI_PATTERN = /\bMSPI\b/gi;
 
 /** Finds food names first, then reads the remaining words with the allergy vocabulary. */
@@ -71,7 +71,10 @@ function expandAllergyKey(key: FoodKey): readonly FoodKey[] {
   return ALLERGY_EXPANSIONS[key] ?? (sourceKeys.length === 1 ? [...sourceKeys, key] : [key]);
 }
 
-/** The catalog has no edges to additives such as lecithin, so it cannot tell what contains them. */
+/**
+ * The catalog has no edges to additives such as lecithin, so the foods that contain them are
+ * unknown.
+ */
 function isUntrackedFood({ meaning }: Term): boolean {
   return (
     meaning.type === 'food' && expandAllergyKey(meaning.key).flatMap(getSourceKeys).length === 0
@@ -122,7 +125,7 @@ const resolveFreeText = memoize((text: string): ResolvedAllergen => {
 });
 
 /**
- * Returns the catalog foods that `allergen` stands for. A misspelled word resolves to its nearest
+ * Returns the catalog foods that `allergen` maps to. A misspelled word resolves to its nearest
  * foods and also stays in `unresolvedTerms`, because the correction can be wrong.
  */
 export function resolveAllergen({ allergenKey, customName }: Allergen): ResolvedAllergen {

@@ -89,10 +89,10 @@ function readNegation(terms: Term[], negationIndex: number): Replacements {
   if (!term || !key) {
     return new Map();
   }
-  const isWholeAside =
+  const isBracketedClause =
     hasType(terms[negationIndex - 1], 'openBracket') &&
     hasType(terms[negationIndex + 2], 'closeBracket');
-  const isNegated = isWholeAside || !term.value.includes(' ');
+  const isNegated = isBracketedClause || !term.value.includes(' ');
   return new Map(isNegated ? [[negationIndex + 1, NEUTRAL]] : []);
 }
 

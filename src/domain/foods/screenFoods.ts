@@ -5,7 +5,7 @@ import {
 } from '@/schemas/allergenKeys';
 
 import { findWholeWords } from './findWholeWords';
-import { getFoodContents, isStrongerReason } from './foodContents';
+import { getFoodContents, hasHigherPrecedence } from './foodContents';
 import { getAncestorKeys, getFoodName } from './foodGraph';
 import { resolveAllergen } from './resolveAllergen';
 import type { FoodContents, FoodKey, MatchReason, ResolvedAllergen } from './types';
@@ -16,7 +16,7 @@ export interface CommonAllergens {
 }
 
 /**
- * A member shares the reason of an uncertain group: vegan cheese is an imitation for cashew too.
+ * A member inherits the reason of an uncertain group: vegan cheese is an imitation for cashew too.
  */
 function getContentReason(contents: FoodContents, key: FoodKey): MatchReason | undefined {
   const reason = contents.get(key);
@@ -30,24 +30,25 @@ function getContentReason(contents: FoodContents, key: FoodKey): MatchReason | u
 }
 
 /**
- * Returns the strongest reason why `contents` matches `allergen`, or undefined when it does not.
+ * Returns the highest-precedence reason why `contents` matches `allergen`, or undefined when it
+ * does not.
  */
 export function getMatchReason(
   contents: FoodContents,
   allergen: ResolvedAllergen
 ): MatchReason | undefined {
-  let strongestReason: MatchReason | undefined;
+  let selectedReason: MatchReason | undefined;
   for (const key of allergen.foodKeys) {
     const reason = getContentReason(contents, key);
-    if (reason && isStrongerReason(reason, strongestReason)) {
-      strongestReason = reason;
+    if (reason && hasHigherPrecedence(reason, selectedReason)) {
+      selectedReason = reason;
     }
   }
-  if (strongestReason) {
-    return strongestReason;
+  if (selectedReason) {
+    return selectedReason;
   }
 
-  // "Spices" covers pink peppercorn, which is too remote a reason to warn about cashew.
+  // A `generalTerm` relative is ignored: "spices" includes pink peppercorn, a relative of cashew.
   const hasRelative = allergen.relativeKeys.some(
     key => contents.has(key) && contents.get(key) !== 'generalTerm'
   );

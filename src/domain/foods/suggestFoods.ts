@@ -1,7 +1,7 @@
 import { capitalizeText } from './capitalizeText';
 import { FOOD_KEYS } from './catalog';
 import { findNearMissKeys } from './findSimilarFoods';
-import { getFoodAliases, getFoodName, isBaseFood, sortByFamiliarity } from './foodGraph';
+import { getFoodAliases, getFoodName, isBaseFood, sortByDisplayPriority } from './foodGraph';
 import { memoize } from './memoize';
 import { normalizeText } from './tokenizeText';
 import type { FoodKey } from './types';
@@ -23,7 +23,7 @@ function getSearchText(text: string): string {
 }
 
 const getAllSuggestions = memoize<void, Suggestion[]>(() =>
-  sortByFamiliarity([...FOOD_KEYS.filter(isBaseFood), 'nuts']).flatMap(key =>
+  sortByDisplayPriority([...FOOD_KEYS.filter(isBaseFood), 'nuts']).flatMap(key =>
     [getFoodName(key), ...getFoodAliases(key)].map((name, index) => ({
       key,
       name,

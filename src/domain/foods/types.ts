@@ -21,7 +21,9 @@ type PossibleReason = 'brandDependent' | 'closeRelative' | 'generalTerm' | 'near
 /** `ingredient` is the only reason that makes a match definite. */
 export type MatchReason = 'ingredient' | PossibleReason;
 
-/** Every food that a food is, contains or may contain, with the strongest reason for each. */
+/**
+ * Every food that a food is, contains or may contain, with the highest-precedence reason for each.
+ */
 export type FoodContents = ReadonlyMap<FoodKey, MatchReason>;
 
 export interface Qualifiers {

@@ -36,7 +36,7 @@ function isMatchableFood(key: FoodKey, language: LabelLanguage): boolean {
   );
 }
 
-function isMatchable(allergen: Allergen, language: LabelLanguage): boolean {
+function isMatchableAllergen(allergen: Allergen, language: LabelLanguage): boolean {
   if (language === 'en') {
     return true;
   }
@@ -67,7 +67,7 @@ function getUnrecognizedIngredients({ text, status, unrecognizedSpans }: TextRea
   return [...new Set(unrecognizedSpans.map(span => getIngredientText(text, span)))];
 }
 
-function isDefinite(warning: LabelWarning | null): boolean {
+function isDefiniteWarning(warning: LabelWarning | null): boolean {
   return warning?.level === 'contains';
 }
 
@@ -82,11 +82,11 @@ export function checkLabelReading(reading: LabelReading, allergens: Allergen[]):
 
   const warnings = checks
     .flatMap(({ warning }) => warning ?? [])
-    .sort((first, second) => Number(isDefinite(second)) - Number(isDefinite(first)));
+    .sort((first, second) => Number(isDefiniteWarning(second)) - Number(isDefiniteWarning(first)));
   const unmatchableAllergens = checks
-    .filter(({ warning }) => status === 'read' && !isDefinite(warning))
+    .filter(({ warning }) => status === 'read' && !isDefiniteWarning(warning))
     .map(({ allergen }) => allergen)
-    .filter(allergen => !languages.every(language => isMatchable(allergen, language)));
+    .filter(allergen => !languages.every(language => isMatchableAllergen(allergen, language)));
   const readReason = unmatchableAllergens.length > 0 ? 'unmatchableAllergy' : null;
   const insufficientReason = status === 'read' ? readReason : status;
 

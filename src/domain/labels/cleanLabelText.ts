@@ -17,8 +17,8 @@ const FREE_START_PATTERN = /^free\b/i;
 const CLAIM_END_PATTERN = /(?:gluten|dairy|,)$/i;
 const CAPITALIZED_WORD_PATTERN = /^[A-Z][a-z]/;
 
-/** What text recognition returns, and the letter that was printed. */
-const CONFUSED_CHARACTERS: [string, string][] = [
+/** Pairs of the OCR output and the printed letter. */
+const CONFUSABLE_CHARACTERS: [string, string][] = [
   ['l', 'i'],
   ['I', 'l'],
   ['1', 'i'],
@@ -82,7 +82,7 @@ function joinWrappedLines(text: string): string {
 
 function getCorrections(word: string): string[] {
   const corrections: string[] = [];
-  for (const [recognized, printed] of CONFUSED_CHARACTERS) {
+  for (const [recognized, printed] of CONFUSABLE_CHARACTERS) {
     let offset = word.indexOf(recognized);
     while (offset >= 0) {
       corrections.push(word.slice(0, offset) + printed + word.slice(offset + recognized.length));
@@ -92,8 +92,8 @@ function getCorrections(word: string): string[] {
   return corrections;
 }
 
-/** Corrects each unknown word that is a known word with confused characters: "MlLK", "s0ya". */
-function correctConfusedCharacters(text: string, vocabulary: Vocabulary): string {
+/** Corrects each unknown word that is a known word with confusable characters: "MlLK", "s0ya". */
+function correctConfusableCharacters(text: string, vocabulary: Vocabulary): string {
   const { meanings, prefixes } = getVocabularyIndex(vocabulary);
 
   function isKnownWord(word: string): boolean {
@@ -132,5 +132,5 @@ export function cleanLabelText(rawText: string, vocabulary: Vocabulary): string 
     .replace(/[^\S\n\ufeff]+/g, ' ')
     .replace(/ ?\n ?/g, '\n');
   const joinedText = joinWrappedLines(joinHyphenatedLines(text, vocabulary));
-  return correctConfusedCharacters(joinedText, vocabulary).trim();
+  return correctConfusableCharacters(joinedText, vocabulary).trim();
 }

@@ -8,14 +8,14 @@ import {
   isCommonAllergenFood,
   isConjunction,
   isListEnd,
-  isPlainFood,
+  isStatementListItem,
   isSentenceBoundary,
 } from './labelTerms';
 
 /** Foods that a claim lists beside allergens: "free from artificial flavouring, milk and egg". */
 const ADDITIVE_KEYS: readonly FoodKey[] = ['flavouring', 'foodColouring', 'sweetener', 'msg'];
 /** The length of "people who suffer from a". */
-const MAX_AUDIENCE_TERM_COUNT = 6;
+const MAX_LOOKAHEAD_TERM_COUNT = 6;
 
 /** Returns the end of the list "milk, egg or soy" that starts at `startIndex`. */
 export function findAllergenListEnd(
@@ -58,8 +58,8 @@ export function isBeforeFirstFood(terms: Term[], index: number): boolean {
 }
 
 /**
- * Reads "free from milk, egg and soy". A claim hides its foods, so it extends past a comma only
- * when it is a whole sentence.
+ * Reads "free from milk, egg and soy". A claim excludes its foods from matching, so it extends past
+ * a comma only when it is a whole sentence.
  */
 export function findClaimEnd(terms: Term[], startIndex: number): number {
   const hasConnector =
@@ -81,7 +81,7 @@ export function findClaimEnd(terms: Term[], startIndex: number): number {
 
   const firstKey = getFoodKey(terms[firstIndex]);
   const itemEndIndex =
-    firstKey && isPlainFood(firstKey)
+    firstKey && isStatementListItem(firstKey)
       ? Math.max(firstIndex + 1, findAllergenListEnd(terms, firstIndex, isConjunction))
       : firstIndex;
   // "Free From" is also a product range: "Free From almond bar".
@@ -91,7 +91,7 @@ export function findClaimEnd(terms: Term[], startIndex: number): number {
 
 /** Reads "suitable for people with a milk allergy" and "suitable for those allergic to milk". */
 export function findSuitabilityEnd(terms: Term[], startIndex: number): number {
-  for (let index = startIndex + 1; index <= startIndex + MAX_AUDIENCE_TERM_COUNT; index++) {
+  for (let index = startIndex + 1; index <= startIndex + MAX_LOOKAHEAD_TERM_COUNT; index++) {
     if (isListEnd(terms[index]) || hasAnyType(terms[index], ['comma', 'negation', 'denial'])) {
       break;
     }

@@ -20,11 +20,11 @@ interface TextEvidence {
   reading: TextReading;
   span: TextSpan;
   warningSpan: TextSpan | null;
-  /** True for "pesto", which explains a milk warning less well than "milk". */
+  /** True for a product such as "pesto". A base food takes precedence as the warning's `cause`. */
   isProduct: boolean;
 }
 
-const REASONS_BY_STRENGTH: readonly Reason[] = [
+const REASONS_BY_PRECEDENCE: readonly Reason[] = [
   'ingredient',
   'tag',
   'statedWarning',
@@ -40,12 +40,12 @@ function getLevel(reason: Reason): LabelWarning['level'] {
   return reason === 'ingredient' || reason === 'tag' ? 'contains' : 'mayContain';
 }
 
-/** Returns false when the food only resembles the allergen, so a warning does not cover it. */
+/** Returns false for a `reason` that a stated warning does not apply to. */
 function isDirectMatch(reason: MatchReason): boolean {
   return reason !== 'closeRelative' && reason !== 'nearMiss';
 }
 
-/** Omits a close relative that is itself only possible: "nuts" is no warning about lupin. */
+/** Omits a close relative that is itself only possible: "nuts" does not match lupin. */
 function getLabelMatchReason(
   contents: FoodContents,
   allergen: ResolvedAllergen
@@ -83,7 +83,10 @@ function collectTagReasons(tags: TagReading[], allergen: ResolvedAllergen): Matc
   );
 }
 
-/** Returns the strongest warning about `allergen`. A definite warning omits the possible spans. */
+/**
+ * Returns the highest-precedence warning about `allergen`. A definite warning omits the possible
+ * spans.
+ */
 export function findLabelWarning(reading: LabelReading, allergen: Allergen): LabelWarning | null {
   const resolved = resolveAllergen(allergen);
   const evidence = reading.texts.flatMap(text => collectTextEvidence(text, resolved));
@@ -96,7 +99,7 @@ export function findLabelWarning(reading: LabelReading, allergen: Allergen): Lab
       isDirectMatch(tagReason) ? 'traceTag' : tagReason
     ),
   ]);
-  const reason = REASONS_BY_STRENGTH.find(candidate => reasons.has(candidate));
+  const reason = REASONS_BY_PRECEDENCE.find(candidate => reasons.has(candidate));
   if (!reason) {
     return null;
   }

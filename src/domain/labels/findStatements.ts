@@ -58,7 +58,7 @@ function findNutritionEnd(terms: Term[], startIndex: number): number {
 }
 
 /** Returns true for the claim in "not entirely free from nuts". */
-function isDenied(terms: Term[], index: number): boolean {
+function hasPrecedingDenial(terms: Term[], index: number): boolean {
   for (let distance = 1; distance <= MAX_DENIAL_DISTANCE; distance++) {
     const term = terms[index - distance];
     if (isSentenceBoundary(term) || !hasAnyType(term, DENIAL_SCOPE_TYPES)) {
@@ -71,8 +71,8 @@ function isDenied(terms: Term[], index: number): boolean {
 /** Reads the sentence "Egg, milk and nut free", and the warning "not nut free". */
 function readFreeSuffix(terms: Term[], index: number): Statement | null {
   const startIndex = findAllergenListStart(terms, index);
-  const isAnsweredNo = terms[index + 1]?.value === ':' && terms[index + 2]?.value === 'no';
-  if (startIndex < index && (isAnsweredNo || isDenied(terms, startIndex))) {
+  const hasNegativeValue = terms[index + 1]?.value === ':' && terms[index + 2]?.value === 'no';
+  if (startIndex < index && (hasNegativeValue || hasPrecedingDenial(terms, startIndex))) {
     return { type: 'warning', startIndex, endIndex: index + 1 };
   }
   // A compound such as "kuhmilchfrei" is too ambiguous to qualify the food after it.
@@ -110,7 +110,7 @@ function readNegatedList(terms: Term[], startIndex: number): Statement | null {
 function readStatement(terms: Term[], startIndex: number, text: string): Statement | null {
   const type = terms[startIndex]?.meaning.type;
   const isClaim = type === 'claimPrefix' || type === 'suitability';
-  switch (isClaim && isDenied(terms, startIndex) ? 'disclaimer' : type) {
+  switch (isClaim && hasPrecedingDenial(terms, startIndex) ? 'disclaimer' : type) {
     case 'warningPrefix':
     case 'disclaimer':
       return { type: 'warning', startIndex, endIndex: findWarningEnd(terms, startIndex, text) };

@@ -8,7 +8,7 @@ import {
   hasAnyType,
   isConjunction,
   isListEnd,
-  isPlainFood,
+  isStatementListItem,
   isSentenceBoundary,
   type MeaningType,
 } from './labelTerms';
@@ -94,7 +94,7 @@ export function findWarningEnd(terms: Term[], startIndex: number, text: string):
     if (!key) {
       continue;
     }
-    if (!isPlainFood(key) || hasPercentage(terms, index, text)) {
+    if (!isStatementListItem(key) || hasPercentage(terms, index, text)) {
       if (isFoodExpected && isListEnd(terms[index + 1])) {
         return index + 1;
       }

@@ -53,6 +53,6 @@ export function isListEnd(term: Term | undefined): boolean {
 }
 
 /** A statement lists base foods, or the oils that a manufacturer alternates between. */
-export function isPlainFood(key: FoodKey): boolean {
+export function isStatementListItem(key: FoodKey): boolean {
   return isBaseFood(key) || isCommonAllergenFood(key) || getFoodName(key).endsWith('oil');
 }

@@ -3,7 +3,7 @@ import type { LabelData } from '@/schemas/labelResult';
 import { readLabelText, type TextReading } from './readLabelText';
 import { readAllergenTags, readIngredientTags, type TagReading } from './readTags';
 
-/** What a label says, independent of any child's allergies. */
+/** A parsed label, independent of any child's allergies. */
 export interface LabelReading {
   /** The text that the result shows, and whose status it reports. */
   mainText: TextReading;
@@ -13,7 +13,7 @@ export interface LabelReading {
   traceTags: TagReading[];
 }
 
-/** A translation that is shorter than this share of the original is taken to be incomplete. */
+/** A translation that is shorter than this fraction of the original is treated as incomplete. */
 const MIN_TRANSLATION_LENGTH_RATIO = 0.5;
 
 function readTexts(label: LabelData): [TextReading, ...TextReading[]] {

@@ -41,7 +41,7 @@ export interface TextReading extends Omit<
 }
 
 /** The stem of "contain" in English, French, Spanish and Italian. */
-const CUT_OFF_WARNING_PATTERN = / cont(?:ain|en)/;
+const TRUNCATED_WARNING_PATTERN = / cont(?:ain|en)/;
 
 type TypeReplacements = Partial<Record<Meaning['type'], KeywordType>>;
 
@@ -68,7 +68,7 @@ const STATEMENT_REPLACEMENTS: Record<Statement['type'], TypeReplacements> = {
   declaration: {},
 };
 
-/** Leaves only meanings that the matcher knows, and hides the foods of a claim. */
+/** Maps label keywords to the matcher's types, and the foods of a claim to `neutral`. */
 function replaceMeaning(term: Term, statementType: Statement['type'] | undefined): Term {
   const type =
     KEYWORD_REPLACEMENTS[term.meaning.type] ??
@@ -76,7 +76,7 @@ function replaceMeaning(term: Term, statementType: Statement['type'] | undefined
   return type ? { ...term, meaning: { type } } : term;
 }
 
-/** Returns true for a warning that is cut off, or that names allergens only in general. */
+/** Returns true for a warning that is truncated, or that names allergens only in general. */
 function isUnreadableWarning({ type, startIndex, endIndex }: Statement, terms: Term[]): boolean {
   if (type !== 'warning') {
     return false;
@@ -84,7 +84,7 @@ function isUnreadableWarning({ type, startIndex, endIndex }: Statement, terms: T
   const warningTerms = terms.slice(startIndex, endIndex);
   return (
     !warningTerms.some(term => hasType(term, 'food')) &&
-    (CUT_OFF_WARNING_PATTERN.test(terms[endIndex - 1]?.value ?? '') ||
+    (TRUNCATED_WARNING_PATTERN.test(terms[endIndex - 1]?.value ?? '') ||
       warningTerms.some(term => term.value === 'allergen'))
   );
 }
@@ -167,7 +167,7 @@ export function readLabelText(rawText: string, languageCode: string): TextReadin
   if (!isRecognized || !isComplete) {
     status = 'unreadableText';
   }
-  // Even known words can mean something else there: Dutch "room" is cream.
+  // In an unsupported language, a known word can have another meaning: Dutch "room" is cream.
   if (!declaredLanguage && text !== '') {
     status = 'unsupportedLanguage';
   }

@@ -10,22 +10,25 @@ export interface Section {
   terms: Term[];
 }
 
-/** The recognized share above which a text counts as read in its declared language. */
+/** The coverage above which a text counts as read in its declared language. */
 const MIN_DECLARED_COVERAGE = 0.8;
 /** Higher than for a declared language, since much of a Portuguese label is also Spanish. */
 const MIN_DETECTED_COVERAGE = 0.9;
-/** Below this share, a sentence is not taken to be in another language. */
+/** Below this coverage, no language is detected for a sentence. */
 const MIN_SENTENCE_COVERAGE = 0.6;
 /** Any text has short words that are in some vocabulary by chance. */
 const MIN_RECOGNIZED_LENGTH = 3;
-/** Detection reads a sentence five times, so it pauses until the next heading after these. */
+/**
+ * Detection parses a sentence once for each language, so after this many failures it is skipped
+ * until the next heading.
+ */
 const MAX_DETECTION_FAILURE_COUNT = 2;
 const DETECTION_SAMPLE_LENGTH = 150;
 
 const HEADING_PATTERN = /ingr[eé]dient|zutaten/i;
 const SENTENCE_START_PATTERN = new RegExp(`\\.\\s|\\n\\n|\\s(?=${HEADING_PATTERN.source})`, 'gi');
 
-/** Returns the share of the letters of `terms` that are in known words, from 0 to 1. */
+/** Returns the fraction of the letters of `terms` that are in known words, from 0 to 1. */
 function getCoverage(terms: Term[]): number {
   let recognizedLength = 0;
   let unknownLength = 0;
@@ -45,7 +48,10 @@ function readSection(text: string, language: LabelLanguage): Section {
   return { language, terms: readTerms(text, LABEL_VOCABULARIES[language]) };
 }
 
-/** Returns the language that knows most of `sentence`'s start, or null when none knows enough. */
+/**
+ * Returns the language with the highest coverage of the start of `sentence`, or null when none
+ * exceeds `MIN_SENTENCE_COVERAGE`.
+ */
 function detectLanguage(sentence: string, likelyLanguage: LabelLanguage): LabelLanguage | null {
   const sample = sentence.slice(0, DETECTION_SAMPLE_LENGTH);
   let bestLanguage: LabelLanguage | null = null;
@@ -93,7 +99,7 @@ function detectSections(text: string, defaultLanguage: LabelLanguage): Section[]
 }
 
 /**
- * Reads `text` in `declaredLanguage`. If too little is recognized, detects the language of each
+ * Reads `text` in `declaredLanguage`. Below `MIN_DETECTED_COVERAGE`, detects the language of each
  * sentence, since a record can declare the wrong language and a pack can print several.
  */
 export function splitSections(

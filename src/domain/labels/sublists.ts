@@ -75,7 +75,7 @@ function isMadeWithoutWheat(key: FoodKey, listedKeys: FoodKey[]): boolean {
 }
 
 /**
- * Returns the contents of `match` without the guesses that its own list replaces: "lecithin
+ * Returns the contents of `match` without the inferred entries that `listedKeys` replace: "lecithin
  * (sunflower)" is not possible soy. A definite allergen is never removed.
  */
 export function applySublist({ key, contents }: FoodMatch, listedKeys: FoodKey[]): FoodContents {

@@ -9,7 +9,10 @@ const REPEATED_TAP_INTERVAL_MS = 10_000;
 
 /** A dose that is held in memory from the tap until its transaction commits. */
 export interface UnsavedDose extends Pick<DoseLog, 'id' | 'childId' | 'drug' | 'givenAt'> {
-  /** The diary entry to join. It is inserted with these fields unless it is already stored. */
+  /**
+   * The diary entry that the dose refers to. It is inserted with these fields unless it is already
+   * stored.
+   */
   reaction: ReactionDraft;
   status: 'saving' | 'failed';
 }

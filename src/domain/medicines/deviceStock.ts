@@ -31,8 +31,8 @@ export function getDevicePromptStart(now: Date): string {
 }
 
 /**
- * Returns the `doses` that have left the timer while their device may still count as stock. An
- * update of a candidate after the dose, such as a replacement, is taken as the answer.
+ * Returns the `doses` before the episode start whose device may still count as stock. An update of
+ * a candidate after the dose, such as a replacement, resolves the prompt.
  */
 export function listUnassignedDoses(doses: DoseLog[], medicines: Medicine[], now: Date): DoseLog[] {
   return doses.filter(dose => {
@@ -75,7 +75,7 @@ export function buildDeviceAssignment(
   ];
 }
 
-/** Returns to stock the device that `dose` marked as used. */
+/** Clears `usedAt` of the device that `dose` marked as used. */
 export function buildDeviceRelease(dose: DoseLog, medicines: Medicine[]): RecordChange[] {
   const device = findDeviceUsedBy(dose, medicines);
   return device ? [buildUpdate(device, { usedAt: null })] : [];

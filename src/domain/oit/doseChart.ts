@@ -55,7 +55,11 @@ function getMaxDoseMg(doses: OitDose[]): number {
   return Math.max(...doses.map(dose => dose.doseMg));
 }
 
-function isIsolated({ start, end }: DoseBucket, index: number, buckets: DoseBucket[]): boolean {
+function isIsolatedBucket(
+  { start, end }: DoseBucket,
+  index: number,
+  buckets: DoseBucket[]
+): boolean {
   return buckets[index - 1]?.end !== start && buckets[index + 1]?.start !== end;
 }
 
@@ -128,7 +132,7 @@ export function createDoseChart(doses: OitDose[], minEndDate?: Date): DoseChart 
 
   const buckets = [...bucketsByDayIndex.values()];
   const takenBuckets = buckets.filter(bucket => bucket.doses.some(isDoseTaken));
-  const isolatedBuckets = takenBuckets.filter(isIsolated);
+  const isolatedBuckets = takenBuckets.filter(isIsolatedBucket);
   return {
     segments: createSegments(takenBuckets.filter(bucket => !isolatedBuckets.includes(bucket))),
     markers: [...isolatedBuckets.map(createIsolatedMarker), ...buckets.flatMap(createMarkers)],

@@ -28,7 +28,7 @@ function createLinearScale(maxDoseMg: number): DoseScale {
   };
 }
 
-/** The baseline stands for 0, one section below the smallest power of ten. */
+/** The baseline represents 0, one section below the smallest power of ten. */
 function createLogarithmicScale(minDoseMg: number, maxDoseMg: number): DoseScale {
   const minExponent = Math.floor(Math.log10(minDoseMg));
   const exponentCount = Math.ceil(Math.log10(maxDoseMg)) - minExponent + 1;

@@ -12,7 +12,7 @@ type LineKind =
 export interface ClassifiedLine {
   /** The line without its bullet, numbering or Markdown. */
   text: string;
-  /** What the line looks like alone. Its position in the recipe can override this. */
+  /** The context-free classification of the line. Its position in the recipe can override this. */
   kind: LineKind;
   isListItem: boolean;
 }
@@ -49,7 +49,7 @@ const STEP_START_PATTERN = new RegExp(
 /** Words that are also foods or adjectives count as verbs only before an object: "Butter the tin". */
 const AMBIGUOUS_STEP_START_PATTERN =
   /^(?:brown|butter|coat|cool|crack|cream|crush|cut|dip|fill|flour|grill|line|make|mash|oil|peel|press|roast|roll|set|shape|slice|spoon|spread|tip|toast|top|turn|warm|whip) (?:the|an?|together|each|all|until|with|into|out|for|on|in|it|them)\b/i;
-const BARE_STEP_NUMBER_PATTERN = /^\d{1,2} (?=[A-Z])/;
+const UNPUNCTUATED_STEP_NUMBER_PATTERN = /^\d{1,2} (?=[A-Z])/;
 
 function countWords(text: string): number {
   return text.split(' ').length;
@@ -97,13 +97,13 @@ function getLineKind(text: string, isMarkdownHeading: boolean): LineKind {
 
 /** Classifies one whitespace-normalized line. */
 export function classifyLine(line: string): ClassifiedLine {
-  const plainLine = line.replace(MARKDOWN_SYNTAX_PATTERN, '').trim();
-  const content = plainLine.replace(BULLET_PATTERN, '').replace(NUMBERING_PATTERN, '');
-  const unnumbered = content.replace(BARE_STEP_NUMBER_PATTERN, '');
+  const strippedLine = line.replace(MARKDOWN_SYNTAX_PATTERN, '').trim();
+  const content = strippedLine.replace(BULLET_PATTERN, '').replace(NUMBERING_PATTERN, '');
+  const unnumbered = content.replace(UNPUNCTUATED_STEP_NUMBER_PATTERN, '');
   const text = isInstruction(unnumbered) ? unnumbered : content;
   return {
     text,
     kind: getLineKind(text, MARKDOWN_HEADING_PATTERN.test(line)),
-    isListItem: text !== plainLine,
+    isListItem: text !== strippedLine,
   };
 }

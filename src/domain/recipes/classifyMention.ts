@@ -1,7 +1,7 @@
 import { getSourceKeys } from '@/domain/foods/foodGraph';
 import type { FoodKey, FoodMatch } from '@/domain/foods/types';
 
-/** What a recipe's title, headings and ingredient list name. */
+/** The foods and nouns in a recipe's title, headings and ingredient list. */
 export interface RecipeTerms {
   /** The listed foods and their groups, since a method calls Cheddar "the cheese". */
   foodKeys: Set<FoodKey>;
@@ -18,12 +18,12 @@ export interface RecipeTerms {
 }
 
 /**
- * A component is a part of the dish that can be either made from the list or bought. It is an
- * `ownComponent` when the recipe shows that it is made.
+ * A component is a part of the dish that can be either made from the list or bought. It is a
+ * `preparedComponent` when the recipe's text prepares it.
  */
-export type MentionKind = 'ignored' | 'ownComponent' | 'component' | 'addition';
+export type MentionKind = 'ignored' | 'preparedComponent' | 'component' | 'addition';
 
-/** Names of what a recipe makes, which are rarely an ingredient of another recipe. */
+/** Names of recipe outputs, which are rarely an ingredient of another recipe. */
 const DISH_PATTERN =
   /^(?:batter|\w+cake|carbonara|cr[eê]pe|crumble|curry|flapjack|frittata|fritter|ganache|gratin|lasagn[ae]|meatball|mousse|omelett?e?|pudding|quiche|risotto|roux|salad|smoothie|soup|stew|streusel|trifle)$/;
 /** Made by the recipe when it lists a flour or has this name. */
@@ -35,7 +35,7 @@ const DOUGH_PATTERN = /^(?:crumb|crust|dough|pastry)$/;
 const BREAD_PATTERN = /^(?:bagel|biscuit|\w*bread|bun|naan|roll|tortilla)$/;
 /** "Add batter to the pan" adds nothing to the recipe. */
 const MIXTURE_PATTERN = /^(?:batter|dough)$/;
-/** Names for several listed ingredients once they are put together. */
+/** Names for several listed ingredients once they are combined. */
 const ASSEMBLY_PATTERN = /\b(?:batter|burger|burrito|sandwich(?:es)?|taco)s?$|^seasonings?$/i;
 const COMPONENT_PATTERN =
   /\b(?:buttercream|cake|crust|custard|dough|dressing|frosting|gravy|icing|meringue|whipped cream|(?:caramel|cheese|chocolate|cream|meat|tomato|white) sauce)s?$/i;
@@ -80,7 +80,7 @@ function isFlourProduct(noun: string): boolean {
 }
 
 /** Returns true when `noun` names something that the recipe makes from its listed ingredients. */
-export function isOwnProduct(noun: string, { listedNouns, titleNouns }: RecipeTerms): boolean {
+export function isRecipeOutput(noun: string, { listedNouns, titleNouns }: RecipeTerms): boolean {
   const hasFlour = listedNouns.has('flour');
   const isNamed = titleNouns.has(noun);
   return (
@@ -91,8 +91,12 @@ export function isOwnProduct(noun: string, { listedNouns, titleNouns }: RecipeTe
   );
 }
 
-/** Returns true when `match` is a word of ordinary prose that only resembles a food. */
-function isOrdinaryWord({ certainty, span }: FoodMatch, text: string, textBefore: string): boolean {
+/** Returns true when `match` is a homograph or a fuzzy match that names no food in `text`. */
+function isFalsePositiveMatch(
+  { certainty, span }: FoodMatch,
+  text: string,
+  textBefore: string
+): boolean {
   const word = text.slice(span.start, span.end);
   if (certainty === 'nearMiss') {
     // The vocabulary lacks most English words, so in a sentence "comes" is a near miss of Comté.
@@ -128,12 +132,15 @@ export function classifyMention(match: FoodMatch, text: string, terms: RecipeTer
   const { start, end } = match.span;
   const name = text.slice(start, end);
   const textBefore = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
-  if (isListedFood(match.key, name, textBefore, terms) || isOrdinaryWord(match, text, textBefore)) {
+  if (
+    isListedFood(match.key, name, textBefore, terms) ||
+    isFalsePositiveMatch(match, text, textBefore)
+  ) {
     return 'ignored';
   }
 
   if (terms.preparedFoodKeys.has(match.key)) {
-    return 'ownComponent';
+    return 'preparedComponent';
   }
 
   const noun = getHeadNoun(name);
@@ -148,11 +155,11 @@ export function classifyMention(match: FoodMatch, text: string, terms: RecipeTer
   // A longer name such as "Yorkshire pudding" is a specific food, not the dish in general.
   const isGeneralName = !name.includes(' ');
   const isNamed = terms.titleNouns.has(noun);
-  const isOwnMixture = MIXTURE_PATTERN.test(noun) && isOwnProduct(noun, terms);
-  if (ADDITION_PATTERN.test(textBefore) && !(isGeneralName && (isNamed || isOwnMixture))) {
+  const isPreparedMixture = MIXTURE_PATTERN.test(noun) && isRecipeOutput(noun, terms);
+  if (ADDITION_PATTERN.test(textBefore) && !(isGeneralName && (isNamed || isPreparedMixture))) {
     return 'addition';
   }
-  if (isOwnProduct(noun, terms) && isGeneralName) {
+  if (isRecipeOutput(noun, terms) && isGeneralName) {
     return 'ignored';
   }
   if (!isNamed && !isComponent) {
@@ -161,5 +168,7 @@ export function classifyMention(match: FoodMatch, text: string, terms: RecipeTer
   // "Crumble and custard" names the custard, but does not make it unless it lists milk and egg.
   const isMadeFromList =
     isNamed && getSourceKeys(match.key).every(key => terms.sourceKeys.has(key));
-  return isAssembly || isMadeFromList || isOwnProduct(noun, terms) ? 'ownComponent' : 'component';
+  return isAssembly || isMadeFromList || isRecipeOutput(noun, terms)
+    ? 'preparedComponent'
+    : 'component';
 }

@@ -44,11 +44,11 @@ function findHeadNouns({ matches, text }: TextAnalysis): FoodMatch[] {
       continue;
     }
     const previous = heads.at(-1);
-    // Matches that share a span are different readings of the same words.
-    const isOtherReading = match.span.start < (previous?.span.end ?? 0);
+    // Matches that share a span are alternative parses of the same words.
+    const isOverlapping = match.span.start < (previous?.span.end ?? 0);
     if (
       !previous ||
-      isOtherReading ||
+      isOverlapping ||
       !/^[ -]?$/.test(text.slice(previous.span.end, match.span.start))
     ) {
       heads.push(match);
@@ -65,7 +65,7 @@ function findHeadNouns({ matches, text }: TextAnalysis): FoodMatch[] {
 }
 
 function splitLineParts(analysis: TextAnalysis): LinePart[] {
-  // A bracket is a remark on the food before it, so nothing in it starts a part.
+  // Bracketed text qualifies the food before it, so nothing in it starts a part.
   const text = analysis.text.replace(BRACKET_PATTERN, bracket => '('.repeat(bracket.length));
   let part: LinePart = { start: 0, end: text.length, foods: [] };
   const parts = [part];
@@ -107,7 +107,7 @@ function isOtherProduct(
   );
 }
 
-/** Returns false for a food that only a remark names: the peanut of "oil (such as peanut)". */
+/** Returns false for a food that only an example names: the peanut of "oil (such as peanut)". */
 function isIngredientOfPart(food: FoodMatch, part: LinePart, text: string): boolean {
   const [firstFood = food] = part.foods;
   if (food.span.start < firstFood.span.end) {
@@ -171,7 +171,7 @@ export function findSwapTarget(
   const text = analysis.text.slice(part.start, part.end);
   const suffix = analysis.text.slice(part.end);
   const { amount, name } = parseAmount(text);
-  // A near miss inside a longer name is too weak a guess to choose a substitute by.
+  // A near miss inside a longer name is too uncertain to select a rule set.
   if (food.certainty === 'nearMiss' && name.includes(' ')) {
     return null;
   }

@@ -1,5 +1,5 @@
 import type { ParsedIngredient } from '@/domain/amounts/parseAmount';
-import { getLineageKeys, getSourceKeys, isBaseFood } from '@/domain/foods/foodGraph';
+import { getSelfAndAncestorKeys, getSourceKeys, isBaseFood } from '@/domain/foods/foodGraph';
 import { matchFoods } from '@/domain/foods/matchFoods';
 import type { FoodKey, FoodMatch, TextAnalysis } from '@/domain/foods/types';
 import type { DietaryProfile } from '@/domain/substitutes/types';
@@ -8,7 +8,7 @@ import type { LineWarning } from '@/schemas/swapResult';
 import {
   classifyMention,
   getHeadNoun,
-  isOwnProduct,
+  isRecipeOutput,
   type MentionKind,
   type RecipeTerms,
 } from './classifyMention';
@@ -20,9 +20,9 @@ export interface CheckedIngredient extends ParsedIngredient {
   warnings: LineWarning[];
 }
 
-/** What the ingredient list already shows to the parent. */
+/** The foods and warnings that the ingredient list already covers. */
 interface ListCoverage extends RecipeTerms {
-  /** The strongest level of the listed warnings, by the result of `getAllergyId`. */
+  /** The highest level of the listed warnings, by the result of `getAllergyId`. */
   levelByAllergyId: Map<string, LineWarning['level']>;
 }
 
@@ -52,7 +52,7 @@ export function getListCoverage(
     new Set(
       matches
         .filter(match => match.certainty === certainty)
-        .flatMap(({ key }) => getLineageKeys(key))
+        .flatMap(({ key }) => getSelfAndAncestorKeys(key))
     );
   const listedNames = ingredients.flatMap(({ name, analysis }) => [
     name,
@@ -73,7 +73,9 @@ export function getListCoverage(
   return {
     foodKeys: new Set([...collectKeys('exact'), ...findPreparedFoodKeys(sectionHeadings)]),
     qualifiedFoodKeys: collectKeys('qualified'),
-    sourceKeys: new Set(matches.flatMap(({ key }) => getSourceKeys(key)).flatMap(getLineageKeys)),
+    sourceKeys: new Set(
+      matches.flatMap(({ key }) => getSourceKeys(key)).flatMap(getSelfAndAncestorKeys)
+    ),
     listedNouns: new Set(listedNames.map(getHeadNoun)),
     titleNouns: new Set(titleWords.map(getHeadNoun)),
     preparedFoodKeys: findPreparedFoodKeys(steps),
@@ -81,7 +83,7 @@ export function getListCoverage(
   };
 }
 
-/** Returns true when no listed line warns about the same allergy at least as strongly. */
+/** Returns true when no listed line warns about the same allergy at `warning.level` or higher. */
 function isNewWarning(warning: LineWarning, coverage: ListCoverage): boolean {
   const listedLevel = coverage.levelByAllergyId.get(getAllergyId(warning));
   return listedLevel !== 'contains' && listedLevel !== warning.level;
@@ -116,7 +118,7 @@ export function findUnlistedWarnings(
     ...findKindWarnings('addition'),
     // A bought component stays in the dish after every listed line is swapped.
     ...findKindWarnings('component').map(toPossibleWarning),
-    ...findKindWarnings('ownComponent')
+    ...findKindWarnings('preparedComponent')
       .filter(warning => warning.level === 'contains')
       .map(toPossibleWarning)
       .filter(isNew),
@@ -130,9 +132,10 @@ export function findTitleWarnings(
   coverage: ListCoverage,
   profiles: DietaryProfile[]
 ): LineWarning[] {
-  // Blanking "cake" keeps the offsets, and leaves the walnut of "Walnut cake" to be matched.
+  // Replacing "cake" with spaces keeps the offsets, and leaves the walnut of "Walnut cake" to be
+  // matched.
   const text = title.replace(/[a-zê]+/gi, word =>
-    isOwnProduct(getHeadNoun(word), coverage) ? ' '.repeat(word.length) : word
+    isRecipeOutput(getHeadNoun(word), coverage) ? ' '.repeat(word.length) : word
   );
   const warnings = findWarnings(matchFoods(text), profiles).filter(warning =>
     isNewWarning(warning, coverage)
@@ -141,14 +144,14 @@ export function findTitleWarnings(
     return warnings;
   }
 
-  // What some brands of a dish contain says nothing about a dish that is made at home.
+  // `brandDependent` contents do not apply to the recipe's own output.
   const definiteIds = warnings.filter(warning => warning.level === 'contains').map(getAllergyId);
   return findUnlistedWarnings(text, coverage, profiles).filter(warning =>
     definiteIds.includes(getAllergyId(warning))
   );
 }
 
-/** "For the pesto" names a part of the dish, while a bare "Pesto:" may be an ingredient. */
+/** "For the pesto" names a part of the dish, while "Pesto:" may be an ingredient. */
 export function findHeadingWarnings(
   text: string,
   coverage: ListCoverage,

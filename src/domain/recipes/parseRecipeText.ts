@@ -15,7 +15,7 @@ interface RecipeLine {
 
 export interface ParsedRecipe {
   title: string | null;
-  /** False when the layout leaves open that `title` is the first ingredient. */
+  /** False when the layout is ambiguous, so `title` may be the first ingredient. */
   isTitleCertain: boolean;
   lines: RecipeLine[];
   /** The method, followed by any introduction. */
@@ -26,7 +26,7 @@ const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const INLINE_MARKER_PATTERN = /(^|\. )(ingredients|method|instructions|directions) ?: (?=\S)/gi;
 const SEPARATOR_LINE_PATTERN = /^[-–—_=*~#.,;:| ]*$/;
 
-/** Repairs what copying from a page or a document does to a line. */
+/** Removes the artifacts that copying from a page or a document leaves in `line`. */
 export function cleanLine(line: string): string {
   return separateUnits(normalizeLine(line));
 }
@@ -58,7 +58,10 @@ function createIngredientLines(text: string, isOnlyIngredientLine: boolean): Rec
   return texts.map(ingredientText => ({ text: ingredientText, isHeading: false }));
 }
 
-/** Splits pasted text into its parts. Only blank lines, rules and bare section markers are omitted. */
+/**
+ * Splits pasted text into its parts. Only blank lines, separator lines and section markers are
+ * omitted.
+ */
 export function parseRecipeText(recipeText: string): ParsedRecipe {
   const rawLines = splitLines(recipeText);
   const allLines = rawLines.map(classifyLine).filter(hasContent);

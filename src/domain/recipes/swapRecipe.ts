@@ -22,8 +22,8 @@ export type { DietaryProfile };
 
 const IMPERIAL_UNITS: Unit[] = ['cup', 'oz', 'lb', 'fl oz'];
 const METRIC_UNITS: Unit[] = ['g', 'kg', 'ml', 'l'];
-/** Bounds the text that is searched for role cues once for each line of a section. */
-const MAX_HEADING_CUE_LENGTH = 80;
+/** Bounds the text that is searched for role patterns once for each line of a section. */
+const MAX_HEADING_SEARCH_LENGTH = 80;
 
 function checkIngredient(text: string, profiles: DietaryProfile[]): CheckedIngredient {
   const analysis = matchFoods(text);
@@ -126,7 +126,7 @@ export function swapRecipe(
     if (line.ingredient) {
       lines.push(createIngredientLine(line.ingredient, heading, context));
     } else {
-      heading = line.text.slice(0, MAX_HEADING_CUE_LENGTH);
+      heading = line.text.slice(0, MAX_HEADING_SEARCH_LENGTH);
       const warnings = findHeadingWarnings(line.text, coverage, selectedProfiles);
       lines.push(createHeadingLine(line.text, warnings));
     }

@@ -21,7 +21,7 @@ function hasValidCheckDigit(digits: string): boolean {
   return weightedSum % 10 === 0;
 }
 
-/** Returns the 10 manufacturer and item digits that the 6 data digits of a UPC-E code stand for. */
+/** Returns the 10 manufacturer and item digits that the 6 data digits of a UPC-E code encode. */
 function restoreSuppressedZeros(data: string): string {
   const mode = Number(data[5]);
   if (mode <= 2) {
@@ -41,7 +41,9 @@ export function expandUpcE(barcode: string): string | null {
   return hasValidCheckDigit(upcA) ? upcA : null;
 }
 
-/** Gives each product one form, since iOS drops a leading zero and a GS1 code adds some. */
+/**
+ * Returns the canonical form of `digits`, since iOS drops a leading zero and a GS1 code adds some.
+ */
 function normalizeLeadingZeros(digits: string): string {
   const significantDigits = digits.replace(/^0+/, '');
   return significantDigits.padStart(significantDigits.length <= 8 ? 8 : 13, '0');

@@ -29,7 +29,7 @@ export type ScanWarning = LabelWarning & { source: LabelSource };
 
 export interface ScanResult {
   verdict: ScanVerdict;
-  /** The most serious warning for each allergen on any label, with the level `contains` first. */
+  /** The highest-level warning for each allergen on any label, with the level `contains` first. */
   warnings: ScanWarning[];
   labels: CheckedLabel[];
   /** The label whose `insufficientReason` applies to the whole scan. */

@@ -5,7 +5,7 @@ import type { Scan } from '@/schemas/scan';
 import { checkScan, readScan, type AllergyProfile } from './checkScan';
 import { summarizeResult } from './scanSummary';
 
-/** A product database's entry. Empty tags mean that nobody entered any. */
+/** A product database's entry. Empty tag lists mean missing data. */
 export interface Product {
   name: string | null;
   brand: string | null;

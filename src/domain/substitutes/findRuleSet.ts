@@ -1,4 +1,4 @@
-import { getLineageKeys } from '@/domain/foods/foodGraph';
+import { getSelfAndAncestorKeys } from '@/domain/foods/foodGraph';
 import { memoize } from '@/domain/foods/memoize';
 import type { FoodKey } from '@/domain/foods/types';
 
@@ -7,8 +7,8 @@ import type { RuleSet } from './types';
 
 /** Returns the sets of `key` and of its groups: nearest food first, then sets with a pattern. */
 const getCandidateRuleSets = memoize((key: FoodKey): RuleSet[] =>
-  getLineageKeys(key).flatMap(lineageKey => {
-    const ruleSets = RULE_SETS.filter(ruleSet => ruleSet.foodKeys.includes(lineageKey));
+  getSelfAndAncestorKeys(key).flatMap(foodKey => {
+    const ruleSets = RULE_SETS.filter(ruleSet => ruleSet.foodKeys.includes(foodKey));
     return [
       ...ruleSets.filter(ruleSet => ruleSet.textPattern),
       ...ruleSets.filter(ruleSet => !ruleSet.textPattern),

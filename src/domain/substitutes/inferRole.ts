@@ -1,6 +1,8 @@
 import type { Role, RuleSet } from './types';
 
-/** What the whole recipe says about roles. It is computed once, so that the cost stays linear. */
+/**
+ * The roles that the whole recipe matches. They are computed once, so that the cost stays linear.
+ */
 export interface RecipeRoles {
   fromTitle: Role[];
   fromMethod: Role[];
@@ -16,9 +18,9 @@ export interface RoleEvidence {
   recipeRoles: RecipeRoles;
 }
 
-type RoleCues = Partial<Record<Role, RegExp>>;
+type RolePatterns = Partial<Record<Role, RegExp>>;
 
-const LINE_CUES: RoleCues = {
+const LINE_ROLE_PATTERNS: RolePatterns = {
   binder: /\bbind/i,
   boiledEgg: /\b(?:boiled|hard[ -]?(?:boiled|cooked))\b/i,
   coating: /\b(?:coat(?:ing)?|dredg(?:e|ing)|dust(?:ing)?|breading|dipping|rolling)\b/i,
@@ -36,8 +38,8 @@ const LINE_CUES: RoleCues = {
   whipping: /\b(?:whipped|for whipping|to whip|peaks?|chilled|cold)\b/i,
 };
 
-/** Cues in a title or a section heading. */
-const DISH_CUES: RoleCues = {
+/** Patterns for a title or a section heading. */
+const DISH_ROLE_PATTERNS: RolePatterns = {
   baking:
     /(?:cake|\b(?:sponge|muffin|cookie|biscuit|brownie|blondie|flapjack|loaf|bun|traybake|banana bread|batter|dough))s?\b/i,
   binder:
@@ -62,7 +64,7 @@ const DISH_CUES: RoleCues = {
   whipping: /\b(?:mousse|pavlova|trifle|eton mess|whipped|tiramisu|fool|frosting|cheesecake)s?\b/i,
 };
 
-const METHOD_CUES: RoleCues = {
+const METHOD_ROLE_PATTERNS: RolePatterns = {
   baking: /\b(?:cream|beat) (?:together )?(?:the )?butter\b/i,
   boiledEgg: /\bboil the eggs?\b/i,
   friedEgg: /\b(?:fry|poach) the eggs?\b/i,
@@ -82,13 +84,13 @@ const BINDABLE_FOOD_PATTERN =
 const SAVOURY_FOOD_PATTERN =
   /\b(?:salt|pepper|cheddar|onion|chive|ham|bacon|mushroom|spinach|tomato|potato)/i;
 
-/** Up to this many grams or millilitres, flour outside a bake thickens a sauce. */
+/** Up to this many grams or millilitres, flour with no other role has the role `thickener`. */
 const MAX_THICKENER_SIZE = 60;
-/** From this many grams or millilitres, a fat is too much for frying. */
+/** From this many grams or millilitres, a fat has the role `baking`. */
 const MIN_BAKING_FAT_SIZE = 100;
 
-function findCuedRoles(cues: RoleCues, text: string): Role[] {
-  return (Object.keys(cues) as Role[]).filter(role => cues[role]?.test(text));
+function findMatchingRoles(patterns: RolePatterns, text: string): Role[] {
+  return (Object.keys(patterns) as Role[]).filter(role => patterns[role]?.test(text));
 }
 
 function findIngredientRoles(ingredientTexts: string[]): Role[] {
@@ -115,8 +117,8 @@ export function findRecipeRoles(
   steps: string[]
 ): RecipeRoles {
   return {
-    fromTitle: findCuedRoles(DISH_CUES, title),
-    fromMethod: findCuedRoles(METHOD_CUES, steps.join('. ')),
+    fromTitle: findMatchingRoles(DISH_ROLE_PATTERNS, title),
+    fromMethod: findMatchingRoles(METHOD_ROLE_PATTERNS, steps.join('. ')),
     fromIngredients: findIngredientRoles(ingredientTexts),
   };
 }
@@ -140,8 +142,8 @@ export function inferRole(
   // In "200 g flour, plus extra for dusting", the dusting is not the role of the 200 g.
   const [mainText = ''] = evidence.lineText.split(/\b(?:plus|reserve|save)\b|\+/i, 1);
   return (
-    roles.find(role => LINE_CUES[role]?.test(mainText)) ??
-    roles.find(role => DISH_CUES[role]?.test(evidence.heading)) ??
+    roles.find(role => LINE_ROLE_PATTERNS[role]?.test(mainText)) ??
+    roles.find(role => DISH_ROLE_PATTERNS[role]?.test(evidence.heading)) ??
     roles.find(role => fromTitle.includes(role)) ??
     roles.find(role => fromMethod.includes(role)) ??
     roles.find(role => fromIngredients.includes(role)) ??

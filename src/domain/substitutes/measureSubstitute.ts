@@ -22,7 +22,7 @@ export interface SubstituteAmount {
   componentTexts: string[];
 }
 
-/** A count of these says nothing about the amount of another product. */
+/** A count of these units cannot be converted to an amount of another product. */
 const PACKAGE_UNITS = new Set<Unit | null>([
   'bag',
   'ball',
@@ -71,7 +71,7 @@ function roundInSystem(measure: Measure, unitSystem: UnitSystem): Measure {
     : convertToSystem(rounded, unitSystem);
 }
 
-/** Restates `amount` in a form that applies to a substitute, or returns null when there is none. */
+/** Converts `amount` to a form that applies to a substitute, or returns null when there is none. */
 export function resolveAmount(
   amount: Amount,
   ruleSet: RuleSet,
@@ -131,8 +131,8 @@ function measureComponent(
   total: Measure,
   unitSystem: UnitSystem
 ): Measure {
-  if ('share' in component) {
-    return scaleInSystem(createAmount(total), component.share, unitSystem);
+  if ('fraction' in component) {
+    return scaleInSystem(createAmount(total), component.fraction, unitSystem);
   }
   const { portionSize = getUnitSize('cup') } = product;
   const factor = (component.quantity * getUnitSize(total.unit)) / portionSize;

@@ -32,12 +32,13 @@ function canProductContain(product: Product, allergen: Allergen): boolean {
     return true;
   }
 
-  // The catalog cannot rule out a food that it does not know from a manufacturer's recipe.
+  // A food that is not in the catalog cannot be excluded from a manufacturer's recipe.
   if (isShopBought && resolveAllergen(allergen).unresolvedTerms.length > 0) {
     return true;
   }
 
-  // The product's own words cover unresolved free text, and an allergy to a dish such as bread.
+  // Matching the product's text covers unresolved free text, and an allergy to a dish such as
+  // bread.
   return findAllergenMatch(analyzeProductTexts(product), allergen)?.level === 'contains';
 }
 

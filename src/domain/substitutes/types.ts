@@ -31,8 +31,8 @@ interface FixedMeasure {
   unit: Unit;
 }
 
-/** A part of a home-made product: a share of the line's own amount, or a measure per portion. */
-export type Component = { name: string } & ({ share: number } | FixedMeasure);
+/** A part of a home-made product: a fraction of the line's amount, or a measure per portion. */
+export type Component = { name: string } & ({ fraction: number } | FixedMeasure);
 
 /** A food that can be offered as a substitute. */
 export interface Product {
@@ -54,7 +54,7 @@ export interface Product {
   preparationWords?: readonly string[];
 }
 
-/** A score from 1 to 10 for the likeness to the original food, and a note of a few words. */
+/** A score from 1 to 10 for the similarity to the original food, and a note of a few words. */
 type Rating = readonly [score: number, note: string];
 
 export interface SubstituteRule {
@@ -77,7 +77,7 @@ export interface RuleSet {
   foodKeys: readonly FoodKey[];
   /** Limits the set to lines with this wording, where one key covers several forms of a food. */
   textPattern?: RegExp;
-  /** The roles that the food can have, in the order in which their cues are tested. */
+  /** The roles that the food can have, in the order in which their patterns are tested. */
   roles?: readonly Role[];
   defaultRole?: Role;
   /** The size of one counted unit. `item` is a count without a unit, as in "2 eggs". */

@@ -25,7 +25,7 @@ describe.each([
     expect(buildDocument(source).html).toContain('<h1>&lt;b&gt;Ada&lt;/b&gt; &amp; Co</h1>');
   });
 
-  test('escapes every other typed field', () => {
+  test('escapes every other free-text field', () => {
     const text = '<em>typed</em>';
     const source = createDocumentSource([
       buildChild('Ada'),
@@ -47,7 +47,7 @@ describe.each([
     expect(html).not.toContain('<em>');
   });
 
-  test('says when the allergy list may be incomplete', () => {
+  test('includes a notice when isAllergyListIncomplete is true', () => {
     const source = createDocumentSource([buildChild('Ada')]);
     source.profile.isAllergyListIncomplete = true;
 
@@ -57,14 +57,14 @@ describe.each([
   test.each([
     ['GB', 'A4'],
     ['CA', 'Letter'],
-  ])('in %s is sized %s', (regionCode, paperSize) => {
+  ])('in region %s has the paper size %s', (regionCode, paperSize) => {
     const source = createDocumentSource([buildChild('Ada')], regionCode);
 
     expect(buildDocument(source).paperSize).toBe(paperSize);
   });
 });
 
-test('the report merges uneventful OIT doses but lists one with a reaction', () => {
+test('an OIT dose with a reaction splits a run of merged doses', () => {
   const doses = [null, null, null, 'Itchy mouth', null, null].map((reaction, index) =>
     buildOitDose(OIT_PLAN, addDays(NOW, index - 6).toISOString(), { doseMg: 3, reaction })
   );
@@ -82,6 +82,6 @@ test.each([
   ['美咲', '美咲-plan-2027-01-09.pdf'],
   ['🙂', 'plan-2027-01-09.pdf'],
   ['a'.repeat(120), `${'a'.repeat(40)}-plan-2027-01-09.pdf`],
-])('names the file for %j', (childName, expected) => {
+])('builds the file name for childName=%j', (childName, expected) => {
   expect(buildPdfFileName(childName, 'plan', '2027-01-09')).toBe(expected);
 });

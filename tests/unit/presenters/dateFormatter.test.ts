@@ -62,6 +62,6 @@ test.each([
   ['2027-03-13', 'today'],
   ['2027-03-14', 'tomorrow'],
   ['2027-03-23', 'in 10 days'],
-])('counts calendar days to %s on the eve of daylight saving time', (value, expected) => {
+])('counts calendar days to %s on the day before a daylight saving change', (value, expected) => {
   expect(createFormatter().formatRelativeDay(value, new Date(2027, 2, 13, 23, 50))).toBe(expected);
 });

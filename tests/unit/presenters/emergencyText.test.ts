@@ -52,11 +52,16 @@ test('the North American template says epinephrine', () => {
   );
 });
 
-test('a plan with a nasal spray never says to inject', () => {
-  const section = getSevereSection([buildMedicine('ada', { kind: 'nasalSpray', name: 'Spray' })]);
+describe('a plan with a nasal spray', () => {
+  const spray = buildMedicine('ada', { kind: 'nasalSpray', name: 'Spray' });
 
-  expect(JSON.stringify(section)).toContain('Give the adrenaline nasal spray now');
-  expect(JSON.stringify(section)).not.toMatch(/inject/i);
+  test('names the spray in the adrenaline step', () => {
+    expect(getStep('adrenaline', [spray]).title).toBe('Give the adrenaline nasal spray now');
+  });
+
+  test('contains no instruction to inject', () => {
+    expect(JSON.stringify(getSevereSection([spray]))).not.toMatch(/inject/i);
+  });
 });
 
 test('a plan with both kinds of device names neither', () => {
@@ -65,7 +70,7 @@ test('a plan with both kinds of device names neither', () => {
   expect(getStep('adrenaline', devices).title).toBe('Give adrenaline now');
 });
 
-test('without a device the step says to use one that is at hand', () => {
+test('without a device the step shows the fallback instruction', () => {
   expect(getStep('adrenaline', []).details).toEqual([
     'No device is recorded. Use one if it is at hand.',
   ]);

@@ -53,7 +53,7 @@ describe('copied recipe', () => {
     );
   });
 
-  test('says which swaps apply to the method', () => {
+  test('lists the swaps that apply to the method', () => {
     expect(formatCopy('200 ml milk\nHeat the milk.', ['milk'])).toContain(
       'In the method, use oat drink instead of milk.'
     );

@@ -22,7 +22,7 @@ test.each([
   ['202-555-0143 x7', '2025550143,7'],
   ['202-555-0143, extension 7', '2025550143,7'],
   ['202-555-0143 #7', '2025550143,7'],
-])('dials %j as %s', (text, dialString) => {
+])('converts %j to the dial string %s', (text, dialString) => {
   expect(parsePhoneNumber(text)).toEqual({ status: 'valid', dialString });
 });
 

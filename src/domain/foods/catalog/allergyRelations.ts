@@ -66,7 +66,7 @@ export const ALLERGY_EXPANSIONS: Partial<Record<FoodKey, readonly FoodKey[]>> = 
   bean: ['bean', 'soy'],
 };
 
-/** What an imitation can be made of when its name does not say. */
+/** The possible bases of an imitation whose name specifies none. */
 export const IMITATION_BASES: readonly { replacedKey: FoodKey; baseKeys: readonly FoodKey[] }[] = [
   {
     replacedKey: 'milk',

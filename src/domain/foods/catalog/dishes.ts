@@ -1,7 +1,7 @@
 import type { FoodTable } from './foodDefinition';
 
 export const DISHES = {
-  // A dish needs an entry when the words of its name hide an ingredient: tuna salad has mayonnaise.
+  // A dish needs an entry when its name omits an ingredient: tuna salad has mayonnaise.
   salad: { mayContain: ['vegetable', 'egg', 'milk', 'mustard'] },
   potatoSalad: {
     aliases: 'Russian salad',

@@ -1,7 +1,7 @@
 export interface FoodDefinition<Key extends string = string> {
   /** The display name. The default is the key in lowercase words: `sourCream` is "sour cream". */
   name?: string;
-  /** Comma-separated names, most familiar first. Plurals, accents and hyphens need no entry. */
+  /** Comma-separated names, most common first. Plurals, accents and hyphens need no entry. */
   aliases?: string;
   /** The group that this food is a member of. A member inherits the edges of its group. */
   parent?: Key;

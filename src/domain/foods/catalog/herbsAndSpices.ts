@@ -29,7 +29,7 @@ export const HERBS_AND_SPICES = {
     epazote: {},
     chamomile: { aliases: 'camomile' },
     hibiscus: {},
-    // Accents are removed before matching, so a bare "rose" can be rosé wine.
+    // Accents are removed before matching, so "rose" alone can be rosé wine.
     rose: { mayContain: ['sulphites'] },
     edibleFlowers: { aliases: 'nasturtium, viola, violet, pansy, borage, marigold, jasmine' },
     borageLeaf: {},

@@ -1,9 +1,7 @@
 import type { FoodKey } from '.';
 
-/**
- * Display order for lists of foods: those that parents meet most often, then the catalog's order.
- */
-export const FAMILIAR_FOOD_KEYS: readonly FoodKey[] = [
+/** The most common foods, in display order. Other foods follow in the catalog's order. */
+export const PRIORITY_FOOD_KEYS: readonly FoodKey[] = [
   'milk',
   'egg',
   'peanut',

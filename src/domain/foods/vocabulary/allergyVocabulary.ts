@@ -12,7 +12,7 @@ const CONDITION_NAMES: [FoodKey, string][] = [
   ['foodColouring', 'dye, colour, color'],
 ];
 
-const FILLER_WORDS = `allergy, allergic, allergen, intolerance, intolerant, sensitivity, sensitive,
+const STOP_WORDS = `allergy, allergic, allergen, intolerance, intolerant, sensitivity, sensitive,
   disease, syndrome, deficiency, reaction, anaphylaxis, anaphylactic, FPIES, IgE, non IgE, mediated,
   protein, product, food, derivative, family, all, any, other, some, most, also, especially, only,
   both, kind, type, of, the, a, an, to, and, or, with, plus, including, like, such as, eg, e.g.,
@@ -20,7 +20,7 @@ const FILLER_WORDS = `allergy, allergic, allergen, intolerance, intolerant, sens
   mild, moderate, severe, suspected, possible, possibly, maybe, no, not, but, except, free, avoid,
   trace, containing, etc, is, are, ok, okay, fine, tolerates, tolerated`;
 
-/** Listed so that they are not taken for misspelled foods. They stay unresolved. */
+/** Listed to exclude them from fuzzy matching. They stay unresolved. */
 const NON_FOOD_ALLERGENS = `pollen, birch, grass, ragweed, latex, dust, mite, mould, mold, cat, dog,
   horse, dander, wasp, bee, sting, venom, penicillin, aspirin, sulfa, sulpha, nickel, histamine`;
 
@@ -31,7 +31,7 @@ function getAllergyEntries(): VocabularyEntry[] {
       meaning: { type: 'food', key },
     })),
     { phrases: splitList(NON_FOOD_ALLERGENS), meaning: { type: 'neutral' } },
-    { phrases: splitList(FILLER_WORDS), meaning: { type: 'delimiter' } },
+    { phrases: splitList(STOP_WORDS), meaning: { type: 'delimiter' } },
   ];
 }
 

@@ -90,7 +90,8 @@ function getEnglishBaseForms(word: string): string[] {
 function createFoodEntry(key: FoodKey): VocabularyEntry {
   const name = getFoodName(key);
   const phrases = getFoodAliases(key);
-  // As one phrase, "gluten-free flour" would hide the wheat in "plain or gluten-free flour".
+  // As one phrase, "gluten-free flour" would suppress the wheat match in "plain or gluten-free
+  // flour".
   if (!QUALIFIED_NAME_PATTERN.test(name)) {
     phrases.push(name);
   }

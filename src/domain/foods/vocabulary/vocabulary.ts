@@ -68,7 +68,7 @@ export interface VocabularyEntry {
   meaning: Meaning;
 }
 
-/** Everything that the matcher knows about one language. */
+/** The matcher's phrases and word rules for one language. */
 export interface Vocabulary extends WordRules {
   /** Called once, on first use. When two entries have the same phrase, the first one applies. */
   getEntries: () => VocabularyEntry[];

@@ -11,11 +11,11 @@ export interface VocabularyIndex {
   prefixes: Set<string>;
 }
 
-const PLAIN_PHRASE_PATTERN = /^[A-Za-z ]+$/;
+const ASCII_PHRASE_PATTERN = /^[A-Za-z ]+$/;
 
 /** Returns the token values of `phrase`. Most phrases skip the tokenizer, to shorten indexing. */
 export function getPhraseValues(phrase: string, rules: WordRules): string[] {
-  return PLAIN_PHRASE_PATTERN.test(phrase)
+  return ASCII_PHRASE_PATTERN.test(phrase)
     ? phrase.toLowerCase().split(' ').map(rules.stemWord)
     : tokenizeText(phrase, rules).map(token => token.value);
 }

@@ -2,7 +2,7 @@ import { splitList } from '@/domain/foods/tokenizeText';
 import type { FoodKey } from '@/domain/foods/types';
 import type { KeywordType, VocabularyEntry } from '@/domain/foods/vocabulary/vocabulary';
 
-/** Comma-separated phrases. "oil|fat of coconut" stands for "oil of coconut, fat of coconut". */
+/** Comma-separated phrases. "oil|fat of coconut" expands to "oil of coconut, fat of coconut". */
 export type FoodPhrases = Partial<Record<FoodKey, string>>;
 export type KeywordPhrases = Partial<Record<KeywordType, string>>;
 

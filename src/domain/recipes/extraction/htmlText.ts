@@ -6,7 +6,7 @@ export type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
 export type HtmlElement = Extract<HtmlNode, { attribs: object }>;
 
 const BLOCK_TAG_PATTERN = /^(?:br|div|h[1-6]|li|p|tr)$/;
-/** The "<" of a remark such as "oil <peanut>", which a parser would drop as an unknown tag. */
+/** The "<" of text such as "oil <peanut>", which a parser would drop as an unknown tag. */
 const NON_TAG_BRACKET_PATTERN =
   /<(?!!--|\/|\w+ [\w-]+=|(?:[abipu]|br|div|em|font|h[1-6]|li|[ou]l|small|span|strong|su[bp]|table|tbody|t[dhr]) ?\/?>)/gi;
 

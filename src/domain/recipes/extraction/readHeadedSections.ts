@@ -19,7 +19,7 @@ const MAX_SECTION_LENGTH = 100_000;
 const MAX_HEADING_COUNT = 10;
 const MIN_AMOUNT_COUNT = 2;
 /** A menu or an article can have the same heading, but few of its lines start with an amount. */
-const MIN_AMOUNT_SHARE = 0.4;
+const MIN_AMOUNT_RATIO = 0.4;
 
 function readLines(fragment: string): string[] {
   // The wrapper keeps inline elements on one line, and no end tag in a fragment closes it.
@@ -36,14 +36,14 @@ function isIngredientText(line: string): boolean {
   return !CONTROL_TEXT_PATTERN.test(line) && classifyLine(line).kind !== 'metadata';
 }
 
-function hasEnoughAmounts(lines: string[]): boolean {
+function hasMinAmountCount(lines: string[]): boolean {
   const amountCount = lines.filter(hasAmount).length;
-  return amountCount >= Math.max(MIN_AMOUNT_COUNT, lines.length * MIN_AMOUNT_SHARE);
+  return amountCount >= Math.max(MIN_AMOUNT_COUNT, lines.length * MIN_AMOUNT_RATIO);
 }
 
 /**
- * Reads a page without schema.org markup. A list that is cut short would hide an allergen, so each
- * list runs up to a method heading, and the lists of all parts of the page are joined.
+ * Reads a page without schema.org markup. A truncated list could omit an allergen, so each list
+ * runs up to a method heading, and the lists of all parts of the page are joined.
  */
 export function readHeadedSections(html: string): RecipeMarkup | null {
   // The key merges a second copy of the recipe for printing with the first.
@@ -62,7 +62,7 @@ export function readHeadedSections(html: string): RecipeMarkup | null {
     const ingredients = readLines(region.slice(0, methodHeading.index + 1)).filter(
       isIngredientText
     );
-    if (hasEnoughAmounts(ingredients)) {
+    if (hasMinAmountCount(ingredients)) {
       const methodStart = methodHeading.index + methodHeading[0].length;
       const [methodHtml = ''] = region.slice(methodStart).split(METHOD_END_PATTERN, 1);
       parts.set(ingredients.join(), { ingredients, steps: readLines(methodHtml) });

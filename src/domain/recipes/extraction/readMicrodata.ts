@@ -36,7 +36,7 @@ function readIngredients(element: HtmlElement, isOnlyElement: boolean): string[]
 }
 
 /** Some pages hold a second copy of the recipe for printing. */
-function removeSecondCopy(lines: string[]): string[] {
+function removeDuplicatedHalf(lines: string[]): string[] {
   const firstHalf = lines.slice(0, lines.length / 2);
   return firstHalf.join('\n') === lines.slice(firstHalf.length).join('\n') ? firstHalf : lines;
 }
@@ -47,7 +47,8 @@ function findRecipeRegion(html: string): string | null {
   if (scopeIndex < 0) {
     return null;
   }
-  // A stray end tag often closes the scope early, so the region ends at the page's last property.
+  // An unmatched end tag often closes the scope early, so the region ends at the page's last
+  // property.
   const end = html.toLowerCase().lastIndexOf('itemprop') + MAX_PROPERTY_LENGTH;
   const region = html.slice(html.lastIndexOf('<', scopeIndex), end);
   return region.length > MAX_REGION_LENGTH ? null : region;
@@ -66,8 +67,8 @@ export function readMicrodata(html: string): RecipeMarkup | null {
   const nameElement = findProperties(children, /\bname\b/).find(isRecipeProperty);
   return {
     title: nameElement ? readLines(nameElement).join(' ') : '',
-    ingredients: removeSecondCopy(ingredients),
-    steps: removeSecondCopy(
+    ingredients: removeDuplicatedHalf(ingredients),
+    steps: removeDuplicatedHalf(
       findProperties(children, /\b(?:recipeI|i)nstructions\b/).flatMap(readLines)
     ),
     images: findProperties(children, /\b(?:image|photo)\b/)

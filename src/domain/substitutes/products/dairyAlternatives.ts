@@ -37,7 +37,7 @@ export const DAIRY_ALTERNATIVES = {
     name: 'blended hemp seeds',
     ingredientKeys: ['hemp', 'water'],
     components: [
-      { share: 1, name: 'water' },
+      { fraction: 1, name: 'water' },
       { quantity: 3, unit: 'tbsp', name: 'hulled hemp seeds' },
     ],
     instruction: 'blended and strained',
@@ -48,7 +48,7 @@ export const DAIRY_ALTERNATIVES = {
     ingredientKeys: ['soyDrink', 'lemon'],
     isShopBought: true,
     components: [
-      { share: 1, name: 'soya drink' },
+      { fraction: 1, name: 'soya drink' },
       { quantity: 1, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
     instruction: 'left for 5 minutes',
@@ -58,7 +58,7 @@ export const DAIRY_ALTERNATIVES = {
     ingredientKeys: ['oatDrink', 'lemon'],
     isShopBought: true,
     components: [
-      { share: 1, name: 'oat drink' },
+      { fraction: 1, name: 'oat drink' },
       { quantity: 1, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
     instruction: 'left for 5 minutes',
@@ -69,7 +69,7 @@ export const DAIRY_ALTERNATIVES = {
     isShopBought: true,
     possibleKeys: ['sunflower', 'pea'],
     components: [
-      { share: 1, name: 'hemp drink' },
+      { fraction: 1, name: 'hemp drink' },
       { quantity: 1, unit: 'tbsp', name: 'white vinegar' },
     ],
     instruction: 'left for 5 minutes',
@@ -118,8 +118,8 @@ export const DAIRY_ALTERNATIVES = {
     name: 'cashew cream',
     ingredientKeys: ['cashewCream', 'water'],
     components: [
-      { share: 0.5, name: 'soaked cashews' },
-      { share: 0.5, name: 'water' },
+      { fraction: 0.5, name: 'soaked cashews' },
+      { fraction: 0.5, name: 'water' },
     ],
     instruction: 'blended smooth',
   },
@@ -127,8 +127,8 @@ export const DAIRY_ALTERNATIVES = {
     name: 'blended sunflower seeds',
     ingredientKeys: ['sunflower', 'water'],
     components: [
-      { share: 0.5, name: 'soaked sunflower seeds' },
-      { share: 0.5, name: 'water' },
+      { fraction: 0.5, name: 'soaked sunflower seeds' },
+      { fraction: 0.5, name: 'water' },
     ],
     instruction: 'blended smooth',
   },
@@ -136,8 +136,8 @@ export const DAIRY_ALTERNATIVES = {
     name: 'cashew sour cream',
     ingredientKeys: ['cashewCream', 'water', 'lemon'],
     components: [
-      { share: 2 / 3, name: 'soaked cashews' },
-      { share: 1 / 3, name: 'water' },
+      { fraction: 2 / 3, name: 'soaked cashews' },
+      { fraction: 1 / 3, name: 'water' },
       { quantity: 2, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
     instruction: 'blended smooth',
@@ -152,8 +152,8 @@ export const DAIRY_ALTERNATIVES = {
     ingredientKeys: ['oatDrink', 'sugar'],
     isShopBought: true,
     components: [
-      { share: 2, name: 'oat drink' },
-      { share: 0.5, name: 'sugar' },
+      { fraction: 2, name: 'oat drink' },
+      { fraction: 0.5, name: 'sugar' },
     ],
     instruction: 'simmered until thick',
   },
@@ -162,8 +162,8 @@ export const DAIRY_ALTERNATIVES = {
     ingredientKeys: ['soyDrink', 'sugar'],
     isShopBought: true,
     components: [
-      { share: 2, name: 'soya drink' },
-      { share: 0.5, name: 'sugar' },
+      { fraction: 2, name: 'soya drink' },
+      { fraction: 0.5, name: 'sugar' },
     ],
     instruction: 'simmered until thick',
   },
@@ -173,8 +173,8 @@ export const DAIRY_ALTERNATIVES = {
     isShopBought: true,
     possibleKeys: ['sunflower', 'pea'],
     components: [
-      { share: 2, name: 'hemp drink' },
-      { share: 0.5, name: 'sugar' },
+      { fraction: 2, name: 'hemp drink' },
+      { fraction: 0.5, name: 'sugar' },
     ],
     instruction: 'simmered until thick',
   },
@@ -183,7 +183,7 @@ export const DAIRY_ALTERNATIVES = {
     ingredientKeys: ['oatDrink', 'cornflour'],
     isShopBought: true,
     components: [
-      { share: 1, name: 'oat drink' },
+      { fraction: 1, name: 'oat drink' },
       { quantity: 1.5, unit: 'tbsp', name: 'cornflour' },
     ],
     instruction: 'simmered and flavoured to taste',
@@ -193,7 +193,7 @@ export const DAIRY_ALTERNATIVES = {
     ingredientKeys: ['soyDrink', 'cornflour'],
     isShopBought: true,
     components: [
-      { share: 1, name: 'soya drink' },
+      { fraction: 1, name: 'soya drink' },
       { quantity: 1.5, unit: 'tbsp', name: 'cornflour' },
     ],
     instruction: 'simmered and flavoured to taste',
@@ -204,7 +204,7 @@ export const DAIRY_ALTERNATIVES = {
     isShopBought: true,
     possibleKeys: ['sunflower', 'pea'],
     components: [
-      { share: 1, name: 'hemp drink' },
+      { fraction: 1, name: 'hemp drink' },
       { quantity: 2, unit: 'tbsp', name: 'rice flour' },
     ],
     instruction: 'simmered and flavoured to taste',
@@ -234,8 +234,8 @@ export const DAIRY_ALTERNATIVES = {
     name: 'cashew soft cheese',
     ingredientKeys: ['cashewCheese', 'water', 'lemon'],
     components: [
-      { share: 0.75, name: 'soaked cashews' },
-      { share: 0.25, name: 'water' },
+      { fraction: 0.75, name: 'soaked cashews' },
+      { fraction: 0.25, name: 'water' },
       { quantity: 2, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
     instruction: 'blended smooth',
@@ -258,8 +258,8 @@ export const DAIRY_ALTERNATIVES = {
     name: 'sunflower seeds with lemon',
     ingredientKeys: ['sunflower', 'water', 'lemon'],
     components: [
-      { share: 0.75, name: 'soaked sunflower seeds' },
-      { share: 0.25, name: 'water' },
+      { fraction: 0.75, name: 'soaked sunflower seeds' },
+      { fraction: 0.25, name: 'water' },
       { quantity: 2, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
     instruction: 'blended smooth',
@@ -268,7 +268,7 @@ export const DAIRY_ALTERNATIVES = {
     name: 'crumbled tofu with lemon',
     ingredientKeys: ['tofu', 'lemon'],
     components: [
-      { share: 1, name: 'firm tofu' },
+      { fraction: 1, name: 'firm tofu' },
       { quantity: 2, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
   },
@@ -277,8 +277,8 @@ export const DAIRY_ALTERNATIVES = {
     name: 'ground cashews with yeast',
     ingredientKeys: ['cashewCheese', 'nutritionalYeast'],
     components: [
-      { share: 0.75, name: 'cashews' },
-      { share: 0.25, name: 'nutritional yeast' },
+      { fraction: 0.75, name: 'cashews' },
+      { fraction: 0.25, name: 'nutritional yeast' },
     ],
     instruction: 'finely ground',
   },
@@ -287,7 +287,7 @@ export const DAIRY_ALTERNATIVES = {
     ingredientKeys: ['oatDrink', 'cornflour', 'nutritionalYeast'],
     isShopBought: true,
     components: [
-      { share: 1, name: 'oat drink' },
+      { fraction: 1, name: 'oat drink' },
       { quantity: 4, unit: 'tbsp', name: 'nutritional yeast' },
       { quantity: 1.5, unit: 'tbsp', name: 'cornflour' },
     ],
@@ -297,8 +297,8 @@ export const DAIRY_ALTERNATIVES = {
     name: 'blended potato with nutritional yeast',
     ingredientKeys: ['potato', 'water', 'nutritionalYeast', 'oliveOil'],
     components: [
-      { share: 0.5, name: 'boiled potato' },
-      { share: 0.5, name: 'hot water' },
+      { fraction: 0.5, name: 'boiled potato' },
+      { fraction: 0.5, name: 'hot water' },
       { quantity: 3, unit: 'tbsp', name: 'nutritional yeast' },
       { quantity: 2, unit: 'tbsp', name: 'olive oil' },
     ],
@@ -310,8 +310,8 @@ export const DAIRY_ALTERNATIVES = {
     isShopBought: true,
     possibleKeys: ['guarGum', 'sulphites'],
     components: [
-      { share: 0.75, name: 'coconut cream' },
-      { share: 0.5, name: 'brown sugar' },
+      { fraction: 0.75, name: 'coconut cream' },
+      { fraction: 0.5, name: 'brown sugar' },
     ],
     instruction: 'simmered until thick',
   },

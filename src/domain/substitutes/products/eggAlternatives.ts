@@ -1,13 +1,13 @@
 import type { Product } from '../types';
 
 /** The millilitres in one beaten egg. */
-const EGG_VOLUME = 45;
+const EGG_VOLUME_ML = 45;
 
 export const EGG_ALTERNATIVES = {
   flaxseedGel: {
     name: 'ground flaxseed',
     ingredientKeys: ['flaxseed', 'water'],
-    portionSize: EGG_VOLUME,
+    portionSize: EGG_VOLUME_ML,
     components: [
       { quantity: 1, unit: 'tbsp', name: 'ground flaxseed' },
       { quantity: 3, unit: 'tbsp', name: 'water' },
@@ -16,7 +16,7 @@ export const EGG_ALTERNATIVES = {
   chiaGel: {
     name: 'ground chia seeds',
     ingredientKeys: ['chia', 'water'],
-    portionSize: EGG_VOLUME,
+    portionSize: EGG_VOLUME_ML,
     components: [
       { quantity: 1, unit: 'tbsp', name: 'ground chia seeds' },
       { quantity: 3, unit: 'tbsp', name: 'water' },
@@ -25,7 +25,7 @@ export const EGG_ALTERNATIVES = {
   potatoStarchPaste: {
     name: 'potato starch',
     ingredientKeys: ['potatoStarch', 'water'],
-    portionSize: EGG_VOLUME,
+    portionSize: EGG_VOLUME_ML,
     components: [
       { quantity: 1, unit: 'tbsp', name: 'potato starch' },
       { quantity: 2, unit: 'tbsp', name: 'water' },
@@ -34,7 +34,7 @@ export const EGG_ALTERNATIVES = {
   cornflourPaste: {
     name: 'cornflour',
     ingredientKeys: ['cornflour', 'water'],
-    portionSize: EGG_VOLUME,
+    portionSize: EGG_VOLUME_ML,
     components: [
       { quantity: 1, unit: 'tbsp', name: 'cornflour' },
       { quantity: 3, unit: 'tbsp', name: 'water' },
@@ -43,7 +43,7 @@ export const EGG_ALTERNATIVES = {
   arrowrootPaste: {
     name: 'arrowroot',
     ingredientKeys: ['arrowroot', 'water'],
-    portionSize: EGG_VOLUME,
+    portionSize: EGG_VOLUME_ML,
     components: [
       { quantity: 1, unit: 'tbsp', name: 'arrowroot' },
       { quantity: 3, unit: 'tbsp', name: 'water' },
@@ -52,7 +52,7 @@ export const EGG_ALTERNATIVES = {
   gramFlourBatter: {
     name: 'gram flour',
     ingredientKeys: ['chickpeaFlour', 'water'],
-    portionSize: EGG_VOLUME,
+    portionSize: EGG_VOLUME_ML,
     components: [
       { quantity: 25, unit: 'g', name: 'gram flour' },
       { quantity: 3, unit: 'tbsp', name: 'water' },
@@ -62,7 +62,7 @@ export const EGG_ALTERNATIVES = {
     name: 'baking powder',
     ingredientKeys: ['bakingPowder', 'water', 'rapeseedOil'],
     isShopBought: true,
-    portionSize: EGG_VOLUME,
+    portionSize: EGG_VOLUME_ML,
     components: [
       { quantity: 1, unit: 'tsp', name: 'baking powder' },
       { quantity: 2, unit: 'tbsp', name: 'water' },
@@ -72,7 +72,7 @@ export const EGG_ALTERNATIVES = {
   bicarbonateMixture: {
     name: 'bicarbonate of soda',
     ingredientKeys: ['bakingSoda', 'vinegar', 'water'],
-    portionSize: EGG_VOLUME,
+    portionSize: EGG_VOLUME_ML,
     components: [
       { quantity: 0.5, unit: 'tsp', name: 'bicarbonate of soda' },
       { quantity: 1, unit: 'tbsp', name: 'white vinegar' },
@@ -92,21 +92,21 @@ export const EGG_ALTERNATIVES = {
     isShopBought: true,
     possibleKeys: ['sulphites'],
     components: [
-      { share: 0.5, name: 'aquafaba' },
-      { share: 1, name: 'caster sugar' },
+      { fraction: 0.5, name: 'aquafaba' },
+      { fraction: 1, name: 'caster sugar' },
     ],
     instruction: 'whisked stiff and baked slowly',
   },
   mashedTofu: {
     name: 'crumbled firm tofu',
     ingredientKeys: ['tofu'],
-    portionSize: EGG_VOLUME,
+    portionSize: EGG_VOLUME_ML,
     components: [{ quantity: 60, unit: 'g', name: 'crumbled firm tofu' }],
   },
   dicedTofu: {
     name: 'diced firm tofu',
     ingredientKeys: ['tofu'],
-    portionSize: EGG_VOLUME,
+    portionSize: EGG_VOLUME_ML,
     components: [{ quantity: 60, unit: 'g', name: 'diced firm tofu' }],
   },
   soyaMayonnaise: {
@@ -130,8 +130,8 @@ export const EGG_ALTERNATIVES = {
     isShopBought: true,
     possibleKeys: ['sulphites'],
     components: [
-      { share: 0.75, name: 'rapeseed oil' },
-      { share: 0.25, name: 'aquafaba' },
+      { fraction: 0.75, name: 'rapeseed oil' },
+      { fraction: 0.25, name: 'aquafaba' },
       { quantity: 1, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
     instruction: 'blended until thick',

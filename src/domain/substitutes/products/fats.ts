@@ -36,7 +36,7 @@ export const FATS = {
     name: 'icing sugar with water',
     ingredientKeys: ['icingSugar', 'water'],
     components: [
-      { share: 1, name: 'icing sugar' },
+      { fraction: 1, name: 'icing sugar' },
       { quantity: 2, unit: 'tbsp', name: 'water' },
     ],
   },
@@ -46,8 +46,8 @@ export const FATS = {
     isShopBought: true,
     possibleKeys: ['rapeseed', 'sunflower'],
     components: [
-      { share: 2 / 3, name: 'icing sugar' },
-      { share: 1 / 3, name: 'solid palm fat' },
+      { fraction: 2 / 3, name: 'icing sugar' },
+      { fraction: 1 / 3, name: 'solid palm fat' },
       { quantity: 1, unit: 'tbsp', name: 'water' },
     ],
   },

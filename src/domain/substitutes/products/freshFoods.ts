@@ -56,7 +56,7 @@ export const FRESH_FOODS = {
     name: 'chickpeas blended with olive oil',
     ingredientKeys: ['chickpea', 'oliveOil', 'lemon'],
     components: [
-      { share: 1, name: 'cooked chickpeas' },
+      { fraction: 1, name: 'cooked chickpeas' },
       { quantity: 3, unit: 'tbsp', name: 'olive oil' },
       { quantity: 1, unit: 'tbsp', name: 'fresh lemon juice' },
     ],
@@ -73,7 +73,7 @@ export const FRESH_FOODS = {
     isShopBought: true,
     possibleKeys: ['sulphites'],
     components: [
-      { share: 1, name: 'sauerkraut' },
+      { fraction: 1, name: 'sauerkraut' },
       { quantity: 1, unit: 'tsp', name: 'chilli flakes' },
     ],
   },
@@ -162,16 +162,16 @@ export const FRESH_FOODS = {
     name: 'diced onion, carrot and fennel',
     ingredientKeys: ['onion', 'carrot', 'fennel'],
     components: [
-      { share: 0.5, name: 'diced onion' },
-      { share: 0.25, name: 'diced carrot' },
-      { share: 0.25, name: 'diced fennel' },
+      { fraction: 0.5, name: 'diced onion' },
+      { fraction: 0.25, name: 'diced carrot' },
+      { fraction: 0.25, name: 'diced fennel' },
     ],
   },
   blendedAubergine: {
     name: 'roasted aubergine with olive oil',
     ingredientKeys: ['aubergine', 'oliveOil'],
     components: [
-      { share: 1, name: 'roasted aubergine' },
+      { fraction: 1, name: 'roasted aubergine' },
       { quantity: 2, unit: 'tbsp', name: 'olive oil' },
     ],
     instruction: 'blended smooth',

@@ -46,8 +46,8 @@ export const NUT_AND_SEED_PRODUCTS = {
     ingredientKeys: ['sunflowerSeedButter', 'mapleSyrup', 'cocoa'],
     isShopBought: true,
     components: [
-      { share: 0.75, name: 'sunflower seed butter' },
-      { share: 0.25, name: 'maple syrup' },
+      { fraction: 0.75, name: 'sunflower seed butter' },
+      { fraction: 0.25, name: 'maple syrup' },
       { quantity: 3, unit: 'tbsp', name: 'cocoa' },
     ],
   },
@@ -55,17 +55,17 @@ export const NUT_AND_SEED_PRODUCTS = {
     name: 'poppy seeds with dried onion',
     ingredientKeys: ['poppySeed', 'onion', 'garlic'],
     components: [
-      { share: 0.5, name: 'poppy seeds' },
-      { share: 0.25, name: 'dried onion' },
-      { share: 0.25, name: 'dried garlic' },
+      { fraction: 0.5, name: 'poppy seeds' },
+      { fraction: 0.25, name: 'dried onion' },
+      { fraction: 0.25, name: 'dried garlic' },
     ],
   },
   spicedPumpkinSeeds: {
     name: 'crushed pumpkin seeds with cumin',
     ingredientKeys: ['pumpkinSeed', 'cumin', 'salt'],
     components: [
-      { share: 0.75, name: 'crushed pumpkin seeds' },
-      { share: 0.25, name: 'toasted cumin seeds' },
+      { fraction: 0.75, name: 'crushed pumpkin seeds' },
+      { fraction: 0.25, name: 'toasted cumin seeds' },
       { quantity: 1, unit: 'tsp', name: 'salt' },
     ],
   },
@@ -73,7 +73,7 @@ export const NUT_AND_SEED_PRODUCTS = {
     name: 'toasted hemp seeds with salt',
     ingredientKeys: ['hemp', 'salt'],
     components: [
-      { share: 1, name: 'toasted hemp seeds' },
+      { fraction: 1, name: 'toasted hemp seeds' },
       { quantity: 2, unit: 'tsp', name: 'salt' },
     ],
   },

@@ -2,7 +2,7 @@ import { PRODUCTS } from '../products';
 import type { Role, RuleSet, SubstituteRule } from '../types';
 
 /** The grams in one egg without its shell. */
-const EGG_WEIGHT = 50;
+const EGG_WEIGHT_GRAMS = 50;
 
 // No rule has the role `friedEgg`: nothing replaces a fried or poached egg.
 const EGG_ROLES: Role[] = [
@@ -24,49 +24,49 @@ const EGG_RULES: SubstituteRule[] = [
     taste: [8, 'slightly nutty'],
     texture: [9, 'binds well, no lift'],
     roles: ['binder'],
-    maxQuantity: 3 * EGG_WEIGHT,
+    maxQuantity: 3 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.chiaGel,
     taste: [8, 'neutral'],
     texture: [8, 'binds well, speckled'],
     roles: ['binder'],
-    maxQuantity: 3 * EGG_WEIGHT,
+    maxQuantity: 3 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.aquafaba,
     taste: [8, 'neutral once cooked'],
     texture: [7, 'light, gentle hold'],
     roles: ['binder'],
-    maxQuantity: 4 * EGG_WEIGHT,
+    maxQuantity: 4 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.potatoStarchPaste,
     taste: [8, 'neutral'],
     texture: [6, 'firm, a little dry'],
     roles: ['binder'],
-    maxQuantity: 4 * EGG_WEIGHT,
+    maxQuantity: 4 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.arrowrootPaste,
     taste: [8, 'neutral'],
     texture: [5, 'gentle hold'],
     roles: ['binder'],
-    maxQuantity: 3 * EGG_WEIGHT,
+    maxQuantity: 3 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.aquafaba,
     taste: [9, 'neutral once baked'],
     texture: [8, 'light crumb'],
     roles: ['leavening'],
-    maxQuantity: 4 * EGG_WEIGHT,
+    maxQuantity: 4 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.bakingPowderMixture,
     taste: [8, 'neutral'],
     texture: [8, 'rises well, crumbly'],
     roles: ['leavening'],
-    maxQuantity: 2 * EGG_WEIGHT,
+    maxQuantity: 2 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.soyaYogurt,
@@ -74,7 +74,7 @@ const EGG_RULES: SubstituteRule[] = [
     texture: [7, 'moist, tender'],
     roles: ['leavening'],
     ratio: 4 / 3,
-    maxQuantity: 4 * EGG_WEIGHT,
+    maxQuantity: 4 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.applePuree,
@@ -82,21 +82,21 @@ const EGG_RULES: SubstituteRule[] = [
     texture: [7, 'moist, denser'],
     roles: ['leavening'],
     ratio: 4 / 3,
-    maxQuantity: 3 * EGG_WEIGHT,
+    maxQuantity: 3 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.bicarbonateMixture,
     taste: [7, 'neutral once baked'],
     texture: [7, 'airy, fragile'],
     roles: ['leavening'],
-    maxQuantity: 2 * EGG_WEIGHT,
+    maxQuantity: 2 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.flaxseedGel,
     taste: [7, 'slightly nutty'],
     texture: [6, 'denser crumb'],
     roles: ['leavening'],
-    maxQuantity: 3 * EGG_WEIGHT,
+    maxQuantity: 3 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.mashedBanana,
@@ -104,7 +104,7 @@ const EGG_RULES: SubstituteRule[] = [
     texture: [7, 'moist, denser'],
     roles: ['leavening'],
     ratio: 4 / 3,
-    maxQuantity: 3 * EGG_WEIGHT,
+    maxQuantity: 3 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.coconutYogurt,
@@ -112,7 +112,7 @@ const EGG_RULES: SubstituteRule[] = [
     texture: [6, 'moist, denser'],
     roles: ['leavening'],
     ratio: 4 / 3,
-    maxQuantity: 4 * EGG_WEIGHT,
+    maxQuantity: 4 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.milk,
@@ -197,14 +197,14 @@ const EGG_RULES: SubstituteRule[] = [
     taste: [7, 'neutral, less rich'],
     texture: [7, 'thickens when heated'],
     roles: ['custard'],
-    maxQuantity: 4 * EGG_WEIGHT,
+    maxQuantity: 4 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.arrowrootPaste,
     taste: [7, 'neutral, less rich'],
     texture: [5, 'glossy, softer set'],
     roles: ['custard'],
-    maxQuantity: 4 * EGG_WEIGHT,
+    maxQuantity: 4 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.gramFlourBatter,

@@ -36,7 +36,7 @@ beforeEach(() => jest.resetAllMocks());
 
 test.each([
   ['before the first prompt', 'requestable', 'high', { status: 'denied', canAskAgain: true }],
-  ['after a final refusal', 'denied', 'high', { status: 'denied', canAskAgain: false }],
+  ['after a permanent denial', 'denied', 'high', { status: 'denied', canAskAgain: false }],
   ['after acceptance', 'granted', 'high', { status: 'granted', granted: true }],
   ['with the channel disabled', 'denied', 'none', { status: 'granted', granted: true }],
 ])('the Android permission %s is %s', async (_state, expectedPermission, importance, response) => {
@@ -58,8 +58,13 @@ test('a daily trigger has a numeric hour and minute', async () => {
   );
 });
 
-test('the tap that launched the app is delivered and cleared', () => {
+test('the tap that launched the app is delivered', () => {
   expect(subscribeAfterLaunchTap(target)).toHaveBeenCalledWith(target);
+});
+
+test('the tap that launched the app is cleared', () => {
+  subscribeAfterLaunchTap(target);
+
   expect(clearLastNotificationResponse).toHaveBeenCalled();
 });
 

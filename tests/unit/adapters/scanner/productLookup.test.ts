@@ -41,7 +41,7 @@ test('requests the barcode with the fields that it reads', async () => {
   ]);
 });
 
-test('identifies the app and its contact address', async () => {
+test('sends the app version and contact address as the User-Agent', async () => {
   const { requests } = await findProduct(createHandler(404, NOT_FOUND_BODY));
 
   expect(requests[0]!.headers['user-agent']).toBe('Pipkin/1.2.3 (team@pipkin.example)');

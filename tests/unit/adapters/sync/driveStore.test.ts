@@ -41,13 +41,13 @@ function expireToken(nextAccount = server.account) {
 }
 
 describe('transfers', () => {
-  test('reads back every byte value of a created file', async () => {
+  test('round-trips every byte value of a created file', async () => {
     const file = await store.createFile(NAME, ALL_BYTE_VALUES);
 
     expect(await store.readFile(file)).toEqual(ALL_BYTE_VALUES);
   });
 
-  test('uploads only the viewed part of a buffer', async () => {
+  test('uploads only the bytes of a subarray', async () => {
     const file = await store.createFile(NAME, ALL_BYTE_VALUES);
 
     await store.updateFile(file, ALL_BYTE_VALUES.subarray(1, 3));
@@ -75,7 +75,7 @@ describe('listing', () => {
     server.maxPageSize = 2;
   });
 
-  test('follows short pages and keeps duplicate names', async () => {
+  test('returns the files of every page, including duplicate names', async () => {
     const files = addFiles(5);
 
     expect(await store.listFiles(null)).toMatchObject({ isComplete: true, files });
@@ -127,12 +127,19 @@ describe('failures', () => {
     await expect(store.listFiles(null)).rejects.toThrow('500');
   });
 
-  test('reports full storage without a retry', async () => {
+  test('rejects an upload with storageFull when the quota is exceeded', async () => {
     server.account.isStorageFull = true;
 
     await expect(store.createFile(NAME, ALL_BYTE_VALUES)).rejects.toMatchObject({
       reason: 'storageFull',
     });
+  });
+
+  test('does not retry an upload when the quota is exceeded', async () => {
+    server.account.isStorageFull = true;
+
+    await Promise.allSettled([store.createFile(NAME, ALL_BYTE_VALUES)]);
+
     expect(server.requests).toHaveLength(1);
   });
 });

@@ -7,7 +7,7 @@ import { createSyncDevice } from '../../../support/syncDevice';
 
 const ADA_FILE_NAME = 'child.ada.ada.json';
 
-/** Runs the engine and the adapter on a stand-in for the Swift module. */
+/** Runs the engine and the adapter on a fake of the Swift module. */
 async function createICloudPhone() {
   const files = new Map<string, Uint8Array>();
   const uploadState = { pendingUploadCount: 0, isStorageFull: false };
@@ -54,7 +54,7 @@ test('merges a newer conflict version into the current file', async () => {
   ]);
 });
 
-test('is waiting while the system has not uploaded a file', async () => {
+test('returns waiting while an upload is pending', async () => {
   const { phone, uploadState } = await createICloudPhone();
   uploadState.pendingUploadCount = 1;
 

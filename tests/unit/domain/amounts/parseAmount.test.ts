@@ -2,7 +2,7 @@ import { parseAmount } from '@/domain/amounts/parseAmount';
 
 describe('quantity, unit and name', () => {
   test.each([
-    ['a plain measure', '120 g plain flour', 120, 'g', 'plain flour'],
+    ['an integer and a unit', '120 g plain flour', 120, 'g', 'plain flour'],
     ['a unit without a space', '175g soft butter', 175, 'g', 'soft butter'],
     ['a repeating fraction', '2/3 cup cream', 2 / 3, 'cup', 'cream'],
     ['a mixed vulgar fraction', '1¼ tsp salt', 1.25, 'tsp', 'salt'],

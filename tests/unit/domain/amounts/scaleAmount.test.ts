@@ -12,23 +12,23 @@ test.each([
   ['keeps grams', '100 g butter', 0.8, '80 g'],
   ['rounds grams to five', '115 g butter', 0.8, '90 g'],
   ['keeps an unscaled quantity exact', '113 g butter', 1, '113 g'],
-  ['writes cups as fractions', '1 cup butter', 0.75, '¾ cup'],
-  ['uses tablespoons where no cup fraction fits', '½ cup butter', 0.75, '6 tbsp'],
+  ['formats cups as fractions', '1 cup butter', 0.75, '¾ cup'],
+  ['uses tablespoons when no cup fraction is within tolerance', '½ cup butter', 0.75, '6 tbsp'],
   ['converts an unmeasurable decimal', '0.38 cup milk', 1, '6 tbsp'],
   ['uses teaspoons below a tablespoon', '1 tbsp flour', 0.5, '1½ tsp'],
   ['uses cups for many tablespoons', '4 tbsp water', 3, '¾ cup'],
   ['uses grams below a kilogram', '1 kg flour', 0.75, '750 g'],
   ['keeps imperial units', '½ lb butter', 0.75, '6 oz'],
-  ['scales both ends of a range', '1.5-2 tbsp milk', 2, '3–4 tbsp'],
+  ['scales both bounds of a range', '1.5-2 tbsp milk', 2, '3–4 tbsp'],
   ['scales both units', '½ cup (120 ml) cream', 3, '1½ cups (360 ml)'],
   ['scales the total of packages', '2 x 200 g tubs soft cheese', 0.75, '300 g'],
   ['never rounds to zero', '⅛ tsp mustard', 0.25, '⅛ tsp'],
-  ['keeps a pinch whole', 'a pinch of mustard', 0.5, '1 pinch'],
+  ['rounds a pinch to an integer', 'a pinch of mustard', 0.5, '1 pinch'],
 ])('%s', (_, line, ratio, expected) => {
   expect(scaleLine(line, ratio)).toBe(expected);
 });
 
-test('never writes a decimal number of cups or spoons', () => {
+test('never formats a decimal number of cups or spoons', () => {
   fc.assert(
     fc.property(
       fc.integer({ min: 1, max: 2000 }),
@@ -47,6 +47,6 @@ test.each([
   [0.75, '¾ of the amount'],
   [0.8, '80% of the amount'],
   [1.5, '1½ times the amount'],
-])('writes the ratio %d as "%s"', (ratio, expected) => {
+])('formats the ratio %d as "%s"', (ratio, expected) => {
   expect(formatRatio(ratio)).toBe(expected);
 });

@@ -120,7 +120,7 @@ describe('alternatives', () => {
     });
   });
 
-  test('replaces a food with the product that the shared noun makes of it', () => {
+  test('combines a modifier with the shared noun of its alternative', () => {
     expect(getKeys('soy or oat milk')).toEqual(['soyDrink', 'oatDrink']);
   });
 

@@ -61,7 +61,7 @@ test.each([
   ['dairy-free or whole milk', 'milk'],
   ['not gluten-free flour', 'gluten'],
   ['non-vegan butter', 'milk'],
-])('the qualifier in %s does not reach the %s', (text, key) => {
+])('the qualifier in %s is out of scope for the %s', (text, key) => {
   expect(getLevel(text, key)).toBe('contains');
 });
 
@@ -102,7 +102,7 @@ test.each([
   ['rice, with or without butter', 'milk'],
   ['oil if not butter', 'milk'],
   ['Free from gluten, milk, sugar', 'milk'],
-])('%s only resembles a claim about %s', (text, key) => {
+])('%s is not parsed as a claim about %s', (text, key) => {
   expect(getLevel(text, key)).toBe('contains');
 });
 
@@ -111,7 +111,7 @@ test.each([
   ['oat milk, or any kind', 'milk'],
   ['coconut cream (you can use heavy)', 'milk'],
   ['gluten-free pasta (regular is fine)', 'gluten'],
-])('the remark in %s makes %s possible', (text, key) => {
+])('the alternative clause in %s makes %s possible', (text, key) => {
   expect(getLevel(text, key)).toBe('possible');
 });
 

@@ -48,8 +48,12 @@ test("resolves the shared noun in cow's and goat's milk", () => {
   expect(resolveText("cow's and goat's milk").foodKeys).toContain('milk');
 });
 
-test('corrects a misspelling and also keeps it unresolved', () => {
-  expect(resolveText('penut')).toMatchObject({ foodKeys: ['peanut'], unresolvedTerms: ['penut'] });
+test('resolves a misspelling to the nearest food', () => {
+  expect(resolveText('penut').foodKeys).toEqual(['peanut']);
+});
+
+test('keeps a misspelling in unresolvedTerms', () => {
+  expect(resolveText('penut').unresolvedTerms).toEqual(['penut']);
 });
 
 test('keeps the unknown part of a list', () => {
@@ -59,7 +63,7 @@ test('keeps the unknown part of a list', () => {
   });
 });
 
-test('keeps text that has only filler words', () => {
+test('keeps text that has only stop words', () => {
   expect(resolveText('red food').unresolvedTerms).toEqual(['red food']);
 });
 

@@ -103,7 +103,7 @@ describe('an ingredient with its own list', () => {
     ['Pea starch, sugar', createCommonAllergen('gluten')],
     ['Nuts (almonds, hazelnuts), salt', CASHEW],
     ['Dark chocolate (20%) (cocoa mass, sugar, cocoa butter), rice', MILK],
-  ])('%j has no possible allergen that the list rules out', (text, allergen) => {
+  ])('%j has no possible allergen that the list excludes', (text, allergen) => {
     expect(checkText(text, [allergen]).verdict).toBe('noMatch');
   });
 
@@ -142,8 +142,8 @@ describe('insufficient data', () => {
     ['only an allergen statement', 'Contains: milk and soya.', 'en', 'noIngredients'],
     ['only a claim', 'Sugar free. No added salt.', 'en', 'noIngredients'],
     ['a nutrition table', 'Energy 90 kcal, fat 3 g, sugars 2 g, salt 0.1 g', 'en', 'noIngredients'],
-    ['garbled text', 'Sugar, wh#@t fxlr, vgtb oyl, s4lt, emuzsfr', 'en', 'unreadableText'],
-    ['a warning that is cut off', 'Rice, salt. May contain', 'en', 'unreadableText'],
+    ['text with OCR errors', 'Sugar, wh#@t fxlr, vgtb oyl, s4lt, emuzsfr', 'en', 'unreadableText'],
+    ['a truncated warning', 'Rice, salt. May contain', 'en', 'unreadableText'],
     ['an unspecific warning', 'Rice. May contain other allergens.', 'en', 'unreadableText'],
     ['Dutch that resembles English', 'Room, water', 'nl', 'unsupportedLanguage'],
     ['another script', '小麦粉、砂糖、卵', 'en', 'unreadableText'],
@@ -167,7 +167,7 @@ describe('insufficient data', () => {
     expect(checkText(text, [EGG]).insufficientReason).toBe('unreadableText');
   });
 
-  test('a warning stands beside the reason', () => {
+  test('a result with a warning also has its insufficientReason', () => {
     expect(checkText(POLISH_TEXT, [MILK], { language: 'pl' })).toMatchObject({
       verdict: 'contains',
       insufficientReason: 'unsupportedLanguage',
@@ -202,7 +202,7 @@ describe('an English translation', () => {
     });
   });
 
-  test('does not hide an allergen of the original', () => {
+  test('does not suppress an allergen of the original', () => {
     const fields = { language: 'fr', englishText: 'Water, sugar, salt' };
 
     expect(findWarning('Eau, sucre, lait écrémé', MILK, fields).cause).toBe('lait écrémé');
@@ -211,7 +211,7 @@ describe('an English translation', () => {
   test.each([
     ['much shorter than the original', 'Sugar'],
     ['not in English', POLISH_TEXT.toUpperCase()],
-  ])('does not count when it is %s', (_, englishText) => {
+  ])('is ignored when it is %s', (_, englishText) => {
     const { verdict } = checkText(POLISH_TEXT, [EGG], { language: 'pl', englishText });
 
     expect(verdict).toBe('insufficientData');
@@ -233,7 +233,7 @@ describe('properties', () => {
     'oil (palm, rapeseed)',
   ];
 
-  test('no statement hides an ingredient that follows it in the list', () => {
+  test('no statement suppresses an ingredient that follows it in the list', () => {
     fc.assert(
       fc.property(fc.array(fc.constantFrom(...PHRASES), { maxLength: 4 }), phrases => {
         const text = ['Water', ...phrases, 'milk', 'salt'].join(', ');
@@ -244,7 +244,7 @@ describe('properties', () => {
     );
   });
 
-  test('no text after a sentence hides its allergen or moves its span', () => {
+  test('appended text does not change the span of an allergen', () => {
     const languages = fc.constantFrom(...LABEL_LANGUAGES, 'pl', '');
 
     fc.assert(

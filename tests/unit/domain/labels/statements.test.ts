@@ -116,7 +116,7 @@ describe('claims', () => {
     'Milk free from hormones',
     'Lactose-free milk',
     'Rice, salt. Contains milk\nfree delivery on orders',
-  ])('the claim in %j does not hide the milk', text => {
+  ])('the claim in %j does not suppress the milk match', text => {
     expect(findAllergens(text).contains).toContain('milk');
   });
 });

@@ -48,7 +48,7 @@ test('a gluten tag is a general term for a wheat allergy', () => {
   ).toMatchObject({ level: 'mayContain', reason: 'generalTerm' });
 });
 
-test('the tree nut tag is no warning about peanut', () => {
+test('the tree nut tag does not match peanut', () => {
   const fields = { allergenTags: ['en:nuts'] };
 
   expect(findWarning('Almonds', createCommonAllergen('peanut'), fields)).toBeUndefined();

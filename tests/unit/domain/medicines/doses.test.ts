@@ -92,7 +92,7 @@ describe('findConsumedDevice', () => {
     expect(findConsumedDevice([device], device.id, undefined)).toBe(device);
   });
 
-  test('ignores a medicine that holds many doses', () => {
+  test('ignores a multi-dose medicine', () => {
     expect(findConsumedDevice([twiceDaily], twiceDaily.id, undefined)).toBeUndefined();
   });
 

@@ -48,6 +48,6 @@ test('sorts by severity, then adrenaline, then overdue doses, then expiry', () =
   expect(ids).toEqual(medicines.map(medicine => medicine.id).reverse());
 });
 
-test('reports no overdue dose while the doses are unknown', () => {
+test('reports no overdue dose while doses is undefined', () => {
   expect(listMedicineAlerts([createDailyMedicine(['08:00'])], undefined, now)).toEqual([]);
 });

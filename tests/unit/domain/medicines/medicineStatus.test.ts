@@ -30,13 +30,16 @@ test.each([
   ['2027-02-18T00:00', 'expiring'],
   ['2027-03-20T23:59', 'expiring'],
   ['2027-03-21T00:00', 'expired'],
-])('with a 30-day warning that spans a clock change, %s is %s', (localTime, expectedStatus) => {
-  setTimeZone('America/Los_Angeles');
+])(
+  'with a 30-day warning that spans a daylight saving change, %s is %s',
+  (localTime, expectedStatus) => {
+    setTimeZone('America/Los_Angeles');
 
-  const status = getMedicineStatus(createMedicine({ expiry: '2027-03-20' }), new Date(localTime));
+    const status = getMedicineStatus(createMedicine({ expiry: '2027-03-20' }), new Date(localTime));
 
-  expect(status).toBe(expectedStatus);
-});
+    expect(status).toBe(expectedStatus);
+  }
+);
 
 test('February of a leap year ends on the 29th', () => {
   expect(getExpiryDate('2028-02')).toBe('2028-02-29');

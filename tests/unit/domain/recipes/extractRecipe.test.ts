@@ -63,7 +63,7 @@ describe('JSON-LD', () => {
     expect(extractWithProperties({ recipeIngredient })).toMatchObject(EXPECTED);
   });
 
-  test('keeps a remark in angle brackets', () => {
+  test('keeps non-tag text in angle brackets', () => {
     const recipeIngredient = ['3 eggs', 'oil <peanut or sesame>', 'stock &lt;fish&gt;'];
 
     expect(extractWithProperties({ recipeIngredient })?.ingredients).toEqual([
@@ -162,7 +162,7 @@ describe('a page with only headings', () => {
     <ul><li><b>3</b> eggs</li><li>10 g butter</li></ul>`;
   const PAGE_HTML = `<h1>Omelette</h1>${LIST_HTML}<h2>Method</h2><p>Fry.</p>`;
 
-  test('gives the title, the list and the method', () => {
+  test('returns the title, the list and the method', () => {
     expect(extractRecipe(`${PAGE_HTML}<h2>Comments</h2>`, PAGE_URL)).toMatchObject({
       ...EXPECTED,
       steps: ['Fry.'],
@@ -179,7 +179,7 @@ describe('a page with only headings', () => {
     ]);
   });
 
-  test('gives null when no method heading ends the list', () => {
+  test('returns null when no method heading ends the list', () => {
     expect(extractRecipe(LIST_HTML, PAGE_URL)).toBeNull();
   });
 });
@@ -193,7 +193,7 @@ test.each([
   expect(extractRecipe(html, PAGE_URL)).toBeNull();
 });
 
-test('gives text whose title and ingredients are not mistaken for steps', () => {
+test('toRecipeText round-trips a title and an ingredient that start with a verb', () => {
   const recipe = {
     title: 'Melt in the middle buns',
     ingredients: ['Drizzle olive oil', '3 eggs'],

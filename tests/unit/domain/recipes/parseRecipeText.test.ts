@@ -8,7 +8,7 @@ function getIngredientTexts(text) {
 
 test.each([
   ['blank lines', '\n3 eggs\n\n\n75 g sugar\n\n'],
-  ['Windows line ends', '3 eggs\r\n75 g sugar\r\n'],
+  ['CRLF line endings', '3 eggs\r\n75 g sugar\r\n'],
   ['a byte order mark', '\ufeff3 eggs\n75 g sugar'],
   ['tabs and non-breaking spaces', '\t3\teggs\n75\u00a0g  sugar '],
   ['bullets', '- 3 eggs\n• 75 g sugar'],

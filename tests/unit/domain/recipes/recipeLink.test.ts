@@ -1,6 +1,6 @@
 import { isLinkText, parseRecipeLink } from '@/domain/recipes/recipeLink';
 
-test.each([
+describe.each([
   'https://example.test/pie',
   ' HTTP://Example.test/pie\n',
   'example.test/pie',
@@ -8,9 +8,14 @@ test.each([
   '\u200bhttps://example.test/pie',
   'Try this (https://example.test/pie).',
   '30 Minute Pie\r\nhttps://example.test/pie',
-])('reads the link of %j', text => {
-  expect(isLinkText(text)).toBe(true);
-  expect(parseRecipeLink(text)).toBe('https://example.test/pie');
+])('the text %j', text => {
+  test('is detected as a link', () => {
+    expect(isLinkText(text)).toBe(true);
+  });
+
+  test('is parsed to an https URL', () => {
+    expect(parseRecipeLink(text)).toBe('https://example.test/pie');
+  });
 });
 
 test.each(['pie', 'apple pie', 'https://', 'ftp://example.test/pie', 'mailto:jo@example.test'])(

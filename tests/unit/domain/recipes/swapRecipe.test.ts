@@ -34,7 +34,7 @@ describe('line states', () => {
     expect(lines[0].warnings).toEqual([]);
   });
 
-  test('names an unconfirmed allergy as not checked', () => {
+  test('lists an unconfirmed allergy in uncheckedAllergies', () => {
     const result = swapText('2 eggs', ['milk', createAllergy('Kiwi', { confirmed: false })]);
 
     expect(result.uncheckedAllergies).toEqual([
@@ -42,7 +42,7 @@ describe('line states', () => {
     ]);
   });
 
-  test('names the child that a line clashes with', () => {
+  test('sets the childId of a warning to the allergic child', () => {
     const profiles = [createProfile(['egg']), createProfile(['milk'], { childId: 'theo' })];
 
     expect(swapRecipe('1 cup milk', profiles, []).lines[0].warnings).toMatchObject([
@@ -72,7 +72,7 @@ describe('text outside the ingredient list', () => {
     expect(getFlaggedTexts('1 leek\nServe with zorblax.', ['zorblax'])).toEqual(['zorblax']);
   });
 
-  test('flags a pastry that no listed ingredient accounts for', () => {
+  test('flags a pastry that is not made from the listed ingredients', () => {
     expect(getFlaggedTexts('3 apples\nRoll out the pastry.', ['gluten'])).toEqual(['pastry']);
   });
 
@@ -86,7 +86,7 @@ describe('text outside the ingredient list', () => {
       '1 leek\nSprinkle with salt and bake until it comes out crisp.',
     ],
     ['a tool', '100 g flour\nAdd batter to the pan and level it with a butter knife.'],
-    ['what the recipe makes', '100 g flour\nPour the batter into a cake tin.'],
+    ['the output of the recipe', '100 g flour\nPour the batter into a cake tin.'],
   ])('does not flag a step that names %s', (_, text) => {
     expect(swapText(text, ['milk', 'egg', 'gluten']).method[0].warnings).toEqual([]);
   });
@@ -164,7 +164,7 @@ describe('text outside the ingredient list', () => {
   });
 });
 
-test('returns a result that survives JSON storage for any text', () => {
+test('returns a result that round-trips through JSON for any text', () => {
   const word = fc.oneof(
     fc.constantFrom(
       '1',

@@ -65,8 +65,11 @@ describe('beyond the limit', () => {
   const injector = createMedicine({ id: 'injector', expiry: '2029-01' });
   const schedule = computeReminderSchedule([...dailyMedicines, injector], [], now);
 
-  test('keeps 64 reminders and reports the overflow', () => {
+  test('keeps 64 reminders', () => {
     expect(schedule.reminders).toHaveLength(64);
+  });
+
+  test('sets isLimitExceeded', () => {
     expect(schedule.isLimitExceeded).toBe(true);
   });
 

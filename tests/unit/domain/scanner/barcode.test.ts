@@ -16,10 +16,12 @@ describe('parseBarcode', () => {
     expect(parseBarcode(text).barcode).toBe(EAN_13);
   });
 
-  test('gives a UPC-A code the same form with and without its leading zero', () => {
-    expect(parseBarcode('012345678905')).toEqual({ barcode: '0012345678905', error: null });
-    expect(parseBarcode('0012345678905')).toEqual({ barcode: '0012345678905', error: null });
-  });
+  test.each(['012345678905', '0012345678905'])(
+    'normalizes the UPC-A code %s to 13 digits',
+    text => {
+      expect(parseBarcode(text)).toEqual({ barcode: '0012345678905', error: null });
+    }
+  );
 
   test.each([
     ['EAN-8', '20000011'],

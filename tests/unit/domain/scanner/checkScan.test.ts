@@ -15,8 +15,8 @@ import { createCommonAllergen, createCustomAllergen } from '../foods/createAller
 const NOW = new Date('2027-01-09T10:00:00.000Z');
 const LATER = new Date('2027-02-01T10:00:00.000Z');
 const BARCODE = SAMPLE_BARCODES.notFound;
-const PLAIN_INGREDIENTS = 'Potatoes, sunflower oil, salt.';
-const GARBLED_INGREDIENTS = 'Wh3qt fl0vr, svgqr, pq1m 0i1, xkcd rnrn';
+const ALLERGEN_FREE_INGREDIENTS = 'Potatoes, sunflower oil, salt.';
+const UNREADABLE_INGREDIENTS = 'Wh3qt fl0vr, svgqr, pq1m 0i1, xkcd rnrn';
 const MILK_PROFILE = createProfile(createCommonAllergen('milk'));
 
 function createProfile(...allergies: Allergen[]) {
@@ -40,7 +40,7 @@ function getResult(scan: ScanFields, profile = MILK_PROFILE) {
 describe('a product from the database', () => {
   test.each([
     ['a name and nothing else', {}],
-    ['garbled text', { ingredientsText: GARBLED_INGREDIENTS }],
+    ['text with OCR errors', { ingredientsText: UNREADABLE_INGREDIENTS }],
     ['a Polish label', { ingredientsText: 'Ziemniaki, olej rzepakowy, sól.', language: 'pl' }],
   ])('is insufficientData with %s', (_description, fields) => {
     expect(getResult(createResolvedScan(fields)).verdict).toBe('insufficientData');
@@ -72,7 +72,7 @@ describe('a product from the database', () => {
     ['noAllergies', createProfile()],
     ['incompleteAllergies', { ...MILK_PROFILE, isAllergyListIncomplete: true }],
   ])('without a warning is %s according to the allergy list', (verdict, profile) => {
-    const scan = createResolvedScan({ ingredientsText: PLAIN_INGREDIENTS });
+    const scan = createResolvedScan({ ingredientsText: ALLERGEN_FREE_INGREDIENTS });
 
     expect(getResult(scan, profile).verdict).toBe(verdict);
   });
@@ -80,27 +80,30 @@ describe('a product from the database', () => {
 
 describe('ingredients typed for a looked-up product', () => {
   test('keep the warnings of the database', () => {
-    const scan = createTypedScan(PLAIN_INGREDIENTS, createResolvedScan({ traces: ['en:milk'] }));
+    const scan = createTypedScan(
+      ALLERGEN_FREE_INGREDIENTS,
+      createResolvedScan({ traces: ['en:milk'] })
+    );
 
     expect(getResult(scan).warnings).toMatchObject([{ level: 'mayContain', source: 'database' }]);
   });
 
   test('do not lower the level of a warning', () => {
     const sourceScan = createResolvedScan({ allergens: ['en:milk'] });
-    const scan = createTypedScan(`${PLAIN_INGREDIENTS} May contain milk.`, sourceScan);
+    const scan = createTypedScan(`${ALLERGEN_FREE_INGREDIENTS} May contain milk.`, sourceScan);
 
     expect(getResult(scan).warnings).toMatchObject([{ level: 'contains', source: 'database' }]);
   });
 
   test('supply a missing ingredient list', () => {
-    const scan = createTypedScan(PLAIN_INGREDIENTS, createResolvedScan({}));
+    const scan = createTypedScan(ALLERGEN_FREE_INGREDIENTS, createResolvedScan({}));
 
     expect(getResult(scan).verdict).toBe('noMatch');
   });
 
-  test('are insufficientData when garbled, although the database has no match', () => {
-    const sourceScan = createResolvedScan({ ingredientsText: PLAIN_INGREDIENTS });
-    const scan = createTypedScan(GARBLED_INGREDIENTS, sourceScan);
+  test('are insufficientData when unreadable, although the database has no match', () => {
+    const sourceScan = createResolvedScan({ ingredientsText: ALLERGEN_FREE_INGREDIENTS });
+    const scan = createTypedScan(UNREADABLE_INGREDIENTS, sourceScan);
 
     expect(getResult(scan).verdict).toBe('insufficientData');
   });
@@ -108,13 +111,13 @@ describe('ingredients typed for a looked-up product', () => {
 
 describe('a repeated scan', () => {
   test('keeps a warning from ingredients that were typed earlier', () => {
-    const earlierScan = createTypedScan(`${PLAIN_INGREDIENTS} May contain milk.`);
-    const scan = createResolvedScan({ ingredientsText: PLAIN_INGREDIENTS }, earlierScan);
+    const earlierScan = createTypedScan(`${ALLERGEN_FREE_INGREDIENTS} May contain milk.`);
+    const scan = createResolvedScan({ ingredientsText: ALLERGEN_FREE_INGREDIENTS }, earlierScan);
 
     expect(getResult(scan).warnings).toMatchObject([{ level: 'mayContain', source: 'pack' }]);
   });
 
-  test('dates copied data by its lookup, however often it was copied', () => {
+  test('keeps the original lookup instant of data that is copied twice', () => {
     const secondScan = createPendingScan(BARCODE, createResolvedScan({}), MILK_PROFILE, LATER);
     const thirdScan = createPendingScan(BARCODE, secondScan, MILK_PROFILE, LATER);
 

@@ -8,7 +8,7 @@ test.each([
   ['the title', 'Ham omelette\n6 eggs', 'Gram flour'],
   ['the method', '2 egg whites\nWhisk the whites to stiff peaks.', 'Aquafaba (chickpea water)'],
   ['a raising agent', '2 eggs\n100 g self-raising flour', 'Aquafaba (chickpea water)'],
-  ['savoury foods with nothing to bind', '3 eggs\n1 onion\nsalt', 'Gram flour'],
+  ['savoury foods without a bindable food', '3 eggs\n1 onion\nsalt', 'Gram flour'],
 ])('takes the role of egg from %s', (_, text, expected) => {
   expect(getSuggestionNames(text, ['egg'])[0]).toBe(expected);
 });
@@ -16,9 +16,9 @@ test.each([
 test.each([
   ['pastry', 'Jam tarts\n100 g butter', 'Solid palm fat'],
   ['a cake', 'Lemon cake\n100 g butter', 'Dairy-free sunflower spread'],
-  ['a pan', '1 onion\n25 g butter', 'Olive oil'],
+  ['a fried dish', '1 onion\n25 g butter', 'Olive oil'],
   [
-    'a bake that also greases',
+    'a line with an additional amount for greasing',
     '150 g butter, plus extra for greasing',
     'Dairy-free sunflower spread',
   ],
@@ -26,6 +26,6 @@ test.each([
   expect(getSuggestionNames(text, ['milk'])[0]).toBe(expected);
 });
 
-test('treats a spoonful of flour outside a bake as a thickener', () => {
+test('infers the thickener role for 2 tbsp of flour in a savoury recipe', () => {
   expect(getSuggestionNames('1 onion\n2 tbsp flour', ['gluten'])[0]).toBe('Cornflour');
 });

@@ -35,7 +35,7 @@ test('rule set ids are unique', () => {
   expect(new Set(RULE_SETS.map(ruleSet => ruleSet.id)).size).toBe(RULE_SETS.length);
 });
 
-test('every note fits an option card', () => {
+test('no note exceeds MAX_NOTE_LENGTH', () => {
   const notes = RULE_SETS.flatMap(ruleSet => ruleSet.rules).flatMap(rule => [
     rule.taste[1],
     rule.texture[1],

@@ -68,8 +68,8 @@ describe('an unresolved free-text allergy', () => {
     expect(isProductSuitable(PRODUCTS.oliveOil, profile)).toBe(true);
   });
 
-  test('rejects a product whose own words name it', () => {
-    const product = { ...PRODUCTS.oliveOil, components: [{ share: 1, name: 'ground zorblax' }] };
+  test('rejects a product whose component name matches it', () => {
+    const product = { ...PRODUCTS.oliveOil, components: [{ fraction: 1, name: 'ground zorblax' }] };
 
     expect(isProductSuitable(product, profile)).toBe(false);
   });
@@ -90,7 +90,7 @@ test.each([
   );
 });
 
-test('no substitute reaches a recorded allergy, for any set of allergies', () => {
+test('no substitute matches a recorded allergy, for any set of allergies', () => {
   const products = Object.values(PRODUCTS);
   const allergyName = fc.oneof(
     fc.constantFrom(...COMMON_ALLERGEN_KEYS),
@@ -112,13 +112,13 @@ test('no substitute reaches a recorded allergy, for any set of allergies', () =>
         const product = findProduct(suggestion.ruleId);
         const foodKeys = [...product.ingredientKeys, ...(product.possibleKeys ?? [])];
         const analysis = matchFoods(suggestion.adaptedText);
-        const reachedAllergies = allergies.filter(
+        const matchedAllergies = allergies.filter(
           recorded =>
             canContainAllergen(foodKeys, recorded) ||
             findAllergenMatch(analysis, recorded)?.level === 'contains'
         );
 
-        expect(reachedAllergies).toEqual([]);
+        expect(matchedAllergies).toEqual([]);
       }
     }),
     { seed: 1, numRuns: 3000 }

@@ -6,7 +6,7 @@ import { buildAllergy } from '../../../../dev/fixtures/children';
 import { buildFoodTrial, buildTrialEntry } from '../../../../dev/fixtures/trials';
 import { createRecord } from '../../../support/recordFactory';
 
-/** `outcomesByFood` lists the newest try first. */
+/** `outcomesByFood` lists the newest entry first. */
 function getHistory(
   allergenKey: CommonAllergenKey,
   outcomesByFood: Record<string, TrialEntry['outcome']>,
@@ -25,7 +25,7 @@ function getHistory(
   return histories.find(history => history.allergenKey === allergenKey)!;
 }
 
-test('the last try is the newest of all foods with the allergen', () => {
+test('lastExposure is the newest entry of all foods with the allergen', () => {
   const history = getHistory('fish', { cod: 'noReaction', salmon: 'noReaction' });
 
   expect(history).toMatchObject({ group: 'tried', lastExposure: { food: 'cod' } });
@@ -43,17 +43,20 @@ test('a reaction to a food that may contain the allergen is shown', () => {
   expect(getHistory('milk', { bread: 'reaction' }).group).toBe('reacted');
 });
 
-test.each(['reaction', 'unsure'] as const)('the outcome %s outlasts a later entry', outcome => {
-  const history = getHistory('fish', { cod: 'noReaction', salmon: outcome });
+test.each(['reaction', 'unsure'] as const)(
+  'the outcome %s is retained after a later entry',
+  outcome => {
+    const history = getHistory('fish', { cod: 'noReaction', salmon: outcome });
 
-  expect(history).toMatchObject({ group: 'reacted', reaction: { food: 'salmon' } });
-});
+    expect(history).toMatchObject({ group: 'reacted', reaction: { food: 'salmon' } });
+  }
+);
 
 test('a reaction takes precedence over a later possible reaction', () => {
   expect(getHistory('fish', { cod: 'unsure', salmon: 'reaction' }).reaction?.food).toBe('salmon');
 });
 
-test('a tried nut does not hide an allergy to another nut', () => {
+test('an allergy to one nut takes precedence over an exposure to another', () => {
   expect(getHistory('treeNuts', { almond: 'noReaction' }, ['Cashew']).group).toBe('listed');
 });
 

@@ -27,7 +27,7 @@ test.each(['-1', '0', '5001'])('rejects %j as out of range', text => {
   expect(schema.safeParse(text).error?.issues[0]?.message).toMatch('from 0.01 to 5000 mg');
 });
 
-test('names both readings of an ambiguous separator', () => {
+test('reports both interpretations of an ambiguous separator', () => {
   expect(schema.safeParse('1,500').error?.issues[0]?.message).toMatch('1500 or 1.5?');
 });
 

@@ -20,6 +20,6 @@ test.each(['-5', '- 5 ml', '−0,5 mg', '-.5 ml', 'syrup -5 ml', '0', '0,0 ml'])
   }
 );
 
-test.each(['ml', 'a little', '-'])('asks for a number in "%s"', text => {
+test.each(['ml', 'a little', '-'])('rejects "%s" for having no number', text => {
   expect(getErrorMessage(text)).toMatch(/^Write the amount as a number/);
 });
