@@ -39,6 +39,34 @@ const presentationalZone = {
 
 const dateFnsRootImport = { name: 'date-fns', message: 'Import each function by its path.' };
 
+const HERMES_MESSAGE =
+  'Hermes does not implement this. It passes tsc and Jest, and fails on a device.';
+
+const UNSUPPORTED_INTL_MEMBERS = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+
+const UNSUPPORTED_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'RegExp', property: 'escape' },
+  ...UNSUPPORTED_INTL_MEMBERS.map(property => ({ object: 'Intl', property })),
+];
+
+const SUPPORTED_ENCODING_PATTERN =
+  /^(utf-?8|utf-16(le|be)?|windows-125[12]|iso-8859-[12]|latin[12])$/i;
+
+const UNSUPPORTED_SYNTAX_SELECTORS = [
+  'Literal[regex.flags=/v/]',
+  '[callee.name="RegExp"]:matches([arguments.1.value=/v/], [arguments.1.quasis.0.value.raw=/v/])',
+  `[callee.name="TextDecoder"] > Literal:first-child[value!=${SUPPORTED_ENCODING_PATTERN}]`,
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'screenshots', 'test-results']),
   expoConfig,
@@ -87,6 +115,27 @@ module.exports = defineConfig([
         { checksVoidReturn: { properties: false } },
       ],
       '@typescript-eslint/no-namespace': 'error',
+    },
+  },
+  {
+    files: ['{src,modules}/**/*.{js,ts,tsx}', 'index.tsx'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        {
+          globals: [{ name: 'crypto', message: HERMES_MESSAGE }],
+          checkGlobalObject: true,
+          globalObjects: ['global'],
+        },
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...UNSUPPORTED_PROPERTIES.map(entry => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...UNSUPPORTED_SYNTAX_SELECTORS.map(selector => ({ selector, message: HERMES_MESSAGE })),
+      ],
     },
   },
   {
