@@ -15,7 +15,7 @@ export const clinicReportFormSchema = z
   })
   .refine(values => values.periodName !== 'custom' || values.startDate <= values.endDate, {
     path: ['endDate'],
-    error: () => t('diary.report.reversedDates'),
+    error: () => t('clinic.reversedDates'),
   });
 
 export type ClinicReportFormValues = z.infer<typeof clinicReportFormSchema>;

@@ -50,7 +50,7 @@ export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicRep
     const period = getReportPeriod(values, now);
     const result = await dispatch(shareClinicReport(profile, period, values.shouldIncludePhotos));
     if (result === 'tooLarge') {
-      showSnackbar({ text: t('diary.report.tooLarge', { maxCount: MAX_REPORT_RECORD_COUNT }) });
+      showSnackbar({ text: t('clinic.tooLarge', { maxCount: MAX_REPORT_RECORD_COUNT }) });
     }
   }
 
@@ -62,21 +62,17 @@ export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicRep
 
   return (
     <ScreenTemplate
-      title={t('diary.report.title')}
+      title={t('clinic.title')}
       footer={
         <ActionButton
           icon='export-variant'
-          label={t('diary.report.share', { name: profile.child.name })}
+          label={t('clinic.share', { name: profile.child.name })}
           isPending={shareAction.isPending}
           onPress={shareAction.run}
         />
       }
     >
-      <StatusCard
-        tone='info'
-        icon='file-document-outline'
-        description={t('diary.report.description')}
-      />
+      <StatusCard tone='info' icon='file-document-outline' description={t('clinic.description')} />
       <Section title={t('children.filter')}>
         <ChildSelector
           selectedChildId={profile.child.id}
@@ -86,23 +82,23 @@ export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicRep
       <ChoiceField
         control={control}
         name='periodName'
-        label={t('diary.report.period')}
+        label={t('clinic.period')}
         options={REPORT_PERIOD_NAMES.map(value => ({
           value,
-          label: t(`diary.report.periods.${value}`),
+          label: t(`clinic.periods.${value}`),
         }))}
       />
       {periodName === 'custom' && (
         <>
-          <DateField control={control} name='startDate' label={t('diary.report.startDate')} />
-          <DateField control={control} name='endDate' label={t('diary.report.endDate')} />
+          <DateField control={control} name='startDate' label={t('clinic.startDate')} />
+          <DateField control={control} name='endDate' label={t('clinic.endDate')} />
         </>
       )}
       <CheckboxField
         control={control}
         name='shouldIncludePhotos'
-        label={t('diary.report.includePhotos')}
-        hint={t('diary.report.includePhotosHint', { maxCount: MAX_REPORT_PHOTO_COUNT })}
+        label={t('clinic.includePhotos')}
+        hint={t('clinic.includePhotosHint', { maxCount: MAX_REPORT_PHOTO_COUNT })}
       />
     </ScreenTemplate>
   );

@@ -33,7 +33,7 @@ export function DiaryScreen({ navigation, route }: ScreenProps<'Diary'>): ReactN
         actions={
           <IconAction
             icon='file-export-outline'
-            label={t('diary.report.title')}
+            label={t('clinic.title')}
             onPress={() =>
               navigation.navigate('ClinicReport', { childId: childId ?? route.params.childId })
             }

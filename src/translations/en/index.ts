@@ -1,6 +1,7 @@
 import { allergens } from './allergens';
 import { backup } from './backup';
 import { allergies, children } from './children';
+import { clinic } from './clinic';
 import { common, failure, forms, photos, validation } from './common';
 import { diary } from './diary';
 import { documents } from './documents';
@@ -21,6 +22,7 @@ export const en = {
   allergies,
   backup,
   children,
+  clinic,
   common,
   diary,
   disclaimer,
