@@ -1,12 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 
-import { parseCalendarDate } from '@/domain/dates/calendarDate';
 import {
   MAX_REPORT_RECORD_COUNT,
   type ReportPeriod,
   type ReportRecords,
 } from '@/domain/clinic/clinicReport';
+import { parseCalendarDate } from '@/domain/dates/calendarDate';
 import type { RecordOf, RecordType } from '@/schemas/records';
 
 import { hasUnreadableRows } from './recordQueries';

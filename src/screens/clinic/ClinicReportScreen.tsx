@@ -11,12 +11,12 @@ import { Section } from '@/components/molecules/Section';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { toCalendarDate } from '@/domain/dates/calendarDate';
 import {
   getReportPeriod,
   MAX_REPORT_PHOTO_COUNT,
   MAX_REPORT_RECORD_COUNT,
 } from '@/domain/clinic/clinicReport';
+import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfile } from '@/hooks/useFamily';
@@ -28,8 +28,9 @@ import {
   REPORT_PERIOD_NAMES,
   type ClinicReportFormValues,
 } from '@/schemas/forms/clinicReportForm';
-import type { ScreenProps } from '../routes';
 import { shareClinicReport } from '@/store/emergency/documentThunks';
+
+import type { ScreenProps } from '../routes';
 
 /** Not a `FormTemplate`: nothing is saved, so leaving needs no confirmation. */
 export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicReport'>): ReactNode {
