@@ -27,6 +27,11 @@ export const lightPalette = {
   onInfo: '#FFFFFF',
   infoContainer: '#E0EAFB',
   onInfoContainer: '#12305F',
+  sand: '#F5EBD7',
+  mint: '#DCF0E2',
+  sky: '#E2ECF7',
+  lilac: '#ECE5F6',
+  onLilac: '#35225E',
 };
 
 export type Palette = typeof lightPalette;
@@ -60,4 +65,9 @@ export const darkPalette: Palette = {
   onInfo: '#FFFFFF',
   infoContainer: '#1B3152',
   onInfoContainer: '#DAE6FD',
+  sand: '#383020',
+  mint: '#21362A',
+  sky: '#243242',
+  lilac: '#352B4B',
+  onLilac: '#EFE8FC',
 };

@@ -3,9 +3,12 @@ import type { MD3Theme } from 'react-native-paper';
 import { fonts } from './fonts';
 import { darkPalette, lightPalette, type Palette } from './palettes';
 
+/** A decorative fill behind a picture. It has no meaning. */
+export type Backdrop = 'sand' | 'mint' | 'sky' | 'lilac';
+
 /**
  * The meaning of a card, chip or badge. `primary` marks actions and selection and is never a
- * verdict on food; a food with no match is `neutral`.
+ * verdict on food; a food with no match is `neutral`. `changed` marks a substituted ingredient.
  */
 export type Tone =
   | 'plain'
@@ -16,7 +19,9 @@ export type Tone =
   | 'infoSolid'
   | 'warning'
   | 'danger'
-  | 'emergency';
+  | 'emergency'
+  | 'changed'
+  | Backdrop;
 
 interface ToneColors {
   fill: string;
@@ -55,6 +60,11 @@ function createTones(palette: Palette): AppTheme['tones'] {
     warning: createTone(palette.warningContainer, palette.onWarningContainer, palette.warning),
     danger: createTone(palette.errorContainer, palette.onErrorContainer, palette.error),
     emergency: createTone(palette.emergency, palette.onEmergency),
+    changed: createTone(palette.lilac, palette.onLilac),
+    sand: createTone(palette.sand, palette.onBackground),
+    mint: createTone(palette.mint, palette.onBackground),
+    sky: createTone(palette.sky, palette.onBackground),
+    lilac: createTone(palette.lilac, palette.onBackground),
   };
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
+import type { PictureName } from '@/assets/pictures';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { layout } from '@/styles/layout';
 import { iconSize, MIN_TOUCH_TARGET, radius, spacing } from '@/styles/spacing';
@@ -9,18 +10,24 @@ import type { Tone } from '@/styles/theme';
 
 import { AppIcon, type IconName } from './AppIcon';
 import { Row } from './Layout';
+import { Picture } from './Picture';
+
+/** Equals the label's line height, so that a picture does not increase the chip's height. */
+const PICTURE_SIZE = 18;
 
 export interface StatusChipProps {
   tone: Tone;
   icon?: IconName;
+  picture?: PictureName;
   label: string;
 }
 
-export function StatusChip({ tone, icon, label }: StatusChipProps): ReactNode {
+export function StatusChip({ tone, icon, picture, label }: StatusChipProps): ReactNode {
   const { fill, border, text } = useAppTheme().tones[tone];
   return (
     <Row gap='xs' style={[styles.chip, { backgroundColor: fill, borderColor: border }]}>
       {icon && <AppIcon name={icon} color={text} size={iconSize.small} />}
+      {picture && <Picture name={picture} size={PICTURE_SIZE} />}
       <Text variant='labelMedium' style={[layout.shrink, { color: text }]}>
         {label}
       </Text>
