@@ -5,6 +5,7 @@ import { createLargeFamily, createSampleChildren } from '../fixtures/children';
 import type { SampleData } from '../fixtures/sampleData';
 import { createSampleFamily } from '../fixtures/sampleFamily';
 import { clearStorage, seedStorage } from '../storage';
+import { installClickSuppression } from './clickSuppression';
 import { createFontScaleSetter } from './fontScale';
 
 const DATA_SETS = {
@@ -20,6 +21,7 @@ export type DataSet = keyof typeof DATA_SETS | SampleData;
 export interface PreviewController {
   services: FakeServices;
   setFontScale(fontScale: number): void;
+  isLastClickSuppressed(): boolean;
   isAppMounted(): boolean;
   subscribe(listener: () => void): Unsubscribe;
   restartApp(): Promise<void>;
@@ -39,6 +41,7 @@ export function createPreviewController(services: FakeServices): PreviewControll
   return {
     services,
     setFontScale: createFontScaleSetter(),
+    isLastClickSuppressed: installClickSuppression(),
     isAppMounted: () => isAppMounted,
     subscribe: listener => {
       listeners.add(listener);

@@ -4,6 +4,7 @@ import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppIcon, type IconName } from '@/components/atomic/AppIcon';
+import { DoubleTapGuard } from '@/components/atomic/DoubleTapGuard';
 import { useServices } from '@/hooks/useServices';
 import type { Settings } from '@/schemas/settings';
 import { darkTheme, lightTheme } from '@/styles/theme';
@@ -28,12 +29,15 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
     void systemUi.setRootBackgroundColor(theme.colors.background);
   }, [systemUi, theme]);
 
+  // The guard is outside PaperProvider, whose portal host renders the dialogs.
   return (
-    <PaperProvider
-      theme={{ ...theme, animation: { scale: isMotionReduced ? 0 : 1 } }}
-      settings={PAPER_SETTINGS}
-    >
-      {children}
-    </PaperProvider>
+    <DoubleTapGuard>
+      <PaperProvider
+        theme={{ ...theme, animation: { scale: isMotionReduced ? 0 : 1 } }}
+        settings={PAPER_SETTINGS}
+      >
+        {children}
+      </PaperProvider>
+    </DoubleTapGuard>
   );
 }

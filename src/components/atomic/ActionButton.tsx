@@ -7,6 +7,7 @@ import { iconSize, MIN_TOUCH_TARGET, radius, spacing } from '@/styles/spacing';
 import type { AppTheme } from '@/styles/theme';
 
 import { AppIcon, type IconName } from './AppIcon';
+import { DoubleTapExemption } from './DoubleTapGuard';
 import { Row } from './Layout';
 
 type ButtonVariant =
@@ -51,7 +52,7 @@ export function ActionButton({
   const { fill, text, border = fill } = getButtonColors(variant, useAppTheme());
   const size = isLarge ? iconSize.large : iconSize.medium;
 
-  return (
+  const button = (
     <TouchableRipple
       borderless
       role='button'
@@ -77,6 +78,11 @@ export function ActionButton({
         </Text>
       </Row>
     </TouchableRipple>
+  );
+  return variant === 'emergency' ? (
+    <DoubleTapExemption kind='emergency'>{button}</DoubleTapExemption>
+  ) : (
+    button
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { DoubleTapExemption } from '@/components/atomic/DoubleTapGuard';
 import { IconAction } from '@/components/atomic/IconAction';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
@@ -22,7 +23,7 @@ export function ReorderButtons({ name, index, itemCount, onMove }: ReorderButton
   });
 
   return (
-    <>
+    <DoubleTapExemption kind='repeatable'>
       <IconAction
         icon='arrow-up'
         label={t('common.reorder.up', { name })}
@@ -35,6 +36,6 @@ export function ReorderButtons({ name, index, itemCount, onMove }: ReorderButton
         isDisabled={index === itemCount - 1}
         onPress={() => moveAction.run(index + 1)}
       />
-    </>
+    </DoubleTapExemption>
   );
 }

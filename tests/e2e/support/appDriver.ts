@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/atomic/doubleTapDetector';
 
 import type { FakeDeviceState } from '../../../dev/fakes/fakeDevice';
 import type { DataSet } from '../../../dev/preview/previewController';
@@ -35,21 +37,34 @@ export class AppDriver {
     return this.page.getByRole('radio', { name, exact: true });
   }
 
+  getCheckbox(name: Name) {
+    return this.page.getByRole('checkbox', { name, exact: true });
+  }
+
   /** Ignores the hidden screens lower in the stack. */
   getText(text: Name) {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  /** Two immediate clicks at one position are a double tap, so the second is retried once. */
+  async clickControl(control: Locator) {
+    await control.click();
+    if (await this.page.evaluate(() => pipkinPreview.isLastClickSuppressed())) {
+      await this.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+      await control.click();
+    }
+  }
+
   pressButton(name: Name) {
-    return this.getButton(name).click();
+    return this.clickControl(this.getButton(name));
   }
 
   selectRadio(name: Name) {
-    return this.getRadio(name).click();
+    return this.clickControl(this.getRadio(name));
   }
 
   toggleCheckbox(name: Name) {
-    return this.page.getByRole('checkbox', { name, exact: true }).click();
+    return this.clickControl(this.getCheckbox(name));
   }
 
   /** `date` is DD/MM/YYYY. */
