@@ -20,7 +20,7 @@ interface ChoiceChipProps {
   'aria-label'?: string;
 }
 
-/** Used in place of Paper's `Chip`, which is 32 dp high and always has the button role. */
+/** Used in place of Paper's `Chip`, which has no checked state and truncates its label. */
 export function ChoiceChip({
   label,
   role,

@@ -30,6 +30,7 @@ export function IconAction({ icon, label, onPress, isDisabled }: IconActionProps
 }
 
 const styles = StyleSheet.create({
+  // Paper's container has `overflow: 'hidden'`, which clips `hitSlop`.
   button: {
     borderRadius: radius.pill,
     height: MIN_TOUCH_TARGET,

@@ -30,7 +30,7 @@ export function ButtonRow({ children, ...layoutProps }: LayoutProps): ReactNode 
   return <WrapRow {...layoutProps}>{wrapInCells(children, styles.cell)}</WrapRow>;
 }
 
-/** Two equal columns, or one when large text or a narrow screen leaves too little room. */
+/** Two equal columns, or one when two cells of `minCellWidth` times the font scale do not fit. */
 export function Grid({
   minCellWidth = MIN_GRID_CELL_WIDTH,
   children,

@@ -36,7 +36,7 @@ export function ToneCard({
       backgroundColor: tones[tone].fill,
       borderColor: isOutlined ? colors.primary : tones[tone].border,
       borderWidth,
-      // The content stays in place when the border width changes.
+      // Subtracting `borderWidth` keeps the content's position constant.
       padding: spacing[padding] && spacing[padding] + 2 - borderWidth,
       gap: spacing[gap],
     },

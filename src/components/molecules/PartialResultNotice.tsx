@@ -6,7 +6,7 @@ import type { QueryResult } from '@/hooks/queryResult';
 import { StatusCard } from './StatusCard';
 
 interface PartialResultNoticeProps {
-  title: string;
+  title?: string;
   result: QueryResult<unknown>;
 }
 

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Searchbar } from 'react-native-paper';
 
-import { AppIcon } from '@/components/atomic/AppIcon';
 import { IconAction } from '@/components/atomic/IconAction';
-import { Row } from '@/components/atomic/Layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { MIN_TOUCH_TARGET, radius, spacing } from '@/styles/spacing';
+import { MIN_TOUCH_TARGET } from '@/styles/spacing';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -18,39 +17,32 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, fonts } = useAppTheme();
-  const { fontFamily, fontSize } = fonts.bodyLarge;
+  const { colors } = useAppTheme();
 
   return (
-    <Row style={[styles.field, { backgroundColor: colors.surfaceVariant }]}>
-      <AppIcon name='magnify' color={colors.onSurfaceVariant} />
-      <TextInput
-        role='searchbox'
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.onSurfaceVariant}
-        selectionColor={colors.primary}
-        autoCorrect={false}
-        maxLength={MAX_SEARCH_LENGTH}
-        returnKeyType='search'
-        value={value}
-        onChangeText={onChange}
-        style={[styles.input, { color: colors.onSurface, fontFamily, fontSize }]}
-      />
-      {value !== '' && (
-        <IconAction icon='close' label={t('common.clearSearch')} onPress={() => onChange('')} />
-      )}
-    </Row>
+    <Searchbar
+      role='searchbox'
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={colors.onSurfaceVariant}
+      icon='magnify'
+      clearIcon='close'
+      autoCorrect={false}
+      maxLength={MAX_SEARCH_LENGTH}
+      value={value}
+      onChangeText={onChange}
+      // Replaces Paper's clear button, whose touch target is 40 dp.
+      right={() =>
+        value !== '' && (
+          <IconAction icon='close' label={t('common.clearSearch')} onPress={() => onChange('')} />
+        )
+      }
+      style={{ backgroundColor: colors.surfaceVariant }}
+      inputStyle={styles.input}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  field: { borderRadius: radius.pill, paddingLeft: spacing.lg },
-  input: {
-    flex: 1,
-    minHeight: MIN_TOUCH_TARGET,
-    minWidth: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { minHeight: MIN_TOUCH_TARGET },
 });

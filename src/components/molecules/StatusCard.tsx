@@ -21,7 +21,7 @@ export interface StatusCardProps {
   children?: ReactNode;
 }
 
-/** A notice, banner or result: a tone, always with an icon and words. */
+/** A notice, banner or result: a tone, always with an icon and text. */
 export function StatusCard({
   tone,
   icon,

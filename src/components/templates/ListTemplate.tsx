@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/atomic/Layout';
+import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { QueryView } from '@/components/molecules/QueryView';
-import { StatusCard } from '@/components/molecules/StatusCard';
 import type { PagedQueryResult } from '@/hooks/queryResult';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
@@ -35,7 +34,6 @@ export function ListTemplate<TItem extends { id: string }>({
   columnCount = 1,
   ...screenProps
 }: ListTemplateProps<TItem>): ReactNode {
-  const { t } = useTranslation();
   const hasItems = !result.isError && Boolean(result.data?.length);
 
   return (
@@ -43,7 +41,7 @@ export function ListTemplate<TItem extends { id: string }>({
       {toolbar && <Column style={styles.toolbar}>{toolbar}</Column>}
       {result.isIncomplete && (
         <View style={styles.toolbar}>
-          <StatusCard tone='warning' icon='update' description={t('common.needsUpdate')} />
+          <PartialResultNotice result={result} />
         </View>
       )}
       {hasItems ? (
@@ -54,7 +52,7 @@ export function ListTemplate<TItem extends { id: string }>({
           renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
           ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
           onEndReached={() => result.fetchNextPage?.()}
-          // The default keeps the previous first row in place, which hides a newly added one.
+          // The default anchors the scroll offset to the previous first row, which hides a new row.
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps='handled'
           keyboardDismissMode='on-drag'

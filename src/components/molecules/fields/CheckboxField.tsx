@@ -11,6 +11,7 @@ import { layout } from '@/styles/layout';
 
 import type { FieldProps } from './fieldProps';
 
+/** Used in place of Paper's `Checkbox.Item`, which cannot show `hint`. */
 export function CheckboxField<TValues extends FieldValues, TOutput>({
   control,
   name,

@@ -57,7 +57,7 @@ export function TextField<TValues extends FieldValues, TOutput>({
         onChangeText={onChange}
         onBlur={onBlur}
         error={fieldState.invalid}
-        // On iOS a scrollable input takes the page's drag gesture.
+        // On iOS a scrollable input intercepts the parent scroll view's drag gesture.
         scrollEnabled={false}
         maxFontSizeMultiplier={2}
         style={[styles.box, boxStyle]}
