@@ -7,6 +7,7 @@ import { MIN_TOUCH_TARGET, radius, spacing, type SpacingName } from '@/styles/sp
 import type { Tone } from '@/styles/theme';
 
 import { ToneContext } from './AppText';
+import { DoubleTapExemption } from './DoubleTapGuard';
 
 interface ToneCardProps extends Pick<ViewProps, 'style' | 'role' | 'aria-label' | 'aria-checked'> {
   tone?: Tone;
@@ -44,7 +45,7 @@ export function ToneCard({
   ];
   const content = <ToneContext value={tone}>{children}</ToneContext>;
 
-  return onPress ? (
+  const card = onPress ? (
     <TouchableRipple
       borderless
       role='button'
@@ -58,6 +59,11 @@ export function ToneCard({
     <View style={cardStyle} {...accessibilityProps}>
       {content}
     </View>
+  );
+  return tone === 'emergency' ? (
+    <DoubleTapExemption kind='emergency'>{card}</DoubleTapExemption>
+  ) : (
+    card
   );
 }
 

@@ -58,28 +58,6 @@ async function changeAccount(app: AppDriver) {
   await returnToForeground(app);
 }
 
-/** Syncs, then receives a concurrent version of the first record of each type in `fieldsByType`. */
-async function receiveVersions(app: AppDriver, fieldsByType: Record<string, object>) {
-  await completeFirstSync(app);
-  await app.page.evaluate(entries => {
-    const account = pipkinPreview.services.cloud.account!;
-    for (const [recordType, fields] of entries) {
-      const file = [...account.files.values()].find(({ name }) =>
-        name.startsWith(`${recordType}.`)
-      )!;
-      const record = JSON.parse(new TextDecoder().decode(file.bytes));
-      const version = {
-        ...record,
-        updatedAt: '2100-01-01T00:00:00.000Z',
-        changeTag: 'other',
-        ...fields,
-      };
-      account.writeFile(file.name, new TextEncoder().encode(JSON.stringify(version)), file.id);
-    }
-  }, Object.entries(fieldsByType));
-  await returnToForeground(app);
-}
-
 async function openConflicts(app: AppDriver, storageMode: 'normal' | 'stalled' | 'failingReads') {
   await receiveVersions(app, {
     allergy: { severity: 'moderate', notes: 'Reviewed at the clinic' },

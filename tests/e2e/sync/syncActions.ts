@@ -34,3 +34,25 @@ export async function returnToForeground(app: AppDriver) {
   await app.setDeviceState({ isInForeground: false });
   await app.setDeviceState({ isInForeground: true });
 }
+
+/** Syncs, then receives a concurrent version of the first record of each type in `fieldsByType`. */
+export async function receiveVersions(app: AppDriver, fieldsByType: Record<string, object>) {
+  await completeFirstSync(app);
+  await app.page.evaluate(entries => {
+    const account = pipkinPreview.services.cloud.account!;
+    for (const [recordType, fields] of entries) {
+      const file = [...account.files.values()].find(({ name }) =>
+        name.startsWith(`${recordType}.`)
+      )!;
+      const record = JSON.parse(new TextDecoder().decode(file.bytes));
+      const version = {
+        ...record,
+        updatedAt: '2100-01-01T00:00:00.000Z',
+        changeTag: 'other',
+        ...fields,
+      };
+      account.writeFile(file.name, new TextEncoder().encode(JSON.stringify(version)), file.id);
+    }
+  }, Object.entries(fieldsByType));
+  await returnToForeground(app);
+}

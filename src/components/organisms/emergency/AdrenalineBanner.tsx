@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DoubleTapExemption } from '@/components/atomic/DoubleTapGuard';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import type { ReactionDraft } from '@/domain/diary/reaction';
 import { useEpisodeDoses } from '@/hooks/emergency/useEpisodeDoses';
@@ -31,13 +32,15 @@ function DoseBanner({
   const relativeTime = formatRelativeTime(givenAt, useNow(REFRESH_INTERVAL_MS));
 
   return (
-    <StatusCard
-      tone='danger'
-      icon='timer-outline'
-      title={t('emergency.timer.bannerTitle', { name: child.name, drug, time })}
-      description={t('emergency.timer.bannerDescription', { relativeTime })}
-      onPress={() => navigation.navigate('AdrenalineTimer', { childId: child.id, reactionDraft })}
-    />
+    <DoubleTapExemption kind='emergency'>
+      <StatusCard
+        tone='danger'
+        icon='timer-outline'
+        title={t('emergency.timer.bannerTitle', { name: child.name, drug, time })}
+        description={t('emergency.timer.bannerDescription', { relativeTime })}
+        onPress={() => navigation.navigate('AdrenalineTimer', { childId: child.id, reactionDraft })}
+      />
+    </DoubleTapExemption>
   );
 }
 

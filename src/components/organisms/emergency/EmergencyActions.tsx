@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppIcon } from '@/components/atomic/AppIcon';
 import { AppText } from '@/components/atomic/AppText';
+import { DoubleTapExemption } from '@/components/atomic/DoubleTapGuard';
 import { Column, Grid, Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import type { ReactionDraft } from '@/domain/diary/reaction';
@@ -65,17 +66,19 @@ export function EmergencyActions({
   const Layout = isProminent && height >= MIN_STACKED_WINDOW_HEIGHT ? Column : Grid;
 
   return (
-    <Layout>
-      <ToneCard tone='danger' padding='sm' onPress={recordDose} style={layout.grow}>
-        <Row gap='xs' style={styles.doseButton}>
-          <AppIcon name='timer-outline' color={tones.danger.text} size={iconSize.medium} />
-          <AppText variant='titleSmall' style={[layout.shrink, layout.centeredText]}>
-            {t(`emergency.timer.${labelKey}`, { drug: t(`emergency.drugs.${template}`) })}
-          </AppText>
-        </Row>
-      </ToneCard>
-      <EmergencyCallButton emergencyNumber={emergencyNumber} />
-    </Layout>
+    <DoubleTapExemption kind='emergency'>
+      <Layout>
+        <ToneCard tone='danger' padding='sm' onPress={recordDose} style={layout.grow}>
+          <Row gap='xs' style={styles.doseButton}>
+            <AppIcon name='timer-outline' color={tones.danger.text} size={iconSize.medium} />
+            <AppText variant='titleSmall' style={[layout.shrink, layout.centeredText]}>
+              {t(`emergency.timer.${labelKey}`, { drug: t(`emergency.drugs.${template}`) })}
+            </AppText>
+          </Row>
+        </ToneCard>
+        <EmergencyCallButton emergencyNumber={emergencyNumber} />
+      </Layout>
+    </DoubleTapExemption>
   );
 }
 

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { AppText, Caption } from '@/components/atomic/AppText';
+import { DoubleTapExemption } from '@/components/atomic/DoubleTapGuard';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
@@ -58,7 +59,7 @@ export function PhoneCall({ phone, children }: PhoneCallProps): ReactNode {
 
   return (
     <>
-      {children(startCall)}
+      <DoubleTapExemption kind='emergency'>{children(startCall)}</DoubleTapExemption>
       {hasFailed && <NumberDialog phone={phone} onClose={() => setHasFailed(false)} />}
     </>
   );
