@@ -24,7 +24,7 @@ test('a logged dose appears in the dose log', async ({ app }) => {
   await app.openApp('sampleFamily');
 
   await app.pressButton(/^Medicines/);
-  await app.selectRadio('Dose log');
+  await app.pressButton('Dose log');
   await app.pressButton('Log a dose');
   await app.selectRadio('Cetirizine syrup');
   await app.pressButton('Save dose');

@@ -19,7 +19,7 @@ async function pressInMedicines(app: AppDriver, ...buttonNames: (string | RegExp
 
 async function openDoseLog(app: AppDriver) {
   await pressInMedicines(app);
-  await app.selectRadio('Dose log');
+  await app.pressButton('Dose log');
 }
 
 async function openInStorageMode(app: AppDriver, storageMode: FakeDeviceState['storageMode']) {

@@ -17,7 +17,7 @@ const doseTime = new Date('2027-01-09T08:20');
 
 async function pressInDoseLog(buttonName: string | RegExp) {
   await pressButton(/^Medicines/);
-  await selectRadio('Dose log');
+  await pressButton('Dose log');
   await pressButton(buttonName);
 }
 
@@ -125,7 +125,7 @@ test('an adrenaline dose marks its device as used', async () => {
   await openNewDose('Auto-injector');
 
   await saveDose();
-  await selectRadio('Medicines');
+  await pressButton('Medicines');
 
   expect(await screen.findByText('Used 9 Jan 2027')).toBeOnTheScreen();
 });
