@@ -1,8 +1,8 @@
-import cannedFood from '@iconify-icons/fluent-emoji-flat/canned-food';
 import forkAndKnifeWithPlate from '@iconify-icons/fluent-emoji-flat/fork-and-knife-with-plate';
 
 import { DISH_PICTURES } from './dishPictures';
 import { FOOD_PICTURES } from './foodPictures';
+import { PRODUCT_PICTURE } from './productPicture';
 import { TOOL_PICTURES } from './toolPictures';
 
 export const PICTURES = {
@@ -10,7 +10,7 @@ export const PICTURES = {
   ...DISH_PICTURES,
   ...TOOL_PICTURES,
   genericFood: forkAndKnifeWithPlate,
-  genericProduct: cannedFood,
+  genericProduct: PRODUCT_PICTURE,
 };
 
 export type PictureName = keyof typeof PICTURES;

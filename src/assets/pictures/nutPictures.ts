@@ -90,7 +90,7 @@ const pistachio = buildRotatedPicture(
 
 const brazilNut = buildPicture(
   buildFill(
-    '#F2D6A2',
+    '#EBC688',
     'M3 26C3.5 14 13 4 26 3.2c2.3-.1 3.5 1.3 3 3.5C26.5 19 18 27.5 6 29c-2 .2-3.1-1-3-3Z'
   ),
   buildFill(

@@ -7,7 +7,8 @@ import {
   buildStroke,
 } from './svgMarkup';
 
-const SOYBEAN = buildCircle('#EBC272', 0, 0, 3.4) + buildStroke('#8A5239', 1, 'M.3 1.4 1.5.2');
+const SOYBEAN =
+  buildStroke('#E3B45C', 5.8, 'M-.8 0H.8') + buildStroke('#FFE5B4', 1, 'M-1.5-1.2Q0-1.9 1-1.4');
 
 const soy = buildPicture(
   buildStroke('#44911B', 1.6, 'M24 5c1-1.5 2.3-2.3 4-2.3'),
@@ -38,8 +39,8 @@ const pea = buildRotatedPicture(
 );
 
 const SESAME_SEED =
-  buildFill('#D9A35B', 'M0-5.2c1.7 0 3.3 4 3.3 6.5S1.8 5 0 5-3.3 3.8-3.3 1.3-1.7-5.2 0-5.2Z') +
-  buildFill('#FFE5B4', 'M0-4.2c1 0 2.3 3.4 2.3 5.4S1.3 4 0 4-2.3 3.2-2.3 1.2-1-4.2 0-4.2Z');
+  buildFill('#D39A4E', 'M0-5.2c1.7 0 3.3 4 3.3 6.5S1.8 5 0 5-3.3 3.8-3.3 1.3-1.7-5.2 0-5.2Z') +
+  buildFill('#F3CC8A', 'M0-4.2c1 0 2.3 3.4 2.3 5.4S1.3 4 0 4-2.3 3.2-2.3 1.2-1-4.2 0-4.2Z');
 
 const sesame = buildPicture(
   buildCopies(

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/atomic/AppText';
-import { IconBadge } from '@/components/atomic/IconBadge';
-import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
+import { Picture } from '@/components/atomic/Picture';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
@@ -19,7 +18,7 @@ export function CommonAllergensScreen({ navigation }: ScreenProps<'CommonAllerge
           <ListRow
             key={allergenKey}
             title={t(`allergens.${allergenKey}`)}
-            leading={<IconBadge icon={ALLERGEN_ICONS[allergenKey]} tone='neutral' />}
+            leading={<Picture name={allergenKey} backdrop='sand' />}
             onPress={() => navigation.navigate('AllergenReference', { allergenKey })}
           />
         ))}

@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { AppIcon } from '@/components/atomic/AppIcon';
 import { AppText } from '@/components/atomic/AppText';
 import { WrapRow } from '@/components/atomic/Layout';
+import { Picture } from '@/components/atomic/Picture';
 import { ToneCard } from '@/components/atomic/ToneCard';
-import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
-import { useAppTheme } from '@/hooks/useAppTheme';
 import { COMMON_ALLERGEN_KEYS, type Allergen } from '@/schemas/allergenKeys';
-import { spacing } from '@/styles/spacing';
+import { iconSize, spacing } from '@/styles/spacing';
 
-const MIN_CELL_WIDTH = 90;
+const MIN_CELL_WIDTH = 76;
+const MIN_CELL_HEIGHT = 72;
 
 /** Wheat is not one of the 14 common allergens, so it is stored as a custom allergen. */
 export type AllergenOption = Allergen['allergenKey'] | 'wheat';
@@ -21,8 +20,6 @@ const OPTIONS: AllergenOption[] = [
   'custom',
 ];
 
-const OPTION_ICONS = { ...ALLERGEN_ICONS, wheat: 'bread-slice-outline' } as const;
-
 interface AllergenGridProps {
   value: AllergenOption | null;
   onChange: (value: AllergenOption) => void;
@@ -30,7 +27,6 @@ interface AllergenGridProps {
 
 export function AllergenGrid({ value, onChange }: AllergenGridProps): ReactNode {
   const { t } = useTranslation();
-  const { tones } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const minWidth = MIN_CELL_WIDTH * Math.min(fontScale, 1.9);
 
@@ -38,21 +34,23 @@ export function AllergenGrid({ value, onChange }: AllergenGridProps): ReactNode 
     <WrapRow role='radiogroup' aria-label={t('allergies.allergen')} style={styles.grid}>
       {OPTIONS.map(option => {
         const isSelected = option === value;
-        const tone = isSelected ? 'primary' : 'plain';
         return (
           <ToneCard
             key={option}
             role='radio'
             aria-checked={isSelected}
-            tone={tone}
-            padding='xs'
+            tone={isSelected ? 'primary' : 'plain'}
+            padding='none'
             gap='xs'
             isOutlined={isSelected}
             onPress={() => onChange(option)}
             style={[styles.cell, { minWidth }]}
           >
-            <AppIcon name={OPTION_ICONS[option]} color={tones[tone].icon} />
-            <AppText variant='labelMedium'>{t(`allergens.${option}`)}</AppText>
+            <Picture
+              name={option === 'custom' ? 'genericFood' : option}
+              size={iconSize.extraLarge}
+            />
+            <AppText variant='labelSmall'>{t(`allergens.${option}`)}</AppText>
           </ToneCard>
         );
       })}
@@ -64,9 +62,10 @@ const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   cell: {
     alignItems: 'center',
-    flexBasis: '30%',
+    flexBasis: '22%',
     flexGrow: 1,
     justifyContent: 'center',
-    minHeight: spacing.xxl * 2,
+    minHeight: MIN_CELL_HEIGHT,
+    paddingVertical: spacing.xs,
   },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getAllergenPicture } from '@/assets/pictures/pictureLookup';
 import { WrapRow } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
-import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
 import { formatAllergen } from '@/presenters/formatters';
 import type { Allergy } from '@/schemas/allergy';
 
@@ -26,7 +26,7 @@ export function AllergyChips({ allergies, children }: AllergyChipsProps): ReactN
           <StatusChip
             key={allergy.id}
             tone={allergy.confirmed ? 'danger' : 'plain'}
-            icon={ALLERGEN_ICONS[allergy.allergenKey]}
+            picture={getAllergenPicture(allergy)}
             label={allergy.confirmed ? name : t('allergies.unconfirmedLabel', { name })}
           />
         );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getAllergenPicture } from '@/assets/pictures/pictureLookup';
 import { ActionButton } from '@/components/atomic/ActionButton';
-import { IconBadge } from '@/components/atomic/IconBadge';
-import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
+import { Picture } from '@/components/atomic/Picture';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { formatAllergen, formatSeverity } from '@/presenters/formatters';
@@ -35,12 +35,7 @@ export function AllergyList({ allergies, onAdd, onEdit }: AllergyListProps): Rea
                   ? formatSeverity(allergy)
                   : t('allergies.unconfirmedLabel', { name: formatSeverity(allergy) })
               }
-              leading={
-                <IconBadge
-                  icon={ALLERGEN_ICONS[allergy.allergenKey]}
-                  tone={allergy.confirmed ? 'danger' : 'neutral'}
-                />
-              }
+              leading={<Picture name={getAllergenPicture(allergy)} backdrop='sand' />}
               onPress={() => onEdit(index)}
             />
           ))}

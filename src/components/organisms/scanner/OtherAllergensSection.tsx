@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { WrapRow } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
-import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
 import { Section } from '@/components/molecules/Section';
 import type { ScanResult } from '@/domain/scanner/checkScan';
 
@@ -24,7 +23,7 @@ export function OtherAllergensSection({ result }: { result: ScanResult }): React
             <StatusChip
               key={key}
               tone='neutral'
-              icon={ALLERGEN_ICONS[key]}
+              picture={key}
               label={isTrace ? t('scanner.result.otherTrace', { allergen }) : allergen}
             />
           );

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconBadge } from '@/components/atomic/IconBadge';
+import { Picture } from '@/components/atomic/Picture';
 import { StatusChip } from '@/components/atomic/StatusChip';
-import { ALLERGEN_ICONS } from '@/components/molecules/allergenIcons';
 import { ListRow } from '@/components/molecules/ListRow';
 import type { AllergenHistory } from '@/domain/trials/allergenHistory';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -32,7 +31,7 @@ export function AllergenHistoryRow({ history, now }: AllergenHistoryRowProps): R
         lastExposure &&
         joinDetails(formatLastEntry(lastExposure, formatter, now), lastExposure.food)
       }
-      leading={<IconBadge icon={ALLERGEN_ICONS[allergenKey]} tone='neutral' />}
+      leading={<Picture name={allergenKey} backdrop='sand' />}
       onPress={
         entry &&
         (() =>
