@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 export interface QueryResult<TData> {
   /** Undefined while loading. It is never the result of a previous argument. */
   data: TData | undefined;
@@ -11,15 +9,6 @@ export interface QueryResult<TData> {
 
 export interface PagedQueryResult<TItem> extends QueryResult<TItem[]> {
   fetchNextPage?: () => void;
-}
-
-/** Returns `result` with its first loaded `data`, so that a later write cannot reset a form. */
-export function useInitialResult<TData>(result: QueryResult<TData>): QueryResult<TData> {
-  const [initialData, setInitialData] = useState(result.data);
-  if (initialData === undefined && result.data !== undefined) {
-    setInitialData(result.data);
-  }
-  return initialData === undefined ? result : { ...result, data: initialData, isError: false };
 }
 
 /** Returns one result that has `data` when all of `results` do, and fails when any of them does. */
@@ -38,10 +27,13 @@ export function combineResults<TData extends object>(results: {
   };
 }
 
+/** Named results in which null `data` means a deleted record. */
+export type RecordResults<TData> = { [TName in keyof TData]: QueryResult<TData[TName] | null> };
+
 /** Like `combineResults`, but `data` is null when any of `results` is a deleted record. */
-export function combineRecordResults<TData extends object>(results: {
-  [TName in keyof TData]: QueryResult<TData[TName] | null>;
-}): QueryResult<TData | null> {
+export function combineRecordResults<TData extends object>(
+  results: RecordResults<TData>
+): QueryResult<TData | null> {
   const { data, ...result } =
     combineResults<{ [TName in keyof TData]: TData[TName] | null }>(results);
   return { ...result, data: data && (Object.values(data).includes(null) ? null : (data as TData)) };

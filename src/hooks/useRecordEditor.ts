@@ -1,35 +1,170 @@
-import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
-import { useInitialResult, type QueryResult } from '@/hooks/queryResult';
-import { useRecords } from '@/hooks/useRecords';
-import { useRecordId, useWriteRecords } from '@/hooks/useRecordWrites';
-import type { RecordFields, RecordOf, RecordType } from '@/schemas/records';
+import { useState } from 'react';
 
-interface RecordEditor<T extends RecordType> {
-  id: string;
-  /** `record` is the first loaded version, or null when new. `data` is null when it was deleted. */
-  result: QueryResult<{ record: RecordOf<T> | null } | null>;
-  /** Inserts the record, or updates the `fields` that differ from the loaded version. */
-  saveRecord: (fields: RecordFields<T>) => Promise<void>;
+import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
+import type { RecordFields, RecordOf, RecordType } from '@/schemas/records';
+import { copyPhotos } from '@/store/photoThunks';
+
+import { combineRecordResults, type QueryResult, type RecordResults } from './queryResult';
+import { useAppDispatch } from './useAppStore';
+import { useRecords } from './useRecords';
+import { useRecordId, useWriteRecords } from './useRecordWrites';
+import { useReplaceRouteId } from './useReplaceRouteId';
+
+interface EditorTarget {
+  /** Undefined for a new record. */
+  id: string | undefined;
+  childId: string;
+  parentId?: string;
+  /** True when `id` is derived, so that a missing record is new instead of deleted. */
+  isOptional?: boolean;
 }
 
-/** An undefined `ids.id` adds a record. */
+/** What was deleted after the form opened: the edited record, or a record that it depends on. */
+export type DeletionScope = 'record' | 'related';
+
+export interface RecordEditor<
+  T extends RecordType,
+  TRelated = object,
+  TRecord = RecordOf<T> | null,
+> {
+  status: 'ready';
+  /** The id that `saveRecord` writes to. It changes if the record is deleted during the edit. */
+  id: string;
+  /** The version with which the form opened, or null for a new record. It never changes. */
+  record: TRecord;
+  /** The stored version, or the first loaded version after a deletion. */
+  latestRecord: TRecord;
+  /** The latest data of each related query, or its first loaded data after a deletion. */
+  related: TRelated;
+  deletionScope: DeletionScope | null;
+  /**
+   * Updates the `fields` that differ from the first loaded version, or inserts a new or deleted
+   * record. `otherChanges` are written in the same transaction.
+   */
+  saveRecord: (fields: RecordFields<T>, otherChanges?: RecordChange[]) => Promise<void>;
+}
+
+export type ExistingRecordEditor<T extends RecordType, TRelated = object> = RecordEditor<
+  T,
+  TRelated,
+  RecordOf<T>
+>;
+
+export type UnavailableEditor =
+  | { status: 'loading' }
+  | { status: 'deleted' }
+  /** `result` failed, or omits a record that only a later release can read. */
+  | { status: 'error'; result: QueryResult<unknown> };
+
+/** Returns the first non-null `value` of the component's lifetime. */
+function useFirstValue<TValue>(value: TValue | null): TValue | null {
+  const [firstValue, setFirstValue] = useState(value);
+  if (firstValue === null && value !== null) {
+    setFirstValue(value);
+  }
+  return firstValue ?? value;
+}
+
+/** `data` is null when the record of `target` is required but missing, or is unreadable. */
+function toTargetResult<TRecord>(
+  target: EditorTarget,
+  result: QueryResult<TRecord[]>
+): QueryResult<{ record: TRecord | null } | null> {
+  // A new record waits for no query, because its form can contain emergency buttons.
+  if (target.id === undefined) {
+    return { data: { record: null }, isError: false, refetch: result.refetch };
+  }
+  const record = result.data?.[0] ?? null;
+  const isMissing = record === null && (!target.isOptional || result.isIncomplete);
+  return { ...result, data: result.data && (isMissing ? null : { record }) };
+}
+
+function toUnavailableEditor(result: QueryResult<unknown>): UnavailableEditor {
+  if (result.isError || (result.data === null && result.isIncomplete)) {
+    return { status: 'error', result };
+  }
+  return { status: result.data === null ? 'deleted' : 'loading' };
+}
+
+/**
+ * Loads the record of a form, and the `relatedResults` that the form needs. After the first `ready`
+ * the status never changes, so that no sync, failed refetch or deletion unmounts the form.
+ */
+export function useRecordEditor<T extends RecordType, TRelated extends object = object>(
+  recordType: T,
+  target: EditorTarget & { id: string; isOptional?: false },
+  relatedResults?: RecordResults<TRelated>
+): ExistingRecordEditor<T, TRelated> | UnavailableEditor;
+export function useRecordEditor<T extends RecordType, TRelated extends object = object>(
+  recordType: T,
+  target: EditorTarget,
+  relatedResults?: RecordResults<TRelated>
+): RecordEditor<T, TRelated> | UnavailableEditor;
 export function useRecordEditor<T extends RecordType>(
   recordType: T,
-  ids: { id: string | undefined; childId: string; parentId?: string }
-): RecordEditor<T> {
+  target: EditorTarget,
+  relatedResults: Record<string, QueryResult<unknown>> = {}
+): RecordEditor<T> | UnavailableEditor {
+  const dispatch = useAppDispatch();
   const writeRecords = useWriteRecords();
-  const id = useRecordId(ids.id);
+  const replaceRouteId = useReplaceRouteId();
+  const initialId = useRecordId(target.id);
+  const replacementId = useRecordId();
   // `limit` separates this cache entry from `useRecord`'s, where an empty result means deleted.
-  const { data: records, ...result } = useInitialResult(useRecords({ recordType, id, limit: 1 }));
-  const record = records?.[0] ?? null;
-  const isDeleted = ids.id !== undefined && record === null;
+  const recordsResult = useRecords({ recordType, id: initialId, limit: 1 });
+  const storedRecord = recordsResult.data?.[0] ?? null;
+  const baseRecord = useFirstValue(storedRecord);
+  const result = combineRecordResults({
+    target: toTargetResult(target, recordsResult),
+    related: combineRecordResults(relatedResults),
+  });
+  const initialData = useFirstValue(result.isError ? null : (result.data ?? null));
+
+  if (initialData === null) {
+    return toUnavailableEditor(result);
+  }
+
+  const relatedEntries = Object.entries(relatedResults);
+  const isRelatedDeleted = relatedEntries.some(
+    ([, { data, isIncomplete }]) => data === null && !isIncomplete
+  );
+  const isRecordDeleted =
+    baseRecord !== null && recordsResult.data?.length === 0 && !recordsResult.isIncomplete;
+  const recordScope = isRecordDeleted ? 'record' : null;
+  // The id of a tombstone cannot be reused.
+  const id = isRecordDeleted ? replacementId : initialId;
+
+  async function saveRecord(
+    fields: RecordFields<T>,
+    otherChanges: RecordChange[] = []
+  ): Promise<void> {
+    const ids = { id, childId: target.childId, parentId: target.parentId };
+    if (isRecordDeleted) {
+      // A photo's name contains the id of its record.
+      const { photoNames: oldPhotoNames = [] } = fields as { photoNames?: string[] };
+      const photoNames = await dispatch(copyPhotos(id, oldPhotoNames));
+      await writeRecords([
+        buildInsert(recordType, ids, { ...fields, photoNames }),
+        ...otherChanges,
+      ]);
+      replaceRouteId(initialId, id);
+    } else {
+      const change = baseRecord
+        ? buildUpdate<T>(baseRecord, fields)
+        : buildInsert(recordType, ids, fields);
+      await writeRecords([change, ...otherChanges]);
+    }
+  }
 
   return {
+    status: 'ready',
     id,
-    result: { ...result, data: records && (isDeleted ? null : { record }) },
-    saveRecord: fields =>
-      writeRecords([
-        record ? buildUpdate<T>(record, fields) : buildInsert(recordType, { ...ids, id }, fields),
-      ]),
+    record: initialData.target.record,
+    latestRecord: storedRecord ?? baseRecord,
+    related: Object.fromEntries(
+      relatedEntries.map(([name, { data }]) => [name, data ?? initialData.related[name]])
+    ),
+    deletionScope: isRelatedDeleted ? 'related' : recordScope,
+    saveRecord,
   };
 }

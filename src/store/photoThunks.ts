@@ -9,6 +9,16 @@ export function importPhoto(recordId: string, sourceUri: string): AppThunk<strin
   };
 }
 
+/** Copies each stored file in `photoNames` to the record with `recordId`. Returns the new names. */
+export function copyPhotos(recordId: string, photoNames: string[]): AppThunk<string[]> {
+  return async (dispatch, _getState, { services }) => {
+    const uris = await Promise.all(photoNames.map(name => services.photoStorage.getPhotoUri(name)));
+    return Promise.all(
+      uris.filter(uri => uri !== null).map(uri => dispatch(importPhoto(recordId, uri)))
+    );
+  };
+}
+
 /**
  * Deletes those of `photoNames` that no record or conflict copy lists at this moment: a later merge
  * can have restored a reference. Never rejects, because the next launch tries again.

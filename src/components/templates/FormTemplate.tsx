@@ -1,14 +1,16 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { AppDialog } from '@/components/dialogs/AppDialog';
+import { StatusCard } from '@/components/molecules/StatusCard';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 
 import { FormDiscardGuard } from './DiscardGuard';
+import { DeletionScopeContext } from './FormLoader';
 import { ScreenTemplate } from './ScreenTemplate';
 
 interface FormDeletion {
@@ -28,7 +30,7 @@ interface FormTemplateProps<TValues extends FieldValues, TOutput> {
   submitLabel: string;
   /** Saves `values` and leaves the screen. If it rejects, the draft stays open with a message. */
   onSubmit: (values: TOutput) => Promise<void> | void;
-  deletion?: FormDeletion;
+  deletion?: FormDeletion | null;
   children: ReactNode;
 }
 
@@ -47,6 +49,9 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
   const { name: routeName } = useRoute();
   const showSnackbar = useShowSnackbar();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const deletionScope = use(DeletionScopeContext);
+  const [isDeletedLocally, setIsDeletedLocally] = useState(false);
+  const remoteDeletionScope = isDeletedLocally ? null : deletionScope;
   /** The serialized values of the last submission. Leaving with these values discards nothing. */
   const committedValuesRef = useRef<string | null>(null);
 
@@ -61,6 +66,7 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
       await operation();
     } catch (error) {
       committedValuesRef.current = null;
+      setIsDeletedLocally(false);
       throw error;
     }
   }
@@ -72,6 +78,7 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
   );
   const deleteAction = useAsyncAction(`${routeName}.delete`, () => {
     setIsConfirmingDeletion(false);
+    setIsDeletedLocally(true);
     return commitForm(() => deletion?.onDelete());
   });
 
@@ -87,8 +94,16 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
         />
       }
     >
+      {remoteDeletionScope && (
+        <StatusCard
+          tone='warning'
+          icon='alert-outline'
+          title={t('common.deleted.title')}
+          description={t(`forms.deleted.${remoteDeletionScope}`)}
+        />
+      )}
       {children}
-      {deletion && (
+      {deletion && !remoteDeletionScope && (
         <ActionButton
           variant='destructive'
           icon='trash-can-outline'

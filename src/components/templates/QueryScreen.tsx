@@ -27,19 +27,17 @@ interface QueryScreenProps<TData> {
   title: string;
   /** Null `data` means that the record was deleted. */
   result: QueryResult<TData | null>;
-  /** Keeps `children` mounted with the previous data when a refetch fails. */
-  hasDraft?: boolean;
   /** Renders the whole screen, template included. */
   children: (data: TData) => ReactNode;
 }
 
+/** For read-only screens: an error or a deletion unmounts `children`. Forms use `FormLoader`. */
 export function QueryScreen<TData>({
   title,
   result,
-  hasDraft,
   children,
 }: QueryScreenProps<TData>): ReactNode {
-  if (result.data && (hasDraft || !result.isError)) {
+  if (result.data && !result.isError) {
     return children(result.data);
   }
   return (

@@ -11,12 +11,12 @@ import { useRecord, useRecords } from '../useRecords';
 import { useServices } from '../useServices';
 import { useEmergencyNumber } from './useEmergencyNumber';
 
-function useDefaultPlan(): PlanFields {
+export function useDefaultPlan(): PlanFields {
   return getDefaultPlan(useServices().deviceInfo.regionCode);
 }
 
 /** `data` is the stored plan, or the default plan when the child has none. */
-export function useActionPlan(childId: string): QueryResult<PlanFields> {
+function useActionPlan(childId: string): QueryResult<PlanFields> {
   const result = useRecord('actionPlan', getPlanId(childId));
   const defaultPlan = useDefaultPlan();
   return { ...result, data: result.data === null ? defaultPlan : result.data };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AllergyForm } from '@/components/organisms/children/AllergyForm';
+import { AllergyForm } from './AllergyForm';
 import type { AllergyFields } from '@/schemas/forms/allergyForm';
 import type { ScreenProps } from '@/screens/routes';
 

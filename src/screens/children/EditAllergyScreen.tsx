@@ -1,43 +1,54 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { AllergyForm } from '@/components/organisms/children/AllergyForm';
-import { buildDelete, buildInsert, buildUpdate } from '@/domain/records/recordChanges';
+import { FormLoader } from '@/components/templates/FormLoader';
+import { buildDelete } from '@/domain/records/recordChanges';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useRecordId, useWriteRecords } from '@/hooks/useRecordWrites';
+import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
+import { useWriteRecords } from '@/hooks/useRecordWrites';
 import type { AllergyFields } from '@/schemas/forms/allergyForm';
 import type { ScreenProps } from '@/screens/routes';
 
-export function EditAllergyScreen({ navigation, route }: ScreenProps<'EditAllergy'>): ReactNode {
-  const { childId, allergyId } = route.params;
-  const { child, allergies } = useChildProfile(childId);
+import { AllergyForm } from './AllergyForm';
+
+interface StoredAllergyFormProps extends ScreenProps<'EditAllergy'> {
+  editor: RecordEditor<'allergy'>;
+}
+
+function StoredAllergyForm({ navigation, route, editor }: StoredAllergyFormProps): ReactNode {
+  const { child, allergies } = useChildProfile(route.params.childId);
   const writeRecords = useWriteRecords();
-  const newId = useRecordId();
-  const storedAllergy = allergies.find(allergy => allergy.id === allergyId);
-  const [initialAllergy] = useState(storedAllergy);
-  // An allergy that another device deleted during the edit is saved as a new record.
-  const id = storedAllergy?.id ?? newId;
 
   async function saveAllergy(fields: AllergyFields): Promise<void> {
-    await writeRecords([
-      initialAllergy && storedAllergy
-        ? buildUpdate(initialAllergy, fields)
-        : buildInsert('allergy', { id, childId }, fields),
-    ]);
+    await editor.saveRecord(fields);
     navigation.goBack();
   }
 
   async function deleteAllergy(): Promise<void> {
-    await writeRecords([buildDelete(id)]);
+    await writeRecords([buildDelete(editor.id)]);
     navigation.goBack();
   }
 
   return (
     <AllergyForm
       childName={child.name}
-      allergy={initialAllergy}
-      otherAllergens={allergies.filter(allergy => allergy.id !== id)}
+      allergy={editor.record ?? undefined}
+      otherAllergens={allergies.filter(allergy => allergy.id !== editor.id)}
       onSubmit={saveAllergy}
       onDelete={deleteAllergy}
     />
+  );
+}
+
+export function EditAllergyScreen(props: ScreenProps<'EditAllergy'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId, allergyId } = props.route.params;
+  const state = useRecordEditor('allergy', { id: allergyId, childId });
+  const title = t('allergies.editorTitleForChild', { name: useChildProfile(childId).child.name });
+
+  return (
+    <FormLoader title={title} state={state}>
+      {editor => <StoredAllergyForm {...props} editor={editor} />}
+    </FormLoader>
   );
 }

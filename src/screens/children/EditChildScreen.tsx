@@ -1,34 +1,40 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AllergyList } from '@/components/organisms/children/AllergyList';
 import { ChildFields } from '@/components/organisms/children/ChildFields';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
+import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
-import { buildDelete, buildUpdate } from '@/domain/records/recordChanges';
+import { buildDelete } from '@/domain/records/recordChanges';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
+import { useRecordEditor, type ExistingRecordEditor } from '@/hooks/useRecordEditor';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createChildFormSchema, getChildFormValues } from '@/schemas/forms/childForm';
 import type { RecordFields } from '@/schemas/records';
 import type { ScreenProps } from '@/screens/routes';
 
-export function EditChildScreen({ navigation, route }: ScreenProps<'EditChild'>): ReactNode {
+interface ChildFormProps extends ScreenProps<'EditChild'> {
+  title: string;
+  editor: ExistingRecordEditor<'child'>;
+}
+
+function ChildForm({ navigation, route, title, editor }: ChildFormProps): ReactNode {
   const { t } = useTranslation();
   const { childId } = route.params;
   const profile = useChildProfile(childId);
   const writeRecords = useWriteRecords();
-  const [initialChild] = useState(profile.child);
-  const { name } = initialChild;
+  const { name } = editor.record;
   const form = useZodForm(
     createChildFormSchema(toCalendarDate(useNow())),
-    getChildFormValues(initialChild)
+    getChildFormValues(editor.record)
   );
 
   async function saveChild(fields: RecordFields<'child'>): Promise<void> {
-    await writeRecords([buildUpdate(initialChild, fields)]);
+    await editor.saveRecord(fields);
     navigation.goBack();
   }
 
@@ -39,7 +45,7 @@ export function EditChildScreen({ navigation, route }: ScreenProps<'EditChild'>)
 
   return (
     <FormTemplate
-      title={t('children.editTitle', { name })}
+      title={title}
       form={form}
       submitLabel={t('children.save')}
       onSubmit={saveChild}
@@ -63,5 +69,18 @@ export function EditChildScreen({ navigation, route }: ScreenProps<'EditChild'>)
         />
       </ChildFields>
     </FormTemplate>
+  );
+}
+
+export function EditChildScreen(props: ScreenProps<'EditChild'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId } = props.route.params;
+  const state = useRecordEditor('child', { id: childId, childId });
+  const title = t('children.editTitle', { name: useChildProfile(childId).child.name });
+
+  return (
+    <FormLoader title={title} state={state}>
+      {editor => <ChildForm {...props} title={title} editor={editor} />}
+    </FormLoader>
   );
 }

@@ -6,16 +6,14 @@ import { Section } from '@/components/molecules/Section';
 import { ReactionDoses } from '@/components/organisms/diary/ReactionDoses';
 import { ReactionEmergencyCard } from '@/components/organisms/diary/ReactionEmergencyCard';
 import { ReactionFormFields } from '@/components/organisms/diary/ReactionFormFields';
+import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { QueryScreen } from '@/components/templates/QueryScreen';
 import { createBlankReaction, getInitialDoseTime, isReactionRecent } from '@/domain/diary/reaction';
-import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
+import { buildUpdate } from '@/domain/records/recordChanges';
 import { useReactionDoses } from '@/hooks/diary/useReactionDoses';
-import { useInitialResult } from '@/hooks/queryResult';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
-import { useRecord } from '@/hooks/useRecords';
-import { useRecordId, useWriteRecords } from '@/hooks/useRecordWrites';
+import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -24,34 +22,34 @@ import {
   getReactionFormValues,
   type ReactionFields,
 } from '@/schemas/forms/reactionForm';
-import type { Reaction } from '@/schemas/reaction';
 import type { ScreenProps } from '@/screens/routes';
 
 interface ReactionFormProps extends ScreenProps<'EditReaction'> {
-  id: string;
-  /** The first stored version. A new entry gets one when adrenaline is recorded from its form. */
-  reaction: Reaction | undefined;
+  editor: RecordEditor<'reaction'>;
 }
 
-function ReactionForm({ navigation, route, id, reaction }: ReactionFormProps): ReactNode {
+function ReactionForm({ navigation, route, editor }: ReactionFormProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { childId, food = '' } = route.params;
   const { child } = useChildProfile(childId);
   const { name } = child;
   const now = useNow();
-  const writeRecords = useWriteRecords();
   const showSnackbar = useShowSnackbar();
-  const { data: doses = [] } = useReactionDoses(childId, id);
+  // A new entry is stored as soon as adrenaline is recorded from its form.
+  const { id, latestRecord: reaction } = editor;
+  const { data: doses = [] } = useReactionDoses(childId, reaction?.id ?? id);
   const form = useZodForm(
     createReactionFormSchema(clock.getNow),
     getReactionFormValues(reaction ?? { ...createBlankReaction(now.toISOString()), food })
   );
 
   async function saveReaction(fields: ReactionFields): Promise<void> {
-    await writeRecords([
-      reaction ? buildUpdate(reaction, fields) : buildInsert('reaction', { id, childId }, fields),
-    ]);
+    // A deleted entry is saved under a new id, which its doses must reference.
+    const doseUpdates = doses
+      .filter(dose => dose.reactionId !== id)
+      .map(dose => buildUpdate(dose, { reactionId: id }));
+    await editor.saveRecord(fields, doseUpdates);
     showSnackbar({ text: t('diary.saved', { name }) });
     navigation.goBack();
   }
@@ -77,7 +75,7 @@ function ReactionForm({ navigation, route, id, reaction }: ReactionFormProps): R
     >
       <ReactionEmergencyCard
         child={child}
-        isPastEntry={reaction !== undefined && !isReactionRecent(reaction, now)}
+        isPastEntry={reaction !== null && !isReactionRecent(reaction, now)}
         onOpenSteps={openSteps}
       />
       <ReactionFormFields control={form.control} reactionId={id}>
@@ -95,20 +93,14 @@ function ReactionForm({ navigation, route, id, reaction }: ReactionFormProps): R
   );
 }
 
-/** Unlike `useRecordEditor`, a new entry waits for no query: its form holds the emergency buttons. */
 export function EditReactionScreen(props: ScreenProps<'EditReaction'>): ReactNode {
   const { t } = useTranslation();
-  const { reactionId } = props.route.params;
-  const id = useRecordId(reactionId);
-  const result = useRecord('reaction', id);
-  const { data: reaction } = useInitialResult({ ...result, data: result.data ?? undefined });
-  const form = <ReactionForm {...props} id={id} reaction={reaction} />;
+  const { childId, reactionId } = props.route.params;
+  const state = useRecordEditor('reaction', { id: reactionId, childId });
 
-  return reactionId === undefined || reaction ? (
-    form
-  ) : (
-    <QueryScreen title={t('diary.edit')} result={result}>
-      {() => form}
-    </QueryScreen>
+  return (
+    <FormLoader title={t('diary.edit')} state={state}>
+      {editor => <ReactionForm {...props} editor={editor} />}
+    </FormLoader>
   );
 }

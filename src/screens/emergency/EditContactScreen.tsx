@@ -1,45 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/molecules/fields/TextField';
+import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { QueryScreen } from '@/components/templates/QueryScreen';
 import { getNextOrder } from '@/domain/records/recordOrder';
 import { useContacts } from '@/hooks/emergency/usePlan';
-import { combineRecordResults, useInitialResult } from '@/hooks/queryResult';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { Contact } from '@/schemas/actionPlan';
 import { contactFormSchema, type ContactFormValues } from '@/schemas/forms/contactForm';
-import type { RecordFields } from '@/schemas/records';
 import type { ScreenProps } from '@/screens/routes';
 
 interface ContactFormProps {
   title: string;
-  /** Null for a new contact. */
-  contact: Contact | null;
-  onSubmit: (values: ContactFormValues) => Promise<void>;
-  onDelete: (contact: Contact) => Promise<void>;
+  editor: RecordEditor<'contact', { contacts: Contact[] }>;
 }
 
-function ContactForm({ title, contact, onSubmit, onDelete }: ContactFormProps): ReactNode {
+function ContactForm({ title, editor }: ContactFormProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deleteWithUndo = useDeleteWithUndo();
+  const { record: contact, related } = editor;
   const { name = '', role = '', phone = '' } = contact ?? {};
   const form = useZodForm(contactFormSchema, { name, role, phone });
+
+  async function saveContact(values: ContactFormValues): Promise<void> {
+    await editor.saveRecord({ ...values, order: contact?.order ?? getNextOrder(related.contacts) });
+    navigation.goBack();
+  }
+
+  async function deleteContact(): Promise<void> {
+    await deleteWithUndo(editor.id, t('emergency.contacts.deleted', { name }));
+    navigation.goBack();
+  }
 
   return (
     <FormTemplate
       title={title}
       form={form}
       submitLabel={t('emergency.contacts.save')}
-      onSubmit={onSubmit}
-      deletion={
-        contact
-          ? { label: t('emergency.contacts.delete'), onDelete: () => onDelete(contact) }
-          : undefined
-      }
+      onSubmit={saveContact}
+      deletion={contact && { label: t('emergency.contacts.delete'), onDelete: deleteContact }}
     >
       <TextField
         control={form.control}
@@ -64,39 +69,19 @@ function ContactForm({ title, contact, onSubmit, onDelete }: ContactFormProps): 
   );
 }
 
-export function EditContactScreen({ navigation, route }: ScreenProps<'EditContact'>): ReactNode {
+export function EditContactScreen({ route }: ScreenProps<'EditContact'>): ReactNode {
   const { t } = useTranslation();
   const { childId, contactId } = route.params;
-  const deleteWithUndo = useDeleteWithUndo();
-  const editor = useRecordEditor('contact', { id: contactId, childId });
-  const result = combineRecordResults({
-    contact: editor.result,
-    contacts: useInitialResult(useContacts(childId)),
-  });
+  const state = useRecordEditor(
+    'contact',
+    { id: contactId, childId },
+    { contacts: useContacts(childId) }
+  );
   const title = t('emergency.contacts.editorTitle', { name: useChildProfile(childId).child.name });
 
-  async function saveContact(fields: RecordFields<'contact'>): Promise<void> {
-    await editor.saveRecord(fields);
-    navigation.goBack();
-  }
-
-  async function deleteContact({ id, name }: Contact): Promise<void> {
-    await deleteWithUndo(id, t('emergency.contacts.deleted', { name }));
-    navigation.goBack();
-  }
-
   return (
-    <QueryScreen title={title} result={result}>
-      {({ contact: { record: contact }, contacts }) => (
-        <ContactForm
-          title={title}
-          contact={contact}
-          onSubmit={values =>
-            saveContact({ ...values, order: contact?.order ?? getNextOrder(contacts) })
-          }
-          onDelete={deleteContact}
-        />
-      )}
-    </QueryScreen>
+    <FormLoader title={title} state={state}>
+      {editor => <ContactForm title={title} editor={editor} />}
+    </FormLoader>
   );
 }

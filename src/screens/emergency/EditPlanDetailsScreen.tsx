@@ -6,13 +6,13 @@ import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { DateField } from '@/components/molecules/fields/DateField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { PhotoListField } from '@/components/organisms/photos/PhotoListField';
+import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { QueryScreen } from '@/components/templates/QueryScreen';
 import { getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
-import { useActionPlan } from '@/hooks/emergency/usePlan';
-import { useInitialResult } from '@/hooks/queryResult';
+import { useDefaultPlan } from '@/hooks/emergency/usePlan';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useChildProfile } from '@/hooks/useFamily';
+import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useZodForm } from '@/hooks/useZodForm';
 import { PLAN_TEMPLATES } from '@/schemas/actionPlan';
 import { planDetailsFormSchema } from '@/schemas/forms/planForm';
@@ -86,11 +86,16 @@ export function EditPlanDetailsScreen({ route }: ScreenProps<'EditPlanDetails'>)
   const { t } = useTranslation();
   const { childId } = route.params;
   const title = t('emergency.editor.detailsTitle', { name: useChildProfile(childId).child.name });
-  const result = useInitialResult(useActionPlan(childId));
+  const defaultPlan = useDefaultPlan();
+  const state = useRecordEditor('actionPlan', {
+    id: getPlanId(childId),
+    childId,
+    isOptional: true,
+  });
 
   return (
-    <QueryScreen title={title} result={result}>
-      {plan => <DetailsForm title={title} childId={childId} plan={plan} />}
-    </QueryScreen>
+    <FormLoader title={title} state={state}>
+      {({ record }) => <DetailsForm title={title} childId={childId} plan={record ?? defaultPlan} />}
+    </FormLoader>
   );
 }

@@ -6,19 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { StepField } from '@/components/organisms/emergency/StepField';
+import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { QueryScreen } from '@/components/templates/QueryScreen';
-import type { PlanFields } from '@/domain/emergency/actionPlan';
+import { getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
 import {
   getDefaultSteps,
   getPlanSteps,
   isRequiredStep,
   toStoredSteps,
 } from '@/domain/emergency/planSteps';
-import { useActionPlan } from '@/hooks/emergency/usePlan';
-import { useInitialResult } from '@/hooks/queryResult';
+import { useDefaultPlan } from '@/hooks/emergency/usePlan';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useChildProfile } from '@/hooks/useFamily';
+import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatStepTitle } from '@/presenters/emergencyText';
 import type { PlanStep, StepListName } from '@/schemas/actionPlan';
@@ -118,15 +118,22 @@ export function EditPlanStepsScreen({ route }: ScreenProps<'EditPlanSteps'>): Re
   const { t } = useTranslation();
   const { childId, listName } = route.params;
   const { child } = useChildProfile(childId);
-  const result = useInitialResult(useActionPlan(childId));
+  const defaultPlan = useDefaultPlan();
+  const state = useRecordEditor('actionPlan', {
+    id: getPlanId(childId),
+    childId,
+    isOptional: true,
+  });
   const title = t('emergency.editor.stepsTitle', {
     name: child.name,
     title: t(`emergency.sections.${listName}.editorTitle`),
   });
 
   return (
-    <QueryScreen title={title} result={result}>
-      {plan => <StepsForm title={title} child={child} plan={plan} listName={listName} />}
-    </QueryScreen>
+    <FormLoader title={title} state={state}>
+      {({ record }) => (
+        <StepsForm title={title} child={child} plan={record ?? defaultPlan} listName={listName} />
+      )}
+    </FormLoader>
   );
 }

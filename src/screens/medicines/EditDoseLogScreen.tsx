@@ -2,17 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DoseLogFields } from '@/components/organisms/medicines/DoseLogFields';
+import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { QueryScreen } from '@/components/templates/QueryScreen';
 import { buildDeviceUpdates } from '@/domain/medicines/deviceStock';
 import { toDoseSource } from '@/domain/medicines/doses';
-import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
-import { combineRecordResults, useInitialResult } from '@/hooks/queryResult';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useRecords } from '@/hooks/useRecords';
-import { useDeleteWithUndo, useWriteRecords } from '@/hooks/useRecordWrites';
+import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -21,22 +19,21 @@ import {
   getDoseLogFormValues,
   type DoseLogFormValues,
 } from '@/schemas/forms/doseLogForm';
-import type { DoseLog, Medicine } from '@/schemas/medicine';
+import type { Medicine } from '@/schemas/medicine';
 import type { ScreenProps } from '@/screens/routes';
 
-interface DoseFormProps extends ScreenProps<'EditDoseLog'> {
+interface DoseLogFormProps extends ScreenProps<'EditDoseLog'> {
   title: string;
-  id: string;
-  dose: DoseLog | undefined;
-  medicines: Medicine[];
+  editor: RecordEditor<'doseLog', { medicines: Medicine[] }>;
 }
 
-function DoseForm({ navigation, route, title, id, dose, medicines }: DoseFormProps): ReactNode {
+function DoseLogForm({ navigation, route, title, editor }: DoseLogFormProps): ReactNode {
   const { t } = useTranslation();
+  const dose = editor.record ?? undefined;
+  const { medicines } = editor.related;
   const { childId, medicineId, reactionId = null, givenAt } = route.params;
   const { clock } = useServices();
   const now = useNow();
-  const writeRecords = useWriteRecords();
   const deleteWithUndo = useDeleteWithUndo();
   const showSnackbar = useShowSnackbar();
   const source = dose ?? toDoseSource(medicines.find(medicine => medicine.id === medicineId));
@@ -46,18 +43,16 @@ function DoseForm({ navigation, route, title, id, dose, medicines }: DoseFormPro
   );
 
   async function saveDose({ shouldMarkDeviceUsed, ...fields }: DoseLogFormValues): Promise<void> {
-    await writeRecords([
-      dose
-        ? buildUpdate(dose, fields)
-        : buildInsert('doseLog', { id, childId }, { ...fields, reactionId }),
-      ...buildDeviceUpdates({ ...fields, shouldMarkDeviceUsed }, dose, medicines),
-    ]);
+    await editor.saveRecord(
+      { ...fields, reactionId: dose ? dose.reactionId : reactionId },
+      buildDeviceUpdates({ ...fields, shouldMarkDeviceUsed }, dose, medicines)
+    );
     showSnackbar({ text: t('medicines.doseLog.saved') });
     navigation.goBack();
   }
 
   async function deleteDose(): Promise<void> {
-    await deleteWithUndo(id, t('medicines.doseLog.deleted'));
+    await deleteWithUndo(editor.id, t('medicines.doseLog.deleted'));
     navigation.goBack();
   }
 
@@ -78,26 +73,16 @@ export function EditDoseLogScreen(props: ScreenProps<'EditDoseLog'>): ReactNode 
   const { t } = useTranslation();
   const { childId, doseLogId } = props.route.params;
   const { name } = useChildProfile(childId).child;
-  const editor = useRecordEditor('doseLog', { id: doseLogId, childId });
-  const medicinesResult = useRecords({ recordType: 'medicine', childId });
-  const result = combineRecordResults({
-    dose: editor.result,
-    medicines: useInitialResult(medicinesResult),
-  });
+  const state = useRecordEditor(
+    'doseLog',
+    { id: doseLogId, childId },
+    { medicines: useRecords({ recordType: 'medicine', childId }) }
+  );
   const title = t(`medicines.doseLog.${doseLogId ? 'editTitle' : 'addTitle'}`, { name });
 
   return (
-    <QueryScreen title={title} result={result}>
-      {({ dose, medicines }) => (
-        <DoseForm
-          {...props}
-          title={title}
-          id={editor.id}
-          dose={dose.record ?? undefined}
-          // A sync can replace or delete a device while the form is open.
-          medicines={medicinesResult.data ?? medicines}
-        />
-      )}
-    </QueryScreen>
+    <FormLoader title={title} state={state}>
+      {editor => <DoseLogForm {...props} title={title} editor={editor} />}
+    </FormLoader>
   );
 }

@@ -1,14 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MedicineFields } from '@/components/organisms/medicines/MedicineFields';
+import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { QueryScreen } from '@/components/templates/QueryScreen';
 import { useRequestReminderPermission } from '@/hooks/reminders/useRequestReminderPermission';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { usePopThrough } from '@/hooks/usePopThrough';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createMedicineFormSchema, getMedicineFormValues } from '@/schemas/forms/medicineForm';
@@ -18,37 +19,17 @@ import type { ScreenProps } from '@/screens/routes';
 
 interface MedicineFormProps {
   title: string;
-  medicine: Medicine | undefined;
-  onSubmit: (fields: RecordFields<'medicine'>) => Promise<void>;
-  onDelete: (medicine: Medicine) => Promise<void>;
+  editor: RecordEditor<'medicine'>;
 }
 
-function MedicineForm({ title, medicine, onSubmit, onDelete }: MedicineFormProps): ReactNode {
+function MedicineForm({ title, editor }: MedicineFormProps): ReactNode {
   const { t } = useTranslation();
-  const form = useZodForm(createMedicineFormSchema(useNow()), getMedicineFormValues(medicine));
-
-  return (
-    <FormTemplate
-      title={title}
-      form={form}
-      submitLabel={t('medicines.save')}
-      onSubmit={fields => onSubmit({ ...fields, usedAt: medicine?.usedAt ?? null })}
-      deletion={medicine && { label: t('medicines.delete'), onDelete: () => onDelete(medicine) }}
-    >
-      <MedicineFields control={form.control} />
-    </FormTemplate>
-  );
-}
-
-export function EditMedicineScreen({ navigation, route }: ScreenProps<'EditMedicine'>): ReactNode {
-  const { t } = useTranslation();
-  const { childId, medicineId } = route.params;
-  const { child } = useChildProfile(childId);
-  const editor = useRecordEditor('medicine', { id: medicineId, childId });
+  const navigation = useNavigation();
   const popThrough = usePopThrough();
   const deleteWithUndo = useDeleteWithUndo();
   const requestReminderPermission = useRequestReminderPermission();
-  const title = t(medicineId ? 'medicines.editTitle' : 'medicines.addTitle', { name: child.name });
+  const medicine = editor.record ?? undefined;
+  const form = useZodForm(createMedicineFormSchema(useNow()), getMedicineFormValues(medicine));
 
   async function saveMedicine(fields: RecordFields<'medicine'>): Promise<void> {
     await editor.saveRecord(fields);
@@ -64,15 +45,30 @@ export function EditMedicineScreen({ navigation, route }: ScreenProps<'EditMedic
   }
 
   return (
-    <QueryScreen title={title} result={editor.result}>
-      {({ record }) => (
-        <MedicineForm
-          title={title}
-          medicine={record ?? undefined}
-          onSubmit={saveMedicine}
-          onDelete={deleteMedicine}
-        />
-      )}
-    </QueryScreen>
+    <FormTemplate
+      title={title}
+      form={form}
+      submitLabel={t('medicines.save')}
+      onSubmit={fields => saveMedicine({ ...fields, usedAt: medicine?.usedAt ?? null })}
+      deletion={
+        medicine && { label: t('medicines.delete'), onDelete: () => deleteMedicine(medicine) }
+      }
+    >
+      <MedicineFields control={form.control} />
+    </FormTemplate>
+  );
+}
+
+export function EditMedicineScreen({ route }: ScreenProps<'EditMedicine'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId, medicineId } = route.params;
+  const { child } = useChildProfile(childId);
+  const state = useRecordEditor('medicine', { id: medicineId, childId });
+  const title = t(medicineId ? 'medicines.editTitle' : 'medicines.addTitle', { name: child.name });
+
+  return (
+    <FormLoader title={title} state={state}>
+      {editor => <MedicineForm title={title} editor={editor} />}
+    </FormLoader>
   );
 }

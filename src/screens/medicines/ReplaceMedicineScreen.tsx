@@ -6,14 +6,13 @@ import { AppText } from '@/components/atomic/AppText';
 import { DoseAmountField } from '@/components/organisms/medicines/DoseAmountField';
 import { ExpiryField } from '@/components/organisms/medicines/ExpiryField';
 import { MedicineHeading } from '@/components/organisms/medicines/MedicineHeading';
+import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { QueryScreen } from '@/components/templates/QueryScreen';
 import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
-import { useInitialResult } from '@/hooks/queryResult';
 import { useRequestReminderPermission } from '@/hooks/reminders/useRequestReminderPermission';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecordEditor, type ExistingRecordEditor } from '@/hooks/useRecordEditor';
 import { useWriteWithUndo } from '@/hooks/useWriteWithUndo';
 import { useZodForm } from '@/hooks/useZodForm';
 import {
@@ -21,12 +20,17 @@ import {
   getReplacementFormValues,
   type ReplacementFields,
 } from '@/schemas/forms/medicineForm';
-import type { Medicine } from '@/schemas/medicine';
 import type { ScreenProps } from '@/screens/routes';
 
-function ReplacementForm({ title, medicine }: { title: string; medicine: Medicine }): ReactNode {
+interface ReplacementFormProps {
+  title: string;
+  editor: ExistingRecordEditor<'medicine'>;
+}
+
+function ReplacementForm({ title, editor }: ReplacementFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const medicine = editor.record;
   const writeWithUndo = useWriteWithUndo();
   const requestReminderPermission = useRequestReminderPermission();
   const form = useZodForm(
@@ -36,7 +40,12 @@ function ReplacementForm({ title, medicine }: { title: string; medicine: Medicin
 
   async function replaceMedicine(fields: ReplacementFields): Promise<void> {
     const text = t('medicines.replacement.saved', { name: medicine.name });
-    await writeWithUndo({ ...buildUndoableUpdate(medicine, { ...fields, usedAt: null }), text });
+    const changes = { ...fields, usedAt: null };
+    if (editor.deletionScope === null) {
+      await writeWithUndo({ ...buildUndoableUpdate(medicine, changes), text });
+    } else {
+      await editor.saveRecord({ ...medicine, ...changes });
+    }
     navigation.goBack();
     requestReminderPermission();
   }
@@ -65,12 +74,12 @@ export function ReplaceMedicineScreen({ route }: ScreenProps<'ReplaceMedicine'>)
   const { t } = useTranslation();
   const { childId, medicineId } = route.params;
   const { child } = useChildProfile(childId);
-  const result = useInitialResult(useRecord('medicine', medicineId));
+  const state = useRecordEditor('medicine', { id: medicineId, childId });
   const title = t('medicines.replacement.title', { name: child.name });
 
   return (
-    <QueryScreen title={title} result={result}>
-      {medicine => <ReplacementForm title={title} medicine={medicine} />}
-    </QueryScreen>
+    <FormLoader title={title} state={state}>
+      {editor => <ReplacementForm title={title} editor={editor} />}
+    </FormLoader>
   );
 }

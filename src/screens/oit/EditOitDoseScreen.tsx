@@ -1,33 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OitDoseForm } from '@/components/organisms/oit/OitDoseForm';
-import { QueryScreen } from '@/components/templates/QueryScreen';
+import { Column } from '@/components/atomic/Layout';
+import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
+import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
+import { MultiChoiceField } from '@/components/molecules/fields/MultiChoiceField';
+import { TextField } from '@/components/molecules/fields/TextField';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { DoseReactionFields } from '@/components/organisms/oit/DoseReactionFields';
+import { ExtraDoseWarning } from '@/components/organisms/oit/ExtraDoseWarning';
+import { LastOitDoseCard } from '@/components/organisms/oit/LastOitDoseCard';
+import { OitDoseAmountField } from '@/components/organisms/oit/OitDoseAmountField';
+import { FormLoader } from '@/components/templates/FormLoader';
+import { FormTemplate } from '@/components/templates/FormTemplate';
+import { createPrescribedDose, getPrescriptionAt } from '@/domain/oit/prescriptions';
 import { useLatestDoses } from '@/hooks/oit/useOitDoses';
-import { combineRecordResults } from '@/hooks/queryResult';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useRecord } from '@/hooks/useRecords';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
+import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
-import type { OitDoseFields } from '@/schemas/forms/oitDoseForm';
+import { useZodForm } from '@/hooks/useZodForm';
+import {
+  createOitDoseFormSchema,
+  getOitDoseFormValues,
+  type OitDoseFields,
+} from '@/schemas/forms/oitDoseForm';
+import { COFACTORS, OIT_DOSE_STATUSES, type OitDose, type OitPlan } from '@/schemas/oit';
 import type { ScreenProps } from '@/screens/routes';
 
 /** The number of entries that are searched for the last dose that was not skipped. */
 const LATEST_DOSE_LIMIT = 30;
 
-export function EditOitDoseScreen({ navigation, route }: ScreenProps<'EditOitDose'>): ReactNode {
+interface OitDoseFormProps {
+  childName: string;
+  editor: RecordEditor<'oitDose', { plan: OitPlan; latestDoses: OitDose[] }>;
+}
+
+function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
   const { t } = useTranslation();
-  const { childId, planId, doseId } = route.params;
-  const { child } = useChildProfile(childId);
+  const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
   const deleteWithUndo = useDeleteWithUndo();
-  const editor = useRecordEditor('oitDose', { id: doseId, childId, parentId: planId });
-  const result = combineRecordResults({
-    plan: useRecord('oitPlan', planId),
-    dose: editor.result,
-    latestDoses: useLatestDoses(planId, LATEST_DOSE_LIMIT),
-  });
+  const { id: doseId, record: dose } = editor;
+  const { plan, latestDoses } = editor.related;
+  const { clock } = useServices();
+  const initialDose = dose ?? createPrescribedDose(plan, clock.getNow());
+  const form = useZodForm(
+    createOitDoseFormSchema(clock.getNow),
+    getOitDoseFormValues(initialDose, getPrescriptionAt(plan, initialDose.takenAt).doseMg)
+  );
+  const { control } = form;
 
   async function saveDose(fields: OitDoseFields): Promise<void> {
     await editor.saveRecord(fields);
@@ -41,18 +66,60 @@ export function EditOitDoseScreen({ navigation, route }: ScreenProps<'EditOitDos
   }
 
   return (
-    <QueryScreen title={t('oit.title', { name: child.name })} result={result} hasDraft>
-      {({ plan, dose, latestDoses }) => (
-        <OitDoseForm
-          title={t('oit.dose.editorTitle', { name: child.name, food: plan.food })}
-          plan={plan}
-          doseId={editor.id}
-          dose={dose.record}
-          latestDoses={latestDoses.filter(({ id }) => id !== editor.id)}
-          onSubmit={saveDose}
-          onDelete={deleteDose}
-        />
-      )}
-    </QueryScreen>
+    <FormTemplate
+      title={t('oit.dose.editorTitle', { name: childName, food: plan.food })}
+      form={form}
+      submitLabel={t('oit.dose.save')}
+      onSubmit={saveDose}
+      deletion={dose && { label: t('oit.dose.delete'), onDelete: deleteDose }}
+    >
+      <Column>
+        <ExtraDoseWarning control={control} plan={plan} doseId={doseId} />
+        {!dose && (
+          <>
+            <LastOitDoseCard latestDoses={latestDoses.filter(({ id }) => id !== doseId)} />
+            <StatusCard
+              tone='info'
+              icon='clipboard-text-outline'
+              title={t('oit.plan.clinicRules')}
+              description={plan.clinicRules || t('oit.plan.noClinicRules')}
+            />
+          </>
+        )}
+        <DateTimeField control={control} name='takenAt' label={t('oit.dose.date')} />
+      </Column>
+      <ChoiceField
+        control={control}
+        name='status'
+        label={t('oit.dose.status')}
+        options={OIT_DOSE_STATUSES.map(value => ({ value, label: t(`oit.statuses.${value}`) }))}
+      />
+      <OitDoseAmountField control={control} plan={plan} />
+      <DoseReactionFields control={control} plan={plan} />
+      <MultiChoiceField
+        control={control}
+        name='cofactors'
+        label={t('oit.dose.cofactors')}
+        options={COFACTORS.map(value => ({ value, label: t(`oit.cofactors.${value}`) }))}
+      />
+      <TextField control={control} name='notes' label={t('oit.dose.notes')} multiline />
+    </FormTemplate>
+  );
+}
+
+export function EditOitDoseScreen({ route }: ScreenProps<'EditOitDose'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId, planId, doseId } = route.params;
+  const { child } = useChildProfile(childId);
+  const state = useRecordEditor(
+    'oitDose',
+    { id: doseId, childId, parentId: planId },
+    { plan: useRecord('oitPlan', planId), latestDoses: useLatestDoses(planId, LATEST_DOSE_LIMIT) }
+  );
+
+  return (
+    <FormLoader title={t('oit.title', { name: child.name })} state={state}>
+      {editor => <OitDoseForm childName={child.name} editor={editor} />}
+    </FormLoader>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecipeForm } from '@/components/organisms/recipes/RecipeForm';
+import { RecipeForm } from './RecipeForm';
 import type { ScreenProps } from '@/screens/routes';
 
 export function EditRecipeDraftScreen({

@@ -1,18 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecipeForm } from '@/components/organisms/recipes/RecipeForm';
-import { QueryScreen } from '@/components/templates/QueryScreen';
+import { FormLoader } from '@/components/templates/FormLoader';
 import { swapForFamily } from '@/domain/recipes/swapForFamily';
-import { buildUpdate } from '@/domain/records/recordChanges';
-import { useInitialResult } from '@/hooks/queryResult';
 import { useChildProfiles } from '@/hooks/useFamily';
-import { useRecord } from '@/hooks/useRecords';
-import { useWriteRecords } from '@/hooks/useRecordWrites';
+import { useRecordEditor, type ExistingRecordEditor } from '@/hooks/useRecordEditor';
 import { useServices } from '@/hooks/useServices';
 import type { RecipeFormValues } from '@/schemas/forms/recipeForm';
-import type { Recipe } from '@/schemas/recipe';
 import type { ScreenProps } from '@/screens/routes';
+
+import { RecipeForm } from './RecipeForm';
 
 export function EditSavedRecipeScreen({
   navigation,
@@ -21,29 +18,33 @@ export function EditSavedRecipeScreen({
   const { t } = useTranslation();
   const { clock } = useServices();
   const profiles = useChildProfiles();
-  const writeRecords = useWriteRecords();
-  const recipeResult = useInitialResult(useRecord('recipe', route.params.recipeId));
+  const { childId, recipeId } = route.params;
+  const state = useRecordEditor('recipe', { id: recipeId, childId });
 
-  async function saveRecipe(recipe: Recipe, values: RecipeFormValues): Promise<void> {
+  async function saveRecipe(
+    editor: ExistingRecordEditor<'recipe'>,
+    values: RecipeFormValues
+  ): Promise<void> {
+    const recipe = editor.record;
     // A rename keeps the saved result, so that it does not clear the recipe's "changed" mark.
     const isRename =
       values.rawText === recipe.rawText && values.siblingIds.join() === recipe.siblingIds.join();
     const { result } = isRename
       ? recipe
       : swapForFamily({ ...recipe, ...values }, profiles, clock.getNow());
-    await writeRecords([buildUpdate(recipe, { ...values, result })]);
+    await editor.saveRecord({ ...recipe, ...values, result });
     navigation.goBack();
   }
 
   return (
-    <QueryScreen title={t('recipes.result.edit')} result={recipeResult}>
-      {recipe => (
+    <FormLoader title={t('recipes.result.edit')} state={state}>
+      {editor => (
         <RecipeForm
-          recipe={recipe}
+          recipe={editor.record}
           submitLabel={t('recipes.editor.save')}
-          onSubmit={values => saveRecipe(recipe, values)}
+          onSubmit={values => saveRecipe(editor, values)}
         />
       )}
-    </QueryScreen>
+    </FormLoader>
   );
 }

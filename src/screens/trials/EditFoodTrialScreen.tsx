@@ -1,28 +1,41 @@
 import type { ReactNode } from 'react';
+import { Watch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FoodTrialForm } from '@/components/organisms/trials/FoodTrialForm';
-import { QueryScreen } from '@/components/templates/QueryScreen';
+import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
+import { DateField } from '@/components/molecules/fields/DateField';
+import { TextField } from '@/components/molecules/fields/TextField';
+import { FoodConflictNotices } from '@/components/organisms/trials/FoodConflictNotices';
+import { FormLoader } from '@/components/templates/FormLoader';
+import { FormTemplate } from '@/components/templates/FormTemplate';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
-import type { FoodTrialFields } from '@/schemas/forms/foodTrialForm';
+import { useZodForm } from '@/hooks/useZodForm';
+import { TRIAL_STATUSES } from '@/schemas/foodTrial';
+import {
+  foodTrialFormSchema,
+  getFoodTrialFormValues,
+  type FoodTrialFields,
+} from '@/schemas/forms/foodTrialForm';
 import type { ScreenProps } from '@/screens/routes';
 
-export function EditFoodTrialScreen({
-  navigation,
-  route,
-}: ScreenProps<'EditFoodTrial'>): ReactNode {
+interface FoodTrialFormProps extends ScreenProps<'EditFoodTrial'> {
+  title: string;
+  editor: RecordEditor<'foodTrial'>;
+}
+
+function FoodTrialForm({ navigation, route, title, editor }: FoodTrialFormProps): ReactNode {
   const { t } = useTranslation();
-  const { childId, kind, trialId } = route.params;
-  const { name } = useChildProfile(childId).child;
+  const { childId, kind } = route.params;
   const deleteWithUndo = useDeleteWithUndo();
-  const editor = useRecordEditor('foodTrial', { id: trialId, childId });
-  const title = t(`trials.kinds.${kind}.editorTitle`, { name });
+  const trial = editor.record;
+  const form = useZodForm(foodTrialFormSchema, getFoodTrialFormValues(trial));
+  const { control } = form;
 
   async function saveTrial(fields: FoodTrialFields): Promise<void> {
     await editor.saveRecord({ ...fields, kind });
-    if (trialId) {
+    if (trial) {
       navigation.goBack();
     } else {
       const routeName = kind === 'ladder' ? 'Ladder' : 'Introduction';
@@ -36,17 +49,55 @@ export function EditFoodTrialScreen({
   }
 
   return (
-    <QueryScreen title={title} result={editor.result}>
-      {({ record: trial }) => (
-        <FoodTrialForm
-          title={title}
-          childId={childId}
-          kind={kind}
-          trial={trial}
-          onSubmit={saveTrial}
-          onDelete={deleteTrial}
+    <FormTemplate
+      title={title}
+      form={form}
+      submitLabel={t(`trials.kinds.${kind}.save`)}
+      onSubmit={saveTrial}
+      deletion={trial && { label: t(`trials.kinds.${kind}.delete`), onDelete: deleteTrial }}
+    >
+      <TextField
+        control={control}
+        name='food'
+        label={t('trials.food')}
+        hint={t(`trials.kinds.${kind}.foodHint`)}
+      />
+      <Watch
+        control={control}
+        name='food'
+        render={food => <FoodConflictNotices childId={childId} food={food} />}
+      />
+      {kind === 'ladder' && (
+        <DateField
+          control={control}
+          name='prescribedDate'
+          label={t('trials.prescribedDate')}
+          isClearable
         />
       )}
-    </QueryScreen>
+      <TextField control={control} name='notes' label={t(`trials.kinds.${kind}.notes`)} multiline />
+      {trial && (
+        <ChoiceField
+          control={control}
+          name='status'
+          label={t('trials.status')}
+          options={TRIAL_STATUSES.map(value => ({ value, label: t(`trials.statuses.${value}`) }))}
+        />
+      )}
+    </FormTemplate>
+  );
+}
+
+export function EditFoodTrialScreen(props: ScreenProps<'EditFoodTrial'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId, kind, trialId } = props.route.params;
+  const { name } = useChildProfile(childId).child;
+  const state = useRecordEditor('foodTrial', { id: trialId, childId });
+  const title = t(`trials.kinds.${kind}.editorTitle`, { name });
+
+  return (
+    <FormLoader title={title} state={state}>
+      {editor => <FoodTrialForm {...props} title={title} editor={editor} />}
+    </FormLoader>
   );
 }

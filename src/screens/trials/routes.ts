@@ -10,5 +10,5 @@ export type TrialRoutes = {
   EditTrialEntry: TrialParams & { entryId?: string };
   Ladder: TrialParams;
   EditLadderStep: TrialParams & { stepId?: string };
-  PauseLadderStep: { childId: string; stepId: string };
+  PauseLadderStep: TrialParams & { stepId: string };
 };

@@ -40,6 +40,10 @@ export const common = {
 
 export const forms = {
   saveFailed: 'That didn’t save. What you entered is still here, so please try again.',
+  deleted: {
+    record: 'What you entered is still here. Saving adds it again.',
+    related: 'What you entered can’t be saved now. It stays here until you leave.',
+  },
   discard: {
     title: 'Discard changes?',
     description: 'What you entered here hasn’t been saved.',

@@ -28,7 +28,11 @@ export function CurrentStepActions({ step }: { step: LadderStep }): ReactNode {
         variant='outlined'
         label={t('trials.steps.pause')}
         onPress={() =>
-          navigation.navigate('PauseLadderStep', { childId: step.childId, stepId: step.id })
+          navigation.navigate('PauseLadderStep', {
+            childId: step.childId,
+            trialId: step.parentId,
+            stepId: step.id,
+          })
         }
       />
       <ActionButton label={t('trials.steps.markDone')} onPress={() => markStepDone(step)} />

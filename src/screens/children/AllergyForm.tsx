@@ -14,7 +14,7 @@ import {
   type AllergyFields,
 } from '@/schemas/forms/allergyForm';
 
-import { AllergenField } from './AllergenField';
+import { AllergenField } from '@/components/organisms/children/AllergenField';
 
 interface AllergyFormProps {
   childName: string;
