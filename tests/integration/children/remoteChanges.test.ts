@@ -1,30 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDelete, type RecordChange } from '@/domain/records/recordChanges';
+import { buildDelete } from '@/domain/records/recordChanges';
 
-import type { FakeServices } from '../../../dev/fakes';
 import { buildChild } from '../../../dev/fixtures/children';
-import { launchApp, readRecords, waitForIdleDatabase } from '../../support/renderApp';
-import { createSyncDevice } from '../../support/syncDevice';
+import { launchApp, readRecords } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio, toggleCheckbox } from '../../support/userActions';
-import {
-  FAMILY,
-  openRestoreScreen,
-  renderSyncedApp,
-  returnToForeground,
-} from '../sync/syncActions';
+import { FAMILY, openRestoreScreen, receiveChanges, renderSyncedApp } from '../sync/syncActions';
 
 const THREE_CHILDREN = [...FAMILY, buildChild('Theo'), buildChild('Isla')];
-
-/** Writes `changes` on another device of the same cloud account, and syncs them to the app. */
-async function receiveChanges(services: FakeServices, ...changes: RecordChange[]) {
-  const otherDevice = await createSyncDevice(services.cloud.account!);
-  await otherDevice.runSync();
-  await otherDevice.writeRecords(...changes);
-  await otherDevice.runSync();
-  await returnToForeground(services);
-  await waitForIdleDatabase();
-}
 
 describe('when the first child is synced while the first-run form has input', () => {
   beforeEach(async () => {

@@ -4,7 +4,13 @@ import type { RecordChange } from '@/domain/records/recordChanges';
 
 import type { FakeServices } from '../../../dev/fakes';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
-import { createTestServices, renderApp, setDeviceState } from '../../support/renderApp';
+import {
+  createTestServices,
+  renderApp,
+  setDeviceState,
+  waitForIdleDatabase,
+} from '../../support/renderApp';
+import { createSyncDevice } from '../../support/syncDevice';
 import { pressButton } from '../../support/userActions';
 
 export const FAMILY = [buildChild('Ada'), buildAllergy('ada', 'milk'), buildAllergy('ada', 'egg')];
@@ -29,6 +35,16 @@ export async function renderSyncedApp(
 export async function returnToForeground(services: FakeServices) {
   await setDeviceState(services, { isInForeground: false });
   await setDeviceState(services, { isInForeground: true });
+}
+
+/** Writes `changes` on another device of the same cloud account, and syncs them to the app. */
+export async function receiveChanges(services: FakeServices, ...changes: RecordChange[]) {
+  const otherDevice = await createSyncDevice(services.cloud.account!);
+  await otherDevice.runSync();
+  await otherDevice.writeRecords(...changes);
+  await otherDevice.runSync();
+  await returnToForeground(services);
+  await waitForIdleDatabase();
 }
 
 export async function openRestoreScreen() {
