@@ -17,10 +17,10 @@ interface Point {
   y: number;
 }
 
-async function getPoint(control: Locator, widthFraction = 0.5) {
+async function getPoint(control: Locator, { widthFraction = 0.5, heightFraction = 0.5 } = {}) {
   await control.scrollIntoViewIfNeeded();
   const { x, y, width, height } = (await control.boundingBox())!;
-  return { x: x + width * widthFraction, y: y + height / 2 };
+  return { x: x + width * widthFraction, y: y + height * heightFraction };
 }
 
 /** The taps' timestamps are `TAP_INTERVAL_MS` apart, however long the page takes to render. */
@@ -28,19 +28,16 @@ async function createTapFunction(page: Page) {
   const session = await page.context().newCDPSession(page);
   // The offset separates the first tap from the clicks of the test's setup.
   let timestampMs = Date.now() + DOUBLE_TAP_TIMEOUT_MS;
-  return async (point: Point) => {
+  return async (point: Point, dragPoints: Point[] = []) => {
     timestampMs += TAP_INTERVAL_MS;
     const timestamp = timestampMs / 1000;
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchStart',
-      touchPoints: [point],
-      timestamp,
-    });
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchEnd',
-      touchPoints: [],
-      timestamp,
-    });
+    const sendTouchEvent = (type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+    await sendTouchEvent('touchStart', [point]);
+    for (const dragPoint of dragPoints) {
+      await sendTouchEvent('touchMove', [dragPoint]);
+    }
+    await sendTouchEvent('touchEnd', []);
   };
 }
 
@@ -56,6 +53,17 @@ async function doubleTapOnto(point: Point, replacement: Locator) {
       )
     )
     .toBe(true);
+  await tapPoint(point);
+}
+
+/** Double-taps `control`, which is inert during the first tap as if it had not appeared yet. */
+async function sendSecondTap(control: Locator) {
+  const point = await getPoint(control);
+  const tapPoint = await createTapFunction(control.page());
+  const handle = (await control.elementHandle())!;
+  await handle.evaluate(element => element.toggleAttribute('inert'));
+  await tapPoint(point);
+  await handle.evaluate(element => element.toggleAttribute('inert'));
   await tapPoint(point);
 }
 
@@ -103,8 +111,12 @@ test('a double tap on "Resume" does not mark the step done', async ({ app }) => 
   await app.pressButton('Pause');
   await app.selectRadio('Illness');
   await app.pressButton('Pause step');
+  const point = await getPoint(app.getButton('Resume'), {
+    widthFraction: 0.75,
+    heightFraction: 0.1,
+  });
 
-  await doubleTapOnto(await getPoint(app.getButton('Resume'), 0.75), app.getButton('Mark done'));
+  await doubleTapOnto(point, app.getButton('Mark done'));
 
   await app.pressButton('Back');
   await expect(app.getButton(/^Milk ladder.*Step 1 of 6/)).toBeVisible();
@@ -129,28 +141,16 @@ test('a double tap on "Leave as it is" resolves one conflict', async ({ app }) =
   await expect(app.getButton(/^1 of your edits/)).toBeVisible();
 });
 
-test('the emergency call accepts both taps of a double tap', async ({ app, page }) => {
+test('the emergency call starts on the second tap of a double tap', async ({ app, page }) => {
   await app.openApp('childrenOnly');
   await app.pressButton('Ada’s emergency plan');
-  const button = app.getButton(/^Call \d+/);
 
-  await doubleTapOnto(await getPoint(button), button);
+  await sendSecondTap(app.getButton('Call 999'));
 
   await expect
     .poll(() => page.evaluate(() => pipkinPreview.services.dialer.dialedNumbers))
-    .toHaveLength(2);
+    .toEqual(['999']);
 });
-
-/** Double-taps `control`, which is inert during the first tap as if it had not appeared yet. */
-async function sendSecondTap(control: Locator) {
-  const point = await getPoint(control);
-  const tapPoint = await createTapFunction(control.page());
-  const handle = (await control.elementHandle())!;
-  await handle.evaluate(element => element.toggleAttribute('inert'));
-  await tapPoint(point);
-  await handle.evaluate(element => element.toggleAttribute('inert'));
-  await tapPoint(point);
-}
 
 test('the emergency plan opens on the second tap of a double tap', async ({ app }) => {
   await app.openApp('childrenOnly');
@@ -167,6 +167,31 @@ test('adrenaline is recorded on the second tap of a double tap', async ({ app, p
   await sendSecondTap(app.getButton('Adrenaline given'));
 
   await expect(page.getByRole('timer')).toBeVisible();
+});
+
+test('a control that is not exempt ignores the second tap of a double tap', async ({ app }) => {
+  await app.openApp('childrenOnly');
+
+  await sendSecondTap(app.getButton('Settings'));
+
+  await app.pressButton('Edit Ada');
+  await expect(app.getHeading('Ada’s profile')).toBeVisible();
+});
+
+test('a drag that starts at the previous tap scrolls the screen', async ({ app, page }) => {
+  await app.openApp('sampleFamily');
+  await app.pressButton('Ada’s emergency plan');
+  const step = app.getText('Lay Ada flat, legs raised');
+  const point = await getPoint(step);
+  const tapPoint = await createTapFunction(page);
+
+  await tapPoint(point);
+  await tapPoint(
+    point,
+    [50, 100, 150].map(distance => ({ ...point, y: point.y - distance }))
+  );
+
+  await expect.poll(async () => (await step.boundingBox())!.y).toBeLessThan(point.y - 100);
 });
 
 test('adjacent controls accept consecutive taps', async ({ app, page }) => {

@@ -14,6 +14,10 @@ export async function findSeriousViolations(page: Page) {
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`));
 }
 
+/**
+ * Measures the rendered size, so `hitSlop` does not count: a parent can clip it on a phone. A
+ * disabled element, such as the icon of Paper's search bar, is not a touch target.
+ */
 export function findSmallTouchTargets(page: Page) {
   return page
     .locator('[role=button], [role=radio], [role=checkbox], [role=tab], [role=link]')
@@ -21,6 +25,7 @@ export function findSmallTouchTargets(page: Page) {
     .evaluateAll(
       (elements: HTMLElement[], minSize) =>
         elements
+          .filter(element => element.ariaDisabled !== 'true')
           .filter(element => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
           .map(element => element.ariaLabel ?? element.textContent),
       MIN_TOUCH_TARGET
