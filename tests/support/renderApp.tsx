@@ -12,6 +12,9 @@ import { createFakeServices, type FakeServices } from '../../dev/fakes';
 import { createFakeDevice, type FakeDeviceState } from '../../dev/fakes/fakeDevice';
 import { seedStorage } from '../../dev/storage';
 
+const POLL_INTERVAL_MS = 50;
+const POLL_TIMEOUT_MS = 15_000;
+
 let queryCount = 0;
 
 async function openInstrumentedConnection(): Promise<SqlConnection> {
@@ -69,6 +72,21 @@ export function setDeviceState(services: FakeServices, changes: Partial<FakeDevi
 /** Runs the timers due within `durationMs` and the promises that they start. */
 export function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/**
+ * Retries `assertCondition` until it resolves. Under fake timers, `waitFor` can resolve an async
+ * callback while its own `act` scope is open, which breaks every later test in the file.
+ */
+export async function waitForAsync(assertCondition: () => Promise<void>) {
+  for (let elapsedMs = 0; elapsedMs < POLL_TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
+    try {
+      return await act(assertCondition);
+    } catch {
+      await advanceTime(POLL_INTERVAL_MS);
+    }
+  }
+  return assertCondition();
 }
 
 export async function readRecords<T extends RecordType>(services: FakeServices, recordType: T) {

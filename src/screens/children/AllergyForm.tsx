@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { AllergenField } from '@/components/organisms/children/AllergenField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatAllergenList } from '@/presenters/formatters';
@@ -14,7 +15,6 @@ import {
   type AllergyFields,
 } from '@/schemas/forms/allergyForm';
 
-import { AllergenField } from '@/components/organisms/children/AllergenField';
 
 interface AllergyFormProps {
   childName: string;

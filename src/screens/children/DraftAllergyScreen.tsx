@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { AllergyForm } from './AllergyForm';
 import type { AllergyFields } from '@/schemas/forms/allergyForm';
 import type { ScreenProps } from '@/screens/routes';
+
+import { AllergyForm } from './AllergyForm';
 
 /** Edits an allergy of a child who has not been saved yet. */
 export function DraftAllergyScreen({ navigation, route }: ScreenProps<'DraftAllergy'>): ReactNode {

@@ -7,6 +7,7 @@ import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { useChildProfile } from '@/hooks/useFamily';
 import { joinDetails } from '@/presenters/formatters';
+
 import type { ScreenProps } from '../routes';
 
 /** The zoom factor at which small text on a photographed page is legible. */

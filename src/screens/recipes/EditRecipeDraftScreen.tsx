@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecipeForm } from './RecipeForm';
 import type { ScreenProps } from '@/screens/routes';
+
+import { RecipeForm } from './RecipeForm';
 
 export function EditRecipeDraftScreen({
   navigation,

@@ -1,9 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { deleteChild } from './childActions';
 import { buildChild } from '../../../dev/fixtures/children';
-import { readRecords, renderApp, restartApp, setDeviceState } from '../../support/renderApp';
+import {
+  readRecords,
+  renderApp,
+  restartApp,
+  setDeviceState,
+  waitForAsync,
+} from '../../support/renderApp';
 import { fillField, pickDate, pressButton } from '../../support/userActions';
 
 async function openNewChildForm() {
@@ -125,7 +131,7 @@ test('deletes the photo of an unsaved draft at the next launch', async () => {
 
   await restartApp(services);
 
-  await waitFor(async () => expect(await services.photoStorage.listPhotoNames()).toEqual([]));
+  await waitForAsync(async () => expect(await services.photoStorage.listPhotoNames()).toEqual([]));
 });
 
 test('deletes the photo file with the child', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
 import { createStoreContext } from '@/store/storeContext';
@@ -7,7 +7,7 @@ import { openDiary } from './diaryActions';
 import type { FakeServices } from '../../../dev/fakes';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildDoseLog, buildMedicine } from '../../../dev/fixtures/medicines';
-import { readRecords, setDeviceState } from '../../support/renderApp';
+import { readRecords, setDeviceState, waitForAsync } from '../../support/renderApp';
 import {
   fillField,
   pickDate,
@@ -48,7 +48,7 @@ async function addMedication(name: string) {
 
 async function waitForCommittedDeletion(services: FakeServices, recordId: string) {
   const connection = await services.openSqlConnection();
-  await waitFor(async () => {
+  await waitForAsync(async () => {
     const rows = await connection.selectRows('SELECT payload FROM records WHERE id = ?', [
       recordId,
     ]);

@@ -1,13 +1,11 @@
 import { clearAllListeners } from '@reduxjs/toolkit';
-import { waitFor } from '@testing-library/react-native';
-
 import { createStore } from '@/store/createStore';
 import { appStarted } from '@/store/events';
 import { importPhoto } from '@/store/photoThunks';
 import { createStoreContext } from '@/store/storeContext';
 
 import { SAMPLE_PHOTO_URIS } from '../../../dev/fixtures/photos';
-import { createTestServices } from '../../support/renderApp';
+import { createTestServices, waitForAsync } from '../../support/renderApp';
 
 test('keeps a draft’s photo that is imported while the launch cleanup awaits the database', async () => {
   const services = createTestServices();
@@ -18,7 +16,7 @@ test('keeps a draft’s photo that is imported while the launch cleanup awaits t
 
   const photoName = await store.dispatch(importPhoto('draft', SAMPLE_PHOTO_URIS.portrait));
   services.device.setState({ storageMode: 'normal' });
-  await waitFor(async () =>
+  await waitForAsync(async () =>
     expect(await services.photoStorage.listPhotoNames()).not.toContain('unreferenced.0.jpg')
   );
   store.dispatch(clearAllListeners());

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { Section } from '@/components/molecules/Section';
+
 import { RecordPhoto } from './RecordPhoto';
 
 const PREVIEW_STYLE = { aspectRatio: 4 / 3 };
