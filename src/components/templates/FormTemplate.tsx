@@ -74,7 +74,7 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
   const submitAction = useAsyncAction(
     `${routeName}.submit`,
     () => form.handleSubmit(values => commitForm(() => onSubmit(values)))(),
-    t('forms.saveFailed')
+    t(deletionScope === 'related' ? 'forms.deleted.related' : 'forms.saveFailed')
   );
   const deleteAction = useAsyncAction(`${routeName}.delete`, () => {
     setIsConfirmingDeletion(false);

@@ -16,6 +16,7 @@ import { fillField, pressButton } from '../../support/userActions';
 import { receiveChanges, renderSyncedApp } from '../sync/syncActions';
 
 const PLAN = { id: 'plan', childId: 'ada' };
+const UNSAVABLE_NOTICE = /^What you entered can’t be saved now/;
 
 const RECORDS = [
   buildChild('Ada'),
@@ -84,8 +85,19 @@ test('a remote deletion of a related record keeps the draft', async () => {
 
   await receiveChanges(services, buildDelete(PLAN.id));
 
-  await screen.findByText(/^What you entered can’t be saved now/);
+  await screen.findByText(UNSAVABLE_NOTICE);
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('With yoghurt');
+});
+
+test('saving after a related record was deleted repeats the notice in a snackbar', async () => {
+  const services = await renderSyncedApp(RECORDS);
+  await startOitDose();
+  await receiveChanges(services, buildDelete(PLAN.id));
+  await screen.findByText(UNSAVABLE_NOTICE);
+
+  await pressButton('Save dose');
+
+  await waitFor(() => expect(screen.getAllByText(UNSAVABLE_NOTICE)).toHaveLength(2));
 });
 
 test('a form shows a remote update of a related record', async () => {
