@@ -56,6 +56,8 @@ module.exports = {
   maxWorkers: '100%',
   watchman: false,
   workerIdleMemoryLimit: '1500MB',
+  // On a busy machine, a worker with no open handle can take over the default 500 ms to exit.
+  workerGracefulExitTimeout: 5000,
   projects: [
     { ...baseProject, displayName: 'unit', testMatch: ['<rootDir>/tests/unit/**/*.test.ts'] },
     createIntegrationProject('ios', '*'),
