@@ -149,7 +149,7 @@ test('a restored dose keeps its reactionId', async () => {
 
   await pressButton('Put back');
 
-  await screen.findByRole('button', { name: 'Edit dose 1' });
+  await screen.findByRole('button', { name: 'Second dose given' });
   expect(await readRecords(services, 'doseLog')).toMatchObject([{ reactionId: 'entry' }]);
 });
 
@@ -158,10 +158,11 @@ test('a restored dose keeps its original givenAt', async () => {
   const [originalDose] = await readRecords(services, 'doseLog');
   setTime(services, '12:03');
   await pressButton('Undo dose 1');
+  await screen.findByRole('button', { name: 'Adrenaline given' });
 
   await pressButton('Put back');
 
-  await screen.findByRole('button', { name: 'Edit dose 1' });
+  await screen.findByRole('button', { name: 'Second dose given' });
   expect(await readRecords(services, 'doseLog')).toMatchObject([
     { givenAt: originalDose!.givenAt },
   ]);

@@ -69,6 +69,7 @@ describe('a pending scan', () => {
     const services = await openScanner();
     services.productLookup.isUnavailable = true;
     await pressButton('Crisps');
+    await waitFor(() => expect(services.productLookup.requests).toHaveLength(2));
     await advancePastLookup(services);
     expect(screen.getByText('Not checked yet')).toBeOnTheScreen();
 
