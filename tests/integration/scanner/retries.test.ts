@@ -13,6 +13,7 @@ import {
   readRecords,
   restartApp,
   setDeviceState,
+  waitForAsync,
   waitForIdleDatabase,
 } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
@@ -31,7 +32,7 @@ function advancePastLookup({ productLookup }: FakeServices) {
 }
 
 function expectScanStatuses(services: FakeServices, expectedStatuses: string[]) {
-  return waitFor(async () => {
+  return waitForAsync(async () => {
     const scans = await readRecords(services, 'scan');
     expect(scans.map(scan => scan.status)).toEqual(expectedStatuses);
   });

@@ -19,10 +19,11 @@ test('a photo whose download completes after its child was deleted is discarded'
   await returnToForeground(services);
   await waitFor(() => expect(downloadPhoto).toHaveBeenCalled());
   await deleteChild('Ada');
-  await screen.findByText('Already use Pipkin?');
+  await screen.findByRole('heading', { name: 'Add your child' });
 
   await act(() => download.resolve(Uint8Array.of(1)));
 
+  await screen.findByText('Already use Pipkin?');
   await waitForIdleDatabase();
   expect(await services.photoStorage.listPhotoNames()).toEqual([]);
 });
