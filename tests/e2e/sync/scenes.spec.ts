@@ -6,6 +6,7 @@ import {
   exportBackup,
   openBackup,
   openSync,
+  receiveVersions,
   restoreFrom,
   returnToForeground,
 } from './syncActions';
