@@ -103,7 +103,9 @@ module.exports = defineConfig([
   },
   {
     files: ['{src,dev,modules}/**/*.{ts,tsx}', 'index.tsx'],
-    languageOptions: { parserOptions: { project: 'tsconfig.source.json', tsconfigRootDir: __dirname } },
+    languageOptions: {
+      parserOptions: { project: 'tsconfig.source.json', tsconfigRootDir: __dirname },
+    },
     rules: {
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',

@@ -1,4 +1,5 @@
 import { clearAllListeners } from '@reduxjs/toolkit';
+
 import { createStore } from '@/store/createStore';
 import { appStarted } from '@/store/events';
 import { importPhoto } from '@/store/photoThunks';

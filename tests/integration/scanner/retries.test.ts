@@ -155,6 +155,7 @@ describe('an unresolved scan', () => {
 
     await foregroundAppAtHour(services, 25);
 
+    expect(services.productLookup.requests).toHaveLength(1);
     expect(await readRecords(services, 'scan')).toEqual(initialScans);
   });
 
