@@ -1,26 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/atomic/ActionButton';
-import { ButtonRow } from '@/components/atomic/Layout';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
-import { StatusCard } from '@/components/molecules/StatusCard';
+import { PhotoTextButtons } from '@/components/organisms/photos/PhotoTextButtons';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { LABEL_LANGUAGES, MAX_LABEL_LENGTH } from '@/domain/labels/checkLabel';
-import { useLabelPhoto } from '@/hooks/scanner/useLabelPhoto';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { appendRecognizedText } from '@/domain/photos/appendRecognizedText';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useZodForm } from '@/hooks/useZodForm';
-import {
-  appendRecognizedText,
-  createPackLabelFormSchema,
-  getPackLabelFormValues,
-  type PackEntry,
-} from '@/schemas/forms/packLabelForm';
+import { createPackLabelFormSchema, type PackEntry } from '@/schemas/forms/packLabelForm';
 import type { Scan } from '@/schemas/scan';
 import type { ScreenProps } from '@/screens/routes';
 import { saveManualScan } from '@/store/scanner/scanThunks';
@@ -35,23 +27,19 @@ function PackLabelForm({ navigation, route, title, sourceScan }: PackLabelFormPr
   const dispatch = useAppDispatch();
   const { childId, recognition: initialRecognition } = route.params;
   const profile = useChildProfile(childId);
-  const form = useZodForm(
-    createPackLabelFormSchema(MAX_LABEL_LENGTH),
-    getPackLabelFormValues(sourceScan, initialRecognition?.text ?? '')
-  );
-  const [recognitionStatus, setRecognitionStatus] = useState(initialRecognition?.status);
-  const photoAction = useLabelPhoto(({ status, text }) => {
-    setRecognitionStatus(status);
-    form.setValue(
-      'ingredientsText',
-      appendRecognizedText(form.getValues('ingredientsText'), text),
-      {
-        shouldDirty: true,
-        shouldValidate: status === 'recognized',
-      }
-    );
+  const form = useZodForm(createPackLabelFormSchema(MAX_LABEL_LENGTH), {
+    productName: sourceScan?.productName ?? '',
+    ingredientsText: appendRecognizedText(
+      sourceScan?.packLabel?.ingredientsText ?? '',
+      initialRecognition?.text ?? ''
+    ),
+    language: sourceScan?.packLabel?.language ?? 'en',
   });
-  useAnnouncement(recognitionStatus ? t(`scanner.pack.${recognitionStatus}.title`) : null);
+
+  function appendText(text: string): void {
+    const ingredientsText = appendRecognizedText(form.getValues('ingredientsText'), text);
+    form.setValue('ingredientsText', ingredientsText, { shouldDirty: true, shouldValidate: true });
+  }
 
   async function saveEntry(entry: PackEntry): Promise<void> {
     const scanId = await dispatch(saveManualScan(entry, sourceScan, profile));
@@ -66,29 +54,7 @@ function PackLabelForm({ navigation, route, title, sourceScan }: PackLabelFormPr
       submitLabel={t('scanner.pack.submit')}
       onSubmit={saveEntry}
     >
-      <ButtonRow>
-        <ActionButton
-          variant='tonal'
-          icon='camera-outline'
-          label={t('photos.take')}
-          isPending={photoAction.isPending}
-          onPress={() => photoAction.run('camera')}
-        />
-        <ActionButton
-          variant='outlined'
-          icon='image-outline'
-          label={t('photos.choose')}
-          onPress={() => photoAction.run('library')}
-        />
-      </ButtonRow>
-      {recognitionStatus && (
-        <StatusCard
-          tone='info'
-          icon='text-recognition'
-          title={t(`scanner.pack.${recognitionStatus}.title`)}
-          description={t(`scanner.pack.${recognitionStatus}.description`)}
-        />
-      )}
+      <PhotoTextButtons initialStatus={initialRecognition?.status} onRecognize={appendText} />
       <TextField
         control={form.control}
         name='ingredientsText'

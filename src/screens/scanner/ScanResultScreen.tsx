@@ -9,7 +9,7 @@ import { UncheckedScanState } from '@/components/organisms/scanner/UncheckedScan
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { checkScan, readScan } from '@/domain/scanner/checkScan';
-import { useLabelPhoto, type Recognition } from '@/hooks/scanner/useLabelPhoto';
+import { useTextRecognition, type Recognition } from '@/hooks/photos/useTextRecognition';
 import { useScanAlertDismissal } from '@/hooks/scanner/useScanAlertDismissal';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useRecord } from '@/hooks/useRecords';
@@ -37,7 +37,7 @@ function LoadedScanResult({ scan, navigation }: LoadedScanResultProps): ReactNod
     }
   }
   const openScanner = (): void => navigation.popTo('Scanner', { childId });
-  const photoAction = useLabelPhoto(openPackLabel);
+  const photoAction = useTextRecognition(openPackLabel);
 
   const checkedFooter = (
     <ButtonRow>

@@ -1,4 +1,4 @@
-import type { Recognition } from '@/hooks/scanner/useLabelPhoto';
+import type { Recognition } from '@/hooks/photos/useTextRecognition';
 
 export type ScannerRoutes = {
   Scanner: { childId: string };

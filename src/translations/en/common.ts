@@ -75,6 +75,23 @@ export const photos = {
     camera: 'Pipkin isn’t allowed to use the camera.',
     library: 'Pipkin isn’t allowed to open your photos.',
   },
+  recognition: {
+    addPart: 'Photograph part {{number}}',
+    failed: 'That photo couldn’t be read. Try another, or type the ingredients.',
+    recognized: {
+      title: 'Compare this with the original',
+      description:
+        'A photo can lose words. Correct any mistakes, or add another photo for the rest.',
+    },
+    noText: {
+      title: 'No words found in that photo',
+      description: 'Try again closer and in good light, or type the ingredients instead.',
+    },
+    notReady: {
+      title: 'This phone can’t read photos yet',
+      description: 'It may need a connection the first time. You can type the ingredients instead.',
+    },
+  },
 };
 
 export const failure = {

@@ -54,20 +54,6 @@ export const scanner = {
     languages: { en: 'English', fr: 'French', de: 'German', es: 'Spanish', it: 'Italian' },
     productName: 'Product name (optional)',
     submit: 'Check the ingredients',
-    photoFailed: 'That photo couldn’t be read. Try another, or type the ingredients.',
-    recognized: {
-      title: 'Compare this with the pack',
-      description:
-        'A photo can lose words. Correct any mistakes, or add another photo for the rest.',
-    },
-    noText: {
-      title: 'No words found in that photo',
-      description: 'Try again closer and in good light, or type the ingredients below.',
-    },
-    notReady: {
-      title: 'This phone can’t read photos yet',
-      description: 'It may need a connection the first time. You can type the ingredients below.',
-    },
   },
   verdicts: {
     contains: 'Contains {{allergens}}',

@@ -135,7 +135,7 @@ defineScenes('scanner', [
   {
     name: 'pack-photographed',
     navigate: app => openScanner(app, 'Unknown', 'Photograph the ingredients'),
-    expectedText: 'Compare this with the pack',
+    expectedText: 'Compare this with the original',
     isFilled: true,
   },
   {

@@ -144,7 +144,7 @@ describe('a photographed label', () => {
     await openScanner();
     await pressButton('Unknown');
     await pressButton('Photograph the ingredients');
-    await screen.findByText('Compare this with the pack');
+    await screen.findByText('Compare this with the original');
 
     await pressButton('Back');
 
@@ -169,7 +169,7 @@ describe('a photographed label', () => {
     services.textRecognizer.lines = lines;
 
     await pressButton('Take a photo');
-    await screen.findByText('Compare this with the pack');
+    await screen.findByText('Compare this with the original');
     await pressButton('Check the ingredients');
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();

@@ -20,7 +20,7 @@ function toRecognition(lines: string[] | null): Recognition {
 }
 
 /** The action picks a photo, recognizes its text on the device, and calls `onRecognize`. */
-export function useLabelPhoto(
+export function useTextRecognition(
   onRecognize: (recognition: Recognition) => void
 ): AsyncAction<[PhotoPickerOptions['source']]> {
   const { t } = useTranslation();
@@ -28,13 +28,13 @@ export function useLabelPhoto(
   const pickPhoto = usePhotoPicker();
 
   return useAsyncAction(
-    'recognizeLabelPhoto',
+    'recognizePhotoText',
     async source => {
       const imageUri = await pickPhoto({ source, crop: 'free' });
       if (imageUri !== null) {
         onRecognize(toRecognition(await textRecognizer.recognizeLines(imageUri)));
       }
     },
-    t('scanner.pack.photoFailed')
+    t('photos.recognition.failed')
   );
 }
