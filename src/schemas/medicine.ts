@@ -19,7 +19,7 @@ export function isCalendarMonth(expiry: string): boolean {
   return CALENDAR_MONTH_PATTERN.test(expiry);
 }
 
-/** One physical device or pack. */
+/** One physical device or pack at a time: a replacement reuses the record. */
 export const medicineSchema = baseRecordSchema.extend({
   recordType: z.literal('medicine'),
   name: z.string().min(1),
@@ -31,7 +31,16 @@ export const medicineSchema = baseRecordSchema.extend({
   expiry: z.union([calendarDateSchema, z.string().regex(CALENDAR_MONTH_PATTERN)]).nullable(),
   remindDaysBefore: z.int().nonnegative().max(MAX_REMIND_DAYS_BEFORE),
   dailyTimes: z.array(timeOfDaySchema),
+  /** Stored when the parent chooses "Finished". `readMedicinePage` also derives it from doses. */
   usedAt: instantSchema.nullable(),
+  /**
+   * Equals the stored `usedAt` when that only mirrors a dose for a format 1 release, which does not
+   * derive stock. This release then ignores the stored value.
+   */
+  mirroredUsedAt: instantSchema.nullable().default(null),
+  /** Identifies the current physical device. Each replacement increments it. */
+  deviceIndex: z.int().nonnegative().default(0),
+  replacedAt: instantSchema.nullable().default(null),
 });
 
 export const doseLogSchema = baseRecordSchema.extend({
@@ -44,9 +53,31 @@ export const doseLogSchema = baseRecordSchema.extend({
   amount: z.string(),
   isAdrenaline: z.boolean(),
   givenAt: instantSchema,
+  /** The name of the phone that recorded the dose, or empty. */
+  givenBy: z.string().default(''),
+  /** The medicine's `deviceIndex` when this dose used up its device, otherwise null. */
+  deviceIndex: z.int().nonnegative().nullable().default(null),
+  /** True once the parent has said that this is not a duplicate of the adrenaline dose before it. */
+  isConfirmedSeparate: z.boolean().default(false),
 });
 
 export type Medicine = z.infer<typeof medicineSchema>;
+
+export type StockFields = Pick<
+  Medicine,
+  'usedAt' | 'mirroredUsedAt' | 'deviceIndex' | 'replacedAt'
+>;
+
+/** Returns the stock fields of `medicine`, or those of a new one. */
+export function getStockFields(medicine?: StockFields): StockFields {
+  const {
+    usedAt = null,
+    mirroredUsedAt = null,
+    deviceIndex = 0,
+    replacedAt = null,
+  } = medicine ?? {};
+  return { usedAt, mirroredUsedAt, deviceIndex, replacedAt };
+}
 
 export type MedicineKind = Medicine['kind'];
 

@@ -44,6 +44,7 @@ export const RECORD_DEFINITIONS = {
   medicine: defineRecord(medicineSchema, {
     version: 1,
     sortField: 'createdAt',
+    mergeUnits: { fieldGroups: [['usedAt', 'mirroredUsedAt']] },
     transferPriority: 'emergency',
     deletionRule: 'revivable',
     affectsReminders: true,
@@ -51,11 +52,15 @@ export const RECORD_DEFINITIONS = {
   doseLog: defineRecord(doseLogSchema, {
     version: 1,
     sortField: 'givenAt',
-    filterIndexes: [{ field: 'reactionId', scope: 'childId' }],
+    filterIndexes: [
+      { field: 'reactionId', scope: 'childId' },
+      { field: 'medicineId', scope: 'childId' },
+    ],
     referenceFields: ['medicineId', 'reactionId'],
-    mergeUnits: { fieldGroups: [['medicineId', 'drug', 'isAdrenaline']] },
+    mergeUnits: { fieldGroups: [['medicineId', 'drug', 'isAdrenaline', 'deviceIndex']] },
     transferPriority: 'normal',
     deletionRule: 'revivable',
+    affectsReminders: true,
   }),
   reaction: defineRecord(reactionSchema, {
     version: 1,

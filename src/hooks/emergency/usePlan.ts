@@ -6,6 +6,7 @@ import type { Contact, PlanTemplate } from '@/schemas/actionPlan';
 import { combineResults, type QueryResult } from '../queryResult';
 import { useDateFormatter } from '../useDateFormatter';
 import { useChildProfile } from '../useFamily';
+import { useMedicines } from '../useMedicines';
 import { useNow } from '../useNow';
 import { useRecord, useRecords } from '../useRecords';
 import { useServices } from '../useServices';
@@ -41,7 +42,7 @@ export function usePlanSource(childId: string): {
   const profile = useChildProfile(childId);
   const plan = useActionPlan(childId);
   const defaultPlan = useDefaultPlan();
-  const medicines = useRecords({ recordType: 'medicine', childId });
+  const medicines = useMedicines({ childId });
   const contacts = useContacts(childId);
   const emergencyNumber = useEmergencyNumber();
   const dateFormatter = useDateFormatter();

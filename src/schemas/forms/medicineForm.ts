@@ -5,6 +5,7 @@ import {
   isCalendarMonth,
   MAX_REMIND_DAYS_BEFORE,
   medicineSchema,
+  type StockFields,
   type Medicine,
   type MedicineKind,
 } from '../medicine';
@@ -27,7 +28,7 @@ export interface ExpiryFormValues {
   date: string | null;
 }
 
-export type MedicineFormFields = Omit<RecordFields<'medicine'>, 'usedAt'>;
+export type MedicineFormFields = Omit<RecordFields<'medicine'>, keyof StockFields>;
 
 export interface MedicineFormValues extends Pick<
   Medicine,

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { DoseLogFields } from '@/components/organisms/medicines/DoseLogFields';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { buildDeviceUpdates } from '@/domain/medicines/deviceStock';
+import { findUsableDevice } from '@/domain/medicines/deviceStock';
 import { toDoseSource } from '@/domain/medicines/doses';
+import { buildDeviceRelease, buildDeviceUse } from '@/domain/medicines/stockChanges';
 import { useChildProfile } from '@/hooks/useFamily';
+import { useMedicines } from '@/hooks/useMedicines';
 import { useNow } from '@/hooks/useNow';
 import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
-import { useRecords } from '@/hooks/useRecords';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
@@ -43,9 +44,22 @@ function DoseLogForm({ navigation, route, title, editor }: DoseLogFormProps): Re
   );
 
   async function saveDose({ shouldMarkDeviceUsed, ...fields }: DoseLogFormValues): Promise<void> {
+    const device = findUsableDevice(medicines, fields.medicineId, dose);
     await editor.saveRecord(
-      { ...fields, reactionId: dose ? dose.reactionId : reactionId },
-      buildDeviceUpdates({ ...fields, shouldMarkDeviceUsed }, dose, medicines)
+      {
+        reactionId,
+        givenBy: '',
+        deviceIndex: null,
+        isConfirmedSeparate: false,
+        ...dose,
+        ...fields,
+      },
+      [
+        ...(dose ? buildDeviceRelease(dose, medicines).changes : []),
+        ...(device && shouldMarkDeviceUsed
+          ? buildDeviceUse({ ...fields, id: editor.id }, device)
+          : []),
+      ]
     );
     showSnackbar({ text: t('medicines.doseLog.saved') });
     navigation.goBack();
@@ -76,7 +90,7 @@ export function EditDoseLogScreen(props: ScreenProps<'EditDoseLog'>): ReactNode 
   const state = useRecordEditor(
     'doseLog',
     { id: doseLogId, childId },
-    { medicines: useRecords({ recordType: 'medicine', childId }) }
+    { medicines: useMedicines({ childId }) }
   );
   const title = t(`medicines.doseLog.${doseLogId ? 'editTitle' : 'addTitle'}`, { name });
 

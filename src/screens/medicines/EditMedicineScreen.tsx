@@ -13,7 +13,7 @@ import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createMedicineFormSchema, getMedicineFormValues } from '@/schemas/forms/medicineForm';
-import type { Medicine } from '@/schemas/medicine';
+import { getStockFields, type Medicine } from '@/schemas/medicine';
 import type { RecordFields } from '@/schemas/records';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -49,7 +49,7 @@ function MedicineForm({ title, editor }: MedicineFormProps): ReactNode {
       title={title}
       form={form}
       submitLabel={t('medicines.save')}
-      onSubmit={fields => saveMedicine({ ...fields, usedAt: medicine?.usedAt ?? null })}
+      onSubmit={fields => saveMedicine({ ...fields, ...getStockFields(medicine) })}
       deletion={
         medicine && { label: t('medicines.delete'), onDelete: () => deleteMedicine(medicine) }
       }

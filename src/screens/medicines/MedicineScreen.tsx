@@ -15,14 +15,14 @@ import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { toDoseSource } from '@/domain/medicines/doses';
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useRecord } from '@/hooks/useRecords';
+import { useMedicine } from '@/hooks/useMedicines';
 import type { ScreenProps } from '@/screens/routes';
 
 export function MedicineScreen({ navigation, route }: ScreenProps<'Medicine'>): ReactNode {
   const { t } = useTranslation();
   const { childId, medicineId } = route.params;
   const { child } = useChildProfile(childId);
-  const medicineResult = useRecord('medicine', medicineId);
+  const medicineResult = useMedicine(medicineId);
   const title = t('medicines.detailTitle', { name: child.name });
   const openEditor = (): void => navigation.navigate('EditMedicine', { childId, medicineId });
 

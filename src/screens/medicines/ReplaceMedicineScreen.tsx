@@ -8,11 +8,13 @@ import { ExpiryField } from '@/components/organisms/medicines/ExpiryField';
 import { MedicineHeading } from '@/components/organisms/medicines/MedicineHeading';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
+import { getReplacementStock } from '@/domain/medicines/stockChanges';
 import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
 import { useRequestReminderPermission } from '@/hooks/reminders/useRequestReminderPermission';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecordEditor, type ExistingRecordEditor } from '@/hooks/useRecordEditor';
+import { useServices } from '@/hooks/useServices';
 import { useWriteWithUndo } from '@/hooks/useWriteWithUndo';
 import { useZodForm } from '@/hooks/useZodForm';
 import {
@@ -31,6 +33,7 @@ function ReplacementForm({ title, editor }: ReplacementFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const medicine = editor.record;
+  const { clock } = useServices();
   const writeWithUndo = useWriteWithUndo();
   const requestReminderPermission = useRequestReminderPermission();
   const form = useZodForm(
@@ -40,7 +43,7 @@ function ReplacementForm({ title, editor }: ReplacementFormProps): ReactNode {
 
   async function replaceMedicine(fields: ReplacementFields): Promise<void> {
     const text = t('medicines.replacement.saved', { name: medicine.name });
-    const changes = { ...fields, usedAt: null };
+    const changes = { ...fields, ...getReplacementStock(medicine, clock.getNow()) };
     if (editor.deletionScope === null) {
       await writeWithUndo({ ...buildUndoableUpdate(medicine, changes), text });
     } else {

@@ -1,3 +1,4 @@
+import { readMedicinePage } from '@/database/medicineStock';
 import { selectStoredRecord } from '@/database/recordRows';
 import { createBlankReaction, isReactionBlank } from '@/domain/diary/reaction';
 import {
@@ -6,11 +7,8 @@ import {
   type AdrenalineDose,
   type UnsavedDose,
 } from '@/domain/medicines/adrenalineDoses';
-import {
-  buildDeviceAssignment,
-  buildDeviceRelease,
-  getAvailableDevices,
-} from '@/domain/medicines/deviceStock';
+import { getCandidateDevices } from '@/domain/medicines/deviceStock';
+import { buildDeviceAssignment, buildDeviceRelease } from '@/domain/medicines/stockChanges';
 import { buildDelete, buildInsert, type RecordChange } from '@/domain/records/recordChanges';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 
@@ -51,8 +49,10 @@ async function findUnambiguousDevice(
     minSortKey: getEpisodeStart(new Date(givenAt)),
     fieldValues: { isAdrenaline: true },
   });
-  const devices = getAvailableDevices(
-    await recordRepository.listRecords({ recordType: 'medicine', childId })
+  const { records: medicines } = await readMedicinePage(recordRepository, { childId });
+  const devices = getCandidateDevices(
+    { childId, givenAt, isAdrenaline: true, medicineId: null },
+    medicines
   );
   return earlierDoseCount === 0 && devices.length === 1 ? devices[0] : undefined;
 }
@@ -65,7 +65,16 @@ export function saveAdrenalineDose(dose: UnsavedDose): AppThunk {
     try {
       const reaction = await resolveReaction(context, dose);
       const device = await findUnambiguousDevice(context, dose);
-      const fields = { drug, givenAt, amount: '', medicineId: null, isAdrenaline: true };
+      const fields = {
+        drug,
+        givenAt,
+        amount: '',
+        medicineId: null,
+        isAdrenaline: true,
+        givenBy: '',
+        deviceIndex: null,
+        isConfirmedSeparate: false,
+      };
       await dispatch(
         writeRecords([
           ...reaction.changes,
@@ -104,11 +113,11 @@ async function buildBlankReactionDeletion(
 export function undoAdrenalineDose(dose: AdrenalineDose, openReactionId?: string): AppThunk {
   return async (dispatch, _getState, context) => {
     if (!isUnsavedDose(dose)) {
-      const medicines = await context.recordRepository.listRecords({
-        recordType: 'medicine',
-        childId: dose.childId,
-      });
-      const changes = [buildDelete(dose.id), ...buildDeviceRelease(dose, medicines)];
+      const medicines = await readMedicinePage(context.recordRepository, { childId: dose.childId });
+      const changes = [
+        ...buildDeviceRelease(dose, medicines.records).changes,
+        buildDelete(dose.id),
+      ];
       if (dose.reactionId !== openReactionId) {
         changes.push(...(await buildBlankReactionDeletion(context, dose)));
       }

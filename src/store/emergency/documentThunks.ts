@@ -1,3 +1,4 @@
+import { readMedicinePage } from '@/database/medicineStock';
 import { hasUnreadableRows } from '@/database/recordQueries';
 import { readReportRecords } from '@/database/reportRecords';
 import { buildClinicReport } from '@/documents/clinicReport';
@@ -36,7 +37,7 @@ export function sharePlanDocument(profile: ChildProfile, emergencyNumber: string
   return async (_dispatch, _getState, { recordRepository, services }) => {
     const { id: childId, photoNames } = profile.child;
     const plans = await recordRepository.getRecordPage({ recordType: 'actionPlan', childId });
-    const medicines = await recordRepository.getRecordPage({ recordType: 'medicine', childId });
+    const medicines = await readMedicinePage(recordRepository, { childId });
     const contacts = await recordRepository.getRecordPage({ recordType: 'contact', childId });
     const document = buildPlanDocument({
       ...(await createDocumentContext(services, profile, photoNames)),

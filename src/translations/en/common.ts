@@ -33,6 +33,7 @@ export const common = {
   settings: 'Settings',
   time: 'Time',
   today: 'Today',
+  wrongTime: 'Time looks wrong',
   undo: 'Undo',
   yesterday: 'Yesterday',
   relative: { justNow: 'just now', today: 'today', tomorrow: 'tomorrow', yesterday: 'yesterday' },

@@ -10,7 +10,7 @@ import { PhoneCall } from '@/components/organisms/emergency/PhoneCall';
 import { getDeviceTextKey } from '@/domain/emergency/planMedicines';
 import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
-import { useRecords } from '@/hooks/useRecords';
+import { useMedicines } from '@/hooks/useMedicines';
 import { formatDrugName } from '@/presenters/emergencyText';
 import type { Child } from '@/schemas/child';
 
@@ -29,7 +29,7 @@ export function ReactionEmergencyCard({
   const { t } = useTranslation();
   const number = useEmergencyNumber();
   const drug = formatDrugName(usePlanTemplate(child.id));
-  const { data: medicines = [] } = useRecords({ recordType: 'medicine', childId: child.id });
+  const { data: medicines = [] } = useMedicines({ childId: child.id });
   const hasNasalSpray = medicines.some(medicine => medicine.kind === 'nasalSpray');
   const deviceTextKey = hasNasalSpray ? getDeviceTextKey(medicines) : 'autoInjector';
   const textKey = isPastEntry ? 'pastEntry' : 'currentEntry';

@@ -10,7 +10,7 @@ import { Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { isUnsavedDose, type AdrenalineDose } from '@/domain/medicines/adrenalineDoses';
-import { buildDeviceRelease } from '@/domain/medicines/deviceStock';
+import { buildDeviceRelease } from '@/domain/medicines/stockChanges';
 import { buildUpdate } from '@/domain/records/recordChanges';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -30,7 +30,7 @@ function DeviceControls({ dose, source }: { dose: DoseLog; source: PlanSource })
   const unassignAction = useAsyncAction('unassignDoseDevice', () =>
     writeRecords([
       buildUpdate(dose, { medicineId: null, drug, amount: '' }),
-      ...buildDeviceRelease(dose, source.medicines ?? []),
+      ...buildDeviceRelease(dose, source.medicines ?? []).changes,
     ])
   );
 

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { Column } from '@/components/atomic/Layout';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
-import { buildDeviceAssignment, getCandidateDevices } from '@/domain/medicines/deviceStock';
+import { getCandidateDevices } from '@/domain/medicines/deviceStock';
+import { buildDeviceAssignment } from '@/domain/medicines/stockChanges';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useMedicines } from '@/hooks/useMedicines';
 import { useNow } from '@/hooks/useNow';
-import { useRecords } from '@/hooks/useRecords';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import { joinDetails } from '@/presenters/formatters';
 import { formatMedicineStatus } from '@/presenters/medicinesText';
@@ -20,7 +21,7 @@ export function UsedDeviceQuestion({ dose }: { dose: DoseLog }): ReactNode {
   const dateFormatter = useDateFormatter();
   const now = useNow();
   const writeRecords = useWriteRecords();
-  const medicines = useRecords({ recordType: 'medicine', childId: dose.childId });
+  const medicines = useMedicines({ childId: dose.childId });
   const devices = getCandidateDevices(dose, medicines.data ?? []);
   const assignAction = useAsyncAction('assignDoseDevice', (device: Medicine) =>
     writeRecords(buildDeviceAssignment(dose, device))

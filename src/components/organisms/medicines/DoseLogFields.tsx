@@ -9,7 +9,7 @@ import { TextField } from '@/components/molecules/fields/TextField';
 import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
 import { Section } from '@/components/molecules/Section';
 import { ReactionHelpCard } from '@/components/organisms/emergency/ReactionHelpCard';
-import { findConsumedDevice } from '@/domain/medicines/deviceStock';
+import { findUsableDevice } from '@/domain/medicines/deviceStock';
 import { toDoseSource } from '@/domain/medicines/doses';
 import { getMedicineStatus } from '@/domain/medicines/medicineStatus';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
@@ -122,7 +122,7 @@ function AdrenalineFields({
           description={t('medicines.doseLog.adrenalineDescription', { name })}
         />
       )}
-      {findConsumedDevice(medicines, medicineId, initialDose) && (
+      {findUsableDevice(medicines, medicineId, initialDose) && (
         <CheckboxField
           control={control}
           name='shouldMarkDeviceUsed'

@@ -12,6 +12,7 @@ import { listMedicineAlerts, type MedicineAlert } from '@/domain/medicines/medic
 import { combineResults } from '@/hooks/queryResult';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useOptionalChildProfile } from '@/hooks/useFamily';
+import { useMedicines } from '@/hooks/useMedicines';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { joinDetails } from '@/presenters/formatters';
@@ -80,7 +81,7 @@ export function MedicineBanners(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const [isExpanded, setIsExpanded] = useState(false);
-  const medicines = useRecords({ recordType: 'medicine' });
+  const medicines = useMedicines();
   const doses = useRecords({ recordType: 'doseLog', minSortKey: getOverdueRangeStart(now) });
   const adrenalineDoses = useRecords({
     recordType: 'doseLog',

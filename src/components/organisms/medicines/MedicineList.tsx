@@ -10,8 +10,8 @@ import { ListTemplate } from '@/components/templates/ListTemplate';
 import { groupMedicinesByKind } from '@/domain/medicines/groupMedicines';
 import { useRecentDoses } from '@/hooks/medicines/useRecentDoses';
 import { combineResults } from '@/hooks/queryResult';
+import { useMedicines } from '@/hooks/useMedicines';
 import { useNow } from '@/hooks/useNow';
-import { useRecords } from '@/hooks/useRecords';
 import { spacing } from '@/styles/spacing';
 
 import { MedicineCard } from './MedicineCard';
@@ -27,7 +27,7 @@ export function MedicineList({ childId, ...templateProps }: MedicineListProps): 
   const navigation = useNavigation();
   const now = useNow();
   const result = combineResults({
-    medicines: useRecords({ recordType: 'medicine', childId }),
+    medicines: useMedicines({ childId }),
     recentDoses: useRecentDoses(childId),
   });
   const recentDoses = result.data?.recentDoses ?? [];

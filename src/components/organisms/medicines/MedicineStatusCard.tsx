@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { MEDICINE_STATUS_ICONS } from '@/components/molecules/medicineIcons';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { getDeviceDoseQuery } from '@/database/medicineStock';
 import { getStatusSeverity } from '@/domain/medicines/medicineAlerts';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
-import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
+import { buildRestock } from '@/domain/medicines/stockChanges';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
+import { useRecords } from '@/hooks/useRecords';
 import { useWriteWithUndo } from '@/hooks/useWriteWithUndo';
 import { formatMedicineStatus } from '@/presenters/medicinesText';
 import type { Medicine } from '@/schemas/medicine';
@@ -25,11 +27,12 @@ export function MedicineStatusCard({ medicine, onAddExpiry }: MedicineStatusCard
   const now = useNow();
   const status = getMedicineStatus(medicine, now);
   const category = isAdrenalineDevice(medicine) ? 'adrenaline' : 'other';
+  const { data: deviceDoses } = useRecords(getDeviceDoseQuery(medicine));
   const writeAction = useAsyncAction('markMedicineUnused', useWriteWithUndo());
 
   function markUnused(): void {
     writeAction.run({
-      ...buildUndoableUpdate(medicine, { usedAt: null }),
+      ...buildRestock(medicine, deviceDoses?.[0]),
       text: t('medicines.markedUnused', { name: medicine.name }),
     });
   }
@@ -48,7 +51,7 @@ export function MedicineStatusCard({ medicine, onAddExpiry }: MedicineStatusCard
           onPress={onAddExpiry}
         />
       )}
-      {status === 'used' && (
+      {status === 'used' && deviceDoses && (
         <ActionButton variant='outlined' label={t('medicines.markUnused')} onPress={markUnused} />
       )}
     </StatusCard>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/molecules/Section';
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import { useMedicines } from '@/hooks/useMedicines';
 import { useNow } from '@/hooks/useNow';
-import { useRecords } from '@/hooks/useRecords';
 import type { Medicine } from '@/schemas/medicine';
 
 import { MedicineCard } from './MedicineCard';
@@ -13,7 +13,7 @@ import { MedicineCard } from './MedicineCard';
 export function OtherDeviceList({ device }: { device: Medicine }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { data: medicines = [] } = useRecords({ recordType: 'medicine', childId: device.childId });
+  const { data: medicines = [] } = useMedicines({ childId: device.childId });
   const otherDevices = medicines.filter(
     medicine => isAdrenalineDevice(medicine) && medicine.id !== device.id
   );

@@ -1,0 +1,77 @@
+import { startOfDay } from 'date-fns/startOfDay';
+
+import { buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
+import type { DoseLog, Medicine, StockFields } from '@/schemas/medicine';
+import type { RecordFields } from '@/schemas/records';
+
+import { findDeviceUsedBy } from './deviceStock';
+import { toDoseSource } from './doses';
+
+type DoseReference = Pick<DoseLog, 'id' | 'givenAt'>;
+
+interface UndoableChanges {
+  changes: RecordChange[];
+  undoChanges: RecordChange[];
+}
+
+/** Writes all of `fields`. A comparison with the medicine would read its derived `usedAt`. */
+function buildStockUpdate({ id }: Medicine, fields: Partial<StockFields>): RecordChange {
+  return buildUpdate({ id, recordType: 'medicine' }, fields);
+}
+
+function buildDoseUpdate(id: string, fields: Partial<RecordFields<'doseLog'>>): RecordChange {
+  return buildUpdate({ id, recordType: 'doseLog' }, fields);
+}
+
+/** Records that `dose` used `device`, which then stops counting as stock. */
+export function buildDeviceUse(dose: DoseReference, device: Medicine): RecordChange[] {
+  // A format 1 release replaces a device by clearing `usedAt` alone.
+  const hasUncountedReplacement = device.usedAt === null && device.mirroredUsedAt !== null;
+  const deviceIndex = device.deviceIndex + Number(hasUncountedReplacement);
+  // Rounded, so that two phones that record one injection write the same value.
+  const usedAt = startOfDay(dose.givenAt).toISOString();
+  return [
+    buildDoseUpdate(dose.id, { deviceIndex }),
+    buildStockUpdate(device, { deviceIndex, usedAt, mirroredUsedAt: usedAt }),
+  ];
+}
+
+/** Like `buildDeviceUse`, and copies the name and prescribed dose of `device` to `dose`. */
+export function buildDeviceAssignment(dose: DoseReference, device: Medicine): RecordChange[] {
+  return [buildDoseUpdate(dose.id, toDoseSource(device)), ...buildDeviceUse(dose, device)];
+}
+
+/** Returns the device that `dose` used to stock. */
+export function buildDeviceRelease(dose: DoseLog, medicines: Medicine[]): UndoableChanges {
+  const device = findDeviceUsedBy(dose, medicines);
+  if (!device) {
+    return { changes: [], undoChanges: [] };
+  }
+  return {
+    changes: [
+      buildDoseUpdate(dose.id, { deviceIndex: null }),
+      buildStockUpdate(device, { usedAt: null, mirroredUsedAt: null }),
+    ],
+    undoChanges: buildDeviceUse(dose, device),
+  };
+}
+
+/** Returns `medicine` to stock. `dose` is the one that used it, if any. */
+export function buildRestock(medicine: Medicine, dose: DoseLog | undefined): UndoableChanges {
+  return dose
+    ? buildDeviceRelease(dose, [medicine])
+    : {
+        changes: [buildStockUpdate(medicine, { usedAt: null, mirroredUsedAt: null })],
+        undoChanges: [buildStockUpdate(medicine, { usedAt: medicine.usedAt })],
+      };
+}
+
+/** Returns the fields of the next physical device of `medicine`, which no dose has used. */
+export function getReplacementStock({ deviceIndex }: Medicine, now: Date): StockFields {
+  return {
+    usedAt: null,
+    mirroredUsedAt: null,
+    deviceIndex: deviceIndex + 1,
+    replacedAt: now.toISOString(),
+  };
+}

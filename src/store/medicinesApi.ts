@@ -1,0 +1,14 @@
+import { readMedicinePage, type MedicineQuery } from '@/database/medicineStock';
+import type { RecordPage } from '@/database/recordQueries';
+import type { Medicine } from '@/schemas/medicine';
+
+import { getRecordTag, recordsApi } from './recordsApi';
+
+export const medicinesApi = recordsApi.injectEndpoints({
+  endpoints: build => ({
+    listMedicines: build.query<RecordPage<Medicine>, MedicineQuery>({
+      query: query => context => readMedicinePage(context.recordRepository, query),
+      providesTags: [getRecordTag('medicine'), getRecordTag('doseLog')],
+    }),
+  }),
+});
