@@ -26,6 +26,7 @@ const config: ExpoConfig = {
     buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { NSPhotoLibraryUsageDescription: PHOTO_LIBRARY_PERMISSION_TEXT },
   },
   android: {

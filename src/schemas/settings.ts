@@ -9,6 +9,8 @@ export const settingsSchema = z.object({
   appearance: z.enum(APPEARANCES).default('system'),
   /** Null until the parent confirms or changes the region's default. */
   emergencyNumber: z.string().nullable().default(null),
+  /** Who uses this device, such as "Dad". It is copied to each dose. Empty when unset. */
+  caregiverName: z.string().default(''),
   /** When this device last retried each unresolved scan, by scan id. */
   scanRetryTimes: z.record(z.string(), z.string()).default({}),
 });

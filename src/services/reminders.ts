@@ -1,4 +1,4 @@
-import type { ReminderTrigger } from '@/domain/reminders/reminderSchedule';
+import type { LocalNotification } from '@/domain/reminders/reminderSchedule';
 import type { ReminderTarget } from '@/schemas/reminderTarget';
 
 import type { Unsubscribe } from './core';
@@ -6,17 +6,14 @@ import type { Unsubscribe } from './core';
 /** `requestable` can show the system prompt. `denied` can be changed only in the system settings. */
 export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 
-export interface LocalNotification {
-  id: string;
-  title: string;
-  body: string;
-  trigger: ReminderTrigger;
-  target: ReminderTarget;
-}
-
 export interface NotificationScheduler {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<void>;
+  /** Always true on iOS. Without the permission, Android delivers notifications late. */
+  hasExactAlarmPermission(): Promise<boolean>;
+  /** Opens the system setting, and resolves when the user returns from it. */
+  requestExactAlarmPermission(): Promise<void>;
+  /** Includes one-off notifications that are overdue and have not fired. */
   listScheduledIds(): Promise<string[]>;
   /** Replaces any scheduled notification that has `notification.id`. */
   scheduleNotification(notification: LocalNotification): Promise<void>;

@@ -12,3 +12,6 @@ export type ChangeOrigin = 'local' | 'cloud';
 export const recordsChanged = createAction<{ recordTypes: string[]; origin: ChangeOrigin }>(
   'records/changed'
 );
+
+/** Dispatched when state other than records changes what a `ReminderSource` returns. */
+export const remindersInvalidated = createAction('reminders/invalidated');

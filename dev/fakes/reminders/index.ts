@@ -1,15 +1,13 @@
+import type { LocalNotification } from '@/domain/reminders/reminderSchedule';
 import type { ReminderTarget } from '@/schemas/reminderTarget';
-import type {
-  LocalNotification,
-  NotificationPermission,
-  NotificationScheduler,
-} from '@/services/reminders';
+import type { NotificationPermission, NotificationScheduler } from '@/services/reminders';
 
 import type { FakeDevice } from '../fakeDevice';
 
 interface FakeNotificationScheduler extends NotificationScheduler {
   /** The device's `arePermissionsDenied` overrides it. */
   permission: NotificationPermission;
+  isExactAlarmGranted: boolean;
   scheduledNotifications: Map<string, LocalNotification>;
   /** Without a subscriber the tap is queued, like one that launches the app. */
   tapNotification(target: ReminderTarget): void;
@@ -32,11 +30,16 @@ export function createReminderFakes(device: FakeDevice): ReminderFakes {
 
   const notificationScheduler: FakeNotificationScheduler = {
     permission: 'granted',
+    isExactAlarmGranted: true,
     scheduledNotifications,
     getPermission: async () =>
       device.getState().arePermissionsDenied ? 'denied' : notificationScheduler.permission,
     requestPermission: async () => {
       notificationScheduler.permission = 'granted';
+    },
+    hasExactAlarmPermission: async () => notificationScheduler.isExactAlarmGranted,
+    requestExactAlarmPermission: async () => {
+      notificationScheduler.isExactAlarmGranted = true;
     },
     listScheduledIds: async () => [...scheduledNotifications.keys()],
     scheduleNotification: async notification =>

@@ -4,8 +4,10 @@ import {
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
   getAllScheduledNotificationsAsync,
+  getExactAlarmPermissionsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  requestExactAlarmPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -17,7 +19,7 @@ import {
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 
-import type { ReminderTrigger } from '@/domain/reminders/reminderSchedule';
+import type { LocalNotification } from '@/domain/reminders/reminderSchedule';
 import { reminderTargetSchema, type ReminderTarget } from '@/schemas/reminderTarget';
 import type { Unsubscribe } from '@/services/core';
 import type { NotificationPermission, NotificationScheduler } from '@/services/reminders';
@@ -45,16 +47,20 @@ async function getPermission(): Promise<NotificationPermission> {
   return canAskAgain && !granted ? 'requestable' : 'denied';
 }
 
-function toTriggerInput(trigger: ReminderTrigger): NotificationTriggerInput {
+function toTriggerInput({ trigger, isTimeSensitive }: LocalNotification): NotificationTriggerInput {
+  const options = {
+    channelId: CHANNEL_ID,
+    delivery: isTimeSensitive ? 'alarmClock' : 'bestEffort',
+  } as const;
   if (trigger.type === 'date') {
-    return { type: SchedulableTriggerInputTypes.DATE, channelId: CHANNEL_ID, date: trigger.date };
+    return { type: SchedulableTriggerInputTypes.DATE, date: trigger.date, ...options };
   }
   const [hour, minute] = trigger.timeOfDay.split(':');
   return {
     type: SchedulableTriggerInputTypes.DAILY,
-    channelId: CHANNEL_ID,
     hour: Number(hour),
     minute: Number(minute),
+    ...options,
   };
 }
 
@@ -82,13 +88,19 @@ export function createNotificationScheduler(): NotificationScheduler {
     requestPermission: async () => {
       await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     },
+    hasExactAlarmPermission: async () => (await getExactAlarmPermissionsAsync()).granted,
+    requestExactAlarmPermission: async () => {
+      await requestExactAlarmPermissionsAsync();
+    },
     listScheduledIds: async () =>
       (await getAllScheduledNotificationsAsync()).map(request => request.identifier),
-    scheduleNotification: async ({ id, title, body, trigger, target }) => {
+    scheduleNotification: async notification => {
+      const { id, title, body, target, isTimeSensitive } = notification;
+      const interruptionLevel = isTimeSensitive ? 'timeSensitive' : 'active';
       await scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, data: target, sound: true },
-        trigger: toTriggerInput(trigger),
+        content: { title, body, data: target, sound: true, interruptionLevel },
+        trigger: toTriggerInput(notification),
       });
     },
     cancelNotification: cancelScheduledNotificationAsync,

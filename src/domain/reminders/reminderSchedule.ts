@@ -1,86 +1,92 @@
-import { parseCalendarDate } from '@/domain/dates/calendarDate';
-import { getActiveDailyTimes } from '@/domain/medicines/doses';
-import { getWarningDate, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
-import type { Medicine } from '@/schemas/medicine';
-import type { OitPlan } from '@/schemas/oit';
+import { subDays } from 'date-fns/subDays';
+
+import { parseCalendarDate, toCalendarDate, toTimeOfDay } from '@/domain/dates/calendarDate';
+import type { ReminderTarget } from '@/schemas/reminderTarget';
 
 /** iOS discards pending notifications beyond this count. */
 export const MAX_REMINDER_COUNT = 64;
 
-const EXPIRY_REMINDER_TIME = '09:00';
+/** Android delivers an inexact alarm up to an hour late, or two for a rarely used app. */
+const MAX_INEXACT_DELAY_MS = 2 * 60 * 60_000;
 
-interface ExpiryReminder {
-  kind: 'expiry';
-  id: string;
-  record: Medicine;
-  daysToExpiry: number;
-  trigger: { type: 'date'; date: Date };
+/** The lowest `priority` is kept when there are more than `MAX_REMINDER_COUNT` reminders. */
+const CATEGORY_RULES = {
+  adrenalineTimer: { priority: 0, isTimeSensitive: true },
+  adrenalineExpiry: { priority: 1, isTimeSensitive: false },
+  oitDose: { priority: 2, isTimeSensitive: true },
+  medicineDose: { priority: 3, isTimeSensitive: true },
+  appointment: { priority: 4, isTimeSensitive: false },
+  medicineExpiry: { priority: 5, isTimeSensitive: false },
+};
+
+export type ReminderTrigger = { type: 'date'; date: Date } | { type: 'daily'; timeOfDay: string };
+
+export interface Reminder {
+  category: keyof typeof CATEGORY_RULES;
+  title: string;
+  body: string;
+  trigger: ReminderTrigger;
+  target: ReminderTarget;
 }
 
-interface DailyReminder {
-  kind: 'daily';
+export interface LocalNotification extends Reminder {
   id: string;
-  record: Medicine | OitPlan;
-  trigger: { type: 'daily'; timeOfDay: string };
+  /** Passes an iOS Focus, and uses Android's alarm clock. */
+  isTimeSensitive: boolean;
 }
-
-export type Reminder = ExpiryReminder | DailyReminder;
-
-export type ReminderTrigger = Reminder['trigger'];
 
 interface ReminderSchedule {
-  reminders: Reminder[];
+  /** At most `MAX_REMINDER_COUNT`, in descending order of importance. */
+  notifications: LocalNotification[];
+  /** One-off notifications whose time has passed. The device lists one until it has fired. */
+  elapsedIds: string[];
   isLimitExceeded: boolean;
 }
 
-function buildExpiryReminders(medicine: Medicine): ExpiryReminder[] {
-  const { id, expiry, usedAt, remindDaysBefore } = medicine;
-  if (expiry === null || usedAt !== null) {
-    return [];
-  }
-  return [...new Set([remindDaysBefore, 0])].map(daysToExpiry => ({
-    kind: 'expiry',
-    id: `${id}.expiry.${daysToExpiry}`,
-    record: medicine,
-    daysToExpiry,
-    trigger: {
-      type: 'date',
-      date: parseCalendarDate(getWarningDate(expiry, daysToExpiry), EXPIRY_REMINDER_TIME),
-    },
-  }));
-}
-
-function listFutureExpiryReminders(medicines: Medicine[], now: Date): ExpiryReminder[] {
-  return medicines
-    .flatMap(buildExpiryReminders)
-    .filter(reminder => reminder.trigger.date > now)
-    .sort((first, second) => first.trigger.date.getTime() - second.trigger.date.getTime());
-}
-
-function buildDailyReminders(record: Medicine | OitPlan, timesOfDay: string[]): DailyReminder[] {
-  return timesOfDay.map(timeOfDay => ({
-    kind: 'daily',
-    id: `${record.id}.daily.${timeOfDay}`,
-    record,
-    trigger: { type: 'daily', timeOfDay },
-  }));
-}
-
-/** Returns at most `MAX_REMINDER_COUNT` reminders, in descending order of priority. */
-export function computeReminderSchedule(
-  medicines: Medicine[],
-  oitPlans: OitPlan[],
-  now: Date
-): ReminderSchedule {
-  const otherMedicines = medicines.filter(medicine => !isAdrenalineDevice(medicine));
-  const reminders = [
-    ...listFutureExpiryReminders(medicines.filter(isAdrenalineDevice), now),
-    ...oitPlans.flatMap(plan => buildDailyReminders(plan, plan.active ? plan.doseTimes : [])),
-    ...medicines.flatMap(medicine => buildDailyReminders(medicine, getActiveDailyTimes(medicine))),
-    ...listFutureExpiryReminders(otherMedicines, now),
-  ];
+function toNotification(reminder: Reminder): LocalNotification {
+  const { category, target, trigger } = reminder;
+  const localTime =
+    trigger.type === 'daily'
+      ? trigger.timeOfDay
+      : `${toCalendarDate(trigger.date)}T${toTimeOfDay(trigger.date)}`;
   return {
-    reminders: reminders.slice(0, MAX_REMINDER_COUNT),
-    isLimitExceeded: reminders.length > MAX_REMINDER_COUNT,
+    ...reminder,
+    id: `${target.recordId}.${category}.${localTime}`,
+    isTimeSensitive: CATEGORY_RULES[category].isTimeSensitive,
   };
+}
+
+function getTriggerTimestamp({ trigger }: Reminder): number {
+  return trigger.type === 'date' ? trigger.date.getTime() : 0;
+}
+
+function compareReminders(first: Reminder, second: Reminder): number {
+  return (
+    CATEGORY_RULES[first.category].priority - CATEGORY_RULES[second.category].priority ||
+    getTriggerTimestamp(first) - getTriggerTimestamp(second)
+  );
+}
+
+export function computeReminderSchedule(reminders: Reminder[], now: Date): ReminderSchedule {
+  const isElapsed = ({ trigger }: Reminder): boolean =>
+    trigger.type === 'date' && trigger.date <= now;
+  const notifications = reminders.map(toNotification).sort(compareReminders);
+  const futureNotifications = notifications.filter(notification => !isElapsed(notification));
+  return {
+    notifications: futureNotifications.slice(0, MAX_REMINDER_COUNT),
+    elapsedIds: notifications.filter(isElapsed).map(({ id }) => id),
+    isLimitExceeded: futureNotifications.length > MAX_REMINDER_COUNT,
+  };
+}
+
+/** Returns true when an inexact alarm for the latest occurrence of `trigger` may still be pending. */
+export function isWithinDeliveryWindow(trigger: ReminderTrigger, now: Date): boolean {
+  if (trigger.type !== 'daily') {
+    return false;
+  }
+  return [now, subDays(now, 1)].some(day => {
+    const dueAt = parseCalendarDate(toCalendarDate(day), trigger.timeOfDay);
+    const delayMs = now.getTime() - dueAt.getTime();
+    return delayMs >= 0 && delayMs <= MAX_INEXACT_DELAY_MS;
+  });
 }

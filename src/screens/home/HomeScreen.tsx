@@ -13,6 +13,7 @@ import { MedicineBanners } from '@/components/organisms/medicines/MedicineBanner
 import { MedicinesTile } from '@/components/organisms/medicines/MedicinesTile';
 import { OitTile } from '@/components/organisms/oit/OitTile';
 import { SavedRecipesTile, SwapTile } from '@/components/organisms/recipes/RecipeTiles';
+import { ExactAlarmDialog } from '@/components/organisms/reminders/ExactAlarmDialog';
 import { ScanAlertBanners } from '@/components/organisms/scanner/ScanAlertBanners';
 import { ScanTile, ScanHistoryTile } from '@/components/organisms/scanner/ScannerTiles';
 import { SyncBanners } from '@/components/organisms/sync/SyncBanners';
@@ -81,6 +82,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           <MedicinesTile childId={childId} />
         </Grid>
       </Column>
+      <ExactAlarmDialog />
     </ScreenTemplate>
   );
 }

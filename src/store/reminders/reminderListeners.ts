@@ -2,27 +2,37 @@ import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 
 import { getRecordRules } from '@/schemas/records';
-import type { Services } from '@/services';
 
-import { appForegrounded, appStarted, recordsChanged } from '../events';
+import { appForegrounded, appStarted, recordsChanged, remindersInvalidated } from '../events';
 import type { StoreContext } from '../storeContext';
-import type { AppDispatch, StartListening } from '../types';
+import type { AppDispatch, RootState, StartListening } from '../types';
 import { reconcileReminders, type ScheduleCache } from './reconcileReminders';
-import { reminderPermissionRequested, remindersSlice } from './remindersSlice';
+import {
+  exactAlarmPermissionRequested,
+  reminderPermissionRequested,
+  remindersSlice,
+} from './remindersSlice';
+
+interface ListenerApi {
+  dispatch: AppDispatch;
+  getState: () => RootState;
+  extra: StoreContext;
+}
 
 function isScheduleAffected(action: UnknownAction): boolean {
   return recordsChanged.match(action)
     ? action.payload.recordTypes.some(recordType => getRecordRules(recordType).affectsReminders)
-    : isAnyOf(appStarted, appForegrounded)(action);
+    : isAnyOf(appStarted, appForegrounded, remindersInvalidated)(action);
 }
 
-async function requestPermission({ notificationScheduler, logger }: Services): Promise<void> {
-  try {
-    if ((await notificationScheduler.getPermission()) === 'requestable') {
-      await notificationScheduler.requestPermission();
-    }
-  } catch (error) {
-    logger.logError('requestPermission', error);
+async function requestPermission({ dispatch, extra }: ListenerApi): Promise<void> {
+  const { notificationScheduler } = extra.services;
+  if ((await notificationScheduler.getPermission()) === 'requestable') {
+    await notificationScheduler.requestPermission();
+  }
+  const isGranted = (await notificationScheduler.getPermission()) === 'granted';
+  if (isGranted && !(await notificationScheduler.hasExactAlarmPermission())) {
+    dispatch(remindersSlice.actions.exactAlarmDialogToggled(true));
   }
 }
 
@@ -30,11 +40,11 @@ export function registerReminderListeners(startListening: StartListening): void 
   const mutex = new Mutex();
   const scheduleCache: ScheduleCache = new Map();
 
-  async function runReconciliation(dispatch: AppDispatch, context: StoreContext): Promise<void> {
+  async function runReconciliation({ dispatch, getState, extra }: ListenerApi): Promise<void> {
     const failure = await mutex
-      .runExclusive(() => reconcileReminders(context, scheduleCache))
+      .runExclusive(() => reconcileReminders(extra, getState(), scheduleCache))
       .catch((error: unknown) => {
-        context.services.logger.logError('reconcileReminders', error);
+        extra.services.logger.logError('reconcileReminders', error);
         return 'error' as const;
       });
     dispatch(remindersSlice.actions.reconciliationFinished(failure));
@@ -42,14 +52,27 @@ export function registerReminderListeners(startListening: StartListening): void 
 
   startListening({
     predicate: isScheduleAffected,
-    effect: (_action, { dispatch, extra }) => runReconciliation(dispatch, extra),
+    effect: (_action, api) => runReconciliation(api),
   });
 
   startListening({
     actionCreator: reminderPermissionRequested,
-    effect: async (_action, { dispatch, extra }) => {
-      await requestPermission(extra.services);
-      await runReconciliation(dispatch, extra);
+    effect: async (_action, api) => {
+      await requestPermission(api).catch((error: unknown) =>
+        api.extra.services.logger.logError('requestPermission', error)
+      );
+      await runReconciliation(api);
+    },
+  });
+
+  startListening({
+    actionCreator: exactAlarmPermissionRequested,
+    effect: async (_action, api) => {
+      const { notificationScheduler, logger } = api.extra.services;
+      await notificationScheduler
+        .requestExactAlarmPermission()
+        .catch((error: unknown) => logger.logError('requestExactAlarmPermission', error));
+      await runReconciliation(api);
     },
   });
 }

@@ -1,18 +1,30 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** The reason why at least one reminder is not scheduled on this device. */
-export type ReminderFailure = 'requestable' | 'denied' | 'limitExceeded' | 'error';
+/** The reason why at least one reminder is not scheduled on this device, or may be late. */
+export type ReminderFailure = 'requestable' | 'denied' | 'limitExceeded' | 'inexact' | 'error';
 
 export const reminderPermissionRequested = createAction('reminders/permissionRequested');
 
-const initialState: { failure: ReminderFailure | null } = { failure: null };
+export const exactAlarmPermissionRequested = createAction(
+  'reminders/exactAlarmPermissionRequested'
+);
+
+interface RemindersState {
+  failure: ReminderFailure | null;
+  isExactAlarmDialogVisible: boolean;
+}
+
+const initialState: RemindersState = { failure: null, isExactAlarmDialogVisible: false };
 
 export const remindersSlice = createSlice({
   name: 'reminders',
   initialState,
   reducers: {
-    reconciliationFinished: (_state, action: PayloadAction<ReminderFailure | null>) => ({
-      failure: action.payload,
-    }),
+    reconciliationFinished: (state, action: PayloadAction<ReminderFailure | null>) => {
+      state.failure = action.payload;
+    },
+    exactAlarmDialogToggled: (state, action: PayloadAction<boolean>) => {
+      state.isExactAlarmDialogVisible = action.payload;
+    },
   },
 });

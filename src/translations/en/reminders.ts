@@ -1,5 +1,5 @@
 export const reminders = {
-  channelName: 'Medicine and OIT reminders',
+  channelName: 'Reminders',
   expiry: {
     title: '{{childName}}: {{name}} expires {{timeToExpiry}}',
     body: 'Time to arrange a replacement.',
@@ -27,10 +27,21 @@ export const reminders = {
       description:
         'Pipkin can set {{maxCount}} at a time. Adrenaline expiry comes first, then daily times.',
     },
+    inexact: {
+      title: 'Reminders may arrive late',
+      description:
+        'Android can hold back a dose reminder or the adrenaline timer by an hour. Allow “Alarms & reminders” for Pipkin to get them on time.',
+    },
     error: {
       title: 'Some reminders couldn’t be set',
       description: 'Medicine warnings still show on Home.',
     },
+  },
+  exactAlarms: {
+    title: 'Get reminders on time?',
+    allow: 'Allow on-time reminders',
+    confirm: 'Open setting',
+    cancel: 'Not now',
   },
   allow: 'Turn on reminders',
   openSettings: 'Open phone settings',

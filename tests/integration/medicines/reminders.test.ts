@@ -197,6 +197,35 @@ describe('permission', () => {
   });
 });
 
+describe('exact alarms', () => {
+  async function saveInjectorWithInexactAlarms() {
+    const services = createTestServices();
+    services.notificationScheduler.isExactAlarmGranted = false;
+    await renderMedicineFamily([], services);
+    await addInjector('03/2028');
+    return services;
+  }
+
+  test('are requested when an adrenaline device is saved', async () => {
+    const { notificationScheduler } = await saveInjectorWithInexactAlarms();
+
+    await pressButton('Open setting');
+
+    await waitFor(() => expect(notificationScheduler.isExactAlarmGranted).toBe(true));
+  });
+
+  test('can be allowed later from the notice', async () => {
+    await saveInjectorWithInexactAlarms();
+    await pressButton('Not now');
+
+    await pressButton('Allow on-time reminders');
+
+    await waitFor(() =>
+      expect(screen.queryByText('Reminders may arrive late')).not.toBeOnTheScreen()
+    );
+  });
+});
+
 describe('a tap', () => {
   test('that launches the app opens the medicine of its child', async () => {
     await launchFromTap(theoTarget);

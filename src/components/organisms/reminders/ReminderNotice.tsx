@@ -5,14 +5,16 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { MAX_REMINDER_COUNT } from '@/domain/reminders/reminderSchedule';
 import { useRequestReminderPermission } from '@/hooks/reminders/useRequestReminderPermission';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
+import { exactAlarmPermissionRequested } from '@/store/reminders/remindersSlice';
 
-/** Explains why reminders are not scheduled. It renders nothing when all of them are. */
+/** Explains why reminders are not scheduled or may be late. Otherwise it renders nothing. */
 export function ReminderNotice(): ReactNode {
   const { t } = useTranslation();
   const { systemUi } = useServices();
+  const dispatch = useAppDispatch();
   const failure = useAppSelector(state => state.reminders.failure);
   const requestReminderPermission = useRequestReminderPermission();
   const settingsAction = useAsyncAction('openAppSettings', () => systemUi.openAppSettings());
@@ -24,6 +26,10 @@ export function ReminderNotice(): ReactNode {
     requestable: { label: t('reminders.allow'), onPress: requestReminderPermission },
     denied: { label: t('reminders.openSettings'), onPress: settingsAction.run },
     error: { label: t('common.retry'), onPress: requestReminderPermission },
+    inexact: {
+      label: t('reminders.exactAlarms.allow'),
+      onPress: () => dispatch(exactAlarmPermissionRequested()),
+    },
     limitExceeded: null,
   }[failure];
 

@@ -46,17 +46,29 @@ test.each([
   expect(await scheduler.getPermission()).toBe(expectedPermission);
 });
 
-test('a daily trigger has a numeric hour and minute', async () => {
-  const trigger = { type: 'daily', timeOfDay: '08:05' } as const;
+test.each([
+  [true, 'alarmClock', 'timeSensitive'],
+  [false, 'bestEffort', 'active'],
+])(
+  'isTimeSensitive=%s uses delivery=%s and interruptionLevel=%s',
+  async (isTimeSensitive, delivery, interruptionLevel) => {
+    await scheduler.scheduleNotification({
+      id: 'id',
+      category: 'medicineDose',
+      title: '',
+      body: '',
+      trigger: { type: 'daily', timeOfDay: '08:05' },
+      target,
+      isTimeSensitive,
+    });
 
-  await scheduler.scheduleNotification({ id: 'id', title: '', body: '', trigger, target });
-
-  expect(scheduleNotificationAsync).toHaveBeenCalledWith(
-    expect.objectContaining({
-      trigger: { type: 'daily', channelId: 'reminders', hour: 8, minute: 5 },
-    })
-  );
-});
+    expect(scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'id',
+      content: expect.objectContaining({ interruptionLevel }),
+      trigger: { type: 'daily', channelId: 'reminders', hour: 8, minute: 5, delivery },
+    });
+  }
+);
 
 test('the tap that launched the app is delivered', () => {
   expect(subscribeAfterLaunchTap(target)).toHaveBeenCalledWith(target);

@@ -3,11 +3,13 @@ import '@/translations/i18n';
 
 import type { RecordChange } from '@/domain/records/recordChanges';
 import { reconcileReminders, type ScheduleCache } from '@/store/reminders/reconcileReminders';
+import { rootReducer } from '@/store/rootReducer';
 import type { StoreContext } from '@/store/storeContext';
 
 import { createReminderFakes } from '../../../../dev/fakes/reminders';
 import { buildChild } from '../../../../dev/fixtures/children';
 import { buildMedicine } from '../../../../dev/fixtures/medicines';
+import { buildOitPlan } from '../../../../dev/fixtures/oit';
 import { createTestRepository } from '../../../support/testRepository';
 
 const injector = buildMedicine('ada', { id: 'injector', expiry: '2027-03', location: 'Red bag' });
@@ -35,8 +37,14 @@ async function createReconciler(changes: RecordChange[]) {
     device,
     repository,
     scheduleCache,
+    notificationScheduler,
     scheduleSpy: jest.spyOn(notificationScheduler, 'scheduleNotification'),
-    runReconciliation: () => reconcileReminders(context as StoreContext, scheduleCache),
+    runReconciliation: () =>
+      reconcileReminders(
+        context as StoreContext,
+        rootReducer(undefined, { type: 'init' }),
+        scheduleCache
+      ),
     listNotifications: () => [...notificationScheduler.scheduledNotifications.values()],
   };
 }
@@ -136,4 +144,101 @@ test('a denied permission is no failure while there is nothing to schedule', asy
   device.setState({ arePermissionsDenied: true });
 
   expect(await runReconciliation()).toBeNull();
+});
+
+describe('triggers', () => {
+  async function listTriggers(change: RecordChange) {
+    const { runReconciliation, listNotifications } = await createReconciler([change]);
+    await runReconciliation();
+    return listNotifications().map(({ trigger }) =>
+      trigger.type === 'date' ? trigger.date : trigger.timeOfDay
+    );
+  }
+
+  test.each([
+    [
+      'an expiry month',
+      { expiry: '2027-03' },
+      ['2027-03-01T09:00-08:00', '2027-03-31T09:00-07:00'],
+    ],
+    ['a past warning date', { expiry: '2027-01-19' }, ['2027-01-19T09:00-08:00']],
+    ['no advance warning', { expiry: '2027-02', remindDaysBefore: 0 }, ['2027-02-28T09:00-08:00']],
+    ['an expired medicine', { expiry: '2027-01-08' }, []],
+    ['a finished medicine', { dailyTimes: ['08:00'], usedAt: '2027-01-01T09:00:00.000Z' }, []],
+  ])('of %s', async (_name, fields, expectedInstants) => {
+    expect(await listTriggers(buildMedicine('ada', fields))).toEqual(
+      expectedInstants.map(instant => new Date(instant))
+    );
+  });
+
+  test.each([
+    [true, ['08:00', '17:30']],
+    [false, []],
+  ])('of an OIT plan with active=%s', async (active, expectedTimes) => {
+    const fields = { doseTimes: ['08:00', '17:30'], active };
+
+    expect(await listTriggers(buildOitPlan({ id: 'plan', childId: 'ada' }, fields))).toEqual(
+      expectedTimes
+    );
+  });
+});
+
+describe('without the exact alarm permission', () => {
+  async function scheduleInexactAlarms(changes: RecordChange[]) {
+    const reconciler = await createReconciler(changes);
+    reconciler.notificationScheduler.isExactAlarmGranted = false;
+    await reconciler.runReconciliation();
+    reconciler.scheduleSpy.mockClear();
+    return reconciler;
+  }
+
+  test('the failure is inexact', async () => {
+    const { runReconciliation } = await scheduleInexactAlarms([inhaler]);
+
+    expect(await runReconciliation()).toBe('inexact');
+  });
+
+  test('a grant schedules every reminder again', async () => {
+    const reconciler = await scheduleInexactAlarms([injector, inhaler]);
+
+    reconciler.notificationScheduler.isExactAlarmGranted = true;
+    await reconciler.runReconciliation();
+
+    expect(reconciler.scheduleSpy).toHaveBeenCalledTimes(3);
+  });
+
+  test('an overdue expiry reminder is not cancelled', async () => {
+    const { device, runReconciliation, listNotifications } = await scheduleInexactAlarms([
+      injector,
+    ]);
+
+    device.setNow('2027-03-01T09:20-08:00');
+    await runReconciliation();
+
+    expect(listNotifications()).toHaveLength(2);
+  });
+
+  test('neither a launch nor a grant moves an overdue daily reminder to tomorrow', async () => {
+    const reconciler = await scheduleInexactAlarms([inhaler]);
+    reconciler.device.setNow('2027-01-09T08:20-08:00');
+
+    reconciler.scheduleCache.clear();
+    await reconciler.runReconciliation();
+    reconciler.notificationScheduler.isExactAlarmGranted = true;
+    await reconciler.runReconciliation();
+
+    expect(reconciler.scheduleSpy).not.toHaveBeenCalled();
+  });
+
+  test('a daily reminder that a launch skipped is scheduled after its delivery window', async () => {
+    const reconciler = await scheduleInexactAlarms([inhaler]);
+    reconciler.device.setNow('2027-01-09T08:20-08:00');
+    reconciler.scheduleCache.clear();
+    await reconciler.runReconciliation();
+
+    reconciler.device.setNow('2027-01-09T11:00-08:00');
+    await reconciler.runReconciliation();
+
+    expect(reconciler.scheduleSpy).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,0 +1,5 @@
+import type { ReminderSource } from '../reminderSource';
+import { listMedicineReminders, listOitReminders } from './doseReminders';
+
+/** Each record type that a source reads must set `affectsReminders` in `RECORD_DEFINITIONS`. */
+export const REMINDER_SOURCES: ReminderSource[] = [listMedicineReminders, listOitReminders];
