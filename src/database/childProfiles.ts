@@ -12,7 +12,8 @@ export async function listChildProfiles(repository: RecordRepository): Promise<C
       const page = await repository.getRecordPage({ recordType: 'allergy', childId: child.id });
       return {
         child,
-        allergies: page.records,
+        allergies: page.records.filter(allergy => allergy.outgrownDate === null),
+        outgrownAllergies: page.records.filter(allergy => allergy.outgrownDate !== null),
         isAllergyListIncomplete: incompleteChildIds.includes(child.id) || hasUnreadableRows(page),
       };
     })

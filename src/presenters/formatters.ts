@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { getAgeInMonths, type ChildProfile } from '@/domain/children/childProfile';
 import type { Allergen } from '@/schemas/allergenKeys';
-import type { Allergy } from '@/schemas/allergy';
+import { getAllergyKind, type Allergy, type KindFields } from '@/schemas/allergy';
 import type { Child } from '@/schemas/child';
 
 const MAX_AGE_SHOWN_IN_MONTHS = 23;
@@ -39,8 +39,9 @@ export function formatAllergenList(allergens: Allergen[]): string {
   return formatList(allergens.map(allergen => formatAllergen(allergen).toLowerCase()));
 }
 
-export function formatSeverity({ severity, type }: Pick<Allergy, 'severity' | 'type'>): string {
-  return t(`allergies.summaries.${severity}`, { type: t(`allergies.types.${type}`).toLowerCase() });
+export function formatSeverity(allergy: KindFields & Pick<Allergy, 'severity'>): string {
+  const type = t(`allergies.kindNouns.${getAllergyKind(allergy)}`);
+  return t(`allergies.summaries.${allergy.severity}`, { type });
 }
 
 function formatAge(ageInMonths: number): string {

@@ -136,6 +136,9 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
   }),
   scan: null,
   scanAlert: null,
+  appointment: null,
+  testResult: null,
+  clinicQuestion: null,
   foodTrial: (trial, { dates }) => ({
     typeName: t('sync.conflicts.types.foodTrial'),
     title: formatTrialTitle(trial),

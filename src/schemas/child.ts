@@ -3,11 +3,22 @@ import { z } from 'zod';
 import { calendarDateSchema } from './primitives';
 import { baseRecordSchema } from './recordEnvelope';
 
+export const WEIGHT_UNITS = ['kg', 'lb'] as const;
+
+/** Repeats `weightKg`, because a format 1 release changes the weight and leaves this field. */
+const weightEntrySchema = z.object({
+  weightKg: z.number().positive(),
+  unit: z.enum(WEIGHT_UNITS),
+  date: calendarDateSchema,
+});
+
 export const childSchema = baseRecordSchema.extend({
   recordType: z.literal('child'),
   name: z.string().min(1),
   dob: calendarDateSchema.nullable(),
   weightKg: z.number().positive().nullable(),
+  /** The unit in which, and the date on which, the weight was entered. */
+  weightEntry: weightEntrySchema.nullable().default(null),
   hasAsthma: z.boolean(),
 });
 

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { actionPlanSchema, contactSchema } from './actionPlan';
 import { allergySchema } from './allergy';
 import { childSchema } from './child';
+import { appointmentSchema, clinicQuestionSchema, testResultSchema } from './clinic';
 import { foodTrialSchema, trialEntrySchema, ladderStepSchema } from './foodTrial';
 import { medicineSchema, doseLogSchema } from './medicine';
 import { oitPlanSchema, oitDoseSchema } from './oit';
@@ -17,6 +18,7 @@ export const RECORD_DEFINITIONS = {
   child: defineRecord(childSchema, {
     version: 1,
     sortField: 'createdAt',
+    mergeUnits: { fieldGroups: [['weightKg', 'weightEntry']] },
     transferPriority: 'children',
     deletionRule: 'final',
     affectsReminders: true,
@@ -24,7 +26,12 @@ export const RECORD_DEFINITIONS = {
   allergy: defineRecord(allergySchema, {
     version: 1,
     sortField: 'createdAt',
-    mergeUnits: { fieldGroups: [['allergenKey', 'customName']] },
+    mergeUnits: {
+      fieldGroups: [
+        ['allergenKey', 'customName'],
+        ['type', 'subtype'],
+      ],
+    },
     transferPriority: 'allergies',
     deletionRule: 'revivable',
   }),
@@ -65,7 +72,8 @@ export const RECORD_DEFINITIONS = {
   reaction: defineRecord(reactionSchema, {
     version: 1,
     sortField: 'occurredAt',
-    mergeUnits: { entryFields: ['photoNames'] },
+    referenceFields: ['source.recordId', 'source.parentId'],
+    mergeUnits: { entryFields: ['photoNames', 'ruledOutAllergenIds'] },
     transferPriority: 'normal',
     deletionRule: 'final',
   }),
@@ -135,6 +143,29 @@ export const RECORD_DEFINITIONS = {
     mergeUnits: { fieldGroups: [['status', 'doseMg']] },
     transferPriority: 'normal',
     deletionRule: 'revivable',
+  }),
+  appointment: defineRecord(appointmentSchema, {
+    version: 1,
+    sortField: 'date',
+    mergeUnits: { fieldGroups: [['date', 'time']] },
+    transferPriority: 'normal',
+    deletionRule: 'final',
+    affectsReminders: true,
+  }),
+  testResult: defineRecord(testResultSchema, {
+    version: 1,
+    sortField: 'date',
+    mergeUnits: {
+      fieldGroups: [['kind', 'component', 'resultText', 'measurement', 'challengeOutcome']],
+    },
+    transferPriority: 'normal',
+    deletionRule: 'final',
+  }),
+  clinicQuestion: defineRecord(clinicQuestionSchema, {
+    version: 1,
+    sortField: 'createdAt',
+    transferPriority: 'normal',
+    deletionRule: 'final',
   }),
 };
 

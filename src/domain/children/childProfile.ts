@@ -7,7 +7,10 @@ import type { Child } from '@/schemas/child';
 
 export interface ChildProfile {
   child: Child;
+  /** The current allergies. Every check reads these. */
   allergies: Allergy[];
+  /** Kept for the history, and never checked. */
+  outgrownAllergies: Allergy[];
   /** True when the child may have an allergy that is missing from `allergies`. */
   isAllergyListIncomplete: boolean;
 }
@@ -16,10 +19,13 @@ export function getAgeInMonths(child: Child, now: Date): number | null {
   return child.dob === null ? null : differenceInMonths(now, parseCalendarDate(child.dob));
 }
 
-/** Returns `allergies` with the most severe first. */
+/** Returns `allergies` with the confirmed ones first, and within each part the most severe. */
 export function sortBySeverity(allergies: Allergy[]): Allergy[] {
   const getRank = (allergy: Allergy): number => SEVERITIES.indexOf(allergy.severity);
-  return [...allergies].sort((first, second) => getRank(second) - getRank(first));
+  return [...allergies].sort(
+    (first, second) =>
+      Number(second.confirmed) - Number(first.confirmed) || getRank(second) - getRank(first)
+  );
 }
 
 export function toDietaryProfile({ child, allergies }: ChildProfile, now: Date): DietaryProfile {

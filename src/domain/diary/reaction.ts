@@ -1,9 +1,13 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInHours } from 'date-fns/differenceInHours';
+import { subHours } from 'date-fns/subHours';
 
 import type { ReactionFields } from '@/schemas/forms/reactionForm';
 
 const MAX_REACTION_DURATION_HOURS = 24;
 const ONGOING_REACTION_HOURS = 4;
+/** A parent who treats first starts the entry, at its default time, after the dose. */
+const MAX_ENTRY_DELAY_MINUTES = 30;
 
 /** An entry that is open in the diary form, and may not be stored yet. */
 export interface ReactionDraft {
@@ -12,7 +16,20 @@ export interface ReactionDraft {
 }
 
 export function createBlankReaction(occurredAt: string): ReactionFields {
-  return { occurredAt, food: '', symptoms: [], severity: null, outcome: '', photoNames: [] };
+  return {
+    occurredAt,
+    food: '',
+    eatenAt: null,
+    amountEaten: '',
+    isThroughBreastMilk: false,
+    ruledOutAllergenIds: [],
+    symptoms: [],
+    notes: '',
+    severity: null,
+    outcome: '',
+    photoNames: [],
+    source: null,
+  };
 }
 
 /** A dose given at `now` can belong only to a recent reaction. */
@@ -21,8 +38,9 @@ export function isReactionRecent({ occurredAt }: ReactionFields, now: Date): boo
 }
 
 export function isReactionBlank(reaction: ReactionFields): boolean {
-  const { food, symptoms, severity, outcome, photoNames } = reaction;
-  return !food && !severity && !outcome && symptoms.length === 0 && photoNames.length === 0;
+  const { food, eatenAt, amountEaten, isThroughBreastMilk, notes, severity, outcome } = reaction;
+  const values = [food, eatenAt, amountEaten, isThroughBreastMilk, notes, severity, outcome];
+  return ![...values, ...reaction.symptoms, ...reaction.photoNames].some(Boolean);
 }
 
 /** The suspected food is not required, because it is often unknown. */
@@ -38,4 +56,12 @@ export function getInitialDoseTime({ occurredAt }: ReactionFields, now: Date): s
   return differenceInHours(now, occurredAt) < ONGOING_REACTION_HOURS
     ? now.toISOString()
     : occurredAt;
+}
+
+/** Returns the bounds on `occurredAt` of the entries that a dose given at `givenAt` can join. */
+export function getJoinablePeriod(givenAt: string): { minSortKey: string; maxSortKey: string } {
+  return {
+    minSortKey: subHours(givenAt, ONGOING_REACTION_HOURS).toISOString(),
+    maxSortKey: addMinutes(givenAt, MAX_ENTRY_DELAY_MINUTES).toISOString(),
+  };
 }

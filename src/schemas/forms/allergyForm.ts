@@ -35,7 +35,13 @@ export function createAllergyFormSchema(
     })
     .transform((values, context) => {
       const isCustom = values.allergenKey === 'custom';
-      const fields = { ...values, customName: isCustom ? values.customName : null };
+      const fields = {
+        ...values,
+        subtype: null,
+        toleratedForms: [],
+        outgrownDate: null,
+        customName: isCustom ? values.customName : null,
+      };
       const path = [isCustom ? 'customName' : 'allergenKey'];
       if (fields.customName === '') {
         context.addIssue({ code: 'custom', path, message: t('allergies.errors.customName') });

@@ -13,13 +13,15 @@ export type ChildFormValues = Pick<Child, 'name' | 'dob' | 'hasAsthma' | 'photoN
 export function createChildFormSchema(
   today: string
 ): z.ZodType<RecordFields<'child'>, ChildFormValues> {
-  return z.object({
-    name: createRequiredLineSchema(() => t('children.errors.nameRequired')),
-    dob: createPastDateSchema(today, () => t('children.errors.futureBirthDate')).nullable(),
-    weightKg: createDecimalSchema({ min: 0.5, max: 200, unit: t('children.weightUnit') }),
-    hasAsthma: z.boolean(),
-    photoNames: z.array(z.string()),
-  });
+  return z
+    .object({
+      name: createRequiredLineSchema(() => t('children.errors.nameRequired')),
+      dob: createPastDateSchema(today, () => t('children.errors.futureBirthDate')).nullable(),
+      weightKg: createDecimalSchema({ min: 0.5, max: 200, unit: t('children.weightUnit') }),
+      hasAsthma: z.boolean(),
+      photoNames: z.array(z.string()),
+    })
+    .transform(fields => ({ ...fields, weightEntry: null }));
 }
 
 export function getChildFormValues(child?: Child): ChildFormValues {

@@ -6,6 +6,21 @@ import { createPastInstantSchema, lineSchema, notesSchema } from './fields';
 
 export type ReactionFields = Required<RecordFields<'reaction'>>;
 
+const reactionFieldsSchema = reactionSchema.pick({
+  occurredAt: true,
+  food: true,
+  eatenAt: true,
+  amountEaten: true,
+  isThroughBreastMilk: true,
+  ruledOutAllergenIds: true,
+  symptoms: true,
+  notes: true,
+  severity: true,
+  outcome: true,
+  photoNames: true,
+  source: true,
+});
+
 /** Only the time is required, so that an entry can be saved during a reaction. */
 export function createReactionFormSchema(
   getNow: () => Date
@@ -14,6 +29,12 @@ export function createReactionFormSchema(
   return z.object({
     occurredAt: createPastInstantSchema(getNow),
     food: lineSchema,
+    eatenAt: createPastInstantSchema(getNow).nullable(),
+    amountEaten: lineSchema,
+    isThroughBreastMilk: z.boolean(),
+    ruledOutAllergenIds: z.array(z.string()),
+    source: reactionSchema.shape.source.unwrap(),
+    notes: notesSchema,
     symptoms,
     severity,
     photoNames,
@@ -22,6 +43,5 @@ export function createReactionFormSchema(
 }
 
 export function getReactionFormValues(reaction: ReactionFields): ReactionFields {
-  const { occurredAt, food, symptoms, severity, photoNames, outcome } = reaction;
-  return { occurredAt, food, symptoms, severity, photoNames, outcome };
+  return reactionFieldsSchema.parse(reaction);
 }

@@ -8,13 +8,12 @@ import { FormTemplate } from '@/components/templates/FormTemplate';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatAllergenList } from '@/presenters/formatters';
 import type { Allergen } from '@/schemas/allergenKeys';
-import { ALLERGY_TYPES, SEVERITIES } from '@/schemas/allergy';
+import { allergySchema, SEVERITIES } from '@/schemas/allergy';
 import {
   createAllergyFormSchema,
   getAllergyFormValues,
   type AllergyFields,
 } from '@/schemas/forms/allergyForm';
-
 
 interface AllergyFormProps {
   childName: string;
@@ -61,7 +60,10 @@ export function AllergyForm({
         control={control}
         name='type'
         label={t('allergies.type')}
-        options={ALLERGY_TYPES.map(value => ({ value, label: t(`allergies.types.${value}`) }))}
+        options={allergySchema.shape.type.options.map(value => ({
+          value,
+          label: t(`allergies.types.${value}`),
+        }))}
       />
       <ChoiceField
         control={control}

@@ -79,6 +79,11 @@ export const diary = {
   photos: 'Photos',
   outcome: 'Outcome',
   outcomeHint: 'How it ended and how long it took. You can save now and finish later.',
+  suspects: {
+    note: '{{name}} reacted to {{food}} on {{date}}',
+    noteHint: 'This has {{names}}, which you haven’t ruled out.',
+    loadFailed: 'Couldn’t check the reaction diary',
+  },
   doses: {
     title: 'Medication given',
     hint: 'Each one goes in the dose log straight away.',

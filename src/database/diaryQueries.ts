@@ -1,0 +1,73 @@
+import { getJoinablePeriod, isReactionBlank } from '@/domain/diary/reaction';
+import type { ReactionFood } from '@/domain/diary/suspectedFoods';
+import type { DoseLog } from '@/schemas/medicine';
+import type { Reaction } from '@/schemas/reaction';
+import type { SqlConnection } from '@/services/core';
+
+import type { RecordRepository } from './recordRepository';
+
+interface ReactionFoodRow {
+  id: string;
+  occurred_at: string;
+  food: string;
+  ruled_out_ids: string;
+}
+
+/**
+ * Returns the latest diary entry for each suspected food, newest first. It skips schema parsing,
+ * so it is fast for a long diary and includes entries that only a later release can read.
+ */
+export async function selectReactionFoods(
+  connection: SqlConnection,
+  childId: string
+): Promise<ReactionFood[]> {
+  const rows = await connection.selectRows<ReactionFoodRow>(
+    // SQLite takes `id` from the row that has the maximum.
+    `SELECT id, max(sort_key) AS occurred_at, payload ->> 'food' AS food,
+       ifnull(payload -> 'ruledOutAllergenIds', '[]') AS ruled_out_ids
+     FROM records
+     WHERE deleted = 0 AND deletion_staged = 0 AND record_type = 'reaction' AND child_id = ?
+       AND typeof(food) = 'text' AND food <> '' AND datetime(sort_key) IS NOT NULL
+     GROUP BY food, ruled_out_ids ORDER BY occurred_at DESC`,
+    [childId]
+  );
+  return rows.map(row => ({
+    id: row.id,
+    childId,
+    occurredAt: row.occurred_at,
+    food: row.food,
+    ruledOutAllergenIds: JSON.parse(row.ruled_out_ids) as string[],
+  }));
+}
+
+/** Returns the diary entry that a new dose joins: the latest one that can still be in progress. */
+export async function findReactionForDose(
+  repository: RecordRepository,
+  { childId, givenAt }: Pick<DoseLog, 'childId' | 'givenAt'>
+): Promise<Reaction | undefined> {
+  const [reaction] = await repository.listRecords({
+    recordType: 'reaction',
+    childId,
+    ...getJoinablePeriod(givenAt),
+    order: 'descending',
+    limit: 1,
+  });
+  return reaction;
+}
+
+/** Returns the diary entry of `dose` if it holds nothing but that dose. */
+export async function findReactionWithOnlyDose(
+  repository: RecordRepository,
+  { childId, reactionId }: Pick<DoseLog, 'childId' | 'reactionId'>
+): Promise<Reaction | undefined> {
+  if (reactionId === null) {
+    return undefined;
+  }
+  const [reaction] = await repository.listRecords({ recordType: 'reaction', id: reactionId });
+  const doseCount = await repository.countRecords({
+    recordType: 'doseLog',
+    childId,
+    fieldValues: { reactionId },
+  });
+  return reaction && isReactionBlank(reaction) && doseCount === 1 ? reaction : undefined;
+}

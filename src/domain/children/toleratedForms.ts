@@ -1,0 +1,25 @@
+import { getAllergenId, type Allergen } from '@/schemas/allergenKeys';
+import type { ToleratedForm } from '@/schemas/allergy';
+
+import type { ChildProfile } from './childProfile';
+
+/** Returns a string that is equal for two entries of the same form. */
+export function getToleratedFormId({
+  formKey,
+  customName,
+}: Pick<ToleratedForm, 'formKey' | 'customName'>): string {
+  return formKey === 'custom' ? `custom:${customName.toLowerCase()}` : formKey;
+}
+
+/** Returns the forms that every one of the child's entries for `allergen` lists. */
+export function findToleratedForms(
+  { allergies }: Pick<ChildProfile, 'allergies'>,
+  allergen: Allergen
+): ToleratedForm[] {
+  const [forms = [], ...otherLists] = allergies
+    .filter(allergy => getAllergenId(allergy) === getAllergenId(allergen))
+    .map(allergy => allergy.toleratedForms);
+  return forms.filter(form =>
+    otherLists.every(list => list.map(getToleratedFormId).includes(getToleratedFormId(form)))
+  );
+}

@@ -1,0 +1,38 @@
+import { t } from 'i18next';
+
+import type { Allergen } from '@/schemas/allergenKeys';
+import type { ToleratedForm } from '@/schemas/allergy';
+
+import type { DateFormatter } from './dateFormatter';
+import { formatAllergenList } from './formatters';
+
+type FormName = Pick<ToleratedForm, 'formKey' | 'customName'>;
+
+/** "baked milk" */
+export function formatToleratedFormName(
+  { formKey, customName }: FormName,
+  allergen: Allergen
+): string {
+  return t(`allergies.tolerated.names.${formKey}`, {
+    customName,
+    food: formatAllergenList([allergen]),
+  });
+}
+
+/** "only if baked" */
+export function formatToleratedCondition({ formKey, customName }: FormName): string {
+  return t(`allergies.tolerated.conditions.${formKey}`, { customName });
+}
+
+/** "baked milk (Dr Rao, 3 Nov 2026)" */
+export function formatToleratedForm(
+  form: ToleratedForm,
+  allergen: Allergen,
+  dates: DateFormatter
+): string {
+  return t('allergies.tolerated.summary', {
+    form: formatToleratedFormName(form, allergen),
+    clinician: form.clinician,
+    date: dates.formatDate(form.allowedDate),
+  });
+}
