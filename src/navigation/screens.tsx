@@ -17,6 +17,7 @@ import { EditPlanStepsScreen } from '@/screens/emergency/EditPlanStepsScreen';
 import { EmergencyPlanScreen } from '@/screens/emergency/EmergencyPlanScreen';
 import { FullScreenPlanScreen } from '@/screens/emergency/FullScreenPlanScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { EditCaregiverNameScreen } from '@/screens/medicines/EditCaregiverNameScreen';
 import { EditDoseLogScreen } from '@/screens/medicines/EditDoseLogScreen';
 import { EditMedicineScreen } from '@/screens/medicines/EditMedicineScreen';
 import { MedicineScreen } from '@/screens/medicines/MedicineScreen';
@@ -109,6 +110,7 @@ const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
   Medicine: { component: MedicineScreen },
   EditMedicine: { component: EditMedicineScreen },
   ReplaceMedicine: { component: ReplaceMedicineScreen },
+  EditCaregiverName: { component: EditCaregiverNameScreen },
   EditDoseLog: { component: EditDoseLogScreen },
 
   FoodTrials: { component: FoodTrialsScreen },

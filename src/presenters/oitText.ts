@@ -54,16 +54,6 @@ export function formatOitDoseDetails(dose: OitDose): string {
   );
 }
 
-export function formatActivePlans(plans: OitPlan[]): string {
-  const [firstPlan] = plans;
-  if (!firstPlan) {
-    return t('oit.tile.empty');
-  }
-  return plans.length === 1
-    ? joinDetails(firstPlan.food, t('oit.amount', { doseMg: firstPlan.doseMg }))
-    : formatList(plans.map(plan => plan.food));
-}
-
 /** `todayDoses` must be newest first. */
 export function formatTodayDoses(todayDoses: OitDose[], { formatTime }: DateFormatter): string {
   const entries = todayDoses.map(({ status, takenAt }) =>

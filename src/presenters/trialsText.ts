@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { isPastDate } from '@/domain/dates/calendarDate';
 import { isExposure } from '@/domain/trials/allergenHistory';
 import type { FoodConflict } from '@/domain/trials/foodConflicts';
-import { getLadderProgress, type LadderProgress } from '@/domain/trials/ladderProgress';
+import type { LadderProgress } from '@/domain/trials/ladderProgress';
 import type { FoodTrial, LadderStep, StepPause, TrialEntry } from '@/schemas/foodTrial';
 
 import type { DateFormatter } from './dateFormatter';
@@ -44,24 +44,6 @@ export function formatPause(pause: StepPause, { formatDate }: DateFormatter): st
     t(`trials.pauses.reasons.${pause.reason}`),
     pause.notes
   );
-}
-
-/** Returns "Milk, step 3 of 6" or "Latest: Salmon". */
-export function formatTrialSummary(trial: FoodTrial | undefined, steps: LadderStep[]): string {
-  if (!trial) {
-    return t('trials.tile.empty');
-  }
-  const { kind, food } = trial;
-  if (kind === 'intro') {
-    return t('trials.tile.introduction', { food });
-  }
-  const { currentIndex, stepCount, status } = getLadderProgress(trial, steps);
-  if (currentIndex === null) {
-    return formatTrialTitle(trial);
-  }
-  return status === 'paused'
-    ? t('trials.tile.paused', { food })
-    : t('trials.tile.step', { food, number: currentIndex + 1, stepCount });
 }
 
 /** Returns "Contains milk and kiwi". */

@@ -1,52 +1,82 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
-import { AppIcon, type IconName } from '@/components/atomic/AppIcon';
+import type { PictureName } from '@/assets/pictures';
 import { AppText, Caption } from '@/components/atomic/AppText';
-import { Row } from '@/components/atomic/Layout';
+import { Column, Row } from '@/components/atomic/Layout';
+import { Picture } from '@/components/atomic/Picture';
 import { ToneCard } from '@/components/atomic/ToneCard';
-import { useAppTheme } from '@/hooks/useAppTheme';
 import { layout } from '@/styles/layout';
-import { iconSize } from '@/styles/spacing';
+import { radius, spacing } from '@/styles/spacing';
+import type { Backdrop } from '@/styles/theme';
 
-interface HomeTileProps {
-  icon: IconName;
+const PICTURE_SIZE = 56;
+
+/** The window width, at a font scale of 1, below which "Medicines" would break in four columns. */
+const MIN_FOUR_COLUMN_WIDTH = 300;
+
+interface MainHomeTileProps {
+  picture: ReactNode;
   title: string;
-  /** Undefined while it loads or when loading failed. */
-  summary: string | undefined;
   onPress: () => void;
 }
 
-export function MainHomeTile({ icon, title, summary, onPress }: HomeTileProps): ReactNode {
-  const { tones } = useAppTheme();
+export function MainHomeTile({ picture, title, onPress }: MainHomeTileProps): ReactNode {
   return (
-    <ToneCard tone='primary' onPress={onPress} style={layout.grow}>
-      <AppIcon name={icon} color={tones.primary.icon} size={iconSize.extraLarge} />
-      <View>
-        <AppText variant='titleLarge'>{title}</AppText>
-        <Caption variant='bodySmall'>{summary}</Caption>
-      </View>
-    </ToneCard>
-  );
-}
-
-export function HomeTile({ icon, title, summary = ' ', onPress }: HomeTileProps): ReactNode {
-  const { colors } = useAppTheme();
-  return (
-    <ToneCard onPress={onPress} style={styles.tile}>
+    <ToneCard tone='primary' onPress={onPress} style={styles.mainTile}>
       <Row>
-        <AppIcon name={icon} color={colors.primary} />
-        <View style={layout.fill}>
-          <AppText variant='titleSmall'>{title}</AppText>
-          <Caption variant='bodySmall' numberOfLines={2}>
-            {summary}
-          </Caption>
-        </View>
+        {picture}
+        <AppText variant='titleLarge' style={layout.fill}>
+          {title}
+        </AppText>
       </Row>
     </ToneCard>
   );
 }
 
+interface HomeTileProps {
+  picture: PictureName;
+  backdrop: Backdrop;
+  title: string;
+  note?: string;
+  /** Must contain `title`, by which voice control finds the tile. */
+  'aria-label'?: string;
+  onPress: () => void;
+}
+
+/** One cell of a wrapping row that has no column gap. */
+export function HomeTile({
+  picture,
+  backdrop,
+  title,
+  note,
+  'aria-label': accessibleLabel,
+  onPress,
+}: HomeTileProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const tileWidth = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '50%' : '25%';
+  return (
+    <TouchableRipple
+      borderless
+      role='button'
+      aria-label={accessibleLabel}
+      onPress={() => onPress()}
+      style={[styles.tile, { width: tileWidth }]}
+    >
+      <Column gap='xs' style={styles.content}>
+        <Picture name={picture} backdrop={backdrop} backdropShape='square' size={PICTURE_SIZE} />
+        <AppText variant='labelMedium' style={layout.centeredText}>
+          {title}
+        </AppText>
+        {note ? <Caption variant='labelSmall'>{note}</Caption> : null}
+      </Column>
+    </TouchableRipple>
+  );
+}
+
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, justifyContent: 'center' },
+  mainTile: { flexGrow: 1, justifyContent: 'center', minHeight: 72 },
+  tile: { borderRadius: radius.card, paddingVertical: spacing.xs },
+  content: { alignItems: 'center' },
 });

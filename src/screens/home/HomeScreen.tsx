@@ -3,22 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconAction } from '@/components/atomic/IconAction';
-import { Column, Grid, Row } from '@/components/atomic/Layout';
+import { Column, Row } from '@/components/atomic/Layout';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
 import { ChildSummary } from '@/components/organisms/children/ChildSummary';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
-import { DiaryTile } from '@/components/organisms/diary/DiaryTile';
 import { EmergencyPlanCard } from '@/components/organisms/emergency/EmergencyPlanCard';
+import { ToolTiles } from '@/components/organisms/home/ToolTiles';
 import { MedicineBanners } from '@/components/organisms/medicines/MedicineBanners';
-import { MedicinesTile } from '@/components/organisms/medicines/MedicinesTile';
-import { OitTile } from '@/components/organisms/oit/OitTile';
-import { SavedRecipesTile, SwapTile } from '@/components/organisms/recipes/RecipeTiles';
 import { ExactAlarmDialog } from '@/components/organisms/reminders/ExactAlarmDialog';
 import { ScanAlertBanners } from '@/components/organisms/scanner/ScanAlertBanners';
-import { ScanTile, ScanHistoryTile } from '@/components/organisms/scanner/ScannerTiles';
 import { SyncBanners } from '@/components/organisms/sync/SyncBanners';
 import { SyncIndicator } from '@/components/organisms/sync/SyncIndicator';
-import { TrialsTile } from '@/components/organisms/trials/TrialsTile';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { useSharedRecipeNavigation } from '@/hooks/recipes/useSharedRecipeNavigation';
 import { useReminderNavigation } from '@/hooks/reminders/useReminderNavigation';
@@ -71,16 +66,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <ScanAlertBanners />
         <MedicineBanners />
         <SyncBanners />
-        <Grid gap='md'>
-          <SwapTile childId={childId} />
-          <ScanTile childId={childId} />
-          <SavedRecipesTile childId={childId} />
-          <ScanHistoryTile childId={childId} />
-          <DiaryTile childId={childId} />
-          <TrialsTile childId={childId} />
-          <OitTile childId={childId} />
-          <MedicinesTile childId={childId} />
-        </Grid>
+        <ToolTiles childId={childId} />
       </Column>
       <ExactAlarmDialog />
     </ScreenTemplate>

@@ -1,5 +1,6 @@
 export type MedicineRoutes = {
   Medicines: { childId: string };
+  EditCaregiverName: undefined;
   Medicine: { childId: string; medicineId: string };
   EditMedicine: { childId: string; medicineId?: string };
   ReplaceMedicine: { childId: string; medicineId: string };

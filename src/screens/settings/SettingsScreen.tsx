@@ -8,6 +8,7 @@ import { DisclaimerList } from '@/components/molecules/DisclaimerList';
 import { ListCard, ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { EmergencyNumberRow } from '@/components/organisms/emergency/EmergencyNumberRow';
+import { CaregiverNameRow } from '@/components/organisms/medicines/CaregiverNameRow';
 import { SyncSettingsSection } from '@/components/organisms/sync/SyncSettingsSection';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { useServices } from '@/hooks/useServices';
@@ -28,6 +29,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <Section title={t('settings.reference')}>
         <ListGroup>
           <EmergencyNumberRow />
+          <CaregiverNameRow />
           <ListRow
             title={t('settings.commonAllergens')}
             description={t('settings.commonAllergensHint')}

@@ -4,10 +4,6 @@ export const oit = {
   unit: 'mg',
   amount: '{{doseMg}} mg',
   proteinAmount: '{{doseMg}} mg protein',
-  tile: {
-    title: 'OIT doses',
-    empty: 'No active plan',
-  },
   empty: {
     title: 'No OIT plan yet',
     description:

@@ -1,12 +1,5 @@
 export const trials = {
   title: '{{name}}’s food trials',
-  tile: {
-    title: 'Food trials',
-    empty: 'None active',
-    introduction: 'Latest: {{food}}',
-    step: '{{food}}, step {{number}} of {{stepCount}}',
-    paused: '{{food}}, paused',
-  },
   empty: {
     title: 'No food trials yet',
     description: 'Keep a record of each new food {{name}} tries, or follow an allergist’s ladder.',

@@ -92,7 +92,7 @@ defineScenes('emergency', [
   {
     name: 'home-after-adrenaline',
     navigate: pressInPlan('Adrenaline given', 'Back', 'Back'),
-    expectedText: 'Last: today',
+    expectedText: 'Swap a recipe',
     isFilled: true,
   },
   {

@@ -27,7 +27,7 @@ async function openSamplePlan(app: AppDriver, ...buttonNames: string[]) {
 }
 
 function openOnlyPlan(app: AppDriver) {
-  return app.pressButton(/^OIT doses.* mg/);
+  return app.pressButton(/^OIT doses · /);
 }
 
 async function openChart(app: AppDriver) {

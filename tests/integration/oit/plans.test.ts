@@ -80,7 +80,7 @@ test('the tile opens the list when two plans are active', async () => {
     buildOitPlan({ ...PLAN, id: 'egg' }, { food: 'Egg' }),
   ]);
 
-  await pressButton(/^OIT doses.*Peanut and Egg/);
+  await pressButton(/^OIT doses.*Peanut · Egg/);
 
   expect(await screen.findByRole('button', { name: /^Egg OIT/ })).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ test('Undo restores a deleted plan with its doses', async () => {
   await openOitPlan([buildOitDose(PLAN, getInstant(19, 18))]);
   await pressButton('Edit plan');
   await pressButton('Delete plan and its doses');
-  await screen.findByText('No active plan');
+  await screen.findByRole('button', { name: 'OIT doses' });
 
   await pressButton('Undo');
   await pressButton(/^OIT doses.*Peanut/);
@@ -110,7 +110,7 @@ test('a failed read shows the error state instead of the empty state', async () 
     buildOitPlan(PLAN),
     buildOitDose(PLAN, getInstant(20, 8)),
   ]);
-  await screen.findByText('Peanut · 120 mg');
+  await screen.findByRole('button', { name: /^OIT doses.*Peanut/ });
   await setDeviceState(services, { storageMode: 'failingReads' });
 
   await pressButton(/^OIT doses/);
