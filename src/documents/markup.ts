@@ -1,5 +1,7 @@
 import { escapeUTF8 } from 'entities/escape';
 
+import { isolateText } from '@/translations/isolateText';
+
 /** HTML in which every interpolated string has been escaped. */
 export interface Markup {
   escapedHtml: string;
@@ -12,12 +14,12 @@ function serializeContent(content: Content): string {
     return content.map(serializeContent).join('');
   }
   if (typeof content === 'string' || typeof content === 'number') {
-    return escapeUTF8(String(content));
+    return escapeUTF8(isolateText(String(content)));
   }
   return content ? content.escapedHtml : '';
 }
 
-/** A template tag that escapes each value that is not itself `Markup`. */
+/** A template tag that escapes and isolates each value that is not itself `Markup`. */
 export function html(literals: TemplateStringsArray, ...values: Content[]): Markup {
   const parts = literals.map((literal, index) => literal + serializeContent(values[index]));
   return { escapedHtml: parts.join('') };

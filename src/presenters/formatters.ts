@@ -4,6 +4,7 @@ import { getAgeInMonths, type ChildProfile } from '@/domain/children/childProfil
 import type { Allergen } from '@/schemas/allergenKeys';
 import { getAllergyKind, type Allergy, type KindFields } from '@/schemas/allergy';
 import type { Child } from '@/schemas/child';
+import { isolateText } from '@/translations/isolateText';
 
 const MAX_AGE_SHOWN_IN_MONTHS = 23;
 
@@ -18,7 +19,7 @@ export function formatList(items: string[]): string {
 
 /** Joins the non-empty `details` with a middle dot. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
+  return details.flatMap(detail => (detail ? isolateText(detail) : [])).join(' · ');
 }
 
 /** Lists the names of `profiles`, or only of those with one of `childIds`. */

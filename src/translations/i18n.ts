@@ -2,6 +2,7 @@ import { use as registerPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
+import { isolateText } from './isolateText';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -13,6 +14,6 @@ void registerPlugin(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  // React renders strings as text, and `documents` escapes its own HTML.
-  interpolation: { escapeValue: false },
+  // Values need no HTML escaping: React renders them as text, and `documents` escapes its own.
+  interpolation: { escape: isolateText },
 });

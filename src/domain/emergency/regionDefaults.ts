@@ -1,5 +1,7 @@
 import type { PlanTemplate } from '@/schemas/actionPlan';
 
+import { EMERGENCY_NUMBERS, isKnownCountry } from './emergencyNumbers';
+
 export type PaperSize = 'A4' | 'Letter';
 
 interface RegionDefaults {
@@ -8,27 +10,15 @@ interface RegionDefaults {
   paperSize: PaperSize;
 }
 
-const FALLBACK_DEFAULTS: RegionDefaults = {
-  emergencyNumber: '112',
-  template: 'international',
-  paperSize: 'A4',
-};
+const FALLBACK_EMERGENCY_NUMBER = '112';
 
-const NORTH_AMERICA_DEFAULTS: RegionDefaults = {
-  emergencyNumber: '911',
-  template: 'northAmerica',
-  paperSize: 'Letter',
-};
-
-const DEFAULTS_BY_REGION: Record<string, RegionDefaults> = {
-  US: NORTH_AMERICA_DEFAULTS,
-  PR: NORTH_AMERICA_DEFAULTS,
-  CA: NORTH_AMERICA_DEFAULTS,
-  GB: { ...FALLBACK_DEFAULTS, emergencyNumber: '999' },
-  AU: { ...FALLBACK_DEFAULTS, emergencyNumber: '000' },
-  NZ: { ...FALLBACK_DEFAULTS, emergencyNumber: '111' },
-};
+const NORTH_AMERICA_REGION_CODES: (string | null)[] = ['US', 'PR', 'CA'];
 
 export function getRegionDefaults(regionCode: string | null): RegionDefaults {
-  return DEFAULTS_BY_REGION[regionCode ?? ''] ?? FALLBACK_DEFAULTS;
+  const emergencyNumber = isKnownCountry(regionCode)
+    ? EMERGENCY_NUMBERS[regionCode]
+    : FALLBACK_EMERGENCY_NUMBER;
+  return NORTH_AMERICA_REGION_CODES.includes(regionCode)
+    ? { emergencyNumber, template: 'northAmerica', paperSize: 'Letter' }
+    : { emergencyNumber, template: 'international', paperSize: 'A4' };
 }

@@ -1,14 +1,11 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import { parsePhoneNumber } from '../phoneNumber';
 import { createRequiredLineSchema, lineSchema } from './fields';
 
-const phoneSchema = lineSchema.superRefine((text, context) => {
-  const { status } = parsePhoneNumber(text);
-  if (status !== 'valid') {
-    context.addIssue(t(`emergency.errors.phone.${status}`));
-  }
+/** France's ambulance number has two digits. Any longer number is accepted, at most with a warning. */
+const phoneSchema = lineSchema.regex(/\p{Nd}.*\p{Nd}/u, {
+  error: () => t('emergency.errors.phone'),
 });
 
 export const contactFormSchema = z.object({

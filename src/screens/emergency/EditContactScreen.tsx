@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/molecules/fields/TextField';
+import { PhoneNumberField } from '@/components/organisms/emergency/PhoneNumberField';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { getNextOrder } from '@/domain/records/recordOrder';
@@ -58,13 +59,7 @@ function ContactForm({ title, editor }: ContactFormProps): ReactNode {
         label={t('emergency.contacts.role')}
         hint={t('emergency.contacts.roleHint')}
       />
-      <TextField
-        control={form.control}
-        name='phone'
-        label={t('emergency.contacts.phone')}
-        inputMode='tel'
-        autoComplete='tel'
-      />
+      <PhoneNumberField control={form.control} name='phone' label={t('emergency.contacts.phone')} />
     </FormTemplate>
   );
 }

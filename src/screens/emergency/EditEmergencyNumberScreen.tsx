@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '@/components/molecules/fields/TextField';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { PhoneNumberField } from '@/components/organisms/emergency/PhoneNumberField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -30,12 +30,11 @@ export function EditEmergencyNumberScreen({
       submitLabel={t('emergency.number.save')}
       onSubmit={saveNumber}
     >
-      <TextField
+      <PhoneNumberField
         control={form.control}
         name='emergencyNumber'
         label={t('emergency.number.label')}
         hint={t('emergency.number.hint')}
-        inputMode='tel'
       />
       <StatusCard tone='info' icon='earth' description={t('emergency.number.examples')} />
     </FormTemplate>

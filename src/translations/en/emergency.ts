@@ -215,10 +215,12 @@ export const emergency = {
   errors: {
     name: 'Enter their name.',
     step: 'Write this step.',
-    phone: {
-      tooShort: 'Enter the whole phone number.',
-      tooLong: 'That looks like more than one number. Enter just one.',
-      invalidCharacters: 'Use digits only. For an extension, add it like “ext. 12”.',
-    },
+    phone: 'Enter the phone number in digits.',
+  },
+  phoneWarnings: {
+    unrecognized: 'This doesn’t look like a whole phone number',
+    ignoredDigits: 'This looks like more than one number',
+    description: 'Pipkin will dial {{dialString}}. If that is right, you can save it.',
+    chip: 'Check this number',
   },
 };

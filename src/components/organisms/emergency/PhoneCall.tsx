@@ -6,9 +6,9 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { DoubleTapExemption } from '@/components/atomic/DoubleTapGuard';
 import { AppDialog } from '@/components/dialogs/AppDialog';
+import { parsePhoneNumber } from '@/domain/emergency/phoneNumber';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
-import { parsePhoneNumber } from '@/schemas/phoneNumber';
 
 /** Confirms the copy inside the dialog, because the failure screen has no snackbar. */
 function NumberDialog({ phone, onClose }: { phone: string; onClose: () => void }): ReactNode {
@@ -43,18 +43,14 @@ interface PhoneCallProps {
 
 /** Passes `children` a function that dials `phone` or opens a copy dialog. It needs no store. */
 export function PhoneCall({ phone, children }: PhoneCallProps): ReactNode {
-  const { dialer } = useServices();
+  const { dialer, deviceInfo } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
 
   function startCall(): void {
     Keyboard.dismiss();
-    const result = parsePhoneNumber(phone);
-    if (result.status === 'valid') {
-      // The error is not logged, because its message contains the number.
-      dialer.dialNumber(result.dialString).catch(() => setHasFailed(true));
-    } else {
-      setHasFailed(true);
-    }
+    const { dialString } = parsePhoneNumber(phone, deviceInfo.regionCode);
+    // The error is not logged, because its message contains the number.
+    dialer.dialNumber(dialString).catch(() => setHasFailed(true));
   }
 
   return (
