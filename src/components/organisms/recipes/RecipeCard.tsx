@@ -3,20 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Caption } from '@/components/atomic/AppText';
-import { Illustration } from '@/components/atomic/Illustration';
 import { Column } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
-import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
 import { compareResults } from '@/domain/recipes/compareResults';
 import { useFamilySwap } from '@/hooks/recipes/useFamilySwap';
-import { useAppTheme } from '@/hooks/useAppTheme';
 import { formatChildNames, joinDetails } from '@/presenters/formatters';
 import type { Recipe } from '@/schemas/recipe';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
 
-const PLACEHOLDER_SIZE = 104;
+import { RecipePicture } from './RecipePicture';
+
+const ART_SIZE = 56;
 
 export function RecipeCard({
   recipe,
@@ -26,10 +25,8 @@ export function RecipeCard({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const { result, selectedProfiles } = useFamilySwap(recipe);
   const { title } = recipe;
-  const [photoName] = recipe.photoNames;
   const hasChanged = compareResults(recipe.result, result).length > 0;
   const childNames = t('recipes.saved.forChildren', { names: formatChildNames(selectedProfiles) });
 
@@ -41,17 +38,12 @@ export function RecipeCard({
       onPress={onPress}
       style={layout.grow}
     >
-      {photoName ? (
-        <RecordPhoto
-          photoName={photoName}
-          label={t('recipes.result.photo', { title })}
-          style={styles.thumbnail}
-        />
-      ) : (
-        <View style={[styles.thumbnail, { backgroundColor: colors.primaryContainer }]}>
-          <Illustration name='pot' size={PLACEHOLDER_SIZE} />
-        </View>
-      )}
+      <RecipePicture
+        title={title}
+        photoNames={recipe.photoNames}
+        artSize={ART_SIZE}
+        style={styles.thumbnail}
+      />
       <Column gap='xs' style={styles.details}>
         <AppText variant='titleLarge' numberOfLines={3}>
           {title}
@@ -68,7 +60,7 @@ export function RecipeCard({
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { alignItems: 'center', aspectRatio: 4 / 3, justifyContent: 'center', width: '100%' },
+  thumbnail: { aspectRatio: 4 / 3, width: '100%' },
   details: { padding: spacing.md },
   badge: { left: spacing.sm, position: 'absolute', right: spacing.sm, top: spacing.sm },
 });
