@@ -11,20 +11,42 @@ export interface LabelData {
   ingredientTags: string[];
 }
 
+/** In order of precedence. `mayContain` is the maker's statement and `possible` an inference. */
+export const WARNING_LEVELS = ['contains', 'mayContain', 'possible'] as const;
+
+export type WarningLevel = (typeof WARNING_LEVELS)[number];
+
+/** The level of each reason for a warning, in order of precedence. */
+export const WARNING_LEVELS_BY_REASON = {
+  ingredient: 'contains',
+  tag: 'contains',
+  statedWarning: 'mayContain',
+  traceTag: 'mayContain',
+  /** A listed group of allergens whose members are not named: "nuts". */
+  generalTerm: 'mayContain',
+  /** A word that resembles the allergen: "mozarela", "skimmed mill powder". */
+  nearMiss: 'possible',
+  /** Two words that can be one food or two: "coconut" and "milk" on consecutive lines. */
+  ambiguousJoin: 'possible',
+  imitation: 'possible',
+  /** A flavour that the label's own claim contradicts: "cheese flavour. Free from milk". */
+  flavourName: 'possible',
+  closeRelative: 'possible',
+  /** A compound ingredient or a broad group without a list of its own: "stock", "spices". */
+  brandDependent: 'possible',
+} as const satisfies Record<string, WarningLevel>;
+
+export type WarningReason = keyof typeof WARNING_LEVELS_BY_REASON;
+
+/** Returns true for a `possible` warning whose label may itself name the allergen. */
+export function isUncertainReading(reason: WarningReason): boolean {
+  return reason === 'nearMiss' || reason === 'ambiguousJoin';
+}
+
 export interface LabelWarning {
   allergen: Allergen;
-  level: 'contains' | 'mayContain';
-  /** `ingredient` and `tag` have the level `contains`, and every other reason `mayContain`. */
-  reason:
-    | 'ingredient'
-    | 'tag'
-    | 'statedWarning'
-    | 'traceTag'
-    | 'imitation'
-    | 'closeRelative'
-    | 'generalTerm'
-    | 'brandDependent'
-    | 'nearMiss';
+  level: WarningLevel;
+  reason: WarningReason;
   /** The whole ingredient or statement as written, or null when the reason comes from a tag. */
   cause: string | null;
   /** Sorted, disjoint character ranges of the result's `text`. */
@@ -33,11 +55,17 @@ export interface LabelWarning {
 
 export interface LabelResult {
   /** The highest-severity finding. `insufficientReason` can also be set beside warnings. */
-  verdict: 'contains' | 'mayContain' | 'insufficientData' | 'noMatch';
-  /** At most one for each allergen, with the level `contains` first. */
+  verdict: WarningLevel | 'insufficientData' | 'noMatch';
+  /** At most one for each allergen, in the order of `WARNING_LEVELS_BY_REASON`. */
   warnings: LabelWarning[];
+  /** `truncatedText`: a statement names no food, or the text ends in a bracket or mid-sentence. */
   insufficientReason:
-    'noIngredients' | 'unreadableText' | 'unsupportedLanguage' | 'unmatchableAllergy' | null;
+    | 'noIngredients'
+    | 'unreadableText'
+    | 'truncatedText'
+    | 'unsupportedLanguage'
+    | 'unmatchableAllergy'
+    | null;
   unmatchableAllergens: Allergen[];
   /** Common allergens on the label that are not among the checked allergens. */
   otherAllergens: CommonAllergenKey[];

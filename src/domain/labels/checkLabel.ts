@@ -6,7 +6,7 @@ import type { FoodKey } from '@/domain/foods/types';
 import { getAllergenId, type Allergen, type CommonAllergenKey } from '@/schemas/allergenKeys';
 import type { LabelResult, LabelWarning } from '@/schemas/labelResult';
 
-import { findLabelWarning } from './findLabelWarning';
+import { findLabelWarning, REASONS_BY_PRECEDENCE } from './findLabelWarning';
 import { getIngredientText } from './getIngredientText';
 import { isCommonAllergenFood } from './labelTerms';
 import type { LabelReading } from './readLabel';
@@ -82,7 +82,10 @@ export function checkLabelReading(reading: LabelReading, allergens: Allergen[]):
 
   const warnings = checks
     .flatMap(({ warning }) => warning ?? [])
-    .sort((first, second) => Number(isDefiniteWarning(second)) - Number(isDefiniteWarning(first)));
+    .sort(
+      (first, second) =>
+        REASONS_BY_PRECEDENCE.indexOf(first.reason) - REASONS_BY_PRECEDENCE.indexOf(second.reason)
+    );
   const unmatchableAllergens = checks
     .filter(({ warning }) => status === 'read' && !isDefiniteWarning(warning))
     .map(({ allergen }) => allergen)

@@ -6,7 +6,7 @@ import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { getMatchReason } from '@/domain/foods/screenFoods';
 import type { FoodContents, MatchReason, ResolvedAllergen, TextSpan } from '@/domain/foods/types';
 import type { Allergen } from '@/schemas/allergenKeys';
-import type { LabelWarning } from '@/schemas/labelResult';
+import { WARNING_LEVELS_BY_REASON, type LabelWarning } from '@/schemas/labelResult';
 
 import { getIngredientText } from './getIngredientText';
 import type { LabelReading } from './readLabel';
@@ -24,20 +24,10 @@ interface TextEvidence {
   isProduct: boolean;
 }
 
-const REASONS_BY_PRECEDENCE: readonly Reason[] = [
-  'ingredient',
-  'tag',
-  'statedWarning',
-  'traceTag',
-  'imitation',
-  'closeRelative',
-  'generalTerm',
-  'brandDependent',
-  'nearMiss',
-];
+export const REASONS_BY_PRECEDENCE = Object.keys(WARNING_LEVELS_BY_REASON) as Reason[];
 
 function getLevel(reason: Reason): LabelWarning['level'] {
-  return reason === 'ingredient' || reason === 'tag' ? 'contains' : 'mayContain';
+  return WARNING_LEVELS_BY_REASON[reason];
 }
 
 /** Returns false for a `reason` that a stated warning does not apply to. */

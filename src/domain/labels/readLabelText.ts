@@ -37,7 +37,7 @@ export interface TextReading extends Omit<
   text: string;
   /** The languages of the ingredient lists in `text`. */
   languages: LabelLanguage[];
-  status: 'read' | 'noIngredients' | 'unreadableText' | 'unsupportedLanguage';
+  status: 'read' | 'noIngredients' | 'unreadableText' | 'truncatedText' | 'unsupportedLanguage';
 }
 
 /** The stem of "contain" in English, French, Spanish and Italian. */
@@ -161,10 +161,11 @@ export function readLabelText(rawText: string, languageCode: string): TextReadin
     .filter((_, index) => readings[index]?.hasIngredients)
     .map(section => section.language);
 
-  const isComplete =
-    rawText.length <= MAX_LABEL_LENGTH && !readings.some(reading => reading.hasUnreadableWarning);
   let status: TextReading['status'] = languages.length > 0 ? 'read' : 'noIngredients';
-  if (!isRecognized || !isComplete) {
+  if (readings.some(reading => reading.hasUnreadableWarning)) {
+    status = 'truncatedText';
+  }
+  if (!isRecognized || rawText.length > MAX_LABEL_LENGTH) {
     status = 'unreadableText';
   }
   // In an unsupported language, a known word can have another meaning: Dutch "room" is cream.
