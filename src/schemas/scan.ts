@@ -66,7 +66,7 @@ export const scanSchema = baseRecordSchema.extend({
 
 export type Scan = z.infer<typeof scanSchema>;
 export type ScanSummary = z.infer<typeof scanSummarySchema>;
-export type ScanVerdict = ScanSummary['verdict'];
+export type ScanVerdict = ScanSummary['verdict'] | 'possible';
 
 /** Exists while the scan with id `parentId` has a warning that nobody has opened. */
 export const scanAlertSchema = baseRecordSchema.extend({ recordType: z.literal('scanAlert') });

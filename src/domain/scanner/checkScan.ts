@@ -6,7 +6,7 @@ import {
   getAllergenId,
   type CommonAllergenKey,
 } from '@/schemas/allergenKeys';
-import type { LabelResult, LabelWarning } from '@/schemas/labelResult';
+import { WARNING_LEVELS, type LabelResult, type LabelWarning } from '@/schemas/labelResult';
 import type { Scan, ScanVerdict } from '@/schemas/scan';
 
 type LabelSource = 'pack' | 'database';
@@ -64,7 +64,7 @@ function mergeWarnings(labels: CheckedLabel[]): ScanWarning[] {
     warnings.map(warning => ({ ...warning, source }))
   );
   const warningsByAllergenId = new Map<string, ScanWarning>();
-  for (const level of ['contains', 'mayContain']) {
+  for (const level of WARNING_LEVELS) {
     for (const warning of allWarnings) {
       const allergenId = getAllergenId(warning.allergen);
       if (warning.level === level && !warningsByAllergenId.has(allergenId)) {

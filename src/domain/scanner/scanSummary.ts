@@ -6,10 +6,10 @@ import { checkScan, readScan, type ScanResult } from './checkScan';
 
 export function summarizeResult({ verdict, warnings }: ScanResult): ScanSummary {
   return {
-    verdict,
+    verdict: verdict === 'possible' ? 'mayContain' : verdict,
     warnings: warnings.map(({ allergen: { allergenKey, customName }, level }) => ({
       allergen: { allergenKey, customName },
-      level,
+      level: level === 'possible' ? 'mayContain' : level,
     })),
   };
 }

@@ -58,6 +58,7 @@ export const scanner = {
   verdicts: {
     contains: 'Contains {{allergens}}',
     mayContain: 'May contain {{allergens}}',
+    possible: 'Worth checking for {{allergens}}',
     insufficientData: 'Not enough information',
     incompleteAllergies: 'Not fully checked',
     noAllergies: 'No allergies recorded',
@@ -119,6 +120,8 @@ export const scanner = {
       generalTerm: '“{{cause}}” can include it',
       brandDependent: '“{{cause}}” sometimes contains it',
       nearMiss: '“{{cause}}” may be a misspelling',
+      ambiguousJoin: '“{{cause}}” may be two ingredients',
+      flavourName: '“{{cause}}” is named after it',
       relatedTag: 'a related food is listed for this product',
     },
     insufficient: {
@@ -126,6 +129,8 @@ export const scanner = {
         'There’s no ingredient list, so it hasn’t been fully checked for {{name}}. Please check the pack.',
       unreadableText:
         'We couldn’t make sense of enough of the ingredients to check them for {{name}}. Please read the pack.',
+      truncatedText:
+        'The label seems to be cut off, so it hasn’t been fully checked for {{name}}. Please add the rest from the pack.',
       unsupportedLanguage:
         'We can’t read this label’s language, so it hasn’t been fully checked for {{name}}.',
       unmatchableAllergy:

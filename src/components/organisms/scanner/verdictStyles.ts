@@ -8,6 +8,7 @@ export const VERDICT_STYLES: Record<
 > = {
   contains: { tone: 'danger', icon: 'alert-octagon' },
   mayContain: { tone: 'warning', icon: 'alert-outline' },
+  possible: { tone: 'warning', icon: 'magnify' },
   insufficientData: { tone: 'infoSolid', icon: 'file-question-outline' },
   incompleteAllergies: { tone: 'info', icon: 'cloud-alert-outline' },
   noAllergies: { tone: 'info', icon: 'account-question-outline' },
