@@ -27,7 +27,6 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { NSPhotoLibraryUsageDescription: PHOTO_LIBRARY_PERMISSION_TEXT },
   },
   android: {
     package: APP_ID,
@@ -57,6 +56,14 @@ const config: ExpoConfig = {
         cameraPermission: CAMERA_PERMISSION_TEXT,
         microphonePermission: false,
         recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PHOTO_LIBRARY_PERMISSION_TEXT,
+        cameraPermission: CAMERA_PERMISSION_TEXT,
+        microphonePermission: false,
       },
     ],
     'expo-localization',
@@ -89,6 +96,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withCloudSync',
+    './plugins/withMlKitModels',
     './plugins/withoutMlKitTelemetry',
   ],
   experiments: { reactCompiler: true },

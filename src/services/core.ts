@@ -50,6 +50,8 @@ export interface SystemUi {
   setRootBackgroundColor(color: string): Promise<void>;
   openAppSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
+  /** Opens the system's share sheet with `text`. */
+  shareText(text: string): Promise<void>;
 }
 
 export interface Clipboard {

@@ -12,7 +12,11 @@ export type OpenConnection = (databaseName: string) => Promise<SqlConnection>;
 export interface CoreFakes extends Omit<CoreServices, 'DateTimePicker'> {
   openConnections: Set<SqlConnection>;
   logger: CoreServices['logger'] & { entries: { operation: string; error: unknown }[] };
-  systemUi: CoreServices['systemUi'] & { isSplashScreenVisible: boolean; openedUrls: string[] };
+  systemUi: CoreServices['systemUi'] & {
+    isSplashScreenVisible: boolean;
+    openedUrls: string[];
+    sharedTexts: string[];
+  };
 }
 
 function createFakeLogger(): CoreFakes['logger'] {
@@ -24,12 +28,14 @@ function createFakeSystemUi(): CoreFakes['systemUi'] {
   const systemUi: CoreFakes['systemUi'] = {
     isSplashScreenVisible: true,
     openedUrls: [],
+    sharedTexts: [],
     hideSplashScreen: () => {
       systemUi.isSplashScreenVisible = false;
     },
     setRootBackgroundColor: async () => undefined,
     openAppSettings: () => systemUi.openUrl('app-settings:'),
     openUrl: async url => void systemUi.openedUrls.push(url),
+    shareText: async text => void systemUi.sharedTexts.push(text),
   };
   return systemUi;
 }

@@ -1,59 +1,74 @@
 import { File } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
-import {
-  openCamera,
-  openCropper,
-  openPicker,
-  type Image,
-  type Options,
-} from 'react-native-image-crop-picker';
+import { openCamera, openCropper } from 'react-native-image-crop-picker';
 
 import type { PhotoPicker, PhotoPickerOptions, PhotoPickerResult } from '@/services/core';
 
-import { getTemporaryFile } from './temporaryFiles';
+import { deleteIfExists, deletePickerCaches, getTemporaryFile } from './temporaryFiles';
 
-const SCOPED_STORAGE_API_LEVEL = 29;
+const PORTRAIT_DIMENSION = 800;
+const MAX_CROP_DIMENSION = 2400;
 
-const CROP_OPTIONS = {
-  none: {},
-  square: { cropping: true, cropperCircleOverlay: true, width: 800, height: 800 },
-  free: {
-    cropping: true,
-    freeStyleCropEnabled: true,
-    // iOS fits the crop within this size, which defaults to 200 px. Android would stretch it.
-    ...(Platform.OS === 'ios' && { width: 2400, height: 2400 }),
-  },
-} satisfies Record<PhotoPickerOptions['crop'], Options>;
-
-async function pickImage({ source, crop }: PhotoPickerOptions): Promise<Image> {
-  const options = { mediaType: 'photo', forceJpg: true, ...CROP_OPTIONS[crop] } as const;
-  if (source === 'library') {
-    return openPicker(options);
-  }
-  if (Platform.OS === 'ios' || crop === 'none') {
-    return openCamera(options);
-  }
-  // In a single call, Android leaves the uncropped capture in external storage at an unknown path.
-  const { path } = await openCamera({ mediaType: 'photo' });
-  return openCropper({ ...options, path }).finally(() => new File(path).delete());
+interface PickedImage {
+  file: File;
+  width: number;
+  height: number;
 }
 
-/** True when the library can return the path of the user's own file, which must not be deleted. */
-function canReturnOriginal({ source, crop }: PhotoPickerOptions): boolean {
-  const hasDirectAccess = Platform.OS === 'android' && Platform.Version < SCOPED_STORAGE_API_LEVEL;
-  return hasDirectAccess && source === 'library' && crop === 'none';
+/** The crop picker returns a path on iOS and a file URI on Android. */
+function toFile(path: string): File {
+  return new File(path.startsWith('/') ? `file://${path}` : path);
 }
 
-async function pickImageUri(options: PhotoPickerOptions): Promise<string> {
-  const { path } = await pickImage(options);
-  if (canReturnOriginal(options)) {
-    return path;
+/** Returns a copy that the app owns, or null when the user closes the system picker. */
+async function pickImage(source: PhotoPickerOptions['source']): Promise<PickedImage | null> {
+  if (source === 'camera') {
+    const { path, width, height } = await openCamera({ mediaType: 'photo' });
+    return { file: toFile(path), width, height };
   }
-  // iOS returns a path and Android a file URI. The library deletes neither file.
-  const pickedFile = new File(path.startsWith('/') ? `file://${path}` : path);
-  const temporaryFile = getTemporaryFile(pickedFile.name);
-  await pickedFile.copy(temporaryFile, { overwrite: true }).finally(() => pickedFile.delete());
-  return temporaryFile.uri;
+  // The system picker runs outside the app and needs no access to the photo library.
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
+  const asset = assets?.[0];
+  return asset ? { file: new File(asset.uri), width: asset.width, height: asset.height } : null;
+}
+
+/**
+ * iOS starts a free crop at the proportions of this size and fits the result within it. Android
+ * would stretch the result to it, and starts with the whole image when it has no size.
+ */
+function getFreeCropSize({ width, height }: PickedImage): { width?: number; height?: number } {
+  const scale = MAX_CROP_DIMENSION / Math.max(width, height);
+  return Platform.OS === 'ios'
+    ? { width: Math.round(width * scale), height: Math.round(height * scale) }
+    : {};
+}
+
+async function cropImage(image: PickedImage, crop: 'square' | 'free'): Promise<File> {
+  const options =
+    crop === 'square'
+      ? { cropperCircleOverlay: true, width: PORTRAIT_DIMENSION, height: PORTRAIT_DIMENSION }
+      : { freeStyleCropEnabled: true, ...getFreeCropSize(image) };
+  const { path } = await openCropper({ ...options, mediaType: 'photo', path: image.file.uri });
+  return toFile(path);
+}
+
+async function pickPhoto({ source, crop }: PhotoPickerOptions): Promise<PhotoPickerResult> {
+  const image = await pickImage(source);
+  if (image === null) {
+    return { status: 'cancelled' };
+  }
+  let resultFile = image.file;
+  try {
+    resultFile = crop === 'none' ? image.file : await cropImage(image, crop);
+    const temporaryFile = getTemporaryFile(resultFile.name);
+    await resultFile.copy(temporaryFile, { overwrite: true });
+    return { status: 'picked', uri: temporaryFile.uri };
+  } finally {
+    // Neither library deletes its files, and Android's cropper also caches an unscaled crop.
+    [image.file, resultFile].forEach(deleteIfExists);
+    deletePickerCaches();
+  }
 }
 
 function toFailureResult(error: unknown): PhotoPickerResult {
@@ -69,8 +84,5 @@ function toFailureResult(error: unknown): PhotoPickerResult {
 }
 
 export function createPhotoPicker(): PhotoPicker {
-  return {
-    pickPhoto: options =>
-      pickImageUri(options).then(uri => ({ status: 'picked', uri }), toFailureResult),
-  };
+  return { pickPhoto: options => pickPhoto(options).catch(toFailureResult) };
 }

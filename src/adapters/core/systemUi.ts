@@ -1,6 +1,7 @@
 import { openSettings, openURL } from 'expo-linking';
 import { hide } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Share } from 'react-native';
 
 import type { SystemUi } from '@/services/core';
 
@@ -11,6 +12,9 @@ export function createSystemUi(): SystemUi {
     openAppSettings: openSettings,
     openUrl: async url => {
       await openURL(url);
+    },
+    shareText: async text => {
+      await Share.share({ message: text });
     },
   };
 }

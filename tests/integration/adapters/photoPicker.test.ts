@@ -1,64 +1,78 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { openCamera, openCropper, openPicker } from 'react-native-image-crop-picker';
+import { openCamera, openCropper } from 'react-native-image-crop-picker';
 
 import { createPhotoPicker } from '@/adapters/core/photoPicker';
 
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('react-native-image-crop-picker', () => ({
   openCamera: jest.fn(),
   openCropper: jest.fn(),
-  openPicker: jest.fn(),
 }));
+
+const SOURCES = ['camera', 'library'] as const;
+const IMAGE_SIZE = { width: 3024, height: 4032 };
 
 const { pickPhoto } = createPhotoPicker();
 const libraryFiles: File[] = [];
 
-async function createLibraryImage() {
-  const file = new File(Paths.cache, `picked-${libraryFiles.length}.jpg`);
-  await file.write('JPEG');
+async function createLibraryFile(directoryName: string, content: string) {
+  const directory = new Directory(Paths.cache, directoryName);
+  directory.create({ idempotent: true });
+  const file = new File(directory, `picked-${libraryFiles.length}.jpg`);
+  await file.write(content);
   libraryFiles.push(file);
-  return { path: file.uri };
+  return file.uri;
 }
 
 beforeEach(() => {
   libraryFiles.length = 0;
-  for (const openLibraryScreen of [openCamera, openCropper, openPicker]) {
-    (openLibraryScreen as jest.Mock).mockImplementation(createLibraryImage);
-  }
-});
-
-test('returns a copy of the picked image', async () => {
-  const result = await pickPhoto({ source: 'camera', crop: 'none' });
-
-  expect(result.status === 'picked' && (await new File(result.uri).text())).toBe('JPEG');
-});
-
-test('deletes every file that the library created', async () => {
-  await pickPhoto({ source: 'camera', crop: 'square' });
-
-  expect(new Set(libraryFiles.map(file => file.exists))).toEqual(new Set([false]));
-});
-
-test('gives a free crop a size only on iOS', async () => {
-  await pickPhoto({ source: 'library', crop: 'free' });
-
-  const [{ width }] = (openPicker as jest.Mock).mock.lastCall;
-  expect(width).toBe(Platform.select({ ios: 2400 }));
-});
-
-if (Platform.OS === 'android') {
-  test('deletes the capture when the crop is cancelled', async () => {
-    jest.mocked(openCropper).mockRejectedValue({ code: 'E_PICKER_CANCELLED' });
-
-    expect(await pickPhoto({ source: 'camera', crop: 'free' })).toEqual({ status: 'cancelled' });
-    expect(libraryFiles.map(file => file.exists)).toEqual([false]);
+  (openCamera as jest.Mock).mockImplementation(async () => ({
+    ...IMAGE_SIZE,
+    path: await createLibraryFile('Pictures', 'camera'),
+  }));
+  (launchImageLibraryAsync as jest.Mock).mockImplementation(async () => ({
+    assets: [{ ...IMAGE_SIZE, uri: await createLibraryFile('ImagePicker', 'library') }],
+  }));
+  (openCropper as jest.Mock).mockImplementation(async () => {
+    await createLibraryFile('react-native-image-crop-picker', 'unscaled crop');
+    return { path: await createLibraryFile('Pictures', 'crop') };
   });
+});
 
-  test('keeps the gallery’s original on Android 9', async () => {
-    jest.spyOn(Platform, 'Version', 'get').mockReturnValueOnce(28);
+test.each([
+  ['camera', 'none', 'camera'],
+  ['library', 'none', 'library'],
+  ['library', 'free', 'crop'],
+] as const)('returns a copy of the %s image with crop=%s', async (source, crop, expected) => {
+  const result = await pickPhoto({ source, crop });
 
-    await pickPhoto({ source: 'library', crop: 'none' });
+  expect(result.status === 'picked' && (await new File(result.uri).text())).toBe(expected);
+});
 
-    expect(libraryFiles.map(file => file.exists)).toEqual([true]);
-  });
-}
+test.each(SOURCES)('deletes the %s image, its crop and the cropper’s cache', async source => {
+  await pickPhoto({ source, crop: 'square' });
+
+  expect(libraryFiles.map(file => file.exists)).toEqual([false, false, false]);
+});
+
+test.each(SOURCES)('starts a free crop of a %s image at its proportions', async source => {
+  await pickPhoto({ source, crop: 'free' });
+
+  const [{ width, height }] = (openCropper as jest.Mock).mock.lastCall;
+  expect({ width, height }).toEqual(Platform.OS === 'ios' ? { width: 1800, height: 2400 } : {});
+});
+
+test('closing the system picker is a cancellation', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await pickPhoto({ source: 'library', crop: 'free' })).toEqual({ status: 'cancelled' });
+});
+
+test('deletes the capture when the crop is cancelled', async () => {
+  jest.mocked(openCropper).mockRejectedValue({ code: 'E_PICKER_CANCELLED' });
+
+  expect(await pickPhoto({ source: 'camera', crop: 'free' })).toEqual({ status: 'cancelled' });
+  expect(libraryFiles.map(file => file.exists)).toEqual([false]);
+});
