@@ -1,10 +1,8 @@
 import { parseAmount as parseIngredient } from '@/domain/amounts/parseAmount';
 import { findCommonAllergens } from '@/domain/foods/findAllergenMatch';
 import { matchFoods } from '@/domain/foods/matchFoods';
-import {
-  extractRecipe as extractPageRecipe,
-  toRecipeText,
-} from '@/domain/recipes/extraction/extractRecipe';
+import { extractRecipe as extractPageRecipe } from '@/domain/recipes/extraction/extractRecipe';
+import { toRecipeText } from '@/domain/recipes/extraction/toRecipeText';
 import { cleanLine } from '@/domain/recipes/parseRecipeText';
 import { resolveChoices } from '@/domain/recipes/swapChoices';
 
@@ -31,14 +29,19 @@ export function suggestSubstitutes(line: string, allergies: string[]): { name: s
   return getSuggestions(line, allergies);
 }
 
-/** `servings` and `totalMinutes` are null, because the app extracts neither. */
 export function extractRecipe(html: string, pageUrl: string) {
-  const recipe = extractPageRecipe(html, pageUrl);
-  if (!recipe) {
+  const extraction = extractPageRecipe(html, pageUrl);
+  if (extraction.status !== 'extracted') {
     return null;
   }
-  const { title, ingredients } = recipe;
-  return { title, ingredients, servings: null, totalMinutes: null, text: toRecipeText(recipe) };
+  const { recipe } = extraction;
+  return {
+    title: recipe.title,
+    ingredients: recipe.entries.filter(entry => !entry.isHeading).map(entry => entry.text),
+    servings: recipe.recipeYield?.count ?? null,
+    totalMinutes: recipe.totalMinutes,
+    text: toRecipeText(recipe),
+  };
 }
 
 /** Swaps `text` with the preselected choices. `allergies` are as in `suggestSubstitutes`. */

@@ -9,6 +9,7 @@ export const USER_AGENT =
 export const MAX_DOWNLOAD_BYTES = 10_000_000;
 
 const PAGE_TIMEOUT_MS = 10_000;
+const CHARSET_PATTERN = /charset="?([\w-]+)/i;
 const REFUSAL_STATUS_CODES = [401, 402, 403, 406, 429, 451];
 const NOT_FOUND_STATUS_CODES = [404, 410];
 
@@ -31,10 +32,10 @@ async function fetchPage(url: string, timeoutMs: number): Promise<PageResult> {
   // On iOS axios's `timeout` limits only the idle time between two packets.
   const timeoutId = setTimeout(() => abortRequest('timeout'), timeoutMs);
   try {
-    const { status, data, request } = await axios.get<string>(url, {
+    const { status, headers, data, request } = await axios.get<ArrayBuffer>(url, {
       headers: { 'User-Agent': USER_AGENT, Accept: 'text/html,application/xhtml+xml,*/*;q=0.8' },
-      // Android reports download progress only for a text response.
-      responseType: 'text',
+      // React Native drops part of a text response after one invalid byte.
+      responseType: 'arraybuffer',
       // React Native stores and sends cookies by default.
       withCredentials: false,
       validateStatus: null,
@@ -50,10 +51,12 @@ async function fetchPage(url: string, timeoutMs: number): Promise<PageResult> {
       return { status: getHttpFailure(status) };
     }
     // Progress events can count compressed bytes.
-    if (data.length > MAX_DOWNLOAD_BYTES) {
+    if (data.byteLength > MAX_DOWNLOAD_BYTES) {
       return { status: 'tooLarge' };
     }
-    return { status: 'fetched', html: data, finalUrl: request.responseURL || url };
+    const charset = CHARSET_PATTERN.exec(String(headers['content-type']))?.[1];
+    const html = new TextDecoder(charset).decode(data);
+    return { status: 'fetched', html, finalUrl: request.responseURL || url };
   } catch {
     return { status: abortReason ?? 'failed' };
   } finally {

@@ -1,4 +1,5 @@
-import { extractRecipe, toRecipeText } from '@/domain/recipes/extraction/extractRecipe';
+import { extractRecipe, type ExtractionFailure } from '@/domain/recipes/extraction/extractRecipe';
+import { toRecipeText } from '@/domain/recipes/extraction/toRecipeText';
 import { findSizeProblem } from '@/domain/recipes/recipeLimits';
 import type { RecipeDraft } from '@/schemas/recipe';
 import type { PageFailure } from '@/services/recipes';
@@ -6,7 +7,7 @@ import type { PageFailure } from '@/services/recipes';
 import { importPhoto } from '../photoThunks';
 import type { AppThunk } from '../types';
 
-export type ImportFailure = PageFailure | 'offline' | 'noRecipe' | 'recipeTooLong';
+export type ImportFailure = PageFailure | ExtractionFailure | 'offline';
 
 export type RecipeContent = Pick<RecipeDraft, 'title' | 'rawText' | 'sourceUrl' | 'photoNames'>;
 
@@ -37,10 +38,11 @@ export function importRecipe(recipeId: string, url: string): AppThunk<ImportResu
     if (page.status !== 'fetched') {
       return page;
     }
-    const recipe = extractRecipe(page.html, page.finalUrl);
-    if (!recipe) {
-      return { status: 'noRecipe' };
+    const extraction = extractRecipe(page.html, page.finalUrl);
+    if (extraction.status !== 'extracted') {
+      return extraction;
     }
+    const { recipe } = extraction;
     const rawText = toRecipeText(recipe);
     if (findSizeProblem(rawText)) {
       return { status: 'recipeTooLong' };

@@ -27,6 +27,8 @@ export const recipes = {
     tooLarge: 'That page is over 10 MB, which is too big to read.',
     recipeTooLong: 'The recipe on that page is too long to check.',
     noRecipe: 'We couldn’t find a recipe on that page.',
+    truncated: 'Only part of that page arrived, so ingredients may be missing.',
+    tooComplex: 'That page is built in a way we can’t read.',
     pasteInstead: 'Copy its ingredients and paste them below instead.',
   },
   summary: {

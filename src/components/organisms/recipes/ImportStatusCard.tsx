@@ -25,6 +25,8 @@ function formatStatus(status: ImportStatus): { title: string; description?: stri
         description: t(`recipes.importFailure.${status}`),
       };
     case 'noRecipe':
+    case 'truncated':
+    case 'tooComplex':
     case 'tooLarge':
     case 'recipeTooLong':
       return {

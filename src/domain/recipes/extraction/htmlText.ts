@@ -1,14 +1,34 @@
-import { ElementType, parseDocument } from 'htmlparser2';
+import { DomHandler, ElementType, Parser } from 'htmlparser2';
 
 import { normalizeLine } from '@/domain/amounts/normalizeLine';
 
-export type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
+import { MarkupLimitError } from './types';
+
+export type HtmlNode = DomHandler['dom'][number];
 export type HtmlElement = Extract<HtmlNode, { attribs: object }>;
 
 const BLOCK_TAG_PATTERN = /^(?:br|div|h[1-6]|li|p|tr)$/;
 /** The "<" of text such as "oil <peanut>", which a parser would drop as an unknown tag. */
 const NON_TAG_BRACKET_PATTERN =
   /<(?!!--|\/|\w+ [\w-]+=|(?:[abipu]|br|div|em|font|h[1-6]|li|[ou]l|small|span|strong|su[bp]|table|tbody|t[dhr]) ?\/?>)/gi;
+
+/** The parser's cost for each tag, and the recursion over its result, grow with the depth. */
+const MAX_ELEMENT_DEPTH = 256;
+
+class DepthLimitedHandler extends DomHandler {
+  override onopentag(name: string, attributes: Record<string, string>): void {
+    if (this.tagStack.length > MAX_ELEMENT_DEPTH) {
+      throw new MarkupLimitError(`Element depth exceeds ${MAX_ELEMENT_DEPTH}`);
+    }
+    super.onopentag(name, attributes);
+  }
+}
+
+export function parseHtml(html: string): HtmlNode[] {
+  const handler = new DepthLimitedHandler();
+  new Parser(handler).end(html);
+  return handler.dom;
+}
 
 /** Returns the visible text of `node`, with a line break around each block element. */
 function getNodeText(node: HtmlNode, formatText = (text: string) => text): string {
@@ -18,7 +38,10 @@ function getNodeText(node: HtmlNode, formatText = (text: string) => text): strin
   if (node.type !== ElementType.Tag) {
     return '';
   }
-  const text = node.children.map(child => getNodeText(child, formatText)).join('');
+  let text = '';
+  for (const child of node.children) {
+    text += getNodeText(child, formatText);
+  }
   return BLOCK_TAG_PATTERN.test(node.name) ? `\n${text}\n` : text;
 }
 
@@ -27,8 +50,8 @@ export function stripMarkup(html: string): string {
   if (!/[<&]/.test(html)) {
     return html;
   }
-  return parseDocument(html.replace(NON_TAG_BRACKET_PATTERN, '&lt;'))
-    .children.map(node => getNodeText(node))
+  return parseHtml(html.replace(NON_TAG_BRACKET_PATTERN, '&lt;'))
+    .map(node => getNodeText(node))
     .join('');
 }
 

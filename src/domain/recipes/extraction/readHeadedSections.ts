@@ -1,8 +1,11 @@
-import { parseDocument } from 'htmlparser2';
+import { DomUtils } from 'htmlparser2';
 
-import { getNodeLines } from './htmlText';
-import type { RecipeMarkup } from './types';
-import { classifyLine, hasAmount } from '../classifyLine';
+import { parseAmount } from '@/domain/amounts/parseAmount';
+
+import { getNodeLines, parseHtml } from './htmlText';
+import { isControlText } from './pageText';
+import { readLabelledDetails } from './recipeDetails';
+import { toHeadingEntry, toIngredientEntry, type ListEntry, type RecipeMarkup } from './types';
 
 const INGREDIENTS_HEADING_PATTERN =
   />\s{0,200}(?:Ingr[eé]dient(?:e?s|i)|Zutaten)[:*]?\s{0,200}(?=<)/gi;
@@ -10,11 +13,13 @@ const METHOD_HEADING_PATTERN =
   />\s{0,200}(?:Method|Instructions|Directions|Steps|Pr[eé]para[tcz]i[oó]ne?|Zubereitung):?\s{0,200}(?=<)/i;
 const METHOD_END_PATTERN =
   /<(?:h[12]|footer|form|aside|nav)\b|<\/(?:article|main)>|<\w+>Ingredients:?</i;
-const TITLE_PATTERNS = [/<h1\b[^>]*>(.{1,5000}?)<\/h1>/is, /<title\b[^>]*>([^<]{1,500})</i];
-const CONTROL_PATTERN = /<(button|select|svg)\b.{0,5000}?<\/\1>/gis;
-/** The labels of the unit and scale switches of recipe cards. */
-const CONTROL_TEXT_PATTERN =
-  /^(?:scale|serves|metric|imperial|us(?: customary)?|cook mode\b.{0,40}|(?:[\d/.½]{1,3}x ?){1,5})$/i;
+const ARTICLE_END_PATTERN = /<(?:footer|aside|nav)\b|<\/(?:article|main)>/i;
+const SECTION_START_PATTERN = /(?=<h[2-6]\b|<(?:p|b|strong)>Ingredients)/i;
+const NUTRITION_HEADING_PATTERN = /nutrition|per serving/i;
+const DETAIL_LINE_PATTERN =
+  /^(?:(?:serves|servings?|makes|yield|(?:prep|cook|total)\w* time):? ?\d|\d+ (?:servings|people)$)/i;
+const CONTROL_TAGS = ['button', 'select', 'svg'];
+const MAX_TITLE_LENGTH = 5000;
 const MAX_SECTION_LENGTH = 100_000;
 const MAX_HEADING_COUNT = 10;
 const MIN_AMOUNT_COUNT = 2;
@@ -23,22 +28,52 @@ const MIN_AMOUNT_RATIO = 0.4;
 
 function readLines(fragment: string): string[] {
   // The wrapper keeps inline elements on one line, and no end tag in a fragment closes it.
-  const html = `<fragment>${fragment.replace(CONTROL_PATTERN, '')}`;
-  return parseDocument(html).children.flatMap(getNodeLines);
+  const nodes = parseHtml(`<fragment>${fragment}`);
+  for (const control of DomUtils.findAll(({ name }) => CONTROL_TAGS.includes(name), nodes)) {
+    control.children = [];
+  }
+  return nodes.flatMap(getNodeLines);
 }
 
-function readTitle(html: string): string {
-  const titles = TITLE_PATTERNS.map(pattern => readLines(pattern.exec(html)?.[1] ?? '').join(' '));
-  return titles.find(Boolean) ?? '';
+function readFirstElement(html: string, tagName: string): string {
+  const start = html.search(new RegExp(`<${tagName}\\b`, 'i'));
+  const fragment = start < 0 ? '' : html.slice(start, start + MAX_TITLE_LENGTH);
+  const length = fragment.toLowerCase().indexOf(`</${tagName}>`);
+  return length < 0 ? '' : readLines(fragment.slice(0, length)).join(' ');
 }
 
 function isIngredientText(line: string): boolean {
-  return !CONTROL_TEXT_PATTERN.test(line) && classifyLine(line).kind !== 'metadata';
+  return !isControlText(line) && !DETAIL_LINE_PATTERN.test(line);
+}
+
+function hasAmount(line: string): boolean {
+  return parseAmount(line).amount !== null;
 }
 
 function hasMinAmountCount(lines: string[]): boolean {
   const amountCount = lines.filter(hasAmount).length;
   return amountCount >= Math.max(MIN_AMOUNT_COUNT, lines.length * MIN_AMOUNT_RATIO);
+}
+
+/** Reads the headed lists that follow the last method and have no method heading of their own. */
+function readTrailingLists(html: string, offset: number, listedLines: Set<string>): ListEntry[] {
+  const [region = ''] = html
+    .slice(offset, offset + MAX_SECTION_LENGTH)
+    .split(ARTICLE_END_PATTERN, 1);
+  return region.split(SECTION_START_PATTERN, MAX_HEADING_COUNT).flatMap(section => {
+    const [listHtml = ''] = section.split(/<\/ul>/i, 1);
+    const [heading = '', ...lines] = readLines(listHtml);
+    const isIngredientList = isControlText(heading)
+      ? lines.some(hasAmount)
+      : hasMinAmountCount(lines) && lines.some(line => parseAmount(line).amount?.unit);
+    const isNewList = lines.some(line => !listedLines.has(line));
+    if (!isIngredientList || !isNewList || NUTRITION_HEADING_PATTERN.test(heading)) {
+      return [];
+    }
+    return [toHeadingEntry(heading), ...lines.map(toIngredientEntry)].filter(({ text }) =>
+      isIngredientText(text)
+    );
+  });
 }
 
 /**
@@ -47,8 +82,9 @@ function hasMinAmountCount(lines: string[]): boolean {
  */
 export function readHeadedSections(html: string): RecipeMarkup | null {
   // The key merges a second copy of the recipe for printing with the first.
-  const parts = new Map<string, Pick<RecipeMarkup, 'ingredients' | 'steps'>>();
+  const parts = new Map<string, { ingredients: string[]; steps: string[] }>();
   let methodOffset = 0;
+  let methodEndOffset = 0;
   for (const heading of [...html.matchAll(INGREDIENTS_HEADING_PATTERN)].slice(
     0,
     MAX_HEADING_COUNT
@@ -67,14 +103,20 @@ export function readHeadedSections(html: string): RecipeMarkup | null {
       const [methodHtml = ''] = region.slice(methodStart).split(METHOD_END_PATTERN, 1);
       parts.set(ingredients.join(), { ingredients, steps: readLines(methodHtml) });
       methodOffset = start + methodStart;
+      methodEndOffset = methodOffset + methodHtml.length;
     }
   }
   if (parts.size === 0) {
     return null;
   }
+  const ingredients = [...parts.values()].flatMap(part => part.ingredients);
   return {
-    title: readTitle(html),
-    ingredients: [...parts.values()].flatMap(part => part.ingredients),
+    ...readLabelledDetails(html.slice(0, methodEndOffset)),
+    title: readFirstElement(html, 'h1') || readFirstElement(html, 'title'),
+    entries: [
+      ...ingredients.map(toIngredientEntry),
+      ...readTrailingLists(html, methodEndOffset, new Set(ingredients)),
+    ],
     steps: [...parts.values()].flatMap(part => part.steps),
     images: [],
   };

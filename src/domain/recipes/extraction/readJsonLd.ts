@@ -1,86 +1,31 @@
-import { jsonrepair } from 'jsonrepair';
-
-import { getHtmlLines, stripMarkup } from './htmlText';
-import type { ImageCandidate, RecipeMarkup } from './types';
+import { getHtmlLines } from './htmlText';
+import { parseJsonLdScripts } from './parseJsonLdScripts';
+import { readTotalMinutes } from './recipeDetails';
+import {
+  MarkupLimitError,
+  toHeadingEntry,
+  toIngredientEntry,
+  type ImageCandidate,
+  type ListEntry,
+  type RecipeMarkup,
+} from './types';
 
 type JsonObject = Record<string, unknown>;
 
-const SCRIPT_START_PATTERN = /<script\b[^<>]{0,500}?ld(?:\+|&#x2b;|&#43;)json[^<>]{0,500}>/gi;
-const SCRIPT_END_PATTERN = /<\/script/gi;
-/** Some Nuxt sites render a script's content as its `children` attribute. */
-const SCRIPT_ATTRIBUTE_PATTERN = / children="(\{&quot;@context[^"]*)"/g;
 const RECIPE_TYPE_PATTERN = /(?:^|[/:,])recipe(?:,|$)/i;
 const MAX_NESTING_DEPTH = 12;
+/** Each pair of recipes is searched for a reference. */
+const MAX_RECIPE_COUNT = 50;
 
 function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null;
 }
 
-/** Scans for the script elements, because parsing the whole page is far slower. */
-function* findScriptContents(html: string): Generator<string> {
-  let offset = 0;
-  while (offset < html.length) {
-    SCRIPT_START_PATTERN.lastIndex = offset;
-    if (!SCRIPT_START_PATTERN.test(html)) {
-      return;
-    }
-    const contentStart = SCRIPT_START_PATTERN.lastIndex;
-    SCRIPT_END_PATTERN.lastIndex = contentStart;
-    const scriptEnd = SCRIPT_END_PATTERN.exec(html);
-    // An unclosed script is a truncated page, whose ingredient list may be incomplete.
-    if (!scriptEnd) {
-      return;
-    }
-    offset = scriptEnd.index;
-    yield html.slice(contentStart, offset);
-  }
-}
-
-function* findJsonLdScripts(html: string): Generator<string> {
-  yield* findScriptContents(html);
-  for (const [, escapedJson = ''] of html.matchAll(SCRIPT_ATTRIBUTE_PATTERN)) {
-    yield stripMarkup(escapedJson);
-  }
-}
-
-/** Returns null when `script` cannot be repaired. */
-function parseMalformedJson(script: string): unknown {
-  // The slice drops CDATA markers and trailing code, and the brackets join consecutive objects.
-  const objects = script.slice(script.indexOf('{'), script.lastIndexOf('}') + 1);
-  try {
-    return JSON.parse(jsonrepair(`[${objects}]`));
-  } catch {
-    return null;
-  }
-}
-
-function parseScript(script: string): unknown {
-  try {
-    return JSON.parse(script);
-  } catch {
-    return parseMalformedJson(script);
-  }
-}
-
-/** Searches depth first, which covers `@graph`, `mainEntity` and top-level arrays. */
-function findObject(
-  value: unknown,
-  isMatch: (object: JsonObject) => boolean,
-  depth = 0
-): JsonObject | undefined {
-  if (!isJsonObject(value) || depth > MAX_NESTING_DEPTH) {
-    return undefined;
-  }
-  if (isMatch(value)) {
-    return value;
-  }
-  for (const child of Object.values(value)) {
-    const match = findObject(child, isMatch, depth + 1);
-    if (match) {
-      return match;
-    }
-  }
-  return undefined;
+/** Lists depth first, which covers `@graph`, `mainEntity` and top-level arrays. */
+function listObjects(value: unknown, depth = 0): JsonObject[] {
+  return isJsonObject(value) && depth <= MAX_NESTING_DEPTH
+    ? [value, ...Object.values(value).flatMap(child => listObjects(child, depth + 1))]
+    : [];
 }
 
 /** Reads a string, a list, an ItemList, a HowToSection, a HowToStep or a PropertyValue. */
@@ -105,21 +50,44 @@ function readLines(value: unknown, depth = 0): string[] {
     value.name ?? value.ingredient ?? value.description,
   ];
   const line = readLines(parts, depth + 1).join(' ');
-  return [...(line ? [line] : []), ...readLines(value.ingredients, depth + 1)];
+  return line ? [line] : [];
 }
 
-function readImages(value: unknown, root: unknown): ImageCandidate[] {
+/** Sites name the list of a group freely, so every list in an object is read as ingredients. */
+function readEntries(value: unknown, depth = 0): ListEntry[] {
+  if (!isJsonObject(value) || depth > MAX_NESTING_DEPTH) {
+    return readLines(value).map(toIngredientEntry);
+  }
+  if (Array.isArray(value) || '0' in value) {
+    return Object.values(value).flatMap(item => readEntries(item, depth + 1));
+  }
+
+  const lists = Object.entries(value).filter(
+    ([key, list]) => Array.isArray(list) && list.length > 0 && !key.startsWith('@')
+  );
+  const ownProperties = { ...value, ...Object.fromEntries(lists.map(([key]) => [key, null])) };
+  const ownLines = readLines({
+    name: value.title ?? value.heading ?? value.group,
+    ...ownProperties,
+  });
+  return [
+    ...ownLines.map(line =>
+      lists.length > 0 && !/^\d/.test(line) ? toHeadingEntry(line) : toIngredientEntry(line)
+    ),
+    ...lists.flatMap(([, list]) => readEntries(list, depth + 1)),
+  ];
+}
+
+function hasUrl(object: JsonObject): boolean {
+  return 'url' in object || 'contentUrl' in object;
+}
+
+function readImages(value: unknown, imagesById: Map<unknown, JsonObject>): ImageCandidate[] {
   return [value].flat(2).flatMap((image: unknown): ImageCandidate[] => {
     if (!isJsonObject(image)) {
       return typeof image === 'string' ? [{ url: image }] : [];
     }
-    const hasUrl = (object: JsonObject): boolean => 'url' in object || 'contentUrl' in object;
-    const definition = hasUrl(image)
-      ? image
-      : findObject(
-          root,
-          object => '@id' in object && object['@id'] === image['@id'] && hasUrl(object)
-        );
+    const definition = hasUrl(image) ? image : imagesById.get(image['@id']);
     const [url] = [definition?.contentUrl ?? definition?.url].flat();
     return typeof url === 'string' ? [{ url, width: Number(definition?.width) || undefined }] : [];
   });
@@ -129,29 +97,32 @@ function getIngredientsValue(object: JsonObject): unknown {
   return object.recipeIngredient ?? object.recipeIngredients ?? object.ingredients;
 }
 
-function isRecipeWithIngredients(object: JsonObject): boolean {
-  const ingredients = getIngredientsValue(object);
+function isRecipe(object: JsonObject): boolean {
   return (
-    ingredients !== undefined &&
-    [ingredients].flat().some(Boolean) &&
+    getIngredientsValue(object) !== undefined &&
     RECIPE_TYPE_PATTERN.test(readLines(object['@type']).join())
   );
 }
 
-/** Returns the first JSON-LD recipe in `html` that has ingredients. */
-export function readJsonLd(html: string): RecipeMarkup | null {
-  for (const script of findJsonLdScripts(html)) {
-    const root = script.includes('ngredient') ? parseScript(script) : null;
-    const recipe = findObject(root, isRecipeWithIngredients);
-    const ingredients = recipe ? readLines(getIngredientsValue(recipe)) : [];
-    if (recipe && ingredients.length > 0) {
-      return {
-        title: readLines(recipe.name ?? recipe.headline).join(' '),
-        ingredients,
-        steps: readLines(recipe.recipeInstructions),
-        images: readImages(recipe.image ?? recipe.thumbnailUrl, root),
-      };
-    }
+/** Returns the JSON-LD recipes in `html` that have ingredients, or null when there are none. */
+export function readJsonLd(html: string): RecipeMarkup[] | null {
+  const objects = listObjects(parseJsonLdScripts(html));
+  const recipeObjects = objects.filter(isRecipe);
+  if (recipeObjects.length > MAX_RECIPE_COUNT) {
+    throw new MarkupLimitError(`recipeCount=${recipeObjects.length} exceeds ${MAX_RECIPE_COUNT}`);
   }
-  return null;
+  const imagesById = new Map(
+    objects.filter(object => '@id' in object && hasUrl(object)).map(image => [image['@id'], image])
+  );
+  const recipes = recipeObjects
+    .map(recipe => ({
+      title: readLines(recipe.name ?? recipe.headline).join(' '),
+      entries: readEntries(getIngredientsValue(recipe)),
+      steps: readLines(recipe.recipeInstructions),
+      images: readImages(recipe.image ?? recipe.thumbnailUrl, imagesById),
+      yieldTexts: readLines(recipe.recipeYield ?? recipe.yield),
+      totalMinutes: readTotalMinutes(name => readLines(recipe[name])[0] ?? ''),
+    }))
+    .filter(recipe => recipe.entries.length > 0);
+  return recipes.length > 0 ? recipes : null;
 }

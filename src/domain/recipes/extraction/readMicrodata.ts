@@ -1,7 +1,8 @@
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { DomUtils } from 'htmlparser2';
 
-import { getHtmlLines, getNodeLines, type HtmlElement, type HtmlNode } from './htmlText';
-import type { RecipeMarkup } from './types';
+import { getHtmlLines, getNodeLines, parseHtml, type HtmlElement, type HtmlNode } from './htmlText';
+import { readLabelledDetails, readTotalMinutes } from './recipeDetails';
+import { toIngredientEntry, type RecipeMarkup } from './types';
 
 const RECIPE_SCOPE_PATTERN = /itemtype ?= ?["']?https?:\/\/[\w.-]{1,40}\/Recipe\b/i;
 const INGREDIENT_PROPERTY_PATTERN = /\b(?:recipeIngredient|ingredient)s?\b/i;
@@ -9,8 +10,24 @@ const MAX_PROPERTY_LENGTH = 100_000;
 /** Parsing more than this blocks the interface for several seconds. */
 const MAX_REGION_LENGTH = 1_000_000;
 
-function findProperties(nodes: HtmlNode[], namePattern: RegExp): HtmlElement[] {
-  return DomUtils.findAll(({ attribs }) => namePattern.test(attribs.itemprop ?? ''), nodes);
+function filterProperties(properties: HtmlElement[], namePattern: RegExp): HtmlElement[] {
+  return properties.filter(({ attribs }) => namePattern.test(attribs.itemprop ?? ''));
+}
+
+/** Maps each of `elements` that is nested in another to the nearest such ancestor. */
+function mapEnclosingElements(elements: HtmlElement[]): Map<HtmlElement, HtmlElement> {
+  const candidates = new Set<HtmlNode>(elements);
+  const enclosingElements = new Map<HtmlElement, HtmlElement>();
+  for (const element of elements) {
+    let ancestor = element.parent;
+    while (ancestor && !candidates.has(ancestor)) {
+      ancestor = ancestor.parent;
+    }
+    if (ancestor) {
+      enclosingElements.set(element, ancestor as HtmlElement);
+    }
+  }
+  return enclosingElements;
 }
 
 /** Returns false for a property of a nested item, such as the `name` of the author. */
@@ -23,7 +40,7 @@ function isRecipeProperty({ parent }: HtmlElement): boolean {
 }
 
 function readLines(element: HtmlElement): string[] {
-  const { content } = element.attribs;
+  const content = element.attribs.content ?? element.attribs.datetime;
   return content ? getHtmlLines(content) : getNodeLines(element);
 }
 
@@ -33,6 +50,29 @@ function readIngredients(element: HtmlElement, isOnlyElement: boolean): string[]
   const isList =
     isOnlyElement || DomUtils.existsOne(({ name }) => /^(?:li|br)$/.test(name), element.children);
   return isList || lines.length === 0 ? lines : [lines.join(' ')];
+}
+
+/**
+ * An ingredient inside another with the same tag follows a missing end tag, so both are read. Any
+ * other enclosing element is the container of the list.
+ */
+function readIngredientList(elements: HtmlElement[]): string[] {
+  const containers = new Set<HtmlElement>();
+  for (const [element, enclosingElement] of mapEnclosingElements(elements)) {
+    if (element.name === enclosingElement.name && element.next === null) {
+      DomUtils.removeElement(element);
+    } else {
+      containers.add(enclosingElement);
+    }
+  }
+  return elements
+    .filter(element => !containers.has(element))
+    .flatMap(element => readIngredients(element, elements.length === 1));
+}
+
+function readSteps(elements: HtmlElement[]): string[] {
+  const enclosingElements = mapEnclosingElements(elements);
+  return elements.filter(element => !enclosingElements.has(element)).flatMap(readLines);
 }
 
 /** Some pages hold a second copy of the recipe for printing. */
@@ -55,23 +95,30 @@ function findRecipeRegion(html: string): string | null {
 }
 
 export function readMicrodata(html: string): RecipeMarkup | null {
-  const { children } = parseDocument(findRecipeRegion(html) ?? '');
-  const ingredientElements = findProperties(children, INGREDIENT_PROPERTY_PATTERN);
-  const ingredients = ingredientElements
-    .filter(element => findProperties(element.children, INGREDIENT_PROPERTY_PATTERN).length === 0)
-    .flatMap(element => readIngredients(element, ingredientElements.length === 1));
+  const region = findRecipeRegion(html) ?? '';
+  const properties = DomUtils.findAll(({ attribs }) => 'itemprop' in attribs, parseHtml(region));
+  const ingredients = readIngredientList(filterProperties(properties, INGREDIENT_PROPERTY_PATTERN));
   if (ingredients.length === 0) {
     return null;
   }
 
-  const nameElement = findProperties(children, /\bname\b/).find(isRecipeProperty);
+  function readProperty(name: string): string {
+    const element = filterProperties(properties, new RegExp(`\\b${name}\\b`)).find(
+      isRecipeProperty
+    );
+    return element ? readLines(element).join(' ') : '';
+  }
+
+  const labelledDetails = readLabelledDetails(region);
   return {
-    title: nameElement ? readLines(nameElement).join(' ') : '',
-    ingredients: removeDuplicatedHalf(ingredients),
+    title: readProperty('name'),
+    entries: removeDuplicatedHalf(ingredients).map(toIngredientEntry),
     steps: removeDuplicatedHalf(
-      findProperties(children, /\b(?:recipeI|i)nstructions\b/).flatMap(readLines)
+      readSteps(filterProperties(properties, /\b(?:recipeI|i)nstructions\b/))
     ),
-    images: findProperties(children, /\b(?:image|photo)\b/)
+    yieldTexts: [readProperty('recipeYield'), readProperty('yield'), ...labelledDetails.yieldTexts],
+    totalMinutes: readTotalMinutes(readProperty) ?? labelledDetails.totalMinutes,
+    images: filterProperties(properties, /\b(?:image|photo)\b/)
       .filter(isRecipeProperty)
       .map(({ attribs }) => ({
         url: attribs.content ?? attribs['data-src'] ?? attribs.src ?? attribs.href ?? '',

@@ -6,11 +6,13 @@ const URL_WIDTH_PATTERN =
   /\b(?:w|width|resize|fit)[=_:](\d{2,4})|[-_/](\d{2,4})x\d{2,4}(?![a-z\d])/i;
 /** A URL that states no size is usually the original upload. */
 const ASSUMED_WIDTH = 1200;
+const MAX_IMAGE_COUNT = 50;
 const MAX_THUMBNAIL_WIDTH = 400;
 const OPEN_GRAPH_IMAGE_PATTERN = /<meta\b[^<>]{0,1000}?["']og:image["'][^<>]{0,1000}>/i;
 
 function rankImages(images: ImageCandidate[], pageUrl: string): Required<ImageCandidate>[] {
   return images
+    .slice(0, MAX_IMAGE_COUNT)
     .flatMap(image => {
       const reference = image.url.trim().replace(/&(?:amp|#0?38);/g, '&');
       const url = reference && toHttpsUrl(reference, pageUrl);
@@ -41,5 +43,8 @@ export function selectImageUrl(
   if (widestImage && widestImage.width > MAX_THUMBNAIL_WIDTH) {
     return widestImage.url;
   }
-  return rankImages([...images, ...findOpenGraphImages(html)], pageUrl)[0]?.url ?? null;
+  return (
+    rankImages([...(widestImage ? [widestImage] : []), ...findOpenGraphImages(html)], pageUrl)[0]
+      ?.url ?? null
+  );
 }

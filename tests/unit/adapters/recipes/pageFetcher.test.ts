@@ -26,6 +26,24 @@ test('decodes a page without a declared charset as UTF-8', async () => {
   expect(result).toMatchObject({ html: 'crème fraîche' });
 });
 
+test('keeps the text after an invalid byte', async () => {
+  const result = await fetchFromServer((_, response) =>
+    response.end(Buffer.from('1 \xff egg, peanut oil', 'latin1'))
+  );
+
+  expect(result).toMatchObject({ html: '1 \ufffd egg, peanut oil' });
+});
+
+test('decodes a page in its declared charset', async () => {
+  const result = await fetchFromServer((_, response) =>
+    response
+      .writeHead(200, { 'Content-Type': 'text/html; charset=ISO-8859-1' })
+      .end(Buffer.from('½ cup crème', 'latin1'))
+  );
+
+  expect(result).toMatchObject({ html: '½ cup crème' });
+});
+
 test('returns a JSON body as text', async () => {
   const result = await fetchFromServer((_, response) => response.end('{"a":1}'));
 
