@@ -27,11 +27,11 @@ function buildPriorityColumnScript(): string {
     DROP INDEX cloud_files_by_status;
     ALTER TABLE cloud_files DROP COLUMN priority;
     ALTER TABLE cloud_files ADD COLUMN ${column};
-    CREATE INDEX cloud_files_by_status ON cloud_files (status, priority);
+    CREATE INDEX cloud_files_by_status ON cloud_files (status, priority, is_deferred);
     DROP INDEX sync_queue_by_priority;
     ALTER TABLE sync_queue DROP COLUMN priority;
     ALTER TABLE sync_queue ADD COLUMN ${column};
-    CREATE INDEX sync_queue_by_priority ON sync_queue (priority);`;
+    CREATE INDEX sync_queue_by_priority ON sync_queue (priority, is_deferred);`;
 }
 
 function buildFilterIndexScript({ field, scope }: FilterIndex): string {

@@ -2,11 +2,14 @@ import { TRANSFER_PRIORITIES } from '@/schemas/recordDefinition';
 import type { SqlConnection } from '@/services/core';
 import type { CloudFile } from '@/services/sync';
 
+import { NOT_DEFERRED_CONDITION } from './deferredTransfers';
+import { SELECT_MISSING_RECORDS } from './missingRecords';
+
 /** `incompatible` is merged but needs a later release. `dismissed` is corrupt and acknowledged. */
 type RecordFileStatus = 'unread' | 'merged' | 'incompatible' | 'corrupt' | 'dismissed';
 
-/** A photo is `referenced` once a version of its record on this device has listed it. */
-type PhotoFileStatus = 'unreferenced' | 'referenced';
+/** A `truncated` photo is not downloaded again until its revision changes. */
+type PhotoFileStatus = 'listed' | 'truncated';
 
 /** This device's knowledge of one cloud file. */
 export interface IndexedFile extends CloudFile {
@@ -19,17 +22,19 @@ export interface IndexedFile extends CloudFile {
   changeTag: string | null;
 }
 
-const SELECT_FILES = `SELECT id, name, revision, record_id AS recordId, record_type AS recordType,
-  child_id AS childId, status, change_tag AS changeTag FROM cloud_files`;
+const SELECT_FILES = `SELECT id, name, revision, size, record_id AS recordId,
+  record_type AS recordType, child_id AS childId, status, change_tag AS changeTag FROM cloud_files`;
 
 export function upsertIndexedFiles(connection: SqlConnection, files: IndexedFile[]): Promise<void> {
   return connection.runStatement(
-    `INSERT INTO cloud_files (id, name, revision, record_id, record_type, child_id, status, change_tag)
-     SELECT value ->> 'id', value ->> 'name', value ->> 'revision', value ->> 'recordId',
-       value ->> 'recordType', value ->> 'childId', value ->> 'status', value ->> 'changeTag'
+    `INSERT INTO cloud_files
+       (id, name, revision, size, record_id, record_type, child_id, status, change_tag)
+     SELECT value ->> 'id', value ->> 'name', value ->> 'revision', value ->> 'size',
+       value ->> 'recordId', value ->> 'recordType', value ->> 'childId', value ->> 'status',
+       value ->> 'changeTag'
      FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET
-       revision = excluded.revision, status = excluded.status, change_tag = excluded.change_tag`,
+     ON CONFLICT DO UPDATE SET revision = excluded.revision, size = excluded.size,
+       status = excluded.status, change_tag = excluded.change_tag, is_deferred = 0`,
     [JSON.stringify(files)]
   );
 }
@@ -76,26 +81,15 @@ export function selectFilesOfRecords(
   );
 }
 
-/** Returns the unread files of highest priority that the run with `runId` has not deferred. */
+/** Returns the unread files of highest priority that this run has not deferred. */
 export function selectUnreadFiles(
   connection: SqlConnection,
-  runId: string,
   limit: number
 ): Promise<IndexedFile[]> {
   return connection.selectRows(
-    `${SELECT_FILES} WHERE status = 'unread' AND deferred_run_id IS NOT ? ORDER BY priority LIMIT ?`,
-    [runId, limit]
-  );
-}
-
-export function deferFiles(
-  connection: SqlConnection,
-  runId: string,
-  fileIds: string[]
-): Promise<void> {
-  return connection.runStatement(
-    'UPDATE cloud_files SET deferred_run_id = ? WHERE id IN (SELECT value FROM json_each(?))',
-    [runId, JSON.stringify(fileIds)]
+    `${SELECT_FILES} WHERE status = 'unread' AND ${NOT_DEFERRED_CONDITION}
+     ORDER BY priority LIMIT ?`,
+    [limit]
   );
 }
 
@@ -110,13 +104,15 @@ export function selectOrphanedFiles(connection: SqlConnection): Promise<IndexedF
   );
 }
 
+/** Returns the children that have an allergy that is missing, or whose file is unread or corrupt. */
 export async function selectChildIdsWithUnmergedAllergies(
   connection: SqlConnection
 ): Promise<string[]> {
   // `priority` is indexed, and `record_type` is not.
   const rows = await connection.selectRows<{ child_id: string }>(
-    `SELECT DISTINCT child_id FROM cloud_files
-     WHERE status IN ('unread', 'corrupt') AND priority = ? ORDER BY child_id`,
+    `SELECT child_id FROM cloud_files WHERE status IN ('unread', 'corrupt') AND priority = ?
+     UNION SELECT child_id FROM (${SELECT_MISSING_RECORDS}) WHERE record_type = 'allergy'
+     ORDER BY child_id`,
     [TRANSFER_PRIORITIES.indexOf('allergies')]
   );
   return rows.map(row => row.child_id);

@@ -88,6 +88,26 @@ const MIGRATIONS = [
   DROP INDEX records_by_outcome;
   DROP INDEX records_by_reaction;
   `,
+  `
+  ALTER TABLE cloud_files DROP COLUMN deferred_run_id;
+  ALTER TABLE cloud_files ADD COLUMN is_deferred INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE sync_queue DROP COLUMN deferred_run_id;
+  ALTER TABLE sync_queue ADD COLUMN is_deferred INTEGER NOT NULL DEFAULT 0;
+  -- Makes applyRecordDefinitions rebuild the priority indexes.
+  DELETE FROM record_types;
+
+  CREATE TABLE referenced_photos (name TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
+  INSERT OR IGNORE INTO referenced_photos SELECT name FROM cloud_files WHERE status = 'referenced';
+  ALTER TABLE cloud_files ADD COLUMN size INTEGER;
+  -- The next run lists every photo again, with its size.
+  UPDATE cloud_files SET status = 'listed', revision = '' WHERE record_type IS NULL;
+  DELETE FROM sync_state WHERE name = 'completeListingAt';
+
+  CREATE TABLE missing_photos (name TEXT PRIMARY KEY NOT NULL, is_dismissed INTEGER NOT NULL DEFAULT 0);
+  CREATE TABLE missing_records (id TEXT PRIMARY KEY NOT NULL, record_type TEXT NOT NULL, child_id TEXT NOT NULL);
+  CREATE INDEX missing_records_by_type ON missing_records (record_type);
+  CREATE TABLE imported_children (id TEXT PRIMARY KEY NOT NULL, imported_at INTEGER NOT NULL);
+  `,
 ];
 
 export async function applyMigrations(connection: SqlConnection): Promise<void> {

@@ -1,18 +1,19 @@
 import type { SqlConnection } from '@/services/core';
 
+import { NOT_DEFERRED_CONDITION } from './deferredTransfers';
+
 /**
- * Returns queued record ids of the highest priority, without those that the run with `runId`
- * deferred. Triggers queue a record for comparison whenever it or one of its cloud files changes.
+ * Returns queued record ids of the highest priority, without those that this run deferred.
+ * Triggers queue a record for comparison whenever it or one of its cloud files changes.
  */
 export async function selectQueuedRecordIds(
   connection: SqlConnection,
-  runId: string,
   limit: number
 ): Promise<string[]> {
   const rows = await connection.selectRows<{ record_id: string; priority: number }>(
-    `SELECT record_id, priority FROM sync_queue WHERE deferred_run_id IS NOT ?
+    `SELECT record_id, priority FROM sync_queue WHERE ${NOT_DEFERRED_CONDITION}
      ORDER BY priority LIMIT ?`,
-    [runId, limit]
+    [limit]
   );
   return rows.filter(row => row.priority === rows[0]?.priority).map(row => row.record_id);
 }
@@ -40,17 +41,6 @@ export function dequeueRecords(
        LEFT JOIN records ON records.id = value ->> 'recordId'
        WHERE records.change_tag IS value ->> 'changeTag')`,
     [JSON.stringify(versions)]
-  );
-}
-
-export function deferRecords(
-  connection: SqlConnection,
-  runId: string,
-  recordIds: string[]
-): Promise<void> {
-  return connection.runStatement(
-    'UPDATE sync_queue SET deferred_run_id = ? WHERE record_id IN (SELECT value FROM json_each(?))',
-    [runId, JSON.stringify(recordIds)]
   );
 }
 

@@ -1,6 +1,9 @@
 import type { SqlConnection } from '@/services/core';
 import type { CloudProviderId } from '@/services/sync';
 
+import { SELECT_MISSING_RECORDS } from './missingRecords';
+import { SELECT_MISSING_PHOTOS } from './photoIndex';
+
 export interface SyncState {
   /** Null until the user turns sync on or off. */
   providerChoice: CloudProviderId | 'off' | null;
@@ -9,6 +12,11 @@ export interface SyncState {
   cursor: string | null;
   completeListingAt: string | null;
   lastSyncedAt: string | null;
+  /** The first and the latest failed run since the last successful one. */
+  firstFailedAt: string | null;
+  lastFailedAt: string | null;
+  /** Set from an import's first write to its last, so it outlives an interrupted one. */
+  importStartedAt: string | null;
 }
 
 export interface SyncCounts {
@@ -16,10 +24,17 @@ export interface SyncCounts {
   unreadFileCount: number;
   corruptFileCount: number;
   incompatibleFileCount: number;
+  missingRecordCount: number;
+  /** Included in `missingRecordCount`. */
+  missingAllergyCount: number;
+  missingPhotoCount: number;
   conflictCount: number;
 }
 
+export const NO_FAILURE_STATE = { firstFailedAt: null, lastFailedAt: null };
+
 const UNBOUND_STATE = {
+  ...NO_FAILURE_STATE,
   accountId: null,
   cursor: null,
   completeListingAt: null,
@@ -32,7 +47,7 @@ export async function selectSyncState(connection: SqlConnection): Promise<SyncSt
     []
   );
   const storedState = Object.fromEntries(rows.map(row => [row.name, row.value]));
-  return { providerChoice: null, ...UNBOUND_STATE, ...storedState };
+  return { providerChoice: null, importStartedAt: null, ...UNBOUND_STATE, ...storedState };
 }
 
 export function updateSyncState(
@@ -52,10 +67,14 @@ export async function bindAccount(connection: SqlConnection, accountId: string):
 
 export async function selectSyncCounts(connection: SqlConnection): Promise<SyncCounts> {
   const [counts] = await connection.selectRows<SyncCounts>(
-    `SELECT (SELECT count(*) FROM sync_queue) AS queuedRecordCount,
+    `WITH missing AS (${SELECT_MISSING_RECORDS})
+     SELECT (SELECT count(*) FROM sync_queue) AS queuedRecordCount,
        (SELECT count(*) FROM cloud_files WHERE status = 'unread') AS unreadFileCount,
        (SELECT count(*) FROM cloud_files WHERE status = 'corrupt') AS corruptFileCount,
        (SELECT count(*) FROM cloud_files WHERE status = 'incompatible') AS incompatibleFileCount,
+       (SELECT count(DISTINCT id) FROM missing) AS missingRecordCount,
+       (SELECT count(DISTINCT id) FROM missing WHERE record_type = 'allergy') AS missingAllergyCount,
+       (SELECT count(*) FROM (${SELECT_MISSING_PHOTOS})) AS missingPhotoCount,
        (SELECT count(*) FROM conflict_copies) AS conflictCount`,
     []
   );

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
-import { appForegrounded, appStarted, connectionRestored } from '@/store/events';
+import { appForegrounded, appStarted, connectionLost, connectionRestored } from '@/store/events';
 
 import { useAppDispatch } from './useAppStore';
 import { useServices } from './useServices';
 
-/** Dispatches the launch, foreground and reconnection events that store listeners act on. */
+/** Dispatches the launch, foreground and connectivity events that store listeners act on. */
 export function useAppEvents(): void {
   const dispatch = useAppDispatch();
   const { appLifecycle, connectivity } = useServices();
@@ -27,9 +27,7 @@ export function useAppEvents(): void {
   useEffect(
     () =>
       connectivity.subscribe(isOnline => {
-        if (isOnline) {
-          dispatch(connectionRestored());
-        }
+        dispatch(isOnline ? connectionRestored() : connectionLost());
       }),
     [connectivity, dispatch]
   );

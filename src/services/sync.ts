@@ -4,6 +4,8 @@ export interface CloudFile {
   name: string;
   /** Changes whenever the content changes. */
   revision: string;
+  /** In bytes. Null when the store does not report it. */
+  size: number | null;
 }
 
 export interface CloudListing {
@@ -46,7 +48,7 @@ export interface CloudProvider {
   store: CloudStore;
   /**
    * Asks for an account and consent, and resolves to false if the user cancels. A provider without
-   * it uses the device's account, and is on by default.
+   * it uses the device's account, and is on unless the user declines it on the first run.
    */
   signIn?: () => Promise<boolean>;
 }

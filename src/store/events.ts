@@ -5,6 +5,8 @@ export const appStarted = createAction('app/started');
 
 export const appForegrounded = createAction('app/foregrounded');
 
+export const connectionLost = createAction('app/connectionLost');
+
 export const connectionRestored = createAction('app/connectionRestored');
 
 export type ChangeOrigin = 'local' | 'cloud';

@@ -1,4 +1,5 @@
-import { deferFiles, upsertIndexedFiles, type IndexedFile } from '@/database/cloudFileIndex';
+import { upsertIndexedFiles, type IndexedFile } from '@/database/cloudFileIndex';
+import { deferFiles } from '@/database/deferredTransfers';
 import type { WriteResult } from '@/database/recordWrites';
 import { isIncompatibleRecord } from '@/domain/records/parseRecord';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
@@ -35,7 +36,7 @@ export async function downloadRecords(run: SyncRun, files: IndexedFile[]): Promi
 
   return run.database.runTransaction(async connection => {
     await upsertIndexedFiles(connection, readFiles);
-    await deferFiles(connection, run.runId, unreadFileIds);
+    await deferFiles(connection, unreadFileIds);
     return mergeRecords({ ...run.services, connection }, records);
   });
 }

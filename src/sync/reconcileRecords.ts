@@ -1,62 +1,20 @@
 import {
-  deleteIndexedFiles,
   selectFilesOfRecords,
   selectOrphanedFiles,
-  upsertIndexedFiles,
   type IndexedFile,
 } from '@/database/cloudFileIndex';
+import { deferRecords } from '@/database/deferredTransfers';
+import { insertReferencedPhotos } from '@/database/photoIndex';
 import { selectLocalVersions } from '@/database/recordRows';
-import { deferRecords, dequeueRecords, hasAllergyWithoutFile } from '@/database/syncQueue';
+import { dequeueRecords, hasAllergyWithoutFile } from '@/database/syncQueue';
 import { isIncompatibleRecord } from '@/domain/records/parseRecord';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
-import type { SqlConnection } from '@/services/core';
-import { CloudError, type CloudFile } from '@/services/sync';
 
-import { encodeJson, getRecordFileName, toIndexedFile } from './recordFiles';
+import { commitIndexChanges, deleteFiles, indexFile, uploadFile } from './cloudWrites';
+import { listPhotoNames } from './photoFiles';
+import { reconcilePhotos } from './reconcilePhotos';
+import { encodeJson, getRecordFileName } from './recordFiles';
 import { transferItems, type SyncRun } from './syncRun';
-
-function indexFile(
-  run: SyncRun,
-  file: CloudFile,
-  status: IndexedFile['status'],
-  changeTag: string | null = null
-): void {
-  const indexedFile = toIndexedFile(file);
-  if (indexedFile) {
-    run.indexChanges.files.push({ ...indexedFile, status, changeTag });
-  }
-}
-
-async function commitIndexChanges(
-  { indexChanges }: SyncRun,
-  connection: SqlConnection
-): Promise<void> {
-  await upsertIndexedFiles(connection, indexChanges.files.splice(0));
-  await deleteIndexedFiles(connection, indexChanges.removedFileIds.splice(0));
-}
-
-async function deleteFiles(run: SyncRun, files: IndexedFile[]): Promise<void> {
-  for (const file of files) {
-    await run.cloudStore.deleteFile(file);
-    run.indexChanges.removedFileIds.push(file.id);
-  }
-}
-
-/** With full storage only updates are attempted: they can fit, and a tombstone frees space. */
-function uploadFile(
-  run: SyncRun,
-  name: string,
-  bytes: Uint8Array,
-  existingFile?: CloudFile
-): Promise<CloudFile> {
-  if (run.isStorageFull && !existingFile) {
-    throw new CloudError('storageFull');
-  }
-  run.hasUploaded = true;
-  return existingFile
-    ? run.cloudStore.updateFile(existingFile, bytes)
-    : run.cloudStore.createFile(name, bytes);
-}
 
 /** Leaves one file that holds `record`. All of `files` have been merged, so none is newer. */
 async function reconcileRecordFiles(
@@ -73,48 +31,6 @@ async function reconcileRecordFiles(
   }
   const duplicateFiles = files.filter(file => file !== primaryFile);
   await deleteFiles(run, duplicateFiles);
-}
-
-/** Copies the photo to the side that lacks it. Returns false when its download is still pending. */
-async function transferPhoto(run: SyncRun, name: string, files: IndexedFile[]): Promise<boolean> {
-  const { photoStorage } = run.services;
-  const isOnDevice = (await photoStorage.getPhotoUri(name)) !== null;
-  const [cloudFile] = files;
-  for (const file of files.filter(({ status }) => status === 'unreferenced')) {
-    indexFile(run, file, 'referenced');
-  }
-
-  if (isOnDevice && !cloudFile) {
-    const file = await uploadFile(run, name, await photoStorage.readBytes(name));
-    indexFile(run, file, 'referenced');
-  } else if (!isOnDevice && cloudFile) {
-    const bytes = await run.cloudStore.readFile(cloudFile);
-    if (!bytes) {
-      return false;
-    }
-    await photoStorage.writeBytes(name, bytes);
-    run.onPhotoStored(name);
-  }
-  return true;
-}
-
-async function reconcilePhotos(
-  run: SyncRun,
-  { deleted: isDeleted, photoNames = [] }: StoredRecord,
-  files: IndexedFile[]
-): Promise<boolean> {
-  // A photo that was never referenced may belong to a version that has not arrived yet.
-  const removedFiles = files.filter(
-    file => isDeleted || (file.status === 'referenced' && !photoNames.includes(file.name))
-  );
-  await deleteFiles(run, removedFiles);
-
-  let isComplete = true;
-  for (const name of photoNames) {
-    const photoFiles = files.filter(file => file.name === name);
-    isComplete = (await transferPhoto(run, name, photoFiles)) && isComplete;
-  }
-  return isComplete;
 }
 
 /** Returns true when the cloud and this device agree on the record and its photos. */
@@ -150,6 +66,10 @@ export async function reconcileRecords(run: SyncRun, recordIds: string[]): Promi
     files: await selectFilesOfRecords(connection, recordIds),
   }));
 
+  // Stored before any upload, so that a photo can still be removed after an interrupted one.
+  const photoNames = [...localVersions.values()].flatMap(({ record }) => listPhotoNames(record));
+  await run.database.runExclusive(connection => insertReferencedPhotos(connection, photoNames));
+
   const versions = await transferItems(run, recordIds, async recordId => {
     const record = localVersions.get(recordId)?.record;
     const recordFiles = files.filter(file => file.recordId === recordId);
@@ -161,7 +81,7 @@ export async function reconcileRecords(run: SyncRun, recordIds: string[]): Promi
   await run.database.runTransaction(async connection => {
     await commitIndexChanges(run, connection);
     await dequeueRecords(connection, versions);
-    await deferRecords(connection, run.runId, deferredIds);
+    await deferRecords(connection, deferredIds);
   });
 }
 

@@ -30,11 +30,11 @@ export function getRecordFileName({ recordType, childId, id }: StoredRecord): st
 }
 
 /** Returns the index entry of a newly listed `file`, or null when its name is not valid. */
-export function toIndexedFile({ id, name, revision }: CloudFile): IndexedFile | null {
-  const file = { id, name, revision, changeTag: null };
+export function toIndexedFile({ id, name, revision, size }: CloudFile): IndexedFile | null {
+  const file = { id, name, revision, size, changeTag: null };
   if (name.endsWith('.jpg') && photoNameSchema.safeParse(name).success) {
     const recordId = getPhotoRecordId(name);
-    return { ...file, recordId, recordType: null, childId: null, status: 'unreferenced' };
+    return { ...file, recordId, recordType: null, childId: null, status: 'listed' };
   }
   const [, recordType = '', childId = '', recordId = ''] =
     /^([^.]+)\.([^.]+)\.([^.]+)\.json$/.exec(name) ?? [];

@@ -5,6 +5,7 @@ import {
   upsertIndexedFiles,
 } from '@/database/cloudFileIndex';
 import type { Database } from '@/database/database';
+import { insertMissingRecords } from '@/database/missingRecords';
 import { selectSyncState, updateSyncState } from '@/database/syncState';
 import type { SqlConnection } from '@/services/core';
 import type { CloudFile } from '@/services/sync';
@@ -39,6 +40,11 @@ async function indexChangedFiles(connection: SqlConnection, files: CloudFile[]):
   await upsertIndexedFiles(connection, changedFiles);
 }
 
+async function indexRemovedFiles(connection: SqlConnection, fileIds: string[]): Promise<void> {
+  await insertMissingRecords(connection, fileIds);
+  await deleteIndexedFiles(connection, fileIds);
+}
+
 async function findUnlistedFileIds(database: Database, files: CloudFile[]): Promise<string[]> {
   const listedIds = new Set(files.map(file => file.id));
   const unlistedIds: string[] = [];
@@ -71,7 +77,7 @@ export async function refreshFileIndex(run: SyncRun): Promise<void> {
     : listing.removedFileIds;
 
   await writeInPages(run, listing.files, indexChangedFiles);
-  await writeInPages(run, removedFileIds, deleteIndexedFiles);
+  await writeInPages(run, removedFileIds, indexRemovedFiles);
   throwIfCancelled(run);
   await database.runExclusive(connection =>
     updateSyncState(connection, {

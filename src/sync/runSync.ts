@@ -1,8 +1,11 @@
 import { selectChildIdsWithUnmergedAllergies, selectUnreadFiles } from '@/database/cloudFileIndex';
+import { clearDeferrals } from '@/database/deferredTransfers';
+import { deleteReceivedMissingRecords } from '@/database/missingRecords';
 import { countStoredRecords } from '@/database/recordRows';
 import { selectQueuedRecordIds } from '@/database/syncQueue';
 import {
   bindAccount,
+  NO_FAILURE_STATE,
   selectSyncCounts,
   selectSyncState,
   updateSyncState,
@@ -38,9 +41,9 @@ async function countRemainingItems({ database }: SyncRun): Promise<number> {
 
 /** Transfers one batch and returns its size. Every unread file is merged before any upload. */
 async function transferBatch(run: SyncRun, publisher: MergePublisher): Promise<number> {
-  const { database, runId } = run;
+  const { database } = run;
   const files = await database.runExclusive(connection =>
-    selectUnreadFiles(connection, runId, BATCH_SIZE)
+    selectUnreadFiles(connection, BATCH_SIZE)
   );
   if (files.length > 0) {
     await publisher.addResult(await downloadRecords(run, files));
@@ -49,7 +52,7 @@ async function transferBatch(run: SyncRun, publisher: MergePublisher): Promise<n
 
   await publisher.flushResults();
   const recordIds = await database.runExclusive(connection =>
-    selectQueuedRecordIds(connection, runId, BATCH_SIZE)
+    selectQueuedRecordIds(connection, BATCH_SIZE)
   );
   if (recordIds.length > 0) {
     await reconcileRecords(run, recordIds);
@@ -103,7 +106,9 @@ async function finishRun(run: SyncRun): Promise<SyncResult['outcome']> {
     return 'waiting';
   }
   const lastSyncedAt = run.services.clock.getNow().toISOString();
-  await run.database.runExclusive(connection => updateSyncState(connection, { lastSyncedAt }));
+  await run.database.runExclusive(connection =>
+    updateSyncState(connection, { ...NO_FAILURE_STATE, lastSyncedAt })
+  );
   return 'synced';
 }
 
@@ -122,12 +127,14 @@ async function syncBoundAccount(run: SyncRun, publisher: MergePublisher): Promis
     await run.database.runTransaction(connection => bindAccount(connection, accountId));
   }
 
+  await run.database.runExclusive(clearDeferrals);
   await transferChanges(run, publisher);
   // Writes are unconditional, so another device may have written the same files meanwhile.
   if (run.hasUploaded) {
     await transferChanges(run, publisher);
   }
   await deleteOrphanedFiles(run);
+  await run.database.runExclusive(deleteReceivedMissingRecords);
   return { outcome: await finishRun(run), uploadBacklogCount: run.uploadBacklogCount };
 }
 
@@ -139,8 +146,7 @@ export async function runSync(context: SyncContext): Promise<SyncResult> {
   const publisher = createMergePublisher(context);
   const run: SyncRun = {
     ...context,
-    runId: context.services.idGenerator.createId(),
-    indexChanges: { files: [], removedFileIds: [] },
+    indexChanges: { files: [], removedFileIds: [], storedPhotoNames: [], missingPhotoNames: [] },
     hasUploaded: false,
     hasFailedTransfer: false,
     isStorageFull: false,

@@ -26,15 +26,19 @@ export interface TransferContext {
 export interface SyncContext extends TransferContext {
   cloudStore: CloudStore;
   isCancelled(): boolean;
-  /** Called when the set of children with an unread or corrupt allergy file changes. */
+  /** Called when the set of children with a missing, unread or corrupt allergy changes. */
   onUnmergedAllergiesChanged(): void;
 }
 
 /** The state of one call of `runSync`. */
 export interface SyncRun extends SyncContext {
-  runId: string;
   /** Committed once for each batch. After an interruption, the next listing reports them. */
-  indexChanges: { files: IndexedFile[]; removedFileIds: string[] };
+  indexChanges: {
+    files: IndexedFile[];
+    removedFileIds: string[];
+    storedPhotoNames: string[];
+    missingPhotoNames: string[];
+  };
   hasUploaded: boolean;
   hasFailedTransfer: boolean;
   isStorageFull: boolean;

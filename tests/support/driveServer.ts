@@ -34,12 +34,13 @@ function assertRequest(condition: unknown, reason: string, status = 400): assert
   }
 }
 
-/** Drive omits the checksum unless `fields` asks for it. */
-function toResource({ id, name, revision }: CloudFile, query: URLSearchParams) {
+/** Drive omits the checksum and size unless `fields` asks for them. */
+function toResource({ id, name, revision, size }: CloudFile, query: URLSearchParams) {
   return {
     id,
     name,
     md5Checksum: query.get('fields')?.includes('md5Checksum') ? revision : undefined,
+    size: query.get('fields')?.includes('size') ? String(size) : undefined,
   };
 }
 

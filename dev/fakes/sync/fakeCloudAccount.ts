@@ -56,6 +56,7 @@ export function createFakeCloudAccount(id = 'test-account'): FakeCloudAccount {
         id: fileId ?? `file-${changedFileIds.length}`,
         name,
         revision: computeRevision(bytes),
+        size: bytes.length,
       };
       files.set(file.id, { ...file, bytes });
       changedFileIds.push(file.id);

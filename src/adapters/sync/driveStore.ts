@@ -14,13 +14,19 @@ import {
 } from './driveClient';
 
 const APP_DATA_SPACE = 'appDataFolder';
-const FILE_FIELDS = 'id,name,md5Checksum';
+const FILE_FIELDS = 'id,name,md5Checksum,size';
 const LISTING_PARAMETERS = { spaces: APP_DATA_SPACE, pageSize: 1000 };
 const EXPIRED_CURSOR_STATUSES = [400, 404, 410];
 
 const fileSchema = z
-  .object({ id: z.string(), name: z.string(), md5Checksum: z.string().default('') })
-  .transform(({ id, name, md5Checksum }): CloudFile => ({ id, name, revision: md5Checksum }));
+  .object({
+    id: z.string(),
+    name: z.string(),
+    md5Checksum: z.string().default(''),
+    // Drive sends a 64-bit integer as a string.
+    size: z.coerce.number().nullable().default(null),
+  })
+  .transform(({ md5Checksum, ...file }): CloudFile => ({ ...file, revision: md5Checksum }));
 const startPageTokenSchema = z.object({ startPageToken: z.string() });
 const filePageSchema = z.object({
   files: z.array(fileSchema),

@@ -3,6 +3,9 @@ import { CloudError, type CloudFile, type CloudStore } from '@/services/sync';
 /** A file id is the file's name, followed by this separator and a key for a conflict version. */
 const VERSION_SEPARATOR = '#';
 
+/** `<seconds>-<size>`. The revision of a conflict version or an outdated copy does not match. */
+const REVISION_PATTERN = /^\d+-(\d+)$/;
+
 interface NativeListing {
   isComplete: boolean;
   /** The revisions of the changed files, by file id. */
@@ -30,7 +33,8 @@ export interface ICloudDriveModule {
 
 function toCloudFile(id: string, revision: string): CloudFile {
   const [name = id] = id.split(VERSION_SEPARATOR);
-  return { id, name, revision };
+  const size = REVISION_PATTERN.exec(revision)?.[1];
+  return { id, name, revision, size: size === undefined ? null : Number(size) };
 }
 
 export function createICloudStore(nativeModule: ICloudDriveModule): CloudStore {

@@ -46,7 +46,10 @@ function registerNextRunListener(startListening: StartListening): void {
     actionCreator: syncFinished,
     effect: async (_action, { cancelActiveListeners, delay, dispatch, getState }) => {
       cancelActiveListeners();
-      const { outcome } = getState().sync;
+      const { outcome, isOnline } = getState().sync;
+      if (!isOnline) {
+        return;
+      }
       if (outcome === 'failed' || outcome === 'waiting') {
         await delay(retryDelayMs);
         retryDelayMs = Math.min(retryDelayMs * 2, POLL_INTERVAL_MS);
@@ -63,6 +66,12 @@ function registerNextRunListener(startListening: StartListening): void {
 export function registerSyncListeners(startListening: StartListening): void {
   registerRunListener(startListening);
   registerNextRunListener(startListening);
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.settings.hasAcceptedDisclaimer && !previousState.settings.hasAcceptedDisclaimer,
+    effect: (_action, { dispatch }) => void dispatch(syncRequested()),
+  });
 
   startListening({
     actionCreator: recordsChanged,

@@ -4,18 +4,27 @@ import type { SyncCounts } from '@/database/syncState';
 import type { CloudProviderId } from '@/services/sync';
 import type { SyncResult } from '@/sync/runSync';
 
+import { connectionLost, connectionRestored } from '../events';
+
 export type BackupTask = 'export' | 'verify' | 'import';
 
 export interface SyncStatus extends SyncCounts {
   /** Null when sync is off. */
   providerId: CloudProviderId | null;
   /** Null until a run with this provider has finished. */
-  outcome: Exclude<SyncResult['outcome'], 'cancelled'> | 'offline' | null;
+  outcome: Exclude<SyncResult['outcome'], 'cancelled'> | null;
+  isOnline: boolean;
   isRunning: boolean;
   /** Null unless a long run is in progress. */
   syncPercent: number | null;
   uploadBacklogCount: number;
+  /** The number of consecutive runs that ended in `waiting`. */
+  waitingRunCount: number;
   lastSyncedAt: string | null;
+  /** True when every run has failed for a day. */
+  isOverdue: boolean;
+  /** True during an import, and after an interrupted one. */
+  isImportUnfinished: boolean;
   backupTask: BackupTask | null;
   backupPercent: number;
 }
@@ -23,14 +32,21 @@ export interface SyncStatus extends SyncCounts {
 const initialState: SyncStatus = {
   providerId: null,
   outcome: null,
+  isOnline: true,
   isRunning: false,
   syncPercent: null,
   uploadBacklogCount: 0,
+  waitingRunCount: 0,
   lastSyncedAt: null,
+  isOverdue: false,
+  isImportUnfinished: false,
   queuedRecordCount: 0,
   unreadFileCount: 0,
   corruptFileCount: 0,
   incompatibleFileCount: 0,
+  missingRecordCount: 0,
+  missingAllergyCount: 0,
+  missingPhotoCount: 0,
   conflictCount: 0,
   backupTask: null,
   backupPercent: 0,
@@ -44,8 +60,24 @@ export const syncSlice = createSlice({
       Object.assign(state, action.payload);
     },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(connectionLost, state => ({ ...state, isOnline: false }))
+      .addCase(connectionRestored, state => ({ ...state, isOnline: true })),
 });
 
 export const { syncStatusChanged } = syncSlice.actions;
 
 export const syncRequested = createAction('sync/requested');
+
+export function isImportInterrupted(status: SyncStatus): boolean {
+  return status.isImportUnfinished && status.backupTask === null;
+}
+
+/** Returns the number of files that a first sync has left unread, or 0 while it is progressing. */
+export function countUnrestoredRecords(status: SyncStatus): number {
+  const { providerId, outcome, isOnline, syncPercent } = status;
+  const isProgressing =
+    providerId !== null && isOnline && (outcome === null || syncPercent !== null);
+  return status.lastSyncedAt === null && !isProgressing ? status.unreadFileCount : 0;
+}

@@ -1,6 +1,9 @@
 import { dismissCorruptFiles } from '@/database/cloudFileIndex';
+import { dismissMissingRecords } from '@/database/missingRecords';
+import { dismissMissingPhotos } from '@/database/photoIndex';
 import {
   bindAccount,
+  NO_FAILURE_STATE,
   selectSyncCounts,
   selectSyncState,
   updateSyncState,
@@ -10,24 +13,61 @@ import type { CloudProvider } from '@/services/sync';
 import { runSync } from '@/sync/runSync';
 
 import { getRecordTag, recordsApi } from '../recordsApi';
+import type { StoreContext } from '../storeContext';
 import type { AppThunk } from '../types';
 import { syncRequested, syncStatusChanged } from './syncSlice';
 import { createTransferContext } from './transferContext';
+
+export const OVERDUE_DURATION_MS = 24 * 60 * 60 * 1000;
+
+/** iCloud transfers in the background, so a few consecutive `waiting` runs are not a failure. */
+const MAX_WAITING_RUN_COUNT = 3;
 
 function invalidateAllergies(): ReturnType<typeof recordsApi.util.invalidateTags> {
   return recordsApi.util.invalidateTags([getRecordTag('allergy')]);
 }
 
+function isOverdue({ firstFailedAt, lastFailedAt }: SyncState): boolean {
+  return (
+    firstFailedAt !== null &&
+    lastFailedAt !== null &&
+    Date.parse(lastFailedAt) - Date.parse(firstFailedAt) >= OVERDUE_DURATION_MS
+  );
+}
+
 /** Copies the stored sync state into the slice. */
 export function loadSyncStatus(): AppThunk {
-  return async (dispatch, _getState, { database, services }) => {
+  return async (dispatch, getState, { database, services }) => {
     const counts = await database.runExclusive(selectSyncCounts);
-    const { providerChoice, lastSyncedAt } = await database.runExclusive(selectSyncState);
+    const syncState = await database.runExclusive(selectSyncState);
+    const { providerChoice, lastSyncedAt, importStartedAt } = syncState;
+    // The default provider waits for the Welcome screen, which announces it.
+    const { hasAcceptedDisclaimer } = getState().settings;
     const provider = services.cloudProviders.find(({ id, signIn }) =>
-      providerChoice === null ? !signIn : id === providerChoice
+      providerChoice === null ? !signIn && hasAcceptedDisclaimer : id === providerChoice
     );
-    dispatch(syncStatusChanged({ ...counts, lastSyncedAt, providerId: provider?.id ?? null }));
+    dispatch(
+      syncStatusChanged({
+        ...counts,
+        lastSyncedAt,
+        providerId: provider?.id ?? null,
+        isOverdue: isOverdue(syncState),
+        isImportUnfinished: importStartedAt !== null,
+      })
+    );
   };
+}
+
+async function storeFailure({ database, services }: StoreContext): Promise<void> {
+  const now = services.clock.getNow().toISOString();
+  await database.runExclusive(async connection => {
+    const { firstFailedAt } = await selectSyncState(connection);
+    await updateSyncState(connection, {
+      // A failure stored under a wrong clock must not postpone the banner.
+      firstFailedAt: firstFailedAt !== null && firstFailedAt < now ? firstFailedAt : now,
+      lastFailedAt: now,
+    });
+  });
 }
 
 /** Runs one sync. Dispatch `syncRequested` instead, whose listener prevents concurrent runs. */
@@ -40,19 +80,25 @@ export function syncWithCloud(signal: { aborted: boolean }): AppThunk {
     if (!provider) {
       return;
     }
-    if (!(await context.services.connectivity.isOnline())) {
-      dispatch(syncStatusChanged({ outcome: 'offline' }));
+    const isOnline = await context.services.connectivity.isOnline();
+    dispatch(syncStatusChanged({ isOnline, isRunning: isOnline }));
+    if (!isOnline) {
+      await storeFailure(context);
+      await dispatch(loadSyncStatus());
       return;
     }
 
-    dispatch(syncStatusChanged({ isRunning: true }));
     const { outcome, uploadBacklogCount = 0 } = await runSync({
       ...createTransferContext(dispatch, context, 'cloud'),
       cloudStore: provider.store,
       isCancelled: () => signal.aborted || getState().sync.providerId !== provider.id,
       onUnmergedAllergiesChanged: () => dispatch(invalidateAllergies()),
     });
+    const waitingRunCount = outcome === 'waiting' ? getState().sync.waitingRunCount + 1 : 0;
     try {
+      if (outcome === 'failed' || waitingRunCount > MAX_WAITING_RUN_COUNT) {
+        await storeFailure(context);
+      }
       await dispatch(loadSyncStatus());
     } finally {
       dispatch(
@@ -61,6 +107,7 @@ export function syncWithCloud(signal: { aborted: boolean }): AppThunk {
           isRunning: false,
           syncPercent: null,
           uploadBacklogCount,
+          waitingRunCount,
         })
       );
     }
@@ -69,7 +116,9 @@ export function syncWithCloud(signal: { aborted: boolean }): AppThunk {
 
 function chooseProvider(providerChoice: SyncState['providerChoice']): AppThunk {
   return async (dispatch, _getState, { database }) => {
-    await database.runExclusive(connection => updateSyncState(connection, { providerChoice }));
+    await database.runExclusive(connection =>
+      updateSyncState(connection, { ...NO_FAILURE_STATE, providerChoice })
+    );
     await dispatch(loadSyncStatus());
     dispatch(syncStatusChanged({ outcome: null }));
     dispatch(syncRequested());
@@ -100,10 +149,30 @@ export function acceptAccountChange(provider: CloudProvider): AppThunk {
   };
 }
 
-export function acknowledgeCorruptFiles(): AppThunk {
+/** Accepts the absence of the corrupt and missing records, after the user has checked the lists. */
+export function acknowledgeMissingRecords(): AppThunk {
   return async (dispatch, _getState, { database }) => {
-    await database.runExclusive(dismissCorruptFiles);
+    await database.runTransaction(async connection => {
+      await dismissCorruptFiles(connection);
+      await dismissMissingRecords(connection);
+    });
     dispatch(invalidateAllergies());
+    await dispatch(loadSyncStatus());
+  };
+}
+
+export function acknowledgeMissingPhotos(): AppThunk {
+  return async (dispatch, _getState, { database }) => {
+    await database.runExclusive(dismissMissingPhotos);
+    await dispatch(loadSyncStatus());
+  };
+}
+
+export function acknowledgeUnfinishedImport(): AppThunk {
+  return async (dispatch, _getState, { database }) => {
+    await database.runExclusive(connection =>
+      updateSyncState(connection, { importStartedAt: null })
+    );
     await dispatch(loadSyncStatus());
   };
 }

@@ -15,6 +15,12 @@ export const backup = {
   imported: 'Backup restored.',
   unchanged: 'That backup has nothing new for this phone.',
   importFailed: 'The restore didn’t finish. Check this phone has free storage, then try again.',
+  interrupted: {
+    title: 'Your restore was interrupted',
+    description: 'Some records or photos may be missing. Restore the same file again to finish.',
+    retry: 'Restore again',
+    acknowledge: 'Leave it unfinished',
+  },
   tasks: {
     export: 'Making your backup…',
     verify: 'Checking the backup…',

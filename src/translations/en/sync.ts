@@ -12,6 +12,11 @@ export const sync = {
       title: 'Sync off',
       description: 'This phone isn’t signed in to {{provider}}.',
     },
+    signInRequired: {
+      title: 'Sign in again',
+      description:
+        'Pipkin has no access to your {{provider}}. Changes stay on this phone until you sign in.',
+    },
     syncing: {
       title: 'Syncing…',
       description: 'Allergies and emergency plans go first. You can carry on using Pipkin.',
@@ -33,6 +38,10 @@ export const sync = {
     },
     incomplete: {
       title: 'Some records are missing',
+      description: 'Everything else is up to date with your {{provider}}.',
+    },
+    photosMissing: {
+      title: 'Some photos are missing',
       description: 'Everything else is up to date with your {{provider}}.',
     },
     failed: {
@@ -81,12 +90,28 @@ export const sync = {
     familyDescription:
       'Sync joins the devices of one account. If you and a co-parent have separate accounts, choose the same Google account on both phones, or send a backup file.',
   },
-  corrupt: {
-    title_one: '1 record in your cloud can’t be read',
-    title_other: '{{count}} records in your cloud can’t be read',
+  overdue: {
+    title: 'Sync hasn’t worked for over a day',
+    description: 'Recent changes may be missing here or on your other devices.',
+  },
+  missingRecords: {
+    allergyTitle_one: '1 allergy hasn’t reached this phone',
+    allergyTitle_other: '{{count}} allergies haven’t reached this phone',
+    recordTitle_one: '1 record left your cloud before it reached this phone',
+    recordTitle_other: '{{count}} records left your cloud before they reached this phone',
+    corruptTitle_one: '1 record in your cloud can’t be read',
+    corruptTitle_other: '{{count}} records in your cloud can’t be read',
     description:
       'Open Pipkin on another family device to repair this. If there isn’t one, check each child’s allergies, plan and medicines, and add anything that’s missing.',
     acknowledge: 'I’ve checked them',
+  },
+  missingPhotos: {
+    title_one: '1 photo is missing from this phone',
+    title_other: '{{count}} photos are missing from this phone',
+    description_one: 'Sync the device that has it, or restore a backup made there.',
+    description_other: 'Sync the device that has them, or restore a backup made there.',
+    acknowledge_one: 'Carry on without it',
+    acknowledge_other: 'Carry on without them',
   },
   incompatible: {
     title: 'Update Pipkin to see everything',
@@ -101,6 +126,12 @@ export const sync = {
     description: 'Bring your children’s records and photos to this phone.',
     fromProvider: 'Restore from {{provider}}',
     fromProviderHint: 'Use the same account as on your other phone.',
+    unfinishedTitle: 'Your restore hasn’t finished',
+    unfinishedPrompt: 'Finish it instead of adding your family again.',
+    unfinishedDescription_one: '1 record hasn’t reached this phone yet. {{nextStep}}',
+    unfinishedDescription_other: '{{count}} records haven’t reached this phone yet. {{nextStep}}',
+    stayOnline: 'Keep Pipkin open and online.',
+    enableSync: 'Turn sync on to finish.',
     emptyTitle: 'No children found in this account',
     emptyDescription:
       'A new phone can take a few minutes to see them. Check that sync is up to date on your other phone.',

@@ -4,19 +4,36 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { countUnrestoredRecords, isImportInterrupted } from '@/store/sync/syncSlice';
 
 export function RestorePrompt(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { state } = useSyncSummary();
   const isSearching = state === 'syncing' || state === 'waiting';
-  return (
+  const isUnfinished = useAppSelector(
+    ({ sync }) =>
+      isImportInterrupted(sync) ||
+      (!isSearching && countUnrestoredRecords(sync) + sync.missingRecordCount > 0)
+  );
+  const openRestore = (): void => navigation.navigate('Restore');
+
+  return isUnfinished ? (
+    <StatusCard
+      tone='warning'
+      icon='cloud-alert-outline'
+      title={t('sync.restore.unfinishedTitle')}
+      description={t('sync.restore.unfinishedPrompt')}
+      onPress={openRestore}
+    />
+  ) : (
     <StatusCard
       tone='primary'
       icon='cloud-download-outline'
       title={isSearching ? t('sync.restore.searching') : t('sync.restore.promptTitle')}
       description={t('sync.restore.promptDescription')}
-      onPress={() => navigation.navigate('Restore')}
+      onPress={openRestore}
     />
   );
 }

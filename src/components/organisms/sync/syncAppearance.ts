@@ -10,6 +10,8 @@ export const SYNC_APPEARANCES: Record<SyncDisplayState, { icon: IconName; tone: 
   waiting: { icon: 'cloud-clock-outline', tone: 'info' },
   offline: { icon: 'cloud-clock-outline', tone: 'info' },
   incomplete: { icon: 'cloud-alert-outline', tone: 'neutral' },
+  photosMissing: { icon: 'cloud-alert-outline', tone: 'neutral' },
+  signInRequired: { icon: 'account-alert-outline', tone: 'warning' },
   failed: { icon: 'cloud-alert-outline', tone: 'warning' },
   storageFull: { icon: 'cloud-alert-outline', tone: 'warning' },
   accountChanged: { icon: 'account-alert-outline', tone: 'warning' },
