@@ -61,9 +61,17 @@ async function updateRecord(
 
   const row = toRecordRow(record);
   await context.connection.runStatement(
-    `UPDATE records SET sort_key = ?, search_text = ?, payload = ?, ${NEXT_VERSION_ASSIGNMENTS}
+    `UPDATE records SET child_id = ?, sort_key = ?, search_text = ?, payload = ?,
+       ${NEXT_VERSION_ASSIGNMENTS}
      WHERE id = ?`,
-    [row.sort_key, row.search_text, row.payload, ...createNextVersionParameters(context), id]
+    [
+      row.child_id,
+      row.sort_key,
+      row.search_text,
+      row.payload,
+      ...createNextVersionParameters(context),
+      id,
+    ]
   );
   return {
     recordTypes: [record.recordType],

@@ -27,9 +27,19 @@ export interface RecordRules<TField = string, TPath = string> {
   mergeUnits?: {
     /** Fields that are only valid together. Each group is one unit. */
     fieldGroups?: TField[][];
-    /** Lists and keyed maps in which each entry is one unit. */
+    /** Lists and keyed maps in which each entry is one unit. An item's key is its `id` or value. */
     entryFields?: TField[];
+    /** Lists of `{ key, text }`. The sequence is one unit, and so is the `text` of each `key`. */
+    stepListFields?: TField[];
+    /** Setting one of these fields conflicts with a concurrent edit of any other field. */
+    exclusiveFields?: TField[];
+    /** Fields that the app computes. The latest value wins without a conflict. */
+    automaticFields?: TField[];
   };
+  /** Lists the other children who use the record. It passes to one when its owner is deleted. */
+  sharedWithField?: TField;
+  /** True when a deleted record has no content to keep in Recently deleted. */
+  isDisposable?: boolean;
   transferPriority: (typeof TRANSFER_PRIORITIES)[number];
   /**
    * A later edit overrides a `revivable` tombstone. Releases that disagreed on a type's rule would

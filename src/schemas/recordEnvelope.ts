@@ -29,11 +29,28 @@ export const storedRecordSchema = envelopeSchema
 
 export type StoredRecord = z.infer<typeof storedRecordSchema>;
 
+/** A merge unit that has more than one live value. */
+const fieldConflictSchema = z.object({
+  unitKey: z.string(),
+  /** The fields of the unit under each value. The record itself shows the first. */
+  options: z.array(
+    z.object({
+      changeTag: idSchema,
+      updatedAt: instantSchema,
+      fields: z.record(z.string(), z.unknown()),
+    })
+  ),
+});
+
+export type FieldConflict = z.infer<typeof fieldConflictSchema>;
+
 /** The base that each record type's schema extends. */
 export const baseRecordSchema = envelopeSchema.extend({
   schemaVersion: z.int().positive(),
   createdAt: instantSchema,
   photoNames: z.array(photoNameSchema),
+  /** Added by queries, and never written to a file. Read it with `getFieldValues`. */
+  conflicts: z.array(fieldConflictSchema).optional(),
 });
 
 export type BaseRecord = z.infer<typeof baseRecordSchema>;

@@ -50,6 +50,11 @@ export function buildUpdate<T extends RecordType>(
   return { kind: 'update', id: baseRecord.id, fields: Object.fromEntries(changedEntries) };
 }
 
+/** Moves the record with `id`, and every record that it owns, to the child with `childId`. */
+export function buildMove(id: string, childId: string): UpdateChange {
+  return { kind: 'update', id, fields: { childId } };
+}
+
 /** Deletes the record with `id`, every record that it owns, and their photos. */
 export function buildDelete(id: string): DeleteChange {
   return { kind: 'delete', id };
