@@ -34,8 +34,20 @@ function listDirectoryEdges(filePath: string) {
   });
 }
 
+const edges = filePaths.flatMap(listDirectoryEdges);
+
+function listTransitiveImports(directory: string) {
+  const listTargets = (source: string) =>
+    edges.filter(edge => edge.source === source).map(edge => edge.target);
+  const targets = new Set(listTargets(directory));
+  // A Set iterator also visits the values that are added during the iteration.
+  for (const target of targets) {
+    listTargets(target).forEach(nextTarget => targets.add(nextTarget));
+  }
+  return [...targets];
+}
+
 test('no two directories in src import each other', () => {
-  const edges = filePaths.flatMap(listDirectoryEdges);
   const edgeKeys = new Set(edges.map(({ source, target }) => `${source} ${target}`));
   expect(edgeKeys).toContain('src/domain src/schemas');
 
@@ -44,4 +56,19 @@ test('no two directories in src import each other', () => {
     .map(({ filePath, target }) => `${filePath} imports ${target}`);
 
   expect([...new Set(mutualImports)]).toEqual([]);
+});
+
+test('no directory in src/domain is in an import cycle', () => {
+  const domainDirectories = [...directories].filter(name => path.dirname(name) === 'src/domain');
+  expect(listTransitiveImports('src/domain/scanner')).toContain('src/domain/foods');
+
+  expect(domainDirectories.filter(name => listTransitiveImports(name).includes(name))).toEqual([]);
+});
+
+test('the engines import no feature', () => {
+  const engines = ['amounts', 'foods', 'labels', 'substitutes'].map(name => `src/domain/${name}`);
+
+  expect(engines.flatMap(listTransitiveImports).filter(name => !engines.includes(name))).toEqual(
+    []
+  );
 });
