@@ -11,6 +11,12 @@ export interface FilterIndex<TField = string> {
   scope?: 'childId' | 'parentId';
 }
 
+/** Converts a field's value to and from a keyed map. An entry at its default value is omitted. */
+export interface EntryCodec {
+  toEntries(value: unknown): Record<string, unknown>;
+  fromEntries(entries: Record<string, unknown>): unknown;
+}
+
 /** How the records of one type are stored, queried, merged and deleted. */
 export interface RecordRules<TField = string, TPath = string> {
   /** Raised only for a change that an earlier release cannot read or edit correctly. */
@@ -29,8 +35,8 @@ export interface RecordRules<TField = string, TPath = string> {
     fieldGroups?: TField[][];
     /** Lists and keyed maps in which each entry is one unit. An item's key is its `id` or value. */
     entryFields?: TField[];
-    /** Lists of `{ key, text }`. The sequence is one unit, and so is the `text` of each `key`. */
-    stepListFields?: TField[];
+    /** Fields that a codec splits into entries. Each entry is one unit. */
+    entryCodecs?: Partial<Record<TField & string, EntryCodec>>;
     /** Setting one of these fields conflicts with a concurrent edit of any other field. */
     exclusiveFields?: TField[];
     /** Fields that the app computes. The latest value wins without a conflict. */
