@@ -4,18 +4,9 @@ import { Platform } from 'react-native';
 import type { CloudProvider } from '@/services/sync';
 
 import { createDriveStore } from './driveStore';
+import { APP_DATA_SCOPE, getAccessToken } from './googleAccessToken';
 
 const DRIVE_BASE_URL = 'https://www.googleapis.com';
-const APP_DATA_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
-
-async function getAccessToken(rejectedToken?: string): Promise<string | null> {
-  if (rejectedToken !== undefined) {
-    await GoogleSignin.clearCachedAccessToken(rejectedToken);
-  }
-  const response = await GoogleSignin.signInSilently();
-  const hasConsent = response.type === 'success' && response.data.scopes.includes(APP_DATA_SCOPE);
-  return hasConsent ? (await GoogleSignin.getTokens()).accessToken : null;
-}
 
 async function signIn(): Promise<boolean> {
   await GoogleSignin.hasPlayServices();
