@@ -1,6 +1,8 @@
 export const onboarding = {
   tagline: 'Cook, shop and plan around your child’s food allergies.',
   privacy: 'No account, no ads, no tracking.',
+  syncOn: 'Your children’s health records and photos will be copied to your own {{provider}}.',
+  syncOff: 'Pipkin will upload nothing. You can turn sync on later in Settings.',
   accept: 'I understand',
 };
 

@@ -15,6 +15,12 @@ import { pressButton } from '../../support/userActions';
 
 export const FAMILY = [buildChild('Ada'), buildAllergy('ada', 'milk'), buildAllergy('ada', 'egg')];
 
+export function createICloudServices() {
+  const services = createTestServices();
+  Object.assign(services.cloud, { id: 'iCloud', signIn: undefined });
+  return services;
+}
+
 export function findSyncIndicator(status: string) {
   return screen.findByRole('button', { name: `Sync status: ${status}` });
 }

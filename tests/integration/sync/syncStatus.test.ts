@@ -5,8 +5,15 @@ import {
   MIN_RETRY_DELAY_MS,
   POLL_INTERVAL_MS,
 } from '@/store/sync/syncListeners';
+import { OVERDUE_DURATION_MS } from '@/store/sync/syncThunks';
 
-import { FAMILY, findSyncIndicator, renderSyncedApp, returnToForeground } from './syncActions';
+import {
+  createICloudServices,
+  FAMILY,
+  findSyncIndicator,
+  renderSyncedApp,
+  returnToForeground,
+} from './syncActions';
 import { createFakeCloudAccount } from '../../../dev/fakes/sync/fakeCloudAccount';
 import {
   advanceTime,
@@ -116,13 +123,7 @@ describe('triggers', () => {
 });
 
 describe('a provider that uses the device’s account', () => {
-  function createICloudServices() {
-    const services = createTestServices();
-    Object.assign(services.cloud, { id: 'iCloud', signIn: undefined });
-    return services;
-  }
-
-  test('is on by default', async () => {
+  test('stays on for an install that never chose', async () => {
     await renderApp(FAMILY, createICloudServices());
 
     expect(await findSyncIndicator('Up to date')).toBeOnTheScreen();
@@ -162,4 +163,77 @@ test('records are uploaded to a different account only after confirmation', asyn
 
   await screen.findByText('Up to date');
   expect(otherAccount.files.size).toBe(FAMILY.length);
+});
+
+describe('going offline', () => {
+  test('changes the status at once', async () => {
+    const services = await renderSyncedApp();
+
+    await setDeviceState(services, { isOnline: false });
+
+    expect(screen.getByRole('button', { name: 'Sync status: Offline' })).toBeOnTheScreen();
+  });
+
+  test('changes the status while a request is pending', async () => {
+    const services = await renderSyncedApp();
+    services.cloud.store.listFiles = () => new Promise(() => undefined);
+    await returnToForeground(services);
+    await findSyncIndicator('Syncing…');
+
+    await setDeviceState(services, { isOnline: false });
+
+    expect(screen.getByRole('button', { name: 'Sync status: Offline' })).toBeOnTheScreen();
+  });
+});
+
+describe('the overdue banner', () => {
+  const OVERDUE_TITLE = 'Sync hasn’t worked for over a day';
+
+  /** Fails one run at each of `clockOffsetsMs`. */
+  async function renderFailingApp(...clockOffsetsMs: number[]) {
+    const services = await renderSyncedApp();
+    const listFiles = jest
+      .spyOn(services.cloud.store, 'listFiles')
+      .mockRejectedValue(new Error('Simulated timeout'));
+    for (const clockOffsetMs of clockOffsetsMs) {
+      await setDeviceState(services, { clockOffsetMs });
+      await restartApp(services);
+      await findSyncIndicator('Sync didn’t finish');
+    }
+    return { services, listFiles };
+  }
+
+  test('appears when sync has failed for a day, across restarts', async () => {
+    await renderFailingApp(0, OVERDUE_DURATION_MS);
+
+    expect(screen.getByText(OVERDUE_TITLE)).toBeOnTheScreen();
+  });
+
+  test('does not appear for the first failure after a week without use', async () => {
+    await renderFailingApp(7 * OVERDUE_DURATION_MS);
+
+    expect(screen.queryByText(OVERDUE_TITLE)).not.toBeOnTheScreen();
+  });
+
+  test('is removed by a successful run', async () => {
+    const { services, listFiles } = await renderFailingApp(0, OVERDUE_DURATION_MS);
+    listFiles.mockRestore();
+
+    await returnToForeground(services);
+
+    await findSyncIndicator('Up to date');
+    expect(screen.queryByText(OVERDUE_TITLE)).not.toBeOnTheScreen();
+  });
+
+  test('appears when a file has not been downloadable for a day', async () => {
+    const services = await renderSyncedApp();
+    services.cloud.unavailableNamePattern = /^reaction/;
+    services.cloud.account!.writeFile('reaction.ada.rash.json', new Uint8Array());
+    await advanceTime(2 * POLL_INTERVAL_MS);
+
+    await setDeviceState(services, { clockOffsetMs: OVERDUE_DURATION_MS });
+    await returnToForeground(services);
+
+    expect(await screen.findByText(OVERDUE_TITLE)).toBeOnTheScreen();
+  });
 });
