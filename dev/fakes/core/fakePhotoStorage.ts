@@ -4,7 +4,7 @@ import type { PhotoStorage, SqlConnection } from '@/services/core';
 
 /**
  * Keeps each photo as its `data:` URI in a database of its own, so that it survives a reload.
- * A photo's bytes are the text of that URI.
+ * A photo's bytes are the Latin-1 text of that URI.
  */
 export function createFakePhotoStorage(pendingConnection: Promise<SqlConnection>): PhotoStorage {
   const readyConnection = pendingConnection.then(async connection => {
@@ -36,9 +36,9 @@ export function createFakePhotoStorage(pendingConnection: Promise<SqlConnection>
       if (uri === null) {
         throw new Error(`No file has photoName=${photoName}`);
       }
-      return strToU8(uri);
+      return strToU8(uri, true);
     },
-    writeBytes: (photoName, bytes) => importPhoto(strFromU8(bytes), photoName),
+    writeBytes: (photoName, bytes) => importPhoto(strFromU8(bytes, true), photoName),
     listPhotoNames: () => runQuery('SELECT name FROM photos', []),
     deletePhoto: async photoName => {
       await runQuery('DELETE FROM photos WHERE name = ?', [photoName]);

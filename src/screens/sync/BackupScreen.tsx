@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { IconBadge } from '@/components/atomic/IconBadge';
+import { AppDialog } from '@/components/dialogs/AppDialog';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListGroup } from '@/components/molecules/ListRow';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { BackupImportRow } from '@/components/organisms/sync/BackupImportRow';
 import { BackupProgressCard } from '@/components/organisms/sync/BackupProgressCard';
+import { MissingPhotosNotice } from '@/components/organisms/sync/MissingDataNotices';
+import { InterruptedImportNotice } from '@/components/organisms/sync/UnfinishedRestoreNotices';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -20,12 +23,14 @@ export function BackupScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
   const isBackupRunning = useAppSelector(({ sync }) => sync.backupTask !== null);
+  const [missingPhotoCount, setMissingPhotoCount] = useState(0);
 
   const exportAction = useAsyncAction(
     'exportBackup',
     () =>
       dispatch(exportBackup()).then(
-        () => showSnackbar({ text: t('backup.exported') }),
+        count =>
+          count > 0 ? setMissingPhotoCount(count) : showSnackbar({ text: t('backup.exported') }),
         (error: unknown) =>
           error instanceof BackupError
             ? showSnackbar({
@@ -49,6 +54,8 @@ export function BackupScreen(): ReactNode {
       }
     >
       <BackupProgressCard />
+      <InterruptedImportNotice />
+      <MissingPhotosNotice />
       <EmptyState
         picture={<IconBadge icon='archive-outline' size={128} />}
         title={t('backup.heading')}
@@ -58,6 +65,14 @@ export function BackupScreen(): ReactNode {
       <ListGroup>
         <BackupImportRow />
       </ListGroup>
+      {missingPhotoCount > 0 && (
+        <AppDialog
+          title={t('backup.exportedWithoutPhotos.title', { count: missingPhotoCount })}
+          description={t('backup.exportedWithoutPhotos.description', { count: missingPhotoCount })}
+          dismissLabel={t('common.close')}
+          onDismiss={() => setMissingPhotoCount(0)}
+        />
+      )}
     </ScreenTemplate>
   );
 }

@@ -32,12 +32,20 @@ function runBackupTask<TResult>(
   };
 }
 
-export function exportBackup(): AppThunk {
-  return (dispatch, _getState, { services }) =>
-    services.backupFiles.shareFile(
+/** Returns the number of photos that the backup lacks because this device does. */
+export function exportBackup(): AppThunk<number> {
+  return async (dispatch, _getState, { services }) => {
+    let missingPhotoCount = 0;
+    await services.backupFiles.shareFile(
       `pipkin-backup-${toCalendarDate(services.clock.getNow())}.zip`,
-      appendBytes => dispatch(runBackupTask('export', context => writeBackup(context, appendBytes)))
+      async appendBytes => {
+        ({ missingPhotoCount } = await dispatch(
+          runBackupTask('export', context => writeBackup(context, appendBytes))
+        ));
+      }
     );
+    return missingPhotoCount;
+  };
 }
 
 /** Picks and verifies a file without changing anything. Returns null when the user cancels. */

@@ -4,14 +4,26 @@ export const BACKUP_FORMAT_VERSION = 1;
 export const MAX_BACKUP_GIGABYTES = 2;
 export const MAX_BACKUP_SIZE = MAX_BACKUP_GIGABYTES * 1e9;
 
-/** The first entry. Its name identifies the file as a backup even when the rest is corrupt. */
+/** The other paths are relative to the directory of this entry. */
 export const MANIFEST_PATH = 'pipkin-backup.json';
 export const RECORD_DIRECTORY = 'records/';
 export const PHOTO_DIRECTORY = 'photos/';
 
-export const manifestSchema = z.object({ formatVersion: z.int().positive() });
+export const manifestSchema = z.object({
+  formatVersion: z.int().positive(),
+  /** A lower bound, which reveals a removed entry. The first release did not write it. */
+  recordCount: z.int().default(0),
+});
 
-export type BackupFailure = 'unknownFormat' | 'corrupt' | 'tooLarge' | 'newerFormat';
+export type Manifest = z.infer<typeof manifestSchema>;
+
+export type BackupFailure =
+  | 'unknownFormat'
+  | 'corrupt'
+  | 'tooLarge'
+  | 'newerFormat'
+  | 'unsupportedArchive'
+  | 'multipleBackups';
 
 export class BackupError extends Error {
   constructor(

@@ -1,25 +1,26 @@
-import { photoNameSchema } from '@/schemas/primitives';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { ReadableFile } from '@/services/sync';
 
+import { isTruncatedPhoto } from '../photoFiles';
 import { decodeJson, parseExternalRecord } from '../recordFiles';
 import type { TransferContext } from '../syncRun';
+import { listBackupEntries, type BackupEntries } from './backupEntries';
 import {
   BACKUP_FORMAT_VERSION,
   BackupError,
   MANIFEST_PATH,
   manifestSchema,
   MAX_BACKUP_SIZE,
-  PHOTO_DIRECTORY,
-  RECORD_DIRECTORY,
+  type Manifest,
 } from './backupFormat';
-import { hasEntryAt, readZipEntries, readZipEntry, type ZipEntry } from './zipReader';
+import { readZipEntry, type ZipEntry } from './zipReader';
 
 /** A backup in which every checksum, path and record is valid. */
 export interface VerifiedBackup {
   file: ReadableFile;
   recordEntries: ZipEntry[];
-  photoEntries: (ZipEntry & { photoName: string })[];
+  /** Excludes truncated photos. */
+  photoEntries: BackupEntries['photoEntries'];
   /** The child records, without tombstones. */
   children: StoredRecord[];
   deletedChildIds: string[];
@@ -38,14 +39,20 @@ export async function readRecordEntry(
   return records;
 }
 
-async function verifyManifest(file: ReadableFile, entry: ZipEntry | undefined): Promise<void> {
-  const manifest =
-    entry && manifestSchema.safeParse(decodeJson(await readZipEntry(file, entry))).data;
+async function readManifest(file: ReadableFile, entry: ZipEntry): Promise<Manifest> {
+  const manifest = manifestSchema.safeParse(decodeJson(await readZipEntry(file, entry))).data;
   if (!manifest) {
     throw new BackupError('corrupt', `invalid ${MANIFEST_PATH}`);
   }
   if (manifest.formatVersion > BACKUP_FORMAT_VERSION) {
     throw new BackupError('newerFormat', `formatVersion=${manifest.formatVersion}`);
+  }
+  return manifest;
+}
+
+function assertRecordCount(recordCount: number, expectedCount: number): void {
+  if (recordCount < expectedCount) {
+    throw new BackupError('corrupt', `recordCount=${recordCount} expected=${expectedCount}`);
   }
 }
 
@@ -57,38 +64,35 @@ export async function verifyBackup(
   if (file.size > MAX_BACKUP_SIZE) {
     throw new BackupError('tooLarge', `size=${file.size}`);
   }
-  if (!(await hasEntryAt(file, 0, MANIFEST_PATH))) {
-    throw new BackupError('unknownFormat', `first entry is not ${MANIFEST_PATH}`);
-  }
-  const [manifestEntry, ...entries] = await readZipEntries(file);
-  await verifyManifest(file, manifestEntry);
-
+  const { manifestEntry, recordEntries, photoEntries } = await listBackupEntries(file);
+  const manifest = await readManifest(file, manifestEntry);
+  const entryCount = recordEntries.length + photoEntries.length;
   const backup: VerifiedBackup = {
     file,
-    recordEntries: [],
+    recordEntries,
     photoEntries: [],
     children: [],
     deletedChildIds: [],
     childIdsByRecordId: new Map(),
   };
-  for (const entry of entries) {
-    const photoName = entry.path.slice(PHOTO_DIRECTORY.length);
-    if (entry.path.startsWith(RECORD_DIRECTORY)) {
-      const records = await readRecordEntry(file, entry);
-      records.forEach(record => backup.childIdsByRecordId.set(record.id, record.childId));
-      backup.children.push(...records.filter(isLiveChild));
-      backup.deletedChildIds.push(...records.filter(isDeletedChild).map(child => child.id));
-      backup.recordEntries.push(entry);
-    } else if (
-      entry.path.startsWith(PHOTO_DIRECTORY) &&
-      photoNameSchema.safeParse(photoName).success
-    ) {
-      await readZipEntry(file, entry);
-      backup.photoEntries.push({ ...entry, photoName });
-    } else {
-      throw new BackupError('corrupt', `unexpected path=${entry.path}`);
+
+  let recordCount = 0;
+  for (const [index, entry] of recordEntries.entries()) {
+    assertRecordCount(recordCount, entry.recordOffset);
+    const records = await readRecordEntry(file, entry);
+    recordCount += records.length;
+    records.forEach(record => backup.childIdsByRecordId.set(record.id, record.childId));
+    backup.children.push(...records.filter(isLiveChild));
+    backup.deletedChildIds.push(...records.filter(isDeletedChild).map(child => child.id));
+    onProgress(index / entryCount);
+  }
+  assertRecordCount(recordCount, manifest.recordCount);
+
+  for (const [index, entry] of photoEntries.entries()) {
+    if (!isTruncatedPhoto(await readZipEntry(file, entry))) {
+      backup.photoEntries.push(entry);
     }
-    onProgress(entry.headerOffset / file.size);
+    onProgress((recordEntries.length + index) / entryCount);
   }
   return backup;
 }

@@ -2,6 +2,7 @@ import { countStoredRecords, selectStoredRecordsAfter } from '@/database/recordR
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { AppendBytes } from '@/services/sync';
 
+import { listPhotoNames, readCompletePhoto } from '../photoFiles';
 import { encodeJson } from '../recordFiles';
 import { BATCH_SIZE, type TransferContext } from '../syncRun';
 import {
@@ -9,6 +10,7 @@ import {
   MANIFEST_PATH,
   PHOTO_DIRECTORY,
   RECORD_DIRECTORY,
+  type Manifest,
 } from './backupFormat';
 import { createZipWriter } from './zipWriter';
 
@@ -16,24 +18,28 @@ import { createZipWriter } from './zipWriter';
 export async function writeBackup(
   context: TransferContext,
   appendBytes: AppendBytes
-): Promise<void> {
+): Promise<{ missingPhotoCount: number }> {
   const { database, services } = context;
   const readBatch = (previousRecord?: StoredRecord): Promise<StoredRecord[]> =>
     database.runExclusive(connection =>
       selectStoredRecordsAfter(connection, previousRecord?.id ?? null, BATCH_SIZE)
     );
   const zipWriter = createZipWriter(appendBytes);
-  await zipWriter.addEntry(MANIFEST_PATH, encodeJson({ formatVersion: BACKUP_FORMAT_VERSION }));
-
   const totalCount = await database.runExclusive(countStoredRecords);
+  const manifest: Manifest = { formatVersion: BACKUP_FORMAT_VERSION, recordCount: totalCount };
+  await zipWriter.addEntry(MANIFEST_PATH, encodeJson(manifest));
+
+  let missingPhotoCount = 0;
   let writtenCount = 0;
   let records = await readBatch();
   while (records.length > 0) {
     await zipWriter.addEntry(`${RECORD_DIRECTORY}${writtenCount}.json`, encodeJson(records));
-    for (const photoName of records.flatMap(record => record.photoNames ?? [])) {
-      if ((await services.photoStorage.getPhotoUri(photoName)) !== null) {
-        const bytes = await services.photoStorage.readBytes(photoName);
+    for (const photoName of records.flatMap(listPhotoNames)) {
+      const bytes = await readCompletePhoto(services.photoStorage, photoName);
+      if (bytes) {
         await zipWriter.addEntry(PHOTO_DIRECTORY + photoName, bytes);
+      } else {
+        missingPhotoCount += 1;
       }
     }
     writtenCount += records.length;
@@ -41,4 +47,5 @@ export async function writeBackup(
     records = await readBatch(records.at(-1));
   }
   await zipWriter.finishArchive();
+  return { missingPhotoCount };
 }

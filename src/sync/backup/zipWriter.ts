@@ -4,7 +4,7 @@ import type { AppendBytes } from '@/services/sync';
 
 import { BackupError, MAX_BACKUP_SIZE } from './backupFormat';
 
-/** More entries would need the ZIP64 extension, which the reader does not support. */
+/** More entries would need the ZIP64 extension, which fflate does not write. */
 const MAX_ENTRY_COUNT = 65_534;
 
 interface ZipWriter {

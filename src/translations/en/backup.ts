@@ -7,6 +7,14 @@ export const backup = {
   privacy: 'The file has no password. Anyone who has it can read your children’s records.',
   export: 'Export a backup',
   exported: 'Backup made. Check that it arrived where you sent it.',
+  exportedWithoutPhotos: {
+    title_one: 'Backup made without 1 photo',
+    title_other: 'Backup made without {{count}} photos',
+    description_one:
+      'Every record is in it, but that photo isn’t on this phone. Let sync finish and export again, or export from the device that has it.',
+    description_other:
+      'Every record is in it, but those photos aren’t on this phone. Let sync finish and export again, or export from the device that has them.',
+  },
   exportFailed: 'The backup couldn’t be made. Check this phone has free storage, then try again.',
   exportTooLarge: 'A backup can be up to {{maxGigabytes}} GB. Remove some photos, or use sync.',
   import: 'Restore from a backup file',
@@ -38,6 +46,15 @@ export const backup = {
     tooLarge: {
       title: 'That file is too large',
       description: 'Nothing was changed. A Pipkin backup is never more than {{maxGigabytes}} GB.',
+    },
+    unsupportedArchive: {
+      title: 'Pipkin can’t open that ZIP file',
+      description:
+        'Nothing was changed. It has a password or unusual compression. Zip it again without them, or use the original backup.',
+    },
+    multipleBackups: {
+      title: 'That file holds more than one backup',
+      description: 'Nothing was changed. Zip each backup by itself and restore them one at a time.',
     },
     newerFormat: {
       title: 'That backup needs a newer Pipkin',
