@@ -1,7 +1,12 @@
 import { t } from 'i18next';
 
 import type { DoseChart } from '@/domain/oit/doseChart';
-import { isDoseTakenWithoutReaction, summarizeDoseHistory } from '@/domain/oit/doseHistory';
+import {
+  findExtraDoses,
+  isDoseTakenWithoutReaction,
+  summarizeDoseHistory,
+} from '@/domain/oit/doseHistory';
+import { isDoseTaken, listPrescriptions } from '@/domain/oit/prescriptions';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 
 import type { DateFormatter } from './dateFormatter';
@@ -50,7 +55,8 @@ export function formatOitDoseDetails(dose: OitDose): string {
     formatOitDoseAmount(dose),
     isDoseTakenWithoutReaction(dose) && t('oit.dose.noReaction'),
     formatCofactors(dose),
-    dose.notes
+    dose.notes,
+    dose.givenBy && t('medicines.doseLog.givenBy', { name: dose.givenBy })
   );
 }
 
@@ -68,10 +74,20 @@ export function formatTodayDoses(todayDoses: OitDose[], { formatTime }: DateForm
 }
 
 /** Returns the chart's text alternative. `doses` must be in time order. */
-export function formatDoseHistory(doses: OitDose[], { formatDate }: DateFormatter): string {
+export function formatDoseHistory(
+  plan: OitPlan,
+  doses: OitDose[],
+  { formatDate }: DateFormatter
+): string {
   const describeDose = (dose: OitDose | undefined): string =>
-    dose ? t('oit.history.dose', { doseMg: dose.doseMg, date: formatDate(dose.takenAt) }) : '';
+    dose
+      ? t(isDoseTaken(dose) ? 'oit.history.dose' : 'oit.history.skippedDose', {
+          doseMg: dose.doseMg,
+          date: formatDate(dose.takenAt),
+        })
+      : '';
   const { takenDoses, reactionDoses, skippedCount } = summarizeDoseHistory(doses);
+  const extraDoses = findExtraDoses(plan, doses);
 
   return joinSentences(
     t('oit.history.taken', {
@@ -83,7 +99,30 @@ export function formatDoseHistory(doses: OitDose[], { formatDate }: DateFormatte
       count: reactionDoses.length,
       lastDose: describeDose(reactionDoses.at(-1)),
     }),
+    extraDoses.length > 0 &&
+      t('oit.history.extra', {
+        count: extraDoses.length,
+        lastDose: describeDose(extraDoses.at(-1)),
+      }),
     skippedCount > 0 && t('oit.history.skipped', { skippedCount })
+  );
+}
+
+/** Returns "40 mg · 80 mg from 9 Jan 2027, 10:00". */
+export function formatPrescriptionHistory(
+  plan: OitPlan,
+  { formatDate, formatTime }: DateFormatter
+): string {
+  return joinDetails(
+    ...listPrescriptions(plan).map(({ doseMg, startedAt }) =>
+      startedAt === null
+        ? t('oit.amount', { doseMg })
+        : t('oit.prescription.summary', {
+            doseMg,
+            date: formatDate(startedAt),
+            time: formatTime(startedAt),
+          })
+    )
   );
 }
 

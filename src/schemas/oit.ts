@@ -7,6 +7,14 @@ export const OIT_DOSE_STATUSES = ['given', 'partial', 'skipped'] as const;
 
 export const COFACTORS = ['illness', 'asthma', 'exercise', 'poorSleep'] as const;
 
+/** One merge unit, so that concurrent prescriptions conflict instead of mixing. */
+export const PRESCRIPTION_FIELDS = [
+  'doseMg',
+  'measuredAmount',
+  'dailyDoseCount',
+  'previousPrescriptions',
+] as const;
+
 const prescriptionSchema = z.object({
   /** Milligrams of protein. */
   doseMg: z.number().positive(),
@@ -22,9 +30,15 @@ export const oitPlanSchema = baseRecordSchema.extend({
   schedule: z.string(),
   doseTimes: z.array(timeOfDaySchema),
   clinicRules: z.string(),
+  /** The clinic's rest period after each dose. */
+  restHours: z.number().positive().nullable().default(null),
   active: z.boolean(),
-  /** Oldest first. */
-  previousPrescriptions: z.array(prescriptionSchema.extend({ replacedAt: instantSchema }).loose()),
+  /** Oldest first. `replacedAt` is the start of the next prescription. */
+  previousPrescriptions: z.array(
+    prescriptionSchema
+      .extend({ measuredAmount: z.string().optional(), replacedAt: instantSchema })
+      .loose()
+  ),
 });
 
 /** `parentId` is the plan. */
@@ -39,10 +53,18 @@ export const oitDoseSchema = baseRecordSchema.extend({
   reaction: z.string().min(1).nullable(),
   cofactors: z.array(z.enum(COFACTORS)),
   notes: z.string(),
+  /** The name of the phone that recorded the dose, or empty. */
+  givenBy: z.string().default(''),
 });
 
-export type Prescription = z.infer<typeof prescriptionSchema>;
+export interface Prescription extends z.infer<typeof prescriptionSchema> {
+  measuredAmount: string;
+  /** Unique within a plan. Null for the first prescription, which covers every earlier dose. */
+  startedAt: string | null;
+}
 
 export type OitPlan = z.infer<typeof oitPlanSchema>;
+
+export type PrescriptionFields = Pick<OitPlan, (typeof PRESCRIPTION_FIELDS)[number]>;
 
 export type OitDose = z.infer<typeof oitDoseSchema>;

@@ -3,10 +3,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { max } from 'date-fns/max';
 
 import { toCalendarDate } from '@/domain/dates/calendarDate';
-import type { OitDose } from '@/schemas/oit';
+import type { OitDose, OitPlan } from '@/schemas/oit';
 
+import { findExtraDoses } from './doseHistory';
 import { createDoseScale, type DoseScale } from './doseScale';
-import { isDoseTaken } from './prescriptions';
+import { isDoseTaken, listPrescriptions } from './prescriptions';
 
 const MIN_DAY_COUNT = 7;
 
@@ -22,7 +23,7 @@ export interface DoseSegment {
 
 export interface DoseMarker {
   /** `isolated` is a dose with no neighbour to draw a line to. */
-  kind: 'reaction' | 'skipped' | 'isolated';
+  kind: 'reaction' | 'skipped' | 'extra' | 'prescription' | 'isolated';
   /** A fraction of the time axis. */
   position: number;
   doseMg: number;
@@ -82,26 +83,34 @@ function createIsolatedMarker({ start, end, doses }: DoseBucket): DoseMarker {
 }
 
 /** Markers merge only when they would be drawn at the same point. */
-function createMarkers({ start, end, doses }: DoseBucket): DoseMarker[] {
-  const position = (start + end) / 2;
-  const reactionDosesMg = new Set(
-    doses.filter(dose => dose.reaction !== null).map(dose => dose.doseMg)
-  );
-  const markers = [...reactionDosesMg].map((doseMg): DoseMarker => ({
-    kind: 'reaction',
-    position,
-    doseMg,
-  }));
-  return doses.every(isDoseTaken) || reactionDosesMg.has(0)
-    ? markers
-    : [{ kind: 'skipped', position, doseMg: 0 }, ...markers];
+function createMarkers({ start, end, doses }: DoseBucket, extraDoses: Set<OitDose>): DoseMarker[] {
+  const toMarkers = (kind: DoseMarker['kind'], markedDoses: OitDose[]): DoseMarker[] =>
+    [...new Set(markedDoses.map(dose => dose.doseMg))].map(doseMg => ({
+      kind,
+      position: (start + end) / 2,
+      doseMg,
+    }));
+  const reactionDoses = doses.filter(dose => dose.reaction !== null);
+  const skippedDoses = doses.filter(dose => !isDoseTaken(dose));
+  return [
+    ...toMarkers('skipped', reactionDoses.every(isDoseTaken) ? skippedDoses : []),
+    ...toMarkers(
+      'extra',
+      doses.filter(dose => extraDoses.has(dose))
+    ),
+    ...toMarkers('reaction', reactionDoses),
+  ];
 }
 
 /**
  * `doses` must be in time order. The time axis extends to `minEndDate`, so that the days since the
  * last dose appear as a gap. Returns null when `doses` is empty.
  */
-export function createDoseChart(doses: OitDose[], minEndDate?: Date): DoseChart | null {
+export function createDoseChart(
+  plan: OitPlan,
+  doses: OitDose[],
+  minEndDate?: Date
+): DoseChart | null {
   const firstDose = doses[0];
   const lastDose = doses.at(-1);
   if (!firstDose || !lastDose) {
@@ -130,13 +139,25 @@ export function createDoseChart(doses: OitDose[], minEndDate?: Date): DoseChart 
     bucketsByDayIndex.set(firstDayIndex, bucket);
   }
 
+  const extraDoses = new Set(findExtraDoses(plan, doses));
   const buckets = [...bucketsByDayIndex.values()];
   const takenBuckets = buckets.filter(bucket => bucket.doses.some(isDoseTaken));
   const isolatedBuckets = takenBuckets.filter(isIsolatedBucket);
+  const prescriptionMarkers = listPrescriptions(plan).flatMap(
+    ({ startedAt, doseMg }): DoseMarker[] => {
+      const dayIndex = startedAt === null ? -1 : getDayNumber(new Date(startedAt)) - startDayNumber;
+      const position = (dayIndex + 0.5) / dayCount;
+      return position > 0 && position < 1 ? [{ kind: 'prescription', position, doseMg }] : [];
+    }
+  );
   return {
     segments: createSegments(takenBuckets.filter(bucket => !isolatedBuckets.includes(bucket))),
-    markers: [...isolatedBuckets.map(createIsolatedMarker), ...buckets.flatMap(createMarkers)],
-    scale: createDoseScale(doses.map(dose => dose.doseMg)),
+    markers: [
+      ...isolatedBuckets.map(createIsolatedMarker),
+      ...prescriptionMarkers,
+      ...buckets.flatMap(bucket => createMarkers(bucket, extraDoses)),
+    ],
+    scale: createDoseScale([...doses, ...prescriptionMarkers].map(({ doseMg }) => doseMg)),
     axisDates: [0, Math.floor(dayCount / 2), dayCount - 1].map(dayIndex =>
       toCalendarDate(addDays(startDate, dayIndex))
     ),

@@ -1,6 +1,7 @@
-import type { OitDose } from '@/schemas/oit';
+import { toCalendarDate } from '@/domain/dates/calendarDate';
+import type { OitDose, OitPlan } from '@/schemas/oit';
 
-import { isDoseTaken } from './prescriptions';
+import { getPrescriptionAt, isDoseTaken } from './prescriptions';
 
 interface DoseHistory {
   takenDoses: OitDose[];
@@ -21,4 +22,15 @@ export function summarizeDoseHistory(doses: OitDose[]): DoseHistory {
     reactionDoses: doses.filter(dose => dose.reaction !== null),
     skippedCount: doses.length - takenDoses.length,
   };
+}
+
+/** Returns the taken doses beyond the prescribed count of their local day. `doses` are oldest first. */
+export function findExtraDoses(plan: OitPlan, doses: OitDose[]): OitDose[] {
+  const countsByDate = new Map<string, number>();
+  return doses.filter(isDoseTaken).filter(({ takenAt }) => {
+    const date = toCalendarDate(new Date(takenAt));
+    const doseCount = (countsByDate.get(date) ?? 0) + 1;
+    countsByDate.set(date, doseCount);
+    return doseCount > 1 && doseCount > getPrescriptionAt(plan, takenAt).dailyDoseCount;
+  });
 }

@@ -1,23 +1,62 @@
-import type { OitDoseFields } from '@/schemas/forms/oitDoseForm';
-import type { OitDose, OitPlan, Prescription } from '@/schemas/oit';
+import type { OitDose, OitPlan, Prescription, PrescriptionFields } from '@/schemas/oit';
 
 export function isDoseTaken({ status }: Pick<OitDose, 'status'>): boolean {
   return status !== 'skipped';
 }
 
-export function getPrescriptionAt(plan: OitPlan, instant: string): Prescription {
-  return plan.previousPrescriptions.find(({ replacedAt }) => instant < replacedAt) ?? plan;
+export function getCurrentPrescription(plan: PrescriptionFields): Prescription {
+  const { doseMg, dailyDoseCount, measuredAmount, previousPrescriptions } = plan;
+  const startedAt = previousPrescriptions.at(-1)?.replacedAt ?? null;
+  return { doseMg, dailyDoseCount, measuredAmount, startedAt };
 }
 
-export function createPrescribedDose({ doseMg }: OitPlan, now: Date): OitDoseFields {
-  const takenAt = now.toISOString();
-  return { takenAt, status: 'given', doseMg, reaction: null, cofactors: [], notes: '' };
+/** Oldest first. The last one is current. */
+export function listPrescriptions(plan: PrescriptionFields): Prescription[] {
+  const previousPrescriptions = plan.previousPrescriptions.map(
+    ({ doseMg, dailyDoseCount, measuredAmount = '' }, index, entries) => ({
+      doseMg,
+      dailyDoseCount,
+      measuredAmount,
+      startedAt: entries[index - 1]?.replacedAt ?? null,
+    })
+  );
+  return [...previousPrescriptions, getCurrentPrescription(plan)];
+}
+
+export function getPrescriptionAt(plan: PrescriptionFields, instant: string): Prescription {
+  const index = plan.previousPrescriptions.findIndex(({ replacedAt }) => instant < replacedAt);
+  return listPrescriptions(plan)[index] ?? getCurrentPrescription(plan);
+}
+
+export function findPrescriptionAfter(plan: OitPlan, instant: string): Prescription | undefined {
+  return listPrescriptions(plan).find(({ startedAt }) => startedAt !== null && startedAt > instant);
+}
+
+/** The inverse of `listPrescriptions`. `prescriptions` can be in any order. */
+export function toPrescriptionFields(prescriptions: Prescription[]): PrescriptionFields {
+  const getStartTime = ({ startedAt }: Prescription): number =>
+    startedAt ? Date.parse(startedAt) : 0;
+  const sortedPrescriptions = [...prescriptions].sort(
+    (first, second) => getStartTime(first) - getStartTime(second)
+  );
+  const current = sortedPrescriptions.at(-1);
+  if (!current) {
+    throw new Error('prescriptions must not be empty');
+  }
+  const { doseMg, dailyDoseCount, measuredAmount } = current;
+  const previousPrescriptions = sortedPrescriptions.flatMap(
+    ({ startedAt: _startedAt, ...amounts }, index) => {
+      const replacedAt = sortedPrescriptions[index + 1]?.startedAt;
+      return replacedAt ? { ...amounts, replacedAt } : [];
+    }
+  );
+  return { doseMg, dailyDoseCount, measuredAmount, previousPrescriptions };
 }
 
 /** A partial dose is expected to be below `prescription`, so it differs only when it is above. */
 export function hasUnprescribedAmount(
   { status, doseMg }: Pick<OitDose, 'status' | 'doseMg'>,
-  prescription: Prescription
+  prescription: Pick<Prescription, 'doseMg'>
 ): boolean {
   switch (status) {
     case 'given':
@@ -27,15 +66,4 @@ export function hasUnprescribedAmount(
     case 'skipped':
       return false;
   }
-}
-
-/** Returns the `previousPrescriptions` of `plan` once `prescription` applies from `now`. */
-export function getPreviousPrescriptions(
-  { doseMg, dailyDoseCount, previousPrescriptions }: OitPlan,
-  prescription: Prescription,
-  now: Date
-): OitPlan['previousPrescriptions'] {
-  return prescription.doseMg === doseMg && prescription.dailyDoseCount === dailyDoseCount
-    ? previousPrescriptions
-    : [...previousPrescriptions, { doseMg, dailyDoseCount, replacedAt: now.toISOString() }];
 }

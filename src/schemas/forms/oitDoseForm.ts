@@ -7,7 +7,7 @@ import { formatDecimalInput } from './decimal';
 import { createPastInstantSchema, notesSchema } from './fields';
 import { createDoseMgSchema } from './oitPlanForm';
 
-export type OitDoseFields = RecordFields<'oitDose'>;
+export type OitDoseFields = Omit<RecordFields<'oitDose'>, 'givenBy'>;
 
 export type OitDoseFormValues = Pick<OitDose, 'takenAt' | 'status' | 'cofactors' | 'notes'> & {
   /** One amount for each status, so that a partial dose never inherits the full amount. */
@@ -50,10 +50,10 @@ export function createOitDoseFormSchema(
 }
 
 export function getOitDoseFormValues(
-  dose: OitDoseFields,
-  prescribedDoseMg: number
+  dose: Partial<OitDoseFields> & Pick<OitDose, 'takenAt'>,
+  prescribedDoseMg: number | null
 ): OitDoseFormValues {
-  const { takenAt, status, doseMg, reaction, cofactors, notes } = dose;
+  const { takenAt, status = 'given', doseMg = prescribedDoseMg, reaction = null } = dose;
   return {
     takenAt,
     status,
@@ -63,7 +63,7 @@ export function getOitDoseFormValues(
     },
     hasReaction: reaction !== null,
     reaction: reaction ?? '',
-    cofactors,
-    notes,
+    cofactors: dose.cofactors ?? [],
+    notes: dose.notes ?? '',
   };
 }

@@ -8,19 +8,21 @@ import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
 import { MultiChoiceField } from '@/components/molecules/fields/MultiChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { DoseAmountWarning } from '@/components/organisms/oit/DoseAmountWarning';
 import { DoseReactionFields } from '@/components/organisms/oit/DoseReactionFields';
 import { ExtraDoseWarning } from '@/components/organisms/oit/ExtraDoseWarning';
 import { LastOitDoseCard } from '@/components/organisms/oit/LastOitDoseCard';
 import { OitDoseAmountField } from '@/components/organisms/oit/OitDoseAmountField';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { createPrescribedDose, getPrescriptionAt } from '@/domain/oit/prescriptions';
+import { getPrescriptionAt } from '@/domain/oit/prescriptions';
 import { useLatestDoses } from '@/hooks/oit/useOitDoses';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useRecord } from '@/hooks/useRecords';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSettings';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { useZodForm } from '@/hooks/useZodForm';
 import {
@@ -47,7 +49,8 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
   const { id: doseId, record: dose } = editor;
   const { plan, latestDoses } = editor.related;
   const { clock } = useServices();
-  const initialDose = dose ?? createPrescribedDose(plan, clock.getNow());
+  const caregiverName = useSetting('caregiverName');
+  const initialDose = dose ?? { takenAt: clock.getNow().toISOString() };
   const form = useZodForm(
     createOitDoseFormSchema(clock.getNow),
     getOitDoseFormValues(initialDose, getPrescriptionAt(plan, initialDose.takenAt).doseMg)
@@ -55,7 +58,7 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
   const { control } = form;
 
   async function saveDose(fields: OitDoseFields): Promise<void> {
-    await editor.saveRecord(fields);
+    await editor.saveRecord({ ...fields, givenBy: dose?.givenBy ?? caregiverName });
     showSnackbar({ text: t('oit.dose.saved') });
     navigation.goBack();
   }
@@ -86,7 +89,6 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
             />
           </>
         )}
-        <DateTimeField control={control} name='takenAt' label={t('oit.dose.date')} />
       </Column>
       <ChoiceField
         control={control}
@@ -94,7 +96,11 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
         label={t('oit.dose.status')}
         options={OIT_DOSE_STATUSES.map(value => ({ value, label: t(`oit.statuses.${value}`) }))}
       />
-      <OitDoseAmountField control={control} plan={plan} />
+      <Column>
+        <DateTimeField control={control} name='takenAt' label={t('oit.dose.date')} />
+        <OitDoseAmountField form={form} plan={plan} isPrefilled={dose?.status !== 'given'} />
+        <DoseAmountWarning control={control} plan={plan} />
+      </Column>
       <DoseReactionFields control={control} plan={plan} />
       <MultiChoiceField
         control={control}

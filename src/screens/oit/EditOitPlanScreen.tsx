@@ -1,51 +1,26 @@
 import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { TimeListField } from '@/components/molecules/fields/TimeListField';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { PrescribedDoseFields } from '@/components/organisms/oit/PrescribedDoseFields';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { getPreviousPrescriptions } from '@/domain/oit/prescriptions';
 import { useRequestReminderPermission } from '@/hooks/reminders/useRequestReminderPermission';
 import { useChildProfile } from '@/hooks/useFamily';
 import { usePopThrough } from '@/hooks/usePopThrough';
 import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
-import { useServices } from '@/hooks/useServices';
 import { useZodForm } from '@/hooks/useZodForm';
-import { formatFrequency } from '@/presenters/oitText';
 import {
-  createDoseMgSchema,
   createOitPlanFormSchema,
   getOitPlanFormValues,
   type OitPlanFields,
-  type OitPlanFormValues,
 } from '@/schemas/forms/oitPlanForm';
-import type { OitPlan } from '@/schemas/oit';
 import type { ScreenProps } from '@/screens/routes';
-
-const DAILY_DOSE_COUNTS = [1, 2, 3];
-
-interface StaleAmountWarningProps {
-  control: Control<OitPlanFormValues, unknown, OitPlanFields>;
-  plan: OitPlan;
-}
-
-/** Warns when `doseMg` changed and `measuredAmount`, which carers dose by, did not. */
-function StaleAmountWarning({ control, plan }: StaleAmountWarningProps): ReactNode {
-  const { t } = useTranslation();
-  const [doseText, measuredAmount] = useWatch({ control, name: ['doseMg', 'measuredAmount'] });
-  const { data: doseMg = plan.doseMg } = createDoseMgSchema().safeParse(doseText);
-  const isStale =
-    doseMg !== plan.doseMg && measuredAmount !== '' && measuredAmount === plan.measuredAmount;
-
-  return (
-    isStale && <StatusCard tone='warning' icon='alert' description={t('oit.plan.staleAmount')} />
-  );
-}
 
 interface OitPlanFormProps extends ScreenProps<'EditOitPlan'> {
   title: string;
@@ -55,7 +30,6 @@ interface OitPlanFormProps extends ScreenProps<'EditOitPlan'> {
 function OitPlanForm({ navigation, route, title, editor }: OitPlanFormProps): ReactNode {
   const { t } = useTranslation();
   const { childId, planId } = route.params;
-  const { clock } = useServices();
   const popThrough = usePopThrough();
   const deleteWithUndo = useDeleteWithUndo();
   const requestReminderPermission = useRequestReminderPermission();
@@ -66,7 +40,7 @@ function OitPlanForm({ navigation, route, title, editor }: OitPlanFormProps): Re
   async function savePlan(fields: OitPlanFields): Promise<void> {
     await editor.saveRecord({
       ...fields,
-      previousPrescriptions: plan ? getPreviousPrescriptions(plan, fields, clock.getNow()) : [],
+      previousPrescriptions: plan?.previousPrescriptions ?? [],
     });
     if (fields.active && fields.doseTimes.length > 0) {
       requestReminderPermission();
@@ -91,28 +65,17 @@ function OitPlanForm({ navigation, route, title, editor }: OitPlanFormProps): Re
       onSubmit={savePlan}
       deletion={plan && { label: t('oit.plan.delete'), onDelete: deletePlan }}
     >
-      <StatusCard tone='info' icon='information-outline' description={t('oit.plan.notice')} />
+      <StatusCard
+        tone='info'
+        icon='information-outline'
+        description={t(plan ? 'oit.plan.editNotice' : 'oit.plan.notice')}
+      />
       <TextField control={control} name='food' label={t('oit.plan.food')} />
-      <TextField
-        control={control}
-        name='doseMg'
-        label={t('oit.plan.doseMg')}
-        hint={plan ? t('oit.plan.doseChangeHint') : t('oit.plan.doseHint')}
-        inputMode='decimal'
-      />
-      {plan && <StaleAmountWarning control={control} plan={plan} />}
-      <TextField
-        control={control}
-        name='measuredAmount'
-        label={t('oit.plan.measuredAmount')}
-        hint={t('oit.plan.measuredAmountHint')}
-      />
-      <ChoiceField
-        control={control}
-        name='dailyDoseCount'
-        label={t('oit.plan.dailyDoseCount')}
-        options={DAILY_DOSE_COUNTS.map(value => ({ value, label: formatFrequency(value) }))}
-      />
+      {!plan && (
+        <FormProvider {...form}>
+          <PrescribedDoseFields />
+        </FormProvider>
+      )}
       <TimeListField
         control={control}
         name='doseTimes'
@@ -131,6 +94,13 @@ function OitPlanForm({ navigation, route, title, editor }: OitPlanFormProps): Re
         label={t('oit.plan.clinicRules')}
         hint={t('oit.plan.clinicRulesHint')}
         multiline
+      />
+      <TextField
+        control={control}
+        name='restHours'
+        label={t('oit.plan.restHours')}
+        hint={t('oit.plan.restHoursHint')}
+        inputMode='decimal'
       />
       {plan && (
         <ChoiceField

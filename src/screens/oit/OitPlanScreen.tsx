@@ -7,12 +7,15 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { DoseChartCard } from '@/components/organisms/oit/DoseChartCard';
 import { OitDoseCard } from '@/components/organisms/oit/OitDoseCard';
 import { OitPlanSummary } from '@/components/organisms/oit/OitPlanSummary';
+import { PrescriptionCard } from '@/components/organisms/oit/PrescriptionCard';
 import { ReminderNotice } from '@/components/organisms/reminders/ReminderNotice';
 import { ListTemplate } from '@/components/templates/ListTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
+import { buildOitLog, type OitLogItem } from '@/domain/oit/doseLog';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { usePagedRecords, useRecord } from '@/hooks/useRecords';
+import type { OitPlan } from '@/schemas/oit';
 import type { ScreenProps } from '@/screens/routes';
 
 export function OitPlanScreen({ navigation, route }: ScreenProps<'OitPlan'>): ReactNode {
@@ -26,6 +29,13 @@ export function OitPlanScreen({ navigation, route }: ScreenProps<'OitPlan'>): Re
     parentId: planId,
     order: 'descending',
   });
+
+  function getLogItems(plan: OitPlan): OitLogItem[] | undefined {
+    const { data: doses, fetchNextPage } = dosesResult;
+    const items = doses && buildOitLog(plan, doses, fetchNextPage !== undefined);
+    // The summary already shows a plan's only prescription.
+    return items?.length === 1 ? [] : items;
+  }
 
   return (
     <QueryScreen title={t('oit.title', { name })} result={planResult}>
@@ -58,8 +68,14 @@ export function OitPlanScreen({ navigation, route }: ScreenProps<'OitPlan'>): Re
               )}
             </>
           }
-          result={dosesResult}
-          renderItem={dose => <OitDoseCard plan={plan} dose={dose} now={now} />}
+          result={{ ...dosesResult, data: getLogItems(plan) }}
+          renderItem={item =>
+            item.kind === 'dose' ? (
+              <OitDoseCard plan={plan} dose={item.dose} isExtra={item.isExtra} now={now} />
+            ) : (
+              <PrescriptionCard plan={plan} prescription={item.prescription} now={now} />
+            )
+          }
           emptyState={
             <EmptyState
               picture='spoon'

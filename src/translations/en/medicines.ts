@@ -125,6 +125,7 @@ export const medicines = {
     amount: 'Amount',
     amountHint: 'What was given, with its unit.',
     date: 'Date',
+    givenBy: 'by {{name}}',
     duringReaction: 'during a reaction',
     lastDose: 'Last recorded dose {{relativeTime}}',
     otherDoses: 'Other doses in the last 24 hours',

@@ -183,3 +183,43 @@ test('a deleted dose is restored by Undo', async () => {
 
   expect(await screen.findByText('Yesterday, 18:00')).toBeOnTheScreen();
 });
+
+describe('backdating to before an increase', () => {
+  test('changes an unedited amount', async () => {
+    await openNewDose([], INCREASED_PLAN);
+
+    await pickDate(/^Date/, '19/03/2027');
+
+    expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('80');
+  });
+
+  test('keeps a typed amount', async () => {
+    await openNewDose([], INCREASED_PLAN);
+    await fillField(AMOUNT_LABEL, '100');
+
+    await pickDate(/^Date/, '19/03/2027');
+
+    expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('100');
+  });
+
+  test('keeps the amount of a recorded dose, and warns', async () => {
+    await openOitPlan([buildOitDose(PLAN, getInstant(20, 17))], INCREASED_PLAN);
+    await pressButton(/^Today, 17:00/);
+
+    await pickDate(/^Date/, '19/03/2027');
+
+    expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('120');
+    expect(screen.getByText('This isn’t the prescribed 80 mg')).toBeOnTheScreen();
+  });
+});
+
+test('a second dose on a once-daily plan is marked in the summary, chart and log', async () => {
+  await openOitPlan([
+    buildOitDose(PLAN, getInstant(20, 8)),
+    buildOitDose(PLAN, getInstant(20, 17)),
+  ]);
+
+  expect(await screen.findByText(/One extra dose: 120 mg on 20 Mar/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Today, 17:00.*Extra dose/ })).toBeOnTheScreen();
+  expect(screen.getAllByText('Extra dose: the plan says once a day')).toHaveLength(2);
+});

@@ -21,17 +21,22 @@ const RECENT_DOSE_LIMIT = 90;
 const MAX_DOSE_LIMIT = 5000;
 
 interface DoseChartContentProps {
+  plan: OitPlan;
   /** Newest first. */
   latestDoses: OitDose[];
   /** `YYYY-MM-DD`, or null to end the time axis at the last dose. */
   minEndDate: string | null;
 }
 
-function DoseChartContent({ latestDoses, minEndDate }: DoseChartContentProps): ReactNode {
+function DoseChartContent({ plan, latestDoses, minEndDate }: DoseChartContentProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useDateFormatter();
   const doses = [...latestDoses].reverse();
-  const chart = createDoseChart(doses, minEndDate ? parseCalendarDate(minEndDate) : undefined);
+  const chart = createDoseChart(
+    plan,
+    doses,
+    minEndDate ? parseCalendarDate(minEndDate) : undefined
+  );
   if (!chart) {
     return null;
   }
@@ -53,7 +58,7 @@ function DoseChartContent({ latestDoses, minEndDate }: DoseChartContentProps): R
           ))}
         </WrapRow>
       )}
-      <Caption>{formatDoseHistory(doses, formatter)}</Caption>
+      <Caption>{formatDoseHistory(plan, doses, formatter)}</Caption>
       {notes ? <Caption variant='bodySmall'>{notes}</Caption> : null}
       {doses.length === MAX_DOSE_LIMIT && (
         <Caption variant='bodySmall'>{t('oit.chart.truncated')}</Caption>
@@ -89,6 +94,7 @@ export function DoseChartCard({ plan, now }: { plan: OitPlan; now: Date }): Reac
       <QueryView result={result}>
         {latestDoses => (
           <DoseChartContent
+            plan={plan}
             latestDoses={latestDoses}
             minEndDate={plan.active ? toCalendarDate(now) : null}
           />

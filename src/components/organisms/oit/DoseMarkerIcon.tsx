@@ -10,23 +10,19 @@ export const MARKER_SIZE = iconSize.small;
 
 const RING_SIZE = 10;
 
-/** The kinds differ in shape as well as colour: a triangle, a ring or a dot. */
+/** The kinds differ in shape as well as colour. */
 export function DoseMarkerIcon({ kind }: Pick<DoseMarker, 'kind'>): ReactNode {
-  const { colors } = useAppTheme();
-  const ringColors =
-    kind === 'isolated'
-      ? { backgroundColor: colors.primary, borderColor: colors.primary }
-      : { backgroundColor: colors.surface, borderColor: colors.onSurfaceVariant };
-
-  return (
-    <View style={styles.marker}>
-      {kind === 'reaction' ? (
-        <AppIcon name='triangle' size={MARKER_SIZE} color={colors.warning} />
-      ) : (
-        <View style={[styles.ring, ringColors]} />
-      )}
-    </View>
-  );
+  const { colors, tones } = useAppTheme();
+  const dotColors = { backgroundColor: colors.primary, borderColor: colors.primary };
+  const ringColors = { backgroundColor: colors.surface, borderColor: colors.onSurfaceVariant };
+  const shapes = {
+    reaction: <AppIcon name='triangle' size={MARKER_SIZE} color={colors.warning} />,
+    extra: <AppIcon name='plus-box' size={MARKER_SIZE} color={colors.error} />,
+    prescription: <AppIcon name='rhombus-medium' size={MARKER_SIZE} color={tones.info.text} />,
+    isolated: <View style={[styles.ring, dotColors]} />,
+    skipped: <View style={[styles.ring, ringColors]} />,
+  };
+  return <View style={styles.marker}>{shapes[kind]}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
+import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
+import { isImplausibleTime } from '@/domain/dates/futureTime';
 import { isDoseTaken } from '@/domain/oit/prescriptions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
@@ -12,12 +14,14 @@ import type { OitDose } from '@/schemas/oit';
 
 import { DoseReactionChip } from './DoseReactionChip';
 
-/** Shows the first of `latestDoses` and, when it was skipped, the last dose that was taken. */
+/** Shows the first of `latestDoses` and, if it is skipped or future-dated, the last taken dose. */
 export function LastOitDoseCard({ latestDoses }: { latestDoses: OitDose[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatRelativeTime } = useDateFormatter();
   const now = useNow();
-  const lastTakenDose = latestDoses.find(isDoseTaken);
+  const lastTakenDose = latestDoses.find(
+    dose => isDoseTaken(dose) && !isImplausibleTime(dose.takenAt, now)
+  );
   const doses = latestDoses.filter((dose, index) => index === 0 || dose === lastTakenDose);
   const badge = <IconBadge icon='history' tone='neutral' />;
 
@@ -29,13 +33,14 @@ export function LastOitDoseCard({ latestDoses }: { latestDoses: OitDose[] }): Re
       {doses.map(dose => (
         <ListRow
           key={dose.id}
-          title={t(isDoseTaken(dose) ? 'oit.dose.lastTaken' : 'oit.dose.lastEntry', {
+          title={t(dose === lastTakenDose ? 'oit.dose.lastTaken' : 'oit.dose.lastEntry', {
             time: formatRelativeTime(dose.takenAt, now),
           })}
           description={joinDetails(formatDateTime(dose.takenAt, now), formatOitDoseDetails(dose))}
           leading={badge}
         >
           <DoseReactionChip dose={dose} />
+          <WrongTimeChip instant={dose.takenAt} now={now} />
         </ListRow>
       ))}
     </ListGroup>

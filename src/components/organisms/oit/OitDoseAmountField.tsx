@@ -1,34 +1,42 @@
-import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/molecules/fields/TextField';
-import { StatusCard } from '@/components/molecules/StatusCard';
-import { getPrescriptionAt, hasUnprescribedAmount } from '@/domain/oit/prescriptions';
+import { getPrescriptionAt } from '@/domain/oit/prescriptions';
+import { formatDecimalInput } from '@/schemas/forms/decimal';
 import type { OitDoseFields, OitDoseFormValues } from '@/schemas/forms/oitDoseForm';
-import { createDoseMgSchema } from '@/schemas/forms/oitPlanForm';
 import type { OitPlan } from '@/schemas/oit';
 
 interface OitDoseAmountFieldProps {
-  control: Control<OitDoseFormValues, unknown, OitDoseFields>;
+  form: UseFormReturn<OitDoseFormValues, unknown, OitDoseFields>;
   plan: OitPlan;
+  /** True when the initial amount comes from the prescription, and not from a recorded dose. */
+  isPrefilled: boolean;
 }
 
-/** Compares the amount with the prescription at the dose's time. A skipped dose has no amount. */
-export function OitDoseAmountField({ control, plan }: OitDoseAmountFieldProps): ReactNode {
+/** An unedited prefilled amount tracks the prescription at the dose's time. */
+export function OitDoseAmountField({
+  form,
+  plan,
+  isPrefilled,
+}: OitDoseAmountFieldProps): ReactNode {
   const { t } = useTranslation();
-  const [takenAt, status, doseMgByStatus] = useWatch({
-    control,
-    name: ['takenAt', 'status', 'doseMgByStatus'],
-  });
-  if (status === 'skipped') {
-    return null;
-  }
-  const prescription = getPrescriptionAt(plan, takenAt);
-  const doseMg = createDoseMgSchema().safeParse(doseMgByStatus[status]).data;
+  const { control, getValues, setValue } = form;
+  const [takenAt, status] = useWatch({ control, name: ['takenAt', 'status'] });
+  const { doseMg, measuredAmount } = getPrescriptionAt(plan, takenAt);
+  const prefillText = formatDecimalInput(doseMg);
+  const previousPrefillTextRef = useRef(prefillText);
+
+  useEffect(() => {
+    if (isPrefilled && getValues('doseMgByStatus.given') === previousPrefillTextRef.current) {
+      setValue('doseMgByStatus.given', prefillText);
+      previousPrefillTextRef.current = prefillText;
+    }
+  }, [isPrefilled, prefillText, getValues, setValue]);
 
   return (
-    <>
+    status !== 'skipped' && (
       <TextField
         key={status}
         control={control}
@@ -36,19 +44,11 @@ export function OitDoseAmountField({ control, plan }: OitDoseAmountFieldProps): 
         label={t('oit.dose.doseMg')}
         hint={
           status === 'partial'
-            ? t('oit.dose.partialHint', { doseMg: prescription.doseMg })
-            : undefined
+            ? t('oit.dose.partialHint', { doseMg })
+            : measuredAmount && t('oit.dose.measuredHint', { doseMg, measuredAmount })
         }
         inputMode='decimal'
       />
-      {doseMg !== undefined && hasUnprescribedAmount({ status, doseMg }, prescription) && (
-        <StatusCard
-          tone='warning'
-          icon='alert'
-          title={t('oit.warnings.amountTitle', { doseMg: prescription.doseMg })}
-          description={t('oit.warnings.amountDescription')}
-        />
-      )}
-    </>
+    )
   );
 }

@@ -5,13 +5,19 @@ import { View } from 'react-native';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { AppText, Caption } from '@/components/atomic/AppText';
+import { ButtonRow } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
+import { isImplausibleTime } from '@/domain/dates/futureTime';
+import { findExtraDoses } from '@/domain/oit/doseHistory';
+import { getCurrentPrescription } from '@/domain/oit/prescriptions';
 import { useDayDoses } from '@/hooks/oit/useOitDoses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { joinDetails } from '@/presenters/formatters';
 import { formatOitSchedule, formatTodayDoses } from '@/presenters/oitText';
 import type { OitPlan } from '@/schemas/oit';
+
+import { ExtraDoseChip } from './ExtraDoseChip';
 
 interface OitPlanSummaryProps {
   plan: OitPlan;
@@ -24,7 +30,11 @@ export function OitPlanSummary({ plan, childName, now }: OitPlanSummaryProps): R
   const navigation = useNavigation();
   const formatter = useDateFormatter();
   const { data: todayDoses, isIncomplete } = useDayDoses(plan.id, now);
-  const isEntryExpected = plan.active && (todayDoses?.length ?? 0) < plan.dailyDoseCount;
+  const pastDoses = (todayDoses ?? []).filter(dose => !isImplausibleTime(dose.takenAt, now));
+  const isEntryExpected = plan.active && pastDoses.length < plan.dailyDoseCount;
+  const hasExtraDose = findExtraDoses(plan, [...pastDoses].reverse()).length > 0;
+  const { startedAt } = getCurrentPrescription(plan);
+  const routeParams = { childId: plan.childId, planId: plan.id };
 
   return (
     <ToneCard tone={plan.active ? 'primary' : 'neutral'} gap='md'>
@@ -32,7 +42,8 @@ export function OitPlanSummary({ plan, childName, now }: OitPlanSummaryProps): R
         <Caption>
           {joinDetails(
             childName,
-            plan.active ? t('oit.plan.prescribed') : t('oit.plan.lastPrescribed')
+            plan.active ? t('oit.plan.prescribed') : t('oit.plan.lastPrescribed'),
+            startedAt && t('oit.prescription.since', { date: formatter.formatDate(startedAt) })
           )}
         </Caption>
         <AppText variant='headlineLarge' maxFontSizeMultiplier={1.5}>
@@ -48,16 +59,30 @@ export function OitPlanSummary({ plan, childName, now }: OitPlanSummaryProps): R
           label={formatTodayDoses(todayDoses, formatter)}
         />
       )}
+      {hasExtraDose && <ExtraDoseChip dailyDoseCount={plan.dailyDoseCount} />}
       {!plan.active && (
         <StatusChip tone='plain' icon='stop-circle-outline' label={t('oit.plan.endedNotice')} />
       )}
       <ActionButton
         variant={isEntryExpected ? 'primary' : 'outlined'}
         label={isEntryExpected ? t('oit.dose.logToday') : t('oit.dose.logOther')}
-        onPress={() =>
-          navigation.navigate('EditOitDose', { childId: plan.childId, planId: plan.id })
-        }
+        onPress={() => navigation.navigate('EditOitDose', routeParams)}
       />
+      <ButtonRow>
+        <ActionButton
+          variant='text'
+          icon='plus'
+          label={t('oit.prescription.new.open')}
+          onPress={() => navigation.navigate('EditOitPrescription', routeParams)}
+        />
+        <ActionButton
+          variant='text'
+          icon='pencil-outline'
+          label={t('oit.prescription.correction.open')}
+          aria-label={t('oit.prescription.correction.openLabel')}
+          onPress={() => navigation.navigate('EditOitPrescription', { ...routeParams, startedAt })}
+        />
+      </ButtonRow>
     </ToneCard>
   );
 }

@@ -1,13 +1,13 @@
 import {
   getPrescriptionAt,
-  getPreviousPrescriptions,
   hasUnprescribedAmount,
+  listPrescriptions,
+  toPrescriptionFields,
 } from '@/domain/oit/prescriptions';
 
 import { buildOitPlan } from '../../../../dev/fixtures/oit';
 import { createRecord } from '../../../support/recordFactory';
 
-const NOW = new Date('2027-03-01T10:00:00.000Z');
 const PLAN = createRecord<'oitPlan'>(
   buildOitPlan(
     { id: 'plan', childId: 'theo' },
@@ -39,16 +39,27 @@ test.each([
   expect(hasUnprescribedAmount({ status, doseMg }, PLAN)).toBe(expected);
 });
 
-test.each([
-  { doseMg: 160, dailyDoseCount: 1 },
-  { doseMg: 120, dailyDoseCount: 2 },
-])('a change to %o appends the replaced prescription', prescription => {
-  expect(getPreviousPrescriptions(PLAN, prescription, NOW)).toEqual([
-    ...PLAN.previousPrescriptions,
-    { doseMg: 120, dailyDoseCount: 1, replacedAt: NOW.toISOString() },
+function addPrescription(doseMg: number, startedAt: string) {
+  return toPrescriptionFields([
+    ...listPrescriptions(PLAN),
+    { doseMg, dailyDoseCount: 2, measuredAmount: '2 ml', startedAt },
   ]);
+}
+
+test('the latest prescription is stored in the fields that a format 1 release shows', () => {
+  expect(addPrescription(40, '2027-03-01T10:00:00.000Z')).toMatchObject({
+    doseMg: 40,
+    dailyDoseCount: 2,
+    measuredAmount: '2 ml',
+    previousPrescriptions: [
+      ...PLAN.previousPrescriptions,
+      { doseMg: 120, dailyDoseCount: 1, replacedAt: '2027-03-01T10:00:00.000Z' },
+    ],
+  });
 });
 
-test('an unchanged prescription appends nothing', () => {
-  expect(getPreviousPrescriptions(PLAN, PLAN, NOW)).toEqual(PLAN.previousPrescriptions);
+test('a backdated prescription is inserted in order of start time', () => {
+  const prescriptions = listPrescriptions(addPrescription(60, '2027-01-15T10:00:00.000Z'));
+
+  expect(prescriptions.map(({ doseMg }) => doseMg)).toEqual([40, 80, 60, 120]);
 });
