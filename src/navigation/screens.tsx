@@ -25,6 +25,7 @@ import { MedicinesScreen } from '@/screens/medicines/MedicinesScreen';
 import { ReplaceMedicineScreen } from '@/screens/medicines/ReplaceMedicineScreen';
 import { EditOitDoseScreen } from '@/screens/oit/EditOitDoseScreen';
 import { EditOitPlanScreen } from '@/screens/oit/EditOitPlanScreen';
+import { EditOitPrescriptionScreen } from '@/screens/oit/EditOitPrescriptionScreen';
 import { OitPlanScreen } from '@/screens/oit/OitPlanScreen';
 import { OitPlansScreen } from '@/screens/oit/OitPlansScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
@@ -125,6 +126,7 @@ const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
   OitPlans: { component: OitPlansScreen },
   OitPlan: { component: OitPlanScreen },
   EditOitPlan: { component: EditOitPlanScreen },
+  EditOitPrescription: { component: EditOitPrescriptionScreen },
   EditOitDose: { component: EditOitDoseScreen },
 
   Photo: { component: PhotoScreen },

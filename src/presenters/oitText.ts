@@ -7,6 +7,7 @@ import {
   summarizeDoseHistory,
 } from '@/domain/oit/doseHistory';
 import { isDoseTaken, listPrescriptions } from '@/domain/oit/prescriptions';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 
 import type { DateFormatter } from './dateFormatter';
@@ -27,9 +28,17 @@ export function formatFrequency(dailyDoseCount: number): string {
   }
 }
 
+/** Returns "120 mg protein", or "40 or 120 mg protein" while two phones disagree. */
+export function formatPrescribedDose(plan: OitPlan): string {
+  const dosesMg = getFieldValues(plan, 'doseMg').sort((first, second) => first - second);
+  return t('oit.proteinAmount', { doseMg: dosesMg.join(t('oit.alternativeSeparator')) });
+}
+
 /** Returns "Once a day at 17:30 · With food". */
 export function formatOitSchedule(plan: OitPlan, { formatTimeOfDay }: DateFormatter): string {
-  const frequency = formatFrequency(plan.dailyDoseCount);
+  const frequency = getFieldValues(plan, 'dailyDoseCount')
+    .map(formatFrequency)
+    .join(t('oit.alternativeSeparator'));
   const times = formatList(plan.doseTimes.map(formatTimeOfDay));
   return joinDetails(
     times ? t('oit.frequency.withTimes', { frequency, times }) : frequency,

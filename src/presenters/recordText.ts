@@ -10,7 +10,12 @@ import { formatReactionTitle, formatSymptoms } from './diaryText';
 import { formatStepTitle } from './emergencyText';
 import { formatAllergen, formatList } from './formatters';
 import { formatExpiry } from './medicinesText';
-import { formatCofactors, formatOitDoseAmount, formatOitSchedule } from './oitText';
+import {
+  formatCofactors,
+  formatOitDoseAmount,
+  formatOitSchedule,
+  formatPrescriptionHistory,
+} from './oitText';
 import { formatPause, formatTrialTitle } from './trialsText';
 
 /** A record in the parent's words. */
@@ -177,6 +182,8 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
       'oit.plan.doseMg': String(plan.doseMg),
       'oit.plan.measuredAmount': plan.measuredAmount,
       'oit.plan.dailyDoseCount': formatOitSchedule(plan, dates),
+      'oit.prescription.history': formatPrescriptionHistory(plan, dates),
+      'oit.plan.restHours': plan.restHours?.toString(),
       'oit.plan.clinicRules': plan.clinicRules,
       'oit.plan.status': plan.active ? t('oit.plan.active') : t('oit.plan.ended'),
     },

@@ -6,7 +6,7 @@ import { childSchema } from './child';
 import { appointmentSchema, clinicQuestionSchema, testResultSchema } from './clinic';
 import { foodTrialSchema, trialEntrySchema, ladderStepSchema } from './foodTrial';
 import { medicineSchema, doseLogSchema } from './medicine';
-import { oitPlanSchema, oitDoseSchema } from './oit';
+import { oitPlanSchema, oitDoseSchema, PRESCRIPTION_FIELDS } from './oit';
 import { reactionSchema } from './reaction';
 import { recipeSchema } from './recipe';
 import { defineRecord, type RecordRules } from './recordDefinition';
@@ -132,7 +132,7 @@ export const RECORD_DEFINITIONS = {
   oitPlan: defineRecord(oitPlanSchema, {
     version: 1,
     sortField: 'createdAt',
-    mergeUnits: { fieldGroups: [['doseMg', 'measuredAmount']] },
+    mergeUnits: { fieldGroups: [[...PRESCRIPTION_FIELDS]] },
     transferPriority: 'normal',
     deletionRule: 'final',
     affectsReminders: true,

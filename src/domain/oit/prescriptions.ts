@@ -1,3 +1,4 @@
+import { getRecordVariants } from '@/domain/records/fieldValues';
 import type { OitDose, OitPlan, Prescription, PrescriptionFields } from '@/schemas/oit';
 
 export function isDoseTaken({ status }: Pick<OitDose, 'status'>): boolean {
@@ -28,6 +29,20 @@ export function getPrescriptionAt(plan: PrescriptionFields, instant: string): Pr
   return listPrescriptions(plan)[index] ?? getCurrentPrescription(plan);
 }
 
+/** Returns one plan for each current prescription. More than one is a conflict between phones. */
+export function getPrescriptionVariants(plan: OitPlan): OitPlan[] {
+  return getRecordVariants(plan, ['doseMg', 'measuredAmount', 'dailyDoseCount']);
+}
+
+/** Returns null while the phones disagree about the dose at `instant`. */
+export function getUndisputedDoseMg(plan: OitPlan, instant: string): number | null {
+  const { doseMg } = getPrescriptionAt(plan, instant);
+  const isDisputed = getPrescriptionVariants(plan).some(
+    variant => getPrescriptionAt(variant, instant).doseMg !== doseMg
+  );
+  return isDisputed ? null : doseMg;
+}
+
 export function findPrescriptionAfter(plan: OitPlan, instant: string): Prescription | undefined {
   return listPrescriptions(plan).find(({ startedAt }) => startedAt !== null && startedAt > instant);
 }
@@ -53,16 +68,20 @@ export function toPrescriptionFields(prescriptions: Prescription[]): Prescriptio
   return { doseMg, dailyDoseCount, measuredAmount, previousPrescriptions };
 }
 
-/** A partial dose is expected to be below `prescription`, so it differs only when it is above. */
+/** A partial dose is expected to be below the prescription, so it differs only when it is above. */
 export function hasUnprescribedAmount(
-  { status, doseMg }: Pick<OitDose, 'status' | 'doseMg'>,
-  prescription: Pick<Prescription, 'doseMg'>
+  { status, doseMg, takenAt }: Pick<OitDose, 'status' | 'doseMg' | 'takenAt'>,
+  plan: OitPlan
 ): boolean {
+  const prescribedDoseMg = getUndisputedDoseMg(plan, takenAt);
+  if (prescribedDoseMg === null) {
+    return false;
+  }
   switch (status) {
     case 'given':
-      return doseMg !== prescription.doseMg;
+      return doseMg !== prescribedDoseMg;
     case 'partial':
-      return doseMg > prescription.doseMg;
+      return doseMg > prescribedDoseMg;
     case 'skipped':
       return false;
   }

@@ -13,9 +13,10 @@ import { DoseReactionFields } from '@/components/organisms/oit/DoseReactionField
 import { ExtraDoseWarning } from '@/components/organisms/oit/ExtraDoseWarning';
 import { LastOitDoseCard } from '@/components/organisms/oit/LastOitDoseCard';
 import { OitDoseAmountField } from '@/components/organisms/oit/OitDoseAmountField';
+import { PrescriptionConflictNotice } from '@/components/organisms/oit/PrescriptionConflictNotice';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { getPrescriptionAt } from '@/domain/oit/prescriptions';
+import { getUndisputedDoseMg } from '@/domain/oit/prescriptions';
 import { useLatestDoses } from '@/hooks/oit/useOitDoses';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
@@ -53,7 +54,7 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
   const initialDose = dose ?? { takenAt: clock.getNow().toISOString() };
   const form = useZodForm(
     createOitDoseFormSchema(clock.getNow),
-    getOitDoseFormValues(initialDose, getPrescriptionAt(plan, initialDose.takenAt).doseMg)
+    getOitDoseFormValues(initialDose, getUndisputedDoseMg(plan, initialDose.takenAt))
   );
   const { control } = form;
 
@@ -77,6 +78,7 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
       deletion={dose && { label: t('oit.dose.delete'), onDelete: deleteDose }}
     >
       <Column>
+        <PrescriptionConflictNotice plan={plan} />
         <ExtraDoseWarning control={control} plan={plan} doseId={doseId} />
         {!dose && (
           <>

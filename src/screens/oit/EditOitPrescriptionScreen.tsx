@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
 import { TimeListField } from '@/components/molecules/fields/TimeListField';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { PrescribedDoseFields } from '@/components/organisms/oit/PrescribedDoseFields';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import {

@@ -4,6 +4,7 @@ export const oit = {
   unit: 'mg',
   amount: '{{doseMg}} mg',
   proteinAmount: '{{doseMg}} mg protein',
+  alternativeSeparator: ' or ',
   empty: {
     title: 'No OIT plan yet',
     description:
@@ -71,6 +72,8 @@ export const oit = {
     since: 'since {{date}}',
     summary: '{{doseMg}} mg from {{date}}, {{time}}',
     first: 'First prescription',
+    conflictTitle: 'Two phones have different prescriptions',
+    conflictHint: 'Check the clinic’s letter before the next dose, then tap to choose.',
     history: 'Prescriptions',
     delete: 'Delete prescription',
     deleted: 'Prescription deleted.',

@@ -36,7 +36,7 @@ export function DoseAmountWarning({ control, plan }: DoseAmountWarningProps): Re
   const doseMg =
     status === 'skipped' ? 0 : createDoseMgSchema().safeParse(doseMgByStatus[status]).data;
   const isUnprescribed =
-    doseMg !== undefined && hasUnprescribedAmount({ status, doseMg }, prescription);
+    doseMg !== undefined && hasUnprescribedAmount({ status, doseMg, takenAt }, plan);
   const nextPrescription = findPrescriptionAfter(plan, takenAt);
   const startedAt = nextPrescription?.doseMg === doseMg ? nextPrescription?.startedAt : undefined;
   const title = t('oit.warnings.amountTitle', { doseMg: prescription.doseMg });

@@ -3,7 +3,11 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/molecules/fields/TextField';
-import { getPrescriptionAt } from '@/domain/oit/prescriptions';
+import {
+  getPrescriptionAt,
+  getPrescriptionVariants,
+  getUndisputedDoseMg,
+} from '@/domain/oit/prescriptions';
 import { formatDecimalInput } from '@/schemas/forms/decimal';
 import type { OitDoseFields, OitDoseFormValues } from '@/schemas/forms/oitDoseForm';
 import type { OitPlan } from '@/schemas/oit';
@@ -25,7 +29,7 @@ export function OitDoseAmountField({
   const { control, getValues, setValue } = form;
   const [takenAt, status] = useWatch({ control, name: ['takenAt', 'status'] });
   const { doseMg, measuredAmount } = getPrescriptionAt(plan, takenAt);
-  const prefillText = formatDecimalInput(doseMg);
+  const prefillText = formatDecimalInput(getUndisputedDoseMg(plan, takenAt));
   const previousPrefillTextRef = useRef(prefillText);
 
   useEffect(() => {
@@ -35,6 +39,15 @@ export function OitDoseAmountField({
     }
   }, [isPrefilled, prefillText, getValues, setValue]);
 
+  function formatHint(): string | undefined {
+    if (getPrescriptionVariants(plan).length > 1) {
+      return undefined;
+    }
+    return status === 'partial'
+      ? t('oit.dose.partialHint', { doseMg })
+      : measuredAmount && t('oit.dose.measuredHint', { doseMg, measuredAmount });
+  }
+
   return (
     status !== 'skipped' && (
       <TextField
@@ -42,11 +55,7 @@ export function OitDoseAmountField({
         control={control}
         name={`doseMgByStatus.${status}`}
         label={t('oit.dose.doseMg')}
-        hint={
-          status === 'partial'
-            ? t('oit.dose.partialHint', { doseMg })
-            : measuredAmount && t('oit.dose.measuredHint', { doseMg, measuredAmount })
-        }
+        hint={formatHint()}
         inputMode='decimal'
       />
     )

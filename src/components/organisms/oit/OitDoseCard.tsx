@@ -53,7 +53,7 @@ export function OitDoseCard({ plan, dose, isExtra, now }: OitDoseCardProps): Rea
       <DoseReactionChip dose={dose} />
       {isExtra && <ExtraDoseChip dailyDoseCount={prescription.dailyDoseCount} />}
       <WrongTimeChip instant={dose.takenAt} now={now} />
-      {hasUnprescribedAmount(dose, prescription) && (
+      {hasUnprescribedAmount(dose, plan) && (
         <StatusChip
           tone='info'
           icon='not-equal-variant'

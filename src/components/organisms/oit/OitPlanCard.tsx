@@ -7,7 +7,7 @@ import { ListCard } from '@/components/molecules/ListRow';
 import { FoodBadge } from '@/components/organisms/trials/FoodBadge';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { joinDetails } from '@/presenters/formatters';
-import { formatOitSchedule } from '@/presenters/oitText';
+import { formatOitSchedule, formatPrescribedDose } from '@/presenters/oitText';
 import type { OitPlan } from '@/schemas/oit';
 
 export function OitPlanCard({ plan }: { plan: OitPlan }): ReactNode {
@@ -18,10 +18,7 @@ export function OitPlanCard({ plan }: { plan: OitPlan }): ReactNode {
   return (
     <ListCard
       title={t('oit.planTitle', { food: plan.food })}
-      description={joinDetails(
-        t('oit.proteinAmount', { doseMg: plan.doseMg }),
-        formatOitSchedule(plan, formatter)
-      )}
+      description={joinDetails(formatPrescribedDose(plan), formatOitSchedule(plan, formatter))}
       leading={<FoodBadge food={plan.food} />}
       onPress={() => navigation.navigate('OitPlan', { childId: plan.childId, planId: plan.id })}
     >

@@ -10,14 +10,15 @@ import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { isImplausibleTime } from '@/domain/dates/futureTime';
 import { findExtraDoses } from '@/domain/oit/doseHistory';
-import { getCurrentPrescription } from '@/domain/oit/prescriptions';
+import { getCurrentPrescription, getPrescriptionVariants } from '@/domain/oit/prescriptions';
 import { useDayDoses } from '@/hooks/oit/useOitDoses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { joinDetails } from '@/presenters/formatters';
-import { formatOitSchedule, formatTodayDoses } from '@/presenters/oitText';
+import { formatOitSchedule, formatPrescribedDose, formatTodayDoses } from '@/presenters/oitText';
 import type { OitPlan } from '@/schemas/oit';
 
 import { ExtraDoseChip } from './ExtraDoseChip';
+import { PrescriptionConflictNotice } from './PrescriptionConflictNotice';
 
 interface OitPlanSummaryProps {
   plan: OitPlan;
@@ -34,6 +35,7 @@ export function OitPlanSummary({ plan, childName, now }: OitPlanSummaryProps): R
   const isEntryExpected = plan.active && pastDoses.length < plan.dailyDoseCount;
   const hasExtraDose = findExtraDoses(plan, [...pastDoses].reverse()).length > 0;
   const { startedAt } = getCurrentPrescription(plan);
+  const isDisputed = getPrescriptionVariants(plan).length > 1;
   const routeParams = { childId: plan.childId, planId: plan.id };
 
   return (
@@ -43,15 +45,20 @@ export function OitPlanSummary({ plan, childName, now }: OitPlanSummaryProps): R
           {joinDetails(
             childName,
             plan.active ? t('oit.plan.prescribed') : t('oit.plan.lastPrescribed'),
-            startedAt && t('oit.prescription.since', { date: formatter.formatDate(startedAt) })
+            !isDisputed &&
+              startedAt &&
+              t('oit.prescription.since', { date: formatter.formatDate(startedAt) })
           )}
         </Caption>
         <AppText variant='headlineLarge' maxFontSizeMultiplier={1.5}>
-          {t('oit.proteinAmount', { doseMg: plan.doseMg })}
+          {formatPrescribedDose(plan)}
         </AppText>
-        {plan.measuredAmount ? <AppText variant='titleSmall'>{plan.measuredAmount}</AppText> : null}
+        {plan.measuredAmount && !isDisputed ? (
+          <AppText variant='titleSmall'>{plan.measuredAmount}</AppText>
+        ) : null}
         <Caption>{formatOitSchedule(plan, formatter)}</Caption>
       </View>
+      <PrescriptionConflictNotice plan={plan} />
       {plan.active && todayDoses && !isIncomplete && (
         <StatusChip
           tone='plain'

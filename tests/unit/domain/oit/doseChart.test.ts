@@ -4,9 +4,12 @@ import * as fc from 'fast-check';
 import { createDoseChart, MAX_BUCKET_COUNT } from '@/domain/oit/doseChart';
 import type { OitDose } from '@/schemas/oit';
 
-import { buildOitDose } from '../../../../dev/fixtures/oit';
+import { buildOitDose, buildOitPlan } from '../../../../dev/fixtures/oit';
 import { createRecord } from '../../../support/recordFactory';
 
+const PLAN = createRecord<'oitPlan'>(
+  buildOitPlan({ id: 'plan', childId: 'theo' }, { dailyDoseCount: 3 })
+);
 const SKIPPED = { status: 'skipped', doseMg: 0 } as const;
 
 function getDate(dayIndex: number, hour = 17) {
@@ -20,15 +23,15 @@ function createDose(dayIndex: number, fields: Partial<OitDose> = {}, hour?: numb
 
 /** The time axis has ten days, so one day is 0.1 wide. */
 function createTenDayChart(doses: OitDose[]) {
-  return createDoseChart(doses, getDate(9))!;
+  return createDoseChart(PLAN, doses, getDate(9))!;
 }
 
 test('returns null without doses', () => {
-  expect(createDoseChart([])).toBeNull();
+  expect(createDoseChart(PLAN, [])).toBeNull();
 });
 
 test('draws a single dose as a point on the last day of a week', () => {
-  const chart = createDoseChart([createDose(0)]);
+  const chart = createDoseChart(PLAN, [createDose(0)]);
 
   expect(chart).toMatchObject({
     segments: [],
@@ -78,7 +81,7 @@ test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
     setTimeZone(timeZone);
     const doses = Array.from({ length: 40 }, (_, dayIndex) => createDose(dayIndex, {}, 23));
 
-    expect(createDoseChart(doses)!.segments).toEqual([{ start: 0, end: 1, doseMg: 120 }]);
+    expect(createDoseChart(PLAN, doses)!.segments).toEqual([{ start: 0, end: 1, doseMg: 120 }]);
   }
 );
 
@@ -100,7 +103,7 @@ describe('with up to three years of doses', () => {
 
   function createChart(items: ({ dayIndex: number } & Partial<OitDose>)[]) {
     const doses = items.map(({ dayIndex, ...fields }) => createDose(dayIndex, fields));
-    return createDoseChart(doses, getDate(1095))!;
+    return createDoseChart(PLAN, doses, getDate(1095))!;
   }
 
   test('has at most one segment for each bucket', () => {
@@ -128,4 +131,24 @@ describe('with up to three years of doses', () => {
 
     fc.assert(property, propertyOptions);
   });
+});
+
+test('marks a second dose on a once-daily plan', () => {
+  const doses = [createDose(0, {}, 8), createDose(0), createDose(1)];
+
+  const chart = createDoseChart({ ...PLAN, dailyDoseCount: 1 }, doses, getDate(9));
+
+  expect(chart!.markers).toEqual([{ kind: 'extra', position: 0.05, doseMg: 120 }]);
+});
+
+test('marks a prescription that has no dose yet within the dose axis', () => {
+  const previousPrescriptions = [
+    { doseMg: 120, dailyDoseCount: 1, replacedAt: getDate(4).toISOString() },
+  ];
+  const plan = { ...PLAN, doseMg: 300, previousPrescriptions };
+
+  const chart = createDoseChart(plan, [createDose(0), createDose(1)], getDate(9))!;
+
+  expect(chart.markers).toEqual([{ kind: 'prescription', position: 0.45, doseMg: 300 }]);
+  expect(chart.scale.ticks.at(-1)).toBe(300);
 });

@@ -36,7 +36,9 @@ test.each([
   ['partial', 240, true],
   ['skipped', 0, false],
 ] as const)('a %s dose of %d mg differs from 120 mg: %s', (status, doseMg, expected) => {
-  expect(hasUnprescribedAmount({ status, doseMg }, PLAN)).toBe(expected);
+  expect(hasUnprescribedAmount({ status, doseMg, takenAt: '2027-03-01T10:00:00.000Z' }, PLAN)).toBe(
+    expected
+  );
 });
 
 function addPrescription(doseMg: number, startedAt: string) {
