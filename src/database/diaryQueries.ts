@@ -1,10 +1,14 @@
 import { getJoinablePeriod, isReactionBlank } from '@/domain/diary/reaction';
+import type { SourceRecord } from '@/domain/diary/reactionSources';
 import type { ReactionFood } from '@/domain/diary/suspectedFoods';
+import { parseRecord } from '@/domain/records/parseRecord';
 import type { DoseLog } from '@/schemas/medicine';
 import type { Reaction } from '@/schemas/reaction';
+import type { RecordOf, RecordType } from '@/schemas/records';
 import type { SqlConnection } from '@/services/core';
 
 import type { RecordRepository } from './recordRepository';
+import { toStoredRecord, type RecordRow } from './recordRows';
 
 interface ReactionFoodRow {
   id: string;
@@ -38,6 +42,41 @@ export async function selectReactionFoods(
     food: row.food,
     ruledOutAllergenIds: JSON.parse(row.ruled_out_ids) as string[],
   }));
+}
+
+/** Includes staged deletions, which Undo can still reverse. `condition` is never user input. */
+async function selectMatchingRecords<T extends RecordType>(
+  connection: SqlConnection,
+  recordType: T,
+  condition: string
+): Promise<RecordOf<T>[]> {
+  const rows = await connection.selectRows<RecordRow>(
+    `SELECT * FROM records WHERE deleted = 0 AND record_type = ? AND ${condition}
+     ORDER BY sort_key, id`,
+    [recordType]
+  );
+  return rows.flatMap(row => parseRecord(toStoredRecord(row)) ?? []) as RecordOf<T>[];
+}
+
+/** Returns the trial entries, ladder steps and OIT doses that record a reaction. */
+export async function selectSourceRecords(connection: SqlConnection): Promise<SourceRecord[]> {
+  return [
+    ...(await selectMatchingRecords(
+      connection,
+      'trialEntry',
+      "payload ->> 'outcome' = 'reaction'"
+    )),
+    ...(await selectMatchingRecords(
+      connection,
+      'ladderStep',
+      `instr(payload -> 'pauses', '"reaction"')`
+    )),
+    ...(await selectMatchingRecords(connection, 'oitDose', "payload ->> 'reaction' IS NOT NULL")),
+  ];
+}
+
+export function selectLinkedReactions(connection: SqlConnection): Promise<Reaction[]> {
+  return selectMatchingRecords(connection, 'reaction', "payload ->> 'source' IS NOT NULL");
 }
 
 /** Returns the diary entry that a new dose joins: the latest one that can still be in progress. */

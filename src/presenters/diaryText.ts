@@ -1,15 +1,19 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { t } from 'i18next';
 
 import type { ChildProfile } from '@/domain/children/childProfile';
+import { hasKnownTime } from '@/domain/diary/reactionSources';
 import type { SuspectedFood } from '@/domain/diary/suspectedFoods';
 import { isSymptomKey } from '@/domain/diary/symptoms';
+import type { FoodTrial } from '@/schemas/foodTrial';
+import type { OitDose, OitPlan } from '@/schemas/oit';
 import type { Reaction } from '@/schemas/reaction';
 
 import type { DateFormatter } from './dateFormatter';
-import { formatChildNames } from './formatters';
+import { formatChildNames, joinDetails } from './formatters';
 
 /** A key from a later release is shown as stored, so that no symptom is hidden. */
-export function formatSymptoms({ symptoms }: Reaction): string {
+export function formatSymptoms({ symptoms }: Pick<Reaction, 'symptoms'>): string {
   return symptoms.map(key => (isSymptomKey(key) ? t(`diary.symptoms.${key}`) : key)).join(', ');
 }
 
@@ -28,4 +32,36 @@ export function formatReactionNote(
     food: reaction.food,
     date: dates.formatDate(reaction.occurredAt),
   });
+}
+
+/** "Yesterday, 17:30", or only the day when the time was never recorded. */
+export function formatReactionTime(reaction: Reaction, dates: DateFormatter, now: Date): string {
+  const format = hasKnownTime(reaction) ? dates.formatDateTime : dates.formatDay;
+  return format(reaction.occurredAt, now);
+}
+
+type Exposure = Pick<Reaction, 'occurredAt' | 'eatenAt' | 'amountEaten' | 'isThroughBreastMilk'>;
+
+/** "Two spoonfuls · Eaten at 12:25 · Through breast milk" */
+export function formatExposure(exposure: Exposure, dates: DateFormatter): string {
+  const { occurredAt, eatenAt, amountEaten, isThroughBreastMilk } = exposure;
+  return joinDetails(
+    amountEaten,
+    eatenAt &&
+      t(isSameDay(eatenAt, occurredAt) ? 'diary.exposure.atTime' : 'diary.exposure.onDate', {
+        date: dates.formatDayAndMonth(eatenAt),
+        time: dates.formatTime(eatenAt),
+      }),
+    isThroughBreastMilk && t('diary.exposure.breastMilk')
+  );
+}
+
+export function formatAmountTaken({ status, doseMg }: OitDose): string {
+  return status === 'skipped' ? '' : t('oit.proteinAmount', { doseMg });
+}
+
+/** "Salmon trial", "Milk ladder" or "Peanut OIT" */
+export function formatSourceTitle(parent: FoodTrial | OitPlan): string {
+  const kind = parent.recordType === 'oitPlan' ? 'oit' : parent.kind;
+  return t(`diary.link.sources.${kind}`, { food: parent.food });
 }

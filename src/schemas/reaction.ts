@@ -5,14 +5,18 @@ import { baseRecordSchema } from './recordEnvelope';
 
 export const REACTION_SEVERITIES = ['mild', 'moderate', 'severe', 'anaphylaxis'] as const;
 
+export const SOURCE_RECORD_TYPES = ['trialEntry', 'ladderStep', 'oitDose'] as const;
+
 /** The trial entry, ladder pause or OIT dose in which a reaction was first recorded. */
 const reactionSourceSchema = z.object({
-  recordType: z.enum(['trialEntry', 'ladderStep', 'oitDose']),
+  recordType: z.enum(SOURCE_RECORD_TYPES),
   recordId: idSchema,
   /** The trial or OIT plan. */
   parentId: idSchema,
   /** Identifies one pause of a ladder step. Null for the other types. */
   pausedAt: instantSchema.nullable(),
+  /** The version of the source record from which `details` were copied. */
+  updatedAt: instantSchema,
   /** False when the source has only a date, so that the time of `details.occurredAt` is arbitrary. */
   hasTime: z.boolean(),
   /** The values last copied from the source. A field of the entry that differs was edited. */
@@ -47,3 +51,9 @@ export const reactionSchema = baseRecordSchema.extend({
 export type Reaction = z.infer<typeof reactionSchema>;
 
 export type ReactionSource = z.infer<typeof reactionSourceSchema>;
+
+/** The unsaved input of a diary form. For a stored entry, `fields` holds only the changed fields. */
+export interface StoredDraft {
+  childId: string;
+  fields: Partial<Reaction>;
+}

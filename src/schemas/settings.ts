@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { StoredDraft } from './reaction';
+
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 /** Preferences of this device. They are not synced. */
@@ -13,6 +15,8 @@ export const settingsSchema = z.object({
   caregiverName: z.string().default(''),
   /** When this device last retried each unresolved scan, by scan id. */
   scanRetryTimes: z.record(z.string(), z.string()).default({}),
+  /** The diary forms that are open, or were open when the app ended, by entry id. */
+  reactionDrafts: z.record(z.string(), z.custom<StoredDraft>()).default({}),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,3 +1,4 @@
+import { selectDraftPhotoNames } from './diary/draftThunks';
 import { appStarted } from './events';
 import { deleteUnreferencedPhotos } from './photoThunks';
 import { recordsApi } from './recordsApi';
@@ -30,11 +31,14 @@ export function registerCleanupListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: appStarted,
-    effect: async (_action, { dispatch, extra }) => {
+    effect: async (_action, { dispatch, extra, getState }) => {
       // Listed before awaiting the database, while no draft can have imported a photo yet.
       const photoNames = await extra.services.photoStorage.listPhotoNames();
       await dispatch(commitStagedDeletions());
-      await dispatch(deleteUnreferencedPhotos(photoNames));
+      const draftPhotoNames = selectDraftPhotoNames(getState());
+      await dispatch(
+        deleteUnreferencedPhotos(photoNames.filter(name => !draftPhotoNames.includes(name)))
+      );
     },
   });
 

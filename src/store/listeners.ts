@@ -1,4 +1,5 @@
 import { registerCleanupListeners } from './cleanupListeners';
+import { registerDiaryListeners } from './diary/diaryListeners';
 import { registerEmergencyListeners } from './emergency/emergencyListeners';
 import { registerReminderListeners } from './reminders/reminderListeners';
 import { registerScanListeners } from './scanner/scanListeners';
@@ -8,6 +9,7 @@ import type { StartListening } from './types';
 export function registerListeners(startListening: StartListening): void {
   registerCleanupListeners(startListening);
   registerEmergencyListeners(startListening);
+  registerDiaryListeners(startListening);
   registerScanListeners(startListening);
   registerReminderListeners(startListening);
   registerSyncListeners(startListening);

@@ -1,13 +1,15 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInHours } from 'date-fns/differenceInHours';
+import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 
+import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDate';
 import type { ReactionFields } from '@/schemas/forms/reactionForm';
 
 const MAX_REACTION_DURATION_HOURS = 24;
-const ONGOING_REACTION_HOURS = 4;
+export const ONGOING_REACTION_HOURS = 4;
 /** A parent who treats first starts the entry, at its default time, after the dose. */
-const MAX_ENTRY_DELAY_MINUTES = 30;
+export const MAX_ENTRY_DELAY_MINUTES = 30;
 
 /** An entry that is open in the diary form, and may not be stored yet. */
 export interface ReactionDraft {
@@ -64,4 +66,11 @@ export function getJoinablePeriod(givenAt: string): { minSortKey: string; maxSor
     minSortKey: subHours(givenAt, ONGOING_REACTION_HOURS).toISOString(),
     maxSortKey: addMinutes(givenAt, MAX_ENTRY_DELAY_MINUTES).toISOString(),
   };
+}
+
+/** Returns the latest instant at local `timeOfDay` that is not after `maxInstant`. */
+export function getLatestInstantAt(timeOfDay: string, maxInstant: string): string {
+  const maxDate = new Date(maxInstant);
+  const sameDayDate = parseCalendarDate(toCalendarDate(maxDate), timeOfDay);
+  return (sameDayDate > maxDate ? subDays(sameDayDate, 1) : sameDayDate).toISOString();
 }

@@ -8,6 +8,12 @@ import { lineSchema, notesSchema, requireValue } from './fields';
 
 export type AllergyFields = RecordFields<'allergy'>;
 
+/** The initial values of an allergy that is added from a diary entry. */
+export interface SuspectedAllergy {
+  allergen: Allergen;
+  severity: Allergy['severity'] | null;
+}
+
 export interface AllergyFormValues {
   allergenKey: Allergy['allergenKey'] | null;
   customName: string;

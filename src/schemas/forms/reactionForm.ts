@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { z } from 'zod';
 
 import { reactionSchema } from '../reaction';
@@ -26,20 +27,25 @@ export function createReactionFormSchema(
   getNow: () => Date
 ): z.ZodType<ReactionFields, ReactionFields> {
   const { symptoms, severity, photoNames } = reactionSchema.shape;
-  return z.object({
-    occurredAt: createPastInstantSchema(getNow),
-    food: lineSchema,
-    eatenAt: createPastInstantSchema(getNow).nullable(),
-    amountEaten: lineSchema,
-    isThroughBreastMilk: z.boolean(),
-    ruledOutAllergenIds: z.array(z.string()),
-    source: reactionSchema.shape.source.unwrap(),
-    notes: notesSchema,
-    symptoms,
-    severity,
-    photoNames,
-    outcome: notesSchema,
-  });
+  return z
+    .object({
+      occurredAt: createPastInstantSchema(getNow),
+      food: lineSchema,
+      eatenAt: createPastInstantSchema(getNow).nullable(),
+      amountEaten: lineSchema,
+      isThroughBreastMilk: z.boolean(),
+      ruledOutAllergenIds: z.array(z.string()),
+      source: reactionSchema.shape.source.unwrap(),
+      notes: notesSchema,
+      symptoms,
+      severity,
+      photoNames,
+      outcome: notesSchema,
+    })
+    .refine(({ eatenAt, occurredAt }) => eatenAt === null || eatenAt <= occurredAt, {
+      path: ['eatenAt'],
+      error: () => t('diary.exposure.afterStart'),
+    });
 }
 
 export function getReactionFormValues(reaction: ReactionFields): ReactionFields {

@@ -6,6 +6,7 @@ import { AppDialog } from '@/components/dialogs/AppDialog';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
+import { DraftBanners } from '@/components/organisms/diary/DraftBanners';
 import { ReactionCard } from '@/components/organisms/diary/ReactionCard';
 import { ListTemplate } from '@/components/templates/ListTemplate';
 import { useChildProfiles } from '@/hooks/useFamily';
@@ -48,6 +49,7 @@ export function DiaryScreen({ navigation, route }: ScreenProps<'Diary'>): ReactN
             />
           )
         }
+        header={<DraftBanners />}
         result={result}
         renderItem={reaction => <ReactionCard reaction={reaction} now={now} />}
         emptyState={

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
+import { AppDialog } from '@/components/dialogs/AppDialog';
 import { Section } from '@/components/molecules/Section';
 import { ReactionDoses } from '@/components/organisms/diary/ReactionDoses';
 import { ReactionEmergencyCard } from '@/components/organisms/diary/ReactionEmergencyCard';
@@ -9,11 +10,18 @@ import { ReactionFormFields } from '@/components/organisms/diary/ReactionFormFie
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { createBlankReaction, getInitialDoseTime, isReactionRecent } from '@/domain/diary/reaction';
-import { buildUpdate } from '@/domain/records/recordChanges';
+import { buildDoseShifts } from '@/domain/diary/reactionDoses';
+import { findOpenSuspects } from '@/domain/diary/suspectedFoods';
+import { buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
 import { useReactionDoses } from '@/hooks/diary/useReactionDoses';
+import { useStoredDraft } from '@/hooks/diary/useStoredDraft';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
+import { useWriteRecords } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -22,27 +30,56 @@ import {
   getReactionFormValues,
   type ReactionFields,
 } from '@/schemas/forms/reactionForm';
+import type { StoredDraft } from '@/schemas/reaction';
 import type { ScreenProps } from '@/screens/routes';
 
 interface ReactionFormProps extends ScreenProps<'EditReaction'> {
   editor: RecordEditor<'reaction'>;
+  /** The input that the form held when the app last ended. */
+  draft: StoredDraft | undefined;
 }
 
-function ReactionForm({ navigation, route, editor }: ReactionFormProps): ReactNode {
+function ReactionForm({ navigation, route, editor, draft }: ReactionFormProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { childId, food = '' } = route.params;
-  const { child } = useChildProfile(childId);
+  const profile = useChildProfile(childId);
+  const { child } = profile;
   const { name } = child;
   const now = useNow();
   const showSnackbar = useShowSnackbar();
+  const writeRecords = useWriteRecords();
+  const { formatDateTime } = useDateFormatter();
+  const [doseShifts, setDoseShifts] = useState<RecordChange[]>([]);
   // A new entry is stored as soon as adrenaline is recorded from its form.
   const { id, latestRecord: reaction } = editor;
   const { data: doses = [] } = useReactionDoses(childId, reaction?.id ?? id);
+  const [initialFields] = useState(
+    () => reaction ?? { ...createBlankReaction(clock.getNow().toISOString()), food }
+  );
   const form = useZodForm(
     createReactionFormSchema(clock.getNow),
-    getReactionFormValues(reaction ?? { ...createBlankReaction(now.toISOString()), food })
+    getReactionFormValues({ ...initialFields, ...draft?.fields })
   );
+  useStoredDraft(form, editor, childId);
+
+  /** Opens the entry if it has a question to ask, unless that would cover an emergency screen. */
+  function closeForm(): void {
+    setDoseShifts([]);
+    showSnackbar({ text: t('diary.saved', { name }) });
+    const previousRouteName = navigation.getState().routes.at(-2)?.name;
+    const hasSuspects = findOpenSuspects({ ...form.getValues(), id, childId }, profile).length > 0;
+    if (hasSuspects && (previousRouteName === 'Diary' || previousRouteName === 'Home')) {
+      navigation.replace('Reaction', { childId, reactionId: id });
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  const shiftAction = useAsyncAction('shiftDoses', async () => {
+    await writeRecords(doseShifts);
+    closeForm();
+  });
 
   async function saveReaction(fields: ReactionFields): Promise<void> {
     // A deleted entry is saved under a new id, which its doses must reference.
@@ -50,8 +87,13 @@ function ReactionForm({ navigation, route, editor }: ReactionFormProps): ReactNo
       .filter(dose => dose.reactionId !== id)
       .map(dose => buildUpdate(dose, { reactionId: id }));
     await editor.saveRecord(fields, doseUpdates);
-    showSnackbar({ text: t('diary.saved', { name }) });
-    navigation.goBack();
+    const times = { previousOccurredAt: initialFields.occurredAt, occurredAt: fields.occurredAt };
+    const shifts = buildDoseShifts(doses, times, clock.getNow());
+    if (shifts.length > 0) {
+      setDoseShifts(shifts);
+    } else {
+      closeForm();
+    }
   }
 
   function openSteps(): void {
@@ -69,7 +111,7 @@ function ReactionForm({ navigation, route, editor }: ReactionFormProps): ReactNo
     <FormTemplate
       title={reaction ? t('diary.entryTitle', { name }) : t('diary.add')}
       form={form}
-      hasExternalChanges={!reaction && doses.length > 0}
+      hasExternalChanges={draft !== undefined || (!reaction && doses.length > 0)}
       submitLabel={t('diary.save', { name })}
       onSubmit={saveReaction}
     >
@@ -78,7 +120,7 @@ function ReactionForm({ navigation, route, editor }: ReactionFormProps): ReactNo
         isPastEntry={reaction !== null && !isReactionRecent(reaction, now)}
         onOpenSteps={openSteps}
       />
-      <ReactionFormFields control={form.control} reactionId={id}>
+      <ReactionFormFields control={form.control} child={child} reactionId={id}>
         <Section title={t('diary.doses.title')} description={t('diary.doses.hint')}>
           <ReactionDoses childId={childId} reactionId={id} />
           <ActionButton
@@ -89,6 +131,18 @@ function ReactionForm({ navigation, route, editor }: ReactionFormProps): ReactNo
           />
         </Section>
       </ReactionFormFields>
+      {doseShifts.length > 0 && doses[0] && (
+        <AppDialog
+          title={t('diary.doses.shift.title', { count: doseShifts.length })}
+          description={t('diary.doses.shift.description', {
+            reactionTime: formatDateTime(form.getValues('occurredAt'), now),
+            doseTime: formatDateTime(doses[0].givenAt, now),
+          })}
+          dismissLabel={t('diary.doses.shift.keep')}
+          onDismiss={closeForm}
+          action={{ label: t('diary.doses.shift.confirm'), onPress: shiftAction.run }}
+        />
+      )}
     </FormTemplate>
   );
 }
@@ -96,11 +150,20 @@ function ReactionForm({ navigation, route, editor }: ReactionFormProps): ReactNo
 export function EditReactionScreen(props: ScreenProps<'EditReaction'>): ReactNode {
   const { t } = useTranslation();
   const { childId, reactionId } = props.route.params;
-  const state = useRecordEditor('reaction', { id: reactionId, childId });
+  // The equality function keeps the first value, because the open form rewrites the draft.
+  const { draft } = useAppSelector(
+    ({ settings }) => ({ draft: settings.reactionDrafts[reactionId ?? ''] }),
+    () => true
+  );
+  const state = useRecordEditor('reaction', {
+    id: reactionId,
+    childId,
+    isOptional: draft !== undefined,
+  });
 
   return (
     <FormLoader title={t('diary.edit')} state={state}>
-      {editor => <ReactionForm {...props} editor={editor} />}
+      {editor => <ReactionForm {...props} editor={editor} draft={draft} />}
     </FormLoader>
   );
 }

@@ -8,8 +8,12 @@ import { IconAction } from '@/components/atomic/IconAction';
 import { Column } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { Section } from '@/components/molecules/Section';
+import { MoveDoseButton } from '@/components/organisms/diary/MoveDoseButton';
 import { ReactionChips } from '@/components/organisms/diary/ReactionChips';
 import { ReactionDoses } from '@/components/organisms/diary/ReactionDoses';
+import { SourceLink } from '@/components/organisms/diary/SourceLink';
+import { SuspectQuestions } from '@/components/organisms/diary/SuspectQuestions';
+import { UnlinkedDoses } from '@/components/organisms/diary/UnlinkedDoses';
 import { PhotoGallery } from '@/components/organisms/photos/PhotoGallery';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
@@ -20,7 +24,12 @@ import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecord } from '@/hooks/useRecords';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
-import { formatReactionTitle, formatSymptoms } from '@/presenters/diaryText';
+import {
+  formatExposure,
+  formatReactionTime,
+  formatReactionTitle,
+  formatSymptoms,
+} from '@/presenters/diaryText';
 import type { Reaction } from '@/schemas/reaction';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -28,8 +37,11 @@ function ReactionDetails({ title, reaction }: { title: string; reaction: Reactio
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteWithUndo = useDeleteWithUndo();
-  const { id: reactionId, childId, occurredAt, outcome, photoNames } = reaction;
-  const time = useDateFormatter().formatDateTime(occurredAt, useNow());
+  const { id: reactionId, childId, notes, outcome, photoNames, source } = reaction;
+  const dates = useDateFormatter();
+  const now = useNow();
+  const exposure = formatExposure(reaction, dates);
+  const symptoms = [formatSymptoms(reaction), notes].filter(Boolean).join('\n');
   const deleteAction = useAsyncAction('deleteReaction', async () => {
     await deleteWithUndo(reactionId, t('diary.deleted'));
     navigation.goBack();
@@ -52,24 +64,35 @@ function ReactionDetails({ title, reaction }: { title: string; reaction: Reactio
       <Column>
         <Column gap='none'>
           <Heading variant='headlineMedium'>{formatReactionTitle(reaction)}</Heading>
-          <AppText isSecondary>{time}</AppText>
+          <AppText isSecondary>{formatReactionTime(reaction, dates, now)}</AppText>
         </Column>
         <ReactionChips reaction={reaction} />
       </Column>
+      <SuspectQuestions reaction={reaction} />
       <ToneCard gap='lg' padding='lg'>
         <Section title={t('diary.symptomsTitle')}>
-          <AppText>{formatSymptoms(reaction) || t('diary.notRecorded')}</AppText>
+          <AppText>{symptoms || t('diary.notRecorded')}</AppText>
         </Section>
+        {exposure ? (
+          <Section title={t('diary.exposure.title')}>
+            <AppText>{exposure}</AppText>
+          </Section>
+        ) : null}
         <Section title={t('diary.outcome')}>
           <AppText>{outcome || t('diary.notRecorded')}</AppText>
         </Section>
       </ToneCard>
+      {source && <SourceLink source={source} />}
       <Section title={t('diary.doses.title')}>
         <ReactionDoses
           childId={childId}
           reactionId={reactionId}
           emptyText={t('diary.doses.none')}
+          renderAction={dose => (
+            <MoveDoseButton dose={dose} now={now} onEntryDeleted={navigation.goBack} />
+          )}
         />
+        <UnlinkedDoses reaction={reaction} />
       </Section>
       <PhotoGallery title={t('diary.photos')} photoNames={photoNames} childId={childId} />
     </ScreenTemplate>

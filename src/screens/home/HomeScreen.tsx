@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/atomic/Layout';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
 import { ChildSummary } from '@/components/organisms/children/ChildSummary';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
+import { DraftBanners } from '@/components/organisms/diary/DraftBanners';
 import { EmergencyPlanCard } from '@/components/organisms/emergency/EmergencyPlanCard';
 import { ToolTiles } from '@/components/organisms/home/ToolTiles';
 import { MedicineBanners } from '@/components/organisms/medicines/MedicineBanners';
@@ -63,6 +64,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <ChildSummary profile={profile} />
         <EmergencyPlanCard />
         <IncompleteAllergiesNotice profiles={[profile]} />
+        <DraftBanners />
         <ScanAlertBanners />
         <MedicineBanners />
         <SyncBanners />

@@ -1,6 +1,7 @@
 import { listChildProfiles } from '@/database/childProfiles';
-import { selectReactionFoods } from '@/database/diaryQueries';
+import { selectLinkedReactions, selectReactionFoods } from '@/database/diaryQueries';
 import { collectSuspectedFoods, type SuspectedFood } from '@/domain/diary/suspectedFoods';
+import type { Reaction } from '@/schemas/reaction';
 
 import { getRecordTag, recordsApi } from '../recordsApi';
 import type { StoreContext } from '../storeContext';
@@ -27,6 +28,10 @@ export const diaryApi = recordsApi.injectEndpoints({
       query: childIds => context => listSuspectedFoods(context, childIds),
       providesTags: ['child', 'allergy', 'reaction'].map(getRecordTag),
       keepUnusedDataFor: Infinity,
+    }),
+    listLinkedReactions: build.query<Reaction[], void>({
+      query: () => context => context.database.runExclusive(selectLinkedReactions),
+      providesTags: [getRecordTag('reaction')],
     }),
   }),
 });

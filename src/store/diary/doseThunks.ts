@@ -1,7 +1,9 @@
 import { findReactionForDose, findReactionWithOnlyDose } from '@/database/diaryQueries';
+import { createBlankReaction } from '@/domain/diary/reaction';
+import { buildDelete, buildInsert, buildUpdate } from '@/domain/records/recordChanges';
 import type { DoseLog } from '@/schemas/medicine';
 
-import { setDeletionStaged } from '../recordThunks';
+import { setDeletionStaged, writeRecords } from '../recordThunks';
 import type { AppThunk } from '../types';
 
 /** Returns the `reactionId` for a new dose that was not started from a diary entry. */
@@ -19,5 +21,33 @@ export function stageDoseDeletion(dose: DoseLog): AppThunk<string[]> {
     const ids = blankReaction ? [dose.id, blankReaction.id] : [dose.id];
     await Promise.all(ids.map(id => dispatch(setDeletionStaged(id, true))));
     return ids;
+  };
+}
+
+export type DoseDestination = Pick<DoseLog, 'reactionId'> | 'newEntry';
+
+/** Moves `dose` to `destination`, and deletes its previous entry if that holds nothing else. */
+export function moveDose(
+  dose: DoseLog,
+  destination: DoseDestination
+): AppThunk<{ isEntryDeleted: boolean }> {
+  return async (dispatch, _getState, { recordRepository, services }) => {
+    const blankReaction = await findReactionWithOnlyDose(recordRepository, dose);
+    const id = services.idGenerator.createId();
+    const changes =
+      destination === 'newEntry'
+        ? [
+            buildInsert(
+              'reaction',
+              { id, childId: dose.childId },
+              createBlankReaction(dose.givenAt)
+            ),
+            buildUpdate(dose, { reactionId: id }),
+          ]
+        : [buildUpdate(dose, destination)];
+    await dispatch(
+      writeRecords(blankReaction ? [...changes, buildDelete(blankReaction.id)] : changes)
+    );
+    return { isEntryDeleted: blankReaction !== undefined };
   };
 }

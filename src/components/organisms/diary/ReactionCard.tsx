@@ -9,7 +9,7 @@ import { ToneCard } from '@/components/atomic/ToneCard';
 import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useOptionalChildProfile } from '@/hooks/useFamily';
-import { formatReactionTitle, formatSymptoms } from '@/presenters/diaryText';
+import { formatReactionTime, formatReactionTitle, formatSymptoms } from '@/presenters/diaryText';
 import { joinDetails } from '@/presenters/formatters';
 import type { Reaction } from '@/schemas/reaction';
 import { layout } from '@/styles/layout';
@@ -20,10 +20,10 @@ import { ReactionChips } from './ReactionChips';
 export function ReactionCard({ reaction, now }: { reaction: Reaction; now: Date }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime } = useDateFormatter();
-  const { id: reactionId, childId, occurredAt, photoNames } = reaction;
+  const dates = useDateFormatter();
+  const { id: reactionId, childId, photoNames } = reaction;
   const childName = useOptionalChildProfile(childId)?.child.name;
-  const symptoms = formatSymptoms(reaction);
+  const symptoms = joinDetails(formatSymptoms(reaction), reaction.notes);
   const [photoName] = photoNames;
 
   return (
@@ -33,7 +33,7 @@ export function ReactionCard({ reaction, now }: { reaction: Reaction; now: Date 
           <AppText variant='titleLarge' numberOfLines={2}>
             {formatReactionTitle(reaction)}
           </AppText>
-          <Caption>{joinDetails(childName, formatDateTime(occurredAt, now))}</Caption>
+          <Caption>{joinDetails(childName, formatReactionTime(reaction, dates, now))}</Caption>
           {symptoms ? (
             <AppText variant='bodyMedium' numberOfLines={2}>
               {symptoms}

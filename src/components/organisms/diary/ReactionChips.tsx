@@ -1,11 +1,12 @@
-import { addDays } from 'date-fns/addDays';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WrapRow } from '@/components/atomic/Layout';
 import { StatusChip, type StatusChipProps } from '@/components/atomic/StatusChip';
+import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
 import { isReactionIncomplete } from '@/domain/diary/reaction';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
+import { useNow } from '@/hooks/useNow';
 import { useRecordCount } from '@/hooks/useRecords';
 import type { Reaction } from '@/schemas/reaction';
 
@@ -20,12 +21,10 @@ export function ReactionChips({ reaction }: { reaction: Reaction }): ReactNode {
   const { t } = useTranslation();
   const { id, childId, occurredAt, severity } = reaction;
   const drug = t(`emergency.drugs.${usePlanTemplate(childId)}`);
-  // The range avoids a full scan of the dose log for each diary row.
+  const now = useNow();
   const { data: adrenalineDoseCount } = useRecordCount({
     recordType: 'doseLog',
     childId,
-    minSortKey: addDays(occurredAt, -1).toISOString(),
-    maxSortKey: addDays(occurredAt, 3).toISOString(),
     fieldValues: { reactionId: id, isAdrenaline: true },
   });
 
@@ -44,6 +43,7 @@ export function ReactionChips({ reaction }: { reaction: Reaction }): ReactNode {
       {isReactionIncomplete(reaction) && (
         <StatusChip tone='info' icon='pencil-outline' label={t('diary.unfinished')} />
       )}
+      <WrongTimeChip instant={occurredAt} now={now} />
     </WrapRow>
   );
 }

@@ -7,14 +7,21 @@ import { UsedDeviceQuestion } from '@/components/organisms/emergency/UsedDeviceQ
 import { DoseLogCard } from '@/components/organisms/medicines/DoseLogCard';
 import { useReactionDoses } from '@/hooks/diary/useReactionDoses';
 import { useNow } from '@/hooks/useNow';
+import type { DoseLog } from '@/schemas/medicine';
 
 interface ReactionDosesProps {
   childId: string;
   reactionId: string;
   emptyText?: string;
+  renderAction?: (dose: DoseLog) => ReactNode;
 }
 
-export function ReactionDoses({ childId, reactionId, emptyText }: ReactionDosesProps): ReactNode {
+export function ReactionDoses({
+  childId,
+  reactionId,
+  emptyText,
+  renderAction,
+}: ReactionDosesProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const result = useReactionDoses(childId, reactionId);
@@ -27,6 +34,7 @@ export function ReactionDoses({ childId, reactionId, emptyText }: ReactionDosesP
         <Fragment key={dose.id}>
           <DoseLogCard isInDiary dose={dose} now={now} />
           <UsedDeviceQuestion dose={dose} />
+          {renderAction?.(dose)}
         </Fragment>
       ))}
     </>

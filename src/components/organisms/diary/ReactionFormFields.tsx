@@ -4,18 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
-import { MultiChoiceField } from '@/components/molecules/fields/MultiChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { ListGroup } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { PhotoListField } from '@/components/organisms/photos/PhotoListField';
-import { SYMPTOM_GROUPS } from '@/domain/diary/symptoms';
+import { getAgeInMonths } from '@/domain/children/childProfile';
+import { useNow } from '@/hooks/useNow';
+import type { Child } from '@/schemas/child';
 import type { ReactionFields } from '@/schemas/forms/reactionForm';
 import { REACTION_SEVERITIES } from '@/schemas/reaction';
+
+import { ExposureFields } from './ExposureFields';
+import { SymptomFields } from './SymptomFields';
 
 const MAX_PHOTO_COUNT = 6;
 
 interface ReactionFormFieldsProps {
   control: Control<ReactionFields>;
+  child: Child;
   reactionId: string;
   /** The medication section, which is not a field of the form. */
   children: ReactNode;
@@ -23,25 +29,28 @@ interface ReactionFormFieldsProps {
 
 export function ReactionFormFields({
   control,
+  child,
   reactionId,
   children,
 }: ReactionFormFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const now = useNow();
   return (
     <>
+      <PhotoListField
+        control={control}
+        name='photoNames'
+        label={t('diary.photos')}
+        recordId={reactionId}
+        maxPhotoCount={MAX_PHOTO_COUNT}
+      />
+      <SymptomFields control={control} ageInMonths={getAgeInMonths(child, now)} />
       <DateTimeField control={control} name='occurredAt' label={t('diary.occurredAt')} />
-      <TextField control={control} name='food' label={t('diary.food')} />
-      <Section title={t('diary.symptomsTitle')}>
-        {SYMPTOM_GROUPS.map(({ bodyArea, keys }) => (
-          <MultiChoiceField
-            key={bodyArea}
-            isSubgroup
-            control={control}
-            name='symptoms'
-            label={t(`diary.bodyAreas.${bodyArea}`)}
-            options={keys.map(value => ({ value, label: t(`diary.symptoms.${value}`) }))}
-          />
-        ))}
+      <Section title={t('diary.foodTitle')}>
+        <TextField control={control} name='food' label={t('diary.food')} />
+        <ListGroup>
+          <ExposureFields control={control} />
+        </ListGroup>
       </Section>
       <ChoiceField
         control={control}
@@ -52,13 +61,6 @@ export function ReactionFormFields({
           ...REACTION_SEVERITIES.map(value => ({ value, label: t(`diary.severities.${value}`) })),
           { value: null, label: t('diary.noSeverity') },
         ]}
-      />
-      <PhotoListField
-        control={control}
-        name='photoNames'
-        label={t('diary.photos')}
-        recordId={reactionId}
-        maxPhotoCount={MAX_PHOTO_COUNT}
       />
       {children}
       <TextField

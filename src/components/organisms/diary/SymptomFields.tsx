@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CheckboxChips } from '@/components/molecules/CheckboxChips';
+import { CollapsibleRow } from '@/components/molecules/CollapsibleRow';
+import { TextField } from '@/components/molecules/fields/TextField';
+import { ListGroup } from '@/components/molecules/ListRow';
+import { Section } from '@/components/molecules/Section';
+import { getCommonSymptomKeys, SYMPTOM_GROUPS, type SymptomKey } from '@/domain/diary/symptoms';
+import { formatSymptoms } from '@/presenters/diaryText';
+import type { ReactionFields } from '@/schemas/forms/reactionForm';
+
+interface SymptomFieldsProps {
+  control: Control<ReactionFields>;
+  ageInMonths: number | null;
+}
+
+function OtherSymptomsRow({ control }: Pick<SymptomFieldsProps, 'control'>): ReactNode {
+  const { t } = useTranslation();
+  const notes = useWatch({ control, name: 'notes' });
+  const { errors } = useFormState({ control, name: 'notes' });
+
+  return (
+    <CollapsibleRow
+      title={t('diary.otherSymptoms')}
+      summary={notes}
+      hasError={Boolean(errors.notes)}
+    >
+      <TextField multiline control={control} name='notes' label={t('diary.notes')} />
+    </CollapsibleRow>
+  );
+}
+
+/** Shows the commonest symptoms for the child's age, and the rest collapsed by body area. */
+export function SymptomFields({ control, ageInMonths }: SymptomFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { value: symptoms, onChange } = useController({ control, name: 'symptoms' }).field;
+  const commonKeys = getCommonSymptomKeys(ageInMonths);
+
+  function renderChips(label: string, keys: SymptomKey[]): ReactNode {
+    const options = keys.map(value => ({ value, label: t(`diary.symptoms.${value}`) }));
+    return <CheckboxChips label={label} options={options} values={symptoms} onChange={onChange} />;
+  }
+
+  return (
+    <Section title={t('diary.symptomsTitle')}>
+      {renderChips(t('diary.commonSymptoms'), commonKeys)}
+      <ListGroup>
+        {SYMPTOM_GROUPS.map(({ bodyArea, keys }) => {
+          const title = t(`diary.bodyAreas.${bodyArea}`);
+          const otherKeys = keys.filter(key => !commonKeys.includes(key));
+          const summary = formatSymptoms({
+            symptoms: otherKeys.filter(key => symptoms.includes(key)),
+          });
+          return (
+            <CollapsibleRow key={bodyArea} title={title} summary={summary}>
+              {renderChips(title, otherKeys)}
+            </CollapsibleRow>
+          );
+        })}
+        <OtherSymptomsRow control={control} />
+      </ListGroup>
+    </Section>
+  );
+}
