@@ -73,7 +73,7 @@ export const RECORD_DEFINITIONS = {
     version: 1,
     sortField: 'occurredAt',
     referenceFields: ['source.recordId', 'source.parentId'],
-    mergeUnits: { entryFields: ['photoNames', 'ruledOutAllergenIds'] },
+    mergeUnits: { entryFields: ['photoNames', 'ruledOutAllergenIds'], automaticFields: ['source'] },
     transferPriority: 'normal',
     deletionRule: 'final',
   }),

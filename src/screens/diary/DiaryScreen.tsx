@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconAction } from '@/components/atomic/IconAction';
-import { AppDialog } from '@/components/dialogs/AppDialog';
 import { EmptyState } from '@/components/molecules/EmptyState';
-import { ListGroup, ListRow } from '@/components/molecules/ListRow';
+import { ChildDialog } from '@/components/organisms/children/ChildDialog';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
 import { DraftBanners } from '@/components/organisms/diary/DraftBanners';
 import { ReactionCard } from '@/components/organisms/diary/ReactionCard';
@@ -65,13 +64,12 @@ export function DiaryScreen({ navigation, route }: ScreenProps<'Diary'>): ReactN
         }}
       />
       {isChoosingChild && (
-        <AppDialog title={t('diary.chooseChild')} onDismiss={() => setIsChoosingChild(false)}>
-          <ListGroup>
-            {profiles.map(({ child }) => (
-              <ListRow key={child.id} title={child.name} onPress={() => openNewEntry(child.id)} />
-            ))}
-          </ListGroup>
-        </AppDialog>
+        <ChildDialog
+          title={t('diary.chooseChild')}
+          profiles={profiles}
+          onSelect={child => openNewEntry(child.id)}
+          onDismiss={() => setIsChoosingChild(false)}
+        />
       )}
     </>
   );

@@ -9,6 +9,7 @@ import { Column } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { Section } from '@/components/molecules/Section';
 import { MoveDoseButton } from '@/components/organisms/diary/MoveDoseButton';
+import { MoveEntryButton } from '@/components/organisms/diary/MoveEntryButton';
 import { ReactionChips } from '@/components/organisms/diary/ReactionChips';
 import { ReactionDoses } from '@/components/organisms/diary/ReactionDoses';
 import { SourceLink } from '@/components/organisms/diary/SourceLink';
@@ -95,6 +96,7 @@ function ReactionDetails({ title, reaction }: { title: string; reaction: Reactio
         <UnlinkedDoses reaction={reaction} />
       </Section>
       <PhotoGallery title={t('diary.photos')} photoNames={photoNames} childId={childId} />
+      {!source && <MoveEntryButton reaction={reaction} />}
     </ScreenTemplate>
   );
 }

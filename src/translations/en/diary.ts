@@ -113,7 +113,8 @@ export const diary = {
   move: {
     label: 'Move to another child',
     title: 'Whose reaction was it?',
-    description: 'Its photos and doses move with it.',
+    description:
+      'Its photos and doses move with it. If a device was used, check which one afterwards.',
     done: 'Moved to {{name}}’s diary.',
   },
   link: {
