@@ -143,7 +143,8 @@ export async function readZipEntries(file: ReadableFile): Promise<ZipEntry[]> {
 export async function readContentOffset(file: ReadableFile, entry: ZipEntry): Promise<number> {
   const { path, headerOffset } = entry;
   const header = await readExactBytes(file, headerOffset, LOCAL_HEADER_SIZE + path.length);
-  if (strFromU8(header.subarray(LOCAL_HEADER_SIZE), true) !== path) {
+  const localPath = strFromU8(header.subarray(LOCAL_HEADER_SIZE), true);
+  if (localPath !== path || readUint(header, 26, 2) !== path.length) {
     throw new BackupError('corrupt', `path mismatch at headerOffset=${headerOffset}`);
   }
   return headerOffset + header.length + readUint(header, 28, 2);

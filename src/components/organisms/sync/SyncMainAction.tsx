@@ -64,14 +64,17 @@ export function SyncMainAction(): ReactNode {
   if (state === 'accountChanged') {
     return <AcceptAccountButton provider={provider} />;
   }
-  if (state === 'signedOut') {
-    return provider.signIn ? (
+  if (state === 'signInRequired') {
+    return (
       <ActionButton
         label={t('sync.signIn', { provider: t(`sync.providers.${provider.id}`) })}
         isPending={enableAction.isPending}
         onPress={() => enableAction.run(provider)}
       />
-    ) : (
+    );
+  }
+  if (state === 'signedOut') {
+    return (
       <ActionButton
         label={t('sync.openDeviceSettings')}
         onPress={() => void systemUi.openAppSettings()}
