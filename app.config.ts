@@ -7,6 +7,8 @@ const BRAND_COLOR = '#14663F';
 const DARK_BRAND_COLOR = '#06301B';
 const IMAGE_DIRECTORY = './src/assets/app';
 
+const CALENDAR_PERMISSION_TEXT =
+  'Pipkin opens a new calendar event when you ask it to. It never reads your calendar.';
 const CAMERA_PERMISSION_TEXT =
   'Pipkin uses the camera to scan barcodes and labels, and to take photos for your child’s profile and diary.';
 const PHOTO_LIBRARY_PERMISSION_TEXT =
@@ -42,6 +44,8 @@ const config: ExpoConfig = {
     // Without this permission Android 12 and later may delay a dose reminder by up to an hour.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
@@ -50,6 +54,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     '@react-native-vector-icons/material-design-icons',
+    ['expo-calendar', { calendarPermission: CALENDAR_PERMISSION_TEXT, remindersPermission: false }],
     [
       'expo-camera',
       {

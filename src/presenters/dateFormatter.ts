@@ -60,7 +60,12 @@ type FormatValue = (value: string) => string;
 function createFormat(languageTag: string, options: Intl.DateTimeFormatOptions): FormatValue {
   let format: Intl.DateTimeFormat | undefined;
   return value => {
-    format ??= new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
+    // Packs print Gregorian dates, whatever the locale's calendar.
+    format ??= new Intl.DateTimeFormat(languageTag, {
+      ...options,
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    });
     const date = parseISO(value);
     return format.format(date.getTime() - date.getTimezoneOffset() * 60_000);
   };

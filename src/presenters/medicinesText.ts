@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { hasDuplicateName } from '@/domain/medicines/groupMedicines';
+import { getDuplicateNumber, hasDuplicateName } from '@/domain/medicines/groupMedicines';
 import type { MedicineAlert } from '@/domain/medicines/medicineAlerts';
 import { getDaysToExpiry, getMedicineStatus } from '@/domain/medicines/medicineStatus';
 import { isCalendarMonth, type DoseLog, type Medicine } from '@/schemas/medicine';
@@ -51,16 +51,30 @@ export function formatAlertTitle(
   });
 }
 
+/** Returns "by Dad", or an empty string for a dose from an unnamed phone. */
+export function formatGivenBy({ givenBy }: { givenBy: string }): string {
+  return givenBy && t('medicines.doseLog.givenBy', { name: givenBy });
+}
+
 /** Returns "Cetirizine syrup · 2.5 ml". */
 export function formatDose({ drug, amount }: DoseLog): string {
   return joinDetails(drug, amount);
+}
+
+/** Returns "Red bag", or "Red bag · no. 2" when the bag holds two of the same name. */
+export function formatMedicineLocation(medicine: Medicine, medicines: Medicine[]): string {
+  const number = getDuplicateNumber(medicine, medicines);
+  return joinDetails(
+    medicine.location,
+    number !== null && t('medicines.duplicate.number', { number })
+  );
 }
 
 /** Returns the name with the details that distinguish it from others in `medicines`. */
 export function formatMedicineOption(medicine: Medicine, medicines: Medicine[]): string {
   return joinDetails(
     medicine.name,
-    hasDuplicateName(medicine, medicines) && medicine.location,
+    hasDuplicateName(medicine, medicines) && formatMedicineLocation(medicine, medicines),
     medicine.usedAt !== null && t('medicines.doseLog.used')
   );
 }

@@ -12,6 +12,7 @@ import type { OitDose, OitPlan } from '@/schemas/oit';
 
 import type { DateFormatter } from './dateFormatter';
 import { formatList, joinDetails } from './formatters';
+import { formatGivenBy } from './medicinesText';
 
 function joinSentences(...sentences: (string | false)[]): string {
   return sentences.filter(Boolean).join(' ');
@@ -65,7 +66,7 @@ export function formatOitDoseDetails(dose: OitDose): string {
     isDoseTakenWithoutReaction(dose) && t('oit.dose.noReaction'),
     formatCofactors(dose),
     dose.notes,
-    dose.givenBy && t('medicines.doseLog.givenBy', { name: dose.givenBy })
+    formatGivenBy(dose)
   );
 }
 

@@ -1,10 +1,16 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { t } from 'i18next';
 
 import type { Reminder } from '@/domain/reminders/reminderSchedule';
 import type { Medicine } from '@/schemas/medicine';
 import type { OitPlan } from '@/schemas/oit';
+import type { CalendarEvent } from '@/services/reminders';
 
+import type { DateFormatter } from './dateFormatter';
 import { joinDetails } from './formatters';
+import { formatExpiry } from './medicinesText';
+
+const EVENT_DURATION_MINUTES = 15;
 
 type ReminderText = Pick<Reminder, 'title' | 'body'>;
 
@@ -17,6 +23,21 @@ export function formatExpiryReminder(
   return {
     title: t('reminders.expiry.title', { childName, name, timeToExpiry }),
     body: joinDetails(location, t('reminders.expiry.body')),
+  };
+}
+
+export function formatExpiryEvent(
+  { name, location, expiry }: Medicine,
+  childName: string,
+  startDate: Date,
+  dateFormatter: DateFormatter
+): CalendarEvent {
+  const timeToExpiry = expiry === null ? '' : formatExpiry(expiry, dateFormatter);
+  return {
+    title: t('reminders.expiry.title', { childName, name, timeToExpiry }),
+    notes: joinDetails(location, t('reminders.expiry.body')),
+    startDate,
+    endDate: addMinutes(startDate, EVENT_DURATION_MINUTES),
   };
 }
 

@@ -62,6 +62,7 @@ export const RECORD_DEFINITIONS = {
     filterIndexes: [
       { field: 'reactionId', scope: 'childId' },
       { field: 'medicineId', scope: 'childId' },
+      { field: 'drug', scope: 'childId' },
     ],
     referenceFields: ['medicineId', 'reactionId'],
     mergeUnits: { fieldGroups: [['medicineId', 'drug', 'isAdrenaline', 'deviceIndex']] },

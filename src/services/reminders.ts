@@ -7,6 +7,8 @@ import type { Unsubscribe } from './core';
 export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 
 export interface NotificationScheduler {
+  /** True when the system removes the notifications of an app that is unused for months. */
+  canHibernate: boolean;
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<void>;
   /** Always true on iOS. Without the permission, Android delivers notifications late. */
@@ -22,6 +24,19 @@ export interface NotificationScheduler {
   subscribeToTaps(listener: (target: ReminderTarget) => void): Unsubscribe;
 }
 
+export interface CalendarEvent {
+  title: string;
+  notes: string;
+  startDate: Date;
+  endDate: Date;
+}
+
+export interface Calendar {
+  /** Opens the system's form with `event`, which the user saves or discards. */
+  openEventForm(event: CalendarEvent): Promise<void>;
+}
+
 export interface ReminderServices {
+  calendar: Calendar;
   notificationScheduler: NotificationScheduler;
 }

@@ -1,6 +1,7 @@
 import { readMedicinePage, type MedicineQuery } from '@/database/medicineStock';
+import { readRecentDoses } from '@/database/recentDoses';
 import type { RecordPage } from '@/database/recordQueries';
-import type { Medicine } from '@/schemas/medicine';
+import type { DoseLog, Medicine } from '@/schemas/medicine';
 
 import { getRecordTag, recordsApi } from './recordsApi';
 
@@ -8,6 +9,10 @@ export const medicinesApi = recordsApi.injectEndpoints({
   endpoints: build => ({
     listMedicines: build.query<RecordPage<Medicine>, MedicineQuery>({
       query: query => context => readMedicinePage(context.recordRepository, query),
+      providesTags: [getRecordTag('medicine'), getRecordTag('doseLog')],
+    }),
+    listRecentDoses: build.query<RecordPage<DoseLog>, string>({
+      query: childId => context => readRecentDoses(context.recordRepository, childId),
       providesTags: [getRecordTag('medicine'), getRecordTag('doseLog')],
     }),
   }),

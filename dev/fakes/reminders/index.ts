@@ -1,6 +1,11 @@
 import type { LocalNotification } from '@/domain/reminders/reminderSchedule';
 import type { ReminderTarget } from '@/schemas/reminderTarget';
-import type { NotificationPermission, NotificationScheduler } from '@/services/reminders';
+import type {
+  Calendar,
+  CalendarEvent,
+  NotificationPermission,
+  NotificationScheduler,
+} from '@/services/reminders';
 
 import type { FakeDevice } from '../fakeDevice';
 
@@ -14,6 +19,7 @@ interface FakeNotificationScheduler extends NotificationScheduler {
 }
 
 export interface ReminderFakes {
+  calendar: Calendar & { openedEvents: CalendarEvent[] };
   notificationScheduler: FakeNotificationScheduler;
 }
 
@@ -29,6 +35,7 @@ export function createReminderFakes(device: FakeDevice): ReminderFakes {
   }
 
   const notificationScheduler: FakeNotificationScheduler = {
+    canHibernate: true,
     permission: 'granted',
     isExactAlarmGranted: true,
     scheduledNotifications,
@@ -57,5 +64,9 @@ export function createReminderFakes(device: FakeDevice): ReminderFakes {
       deliverPendingTaps();
     },
   };
-  return { notificationScheduler };
+  const openedEvents: CalendarEvent[] = [];
+  return {
+    notificationScheduler,
+    calendar: { openedEvents, openEventForm: async event => void openedEvents.push(event) },
+  };
 }

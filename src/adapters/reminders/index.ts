@@ -1,7 +1,8 @@
 import type { ReminderServices } from '@/services/reminders';
 
+import { createCalendar } from './calendar';
 import { createNotificationScheduler } from './notificationScheduler';
 
 export function createReminderAdapters(): ReminderServices {
-  return { notificationScheduler: createNotificationScheduler() };
+  return { calendar: createCalendar(), notificationScheduler: createNotificationScheduler() };
 }

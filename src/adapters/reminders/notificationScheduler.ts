@@ -25,6 +25,7 @@ import type { Unsubscribe } from '@/services/core';
 import type { NotificationPermission, NotificationScheduler } from '@/services/reminders';
 
 const CHANNEL_ID = 'reminders';
+const ANDROID_12_API_LEVEL = 31;
 
 /** Returns the Android channel with the importance that the user has set, or null on iOS. */
 async function upsertChannel(): Promise<NotificationChannel | null> {
@@ -84,6 +85,7 @@ function subscribeToTaps(listener: (target: ReminderTarget) => void): Unsubscrib
 /** Never request a push token here: that enables the library's registration with Expo's server. */
 export function createNotificationScheduler(): NotificationScheduler {
   return {
+    canHibernate: Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL,
     getPermission,
     requestPermission: async () => {
       await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });

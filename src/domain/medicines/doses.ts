@@ -1,16 +1,12 @@
-import { min } from 'date-fns/min';
-import { startOfDay } from 'date-fns/startOfDay';
 import { subHours } from 'date-fns/subHours';
 
-import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDate';
+import { isImplausibleTime } from '@/domain/dates/futureTime';
 import { normalizeSearchText } from '@/domain/records/searchText';
 import type { DoseSource } from '@/schemas/forms/doseLogForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 
+import { listDoseSlots, type DoseSlot } from './doseSlots';
 import { isAdrenalineDevice } from './medicineStatus';
-
-/** Lets a dose recorded just before midnight count for a daily time just after it. */
-const EARLY_DOSE_HOURS = 2;
 
 export type DrugReference = Pick<DoseLog, 'medicineId' | 'drug' | 'isAdrenaline'>;
 
@@ -41,19 +37,23 @@ interface LastDoses {
   lastDose: DoseLog | undefined;
   /** The last dose of each other name within 24 hours. One may be the same drug's brand name. */
   otherDoses: DoseLog[];
+  /** Doses whose time looks wrong. They never replace `lastDose`. */
+  futureDoses: DoseLog[];
 }
 
 /** `doses` are ordered newest first. An empty `reference.drug` matches any dose. */
 export function findLastDoses(doses: DoseLog[], reference: DrugReference, now: Date): LastDoses {
-  const lastDose = doses.find(dose => reference.drug === '' || isSameDrug(dose, reference));
+  const futureDoses = doses.filter(dose => isImplausibleTime(dose.givenAt, now));
+  const pastDoses = doses.slice(futureDoses.length);
+  const lastDose = pastDoses.find(dose => reference.drug === '' || isSameDrug(dose, reference));
   const minGivenAt = subHours(now, 24).toISOString();
-  const otherDoses = doses
+  const otherDoses = pastDoses
     .filter(dose => dose.givenAt >= minGivenAt && !(lastDose && isSameDrug(dose, lastDose)))
     .filter(
       (dose, index, candidates) =>
         candidates.findIndex(candidate => isSameDrug(candidate, dose)) === index
     );
-  return { lastDose, otherDoses };
+  return { lastDose, otherDoses, futureDoses };
 }
 
 /** Adrenaline is never a routine dose, so `dailyTimes` left from another `kind` are ignored. */
@@ -61,30 +61,26 @@ export function getActiveDailyTimes(medicine: Medicine): string[] {
   return medicine.usedAt !== null || isAdrenalineDevice(medicine) ? [] : medicine.dailyTimes;
 }
 
-/** Returns the earliest `givenAt` that `findOverdueTime` reads on the date of `now`. */
-export function getOverdueRangeStart(now: Date): string {
-  return subHours(startOfDay(now), EARLY_DOSE_HOURS).toISOString();
+/** Returns no slot for a medicine without daily times. */
+export function listMedicineSlots(
+  medicine: Medicine,
+  doses: DoseLog[],
+  now: Date
+): DoseSlot<DoseLog>[] {
+  const dailyTimes = getActiveDailyTimes(medicine);
+  return dailyTimes.length === 0
+    ? []
+    : listDoseSlots(
+        dailyTimes,
+        doses.filter(dose => isDoseOfMedicine(dose, medicine)),
+        now
+      );
 }
 
-/**
- * Returns the instant of today's latest elapsed daily time if no dose is recorded for it. A dose
- * between two daily times counts for the nearer one.
- */
+/** Returns the instant of today's latest elapsed daily time if no dose is recorded for it. */
 export function findOverdueTime(medicine: Medicine, doses: DoseLog[], now: Date): string | null {
-  const [dueTime, previousDueTime] = getActiveDailyTimes(medicine)
-    .map(timeOfDay => parseCalendarDate(toCalendarDate(now), timeOfDay).getTime())
-    .filter(time => time <= now.getTime())
-    .sort((first, second) => second - first);
-  if (dueTime === undefined) {
-    return null;
-  }
-
-  const rangeStart =
-    previousDueTime === undefined
-      ? min([startOfDay(now), subHours(dueTime, EARLY_DOSE_HOURS)])
-      : new Date((previousDueTime + dueTime) / 2);
-  const hasRecordedDose = doses.some(
-    dose => dose.givenAt >= rangeStart.toISOString() && isDoseOfMedicine(dose, medicine)
-  );
-  return hasRecordedDose ? null : new Date(dueTime).toISOString();
+  const slot = listMedicineSlots(medicine, doses, now)
+    .filter(({ dueAt }) => dueAt !== null && dueAt <= now.toISOString())
+    .at(-1);
+  return slot?.doses.length === 0 ? slot.dueAt : null;
 }

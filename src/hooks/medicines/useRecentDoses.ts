@@ -1,15 +1,11 @@
+import { hasUnreadableRows } from '@/database/recordQueries';
 import type { QueryResult } from '@/hooks/queryResult';
-import { useRecords } from '@/hooks/useRecords';
 import type { DoseLog } from '@/schemas/medicine';
+import { medicinesApi } from '@/store/medicinesApi';
 
-export const RECENT_DOSE_LIMIT = 100;
-
-/** Returns the child's latest doses of all drugs, newest first. */
+/** Returns the child's latest doses, including the last ones of every medicine, newest first. */
 export function useRecentDoses(childId: string): QueryResult<DoseLog[]> {
-  return useRecords({
-    recordType: 'doseLog',
-    childId,
-    order: 'descending',
-    limit: RECENT_DOSE_LIMIT,
-  });
+  const { currentData, isError, refetch } = medicinesApi.useListRecentDosesQuery(childId);
+  const isIncomplete = currentData && hasUnreadableRows(currentData);
+  return { data: currentData?.records, isIncomplete, isError, refetch };
 }

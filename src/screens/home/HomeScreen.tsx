@@ -12,6 +12,7 @@ import { EmergencyPlanCard } from '@/components/organisms/emergency/EmergencyPla
 import { ToolTiles } from '@/components/organisms/home/ToolTiles';
 import { MedicineBanners } from '@/components/organisms/medicines/MedicineBanners';
 import { ExactAlarmDialog } from '@/components/organisms/reminders/ExactAlarmDialog';
+import { ExpiryBackupPrompt } from '@/components/organisms/reminders/ExpiryBackupCard';
 import { ScanAlertBanners } from '@/components/organisms/scanner/ScanAlertBanners';
 import { SyncBanners } from '@/components/organisms/sync/SyncBanners';
 import { SyncIndicator } from '@/components/organisms/sync/SyncIndicator';
@@ -67,6 +68,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <DraftBanners />
         <ScanAlertBanners />
         <MedicineBanners />
+        <ExpiryBackupPrompt />
         <SyncBanners />
         <ToolTiles childId={childId} />
       </Column>

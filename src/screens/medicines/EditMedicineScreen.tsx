@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MedicineFields } from '@/components/organisms/medicines/MedicineFields';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { useRequestReminderPermission } from '@/hooks/reminders/useRequestReminderPermission';
+import { useMedicineReminderPrompts } from '@/hooks/reminders/useMedicineReminderPrompts';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { usePopThrough } from '@/hooks/usePopThrough';
@@ -27,16 +27,14 @@ function MedicineForm({ title, editor }: MedicineFormProps): ReactNode {
   const navigation = useNavigation();
   const popThrough = usePopThrough();
   const deleteWithUndo = useDeleteWithUndo();
-  const requestReminderPermission = useRequestReminderPermission();
+  const startReminderPrompts = useMedicineReminderPrompts();
   const medicine = editor.record ?? undefined;
   const form = useZodForm(createMedicineFormSchema(useNow()), getMedicineFormValues(medicine));
 
   async function saveMedicine(fields: RecordFields<'medicine'>): Promise<void> {
     await editor.saveRecord(fields);
     navigation.goBack();
-    if (fields.expiry !== null || fields.dailyTimes.length > 0) {
-      requestReminderPermission();
-    }
+    startReminderPrompts({ ...fields, id: editor.id }, medicine?.expiry ?? null);
   }
 
   async function deleteMedicine({ id, name }: Medicine): Promise<void> {

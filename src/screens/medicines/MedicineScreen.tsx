@@ -9,6 +9,7 @@ import { MedicineHeading } from '@/components/organisms/medicines/MedicineHeadin
 import { MedicineStatusCard } from '@/components/organisms/medicines/MedicineStatusCard';
 import { OtherDeviceList } from '@/components/organisms/medicines/OtherDeviceList';
 import { RecentDoseList } from '@/components/organisms/medicines/RecentDoseList';
+import { ExpiryBackupCard } from '@/components/organisms/reminders/ExpiryBackupCard';
 import { ReminderNotice } from '@/components/organisms/reminders/ReminderNotice';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
@@ -43,6 +44,7 @@ export function MedicineScreen({ navigation, route }: ScreenProps<'Medicine'>): 
           )}
           <MedicineDetails medicine={medicine} />
           <ReminderNotice />
+          {isAdrenalineDevice(medicine) && <ExpiryBackupCard device={medicine} />}
           {medicine.usedAt === null && <MarkUsedButton medicine={medicine} />}
           {isAdrenalineDevice(medicine) ? (
             <OtherDeviceList device={medicine} />

@@ -10,7 +10,7 @@ import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { getReplacementStock } from '@/domain/medicines/stockChanges';
 import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
-import { useRequestReminderPermission } from '@/hooks/reminders/useRequestReminderPermission';
+import { useMedicineReminderPrompts } from '@/hooks/reminders/useMedicineReminderPrompts';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecordEditor, type ExistingRecordEditor } from '@/hooks/useRecordEditor';
@@ -35,7 +35,7 @@ function ReplacementForm({ title, editor }: ReplacementFormProps): ReactNode {
   const medicine = editor.record;
   const { clock } = useServices();
   const writeWithUndo = useWriteWithUndo();
-  const requestReminderPermission = useRequestReminderPermission();
+  const startReminderPrompts = useMedicineReminderPrompts();
   const form = useZodForm(
     createReplacementFormSchema(useNow()),
     getReplacementFormValues(medicine)
@@ -50,7 +50,7 @@ function ReplacementForm({ title, editor }: ReplacementFormProps): ReactNode {
       await editor.saveRecord({ ...medicine, ...changes });
     }
     navigation.goBack();
-    requestReminderPermission();
+    startReminderPrompts({ ...medicine, ...fields, id: editor.id }, null);
   }
 
   return (

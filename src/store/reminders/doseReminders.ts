@@ -1,6 +1,6 @@
-import { parseCalendarDate } from '@/domain/dates/calendarDate';
 import { getActiveDailyTimes } from '@/domain/medicines/doses';
-import { getWarningDate, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import { listExpiryWarnings } from '@/domain/reminders/expiryWarnings';
 import type { Reminder } from '@/domain/reminders/reminderSchedule';
 import { formatDailyReminder, formatExpiryReminder } from '@/presenters/remindersText';
 import type { Medicine } from '@/schemas/medicine';
@@ -9,25 +9,16 @@ import type { ReminderTarget } from '@/schemas/reminderTarget';
 
 import type { ReminderSourceContext } from '../reminderSource';
 
-const EXPIRY_REMINDER_TIME = '09:00';
-
 function toTarget({ recordType, id, childId }: Medicine | OitPlan): ReminderTarget {
   return { recordType, recordId: id, childId };
 }
 
 function buildExpiryReminders(medicine: Medicine, context: ReminderSourceContext): Reminder[] {
-  const { childId, expiry, usedAt, remindDaysBefore } = medicine;
-  if (expiry === null || usedAt !== null) {
-    return [];
-  }
-  return [...new Set([remindDaysBefore, 0])].map(daysToExpiry => ({
+  return listExpiryWarnings(medicine).map(({ date, daysToExpiry }) => ({
     category: isAdrenalineDevice(medicine) ? 'adrenalineExpiry' : 'medicineExpiry',
-    trigger: {
-      type: 'date',
-      date: parseCalendarDate(getWarningDate(expiry, daysToExpiry), EXPIRY_REMINDER_TIME),
-    },
+    trigger: { type: 'date', date },
     target: toTarget(medicine),
-    ...formatExpiryReminder(medicine, context.getChildName(childId), daysToExpiry),
+    ...formatExpiryReminder(medicine, context.getChildName(medicine.childId), daysToExpiry),
   }));
 }
 

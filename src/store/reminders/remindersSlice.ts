@@ -12,9 +12,15 @@ export const exactAlarmPermissionRequested = createAction(
 interface RemindersState {
   failure: ReminderFailure | null;
   isExactAlarmDialogVisible: boolean;
+  /** The adrenaline device whose expiry was last saved, until the prompt is dismissed. */
+  expiryPromptMedicineId: string | null;
 }
 
-const initialState: RemindersState = { failure: null, isExactAlarmDialogVisible: false };
+const initialState: RemindersState = {
+  failure: null,
+  isExactAlarmDialogVisible: false,
+  expiryPromptMedicineId: null,
+};
 
 export const remindersSlice = createSlice({
   name: 'reminders',
@@ -22,6 +28,9 @@ export const remindersSlice = createSlice({
   reducers: {
     reconciliationFinished: (state, action: PayloadAction<ReminderFailure | null>) => {
       state.failure = action.payload;
+    },
+    expiryPromptChanged: (state, action: PayloadAction<string | null>) => {
+      state.expiryPromptMedicineId = action.payload;
     },
     exactAlarmDialogToggled: (state, action: PayloadAction<boolean>) => {
       state.isExactAlarmDialogVisible = action.payload;

@@ -87,6 +87,10 @@ export const medicines = {
   markedUsed: '{{name}} marked as used.',
   markUnused: 'Mark as not used',
   markedUnused: '{{name}} marked as not used.',
+  duplicate: {
+    number: 'no. {{number}}',
+    hint: 'Another has the same name and place. Write {{number}} on this one to tell them apart.',
+  },
   replacement: {
     open: 'Replace',
     title: 'Replace {{name}}’s medicine',

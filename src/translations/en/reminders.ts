@@ -37,6 +37,16 @@ export const reminders = {
       description: 'Medicine warnings still show on Home.',
     },
   },
+  backup: {
+    title: 'Make sure the expiry reminder reaches you',
+    calendar: 'A calendar event reminds you even if you change phone or remove Pipkin.',
+    hibernation:
+      'Android drops the reminders of an app you haven’t opened for a few months. Turn off “Pause app activity if unused” (or “Manage app if unused”) for Pipkin, and keep the date in your calendar too.',
+    openSettings: 'Open app settings',
+    addEvent: 'Add to calendar',
+    dismiss: 'Dismiss',
+    calendarFailed: 'The calendar didn’t open. You can add the date there yourself.',
+  },
   exactAlarms: {
     title: 'Get reminders on time?',
     allow: 'Allow on-time reminders',

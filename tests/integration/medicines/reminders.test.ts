@@ -128,10 +128,20 @@ describe('permission', () => {
   test('is not requested for a medicine without reminders', async () => {
     const services = await renderMedicineFamily([], createServicesWithRequestablePermission());
 
-    await addInjector('');
+    await fillNewInjector();
+    await selectRadio('Antihistamine');
+    await pressButton('Save medicine');
 
     await screen.findByText('No expiry date recorded');
     expect(services.notificationScheduler.permission).toBe('requestable');
+  });
+
+  test('is requested for an adrenaline device without an expiry', async () => {
+    const services = await renderMedicineFamily([], createServicesWithRequestablePermission());
+
+    await addInjector('');
+
+    await waitFor(() => expect(services.notificationScheduler.permission).toBe('granted'));
   });
 
   test('is requested when the first reminder is saved', async () => {
@@ -223,6 +233,28 @@ describe('exact alarms', () => {
     await waitFor(() =>
       expect(screen.queryByText('Reminders may arrive late')).not.toBeOnTheScreen()
     );
+  });
+});
+
+describe('saving an adrenaline expiry', () => {
+  test('leads to the hibernation setting', async () => {
+    const { systemUi } = await renderMedicineFamily([]);
+    await addInjector('03/2028');
+
+    await pressButton('Open app settings');
+
+    expect(systemUi.openedUrls).toEqual(['app-settings:']);
+  });
+
+  test('offers a calendar event on the warning day', async () => {
+    const { calendar } = await renderMedicineFamily([]);
+    await addInjector('03/2028');
+
+    await pressButton('Add to calendar');
+
+    expect(calendar.openedEvents).toMatchObject([
+      { title: 'Ada: Junior pen expires March 2028', startDate: new Date('2028-03-01T09:00') },
+    ]);
   });
 });
 

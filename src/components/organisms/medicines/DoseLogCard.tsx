@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListCard } from '@/components/molecules/ListRow';
+import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { joinDetails } from '@/presenters/formatters';
-import { formatDose } from '@/presenters/medicinesText';
+import { formatDose, formatGivenBy } from '@/presenters/medicinesText';
 import type { DoseLog } from '@/schemas/medicine';
 
 interface DoseLogCardProps {
@@ -34,9 +35,12 @@ export function DoseLogCard({ dose, now, isInDiary }: DoseLogCardProps): ReactNo
       title={formatDose(dose)}
       description={joinDetails(
         formatDateTime(givenAt, now),
+        formatGivenBy(dose),
         reactionId !== null && !isInDiary && t('medicines.doseLog.duringReaction')
       )}
       onPress={() => navigation.navigate('EditDoseLog', { childId, doseLogId })}
-    />
+    >
+      <WrongTimeChip instant={givenAt} now={now} />
+    </ListCard>
   );
 }

@@ -6,12 +6,13 @@ import { AppText, Caption } from '@/components/atomic/AppText';
 import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { QueryView } from '@/components/molecules/QueryView';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { RECENT_DOSE_LIMIT } from '@/database/recentDoses';
 import { findLastDoses, type DrugReference } from '@/domain/medicines/doses';
-import { RECENT_DOSE_LIMIT, useRecentDoses } from '@/hooks/medicines/useRecentDoses';
+import { useRecentDoses } from '@/hooks/medicines/useRecentDoses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { joinDetails } from '@/presenters/formatters';
-import { formatDose } from '@/presenters/medicinesText';
+import { formatDose, formatGivenBy } from '@/presenters/medicinesText';
 import type { DoseLog } from '@/schemas/medicine';
 
 interface LastDoseSummaryProps {
@@ -23,9 +24,9 @@ function LastDoseSummary({ drugReference, recentDoses }: LastDoseSummaryProps): 
   const { t } = useTranslation();
   const { formatDate, formatDateTime, formatRelativeTime } = useDateFormatter();
   const now = useNow();
-  const { lastDose, otherDoses } = findLastDoses(recentDoses, drugReference, now);
+  const { lastDose, otherDoses, futureDoses } = findLastDoses(recentDoses, drugReference, now);
   const formatDoseLine = (dose: DoseLog): string =>
-    joinDetails(formatDose(dose), formatDateTime(dose.givenAt, now));
+    joinDetails(formatDose(dose), formatDateTime(dose.givenAt, now), formatGivenBy(dose));
 
   function formatTitle(): string {
     if (lastDose) {
@@ -53,6 +54,9 @@ function LastDoseSummary({ drugReference, recentDoses }: LastDoseSummaryProps): 
           ))}
         </View>
       )}
+      {futureDoses.map(dose => (
+        <Caption key={dose.id}>{joinDetails(t('common.wrongTime'), formatDoseLine(dose))}</Caption>
+      ))}
       <Caption variant='bodySmall'>{t('medicines.doseLog.syncHint')}</Caption>
     </StatusCard>
   );

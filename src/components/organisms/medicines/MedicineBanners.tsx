@@ -7,7 +7,7 @@ import { MEDICINE_STATUS_ICONS } from '@/components/molecules/medicineIcons';
 import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { getDevicePromptStart, listUnassignedDoses } from '@/domain/medicines/deviceStock';
-import { getOverdueRangeStart } from '@/domain/medicines/doses';
+import { getSlotRangeStart } from '@/domain/medicines/doseSlots';
 import { listMedicineAlerts, type MedicineAlert } from '@/domain/medicines/medicineAlerts';
 import { combineResults } from '@/hooks/queryResult';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -16,7 +16,7 @@ import { useMedicines } from '@/hooks/useMedicines';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { joinDetails } from '@/presenters/formatters';
-import { formatAlertTitle } from '@/presenters/medicinesText';
+import { formatAlertTitle, formatMedicineLocation } from '@/presenters/medicinesText';
 import type { DoseLog } from '@/schemas/medicine';
 
 const COLLAPSED_BANNER_COUNT = 2;
@@ -24,7 +24,8 @@ const COLLAPSED_BANNER_COUNT = 2;
 function AlertBanner({ alert, now }: { alert: MedicineAlert; now: Date }): ReactNode {
   const navigation = useNavigation();
   const dateFormatter = useDateFormatter();
-  const { id: medicineId, childId, location } = alert.medicine;
+  const { id: medicineId, childId } = alert.medicine;
+  const location = formatMedicineLocation(alert.medicine, useMedicines().data ?? []);
   const profile = useOptionalChildProfile(childId);
 
   return (
@@ -82,7 +83,7 @@ export function MedicineBanners(): ReactNode {
   const now = useNow();
   const [isExpanded, setIsExpanded] = useState(false);
   const medicines = useMedicines();
-  const doses = useRecords({ recordType: 'doseLog', minSortKey: getOverdueRangeStart(now) });
+  const doses = useRecords({ recordType: 'doseLog', minSortKey: getSlotRangeStart(now) });
   const adrenalineDoses = useRecords({
     recordType: 'doseLog',
     minSortKey: getDevicePromptStart(now),

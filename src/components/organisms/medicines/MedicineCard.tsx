@@ -6,34 +6,43 @@ import { Caption } from '@/components/atomic/AppText';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListCard } from '@/components/molecules/ListRow';
 import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
-import { isDoseOfMedicine } from '@/domain/medicines/doses';
+import { findLastDoses, toDoseSource } from '@/domain/medicines/doses';
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { joinDetails } from '@/presenters/formatters';
+import { formatMedicineLocation } from '@/presenters/medicinesText';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 
 import { MedicineStatusChip } from './MedicineStatusChip';
 
 interface MedicineCardProps {
   medicine: Medicine;
+  /** All of the child's medicines. */
+  medicines: Medicine[];
   recentDoses?: DoseLog[];
   now: Date;
 }
 
-export function MedicineCard({ medicine, recentDoses = [], now }: MedicineCardProps): ReactNode {
+export function MedicineCard({
+  medicine,
+  medicines,
+  recentDoses = [],
+  now,
+}: MedicineCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeTime } = useDateFormatter();
-  const { id: medicineId, childId, name, kind, prescribedDose, location } = medicine;
+  const { id: medicineId, childId, name, kind, prescribedDose } = medicine;
   // On an adrenaline device's card, a dose would suggest that this device has been used.
   const lastDose =
-    !isAdrenalineDevice(medicine) && recentDoses.find(dose => isDoseOfMedicine(dose, medicine));
+    !isAdrenalineDevice(medicine) &&
+    findLastDoses(recentDoses, toDoseSource(medicine), now).lastDose;
 
   return (
     <ListCard
       leading={<IconBadge icon={MEDICINE_ICONS[kind]} />}
       title={name}
-      description={joinDetails(prescribedDose, location)}
+      description={joinDetails(prescribedDose, formatMedicineLocation(medicine, medicines))}
       onPress={() => navigation.navigate('Medicine', { childId, medicineId })}
     >
       {lastDose && (

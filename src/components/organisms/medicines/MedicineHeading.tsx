@@ -6,7 +6,10 @@ import { Caption, Heading } from '@/components/atomic/AppText';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { Row } from '@/components/atomic/Layout';
 import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
+import { getDuplicateNumber } from '@/domain/medicines/groupMedicines';
+import { useMedicines } from '@/hooks/useMedicines';
 import { joinDetails } from '@/presenters/formatters';
+import { formatMedicineLocation } from '@/presenters/medicinesText';
 import type { Medicine } from '@/schemas/medicine';
 import { layout } from '@/styles/layout';
 
@@ -14,9 +17,14 @@ const BADGE_SIZE = 56;
 
 export function MedicineHeading({ medicine }: { medicine: Medicine }): ReactNode {
   const { t } = useTranslation();
-  const { name, kind, location } = medicine;
+  const { name, kind } = medicine;
+  const { data: medicines = [] } = useMedicines({ childId: medicine.childId });
+  const number = getDuplicateNumber(medicine, medicines);
   const kindLabel = t(`medicines.kinds.${kind}`);
-  const details = joinDetails(kind !== 'other' && kindLabel !== name && kindLabel, location);
+  const details = joinDetails(
+    kind !== 'other' && kindLabel !== name && kindLabel,
+    formatMedicineLocation(medicine, medicines)
+  );
 
   return (
     <Row gap='md'>
@@ -24,6 +32,9 @@ export function MedicineHeading({ medicine }: { medicine: Medicine }): ReactNode
       <View style={layout.fill}>
         <Heading variant='headlineSmall'>{name}</Heading>
         {details ? <Caption>{details}</Caption> : null}
+        {number !== null && (
+          <Caption variant='bodySmall'>{t('medicines.duplicate.hint', { number })}</Caption>
+        )}
       </View>
     </Row>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Section } from '@/components/molecules/Section';
+import { ExpiryBackupPrompt } from '@/components/organisms/reminders/ExpiryBackupCard';
 import { ReminderNotice } from '@/components/organisms/reminders/ReminderNotice';
 import { ListTemplate } from '@/components/templates/ListTemplate';
 import { groupMedicinesByKind } from '@/domain/medicines/groupMedicines';
@@ -36,7 +37,14 @@ export function MedicineList({ childId, ...templateProps }: MedicineListProps): 
     <ListTemplate
       {...templateProps}
       result={{ ...result, data: result.data && groupMedicinesByKind(result.data.medicines) }}
-      header={result.data && <ReminderNotice />}
+      header={
+        result.data && (
+          <>
+            <ExpiryBackupPrompt />
+            <ReminderNotice />
+          </>
+        )
+      }
       renderItem={({ id: kind, medicines }) => (
         <View style={styles.section}>
           <Section title={t(`medicines.kindHeadings.${kind}`)}>
@@ -44,6 +52,7 @@ export function MedicineList({ childId, ...templateProps }: MedicineListProps): 
               <MedicineCard
                 key={medicine.id}
                 medicine={medicine}
+                medicines={result.data?.medicines ?? []}
                 recentDoses={recentDoses}
                 now={now}
               />

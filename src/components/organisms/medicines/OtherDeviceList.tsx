@@ -22,7 +22,7 @@ export function OtherDeviceList({ device }: { device: Medicine }): ReactNode {
     otherDevices.length > 0 && (
       <Section title={t('medicines.details.otherDevices')}>
         {otherDevices.map(medicine => (
-          <MedicineCard key={medicine.id} medicine={medicine} now={now} />
+          <MedicineCard key={medicine.id} medicine={medicine} medicines={medicines} now={now} />
         ))}
       </Section>
     )

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/molecules/Section';
+import { MEDICINE_DOSE_LIMIT } from '@/database/recentDoses';
 import { isDoseOfMedicine } from '@/domain/medicines/doses';
 import { useRecentDoses } from '@/hooks/medicines/useRecentDoses';
 import { useNow } from '@/hooks/useNow';
 import type { Medicine } from '@/schemas/medicine';
 
 import { DoseLogCard } from './DoseLogCard';
-
-const MAX_DOSE_COUNT = 5;
 
 export function RecentDoseList({ medicine }: { medicine: Medicine }): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +19,7 @@ export function RecentDoseList({ medicine }: { medicine: Medicine }): ReactNode 
   return (
     doses.length > 0 && (
       <Section title={t('medicines.details.recentDoses')}>
-        {doses.slice(0, MAX_DOSE_COUNT).map(dose => (
+        {doses.slice(0, MEDICINE_DOSE_LIMIT).map(dose => (
           <DoseLogCard key={dose.id} dose={dose} now={now} />
         ))}
       </Section>
