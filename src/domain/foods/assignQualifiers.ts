@@ -98,7 +98,7 @@ function hasNamedMember(term: Term, groupKey: FoodKey, index: VocabularyIndex): 
     return false;
   }
   return [term.value, ...term.value.split(' ')].some(value => {
-    const meaning = index.meanings.get(value);
+    const meaning = index.getMeaning(value);
     return meaning?.type === 'food' && meaning.key !== groupKey && isKindOf(meaning.key, groupKey);
   });
 }

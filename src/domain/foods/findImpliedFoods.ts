@@ -1,7 +1,7 @@
 import { hasType, type Term } from './findTerms';
 import type { Phrase } from './splitPhrases';
 import type { FoodKey, Qualifiers, TextSource } from './types';
-import type { Vocabulary } from './vocabulary/vocabulary';
+import { isCue, type Vocabulary } from './vocabulary/vocabulary';
 import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 
 export interface ImpliedFood {
@@ -17,11 +17,6 @@ interface Context {
 }
 
 const MAX_ALTERNATIVE_COUNT = 4;
-/**
- * Stemmed keywords of a clause that names an alternative to the preceding food: "whole works too".
- */
-const ALTERNATIVE_KEYWORDS = new Set(['work', 'fine', 'too', 'also', 'ok', 'okai', 'you', 'any']);
-const SAUCE_MEASURE_PATTERN = /^(?:tb?sp|tbs|(?:tea|table)spoon|splash|dash|drizzle|sodium)$/;
 
 function getLastFoodTerm(phrase: Phrase | undefined): Term | undefined {
   return phrase?.terms.filter(term => hasType(term, 'food')).pop();
@@ -37,16 +32,16 @@ function combineWithNoun(
     return null;
   }
   const { text, vocabulary, qualifiersByTerm } = context;
-  const { meanings } = getVocabularyIndex(vocabulary);
   const isQualified = qualifiersByTerm.has(nounTerm);
-  const isStandard =
-    vocabulary.standardWords.includes(modifier.value) || text[modifier.end] === '%';
+  const isStandard = isCue(modifier, 'standard', vocabulary) || text[modifier.end] === '%';
   if (isStandard && isQualified) {
     return nounTerm.meaning.key;
   }
 
   const noun = nounTerm.value.slice(nounTerm.value.lastIndexOf(' ') + 1);
-  const meaning = meanings.get(isStandard ? noun : `${modifier.value} ${noun}`);
+  const meaning = getVocabularyIndex(vocabulary).getMeaning(
+    isStandard ? noun : `${modifier.value} ${noun}`
+  );
   if (meaning?.type !== 'food') {
     return null;
   }
@@ -104,18 +99,30 @@ function readNounBefore(
   return key && { key, isCertain: !hasType(modifier, 'food') };
 }
 
-function isAlternativeClause({ terms, hasFood }: Phrase): boolean {
-  return !hasFood && terms.some(term => ALTERNATIVE_KEYWORDS.has(term.value));
+function isAlternativeClause({ terms, hasFood }: Phrase, { vocabulary }: Context): boolean {
+  return !hasFood && terms.some(term => isCue(term, 'alternative', vocabulary));
 }
 
-/** Reads "2 tbsp soy", by which a recipe means soy sauce. */
-function inferSoySauce(lastTerm: Term, { terms }: Phrase, { source }: Context): ImpliedFood | null {
-  const isSoySauce =
-    source === 'recipe' &&
-    lastTerm.value === 'soy' &&
-    terms.some(term => SAUCE_MEASURE_PATTERN.test(term.value)) &&
-    !terms.slice(0, -1).some(term => hasType(term, 'qualifier') || hasType(term, 'food'));
-  return isSoySauce ? { key: 'soySauce', isCertain: true } : null;
+/** Reads "2 tbsp soy" and "4 oz goat, crumbled", by which a recipe means a sauce and a cheese. */
+function readShortName(
+  lastTerm: Term,
+  { terms }: Phrase,
+  nextPhrase: Phrase | undefined,
+  { source, text, vocabulary }: Context
+): ImpliedFood | null {
+  const shortName = vocabulary.shortNames?.find(({ word }) => word === lastTerm.value);
+  if (!shortName || source !== 'recipe') {
+    return null;
+  }
+  if (terms.slice(0, -1).some(term => hasType(term, 'qualifier') || hasType(term, 'food'))) {
+    return null;
+  }
+  const nearbyTerms = nextPhrase?.hasFood === false ? [...terms, ...nextPhrase.terms] : terms;
+  const isPlural = vocabulary.pluralPattern?.test(text.slice(lastTerm.start, lastTerm.end));
+  const isShortName =
+    (shortName.isPluralSufficient && isPlural) ||
+    nearbyTerms.some(term => shortName.cueWords.includes(term.value));
+  return isShortName ? { key: shortName.key, isCertain: true } : null;
 }
 
 /** Returns the foods whose noun the text omits, keyed by the term without the noun. */
@@ -124,7 +131,7 @@ export function findImpliedFoods(phrases: Phrase[], context: Context): Map<Term,
   const hasAlternatives = phrases.some(phrase => phrase.delimiterType === 'or');
 
   phrases.forEach((phrase, phraseIndex) => {
-    if (isAlternativeClause(phrase)) {
+    if (isAlternativeClause(phrase, context)) {
       const nounTerm = findPrecedingFoodTerm(phrases, phraseIndex);
       for (const term of phrase.terms) {
         const key = combineWithNoun(term, nounTerm, context);
@@ -142,7 +149,8 @@ export function findImpliedFoods(phrases: Phrase[], context: Context): Map<Term,
       ? (readNounAfter(modifier, getLastAlternative(phrases, phraseIndex), context) ??
         readNounBefore(modifier, phrases, phraseIndex, context))
       : null;
-    const impliedFood = sharedNounFood ?? inferSoySauce(modifier, phrase, context);
+    const impliedFood =
+      sharedNounFood ?? readShortName(modifier, phrase, phrases[phraseIndex + 1], context);
     if (impliedFood) {
       impliedFoods.set(modifier, impliedFood);
     }

@@ -3,7 +3,8 @@ import { distance } from 'fastest-levenshtein';
 import { PRIORITY_FOOD_KEYS } from './catalog/priorityFoods';
 import { memoize } from './memoize';
 import type { FoodKey } from './types';
-import type { VocabularyIndex } from './vocabulary/vocabularyIndex';
+import type { Vocabulary } from './vocabulary/vocabulary';
+import { getVocabularyIndex, type VocabularyIndex } from './vocabulary/vocabularyIndex';
 
 interface Candidate {
   word: string;
@@ -13,17 +14,11 @@ interface Candidate {
 
 const MAX_WORD_LENGTH = 48;
 const MIN_EMBEDDED_LENGTH = 4;
-/** Names below `MIN_EMBEDDED_LENGTH` that start few other words. */
-const SHORT_PREFIXES = ['egg', 'soy'];
 const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 const SHARED_PREFIX_LENGTH = 4;
 const MAX_EDIT_COUNT = 2;
 const LENGTH_DIFFERENCES = [0, -1, 1, -2, 2];
-
-function getBucketKey(word: string, length: number): string {
-  return word.charAt(0) + length;
-}
 
 /** Returns a bit set with one bit for each letter of the alphabet that `word` has. */
 function getLetterMask(word: string): number {
@@ -40,20 +35,32 @@ function isWithinEditLimit(mask: number): boolean {
   return (withoutLowestBit & (withoutLowestBit - 1)) === 0;
 }
 
-/** One-word food names by first letter and length, which bounds the comparisons for each word. */
-const getCandidateBuckets = memoize((index: VocabularyIndex): Map<string, Candidate[]> => {
-  const buckets = new Map<string, Candidate[]>();
-  index.meanings.forEach((meaning, word) => {
-    if (meaning.type !== 'food' || word.includes(' ')) {
-      return;
-    }
-    const bucketKey = getBucketKey(word, word.length);
-    const bucket = buckets.get(bucketKey) ?? [];
-    bucket.push({ word, key: meaning.key, letterMask: getLetterMask(word) });
-    buckets.set(bucketKey, bucket);
-  });
+/** Returns the one-word food names that start with `initial`, keyed by their length. */
+function groupCandidates(index: VocabularyIndex, initial: string): Map<number, Candidate[]> {
+  const buckets = new Map<number, Candidate[]>();
+  for (const partitionKey of [...index.getPartitionKeys()].filter(key => key[0] === initial)) {
+    index.getPartition(partitionKey).forEach(({ meaning }, word) => {
+      if (meaning?.type !== 'food' || word.includes(' ')) {
+        return;
+      }
+      const bucket = buckets.get(word.length) ?? [];
+      bucket.push({ word, key: meaning.key, letterMask: getLetterMask(word) });
+      buckets.set(word.length, bucket);
+    });
+  }
   return buckets;
-});
+}
+
+const getCandidateLookup = memoize((index: VocabularyIndex) =>
+  memoize((initial: string) => groupCandidates(index, initial))
+);
+
+export function* prepareNearMissIndex(index: VocabularyIndex): Generator<void> {
+  for (const partitionKey of index.getPartitionKeys()) {
+    getCandidateLookup(index)(partitionKey.charAt(0));
+    yield;
+  }
+}
 
 /** Keyed by the name without its first letter, because a bucket lookup requires that letter. */
 const KEYS_BY_NAME_SUFFIX = new Map(
@@ -98,11 +105,11 @@ function countTypingErrors(word: string, letterMask: number, candidate: Candidat
 
 /** Returns the foods whose names are closest to the unknown `word`: "mozarela" is mozzarella. */
 export function findNearMissKeys(word: string, index: VocabularyIndex): FoodKey[] {
-  const buckets = getCandidateBuckets(index);
+  const buckets = getCandidateLookup(index)(word.charAt(0));
   const letterMask = getLetterMask(word);
   const nearMisses: { key: FoodKey; errorCount: number }[] = [];
   for (const difference of LENGTH_DIFFERENCES) {
-    for (const candidate of buckets.get(getBucketKey(word, word.length + difference)) ?? []) {
+    for (const candidate of buckets.get(word.length + difference) ?? []) {
       const errorCount = countTypingErrors(word, letterMask, candidate);
       if (errorCount !== null) {
         nearMisses.push({ key: candidate.key, errorCount });
@@ -119,7 +126,7 @@ export function findNearMissKeys(word: string, index: VocabularyIndex): FoodKey[
 }
 
 function getFoodKey(name: string, index: VocabularyIndex): FoodKey | null {
-  const meaning = index.meanings.get(name);
+  const meaning = index.getMeaning(name);
   return meaning?.type === 'food' ? meaning.key : null;
 }
 
@@ -134,7 +141,7 @@ export function findEmbeddedKeys(word: string, index: VocabularyIndex): FoodKey[
   let start = 0;
   while (start + MIN_EMBEDDED_LENGTH <= word.length) {
     let end = word.length;
-    while (end - start > MIN_EMBEDDED_LENGTH && !index.meanings.has(word.slice(start, end))) {
+    while (end - start > MIN_EMBEDDED_LENGTH && !index.getMeaning(word.slice(start, end))) {
       end--;
     }
     const key = getFoodKey(word.slice(start, end), index);
@@ -147,8 +154,9 @@ export function findEmbeddedKeys(word: string, index: VocabularyIndex): FoodKey[
 }
 
 /** Returns the foods whose names start or end `word`: "wheatstarch", but not "imported". */
-export function findAffixKeys(word: string, index: VocabularyIndex): FoodKey[] {
-  const affixes = SHORT_PREFIXES.filter(prefix => word.startsWith(prefix));
+export function findAffixKeys(word: string, vocabulary: Vocabulary): FoodKey[] {
+  const index = getVocabularyIndex(vocabulary);
+  const affixes = (vocabulary.cueWords.shortPrefix ?? []).filter(prefix => word.startsWith(prefix));
   for (
     let length = MIN_EMBEDDED_LENGTH;
     length < Math.min(word.length, MAX_WORD_LENGTH);

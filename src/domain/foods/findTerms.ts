@@ -1,4 +1,4 @@
-import type { TextSpan, Token } from './types';
+import type { FoodKey, TextSpan, Token } from './types';
 import type { KeywordType, Meaning, Vocabulary } from './vocabulary/vocabulary';
 import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 
@@ -7,6 +7,8 @@ export interface Term extends TextSpan {
   /** The token values joined with a space. */
   value: string;
   meaning: Meaning;
+  /** Set when the term has more than one token. */
+  tokens?: Token[];
 }
 
 const PUNCTUATION_TYPES: Record<string, KeywordType> = {
@@ -15,6 +17,8 @@ const PUNCTUATION_TYPES: Record<string, KeywordType> = {
   '/': 'or',
   '(': 'openBracket',
   '[': 'openBracket',
+  '{': 'openBracket',
+  '}': 'closeBracket',
   ')': 'closeBracket',
   ']': 'closeBracket',
 };
@@ -32,22 +36,26 @@ export function hasType(term: Term | undefined, type: Meaning['type']): boolean 
   return term?.meaning.type === type;
 }
 
+export function getFoodKey(term: Term | undefined): FoodKey | null {
+  return term?.meaning.type === 'food' ? term.meaning.key : null;
+}
+
 /** Returns true when `term` ends a phrase. `undefined` is the start or the end of the text. */
 export function isPhraseBoundary(term: Term | undefined): boolean {
   return term === undefined || DELIMITER_TYPES.has(term.meaning.type);
 }
 
 function getDefaultMeaning(token: Token, vocabulary: Vocabulary): Meaning {
-  if (token.type === 'punctuation') {
+  if (token.type === 'punctuation' || token.type === 'symbol') {
     return { type: PUNCTUATION_TYPES[token.value] ?? 'delimiter' };
   }
   if (token.type === 'number') {
     return { type: 'number' };
   }
-  const { meanings } = getVocabularyIndex(vocabulary);
+  const index = getVocabularyIndex(vocabulary);
   const isNeutral = vocabulary
     .getBaseForms(token.value)
-    .map(baseForm => meanings.get(baseForm)?.type)
+    .map(baseForm => index.getMeaning(baseForm)?.type)
     .some(type => type === 'neutral' || type === 'shape');
   return { type: isNeutral ? 'neutral' : 'unknown' };
 }
@@ -63,19 +71,21 @@ export function findTerms(tokens: Token[], vocabulary: Vocabulary): Term[] {
     }
     const { start } = token;
     let { value } = token;
-    const tokenMeaning = index.meanings.get(value) ?? getDefaultMeaning(token, vocabulary);
-    let term: Term = { start, end: token.end, value, meaning: tokenMeaning };
+    let entry = index.getEntry(value);
+    const meaning = entry?.meaning ?? getDefaultMeaning(token, vocabulary);
+    let term: Term = { start, end: token.end, value, meaning };
 
-    for (let endIndex = startIndex + 1; index.prefixes.has(value); endIndex++) {
+    for (let endIndex = startIndex + 1; entry?.isPrefix; endIndex++) {
       const endToken = tokens[endIndex];
       if (!endToken) {
         break;
       }
       value = `${value} ${endToken.value}`;
-      const meaning = index.meanings.get(value);
-      if (meaning) {
-        term = { start, end: endToken.end, value, meaning };
+      entry = index.getEntry(value);
+      if (entry?.meaning) {
         nextIndex = endIndex + 1;
+        const termTokens = tokens.slice(startIndex, nextIndex);
+        term = { start, end: endToken.end, value, meaning: entry.meaning, tokens: termTokens };
       }
     }
     terms.push(term);

@@ -1,3 +1,5 @@
+import { COMMON_ALLERGEN_KEYS, type CommonAllergenKey } from '@/schemas/allergenKeys';
+
 import { FOOD_CATALOG } from './catalog';
 import { IMITATION_BASES } from './catalog/allergyRelations';
 import { getDescendantKeys, isKindOf } from './foodGraph';
@@ -97,6 +99,11 @@ export const getFoodContents = memoize((key: FoodKey): FoodContents => {
   visitIngredient(traversal, key, 'ingredient');
   return traversal.contents;
 });
+
+/** Returns the common allergens that `key` always contains. */
+export const getDefiniteAllergens = memoize((key: FoodKey): readonly CommonAllergenKey[] =>
+  COMMON_ALLERGEN_KEYS.filter(allergenKey => getFoodContents(key).get(allergenKey) === 'ingredient')
+);
 
 /** Returns the contents of `key` after `qualifiers`, with the usual bases of such an imitation. */
 export function getQualifiedContents(key: FoodKey, qualifiers: Qualifiers): FoodContents {

@@ -1,7 +1,8 @@
 import { assignQualifiers } from './assignQualifiers';
 import { findImpliedFoods, type ImpliedFood } from './findImpliedFoods';
 import { findAffixKeys, findEmbeddedKeys, findNearMissKeys } from './findSimilarFoods';
-import { findTerms, hasType, type Term } from './findTerms';
+import type { Term } from './findTerms';
+import { findUnnamedIngredient, findUnrecognizedSpans } from './findUnrecognizedSpans';
 import {
   getDefiniteContents,
   getFoodContents,
@@ -12,7 +13,8 @@ import { isBaseFood } from './foodGraph';
 import { memoize } from './memoize';
 import { repairTokens } from './repairTokens';
 import { resolveClaims } from './resolveClaims';
-import { splitPhrases, type Phrase } from './splitPhrases';
+import { resolveJoins } from './resolveJoins';
+import { splitPhrases } from './splitPhrases';
 import { tokenizeText } from './tokenizeText';
 import type {
   FoodContents,
@@ -33,9 +35,6 @@ interface MatchOptions {
   /** True for text in another language, whose words resemble food names only by chance. */
   shouldSkipNearMisses?: boolean;
 }
-
-/** A food after one of these prepositions is not the line's main ingredient. */
-const PREPOSITIONS = ['with', 'in', 'over'];
 
 /** Omits `brandDependent` contents, since `key` is only a fuzzy match. */
 const getNearMissContents = memoize((key: FoodKey): FoodContents => {
@@ -73,11 +72,14 @@ function matchUnknownTerm(
   { source, vocabulary, shouldSkipNearMisses }: MatchOptions
 ): FoodMatch[] {
   const index = getVocabularyIndex(vocabulary);
-  const embeddedKeys = vocabulary.hasCompoundWords ? findEmbeddedKeys(term.value, index) : [];
+  const embeddedKeys = vocabulary.compoundRules ? findEmbeddedKeys(term.value, index) : [];
   if (embeddedKeys.length > 0 || shouldSkipNearMisses) {
     return embeddedKeys.map(key => createMatch(key, term, source));
   }
-  const similarKeys = [...findNearMissKeys(term.value, index), ...findAffixKeys(term.value, index)];
+  const similarKeys = [
+    ...findNearMissKeys(term.value, index),
+    ...findAffixKeys(term.value, vocabulary),
+  ];
   return [...new Set(similarKeys)].map(key => ({
     key,
     span: getSpan(term),
@@ -107,39 +109,9 @@ function isInImpliedFood(key: FoodKey, impliedFood: ImpliedFood | undefined): bo
   return getFoodContents(impliedFood.key).get(key) === 'ingredient';
 }
 
-function isRecognizedTerm({ terms, hasFood }: Phrase, index: number): boolean {
-  switch (terms[index]?.meaning.type) {
-    case 'unknown':
-    case 'product':
-      return false;
-    case 'form':
-      return hasFood;
-    case 'shape':
-      return !hasType(terms[index - 1], 'food');
-    default:
-      return true;
-  }
-}
-
-/** Returns one span for each run of unrecognized terms in `phrase`. */
-function findUnrecognizedSpans(phrase: Phrase): TextSpan[] {
-  const spans: TextSpan[] = [];
-  let currentSpan: TextSpan | null = null;
-  for (const [index, term] of phrase.terms.entries()) {
-    if (isRecognizedTerm(phrase, index)) {
-      currentSpan = null;
-    } else if (currentSpan) {
-      currentSpan.end = term.end;
-    } else {
-      currentSpan = getSpan(term);
-      spans.push(currentSpan);
-    }
-  }
-  return spans;
-}
-
 export function readTerms(text: string, vocabulary: Vocabulary): Term[] {
-  return findTerms(repairTokens(tokenizeText(text, vocabulary), text, vocabulary), vocabulary);
+  const tokens = repairTokens(tokenizeText(text, vocabulary), text, vocabulary);
+  return resolveJoins(tokens, text, vocabulary);
 }
 
 /** Finds the foods among `terms`, which `readTerms` returned for `text`. */
@@ -167,27 +139,7 @@ export function matchTerms(
     }
   }
 
-  return { matches, unrecognizedSpans: phrases.flatMap(findUnrecognizedSpans) };
-}
-
-/**
- * Returns the span of an ingredient that is named only by neutral words: "1 cup Half Baked", or the
- * start of "2 whites, whisked with sugar".
- */
-function findUnnamedIngredient(
-  terms: Term[],
-  [firstMatch]: FoodMatch[],
-  text: string
-): TextSpan | null {
-  if (!firstMatch) {
-    return terms.length > 0 ? { start: 0, end: text.length } : null;
-  }
-  // After a number, "in" is a unit.
-  const lastTerm = terms.find(
-    (term, index) =>
-      !hasType(term, 'number') && PREPOSITIONS.includes(terms[index + 1]?.value ?? '')
-  );
-  return lastTerm && lastTerm.end < firstMatch.span.start ? { start: 0, end: lastTerm.end } : null;
+  return { matches, unrecognizedSpans: findUnrecognizedSpans(phrases, matches, text, vocabulary) };
 }
 
 /** Finds the foods that English `text` names. A near miss is a match and an unrecognized span. */
@@ -195,10 +147,12 @@ export function matchFoods(text: string): TextAnalysis {
   const vocabulary = ENGLISH_VOCABULARY;
   const terms = readTerms(text, vocabulary);
   const { matches, unrecognizedSpans } = matchTerms(terms, text, { source: 'recipe', vocabulary });
-  const unnamedSpan = unrecognizedSpans.length === 0 && findUnnamedIngredient(terms, matches, text);
+  const unnamedSpan =
+    unrecognizedSpans.length === 0 && findUnnamedIngredient(terms, matches, text, vocabulary);
   if (unnamedSpan) {
     unrecognizedSpans.push(unnamedSpan);
   }
-  const isRecognized = matches.length > 0 && unrecognizedSpans.length === 0;
+  const isRecognized =
+    unrecognizedSpans.length === 0 && terms.some(term => term.meaning.type !== 'delimiter');
   return { text, matches, unrecognizedSpans, isRecognized };
 }

@@ -10,19 +10,19 @@ interface Repair {
   tokenCount: number;
 }
 
-const UNIT_PREFIXES = ['g', 'kg', 'ml', 'oz', 'lb', 'lbs', 'cup', 'cups', 'tsp', 'tbsp'];
 const HYPHENATED_WORD_PATTERN = /^([a-z]+)[-\u2010]\s*([a-z]+)$/;
 /** Two word fragments and the CR and LF tokens between them. */
 const MAX_HYPHENATED_TOKEN_COUNT = 4;
 
-/** Splits the unit from the food in "250mlcream". */
+/** Splits the unit from the next word in "250mlcream" and "1 teaspoonbaking soda". */
 function splitUnitPrefix(token: Token, vocabulary: Vocabulary): Repair | null {
-  const { meanings } = getVocabularyIndex(vocabulary);
-  const unit = UNIT_PREFIXES.find(
-    prefix =>
-      token.value.startsWith(prefix) &&
-      meanings.get(token.value.slice(prefix.length))?.type === 'food'
-  );
+  const index = getVocabularyIndex(vocabulary);
+  const unit = vocabulary.cueWords.unit?.find(prefix => {
+    const entry =
+      token.value.startsWith(prefix) && index.getEntry(token.value.slice(prefix.length));
+    // One letter starts too many words to be split from anything but a food.
+    return entry && (prefix.length > 1 || entry.meaning?.type === 'food');
+  });
   if (!unit) {
     return null;
   }
@@ -34,11 +34,15 @@ function splitUnitPrefix(token: Token, vocabulary: Vocabulary): Repair | null {
 
 /** Joins the first of `tokens` to the rest of a food name that was hyphenated: "mus- tard". */
 function joinHyphenatedWord(tokens: Token[], text: string, vocabulary: Vocabulary): Repair | null {
-  const { meanings } = getVocabularyIndex(vocabulary);
+  const vocabularyIndex = getVocabularyIndex(vocabulary);
   const lastIndex = tokens.findIndex((token, index) => index > 0 && token.type === 'word');
   const [first, last] = [tokens[0], tokens[lastIndex]];
   // Two known words are a list, not a hyphenated word: "milk-fish" is not milkfish.
-  if (!first || !last || (meanings.has(first.value) && meanings.has(last.value))) {
+  if (
+    !first ||
+    !last ||
+    (vocabularyIndex.getMeaning(first.value) && vocabularyIndex.getMeaning(last.value))
+  ) {
     return null;
   }
 
@@ -49,7 +53,7 @@ function joinHyphenatedWord(tokens: Token[], text: string, vocabulary: Vocabular
     return null;
   }
   const value = vocabulary.stemWord(`${halves[1]}${halves[2]}`);
-  if (meanings.get(value)?.type !== 'food') {
+  if (vocabularyIndex.getMeaning(value)?.type !== 'food') {
     return null;
   }
   return { tokens: [{ ...first, value, end: last.end }], tokenCount: lastIndex + 1 };
@@ -57,13 +61,18 @@ function joinHyphenatedWord(tokens: Token[], text: string, vocabulary: Vocabular
 
 /** Each part keeps the span of the whole word. */
 function splitCompoundToken(token: Token, vocabulary: Vocabulary): Repair | null {
-  const parts = splitCompoundWord(token.value, getVocabularyIndex(vocabulary));
+  const { compoundRules } = vocabulary;
+  const index = getVocabularyIndex(vocabulary);
+  if (!compoundRules || index.getMeaning(token.value)) {
+    return null;
+  }
+  const parts = splitCompoundWord(token.value, index, compoundRules);
   return parts && { tokens: parts.map(value => ({ ...token, value })), tokenCount: 1 };
 }
 
 /** Restores the word boundaries of food names that pasted or photographed text has lost. */
 export function repairTokens(tokens: Token[], text: string, vocabulary: Vocabulary): Token[] {
-  const { meanings } = getVocabularyIndex(vocabulary);
+  const vocabularyIndex = getVocabularyIndex(vocabulary);
   const repairedTokens: Token[] = [];
   let nextIndex = 0;
   tokens.forEach((token, index) => {
@@ -78,10 +87,10 @@ export function repairTokens(tokens: Token[], text: string, vocabulary: Vocabula
         vocabulary
       );
     }
-    if (tokens[index - 1]?.type === 'number' && !meanings.has(token.value)) {
+    if (tokens[index - 1]?.type === 'number' && !vocabularyIndex.getMeaning(token.value)) {
       repair ??= splitUnitPrefix(token, vocabulary);
     }
-    if (vocabulary.hasCompoundWords && token.type === 'word' && !meanings.has(token.value)) {
+    if (vocabulary.compoundRules && token.type === 'word') {
       repair ??= splitCompoundToken(token, vocabulary);
     }
     repairedTokens.push(...(repair?.tokens ?? [token]));

@@ -1,5 +1,6 @@
 import type { Allergen } from '@/schemas/allergenKeys';
 
+import { FOOD_KEYS } from './catalog';
 import { ALLERGY_EXPANSIONS } from './catalog/allergyRelations';
 import { findAffixKeys, findNearMissKeys } from './findSimilarFoods';
 import { findTerms, hasType, isPhraseBoundary, type Term } from './findTerms';
@@ -30,16 +31,16 @@ function getTermKeys({ meaning, value }: Term): FoodKey[] {
     return [meaning.key];
   }
   const index = getVocabularyIndex(ENGLISH_VOCABULARY);
-  if (meaning.type !== 'unknown' || index.meanings.has(value)) {
+  if (meaning.type !== 'unknown' || index.getMeaning(value)) {
     return [];
   }
   const nearMissKeys = findNearMissKeys(value, index);
-  const keys = nearMissKeys.length > 0 ? nearMissKeys : findAffixKeys(value, index);
+  const keys = nearMissKeys.length > 0 ? nearMissKeys : findAffixKeys(value, ENGLISH_VOCABULARY);
   return keys.some(isBaseFood) ? keys.filter(isBaseFood) : keys;
 }
 
 function findBaseFoodKeys(value: string): FoodKey[] {
-  const meaning = getVocabularyIndex(ENGLISH_VOCABULARY).meanings.get(value);
+  const meaning = getVocabularyIndex(ENGLISH_VOCABULARY).getMeaning(value);
   return meaning?.type === 'food' && isBaseFood(meaning.key) ? [meaning.key] : [];
 }
 
@@ -110,7 +111,20 @@ function createResolvedAllergen(keys: FoodKey[], unresolvedTerms: string[]): Res
 
 const resolveFoodKey = memoize((key: FoodKey) => createResolvedAllergen([key], []));
 
+/** Returns the base food whose key `text` spells: "Brazil nuts". It needs no vocabulary index. */
+function findKeyByName(text: string): FoodKey | undefined {
+  const name = text.toLowerCase().replace(/ ./g, match => match.trim().toUpperCase());
+  return [name, ENGLISH_VOCABULARY.stemWord(name)]
+    .flatMap(candidate => FOOD_KEYS.find(key => key === candidate) ?? [])
+    .find(isBaseFood);
+}
+
 const resolveFreeText = memoize((text: string): ResolvedAllergen => {
+  // The first screen resolves each allergy for its picture, before the index has been prepared.
+  const namedKey = findKeyByName(text);
+  if (namedKey) {
+    return createResolvedAllergen([...expandAllergyKey(namedKey)], []);
+  }
   const terms = findAllergyTerms(text);
   const foodKeys = [
     ...terms.flatMap(getTermKeys),

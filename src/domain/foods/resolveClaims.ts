@@ -1,7 +1,7 @@
 import { hasType, isPhraseBoundary, type Term } from './findTerms';
 import { isBaseFood } from './foodGraph';
 import type { FoodKey } from './types';
-import type { Meaning, Vocabulary } from './vocabulary/vocabulary';
+import { isCue, type Meaning, type Vocabulary } from './vocabulary/vocabulary';
 
 const NEUTRAL: Meaning = { type: 'neutral' };
 const HYPHEN_PATTERN = /[-\u2010-\u2013]/;
@@ -44,7 +44,7 @@ function readFreeSuffix(
     const isClaim =
       index === suffixIndex - 1 ||
       isFollowedByHyphen(term, text) ||
-      (vocabulary.claimWords.includes(term.value) && hasType(terms[index + 1], 'and'));
+      (isCue(term, 'claim', vocabulary) && hasType(terms[index + 1], 'and'));
     if (!isClaim) {
       break;
     }

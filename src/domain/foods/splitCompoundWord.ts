@@ -1,17 +1,18 @@
+import type { CompoundRules } from './vocabulary/vocabulary';
 import type { VocabularyIndex } from './vocabulary/vocabularyIndex';
 
 const MAX_WORD_LENGTH = 48;
 const MIN_PART_LENGTH = 3;
-/** Two-letter words that are common in compounds. Others would make any word splittable. */
-const SHORT_PARTS = ['ol', 'ei'];
-/** German inflections and linking elements, which can follow any part. */
-const PART_ENDINGS = ['', 'n', 'e', 's', 'en', 'er', 'es', 'em'];
 
 /**
  * Returns the known words that make up all of `word`, preferring long ones, or null when there are
  * none: "magermilchpulver" is "mager", "milch" and "pulver".
  */
-export function splitCompoundWord(word: string, { meanings }: VocabularyIndex): string[] | null {
+export function splitCompoundWord(
+  word: string,
+  index: VocabularyIndex,
+  { shortParts, partEndings }: CompoundRules
+): string[] | null {
   if (word.length > MAX_WORD_LENGTH) {
     return null;
   }
@@ -26,13 +27,13 @@ export function splitCompoundWord(word: string, { meanings }: VocabularyIndex): 
     }
     for (let end = word.length; end > start + 1; end--) {
       const part = word.slice(start, end);
-      if (!meanings.has(part)) {
+      if (!index.getMeaning(part)) {
         continue;
       }
-      if (part.length < MIN_PART_LENGTH && !SHORT_PARTS.includes(part)) {
+      if (part.length < MIN_PART_LENGTH && !shortParts.includes(part)) {
         continue;
       }
-      for (const ending of PART_ENDINGS) {
+      for (const ending of ['', ...partEndings]) {
         const otherParts = word.startsWith(ending, end) && splitFrom(end + ending.length);
         if (otherParts) {
           return [part, ...otherParts];

@@ -6,6 +6,7 @@ export interface Phrase {
   terms: Term[];
   /** The type of the delimiter before the phrase, or null at the start of the text. */
   delimiterType: Meaning['type'] | null;
+  delimiter?: Term;
   hasFood: boolean;
 }
 
@@ -14,7 +15,7 @@ export function splitPhrases(terms: Term[]): Phrase[] {
   const phrases = [phrase];
   for (const term of terms) {
     if (isPhraseBoundary(term)) {
-      phrase = { terms: [], delimiterType: term.meaning.type, hasFood: false };
+      phrase = { terms: [], delimiterType: term.meaning.type, delimiter: term, hasFood: false };
       phrases.push(phrase);
     } else {
       phrase.terms.push(term);

@@ -22,16 +22,25 @@ function getSearchText(text: string): string {
     .trim();
 }
 
-const getAllSuggestions = memoize<void, Suggestion[]>(() =>
-  sortByDisplayPriority([...FOOD_KEYS.filter(isBaseFood), 'nuts']).flatMap(key =>
-    [getFoodName(key), ...getFoodAliases(key)].map((name, index) => ({
-      key,
-      name,
-      searchText: getSearchText(name),
-      isAlias: index > 0,
-    }))
-  )
+const getSuggestedKeys = memoize<void, FoodKey[]>(() =>
+  sortByDisplayPriority([...FOOD_KEYS.filter(isBaseFood), 'nuts'])
 );
+
+const getFoodSuggestions = memoize((key: FoodKey): Suggestion[] =>
+  [getFoodName(key), ...getFoodAliases(key)].map((name, index) => ({
+    key,
+    name,
+    searchText: getSearchText(name),
+    isAlias: index > 0,
+  }))
+);
+
+export function* prepareSuggestions(): Generator<void> {
+  for (const key of getSuggestedKeys()) {
+    getFoodSuggestions(key);
+    yield;
+  }
+}
 
 /** Returns the sort order of `suggestion`, lowest first, or null when it does not match. */
 function getRank(
@@ -57,7 +66,7 @@ export function suggestFoodNames(query: string, limit: number): string[] {
   const queryStem = ENGLISH_VOCABULARY.stemWord(searchText);
 
   const rankedSuggestions: { suggestion: Suggestion; rank: number }[] = [];
-  for (const suggestion of getAllSuggestions()) {
+  for (const suggestion of getSuggestedKeys().flatMap(getFoodSuggestions)) {
     const rank = getRank(suggestion, searchText, queryStem);
     if (rank !== null) {
       rankedSuggestions.push({ suggestion, rank });

@@ -1,7 +1,10 @@
 import type { Token } from './types';
 
 export interface WordRules {
-  /** Maps the inflections of a lowercase word to one form, which need not be a real word. */
+  /**
+   * Maps the inflections of a lowercase word to one form, which need not be a real word. It must
+   * keep the first two letters of each phrase of the vocabulary, by which the index is partitioned.
+   */
   stemWord: (word: string) => string;
   /** True when an apostrophe separates two words, as in French "d'amande". */
   hasElision: boolean;
@@ -23,11 +26,11 @@ const CHARACTER_REPLACEMENTS: Record<string, string> = {
   '’': "'",
   ʼ: "'",
   '´': "'",
-  '⁄': '/',
+  '′': "'",
+  '‐': '-',
+  '‑': '-',
   '–': '-',
-  '—': ';',
-  '•': ';',
-  '·': ';',
+  '−': '-',
   '、': ',',
   '™': ' ',
   º: ' ',
@@ -42,13 +45,19 @@ const CHARACTER_REPLACEMENTS: Record<string, string> = {
   đ: 'd',
 };
 
-// Other scripts and emoji are words, so that they are reported as unrecognized and not skipped.
+// Other scripts are words, so that they are reported as unrecognized and not skipped.
 const LETTERS = '[a-z\\u00c0-\\u1fff\\u3040-\\ud7ff\\uf900-\\ufdff\\ufffd]+';
-const EMOJI = '[\\ud800-\\udfff]+';
-const NUMBER = '\\d+(?:[.,/]\\d+)*';
-const PUNCTUATION = '[,;:.!?()[\\]{}/|&+\\r\\n]| -+ ';
+/** Emoji of foods and animals, enclosed letters and rare ideographs, which can name a food too. */
+const PICTOGRAPHS =
+  '(?:\\ud83c[\\udd00-\\uddff\\udf2d-\\udf82]|\\ud83d[\\udc00-\\udc3f]|' +
+  '\\ud83e[\\udd42-\\udd6f\\udd80-\\uddaa\\uddc0-\\uddcb\\uded0-\\udedf]|[\\ud840-\\ud8bf][^])+';
+const NUMBER = '\\d+(?:[.,/⁄]\\d+)*';
+const PUNCTUATION = '[,;:.!?()[\\]{}/&+\\r\\n]';
+/** Any other character, except those that occur inside a name or an amount: `2% "half-fat" milk`. */
+const SYMBOL = '\\t|(?<=\\s)-+|[^\\s\\w\'"“”„«»″%°#®©-]|_';
 const TOKEN_PATTERN = new RegExp(
-  `(${LETTERS}(?:'${LETTERS})*|${EMOJI})|(${NUMBER})|${PUNCTUATION}`,
+  `(${LETTERS}(?:'${LETTERS})*|${PICTOGRAPHS})|(${NUMBER})|(${PUNCTUATION})|` +
+    `[\\ud800-\\udbff][\\udc00-\\udfff]|${SYMBOL}`,
   'g'
 );
 
@@ -66,6 +75,7 @@ function normalizeCharacter(character: string): string {
   );
 }
 
+/** Lowercases `text` and removes accents and styling, such as the bold letters of social media. */
 export function normalizeText(text: string): NormalizedText {
   // Most accented letters normalize to one character, which leaves the offsets unchanged.
   let hasSameOffsets = true;
@@ -91,7 +101,7 @@ export function normalizeText(text: string): NormalizedText {
   return { value: value.toLowerCase(), offsets };
 }
 
-/** Splits `text` into words, numbers and punctuation. "2EGGS" and "E220" are two tokens each. */
+/** Splits `text` into tokens whose spans refer to `text`. "2EGGS" and "E220" are two tokens each. */
 export function tokenizeText(text: string, rules: WordRules): Token[] {
   const { value, offsets } = normalizeText(text);
   const input = rules.hasElision ? value.replace(/'/g, ' ') : value;
@@ -107,7 +117,8 @@ export function tokenizeText(text: string, rules: WordRules): Token[] {
       const word = matchedText.includes("'") ? matchedText.replace(/'/g, '') : matchedText;
       tokens.push({ type: 'word', value: rules.stemWord(word), start, end });
     } else {
-      tokens.push({ type: match[2] ? 'number' : 'punctuation', value: matchedText, start, end });
+      const separatorType = match[3] ? 'punctuation' : 'symbol';
+      tokens.push({ type: match[2] ? 'number' : separatorType, value: matchedText, start, end });
     }
   }
   return tokens;

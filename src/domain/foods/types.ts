@@ -9,7 +9,8 @@ export interface TextSpan {
 }
 
 export interface Token extends TextSpan {
-  type: 'word' | 'number' | 'punctuation';
+  /** A `symbol` is a bullet, a tab or any other character that can separate two items. */
+  type: 'word' | 'number' | 'punctuation' | 'symbol';
   /** The normalized text: lowercase, without accents, and stemmed. */
   value: string;
 }
@@ -48,7 +49,7 @@ export interface TextAnalysis {
   text: string;
   matches: FoodMatch[];
   unrecognizedSpans: TextSpan[];
-  /** True when the text names at least one food and `unrecognizedSpans` is empty. */
+  /** True when the text names a food or kitchen equipment, and `unrecognizedSpans` is empty. */
   isRecognized: boolean;
 }
 

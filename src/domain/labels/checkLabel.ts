@@ -18,8 +18,7 @@ export { LABEL_LANGUAGES } from './vocabulary';
 
 /** The vocabularies name other foods too, but not every product that is made of them. */
 const getMatchableKeys = memoize((language: LabelLanguage): FoodKey[] =>
-  LABEL_VOCABULARIES[language]
-    .getEntries()
+  [...LABEL_VOCABULARIES[language].getEntries()]
     .flatMap(({ meaning }) => (meaning.type === 'food' ? meaning.key : []))
     .filter(isCommonAllergenFood)
 );

@@ -94,11 +94,11 @@ function getCorrections(word: string): string[] {
 
 /** Corrects each unknown word that is a known word with confusable characters: "MlLK", "s0ya". */
 function correctConfusableCharacters(text: string, vocabulary: Vocabulary): string {
-  const { meanings, prefixes } = getVocabularyIndex(vocabulary);
+  const index = getVocabularyIndex(vocabulary);
 
   function isKnownWord(word: string): boolean {
     const stem = vocabulary.stemWord(word.toLowerCase());
-    return meanings.has(stem) || prefixes.has(stem);
+    return index.getEntry(stem) !== undefined;
   }
 
   return text.replace(WORD_PATTERN, word => {
@@ -126,7 +126,7 @@ function correctConfusableCharacters(text: string, vocabulary: Vocabulary): stri
 export function cleanLabelText(rawText: string, vocabulary: Vocabulary): string {
   const text = decodeHTMLStrict(rawText)
     .replace(MARKUP_PATTERN, '')
-    .replace(INNER_UNDERSCORE_PATTERN, vocabulary.hasCompoundWords ? '$1' : '$1 ')
+    .replace(INNER_UNDERSCORE_PATTERN, vocabulary.compoundRules ? '$1' : '$1 ')
     .replace(/_/g, '')
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n\ufeff]+/g, ' ')

@@ -44,7 +44,7 @@ const PROTEIN_ROW_PATTERN = /\bEiwei(?:ß|ss)[\s:<]{1,4}[\d.,]{1,5} ?g\b/iy;
 const CODE_SEPARATOR_PATTERN = /[,/]/;
 
 function findFoodMeaning(value: string, vocabulary: Vocabulary): Meaning | undefined {
-  const meaning = getVocabularyIndex(vocabulary).meanings.get(value);
+  const meaning = getVocabularyIndex(vocabulary).getMeaning(value);
   return meaning?.type === 'food' ? meaning : undefined;
 }
 
@@ -125,7 +125,7 @@ function hasNamedSource(
   }
   return (
     hasSourceAfter(terms, index) ||
-    (vocabulary.hasCompoundWords && hasSourceInCompound(terms, index, text))
+    (vocabulary.compoundRules !== undefined && hasSourceInCompound(terms, index, text))
   );
 }
 

@@ -239,7 +239,7 @@ export const BAKERY = {
       Milk Arrowroot, arrowroot biscuits, Arnott's, McVitie's, Party Rings, Wagon Wheel,
       Viennese whirl, Leibniz, Pocky, gaufrette, barquillo, krumkake, spritz cookie, springerle,
       Parle-G, fortune cookie, Mallomars, MoonPie, Farley's rusk, galleta, cookie dough,
-      cookie crumbs, Tunnock's, sugar cone, cake cone, biscuit base`,
+      cookie crumbs, Tunnock's, sugar cone, cake cone, biscuit base, Morning Coffee, brandy basket`,
     contains: ['wheat'],
     mayContain: ['egg', 'milk', 'soy'],
   },
@@ -317,7 +317,7 @@ export const BAKERY = {
     almondThins: { contains: ['almond'] },
   }),
   ...defineMembers('cake', {
-    lemonDrizzle: { aliases: 'lemon squares, lemon bar', contains: ['lemon'] },
+    lemonDrizzle: { aliases: 'lemon squares, lemon bar, lemon delicious', contains: ['lemon'] },
   }),
   ...defineMembers('crumble', {
     appleCrisp: { contains: ['apple'] },
@@ -368,5 +368,18 @@ export const BAKERY = {
   chocolateFondant: { contains: ['chocolate'], mayContain: ['wheat', 'egg', 'gelatine'] },
   chocolateSlice: { contains: ['chocolate'], mayContain: ['wheat', 'egg', 'coconut', 'treeNuts'] },
   jellySlice: { contains: ['jelly'], mayContain: ['biscuits'] },
+  // Each can also be a slice of the food itself.
+  bakerySlice: {
+    aliases: 'hedgehog slice, Bakewell slice, peppermint slice',
+    mayContain: ['wheat', 'egg', 'milk', 'almond', 'oats', 'coconut', 'mint'],
+  },
+  ...defineMembers('bakerySlice', {
+    coconutSlice: { aliases: 'coconut rough, coconut drops', contains: ['coconut'] },
+    cherrySlice: { contains: ['cherry'] },
+    dateSlice: { contains: ['date'] },
+    jamSlice: { aliases: 'jam ring', contains: ['jam'] },
+    raspberrySlice: { contains: ['raspberry'] },
+    passionFruitSlice: { aliases: 'passionfruit slice', contains: ['passionFruit'] },
+  }),
   sesameRing: { contains: ['sesame'], mayContain: ['wheat'] },
 } as const satisfies FoodTable;

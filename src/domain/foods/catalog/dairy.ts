@@ -51,11 +51,6 @@ export const DAIRY = {
     contains: ['milk'],
   },
   evaporatedMilk: { aliases: 'Carnation milk, evap milk, evap', contains: ['milk'] },
-  infantFormula: {
-    aliases: 'formula, formula milk, baby milk',
-    contains: ['milk'],
-    mayContain: ['soy', 'fish'],
-  },
   kefir: {
     aliases: 'lassi, ayran, doogh, Yakult, filmjolk, kephir, kumis, koumiss',
     contains: ['milk'],

@@ -307,4 +307,26 @@ export const DISHES = {
     mayContain: ['tomato'],
   },
   microwavePopcorn: { contains: ['corn'], mayContain: ['milk', 'soy'] },
+  welshRabbit: {
+    name: 'Welsh rabbit',
+    contains: ['cheese', 'bread'],
+    mayContain: ['mustard', 'worcestershireSauce'],
+  },
+  takeawayPork: {
+    name: 'sweet and sour pork',
+    contains: ['pork'],
+    mayContain: ['batter', 'sweetAndSourSauce'],
+  },
+  takeawayChicken: {
+    name: 'sweet and sour chicken',
+    aliases: 'lemon chicken, honey chicken',
+    contains: ['chicken'],
+    mayContain: ['batter', 'sweetAndSourSauce', 'sesame', 'lemon', 'honey'],
+  },
+  crispyBeef: {
+    aliases: 'orange beef',
+    contains: ['beef'],
+    mayContain: ['batter', 'soySauce', 'sesame', 'orange'],
+  },
+  crispyDuck: { contains: ['duck'], mayContain: ['soySauce'] },
 } as const satisfies FoodTable;

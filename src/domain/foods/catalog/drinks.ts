@@ -108,4 +108,6 @@ export const DRINKS = {
   mead: { contains: ['honey'], mayContain: ['sulphites'] },
   icedCoffee: { contains: ['coffee'], mayContain: ['milk'] },
   whiteCoffee: { contains: ['coffee', 'milk'] },
+  irishCoffee: { name: 'Irish coffee', contains: ['coffee', 'cream'] },
+  whiskySour: { aliases: 'whiskey sour', contains: ['lemon'], mayContain: ['egg'] },
 } as const satisfies FoodTable;

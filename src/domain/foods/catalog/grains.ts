@@ -39,7 +39,7 @@ export const GRAINS = {
       aliases: `durum, wholewheat, wheatgerm, wheat germ, wheat bran, wheat berries, wheatberry,
         triticum, wheat gluten, vital wheat gluten, wheatgrass, wheaten, wheatflour, wheatmeal,
         gehun, aestivum, wheat starch, gliadin, glutenin, Ebly, Red Fife, grano arso,
-        wheat middlings`,
+        wheat middlings, wheaten cornflour`,
     },
     barley: {
       aliases: `malt, malted, malt extract, barley malt, hordeum, barley flour, malt flour, tsampa,
@@ -114,7 +114,7 @@ export const GRAINS = {
     aliases: `Weetabix, Weet-Bix, Weetbix, Shreddies, All-Bran, Grape-Nuts, Special K, Wheaties,
       Shredded Wheat, Mini-Wheats, Raisin Bran, Sultana Bran, Bran Flakes, Cinnamon Toast Crunch,
       Golden Grahams, Honey Smacks, Sugar Puffs, Nutri-Grain, Vita Brits, Fiber One,
-      Fruit 'n Fibre, Frosted Mini Wheats, Curiously Cinnamon`,
+      Fruit 'n Fibre, Frosted Mini Wheats, Curiously Cinnamon, fruit and fibre, fruit & fibre`,
     contains: ['wheat'],
     mayContain: ['barley'],
   },
@@ -169,7 +169,7 @@ export const GRAINS = {
     contains: ['rice'],
   },
   cornflour: {
-    aliases: 'cornstarch, corn starch, corn flour, maize starch, Maizena',
+    aliases: 'cornstarch, corn starch, corn flour, maize starch, maize cornflour, Maizena',
     contains: ['corn'],
   },
   cornmeal: {

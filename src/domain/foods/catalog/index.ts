@@ -8,6 +8,7 @@ import type { FoodDefinition } from './foodDefinition';
 import { FRUIT } from './fruit';
 import { GRAINS } from './grains';
 import { HERBS_AND_SPICES } from './herbsAndSpices';
+import { INFANT_FEEDS } from './infantFeeds';
 import { LEGUMES } from './legumes';
 import { MEAT } from './meat';
 import { NUTS_AND_SEEDS } from './nutsAndSeeds';
@@ -28,6 +29,7 @@ const FOODS = {
   ...FRUIT,
   ...GRAINS,
   ...HERBS_AND_SPICES,
+  ...INFANT_FEEDS,
   ...LEGUMES,
   ...MEAT,
   ...NUTS_AND_SEEDS,

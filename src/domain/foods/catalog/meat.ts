@@ -43,10 +43,10 @@ export const MEAT = {
   ...defineMembers('poultry', {
     chicken: {
       aliases: `hen, poussin, capon, schmaltz, pollo, murgh, Cornish hen, spatchcock,
-        broiler chicken, chook, party wings, leg quarters`,
+        broiler chicken, chook, party wings, leg quarters, chicken breast`,
     },
-    turkey: {},
-    duck: { aliases: 'duckling' },
+    turkey: { aliases: 'turkey breast' },
+    duck: { aliases: 'duckling, duck breast' },
     goose: {},
     quail: {},
     gameBird: {

@@ -2,7 +2,8 @@ import { FOOD_KEYS } from '../catalog';
 import { getFoodAliases, getFoodName } from '../foodGraph';
 import { splitList } from '../tokenizeText';
 import type { FoodKey } from '../types';
-import { NEUTRAL_PHRASES, NEUTRAL_WORDS } from './englishNeutralWords';
+import { GENERAL_WORD_LISTS } from './englishGeneralWords';
+import { NEUTRAL_PHRASES, NEUTRAL_WORD_LISTS } from './englishNeutralWords';
 import type { KeywordType, Vocabulary, VocabularyEntry } from './vocabulary';
 
 const KEYWORDS: [KeywordType, string][] = [
@@ -45,8 +46,19 @@ const FREE_FROM_WORDS: [string, FoodKey[]][] = [
   ['eggless, eggfree', ['egg']],
 ];
 
-const STANDARD_WORDS =
-  'regular, normal, ordinary, standard, conventional, real, any, fat, nonfat, lowfat';
+const SAUCE_MEASURES = 'tsp, tbsp, tbs, teaspoon, tablespoon, splash, dash, drizzle, sodium';
+const CHEESE_DESCRIPTIONS = `crumbled, crumbly, grated, soft, softened, melted, log, rind, rindless,
+  spreadable, mature, aged, tangy, whipped, creamy, wedge`;
+/** Not stemmed, and longest first, since each is compared with the start of a word. */
+const JOINED_UNITS = `tablespoons, tablespoon, teaspoons, teaspoon, ounces, ounce, pounds, pound,
+  grams, gram, cups, cup, tbsp, tsp, lbs, lb, kg, ml, oz, g`;
+const EQUIPMENT_NAMES = `toothpick, cocktail stick, wooden skewer, metal skewer, bamboo skewer,
+  lolly stick, lollipop stick, popsicle stick, twine, kitchen string, parchment, baking paper,
+  greaseproof, wax paper, paper towel, foil, plastic wrap, cling film, cling wrap, clingfilm,
+  cheesecloth, muslin, thermometer, blender, processor, springform, ramekin, saucepan, grill pan,
+  baking dish, baking pan, baking sheet, baking tray, casserole dish, cake tin, cake pan, loaf tin,
+  loaf pan, muffin tin, muffin pan, muffin case, muffin liner, cupcake case, cupcake liner,
+  cookie cutter, rolling pin, piping bag, pastry bag, mandoline, pestle, spatula, wood chip`;
 
 const IRREGULAR_PLURALS = new Map([
   ['leaves', 'leaf'],
@@ -57,7 +69,8 @@ const IRREGULAR_PLURALS = new Map([
 
 const QUALIFIED_NAME_PATTERN = /^vegan |[ -]free /;
 /** The input is stemmed, so "-ly" is "li". */
-const DERIVATION_SUFFIX_PATTERN = /(?:ing|ed|est|li)$/;
+const DERIVATION_SUFFIX_PATTERN = /(?:ing|ed|est|li|less|ness|ful|able|ment)$/;
+const DERIVATION_PREFIX_PATTERN = /^(?:un|re|pre|over|under|non)(?=.{3,}(?:ed|ing)$)/;
 const SILENT_E_PATTERN = /(?:ch|sh|ss|x|o|i)e$/;
 
 /** Gives a singular and its plural one stem: "berry" and "berries" are both "berri". */
@@ -82,9 +95,12 @@ function getEnglishBaseForms(word: string): string[] {
   if (root === word || root.length < 3) {
     return [];
   }
+  const participle = word.replace(DERIVATION_PREFIX_PATTERN, '');
   const hasDoubledConsonant = root[root.length - 1] === root[root.length - 2];
   const baseForms = [root, `${root}e`, ...(hasDoubledConsonant ? [root.slice(0, -1)] : [])];
-  return baseForms.map(stemEnglishWord);
+  const participleForms =
+    participle === word ? [] : [participle, ...getEnglishBaseForms(participle)];
+  return [...baseForms.map(stemEnglishWord), ...participleForms];
 }
 
 function createFoodEntry(key: FoodKey): VocabularyEntry {
@@ -98,21 +114,34 @@ function createFoodEntry(key: FoodKey): VocabularyEntry {
   return { phrases, meaning: { type: 'food', key } };
 }
 
-function getEnglishEntries(): VocabularyEntry[] {
-  return [
-    ...FOOD_KEYS.map(createFoodEntry),
-    ...KEYWORDS.map(([type, list]) => ({ phrases: splitList(list), meaning: { type } })),
-    ...IMITATION_PREFIXES.map(([list, imitatedKeys]): VocabularyEntry => ({
+/** A generator, so that the index can pause between two entries. */
+function* getEnglishEntries(): Generator<VocabularyEntry> {
+  for (const key of FOOD_KEYS) {
+    yield createFoodEntry(key);
+  }
+  for (const [type, list] of KEYWORDS) {
+    yield { phrases: splitList(list), meaning: { type } };
+  }
+  for (const [list, imitatedKeys] of IMITATION_PREFIXES) {
+    yield {
       phrases: splitList(list),
       meaning: { type: 'qualifier', clearedKeys: [], imitatedKeys },
-    })),
-    ...FREE_FROM_WORDS.map(([list, clearedKeys]): VocabularyEntry => ({
+    };
+  }
+  for (const [list, clearedKeys] of FREE_FROM_WORDS) {
+    yield {
       phrases: splitList(list),
       meaning: { type: 'qualifier', clearedKeys, imitatedKeys: [] },
-    })),
-    { phrases: splitList(NEUTRAL_PHRASES), meaning: { type: 'neutral' } },
-    { phrases: NEUTRAL_WORDS.trim().split(/\s+/), meaning: { type: 'neutral' } },
-  ];
+    };
+  }
+  yield { phrases: splitList(NEUTRAL_PHRASES), meaning: { type: 'neutral' } };
+  for (const words of [...NEUTRAL_WORD_LISTS, ...GENERAL_WORD_LISTS]) {
+    yield { phrases: words.trim().split(/\s+/), meaning: { type: 'neutral' } };
+  }
+}
+
+function stemPhrases(list: string): string[] {
+  return splitList(list).map(phrase => phrase.split(' ').map(stemEnglishWord).join(' '));
 }
 
 export const ENGLISH_VOCABULARY: Vocabulary = {
@@ -120,7 +149,33 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
   stemWord: stemEnglishWord,
   getBaseForms: getEnglishBaseForms,
   hasElision: false,
-  hasCompoundWords: false,
-  claimWords: ['dairy', 'gluten'].map(stemEnglishWord),
-  standardWords: splitList(STANDARD_WORDS).map(stemEnglishWord),
+  pluralPattern: /(?<![sui'’]|oo)s$/i,
+  cueWords: {
+    claim: stemPhrases('dairy, gluten'),
+    standard: stemPhrases(
+      'regular, normal, ordinary, standard, conventional, real, any, fat, nonfat, lowfat'
+    ),
+    alternative: stemPhrases('works, fine, too, also, ok, okay, you, any, use, used, prefer'),
+    accompaniment: stemPhrases('with, in, over'),
+    purpose: stemPhrases('for, to, into'),
+    example: stemPhrases(
+      'such as, like, e . g ., eg, preferably, ideally, use, used, recommend, prefer, love'
+    ),
+    equipment: stemPhrases(EQUIPMENT_NAMES),
+    unit: splitList(JOINED_UNITS),
+    shortPrefix: ['egg', 'soy'],
+  },
+  shortNames: [
+    { word: 'soy', key: 'soySauce', cueWords: stemPhrases(SAUCE_MEASURES) },
+    { word: 'goat', key: 'goatCheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) },
+    { word: 'sheep', key: 'cheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) },
+    { word: 'blue', key: 'blueCheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) },
+    { word: 'buffalo', key: 'mozzarella', cueWords: stemPhrases('ball, torn, drained') },
+    {
+      word: 'bourbon',
+      key: 'chocolateBiscuits',
+      cueWords: stemPhrases('crushed, broken, crumbled, pack, packet'),
+      isPluralSufficient: true,
+    },
+  ],
 };

@@ -194,7 +194,7 @@ const MANUFACTURERS = `
   ortega herdez bertolli wegmans publix safeway ocado iceland napolina tilda bustelo pepperidge`;
 
 /** Whitespace-separated words that name no food. */
-export const NEUTRAL_WORDS = [
+export const NEUTRAL_WORD_LISTS = [
   UNITS,
   PREPARATIONS,
   DESCRIPTIONS,
@@ -205,7 +205,7 @@ export const NEUTRAL_WORDS = [
   FUNCTION_WORDS,
   LABEL_TERMS,
   MANUFACTURERS,
-].join(' ');
+];
 
 /** Comma-separated phrases that name no food, although a word in them can. */
 export const NEUTRAL_PHRASES = `
@@ -225,4 +225,11 @@ export const NEUTRAL_PHRASES = `
   Old El Paso, Lee Kum Kee, Blue Dragon, Del Monte, Dr Oetker, mix of, mixture of, non vegan,
   non vegetarian, non gluten free, loaf tin, loaf pan, casserole dish, bone in, in shell,
   boil in bag, shelf stable, the mother, to toast the, to pour, to spoon, to dip, for dipping,
-  to fill, to stuff, for the base`;
+  to fill, to stuff, for the base,
+  wooden skewer, metal skewer, bamboo skewer, lolly stick, lollipop stick, popsicle stick,
+  kitchen string, baking paper, greaseproof, paper towel, grill pan, baking dish, baking pan,
+  baking sheet, baking tray, piping bag, pastry bag, wood chip, base recipe, bite size,
+  bite sized, to bake, no bake, blind bake, to melt, to rub, mix in, mix well, mix together, a mix, a mixture,
+  the mixture, this mixture, creamy or crunchy, creamy or chunky, crunchy or creamy, chunky or creamy,
+  finger length, your finger, St Louis, Sri Lankan, Puerto Rican, Tex Mex, Hong Kong, Le Creuset,
+  Great Value, Simply Organic, Central Milling, Doves Farm, Silver Spoon, Tate & Lyle, O.K.`;

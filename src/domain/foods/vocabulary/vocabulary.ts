@@ -68,18 +68,63 @@ export interface VocabularyEntry {
   meaning: Meaning;
 }
 
+export type Cue =
+  /** Names an allergen in a claim, but is not an ingredient: "dairy". */
+  | 'claim'
+  /** Stands for the usual form of a food: "oat milk (or regular)". */
+  | 'standard'
+  /** Marks a clause that names an alternative to the preceding food: "whole works too". */
+  | 'alternative'
+  /** Precedes a food that is not the line's main ingredient: "with". */
+  | 'accompaniment'
+  /** Precedes what an ingredient is used for: "for". */
+  | 'purpose'
+  /** Precedes a brand or a variety: "such as". */
+  | 'example'
+  /** Makes a line without a food complete: "toothpicks". */
+  | 'equipment'
+  /** A unit that pasted text can join to the next word: "250mlcream". */
+  | 'unit'
+  /** A food name of three letters that starts few other words: "egg". */
+  | 'shortPrefix';
+
+/** A word that stands for the food `key` when one of `cueWords` is near: "goat, crumbled". */
+export interface ShortName {
+  word: string;
+  key: FoodKey;
+  cueWords: readonly string[];
+  /** True when the plural needs no cue: "bourbons". */
+  isPluralSufficient?: boolean;
+}
+
+export interface CompoundRules {
+  /** Two-letter words that are common in compounds. Others would make any word splittable. */
+  shortParts: readonly string[];
+  /** The inflections and linking elements that can follow any part. */
+  partEndings: readonly string[];
+}
+
 /** The matcher's phrases and word rules for one language. */
 export interface Vocabulary extends WordRules {
-  /** Called once, on first use. When two entries have the same phrase, the first one applies. */
-  getEntries: () => VocabularyEntry[];
+  /** When two entries have the same phrase, the first one applies. */
+  getEntries: () => Iterable<VocabularyEntry>;
   /** A vocabulary with the same word rules, whose phrases apply unless `getEntries` has them. */
   baseVocabulary?: Vocabulary;
-  /** True when a food name inside a longer word is a definite match, as in "Vollmilchpulver". */
-  hasCompoundWords: boolean;
-  /** Stemmed words that name an allergen in a claim but are not ingredients: "dairy". */
-  claimWords: readonly string[];
-  /** Stemmed words that stand for the usual form of a food, as in "oat milk (or regular)". */
-  standardWords: readonly string[];
+  /** Set when a food name inside a longer word is a definite match, as in "Vollmilchpulver". */
+  compoundRules?: CompoundRules;
+  /** Matches a plural noun as it is written. */
+  pluralPattern?: RegExp;
+  /** Stemmed words. A cue keeps its own meaning, and changes how the terms near it are read. */
+  cueWords: Partial<Record<Cue, readonly string[]>>;
+  shortNames?: readonly ShortName[];
   /** Returns the stems that a stemmed word can be derived from: "slicing" from "slice". */
   getBaseForms: (word: string) => string[];
+}
+
+export function isCue(
+  term: { value: string } | undefined,
+  cue: Cue,
+  { cueWords }: Vocabulary
+): boolean {
+  return term !== undefined && (cueWords[cue]?.includes(term.value) ?? false);
 }

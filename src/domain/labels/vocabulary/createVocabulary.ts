@@ -8,10 +8,7 @@ import {
   type KeywordPhrases,
 } from './createEntries';
 
-interface LanguageDefinition extends Pick<
-  Vocabulary,
-  'stemWord' | 'hasElision' | 'hasCompoundWords'
-> {
+interface LanguageDefinition extends Pick<Vocabulary, 'stemWord' | 'hasElision' | 'compoundRules'> {
   foods: FoodPhrases;
   keywords: KeywordPhrases;
   /** Whitespace-separated words that name no allergenic food. */
@@ -65,8 +62,7 @@ export function createVocabulary(definition: LanguageDefinition): Vocabulary {
   return {
     getBaseForms: () => [],
     ...wordRules,
-    claimWords: [],
-    standardWords: [],
+    cueWords: {},
     getEntries: () => [
       ...createFoodEntries(foods),
       ...createKeywordEntries(keywords),

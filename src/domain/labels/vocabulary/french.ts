@@ -261,5 +261,4 @@ export const FRENCH_VOCABULARY = createVocabulary({
   stemWord: stemFrenchWord,
   getBaseForms: word => [word.replace(FEMININE_SUFFIX_PATTERN, '$1')],
   hasElision: true,
-  hasCompoundWords: false,
 });

@@ -246,5 +246,5 @@ export const GERMAN_VOCABULARY = createVocabulary({
   glutenFreeClaim: { phrase: 'Gluten frei', type: 'qualifier' },
   stemWord: word => word.replace(TRANSCRIBED_UMLAUT_PATTERN, '$1'),
   hasElision: false,
-  hasCompoundWords: true,
+  compoundRules: { shortParts: ['ol', 'ei'], partEndings: ['n', 'e', 's', 'en', 'er', 'es', 'em'] },
 });

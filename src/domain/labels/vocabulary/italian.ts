@@ -259,5 +259,4 @@ export const ITALIAN_VOCABULARY = createVocabulary({
   glutenFreeClaim: { phrase: 'senza glutine', type: 'postfixQualifier' },
   stemWord: stemItalianWord,
   hasElision: true,
-  hasCompoundWords: false,
 });

@@ -250,5 +250,4 @@ export const SPANISH_VOCABULARY = createVocabulary({
   stemWord: stemSpanishWord,
   getBaseForms: word => (word.endsWith('a') ? [`${word.slice(0, -1)}o`] : []),
   hasElision: false,
-  hasCompoundWords: false,
 });

@@ -48,7 +48,7 @@ test('includes the keys of every data file exactly once', () => {
 });
 
 test('gives each normalized phrase one meaning', () => {
-  const phrases = ENGLISH_VOCABULARY.getEntries().flatMap(entry => entry.phrases);
+  const phrases = [...ENGLISH_VOCABULARY.getEntries()].flatMap(entry => entry.phrases);
 
   const values = phrases.map(phrase => getPhraseValues(phrase, ENGLISH_VOCABULARY).join(' '));
 

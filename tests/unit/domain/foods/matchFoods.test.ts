@@ -19,6 +19,8 @@ describe('normalization', () => {
     ['a soft hyphen', 'sesa\u00adme', 'sesame'],
     ['a non-breaking space', 'oat\u00a0milk', 'oatDrink'],
     ['full-width letters', 'ｍｉｌｋ', 'milk'],
+    ['mathematical bold letters', '𝗠𝗶𝗹𝗸', 'milk'],
+    ['no space after a long unit', '1 teaspoonbaking soda', 'bakingSoda'],
     ['a curly apostrophe', 'goat’s milk', 'goatMilk'],
     ['no space after a number', '3eggs', 'egg'],
     ['no space after a unit', '250mlcream', 'cream'],
@@ -38,6 +40,14 @@ describe('normalization', () => {
     const spans = matchFoods(text).matches.map(match => match.span);
 
     expect(getSpanTexts(text, spans)).toEqual(['crème\u200b fraîche', 'Eggs']);
+  });
+
+  test('returns spans into text with styled letters', () => {
+    const text = '𝟮 𝐞𝐠𝐠𝐬 and 𝘴𝘰𝘺 sauce';
+
+    const spans = matchFoods(text).matches.map(match => match.span);
+
+    expect(getSpanTexts(text, spans)).toEqual(['𝐞𝐠𝐠𝐬', '𝘴𝘰𝘺 sauce']);
   });
 
   test('keeps every span inside arbitrary text', () => {
@@ -75,6 +85,60 @@ describe('longest alias', () => {
     'does not join words across the punctuation in %j',
     text => {
       expect(getKeys(text)).toEqual(['coconut', 'milk']);
+    }
+  );
+});
+
+describe('layout', () => {
+  test.each([' ▢ ', ' ● ', '* ', '\t', ' -', ' | ', ' 🔸', ' ✓ ', '\\'])(
+    'the symbol %j separates two foods',
+    symbol => {
+      const { matches, isRecognized } = matchFoods(`rice${symbol}milk`);
+
+      expect(matches.map(match => match.key)).toEqual(['rice', 'milk']);
+      expect(isRecognized).toBe(true);
+    }
+  );
+
+  test.each(['"rice" milk', 'rice-milk', 'Rice® milk', '1½ cups RICE MILK'])(
+    '%j is one food',
+    text => {
+      expect(getKeys(text)).toEqual(['riceDrink']);
+    }
+  );
+
+  test('a symbol inside a name keeps the allergens of the whole name', () => {
+    expect(getAllergens('**soy** sauce').contains).toEqual(['gluten', 'soy']);
+  });
+
+  test.each(['hazelnuts milk', 'rice MILK', 'peanuts butter', 'coconut MILK powder'])(
+    '%j is a list without a comma',
+    text => {
+      expect(getAllergens(text).contains).toContain('milk');
+    }
+  );
+});
+
+describe('foods that ordinary words name', () => {
+  test.each([
+    ['4 oz goat, crumbled', 'milk'],
+    ['100 g blue, crumbled over the pears', 'milk'],
+    ['1 ball buffalo, torn', 'milk'],
+    ['8 bourbons', 'gluten'],
+    ['200 g bourbon, crushed', 'gluten'],
+    ['wheaten cornflour', 'gluten'],
+  ])('%j contains %s', (text, key) => {
+    expect(getAllergens(text).contains).toContain(key);
+  });
+
+  test.each(['2 pieces coconut slice', 'sweet and sour pork'])('%j may contain gluten', text => {
+    expect(getAllergens(text).possible).toContain('gluten');
+  });
+
+  test.each(['1 kg goat, cubed', '2 tbsp bourbon', '2 lemon slices', 'maize cornflour'])(
+    '%j has no common allergen',
+    text => {
+      expect(getAllergens(text)).toEqual({ contains: [], possible: [] });
     }
   );
 });
@@ -141,6 +205,12 @@ describe('recognition', () => {
     '1 x 400g tin tomatoes',
     '1 ball mozzarella',
     'oil, for oiling the tray',
+    '8 wooden skewers',
+    'vanilla extract or paste',
+    'water, to loosen the mixture',
+    'salt, such as Zorblax',
+    '3 Zorblax apples',
+    "1 tsp sugar (don't worry if you happen to miss it)",
   ])('recognizes %s', text => {
     expect(matchFoods(text).isRecognized).toBe(true);
   });
@@ -156,6 +226,9 @@ describe('recognition', () => {
     ['rice and 花生', '花生'],
     ['rice and 🥜', '🥜'],
     ['1 cup Half Baked', '1 cup Half Baked'],
+    ['cookies, such as Zorblax', 'Zorblax'],
+    ['Zorblax chicken', 'Zorblax'],
+    ['chicken with the sauce', 'sauce'],
     ['constructor', 'constructor'],
   ])('marks the unknown part of %s', (text, expectedText) => {
     const { isRecognized, unrecognizedSpans } = matchFoods(text);
@@ -190,7 +263,7 @@ describe('near misses', () => {
 });
 
 describe('an ingredient without its noun', () => {
-  test.each(['2 whites, whisked with sugar', '100 g blue, crumbled over the pears'])(
+  test.each(['2 whites, whisked with sugar', '100 g red, shaved over the pears'])(
     'is unrecognized in "%s"',
     text => {
       expect(matchFoods(text).isRecognized).toBe(false);

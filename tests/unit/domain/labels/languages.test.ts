@@ -92,7 +92,7 @@ test.each([
   ['cashew', 'Noix, sel', 'fr', 'mayContain'],
   ['walnut', 'Noci, sale', 'it', 'contains'],
   ['wheat', 'Dinkelvollkornmehl, Salz', 'de', 'contains'],
-  ['wheat', 'Harina de centeno, sal', 'es', 'mayContain'],
+  ['wheat', 'Harina de centeno, sal', 'es', 'possible'],
   ['salmon', 'Salmón ahumado, sal', 'es', 'contains'],
   ['shellfish', 'Riso, sale', 'it', 'noMatch'],
   ['nuts', 'Reis, Salz', 'de', 'noMatch'],
@@ -117,14 +117,11 @@ test('reads each language of a bilingual label', () => {
 test.each(LABEL_LANGUAGES)('each phrase of the %s vocabulary has its own meaning', language => {
   const vocabulary = LABEL_VOCABULARIES[language];
 
-  const mismatches = vocabulary
-    .getEntries()
-    .flatMap(({ phrases, meaning }) =>
-      phrases.filter(
-        phrase =>
-          JSON.stringify(readTerms(phrase, vocabulary)[0].meaning) !== JSON.stringify(meaning)
-      )
-    );
+  const mismatches = [...vocabulary.getEntries()].flatMap(({ phrases, meaning }) =>
+    phrases.filter(
+      phrase => JSON.stringify(readTerms(phrase, vocabulary)[0].meaning) !== JSON.stringify(meaning)
+    )
+  );
 
   expect(mismatches).toEqual([]);
 });

@@ -1,0 +1,12 @@
+import { prepareNearMissIndex } from './findSimilarFoods';
+import { prepareSuggestions } from './suggestFoods';
+import { ENGLISH_VOCABULARY } from './vocabulary/english';
+import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
+
+/** Builds the matcher's indexes ahead of their first use, yielding after each small step. */
+export function* prepareFoodIndexes(): Generator<void> {
+  const index = getVocabularyIndex(ENGLISH_VOCABULARY);
+  yield* index.prepare();
+  yield* prepareNearMissIndex(index);
+  yield* prepareSuggestions();
+}

@@ -1,0 +1,96 @@
+import { findTerms, getFoodKey, type Term } from './findTerms';
+import { getDefiniteAllergens } from './foodContents';
+import type { TextSpan, Token } from './types';
+import type { Vocabulary } from './vocabulary/vocabulary';
+
+function getTermAllergens(term: Term): readonly string[] {
+  const key = getFoodKey(term);
+  return key ? getDefiniteAllergens(key) : [];
+}
+
+/** Returns true when `terms` contain a common allergen that `otherTerms` do not. */
+function hasExtraAllergen(terms: Term[], otherTerms: Term[]): boolean {
+  const otherKeys = otherTerms.flatMap(getTermAllergens);
+  return terms.flatMap(getTermAllergens).some(key => !otherKeys.includes(key));
+}
+
+function splitTokens(tokens: Token[], index: number, vocabulary: Vocabulary): Term[] {
+  return [
+    ...findTerms(tokens.slice(0, index), vocabulary),
+    ...findTerms(tokens.slice(index), vocabulary),
+  ];
+}
+
+/**
+ * Returns the two foods of a name such as "soya milk", which hides the allergen of one of them.
+ * `isBoundary` selects the adjacent tokens between which `term` can be split.
+ */
+export function splitJoinedFoods(
+  term: Term,
+  vocabulary: Vocabulary,
+  isBoundary: (first: Token, second: Token) => boolean = () => true
+): Term[] | null {
+  const { tokens = [] } = term;
+  for (let index = 1; index < tokens.length && getFoodKey(term); index++) {
+    const first = tokens[index - 1];
+    const second = tokens[index];
+    // The parts of a compound word share one span, and cannot be two items of a list.
+    if (!first || !second || first.end > second.start || !isBoundary(first, second)) {
+      continue;
+    }
+    const parts = splitTokens(tokens, index, vocabulary);
+    if (parts.length === 2 && parts.every(getFoodKey) && hasExtraAllergen(parts, [term])) {
+      return parts;
+    }
+  }
+  return null;
+}
+
+/** Returns true for "hazelnuts milk" and "rice MILK", which are lists without a comma. */
+function hasItemBoundary(
+  first: TextSpan,
+  second: TextSpan,
+  text: string,
+  { pluralPattern }: Vocabulary
+): boolean {
+  const firstWord = text.slice(first.start, first.end);
+  const secondWord = text.slice(second.start, second.end);
+  return (
+    pluralPattern?.test(firstWord) ||
+    (secondWord === secondWord.toUpperCase() && firstWord !== firstWord.toUpperCase())
+  );
+}
+
+/** Returns the names that a symbol interrupts and that add an allergen: "**soy** sauce". */
+function findInterruptedFoods(tokens: Token[], vocabulary: Vocabulary): Term[] {
+  const tokensAfterSymbol = new Set(
+    tokens.filter((token, index) => token.type === 'word' && tokens[index - 1]?.type === 'symbol')
+  );
+  if (tokensAfterSymbol.size === 0) {
+    return [];
+  }
+  const otherTokens = tokens.filter(token => token.type !== 'symbol');
+  return findTerms(otherTokens, vocabulary).filter(term => {
+    const { tokens: termTokens = [] } = term;
+    const index = termTokens.findIndex(
+      (token, offset) => offset > 0 && tokensAfterSymbol.has(token)
+    );
+    return index > 0 && hasExtraAllergen([term], splitTokens(termTokens, index, vocabulary));
+  });
+}
+
+/**
+ * Groups `tokens` into terms. Where the layout of `text` allows words to be one food or two, keeps
+ * the allergens of both readings.
+ */
+export function resolveJoins(tokens: Token[], text: string, vocabulary: Vocabulary): Term[] {
+  const isBoundary = (first: Token, second: Token): boolean =>
+    hasItemBoundary(first, second, text, vocabulary);
+  const terms = findTerms(tokens, vocabulary).flatMap(
+    term => (term.tokens && splitJoinedFoods(term, vocabulary, isBoundary)) ?? term
+  );
+  const interruptedFoods = findInterruptedFoods(tokens, vocabulary);
+  return interruptedFoods.length === 0
+    ? terms
+    : [...terms, ...interruptedFoods].sort((first, second) => first.start - second.start);
+}

@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+
+import { prepareFoodIndexes } from '@/domain/foods/prepareFoodIndexes';
+import { runTimeSlice } from '@/domain/foods/runTimeSlice';
+
+/** Lets the first screen load and draw. */
+const START_DELAY_MS = 500;
+
+/** Builds the matcher's indexes in short slices after start-up, so that no tap waits for them. */
+export function useIndexPreparation(): void {
+  useEffect(() => {
+    const steps = prepareFoodIndexes();
+    let timer = setTimeout(runNextSlice, START_DELAY_MS);
+
+    function runNextSlice(): void {
+      if (runTimeSlice(steps)) {
+        timer = setTimeout(runNextSlice);
+      }
+    }
+
+    return () => clearTimeout(timer);
+  }, []);
+}
