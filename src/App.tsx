@@ -5,6 +5,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { useIndexPreparation } from '@/hooks/useIndexPreparation';
 import { ServicesContext, useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSettings';
 import { useStartup } from '@/hooks/useStartup';
@@ -24,6 +25,7 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
 }
 
 function StartedApp(): ReactNode {
+  useIndexPreparation();
   return (
     <ThemeProvider appearance={useSetting('appearance')}>
       <FamilyProvider>

@@ -16,7 +16,7 @@ test('a lookup indexes only its own partition', () => {
   const { index, stemWord } = createObservedIndex();
 
   expect(index.getMeaning('cashew')).toEqual({ type: 'food', key: 'cashew' });
-  expect(stemWord.mock.calls.map(([word]) => word)).not.toContain('mozzarella');
+  expect(stemWord.mock.calls.map(([word]) => word)).not.toContain('spinach');
 });
 
 test('a lookup in the middle of the preparation finds a later entry', () => {
