@@ -2,9 +2,10 @@ import { t } from 'i18next';
 
 import type { Allergen } from '@/schemas/allergenKeys';
 import type { ToleratedForm } from '@/schemas/allergy';
+import type { AllergyFields } from '@/schemas/forms/allergyForm';
 
 import type { DateFormatter } from './dateFormatter';
-import { formatAllergenList } from './formatters';
+import { formatAllergenList, formatSeverity } from './formatters';
 
 type FormName = Pick<ToleratedForm, 'formKey' | 'customName'>;
 
@@ -35,4 +36,13 @@ export function formatToleratedForm(
     clinician: form.clinician,
     date: dates.formatDate(form.allowedDate),
   });
+}
+
+/** "Mild allergy · not confirmed" or "Outgrown on 3 Nov 2026" */
+export function formatAllergyStatus(allergy: AllergyFields, dates: DateFormatter): string {
+  if (allergy.outgrownDate !== null) {
+    return t('allergies.outgrown.status', { date: dates.formatDate(allergy.outgrownDate) });
+  }
+  const severity = formatSeverity(allergy);
+  return allergy.confirmed ? severity : t('allergies.unconfirmedLabel', { name: severity });
 }

@@ -1,9 +1,11 @@
 import { t } from 'i18next';
 
 import { getAgeInMonths, type ChildProfile } from '@/domain/children/childProfile';
+import { getRecordVariants } from '@/domain/records/fieldValues';
 import type { Allergen } from '@/schemas/allergenKeys';
 import { getAllergyKind, type Allergy, type KindFields } from '@/schemas/allergy';
 import type { Child } from '@/schemas/child';
+import { fromKilograms, getWeightEntry } from '@/schemas/weight';
 import { isolateText } from '@/translations/isolateText';
 
 const MAX_AGE_SHOWN_IN_MONTHS = 23;
@@ -51,11 +53,30 @@ function formatAge(ageInMonths: number): string {
     : t('children.ageYears', { count: Math.floor(ageInMonths / 12) });
 }
 
+/** Doses are prescribed by the kilogram, so a weight in pounds shows both units. */
+function formatWeightValue(child: Child): string {
+  const { weightKg } = child;
+  if (weightKg === null) {
+    return '';
+  }
+  return getWeightEntry(child)?.unit === 'lb'
+    ? t('children.weightValueInPounds', {
+        weightLb: fromKilograms(weightKg, 'lb'),
+        weightKg: Number(weightKg.toFixed(1)),
+      })
+    : t('children.weightValue', { weightKg });
+}
+
+/** Returns "16.5 kg", "52 lb (23.6 kg)", or "26 kg or 15 kg" while two phones disagree. */
+export function formatWeight(child: Child): string {
+  return getRecordVariants(child, ['weightKg'])
+    .map(formatWeightValue)
+    .filter(Boolean)
+    .join(t('children.weightSeparator'));
+}
+
 /** Returns "4 years · 16.5 kg", leaving out what is not recorded. */
 export function formatAgeAndWeight(child: Child, now: Date): string {
   const ageInMonths = getAgeInMonths(child, now);
-  return joinDetails(
-    ageInMonths !== null && formatAge(ageInMonths),
-    child.weightKg !== null && t('children.weightValue', { weightKg: child.weightKg })
-  );
+  return joinDetails(ageInMonths !== null && formatAge(ageInMonths), formatWeight(child));
 }

@@ -9,7 +9,7 @@ export const WEIGHT_UNITS = ['kg', 'lb'] as const;
 const weightEntrySchema = z.object({
   weightKg: z.number().positive(),
   unit: z.enum(WEIGHT_UNITS),
-  date: calendarDateSchema,
+  date: calendarDateSchema.nullable(),
 });
 
 export const childSchema = baseRecordSchema.extend({

@@ -7,12 +7,17 @@ import { AppDialog } from '@/components/dialogs/AppDialog';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
+  description?: string;
   /** Read when the screen closes, which can precede the render that follows a save. */
   isCommitted: () => boolean;
 }
 
 /** Asks before the back button or gesture closes a screen with unsaved input. */
-export function DiscardGuard({ hasChanges, isCommitted }: DiscardGuardProps): ReactNode {
+export function DiscardGuard({
+  hasChanges,
+  description,
+  isCommitted,
+}: DiscardGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -34,7 +39,7 @@ export function DiscardGuard({ hasChanges, isCommitted }: DiscardGuardProps): Re
     blockedAction && (
       <AppDialog
         title={t('forms.discard.title')}
-        description={t('forms.discard.description')}
+        description={description ?? t('forms.discard.description')}
         dismissLabel={t('forms.discard.keep')}
         onDismiss={() => setBlockedAction(null)}
         action={{
@@ -51,8 +56,8 @@ export function DiscardGuard({ hasChanges, isCommitted }: DiscardGuardProps): Re
 export function FormDiscardGuard<TValues extends FieldValues, TOutput>({
   control,
   hasChanges,
-  isCommitted,
+  ...guardProps
 }: DiscardGuardProps & { control: Control<TValues, unknown, TOutput> }): ReactNode {
   const { isDirty } = useFormState({ control });
-  return <DiscardGuard hasChanges={isDirty || hasChanges} isCommitted={isCommitted} />;
+  return <DiscardGuard hasChanges={isDirty || hasChanges} {...guardProps} />;
 }

@@ -27,6 +27,8 @@ interface FormTemplateProps<TValues extends FieldValues, TOutput> {
   form: UseFormReturn<TValues, unknown, TOutput>;
   /** True when the screen holds unsaved input that is not a field of `form`. */
   hasExternalChanges?: boolean;
+  /** Replaces the discard dialog's text, for a screen on which some input is saved at once. */
+  discardDescription?: string;
   submitLabel: string;
   /** Saves `values` and leaves the screen. If it rejects, the draft stays open with a message. */
   onSubmit: (values: TOutput) => Promise<void> | void;
@@ -39,6 +41,7 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
   actions,
   form,
   hasExternalChanges = false,
+  discardDescription,
   submitLabel,
   onSubmit,
   deletion,
@@ -121,6 +124,7 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
       )}
       <FormDiscardGuard
         control={form.control}
+        description={discardDescription}
         hasChanges={hasExternalChanges}
         isCommitted={() => committedValuesRef.current === JSON.stringify(form.getValues())}
       />

@@ -1,6 +1,8 @@
+import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { getAllergenId, type Allergen } from '@/schemas/allergenKeys';
 import type { ToleratedForm } from '@/schemas/allergy';
 
+import { FORM_KEYS_BY_FOOD } from './allergenOptions';
 import type { ChildProfile } from './childProfile';
 
 /** Returns a string that is equal for two entries of the same form. */
@@ -22,4 +24,10 @@ export function findToleratedForms(
   return forms.filter(form =>
     otherLists.every(list => list.map(getToleratedFormId).includes(getToleratedFormId(form)))
   );
+}
+
+/** Free text that names several foods has none: "baked" must not extend from egg to peanut. */
+export function getSuggestedFormKeys(allergen: Allergen): ToleratedForm['formKey'][] {
+  const [foodKey, ...otherKeys] = resolveAllergen(allergen).foodKeys;
+  return foodKey && otherKeys.length === 0 ? (FORM_KEYS_BY_FOOD[foodKey] ?? []) : [];
 }

@@ -10,6 +10,7 @@ import { buildInsert } from '@/domain/records/recordChanges';
 import { useIsRootScreen } from '@/hooks/useIsRootScreen';
 import { useNow } from '@/hooks/useNow';
 import { useRecordId, useWriteRecords } from '@/hooks/useRecordWrites';
+import { useServices } from '@/hooks/useServices';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createChildFormSchema, getChildFormValues } from '@/schemas/forms/childForm';
@@ -21,7 +22,11 @@ export function AddChildScreen({ navigation, route }: ScreenProps<'AddChild'>): 
   const writeRecords = useWriteRecords();
   const updateSettings = useUpdateSettings();
   const childId = useRecordId();
-  const form = useZodForm(createChildFormSchema(toCalendarDate(useNow())), getChildFormValues());
+  const { regionCode } = useServices().deviceInfo;
+  const form = useZodForm(
+    createChildFormSchema(toCalendarDate(useNow())),
+    getChildFormValues(regionCode)
+  );
   const allergyDrafts = route.params?.allergyDrafts ?? [];
   const hasAllergyDrafts = allergyDrafts.length > 0;
   const isFirstRun = useIsRootScreen();
@@ -68,7 +73,7 @@ export function AddChildScreen({ navigation, route }: ScreenProps<'AddChild'>): 
         <AllergyList
           allergies={allergyDrafts}
           onAdd={() => openAllergyEditor(allergyDrafts.length)}
-          onEdit={openAllergyEditor}
+          onEdit={(_draft, index) => openAllergyEditor(index)}
         />
       </ChildFields>
     </FormTemplate>

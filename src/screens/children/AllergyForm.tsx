@@ -1,38 +1,65 @@
 import type { ReactNode } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { AllergenField } from '@/components/organisms/children/AllergenField';
+import { KindField } from '@/components/organisms/children/KindField';
+import { OutgrownField } from '@/components/organisms/children/OutgrownField';
+import { ToleratedFormsField } from '@/components/organisms/children/ToleratedFormsField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
+import { getAllergenIdentity } from '@/domain/children/allergenIdentity';
+import { toAllergyFormValues } from '@/domain/children/allergyFormValues';
+import { toCalendarDate } from '@/domain/dates/calendarDate';
+import { useNow } from '@/hooks/useNow';
 import { useZodForm } from '@/hooks/useZodForm';
-import { formatAllergenList } from '@/presenters/formatters';
-import type { Allergen } from '@/schemas/allergenKeys';
-import { allergySchema, SEVERITIES } from '@/schemas/allergy';
+import { formatAllergen, formatAllergenList } from '@/presenters/formatters';
+import { SEVERITIES } from '@/schemas/allergy';
 import {
   createAllergyFormSchema,
-  getAllergyFormValues,
+  listFormAllergens,
   type AllergyFields,
 } from '@/schemas/forms/allergyForm';
 
 interface AllergyFormProps {
   childName: string;
+  /** Undefined when adding, in which case several foods can be selected. */
   allergy: AllergyFields | undefined;
-  otherAllergens: Allergen[];
-  onSubmit: (fields: AllergyFields) => Promise<void> | void;
+  /** Overrides the initial values. */
+  suggestedFields?: Partial<AllergyFields>;
+  otherAllergies: AllergyFields[];
+  onSubmit: (allergies: AllergyFields[]) => Promise<void> | void;
   onDelete: () => Promise<void> | void;
 }
 
 export function AllergyForm({
   childName,
   allergy,
-  otherAllergens,
+  suggestedFields,
+  otherAllergies,
   onSubmit,
   onDelete,
 }: AllergyFormProps): ReactNode {
   const { t } = useTranslation();
-  const form = useZodForm(createAllergyFormSchema(otherAllergens), getAllergyFormValues(allergy));
+  const today = toCalendarDate(useNow());
+  // A duplicate that another phone added must not block an edit of this entry.
+  const ownIdentity = allergy && getAllergenIdentity(allergy);
+  const form = useZodForm(
+    createAllergyFormSchema({
+      otherAllergies: otherAllergies.filter(other => getAllergenIdentity(other) !== ownIdentity),
+      getIdentity: getAllergenIdentity,
+      formatName: formatAllergen,
+      today,
+    }),
+    toAllergyFormValues({ ...allergy, ...suggestedFields })
+  );
   const { control } = form;
+  const toleratedForms = useFieldArray({ control, name: 'toleratedForms' });
+  const [selection, customName] = useWatch({ control, name: ['allergens', 'customName'] });
+  const allergens = listFormAllergens({ allergens: selection, customName });
+  const count = allergens.length;
+  const [onlyAllergen] = selection.length + Number(customName !== null) === 1 ? allergens : [];
 
   return (
     <FormTemplate
@@ -42,7 +69,7 @@ export function AllergyForm({
           : t('allergies.editorTitle')
       }
       form={form}
-      submitLabel={t('allergies.save')}
+      submitLabel={count > 1 ? t('allergies.saveSeveral', { count }) : t('allergies.save')}
       onSubmit={onSubmit}
       deletion={
         allergy && {
@@ -55,20 +82,17 @@ export function AllergyForm({
         }
       }
     >
-      <AllergenField control={control} />
-      <ChoiceField
+      <AllergenField
         control={control}
-        name='type'
-        label={t('allergies.type')}
-        options={allergySchema.shape.type.options.map(value => ({
-          value,
-          label: t(`allergies.types.${value}`),
-        }))}
+        isMultiple={!allergy}
+        onSelectionChange={() => toleratedForms.remove()}
       />
+      <KindField control={control} />
       <ChoiceField
         control={control}
         name='severity'
         label={t('allergies.severity')}
+        hint={count > 1 ? t('allergies.severalHint', { count }) : undefined}
         options={SEVERITIES.map(value => ({ value, label: t(`allergies.severities.${value}`) }))}
       />
       <ChoiceField
@@ -88,7 +112,18 @@ export function AllergyForm({
           },
         ]}
       />
+      {onlyAllergen && (
+        <ToleratedFormsField
+          control={control}
+          fieldArray={toleratedForms}
+          allergen={onlyAllergen}
+          today={today}
+        />
+      )}
       <TextField control={control} name='notes' label={t('allergies.notes')} multiline />
+      {allergy && (
+        <OutgrownField control={control} foodName={formatAllergenList(allergens)} today={today} />
+      )}
     </FormTemplate>
   );
 }

@@ -20,8 +20,8 @@ export function DraftAllergyScreen({ navigation, route }: ScreenProps<'DraftAlle
     <AllergyForm
       childName={childName}
       allergy={allergyDrafts[draftIndex]}
-      otherAllergens={otherDrafts}
-      onSubmit={fields => returnDrafts([...precedingDrafts, fields, ...followingDrafts])}
+      otherAllergies={otherDrafts}
+      onSubmit={drafts => returnDrafts([...precedingDrafts, ...drafts, ...followingDrafts])}
       onDelete={() => returnDrafts(otherDrafts)}
     />
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormLoader } from '@/components/templates/FormLoader';
-import { buildDelete } from '@/domain/records/recordChanges';
+import { buildDelete, buildInsert } from '@/domain/records/recordChanges';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
@@ -16,11 +16,17 @@ interface StoredAllergyFormProps extends ScreenProps<'EditAllergy'> {
 }
 
 function StoredAllergyForm({ navigation, route, editor }: StoredAllergyFormProps): ReactNode {
-  const { child, allergies } = useChildProfile(route.params.childId);
+  const { child, allergies, outgrownAllergies } = useChildProfile(route.params.childId);
   const writeRecords = useWriteRecords();
 
-  async function saveAllergy(fields: AllergyFields): Promise<void> {
-    await editor.saveRecord(fields);
+  async function saveAllergies([fields, ...otherFields]: AllergyFields[]): Promise<void> {
+    // Derived ids make a repeated submission idempotent.
+    const inserts = otherFields.map((item, index) =>
+      buildInsert('allergy', { id: `${editor.id}-${index}`, childId: child.id }, item)
+    );
+    if (fields) {
+      await editor.saveRecord(fields, inserts);
+    }
     navigation.goBack();
   }
 
@@ -33,8 +39,9 @@ function StoredAllergyForm({ navigation, route, editor }: StoredAllergyFormProps
     <AllergyForm
       childName={child.name}
       allergy={editor.record ?? undefined}
-      otherAllergens={allergies.filter(allergy => allergy.id !== editor.id)}
-      onSubmit={saveAllergy}
+      suggestedFields={route.params.suggestedFields}
+      otherAllergies={[...allergies, ...outgrownAllergies].filter(({ id }) => id !== editor.id)}
+      onSubmit={saveAllergies}
       onDelete={deleteAllergy}
     />
   );

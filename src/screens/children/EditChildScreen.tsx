@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AllergyList } from '@/components/organisms/children/AllergyList';
+import { Section } from '@/components/molecules/Section';
+import { AllergyList, AllergyRows } from '@/components/organisms/children/AllergyList';
 import { ChildFields } from '@/components/organisms/children/ChildFields';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
 import { FormLoader } from '@/components/templates/FormLoader';
@@ -12,7 +13,9 @@ import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecordEditor, type ExistingRecordEditor } from '@/hooks/useRecordEditor';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
+import { useServices } from '@/hooks/useServices';
 import { useZodForm } from '@/hooks/useZodForm';
+import type { Allergy } from '@/schemas/allergy';
 import { createChildFormSchema, getChildFormValues } from '@/schemas/forms/childForm';
 import type { RecordFields } from '@/schemas/records';
 import type { ScreenProps } from '@/screens/routes';
@@ -29,9 +32,13 @@ function ChildForm({ navigation, route, title, editor }: ChildFormProps): ReactN
   const writeRecords = useWriteRecords();
   const { name } = editor.record;
   const form = useZodForm(
-    createChildFormSchema(toCalendarDate(useNow())),
-    getChildFormValues(editor.record)
+    createChildFormSchema(toCalendarDate(useNow()), editor.record),
+    getChildFormValues(useServices().deviceInfo.regionCode, editor.record)
   );
+
+  function openAllergy({ id: allergyId }: Allergy): void {
+    navigation.navigate('EditAllergy', { childId, allergyId });
+  }
 
   async function saveChild(fields: RecordFields<'child'>): Promise<void> {
     await editor.saveRecord(fields);
@@ -47,6 +54,7 @@ function ChildForm({ navigation, route, title, editor }: ChildFormProps): ReactN
     <FormTemplate
       title={title}
       form={form}
+      discardDescription={t('children.discardDescription', { name })}
       submitLabel={t('children.save')}
       onSubmit={saveChild}
       deletion={{
@@ -63,10 +71,16 @@ function ChildForm({ navigation, route, title, editor }: ChildFormProps): ReactN
         <AllergyList
           allergies={profile.allergies}
           onAdd={() => navigation.navigate('EditAllergy', { childId })}
-          onEdit={index =>
-            navigation.navigate('EditAllergy', { childId, allergyId: profile.allergies[index]?.id })
-          }
+          onEdit={openAllergy}
         />
+        {profile.outgrownAllergies.length > 0 && (
+          <Section
+            title={t('allergies.outgrown.title')}
+            description={t('allergies.outgrown.listHint')}
+          >
+            <AllergyRows allergies={profile.outgrownAllergies} onEdit={openAllergy} />
+          </Section>
+        )}
       </ChildFields>
     </FormTemplate>
   );

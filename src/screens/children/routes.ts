@@ -1,4 +1,4 @@
-import type { AllergyFields, SuspectedAllergy } from '@/schemas/forms/allergyForm';
+import type { AllergyFields } from '@/schemas/forms/allergyForm';
 
 export type ChildRoutes = {
   /** A new child's allergies are held in the route until the child is saved. */
@@ -10,5 +10,5 @@ export type ChildRoutes = {
     draftIndex: number;
   };
   EditChild: { childId: string };
-  EditAllergy: { childId: string; allergyId?: string; suspect?: SuspectedAllergy };
+  EditAllergy: { childId: string; allergyId?: string; suggestedFields?: Partial<AllergyFields> };
 };

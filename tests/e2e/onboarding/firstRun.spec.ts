@@ -6,7 +6,7 @@ test('acceptance 1: a fresh install leads to Home with the added child', async (
   await app.pressButton('I understand');
   await app.fillField('Name', 'Ada');
   await app.pressButton('Add allergy');
-  await app.selectRadio('Milk');
+  await app.toggleCheckbox('Milk');
   await app.selectRadio('Severe');
   await app.selectRadio(/^Confirmed/);
   await app.pressButton('Save allergy');

@@ -102,7 +102,7 @@ test('a new soy allergy invalidates a saved soy option', async ({ app }) => {
 
   await app.pressButton('Edit Ada');
   await app.pressButton('Add allergy');
-  await app.selectRadio(/^Soy/);
+  await app.toggleCheckbox(/^Soy/);
   await app.selectRadio(/^Mild/);
   await app.selectRadio(/^Confirmed/);
   await app.pressButton('Save allergy');

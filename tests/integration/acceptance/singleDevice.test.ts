@@ -26,7 +26,7 @@ test('acceptance 1: a fresh install leads to Home with the added child', async (
   await pressButton('I understand');
   await fillField('Name', 'Ada');
   await pressButton('Add allergy');
-  await selectRadio('Milk');
+  await toggleCheckbox('Milk');
   await selectRadio('Severe');
   await selectRadio(/^Confirmed/);
   await pressButton('Save allergy');

@@ -8,6 +8,13 @@ import { FieldMessage } from '@/components/molecules/fields/FieldMessage';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { Section } from '@/components/molecules/Section';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import {
+  getOptionAllergen,
+  isOptionSelected,
+  selectMembers,
+  toggleOption,
+  type AllergenOption,
+} from '@/domain/children/allergenSelection';
 import { describeAllergen } from '@/domain/foods/describeAllergen';
 import { suggestFoodNames } from '@/domain/foods/suggestFoods';
 import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
@@ -15,13 +22,16 @@ import { formatList } from '@/presenters/formatters';
 import type { Allergen } from '@/schemas/allergenKeys';
 import type { AllergyFields, AllergyFormValues } from '@/schemas/forms/allergyForm';
 
-import { AllergenGrid, type AllergenOption } from './AllergenGrid';
+import { AllergenGrid } from './AllergenGrid';
+import { ALLERGEN_GROUP_KEYS, MemberChips } from './MemberChips';
 
 const MAX_SUGGESTION_COUNT = 4;
 const MAX_EXAMPLE_COUNT = 5;
 
 interface AllergenFieldProps {
-  control: Control<AllergyFormValues, unknown, AllergyFields>;
+  control: Control<AllergyFormValues, unknown, AllergyFields[]>;
+  isMultiple: boolean;
+  onSelectionChange: () => void;
 }
 
 /** Shows the foods that the matcher resolves from the input, and any unrecognized text. */
@@ -56,10 +66,10 @@ function AllergenCoverage({ allergen }: { allergen: Allergen }): ReactNode {
   );
 }
 
-function CustomAllergenField({ control }: AllergenFieldProps): ReactNode {
+function CustomAllergenField({ control }: Pick<AllergenFieldProps, 'control'>): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'customName' });
-  const customName = field.value.trim();
+  const customName = field.value?.trim() ?? '';
   const suggestions = suggestFoodNames(customName, MAX_SUGGESTION_COUNT).filter(
     name => name.toLowerCase() !== customName.toLowerCase()
   );
@@ -90,39 +100,73 @@ function CustomAllergenField({ control }: AllergenFieldProps): ReactNode {
   );
 }
 
-export function AllergenField({ control }: AllergenFieldProps): ReactNode {
+export function AllergenField({
+  control,
+  isMultiple,
+  onSelectionChange,
+}: AllergenFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'allergenKey' });
+  const { field, fieldState } = useController({ control, name: 'allergens' });
   const containerRef = useScrollOnFocus(field.ref);
   const { value: customName, onChange: setCustomName } = useController({
     control,
     name: 'customName',
   }).field;
-  const allergenKey = field.value;
-  const wheatName = t('allergens.wheat');
-  const hasWheatName = customName === wheatName;
+  const selection = field.value;
+  const hasCustomFood = customName !== null;
+  const [onlyAllergen] = selection.length === 1 && !hasCustomFood ? selection : [];
 
-  function selectOption(option: AllergenOption): void {
-    if (option === 'wheat') {
-      setCustomName(wheatName);
-    } else if (hasWheatName) {
-      setCustomName('');
+  function setSelection(allergens: Allergen[], newCustomName: string | null): void {
+    if (JSON.stringify([allergens, newCustomName]) !== JSON.stringify([selection, customName])) {
+      field.onChange(allergens);
+      setCustomName(newCustomName);
+      onSelectionChange();
     }
-    field.onChange(option === 'wheat' ? 'custom' : option);
+  }
+
+  function toggleFood(option: AllergenOption | 'custom'): void {
+    if (option === 'custom') {
+      setSelection(selection, hasCustomFood ? null : '');
+    } else {
+      setSelection(toggleOption(selection, option), customName);
+    }
+  }
+
+  function replaceFood(option: AllergenOption | 'custom'): void {
+    if (option === 'custom') {
+      setSelection([], customName ?? '');
+    } else if (!isOptionSelected(selection, option)) {
+      setSelection([getOptionAllergen(option)], null);
+    }
   }
 
   return (
-    <Section ref={containerRef} title={t('allergies.allergen')}>
-      <FieldMessage error={fieldState.error?.message} />
-      <AllergenGrid
-        value={allergenKey === 'custom' && hasWheatName ? 'wheat' : allergenKey}
-        onChange={selectOption}
-      />
-      {allergenKey === 'custom' ? (
-        <CustomAllergenField control={control} />
-      ) : (
-        allergenKey && <AllergenCoverage allergen={{ allergenKey, customName: null }} />
-      )}
-    </Section>
+    <>
+      <Section
+        ref={containerRef}
+        title={t(isMultiple ? 'allergies.allergens' : 'allergies.allergen')}
+      >
+        <FieldMessage error={fieldState.error?.message} />
+        <AllergenGrid
+          selection={selection}
+          hasCustomFood={hasCustomFood}
+          isMultiple={isMultiple}
+          onPress={isMultiple ? toggleFood : replaceFood}
+        />
+        {hasCustomFood && <CustomAllergenField control={control} />}
+      </Section>
+      {ALLERGEN_GROUP_KEYS.filter(key => isOptionSelected(selection, key)).map(groupKey => (
+        <MemberChips
+          key={groupKey}
+          groupKey={groupKey}
+          selection={selection}
+          isMultiple={isMultiple}
+          onChange={members =>
+            setSelection(selectMembers(selection, groupKey, members), customName)
+          }
+        />
+      ))}
+      {onlyAllergen && <AllergenCoverage allergen={onlyAllergen} />}
+    </>
   );
 }

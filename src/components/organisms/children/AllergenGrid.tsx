@@ -6,44 +6,57 @@ import { AppText } from '@/components/atomic/AppText';
 import { WrapRow } from '@/components/atomic/Layout';
 import { Picture } from '@/components/atomic/Picture';
 import { ToneCard } from '@/components/atomic/ToneCard';
-import { COMMON_ALLERGEN_KEYS, type Allergen } from '@/schemas/allergenKeys';
+import {
+  ALLERGEN_OPTIONS,
+  isOptionSelected,
+  type AllergenOption,
+} from '@/domain/children/allergenSelection';
+import type { Allergen } from '@/schemas/allergenKeys';
 import { iconSize, spacing } from '@/styles/spacing';
 
 const MIN_CELL_WIDTH = 76;
 const MIN_CELL_HEIGHT = 72;
 
-/** Wheat is not one of the 14 common allergens, so it is stored as a custom allergen. */
-export type AllergenOption = Allergen['allergenKey'] | 'wheat';
+type GridOption = AllergenOption | 'custom';
 
-const OPTIONS: AllergenOption[] = [
-  ...COMMON_ALLERGEN_KEYS.flatMap<AllergenOption>(key => (key === 'gluten' ? ['wheat', key] : key)),
-  'custom',
-];
+const OPTIONS: GridOption[] = [...ALLERGEN_OPTIONS, 'custom'];
 
 interface AllergenGridProps {
-  value: AllergenOption | null;
-  onChange: (value: AllergenOption) => void;
+  selection: Allergen[];
+  hasCustomFood: boolean;
+  isMultiple: boolean;
+  onPress: (option: GridOption) => void;
 }
 
-export function AllergenGrid({ value, onChange }: AllergenGridProps): ReactNode {
+export function AllergenGrid({
+  selection,
+  hasCustomFood,
+  isMultiple,
+  onPress,
+}: AllergenGridProps): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const minWidth = MIN_CELL_WIDTH * Math.min(fontScale, 1.9);
 
   return (
-    <WrapRow role='radiogroup' aria-label={t('allergies.allergen')} style={styles.grid}>
+    <WrapRow
+      role={isMultiple ? 'group' : 'radiogroup'}
+      aria-label={t('allergies.allergen')}
+      style={styles.grid}
+    >
       {OPTIONS.map(option => {
-        const isSelected = option === value;
+        const isSelected =
+          option === 'custom' ? hasCustomFood : isOptionSelected(selection, option);
         return (
           <ToneCard
             key={option}
-            role='radio'
+            role={isMultiple ? 'checkbox' : 'radio'}
             aria-checked={isSelected}
             tone={isSelected ? 'primary' : 'plain'}
             padding='none'
             gap='xs'
             isOutlined={isSelected}
-            onPress={() => onChange(option)}
+            onPress={() => onPress(option)}
             style={[styles.cell, { minWidth }]}
           >
             <Picture

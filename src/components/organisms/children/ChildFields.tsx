@@ -7,10 +7,12 @@ import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
 import { DateField } from '@/components/molecules/fields/DateField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { Section } from '@/components/molecules/Section';
+import { useOptionalChildProfile } from '@/hooks/useFamily';
 import type { ChildFormValues } from '@/schemas/forms/childForm';
 import type { RecordFields } from '@/schemas/records';
 
 import { ChildPhotoField } from './ChildPhotoField';
+import { WeightField } from './WeightField';
 
 interface ChildFieldsProps {
   control: Control<ChildFormValues, unknown, RecordFields<'child'>>;
@@ -21,6 +23,7 @@ interface ChildFieldsProps {
 
 export function ChildFields({ control, childId, children }: ChildFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const profile = useOptionalChildProfile(childId);
   return (
     <>
       <ChildPhotoField
@@ -40,12 +43,7 @@ export function ChildFields({ control, childId, children }: ChildFieldsProps): R
       <Section title={t('children.health')}>
         <Column gap='lg'>
           <DateField control={control} name='dob' label={t('children.birthDate')} isClearable />
-          <TextField
-            control={control}
-            name='weightKg'
-            label={t('children.weight')}
-            inputMode='decimal'
-          />
+          <WeightField control={control} child={profile?.child} />
           <CheckboxField
             control={control}
             name='hasAsthma'

@@ -41,7 +41,13 @@ export function SuspectQuestions({ reaction }: { reaction: Reaction }): ReactNod
     navigation.navigate('EditAllergy', {
       childId,
       allergyId: outgrownAllergy?.id,
-      suspect: { allergen, severity },
+      suggestedFields: {
+        ...allergen,
+        ...(severity && { severity }),
+        confirmed: false,
+        toleratedForms: [],
+        outgrownDate: null,
+      },
     });
   }
 
