@@ -72,7 +72,7 @@ async function fillFirstAllergy(app: AppDriver) {
   await app.pressButton('I understand');
   await app.fillField('Name', 'Ada');
   await app.pressButton('Add allergy');
-  await app.selectRadio('Milk');
+  await app.toggleCheckbox('Milk');
   await app.selectRadio('Severe');
   await app.selectRadio(/^Confirmed/);
 }

@@ -5,7 +5,13 @@ import { lightTheme } from '@/styles/theme';
 import { buildAllergy } from '../../../dev/fixtures/children';
 import { buildContact } from '../../../dev/fixtures/emergency';
 import { launchApp, readRecords, restartApp, setDeviceState } from '../../support/renderApp';
-import { fillField, pickDate, pressButton, selectRadio } from '../../support/userActions';
+import {
+  fillField,
+  pickDate,
+  pressButton,
+  selectRadio,
+  toggleCheckbox,
+} from '../../support/userActions';
 import { openEmergencyPlan } from '../emergency/emergencyActions';
 import { fillNewInjector, renderMedicineFamily } from '../medicines/medicineActions';
 import {
