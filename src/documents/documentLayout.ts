@@ -1,15 +1,18 @@
-import { t } from 'i18next';
-
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import type { PaperSize } from '@/domain/emergency/regionDefaults';
 import type { DateFormatter } from '@/presenters/dateFormatter';
 import { formatAgeAndWeight, joinDetails } from '@/presenters/formatters';
+import type { PlanLanguage } from '@/schemas/languages';
 import type { PrintableDocument } from '@/services/emergency';
 
+import { formatBilingualLabel } from './bilingualText';
 import { DOCUMENT_STYLES, PAGE_MARGIN_POINTS } from './documentStyles';
 import { buildPdfFileName } from './fileName';
 import { html, type Content, type Markup } from './markup';
+
+/** A longer name would wrap the page footer out of the margin. */
+const MAX_FOOTER_NAME_LENGTH = 60;
 
 export interface DocumentContext {
   profile: ChildProfile;
@@ -40,15 +43,24 @@ export function renderNotice(content: Content): Markup {
   return html`<div class="notice">${content}</div>`;
 }
 
-function renderHeader(title: string, context: DocumentContext): Markup {
+/** Keeps the line breaks of `text`. */
+export function renderTypedText(text: string): Markup {
+  return html`<span class="typed">${text}</span>`;
+}
+
+export function renderHeader(
+  title: string,
+  context: DocumentContext,
+  language: PlanLanguage = 'en'
+): Markup {
   const { profile, dateFormatter, now } = context;
   const { child } = profile;
   const details = joinDetails(
     child.dob
-      ? t('documents.born', { date: dateFormatter.formatDate(child.dob) })
-      : t('documents.noBirthDate'),
+      ? `${formatBilingualLabel('plan.document.born', language)} ${dateFormatter.formatDate(child.dob)}`
+      : formatBilingualLabel('plan.document.noBirthDate', language),
     formatAgeAndWeight(child, now),
-    child.hasAsthma && t('children.asthma')
+    child.hasAsthma && formatBilingualLabel('plan.document.asthma', language)
   );
   return html`
     <header>
@@ -59,21 +71,41 @@ function renderHeader(title: string, context: DocumentContext): Markup {
       </div>
       ${renderPhotos(child.photoNames, context)}
     </header>
-    ${profile.isAllergyListIncomplete && renderNotice(t('allergies.incompleteTitle'))}
+    ${profile.isAllergyListIncomplete && renderNotice(formatBilingualLabel('plan.document.incomplete', language))}
   `;
 }
 
-/** Wraps `body` in a page whose header identifies the child. */
-export function buildDocument(
-  title: string,
-  body: Content,
-  context: DocumentContext
+/** Escapes each character that could end the string or its `<style>` element. */
+function toCssString(text: string): string {
+  return `"${text.replace(/["\\<>&\p{Cc}]/gu, character => `\\${character.charCodeAt(0).toString(16)} `)}"`;
+}
+
+interface PageOptions {
+  title: string;
+  /** Follows the child's name and `title` at the foot of every page. */
+  footerNote?: string;
+  styles?: string;
+  language?: PlanLanguage;
+}
+
+/** Returns a document of `content` in which each page has the child's name and a page number. */
+export function buildPages(
+  content: Content,
+  { profile, paperSize, now }: DocumentContext,
+  { title, footerNote, styles = '', language = 'en' }: PageOptions
 ): PrintableDocument {
-  const { profile, paperSize, now } = context;
-  const pageRule = `@page { size: ${paperSize}; margin: ${PAGE_MARGIN_POINTS}pt; }`;
-  const styleElement: Markup = { escapedHtml: `<style>${pageRule}${DOCUMENT_STYLES}</style>` };
+  const shortName = [...profile.child.name].slice(0, MAX_FOOTER_NAME_LENGTH).join('');
+  const footerText = toCssString(joinDetails(shortName, title, footerNote));
+  const pageRule = `@page {
+    size: ${paperSize}; margin: ${PAGE_MARGIN_POINTS}pt; font: 9px Helvetica, Arial, sans-serif;
+    @bottom-left { content: ${footerText}; padding-top: 5px; vertical-align: top; }
+    @bottom-right { content: counter(page) " / " counter(pages); padding-top: 5px; vertical-align: top; }
+  }`;
+  const styleElement: Markup = {
+    escapedHtml: `<style>${pageRule}${DOCUMENT_STYLES}${styles}</style>`,
+  };
   const page = html`<!doctype html>
-    <html lang="en">
+    <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -81,7 +113,7 @@ export function buildDocument(
         ${styleElement}
       </head>
       <body>
-        ${renderHeader(title, context)} ${body}
+        ${content}
       </body>
     </html>`;
 
@@ -91,4 +123,13 @@ export function buildDocument(
     paperSize,
     marginPoints: PAGE_MARGIN_POINTS,
   };
+}
+
+/** Puts `body` under a header that identifies the child. */
+export function buildDocument(
+  title: string,
+  body: Content,
+  context: DocumentContext
+): PrintableDocument {
+  return buildPages([renderHeader(title, context), body], context, { title });
 }

@@ -2,10 +2,8 @@ import { lightPalette } from '@/styles/palettes';
 
 export const PAGE_MARGIN_POINTS = 28;
 
-const { brand, emergency, errorContainer, onSurfaceVariant, outline, warningContainer } =
-  lightPalette;
+const { brand, onSurfaceVariant } = lightPalette;
 
-/** Emphasis comes from weight, borders and a dark band, so that it is preserved in greyscale. */
 export const DOCUMENT_STYLES = `
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
@@ -27,22 +25,9 @@ export const DOCUMENT_STYLES = `
 
   .facts { display: grid; grid-template-columns: 76px 1fr; gap: 3px 8px; }
   .facts dt { color: ${onSurfaceVariant}; }
-  .allergens { font-size: 14px; font-weight: bold; line-height: 1.15; }
-
-  .panel { margin: 8px 0; border: 1.5px solid ${outline}; }
-  .panel h2 { padding: 3px 8px; background: ${warningContainer}; border-bottom: 1px solid ${outline}; }
-  .panel-body { display: flex; }
-  .signs { flex: 0 0 35%; padding: 6px 8px 3px; border-right: 1px solid ${outline}; }
-  .steps { flex: 1; padding: 6px 8px 3px 34px; list-style: decimal; font-weight: bold; }
-  .panel li { margin-bottom: 3px; }
-  .steps p { font-size: 12px; font-weight: normal; }
-  .severe { border: 3px solid ${emergency}; }
-  .severe h2 { background: ${emergency}; border: 0; color: #fff; font-size: 17px; }
-  .severe .signs { background: ${errorContainer}; font-size: 13.5px; }
-  .severe li { margin-bottom: 5px; }
-  .severe .steps { font-size: 15px; }
-  .signatures { display: grid; grid-template-columns: 1fr 1fr; gap: 0 24px; margin-top: 6px; }
-  .signature { margin-top: 26px; border-top: 1px solid #000; font-size: 10px; }
+  .typed { white-space: pre-line; }
+  .phone { display: inline-block; }
+  small { display: block; font: italic 10px/1.25 Helvetica, Arial, sans-serif; }
 
   .report h2 { margin: 16px 0 6px; padding-bottom: 3px; border-bottom: 2px solid ${brand}; }
   .report h3 { margin: 10px 0 3px; }

@@ -1,113 +1,126 @@
 import { t } from 'i18next';
 
+import { sortBySeverity } from '@/domain/children/childProfile';
 import { getPlanMedicines } from '@/domain/emergency/planMedicines';
-import {
-  formatMedicineDetails,
-  formatPlanSection,
-  formatPlanWarnings,
-  type PlanSource,
-  type StepText,
-} from '@/presenters/emergencyText';
-import { formatAllergen, joinDetails } from '@/presenters/formatters';
+import { getSectionIds } from '@/domain/emergency/planSections';
+import { getOwnSteps } from '@/domain/emergency/planSteps';
+import { formatAllergyClass, formatMedicineDetails, type PlanSource } from '@/presenters/emergencyText';
+import { formatAllergenNames } from '@/presenters/foodTranslation';
+import { joinDetails } from '@/presenters/formatters';
 import { formatExpiry } from '@/presenters/medicinesText';
-import type { Contact, StepListName } from '@/schemas/actionPlan';
+import type { Contact } from '@/schemas/actionPlan';
 import type { Allergy } from '@/schemas/allergy';
+import type { PlanLanguage } from '@/schemas/languages';
 import type { Medicine } from '@/schemas/medicine';
 import type { PrintableDocument } from '@/services/emergency';
 
-import {
-  buildDocument,
-  renderFacts,
-  renderLines,
-  renderNotice,
-  type DocumentContext,
-} from './documentLayout';
-import { html, type Markup } from './markup';
+import { formatBilingualLabel, renderBilingual } from './bilingualText';
+import { buildPages, renderFacts, renderHeader, renderLines, renderNotice, renderTypedText, type DocumentContext } from './documentLayout';
+import { html, type Content, type Markup } from './markup';
+import { renderPlanSection } from './planSections';
+import { PLAN_STYLES } from './planStyles';
 
-export type PlanDocumentSource = DocumentContext &
-  PlanSource & { medicines: Medicine[]; contacts: Contact[]; hasUnreadableRecords: boolean };
+/** Up to this many allergies, medicines and contacts leave room for larger text and drawings. */
+const MAX_SPACIOUS_RECORD_COUNT = 5;
 
-function formatAllergy(allergy: Allergy): string {
-  const name = formatAllergen(allergy);
-  return allergy.confirmed ? name : t('documents.plan.unconfirmed', { name });
+export type PlanDocumentSource = DocumentContext & PlanSource & { medicines: Medicine[]; contacts: Contact[] };
+
+/** Allergies of one kind and severity share a line, unless their notes differ. */
+function groupAllergies(allergies: Allergy[]): [Allergy, ...Allergy[]][] {
+  const groups = new Map<string, [Allergy, ...Allergy[]]>();
+  for (const allergy of sortBySeverity(allergies)) {
+    const key = formatAllergyClass(allergy, 'en') + allergy.notes;
+    const group = groups.get(key);
+    groups.set(key, group ? [...group, allergy] : [allergy]);
+  }
+  return [...groups.values()];
 }
 
-/** Includes the expiry date, because a printed plan cannot show that a medicine has since expired. */
-function renderMedicine(medicine: Medicine, { dateFormatter, now }: PlanSource): Markup {
-  const date = medicine.expiry && formatExpiry(medicine.expiry, dateFormatter);
-  const details = joinDetails(
-    formatMedicineDetails(medicine, now),
-    date && t('documents.plan.expiry', { date })
-  );
-  return html`<b>${medicine.name}</b> · ${details}`;
+function renderAllergyGroup(group: [Allergy, ...Allergy[]], language: PlanLanguage): Markup {
+  const [allergy] = group;
+  const englishText = joinDetails(formatAllergenNames(group, 'en'), formatAllergyClass(allergy, 'en'));
+  return html`<p class="allergens">
+    <b>${formatAllergenNames(group, language)}</b> · ${joinDetails(formatAllergyClass(allergy, language), allergy.notes)}
+    ${language !== 'en' && html`<small lang="en">${englishText}</small>`}
+  </p>`;
 }
 
+/** Includes expiry dates, because a printed page cannot show that a medicine has since expired. */
+export function renderMedicines(source: PlanDocumentSource): Content {
+  const { medicines, language, dateFormatter, now } = source;
+  const expiryLabel = formatBilingualLabel('plan.document.expiry', language);
+  const lines = getPlanMedicines(medicines, now).map(medicine => {
+    const expiry = medicine.expiry && `${expiryLabel} ${formatExpiry(medicine.expiry, dateFormatter)}`;
+    return html`<b>${medicine.name}</b> · ${joinDetails(formatMedicineDetails(medicine, source), expiry)}`;
+  });
+  return renderLines(lines, formatBilingualLabel('plan.document.noMedicines', language));
+}
+
+export function renderContacts({ contacts, language }: PlanDocumentSource): Content {
+  const lines = contacts.map(({ name, role, phone }) => html`${joinDetails(name, role)} · <b class="phone" dir="ltr">${phone}</b>`);
+  return renderLines(lines, formatBilingualLabel('plan.document.noContacts', language));
+}
+
+/** Includes the contacts, so that the first page has every number however long the plan is. */
 function renderSummary(source: PlanDocumentSource): Markup {
-  const { profile, medicines, now } = source;
-  const allergens = profile.allergies.map(formatAllergy).join(', ') || t('allergies.none');
-  const medicineLines = getPlanMedicines(medicines, now).map(medicine =>
-    renderMedicine(medicine, source)
-  );
+  const { profile, language } = source;
+  const allergyLines = groupAllergies(profile.allergies).map(group => renderAllergyGroup(group, language));
   return renderFacts([
-    [t('allergies.title'), html`<p class="allergens">${allergens}</p>`],
-    [t('emergency.medicines.title'), renderLines(medicineLines, t('documents.plan.noMedicines'))],
+    [
+      formatBilingualLabel('plan.foodsLabel', language),
+      allergyLines.length > 0 ? allergyLines : formatBilingualLabel('plan.document.noAllergies', language),
+    ],
+    [formatBilingualLabel('plan.document.medicines', language), renderMedicines(source)],
+    [formatBilingualLabel('plan.document.contacts', language), renderContacts(source)],
   ]);
 }
 
-function renderStep({ title, details, note }: StepText): Markup {
-  return html`<li>${title} ${renderLines(note ? [...details, note] : details)}</li>`;
-}
-
-function renderSection(source: PlanSource, listName: StepListName): Markup {
-  const { title, signs, steps } = formatPlanSection(source, listName);
-  return html`
-    <section class="panel ${listName === 'severeSteps' && 'severe'}">
-      <h2>${title}</h2>
-      <div class="panel-body">
-        <ul class="signs">
-          ${signs.map(({ label, text }) => html`<li><b>${label}</b> ${text}</li>`)}
-        </ul>
-        <ol class="steps">
-          ${steps.map(renderStep)}
-        </ol>
-      </div>
-    </section>
-  `;
-}
-
-function renderContacts(contacts: Contact[]): Markup {
-  const lines = contacts.map(
-    ({ name, role, phone }) => html`${joinDetails(name, role)} · <b>${phone}</b>`
-  );
-  return renderFacts([
-    [t('emergency.contacts.title'), renderLines(lines, t('documents.plan.noContacts'))],
-  ]);
-}
-
-function renderSignatures({ plan, dateFormatter: { formatDate }, now }: PlanSource): Markup {
+function renderClosing({ profile, plan, language: lng, dateFormatter: { formatDate }, now }: PlanSource): Markup {
   const reviewDate = plan.reviewDate && formatDate(plan.reviewDate);
+  const date = formatDate(now.toISOString());
   return html`
     <div class="closing">
-      <div class="signatures">
-        <p>${t('emergency.editor.reviewDate')}: <b>${reviewDate}</b></p>
-        <p>${t('emergency.editor.prescriber')}: <b>${plan.prescriber}</b></p>
-        <p class="signature">${t('documents.plan.parentSignature')}</p>
-        <p class="signature">${t('documents.plan.clinicianSignature')}</p>
+      <div class="instructions">
+        <b>${joinDetails(formatBilingualLabel('plan.doctorInstructions', lng), profile.child.name)}</b>
+        <p>${renderTypedText(plan.doctorInstructions)}</p>
       </div>
-      <footer>${t('documents.plan.footer', { date: formatDate(now.toISOString()) })}</footer>
+      <div class="signatures">
+        <p>${formatBilingualLabel('plan.document.reviewDate', lng)}: <b>${reviewDate}</b></p>
+        <p>${formatBilingualLabel('plan.document.prescriber', lng)}: <b>${plan.prescriber}</b></p>
+        <p class="signature">${formatBilingualLabel('plan.document.parentSignature', lng)}</p>
+        <p class="signature">${formatBilingualLabel('plan.document.clinicianSignature', lng)}</p>
+      </div>
+      <footer>${renderBilingual(t('plan.document.footer', { lng, date }), t('plan.document.footer', { date }))}</footer>
     </div>
   `;
 }
 
+function isSpacious(source: PlanDocumentSource): boolean {
+  const { profile, plan, medicines, contacts } = source;
+  return (
+    profile.allergies.length + medicines.length + contacts.length <= MAX_SPACIOUS_RECORD_COUNT &&
+    getSectionIds(source).length <= 2 &&
+    getOwnSteps(plan).length === 0 &&
+    plan.doctorInstructions === ''
+  );
+}
+
+export function renderPlan(source: PlanDocumentSource): Markup {
+  const { language } = source;
+  return html`<div class="plan ${isSpacious(source) && 'spacious'}">
+    ${renderHeader(formatBilingualLabel('plan.document.title', language), source, language)}
+    ${source.hasUnreadableRecords && renderNotice(t('emergency.unreadable'))}
+    ${renderSummary(source)} ${getSectionIds(source).map(id => renderPlanSection(source, id))}
+    ${renderClosing(source)}
+  </div>`;
+}
+
 export function buildPlanDocument(source: PlanDocumentSource): PrintableDocument {
-  const body = [
-    source.hasUnreadableRecords && renderNotice(t('emergency.unreadable')),
-    renderSummary(source),
-    renderSection(source, 'severeSteps'),
-    renderNotice(renderLines(formatPlanWarnings(source.plan.template))),
-    renderSection(source, 'mildSteps'),
-    renderContacts(source.contacts),
-    renderSignatures(source),
-  ];
-  return buildDocument(t('documents.plan.title'), body, source);
+  const { language: lng, emergencyNumber: number } = source;
+  return buildPages(renderPlan(source), source, {
+    title: t('plan.document.title', { lng }),
+    footerNote: t('plan.details.number', { lng, number }),
+    styles: PLAN_STYLES,
+    language: lng,
+  });
 }

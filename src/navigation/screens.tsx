@@ -11,11 +11,19 @@ import { ReactionScreen } from '@/screens/diary/ReactionScreen';
 import { AdrenalineTimerScreen } from '@/screens/emergency/AdrenalineTimerScreen';
 import { ContactsScreen } from '@/screens/emergency/ContactsScreen';
 import { EditContactScreen } from '@/screens/emergency/EditContactScreen';
+import { EditDeviceInstructionsScreen } from '@/screens/emergency/EditDeviceInstructionsScreen';
 import { EditEmergencyNumberScreen } from '@/screens/emergency/EditEmergencyNumberScreen';
 import { EditPlanDetailsScreen } from '@/screens/emergency/EditPlanDetailsScreen';
+import { EditPlanScreen } from '@/screens/emergency/EditPlanScreen';
 import { EditPlanStepsScreen } from '@/screens/emergency/EditPlanStepsScreen';
 import { EmergencyPlanScreen } from '@/screens/emergency/EmergencyPlanScreen';
 import { FullScreenPlanScreen } from '@/screens/emergency/FullScreenPlanScreen';
+import { CarerSheetScreen } from '@/screens/handover/CarerSheetScreen';
+import { ChefCardScreen } from '@/screens/handover/ChefCardScreen';
+import { FullScreenChefCardScreen } from '@/screens/handover/FullScreenChefCardScreen';
+import { OutAndAboutScreen } from '@/screens/handover/OutAndAboutScreen';
+import { PartyMessageScreen } from '@/screens/handover/PartyMessageScreen';
+import { TranslatedPlanScreen } from '@/screens/handover/TranslatedPlanScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { EditCaregiverNameScreen } from '@/screens/medicines/EditCaregiverNameScreen';
 import { EditDoseLogScreen } from '@/screens/medicines/EditDoseLogScreen';
@@ -96,11 +104,20 @@ const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
   EmergencyPlan: { component: EmergencyPlanScreen },
   FullScreenPlan: { component: FullScreenPlanScreen },
   AdrenalineTimer: { component: AdrenalineTimerScreen },
+  EditPlan: { component: EditPlanScreen },
+  EditDeviceInstructions: { component: EditDeviceInstructionsScreen },
   EditPlanSteps: { component: EditPlanStepsScreen },
   EditPlanDetails: { component: EditPlanDetailsScreen },
   EditEmergencyNumber: { component: EditEmergencyNumberScreen },
   Contacts: { component: ContactsScreen },
   EditContact: { component: EditContactScreen },
+
+  OutAndAbout: { component: OutAndAboutScreen },
+  CarerSheet: { component: CarerSheetScreen },
+  PartyMessage: { component: PartyMessageScreen },
+  ChefCard: { component: ChefCardScreen },
+  FullScreenChefCard: { component: FullScreenChefCardScreen },
+  TranslatedPlan: { component: TranslatedPlanScreen },
 
   Diary: { component: DiaryScreen },
   Reaction: { component: ReactionScreen },

@@ -1,145 +1,108 @@
-import { t } from 'i18next';
+import { getFixedT, t } from 'i18next';
 
-import type { ChildProfile } from '@/domain/children/childProfile';
-import type { PlanFields } from '@/domain/emergency/actionPlan';
-import {
-  getDeviceTextKey,
-  getStepMedicines,
-  isMedicineStep,
-  type DeviceTextKey,
-  type MedicineStepKey,
-} from '@/domain/emergency/planMedicines';
-import { getPlanSteps } from '@/domain/emergency/planSteps';
+import type { DeviceTextKey } from '@/domain/emergency/planMedicines';
+import type { PlanRecords } from '@/domain/emergency/planSections';
+import { getOwnText } from '@/domain/emergency/planSteps';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
-import type { Contact, PlanStep, PlanTemplate, StepKey, StepListName } from '@/schemas/actionPlan';
+import { getFieldValues } from '@/domain/records/fieldValues';
+import type { Contact, PlanStep, PlanTemplate } from '@/schemas/actionPlan';
+import { getAllergyKind, type Allergy } from '@/schemas/allergy';
+import type { PlanLanguage } from '@/schemas/languages';
 import type { Medicine } from '@/schemas/medicine';
+import { plan } from '@/translations/en/plan';
 
 import type { DateFormatter } from './dateFormatter';
 import { joinDetails } from './formatters';
 
-/**
- * The data that a plan renders. `medicines` and `contacts` are undefined until they have loaded.
- */
-export interface PlanSource {
-  profile: ChildProfile;
-  plan: PlanFields;
-  medicines: Medicine[] | undefined;
+/** The data that a plan renders. `contacts` is undefined until it has loaded. */
+export interface PlanSource extends PlanRecords {
   contacts: Contact[] | undefined;
   emergencyNumber: string;
+  language: PlanLanguage;
   dateFormatter: DateFormatter;
   now: Date;
 }
 
-export interface StepText {
-  key: StepKey | null;
-  title: string;
-  /** Doses, locations and numbers. They come from current records, also in a reworded step. */
-  details: string[];
-  note: string | null;
-}
+/** The key of any standard step, also of one that cannot be edited. */
+export type StepTextKey = keyof typeof plan.steps;
 
-export interface SectionText {
-  title: string;
-  signs: { label: string; text: string }[];
-  steps: StepText[];
-}
+export type DisplayedStep = PlanStep | { key: StepTextKey; text: null };
 
 /** Returns "adrenaline" or "epinephrine", for use inside a sentence. */
-export function formatDrugName(template: PlanTemplate): string {
-  return t(`emergency.drugs.${template}`).toLowerCase();
+export function formatDrugName(template: PlanTemplate, language: PlanLanguage = 'en'): string {
+  return t(`plan.drugs.${template}`, { lng: language });
+}
+
+/** Returns "Intolerance, mild" or "Allergy, anaphylaxis risk, not confirmed". */
+export function formatAllergyClass(allergy: Allergy, language: PlanLanguage): string {
+  const translate = getFixedT(language);
+  return [
+    translate(`plan.kinds.${getAllergyKind(allergy)}`),
+    translate(`plan.severities.${allergy.severity}`),
+    ...(allergy.confirmed ? [] : [translate('plan.unconfirmed')]),
+  ].join(', ');
+}
+
+/** Returns every value of a dose on which two phones disagree. */
+export function formatMedicineDose(medicine: Medicine, language: PlanLanguage = 'en'): string {
+  const doses = getFieldValues(medicine, 'prescribedDose').map(
+    dose => dose || t('plan.details.noDose', { lng: language })
+  );
+  const text = doses.join(t('plan.details.doseSeparator', { lng: language }));
+  return doses.length > 1 ? t('plan.details.disputedDose', { lng: language, doses: text }) : text;
 }
 
 /** Returns "0.15 mg · Nursery bag", followed by what to do if `medicine` has expired. */
-export function formatMedicineDetails(medicine: Medicine, now: Date): string {
+export function formatMedicineDetails(medicine: Medicine, { now, language }: PlanSource): string {
+  const expiryKey = isAdrenalineDevice(medicine) ? 'expiredDevice' : 'expired';
   return joinDetails(
-    medicine.prescribedDose || t('emergency.medicines.noDose'),
+    formatMedicineDose(medicine, language),
     medicine.location,
     getMedicineStatus(medicine, now) === 'expired' &&
-      t(`emergency.details.${isAdrenalineDevice(medicine) ? 'expiredDevice' : 'expired'}`)
+      t(`plan.details.${expiryKey}`, { lng: language })
   );
 }
 
 interface StepTitleOptions {
   childName: string;
   template: PlanTemplate;
+  language?: PlanLanguage;
   deviceTextKey?: DeviceTextKey;
   emergencyNumber?: string;
 }
 
 /** Without `deviceTextKey` and `emergencyNumber`, the title names neither, so it is safe to store. */
-export function formatStepTitle({ key, text }: PlanStep, options: StepTitleOptions): string {
-  if (key === null) {
-    return text;
+export function formatStepTitle(step: DisplayedStep, options: StepTitleOptions): string {
+  const { childName, template, language: lng, deviceTextKey = 'generic' } = options;
+  if (step.key === null || step.text !== null) {
+    return getOwnText(step, childName);
   }
-  const { childName, template, deviceTextKey = 'generic', emergencyNumber } = options;
-  const drug = formatDrugName(template);
-  return (
-    text ??
-    t(`emergency.steps.${key}`, {
-      name: childName,
-      drug,
-      device: t(`emergency.devices.${deviceTextKey}.first`, { drug }),
-      secondDevice: t(`emergency.devices.${deviceTextKey}.second`),
-      number: emergencyNumber ?? t('emergency.call.services'),
-    })
-  );
+  const drug = formatDrugName(template, lng);
+  return t(`plan.steps.${step.key}`, {
+    lng,
+    name: childName,
+    drug,
+    device: t(`plan.devices.${deviceTextKey}.first`, { lng, drug }),
+    secondDevice: t(`plan.devices.${deviceTextKey}.second`, { lng }),
+    number: options.emergencyNumber ?? t('emergency.call.services'),
+  });
 }
 
-export function formatStepNote(key: StepKey | null): string | null {
-  const hasNote = key === 'position' || key === 'adrenaline' || key === 'hospital';
-  return hasNote ? t(`emergency.notes.${key}`) : null;
+function hasNote(key: StepTextKey | null): key is keyof typeof plan.notes {
+  return key !== null && key in plan.notes;
 }
 
-function formatMedicineLines(key: MedicineStepKey, { medicines, now }: PlanSource): string[] {
-  if (medicines === undefined) {
-    return [t('emergency.details.notLoaded')];
-  }
-  const result = getStepMedicines(key, medicines, now);
-  if (result.status !== 'available') {
-    return [t(`emergency.details.${result.status}`)];
-  }
-  const lines = result.medicines.map(medicine =>
-    joinDetails(medicine.name, formatMedicineDetails(medicine, now))
-  );
-  return [...new Set(lines)];
+export function formatStepNote(
+  key: StepTextKey | null,
+  language: PlanLanguage = 'en'
+): string | null {
+  return hasNote(key) ? t(`plan.notes.${key}`, { lng: language }) : null;
 }
 
-function formatStepDetails({ key, text }: PlanStep, source: PlanSource): string[] {
-  if (isMedicineStep(key)) {
-    return formatMedicineLines(key, source);
-  }
-  return key === 'emergencyCall' && text
-    ? [t('emergency.details.number', { number: source.emergencyNumber })]
-    : [];
-}
-
-export function formatPlanSection(source: PlanSource, listName: StepListName): SectionText {
-  const { profile, plan, medicines = [], emergencyNumber } = source;
-  const titleOptions = {
-    childName: profile.child.name,
-    template: plan.template,
-    deviceTextKey: getDeviceTextKey(medicines),
-    emergencyNumber,
-  };
-
-  return {
-    title: t(`emergency.sections.${listName}.title`),
-    signs: t(`emergency.signs.${plan.template}.${listName}`, { returnObjects: true }),
-    steps: getPlanSteps(plan, listName).map(step => ({
-      key: step.key,
-      title: formatStepTitle(step, titleOptions),
-      details: formatStepDetails(step, source),
-      note: formatStepNote(step.key),
-    })),
-  };
-}
-
-/** Returns the statements that every plan shows, whatever its steps say. */
-export function formatPlanWarnings(template: PlanTemplate): string[] {
-  return [
-    t('emergency.warnings.antihistamine'),
-    t('emergency.warnings.inhaler', { drug: formatDrugName(template) }),
-  ];
+/** Returns the role of `contact`, such as "Mum", if no other of `contacts` has it. */
+export function formatContactLabel(contact: Contact, contacts: Contact[]): string {
+  const isRoleShared = contacts.some(({ id, role }) => id !== contact.id && role === contact.role);
+  return contact.role === '' || isRoleShared ? contact.name : contact.role;
 }
 
 /** Returns "1:18", or "1:02:05" from one hour on. */

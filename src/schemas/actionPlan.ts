@@ -5,6 +5,14 @@ import { baseRecordSchema } from './recordEnvelope';
 
 export const PLAN_TEMPLATES = ['international', 'northAmerica'] as const;
 
+export const STEP_LIST_NAMES = ['severeSteps', 'mildSteps'] as const;
+
+/** What a carer does with a food whose label says "may contain". */
+export const MAY_CONTAIN_RULES = ['avoid', 'ask', 'allow'] as const;
+
+/** What the child may do with their own medicines. */
+export const SELF_CARE_LEVELS = ['none', 'carries', 'administers'] as const;
+
 export const stepKeySchema = z.enum([
   'position',
   'adrenaline',
@@ -19,10 +27,36 @@ export const stepKeySchema = z.enum([
   'watch',
 ]);
 
+const MILD_STEP_KEYS: StepKey[] = [
+  'stay',
+  'findAdrenaline',
+  'antihistamine',
+  'parentCall',
+  'watch',
+];
+
+export const STEP_KEYS: Record<PlanTemplate, Record<StepListName, StepKey[]>> = {
+  international: {
+    severeSteps: ['position', 'adrenaline', 'emergencyCall', 'secondDose', 'cpr', 'hospital'],
+    mildSteps: MILD_STEP_KEYS,
+  },
+  northAmerica: {
+    severeSteps: ['adrenaline', 'emergencyCall', 'position', 'secondDose', 'cpr', 'hospital'],
+    mildSteps: MILD_STEP_KEYS,
+  },
+};
+
+export const stepMetadataShape = {
+  /** The child's name when `text` was written, if `text` contains it. */
+  childName: z.string().optional(),
+  /** Identifies an added step across devices. */
+  id: z.string().optional(),
+};
+
 /** A standard step, whose `text` is null until it is reworded, or a step that the parent added. */
 const planStepSchema = z.union([
-  z.looseObject({ key: stepKeySchema, text: z.string().nullable() }),
-  z.looseObject({ key: z.null(), text: z.string() }),
+  z.looseObject({ key: stepKeySchema, text: z.string().nullable(), ...stepMetadataShape }),
+  z.looseObject({ key: z.null(), text: z.string(), ...stepMetadataShape }),
 ]);
 
 /** `photoNames` holds the pages of the signed original. */
@@ -34,6 +68,12 @@ export const actionPlanSchema = baseRecordSchema.extend({
   severeSteps: z.array(planStepSchema).nullable(),
   prescriber: z.string(),
   reviewDate: calendarDateSchema.nullable(),
+  doctorInstructions: z.string().default(''),
+  homeAddress: z.string().default(''),
+  mayContainRule: z.enum(MAY_CONTAIN_RULES).default('avoid'),
+  selfCareLevel: z.enum(SELF_CARE_LEVELS).default('none'),
+  suggestedFoods: z.string().default(''),
+  carerNotes: z.string().default(''),
 });
 
 export const contactSchema = baseRecordSchema.extend({
@@ -51,7 +91,7 @@ export type StepKey = z.infer<typeof stepKeySchema>;
 
 export type PlanStep = z.infer<typeof planStepSchema>;
 
-export type StepListName = 'severeSteps' | 'mildSteps';
+export type StepListName = (typeof STEP_LIST_NAMES)[number];
 
 export type ActionPlan = z.infer<typeof actionPlanSchema>;
 

@@ -12,6 +12,7 @@ import { recipeSchema } from './recipe';
 import { defineRecord, type RecordRules } from './recordDefinition';
 import type { BaseRecord } from './recordEnvelope';
 import { scanAlertSchema, scanSchema } from './scan';
+import { createStepListCodec } from './stepListCodec';
 
 /** The only list of record types. Storage, sync, backups and reminders derive their rules from it. */
 export const RECORD_DEFINITIONS = {
@@ -38,9 +39,16 @@ export const RECORD_DEFINITIONS = {
   actionPlan: defineRecord(actionPlanSchema, {
     version: 1,
     sortField: 'createdAt',
-    mergeUnits: { entryFields: ['photoNames'] },
+    mergeUnits: {
+      entryFields: ['photoNames'],
+      entryCodecs: {
+        severeSteps: createStepListCodec('severeSteps'),
+        mildSteps: createStepListCodec('mildSteps'),
+      },
+    },
     transferPriority: 'emergency',
     deletionRule: 'final',
+    affectsReminders: true,
   }),
   contact: defineRecord(contactSchema, {
     version: 1,
@@ -51,7 +59,7 @@ export const RECORD_DEFINITIONS = {
   medicine: defineRecord(medicineSchema, {
     version: 1,
     sortField: 'createdAt',
-    mergeUnits: { fieldGroups: [['usedAt', 'mirroredUsedAt']] },
+    mergeUnits: { fieldGroups: [['usedAt', 'mirroredUsedAt']], entryFields: ['photoNames'] },
     transferPriority: 'emergency',
     deletionRule: 'revivable',
     affectsReminders: true,

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { StoredDraft } from './reaction';
 
+import { CHEF_CARD_LANGUAGES } from './languages';
+
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 /** Preferences of this device. They are not synced. */
@@ -9,6 +11,7 @@ export const settingsSchema = z.object({
   hasAcceptedDisclaimer: z.boolean().default(false),
   activeChildId: z.string().nullable().default(null),
   appearance: z.enum(APPEARANCES).default('system'),
+  chefCardLanguage: z.enum(CHEF_CARD_LANGUAGES).default('en'),
   /** Null until the parent confirms or changes the region's default. */
   emergencyNumber: z.string().nullable().default(null),
   /** Who uses this device, such as "Dad". It is copied to each dose. Empty when unset. */

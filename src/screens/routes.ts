@@ -4,6 +4,7 @@ import type { ChildRoutes } from './children/routes';
 import type { ClinicRoutes } from './clinic/routes';
 import type { DiaryRoutes } from './diary/routes';
 import type { EmergencyRoutes } from './emergency/routes';
+import type { HandoverRoutes } from './handover/routes';
 import type { MedicineRoutes } from './medicines/routes';
 import type { OitRoutes } from './oit/routes';
 import type { PhotoRoutes } from './photos/routes';
@@ -17,6 +18,7 @@ export type RouteParams = { Welcome: undefined; Home: undefined } & ChildRoutes 
   RecipeRoutes &
   ScannerRoutes &
   EmergencyRoutes &
+  HandoverRoutes &
   DiaryRoutes &
   ClinicRoutes &
   MedicineRoutes &

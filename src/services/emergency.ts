@@ -11,6 +11,11 @@ export interface WakeLock {
   releaseLock(tag: string): Promise<void>;
 }
 
+export interface Alarm {
+  /** Vibrates, and announces `text` to a screen reader. */
+  signalAlarm(text: string): void;
+}
+
 export interface PrintableDocument {
   fileName: string;
   html: string;
@@ -25,6 +30,7 @@ export interface DocumentExporter {
 }
 
 export interface EmergencyServices {
+  alarm: Alarm;
   dialer: Dialer;
   wakeLock: WakeLock;
   documentExporter: DocumentExporter;

@@ -1,8 +1,9 @@
 import { use as registerPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { en } from './en';
+import type { en } from './en';
 import { isolateText } from './isolateText';
+import { RESOURCES } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,7 +13,7 @@ declare module 'i18next' {
 
 void registerPlugin(initReactI18next).init({
   lng: 'en',
-  resources: { en: { translation: en } },
+  resources: RESOURCES,
   initAsync: false,
   // Values need no HTML escaping: React renders them as text, and `documents` escapes its own.
   interpolation: { escape: isolateText },

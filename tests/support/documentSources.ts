@@ -47,6 +47,7 @@ export function createDocumentSource(
     ]),
     dateFormatter: getDateFormatter(DEVICE_INFO),
     now: NOW,
+    language: 'en',
     plan: toRecords(changes, 'actionPlan').at(-1) ?? getDefaultPlan(regionCode),
     medicines: toRecords(changes, 'medicine'),
     contacts: toRecords(changes, 'contact'),

@@ -1,9 +1,16 @@
-import type { Dialer, DocumentExporter, PrintableDocument, WakeLock } from '@/services/emergency';
+import type {
+  Alarm,
+  Dialer,
+  DocumentExporter,
+  PrintableDocument,
+  WakeLock,
+} from '@/services/emergency';
 
 import type { FakeDevice } from '../fakeDevice';
 import { showSystemDialog } from './systemDialog';
 
 export interface EmergencyFakes {
+  alarm: Alarm & { announcements: string[] };
   dialer: Dialer & { dialedNumbers: string[] };
   wakeLock: WakeLock & { tags: Set<string> };
   documentExporter: DocumentExporter & { documents: PrintableDocument[] };
@@ -11,11 +18,13 @@ export interface EmergencyFakes {
 
 /** While `arePermissionsDenied` is set, the device behaves as one that has no dialler. */
 export function createEmergencyFakes(device: FakeDevice): EmergencyFakes {
+  const announcements: string[] = [];
   const dialedNumbers: string[] = [];
   const tags = new Set<string>();
   const documents: PrintableDocument[] = [];
 
   return {
+    alarm: { announcements, signalAlarm: text => void announcements.push(text) },
     dialer: {
       dialedNumbers,
       dialNumber: async dialString => {

@@ -17,6 +17,12 @@ export function getDefaultPlan(regionCode: string | null): PlanFields {
     mildSteps: null,
     prescriber: '',
     reviewDate: null,
+    doctorInstructions: '',
+    homeAddress: '',
+    mayContainRule: 'avoid',
+    selfCareLevel: 'none',
+    suggestedFoods: '',
+    carerNotes: '',
     photoNames: [],
   };
 }

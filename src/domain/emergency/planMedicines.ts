@@ -32,7 +32,7 @@ type StepMedicines =
   | { status: 'available'; medicines: Medicine[] }
   | { status: 'noDevice' | 'allDevicesUsed' | 'noAntihistamine' };
 
-export function isMedicineStep(key: StepKey | null): key is MedicineStepKey {
+export function isMedicineStep(key: string | null): key is MedicineStepKey {
   return key === 'adrenaline' || key === 'findAdrenaline' || key === 'antihistamine';
 }
 

@@ -1,25 +1,14 @@
-import type { PlanStep, PlanTemplate, StepKey, StepListName } from '@/schemas/actionPlan';
+import {
+  STEP_KEYS,
+  STEP_LIST_NAMES,
+  type PlanStep,
+  type PlanTemplate,
+  type StepKey,
+  type StepListName,
+} from '@/schemas/actionPlan';
+import { createStepListCodec } from '@/schemas/stepListCodec';
 
 import type { PlanFields } from './actionPlan';
-
-const MILD_STEP_KEYS: StepKey[] = [
-  'stay',
-  'findAdrenaline',
-  'antihistamine',
-  'parentCall',
-  'watch',
-];
-
-const STEP_KEYS: Record<PlanTemplate, Record<StepListName, StepKey[]>> = {
-  international: {
-    severeSteps: ['position', 'adrenaline', 'emergencyCall', 'secondDose', 'cpr', 'hospital'],
-    mildSteps: MILD_STEP_KEYS,
-  },
-  northAmerica: {
-    severeSteps: ['adrenaline', 'emergencyCall', 'position', 'secondDose', 'cpr', 'hospital'],
-    mildSteps: MILD_STEP_KEYS,
-  },
-};
 
 const REQUIRED_STEP_KEYS: (StepKey | null)[] = [...STEP_KEYS.international.severeSteps, 'watch'];
 
@@ -32,18 +21,60 @@ export function getDefaultSteps(template: PlanTemplate, listName: StepListName):
   return STEP_KEYS[template][listName].map(key => ({ key, text: null }));
 }
 
-/** Standard steps follow the order of `plan.template`. An added step keeps its stored index. */
+/** Standard steps follow `plan.template`. An added step stays after the step that it follows. */
 export function getPlanSteps(plan: PlanFields, listName: StepListName): PlanStep[] {
   const storedSteps = plan[listName] ?? getDefaultSteps(plan.template, listName);
-  const orderedSteps = STEP_KEYS[plan.template][listName].flatMap(key =>
-    storedSteps.filter(step => step.key === key)
+  const anchorKeys = storedSteps.map(
+    (_, index) => storedSteps.slice(0, index + 1).findLast(step => step.key !== null)?.key
   );
-  storedSteps.forEach((step, index) => {
-    if (step.key === null) {
-      orderedSteps.splice(index, 0, step);
-    }
+  return [undefined, ...STEP_KEYS[plan.template][listName]].flatMap(key =>
+    storedSteps.filter((_, index) => anchorKeys[index] === key)
+  );
+}
+
+/** Returns the steps that a parent reworded or added. */
+export function getOwnSteps(plan: PlanFields): PlanStep[] {
+  return STEP_LIST_NAMES.flatMap(listName => getPlanSteps(plan, listName)).filter(
+    step => step.text !== null
+  );
+}
+
+/** Returns the parent's `text`, with the name that the child had then replaced by `currentName`. */
+export function getOwnText(
+  { text, childName }: Pick<PlanStep, 'text' | 'childName'>,
+  currentName: string
+): string {
+  const ownText = text ?? '';
+  if (!childName) {
+    return ownText;
+  }
+  return ownText.replaceAll(childName, (match, index: number) => {
+    const adjacentCharacters = ownText.charAt(index - 1) + ownText.charAt(index + match.length);
+    return /\p{L}/u.test(adjacentCharacters) ? match : currentName;
   });
-  return orderedSteps;
+}
+
+/** Applies the steps in which `editedSteps` differs from `initialPlan` to `storedPlan`. */
+export function rebaseSteps(
+  listName: StepListName,
+  editedSteps: PlanStep[] | null,
+  initialPlan: PlanFields,
+  storedPlan: PlanFields
+): PlanStep[] | null {
+  const isEqual = (first: unknown, second: unknown): boolean =>
+    JSON.stringify(first) === JSON.stringify(second);
+  if (isEqual(initialPlan[listName], storedPlan[listName])) {
+    return editedSteps;
+  }
+  const codec = createStepListCodec(listName);
+  const initialEntries = codec.toEntries(initialPlan[listName]);
+  const editedEntries = codec.toEntries(editedSteps);
+  const isEdited = (name: string): boolean => !isEqual(editedEntries[name], initialEntries[name]);
+  const entries = [
+    ...Object.entries(codec.toEntries(storedPlan[listName])).filter(([name]) => !isEdited(name)),
+    ...Object.entries(editedEntries).filter(([name]) => isEdited(name)),
+  ];
+  return codec.fromEntries(Object.fromEntries(entries)) as PlanStep[] | null;
 }
 
 /** Returns null when `steps` equal the defaults, which are never stored. */

@@ -1,19 +1,25 @@
+import { startOfHour } from 'date-fns/startOfHour';
+import { subHours } from 'date-fns/subHours';
+
+import { isImplausibleTime } from '@/domain/dates/futureTime';
 import type { ReactionDraft } from '@/domain/diary/reaction';
 import type { DoseLog } from '@/schemas/medicine';
+import type { RecordFields } from '@/schemas/records';
 
 /** An episode ends this long after its last dose, which covers the handover at a hospital. */
 const EPISODE_DURATION_MS = 4 * 60 * 60 * 1000;
+
+const MAX_EPISODE_HOURS = 24;
 
 /** Two taps within this interval are one dose. */
 const REPEATED_TAP_INTERVAL_MS = 10_000;
 
 /** A dose that is held in memory from the tap until its transaction commits. */
-export interface UnsavedDose extends Pick<DoseLog, 'id' | 'childId' | 'drug' | 'givenAt'> {
-  /**
-   * The diary entry that the dose refers to. It is inserted with these fields unless it is already
-   * stored.
-   */
-  reaction: ReactionDraft;
+export interface UnsavedDose extends RecordFields<'doseLog'>, Pick<DoseLog, 'id' | 'childId'> {
+  /** The entry that is open in the diary form. It is inserted unless it is already stored. */
+  reactionDraft?: ReactionDraft;
+  /** True for a dose that is put back after Undo, which keeps its device. */
+  isRestored?: boolean;
   status: 'saving' | 'failed';
 }
 
@@ -23,8 +29,9 @@ export function isUnsavedDose(dose: AdrenalineDose): dose is UnsavedDose {
   return 'status' in dose;
 }
 
-export function getReactionId(dose: AdrenalineDose): string | null {
-  return isUnsavedDose(dose) ? dose.reaction.id : dose.reactionId;
+/** Returns the earliest `givenAt` that the timer reads. Rounding lets screens share one query. */
+export function getEpisodeQueryStart(now: Date): string {
+  return subHours(startOfHour(now), MAX_EPISODE_HOURS).toISOString();
 }
 
 /** Returns the earliest `givenAt` of a dose whose episode is still in progress at `now`. */
@@ -45,7 +52,9 @@ export function getEpisodeDoses(
   const latestDoses = [
     ...doseLogs.filter(dose => dose.isAdrenaline),
     ...unsavedDoses.filter(dose => !doseLogs.some(doseLog => doseLog.id === dose.id)),
-  ].sort((first, second) => Date.parse(second.givenAt) - Date.parse(first.givenAt));
+  ]
+    .filter(dose => !isImplausibleTime(dose.givenAt, now))
+    .sort((first, second) => Date.parse(second.givenAt) - Date.parse(first.givenAt));
 
   const episodeDoses: AdrenalineDose[] = [];
   for (const dose of latestDoses) {

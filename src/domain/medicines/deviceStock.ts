@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
@@ -20,7 +21,7 @@ export function getAvailableDevices(medicines: Medicine[]): Medicine[] {
 }
 
 /** False for a `device` that was added or replaced after `instant`. */
-export function wasInStockAt(device: Medicine, instant: string): boolean {
+function wasInStockAt(device: Medicine, instant: string): boolean {
   return (device.replacedAt ?? device.createdAt) <= instant;
 }
 
@@ -57,6 +58,24 @@ export function getCandidateDevices(
 /** Returns the earliest `givenAt` for which Home asks which device was used. */
 export function getDevicePromptStart(now: Date): string {
   return subDays(startOfDay(now), DEVICE_PROMPT_DAY_COUNT).toISOString();
+}
+
+/**
+ * Returns whether the dose form assumes that a dose at `givenAt` used up `device`. An old dose is
+ * assumed to have used an earlier device, because a replacement need not have been recorded.
+ */
+export function isDeviceUseAssumed(
+  device: Medicine,
+  givenAt: string,
+  initialDose: DoseLog | undefined,
+  now: Date
+): boolean {
+  const isPlausible = wasInStockAt(device, givenAt) && givenAt >= getDevicePromptStart(now);
+  if (initialDose?.medicineId !== device.id) {
+    return isPlausible;
+  }
+  const isSameDate = isSameDay(givenAt, initialDose.givenAt);
+  return findDeviceUsedBy(initialDose, [device]) !== undefined && (isSameDate || isPlausible);
 }
 
 /**

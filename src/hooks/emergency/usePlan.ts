@@ -1,4 +1,5 @@
 import { getDefaultPlan, getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
+import { restockUnconfirmedDevices } from '@/domain/emergency/adrenalineTimer';
 import { sortByOrder } from '@/domain/records/recordOrder';
 import type { PlanSource } from '@/presenters/emergencyText';
 import type { Contact, PlanTemplate } from '@/schemas/actionPlan';
@@ -7,10 +8,10 @@ import { combineResults, type QueryResult } from '../queryResult';
 import { useDateFormatter } from '../useDateFormatter';
 import { useChildProfile } from '../useFamily';
 import { useMedicines } from '../useMedicines';
-import { useNow } from '../useNow';
 import { useRecord, useRecords } from '../useRecords';
 import { useServices } from '../useServices';
 import { useEmergencyNumber } from './useEmergencyNumber';
+import { useEpisodeDoses } from './useEpisodeDoses';
 
 export function useDefaultPlan(): PlanFields {
   return getDefaultPlan(useServices().deviceInfo.regionCode);
@@ -46,18 +47,21 @@ export function usePlanSource(childId: string): {
   const contacts = useContacts(childId);
   const emergencyNumber = useEmergencyNumber();
   const dateFormatter = useDateFormatter();
-  const now = useNow();
+  const { adrenalineDoses, now } = useEpisodeDoses(childId, { isTicking: false });
+  const result = combineResults({ plan, medicines, contacts });
 
   return {
     source: {
       profile,
       plan: plan.data ?? defaultPlan,
-      medicines: medicines.data,
+      medicines: medicines.data && restockUnconfirmedDevices(medicines.data, adrenalineDoses, now),
       contacts: contacts.data,
+      hasUnreadableRecords: result.isIncomplete ?? false,
       emergencyNumber,
+      language: 'en',
       dateFormatter,
       now,
     },
-    result: combineResults({ plan, medicines, contacts }),
+    result,
   };
 }

@@ -2,14 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption } from '@/components/atomic/AppText';
+import { Column } from '@/components/atomic/Layout';
+import { StatusChip } from '@/components/atomic/StatusChip';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListCard } from '@/components/molecules/ListRow';
 import { ReorderButtons } from '@/components/molecules/ReorderButtons';
+import { SiblingContactsCards } from '@/components/organisms/emergency/SiblingContactsCards';
 import { ListTemplate } from '@/components/templates/ListTemplate';
+import { parsePhoneNumber } from '@/domain/emergency/phoneNumber';
 import { buildOrderSwap } from '@/domain/records/recordOrder';
 import { useContacts } from '@/hooks/emergency/usePlan';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
+import { useServices } from '@/hooks/useServices';
 import { joinDetails } from '@/presenters/formatters';
 import type { Contact } from '@/schemas/actionPlan';
 import type { ScreenProps } from '@/screens/routes';
@@ -18,6 +23,7 @@ export function ContactsScreen({ navigation, route }: ScreenProps<'Contacts'>): 
   const { t } = useTranslation();
   const { childId } = route.params;
   const { child } = useChildProfile(childId);
+  const { regionCode } = useServices().deviceInfo;
   const writeRecords = useWriteRecords();
   const result = useContacts(childId);
   const contacts = result.data ?? [];
@@ -41,7 +47,15 @@ export function ContactsScreen({ navigation, route }: ScreenProps<'Contacts'>): 
             />
           )
         }
-      />
+      >
+        {parsePhoneNumber(phone, regionCode).warning && (
+          <StatusChip
+            tone='warning'
+            icon='phone-alert-outline'
+            label={t('emergency.phoneWarnings.chip')}
+          />
+        )}
+      </ListCard>
     );
   }
 
@@ -50,7 +64,12 @@ export function ContactsScreen({ navigation, route }: ScreenProps<'Contacts'>): 
       title={t('emergency.contacts.listTitle', { name: child.name })}
       result={result}
       renderItem={renderContact}
-      header={contacts.length > 1 && <Caption>{t('emergency.contacts.orderHint')}</Caption>}
+      header={
+        <Column>
+          {result.data && <SiblingContactsCards childId={childId} contacts={contacts} />}
+          {contacts.length > 1 && <Caption>{t('emergency.contacts.orderHint')}</Caption>}
+        </Column>
+      }
       emptyState={
         <EmptyState
           picture='phone'

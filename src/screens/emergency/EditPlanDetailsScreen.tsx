@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { DateField } from '@/components/molecules/fields/DateField';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { PlanFormLoader } from '@/components/organisms/emergency/PlanFormLoader';
 import { PhotoListField } from '@/components/organisms/photos/PhotoListField';
-import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
-import { useDefaultPlan } from '@/hooks/emergency/usePlan';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useZodForm } from '@/hooks/useZodForm';
 import { PLAN_TEMPLATES } from '@/schemas/actionPlan';
 import { planDetailsFormSchema } from '@/schemas/forms/planForm';
@@ -31,8 +29,15 @@ function DetailsForm({ title, childId, plan }: DetailsFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { template, prescriber, reviewDate, photoNames } = plan;
-  const form = useZodForm(planDetailsFormSchema, { template, prescriber, reviewDate, photoNames });
+  const { template, prescriber, reviewDate, homeAddress, doctorInstructions, photoNames } = plan;
+  const form = useZodForm(planDetailsFormSchema, {
+    template,
+    prescriber,
+    reviewDate,
+    homeAddress,
+    doctorInstructions,
+    photoNames,
+  });
   const { control } = form;
 
   async function saveDetails(changes: Partial<PlanFields>): Promise<void> {
@@ -70,6 +75,20 @@ function DetailsForm({ title, childId, plan }: DetailsFormProps): ReactNode {
         name='reviewDate'
         label={t('emergency.editor.reviewDate')}
       />
+      <TextField
+        multiline
+        control={control}
+        name='doctorInstructions'
+        label={t('emergency.editor.doctorInstructions')}
+        hint={t('emergency.editor.doctorInstructionsHint')}
+      />
+      <TextField
+        control={control}
+        name='homeAddress'
+        label={t('emergency.editor.homeAddress')}
+        hint={t('emergency.editor.homeAddressHint')}
+        autoComplete='street-address'
+      />
       <PhotoListField
         control={control}
         name='photoNames'
@@ -86,16 +105,10 @@ export function EditPlanDetailsScreen({ route }: ScreenProps<'EditPlanDetails'>)
   const { t } = useTranslation();
   const { childId } = route.params;
   const title = t('emergency.editor.detailsTitle', { name: useChildProfile(childId).child.name });
-  const defaultPlan = useDefaultPlan();
-  const state = useRecordEditor('actionPlan', {
-    id: getPlanId(childId),
-    childId,
-    isOptional: true,
-  });
 
   return (
-    <FormLoader title={title} state={state}>
-      {({ record }) => <DetailsForm title={title} childId={childId} plan={record ?? defaultPlan} />}
-    </FormLoader>
+    <PlanFormLoader title={title} childId={childId}>
+      {plan => <DetailsForm title={title} childId={childId} plan={plan} />}
+    </PlanFormLoader>
   );
 }

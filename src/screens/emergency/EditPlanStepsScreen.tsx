@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { PlanFormLoader } from '@/components/organisms/emergency/PlanFormLoader';
 import { StepField } from '@/components/organisms/emergency/StepField';
-import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
 import {
@@ -15,15 +15,15 @@ import {
   isRequiredStep,
   toStoredSteps,
 } from '@/domain/emergency/planSteps';
-import { useDefaultPlan } from '@/hooks/emergency/usePlan';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useServices } from '@/hooks/useServices';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatStepTitle } from '@/presenters/emergencyText';
 import type { PlanStep, StepListName } from '@/schemas/actionPlan';
 import type { Child } from '@/schemas/child';
 import { planStepsFormSchema, type PlanStepsFormValues } from '@/schemas/forms/planForm';
+import { getAddedStepId } from '@/schemas/stepListCodec';
 import type { ScreenProps } from '@/screens/routes';
 import { savePlanChanges } from '@/store/emergency/planThunks';
 
@@ -42,28 +42,34 @@ function StepsForm({ title, child, plan, listName }: StepsFormProps): ReactNode 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const { idGenerator } = useServices();
   const titleOptions = { childName: child.name, template: plan.template };
 
-  function toEditableStep(step: PlanStep): EditableStep {
-    return { ...step, text: formatStepTitle(step, titleOptions) };
+  function toEditableSteps(steps: PlanStep[]): EditableStep[] {
+    return steps.map(step => ({
+      ...step,
+      text: formatStepTitle(step, titleOptions),
+      id: step.key === null ? getAddedStepId(step, steps) : undefined,
+    }));
   }
 
   /** An unedited standard step stores `text: null`, so that its text is derived when displayed. */
-  function toPlanStep({ key, ...fields }: EditableStep): PlanStep {
-    if (key === null) {
-      return { ...fields, key };
+  function toPlanStep(step: EditableStep): PlanStep {
+    const { key, text } = step;
+    if (key !== null && text === formatStepTitle({ key, text: null }, titleOptions)) {
+      return { ...step, key, text: null, childName: undefined };
     }
-    const standardStep = { ...fields, key, text: null };
-    const isUnchanged = fields.text === formatStepTitle(standardStep, titleOptions);
-    return isUnchanged ? standardStep : { ...fields, key };
+    const childName = text.includes(child.name) ? child.name : undefined;
+    return { ...step, childName };
   }
 
   const form = useZodForm(planStepsFormSchema, {
-    steps: getPlanSteps(plan, listName).map(toEditableStep),
+    steps: toEditableSteps(getPlanSteps(plan, listName)),
   });
   const { fields, append, move, remove, replace } = useFieldArray({
     control: form.control,
     name: 'steps',
+    keyName: 'fieldId',
   });
 
   async function saveSteps({ steps }: PlanStepsFormValues): Promise<void> {
@@ -86,7 +92,7 @@ function StepsForm({ title, child, plan, listName }: StepsFormProps): ReactNode 
       />
       {fields.map((field, index) => (
         <StepField
-          key={field.id}
+          key={field.fieldId}
           control={form.control}
           stepKey={field.key}
           index={index}
@@ -101,14 +107,14 @@ function StepsForm({ title, child, plan, listName }: StepsFormProps): ReactNode 
           variant='tonal'
           icon='plus'
           label={t('emergency.editor.addStep')}
-          onPress={() => append({ key: null, text: '' })}
+          onPress={() => append({ key: null, text: '', id: idGenerator.createId() })}
         />
       )}
       <ActionButton
         variant='text'
         icon='restore'
         label={t('emergency.editor.resetSteps')}
-        onPress={() => replace(getDefaultSteps(plan.template, listName).map(toEditableStep))}
+        onPress={() => replace(toEditableSteps(getDefaultSteps(plan.template, listName)))}
       />
     </FormTemplate>
   );
@@ -118,22 +124,14 @@ export function EditPlanStepsScreen({ route }: ScreenProps<'EditPlanSteps'>): Re
   const { t } = useTranslation();
   const { childId, listName } = route.params;
   const { child } = useChildProfile(childId);
-  const defaultPlan = useDefaultPlan();
-  const state = useRecordEditor('actionPlan', {
-    id: getPlanId(childId),
-    childId,
-    isOptional: true,
-  });
   const title = t('emergency.editor.stepsTitle', {
     name: child.name,
     title: t(`emergency.sections.${listName}.editorTitle`),
   });
 
   return (
-    <FormLoader title={title} state={state}>
-      {({ record }) => (
-        <StepsForm title={title} child={child} plan={record ?? defaultPlan} listName={listName} />
-      )}
-    </FormLoader>
+    <PlanFormLoader title={title} childId={childId}>
+      {plan => <StepsForm title={title} child={child} plan={plan} listName={listName} />}
+    </PlanFormLoader>
   );
 }

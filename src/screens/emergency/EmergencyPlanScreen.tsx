@@ -6,7 +6,6 @@ import { IconAction } from '@/components/atomic/IconAction';
 import { AdrenalineBanner } from '@/components/organisms/emergency/AdrenalineBanner';
 import { ContactCallList } from '@/components/organisms/emergency/ContactCallList';
 import { EmergencyActions } from '@/components/organisms/emergency/EmergencyActions';
-import { PlanEditorLinks } from '@/components/organisms/emergency/PlanEditorLinks';
 import { PlanHeader } from '@/components/organisms/emergency/PlanHeader';
 import { PlanMedicines } from '@/components/organisms/emergency/PlanMedicines';
 import { PlanPrompts } from '@/components/organisms/emergency/PlanPrompts';
@@ -30,7 +29,7 @@ export function EmergencyPlanScreen({
   const dispatch = useAppDispatch();
   const shareAction = useAsyncAction(
     'sharePlanDocument',
-    () => dispatch(sharePlanDocument(source.profile, source.emergencyNumber)),
+    () => dispatch(sharePlanDocument(source.profile)),
     t('documents.shareFailed')
   );
 
@@ -50,6 +49,11 @@ export function EmergencyPlanScreen({
             isDisabled={shareAction.isPending}
             onPress={shareAction.run}
           />
+          <IconAction
+            icon='pencil-outline'
+            label={t('emergency.editor.title')}
+            onPress={() => navigation.navigate('EditPlan', { childId })}
+          />
         </>
       }
       footer={<EmergencyActions childId={childId} />}
@@ -65,7 +69,6 @@ export function EmergencyPlanScreen({
         photoNames={source.plan.photoNames}
         childId={childId}
       />
-      {result.data !== undefined && <PlanEditorLinks source={source} />}
       <Caption>{t('emergency.disclaimer', { number: source.emergencyNumber })}</Caption>
     </ScreenTemplate>
   );

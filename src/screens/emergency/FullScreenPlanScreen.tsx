@@ -25,9 +25,9 @@ export function FullScreenPlanScreen({ route }: ScreenProps<'FullScreenPlan'>): 
       footer={<EmergencyActions childId={childId} reactionDraft={reactionDraft} />}
     >
       <AdrenalineBanner child={child} reactionDraft={reactionDraft} />
+      <PlanHeader source={source} />
       <PlanSections isLarge source={source} result={result} areStepsFirst={areStepsFirst} />
       <ContactCallList isLarge contacts={source.contacts} />
-      <PlanHeader source={source} />
       <PlanMedicines source={source} />
     </ScreenTemplate>
   );

@@ -8,6 +8,8 @@ export type EmergencyRoutes = {
   EmergencyPlan: { childId: string };
   FullScreenPlan: EpisodeParams & { areStepsFirst?: boolean };
   AdrenalineTimer: EpisodeParams;
+  EditPlan: { childId: string };
+  EditDeviceInstructions: { childId: string; medicineId: string };
   EditPlanSteps: { childId: string; listName: StepListName };
   EditPlanDetails: { childId: string };
   EditEmergencyNumber: undefined;

@@ -7,12 +7,14 @@ import { FormTemplate } from '@/components/templates/FormTemplate';
 import { findUsableDevice } from '@/domain/medicines/deviceStock';
 import { toDoseSource } from '@/domain/medicines/doses';
 import { buildDeviceRelease, buildDeviceUse } from '@/domain/medicines/stockChanges';
+import { useDeleteDose } from '@/hooks/diary/useDeleteDose';
+import { useAppDispatch } from '@/hooks/useAppStore';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useMedicines } from '@/hooks/useMedicines';
 import { useNow } from '@/hooks/useNow';
 import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
-import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSettings';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { useZodForm } from '@/hooks/useZodForm';
 import {
@@ -20,8 +22,9 @@ import {
   getDoseLogFormValues,
   type DoseLogFormValues,
 } from '@/schemas/forms/doseLogForm';
-import type { Medicine } from '@/schemas/medicine';
+import type { DoseLog, Medicine } from '@/schemas/medicine';
 import type { ScreenProps } from '@/screens/routes';
+import { findReactionIdForDose } from '@/store/diary/doseThunks';
 
 interface DoseLogFormProps extends ScreenProps<'EditDoseLog'> {
   title: string;
@@ -32,10 +35,12 @@ function DoseLogForm({ navigation, route, title, editor }: DoseLogFormProps): Re
   const { t } = useTranslation();
   const dose = editor.record ?? undefined;
   const { medicines } = editor.related;
-  const { childId, medicineId, reactionId = null, givenAt } = route.params;
+  const { childId, medicineId, reactionId, givenAt } = route.params;
   const { clock } = useServices();
   const now = useNow();
-  const deleteWithUndo = useDeleteWithUndo();
+  const dispatch = useAppDispatch();
+  const givenBy = useSetting('caregiverName');
+  const deleteDoseWithUndo = useDeleteDose();
   const showSnackbar = useShowSnackbar();
   const source = dose ?? toDoseSource(medicines.find(medicine => medicine.id === medicineId));
   const form = useZodForm(
@@ -45,28 +50,24 @@ function DoseLogForm({ navigation, route, title, editor }: DoseLogFormProps): Re
 
   async function saveDose({ shouldMarkDeviceUsed, ...fields }: DoseLogFormValues): Promise<void> {
     const device = findUsableDevice(medicines, fields.medicineId, dose);
-    await editor.saveRecord(
-      {
-        reactionId,
-        givenBy: '',
-        deviceIndex: null,
-        isConfirmedSeparate: false,
-        ...dose,
-        ...fields,
-      },
-      [
-        ...(dose ? buildDeviceRelease(dose, medicines).changes : []),
-        ...(device && shouldMarkDeviceUsed
-          ? buildDeviceUse({ ...fields, id: editor.id }, device)
-          : []),
-      ]
-    );
+    const initialFields = dose ?? {
+      reactionId: reactionId ?? (await dispatch(findReactionIdForDose({ ...fields, childId }))),
+      givenBy,
+      deviceIndex: null,
+      isConfirmedSeparate: false,
+    };
+    await editor.saveRecord({ ...initialFields, ...fields }, [
+      ...(dose ? buildDeviceRelease(dose, medicines).changes : []),
+      ...(device && shouldMarkDeviceUsed
+        ? buildDeviceUse({ ...fields, id: editor.id }, device)
+        : []),
+    ]);
     showSnackbar({ text: t('medicines.doseLog.saved') });
     navigation.goBack();
   }
 
-  async function deleteDose(): Promise<void> {
-    await deleteWithUndo(editor.id, t('medicines.doseLog.deleted'));
+  async function deleteDose(storedDose: DoseLog): Promise<void> {
+    await deleteDoseWithUndo(storedDose, t('medicines.doseLog.deleted'));
     navigation.goBack();
   }
 
@@ -76,7 +77,12 @@ function DoseLogForm({ navigation, route, title, editor }: DoseLogFormProps): Re
       form={form}
       submitLabel={t('medicines.doseLog.save')}
       onSubmit={saveDose}
-      deletion={dose && { label: t('medicines.doseLog.delete'), onDelete: deleteDose }}
+      deletion={
+        dose && {
+          label: t('medicines.doseLog.delete'),
+          onDelete: () => deleteDose(editor.latestRecord ?? dose),
+        }
+      }
     >
       <DoseLogFields form={form} childId={childId} medicines={medicines} initialDose={dose} />
     </FormTemplate>

@@ -1,16 +1,31 @@
+import { findReactionForDose, findReactionWithOnlyDose } from '@/database/diaryQueries';
 import { readMedicinePage } from '@/database/medicineStock';
 import { selectStoredRecord } from '@/database/recordRows';
-import { createBlankReaction, isReactionBlank } from '@/domain/diary/reaction';
+import { getMaxPlausibleTime } from '@/domain/dates/futureTime';
+import { createBlankReaction } from '@/domain/diary/reaction';
 import {
   getEpisodeStart,
   isUnsavedDose,
   type AdrenalineDose,
   type UnsavedDose,
 } from '@/domain/medicines/adrenalineDoses';
-import { getCandidateDevices } from '@/domain/medicines/deviceStock';
-import { buildDeviceAssignment, buildDeviceRelease } from '@/domain/medicines/stockChanges';
-import { buildDelete, buildInsert, type RecordChange } from '@/domain/records/recordChanges';
-import type { DoseLog, Medicine } from '@/schemas/medicine';
+import {
+  findDeviceUsedBy,
+  getAvailableDevices,
+  getCandidateDevices,
+} from '@/domain/medicines/deviceStock';
+import {
+  buildDeviceAssignment,
+  buildDeviceRelease,
+  buildDeviceUse,
+} from '@/domain/medicines/stockChanges';
+import {
+  buildDelete,
+  buildInsert,
+  buildUpdate,
+  type RecordChange,
+} from '@/domain/records/recordChanges';
+import type { DoseLog } from '@/schemas/medicine';
 
 import { unsavedDosesSlice } from './unsavedDosesSlice';
 import { recordsApi } from '../recordsApi';
@@ -23,63 +38,76 @@ const { doseUpserted, doseRemoved } = unsavedDosesSlice.actions;
 /** Returns the diary entry that `dose` joins, with the insert that it needs if it is not stored. */
 async function resolveReaction(
   { database, recordRepository, services }: StoreContext,
-  { childId, givenAt, reaction }: UnsavedDose
+  dose: UnsavedDose
 ): Promise<{ id: string; changes: RecordChange[] }> {
-  if ((await recordRepository.countRecords({ recordType: 'reaction', id: reaction.id })) > 0) {
-    return { id: reaction.id, changes: [] };
+  const { childId, givenAt, reactionId, reactionDraft } = dose;
+  if (
+    reactionId !== null &&
+    (await recordRepository.countRecords({ recordType: 'reaction', id: reactionId })) > 0
+  ) {
+    return { id: reactionId, changes: [] };
   }
   // The id of a deleted entry cannot be used again.
-  const deletedRecord = await database.runExclusive(connection =>
-    selectStoredRecord(connection, reaction.id)
-  );
-  const { id, fields } = deletedRecord
-    ? { id: services.idGenerator.createId(), fields: createBlankReaction(givenAt) }
-    : reaction;
-  return { id, changes: [buildInsert('reaction', { id, childId }, fields)] };
+  if (
+    reactionDraft &&
+    !(await database.runExclusive(connection => selectStoredRecord(connection, reactionDraft.id)))
+  ) {
+    const { id, fields } = reactionDraft;
+    return { id, changes: [buildInsert('reaction', { id, childId }, fields)] };
+  }
+  const recentReaction = await findReactionForDose(recordRepository, dose);
+  if (recentReaction) {
+    return { id: recentReaction.id, changes: [] };
+  }
+  const id = services.idGenerator.createId();
+  return { id, changes: [buildInsert('reaction', { id, childId }, createBlankReaction(givenAt))] };
 }
 
-/** Returns the child's only device for a first dose. A later dose may come from anyone's device. */
-async function findUnambiguousDevice(
+/**
+ * A restored dose uses its device again. A first dose uses the child's only device, whereas a later
+ * one may come from anyone's.
+ */
+async function buildDeviceChanges(
   { recordRepository }: StoreContext,
-  { childId, givenAt }: UnsavedDose
-): Promise<Medicine | undefined> {
-  const earlierDoseCount = await recordRepository.countRecords({
+  dose: UnsavedDose
+): Promise<RecordChange[]> {
+  const { childId, givenAt, medicineId, deviceIndex } = dose;
+  const { records: medicines } = await readMedicinePage(recordRepository, { childId });
+  if (dose.isRestored) {
+    return getAvailableDevices(medicines)
+      .filter(device => device.id === medicineId && device.deviceIndex === deviceIndex)
+      .flatMap(device => buildDeviceUse(dose, device));
+  }
+  const episodeDoseCount = await recordRepository.countRecords({
     recordType: 'doseLog',
     childId,
     minSortKey: getEpisodeStart(new Date(givenAt)),
+    maxSortKey: getMaxPlausibleTime(new Date(givenAt)),
     fieldValues: { isAdrenaline: true },
   });
-  const { records: medicines } = await readMedicinePage(recordRepository, { childId });
-  const devices = getCandidateDevices(
-    { childId, givenAt, isAdrenaline: true, medicineId: null },
-    medicines
-  );
-  return earlierDoseCount === 0 && devices.length === 1 ? devices[0] : undefined;
+  const [device, ...otherDevices] = getCandidateDevices(dose, medicines);
+  return device && otherDevices.length === 0 && episodeDoseCount === 0
+    ? buildDeviceAssignment(dose, device)
+    : [];
 }
 
 /** Stores `dose` and its diary entry in one transaction. A failure sets `status` to `failed`. */
 export function saveAdrenalineDose(dose: UnsavedDose): AppThunk {
   return async (dispatch, _getState, context) => {
-    const { id, childId, drug, givenAt } = dose;
+    const { id, childId, medicineId, drug, amount, givenAt, givenBy, isConfirmedSeparate } = dose;
+    const fields = { medicineId, drug, amount, givenAt, givenBy, isConfirmedSeparate };
     dispatch(doseUpserted({ ...dose, status: 'saving' }));
     try {
       const reaction = await resolveReaction(context, dose);
-      const device = await findUnambiguousDevice(context, dose);
-      const fields = {
-        drug,
-        givenAt,
-        amount: '',
-        medicineId: null,
-        isAdrenaline: true,
-        givenBy: '',
-        deviceIndex: null,
-        isConfirmedSeparate: false,
-      };
       await dispatch(
         writeRecords([
           ...reaction.changes,
-          buildInsert('doseLog', { id, childId }, { ...fields, reactionId: reaction.id }),
-          ...(device ? buildDeviceAssignment(dose, device) : []),
+          buildInsert(
+            'doseLog',
+            { id, childId },
+            { ...fields, reactionId: reaction.id, isAdrenaline: true, deviceIndex: null }
+          ),
+          ...(await buildDeviceChanges(context, dose)),
         ])
       );
       // The timer shows the unsaved dose until the refreshed queries contain the stored one.
@@ -92,37 +120,54 @@ export function saveAdrenalineDose(dose: UnsavedDose): AppThunk {
   };
 }
 
-/** Returns the deletion of the diary entry of `dose`, if the entry holds nothing else. */
-async function buildBlankReactionDeletion(
-  { recordRepository }: StoreContext,
-  { childId, reactionId }: DoseLog
-): Promise<RecordChange[]> {
-  if (reactionId === null) {
-    return [];
-  }
-  const [reaction] = await recordRepository.listRecords({ recordType: 'reaction', id: reactionId });
-  const doseCount = await recordRepository.countRecords({
-    recordType: 'doseLog',
-    childId,
-    fieldValues: { reactionId },
-  });
-  return reaction && isReactionBlank(reaction) && doseCount === 1 ? [buildDelete(reactionId)] : [];
+/** Records that `dose` was a further injection, not a duplicate of the one before it. */
+export function confirmSeparateDose(dose: AdrenalineDose): AppThunk {
+  return isUnsavedDose(dose)
+    ? saveAdrenalineDose({ ...dose, isConfirmedSeparate: true })
+    : writeRecords([buildUpdate(dose, { isConfirmedSeparate: true })]);
 }
 
-/** Reverses `saveAdrenalineDose`. The entry with `openReactionId` is kept, because a form edits it. */
-export function undoAdrenalineDose(dose: AdrenalineDose, openReactionId?: string): AppThunk {
-  return async (dispatch, _getState, context) => {
-    if (!isUnsavedDose(dose)) {
-      const medicines = await readMedicinePage(context.recordRepository, { childId: dose.childId });
-      const changes = [
-        ...buildDeviceRelease(dose, medicines.records).changes,
-        buildDelete(dose.id),
-      ];
-      if (dose.reactionId !== openReactionId) {
-        changes.push(...(await buildBlankReactionDeletion(context, dose)));
-      }
-      await dispatch(writeRecords(changes));
+/**
+ * Reverses `saveAdrenalineDose`, and returns the dose to pass to it for a restore. The entry with
+ * `openReactionId` is kept, because a form edits it.
+ */
+export function undoAdrenalineDose(
+  dose: AdrenalineDose,
+  openReactionId?: string
+): AppThunk<UnsavedDose> {
+  return async (dispatch, _getState, { recordRepository, services }) => {
+    if (isUnsavedDose(dose)) {
+      dispatch(doseRemoved(dose.id));
+      return dose;
     }
+    const { records: medicines } = await readMedicinePage(recordRepository, {
+      childId: dose.childId,
+    });
+    const blankReaction = await findReactionWithOnlyDose(recordRepository, dose);
+    const changes = [...buildDeviceRelease(dose, medicines).changes, buildDelete(dose.id)];
+    if (blankReaction && blankReaction.id !== openReactionId) {
+      changes.push(buildDelete(blankReaction.id));
+    }
+    await dispatch(writeRecords(changes));
     dispatch(doseRemoved(dose.id));
+    return {
+      ...dose,
+      id: services.idGenerator.createId(),
+      deviceIndex: findDeviceUsedBy(dose, medicines)?.deviceIndex ?? null,
+      isRestored: true,
+      status: 'saving',
+    };
+  };
+}
+
+/** Returns the device of `dose` to stock before its deletion. Resolves to the undo of that write. */
+export function releaseDoseDevice(dose: DoseLog): AppThunk<RecordChange[]> {
+  return async (dispatch, _getState, { recordRepository }) => {
+    const { records: medicines } = await readMedicinePage(recordRepository, {
+      childId: dose.childId,
+    });
+    const { changes, undoChanges } = buildDeviceRelease(dose, medicines);
+    await dispatch(writeRecords(changes));
+    return undoChanges;
   };
 }

@@ -1,20 +1,18 @@
-import { readMedicinePage } from '@/database/medicineStock';
-import { hasUnreadableRows } from '@/database/recordQueries';
 import { readReportRecords } from '@/database/reportRecords';
 import { buildClinicReport } from '@/documents/clinicReport';
 import type { DocumentContext } from '@/documents/documentLayout';
 import { buildPlanDocument } from '@/documents/planDocument';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { MAX_REPORT_PHOTO_COUNT, type ReportPeriod } from '@/domain/clinic/clinicReport';
-import { getDefaultPlan } from '@/domain/emergency/actionPlan';
 import { getRegionDefaults } from '@/domain/emergency/regionDefaults';
-import { sortByOrder } from '@/domain/records/recordOrder';
 import { getDateFormatter } from '@/presenters/dateFormatter';
+import type { PlanSource } from '@/presenters/emergencyText';
 import type { Services } from '@/services';
 
 import type { AppThunk } from '../types';
+import { readPlanSource } from './readPlanSource';
 
-async function createDocumentContext(
+export async function createDocumentContext(
   { clock, deviceInfo, photoStorage }: Services,
   profile: ChildProfile,
   photoNames: string[]
@@ -32,20 +30,17 @@ async function createDocumentContext(
   };
 }
 
-/** Reads the plan's records again, so that a failed read rejects instead of printing a partial plan. */
-export function sharePlanDocument(profile: ChildProfile, emergencyNumber: string): AppThunk {
-  return async (_dispatch, _getState, { recordRepository, services }) => {
-    const { id: childId, photoNames } = profile.child;
-    const plans = await recordRepository.getRecordPage({ recordType: 'actionPlan', childId });
-    const medicines = await readMedicinePage(recordRepository, { childId });
-    const contacts = await recordRepository.getRecordPage({ recordType: 'contact', childId });
+/** `translation` replaces the language and this phone's emergency number. */
+export function sharePlanDocument(
+  profile: ChildProfile,
+  translation?: Pick<PlanSource, 'language' | 'emergencyNumber'>
+): AppThunk {
+  return async (_dispatch, getState, context) => {
+    const { services } = context;
     const document = buildPlanDocument({
-      ...(await createDocumentContext(services, profile, photoNames)),
-      plan: plans.records[0] ?? getDefaultPlan(services.deviceInfo.regionCode),
-      medicines: medicines.records,
-      contacts: sortByOrder(contacts.records),
-      emergencyNumber,
-      hasUnreadableRecords: [plans, medicines, contacts].some(hasUnreadableRows),
+      ...(await createDocumentContext(services, profile, profile.child.photoNames)),
+      ...(await readPlanSource(context, getState(), profile)),
+      ...translation,
     });
     await services.documentExporter.sharePdf(document);
   };

@@ -1,3 +1,4 @@
+import { readMedicinePage } from '@/database/medicineStock';
 import { getActiveDailyTimes } from '@/domain/medicines/doses';
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { listExpiryWarnings } from '@/domain/reminders/expiryWarnings';
@@ -37,7 +38,7 @@ function buildDailyReminders(
 }
 
 export async function listMedicineReminders(context: ReminderSourceContext): Promise<Reminder[]> {
-  const medicines = await context.recordRepository.listRecords({ recordType: 'medicine' });
+  const { records: medicines } = await readMedicinePage(context.recordRepository);
   return medicines.flatMap(medicine => [
     ...buildExpiryReminders(medicine, context),
     ...buildDailyReminders(medicine, getActiveDailyTimes(medicine), context),

@@ -1,5 +1,10 @@
+import { listTimerReminders } from '../emergency/timerReminders';
 import type { ReminderSource } from '../reminderSource';
 import { listMedicineReminders, listOitReminders } from './doseReminders';
 
 /** Each record type that a source reads must set `affectsReminders` in `RECORD_DEFINITIONS`. */
-export const REMINDER_SOURCES: ReminderSource[] = [listMedicineReminders, listOitReminders];
+export const REMINDER_SOURCES: ReminderSource[] = [
+  listTimerReminders,
+  listMedicineReminders,
+  listOitReminders,
+];

@@ -1,18 +1,5 @@
 export const documents = {
   shareFailed: 'The PDF couldn’t be made. Please try again.',
-  born: 'Born {{date}}',
-  noBirthDate: 'Date of birth not recorded',
-  plan: {
-    title: 'Allergy emergency plan',
-    unconfirmed: '{{name}} (not confirmed)',
-    expiry: 'Expiry {{date}}',
-    noMedicines: 'No medicine is recorded.',
-    noContacts: 'No contact is recorded.',
-    parentSignature: 'Parent’s signature and date',
-    clinicianSignature: 'Clinician’s signature and date',
-    footer:
-      'Prepared by a parent with Pipkin on {{date}}. Guidance only: check it with the child’s doctor.',
-  },
   report: {
     title: 'Allergy clinic report',
     period: '{{startDate}} to {{endDate}}',

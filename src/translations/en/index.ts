@@ -1,15 +1,18 @@
 import { allergens } from './allergens';
 import { backup } from './backup';
+import { chefCard } from './chefCard';
 import { allergies, children } from './children';
 import { clinic } from './clinic';
 import { common, failure, forms, photos, validation } from './common';
 import { diary } from './diary';
 import { documents } from './documents';
 import { emergency } from './emergency';
+import { handover } from './handover';
 import { home } from './home';
 import { medicines } from './medicines';
 import { oit } from './oit';
 import { disclaimer, onboarding } from './onboarding';
+import { plan } from './plan';
 import { recipes } from './recipes';
 import { reminders } from './reminders';
 import { scanner } from './scanner';
@@ -21,6 +24,7 @@ export const en = {
   allergens,
   allergies,
   backup,
+  chefCard,
   children,
   clinic,
   common,
@@ -30,11 +34,13 @@ export const en = {
   emergency,
   failure,
   forms,
+  handover,
   home,
   medicines,
   oit,
   onboarding,
   photos,
+  plan,
   recipes,
   reminders,
   scanner,

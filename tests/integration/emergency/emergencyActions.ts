@@ -4,7 +4,7 @@ import type { RecordChange } from '@/domain/records/recordChanges';
 
 import type { FakeServices } from '../../../dev/fakes';
 import { buildChild } from '../../../dev/fixtures/children';
-import { createTestServices, renderApp } from '../../support/renderApp';
+import { createTestServices, renderApp, waitForIdleDatabase } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 /** Opens Ada's plan and waits until its records have loaded. */
@@ -14,7 +14,8 @@ export async function openEmergencyPlan(
 ) {
   await renderApp([buildChild('Ada'), ...changes], services);
   await pressButton('Ada’s emergency plan');
-  await screen.findByRole('heading', { name: 'Edit this plan' });
+  await screen.findByRole('button', { name: 'Edit this plan' });
+  await waitForIdleDatabase();
   return services;
 }
 

@@ -5,47 +5,64 @@ import { useTranslation } from 'react-i18next';
 import { DoubleTapExemption } from '@/components/atomic/DoubleTapGuard';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import type { ReactionDraft } from '@/domain/diary/reaction';
+import { isPromptDue, type AdrenalineTimer } from '@/domain/emergency/adrenalineTimer';
 import { useEpisodeDoses } from '@/hooks/emergency/useEpisodeDoses';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useNow } from '@/hooks/useNow';
 import { formatDrugName } from '@/presenters/emergencyText';
 import type { Child } from '@/schemas/child';
 
-const REFRESH_INTERVAL_MS = 5000;
+import { FutureDoseNotices, UnsavedDoseNotices } from './DoseNotices';
+import { DuplicateDoseQuestion } from './DuplicateDoseQuestion';
+import { SecondDosePrompt } from './SecondDosePrompt';
 
 interface AdrenalineBannerProps {
   child: Child;
   reactionDraft?: ReactionDraft;
 }
 
-function DoseBanner({
-  child,
-  reactionDraft,
-  givenAt,
-}: AdrenalineBannerProps & { givenAt: string }): ReactNode {
+interface TimerLinkProps extends AdrenalineBannerProps {
+  timer: AdrenalineTimer;
+  now: Date;
+}
+
+function TimerLink({ child, reactionDraft, timer, now }: TimerLinkProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime, formatRelativeTime } = useDateFormatter();
-  const time = formatTime(givenAt);
-  const drug = formatDrugName(usePlanTemplate(child.id));
-  const relativeTime = formatRelativeTime(givenAt, useNow(REFRESH_INTERVAL_MS));
+  const { id: childId, name } = child;
+  const { givenAt } = timer.dose;
+  const drug = formatDrugName(usePlanTemplate(childId));
+  const title = t('emergency.timer.bannerTitle', { name, drug, time: formatTime(givenAt) });
+  const openTimer = (): void => navigation.navigate('AdrenalineTimer', { childId, reactionDraft });
 
   return (
     <DoubleTapExemption kind='emergency'>
-      <StatusCard
-        tone='danger'
-        icon='timer-outline'
-        title={t('emergency.timer.bannerTitle', { name: child.name, drug, time })}
-        description={t('emergency.timer.bannerDescription', { relativeTime })}
-        onPress={() => navigation.navigate('AdrenalineTimer', { childId: child.id, reactionDraft })}
-      />
+      {isPromptDue(timer, now) ? (
+        <SecondDosePrompt dose={timer.dose} now={now} link={{ title, onPress: openTimer }} />
+      ) : (
+        <StatusCard
+          tone='danger'
+          icon='timer-outline'
+          title={title}
+          description={t('emergency.timer.bannerDescription', { relativeTime: formatRelativeTime(givenAt, now) })}
+          onPress={openTimer}
+        />
+      )}
     </DoubleTapExemption>
   );
 }
 
-/** Links to the timer while `child` has a recent adrenaline dose. */
+/** Shows the state of the timer, and links to it, while `child` has a recent adrenaline dose. */
 export function AdrenalineBanner(props: AdrenalineBannerProps): ReactNode {
-  const latestDose = useEpisodeDoses(props.child.id).adrenalineDoses.at(-1);
-  return latestDose && <DoseBanner {...props} givenAt={latestDose.givenAt} />;
+  const episode = useEpisodeDoses(props.child.id);
+  const { timer, now } = episode;
+  return (
+    <>
+      {timer && <TimerLink {...props} timer={timer} now={now} />}
+      <UnsavedDoseNotices episode={episode} />
+      {timer && <DuplicateDoseQuestion timer={timer} openReactionId={props.reactionDraft?.id} />}
+      <FutureDoseNotices episode={episode} childName={props.child.name} />
+    </>
+  );
 }

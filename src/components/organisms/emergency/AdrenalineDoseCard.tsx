@@ -8,17 +8,14 @@ import { AppText, Caption } from '@/components/atomic/AppText';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
-import { StatusCard } from '@/components/molecules/StatusCard';
 import { isUnsavedDose, type AdrenalineDose } from '@/domain/medicines/adrenalineDoses';
 import { buildDeviceRelease } from '@/domain/medicines/stockChanges';
 import { buildUpdate } from '@/domain/records/recordChanges';
-import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import type { PlanSource } from '@/presenters/emergencyText';
 import { joinDetails } from '@/presenters/formatters';
 import type { DoseLog } from '@/schemas/medicine';
-import { saveAdrenalineDose } from '@/store/emergency/adrenalineThunks';
 import { layout } from '@/styles/layout';
 
 import { UsedDeviceQuestion } from './UsedDeviceQuestion';
@@ -48,6 +45,7 @@ function DeviceControls({ dose, source }: { dose: DoseLog; source: PlanSource })
 interface AdrenalineDoseCardProps {
   dose: AdrenalineDose;
   doseNumber: number;
+  isPossibleDuplicate: boolean;
   source: PlanSource;
   onUndo: () => void;
 }
@@ -55,12 +53,12 @@ interface AdrenalineDoseCardProps {
 export function AdrenalineDoseCard({
   dose,
   doseNumber: number,
+  isPossibleDuplicate,
   source,
   onUndo,
 }: AdrenalineDoseCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const time = source.dateFormatter.formatTime(dose.givenAt);
   const isStored = !isUnsavedDose(dose);
   const isSaving = !isStored && dose.status === 'saving';
@@ -73,7 +71,9 @@ export function AdrenalineDoseCard({
           <Caption>
             {joinDetails(
               dose.drug,
-              isStored && dose.amount,
+              dose.amount,
+              dose.givenBy,
+              isPossibleDuplicate && t('emergency.duplicate.unconfirmed'),
               isStored && t('emergency.timer.saved'),
               isSaving && t('emergency.timer.saving')
             )}
@@ -97,20 +97,7 @@ export function AdrenalineDoseCard({
           />
         )}
       </Row>
-      {isStored && <DeviceControls dose={dose} source={source} />}
-      {!isStored && dose.status === 'failed' && (
-        <StatusCard
-          tone='warning'
-          icon='alert-outline'
-          description={t('emergency.timer.saveFailed')}
-        >
-          <ActionButton
-            variant='outlined'
-            label={t('common.retry')}
-            onPress={() => void dispatch(saveAdrenalineDose(dose))}
-          />
-        </StatusCard>
-      )}
+      {isStored && !isPossibleDuplicate && <DeviceControls dose={dose} source={source} />}
     </ToneCard>
   );
 }

@@ -4,31 +4,32 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { AppText, Caption } from '@/components/atomic/AppText';
+import { PROMPT_DELAY_MS } from '@/domain/emergency/adrenalineTimer';
 import { getElapsedSeconds } from '@/domain/medicines/adrenalineDoses';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useNow } from '@/hooks/useNow';
 import { formatElapsedTime } from '@/presenters/emergencyText';
 import { layout } from '@/styles/layout';
 
-const TICK_INTERVAL_MS = 1000;
 const SIZE = 200;
 const STROKE_WIDTH = 12;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
-/** The ring shows elapsed seconds, not a countdown: only the plan defines when a dose is due. */
-export function ElapsedTimer({
-  givenAt,
-  caption,
-}: {
+interface ElapsedTimerProps {
   givenAt: string;
+  now: Date;
   caption: string;
-}): ReactNode {
+  isPromptDue: boolean;
+}
+
+/** The ring fills over `PROMPT_DELAY_MS`. */
+export function ElapsedTimer({ givenAt, now, caption, isPromptDue }: ElapsedTimerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const elapsedSeconds = getElapsedSeconds(givenAt, useNow(TICK_INTERVAL_MS));
+  const elapsedSeconds = getElapsedSeconds(givenAt, now);
   const minuteCount = Math.floor(elapsedSeconds / 60);
+  const progress = Math.min(1, (elapsedSeconds * 1000) / PROMPT_DELAY_MS);
 
   return (
     <View
@@ -39,12 +40,16 @@ export function ElapsedTimer({
     >
       <View style={styles.ring}>
         <Svg width={SIZE} height={SIZE}>
-          <Circle {...RING} stroke={colors.surfaceVariant} />
+          <Circle
+            {...RING}
+            stroke={colors.surfaceVariant}
+            fill={isPromptDue ? colors.errorContainer : 'none'}
+          />
           <Circle
             {...RING}
             stroke={colors.error}
             strokeLinecap='round'
-            strokeDasharray={[(CIRCUMFERENCE * (elapsedSeconds % 60)) / 60, CIRCUMFERENCE]}
+            strokeDasharray={[CIRCUMFERENCE * progress, CIRCUMFERENCE]}
           />
         </Svg>
       </View>

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppIcon } from '@/components/atomic/AppIcon';
 import { AppText } from '@/components/atomic/AppText';
 import { DoubleTapExemption } from '@/components/atomic/DoubleTapGuard';
-import { Column, Grid, Row } from '@/components/atomic/Layout';
+import { Grid, Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import type { ReactionDraft } from '@/domain/diary/reaction';
 import { isRepeatedTap } from '@/domain/medicines/adrenalineDoses';
@@ -23,33 +23,25 @@ import { iconSize, MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
 import { EmergencyCallButton } from './PhoneCall';
 
 const LABEL_KEYS_BY_DOSE_COUNT = ['recordFirst', 'recordSecond'] as const;
-/** In a shorter window, two rows of buttons would cover the timer. */
-const MIN_STACKED_WINDOW_HEIGHT = 760;
 
 interface EmergencyActionsProps {
   childId: string;
   reactionDraft?: ReactionDraft;
-  /** Gives each button the full width if the window is tall enough. */
-  isProminent?: boolean;
 }
 
 /** The pinned buttons that record adrenaline and call for help. Neither waits for the database. */
-export function EmergencyActions({
-  childId,
-  reactionDraft,
-  isProminent,
-}: EmergencyActionsProps): ReactNode {
+export function EmergencyActions({ childId, reactionDraft }: EmergencyActionsProps): ReactNode {
   const { t } = useTranslation();
   const { tones } = useAppTheme();
-  const { height } = useWindowDimensions();
   const { clock } = useServices();
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
   const emergencyNumber = useEmergencyNumber();
   const template = usePlanTemplate(childId);
-  const { adrenalineDoses } = useEpisodeDoses(childId);
+  const { adrenalineDoses, timer } = useEpisodeDoses(childId);
   const recordAdrenaline = useRecordAdrenaline(childId, reactionDraft);
-  const labelKey = LABEL_KEYS_BY_DOSE_COUNT[adrenalineDoses.length] ?? 'recordAnother';
+  const doseCount = adrenalineDoses.length - (timer?.possibleDuplicates.length ?? 0);
+  const labelKey = LABEL_KEYS_BY_DOSE_COUNT[doseCount] ?? 'recordAnother';
 
   function recordDose(): void {
     const now = clock.getNow();
@@ -62,12 +54,9 @@ export function EmergencyActions({
     navigation.navigate('AdrenalineTimer', { childId, reactionDraft });
   }
 
-  // The call button is last in both layouts, so that it has one position on the plan and the timer.
-  const Layout = isProminent && height >= MIN_STACKED_WINDOW_HEIGHT ? Column : Grid;
-
   return (
     <DoubleTapExemption kind='emergency'>
-      <Layout>
+      <Grid>
         <ToneCard tone='danger' padding='sm' onPress={recordDose} style={layout.grow}>
           <Row gap='xs' style={styles.doseButton}>
             <AppIcon name='timer-outline' color={tones.danger.text} size={iconSize.medium} />
@@ -77,7 +66,7 @@ export function EmergencyActions({
           </Row>
         </ToneCard>
         <EmergencyCallButton emergencyNumber={emergencyNumber} />
-      </Layout>
+      </Grid>
     </DoubleTapExemption>
   );
 }

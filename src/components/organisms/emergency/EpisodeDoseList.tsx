@@ -2,46 +2,49 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ToneCard } from '@/components/atomic/ToneCard';
 import { ListCard } from '@/components/molecules/ListRow';
 import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { Section } from '@/components/molecules/Section';
-import type { ReactionDraft } from '@/domain/diary/reaction';
+import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
 import type { AdrenalineDose } from '@/domain/medicines/adrenalineDoses';
-import { useEpisodeDoses } from '@/hooks/emergency/useEpisodeDoses';
-import { useRecordAdrenaline } from '@/hooks/emergency/useRecordAdrenaline';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import type { Episode } from '@/hooks/emergency/useEpisodeDoses';
+import { useUndoAdrenaline } from '@/hooks/emergency/useUndoAdrenaline';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useShowSnackbar } from '@/hooks/useSnackbar';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useRecord } from '@/hooks/useRecords';
 import type { PlanSource } from '@/presenters/emergencyText';
-import { undoAdrenalineDose } from '@/store/emergency/adrenalineThunks';
 
 import { AdrenalineDoseCard } from './AdrenalineDoseCard';
+import { FutureDoseNotices } from './DoseNotices';
+import { PlanHeader } from './PlanHeader';
+
+function EatenFoodCard({ reactionId }: { reactionId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useDateFormatter();
+  const { data: reaction } = useRecord('reaction', reactionId);
+  if (!reaction?.food) {
+    return null;
+  }
+  const { food, eatenAt, amountEaten } = reaction;
+  const title = eatenAt ? t('emergency.timer.foodWithTime', { food, time: formatTime(eatenAt) }) : t('emergency.timer.food', { food });
+  return <ListCard title={title} description={amountEaten} />;
+}
 
 interface EpisodeDoseListProps {
   source: PlanSource;
-  reactionDraft: ReactionDraft | undefined;
+  episode: Episode;
+  openReactionId: string | undefined;
 }
 
-export function EpisodeDoseList({ source, reactionDraft }: EpisodeDoseListProps): ReactNode {
+export function EpisodeDoseList({ source, episode, openReactionId }: EpisodeDoseListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const showSnackbar = useShowSnackbar();
-  const childId = source.profile.child.id;
   const { formatTime } = source.dateFormatter;
-  const { adrenalineDoses, otherDoses, result } = useEpisodeDoses(childId);
-  const recordAdrenaline = useRecordAdrenaline(childId, reactionDraft);
-
+  const { adrenalineDoses, otherDoses, timer, now, result } = episode;
+  const undoDose = useUndoAdrenaline(openReactionId);
   const undoAction = useAsyncAction('undoAdrenalineDose', async (dose: AdrenalineDose) => {
-    await dispatch(undoAdrenalineDose(dose, reactionDraft?.id));
-    // An accidental Undo must not lose the time of the dose.
-    showSnackbar({
-      text: t('emergency.timer.undone', { time: formatTime(dose.givenAt) }),
-      action: {
-        label: t('emergency.timer.restore'),
-        onPress: () => recordAdrenaline(dose.givenAt, dose),
-      },
-    });
+    await undoDose(dose);
     if (adrenalineDoses.length === 1) {
       navigation.goBack();
     }
@@ -55,17 +58,21 @@ export function EpisodeDoseList({ source, reactionDraft }: EpisodeDoseListProps)
           key={dose.id}
           dose={dose}
           doseNumber={index + 1}
+          isPossibleDuplicate={timer?.possibleDuplicates.includes(dose) ?? false}
           source={source}
           onUndo={() => undoAction.run(dose)}
         />
       ))}
+      <FutureDoseNotices episode={episode} childName={source.profile.child.name} />
       {otherDoses.map(({ id, drug, amount, givenAt }) => (
-        <ListCard
-          key={id}
-          title={t('emergency.timer.otherDose', { drug, time: formatTime(givenAt) })}
-          description={amount}
-        />
+        <ListCard key={id} title={t('emergency.timer.otherDose', { drug, time: formatTime(givenAt) })} description={amount}>
+          <WrongTimeChip instant={givenAt} now={now} />
+        </ListCard>
       ))}
+      {timer?.dose.reactionId ? <EatenFoodCard reactionId={timer.dose.reactionId} /> : null}
+      <ToneCard>
+        <PlanHeader source={source} />
+      </ToneCard>
     </Section>
   );
 }

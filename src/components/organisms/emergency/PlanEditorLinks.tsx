@@ -2,50 +2,63 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Caption } from '@/components/atomic/AppText';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
-import { Section } from '@/components/molecules/Section';
+import { needsAnaphylaxisSteps } from '@/domain/emergency/planSections';
+import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import type { PlanSource } from '@/presenters/emergencyText';
 import { joinDetails } from '@/presenters/formatters';
+import { STEP_LIST_NAMES } from '@/schemas/actionPlan';
 
 import { EmergencyNumberRow } from './EmergencyNumberRow';
 
 export function PlanEditorLinks({ source }: { source: PlanSource }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { plan, profile, dateFormatter } = source;
+  const { plan, profile, medicines = [], dateFormatter } = source;
   const childId = profile.child.id;
+  const listNames = STEP_LIST_NAMES.filter(name => needsAnaphylaxisSteps(source) || plan[name]);
 
   return (
-    <Section title={t('emergency.editor.title')}>
-      <ListGroup>
-        {(['severeSteps', 'mildSteps'] as const).map(listName => (
-          <ListRow
-            key={listName}
-            title={t(`emergency.sections.${listName}.editorTitle`)}
-            description={t(`emergency.editor.${plan[listName] ? 'edited' : 'standard'}`)}
-            leading={<IconBadge icon='format-list-numbered' />}
-            onPress={() => navigation.navigate('EditPlanSteps', { childId, listName })}
-          />
-        ))}
+    <ListGroup>
+      {listNames.map(listName => (
         <ListRow
-          title={t('emergency.contacts.edit')}
-          leading={<IconBadge icon='account-multiple-outline' />}
-          onPress={() => navigation.navigate('Contacts', { childId })}
+          key={listName}
+          title={t(`emergency.sections.${listName}.editorTitle`)}
+          description={t(`emergency.editor.${plan[listName] ? 'edited' : 'standard'}`)}
+          leading={<IconBadge icon='format-list-numbered' />}
+          onPress={() => navigation.navigate('EditPlanSteps', { childId, listName })}
         />
+      ))}
+      <ListRow
+        title={t('emergency.contacts.edit')}
+        leading={<IconBadge icon='account-multiple-outline' />}
+        onPress={() => navigation.navigate('Contacts', { childId })}
+      />
+      <ListRow
+        title={t('emergency.editor.details')}
+        description={joinDetails(
+          t(`emergency.editor.templates.${plan.template}.label`),
+          plan.prescriber,
+          plan.reviewDate &&
+            t('emergency.reviewDue', { date: dateFormatter.formatDate(plan.reviewDate) })
+        )}
+        leading={<IconBadge icon='file-sign' />}
+        onPress={() => navigation.navigate('EditPlanDetails', { childId })}
+      >
+        <Caption>{t('emergency.editor.detailsHint')}</Caption>
+      </ListRow>
+      {medicines.filter(isAdrenalineDevice).map(({ id: medicineId, name, location }) => (
         <ListRow
-          title={t('emergency.editor.details')}
-          description={joinDetails(
-            t(`emergency.editor.templates.${plan.template}.label`),
-            plan.prescriber,
-            plan.reviewDate &&
-              t('emergency.reviewDue', { date: dateFormatter.formatDate(plan.reviewDate) })
-          )}
-          leading={<IconBadge icon='file-sign' />}
-          onPress={() => navigation.navigate('EditPlanDetails', { childId })}
+          key={medicineId}
+          title={t('emergency.instructions.add')}
+          description={joinDetails(name, location)}
+          leading={<IconBadge icon='camera-outline' />}
+          onPress={() => navigation.navigate('EditDeviceInstructions', { childId, medicineId })}
         />
-        <EmergencyNumberRow />
-      </ListGroup>
-    </Section>
+      ))}
+      <EmergencyNumberRow />
+    </ListGroup>
   );
 }

@@ -20,7 +20,7 @@ export function PlanMedicines({ source }: { source: PlanSource }): ReactNode {
             <ListRow
               key={medicine.id}
               title={medicine.name}
-              description={formatMedicineDetails(medicine, source.now)}
+              description={formatMedicineDetails(medicine, source)}
               leading={<IconBadge icon={MEDICINE_ICONS[medicine.kind]} tone='neutral' />}
             />
           ))}

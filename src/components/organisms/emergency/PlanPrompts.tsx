@@ -6,14 +6,20 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { ButtonRow } from '@/components/atomic/Layout';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
+import { isKnownCountry } from '@/domain/emergency/emergencyNumbers';
+import { needsAnaphylaxisSteps } from '@/domain/emergency/planSections';
 import { getAvailableDevices } from '@/domain/medicines/deviceStock';
+import { useServices } from '@/hooks/useServices';
 import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
 import { formatDrugName, type PlanSource } from '@/presenters/emergencyText';
+
+import { SiblingContactsCards } from './SiblingContactsCards';
 
 /** Prompts for missing plan data. A list that has not loaded is not reported as empty. */
 export function PlanPrompts({ source }: { source: PlanSource }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { regionCode } = useServices().deviceInfo;
   const updateSettings = useUpdateSettings();
   const isNumberConfirmed = useSetting('emergencyNumber') !== null;
   const { profile, plan, medicines, contacts, emergencyNumber, dateFormatter, now } = source;
@@ -30,15 +36,21 @@ export function PlanPrompts({ source }: { source: PlanSource }): ReactNode {
           onPress={() => navigation.navigate('EditContact', { childId })}
         />
       )}
-      {medicines && getAvailableDevices(medicines).length === 0 && (
-        <StatusCard
-          tone='info'
-          icon='needle'
-          title={t('emergency.medicines.addDevice', { name, drug: formatDrugName(plan.template) })}
-          description={t('emergency.medicines.addDeviceHint')}
-          onPress={() => navigation.navigate('EditMedicine', { childId })}
-        />
-      )}
+      {contacts?.length === 0 && <SiblingContactsCards childId={childId} contacts={contacts} />}
+      {medicines &&
+        needsAnaphylaxisSteps(source) &&
+        getAvailableDevices(medicines).length === 0 && (
+          <StatusCard
+            tone='info'
+            icon='needle'
+            title={t('emergency.medicines.addDevice', {
+              name,
+              drug: formatDrugName(plan.template),
+            })}
+            description={t('emergency.medicines.addDeviceHint')}
+            onPress={() => navigation.navigate('EditMedicine', { childId })}
+          />
+        )}
       {plan.reviewDate !== null && plan.reviewDate <= toCalendarDate(now) && (
         <StatusCard
           tone='info'
@@ -53,7 +65,9 @@ export function PlanPrompts({ source }: { source: PlanSource }): ReactNode {
           tone='info'
           icon='phone-alert-outline'
           title={t('emergency.number.confirmTitle', { number: emergencyNumber })}
-          description={t('emergency.number.confirmDescription')}
+          description={t(
+            `emergency.number.${isKnownCountry(regionCode) ? 'confirmDescription' : 'unknownRegion'}`
+          )}
         >
           <ButtonRow>
             <ActionButton

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Heading } from '@/components/atomic/AppText';
 import { ToneCard } from '@/components/atomic/ToneCard';
+import { getSectionIds, type SectionId } from '@/domain/emergency/planSections';
 import type { QueryResult } from '@/hooks/queryResult';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import {
-  formatPlanSection,
-  formatPlanWarnings,
-  type PlanSource,
-  type SectionText,
-} from '@/presenters/emergencyText';
+import type { PlanSource } from '@/presenters/emergencyText';
+import { formatPlanSection } from '@/presenters/planSectionText';
 import { spacing } from '@/styles/spacing';
+import { isolateText } from '@/translations/isolateText';
 
 import { largeText, MAX_LARGE_TEXT_SCALE } from './largeText';
 import { PlanLoadNotice } from './PlanLoadNotice';
@@ -19,24 +18,27 @@ import { StepList } from './StepList';
 
 interface LayoutOptions {
   isLarge?: boolean;
-  /** Renders the steps for a severe reaction above its signs. */
+  /** Starts with the anaphylaxis steps, above their signs, whatever the child's kinds of reaction. */
   areStepsFirst?: boolean;
 }
 
 interface SectionCardProps extends LayoutOptions {
-  section: SectionText;
-  isSevere?: boolean;
+  source: PlanSource;
+  id: SectionId;
 }
 
-function SectionCard({ section, isSevere, isLarge, areStepsFirst }: SectionCardProps): ReactNode {
+function SectionCard({ source, id, isLarge, areStepsFirst }: SectionCardProps): ReactNode {
   const { colors } = useAppTheme();
+  const section = formatPlanSection(source, id);
+  const { isUrgent } = section;
   const maxFontSizeMultiplier = isLarge ? MAX_LARGE_TEXT_SCALE : undefined;
   const bodyProps = { maxFontSizeMultiplier, style: isLarge && largeText.body };
   const steps = (
     <View style={styles.steps}>
       <StepList
+        source={source}
         steps={section.steps}
-        badgeTone={isSevere ? 'emergency' : 'warning'}
+        badgeTone={isUrgent ? 'emergency' : 'warning'}
         isLarge={isLarge}
       />
     </View>
@@ -46,10 +48,10 @@ function SectionCard({ section, isSevere, isLarge, areStepsFirst }: SectionCardP
     <ToneCard
       padding='none'
       gap='none'
-      style={isSevere && [styles.severeCard, { borderColor: colors.emergency }]}
+      style={isUrgent && [styles.urgentCard, { borderColor: colors.emergency }]}
     >
       {areStepsFirst && steps}
-      <ToneCard tone={isSevere ? 'danger' : 'warning'} gap='xs' style={styles.signs}>
+      <ToneCard tone={isUrgent ? 'danger' : 'warning'} gap='xs' style={styles.band}>
         <Heading
           variant={isLarge ? 'headlineLarge' : 'headlineSmall'}
           maxFontSizeMultiplier={maxFontSizeMultiplier}
@@ -66,6 +68,15 @@ function SectionCard({ section, isSevere, isLarge, areStepsFirst }: SectionCardP
         ))}
       </ToneCard>
       {!areStepsFirst && steps}
+      {section.warnings.length > 0 && (
+        <ToneCard tone='neutral' gap='xs' style={styles.band}>
+          {section.warnings.map(warning => (
+            <AppText key={warning} variant='titleSmall' {...bodyProps}>
+              {warning}
+            </AppText>
+          ))}
+        </ToneCard>
+      )}
     </ToneCard>
   );
 }
@@ -82,29 +93,32 @@ export function PlanSections({
   isLarge,
   areStepsFirst,
 }: PlanSectionsProps): ReactNode {
+  const { t } = useTranslation();
+  const { doctorInstructions } = source.plan;
+  const sectionIds = getSectionIds(source);
+  const firstId = (areStepsFirst ? undefined : sectionIds[0]) ?? 'severeSteps';
+
   return (
     <>
-      <SectionCard
-        isSevere
-        section={formatPlanSection(source, 'severeSteps')}
-        isLarge={isLarge}
-        areStepsFirst={areStepsFirst}
-      />
+      <SectionCard source={source} id={firstId} isLarge={isLarge} areStepsFirst={areStepsFirst} />
       <PlanLoadNotice childName={source.profile.child.name} result={result} />
-      <ToneCard tone='neutral' gap='xs'>
-        {formatPlanWarnings(source.plan.template).map(warning => (
-          <AppText key={warning} variant='titleSmall' style={isLarge && largeText.body}>
-            {warning}
-          </AppText>
+      {sectionIds
+        .filter(id => id !== firstId)
+        .map(id => (
+          <SectionCard key={id} source={source} id={id} isLarge={isLarge} />
         ))}
-      </ToneCard>
-      <SectionCard section={formatPlanSection(source, 'mildSteps')} isLarge={isLarge} />
+      {doctorInstructions !== '' && (
+        <ToneCard tone='info' gap='xs'>
+          <Heading>{t('plan.doctorInstructions')}</Heading>
+          <AppText style={isLarge && largeText.body}>{isolateText(doctorInstructions)}</AppText>
+        </ToneCard>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  severeCard: { borderWidth: 2 },
-  signs: { borderRadius: 0 },
+  urgentCard: { borderWidth: 2 },
+  band: { borderRadius: 0 },
   steps: { padding: spacing.md },
 });

@@ -4,19 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { Column, Row } from '@/components/atomic/Layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import type { StepText } from '@/presenters/emergencyText';
+import type { PlanSource } from '@/presenters/emergencyText';
+import type { StepText } from '@/presenters/planStepText';
 import { radius, spacing } from '@/styles/spacing';
 import type { Tone } from '@/styles/theme';
+import { isolateText } from '@/translations/isolateText';
 
 import { largeText, MAX_LARGE_TEXT_SCALE } from './largeText';
+import { StepActions } from './StepActions';
+import { StepDrawings } from './StepDrawings';
 
 interface StepListProps {
+  source: PlanSource;
   steps: StepText[];
   badgeTone: Tone;
   isLarge?: boolean;
 }
 
-export function StepList({ steps, badgeTone, isLarge }: StepListProps): ReactNode {
+export function StepList({ source, steps, badgeTone, isLarge }: StepListProps): ReactNode {
   const { fill, text } = useAppTheme().tones[badgeTone];
   const maxFontSizeMultiplier = isLarge ? MAX_LARGE_TEXT_SCALE : undefined;
   const titleProps = { maxFontSizeMultiplier, style: isLarge && largeText.title };
@@ -25,7 +30,7 @@ export function StepList({ steps, badgeTone, isLarge }: StepListProps): ReactNod
   return (
     <Column role='list' gap={isLarge ? 'xl' : 'md'}>
       {steps.map((step, index) => (
-        <Row key={index} accessible role='listitem' gap='md' style={styles.step}>
+        <Row key={index} role='listitem' gap='md' style={styles.step}>
           <View style={[styles.badge, isLarge && styles.largeBadge, { backgroundColor: fill }]}>
             <AppText
               variant='titleSmall'
@@ -37,14 +42,17 @@ export function StepList({ steps, badgeTone, isLarge }: StepListProps): ReactNod
           </View>
           <View style={styles.text}>
             <AppText variant='titleMedium' {...titleProps}>
-              {step.title}
+              {isolateText(step.title)}
             </AppText>
+            {step.drawings.length > 1 && <StepDrawings names={step.drawings} />}
             {step.details.map(detail => (
               <AppText key={detail} variant='labelLarge' {...bodyProps}>
                 {detail}
               </AppText>
             ))}
             {step.note ? <Caption {...bodyProps}>{step.note}</Caption> : null}
+            {step.drawings.length === 1 && <StepDrawings names={step.drawings} />}
+            <StepActions step={step} source={source} />
           </View>
         </Row>
       ))}
@@ -62,5 +70,5 @@ const styles = StyleSheet.create({
     width: 28,
   },
   largeBadge: { height: 40, width: 40 },
-  text: { flex: 1, gap: spacing.xs / 2, paddingTop: spacing.xs / 2 },
+  text: { flex: 1, gap: spacing.xs, paddingTop: spacing.xs / 2 },
 });

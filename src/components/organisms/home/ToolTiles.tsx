@@ -93,6 +93,12 @@ export function ToolTiles({ childId }: ToolTilesProps): ReactNode {
         />
         <ScanHistoryTile childId={childId} />
         <HomeTile
+          picture='handover'
+          backdrop='lilac'
+          title={t('home.tools.handover')}
+          onPress={() => navigation.navigate('OutAndAbout', { childId })}
+        />
+        <HomeTile
           picture='diary'
           backdrop='lilac'
           title={t('home.tools.diary')}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,13 +9,13 @@ import { TextField } from '@/components/molecules/fields/TextField';
 import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
 import { Section } from '@/components/molecules/Section';
 import { ReactionHelpCard } from '@/components/organisms/emergency/ReactionHelpCard';
-import { findUsableDevice } from '@/domain/medicines/deviceStock';
+import { findUsableDevice, isDeviceUseAssumed } from '@/domain/medicines/deviceStock';
 import { toDoseSource } from '@/domain/medicines/doses';
 import { getMedicineStatus } from '@/domain/medicines/medicineStatus';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
-import { formatDrugName } from '@/presenters/emergencyText';
+import { formatDrugName, formatMedicineDose } from '@/presenters/emergencyText';
 import { formatMedicineOption } from '@/presenters/medicinesText';
 import type { DoseLogFormValues } from '@/schemas/forms/doseLogForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
@@ -38,6 +38,9 @@ function DrugField({ form, medicines, initialDose }: DoseLogFieldsProps): ReactN
   const medicineId = useWatch({ control: form.control, name: 'medicineId' });
   const selectedMedicine = medicines.find(medicine => medicine.id === medicineId);
   const selectedId = selectedMedicine?.id ?? null;
+  const [prefilledAmount, setPrefilledAmount] = useState(() =>
+    initialDose ? '' : form.getValues('amount')
+  );
 
   function selectMedicine(id: string | null): void {
     if (id === selectedId) {
@@ -47,7 +50,11 @@ function DrugField({ form, medicines, initialDose }: DoseLogFieldsProps): ReactN
     const options = { shouldDirty: true };
     form.setValue('medicineId', source.medicineId, options);
     form.setValue('drug', source.drug, options);
-    form.setValue('amount', source.amount, options);
+    // An amount that the parent typed or saved is what was given, whichever medicine it was.
+    if (['', prefilledAmount].includes(form.getValues('amount'))) {
+      form.setValue('amount', source.amount, options);
+      setPrefilledAmount(source.amount);
+    }
     form.setValue('isAdrenaline', source.isAdrenaline, options);
     form.clearErrors(['drug', 'amount']);
   }
@@ -110,8 +117,19 @@ function AdrenalineFields({
   const { t } = useTranslation();
   const { name } = useChildProfile(childId).child;
   const drug = formatDrugName(usePlanTemplate(childId));
-  const { control } = form;
-  const [medicineId, isAdrenaline] = useWatch({ control, name: ['medicineId', 'isAdrenaline'] });
+  const now = useNow();
+  const { control, setValue } = form;
+  const [medicineId, isAdrenaline, givenAt] = useWatch({
+    control,
+    name: ['medicineId', 'isAdrenaline', 'givenAt'],
+  });
+  const device = findUsableDevice(medicines, medicineId, initialDose);
+  const isUseAssumed =
+    device !== undefined && isDeviceUseAssumed(device, givenAt, initialDose, now);
+  useEffect(
+    () => setValue('shouldMarkDeviceUsed', isUseAssumed),
+    [setValue, isUseAssumed, medicineId]
+  );
 
   return (
     <>
@@ -122,12 +140,16 @@ function AdrenalineFields({
           description={t('medicines.doseLog.adrenalineDescription', { name })}
         />
       )}
-      {findUsableDevice(medicines, medicineId, initialDose) && (
+      {device && (
         <CheckboxField
           control={control}
           name='shouldMarkDeviceUsed'
           label={t('medicines.doseLog.markDeviceUsed')}
-          hint={t('medicines.doseLog.markDeviceUsedHint')}
+          hint={t(
+            isUseAssumed
+              ? 'medicines.doseLog.markDeviceUsedHint'
+              : 'emergency.doseForm.earlierDeviceHint'
+          )}
         />
       )}
     </>
@@ -137,6 +159,8 @@ function AdrenalineFields({
 export function DoseLogFields(props: DoseLogFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control } = props.form;
+  const medicineId = useWatch({ control, name: 'medicineId' });
+  const medicine = props.medicines.find(({ id }) => id === medicineId);
   return (
     <>
       <DrugField {...props} />
@@ -146,7 +170,11 @@ export function DoseLogFields(props: DoseLogFieldsProps): ReactNode {
         control={control}
         name='amount'
         label={t('medicines.doseLog.amount')}
-        hint={t('medicines.doseLog.amountHint')}
+        hint={
+          medicine?.prescribedDose
+            ? t('emergency.doseForm.prescribedHint', { dose: formatMedicineDose(medicine) })
+            : t('medicines.doseLog.amountHint')
+        }
       />
       <DateTimeField control={control} name='givenAt' label={t('medicines.doseLog.date')} />
     </>

@@ -15,12 +15,15 @@ import type { Medicine } from '@/schemas/medicine';
 export function MarkUsedButton({ medicine }: { medicine: Medicine }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const isDevice = isAdrenalineDevice(medicine);
   const writeAction = useAsyncAction('markMedicineUsed', useWriteWithUndo());
 
   function markUsed(): void {
     writeAction.run({
       ...buildUndoableUpdate(medicine, { usedAt: clock.getNow().toISOString() }),
-      text: t('medicines.markedUsed', { name: medicine.name }),
+      text: t(isDevice ? 'medicines.markedUsed' : 'emergency.finished.marked', {
+        name: medicine.name,
+      }),
     });
   }
 
@@ -28,7 +31,7 @@ export function MarkUsedButton({ medicine }: { medicine: Medicine }): ReactNode 
     <ActionButton
       variant='outlined'
       icon='package-variant-remove'
-      label={t('medicines.markUsed')}
+      label={t(isDevice ? 'medicines.markUsed' : 'emergency.finished.mark')}
       onPress={markUsed}
     />
   );

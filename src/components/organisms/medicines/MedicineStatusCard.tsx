@@ -52,7 +52,13 @@ export function MedicineStatusCard({ medicine, onAddExpiry }: MedicineStatusCard
         />
       )}
       {status === 'used' && deviceDoses && (
-        <ActionButton variant='outlined' label={t('medicines.markUnused')} onPress={markUnused} />
+        <ActionButton
+          variant='outlined'
+          label={t(
+            category === 'adrenaline' ? 'medicines.markUnused' : 'emergency.finished.unmark'
+          )}
+          onPress={markUnused}
+        />
       )}
     </StatusCard>
   );

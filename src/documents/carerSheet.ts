@@ -1,0 +1,116 @@
+import { t } from 'i18next';
+
+import { buildPictureSvg } from '@/assets/pictures';
+import { getAllergenPicture } from '@/assets/pictures/pictureLookup';
+import { sortBySeverity } from '@/domain/children/childProfile';
+import { formatToleratedForm } from '@/presenters/allergyText';
+import { formatAllergyClass } from '@/presenters/emergencyText';
+import { formatAllergen, formatList } from '@/presenters/formatters';
+import { formatHiddenNames } from '@/presenters/handoverText';
+import type { Allergy } from '@/schemas/allergy';
+import type { OitPlan } from '@/schemas/oit';
+import type { PrintableDocument } from '@/services/emergency';
+import { lightPalette } from '@/styles/palettes';
+
+import { buildPages, renderHeader, renderNotice, renderTypedText } from './documentLayout';
+import { html, type Content, type Markup } from './markup';
+import { renderContacts, renderMedicines, renderPlan, type PlanDocumentSource } from './planDocument';
+import { PLAN_STYLES } from './planStyles';
+
+/** With more allergies, the sheet needs smaller text and fewer hidden names to fit one page. */
+const MAX_SPACIOUS_ALLERGY_COUNT = 5;
+
+const CARER_SHEET_STYLES = `
+  .carer { font-size: 13.5px; break-after: page; }
+  .carer h2 { margin: 0.8em 0 0.25em; border-bottom: 2px solid ${lightPalette.brand}; font-size: 1.2em; }
+  .carer td { padding: 0.3em 8px 0.3em 0; vertical-align: middle; }
+  .carer svg { flex: none; height: 2.2em; }
+  .carer ul { padding-left: 1.2em; list-style: disc; }
+  .food { display: flex; gap: 8px; align-items: center; }
+  .food b { display: block; font-size: 1.15em; }
+  .columns { display: grid; grid-template-columns: 1fr 1fr; gap: 0 20px; }
+  .reaction { margin-top: 0.9em; padding: 0.5em 10px; border: 3px solid ${lightPalette.emergency}; break-inside: avoid; }
+  .reaction h3 { font-size: 1.15em; }
+  .compact { font-size: 11px; }
+  .compact td { padding-block: 0.15em; }
+`;
+
+export type CarerSheetSource = PlanDocumentSource & { oitPlans: OitPlan[] };
+
+function renderSection(title: string, content: Content): Markup {
+  return html`<section><h2>${title}</h2>${content}</section>`;
+}
+
+function renderAllergyRow(allergy: Allergy, nameCount: number, { dateFormatter }: CarerSheetSource): Markup {
+  const hiddenNames = formatHiddenNames(allergy, nameCount);
+  const forms = formatList(allergy.toleratedForms.map(form => formatToleratedForm(form, allergy, dateFormatter)));
+  return html`<tr>
+    <td style="width: 38%">
+      <div class="food">
+        ${{ escapedHtml: buildPictureSvg(getAllergenPicture(allergy)) }}
+        <p><b>${formatAllergen(allergy)}</b>${formatAllergyClass(allergy, 'en')}</p>
+      </div>
+    </td>
+    <td>
+      <p>${hiddenNames && t('handover.sheet.hiddenNames', { names: hiddenNames })}</p>
+      <p><b>${forms && t('handover.sheet.tolerated', { forms })}</b></p>
+      <p><i>${renderTypedText(allergy.notes)}</i></p>
+    </td>
+  </tr>`;
+}
+
+function renderOitPlan({ food, restHours, clinicRules }: OitPlan): Markup {
+  return renderSection(t('handover.sheet.oitTitle', { food }), [
+    html`<p>${t('handover.sheet.oitDescription')}</p>`,
+    restHours ? html`<p><b>${t('handover.sheet.oitRest', { count: restHours })}</b></p>` : null,
+    renderTypedText(clinicRules),
+  ]);
+}
+
+function renderDetails(source: CarerSheetSource): Markup {
+  const { profile, plan, oitPlans } = source;
+  const { name } = profile.child;
+  const houseRules = t('handover.sheet.houseRules', { returnObjects: true }).map(rule => html`<li>${rule}</li>`);
+  const sections = [
+    renderSection(t('handover.sheet.houseRulesTitle'), html`<ul>${houseRules}</ul>`),
+    plan.suggestedFoods && renderSection(t('handover.fields.suggestedFoods'), renderTypedText(plan.suggestedFoods)),
+    oitPlans.filter(oitPlan => oitPlan.active).map(renderOitPlan),
+    plan.carerNotes && renderSection(t('handover.fields.carerNotes'), renderTypedText(plan.carerNotes)),
+  ];
+  return html`<div class="columns">${sections}</div>
+    ${renderSection(t('plan.document.medicines'), [
+      renderMedicines(source),
+      source.medicines.length > 0 && html`<p>${t(`handover.selfCareLevels.${plan.selfCareLevel}.text`, { name })}</p>`,
+    ])}`;
+}
+
+function renderReactionAdvice(source: CarerSheetSource): Markup {
+  const { plan, emergencyNumber: number } = source;
+  return html`<div class="reaction">
+    <h3>${t('handover.sheet.reactionTitle')}</h3>
+    <p><b>${t('handover.sheet.reactionOrder', { number })}</b></p>
+    <p>${plan.homeAddress && t('handover.sheet.address', { address: plan.homeAddress })}</p>
+    ${renderContacts(source)}
+  </div>`;
+}
+
+/** The first page is about avoiding a reaction. The emergency plan follows it. */
+export function buildCarerSheet(source: CarerSheetSource): PrintableDocument {
+  const { profile, plan, emergencyNumber: number } = source;
+  const title = t('handover.sheet.title');
+  const isCompact = profile.allergies.length > MAX_SPACIOUS_ALLERGY_COUNT;
+  const rows = sortBySeverity(profile.allergies).map(allergy => renderAllergyRow(allergy, isCompact ? 4 : 6, source));
+  const sheet = html`<div class="carer ${isCompact && 'compact'}">
+    ${renderHeader(title, source)}
+    ${source.hasUnreadableRecords && renderNotice(t('emergency.unreadable'))}
+    ${renderSection(t('handover.sheet.foodsTitle'), rows.length > 0 ? html`<table>${rows}</table>` : t('plan.document.noAllergies'))}
+    ${rows.length > 0 && renderNotice(t(`handover.mayContainRules.${plan.mayContainRule}.text`))}
+    ${renderDetails(source)} ${renderReactionAdvice(source)}
+  </div>`;
+
+  return buildPages([sheet, renderPlan(source)], source, {
+    title,
+    footerNote: t('plan.details.number', { number }),
+    styles: PLAN_STYLES + CARER_SHEET_STYLES,
+  });
+}

@@ -1,0 +1,38 @@
+import { lightPalette } from '@/styles/palettes';
+
+const { emergency, errorContainer, onErrorContainer, outline, warningContainer } = lightPalette;
+
+/** Emphasis comes from weight, borders and a dark band, so that it is preserved in greyscale. */
+export const PLAN_STYLES = `
+  .plan .facts { grid-template-columns: max-content 1fr; }
+  .allergens b { font-size: 14px; }
+  .panel { margin: 6px 0; border: 1.5px solid ${outline}; break-inside: avoid; }
+  .panel:first-of-type { break-inside: auto; }
+  .panel h2 { display: flex; gap: 12px; align-items: baseline; justify-content: space-between; padding: 2px 8px; background: ${warningContainer}; border-bottom: 1px solid ${outline}; }
+  .owner { max-width: 35%; overflow: hidden; font: bold 11px Helvetica, Arial, sans-serif; text-overflow: ellipsis; white-space: nowrap; }
+  .panel-body { display: flex; }
+  .signs { flex: 0 0 30%; padding: 5px 8px 2px; border-right: 1px solid ${outline}; }
+  .steps { flex: 1; padding: 5px 8px 2px 32px; list-style: decimal; font-weight: bold; }
+  .panel li { margin-bottom: 2px; }
+  .step { display: flex; gap: 6px; }
+  .step-text { flex: 1; }
+  .steps p { font-size: 12px; font-weight: normal; }
+  .warnings { padding: 3px 8px; border-top: 1.5px dashed #000; font-weight: bold; break-inside: avoid; }
+  .urgent { border: 3px solid ${emergency}; }
+  .urgent h2 { background: ${emergency}; border: 0; color: #fff; font-size: 17px; }
+  .urgent .signs { background: ${errorContainer}; font-size: 13.5px; }
+  .urgent li { margin-bottom: 4px; }
+  .urgent .steps { font-size: 14px; }
+  .drawings { display: flex; gap: 4px; align-self: flex-start; margin-top: 2px; }
+  figure { flex: 1; padding: 2px 4px; border-radius: 6px; background: ${errorContainer}; color: ${onErrorContainer}; font-size: 9.5px; text-align: center; }
+  figure svg { display: block; height: 34px; margin: auto; }
+  .instructions { margin: 6px 0; padding: 3px 8px; border: 1.5px solid ${outline}; break-inside: avoid; min-height: 36px; }
+  .signatures { display: grid; grid-template-columns: 1fr 1fr; gap: 0 24px; margin-top: 4px; }
+  .signature { margin-top: 20px; border-top: 1px solid #000; font-size: 10px; }
+
+  .spacious .panel, .spacious .instructions { margin: 9px 0; }
+  .spacious .urgent .steps { font-size: 15.5px; }
+  .spacious .urgent .signs { font-size: 15px; }
+  .spacious figure svg { height: 54px; }
+  .spacious .instructions { min-height: 64px; }
+`;

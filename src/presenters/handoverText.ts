@@ -1,0 +1,85 @@
+import { getFixedT, t } from 'i18next';
+
+import { sortBySeverity, type ChildProfile } from '@/domain/children/childProfile';
+import { getSectionAllergies } from '@/domain/emergency/planSections';
+import { describeAllergen } from '@/domain/foods/describeAllergen';
+import { groupForChefCard } from '@/domain/handover/chefCard';
+import { getAvailableDevices } from '@/domain/medicines/deviceStock';
+import type { Allergen } from '@/schemas/allergenKeys';
+import type { ChefCardLanguage } from '@/schemas/languages';
+
+import { formatAllergyClass, formatDrugName, type PlanSource } from './emergencyText';
+import { translateAllergen, type FoodText } from './foodTranslation';
+import { formatAllergen } from './formatters';
+
+export interface ChefCardText {
+  groups: { headline: string; introduction: string; foods: FoodText[] }[];
+  requests: string[];
+}
+
+/** Every language gives the same groups, foods and requests in the same order. */
+export function formatChefCard(
+  { child, allergies, isAllergyListIncomplete }: ChildProfile,
+  language: ChefCardLanguage
+): ChefCardText {
+  const translate = getFixedT(language);
+  const groups = groupForChefCard(allergies).map(group => {
+    const foods = group.allergies.flatMap(allergy => translateAllergen(allergy, language));
+    return {
+      headline: translate(`chefCard.headlines.${group.category}`, { name: child.name }),
+      introduction: translate(`chefCard.introductions.${group.category}`),
+      foods: [...new Map(foods.map(food => [food.key ?? food.name, food])).values()],
+    };
+  });
+  const requests = Object.values(translate('chefCard.requests', { returnObjects: true }));
+  return {
+    groups,
+    requests: isAllergyListIncomplete ? [translate('chefCard.incomplete'), ...requests] : requests,
+  };
+}
+
+/** Lists up to `count` other names of `allergen`, then up to `count` foods that can hide it. */
+export function formatHiddenNames(allergen: Allergen, count: number): string {
+  const { otherNames, hiddenSources } = describeAllergen(allergen);
+  return [...otherNames.slice(0, count), ...hiddenSources.slice(0, count)].join(', ');
+}
+
+/** Leaves out tolerated forms, which a host cannot judge. */
+export function formatPartyMessage({
+  profile,
+  plan,
+  medicines = [],
+  contacts = [],
+  emergencyNumber: number,
+}: PlanSource): string {
+  const { name } = profile.child;
+  const drug = formatDrugName(plan.template);
+  const [contact] = contacts;
+  const paragraphs = [
+    [
+      t('handover.party.introduction', { name }),
+      ...sortBySeverity(profile.allergies).map(allergy =>
+        t('handover.party.food', {
+          food: formatAllergen(allergy),
+          details: formatAllergyClass(allergy, 'en'),
+        })
+      ),
+      profile.isAllergyListIncomplete && t('plan.document.incomplete'),
+    ],
+    [
+      `${t('handover.party.labels')} ${t(`handover.mayContainRules.${plan.mayContainRule}.text`)}`,
+      plan.suggestedFoods &&
+        t('handover.party.suggestedFoods', { name, foods: plan.suggestedFoods }),
+    ],
+    [
+      t(
+        `handover.party.${getAvailableDevices(medicines).length > 0 ? 'withDevice' : 'withoutDevice'}`,
+        { name, drug, number }
+      ),
+      getSectionAllergies('fpiesSevere', profile).length > 0 &&
+        t('handover.party.fpies', { name, number }),
+      contact && t('handover.party.contact', { name: contact.name, phone: contact.phone }),
+    ],
+  ];
+  return paragraphs.map(lines => lines.filter(Boolean).join('\n')).join('\n\n');
+}

@@ -1,0 +1,91 @@
+import { t } from 'i18next';
+
+import type { DrawingName } from '@/assets/planDrawings';
+import { getDeviceTextKey, getStepMedicines, isMedicineStep, type MedicineStepKey } from '@/domain/emergency/planMedicines';
+import type { StepKey } from '@/schemas/actionPlan';
+
+import {
+  formatMedicineDetails, formatStepNote, formatStepTitle,
+  type DisplayedStep, type PlanSource, type StepTextKey,
+} from './emergencyText';
+import { joinDetails } from './formatters';
+
+type Callee = 'emergency' | 'parents';
+
+const CALLEES: Partial<Record<StepTextKey, Callee>> = {
+  emergencyCall: 'emergency',
+  fpiesCall: 'emergency',
+  ambulanceCall: 'emergency',
+  hospital: 'parents',
+  parentCall: 'parents',
+};
+
+export interface StepText {
+  key: StepTextKey | null;
+  title: string;
+  /** True when a parent wrote `title`, which is then never translated. */
+  isOwnText: boolean;
+  /** Doses, locations and numbers. They come from current records, also in a reworded step. */
+  details: string[];
+  note: string | null;
+  drawings: DrawingName[];
+  callee: Callee | null;
+}
+
+export function formatMedicineLines(key: MedicineStepKey, source: PlanSource): string[] {
+  const { medicines, now, language: lng } = source;
+  if (medicines === undefined) {
+    return [t('plan.details.notLoaded', { lng })];
+  }
+  const result = getStepMedicines(key, medicines, now);
+  if (result.status !== 'available') {
+    return [t(`plan.details.${result.status}`, { lng })];
+  }
+  const lines = result.medicines.map(medicine => joinDetails(medicine.name, formatMedicineDetails(medicine, source)));
+  return [...new Set(lines)];
+}
+
+function formatCallLines({ text }: DisplayedStep, source: PlanSource): string[] {
+  const { plan, emergencyNumber: number, language: lng } = source;
+  const location = plan.homeAddress
+    ? t('plan.details.locationWithAddress', { lng, address: plan.homeAddress })
+    : t('plan.details.location', { lng });
+  return text === null ? [location] : [t('plan.details.number', { lng, number }), location];
+}
+
+function getDrawings({ key }: DisplayedStep, { medicines = [] }: PlanSource): DrawingName[] {
+  if (key === 'position') {
+    return ['lyingFlat', 'sitting', 'onSide', 'noStanding'];
+  }
+  return key === 'adrenaline' && getDeviceTextKey(medicines) === 'autoInjector' ? ['outerThigh'] : [];
+}
+
+export function formatStep(step: DisplayedStep, source: PlanSource): StepText {
+  const { profile, plan, medicines = [], emergencyNumber, language } = source;
+  const { key } = step;
+  const callee = (key && CALLEES[key]) ?? null;
+  return {
+    key,
+    title: formatStepTitle(step, {
+      childName: profile.child.name,
+      template: plan.template,
+      deviceTextKey: getDeviceTextKey(medicines),
+      emergencyNumber,
+      language,
+    }),
+    isOwnText: step.text !== null,
+    details: [
+      ...(isMedicineStep(key) ? formatMedicineLines(key, source) : []),
+      ...(callee === 'emergency' ? formatCallLines(step, source) : []),
+    ],
+    note: formatStepNote(key, language),
+    drawings: getDrawings(step, source),
+    callee,
+  };
+}
+
+/** Returns the anaphylaxis step with `key`, in the parent's words if it was reworded. */
+export function formatSevereStep(key: StepKey, source: PlanSource): StepText {
+  const storedStep = source.plan.severeSteps?.find(step => step.key === key);
+  return formatStep(storedStep ?? { key, text: null }, source);
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
+import { TextField } from '@/components/molecules/fields/TextField';
+import { StatusCard } from '@/components/molecules/StatusCard';
+import { PlanFormLoader } from '@/components/organisms/emergency/PlanFormLoader';
+import { FormTemplate } from '@/components/templates/FormTemplate';
+import type { ChildProfile } from '@/domain/children/childProfile';
+import type { PlanFields } from '@/domain/emergency/actionPlan';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useChildProfile } from '@/hooks/useFamily';
+import { useZodForm } from '@/hooks/useZodForm';
+import { MAY_CONTAIN_RULES, SELF_CARE_LEVELS } from '@/schemas/actionPlan';
+import { carerSheetFormSchema } from '@/schemas/forms/handoverForm';
+import type { ScreenProps } from '@/screens/routes';
+import { savePlanChanges } from '@/store/emergency/planThunks';
+import { shareCarerSheet } from '@/store/handover/handoverThunks';
+
+interface CarerSheetFormProps {
+  title: string;
+  profile: ChildProfile;
+  plan: PlanFields;
+}
+
+function CarerSheetForm({ title, profile, plan }: CarerSheetFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { mayContainRule, selfCareLevel, suggestedFoods, carerNotes, homeAddress } = plan;
+  const form = useZodForm(carerSheetFormSchema, { mayContainRule, selfCareLevel, suggestedFoods, carerNotes, homeAddress });
+  const { control } = form;
+  const shareAction = useAsyncAction('shareCarerSheet', () => dispatch(shareCarerSheet(profile)), t('documents.shareFailed'));
+
+  async function saveAndShare(changes: Partial<PlanFields>): Promise<void> {
+    await dispatch(savePlanChanges(profile.child.id, plan, changes));
+    shareAction.run();
+    navigation.goBack();
+  }
+
+  return (
+    <FormTemplate title={title} form={form} submitLabel={t('handover.sheet.share')} onSubmit={saveAndShare}>
+      <StatusCard tone='info' icon='information-outline' description={t('handover.sheet.description')} />
+      <ChoiceField
+        control={control}
+        name='mayContainRule'
+        label={t('handover.fields.mayContainRule')}
+        options={MAY_CONTAIN_RULES.map(value => ({ value, label: t(`handover.mayContainRules.${value}.label`) }))}
+      />
+      <ChoiceField
+        control={control}
+        name='selfCareLevel'
+        label={t('handover.fields.selfCareLevel')}
+        options={SELF_CARE_LEVELS.map(value => ({ value, label: t(`handover.selfCareLevels.${value}.label`) }))}
+      />
+      {(['suggestedFoods', 'carerNotes'] as const).map(name => (
+        <TextField key={name} multiline control={control} name={name} label={t(`handover.fields.${name}`)} hint={t(`handover.fields.${name}Hint`)} />
+      ))}
+      <TextField control={control} name='homeAddress' label={t('emergency.editor.homeAddress')} hint={t('emergency.editor.homeAddressHint')} autoComplete='street-address' />
+    </FormTemplate>
+  );
+}
+
+export function CarerSheetScreen({ route }: ScreenProps<'CarerSheet'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId } = route.params;
+  const profile = useChildProfile(childId);
+  const title = t('handover.sheet.childTitle', { name: profile.child.name });
+
+  return (
+    <PlanFormLoader title={title} childId={childId}>
+      {plan => <CarerSheetForm title={title} profile={profile} plan={plan} />}
+    </PlanFormLoader>
+  );
+}
