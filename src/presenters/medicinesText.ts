@@ -2,7 +2,11 @@ import { t } from 'i18next';
 
 import { getDuplicateNumber, hasDuplicateName } from '@/domain/medicines/groupMedicines';
 import type { MedicineAlert } from '@/domain/medicines/medicineAlerts';
-import { getDaysToExpiry, getMedicineStatus } from '@/domain/medicines/medicineStatus';
+import {
+  getDaysToExpiry,
+  getMedicineStatus,
+  isAdrenalineDevice,
+} from '@/domain/medicines/medicineStatus';
 import { isCalendarMonth, type DoseLog, type Medicine } from '@/schemas/medicine';
 
 import type { DateFormatter } from './dateFormatter';
@@ -25,7 +29,10 @@ export function formatMedicineStatus(
 ): string {
   const { usedAt, expiry } = medicine;
   if (usedAt !== null) {
-    return t('medicines.statuses.used', { date: dateFormatter.formatDate(usedAt) });
+    const key = isAdrenalineDevice(medicine)
+      ? 'medicines.statuses.used'
+      : 'emergency.finished.status';
+    return t(key, { date: dateFormatter.formatDate(usedAt) });
   }
   if (expiry === null) {
     return t('medicines.statuses.noExpiry');

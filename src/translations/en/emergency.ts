@@ -31,7 +31,7 @@ export const emergency = {
   call: {
     number: 'Call {{number}}',
     now: 'Call {{number}} now',
-    person: 'Call {{name}}',
+    person: 'Phone {{name}}',
     contact: 'Call {{name}}, {{details}}',
     services: 'emergency services',
     failedTitle: 'The call didn’t start',

@@ -151,7 +151,7 @@ export const plan = {
     noBirthDate: 'Date of birth not recorded',
     asthma: 'Asthma',
     noAllergies: 'No allergies recorded',
-    incomplete: 'The list of allergies may be incomplete.',
+    incomplete: 'This allergy list may be incomplete.',
     medicines: 'Medicines',
     contacts: 'Contacts',
     expiry: 'Expiry',

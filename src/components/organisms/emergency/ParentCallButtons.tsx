@@ -11,7 +11,11 @@ import { PhoneCall } from './PhoneCall';
 const MAX_BUTTON_COUNT = 2;
 
 /** Calls the contacts at the top of the list. It renders nothing without `contacts`. */
-export function ParentCallButtons({ contacts = [] }: { contacts: Contact[] | undefined }): ReactNode {
+export function ParentCallButtons({
+  contacts = [],
+}: {
+  contacts: Contact[] | undefined;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     contacts.length > 0 && (
@@ -22,7 +26,10 @@ export function ParentCallButtons({ contacts = [] }: { contacts: Contact[] | und
               <ActionButton
                 variant='tonal'
                 icon='phone'
-                label={t('emergency.call.person', { name: formatContactLabel(contact, contacts) })}
+                label={formatContactLabel(contact, contacts)}
+                aria-label={t('emergency.call.person', {
+                  name: formatContactLabel(contact, contacts),
+                })}
                 onPress={startCall}
               />
             )}
