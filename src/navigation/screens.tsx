@@ -61,6 +61,7 @@ import { AllergenHistoryScreen } from '@/screens/trials/AllergenHistoryScreen';
 import { EditFoodTrialScreen } from '@/screens/trials/EditFoodTrialScreen';
 import { EditLadderStepScreen } from '@/screens/trials/EditLadderStepScreen';
 import { EditTrialEntryScreen } from '@/screens/trials/EditTrialEntryScreen';
+import { FirstTasteScreen } from '@/screens/trials/FirstTasteScreen';
 import { FoodTrialsScreen } from '@/screens/trials/FoodTrialsScreen';
 import { IntroductionScreen } from '@/screens/trials/IntroductionScreen';
 import { LadderScreen } from '@/screens/trials/LadderScreen';
@@ -133,6 +134,7 @@ const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
 
   FoodTrials: { component: FoodTrialsScreen },
   AllergenHistory: { component: AllergenHistoryScreen },
+  FirstTaste: { component: FirstTasteScreen },
   EditFoodTrial: { component: EditFoodTrialScreen },
   Introduction: { component: IntroductionScreen },
   EditTrialEntry: { component: EditTrialEntryScreen },

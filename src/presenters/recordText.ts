@@ -150,6 +150,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     fields: {
       'trials.food': trial.food,
       'trials.status': t(`trials.statuses.${trial.status}`),
+      'trials.repeat.interval': trial.offerIntervalDays?.toString(),
       'trials.prescribedDate': trial.prescribedDate && dates.formatDate(trial.prescribedDate),
       [`trials.kinds.${trial.kind}.notes` satisfies ParseKeys]: trial.notes,
     },

@@ -9,9 +9,10 @@ import type { FoodTrial, LadderStep, StepPause, TrialEntry } from '@/schemas/foo
 import type { DateFormatter } from './dateFormatter';
 import { formatAllergenList, joinDetails } from './formatters';
 
-/** Returns "Milk ladder" or "Salmon". */
+/** Returns "Milk ladder" or "Salmon". A food that was typed as "Milk ladder" is unchanged. */
 export function formatTrialTitle({ kind, food }: FoodTrial): string {
-  return t(`trials.kinds.${kind}.title`, { food });
+  const affix = t(`trials.kinds.${kind}.title`, { food: '' }).trim();
+  return food.toLowerCase().includes(affix) ? food : t(`trials.kinds.${kind}.title`, { food });
 }
 
 export function formatLadderProgress({ currentIndex, stepCount }: LadderProgress): string {

@@ -17,9 +17,13 @@ export const foodTrialSchema = baseRecordSchema.extend({
   /** The day on which the allergist set a ladder. Null for an introduction. */
   prescribedDate: calendarDateSchema.nullable(),
   notes: z.string(),
+  /** The parent's own interval, after which Today lists the food. */
+  offerIntervalDays: z.int().positive().nullable().default(null),
+  /** True when `offerIntervalDays` is set. Queries filter by equality only. */
+  isRecurring: z.boolean().default(false),
 });
 
-/** One offer of an introduction's food. `parentId` is the trial. */
+/** One offer of an introduction's food or of a ladder step. `parentId` is the trial. */
 export const trialEntrySchema = baseRecordSchema.extend({
   recordType: z.literal('trialEntry'),
   parentId: idSchema,
@@ -27,6 +31,8 @@ export const trialEntrySchema = baseRecordSchema.extend({
   amount: z.string(),
   outcome: z.enum(TRIAL_OUTCOMES),
   notes: z.string(),
+  /** Null for an introduction. A reference, so that deleting a step keeps its reactions. */
+  stepId: idSchema.nullable().default(null),
 });
 
 export const stepPauseSchema = z.looseObject({
@@ -46,6 +52,7 @@ export const ladderStepSchema = baseRecordSchema.extend({
   doneAt: instantSchema.nullable(),
   /** Oldest first. Resumed pauses are kept, so that a reaction stays visible. */
   pauses: z.array(stepPauseSchema),
+  recipeId: idSchema.nullable().default(null),
 });
 
 export type FoodTrial = z.infer<typeof foodTrialSchema>;

@@ -122,6 +122,8 @@ export const RECORD_DEFINITIONS = {
   foodTrial: defineRecord(foodTrialSchema, {
     version: 1,
     sortField: 'createdAt',
+    filterIndexes: [{ field: 'isRecurring' }],
+    mergeUnits: { fieldGroups: [['offerIntervalDays', 'isRecurring']] },
     transferPriority: 'normal',
     deletionRule: 'final',
   }),
@@ -129,12 +131,14 @@ export const RECORD_DEFINITIONS = {
     version: 1,
     sortField: 'date',
     filterIndexes: [{ field: 'outcome', scope: 'parentId' }],
+    referenceFields: ['stepId'],
     transferPriority: 'normal',
     deletionRule: 'revivable',
   }),
   ladderStep: defineRecord(ladderStepSchema, {
     version: 1,
     sortField: 'order',
+    referenceFields: ['recipeId'],
     transferPriority: 'normal',
     deletionRule: 'revivable',
   }),

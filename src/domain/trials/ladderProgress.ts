@@ -5,7 +5,7 @@ export interface LadderProgress {
   doneStepCount: number;
   /** The index of the first step that is not done, or null when there is none. */
   currentIndex: number | null;
-  /** The trial's status, except that an active ladder is paused while its current step is. */
+  /** The trial's status, except that an active ladder is paused while any step is. */
   status: FoodTrial['status'];
 }
 
@@ -25,7 +25,7 @@ export function getOpenOrReactionPauses({ pauses }: LadderStep): StepPause[] {
 /** `steps` must be in ladder order. */
 export function getLadderProgress(trial: FoodTrial, steps: LadderStep[]): LadderProgress {
   const currentStep = steps.find(step => step.doneAt === null);
-  const isPaused = trial.status === 'active' && currentStep && isStepPaused(currentStep);
+  const isPaused = trial.status === 'active' && steps.some(isStepPaused);
   return {
     stepCount: steps.length,
     doneStepCount: steps.filter(step => step.doneAt !== null).length,

@@ -14,6 +14,7 @@ export function toStepFormValues(step: LadderStep | null): LadderStepFormValues 
     targetDate: step?.targetDate ?? null,
     doneDate: step?.doneAt ? toCalendarDate(new Date(step.doneAt)) : null,
     pauses: step?.pauses ?? [],
+    recipeId: step?.recipeId ?? null,
   };
 }
 

@@ -8,8 +8,12 @@ export interface IntroductionSummary {
   reactionEntry: TrialEntry | undefined;
 }
 
-/** Reads at most three entries, however many the introduction with `trialId` has. */
-export function useIntroductionSummary(trialId: string): QueryResult<IntroductionSummary> {
+/** Reads at most three entries, however many the trial or its step with `stepId` has. */
+export function useIntroductionSummary(
+  trialId: string,
+  stepId?: string
+): QueryResult<IntroductionSummary> {
+  const fieldValues = stepId ? { stepId } : {};
   const query = {
     recordType: 'trialEntry',
     parentId: trialId,
@@ -17,9 +21,9 @@ export function useIntroductionSummary(trialId: string): QueryResult<Introductio
     limit: 1,
   } as const;
   const { data, ...result } = combineResults({
-    entries: useRecords(query),
-    reactionEntries: useRecords({ ...query, fieldValues: { outcome: 'reaction' } }),
-    unsureEntries: useRecords({ ...query, fieldValues: { outcome: 'unsure' } }),
+    entries: useRecords({ ...query, fieldValues }),
+    reactionEntries: useRecords({ ...query, fieldValues: { ...fieldValues, outcome: 'reaction' } }),
+    unsureEntries: useRecords({ ...query, fieldValues: { ...fieldValues, outcome: 'unsure' } }),
   });
 
   return {

@@ -4,7 +4,10 @@ import { z } from 'zod';
 import { ladderStepSchema, stepPauseSchema, type LadderStep } from '../foodTrial';
 import { createPastDateSchema, createRequiredLineSchema, lineSchema, requireValue } from './fields';
 
-export type LadderStepFormValues = Pick<LadderStep, 'description' | 'targetDate' | 'pauses'> & {
+export type LadderStepFormValues = Pick<
+  LadderStep,
+  'description' | 'targetDate' | 'pauses' | 'recipeId'
+> & {
   doneDate: string | null;
 };
 
@@ -12,6 +15,7 @@ export function createLadderStepFormSchema(
   today: string
 ): z.ZodType<LadderStepFormValues, LadderStepFormValues> {
   return ladderStepSchema.pick({ targetDate: true, pauses: true }).extend({
+    recipeId: z.string().nullable(),
     description: createRequiredLineSchema(() => t('trials.errors.description')),
     doneDate: createPastDateSchema(today).nullable(),
   });

@@ -1,26 +1,54 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import { trialEntrySchema, type TrialEntry } from '../foodTrial';
+import { TRIAL_OUTCOMES, type TrialEntry } from '../foodTrial';
 import type { RecordFields } from '../records';
-import { createPastDateSchema, lineSchema, notesSchema, requireValue } from './fields';
+import {
+  createPastDateSchema,
+  createRequiredLineSchema,
+  lineSchema,
+  notesSchema,
+  requireValue,
+} from './fields';
 
-export type TrialEntryFields = RecordFields<'trialEntry'>;
+export type TrialEntryFormFields = Omit<RecordFields<'trialEntry'>, 'stepId'>;
 
-type TrialEntryFormValues = Omit<TrialEntryFields, 'outcome'> & {
+type TrialEntryFormValues = Omit<TrialEntryFormFields, 'outcome'> & {
   outcome: TrialEntry['outcome'] | null;
 };
 
+/** `notOffered` adds the food without an entry. */
+export const FIRST_TASTE_OUTCOMES = [...TRIAL_OUTCOMES, 'notOffered'] as const;
+
+export type FirstTasteOutcome = (typeof FIRST_TASTE_OUTCOMES)[number];
+
+export type FirstTasteFormValues = Omit<TrialEntryFormFields, 'outcome'> & {
+  food: string;
+  outcome: FirstTasteOutcome | null;
+};
+
+export type FirstTasteFields = FirstTasteFormValues & { outcome: FirstTasteOutcome };
+
+const entryTextSchema = z.object({ amount: lineSchema, notes: notesSchema });
+
 export function createTrialEntryFormSchema(
   today: string
-): z.ZodType<TrialEntryFields, TrialEntryFormValues> {
-  return z.object({
+): z.ZodType<TrialEntryFormFields, TrialEntryFormValues> {
+  return entryTextSchema.extend({
     date: createPastDateSchema(today),
-    amount: lineSchema,
-    outcome: requireValue(trialEntrySchema.shape.outcome.nullable(), () =>
+    outcome: requireValue(z.enum(TRIAL_OUTCOMES).nullable(), () => t('trials.errors.outcome')),
+  });
+}
+
+export function createFirstTasteFormSchema(
+  today: string
+): z.ZodType<FirstTasteFields, FirstTasteFormValues> {
+  return entryTextSchema.extend({
+    food: createRequiredLineSchema(() => t('trials.errors.food')),
+    date: createPastDateSchema(today),
+    outcome: requireValue(z.enum(FIRST_TASTE_OUTCOMES).nullable(), () =>
       t('trials.errors.outcome')
     ),
-    notes: notesSchema,
   });
 }
 

@@ -103,7 +103,7 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
         <OitDoseAmountField form={form} plan={plan} isPrefilled={dose?.status !== 'given'} />
         <DoseAmountWarning control={control} plan={plan} />
       </Column>
-      <DoseReactionFields control={control} plan={plan} />
+      <DoseReactionFields control={control} childId={plan.childId} doseId={doseId} />
       <MultiChoiceField
         control={control}
         name='cofactors'

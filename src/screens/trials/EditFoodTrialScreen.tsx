@@ -14,7 +14,7 @@ import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useZodForm } from '@/hooks/useZodForm';
 import { TRIAL_STATUSES } from '@/schemas/foodTrial';
 import {
-  foodTrialFormSchema,
+  createFoodTrialFormSchema,
   getFoodTrialFormValues,
   type FoodTrialFields,
 } from '@/schemas/forms/foodTrialForm';
@@ -30,7 +30,7 @@ function FoodTrialForm({ navigation, route, title, editor }: FoodTrialFormProps)
   const { childId, kind } = route.params;
   const deleteWithUndo = useDeleteWithUndo();
   const trial = editor.record;
-  const form = useZodForm(foodTrialFormSchema, getFoodTrialFormValues(trial));
+  const form = useZodForm(createFoodTrialFormSchema(), getFoodTrialFormValues(trial));
   const { control } = form;
 
   async function saveTrial(fields: FoodTrialFields): Promise<void> {
@@ -38,8 +38,7 @@ function FoodTrialForm({ navigation, route, title, editor }: FoodTrialFormProps)
     if (trial) {
       navigation.goBack();
     } else {
-      const routeName = kind === 'ladder' ? 'Ladder' : 'Introduction';
-      navigation.replace(routeName, { childId, trialId: editor.id });
+      navigation.replace('Ladder', { childId, trialId: editor.id });
     }
   }
 
@@ -67,6 +66,15 @@ function FoodTrialForm({ navigation, route, title, editor }: FoodTrialFormProps)
         name='food'
         render={food => <FoodConflictNotices childId={childId} food={food} />}
       />
+      {kind === 'intro' && (
+        <TextField
+          control={control}
+          name='offerIntervalDays'
+          label={t('trials.repeat.interval')}
+          hint={t('trials.repeat.intervalHint')}
+          inputMode='numeric'
+        />
+      )}
       {kind === 'ladder' && (
         <DateField
           control={control}

@@ -8,6 +8,7 @@ import { DateField } from '@/components/molecules/fields/DateField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
+import { DiaryLink } from '@/components/organisms/diary/DiaryLink';
 import { FoodConflictNotices } from '@/components/organisms/trials/FoodConflictNotices';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
@@ -121,6 +122,11 @@ function LadderStepForm({ title, editor }: LadderStepFormProps): ReactNode {
         isClearable
       />
       <PauseListField control={control} />
+      {step?.pauses
+        .filter(pause => pause.reason === 'reaction')
+        .map(({ pausedAt }) => (
+          <DiaryLink key={pausedAt} childId={step.childId} recordId={step.id} pausedAt={pausedAt} />
+        ))}
     </FormTemplate>
   );
 }

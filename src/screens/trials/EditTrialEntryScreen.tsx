@@ -1,48 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Watch } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
-import { DateField } from '@/components/molecules/fields/DateField';
-import { TextField } from '@/components/molecules/fields/TextField';
-import { ReactionHelpCard } from '@/components/organisms/emergency/ReactionHelpCard';
 import { FoodConflictNotices } from '@/components/organisms/trials/FoodConflictNotices';
 import { PastReactionNotice } from '@/components/organisms/trials/PastReactionNotice';
+import { TrialEntryFields } from '@/components/organisms/trials/TrialEntryFields';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
+import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useRecord } from '@/hooks/useRecords';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useZodForm } from '@/hooks/useZodForm';
-import { TRIAL_OUTCOMES, type FoodTrial } from '@/schemas/foodTrial';
+import { TRIAL_OUTCOMES, type FoodTrial, type LadderStep } from '@/schemas/foodTrial';
 import {
   createTrialEntryFormSchema,
   getTrialEntryFormValues,
-  type TrialEntryFields,
+  type TrialEntryFormFields,
 } from '@/schemas/forms/trialEntryForm';
 import type { ScreenProps } from '@/screens/routes';
 
 interface TrialEntryFormProps {
   childName: string;
-  editor: RecordEditor<'trialEntry', { trial: FoodTrial }>;
+  editor: RecordEditor<'trialEntry', { trial: FoodTrial; steps: LadderStep[] }>;
+  initialStepId: string | null;
 }
 
-function TrialEntryForm({ childName, editor }: TrialEntryFormProps): ReactNode {
+function TrialEntryForm({ childName, editor, initialStepId }: TrialEntryFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteWithUndo = useDeleteWithUndo();
   const entry = editor.record;
-  const { trial } = editor.related;
+  const { trial, steps } = editor.related;
+  const stepId = entry ? entry.stepId : initialStepId;
+  const step = steps.find(({ id }) => id === stepId);
+  const food = step?.description ?? trial.food;
   const today = toCalendarDate(useNow());
   const form = useZodForm(createTrialEntryFormSchema(today), getTrialEntryFormValues(entry, today));
-  const { control } = form;
 
-  async function saveEntry(fields: TrialEntryFields): Promise<void> {
-    await editor.saveRecord(fields);
+  async function saveEntry(fields: TrialEntryFormFields): Promise<void> {
+    await editor.saveRecord({ ...fields, stepId });
     navigation.goBack();
   }
 
@@ -53,58 +54,38 @@ function TrialEntryForm({ childName, editor }: TrialEntryFormProps): ReactNode {
 
   return (
     <FormTemplate
-      title={t('trials.entries.editorTitle', { name: childName, food: trial.food })}
+      title={t('trials.entries.editorTitle', { name: childName, food })}
       form={form}
       submitLabel={t('trials.entries.save')}
       onSubmit={saveEntry}
       deletion={entry && { label: t('trials.entries.delete'), onDelete: deleteEntry }}
     >
-      <FoodConflictNotices childId={trial.childId} food={trial.food} />
-      {!entry && <PastReactionNotice trialId={trial.id} />}
-      <ChoiceField
-        control={control}
-        name='outcome'
-        label={t('trials.entries.outcome')}
-        options={TRIAL_OUTCOMES.map(value => ({
-          value,
-          label: t(`trials.outcomes.${value}`),
-          description: t(`trials.outcomeHints.${value}`),
-        }))}
+      <FoodConflictNotices
+        childId={trial.childId}
+        food={food}
+        ladderFood={trial.kind === 'ladder' ? trial.food : undefined}
       />
-      <Watch
-        control={control}
-        name='outcome'
-        render={outcome =>
-          (outcome === 'reaction' || outcome === 'unsure') && (
-            <ReactionHelpCard childId={trial.childId} food={trial.food} />
-          )
-        }
-      />
-      <DateField control={control} name='date' label={t('trials.entries.date')} />
-      <TextField
-        control={control}
-        name='amount'
-        label={t('trials.entries.amount')}
-        hint={t('trials.entries.amountHint')}
-      />
-      <TextField control={control} name='notes' label={t('trials.entries.notes')} multiline />
+      {!entry && <PastReactionNotice trialId={trial.id} stepId={step?.id} />}
+      <FormProvider {...form}>
+        <TrialEntryFields childId={trial.childId} entryId={editor.id} outcomes={TRIAL_OUTCOMES} />
+      </FormProvider>
     </FormTemplate>
   );
 }
 
 export function EditTrialEntryScreen({ route }: ScreenProps<'EditTrialEntry'>): ReactNode {
   const { t } = useTranslation();
-  const { childId, trialId, entryId } = route.params;
+  const { childId, trialId, entryId, stepId = null } = route.params;
   const { name } = useChildProfile(childId).child;
   const state = useRecordEditor(
     'trialEntry',
     { id: entryId, childId, parentId: trialId },
-    { trial: useRecord('foodTrial', trialId) }
+    { trial: useRecord('foodTrial', trialId), steps: useLadderSteps(trialId) }
   );
 
   return (
     <FormLoader title={t('trials.kinds.intro.editorTitle', { name })} state={state}>
-      {editor => <TrialEntryForm childName={name} editor={editor} />}
+      {editor => <TrialEntryForm childName={name} editor={editor} initialStepId={stepId} />}
     </FormLoader>
   );
 }

@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '@/components/atomic/ActionButton';
 import { Caption, Heading } from '@/components/atomic/AppText';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -8,7 +9,6 @@ import { ListCard } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { IntroductionCard } from '@/components/organisms/trials/IntroductionCard';
 import { LadderCard } from '@/components/organisms/trials/LadderCard';
-import { TrialKindDialog } from '@/components/organisms/trials/TrialKindDialog';
 import { ListTemplate } from '@/components/templates/ListTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { combineResults } from '@/hooks/queryResult';
@@ -22,66 +22,68 @@ export function FoodTrialsScreen({ navigation, route }: ScreenProps<'FoodTrials'
   const { childId } = route.params;
   const { name } = useChildProfile(childId).child;
   const now = useNow();
-  const [isChoosingKind, setIsChoosingKind] = useState(false);
   const query = { recordType: 'foodTrial', childId, order: 'descending' } as const;
   const introductionsResult = usePagedRecords({ ...query, fieldValues: { kind: 'intro' } });
   const result = combineResults({
     introductions: introductionsResult,
     ladders: useRecords({ ...query, fieldValues: { kind: 'ladder' } }),
   });
+  const addLadderButton = (
+    <ActionButton
+      variant='outlined'
+      icon='stairs'
+      label={t('trials.ladder.add')}
+      onPress={() => navigation.navigate('EditFoodTrial', { childId, kind: 'ladder' })}
+    />
+  );
   const title = t('trials.title', { name });
 
   return (
     <QueryScreen title={title} result={result}>
       {({ introductions, ladders }) => (
-        <>
-          <ListTemplate
-            title={title}
-            header={
-              introductions.length + ladders.length > 0 && (
-                <>
-                  <ListCard
-                    title={t('trials.history.title')}
-                    description={t('trials.history.summary', { name })}
-                    leading={<IconBadge icon='view-grid-outline' />}
-                    onPress={() => navigation.navigate('AllergenHistory', { childId })}
-                  />
-                  {ladders.length > 0 && (
-                    <Section title={t('trials.kinds.ladder.listTitle')}>
-                      {ladders.map(trial => (
-                        <LadderCard key={trial.id} trial={trial} />
-                      ))}
-                    </Section>
-                  )}
-                  <Heading>{t('trials.kinds.intro.listTitle')}</Heading>
-                </>
-              )
-            }
-            result={introductionsResult}
-            renderItem={trial => <IntroductionCard trial={trial} now={now} />}
-            emptyState={
-              ladders.length > 0 ? (
-                <Caption>{t('trials.empty.introductions', { name })}</Caption>
-              ) : (
-                <EmptyState
-                  picture='ladder'
-                  title={t('trials.empty.title')}
-                  description={t('trials.empty.description', { name })}
+        <ListTemplate
+          title={title}
+          header={
+            introductions.length + ladders.length > 0 ? (
+              <>
+                <ListCard
+                  title={t('trials.history.title')}
+                  description={t('trials.history.summary', { name })}
+                  leading={<IconBadge icon='view-grid-outline' />}
+                  onPress={() => navigation.navigate('AllergenHistory', { childId })}
                 />
-              )
-            }
-            addButton={{ label: t('trials.add'), onPress: () => setIsChoosingKind(true) }}
-          />
-          {isChoosingKind && (
-            <TrialKindDialog
-              onSelect={kind => {
-                setIsChoosingKind(false);
-                navigation.navigate('EditFoodTrial', { childId, kind });
-              }}
-              onDismiss={() => setIsChoosingKind(false)}
-            />
-          )}
-        </>
+                {ladders.length > 0 && (
+                  <Section title={t('trials.kinds.ladder.listTitle')}>
+                    {ladders.map(trial => (
+                      <LadderCard key={trial.id} trial={trial} />
+                    ))}
+                  </Section>
+                )}
+                {addLadderButton}
+                <Heading>{t('trials.kinds.intro.listTitle')}</Heading>
+              </>
+            ) : (
+              addLadderButton
+            )
+          }
+          result={introductionsResult}
+          renderItem={trial => <IntroductionCard trial={trial} now={now} />}
+          emptyState={
+            ladders.length > 0 ? (
+              <Caption>{t('trials.empty.introductions', { name })}</Caption>
+            ) : (
+              <EmptyState
+                picture='ladder'
+                title={t('trials.empty.title')}
+                description={t('trials.empty.description', { name })}
+              />
+            )
+          }
+          addButton={{
+            label: t('trials.firstTaste.add'),
+            onPress: () => navigation.navigate('FirstTaste', { childId }),
+          }}
+        />
       )}
     </QueryScreen>
   );

@@ -10,6 +10,7 @@ import { ListCard } from '@/components/molecules/ListRow';
 import { FoodBadge } from '@/components/organisms/trials/FoodBadge';
 import { FoodConflictNotices } from '@/components/organisms/trials/FoodConflictNotices';
 import { PastReactionNotice } from '@/components/organisms/trials/PastReactionNotice';
+import { RepeatOfferActions } from '@/components/organisms/trials/RepeatOfferActions';
 import { TrialEntryCard } from '@/components/organisms/trials/TrialEntryCard';
 import { TrialStatusChip } from '@/components/organisms/trials/TrialStatusChip';
 import { ListTemplate } from '@/components/templates/ListTemplate';
@@ -31,6 +32,8 @@ export function IntroductionScreen({ navigation, route }: ScreenProps<'Introduct
     order: 'descending',
   });
   const childTitle = t('trials.kinds.intro.editorTitle', { name });
+  const openEditor = (): void =>
+    navigation.navigate('EditFoodTrial', { childId, trialId, kind: 'intro' });
 
   return (
     <QueryScreen title={childTitle} result={trialResult}>
@@ -41,9 +44,7 @@ export function IntroductionScreen({ navigation, route }: ScreenProps<'Introduct
             <IconAction
               icon='pencil-outline'
               label={t('trials.kinds.intro.edit')}
-              onPress={() =>
-                navigation.navigate('EditFoodTrial', { childId, trialId, kind: 'intro' })
-              }
+              onPress={openEditor}
             />
           }
           header={
@@ -55,6 +56,7 @@ export function IntroductionScreen({ navigation, route }: ScreenProps<'Introduct
                 </ListCard>
                 <FoodConflictNotices childId={childId} food={trial.food} />
                 <PastReactionNotice trialId={trialId} />
+                <RepeatOfferActions trial={trial} now={now} onEditInterval={openEditor} />
               </Column>
               {Boolean(entriesResult.data?.length) && (
                 <Heading>{t('trials.entries.title')}</Heading>

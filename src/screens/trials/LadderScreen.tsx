@@ -6,7 +6,7 @@ import { QueryScreen } from '@/components/templates/QueryScreen';
 import { combineRecordResults } from '@/hooks/queryResult';
 import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord, useRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 export function LadderScreen({ route }: ScreenProps<'Ladder'>): ReactNode {
@@ -16,11 +16,12 @@ export function LadderScreen({ route }: ScreenProps<'Ladder'>): ReactNode {
   const result = combineRecordResults({
     trial: useRecord('foodTrial', trialId),
     steps: useLadderSteps(trialId),
+    entries: useRecords({ recordType: 'trialEntry', parentId: trialId, order: 'descending' }),
   });
 
   return (
     <QueryScreen title={t('trials.kinds.ladder.editorTitle', { name })} result={result}>
-      {({ trial, steps }) => <LadderView childName={name} trial={trial} steps={steps} />}
+      {ladder => <LadderView childName={name} {...ladder} />}
     </QueryScreen>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { DiaryLink } from '@/components/organisms/diary/DiaryLink';
 import { ReactionHelpCard } from '@/components/organisms/emergency/ReactionHelpCard';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
@@ -68,7 +69,10 @@ function StepPauseForm({ title, editor }: StepPauseFormProps): ReactNode {
         name='reason'
         render={reason =>
           reason === 'reaction' && (
-            <ReactionHelpCard childId={step.childId} food={step.description} />
+            <>
+              <ReactionHelpCard childId={step.childId} />
+              <DiaryLink childId={step.childId} recordId={step.id} />
+            </>
           )
         }
       />

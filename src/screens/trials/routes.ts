@@ -5,9 +5,11 @@ type TrialParams = { childId: string; trialId: string };
 export type TrialRoutes = {
   FoodTrials: { childId: string };
   AllergenHistory: { childId: string };
+  FirstTaste: { childId: string };
   EditFoodTrial: { childId: string; kind: FoodTrial['kind']; trialId?: string };
   Introduction: TrialParams;
-  EditTrialEntry: TrialParams & { entryId?: string };
+  /** `stepId` is the ladder step of a new entry. */
+  EditTrialEntry: TrialParams & { entryId?: string; stepId?: string };
   Ladder: TrialParams;
   EditLadderStep: TrialParams & { stepId?: string };
   PauseLadderStep: TrialParams & { stepId: string };

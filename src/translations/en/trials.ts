@@ -3,13 +3,26 @@ export const trials = {
   empty: {
     title: 'No food trials yet',
     description: 'Keep a record of each new food {{name}} tries, or follow an allergist’s ladder.',
-    introductions: 'None yet. Add a trial when {{name}} tries something new.',
+    introductions: 'None yet. Add a first taste when {{name}} tries something new.',
   },
-  add: 'Add a trial',
+  firstTaste: {
+    add: 'Add a first taste',
+    title: '{{name}}’s first taste',
+    existing: '{{food}} is already in the list, so this joins its history.',
+  },
+  repeat: {
+    label: 'Ate it again today',
+    saved: '{{food}} recorded, with no reaction seen.',
+    title: 'Keep offering it',
+    unset: 'Choose how often, and it shows on Home',
+    summary_one: 'Every day',
+    summary_other: 'Every {{count}} days',
+    interval: 'Days between offers (optional)',
+    intervalHint:
+      'Your own choice. Home lists the food after this many days, unless there has been a reaction.',
+  },
   kinds: {
     intro: {
-      label: 'New food',
-      description: 'Record how it goes each time',
       title: '{{food}}',
       listTitle: 'New foods',
       editorTitle: '{{name}}’s new food',
@@ -21,8 +34,6 @@ export const trials = {
       deleted: 'Food deleted.',
     },
     ladder: {
-      label: 'Food ladder',
-      description: 'Follow the steps your allergist set',
       title: '{{food}} ladder',
       listTitle: 'Ladders',
       editorTitle: '{{name}}’s ladder',
@@ -43,8 +54,10 @@ export const trials = {
     reaction: 'Reaction',
     unsure: 'Possible reaction',
     refused: 'Wouldn’t eat it',
+    notOffered: 'Not offered yet',
   },
   outcomeHints: {
+    notOffered: 'Just add it to the list',
     noReaction: 'Eaten, with no symptoms so far',
     refused: 'Doesn’t count as tried',
     unsure: 'Something seemed wrong',
@@ -107,6 +120,7 @@ export const trials = {
     },
   },
   ladder: {
+    add: 'Add a ladder',
     progress: 'Step {{number}} of {{stepCount}}',
     progressLabel: '{{doneStepCount}} of {{stepCount}} steps done',
     allDone: 'All steps done',
@@ -163,6 +177,12 @@ export const trials = {
     done: 'Done {{date}}',
     target: 'Target {{date}}',
     noTarget: 'No date yet',
+    addTry: 'Record a try',
+    showTries_one: 'Show 1 try',
+    showTries_other: 'Show {{count}} tries',
+    showEarlierTries_one: 'Show 1 earlier try',
+    showEarlierTries_other: 'Show {{count}} earlier tries',
+    orphanedTries: 'Tries of deleted steps',
     markDone: 'Mark done',
     markedDone: '{{description}} marked done.',
     reopen: 'Reopen {{description}}',
@@ -192,6 +212,7 @@ export const trials = {
   },
   errors: {
     food: 'Enter the food’s name.',
+    interval: 'Enter a whole number of days.',
     outcome: 'Choose how it went.',
     description: 'Enter the food for this step.',
     reason: 'Choose a reason.',

@@ -80,8 +80,7 @@ async function fillFirstAllergy(app: AppDriver) {
 async function openLadder(app: AppDriver) {
   await app.openApp('childrenOnly');
   await app.pressButton(/^Food trials/);
-  await app.pressButton('Add a trial');
-  await app.pressButton(/^Food ladder/);
+  await app.pressButton('Add a ladder');
   await app.fillField('Food', 'Milk');
   await app.pressButton(/^Save/);
   await app.pressButton('Use the milk outline');

@@ -11,8 +11,8 @@ async function openTrials(app: AppDriver, ...buttonNames: (string | RegExp)[]) {
   }
 }
 
-async function typeTrialFood(app: AppDriver, kind: RegExp, food: string) {
-  await openTrials(app, 'Add a trial', kind);
+async function typeTrialFood(app: AppDriver, buttonName: string, food: string) {
+  await openTrials(app, buttonName);
   await app.fillField('Food', food);
 }
 
@@ -47,9 +47,9 @@ defineScenes('trials', [
     expectedText: 'This didn’t load',
   },
   {
-    name: 'kind-dialog',
-    navigate: app => openTrials(app, 'Add a trial'),
-    expectedText: 'Food ladder',
+    name: 'first-taste',
+    navigate: app => openTrials(app, 'Add a first taste'),
+    expectedText: 'How did it go?',
     isFilled: true,
   },
   {
@@ -60,7 +60,7 @@ defineScenes('trials', [
   },
   {
     name: 'editor-listed-food',
-    navigate: app => typeTrialFood(app, /^New food/, 'Zumbly kiwi yoghurt'),
+    navigate: app => typeTrialFood(app, 'Add a first taste', 'Zumbly kiwi yoghurt'),
     expectedText: /^Contains milk/,
     isFilled: true,
   },
@@ -71,9 +71,16 @@ defineScenes('trials', [
     isFilled: true,
   },
   {
+    name: 'introduction-recurring',
+    navigate: app => openTrials(app, /^Salmon/),
+    expectedText: 'Ate it again today',
+    isFilled: true,
+  },
+  {
     name: 'introduction-empty',
     navigate: async app => {
-      await typeTrialFood(app, /^New food/, 'Almond butter');
+      await typeTrialFood(app, 'Add a first taste', 'Almond butter');
+      await app.selectRadio(/^Not offered/);
       await app.pressButton('Save food');
     },
     expectedText: 'Nothing recorded yet',
@@ -101,7 +108,7 @@ defineScenes('trials', [
   {
     name: 'ladder-empty',
     navigate: async app => {
-      await typeTrialFood(app, /^Food ladder/, 'Egg');
+      await typeTrialFood(app, 'Add a ladder', 'Egg');
       await app.pressButton('Save ladder');
     },
     expectedText: 'Use the egg outline',

@@ -37,12 +37,11 @@ function findStep(name: RegExp) {
   return screen.findByRole('button', { name });
 }
 
-async function createEggLadder() {
+async function createEggLadder(food = 'Egg') {
   await renderApp([buildChild('Ada')]);
   await pressButton(/^Food trials/);
-  await pressButton('Add a trial');
-  await pressButton(/^Food ladder/);
-  await fillField('Food', 'Egg');
+  await pressButton('Add a ladder');
+  await fillField('Food', food);
   await pressButton('Save ladder');
 }
 
@@ -196,4 +195,58 @@ test('Undo restores a deleted step', async () => {
   await pressButton('Undo');
 
   expect(await findStep(/^Step 1: Muffin/)).toBeOnTheScreen();
+});
+
+test.each(['Egg', 'Egg ladder'])('the food "%s" is titled "Egg ladder"', async food => {
+  await createEggLadder(food);
+
+  expect(await screen.findByRole('heading', { name: 'Egg ladder' })).toBeOnTheScreen();
+});
+
+test('reopening the step before a paused one leaves the ladder paused until Resume', async () => {
+  await openLadder({ Muffin: DONE, Pancake: {} });
+  await pauseCurrentStep('Reaction');
+
+  await pressButton('Reopen Muffin');
+  await screen.findByText('Step 1 of 2');
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
+  await pressButton('Resume');
+
+  expect(await screen.findByText('Active')).toBeOnTheScreen();
+});
+
+describe('a try', () => {
+  async function recordTry(outcome: RegExp) {
+    await openLadder({ Muffin: {}, Yoghurt: {} });
+    await pressButton('Record a try');
+    await selectRadio(outcome);
+    await fillField('Amount', 'A crumb');
+    await pressButton('Save entry');
+    await screen.findByText(/^A crumb/);
+  }
+
+  test('is listed on its step and does not advance the ladder', async () => {
+    await recordTry(/^No reaction seen/);
+
+    expect(screen.getByText('A crumb · No reaction seen')).toBeOnTheScreen();
+    expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
+  });
+
+  test('with a reaction stays visible after its step is done', async () => {
+    await recordTry(/^Reaction/);
+
+    await pressButton('Mark done');
+
+    expect(await screen.findByText(/^Reaction on/)).toBeOnTheScreen();
+  });
+
+  test('is kept when its step is deleted', async () => {
+    await recordTry(/^No reaction seen/);
+    await pressButton(/^Step 1: Muffin/);
+    await pressButton('Delete step');
+
+    await pressButton('Show 1 try');
+
+    expect(screen.getByText('A crumb · No reaction seen')).toBeOnTheScreen();
+  });
 });

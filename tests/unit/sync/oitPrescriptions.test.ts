@@ -4,10 +4,9 @@ import { listPrescriptions, toPrescriptionFields } from '@/domain/oit/prescripti
 import { buildUpdate } from '@/domain/records/recordChanges';
 import { formatPrescribedDose } from '@/presenters/oitText';
 
-import { createFakeCloudAccount } from '../../../dev/fakes/sync/fakeCloudAccount';
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildOitPlan } from '../../../dev/fixtures/oit';
-import { createSyncDevice, type SyncDevice } from '../../support/syncDevice';
+import { createSyncedDevices, syncDevices, type SyncDevice } from '../../support/syncDevice';
 
 async function readPlan({ repository }: SyncDevice) {
   return (await repository.listRecords({ recordType: 'oitPlan' }))[0]!;
@@ -30,20 +29,15 @@ let phone: SyncDevice;
 let tablet: SyncDevice;
 
 async function syncPlans() {
-  for (const device of [phone, tablet, phone]) {
-    await device.runSync();
-  }
+  await syncDevices(phone, tablet);
   return Promise.all([phone, tablet].map(readPlan));
 }
 
 beforeEach(async () => {
-  const account = createFakeCloudAccount();
-  phone = await createSyncDevice(account, [
+  ({ phone, tablet } = await createSyncedDevices([
     buildChild('Theo'),
     buildOitPlan({ id: 'plan', childId: 'theo' }),
-  ]);
-  tablet = await createSyncDevice(account);
-  await syncPlans();
+  ]));
 });
 
 test('a lowered dose and a concurrent dose time are both kept', async () => {

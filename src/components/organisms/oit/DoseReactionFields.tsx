@@ -4,16 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { DiaryLink } from '@/components/organisms/diary/DiaryLink';
 import { ReactionHelpCard } from '@/components/organisms/emergency/ReactionHelpCard';
 import type { OitDoseFields, OitDoseFormValues } from '@/schemas/forms/oitDoseForm';
-import type { OitPlan } from '@/schemas/oit';
 
 interface DoseReactionFieldsProps {
   control: Control<OitDoseFormValues, unknown, OitDoseFields>;
-  plan: OitPlan;
+  childId: string;
+  doseId: string;
 }
 
-export function DoseReactionFields({ control, plan }: DoseReactionFieldsProps): ReactNode {
+export function DoseReactionFields({
+  control,
+  childId,
+  doseId,
+}: DoseReactionFieldsProps): ReactNode {
   const { t } = useTranslation();
   const hasReaction = useWatch({ control, name: 'hasReaction' });
 
@@ -27,8 +32,9 @@ export function DoseReactionFields({ control, plan }: DoseReactionFieldsProps): 
       />
       {hasReaction && (
         <>
-          <ReactionHelpCard childId={plan.childId} food={t('oit.planTitle', { food: plan.food })} />
+          <ReactionHelpCard childId={childId} />
           <TextField control={control} name='reaction' label={t('oit.dose.reaction')} multiline />
+          <DiaryLink childId={childId} recordId={doseId} />
         </>
       )}
     </>

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
+import { SuspectedFoodNotices } from '@/components/organisms/diary/SuspectedFoodNotices';
+import { findSuspectsInText } from '@/domain/diary/findSuspects';
 import { checkFood, excludeLadderAllergies } from '@/domain/trials/foodConflicts';
+import { useSuspectedFoods } from '@/hooks/diary/useSuspectedFoods';
 import { useChildProfile } from '@/hooks/useFamily';
 import { formatAllergenList } from '@/presenters/formatters';
 import { formatConflict } from '@/presenters/trialsText';
@@ -20,6 +24,7 @@ export interface FoodConflictProps {
 export function FoodConflictNotices({ childId, food, ladderFood }: FoodConflictProps): ReactNode {
   const { t } = useTranslation();
   const profile = useChildProfile(childId);
+  const suspectsResult = useSuspectedFoods([childId]);
   const { name } = profile.child;
   const { conflicts, uncheckedAllergies } = checkFood(
     food,
@@ -36,6 +41,8 @@ export function FoodConflictNotices({ childId, food, ladderFood }: FoodConflictP
           description={t('trials.conflict.advice', { name, count: conflict.allergies.length })}
         />
       ))}
+      <SuspectedFoodNotices suspects={findSuspectsInText(suspectsResult.data ?? [], food)} />
+      <PartialResultNotice title={t('diary.suspects.loadFailed')} result={suspectsResult} />
       {uncheckedAllergies.length > 0 && (
         <StatusCard
           tone='info'

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { IconBadge } from '@/components/atomic/IconBadge';
+import { Picture } from '@/components/atomic/Picture';
 import { ListCard } from '@/components/molecules/ListRow';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
 import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
@@ -26,7 +26,7 @@ export function LadderCard({ trial }: { trial: FoodTrial }): ReactNode {
           progress.currentIndex !== null && steps[progress.currentIndex]?.description
         )
       }
-      leading={<IconBadge icon='stairs' />}
+      leading={<Picture name='trials' backdrop='mint' />}
       onPress={() => navigation.navigate('Ladder', { childId: trial.childId, trialId: trial.id })}
     >
       {progress && <TrialStatusChip status={progress.status} />}

@@ -27,7 +27,7 @@ export function LadderOutlines({ trial }: { trial: FoodTrial }): ReactNode {
         buildInsert(
           'ladderStep',
           { id: getStepId(index), childId: trial.childId, parentId: trial.id },
-          { order: index, description, targetDate: null, doneAt: null, pauses: [] }
+          { order: index, description, targetDate: null, doneAt: null, pauses: [], recipeId: null }
         )
       ),
       undoChanges: descriptions.map((_, index) => buildDelete(getStepId(index))),

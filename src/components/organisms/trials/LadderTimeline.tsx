@@ -3,26 +3,34 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconAction } from '@/components/atomic/IconAction';
-import { Row } from '@/components/atomic/Layout';
+import { Column, Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
+import { isStepPaused } from '@/domain/trials/ladderProgress';
 import { useLadderActions } from '@/hooks/trials/useLadderActions';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useNow } from '@/hooks/useNow';
-import type { FoodTrial, LadderStep } from '@/schemas/foodTrial';
+import type { FoodTrial, LadderStep, TrialEntry } from '@/schemas/foodTrial';
 import { spacing } from '@/styles/spacing';
 
-import { CurrentStepActions } from './CurrentStepActions';
 import { FoodConflictChips } from './FoodConflictChips';
+import { StepActions } from './StepActions';
 import { StepDetails } from './StepDetails';
+import { StepEntries } from './StepEntries';
 import { StepMarker } from './StepMarker';
 
 interface LadderTimelineProps {
   trial: FoodTrial;
   steps: LadderStep[];
+  entries: TrialEntry[];
   currentIndex: number | null;
 }
 
-export function LadderTimeline({ trial, steps, currentIndex }: LadderTimelineProps): ReactNode {
+export function LadderTimeline({
+  trial,
+  steps,
+  entries,
+  currentIndex,
+}: LadderTimelineProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const now = useNow();
@@ -35,6 +43,13 @@ export function LadderTimeline({ trial, steps, currentIndex }: LadderTimelinePro
       {steps.map((step, index) => {
         const stepProps = { stepNumber: index + 1, isCurrent: isActive && index === currentIndex };
         const details = <StepDetails step={step} now={now} {...stepProps} />;
+        const entryList = (
+          <StepEntries
+            entries={entries.filter(entry => entry.stepId === step.id)}
+            isCurrent={stepProps.isCurrent}
+            now={now}
+          />
+        );
         return (
           <Row key={step.id} gap='md' style={styles.row}>
             <View style={styles.markerColumn}>
@@ -52,10 +67,15 @@ export function LadderTimeline({ trial, steps, currentIndex }: LadderTimelinePro
                     food={step.description}
                     ladderFood={trial.food}
                   />
-                  <CurrentStepActions step={step} />
+                  {entryList}
+                  <StepActions step={step} />
                 </ToneCard>
               ) : (
-                details
+                <Column gap='xs'>
+                  {details}
+                  {entryList}
+                  {isActive && isStepPaused(step) && <StepActions step={step} />}
+                </Column>
               )}
             </View>
             {isActive && index === reopenableIndex && (

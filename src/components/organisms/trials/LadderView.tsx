@@ -6,30 +6,37 @@ import { ActionButton, type ActionButtonProps } from '@/components/atomic/Action
 import { IconAction } from '@/components/atomic/IconAction';
 import { ButtonRow } from '@/components/atomic/Layout';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { Section } from '@/components/molecules/Section';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
 import { useLadderActions } from '@/hooks/trials/useLadderActions';
+import { useNow } from '@/hooks/useNow';
 import { formatTrialTitle } from '@/presenters/trialsText';
-import type { FoodTrial, LadderStep } from '@/schemas/foodTrial';
+import type { FoodTrial, LadderStep, TrialEntry } from '@/schemas/foodTrial';
 
 import { LadderOutlines } from './LadderOutlines';
 import { LadderSummary } from './LadderSummary';
 import { LadderTimeline } from './LadderTimeline';
+import { StepEntries } from './StepEntries';
 import { StepReorderList } from './StepReorderList';
 
 interface LadderViewProps {
   childName: string;
   trial: FoodTrial;
   steps: LadderStep[];
+  /** Newest first. */
+  entries: TrialEntry[];
 }
 
-export function LadderView({ childName, trial, steps }: LadderViewProps): ReactNode {
+export function LadderView({ childName, trial, steps, entries }: LadderViewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { setLadderStatus } = useLadderActions();
   const [isReordering, setIsReordering] = useState(false);
   const progress = getLadderProgress(trial, steps);
+  const now = useNow();
+  const orphanedEntries = entries.filter(({ stepId }) => !steps.some(step => step.id === stepId));
   const hasSteps = steps.length > 0;
   const routeParams = { childId: trial.childId, trialId: trial.id };
   const addStepAction: ActionButtonProps = {
@@ -84,7 +91,12 @@ export function LadderView({ childName, trial, steps }: LadderViewProps): ReactN
       {isReordering && <StepReorderList steps={steps} />}
       {hasSteps && !isReordering && (
         <>
-          <LadderTimeline trial={trial} steps={steps} currentIndex={progress.currentIndex} />
+          <LadderTimeline
+            trial={trial}
+            steps={steps}
+            entries={entries}
+            currentIndex={progress.currentIndex}
+          />
           <ButtonRow>
             <ActionButton variant='tonal' {...addStepAction} />
             {steps.length > 1 && (
@@ -102,6 +114,11 @@ export function LadderView({ childName, trial, steps }: LadderViewProps): ReactN
             description={t('trials.ladder.advice', { name: childName })}
           />
         </>
+      )}
+      {orphanedEntries.length > 0 && !isReordering && (
+        <Section title={t('trials.steps.orphanedTries')}>
+          <StepEntries entries={orphanedEntries} isCurrent={false} now={now} />
+        </Section>
       )}
     </ScreenTemplate>
   );

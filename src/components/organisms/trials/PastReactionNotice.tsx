@@ -9,10 +9,16 @@ import { formatDatedOutcome } from '@/presenters/trialsText';
 
 import { OUTCOME_INDICATORS } from './trialIndicators';
 
-export function PastReactionNotice({ trialId }: { trialId: string }): ReactNode {
+export function PastReactionNotice({
+  trialId,
+  stepId,
+}: {
+  trialId: string;
+  stepId?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const formatter = useDateFormatter();
-  const result = useIntroductionSummary(trialId);
+  const result = useIntroductionSummary(trialId, stepId);
   const entry = result.data?.reactionEntry;
 
   return (

@@ -8,10 +8,12 @@ import { isStepPaused } from '@/domain/trials/ladderProgress';
 import { useLadderActions } from '@/hooks/trials/useLadderActions';
 import type { LadderStep } from '@/schemas/foodTrial';
 
-export function CurrentStepActions({ step }: { step: LadderStep }): ReactNode {
+/** The buttons of the current step, or of any paused step. */
+export function StepActions({ step }: { step: LadderStep }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { markStepDone, resumeStep } = useLadderActions();
+  const routeParams = { childId: step.childId, trialId: step.parentId, stepId: step.id };
 
   if (isStepPaused(step)) {
     return (
@@ -23,19 +25,21 @@ export function CurrentStepActions({ step }: { step: LadderStep }): ReactNode {
     );
   }
   return (
-    <ButtonRow>
+    <>
       <ActionButton
-        variant='outlined'
-        label={t('trials.steps.pause')}
-        onPress={() =>
-          navigation.navigate('PauseLadderStep', {
-            childId: step.childId,
-            trialId: step.parentId,
-            stepId: step.id,
-          })
-        }
+        variant='tonal'
+        icon='plus'
+        label={t('trials.steps.addTry')}
+        onPress={() => navigation.navigate('EditTrialEntry', routeParams)}
       />
-      <ActionButton label={t('trials.steps.markDone')} onPress={() => markStepDone(step)} />
-    </ButtonRow>
+      <ButtonRow>
+        <ActionButton
+          variant='outlined'
+          label={t('trials.steps.pause')}
+          onPress={() => navigation.navigate('PauseLadderStep', routeParams)}
+        />
+        <ActionButton label={t('trials.steps.markDone')} onPress={() => markStepDone(step)} />
+      </ButtonRow>
+    </>
   );
 }
