@@ -16,6 +16,7 @@ export const settingsSchema = z.object({
   emergencyNumber: z.string().nullable().default(null),
   /** Who uses this device, such as "Dad". It is copied to each dose. Empty when unset. */
   caregiverName: z.string().default(''),
+  dismissedSetupChildIds: z.array(z.string()).default([]),
   /** When this device last retried each unresolved scan, by scan id. */
   scanRetryTimes: z.record(z.string(), z.string()).default({}),
   /** The diary forms that are open, or were open when the app ended, by entry id. */

@@ -15,6 +15,8 @@ export interface DoseSlot<TDose> {
   /** Null for a schedule without times, whose only slot is the whole day. */
   dueAt: string | null;
   doses: TDose[];
+  /** True when a dose that is given now counts for this slot. */
+  isCurrent: boolean;
 }
 
 function getTimestamp(day: Date, timeOfDay: string): number {
@@ -56,23 +58,27 @@ export function listDoseSlots<TDose extends { givenAt: string }>(
   const dueTimes = sortedTimes.map(timeOfDay => getTimestamp(now, timeOfDay));
   const dayStart = getDoseDayStart(now, sortedTimes);
   const dayEnd = getDoseDayStart(addDays(now, 1), sortedTimes);
-  const filterDoses = (start: number, end: number): TDose[] =>
-    doses.filter(({ givenAt }) => {
-      const timestamp = Date.parse(givenAt);
-      return timestamp >= start && timestamp < end && !isImplausibleTime(givenAt, now);
-    });
+
+  function createSlot(dueAt: string | null, start: number, end: number): DoseSlot<TDose> {
+    const isInSlot = (timestamp: number): boolean => timestamp >= start && timestamp < end;
+    return {
+      dueAt,
+      doses: doses.filter(
+        ({ givenAt }) => isInSlot(Date.parse(givenAt)) && !isImplausibleTime(givenAt, now)
+      ),
+      isCurrent: isInSlot(now.getTime()),
+    };
+  }
 
   if (dueTimes.length === 0) {
-    return [{ dueAt: null, doses: filterDoses(dayStart, dayEnd) }];
+    return [createSlot(null, dayStart, dayEnd)];
   }
   return dueTimes.map((dueTime, index) => {
     const [previousDueTime, nextDueTime] = [dueTimes[index - 1], dueTimes[index + 1]];
-    return {
-      dueAt: new Date(dueTime).toISOString(),
-      doses: filterDoses(
-        previousDueTime === undefined ? dayStart : getSlotStart(previousDueTime, dueTime),
-        nextDueTime === undefined ? dayEnd : getSlotStart(dueTime, nextDueTime)
-      ),
-    };
+    return createSlot(
+      new Date(dueTime).toISOString(),
+      previousDueTime === undefined ? dayStart : getSlotStart(previousDueTime, dueTime),
+      nextDueTime === undefined ? dayEnd : getSlotStart(dueTime, nextDueTime)
+    );
   });
 }

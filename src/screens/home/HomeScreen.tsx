@@ -9,6 +9,9 @@ import { ChildSummary } from '@/components/organisms/children/ChildSummary';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
 import { DraftBanners } from '@/components/organisms/diary/DraftBanners';
 import { EmergencyPlanCard } from '@/components/organisms/emergency/EmergencyPlanCard';
+import { RecentRecipes } from '@/components/organisms/home/RecentRecipes';
+import { SetupCard } from '@/components/organisms/home/SetupCard';
+import { TodayCard } from '@/components/organisms/home/TodayCard';
 import { ToolTiles } from '@/components/organisms/home/ToolTiles';
 import { MedicineBanners } from '@/components/organisms/medicines/MedicineBanners';
 import { ExactAlarmDialog } from '@/components/organisms/reminders/ExactAlarmDialog';
@@ -70,7 +73,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <MedicineBanners />
         <ExpiryBackupPrompt />
         <SyncBanners />
+        <TodayCard />
+        <SetupCard profile={profile} />
         <ToolTiles childId={childId} />
+        <RecentRecipes />
       </Column>
       <ExactAlarmDialog />
     </ScreenTemplate>

@@ -39,6 +39,19 @@ defineScenes('medicines', [
     isFilled: true,
   },
   {
+    name: 'expiry-backup',
+    navigate: async app => {
+      await pressInMedicines(app, 'Add medicine');
+      await app.selectRadio('Auto-injector');
+      await app.fillField('Name', 'Auto-injector');
+      await app.fillField('Where it’s kept', 'Nursery bag');
+      await app.fillField('Expiry month', `12/${new Date().getFullYear() + 1}`);
+      await app.pressButton('Save medicine');
+    },
+    expectedText: 'Add to calendar',
+    isFilled: true,
+  },
+  {
     name: 'banners-error',
     navigate: async app => {
       await app.getText(/expires in 10 days/).waitFor();

@@ -137,8 +137,27 @@ defineScenes('oit', [
   },
   {
     name: 'plan-editor',
+    navigate: app => openSamplePlan(app, 'Edit plan'),
+    expectedText: 'Dose times',
+    isFilled: true,
+  },
+  {
+    name: 'plan-extra-dose',
+    navigate: app =>
+      openSamplePlan(app, 'Log today’s dose', 'Save dose', 'Add to the log', 'Save dose'),
+    expectedText: /One extra dose/,
+    isFilled: true,
+  },
+  {
+    name: 'prescription-new',
+    navigate: app => openSamplePlan(app, 'New prescription'),
+    expectedText: 'Save prescription',
+    isFilled: true,
+  },
+  {
+    name: 'prescription-correction',
     navigate: async app => {
-      await openSamplePlan(app, 'Edit plan');
+      await openSamplePlan(app, 'Correct this prescription');
       await app.fillField('Dose in mg of protein', '160');
     },
     expectedText: /^The dose has changed/,

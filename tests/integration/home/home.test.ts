@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
-import { renderApp, restartApp } from '../../support/renderApp';
+import { buildContact } from '../../../dev/fixtures/emergency';
+import { buildMedicine } from '../../../dev/fixtures/medicines';
+import { buildRecipe } from '../../../dev/fixtures/recipes';
+import { renderApp, restartApp, waitForIdleDatabase } from '../../support/renderApp';
 import { pressButton, selectRadio } from '../../support/userActions';
 
 const CHILD_WITH_SEVEN_ALLERGIES = [
@@ -50,4 +53,55 @@ test('restores the selected child after a restart', async () => {
   await restartApp(services);
 
   expect(screen.getByRole('heading', { name: 'Theo' })).toBeOnTheScreen();
+});
+
+test('a recent recipe of the sibling names that child and opens', async () => {
+  await renderApp([buildChild('Ada'), buildChild('Theo'), buildRecipe('theo', 'Carrot soup')]);
+
+  await pressButton(/^Carrot soup.*Theo/);
+
+  expect(await screen.findByText('2 carrots')).toBeOnTheScreen();
+});
+
+describe('the set-up card', () => {
+  const family = [buildChild('Ada'), buildAllergy('ada', 'egg'), buildChild('Theo')];
+
+  test('opens the form of a missing device', async () => {
+    await renderApp(family);
+
+    await pressButton('Auto-injector, if prescribed');
+
+    expect(await screen.findByRole('heading', { name: 'New medicine for Ada' })).toBeOnTheScreen();
+  });
+
+  test('omits a recorded device and contact', async () => {
+    await renderApp([...family, buildMedicine('ada'), buildContact('ada', 'Mum')]);
+
+    await screen.findByText('Current weight');
+
+    expect(screen.queryByText(/if prescribed|Someone to call/)).not.toBeOnTheScreen();
+  });
+
+  test('omits the device for an intolerance', async () => {
+    await renderApp([
+      buildChild('Ada'),
+      buildAllergy('ada', 'milk', { type: 'intolerance', severity: 'mild' }),
+    ]);
+
+    await screen.findByText('Current weight');
+
+    expect(screen.queryByText(/if prescribed/)).not.toBeOnTheScreen();
+  });
+
+  test('stays dismissed after a restart, for that child only', async () => {
+    const services = await renderApp(family);
+    await pressButton('Hide set-up tips');
+
+    await restartApp(services);
+    await waitForIdleDatabase();
+
+    expect(screen.queryByText('Finish setting up')).not.toBeOnTheScreen();
+    await selectRadio('Theo');
+    expect(await screen.findByText('Finish setting up')).toBeOnTheScreen();
+  });
 });

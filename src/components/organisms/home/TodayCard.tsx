@@ -1,0 +1,171 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Heading } from '@/components/atomic/AppText';
+import { IconBadge } from '@/components/atomic/IconBadge';
+import { Picture } from '@/components/atomic/Picture';
+import { ToneCard } from '@/components/atomic/ToneCard';
+import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
+import { ExtraDoseChip } from '@/components/organisms/oit/ExtraDoseChip';
+import { FoodBadge } from '@/components/organisms/trials/FoodBadge';
+import { toCalendarDate } from '@/domain/dates/calendarDate';
+import {
+  listDoseItems,
+  listRestPeriods,
+  type DoseItem,
+  type RestPeriod,
+} from '@/domain/home/todayItems';
+import type { RecurringFood } from '@/domain/trials/repeatOffers';
+import { useTodayRecords } from '@/hooks/home/useTodayRecords';
+import { useRecordRepeatEntry } from '@/hooks/trials/useRecordRepeatEntry';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useOptionalChildProfile } from '@/hooks/useFamily';
+import { useNow } from '@/hooks/useNow';
+import { joinDetails } from '@/presenters/formatters';
+import { formatDoseItemStatus, formatDoseItemTitle } from '@/presenters/homeText';
+import type { Appointment } from '@/schemas/clinic';
+
+import { TodayRow } from './TodayRow';
+
+function useChildName(childId: string): string {
+  return useOptionalChildProfile(childId)?.child.name ?? '';
+}
+
+/** Only the slot in which a dose logged now would count has a button. */
+function DoseRow({ item, now }: { item: DoseItem; now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dateFormatter = useDateFormatter();
+  const { source } = item;
+  const { id, childId } = source;
+  const title = formatDoseItemTitle(item, useChildName(childId));
+  const isPlan = source.recordType === 'oitPlan';
+
+  function openSource(): void {
+    if (isPlan) {
+      navigation.navigate('OitPlan', { childId, planId: id });
+    } else {
+      navigation.navigate('Medicine', { childId, medicineId: id });
+    }
+  }
+
+  function openDoseForm(): void {
+    if (isPlan) {
+      navigation.navigate('EditOitDose', { childId, planId: id });
+    } else {
+      navigation.navigate('EditDoseLog', { childId, medicineId: id });
+    }
+  }
+
+  return (
+    <TodayRow
+      leading={
+        isPlan ? <FoodBadge food={source.food} /> : <Picture name='medicines' backdrop='sky' />
+      }
+      title={title}
+      description={formatDoseItemStatus(item, dateFormatter, now)}
+      onPress={openSource}
+      action={
+        item.isCurrent &&
+        item.doses.length === 0 && {
+          label: t('home.today.log'),
+          'aria-label': t('home.today.logLabel', { title }),
+          onPress: openDoseForm,
+        }
+      }
+    >
+      {isPlan && item.hasExtraDose && <ExtraDoseChip dailyDoseCount={source.dailyDoseCount} />}
+    </TodayRow>
+  );
+}
+
+function RestRow({ plan, endsAt }: RestPeriod): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const time = useDateFormatter().formatTime(endsAt);
+  const { id: planId, childId, food } = plan;
+  const name = useChildName(childId);
+  return (
+    <TodayRow
+      leading={<IconBadge icon='timer-sand' tone='info' />}
+      title={t('home.today.restTitle', { name, time })}
+      description={t('home.today.restDescription', { food: food.toLowerCase() })}
+      onPress={() => navigation.navigate('OitPlan', { childId, planId })}
+    />
+  );
+}
+
+function FoodRow({ trial, lastEatenDate, now }: RecurringFood & { now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatRelativeDay } = useDateFormatter();
+  const { run, isPending } = useRecordRepeatEntry(trial);
+  const { id: trialId, childId, food } = trial;
+  const title = t('trials.entries.editorTitle', { food, name: useChildName(childId) });
+  return (
+    <TodayRow
+      leading={<FoodBadge food={food} />}
+      title={title}
+      description={t('home.today.lastEaten', { day: formatRelativeDay(lastEatenDate, now) })}
+      onPress={() => navigation.navigate('Introduction', { childId, trialId })}
+      action={
+        lastEatenDate !== toCalendarDate(now) && {
+          label: t('home.today.ateIt'),
+          'aria-label': joinDetails(t('trials.repeat.label'), title),
+          isPending,
+          onPress: run,
+        }
+      }
+    />
+  );
+}
+
+function AppointmentRow({ appointment, now }: { appointment: Appointment; now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatRelativeDay, formatDayAndMonth, formatTimeOfDay } = useDateFormatter();
+  const { childId, date, time, clinic } = appointment;
+  const name = useChildName(childId);
+  return (
+    <TodayRow
+      leading={<Picture name='clinic' backdrop='lilac' />}
+      title={t('home.today.appointmentTitle', { name, day: formatRelativeDay(date, now) })}
+      description={joinDetails(formatDayAndMonth(date), time && formatTimeOfDay(time), clinic)}
+      onPress={() => navigation.navigate('ClinicReport', { childId })}
+    />
+  );
+}
+
+/** Covers every child, and renders nothing when there is no row. */
+export function TodayCard(): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const result = useTodayRecords(now);
+  // After a failed refetch, a stale row could say "none recorded" about a recorded dose.
+  const records = result.isError ? undefined : result.data;
+  const rows = records
+    ? [
+        ...listDoseItems(records, now).map(item => <DoseRow key={item.id} item={item} now={now} />),
+        ...listRestPeriods(records, now).map(period => (
+          <RestRow key={period.plan.id} {...period} />
+        )),
+        ...records.foods.map(food => <FoodRow key={food.trial.id} {...food} now={now} />),
+        ...records.appointments.map(item => (
+          <AppointmentRow key={item.id} appointment={item} now={now} />
+        )),
+      ]
+    : [];
+
+  return (
+    <>
+      <PartialResultNotice title={t('home.today.loadFailed')} result={result} />
+      {rows.length > 0 && (
+        <ToneCard>
+          <Heading>{t('common.today')}</Heading>
+          {rows}
+        </ToneCard>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,204 @@
+import { screen } from '@testing-library/react-native';
+
+import type { RecordChange } from '@/domain/records/recordChanges';
+
+import type { FakeServices } from '../../../dev/fakes';
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildAppointment } from '../../../dev/fixtures/clinic';
+import { buildReaction } from '../../../dev/fixtures/diary';
+import { buildDoseLog } from '../../../dev/fixtures/medicines';
+import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
+import { buildFoodTrial, buildTrialEntry } from '../../../dev/fixtures/trials';
+import {
+  createTestServices,
+  renderApp,
+  setDeviceState,
+  waitForIdleDatabase,
+} from '../../support/renderApp';
+import { fillField, pressButton } from '../../support/userActions';
+import { buildSyrup } from '../medicines/medicineActions';
+
+const PLAN = { id: 'plan', childId: 'theo' };
+const TRIAL = { id: 'trial', childId: 'ada' };
+const plan = buildOitPlan(PLAN, {
+  doseTimes: ['17:30'],
+  restHours: 2,
+  clinicRules: 'No dose with a fever.',
+});
+
+function buildDose(localTime: string, fields?: Parameters<typeof buildOitDose>[2]) {
+  return buildOitDose(PLAN, new Date(localTime).toISOString(), fields);
+}
+
+/** Ada is selected, and the clock starts at 19:30 on 9 January 2027. */
+async function renderHome(changes: RecordChange[]) {
+  const services = createTestServices();
+  services.device.setNow('2027-01-09T19:30');
+  await renderApp([buildChild('Ada'), buildChild('Theo'), ...changes], services);
+  await waitForIdleDatabase();
+  return services;
+}
+
+async function resumeAt(services: FakeServices, localTime: string) {
+  await setDeviceState(services, { isInForeground: false });
+  services.device.setNow(localTime);
+  await setDeviceState(services, { isInForeground: true });
+}
+
+test('is absent when it has no row', async () => {
+  await renderHome([buildSyrup(), buildOitPlan(PLAN, { doseTimes: ['17:30'], active: false })]);
+
+  expect(screen.queryByRole('heading', { name: 'Today' })).not.toBeOnTheScreen();
+});
+
+describe('an OIT dose', () => {
+  test('of the sibling is listed', async () => {
+    await renderHome([plan]);
+
+    expect(
+      await screen.findByRole('button', { name: /^Theo’s peanut dose.*17:30 · none recorded/ })
+    ).toBeOnTheScreen();
+  });
+
+  test('is logged in two taps, past the last dose and the clinic’s rules', async () => {
+    await renderHome([plan, buildDose('2027-01-08T17:30')]);
+
+    await pressButton('Log Theo’s peanut dose');
+    expect(await screen.findByText('Last dose 1 day ago')).toBeOnTheScreen();
+    expect(screen.getByText('No dose with a fever.')).toBeOnTheScreen();
+    await pressButton('Save dose');
+
+    expect(await screen.findByText('17:30 · recorded at 19:30')).toBeOnTheScreen();
+    expect(screen.queryByText('Log')).not.toBeOnTheScreen();
+  });
+
+  test('stores the name of this phone', async () => {
+    await renderHome([plan]);
+    await pressButton('Settings');
+    await pressButton(/^Who uses this phone/);
+    await fillField('Name (optional)', ' Dad ');
+    await pressButton('Save name');
+    await pressButton('Back');
+
+    await pressButton('Log Theo’s peanut dose');
+    await pressButton('Save dose');
+
+    expect(await screen.findByText('17:30 · recorded at 19:30 by Dad')).toBeOnTheScreen();
+  });
+
+  test('keeps its name when another phone edits it', async () => {
+    await renderHome([plan, buildDose('2027-01-09T17:34', { givenBy: 'Mum' })]);
+    await pressButton(/^Theo’s peanut dose/);
+    await pressButton(/^Today, 17:34/);
+
+    await fillField('Notes', 'With apple');
+    await pressButton('Save dose');
+
+    expect(await screen.findByText(/With apple · by Mum$/)).toBeOnTheScreen();
+  });
+
+  test('is unrecorded again on the next day', async () => {
+    const services = await renderHome([plan, buildDose('2027-01-09T17:34')]);
+    await screen.findByText('17:30 · recorded at 17:34');
+
+    await resumeAt(services, '2027-01-10T07:00');
+
+    expect(await screen.findByText('17:30 · none recorded')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['00:10', '17:30 · none recorded · night-time dose recorded at 00:10'],
+    ['23:00', '17:30 · none recorded · time looks wrong: recorded at 23:00'],
+  ])('at %s is shown and does not hide the button', async (time, expectedText) => {
+    await renderHome([plan, buildDose(`2027-01-09T${time}`)]);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByText('Log')).toBeOnTheScreen();
+  });
+
+  test('shows the rest period until it ends', async () => {
+    const services = await renderHome([plan, buildDose('2027-01-09T17:34')]);
+    await screen.findByText('Theo rests until 19:34');
+
+    await resumeAt(services, '2027-01-09T19:35');
+
+    expect(screen.queryByText(/rests until/)).not.toBeOnTheScreen();
+  });
+});
+
+test('a daily antihistamine is logged in two taps, past the last dose', async () => {
+  await renderHome([
+    buildSyrup({ dailyTimes: ['08:00', '18:00'] }),
+    buildDoseLog('ada', new Date('2027-01-09T13:30'), { givenBy: 'Mum' }),
+  ]);
+
+  await pressButton('Log Ada’s Cetirizine syrup');
+  expect(await screen.findByText('Last recorded dose 6 hours ago')).toBeOnTheScreen();
+  await pressButton('Save dose');
+
+  expect(await screen.findByText('18:00 · recorded at 19:30')).toBeOnTheScreen();
+  expect(screen.getByText('08:00 · recorded at 13:30 by Mum')).toBeOnTheScreen();
+});
+
+test('a failed read replaces the rows with a notice', async () => {
+  const services = await renderHome([plan]);
+  await setDeviceState(services, { storageMode: 'failingReads' });
+
+  await resumeAt(services, '2027-01-10T19:00');
+
+  expect(await screen.findByText('Today’s list may be incomplete')).toBeOnTheScreen();
+  expect(screen.queryByText(/none recorded/)).not.toBeOnTheScreen();
+});
+
+describe('a recurring food', () => {
+  const trial = buildFoodTrial(TRIAL, 'Tahini', { isRecurring: true, offerIntervalDays: 3 });
+  const entry = buildTrialEntry(TRIAL, '2027-01-06');
+
+  test('is listed once the parent sets an interval', async () => {
+    await renderHome([buildFoodTrial(TRIAL, 'Tahini'), entry]);
+    for (const name of [/^Food trials/, /^Tahini/, /^Keep offering it/]) {
+      await pressButton(name);
+    }
+
+    await fillField(/^Days between offers/, '3');
+    await pressButton('Save food');
+    await screen.findByText('Every 3 days');
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Last eaten 3 days ago')).toBeOnTheScreen();
+  });
+
+  test('is recorded in one tap, until Undo', async () => {
+    await renderHome([trial, entry]);
+
+    await pressButton(/^Ate it again today/);
+    await screen.findByText('Last eaten today');
+    await pressButton('Undo');
+
+    expect(await screen.findByText('Last eaten 3 days ago')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['before its interval has elapsed', buildTrialEntry(TRIAL, '2027-01-07')],
+    ['after a reaction', buildTrialEntry(TRIAL, '2026-11-01', { outcome: 'reaction' })],
+    ['after a possible reaction', buildTrialEntry(TRIAL, '2026-11-01', { outcome: 'unsure' })],
+    ['with an unconfirmed allergy', buildAllergy('ada', 'sesame', { confirmed: false })],
+    ['with a diary reaction to its allergen', buildReaction('ada', { food: 'Sesame seeds' })],
+  ])('is not listed %s', async (_name, change) => {
+    await renderHome([plan, trial, entry, change]);
+
+    await screen.findByText('Theo’s peanut dose');
+    expect(screen.queryByText('Tahini for Ada')).not.toBeOnTheScreen();
+  });
+});
+
+test('lists only the appointments of the next seven days', async () => {
+  await renderHome(
+    ['2027-01-08', '2027-01-12', '2027-01-20'].map(date => buildAppointment('theo', date))
+  );
+
+  expect(await screen.findByText(/^Theo’s appointment/)).toHaveTextContent(
+    'Theo’s appointment in 3 days'
+  );
+});
