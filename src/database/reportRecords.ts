@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 
 import {
@@ -9,21 +8,17 @@ import {
 import { parseCalendarDate } from '@/domain/dates/calendarDate';
 import type { RecordOf, RecordType } from '@/schemas/records';
 
+import { readMedicinePage } from './medicineStock';
 import { hasUnreadableRows } from './recordQueries';
-import type { RecordPage, BaseRecordQuery } from './recordQueries';
+import type { BaseRecordQuery, RecordPage, RecordQuery } from './recordQueries';
 import type { RecordRepository } from './recordRepository';
-
-/** A reaction near either end of the period can have doses on the days beyond it. */
-const REACTION_DOSE_MARGIN_DAYS = 7;
 
 type SortKeyRange = Pick<BaseRecordQuery, 'minSortKey' | 'maxSortKey'>;
 
-function getInstantRange({ startDate, endDate }: ReportPeriod, marginDays = 0): SortKeyRange {
+function getInstantRange({ startDate, endDate }: ReportPeriod): SortKeyRange {
   return {
-    minSortKey: startDate
-      ? addDays(parseCalendarDate(startDate), -marginDays).toISOString()
-      : undefined,
-    maxSortKey: endOfDay(addDays(parseCalendarDate(endDate), marginDays)).toISOString(),
+    minSortKey: startDate ? parseCalendarDate(startDate).toISOString() : undefined,
+    maxSortKey: endOfDay(parseCalendarDate(endDate)).toISOString(),
   };
 }
 
@@ -51,22 +46,26 @@ export async function readReportRecords(
   const pages: RecordPage[] = [];
   async function listRecords<T extends RecordType>(
     recordType: T,
-    range: SortKeyRange = {}
+    filter: Partial<RecordQuery<T>> = {}
   ): Promise<RecordOf<T>[]> {
-    const page = await repository.getRecordPage({ recordType, childId, ...range });
+    const page = await repository.getRecordPage({ ...filter, recordType, childId });
     pages.push(page);
     return page.records;
   }
 
-  const nearbyDoses = await listRecords(
-    'doseLog',
-    getInstantRange(period, REACTION_DOSE_MARGIN_DAYS)
+  const reactions = (await listRecords('reaction', instantRange)).reverse();
+  const reactionDoses = await Promise.all(
+    reactions.map(({ id }) => listRecords('doseLog', { fieldValues: { reactionId: id } }))
   );
-  const { minSortKey = '', maxSortKey = '' } = instantRange;
+  const medicinePage = await readMedicinePage(repository, { childId });
+  pages.push(medicinePage);
   return {
-    reactions: (await listRecords('reaction', instantRange)).reverse(),
-    doseLogs: nearbyDoses.filter(dose => dose.givenAt >= minSortKey && dose.givenAt <= maxSortKey),
-    reactionDoses: nearbyDoses.filter(dose => dose.reactionId !== null),
+    reactions,
+    doseLogs: await listRecords('doseLog', instantRange),
+    reactionDoses: reactionDoses.flat(),
+    medicines: medicinePage.records,
+    testResults: (await listRecords('testResult', { maxSortKey: period.endDate })).reverse(),
+    questions: await listRecords('clinicQuestion'),
     trials: await listRecords('foodTrial'),
     trialEntries: await listRecords('trialEntry', dateRange),
     ladderSteps: await listRecords('ladderStep'),

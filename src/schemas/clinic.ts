@@ -7,6 +7,10 @@ export const TEST_KINDS = ['skinPrick', 'specificIge', 'foodChallenge'] as const
 
 export const CHALLENGE_OUTCOMES = ['reacted', 'noReaction', 'inconclusive'] as const;
 
+export const APPOINTMENT_REMINDER_DAYS = [1, 3, 7];
+
+export const APPOINTMENT_REMINDER_TIME = '18:00';
+
 export const appointmentSchema = baseRecordSchema.extend({
   recordType: z.literal('appointment'),
   date: calendarDateSchema,

@@ -1,9 +1,10 @@
 import { subMonths } from 'date-fns/subMonths';
 
 import { toCalendarDate } from '@/domain/dates/calendarDate';
+import type { ClinicQuestion, TestResult } from '@/schemas/clinic';
 import type { FoodTrial, LadderStep, TrialEntry } from '@/schemas/foodTrial';
 import type { ClinicReportFormValues } from '@/schemas/forms/clinicReportForm';
-import type { DoseLog } from '@/schemas/medicine';
+import type { DoseLog, Medicine } from '@/schemas/medicine';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 import type { Reaction } from '@/schemas/reaction';
 
@@ -20,7 +21,7 @@ export interface ReportPeriod {
 }
 
 export interface ReportRecords {
-  /** Newest first. The other lists are in ascending order. */
+  /** Newest first, like `testResults`. The other lists are in ascending order. */
   reactions: Reaction[];
   doseLogs: DoseLog[];
   /** The doses of `reactions`, including those given outside the period. */
@@ -30,6 +31,10 @@ export interface ReportRecords {
   ladderSteps: LadderStep[];
   oitPlans: OitPlan[];
   oitDoses: OitDose[];
+  medicines: Medicine[];
+  /** Includes those from before the period, with which the clinic compares a new result. */
+  testResults: TestResult[];
+  questions: ClinicQuestion[];
   hasUnreadableRecords: boolean;
 }
 
@@ -45,6 +50,37 @@ export function getReportPeriod(values: ClinicReportFormValues, now: Date): Repo
     case 'custom':
       return { startDate: values.startDate, endDate: values.endDate };
   }
+}
+
+function toLocalDate(instant: string): string {
+  return toCalendarDate(new Date(instant));
+}
+
+/** True when the ladder had started by the end of the period, and was not complete before it. */
+export function isLadderInPeriod(
+  trial: FoodTrial,
+  steps: LadderStep[],
+  { startDate, endDate }: ReportPeriod
+): boolean {
+  const stepInstants = steps.flatMap(step =>
+    [step.doneAt ?? [], step.pauses.map(pause => pause.pausedAt)].flat()
+  );
+  const dates = [
+    trial.prescribedDate ?? toLocalDate(trial.createdAt),
+    ...stepInstants.map(toLocalDate),
+  ];
+  const isCompleteBefore =
+    trial.status === 'complete' && dates.every(date => date < (startDate ?? ''));
+  return dates.some(date => date <= endDate) && !isCompleteBefore;
+}
+
+/** Returns `step` without what happened after the period. */
+export function getStepAtEnd(step: LadderStep, { endDate }: ReportPeriod): LadderStep {
+  return {
+    ...step,
+    doneAt: step.doneAt && toLocalDate(step.doneAt) <= endDate ? step.doneAt : null,
+    pauses: step.pauses.filter(pause => toLocalDate(pause.pausedAt) <= endDate),
+  };
 }
 
 export interface OitDoseRun {

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconAction } from '@/components/atomic/IconAction';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ChildDialog } from '@/components/organisms/children/ChildDialog';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
@@ -30,15 +29,6 @@ export function DiaryScreen({ navigation, route }: ScreenProps<'Diary'>): ReactN
     <>
       <ListTemplate
         title={t('diary.title')}
-        actions={
-          <IconAction
-            icon='file-export-outline'
-            label={t('clinic.title')}
-            onPress={() =>
-              navigation.navigate('ClinicReport', { childId: childId ?? route.params.childId })
-            }
-          />
-        }
         toolbar={
           profiles.length > 1 && (
             <ChildSelector

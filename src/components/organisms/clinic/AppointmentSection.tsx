@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { Picture } from '@/components/atomic/Picture';
+import { StatusChip } from '@/components/atomic/StatusChip';
+import { ListCard } from '@/components/molecules/ListRow';
+import { Section } from '@/components/molecules/Section';
+import { ReminderNotice } from '@/components/organisms/reminders/ReminderNotice';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatAppointmentTime } from '@/presenters/clinicText';
+import { joinDetails } from '@/presenters/formatters';
+import type { Appointment } from '@/schemas/clinic';
+
+interface AppointmentSectionProps {
+  childId: string;
+  /** From today, soonest first. */
+  appointments: Appointment[];
+  now: Date;
+}
+
+export function AppointmentSection({
+  childId,
+  appointments,
+  now,
+}: AppointmentSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDateFormatter();
+
+  return (
+    <Section title={t('clinic.appointments.title')}>
+      {appointments.map(appointment => (
+        <ListCard
+          key={appointment.id}
+          leading={<Picture name='clinic' backdrop='sky' size={52} />}
+          title={formatAppointmentTime(appointment, dates)}
+          description={joinDetails(
+            appointment.clinic,
+            dates.formatRelativeDay(appointment.date, now)
+          )}
+          onPress={() =>
+            navigation.navigate('EditAppointment', { childId, appointmentId: appointment.id })
+          }
+        >
+          {appointment.remindDaysBefore !== null && (
+            <StatusChip
+              tone='neutral'
+              icon='bell-outline'
+              label={t('clinic.appointments.daysBefore', { count: appointment.remindDaysBefore })}
+            />
+          )}
+        </ListCard>
+      ))}
+      {appointments.some(appointment => appointment.remindDaysBefore !== null) && (
+        <ReminderNotice />
+      )}
+      <ActionButton
+        variant={appointments.length > 0 ? 'text' : 'tonal'}
+        icon='plus'
+        label={t('clinic.appointments.add')}
+        onPress={() => navigation.navigate('EditAppointment', { childId })}
+      />
+    </Section>
+  );
+}
