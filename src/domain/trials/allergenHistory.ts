@@ -1,12 +1,33 @@
+import { toCalendarDate } from '@/domain/dates/calendarDate';
+import { findPossibleCauses } from '@/domain/diary/suspectedFoods';
 import { COMMON_ALLERGEN_KEYS, type CommonAllergenKey } from '@/schemas/allergenKeys';
 import type { Allergy } from '@/schemas/allergy';
-import type { FoodTrial, TrialEntry } from '@/schemas/foodTrial';
+import type { FoodTrial, LadderStep, TrialEntry } from '@/schemas/foodTrial';
+import type { Reaction } from '@/schemas/reaction';
 
 import { findFoodAllergens } from './foodConflicts';
 
 export const ALLERGEN_GROUPS = ['reacted', 'tried', 'listed', 'untried'] as const;
 
-type FoodEntry = TrialEntry & { food: string };
+interface HistoryRecords {
+  trials: FoodTrial[];
+  /** Newest first, like `reactions`. */
+  entries: TrialEntry[];
+  steps: LadderStep[];
+  reactions: Reaction[];
+}
+
+/** A trial entry, a completed ladder step or a diary entry. */
+export interface FoodEvent extends Pick<TrialEntry, 'date' | 'outcome'> {
+  food: string;
+  origin: FoodTrial | Reaction;
+}
+
+interface MatchedEvent extends FoodEvent {
+  contains: CommonAllergenKey[];
+  possible: CommonAllergenKey[];
+  ruledOutIds: string[];
+}
 
 export interface AllergenHistory {
   allergenKey: CommonAllergenKey;
@@ -14,16 +35,16 @@ export interface AllergenHistory {
   /** The child's allergies to this allergen or to a food that contains it, such as cashew. */
   allergies: Allergy[];
   /** The last eaten food that always contains the allergen. */
-  lastExposure: FoodEntry | undefined;
+  lastExposure: FoodEvent | undefined;
   /** The most significant reaction to a food that contains or may contain the allergen. */
-  reaction: FoodEntry | undefined;
+  reaction: FoodEvent | undefined;
 }
 
 /**
  * Returns the latest reaction of `entries`, which must be newest first, or else the latest possible
  * reaction. A later entry without a reaction does not clear either.
  */
-export function findReactionEntry<TEntry extends TrialEntry>(
+export function findReactionEntry<TEntry extends Pick<TrialEntry, 'outcome'>>(
   entries: TEntry[]
 ): TEntry | undefined {
   return (
@@ -51,32 +72,67 @@ function getGroup(history: Omit<AllergenHistory, 'group'>): AllergenHistory['gro
   return history.lastExposure ? 'tried' : 'untried';
 }
 
-/** Returns one history for each common allergen. `entries` must be newest first. */
+function listTrialEvents({ trials, entries, steps, reactions }: HistoryRecords): MatchedEvent[] {
+  const trialsById = new Map(
+    trials.map(trial => [
+      trial.id,
+      { origin: trial, food: trial.food, ...findFoodAllergens(trial.food) },
+    ])
+  );
+  const ruledOutIdsBySourceId = new Map(
+    reactions.map(reaction => [reaction.source?.recordId, reaction.ruledOutAllergenIds])
+  );
+  const doneSteps = steps.flatMap(({ id, parentId, doneAt }) =>
+    doneAt
+      ? { id, parentId, date: toCalendarDate(new Date(doneAt)), outcome: 'noReaction' as const }
+      : []
+  );
+  return [...entries, ...doneSteps].flatMap(({ id, parentId, date, outcome }) => {
+    const trial = trialsById.get(parentId);
+    return trial
+      ? { ...trial, date, outcome, ruledOutIds: ruledOutIdsBySourceId.get(id) ?? [] }
+      : [];
+  });
+}
+
+/** Omits what the food only may contain, as the notes on swaps and scans do. */
+function toDiaryEvent(reaction: Reaction): MatchedEvent {
+  return {
+    origin: reaction,
+    food: reaction.food,
+    date: toCalendarDate(new Date(reaction.occurredAt)),
+    outcome: 'reaction',
+    contains: findPossibleCauses(reaction).flatMap(({ allergenKey }) =>
+      allergenKey === 'custom' ? [] : allergenKey
+    ),
+    possible: [],
+    ruledOutIds: reaction.ruledOutAllergenIds,
+  };
+}
+
+/** Returns one history for each common allergen. Ladder and OIT reactions come from the diary. */
 export function getAllergenHistories(
   allergies: Allergy[],
-  trials: FoodTrial[],
-  entries: TrialEntry[]
+  records: HistoryRecords
 ): AllergenHistory[] {
   const allergyKeys = allergies.map(getAllergyKeys);
-  const foodsByTrialId = new Map(
-    trials.map(({ id, food }) => [id, { food, ...findFoodAllergens(food) }])
+  const events = [...listTrialEvents(records), ...records.reactions.map(toDiaryEvent)].sort(
+    (first, second) => Date.parse(second.date) - Date.parse(first.date)
   );
-  const foodEntries = entries.flatMap(entry => {
-    const trialFood = foodsByTrialId.get(entry.parentId);
-    return trialFood ? { ...entry, ...trialFood } : [];
-  });
 
   return COMMON_ALLERGEN_KEYS.map(allergenKey => {
-    const relatedEntries = foodEntries.filter(
+    const relatedEvents = events.filter(
       ({ contains, possible }) => contains.includes(allergenKey) || possible.includes(allergenKey)
     );
     const history = {
       allergenKey,
       allergies: allergies.filter((_, index) => allergyKeys[index]?.includes(allergenKey)),
-      lastExposure: relatedEntries.find(
-        entry => isExposure(entry) && entry.contains.includes(allergenKey)
+      lastExposure: relatedEvents.find(
+        event => isExposure(event) && event.contains.includes(allergenKey)
       ),
-      reaction: findReactionEntry(relatedEntries),
+      reaction: findReactionEntry(
+        relatedEvents.filter(event => !event.ruledOutIds.includes(allergenKey))
+      ),
     };
     return { ...history, group: getGroup(history) };
   });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema, instantSchema } from '../primitives';
 
-const MAX_LINE_LENGTH = 120;
+export const MAX_LINE_LENGTH = 120;
 const MAX_NOTES_LENGTH = 2000;
 
 type GetMessage = () => string;

@@ -25,8 +25,10 @@ export function AllergenHistoryScreen({ route }: ScreenProps<'AllergenHistory'>)
   const { data, ...result } = combineResults({
     trials: useRecords({ recordType: 'foodTrial', childId }),
     entries: useRecords({ recordType: 'trialEntry', childId, order: 'descending' }),
+    steps: useRecords({ recordType: 'ladderStep', childId }),
+    reactions: useRecords({ recordType: 'reaction', childId, order: 'descending' }),
   });
-  const allHistories = data && getAllergenHistories(profile.allergies, data.trials, data.entries);
+  const allHistories = data && getAllergenHistories(profile.allergies, data);
 
   return (
     <ScreenTemplate title={t('trials.history.screenTitle', { name })}>

@@ -41,7 +41,6 @@ export const diary = {
     scan: 'Scanned {{time}}',
     recipe: 'Recipe, saved {{time}}',
     empty: 'Scanned products and saved recipes will appear here.',
-    withAllergens: '{{name}} ({{allergens}})',
   },
   exposure: {
     title: 'When and how much',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
@@ -15,12 +15,13 @@ import type { ReactionFields } from '@/schemas/forms/reactionForm';
 import { REACTION_SEVERITIES } from '@/schemas/reaction';
 
 import { ExposureFields } from './ExposureFields';
+import { RecentFoodButton } from './RecentFoodButton';
 import { SymptomFields } from './SymptomFields';
 
 const MAX_PHOTO_COUNT = 6;
 
 interface ReactionFormFieldsProps {
-  control: Control<ReactionFields>;
+  form: UseFormReturn<ReactionFields>;
   child: Child;
   reactionId: string;
   /** The medication section, which is not a field of the form. */
@@ -28,7 +29,7 @@ interface ReactionFormFieldsProps {
 }
 
 export function ReactionFormFields({
-  control,
+  form: { control, setValue },
   child,
   reactionId,
   children,
@@ -48,6 +49,7 @@ export function ReactionFormFields({
       <DateTimeField control={control} name='occurredAt' label={t('diary.occurredAt')} />
       <Section title={t('diary.foodTitle')}>
         <TextField control={control} name='food' label={t('diary.food')} />
+        <RecentFoodButton onSelect={food => setValue('food', food, { shouldDirty: true })} />
         <ListGroup>
           <ExposureFields control={control} />
         </ListGroup>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Picture } from '@/components/atomic/Picture';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListRow } from '@/components/molecules/ListRow';
-import type { AllergenHistory } from '@/domain/trials/allergenHistory';
+import type { AllergenHistory, FoodEvent } from '@/domain/trials/allergenHistory';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { formatSeverity, joinDetails } from '@/presenters/formatters';
 import { formatDatedOutcome, formatLastEntry } from '@/presenters/trialsText';
@@ -22,7 +22,19 @@ export function AllergenHistoryRow({ history, now }: AllergenHistoryRowProps): R
   const navigation = useNavigation();
   const formatter = useDateFormatter();
   const { allergenKey, allergies, lastExposure, reaction } = history;
-  const entry = reaction ?? lastExposure;
+  const event = reaction ?? lastExposure;
+
+  function openEvent({ origin }: FoodEvent): void {
+    const { id, childId } = origin;
+    if (origin.recordType === 'reaction') {
+      navigation.navigate('Reaction', { childId, reactionId: id });
+    } else {
+      navigation.navigate(origin.kind === 'ladder' ? 'Ladder' : 'Introduction', {
+        childId,
+        trialId: id,
+      });
+    }
+  }
 
   return (
     <ListRow
@@ -32,11 +44,7 @@ export function AllergenHistoryRow({ history, now }: AllergenHistoryRowProps): R
         joinDetails(formatLastEntry(lastExposure, formatter, now), lastExposure.food)
       }
       leading={<Picture name={allergenKey} backdrop='sand' />}
-      onPress={
-        entry &&
-        (() =>
-          navigation.navigate('Introduction', { childId: entry.childId, trialId: entry.parentId }))
-      }
+      onPress={event && (() => openEvent(event))}
     >
       {allergies.map(allergy => (
         <StatusChip
