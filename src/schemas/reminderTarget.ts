@@ -4,7 +4,7 @@ import { idSchema } from './primitives';
 
 /** The record that a tap on a notification opens. The operating system stores it. */
 export const reminderTargetSchema = z.object({
-  recordType: z.enum(['medicine', 'oitPlan', 'doseLog']),
+  recordType: z.enum(['medicine', 'oitPlan', 'appointment', 'doseLog']),
   recordId: idSchema,
   childId: idSchema,
 });

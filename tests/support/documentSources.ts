@@ -1,7 +1,7 @@
 import '@/translations/i18n';
 
-import type { ReportSource } from '@/documents/clinicReport';
 import type { PlanDocumentSource } from '@/documents/planDocument';
+import type { ReportSource } from '@/documents/reportLayout';
 import { getDefaultPlan } from '@/domain/emergency/actionPlan';
 import { getRegionDefaults } from '@/domain/emergency/regionDefaults';
 import type { RecordChange } from '@/domain/records/recordChanges';
@@ -34,13 +34,19 @@ export function createDocumentSource(
   regionCode = 'GB'
 ): PlanDocumentSource & ReportSource {
   const child = toRecords(changes, 'child')[0]!;
+  const allergies = toRecords(changes, 'allergy');
   const reactions = toRecords(changes, 'reaction');
   const doseLogs = toRecords(changes, 'doseLog');
   const reactionPhotoNames = reactions.flatMap(reaction => reaction.photoNames);
 
   return {
     ...getRegionDefaults(regionCode),
-    profile: { child, allergies: toRecords(changes, 'allergy'), isAllergyListIncomplete: false },
+    profile: {
+      child,
+      allergies: allergies.filter(allergy => !allergy.outgrownDate),
+      outgrownAllergies: allergies.filter(allergy => allergy.outgrownDate),
+      isAllergyListIncomplete: false,
+    },
     photoUris: new Map([
       ...child.photoNames.map(name => [name, SAMPLE_PHOTO_URIS.portrait] as const),
       ...reactionPhotoNames.map(name => [name, SAMPLE_PHOTO_URIS.rash] as const),
@@ -60,6 +66,8 @@ export function createDocumentSource(
     ladderSteps: toRecords(changes, 'ladderStep'),
     oitPlans: toRecords(changes, 'oitPlan'),
     oitDoses: toRecords(changes, 'oitDose'),
+    testResults: toRecords(changes, 'testResult').reverse(),
+    questions: toRecords(changes, 'clinicQuestion'),
     hasUnreadableRecords: false,
   };
 }

@@ -13,6 +13,8 @@ export function useReminderNavigation(): void {
       notificationScheduler.subscribeToTaps(({ recordType, recordId, childId }) => {
         if (recordType === 'medicine') {
           navigation.navigate('Medicine', { childId, medicineId: recordId });
+        } else if (recordType === 'appointment') {
+          navigation.navigate('ClinicVisit', { childId });
         } else if (recordType === 'doseLog') {
           navigation.navigate('AdrenalineTimer', { childId });
         } else {

@@ -58,7 +58,7 @@ export function AllergyForm({
   const toleratedForms = useFieldArray({ control, name: 'toleratedForms' });
   const [selection, customName] = useWatch({ control, name: ['allergens', 'customName'] });
   const allergens = listFormAllergens({ allergens: selection, customName });
-  const count = allergens.length;
+  const count = new Set(allergens.map(getAllergenIdentity)).size;
   const [onlyAllergen] = selection.length + Number(customName !== null) === 1 ? allergens : [];
 
   return (

@@ -1,3 +1,4 @@
+import { listAppointmentReminders } from '../clinic/appointmentReminders';
 import { listTimerReminders } from '../emergency/timerReminders';
 import type { ReminderSource } from '../reminderSource';
 import { listMedicineReminders, listOitReminders } from './doseReminders';
@@ -7,4 +8,5 @@ export const REMINDER_SOURCES: ReminderSource[] = [
   listTimerReminders,
   listMedicineReminders,
   listOitReminders,
+  listAppointmentReminders,
 ];

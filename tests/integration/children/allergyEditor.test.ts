@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { readRecords, renderApp } from '../../support/renderApp';
-import { fillField, pressButton, selectRadio } from '../../support/userActions';
+import { fillField, pressButton, selectRadio, toggleCheckbox } from '../../support/userActions';
 
 async function openAllergyEditor(buttonName: string | RegExp = 'Add allergy') {
   const services = await renderApp([buildChild('Ada'), buildAllergy('ada', 'milk')]);
@@ -13,14 +13,14 @@ async function openAllergyEditor(buttonName: string | RegExp = 'Add allergy') {
 
 async function typeCustomAllergen(text: string) {
   await openAllergyEditor();
-  await selectRadio('Other food');
+  await toggleCheckbox('Other food');
   await fillField('Food name', text);
 }
 
 test('requires an explicit choice of confirmed or not', async () => {
   await openAllergyEditor();
 
-  await selectRadio('Egg');
+  await toggleCheckbox('Egg');
   await selectRadio('Mild');
   await pressButton('Save allergy');
 
@@ -30,18 +30,18 @@ test('requires an explicit choice of confirmed or not', async () => {
 test('rejects an allergen that the child already has', async () => {
   await openAllergyEditor();
 
-  await selectRadio('Milk');
+  await toggleCheckbox('Milk');
   await selectRadio('Mild');
   await selectRadio(/^Confirmed/);
   await pressButton('Save allergy');
 
-  expect(await screen.findByText('This one is already on the list.')).toBeOnTheScreen();
+  expect(await screen.findByText('Milk is already on the list.')).toBeOnTheScreen();
 });
 
 test('stores the wheat option as a custom allergen', async () => {
   const services = await openAllergyEditor();
 
-  await selectRadio('Wheat');
+  await toggleCheckbox('Wheat');
   await selectRadio('Severe');
   await selectRadio(/^Confirmed/);
   await pressButton('Save allergy');
@@ -89,4 +89,91 @@ test('deletes an allergy after confirmation', async () => {
 
   await screen.findByRole('heading', { name: 'Ada’s profile' });
   expect(await readRecords(services, 'allergy')).toEqual([]);
+});
+
+async function saveAsMild(buttonName = 'Save allergy') {
+  await selectRadio('Mild');
+  await selectRadio(/^Confirmed/);
+  await pressButton(buttonName);
+}
+
+test('rejects typed "dairy" beside Milk', async () => {
+  await typeCustomAllergen('dairy');
+
+  await saveAsMild();
+
+  expect(await screen.findByText('Milk is already on the list.')).toBeOnTheScreen();
+});
+
+test('saves one allergy for each selected food and nut, and joins a typed repeat', async () => {
+  const services = await openAllergyEditor();
+  for (const name of ['Egg', 'Tree nuts', 'Cashew', 'Pistachio', 'Other food']) {
+    await toggleCheckbox(name);
+  }
+  await fillField('Food name', 'eggs');
+
+  await saveAsMild('Save 3 allergies');
+
+  await screen.findByRole('heading', { name: 'Ada’s profile' });
+  const allergies = await readRecords(services, 'allergy');
+  expect(allergies.map(allergy => allergy.customName ?? allergy.allergenKey)).toEqual([
+    'milk',
+    'egg',
+    'Cashew',
+    'Pistachio',
+  ]);
+});
+
+test('shows the chosen kind in the list', async () => {
+  await openAllergyEditor(/^Milk/);
+
+  await pressButton(/^Kind/);
+  await selectRadio(/^FPIES/);
+  await pressButton('Save allergy');
+
+  expect(await screen.findByText('Severe FPIES')).toBeOnTheScreen();
+});
+
+test('requires the clinician of a tolerated form, and shows the form on the profile', async () => {
+  await openAllergyEditor(/^Milk/);
+  await pressButton('Baked milk');
+  await pressButton('Save allergy');
+  await screen.findByText('Enter who allowed it.');
+
+  await fillField('Allowed by', 'Dr Rao');
+  await pressButton('Save allergy');
+
+  expect(await screen.findByText(/^Allowed: baked milk \(Dr Rao, /)).toBeOnTheScreen();
+});
+
+test('a tolerated form does not carry over to another food', async () => {
+  await openAllergyEditor(/^Milk/);
+  await pressButton('Baked milk');
+  await fillField('Allowed by', 'Dr Rao');
+
+  await selectRadio('Egg');
+
+  expect(screen.queryByLabelText('Allowed by')).toBeNull();
+});
+
+test('an outgrown allergy leaves Home and stays on the profile', async () => {
+  await openAllergyEditor(/^Milk/);
+
+  await pressButton('Mark as outgrown');
+  await pressButton('It’s outgrown');
+  await pressButton('Save allergy');
+
+  expect(await screen.findByRole('button', { name: /^Milk.*Outgrown on/ })).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(await screen.findByText('No allergies added yet')).toBeOnTheScreen();
+});
+
+test('the profile’s discard dialog says that a saved allergy is kept', async () => {
+  await openAllergyEditor(/^Milk/);
+  await saveAsMild();
+  await fillField('Name', 'Adaeze');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText(/Any allergy you saved stays saved/)).toBeOnTheScreen();
 });

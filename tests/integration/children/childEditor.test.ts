@@ -154,3 +154,12 @@ test('returns to the first-run form when the last child is deleted', async () =>
 
   expect(await screen.findByRole('heading', { name: 'Add your child' })).toBeOnTheScreen();
 });
+
+test('selecting pounds converts the stored weight', async () => {
+  await renderApp([buildChild('Ada', { weightKg: 16.5 })]);
+  await pressButton('Edit Ada');
+
+  await selectRadio('lb');
+
+  expect(screen.getByLabelText('Weight in lb')).toHaveDisplayValue('36.4');
+});

@@ -24,7 +24,7 @@ async function openReportOptions(photoCount = 0) {
   for (const photoName of photoNames) {
     await services.photoStorage.importPhoto(SAMPLE_PHOTO_URIS.rash, photoName);
   }
-  await pressButton(/^Reaction diary/);
+  await pressButton(/^Clinic visit/);
   await pressButton('Clinic report');
   return services;
 }

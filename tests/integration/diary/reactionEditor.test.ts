@@ -66,6 +66,7 @@ test('an incomplete entry is saved with the label "To finish"', async () => {
   await startEntry();
 
   await saveEntry();
+  await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: /^Pesto.*To finish/ })).toBeOnTheScreen();
 });
@@ -299,4 +300,26 @@ test('the emergency card of an old entry refers to a current reaction', async ()
   await pressButton('Finish this entry');
 
   expect(await screen.findByText('A severe reaction right now?')).toBeOnTheScreen();
+});
+
+test('collapsed symptoms and the exposure are saved', async () => {
+  const services = await startEntry();
+
+  await pressButton('Tummy and stools');
+  await toggleCheckbox('Blood in stools');
+  await pressButton('Other');
+  await fillField('Other symptoms and notes', 'Arched her back');
+  await pressButton('When and how much');
+  await fillField('How much', 'One feed');
+  await toggleCheckbox(/^Through breast milk/);
+  await saveEntry();
+
+  expect(await readRecords(services, 'reaction')).toMatchObject([
+    {
+      symptoms: ['bloodInStools'],
+      notes: 'Arched her back',
+      amountEaten: 'One feed',
+      isThroughBreastMilk: true,
+    },
+  ]);
 });

@@ -48,6 +48,15 @@ test('keeps the dose of a reaction that continued past the end of the period', a
   expect(records).toMatchObject({ doseLogs: [], reactionDoses: [{ reactionId: 'entry' }] });
 });
 
+test('keeps the dose of a reaction however much later it is recorded', async () => {
+  const records = await readMarchRecords([
+    buildReactionAt('2026-03-10T12:00', 'entry'),
+    buildDoseLog('ada', new Date('2026-11-01T12:00'), { reactionId: 'entry' }),
+  ]);
+
+  expect(records?.reactionDoses).toHaveLength(1);
+});
+
 test('reports a record that this release cannot read', async () => {
   const { repository, readStoredRecord, writeStoredRecord } = await createTestRepository([
     buildChild('Ada'),

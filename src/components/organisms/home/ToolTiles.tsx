@@ -118,6 +118,12 @@ export function ToolTiles({ childId }: ToolTilesProps): ReactNode {
           title={t('home.tools.medicines')}
           onPress={() => navigation.navigate('Medicines', { childId })}
         />
+        <HomeTile
+          picture='clinic'
+          backdrop='lilac'
+          title={t('home.tools.clinic')}
+          onPress={() => navigation.navigate('ClinicVisit', { childId })}
+        />
       </WrapRow>
     </>
   );

@@ -3,6 +3,7 @@ import type { CommonAllergenKey } from '@/schemas/allergenKeys';
 import type { TrialEntry } from '@/schemas/foodTrial';
 
 import { buildAllergy } from '../../../../dev/fixtures/children';
+import { buildReaction } from '../../../../dev/fixtures/diary';
 import { buildFoodTrial, buildTrialEntry } from '../../../../dev/fixtures/trials';
 import { createRecord } from '../../../support/recordFactory';
 
@@ -10,17 +11,24 @@ import { createRecord } from '../../../support/recordFactory';
 function getHistory(
   allergenKey: CommonAllergenKey,
   outcomesByFood: Record<string, TrialEntry['outcome']>,
-  allergens: string[] = []
+  allergens: string[] = [],
+  reactions: object[] = []
 ) {
   const foods = Object.keys(outcomesByFood);
   const histories = getAllergenHistories(
     allergens.map(allergen => createRecord<'allergy'>(buildAllergy('ada', allergen))),
-    foods.map(id => createRecord<'foodTrial'>(buildFoodTrial({ id, childId: 'ada' }, id))),
-    foods.map(id =>
-      createRecord<'trialEntry'>(
-        buildTrialEntry({ id, childId: 'ada' }, '2027-01-01', { outcome: outcomesByFood[id] })
-      )
-    )
+    {
+      steps: [],
+      reactions: reactions.map(fields => createRecord<'reaction'>(buildReaction('ada', fields))),
+      trials: foods.map(id =>
+        createRecord<'foodTrial'>(buildFoodTrial({ id, childId: 'ada' }, id))
+      ),
+      entries: foods.map(id =>
+        createRecord<'trialEntry'>(
+          buildTrialEntry({ id, childId: 'ada' }, '2027-01-01', { outcome: outcomesByFood[id] })
+        )
+      ),
+    }
   );
   return histories.find(history => history.allergenKey === allergenKey)!;
 }
@@ -68,3 +76,20 @@ test.each([
 ] as const)('isExposure of the outcome %s is %s', (outcome, expected) => {
   expect(isExposure({ outcome })).toBe(expected);
 });
+
+test.each([
+  [[], 'reacted'],
+  [['fish'], 'tried'],
+])(
+  'a diary reaction to salmon with %j ruled out gives fish the group %s',
+  (ruledOutAllergenIds, expected) => {
+    const history = getHistory(
+      'fish',
+      { cod: 'noReaction' },
+      [],
+      [{ food: 'Salmon', ruledOutAllergenIds }]
+    );
+
+    expect(history.group).toBe(expected);
+  }
+);

@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import { openDiary } from './diaryActions';
+import { buildReaction } from '../../../dev/fixtures/diary';
+import { buildDoseLog } from '../../../dev/fixtures/medicines';
+import { readRecords } from '../../support/renderApp';
+import { pickDate, pressButton } from '../../support/userActions';
+
+const DOSE_TIME = new Date('2020-03-14T12:40Z');
+const ENTRY = buildReaction('ada', { id: 'entry', food: 'Cake' });
+const ENTRY_WITH_DOSE = [ENTRY, buildDoseLog('ada', DOSE_TIME, { reactionId: 'entry' })];
+const BLANK_ENTRY_WITH_DOSE = [
+  buildReaction('ada', { id: 'blank' }),
+  buildDoseLog('ada', DOSE_TIME, { reactionId: 'blank' }),
+];
+
+test.each([
+  ['Move', '2020-03-12T12:40:00.000Z'],
+  ['Leave as it is', DOSE_TIME.toISOString()],
+])('after backdating an entry, "%s" leaves its dose at %s', async (buttonName, givenAt) => {
+  const services = await openDiary(ENTRY_WITH_DOSE);
+  await pressButton(/^Cake/);
+  await pressButton('Finish this entry');
+  await pickDate(/^Started/, '12/03/2020');
+  await pressButton('Save to Ada’s diary');
+
+  await pressButton(buttonName);
+
+  await screen.findByText('Saved to Ada’s diary.');
+  expect(await readRecords(services, 'doseLog')).toMatchObject([{ givenAt }]);
+});
+
+test('an entry moves to another child with its dose', async () => {
+  const services = await openDiary(ENTRY_WITH_DOSE);
+  await pressButton(/^Cake/);
+
+  await pressButton('Move to another child');
+  await pressButton('Theo');
+
+  expect(await screen.findByRole('heading', { name: 'Theo’s reaction' })).toBeOnTheScreen();
+  expect(await readRecords(services, 'reaction')).toMatchObject([{ childId: 'theo' }]);
+  expect(await readRecords(services, 'doseLog')).toMatchObject([
+    { childId: 'theo', reactionId: 'entry' },
+  ]);
+});
+
+test('moving the only dose of a blank entry removes that entry', async () => {
+  const services = await openDiary([ENTRY, ...BLANK_ENTRY_WITH_DOSE]);
+  await pressButton(/^Food not recorded/);
+
+  await pressButton('Move this dose');
+  await pressButton(/^Cake/);
+
+  await screen.findByText('Dose moved.');
+  expect(await readRecords(services, 'reaction')).toMatchObject([{ id: 'entry' }]);
+  expect(await readRecords(services, 'doseLog')).toMatchObject([{ reactionId: 'entry' }]);
+});
+
+test('a dose that joined the wrong entry becomes a separate reaction', async () => {
+  const services = await openDiary(ENTRY_WITH_DOSE);
+  await pressButton(/^Cake/);
+
+  await pressButton('Move this dose');
+  await pressButton('A separate reaction');
+
+  await screen.findByText('No dose recorded.');
+  const [, newEntry] = await readRecords(services, 'reaction');
+  expect(await readRecords(services, 'doseLog')).toMatchObject([{ reactionId: newEntry.id }]);
+});
+
+test('a dose that was logged before its entry can be added to it', async () => {
+  const services = await openDiary([ENTRY, buildDoseLog('ada', DOSE_TIME)]);
+  await pressButton(/^Cake/);
+
+  await pressButton(/^Add Cetirizine syrup at .* to this entry/);
+
+  await screen.findByRole('button', { name: 'Move this dose' });
+  expect(await readRecords(services, 'doseLog')).toMatchObject([{ reactionId: 'entry' }]);
+});
+
+test('deleting a mistaken dose leaves no blank entry', async () => {
+  await openDiary(BLANK_ENTRY_WITH_DOSE);
+  await pressButton(/^Food not recorded/);
+  await pressButton(/^Cetirizine syrup/);
+
+  await pressButton('Delete dose');
+  await pressButton('Go back');
+
+  expect(await screen.findByText('No reactions recorded')).toBeOnTheScreen();
+});

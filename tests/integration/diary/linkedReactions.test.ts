@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+import { subMinutes } from 'date-fns/subMinutes';
+
+import { openDiary } from './diaryActions';
+import { buildChild } from '../../../dev/fixtures/children';
+import { buildReaction } from '../../../dev/fixtures/diary';
+import { buildFoodTrial, buildLadderStep, buildTrialEntry } from '../../../dev/fixtures/trials';
+import { readRecords, renderApp, waitForAsync } from '../../support/renderApp';
+import { pressButton, selectRadio } from '../../support/userActions';
+
+const TRIAL = { id: 'trial', childId: 'ada' };
+
+test('a trial entry that is changed to a reaction appears in the diary', async () => {
+  const services = await renderApp([
+    buildChild('Ada'),
+    buildFoodTrial(TRIAL, 'Salmon'),
+    buildTrialEntry(TRIAL, '2020-01-07'),
+  ]);
+  await pressButton(/^Food trials/);
+  await pressButton(/^Salmon/);
+  await pressButton(/7 Jan 2020/);
+
+  await selectRadio(/^Reaction/);
+  await pressButton(/^Save/);
+
+  await waitForAsync(async () =>
+    expect(await readRecords(services, 'reaction')).toMatchObject([{ food: 'Salmon' }])
+  );
+});
+
+test('a diary entry and its trial entry link to each other', async () => {
+  await openDiary([
+    buildFoodTrial(TRIAL, 'Salmon'),
+    buildTrialEntry(TRIAL, '2020-01-07', { outcome: 'reaction' }),
+  ]);
+  await pressButton(/^Salmon.*7 Jan 2020/);
+
+  await pressButton(/^Salmon trial/);
+  await pressButton(/^7 Jan 2020/);
+  await pressButton(/^Open in the reaction diary/);
+
+  expect(await screen.findByRole('heading', { name: 'Ada’s reaction' })).toBeOnTheScreen();
+});
+
+test('the allergens tried show reactions from the diary and from a ladder', async () => {
+  const pause = {
+    reason: 'reaction',
+    notes: '',
+    pausedAt: '2020-01-07T12:00:00.000Z',
+    resumedAt: null,
+  };
+  await renderApp([
+    buildChild('Ada'),
+    buildReaction('ada', { food: 'Salmon' }),
+    buildFoodTrial(TRIAL, 'Egg', { kind: 'ladder' }),
+    buildLadderStep(TRIAL, 0, 'Step one', { pauses: [pause] }),
+  ]);
+
+  await pressButton(/^Food trials/);
+  await pressButton(/^Common allergens/);
+
+  expect(
+    await screen.findByRole('button', { name: /^Fish.*Reaction on 14 Mar 2020/ })
+  ).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Egg.*Reaction on 7 Jan 2020/ })
+  ).toBeOnTheScreen();
+});
+
+test('adrenaline from the plan joins the entry that was saved eight minutes earlier', async () => {
+  const occurredAt = subMinutes(new Date(), 8).toISOString();
+  const services = await renderApp([
+    buildChild('Ada'),
+    buildReaction('ada', { id: 'entry', food: 'Hummus wrap', occurredAt }),
+  ]);
+  await pressButton(/emergency plan/i);
+
+  await pressButton('Adrenaline given');
+
+  await waitForAsync(async () =>
+    expect(await readRecords(services, 'doseLog')).toMatchObject([{ reactionId: 'entry' }])
+  );
+  expect(await readRecords(services, 'reaction')).toHaveLength(1);
+});

@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+
+import { openDiary } from './diaryActions';
+import { readRecords, waitForIdleDatabase } from '../../support/renderApp';
+import { fillField, pressButton, selectRadio } from '../../support/userActions';
+
+async function logSoyaReaction(changes = []) {
+  const services = await openDiary(changes);
+  await pressButton('Log a reaction');
+  await fillField('Suspected food', 'soya yogurt');
+  await selectRadio('Mild');
+  await pressButton('Save to Ada’s diary');
+  await screen.findByText('Could it be soy?');
+  return services;
+}
+
+test('a saved reaction offers its allergen as an unconfirmed allergy', async () => {
+  const services = await logSoyaReaction();
+
+  await pressButton('Add soy as a suspected allergy');
+  await pressButton('Save allergy');
+
+  await screen.findByRole('heading', { name: 'Ada’s reaction' });
+  await waitForIdleDatabase();
+  expect(screen.queryByText('Could it be soy?')).toBeNull();
+  expect(await readRecords(services, 'allergy')).toMatchObject([
+    { allergenKey: 'soy', severity: 'mild', confirmed: false },
+  ]);
+});
+
+test('ruling a food out can be reversed', async () => {
+  await logSoyaReaction();
+
+  await pressButton('Not the cause: soy');
+  await pressButton('Suspect soy again');
+
+  expect(await screen.findByText('Could it be soy?')).toBeOnTheScreen();
+});

@@ -1,0 +1,115 @@
+import {
+  findSuspectsInFoods,
+  findSuspectsInLabels,
+  findSuspectsInText,
+} from '@/domain/diary/findSuspects';
+import { collectSuspectedFoods } from '@/domain/diary/suspectedFoods';
+import { readLabel } from '@/domain/labels/readLabel';
+import { getAllergenId } from '@/schemas/allergenKeys';
+
+import { buildAllergy } from '../../../../dev/fixtures/children';
+import { buildReaction } from '../../../../dev/fixtures/diary';
+import { createRecord } from '../../../support/recordFactory';
+
+function getSuspects(food, { allergens = [], outgrownDate = null, ruledOutAllergenIds = [] } = {}) {
+  const allergies = allergens.map(name =>
+    createRecord(buildAllergy('ada', name, { outgrownDate }))
+  );
+  return collectSuspectedFoods(
+    [createRecord(buildReaction('ada', { food, ruledOutAllergenIds }))],
+    {
+      allergies: outgrownDate ? [] : allergies,
+      outgrownAllergies: outgrownDate ? allergies : [],
+    }
+  );
+}
+
+function getSuspectIds(food, options = {}) {
+  return getSuspects(food, options).map(suspect => getAllergenId(suspect.allergen));
+}
+
+function findInLabel(food, label) {
+  const emptyLabel = {
+    ingredientsText: '',
+    language: 'en',
+    englishText: '',
+    allergenTags: [],
+    traceTags: [],
+    ingredientTags: [],
+  };
+  return findSuspectsInLabels(getSuspects(food), [readLabel({ ...emptyLabel, ...label })]);
+}
+
+test.each([
+  ['Soya yogurt', ['soy']],
+  ['SOYA YOGHURT at nursery', ['soy']],
+  ['strawberries', ['custom:strawberry']],
+  ['Salmon and peas', ['fish', 'custom:pea']],
+  ['Fruit salad with kiwi', ['custom:kiwi']],
+  ['mozarela', ['milk']],
+  ['Zorblat puffs', ['custom:zorblat puffs']],
+  ['Dairy-free cheese', ['custom:dairy-free cheese']],
+  ['Not sure', []],
+  ['???', []],
+  ['', []],
+])('"%s" suspects %j', (food, expected) => {
+  expect(getSuspectIds(food)).toEqual(expected);
+});
+
+test('an allergen that the food only may contain is not suspected', () => {
+  expect(getSuspectIds('Bread')).toEqual(['gluten']);
+});
+
+test.each([
+  ['Soya yogurt', 'soy'],
+  ['Soya yogurt', 'Soya'],
+  ['Toast', 'Wheat'],
+  ['Cashew butter', 'Cashew'],
+  ['Kiwi fruit', 'kiwis'],
+])('"%s" is not suspected once "%s" is an allergy', (food, allergen) => {
+  expect(getSuspectIds(food)).not.toEqual([]);
+  expect(getSuspectIds(food, { allergens: [allergen] })).toEqual([]);
+});
+
+test('an allergy to one nut does not account for another', () => {
+  expect(getSuspectIds('Marzipan', { allergens: ['Cashew'] })).toEqual(['treeNuts']);
+});
+
+test('ruling out one food keeps the others', () => {
+  expect(getSuspectIds('Salmon and peas', { ruledOutAllergenIds: ['fish'] })).toEqual([
+    'custom:pea',
+  ]);
+});
+
+test.each([
+  ['2021-01-01', []],
+  ['2019-01-01', ['egg']],
+])('with an allergy outgrown on %s, a reaction in 2020 suspects %j', (outgrownDate, expected) => {
+  expect(getSuspectIds('Boiled egg', { allergens: ['egg'], outgrownDate })).toEqual(expected);
+});
+
+test.each([
+  ['Soya yogurt', '200 g silken tofu', 1],
+  ['Soya yogurt', '2 slices of bread', 0],
+  ['Strawberries', '2 tbsp strawberry jam', 1],
+  ['Fruit salad with kiwi', '1 apple', 0],
+  ['Zorblat puffs', '1 bag of ZORBLAT puffs', 1],
+  ['Zorblat puffs', '1 zorblat', 0],
+  ['Dairy-free cheese', '50 g dairy free cheese', 1],
+  ['Dairy-free cheese', '50 g cheddar', 0],
+])('a reaction to "%s" gives "%s" %i notes', (food, line, expectedCount) => {
+  expect(findSuspectsInText(getSuspects(food), line)).toHaveLength(expectedCount);
+});
+
+test('a substitute is matched by its ingredients', () => {
+  expect(findSuspectsInFoods(getSuspects('Soya yogurt'), ['tofu'])).toHaveLength(1);
+});
+
+test.each([
+  [{ ingredientsText: 'Water, soya beans, sugar.' }, 1],
+  [{ ingredientsText: 'Eau, graines de soja, sucre.', language: 'fr' }, 1],
+  [{ allergenTags: ['en:soybeans'] }, 1],
+  [{ ingredientsText: 'Rice, sugar. May contain soya.' }, 0],
+])('the label %j has %i notes', (label, expectedCount) => {
+  expect(findInLabel('Soya yogurt', label)).toHaveLength(expectedCount);
+});
