@@ -5,6 +5,10 @@ import { DraftAllergyScreen } from '@/screens/children/DraftAllergyScreen';
 import { EditAllergyScreen } from '@/screens/children/EditAllergyScreen';
 import { EditChildScreen } from '@/screens/children/EditChildScreen';
 import { ClinicReportScreen } from '@/screens/clinic/ClinicReportScreen';
+import { ClinicVisitScreen } from '@/screens/clinic/ClinicVisitScreen';
+import { EditAppointmentScreen } from '@/screens/clinic/EditAppointmentScreen';
+import { EditClinicQuestionScreen } from '@/screens/clinic/EditClinicQuestionScreen';
+import { EditTestResultScreen } from '@/screens/clinic/EditTestResultScreen';
 import { DiaryScreen } from '@/screens/diary/DiaryScreen';
 import { EditReactionScreen } from '@/screens/diary/EditReactionScreen';
 import { ReactionScreen } from '@/screens/diary/ReactionScreen';
@@ -123,6 +127,10 @@ const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
   Diary: { component: DiaryScreen },
   Reaction: { component: ReactionScreen },
   EditReaction: { component: EditReactionScreen },
+  ClinicVisit: { component: ClinicVisitScreen },
+  EditAppointment: { component: EditAppointmentScreen },
+  EditClinicQuestion: { component: EditClinicQuestionScreen },
+  EditTestResult: { component: EditTestResultScreen },
   ClinicReport: { component: ClinicReportScreen },
 
   Medicines: { component: MedicinesScreen },

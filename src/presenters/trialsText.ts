@@ -52,8 +52,10 @@ export function formatConflict({ level, allergies }: FoodConflict): string {
   return t(`trials.conflict.${level}`, { allergens: formatAllergenList(allergies) });
 }
 
+type DatedOutcome = Pick<TrialEntry, 'date' | 'outcome'>;
+
 /** Returns "Reaction on 9 Jan 2027". */
-export function formatDatedOutcome(entry: TrialEntry, { formatDate }: DateFormatter): string {
+export function formatDatedOutcome(entry: DatedOutcome, { formatDate }: DateFormatter): string {
   return t('trials.entries.datedOutcome', {
     outcome: t(`trials.outcomes.${entry.outcome}`),
     date: formatDate(entry.date),
@@ -62,7 +64,7 @@ export function formatDatedOutcome(entry: TrialEntry, { formatDate }: DateFormat
 
 /** Returns "Last tried 2 days ago". */
 export function formatLastEntry(
-  entry: TrialEntry | undefined,
+  entry: DatedOutcome | undefined,
   { formatRelativeDay }: DateFormatter,
   now: Date
 ): string {

@@ -6,7 +6,7 @@ import type { FoodContents, FoodKey } from '@/domain/foods/types';
 import { ENGLISH_VOCABULARY } from '@/domain/foods/vocabulary/english';
 import type { LabelReading } from '@/domain/labels/readLabel';
 
-import type { SuspectedFood } from './suspectedFoods';
+import { isLiteralSuspect, type SuspectedFood } from './suspectedFoods';
 
 /** Makes the cost of a lookup independent of the number of suspects. */
 interface SuspectIndex {
@@ -30,7 +30,9 @@ function getBucket<TKey>(map: Map<TKey, SuspectedFood[]>, key: TKey): SuspectedF
 function createIndex(suspects: SuspectedFood[]): SuspectIndex {
   const index: SuspectIndex = { byFoodKey: new Map(), byPhrase: new Map() };
   for (const suspect of suspects) {
-    const { foodKeys, unresolvedTerms } = resolveAllergen(suspect.allergen);
+    const { foodKeys, unresolvedTerms } = isLiteralSuspect(suspect.allergen)
+      ? { foodKeys: [], unresolvedTerms: [suspect.reaction.food] }
+      : resolveAllergen(suspect.allergen);
     foodKeys.forEach(key => getBucket(index.byFoodKey, key).push(suspect));
     for (const words of unresolvedTerms.map(splitWords)) {
       const prefixes = words.map((_, wordIndex) => words.slice(0, wordIndex + 1).join(' '));

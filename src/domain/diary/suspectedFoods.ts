@@ -11,7 +11,7 @@ import {
   getCommonAllergens,
   getMatchReason,
 } from '@/domain/foods/screenFoods';
-import type { FoodContents } from '@/domain/foods/types';
+import type { FoodContents, FoodMatch } from '@/domain/foods/types';
 import { getAllergenId, type Allergen } from '@/schemas/allergenKeys';
 import type { Reaction } from '@/schemas/reaction';
 
@@ -39,24 +39,36 @@ function createCustomAllergen(name: string): Allergen {
   return { allergenKey: 'custom', customName: capitalizeText(name) };
 }
 
-/** Returns the definite common allergens of each food in `text`, or the food if it has none. */
+/** Returns the definite common allergens of a food, or the food itself if it has none. */
+function toCandidates({ key, certainty, contents: matchedContents }: FoodMatch): Candidate[] {
+  const contents = certainty === 'nearMiss' ? getFoodContents(key) : matchedContents;
+  const allergenKeys = collectCommonAllergens([contents]).contains;
+  // Without its qualifier, the name of "dairy-free cheese" would resolve to milk.
+  return allergenKeys.length > 0 || certainty === 'qualified'
+    ? allergenKeys.map(allergenKey => ({ allergen: { allergenKey, customName: null }, contents }))
+    : [{ allergen: createCustomAllergen(getFoodName(key)), contents }];
+}
+
+/** Text in which no food gives a candidate is a candidate as a whole. */
 const findCandidates = memoize((text: string): Candidate[] => {
-  const matches = matchFoods(text).matches.filter(match => match.certainty !== 'implied');
-  if (matches.length === 0) {
-    return text === '' ? [] : [{ allergen: createCustomAllergen(text), contents: new Map() }];
-  }
-  return matches.flatMap(({ key, certainty, contents: matchedContents }) => {
-    const contents = certainty === 'nearMiss' ? getFoodContents(key) : matchedContents;
-    const commonAllergens = collectCommonAllergens([contents]).contains.map(allergenKey => ({
-      allergenKey,
-      customName: null,
-    }));
-    // As an allergen, the name in "dairy-free cheese" would resolve to milk.
-    const ownAllergens = certainty === 'qualified' ? [] : [createCustomAllergen(getFoodName(key))];
-    const allergens = commonAllergens.length > 0 ? commonAllergens : ownAllergens;
-    return allergens.map(allergen => ({ allergen, contents }));
-  });
+  const { matches, isRecognized } = matchFoods(text);
+  const candidates = matches
+    .filter(({ key, certainty }) => certainty !== 'implied' && !UNSPECIFIC_FOOD_KEYS.includes(key))
+    .flatMap(toCandidates);
+  const isUnspecific =
+    UNKNOWN_FOOD_PATTERN.test(text) ||
+    (isRecognized && matches.every(({ key }) => UNSPECIFIC_FOOD_KEYS.includes(key)));
+  return candidates.length > 0 || isUnspecific
+    ? candidates
+    : [{ allergen: createCustomAllergen(text), contents: new Map() }];
 });
+
+/** True for a suspect that is matched only by its words, because it names no specific food. */
+export function isLiteralSuspect({ customName }: Allergen): boolean {
+  return (
+    customName !== null && findCandidates(customName).some(({ contents }) => contents.size === 0)
+  );
+}
 
 /** A cashew allergy accounts for the tree nuts in cashew butter, but not for those in marzipan. */
 function isAccountedFor({ allergen, contents }: Candidate, allergy: Allergen): boolean {
