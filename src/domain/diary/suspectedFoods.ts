@@ -15,6 +15,8 @@ import type { FoodContents, FoodMatch } from '@/domain/foods/types';
 import { getAllergenId, type Allergen } from '@/schemas/allergenKeys';
 import type { Reaction } from '@/schemas/reaction';
 
+import { UNKNOWN_FOOD_PATTERN, UNSPECIFIC_FOOD_KEYS } from './unspecificFoods';
+
 export type ReactionFood = Pick<
   Reaction,
   'id' | 'childId' | 'occurredAt' | 'food' | 'ruledOutAllergenIds'

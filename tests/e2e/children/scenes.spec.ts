@@ -52,9 +52,46 @@ defineScenes('children', [
     name: 'allergy-free-text',
     navigate: async app => {
       await pressInChildEditor(app, 'Add allergy');
-      await app.selectRadio('Other food');
+      await app.toggleCheckbox('Other food');
       await app.fillField('Food name', 'pea');
     },
     expectedText: 'We’ll look for pea',
+  },
+  {
+    name: 'allergy-several',
+    navigate: async app => {
+      await pressInChildEditor(app, 'Add allergy');
+      for (const name of ['Tree nuts', 'Cashew', 'Pistachio']) {
+        await app.toggleCheckbox(name);
+      }
+    },
+    expectedText: 'Save 2 allergies',
+    isFilled: true,
+  },
+  {
+    name: 'allergy-tolerated',
+    navigate: async app => {
+      await pressInChildEditor(app, /^Egg/);
+      await app.pressButton(/^Kind/);
+      await app.pressButton('Another form');
+    },
+    expectedText: 'Baked egg',
+    isFilled: true,
+  },
+  {
+    name: 'outgrown-confirmation',
+    navigate: async app => {
+      await pressInChildEditor(app, /^Egg/);
+      await app.pressButton('Mark as outgrown');
+    },
+    expectedText: 'Stop checking for egg?',
+  },
+  {
+    name: 'outgrown',
+    navigate: async app => {
+      await app.selectRadio('Theo');
+      await app.pressButton('Edit Theo');
+    },
+    expectedText: /^Outgrown on/,
   },
 ]);

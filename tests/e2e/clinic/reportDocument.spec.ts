@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { buildClinicReport } from '@/documents/clinicReport';
 
+import { createSampleClinicRecords } from '../../../dev/fixtures/clinic';
 import { createSampleReactions } from '../../../dev/fixtures/diary';
 import { createSampleOitPlans } from '../../../dev/fixtures/oit';
 import { createSampleTrials } from '../../../dev/fixtures/trials';
@@ -9,7 +10,11 @@ import { buildFullPlan, createDocumentSource, NOW } from '../../support/document
 import { printPdf } from '../support/printPdf';
 
 test('the clinic report prints with its photos decoded', async ({ page }) => {
-  const samples = [createSampleReactions(NOW), createSampleTrials(NOW)];
+  const samples = [
+    createSampleReactions(NOW),
+    createSampleTrials(NOW),
+    createSampleClinicRecords(NOW),
+  ];
   const oitChanges = createSampleOitPlans(NOW).changes.map(change => ({
     ...change,
     childId: 'ada',

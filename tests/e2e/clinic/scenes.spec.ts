@@ -1,11 +1,45 @@
+import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
+
+async function pressInClinicVisit(app: AppDriver, ...buttonNames: (string | RegExp)[]) {
+  for (const name of ['Clinic visit', ...buttonNames]) {
+    await app.pressButton(name);
+  }
+}
 
 defineScenes('clinic', [
   {
+    name: 'visit',
+    navigate: pressInClinicVisit,
+    expectedText: 'Should we test for kiwi?',
+    isFilled: true,
+  },
+  {
+    name: 'visit-empty',
+    dataSet: 'childrenOnly',
+    navigate: pressInClinicVisit,
+    expectedText: 'Add an appointment',
+  },
+  {
+    name: 'appointment',
+    navigate: app => pressInClinicVisit(app, /Dr Rao/),
+    expectedText: 'Save appointment',
+  },
+  {
+    name: 'question',
+    navigate: app => pressInClinicVisit(app, /^Should we test/),
+    expectedText: 'Save question',
+  },
+  {
+    name: 'test-result',
+    navigate: app => pressInClinicVisit(app, /^Blood test/, /^48.2/),
+    expectedText: 'Save result',
+    isFilled: true,
+  },
+  {
     name: 'report',
     navigate: async app => {
-      await app.pressButton(/^Reaction diary/);
-      await app.pressButton('Clinic report');
+      await pressInClinicVisit(app, 'Clinic report');
       await app.selectRadio('Choose dates');
     },
     expectedText: 'Include photos',

@@ -62,9 +62,52 @@ defineScenes('diary', [
     expectedText: 'No dose recorded.',
   },
   {
+    name: 'entry-from-trial',
+    navigate: pressInDiary(/^Tahini/),
+    expectedText: 'Could it be sesame?',
+    isFilled: true,
+  },
+  {
+    name: 'move-dose',
+    navigate: pressInDiary(/^Birthday cake/, 'Move this dose'),
+    expectedText: 'Which reaction was it for?',
+  },
+  {
+    name: 'backdated-dose',
+    navigate: async app => {
+      await pressInDiary(
+        /^Birthday cake/,
+        'Edit entry',
+        /^When and how much/,
+        'Clear the time eaten'
+      )(app);
+      await app.pickDate(/^Started/, '01/02/2024');
+      await app.pressButton('Save to Ada’s diary');
+    },
+    expectedText: 'Move the dose too?',
+  },
+  {
+    name: 'recent-foods',
+    navigate: pressInDiary('Log a reaction', 'Recent scans and recipes'),
+    expectedText: 'Party biscuits',
+  },
+  {
+    name: 'kept-draft',
+    navigate: async app => {
+      await pressInDiary('Log a reaction')(app);
+      await app.toggleCheckbox('A few hives');
+      // This query is queued behind the draft's write.
+      await app.pressButton('Recent scans and recipes');
+      await app.getText('Party biscuits').waitFor();
+      await app.page.reload();
+    },
+    expectedText: 'Ada’s diary entry isn’t saved yet',
+  },
+  {
     name: 'form-empty',
     navigate: pressInDiary('Log a reaction'),
     expectedText: 'Give auto-injector',
+    isFilled: true,
   },
   {
     name: 'form',
