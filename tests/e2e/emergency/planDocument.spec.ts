@@ -7,10 +7,7 @@ import { PLAN_TEMPLATES } from '@/schemas/actionPlan';
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildActionPlan, buildContact } from '../../../dev/fixtures/emergency';
 import { buildFullPlan, createDocumentSource } from '../../support/documentSources';
-import { printPdf } from '../support/printPdf';
-
-/** WebKit prints a CSS pixel at 0.8 pt, and Chromium at 0.75 pt. */
-const WEBKIT_SCALE = 0.8 / 0.75;
+import { printPdf, WEBKIT_SCALE } from '../support/printPdf';
 
 const A4_CONTENT_SIZE = { width: 719, height: 1048 };
 

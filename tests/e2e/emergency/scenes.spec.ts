@@ -16,6 +16,11 @@ function openPlanWithStorage(storageMode: 'stalled' | 'failingReads') {
   };
 }
 
+async function openDueTimer(app: AppDriver) {
+  await pressInPlan('Adrenaline given', /^Auto-injector.*Nursery/, 'Back')(app);
+  await app.setDeviceState({ clockOffsetMs: 302_000 });
+}
+
 defineScenes('emergency', [
   { name: 'plan', navigate: pressInPlan(), expectedText: 'Nina Okafor', isFilled: true },
   {
@@ -35,7 +40,7 @@ defineScenes('emergency', [
   {
     name: 'plan-north-america',
     navigate: async app => {
-      await pressInPlan(/^Format and prescriber/)(app);
+      await pressInPlan('Edit this plan', /^Format and prescriber/)(app);
       await app.selectRadio(/^North America/);
       await app.pressButton('Save details');
       await app.getHeading('Ada').scrollIntoViewIfNeeded();
@@ -82,6 +87,83 @@ defineScenes('emergency', [
     expectedText: /^1:\d\d$/,
   },
   {
+    name: 'timer-due',
+    navigate: async app => {
+      await openDueTimer(app);
+      await app.getText('5 minutes have passed').waitFor();
+      await app.pressButton(/^Ada had adrenaline/);
+    },
+    expectedText: /^5:\d\d$/,
+    isFilled: true,
+  },
+  { name: 'plan-due', navigate: openDueTimer, expectedText: '5 minutes have passed' },
+  {
+    name: 'home-due',
+    navigate: async app => {
+      await openDueTimer(app);
+      await app.pressButton('Back');
+    },
+    expectedText: '5 minutes have passed',
+  },
+  {
+    name: 'timer-duplicate',
+    navigate: async app => {
+      await pressInPlan('Adrenaline given')(app);
+      await app.setDeviceState({ clockOffsetMs: 70_000 });
+      await app.pressButton('Second dose given');
+    },
+    expectedText: 'One injection or two?',
+  },
+  {
+    name: 'plan-wrong-time',
+    navigate: async app => {
+      await app.setDeviceState({ clockOffsetMs: 7_200_000 });
+      await pressInPlan('Adrenaline given', 'Back')(app);
+      await app.setDeviceState({ clockOffsetMs: 0 });
+    },
+    expectedText: 'Time looks wrong',
+  },
+  {
+    name: 'plan-editor',
+    navigate: pressInPlan('Edit this plan'),
+    expectedText: 'Edit contacts',
+    isFilled: true,
+  },
+  {
+    name: 'device-instructions',
+    navigate: pressInPlan(
+      'Edit this plan',
+      /^Photo of the instructions.*Nursery/,
+      'Add a photo',
+      'Take a photo'
+    ),
+    expectedText: 'Save photos',
+  },
+  {
+    name: 'plan-fpies',
+    dataSet: 'largeFamily',
+    navigate: app => app.pressButton('Sam’s emergency plan'),
+    expectedText: 'FPIES: milder signs',
+    isFilled: true,
+  },
+  {
+    name: 'contacts-from-sibling',
+    navigate: async app => {
+      for (const name of ['Theo’s emergency plan', 'Edit this plan', 'Edit contacts']) {
+        await app.pressButton(name);
+      }
+    },
+    expectedText: 'Copy Ada’s contacts',
+  },
+  {
+    name: 'contact-editor-warning',
+    navigate: async app => {
+      await pressInPlan('Edit this plan', 'Edit contacts', /^Nina/)(app);
+      await app.fillField('Phone number', '07700 9');
+    },
+    expectedText: /^Pipkin will dial 077009/,
+  },
+  {
     name: 'timer-unsaved',
     navigate: async app => {
       await app.setDeviceState({ storageMode: 'failingWrites' });
@@ -97,42 +179,42 @@ defineScenes('emergency', [
   },
   {
     name: 'steps-editor',
-    navigate: pressInPlan(/^Severe steps/),
+    navigate: pressInPlan('Edit this plan', /^Severe steps/),
     expectedText: 'Save steps',
     isFilled: true,
   },
   {
     name: 'steps-editor-added',
-    navigate: pressInPlan(/^Mild steps/, 'Add a step'),
+    navigate: pressInPlan('Edit this plan', /^Mild steps/, 'Add a step'),
     expectedText: 'Save steps',
   },
   {
     name: 'details-editor',
-    navigate: pressInPlan(/^Format and prescriber/),
+    navigate: pressInPlan('Edit this plan', /^Format and prescriber/),
     expectedText: 'Save details',
     isFilled: true,
   },
   { name: 'number-editor', navigate: pressInPlan('Change number'), expectedText: 'Save number' },
   {
     name: 'contacts',
-    navigate: pressInPlan('Edit contacts'),
+    navigate: pressInPlan('Edit this plan', 'Edit contacts'),
     expectedText: 'Ada’s contacts',
     isFilled: true,
   },
   {
     name: 'contacts-empty',
     dataSet: 'childrenOnly',
-    navigate: pressInPlan('Edit contacts'),
+    navigate: pressInPlan('Edit this plan', 'Edit contacts'),
     expectedText: 'No contacts yet',
   },
   {
     name: 'contact-editor-invalid',
     navigate: async app => {
-      await pressInPlan('Edit contacts', /^Nina/)(app);
+      await pressInPlan('Edit this plan', 'Edit contacts', /^Nina/)(app);
       await app.fillField('Phone number', 'ask at reception');
       await app.pressButton('Save contact');
     },
-    expectedText: /^Use digits only/,
+    expectedText: /^Enter the phone number/,
   },
   {
     name: 'crash',
@@ -142,7 +224,7 @@ defineScenes('emergency', [
           throw new Error('Simulated render failure');
         };
       });
-      await pressInPlan(/^Format and prescriber/, /^Review date/)(app);
+      await pressInPlan('Edit this plan', /^Format and prescriber/, /^Review date/)(app);
     },
     expectedText: 'Something went wrong',
     isFilled: true,

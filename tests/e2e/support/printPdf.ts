@@ -1,5 +1,8 @@
 import { test, type Page } from '@playwright/test';
 
+/** WebKit prints a CSS pixel at 0.8 pt, and Chromium at 0.75 pt. */
+export const WEBKIT_SCALE = 0.8 / 0.75;
+
 /** Prints `html` into the test's output directory and returns the page count. */
 export async function printPdf(page: Page, html: string, scale = 1) {
   await page.setContent(html);

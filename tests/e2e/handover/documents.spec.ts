@@ -1,0 +1,139 @@
+import { expect, test } from '@playwright/test';
+
+import { buildCarerSheet } from '@/documents/carerSheet';
+import { buildChefCardDocument } from '@/documents/chefCardDocument';
+import { buildPlanDocument } from '@/documents/planDocument';
+import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
+import { toKindFields } from '@/schemas/allergy';
+import { CHEF_CARD_LANGUAGES } from '@/schemas/languages';
+
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildActionPlan, buildContact } from '../../../dev/fixtures/emergency';
+import { buildMedicine } from '../../../dev/fixtures/medicines';
+import { buildOitPlan } from '../../../dev/fixtures/oit';
+import { buildFullPlan, createDocumentSource } from '../../support/documentSources';
+import { rewordSteps } from '../../support/planSteps';
+import { printPdf, WEBKIT_SCALE } from '../support/printPdf';
+
+const PIXELS_PER_MM = 96 / 25.4;
+
+const BAKED_FORM = {
+  formKey: 'baked',
+  customName: '',
+  clinician: 'Dr Rao',
+  allowedDate: '2026-11-03',
+} as const;
+
+const FAMILIES = {
+  small: [
+    buildChild('Ada'),
+    buildAllergy('ada', 'peanut'),
+    buildAllergy('ada', 'sesame', { severity: 'mild' }),
+    buildMedicine('ada'),
+    buildContact('ada', 'Mum'),
+    buildContact('ada', 'Dad'),
+  ],
+  full: [
+    ...buildFullPlan(),
+    buildOitPlan({ id: 'oit', childId: 'ada' }, { restHours: 2, clinicRules: 'No dose when ill.' }),
+  ],
+  'long-name': [
+    buildChild('Ada', { name: 'Adaeze-Wilhelmina Featherstonehaugh-Okoe' }),
+    buildAllergy('ada', 'milk', { toleratedForms: [BAKED_FORM] }),
+    buildAllergy('ada', 'Quinoa', {
+      ...toKindFields('intolerance'),
+      severity: 'mild',
+      notes: 'A spoonful is fine',
+    }),
+    buildMedicine('ada', { kind: 'nasalSpray', name: 'Spray', prescribedDose: '1 mg' }),
+    buildContact('ada', 'Mum'),
+  ],
+  rtl: [
+    buildChild('Ada', { name: 'נועה כהן', weightKg: 15, dob: '2023-02-01' }),
+    buildAllergy('ada', 'treeNuts'),
+    buildMedicine('ada', { name: 'אפיפן', location: 'תיק הגן' }),
+    buildContact('ada', 'שרה', { role: 'אמא', phone: '020 7946 0958' }),
+    buildContact('ada', 'ليلى حسن', { phone: '+44 20 7946 0111' }),
+    buildActionPlan('ada', {
+      homeAddress: 'הרצל 12, חיפה',
+      doctorInstructions: 'Two puffs of the inhaler after adrenaline.\nBring both pens.',
+      severeSteps: rewordSteps({ hospital: 'Stay with her.\nלהתקשר 020 7946 0958' }),
+    }),
+  ],
+  fpies: [
+    buildChild('Ada'),
+    buildAllergy('ada', 'Rice', toKindFields('fpies')),
+    buildAllergy('ada', 'gluten', toKindFields('coeliac')),
+    buildContact('ada', 'Mum'),
+  ],
+};
+
+for (const paperSize of ['A4', 'Letter'] as const) {
+  for (const [familyName, changes] of Object.entries(FAMILIES)) {
+    const source = { ...createDocumentSource(changes), paperSize };
+
+    test(`${paperSize} ${familyName} plan has one page`, async ({ page }) => {
+      const { html } = buildPlanDocument(source);
+
+      expect(await printPdf(page, html)).toBe(1);
+      expect(await printPdf(page, html, WEBKIT_SCALE)).toBe(1);
+    });
+
+    test(`${paperSize} ${familyName} carer sheet has two pages`, async ({ page }) => {
+      expect(await printPdf(page, buildCarerSheet(source).html)).toBe(2);
+    });
+
+    test(`${paperSize} ${familyName} chef cards have one page`, async ({ page }) => {
+      expect(await printPdf(page, buildChefCardDocument(source, 'es').html)).toBe(1);
+    });
+
+    for (const language of ['es', 'fr'] as const) {
+      test(`${paperSize} ${familyName} ${language} plan has at most two pages`, async ({
+        page,
+      }) => {
+        const { html } = buildPlanDocument({ ...source, language, emergencyNumber: '112' });
+
+        expect(await printPdf(page, html)).toBeLessThanOrEqual(2);
+      });
+    }
+  }
+}
+
+test('a carer sheet with all 14 allergens has two Letter pages', async ({ page }) => {
+  const source = createDocumentSource(
+    [
+      buildChild('Ada'),
+      ...COMMON_ALLERGEN_KEYS.map(key => buildAllergy('ada', key)),
+      buildMedicine('ada'),
+      buildContact('ada', 'Mum'),
+    ],
+    'US'
+  );
+
+  expect(await printPdf(page, buildCarerSheet(source).html)).toBe(2);
+});
+
+for (const language of CHEF_CARD_LANGUAGES) {
+  test(`a ${language} chef card with six foods has the size of a bank card`, async ({ page }) => {
+    await printPdf(page, buildChefCardDocument(createDocumentSource(FAMILIES.full), language).html);
+
+    const box = (await page.locator('.side').first().boundingBox())!;
+
+    expect([box.width, box.height].map(size => Math.round(size / PIXELS_PER_MM))).toEqual([85, 54]);
+  });
+}
+
+test('a number after a right-to-left name is drawn left to right', async ({ page }) => {
+  await page.setContent(buildPlanDocument(createDocumentSource(FAMILIES.rtl)).html);
+
+  const offsets = await page.getByText('020 7946 0958', { exact: true }).evaluate(element =>
+    [0, 4, 9].map(index => {
+      const range = document.createRange();
+      range.setStart(element.firstChild!, index);
+      range.setEnd(element.firstChild!, index + 1);
+      return range.getBoundingClientRect().left;
+    })
+  );
+
+  expect(offsets).toEqual(offsets.toSorted((first, second) => first - second));
+});
