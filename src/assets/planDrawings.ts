@@ -12,9 +12,9 @@ const DRAWINGS = {
   sitting: `${FLOOR}${drawHead(33, 11)}
     <path d="M32 25l-1 21" stroke-width="10"/><path d="M32 48h41v-6"/>
     <path d="M35 25l9 11l11 4" stroke-width="4.5"/>`,
-  onSide: `<rect x="4" y="6" width="88" height="46" rx="6" fill="currentColor" stroke="none" opacity=".12"/>
-    ${drawHead(17, 22)}<path d="M31 20h20" stroke-width="10"/><path d="M52 18h33M52 22l6 19l17-5"/>
-    <path d="M31 23l-1 21H15M35 22l4 12l-18-1" stroke-width="4"/>`,
+  onSide: `<path d="M10 30h82l3 23H2z" fill="currentColor" stroke="none" opacity=".15"/>
+    ${drawHead(15, 33)}<path d="M29 33l11 2l10-2" stroke-width="11"/>
+    <path d="M54 35h33M51 33l9 13l18 1"/><path d="M30 35l-3 11l-15-2" stroke-width="4.5"/>`,
   noStanding: `<g opacity=".55">${drawHead(48, 13)}<path d="M48 24v9" stroke-width="8"/>
     <path d="M46 35l-4 13M50 35l4 13M45 24l-7 10M51 24l7 10" stroke-width="4.5"/></g>
     <circle cx="48" cy="28" r="26" stroke-width="3"/><path d="M30 10l36 36" stroke-width="3.5"/>`,

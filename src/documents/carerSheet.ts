@@ -14,11 +14,16 @@ import { lightPalette } from '@/styles/palettes';
 
 import { buildPages, renderHeader, renderNotice, renderTypedText } from './documentLayout';
 import { html, type Content, type Markup } from './markup';
-import { renderContacts, renderMedicines, renderPlan, type PlanDocumentSource } from './planDocument';
+import {
+  renderContacts,
+  renderMedicines,
+  renderPlan,
+  type PlanDocumentSource,
+} from './planDocument';
 import { PLAN_STYLES } from './planStyles';
 
 /** With more allergies, the sheet needs smaller text and fewer hidden names to fit one page. */
-const MAX_SPACIOUS_ALLERGY_COUNT = 5;
+const MAX_SPACIOUS_ALLERGY_COUNT = 6;
 
 const CARER_SHEET_STYLES = `
   .carer { font-size: 13.5px; break-after: page; }
@@ -38,12 +43,21 @@ const CARER_SHEET_STYLES = `
 export type CarerSheetSource = PlanDocumentSource & { oitPlans: OitPlan[] };
 
 function renderSection(title: string, content: Content): Markup {
-  return html`<section><h2>${title}</h2>${content}</section>`;
+  return html`<section>
+    <h2>${title}</h2>
+    ${content}
+  </section>`;
 }
 
-function renderAllergyRow(allergy: Allergy, nameCount: number, { dateFormatter }: CarerSheetSource): Markup {
+function renderAllergyRow(
+  allergy: Allergy,
+  nameCount: number,
+  { dateFormatter }: CarerSheetSource
+): Markup {
   const hiddenNames = formatHiddenNames(allergy, nameCount);
-  const forms = formatList(allergy.toleratedForms.map(form => formatToleratedForm(form, allergy, dateFormatter)));
+  const forms = formatList(
+    allergy.toleratedForms.map(form => formatToleratedForm(form, allergy, dateFormatter))
+  );
   return html`<tr>
     <td style="width: 38%">
       <div class="food">
@@ -70,17 +84,27 @@ function renderOitPlan({ food, restHours, clinicRules }: OitPlan): Markup {
 function renderDetails(source: CarerSheetSource): Markup {
   const { profile, plan, oitPlans } = source;
   const { name } = profile.child;
-  const houseRules = t('handover.sheet.houseRules', { returnObjects: true }).map(rule => html`<li>${rule}</li>`);
+  const houseRules = t('handover.sheet.houseRules', { returnObjects: true }).map(
+    rule => html`<li>${rule}</li>`
+  );
   const sections = [
-    renderSection(t('handover.sheet.houseRulesTitle'), html`<ul>${houseRules}</ul>`),
-    plan.suggestedFoods && renderSection(t('handover.fields.suggestedFoods'), renderTypedText(plan.suggestedFoods)),
+    renderSection(
+      t('handover.sheet.houseRulesTitle'),
+      html`<ul>
+        ${houseRules}
+      </ul>`
+    ),
+    plan.suggestedFoods &&
+      renderSection(t('handover.fields.suggestedFoods'), renderTypedText(plan.suggestedFoods)),
     oitPlans.filter(oitPlan => oitPlan.active).map(renderOitPlan),
-    plan.carerNotes && renderSection(t('handover.fields.carerNotes'), renderTypedText(plan.carerNotes)),
+    plan.carerNotes &&
+      renderSection(t('handover.fields.carerNotes'), renderTypedText(plan.carerNotes)),
   ];
   return html`<div class="columns">${sections}</div>
     ${renderSection(t('plan.document.medicines'), [
       renderMedicines(source),
-      source.medicines.length > 0 && html`<p>${t(`handover.selfCareLevels.${plan.selfCareLevel}.text`, { name })}</p>`,
+      source.medicines.length > 0 &&
+        html`<p>${t(`handover.selfCareLevels.${plan.selfCareLevel}.text`, { name })}</p>`,
     ])}`;
 }
 
@@ -99,11 +123,20 @@ export function buildCarerSheet(source: CarerSheetSource): PrintableDocument {
   const { profile, plan, emergencyNumber: number } = source;
   const title = t('handover.sheet.title');
   const isCompact = profile.allergies.length > MAX_SPACIOUS_ALLERGY_COUNT;
-  const rows = sortBySeverity(profile.allergies).map(allergy => renderAllergyRow(allergy, isCompact ? 4 : 6, source));
+  const rows = sortBySeverity(profile.allergies).map(allergy =>
+    renderAllergyRow(allergy, isCompact ? 4 : 6, source)
+  );
   const sheet = html`<div class="carer ${isCompact && 'compact'}">
     ${renderHeader(title, source)}
     ${source.hasUnreadableRecords && renderNotice(t('emergency.unreadable'))}
-    ${renderSection(t('handover.sheet.foodsTitle'), rows.length > 0 ? html`<table>${rows}</table>` : t('plan.document.noAllergies'))}
+    ${renderSection(
+      t('handover.sheet.foodsTitle'),
+      rows.length > 0
+        ? html`<table>
+            ${rows}
+          </table>`
+        : t('plan.document.noAllergies')
+    )}
     ${rows.length > 0 && renderNotice(t(`handover.mayContainRules.${plan.mayContainRule}.text`))}
     ${renderDetails(source)} ${renderReactionAdvice(source)}
   </div>`;

@@ -11,8 +11,11 @@ import { html, type Markup } from './markup';
 
 const COPY_COUNT = 2;
 
+/** Up to this many foods have a line each. */
+const MAX_SHORT_LIST_LENGTH = 4;
+
 /** A side with more characters needs the smaller text to keep the height of a bank card. */
-const MAX_LARGE_TEXT_LENGTH = 380;
+const MAX_LARGE_TEXT_LENGTH = 470;
 
 /** Each side has the size of a bank card. A side whose text does not fit grows instead of clipping. */
 const CHEF_CARD_STYLES = `
@@ -23,6 +26,8 @@ const CHEF_CARD_STYLES = `
   .side h2 { padding: 0.35em 3mm; background: ${lightPalette.emergency}; color: #fff; font-size: 1.25em; }
   .side p { padding: 0.35em 3mm 0; }
   .side .foods { flex: 1; padding-bottom: 0.35em; }
+  .short span { display: block; }
+  .foods:not(.short) span + span::before { content: ' · '; }
   .foods b { font-size: 1.3em; }
   .side .requests { padding-bottom: 0.5em; border-top: 1px solid #000; }
 `;
@@ -38,13 +43,14 @@ function countCharacters({ groups, requests }: ChefCardText): number {
 
 function renderSide(profile: ChildProfile, language: ChefCardLanguage): Markup {
   const card = formatChefCard(profile, language);
+  const isShort = card.groups.flatMap(group => group.foods).length <= MAX_SHORT_LIST_LENGTH;
   const groups = card.groups.map(({ headline, introduction, foods }) => {
     const items = foods.map(
-      ({ name, note }, index) => html`${index > 0 && ' · '}<b>${name}</b>${note && ` – ${note}`}`
+      ({ name, note }) => html`<span><b>${name}</b>${note && ` – ${note}`}</span>`
     );
     return html`<h2>${headline}</h2>
       <p>${introduction}</p>
-      <p class="foods">${items}</p>`;
+      <p class="foods ${isShort && 'short'}">${items}</p>`;
   });
   const isCompact = card.groups.length > 1 || countCharacters(card) > MAX_LARGE_TEXT_LENGTH;
   return html`<div class="side ${isCompact && 'compact'}" lang="${language}">

@@ -4,7 +4,11 @@ import { sortBySeverity } from '@/domain/children/childProfile';
 import { getPlanMedicines } from '@/domain/emergency/planMedicines';
 import { getSectionIds } from '@/domain/emergency/planSections';
 import { getOwnSteps } from '@/domain/emergency/planSteps';
-import { formatAllergyClass, formatMedicineDetails, type PlanSource } from '@/presenters/emergencyText';
+import {
+  formatAllergyClass,
+  formatMedicineDetails,
+  type PlanSource,
+} from '@/presenters/emergencyText';
 import { formatAllergenNames } from '@/presenters/foodTranslation';
 import { joinDetails } from '@/presenters/formatters';
 import { formatExpiry } from '@/presenters/medicinesText';
@@ -15,7 +19,15 @@ import type { Medicine } from '@/schemas/medicine';
 import type { PrintableDocument } from '@/services/emergency';
 
 import { formatBilingualLabel, renderBilingual } from './bilingualText';
-import { buildPages, renderFacts, renderHeader, renderLines, renderNotice, renderTypedText, type DocumentContext } from './documentLayout';
+import {
+  buildPages,
+  renderFacts,
+  renderHeader,
+  renderLines,
+  renderNotice,
+  renderTypedText,
+  type DocumentContext,
+} from './documentLayout';
 import { html, type Content, type Markup } from './markup';
 import { renderPlanSection } from './planSections';
 import { PLAN_STYLES } from './planStyles';
@@ -23,7 +35,8 @@ import { PLAN_STYLES } from './planStyles';
 /** Up to this many allergies, medicines and contacts leave room for larger text and drawings. */
 const MAX_SPACIOUS_RECORD_COUNT = 5;
 
-export type PlanDocumentSource = DocumentContext & PlanSource & { medicines: Medicine[]; contacts: Contact[] };
+export type PlanDocumentSource = DocumentContext &
+  PlanSource & { medicines: Medicine[]; contacts: Contact[] };
 
 /** Allergies of one kind and severity share a line, unless their notes differ. */
 function groupAllergies(allergies: Allergy[]): [Allergy, ...Allergy[]][] {
@@ -38,9 +51,13 @@ function groupAllergies(allergies: Allergy[]): [Allergy, ...Allergy[]][] {
 
 function renderAllergyGroup(group: [Allergy, ...Allergy[]], language: PlanLanguage): Markup {
   const [allergy] = group;
-  const englishText = joinDetails(formatAllergenNames(group, 'en'), formatAllergyClass(allergy, 'en'));
+  const englishText = joinDetails(
+    formatAllergenNames(group, 'en'),
+    formatAllergyClass(allergy, 'en')
+  );
   return html`<p class="allergens">
-    <b>${formatAllergenNames(group, language)}</b> · ${joinDetails(formatAllergyClass(allergy, language), allergy.notes)}
+    <b>${formatAllergenNames(group, language)}</b> ·
+    ${joinDetails(formatAllergyClass(allergy, language), allergy.notes)}
     ${language !== 'en' && html`<small lang="en">${englishText}</small>`}
   </p>`;
 }
@@ -50,38 +67,58 @@ export function renderMedicines(source: PlanDocumentSource): Content {
   const { medicines, language, dateFormatter, now } = source;
   const expiryLabel = formatBilingualLabel('plan.document.expiry', language);
   const lines = getPlanMedicines(medicines, now).map(medicine => {
-    const expiry = medicine.expiry && `${expiryLabel} ${formatExpiry(medicine.expiry, dateFormatter)}`;
-    return html`<b>${medicine.name}</b> · ${joinDetails(formatMedicineDetails(medicine, source), expiry)}`;
+    const expiry =
+      medicine.expiry && `${expiryLabel} ${formatExpiry(medicine.expiry, dateFormatter)}`;
+    return html`<b>${medicine.name}</b> ·
+      ${joinDetails(formatMedicineDetails(medicine, source), expiry)}`;
   });
   return renderLines(lines, formatBilingualLabel('plan.document.noMedicines', language));
 }
 
 export function renderContacts({ contacts, language }: PlanDocumentSource): Content {
-  const lines = contacts.map(({ name, role, phone }) => html`${joinDetails(name, role)} · <b class="phone" dir="ltr">${phone}</b>`);
+  const lines = contacts.map(
+    ({ name, role, phone }) =>
+      html`${joinDetails(name, role)} · <b class="phone" dir="ltr">${phone}</b>`
+  );
   return renderLines(lines, formatBilingualLabel('plan.document.noContacts', language));
 }
 
 /** Includes the contacts, so that the first page has every number however long the plan is. */
 function renderSummary(source: PlanDocumentSource): Markup {
   const { profile, language } = source;
-  const allergyLines = groupAllergies(profile.allergies).map(group => renderAllergyGroup(group, language));
+  const allergyLines = groupAllergies(profile.allergies).map(group =>
+    renderAllergyGroup(group, language)
+  );
   return renderFacts([
     [
-      formatBilingualLabel('plan.foodsLabel', language),
-      allergyLines.length > 0 ? allergyLines : formatBilingualLabel('plan.document.noAllergies', language),
+      formatBilingualLabel('plan.avoidLabel', language),
+      allergyLines.length > 0
+        ? allergyLines
+        : formatBilingualLabel('plan.document.noAllergies', language),
     ],
     [formatBilingualLabel('plan.document.medicines', language), renderMedicines(source)],
-    [formatBilingualLabel('plan.document.contacts', language), renderContacts(source)],
+    [
+      formatBilingualLabel('plan.document.contacts', language),
+      html`<div class="contacts">${renderContacts(source)}</div>`,
+    ],
   ]);
 }
 
-function renderClosing({ profile, plan, language: lng, dateFormatter: { formatDate }, now }: PlanSource): Markup {
+function renderClosing({
+  profile,
+  plan,
+  language: lng,
+  dateFormatter: { formatDate },
+  now,
+}: PlanSource): Markup {
   const reviewDate = plan.reviewDate && formatDate(plan.reviewDate);
   const date = formatDate(now.toISOString());
   return html`
     <div class="closing">
       <div class="instructions">
-        <b>${joinDetails(formatBilingualLabel('plan.doctorInstructions', lng), profile.child.name)}</b>
+        <b
+          >${joinDetails(formatBilingualLabel('plan.doctorInstructions', lng), profile.child.name)}</b
+        >
         <p>${renderTypedText(plan.doctorInstructions)}</p>
       </div>
       <div class="signatures">
@@ -90,7 +127,9 @@ function renderClosing({ profile, plan, language: lng, dateFormatter: { formatDa
         <p class="signature">${formatBilingualLabel('plan.document.parentSignature', lng)}</p>
         <p class="signature">${formatBilingualLabel('plan.document.clinicianSignature', lng)}</p>
       </div>
-      <footer>${renderBilingual(t('plan.document.footer', { lng, date }), t('plan.document.footer', { date }))}</footer>
+      <footer>
+        ${renderBilingual(t('plan.document.footer', { lng, date }), t('plan.document.footer', { date }))}
+      </footer>
     </div>
   `;
 }

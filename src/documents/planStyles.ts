@@ -5,13 +5,14 @@ const { emergency, errorContainer, onErrorContainer, outline, warningContainer }
 /** Emphasis comes from weight, borders and a dark band, so that it is preserved in greyscale. */
 export const PLAN_STYLES = `
   .plan .facts { grid-template-columns: max-content 1fr; }
+  .contacts { display: grid; grid-template-columns: 1fr 1fr; gap: 0 16px; }
   .allergens b { font-size: 14px; }
   .panel { margin: 6px 0; border: 1.5px solid ${outline}; break-inside: avoid; }
   .panel:first-of-type { break-inside: auto; }
   .panel h2 { display: flex; gap: 12px; align-items: baseline; justify-content: space-between; padding: 2px 8px; background: ${warningContainer}; border-bottom: 1px solid ${outline}; }
   .owner { max-width: 35%; overflow: hidden; font: bold 11px Helvetica, Arial, sans-serif; text-overflow: ellipsis; white-space: nowrap; }
   .panel-body { display: flex; }
-  .signs { flex: 0 0 30%; padding: 5px 8px 2px; border-right: 1px solid ${outline}; }
+  .signs { flex: 0 0 28%; padding: 5px 8px 2px; border-right: 1px solid ${outline}; }
   .steps { flex: 1; padding: 5px 8px 2px 32px; list-style: decimal; font-weight: bold; }
   .panel li { margin-bottom: 2px; }
   .step { display: flex; gap: 6px; }
@@ -21,7 +22,7 @@ export const PLAN_STYLES = `
   .urgent { border: 3px solid ${emergency}; }
   .urgent h2 { background: ${emergency}; border: 0; color: #fff; font-size: 17px; }
   .urgent .signs { background: ${errorContainer}; font-size: 13.5px; }
-  .urgent li { margin-bottom: 4px; }
+  .urgent li { margin-bottom: 3px; }
   .urgent .steps { font-size: 14px; }
   .drawings { display: flex; gap: 4px; align-self: flex-start; margin-top: 2px; }
   figure { flex: 1; padding: 2px 4px; border-radius: 6px; background: ${errorContainer}; color: ${onErrorContainer}; font-size: 9.5px; text-align: center; }

@@ -1,6 +1,11 @@
 import { getFixedT } from 'i18next';
 
-import { getSectionAllergies, KIND_SECTIONS, needsAnaphylaxisSteps, type SectionId } from '@/domain/emergency/planSections';
+import {
+  getSectionAllergies,
+  KIND_SECTIONS,
+  needsAnaphylaxisSteps,
+  type SectionId,
+} from '@/domain/emergency/planSections';
 import { getOwnSteps, getPlanSteps } from '@/domain/emergency/planSteps';
 
 import { formatDrugName, type DisplayedStep, type PlanSource } from './emergencyText';
@@ -43,7 +48,10 @@ function formatSigns({ plan, profile, language }: PlanSource, id: SectionId): Se
       return [];
     default:
       return [
-        { label: t('plan.foodsLabel'), text: formatAllergenNames(getSectionAllergies(id, profile), language) },
+        {
+          label: t('plan.causeLabel'),
+          text: formatAllergenNames(getSectionAllergies(id, profile), language),
+        },
         ...t(`plan.kindSigns.${id}`, { returnObjects: true }),
       ];
   }

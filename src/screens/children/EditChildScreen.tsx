@@ -9,6 +9,7 @@ import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { buildDelete } from '@/domain/records/recordChanges';
+import { useAppDispatch } from '@/hooks/useAppStore';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecordEditor, type ExistingRecordEditor } from '@/hooks/useRecordEditor';
@@ -19,6 +20,7 @@ import type { Allergy } from '@/schemas/allergy';
 import { createChildFormSchema, getChildFormValues } from '@/schemas/forms/childForm';
 import type { RecordFields } from '@/schemas/records';
 import type { ScreenProps } from '@/screens/routes';
+import { buildStepRenames } from '@/store/emergency/planThunks';
 
 interface ChildFormProps extends ScreenProps<'EditChild'> {
   title: string;
@@ -29,6 +31,7 @@ function ChildForm({ navigation, route, title, editor }: ChildFormProps): ReactN
   const { t } = useTranslation();
   const { childId } = route.params;
   const profile = useChildProfile(childId);
+  const dispatch = useAppDispatch();
   const writeRecords = useWriteRecords();
   const { name } = editor.record;
   const form = useZodForm(
@@ -41,7 +44,10 @@ function ChildForm({ navigation, route, title, editor }: ChildFormProps): ReactN
   }
 
   async function saveChild(fields: RecordFields<'child'>): Promise<void> {
-    await editor.saveRecord(fields);
+    await editor.saveRecord(
+      fields,
+      await dispatch(buildStepRenames(editor.latestRecord, fields.name))
+    );
     navigation.goBack();
   }
 

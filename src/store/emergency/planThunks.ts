@@ -1,7 +1,8 @@
 import { getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
-import { rebaseSteps } from '@/domain/emergency/planSteps';
-import { buildInsert, buildUpdate } from '@/domain/records/recordChanges';
+import { getOwnText, rebaseSteps } from '@/domain/emergency/planSteps';
+import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
 import { STEP_LIST_NAMES } from '@/schemas/actionPlan';
+import type { Child } from '@/schemas/child';
 import { writeRecords } from '@/store/recordThunks';
 import type { AppThunk } from '@/store/types';
 
@@ -9,12 +10,18 @@ import type { AppThunk } from '@/store/types';
  * Stores the `changes` that differ from `initialPlan`. Another device's record or edit can arrive
  * while the editor is open, and its other fields and steps are kept.
  */
-export function savePlanChanges(childId: string, initialPlan: PlanFields, changes: Partial<PlanFields>): AppThunk {
+export function savePlanChanges(
+  childId: string,
+  initialPlan: PlanFields,
+  changes: Partial<PlanFields>
+): AppThunk {
   return async (dispatch, _getState, { recordRepository }) => {
     const id = getPlanId(childId);
     const [storedPlan] = await recordRepository.listRecords({ recordType: 'actionPlan', id });
     if (!storedPlan) {
-      return dispatch(writeRecords([buildInsert('actionPlan', { id, childId }, { ...initialPlan, ...changes })]));
+      return dispatch(
+        writeRecords([buildInsert('actionPlan', { id, childId }, { ...initialPlan, ...changes })])
+      );
     }
     const fields = { ...changes };
     for (const listName of STEP_LIST_NAMES) {
@@ -23,6 +30,35 @@ export function savePlanChanges(childId: string, initialPlan: PlanFields, change
         fields[listName] = rebaseSteps(listName, editedSteps, initialPlan, storedPlan);
       }
     }
-    return dispatch(writeRecords([buildUpdate({ ...initialPlan, recordType: 'actionPlan', id }, fields)]));
+    return dispatch(
+      writeRecords([buildUpdate({ ...initialPlan, recordType: 'actionPlan', id }, fields)])
+    );
+  };
+}
+
+/**
+ * Returns the update that puts `newName` into the steps that name `child`. A step that a format 1
+ * release wrote has no `childName`, so only the rename itself can tell which word to replace.
+ */
+export function buildStepRenames(child: Child, newName: string): AppThunk<RecordChange[]> {
+  return async (_dispatch, _getState, { recordRepository }) => {
+    if (newName === child.name) {
+      return [];
+    }
+    const plans = await recordRepository.listRecords({
+      recordType: 'actionPlan',
+      id: getPlanId(child.id),
+    });
+    return plans.flatMap(plan =>
+      STEP_LIST_NAMES.map(listName => {
+        const steps = plan[listName]?.map(step => {
+          const text = getOwnText({ childName: child.name, ...step }, newName);
+          return step.text === null || step.text === text
+            ? step
+            : { ...step, text, childName: newName };
+        });
+        return buildUpdate(plan, { [listName]: steps ?? null });
+      })
+    );
   };
 }

@@ -61,7 +61,8 @@ export const plan = {
     delayed: [{ label: 'Gut symptoms or eczema', text: '2 to 72 hours after eating' }],
     digestive: [{ label: 'Tummy', text: 'pain, diarrhoea or vomiting' }],
   },
-  foodsLabel: 'Foods',
+  avoidLabel: 'Avoid',
+  causeLabel: 'Caused by',
   steps: {
     position: 'Lay {{name}} flat, legs raised',
     adrenaline: 'Give {{device}} now',
@@ -120,7 +121,7 @@ export const plan = {
   drawings: {
     lyingFlat: 'Flat',
     sitting: 'Hard to breathe',
-    onSide: 'Sick or unconscious',
+    onSide: 'Vomiting, unconscious',
     noStanding: 'No standing',
     outerThigh: 'Outer thigh',
   },

@@ -60,7 +60,8 @@ export const plan = {
     delayed: [{ label: 'Síntomas digestivos o eccema', text: 'de 2 a 72 horas después de comer' }],
     digestive: [{ label: 'Abdomen', text: 'dolor, diarrea o vómitos' }],
   },
-  foodsLabel: 'Alimentos',
+  avoidLabel: 'Evitar',
+  causeLabel: 'Causa',
   steps: {
     position: 'Acueste a {{name}} con las piernas elevadas',
     adrenaline: 'Administre {{device}} ahora',

@@ -63,7 +63,8 @@ export const plan = {
     delayed: [{ label: 'Troubles digestifs ou eczéma', text: '2 à 72 heures après avoir mangé' }],
     digestive: [{ label: 'Ventre', text: 'douleur, diarrhée ou vomissements' }],
   },
-  foodsLabel: 'Aliments',
+  avoidLabel: 'À éviter',
+  causeLabel: 'Cause',
   steps: {
     position: 'Allongez {{name}}, jambes surélevées',
     adrenaline: 'Administrez {{device}} maintenant',

@@ -173,7 +173,7 @@ defineScenes('medicines', [
     navigate: async app => {
       await openDoseLog(app);
       await app.pressButton('Log a dose');
-      await app.fillField('Amount', 'a little');
+      await app.fillField('Amount', 'ml');
       await app.pressButton('Save dose');
     },
     expectedText: 'Choose a medicine or enter its name.',
