@@ -60,10 +60,10 @@ async function rebuildFilterIndexes(connection: SqlConnection): Promise<void> {
 
 async function upgradeRow(connection: SqlConnection, storedRow: RecordRow): Promise<void> {
   const row = toRecordRow(upgradeStoredRecord(toStoredRecord(storedRow)));
-  const columns = ['sort_key', 'search_text', 'payload'] as const;
+  const columns = ['sort_key', 'search_text', 'payload', 'conflicts'] as const;
   if (columns.some(column => row[column] !== storedRow[column])) {
     await connection.runStatement(
-      'UPDATE records SET sort_key = ?, search_text = ?, payload = ? WHERE id = ?',
+      'UPDATE records SET sort_key = ?, search_text = ?, payload = ?, conflicts = ? WHERE id = ?',
       [...columns.map(column => row[column]), row.id]
     );
   }

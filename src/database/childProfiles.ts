@@ -1,4 +1,6 @@
+import { toCautiousAllergies } from '@/domain/children/cautiousAllergies';
 import type { ChildProfile } from '@/domain/children/childProfile';
+import { findDuplicateChildren } from '@/domain/children/duplicateChildren';
 
 import { hasUnreadableRows } from './recordQueries';
 import type { RecordRepository } from './recordRepository';
@@ -10,11 +12,15 @@ export async function listChildProfiles(repository: RecordRepository): Promise<C
   return Promise.all(
     children.map(async child => {
       const page = await repository.getRecordPage({ recordType: 'allergy', childId: child.id });
+      const allergies = toCautiousAllergies(page.records);
       return {
         child,
-        allergies: page.records.filter(allergy => allergy.outgrownDate === null),
-        outgrownAllergies: page.records.filter(allergy => allergy.outgrownDate !== null),
-        isAllergyListIncomplete: incompleteChildIds.includes(child.id) || hasUnreadableRows(page),
+        allergies: allergies.filter(allergy => allergy.outgrownDate === null),
+        outgrownAllergies: allergies.filter(allergy => allergy.outgrownDate !== null),
+        isAllergyListIncomplete:
+          incompleteChildIds.includes(child.id) ||
+          hasUnreadableRows(page) ||
+          findDuplicateChildren(child, children).length > 0,
       };
     })
   );

@@ -1,5 +1,7 @@
 import type { SqlConnection } from '@/services/core';
 
+import { migrateConflicts } from './migrateConflicts';
+
 function buildQueueTrigger(name: string, event: string, values: string): string {
   return `CREATE TRIGGER ${name} AFTER ${event} BEGIN
     INSERT INTO sync_queue (record_id, record_type) VALUES (${values})
@@ -108,7 +110,46 @@ const MIGRATIONS = [
   CREATE INDEX missing_records_by_type ON missing_records (record_type);
   CREATE TABLE imported_children (id TEXT PRIMARY KEY NOT NULL, imported_at INTEGER NOT NULL);
   `,
+  `
+  ALTER TABLE records ADD COLUMN conflicts TEXT;
+  ALTER TABLE records ADD COLUMN versions TEXT;
+  CREATE INDEX disputed_records ON records (updated_at) WHERE conflicts IS NOT NULL;
+  -- A format 1 release stores the version data that it receives as an unknown field.
+  UPDATE records SET versions = payload -> 'versions', payload = json_remove(payload, '$.versions')
+    WHERE json_type(payload, '$.versions') = 'object';
+
+  ALTER TABLE sync_queue ADD COLUMN unsynced_tag TEXT;
+  UPDATE sync_queue SET unsynced_tag = (
+    SELECT change_tag FROM records WHERE id = sync_queue.record_id AND is_local_edit = 1
+      AND NOT EXISTS (
+        SELECT 1 FROM cloud_files WHERE record_id = records.id AND change_tag = records.change_tag));
+  ALTER TABLE records DROP COLUMN is_local_edit;
+
+  CREATE TABLE deleted_records (
+    id TEXT PRIMARY KEY NOT NULL,
+    record_type TEXT NOT NULL,
+    child_id TEXT NOT NULL,
+    parent_id TEXT,
+    group_id TEXT NOT NULL,
+    deletion_tag TEXT,
+    deleted_at INTEGER NOT NULL,
+    is_unseen INTEGER NOT NULL,
+    retained_from INTEGER,
+    updated_at INTEGER NOT NULL,
+    change_tag TEXT NOT NULL,
+    ancestor_tags TEXT NOT NULL,
+    payload TEXT NOT NULL,
+    conflicts TEXT,
+    versions TEXT
+  );
+  CREATE INDEX deleted_records_by_group ON deleted_records (group_id, retained_from);
+  CREATE INDEX deleted_group_roots ON deleted_records (id) WHERE group_id = id;
+  CREATE INDEX deletion_notices ON deleted_records (retained_from, group_id) WHERE retained_from IS NULL;
+  `,
 ];
+
+/** The first `user_version` without the `conflict_copies` table. */
+const FIELD_MERGE_VERSION = 4;
 
 export async function applyMigrations(connection: SqlConnection): Promise<void> {
   const [row] = await connection.selectRows<{ user_version: number }>('PRAGMA user_version', []);
@@ -120,5 +161,9 @@ export async function applyMigrations(connection: SqlConnection): Promise<void> 
     if (index >= version) {
       await connection.executeScript(`${migration} PRAGMA user_version = ${index + 1};`);
     }
+  }
+  // It writes through the current code, so it needs the final schema.
+  if (version < FIELD_MERGE_VERSION) {
+    await migrateConflicts(connection);
   }
 }

@@ -1,10 +1,12 @@
-import { parseRecord } from '@/domain/records/parseRecord';
 import { normalizeSearchText } from '@/domain/records/searchText';
 import { FAMILY_ID } from '@/schemas/recordEnvelope';
 import type { FamilyRecord, RecordFields, RecordOf, RecordType } from '@/schemas/records';
 import type { SqlConnection, SqlValue } from '@/services/core';
 
-import { toStoredRecord, type RecordRow } from './recordRows';
+import { CONTENT_COLUMNS, parseRecordRow, type RecordRow } from './recordRows';
+
+/** Omits `versions`, which grows with every edit. */
+const QUERY_COLUMNS = [...CONTENT_COLUMNS.filter(name => name !== 'versions'), 'deleted'].join();
 
 type FilterValue = string | number | boolean;
 
@@ -44,7 +46,7 @@ function buildOwnerCondition(column: 'child_id' | 'parent_id'): string {
 }
 
 /** Sync can deliver a record before its owner. Such a record is hidden until the owner arrives. */
-const VISIBLE_CONDITION = `deleted = 0 AND deletion_staged = 0
+export const VISIBLE_CONDITION = `deleted = 0 AND deletion_staged = 0
   AND (child_id = '${FAMILY_ID}' OR ${buildOwnerCondition('child_id')})
   AND (parent_id IS NULL OR ${buildOwnerCondition('parent_id')})`;
 
@@ -95,11 +97,11 @@ export async function selectRecordPage<T extends RecordType>(
   const filter = buildFilter(query);
   const direction = query.order === 'descending' ? 'DESC' : 'ASC';
   const rows = await connection.selectRows<RecordRow>(
-    `SELECT * FROM records WHERE ${filter.sql}
+    `SELECT ${QUERY_COLUMNS} FROM records WHERE ${filter.sql}
      ORDER BY sort_key ${direction}, rowid ${direction} LIMIT ? OFFSET ?`,
     [...filter.parameters, query.limit ?? -1, query.offset ?? 0]
   );
-  const records = rows.flatMap(row => parseRecord(toStoredRecord(row)) ?? []);
+  const records = rows.flatMap(row => parseRecordRow(row) ?? []);
   return { records: records as RecordOf<T>[], rowCount: rows.length };
 }
 
@@ -116,18 +118,20 @@ export async function selectRecordCount(
   return row?.row_count ?? 0;
 }
 
-/** Returns the `photoNames` that no record or conflict copy lists. Each starts with a record id. */
+function buildPhotoCondition(table: 'records' | 'deleted_records'): string {
+  return `EXISTS (SELECT 1 FROM ${table} AS owner
+    WHERE owner.id = substr(file.value, 1, instr(file.value, '.') - 1)
+      AND instr(owner.payload || ifnull(owner.conflicts, ''), json_quote(file.value)) > 0)`;
+}
+
+/** Returns the `photoNames` that no live version and no recently deleted record lists. */
 export async function selectUnreferencedPhotoNames(
   connection: SqlConnection,
   photoNames: string[]
 ): Promise<string[]> {
   const rows = await connection.selectRows<{ photo_name: string }>(
-    `SELECT file.value AS photo_name FROM json_each(?) AS file WHERE NOT EXISTS (
-       SELECT 1 FROM records, json_each(records.payload, '$.photoNames') AS photo
-       WHERE records.id = substr(file.value, 1, instr(file.value, '.') - 1)
-         AND photo.value = file.value)
-     AND file.value NOT IN (
-       SELECT photo.value FROM conflict_copies, json_each(record, '$.photoNames') AS photo)`,
+    `SELECT file.value AS photo_name FROM json_each(?) AS file
+     WHERE NOT ${buildPhotoCondition('records')} AND NOT ${buildPhotoCondition('deleted_records')}`,
     [JSON.stringify(photoNames)]
   );
   return rows.map(row => row.photo_name);

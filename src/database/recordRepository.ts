@@ -1,6 +1,5 @@
 import type { RecordChange } from '@/domain/records/recordChanges';
 import type { RecordOf, RecordType } from '@/schemas/records';
-import type { CoreServices } from '@/services/core';
 
 import { selectChildIdsWithUnmergedAllergies } from './cloudFileIndex';
 import type { Database } from './database';
@@ -11,8 +10,9 @@ import {
   type RecordPage,
   type RecordQuery,
 } from './recordQueries';
-import { applyChanges, type WriteContext, type WriteResult } from './recordWrites';
+import { applyChanges } from './recordWrites';
 import { deleteStagedRecords, updateDeletionStaged } from './stagedDeletions';
+import type { WriteContext, WriteResult, WriteServices } from './writeContext';
 
 export interface RecordRepository {
   getRecordPage<T extends RecordType>(query: RecordQuery<T>): Promise<RecordPage<RecordOf<T>>>;
@@ -29,13 +29,13 @@ export interface RecordRepository {
 
 export function createRecordRepository(
   database: Database,
-  { clock, idGenerator }: Pick<CoreServices, 'clock' | 'idGenerator'>
+  services: WriteServices
 ): RecordRepository {
   const getRecordPage: RecordRepository['getRecordPage'] = query =>
     database.runExclusive(connection => selectRecordPage(connection, query));
 
   function runWrite(write: (context: WriteContext) => Promise<WriteResult>): Promise<WriteResult> {
-    return database.runTransaction(connection => write({ connection, clock, idGenerator }));
+    return database.runTransaction(connection => write({ ...services, connection }));
   }
 
   return {

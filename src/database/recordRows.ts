@@ -1,6 +1,8 @@
+import { parseRecord } from '@/domain/records/parseRecord';
 import { normalizeSearchText } from '@/domain/records/searchText';
+import { findConflicts } from '@/domain/sync/conflicts';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
-import { getRecordRules } from '@/schemas/records';
+import { getRecordRules, type FamilyRecord } from '@/schemas/records';
 import type { SqlConnection, SqlValue } from '@/services/core';
 
 export interface RecordRow {
@@ -15,7 +17,24 @@ export interface RecordRow {
   sort_key: SqlValue;
   search_text: string | null;
   payload: string;
+  /** Derived from `versions`, so that screens never parse those. Null without a conflict. */
+  conflicts: string | null;
+  versions: string | null;
 }
+
+/** The columns that `records` and `deleted_records` share. */
+export const CONTENT_COLUMNS = [
+  'id',
+  'record_type',
+  'child_id',
+  'parent_id',
+  'updated_at',
+  'change_tag',
+  'ancestor_tags',
+  'payload',
+  'conflicts',
+  'versions',
+] as const;
 
 export function toStoredRecord(row: RecordRow): StoredRecord {
   return {
@@ -28,12 +47,22 @@ export function toStoredRecord(row: RecordRow): StoredRecord {
     changeTag: row.change_tag,
     ancestorTags: JSON.parse(row.ancestor_tags) as string[],
     deleted: row.deleted === 1,
+    ...(row.versions && { versions: JSON.parse(row.versions) as StoredRecord['versions'] }),
   };
+}
+
+/** Returns the record that screens read, with its conflicts, or null if it is unreadable. */
+export function parseRecordRow(row: RecordRow): FamilyRecord | null {
+  const record = toStoredRecord(row);
+  return parseRecord(row.conflicts ? { ...record, conflicts: JSON.parse(row.conflicts) } : record);
 }
 
 export function toRecordRow(record: StoredRecord): RecordRow {
   const { id, recordType, childId, parentId, ...versionedFields } = record;
-  const { updatedAt, changeTag, ancestorTags, deleted, ...payload } = versionedFields;
+  const { updatedAt, changeTag, ancestorTags, deleted, versions, ...payload } = versionedFields;
+  // A caller can copy its fields from a queried record.
+  delete payload.conflicts;
+  const conflicts = findConflicts(record);
   const { sortField, searchFields = [] } = getRecordRules(recordType);
   const sortKey = payload[sortField];
   return {
@@ -48,6 +77,8 @@ export function toRecordRow(record: StoredRecord): RecordRow {
     sort_key: typeof sortKey === 'string' || typeof sortKey === 'number' ? sortKey : null,
     search_text: normalizeSearchText(searchFields.map(field => payload[field]).join(' ')),
     payload: JSON.stringify(payload),
+    conflicts: conflicts.length > 0 ? JSON.stringify(conflicts) : null,
+    versions: versions ? JSON.stringify(versions) : null,
   };
 }
 
@@ -60,10 +91,10 @@ export async function selectStoredRecord(
   return row ? toStoredRecord(row) : null;
 }
 
-interface LocalVersion {
+export interface LocalVersion {
   record: StoredRecord;
-  /** True when this device wrote the version. */
-  isLocalEdit: boolean;
+  /** True for an edit that this device made in format 1 and has not uploaded. */
+  isUnsyncedEdit: boolean;
 }
 
 /** Returns the stored records and tombstones among `ids`, by id. */
@@ -71,12 +102,17 @@ export async function selectLocalVersions(
   connection: SqlConnection,
   ids: string[]
 ): Promise<Map<string, LocalVersion>> {
-  const rows = await connection.selectRows<RecordRow & { is_local_edit: number }>(
-    'SELECT * FROM records WHERE id IN (SELECT value FROM json_each(?))',
+  const rows = await connection.selectRows<RecordRow & { is_unsynced_edit: number | null }>(
+    `SELECT records.*, unsynced_tag = ifnull(versions ->> 'baseTag', change_tag) AS is_unsynced_edit
+     FROM records LEFT JOIN sync_queue ON record_id = id
+     WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)]
   );
   return new Map(
-    rows.map(row => [row.id, { record: toStoredRecord(row), isLocalEdit: row.is_local_edit === 1 }])
+    rows.map(row => [
+      row.id,
+      { record: toStoredRecord(row), isUnsyncedEdit: row.is_unsynced_edit === 1 },
+    ])
   );
 }
 
@@ -103,14 +139,9 @@ export async function selectStoredRecordsAfter(
 }
 
 /** Stores `record` with the version fields that it already has. */
-export function upsertStoredRecord(
-  connection: SqlConnection,
-  record: StoredRecord,
-  { isLocalEdit } = { isLocalEdit: false }
-): Promise<void> {
+export function upsertStoredRecord(connection: SqlConnection, record: StoredRecord): Promise<void> {
   const row = {
     ...toRecordRow(record),
-    is_local_edit: Number(isLocalEdit),
     ...(record.deleted && { deletion_staged: 0 }),
   };
   const columns = Object.keys(row);

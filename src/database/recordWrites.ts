@@ -1,44 +1,36 @@
 import { validateRecord } from '@/domain/records/parseRecord';
-import { buildDelete, type InsertChange, type RecordChange } from '@/domain/records/recordChanges';
-import { FAMILY_ID, MAX_ANCESTOR_TAG_COUNT, type StoredRecord } from '@/schemas/recordEnvelope';
+import {
+  buildMove,
+  type InsertChange,
+  type RecordChange,
+  type UpdateChange,
+} from '@/domain/records/recordChanges';
+import { editRecord, findEditedUnits } from '@/domain/sync/editRecord';
+import type { UnitValues } from '@/domain/records/mergeUnits';
+import { listPhotoNames } from '@/domain/sync/recordVersions';
+import { FAMILY_ID, type StoredRecord } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
-import type { Clock, IdGenerator, SqlConnection, SqlValue } from '@/services/core';
+import type { SqlConnection } from '@/services/core';
 
-import { deleteOwnedConflictCopies } from './conflictCopies';
-import { selectStoredRecord, toRecordRow, upsertStoredRecord } from './recordRows';
+import { deleteRecordTree } from './deletionCascade';
+import { selectDuplicateIds } from './duplicateAllergies';
+import { selectStoredRecord, upsertStoredRecord } from './recordRows';
+import { followRestorations } from './restoreRecords';
+import {
+  createNextStamp,
+  EMPTY_WRITE_RESULT,
+  mergeWriteResults,
+  writeEach,
+  type WriteContext,
+  type WriteResult,
+} from './writeContext';
 
-export interface WriteContext {
-  connection: SqlConnection;
-  clock: Clock;
-  idGenerator: IdGenerator;
-}
+export { mergeWriteResults, type WriteContext, type WriteResult };
 
-export interface WriteResult {
-  recordTypes: string[];
-  /** Photos of the replaced versions. The caller deletes those that nothing references any more. */
-  removedPhotoNames: string[];
-}
-
-export function mergeWriteResults(results: WriteResult[]): WriteResult {
-  return {
-    recordTypes: [...new Set(results.flatMap(result => result.recordTypes))],
-    removedPhotoNames: results.flatMap(result => result.removedPhotoNames),
-  };
-}
-
-/** `updated_at` increases even when this device's clock is behind the previous writer's. */
-const NEXT_VERSION_ASSIGNMENTS = `
-  updated_at = max(?, updated_at + 1),
-  change_tag = ?,
-  is_local_edit = 1,
-  ancestor_tags = json_remove(
-    json_insert(ancestor_tags, '$[#]', change_tag), '$[#-${MAX_ANCESTOR_TAG_COUNT + 1}]')`;
-
-function createNextVersionParameters({ clock, idGenerator }: WriteContext): SqlValue[] {
-  return [clock.getNow().getTime(), idGenerator.createId()];
-}
-
-async function requireLiveRecord(connection: SqlConnection, id: string): Promise<StoredRecord> {
+export async function requireLiveRecord(
+  connection: SqlConnection,
+  id: string
+): Promise<StoredRecord> {
   const record = await selectStoredRecord(connection, id);
   if (!record || record.deleted) {
     throw new Error(`Record id=${id} is missing or deleted`);
@@ -46,48 +38,77 @@ async function requireLiveRecord(connection: SqlConnection, id: string): Promise
   return record;
 }
 
-async function updateRecord(
+/** Writes a version of each unit in `values`, in place of its live versions. */
+export async function writeUnitValues(
   context: WriteContext,
-  id: string,
-  fields: object
+  previousRecord: StoredRecord,
+  values: UnitValues
 ): Promise<WriteResult> {
-  const previousRecord = await requireLiveRecord(context.connection, id);
-  // The unparsed record is stored, because parsing drops the fields that a later release added.
-  const record = { ...previousRecord, ...fields };
-  const { photoNames } = validateRecord(record);
-  if (JSON.stringify(record) === JSON.stringify(previousRecord)) {
-    return { recordTypes: [], removedPhotoNames: [] };
+  if (values.size === 0) {
+    return EMPTY_WRITE_RESULT;
   }
-
-  const row = toRecordRow(record);
-  await context.connection.runStatement(
-    `UPDATE records SET child_id = ?, sort_key = ?, search_text = ?, payload = ?,
-       ${NEXT_VERSION_ASSIGNMENTS}
-     WHERE id = ?`,
-    [
-      row.child_id,
-      row.sort_key,
-      row.search_text,
-      row.payload,
-      ...createNextVersionParameters(context),
-      id,
-    ]
-  );
+  const record = editRecord(previousRecord, values, createNextStamp(context, previousRecord));
+  validateRecord(record);
+  // The unparsed record is stored, because parsing drops the fields that a later release added.
+  await upsertStoredRecord(context.connection, record);
+  const photoNames = listPhotoNames(record);
   return {
     recordTypes: [record.recordType],
-    removedPhotoNames: previousRecord.photoNames?.filter(name => !photoNames.includes(name)) ?? [],
+    removedPhotoNames: listPhotoNames(previousRecord).filter(name => !photoNames.includes(name)),
   };
+}
+
+async function moveOwnedRecords(
+  context: WriteContext,
+  parentId: string,
+  childId: string
+): Promise<WriteResult> {
+  if (childId !== FAMILY_ID) {
+    await requireLiveRecord(context.connection, childId);
+  }
+  const rows = await context.connection.selectRows<{ id: string }>(
+    'SELECT id FROM records WHERE deleted = 0 AND parent_id = ?',
+    [parentId]
+  );
+  return writeEach(rows, row => updateRecord(context, buildMove(row.id, childId)));
+}
+
+async function updateRecord(
+  context: WriteContext,
+  { id, fields, baseFields }: UpdateChange
+): Promise<WriteResult> {
+  const { connection } = context;
+  const record = await requireLiveRecord(connection, id);
+  const { childId } = validateRecord({ ...record, ...fields });
+  const values = findEditedUnits(record, fields, baseFields);
+  const duplicateIds = await selectDuplicateIds(connection, record);
+  return mergeWriteResults([
+    await writeUnitValues(context, record, values),
+    await writeEach(duplicateIds, async duplicateId =>
+      writeUnitValues(context, await requireLiveRecord(connection, duplicateId), values)
+    ),
+    childId === record.childId ? EMPTY_WRITE_RESULT : await moveOwnedRecords(context, id, childId),
+  ]);
+}
+
+/** Returns the child that a new record belongs to. It differs from `childId` after a merge. */
+async function resolveChildId(
+  connection: SqlConnection,
+  { id, childId, parentId }: InsertChange
+): Promise<string> {
+  const ownerId = parentId ?? childId;
+  if (ownerId === id || ownerId === FAMILY_ID) {
+    return childId;
+  }
+  const owner = await requireLiveRecord(connection, ownerId);
+  return [owner.childId, childId].includes(FAMILY_ID) ? childId : owner.childId;
 }
 
 async function insertRecord(context: WriteContext, change: InsertChange): Promise<WriteResult> {
   const { connection, clock, idGenerator } = context;
-  const { id = idGenerator.createId(), recordType, childId, parentId = null, fields } = change;
+  const { id = idGenerator.createId(), recordType, parentId = null, fields } = change;
   if (await selectStoredRecord(connection, id)) {
-    return updateRecord(context, id, fields);
-  }
-  const ownerId = parentId ?? childId;
-  if (ownerId !== id && ownerId !== FAMILY_ID) {
-    await requireLiveRecord(connection, ownerId);
+    return updateRecord(context, { kind: 'update', id, fields });
   }
 
   const now = clock.getNow().toISOString();
@@ -96,7 +117,7 @@ async function insertRecord(context: WriteContext, change: InsertChange): Promis
     ...fields,
     id,
     recordType,
-    childId,
+    childId: await resolveChildId(connection, change),
     parentId,
     schemaVersion: getRecordRules(recordType).version,
     createdAt: now,
@@ -105,47 +126,20 @@ async function insertRecord(context: WriteContext, change: InsertChange): Promis
     ancestorTags: [],
     deleted: false,
   });
-  await upsertStoredRecord(connection, record, { isLocalEdit: true });
+  await upsertStoredRecord(connection, record);
   return { recordTypes: [recordType], removedPhotoNames: [] };
 }
 
-/** Replaces the record with `id`, and every record that it owns, with tombstones. */
-async function deleteRecordTree(context: WriteContext, id: string): Promise<WriteResult> {
-  const copyPhotoNames = await deleteOwnedConflictCopies(context.connection, id);
-  const condition = `(deleted = 0 AND id = ?)
-    OR (deleted = 0 AND child_id = ?) OR (deleted = 0 AND parent_id = ?)`;
-  const rows = await context.connection.selectRows<{ record_type: string; photo_names: string }>(
-    `SELECT DISTINCT record_type, ifnull(json_extract(payload, '$.photoNames'), '[]') AS photo_names
-     FROM records WHERE ${condition}`,
-    [id, id, id]
-  );
-  await context.connection.runStatement(
-    `UPDATE records SET deleted = 1, deletion_staged = 0, sort_key = NULL, search_text = NULL,
-       payload = '{}', ${NEXT_VERSION_ASSIGNMENTS}
-     WHERE ${condition}`,
-    [...createNextVersionParameters(context), id, id, id]
-  );
+async function deleteRecord(context: WriteContext, id: string): Promise<WriteResult> {
+  const record = await selectStoredRecord(context.connection, id);
+  if (!record || record.deleted) {
+    return EMPTY_WRITE_RESULT;
+  }
+  const ids = [id, ...(await selectDuplicateIds(context.connection, record))];
   return mergeWriteResults([
-    ...rows.map(row => ({
-      recordTypes: [row.record_type],
-      removedPhotoNames: JSON.parse(row.photo_names) as string[],
-    })),
-    { recordTypes: [], removedPhotoNames: copyPhotoNames },
+    await writeEach(ids, deletedId => deleteRecordTree(context, deletedId)),
+    record.recordType === 'child' ? await followRestorations(context, ids) : EMPTY_WRITE_RESULT,
   ]);
-}
-
-/** Repeats the cascade for each tombstone among `ids` that still owns a record or conflict copy. */
-export async function repeatCascades(context: WriteContext, ids: string[]): Promise<WriteResult> {
-  const owners = await context.connection.selectRows<{ id: string }>(
-    `SELECT id FROM records AS owner
-     WHERE id IN (SELECT value FROM json_each(?)) AND deleted = 1 AND (
-       EXISTS (SELECT 1 FROM records WHERE deleted = 0 AND child_id = owner.id)
-       OR EXISTS (SELECT 1 FROM records WHERE deleted = 0 AND parent_id = owner.id)
-       OR EXISTS (SELECT 1 FROM conflict_copies WHERE owner.id IN (child_id, parent_id)))`,
-    [JSON.stringify(ids)]
-  );
-  const deletions = owners.map(owner => buildDelete(owner.id));
-  return applyChanges(context, deletions);
 }
 
 function applyChange(context: WriteContext, change: RecordChange): Promise<WriteResult> {
@@ -153,19 +147,12 @@ function applyChange(context: WriteContext, change: RecordChange): Promise<Write
     case 'insert':
       return insertRecord(context, change);
     case 'update':
-      return updateRecord(context, change.id, change.fields);
+      return updateRecord(context, change);
     case 'delete':
-      return deleteRecordTree(context, change.id);
+      return deleteRecord(context, change.id);
   }
 }
 
-export async function applyChanges(
-  context: WriteContext,
-  changes: RecordChange[]
-): Promise<WriteResult> {
-  const results: WriteResult[] = [];
-  for (const change of changes) {
-    results.push(await applyChange(context, change));
-  }
-  return mergeWriteResults(results);
+export function applyChanges(context: WriteContext, changes: RecordChange[]): Promise<WriteResult> {
+  return writeEach(changes, change => applyChange(context, change));
 }

@@ -28,7 +28,6 @@ export interface SyncCounts {
   /** Included in `missingRecordCount`. */
   missingAllergyCount: number;
   missingPhotoCount: number;
-  conflictCount: number;
 }
 
 export const NO_FAILURE_STATE = { firstFailedAt: null, lastFailedAt: null };
@@ -74,8 +73,7 @@ export async function selectSyncCounts(connection: SqlConnection): Promise<SyncC
        (SELECT count(*) FROM cloud_files WHERE status = 'incompatible') AS incompatibleFileCount,
        (SELECT count(DISTINCT id) FROM missing) AS missingRecordCount,
        (SELECT count(DISTINCT id) FROM missing WHERE record_type = 'allergy') AS missingAllergyCount,
-       (SELECT count(*) FROM (${SELECT_MISSING_PHOTOS})) AS missingPhotoCount,
-       (SELECT count(*) FROM conflict_copies) AS conflictCount`,
+       (SELECT count(*) FROM (${SELECT_MISSING_PHOTOS})) AS missingPhotoCount`,
     []
   );
   return counts!;

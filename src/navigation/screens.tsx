@@ -59,6 +59,7 @@ import { CommonAllergensScreen } from '@/screens/settings/CommonAllergensScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { BackupScreen } from '@/screens/sync/BackupScreen';
 import { ConflictsScreen } from '@/screens/sync/ConflictsScreen';
+import { RecentlyDeletedScreen } from '@/screens/sync/RecentlyDeletedScreen';
 import { RestoreScreen } from '@/screens/sync/RestoreScreen';
 import { SyncScreen } from '@/screens/sync/SyncScreen';
 import { AllergenHistoryScreen } from '@/screens/trials/AllergenHistoryScreen';
@@ -162,6 +163,7 @@ const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
   Backup: { component: BackupScreen, group: 'sync' },
   Restore: { component: RestoreScreen, group: 'sync' },
   Conflicts: { component: ConflictsScreen, group: 'sync' },
+  RecentlyDeleted: { component: RecentlyDeletedScreen, group: 'sync' },
 
   Settings: { component: SettingsScreen },
   CommonAllergens: { component: CommonAllergensScreen },

@@ -1,81 +1,101 @@
 import { t, type ParseKeys } from 'i18next';
 
-import { parseRecord } from '@/domain/records/parseRecord';
-import type { Conflict } from '@/domain/sync/conflict';
-import type { StoredRecord } from '@/schemas/recordEnvelope';
+import type { ConflictOption } from '@/domain/sync/conflicts';
+import type { FieldConflict } from '@/schemas/recordEnvelope';
+import type { FamilyRecord } from '@/schemas/records';
 
-import { joinDetails } from './formatters';
-import { formatRecord, type RecordText, type RecordTextContext } from './recordText';
+import { formatList, joinDetails } from './formatters';
+import { formatInstant, formatRecord, type RecordText, type RecordTextContext } from './recordText';
 
-/** What one version of a record has that the other does not. */
-export interface VersionText {
-  fields: { label: string; value: string }[];
-  photoNames: string[];
-}
+const MAX_LISTED_TITLE_COUNT = 3;
 
-interface ConflictText {
+export interface RecordHeading {
   title: string;
   subtitle: string;
-  note: string | null;
-  /** Null for a tombstone, and when no difference can be shown. */
-  losingVersion: VersionText | null;
-  currentVersion: VersionText | null;
+  /** Identifies the record in a sentence, without the subtitle. */
+  sentenceName: string;
 }
 
-function formatStoredRecord(
-  storedRecord: StoredRecord,
+function formatSentenceName(
+  { recordType }: FamilyRecord,
+  { title, typeName }: RecordText,
+  childName: string
+): string {
+  if (recordType === 'allergy' && childName) {
+    return t('conflicts.allergyName', { name: childName, title });
+  }
+  const isTitleSufficient = recordType === 'child' || title === typeName;
+  return isTitleSufficient || !title
+    ? title || typeName
+    : t('conflicts.typedName', { typeName, title });
+}
+
+export function formatRecordHeading(
+  record: FamilyRecord,
   context: RecordTextContext
-): RecordText | null {
-  const record = parseRecord(storedRecord);
-  return record ? formatRecord(record, context) : null;
-}
-
-function formatVersion(
-  record: StoredRecord,
-  otherRecord: StoredRecord,
-  context: RecordTextContext
-): VersionText | null {
-  const text = formatStoredRecord(record, context);
-  if (!text) {
-    return null;
-  }
-  const otherFields = formatStoredRecord(otherRecord, context)?.fields ?? {};
-  const fields = (Object.keys(text.fields) as ParseKeys[])
-    .filter(key => (text.fields[key] ?? '') !== (otherFields[key] ?? ''))
-    .map(key => ({ label: String(t(key)), value: text.fields[key] || t('sync.conflicts.blank') }));
-
-  const { photoNames = [] } = record;
-  const hasOtherPhotos = photoNames.join() !== (otherRecord.photoNames ?? []).join();
-  if (hasOtherPhotos) {
-    fields.push({ label: t('sync.conflicts.fields.photos'), value: String(photoNames.length) });
-  }
-  return fields.length > 0 ? { fields, photoNames: hasOtherPhotos ? photoNames : [] } : null;
-}
-
-function formatNote(
-  { losingRecord, currentRecord }: Conflict,
-  hasVisibleDifference: boolean
-): string | null {
-  if (losingRecord.deleted) {
-    return t('sync.conflicts.deletedHere');
-  }
-  if (currentRecord.deleted) {
-    return t('sync.conflicts.deletedElsewhere');
-  }
-  return hasVisibleDifference ? null : t('sync.conflicts.noVisibleDifference');
-}
-
-export function formatConflict(conflict: Conflict, context: RecordTextContext): ConflictText {
-  const { losingRecord, currentRecord } = conflict;
-  const text =
-    formatStoredRecord(losingRecord, context) ?? formatStoredRecord(currentRecord, context);
-  const title = text?.title || text?.typeName || t('sync.incompatible.title');
-  const losingVersion = formatVersion(losingRecord, currentRecord, context);
+): RecordHeading {
+  const text = formatRecord(record, context);
+  const title = text?.title || text?.typeName || t('conflicts.otherDetails');
   return {
     title,
     subtitle: joinDetails(...[context.childName, text?.typeName].filter(part => part !== title)),
-    note: formatNote(conflict, losingVersion !== null),
-    losingVersion,
-    currentVersion: formatVersion(currentRecord, losingRecord, context),
+    sentenceName: text ? formatSentenceName(record, text, context.childName) : title,
   };
+}
+
+/** Lists the first few of `titles`, and counts the rest. */
+export function formatTitleList(titles: string[]): string {
+  const distinctTitles = [...new Set(titles)];
+  const count = distinctTitles.length - MAX_LISTED_TITLE_COUNT;
+  return formatList([
+    ...distinctTitles.slice(0, MAX_LISTED_TITLE_COUNT),
+    ...(count > 0 ? [t('deletions.moreTitles', { count })] : []),
+  ]);
+}
+
+/** What one option of a conflict has that the others do not. */
+export interface OptionText {
+  option: ConflictOption;
+  fields: { label: string; value: string }[];
+  photoNames: string[];
+  savedAt: string;
+}
+
+/** Omits the lines that all of `texts` share, such as the unchanged steps of a plan. */
+function omitSharedLines(text: string, texts: string[]): string {
+  const lineLists = texts.map(otherText => otherText.split('\n'));
+  const listOwnLines = (lines: string[]): string[] =>
+    lines.filter(line => !lineLists.every(otherLines => otherLines.includes(line)));
+  const hasOwnLines = lineLists.every(lines => listOwnLines(lines).length > 0);
+  return hasOwnLines ? listOwnLines(text.split('\n')).join('\n') : text;
+}
+
+export function formatConflictOptions(
+  record: FamilyRecord,
+  { options }: FieldConflict,
+  context: RecordTextContext
+): OptionText[] {
+  const variants = options.map(option => ({ ...record, ...option.fields }));
+  const fieldTexts = variants.map(variant => formatRecord(variant, context)?.fields ?? {});
+  const listTexts = (key: ParseKeys): string[] => fieldTexts.map(texts => texts[key] ?? '');
+  const keys = [...new Set(fieldTexts.flatMap(Object.keys))] as ParseKeys[];
+  const differingKeys = keys.filter(key => new Set(listTexts(key)).size > 1);
+
+  return options.map((option, index) => {
+    const fields = differingKeys.map(key => ({
+      label: String(t(key)),
+      value: omitSharedLines(listTexts(key)[index]!, listTexts(key)) || t('conflicts.blank'),
+    }));
+    const isPhoto = 'photoNames' in option.fields;
+    const photoNames = isPhoto ? variants[index]!.photoNames : [];
+    if (fields.length === 0) {
+      const versionName = t(index === 0 ? 'conflicts.latestVersion' : 'conflicts.earlierVersion');
+      fields.push({
+        label: t(isPhoto ? 'sync.conflicts.fields.photos' : 'conflicts.otherDetails'),
+        value: isPhoto && photoNames.length === 0 ? t('conflicts.noPhoto') : versionName,
+      });
+    }
+    const time = formatInstant(option.updatedAt, context.dates);
+    return { option, fields, photoNames, savedAt: t('conflicts.changedAt', { time }) };
+  });
 }

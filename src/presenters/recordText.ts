@@ -35,7 +35,7 @@ function formatBoolean(value: boolean): string {
   return value ? t('sync.conflicts.yes') : t('sync.conflicts.no');
 }
 
-function formatInstant(instant: string, { formatDate, formatTime }: DateFormatter): string {
+export function formatInstant(instant: string, { formatDate, formatTime }: DateFormatter): string {
   return t('common.dateTime', { date: formatDate(instant), time: formatTime(instant) });
 }
 
@@ -139,7 +139,11 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
         .join('\n'),
     },
   }),
-  scan: null,
+  scan: scan => ({
+    typeName: t('sync.conflicts.types.scan'),
+    title: scan.productName ?? scan.barcode ?? '',
+    fields: {},
+  }),
   scanAlert: null,
   appointment: null,
   testResult: null,

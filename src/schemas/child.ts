@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarDateSchema } from './primitives';
+import { calendarDateSchema, idSchema } from './primitives';
 import { baseRecordSchema } from './recordEnvelope';
 
 export const WEIGHT_UNITS = ['kg', 'lb'] as const;
@@ -20,6 +20,10 @@ export const childSchema = baseRecordSchema.extend({
   /** The unit in which, and the date on which, the weight was entered. */
   weightEntry: weightEntrySchema.nullable().default(null),
   hasAsthma: z.boolean(),
+  /** The child that this duplicate was merged into. */
+  mergedIntoId: idSchema.optional(),
+  /** Children of the same name that a parent has confirmed as different. */
+  distinctChildIds: z.array(idSchema).optional(),
 });
 
 export type Child = z.infer<typeof childSchema>;

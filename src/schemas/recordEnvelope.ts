@@ -5,8 +5,6 @@ import { idSchema, instantSchema, photoNameSchema } from './primitives';
 /** The `childId` of a record that the family owns. No child's deletion removes such a record. */
 export const FAMILY_ID = 'family';
 
-export const MAX_ANCESTOR_TAG_COUNT = 16;
-
 /** The ids and version fields. A tombstone has these and no others. */
 export const envelopeSchema = z.object({
   id: idSchema,
@@ -17,14 +15,42 @@ export const envelopeSchema = z.object({
   parentId: idSchema.nullable(),
   updatedAt: instantSchema,
   changeTag: idSchema,
-  /** The change tags of the preceding versions, oldest first. */
+  /** The whole-record writes that this copy includes. In a tombstone, every tag that it saw. */
   ancestorTags: z.array(idSchema),
   deleted: z.boolean(),
 });
 
+const unitVersionSchema = z.object({
+  changeTag: idSchema,
+  updatedAt: instantSchema,
+  /** Absent for a removed entry or a missing field. */
+  value: z.unknown().optional(),
+});
+
+const unitStateSchema = z.object({
+  /** The top-level fields show the first. */
+  liveVersions: z.array(unitVersionSchema).min(1),
+  /** The digest of each replaced version's value, by its change tag. */
+  replacedTags: z.record(idSchema, z.string()),
+});
+
+/** The version data of a record that has been edited. */
+const versionsSchema = z.looseObject({
+  /** Differs from the record's `changeTag` after an edit by a format 1 release. */
+  changeTag: idSchema,
+  /** The version of each unit that has no entry in `units`. */
+  baseTag: idSchema,
+  baseUpdatedAt: instantSchema,
+  units: z.record(z.string(), unitStateSchema),
+});
+
+export type UnitVersion = z.infer<typeof unitVersionSchema>;
+
+export type UnitState = z.infer<typeof unitStateSchema>;
+
 /** Any record or tombstone, including types and fields that only a later release defines. */
 export const storedRecordSchema = envelopeSchema
-  .extend({ photoNames: z.array(photoNameSchema).optional() })
+  .extend({ photoNames: z.array(photoNameSchema).optional(), versions: versionsSchema.optional() })
   .loose();
 
 export type StoredRecord = z.infer<typeof storedRecordSchema>;

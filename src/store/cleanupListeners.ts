@@ -1,5 +1,8 @@
 import { selectDraftPhotoNames } from './diary/draftThunks';
-import { appStarted } from './events';
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { eraseExpiredDeletions } from './deletionsApi';
+import { appForegrounded, appStarted } from './events';
 import { deleteUnreferencedPhotos } from './photoThunks';
 import { recordsApi } from './recordsApi';
 import { commitStagedDeletions, deletionStaged, UNDO_TIMEOUT_MS } from './recordThunks';
@@ -40,6 +43,11 @@ export function registerCleanupListeners(startListening: StartListening): void {
         deleteUnreferencedPhotos(photoNames.filter(name => !draftPhotoNames.includes(name)))
       );
     },
+  });
+
+  startListening({
+    matcher: isAnyOf(appStarted, appForegrounded),
+    effect: (_action, { dispatch }) => dispatch(eraseExpiredDeletions()),
   });
 
   startListening({

@@ -20,7 +20,7 @@ export function copyPhotos(recordId: string, photoNames: string[]): AppThunk<str
 }
 
 /**
- * Deletes those of `photoNames` that no record or conflict copy lists at this moment: a later merge
+ * Deletes those of `photoNames` that no live or retained record lists at this moment: a later merge
  * can have restored a reference. Never rejects, because the next launch tries again.
  */
 export function deleteUnreferencedPhotos(photoNames: string[]): AppThunk {

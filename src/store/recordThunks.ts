@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import type { WriteResult } from '@/database/recordWrites';
+import type { WriteContext, WriteResult } from '@/database/writeContext';
 import type { RecordChange } from '@/domain/records/recordChanges';
 
 import { recordsChanged, type ChangeOrigin } from './events';
@@ -15,7 +15,10 @@ export const deletionStaged = createAction('records/deletionStaged');
 /** Refreshes queries, notifies listeners and deletes removed photos after a committed write. */
 export function publishWriteResult(result: WriteResult, origin: ChangeOrigin): AppThunk {
   return async dispatch => {
-    const { recordTypes, removedPhotoNames } = result;
+    const { recordTypes, removedPhotoNames, copiedPhotoNames = [] } = result;
+    if (copiedPhotoNames.length > 0) {
+      dispatch(recordsApi.util.invalidateTags(copiedPhotoNames.map(id => ({ type: 'Photo', id }))));
+    }
     if (recordTypes.length > 0) {
       dispatch(recordsApi.util.invalidateTags(recordTypes.map(getRecordTag)));
       dispatch(recordsChanged({ recordTypes, origin }));
@@ -44,5 +47,13 @@ export function setDeletionStaged(id: string, isStaged: boolean): AppThunk {
 export function commitStagedDeletions(): AppThunk {
   return async (dispatch, _getState, { recordRepository }) => {
     await dispatch(publishWriteResult(await recordRepository.commitStagedDeletions(), 'local'));
+  };
+}
+
+/** Runs `write` in one transaction, for a write that is not a list of record changes. */
+export function runLocalWrite(write: (context: WriteContext) => Promise<WriteResult>): AppThunk {
+  return async (dispatch, _getState, { database, services }) => {
+    const result = await database.runTransaction(connection => write({ ...services, connection }));
+    await dispatch(publishWriteResult(result, 'local'));
   };
 }

@@ -1,24 +1,47 @@
-import { deleteRedundantConflictCopies, insertConflictCopy } from '@/database/conflictCopies';
-import { selectLocalVersions, upsertStoredRecord } from '@/database/recordRows';
+import { groupDeletedRecords } from '@/database/deletedRecords';
+import { repeatCascades } from '@/database/deletionCascade';
+import { followChildMerges } from '@/database/mergedChildren';
+import { selectLocalVersions } from '@/database/recordRows';
+import { updateReferences } from '@/database/relocateRecords';
+import { followRestorations } from '@/database/restoreRecords';
+import { storeMergedRecord } from '@/database/storeMergedRecord';
 import {
   mergeWriteResults,
-  repeatCascades,
+  writeEach,
   type WriteContext,
   type WriteResult,
-} from '@/database/recordWrites';
-import { isLostEdit } from '@/domain/sync/conflict';
-import { isNewerVersion } from '@/domain/sync/versionOrder';
+} from '@/database/writeContext';
+import { listOwnerIds } from '@/domain/records/derivedIds';
+import { listReferencedIds } from '@/domain/records/recordReferences';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
-function getNewestVersions(records: StoredRecord[]): Map<string, StoredRecord> {
-  const versions = new Map<string, StoredRecord>();
-  for (const record of records) {
-    const otherVersion = versions.get(record.id);
-    if (!otherVersion || isNewerVersion(record, otherVersion)) {
-      versions.set(record.id, record);
-    }
-  }
-  return versions;
+async function storeRecords(
+  { connection, clock }: WriteContext,
+  records: StoredRecord[]
+): Promise<WriteResult> {
+  const ids = records.map(record => record.id);
+  const initialVersions = await selectLocalVersions(connection, ids);
+  const storedIds = new Set<string>();
+  return writeEach(records, async record => {
+    // Duplicate files hold several copies of one record.
+    const versions = storedIds.has(record.id)
+      ? await selectLocalVersions(connection, [record.id])
+      : initialVersions;
+    storedIds.add(record.id);
+    return storeMergedRecord(connection, versions.get(record.id), record, clock.getNow());
+  });
+}
+
+async function updateMergedReferences(
+  context: WriteContext,
+  records: StoredRecord[]
+): Promise<WriteResult> {
+  const ids = records.filter(record => listReferencedIds(record).length > 0).map(({ id }) => id);
+  const versions = await selectLocalVersions(context.connection, ids);
+  return updateReferences(
+    context,
+    [...versions.values()].map(({ record }) => record)
+  );
 }
 
 /** Merges validated `records` from the cloud or a backup. Call it inside a transaction. */
@@ -26,29 +49,17 @@ export async function mergeRecords(
   context: WriteContext,
   records: StoredRecord[]
 ): Promise<WriteResult> {
-  const { connection } = context;
-  const incomingVersions = getNewestVersions(records);
-  const localVersions = await selectLocalVersions(connection, [...incomingVersions.keys()]);
-  const results: WriteResult[] = [];
-  const ownerIds: string[] = [];
-
-  for (const record of incomingVersions.values()) {
-    const local = localVersions.get(record.id);
-    if (local && !isNewerVersion(record, local.record)) {
-      continue;
-    }
-    if (local?.isLocalEdit && isLostEdit(local.record, record)) {
-      await insertConflictCopy(connection, local.record);
-    }
-    await upsertStoredRecord(connection, record);
-    results.push({
-      recordTypes: [record.recordType],
-      removedPhotoNames: local?.record.photoNames ?? [],
-    });
-    ownerIds.push(record.childId, record.parentId ?? record.childId, record.id);
+  const result = await storeRecords(context, records);
+  if (result.recordTypes.length === 0) {
+    return result;
   }
-
-  results.push(await repeatCascades(context, ownerIds));
-  await deleteRedundantConflictCopies(connection);
-  return mergeWriteResults(results);
+  await groupDeletedRecords(context.connection);
+  const ids = records.map(record => record.id);
+  return mergeWriteResults([
+    result,
+    await repeatCascades(context, [...ids, ...records.flatMap(listOwnerIds)]),
+    await followRestorations(context, ids),
+    await followChildMerges(context, { hasChildChanged: result.recordTypes.includes('child') }),
+    await updateMergedReferences(context, records),
+  ]);
 }

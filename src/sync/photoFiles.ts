@@ -1,13 +1,10 @@
-import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { PhotoStorage } from '@/services/core';
+
+export { listPhotoNames } from '@/domain/sync/recordVersions';
 
 const JPEG_START_MARKER = 0xffd8;
 const JPEG_END_MARKER = 0xffd9;
 const MARKER_SIZE = 2;
-
-export function listPhotoNames(record: StoredRecord): string[] {
-  return record.photoNames ?? [];
-}
 
 /** True when `bytes` is empty, or starts a JPEG image and does not end it. */
 export function isTruncatedPhoto(bytes: Uint8Array): boolean {

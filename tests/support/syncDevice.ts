@@ -2,14 +2,15 @@ import { strFromU8, strToU8 } from 'fflate';
 
 import { concatenateBytes } from '@/adapters/sync/concatenateBytes';
 import { listChildProfiles } from '@/database/childProfiles';
-import { selectConflicts } from '@/database/conflictCopies';
+import { resolveConflict, selectDisputedRecords } from '@/database/conflicts';
+import { selectDeletedItems } from '@/database/recentlyDeleted';
 import { selectStoredRecordsAfter } from '@/database/recordRows';
-import type { WriteResult } from '@/database/recordWrites';
+import { restoreDeletedItem } from '@/database/restoreRecords';
+import type { WriteContext, WriteResult } from '@/database/writeContext';
 import type { RecordChange } from '@/domain/records/recordChanges';
 import { mergeBackup, type ImportOptions } from '@/sync/backup/mergeBackup';
 import { verifyBackup } from '@/sync/backup/verifyBackup';
 import { writeBackup } from '@/sync/backup/writeBackup';
-import { resolveConflict, type ConflictResolution } from '@/sync/resolveConflict';
 import { runSync } from '@/sync/runSync';
 import type { SyncContext, TransferContext } from '@/sync/syncRun';
 
@@ -44,7 +45,11 @@ export async function createSyncDevice(
     onPhotoStored: () => undefined,
     onProgress: () => undefined,
   };
-  const listConflicts = () => database.runExclusive(selectConflicts);
+  const listDisputes = () => database.runExclusive(selectDisputedRecords);
+  const runWrite = (write: (writeContext: WriteContext) => Promise<WriteResult>) =>
+    database
+      .runTransaction(connection => write({ ...services, connection }))
+      .then(deleteRemovedPhotos);
   const writeRecords = (...recordChanges: RecordChange[]) =>
     repository.writeRecords(recordChanges).then(deleteRemovedPhotos);
   const updateRecord = (id: string, fields: object) => writeRecords({ kind: 'update', id, fields });
@@ -53,7 +58,8 @@ export async function createSyncDevice(
     ...testRepository,
     cloud,
     context,
-    listConflicts,
+    listDisputes,
+    runWrite,
     writeRecords,
     updateRecord,
     listProfiles: () => listChildProfiles(repository),
@@ -80,10 +86,16 @@ export async function createSyncDevice(
       });
       return result.outcome;
     },
-    resolveFirstConflict: async (resolution: ConflictResolution) => {
-      const [conflict] = await listConflicts();
-      await deleteRemovedPhotos(await resolveConflict(context, conflict!, resolution));
+    /** Option 0 is the value that the record shows. */
+    resolveFirstConflict: async (optionIndex: number) => {
+      const { recordIds, conflicts } = (await listDisputes())[0]!;
+      const { unitKey, options } = conflicts[0]!;
+      const resolution = { recordIds, unitKey, fields: options[optionIndex]!.fields };
+      await runWrite(writeContext => resolveConflict(writeContext, resolution));
     },
+    listDeletedItems: (filter?: { hasNotice: boolean }) =>
+      database.runExclusive(connection => selectDeletedItems(connection, filter)),
+    restoreItem: (id: string) => runWrite(writeContext => restoreDeletedItem(writeContext, id)),
     exportBackup: async () => {
       const chunks: Uint8Array[] = [];
       await writeBackup(context, async chunk => void chunks.push(chunk));

@@ -1,5 +1,7 @@
 import type { RecordFields, RecordType } from '@/schemas/records';
 
+import { isMergedByEntry, pickFields } from './mergeUnits';
+
 interface RecordIds {
   /** Generated when omitted. */
   id?: string;
@@ -17,6 +19,8 @@ export interface UpdateChange {
   kind: 'update';
   id: string;
   fields: object;
+  /** The values that the caller read of those `fields` that merge by entry. */
+  baseFields?: object;
 }
 
 interface DeleteChange {
@@ -47,7 +51,15 @@ export function buildUpdate<T extends RecordType>(
   const changedEntries = Object.entries(fields).filter(
     ([name, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[name])
   );
-  return { kind: 'update', id: baseRecord.id, fields: Object.fromEntries(changedEntries) };
+  const entryFieldNames = changedEntries
+    .map(([name]) => name)
+    .filter(name => isMergedByEntry(baseRecord.recordType, name));
+  return {
+    kind: 'update',
+    id: baseRecord.id,
+    fields: Object.fromEntries(changedEntries),
+    ...(entryFieldNames.length > 0 && { baseFields: pickFields(baseRecord, entryFieldNames) }),
+  };
 }
 
 /** Moves the record with `id`, and every record that it owns, to the child with `childId`. */
@@ -55,7 +67,7 @@ export function buildMove(id: string, childId: string): UpdateChange {
   return { kind: 'update', id, fields: { childId } };
 }
 
-/** Deletes the record with `id`, every record that it owns, and their photos. */
+/** Moves the record with `id`, and every record that it owns, to Recently deleted. */
 export function buildDelete(id: string): DeleteChange {
   return { kind: 'delete', id };
 }

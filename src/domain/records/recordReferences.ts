@@ -1,6 +1,8 @@
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
 
+import { pickFields } from './mergeUnits';
+
 export type MapId = (id: string) => string;
 
 const ENVELOPE_ID_FIELDS = ['id', 'childId', 'parentId'];
@@ -36,4 +38,29 @@ export function mapRecordIds(record: StoredRecord, mapId: MapId): StoredRecord {
     mappedRecord = mapPath(mappedRecord, path.split('.'), mapId);
   }
   return mappedRecord as StoredRecord;
+}
+
+/** Returns the top-level fields of `recordType` that hold references. */
+export function listReferenceFieldNames(recordType: string): string[] {
+  const { referenceFields = [] } = getRecordRules(recordType);
+  return [...new Set(referenceFields.map(path => path.split('.')[0]!))];
+}
+
+/** Returns the fields of `record` that hold references, with `mapId` applied to each. */
+export function mapReferences(record: StoredRecord, mapId: MapId): object {
+  const { referenceFields = [] } = getRecordRules(record.recordType);
+  let fields: unknown = pickFields(record, listReferenceFieldNames(record.recordType));
+  for (const path of referenceFields) {
+    fields = mapPath(fields, path.split('.'), mapId);
+  }
+  return fields as object;
+}
+
+export function listReferencedIds(record: StoredRecord): string[] {
+  const ids = new Set<string>();
+  mapReferences(record, id => {
+    ids.add(id);
+    return id;
+  });
+  return [...ids];
 }

@@ -3,4 +3,5 @@ export type SyncRoutes = {
   Backup: undefined;
   Restore: undefined;
   Conflicts: undefined;
+  RecentlyDeleted: undefined;
 };

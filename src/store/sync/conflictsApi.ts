@@ -1,30 +1,29 @@
-import { selectConflicts } from '@/database/conflictCopies';
-import type { Conflict } from '@/domain/sync/conflict';
+import {
+  resolveConflict,
+  selectDisputedRecords,
+  type ConflictResolution,
+} from '@/database/conflicts';
+import { mergeChildren } from '@/database/mergedChildren';
+import type { DisputedRecord } from '@/domain/sync/conflicts';
 import { RECORD_TYPES } from '@/schemas/records';
-import { resolveConflict, type ConflictResolution } from '@/sync/resolveConflict';
 
 import { getRecordTag, recordsApi } from '../recordsApi';
-import { publishWriteResult } from '../recordThunks';
+import { runLocalWrite } from '../recordThunks';
 import type { AppThunk } from '../types';
-import { loadSyncStatus } from './syncThunks';
 
-export const conflictsApi = recordsApi
-  .enhanceEndpoints({ addTagTypes: ['Conflict'] })
-  .injectEndpoints({
-    endpoints: build => ({
-      listConflicts: build.query<Conflict[], void>({
-        query: () => context => context.database.runExclusive(selectConflicts),
-        providesTags: ['Conflict', ...RECORD_TYPES.map(getRecordTag)],
-      }),
+export const conflictsApi = recordsApi.injectEndpoints({
+  endpoints: build => ({
+    listDisputedRecords: build.query<DisputedRecord[], void>({
+      query: () => context => context.database.runExclusive(selectDisputedRecords),
+      providesTags: RECORD_TYPES.map(getRecordTag),
     }),
-  });
+  }),
+});
 
-export function applyResolution(conflict: Conflict, resolution: ConflictResolution): AppThunk {
-  return async (dispatch, _getState, context) => {
-    await dispatch(
-      publishWriteResult(await resolveConflict(context, conflict, resolution), 'local')
-    );
-    dispatch(conflictsApi.util.invalidateTags(['Conflict']));
-    await dispatch(loadSyncStatus());
-  };
+export function applyResolution(resolution: ConflictResolution): AppThunk {
+  return runLocalWrite(context => resolveConflict(context, resolution));
+}
+
+export function applyChildMerge(childIds: [string, string]): AppThunk {
+  return runLocalWrite(context => mergeChildren(context, childIds));
 }

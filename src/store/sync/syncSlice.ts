@@ -47,7 +47,6 @@ const initialState: SyncStatus = {
   missingRecordCount: 0,
   missingAllergyCount: 0,
   missingPhotoCount: 0,
-  conflictCount: 0,
   backupTask: null,
   backupPercent: 0,
 };

@@ -4,6 +4,8 @@ import { chefCard } from './chefCard';
 import { allergies, children } from './children';
 import { clinic } from './clinic';
 import { common, failure, forms, photos, validation } from './common';
+import { conflicts, duplicates } from './conflicts';
+import { deletions } from './deletions';
 import { diary } from './diary';
 import { documents } from './documents';
 import { emergency } from './emergency';
@@ -28,9 +30,12 @@ export const en = {
   children,
   clinic,
   common,
+  conflicts,
+  deletions,
   diary,
   disclaimer,
   documents,
+  duplicates,
   emergency,
   failure,
   forms,

@@ -1,10 +1,11 @@
 import '@/translations/i18n';
 
-import { isContentField } from '@/domain/sync/conflict';
-import { formatConflict } from '@/presenters/conflictText';
+import { t, type ParseKeys } from 'i18next';
+
+import { isContentField } from '@/domain/records/mergeUnits';
+import { formatRecordHeading } from '@/presenters/conflictText';
 import { getDateFormatter } from '@/presenters/dateFormatter';
 import { formatRecord } from '@/presenters/recordText';
-import { envelopeSchema } from '@/schemas/recordEnvelope';
 import { getRecordRules, RECORD_TYPES, type FamilyRecord } from '@/schemas/records';
 
 import { createFakeDevice } from '../../../dev/fakes/fakeDevice';
@@ -49,15 +50,13 @@ describe.each(EDITABLE_TYPES)('%s', recordType => {
     expect([...unreadFields].filter(name => !UNFORMATTED_FIELDS.includes(name))).toEqual([]);
   });
 
-  test('shows a lost edit without keys, JSON or timestamps', () => {
-    const currentRecord = { ...envelopeSchema.parse(record), deleted: true };
+  test('is shown without keys, JSON or timestamps', () => {
+    const { fields } = formatRecord(record, CONTEXT)!;
 
-    const { title, subtitle, losingVersion } = formatConflict(
-      { id: 'conflict', losingRecord: record, currentRecord },
-      CONTEXT
-    );
-
-    const texts = [title, subtitle, ...losingVersion!.fields.flatMap(Object.values)];
+    const texts = [
+      ...Object.values(formatRecordHeading(record, CONTEXT)),
+      ...Object.entries(fields).flatMap(([key, value]) => [t(key as ParseKeys), value ?? '']),
+    ];
     expect(texts.join('\n')).not.toMatch(
       /\b[a-z]+[A-Z]|[a-z]\.[a-z]|[{}]|\d{4}-\d\d|undefined|null/
     );

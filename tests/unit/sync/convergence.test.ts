@@ -1,5 +1,8 @@
 import * as fc from 'fast-check';
 
+import { getFieldValues } from '@/domain/records/fieldValues';
+
+import { getOriginalId, listVisibleRecords } from './simulatedUser';
 import { createSimulation, FAULTS, type Operation } from './syncSimulation';
 import { createSyncDevice, listFileNames, type SyncDevice } from '../../support/syncDevice';
 
@@ -11,7 +14,8 @@ const operationArbitrary: fc.Arbitrary<Operation> = fc.record({
     { weight: 14, arbitrary: fc.constant('sync' as const) },
     { weight: 10, arbitrary: fc.constant('edit' as const) },
     { weight: 10, arbitrary: fc.constantFrom('insert', 'setPhoto', 'applyDelayedWrite') },
-    { weight: 2, arbitrary: fc.constant('delete' as const) },
+    { weight: 6, arbitrary: fc.constantFrom('editInFormat1', 'syncFormat1') },
+    { weight: 8, arbitrary: fc.constantFrom('delete', 'restore', 'resolve', 'importBackup') },
     { weight: 1, arbitrary: fc.constant('emptyCloud' as const) }
   ),
   deviceIndex: fc.nat(2),
@@ -29,22 +33,39 @@ async function readDeviceState(device: SyncDevice) {
   return { records, photoNames: listedNames.filter(name => storedNames.includes(name)) };
 }
 
-/** Returns the writes that are not present, superseded, deleted by a user or recoverable. */
-async function findLostWrites({ devices, writtenVersions, deletedCopies }: Simulation) {
-  const deletions = writtenVersions.filter(version => version.deleted);
-  const conflicts = (await Promise.all(devices.map(device => device.listConflicts()))).flat();
-  const accountedTags = [
-    ...(await devices[0]!.listStoredRecords()),
-    ...conflicts.map(conflict => conflict.losingRecord),
-    ...deletions,
-    ...deletedCopies,
-  ].flatMap(version => [version.changeTag, ...version.ancestorTags]);
+/** Returns the edits that `device` neither shows nor offers, and that no write has seen. */
+async function findLostEdits({ user, format1Phone }: Simulation, device: SyncDevice) {
+  const records = await listVisibleRecords(device);
+  const disputedIds = (await device.listDisputes()).map(dispute => dispute.id);
+  return user.edits.filter(({ id, fieldName, value }) => {
+    const record = records.find(other => getOriginalId(other.id) === id);
+    const isKept =
+      !record ||
+      record[fieldName] === value ||
+      (disputedIds.includes(record.id) && getFieldValues(record, fieldName).includes(value));
+    return (
+      !isKept &&
+      !user.replacedValues.has(value) &&
+      !format1Phone.conflictCopies.some(
+        copy => copy[fieldName] === value && user.format1Values.has(value)
+      )
+    );
+  });
+}
 
-  return writtenVersions.filter(
-    ({ changeTag, childId, parentId }) =>
-      !accountedTags.includes(changeTag) &&
-      !deletions.some(({ id }) => id === childId || id === parentId)
-  );
+/** Restores every item of Recently deleted on every device. */
+async function restoreAllItems({ devices, syncWithoutFaults }: Simulation) {
+  for (const device of [...devices, ...devices]) {
+    const findItem = async () => (await device.listDeletedItems()).find(item => item.isRestorable);
+    let item = await findItem();
+    if (item) {
+      while (item) {
+        await device.restoreItem(item.id);
+        item = await findItem();
+      }
+      await syncWithoutFaults();
+    }
+  }
 }
 
 /** Returns the live records and the cloud photos whose owner is deleted. */
@@ -60,17 +81,15 @@ async function findOrphans({ devices, account }: Simulation) {
   ];
 }
 
-/** Returns the writes that their own ancestor replaced, and the child deletions that were undone. */
-async function findRevertedWrites({ devices, writtenVersions }: Simulation) {
-  const records = await devices[0]!.listStoredRecords();
-  return writtenVersions.filter(version => {
-    const currentRecord = records.find(record => record.id === version.id)!;
-    const isChildDeletion = version.recordType === 'child' && version.deleted;
-    return (
-      version.ancestorTags.includes(currentRecord.changeTag) ||
-      (isChildDeletion && !currentRecord.deleted)
-    );
-  });
+async function expectConvergence(simulation: Simulation, newPhone: SyncDevice) {
+  await newPhone.runSync();
+  const expectedState = await readDeviceState(newPhone);
+  for (const device of simulation.devices) {
+    expect(await readDeviceState(device)).toEqual(expectedState);
+    expect(await findLostEdits(simulation, device)).toEqual([]);
+  }
+  expect(await findLostEdits(simulation, newPhone)).toEqual([]);
+  expect(await findOrphans(simulation)).toEqual([]);
 }
 
 async function checkConvergence(operations: Operation[]) {
@@ -81,19 +100,18 @@ async function checkConvergence(operations: Operation[]) {
 
   await simulation.syncWithoutFaults();
   const newPhone = await createSyncDevice(simulation.account);
-  await newPhone.runSync();
+  await expectConvergence(simulation, newPhone);
 
-  const expectedState = await readDeviceState(newPhone);
-  for (const device of simulation.devices) {
-    expect(await readDeviceState(device)).toEqual(expectedState);
-  }
-  expect(await findLostWrites(simulation)).toEqual([]);
-  expect(await findRevertedWrites(simulation)).toEqual([]);
-  expect(await findOrphans(simulation)).toEqual([]);
+  await restoreAllItems(simulation);
+  await expectConvergence(simulation, newPhone);
+  const ids = (await listVisibleRecords(newPhone)).map(record => getOriginalId(record.id));
+  expect(ids.sort()).toEqual(simulation.user.insertedIds.sort());
+
+  await Promise.all([...simulation.devices, newPhone].map(device => device.database.close()));
 }
 
 test.each(Array.from({ length: SEED_COUNT }, (_value, index) => FIRST_SEED + index))(
-  'three devices converge without a lost write, seed %d',
+  'devices converge, lose no edit and can restore every record, seed %d',
   seed =>
     fc.assert(
       fc.asyncProperty(
@@ -104,6 +122,7 @@ test.each(Array.from({ length: SEED_COUNT }, (_value, index) => FIRST_SEED + ind
         seed,
         numRuns: 1,
         unbiased: true,
+        endOnFailure: true,
       }
     )
 );

@@ -147,7 +147,7 @@ describe('photos', () => {
     for (let index = 0; index < BATCH_SIZE; index += 1) {
       writeVersion({ ...descendant, changeTag: 'a', photoNames: [] });
     }
-    writeVersion({ ...descendant, changeTag: 'b' });
+    writeVersion({ ...descendant, changeTag: 'b', ancestorTags: ['a'], versions: undefined });
     jest.spyOn(phone.services.clock, 'getNow').mockReturnValue(new Date());
 
     await phone.runSync();

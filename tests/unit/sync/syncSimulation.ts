@@ -1,14 +1,13 @@
-import { buildDelete, type InsertChange } from '@/domain/records/recordChanges';
-import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { CloudStore } from '@/services/sync';
+import { mergeRecords } from '@/sync/mergeRecords';
 
+import { createSimulatedUser, selectItem, type UserAction } from './simulatedUser';
 import { computeRevision, createFakeCloudAccount } from '../../../dev/fakes/sync/fakeCloudAccount';
-import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
-import { buildReaction } from '../../../dev/fixtures/diary';
-import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
-import { createSyncDevice, syncDevices, type SyncDevice } from '../../support/syncDevice';
+import { createFormat1Phone } from '../../support/format1Phone';
+import { createSyncDevice, syncDevices } from '../../support/syncDevice';
 
 const DAY_MS = 86_400_000;
+const MAX_SYNC_ROUND_COUNT = 5;
 
 export const FAULTS = [
   'none',
@@ -21,7 +20,14 @@ export const FAULTS = [
 ] as const;
 
 export interface Operation {
-  kind: 'insert' | 'edit' | 'setPhoto' | 'delete' | 'sync' | 'applyDelayedWrite' | 'emptyCloud';
+  kind:
+    | UserAction
+    | 'sync'
+    | 'importBackup'
+    | 'editInFormat1'
+    | 'syncFormat1'
+    | 'applyDelayedWrite'
+    | 'emptyCloud';
   deviceIndex: number;
   /** Selects the target among the candidates of the moment. */
   selector: number;
@@ -29,33 +35,14 @@ export interface Operation {
   faults: (typeof FAULTS)[number][];
 }
 
-function selectItem<TItem>(items: TItem[], selector: number) {
-  return items[selector % items.length];
-}
-
-function listPossibleInserts(id: string, liveRecords: StoredRecord[]): InsertChange[] {
-  const children = liveRecords.filter(record => record.recordType === 'child');
-  const plans = liveRecords.filter(record => record.recordType === 'oitPlan');
-  return [
-    buildChild(id),
-    ...children.flatMap(child => [
-      buildAllergy(child.id, 'milk'),
-      buildReaction(child.id),
-      buildOitPlan({ id, childId: child.id }),
-    ]),
-    ...plans.map(plan => buildOitDose(plan, plan.updatedAt)),
-  ].map(change => ({ ...change, id }));
-}
-
-/** Three devices with clocks a day apart, on one faulty cloud. Time and ids are deterministic. */
+/**
+ * Three devices with clocks a day apart, and a format 1 phone, on one faulty cloud. Time and ids
+ * are deterministic.
+ */
 export async function createSimulation() {
   const account = createFakeCloudAccount();
   const devices = await Promise.all([0, 1, 2].map(() => createSyncDevice(account)));
   const delayedWrites: (() => unknown)[] = [];
-  /** Every version that a user wrote, deletions included. */
-  const writtenVersions: StoredRecord[] = [];
-  /** The conflict copies that a user deleted along with their record. */
-  const deletedCopies: StoredRecord[] = [];
   let operationCount = 0;
   let idCount = 0;
   const createId = () => `id${(++idCount * 7919) % 10_007}`;
@@ -65,6 +52,9 @@ export async function createSimulation() {
       new Date(Date.UTC(2027, 0) + index * DAY_MS + operationCount * 1000);
     services.idGenerator.createId = createId;
   }
+
+  const format1Phone = createFormat1Phone(account, devices[1]!.services);
+  const user = createSimulatedUser(createId);
 
   function createFaultyStore({ deviceIndex, faults }: Operation): CloudStore {
     const { store } = devices[deviceIndex]!.cloud;
@@ -106,58 +96,53 @@ export async function createSimulation() {
     };
   }
 
-  async function applyUserWrite(
-    device: SyncDevice,
-    { kind, selector }: Pick<Operation, 'kind' | 'selector'>
-  ) {
-    const liveRecords = (await device.listStoredRecords()).filter(record => !record.deleted);
-    const candidates = liveRecords.filter(
-      record => kind !== 'setPhoto' || record.recordType === 'reaction'
-    );
-    const id = kind === 'insert' ? createId() : selectItem(candidates, selector)?.id;
-    if (!id) {
-      return;
-    }
-    if (kind === 'insert') {
-      await device.writeRecords(selectItem(listPossibleInserts(id, liveRecords), selector)!);
-    } else if (kind === 'edit') {
-      await device.updateRecord(id, { notes: `Edit ${operationCount}` });
-    } else if (kind === 'setPhoto') {
-      await device.setPhoto(id, createId());
-    } else {
-      const copies = (await device.listConflicts()).map(conflict => conflict.losingRecord);
-      deletedCopies.push(...copies.filter(copy => copy.id === id));
-      await device.writeRecords(buildDelete(id));
-    }
-    writtenVersions.push(await device.readStoredRecord(id));
-  }
-
   async function applyOperation(operation: Operation) {
     const device = devices[operation.deviceIndex]!;
     operationCount += 1;
     switch (operation.kind) {
       case 'sync':
         return device.runSync({ cloudStore: createFaultyStore(operation) });
+      case 'importBackup':
+        return device.runWrite(async context =>
+          mergeRecords(
+            context,
+            await selectItem(devices, operation.deviceIndex + 1)!.listStoredRecords()
+          )
+        );
+      case 'editInFormat1':
+        return user.editOnFormat1Phone(format1Phone, operation.selector);
+      case 'syncFormat1':
+        return format1Phone.runSync();
       case 'applyDelayedWrite':
         return delayedWrites.splice(operation.selector % delayedWrites.length, 1)[0]?.();
       case 'emptyCloud':
         return [...account.files.keys()].forEach(account.deleteFile);
       default:
-        return applyUserWrite(device, operation);
+        return user.actions[operation.kind](device, operation.selector);
     }
   }
 
   /** Applies the delayed writes, then syncs every device without faults. */
   async function syncWithoutFaults() {
     delayedWrites.splice(0).forEach(applyWrite => applyWrite());
-    await syncDevices(...devices);
+    const readCloudState = () =>
+      [...account.files.values()].map(file => file.name + file.revision).join();
+    for (let roundCount = 0; roundCount < MAX_SYNC_ROUND_COUNT; roundCount += 1) {
+      const previousState = readCloudState();
+      await syncDevices(...devices);
+      const uploadCount = format1Phone.runSync();
+      if (uploadCount === 0 && readCloudState() === previousState) {
+        return;
+      }
+    }
+    throw new Error(`The cloud still changes after ${MAX_SYNC_ROUND_COUNT} rounds`);
   }
 
   // A child with an allergy, a reaction, a plan and a dose.
   for (const selector of [0, 1, 2, 3, 4]) {
-    await applyUserWrite(devices[0]!, { kind: 'insert', selector });
+    await user.actions.insert(devices[0]!, selector);
   }
   await syncWithoutFaults();
 
-  return { account, devices, writtenVersions, deletedCopies, applyOperation, syncWithoutFaults };
+  return { account, devices, format1Phone, user, applyOperation, syncWithoutFaults };
 }

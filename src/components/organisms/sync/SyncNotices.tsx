@@ -1,31 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useAppSelector } from '@/hooks/useAppStore';
 
+import { ConflictNotice } from '../conflicts/ConflictNotice';
+import { DeletionNotice } from '../deletions/DeletionNotice';
 import { MissingPhotosNotice, MissingRecordsNotice } from './MissingDataNotices';
 import { InterruptedImportNotice, UnfinishedCloudRestoreNotice } from './UnfinishedRestoreNotices';
 
 /** One card for each kind of data that this device lacks or cannot display. */
 export function SyncNotices(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const conflictCount = useAppSelector(({ sync }) => sync.conflictCount);
   const hasIncompatibleFiles = useAppSelector(({ sync }) => sync.incompatibleFileCount > 0);
 
   return (
     <>
-      {conflictCount > 0 && (
-        <StatusCard
-          tone='warning'
-          icon='compare-horizontal'
-          title={t('sync.conflicts.count', { count: conflictCount })}
-          description={t('sync.conflicts.description')}
-          onPress={() => navigation.navigate('Conflicts')}
-        />
-      )}
+      <ConflictNotice />
+      <DeletionNotice />
       <UnfinishedCloudRestoreNotice />
       <InterruptedImportNotice />
       <MissingRecordsNotice />

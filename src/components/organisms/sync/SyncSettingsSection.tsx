@@ -31,6 +31,12 @@ export function SyncSettingsSection(): ReactNode {
           leading={<IconBadge icon='archive-outline' />}
           onPress={() => navigation.navigate('Backup')}
         />
+        <ListRow
+          title={t('deletions.title')}
+          description={t('deletions.hint')}
+          leading={<IconBadge icon='delete-restore' />}
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
       </ListGroup>
     </Section>
   );

@@ -1,0 +1,44 @@
+import { upgradeStoredRecord } from '@/domain/records/parseRecord';
+import type { StoredRecord } from '@/schemas/recordEnvelope';
+import type { SqlConnection } from '@/services/core';
+
+import { groupDeletedRecords } from './deletedRecords';
+import { selectStoredRecord, toRecordRow, toStoredRecord, type RecordRow } from './recordRows';
+import { storeMergedRecord } from './storeMergedRecord';
+
+/**
+ * Merges each format 1 conflict copy into its record, where the differing fields become conflicts.
+ * A copy whose record is deleted moves to Recently deleted, with a notice.
+ */
+async function mergeConflictCopies(connection: SqlConnection): Promise<void> {
+  const rows = await connection.selectRows<{ record: string }>(
+    'SELECT record FROM conflict_copies ORDER BY id',
+    []
+  );
+  for (const row of rows) {
+    const copy = upgradeStoredRecord(JSON.parse(row.record) as StoredRecord);
+    const record = await selectStoredRecord(connection, copy.id);
+    const local = record
+      ? { record: upgradeStoredRecord(record), isUnsyncedEdit: true }
+      : undefined;
+    await storeMergedRecord(connection, local, copy, new Date(copy.updatedAt));
+  }
+  await groupDeletedRecords(connection);
+  await connection.executeScript('DROP TABLE conflict_copies');
+}
+
+/** Finds the conflicts in the version data that this device received while it ran format 1. */
+async function deriveReceivedConflicts(connection: SqlConnection): Promise<void> {
+  const rows = await connection.selectRows<RecordRow>(
+    'SELECT * FROM records WHERE versions IS NOT NULL',
+    []
+  );
+  for (const { id, conflicts } of rows.map(row => toRecordRow(toStoredRecord(row)))) {
+    await connection.runStatement('UPDATE records SET conflicts = ? WHERE id = ?', [conflicts, id]);
+  }
+}
+
+export async function migrateConflicts(connection: SqlConnection): Promise<void> {
+  await deriveReceivedConflicts(connection);
+  await mergeConflictCopies(connection);
+}

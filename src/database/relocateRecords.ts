@@ -1,0 +1,156 @@
+import { listOwnerIds } from '@/domain/records/derivedIds';
+import {
+  listReferencedIds,
+  listReferenceFieldNames,
+  mapPhotoName,
+  mapReferences,
+} from '@/domain/records/recordReferences';
+import { applyDerivedEdit, changeRecordId, reviveRecord } from '@/domain/sync/editRecord';
+import { listPhotoNames } from '@/domain/sync/recordVersions';
+import { isLaterStamp } from '@/domain/sync/versionOrder';
+import type { StoredRecord } from '@/schemas/recordEnvelope';
+import { getRecordRules, RECORD_TYPES } from '@/schemas/records';
+
+import {
+  selectLocalVersions,
+  toStoredRecord,
+  upsertStoredRecord,
+  type RecordRow,
+} from './recordRows';
+import { storeMergedRecord } from './storeMergedRecord';
+import { selectSuccessors, type Successor } from './successorIds';
+import { enqueueRecord } from './syncQueue';
+import {
+  EMPTY_WRITE_RESULT,
+  createNextStamp,
+  writeEach,
+  type WriteContext,
+  type WriteResult,
+} from './writeContext';
+
+/** New ids by previous id. */
+export type IdMap = ReadonlyMap<string, string>;
+
+function getLiveId(successors: Map<string, Successor>, id: string): string {
+  const successor = successors.get(id);
+  return successor?.isLive ? successor.id : id;
+}
+
+/** A photo's name holds its record's id, so a record under a new id needs copies. */
+async function copyPhotos(
+  { connection, photoStorage }: WriteContext,
+  source: StoredRecord,
+  targetId: string
+): Promise<string[]> {
+  const copyNames: string[] = [];
+  for (const photoName of listPhotoNames(source)) {
+    const copyName = mapPhotoName(photoName, () => targetId);
+    if (copyName !== photoName && (await photoStorage.getPhotoUri(photoName)) !== null) {
+      await photoStorage.writeBytes(copyName, await photoStorage.readBytes(photoName));
+      copyNames.push(copyName);
+    }
+  }
+  if (copyNames.length > 0) {
+    await enqueueRecord(connection, targetId);
+  }
+  return copyNames;
+}
+
+/**
+ * Stores `source` under `targetId` with `fields` changed. A live record with that id is merged with
+ * it and keeps its owner, and a revivable tombstone is overridden.
+ */
+export async function relocateRecord(
+  context: WriteContext,
+  source: StoredRecord,
+  targetId: string,
+  fields: object
+): Promise<WriteResult> {
+  const { connection, clock } = context;
+  const local = (await selectLocalVersions(connection, [targetId])).get(targetId);
+  const target = local?.record;
+  const keepsOwner = target?.deleted === false && targetId !== source.id;
+  let record = applyDerivedEdit(changeRecordId(source, targetId), {
+    ...fields,
+    ...(keepsOwner && {
+      childId: target.childId,
+      parentId: target.parentId,
+      mergedIntoId: target.mergedIntoId,
+    }),
+  });
+  if (target?.deleted) {
+    const latest = isLaterStamp(record, target) ? record : target;
+    record = reviveRecord(record, target, createNextStamp(context, latest));
+  }
+
+  const result = await storeMergedRecord(connection, local, record, clock.getNow());
+  const copiedPhotoNames = await copyPhotos(context, source, targetId);
+  return {
+    recordTypes: result.recordTypes,
+    removedPhotoNames: [
+      ...result.removedPhotoNames,
+      ...listPhotoNames(source),
+      ...copiedPhotoNames,
+    ],
+    copiedPhotoNames,
+  };
+}
+
+/** Stores `records` under their ids in `idMap`, with their current owners and references. */
+export async function relocateRecords(
+  context: WriteContext,
+  records: StoredRecord[],
+  idMap: IdMap
+): Promise<WriteResult> {
+  const successors = await selectSuccessors(
+    context.connection,
+    records.flatMap(record => [...listOwnerIds(record), ...listReferencedIds(record)])
+  );
+  // An owner can be stored after its records, so its successor need not be live yet.
+  const mapOwnerId = (id: string): string => idMap.get(id) ?? successors.get(id)?.id ?? id;
+
+  return writeEach(records, record =>
+    relocateRecord(context, record, idMap.get(record.id) ?? record.id, {
+      ...mapReferences(record, id => idMap.get(id) ?? getLiveId(successors, id)),
+      childId: mapOwnerId(record.childId),
+      parentId: record.parentId && mapOwnerId(record.parentId),
+    })
+  );
+}
+
+/** Points the references of the stored `records` at restored records and surviving children. */
+export async function updateReferences(
+  { connection }: WriteContext,
+  records: StoredRecord[]
+): Promise<WriteResult> {
+  const successors = await selectSuccessors(connection, records.flatMap(listReferencedIds));
+  const mapId = (id: string): string => getLiveId(successors, id);
+  const outdatedRecords = records.filter(record =>
+    listReferencedIds(record).some(id => mapId(id) !== id)
+  );
+  return writeEach(outdatedRecords, async record => {
+    await upsertStoredRecord(connection, applyDerivedEdit(record, mapReferences(record, mapId)));
+    return { recordTypes: [record.recordType], removedPhotoNames: [] };
+  });
+}
+
+/** Updates every reference to one of `previousIds`. It reads all records that can hold one. */
+export async function updateReferencesTo(
+  context: WriteContext,
+  previousIds: string[]
+): Promise<WriteResult> {
+  if (previousIds.length === 0) {
+    return EMPTY_WRITE_RESULT;
+  }
+  const referringTypes = RECORD_TYPES.filter(type => getRecordRules(type).referenceFields);
+  return writeEach(referringTypes, async recordType => {
+    const rows = await context.connection.selectRows<RecordRow>(
+      `SELECT * FROM records WHERE deleted = 0 AND record_type = ? AND EXISTS (
+         SELECT 1 FROM json_each(?) AS field
+         CROSS JOIN json_tree(records.payload, '$.' || field.value) AS node
+         WHERE node.atom IN (SELECT value FROM json_each(?)))`,
+      [recordType, JSON.stringify(listReferenceFieldNames(recordType)), JSON.stringify(previousIds)]
+    );
+    return updateReferences(context, rows.map(toStoredRecord));
+  });
+}

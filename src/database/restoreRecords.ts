@@ -1,0 +1,148 @@
+import {
+  findIdSourceOwner,
+  getNextDerivedId,
+  listOwnerIds,
+  listPreviousIds,
+  type OwnedRecord,
+} from '@/domain/records/derivedIds';
+import type { StoredRecord } from '@/schemas/recordEnvelope';
+import { getRecordRules } from '@/schemas/records';
+import type { SqlConnection } from '@/services/core';
+
+import { removeDeletedRecords, selectDeletedRecords } from './deletedRecords';
+import { buildUnreadFileCondition } from './deletionCascade';
+import { relocateRecords, updateReferencesTo, type IdMap } from './relocateRecords';
+import { transferSharedRecords } from './sharedRecords';
+import { selectSuccessors } from './successorIds';
+import {
+  EMPTY_WRITE_RESULT,
+  mergeWriteResults,
+  type WriteContext,
+  type WriteResult,
+} from './writeContext';
+
+const PAGE_SIZE = 250;
+
+interface DeletedRow extends OwnedRecord {
+  groupId: string;
+  isUnseen: number;
+}
+
+const SELECT_DELETED_ROWS = `SELECT id, record_type AS recordType, child_id AS childId,
+  parent_id AS parentId, group_id AS groupId, is_unseen AS isUnseen FROM deleted_records`;
+
+/**
+ * Returns the id under which each of `records` can be live: its own if no final tombstone and no
+ * deleted owner prevents that, and otherwise its first derived id that has no tombstone.
+ */
+export async function planRestoration(
+  connection: SqlConnection,
+  records: OwnedRecord[]
+): Promise<Map<string, string>> {
+  const successors = await selectSuccessors(
+    connection,
+    records.flatMap(record => [record.id, getNextDerivedId(record.id), ...listOwnerIds(record)])
+  );
+  const isDeleted = (id: string): boolean => successors.get(id)!.tombstoneIds.length > 0;
+
+  function getRestoredId(record: OwnedRecord): string {
+    const { id, recordType } = record;
+    const ownerId = findIdSourceOwner(record);
+    if (ownerId !== undefined && successors.get(ownerId)!.id !== ownerId) {
+      return id.slice(0, -ownerId.length) + successors.get(ownerId)!.id;
+    }
+    const isFinal = isDeleted(id) && getRecordRules(recordType).deletionRule === 'final';
+    const derived = successors.get(getNextDerivedId(id))!;
+    return isFinal || derived.isLive || listOwnerIds(record).some(isDeleted) ? derived.id : id;
+  }
+
+  return new Map(records.map(record => [record.id, getRestoredId(record)]));
+}
+
+async function restoreRows(context: WriteContext, rows: DeletedRow[]): Promise<WriteResult> {
+  const { connection } = context;
+  const idMap = await planRestoration(connection, rows);
+  const results: WriteResult[] = [
+    { recordTypes: rows.map(row => row.recordType), removedPhotoNames: [] },
+  ];
+  for (let offset = 0; offset < rows.length; offset += PAGE_SIZE) {
+    const ids = rows.slice(offset, offset + PAGE_SIZE).map(row => row.id);
+    const records = await selectDeletedRecords(connection, ids);
+    await removeDeletedRecords(connection, ids);
+    results.push(await relocateRecords(context, records, idMap));
+  }
+  // The references to any other row are in records of the same group.
+  const referencedIds = rows
+    .filter(({ id, groupId, isUnseen }) => (id === groupId || isUnseen) && idMap.get(id) !== id)
+    .map(row => row.id);
+  return mergeWriteResults([...results, await updateReferencesTo(context, referencedIds)]);
+}
+
+/**
+ * Applies a change to the records with `changedIds` to the retained content: a shared record passes
+ * to a sibling, and a record whose deletion was taken back, on any device, joins its successor.
+ */
+export async function followRestorations(
+  context: WriteContext,
+  changedIds: string[]
+): Promise<WriteResult> {
+  const { connection } = context;
+  const rows = await connection.selectRows<DeletedRow>(
+    // An unread tombstone can show that its record was deleted separately from its owner.
+    `${SELECT_DELETED_ROWS}
+     WHERE (id IN (SELECT value FROM json_each(?1)) OR group_id IN (SELECT value FROM json_each(?1)))
+       AND (deletion_tag IS NOT NULL OR NOT ${buildUnreadFileCondition('deleted_records')})`,
+    [JSON.stringify(changedIds.flatMap(id => [id, ...listPreviousIds(id)]))]
+  );
+  if (rows.length === 0) {
+    return EMPTY_WRITE_RESULT;
+  }
+  const cascadedRows = rows.filter(row => row.groupId === row.childId);
+  const transferResult = await transferSharedRecords(context, cascadedRows);
+
+  const successors = await selectSuccessors(
+    connection,
+    rows.flatMap(row => [row.id, row.groupId])
+  );
+  const restoredRows = rows.filter(({ id, groupId }) => {
+    const { isLive, tombstoneIds } = successors.get(id)!;
+    // A second tombstone means that the record was restored and then deleted again.
+    return isLive || (successors.get(groupId)!.isLive && tombstoneIds.length === 1);
+  });
+  return mergeWriteResults([transferResult, await restoreRows(context, restoredRows)]);
+}
+
+/** Restores the item of Recently deleted that has `id`, with the records that its deletion removed. */
+export async function restoreDeletedItem(context: WriteContext, id: string): Promise<WriteResult> {
+  const rows = await context.connection.selectRows<DeletedRow>(
+    `${SELECT_DELETED_ROWS} WHERE group_id = ?`,
+    [id]
+  );
+  return mergeWriteResults([
+    await restoreRows(context, rows),
+    await followRestorations(
+      context,
+      rows.map(row => row.id)
+    ),
+  ]);
+}
+
+/** Restores `records` of a backup under their ids in `idMap`, which `planRestoration` returns. */
+export async function restoreRecords(
+  context: WriteContext,
+  records: StoredRecord[],
+  idMap: IdMap
+): Promise<WriteResult> {
+  const hasNewId = (id: string): boolean => (idMap.get(id) ?? id) !== id;
+  const rootIds = records
+    .filter(record => hasNewId(record.id) && !listOwnerIds(record).some(hasNewId))
+    .map(record => record.id);
+  return mergeWriteResults([
+    await relocateRecords(context, records, idMap),
+    await followRestorations(
+      context,
+      records.map(record => record.id)
+    ),
+    await updateReferencesTo(context, rootIds),
+  ]);
+}

@@ -1,0 +1,58 @@
+import {
+  getAllergyKind,
+  SEVERITIES,
+  toKindFields,
+  type Allergy,
+  type AllergyKind,
+  type ToleratedForm,
+} from '@/schemas/allergy';
+
+import { getToleratedFormId } from './toleratedForms';
+import { getFieldValues, getRecordVariants } from '../records/fieldValues';
+import { findAllergyConflicts, groupDuplicateAllergies } from './duplicateAllergies';
+
+const KINDS_BY_URGENCY: AllergyKind[] = ['immediate', 'fpies', 'delayed', 'coeliac', 'intolerance'];
+
+/** Returns one allergy for each live food. A form was allowed for only one of them, so none has it. */
+function listFoodVariants(allergy: Allergy): Allergy[] {
+  const variants = getRecordVariants(allergy, ['allergenKey', 'customName']);
+  return variants.length > 1
+    ? variants.map(variant => ({ ...variant, toleratedForms: [] }))
+    : variants;
+}
+
+function intersectForms([forms = [], ...otherLists]: ToleratedForm[][]): ToleratedForm[] {
+  return forms.filter(form =>
+    otherLists.every(list => list.map(getToleratedFormId).includes(getToleratedFormId(form)))
+  );
+}
+
+function combineDuplicates(duplicates: Allergy[]): Allergy {
+  const allergy = duplicates[0]!;
+  const conflicts = findAllergyConflicts(duplicates);
+  if (conflicts.length === 0) {
+    return allergy;
+  }
+  const disputed = { ...allergy, conflicts };
+  const severities = getFieldValues(disputed, 'severity');
+  const kinds = getRecordVariants(disputed, ['type', 'subtype']).map(getAllergyKind);
+  return {
+    ...disputed,
+    ...toKindFields(KINDS_BY_URGENCY.find(kind => kinds.includes(kind))!),
+    severity: SEVERITIES.findLast(severity => severities.includes(severity))!,
+    confirmed: getFieldValues(disputed, 'confirmed').includes(true),
+    toleratedForms: intersectForms(getFieldValues(disputed, 'toleratedForms')),
+    outgrownDate: getFieldValues(disputed, 'outgrownDate').includes(null)
+      ? null
+      : allergy.outgrownDate,
+    notes: getFieldValues(disputed, 'notes').filter(Boolean).join('\n'),
+  };
+}
+
+/**
+ * Returns the allergies that checks use: one for each set of foods, with the most cautious of the
+ * live values of every disputed field.
+ */
+export function toCautiousAllergies(allergies: Allergy[]): Allergy[] {
+  return groupDuplicateAllergies(allergies.flatMap(listFoodVariants)).map(combineDuplicates);
+}

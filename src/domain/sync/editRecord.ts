@@ -1,0 +1,104 @@
+import type { StoredRecord } from '@/schemas/recordEnvelope';
+
+import { computeDigest, isEqualValue } from '@/domain/records/digest';
+import {
+  DELETION_UNIT_KEY,
+  isAutomaticUnit,
+  listDifferingUnitKeys,
+  splitUnits,
+  type UnitValues,
+} from '@/domain/records/mergeUnits';
+import {
+  buildVersionedRecord,
+  readVersionState,
+  rewriteExclusiveUnits,
+  selectAllVersions,
+  selectShownVersions,
+  writeUnits,
+} from './recordVersions';
+import { getNextUpdatedAt, type VersionStamp } from './versionOrder';
+import { isIncompatibleRecord } from '../records/parseRecord';
+
+/**
+ * Returns the units of `record` that `fields` change. `baseFields` are the values that the writer
+ * read, so that an entry which arrived since then is not taken for a removed one.
+ */
+export function findEditedUnits(
+  record: StoredRecord,
+  fields: object,
+  baseFields: object = {}
+): UnitValues {
+  const currentValues = splitUnits(record);
+  const values = splitUnits({ ...record, ...fields });
+  return new Map(
+    listDifferingUnitKeys(splitUnits({ ...record, ...baseFields }), values)
+      .filter(key => !isEqualValue(currentValues.get(key), values.get(key)))
+      .map(key => [key, values.get(key)])
+  );
+}
+
+/** Applies a write by the user. It replaces every live version of the units in `values`. */
+export function editRecord(
+  record: StoredRecord,
+  values: UnitValues,
+  stamp: VersionStamp
+): StoredRecord {
+  const state = writeUnits(readVersionState(record), values, stamp, selectAllVersions);
+  const isAutomatic = [...values.keys()].every(key => isAutomaticUnit(record.recordType, key));
+  return buildVersionedRecord(
+    record,
+    isAutomatic ? state : rewriteExclusiveUnits(record.recordType, state, stamp),
+    stamp.updatedAt
+  );
+}
+
+/**
+ * Applies a write that each device makes by itself, such as a changed reference. Its stamp is
+ * derived, so that they all write the same version, and it resolves no conflict.
+ */
+export function applyDerivedEdit(record: StoredRecord, fields: object): StoredRecord {
+  if (isIncompatibleRecord(record)) {
+    return { ...record, ...fields };
+  }
+  const values = findEditedUnits(record, fields);
+  if (values.size === 0) {
+    return record;
+  }
+  const stamp = {
+    changeTag: computeDigest([record.changeTag, Object.fromEntries(values)]),
+    updatedAt: getNextUpdatedAt(record),
+  };
+  const state = writeUnits(readVersionState(record), values, stamp, selectShownVersions);
+  return buildVersionedRecord(record, state, stamp.updatedAt);
+}
+
+/** Returns a version of `record` that has seen `tombstone`. `stamp` must be later than both. */
+export function reviveRecord(
+  record: StoredRecord,
+  tombstone: StoredRecord,
+  stamp: VersionStamp
+): StoredRecord {
+  if (isIncompatibleRecord(record)) {
+    return { ...record, ...stamp, ancestorTags: [...tombstone.ancestorTags, tombstone.changeTag] };
+  }
+  const deletion = new Map([[DELETION_UNIT_KEY, true]]);
+  const deletedState = writeUnits(readVersionState(record), deletion, tombstone, selectAllVersions);
+  const revival = new Map([[DELETION_UNIT_KEY, false]]);
+  const state = writeUnits(deletedState, revival, stamp, selectAllVersions);
+  return buildVersionedRecord(record, state, stamp.updatedAt);
+}
+
+/** Returns `record` under `id`, with its photos renamed in every version. */
+export function changeRecordId(record: StoredRecord, id: string): StoredRecord {
+  if (id === record.id) {
+    return record;
+  }
+  // An id has no character that is special in a pattern.
+  const photoPrefixPattern = new RegExp(`(["[])${record.id}(?=\\.[A-Za-z0-9-]+\\.jpg)`, 'g');
+  const copy = JSON.parse(
+    JSON.stringify(record).replace(photoPrefixPattern, (_match, start: string) => start + id)
+  ) as StoredRecord;
+  // A deletion of the previous id does not apply to the new one.
+  delete copy.versions?.units[DELETION_UNIT_KEY];
+  return { ...copy, id };
+}

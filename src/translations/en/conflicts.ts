@@ -1,0 +1,57 @@
+export const conflicts = {
+  title: 'Changes to check',
+  count_one: '1 change to check',
+  count_other: '{{count}} changes to check',
+  noticeDescription: 'Two devices disagree about {{titles}}.',
+  recordNoticeTitle: 'Two devices disagree about this',
+  recordNoticeDescription: 'Compare the two versions and choose one.',
+  allergyName: '{{name}}’s allergy ({{title}})',
+  typedName: '{{typeName}} ({{title}})',
+  chip: 'Two versions',
+  description:
+    'The same thing was changed on two devices. Both versions are kept until you choose, and your choice goes to every device.',
+  emptyTitle: 'Nothing to check',
+  emptyDescription: 'If two devices change the same thing, you choose between them here.',
+  allergyNote:
+    'Until you choose, recipes and labels are checked against the more cautious version.',
+  changedAt: 'Saved {{time}}',
+  keep: 'Keep this',
+  keepLabel: 'Keep this for {{title}}: {{value}}',
+  blank: 'Nothing entered',
+  noPhoto: 'No photo',
+  otherDetails: 'Small details',
+  latestVersion: 'The latest version',
+  earlierVersion: 'An earlier version',
+  deletion: {
+    description: 'This was deleted on one device but edited on another, so it’s back.',
+    keep: 'Keep it',
+    delete: 'Delete again',
+    deleted: 'Deleted again.',
+    buttonLabel: '{{action}}: {{title}}',
+  },
+};
+
+export const duplicates = {
+  title: 'One child or two?',
+  noticeTitle: '{{name}} is here twice',
+  noticeDescription: 'Each profile may be missing allergies. Check whether they’re the same child.',
+  incompleteDescription:
+    'There is more than one profile for {{names}}, and an allergy may be on the other one.',
+  question: 'Are these the same {{name}}?',
+  addedOn: 'Added {{date}}',
+  bornOn: 'Born {{date}}',
+  mergeHint:
+    'Joining keeps every allergy, record and photo from both, on every device. It can’t be undone.',
+  merge: 'Same child: join them',
+  keepSeparate: 'Different children',
+  merged: '{{name}}’s records are now in one profile.',
+  emptyTitle: 'Each child has one profile',
+  emptyDescription: 'If a child is added on two devices, you can join the profiles here.',
+  existingName: {
+    title: '{{name}} is already here',
+    description:
+      'A second profile for the same child would split their allergies between the two. Is this the same {{name}}?',
+    sameChild: 'Same child: add to their profile',
+    differentChild: 'A different child',
+  },
+};

@@ -1,0 +1,134 @@
+import { listPreviousIds } from '@/domain/records/derivedIds';
+import { getFieldValues } from '@/domain/records/fieldValues';
+import { buildDelete, type InsertChange } from '@/domain/records/recordChanges';
+import type { BaseRecord, StoredRecord } from '@/schemas/recordEnvelope';
+import type { RecordType } from '@/schemas/records';
+
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildReaction } from '../../../dev/fixtures/diary';
+import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
+import type { Format1Phone } from '../../support/format1Phone';
+import type { SyncDevice } from '../../support/syncDevice';
+
+/** Text fields, each a merge unit by itself. */
+const EDITED_FIELDS: Record<string, string[]> = {
+  child: ['name'],
+  allergy: ['notes', 'customName'],
+  reaction: ['food', 'outcome'],
+  oitPlan: ['schedule', 'clinicRules'],
+  oitDose: ['notes', 'reaction'],
+};
+
+export type UserAction = 'insert' | 'edit' | 'resolve' | 'setPhoto' | 'delete' | 'restore';
+
+export function selectItem<TItem>(items: TItem[], selector: number) {
+  return items[selector % items.length];
+}
+
+/** Returns the id that a record had before any restoration. */
+export function getOriginalId(id: string) {
+  return listPreviousIds(id)[0] ?? id;
+}
+
+export async function listVisibleRecords({ repository }: SyncDevice) {
+  const recordTypes = Object.keys(EDITED_FIELDS) as RecordType[];
+  const lists = await Promise.all(
+    recordTypes.map(recordType => repository.listRecords({ recordType }))
+  );
+  return lists.flat() as (BaseRecord & StoredRecord)[];
+}
+
+function listPossibleInserts(id: string, liveRecords: StoredRecord[]): InsertChange[] {
+  const children = liveRecords.filter(record => record.recordType === 'child');
+  const plans = liveRecords.filter(record => record.recordType === 'oitPlan');
+  return [
+    buildChild(id),
+    ...children.flatMap(child => [
+      buildAllergy(child.id, 'milk', { allergenKey: 'custom', customName: toUnknownWord(id) }),
+      buildReaction(child.id),
+      buildOitPlan({ id, childId: child.id }),
+    ]),
+    ...plans.map(plan => buildOitDose(plan, plan.updatedAt)),
+  ].map(change => ({ ...change, id }));
+}
+
+/** Returns a word that is unique to `id` and names no food, so that no allergies are duplicates. */
+function toUnknownWord(id: string) {
+  return `zq${id.replace(/\d/g, digit => 'bcdfghjklm'[Number(digit)]!)}`;
+}
+
+/** Makes writes whose values are unique, and logs what each one saw. */
+export function createSimulatedUser(createId: () => string) {
+  const insertedIds: string[] = [];
+  const edits: { id: string; fieldName: string; value: string }[] = [];
+  /** The values that a device showed or offered when its user wrote another. */
+  const replacedValues = new Set<unknown>();
+  const format1Values = new Set<string>();
+
+  function logEdit(record: StoredRecord, selector: number) {
+    const fieldName = selectItem(EDITED_FIELDS[record.recordType]!, Math.floor(selector / 100))!;
+    const value = toUnknownWord(createId());
+    edits.push({ id: getOriginalId(record.id), fieldName, value });
+    return { fieldName, value };
+  }
+
+  const actions: Record<UserAction, (device: SyncDevice, selector: number) => Promise<unknown>> = {
+    insert: async (device, selector) => {
+      const id = createId();
+      insertedIds.push(id);
+      await device.writeRecords(
+        selectItem(listPossibleInserts(id, await listVisibleRecords(device)), selector)!
+      );
+    },
+    edit: async (device, selector) => {
+      const record = selectItem(await listVisibleRecords(device), selector);
+      if (record) {
+        const { fieldName, value } = logEdit(record, selector);
+        getFieldValues(record, fieldName).forEach(seenValue => replacedValues.add(seenValue));
+        await device.updateRecord(record.id, { [fieldName]: value });
+      }
+    },
+    resolve: async (device, selector) => {
+      const options = (await device.listDisputes())[0]?.conflicts[0]!.options;
+      if (options) {
+        const optionIndex = selector % options.length;
+        options
+          .filter((_option, index) => index !== optionIndex)
+          .flatMap(option => Object.values(option.fields))
+          .forEach(seenValue => replacedValues.add(seenValue));
+        await device.resolveFirstConflict(optionIndex);
+      }
+    },
+    setPhoto: async (device, selector) => {
+      const reaction = selectItem(
+        await device.repository.listRecords({ recordType: 'reaction' }),
+        selector
+      );
+      return reaction && device.setPhoto(reaction.id, createId());
+    },
+    delete: async (device, selector) => {
+      const record = selectItem(await listVisibleRecords(device), selector);
+      return record && device.writeRecords(buildDelete(record.id));
+    },
+    restore: async (device, selector) => {
+      const items = (await device.listDeletedItems()).filter(item => item.isRestorable);
+      const item = selectItem(items, selector);
+      return item && device.restoreItem(item.id);
+    },
+  };
+
+  function editOnFormat1Phone(phone: Format1Phone, selector: number) {
+    const record = selectItem(
+      [...phone.records.values()].filter(({ deleted }) => !deleted),
+      selector
+    );
+    if (record) {
+      const { fieldName, value } = logEdit(record, selector);
+      replacedValues.add(record[fieldName]);
+      format1Values.add(value);
+      phone.updateRecord(record.id, { [fieldName]: value });
+    }
+  }
+
+  return { insertedIds, edits, replacedValues, format1Values, actions, editOnFormat1Phone };
+}
