@@ -19,6 +19,8 @@ export const settingsSchema = z.object({
   dismissedSetupChildIds: z.array(z.string()).default([]),
   /** When this device last retried each unresolved scan, by scan id. */
   scanRetryTimes: z.record(z.string(), z.string()).default({}),
+  /** When this device last looked up each starred product, by product id. */
+  productRefreshTimes: z.record(z.string(), z.string()).default({}),
   /** The diary forms that are open, or were open when the app ended, by entry id. */
   reactionDrafts: z.record(z.string(), z.custom<StoredDraft>()).default({}),
 });

@@ -17,6 +17,7 @@ export interface StatusCardProps {
   description?: string;
   /** Uses the large serif title of a screen's main result. */
   isProminent?: boolean;
+  trailing?: ReactNode;
   onPress?: () => void;
   children?: ReactNode;
 }
@@ -28,6 +29,7 @@ export function StatusCard({
   title,
   description,
   isProminent,
+  trailing,
   onPress,
   children,
 }: StatusCardProps): ReactNode {
@@ -46,6 +48,7 @@ export function StatusCard({
           ) : null}
           {description ? <Caption>{description}</Caption> : null}
         </View>
+        {trailing}
         {onPress && <AppIcon name='chevron-right' color={colors.text} />}
       </Row>
       {children}

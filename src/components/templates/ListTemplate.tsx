@@ -22,6 +22,8 @@ interface ListTemplateProps<TItem> extends Pick<
   toolbar?: ReactNode;
   /** Content that scrolls above the items. */
   header?: ReactNode;
+  /** Content that scrolls below the last page of items. */
+  listFooter?: ReactNode;
   columnCount?: number;
 }
 
@@ -31,6 +33,7 @@ export function ListTemplate<TItem extends { id: string }>({
   emptyState,
   toolbar,
   header,
+  listFooter,
   columnCount = 1,
   ...screenProps
 }: ListTemplateProps<TItem>): ReactNode {
@@ -51,6 +54,11 @@ export function ListTemplate<TItem extends { id: string }>({
           keyExtractor={item => item.id}
           renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
           ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+          ListFooterComponent={
+            listFooter && !result.fetchNextPage ? (
+              <View style={styles.header}>{listFooter}</View>
+            ) : null
+          }
           onEndReached={() => result.fetchNextPage?.()}
           // The default anchors the scroll offset to the previous first row, which hides a new row.
           maintainVisibleContentPosition={{ disabled: true }}

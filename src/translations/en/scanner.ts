@@ -121,6 +121,7 @@ export const scanner = {
       brandDependent: '“{{cause}}” sometimes contains it',
       nearMiss: '“{{cause}}” may be a misspelling',
       ambiguousJoin: '“{{cause}}” may be two ingredients',
+      ambiguousGroup: 'the label says “{{cause}}”, and “nuts” can mean peanuts too',
       flavourName: '“{{cause}}” is named after it',
       relatedTag: 'a related food is listed for this product',
     },
