@@ -10,7 +10,7 @@ import {
   setDeviceState,
   waitForAsync,
 } from '../../support/renderApp';
-import { fillField, pickDate, pressButton } from '../../support/userActions';
+import { fillField, pickDate, pressButton, selectRadio } from '../../support/userActions';
 
 async function openNewChildForm() {
   const services = await renderApp([buildChild('Ada')]);
