@@ -4,6 +4,7 @@ import { getStepAtEnd, groupOitDoses, isLadderInPeriod } from '@/domain/clinic/c
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { sortByOrder } from '@/domain/records/recordOrder';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
+import { formatSourceAmount } from '@/presenters/diaryText';
 import { joinDetails } from '@/presenters/formatters';
 import {
   formatCofactors,
@@ -24,12 +25,15 @@ import { renderLines } from './documentLayout';
 import { html, type Content, type Markup } from './markup';
 import { renderSubsection, renderTable, type ReportSource } from './reportLayout';
 
-function renderEntries(entries: TrialEntry[], { dateFormatter }: ReportSource): Markup {
-  const rows = entries.map(({ date, amount, outcome, notes }) => [
-    dateFormatter.formatDate(date),
-    amount,
-    t(`trials.outcomes.${outcome}`),
-    notes,
+function renderEntries(
+  entries: TrialEntry[],
+  { ladderSteps, dateFormatter }: ReportSource
+): Markup {
+  const rows = entries.map(entry => [
+    dateFormatter.formatDate(entry.date),
+    formatSourceAmount(entry, ladderSteps),
+    t(`trials.outcomes.${entry.outcome}`),
+    entry.notes,
   ]);
   return renderTable(['date', 'amount', 'outcome', 'notes'], rows);
 }

@@ -2,11 +2,11 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { t } from 'i18next';
 
 import type { ChildProfile } from '@/domain/children/childProfile';
-import { hasKnownTime } from '@/domain/diary/reactionSources';
+import { hasKnownTime, type SourceRecord } from '@/domain/diary/reactionSources';
 import type { SuspectedFood } from '@/domain/diary/suspectedFoods';
 import { isSymptomKey } from '@/domain/diary/symptoms';
-import type { FoodTrial } from '@/schemas/foodTrial';
-import type { OitDose, OitPlan } from '@/schemas/oit';
+import type { FoodTrial, LadderStep } from '@/schemas/foodTrial';
+import type { OitPlan } from '@/schemas/oit';
 import type { Reaction } from '@/schemas/reaction';
 
 import type { DateFormatter } from './dateFormatter';
@@ -56,8 +56,16 @@ export function formatExposure(exposure: Exposure, dates: DateFormatter): string
   );
 }
 
-export function formatAmountTaken({ status, doseMg }: OitDose): string {
-  return status === 'skipped' ? '' : t('oit.proteinAmount', { doseMg });
+/** On a ladder the amount includes the step, which says in what form the food was eaten. */
+export function formatSourceAmount(record: SourceRecord, steps: LadderStep[]): string {
+  switch (record.recordType) {
+    case 'trialEntry':
+      return joinDetails(steps.find(step => step.id === record.stepId)?.description, record.amount);
+    case 'ladderStep':
+      return record.description;
+    case 'oitDose':
+      return record.status === 'skipped' ? '' : t('oit.proteinAmount', { doseMg: record.doseMg });
+  }
 }
 
 /** "Salmon trial", "Milk ladder" or "Peanut OIT" */

@@ -3,10 +3,13 @@ import { t, type ParseKeys } from 'i18next';
 import { getPlanSteps } from '@/domain/emergency/planSteps';
 import { resolveChoices } from '@/domain/recipes/swapChoices';
 import type { ActionPlan, StepListName } from '@/schemas/actionPlan';
+import { getAllergyKind } from '@/schemas/allergy';
 import type { FamilyRecord, RecordOf, RecordType } from '@/schemas/records';
 
+import { formatToleratedForm } from './allergyText';
+import { formatAppointmentTime, formatTestName, formatTestResult } from './clinicText';
 import type { DateFormatter } from './dateFormatter';
-import { formatReactionTitle, formatSymptoms } from './diaryText';
+import { formatExposure, formatReactionTitle, formatSymptoms } from './diaryText';
 import { formatStepTitle } from './emergencyText';
 import { formatAllergen, formatList } from './formatters';
 import { formatExpiry } from './medicinesText';
@@ -59,14 +62,20 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
       'children.asthma': formatBoolean(hasAsthma),
     },
   }),
-  allergy: allergy => ({
+  allergy: (allergy, { dates }) => ({
     typeName: t('sync.conflicts.types.allergy'),
     title: formatAllergen(allergy),
     fields: {
       'sync.conflicts.fields.food': formatAllergen(allergy),
-      'allergies.type': t(`allergies.types.${allergy.type}`),
+      'allergies.kind': t(`allergies.kinds.${getAllergyKind(allergy)}`),
       'allergies.severity': t(`allergies.severities.${allergy.severity}`),
       'allergies.confirmed': formatBoolean(allergy.confirmed),
+      'allergies.tolerated.title': formatList(
+        allergy.toleratedForms.map(form => formatToleratedForm(form, allergy, dates))
+      ),
+      'allergies.outgrown.title': allergy.outgrownDate
+        ? dates.formatDate(allergy.outgrownDate)
+        : formatBoolean(false),
       'allergies.notes': allergy.notes,
     },
   }),
@@ -123,6 +132,8 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
       'sync.conflicts.fields.time': formatInstant(reaction.occurredAt, dates),
       'sync.conflicts.fields.food': reaction.food,
       'diary.symptomsTitle': formatSymptoms(reaction),
+      'diary.notes': reaction.notes,
+      'diary.exposure.title': formatExposure(reaction, dates),
       'diary.severity': reaction.severity && t(`diary.severities.${reaction.severity}`),
       'diary.outcome': reaction.outcome,
     },
@@ -145,9 +156,38 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     fields: {},
   }),
   scanAlert: null,
-  appointment: null,
-  testResult: null,
-  clinicQuestion: null,
+  appointment: (appointment, { dates }) => ({
+    typeName: t('clinic.appointments.typeName'),
+    title: formatAppointmentTime(appointment, dates),
+    fields: {
+      'clinic.date': formatAppointmentTime(appointment, dates),
+      'clinic.appointments.clinic': appointment.clinic,
+      'clinic.appointments.reminder':
+        appointment.remindDaysBefore === null
+          ? null
+          : t('clinic.appointments.daysBefore', { count: appointment.remindDaysBefore }),
+    },
+  }),
+  testResult: (result, { dates }) => ({
+    typeName: t('clinic.tests.typeName'),
+    title: result.food,
+    fields: {
+      'clinic.tests.food': result.food,
+      'clinic.tests.kind': formatTestName(result),
+      'clinic.tests.result': formatTestResult(result),
+      'clinic.date': dates.formatDate(result.date),
+      'allergies.notes': result.notes,
+    },
+  }),
+  clinicQuestion: ({ question, isAsked, answer }) => ({
+    typeName: t('clinic.questions.question'),
+    title: question,
+    fields: {
+      'clinic.questions.question': question,
+      'clinic.questions.asked': formatBoolean(isAsked),
+      'clinic.questions.answer': answer,
+    },
+  }),
   foodTrial: (trial, { dates }) => ({
     typeName: t('sync.conflicts.types.foodTrial'),
     title: formatTrialTitle(trial),

@@ -9,63 +9,59 @@ const UNKNOWN_TIME_OF_DAY = '12:00';
 export type SourceRecord = TrialEntry | LadderStep | OitDose;
 
 type SourceEvent = Pick<ReactionSource, 'pausedAt' | 'hasTime'> &
-  Omit<ReactionSource['details'], 'food'>;
+  Omit<ReactionSource['details'], 'food' | 'amountEaten'>;
 
-function listEntryEvents({ outcome, date, createdAt, amount, notes }: TrialEntry): SourceEvent[] {
+function listEntryEvents({ outcome, date, createdAt, notes }: TrialEntry): SourceEvent[] {
   // The time of entry lets a dose that is given soon afterwards join the diary entry.
   const occurredAt =
     toCalendarDate(new Date(createdAt)) === date
       ? createdAt
       : parseCalendarDate(date, UNKNOWN_TIME_OF_DAY).toISOString();
-  return outcome === 'reaction'
-    ? [{ pausedAt: null, hasTime: false, occurredAt, amountEaten: amount, notes }]
-    : [];
+  return outcome === 'reaction' ? [{ pausedAt: null, hasTime: false, occurredAt, notes }] : [];
 }
 
-function listPauseEvents({ pauses, description }: LadderStep): SourceEvent[] {
+function listPauseEvents({ pauses }: LadderStep): SourceEvent[] {
   return pauses
     .filter(pause => pause.reason === 'reaction')
     .map(({ pausedAt, notes }) => ({
       pausedAt,
       hasTime: false,
       occurredAt: pausedAt,
-      amountEaten: description,
       notes,
     }));
 }
 
-function listDoseEvents({ reaction, takenAt }: OitDose, amountEaten: string): SourceEvent[] {
+function listDoseEvents({ reaction, takenAt }: OitDose): SourceEvent[] {
   return reaction === null
     ? []
-    : [{ pausedAt: null, hasTime: true, occurredAt: takenAt, amountEaten, notes: reaction }];
+    : [{ pausedAt: null, hasTime: true, occurredAt: takenAt, notes: reaction }];
 }
 
-function listEvents(record: SourceRecord, formatAmount: (dose: OitDose) => string): SourceEvent[] {
+function listEvents(record: SourceRecord): SourceEvent[] {
   switch (record.recordType) {
     case 'trialEntry':
       return listEntryEvents(record);
     case 'ladderStep':
       return listPauseEvents(record);
     case 'oitDose':
-      return listDoseEvents(record, formatAmount(record));
+      return listDoseEvents(record);
   }
 }
 
-/** Returns the reactions that `record` holds. `food` is the food of its trial or OIT plan. */
+/** Returns the reactions that `record` holds. */
 export function listReactionSources(
   record: SourceRecord,
-  food: string,
-  formatAmount: (dose: OitDose) => string
+  exposure: Pick<Reaction, 'food' | 'amountEaten'>
 ): ReactionSource[] {
   const { recordType, id: recordId, parentId, updatedAt } = record;
-  return listEvents(record, formatAmount).map(({ pausedAt, hasTime, ...details }) => ({
+  return listEvents(record).map(({ pausedAt, hasTime, ...details }) => ({
     recordType,
     recordId,
     parentId,
     pausedAt,
     updatedAt,
     hasTime,
-    details: { ...details, food },
+    details: { ...details, ...exposure },
   }));
 }
 

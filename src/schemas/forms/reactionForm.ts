@@ -32,7 +32,7 @@ export function createReactionFormSchema(
       occurredAt: createPastInstantSchema(getNow),
       food: lineSchema,
       eatenAt: createPastInstantSchema(getNow).nullable(),
-      amountEaten: lineSchema,
+      amountEaten: notesSchema,
       isThroughBreastMilk: z.boolean(),
       ruledOutAllergenIds: z.array(z.string()),
       source: reactionSchema.shape.source.unwrap(),

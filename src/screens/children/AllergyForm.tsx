@@ -92,7 +92,7 @@ export function AllergyForm({
         control={control}
         name='severity'
         label={t('allergies.severity')}
-        hint={count > 1 ? t('allergies.severalHint', { count }) : undefined}
+        hint={count > 1 ? t('allergies.severalHint') : undefined}
         options={SEVERITIES.map(value => ({ value, label: t(`allergies.severities.${value}`) }))}
       />
       <ChoiceField

@@ -120,7 +120,7 @@ function ReactionForm({ navigation, route, editor, draft }: ReactionFormProps): 
         isPastEntry={reaction !== null && !isReactionRecent(reaction, now)}
         onOpenSteps={openSteps}
       />
-      <ReactionFormFields form={form} child={child} reactionId={id}>
+      <ReactionFormFields form={form} child={child} reactionId={id} isNew={!reaction && !draft}>
         <Section title={t('diary.doses.title')} description={t('diary.doses.hint')}>
           <ReactionDoses childId={childId} reactionId={id} />
           <ActionButton

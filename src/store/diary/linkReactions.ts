@@ -15,7 +15,7 @@ import {
 import { getSourceKey, listReactionSources } from '@/domain/diary/reactionSources';
 import { parseRecord } from '@/domain/records/parseRecord';
 import { buildDelete, buildInsert, type RecordChange } from '@/domain/records/recordChanges';
-import { formatAmountTaken } from '@/presenters/diaryText';
+import { formatSourceAmount } from '@/presenters/diaryText';
 import type { Reaction, ReactionSource } from '@/schemas/reaction';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
@@ -41,13 +41,15 @@ async function readFoodsByParentId({
 }
 
 async function readSourcesByKey(
-  { database }: LinkContext,
+  { database, recordRepository }: LinkContext,
   foodsByParentId: Map<string, string>
 ): Promise<Map<string, ChildSource>> {
   const records = await database.runExclusive(selectSourceRecords);
+  const steps = await recordRepository.listRecords({ recordType: 'ladderStep' });
   const items = records.flatMap(record => {
     const food = foodsByParentId.get(record.parentId);
-    const sources = food === undefined ? [] : listReactionSources(record, food, formatAmountTaken);
+    const amountEaten = formatSourceAmount(record, steps);
+    const sources = food === undefined ? [] : listReactionSources(record, { food, amountEaten });
     return sources.map(source => ({ childId: record.childId, source }));
   });
   return new Map(excludeRepeatedPauses(items).map(item => [getSourceKey(item.source), item]));

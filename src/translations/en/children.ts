@@ -56,7 +56,7 @@ export const allergies = {
     all: 'All',
     more: 'More',
   },
-  severalHint: 'Your answers apply to all {{count}} foods. You can change each one afterwards.',
+  severalHint: 'Your answers apply to every food you chose. You can change each one afterwards.',
   customName: 'Food name',
   lookingFor: 'We’ll look for {{names}}',
   alsoLookingFor: 'Including {{names}}.',

@@ -56,6 +56,7 @@ export const diary = {
   },
   symptomsTitle: 'Symptoms',
   commonSymptoms: 'Common symptoms',
+  moreSymptoms: 'More symptoms',
   otherSymptoms: 'Other',
   notes: 'Other symptoms and notes',
   bodyAreas: {
@@ -104,6 +105,7 @@ export const diary = {
   severities: { mild: 'Mild', moderate: 'Moderate', severe: 'Severe', anaphylaxis: 'Anaphylaxis' },
   photos: 'Photos',
   outcome: 'Outcome',
+  addOutcome: 'How it ended',
   outcomeHint: 'How it ended and how long it took. You can save now and finish later.',
   draft: {
     title: '{{name}}’s diary entry isn’t saved yet',
@@ -113,7 +115,7 @@ export const diary = {
     label: 'Move to another child',
     title: 'Whose reaction was it?',
     description:
-      'Its photos and doses move with it. If a device was used, check which one afterwards.',
+      'Its photos and doses move with it. Any device named on those doses counts as unused again, so check Medicines afterwards.',
     done: 'Moved to {{name}}’s diary.',
   },
   link: {
@@ -121,7 +123,7 @@ export const diary = {
       'Saving adds this to the reaction diary, where you can add symptoms, photos and medication.',
     open: 'Open in the reaction diary',
     openHint: 'Add symptoms, photos and medication there.',
-    recordedOn: 'Recorded there for {{date}}',
+    recordedOn: 'Reaction recorded on {{date}}',
     sources: { intro: '{{food}} trial', ladder: '{{food}} ladder', oit: '{{food}} OIT' },
   },
   suspects: {

@@ -10,7 +10,7 @@ defineScenes('children', [
   {
     name: 'editor',
     navigate: app => app.pressButton('Edit Ada'),
-    expectedText: 'Ada’s profile',
+    expectedText: /^Allowed: baked egg/,
     isFilled: true,
   },
   {

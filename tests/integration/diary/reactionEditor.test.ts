@@ -305,6 +305,7 @@ test('the emergency card of an old entry refers to a current reaction', async ()
 test('collapsed symptoms and the exposure are saved', async () => {
   const services = await startEntry();
 
+  await pressButton('More symptoms');
   await pressButton('Tummy and stools');
   await toggleCheckbox('Blood in stools');
   await pressButton('Other');

@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
+import { WrapRow } from '@/components/atomic/Layout';
 import { Picture } from '@/components/atomic/Picture';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListCard } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { ReminderNotice } from '@/components/organisms/reminders/ReminderNotice';
+import { capitalizeText } from '@/domain/foods/capitalizeText';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { formatAppointmentTime } from '@/presenters/clinicText';
-import { joinDetails } from '@/presenters/formatters';
 import type { Appointment } from '@/schemas/clinic';
 
 interface AppointmentSectionProps {
@@ -36,21 +37,24 @@ export function AppointmentSection({
           key={appointment.id}
           leading={<Picture name='clinic' backdrop='sky' size={52} />}
           title={formatAppointmentTime(appointment, dates)}
-          description={joinDetails(
-            appointment.clinic,
-            dates.formatRelativeDay(appointment.date, now)
-          )}
+          description={appointment.clinic}
           onPress={() =>
             navigation.navigate('EditAppointment', { childId, appointmentId: appointment.id })
           }
         >
-          {appointment.remindDaysBefore !== null && (
+          <WrapRow gap='xs'>
             <StatusChip
-              tone='neutral'
-              icon='bell-outline'
-              label={t('clinic.appointments.daysBefore', { count: appointment.remindDaysBefore })}
+              tone='info'
+              label={capitalizeText(dates.formatRelativeDay(appointment.date, now))}
             />
-          )}
+            {appointment.remindDaysBefore !== null && (
+              <StatusChip
+                tone='neutral'
+                icon='bell-outline'
+                label={t('clinic.appointments.daysBefore', { count: appointment.remindDaysBefore })}
+              />
+            )}
+          </WrapRow>
         </ListCard>
       ))}
       {appointments.some(appointment => appointment.remindDaysBefore !== null) && (

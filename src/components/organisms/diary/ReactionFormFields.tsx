@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CollapsibleRow } from '@/components/molecules/CollapsibleRow';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
 import { TextField } from '@/components/molecules/fields/TextField';
@@ -24,6 +25,8 @@ interface ReactionFormFieldsProps {
   form: UseFormReturn<ReactionFields>;
   child: Child;
   reactionId: string;
+  /** Collapses the outcome, which is unknown while the reaction is in progress. */
+  isNew: boolean;
   /** The medication section, which is not a field of the form. */
   children: ReactNode;
 }
@@ -32,10 +35,22 @@ export function ReactionFormFields({
   form: { control, setValue },
   child,
   reactionId,
+  isNew,
   children,
 }: ReactionFormFieldsProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const { errors } = useFormState({ control, name: 'outcome' });
+  const outcomeField = (
+    <TextField
+      multiline
+      control={control}
+      name='outcome'
+      label={t('diary.outcome')}
+      hint={t('diary.outcomeHint')}
+    />
+  );
+
   return (
     <>
       <PhotoListField
@@ -65,13 +80,15 @@ export function ReactionFormFields({
         ]}
       />
       {children}
-      <TextField
-        multiline
-        control={control}
-        name='outcome'
-        label={t('diary.outcome')}
-        hint={t('diary.outcomeHint')}
-      />
+      {isNew ? (
+        <ListGroup>
+          <CollapsibleRow title={t('diary.addOutcome')} hasError={Boolean(errors.outcome)}>
+            {outcomeField}
+          </CollapsibleRow>
+        </ListGroup>
+      ) : (
+        outcomeField
+      )}
     </>
   );
 }
