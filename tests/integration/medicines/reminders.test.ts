@@ -23,7 +23,7 @@ import {
   setDeviceState,
   waitForIdleDatabase,
 } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, selectRadio } from '../../support/userActions';
 import { deleteChild } from '../children/childActions';
 
 const theoInjector = buildMedicine('theo', { id: 'theo-injector', location: 'School office' });
