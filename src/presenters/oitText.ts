@@ -63,10 +63,10 @@ export function formatCofactors({ cofactors }: OitDose): string {
 export function formatOitDoseDetails(dose: OitDose): string {
   return joinDetails(
     formatOitDoseAmount(dose),
+    formatGivenBy(dose),
     isDoseTakenWithoutReaction(dose) && t('oit.dose.noReaction'),
     formatCofactors(dose),
-    dose.notes,
-    formatGivenBy(dose)
+    dose.notes
   );
 }
 

@@ -66,7 +66,7 @@ export function HomeTile({
     >
       <Column gap='xs' style={styles.content}>
         <Picture name={picture} backdrop={backdrop} backdropShape='square' size={PICTURE_SIZE} />
-        <AppText variant='labelMedium' style={layout.centeredText}>
+        <AppText variant='labelSmall' style={layout.centeredText}>
           {title}
         </AppText>
         {note ? <Caption variant='labelSmall'>{note}</Caption> : null}

@@ -35,12 +35,20 @@ export function getPrescriptionVariants(plan: OitPlan): OitPlan[] {
 }
 
 /** Returns null while the phones disagree about the dose at `instant`. */
-export function getUndisputedDoseMg(plan: OitPlan, instant: string): number | null {
+function getUndisputedDoseMg(plan: OitPlan, instant: string): number | null {
   const { doseMg } = getPrescriptionAt(plan, instant);
   const isDisputed = getPrescriptionVariants(plan).some(
     variant => getPrescriptionAt(variant, instant).doseMg !== doseMg
   );
   return isDisputed ? null : doseMg;
+}
+
+/**
+ * Returns null if the dose at `takenAt` is uncertain: it is disputed, or a wrong clock has put the
+ * start of the current prescription in the future.
+ */
+export function getPrefillDoseMg(plan: OitPlan, takenAt: string, now: Date): number | null {
+  return findPrescriptionAfter(plan, now.toISOString()) ? null : getUndisputedDoseMg(plan, takenAt);
 }
 
 export function findPrescriptionAfter(plan: OitPlan, instant: string): Prescription | undefined {

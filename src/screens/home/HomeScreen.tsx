@@ -74,8 +74,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <ExpiryBackupPrompt />
         <SyncBanners />
         <TodayCard />
-        <SetupCard profile={profile} />
         <ToolTiles childId={childId} />
+        <SetupCard profile={profile} />
         <RecentRecipes />
       </Column>
       <ExactAlarmDialog />

@@ -16,7 +16,7 @@ import { OitDoseAmountField } from '@/components/organisms/oit/OitDoseAmountFiel
 import { PrescriptionConflictNotice } from '@/components/organisms/oit/PrescriptionConflictNotice';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { getUndisputedDoseMg } from '@/domain/oit/prescriptions';
+import { getPrefillDoseMg } from '@/domain/oit/prescriptions';
 import { useLatestDoses } from '@/hooks/oit/useOitDoses';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
@@ -54,7 +54,7 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
   const initialDose = dose ?? { takenAt: clock.getNow().toISOString() };
   const form = useZodForm(
     createOitDoseFormSchema(clock.getNow),
-    getOitDoseFormValues(initialDose, getUndisputedDoseMg(plan, initialDose.takenAt))
+    getOitDoseFormValues(initialDose, getPrefillDoseMg(plan, initialDose.takenAt, clock.getNow()))
   );
   const { control } = form;
 

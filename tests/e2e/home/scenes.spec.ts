@@ -12,7 +12,7 @@ const NOW = new Date();
 const PLAN = { id: 'plan', childId: 'maximiliana' };
 
 defineScenes('home', [
-  { name: 'filled', expectedText: 'Swap a recipe', isFilled: true },
+  { name: 'filled', expectedText: 'Cook again', isFilled: true },
   {
     name: 'empty',
     dataSet: { changes: [buildChild('Ada')] },

@@ -94,7 +94,7 @@ describe('an OIT dose', () => {
     await fillField('Notes', 'With apple');
     await pressButton('Save dose');
 
-    expect(await screen.findByText(/With apple · by Mum$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/by Mum · .* With apple$/)).toBeOnTheScreen();
   });
 
   test('is unrecorded again on the next day', async () => {

@@ -125,3 +125,15 @@ test('warns when the dose changes and the measured amount does not', async () =>
 
   expect(screen.getByText(/^The dose has changed/)).toBeOnTheScreen();
 });
+
+test('a start in the future is marked, and the replaced dose is not prefilled', async () => {
+  await openOitPlan([], {
+    doseMg: 40,
+    previousPrescriptions: [{ doseMg: 120, dailyDoseCount: 1, replacedAt: getInstant(25, 10) }],
+  });
+  await screen.findByText('Time looks wrong');
+
+  await pressButton('Log today’s dose');
+
+  expect(await screen.findByLabelText('Amount in mg of protein')).toHaveDisplayValue('');
+});

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Caption, Heading } from '@/components/atomic/AppText';
 import { IconAction } from '@/components/atomic/IconAction';
-import { Column, Row } from '@/components/atomic/Layout';
+import { Column, Row, WrapRow } from '@/components/atomic/Layout';
 import { ChipButton } from '@/components/atomic/StatusChip';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { sortBySeverity, type ChildProfile } from '@/domain/children/childProfile';
@@ -18,6 +18,8 @@ import { ChildAvatar } from './ChildAvatar';
 
 /** With more chips, the emergency buttons would be outside a small viewport. */
 const MAX_CHIP_COUNT = 5;
+
+const MAX_INLINE_CHIP_COUNT = 2;
 
 function AllergySummary({ profile }: { profile: ChildProfile }): ReactNode {
   const { t } = useTranslation();
@@ -56,26 +58,30 @@ function AllergySummary({ profile }: { profile: ChildProfile }): ReactNode {
 export function ChildSummary({ profile }: { profile: ChildProfile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { child } = profile;
+  const { child, allergies } = profile;
+  const hasInlineChips = allergies.length > 0 && allergies.length <= MAX_INLINE_CHIP_COUNT;
   const details = formatAgeAndWeight(child, useNow());
 
   return (
     <Column gap='md'>
-      <Row gap='md'>
-        <ChildAvatar child={child} size={60} />
-        <View style={layout.fill}>
-          <Heading variant='headlineMedium' numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {child.name}
-          </Heading>
-          {details ? <Caption>{details}</Caption> : null}
-        </View>
+      <Row>
+        <ChildAvatar child={child} size={52} />
+        <WrapRow gap='xs' style={layout.fill}>
+          <View style={[layout.grow, layout.shrink]}>
+            <Heading variant='headlineMedium' numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {child.name}
+            </Heading>
+            {details ? <Caption>{details}</Caption> : null}
+          </View>
+          {hasInlineChips && <AllergySummary profile={profile} />}
+        </WrapRow>
         <IconAction
           icon='pencil-outline'
           label={t('home.editChild', { name: child.name })}
           onPress={() => navigation.navigate('EditChild', { childId: child.id })}
         />
       </Row>
-      <AllergySummary profile={profile} />
+      {!hasInlineChips && <AllergySummary profile={profile} />}
     </Column>
   );
 }

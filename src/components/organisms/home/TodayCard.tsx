@@ -22,6 +22,7 @@ import { useRecordRepeatEntry } from '@/hooks/trials/useRecordRepeatEntry';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useOptionalChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
+import { formatAppointmentTime } from '@/presenters/clinicText';
 import { joinDetails } from '@/presenters/formatters';
 import { formatDoseItemStatus, formatDoseItemTitle } from '@/presenters/homeText';
 import type { Appointment } from '@/schemas/clinic';
@@ -124,15 +125,18 @@ function FoodRow({ trial, lastEatenDate, now }: RecurringFood & { now: Date }): 
 function AppointmentRow({ appointment, now }: { appointment: Appointment; now: Date }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatRelativeDay, formatDayAndMonth, formatTimeOfDay } = useDateFormatter();
-  const { childId, date, time, clinic } = appointment;
+  const dateFormatter = useDateFormatter();
+  const { childId, date, clinic } = appointment;
   const name = useChildName(childId);
   return (
     <TodayRow
       leading={<Picture name='clinic' backdrop='lilac' />}
-      title={t('home.today.appointmentTitle', { name, day: formatRelativeDay(date, now) })}
-      description={joinDetails(formatDayAndMonth(date), time && formatTimeOfDay(time), clinic)}
-      onPress={() => navigation.navigate('ClinicReport', { childId })}
+      title={t('home.today.appointmentTitle', {
+        name,
+        day: dateFormatter.formatRelativeDay(date, now),
+      })}
+      description={joinDetails(formatAppointmentTime(appointment, dateFormatter), clinic)}
+      onPress={() => navigation.navigate('ClinicVisit', { childId })}
     />
   );
 }

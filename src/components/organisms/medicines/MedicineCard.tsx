@@ -9,6 +9,7 @@ import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
 import { findLastDoses, toDoseSource } from '@/domain/medicines/doses';
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatMedicineDose } from '@/presenters/emergencyText';
 import { joinDetails } from '@/presenters/formatters';
 import { formatMedicineLocation } from '@/presenters/medicinesText';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
@@ -32,7 +33,7 @@ export function MedicineCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeTime } = useDateFormatter();
-  const { id: medicineId, childId, name, kind, prescribedDose } = medicine;
+  const { id: medicineId, childId, name, kind } = medicine;
   // On an adrenaline device's card, a dose would suggest that this device has been used.
   const lastDose =
     !isAdrenalineDevice(medicine) &&
@@ -42,7 +43,10 @@ export function MedicineCard({
     <ListCard
       leading={<IconBadge icon={MEDICINE_ICONS[kind]} />}
       title={name}
-      description={joinDetails(prescribedDose, formatMedicineLocation(medicine, medicines))}
+      description={joinDetails(
+        formatMedicineDose(medicine),
+        formatMedicineLocation(medicine, medicines)
+      )}
       onPress={() => navigation.navigate('Medicine', { childId, medicineId })}
     >
       {lastDose && (

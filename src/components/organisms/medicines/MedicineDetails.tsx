@@ -7,6 +7,7 @@ import { Grid } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { getActiveDailyTimes } from '@/domain/medicines/doses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatMedicineDose } from '@/presenters/emergencyText';
 import { formatList } from '@/presenters/formatters';
 import { formatExpiry } from '@/presenters/medicinesText';
 import type { Medicine } from '@/schemas/medicine';
@@ -24,13 +25,16 @@ function LabelledValue({ label, value }: { label: string; value: string | null }
 export function MedicineDetails({ medicine }: { medicine: Medicine }): ReactNode {
   const { t } = useTranslation();
   const dateFormatter = useDateFormatter();
-  const { prescribedDose, expiry, remindDaysBefore, usedAt } = medicine;
+  const { expiry, remindDaysBefore, usedAt } = medicine;
   const dailyTimes = getActiveDailyTimes(medicine).map(dateFormatter.formatTimeOfDay);
 
   return (
     <ToneCard padding='lg' gap='md'>
       <Grid gap='md'>
-        <LabelledValue label={t('medicines.fields.prescribedDose')} value={prescribedDose} />
+        <LabelledValue
+          label={t('medicines.fields.prescribedDose')}
+          value={formatMedicineDose(medicine)}
+        />
         <LabelledValue
           label={t('medicines.fields.expiry')}
           value={expiry && formatExpiry(expiry, dateFormatter)}

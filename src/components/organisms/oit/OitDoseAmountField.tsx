@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/molecules/fields/TextField';
 import {
+  getPrefillDoseMg,
   getPrescriptionAt,
   getPrescriptionVariants,
-  getUndisputedDoseMg,
 } from '@/domain/oit/prescriptions';
+import { useNow } from '@/hooks/useNow';
 import { formatDecimalInput } from '@/schemas/forms/decimal';
 import type { OitDoseFields, OitDoseFormValues } from '@/schemas/forms/oitDoseForm';
 import type { OitPlan } from '@/schemas/oit';
@@ -29,7 +30,7 @@ export function OitDoseAmountField({
   const { control, getValues, setValue } = form;
   const [takenAt, status] = useWatch({ control, name: ['takenAt', 'status'] });
   const { doseMg, measuredAmount } = getPrescriptionAt(plan, takenAt);
-  const prefillText = formatDecimalInput(getUndisputedDoseMg(plan, takenAt));
+  const prefillText = formatDecimalInput(getPrefillDoseMg(plan, takenAt, useNow()));
   const previousPrefillTextRef = useRef(prefillText);
 
   useEffect(() => {
@@ -40,7 +41,7 @@ export function OitDoseAmountField({
   }, [isPrefilled, prefillText, getValues, setValue]);
 
   function formatHint(): string | undefined {
-    if (getPrescriptionVariants(plan).length > 1) {
+    if (prefillText === '' || getPrescriptionVariants(plan).length > 1) {
       return undefined;
     }
     return status === 'partial'

@@ -8,6 +8,7 @@ import { AppText, Caption } from '@/components/atomic/AppText';
 import { ButtonRow } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
+import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
 import { isImplausibleTime } from '@/domain/dates/futureTime';
 import { findExtraDoses } from '@/domain/oit/doseHistory';
 import { getCurrentPrescription, getPrescriptionVariants } from '@/domain/oit/prescriptions';
@@ -58,6 +59,7 @@ export function OitPlanSummary({ plan, childName, now }: OitPlanSummaryProps): R
         ) : null}
         <Caption>{formatOitSchedule(plan, formatter)}</Caption>
       </View>
+      {startedAt !== null && <WrongTimeChip instant={startedAt} now={now} />}
       <PrescriptionConflictNotice plan={plan} />
       {plan.active && todayDoses && !isIncomplete && (
         <StatusChip

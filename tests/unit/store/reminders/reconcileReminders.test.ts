@@ -98,6 +98,17 @@ test('a change of time zone moves an expiry reminder to the new 09:00', async ()
   });
 });
 
+test('a change of time zone that skips 09:00 keeps the unfired reminder', async () => {
+  const { device, runReconciliation, listNotifications } = await createReconciler([injector]);
+  await runReconciliation();
+
+  setTimeZone('Europe/London');
+  device.setNow('2027-03-01T12:00Z');
+  await runReconciliation();
+
+  expect(listNotifications()[0]?.trigger).toMatchObject({ date: new Date('2027-03-01T17:00Z') });
+});
+
 test('a change of time zone schedules a daily reminder again', async () => {
   const { runReconciliation, scheduleSpy } = await createReconciler([inhaler]);
   await runReconciliation();
