@@ -21,8 +21,12 @@ export function findToleratedForms(
   const [forms = [], ...otherLists] = allergies
     .filter(allergy => getAllergenId(allergy) === getAllergenId(allergen))
     .map(allergy => allergy.toleratedForms);
-  return forms.filter(form =>
-    otherLists.every(list => list.map(getToleratedFormId).includes(getToleratedFormId(form)))
+  // A format 1 release can change the food and leave its forms.
+  const validKeys = [...getSuggestedFormKeys(allergen), 'custom'];
+  return forms.filter(
+    form =>
+      validKeys.includes(form.formKey) &&
+      otherLists.every(list => list.map(getToleratedFormId).includes(getToleratedFormId(form)))
   );
 }
 

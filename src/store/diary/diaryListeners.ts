@@ -23,7 +23,8 @@ function isTransferRunning({ sync }: RootState): boolean {
 export function registerDiaryListeners(startListening: StartListening): void {
   // A listener also covers reactions that an earlier release recorded, here or on another phone.
   startListening({
-    predicate: action => isStartOrChange(action, [...SOURCE_RECORD_TYPES, 'foodTrial', 'oitPlan']),
+    predicate: action =>
+      isStartOrChange(action, [...SOURCE_RECORD_TYPES, 'foodTrial', 'oitPlan', 'reaction']),
     effect: async (
       action,
       { cancelActiveListeners, condition, dispatch, extra, getState, pause }

@@ -63,8 +63,6 @@ export const allergies = {
   unknownFood: 'We don’t know “{{name}}”',
   unknownFoodHint:
     'Check the spelling. We’ll look for those exact words, so other names for it will be missed. Shop-bought swaps won’t be offered.',
-  type: 'Type',
-  types: { allergy: 'Allergy', intolerance: 'Intolerance' },
   kind: 'Kind',
   kinds: {
     immediate: 'Allergy, with quick reactions',

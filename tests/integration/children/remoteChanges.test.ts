@@ -4,8 +4,15 @@ import { buildDelete } from '@/domain/records/recordChanges';
 
 import { buildChild } from '../../../dev/fixtures/children';
 import { launchApp, readRecords } from '../../support/renderApp';
+import { createSyncDevice } from '../../support/syncDevice';
 import { fillField, pressButton, selectRadio, toggleCheckbox } from '../../support/userActions';
-import { FAMILY, openRestoreScreen, receiveChanges, renderSyncedApp } from '../sync/syncActions';
+import {
+  FAMILY,
+  openRestoreScreen,
+  receiveChanges,
+  renderSyncedApp,
+  returnToForeground,
+} from '../sync/syncActions';
 
 const THREE_CHILDREN = [...FAMILY, buildChild('Theo'), buildChild('Isla')];
 
@@ -106,4 +113,20 @@ describe('when another device deletes a child', () => {
     await screen.findByRole('heading', { name: 'Add your child' });
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Theo');
   });
+});
+
+test('the profile shows both values of a disputed weight', async () => {
+  const services = await renderSyncedApp();
+  const tablet = await createSyncDevice(services.cloud.account!);
+  await tablet.runSync();
+  await tablet.updateRecord('ada', { weightKg: 26 });
+  await tablet.runSync();
+  await pressButton('Edit Ada');
+  await fillField('Weight in kg', '15');
+  await pressButton('Save child');
+
+  await returnToForeground(services);
+  await pressButton('Edit Ada');
+
+  expect(await screen.findByText(/^Is it (15 kg or 26|26 kg or 15) kg/)).toBeOnTheScreen();
 });

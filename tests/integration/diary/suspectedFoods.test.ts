@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { openDiary } from './diaryActions';
+import { buildScan } from '../../../dev/fixtures/scanner';
+import { SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
 import { readRecords, waitForIdleDatabase } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
 
@@ -35,4 +37,15 @@ test('ruling a food out can be reversed', async () => {
   await pressButton('Suspect soy again');
 
   expect(await screen.findByText('Could it be soy?')).toBeOnTheScreen();
+});
+
+test('a food that is picked from a scan suspects the allergens on its label', async () => {
+  await openDiary([buildScan('ada', { barcode: SAMPLE_BARCODES.containsEgg })]);
+  await pressButton('Log a reaction');
+
+  await pressButton('Recent scans and recipes');
+  await pressButton(/Scanned today/);
+  await pressButton('Save to Ada’s diary');
+
+  expect(await screen.findByText('Could it be egg?')).toBeOnTheScreen();
 });

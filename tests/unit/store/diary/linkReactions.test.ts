@@ -1,5 +1,10 @@
+import { readFileSync } from 'node:fs';
+
 import '@/translations/i18n';
 
+import { openDatabase } from '@/database/database';
+import { selectSourceRecords } from '@/database/diaryQueries';
+import { createRecordRepository } from '@/database/recordRepository';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { buildDelete, buildUpdate } from '@/domain/records/recordChanges';
 import { buildReactionLinks } from '@/store/diary/linkReactions';
@@ -9,6 +14,7 @@ import { buildReaction } from '../../../../dev/fixtures/diary';
 import { buildDoseLog } from '../../../../dev/fixtures/medicines';
 import { buildOitDose, buildOitPlan } from '../../../../dev/fixtures/oit';
 import { buildFoodTrial, buildLadderStep, buildTrialEntry } from '../../../../dev/fixtures/trials';
+import { openSqlJsConnection } from '../../../support/sqlJsConnection';
 import { createSyncedDevices, syncDevices } from '../../../support/syncDevice';
 import { createTestRepository } from '../../../support/testRepository';
 
@@ -195,4 +201,21 @@ test('an entry that arrives before the edit of its source is kept', async () => 
   await phone.writeStoredRecord({ ...entry, outcome: 'noReaction', updatedAt: EVENING });
 
   expect(await linkReactions(phone)).toHaveLength(1);
+});
+
+test('each reaction in a format 1 database gets one entry under a derived id', async () => {
+  const connection = await openSqlJsConnection();
+  await connection.executeScript(readFileSync('tests/fixtures/format1/database.sql', 'utf8'));
+  const database = await openDatabase(connection);
+  const { services } = await createTestRepository();
+  const phone = { database, repository: createRecordRepository(database, services) };
+  const sources = await database.runExclusive(selectSourceRecords);
+  await linkReactions(phone);
+
+  const reactions = await linkReactions(phone);
+
+  expect(sources).not.toEqual([]);
+  for (const { id } of sources) {
+    expect(reactions.filter(reaction => reaction.id.startsWith(`reaction-${id}-`))).toHaveLength(1);
+  }
 });
