@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { prepareFoodIndexes } from '@/domain/foods/prepareFoodIndexes';
 import { runTimeSlice } from '@/domain/foods/runTimeSlice';
+import { prepareLabelIndexes } from '@/domain/labels/prepareLabelIndexes';
 
 /** Lets the first screen load and draw. */
 const START_DELAY_MS = 500;
@@ -9,7 +9,7 @@ const START_DELAY_MS = 500;
 /** Builds the matcher's indexes in short slices after start-up, so that no tap waits for them. */
 export function useIndexPreparation(): void {
   useEffect(() => {
-    const steps = prepareFoodIndexes();
+    const steps = prepareLabelIndexes();
     let timer = setTimeout(runNextSlice, START_DELAY_MS);
 
     function runNextSlice(): void {

@@ -28,6 +28,8 @@ export const WARNING_LEVELS_BY_REASON = {
   nearMiss: 'possible',
   /** Two words that can be one food or two: "coconut" and "milk" on consecutive lines. */
   ambiguousJoin: 'possible',
+  /** "Nuts" for a peanut allergy: in labelling law it means tree nuts, but not to every maker. */
+  ambiguousGroup: 'possible',
   imitation: 'possible',
   /** A flavour that the label's own claim contradicts: "cheese flavour. Free from milk". */
   flavourName: 'possible',
@@ -40,7 +42,7 @@ export type WarningReason = keyof typeof WARNING_LEVELS_BY_REASON;
 
 /** Returns true for a `possible` warning whose label may itself name the allergen. */
 export function isUncertainReading(reason: WarningReason): boolean {
-  return reason === 'nearMiss' || reason === 'ambiguousJoin';
+  return reason === 'nearMiss' || reason === 'ambiguousJoin' || reason === 'ambiguousGroup';
 }
 
 export interface LabelWarning {

@@ -21,7 +21,7 @@ const MAX_EDIT_COUNT = 2;
 const LENGTH_DIFFERENCES = [0, -1, 1, -2, 2];
 
 /** Returns a bit set with one bit for each letter of the alphabet that `word` has. */
-function getLetterMask(word: string): number {
+export function getLetterMask(word: string): number {
   let mask = 0;
   for (let index = 0; index < word.length; index++) {
     mask |= 1 << (word.charCodeAt(index) % 32);
@@ -30,7 +30,7 @@ function getLetterMask(word: string): number {
 }
 
 /** Returns true when `mask` has at most `MAX_EDIT_COUNT` bits set. */
-function isWithinEditLimit(mask: number): boolean {
+export function isWithinEditLimit(mask: number): boolean {
   const withoutLowestBit = mask & (mask - 1);
   return (withoutLowestBit & (withoutLowestBit - 1)) === 0;
 }

@@ -125,14 +125,21 @@ export function getQualifiedContents(key: FoodKey, qualifiers: Qualifiers): Food
   return traversal.contents;
 }
 
-export function getDefiniteContents(contents: FoodContents): FoodContents {
-  const definiteContents = new Map<FoodKey, MatchReason>();
+export function filterContents(
+  contents: FoodContents,
+  predicate: (key: FoodKey, reason: MatchReason) => boolean
+): FoodContents {
+  const filteredContents = new Map<FoodKey, MatchReason>();
   contents.forEach((reason, key) => {
-    if (reason === 'ingredient') {
-      definiteContents.set(key, reason);
+    if (predicate(key, reason)) {
+      filteredContents.set(key, reason);
     }
   });
-  return definiteContents;
+  return filteredContents;
+}
+
+export function getDefiniteContents(contents: FoodContents): FoodContents {
+  return filterContents(contents, (_, reason) => reason === 'ingredient');
 }
 
 export function replaceReasons(contents: FoodContents, reason: MatchReason): FoodContents {

@@ -1,4 +1,6 @@
+import { FOOD_KEYS } from './catalog';
 import { prepareNearMissIndex } from './findSimilarFoods';
+import { getDefiniteAllergens } from './foodContents';
 import { prepareSuggestions } from './suggestFoods';
 import { ENGLISH_VOCABULARY } from './vocabulary/english';
 import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
@@ -9,4 +11,8 @@ export function* prepareFoodIndexes(): Generator<void> {
   yield* index.prepare();
   yield* prepareNearMissIndex(index);
   yield* prepareSuggestions();
+  for (const key of FOOD_KEYS) {
+    getDefiniteAllergens(key);
+    yield;
+  }
 }

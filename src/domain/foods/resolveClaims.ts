@@ -14,7 +14,7 @@ function isFollowedByHyphen(term: Term, text: string): boolean {
 }
 
 /** Returns the allergen that `term` names in a claim. "Nut-free" makes no claim about peanut. */
-function getClaimKey(term: Term | undefined): FoodKey | null {
+export function getClaimKey(term: Term | undefined): FoodKey | null {
   if (term?.meaning.type !== 'food') {
     return null;
   }

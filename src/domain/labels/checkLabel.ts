@@ -11,19 +11,19 @@ import { getIngredientText } from './getIngredientText';
 import { isCommonAllergenFood } from './labelTerms';
 import type { LabelReading } from './readLabel';
 import type { TextReading } from './readLabelText';
-import { LABEL_VOCABULARIES, type LabelLanguage } from './vocabulary';
+import { LABEL_VOCABULARIES, type KnownLanguage } from './vocabulary';
 
 export { MAX_LABEL_LENGTH } from './readLabelText';
 export { LABEL_LANGUAGES } from './vocabulary';
 
 /** The vocabularies name other foods too, but not every product that is made of them. */
-const getMatchableKeys = memoize((language: LabelLanguage): FoodKey[] =>
+const getMatchableKeys = memoize((language: KnownLanguage): FoodKey[] =>
   [...LABEL_VOCABULARIES[language].getEntries()]
     .flatMap(({ meaning }) => (meaning.type === 'food' ? meaning.key : []))
     .filter(isCommonAllergenFood)
 );
 
-function isMatchableFood(key: FoodKey, language: LabelLanguage): boolean {
+function isMatchableFood(key: FoodKey, language: KnownLanguage): boolean {
   const sourceKeys = getSourceKeys(key);
   return (
     sourceKeys.length > 0 &&
@@ -35,7 +35,7 @@ function isMatchableFood(key: FoodKey, language: LabelLanguage): boolean {
   );
 }
 
-function isMatchableAllergen(allergen: Allergen, language: LabelLanguage): boolean {
+function isMatchableAllergen(allergen: Allergen, language: KnownLanguage): boolean {
   if (language === 'en') {
     return true;
   }

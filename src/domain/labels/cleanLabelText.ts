@@ -2,20 +2,20 @@ import { decodeHTMLStrict } from 'entities/decode';
 
 import { hasType } from '@/domain/foods/findTerms';
 import { readTerms } from '@/domain/foods/matchFoods';
+import { normalizeText } from '@/domain/foods/tokenizeText';
 import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
 const MARKUP_PATTERN = /<\/?(?:span|b|strong|em|i|u)\b[^<>]{0,40}>/g;
+/** An accented letter whose UTF-8 bytes a contributor's software read as Latin-1: "Ã©". */
+const MOJIBAKE_PATTERN = /Ã([\u00a1-\u00bf])/g;
 const INNER_UNDERSCORE_PATTERN = /([a-z])_+(?=[a-z])/gi;
 const LINE_END_HYPHEN_PATTERN = /([a-zß-ÿ]{1,30})[-\u00ad\u2010]\n([a-zß-ÿ]+)/gi;
-const WORD_PATTERN = /[a-zß-ÿ\d|]+/gi;
+const WORD_PATTERN = /[a-zß-ÿœ\d|?\ufffd]+/gi;
+const FINAL_QUESTION_MARK_PATTERN = /\?$/;
 const TWO_LETTERS_PATTERN = /[a-z].*[a-z]/i;
+const CAPITALS_WITH_L_PATTERN = /^[A-Z]{2,}l[A-Z]+$/;
 const TWO_CAPITALS_PATTERN = /[A-HJ-Z].*[A-HJ-Z]/;
-const LIST_SEPARATOR_PATTERN = /[,;]/;
-const LOWERCASE_LAST_WORD_PATTERN = /(?:^| )[a-z]+$/;
-const FREE_START_PATTERN = /^free\b/i;
-const CLAIM_END_PATTERN = /(?:gluten|dairy|,)$/i;
-const CAPITALIZED_WORD_PATTERN = /^[A-Z][a-z]/;
 
 /** Pairs of the OCR output and the printed letter. */
 const CONFUSABLE_CHARACTERS: [string, string][] = [
@@ -30,11 +30,15 @@ const CONFUSABLE_CHARACTERS: [string, string][] = [
   ['8', 'b'],
   ['6', 'g'],
   ['rn', 'm'],
+  // A character that was lost in a conversion is one with an accent or a ligature.
+  ['?', 'é'],
+  ['?', 'œ'],
+  ['?', 'ü'],
 ];
 const MAX_CORRECTION_COUNT = 2;
 const MAX_CANDIDATE_COUNT = 6;
 const MIN_CORRECTED_LENGTH = 3;
-const MAX_CORRECTED_LENGTH = 20;
+const MAX_CORRECTED_LENGTH = 13;
 
 function isRecognizedWord(word: string, vocabulary: Vocabulary): boolean {
   return !readTerms(word, vocabulary).some(term => hasType(term, 'unknown'));
@@ -50,34 +54,6 @@ function joinHyphenatedLines(text: string, vocabulary: Vocabulary): string {
       !isRecognizedWord(head + tail, vocabulary) && isRecognizedWord(`${head} ${tail}`, vocabulary);
     return isTwoWords ? `${head}-${tail}` : head + tail;
   });
-}
-
-/**
- * Returns true when `line` is wrapped text. In a list with one ingredient on each line, "coconut"
- * and "milk" must stay two ingredients.
- */
-function isWrappedLine(line: string, nextLine: string): boolean {
-  if (nextLine === '') {
-    return false;
-  }
-  // Joined, "contains milk" and "free delivery" would be a claim.
-  if (FREE_START_PATTERN.test(nextLine) && !CLAIM_END_PATTERN.test(line)) {
-    return false;
-  }
-  if (CAPITALIZED_WORD_PATTERN.test(nextLine) && LOWERCASE_LAST_WORD_PATTERN.test(line)) {
-    return false;
-  }
-  return (
-    LIST_SEPARATOR_PATTERN.test(line) ||
-    (line.includes(' ') && LIST_SEPARATOR_PATTERN.test(nextLine.split('(')[0] ?? ''))
-  );
-}
-
-function joinWrappedLines(text: string): string {
-  const lines = text.split('\n');
-  return lines
-    .map((line, index) => line + (isWrappedLine(line, lines[index + 1] ?? '') ? ' ' : '\n'))
-    .join('');
 }
 
 function getCorrections(word: string): string[] {
@@ -97,7 +73,7 @@ function correctConfusableCharacters(text: string, vocabulary: Vocabulary): stri
   const index = getVocabularyIndex(vocabulary);
 
   function isKnownWord(word: string): boolean {
-    const stem = vocabulary.stemWord(word.toLowerCase());
+    const stem = vocabulary.stemWord(normalizeText(word).value);
     return index.getEntry(stem) !== undefined;
   }
 
@@ -105,10 +81,16 @@ function correctConfusableCharacters(text: string, vocabulary: Vocabulary): stri
     if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH) {
       return word;
     }
-    if (isKnownWord(word) || !TWO_LETTERS_PATTERN.test(word)) {
+    if (CAPITALS_WITH_L_PATTERN.test(word) && isKnownWord(word.replace('l', 'I'))) {
+      return word.replace('l', 'I');
+    }
+    if (
+      isKnownWord(word.replace(FINAL_QUESTION_MARK_PATTERN, '')) ||
+      !TWO_LETTERS_PATTERN.test(word)
+    ) {
       return word;
     }
-    let candidates = [word];
+    let candidates = [word.replaceAll('\ufffd', '?')];
     for (let correctionCount = 0; correctionCount < MAX_CORRECTION_COUNT; correctionCount++) {
       candidates = candidates.slice(0, MAX_CANDIDATE_COUNT).flatMap(getCorrections);
       const correction = candidates.find(isKnownWord);
@@ -125,12 +107,13 @@ function correctConfusableCharacters(text: string, vocabulary: Vocabulary): stri
  */
 export function cleanLabelText(rawText: string, vocabulary: Vocabulary): string {
   const text = decodeHTMLStrict(rawText)
+    .replace(MOJIBAKE_PATTERN, (_, byte: string) => String.fromCharCode(byte.charCodeAt(0) + 0x40))
     .replace(MARKUP_PATTERN, '')
     .replace(INNER_UNDERSCORE_PATTERN, vocabulary.compoundRules ? '$1' : '$1 ')
     .replace(/_/g, '')
-    .replace(/\r\n?/g, '\n')
-    .replace(/[^\S\n\ufeff]+/g, ' ')
-    .replace(/ ?\n ?/g, '\n');
-  const joinedText = joinWrappedLines(joinHyphenatedLines(text, vocabulary));
+    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(/[^\S\n\ufeff]+/g, spaces => (spaces.includes('\t') ? '\t' : ' '))
+    .replace(/[ \t]?\n[ \t]?/g, '\n');
+  const joinedText = joinHyphenatedLines(text, vocabulary);
   return correctConfusableCharacters(joinedText, vocabulary).trim();
 }

@@ -1,9 +1,9 @@
-import { hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
+import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
 import { isListSeparator } from '@/domain/foods/resolveClaims';
 import type { FoodKey } from '@/domain/foods/types';
+import { isCue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
 import {
-  getFoodKey,
   hasAnyType,
   isCommonAllergenFood,
   isConjunction,
@@ -40,12 +40,30 @@ export function findAllergenListEnd(
   return endIndex;
 }
 
-function isAdditiveListTerm(term: Term | undefined): boolean {
+/** Returns the start of the list "milk, egg or soy" that ends before `endIndex`. */
+export function findAllergenListStart(terms: Term[], endIndex: number): number {
+  let startIndex = endIndex;
+  let index = endIndex - 1;
+  while (isCommonAllergenFood(getFoodKey(terms[index]))) {
+    startIndex = index--;
+    if (!isListSeparator(terms[index])) {
+      break;
+    }
+    while (isListSeparator(terms[index])) {
+      index--;
+    }
+  }
+  return startIndex;
+}
+
+function isAdditiveListTerm(term: Term | undefined, vocabulary: Vocabulary): boolean {
   const key = getFoodKey(term);
   if (key) {
     return ADDITIVE_KEYS.includes(key);
   }
-  return isListSeparator(term) || hasType(term, 'additiveClass') || term?.value === 'artificial';
+  return (
+    isListSeparator(term) || hasType(term, 'additiveClass') || isCue(term, 'additive', vocabulary)
+  );
 }
 
 /** Returns true when no food precedes `index` in its sentence. */
@@ -61,18 +79,18 @@ export function isBeforeFirstFood(terms: Term[], index: number): boolean {
  * Reads "free from milk, egg and soy". A claim excludes its foods from matching, so it extends past
  * a comma only when it is a whole sentence.
  */
-export function findClaimEnd(terms: Term[], startIndex: number): number {
+export function findClaimEnd(terms: Term[], startIndex: number, vocabulary: Vocabulary): number {
   const hasConnector =
     terms[startIndex + 1]?.value === ':' || hasType(terms[startIndex + 1], 'sourceConnector');
   const firstIndex = startIndex + (hasConnector ? 2 : 1);
 
   let listIndex = firstIndex;
-  while (isAdditiveListTerm(terms[listIndex])) {
+  while (isAdditiveListTerm(terms[listIndex], vocabulary)) {
     listIndex++;
   }
   const isOneList = listIndex === firstIndex || isListSeparator(terms[listIndex - 1]);
   let endIndex = findAllergenListEnd(terms, listIndex);
-  while (isAdditiveListTerm(terms[endIndex])) {
+  while (isAdditiveListTerm(terms[endIndex], vocabulary)) {
     endIndex++;
   }
   if (isOneList && isListEnd(terms[endIndex]) && isBeforeFirstFood(terms, startIndex)) {

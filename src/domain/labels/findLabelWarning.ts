@@ -1,14 +1,22 @@
 import { mergeOverlappingSpans } from '@/domain/foods/findAllergenMatch';
 import { findWholeWords } from '@/domain/foods/findWholeWords';
 import { getDefiniteContents } from '@/domain/foods/foodContents';
-import { isBaseFood } from '@/domain/foods/foodGraph';
+import { isBaseFood, isKindOf } from '@/domain/foods/foodGraph';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { getMatchReason } from '@/domain/foods/screenFoods';
-import type { FoodContents, MatchReason, ResolvedAllergen, TextSpan } from '@/domain/foods/types';
+import type {
+  FoodContents,
+  FoodKey,
+  MatchReason,
+  ResolvedAllergen,
+  TextSpan,
+} from '@/domain/foods/types';
 import type { Allergen } from '@/schemas/allergenKeys';
 import { WARNING_LEVELS_BY_REASON, type LabelWarning } from '@/schemas/labelResult';
 
 import { getIngredientText } from './getIngredientText';
+import type { LabelFood } from './labelFood';
+import { isCommonAllergenFood } from './labelTerms';
 import type { LabelReading } from './readLabel';
 import type { TextReading } from './readLabelText';
 import type { TagReading } from './readTags';
@@ -25,6 +33,9 @@ interface TextEvidence {
 }
 
 export const REASONS_BY_PRECEDENCE = Object.keys(WARNING_LEVELS_BY_REASON) as Reason[];
+
+/** Besides the common allergens, groups that are narrow enough to be a statement about a member. */
+const NARROW_GROUP_KEYS: readonly FoodKey[] = ['seed', 'legume'];
 
 function getLevel(reason: Reason): LabelWarning['level'] {
   return WARNING_LEVELS_BY_REASON[reason];
@@ -46,19 +57,45 @@ function getLabelMatchReason(
     : reason;
 }
 
+/** Separates what the maker states about `food` from what the catalog infers. */
+function getFoodReason(
+  { key, warningSpan, uncertainty }: LabelFood,
+  matchReason: MatchReason
+): Reason {
+  if (matchReason === 'closeRelative') {
+    return matchReason;
+  }
+  if (uncertainty) {
+    return uncertainty;
+  }
+  if (matchReason === 'brandDependent' && isKindOf(key, 'nuts')) {
+    return 'ambiguousGroup';
+  }
+  if (warningSpan) {
+    // In a warning, a name for mixed dried fruit and nuts means the nuts.
+    const isStated = matchReason !== 'brandDependent' || key === 'trailMix';
+    return isStated ? 'statedWarning' : matchReason;
+  }
+  const isNarrowGroup = isCommonAllergenFood(key) || NARROW_GROUP_KEYS.includes(key);
+  return matchReason === 'generalTerm' && !isNarrowGroup ? 'brandDependent' : matchReason;
+}
+
 function collectTextEvidence(reading: TextReading, allergen: ResolvedAllergen): TextEvidence[] {
   const evidence: TextEvidence[] = [];
-  for (const { key, contents, span, warningSpan } of reading.foods) {
+  for (const food of reading.foods) {
+    const { key, contents, span, warningSpan } = food;
     const matchReason = getLabelMatchReason(contents, allergen);
     if (!matchReason) {
       continue;
     }
-    const reason = warningSpan && isDirectMatch(matchReason) ? 'statedWarning' : matchReason;
+    const reason = getFoodReason(food, matchReason);
     evidence.push({ reason, reading, span, warningSpan, isProduct: !isBaseFood(key) });
   }
   for (const span of allergen.unresolvedTerms.flatMap(term => findWholeWords(reading.text, term))) {
     const warningSpan =
-      reading.warningSpans.find(({ start, end }) => start <= span.start && span.end <= end) ?? null;
+      reading.statementSpans.find(
+        ({ type, start, end }) => type === 'warning' && start <= span.start && span.end <= end
+      ) ?? null;
     const reason = warningSpan ? 'statedWarning' : 'ingredient';
     evidence.push({ reason, reading, span, warningSpan, isProduct: false });
   }

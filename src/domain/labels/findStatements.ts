@@ -1,50 +1,31 @@
-import { hasType, type Term } from '@/domain/foods/findTerms';
-import { isListSeparator } from '@/domain/foods/resolveClaims';
+import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
 import type { FoodKey } from '@/domain/foods/types';
+import { isCue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
 import {
   findAllergenListEnd,
+  findAllergenListStart,
   findClaimEnd,
   findSuitabilityEnd,
   isBeforeFirstFood,
 } from './findClaimEnd';
 import { findWarningEnd } from './findWarningEnd';
 import {
-  getFoodKey,
   hasAnyType,
+  isAllergenName,
   isCommonAllergenFood,
   isConjunction,
   isSentenceBoundary,
   STATEMENT_START_TYPES,
   type MeaningType,
+  type Statement,
 } from './labelTerms';
-
-/** A run of terms that is not part of the ingredient list. `endIndex` is exclusive. */
-export interface Statement {
-  type: 'warning' | 'claim' | 'declaration' | 'nutrition';
-  startIndex: number;
-  endIndex: number;
-}
+import { readAnsweredClaim } from './readAnsweredClaim';
 
 const NUTRIENT_KEYS: readonly FoodKey[] = ['sugar', 'salt', 'vitamins', 'starch'];
 const MAX_DENIAL_DISTANCE = 8;
 const DENIAL_SCOPE_TYPES: MeaningType[] = ['neutral', 'unknown', 'delimiter'];
-
-/** Returns the start of the list "milk, egg or soy" that ends before `endIndex`. */
-function findAllergenListStart(terms: Term[], endIndex: number): number {
-  let startIndex = endIndex;
-  let index = endIndex - 1;
-  while (isCommonAllergenFood(getFoodKey(terms[index]))) {
-    startIndex = index--;
-    if (!isListSeparator(terms[index])) {
-      break;
-    }
-    while (isListSeparator(terms[index])) {
-      index--;
-    }
-  }
-  return startIndex;
-}
+const MAX_DENIAL_LENGTH = 3;
 
 function findNutritionEnd(terms: Term[], startIndex: number): number {
   let index = startIndex + 1;
@@ -59,6 +40,11 @@ function findNutritionEnd(terms: Term[], startIndex: number): number {
 
 /** Returns true for the claim in "not entirely free from nuts". */
 function hasPrecedingDenial(terms: Term[], index: number): boolean {
+  const previousTerm = terms[index - 1];
+  // A short unknown word can be a misread denial: "Nol suitable for".
+  if (previousTerm?.meaning.type === 'unknown' && previousTerm.value.length <= MAX_DENIAL_LENGTH) {
+    return true;
+  }
   for (let distance = 1; distance <= MAX_DENIAL_DISTANCE; distance++) {
     const term = terms[index - distance];
     if (isSentenceBoundary(term) || !hasAnyType(term, DENIAL_SCOPE_TYPES)) {
@@ -68,11 +54,43 @@ function hasPrecedingDenial(terms: Term[], index: number): boolean {
   return false;
 }
 
+/** Returns the end of the list after "contains", in which commas are optional. */
+function findDeclarationEnd(terms: Term[], startIndex: number): number {
+  let endIndex = startIndex + 1;
+  let bracketDepth = 0;
+  for (let index = endIndex; index < terms.length && bracketDepth >= 0; index++) {
+    const term = terms[index];
+    bracketDepth += Number(hasType(term, 'openBracket')) - Number(hasType(term, 'closeBracket'));
+    const isListedBracket = hasType(term, 'closeBracket') && bracketDepth >= 0;
+    if (isAllergenName(getFoodKey(term)) || hasType(term, 'unknown') || isListedBracket) {
+      endIndex = index + 1;
+    } else if (
+      isSentenceBoundary(term) ||
+      !(isPhraseBoundary(term) || hasType(term, 'sourceConnector'))
+    ) {
+      break;
+    }
+  }
+  return endIndex;
+}
+
+/** Reads "milk traces" and "milk (traces)". */
+function readTrailingTrace(terms: Term[], index: number, vocabulary: Vocabulary): Statement | null {
+  if (!hasType(terms[index], 'warningContext') || !isCue(terms[index], 'trace', vocabulary)) {
+    return null;
+  }
+  const startIndex = hasType(terms[index - 1], 'openBracket') ? index - 2 : index - 1;
+  const isLastWord =
+    isSentenceBoundary(terms[index + 1]) || hasAnyType(terms[index + 1], ['comma', 'closeBracket']);
+  return isLastWord && isCommonAllergenFood(getFoodKey(terms[startIndex]))
+    ? { type: 'warning', startIndex, endIndex: index + 1 }
+    : null;
+}
+
 /** Reads the sentence "Egg, milk and nut free", and the warning "not nut free". */
 function readFreeSuffix(terms: Term[], index: number): Statement | null {
   const startIndex = findAllergenListStart(terms, index);
-  const hasNegativeValue = terms[index + 1]?.value === ':' && terms[index + 2]?.value === 'no';
-  if (startIndex < index && (hasNegativeValue || hasPrecedingDenial(terms, startIndex))) {
+  if (startIndex < index && hasPrecedingDenial(terms, startIndex)) {
     return { type: 'warning', startIndex, endIndex: index + 1 };
   }
   // A compound such as "kuhmilchfrei" is too ambiguous to qualify the food after it.
@@ -107,11 +125,17 @@ function readNegatedList(terms: Term[], startIndex: number): Statement | null {
   return isClaim ? { type: 'claim', startIndex, endIndex } : null;
 }
 
-function readStatement(terms: Term[], startIndex: number, text: string): Statement | null {
+function readStatement(
+  terms: Term[],
+  startIndex: number,
+  text: string,
+  vocabulary: Vocabulary
+): Statement | null {
   const type = terms[startIndex]?.meaning.type;
   const isClaim = type === 'claimPrefix' || type === 'suitability';
   switch (isClaim && hasPrecedingDenial(terms, startIndex) ? 'disclaimer' : type) {
     case 'warningPrefix':
+    case 'warningContext':
     case 'disclaimer':
       return { type: 'warning', startIndex, endIndex: findWarningEnd(terms, startIndex, text) };
     case 'denial':
@@ -124,7 +148,7 @@ function readStatement(terms: Term[], startIndex: number, text: string): Stateme
         ? { type: 'warning', startIndex, endIndex: findWarningEnd(terms, startIndex, text) }
         : readWarningSuffix(terms, startIndex);
     case 'claimPrefix':
-      return { type: 'claim', startIndex, endIndex: findClaimEnd(terms, startIndex) };
+      return { type: 'claim', startIndex, endIndex: findClaimEnd(terms, startIndex, vocabulary) };
     case 'suitability':
       return { type: 'claim', startIndex, endIndex: findSuitabilityEnd(terms, startIndex) };
     case 'negation':
@@ -134,21 +158,26 @@ function readStatement(terms: Term[], startIndex: number, text: string): Stateme
       return readFreeSuffix(terms, startIndex);
     case 'nutritionHeading':
       return { type: 'nutrition', startIndex, endIndex: findNutritionEnd(terms, startIndex) };
-    case 'declaration': {
-      const listIndex = startIndex + (terms[startIndex + 1]?.value === ':' ? 2 : 1);
-      return { type: 'declaration', startIndex, endIndex: findAllergenListEnd(terms, listIndex) };
+    default: {
+      const isDeclaration =
+        type === 'declaration' ||
+        (terms[startIndex + 1]?.value === ':' && isCue(terms[startIndex], 'allergens', vocabulary));
+      return isDeclaration
+        ? { type: 'declaration', startIndex, endIndex: findDeclarationEnd(terms, startIndex) }
+        : null;
     }
-    default:
-      return null;
   }
 }
 
 /** Returns the statements among `terms`, in order and without overlap. */
-export function findStatements(terms: Term[], text: string): Statement[] {
+export function findStatements(terms: Term[], text: string, vocabulary: Vocabulary): Statement[] {
   const statements: Statement[] = [];
   let lastEndIndex = 0;
   for (let index = 0; index < terms.length; index = Math.max(index + 1, lastEndIndex)) {
-    const statement = readStatement(terms, index, text);
+    const statement =
+      readAnsweredClaim(terms, index, vocabulary) ??
+      readTrailingTrace(terms, index, vocabulary) ??
+      readStatement(terms, index, text, vocabulary);
     if (!statement) {
       continue;
     }

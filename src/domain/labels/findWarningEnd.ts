@@ -1,11 +1,11 @@
-import { hasType, type Term } from '@/domain/foods/findTerms';
+import { getFoodKey, hasType, type Term } from '@/domain/foods/findTerms';
+import { getDefiniteAllergens } from '@/domain/foods/foodContents';
 import { isListSeparator } from '@/domain/foods/resolveClaims';
-import { getCommonAllergens } from '@/domain/foods/screenFoods';
 
 import { isBeforeFirstFood } from './findClaimEnd';
 import {
-  getFoodKey,
   hasAnyType,
+  isAllergenName,
   isConjunction,
   isListEnd,
   isStatementListItem,
@@ -17,6 +17,7 @@ const WARNING_END_TYPES: MeaningType[] = ['declaration', 'statementEnd', 'nutrit
 const CLAIM_START_TYPES: MeaningType[] = [
   'claimPrefix',
   'suitability',
+  'qualifier',
   'postfixQualifier',
   'negation',
   'denial',
@@ -35,13 +36,13 @@ function hasPercentage(terms: Term[], index: number, text: string): boolean {
 function isHeadingEnd(terms: Term[], index: number): boolean {
   return (
     terms[index]?.value === ':' &&
-    !hasAnyType(terms[index - 1], ['food', 'delimiter', 'warningPrefix'])
+    !hasAnyType(terms[index - 1], ['food', 'delimiter', 'warningPrefix', 'warningContext'])
   );
 }
 
 function isAllergenicFood(term: Term | undefined): boolean {
   const key = getFoodKey(term);
-  return key !== null && getCommonAllergens([key]).contains.length > 0;
+  return key !== null && (isAllergenName(key) || getDefiniteAllergens(key).length > 0);
 }
 
 /** Returns the end of a sentence whose remainder is only "soy lecithin, egg and sesame". */
@@ -50,7 +51,7 @@ function findClosedListEnd(terms: Term[], startIndex: number): number | null {
   while (isAllergenicFood(terms[index]) || isListSeparator(terms[index])) {
     index++;
   }
-  return isConjunction(terms[index - 2]) && isSentenceBoundary(terms[index]) ? index : null;
+  return isSentenceBoundary(terms[index]) ? index : null;
 }
 
 /**
@@ -58,17 +59,13 @@ function findClosedListEnd(terms: Term[], startIndex: number): number | null {
  * within the sentence ("may contain nuts, milk, sugar"), the ambiguous foods are ingredients.
  */
 export function findWarningEnd(terms: Term[], startIndex: number, text: string): number {
-  const canEndAtClaim = hasType(terms[startIndex], 'warningPrefix');
+  const canEndAtClaim = hasAnyType(terms[startIndex], ['warningPrefix', 'warningContext']);
   let certainEndIndex = startIndex + 1;
   let isFoodExpected = true;
   let bracketDepth = 0;
   for (let index = startIndex + 1; index < terms.length; index++) {
     const term = terms[index];
     const key = getFoodKey(term);
-    const isWrappedLine =
-      term?.value === '\n' &&
-      terms[index + 1]?.value !== '\n' &&
-      (isFoodExpected || isListSeparator(terms[index - 1]) || isConjunction(terms[index + 1]));
     const isClaim =
       hasAnyType(term, CLAIM_START_TYPES) ||
       (key !== null && hasType(terms[index + 1], 'freeSuffix'));
@@ -82,7 +79,7 @@ export function findWarningEnd(terms: Term[], startIndex: number, text: string):
     if (bracketDepth < 0 || hasAnyType(term, WARNING_END_TYPES)) {
       return index;
     }
-    if ((isSentenceBoundary(term) && !isWrappedLine) || (isClaim && canEndAtClaim)) {
+    if (isSentenceBoundary(term) || (isClaim && canEndAtClaim)) {
       return index;
     }
     if (certainEndIndex > startIndex + 1 && isHeadingEnd(terms, index)) {

@@ -1,10 +1,15 @@
 import type { TextSpan } from '@/domain/foods/types';
 
-const SEPARATORS = ',;:.()[]{}\n•';
+/** Punctuation, and the blocks of arrows, shapes and dingbats that packs use as bullets. */
+const SEPARATOR_PATTERN = /[,;:.()[\]{}\n\t|•·—\u2190-\u2bff]/;
 /** Bounds the result in text without punctuation. */
 const MAX_CONTEXT_LENGTH = 40;
 const DECIMAL_PATTERN = /^\d[.,]\d$/;
 const EDGE_PATTERN = /^[\s*-]+|[\s*-]+$/g;
+
+function trimIngredient(text: string): string {
+  return text.replace(EDGE_PATTERN, '');
+}
 
 function isSeparator(text: string, offset: number): boolean {
   const character = text.charAt(offset);
@@ -12,7 +17,7 @@ function isSeparator(text: string, offset: number): boolean {
     return text[offset - 1] === ' ' && text[offset + 1] === ' ';
   }
   return (
-    SEPARATORS.includes(character) && !DECIMAL_PATTERN.test(text.slice(offset - 1, offset + 2))
+    SEPARATOR_PATTERN.test(character) && !DECIMAL_PATTERN.test(text.slice(offset - 1, offset + 2))
   );
 }
 
@@ -44,5 +49,13 @@ export function getIngredientText(text: string, span: TextSpan): string {
       endBoundary++;
     }
   }
-  return text.slice(startBoundary + 1, endBoundary).replace(EDGE_PATTERN, '');
+  return trimIngredient(text.slice(startBoundary + 1, endBoundary));
+}
+
+/** Splits `text` into its ingredients, with those in brackets as items of their own. */
+export function splitIngredients(text: string): string[] {
+  const characters = text
+    .split('')
+    .map((character, offset) => (isSeparator(text, offset) ? '\n' : character));
+  return characters.join('').split('\n').map(trimIngredient);
 }

@@ -1,10 +1,18 @@
 import { hasType, type Term } from '@/domain/foods/findTerms';
-import { getFoodName, isBaseFood, isKindOf } from '@/domain/foods/foodGraph';
+import { getDescendantKeys, isBaseFood } from '@/domain/foods/foodGraph';
+import { memoize } from '@/domain/foods/memoize';
 import type { FoodKey } from '@/domain/foods/types';
 import type { Meaning } from '@/domain/foods/vocabulary/vocabulary';
 import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
 
 export type MeaningType = Meaning['type'];
+
+/** A run of terms that is not part of the ingredient list. `endIndex` is exclusive. */
+export interface Statement {
+  type: 'warning' | 'claim' | 'declaration' | 'nutrition';
+  startIndex: number;
+  endIndex: number;
+}
 
 const ALLERGEN_GROUP_KEYS: readonly FoodKey[] = [
   ...COMMON_ALLERGEN_KEYS,
@@ -12,9 +20,11 @@ const ALLERGEN_GROUP_KEYS: readonly FoodKey[] = [
   'nuts',
   'oats',
 ];
+const OIL_KEY_PATTERN = /^oil$|Oil$/;
 const SENTENCE_END_VALUES = ['.', '!', '?', '\n'];
 export const STATEMENT_START_TYPES: MeaningType[] = [
   'warningPrefix',
+  'warningContext',
   'disclaimer',
   'claimPrefix',
   'suitability',
@@ -22,13 +32,18 @@ export const STATEMENT_START_TYPES: MeaningType[] = [
   'statementEnd',
 ];
 
-export function getFoodKey(term: Term | undefined): FoodKey | null {
-  return term?.meaning.type === 'food' ? term.meaning.key : null;
-}
+const getAllergenFoodKeys = memoize<void, Set<FoodKey>>(
+  () => new Set(ALLERGEN_GROUP_KEYS.flatMap(key => [key, ...getDescendantKeys(key)]))
+);
 
 /** Returns true for one of the 14 common allergens, a member of one, or a group of them. */
 export function isCommonAllergenFood(key: FoodKey | null): boolean {
-  return key !== null && ALLERGEN_GROUP_KEYS.some(groupKey => isKindOf(key, groupKey));
+  return key !== null && getAllergenFoodKeys().has(key);
+}
+
+/** Returns true for a food that a statement lists by name. US labels list coconut. */
+export function isAllergenName(key: FoodKey | null): boolean {
+  return key === 'coconut' || isCommonAllergenFood(key);
 }
 
 /** `undefined` is the start or the end of the text. */
@@ -54,5 +69,5 @@ export function isListEnd(term: Term | undefined): boolean {
 
 /** A statement lists base foods, or the oils that a manufacturer alternates between. */
 export function isStatementListItem(key: FoodKey): boolean {
-  return isBaseFood(key) || isCommonAllergenFood(key) || getFoodName(key).endsWith('oil');
+  return isBaseFood(key) || isCommonAllergenFood(key) || OIL_KEY_PATTERN.test(key);
 }

@@ -1,7 +1,12 @@
 import type { LabelData } from '@/schemas/labelResult';
 
 import { readLabelText, type TextReading } from './readLabelText';
-import { readAllergenTags, readIngredientTags, type TagReading } from './readTags';
+import {
+  readAllergenTags,
+  readIngredientTags,
+  removeNamedGroups,
+  type TagReading,
+} from './readTags';
 
 /** A parsed label, independent of any child's allergies. */
 export interface LabelReading {
@@ -38,7 +43,7 @@ export function readLabel(label: LabelData): LabelReading {
     mainText,
     texts,
     contentTags: [
-      ...readAllergenTags(label.allergenTags),
+      ...removeNamedGroups(readAllergenTags(label.allergenTags), texts),
       ...(isReadInEnglish && texts.length === 1 ? [] : readIngredientTags(label.ingredientTags)),
     ],
     traceTags: readAllergenTags(label.traceTags),

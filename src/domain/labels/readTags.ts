@@ -2,7 +2,8 @@ import { getDefiniteContents } from '@/domain/foods/foodContents';
 import { matchFoods } from '@/domain/foods/matchFoods';
 import type { FoodContents } from '@/domain/foods/types';
 
-import { readLabelText } from './readLabelText';
+import { isCommonAllergenFood } from './labelTerms';
+import { readLabelText, type TextReading } from './readLabelText';
 
 export interface TagReading {
   /** The tag without its language prefix and hyphens. */
@@ -31,6 +32,27 @@ export function readAllergenTags(tags: string[]): TagReading[] {
     const { language, name } = parseTag(tag === TREE_NUTS_TAG ? 'en:tree-nuts' : tag);
     return { name, contentsList: readLabelText(name, language).foods.map(food => food.contents) };
   });
+}
+
+/** Reduces the tag of a group to the group itself when one of `texts` lists a member of it. */
+export function removeNamedGroups(tags: TagReading[], texts: TextReading[]): TagReading[] {
+  const ingredients = texts
+    .filter(text => text.status === 'read')
+    .flatMap(text => text.foods)
+    .filter(food => !food.warningSpan && !food.uncertainty);
+  const hasNamedMember = (contents: FoodContents): boolean =>
+    [...contents].some(
+      ([key, reason]) =>
+        reason === 'generalTerm' &&
+        isCommonAllergenFood(key) &&
+        ingredients.some(food => food.contents.get(key) === 'ingredient')
+    );
+  return tags.map(({ name, contentsList }) => ({
+    name,
+    contentsList: contentsList.map(contents =>
+      hasNamedMember(contents) ? getDefiniteContents(contents) : contents
+    ),
+  }));
 }
 
 /** Reads the English ingredient tags. A group among them is a category, not a general term. */

@@ -1,13 +1,14 @@
-import { hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
+import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
 import { getSourceKeys, isKindOf } from '@/domain/foods/foodGraph';
-import { normalizeText } from '@/domain/foods/tokenizeText';
+import { readTerms } from '@/domain/foods/matchFoods';
 import type { FoodKey } from '@/domain/foods/types';
 import { ENGLISH_VOCABULARY } from '@/domain/foods/vocabulary/english';
-import type { Meaning, Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
+import { isCue, type Meaning, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
-import { getFoodKey, isCommonAllergenFood, isSentenceBoundary } from './labelTerms';
-import { FOREIGN_WORD_VOCABULARY } from './vocabulary/foreignWords';
+import { findForeignLanguage, getEnglishStem } from './findForeignLanguage';
+import { isCommonAllergenFood, isSentenceBoundary } from './labelTerms';
+import { LABEL_VOCABULARIES } from './vocabulary';
 
 /** Foods whose default source no longer applies when another is named: "farine de riz". */
 export const SOURCE_DEPENDENT_KEYS: readonly FoodKey[] = [
@@ -39,8 +40,7 @@ const PLANT_GROUP_KEYS: readonly FoodKey[] = [
 const UNSPECIFIC_KEYS: readonly FoodKey[] = ['vegetable', 'grain'];
 /** Shorter English names are too often other words in another language: "sole", "torte". */
 const MIN_LOANWORD_LENGTH = 6;
-/** German "Eiweiß" is egg white in an ingredient list, and protein in a nutrition table. */
-const PROTEIN_ROW_PATTERN = /\bEiwei(?:ß|ss)[\s:<]{1,4}[\d.,]{1,5} ?g\b/iy;
+const GRAM_AMOUNT_PATTERN = /[\s:<]{1,4}[\d.,]{1,5}\s?g\b/iy;
 const CODE_SEPARATOR_PATTERN = /[,/]/;
 
 function findFoodMeaning(value: string, vocabulary: Vocabulary): Meaning | undefined {
@@ -48,24 +48,14 @@ function findFoodMeaning(value: string, vocabulary: Vocabulary): Meaning | undef
   return meaning?.type === 'food' ? meaning : undefined;
 }
 
-function getEnglishStem(term: Term, text: string): string {
-  const word = normalizeText(text.slice(term.start, term.end)).value;
-  return ENGLISH_VOCABULARY.stemWord(word.replace("'", ''));
-}
-
-export function isForeignWord(term: Term, text: string): boolean {
-  return (
-    hasType(term, 'unknown') &&
-    findFoodMeaning(getEnglishStem(term, text), FOREIGN_WORD_VOCABULARY) !== undefined
-  );
-}
-
 function findLoanwordMeaning(term: Term, text: string): Meaning | undefined {
-  const stem = getEnglishStem(term, text);
-  return (
-    findFoodMeaning(stem, FOREIGN_WORD_VOCABULARY) ??
-    (stem.length >= MIN_LOANWORD_LENGTH ? findFoodMeaning(stem, ENGLISH_VOCABULARY) : undefined)
-  );
+  const word = text.slice(term.start, term.end);
+  const language = findForeignLanguage(term, text);
+  if (language) {
+    return readTerms(word, LABEL_VOCABULARIES[language]).find(getFoodKey)?.meaning;
+  }
+  const stem = getEnglishStem(word);
+  return stem.length >= MIN_LOANWORD_LENGTH ? findFoodMeaning(stem, ENGLISH_VOCABULARY) : undefined;
 }
 
 /** Reads an allergen that text recognition split in two: "se same". */
@@ -137,9 +127,9 @@ function readAdditiveCodes(term: Term, vocabulary: Vocabulary): Term[] {
   return meanings.length > 0 ? meanings.map(meaning => ({ ...term, meaning })) : [term];
 }
 
-function isProteinRow(term: Term, text: string): boolean {
-  PROTEIN_ROW_PATTERN.lastIndex = term.start;
-  return PROTEIN_ROW_PATTERN.test(text);
+function isNutrientRow(term: Term, text: string, vocabulary: Vocabulary): boolean {
+  GRAM_AMOUNT_PATTERN.lastIndex = term.end;
+  return isCue(term, 'nutrient', vocabulary) && GRAM_AMOUNT_PATTERN.test(text);
 }
 
 /** Resolves loanwords, split words, additive codes and foods with a named source. */
@@ -163,7 +153,7 @@ export function resolveLabelTerms(terms: Term[], text: string, vocabulary: Vocab
           : term;
       case 'food':
         return hasNamedSource(terms, index, text, vocabulary) ||
-          (isInNutritionTable && isProteinRow(term, text))
+          (isInNutritionTable && isNutrientRow(term, text, vocabulary))
           ? { ...term, meaning: { type: 'neutral' } }
           : term;
       case 'additiveClass':

@@ -1,12 +1,19 @@
 import type { Term } from '@/domain/foods/findTerms';
 import { readTerms } from '@/domain/foods/matchFoods';
+import type { TextSpan } from '@/domain/foods/types';
 
-import { isForeignWord } from './resolveLabelTerms';
-import { LABEL_LANGUAGES, LABEL_VOCABULARIES, type LabelLanguage } from './vocabulary';
+import { findForeignLanguage } from './findForeignLanguage';
+import {
+  isPartialLanguage,
+  LABEL_LANGUAGES,
+  LABEL_VOCABULARIES,
+  type KnownLanguage,
+} from './vocabulary';
 
-/** Consecutive terms in one language. Their spans refer to the whole text. */
-export interface Section {
-  language: LabelLanguage;
+/** Consecutive sentences in one language. */
+export interface Section extends TextSpan {
+  language: KnownLanguage;
+  /** Read with each line break as a space. Their spans refer to the whole text. */
   terms: Term[];
 }
 
@@ -16,6 +23,8 @@ const MIN_DECLARED_COVERAGE = 0.8;
 const MIN_DETECTED_COVERAGE = 0.9;
 /** Below this coverage, no language is detected for a sentence. */
 const MIN_SENTENCE_COVERAGE = 0.6;
+/** A partial vocabulary covers less of its own language. */
+const MIN_PARTIAL_COVERAGE = 0.4;
 /** Any text has short words that are in some vocabulary by chance. */
 const MIN_RECOGNIZED_LENGTH = 3;
 /**
@@ -25,11 +34,16 @@ const MIN_RECOGNIZED_LENGTH = 3;
 const MAX_DETECTION_FAILURE_COUNT = 2;
 const DETECTION_SAMPLE_LENGTH = 150;
 
-const HEADING_PATTERN = /ingr[eé]dient|zutaten/i;
+export const HEADING_PATTERN = new RegExp(
+  Object.values(LABEL_VOCABULARIES)
+    .map(({ heading }) => heading)
+    .join('|'),
+  'i'
+);
 const SENTENCE_START_PATTERN = new RegExp(`\\.\\s|\\n\\n|\\s(?=${HEADING_PATTERN.source})`, 'gi');
 
 /** Returns the fraction of the letters of `terms` that are in known words, from 0 to 1. */
-function getCoverage(terms: Term[]): number {
+export function getCoverage(terms: Term[]): number {
   let recognizedLength = 0;
   let unknownLength = 0;
   for (const { meaning, value } of terms) {
@@ -44,76 +58,112 @@ function getCoverage(terms: Term[]): number {
   return unknownLength === 0 ? 1 : recognizedLength / (recognizedLength + unknownLength);
 }
 
-function readSection(text: string, language: LabelLanguage): Section {
-  return { language, terms: readTerms(text, LABEL_VOCABULARIES[language]) };
+/** Returns the terms of `span`, with offsets into the whole of `text`. */
+export function readSpanTerms(
+  text: string,
+  { start, end }: TextSpan,
+  language: KnownLanguage
+): Term[] {
+  const terms = readTerms(text.slice(start, end), LABEL_VOCABULARIES[language]);
+  const shiftSpan = <Span extends TextSpan>(span: Span): Span => ({
+    ...span,
+    start: span.start + start,
+    end: span.end + start,
+  });
+  return start === 0
+    ? terms
+    : terms.map(term => ({ ...shiftSpan(term), tokens: term.tokens?.map(shiftSpan) }));
 }
 
-/**
- * Returns the language with the highest coverage of the start of `sentence`, or null when none
- * exceeds `MIN_SENTENCE_COVERAGE`.
- */
-function detectLanguage(sentence: string, likelyLanguage: LabelLanguage): LabelLanguage | null {
-  const sample = sentence.slice(0, DETECTION_SAMPLE_LENGTH);
-  let bestLanguage: LabelLanguage | null = null;
-  let bestCoverage = MIN_SENTENCE_COVERAGE;
-  for (const language of new Set([likelyLanguage, ...LABEL_LANGUAGES])) {
-    const coverage = getCoverage(readSection(sample, language).terms);
+function createSection(text: string, span: TextSpan, language: KnownLanguage): Section {
+  return { ...span, language, terms: readSpanTerms(text, span, language) };
+}
+
+/** Returns the one of `languages` that covers most of `sample`, or null when none covers enough. */
+function detectLanguage(sample: string, languages: KnownLanguage[]): KnownLanguage | null {
+  let bestLanguage: KnownLanguage | null = null;
+  let bestCoverage = 0;
+  for (const language of new Set(languages)) {
+    const coverage = getCoverage(readTerms(sample, LABEL_VOCABULARIES[language]));
     if (coverage >= MIN_DETECTED_COVERAGE) {
       return language;
     }
-    if (coverage > bestCoverage) {
+    const minCoverage = isPartialLanguage(language) ? MIN_PARTIAL_COVERAGE : MIN_SENTENCE_COVERAGE;
+    if (coverage > Math.max(bestCoverage, minCoverage)) {
       [bestLanguage, bestCoverage] = [language, coverage];
     }
   }
   return bestLanguage;
 }
 
-function detectSections(text: string, defaultLanguage: LabelLanguage): Section[] {
-  const endOffsets = [...text.matchAll(SENTENCE_START_PATTERN)].map(
+function splitSentences(text: string): TextSpan[] {
+  const offsets = [...text.matchAll(SENTENCE_START_PATTERN)].map(
     match => match.index + match[0].length
   );
-  const sections: Section[] = [];
-  let offset = 0;
+  return [0, ...offsets].map((start, index) => ({ start, end: offsets[index] ?? text.length }));
+}
+
+/** `markedLanguages` are those with a marker word in `text`. No other partial language is tried. */
+function detectSections(
+  text: string,
+  sentences: TextSpan[],
+  defaultLanguage: KnownLanguage,
+  markedLanguages: KnownLanguage[]
+): Section[] {
+  const spans: Omit<Section, 'terms'>[] = [];
   let failureCount = 0;
-  for (const endOffset of [...endOffsets, text.length]) {
-    const sentence = text.slice(offset, endOffset);
-    const lastSection = sections[sections.length - 1];
-    const language =
-      failureCount < MAX_DETECTION_FAILURE_COUNT || HEADING_PATTERN.test(sentence)
-        ? detectLanguage(sentence, lastSection?.language ?? defaultLanguage)
+  for (const { start, end } of sentences) {
+    const sample = text.slice(start, Math.min(end, start + DETECTION_SAMPLE_LENGTH));
+    const lastSpan = spans[spans.length - 1];
+    const likelyLanguages = [lastSpan?.language ?? defaultLanguage, defaultLanguage];
+    const detectedLanguage =
+      failureCount < MAX_DETECTION_FAILURE_COUNT || HEADING_PATTERN.test(sample)
+        ? detectLanguage(sample, [...likelyLanguages, ...LABEL_LANGUAGES, ...markedLanguages])
         : null;
-    failureCount = language ? 0 : failureCount + 1;
-    const section = readSection(sentence, language ?? defaultLanguage);
-    for (const term of section.terms) {
-      term.start += offset;
-      term.end += offset;
-    }
-    if (lastSection?.language === section.language) {
-      lastSection.terms.push(...section.terms);
+    failureCount = detectedLanguage ? 0 : failureCount + 1;
+    const language = detectedLanguage ?? defaultLanguage;
+    if (lastSpan?.language === language) {
+      lastSpan.end = end;
     } else {
-      sections.push(section);
+      spans.push({ start, end, language });
     }
-    offset = endOffset;
   }
-  return sections;
+  return spans.map(span => createSection(text, span, span.language));
+}
+
+function findForeignLanguages(terms: Term[], text: string): KnownLanguage[] {
+  const languages = terms.map(term => findForeignLanguage(term, text));
+  return [...new Set(languages)].filter(language => language !== undefined);
 }
 
 /**
- * Reads `text` in `declaredLanguage`. Below `MIN_DETECTED_COVERAGE`, detects the language of each
- * sentence, since a record can declare the wrong language and a pack can print several.
+ * Reads `labelText` in `declaredLanguage`. When that leaves much of it unknown, detects the language
+ * of each sentence, since a record can declare the wrong language and a pack can print several.
  */
 export function splitSections(
-  text: string,
-  declaredLanguage: LabelLanguage | undefined
+  labelText: string,
+  declaredLanguage: KnownLanguage | undefined
 ): { sections: Section[]; isRecognized: boolean } {
-  const declaredSection = declaredLanguage && readSection(text, declaredLanguage);
-  const declaredCoverage = declaredSection ? getCoverage(declaredSection.terms) : 0;
-  if (declaredSection && declaredCoverage >= MIN_DETECTED_COVERAGE) {
-    return { sections: [declaredSection], isRecognized: true };
+  const text = labelText.replaceAll('\n', ' ');
+  const defaultLanguage = declaredLanguage ?? 'en';
+  const section = createSection(text, { start: 0, end: text.length }, defaultLanguage);
+  const coverage = getCoverage(section.terms);
+  const markedLanguages = findForeignLanguages(section.terms, text);
+  if (coverage >= MIN_DETECTED_COVERAGE && markedLanguages.length === 0) {
+    return { sections: [section], isRecognized: true };
   }
-  const sections = detectSections(text, declaredLanguage ?? 'en');
-  const terms = sections.flatMap(section => section.terms);
+
+  const sections = detectSections(
+    text,
+    splitSentences(labelText),
+    defaultLanguage,
+    markedLanguages
+  );
+  const terms = sections.flatMap(detectedSection => detectedSection.terms);
   const hasCoverage =
-    declaredCoverage >= MIN_DECLARED_COVERAGE || getCoverage(terms) >= MIN_DETECTED_COVERAGE;
-  return { sections, isRecognized: hasCoverage && !terms.some(term => isForeignWord(term, text)) };
+    coverage >= MIN_DECLARED_COVERAGE || getCoverage(terms) >= MIN_DETECTED_COVERAGE;
+  const isRecognized =
+    coverage >= MIN_DETECTED_COVERAGE ||
+    (hasCoverage && findForeignLanguages(terms, text).length === 0);
+  return { sections, isRecognized };
 }

@@ -1,94 +1,101 @@
-import { hasType, type Term } from '@/domain/foods/findTerms';
-import { getDefiniteContents, getFoodContents, replaceReasons } from '@/domain/foods/foodContents';
-import { isBaseFood } from '@/domain/foods/foodGraph';
-import type { FoodContents, FoodKey, FoodMatch } from '@/domain/foods/types';
+import { getFoodKey, hasType, type Term } from '@/domain/foods/findTerms';
+import type { FoodKey } from '@/domain/foods/types';
 
-import { getFoodKey } from './labelTerms';
-import { SOURCE_DEPENDENT_KEYS } from './resolveLabelTerms';
+import { hasAnyType, isSentenceBoundary } from './labelTerms';
 
-interface Bracket {
-  /** The terms of the ingredient that the bracket follows. */
-  headTerms: Term[];
+/** The foods in the brackets or after the colon that follow an ingredient. */
+export interface Sublist {
   foodKeys: FoodKey[];
-  /** False for "(contains milk)", "(including almonds)" and a list with an unknown word. */
-  isComplete: boolean;
+  /** False for "(contains milk)" and "(including almonds)". */
+  isExhaustive: boolean;
+  hasUnknownPart: boolean;
 }
 
-const WHEAT_BY_DEFAULT_KEYS: readonly FoodKey[] = [
-  'flour',
-  'pasta',
-  'noodles',
-  'breadcrumbs',
-  'sourdoughStarter',
-];
-const MAX_BRACKET_DEPTH = 6;
-const MAX_HEAD_TERM_COUNT = 4;
-/** A shorter list can be a note on allergens: "chocolate (milk, soya)". */
-const MIN_RECIPE_FOOD_COUNT = 3;
+interface OpenList extends Sublist {
+  /** The terms of the ingredient that the list follows. */
+  headTerms: Term[];
+  isBracket: boolean;
+}
 
-/** Returns the foods in the complete bracketed list after an ingredient, by its terms' offsets. */
-export function findSublists(terms: Term[]): Map<number, FoodKey[]> {
-  const sublists = new Map<number, FoodKey[]>();
-  let openBrackets: Bracket[] = [];
+const MAX_LIST_DEPTH = 6;
+const MAX_HEAD_TERM_COUNT = 4;
+const WORD_PATTERN = /^[a-z]/;
+
+/** Words such as "with" and "as" continue an ingredient: "lecithin as emulsifier (soy)". */
+function endsIngredient(term: Term, nextTerm: Term | undefined): boolean {
+  const isFootnoteMark =
+    term.value === '*' &&
+    (nextTerm?.value === '*' || hasAnyType(nextTerm, ['number', 'openBracket']));
+  return (
+    hasAnyType(term, ['comma', 'and', 'or']) ||
+    (hasType(term, 'delimiter') && !WORD_PATTERN.test(term.value) && !isFootnoteMark)
+  );
+}
+
+/**
+ * Returns the list of each ingredient that has one, by the offsets of the ingredient's terms. Foods
+ * for which `isInWarning` is true are not part of a list.
+ */
+export function findSublists(
+  terms: Term[],
+  isInWarning: (term: Term) => boolean
+): Map<number, Sublist> {
+  const sublists = new Map<number, Sublist>();
+  let openLists: OpenList[] = [];
   let headTerms: Term[] = [];
+
+  function closeList(): OpenList | undefined {
+    const list = openLists.pop();
+    if (list && list.foodKeys.length > 0) {
+      list.headTerms.forEach(headTerm => sublists.set(headTerm.start, list));
+    }
+    return list;
+  }
+
+  function closeColonList(): void {
+    if (openLists[openLists.length - 1]?.isBracket === false) {
+      closeList();
+    }
+  }
+
+  function openList(isBracket: boolean, nextTerm: Term | undefined): void {
+    const isExhaustive = !hasType(nextTerm, 'delimiter');
+    const list = { headTerms, isBracket, isExhaustive, foodKeys: [], hasUnknownPart: false };
+    openLists = [...openLists, list].slice(-MAX_LIST_DEPTH);
+    headTerms = [];
+  }
+
   terms.forEach((term, index) => {
     const { type } = term.meaning;
     const key = getFoodKey(term);
-    for (const bracket of openBrackets) {
-      if (key) {
-        bracket.foodKeys.push(key);
+    for (const list of openLists) {
+      if (key && !isInWarning(term)) {
+        list.foodKeys.push(key);
       }
-      bracket.isComplete &&= type !== 'unknown';
+      list.hasUnknownPart ||= type === 'unknown';
     }
 
     if (key || type === 'product' || type === 'shape') {
       headTerms = [...headTerms, term].slice(-MAX_HEAD_TERM_COUNT);
     } else if (type === 'openBracket') {
-      const isComplete = !hasType(terms[index + 1], 'delimiter');
-      const bracket = { headTerms, foodKeys: [], isComplete };
-      openBrackets = [...openBrackets, bracket].slice(-MAX_BRACKET_DEPTH);
-      headTerms = [];
+      openList(true, terms[index + 1]);
+    } else if (term.value === ':') {
+      closeColonList();
+      openList(false, terms[index + 1]);
     } else if (type === 'closeBracket') {
-      const bracket = openBrackets.pop();
+      closeColonList();
+      const list = closeList();
       // The ingredient continues after a bracket without foods: "chocolate (20%) (sugar, cocoa)".
-      headTerms = bracket?.foodKeys.length === 0 ? bracket.headTerms : [];
-      if (!bracket?.isComplete || bracket.foodKeys.length === 0) {
-        return;
-      }
-      for (const headTerm of bracket.headTerms) {
-        sublists.set(headTerm.start, bracket.foodKeys);
-      }
-    } else if (type !== 'neutral' && type !== 'number') {
+      headTerms = list?.foodKeys.length === 0 ? list.headTerms : [];
+    } else if (endsIngredient(term, terms[index + 1])) {
       headTerms = [];
+      if (isSentenceBoundary(term)) {
+        closeColonList();
+      }
     }
   });
+  // A list whose bracket is never closed can be incomplete.
+  openLists.forEach(list => (list.hasUnknownPart ||= list.isBracket));
+  while (closeList());
   return sublists;
-}
-
-/** Returns true for "pasta (maize flour, water)", but not for "flour (calcium, niacin)". */
-function isMadeWithoutWheat(key: FoodKey, listedKeys: FoodKey[]): boolean {
-  const hasListedSource = (sourceKey: FoodKey): boolean =>
-    listedKeys.some(listedKey => getFoodContents(listedKey).get(sourceKey) === 'ingredient');
-  return (
-    WHEAT_BY_DEFAULT_KEYS.includes(key) && hasListedSource('grain') && !hasListedSource('wheat')
-  );
-}
-
-/**
- * Returns the contents of `match` without the inferred entries that `listedKeys` replace: "lecithin
- * (sunflower)" is not possible soy. A definite allergen is never removed.
- */
-export function applySublist({ key, contents }: FoodMatch, listedKeys: FoodKey[]): FoodContents {
-  const isGeneralTerm = isBaseFood(key) || key === 'nuts' || SOURCE_DEPENDENT_KEYS.includes(key);
-  const hasNamedMember =
-    isGeneralTerm &&
-    listedKeys.some(listedKey => (contents.get(listedKey) ?? 'ingredient') !== 'ingredient');
-  const isRecipe = listedKeys.length >= MIN_RECIPE_FOOD_COUNT && !listedKeys.every(isBaseFood);
-  const hasOtherGrain = isMadeWithoutWheat(key, listedKeys);
-  if (!hasNamedMember && !isRecipe && !hasOtherGrain) {
-    return contents;
-  }
-
-  const definiteContents = getDefiniteContents(contents);
-  return hasOtherGrain ? replaceReasons(definiteContents, 'brandDependent') : definiteContents;
 }

@@ -33,6 +33,8 @@ export type KeywordType =
 type LabelKeywordType =
   /** "may contain nuts" */
   | 'warningPrefix'
+  /** Starts a warning only when its sentence names a food: "factory". */
+  | 'warningContext'
   /** "nuts may be present" */
   | 'warningSuffix'
   /** A warning that also overrides a claim after it: "cannot guarantee free from nuts". */
@@ -86,7 +88,26 @@ export type Cue =
   /** A unit that pasted text can join to the next word: "250mlcream". */
   | 'unit'
   /** A food name of three letters that starts few other words: "egg". */
-  | 'shortPrefix';
+  | 'shortPrefix'
+  | LabelCue;
+
+type LabelCue =
+  /** Cannot be the last word of a label: "of". */
+  | 'continuation'
+  /** Reverses the claim before it: "Dairy free? No". */
+  | 'negativeAnswer'
+  /** Stands for allergens without naming one: "may contain other allergens". */
+  | 'allergens'
+  /** Completes a statement without being a food: "may contain bones". */
+  | 'nonFood'
+  /** Can follow its food: "milk traces". */
+  | 'trace'
+  /** Makes the food beside it the name of a flavour. */
+  | 'flavour'
+  /** Describes an additive in a claim: "free from artificial colours". */
+  | 'additive'
+  /** A food in an ingredient list, but a nutrient in a nutrition table: German "Eiweiß". */
+  | 'nutrient';
 
 /** A word that stands for the food `key` when one of `cueWords` is near: "goat, crumbled". */
 export interface ShortName {

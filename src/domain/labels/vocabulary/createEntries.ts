@@ -1,10 +1,17 @@
-import { splitList } from '@/domain/foods/tokenizeText';
+import { splitList, type WordRules } from '@/domain/foods/tokenizeText';
 import type { FoodKey } from '@/domain/foods/types';
-import type { KeywordType, VocabularyEntry } from '@/domain/foods/vocabulary/vocabulary';
+import type {
+  Cue,
+  KeywordType,
+  Vocabulary,
+  VocabularyEntry,
+} from '@/domain/foods/vocabulary/vocabulary';
+import { getPhraseValues } from '@/domain/foods/vocabulary/vocabularyIndex';
 
 /** Comma-separated phrases. "oil|fat of coconut" expands to "oil of coconut, fat of coconut". */
 export type FoodPhrases = Partial<Record<FoodKey, string>>;
 export type KeywordPhrases = Partial<Record<KeywordType, string>>;
+export type CuePhrases = Partial<Record<Cue, string>>;
 
 function expandAlternatives(phrase: string): string[] {
   if (!phrase.includes('|')) {
@@ -18,8 +25,12 @@ function expandAlternatives(phrase: string): string[] {
     );
 }
 
-function parsePhrases(list: string): string[] {
+export function parsePhrases(list: string): string[] {
   return splitList(list).flatMap(expandAlternatives);
+}
+
+export function splitWords(words: string): string[] {
+  return words.trim().split(/\s+/);
 }
 
 export function createFoodEntries(foods: FoodPhrases): VocabularyEntry[] {
@@ -37,5 +48,14 @@ export function createKeywordEntries(keywords: KeywordPhrases): VocabularyEntry[
 }
 
 export function createNeutralEntry(words: string): VocabularyEntry {
-  return { phrases: words.trim().split(/\s+/), meaning: { type: 'neutral' } };
+  return { phrases: splitWords(words), meaning: { type: 'neutral' } };
+}
+
+export function createCueWords(cues: CuePhrases, rules: WordRules): Vocabulary['cueWords'] {
+  return Object.fromEntries(
+    Object.entries(cues).map(([cue, list]) => [
+      cue,
+      parsePhrases(list).map(phrase => getPhraseValues(phrase, rules).join(' ')),
+    ])
+  );
 }

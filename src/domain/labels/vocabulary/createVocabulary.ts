@@ -1,21 +1,28 @@
-import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
-
 import {
+  createCueWords,
   createFoodEntries,
   createKeywordEntries,
   createNeutralEntry,
+  parsePhrases,
+  splitWords,
+  type CuePhrases,
   type FoodPhrases,
   type KeywordPhrases,
 } from './createEntries';
+import type { LabelVocabulary } from './labelVocabulary';
 
-interface LanguageDefinition extends Pick<Vocabulary, 'stemWord' | 'hasElision' | 'compoundRules'> {
+interface LanguageDefinition extends Pick<
+  LabelVocabulary,
+  'stemWord' | 'hasElision' | 'compoundRules' | 'pluralPattern' | 'heading' | 'markerWords'
+> {
   foods: FoodPhrases;
   keywords: KeywordPhrases;
+  cues?: CuePhrases;
   /** Whitespace-separated words that name no allergenic food. */
   neutralWords: string;
   /** The only claim that changes the contents of another food. */
   glutenFreeClaim: { phrase: string; type: 'qualifier' | 'postfixQualifier' };
-  getBaseForms?: Vocabulary['getBaseForms'];
+  getBaseForms?: LabelVocabulary['getBaseForms'];
 }
 
 const INTERNATIONAL_FOODS: FoodPhrases = {
@@ -52,17 +59,21 @@ const INTERNATIONAL_FOODS: FoodPhrases = {
   sweetener: 'stevia, sorbitol, maltitol, xylitol, isomalt, sucralose',
 };
 
-const INTERNATIONAL_WORDS = `g kg mg ml cl l kj kcal min max b c k i ii iii bio uht ue eu aop
+const INTERNATIONAL_WORDS = `g kg mg ml cl l kj kcal min max b c k ii iii bio uht ue eu aop
   dop igp ins utz msc asc rspo fairtrade rainforest alliance mono tri beta alpha www com org
   lactobacillus bifidobacterium streptococcus thermophilus bulgaricus acidophilus bifidus arabica`;
 
 /** Returns the vocabulary of a language other than English. */
-export function createVocabulary(definition: LanguageDefinition): Vocabulary {
-  const { foods, keywords, neutralWords, glutenFreeClaim, ...wordRules } = definition;
+export function createVocabulary(definition: LanguageDefinition): LabelVocabulary {
+  const { foods, keywords, cues = {}, neutralWords, glutenFreeClaim, ...rules } = definition;
   return {
     getBaseForms: () => [],
-    ...wordRules,
-    cueWords: {},
+    ...rules,
+    cueWords: createCueWords(cues, rules),
+    getFoodNames: () => [
+      ...Object.values(foods).flatMap(parsePhrases),
+      ...splitWords(rules.markerWords),
+    ],
     getEntries: () => [
       ...createFoodEntries(foods),
       ...createKeywordEntries(keywords),

@@ -1,25 +1,33 @@
 import { ENGLISH_VOCABULARY } from '@/domain/foods/vocabulary/english';
-import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
 import {
+  createCueWords,
   createFoodEntries,
   createKeywordEntries,
   createNeutralEntry,
+  parsePhrases,
+  type CuePhrases,
   type FoodPhrases,
   type KeywordPhrases,
 } from './createEntries';
+import type { LabelVocabulary } from './labelVocabulary';
 
 /** Phrases that mean something else on a label than in a recipe. */
 const FOODS: FoodPhrases = {
   foodColouring: `colour|color|colouring|coloring|colorant|dye (|:|[ caramel,
     colour|color|colouring|coloring|colorant|dye caramel, caramel ( colour|color, caramel E150,
-    caramel colouring|coloring, caramel for colour|color`,
+    caramel colouring|coloring, caramel for colour|color, ordinary caramel`,
   // Literal translations of the legal term for tree nuts in other European languages.
   treeNuts: 'shell|shelled|nut fruits, fruit shell, fruit in|with shell, shell nuts',
   gluten: 'gluten containing cereals|grains, cereals|grains containing|with gluten',
   grain: 'cereal',
   wheat: 'wheat flour',
   burntSugar: 'caramel',
+  sugar: 'caramel syrup|sugar, caramel sugar syrup, burnt|candi|candy sugar',
+  butter: 'pastry butter',
+  potato: 'potato flakes|granules',
+  soyLecithin: 'lecithin soy|soya, lecithin from|of soy|soya',
+  sunflowerLecithin: 'lecithin sunflower, lecithin from|of sunflower',
   sourdoughStarter: 'sourdough',
   cocoa: 'unsweetened chocolate, chocolate mass',
 };
@@ -27,24 +35,24 @@ const FOODS: FoodPhrases = {
 const KEYWORDS: KeywordPhrases = {
   warningPrefix: `may|might|can|could contain|include, may|might|can|could also|still contain,
     may occasionally|sometimes|possibly|inadvertently|unintentionally|accidentally contain,
-    may potentially|therefore contain, possibly contains, may have, may be contain, trace,
-    traces of, possible presence, presence of, cross contact|contamination, come in|into contact,
-    facility, factory, equipment, premises, machinery,
+    may potentially|therefore contain, possibly contains, may be contain, traces of,
+    possible presence, presence of, cross contact|contamination, come in|into contact,
+    also handles|processes|packs|packages|manufactures|produces, we handle, may be present :,
+    may conatin|contian|cont.|cont, maycontain, my contain, may be exposed,
+    may have been in contact, that|which handles|processes, also uses, allergens handled|processed`,
+  warningContext: `may have, trace, facility, factory, equipment, premises, machinery, alongside,
     shared|same|production|packing|processing|manufacturing line,
     line that|which|handling|processing|shared|where|with|used,
     a|same|our|shared plant|bakery|kitchen|site|place|workshop|building|location|space|room,
     an|same|shared area|environment|establishment,
-    also handles|processes|packs|packages|manufactures|produces, alongside, we handle,
-    may be present :, may conatin|contian|cont.|cont, maycontain, my contain, may be exposed,
-    may have been in contact, that|which handles|processes, also uses,
-    allergens handled|processed, made|produced|packed|prepared|manufactured|baked where,
+    made|produced|packed|prepared|manufactured|baked where,
     kitchen|bakery|site|area|environment where, shared fryer|oven|utensil`,
   warningSuffix: `may|might|could be present, may also be present,
     are|is also handled|processed|packed, are|is handled,
     are|is used|present|processed in|on the same,
     are|is used|present|processed in our|this|the factory|facility|bakery|kitchen|plant,
     are|is used|present on site, cannot be ruled out, cannot be excluded`,
-  disclaimer: `unsuitable, not|isn't suitable|recommended|safe, not be suitable,
+  disclaimer: `unsuitable, un suitable, not|isn't suitable|recommended|safe, not be suitable,
     cannot|can't|not guarantee|guaranteed, cannot|can't|not be guaranteed, unable to guarantee,
     not for people|persons|those|anyone`,
   denial: "not, isn't, aren't, cannot, can't, never, unable, no longer, no guarantee",
@@ -56,31 +64,33 @@ const KEYWORDS: KeywordPhrases = {
   condition: `allergy, intolerance, sufferers, allergy|allergic|intolerance|intolerant to`,
   declaration: 'contains',
   statementEnd: `ingredients, allergy|allergen advice|information|statement|warning,
-    made with|from|of, except, but, unless`,
+    for allergens, made with|from|of, except, but, unless`,
   delimiter: `that|which contain, that|which also contain, incl., a plant based|extract|source,
     other ingredients, products|foods|items made with|from, ingredients such as,
     ingredients derived from`,
   nutritionHeading: `nutrition, nutritional information|values|facts, typical values, energy,
     calories, serving size, total fat, carbohydrate, of which, saturates`,
-  additiveClass: 'preservative, antioxidant, emulsifier, colour, color, agent, INS, E',
-  neutral: `trace elements|minerals, product of Brazil, made in Brazil, no added sugar|salt,
+  // Unlike a neutral word, a form can be a whole item, so it is not taken for a misread allergen.
+  form: 'fat, solid, flake, cut, mild, net',
+  additiveClass: 'dye, preservative, antioxidant, emulsifier, colour, color, agent, INS, E',
+  neutral: `eg, Mon-Fri, Mon to Fri, trace elements|minerals, product of Brazil, made in Brazil, no added sugar|salt,
     low in sugar|salt`,
 };
 
 const NEUTRAL_WORDS = `
   activity additive adds adult adverse advice africa agricultural allergic alliance although
   america antibiotic appliance approved approximate asc asia attention australia average baker
-  bakery balance balanced belgium bin bio bioengineered biological box brand caged canada capital
+  bakery balance balanced belgium bin bio biodynamic bioengineered biological box brand caged canada capital
   care caught caution certification chemical choke choking city co coagulant code colorant
   colourant com comment complete constituent consume consumer consumption contact contribute
   controlled copyright corp corporation creamy customer damaged defrosting dietary dispose
-  distributed dye effect effort email emulsifying engineered europe everyone exceeding excessive
+  distributed effect effort email emulsifying engineered europe everyone exceeding excessive
   excluding exhausted expiry expressed extractive fair fao finished following fragment freephone
   freezing front general genetically germany greece grown guarantee guerande guideline handle
   harvested hazard health healthy herbal highlighted hormone humidity hydrolysate hydrolyzate
   identical improve inc indicated infant information infusion insignificant intake ireland
   irradiated kcal kingdom kj laxative lid lifestyle limited listed litter llc ltd manufactured
-  manufacturer mass matter mechanically monounsaturated msc naturally nature negligible net
+  manufacturer mass matter mechanically monounsaturated msc naturally nature negligible
   netherlands nonnutritive normal norway nutritive occasional occur occurring odor odour olein
   opening org organically packaging panel percentage phenylalanine phenylketonurics piping plc
   polyunsaturated popping preparation present preserve produce produced production promote
@@ -93,9 +103,38 @@ const NEUTRAL_WORDS = `
   unsaturated upright utz value variable varied vary vegetal vietnam visit warning website widely
   wt www year`;
 
-export const ENGLISH_LABEL_VOCABULARY: Vocabulary = {
+const CUES: CuePhrases = {
+  continuation: `of, with, from, for, in, on, to, a, an, the, other, including, containing, such as,
+    may, not, cannot, also, that, which, where, handles, uses, using, processes, people, those`,
+  negativeAnswer: 'no, false',
+  allergens: 'allergen',
+  nonFood: `bone, shell, pit, stone, pip, fragment, stem, stalk, husk, kernel, sediment, shot, alcohol,
+    caffeine, phenylalanine`,
+  trace: 'trace',
+  flavour: 'flavour, flavor, flavoured, flavored, flavouring, flavoring, style',
+  additive: 'artificial',
+};
+
+/** The allergenic words that labels print. The catalog's rarer names resemble too many others. */
+const PRINTED_NAMES = `milk, dairy, whey, lactose, casein, caseinate, butter, buttermilk, butterfat,
+  milkfat, cream, cheese, yogurt, yoghurt, ghee, Cheddar, mozzarella, Parmesan, ricotta, mascarpone,
+  egg, eggs, yolk, albumen, mayonnaise, peanuts, groundnut, nuts, nut, tree nuts, almonds, hazelnuts,
+  walnuts, cashews, pecans, pistachios, macadamia, Brazil nuts, marzipan, nougat, praline,
+  shell fruit, fruit shell, gluten, wheat, flour,
+  semolina, durum, spelt, barley, malt, malted, rye, oats, oatmeal, couscous, breadcrumbs, soy, soya,
+  soybeans, soy sauce, tofu, sesame, tahini, mustard, celery, celeriac, lupin, sulphites, sulfites,
+  metabisulphite, metabisulfite, sulphur|sulfur dioxide, fish, anchovy, salmon, tuna, sardines,
+  mackerel, haddock, pollock, herring, shellfish, crustaceans, prawns, shrimp, crab, lobster,
+  molluscs, mussels, oysters, squid, scallops, clams`;
+
+export const ENGLISH_LABEL_VOCABULARY: LabelVocabulary = {
   ...ENGLISH_VOCABULARY,
   baseVocabulary: ENGLISH_VOCABULARY,
+  heading: 'ingredient',
+  markerWords:
+    'milk cream whey ghee egg nut wheat flour panko naan udon soy soya shoyu fish contain',
+  cueWords: { ...ENGLISH_VOCABULARY.cueWords, ...createCueWords(CUES, ENGLISH_VOCABULARY) },
+  getFoodNames: () => parsePhrases(PRINTED_NAMES),
   getEntries: () => [
     ...createFoodEntries(FOODS),
     ...createKeywordEntries(KEYWORDS),

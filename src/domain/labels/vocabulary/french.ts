@@ -12,12 +12,12 @@ const ALLERGENIC_FOODS: FoodPhrases = {
     maroilles, morbier, fourme, mimolette, chèvre, emmenthal, bleu d'Auvergne, coulommiers`,
   whiteSauce: 'béchamel',
   custard: 'crème anglaise|pâtissière',
-  // Text recognition reads the ligature of "œuf" as "ce" or "e".
-  egg: 'oeuf, ceuf, euf,  ovoproduit, albumine, ovalbumine, lysozyme',
+  // Text recognition reads the ligature of "œuf" as "ce" or "e", or drops it.
+  egg: 'oeuf, ceuf, euf, uf, ufs, ovoproduit, albumine, ovalbumine, lysozyme',
   mayonnaise: 'mayonnaise',
   meringue: 'meringue',
   peanut: 'arachide, cacahuète, cacahouète, beurre de|d arachide|cacahuète|cacahouète',
-  treeNuts: 'fruit à coque|écale, fruit sec à coque, fruit coque',
+  treeNuts: 'fruit à coque|écale, fruit sec à coque, fruit coque, à coque',
   // "Noix" is the walnut in France and any nut in Canada. "Fruits secs" covers nuts.
   nuts: 'autres noix, oléagineux',
   walnutOrOtherNut: 'noix',
@@ -161,6 +161,7 @@ const OTHER_FOODS: FoodPhrases = {
   chicken: 'poulet',
   turkey: 'dinde',
   gelatine: 'gélatine',
+  vitamins: 'vitamine',
 };
 
 const KEYWORDS: KeywordPhrases = {
@@ -172,17 +173,19 @@ const KEYWORDS: KeywordPhrases = {
   product: 'sauce, fourrage, garniture, farce, nappage, enrobage, assaisonnement',
   sourceConnector: "de, d'",
   warningPrefix: `peut|peuvent|pourrait|pouvant contenir, peut aussi|également contenir,
-    susceptible de contenir, trace, présence, atelier, usine, établissement,
-    même|une ligne|chaîne, des lignes|équipements, un site, peut éventuellement contenir,
-    contamination, peux contenir, peut renfermer|comporter|présenter, peut avoir été en contact,
-    un|même équipement|environnement, une|des installation, des locaux, contient en traces`,
+    susceptible de contenir, peut éventuellement contenir, contamination, peux contenir,
+    peut renfermer|comporter, peut avoir été en contact, contient en traces,
+    traces éventuelles|possibles, présence possible|éventuelle|fortuite`,
+  warningContext: `trace, présence, atelier, usine, établissement, même|une ligne|chaîne,
+    des lignes|équipements, un site, peut présenter, un|même équipement|environnement,
+    une|des installation, des locaux`,
   warningSuffix: "peut|peuvent être présent|présente, en traces, à l'état de traces",
   disclaimer: 'ne convient pas, déconseillé, non|pas recommandé|adapté',
   claimPrefix: 'ne contient pas|ni, exempt',
   statementEnd: 'ingrédient',
   declaration: 'contient',
   nutritionHeading: 'valeurs nutritionnelles, énergie',
-  neutral: 'fève de cacao, son jus|emballage',
+  neutral: 'fève de cacao, son jus|emballage, fait main|maison|avec, fait à partir',
 };
 
 const NEUTRAL_WORDS = `
@@ -217,7 +220,7 @@ const NEUTRAL_WORDS = `
   girofle glacage glace glucide gluconate glucono glutamate glycerine glycerol glycoside gomme
   gousse gout goyave grain graine graisse grand granule gras grasse grenade grille grillee griotte
   groseille grue guanylate guerande hache haut herbe hetre hibiscus houblon humectant humidite
-  hydrogene hydrolyse hydroxyde hydroxypropylmethylcellulose il information infusion inosinate
+  hydrogene hydrolyse hydroxyde hydroxypropylmethylcellulose i il information infusion inosinate
   integral inuline inverti iode iodure issu italie italien jaune jeune jour jus la lactate
   lactique lactone lactylate laitue lamelle lapin laque laurier le leger legerement les leur
   levant lever libre liquide litchi liveche lumiere luteine lycopene lyophilise mache madagascar
@@ -242,7 +245,7 @@ const NEUTRAL_WORDS = `
   taurine temperature tendre teneur texture thiamine thym titane toaste tocopherol torrefie total
   tout toute traditionnel traite traitement tranche transforme triphosphate triple type un une
   union utilisant utilise vache vapeur variable variete vegetal vegetaux vera vert verveine viande
-  vierge vitamine voir volaille xanthane y zeste zinc`;
+  vierge voir volaille xanthane y zeste zinc`;
 
 const FEMININE_SUFFIX_PATTERN = /([ln])\1e$|e$/;
 
@@ -256,6 +259,18 @@ function stemFrenchWord(word: string): string {
 export const FRENCH_VOCABULARY = createVocabulary({
   foods: { ...ALLERGENIC_FOODS, ...OTHER_FOODS },
   keywords: KEYWORDS,
+  cues: {
+    continuation:
+      'du, des, à, au, en, avec, dont, autres, peut, qui, utilise, utilisant, la, le, les',
+    negativeAnswer: 'non',
+    allergens: 'allergène',
+    nonFood: 'arête, noyau, os, coque, coquille, fragment, pépin, alcool, caféine, phénylalanine',
+    trace: 'trace',
+    flavour: 'arôme, goût, saveur, aromatisé',
+  },
+  heading: 'ingrédient',
+  markerWords: `lait lactosérum oeuf arachide cacahuète noix amande blé orge poisson moutarde
+    contenir`,
   neutralWords: NEUTRAL_WORDS,
   glutenFreeClaim: { phrase: 'sans gluten', type: 'postfixQualifier' },
   stemWord: stemFrenchWord,

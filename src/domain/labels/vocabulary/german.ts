@@ -50,7 +50,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   pizzaDough: 'Pizza',
   granola: 'Müsli',
   beer: 'Bier',
-  soy: 'Soja, Soja Milch|Eiweiß|Bohne|Joghurt',
+  soy: 'Soja, Sojaeiweiß, Soja Milch|Eiweiß|Bohne|Joghurt',
   sesame: 'Sesam',
   mustard: 'Senf',
   celery: 'Sellerie',
@@ -160,6 +160,7 @@ const OTHER_FOODS: FoodPhrases = {
   chicken: 'Huhn, Hähnchen',
   turkey: 'Pute, Truthahn',
   gelatine: 'Gelatine',
+  vitamins: 'Vitamin',
 };
 
 const KEYWORDS: KeywordPhrases = {
@@ -173,16 +174,16 @@ const KEYWORDS: KeywordPhrases = {
     kann|können vorhanden sein`,
   freeSuffix: 'frei',
   sourceConnector: 'aus',
-  warningPrefix: `kann, können, könnte, kann enthalten, Spur, Betrieb, Anlage,
-    kann|können Spuren enthalten, Spuren v., Spurenhinweis, enthält möglicherweise|eventuell,
-    Kreuzkontamination, Kreuzkontakt, verarbeiten|verarbeitet auch, Spuren,
-    Produktion werden|wird auch, derselben|gleichen Linie`,
+  warningPrefix: `kann enthalten, kann|können Spuren enthalten, Spuren v., Spuren von,
+    Spurenhinweis, enthält möglicherweise|eventuell, Kreuzkontamination, Kreuzkontakt,
+    verarbeiten|verarbeitet auch, Produktion werden|wird auch`,
+  warningContext: 'kann, können, könnte, Spur, Spuren, Betrieb, Anlage, derselben|gleichen Linie',
   disclaimer: 'nicht geeignet',
   claimPrefix: 'frei von, enthält kein',
   statementEnd: 'Zutat, enthalten',
   declaration: 'enthält',
   nutritionHeading: 'Nährwert, Brennwert, Energie',
-  neutral: 'ggf., evtl.',
+  neutral: 'ggf., evtl., übermäßigem Verzehr abführend wirken, Rückseite, Deckel',
 };
 
 const NEUTRAL_WORDS = `
@@ -192,7 +193,7 @@ const NEUTRAL_WORDS = `
   aspartam atmosphare aubergine auch auf aufguss austausch auszug back bakterie ballast bambus
   basilikum basis basmati baumwoll bedingt beere behandelt behandlung bei benzoat bestandteil bete
   biene biologisch biotin bis bitter blanchiert blatt blau blume blute bockshornklee boden bourbon
-  brand branntwein braun brei brokkoli brombeer brust buchenholz ca calcium carbonat carboxy
+  brand branntwein braun brei brokkoli brombeer brust burger buchenholz ca calcium carbonat carboxy
   carnauba carotin carrageen cayenne cellulose chips chlorid chlorophyll citrat citrus couleur
   cranberry curcuma cyclamat cystein d daraus darm das dem den der deutschland di dick die
   diglycerid dill dinatrium dioxid diphosphat direkt distel doppelt dragiert drei dreifach drink
@@ -208,16 +209,16 @@ const NEUTRAL_WORDS = `
   gezuckert gluconat glutamat glycerin granatapfel granulat grapefruit gras gross grun guanylat
   guave gummi gurke hagebutte halb haltbar haltig haltung hanf hart haut heidelbeer hell
   hergestellt herkunft herstellung hibiskus hitze holunder holz homogenisiert hopfen hydrogen
-  hydrolysat hydrolysiert hydroxid hydroxypropyl im in ingwer inosinat insgesamt instant inulin
+  hydrolysat hydrolysiert hydroxid hydroxypropyl i im in ingwer inosinat insgesamt instant inulin
   invert iodat iodid iso isolat ist italien je jod jodat jodid jodiert johannisbeer kalium kalt
   kalzium kamille kandiert kaper karamell karamellisiert kardamom karmin keim kein kerbel kern
   keule klar klasse klein knusper koch koffein kohl kohlrabi kondens kondensiert konservierung
   kontrolliert konzentrat konzentriert koriander korinthe korn kraut kresse kreuz kuh kuhl kulor
   kultur kummel kunstlich kupfer kurkuma lab lactat lagern lake laktat lamm land landwirtschaft
   lang lauge lebensmittel leber leicht liebstockel limette lorbeer loslich mager magnesium majoran
-  maltit mandarine maracuja marille mariniert mark masse meer mehlbehandlungsmittel mehr melisse
+  maltit mandarine mantel maracuja marille mariniert mark masse meer mehlbehandlungsmittel mehr melisse
   melone menge methyl mikrobiell mild mind mindestens mineral minz minze mischung mittel mittelalt
-  modifiziert molkerei monoglycerid most mungo mus nach nativ natrium natur naturlich nelke niacin
+  modifiziert molkerei monoglycerid most mungo mus nach nativ natrium natur naturlich nein nelke niacin
   niacinamid nitrat nitrit obst offnen okologisch oligo oregano osterreich oxid packung pantothen
   papaya parboiled passiert passion paste pasteurisiert pastinake pektin peperoni petersilie
   pflanze pflanzlich pflaume phosphat piment pokel poly polyglycerin polyricinoleat poulet
@@ -232,7 +233,7 @@ const NEUTRAL_WORDS = `
   thiamin thymian tiefgefroren titan tocopherol topping trenn trieb trink trocken u uberzogen
   uberzug ultrahocherhitzt ungehartet ungeschalt ungeschwefelt ungesusst unjodiert unraffiniert
   unter vegan vera veranderlich verarbeitet verbrauchen verdickung verpackt verstarker verwendet
-  viertel vitamin voll vom von vorgekocht wacholder wachs wald warme weich weinbrand weiss weiter
+  viertel voll vom von vorgekocht wacholder wachs wald warme weich weinbrand weiss weiter
   werden wild wird wirsing wurde wurfel wurz wurzel wurzig wurzung xanthan xylit z zart
   zerkleinert zertifiziert zichorie ziege zink zitrus zu zubereitung zucchini zugesetzt zum zur
   zusatz zweifach`;
@@ -242,6 +243,19 @@ const TRANSCRIBED_UMLAUT_PATTERN = /([aou])e/g;
 export const GERMAN_VOCABULARY = createVocabulary({
   foods: { ...ALLERGENIC_FOODS, ...OTHER_FOODS },
   keywords: KEYWORDS,
+  cues: {
+    continuation: 'von, mit, für, auch, ander, der, die, das, dem, in',
+    negativeAnswer: 'nein',
+    allergens: 'Allergen',
+    nonFood: 'Gräten, Kern, Stein, Schale, Knochen, Alkohol, Koffein, Phenylalaninquelle',
+    trace: 'Spur, Spuren',
+    flavour: 'Aroma, Geschmack',
+    nutrient: 'Eiweiß',
+  },
+  heading: 'Zutaten',
+  markerWords: `Milch Vollmilchpulver Magermilchpulver Sahne Eier Vollei Erdnüsse Nüsse Mandeln
+    Haselnüsse Weizen Weizenmehl Gerste Sesam Fisch Senf Sellerie enthalten`,
+  pluralPattern: /(?:eln|sse)$/i,
   neutralWords: NEUTRAL_WORDS,
   glutenFreeClaim: { phrase: 'Gluten frei', type: 'qualifier' },
   stemWord: word => word.replace(TRANSCRIBED_UMLAUT_PATTERN, '$1'),

@@ -15,7 +15,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   meringue: 'meringa',
   mayonnaise: 'maionese',
   peanut: "arachide, nocciolina, burro di|d' arachidi",
-  treeNuts: 'frutta a|con|in|da guscio, frutta secca a|con|in guscio',
+  treeNuts: 'frutta a|con|in|da guscio, frutta secca a|con|in guscio, a guscio',
   nuts: 'frutta secca, altre noci',
   walnutOrOtherNut: 'noce',
   almond: 'mandorla, latte|burro di mandorla',
@@ -155,6 +155,7 @@ const OTHER_FOODS: FoodPhrases = {
   chicken: 'pollo',
   turkey: 'tacchino',
   gelatine: 'gelatina',
+  vitamins: 'vitamina',
 };
 
 const KEYWORDS: KeywordPhrases = {
@@ -165,11 +166,11 @@ const KEYWORDS: KeywordPhrases = {
   denial: 'non',
   product: 'salsa, ripieno, farcitura, condimento, impasto, glassa',
   sourceConnector: "di, d'",
-  warningPrefix: `può|possono|potrebbe|potrebbero contenere, traccia, tracce, stabilimento,
-    impianto, officina, laboratorio, possibile|eventuale presenza, su|stessa|una linea,
-    contaminazione, può|potrebbe anche|inoltre contenere, può presentare, contiene in tracce,
-    ambiente|locale|sito dove, ambiente|locale|sito in cui, un sito,
+  warningPrefix: `può|possono|potrebbe|potrebbero contenere, tracce di, contaminazione,
+    possibile|eventuale presenza, può|potrebbe anche|inoltre contenere, contiene in tracce,
     lavora|lavorano|utilizza anche, non è esclusa`,
+  warningContext: `traccia, tracce, stabilimento, impianto, officina, laboratorio, su|stessa|una linea,
+    può presentare, ambiente|locale|sito dove, ambiente|locale|sito in cui, un sito`,
   disclaimer: 'non adatto, non si esclude, non si può escludere, sconsigliato',
   claimPrefix: 'non contiene, privo di',
   statementEnd: 'ingrediente',
@@ -203,11 +204,11 @@ const NEUTRAL_WORDS = `
   folico fondente forno fortemente fosfato francia freddo fresco frigorifero fritto fusione fuso
   gallina garofano gelificante gellano germania germe germoglio giallo ginepro giorno gli
   glicerina glicerolo glicoside gluconato glutammato gocce gomma gommalacca grande granella grani
-  granulato grassetto grasso grattugiato grezzo grigliato grosso gruppo guanilato gusto idrogenato
+  granulato grassetto grasso grattugiato grezzo grigliato grosso gruppo guanilato gusto i idrogenato
   idrolizzato idrossido idrossipropilmetilcellulosa il in infusione infuso inosinato integrale
   intero inulina invertito iodato istantaneo italia italiano la lamella lattato lattico lattuga
   lavora le leggero legume lievitante liofilizzato liquido liquirizia liquore lo lungo luogo
-  luppolo macinato madre maggiorana magnesio magro malico maltato mandarino manioca marino massa
+  luppolo macinato madre maggiorana magnesio magro malico maltato mandarino manioca marino marrone massa
   meccanico mediante melagrana melanzana melograno melone menta mezzo microbico minerale minimo
   mirtillo miscela misto modificato monogliceride monosodico mora morbido mosto naturale nel nella
   nero netto niacina nitrato nitrito oleico oligofruttosio origano origine ossido ottenuto
@@ -226,7 +227,7 @@ const NEUTRAL_WORDS = `
   superiore surgelato svizzera tagliato tartarico tartrato taurina tavola tenero tenore terra
   tiamina timo tipo tocoferolo tostato totale tra tradizionale trattamento tricalcico triplo
   tritato tutto umettante un una unicamente utilizza utilizzato vaccino vapore variabile
-  variegatura vegetale verde vergine verza vitamina vivo xantano xilitolo zafferano zenzero zucca
+  variegatura vegetale verde vergine verza vivo xantano xilitolo zafferano zenzero zucca
   zuccherato zucchina`;
 
 /** Their stems belong to other words: "pesca" is a peach, and "in grani" is "in grains". */
@@ -255,6 +256,17 @@ function stemItalianWord(word: string): string {
 export const ITALIAN_VOCABULARY = createVocabulary({
   foods: { ...ALLERGENIC_FOODS, ...OTHER_FOODS },
   keywords: KEYWORDS,
+  cues: {
+    continuation: 'a, da, del, con, in, per, altra, può, che, anche, utilizza',
+    negativeAnswer: 'no',
+    allergens: 'allergene',
+    nonFood: 'lisca, spina, osso, guscio, gusci, frammento, alcol, caffeina, fenilalanina',
+    trace: 'traccia, tracce',
+    flavour: 'aroma, gusto',
+  },
+  heading: 'ingredienti',
+  markerWords: `lattosio uovo uova arachidi noci mandorle nocciole frumento soia pesce senape sedano
+    contenere`,
   neutralWords: NEUTRAL_WORDS,
   glutenFreeClaim: { phrase: 'senza glutine', type: 'postfixQualifier' },
   stemWord: stemItalianWord,

@@ -155,6 +155,7 @@ const OTHER_FOODS: FoodPhrases = {
   chicken: 'pollo',
   turkey: 'pavo',
   gelatine: 'gelatina',
+  vitamins: 'vitamina',
 };
 
 const KEYWORDS: KeywordPhrases = {
@@ -167,11 +168,11 @@ const KEYWORDS: KeywordPhrases = {
   // By itself, "polvo" is the Portuguese for octopus.
   neutral: 'en polvo, polvo de|para',
   sourceConnector: 'de',
-  warningPrefix: `traza, fábrica, instalación, equipo, línea, una planta,
-    también procesa|procesan, posible presencia, contaminación cruzada,
-    puede|pueden|podría|pudiera|pude contener|tener|incluir|presentar, puede también contener,
-    establecimiento, obrador, maquinaria, planta|lugar donde, planta que procesa|maneja|utiliza,
-    posible contenido`,
+  warningPrefix: `trazas de, también procesa|procesan, posible presencia, contaminación cruzada,
+    puede|pueden|podría|pudiera|pude contener|incluir, puede también contener,
+    planta que procesa|maneja|utiliza, posible contenido`,
+  warningContext: `traza, fábrica, instalación, equipo, línea, una planta, establecimiento, obrador,
+    maquinaria, planta|lugar donde, puede|pueden|podría|pudiera|pude tener|presentar`,
   disclaimer: 'no apto|apta|recomendado, no se descarta',
   claimPrefix: 'no contiene, libre|exento de',
   statementEnd: 'ingrediente',
@@ -208,7 +209,7 @@ const NEUTRAL_WORDS = `
   glicerina glicerol gluconato glucosido glutamato goma granada grande grano granulado graso
   griego grosella grueso guanilato guarana guarnicion guayaba guinda hidrogenado hidrolizado
   hidroxido hierba hierbabuena hierro higado higo hilado hinojo hoja hojuela horneado hornear
-  horno hueso humectante humo iberico identico inactivo inflado informacion inosinato instantaneo
+  horno hueso humectante humo i iberico identico inactivo inflado informacion inosinato instantaneo
   integral inulina invertido italia jarabe jengibre jugo la lactato lactico lactilato lamina
   laminado las laurel lechuga leudante licor ligero light lima liofilizado liquido lo lomo los
   lugar lupulo luz machacado madera madre magnesio magro malico malteado mandarina mantener
@@ -230,7 +231,7 @@ const NEUTRAL_WORDS = `
   sucralosa sulfato superior sur sus tambien tartrato tartrazina taurina tbhq tiamina tierno tipo
   titanio tocoferol todo tomillo tostado total totalmente tradicional tratamiento tricalcico
   trifosfato tripa trisodico triturado troceado trocito trozo ultra un una utiliza utilizan vaca
-  vaporizado variable variedad vegetal ver verde vez virgen vitamina xantana xilitol yodado yodato
+  vaporizado variable variedad vegetal ver verde vez virgen xantana xilitol yodado yodato
   yodo zinc zumo`;
 
 /** Gives a singular and its plural one stem: "nuez" and "nueces" are both "nuec". */
@@ -245,6 +246,17 @@ function stemSpanishWord(word: string): string {
 export const SPANISH_VOCABULARY = createVocabulary({
   foods: { ...ALLERGENIC_FOODS, ...OTHER_FOODS },
   keywords: KEYWORDS,
+  cues: {
+    continuation: 'e, del, con, en, para, otros, otras, puede, que, también, utiliza, utilizan',
+    negativeAnswer: 'no',
+    allergens: 'alérgeno',
+    nonFood: 'espina, hueso, cáscara, fragmento, alcohol, cafeína, fenilalanina',
+    trace: 'traza',
+    flavour: 'aroma, sabor, saborizante',
+  },
+  heading: 'ingredientes',
+  markerWords: `leche mantequilla huevo nueces almendra avellana trigo cebada sésamo pescado mostaza
+    contener`,
   neutralWords: NEUTRAL_WORDS,
   glutenFreeClaim: { phrase: 'sin gluten', type: 'postfixQualifier' },
   stemWord: stemSpanishWord,

@@ -26,3 +26,7 @@ export function findAllergens(text: string, language = 'en') {
 export function findWarning(text: string, allergen: Allergen, fields?: Partial<LabelData>) {
   return checkLabel(createLabel(text, fields), [allergen]).warnings[0];
 }
+
+export function getVerdict(text: string, allergen: Allergen, language = 'en') {
+  return checkLabel(createLabel(text, { language }), [allergen]).verdict;
+}

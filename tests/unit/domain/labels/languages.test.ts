@@ -1,13 +1,9 @@
 import { readTerms } from '@/domain/foods/matchFoods';
-import { LABEL_LANGUAGES } from '@/domain/labels/checkLabel';
-import { LABEL_VOCABULARIES } from '@/domain/labels/vocabulary';
+import { KNOWN_LANGUAGES, LABEL_VOCABULARIES } from '@/domain/labels/vocabulary';
 import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
 
-import { checkLabel, createLabel, findAllergens } from './labelFixtures';
+import { checkLabel, createLabel, findAllergens, getVerdict } from './labelFixtures';
 import { createCommonAllergen, createCustomAllergen } from '../foods/createAllergen';
-
-const getVerdict = (text, language, allergen) =>
-  checkLabel(createLabel(text, { language }), [allergen]).verdict;
 
 test.each([
   [
@@ -98,13 +94,13 @@ test.each([
   ['nuts', 'Reis, Salz', 'de', 'noMatch'],
   ['cheese', 'Riz, sel', 'fr', 'noMatch'],
 ])('a free-text %s allergy and the text %j in %s give %s', (name, text, language, expected) => {
-  expect(getVerdict(text, language, createCustomAllergen(name))).toBe(expected);
+  expect(getVerdict(text, createCustomAllergen(name), language)).toBe(expected);
 });
 
 test.each(['en', 'de', ''])('reads French text that is declared as %j', language => {
   const text = 'Pommes de terre, huile de tournesol, sel.';
 
-  expect(getVerdict(text, language, createCommonAllergen('milk'))).toBe('noMatch');
+  expect(getVerdict(text, createCommonAllergen('milk'), language)).toBe('noMatch');
 });
 
 test('reads each language of a bilingual label', () => {
@@ -114,7 +110,7 @@ test('reads each language of a bilingual label', () => {
   expect(findAllergens(text)).toEqual({ contains: [], traces: ['soy'] });
 });
 
-test.each(LABEL_LANGUAGES)('each phrase of the %s vocabulary has its own meaning', language => {
+test.each(KNOWN_LANGUAGES)('each phrase of the %s vocabulary has its own meaning', language => {
   const vocabulary = LABEL_VOCABULARIES[language];
 
   const mismatches = [...vocabulary.getEntries()].flatMap(({ phrases, meaning }) =>
@@ -136,4 +132,34 @@ test.each([
   ['de', 'Senfmehl', ['mustard']],
 ])('the %s label "%s" contains %j', (language, text, expected) => {
   expect(findAllergens(text, language).contains).toEqual(expected);
+});
+
+describe.each([
+  ['nl', 'Tarwebloem, suiker. Kan sporen van melk en hazelnoten bevatten.'],
+  ['pl', 'Mąka pszenna, cukier. Może zawierać śladowe ilości mleka i orzechów.'],
+  ['pt', 'Farinha de trigo, açúcar. Pode conter vestígios de leite e frutos de casca rija.'],
+  ['sv', 'Vetemjöl, socker. Kan innehålla spår av mjölk och nötter.'],
+  ['da', 'Hvedemel, sukker. Kan indeholde spor af mælk og nødder.'],
+  ['no', 'Hvetemel, sukker. Kan inneholde spor av melk og nøtter.'],
+  ['cs', 'Pšeničná mouka, cukr. Může obsahovat stopy mléka a ořechů.'],
+  ['ro', 'Făină de grâu, zahăr. Poate conține urme de lapte și migdale.'],
+])('the partly known language %s', (language, text) => {
+  test.each([language, 'en'])('has stated warnings when it is declared as %s', declaredLanguage => {
+    expect(findAllergens(text, declaredLanguage)).toEqual({
+      contains: ['gluten'],
+      traces: ['milk', 'treeNuts'],
+    });
+  });
+
+  test.each([language, 'en'])(
+    'never counts as read when it is declared as %s',
+    declaredLanguage => {
+      const label = createLabel(text, { language: declaredLanguage });
+
+      expect(checkLabel(label, [createCommonAllergen('egg')])).toMatchObject({
+        verdict: 'insufficientData',
+        insufficientReason: 'unsupportedLanguage',
+      });
+    }
+  );
 });

@@ -54,6 +54,25 @@ test('the tree nut tag does not match peanut', () => {
   expect(findWarning('Almonds', createCommonAllergen('peanut'), fields)).toBeUndefined();
 });
 
+describe('the tree nut tag for a cashew allergy', () => {
+  const CASHEW = createCustomAllergen('cashew');
+
+  test('adds nothing when the text names the nuts', () => {
+    expect(findWarning('Almonds, salt', CASHEW, { allergenTags: ['en:nuts'] })).toBeUndefined();
+  });
+
+  test.each(['Sugar, salt', 'Sugar. May contain almonds.', 'Almonds, sugar and'])(
+    'warns when the text is %j',
+    text => {
+      expect(findWarning(text, CASHEW, { allergenTags: ['en:nuts'] }).level).toBe('mayContain');
+    }
+  );
+
+  test('always warns as a trace tag', () => {
+    expect(findWarning('Almonds', CASHEW, { traceTags: ['en:nuts'] }).reason).toBe('traceTag');
+  });
+});
+
 test('an ingredient tag warns when the text is in an unsupported language', () => {
   const fields = { language: 'cs', ingredientTags: ['en:pea-protein'] };
 

@@ -1,0 +1,152 @@
+import { distance } from 'fastest-levenshtein';
+
+import { getLetterMask, isWithinEditLimit } from '@/domain/foods/findSimilarFoods';
+import { getDefiniteAllergens } from '@/domain/foods/foodContents';
+import { memoize } from '@/domain/foods/memoize';
+import { normalizeText } from '@/domain/foods/tokenizeText';
+import type { FoodKey } from '@/domain/foods/types';
+import { getPhraseValues, getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
+
+import { isCommonAllergenFood } from './labelTerms';
+import type { LabelVocabulary } from './vocabulary/labelVocabulary';
+
+export interface AllergenName {
+  /** The name as it is written or as it is stemmed, without spaces. */
+  spelling: string;
+  /** The name's key in the vocabulary index. */
+  value: string;
+  key: FoodKey;
+  letterMask: number;
+}
+
+interface AllergenNameIndex {
+  bySpelling: Map<string, AllergenName>;
+  byShape: Map<string, AllergenName>;
+  /** Indexed by the length of `spelling`. */
+  byLength: AllergenName[][];
+}
+
+const WORD_GAP_PATTERN = /[\s'-]/g;
+const SHORT_NAME_KEYS: readonly FoodKey[] = ['egg', 'soy', 'wheat', 'rye', 'oats', 'nuts'];
+const MIN_NAME_LENGTH = 4;
+/** From this length, a second edit is allowed when it only replaces a letter with a similar one. */
+const MIN_LENGTH_FOR_SIMILAR_EDIT = 6;
+const MIN_LENGTH_FOR_TWO_EDITS = 9;
+/** Characters that text recognition confuses, with the one that stands for them. */
+const SHAPE_CLASSES: [RegExp, string][] = [
+  [/rn|nn/g, 'm'],
+  [/vv/g, 'w'],
+  [/[ace034]/g, 'o'],
+  [/[fijt17!|/]/g, 'l'],
+  [/[nvy]/g, 'u'],
+  [/[hk6]/g, 'b'],
+  [/[z58$]/g, 's'],
+  [/[q9]/g, 'g'],
+];
+
+export function getSpelling(text: string): string {
+  return normalizeText(text).value.replace(WORD_GAP_PATTERN, '');
+}
+
+/** Returns one string for words that look alike in print: "peanut" and "pcanul". */
+function getShape(spelling: string): string {
+  return SHAPE_CLASSES.reduce(
+    (shape, [pattern, letter]) => shape.replace(pattern, letter),
+    spelling
+  );
+}
+
+/** The shorter a name is, the more words are one edit from it, and the more it must matter. */
+function isDistinctName({ length }: string, key: FoodKey): boolean {
+  if (length === MIN_NAME_LENGTH) {
+    return isCommonAllergenFood(key) || key === 'cream';
+  }
+  return length > MIN_NAME_LENGTH || SHORT_NAME_KEYS.includes(key);
+}
+
+export const getAllergenNameIndex = memoize((vocabulary: LabelVocabulary): AllergenNameIndex => {
+  const index: AllergenNameIndex = { bySpelling: new Map(), byShape: new Map(), byLength: [] };
+  for (const phrase of vocabulary.getFoodNames()) {
+    const value = getPhraseValues(phrase, vocabulary).join(' ');
+    const meaning = getVocabularyIndex(vocabulary).getMeaning(value);
+    const key = meaning?.type === 'food' ? meaning.key : null;
+    if (!key || (!isCommonAllergenFood(key) && getDefiniteAllergens(key).length === 0)) {
+      continue;
+    }
+    for (const spelling of new Set([getSpelling(phrase), value.replaceAll(' ', '')])) {
+      if (!isDistinctName(spelling, key)) {
+        continue;
+      }
+      const name = { spelling, value, key, letterMask: getLetterMask(spelling) };
+      index.bySpelling.set(spelling, name);
+      index.byShape.set(getShape(spelling), name);
+      (index.byLength[spelling.length] ??= []).push(name);
+    }
+  }
+  return index;
+});
+
+/** Returns the names within `maxEditCount` edits of `spelling`. */
+export function findNamesByDistance(
+  spelling: string,
+  maxEditCount: 1 | 2,
+  vocabulary: LabelVocabulary
+): AllergenName[] {
+  const letterMask = getLetterMask(spelling);
+  return getAllergenNameIndex(vocabulary)
+    .byLength.slice(Math.max(spelling.length - maxEditCount, 0), spelling.length + maxEditCount + 1)
+    .flatMap(names =>
+      names.filter(
+        name =>
+          isWithinEditLimit(letterMask & ~name.letterMask) &&
+          isWithinEditLimit(name.letterMask & ~letterMask) &&
+          distance(spelling, name.spelling) <= maxEditCount
+      )
+    );
+}
+
+export function findNameByShape(spelling: string, vocabulary: LabelVocabulary): AllergenName[] {
+  const name = getAllergenNameIndex(vocabulary).byShape.get(getShape(spelling));
+  return name ? [name] : [];
+}
+
+function isTransposition(first: string, second: string): boolean {
+  const index = [...first].findIndex((letter, offset) => letter !== second[offset]);
+  return (
+    second === first.slice(0, index) + first[index + 1] + first[index] + first.slice(index + 2)
+  );
+}
+
+/** Returns true when the one or two edits between `spelling` and `name` are a likely error. */
+function isLikelyError(spelling: string, name: string): boolean {
+  const length = Math.min(spelling.length, name.length);
+  return (
+    length >= MIN_LENGTH_FOR_TWO_EDITS ||
+    distance(spelling, name) <= 1 ||
+    isTransposition(spelling, name) ||
+    (length >= MIN_LENGTH_FOR_SIMILAR_EDIT && distance(getShape(spelling), getShape(name)) <= 1)
+  );
+}
+
+/** Returns the names that text recognition or a typist can have turned into `spelling`. */
+export function findSimilarNames(spelling: string, vocabulary: LabelVocabulary): AllergenName[] {
+  return findNamesByDistance(spelling, 2, vocabulary).filter(name =>
+    isLikelyError(spelling, name.spelling)
+  );
+}
+
+/** Returns true when `word` contains `name` with one edit, which leaves one half of it intact. */
+export function containsWithOneEdit(word: string, name: string): boolean {
+  const halfLength = name.length >> 1;
+  const headOffset = word.indexOf(name.slice(0, halfLength));
+  const tailOffset = word.indexOf(name.slice(halfLength));
+  const tailEnd = tailOffset + name.length - halfLength;
+  return (
+    (headOffset >= 0 || tailOffset >= 0) &&
+    [name.length - 1, name.length, name.length + 1].some(
+      length =>
+        (headOffset >= 0 && distance(word.slice(headOffset, headOffset + length), name) <= 1) ||
+        (tailOffset >= 0 && distance(word.slice(Math.max(tailEnd - length, 0), tailEnd), name) <= 1)
+    )
+  );
+}

@@ -1,0 +1,126 @@
+import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
+import { isCue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
+
+import {
+  hasAnyType,
+  isConjunction,
+  isSentenceBoundary,
+  type MeaningType,
+  type Statement,
+} from './labelTerms';
+
+export type TextDefect = 'truncatedText' | 'unreadableText';
+
+interface Context {
+  terms: Term[];
+  vocabulary: Vocabulary;
+  /** The offsets at which a food was found, near misses included. */
+  foodOffsets: ReadonlySet<number>;
+}
+
+const TRAILING_PUNCTUATION_PATTERN = /^[^a-z\d:&/)\]}]+$/;
+const FINAL_FULL_STOP_PATTERN = /[^.,\s]\s?\.$/;
+const LIST_END_TYPES: MeaningType[] = ['statementEnd', 'nutritionHeading', 'claimPrefix'];
+const UNFINISHED_TYPES: MeaningType[] = ['sourceConnector', 'disclaimer', 'declaration'];
+/** Bounds the search for a statement's food in text without full stops. */
+const MAX_STATEMENT_TERM_COUNT = 40;
+
+/** A final full stop shows that the list is whole, and that only a closing bracket is missing. */
+export function endsInsideBracket(text: string): boolean {
+  const depth = (text.match(/[()[\]{}]/g) ?? []).reduce(
+    (openCount, bracket) => Math.max(openCount + ('([{'.includes(bracket) ? 1 : -1), 0),
+    0
+  );
+  return depth > 0 && !FINAL_FULL_STOP_PATTERN.test(text);
+}
+
+/** Returns true for "Made in a factory", where the rest of the sentence can name an allergen. */
+function endsInWarningContext(terms: Term[]): boolean {
+  const sentence = terms.slice(terms.findLastIndex(isSentenceBoundary) + 1);
+  return sentence.some(term => hasType(term, 'warningContext')) && !sentence.some(getFoodKey);
+}
+
+/** Returns true when `terms` end in a word that needs another after it: "milk and". */
+export function endsMidSentence(terms: Term[], vocabulary: Vocabulary): boolean {
+  const lastTerm = terms.findLast(term => !TRAILING_PUNCTUATION_PATTERN.test(term.value));
+  const isVitaminLetter =
+    /^[a-z]$/.test(lastTerm?.value ?? '') && getFoodKey(terms.findLast(getFoodKey)) === 'vitamins';
+  const isUnfinished =
+    lastTerm?.value.endsWith(':') ||
+    isConjunction(lastTerm) ||
+    hasAnyType(lastTerm, UNFINISHED_TYPES) ||
+    isCue(lastTerm, 'continuation', vocabulary);
+  return (isUnfinished && !isVitaminLetter) || endsInWarningContext(terms);
+}
+
+function isNamedItem(term: Term, { vocabulary, foodOffsets }: Context): boolean {
+  return hasType(term, 'food') || foodOffsets.has(term.start) || isCue(term, 'nonFood', vocabulary);
+}
+
+/** Returns true when the sentence names something after `index`. */
+function hasItemAfter(index: number, context: Context): boolean {
+  const nextTerm = context.terms
+    .slice(index + 1, index + MAX_STATEMENT_TERM_COUNT)
+    .find(
+      term =>
+        isNamedItem(term, context) || isSentenceBoundary(term) || hasAnyType(term, LIST_END_TYPES)
+    );
+  return nextTerm !== undefined && isNamedItem(nextTerm, context);
+}
+
+/** Returns true for an unknown word that is a whole item of a list: "may contain nuts, mxlq". */
+function isUnknownItem(term: Term, index: number, context: Context): boolean {
+  const { terms } = context;
+  return (
+    hasType(term, 'unknown') &&
+    !isNamedItem(term, context) &&
+    !hasType(terms[index - 1], 'food') &&
+    isPhraseBoundary(terms[index + 1])
+  );
+}
+
+function findTermDefect(
+  term: Term,
+  index: number,
+  statement: Statement,
+  context: Context
+): TextDefect | null {
+  const { terms, vocabulary } = context;
+  // "Contains" also starts sentences about other things, but not when punctuation follows it.
+  const isListStart =
+    hasType(term, 'warningPrefix') ||
+    (hasType(term, 'declaration') && hasType(terms[index + 1], 'delimiter'));
+  if (isListStart && !hasItemAfter(index, context)) {
+    return 'truncatedText';
+  }
+  const isUnspecific =
+    statement.type === 'warning' &&
+    isCue(term, 'allergens', vocabulary) &&
+    !hasItemAfter(index, context);
+  return isUnspecific || isUnknownItem(term, index, context) ? 'unreadableText' : null;
+}
+
+/** Returns false for a sentence that only resembles a warning: "Made in our bakery in Zennor". */
+function isAllergenStatement(statementTerms: Term[], vocabulary: Vocabulary): boolean {
+  return statementTerms.some(
+    term =>
+      hasAnyType(term, ['food', 'warningPrefix', 'declaration']) ||
+      isCue(term, 'allergens', vocabulary)
+  );
+}
+
+/** Returns why the warnings and "contains" statements of a label cannot be taken as complete. */
+export function findStatementDefect(statements: Statement[], context: Context): TextDefect | null {
+  const defects = statements
+    .filter(({ type }) => type === 'warning' || type === 'declaration')
+    .flatMap(statement => {
+      const { startIndex, endIndex } = statement;
+      const terms = context.terms.slice(startIndex, endIndex);
+      return isAllergenStatement(terms, context.vocabulary)
+        ? terms.flatMap(
+            (term, offset) => findTermDefect(term, startIndex + offset, statement, context) ?? []
+          )
+        : [];
+    });
+  return defects.includes('unreadableText') ? 'unreadableText' : (defects[0] ?? null);
+}

@@ -1,0 +1,64 @@
+import type { TextSpan } from '@/domain/foods/types';
+
+import { applyLabelClaims, findClaimedKeys } from './applyLabelClaims';
+import { findMisreadFoods } from './findMisreadFoods';
+import { findStatementDefect, type TextDefect } from './findTextDefect';
+import type { LabelFood } from './labelFood';
+import { mergeLineReadings, restoreSentenceBreaks } from './lineBreaks';
+import { readTermSequence, type SequenceReading, type StatementSpan } from './readTermSequence';
+import { getCoverage, readSpanTerms, type Section } from './splitSections';
+import { isPartialLanguage, LABEL_VOCABULARIES } from './vocabulary';
+
+export interface SectionReading {
+  foods: LabelFood[];
+  statementSpans: StatementSpan[];
+  unrecognizedSpans: TextSpan[];
+  /** The offsets of the line breaks that end a sentence without a full stop. */
+  sentenceBreakOffsets: number[];
+  /** False when every food is in a statement, as in a nutrition table. */
+  hasIngredients: boolean;
+  defect: TextDefect | null;
+}
+
+/** Below this coverage the text is in another language, and resembles a food only by chance. */
+const MIN_MISREAD_COVERAGE = 0.5;
+
+function readSeparatedLines(section: Section, text: string): SequenceReading {
+  const vocabulary = LABEL_VOCABULARIES[section.language];
+  const terms = readSpanTerms(text, section, section.language);
+  return readTermSequence(terms, text, { vocabulary, shouldSkipNearMisses: true });
+}
+
+/** Reads `section` of `text`, with each line break both as a space and as a separator. */
+export function readSection(
+  section: Section,
+  text: string,
+  isLanguageSupported: boolean
+): SectionReading {
+  const vocabulary = LABEL_VOCABULARIES[section.language];
+  const shouldSkipNearMisses = !isLanguageSupported || isPartialLanguage(section.language);
+  const hasLineBreak = text.slice(section.start, section.end).includes('\n');
+
+  const wrappedTerms = hasLineBreak ? restoreSentenceBreaks(section.terms, text) : section.terms;
+  const wrapped = readTermSequence(wrappedTerms, text, { vocabulary, shouldSkipNearMisses });
+  const { terms, statements, statementsByOffset } = wrapped;
+  const canBeMisread = !shouldSkipNearMisses && getCoverage(section.terms) >= MIN_MISREAD_COVERAGE;
+  const foods = [
+    ...(hasLineBreak
+      ? mergeLineReadings(wrapped, readSeparatedLines(section, text), text)
+      : wrapped.foods),
+    ...(canBeMisread ? findMisreadFoods(section.terms, text, vocabulary) : []),
+  ];
+
+  const foodOffsets = new Set(foods.map(food => food.span.start));
+  return {
+    foods: applyLabelClaims(foods, findClaimedKeys(terms, foodOffsets), terms, vocabulary),
+    statementSpans: [...new Set(statementsByOffset.values())],
+    unrecognizedSpans: wrapped.unrecognizedSpans,
+    sentenceBreakOffsets: terms.filter(term => term.value === '\n').map(term => term.start),
+    hasIngredients: wrapped.foods.some(
+      food => !food.uncertainty && !statementsByOffset.has(food.span.start)
+    ),
+    defect: findStatementDefect(statements, { terms, vocabulary, foodOffsets }),
+  };
+}

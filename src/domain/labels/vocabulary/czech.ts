@@ -1,0 +1,53 @@
+import { createVocabulary } from './createVocabulary';
+
+const CASE_ENDING_PATTERN = /(?<=.{3})(?:eho|ych|ich|ami|ou|em|ym|[aeiouy])$/;
+
+export const CZECH_VOCABULARY = createVocabulary({
+  heading: 'složení',
+  foods: {
+    milk: 'mléko, mléčný, syrovátka, laktóza',
+    butter: 'máslo',
+    cream: 'smetana',
+    cheese: 'sýr, tvaroh',
+    egg: 'vejce, vajec, vaječný, žloutek',
+    peanut: 'arašídy, arašídový, podzemnice',
+    treeNuts: 'skořápkové plody',
+    nuts: 'ořechy, oříšky',
+    almond: 'mandle',
+    hazelnut: 'lískové ořechy|oříšky',
+    gluten: 'lepek, lepku',
+    wheat: 'pšenice, pšeničný',
+    barley: 'ječmen, ječný',
+    rye: 'žito, žitný',
+    oats: 'oves, ovesný',
+    soy: 'sója, sójový',
+    sesame: 'sezam, sezamový',
+    mustard: 'hořčice, hořčičný',
+    celery: 'celer',
+    lupin: 'vlčí bob',
+    sulphites: 'siřičitany, oxid siřičitý',
+    fish: 'ryby',
+    crustaceans: 'korýši',
+    molluscs: 'měkkýši',
+    cocoa: 'kakaové máslo',
+    sugar: 'cukr',
+    salt: 'sůl',
+    oil: 'olej',
+    water: 'voda',
+  },
+  keywords: {
+    and: 'a',
+    or: 'nebo',
+    negation: 'bez',
+    warningPrefix: 'může|mohou obsahovat, stopy, stopové',
+    claimPrefix: 'neobsahuje',
+    declaration: 'obsahuje',
+    statementEnd: 'složení',
+  },
+  neutralWords: `aroma emulgátor jedlá jiných kakaový kyselina lecitin množství mouka palmový
+    rostlinný sirup sušené škrob tuk výrobek`,
+  markerWords: 'mléčný syrovátka vejce vajec arašídy ořechy pšeničná lepek cukr obsahuje obsahovat',
+  glutenFreeClaim: { phrase: 'bezlepkový', type: 'qualifier' },
+  stemWord: word => word.replace(CASE_ENDING_PATTERN, ''),
+  hasElision: false,
+});

@@ -1,0 +1,41 @@
+import { findWarning, getVerdict } from './labelFixtures';
+import { createCustomAllergen } from '../foods/createAllergen';
+
+test.each([
+  ['Rice, mixed nuts', 'cashew', 'mayContain', 'generalTerm'],
+  ['Rice, mixed seeds', 'sesame', 'mayContain', 'generalTerm'],
+  ['Rice. May contain nuts.', 'peanut', 'possible', 'ambiguousGroup'],
+  ['Rice, spices', 'mustard', 'possible', 'brandDependent'],
+  ['Rice, lecithin', 'soy', 'possible', 'brandDependent'],
+  ['Rice. May contain chocolate.', 'milk', 'possible', 'brandDependent'],
+  ['Rice, pistachios', 'cashew', 'possible', 'closeRelative'],
+  ['Tomatoes, mozarela', 'milk', 'possible', 'nearMiss'],
+  ['Tomatoes, vegan cheese', 'milk', 'possible', 'imitation'],
+  ['Corn, butter flavour. Dairy free.', 'milk', 'possible', 'flavourName'],
+  ['Corn, butter flavour.', 'milk', 'contains', 'ingredient'],
+  ['Corn, butter. Dairy free.', 'milk', 'contains', 'ingredient'],
+])('%j for a %s allergy is %s (%s)', (text, name, level, reason) => {
+  expect(findWarning(text, createCustomAllergen(name))).toMatchObject({ level, reason });
+});
+
+test.each([
+  ['Beef, breadcrumbs (wheat), salt', 'milk'],
+  ['Noodles {wheat flour, water}, salt', 'egg'],
+  ['Cracker: wheat flour, palm oil, salt.', 'sesame'],
+  ['Chocolate* 20% (cocoa, sugar, zorbo), rice, water', 'milk'],
+  ['Chocolate (cocoa, sugar), rice. The chocolate has 50% cocoa solids.', 'milk'],
+  ['Rice, dark chocolate. Free from milk.', 'milk'],
+  ['Almonds (nuts), salt', 'cashew'],
+  ['Sugar, modified starch', 'gluten'],
+])('%j says what its ingredients are, so %s is not inferred', (text, name) => {
+  expect(getVerdict(text, createCustomAllergen(name))).toBe('noMatch');
+});
+
+test.each([
+  ['Dark chocolate (may contain nuts, peanuts and sesame), rice', 'milk'],
+  ['Oats (gluten free), stock', 'gluten'],
+  ['Rice, dark chocolate. Lactose free.', 'milk'],
+  ['Sausage (contains wheat), rice', 'beef'],
+])('%j leaves %s possible', (text, name) => {
+  expect(getVerdict(text, createCustomAllergen(name))).toBe('possible');
+});

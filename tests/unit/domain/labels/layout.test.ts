@@ -1,0 +1,119 @@
+import { checkLabel, createLabel, findAllergens, findWarning, getVerdict } from './labelFixtures';
+import { createCommonAllergen } from '../foods/createAllergen';
+
+const MILK = createCommonAllergen('milk');
+
+const getInsufficientReason = (text, language = 'en') =>
+  checkLabel(createLabel(text, { language }), [MILK]).insufficientReason;
+
+describe('a line break', () => {
+  test.each([
+    'Rice, salt. Keep cool. Not\nsuitable for those with a milk allergy.',
+    'Rice, salt. Not\n\nsuitable for milk allergy sufferers.',
+    'Rice, salt. Our bakery is not\ndairy free.',
+    'Rice, salt. Keep dry. May\ncontain milk.',
+    'Rice, salt.\nMay contain:\nSoya\nMilk',
+    'Rice, salt.\nMay contain:\n• Soya\n• Milk',
+  ])('keeps the warning of %j', text => {
+    expect(getVerdict(text, MILK)).toBe('mayContain');
+  });
+
+  test.each([
+    'Sugar, ALMONDS\nMILK solids, salt',
+    'Sugar, cashews\nbutter, salt',
+    'Sugar\nCocoa\nButter\nSalt',
+    'Sugar\nRice\nMilk powder',
+    'Rice, milk\nFree recipe book inside',
+  ])('separates the ingredients of %j', text => {
+    expect(getVerdict(text, MILK)).toBe('contains');
+  });
+
+  test.each([
+    'Water, coconut\ncream, salt',
+    'Dairy free\nButter, sugar',
+    'Rice, salt. Free from\nmilk.',
+    'RICE, SALT. FREE FROM MILK\nKEEP DRY.',
+  ])('gives %j two readings', text => {
+    expect(findWarning(text, MILK)).toMatchObject({ level: 'possible', reason: 'ambiguousJoin' });
+  });
+
+  test.each([
+    ['Sugar, cocoa\nbutter, vanilla', 'en'],
+    ['Rice, salt. Free from milk\nKeep dry.', 'en'],
+    ['Eau, lait de\ncoco, sel', 'fr'],
+  ])('adds no warning to %j', (text, language) => {
+    expect(getVerdict(text, MILK, language)).toBe('noMatch');
+  });
+});
+
+describe('a missing comma', () => {
+  test.each([
+    ['Rice. Contains: egg soya milk', 'contains'],
+    ['RICE. CONTAINS COCONUT MILK', 'contains'],
+    ['Rice. Allergens: almond milk', 'contains'],
+    ['Sugar, rice MILK, salt', 'contains'],
+    ['Rice. May contain peanut milk and egg', 'mayContain'],
+    ['Rice. Made in a factory that handles soya milk and nuts.', 'mayContain'],
+    ['Water, soya milk, salt', 'noMatch'],
+    ['Water, contains 2% or less of: coconut milk, salt', 'noMatch'],
+  ])('%j gives %s', (text, verdict) => {
+    expect(getVerdict(text, MILK)).toBe(verdict);
+  });
+});
+
+describe('a label that is cut off', () => {
+  test.each([
+    ['Rice. May also contain traces of', 'en'],
+    ['Rice. May contain traces of\nBest before end: see lid.', 'en'],
+    ['Rice. Contains', 'en'],
+    ['Rice. Allergy advice:', 'en'],
+    ['Rice. May contain egg or', 'en'],
+    ['Rice. Packed in a facility', 'en'],
+    ['Rice. Not suitable for people with a', 'en'],
+    ['Rice, oil (palm, rapeseed', 'en'],
+    ['Rice, sugar, salt…', 'en'],
+    ['Riz. Contient :', 'fr'],
+    ['Reis. Kann Spuren von', 'de'],
+    ['Arroz. Puede contener soja y', 'es'],
+    ['Riso. Può contenere', 'it'],
+  ])('%j is truncated', (text, language) => {
+    expect(getInsufficientReason(text, language)).toBe('truncatedText');
+  });
+
+  test.each([
+    ['Olives, salt. May contain stones.', 'en'],
+    ['Rice. Contains naturally occurring sugars.', 'en'],
+    ['Rice. Not suitable for children under 36 months', 'en'],
+    ['Rice. Made in a nut-free factory', 'en'],
+    ['Sugar. May have an adverse effect on activity in children.', 'en'],
+    ['Rice, oil (palm, rapeseed, salt.', 'en'],
+    ['Rice, vitamin A', 'en'],
+    ['Riso, vitamina E', 'it'],
+    ['Maltit, Kakao. Kann bei übermäßigem Verzehr abführend wirken.', 'de'],
+  ])('%j is whole', (text, language) => {
+    expect(getInsufficientReason(text, language)).toBeNull();
+  });
+
+  test.each([
+    'Rice, sugar, water, salt. May contain egg, xqzt.',
+    'Rice. May contain egg and other allergens.',
+  ])('%j has a statement that cannot be read', text => {
+    expect(getInsufficientReason(text)).toBe('unreadableText');
+  });
+});
+
+test.each([
+  ['Rice. Gluten free? Yes Dairy free? No', 'en'],
+  ['Rice. Free from milk: No', 'en'],
+  ['Rice. Suitable for milk allergy sufferers? No', 'en'],
+  ['Rice. Dairy free ✗', 'en'],
+  ['Rice, salt, milk (traces)', 'en'],
+  ['Riz. Sans lait : non', 'fr'],
+  ['Reis. Milchfrei? Nein', 'de'],
+])('%j is a warning about milk only', (text, language) => {
+  expect(findAllergens(text, language)).toEqual({ contains: [], traces: ['milk'] });
+});
+
+test('"no" after a claim can start the next claim', () => {
+  expect(getVerdict('Rice. Dairy free. No nuts.', MILK)).toBe('noMatch');
+});

@@ -1,0 +1,77 @@
+import { findWarning, getVerdict } from './labelFixtures';
+import { createCommonAllergen } from '../foods/createAllergen';
+
+/** Long enough that one unknown word leaves the label readable. */
+const LISTS = {
+  en: 'Sugar, sunflower oil, glucose syrup, %, citric acid, natural flavouring, rice, sea salt',
+  fr: 'Sucre, huile de tournesol, sirop de glucose, %, acide citrique, arôme naturel, riz, sel',
+  de: 'Zucker, Sonnenblumenöl, Glukosesirup, %, Citronensäure, natürliches Aroma, Reis, Meersalz',
+  es: 'Azúcar, aceite de girasol, jarabe de glucosa, %, ácido cítrico, aroma natural, arroz, sal',
+  it: 'Zucchero, olio di girasole, sciroppo di glucosio, %, acido citrico, aroma naturale, riso',
+};
+
+const findItemWarning = (language, item, key) =>
+  findWarning(LISTS[language].replace('%', item), createCommonAllergen(key), { language });
+
+test.each([
+  ['en', 'mi1k', 'milk'],
+  ['en', 'rnilk', 'milk'],
+  ['fr', "jaune d'?uf", 'egg'],
+  ['fr', 's\ufffdsame', 'sesame'],
+  ['fr', 'bIé', 'gluten'],
+  ['de', 'ErdnÃ¼sse', 'peanut'],
+  ['it', 'SOlA', 'soy'],
+])('%s %j is corrected to %s', (language, item, key) => {
+  expect(findItemWarning(language, item, key).level).toBe('contains');
+});
+
+test.each([
+  ['en', 'm!lk', 'milk'],
+  ['en', 'wey powder', 'milk'],
+  ['en', 'whole e9g', 'egg'],
+  ['en', 'pcanuls', 'peanut'],
+  ['en', 'yogrut', 'milk'],
+  ['en', 'driedmilkpowder', 'milk'],
+  ['en', 'wholeegg', 'egg'],
+  ['en', 'condensed mill', 'milk'],
+  ['en', 'when powder', 'milk'],
+  ['en', 'say lecithin', 'soy'],
+  ['fr', 'scja', 'soy'],
+  ['fr', 'fait écrémé', 'milk'],
+  ['fr', 'amidon deblé', 'gluten'],
+  ['fr', 'amidon de bl', 'gluten'],
+  ['fr', 'nois ettes', 'treeNuts'],
+  ['fr', 'fruits à coaue', 'treeNuts'],
+  ['fr', 'poudredelaitentier', 'milk'],
+  ['de', 'Weizeustärke', 'gluten'],
+  ['de', 'Magermilcpulver', 'milk'],
+  ['de', 'Maneln', 'treeNuts'],
+  ['de', 'El', 'egg'],
+  ['es', 'lehce', 'milk'],
+  ['es', 'hucvo', 'egg'],
+  ['es', 'cacahv3tes', 'peanut'],
+  ['it', 'la7te', 'milk'],
+  ['it', 'uovafresche', 'egg'],
+  ['it', 'nocclcle', 'treeNuts'],
+])('%s %j may say %s', (language, item, key) => {
+  expect(findItemWarning(language, item, key)).toMatchObject({
+    level: 'possible',
+    reason: 'nearMiss',
+  });
+});
+
+test.each([
+  ['Sugar, fat, salt', 'gluten'],
+  ['Sugar, low fat milk', 'gluten'],
+  ['Rice. Keep away from light, heat and damp places.', 'gluten'],
+  ['Rice. When opened, keep cool.', 'milk'],
+  ['Beans, cut, salt', 'treeNuts'],
+])('the ordinary words of %j are not misread %s', (text, key) => {
+  expect(getVerdict(text, createCommonAllergen(key))).toBe('noMatch');
+});
+
+test('a misread denial does not turn a warning into a claim', () => {
+  const text = 'Rice, salt. Nol suitable for milk allergy sufferers.';
+
+  expect(getVerdict(text, createCommonAllergen('milk'))).toBe('mayContain');
+});
