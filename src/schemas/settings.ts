@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import type { StoredDraft } from './reaction';
-
 import { CHEF_CARD_LANGUAGES } from './languages';
+import type { StoredDraft } from './reaction';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getInstant, openOitPlan, PLAN, renderOitFamily } from './oitActions';
 import { buildDailyOitDoses, buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
-import { readRecords, setDeviceState } from '../../support/renderApp';
+import { setDeviceState } from '../../support/renderApp';
 import { fillField, pickTime, pressButton, selectRadio } from '../../support/userActions';
 
 async function fillNewPlan(doseText: string) {
