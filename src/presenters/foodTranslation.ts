@@ -1,9 +1,9 @@
 import { getFixedT } from 'i18next';
 
 import { capitalizeText } from '@/domain/foods/capitalizeText';
-import { isKindOf } from '@/domain/foods/foodGraph';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import type { FoodKey } from '@/domain/foods/types';
+import { COMMON_TREE_NUT_KEYS, SPLIT_GROUPS } from '@/domain/handover/chefCard';
 import type { Allergen } from '@/schemas/allergenKeys';
 import type { ChefCardLanguage } from '@/schemas/languages';
 import { chefCard } from '@/translations/en/chefCard';
@@ -11,12 +11,6 @@ import { chefCard } from '@/translations/en/chefCard';
 import { formatAllergen } from './formatters';
 
 type TranslatedFoodKey = keyof typeof chefCard.foods;
-
-/** Groups that cooks divide differently from one country to the next. */
-const SPLIT_GROUPS: Partial<Record<FoodKey, FoodKey[]>> = {
-  shellfish: ['crustaceans', 'molluscs'],
-  seafood: ['fish', 'crustaceans', 'molluscs'],
-};
 
 export interface FoodText {
   /** Null for the parent's own words, which are not translated. */
@@ -40,11 +34,7 @@ function formatExamples(key: TranslatedFoodKey, language: ChefCardLanguage): str
     return hasExamples(key) ? t(`chefCard.examples.${key}`) : '';
   }
   // In several languages the word for nuts can also mean only walnuts.
-  return Object.keys(chefCard.foods)
-    .filter(isTranslatedFood)
-    .filter(nutKey => nutKey !== key && isKindOf(nutKey, key))
-    .map(nutKey => t(`chefCard.foods.${nutKey}`))
-    .join(', ');
+  return COMMON_TREE_NUT_KEYS.map(nutKey => t(`chefCard.foods.${nutKey}`)).join(', ');
 }
 
 /** Returns the foods of `allergen`, followed by its typed name if they do not cover all of it. */

@@ -1,5 +1,24 @@
 import { sortBySeverity } from '@/domain/children/childProfile';
+import type { FoodKey } from '@/domain/foods/types';
 import { getAllergyKind, type Allergy } from '@/schemas/allergy';
+
+/** Groups that cooks divide differently from one country to the next. */
+export const SPLIT_GROUPS: Partial<Record<FoodKey, FoodKey[]>> = {
+  shellfish: ['crustaceans', 'molluscs'],
+  seafood: ['fish', 'crustaceans', 'molluscs'],
+};
+
+/** The tree nuts that EU and UK labels must declare. */
+export const COMMON_TREE_NUT_KEYS = [
+  'almond',
+  'brazilNut',
+  'cashew',
+  'hazelnut',
+  'macadamia',
+  'pecan',
+  'pistachio',
+  'walnut',
+] as const;
 
 /** Most serious first. Each has its own sentence on the card. */
 const CATEGORIES = ['seriousAllergy', 'allergy', 'coeliac', 'intolerance'] as const;
@@ -26,7 +45,9 @@ function getCategory(allergy: Allergy): ChefCardCategory {
 export function groupForChefCard(allergies: Allergy[]): ChefCardGroup[] {
   const hasSeriousAllergy = allergies.map(getCategory).includes('seriousAllergy');
   const getGroupCategory = (allergy: Allergy): ChefCardCategory =>
-    hasSeriousAllergy && getCategory(allergy) === 'allergy' ? 'seriousAllergy' : getCategory(allergy);
+    hasSeriousAllergy && getCategory(allergy) === 'allergy'
+      ? 'seriousAllergy'
+      : getCategory(allergy);
 
   return CATEGORIES.map(category => ({
     category,

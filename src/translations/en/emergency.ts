@@ -10,7 +10,6 @@ export const emergency = {
   help: {
     title: 'If {{name}} is reacting now, follow the plan',
     openPlan: 'Open emergency plan',
-    addDiaryEntry: 'Add to reaction diary',
   },
   sections: {
     severeSteps: { editorTitle: 'Severe steps' },

@@ -1,21 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { openPlanAtNoon, recordFirstDose, recordSecondDose, setTime } from './emergencyActions';
-import type { FakeServices } from '../../../dev/fakes';
+import {
+  openPlanAtNoon,
+  readUsedDeviceIds,
+  recordFirstDose,
+  recordSecondDose,
+  setTime,
+  TWO_DEVICES,
+} from './emergencyActions';
 import { buildDoseLog, buildMedicine } from '../../../dev/fixtures/medicines';
-import { readRecords, restartApp, waitForIdleDatabase } from '../../support/renderApp';
+import { restartApp, waitForIdleDatabase } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
-
-const TWO_DEVICES = [
-  buildMedicine('ada', { id: 'bag', location: 'Bag' }),
-  buildMedicine('ada', { id: 'car', location: 'Car' }),
-];
-
-async function readUsedDeviceIds(services: FakeServices) {
-  await waitForIdleDatabase();
-  const medicines = await readRecords(services, 'medicine');
-  return medicines.filter(medicine => medicine.usedAt !== null).map(medicine => medicine.id);
-}
 
 test('the only device is marked as used', async () => {
   const services = await recordFirstDose(TWO_DEVICES.slice(0, 1));
@@ -57,6 +52,17 @@ test('Undo returns the device to stock', async () => {
   await pressButton('Undo dose 1');
 
   expect(await readUsedDeviceIds(services)).toEqual([]);
+});
+
+test('Undo then Put back keeps the chosen device', async () => {
+  const services = await recordFirstDose(TWO_DEVICES);
+  await pressButton(/^Auto-injector.*Car/);
+  await screen.findByText('It was a different device');
+  await pressButton('Undo dose 1');
+
+  await pressButton('Put back');
+
+  expect(await readUsedDeviceIds(services)).toEqual(['car']);
 });
 
 test('Undo does not restore a device that was already used before the dose', async () => {

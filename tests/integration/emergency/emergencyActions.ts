@@ -1,11 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
+import { openDatabase } from '@/database/database';
+import { readMedicinePage } from '@/database/medicineStock';
+import { createRecordRepository } from '@/database/recordRepository';
 import type { RecordChange } from '@/domain/records/recordChanges';
 
 import type { FakeServices } from '../../../dev/fakes';
 import { buildChild } from '../../../dev/fixtures/children';
+import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { createTestServices, renderApp, waitForIdleDatabase } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
+
+export const TWO_DEVICES = [
+  buildMedicine('ada', { id: 'bag', location: 'Bag' }),
+  buildMedicine('ada', { id: 'car', location: 'Car' }),
+];
 
 /** Opens Ada's plan and waits until its records have loaded. */
 export async function openEmergencyPlan(
@@ -40,4 +49,12 @@ export async function recordSecondDose(services: FakeServices) {
   setTime(services, '12:06');
   await pressButton('Second dose given');
   await screen.findByRole('button', { name: 'Edit dose 2' });
+}
+
+export async function readUsedDeviceIds(services: FakeServices) {
+  await waitForIdleDatabase();
+  const { records } = await readMedicinePage(
+    createRecordRepository(await openDatabase(await services.openSqlConnection()), services)
+  );
+  return records.filter(medicine => medicine.usedAt !== null).map(medicine => medicine.id);
 }

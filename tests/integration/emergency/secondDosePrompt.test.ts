@@ -1,0 +1,236 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { PROMPT_POLL_INTERVAL_MS } from '@/store/emergency/emergencyListeners';
+
+import {
+  openPlanAtNoon,
+  readUsedDeviceIds,
+  recordFirstDose,
+  setTime,
+  TWO_DEVICES,
+} from './emergencyActions';
+import type { FakeServices } from '../../../dev/fakes';
+import { buildDoseLog } from '../../../dev/fixtures/medicines';
+import {
+  advanceTime,
+  readRecords,
+  restartApp,
+  setDeviceState,
+  waitForIdleDatabase,
+} from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+const PROMPT = /minutes have passed$/;
+const QUESTION = 'One injection or two?';
+
+async function advanceClock(services: FakeServices, timeOfDay: string) {
+  await waitForIdleDatabase();
+  setTime(services, timeOfDay);
+  await advanceTime(PROMPT_POLL_INTERVAL_MS);
+}
+
+async function listTimerNotifications({ notificationScheduler }: FakeServices) {
+  await waitForIdleDatabase();
+  return [...notificationScheduler.scheduledNotifications.values()].filter(
+    ({ category }) => category === 'adrenalineTimer'
+  );
+}
+
+function buildAdrenalineDose(timeOfDay: string, fields: Parameters<typeof buildDoseLog>[2] = {}) {
+  return buildDoseLog('ada', new Date(`2027-03-10T${timeOfDay}`), {
+    isAdrenaline: true,
+    ...fields,
+  });
+}
+
+test('nothing prompts before five minutes', async () => {
+  const services = await recordFirstDose();
+
+  await advanceClock(services, '12:04:55');
+
+  expect(screen.queryByText(PROMPT)).toBeNull();
+  expect(services.alarm.announcements).toEqual([]);
+});
+
+test('the alarm fires once at five minutes', async () => {
+  const services = await recordFirstDose();
+
+  await advanceClock(services, '12:05:05');
+  await advanceClock(services, '12:10:05');
+
+  expect(services.alarm.announcements).toEqual([
+    '5 minutes since Ada’s adrenaline. No better after 5 minutes, or symptoms return? Give a second dose',
+  ]);
+});
+
+test.each([
+  ['before', '12:03'],
+  ['after', '12:06'],
+])('the alarm fires once with a restart %s five minutes', async (_order, restartTime) => {
+  const services = await recordFirstDose();
+  await advanceClock(services, restartTime);
+
+  await restartApp(services);
+  await advanceClock(services, '12:07');
+
+  expect(services.alarm.announcements).toHaveLength(1);
+  expect(screen.getByText(PROMPT)).toBeOnTheScreen();
+});
+
+test('the timer, the plan and Home show the prompt', async () => {
+  const services = await recordFirstDose();
+
+  await advanceClock(services, '12:05:05');
+
+  expect(screen.getByText('5 minutes have passed')).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(screen.getByText('5 minutes have passed')).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(screen.getByText('5 minutes have passed')).toBeOnTheScreen();
+});
+
+test('a time-sensitive notification is scheduled five minutes after the dose', async () => {
+  const services = await recordFirstDose();
+
+  const [dose] = await readRecords(services, 'doseLog');
+  expect(await listTimerNotifications(services)).toMatchObject([
+    { isTimeSensitive: true, trigger: { date: new Date(Date.parse(dose!.givenAt) + 300_000) } },
+  ]);
+});
+
+test('a tap on the notification opens the timer', async () => {
+  const services = await recordFirstDose();
+  const [notification] = await listTimerNotifications(services);
+  await restartApp(services);
+
+  await act(async () => services.notificationScheduler.tapNotification(notification!.target));
+
+  expect(await screen.findByRole('timer')).toBeOnTheScreen();
+});
+
+test('Undo cancels the notification and the alarm', async () => {
+  const services = await recordFirstDose();
+  expect(await listTimerNotifications(services)).toHaveLength(1);
+
+  await pressButton('Undo dose 1');
+
+  expect(await listTimerNotifications(services)).toEqual([]);
+  await advanceClock(services, '12:05:05');
+  expect(services.alarm.announcements).toEqual([]);
+});
+
+test('a second dose cancels the notification', async () => {
+  const services = await recordFirstDose();
+  await advanceClock(services, '12:04');
+
+  await pressButton('Second dose given');
+
+  expect(await listTimerNotifications(services)).toEqual([]);
+});
+
+test('a dose that failed to save still prompts', async () => {
+  const services = await openPlanAtNoon();
+  await setDeviceState(services, { storageMode: 'failingWrites' });
+
+  await pressButton('Adrenaline given');
+
+  expect(await listTimerNotifications(services)).toHaveLength(1);
+  await advanceClock(services, '12:05:05');
+  expect(services.alarm.announcements).toHaveLength(1);
+});
+
+test('recording a dose never asks for the notification permission', async () => {
+  const services = await openPlanAtNoon();
+  services.notificationScheduler.permission = 'requestable';
+
+  await pressButton('Adrenaline given');
+
+  await waitForIdleDatabase();
+  expect(services.notificationScheduler.permission).toBe('requestable');
+});
+
+describe('a second dose seconds after the first', () => {
+  async function recordPossibleSlip() {
+    const services = await recordFirstDose(TWO_DEVICES);
+    await pressButton(/^Auto-injector.*Bag/);
+    await advanceClock(services, '12:00:15');
+    await pressButton('Second dose given');
+    await screen.findByText(QUESTION);
+    return services;
+  }
+
+  test('is recorded', async () => {
+    expect(await readRecords(await recordPossibleSlip(), 'doseLog')).toHaveLength(2);
+  });
+
+  test('leaves the prompt and the second device until the question is answered', async () => {
+    const services = await recordPossibleSlip();
+
+    await advanceClock(services, '12:05:05');
+    await pressButton('Back');
+
+    expect(services.alarm.announcements).toHaveLength(1);
+    expect(screen.getByRole('button', { name: /minutes have passed.*Car/ })).toBeOnTheScreen();
+  });
+
+  test('is removed when it was a slip', async () => {
+    const services = await recordPossibleSlip();
+
+    await pressButton('Only one');
+
+    await screen.findByText('The 12:00 dose was removed.');
+    expect(await readRecords(services, 'doseLog')).toMatchObject([{ medicineId: 'bag' }]);
+  });
+
+  test('cancels the prompt once it is confirmed', async () => {
+    const services = await recordPossibleSlip();
+
+    await pressButton('Two were given');
+
+    expect(await listTimerNotifications(services)).toEqual([]);
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+});
+
+describe('one injection recorded on two phones', () => {
+  function openPlanWithDuplicate(medicineId: string) {
+    return openPlanAtNoon([
+      ...TWO_DEVICES,
+      buildAdrenalineDose('11:54:30', { medicineId: 'bag', deviceIndex: 0, givenBy: 'Mum' }),
+      buildAdrenalineDose('11:56', { medicineId, deviceIndex: 0, givenBy: 'Dad' }),
+    ]);
+  }
+
+  test('prompts from the earlier dose and keeps the second device listed', async () => {
+    await openPlanWithDuplicate('car');
+
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /5 minutes have passed.*Car/ })).toBeOnTheScreen();
+  });
+
+  test('keeps their one device used after the duplicate is removed', async () => {
+    const services = await openPlanWithDuplicate('bag');
+
+    await pressButton('Only one');
+
+    expect(await readUsedDeviceIds(services)).toEqual(['bag']);
+  });
+});
+
+describe('a dose recorded with the clock hours ahead', () => {
+  test('is marked and does not hide the first-dose button', async () => {
+    await openPlanAtNoon([buildAdrenalineDose('15:00')]);
+
+    expect(screen.getByText('Time looks wrong')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Adrenaline given' })).toBeOnTheScreen();
+  });
+});
+
+test.each(['15:00', '12:14'])('a dose dated %s does not stop a timer from 12:00', async time => {
+  const services = await recordFirstDose([buildAdrenalineDose(time)]);
+
+  await advanceClock(services, '12:05:05');
+
+  expect(screen.getByRole('timer')).toHaveAccessibleName('5 min since adrenaline');
+  expect(services.alarm.announcements).toHaveLength(1);
+});

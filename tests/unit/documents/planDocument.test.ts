@@ -1,0 +1,70 @@
+import { buildCarerSheet } from '@/documents/carerSheet';
+import { buildChefCardDocument } from '@/documents/chefCardDocument';
+import { buildPlanDocument } from '@/documents/planDocument';
+import { toKindFields } from '@/schemas/allergy';
+
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildActionPlan } from '../../../dev/fixtures/emergency';
+import { buildOitPlan } from '../../../dev/fixtures/oit';
+import { createDocumentSource } from '../../support/documentSources';
+import { rewordSteps } from '../../support/planSteps';
+
+test('each food has its kind, severity and note', () => {
+  const source = createDocumentSource([
+    buildChild('Ada'),
+    buildAllergy('ada', 'milk', {
+      ...toKindFields('intolerance'),
+      severity: 'mild',
+      notes: 'Butter is fine',
+    }),
+    buildAllergy('ada', 'peanut', { severity: 'anaphylaxisRisk' }),
+  ]);
+
+  expect(buildPlanDocument(source).html).toMatch(
+    /Peanut.*Allergy, anaphylaxis risk.*Milk.*Intolerance, mild · Butter is fine/s
+  );
+});
+
+test('the page footer has the name, the emergency number and the page number', () => {
+  expect(buildPlanDocument(createDocumentSource([buildChild('Ada')])).html).toMatch(
+    /@bottom-left { content: "Ada.*999".*counter\(page\)/s
+  );
+});
+
+describe('a Spanish plan', () => {
+  const severeSteps = rewordSteps({ secondDose: 'Second pen after 10 minutes' });
+  const source = createDocumentSource([buildChild('Ada'), buildActionPlan('ada', { severeSteps })]);
+  const { html } = buildPlanDocument({ ...source, language: 'es' });
+
+  test('has the English beneath a standard step', () => {
+    expect(html).toContain('Administre adrenalina ahora<small lang="en">Give adrenaline now');
+  });
+
+  test('has a reworded step as typed, without its standard translation', () => {
+    expect(html).toMatch(/Second pen after 10 minutes.*sin traducir/s);
+    expect(html).not.toContain('5 minutos');
+  });
+});
+
+describe('typed markup', () => {
+  const text = '"}</style><em>typed';
+  const source = createDocumentSource([
+    buildChild('Ada', { name: text }),
+    buildAllergy('ada', text, { notes: text }),
+    buildActionPlan('ada', {
+      homeAddress: text,
+      doctorInstructions: text,
+      suggestedFoods: text,
+      carerNotes: text,
+    }),
+    buildOitPlan({ id: 'oit', childId: 'ada' }, { food: text, clinicRules: text }),
+  ]);
+
+  test.each([
+    ['carer sheet', buildCarerSheet(source)],
+    ['chef card', buildChefCardDocument(source, 'fr')],
+  ])('stays text in the %s', (_name, { html }) => {
+    expect(html).not.toContain('<em>');
+    expect(html.match(/<\/style>/g)).toHaveLength(1);
+  });
+});
