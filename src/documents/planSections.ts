@@ -17,8 +17,14 @@ function renderBilingualLines(lines: string[], englishLines: string[]): Content 
 
 function renderDrawings(names: DrawingName[], lng: PlanLanguage): Markup {
   const figures = names.map(name => {
-    const caption = renderBilingual(t(`plan.drawings.${name}`, { lng }), t(`plan.drawings.${name}`));
-    return html`<figure>${{ escapedHtml: buildDrawingSvg(name) }}<figcaption>${caption}</figcaption></figure>`;
+    const caption = renderBilingual(
+      t(`plan.drawings.${name}`, { lng }),
+      t(`plan.drawings.${name}`)
+    );
+    return html`<figure>
+      ${{ escapedHtml: buildDrawingSvg(name) }}
+      <figcaption>${caption}</figcaption>
+    </figure>`;
   });
   return html`<div class="drawings">${figures}</div>`;
 }
@@ -30,7 +36,10 @@ function listStepLines({ details, note }: StepText): string[] {
 function renderStep(step: StepText, englishStep: StepText, lng: PlanLanguage): Markup {
   const { title, isOwnText, drawings } = step;
   const heading = isOwnText
-    ? [renderTypedText(title), lng !== 'en' && html`<small>${t('plan.document.ownWords', { lng })}</small>`]
+    ? [
+        renderTypedText(title),
+        lng !== 'en' && html`<small>${t('plan.document.ownWords', { lng })}</small>`,
+      ]
     : renderBilingual(title, englishStep.title);
   return html`<li>
     <div class="step">
@@ -47,9 +56,12 @@ function renderStep(step: StepText, englishStep: StepText, lng: PlanLanguage): M
 export function renderPlanSection(source: PlanSource, id: SectionId): Markup {
   const { title, isUrgent, signs, steps, warnings } = formatPlanSection(source, id);
   const english = formatPlanSection({ ...source, language: 'en' }, id);
-  const englishSigns = english.signs.map(({ label, text }) => html`<small lang="en"><b>${label}</b> ${text}</small>`);
+  const englishSigns = english.signs.map(
+    ({ label, text }) => html`<small lang="en"><b>${label}</b> ${text}</small>`
+  );
   const signItems = signs.map(
-    ({ label, text }, index) => html`<li><b>${label}</b> ${text}${source.language !== 'en' && englishSigns[index]}</li>`
+    ({ label, text }, index) =>
+      html`<li><b>${label}</b> ${text}${source.language !== 'en' && englishSigns[index]}</li>`
   );
 
   return html`
@@ -59,7 +71,12 @@ export function renderPlanSection(source: PlanSource, id: SectionId): Markup {
         <span class="owner" aria-hidden="true">${source.profile.child.name}</span>
       </h2>
       <div class="panel-body">
-        ${signs.length > 0 && html`<ul class="signs">${signItems}</ul>`}
+        ${
+          signs.length > 0 &&
+          html`<ul class="signs">
+            ${signItems}
+          </ul>`
+        }
         <ol class="steps">
           ${steps.map((step, index) => renderStep(step, english.steps[index] ?? step, source.language))}
         </ol>

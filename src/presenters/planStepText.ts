@@ -1,12 +1,21 @@
 import { t } from 'i18next';
 
 import type { DrawingName } from '@/assets/planDrawings';
-import { getDeviceTextKey, getStepMedicines, isMedicineStep, type MedicineStepKey } from '@/domain/emergency/planMedicines';
+import {
+  getDeviceTextKey,
+  getStepMedicines,
+  isMedicineStep,
+  type MedicineStepKey,
+} from '@/domain/emergency/planMedicines';
 import type { StepKey } from '@/schemas/actionPlan';
 
 import {
-  formatMedicineDetails, formatStepNote, formatStepTitle,
-  type DisplayedStep, type PlanSource, type StepTextKey,
+  formatMedicineDetails,
+  formatStepNote,
+  formatStepTitle,
+  type DisplayedStep,
+  type PlanSource,
+  type StepTextKey,
 } from './emergencyText';
 import { joinDetails } from './formatters';
 
@@ -41,7 +50,9 @@ export function formatMedicineLines(key: MedicineStepKey, source: PlanSource): s
   if (result.status !== 'available') {
     return [t(`plan.details.${result.status}`, { lng })];
   }
-  const lines = result.medicines.map(medicine => joinDetails(medicine.name, formatMedicineDetails(medicine, source)));
+  const lines = result.medicines.map(medicine =>
+    joinDetails(medicine.name, formatMedicineDetails(medicine, source))
+  );
   return [...new Set(lines)];
 }
 
@@ -57,7 +68,9 @@ function getDrawings({ key }: DisplayedStep, { medicines = [] }: PlanSource): Dr
   if (key === 'position') {
     return ['lyingFlat', 'sitting', 'onSide', 'noStanding'];
   }
-  return key === 'adrenaline' && getDeviceTextKey(medicines) === 'autoInjector' ? ['outerThigh'] : [];
+  return key === 'adrenaline' && getDeviceTextKey(medicines) === 'autoInjector'
+    ? ['outerThigh']
+    : [];
 }
 
 export function formatStep(step: DisplayedStep, source: PlanSource): StepText {

@@ -26,7 +26,10 @@ function isPossibleDuplicate(dose: AdrenalineDose, previousDose: AdrenalineDose)
 }
 
 /** `episodeDoses` are ordered oldest first. Returns null when there are none. */
-export function getAdrenalineTimer(episodeDoses: AdrenalineDose[], now: Date): AdrenalineTimer | null {
+export function getAdrenalineTimer(
+  episodeDoses: AdrenalineDose[],
+  now: Date
+): AdrenalineTimer | null {
   const [firstDose, ...laterDoses] = episodeDoses;
   if (!firstDose) {
     return null;
@@ -52,10 +55,16 @@ export function isPromptDue({ promptAt }: AdrenalineTimer, now: Date): boolean {
 }
 
 /** Returns `medicines` with each device that only a possible duplicate used counted as stock. */
-export function restockUnconfirmedDevices(medicines: Medicine[], episodeDoses: AdrenalineDose[], now: Date): Medicine[] {
+export function restockUnconfirmedDevices(
+  medicines: Medicine[],
+  episodeDoses: AdrenalineDose[],
+  now: Date
+): Medicine[] {
   const possibleDuplicates = getAdrenalineTimer(episodeDoses, now)?.possibleDuplicates ?? [];
   return medicines.map(medicine => {
-    const dose = episodeDoses.find(candidate => !isUnsavedDose(candidate) && findDeviceUsedBy(candidate, [medicine]));
+    const dose = episodeDoses.find(
+      candidate => !isUnsavedDose(candidate) && findDeviceUsedBy(candidate, [medicine])
+    );
     return dose && possibleDuplicates.includes(dose) ? { ...medicine, usedAt: null } : medicine;
   });
 }

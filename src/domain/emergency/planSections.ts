@@ -12,7 +12,10 @@ export const KIND_SECTIONS = {
   fpiesSevere: { kinds: ['fpies'], stepKeys: ['fpiesCall', 'parentCall'] },
   fpiesMild: { kinds: ['fpies'], stepKeys: ['clearFluids', 'parentCall', 'watch'] },
   delayed: { kinds: ['delayed'], stepKeys: ['stopFood', 'parentCall', 'delayedDoctor'] },
-  digestive: { kinds: ['coeliac', 'intolerance'], stepKeys: ['rest', 'parentCall', 'digestiveDoctor'] },
+  digestive: {
+    kinds: ['coeliac', 'intolerance'],
+    stepKeys: ['rest', 'parentCall', 'digestiveDoctor'],
+  },
 } as const;
 
 export type KindSectionId = keyof typeof KIND_SECTIONS;
@@ -33,7 +36,11 @@ export function getSectionAllergies(id: KindSectionId, { allergies }: ChildProfi
 }
 
 /** True unless complete records show that the child has only other kinds of reaction. */
-export function needsAnaphylaxisSteps({ profile, medicines, hasUnreadableRecords }: PlanRecords): boolean {
+export function needsAnaphylaxisSteps({
+  profile,
+  medicines,
+  hasUnreadableRecords,
+}: PlanRecords): boolean {
   const { allergies, isAllergyListIncomplete } = profile;
   if (medicines === undefined || hasUnreadableRecords || isAllergyListIncomplete) {
     return true;
@@ -41,7 +48,9 @@ export function needsAnaphylaxisSteps({ profile, medicines, hasUnreadableRecords
   return (
     allergies.length === 0 ||
     medicines.some(isAdrenalineDevice) ||
-    allergies.some(allergy => getAllergyKind(allergy) === 'immediate' || allergy.severity === 'anaphylaxisRisk')
+    allergies.some(
+      allergy => getAllergyKind(allergy) === 'immediate' || allergy.severity === 'anaphylaxisRisk'
+    )
   );
 }
 

@@ -15,7 +15,11 @@ export function listMissingContacts(contacts: Contact[], siblingContacts: Contac
 }
 
 /** Appends copies of `newContacts` to the `contacts` of the child with `childId`. */
-export function buildContactCopies(childId: string, contacts: Contact[], newContacts: Contact[]): RecordChange[] {
+export function buildContactCopies(
+  childId: string,
+  contacts: Contact[],
+  newContacts: Contact[]
+): RecordChange[] {
   const firstOrder = getNextOrder(contacts);
   return newContacts.map(({ name, role, phone }, index) =>
     buildInsert('contact', { childId }, { name, role, phone, order: firstOrder + index })

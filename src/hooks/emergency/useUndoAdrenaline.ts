@@ -8,7 +8,9 @@ import { useDateFormatter } from '../useDateFormatter';
 import { useShowSnackbar } from '../useSnackbar';
 
 /** The returned function removes a dose and offers to put it back, with its time and device. */
-export function useUndoAdrenaline(openReactionId: string | undefined): (dose: AdrenalineDose) => Promise<void> {
+export function useUndoAdrenaline(
+  openReactionId: string | undefined
+): (dose: AdrenalineDose) => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();

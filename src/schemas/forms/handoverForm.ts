@@ -13,5 +13,7 @@ export const carerSheetFormSchema = z.object({
 });
 
 export const translatedPlanFormSchema = z.object({
-  emergencyNumber: lineSchema.regex(/\d.*\d/, { error: () => t('handover.translatedPlan.numberError') }),
+  emergencyNumber: lineSchema.regex(/\d.*\d/, {
+    error: () => t('handover.translatedPlan.numberError'),
+  }),
 });

@@ -30,7 +30,12 @@ function InstructionsForm({ title, editor }: InstructionsFormProps): ReactNode {
   }
 
   return (
-    <FormTemplate title={title} form={form} submitLabel={t('emergency.instructions.save')} onSubmit={savePhotos}>
+    <FormTemplate
+      title={title}
+      form={form}
+      submitLabel={t('emergency.instructions.save')}
+      onSubmit={savePhotos}
+    >
       <PhotoListField
         control={form.control}
         name='photoNames'
@@ -43,7 +48,9 @@ function InstructionsForm({ title, editor }: InstructionsFormProps): ReactNode {
   );
 }
 
-export function EditDeviceInstructionsScreen({ route }: ScreenProps<'EditDeviceInstructions'>): ReactNode {
+export function EditDeviceInstructionsScreen({
+  route,
+}: ScreenProps<'EditDeviceInstructions'>): ReactNode {
   const { t } = useTranslation();
   const { childId, medicineId } = route.params;
   const state = useRecordEditor('medicine', { id: medicineId, childId });

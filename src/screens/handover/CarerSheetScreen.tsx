@@ -30,9 +30,19 @@ function CarerSheetForm({ title, profile, plan }: CarerSheetFormProps): ReactNod
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { mayContainRule, selfCareLevel, suggestedFoods, carerNotes, homeAddress } = plan;
-  const form = useZodForm(carerSheetFormSchema, { mayContainRule, selfCareLevel, suggestedFoods, carerNotes, homeAddress });
+  const form = useZodForm(carerSheetFormSchema, {
+    mayContainRule,
+    selfCareLevel,
+    suggestedFoods,
+    carerNotes,
+    homeAddress,
+  });
   const { control } = form;
-  const shareAction = useAsyncAction('shareCarerSheet', () => dispatch(shareCarerSheet(profile)), t('documents.shareFailed'));
+  const shareAction = useAsyncAction(
+    'shareCarerSheet',
+    () => dispatch(shareCarerSheet(profile)),
+    t('documents.shareFailed')
+  );
 
   async function saveAndShare(changes: Partial<PlanFields>): Promise<void> {
     await dispatch(savePlanChanges(profile.child.id, plan, changes));
@@ -41,24 +51,52 @@ function CarerSheetForm({ title, profile, plan }: CarerSheetFormProps): ReactNod
   }
 
   return (
-    <FormTemplate title={title} form={form} submitLabel={t('handover.sheet.share')} onSubmit={saveAndShare}>
-      <StatusCard tone='info' icon='information-outline' description={t('handover.sheet.description')} />
+    <FormTemplate
+      title={title}
+      form={form}
+      submitLabel={t('handover.sheet.share')}
+      onSubmit={saveAndShare}
+    >
+      <StatusCard
+        tone='info'
+        icon='information-outline'
+        description={t('handover.sheet.description')}
+      />
       <ChoiceField
         control={control}
         name='mayContainRule'
         label={t('handover.fields.mayContainRule')}
-        options={MAY_CONTAIN_RULES.map(value => ({ value, label: t(`handover.mayContainRules.${value}.label`) }))}
+        options={MAY_CONTAIN_RULES.map(value => ({
+          value,
+          label: t(`handover.mayContainRules.${value}.label`),
+        }))}
       />
       <ChoiceField
         control={control}
         name='selfCareLevel'
         label={t('handover.fields.selfCareLevel')}
-        options={SELF_CARE_LEVELS.map(value => ({ value, label: t(`handover.selfCareLevels.${value}.label`) }))}
+        options={SELF_CARE_LEVELS.map(value => ({
+          value,
+          label: t(`handover.selfCareLevels.${value}.label`),
+        }))}
       />
       {(['suggestedFoods', 'carerNotes'] as const).map(name => (
-        <TextField key={name} multiline control={control} name={name} label={t(`handover.fields.${name}`)} hint={t(`handover.fields.${name}Hint`)} />
+        <TextField
+          key={name}
+          multiline
+          control={control}
+          name={name}
+          label={t(`handover.fields.${name}`)}
+          hint={t(`handover.fields.${name}Hint`)}
+        />
       ))}
-      <TextField control={control} name='homeAddress' label={t('emergency.editor.homeAddress')} hint={t('emergency.editor.homeAddressHint')} autoComplete='street-address' />
+      <TextField
+        control={control}
+        name='homeAddress'
+        label={t('emergency.editor.homeAddress')}
+        hint={t('emergency.editor.homeAddressHint')}
+        autoComplete='street-address'
+      />
     </FormTemplate>
   );
 }

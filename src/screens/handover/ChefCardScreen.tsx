@@ -23,7 +23,11 @@ export function ChefCardScreen({ navigation, route }: ScreenProps<'ChefCard'>): 
   const profile = useChildProfile(childId);
   const language = useSetting('chefCardLanguage');
   const updateSettings = useUpdateSettings();
-  const shareAction = useAsyncAction('shareChefCard', () => dispatch(shareChefCard(profile, language)), t('documents.shareFailed'));
+  const shareAction = useAsyncAction(
+    'shareChefCard',
+    () => dispatch(shareChefCard(profile, language)),
+    t('documents.shareFailed')
+  );
   const title = t('handover.chefCard.childTitle', { name: profile.child.name });
 
   if (profile.allergies.length === 0) {
@@ -36,12 +40,28 @@ export function ChefCardScreen({ navigation, route }: ScreenProps<'ChefCard'>): 
   return (
     <ScreenTemplate
       title={title}
-      actions={<IconAction icon='export-variant' label={t('handover.chefCard.share')} isDisabled={shareAction.isPending} onPress={shareAction.run} />}
-      footer={<ActionButton icon='fullscreen' label={t('handover.chefCard.show')} onPress={() => navigation.navigate('FullScreenChefCard', { childId, language })} />}
+      actions={
+        <IconAction
+          icon='export-variant'
+          label={t('handover.chefCard.share')}
+          isDisabled={shareAction.isPending}
+          onPress={shareAction.run}
+        />
+      }
+      footer={
+        <ActionButton
+          icon='fullscreen'
+          label={t('handover.chefCard.show')}
+          onPress={() => navigation.navigate('FullScreenChefCard', { childId, language })}
+        />
+      }
     >
       <ChoiceChips
         label={t('handover.chefCard.language')}
-        options={CHEF_CARD_LANGUAGES.map(lng => ({ value: lng, label: t('chefCard.languageName', { lng }) }))}
+        options={CHEF_CARD_LANGUAGES.map(lng => ({
+          value: lng,
+          label: t('chefCard.languageName', { lng }),
+        }))}
         value={language}
         onChange={chefCardLanguage => updateSettings({ chefCardLanguage })}
       />

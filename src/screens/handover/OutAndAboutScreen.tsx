@@ -14,7 +14,12 @@ const TOOLS = [
   { routeName: 'CarerSheet', textKey: 'sheet', picture: 'carerSheet', backdrop: 'sand' },
   { routeName: 'PartyMessage', textKey: 'party', picture: 'partyMessage', backdrop: 'lilac' },
   { routeName: 'ChefCard', textKey: 'chefCard', picture: 'chefCard', backdrop: 'mint' },
-  { routeName: 'TranslatedPlan', textKey: 'translatedPlan', picture: 'translatedPlan', backdrop: 'sky' },
+  {
+    routeName: 'TranslatedPlan',
+    textKey: 'translatedPlan',
+    picture: 'translatedPlan',
+    backdrop: 'sky',
+  },
 ] as const;
 
 export function OutAndAboutScreen({ navigation, route }: ScreenProps<'OutAndAbout'>): ReactNode {

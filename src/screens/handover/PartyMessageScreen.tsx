@@ -26,7 +26,16 @@ export function PartyMessageScreen({ route }: ScreenProps<'PartyMessage'>): Reac
   return (
     <ScreenTemplate
       title={t('handover.party.childTitle', { name: profile.child.name })}
-      footer={hasAllergies && result.data !== undefined && <ActionButton icon='send-outline' label={t('handover.party.share')} onPress={shareAction.run} />}
+      footer={
+        hasAllergies &&
+        result.data !== undefined && (
+          <ActionButton
+            icon='send-outline'
+            label={t('handover.party.share')}
+            onPress={shareAction.run}
+          />
+        )
+      }
     >
       {hasAllergies ? (
         <QueryView result={result}>

@@ -30,7 +30,9 @@ export function TranslatedPlanScreen({ route }: ScreenProps<'TranslatedPlan'>): 
   const form = useZodForm(translatedPlanFormSchema, { emergencyNumber: '' });
   const shareAction = useAsyncAction(
     'shareTranslatedPlan',
-    form.handleSubmit(({ emergencyNumber }) => dispatch(sharePlanDocument(profile, { language, emergencyNumber }))),
+    form.handleSubmit(({ emergencyNumber }) =>
+      dispatch(sharePlanDocument(profile, { language, emergencyNumber }))
+    ),
     t('documents.shareFailed')
   );
 
@@ -47,12 +49,22 @@ export function TranslatedPlanScreen({ route }: ScreenProps<'TranslatedPlan'>): 
   return (
     <ScreenTemplate
       title={t('handover.translatedPlan.childTitle', { name: profile.child.name })}
-      footer={<ActionButton icon='export-variant' label={t('handover.translatedPlan.share')} isPending={shareAction.isPending} onPress={shareAction.run} />}
+      footer={
+        <ActionButton
+          icon='export-variant'
+          label={t('handover.translatedPlan.share')}
+          isPending={shareAction.isPending}
+          onPress={shareAction.run}
+        />
+      }
     >
       <Section title={t('handover.translatedPlan.language')}>
         <ChoiceChips
           label={t('handover.translatedPlan.language')}
-          options={(Object.keys(DESTINATIONS) as Language[]).map(value => ({ value, label: t(`handover.translatedPlan.languages.${value}`) }))}
+          options={(Object.keys(DESTINATIONS) as Language[]).map(value => ({
+            value,
+            label: t(`handover.translatedPlan.languages.${value}`),
+          }))}
           value={language}
           onChange={selectLanguage}
         />
@@ -60,13 +72,25 @@ export function TranslatedPlanScreen({ route }: ScreenProps<'TranslatedPlan'>): 
       <Section title={t('handover.translatedPlan.country')}>
         <ChoiceChips
           label={t('handover.translatedPlan.country')}
-          options={DESTINATIONS[language].map(value => ({ value, label: t(`handover.translatedPlan.countries.${value}`) }))}
+          options={DESTINATIONS[language].map(value => ({
+            value,
+            label: t(`handover.translatedPlan.countries.${value}`),
+          }))}
           value={country}
           onChange={selectCountry}
         />
       </Section>
-      <PhoneNumberField control={form.control} name='emergencyNumber' label={t('handover.translatedPlan.number')} hint={t('handover.translatedPlan.numberHint', { number: homeNumber })} />
-      <StatusCard tone='info' icon='translate' description={t('handover.translatedPlan.description')} />
+      <PhoneNumberField
+        control={form.control}
+        name='emergencyNumber'
+        label={t('handover.translatedPlan.number')}
+        hint={t('handover.translatedPlan.numberHint', { number: homeNumber })}
+      />
+      <StatusCard
+        tone='info'
+        icon='translate'
+        description={t('handover.translatedPlan.description')}
+      />
     </ScreenTemplate>
   );
 }

@@ -30,10 +30,12 @@ function registerPromptListener(startListening: StartListening): void {
         checkedUntil = clock.getNow();
       }
       reminders = await pause(
-        listTimerReminders({ ...extra, state: getState(), now: clock.getNow() }).catch((error: unknown) => {
-          logger.logError('listTimerReminders', error);
-          return reminders;
-        })
+        listTimerReminders({ ...extra, state: getState(), now: clock.getNow() }).catch(
+          (error: unknown) => {
+            logger.logError('listTimerReminders', error);
+            return reminders;
+          }
+        )
       );
 
       const minDate = checkedUntil;

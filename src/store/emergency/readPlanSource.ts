@@ -20,7 +20,10 @@ export async function readPlanSource(
 ): Promise<PlanSource & { medicines: Medicine[]; contacts: Contact[] }> {
   const childId = profile.child.id;
   const { regionCode } = deviceInfo;
-  const plans = await recordRepository.getRecordPage({ recordType: 'actionPlan', id: getPlanId(childId) });
+  const plans = await recordRepository.getRecordPage({
+    recordType: 'actionPlan',
+    id: getPlanId(childId),
+  });
   const medicines = await readMedicinePage(recordRepository, { childId });
   const contacts = await recordRepository.getRecordPage({ recordType: 'contact', childId });
   return {

@@ -14,7 +14,9 @@ import { readPlanSource } from './readPlanSource';
 export type TimerReminder = Reminder & { trigger: { type: 'date' } };
 
 /** Returns the second-dose prompt of each child with a running timer, also for an unsaved dose. */
-export async function listTimerReminders(context: StoreContext & { state: RootState; now: Date }): Promise<TimerReminder[]> {
+export async function listTimerReminders(
+  context: StoreContext & { state: RootState; now: Date }
+): Promise<TimerReminder[]> {
   const { recordRepository, state, now } = context;
   const doseLogs = await recordRepository.listRecords({
     recordType: 'doseLog',
@@ -40,7 +42,10 @@ export async function listTimerReminders(context: StoreContext & { state: RootSt
         category: 'adrenalineTimer',
         trigger: { type: 'date', date: timer.promptAt },
         target: { recordType: 'doseLog', recordId: timer.dose.id, childId },
-        title: t('emergency.timer.notificationTitle', { name, drug: formatDrugName(source.plan.template) }),
+        title: t('emergency.timer.notificationTitle', {
+          name,
+          drug: formatDrugName(source.plan.template),
+        }),
         body: formatSevereStep('secondDose', source).title,
       });
     }

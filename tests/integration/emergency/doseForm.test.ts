@@ -71,7 +71,7 @@ test('a dose from last year does not use the current device', async () => {
   const services = await openMedicine(/^Auto-injector/, [DEVICE]);
   await pressButton('Log a dose');
 
-  await pickDate('Date', '14/03/2026');
+  await pickDate(/^Date/, '14/03/2026');
   await pressButton('Save dose');
 
   await screen.findByText('Dose recorded.');

@@ -45,7 +45,9 @@ function TimerLink({ child, reactionDraft, timer, now }: TimerLinkProps): ReactN
           tone='danger'
           icon='timer-outline'
           title={title}
-          description={t('emergency.timer.bannerDescription', { relativeTime: formatRelativeTime(givenAt, now) })}
+          description={t('emergency.timer.bannerDescription', {
+            relativeTime: formatRelativeTime(givenAt, now),
+          })}
           onPress={openTimer}
         />
       )}

@@ -26,7 +26,11 @@ export function UnsavedDoseNotices({ episode }: { episode: Episode }): ReactNode
         title={t('emergency.timer.saveFailed', { time: formatTime(dose.givenAt) })}
         description={t('emergency.timer.saveFailedHint')}
       >
-        <ActionButton variant='outlined' label={t('common.retry')} onPress={() => void dispatch(saveAdrenalineDose(dose))} />
+        <ActionButton
+          variant='outlined'
+          label={t('common.retry')}
+          onPress={() => void dispatch(saveAdrenalineDose(dose))}
+        />
       </StatusCard>
     ));
 }
@@ -47,7 +51,11 @@ export function FutureDoseNotices({ episode, childName: name }: FutureDoseNotice
       tone='warning'
       icon='clock-alert-outline'
       title={t('common.wrongTime')}
-      description={t('emergency.timer.futureDose', { name, drug, time: formatDateTime(givenAt, episode.now) })}
+      description={t('emergency.timer.futureDose', {
+        name,
+        drug,
+        time: formatDateTime(givenAt, episode.now),
+      })}
       onPress={() => navigation.navigate('EditDoseLog', { childId, doseLogId: id })}
     />
   ));

@@ -19,15 +19,22 @@ interface DuplicateDoseQuestionProps {
 }
 
 /** Asks about the earliest of `timer.possibleDuplicates`. It renders nothing without one. */
-export function DuplicateDoseQuestion({ timer, openReactionId }: DuplicateDoseQuestionProps): ReactNode {
+export function DuplicateDoseQuestion({
+  timer,
+  openReactionId,
+}: DuplicateDoseQuestionProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatTime } = useDateFormatter();
   const { data: medicines = [] } = useMedicines({ childId: timer.dose.childId });
   const noun = medicines.some(({ kind }) => kind === 'nasalSpray') ? 'dose' : 'injection';
   const removeAction = useAsyncAction('removeDuplicateDose', useUndoAdrenaline(openReactionId));
-  const confirmAction = useAsyncAction('confirmSeparateDose', (dose: AdrenalineDose) => dispatch(confirmSeparateDose(dose)));
-  const duplicate = timer.possibleDuplicates.find(dose => !isUnsavedDose(dose) || dose.status === 'failed');
+  const confirmAction = useAsyncAction('confirmSeparateDose', (dose: AdrenalineDose) =>
+    dispatch(confirmSeparateDose(dose))
+  );
+  const duplicate = timer.possibleDuplicates.find(
+    dose => !isUnsavedDose(dose) || dose.status === 'failed'
+  );
 
   function formatEntry({ givenAt, givenBy: name }: AdrenalineDose): string {
     const time = formatTime(givenAt);
@@ -43,8 +50,16 @@ export function DuplicateDoseQuestion({ timer, openReactionId }: DuplicateDoseQu
         description={t('emergency.duplicate.description', { entry: formatEntry(duplicate) })}
       >
         <ButtonRow>
-          <ActionButton variant='outlined' label={t('emergency.duplicate.one')} onPress={() => removeAction.run(duplicate)} />
-          <ActionButton variant='outlined' label={t('emergency.duplicate.two')} onPress={() => confirmAction.run(duplicate)} />
+          <ActionButton
+            variant='outlined'
+            label={t('emergency.duplicate.one')}
+            onPress={() => removeAction.run(duplicate)}
+          />
+          <ActionButton
+            variant='outlined'
+            label={t('emergency.duplicate.two')}
+            onPress={() => confirmAction.run(duplicate)}
+          />
         </ButtonRow>
       </StatusCard>
     )

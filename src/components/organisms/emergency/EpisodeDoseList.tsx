@@ -27,7 +27,9 @@ function EatenFoodCard({ reactionId }: { reactionId: string }): ReactNode {
     return null;
   }
   const { food, eatenAt, amountEaten } = reaction;
-  const title = eatenAt ? t('emergency.timer.foodWithTime', { food, time: formatTime(eatenAt) }) : t('emergency.timer.food', { food });
+  const title = eatenAt
+    ? t('emergency.timer.foodWithTime', { food, time: formatTime(eatenAt) })
+    : t('emergency.timer.food', { food });
   return <ListCard title={title} description={amountEaten} />;
 }
 
@@ -37,7 +39,11 @@ interface EpisodeDoseListProps {
   openReactionId: string | undefined;
 }
 
-export function EpisodeDoseList({ source, episode, openReactionId }: EpisodeDoseListProps): ReactNode {
+export function EpisodeDoseList({
+  source,
+  episode,
+  openReactionId,
+}: EpisodeDoseListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = source.dateFormatter;
@@ -65,7 +71,11 @@ export function EpisodeDoseList({ source, episode, openReactionId }: EpisodeDose
       ))}
       <FutureDoseNotices episode={episode} childName={source.profile.child.name} />
       {otherDoses.map(({ id, drug, amount, givenAt }) => (
-        <ListCard key={id} title={t('emergency.timer.otherDose', { drug, time: formatTime(givenAt) })} description={amount}>
+        <ListCard
+          key={id}
+          title={t('emergency.timer.otherDose', { drug, time: formatTime(givenAt) })}
+          description={amount}
+        >
           <WrongTimeChip instant={givenAt} now={now} />
         </ListCard>
       ))}

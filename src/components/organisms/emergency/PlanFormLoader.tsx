@@ -14,7 +14,11 @@ interface PlanFormLoaderProps {
 /** A `FormLoader` that passes the child's stored plan, or the default plan if there is none. */
 export function PlanFormLoader({ title, childId, children }: PlanFormLoaderProps): ReactNode {
   const defaultPlan = useDefaultPlan();
-  const state = useRecordEditor('actionPlan', { id: getPlanId(childId), childId, isOptional: true });
+  const state = useRecordEditor('actionPlan', {
+    id: getPlanId(childId),
+    childId,
+    isOptional: true,
+  });
 
   return (
     <FormLoader title={title} state={state}>

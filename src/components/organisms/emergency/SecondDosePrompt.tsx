@@ -36,7 +36,9 @@ export function SecondDosePrompt({ dose, now, link }: SecondDosePromptProps): Re
           <View style={layout.fill}>
             {link && <AppText variant='titleSmall'>{link.title}</AppText>}
             <AppText variant='titleSmall'>
-              {t('emergency.timer.promptTitle', { minuteCount: differenceInMinutes(now, dose.givenAt) })}
+              {t('emergency.timer.promptTitle', {
+                minuteCount: differenceInMinutes(now, dose.givenAt),
+              })}
             </AppText>
           </View>
           {link && <AppIcon name='chevron-right' color={color} />}
@@ -45,7 +47,9 @@ export function SecondDosePrompt({ dose, now, link }: SecondDosePromptProps): Re
           {formatSevereStep('secondDose', source).title}
         </AppText>
         {formatMedicineLines('adrenaline', source).map(line => (
-          <AppText key={line} variant='bodyMedium'>{line}</AppText>
+          <AppText key={line} variant='bodyMedium'>
+            {line}
+          </AppText>
         ))}
       </ToneCard>
     </ThemeProvider>

@@ -16,11 +16,17 @@ interface SiblingContactsProps {
   contacts: Contact[];
 }
 
-function SiblingContactsCard({ childId, contacts, sibling }: SiblingContactsProps & { sibling: Child }): ReactNode {
+function SiblingContactsCard({
+  childId,
+  contacts,
+  sibling,
+}: SiblingContactsProps & { sibling: Child }): ReactNode {
   const { t } = useTranslation();
   const writeRecords = useWriteRecords();
   const missingContacts = listMissingContacts(contacts, useContacts(sibling.id).data ?? []);
-  const copyAction = useAsyncAction('copySiblingContacts', () => writeRecords(buildContactCopies(childId, contacts, missingContacts)));
+  const copyAction = useAsyncAction('copySiblingContacts', () =>
+    writeRecords(buildContactCopies(childId, contacts, missingContacts))
+  );
 
   return (
     missingContacts.length > 0 && (

@@ -46,7 +46,12 @@ export function StepActions({ step, source }: { step: StepText; source: PlanSour
       {step.callee === 'emergency' && (
         <PhoneCall phone={number}>
           {startCall => (
-            <ActionButton variant='emergencyTonal' icon='phone' label={t('emergency.call.now', { number })} onPress={startCall} />
+            <ActionButton
+              variant='emergencyTonal'
+              icon='phone'
+              label={t('emergency.call.now', { number })}
+              onPress={startCall}
+            />
           )}
         </PhoneCall>
       )}

@@ -27,10 +27,19 @@ export function StepDrawings({ names }: { names: DrawingName[] }): ReactNode {
       {names.map(name => (
         <View
           key={name}
-          style={[styles.tile, hasTwoColumns && styles.halfTile, names.length === 1 && styles.onlyTile, { backgroundColor: fill }]}
+          style={[
+            styles.tile,
+            hasTwoColumns && styles.halfTile,
+            names.length === 1 && styles.onlyTile,
+            { backgroundColor: fill },
+          ]}
         >
           <SvgXml xml={buildDrawingSvg(name)} color={text} width={66} height={40} />
-          <AppText variant='labelSmall' maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE} style={[layout.centeredText, { color: text }]}>
+          <AppText
+            variant='labelSmall'
+            maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
+            style={[layout.centeredText, { color: text }]}
+          >
             {t(`plan.drawings.${name}`)}
           </AppText>
         </View>
@@ -41,7 +50,19 @@ export function StepDrawings({ names }: { names: DrawingName[] }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  tile: { alignItems: 'center', borderRadius: radius.field, flexBasis: '20%', flexGrow: 1, paddingVertical: spacing.xs },
+  tile: {
+    alignItems: 'center',
+    borderRadius: radius.field,
+    flexBasis: '20%',
+    flexGrow: 1,
+    paddingVertical: spacing.xs,
+  },
   halfTile: { flexBasis: '40%' },
-  onlyTile: { flexBasis: 'auto', flexDirection: 'row', flexGrow: 0, gap: spacing.sm, paddingRight: spacing.md },
+  onlyTile: {
+    flexBasis: 'auto',
+    flexDirection: 'row',
+    flexGrow: 0,
+    gap: spacing.sm,
+    paddingRight: spacing.md,
+  },
 });

@@ -63,7 +63,9 @@ test('a dial string holds only characters that are safe in a tel: URL', () => {
   const textArbitrary = fc.string({ unit: fc.constantFrom(...'0123456789+() -/x#,;?&*') });
 
   fc.assert(
-    fc.property(textArbitrary, text => /^\+?\d*(,\d+)?$/.test(parsePhoneNumber(text, 'GB').dialString)),
+    fc.property(textArbitrary, text =>
+      /^\+?\d*(,\d+)?$/.test(parsePhoneNumber(text, 'GB').dialString)
+    ),
     { seed: 1, numRuns: 2000 }
   );
 });
