@@ -50,7 +50,8 @@ export function findLabelAllergens({ texts, contentTags, traceTags }: LabelReadi
 } {
   const ingredientContents = contentTags.flatMap(tag => tag.contentsList);
   const traceContents = traceTags.flatMap(tag => tag.contentsList);
-  for (const { contents, warningSpan } of texts.flatMap(text => text.foods)) {
+  const foods = texts.flatMap(text => text.foods).filter(food => !food.uncertainty);
+  for (const { contents, warningSpan } of foods) {
     (warningSpan ? traceContents : ingredientContents).push(contents);
   }
   return {

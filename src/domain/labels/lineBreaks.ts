@@ -101,20 +101,17 @@ export function mergeLineReadings(
   const hiddenFoods = separated.foods.flatMap(food => {
     const { start } = food.span;
     const joinedFoods = findWrappedFoods(food.span);
-    if (!hasExtraFood(food, joinedFoods)) {
+    const isClaimed = wrapped.statementsByOffset.get(start)?.type === 'claim';
+    if (!hasExtraFood(food, joinedFoods) || (connectedOffsets.has(start) && !isClaimed)) {
       return [];
     }
-    const isClaimed = wrapped.statementsByOffset.get(start)?.type === 'claim';
-    const isLineStart = text[start - 1] === '\n';
+    const isListItem = isLineList && (start === 0 || text[start - 1] === '\n') && !isClaimed;
     const isStated = joinedFoods.length === 0 && separated.statementsByOffset.has(start);
-    if (isStated || (isLineList && isLineStart && !isClaimed)) {
+    if (isListItem || isStated) {
       return food;
     }
     // "Cocoa butter" is on most chocolate labels, and cocoa is almost never listed before butter.
-    const isOneName =
-      joinedFoods.some(({ key }) => key === 'cocoa') ||
-      (connectedOffsets.has(start) && !isLineStart && !isClaimed);
-    return isOneName ? [] : markAmbiguous(food);
+    return joinedFoods.some(({ key }) => key === 'cocoa') ? [] : markAmbiguous(food);
   });
   return [...wrappedFoods, ...hiddenFoods];
 }

@@ -1,4 +1,4 @@
-import { getDefiniteContents } from '@/domain/foods/foodContents';
+import { getDefiniteContents, replaceReasons } from '@/domain/foods/foodContents';
 import { matchFoods } from '@/domain/foods/matchFoods';
 import type { FoodContents } from '@/domain/foods/types';
 
@@ -30,7 +30,10 @@ function parseTag(tag: string): { language: string; name: string } {
 export function readAllergenTags(tags: string[]): TagReading[] {
   return [...new Set(tags)].map(tag => {
     const { language, name } = parseTag(tag === TREE_NUTS_TAG ? 'en:tree-nuts' : tag);
-    return { name, contentsList: readLabelText(name, language).foods.map(food => food.contents) };
+    const contentsList = readLabelText(name, language).foods.map(({ contents, uncertainty }) =>
+      uncertainty ? replaceReasons(contents, 'nearMiss') : contents
+    );
+    return { name, contentsList };
   });
 }
 

@@ -1,4 +1,4 @@
-import { findWarning, getVerdict } from './labelFixtures';
+import { findAllergens, findWarning, getVerdict } from './labelFixtures';
 import { createCommonAllergen } from '../foods/createAllergen';
 
 /** Long enough that one unknown word leaves the label readable. */
@@ -74,4 +74,16 @@ test('a misread denial does not turn a warning into a claim', () => {
   const text = 'Rice, salt. Nol suitable for milk allergy sufferers.';
 
   expect(getVerdict(text, createCommonAllergen('milk'))).toBe('mayContain');
+});
+
+test('a near miss is not one of the allergens that the label lists', () => {
+  expect(findAllergens('Sugar, salt, water, peanvts')).toEqual({ contains: [], traces: [] });
+});
+
+test('a misspelled tag is possible, not definite', () => {
+  const warning = findWarning('Rice', createCommonAllergen('milk'), {
+    allergenTags: ['en:mozarela'],
+  });
+
+  expect(warning).toMatchObject({ level: 'possible', reason: 'nearMiss' });
 });
