@@ -1,7 +1,7 @@
-import { selectDraftPhotoNames } from './diary/draftThunks';
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { eraseExpiredDeletions } from './deletionsApi';
+import { selectDraftPhotoNames } from './diary/draftThunks';
 import { appForegrounded, appStarted } from './events';
 import { deleteUnreferencedPhotos } from './photoThunks';
 import { recordsApi } from './recordsApi';

@@ -7,9 +7,9 @@ import {
   type ToleratedForm,
 } from '@/schemas/allergy';
 
+import { findAllergyConflicts, groupDuplicateAllergies } from './duplicateAllergies';
 import { getToleratedFormId } from './toleratedForms';
 import { getFieldValues, getRecordVariants } from '../records/fieldValues';
-import { findAllergyConflicts, groupDuplicateAllergies } from './duplicateAllergies';
 
 const KINDS_BY_URGENCY: AllergyKind[] = ['immediate', 'fpies', 'delayed', 'coeliac', 'intolerance'];
 

@@ -1,7 +1,3 @@
-import type { Allergy } from '@/schemas/allergy';
-import type { FieldConflict } from '@/schemas/recordEnvelope';
-
-import type { ConflictOption } from '@/domain/sync/conflicts';
 import { filterDistinct } from '@/domain/records/digest';
 import {
   DELETION_UNIT_KEY,
@@ -9,6 +5,10 @@ import {
   pickFields,
   splitUnits,
 } from '@/domain/records/mergeUnits';
+import type { ConflictOption } from '@/domain/sync/conflicts';
+import type { Allergy } from '@/schemas/allergy';
+import type { FieldConflict } from '@/schemas/recordEnvelope';
+
 import { getAllergenIdentity } from './allergenIdentity';
 
 /** A listed allergen precedes a typed one. The id resolves a tie identically on every device. */

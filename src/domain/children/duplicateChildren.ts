@@ -1,6 +1,5 @@
-import type { Child } from '@/schemas/child';
-
 import { normalizeSearchText } from '@/domain/records/searchText';
+import type { Child } from '@/schemas/child';
 
 type ChildIdentity = Pick<Child, 'name' | 'dob'>;
 
