@@ -12,9 +12,11 @@ const DRAWINGS = {
   sitting: `${FLOOR}${drawHead(33, 11)}
     <path d="M32 25l-1 21" stroke-width="10"/><path d="M32 48h41v-6"/>
     <path d="M35 25l9 11l11 4" stroke-width="4.5"/>`,
-  onSide: `<path d="M10 30h82l3 23H2z" fill="currentColor" stroke="none" opacity=".15"/>
-    ${drawHead(15, 33)}<path d="M29 33l11 2l10-2" stroke-width="11"/>
-    <path d="M54 35h33M51 33l9 13l18 1"/><path d="M30 35l-3 11l-15-2" stroke-width="4.5"/>`,
+  // Without a face, this figure reads as lying face down.
+  onSide: `${FLOOR}<circle cx="16" cy="37" r="9" stroke-width="2.5"/>
+    <path d="M13 33v1.5M13 39.5v1.5M19.5 35v4" stroke-width="1.8"/>
+    <path d="M33 40l10 2l9-2" stroke-width="14"/><path d="M56 39l17 2l16 4M53 42l9 7l17 1"/>
+    <path d="M33 42l-3 8H12" stroke-width="4.5"/>`,
   noStanding: `<g opacity=".55">${drawHead(48, 13)}<path d="M48 24v9" stroke-width="8"/>
     <path d="M46 35l-4 13M50 35l4 13M45 24l-7 10M51 24l7 10" stroke-width="4.5"/></g>
     <circle cx="48" cy="28" r="26" stroke-width="3"/><path d="M30 10l36 36" stroke-width="3.5"/>`,

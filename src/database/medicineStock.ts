@@ -7,9 +7,9 @@ import type { RecordRepository } from './recordRepository';
 
 export type MedicineQuery = Pick<RecordQuery<'medicine'>, 'id' | 'childId'>;
 
-/** Returns the query for the dose that used the current physical device of `medicine`. */
+/** Returns the query for the doses that used the current physical device of `medicine`. */
 export function getDeviceDoseQuery({ id, childId, deviceIndex }: Medicine): RecordQuery<'doseLog'> {
-  return { recordType: 'doseLog', childId, fieldValues: { medicineId: id, deviceIndex }, limit: 1 };
+  return { recordType: 'doseLog', childId, fieldValues: { medicineId: id, deviceIndex } };
 }
 
 /** Reads medicines with `usedAt` derived from the dose log. */

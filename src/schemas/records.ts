@@ -61,7 +61,11 @@ export const RECORD_DEFINITIONS = {
   medicine: defineRecord(medicineSchema, {
     version: 1,
     sortField: 'createdAt',
-    mergeUnits: { fieldGroups: [['usedAt', 'mirroredUsedAt']], entryFields: ['photoNames'] },
+    mergeUnits: {
+      fieldGroups: [['usedAt', 'mirroredUsedAt']],
+      automaticFields: ['deviceIndex', 'replacedAt'],
+      entryFields: ['photoNames'],
+    },
     transferPriority: 'emergency',
     deletionRule: 'revivable',
     affectsReminders: true,

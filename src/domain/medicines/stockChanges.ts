@@ -56,14 +56,19 @@ export function buildDeviceRelease(dose: DoseLog, medicines: Medicine[]): Undoab
   };
 }
 
-/** Returns `medicine` to stock. `dose` is the one that used it, if any. */
-export function buildRestock(medicine: Medicine, dose: DoseLog | undefined): UndoableChanges {
-  return dose
-    ? buildDeviceRelease(dose, [medicine])
-    : {
-        changes: [buildStockUpdate(medicine, { usedAt: null, mirroredUsedAt: null })],
-        undoChanges: [buildStockUpdate(medicine, { usedAt: medicine.usedAt })],
-      };
+/** Returns `medicine` to stock. `doses` are those that used it: two phones can each record one. */
+export function buildRestock(medicine: Medicine, doses: DoseLog[]): UndoableChanges {
+  const releases = doses.map(dose => buildDeviceRelease(dose, [medicine]));
+  return {
+    changes: [
+      buildStockUpdate(medicine, { usedAt: null, mirroredUsedAt: null }),
+      ...releases.flatMap(release => release.changes),
+    ],
+    undoChanges: [
+      buildStockUpdate(medicine, { usedAt: medicine.usedAt }),
+      ...releases.flatMap(release => release.undoChanges),
+    ],
+  };
 }
 
 /** Returns the fields of the next physical device of `medicine`, which no dose has used. */

@@ -15,8 +15,12 @@ import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { usePlanSource } from '@/hooks/emergency/usePlan';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { ScreenProps } from '@/screens/routes';
 import { sharePlanDocument } from '@/store/emergency/documentThunks';
+
+/** In a narrower window, the three header buttons would break "Emergency" across lines. */
+const MIN_FULL_TITLE_WIDTH = 340;
 
 export function EmergencyPlanScreen({
   navigation,
@@ -26,6 +30,7 @@ export function EmergencyPlanScreen({
   const { childId } = route.params;
   const { source, result } = usePlanSource(childId);
   const { child } = source.profile;
+  const isNarrow = useIsNarrowWindow(MIN_FULL_TITLE_WIDTH);
   const dispatch = useAppDispatch();
   const shareAction = useAsyncAction(
     'sharePlanDocument',
@@ -35,7 +40,7 @@ export function EmergencyPlanScreen({
 
   return (
     <ScreenTemplate
-      title={t('emergency.title')}
+      title={t(isNarrow ? 'emergency.shortTitle' : 'emergency.title')}
       actions={
         <>
           <IconAction

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { Caption } from '@/components/atomic/AppText';
@@ -56,15 +57,19 @@ export function ChefCardScreen({ navigation, route }: ScreenProps<'ChefCard'>): 
         />
       }
     >
-      <ChoiceChips
-        label={t('handover.chefCard.language')}
-        options={CHEF_CARD_LANGUAGES.map(lng => ({
-          value: lng,
-          label: t('chefCard.languageName', { lng }),
-        }))}
-        value={language}
-        onChange={chefCardLanguage => updateSettings({ chefCardLanguage })}
-      />
+      <View>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <ChoiceChips
+            label={t('handover.chefCard.language')}
+            options={CHEF_CARD_LANGUAGES.map(lng => ({
+              value: lng,
+              label: t('chefCard.languageName', { lng }),
+            }))}
+            value={language}
+            onChange={chefCardLanguage => updateSettings({ chefCardLanguage })}
+          />
+        </ScrollView>
+      </View>
       <ChefCardView profile={profile} language={language} size='normal' />
       <Caption>{t('handover.chefCard.hint')}</Caption>
     </ScreenTemplate>

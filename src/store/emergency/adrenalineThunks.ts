@@ -1,5 +1,5 @@
 import { findReactionForDose, findReactionWithOnlyDose } from '@/database/diaryQueries';
-import { readMedicinePage } from '@/database/medicineStock';
+import { getDeviceDoseQuery, readMedicinePage } from '@/database/medicineStock';
 import { selectStoredRecord } from '@/database/recordRows';
 import { getMaxPlausibleTime } from '@/domain/dates/futureTime';
 import { createBlankReaction } from '@/domain/diary/reaction';
@@ -25,7 +25,7 @@ import {
   buildUpdate,
   type RecordChange,
 } from '@/domain/records/recordChanges';
-import type { DoseLog } from '@/schemas/medicine';
+import type { DoseLog, Medicine } from '@/schemas/medicine';
 
 import { unsavedDosesSlice } from './unsavedDosesSlice';
 import { recordsApi } from '../recordsApi';
@@ -120,6 +120,18 @@ export function saveAdrenalineDose(dose: UnsavedDose): AppThunk {
   };
 }
 
+/** Returns the device that `dose` used, unless another phone's record of the dose also names it. */
+async function listReleasableDevices(
+  { recordRepository }: StoreContext,
+  dose: DoseLog
+): Promise<Medicine[]> {
+  const { records } = await readMedicinePage(recordRepository, { childId: dose.childId });
+  const device = findDeviceUsedBy(dose, records);
+  return device && (await recordRepository.countRecords(getDeviceDoseQuery(device))) <= 1
+    ? [device]
+    : [];
+}
+
 /** Records that `dose` was a further injection, not a duplicate of the one before it. */
 export function confirmSeparateDose(dose: AdrenalineDose): AppThunk {
   return isUnsavedDose(dose)
@@ -135,14 +147,13 @@ export function undoAdrenalineDose(
   dose: AdrenalineDose,
   openReactionId?: string
 ): AppThunk<UnsavedDose> {
-  return async (dispatch, _getState, { recordRepository, services }) => {
+  return async (dispatch, _getState, context) => {
+    const { recordRepository, services } = context;
     if (isUnsavedDose(dose)) {
       dispatch(doseRemoved(dose.id));
       return dose;
     }
-    const { records: medicines } = await readMedicinePage(recordRepository, {
-      childId: dose.childId,
-    });
+    const medicines = await listReleasableDevices(context, dose);
     const blankReaction = await findReactionWithOnlyDose(recordRepository, dose);
     const changes = [...buildDeviceRelease(dose, medicines).changes, buildDelete(dose.id)];
     if (blankReaction && blankReaction.id !== openReactionId) {
@@ -153,7 +164,7 @@ export function undoAdrenalineDose(
     return {
       ...dose,
       id: services.idGenerator.createId(),
-      deviceIndex: findDeviceUsedBy(dose, medicines)?.deviceIndex ?? null,
+      deviceIndex: medicines[0]?.deviceIndex ?? null,
       isRestored: true,
       status: 'saving',
     };
@@ -162,10 +173,8 @@ export function undoAdrenalineDose(
 
 /** Returns the device of `dose` to stock before its deletion. Resolves to the undo of that write. */
 export function releaseDoseDevice(dose: DoseLog): AppThunk<RecordChange[]> {
-  return async (dispatch, _getState, { recordRepository }) => {
-    const { records: medicines } = await readMedicinePage(recordRepository, {
-      childId: dose.childId,
-    });
+  return async (dispatch, _getState, context) => {
+    const medicines = await listReleasableDevices(context, dose);
     const { changes, undoChanges } = buildDeviceRelease(dose, medicines);
     await dispatch(writeRecords(changes));
     return undoChanges;

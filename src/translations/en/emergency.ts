@@ -1,5 +1,6 @@
 export const emergency = {
   title: 'Emergency plan',
+  shortTitle: 'Plan',
   childTitle: '{{name}}’s emergency plan',
   fullScreen: 'Show full screen',
   share: 'Share as PDF',
@@ -139,8 +140,7 @@ export const emergency = {
     saveFailedHint: 'The timer runs while Pipkin stays open.',
     promptTitle: '{{minuteCount}} minutes have passed',
     notificationTitle: '5 minutes since {{name}}’s {{drug}}',
-    futureDose:
-      '{{drug}} for {{name}} is dated {{time}}, which is in the future. Tap to correct it.',
+    futureDose: '{{drug}} for {{name}} is recorded in the future ({{time}}). Tap to correct it.',
     food: 'Suspected food: {{food}}',
     foodWithTime: 'Ate {{food}} at {{time}}',
     edit: 'Edit dose {{number}}',

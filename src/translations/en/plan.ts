@@ -121,7 +121,7 @@ export const plan = {
   drawings: {
     lyingFlat: 'Flat',
     sitting: 'Hard to breathe',
-    onSide: 'Vomiting, unconscious',
+    onSide: 'On side if vomiting',
     noStanding: 'No standing',
     outerThigh: 'Outer thigh',
   },

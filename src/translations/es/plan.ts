@@ -120,7 +120,7 @@ export const plan = {
   drawings: {
     lyingFlat: 'Boca arriba',
     sitting: 'Respira mal',
-    onSide: 'Vomita o inconsciente',
+    onSide: 'De lado si vomita',
     noStanding: 'Nunca de pie',
     outerThigh: 'Cara externa del muslo',
   },

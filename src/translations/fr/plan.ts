@@ -127,7 +127,7 @@ export const plan = {
   drawings: {
     lyingFlat: 'À plat',
     sitting: 'Respire mal',
-    onSide: 'Vomit ou inconscient',
+    onSide: 'Vomit\u00a0: sur le côté',
     noStanding: 'Pas debout',
     outerThigh: 'Extérieur de la cuisse',
   },

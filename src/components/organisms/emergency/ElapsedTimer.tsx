@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { AppText, Caption } from '@/components/atomic/AppText';
@@ -11,6 +11,9 @@ import { formatElapsedTime } from '@/presenters/emergencyText';
 import { layout } from '@/styles/layout';
 
 const SIZE = 200;
+const COMPACT_SIZE = 136;
+/** In a shorter window, the full ring would push the prompt out of view. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 720;
 const STROKE_WIDTH = 12;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -27,8 +30,10 @@ interface ElapsedTimerProps {
 export function ElapsedTimer({ givenAt, now, caption, isPromptDue }: ElapsedTimerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const size = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT ? COMPACT_SIZE : SIZE;
   const elapsedSeconds = getElapsedSeconds(givenAt, now);
   const minuteCount = Math.floor(elapsedSeconds / 60);
+  const fontSize = size * (minuteCount >= 60 ? 0.2 : 0.28);
   const progress = Math.min(1, (elapsedSeconds * 1000) / PROMPT_DELAY_MS);
 
   return (
@@ -36,10 +41,10 @@ export function ElapsedTimer({ givenAt, now, caption, isPromptDue }: ElapsedTime
       accessible
       role='timer'
       aria-label={t('emergency.timer.elapsedLabel', { minuteCount, caption })}
-      style={styles.timer}
+      style={[styles.timer, { height: size, width: size }]}
     >
       <View style={styles.ring}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
           <Circle
             {...RING}
             stroke={colors.surfaceVariant}
@@ -56,7 +61,7 @@ export function ElapsedTimer({ givenAt, now, caption, isPromptDue }: ElapsedTime
       <AppText
         variant='titleMedium'
         allowFontScaling={false}
-        style={[styles.digits, minuteCount >= 60 && styles.digitsWithHours]}
+        style={[styles.digits, { fontSize, lineHeight: fontSize * 1.15 }]}
       >
         {formatElapsedTime(elapsedSeconds)}
       </AppText>
@@ -71,11 +76,9 @@ const styles = StyleSheet.create({
   timer: {
     alignItems: 'center',
     alignSelf: 'center',
-    height: SIZE,
     justifyContent: 'center',
-    width: SIZE,
+    padding: STROKE_WIDTH,
   },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  digits: { fontSize: 60, fontVariant: ['tabular-nums'], lineHeight: 68 },
-  digitsWithHours: { fontSize: 42 },
+  digits: { fontVariant: ['tabular-nums'] },
 });

@@ -1,26 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { buildDrawingSvg, type DrawingName } from '@/assets/planDrawings';
 import { AppText } from '@/components/atomic/AppText';
 import { WrapRow } from '@/components/atomic/Layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { layout } from '@/styles/layout';
 import { radius, spacing } from '@/styles/spacing';
 
 import { MAX_LARGE_TEXT_SCALE } from './largeText';
 
 /** In a narrower window, or with larger text, four captions do not fit in one row. */
-const MIN_SINGLE_ROW_WIDTH = 380;
+const MIN_SINGLE_ROW_WIDTH = 350;
 
 /** Hidden from screen readers, because the step's wording says the same. */
 export function StepDrawings({ names }: { names: DrawingName[] }): ReactNode {
   const { t } = useTranslation();
   const { fill, text } = useAppTheme().tones.danger;
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const hasTwoColumns = useIsNarrowWindow(MIN_SINGLE_ROW_WIDTH);
 
   return (
     <WrapRow aria-hidden gap='xs' style={styles.row}>
@@ -34,7 +34,7 @@ export function StepDrawings({ names }: { names: DrawingName[] }): ReactNode {
             { backgroundColor: fill },
           ]}
         >
-          <SvgXml xml={buildDrawingSvg(name)} color={text} width={66} height={40} />
+          <SvgXml xml={buildDrawingSvg(name)} color={text} width={60} height={36} />
           <AppText
             variant='labelSmall'
             maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}

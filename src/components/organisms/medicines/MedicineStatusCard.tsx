@@ -32,7 +32,7 @@ export function MedicineStatusCard({ medicine, onAddExpiry }: MedicineStatusCard
 
   function markUnused(): void {
     writeAction.run({
-      ...buildRestock(medicine, deviceDoses?.[0]),
+      ...buildRestock(medicine, deviceDoses ?? []),
       text: t('medicines.markedUnused', { name: medicine.name }),
     });
   }
