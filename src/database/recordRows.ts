@@ -63,7 +63,7 @@ export function toRecordRow(record: StoredRecord): RecordRow {
   // A caller can copy its fields from a queried record.
   delete payload.conflicts;
   const conflicts = findConflicts(record);
-  const { sortField, searchFields = [] } = getRecordRules(recordType);
+  const { sortField, searchFields = [], getSearchText } = getRecordRules(recordType);
   const sortKey = payload[sortField];
   return {
     id,
@@ -75,7 +75,9 @@ export function toRecordRow(record: StoredRecord): RecordRow {
     ancestor_tags: JSON.stringify(ancestorTags),
     deleted: Number(deleted),
     sort_key: typeof sortKey === 'string' || typeof sortKey === 'number' ? sortKey : null,
-    search_text: normalizeSearchText(searchFields.map(field => payload[field]).join(' ')),
+    search_text: normalizeSearchText(
+      [...searchFields.map(field => payload[field]), getSearchText?.(payload)].join(' ').trim()
+    ),
     payload: JSON.stringify(payload),
     conflicts: conflicts.length > 0 ? JSON.stringify(conflicts) : null,
     versions: versions ? JSON.stringify(versions) : null,

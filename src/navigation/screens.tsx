@@ -42,8 +42,10 @@ import { OitPlanScreen } from '@/screens/oit/OitPlanScreen';
 import { OitPlansScreen } from '@/screens/oit/OitPlansScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 import { PhotoScreen } from '@/screens/photos/PhotoScreen';
+import { EditFamilySubstituteScreen } from '@/screens/recipes/EditFamilySubstituteScreen';
 import { EditRecipeDraftScreen } from '@/screens/recipes/EditRecipeDraftScreen';
 import { EditSavedRecipeScreen } from '@/screens/recipes/EditSavedRecipeScreen';
+import { LadderRecipeScreen } from '@/screens/recipes/LadderRecipeScreen';
 import { SavedRecipeScreen } from '@/screens/recipes/SavedRecipeScreen';
 import { SavedRecipesScreen } from '@/screens/recipes/SavedRecipesScreen';
 import { SwapInputScreen } from '@/screens/recipes/SwapInputScreen';
@@ -99,6 +101,8 @@ const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
   EditRecipeDraft: { component: EditRecipeDraftScreen },
   SavedRecipes: { component: SavedRecipesScreen },
   SavedRecipe: { component: SavedRecipeScreen },
+  LadderRecipe: { component: LadderRecipeScreen },
+  EditFamilySubstitute: { component: EditFamilySubstituteScreen },
   EditSavedRecipe: { component: EditSavedRecipeScreen },
 
   Scanner: { component: ScannerScreen },

@@ -1,9 +1,8 @@
 import { t } from 'i18next';
 
 import { findLabelAllergens } from '@/domain/labels/checkLabel';
-import { resolveChoices } from '@/domain/recipes/swapChoices';
+import { listCookedAllergens } from '@/domain/recipes/cookedAllergens';
 import { readScan } from '@/domain/scanner/checkScan';
-import { findFoodAllergens } from '@/domain/trials/foodConflicts';
 import { COMMON_ALLERGEN_KEYS, type CommonAllergenKey } from '@/schemas/allergenKeys';
 import { MAX_LINE_LENGTH } from '@/schemas/forms/fields';
 import type { Recipe } from '@/schemas/recipe';
@@ -16,10 +15,7 @@ export function formatFoodName(record: Scan | Recipe): string {
 function findAllergenKeys(record: Scan | Recipe): CommonAllergenKey[] {
   return record.recordType === 'scan'
     ? readScan(record).labels.flatMap(({ reading }) => findLabelAllergens(reading).contains)
-    : resolveChoices(record.result, record.choices).flatMap(
-        ({ line, chosenSuggestion }) =>
-          chosenSuggestion?.containsCommonAllergens ?? findFoodAllergens(line.text).contains
-      );
+    : listCookedAllergens(record);
 }
 
 /** Returns "Party biscuits (milk, gluten)". A name alone does not say which foods to suspect. */

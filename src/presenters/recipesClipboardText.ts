@@ -1,79 +1,74 @@
 import { t } from 'i18next';
 
-import { resolveChoices, type ResolvedLine } from '@/domain/recipes/swapChoices';
+import type { AdaptedLine, AdaptedRecipe } from '@/domain/recipes/adaptRecipe';
+import type { AdaptedStep } from '@/domain/recipes/adaptSteps';
+import { listChosenOptions } from '@/domain/recipes/cookingAids';
 import type { FamilySwap } from '@/domain/recipes/swapForFamily';
-import type { RecipeDraft, SwapChoices } from '@/schemas/recipe';
-import type { CheckedText } from '@/schemas/swapResult';
+import { joinSegments } from '@/domain/recipes/textEdits';
+import type { RecipeDraft } from '@/schemas/recipe';
 
-import { formatChildNames, formatList, joinDetails } from './formatters';
-import {
-  formatCheckNotices,
-  formatCommonAllergenLabels,
-  formatUnsuitableLabel,
-  formatWarnings,
-} from './recipesText';
+import { formatChildNames, joinDetails } from './formatters';
+import { formatCommonAllergenLabels, formatLineNotes, formatPackReminder } from './recipesLineText';
+import { formatCheckNotices, formatRecipeDetails, formatWarnings } from './recipesText';
 
 function appendNotes(text: string, ...notes: Parameters<typeof joinDetails>): string {
   const details = joinDetails(...notes);
   return details ? `${text} [${details}]` : text;
 }
 
-function formatLine({ line, chosenSuggestion }: ResolvedLine, swap: FamilySwap): string {
-  if (chosenSuggestion) {
-    return appendNotes(
-      chosenSuggestion.adaptedText,
-      ...formatCommonAllergenLabels(chosenSuggestion),
-      formatUnsuitableLabel(chosenSuggestion, swap),
-      chosenSuggestion.isShopBought && t('recipes.result.shopBought'),
-      line.hasUnrecognizedText && t('recipes.result.partlyUnrecognized')
-    );
-  }
+function formatLine(adaptedLine: AdaptedLine, swap: FamilySwap): string {
+  const { line, segments, warnings } = adaptedLine;
   return appendNotes(
-    line.text,
-    formatWarnings(line.warnings, swap.selectedProfiles),
-    line.state === 'clash' && t('recipes.result.noSubstitute'),
-    line.state === 'unrecognized' && t('recipes.copy.unrecognized'),
-    line.warnings.length > 0 && line.hasUnrecognizedText && t('recipes.result.partlyUnrecognized')
+    joinSegments(segments) + (line.lineClass === 'heading' ? ':' : ''),
+    formatWarnings(warnings, swap.selectedProfiles),
+    ...listChosenOptions([adaptedLine]).flatMap(formatCommonAllergenLabels),
+    ...formatLineNotes(adaptedLine, swap).map(note => note.label)
   );
 }
 
-/** The steps still name the original ingredients, which the copied list no longer shows. */
-function formatMethodSwaps(lines: ResolvedLine[]): string | null {
-  const swaps = lines.flatMap(({ line, chosenSuggestion }) =>
-    chosenSuggestion
-      ? t('recipes.copy.methodSwap', {
-          substitute: chosenSuggestion.name.toLowerCase(),
-          original: line.name,
-        })
-      : []
-  );
-  return swaps.length > 0 ? t('recipes.copy.methodSwaps', { swaps: formatList(swaps) }) : null;
+function formatStep({ segments, warnings, number }: AdaptedStep, swap: FamilySwap): string {
+  const text = (number === null ? '' : `${number}. `) + joinSegments(segments);
+  return appendNotes(text, formatWarnings(warnings, swap.selectedProfiles));
 }
 
-/** Returns the recipe with the chosen swaps, and every warning and notice that the screen shows. */
+/**
+ * Returns the recipe as the Cook view shows it, with every warning and notice. `otherNotices` are
+ * those that the check alone does not give.
+ */
 export function formatAdaptedRecipe(
-  { title, sourceUrl }: Pick<RecipeDraft, 'title' | 'sourceUrl'>,
+  { title, sourceUrl, notes }: Pick<RecipeDraft, 'title' | 'sourceUrl' | 'notes'>,
   swap: FamilySwap,
-  choices: SwapChoices
+  adapted: AdaptedRecipe,
+  otherNotices: string[] = []
 ): string {
-  const { result, selectedProfiles } = swap;
-  const lines = resolveChoices(result, choices);
-  const formatText = ({ text, warnings }: CheckedText): string =>
-    appendNotes(text, formatWarnings(warnings, selectedProfiles));
+  const { check, selectedProfiles } = swap;
   const incompleteNames = formatChildNames(
     selectedProfiles.filter(profile => profile.isAllergyListIncomplete)
   );
+  const packReminder = formatPackReminder(adapted);
 
   const sections = [
-    [formatText({ text: title || (result.title ?? ''), warnings: result.titleWarnings })],
-    lines.map(line => formatLine(line, swap)),
-    result.method.length > 0
-      ? [t('recipes.result.method'), formatMethodSwaps(lines), ...result.method.map(formatText)]
+    [
+      appendNotes(
+        title || (check.title?.text ?? ''),
+        formatWarnings(check.title?.warnings ?? [], selectedProfiles)
+      ),
+      formatRecipeDetails(check),
+    ],
+    [
+      ...formatCheckNotices(swap, adapted).map(notice => `${notice.title}. ${notice.description}`),
+      ...otherNotices,
+      incompleteNames && t('allergies.incompleteDescription', { names: incompleteNames }),
+      check.context.scale !== 1 && t('recipes.cook.scaledHint'),
+    ],
+    adapted.lines.map(line => formatLine(line, swap)),
+    [packReminder && `${packReminder.title}: ${packReminder.description}.`],
+    adapted.steps.length > 0
+      ? [t('recipes.result.method'), ...adapted.steps.map(step => formatStep(step, swap))]
       : [],
+    notes ? [t('recipes.editor.notes'), notes] : [],
     [
       t('recipes.copy.adaptedFor', { names: formatChildNames(selectedProfiles) }),
-      ...formatCheckNotices(swap).map(notice => `${notice.title}. ${notice.description}`),
-      incompleteNames && t('allergies.incompleteDescription', { names: incompleteNames }),
       t('recipes.result.footnote'),
       sourceUrl,
     ],

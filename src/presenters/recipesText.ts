@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 
 import type { ChildProfile } from '@/domain/children/childProfile';
+import { getFoodName } from '@/domain/foods/foodGraph';
+import type { AdaptedRecipe } from '@/domain/recipes/adaptRecipe';
 import {
   getCheckCoverage,
   listCheckLimitations,
@@ -8,11 +10,14 @@ import {
 } from '@/domain/recipes/checkCoverage';
 import type { LineChange } from '@/domain/recipes/compareResults';
 import { countFindings } from '@/domain/recipes/countFindings';
+import type { Advice } from '@/domain/recipes/findAdvice';
 import type { FamilySwap } from '@/domain/recipes/swapForFamily';
-import type { LineWarning, Suggestion, SwapResult } from '@/schemas/swapResult';
+import type { RecipeCheck } from '@/domain/recipes/swapRecipe';
+import type { LineWarning } from '@/schemas/swapResult';
 
 import { formatAllergenList, formatChildNames, formatList, joinDetails } from './formatters';
 
+const MINUTES_PER_HOUR = 60;
 const TITLE_INGREDIENT_COUNT = 2;
 const MAX_GENERATED_TITLE_LENGTH = 50;
 
@@ -48,38 +53,42 @@ export function formatWarnings(warnings: LineWarning[], profiles: ChildProfile[]
     .join(' ');
 }
 
-export function formatCommonAllergenLabels({ containsCommonAllergens }: Suggestion): string[] {
-  return containsCommonAllergens.map(key =>
-    t('recipes.result.commonAllergen', { allergen: t(`allergens.${key}`).toLowerCase() })
-  );
-}
-
-/** Returns null when `suggestion` also suits the children who are not eating. */
-export function formatUnsuitableLabel(suggestion: Suggestion, swap: FamilySwap): string | null {
-  const names = formatChildNames(swap.otherProfiles, suggestion.unsuitableChildIds);
-  return names ? t('recipes.result.unsuitable', { names }) : null;
-}
-
-export function formatCheckNotices({ result, selectedProfiles }: FamilySwap): Notice[] {
-  const values = {
-    names: formatChildNames(selectedProfiles, result.uncheckedChildIds),
-    allergens: formatList(formatAllergenLabels(result.uncheckedAllergies, selectedProfiles)),
-    terms: formatList(result.unresolvedTerms.map(term => `“${term}”`)),
+function formatAdvice(advice: Advice): Notice {
+  const values =
+    advice.kind === 'manyEggs'
+      ? { count: advice.eggCount }
+      : { dish: advice.dishName, food: getFoodName(advice.foodKey) };
+  return {
+    title: t(`recipes.advice.${advice.kind}.title`, values),
+    description: t(`recipes.advice.${advice.kind}.description`, values),
   };
-  return listCheckLimitations(result).map(({ kind, childId }) => ({
+}
+
+export function formatCheckNotices(
+  { check, selectedProfiles }: FamilySwap,
+  adapted: AdaptedRecipe
+): Notice[] {
+  const values = {
+    names: formatChildNames(selectedProfiles, check.uncheckedChildIds),
+    allergens: formatList(formatAllergenLabels(check.uncheckedAllergies, selectedProfiles)),
+    terms: formatList(check.unresolvedTerms.map(term => `“${term}”`)),
+    recipes: formatList(check.uncheckedRecipeNames),
+  };
+  const limitations = listCheckLimitations(check).map(({ kind, childId }) => ({
     title: t(`recipes.notices.${kind}.title`, values),
     description: t(`recipes.notices.${kind}.description`),
     childId,
   }));
+  return adapted.advice ? [formatAdvice(adapted.advice), ...limitations] : limitations;
 }
 
-export function formatSwapSummary(swap: FamilySwap): string {
+export function formatSwapSummary(swap: FamilySwap, adapted: AdaptedRecipe): string {
   const coverage = getCheckCoverage(swap);
   if (coverage === 'none') {
     return t('recipes.summary.notChecked');
   }
 
-  const { ingredientCount, ...counts } = countFindings(swap.result);
+  const { ingredientCount, ...counts } = countFindings(swap.check, adapted);
   const total = t('recipes.summary.ingredientCount', { count: ingredientCount });
   const findings = joinDetails(
     ...(Object.keys(counts) as (keyof typeof counts)[]).map(
@@ -89,15 +98,44 @@ export function formatSwapSummary(swap: FamilySwap): string {
   return findings || t(`recipes.summary.${coverage === 'partial' ? 'partlyChecked' : 'noMatch'}`);
 }
 
+function formatMinutes(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  return [
+    hours > 0 && t('recipes.details.hours', { hours }),
+    minutes > 0 && t('recipes.details.minutes', { minutes }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** "Serves 12 · 50 min" */
+export function formatRecipeDetails({
+  servingCount,
+  isItemYield,
+  totalMinutes,
+  context,
+}: RecipeCheck): string {
+  return joinDetails(
+    servingCount !== null &&
+      t(isItemYield ? 'recipes.details.makes' : 'recipes.details.serves', {
+        count: Math.round(servingCount * context.scale),
+      }),
+    totalMinutes !== null && formatMinutes(totalMinutes)
+  );
+}
+
 /** Returns `title`, or else the title in the text, or else the first ingredients' names. */
-export function formatRecipeTitle(title: string, result: SwapResult): string {
-  const names = result.lines.filter(line => line.state !== 'heading').map(line => line.name);
+export function formatRecipeTitle(title: string, check: RecipeCheck): string {
+  const names = check.lines
+    .filter(line => line.state !== 'heading')
+    .map(line => line.ingredient.name);
   const ingredients = formatList(names.slice(0, TITLE_INGREDIENT_COUNT)).toLowerCase();
   const generatedTitle =
     ingredients !== '' && ingredients.length <= MAX_GENERATED_TITLE_LENGTH
       ? t('recipes.result.generatedTitle', { ingredients })
       : t('recipes.result.untitled');
-  return title || result.title || generatedTitle;
+  return title || check.title?.text || generatedTitle;
 }
 
 function formatOptionChange({ removedSuggestions, addedSuggestions }: LineChange): string {
@@ -113,7 +151,7 @@ function formatOptionChange({ removedSuggestions, addedSuggestions }: LineChange
 export function formatLineChange(change: LineChange, profiles: ChildProfile[]): string {
   const { currentWarnings, savedWarnings } = change;
   if (!savedWarnings) {
-    return formatOptionChange(change);
+    return change.hasLapsedChoice ? t('recipes.changes.lapsed') : formatOptionChange(change);
   }
   const savedSentences =
     savedWarnings.length === 0

@@ -1,9 +1,10 @@
 import { t, type ParseKeys } from 'i18next';
 
 import { getPlanSteps } from '@/domain/emergency/planSteps';
-import { resolveChoices } from '@/domain/recipes/swapChoices';
+import { OMIT_CHOICE } from '@/domain/recipes/swapChoices';
 import type { ActionPlan, StepListName } from '@/schemas/actionPlan';
 import { getAllergyKind } from '@/schemas/allergy';
+import { getKeyText, listSubstituteNames } from '@/schemas/recipe';
 import type { FamilyRecord, RecordOf, RecordType } from '@/schemas/records';
 
 import { formatToleratedForm } from './allergyText';
@@ -145,11 +146,30 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
       'sync.conflicts.fields.title': recipe.title,
       'sync.conflicts.fields.recipeText': recipe.rawText,
       'sync.conflicts.fields.siblingCount': String(recipe.siblingIds.length),
-      'sync.conflicts.fields.swaps': resolveChoices(recipe.result, recipe.choices)
-        .flatMap(line => line.chosenSuggestion?.adaptedText ?? [])
+      'sync.conflicts.fields.swaps': listSubstituteNames(recipe).join('\n'),
+      'recipes.choices.omit': Object.keys(recipe.choices)
+        .filter(key => recipe.choices[key] === OMIT_CHOICE)
+        .map(getKeyText)
         .join('\n'),
+      'recipes.lineClass.corrections': Object.entries(recipe.lineClasses)
+        .map(
+          ([key, lineClass]) => `${getKeyText(key)}: ${t(`recipes.lineClass.classes.${lineClass}`)}`
+        )
+        .join('\n'),
+      'recipes.editor.notes': recipe.notes,
+      'recipes.saved.favourite': formatBoolean(recipe.isFavourite),
     },
   }),
+  familySubstitute: substitute => ({
+    typeName: t('recipes.substitute.typeName'),
+    title: substitute.name,
+    fields: {
+      'recipes.substitute.name': substitute.name,
+      'recipes.substitute.ingredients': substitute.ingredientsText,
+      'recipes.substitute.amount': t(`recipes.substitute.amounts.${substitute.amount}`),
+    },
+  }),
+  swapPreference: null,
   scan: scan => ({
     typeName: t('sync.conflicts.types.scan'),
     title: scan.productName ?? scan.barcode ?? '',

@@ -25,6 +25,8 @@ export interface RecordRules<TField = string, TPath = string> {
   upgradeRecord?: (record: StoredRecord) => StoredRecord;
   sortField: TField;
   searchFields?: TField[];
+  /** Returns further text for a search. Rows are indexed again only when `searchFields` change. */
+  getSearchText?: (payload: object) => string;
   /** A filter on any other field reads each row of the type. */
   filterIndexes?: FilterIndex<TField>[];
   /** The paths that hold ids of other records, apart from `childId` and `parentId`. */

@@ -8,7 +8,12 @@ import { foodTrialSchema, trialEntrySchema, ladderStepSchema } from './foodTrial
 import { medicineSchema, doseLogSchema } from './medicine';
 import { oitPlanSchema, oitDoseSchema, PRESCRIPTION_FIELDS } from './oit';
 import { reactionSchema } from './reaction';
-import { recipeSchema } from './recipe';
+import {
+  familySubstituteSchema,
+  getRecipeSearchText,
+  recipeSchema,
+  swapPreferenceSchema,
+} from './recipe';
 import { defineRecord, type RecordRules } from './recordDefinition';
 import type { BaseRecord } from './recordEnvelope';
 import { scanAlertSchema, scanSchema } from './scan';
@@ -95,7 +100,8 @@ export const RECORD_DEFINITIONS = {
   recipe: defineRecord(recipeSchema, {
     version: 1,
     sortField: 'savedAt',
-    searchFields: ['title', 'rawText'],
+    searchFields: ['title', 'rawText', 'notes'],
+    getSearchText: getRecipeSearchText,
     referenceFields: [
       'siblingIds',
       'result.titleWarnings.childId',
@@ -106,7 +112,25 @@ export const RECORD_DEFINITIONS = {
       'result.uncheckedChildIds',
     ],
     sharedWithField: 'siblingIds',
-    mergeUnits: { entryFields: ['choices', 'siblingIds'], automaticFields: ['result', 'savedAt'] },
+    mergeUnits: {
+      entryFields: ['choices', 'lineClasses', 'siblingIds'],
+      automaticFields: ['result', 'savedAt'],
+    },
+    transferPriority: 'normal',
+    deletionRule: 'final',
+  }),
+  familySubstitute: defineRecord(familySubstituteSchema, {
+    version: 1,
+    sortField: 'createdAt',
+    mergeUnits: { fieldGroups: [['name', 'ingredientsText', 'barcode']] },
+    transferPriority: 'normal',
+    deletionRule: 'final',
+  }),
+  swapPreference: defineRecord(swapPreferenceSchema, {
+    version: 1,
+    sortField: 'createdAt',
+    referenceFields: ['productId'],
+    isDisposable: true,
     transferPriority: 'normal',
     deletionRule: 'final',
   }),

@@ -35,7 +35,7 @@ const suggestionSchema = z.looseObject({
   amountText: z.string(),
   /** The scaled components of a home-made substitute, or how to use the substitute. */
   preparation: z.string().nullable(),
-  /** The whole replacement line for the copied recipe. */
+  /** The substitute's entry for an ingredient list. */
   adaptedText: z.string(),
   tasteNote: z.string(),
   textureNote: z.string(),

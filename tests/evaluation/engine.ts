@@ -1,12 +1,13 @@
 import { parseAmount as parseIngredient } from '@/domain/amounts/parseAmount';
 import { findCommonAllergens } from '@/domain/foods/findAllergenMatch';
 import { matchFoods } from '@/domain/foods/matchFoods';
+import { adaptRecipe as applyChoices } from '@/domain/recipes/adaptRecipe';
 import { extractRecipe as extractPageRecipe } from '@/domain/recipes/extraction/extractRecipe';
 import { toRecipeText } from '@/domain/recipes/extraction/toRecipeText';
 import { cleanLine } from '@/domain/recipes/parseRecipeText';
-import { resolveChoices } from '@/domain/recipes/swapChoices';
+import { joinSegments } from '@/domain/recipes/textEdits';
 
-import { getSuggestions, swapText } from '../unit/domain/recipes/swapFixtures';
+import { checkText, getSuggestions } from '../unit/domain/recipes/swapFixtures';
 
 export { analyzeLabel, checkLabel } from './labels';
 
@@ -46,20 +47,23 @@ export function extractRecipe(html: string, pageUrl: string) {
 
 /** Swaps `text` with the preselected choices. `allergies` are as in `suggestSubstitutes`. */
 export function adaptRecipe(text: string, allergies: string[]) {
-  const result = swapText(text, allergies);
+  const check = checkText(text, allergies);
+  const { lines, steps } = applyChoices(check);
   return {
-    title: result.title,
-    lines: resolveChoices(result, {}).map(({ line, chosenSuggestion }) => ({
+    title: check.title?.text ?? null,
+    lines: lines.map(({ line, swaps, segments }) => ({
       text: line.text,
       state: line.state,
       hasWarning: line.warnings.length > 0,
-      hasUnrecognizedText: line.hasUnrecognizedText,
-      adaptedText: chosenSuggestion?.adaptedText ?? null,
+      hasUnrecognizedText: line.uncheckedReason !== null,
+      adaptedText: swaps.some(swap => swap.selection.kind === 'option')
+        ? joinSegments(segments)
+        : null,
     })),
-    steps: result.method.map(step => ({
-      text: step.text,
-      hasWarning: step.warnings.length > 0,
-      markedSpans: step.warnings.flatMap(warning => warning.spans),
+    steps: steps.map(({ line, warnings, markedSpans }) => ({
+      text: line.text,
+      hasWarning: warnings.length > 0,
+      markedSpans,
     })),
   };
 }

@@ -54,9 +54,15 @@ export function formatMeasure(measure: Measure): string {
   return formatRange(measure) + formatUnitSuffix(measure);
 }
 
-/** Formats a result of `scaleAmount`, which has no package size. */
 export function formatAmount(amount: Amount): string {
-  const { secondaryAmount } = amount;
+  const { secondaryAmount, packageSize, expression } = amount;
+  if (expression) {
+    const { first, operator, second } = expression;
+    return `${formatAmount(first)} ${operator} ${formatAmount(second)}`;
+  }
+  if (packageSize) {
+    return `${formatRange(amount)} × ${formatMeasure(packageSize)}${formatUnitSuffix(amount)}`;
+  }
   return secondaryAmount
     ? `${formatMeasure(amount)} (${formatMeasure(secondaryAmount)})`
     : formatMeasure(amount);

@@ -1,11 +1,12 @@
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
-const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
+/** Full-width, circled and mathematical letters. NFKC on a whole line would also split "½". */
+const STYLED_CHARACTER_PATTERN = /[\uff01-\uff5e\u24b6-\u24e9\u210a-\u2113]|\ud835[\udc00-\udfff]/g;
 
-/** Removes invisible characters, converts full-width ones and collapses whitespace. */
+/** Removes invisible characters, converts styled ones and collapses whitespace. */
 export function normalizeLine(text: string): string {
   return text
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
-    .replace(FULL_WIDTH_PATTERN, character => character.normalize('NFKC'))
+    .replace(STYLED_CHARACTER_PATTERN, character => character.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -1,16 +1,26 @@
 import { normalizeLine } from './normalizeLine';
 import { readMeasure, type ReadResult, readUnit, skipPattern } from './readMeasure';
-import { getDimension, type Measure, type Unit } from './units';
+import { getDimension, getUnitSize, type Measure, type Unit } from './units';
 
 export interface Amount extends Measure {
   /** The same amount in another unit: the 240 ml of "1 cup (240 ml)". */
   secondaryAmount: Measure | null;
   /** The size of each counted item: the 400 g of "2 x 400 g tins". */
   packageSize: Measure | null;
+  /** The two terms of "1 cup plus 2 tbsp". `quantity` includes both if their dimensions are equal. */
+  expression?: AmountExpression;
+}
+
+export interface AmountExpression {
+  first: Amount;
+  operator: 'plus' | 'minus';
+  second: Amount;
 }
 
 export interface ParsedIngredient {
   amount: Amount | null;
+  /** The range of `amount` in the whitespace-normalized line. It is empty without an amount. */
+  amountSpan: { start: number; end: number };
   /** The line without its amount. */
   description: string;
   /** The description up to its first comma or bracket. */
@@ -42,10 +52,25 @@ const SECOND_MEASURE_SUFFIX_PATTERN = /(?: (?:each|total))? ?[)\]]{1,2}/iy;
 const DESCRIPTION_PREFIX_PATTERN = /[,;:.]? ?(?:[-–x×] )?(?:of )?(?:an? )?/iy;
 const PART_OF_FRUIT_PATTERN =
   /(?:(?:the|finely|freshly|grated|squeezed|pared|juice|zest|rind|peel|seeds|and|&) ){1,6}(?:of|from) /iy;
+const OPERATOR_PATTERN = /,? \(?(?:plus|and|minus|less) | ?\+ ?/iy;
+const CLOSING_BRACKET_PATTERN = /\)/y;
 const ARTICLE_PATTERN = /an? /iy;
 const FIRST_NUMBER_PATTERN = /[ (:=x×-][\d¼-¾⅐-⅞]/;
 const TRAILING_SEPARATOR_PATTERN = /(?: ?[,:=(–—-]| [x×])? ?$/;
 const AFTER_TRAILING_AMOUNT_PATTERN = /^\)?(?:\.?$|,| \()/;
+
+export function createAmount(measure: Measure): Amount {
+  return { ...measure, secondaryAmount: null, packageSize: null };
+}
+
+export function evaluateExpression(expression: AmountExpression): Amount {
+  const { first, operator, second } = expression;
+  const { quantity, unit } = first;
+  const isConvertible = getDimension(unit) === getDimension(second.unit);
+  const term = isConvertible ? (second.quantity * getUnitSize(second.unit)) / getUnitSize(unit) : 0;
+  const total = operator === 'plus' ? quantity + term : quantity - term;
+  return { ...createAmount({ quantity: total, quantityMax: null, unit }), expression };
+}
 
 /** Reads the previous measure's equivalent in another unit, or its package size. */
 function readSecondMeasure(text: string, index: number): ReadResult<Measure> | null {
@@ -69,12 +94,12 @@ function readSecondMeasure(text: string, index: number): ReadResult<Measure> | n
   return { value: isCount && third?.value.unit ? third.value : measure.value, end };
 }
 
-function readAmount(text: string, index: number): ReadResult<Amount> | null {
+function readTerm(text: string, index: number): ReadResult<Amount> | null {
   const first = readMeasure(text, index);
   if (!first) {
     return null;
   }
-  const amount: Amount = { ...first.value, secondaryAmount: null, packageSize: null };
+  const amount = createAmount(first.value);
   const second = readSecondMeasure(text, first.end);
   const end = second?.end ?? first.end;
   const nextUnit = readUnit(text, end);
@@ -94,6 +119,23 @@ function readAmount(text: string, index: number): ReadResult<Amount> | null {
   return { value: amount, end: container?.end ?? end };
 }
 
+/** Reads the amount that starts exactly at `index` of a whitespace-normalized `text`. */
+export function readAmount(text: string, index: number): ReadResult<Amount> | null {
+  const first = readTerm(text, index);
+  if (!first?.value.unit) {
+    return first;
+  }
+  const start = skipPattern(OPERATOR_PATTERN, text, first.end);
+  const second = start > first.end ? readTerm(text, start) : null;
+  if (!second || getDimension(second.value.unit) === 'count') {
+    return first;
+  }
+  const operator = /minus|less/i.test(text.slice(first.end, start)) ? 'minus' : 'plus';
+  const value = evaluateExpression({ first: first.value, operator, second: second.value });
+  const end = skipPattern(CLOSING_BRACKET_PATTERN, text, second.end);
+  return value.quantity > 0 ? { value, end } : first;
+}
+
 /** Reads a unit that has no number: "a pinch of", "knob of". */
 function readImplicitAmount(text: string, index: number): ReadResult<Amount> | null {
   const unit = readUnit(text, index);
@@ -106,35 +148,34 @@ function readImplicitAmount(text: string, index: number): ReadResult<Amount> | n
     return null;
   }
   return {
-    value: {
-      quantity: 1,
-      quantityMax: null,
-      unit: unit.value,
-      secondaryAmount: null,
-      packageSize: null,
-    },
+    value: createAmount({ quantity: 1, quantityMax: null, unit: unit.value }),
     end: unit.end,
   };
 }
 
-function createIngredient(amount: Amount | null, description: string): ParsedIngredient {
+function createIngredient(
+  description: string,
+  amount?: ReadResult<Amount>,
+  start = 0
+): ParsedIngredient {
   const name = description.split(/[,;(]/, 1)[0]?.trim() || description;
-  return { amount, description, name };
+  const amountSpan = { start, end: amount?.end ?? start };
+  return { amount: amount?.value ?? null, amountSpan, description, name };
 }
 
 /** Parses a line whose amount follows the name: "Butter: 100 g", "eggs x 2". */
-function parseTrailingAmount(text: string): ParsedIngredient | null {
+function parseTrailingAmount(text: string, nameStart: number): ParsedIngredient | null {
   const start = text.search(FIRST_NUMBER_PATTERN) + 1;
   const amount = start > 0 ? readAmount(text, start) : null;
   if (!amount) {
     return null;
   }
-  const name = text.slice(0, start).replace(TRAILING_SEPARATOR_PATTERN, '');
+  const name = text.slice(nameStart, start).replace(TRAILING_SEPARATOR_PATTERN, '');
   const remainder = text.slice(amount.end);
   if (/[,(]/.test(name) || !AFTER_TRAILING_AMOUNT_PATTERN.test(remainder)) {
     return null;
   }
-  return createIngredient(amount.value, name + remainder.replace(/^\)/, ''));
+  return createIngredient(name + remainder.replace(/^\)/, ''), amount, start);
 }
 
 /** Splits an ingredient line into its amount and its description. */
@@ -148,13 +189,14 @@ export function parseAmount(line: string): ParsedIngredient {
     readImplicitAmount(text, start);
   if (leading) {
     const descriptionStart = skipPattern(DESCRIPTION_PREFIX_PATTERN, text, leading.end);
-    return createIngredient(leading.value, text.slice(descriptionStart));
+    return createIngredient(text.slice(descriptionStart), leading, start);
   }
 
   const description = text.slice(start);
-  const fruitCount = readAmount(text, skipPattern(PART_OF_FRUIT_PATTERN, text, start));
+  const fruitStart = skipPattern(PART_OF_FRUIT_PATTERN, text, start);
+  const fruitCount = fruitStart > start ? readAmount(text, fruitStart) : null;
   if (fruitCount) {
-    return createIngredient(fruitCount.value, description);
+    return createIngredient(description, fruitCount, fruitStart);
   }
-  return parseTrailingAmount(description) ?? createIngredient(null, description);
+  return parseTrailingAmount(text, start) ?? createIngredient(description);
 }

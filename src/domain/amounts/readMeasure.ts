@@ -1,6 +1,6 @@
 import { numericQuantity } from 'numeric-quantity';
 
-import { findUnit, getDimension, getUnitSize, type Measure, type Unit } from './units';
+import { findUnit, getUnitSize, type Measure, type Unit } from './units';
 
 /** A value read from a text, and the index after its last character. */
 export interface ReadResult<Value> {
@@ -33,7 +33,9 @@ const FRACTION_PATTERN = new RegExp(
   `(?:(\\d{1,3})(?: and | ?[&+] ?|[ -]|(?=\\D)))?(${FRACTION})`,
   'y'
 );
-const THOUSANDS_PATTERN = /[1-9]\d?,\d{3}(?!\d| ?(?:kg|l)\b)/iy;
+/** A full stop separates thousands only before a unit that is too small to have three decimals. */
+const THOUSANDS_PATTERN =
+  /[1-9]\d?(?:,\d{3}(?!\d| ?(?:kg|l)\b)|(?:[.'’]\d{3}| 000)(?= ?(?:g|gr|grams?|ml|millilit\w+)\b))/iy;
 const DECIMAL_PATTERN = /(?:\d{1,5}(?:[.,]\d{1,17})?|\.\d{1,3})(?!\d)/y;
 const NUMBER_WORD_PATTERN = new RegExp(
   `(?:a |one[ -])?(${Object.keys(NUMBER_WORDS).join('|')})(?= )`,
@@ -49,7 +51,6 @@ const UNIT_PREFIX_PATTERN =
 const TWO_WORD_PATTERN = /[a-z]{2,7}(?:\. ?| )[a-z]{2,6}\b\.?/iy;
 const WORD_PATTERN = /[a-z]{1,14}(?![a-zà-ÿ'’]|-[a-z])\.?/iy;
 const PLURAL_MARKER_PATTERN = /\(e?s\)/y;
-const ADDITION_PATTERN = /,? (?:plus|and) | ?\+ ?/iy;
 const SPACE_PATTERN = / /y;
 
 function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
@@ -71,7 +72,7 @@ function readNumeral(text: string, index: number): ReadResult<number> | null {
   }
   const thousands = matchAt(THOUSANDS_PATTERN, text, index)?.[0];
   if (thousands) {
-    return { value: numericQuantity(thousands), end: index + thousands.length };
+    return { value: Number(thousands.replace(/\D/g, '')), end: index + thousands.length };
   }
 
   const decimal = matchAt(DECIMAL_PATTERN, text, index)?.[0];
@@ -147,27 +148,20 @@ function readRange(text: string, lower: ReadResult<Measure>): ReadResult<Measure
   };
 }
 
-/** Adds a measure in a smaller unit to `first`: "1 lb 2 oz", "1 cup plus 2 tbsp". */
-function readSum(text: string, first: ReadResult<Measure>): ReadResult<Measure> | null {
-  const { quantity, unit } = first.value;
-  if (getDimension(unit) === 'count') {
+/** Adds the ounces of "1 lb 2 oz" to `pounds`. */
+function readOunces(text: string, pounds: ReadResult<Measure>): ReadResult<Measure> | null {
+  const { quantity, unit } = pounds.value;
+  const ounces =
+    unit === 'lb' ? readSimpleMeasure(text, skipPattern(SPACE_PATTERN, text, pounds.end)) : null;
+  if (ounces?.value.unit !== 'oz') {
     return null;
   }
-  const start = skipPattern(ADDITION_PATTERN, text, first.end);
-  const second = readSimpleMeasure(text, skipPattern(SPACE_PATTERN, text, start));
-  if (!second || getDimension(second.value.unit) !== getDimension(unit)) {
-    return null;
-  }
-  const isPoundsAndOunces = unit === 'lb' && second.value.unit === 'oz';
-  if (start === first.end && !isPoundsAndOunces) {
-    return null;
-  }
-  const addend = (second.value.quantity * getUnitSize(second.value.unit)) / getUnitSize(unit);
-  return { value: { quantity: quantity + addend, quantityMax: null, unit }, end: second.end };
+  const addend = (ounces.value.quantity * getUnitSize('oz')) / getUnitSize(unit);
+  return { value: { quantity: quantity + addend, quantityMax: null, unit }, end: ounces.end };
 }
 
 /** Reads the measure that starts exactly at `index` of a whitespace-normalized `text`. */
 export function readMeasure(text: string, index: number): ReadResult<Measure> | null {
   const first = readSimpleMeasure(text, index);
-  return first && (readRange(text, first) ?? readSum(text, first) ?? first);
+  return first && (readRange(text, first) ?? readOunces(text, first) ?? first);
 }

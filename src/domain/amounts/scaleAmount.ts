@@ -1,6 +1,13 @@
 import { isMeasurable } from './formatAmount';
-import type { Amount } from './parseAmount';
+import type { Kitchen } from './kitchen';
+import { evaluateExpression, type Amount } from './parseAmount';
 import { getUnitSize, type Measure, type Unit } from './units';
+
+export interface MeasureConventions {
+  /** The system of most of the recipe's amounts. */
+  unitSystem: 'metric' | 'imperial';
+  kitchen: Kitchen;
+}
 
 /** The largest relative error that rounding may add before a smaller unit is used. */
 const ROUNDING_TOLERANCE = 0.07;
@@ -33,10 +40,10 @@ const SMALLER_UNITS: Partial<Record<Unit, { minimum: number; unit: Unit }>> = {
   dsp: { minimum: 1, unit: 'tsp' },
 };
 
-/** For each spoon, the count from which a larger unit is easier to measure. */
+/** For each unit, a larger unit and the quantity of it from which it is easier to measure. */
 const LARGER_UNITS: Partial<Record<Unit, { threshold: number; unit: Unit }>> = {
-  tsp: { threshold: 3, unit: 'tbsp' },
-  tbsp: { threshold: 8, unit: 'cup' },
+  tsp: { threshold: 1, unit: 'tbsp' },
+  tbsp: { threshold: 0.48, unit: 'cup' },
 };
 
 /** Units without a defined size, whose quantities are rounded to integers. */
@@ -87,8 +94,9 @@ export function multiplyMeasure(measure: Measure, factor: number): Measure {
   };
 }
 
-export function convertMeasure(measure: Measure, unit: Unit): Measure {
-  return { ...multiplyMeasure(measure, getUnitSize(measure.unit) / getUnitSize(unit)), unit };
+export function convertMeasure(measure: Measure, unit: Unit, kitchen?: Kitchen): Measure {
+  const factor = getUnitSize(measure.unit, kitchen) / getUnitSize(unit, kitchen);
+  return { ...multiplyMeasure(measure, factor), unit };
 }
 
 function roundInUnit({ quantity, quantityMax, unit }: Measure): Measure {
@@ -97,7 +105,7 @@ function roundInUnit({ quantity, quantityMax, unit }: Measure): Measure {
   return { quantity: rounded, quantityMax: roundedMax === rounded ? null : roundedMax, unit };
 }
 
-function roundInLargestUnit(measure: Measure): Measure {
+function roundInLargestUnit(measure: Measure, kitchen?: Kitchen): Measure {
   const { quantity, unit } = measure;
   const rounded = roundInUnit(measure);
   const smaller = unit && SMALLER_UNITS[unit];
@@ -105,27 +113,29 @@ function roundInLargestUnit(measure: Measure): Measure {
   const isLarge = quantity >= (unit === 'cup' ? 1 : 2);
   const isAccurate = Math.abs(rounded.quantity - quantity) <= quantity * ROUNDING_TOLERANCE;
   return smaller && (rounded.quantity < smaller.minimum || !(isAccurate || isLarge))
-    ? roundInLargestUnit(convertMeasure(measure, smaller.unit))
+    ? roundInLargestUnit(convertMeasure(measure, smaller.unit, kitchen), kitchen)
     : rounded;
 }
 
-function findLargerUnit({ quantity, unit }: Measure): Unit | null {
-  const larger = unit && LARGER_UNITS[unit];
-  return larger && quantity >= larger.threshold ? larger.unit : null;
+function findLargerUnit(measure: Measure, kitchen?: Kitchen): Unit | null {
+  const larger = measure.unit && LARGER_UNITS[measure.unit];
+  return larger && convertMeasure(measure, larger.unit, kitchen).quantity >= larger.threshold
+    ? larger.unit
+    : null;
 }
 
 /** Rounds to a quantity that a cook can measure, in a unit of the same system. */
-export function roundMeasure(measure: Measure): Measure {
-  const largerUnit = findLargerUnit(measure);
+export function roundMeasure(measure: Measure, kitchen?: Kitchen): Measure {
+  const largerUnit = findLargerUnit(measure, kitchen);
   return largerUnit
-    ? roundMeasure(convertMeasure(measure, largerUnit))
-    : roundInLargestUnit(measure);
+    ? roundMeasure(convertMeasure(measure, largerUnit, kitchen), kitchen)
+    : roundInLargestUnit(measure, kitchen);
 }
 
 /** Rounds like `roundMeasure`, but takes the nearest tablespoons over a more exact count of teaspoons. */
-export function roundSpoons(measure: Measure): Measure {
-  const tablespoons = convertMeasure(measure, 'tbsp');
-  return roundMeasure(tablespoons.quantity >= 1 ? roundInUnit(tablespoons) : measure);
+export function roundSpoons(measure: Measure, kitchen: Kitchen): Measure {
+  const tablespoons = convertMeasure(measure, 'tbsp', kitchen);
+  return roundMeasure(tablespoons.quantity >= 1 ? roundInUnit(tablespoons) : measure, kitchen);
 }
 
 /** Returns the total of an amount: 800 g for "2 x 400 g tins". */
@@ -137,15 +147,42 @@ export function getTotalMeasure(amount: Amount): Measure {
 }
 
 /** Scales every part of `amount`. Packages become their total, since pack sizes differ. */
-export function scaleAmount(amount: Amount, ratio: number): Amount {
-  const isNormalized = isMeasurable(amount) && !amount.packageSize && !findLargerUnit(amount);
-  if (ratio === 1 && isNormalized) {
+export function scaleAmount(amount: Amount, ratio: number, kitchen?: Kitchen): Amount {
+  const { secondaryAmount, packageSize, expression } = amount;
+  if (expression) {
+    return evaluateExpression({
+      ...expression,
+      first: scaleAmount(expression.first, ratio, kitchen),
+      second: scaleAmount(expression.second, ratio, kitchen),
+    });
+  }
+  if (ratio === 1 && isMeasurable(amount) && !packageSize && !findLargerUnit(amount, kitchen)) {
     return amount;
   }
-  const { secondaryAmount } = amount;
+  const scaleMeasure = (measure: Measure): Measure =>
+    roundMeasure(multiplyMeasure(measure, ratio), kitchen);
   return {
-    ...roundMeasure(multiplyMeasure(getTotalMeasure(amount), ratio)),
-    secondaryAmount: secondaryAmount && roundMeasure(multiplyMeasure(secondaryAmount, ratio)),
+    ...scaleMeasure(getTotalMeasure(amount)),
+    secondaryAmount: secondaryAmount && scaleMeasure(secondaryAmount),
     packageSize: null,
   };
+}
+
+/** Scaling turns many tablespoons into cups, for which a metric recipe uses millilitres. */
+export function scaleInSystem(amount: Amount, ratio: number, measures: MeasureConventions): Amount {
+  const { unitSystem, kitchen } = measures;
+  const scaled = scaleAmount(amount, ratio, kitchen);
+  const hasNewCups = scaled.unit === 'cup' && amount.unit !== 'cup' && !amount.expression;
+  return hasNewCups && unitSystem === 'metric'
+    ? { ...scaled, ...roundMeasure(convertMeasure(multiplyMeasure(amount, ratio), 'ml', kitchen)) }
+    : scaled;
+}
+
+/** Scales an amount of the recipe's own food, whose packages keep their size. */
+export function scaleServings(amount: Amount, scale: number, measures: MeasureConventions): Amount {
+  if (scale === 1) {
+    return amount;
+  }
+  const { packageSize } = amount;
+  return { ...scaleInSystem({ ...amount, packageSize: null }, scale, measures), packageSize };
 }

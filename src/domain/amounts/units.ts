@@ -1,8 +1,10 @@
+import type { Kitchen } from './kitchen';
+
 export type Dimension = 'mass' | 'volume' | 'count';
 
 interface UnitDefinition {
   dimension: Dimension;
-  /** Grams or millilitres in one unit. Volumes are the rounded kitchen values. */
+  /** Grams or millilitres in one unit. Volumes are the rounded US values. */
   size: number;
   /** Omitted for abbreviations, which have no plural. */
   plural?: string;
@@ -87,6 +89,12 @@ export type Unit = keyof typeof UNIT_DEFINITIONS;
 
 export const UNITS: Record<Unit, UnitDefinition> = UNIT_DEFINITIONS;
 
+const REGIONAL_SIZES: Record<Kitchen, Partial<Record<Unit, number>>> = {
+  us: {},
+  uk: { cup: 250, pint: 570 },
+  australia: { tbsp: 20, cup: 250, pint: 570 },
+};
+
 /** A quantity or a range. A null `unit` counts whole items, as in "2 eggs". */
 export interface Measure {
   quantity: number;
@@ -119,6 +127,6 @@ export function getDimension(unit: Unit | null): Dimension {
 }
 
 /** Returns the grams or millilitres in one `unit`, or 1 for a count. */
-export function getUnitSize(unit: Unit | null): number {
-  return unit === null ? 1 : UNITS[unit].size;
+export function getUnitSize(unit: Unit | null, kitchen: Kitchen = 'us'): number {
+  return unit === null ? 1 : (REGIONAL_SIZES[kitchen][unit] ?? UNITS[unit].size);
 }

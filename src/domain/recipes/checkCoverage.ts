@@ -1,24 +1,24 @@
-import type { SwapResult } from '@/schemas/swapResult';
-
-import { countFindings } from './countFindings';
 import type { FamilySwap } from './swapForFamily';
+import type { RecipeCheck } from './swapRecipe';
 
 export interface CheckLimitation {
   kind:
     | 'uncheckedChildren'
     | 'uncheckedAllergies'
     | 'unresolvedTerms'
+    | 'uncheckedRecipes'
     | 'noIngredients'
     | 'mostlyUnrecognized';
   /** The first child whose allergy list causes the limitation, if a list does. */
   childId?: string;
 }
 
-/** Returns each reason why `result` may omit an allergen. */
-export function listCheckLimitations(result: SwapResult): CheckLimitation[] {
-  const { ingredientCount, unrecognizedCount } = countFindings(result);
-  const [uncheckedChildId] = result.uncheckedChildIds;
-  const [uncheckedAllergy] = result.uncheckedAllergies;
+/** Returns each reason why `check` may omit an allergen. */
+export function listCheckLimitations(check: RecipeCheck): CheckLimitation[] {
+  const ingredientCount = check.lines.filter(line => line.state !== 'heading').length;
+  const unrecognizedCount = check.lines.filter(line => line.state === 'unrecognized').length;
+  const [uncheckedChildId] = check.uncheckedChildIds;
+  const [uncheckedAllergy] = check.uncheckedAllergies;
   const limitations: CheckLimitation[] = [];
 
   if (uncheckedChildId) {
@@ -27,8 +27,11 @@ export function listCheckLimitations(result: SwapResult): CheckLimitation[] {
   if (uncheckedAllergy) {
     limitations.push({ kind: 'uncheckedAllergies', childId: uncheckedAllergy.childId });
   }
-  if (result.unresolvedTerms.length > 0) {
+  if (check.unresolvedTerms.length > 0) {
     limitations.push({ kind: 'unresolvedTerms' });
+  }
+  if (check.uncheckedRecipeNames.length > 0) {
+    limitations.push({ kind: 'uncheckedRecipes' });
   }
   if (ingredientCount === 0) {
     limitations.push({ kind: 'noIngredients' });
@@ -41,14 +44,14 @@ export function listCheckLimitations(result: SwapResult): CheckLimitation[] {
 
 /** Only with `complete` coverage does a result without findings mean that no allergen matched. */
 export function getCheckCoverage({
-  result,
+  check,
   selectedProfiles,
 }: FamilySwap): 'none' | 'partial' | 'complete' {
-  if (result.uncheckedChildIds.length === selectedProfiles.length) {
+  if (check.uncheckedChildIds.length === selectedProfiles.length) {
     return 'none';
   }
   const isPartial =
-    listCheckLimitations(result).length > 0 ||
+    listCheckLimitations(check).length > 0 ||
     selectedProfiles.some(profile => profile.isAllergyListIncomplete);
   return isPartial ? 'partial' : 'complete';
 }

@@ -1,82 +1,91 @@
-import { parseAmount } from '@/domain/amounts/parseAmount';
+import { parseAmount, type ParsedIngredient } from '@/domain/amounts/parseAmount';
 
-type LineKind =
+import {
+  AMBIGUOUS_VERBS,
+  COOKING_VERBS,
+  INGREDIENTS_MARKER_PATTERN,
+  METADATA_PATTERN,
+  METHOD_MARKER_PATTERN,
+  NOTES_MARKER_PATTERN,
+  OBJECT_WORDS,
+} from './vocabulary/layoutWords';
+
+type LineForm =
   | 'ingredientsMarker'
   | 'methodMarker'
   | 'notesMarker'
   | 'metadata'
   | 'heading'
-  | 'step'
-  | 'ingredient';
+  | 'instruction'
+  | 'sentence'
+  | 'phrase';
 
 export interface ClassifiedLine {
   /** The line without its bullet, numbering or Markdown. */
   text: string;
-  /** The context-free classification of the line. Its position in the recipe can override this. */
-  kind: LineKind;
+  /** What the line looks like by itself. Its class also depends on the lines around it. */
+  form: LineForm;
+  ingredient: ParsedIngredient;
   isListItem: boolean;
 }
 
-const MAX_HEADING_WORD_COUNT = 6;
-const MIN_SENTENCE_WORD_COUNT = 10;
+const MAX_HEADING_WORD_COUNT = 9;
+const MIN_SENTENCE_WORD_COUNT = 8;
+const MIN_UNPUNCTUATED_SENTENCE_WORD_COUNT = 11;
+const MAX_METADATA_LENGTH = 90;
 
 // Arrows, geometric shapes, check boxes, dingbats, word processors' private-use bullets and emoji.
 const BULLET_PATTERN =
   /^(?:(?:[-–—*+•·‣⁃>\u2190-\u21ff\u25a0-\u27bf\u2b00-\u2bff\ud800-\uf8ff\ufe0f]|\[[ xX]?\]|o(?= )) ?){1,8}/;
-const NUMBERING_PATTERN = /^(?:step ?\d{1,2}\b ?[:.)–-]? ?|\(?\d{1,2}(?:\) ?|\. |\.(?=[a-z]|$)))/i;
+const NUMBERING_PATTERN =
+  /^(?:step ?\d{1,2}\b ?[:.)–-]? ?|\d\ufe0f?\u20e3 ?|\(?\d{1,2}(?:\) ?|\. |\.(?=[a-z]|$)))/i;
+const UNPUNCTUATED_STEP_NUMBER_PATTERN = /^\d{1,2} (?=[A-Z])/;
 const MARKDOWN_HEADING_PATTERN = /^#{1,6} |^\*\*[^*]+\*\*$/;
 const MARKDOWN_SYNTAX_PATTERN = /^#{1,6} |\*\*|__/g;
-
-const INGREDIENTS_MARKER_PATTERN =
-  /^(?:(?:the )?ingredients?(?: list)?|(?:what )?you(?: will|['’]ll)? need|shopping list)(?: \([^)]*\))? ?:?$/i;
-const METHOD_MARKER_PATTERN =
-  /^(?:the |cooking )?(?:method|instructions?|directions?|steps|preparation|procedure|what to do|how to make(?: it| them)?) ?:?$/i;
-const NOTES_MARKER_PATTERN =
-  /^(?:recipe |cook['’]s |top )?(?:notes?|tips?|equipment|storage|nutrition(?:al)?(?: facts| information)?) ?:?$/i;
-const METADATA_PATTERN =
-  /^(?:(?:serves|servings?|makes|yields?|feeds|portions|ready in|takes|calories|(?:prep(?:aration)?|cook(?:ing)?|bak(?:e|ing)|total|active|chill(?:ing)?)(?: time)?) ?:? ?(?:about )?\d|(?:course|cuisine|difficulty|author|source):|\d{1,3} (?:servings|portions|people|mins?|minutes|hours?|hrs?)$|https?:\/\/\S+$)/i;
-const PURPOSE_HEADING_PATTERN =
-  /^(?:for (?:the [^,:]+|\w+)|to (?:serve|decorate|finish|garnish|assemble|make the [^,:]+))$/i;
-const COMPONENT_HEADING_PATTERN =
-  /^(?:base|fillings?|toppings?|garnish(?:es)?|decorations?|assembly|optional(?: extras| toppings)?|\w+ ingredients)$/i;
-
-const COOKING_VERBS =
-  'add|allow|arrange|bake|beat|blend|blitz|boil|bring|brush|chill|chop|combine|cook|cover|divide|drain|drizzle|dust|fold|fry|garnish|grate|grease|heat|knead|leave|let|meanwhile|melt|mix|place|pour|pre-?heat|put|refrigerate|remove|rinse|rub|saut[eé]|scatter|season|serve|sieve|sift|simmer|soak|sprinkle|stir|toss|transfer|whisk|once|when|while|then|using|in an?';
-const STEP_START_PATTERN = new RegExp(
-  `^(?:\\w+ly,? )?(?:${COOKING_VERBS}),? (?!of |fry |\\()`,
-  'i'
-);
-/** Words that are also foods or adjectives count as verbs only before an object: "Butter the tin". */
-const AMBIGUOUS_STEP_START_PATTERN =
-  /^(?:brown|butter|coat|cool|crack|cream|crush|cut|dip|fill|flour|grill|line|make|mash|oil|peel|press|roast|roll|set|shape|slice|spoon|spread|tip|toast|top|turn|warm|whip) (?:the|an?|together|each|all|until|with|into|out|for|on|in|it|them)\b/i;
-const UNPUNCTUATED_STEP_NUMBER_PATTERN = /^\d{1,2} (?=[A-Z])/;
+const PURPOSE_HEADING_PATTERN = /^(?:for|to) [^,:]+[^.!,:]$/i;
+/** Captures the first word after any adverb, and the word after that. */
+const OPENING_PATTERN = /^(?:\w+ly,? )?([a-zé-]+),? (\S+)/i;
+const PROSE_WORD_PATTERN = / (?:the|until|minutes|into|oven|in a|you)\b/i;
+const BRACKET_PATTERN = /\([^()]*\)/g;
 
 function countWords(text: string): number {
   return text.split(' ').length;
 }
 
-export function hasAmount(text: string): boolean {
-  return parseAmount(text).amount !== null;
-}
-
 function isInstruction(text: string): boolean {
-  return STEP_START_PATTERN.test(text) || AMBIGUOUS_STEP_START_PATTERN.test(text);
+  const [, verb = '', nextWord = ''] = OPENING_PATTERN.exec(text.slice(0, 40).toLowerCase()) ?? [];
+  return COOKING_VERBS.has(verb)
+    ? !/^(?:of$|fry$|\()/.test(nextWord)
+    : AMBIGUOUS_VERBS.has(verb) && OBJECT_WORDS.has(nextWord);
 }
 
+/** An ingredient's remarks are in brackets or have no article, so neither makes it a sentence. */
 function isSentence(text: string): boolean {
-  return /[.!?]$/.test(text) && countWords(text) >= MIN_SENTENCE_WORD_COUNT && !hasAmount(text);
+  const mainText = text.replace(BRACKET_PATTERN, '');
+  const wordCount = countWords(mainText);
+  const hasProseWord = PROSE_WORD_PATTERN.test(mainText);
+  return /[.!?]\)?$/.test(text)
+    ? wordCount >= MIN_SENTENCE_WORD_COUNT || hasProseWord || /[a-z]{4}\. [A-Z]/.test(mainText)
+    : wordCount >= MIN_UNPUNCTUATED_SENTENCE_WORD_COUNT && hasProseWord && !/^\d/.test(text);
 }
 
 function isHeading(text: string, isMarkdownHeading: boolean): boolean {
-  const hasHeadingForm =
-    isMarkdownHeading ||
-    text.endsWith(':') ||
-    COMPONENT_HEADING_PATTERN.test(text) ||
-    (PURPOSE_HEADING_PATTERN.test(text) && countWords(text) <= MAX_HEADING_WORD_COUNT);
-  return hasHeadingForm && !hasAmount(text);
+  const hasHeadingWording = text.endsWith(':') || PURPOSE_HEADING_PATTERN.test(text);
+  return isMarkdownHeading || (hasHeadingWording && countWords(text) <= MAX_HEADING_WORD_COUNT);
 }
 
-function getLineKind(text: string, isMarkdownHeading: boolean): LineKind {
+function getLineForm(
+  text: string,
+  { amount, amountSpan }: ParsedIngredient,
+  line: string
+): LineForm {
+  const isShort = text.length <= MAX_METADATA_LENGTH || !text.includes(' ');
+  if (isShort && METADATA_PATTERN.test(text) && !/ (?:or|until|in|at) (?!\d)/.test(text)) {
+    return 'metadata';
+  }
+  if (amount && amountSpan.start === 0) {
+    return 'phrase';
+  }
   if (INGREDIENTS_MARKER_PATTERN.test(text)) {
     return 'ingredientsMarker';
   }
@@ -86,13 +95,13 @@ function getLineKind(text: string, isMarkdownHeading: boolean): LineKind {
   if (NOTES_MARKER_PATTERN.test(text)) {
     return 'notesMarker';
   }
-  if (METADATA_PATTERN.test(text)) {
-    return 'metadata';
-  }
-  if (isHeading(text, isMarkdownHeading)) {
+  if (!amount && isHeading(text, MARKDOWN_HEADING_PATTERN.test(line))) {
     return 'heading';
   }
-  return isInstruction(text) || isSentence(text) ? 'step' : 'ingredient';
+  if (isSentence(text)) {
+    return 'sentence';
+  }
+  return isInstruction(text) ? 'instruction' : 'phrase';
 }
 
 /** Classifies one whitespace-normalized line. */
@@ -100,10 +109,12 @@ export function classifyLine(line: string): ClassifiedLine {
   const strippedLine = line.replace(MARKDOWN_SYNTAX_PATTERN, '').trim();
   const content = strippedLine.replace(BULLET_PATTERN, '').replace(NUMBERING_PATTERN, '');
   const unnumbered = content.replace(UNPUNCTUATED_STEP_NUMBER_PATTERN, '');
-  const text = isInstruction(unnumbered) ? unnumbered : content;
-  return {
-    text,
-    kind: getLineKind(text, MARKDOWN_HEADING_PATTERN.test(line)),
-    isListItem: text !== strippedLine,
-  };
+  const text = unnumbered !== content && isInstruction(unnumbered) ? unnumbered : content;
+  const ingredient = parseAmount(text);
+  const form = getLineForm(text, ingredient, line);
+  return { text, form, ingredient, isListItem: text !== strippedLine };
+}
+
+export function isProse({ form }: ClassifiedLine): boolean {
+  return form === 'instruction' || form === 'sentence';
 }

@@ -1,7 +1,11 @@
+import { getProductId, type Recipe } from '@/schemas/recipe';
 import type { CheckedText, LineWarning, Suggestion, SwapResult } from '@/schemas/swapResult';
 
 import { getAllergyId } from './findWarnings';
-import { indexLines } from './swapChoices';
+import { indexLines } from './indexLines';
+import { toSavedResult } from './savedResult';
+import { resolveSwap } from './swapChoices';
+import type { FamilySwap } from './swapForFamily';
 
 export interface LineChange {
   text: string;
@@ -10,6 +14,8 @@ export interface LineChange {
   savedWarnings: LineWarning[] | null;
   removedSuggestions: Suggestion[];
   addedSuggestions: Suggestion[];
+  /** True when the parent's choice for the line is no longer offered. */
+  hasLapsedChoice?: boolean;
 }
 
 type ComparedLine = CheckedText & { suggestions: Suggestion[] };
@@ -32,7 +38,9 @@ function serializeWarnings(warnings: LineWarning[] = []): string {
 }
 
 function subtractSuggestions(from: Suggestion[] = [], others: Suggestion[] = []): Suggestion[] {
-  return from.filter(({ name }) => !others.some(other => other.name === name));
+  return from.filter(
+    ({ ruleId }) => !others.some(other => getProductId(other.ruleId) === getProductId(ruleId))
+  );
 }
 
 /** Returns the lines whose warnings or options differ between two checks of the same text. */
@@ -54,4 +62,31 @@ export function compareResults(savedResult: SwapResult, currentResult: SwapResul
     const currentWarnings = current?.warnings ?? [];
     return { text, currentWarnings, savedWarnings, removedSuggestions, addedSuggestions };
   });
+}
+
+/** Returns how today's check of a saved recipe differs from what the parent saved. */
+export function listRecipeChanges(
+  { result, choices }: Pick<Recipe, 'result' | 'choices'>,
+  { check, selectedProfiles }: FamilySwap
+): LineChange[] {
+  const changes = compareResults(result, toSavedResult(check));
+  const lapsedLines = check.lines.filter(
+    ({ text, swaps }) =>
+      swaps.some(
+        swap =>
+          swap.part.key in choices &&
+          resolveSwap(swap, check.context, { choices, profiles: selectedProfiles }).hasLapsedChoice
+      ) && !changes.some(change => change.text === text)
+  );
+  return [
+    ...changes,
+    ...lapsedLines.map(({ text, warnings }) => ({
+      text,
+      currentWarnings: warnings,
+      savedWarnings: null,
+      removedSuggestions: [],
+      addedSuggestions: [],
+      hasLapsedChoice: true,
+    })),
+  ];
 }

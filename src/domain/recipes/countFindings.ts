@@ -1,7 +1,13 @@
-import type { CheckedText, IngredientLine, SwapResult } from '@/schemas/swapResult';
+import type { AdaptedRecipe } from './adaptRecipe';
+import { isDefinite } from './findWarnings';
+import type { Selection } from './swapChoices';
+import type { RecipeCheck } from './swapRecipe';
 
 interface Findings {
   ingredientCount: number;
+  swappedCount: number;
+  keptCount: number;
+  /** Lines that still contain an allergen, and that the parent did not choose to keep. */
   clashCount: number;
   possibleCount: number;
   unrecognizedCount: number;
@@ -10,19 +16,26 @@ interface Findings {
   headingWarningCount: number;
 }
 
-export function countFindings({ titleWarnings, lines, method }: SwapResult): Findings {
-  const filterLines = (state: IngredientLine['state']): IngredientLine[] =>
-    lines.filter(line => line.state === state);
-  const countWarned = (texts: Pick<CheckedText, 'warnings'>[]): number =>
-    texts.filter(text => text.warnings.length > 0).length;
-  const headings = filterLines('heading');
+export function countFindings({ title }: RecipeCheck, { lines, steps }: AdaptedRecipe): Findings {
+  const ingredients = lines.filter(({ line }) => line.state !== 'heading');
+  const headings = lines.filter(({ line }) => line.state === 'heading');
+  const filterBySelection = (...kinds: Selection['kind'][]): AdaptedRecipe['lines'] =>
+    ingredients.filter(({ swaps }) => swaps.some(swap => kinds.includes(swap.selection.kind)));
+  const countWarned = (texts: ({ warnings: unknown[] } | null)[]): number =>
+    texts.filter(text => text?.warnings.length).length;
+  const keptCount = filterBySelection('keep', 'ladder').length;
+  const definiteCount = ingredients.filter(({ warnings }) => warnings.some(isDefinite)).length;
 
   return {
-    ingredientCount: lines.length - headings.length,
-    clashCount: filterLines('clash').length,
-    possibleCount: filterLines('possible').length,
-    unrecognizedCount: filterLines('unrecognized').length,
-    stepWarningCount: countWarned(method),
-    headingWarningCount: countWarned([{ warnings: titleWarnings }, ...headings]),
+    ingredientCount: ingredients.length,
+    swappedCount: filterBySelection('option', 'omit').length,
+    keptCount,
+    clashCount: definiteCount - keptCount,
+    possibleCount: countWarned(ingredients) - definiteCount,
+    unrecognizedCount: lines.filter(
+      ({ line }) => line.uncheckedReason && line.warnings.length === 0
+    ).length,
+    stepWarningCount: countWarned(steps),
+    headingWarningCount: countWarned([title, ...headings]),
   };
 }

@@ -7,6 +7,10 @@ export function getAllergyId({ childId, allergen }: LineWarning): string {
   return [childId, allergen.allergenKey, allergen.customName].join(':');
 }
 
+export function isDefinite({ level }: LineWarning): boolean {
+  return level === 'contains';
+}
+
 /** Returns one warning for each confirmed allergy that `analysis` matches, definite ones first. */
 export function findWarnings(analysis: TextAnalysis, profiles: DietaryProfile[]): LineWarning[] {
   const warnings: LineWarning[] = [];
@@ -26,10 +30,7 @@ export function findWarnings(analysis: TextAnalysis, profiles: DietaryProfile[])
       });
     }
   }
-  return [
-    ...warnings.filter(warning => warning.level === 'contains'),
-    ...warnings.filter(warning => warning.level === 'possible'),
-  ];
+  return warnings.sort((first, second) => Number(isDefinite(second)) - Number(isDefinite(first)));
 }
 
 /** Returns the warnings that `matches` alone cause, without whole-word matches of free text. */

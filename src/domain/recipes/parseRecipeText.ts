@@ -1,118 +1,91 @@
-import { normalizeLine } from '@/domain/amounts/normalizeLine';
+import { parseAmount } from '@/domain/amounts/parseAmount';
 import { matchFoods } from '@/domain/foods/matchFoods';
 import { memoizeLast } from '@/domain/foods/memoize';
+import type { LineClasses } from '@/schemas/recipe';
 
-import { type ClassifiedLine, classifyLine, hasAmount } from './classifyLine';
-import { detectTitle } from './detectTitle';
-import { separateUnits } from './separateUnits';
+import { assignLineClasses, type BodyLineClass } from './assignLineClasses';
+import { detectTitle } from './detectHeadings';
+import { indexLines } from './indexLines';
+import { readRecipeDetails, type RecipeDetails } from './readRecipeDetails';
 import { isIngredientList, splitIngredientList } from './splitIngredientList';
+import { splitSourceLines, type SourceLine } from './splitSourceLines';
+import { UNCHECKED_RECIPES_PATTERN } from './vocabulary/layoutWords';
 
-interface RecipeLine {
-  text: string;
-  /** True for a section heading and for metadata such as "Serves 4". */
-  isHeading: boolean;
+export interface RecipeLine extends Pick<SourceLine, 'text' | 'ingredient' | 'analysis'> {
+  lineClass: Exclude<BodyLineClass, 'marker'> | 'title';
+  /** The key in `LineClasses` of the line of text that this line comes from. */
+  sourceKey: string;
+  /** True for a title or a heading that only its position suggests, so it may be an ingredient. */
+  isInferred: boolean;
 }
 
-export interface ParsedRecipe {
-  title: string | null;
-  /** False when the layout is ambiguous, so `title` may be the first ingredient. */
-  isTitleCertain: boolean;
+export interface ParsedRecipe extends RecipeDetails {
+  title: RecipeLine | null;
+  /** The ingredients, with their headings and the metadata. */
   lines: RecipeLine[];
-  /** The method, followed by any introduction. */
-  steps: string[];
+  /** The method with its headings, followed by the notes. */
+  steps: RecipeLine[];
+  /** The further recipes on the source page, which the text leaves out. */
+  uncheckedRecipeNames: string[];
 }
 
-const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-const INLINE_MARKER_PATTERN = /(^|\. )(ingredients|method|instructions|directions) ?: (?=\S)/gi;
-const SEPARATOR_LINE_PATTERN = /^[-–—_=*~#.,;:| ]*$/;
+/** Lets the size check of a form and the swap on the next screen share the costly part of a parse. */
+const getSourceLines = memoizeLast(splitSourceLines);
 
-/** Removes the artifacts that copying from a page or a document leaves in `line`. */
-export function cleanLine(line: string): string {
-  return separateUnits(normalizeLine(line));
-}
-
-function splitLines(text: string): string[] {
-  return text
-    .trim()
-    .split(LINE_BREAK_PATTERN)
-    .flatMap(line => cleanLine(line).replace(INLINE_MARKER_PATTERN, '$1\n$2\n').trim().split('\n'));
-}
-
-function hasContent({ text }: ClassifiedLine): boolean {
-  return !SEPARATOR_LINE_PATTERN.test(text);
-}
-
-/** Returns true for a line such as "50 g butter" that resumes the list after a part's method. */
-function isMeasuredIngredient({ kind, text }: ClassifiedLine): boolean {
-  return (
-    kind === 'ingredient' &&
-    /^[\d¼-¾⅐-⅞]/.test(text) &&
-    !/[.!]$/.test(text) &&
-    hasAmount(text) &&
-    matchFoods(text).matches.length > 0
-  );
-}
-
-function createIngredientLines(text: string, isOnlyIngredientLine: boolean): RecipeLine[] {
-  const texts = isOnlyIngredientLine || isIngredientList(text) ? splitIngredientList(text) : [text];
-  return texts.map(ingredientText => ({ text: ingredientText, isHeading: false }));
+function splitIngredients(line: RecipeLine, isOnlyIngredient: boolean): RecipeLine[] {
+  const texts =
+    isOnlyIngredient || isIngredientList(line.text) ? splitIngredientList(line.text) : [];
+  return texts.length > 1
+    ? texts.map(text => ({
+        ...line,
+        text,
+        ingredient: parseAmount(text),
+        analysis: matchFoods(text),
+      }))
+    : [line];
 }
 
 /**
  * Splits pasted text into its parts. Only blank lines, separator lines and section markers are
- * omitted.
+ * omitted. `lineClasses` are the parent's corrections.
  */
-export function parseRecipeText(recipeText: string): ParsedRecipe {
-  const rawLines = splitLines(recipeText);
-  const allLines = rawLines.map(classifyLine).filter(hasContent);
-  const titleCertainty = detectTitle(allLines, rawLines);
-  const title = titleCertainty === 'none' ? null : (allLines[0]?.text ?? null);
-  const body = allLines.slice(title === null ? 0 : 1);
-  const isOnlyIngredientLine = body.filter(line => line.kind === 'ingredient').length === 1;
-  const listStartIndex = body.findIndex(line => line.kind === 'ingredientsMarker');
-  const listEndIndex = body.findIndex(line => line.kind === 'methodMarker');
+export function parseRecipeText(recipeText: string, lineClasses: LineClasses = {}): ParsedRecipe {
+  const allLines = getSourceLines(recipeText);
+  const sourceLines = allLines.filter(line => !UNCHECKED_RECIPES_PATTERN.test(line.text));
+  const titleCertainty = detectTitle(sourceLines, recipeText.trimStart().startsWith('# '));
+  const bodyClasses = assignLineClasses(sourceLines.slice(titleCertainty === 'none' ? 0 : 1));
+  const linesByKey = indexLines(sourceLines);
+  const chosenTitleKey = [...linesByKey.keys()].findLast(key => lineClasses[key] === 'title');
 
-  const lines: RecipeLine[] = [];
-  const steps: string[] = [];
-  const introduction: string[] = [];
-  // The section that receives prose, or null inside the ingredient list.
-  let proseSection = listStartIndex >= 0 ? introduction : null;
-
-  for (const [index, line] of body.entries()) {
-    const { kind, text } = line;
-    const isBetweenMarkers = listStartIndex >= 0 && index < listEndIndex;
-    if (kind === 'ingredientsMarker') {
-      proseSection = null;
-      if (text.includes('(')) {
-        lines.push({ text, isHeading: true });
-      }
-    } else if (kind === 'methodMarker' || kind === 'notesMarker') {
-      proseSection = steps;
-      if (kind === 'notesMarker') {
-        steps.push(text);
-      }
-    } else if (kind === 'metadata' && proseSection !== steps) {
-      lines.push({ text, isHeading: true });
-    } else if (proseSection && !isMeasuredIngredient(line)) {
-      proseSection.push(text);
-    } else if (kind === 'step' && !isBetweenMarkers) {
-      steps.push(text);
-    } else if (kind === 'heading') {
-      lines.push({ text: text.replace(/ ?:$/, ''), isHeading: true });
-    } else {
-      lines.push(...createIngredientLines(text, isOnlyIngredientLine));
+  const recipeLines = [...linesByKey].flatMap(([sourceKey, line]): RecipeLine | [] => {
+    const assignedClass = lineClasses[sourceKey] ?? bodyClasses.get(line) ?? 'title';
+    const isReplacedTitle =
+      assignedClass === 'title' && (chosenTitleKey ?? sourceKey) !== sourceKey;
+    const lineClass = isReplacedTitle ? 'heading' : assignedClass;
+    if (lineClass === 'marker') {
+      return [];
     }
-  }
+    const { ingredient, analysis } = line;
+    const isHeading = lineClass === 'heading' || lineClass === 'stepHeading';
+    const isUncertain =
+      lineClass === 'title' ? titleCertainty !== 'certain' : line.form !== 'heading';
+    const text = isHeading ? line.text.replace(/ ?:$/, '') : line.text;
+    const isInferred = isUncertain && !lineClasses[sourceKey];
+    return { text, ingredient, analysis, lineClass, sourceKey, isInferred };
+  });
+
+  const filterLines = (...classes: RecipeLine['lineClass'][]): RecipeLine[] =>
+    recipeLines.filter(line => classes.includes(line.lineClass));
+  const isOnlyIngredient = filterLines('ingredient').length === 1;
   return {
-    title,
-    isTitleCertain: titleCertainty === 'certain',
-    lines,
-    steps: steps.concat(introduction),
+    title: filterLines('title')[0] ?? null,
+    lines: filterLines('metadata', 'heading', 'ingredient').flatMap(line =>
+      line.lineClass === 'ingredient' ? splitIngredients(line, isOnlyIngredient) : line
+    ),
+    steps: [...filterLines('stepHeading', 'step'), ...filterLines('note')],
+    uncheckedRecipeNames: allLines.flatMap(
+      line => UNCHECKED_RECIPES_PATTERN.exec(line.text)?.[1]?.split('; ') ?? []
+    ),
+    ...readRecipeDetails(filterLines('metadata').map(line => line.text)),
   };
 }
-
-/**
- * Lets the size check of a form and the swap on the next screen use one parse of the same text.
- * Callers must not mutate the result.
- */
-export const getParsedRecipe = memoizeLast(parseRecipeText);

@@ -1,6 +1,6 @@
 import type { RecipeSizeProblem } from '@/schemas/forms/recipeForm';
 
-import { getParsedRecipe } from './parseRecipeText';
+import { parseRecipeText } from './parseRecipeText';
 
 const MAX_RECIPE_LENGTH = 100_000;
 /** Counts ingredients, headings and steps. The result screen renders all of them at once. */
@@ -14,6 +14,6 @@ export function findSizeProblem(recipeText: string): RecipeSizeProblem | null {
   if (recipeText.split('\n').filter(line => line.trim() !== '').length > MAX_RECIPE_LINE_COUNT) {
     return 'tooManyLines';
   }
-  const { lines, steps } = getParsedRecipe(recipeText);
+  const { lines, steps } = parseRecipeText(recipeText);
   return lines.length + steps.length > MAX_RECIPE_LINE_COUNT ? 'tooManyLines' : null;
 }

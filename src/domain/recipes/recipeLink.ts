@@ -1,9 +1,10 @@
 import { normalizeLine } from '@/domain/amounts/normalizeLine';
-import { parseAmount } from '@/domain/amounts/parseAmount';
+
+import { parseRecipeText } from './parseRecipeText';
 
 const MAX_LINK_TEXT_LENGTH = 2500;
-const MAX_CAPTION_LENGTH = 200;
-const MAX_CAPTION_SEGMENT_COUNT = 2;
+/** A caption can quote an amount or two. With this many, the text is the recipe itself. */
+const MIN_RECIPE_AMOUNT_COUNT = 3;
 const HOST_NAME_PATTERN = /^(?:[\w-]+\.)+[a-z][a-z\d-]+$/i;
 /** A word with a scheme, with "www." or with a host name and a path. "tsp.salt" has none. */
 const LINK_WORD_PATTERN = /^[("'<“]?(?:[a-z]+:\/\/|www\.|(?:[a-z\d-]+\.)+[a-z]{2,}\/[a-z])/i;
@@ -23,32 +24,26 @@ export function toHttpsUrl(reference: string, baseUrl?: string): string | null {
   }
 }
 
-/** Returns the link of a text that is one link, with at most the page title that browsers add. */
-function findLinkWord(text: string): string | null {
-  if (text.length > MAX_LINK_TEXT_LENGTH) {
-    return null;
-  }
-  const lines = text.split(/[\n\r]/).map(normalizeLine);
-  const linkWord = lines
-    .flatMap(line => line.split(' '))
+function findLinkWord(text: string): string | undefined {
+  return normalizeLine(text)
+    .split(' ')
     .find(word => LINK_WORD_PATTERN.test(word));
-  if (!linkWord) {
-    return null;
-  }
-  const [caption = '', ...otherLines] = lines
-    .map(line => line.replace(linkWord, '').trim())
-    .filter(Boolean);
-  const segments = caption.split(',');
-  const isRecipeText =
-    otherLines.length > 0 ||
-    caption.length > MAX_CAPTION_LENGTH ||
-    segments.length > MAX_CAPTION_SEGMENT_COUNT ||
-    segments.some(segment => parseAmount(segment).amount?.unit);
-  return isRecipeText ? null : linkWord;
 }
 
+/** Returns true for a link with at most a caption, as opposed to a recipe that cites its source. */
 export function isLinkText(text: string): boolean {
-  return findLinkWord(text) !== null;
+  const linkWord = text.length <= MAX_LINK_TEXT_LENGTH && findLinkWord(text);
+  if (!linkWord) {
+    return false;
+  }
+  const ingredients = parseRecipeText(text.replace(linkWord, '')).lines.filter(
+    ({ ingredient, analysis }) => ingredient.amount && analysis.matches.length > 0
+  );
+  const isShortList =
+    ingredients.length > 1 &&
+    ingredients.every(({ analysis }) => analysis.isRecognized) &&
+    /\n.*\n/.test(text.trim());
+  return ingredients.length < MIN_RECIPE_AMOUNT_COUNT && !isShortList;
 }
 
 /** Returns the https URL of a link as people paste or type it, or null when it is not a web link. */

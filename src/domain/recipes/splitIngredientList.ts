@@ -1,11 +1,10 @@
+import { parseAmount } from '@/domain/amounts/parseAmount';
 import { matchFoods } from '@/domain/foods/matchFoods';
-
-import { hasAmount } from './classifyLine';
 
 /** Brackets, commas outside numbers, semicolons, inline bullets, and "and" or "plus" before an amount. */
 const DELIMITER_PATTERN = /[()[\]]|\d,\d|,? (?:and|plus) (?=\d{1,5}(?![\d/]))|[,;•|] ?(?:and )?/g;
 const CONTINUATION_PATTERN =
-  /^(?:or|plus|such as|like|e\.?g|preferably|ideally|about|for|to|at|from|in|with|if|(?:\w+ly )?(?:\w+ed|beaten|cut) (?:with|in|into|to|for))\b/i;
+  /^(?:$|extra\b(?: for| to|$)|or|plus|minus|less|see|such as|like|e\.?g|preferably|ideally|about|for|to|at|from|in|with|if|(?:\w+ly )?(?:\w+ed|beaten|cut) (?:with|in|into|to|for))(?!\w)/i;
 
 interface Segment {
   start: number;
@@ -44,11 +43,13 @@ export function splitIngredientList(text: string): string[] {
   for (const segment of segments) {
     const segmentText = text.slice(segment.start, segment.end).trim();
     const hasFood = matchFoods(segmentText).matches.length > 0;
+    const { amount, description } = parseAmount(segmentText);
     const previous = ingredients.at(-1);
     const isAfterPlus = text.endsWith('plus ', segment.start);
     const isNewIngredient =
       !CONTINUATION_PATTERN.test(segmentText) &&
-      (hasFood ? previous?.hasFood : hasAmount(segmentText) && !isAfterPlus);
+      !CONTINUATION_PATTERN.test(description) &&
+      (hasFood ? previous?.hasFood : amount && !isAfterPlus);
     if (!previous || isNewIngredient) {
       ingredients.push({ ...segment, hasFood });
     } else {
@@ -59,14 +60,19 @@ export function splitIngredientList(text: string): string[] {
   return ingredients.map(({ start, end }) => text.slice(start, end).trim());
 }
 
-/** Returns true when `text` holds at least two foods that each have their own amount. */
+/** Returns true when punctuation separates at least two foods that each have their own amount. */
 export function isIngredientList(text: string): boolean {
   const measuredSegments = findSegments(text)
+    .filter(
+      ({ start }) =>
+        !/ (?:and|plus) $/.test(text.slice(Math.max(0, start - ' plus '.length), start))
+    )
     .map(({ start, end }) => text.slice(start, end).trim())
     .filter(segment => /[\d¼-¾⅐-⅞]/.test(segment) && !CONTINUATION_PATTERN.test(segment));
   return (
     measuredSegments.length > 1 &&
-    measuredSegments.filter(segment => hasAmount(segment) && matchFoods(segment).matches.length > 0)
-      .length > 1
+    measuredSegments.filter(
+      segment => parseAmount(segment).amount && matchFoods(segment).matches.length > 0
+    ).length > 1
   );
 }

@@ -1,128 +1,162 @@
+import { parseAmount } from '@/domain/amounts/parseAmount';
+import { scaleServings } from '@/domain/amounts/scaleAmount';
 import { capitalizeText } from '@/domain/foods/capitalizeText';
-import { getCommonAllergens } from '@/domain/foods/screenFoods';
-import type { TextAnalysis } from '@/domain/foods/types';
-import { inferRole, type RecipeRoles } from '@/domain/substitutes/inferRole';
-import {
-  getMeasureSize,
-  isMeasuredByComponents,
-  measureSubstitute,
-  resolveAmount,
-  type SubstituteAmount,
-  type UnitSystem,
-} from '@/domain/substitutes/measureSubstitute';
-import { rankRules } from '@/domain/substitutes/rankRules';
-import { isProductSuitable } from '@/domain/substitutes/screenProduct';
+import { getFoodName, isBaseFood } from '@/domain/foods/foodGraph';
+import { matchFoods } from '@/domain/foods/matchFoods';
+import { MIN_PLANT_DRINK_AGE_IN_MONTHS } from '@/domain/substitutes/ageLimits';
+import { createFreeFromRule } from '@/domain/substitutes/freeFromRule';
+import { rankRules, sortRules, UNRATED } from '@/domain/substitutes/rankRules';
+import { getProductAllergens, isProductSuitable } from '@/domain/substitutes/screenProduct';
 import type { DietaryProfile, Product, SubstituteRule } from '@/domain/substitutes/types';
-import type { Suggestion } from '@/schemas/swapResult';
+import type { CommonAllergenKey } from '@/schemas/allergenKeys';
 
-import { findSwapTarget, hasRecordedAllergen, type SwapTarget } from './findSwapTarget';
+import { describeSubstitute, type SubstituteText } from './describeSubstitute';
+import type { SwapContext, SwapTarget } from './swapTarget';
 
-export interface SwapContext {
-  selectedProfiles: DietaryProfile[];
-  siblingProfiles: DietaryProfile[];
-  recipeRoles: RecipeRoles;
-  unitSystem: UnitSystem;
+export interface SwapOption extends SubstituteText {
+  /** The value in `SwapChoices`. */
+  ruleId: string;
+  rule: SubstituteRule;
+  /** Who proposes the option. */
+  source: 'app' | 'recipe' | 'family';
+  name: string;
+  containsCommonAllergens: CommonAllergenKey[];
+  /** The siblings who are not eating and whom the substitute does not suit. */
+  unsuitableChildIds: string[];
 }
 
-/** A clause that says what an ingredient is for, and so also applies to its substitute. */
-const PURPOSE_PATTERN =
-  /\b(?:plus [^,;()]{1,60}|for (?:the |garnish|\w+ing\b)[^,;()]{0,60}|to (?:serve|taste|glaze|thicken|decorate|garnish|finish|grease|dust|coat|bind)\b|to (?:soft|stiff) peaks|optional|divided)/gi;
+const ALTERNATIVE_TEXT_PATTERN = /(?:^|\bor |\/(?!\d))(?:use )?((?:(?! or\b)[^,;()/]|\/(?=\d))+)/gi;
 
-const THINNING_PATTERN = /^,? (?:lightly )?(?:beaten|whisked|mixed|thinned) with /i;
-
-function formatPreparation(
-  product: Product,
-  { measure, componentTexts }: SubstituteAmount
-): string {
-  // Without a total, the components are measured for a reference batch.
-  const isRatio = !measure && componentTexts.length > 0 && !isMeasuredByComponents(product);
-  const components = (isRatio ? 'in the ratio ' : '') + componentTexts.join(' + ');
-  return [components, product.instruction].filter(Boolean).join(', ');
-}
-
-function formatReplacement(product: Product, amount: SubstituteAmount, itemName?: string): string {
-  const preparation = formatPreparation(product, amount);
-  if (!amount.measure) {
-    if (itemName && isMeasuredByComponents(product)) {
-      return `${preparation} per ${itemName}`;
-    }
-    const details = [amount.amountText.toLowerCase(), preparation].filter(Boolean).join('; ');
-    return `${product.name} (${details})`;
-  }
-  if (isMeasuredByComponents(product)) {
-    return preparation;
-  }
-  const isSingleItem = amount.measure.unit === null && amount.measure.quantity <= 1;
-  const name = isSingleItem ? (product.singularName ?? product.name) : product.name;
-  return `${amount.amountText} ${name}${preparation && ` (${preparation})`}`;
-}
-
-function formatAdaptedText(
-  product: Product,
-  amount: SubstituteAmount,
-  target: SwapTarget,
-  profiles: DietaryProfile[]
-): string {
-  const words = target.text.toLowerCase().split(/\W+/);
-  const preparationWords = product.preparationWords?.filter(word => words.includes(word)) ?? [];
-  const purposes = (target.text.match(PURPOSE_PATTERN) ?? [])
-    .map(purpose => purpose.trim())
-    .filter(purpose => !hasRecordedAllergen(purpose, profiles));
-  const replacement = [
-    formatReplacement(product, amount, target.ruleSet.itemName),
-    ...preparationWords,
-    ...purposes,
-  ].join(', ');
-  return capitalizeText(target.prefix + replacement + target.suffix);
-}
-
-/** Returns up to two substitutes, each of which clears every warning on the analysed line. */
-export function suggestSubstitutes(
-  analysis: TextAnalysis,
-  heading: string,
-  context: SwapContext
-): Suggestion[] {
-  const { selectedProfiles, siblingProfiles, recipeRoles, unitSystem } = context;
-  const foodTarget = findSwapTarget(analysis, selectedProfiles);
-  if (!foodTarget) {
-    return [];
-  }
-
-  const { ruleSet } = foodTarget;
-  const amount = foodTarget.amount && resolveAmount(foodTarget.amount, ruleSet, unitSystem);
-  const size = amount && getMeasureSize(amount);
-  const role = inferRole(ruleSet, { lineText: analysis.text, heading, size, recipeRoles });
-  // A glaze replaces the whole of "1 egg beaten with milk".
-  const target =
-    role === 'glaze' && THINNING_PATTERN.test(foodTarget.suffix)
-      ? { ...foodTarget, prefix: '', text: analysis.text, suffix: '' }
-      : foodTarget;
-  if ([target.prefix, target.suffix].some(text => hasRecordedAllergen(text, selectedProfiles))) {
-    return [];
-  }
-
-  const isUsable = ({ product, maxQuantity = Infinity }: SubstituteRule): boolean =>
+function isUsable(
+  rule: SubstituteRule,
+  { size }: SwapTarget,
+  { selectedProfiles }: SwapContext
+): boolean {
+  const { product, maxQuantity = Infinity } = rule;
+  return (
     (size ?? 0) <= maxQuantity &&
-    selectedProfiles.every(profile => isProductSuitable(product, profile));
-  return rankRules(ruleSet.rules, role, isUsable).map((rule, index) => {
-    const { product } = rule;
-    const substituteAmount = measureSubstitute(rule, ruleSet, amount, unitSystem);
+    // One baby's formula need not suit another.
+    !(product.isUsualFeed && selectedProfiles.length > 1) &&
+    selectedProfiles.every(profile => isProductSuitable(product, profile))
+  );
+}
+
+/** A sibling who has no solid food yet cannot take a bite, so only that sibling's allergies count. */
+function isSuitableForSibling(product: Product, profile: DietaryProfile): boolean {
+  const isWeaned = (profile.ageInMonths ?? Infinity) >= MIN_PLANT_DRINK_AGE_IN_MONTHS;
+  return (
+    product.isUsualFeed ??
+    isProductSuitable(product, isWeaned ? profile : { ...profile, ageInMonths: null })
+  );
+}
+
+function createOption(
+  rule: SubstituteRule,
+  source: SwapOption['source'],
+  target: SwapTarget,
+  context: SwapContext
+): SwapOption {
+  const { product } = rule;
+  const text = describeSubstitute(rule, target.ruleSet, target.amount, context.measures);
+  return {
+    ...text,
+    ruleId:
+      [target.ruleSet.id, ...(rule.roles ?? []), product.name].join(':') +
+      (product.id ? `#${product.id}` : ''),
+    rule,
+    source,
+    name: capitalizeText(text.productName),
+    containsCommonAllergens: getProductAllergens(product),
+    unsuitableChildIds: context.siblingProfiles
+      .filter(profile => !isSuitableForSibling(product, profile))
+      .map(profile => profile.childId),
+  };
+}
+
+/** Adds the shop's free-from version of the food, unless a rule already names a usable one. */
+function listRules(target: SwapTarget, context: SwapContext): readonly SubstituteRule[] {
+  const { part, food, ruleSet } = target;
+  const headSpan = part.analysis.matches.find(match => match.key === food.key)?.span;
+  const name = part.lineText.slice(headSpan?.start, food.span.end).toLowerCase();
+  const freeFromRule =
+    food.certainty === 'exact' && createFreeFromRule(food.key, name, context.selectedProfiles);
+  return freeFromRule &&
+    !ruleSet.rules.some(
+      rule => /^\w+-free /.test(rule.product.name) && isUsable(rule, target, context)
+    )
+    ? [freeFromRule, ...ruleSet.rules]
+    : ruleSet.rules;
+}
+
+/** Returns a rule for each alternative that the line itself names: the oil of "butter or olive oil". */
+function listAlternativeRules(
+  { part }: SwapTarget,
+  { scale, measures }: SwapContext
+): SubstituteRule[] {
+  const text = part.lineText.slice(
+    part.start,
+    part.purposes.find(span => span.start >= (part.foods.at(-1)?.span.end ?? 0))?.start ?? part.end
+  );
+  const alternatives = [...text.matchAll(ALTERNATIVE_TEXT_PATTERN)];
+  return alternatives.flatMap(({ 0: source, 1: alternativeText = '', index }) => {
+    const start = part.start + index;
+    const food = part.foods.find(
+      ({ span }) => span.start >= start && span.start < start + source.length
+    );
+    const { amount, name: writtenName } = parseAmount(alternativeText);
+    const { matches, isRecognized } = matchFoods(writtenName);
+    if (alternatives.length < 2 || !food || !isRecognized) {
+      return [];
+    }
+    // The "oat" of "oat or whole milk" needs the noun that the two share.
+    const name = matches.some(match => match.key === food.key)
+      ? writtenName
+      : getFoodName(food.key);
     return {
-      ruleId: [ruleSet.id, ...(rule.roles ?? []), product.name].join(':'),
-      rank: index === 0 ? 1 : 2,
-      name: capitalizeText(product.name),
-      qty: substituteAmount.measure?.quantity ?? null,
-      unit: substituteAmount.measure?.unit ?? null,
-      amountText: substituteAmount.amountText,
-      preparation: capitalizeText(formatPreparation(product, substituteAmount)) || null,
-      adaptedText: formatAdaptedText(product, substituteAmount, target, selectedProfiles),
-      tasteNote: rule.taste[1],
-      textureNote: rule.texture[1],
-      containsCommonAllergens: getCommonAllergens(product.ingredientKeys).contains,
-      isShopBought: product.isShopBought ?? false,
-      unsuitableChildIds: siblingProfiles
-        .filter(profile => !isProductSuitable(product, profile))
-        .map(profile => profile.childId),
+      product: {
+        id: `recipe-${food.key}`,
+        name,
+        ingredientKeys: [food, ...matches]
+          .filter(match => match.certainty === 'exact')
+          .map(match => match.key),
+        contents: food.contents,
+        isShopBought: !isBaseFood(food.key),
+      },
+      ...UNRATED,
+      amount: amount ? scaleServings(amount, scale, measures) : undefined,
     };
   });
+}
+
+/** Returns Option 1 and any Option 2. Each clears every warning on the target's part. */
+export function suggestSubstitutes(target: SwapTarget, context: SwapContext): SwapOption[] {
+  return rankRules(listRules(target, context), target.role, rule =>
+    isUsable(rule, target, context)
+  ).map(rule => createOption(rule, 'app', target, context));
+}
+
+/** Returns the usable options other than `suggestions`: the family's, the recipe's, then the rest. */
+export function listOtherOptions(
+  target: SwapTarget,
+  suggestions: SwapOption[],
+  context: SwapContext
+): SwapOption[] {
+  const createOptions = (rules: SubstituteRule[], source: SwapOption['source']): SwapOption[] =>
+    rules
+      .filter(rule => isUsable(rule, target, context))
+      .map(rule => createOption(rule, source, target, context));
+  const options = [
+    ...suggestions,
+    ...createOptions(listAlternativeRules(target, context), 'recipe'),
+    ...createOptions(sortRules(listRules(target, context), target.role), 'app'),
+  ];
+  return [
+    ...createOptions(
+      context.familyRules.filter(rule => rule.foodId === target.ruleSet.id),
+      'family'
+    ),
+    ...options
+      .filter((option, index) => options.findIndex(other => other.name === option.name) === index)
+      .slice(suggestions.length),
+  ];
 }

@@ -1,43 +1,163 @@
-import type { SwapChoices } from '@/schemas/recipe';
-import type { IngredientLine, Suggestion, SwapResult } from '@/schemas/swapResult';
+import type { ChildProfile } from '@/domain/children/childProfile';
+import { getToleratedFormId } from '@/domain/children/toleratedForms';
+import {
+  findSuspectsInFoods,
+  findSuspectsInLabels,
+  findSuspectsInText,
+} from '@/domain/diary/findSuspects';
+import type { SuspectedFood } from '@/domain/diary/suspectedFoods';
+import type { FoodKey } from '@/domain/foods/types';
+import type { ToleratedForm } from '@/schemas/allergy';
+import { getProductId, type SwapChoices, type SwapPreference } from '@/schemas/recipe';
 
-export interface ResolvedLine {
-  key: string;
-  line: IngredientLine;
-  /** The suggestion that replaces the line, or undefined when the line stays. */
-  chosenSuggestion: Suggestion | undefined;
+import type { PartSwap } from './checkLine';
+import { isDefinite } from './findWarnings';
+import { findKeepForms, isLadderPart } from './keptFoods';
+import { listOtherOptions, type SwapOption } from './suggestSubstitutes';
+import { filterPreferences } from './swapPreferences';
+import type { SwapContext } from './swapTarget';
+
+/** What becomes of a part. With `original`, `keep` and `ladder` it stays, with its warnings. */
+export type Selection =
+  { kind: 'option'; option: SwapOption } | { kind: 'omit' | 'original' | 'keep' | 'ladder' };
+
+export interface ChoiceInputs {
+  choices?: SwapChoices;
+  /** The options that a saved recipe had by default, by part key. */
+  savedDefaults?: SwapChoices;
+  /** The family's "Always use this" choices. They apply only to a recipe that is not yet saved. */
+  preferences?: SwapPreference[];
+  suspects?: SuspectedFood[];
+  /** The children who are eating, for their tolerated forms. */
+  profiles?: ChildProfile[];
+  ladderKey?: FoodKey | null;
 }
 
-/** Keys each line by its text and occurrence number, so that a key survives edits to other lines. */
-export function indexLines<TLine extends { text: string }>(lines: TLine[]): Map<string, TLine> {
-  const occurrenceCounts = new Map<string, number>();
-  return new Map(
-    lines.map(line => {
-      const occurrenceCount = (occurrenceCounts.get(line.text) ?? 0) + 1;
-      occurrenceCounts.set(line.text, occurrenceCount);
-      return [`${occurrenceCount}:${line.text}`, line];
-    })
+export interface ResolvedSwap extends PartSwap {
+  selection: Selection;
+  /** The forms under which the part can be kept. Empty when it cannot. */
+  keepForms: ToleratedForm[];
+  isLadderFood: boolean;
+  /** True when the parent's choice is no longer offered. */
+  hasLapsedChoice: boolean;
+}
+
+export const OMIT_CHOICE = 'omit';
+/** Declines the swap of a part that only may contain an allergen. */
+export const ORIGINAL_CHOICE = 'original';
+const KEEP_PREFIX = 'keep\n';
+
+/** The choice names its forms, so that it lapses when they are removed. */
+export function createKeepChoice(forms: ToleratedForm[]): string {
+  return KEEP_PREFIX + forms.map(getToleratedFormId).join('\n');
+}
+
+export function findOptionSuspects(
+  { rule: { product } }: SwapOption,
+  suspects: SuspectedFood[]
+): SuspectedFood[] {
+  if (suspects.length === 0) {
+    return [];
+  }
+  if (product.labels) {
+    return findSuspectsInLabels(suspects, product.labels);
+  }
+  return product.contents
+    ? findSuspectsInText(suspects, product.name)
+    : findSuspectsInFoods(suspects, product.ingredientKeys);
+}
+
+/** An option that does not suit a sibling, or that has a suspected food, needs the parent's own choice. */
+export function isPreselectable(option: SwapOption, suspects: SuspectedFood[]): boolean {
+  return (
+    option.unsuitableChildIds.length === 0 && findOptionSuspects(option, suspects).length === 0
   );
 }
 
-/**
- * Applies the `choices` that `result` still offers. Without one, a clash takes Option 1 and a
- * possible match stays as it is.
- */
-export function resolveChoices(result: SwapResult, choices: SwapChoices): ResolvedLine[] {
-  return [...indexLines(result.lines)].map(([key, line]) => {
-    const defaultSuggestion = line.state === 'clash' ? line.suggestions[0] : undefined;
-    const suggestion = line.suggestions.find(({ ruleId }) => ruleId === choices[key]);
-    return { key, line, chosenSuggestion: suggestion ?? defaultSuggestion };
-  });
+export function resolveSwap(
+  swap: PartSwap,
+  context: SwapContext,
+  inputs: ChoiceInputs
+): ResolvedSwap {
+  const { part, target, suggestions } = swap;
+  const {
+    choices = {},
+    savedDefaults = {},
+    preferences = [],
+    suspects = [],
+    profiles = [],
+    ladderKey,
+  } = inputs;
+  // Format 1 stored each part of "2 eggs plus 1 yolk" as a line of its own.
+  const partText = part.lineText.slice(part.start, part.end);
+  const choice =
+    choices[part.key] ?? (partText === part.lineText ? undefined : choices[`1:${partText}`]);
+  const isClash = part.warnings.some(isDefinite);
+  const formLists = findKeepForms(part, profiles);
+  const isLadderFood = ladderKey ? isLadderPart(part, ladderKey, context.selectedProfiles) : false;
+
+  function selectOption(predicate: (option: SwapOption) => boolean): Selection | undefined {
+    const option =
+      suggestions.find(predicate) ??
+      (target && listOtherOptions(target, suggestions, context).find(predicate));
+    return option ? { kind: 'option', option } : undefined;
+  }
+
+  function applyChoice(choiceId: string): Selection | undefined {
+    if (choiceId === OMIT_CHOICE) {
+      return { kind: 'omit' };
+    }
+    if (choiceId === ORIGINAL_CHOICE) {
+      return isClash ? undefined : { kind: 'original' };
+    }
+    if (!choiceId.startsWith(KEEP_PREFIX)) {
+      // An edit can change the line's role, and with it the rule but not the product.
+      return selectOption(option => getProductId(option.ruleId) === getProductId(choiceId));
+    }
+    const formIds = choiceId.split('\n');
+    const isAllowed = formLists.every(forms =>
+      forms.some(form => formIds.includes(getToleratedFormId(form)))
+    );
+    return formLists.length > 0 && isAllowed ? { kind: 'keep' } : undefined;
+  }
+
+  function preselect(): Selection | undefined {
+    if (isLadderFood) {
+      return { kind: 'ladder' };
+    }
+    const savedDefault = savedDefaults[part.key];
+    if (savedDefault === OMIT_CHOICE) {
+      return { kind: 'omit' };
+    }
+    const productIds = savedDefault
+      ? [getProductId(savedDefault)]
+      : (target ? filterPreferences(preferences, target) : []).map(({ productId }) => productId);
+    const isExpected = (option: SwapOption): boolean =>
+      productIds.includes(getProductId(option.ruleId)) && isPreselectable(option, suspects);
+    const isDefault = (option: SwapOption): boolean =>
+      option.source !== 'family' && isPreselectable(option, suspects);
+    return (
+      (productIds.length > 0 ? selectOption(isExpected) : undefined) ??
+      (isClash ? selectOption(isDefault) : undefined)
+    );
+  }
+
+  const chosenSelection = choice === undefined ? undefined : applyChoice(choice);
+  return {
+    ...swap,
+    selection: chosenSelection ?? preselect() ?? { kind: 'original' },
+    keepForms: formLists.flat(),
+    isLadderFood,
+    hasLapsedChoice: choice !== undefined && !chosenSelection,
+  };
 }
 
-/** A null `ruleId` removes the choice for `lineKey`. */
+/** A null `choice` removes the choice for `partKey`. */
 export function updateChoices(
   choices: SwapChoices,
-  lineKey: string,
-  ruleId: string | null
+  partKey: string,
+  choice: string | null
 ): SwapChoices {
-  const otherEntries = Object.entries(choices).filter(([key]) => key !== lineKey);
-  return Object.fromEntries(ruleId === null ? otherEntries : [...otherEntries, [lineKey, ruleId]]);
+  const otherEntries = Object.entries(choices).filter(([key]) => key !== partKey);
+  return Object.fromEntries(choice === null ? otherEntries : [...otherEntries, [partKey, choice]]);
 }

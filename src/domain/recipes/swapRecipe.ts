@@ -1,81 +1,67 @@
-import { parseAmount, type ParsedIngredient } from '@/domain/amounts/parseAmount';
+import type { Kitchen } from '@/domain/amounts/kitchen';
+import type { MeasureConventions } from '@/domain/amounts/scaleAmount';
 import type { Unit } from '@/domain/amounts/units';
-import { matchFoods } from '@/domain/foods/matchFoods';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
+import type { FamilyRule } from '@/domain/substitutes/familyRule';
 import { findRecipeRoles } from '@/domain/substitutes/inferRole';
-import type { UnitSystem } from '@/domain/substitutes/measureSubstitute';
 import type { DietaryProfile } from '@/domain/substitutes/types';
-import type { IngredientLine, LineWarning, SwapResult } from '@/schemas/swapResult';
+import type { LineClasses } from '@/schemas/recipe';
+import type { SwapResult } from '@/schemas/swapResult';
 
-import {
-  findHeadingWarnings,
-  findTitleWarnings,
-  findUnlistedWarnings,
-  getListCoverage,
-  type CheckedIngredient,
-} from './findUnlistedWarnings';
-import { findWarnings } from './findWarnings';
-import { getParsedRecipe } from './parseRecipeText';
-import { suggestSubstitutes, type SwapContext } from './suggestSubstitutes';
+import { checkHeading, checkIngredient, checkStep, type CheckedLine } from './checkLine';
+import { indexLines } from './indexLines';
+import { readLineParts } from './lineParts';
+import { checkLineParts } from './listedParts';
+import { parseRecipeText, type ParsedRecipe, type RecipeLine } from './parseRecipeText';
+import { createRecipeScope } from './resolveMentions';
+import type { SwapContext } from './swapTarget';
 
 export type { DietaryProfile };
+
+export interface SwapSettings {
+  kitchen?: Kitchen;
+  scale?: number;
+  lineClasses?: LineClasses;
+  familyRules?: FamilyRule[];
+}
+
+type UncheckedInputs = Pick<
+  SwapResult,
+  'uncheckedAllergies' | 'uncheckedChildIds' | 'unresolvedTerms'
+>;
+
+/** A recipe with its warnings and options. `adaptRecipe` applies the choices to it. */
+export interface RecipeCheck
+  extends Omit<ParsedRecipe, 'title' | 'lines' | 'steps'>, UncheckedInputs {
+  title: CheckedLine | null;
+  lines: CheckedLine[];
+  steps: CheckedLine[];
+  context: SwapContext;
+}
 
 const IMPERIAL_UNITS: Unit[] = ['cup', 'oz', 'lb', 'fl oz'];
 const METRIC_UNITS: Unit[] = ['g', 'kg', 'ml', 'l'];
 /** Bounds the text that is searched for role patterns once for each line of a section. */
 const MAX_HEADING_SEARCH_LENGTH = 80;
 
-function checkIngredient(text: string, profiles: DietaryProfile[]): CheckedIngredient {
-  const analysis = matchFoods(text);
-  return { ...parseAmount(text), analysis, warnings: findWarnings(analysis, profiles) };
-}
-
-function detectUnitSystem(ingredients: ParsedIngredient[]): UnitSystem {
+function detectUnitSystem(lines: RecipeLine[]): MeasureConventions['unitSystem'] {
   const countLines = (units: Unit[]): number =>
-    ingredients.filter(({ amount }) => amount?.unit && units.includes(amount.unit)).length;
+    lines.filter(({ ingredient: { amount } }) => amount?.unit && units.includes(amount.unit))
+      .length;
   return countLines(IMPERIAL_UNITS) > countLines(METRIC_UNITS) ? 'imperial' : 'metric';
 }
 
-function getWarningState(warnings: LineWarning[]): 'clash' | 'possible' | null {
-  if (warnings.length === 0) {
-    return null;
-  }
-  return warnings.some(warning => warning.level === 'contains') ? 'clash' : 'possible';
+function hasSeparatedEggs({ lines, steps }: ParsedRecipe): boolean {
+  const namesYolks = (line: RecipeLine): boolean =>
+    line.analysis.matches.some(({ key }) => key === 'eggYolk');
+  return (
+    steps.some(namesYolks) &&
+    !lines.some(namesYolks) &&
+    steps.some(step => /\bseparat|\b(?:whisk|beat|whip)\b[^.]{0,30}\bwhites\b/i.test(step.text))
+  );
 }
 
-function createIngredientLine(
-  { amount, name, analysis, warnings }: CheckedIngredient,
-  heading: string,
-  context: SwapContext
-): IngredientLine {
-  return {
-    text: analysis.text,
-    state: getWarningState(warnings) ?? (analysis.isRecognized ? 'noMatch' : 'unrecognized'),
-    qty: amount?.quantity ?? null,
-    unit: amount?.unit ?? null,
-    name,
-    hasUnrecognizedText: !analysis.isRecognized,
-    warnings,
-    suggestions: warnings.length > 0 ? suggestSubstitutes(analysis, heading, context) : [],
-  };
-}
-
-function createHeadingLine(text: string, warnings: LineWarning[]): IngredientLine {
-  return {
-    text,
-    state: 'heading',
-    qty: null,
-    unit: null,
-    name: text,
-    hasUnrecognizedText: false,
-    warnings,
-    suggestions: [],
-  };
-}
-
-function getUncheckedInputs(
-  profiles: DietaryProfile[]
-): Pick<SwapResult, 'uncheckedAllergies' | 'uncheckedChildIds' | 'unresolvedTerms'> {
+function getUncheckedInputs(profiles: DietaryProfile[]): UncheckedInputs {
   const unresolvedTerms = profiles
     .flatMap(profile => profile.allergies)
     .flatMap(allergy => (allergy.confirmed ? resolveAllergen(allergy).unresolvedTerms : []));
@@ -94,52 +80,62 @@ function getUncheckedInputs(
 
 /**
  * Checks pasted text against the confirmed allergies of `selectedProfiles`, and suggests substitutes
- * that suit all of them. `siblingProfiles` only fill each suggestion's `unsuitableChildIds`.
+ * that suit all of them. `siblingProfiles` only fill each option's `unsuitableChildIds`.
  */
 export function swapRecipe(
   text: string,
   selectedProfiles: DietaryProfile[],
-  siblingProfiles: DietaryProfile[]
-): SwapResult {
-  const recipe = getParsedRecipe(text);
-  const { title, isTitleCertain, steps } = recipe;
-  const checkedLines = recipe.lines.map(line => ({
-    text: line.text,
-    ingredient: line.isHeading ? null : checkIngredient(line.text, selectedProfiles),
-  }));
-  const ingredients = checkedLines.flatMap(line => line.ingredient ?? []);
-  const coverage = getListCoverage(recipe, ingredients);
+  siblingProfiles: DietaryProfile[],
+  { kitchen = 'uk', scale = 1, lineClasses, familyRules = [] }: SwapSettings = {}
+): RecipeCheck {
+  const recipe = parseRecipeText(text, lineClasses);
+  const { title, steps } = recipe;
+  const lineContext = { profiles: selectedProfiles, hasSeparatedEggs: hasSeparatedEggs(recipe) };
+  const names = [title?.text ?? ''];
+  let heading = '';
+
+  const entries = [...indexLines(recipe.lines)].map(([lineKey, line]) => {
+    const reading = line.lineClass === 'ingredient' ? readLineParts(line, kitchen) : null;
+    const name = reading ? reading.label.replace(/: ?$/, '') : line.text;
+    if (name !== '') {
+      names.push(name);
+      heading = line.lineClass === 'metadata' ? heading : name.slice(0, MAX_HEADING_SEARCH_LENGTH);
+    }
+    const parts = reading ? checkLineParts(reading, { ...lineContext, lineKey, heading }) : [];
+    return { line, reading, parts };
+  });
+
+  const scope = createRecipeScope(
+    entries.flatMap(entry => entry.parts),
+    names,
+    steps,
+    selectedProfiles
+  );
+  const ingredientLines = recipe.lines.filter(line => line.lineClass === 'ingredient');
   const context: SwapContext = {
     selectedProfiles,
     siblingProfiles,
     recipeRoles: findRecipeRoles(
-      title ?? '',
-      ingredients.map(({ analysis }) => analysis.text),
-      steps
+      title?.text ?? '',
+      ingredientLines.map(line => line.text),
+      steps.map(step => step.text)
     ),
-    unitSystem: detectUnitSystem(ingredients),
+    measures: { unitSystem: detectUnitSystem(ingredientLines), kitchen },
+    scale,
+    familyRules,
   };
-
-  const lines: IngredientLine[] = [];
-  let heading = '';
-  for (const line of checkedLines) {
-    if (line.ingredient) {
-      lines.push(createIngredientLine(line.ingredient, heading, context));
-    } else {
-      heading = line.text.slice(0, MAX_HEADING_SEARCH_LENGTH);
-      const warnings = findHeadingWarnings(line.text, coverage, selectedProfiles);
-      lines.push(createHeadingLine(line.text, warnings));
-    }
-  }
+  const lines = entries.map(({ line, reading, parts }) =>
+    reading
+      ? checkIngredient({ ...line, analysis: reading.analysis }, parts, scope, context)
+      : checkHeading(line, scope)
+  );
 
   return {
-    title,
-    titleWarnings: findTitleWarnings(title ?? '', isTitleCertain, coverage, selectedProfiles),
+    ...recipe,
+    title: title && checkHeading(title, scope),
     lines,
-    method: steps.map(step => ({
-      text: step,
-      warnings: findUnlistedWarnings(step, coverage, selectedProfiles),
-    })),
+    steps: steps.map(step => checkStep(step, scope, scale !== 1)),
+    context,
     ...getUncheckedInputs(selectedProfiles),
   };
 }

@@ -29,10 +29,10 @@ const LINE_ROLE_PATTERNS: RolePatterns = {
   friedEgg: /\b(?:fried|poached)\b/i,
   frying: /\b(?:fry(?:ing)?|saut[eé]\w*|for cooking|searing|roasting)/i,
   glaze: /\b(?:glaz(?:e|ing)|brush(?:ing)?|wash|beaten with)\b/i,
-  greasing: /\b(?:greas(?:e|ing)|for (?:the )?(?:tin|pan|dish|tray))/i,
+  greasing: /\b(?:greas(?:e|ing)|for (?:the )?(?:\w+ )?(?:tin|pan|dish|tray))/i,
   icing: /\b(?:icing|frosting|buttercream)\b/i,
   melted: /\bmelted\b/i,
-  pastry: /\b(?:cold|chilled|frozen|pastry)\b/i,
+  pastry: /\bpastry\b/i,
   spreading: /\b(?:spreading|to spread|to serve|for serving)\b/i,
   thickener: /\b(?:thicken(?:ing)?|roux|slurry)\b/i,
   whipping: /\b(?:whipped|for whipping|to whip|peaks?|chilled|cold)\b/i,
@@ -74,6 +74,8 @@ const METHOD_ROLE_PATTERNS: RolePatterns = {
 };
 
 const FLOUR_PATTERN = /\b(?:flour|oats|ground almonds|cocoa|mix)\b/i;
+const COLD_FAT_PATTERN =
+  /\b(?:cold|chilled|frozen) (?:\w+ )?butter|\bbutter\W+(?:very )?(?:cold|chilled|frozen)/i;
 const SWEETENER_PATTERN = /\b(?:sugar|syrup|honey|chocolate)\b/i;
 const RAISING_AGENT_PATTERN = /\b(?:baking (?:powder|soda)|bicarb\w*|self[ -]ra?ising|cake mix)\b/i;
 const YEAST_PATTERN =
@@ -98,6 +100,9 @@ function findIngredientRoles(ingredientTexts: string[]): Role[] {
   const roles: Role[] = [];
   if (RAISING_AGENT_PATTERN.test(text)) {
     roles.push('leavening', 'baking');
+  }
+  if (FLOUR_PATTERN.test(text) && COLD_FAT_PATTERN.test(text)) {
+    roles.push('pastry');
   }
   if (YEAST_PATTERN.test(text)) {
     roles.push('bread', 'baking');

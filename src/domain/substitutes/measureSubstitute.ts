@@ -1,18 +1,17 @@
 import { formatAmount, formatMeasure, formatRatio } from '@/domain/amounts/formatAmount';
-import type { Amount } from '@/domain/amounts/parseAmount';
+import { createAmount, evaluateExpression, type Amount } from '@/domain/amounts/parseAmount';
 import {
   convertMeasure,
   getTotalMeasure,
   multiplyMeasure,
   roundMeasure,
   roundSpoons,
-  scaleAmount,
+  scaleInSystem,
+  type MeasureConventions,
 } from '@/domain/amounts/scaleAmount';
 import { getDimension, getUnitSize, type Measure, type Unit } from '@/domain/amounts/units';
 
 import type { Component, Product, RuleSet, SubstituteRule } from './types';
-
-export type UnitSystem = 'metric' | 'imperial';
 
 export interface SubstituteAmount {
   /** Null when the line has no usable amount, and `amountText` is the ratio in words. */
@@ -48,37 +47,39 @@ const PACKAGE_UNITS = new Set<Unit | null>([
 /** Shows the proportions of a home-made product when the line's amount is unknown. */
 const REFERENCE_BATCH: Measure = { quantity: 6, quantityMax: null, unit: 'tbsp' };
 
-function createAmount(measure: Measure): Amount {
-  return { ...measure, secondaryAmount: null, packageSize: null };
+/** Converts a measure of the rule data, which has 15 ml tablespoons, to the cook's units. */
+function convertToSystem(measure: Measure, { unitSystem, kitchen }: MeasureConventions): Measure {
+  const { unit } = measure;
+  if (unit === 'tbsp') {
+    return multiplyMeasure(measure, getUnitSize(unit) / getUnitSize(unit, kitchen));
+  }
+  return unitSystem === 'imperial' && (unit === 'g' || unit === 'ml')
+    ? roundMeasure(convertMeasure(measure, unit === 'g' ? 'oz' : 'cup', kitchen), kitchen)
+    : measure;
 }
 
-/** Converts a measure that the engine introduced, such as the weight of a banana, to `unitSystem`. */
-function convertToSystem(measure: Measure, unitSystem: UnitSystem): Measure {
-  if (unitSystem === 'metric') {
-    return measure;
-  }
-  if (measure.unit === 'g') {
-    return roundMeasure(convertMeasure(measure, 'oz'));
-  }
-  return measure.unit === 'ml' ? roundMeasure(convertMeasure(measure, 'cup')) : measure;
-}
-
-function roundInSystem(measure: Measure, unitSystem: UnitSystem): Measure {
-  const isSpoon = measure.unit === 'tbsp' || measure.unit === 'tsp';
-  const rounded = isSpoon ? roundSpoons(measure) : roundMeasure(measure);
-  return rounded.unit === 'cup'
-    ? scaleInSystem(createAmount(measure), 1, unitSystem)
-    : convertToSystem(rounded, unitSystem);
+function roundInSystem(ruleMeasure: Measure, measures: MeasureConventions): Measure {
+  const measure = convertToSystem(ruleMeasure, measures);
+  const round = measure.unit === 'tbsp' || measure.unit === 'tsp' ? roundSpoons : roundMeasure;
+  const rounded = round(measure, measures.kitchen);
+  return rounded.unit === 'cup' ? scaleInSystem(createAmount(measure), 1, measures) : rounded;
 }
 
 /** Converts `amount` to a form that applies to a substitute, or returns null when there is none. */
 export function resolveAmount(
   amount: Amount,
   ruleSet: RuleSet,
-  unitSystem: UnitSystem
+  measures: MeasureConventions
 ): Amount | null {
+  if (amount.expression) {
+    const first = resolveAmount(amount.expression.first, ruleSet, measures);
+    return first && evaluateExpression({ ...amount.expression, first });
+  }
   if (getDimension(amount.unit) !== 'count') {
-    return amount;
+    // The "1 stick" of "½ cup (1 stick)" measures only the original food.
+    return getDimension(amount.secondaryAmount?.unit ?? null) === 'count'
+      ? { ...amount, secondaryAmount: null }
+      : amount;
   }
   if (ruleSet.isCountable) {
     return createAmount(multiplyMeasure(amount, 1));
@@ -95,7 +96,7 @@ export function resolveAmount(
   }
   if (unitMeasure) {
     const total = { ...multiplyMeasure(amount, unitMeasure.quantity), unit: unitMeasure.unit };
-    return createAmount(convertToSystem(total, unitSystem));
+    return createAmount(convertToSystem(total, measures));
   }
   if (amount.unit === 'slice') {
     return ruleSet.isSliceable ? amount : null;
@@ -116,42 +117,33 @@ export function isMeasuredByComponents({ portionSize }: Product): boolean {
   return portionSize !== undefined;
 }
 
-/** Scaling turns many tablespoons into cups, for which a metric recipe uses millilitres. */
-function scaleInSystem(amount: Amount, ratio: number, unitSystem: UnitSystem): Amount {
-  const scaled = scaleAmount(amount, ratio);
-  const hasNewCups = scaled.unit === 'cup' && amount.unit !== 'cup';
-  return hasNewCups && unitSystem === 'metric'
-    ? { ...scaled, ...roundMeasure(convertMeasure(multiplyMeasure(amount, ratio), 'ml')) }
-    : scaled;
-}
-
 function measureComponent(
   component: Component,
   product: Product,
   total: Measure,
-  unitSystem: UnitSystem
+  measures: MeasureConventions
 ): Measure {
   if ('fraction' in component) {
-    return scaleInSystem(createAmount(total), component.fraction, unitSystem);
+    return scaleInSystem(createAmount(total), component.fraction, measures);
   }
   const { portionSize = getUnitSize('cup') } = product;
-  const factor = (component.quantity * getUnitSize(total.unit)) / portionSize;
-  return roundInSystem({ ...multiplyMeasure(total, factor), unit: component.unit }, unitSystem);
+  const factor = (component.quantity * getUnitSize(total.unit, measures.kitchen)) / portionSize;
+  return roundInSystem({ ...multiplyMeasure(total, factor), unit: component.unit }, measures);
 }
 
 function measureKnownAmount(
   rule: SubstituteRule,
   amount: Amount,
-  unitSystem: UnitSystem
+  measures: MeasureConventions
 ): SubstituteAmount {
   const { product, ratio = 1, volumeRatio = ratio } = rule;
   const factor = getDimension(amount.unit) === 'mass' ? ratio : volumeRatio;
-  const total = scaleInSystem(amount, factor, unitSystem);
+  const total = scaleInSystem(amount, factor, measures);
   // Components scale from the unrounded total, so that rounding errors do not add up.
   const batch = getMeasureSize(amount) === null ? REFERENCE_BATCH : multiplyMeasure(amount, factor);
   const components = (product.components ?? []).map(component => ({
     name: component.name,
-    measure: measureComponent(component, product, batch, unitSystem),
+    measure: measureComponent(component, product, batch, measures),
   }));
   const mainComponent = isMeasuredByComponents(product) ? components[0] : undefined;
   return {
@@ -166,17 +158,15 @@ export function measureSubstitute(
   rule: SubstituteRule,
   ruleSet: RuleSet,
   amount: Amount | null,
-  unitSystem: UnitSystem
+  measures: MeasureConventions
 ): SubstituteAmount {
   if (amount) {
-    return measureKnownAmount(rule, amount, unitSystem);
+    return measureKnownAmount(rule, amount, measures);
   }
 
   const item = ruleSet.itemName === undefined ? undefined : ruleSet.unitMeasures?.item;
-  const batch = item
-    ? convertToSystem({ ...item, quantityMax: null }, unitSystem)
-    : REFERENCE_BATCH;
-  const { amountText, componentTexts } = measureKnownAmount(rule, createAmount(batch), unitSystem);
+  const batch = item ? convertToSystem({ ...item, quantityMax: null }, measures) : REFERENCE_BATCH;
+  const { amountText, componentTexts } = measureKnownAmount(rule, createAmount(batch), measures);
   return {
     measure: null,
     amountText: item

@@ -2,12 +2,29 @@ import type { Role, SubstituteRule } from './types';
 
 const MIN_SECOND_OPTION_SCORE_RATIO = 0.8;
 
+/** The ratings of a rule that the recipe or the family supplies, and that is never ranked. */
+export const UNRATED: Pick<SubstituteRule, 'taste' | 'texture'> = {
+  taste: [0, ''],
+  texture: [0, ''],
+};
+
 function getScore({ taste: [tasteScore], texture: [textureScore] }: SubstituteRule): number {
   return (tasteScore + textureScore) / 2;
 }
 
 function compareScores(first: SubstituteRule, second: SubstituteRule): number {
   return getScore(second) - getScore(first);
+}
+
+/** Returns the `rules` that work in `role`, best first. */
+export function sortRules(
+  rules: readonly SubstituteRule[],
+  role: Role | undefined
+): SubstituteRule[] {
+  return [
+    ...rules.filter(rule => role && rule.roles?.includes(role)).sort(compareScores),
+    ...rules.filter(rule => !rule.roles).sort(compareScores),
+  ];
 }
 
 /**
@@ -19,10 +36,7 @@ export function rankRules(
   role: Role | undefined,
   isUsable: (rule: SubstituteRule) => boolean = () => true
 ): SubstituteRule[] {
-  const rankedRules = [
-    ...rules.filter(rule => role && rule.roles?.includes(role)).sort(compareScores),
-    ...rules.filter(rule => !rule.roles).sort(compareScores),
-  ];
+  const rankedRules = sortRules(rules, role);
   const bestIndex = rankedRules.findIndex(isUsable);
   const best = rankedRules[bestIndex];
   if (!best) {

@@ -1,33 +1,42 @@
 import { findAllergenMatch } from '@/domain/foods/findAllergenMatch';
+import { getFoodContents } from '@/domain/foods/foodContents';
 import { isKindOf } from '@/domain/foods/foodGraph';
 import { matchFoods } from '@/domain/foods/matchFoods';
-import { memoize } from '@/domain/foods/memoize';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
-import { canContainAllergen } from '@/domain/foods/screenFoods';
-import type { FoodKey, TextAnalysis } from '@/domain/foods/types';
-import type { Allergen } from '@/schemas/allergenKeys';
+import {
+  canContainAllergen,
+  collectCommonAllergens,
+  getMatchReason,
+} from '@/domain/foods/screenFoods';
+import type { TextAnalysis } from '@/domain/foods/types';
+import { checkLabelReading, findLabelAllergens } from '@/domain/labels/checkLabel';
+import { getAllergenId, type Allergen, type CommonAllergenKey } from '@/schemas/allergenKeys';
 
+import { AGE_LIMITS, MAX_USUAL_FEED_AGE_IN_MONTHS } from './ageLimits';
 import type { DietaryProfile, Product } from './types';
-
-/** Ground and blended nuts have their own catalog keys, so the nut keys here mean whole nuts. */
-const AGE_LIMITS: { foodKey: FoodKey; minAgeInMonths: number }[] = [
-  { foodKey: 'honey', minAgeInMonths: 12 }, // Infant botulism
-  { foodKey: 'riceDrink', minAgeInMonths: 60 }, // Arsenic
-  { foodKey: 'treeNuts', minAgeInMonths: 60 }, // Choking
-  { foodKey: 'peanut', minAgeInMonths: 60 }, // Choking
-];
 
 /** Returns every text in which `product` names a food. */
 export function getProductTexts({ name, components = [], instruction = '' }: Product): string[] {
   return [name, ...components.map(component => component.name), instruction];
 }
 
-const analyzeProductTexts = memoize((product: Product): TextAnalysis =>
-  matchFoods(getProductTexts(product).join('; '))
-);
+interface Screening {
+  analysis: TextAnalysis;
+  resultsByAllergenId: Map<string, boolean>;
+}
 
-function canProductContain(product: Product, allergen: Allergen): boolean {
-  const { ingredientKeys, possibleKeys = [], isShopBought } = product;
+/** Weak, because the products of one recipe or family are created at run time. */
+const screenings = new WeakMap<Product, Screening>();
+
+function screenProduct(product: Product, analysis: TextAnalysis, allergen: Allergen): boolean {
+  const { ingredientKeys, possibleKeys = [], contents, labels, isShopBought } = product;
+  if (labels) {
+    const results = labels.map(label => checkLabelReading(label, [allergen]));
+    return results[0]?.verdict !== 'noMatch' || results.some(result => result.warnings.length > 0);
+  }
+  if (contents && getMatchReason(contents, resolveAllergen(allergen))) {
+    return true;
+  }
   if (canContainAllergen([...ingredientKeys, ...possibleKeys], allergen)) {
     return true;
   }
@@ -39,13 +48,30 @@ function canProductContain(product: Product, allergen: Allergen): boolean {
 
   // Matching the product's text covers unresolved free text, and an allergy to a dish such as
   // bread.
-  return findAllergenMatch(analyzeProductTexts(product), allergen)?.level === 'contains';
+  return findAllergenMatch(analysis, allergen)?.level === 'contains';
+}
+
+function canProductContain(product: Product, allergen: Allergen): boolean {
+  const screening = screenings.get(product) ?? {
+    analysis: matchFoods(getProductTexts(product).join('; ')),
+    resultsByAllergenId: new Map(),
+  };
+  screenings.set(product, screening);
+  const allergenId = getAllergenId(allergen);
+  const result =
+    screening.resultsByAllergenId.get(allergenId) ??
+    screenProduct(product, screening.analysis, allergen);
+  screening.resultsByAllergenId.set(allergenId, result);
+  return result;
 }
 
 function isBelowAgeLimit(product: Product, ageInMonths: number): boolean {
-  return AGE_LIMITS.some(
-    ({ foodKey, minAgeInMonths }) =>
-      ageInMonths < minAgeInMonths && product.ingredientKeys.some(key => isKindOf(key, foodKey))
+  return (
+    ageInMonths < (product.minAgeInMonths ?? 0) ||
+    AGE_LIMITS.some(
+      ({ foodKey, minAgeInMonths }) =>
+        ageInMonths < minAgeInMonths && product.ingredientKeys.some(key => isKindOf(key, foodKey))
+    )
   );
 }
 
@@ -54,8 +80,23 @@ export function isProductSuitable(
   product: Product,
   { ageInMonths, allergies }: DietaryProfile
 ): boolean {
+  if (product.isUsualFeed) {
+    return ageInMonths !== null && ageInMonths <= MAX_USUAL_FEED_AGE_IN_MONTHS;
+  }
   if (ageInMonths !== null && isBelowAgeLimit(product, ageInMonths)) {
     return false;
   }
   return !allergies.some(allergy => canProductContain(product, allergy));
+}
+
+export function getProductAllergens({
+  ingredientKeys,
+  contents,
+  labels,
+}: Product): CommonAllergenKey[] {
+  if (labels) {
+    return [...new Set(labels.flatMap(label => findLabelAllergens(label).contains))];
+  }
+  return collectCommonAllergens(contents ? [contents] : ingredientKeys.map(getFoodContents))
+    .contains;
 }

@@ -1,5 +1,7 @@
+import type { Amount } from '@/domain/amounts/parseAmount';
 import type { Unit } from '@/domain/amounts/units';
-import type { FoodKey } from '@/domain/foods/types';
+import type { FoodContents, FoodKey } from '@/domain/foods/types';
+import type { LabelReading } from '@/domain/labels/readLabel';
 import type { Allergen } from '@/schemas/allergenKeys';
 
 /** What a food does in a recipe. */
@@ -36,6 +38,8 @@ export type Component = { name: string } & ({ fraction: number } | FixedMeasure)
 
 /** A food that can be offered as a substitute. */
 export interface Product {
+  /** Identifies the product in a stored choice. Default: `name`. */
+  id?: string;
   /** As written inside a sentence. It names the base: "oat drink", never "plant milk". */
   name: string;
   /** The name of one item of a countable product. */
@@ -43,6 +47,14 @@ export interface Product {
   ingredientKeys: readonly FoodKey[];
   /** Ingredients that some brands add, beyond those that the catalog lists. */
   possibleKeys?: readonly FoodKey[];
+  /** The contents of a food that no catalog key describes, such as milk-free stock. */
+  contents?: FoodContents;
+  /** One pack's ingredient list, followed by any scanned labels. Screening reads them in place of the keys. */
+  labels?: LabelReading[];
+  unrecognizedIngredients?: readonly string[];
+  /** True for the feed that a baby already has, which needs no screening. */
+  isUsualFeed?: boolean;
+  minAgeInMonths?: number;
   /** True when the product, or a component, has an ingredient list that varies by brand. */
   isShopBought?: boolean;
   components?: readonly Component[];
@@ -67,6 +79,11 @@ export interface SubstituteRule {
   ratio?: number;
   /** Replaces `ratio` for an amount that is not a weight. */
   volumeRatio?: number;
+  /**
+   * Replaces the ratios. `listed` is the line's amount in any unit, and with `pack` the product's
+   * own instructions give the amount.
+   */
+  amount?: Amount | 'listed' | 'pack';
   /** The largest workable quantity of the original food, in grams or millilitres. */
   maxQuantity?: number;
 }

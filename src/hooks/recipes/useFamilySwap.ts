@@ -1,15 +1,29 @@
 import { useState } from 'react';
 
+import { getKitchen } from '@/domain/amounts/kitchen';
 import { swapForFamily, type FamilySwap, type SwapInputs } from '@/domain/recipes/swapForFamily';
 
 import { useChildProfiles } from '../useFamily';
 import { useServices } from '../useServices';
 
-/** Checks a recipe against the current allergies, again only when they or the inputs change. */
-export function useFamilySwap({ rawText, childId, siblingIds }: SwapInputs): FamilySwap {
-  const { clock } = useServices();
+/** The returned function checks a recipe against the current allergies, in this region's words. */
+export function useSwapForFamily(): (inputs: SwapInputs) => FamilySwap {
+  const { clock, deviceInfo } = useServices();
   const profiles = useChildProfiles();
-  // The time is used only to compute ages, and a stale age can only exclude a substitute.
   const [now] = useState(() => clock.getNow());
-  return swapForFamily({ rawText, childId, siblingIds }, profiles, now);
+  const kitchen = getKitchen(deviceInfo.regionCode);
+  return inputs => swapForFamily({ ...inputs, kitchen }, profiles, now);
+}
+
+/** Checks a recipe, again only when the allergies or the inputs change. */
+export function useFamilySwap({
+  rawText,
+  childId,
+  siblingIds,
+  lineClasses,
+  familyRules,
+  scale,
+}: SwapInputs): FamilySwap {
+  const swapRecipe = useSwapForFamily();
+  return swapRecipe({ rawText, childId, siblingIds, lineClasses, familyRules, scale });
 }

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { createRequiredLineSchema } from './fields';
+import { SUBSTITUTE_AMOUNTS } from '../recipe';
 
 export type RecipeSizeProblem = 'tooManyCharacters' | 'tooManyLines';
 
@@ -53,8 +54,10 @@ export function createSwapFormSchema(
 
 export interface RecipeFormValues {
   title: string;
-  siblingIds: string[];
+  childIds: string[];
+  photoNames: string[];
   rawText: string;
+  notes: string;
 }
 
 export function createRecipeFormSchema(
@@ -62,7 +65,9 @@ export function createRecipeFormSchema(
 ): z.ZodType<RecipeFormValues, RecipeFormValues> {
   return z.object({
     title: createRequiredLineSchema(() => t('recipes.editor.nameRequired')),
-    siblingIds: z.array(z.string()),
+    childIds: swapFieldsSchema.shape.childIds,
+    photoNames: z.array(z.string()),
+    notes: z.string().trim(),
     rawText: z
       .string()
       .trim()
@@ -74,3 +79,15 @@ export function createRecipeFormSchema(
       }),
   });
 }
+
+export const substituteFormSchema = z.object({
+  name: createRequiredLineSchema(() => t('recipes.substitute.nameRequired')),
+  ingredientsText: z
+    .string()
+    .trim()
+    .min(1, { error: () => t('recipes.substitute.ingredientsRequired') }),
+  amount: z.enum(SUBSTITUTE_AMOUNTS),
+  barcode: z.string().nullable(),
+});
+
+export type SubstituteFormValues = z.infer<typeof substituteFormSchema>;

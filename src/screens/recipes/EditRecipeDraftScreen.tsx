@@ -14,9 +14,7 @@ export function EditRecipeDraftScreen({
     <RecipeForm
       recipe={route.params}
       submitLabel={t('recipes.editor.apply')}
-      onSubmit={values =>
-        navigation.popTo('SwapResult', { ...route.params, ...values, isEdited: true })
-      }
+      onSubmit={draft => navigation.popTo('SwapResult', { ...draft, isEdited: true })}
     />
   );
 }

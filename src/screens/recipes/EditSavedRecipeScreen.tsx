@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormLoader } from '@/components/templates/FormLoader';
-import { swapForFamily } from '@/domain/recipes/swapForFamily';
-import { useChildProfiles } from '@/hooks/useFamily';
+import { toSavedResult } from '@/domain/recipes/savedResult';
+import { buildMove } from '@/domain/records/recordChanges';
+import { useSwapForFamily } from '@/hooks/recipes/useFamilySwap';
 import { useRecordEditor, type ExistingRecordEditor } from '@/hooks/useRecordEditor';
-import { useServices } from '@/hooks/useServices';
-import type { RecipeFormValues } from '@/schemas/forms/recipeForm';
+import type { RecipeDraft } from '@/schemas/recipe';
 import type { ScreenProps } from '@/screens/routes';
 
 import { RecipeForm } from './RecipeForm';
@@ -16,23 +16,27 @@ export function EditSavedRecipeScreen({
   route,
 }: ScreenProps<'EditSavedRecipe'>): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const profiles = useChildProfiles();
+  const swapRecipe = useSwapForFamily();
   const { childId, recipeId } = route.params;
   const state = useRecordEditor('recipe', { id: recipeId, childId });
 
   async function saveRecipe(
     editor: ExistingRecordEditor<'recipe'>,
-    values: RecipeFormValues
+    draft: RecipeDraft
   ): Promise<void> {
     const recipe = editor.record;
-    // A rename keeps the saved result, so that it does not clear the recipe's "changed" mark.
-    const isRename =
-      values.rawText === recipe.rawText && values.siblingIds.join() === recipe.siblingIds.join();
-    const { result } = isRename
-      ? recipe
-      : swapForFamily({ ...recipe, ...values }, profiles, clock.getNow());
-    await editor.saveRecord({ ...recipe, ...values, result });
+    const isMoved = draft.childId !== recipe.childId;
+    // Any other edit keeps the saved result, so that it does not clear the recipe's "changed" mark.
+    const hasNewInputs =
+      isMoved ||
+      draft.rawText !== recipe.rawText ||
+      draft.siblingIds.join() !== recipe.siblingIds.join();
+    const result = hasNewInputs ? toSavedResult(swapRecipe(draft).check) : recipe.result;
+    const { title, rawText, notes, photoNames, siblingIds, choices } = draft;
+    await editor.saveRecord(
+      { ...recipe, title, rawText, notes, photoNames, siblingIds, choices, result },
+      isMoved ? [buildMove(editor.id, draft.childId)] : []
+    );
     navigation.goBack();
   }
 
@@ -42,7 +46,7 @@ export function EditSavedRecipeScreen({
         <RecipeForm
           recipe={editor.record}
           submitLabel={t('recipes.editor.save')}
-          onSubmit={values => saveRecipe(editor, values)}
+          onSubmit={draft => saveRecipe(editor, draft)}
         />
       )}
     </FormLoader>

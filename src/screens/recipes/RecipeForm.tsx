@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { MultiChoiceField } from '@/components/molecules/fields/MultiChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { PhotoListField } from '@/components/organisms/photos/PhotoListField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
+import { carryChoices } from '@/domain/recipes/carryChoices';
 import { findSizeProblem } from '@/domain/recipes/recipeLimits';
-import { useChildProfile, useChildProfiles } from '@/hooks/useFamily';
+import { assignOwner } from '@/domain/recipes/swapForFamily';
+import { useChildProfiles } from '@/hooks/useFamily';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createRecipeFormSchema, type RecipeFormValues } from '@/schemas/forms/recipeForm';
 import type { RecipeDraft } from '@/schemas/recipe';
@@ -15,34 +18,63 @@ const TEXT_AREA_HEIGHT = 360;
 interface RecipeFormProps {
   recipe: RecipeDraft;
   submitLabel: string;
-  onSubmit: (values: RecipeFormValues) => Promise<void> | void;
+  onSubmit: (editedRecipe: RecipeDraft) => Promise<void> | void;
 }
 
 export function RecipeForm({ recipe, submitLabel, onSubmit }: RecipeFormProps): ReactNode {
   const { t } = useTranslation();
-  const { childId, title, siblingIds, rawText } = recipe;
-  const { name } = useChildProfile(childId).child;
-  const siblingOptions = useChildProfiles()
-    .filter(({ child }) => child.id !== childId)
-    .map(({ child }) => ({ value: child.id, label: child.name }));
-  const form = useZodForm(createRecipeFormSchema(findSizeProblem), { title, siblingIds, rawText });
+  const { id, childId, siblingIds, title, rawText, notes, photoNames } = recipe;
+  const childOptions = useChildProfiles().map(({ child }) => ({
+    value: child.id,
+    label: child.name,
+  }));
+  const form = useZodForm(createRecipeFormSchema(findSizeProblem), {
+    title,
+    rawText,
+    notes,
+    photoNames,
+    childIds: [childId, ...siblingIds],
+  });
+
+  function submitValues({ childIds, ...values }: RecipeFormValues): Promise<void> | void {
+    const choices =
+      values.rawText === rawText ? recipe.choices : carryChoices(recipe, values.rawText);
+    // A deleted sibling stays listed in case it is restored, but cannot own the recipe.
+    const ownerId = childIds.includes(childId)
+      ? childId
+      : childOptions.find(({ value }) => childIds.includes(value))?.value;
+    const eaterIds = ownerId ? childIds : [childId, ...childIds];
+    return onSubmit({
+      ...recipe,
+      ...values,
+      ...assignOwner(eaterIds, ownerId ?? childId),
+      choices,
+    });
+  }
 
   return (
     <FormTemplate
       title={t('recipes.result.edit')}
       form={form}
       submitLabel={submitLabel}
-      onSubmit={onSubmit}
+      onSubmit={submitValues}
     >
       <TextField control={form.control} name='title' label={t('recipes.editor.name')} />
-      {siblingOptions.length > 0 && (
+      {childOptions.length > 1 && (
         <MultiChoiceField
           control={form.control}
-          name='siblingIds'
-          label={t('recipes.editor.siblings', { name })}
-          options={siblingOptions}
+          name='childIds'
+          label={t('recipes.input.children')}
+          options={childOptions}
         />
       )}
+      <PhotoListField
+        control={form.control}
+        name='photoNames'
+        label={t('recipes.editor.photo')}
+        recordId={id}
+        maxPhotoCount={1}
+      />
       <TextField
         control={form.control}
         name='rawText'
@@ -50,6 +82,13 @@ export function RecipeForm({ recipe, submitLabel, onSubmit }: RecipeFormProps): 
         hint={t('recipes.editor.textHint')}
         multiline
         minHeight={TEXT_AREA_HEIGHT}
+      />
+      <TextField
+        control={form.control}
+        name='notes'
+        label={t('recipes.editor.notes')}
+        hint={t('recipes.editor.notesHint')}
+        multiline
       />
     </FormTemplate>
   );

@@ -2,22 +2,33 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { Column } from '@/components/atomic/Layout';
+import { ChoiceChips } from '@/components/molecules/ChoiceChips';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { SearchField } from '@/components/molecules/SearchField';
 import { RecipeCard } from '@/components/organisms/recipes/RecipeCard';
 import { ListTemplate } from '@/components/templates/ListTemplate';
+import { removeNumberEndings } from '@/domain/recipes/recipeSearch';
 import { usePagedRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+const FILTER_NAMES = ['all', 'favourites'] as const;
 
 export function SavedRecipesScreen({ navigation, route }: ScreenProps<'SavedRecipes'>): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [searchInput, setSearchInput] = useState('');
   const searchText = useDeferredValue(searchInput.trim());
-  const result = usePagedRecords({ recordType: 'recipe', searchText, order: 'descending' });
-  const hasNoRecipes = searchText === '' && result.data?.length === 0;
+  const [filterName, setFilterName] = useState<(typeof FILTER_NAMES)[number]>('all');
+  const result = usePagedRecords({
+    recordType: 'recipe',
+    searchText: removeNumberEndings(searchText),
+    fieldValues: filterName === 'favourites' ? { isFavourite: true } : undefined,
+    order: 'descending',
+  });
+  const hasNoRecipes = searchText === '' && filterName === 'all' && result.data?.length === 0;
+  const emptyReason = searchText === '' ? 'noFavourites' : 'noResults';
   const swapButton = {
     label: t('recipes.tile.title'),
     onPress: () => navigation.navigate('SwapInput', { childId: route.params.childId }),
@@ -30,11 +41,22 @@ export function SavedRecipesScreen({ navigation, route }: ScreenProps<'SavedReci
       columnCount={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
       toolbar={
         !hasNoRecipes && (
-          <SearchField
-            label={t('recipes.saved.search')}
-            value={searchInput}
-            onChange={setSearchInput}
-          />
+          <Column>
+            <SearchField
+              label={t('recipes.saved.search')}
+              value={searchInput}
+              onChange={setSearchInput}
+            />
+            <ChoiceChips
+              label={t('recipes.saved.filter')}
+              options={FILTER_NAMES.map(value => ({
+                value,
+                label: t(`recipes.saved.filters.${value}`),
+              }))}
+              value={filterName}
+              onChange={setFilterName}
+            />
+          </Column>
         )
       }
       addButton={hasNoRecipes ? undefined : swapButton}
@@ -57,8 +79,8 @@ export function SavedRecipesScreen({ navigation, route }: ScreenProps<'SavedReci
         ) : (
           <EmptyState
             picture='search'
-            title={t('recipes.saved.noResultsTitle')}
-            description={t('recipes.saved.noResultsDescription')}
+            title={t(`recipes.saved.${emptyReason}Title`)}
+            description={t(`recipes.saved.${emptyReason}Description`)}
           />
         )
       }

@@ -5,6 +5,8 @@ import { Keyboard } from 'react-native';
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { Column } from '@/components/atomic/Layout';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { Section } from '@/components/molecules/Section';
+import { PhotoTextButtons } from '@/components/organisms/photos/PhotoTextButtons';
 import {
   ImportStatusCard,
   type ImportStatus,
@@ -12,12 +14,15 @@ import {
 import { SwapChildrenField } from '@/components/organisms/recipes/SwapChildrenField';
 import { SwapSourceField } from '@/components/organisms/recipes/SwapSourceField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
+import { appendRecognizedText } from '@/domain/photos/appendRecognizedText';
 import { findSizeProblem } from '@/domain/recipes/recipeLimits';
 import { isLinkText, parseRecipeLink } from '@/domain/recipes/recipeLink';
+import { assignOwner } from '@/domain/recipes/swapForFamily';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfiles } from '@/hooks/useFamily';
 import { useServices } from '@/hooks/useServices';
+import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createSwapFormSchema, type SwapRequest } from '@/schemas/forms/recipeForm';
@@ -25,6 +30,7 @@ import type { ScreenProps } from '@/screens/routes';
 import { importRecipe, type RecipeContent } from '@/store/recipes/importRecipe';
 
 const TEXT_AREA_HEIGHT = 180;
+const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 const swapFormSchema = createSwapFormSchema({ findSizeProblem, isLinkText, parseRecipeLink });
 
@@ -40,9 +46,14 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
   const showSnackbar = useShowSnackbar();
   const [importStatus, setImportStatus] = useState<ImportStatus | null>(null);
   const { childId, sharedText = '' } = route.params;
+  const siblingIdsByChild = useSetting('swapSiblingIds');
+  const updateSettings = useUpdateSettings();
+  // Another device can delete a selected child at any time.
+  const filterExistingIds = (childIds: string[]): string[] =>
+    childIds.filter(id => profiles.some(({ child }) => child.id === id));
   const sharedLink = findLink(sharedText);
   const form = useZodForm(swapFormSchema, {
-    childIds: [childId],
+    childIds: filterExistingIds([childId, ...(siblingIdsByChild[childId] ?? [])]),
     link: sharedLink ?? '',
     text: sharedLink ? '' : sharedText,
     source: 'text',
@@ -51,13 +62,12 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
   const pasteAction = useAsyncAction('pasteRecipe', async () => {
     const text = (await clipboard.readText()).trim();
     const link = findLink(text);
-    const options = { shouldDirty: true, shouldValidate: true };
     if (text === '') {
       showSnackbar({ text: t('recipes.input.emptyClipboard') });
     } else if (link) {
-      form.setValue('link', link, options);
+      form.setValue('link', link, SET_VALUE_OPTIONS);
     } else {
-      form.setValue('text', `${form.getValues('text')}\n${text}`.trim(), options);
+      form.setValue('text', `${form.getValues('text')}\n${text}`.trim(), SET_VALUE_OPTIONS);
     }
   });
 
@@ -80,13 +90,20 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
         ? await fetchContent(id, request.url)
         : { title: '', rawText: request.text, sourceUrl: null, photoNames: [] };
 
-    // The screen can lose focus during the fetch.
-    if (content && navigation.isFocused()) {
-      // `childIds` can contain the id of a child that another device deleted.
-      const [firstChildId = childId, ...siblingIds] = request.childIds.filter(selectedId =>
-        profiles.some(({ child }) => child.id === selectedId)
-      );
-      navigation.navigate('SwapResult', { id, childId: firstChildId, siblingIds, ...content });
+    // During a fetch the screen can lose focus, and the parent can change who is eating.
+    if (content && navigation.isFocused() && (await form.trigger('childIds'))) {
+      const eaters = assignOwner(filterExistingIds(form.getValues('childIds')), childId);
+      if (eaters.childId === childId) {
+        updateSettings({ swapSiblingIds: { ...siblingIdsByChild, [childId]: eaters.siblingIds } });
+      }
+      navigation.navigate('SwapResult', {
+        id,
+        ...eaters,
+        ...content,
+        choices: {},
+        lineClasses: {},
+        notes: '',
+      });
     }
   }
 
@@ -124,6 +141,17 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
           onPress={pasteAction.run}
         />
       </Column>
+      <Section title={t('recipes.input.cookbook')} description={t('recipes.input.cookbookHint')}>
+        <PhotoTextButtons
+          onRecognize={text =>
+            form.setValue(
+              'text',
+              appendRecognizedText(form.getValues('text'), text),
+              SET_VALUE_OPTIONS
+            )
+          }
+        />
+      </Section>
     </FormTemplate>
   );
 }

@@ -1,29 +1,33 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SwapResultView } from '@/components/organisms/recipes/SwapResultView';
 import { DiscardGuard } from '@/components/templates/DiscardGuard';
+import { QueryScreen } from '@/components/templates/QueryScreen';
 import { buildInsert } from '@/domain/records/recordChanges';
-import { useFamilySwap } from '@/hooks/recipes/useFamilySwap';
+import { useRecipeSession } from '@/hooks/recipes/useRecipeSession';
+import { useSwapSources, type SwapSources } from '@/hooks/recipes/useSwapSources';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { usePopThrough } from '@/hooks/usePopThrough';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { formatRecipeTitle } from '@/presenters/recipesText';
-import type { SwapChoices } from '@/schemas/recipe';
 import type { ScreenProps } from '@/screens/routes';
 
-export function SwapResultScreen({ navigation, route }: ScreenProps<'SwapResult'>): ReactNode {
+function DraftView({
+  navigation,
+  route,
+  sources,
+}: ScreenProps<'SwapResult'> & { sources: SwapSources }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const popThrough = usePopThrough();
   const writeRecords = useWriteRecords();
   const showSnackbar = useShowSnackbar();
   const { isEdited = false, ...draft } = route.params;
-  const swap = useFamilySwap(draft);
-  const title = formatRecipeTitle(draft.title, swap.result);
-  const [choices, setChoices] = useState<SwapChoices>({});
+  const session = useRecipeSession(draft, sources, { preferences: sources.preferences });
+  const title = formatRecipeTitle(draft.title, session.swap.check);
   const isSavedRef = useRef(false);
 
   const saveAction = useAsyncAction(
@@ -31,13 +35,14 @@ export function SwapResultScreen({ navigation, route }: ScreenProps<'SwapResult'
     async () => {
       const { id, childId, ...content } = draft;
       const savedAt = clock.getNow().toISOString();
-      await writeRecords([
-        buildInsert(
-          'recipe',
-          { id, childId },
-          { ...content, title, choices, savedAt, result: swap.result }
-        ),
-      ]);
+      const fields = {
+        ...content,
+        ...session.getSavedFields(),
+        title,
+        savedAt,
+        isFavourite: false,
+      };
+      await writeRecords([buildInsert('recipe', { id, childId }, fields)]);
       isSavedRef.current = true;
       showSnackbar({ text: t('recipes.result.saved') });
       if (navigation.isFocused()) {
@@ -52,9 +57,9 @@ export function SwapResultScreen({ navigation, route }: ScreenProps<'SwapResult'
   return (
     <SwapResultView
       recipe={draft}
-      swap={swap}
-      choices={choices}
-      onChangeChoices={setChoices}
+      session={session}
+      initialViewName='swaps'
+      onChange={changes => navigation.setParams(changes)}
       onEdit={() => navigation.navigate('EditRecipeDraft', { ...draft, title })}
       saveButton={{
         label: t('recipes.result.save'),
@@ -64,5 +69,15 @@ export function SwapResultScreen({ navigation, route }: ScreenProps<'SwapResult'
     >
       <DiscardGuard hasChanges={isEdited} isCommitted={() => isSavedRef.current} />
     </SwapResultView>
+  );
+}
+
+export function SwapResultScreen(props: ScreenProps<'SwapResult'>): ReactNode {
+  const { t } = useTranslation();
+  const { childId, siblingIds } = props.route.params;
+  return (
+    <QueryScreen title={t('recipes.tile.title')} result={useSwapSources([childId, ...siblingIds])}>
+      {sources => <DraftView {...props} sources={sources} />}
+    </QueryScreen>
   );
 }

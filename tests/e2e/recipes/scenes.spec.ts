@@ -1,6 +1,7 @@
 import type { FakeDeviceState } from '../../../dev/fakes/fakeDevice';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { SAMPLE_SITE_URL } from '../../../dev/fixtures/recipePages';
+import { buildRecipe } from '../../../dev/fixtures/recipes';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
 
@@ -11,12 +12,25 @@ For the noodles:
 2 tbsp peanut butter
 1 tbsp Zingo relish
 For the topping:
-2 fried eggs
+1 tbsp egg powder
 1 tbsp margarine
 
 Method
 Soak the noodles for 5 minutes, then toss them in the sauce.
 Scatter with sesame seeds and serve.`;
+
+const CAKE_TEXT = `Birthday cake
+Serves 12
+Total time: 50 minutes
+225 g butter, softened
+225 g caster sugar
+4 eggs, plus 1 for glazing
+2 tbsp milk
+200 g self-raising flour
+Heat the oven to 190°C. Grease two 20 cm tins.
+Beat the butter with the sugar until pale, then add the eggs, one at a time.
+Fold in the flour, then loosen with the milk.
+Bake for 20 minutes, and serve with cream.`;
 
 async function submitField(app: AppDriver, label: string, text: string, siblingName?: string) {
   await app.pressButton(/^Swap a recipe/);
@@ -25,6 +39,11 @@ async function submitField(app: AppDriver, label: string, text: string, siblingN
   }
   await app.fillField(label, text);
   await app.pressButton('Find swaps');
+}
+
+async function openOtherChoices(app: AppDriver) {
+  await submitField(app, 'Recipe', 'Shortbread\n\n150 g butter or olive oil\n200 g flour');
+  await app.pressButton(/^Other choices/);
 }
 
 function submitLink(app: AppDriver, path: string) {
@@ -98,6 +117,56 @@ defineScenes('recipes', [
     expectedText: 'Only partly checked',
   },
   {
+    name: 'result-art',
+    navigate: app => submitField(app, 'Recipe', CAKE_TEXT),
+    expectedText: '4 eggs is a lot to replace',
+    isFilled: true,
+  },
+  {
+    name: 'other-choices',
+    navigate: openOtherChoices,
+    expectedText: 'Always use this',
+    isFilled: true,
+  },
+  {
+    name: 'own-substitute',
+    navigate: async app => {
+      await openOtherChoices(app);
+      await app.pressButton('Add your own substitute');
+      await app.fillField('Name', 'Golden spread');
+      await app.fillField('Its ingredients', 'Sunflower oil, water, buttermilk, salt');
+    },
+    expectedText: 'Won’t be offered for Ada',
+    isFilled: true,
+  },
+  {
+    name: 'line-class',
+    navigate: async app => {
+      await submitField(app, 'Recipe', CAKE_TEXT);
+      await app.pressButton('225 g caster sugar');
+    },
+    expectedText: 'What is this line?',
+  },
+  {
+    name: 'cook',
+    navigate: async app => {
+      await submitField(app, 'Recipe', CAKE_TEXT, 'Theo');
+      await app.pressButton('Cook');
+      await app.toggleCheckbox('225 g caster sugar');
+    },
+    expectedText: 'Check these packs',
+    isFilled: true,
+  },
+  {
+    name: 'saved-list-no-favourites',
+    dataSet: { changes: [buildChild('Ada'), buildRecipe('ada', 'Carrot soup')] },
+    navigate: async app => {
+      await openSavedRecipes(app);
+      await app.selectRadio('Favourites');
+    },
+    expectedText: 'No favourites yet',
+  },
+  {
     name: 'saved-list',
     navigate: app => openSavedRecipes(app),
     expectedText: 'Lemon cheesecake',
@@ -130,7 +199,7 @@ defineScenes('recipes', [
   {
     name: 'saved',
     navigate: app => openSavedRecipe(app, /^Roast tomato soup/),
-    expectedText: 'Option 1',
+    expectedText: 'Adapted for Ada and Theo',
     isFilled: true,
   },
   {

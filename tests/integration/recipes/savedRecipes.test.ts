@@ -5,11 +5,14 @@ import { buildAllergy } from '../../../dev/fixtures/children';
 import { buildRecipe } from '../../../dev/fixtures/recipes';
 import { renderApp, restartApp, setDeviceState } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
+import { createProfile } from '../../unit/domain/recipes/swapFixtures';
 
 const SAVED_RECIPES = [
   ...ADA_WITH_MILK_ALLERGY,
   buildRecipe('ada', 'Carrot sticks'),
-  buildRecipe('ada', 'Green soup', { rawText: '2 leeks' }),
+  buildRecipe('ada', 'Green soup', { rawText: '2 leeks\n1 potato\n50 ml milk' }, [
+    createProfile(['milk']),
+  ]),
 ];
 
 /** Its saved result is a check against no allergies. */
@@ -35,6 +38,7 @@ test('keeps the option that was chosen before saving', async () => {
 
   await selectRadio(/^Option 2/);
   await saveRecipe();
+  await pressButton('Swaps');
 
   expect(screen.getByRole('radio', { name: /^Option 2/ })).toBeChecked();
 });
@@ -42,11 +46,13 @@ test('keeps the option that was chosen before saving', async () => {
 test('keeps an option that is chosen after saving', async () => {
   const services = await swapText('200 ml milk');
   await saveRecipe();
+  await pressButton('Swaps');
 
   await selectRadio(/^Option 2/);
   await screen.findByRole('radio', { name: /^Option 2/, checked: true });
   await restartApp(services);
   await openSavedRecipe(/^Recipe with milk/);
+  await pressButton('Swaps');
 
   expect(screen.getByRole('radio', { name: /^Option 2/ })).toBeChecked();
 });
@@ -70,12 +76,16 @@ test('keeps the result on screen when saving fails', async () => {
   expect(screen.getByText('Option 1')).toBeOnTheScreen();
 });
 
-test('finds a recipe by an ingredient', async () => {
+test.each([
+  ['an ingredient', 'LEEK'],
+  ['a plural', 'potatoes'],
+  ['a substitute', 'oat drink'],
+])('finds a recipe by %s', async (_, searchText) => {
   await renderApp(SAVED_RECIPES);
   await pressButton(/^Saved recipes/);
   await screen.findByText('Carrot sticks');
 
-  await fillField('Search recipes', 'LEEK');
+  await fillField('Search recipes', searchText);
 
   await waitFor(() => expect(screen.queryByText('Carrot sticks')).not.toBeOnTheScreen());
   expect(await screen.findByText('Green soup')).toBeOnTheScreen();
@@ -89,6 +99,46 @@ test('shows a new name in the list', async () => {
   await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: /^Dragon soup/ })).toBeOnTheScreen();
+});
+
+test('filters the list to favourites', async () => {
+  await renderApp(SAVED_RECIPES);
+  await openSavedRecipe(/^Green soup/);
+  await pressButton('Add to favourites');
+  await screen.findByRole('button', { name: 'Remove from favourites' });
+  await pressButton('Back');
+
+  await selectRadio('Favourites');
+
+  await waitFor(() => expect(screen.queryByText('Carrot sticks')).not.toBeOnTheScreen());
+  expect(await screen.findByText('Green soup')).toBeOnTheScreen();
+});
+
+test('shows the family’s photo and notes', async () => {
+  await renderApp(SAVED_RECIPES);
+  await openSavedRecipe(/^Green soup/);
+
+  await pressButton('Edit recipe');
+  await pressButton(/^Add (a )?photo/);
+  await pressButton(/^Take a photo/);
+  await screen.findByRole('button', { name: /^Remove photo/ });
+  await fillField('Our notes', 'Ada had two bowls.');
+  await pressButton('Save changes');
+
+  expect(await screen.findByText('Ada had two bowls.')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Photo of Green soup')).toBeOnTheScreen();
+});
+
+test('stores a corrected line class without marking the recipe as changed', async () => {
+  await swapText('Butter:\n2 leeks');
+  await saveRecipe();
+  await pressButton('Swaps');
+
+  await pressButton(/^Butter/);
+  await selectRadio('Ingredient');
+
+  expect(await screen.findByRole('radio', { name: /^Option 1/ })).toBeChecked();
+  expect(screen.queryByText('Changed since you saved it')).not.toBeOnTheScreen();
 });
 
 test('Undo restores a deleted recipe', async () => {

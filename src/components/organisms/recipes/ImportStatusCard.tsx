@@ -15,14 +15,14 @@ function formatStatus(status: ImportStatus): { title: string; description?: stri
     case 'fetching':
       return { title: t('recipes.input.fetching') };
     case 'offline':
-    case 'failed':
       return { title: t('recipes.importFailure.fetchFailed') };
+    case 'failed':
     case 'timeout':
     case 'refused':
     case 'notFound':
       return {
-        title: t('recipes.importFailure.fetchFailed'),
-        description: t(`recipes.importFailure.${status}`),
+        title: t(`recipes.importFailure.${status}`),
+        description: t('recipes.importFailure.fetchFailed'),
       };
     case 'noRecipe':
     case 'truncated':

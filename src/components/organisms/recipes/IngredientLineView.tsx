@@ -1,113 +1,72 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActionButton } from '@/components/atomic/ActionButton';
-import { AppText, Caption, Heading } from '@/components/atomic/AppText';
-import { Grid, WrapRow } from '@/components/atomic/Layout';
-import { StatusChip } from '@/components/atomic/StatusChip';
-import type { ResolvedLine } from '@/domain/recipes/swapChoices';
-import type { FamilySwap } from '@/domain/recipes/swapForFamily';
+import { AppText, Heading } from '@/components/atomic/AppText';
+import { WrapRow } from '@/components/atomic/Layout';
+import { ToneCard } from '@/components/atomic/ToneCard';
+import { getUnswappedText, type AdaptedLine } from '@/domain/recipes/adaptRecipe';
+import { joinSegments } from '@/domain/recipes/textEdits';
+import { formatLineStatus } from '@/presenters/recipesLineText';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
 
-import { SuggestionCard } from './SuggestionCard';
-import { UnlistedFoodCard, WarningCard } from './WarningCard';
+import { LineButton } from './LineButton';
+import { PartChoices, type ChoiceProps } from './PartChoices';
+import { NoteChips, WarningCard } from './WarningCard';
 
-interface IngredientLineViewProps extends Omit<ResolvedLine, 'key'> {
-  swap: FamilySwap;
-  /** A null `ruleId` keeps the original ingredient. */
-  onChoose: (ruleId: string | null) => void;
+interface IngredientLineViewProps extends ChoiceProps {
+  adaptedLine: AdaptedLine;
+  onPress?: () => void;
 }
 
-function FlaggedLine({
-  line,
-  chosenSuggestion,
-  swap,
-  onChoose,
+/** A line of the Swaps view: the recipe's own words, and the choices for any part with a warning. */
+export function IngredientLineView({
+  adaptedLine,
+  onPress,
+  ...choiceProps
 }: IngredientLineViewProps): ReactNode {
-  const { t } = useTranslation();
-  const [firstSuggestion] = line.suggestions;
-  const isClash = line.state === 'clash';
+  const { line, swaps } = adaptedLine;
+  const { check, selectedProfiles } = choiceProps.swap;
+  const text = getUnswappedText(line, check.context);
+  const isHeading = line.state === 'heading';
+  const notes = <NoteChips notes={formatLineStatus(adaptedLine)} />;
 
+  if (line.warnings.length === 0) {
+    const LineText = isHeading ? Heading : AppText;
+    return (
+      <LineButton onPress={onPress}>
+        <WrapRow style={!isHeading && styles.plainLine}>
+          <LineText style={[layout.grow, layout.shrink]}>{joinSegments(text.segments)}</LineText>
+          {notes}
+        </WrapRow>
+      </LineButton>
+    );
+  }
   return (
-    <WarningCard text={line.text} warnings={line.warnings} profiles={swap.selectedProfiles}>
-      {line.hasUnrecognizedText && (
-        <StatusChip
-          tone='info'
-          icon='help-circle-outline'
-          label={t('recipes.result.partlyUnrecognized')}
+    <ToneCard padding='none' gap='none' style={styles.card}>
+      <WarningCard
+        text={text}
+        profiles={selectedProfiles}
+        isUnlisted={swaps.length === 0}
+        onPress={onPress}
+        style={styles.header}
+      >
+        {notes}
+      </WarningCard>
+      {swaps.map(partSwap => (
+        <PartChoices
+          key={partSwap.part.key}
+          partSwap={partSwap}
+          isLabelled={swaps.length > 1}
+          {...choiceProps}
         />
-      )}
-      {isClash && !firstSuggestion && (
-        <Caption variant='labelLarge'>{t('recipes.result.noSubstitute')}</Caption>
-      )}
-      {chosenSuggestion && (
-        <Grid role='radiogroup' aria-label={line.text}>
-          {line.suggestions.map(suggestion => (
-            <SuggestionCard
-              key={suggestion.ruleId}
-              suggestion={suggestion}
-              swap={swap}
-              isSelected={suggestion === chosenSuggestion}
-              onSelect={() => onChoose(suggestion.ruleId)}
-            />
-          ))}
-        </Grid>
-      )}
-      {!isClash && chosenSuggestion && (
-        <ActionButton
-          variant='text'
-          icon='undo'
-          label={t('recipes.result.keepOriginal')}
-          onPress={() => onChoose(null)}
-        />
-      )}
-      {firstSuggestion && !chosenSuggestion && (
-        <ActionButton
-          variant='outlined'
-          icon='swap-horizontal'
-          label={t('recipes.result.showOptions')}
-          aria-label={t('recipes.result.showOptionsFor', { text: line.text })}
-          onPress={() => onChoose(firstSuggestion.ruleId)}
-        />
-      )}
-    </WarningCard>
+      ))}
+    </ToneCard>
   );
 }
 
-export function IngredientLineView(props: IngredientLineViewProps): ReactNode {
-  const { t } = useTranslation();
-  const { text, state, warnings } = props.line;
-
-  switch (state) {
-    case 'heading':
-      return warnings.length > 0 ? (
-        <UnlistedFoodCard text={text} warnings={warnings} profiles={props.swap.selectedProfiles} />
-      ) : (
-        <Heading style={styles.heading}>{text}</Heading>
-      );
-    case 'clash':
-    case 'possible':
-      return <FlaggedLine {...props} />;
-    case 'unrecognized':
-    case 'noMatch':
-      return (
-        <WrapRow style={styles.plainLine}>
-          <AppText style={[layout.grow, layout.shrink]}>{text}</AppText>
-          {state === 'unrecognized' && (
-            <StatusChip
-              tone='info'
-              icon='help-circle-outline'
-              label={t('recipes.result.unrecognized')}
-            />
-          )}
-        </WrapRow>
-      );
-  }
-}
-
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.sm },
   plainLine: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  card: { marginVertical: spacing.xs },
+  header: { borderRadius: 0, borderWidth: 0, justifyContent: 'center', padding: spacing.md },
 });

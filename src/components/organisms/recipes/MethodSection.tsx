@@ -4,47 +4,82 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/atomic/AppText';
 import { Row } from '@/components/atomic/Layout';
+import { ToneCard } from '@/components/atomic/ToneCard';
 import { Section } from '@/components/molecules/Section';
-import type { FamilySwap } from '@/domain/recipes/swapForFamily';
-import { useAppTheme } from '@/hooks/useAppTheme';
+import type { ChildProfile } from '@/domain/children/childProfile';
+import type { AdaptedStep } from '@/domain/recipes/adaptSteps';
+import type { RecipeLine } from '@/domain/recipes/parseRecipeText';
 import { layout } from '@/styles/layout';
-import { spacing } from '@/styles/spacing';
+import { radius, spacing } from '@/styles/spacing';
 
-import { UnlistedFoodCard } from './WarningCard';
+import { LineButton } from './LineButton';
+import { MarkedText } from './MarkedText';
+import { WarningCard } from './WarningCard';
 
 interface MethodSectionProps {
-  swap: FamilySwap;
-  hasSwappedLines: boolean;
+  steps: AdaptedStep[];
+  profiles: ChildProfile[];
+  onPressLine?: (line: RecipeLine) => void;
 }
 
-export function MethodSection({ swap, hasSwappedLines }: MethodSectionProps): ReactNode {
+export function MethodSection({ steps, profiles, onPressLine }: MethodSectionProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+
+  function renderText(step: AdaptedStep): ReactNode {
+    const { line, segments, warnings } = step;
+    const onPress = onPressLine && ((): void => onPressLine(line));
+    if (warnings.length > 0) {
+      return (
+        <WarningCard
+          text={step}
+          profiles={profiles}
+          isUnlisted={line.warnings.length > 0}
+          onPress={onPress}
+        />
+      );
+    }
+    return (
+      <LineButton onPress={onPress}>
+        <MarkedText
+          segments={segments}
+          variant={line.lineClass === 'stepHeading' ? 'titleMedium' : 'bodyLarge'}
+          isSecondary={line.lineClass === 'note'}
+          style={line.lineClass === 'step' && styles.stepText}
+        />
+      </LineButton>
+    );
+  }
 
   return (
-    <Section
-      title={t('recipes.result.method')}
-      description={hasSwappedLines ? t('recipes.result.methodHint') : undefined}
-    >
-      {swap.result.method.map(({ text, warnings }, index) => (
-        <Row key={index} style={styles.step}>
-          <AppText variant='titleLarge' style={[styles.stepNumber, { color: colors.primary }]}>
-            {index + 1}
-          </AppText>
-          <View style={layout.fill}>
-            {warnings.length > 0 ? (
-              <UnlistedFoodCard text={text} warnings={warnings} profiles={swap.selectedProfiles} />
-            ) : (
-              <AppText>{text}</AppText>
+    steps.length > 0 && (
+      <Section title={t('recipes.result.method')}>
+        {steps.map(step => (
+          <Row key={step.line.sourceKey} gap='md' style={styles.step}>
+            {step.number !== null && (
+              <ToneCard tone='primary' padding='none' style={styles.number}>
+                <AppText variant='labelLarge'>{step.number}</AppText>
+              </ToneCard>
             )}
-          </View>
-        </Row>
-      ))}
-    </Section>
+            <View style={layout.fill}>{renderText(step)}</View>
+          </Row>
+        ))}
+      </Section>
+    )
   );
 }
 
+const NUMBER_SIZE = 28;
+
 const styles = StyleSheet.create({
   step: { alignItems: 'flex-start', paddingTop: spacing.xs },
-  stepNumber: { minWidth: spacing.xl },
+  // Read at arm's length, from a phone on the worktop.
+  stepText: { flexGrow: 1, fontSize: 18, lineHeight: NUMBER_SIZE },
+  number: {
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    justifyContent: 'center',
+    minHeight: NUMBER_SIZE,
+    minWidth: NUMBER_SIZE,
+    paddingHorizontal: spacing.xs,
+  },
 });

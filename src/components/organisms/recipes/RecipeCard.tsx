@@ -6,8 +6,9 @@ import { AppText, Caption } from '@/components/atomic/AppText';
 import { Column } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
-import { compareResults } from '@/domain/recipes/compareResults';
+import { listRecipeChanges } from '@/domain/recipes/compareResults';
 import { useFamilySwap } from '@/hooks/recipes/useFamilySwap';
+import { useFamilyRules } from '@/hooks/recipes/useSwapSources';
 import { formatChildNames, joinDetails } from '@/presenters/formatters';
 import type { Recipe } from '@/schemas/recipe';
 import { layout } from '@/styles/layout';
@@ -25,16 +26,26 @@ export function RecipeCard({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { result, selectedProfiles } = useFamilySwap(recipe);
+  const familyRules = useFamilyRules().data;
+  const swap = useFamilySwap({ ...recipe, familyRules });
   const { title } = recipe;
-  const hasChanged = compareResults(recipe.result, result).length > 0;
-  const childNames = t('recipes.saved.forChildren', { names: formatChildNames(selectedProfiles) });
+  // Until the family's substitutes have loaded, a choice of one would look lapsed.
+  const choices = familyRules ? recipe.choices : {};
+  const hasChanged = listRecipeChanges({ result: recipe.result, choices }, swap).length > 0;
+  const childNames = t('recipes.saved.forChildren', {
+    names: formatChildNames(swap.selectedProfiles),
+  });
 
   return (
     <ToneCard
       padding='none'
       gap='none'
-      aria-label={joinDetails(title, childNames, hasChanged && t('recipes.changes.chip'))}
+      aria-label={joinDetails(
+        title,
+        childNames,
+        recipe.isFavourite && t('recipes.saved.favourite'),
+        hasChanged && t('recipes.changes.chip')
+      )}
       onPress={onPress}
       style={layout.grow}
     >
@@ -50,11 +61,14 @@ export function RecipeCard({
         </AppText>
         <Caption variant='bodySmall'>{childNames}</Caption>
       </Column>
-      {hasChanged && (
-        <View style={styles.badge}>
+      <Column gap='xs' style={styles.badge}>
+        {hasChanged && (
           <StatusChip tone='warning' icon='update' label={t('recipes.changes.chip')} />
-        </View>
-      )}
+        )}
+        {recipe.isFavourite && (
+          <StatusChip tone='plain' icon='star' label={t('recipes.saved.favourite')} />
+        )}
+      </Column>
     </ToneCard>
   );
 }

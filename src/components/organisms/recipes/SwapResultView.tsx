@@ -1,139 +1,239 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton, type ActionButtonProps } from '@/components/atomic/ActionButton';
-import { Caption, Heading } from '@/components/atomic/AppText';
+import { AppText, Caption, Heading } from '@/components/atomic/AppText';
+import { ChoiceChip } from '@/components/atomic/ChoiceChip';
 import { IconAction } from '@/components/atomic/IconAction';
-import { ButtonRow, Column } from '@/components/atomic/Layout';
+import { ButtonRow, Row, WrapRow } from '@/components/atomic/Layout';
+import { Section } from '@/components/molecules/Section';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { StatusCard } from '@/components/molecules/StatusCard';
-import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
-import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { findRecipeSuspects } from '@/domain/recipes/cookingAids';
+import type { RecipeLine } from '@/domain/recipes/parseRecipeText';
 import { getSiteName } from '@/domain/recipes/recipeLink';
-import { resolveChoices, updateChoices } from '@/domain/recipes/swapChoices';
-import type { FamilySwap } from '@/domain/recipes/swapForFamily';
+import { updateChoices } from '@/domain/recipes/swapChoices';
+import type { RecipeSession } from '@/hooks/recipes/useRecipeSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCopyText } from '@/hooks/useCopyText';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useServices } from '@/hooks/useServices';
+import { formatReactionNote } from '@/presenters/diaryText';
 import { formatChildNames } from '@/presenters/formatters';
 import { formatAdaptedRecipe } from '@/presenters/recipesClipboardText';
-import { formatCheckNotices, formatRecipeTitle, formatSwapSummary } from '@/presenters/recipesText';
-import type { RecipeDraft, SwapChoices } from '@/schemas/recipe';
-import { spacing } from '@/styles/spacing';
+import {
+  formatRecipeDetails,
+  formatRecipeTitle,
+  formatSwapSummary,
+} from '@/presenters/recipesText';
+import type { LineClass, RecipeDraft } from '@/schemas/recipe';
+import { layout } from '@/styles/layout';
+import { MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
 
+import { CookView } from './CookView';
 import { IngredientLineView } from './IngredientLineView';
+import { LineButton } from './LineButton';
+import { LineClassDialog } from './LineClassDialog';
 import { MethodSection } from './MethodSection';
-import { UnlistedFoodCard } from './WarningCard';
+import { RecipeNotices } from './RecipeNotices';
+import { RecipePicture } from './RecipePicture';
+import { ServingsStepper } from './ServingsStepper';
+
+const VIEW_NAMES = ['swaps', 'cook'] as const;
+const COVER_ART_SIZE = 60;
+
+export type RecipeChanges = Partial<Pick<RecipeDraft, 'choices' | 'lineClasses' | 'title'>>;
 
 interface SwapResultViewProps {
   recipe: RecipeDraft;
-  swap: FamilySwap;
-  choices: SwapChoices;
-  onChangeChoices: (choices: SwapChoices) => void;
-  onEdit: () => void;
+  session: RecipeSession;
+  initialViewName: (typeof VIEW_NAMES)[number];
+  onChange: (changes: RecipeChanges) => void;
+  /** Omitted when the recipe's text cannot be changed. */
+  onEdit?: () => void;
   /** Omitted when there is nothing to save. */
   saveButton?: ActionButtonProps;
   /** Further `IconAction`s for the header. */
   actions?: ReactNode;
-  /** Rendered below the title. */
+  /** An `IconAction` beside the title. */
+  titleAction?: ReactNode;
+  /** Shown in both views, and copied with the recipe. */
+  notice?: { title: string; description: string };
+  /** Rendered above the notices. */
   children?: ReactNode;
 }
 
 /** The whole screen of a swap, whether or not its recipe is saved. */
 export function SwapResultView({
   recipe,
-  swap,
-  choices,
-  onChangeChoices,
+  session,
+  initialViewName,
+  onChange,
   onEdit,
   saveButton,
   actions,
+  titleAction,
+  notice,
   children,
 }: SwapResultViewProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { systemUi } = useServices();
+  const dates = useDateFormatter();
   const copyText = useCopyText();
   const openSourceAction = useAsyncAction('openRecipeSource', (url: string) =>
     systemUi.openUrl(url)
   );
-  const { result, selectedProfiles } = swap;
-  const { sourceUrl } = recipe;
-  const [photoName] = recipe.photoNames;
-  const title = formatRecipeTitle(recipe.title, result);
-  const lines = resolveChoices(result, choices);
-  const summary = formatSwapSummary(swap);
+  const [viewName, setViewName] = useState(initialViewName);
+  const [checkedKeys, setCheckedKeys] = useState<string[]>([]);
+  const [selectedLine, setSelectedLine] = useState<RecipeLine | null>(null);
+  const { swap, adapted, sources, scale, setScale } = session;
+  const { check, selectedProfiles } = swap;
+  const { sourceUrl, photoNames, notes } = recipe;
+  const title = formatRecipeTitle(recipe.title, check);
+  const names = formatChildNames(selectedProfiles);
+  const details = formatRecipeDetails(check);
+  const summary = formatSwapSummary(swap, adapted);
+  const suspects = findRecipeSuspects(adapted, sources.suspects);
+  const selectLine = onEdit && viewName === 'swaps' ? setSelectedLine : undefined;
   useAnnouncement(summary);
+
+  function copyRecipe(): void {
+    const reactionNotes = new Set(
+      suspects.map(suspect => formatReactionNote(suspect, selectedProfiles, dates))
+    );
+    const notices = [
+      ...(notice ? [`${notice.title}. ${notice.description}`] : []),
+      ...reactionNotes,
+    ];
+    copyText(formatAdaptedRecipe(recipe, swap, adapted, notices), t('recipes.result.copied'));
+  }
+
+  function changeLineClass(line: RecipeLine, lineClass: LineClass): void {
+    setSelectedLine(null);
+    const titleWithoutLine =
+      recipe.title === line.text ? t('recipes.result.untitled') : recipe.title;
+    onChange({
+      lineClasses: {
+        ...recipe.lineClasses,
+        ...(lineClass === 'title' && check.title && { [check.title.sourceKey]: 'heading' }),
+        [line.sourceKey]: lineClass,
+      },
+      title: lineClass === 'title' ? line.text : titleWithoutLine,
+    });
+  }
 
   return (
     <ScreenTemplate
-      title={t('recipes.title', { names: formatChildNames(selectedProfiles) })}
+      title={t('recipes.title', { names })}
       actions={
         <>
-          <IconAction icon='pencil-outline' label={t('recipes.result.edit')} onPress={onEdit} />
+          {onEdit && (
+            <IconAction icon='pencil-outline' label={t('recipes.result.edit')} onPress={onEdit} />
+          )}
           {actions}
         </>
       }
       cover={
-        photoName ? (
-          <RecordPhoto
-            photoName={photoName}
-            label={t('recipes.result.photo', { title })}
-            style={styles.cover}
-          />
-        ) : null
+        <RecipePicture
+          title={title}
+          photoNames={photoNames}
+          artSize={COVER_ART_SIZE}
+          style={photoNames.length > 0 ? styles.photo : styles.art}
+        />
       }
       footer={
         <ButtonRow>
           <ActionButton
             variant={saveButton ? 'outlined' : 'primary'}
             label={t('recipes.result.copy')}
-            onPress={() =>
-              copyText(formatAdaptedRecipe(recipe, swap, choices), t('recipes.result.copied'))
-            }
+            onPress={copyRecipe}
           />
           {saveButton && <ActionButton {...saveButton} />}
         </ButtonRow>
       }
     >
-      <Column gap='xs'>
-        <Heading variant='headlineMedium' maxFontSizeMultiplier={1.4}>
-          {title}
-        </Heading>
-        <Caption>{summary}</Caption>
-      </Column>
+      <View>
+        <Row style={styles.titleRow}>
+          <View style={layout.fill}>
+            <LineButton
+              onPress={selectLine && check.title ? () => selectLine(check.title) : undefined}
+            >
+              <Heading variant='headlineMedium' maxFontSizeMultiplier={1.4}>
+                {title}
+              </Heading>
+            </LineButton>
+          </View>
+          {titleAction}
+        </Row>
+        <Caption>
+          {details && `${details} · `}
+          <Caption>{summary}</Caption>
+        </Caption>
+      </View>
+      <SegmentedControl
+        label={t('recipes.views.label')}
+        options={VIEW_NAMES.map(value => ({ value, label: t(`recipes.views.${value}`) }))}
+        value={viewName}
+        onChange={setViewName}
+      />
       {children}
-      <IncompleteAllergiesNotice profiles={selectedProfiles} />
-      <Column>
-        {formatCheckNotices(swap).map(({ childId, ...notice }) => (
-          <StatusCard
-            key={notice.title}
-            tone='info'
-            icon='information-outline'
-            onPress={childId ? () => navigation.navigate('EditChild', { childId }) : undefined}
-            {...notice}
-          />
-        ))}
-        {result.titleWarnings.length > 0 && (
-          <UnlistedFoodCard
-            text={result.title ?? ''}
-            warnings={result.titleWarnings}
-            profiles={selectedProfiles}
-          />
-        )}
-        {lines.map(({ key, line, chosenSuggestion }) => (
-          <IngredientLineView
-            key={key}
-            line={line}
-            chosenSuggestion={chosenSuggestion}
+      {notice && <StatusCard tone='warning' icon='stairs' {...notice} />}
+      <RecipeNotices swap={swap} adapted={adapted} suspects={suspects} />
+      {viewName === 'cook' ? (
+        <>
+          <WrapRow style={styles.controls}>
+            {onEdit ? (
+              <ChoiceChip
+                role='button'
+                icon='account-edit-outline'
+                label={t('recipes.cook.adaptedFor', { names })}
+                onPress={onEdit}
+              />
+            ) : (
+              <Caption>{t('recipes.cook.adaptedFor', { names })}</Caption>
+            )}
+            <ServingsStepper servingCount={check.servingCount} scale={scale} onChange={setScale} />
+          </WrapRow>
+          {scale !== 1 && <Caption>{t('recipes.cook.scaledHint')}</Caption>}
+          <CookView
             swap={swap}
-            onChoose={ruleId => onChangeChoices(updateChoices(choices, key, ruleId))}
+            adapted={adapted}
+            checkedKeys={checkedKeys}
+            onChangeCheckedKeys={setCheckedKeys}
           />
-        ))}
-      </Column>
+        </>
+      ) : (
+        <>
+          <View>
+            {adapted.lines.map(adaptedLine => (
+              <IngredientLineView
+                key={adaptedLine.key}
+                adaptedLine={adaptedLine}
+                swap={swap}
+                sources={sources}
+                onChoose={(partKey, choice) =>
+                  onChange({ choices: updateChoices(recipe.choices, partKey, choice) })
+                }
+                onPress={selectLine && (() => selectLine(adaptedLine.line))}
+              />
+            ))}
+          </View>
+          {selectLine && <Caption>{t('recipes.lineClass.hint')}</Caption>}
+          <MethodSection
+            steps={adapted.steps}
+            profiles={selectedProfiles}
+            onPressLine={selectLine}
+          />
+        </>
+      )}
+      {notes ? (
+        <Section title={t('recipes.editor.notes')}>
+          <AppText>{notes}</AppText>
+        </Section>
+      ) : null}
       {sourceUrl ? (
         <StatusCard
           tone='plain'
@@ -143,14 +243,21 @@ export function SwapResultView({
           onPress={() => openSourceAction.run(sourceUrl)}
         />
       ) : null}
-      {result.method.length > 0 && (
-        <MethodSection swap={swap} hasSwappedLines={lines.some(line => line.chosenSuggestion)} />
-      )}
       <Caption>{t('recipes.result.footnote')}</Caption>
+      {selectedLine && (
+        <LineClassDialog
+          line={selectedLine}
+          onSelect={lineClass => changeLineClass(selectedLine, lineClass)}
+          onDismiss={() => setSelectedLine(null)}
+        />
+      )}
     </ScreenTemplate>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 16 / 9, marginBottom: spacing.sm, width: '100%' },
+  photo: { aspectRatio: 2, width: '100%' },
+  art: { paddingVertical: spacing.xs, width: '100%' },
+  titleRow: { minHeight: MIN_TOUCH_TARGET },
+  controls: { justifyContent: 'space-between' },
 });

@@ -1,78 +1,88 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import type { ViewProps } from 'react-native';
 
-import { Caption, type AppTextProps } from '@/components/atomic/AppText';
+import { Caption } from '@/components/atomic/AppText';
 import { WrapRow } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
-import { HighlightedText } from '@/components/molecules/HighlightedText';
 import type { ChildProfile } from '@/domain/children/childProfile';
+import { isDefinite } from '@/domain/recipes/findWarnings';
+import type { AdaptedText } from '@/domain/recipes/textEdits';
+import type { LineNote } from '@/presenters/recipesLineText';
 import { formatAllergenLabels, formatWarnings } from '@/presenters/recipesText';
 import type { LineWarning } from '@/schemas/swapResult';
 import { layout } from '@/styles/layout';
+import type { Tone } from '@/styles/theme';
 
-interface WarningCardProps {
-  text: string;
-  warnings: LineWarning[];
+import { MarkedText } from './MarkedText';
+
+interface WarnedTextProps {
+  text: Pick<AdaptedText, 'segments' | 'warnings'>;
   /** The children selected for the swap. */
   profiles: ChildProfile[];
-  textVariant?: AppTextProps['variant'];
-  children?: ReactNode;
+}
+
+export function getWarningTone(warnings: LineWarning[]): Tone {
+  if (warnings.length === 0) {
+    return 'plain';
+  }
+  return warnings.some(isDefinite) ? 'danger' : 'warning';
+}
+
+export function NoteChips({ notes }: { notes: LineNote[] }): ReactNode {
+  return notes.map(({ tone, label }, index) => (
+    <StatusChip
+      key={index}
+      tone={tone}
+      icon={tone === 'info' ? 'information-outline' : 'alert-outline'}
+      label={label}
+    />
+  ));
 }
 
 /** Shows `text` with a chip for each definite allergen, and the reason for each possible one. */
-export function WarningCard({
-  text,
-  warnings,
-  profiles,
-  textVariant = 'titleMedium',
-  children,
-}: WarningCardProps): ReactNode {
+export function WarnedText({ text: { segments, warnings }, profiles }: WarnedTextProps): ReactNode {
   const { t } = useTranslation();
-  const definiteWarnings = warnings.filter(warning => warning.level === 'contains');
-  const possibleWarnings = warnings.filter(warning => warning.level === 'possible');
-  const isDefinite = definiteWarnings.length > 0;
-  const highlights = warnings.flatMap(warning =>
-    warning.spans.map(span => ({ ...span, style: styles.underlined }))
-  );
-
+  const possibleWarnings = warnings.filter(warning => !isDefinite(warning));
   return (
-    <ToneCard tone={isDefinite ? 'danger' : 'warning'}>
+    <>
       <WrapRow>
-        <HighlightedText
-          variant={textVariant}
-          text={text}
-          highlights={highlights}
-          style={[layout.grow, layout.shrink]}
-        />
-        {formatAllergenLabels(definiteWarnings, profiles).map(label => (
+        <MarkedText segments={segments} style={[layout.grow, layout.shrink]} />
+        {formatAllergenLabels(warnings.filter(isDefinite), profiles).map(label => (
           <StatusChip key={label} tone='emergency' icon='alert-octagon' label={label} />
         ))}
-        {!isDefinite && (
+        {getWarningTone(warnings) === 'warning' && (
           <StatusChip tone='warning' icon='alert-outline' label={t('recipes.warnings.possible')} />
         )}
       </WrapRow>
       {possibleWarnings.length > 0 && (
         <Caption>{formatWarnings(possibleWarnings, profiles)}</Caption>
       )}
+    </>
+  );
+}
+
+interface WarningCardProps extends WarnedTextProps, Pick<ViewProps, 'style'> {
+  /** True for a title, a heading or a step that names a food which the ingredient list lacks. */
+  isUnlisted?: boolean;
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+export function WarningCard({
+  text,
+  profiles,
+  isUnlisted,
+  children,
+  ...cardProps
+}: WarningCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ToneCard tone={getWarningTone(text.warnings)} {...cardProps}>
+      <WarnedText text={text} profiles={profiles} />
+      {isUnlisted && <Caption variant='labelMedium'>{t('recipes.warnings.unlisted')}</Caption>}
       {children}
     </ToneCard>
   );
 }
-
-/** For a title, a heading or a step that names a food which the ingredient list lacks. */
-export function UnlistedFoodCard(
-  props: Pick<WarningCardProps, 'text' | 'warnings' | 'profiles'>
-): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <WarningCard textVariant='bodyLarge' {...props}>
-      <Caption variant='labelMedium'>{t('recipes.warnings.unlisted')}</Caption>
-    </WarningCard>
-  );
-}
-
-const styles = StyleSheet.create({
-  underlined: { textDecorationLine: 'underline' },
-});

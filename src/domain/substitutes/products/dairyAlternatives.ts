@@ -1,3 +1,4 @@
+import { MIN_PLANT_DRINK_AGE_IN_MONTHS } from '../ageLimits';
 import type { Product } from '../types';
 
 export const DAIRY_ALTERNATIVES = {
@@ -36,12 +37,14 @@ export const DAIRY_ALTERNATIVES = {
   blendedHemp: {
     name: 'blended hemp seeds',
     ingredientKeys: ['hemp', 'water'],
+    minAgeInMonths: MIN_PLANT_DRINK_AGE_IN_MONTHS,
     components: [
       { fraction: 1, name: 'water' },
       { quantity: 3, unit: 'tbsp', name: 'hulled hemp seeds' },
     ],
     instruction: 'blended and strained',
   },
+  usualFeed: { name: 'breast milk or prescribed formula', ingredientKeys: [], isUsualFeed: true },
   water: { name: 'water', ingredientKeys: ['water'] },
   souredSoyaDrink: {
     name: 'soured soya drink',

@@ -1,7 +1,7 @@
 import type { Product } from '../types';
 
 /** The millilitres in one beaten egg. */
-const EGG_VOLUME_ML = 45;
+export const EGG_VOLUME_ML = 45;
 
 export const EGG_ALTERNATIVES = {
   flaxseedGel: {
@@ -108,6 +108,12 @@ export const EGG_ALTERNATIVES = {
     ingredientKeys: ['tofu'],
     portionSize: EGG_VOLUME_ML,
     components: [{ quantity: 60, unit: 'g', name: 'diced firm tofu' }],
+  },
+  slicedTofu: {
+    name: 'sliced firm tofu',
+    ingredientKeys: ['tofu'],
+    portionSize: EGG_VOLUME_ML,
+    components: [{ quantity: 60, unit: 'g', name: 'sliced firm tofu' }],
   },
   soyaMayonnaise: {
     name: 'egg-free soya mayonnaise',

@@ -1,6 +1,6 @@
 import type { Product } from '../types';
 
-const GLUTEN_FREE_BREAD_ADDITIONS = [
+export const GLUTEN_FREE_BREAD_ADDITIONS = [
   'milk',
   'sesame',
   'buckwheat',

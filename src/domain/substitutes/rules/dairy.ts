@@ -1,5 +1,11 @@
 import { PRODUCTS } from '../products';
-import type { RuleSet } from '../types';
+import type { RuleSet, SubstituteRule } from '../types';
+
+const USUAL_FEED_RULE: SubstituteRule = {
+  product: PRODUCTS.usualFeed,
+  taste: [9, 'your baby’s usual milk'],
+  texture: [8, 'thinner, do not boil'],
+};
 
 export const DAIRY_RULE_SETS: RuleSet[] = [
   {
@@ -7,6 +13,7 @@ export const DAIRY_RULE_SETS: RuleSet[] = [
     foodKeys: ['milk'],
     rules: [
       { product: PRODUCTS.oatDrink, taste: [9, 'mild, slightly sweet'], texture: [9, 'creamy'] },
+      USUAL_FEED_RULE,
       {
         product: PRODUCTS.soyaDrink,
         taste: [8, 'mild, slightly beany'],
@@ -29,6 +36,7 @@ export const DAIRY_RULE_SETS: RuleSet[] = [
       { product: PRODUCTS.water, taste: [4, 'plain, less rich'], texture: [4, 'thin'] },
     ],
   },
+  { id: 'infantFormula', foodKeys: ['infantFormula'], rules: [USUAL_FEED_RULE] },
   {
     id: 'buttermilk',
     foodKeys: ['buttermilk', 'kefir'],
@@ -107,7 +115,7 @@ export const DAIRY_RULE_SETS: RuleSet[] = [
   },
   {
     id: 'cream',
-    foodKeys: ['cream', 'coffeeCreamer'],
+    foodKeys: ['cream', 'coffeeCreamer', 'creamLiqueur'],
     roles: ['whipping'],
     defaultRole: 'liquid',
     rules: [

@@ -4,7 +4,6 @@ import type { Role, RuleSet, SubstituteRule } from '../types';
 /** The grams in one egg without its shell. */
 const EGG_WEIGHT_GRAMS = 50;
 
-// No rule has the role `friedEgg`: nothing replaces a fried or poached egg.
 const EGG_ROLES: Role[] = [
   'glaze',
   'coating',
@@ -38,7 +37,14 @@ const EGG_RULES: SubstituteRule[] = [
     taste: [8, 'neutral once cooked'],
     texture: [7, 'light, gentle hold'],
     roles: ['binder'],
-    maxQuantity: 4 * EGG_WEIGHT_GRAMS,
+    maxQuantity: 12 * EGG_WEIGHT_GRAMS,
+  },
+  {
+    product: PRODUCTS.silkenTofu,
+    taste: [7, 'plain'],
+    texture: [7, 'moist, soft set'],
+    roles: ['binder'],
+    ratio: 4 / 3,
   },
   {
     product: PRODUCTS.potatoStarchPaste,
@@ -59,7 +65,7 @@ const EGG_RULES: SubstituteRule[] = [
     taste: [9, 'neutral once baked'],
     texture: [8, 'light crumb'],
     roles: ['leavening'],
-    maxQuantity: 4 * EGG_WEIGHT_GRAMS,
+    maxQuantity: 12 * EGG_WEIGHT_GRAMS,
   },
   {
     product: PRODUCTS.bakingPowderMixture,
@@ -224,6 +230,12 @@ const EGG_RULES: SubstituteRule[] = [
     texture: [7, 'like the cooked white'],
     roles: ['boiledEgg'],
   },
+  {
+    product: PRODUCTS.slicedTofu,
+    taste: [4, 'plain, season well'],
+    texture: [5, 'fries golden, no soft centre'],
+    roles: ['friedEgg'],
+  },
 ];
 
 export const EGG_RULE_SETS: RuleSet[] = [
@@ -248,7 +260,7 @@ export const EGG_RULE_SETS: RuleSet[] = [
   {
     id: 'eggYolk',
     foodKeys: ['eggYolk'],
-    roles: EGG_ROLES.filter(role => role !== 'foam' && role !== 'eggDish'),
+    roles: EGG_ROLES.filter(role => !['foam', 'eggDish', 'friedEgg'].includes(role)),
     defaultRole: 'custard',
     unitMeasures: { item: { quantity: 1, unit: 'tbsp' } },
     itemName: 'yolk',

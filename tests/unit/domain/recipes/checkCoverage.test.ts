@@ -1,7 +1,7 @@
 import { getCheckCoverage, listCheckLimitations } from '@/domain/recipes/checkCoverage';
 import { swapForFamily } from '@/domain/recipes/swapForFamily';
 
-import { createAllergy, swapText } from './swapFixtures';
+import { createAllergy, checkText } from './swapFixtures';
 
 const MILK = createAllergy('milk');
 const UNCONFIRMED_EGG = createAllergy('egg', { confirmed: false });
@@ -24,11 +24,11 @@ describe('listCheckLimitations', () => {
       { kind: 'mostlyUnrecognized' },
     ],
   ])('reports %s', (_, text, allergies, expected) => {
-    expect(listCheckLimitations(swapText(text, allergies))).toEqual([expected]);
+    expect(listCheckLimitations(checkText(text, allergies))).toEqual([expected]);
   });
 
   test('is empty when exactly half of the lines are unrecognized', () => {
-    expect(listCheckLimitations(swapText('2 leeks\n1 zorblax', [MILK]))).toEqual([]);
+    expect(listCheckLimitations(checkText('2 leeks\n1 zorblax', [MILK]))).toEqual([]);
   });
 });
 

@@ -1,4 +1,7 @@
+import { adaptRecipe } from '@/domain/recipes/adaptRecipe';
+import { toSavedResult } from '@/domain/recipes/savedResult';
 import { swapRecipe } from '@/domain/recipes/swapRecipe';
+import { joinSegments } from '@/domain/recipes/textEdits';
 import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
 
 /** Creates a common allergy from its key, or a free-text allergy from any other name. */
@@ -19,8 +22,19 @@ export function createProfile(allergies, overrides = {}) {
   };
 }
 
+export function checkText(text, allergies, settings = {}) {
+  return swapRecipe(text, [createProfile(allergies)], [], settings);
+}
+
 export function swapText(text, allergies) {
-  return swapRecipe(text, [createProfile(allergies)], []);
+  return toSavedResult(checkText(text, allergies));
+}
+
+/** Returns the text of each line and step with the preselected choices applied. */
+export function adaptText(text, allergies, settings = {}) {
+  const { lines, steps } = adaptRecipe(checkText(text, allergies, settings));
+  const getTexts = items => items.map(item => joinSegments(item.segments));
+  return { lines: getTexts(lines), steps: getTexts(steps) };
 }
 
 export function getSuggestions(text, allergies) {

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { swapRecipe } from '@/domain/recipes/swapRecipe';
 import { swapResultSchema } from '@/schemas/swapResult';
 
-import { createAllergy, createProfile, swapText } from './swapFixtures';
+import { checkText, createAllergy, createProfile, swapText } from './swapFixtures';
 
 function getFlaggedTexts(text, allergies) {
   const { title, titleWarnings, lines, method } = swapText(text, allergies);
@@ -20,6 +20,14 @@ describe('line states', () => {
     ['75 g caster sugar', 'noMatch'],
   ])('marks "%s" as %s for a milk allergy', (line, expected) => {
     expect(swapText(line, ['milk']).lines[0].state).toBe(expected);
+  });
+
+  test.each([
+    ['1 cup spiced lentils (recipe follows)', 'separateRecipe'],
+    ['1 cup spiced lentils, see page 40', 'separateRecipe'],
+    ['1 cup spiced lentils (recipe follows)\nSpiced lentils:\n200 g lentils', null],
+  ])('the first line of %j is unchecked for the reason %j', (text, expected) => {
+    expect(checkText(text, ['milk']).lines[0].uncheckedReason).toBe(expected);
   });
 
   test('marks a close relative as possible', () => {
@@ -86,6 +94,12 @@ describe('text outside the ingredient list', () => {
       '1 leek\nSprinkle with salt and bake until it comes out crisp.',
     ],
     ['a tool', '100 g flour\nAdd batter to the pan and level it with a butter knife.'],
+    ['equipment', '1 leek\nSnip it with shears into a stock pot, and set an egg timer.'],
+    [
+      'a verb after an opening phrase',
+      '50 g lard\nIn a large bowl cream together the lard and sugar.',
+    ],
+    ['something that a step forms', '400 g lentils\nShape into small cakes and fry the cakes.'],
     ['the output of the recipe', '100 g flour\nPour the batter into a cake tin.'],
   ])('does not flag a step that names %s', (_, text) => {
     expect(swapText(text, ['milk', 'egg', 'gluten']).method[0].warnings).toEqual([]);
@@ -111,6 +125,18 @@ describe('text outside the ingredient list', () => {
     ['Walnut cake\nIngredients\n100 g flour', 'treeNuts', 'Walnut'],
     ['Madeira cake\n200 g strawberries', 'egg', 'Madeira cake'],
     ['Leek soup\nIngredients\n1 tbsp flour\nMethod\nServe with bread.', 'gluten', 'bread'],
+    ['1 leek\nWhisk in the roux.', 'gluten', 'roux'],
+    ['100 g dark chocolate\nSpread with the ganache.', 'milk', 'ganache'],
+    ['100 g ricotta\nSprinkle with grated cheese.', 'milk', 'cheese'],
+    ['100 ml cream\nServe with sour cream.', 'milk', 'sour cream'],
+    ['100 ml milk\nPour the milk and cream into a pan.', 'milk', 'cream'],
+    ['100 g tofu\n1 tbsp flour\nStir in the soy sauce.', 'soy', 'soy sauce'],
+    ['2 eggs\n1 cup milk\nTop with the shop-bought custard.', 'milk', 'custard'],
+    ['1 leek\n\nPuff pastry\n1 tbsp rice flour', 'gluten', 'Puff pastry'],
+    ['Pesto\n20 g basil\n200 g rice', 'treeNuts', 'Pesto'],
+    ['For the ranch:\n100 g yogurt', 'egg', 'ranch'],
+    ['1 leek\n2 tsp soy', 'gluten', 'soy'],
+    ['1 leek\n𝗕𝘂𝘁𝘁𝗲𝗿', 'milk', 'Butter'],
     ['1 tbsp flour\nToast the bread.', 'gluten', 'bread'],
     ['1 burger\nServe in a toasted roll.', 'gluten', 'roll'],
     ['100 g rice flour\nTop with crushed biscuits.', 'gluten', 'biscuits'],

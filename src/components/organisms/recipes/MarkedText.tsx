@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { AppText, type AppTextProps } from '@/components/atomic/AppText';
+import type { TextSegment } from '@/domain/recipes/textEdits';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { fontFamily } from '@/styles/fonts';
+
+interface MarkedTextProps extends Pick<AppTextProps, 'variant' | 'style' | 'isSecondary'> {
+  segments: TextSegment[];
+}
+
+/** Adapted text, with each substitute on lilac and each remaining allergen underlined. */
+export function MarkedText({ segments, ...textProps }: MarkedTextProps): ReactNode {
+  const { fill, text: color } = useAppTheme().tones.changed;
+  const markStyles = { changed: { backgroundColor: fill, color }, warning: styles.underlined };
+  return (
+    <AppText {...textProps}>
+      {segments.map(({ text, mark }, index) =>
+        mark ? (
+          <Text key={index} style={[styles.marked, markStyles[mark]]}>
+            {text}
+          </Text>
+        ) : (
+          text
+        )
+      )}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  marked: { fontFamily: fontFamily.semiBold },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,145 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { Caption } from '@/components/atomic/AppText';
+import { WrapRow } from '@/components/atomic/Layout';
+import { getOption } from '@/domain/recipes/adaptMentions';
+import { isDefinite } from '@/domain/recipes/findWarnings';
+import { listOtherOptions, type SwapOption } from '@/domain/recipes/suggestSubstitutes';
+import {
+  createKeepChoice,
+  isPreselectable,
+  OMIT_CHOICE,
+  ORIGINAL_CHOICE,
+  type ResolvedSwap,
+  type Selection,
+} from '@/domain/recipes/swapChoices';
+import type { FamilySwap } from '@/domain/recipes/swapForFamily';
+import type { SwapSources } from '@/hooks/recipes/useSwapSources';
+import { formatKeepLabel } from '@/presenters/recipesLineText';
+import { spacing } from '@/styles/spacing';
+
+import { ChoiceRow, OptionRow } from './ChoiceRow';
+import { FamilyChoiceActions } from './FamilyChoiceActions';
+
+export interface ChoiceProps {
+  swap: FamilySwap;
+  sources: SwapSources;
+  /** A null `choice` restores the preselection. */
+  onChoose: (partKey: string, choice: string | null) => void;
+}
+
+interface PartChoicesProps extends ChoiceProps {
+  partSwap: ResolvedSwap;
+  /** True when the line has other parts with choices. */
+  isLabelled: boolean;
+}
+
+/** The options for one part of a line, with the less common ones folded under "Other choices". */
+export function PartChoices({
+  partSwap,
+  isLabelled,
+  swap,
+  sources,
+  onChoose,
+}: PartChoicesProps): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { part, target, suggestions, selection, keepForms, isLadderFood } = partSwap;
+  const selectedOption = getOption(partSwap);
+  const isClash = part.warnings.some(isDefinite);
+  const partText = part.eggComponent
+    ? t(`recipes.choices.${part.eggComponent}`)
+    : part.lineText.slice(part.start, part.end);
+  const neutralOption = suggestions.find(option => isPreselectable(option, sources.suspects));
+  const hasVisibleOptions = isClash || isExpanded || selection.kind !== 'original';
+  const foldedOptions =
+    selectedOption && !suggestions.includes(selectedOption) ? [selectedOption] : [];
+  const otherOptions =
+    isExpanded && target
+      ? listOtherOptions(target, suggestions, swap.check.context)
+      : foldedOptions;
+
+  const renderOption = (option: SwapOption, rank?: number): ReactNode => (
+    <OptionRow
+      key={option.ruleId}
+      option={option}
+      rank={rank}
+      swap={swap}
+      suspects={sources.suspects}
+      isSelected={option.ruleId === selectedOption?.ruleId}
+      onSelect={() => onChoose(part.key, option.ruleId)}
+    />
+  );
+  const renderChoice = (kind: Selection['kind'], title: string, choice: string | null): ReactNode =>
+    (isExpanded || selection.kind === kind) && (
+      <ChoiceRow
+        title={title}
+        isSelected={selection.kind === kind}
+        onSelect={() => onChoose(part.key, choice)}
+      />
+    );
+
+  return (
+    <View>
+      {isLabelled && (
+        <Caption variant='labelLarge' style={styles.label}>
+          {partText}
+        </Caption>
+      )}
+      {hasVisibleOptions && (
+        <View role='radiogroup' aria-label={partText}>
+          {isLadderFood && renderChoice('ladder', t('recipes.ladder.keep'), null)}
+          {suggestions.map((option, index) => renderOption(option, index + 1))}
+          {otherOptions.map(option => renderOption(option))}
+          {keepForms.length > 0 &&
+            renderChoice('keep', formatKeepLabel(partSwap), createKeepChoice(keepForms))}
+          {renderChoice('omit', t('recipes.choices.omit'), OMIT_CHOICE)}
+        </View>
+      )}
+      {isExpanded && target && (
+        <FamilyChoiceActions
+          target={target}
+          selectedOption={selectedOption}
+          otherOptions={otherOptions}
+          sources={sources}
+        />
+      )}
+      <WrapRow style={styles.buttons}>
+        {!hasVisibleOptions && neutralOption && (
+          <ActionButton
+            variant='text'
+            icon='swap-horizontal'
+            label={t('recipes.result.showOptions')}
+            aria-label={t('recipes.result.showOptionsFor', { text: partText })}
+            onPress={() => onChoose(part.key, neutralOption.ruleId)}
+          />
+        )}
+        {!isClash && selection.kind !== 'original' && (
+          <ActionButton
+            variant='text'
+            icon='undo'
+            label={t('recipes.result.keepOriginal')}
+            onPress={() => onChoose(part.key, ORIGINAL_CHOICE)}
+          />
+        )}
+        <ActionButton
+          variant='text'
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={t(isExpanded ? 'recipes.choices.fewer' : 'recipes.choices.other')}
+          aria-label={t(isExpanded ? 'recipes.choices.fewerFor' : 'recipes.choices.otherFor', {
+            text: partText,
+          })}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      </WrapRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { padding: spacing.md, paddingBottom: spacing.xs },
+  buttons: { paddingHorizontal: spacing.xs, rowGap: spacing.none },
+});

@@ -1,0 +1,270 @@
+import { formatAmount } from '@/domain/amounts/formatAmount';
+import { scaleServings } from '@/domain/amounts/scaleAmount';
+import { capitalizeText } from '@/domain/foods/capitalizeText';
+import type { LineWarning } from '@/schemas/swapResult';
+
+import { describeSubstitute } from './describeSubstitute';
+import { isDefinite } from './findWarnings';
+import type { ListedPart } from './listedParts';
+import { readMentionPhrase, type MentionPhrase } from './mentionPhrase';
+import type { ResolvedMention } from './resolveMentions';
+import type { SwapOption } from './suggestSubstitutes';
+import type { ResolvedSwap } from './swapChoices';
+import type { SwapContext } from './swapTarget';
+import type { TextEdit } from './textEdits';
+import { COMPONENT_NOUNS } from './vocabulary/layoutWords';
+import {
+  GREASING_PATTERN,
+  NON_TOPIC_WORDS,
+  PORTION_PATTERN,
+  TEMPERATURE_WORDS,
+} from './vocabulary/methodWords';
+import { splitWords, toSingular } from './vocabulary/wordLists';
+
+/** A mention, narrowed to the listed parts that its step most likely means. */
+export interface PartUse {
+  text: string;
+  mention: ResolvedMention;
+  parts: ListedPart[];
+  phrase: MentionPhrase;
+}
+
+export interface Adaptation {
+  context: SwapContext;
+  swapsByPart: Map<ListedPart, ResolvedSwap>;
+}
+
+const MIN_TOPIC_WORD_LENGTH = 4;
+const SENTENCE_WINDOW_LENGTH = 80;
+
+function getTopicWords({ heading, purposes, lineText }: ListedPart): string[] {
+  const texts = [
+    splitWords(heading).at(-1),
+    ...purposes.map(({ start, end }) => lineText.slice(start, end)),
+  ];
+  return splitWords(texts.join(' '))
+    .filter(word => word.length >= MIN_TOPIC_WORD_LENGTH && !NON_TOPIC_WORDS.has(word))
+    .map(word => toSingular(word).replace(/(?<=\w{4})ing$|i$/, ''));
+}
+
+/** Prefers the part with the step's own amount, then the one whose section or purpose the step names. */
+function narrowParts(
+  parts: ListedPart[],
+  { amount }: MentionPhrase,
+  topics: string[]
+): ListedPart[] {
+  const tests = [
+    (part: ListedPart) =>
+      part.amount?.quantity === amount?.value.quantity &&
+      part.amount?.unit === amount?.value.unit &&
+      amount !== null,
+    ...topics.map(
+      topic => (part: ListedPart) => getTopicWords(part).some(word => topic.includes(word))
+    ),
+    (part: ListedPart) =>
+      !part.purposes.some(({ start }) => /^(?:for|to) /i.test(part.lineText.slice(start))),
+  ];
+  return tests.reduce((candidates, test) => {
+    const matchingParts = candidates.length > 1 ? candidates.filter(test) : candidates;
+    return matchingParts.length > 0 ? matchingParts : candidates;
+  }, parts);
+}
+
+function getSentence(text: string, index: number): string {
+  const textBefore = text
+    .slice(Math.max(0, index - SENTENCE_WINDOW_LENGTH), index)
+    .split(/[.;!] /)
+    .pop();
+  return `${textBefore}${text.slice(index, index + SENTENCE_WINDOW_LENGTH).split(/[.;!] /)[0]}`.toLowerCase();
+}
+
+export function createPartUse(
+  text: string,
+  mention: ResolvedMention,
+  stepHeading: string
+): PartUse {
+  const { reference, match } = mention;
+  const parts = reference.kind === 'listed' ? reference.parts : [];
+  const [part] = parts;
+  const listedWords =
+    part?.lineText
+      .slice(part.amountSpan.end, part.foods[0]?.span.end)
+      .toLowerCase()
+      .split(' ')
+      .slice(0, -1) ?? [];
+  const phrase = readMentionPhrase(
+    text,
+    match.span.start,
+    listedWords.filter(word => word.length >= MIN_TOPIC_WORD_LENGTH)
+  );
+  if (parts.length < 2) {
+    return { text, mention, parts, phrase };
+  }
+  const topics = [
+    getSentence(text, match.span.start),
+    stepHeading.toLowerCase(),
+    text.toLowerCase(),
+  ];
+  return { text, mention, parts: narrowParts(parts, phrase, topics), phrase };
+}
+
+/** Returns true when the food only describes another noun: "butter mixture", "yogurt dressing". */
+export function isAttributive({ text, mention }: PartUse): boolean {
+  const [, separator, nextWord = ''] =
+    /^([-/ ])([a-z]+)/i.exec(text.slice(mention.match.span.end)) ?? [];
+  return separator === ' '
+    ? COMPONENT_NOUNS.has(toSingular(nextWord.toLowerCase())) && nextWord !== 'in'
+    : separator !== undefined;
+}
+
+export function getOption(swap: ResolvedSwap | undefined): SwapOption | undefined {
+  return swap?.selection.kind === 'option' ? swap.selection.option : undefined;
+}
+
+/** Returns the definite warnings of the parts that stay in the recipe, placed on the mention. */
+export function getKeptWarnings(
+  { mention, parts }: PartUse,
+  { swapsByPart }: Adaptation
+): LineWarning[] {
+  return parts
+    .filter(part => !['option', 'omit'].includes(swapsByPart.get(part)?.selection.kind ?? ''))
+    .flatMap(part => (mention.warnings.length > 0 ? part.warnings.filter(isDefinite) : []))
+    .map(warning => ({ ...warning, spans: [mention.match.span] }));
+}
+
+/** "1 tbsp butter for each pancake" holds for any number of servings. */
+function getStepAmount(
+  { text, phrase: { amount } }: PartUse,
+  { scale, measures }: SwapContext
+): MentionPhrase['amount'] {
+  if (!amount || PORTION_PATTERN.test(getSentence(text, amount.start))) {
+    return amount;
+  }
+  // "⅓ of the butter" is a share, not an amount.
+  const isShare = amount.value.unit === null && amount.value.quantity < 1;
+  return isShare ? null : { ...amount, value: scaleServings(amount.value, scale, measures) };
+}
+
+function writeSubstitute(
+  use: PartUse,
+  swap: ResolvedSwap,
+  option: SwapOption,
+  hasFullAmount: boolean,
+  context: SwapContext
+): TextEdit {
+  const { text, mention, phrase } = use;
+  const { end } = mention.match.span;
+  const { rule } = option;
+  const modifiers = phrase.modifiers.filter(
+    word =>
+      (TEMPERATURE_WORDS.has(word) || rule.product.preparationWords?.includes(word)) &&
+      !option.stepName.includes(word)
+  );
+  const addModifiers = (wording: string): string =>
+    wording.replace(option.stepName, () => [...modifiers, option.stepName].join(' '));
+
+  const amount = getStepAmount(use, context);
+  if (amount && swap.target && !isAttributive(use)) {
+    // The recipe's own alternative has one amount for the whole line.
+    const stepRule = typeof rule.amount === 'object' ? { ...rule, amount: undefined } : rule;
+    const { stepText, listText } = describeSubstitute(
+      stepRule,
+      swap.target.ruleSet,
+      amount.value,
+      context.measures
+    );
+    if (stepText !== null || rule.amount === 'pack') {
+      return {
+        start: amount.start,
+        end,
+        text: addModifiers(stepText ?? listText),
+        mark: 'changed',
+      };
+    }
+  }
+  if (hasFullAmount && option.stepText) {
+    return {
+      start: phrase.articleStart,
+      end,
+      text: addModifiers(option.stepText),
+      mark: 'changed',
+    };
+  }
+  const name = addModifiers(option.stepName);
+  const wording = text.startsWith(' mixture', end) ? name.replace(/ mixture$/, '') : name;
+  return { start: phrase.start, end, text: wording, mark: 'changed' };
+}
+
+/** "Butter the tin" and "a buttered dish" need a verb as well as the substitute's name. */
+function rewriteButtering({ text, mention }: PartUse, name: string): TextEdit | null {
+  const { span } = mention.match;
+  const isCommand =
+    mention.name === 'butter' &&
+    /(?:^|[.;:!] |ly |\b(?:then|first|now),? )$/i.test(
+      text.slice(Math.max(0, span.start - SENTENCE_WINDOW_LENGTH), span.start)
+    ) &&
+    /^ (?!mixture|is|should|will|can)/.test(text.slice(span.end));
+  if (!isCommand && !(mention.name === 'butter' && /^ (?:the|an?) /.test(text.slice(span.end)))) {
+    return mention.name === 'buttered'
+      ? { ...span, text: `coated (with ${name})`, mark: 'changed' }
+      : null;
+  }
+  const verb = GREASING_PATTERN.test(getSentence(text, span.start)) ? 'grease' : 'spread';
+  const wording = `${verb} (with ${name})`;
+  return {
+    ...span,
+    text: text[span.start] === 'B' ? capitalizeText(wording) : wording,
+    mark: 'changed',
+  };
+}
+
+/**
+ * Returns the edit that makes a mention name what the cook uses. `hasFullAmount` is true for the one
+ * mention that adds all of its part.
+ */
+export function adaptMention(
+  use: PartUse,
+  hasFullAmount: boolean,
+  adaptation: Adaptation
+): TextEdit | null {
+  const { text, mention, parts, phrase } = use;
+  const { reference, match, warnings } = mention;
+  const writtenName = text.slice(match.span.start, match.span.end);
+  if (reference.kind === 'made' && reference.isSoldReadyMade && warnings.some(isDefinite)) {
+    return { ...match.span, text: `home-made ${writtenName}`, mark: 'changed' };
+  }
+  if (parts.length === 0 || getKeptWarnings(use, adaptation).length > 0) {
+    return null;
+  }
+
+  const swaps = warnings.length > 0 ? parts.map(part => adaptation.swapsByPart.get(part)) : [];
+  const names = new Set(
+    swaps.map((swap, index) => {
+      const listedName = warnings.some(isDefinite) ? parts[index]?.name : writtenName;
+      return swap?.selection.kind === 'omit'
+        ? `${writtenName} (leave out)`
+        : (getOption(swap)?.stepName ?? listedName);
+    })
+  );
+  if ([...names].every(name => name === writtenName)) {
+    return null;
+  }
+  const isPlural = mention.name.endsWith('s') || parts.some(part => part.eggComponent);
+  const name =
+    [...names].join(isPlural ? ' and ' : ' or ') +
+    (names.size > 1 && !isPlural ? ' (as listed)' : '');
+  const [swap] = swaps;
+  const option = getOption(swap);
+  return (
+    rewriteButtering(use, name) ??
+    (swap && option && names.size === 1
+      ? writeSubstitute(use, swap, option, hasFullAmount, adaptation.context)
+      : { start: phrase.start, end: match.span.end, text: name, mark: 'changed' })
+  );
+}
+
+/** Scales the amount that a step gives for a listed food that has no substitute. */
+export function scaleMention(use: PartUse, { context }: Adaptation): TextEdit | null {
+  const amount = context.scale !== 1 && use.parts.length > 0 && getStepAmount(use, context);
+  return amount ? { ...amount, text: formatAmount(amount.value), mark: null } : null;
+}

@@ -1,0 +1,179 @@
+import { formatAmount } from '@/domain/amounts/formatAmount';
+import { scaleServings } from '@/domain/amounts/scaleAmount';
+import { capitalizeText } from '@/domain/foods/capitalizeText';
+
+import { createPartUse, getKeptWarnings, type Adaptation } from './adaptMentions';
+import { adaptSteps, collectMentionEdits, type AdaptedStep } from './adaptSteps';
+import type { CheckedLine } from './checkLine';
+import { findAdvice, type Advice } from './findAdvice';
+import { indexLines } from './indexLines';
+import { isInside } from './lineParts';
+import type { ListedPart } from './listedParts';
+import type { SwapOption } from './suggestSubstitutes';
+import { resolveSwap, type ChoiceInputs, type ResolvedSwap } from './swapChoices';
+import type { RecipeCheck } from './swapRecipe';
+import type { SwapContext } from './swapTarget';
+import { applyEdits, type AdaptedText, type TextEdit } from './textEdits';
+import { TEMPERATURE_WORDS } from './vocabulary/methodWords';
+import { splitWords } from './vocabulary/wordLists';
+
+export interface AdaptedLine extends AdaptedText {
+  key: string;
+  line: CheckedLine;
+  swaps: ResolvedSwap[];
+}
+
+export interface AdaptedRecipe {
+  lines: AdaptedLine[];
+  steps: AdaptedStep[];
+  advice: Advice | null;
+}
+
+function inflectNoun(noun: string, isPlural: boolean): string {
+  return isPlural
+    ? noun
+        .replace(/(?<=[^aeiou])y$/, 'ie')
+        .replace(/(?<=[^f])f$/, 've')
+        .replace(/(?:to|ch|sh|lli)$/, '$&e')
+        .replace(/(?<!s)$/, 's')
+    : noun
+        .replace(/(?<=rr)ies$/, 'y')
+        .replace(/(?<=[al])ves$/, 'f')
+        .replace(/(?<=to|ch|sh|lli)es$|(?<!s)s$/, '');
+}
+
+function scalePart(
+  { amount, amountSpan, foods: [food], lineText }: ListedPart,
+  { scale, measures }: SwapContext
+): TextEdit[] {
+  if (!amount || scale === 1) {
+    return [];
+  }
+  const scaled = scaleServings(amount, scale, measures);
+  const edits: TextEdit[] = [{ ...amountSpan, text: formatAmount(scaled), mark: null }];
+  const isPlural = (scaled.quantityMax ?? scaled.quantity) > 1;
+  // The counted noun can follow the food: "1 garlic clove".
+  const noun =
+    food &&
+    /(\p{Ll}+)(?:$|[,;]| \(| (?:for|to|or|and|plus) )/u.exec(lineText.slice(food.span.start));
+  if (
+    amount.unit === null &&
+    food &&
+    noun?.[1] &&
+    !noun[1].endsWith('ed') &&
+    isPlural !== (amount.quantityMax ?? amount.quantity) > 1
+  ) {
+    const start = food.span.start + noun.index;
+    edits.push({
+      start,
+      end: start + noun[1].length,
+      text: inflectNoun(noun[1], isPlural),
+      mark: null,
+    });
+  }
+  return edits;
+}
+
+/** Replaces everything in `part` but its purposes. */
+function replacePart(part: ListedPart, { listText, rule }: SwapOption): TextEdit[] {
+  const { start, end, lineText, eggComponent } = part;
+  const words = splitWords(lineText.slice(start, part.purposes[0]?.start ?? end));
+  const temperatureWords = splitWords(lineText.slice(start, part.foods[0]?.span.start)).filter(
+    word => TEMPERATURE_WORDS.has(word)
+  );
+  const preparationWords = [...temperatureWords, ...(rule.product.preparationWords ?? [])].filter(
+    word => words.includes(word) && !listText.includes(word)
+  );
+  const wording =
+    [listText, ...preparationWords].join(', ') + (eggComponent ? ` for the ${eggComponent}` : '');
+  const warningSpans = part.warnings.flatMap(warning => warning.spans);
+  const purposes = part.purposes.filter(
+    purpose => !warningSpans.some(span => span.end > span.start && isInside(span, purpose))
+  );
+  return [
+    ...(eggComponent === 'yolks' ? [{ start, end, text: ', plus ', mark: null }] : []),
+    {
+      start,
+      end: purposes[0]?.start ?? end,
+      text: start === 0 ? capitalizeText(wording) : wording,
+      mark: 'changed',
+    },
+    ...purposes.flatMap((purpose, index) => [
+      { start: purpose.start, end: purpose.start, text: ', ', mark: null },
+      { start: purpose.end, end: purposes[index + 1]?.start ?? end, text: '', mark: null },
+    ]),
+  ];
+}
+
+function omitPart({ start, end, lineText, eggComponent }: ListedPart): TextEdit {
+  const name = eggComponent ? `the ${eggComponent}` : lineText.slice(start, end);
+  return {
+    start,
+    end,
+    text: start === 0 ? `Leave out: ${name}` : ` (leave out: ${name})`,
+    mark: 'changed',
+  };
+}
+
+function adaptLine(key: string, line: CheckedLine, adaptation: Adaptation): AdaptedLine {
+  const { context, swapsByPart } = adaptation;
+  const swaps = line.parts.flatMap(part => swapsByPart.get(part) ?? []);
+  const partEdits = line.parts.flatMap(part => {
+    const selection = swapsByPart.get(part)?.selection;
+    if (selection?.kind === 'option') {
+      return replacePart(part, selection.option);
+    }
+    return selection?.kind === 'omit' ? omitPart(part) : scalePart(part, context);
+  });
+  const uses = line.mentions.map(mention => createPartUse(line.text, mention, ''));
+  const keptSwaps = swaps.filter(
+    ({ selection }) => selection.kind !== 'option' && selection.kind !== 'omit'
+  );
+  // A warning ends only with the words that caused it.
+  const removedSpans = partEdits.filter(edit => edit.mark === 'changed' || edit.text === '');
+  const warnings = [
+    ...line.warnings
+      .map(warning => ({
+        ...warning,
+        spans: warning.spans.filter(span => !removedSpans.some(removed => isInside(span, removed))),
+      }))
+      .filter(warning => warning.spans.length > 0),
+    ...keptSwaps.flatMap(swap => swap.part.warnings),
+    ...line.mentions.flatMap(mention =>
+      mention.reference.kind === 'unlisted' ? mention.warnings : []
+    ),
+    ...uses.flatMap(use => getKeptWarnings(use, adaptation)),
+  ];
+  const edits = [...partEdits, ...collectMentionEdits(uses, new Set(), adaptation)];
+  return { ...applyEdits(line.text, edits, warnings), key, line, swaps };
+}
+
+/** Returns `line` in its own words, at the scale of `context`. */
+export function getUnswappedText(line: CheckedLine, context: SwapContext): AdaptedText {
+  return applyEdits(
+    line.text,
+    line.parts.flatMap(part => scalePart(part, context)),
+    line.warnings
+  );
+}
+
+/** Writes the chosen substitutes into the ingredient list and the method of `check`. */
+export function adaptRecipe(
+  { title, lines, steps, context }: RecipeCheck,
+  inputs: ChoiceInputs = {}
+): AdaptedRecipe {
+  const swaps = lines.flatMap(line => line.swaps).map(swap => resolveSwap(swap, context, inputs));
+  const adaptation = { context, swapsByPart: new Map(swaps.map(swap => [swap.part, swap])) };
+  const names = [title, ...lines].flatMap(line => (line?.state === 'heading' ? line.text : []));
+  const targets = swaps.flatMap(({ target, selection }) =>
+    target && selection.kind !== 'keep' && selection.kind !== 'ladder' ? target : []
+  );
+  return {
+    advice: findAdvice(names, targets),
+    // The servings and the time are shown with the title.
+    lines: [...indexLines(lines)]
+      .filter(([, line]) => line.lineClass !== 'metadata' || line.warnings.length > 0)
+      .map(([key, line]) => adaptLine(key, line, adaptation)),
+    steps: adaptSteps(steps, adaptation),
+  };
+}

@@ -1,0 +1,184 @@
+import type { FoodMatch, TextSpan } from '@/domain/foods/types';
+import type { IngredientLine, LineWarning } from '@/schemas/swapResult';
+
+import { findWarnings, getAllergyId, isDefinite } from './findWarnings';
+import { createFoodMatch, isInside } from './lineParts';
+import { isIngredientFood } from './listedFoods';
+import type { ListedPart } from './listedParts';
+import type { RecipeLine } from './parseRecipeText';
+import { resolveMentions, type RecipeScope, type ResolvedMention } from './resolveMentions';
+import { suggestSubstitutes, type SwapOption } from './suggestSubstitutes';
+import { findSwapTarget, type SwapContext, type SwapTarget } from './swapTarget';
+import { COMPONENT_NOUNS } from './vocabulary/layoutWords';
+import { RECIPE_POINTER_PATTERN } from './vocabulary/lineWords';
+import { getHeadNoun, toSingular } from './vocabulary/wordLists';
+
+/** A part that has a warning, with its ranked options. */
+export interface PartSwap {
+  part: ListedPart;
+  /** Null when no single substitute can clear the part. */
+  target: SwapTarget | null;
+  suggestions: SwapOption[];
+}
+
+export interface CheckedLine extends RecipeLine {
+  state: IngredientLine['state'];
+  /** The warnings for the line's own foods, and for those that it mentions and the list lacks. */
+  warnings: LineWarning[];
+  /** Why the line may hold a food that was not checked. */
+  uncheckedReason: 'unrecognized' | 'separateRecipe' | null;
+  parts: ListedPart[];
+  swaps: PartSwap[];
+  mentions: ResolvedMention[];
+}
+
+/** The fields of any line that is not an ingredient. */
+const TEXT_DEFAULTS: Omit<CheckedLine, keyof RecipeLine | 'warnings'> = {
+  state: 'heading',
+  uncheckedReason: null,
+  parts: [],
+  swaps: [],
+  mentions: [],
+};
+
+const EGG_WHITES_PATTERN = /(?<!egg )\bwhites\b(?! of| and greens)/gi;
+
+function getUnlistedMatches(mentions: ResolvedMention[]): FoodMatch[] {
+  return mentions
+    .filter(({ reference }) => reference.kind === 'unlisted')
+    .map(({ match }) => match);
+}
+
+/** A title or a heading warns about an allergen unless a line below accounts for it. */
+export function checkHeading(line: RecipeLine, scope: RecipeScope): CheckedLine {
+  const { text, analysis, lineClass, isInferred } = line;
+  // Peanut butter accounts for the peanut of "Peanut noodles", but not for "Peanuts".
+  const matches = analysis.matches.filter(
+    ({ key, span }) => span.end >= text.length || !scope.listedKeys.has(key)
+  );
+  const mentions = resolveMentions(text, matches, scope);
+  // What some brands add does not apply to a dish that is made at home.
+  const isDishName = lineClass === 'title' ? !isInferred : /^(?:for the|makes) /i.test(text);
+  const isUnaccounted = (warning: LineWarning): boolean =>
+    isDefinite(warning) && !scope.listedAllergyIds.has(getAllergyId(warning));
+  const warnedMatches = mentions
+    .filter(({ reference, warnings, match, name }) => {
+      if (reference.kind !== 'made') {
+        return reference.kind === 'unlisted' && (!isDishName || warnings.some(isUnaccounted));
+      }
+      // Layout is weak evidence: "Puff pastry" above some flour may still be an ingredient.
+      const canBeIngredient =
+        isInferred &&
+        name.length === text.length &&
+        isIngredientFood(match.key, name) &&
+        !COMPONENT_NOUNS.has(toSingular(name));
+      return canBeIngredient || (reference.isSoldReadyMade && warnings.some(isUnaccounted));
+    })
+    .map(mention => mention.match);
+  const warnings = findWarnings({ ...analysis, matches: warnedMatches }, scope.profiles).filter(
+    warning => !isDishName || isUnaccounted(warning)
+  );
+  const isUnknown =
+    lineClass === 'heading' &&
+    isInferred &&
+    !analysis.isRecognized &&
+    !COMPONENT_NOUNS.has(getHeadNoun(text));
+  return {
+    ...line,
+    ...TEXT_DEFAULTS,
+    warnings,
+    uncheckedReason: isUnknown ? 'unrecognized' : null,
+  };
+}
+
+/** A step warns about the foods that are neither listed nor made from the list. */
+export function checkStep(line: RecipeLine, scope: RecipeScope, isScaled: boolean): CheckedLine {
+  const { text, analysis } = line;
+  const whites =
+    text.includes('whites') && scope.listedKeys.has('egg')
+      ? [...text.matchAll(EGG_WHITES_PATTERN)]
+          // "Spring onion whites" follows a food.
+          .filter(({ index }) => !analysis.matches.some(match => match.span.end === index - 1))
+          .map(({ 0: word, index }) =>
+            createFoodMatch('eggWhite', { start: index, end: index + word.length })
+          )
+      : [];
+  const matches = [...analysis.matches, ...whites].sort(
+    (first, second) => first.span.start - second.span.start
+  );
+  const mentions = resolveMentions(text, matches, scope, isScaled);
+  const warnings = findWarnings(
+    { ...analysis, matches: getUnlistedMatches(mentions) },
+    scope.profiles
+  );
+  return { ...line, ...TEXT_DEFAULTS, warnings, mentions };
+}
+
+/** Returns false inside the line's label and its purposes. */
+function isInOwnText(span: TextSpan, parts: ListedPart[]): boolean {
+  return (
+    span.start >= (parts[0]?.start ?? 0) &&
+    !parts.some(part => part.purposes.some(purpose => isInside(span, purpose)))
+  );
+}
+
+/** A line that points to another recipe is unchecked, unless a section of this one has its name. */
+function getUncheckedReason(
+  { text, analysis }: RecipeLine,
+  parts: ListedPart[],
+  scope: RecipeScope
+): CheckedLine['uncheckedReason'] {
+  if (
+    RECIPE_POINTER_PATTERN.test(text) &&
+    !scope.sectionNouns.has(getHeadNoun(parts[0]?.name ?? ''))
+  ) {
+    return 'separateRecipe';
+  }
+  // "For the topping" names a part of the dish, not an unknown food.
+  const isComponent = (span: TextSpan): boolean =>
+    !isInOwnText(span, parts) && COMPONENT_NOUNS.has(getHeadNoun(text.slice(span.start, span.end)));
+  const isRecognized =
+    analysis.isRecognized ||
+    (analysis.matches.length > 0 && analysis.unrecognizedSpans.every(isComponent));
+  return isRecognized ? null : 'unrecognized';
+}
+
+function getLineState(warnings: LineWarning[], isUnchecked: boolean): CheckedLine['state'] {
+  if (warnings.length > 0) {
+    return warnings.some(isDefinite) ? 'clash' : 'possible';
+  }
+  return isUnchecked ? 'unrecognized' : 'noMatch';
+}
+
+export function checkIngredient(
+  line: RecipeLine,
+  parts: ListedPart[],
+  scope: RecipeScope,
+  context: SwapContext
+): CheckedLine {
+  const { text, analysis } = line;
+  const isOwnFood = ({ span }: FoodMatch): boolean => isInOwnText(span, parts);
+  const mentions = resolveMentions(
+    text,
+    analysis.matches.filter(match => !isOwnFood(match)),
+    scope
+  );
+  const matches = [...analysis.matches.filter(isOwnFood), ...getUnlistedMatches(mentions)];
+  const warnings = findWarnings({ ...analysis, matches }, scope.profiles);
+  const uncheckedReason = getUncheckedReason(line, parts, scope);
+  const swaps = parts
+    .filter(part => part.warnings.length > 0)
+    .map(part => {
+      const target = findSwapTarget(part, context);
+      return { part, target, suggestions: target ? suggestSubstitutes(target, context) : [] };
+    });
+  return {
+    ...line,
+    state: getLineState(warnings, uncheckedReason !== null),
+    warnings,
+    uncheckedReason,
+    parts,
+    swaps,
+    mentions,
+  };
+}

@@ -1,0 +1,187 @@
+import { isProse } from './classifyLine';
+import { collectListedKeys, findOutputs, isIngredientFood, isKindOfAny } from './listedFoods';
+import type { SourceLine } from './splitSourceLines';
+import {
+  COMPONENT_NOUNS,
+  INGREDIENT_WORDING_PATTERN,
+  PANTRY_KEYS,
+  SECTION_NOUNS,
+} from './vocabulary/layoutWords';
+import { FACTORY_KEYS } from './vocabulary/recipeOutputs';
+import { getHeadNoun } from './vocabulary/wordLists';
+
+export type TitleCertainty = 'certain' | 'probable' | 'none';
+
+/**
+ * What a line without an amount names: something that the lines below it make or repeat, a
+ * `component` that they could make but that shops also sell, a food that they lack, or none of these.
+ */
+type Subject = 'summary' | 'component' | 'pantry' | 'ingredient' | 'other';
+
+const MAX_TITLE_LENGTH = 120;
+const MAX_HEADING_LENGTH = 60;
+const MAX_SECTION_LINE_COUNT = 15;
+const MIN_HEADING_SCORE = 2;
+const SUBJECT_SCORES: Record<Subject, number> = {
+  summary: 2,
+  other: 0,
+  component: -1,
+  ingredient: -3,
+  pantry: -5,
+};
+/** A number that is part of a name: "3-ingredient", "One pot", "Three cheese". */
+const NAME_NUMBER_PATTERN =
+  /^\w+[ -](?:ingredient|layer|pot|pan|bowl|tray|cheese|bean|step|day|way)s?[ -](?!of )[a-z]/i;
+
+function isTitleCase(text: string): boolean {
+  return /^\S+ .*\b[A-Z]|^\S+ [A-Z]/.test(text) && !/(?:^| )[a-z]{5}/.test(text);
+}
+
+function isUpperCase(text: string): boolean {
+  return /[A-Z]{3}/.test(text) && !/[a-z]/.test(text);
+}
+
+function removeBrackets(text: string): string {
+  return text.replace(/ ?\([^()]*\)/g, '');
+}
+
+function getSubject({ text, analysis }: SourceLine, linesBelow: SourceLine[]): Subject {
+  const foods = analysis.matches.filter(match => match.certainty !== 'nearMiss');
+  const head = foods.at(-1);
+  const namedFoods = foods.filter(({ key }) => !isKindOfAny(key, PANTRY_KEYS));
+  if (!head) {
+    return 'other';
+  }
+  if (namedFoods.length === 0 && analysis.isRecognized) {
+    return 'pantry';
+  }
+  const name = text.slice(head.span.start, head.span.end);
+  const foodsBelow = linesBelow.flatMap(line => line.analysis.matches);
+  const listedKeys = collectListedKeys(foodsBelow);
+  // Mayonnaise does not repeat "Eggs", but peanut butter explains "Peanut noodles".
+  const isRepeated =
+    foods.length > 1 || !analysis.isRecognized
+      ? namedFoods.some(({ key }) => listedKeys.has(key))
+      : foodsBelow.some(({ key }) => isKindOfAny(key, [head.key]));
+  const isIngredient = analysis.isRecognized && isIngredientFood(head.key, name);
+  if (isRepeated && !(isIngredient && / and [a-z]/.test(text))) {
+    return 'summary';
+  }
+  if (
+    findOutputs(getHeadNoun(name), listedKeys).length > 0 &&
+    !isKindOfAny(head.key, FACTORY_KEYS)
+  ) {
+    return isIngredient ? 'component' : 'summary';
+  }
+  return isIngredient ? 'ingredient' : 'other';
+}
+
+/** Decides from the shape of the whole text, then from the wording, whether `lines` start with a title. */
+export function detectTitle(lines: SourceLine[], hasTitleMarkup: boolean): TitleCertainty {
+  const [first, ...body] = lines;
+  const [second] = body;
+  if (!first || !second || first.form === 'metadata' || first.form.endsWith('Marker')) {
+    return 'none';
+  }
+  const { text, form, ingredient } = first;
+  const isAboveMarker = second.form === 'ingredientsMarker' || second.form === 'metadata';
+  const isMeasured = ingredient.amount && !NAME_NUMBER_PATTERN.test(text);
+  // "15 Bean Soup" has a count, but stands out from the ingredients by its case.
+  const isDistinct =
+    second.form === 'ingredientsMarker' ||
+    (isTitleCase(ingredient.description) &&
+      body.length > 2 &&
+      !body
+        .slice(0, 3)
+        .some(line => line.ingredient.amount && /^[A-Z]/.test(line.ingredient.name)));
+  if (text.length > MAX_TITLE_LENGTH || (isMeasured && (ingredient.amount?.unit || !isDistinct))) {
+    return 'none';
+  }
+  if (isAboveMarker || hasTitleMarkup) {
+    return 'certain';
+  }
+  const measuredLines = body.filter(line => line.ingredient.amount && !isProse(line));
+  const isStep = isProse(first) && (text.endsWith('.') || measuredLines.length === 0);
+  if (isStep || (form === 'heading' && /^(?:for|to) |:$/i.test(text))) {
+    return 'none';
+  }
+  if (body.some(line => line.form === 'ingredientsMarker')) {
+    return 'certain';
+  }
+
+  const subject = getSubject(first, measuredLines);
+  const isSeparate =
+    second.isBlockStart || second.form === 'heading' || (second.isListItem && !first.isListItem);
+  const isWholeRecipe = measuredLines.length > 1 && body.some(isProse);
+  if (subject === 'pantry' || (first.isListItem && !second.isBlockStart)) {
+    return isSeparate && isWholeRecipe ? 'probable' : 'none';
+  }
+  if (subject === 'ingredient' || INGREDIENT_WORDING_PATTERN.test(text)) {
+    const isAboveHeading = second.form === 'heading' || isPlainHeading(body, 0, false);
+    return isWholeRecipe ||
+      isAboveHeading ||
+      (isSeparate && (isTitleCase(text) || measuredLines.length > 2))
+      ? 'probable'
+      : 'none';
+  }
+  if (isSeparate) {
+    return 'certain';
+  }
+  const isDishName =
+    first.analysis.isRecognized && measuredLines.length > (subject === 'component' ? 1 : 0);
+  return subject === 'summary' || isDishName || isWholeRecipe || measuredLines.length > 2
+    ? 'probable'
+    : 'none';
+}
+
+/**
+ * Returns true when the line at `index` of an ingredient list is a heading that has neither a colon
+ * nor "For the". A list that has other headings also starts with one.
+ */
+export function isPlainHeading(
+  list: SourceLine[],
+  index: number,
+  hasOtherHeadings: boolean
+): boolean {
+  const [line, ...linesBelow] = list.slice(index, index + MAX_SECTION_LINE_COUNT);
+  const [next] = linesBelow;
+  if (!line || line.ingredient.amount || next?.form !== 'phrase') {
+    return false;
+  }
+  const text = removeBrackets(line.text);
+  const isPlainItem =
+    line.isListItem && next.isListItem && !line.isBlockStart && !isUpperCase(text);
+  if (
+    isPlainItem ||
+    text.length > MAX_HEADING_LENGTH ||
+    /[,:]| or /.test(text) ||
+    INGREDIENT_WORDING_PATTERN.test(line.text)
+  ) {
+    return false;
+  }
+
+  const sectionEnd = linesBelow.findIndex(
+    (other, offset) => offset > 0 && (other.isBlockStart || other.form === 'heading')
+  );
+  const section = sectionEnd < 0 ? linesBelow : linesBelow.slice(0, sectionEnd);
+  const noun = getHeadNoun(text.replace(/ for .*/i, ''));
+  const subject = getSubject(
+    line,
+    section.filter(other => other.ingredient.amount)
+  );
+  const evidence: [isPresent: boolean, score: number][] = [
+    [line.isBlockStart && !next.isBlockStart, index === 0 ? 1 : 4],
+    [list[0]?.isBlockStart === true && !line.isBlockStart, -1],
+    [isUpperCase(text) && !isUpperCase(next.text), 3],
+    [next.isListItem && !line.isListItem, 3],
+    [isTitleCase(text) && !isTitleCase(next.ingredient.description), 1],
+    [SECTION_NOUNS.has(noun), 5],
+    [COMPONENT_NOUNS.has(noun), text.includes(' ') ? 1 : 3],
+    [hasOtherHeadings, index === 0 ? 6 : 1],
+    [section.slice(0, 2).every(other => other.ingredient.amount), 1],
+    [/^[a-z]/.test(text), -2],
+    [!next.ingredient.amount, -2],
+  ];
+  const score = evidence.reduce((sum, [isPresent, points]) => sum + (isPresent ? points : 0), 0);
+  return score + SUBJECT_SCORES[subject] >= MIN_HEADING_SCORE;
+}

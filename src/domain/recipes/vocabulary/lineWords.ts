@@ -1,0 +1,69 @@
+import type { Kitchen } from '@/domain/amounts/kitchen';
+import type { FoodKey } from '@/domain/foods/types';
+
+/** A heading on the line of its first ingredient: "For the icing: 100 g butter". */
+export const LABEL_PATTERN = /^[^:\d]{1,40}: ?(?=\S)/;
+
+/** A clause that says what an ingredient is for, and so also applies to its substitute. */
+export const PURPOSE_PATTERN =
+  /\b(?:(?:(?:minus|less) \d+|plus (?:extra|more|some|additional|enough|a (?:little|bit))|for (?:the|garnish|glaze|(?:an )?egg ?wash|\w+ing)|to (?:bind|brush|coat|cook|decorate|dip|drizzle|dust|finish|fry|garnish|glaze|grease|loosen|make|seal|serve|spread|sprinkle|taste|thicken|thin|top))\b(?:(?! (?:plus|or|and \d)\b)[^,;()+]){0,60}(?<! )|to (?:soft|stiff) peaks|optional|divided)/gi;
+
+/** Joins two foods that are both needed, or precedes a further amount. */
+export const CONJUNCTION_PATTERN =
+  /,? (?:(?:lightly )?(?:beaten|whisked|mixed|dissolved|soaked|combined|blended|thinned) )?(?:and|with|in|\(?plus|&) (?:another |an (?:extra|additional) |a further )?|,? ?\(?\+ ?|[,;] /gi;
+/** Joins a food to its alternative or its example. */
+export const ALTERNATIVE_PATTERN =
+  /\b(?:or|such as|like|e\.?g|preferably|ideally|either|instead|for|from|i use[d]?)\b|[(/](?!\d)/i;
+export const CHOICE_PATTERN = /\b(?:or|such as|like|e\.?g)\b|\/(?!\d)/i;
+export const EXAMPLE_PATTERN = /such as|like|e\.?g/i;
+/** A word after a food's name that makes it another product: "egg powder". */
+export const FORM_PATTERN =
+  /^ (?:powder|paste|extract|essence|flavou?ring|concentrate|protein|juice|zest)\b/i;
+
+/** Foods whose names only give the form of the food before them: "feta crumbles". */
+export const VAGUE_HEAD_KEYS: FoodKey[] = ['candy', 'crumble'];
+
+/** Says that an ingredient has a recipe of its own. */
+export const RECIPE_POINTER_PATTERN =
+  /\b(?:recipes?,? (?:below|above|follows?|here|opposite|overleaf|link(?:ed)?|in|on)|see (?:below|(?:\w+ ){0,2}recipe)|(?:page|p\.) ?\d+|link in (?:bio|comments))\b/i;
+
+export const GLAZE_PATTERN = /\b(?:(?:beaten|whisked|mixed|thinned) with|glaz|wash|brush)/i;
+/** The liquids with which an egg is thinned into a glaze. */
+export const GLAZE_LIQUID_KEYS: FoodKey[] = ['milk', 'cream', 'water'];
+
+export interface OmittedNoun {
+  /** Its last group captures the word that stands for the food, and ends the match. */
+  pattern: RegExp;
+  key: FoodKey;
+  /** False when the word can also mean something else. */
+  isCertain: boolean;
+  kitchen?: Kitchen;
+}
+
+/** Words that stand for a food only in an ingredient line. */
+export const OMITTED_NOUNS: OmittedNoun[] = [
+  {
+    pattern:
+      /(?:\d|\bone|\btwo|\bthree|\bfour) (?:(?:extra|large|medium|small) )*(whites?)(?=$|[,;)]| \(| (?:and|for|to|plus|whisked|beaten|at)\b)/i,
+    key: 'eggWhite',
+    isCertain: true,
+  },
+  {
+    pattern:
+      /(?:ml|tsp|tbsp|spoons?|cups?|splash of|dash of|light|dark|sodium)\.? (soya?)(?=$|[,;]| \(| (?:for|to|and|plus)\b)/i,
+    key: 'soySauce',
+    isCertain: false,
+  },
+  {
+    pattern:
+      /\b(?:milk|drink)\b.{0,40}\b(?:prefer|like|or) (whole|full[ -]fat|(?:semi[ -])?skim(?:med)?|regular|[12]%)(?=$|[,;.)])/i,
+    key: 'milk',
+    isCertain: false,
+  },
+  {
+    pattern: /^(?!.*(?:maize|gluten[ -]free)).*?\b(corn ?flour)/i,
+    key: 'wheat',
+    isCertain: false,
+    kitchen: 'australia',
+  },
+];

@@ -1,0 +1,26 @@
+/** Returns the words of a whitespace-separated `list`. */
+export function createWordSet(list: string): ReadonlySet<string> {
+  return new Set(list.trim().split(/\s+/));
+}
+
+export function splitWords(text: string): string[] {
+  return text.toLowerCase().match(/[a-zà-ÿ]+/g) ?? [];
+}
+
+/** Returns the singular of a lowercase `noun`. It is only compared, so it need not be a real word. */
+export function toSingular(noun: string): string {
+  return noun
+    .replace(/(ch|sh|ss|o)es$|(?<!s)s$/, '$1')
+    .replace(/(?:ie|y)$/, 'i')
+    .replace(/ve$/, 'f');
+}
+
+/** Returns the singular of the last word of `name`. */
+export function getHeadNoun(name: string): string {
+  return toSingular(splitWords(name).at(-1) ?? '');
+}
+
+/** Returns the singulars of a whitespace-separated `list`. */
+export function createNounSet(list: string): ReadonlySet<string> {
+  return new Set([...createWordSet(list)].map(toSingular));
+}

@@ -1,0 +1,27 @@
+import type { SuspectedFood } from '@/domain/diary/suspectedFoods';
+import { createFamilyRule, type FamilyRule } from '@/domain/substitutes/familyRule';
+import type { SwapPreference } from '@/schemas/recipe';
+
+import { useSuspectedFoods } from '../diary/useSuspectedFoods';
+import { combineResults, type QueryResult } from '../queryResult';
+import { useRecords } from '../useRecords';
+
+/** What the family has recorded, apart from allergies, that bears on a swap. */
+export interface SwapSources {
+  suspects: SuspectedFood[];
+  familyRules: FamilyRule[];
+  preferences: SwapPreference[];
+}
+
+export function useFamilyRules(): QueryResult<FamilyRule[]> {
+  const { data: substitutes, ...result } = useRecords({ recordType: 'familySubstitute' });
+  return { ...result, data: substitutes?.map(substitute => createFamilyRule(substitute)) };
+}
+
+export function useSwapSources(childIds: string[]): QueryResult<SwapSources> {
+  return combineResults({
+    suspects: useSuspectedFoods(childIds),
+    familyRules: useFamilyRules(),
+    preferences: useRecords({ recordType: 'swapPreference' }),
+  });
+}

@@ -1,0 +1,151 @@
+import { adaptRecipe } from '@/domain/recipes/adaptRecipe';
+import { OMIT_CHOICE } from '@/domain/recipes/swapChoices';
+import { joinSegments } from '@/domain/recipes/textEdits';
+
+import { adaptText, checkText } from './swapFixtures';
+
+const MILK_AND_EGG = ['milk', 'egg'];
+
+function adaptMethod(list, method, settings = {}) {
+  return adaptText(`Ingredients\n${list}\nMethod\n${method}`, MILK_AND_EGG, settings).steps.join(
+    '\n'
+  );
+}
+
+describe('amounts', () => {
+  test.each([
+    [
+      'writes the amount at the first mention only',
+      'Warm the milk. Pour in the milk.',
+      'Warm 200 ml oat drink. Pour in the oat drink.',
+    ],
+    [
+      'writes no amount for a share',
+      'Add half the milk, then the rest of the milk.',
+      'Add half the oat drink, then the rest of the oat drink.',
+    ],
+    [
+      'writes no amount when a later step takes a share',
+      'Add milk. Brush with the remaining milk.',
+      'Add oat drink. Brush with the remaining oat drink.',
+    ],
+    [
+      'writes no amount before another noun',
+      'Stir the milk mixture.',
+      'Stir the oat drink mixture.',
+    ],
+    [
+      'keeps the amount that a step gives',
+      'Add 2 tablespoons of the milk.',
+      'Add 2 tbsp oat drink.',
+    ],
+  ])('%s', (_, method, expected) => {
+    expect(adaptMethod('200 ml milk', method)).toBe(expected);
+  });
+
+  test('converts the amount that a step gives', () => {
+    expect(adaptMethod('3 eggs', 'Add 1 egg.')).toBe('Add 1 tbsp ground flaxseed + 3 tbsp water.');
+  });
+
+  test('scales the amount of a listed food, but not a time or a portion', () => {
+    const method = 'Add 50 g of the sugar and cook for 5 minutes. Put 1 tsp sugar on each.';
+
+    expect(adaptMethod('100 g sugar', method, { scale: 2 })).toBe(method.replace('50 g', '100 g'));
+  });
+});
+
+describe('references', () => {
+  test.each([
+    ['a group', '50 g Cheddar', 'Top with cheese.', 'Top with 50 g coconut-based cheese.'],
+    [
+      'a shortened name',
+      '100 ml evaporated milk',
+      'Stir in the milk.',
+      'Stir in 100 ml tinned coconut milk.',
+    ],
+    [
+      'a listed free-from food',
+      '50 g dairy-free butter',
+      'Melt the butter.',
+      'Melt the dairy-free butter.',
+    ],
+    [
+      'two alternatives',
+      '1 tbsp butter or margarine',
+      'Add the butter or margarine.',
+      'Add 1 tbsp olive oil.',
+    ],
+    [
+      'a component that the recipe makes',
+      '2 eggs\n300 ml milk',
+      'Chill the custard.',
+      'Chill the home-made custard.',
+    ],
+    [
+      'the section that the step names',
+      'Dough:\n100 ml milk\nGlaze:\n20 ml milk',
+      'For the glaze, boil the milk.',
+      'For the glaze, boil 20 ml oat drink.',
+    ],
+    [
+      'two parts with different substitutes',
+      'Sauce:\n20 g butter\nIcing:\n100 g butter',
+      'Add the butter.',
+      'Add the olive oil or dairy-free sunflower spread (as listed).',
+    ],
+    [
+      'the food, and not a remark',
+      '100 ml cream (30% milk fat)\n50 ml milk',
+      'Add the milk.',
+      'Add 50 ml oat drink.',
+    ],
+  ])('resolves %s', (_, list, method, expected) => {
+    expect(adaptMethod(list, method)).toBe(expected);
+  });
+
+  test.each([
+    ['a listed food without a substitute', '1 tbsp whey\nStir in the whey.', 'whey'],
+    ['the yolk of a replaced whole egg', '2 fried eggs\nCook until the yolks set.', 'yolks'],
+  ])('marks %s with a warning', (_, text, expected) => {
+    const [step] = adaptRecipe(checkText(text, MILK_AND_EGG)).steps;
+
+    expect(step.segments).toContainEqual({ text: expected, mark: 'warning' });
+    expect(step.warnings).not.toEqual([]);
+  });
+
+  test('says that an omitted food is left out', () => {
+    const check = checkText('50 g walnuts\nFold in the walnuts.', ['treeNuts']);
+
+    const [step] = adaptRecipe(check, { choices: { '1:50 g walnuts': OMIT_CHOICE } }).steps;
+
+    expect(joinSegments(step.segments)).toBe('Fold in the walnuts (leave out).');
+  });
+});
+
+describe('wording', () => {
+  test.each([
+    ['1 tbsp unsalted butter', 'Melt the unsalted butter.', 'Heat 1 tbsp olive oil.'],
+    ['1 tbsp butter', 'Butter a deep dish.', 'Grease (with olive oil) a deep dish.'],
+    ['1 tbsp butter', 'Grease the tin.', 'Grease (with olive oil) the tin.'],
+    ['1 tbsp butter', 'Grease the tin with lard.', 'Grease the tin with lard.'],
+    ['50 g Cheddar', 'Add the grated Cheddar cheese.', 'Add 50 g grated coconut-based cheese.'],
+    [
+      '2 eggs\n1 tsp baking powder',
+      'Crack in the eggs, one at a time.',
+      'Measure in 6 tbsp aquafaba, a little at a time.',
+    ],
+  ])('with %j, %j becomes %j', (list, method, expected) => {
+    expect(adaptMethod(list, method)).toBe(expected);
+  });
+});
+
+test('numbers the steps, but not their headings or the notes', () => {
+  const text = '1 leek\nMethod\nFor the soup:\nChop it.\nBoil it.\nNotes\nFreezes well.';
+
+  expect(adaptRecipe(checkText(text, [])).steps.map(step => step.number)).toEqual([
+    null,
+    1,
+    2,
+    null,
+  ]);
+});
