@@ -80,7 +80,10 @@ for (const paperSize of ['A4', 'Letter'] as const) {
     });
 
     test(`${paperSize} ${familyName} carer sheet has two pages`, async ({ page }) => {
-      expect(await printPdf(page, buildCarerSheet(source).html)).toBe(2);
+      const { html } = buildCarerSheet(source);
+
+      expect(await printPdf(page, html)).toBe(2);
+      expect(await printPdf(page, html, WEBKIT_SCALE)).toBe(2);
     });
 
     test(`${paperSize} ${familyName} chef cards have one page`, async ({ page }) => {
@@ -98,6 +101,17 @@ for (const paperSize of ['A4', 'Letter'] as const) {
     }
   }
 }
+
+test('a plan with every kind of reaction has two pages', async ({ page }) => {
+  const otherAllergies = [
+    buildAllergy('ada', 'Rice', toKindFields('fpies')),
+    buildAllergy('ada', 'soy', toKindFields('delayed')),
+    buildAllergy('ada', 'gluten', toKindFields('coeliac')),
+  ];
+  const source = createDocumentSource([...FAMILIES.rtl, ...otherAllergies]);
+
+  expect(await printPdf(page, buildPlanDocument(source).html)).toBe(2);
+});
 
 test('a carer sheet with all 14 allergens has two Letter pages', async ({ page }) => {
   const source = createDocumentSource(

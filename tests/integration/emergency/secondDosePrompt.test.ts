@@ -214,6 +214,7 @@ describe('one injection recorded on two phones', () => {
     await pressButton('Only one');
 
     expect(await readUsedDeviceIds(services)).toEqual(['bag']);
+    expect((await readRecords(services, 'medicine'))[0]!.usedAt).not.toBeNull();
   });
 });
 
