@@ -6,7 +6,7 @@ import type { SqlConnection } from '@/services/core';
  */
 export const SELECT_MISSING_RECORDS = `
   SELECT id, record_type, child_id FROM (
-    SELECT allergy.value AS id, 'allergy' AS record_type, child.id AS child_id
+    SELECT allergy.value AS id, 'allergy' AS record_type, child.child_id
     FROM records AS child, json_each(child.payload, '$.allergyIds') AS allergy
     WHERE child.deleted = 0 AND child.record_type = 'child'
     UNION ALL SELECT id, record_type, child_id FROM missing_records

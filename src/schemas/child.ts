@@ -20,6 +20,8 @@ export const childSchema = baseRecordSchema.extend({
   /** The unit in which, and the date on which, the weight was entered. */
   weightEntry: weightEntrySchema.nullable().default(null),
   hasAsthma: z.boolean(),
+  /** Tells another device which allergies to expect. It never filters them. */
+  allergyIds: z.array(idSchema).optional(),
   /** The child that this duplicate was merged into. */
   mergedIntoId: idSchema.optional(),
   /** Children of the same name that a parent has confirmed as different. */

@@ -24,8 +24,12 @@ export const RECORD_DEFINITIONS = {
   child: defineRecord(childSchema, {
     version: 1,
     sortField: 'createdAt',
-    referenceFields: ['mergedIntoId', 'distinctChildIds'],
-    mergeUnits: { fieldGroups: [['weightKg', 'weightEntry']], entryFields: ['distinctChildIds'] },
+    referenceFields: ['allergyIds', 'mergedIntoId', 'distinctChildIds'],
+    mergeUnits: {
+      fieldGroups: [['weightKg', 'weightEntry']],
+      entryFields: ['allergyIds', 'distinctChildIds'],
+      automaticFields: ['allergyIds'],
+    },
     transferPriority: 'children',
     deletionRule: 'final',
     affectsReminders: true,

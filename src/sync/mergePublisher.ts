@@ -26,6 +26,9 @@ export function createMergePublisher(context: TransferContext): MergePublisher {
   return {
     flushResults,
     addResult: async result => {
+      if (result.recordTypes.length + result.removedPhotoNames.length === 0) {
+        return;
+      }
       pendingResults.push(result);
       const hasHighPriority = result.recordTypes.some(
         type => getRecordRules(type).transferPriority !== 'normal'

@@ -1,3 +1,4 @@
+import { addAllergyIds } from '@/database/allergyIds';
 import { selectChildIdsWithUnmergedAllergies, selectUnreadFiles } from '@/database/cloudFileIndex';
 import { clearDeferrals } from '@/database/deferredTransfers';
 import { deleteReceivedMissingRecords } from '@/database/missingRecords';
@@ -50,6 +51,9 @@ async function transferBatch(run: SyncRun, publisher: MergePublisher): Promise<n
     return files.length;
   }
 
+  await publisher.addResult(
+    await database.runTransaction(connection => addAllergyIds({ ...run.services, connection }))
+  );
   await publisher.flushResults();
   const recordIds = await database.runExclusive(connection =>
     selectQueuedRecordIds(connection, BATCH_SIZE)

@@ -1,5 +1,4 @@
-import { dismissCorruptFiles } from '@/database/cloudFileIndex';
-import { dismissMissingRecords } from '@/database/missingRecords';
+import { acceptMissingRecords } from '@/database/allergyIds';
 import { dismissMissingPhotos } from '@/database/photoIndex';
 import {
   bindAccount,
@@ -13,6 +12,7 @@ import type { CloudProvider } from '@/services/sync';
 import { runSync } from '@/sync/runSync';
 
 import { getRecordTag, recordsApi } from '../recordsApi';
+import { publishWriteResult } from '../recordThunks';
 import type { StoreContext } from '../storeContext';
 import type { AppThunk } from '../types';
 import { syncRequested, syncStatusChanged } from './syncSlice';
@@ -151,11 +151,11 @@ export function acceptAccountChange(provider: CloudProvider): AppThunk {
 
 /** Accepts the absence of the corrupt and missing records, after the user has checked the lists. */
 export function acknowledgeMissingRecords(): AppThunk {
-  return async (dispatch, _getState, { database }) => {
-    await database.runTransaction(async connection => {
-      await dismissCorruptFiles(connection);
-      await dismissMissingRecords(connection);
-    });
+  return async (dispatch, _getState, { database, services }) => {
+    const result = await database.runTransaction(connection =>
+      acceptMissingRecords({ ...services, connection })
+    );
+    await dispatch(publishWriteResult(result, 'local'));
     dispatch(invalidateAllergies());
     await dispatch(loadSyncStatus());
   };

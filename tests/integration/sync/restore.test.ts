@@ -5,8 +5,8 @@ import { BATCH_SIZE } from '@/sync/syncRun';
 
 import { FAMILY, findSyncIndicator, openRestoreScreen, returnToForeground } from './syncActions';
 import { buildReaction } from '../../../dev/fixtures/diary';
-import { createTestServices, launchApp, restartApp } from '../../support/renderApp';
-import { createSyncedDevices, overwriteRecordFile } from '../../support/syncDevice';
+import { createTestServices, launchApp, restartApp, setDeviceState } from '../../support/renderApp';
+import { createSyncedDevices, findRecordFile, overwriteRecordFile } from '../../support/syncDevice';
 import { pressButton } from '../../support/userActions';
 
 const INCOMPLETE_NOTICE = 'This allergy list may be incomplete';
@@ -85,6 +85,33 @@ test('the status is not "Up to date" while a cloud file is corrupt', async () =>
   expect(await findSyncIndicator('Some records are missing')).toBeOnTheScreen();
 });
 
+test('a restore that lacks a photo says so until the parent carries on without it', async () => {
+  await openRestoreOnNewPhone([
+    ...FAMILY,
+    buildReaction('ada', { id: 'rash', photoNames: ['rash.arm.jpg'] }),
+  ]);
+  await restoreFromCloud();
+  await findSyncIndicator('Some photos are missing');
+  expect(screen.getByText('1 photo is missing from this phone')).toBeOnTheScreen();
+
+  await pressButton('Carry on without it');
+
+  expect(await findSyncIndicator('Up to date')).toBeOnTheScreen();
+});
+
+test('an interrupted restore says how many records remain', async () => {
+  const { services } = await openRestoreOnNewPhone([...FAMILY, buildReaction('ada')]);
+  services.cloud.unavailableNamePattern = /^reaction/;
+  await restoreFromCloud();
+  await screen.findByText('Milk');
+  await setDeviceState(services, { isOnline: false });
+
+  await restartApp(services);
+
+  expect(await screen.findByText('Your restore hasn’t finished')).toBeOnTheScreen();
+  expect(screen.getByText(/^1 record hasn’t reached this phone yet/)).toBeOnTheScreen();
+});
+
 describe('the incomplete-list notice', () => {
   async function restoreWithPendingAllergy() {
     const { services } = await openRestoreOnNewPhone();
@@ -96,7 +123,7 @@ describe('the incomplete-list notice', () => {
 
   test('is on the first screen after an offline restart during a restore', async () => {
     const services = await restoreWithPendingAllergy();
-    services.device.setState({ isOnline: false });
+    await setDeviceState(services, { isOnline: false });
 
     await restartApp(services);
 
@@ -123,6 +150,19 @@ describe('the incomplete-list notice', () => {
     await returnToForeground(services);
 
     expect(await screen.findByText(INCOMPLETE_NOTICE)).toBeOnTheScreen();
+  });
+
+  test('persists for an allergy that the cloud never lists until it is acknowledged', async () => {
+    const { account } = await openRestoreOnNewPhone();
+    account.deleteFile(findRecordFile(account, 'ada-milk').id);
+    await restoreFromCloud();
+    await findSyncIndicator('Some records are missing');
+    expect(screen.getByText(INCOMPLETE_NOTICE)).toBeOnTheScreen();
+
+    await pressButton('I’ve checked them');
+
+    await findSyncIndicator('Up to date');
+    expect(screen.queryByText(INCOMPLETE_NOTICE)).not.toBeOnTheScreen();
   });
 
   test('persists for a corrupt allergy file until it is acknowledged', async () => {

@@ -16,13 +16,21 @@ function readFixture(name: string) {
   return readFileSync(join(__dirname, '../../fixtures/format1', name));
 }
 
+/** Sync writes a new version of each child, which names the child's allergies. */
+function omitVersion(record: StoredRecord) {
+  const versionFields = ['updatedAt', 'changeTag', 'ancestorTags'];
+  return Object.fromEntries(
+    Object.entries(record).filter(([name]) => !versionFields.includes(name))
+  );
+}
+
 const CLOUD_FILES = Object.entries<string>(JSON.parse(readFixture('cloudFiles.json').toString()));
 const PHOTO_NAMES = CLOUD_FILES.map(([name]) => name).filter(name => name.endsWith('.jpg'));
 const RECORDS_BY_ID = Object.fromEntries(
   CLOUD_FILES.filter(([name]) => name.endsWith('.json'))
     .map(([, text]): StoredRecord => JSON.parse(text))
     .filter(record => !record.deleted)
-    .map(record => [record.id, record])
+    .map(record => [record.id, record.recordType === 'child' ? omitVersion(record) : record])
 );
 
 async function readVisibleRecords(connection: SqlConnection) {
