@@ -31,7 +31,7 @@ const NAMED_TYPES = [
   'oitDose',
 ] as const satisfies RecordType[];
 
-function formatCounts(counts: RecordCounts): string[] {
+export function formatCounts(counts: RecordCounts): string[] {
   const countedTypes: string[] = [...NAMED_TYPES, 'child'];
   const remainingCount = Object.entries(counts)
     .filter(([type]) => !countedTypes.includes(type) && !getRecordRules(type).isDisposable)
@@ -70,7 +70,9 @@ export function formatDeletedHeading(
 }
 
 /** Returns null when the deletion removed no other record. */
-export function formatDeletedContents({ ownedCounts }: DeletedItem): string | null {
+export function formatDeletedContents({
+  ownedCounts,
+}: Pick<DeletedItem, 'ownedCounts'>): string | null {
   const counts = formatList(formatCounts(ownedCounts));
   return counts ? t('deletions.contents', { counts }) : null;
 }

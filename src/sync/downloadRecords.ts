@@ -1,6 +1,7 @@
 import { upsertIndexedFiles, type IndexedFile } from '@/database/cloudFileIndex';
 import { deferFiles } from '@/database/deferredTransfers';
-import type { WriteResult } from '@/database/recordWrites';
+import { pruneImportedChildren, restoreImportedChildren } from '@/database/importedChildren';
+import { mergeWriteResults, type WriteResult } from '@/database/writeContext';
 import { isIncompatibleRecord } from '@/domain/records/parseRecord';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
@@ -37,6 +38,11 @@ export async function downloadRecords(run: SyncRun, files: IndexedFile[]): Promi
   return run.database.runTransaction(async connection => {
     await upsertIndexedFiles(connection, readFiles);
     await deferFiles(connection, unreadFileIds);
-    return mergeRecords({ ...run.services, connection }, records);
+    await pruneImportedChildren(connection);
+    const context = { ...run.services, connection };
+    return mergeWriteResults([
+      await mergeRecords(context, records),
+      await restoreImportedChildren(context),
+    ]);
   });
 }

@@ -1,7 +1,5 @@
 import type { PhotoStorage } from '@/services/core';
 
-export { listPhotoNames } from '@/domain/sync/recordVersions';
-
 const JPEG_START_MARKER = 0xffd8;
 const JPEG_END_MARKER = 0xffd9;
 const MARKER_SIZE = 2;

@@ -1,9 +1,10 @@
 import type { IndexedFile } from '@/database/cloudFileIndex';
 import { selectReferencedPhotos } from '@/database/photoIndex';
+import { listPhotoNames } from '@/domain/sync/recordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
 import { deleteFiles, indexFile, uploadFile } from './cloudWrites';
-import { isTruncatedPhoto, listPhotoNames, readCompletePhoto } from './photoFiles';
+import { isTruncatedPhoto, readCompletePhoto } from './photoFiles';
 import type { SyncRun } from './syncRun';
 
 /** `pending` is retried by the next run. `missing` waits until the record's cloud files change. */
@@ -50,6 +51,20 @@ async function downloadPhoto(
     indexFile(run, file, 'truncated');
   }
   return 'missing';
+}
+
+/** Downloads the photos of `record` that this device lacks, without writing to the cloud. */
+export async function downloadAbsentPhotos(
+  run: SyncRun,
+  record: StoredRecord,
+  files: IndexedFile[]
+): Promise<void> {
+  for (const name of listPhotoNames(record)) {
+    if ((await run.services.photoStorage.getPhotoUri(name)) === null) {
+      const copies = files.filter(file => file.name === name);
+      await downloadPhoto(run, name, copies);
+    }
+  }
 }
 
 /** A photo that no version here has listed is kept: it may belong to one that has not arrived. */

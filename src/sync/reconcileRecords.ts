@@ -8,11 +8,12 @@ import { insertReferencedPhotos } from '@/database/photoIndex';
 import { selectLocalVersions } from '@/database/recordRows';
 import { dequeueRecords, hasAllergyWithoutFile } from '@/database/syncQueue';
 import { isIncompatibleRecord } from '@/domain/records/parseRecord';
+import { listPhotoNames } from '@/domain/sync/recordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
+import { CloudError } from '@/services/sync';
 
 import { commitIndexChanges, deleteFiles, indexFile, uploadFile } from './cloudWrites';
-import { listPhotoNames } from './photoFiles';
-import { reconcilePhotos } from './reconcilePhotos';
+import { downloadAbsentPhotos, reconcilePhotos } from './reconcilePhotos';
 import { encodeJson, getRecordFileName } from './recordFiles';
 import { transferItems, type SyncRun } from './syncRun';
 
@@ -55,8 +56,15 @@ async function reconcileRecord(
   ) {
     return false;
   }
-  await reconcileRecordFiles(run, record, recordFiles);
-  return reconcilePhotos(run, record, photoFiles);
+  try {
+    await reconcileRecordFiles(run, record, recordFiles);
+    return await reconcilePhotos(run, record, photoFiles);
+  } catch (error) {
+    if (error instanceof CloudError && error.reason === 'storageFull') {
+      await downloadAbsentPhotos(run, record, photoFiles);
+    }
+    throw error;
+  }
 }
 
 /** Compares each of `recordIds` with its cloud files, transfers what differs, and dequeues it. */

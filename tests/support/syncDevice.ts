@@ -8,7 +8,8 @@ import { selectStoredRecordsAfter } from '@/database/recordRows';
 import { restoreDeletedItem } from '@/database/restoreRecords';
 import type { WriteContext, WriteResult } from '@/database/writeContext';
 import type { RecordChange } from '@/domain/records/recordChanges';
-import { mergeBackup, type ImportOptions } from '@/sync/backup/mergeBackup';
+import { mergeBackup } from '@/sync/backup/mergeBackup';
+import { previewImport } from '@/sync/backup/previewImport';
 import { verifyBackup } from '@/sync/backup/verifyBackup';
 import { writeBackup } from '@/sync/backup/writeBackup';
 import { runSync } from '@/sync/runSync';
@@ -53,6 +54,11 @@ export async function createSyncDevice(
   const writeRecords = (...recordChanges: RecordChange[]) =>
     repository.writeRecords(recordChanges).then(deleteRemovedPhotos);
   const updateRecord = (id: string, fields: object) => writeRecords({ kind: 'update', id, fields });
+
+  async function openBackup(archive: Uint8Array) {
+    const backup = await verifyBackup(createReadableFile(archive), context.onProgress);
+    return { backup, preview: await previewImport(context, backup) };
+  }
 
   return {
     ...testRepository,
@@ -101,12 +107,10 @@ export async function createSyncDevice(
       await writeBackup(context, async chunk => void chunks.push(chunk));
       return concatenateBytes(chunks);
     },
-    importBackup: async (archive: Uint8Array, options: ImportOptions = {}) =>
-      mergeBackup(
-        context,
-        await verifyBackup(createReadableFile(archive), context.onProgress),
-        options
-      ),
+    previewBackup: async (archive: Uint8Array) => (await openBackup(archive)).preview,
+    /** `keptIds` are the deleted records that the user keeps or brings back. */
+    importBackup: async (archive: Uint8Array, keptIds: string[] = []) =>
+      mergeBackup(context, await openBackup(archive), new Set(keptIds)),
   };
 }
 

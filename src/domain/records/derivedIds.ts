@@ -28,6 +28,10 @@ export interface OwnedRecord {
   parentId: string | null;
 }
 
+export function toOwnedRecord({ id, recordType, childId, parentId }: OwnedRecord): OwnedRecord {
+  return { id, recordType, childId, parentId };
+}
+
 export function listOwnerIds({ id, childId, parentId }: OwnedRecord): string[] {
   return [childId, parentId ?? id].filter(ownerId => ownerId !== id);
 }

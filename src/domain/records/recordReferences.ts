@@ -3,9 +3,7 @@ import { getRecordRules } from '@/schemas/records';
 
 import { pickFields } from './mergeUnits';
 
-export type MapId = (id: string) => string;
-
-const ENVELOPE_ID_FIELDS = ['id', 'childId', 'parentId'];
+type MapId = (id: string) => string;
 
 export function getPhotoRecordId(photoName: string): string {
   return photoName.slice(0, photoName.indexOf('.'));
@@ -28,16 +26,6 @@ function mapPath(value: unknown, path: string[], mapText: (text: string) => stri
   return typeof value === 'object' && value !== null && field in value
     ? { ...value, [field]: mapPath(Reflect.get(value, field), remainingPath, mapText) }
     : value;
-}
-
-/** Maps the id, the owners, the photo names and the declared references of `record`. */
-export function mapRecordIds(record: StoredRecord, mapId: MapId): StoredRecord {
-  const { referenceFields = [] } = getRecordRules(record.recordType);
-  let mappedRecord = mapPath(record, ['photoNames'], name => mapPhotoName(name, mapId));
-  for (const path of [...ENVELOPE_ID_FIELDS, ...referenceFields]) {
-    mappedRecord = mapPath(mappedRecord, path.split('.'), mapId);
-  }
-  return mappedRecord as StoredRecord;
 }
 
 /** Returns the top-level fields of `recordType` that hold references. */

@@ -12,14 +12,18 @@ import { BackupProgressCard } from '@/components/organisms/sync/BackupProgressCa
 import { MissingPhotosNotice } from '@/components/organisms/sync/MissingDataNotices';
 import { InterruptedImportNotice } from '@/components/organisms/sync/UnfinishedRestoreNotices';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { useBackupImport } from '@/hooks/sync/useBackupImport';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { exportBackup } from '@/store/sync/backupThunks';
 import { BackupError, MAX_BACKUP_GIGABYTES } from '@/sync/backup/backupFormat';
 
+import { ImportReviewStep } from './ImportReviewStep';
+
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation();
+  const backupImport = useBackupImport();
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
   const isBackupRunning = useAppSelector(({ sync }) => sync.backupTask !== null);
@@ -41,6 +45,9 @@ export function BackupScreen(): ReactNode {
     t('backup.exportFailed')
   );
 
+  if (backupImport.review) {
+    return <ImportReviewStep {...backupImport.review} />;
+  }
   return (
     <ScreenTemplate
       title={t('backup.title')}
@@ -63,7 +70,7 @@ export function BackupScreen(): ReactNode {
       />
       <StatusCard tone='info' icon='lock-open-variant-outline' description={t('backup.privacy')} />
       <ListGroup>
-        <BackupImportRow />
+        <BackupImportRow backupImport={backupImport} />
       </ListGroup>
       {missingPhotoCount > 0 && (
         <AppDialog

@@ -11,17 +11,24 @@ import { SyncMainAction } from '@/components/organisms/sync/SyncMainAction';
 import { SyncNotices } from '@/components/organisms/sync/SyncNotices';
 import { SyncStatusCard } from '@/components/organisms/sync/SyncStatusCard';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import { useBackupImport } from '@/hooks/sync/useBackupImport';
 import { useEnableSync } from '@/hooks/sync/useEnableSync';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useServices } from '@/hooks/useServices';
 
+import { ImportReviewStep } from './ImportReviewStep';
+
 /** Part of the first run. The navigator closes it when the first child is stored. */
 export function RestoreScreen(): ReactNode {
   const { t } = useTranslation();
+  const backupImport = useBackupImport();
   const { cloudProviders } = useServices();
   const { state } = useSyncSummary();
   const enableAction = useEnableSync();
 
+  if (backupImport.review) {
+    return <ImportReviewStep {...backupImport.review} />;
+  }
   return (
     <ScreenTemplate title={t('sync.restore.title')} footer={state !== 'off' && <SyncMainAction />}>
       {state === 'synced' && (
@@ -50,7 +57,7 @@ export function RestoreScreen(): ReactNode {
             onPress={() => enableAction.run(provider)}
           />
         ))}
-        <BackupImportRow />
+        <BackupImportRow backupImport={backupImport} />
       </ListGroup>
     </ScreenTemplate>
   );

@@ -1,22 +1,14 @@
 import { toCalendarDate } from '@/domain/dates/calendarDate';
-import {
-  listAffectedChildNames,
-  mergeBackup,
-  type AffectedChildNames,
-  type ImportOptions,
-} from '@/sync/backup/mergeBackup';
-import { verifyBackup, type VerifiedBackup } from '@/sync/backup/verifyBackup';
+import { mergeBackup, type PreviewedBackup } from '@/sync/backup/mergeBackup';
+import { previewImport } from '@/sync/backup/previewImport';
+import { verifyBackup } from '@/sync/backup/verifyBackup';
 import { writeBackup } from '@/sync/backup/writeBackup';
 import type { TransferContext } from '@/sync/syncRun';
 
 import type { AppThunk } from '../types';
 import { syncStatusChanged, type BackupTask } from './syncSlice';
+import { loadSyncStatus } from './syncThunks';
 import { createTransferContext } from './transferContext';
-
-export interface PickedBackup {
-  backup: VerifiedBackup;
-  affectedChildNames: AffectedChildNames;
-}
 
 function runBackupTask<TResult>(
   backupTask: BackupTask,
@@ -48,21 +40,28 @@ export function exportBackup(): AppThunk<number> {
   };
 }
 
-/** Picks and verifies a file without changing anything. Returns null when the user cancels. */
-export function pickBackup(): AppThunk<PickedBackup | null> {
-  return async (dispatch, _getState, { services, database }) => {
+/** Picks, verifies and previews a file without changing anything. Null means cancelled. */
+export function pickBackup(): AppThunk<PreviewedBackup | null> {
+  return async (dispatch, _getState, { services }) => {
     const file = await services.backupFiles.pickFile();
     if (!file) {
       return null;
     }
-    const backup = await dispatch(
-      runBackupTask('verify', context => verifyBackup(file, context.onProgress))
+    return dispatch(
+      runBackupTask('verify', async context => {
+        const backup = await verifyBackup(file, fraction => context.onProgress(fraction / 2));
+        const onProgress = (fraction: number): void => context.onProgress((1 + fraction) / 2);
+        return { backup, preview: await previewImport({ ...context, onProgress }, backup) };
+      })
     );
-    return { backup, affectedChildNames: await listAffectedChildNames(database, backup) };
   };
 }
 
-/** Returns false when `backup` held nothing new. */
-export function importBackup(backup: VerifiedBackup, options: ImportOptions): AppThunk<boolean> {
-  return runBackupTask('import', context => mergeBackup(context, backup, options));
+export function importBackup(backup: PreviewedBackup, keptIds: ReadonlySet<string>): AppThunk {
+  return dispatch =>
+    dispatch(
+      runBackupTask('import', context =>
+        mergeBackup(context, backup, keptIds).finally(() => dispatch(loadSyncStatus()))
+      )
+    );
 }

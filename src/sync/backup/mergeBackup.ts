@@ -1,149 +1,156 @@
-import type { Database } from '@/database/database';
-import { selectUnreferencedPhotoNames } from '@/database/recordQueries';
-import { selectLocalVersions } from '@/database/recordRows';
-import { enqueueRecord } from '@/database/syncQueue';
-import {
-  getPhotoRecordId,
-  mapPhotoName,
-  mapRecordIds,
-  type MapId,
-} from '@/domain/records/recordReferences';
+import { insertImportedChildren } from '@/database/importedChildren';
+import { startRetention } from '@/database/recentlyDeleted';
+import { planRestoration, restoreDeletedItem, restoreRecords } from '@/database/restoreRecords';
+import { updateSyncState } from '@/database/syncState';
+import { mergeWriteResults, type WriteContext, type WriteResult } from '@/database/writeContext';
+import { getNextDerivedId, toOwnedRecord, type OwnedRecord } from '@/domain/records/derivedIds';
+import type { ImportPreview, OneSidedDeletion } from '@/domain/sync/importPreview';
+import { listPhotoNames } from '@/domain/sync/recordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
 import { createMergePublisher } from '../mergePublisher';
 import { mergeRecords } from '../mergeRecords';
 import type { TransferContext } from '../syncRun';
-import { getGenerationId, selectChildGeneration, type ChildGeneration } from './restoredIds';
+import { importPhotos } from './importPhotos';
 import { isLiveChild, readRecordEntry, type VerifiedBackup } from './verifyBackup';
-import { readZipEntry } from './zipReader';
 
-/** Exceptions to the rule that a child's deletion is final. Each needs the user's choice. */
-export interface ImportOptions {
-  /** Restores, under new ids, the backup's children that this device has deleted. */
-  restoresDeletedChildren?: boolean;
-  /** Keeps this device's children for which the backup holds a tombstone. */
-  keepsLocalChildren?: boolean;
+export interface PreviewedBackup {
+  backup: VerifiedBackup;
+  preview: ImportPreview;
 }
 
-export type AffectedChildNames = Record<keyof ImportOptions, string[]>;
-
-function listChildGenerations(
-  database: Database,
-  backup: VerifiedBackup
-): Promise<ChildGeneration[]> {
-  return Promise.all(
-    backup.children.map(child =>
-      database.runExclusive(connection => selectChildGeneration(connection, child))
-    )
-  );
+/** The treatment of the backup's records that this device has deleted. */
+interface Restoration {
+  deletedIds: Set<string>;
+  /** The ids under which those that the user chose come back. The others are skipped. */
+  idMap: Map<string, string>;
 }
 
-/** Returns this device's children for which `backup` holds a tombstone. */
-async function listChildrenDeletedInBackup(
-  database: Database,
-  backup: VerifiedBackup
-): Promise<StoredRecord[]> {
-  const versions = await database.runExclusive(connection =>
-    selectLocalVersions(connection, backup.deletedChildIds)
-  );
-  return [...versions.values()].map(({ record }) => record).filter(isLiveChild);
+function listRecords(deletions: OneSidedDeletion[]): OwnedRecord[] {
+  return deletions.flatMap(({ record, ownedRecords }) => [record, ...ownedRecords]);
 }
 
-/** Returns, for each import option, the names of the children that it applies to. */
-export async function listAffectedChildNames(
-  database: Database,
-  backup: VerifiedBackup
-): Promise<AffectedChildNames> {
-  const generations = await listChildGenerations(database, backup);
-  const localChildren = await listChildrenDeletedInBackup(database, backup);
-  return {
-    restoresDeletedChildren: generations
-      .filter(({ isDeleted }) => isDeleted)
-      .map(({ child }) => String(child.name)),
-    keepsLocalChildren: localChildren.map(child => String(child.name)),
-  };
+/** Returns the tombstones of the ids under which the record with `id` was restored before. */
+function listDerivedTombstones(backup: VerifiedBackup, id: string): StoredRecord[] {
+  const tombstone = backup.tombstones.get(getNextDerivedId(id));
+  return tombstone ? [tombstone, ...listDerivedTombstones(backup, tombstone.id)] : [];
 }
 
-async function createIdMapper(
-  database: Database,
+/** Applies `deletion` and takes it back. If it were only skipped, sync would apply it later. */
+async function keepRecord(
+  context: WriteContext,
   backup: VerifiedBackup,
-  restoresDeletedChildren: boolean
-): Promise<MapId> {
-  const generations = (await listChildGenerations(database, backup)).filter(
-    ({ isDeleted }) => restoresDeletedChildren || !isDeleted
-  );
-  return id => {
-    const childId = backup.childIdsByRecordId.get(id);
-    return getGenerationId(
-      id,
-      generations.find(({ child }) => child.id === childId)?.generation ?? 0
-    );
-  };
+  deletion: OneSidedDeletion
+): Promise<WriteResult> {
+  const { id } = deletion.record;
+  const tombstones = [
+    backup.tombstones.get(id)!,
+    ...listRecords([deletion]).flatMap(record => listDerivedTombstones(backup, record.id)),
+  ];
+  return mergeWriteResults([
+    await mergeRecords(context, tombstones),
+    await restoreDeletedItem(context, id),
+  ]);
 }
 
-async function isPhotoMissing(
-  { database, services }: TransferContext,
-  photoName: string
-): Promise<boolean> {
-  const unreferencedNames = await database.runExclusive(connection =>
-    selectUnreferencedPhotoNames(connection, [photoName])
-  );
-  return (
-    unreferencedNames.length === 0 && (await services.photoStorage.getPhotoUri(photoName)) === null
-  );
+async function mergeBatch(
+  context: WriteContext,
+  records: StoredRecord[],
+  { deletedIds, idMap }: Restoration
+): Promise<WriteResult> {
+  const mergedRecords = records.filter(({ id }) => !deletedIds.has(id));
+  const restoredRecords = records.filter(({ id }) => idMap.has(id));
+  return mergeWriteResults([
+    await mergeRecords(context, mergedRecords),
+    await restoreRecords(context, restoredRecords, idMap),
+  ]);
 }
 
-/** Merges `backup` by the rules of sync. Returns false when it held nothing new. */
-export async function mergeBackup(
+/** Returns the backup's records that list photos. */
+async function importRecords(
   context: TransferContext,
-  backup: VerifiedBackup,
-  { restoresDeletedChildren = false, keepsLocalChildren = false }: ImportOptions
-): Promise<boolean> {
+  { backup, preview }: PreviewedBackup,
+  keptIds: ReadonlySet<string>
+): Promise<OwnedRecord[]> {
   const { database, services } = context;
-  const { file, recordEntries, photoEntries } = backup;
-  const entryCount = recordEntries.length + photoEntries.length;
-  const mapId = await createIdMapper(database, backup, restoresDeletedChildren);
-  const keptChildren = keepsLocalChildren
-    ? await listChildrenDeletedInBackup(database, backup)
-    : [];
   const publisher = createMergePublisher(context);
-  let hasChanges = false;
+  const runWrite = (write: (writeContext: WriteContext) => Promise<WriteResult>): Promise<void> =>
+    database
+      .runTransaction(connection => write({ ...services, connection }))
+      .then(publisher.addResult);
 
-  async function mergeBatch(records: StoredRecord[]): Promise<void> {
-    const mappedRecords = records
-      .filter(record => !keptChildren.some(child => child.id === record.childId))
-      .map(record => mapRecordIds(record, mapId));
-    const result = await database.runTransaction(connection =>
-      mergeRecords({ ...services, connection }, mappedRecords)
-    );
-    hasChanges ||= result.recordTypes.length > 0;
-    await publisher.addResult(result);
-  }
+  const isKept = ({ record }: OneSidedDeletion): boolean => keptIds.has(record.id);
+  const restoration: Restoration = {
+    deletedIds: new Set(listRecords(preview.deletedOnDevice).map(record => record.id)),
+    idMap: await database.runExclusive(connection =>
+      planRestoration(connection, listRecords(preview.deletedOnDevice.filter(isKept)))
+    ),
+  };
+  const newChildIds = [
+    ...preview.addedChildren.map(child => child.id),
+    ...backup.children.flatMap(child => restoration.idMap.get(child.id) ?? []),
+  ];
+  const photoRecords: OwnedRecord[] = [];
 
   try {
-    for (const [index, entry] of recordEntries.entries()) {
-      const records = await readRecordEntry(file, entry);
-      await mergeBatch(records.filter(record => !isLiveChild(record)));
-      context.onProgress(index / entryCount);
+    for (const deletion of preview.deletedInBackup.filter(isKept)) {
+      await runWrite(writeContext => keepRecord(writeContext, backup, deletion));
+    }
+    for (const [index, entry] of backup.recordEntries.entries()) {
+      const records = await readRecordEntry(backup.file, entry);
+      const otherRecords = records.filter(record => !isLiveChild(record));
+      await runWrite(writeContext => mergeBatch(writeContext, otherRecords, restoration));
+      photoRecords.push(
+        ...records.filter(record => listPhotoNames(record).length > 0).map(toOwnedRecord)
+      );
+      context.onProgress(index / backup.recordEntries.length);
     }
     // Children come last, so that an interrupted import shows no child with missing allergies.
-    await mergeBatch(backup.children);
+    await runWrite(async writeContext => {
+      await insertImportedChildren(writeContext, newChildIds);
+      return mergeBatch(writeContext, backup.children, restoration);
+    });
   } finally {
     await publisher.flushResults();
   }
+  return photoRecords;
+}
 
-  for (const [index, entry] of photoEntries.entries()) {
-    const photoName = mapPhotoName(entry.photoName, mapId);
-    if (await isPhotoMissing(context, photoName)) {
-      await services.photoStorage.writeBytes(photoName, await readZipEntry(file, entry));
-      // Sync may already have compared the record, while its photo was still missing.
-      await database.runExclusive(connection =>
-        enqueueRecord(connection, getPhotoRecordId(photoName))
-      );
-      context.onPhotoStored(photoName);
-      hasChanges = true;
-    }
-    context.onProgress((recordEntries.length + index) / entryCount);
+/**
+ * Merges a backup by the rules of sync. `keptIds` are the records, among the preview's deletions on
+ * either side, that the user chose to keep or bring back.
+ */
+export async function mergeBackup(
+  context: TransferContext,
+  previewedBackup: PreviewedBackup,
+  keptIds: ReadonlySet<string>
+): Promise<void> {
+  const { database, services } = context;
+  const { backup, preview } = previewedBackup;
+  const now = services.clock.getNow();
+  await database.runExclusive(connection =>
+    updateSyncState(connection, { importStartedAt: now.toISOString() })
+  );
+
+  const recordShare =
+    backup.recordEntries.length / (backup.recordEntries.length + backup.photoEntries.size);
+  const photoRecords = await importRecords(
+    { ...context, onProgress: fraction => context.onProgress(fraction * recordShare) },
+    previewedBackup,
+    keptIds
+  );
+  for (const [index, record] of photoRecords.entries()) {
+    await importPhotos(context, backup, record);
+    context.onProgress(recordShare + ((1 - recordShare) * index) / photoRecords.length);
   }
-  return hasChanges;
+
+  await database.runTransaction(async connection => {
+    // The preview has shown these deletions, so they need no notice on Home.
+    await startRetention(
+      connection,
+      preview.deletedInBackup.map(({ record }) => record.id),
+      now
+    );
+    await updateSyncState(connection, { importStartedAt: null });
+  });
 }

@@ -4,7 +4,7 @@ import type { ReadableFile } from '@/services/sync';
 import { isTruncatedPhoto } from '../photoFiles';
 import { decodeJson, parseExternalRecord } from '../recordFiles';
 import type { TransferContext } from '../syncRun';
-import { listBackupEntries, type BackupEntries } from './backupEntries';
+import { listBackupEntries } from './backupEntries';
 import {
   BACKUP_FORMAT_VERSION,
   BackupError,
@@ -19,12 +19,11 @@ import { readZipEntry, type ZipEntry } from './zipReader';
 export interface VerifiedBackup {
   file: ReadableFile;
   recordEntries: ZipEntry[];
-  /** Excludes truncated photos. */
-  photoEntries: BackupEntries['photoEntries'];
+  /** By photo name. Excludes truncated photos. */
+  photoEntries: Map<string, ZipEntry>;
   /** The child records, without tombstones. */
   children: StoredRecord[];
-  deletedChildIds: string[];
-  childIdsByRecordId: Map<string, string>;
+  tombstones: Map<string, StoredRecord>;
 }
 
 export async function readRecordEntry(
@@ -70,10 +69,9 @@ export async function verifyBackup(
   const backup: VerifiedBackup = {
     file,
     recordEntries,
-    photoEntries: [],
+    photoEntries: new Map(),
     children: [],
-    deletedChildIds: [],
-    childIdsByRecordId: new Map(),
+    tombstones: new Map(),
   };
 
   let recordCount = 0;
@@ -81,24 +79,21 @@ export async function verifyBackup(
     assertRecordCount(recordCount, entry.recordOffset);
     const records = await readRecordEntry(file, entry);
     recordCount += records.length;
-    records.forEach(record => backup.childIdsByRecordId.set(record.id, record.childId));
+    records
+      .filter(record => record.deleted)
+      .forEach(record => backup.tombstones.set(record.id, record));
     backup.children.push(...records.filter(isLiveChild));
-    backup.deletedChildIds.push(...records.filter(isDeletedChild).map(child => child.id));
     onProgress(index / entryCount);
   }
   assertRecordCount(recordCount, manifest.recordCount);
 
   for (const [index, entry] of photoEntries.entries()) {
     if (!isTruncatedPhoto(await readZipEntry(file, entry))) {
-      backup.photoEntries.push(entry);
+      backup.photoEntries.set(entry.photoName, entry);
     }
     onProgress((recordEntries.length + index) / entryCount);
   }
   return backup;
-}
-
-function isDeletedChild(record: StoredRecord): boolean {
-  return record.recordType === 'child' && record.deleted;
 }
 
 export function isLiveChild(record: StoredRecord): boolean {

@@ -1,8 +1,9 @@
 import { countStoredRecords, selectStoredRecordsAfter } from '@/database/recordRows';
+import { listPhotoNames } from '@/domain/sync/recordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { AppendBytes } from '@/services/sync';
 
-import { listPhotoNames, readCompletePhoto } from '../photoFiles';
+import { readCompletePhoto } from '../photoFiles';
 import { encodeJson } from '../recordFiles';
 import { BATCH_SIZE, type TransferContext } from '../syncRun';
 import {

@@ -44,6 +44,7 @@ test('merges a newer conflict version into the current file', async () => {
     weightKg: 17,
     updatedAt: '2100-01-01T00:00:00.000Z',
     changeTag: 'b',
+    ancestorTags: [record.changeTag],
   };
   files.set(`${ADA_FILE_NAME}#1`, encodeJson(version));
 

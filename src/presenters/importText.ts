@@ -1,0 +1,77 @@
+import { t, type ParseKeys } from 'i18next';
+
+import { parseRecord } from '@/domain/records/parseRecord';
+import type { ImportChange, ImportPreview, OneSidedDeletion } from '@/domain/sync/importPreview';
+import type { StoredRecord } from '@/schemas/recordEnvelope';
+
+import { formatCounts, formatDeletedContents } from './deletionText';
+import { formatList } from './formatters';
+import { formatRecord, type RecordText, type RecordTextContext } from './recordText';
+
+interface FieldChangeText {
+  label: string;
+  value: string;
+  /** Null when the change cannot be shown as two values. */
+  previousValue: string | null;
+}
+
+function formatFields(
+  storedRecord: StoredRecord,
+  context: RecordTextContext
+): RecordText['fields'] {
+  const record = parseRecord(storedRecord);
+  return (record && formatRecord(record, context)?.fields) ?? {};
+}
+
+function formatPhotoChange({ current, merged }: ImportChange): string {
+  const currentNames = new Set(current.photoNames);
+  const mergedNames = new Set(merged.photoNames);
+  const addedCount = mergedNames.difference(currentNames).size;
+  const removedCount = currentNames.difference(mergedNames).size;
+  return formatList([
+    ...(addedCount > 0 ? [t('backup.review.photosAdded', { count: addedCount })] : []),
+    ...(removedCount > 0 ? [t('backup.review.photosRemoved', { count: removedCount })] : []),
+  ]);
+}
+
+export function formatFieldChanges(
+  change: ImportChange,
+  context: RecordTextContext
+): FieldChangeText[] {
+  const currentFields = formatFields(change.current, context);
+  const mergedFields = formatFields(change.merged, context);
+  const keys = Object.keys({ ...currentFields, ...mergedFields }) as ParseKeys[];
+  const fieldChanges = keys
+    .map(key => ({
+      label: String(t(key)),
+      value: mergedFields[key] || t('conflicts.blank'),
+      previousValue: currentFields[key] || t('conflicts.blank'),
+    }))
+    .filter(({ value, previousValue }) => value !== previousValue);
+  const photoChange = formatPhotoChange(change);
+  return photoChange
+    ? [
+        ...fieldChanges,
+        { label: t('backup.review.photos'), value: photoChange, previousValue: null },
+      ]
+    : fieldChanges;
+}
+
+/** Returns "2 diary entries", "1 photo" and so on, for everything but children and allergies. */
+export function formatAddedCounts({
+  addedCounts,
+  addedPhotoCount: count,
+}: ImportPreview): string[] {
+  return [
+    ...formatCounts(addedCounts),
+    ...(count > 0 ? [t('backup.review.photoCount', { count })] : []),
+  ];
+}
+
+/** Returns null when the deletion covers no other record. */
+export function formatOwnedRecords({ ownedRecords }: OneSidedDeletion): string | null {
+  const recordsByType = [...Map.groupBy(ownedRecords, record => record.recordType)];
+  return formatDeletedContents({
+    ownedCounts: Object.fromEntries(recordsByType.map(([type, records]) => [type, records.length])),
+  });
+}

@@ -1,0 +1,251 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { strToU8 } from 'fflate';
+
+import { eraseDeletedItem } from '@/database/recentlyDeleted';
+import { selectSyncCounts } from '@/database/syncState';
+import { buildDelete } from '@/domain/records/recordChanges';
+import { isEmptyPreview } from '@/domain/sync/importPreview';
+
+import { createBackupDevices, readFamily, WHOLE_FAMILY } from './backupDevices';
+import { buildReaction } from '../../../../dev/fixtures/diary';
+import { createSampleFamily } from '../../../../dev/fixtures/sampleFamily';
+import { createSyncDevice, syncDevices, type SyncDevice } from '../../../support/syncDevice';
+
+/** Also erases the retained content, so that only a backup can bring it back. */
+async function eraseRecord(device: SyncDevice, id: string) {
+  await device.writeRecords(buildDelete(id));
+  await device.runWrite(({ connection }) => eraseDeletedItem(connection, id));
+}
+
+describe('an import', () => {
+  test('restores every record and photo on a new phone', async () => {
+    const { phone, otherPhone } = await createBackupDevices();
+
+    expect(await otherPhone.listStoredRecords()).toEqual(await phone.listStoredRecords());
+    expect(await readFamily(otherPhone)).toEqual(WHOLE_FAMILY);
+  });
+
+  test('restores a photo that contains ZIP signatures', async () => {
+    const { phone, newPhone } = await createBackupDevices();
+    const bytes = strToU8('PK\x03\x04 PK\x07\x08 PK\x01\x02 PK\x05\x06');
+    await phone.services.photoStorage.writeBytes('rash.arm.jpg', bytes);
+
+    await newPhone.importBackup(await phone.exportBackup());
+
+    expect(await newPhone.services.photoStorage.readBytes('rash.arm.jpg')).toEqual(bytes);
+  });
+
+  test('keeps the edits of both phones when they exchange backups', async () => {
+    const { phone, otherPhone } = await createBackupDevices();
+    await phone.updateRecord('ada-milk', { severity: 'anaphylaxisRisk' });
+    await otherPhone.updateRecord('ada-milk', { notes: 'Hives' });
+    const [archive, otherArchive] = [await phone.exportBackup(), await otherPhone.exportBackup()];
+
+    await phone.importBackup(otherArchive);
+    await otherPhone.importBackup(archive);
+
+    const expected = { severity: 'anaphylaxisRisk', notes: 'Hives' };
+    expect(await phone.readStoredRecord('ada-milk')).toMatchObject(expected);
+    expect(await otherPhone.readStoredRecord('ada-milk')).toMatchObject(expected);
+  });
+
+  test('does not bring back a photo that was replaced after the export', async () => {
+    const { phone, archive } = await createBackupDevices();
+    await phone.setPhoto('rash', 'newer');
+
+    await phone.importBackup(archive);
+
+    expect(await phone.services.photoStorage.listPhotoNames()).toEqual(['rash.newer.jpg']);
+  });
+
+  test('reports a photo that the backup lacks until another backup supplies it', async () => {
+    const { phone, archive, newPhone } = await createBackupDevices();
+    const readCounts = () => newPhone.database.runExclusive(selectSyncCounts);
+    await phone.services.photoStorage.writeBytes('rash.arm.jpg', new Uint8Array());
+    await newPhone.importBackup(await phone.exportBackup());
+    expect(await readCounts()).toMatchObject({ missingPhotoCount: 1 });
+
+    await newPhone.importBackup(archive);
+
+    expect(await readCounts()).toMatchObject({ missingPhotoCount: 0 });
+  });
+
+  test('shows no child when it is interrupted, and finishes when it is repeated', async () => {
+    const { phone, archive } = await createBackupDevices();
+    await eraseRecord(phone, 'ada');
+    jest
+      .spyOn(phone.context, 'onRecordsMerged')
+      .mockRejectedValueOnce(new Error('Simulated interruption'));
+    await expect(phone.importBackup(archive, ['ada'])).rejects.toThrow('interruption');
+    expect(await phone.listProfiles()).toEqual([]);
+
+    await phone.importBackup(archive, ['ada']);
+
+    expect(await readFamily(phone)).toEqual(WHOLE_FAMILY);
+  });
+});
+
+describe.each(['ada', 'ada-milk', 'rash'])('the record %s', id => {
+  test('stays deleted on this phone unless the user brings it back', async () => {
+    const { phone, archive } = await createBackupDevices();
+    await eraseRecord(phone, id);
+    const expected = await phone.listStoredRecords();
+
+    await phone.importBackup(archive);
+
+    expect(await phone.listStoredRecords()).toEqual(expected);
+    expect(await phone.listDeletedItems()).toEqual([]);
+  });
+
+  test('is brought back once, on every device', async () => {
+    const { phone, archive, newPhone } = await createBackupDevices();
+    await syncDevices(phone, newPhone);
+    await eraseRecord(phone, id);
+    await syncDevices(phone, newPhone);
+
+    await phone.importBackup(archive, [id]);
+    await syncDevices(phone, newPhone);
+
+    expect(await readFamily(newPhone)).toEqual(WHOLE_FAMILY);
+    expect(isEmptyPreview(await phone.previewBackup(archive))).toBe(true);
+  });
+
+  test('is kept against a backup’s deletion, also through a later sync', async () => {
+    const { phone, otherPhone } = await createBackupDevices();
+    await eraseRecord(phone, id);
+    const archive = await phone.exportBackup();
+
+    await otherPhone.importBackup(archive, [id]);
+    await syncDevices(phone, otherPhone);
+
+    expect(await readFamily(otherPhone)).toEqual(WHOLE_FAMILY);
+    expect(await otherPhone.listDeletedItems()).toEqual([]);
+    expect(await otherPhone.listDisputes()).toEqual([]);
+    expect(isEmptyPreview(await otherPhone.previewBackup(archive))).toBe(true);
+  });
+
+  test('goes to Recently deleted, without a notice, when the user removes it', async () => {
+    const { phone, otherPhone } = await createBackupDevices();
+    await eraseRecord(phone, id);
+
+    await otherPhone.importBackup(await phone.exportBackup());
+
+    expect(await otherPhone.listDeletedItems()).toMatchObject([{ id }]);
+    expect(await otherPhone.listDeletedItems({ hasNotice: true })).toEqual([]);
+  });
+});
+
+describe('a deleted child', () => {
+  test('is kept with an allergy that the backup had deleted separately', async () => {
+    const { phone, otherPhone } = await createBackupDevices();
+    await eraseRecord(phone, 'ada-milk');
+    await eraseRecord(phone, 'ada');
+
+    await otherPhone.importBackup(await phone.exportBackup(), ['ada']);
+
+    expect(await readFamily(otherPhone)).toEqual(WHOLE_FAMILY);
+  });
+
+  test('is kept when the backup’s phone has deleted her twice', async () => {
+    const { phone, otherPhone } = await createBackupDevices();
+    await phone.writeRecords(buildDelete('ada'));
+    await phone.restoreItem('ada');
+    await eraseRecord(phone, 'ada-r1');
+
+    await otherPhone.importBackup(await phone.exportBackup(), ['ada']);
+
+    expect(await readFamily(otherPhone)).toEqual(WHOLE_FAMILY);
+  });
+
+  test('is brought back after a second deletion', async () => {
+    const { phone, archive } = await createBackupDevices();
+    await eraseRecord(phone, 'ada');
+    await phone.importBackup(archive, ['ada']);
+    await eraseRecord(phone, 'ada-r1');
+
+    await phone.importBackup(archive, ['ada']);
+
+    expect(await readFamily(phone)).toEqual(WHOLE_FAMILY);
+  });
+
+  test('is brought back with a complete allergy list', async () => {
+    const { phone } = await createBackupDevices();
+    await phone.runSync();
+    const archive = await phone.exportBackup();
+    await eraseRecord(phone, 'ada');
+
+    await phone.importBackup(archive, ['ada']);
+
+    expect(await phone.listProfiles()).toMatchObject([
+      { child: { allergyIds: ['ada-milk-r1'] }, isAllergyListIncomplete: false },
+    ]);
+  });
+
+  test.each(['ada', 'theo'])('%s is brought back into every shared recipe', async id => {
+    const changes = createSampleFamily(new Date()).flatMap(sample => sample.changes);
+    const phone = await createSyncDevice(undefined, changes);
+    const listTitles = async (childId: string) =>
+      (await phone.repository.listRecords({ recordType: 'recipe' }))
+        .filter(
+          recipe =>
+            recipe.siblingIds.length > 0 && [recipe.childId, ...recipe.siblingIds].includes(childId)
+        )
+        .map(recipe => recipe.title);
+    const expected = await listTitles(id);
+    const archive = await phone.exportBackup();
+    await eraseRecord(phone, id);
+
+    await phone.importBackup(archive, [id]);
+
+    expect(expected).not.toEqual([]);
+    expect(await listTitles(`${id}-r1`)).toEqual(expected);
+  });
+});
+
+describe('a child who is imported on a new phone', () => {
+  test('survives an earlier deletion in the cloud, with a reaction logged before sync', async () => {
+    const { phone, archive, newPhone } = await createBackupDevices();
+    await phone.runSync();
+    await eraseRecord(phone, 'ada');
+    await phone.runSync();
+    newPhone.device.setState({ clockOffsetMs: -60_000 });
+    await newPhone.importBackup(archive);
+    await newPhone.writeRecords(buildReaction('ada', { food: 'Yoghurt' }));
+
+    await syncDevices(newPhone, phone);
+
+    const expected = { ...WHOLE_FAMILY, foods: ['Cake', 'Yoghurt'] };
+    expect(await readFamily(newPhone)).toEqual(expected);
+    expect(await readFamily(phone)).toEqual(expected);
+    expect(await newPhone.listDeletedItems()).toEqual([]);
+  });
+
+  test('is removed by a later deletion', async () => {
+    const { phone, otherPhone } = await createBackupDevices();
+    phone.device.setState({ clockOffsetMs: 2 * millisecondsInDay });
+    await phone.writeRecords(buildDelete('ada'));
+
+    await syncDevices(phone, otherPhone);
+
+    expect(await otherPhone.listProfiles()).toEqual([]);
+  });
+
+  test('is removed by a deletion just after the first sync', async () => {
+    const { phone, otherPhone } = await createBackupDevices();
+    await syncDevices(phone, otherPhone);
+    await phone.writeRecords(buildDelete('ada'));
+
+    await syncDevices(phone, otherPhone);
+
+    expect(await otherPhone.listProfiles()).toEqual([]);
+  });
+
+  test('stays deleted when that phone deletes her before its first sync', async () => {
+    const { phone, otherPhone } = await createBackupDevices();
+    await otherPhone.writeRecords(buildDelete('ada'));
+
+    await syncDevices(phone, otherPhone);
+
+    expect(await otherPhone.listProfiles()).toEqual([]);
+  });
+});
