@@ -22,11 +22,17 @@ import {
 } from './planDocument';
 import { PLAN_STYLES } from './planStyles';
 
-/** With more allergies, the sheet needs smaller text and fewer hidden names to fit one page. */
-const MAX_SPACIOUS_ALLERGY_COUNT = 6;
+/** The largest text with which a sheet of up to `maxLineCount` variable lines fits one page. */
+const TEXT_SIZES = [
+  { maxLineCount: 14, fontSize: 15.5 },
+  { maxLineCount: 22, fontSize: 13.5 },
+  { maxLineCount: 32, fontSize: 12 },
+];
+const MIN_FONT_SIZE = 11;
+const COLUMN_LINE_LENGTH = 50;
 
 const CARER_SHEET_STYLES = `
-  .carer { font-size: 13.5px; break-after: page; }
+  .carer { break-after: page; }
   .carer h2 { margin: 0.8em 0 0.25em; border-bottom: 2px solid ${lightPalette.brand}; font-size: 1.2em; }
   .carer td { padding: 0.3em 8px 0.3em 0; vertical-align: middle; }
   .carer svg { flex: none; height: 2.2em; }
@@ -36,7 +42,7 @@ const CARER_SHEET_STYLES = `
   .columns { display: grid; grid-template-columns: 1fr 1fr; gap: 0 20px; }
   .reaction { margin-top: 0.9em; padding: 0.5em 10px; border: 3px solid ${lightPalette.emergency}; break-inside: avoid; }
   .reaction h3 { font-size: 1.15em; }
-  .compact { font-size: 11px; }
+  .columns section:only-child { grid-column: span 2; }
   .compact td { padding-block: 0.15em; }
 `;
 
@@ -118,15 +124,32 @@ function renderReactionAdvice(source: CarerSheetSource): Markup {
   </div>`;
 }
 
+function getFontSize({ profile, plan, medicines, contacts, oitPlans }: CarerSheetSource): number {
+  const activePlans = oitPlans.filter(oitPlan => oitPlan.active);
+  const typedText = [
+    plan.suggestedFoods,
+    plan.carerNotes,
+    ...activePlans.map(oitPlan => oitPlan.clinicRules),
+    ...profile.allergies.map(allergy => allergy.notes),
+  ].join('');
+  const lineCount =
+    3 * (profile.allergies.length + activePlans.length) +
+    medicines.length +
+    contacts.length +
+    typedText.length / COLUMN_LINE_LENGTH;
+  return TEXT_SIZES.find(size => lineCount <= size.maxLineCount)?.fontSize ?? MIN_FONT_SIZE;
+}
+
 /** The first page is about avoiding a reaction. The emergency plan follows it. */
 export function buildCarerSheet(source: CarerSheetSource): PrintableDocument {
   const { profile, plan, emergencyNumber: number } = source;
   const title = t('handover.sheet.title');
-  const isCompact = profile.allergies.length > MAX_SPACIOUS_ALLERGY_COUNT;
+  const fontSize = getFontSize(source);
+  const isCompact = fontSize === MIN_FONT_SIZE;
   const rows = sortBySeverity(profile.allergies).map(allergy =>
     renderAllergyRow(allergy, isCompact ? 4 : 6, source)
   );
-  const sheet = html`<div class="carer ${isCompact && 'compact'}">
+  const sheet = html`<div class="carer ${isCompact && 'compact'}" style="font-size: ${fontSize}px">
     ${renderHeader(title, source)}
     ${source.hasUnreadableRecords && renderNotice(t('emergency.unreadable'))}
     ${renderSection(

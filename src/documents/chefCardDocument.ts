@@ -15,14 +15,14 @@ const COPY_COUNT = 2;
 const MAX_SHORT_LIST_LENGTH = 4;
 
 /** A side with more characters needs the smaller text to keep the height of a bank card. */
-const MAX_LARGE_TEXT_LENGTH = 470;
+const MAX_LARGE_TEXT_LENGTH = 520;
 
 /** Each side has the size of a bank card. A side whose text does not fit grows instead of clipping. */
 const CHEF_CARD_STYLES = `
   .card { display: flex; width: 171.2mm; margin-top: 8mm; border: 1px solid #000; }
   .side { display: flex; flex: 1; flex-direction: column; min-height: 54mm; font-size: 11px; line-height: 1.2; }
   .side + .side { border-left: 1px dashed #000; }
-  .side.compact { font-size: 9px; }
+  .side.compact { font-size: 9.5px; }
   .side h2 { padding: 0.35em 3mm; background: ${lightPalette.emergency}; color: #fff; font-size: 1.25em; }
   .side p { padding: 0.35em 3mm 0; }
   .side .foods { flex: 1; padding-bottom: 0.35em; }

@@ -138,6 +138,7 @@ function isSpacious(source: PlanDocumentSource): boolean {
   const { profile, plan, medicines, contacts } = source;
   return (
     profile.allergies.length + medicines.length + contacts.length <= MAX_SPACIOUS_RECORD_COUNT &&
+    source.language === 'en' &&
     getSectionIds(source).length <= 2 &&
     getOwnSteps(plan).length === 0 &&
     plan.doctorInstructions === ''

@@ -46,7 +46,7 @@ export const handover = {
       'Foods, hidden names, medicines, contacts and the emergency plan are filled in for you. Your answers here are saved for next time.',
     share: 'Share carer sheet',
     foodsTitle: 'Must not eat',
-    hiddenNames: 'Look out for names such as {{names}}',
+    hiddenNames: 'Can appear as, or hide in: {{names}}',
     tolerated: 'Allowed only as {{forms}}',
     houseRulesTitle: 'House rules',
     houseRules: [
