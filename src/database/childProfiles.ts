@@ -1,6 +1,7 @@
 import { toCautiousAllergies } from '@/domain/children/cautiousAllergies';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { findDuplicateChildren } from '@/domain/children/duplicateChildren';
+import { listPreviousIds } from '@/domain/records/derivedIds';
 
 import { hasUnreadableRows } from './recordQueries';
 import type { RecordRepository } from './recordRepository';
@@ -13,14 +14,18 @@ export async function listChildProfiles(repository: RecordRepository): Promise<C
     children.map(async child => {
       const page = await repository.getRecordPage({ recordType: 'allergy', childId: child.id });
       const allergies = toCautiousAllergies(page.records);
+      const hasDuplicate = findDuplicateChildren(child, children).length > 0;
       return {
         child,
         allergies: allergies.filter(allergy => allergy.outgrownDate === null),
         outgrownAllergies: allergies.filter(allergy => allergy.outgrownDate !== null),
         isAllergyListIncomplete:
-          incompleteChildIds.includes(child.id) ||
-          hasUnreadableRows(page) ||
-          findDuplicateChildren(child, children).length > 0,
+          incompleteChildIds.includes(child.id) || hasUnreadableRows(page) || hasDuplicate,
+        hasDuplicate,
+        previousIds: [
+          ...listPreviousIds(child.id),
+          ...(await repository.listMergedChildIds(child.id)),
+        ],
       };
     })
   );

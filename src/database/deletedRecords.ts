@@ -104,4 +104,13 @@ export async function groupDeletedRecords(connection: SqlConnection): Promise<vo
       []
     );
   }
+  // Duplicate allergies are deleted together, and one of them alone can be the milder.
+  await connection.runStatement(
+    `UPDATE deleted_records SET group_id = duplicate.first_id FROM (
+       SELECT id, min(id) OVER (PARTITION BY deletion_tag) AS first_id
+       FROM deleted_records INDEXED BY deleted_group_roots
+       WHERE group_id = id AND record_type = 'allergy') AS duplicate
+     WHERE group_id = duplicate.id AND duplicate.id != duplicate.first_id`,
+    []
+  );
 }

@@ -26,20 +26,23 @@ export function buildUnreadFileCondition(table: 'records' | 'deleted_records'): 
     WHERE record_id = ${table}.id AND status = 'unread')`;
 }
 
-/**
- * Replaces the record with `id`, and every record that it owns, with tombstones, and retains their
- * content. `ownerDeletedAt` is the time of an existing tombstone whose cascade is being repeated.
- */
+interface DeletionOptions {
+  /** The tag of every tombstone. Records that share one are restored together. */
+  changeTag?: string;
+  /** The time of the existing tombstone whose cascade is being repeated. */
+  ownerDeletedAt?: number;
+}
+
+/** Retains the record with `id` and every record that it owns, and replaces them with tombstones. */
 export async function deleteRecordTree(
   { connection, clock, idGenerator }: WriteContext,
   id: string,
-  ownerDeletedAt?: number
+  { changeTag = idGenerator.createId(), ownerDeletedAt }: DeletionOptions = {}
 ): Promise<WriteResult> {
   const isRepeated = ownerDeletedAt !== undefined;
   const isUnseenSql = isRepeated ? `NOT ${buildUnreadFileCondition('records')}` : 'FALSE';
   const now = clock.getNow().getTime();
   const deletedAt = Math.max(now, (ownerDeletedAt ?? 0) + 1);
-  const changeTag = idGenerator.createId();
   const disposableTypes = RECORD_TYPES.filter(type => getRecordRules(type).isDisposable);
 
   const rows = await connection.selectRows<{ record_type: string; photo_names: string }>(
@@ -87,7 +90,9 @@ export async function repeatCascades(context: WriteContext, ids: string[]): Prom
     return EMPTY_WRITE_RESULT;
   }
   return mergeWriteResults([
-    await writeEach(owners, owner => deleteRecordTree(context, owner.id, owner.updated_at)),
+    await writeEach(owners, owner =>
+      deleteRecordTree(context, owner.id, { ownerDeletedAt: owner.updated_at })
+    ),
     // A cascade can have deleted another of `ids`.
     await repeatCascades(context, ids),
   ]);

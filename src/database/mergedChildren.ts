@@ -1,5 +1,6 @@
 import { findIdSourceOwner } from '@/domain/records/derivedIds';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
+import type { SqlConnection } from '@/services/core';
 
 import { removeDeletedRecords } from './deletedRecords';
 import { deleteRecordTree } from './deletionCascade';
@@ -21,6 +22,18 @@ import {
  * including format 1, which would otherwise show the child without any allergies.
  */
 const MERGED_PARENT_ID = 'merged';
+
+export async function selectMergedChildIds(
+  connection: SqlConnection,
+  survivorId: string
+): Promise<string[]> {
+  const rows = await connection.selectRows<{ id: string }>(
+    `SELECT id FROM records
+     WHERE deleted = 0 AND child_id = ? AND record_type = 'child' AND id != child_id`,
+    [survivorId]
+  );
+  return rows.map(row => row.id);
+}
 
 /** A record whose id is derived from the child's is merged with the survivor's, and then deleted. */
 async function moveOwnedRecords(context: WriteContext, childId: string): Promise<WriteResult> {

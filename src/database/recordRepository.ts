@@ -3,6 +3,7 @@ import type { RecordOf, RecordType } from '@/schemas/records';
 
 import { selectChildIdsWithUnmergedAllergies } from './cloudFileIndex';
 import type { Database } from './database';
+import { selectMergedChildIds } from './mergedChildren';
 import {
   selectRecordCount,
   selectRecordPage,
@@ -21,6 +22,8 @@ export interface RecordRepository {
   filterUnreferencedPhotoNames(photoNames: string[]): Promise<string[]>;
   /** Returns the children that have an unread or corrupt allergy file in the cloud. */
   listChildIdsWithUnmergedAllergies(): Promise<string[]>;
+  /** Returns the children that were merged into the one with `childId`. */
+  listMergedChildIds(childId: string): Promise<string[]>;
   /** Applies all `changes` in one transaction. */
   writeRecords(changes: RecordChange[]): Promise<WriteResult>;
   setDeletionStaged(id: string, isStaged: boolean): Promise<WriteResult>;
@@ -47,6 +50,8 @@ export function createRecordRepository(
       database.runExclusive(connection => selectUnreferencedPhotoNames(connection, photoNames)),
     listChildIdsWithUnmergedAllergies: () =>
       database.runExclusive(selectChildIdsWithUnmergedAllergies),
+    listMergedChildIds: childId =>
+      database.runExclusive(connection => selectMergedChildIds(connection, childId)),
     writeRecords: changes => runWrite(context => applyChanges(context, changes)),
     setDeletionStaged: (id, isStaged) =>
       runWrite(context => updateDeletionStaged(context.connection, id, isStaged)),

@@ -5,13 +5,14 @@ import {
   type RecordChange,
   type UpdateChange,
 } from '@/domain/records/recordChanges';
-import { editRecord, findEditedUnits } from '@/domain/sync/editRecord';
+import { editRecord, findEditedUnits, findUnseenUnitKeys } from '@/domain/sync/editRecord';
 import type { UnitValues } from '@/domain/records/mergeUnits';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
 import { FAMILY_ID, type StoredRecord } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
 import type { SqlConnection } from '@/services/core';
 
+import { groupDeletedRecords } from './deletedRecords';
 import { deleteRecordTree } from './deletionCascade';
 import { selectDuplicateIds } from './duplicateAllergies';
 import { selectStoredRecord, upsertStoredRecord } from './recordRows';
@@ -38,16 +39,22 @@ export async function requireLiveRecord(
   return record;
 }
 
-/** Writes a version of each unit in `values`, in place of its live versions. */
+/** Writes a version of each unit in `values`. Those in `unseenKeys` keep their live versions. */
 export async function writeUnitValues(
   context: WriteContext,
   previousRecord: StoredRecord,
-  values: UnitValues
+  values: UnitValues,
+  unseenKeys?: string[]
 ): Promise<WriteResult> {
   if (values.size === 0) {
     return EMPTY_WRITE_RESULT;
   }
-  const record = editRecord(previousRecord, values, createNextStamp(context, previousRecord));
+  const record = editRecord(
+    previousRecord,
+    values,
+    createNextStamp(context, previousRecord),
+    unseenKeys
+  );
   validateRecord(record);
   // The unparsed record is stored, because parsing drops the fields that a later release added.
   await upsertStoredRecord(context.connection, record);
@@ -75,15 +82,16 @@ async function moveOwnedRecords(
 
 async function updateRecord(
   context: WriteContext,
-  { id, fields, baseFields }: UpdateChange
+  { id, fields, baseFields = {}, keepsUnseenValues }: UpdateChange
 ): Promise<WriteResult> {
   const { connection } = context;
   const record = await requireLiveRecord(connection, id);
   const { childId } = validateRecord({ ...record, ...fields });
   const values = findEditedUnits(record, fields, baseFields);
+  const unseenKeys = keepsUnseenValues ? findUnseenUnitKeys(record, baseFields) : [];
   const duplicateIds = await selectDuplicateIds(connection, record);
   return mergeWriteResults([
-    await writeUnitValues(context, record, values),
+    await writeUnitValues(context, record, values, unseenKeys),
     await writeEach(duplicateIds, async duplicateId =>
       writeUnitValues(context, await requireLiveRecord(connection, duplicateId), values)
     ),
@@ -136,8 +144,13 @@ async function deleteRecord(context: WriteContext, id: string): Promise<WriteRes
     return EMPTY_WRITE_RESULT;
   }
   const ids = [id, ...(await selectDuplicateIds(context.connection, record))];
+  const changeTag = context.idGenerator.createId();
+  const result = await writeEach(ids, treeId => deleteRecordTree(context, treeId, { changeTag }));
+  if (ids.length > 1) {
+    await groupDeletedRecords(context.connection);
+  }
   return mergeWriteResults([
-    await writeEach(ids, deletedId => deleteRecordTree(context, deletedId)),
+    result,
     record.recordType === 'child' ? await followRestorations(context, ids) : EMPTY_WRITE_RESULT,
   ]);
 }

@@ -5,7 +5,7 @@ import { getRecordRules } from '@/schemas/records';
 
 import { removeDeletedRecords, selectDeletedRecords } from './deletedRecords';
 import { selectStoredRecord } from './recordRows';
-import { relocateRecord, updateReferences } from './relocateRecords';
+import { relocateRecord, updateReferences, updateReferencesTo } from './relocateRecords';
 import { selectSuccessors } from './successorIds';
 import {
   EMPTY_WRITE_RESULT,
@@ -48,5 +48,8 @@ export async function transferSharedRecords(
     .filter(({ recordType }) => getRecordRules(recordType).sharedWithField)
     .map(record => record.id);
   const records = await selectDeletedRecords(context.connection, ids);
-  return writeEach(records, record => transferRecord(context, record));
+  return mergeWriteResults([
+    await writeEach(records, record => transferRecord(context, record)),
+    await updateReferencesTo(context, ids),
+  ]);
 }

@@ -29,5 +29,9 @@ export function useChildProfile(childId: string): ChildProfile {
 /** Returns the child selected on Home, or undefined when the family has no children. */
 export function useActiveChildProfile(): ChildProfile | undefined {
   const profiles = useChildProfiles();
-  return useOptionalChildProfile(useSetting('activeChildId')) ?? profiles[0];
+  const activeChildId = useSetting('activeChildId') ?? '';
+  // A merge on another device must not select a sibling.
+  const isActive = ({ child, previousIds = [] }: ChildProfile): boolean =>
+    [child.id, ...previousIds].includes(activeChildId);
+  return profiles.find(isActive) ?? profiles[0];
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
+import { buildDraftUpdate, buildInsert, type RecordChange } from '@/domain/records/recordChanges';
 import type { RecordFields, RecordOf, RecordType } from '@/schemas/records';
 import { copyPhotos } from '@/store/photoThunks';
 
@@ -37,6 +37,7 @@ export interface RecordEditor<
   /** The latest data of each related query, or its first loaded data after a deletion. */
   related: TRelated;
   deletionScope: DeletionScope | null;
+  hasConflict: boolean;
   /**
    * Updates the `fields` that differ from the first loaded version, or inserts a new or deleted
    * record. `otherChanges` are written in the same transaction.
@@ -150,7 +151,7 @@ export function useRecordEditor<T extends RecordType>(
       replaceRouteId(initialId, id);
     } else {
       const change = baseRecord
-        ? buildUpdate<T>(baseRecord, fields)
+        ? buildDraftUpdate<T>(baseRecord, fields)
         : buildInsert(recordType, ids, fields);
       await writeRecords([change, ...otherChanges]);
     }
@@ -165,6 +166,7 @@ export function useRecordEditor<T extends RecordType>(
       relatedEntries.map(([name, { data }]) => [name, data ?? initialData.related[name]])
     ),
     deletionScope: isRelatedDeleted ? 'related' : recordScope,
+    hasConflict: storedRecord?.conflicts !== undefined,
     saveRecord,
   };
 }

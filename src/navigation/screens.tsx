@@ -2,6 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 
 import { AddChildScreen } from '@/screens/children/AddChildScreen';
 import { DraftAllergyScreen } from '@/screens/children/DraftAllergyScreen';
+import { DuplicateChildrenScreen } from '@/screens/children/DuplicateChildrenScreen';
 import { EditAllergyScreen } from '@/screens/children/EditAllergyScreen';
 import { EditChildScreen } from '@/screens/children/EditChildScreen';
 import { ClinicReportScreen } from '@/screens/clinic/ClinicReportScreen';
@@ -93,6 +94,7 @@ const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
 
   AddChild: { component: AddChildScreen, group: 'newChild' },
   DraftAllergy: { component: DraftAllergyScreen, group: 'newChild' },
+  DuplicateChildren: { component: DuplicateChildrenScreen, group: 'family' },
   EditChild: { component: EditChildScreen },
   EditAllergy: { component: EditAllergyScreen },
 

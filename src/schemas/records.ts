@@ -64,6 +64,7 @@ export const RECORD_DEFINITIONS = {
   contact: defineRecord(contactSchema, {
     version: 1,
     sortField: 'order',
+    mergeUnits: { automaticFields: ['order'] },
     transferPriority: 'emergency',
     deletionRule: 'revivable',
   }),
@@ -174,6 +175,7 @@ export const RECORD_DEFINITIONS = {
   ladderStep: defineRecord(ladderStepSchema, {
     version: 1,
     sortField: 'order',
+    mergeUnits: { automaticFields: ['order'] },
     referenceFields: ['recipeId'],
     transferPriority: 'normal',
     deletionRule: 'revivable',

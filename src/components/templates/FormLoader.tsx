@@ -10,9 +10,13 @@ import { ScreenTemplate } from './ScreenTemplate';
 /** Passes the editor's `deletionScope` to `FormTemplate`, so that no form can omit the notice. */
 export const DeletionScopeContext = createContext<DeletionScope | null>(null);
 
+/** True while the edited record has a conflict, for which `FormTemplate` shows a notice. */
+export const ConflictContext = createContext(false);
+
 interface ReadyEditor {
   status: 'ready';
   deletionScope: DeletionScope | null;
+  hasConflict: boolean;
 }
 
 interface FormLoaderProps<TEditor> {
@@ -31,7 +35,9 @@ export function FormLoader<TEditor extends ReadyEditor>({
 }: FormLoaderProps<TEditor>): ReactNode {
   if (state.status === 'ready') {
     return (
-      <DeletionScopeContext value={state.deletionScope}>{children(state)}</DeletionScopeContext>
+      <DeletionScopeContext value={state.deletionScope}>
+        <ConflictContext value={state.hasConflict}>{children(state)}</ConflictContext>
+      </DeletionScopeContext>
     );
   }
   return (

@@ -5,13 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { AppDialog } from '@/components/dialogs/AppDialog';
+import { RecordConflictNotice } from '@/components/molecules/RecordConflictNotice';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 
 import { FormDiscardGuard } from './DiscardGuard';
-import { DeletionScopeContext } from './FormLoader';
+import { ConflictContext, DeletionScopeContext } from './FormLoader';
 import { ScreenTemplate } from './ScreenTemplate';
+
+/** `cancelled` leaves the draft open and unsaved. */
+type SubmitOutcome = Promise<'cancelled' | void> | void;
 
 interface FormDeletion {
   label: string;
@@ -31,7 +35,7 @@ interface FormTemplateProps<TValues extends FieldValues, TOutput> {
   discardDescription?: string;
   submitLabel: string;
   /** Saves `values` and leaves the screen. If it rejects, the draft stays open with a message. */
-  onSubmit: (values: TOutput) => Promise<void> | void;
+  onSubmit: (values: TOutput) => SubmitOutcome;
   deletion?: FormDeletion | null;
   children: ReactNode;
 }
@@ -53,12 +57,13 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
   const showSnackbar = useShowSnackbar();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const deletionScope = use(DeletionScopeContext);
+  const hasConflict = use(ConflictContext);
   const [isDeletedLocally, setIsDeletedLocally] = useState(false);
   const remoteDeletionScope = isDeletedLocally ? null : deletionScope;
   /** The serialized values of the last submission. Leaving with these values discards nothing. */
   const committedValuesRef = useRef<string | null>(null);
 
-  async function commitForm(operation: () => Promise<void> | void): Promise<void> {
+  async function commitForm(operation: () => SubmitOutcome): Promise<void> {
     // The button still receives presses during the screen's exit animation.
     if (!navigation.isFocused()) {
       return;
@@ -66,7 +71,9 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
     showSnackbar(null);
     committedValuesRef.current = JSON.stringify(form.getValues());
     try {
-      await operation();
+      if ((await operation()) === 'cancelled') {
+        committedValuesRef.current = null;
+      }
     } catch (error) {
       committedValuesRef.current = null;
       setIsDeletedLocally(false);
@@ -105,6 +112,7 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
           description={t(`forms.deleted.${remoteDeletionScope}`)}
         />
       )}
+      {hasConflict && <RecordConflictNotice />}
       {children}
       {deletion && !remoteDeletionScope && (
         <ActionButton

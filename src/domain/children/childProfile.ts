@@ -13,6 +13,10 @@ export interface ChildProfile {
   outgrownAllergies: Allergy[];
   /** True when the child may have an allergy that is missing from `allergies`. */
   isAllergyListIncomplete: boolean;
+  /** True while another child may be the same one. It implies `isAllergyListIncomplete`. */
+  hasDuplicate?: boolean;
+  /** The ids that the child had before a restoration or a merge. */
+  previousIds?: string[];
 }
 
 export function getAgeInMonths(child: Child, now: Date): number | null {

@@ -19,8 +19,10 @@ export interface UpdateChange {
   kind: 'update';
   id: string;
   fields: object;
-  /** The values that the caller read of those `fields` that merge by entry. */
+  /** Values of `fields` as the caller read them. The default is the stored value. */
   baseFields?: object;
+  /** Keeps a value that differs from `baseFields` as a conflict, instead of replacing it. */
+  keepsUnseenValues?: boolean;
 }
 
 interface DeleteChange {
@@ -60,6 +62,23 @@ export function buildUpdate<T extends RecordType>(
     fields: Object.fromEntries(changedEntries),
     ...(entryFieldNames.length > 0 && { baseFields: pickFields(baseRecord, entryFieldNames) }),
   };
+}
+
+/** Like `buildUpdate`, but a changed field is written even if the stored record has that value. */
+export function buildResolvingUpdate<T extends RecordType>(
+  baseRecord: { id: string; recordType: T },
+  fields: Partial<RecordFields<T>>
+): UpdateChange {
+  const change = buildUpdate<T>(baseRecord, fields);
+  return { ...change, baseFields: pickFields(baseRecord, Object.keys(change.fields)) };
+}
+
+/** Like `buildUpdate`, for a form that has shown `baseRecord` while other edits could arrive. */
+export function buildDraftUpdate<T extends RecordType>(
+  baseRecord: { id: string; recordType: T },
+  fields: Partial<RecordFields<T>>
+): UpdateChange {
+  return { ...buildResolvingUpdate<T>(baseRecord, fields), keepsUnseenValues: true };
 }
 
 /** Moves the record with `id`, and every record that it owns, to the child with `childId`. */

@@ -8,6 +8,7 @@ import {
   splitUnits,
   type UnitValues,
 } from '@/domain/records/mergeUnits';
+import { findConflicts } from './conflicts';
 import {
   buildVersionedRecord,
   readVersionState,
@@ -17,7 +18,7 @@ import {
   writeUnits,
 } from './recordVersions';
 import { getNextUpdatedAt, type VersionStamp } from './versionOrder';
-import { isIncompatibleRecord } from '../records/parseRecord';
+import { isIncompatibleRecord, parseRecord } from '../records/parseRecord';
 
 /**
  * Returns the units of `record` that `fields` change. `baseFields` are the values that the writer
@@ -28,22 +29,38 @@ export function findEditedUnits(
   fields: object,
   baseFields: object = {}
 ): UnitValues {
-  const currentValues = splitUnits(record);
   const values = splitUnits({ ...record, ...fields });
   return new Map(
-    listDifferingUnitKeys(splitUnits({ ...record, ...baseFields }), values)
-      .filter(key => !isEqualValue(currentValues.get(key), values.get(key)))
-      .map(key => [key, values.get(key)])
+    listDifferingUnitKeys(splitUnits({ ...record, ...baseFields }), values).map(key => [
+      key,
+      values.get(key),
+    ])
   );
 }
 
-/** Applies a write by the user. It replaces every live version of the units in `values`. */
+/** Returns the units of `record` in which no live version has the value that `baseFields` show. */
+export function findUnseenUnitKeys(record: StoredRecord, baseFields: object): string[] {
+  // The writer read a parsed record, which has the schema's defaults.
+  const shownRecord = { ...record, ...parseRecord(record) };
+  const baseValues = splitUnits({ ...shownRecord, ...baseFields });
+  const variants = findConflicts(record)
+    .flatMap(conflict => conflict.options)
+    .map(option => splitUnits({ ...shownRecord, ...option.fields }));
+  return listDifferingUnitKeys(splitUnits(shownRecord), baseValues).filter(
+    key => !variants.some(values => isEqualValue(values.get(key), baseValues.get(key)))
+  );
+}
+
+/** Applies a write by the user. It replaces the live versions of all but the `unseenKeys`. */
 export function editRecord(
   record: StoredRecord,
   values: UnitValues,
-  stamp: VersionStamp
+  stamp: VersionStamp,
+  unseenKeys: string[] = []
 ): StoredRecord {
-  const state = writeUnits(readVersionState(record), values, stamp, selectAllVersions);
+  const state = writeUnits(readVersionState(record), values, stamp, (unit, unitKey) =>
+    unseenKeys.includes(unitKey) ? [] : unit.liveVersions
+  );
   const isAutomatic = [...values.keys()].every(key => isAutomaticUnit(record.recordType, key));
   return buildVersionedRecord(
     record,

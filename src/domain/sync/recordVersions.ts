@@ -25,7 +25,7 @@ export interface VersionState {
 }
 
 /** Selects the versions of `unit` that a write has seen. */
-export type VersionSelector = (unit: UnitState) => UnitVersion[];
+export type VersionSelector = (unit: UnitState, unitKey: string) => UnitVersion[];
 
 export const selectAllVersions: VersionSelector = unit => unit.liveVersions;
 
@@ -70,7 +70,7 @@ export function writeUnits(
   const units = new Map(state.units);
   for (const [unitKey, value] of values) {
     const unit = getUnit(state, unitKey);
-    const seenVersions = selectSeenVersions(unit);
+    const seenVersions = selectSeenVersions(unit, unitKey);
     const otherVersions = unit.liveVersions.filter(version => !seenVersions.includes(version));
     units.set(unitKey, {
       liveVersions: sortVersions(unitKey, [createVersion(stamp, value), ...otherVersions]),
@@ -91,7 +91,7 @@ export function rewriteExclusiveUnits(
   const values: UnitValues = new Map();
   for (const unitKey of getRecordRules(recordType).mergeUnits?.exclusiveFields ?? []) {
     const unit = getUnit(state, unitKey);
-    const [blankVersion] = selectBlankVersions(unit);
+    const [blankVersion] = selectBlankVersions(unit, unitKey);
     if (blankVersion && !unit.liveVersions.some(({ changeTag }) => changeTag === stamp.changeTag)) {
       values.set(unitKey, blankVersion.value);
     }

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader } from '@/components/templates/FormLoader';
-import { buildDelete, buildInsert } from '@/domain/records/recordChanges';
+import { ConflictContext, FormLoader } from '@/components/templates/FormLoader';
+import { buildDelete, buildInsert, buildResolvingUpdate } from '@/domain/records/recordChanges';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
@@ -18,13 +18,20 @@ interface StoredAllergyFormProps extends ScreenProps<'EditAllergy'> {
 function StoredAllergyForm({ navigation, route, editor }: StoredAllergyFormProps): ReactNode {
   const { child, allergies, outgrownAllergies } = useChildProfile(route.params.childId);
   const writeRecords = useWriteRecords();
+  const allAllergies = [...allergies, ...outgrownAllergies];
+  // A disputed allergy opens with the cautious values that every other screen shows.
+  const [disputedAllergy] = useState(() =>
+    allAllergies.find(({ id, conflicts }) => id === editor.id && conflicts)
+  );
 
   async function saveAllergies([fields, ...otherFields]: AllergyFields[]): Promise<void> {
     // Derived ids make a repeated submission idempotent.
     const inserts = otherFields.map((item, index) =>
       buildInsert('allergy', { id: `${editor.id}-${index}`, childId: child.id }, item)
     );
-    if (fields) {
+    if (fields && disputedAllergy?.id === editor.id) {
+      await writeRecords([buildResolvingUpdate(disputedAllergy, fields)]);
+    } else if (fields) {
       await editor.saveRecord(fields, inserts);
     }
     navigation.goBack();
@@ -36,14 +43,16 @@ function StoredAllergyForm({ navigation, route, editor }: StoredAllergyFormProps
   }
 
   return (
-    <AllergyForm
-      childName={child.name}
-      allergy={editor.record ?? undefined}
-      suggestedFields={route.params.suggestedFields}
-      otherAllergies={[...allergies, ...outgrownAllergies].filter(({ id }) => id !== editor.id)}
-      onSubmit={saveAllergies}
-      onDelete={deleteAllergy}
-    />
+    <ConflictContext value={editor.hasConflict || disputedAllergy !== undefined}>
+      <AllergyForm
+        childName={child.name}
+        allergy={disputedAllergy ?? editor.record ?? undefined}
+        suggestedFields={route.params.suggestedFields}
+        otherAllergies={allAllergies.filter(({ id }) => id !== editor.id)}
+        onSubmit={saveAllergies}
+        onDelete={deleteAllergy}
+      />
+    </ConflictContext>
   );
 }
 

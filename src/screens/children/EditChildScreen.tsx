@@ -16,10 +16,12 @@ import { useRecordEditor, type ExistingRecordEditor } from '@/hooks/useRecordEdi
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import { useServices } from '@/hooks/useServices';
 import { useZodForm } from '@/hooks/useZodForm';
+import { formatChildDeletion } from '@/presenters/deletionText';
 import type { Allergy } from '@/schemas/allergy';
 import { createChildFormSchema, getChildFormValues } from '@/schemas/forms/childForm';
 import type { RecordFields } from '@/schemas/records';
 import type { ScreenProps } from '@/screens/routes';
+import { deletionsApi } from '@/store/deletionsApi';
 import { buildStepRenames } from '@/store/emergency/planThunks';
 
 interface ChildFormProps extends ScreenProps<'EditChild'> {
@@ -34,6 +36,7 @@ function ChildForm({ navigation, route, title, editor }: ChildFormProps): ReactN
   const dispatch = useAppDispatch();
   const writeRecords = useWriteRecords();
   const { name } = editor.record;
+  const { currentData: deletionPreview } = deletionsApi.useGetDeletionPreviewQuery(childId);
   const form = useZodForm(
     createChildFormSchema(toCalendarDate(useNow()), editor.record),
     getChildFormValues(useServices().deviceInfo.regionCode, editor.record)
@@ -68,7 +71,7 @@ function ChildForm({ navigation, route, title, editor }: ChildFormProps): ReactN
         onDelete: deleteChild,
         confirmation: {
           title: t('children.deleteTitle', { name }),
-          description: t('children.deleteDescription', { name }),
+          description: formatChildDeletion(name, deletionPreview),
         },
       }}
     >

@@ -9,6 +9,7 @@ export type ChildRoutes = {
     /** `allergyDrafts.length` adds a draft. */
     draftIndex: number;
   };
+  DuplicateChildren: undefined;
   EditChild: { childId: string };
   EditAllergy: { childId: string; allergyId?: string; suggestedFields?: Partial<AllergyFields> };
 };

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/atomic/Layout';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
 import { ChildSummary } from '@/components/organisms/children/ChildSummary';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
+import { DuplicateChildrenNotice } from '@/components/organisms/conflicts/DuplicateChildrenNotice';
 import { DraftBanners } from '@/components/organisms/diary/DraftBanners';
 import { EmergencyPlanCard } from '@/components/organisms/emergency/EmergencyPlanCard';
 import { RecentRecipes } from '@/components/organisms/home/RecentRecipes';
@@ -22,13 +23,14 @@ import { SyncIndicator } from '@/components/organisms/sync/SyncIndicator';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { useSharedRecipeNavigation } from '@/hooks/recipes/useSharedRecipeNavigation';
 import { useReminderNavigation } from '@/hooks/reminders/useReminderNavigation';
-import { useActiveChildProfile } from '@/hooks/useFamily';
+import { useActiveChildProfile, useChildProfiles } from '@/hooks/useFamily';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/screens/routes';
 import { spacing } from '@/styles/spacing';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
+  const profiles = useChildProfiles();
   const profile = useActiveChildProfile();
   const updateSettings = useUpdateSettings();
   useReminderNavigation();
@@ -68,6 +70,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <ChildSummary profile={profile} />
         <EmergencyPlanCard />
         <IncompleteAllergiesNotice profiles={[profile]} />
+        {!profile.hasDuplicate && <DuplicateChildrenNotice profiles={profiles} />}
         <DraftBanners />
         <ScanAlertBanners />
         <MedicineBanners />

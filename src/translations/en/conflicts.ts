@@ -33,10 +33,8 @@ export const conflicts = {
 
 export const duplicates = {
   title: 'One child or two?',
-  noticeTitle: '{{name}} is here twice',
-  noticeDescription: 'Each profile may be missing allergies. Check whether they’re the same child.',
-  incompleteDescription:
-    'There is more than one profile for {{names}}, and an allergy may be on the other one.',
+  noticeDescription:
+    'There are two profiles for {{names}}, and an allergy may be on only one. Are they the same child?',
   question: 'Are these the same {{name}}?',
   addedOn: 'Added {{date}}',
   bornOn: 'Born {{date}}',

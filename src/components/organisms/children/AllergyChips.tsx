@@ -24,7 +24,7 @@ export function AllergyChips({ allergies, children }: AllergyChipsProps): ReactN
         const name = formatAllergen(allergy);
         return (
           <StatusChip
-            key={allergy.id}
+            key={allergy.id + name}
             tone={allergy.confirmed ? 'danger' : 'plain'}
             picture={getAllergenPicture(allergy)}
             label={allergy.confirmed ? name : t('allergies.unconfirmedLabel', { name })}

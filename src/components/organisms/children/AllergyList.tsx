@@ -34,6 +34,9 @@ export function AllergyRows<TAllergy extends AllergyFields>({
           leading={<Picture name={getAllergenPicture(allergy)} backdrop='sand' />}
           onPress={() => onEdit(allergy, index)}
         >
+          {'conflicts' in allergy && (
+            <StatusChip tone='warning' icon='compare-horizontal' label={t('conflicts.chip')} />
+          )}
           {allergy.outgrownDate === null &&
             allergy.toleratedForms.map((form, formIndex) => (
               <StatusChip

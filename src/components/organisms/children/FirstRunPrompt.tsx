@@ -4,6 +4,7 @@ import { useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { DeletedChildPrompt } from '@/components/organisms/deletions/DeletedChildPrompt';
 import { RestorePrompt } from '@/components/organisms/sync/RestorePrompt';
 import { useChildProfiles } from '@/hooks/useFamily';
 import { formatChildNames } from '@/presenters/formatters';
@@ -51,6 +52,9 @@ export function FirstRunPrompt({
       onPress={() => navigation.dispatch(RESET_TO_HOME_ACTION)}
     />
   ) : (
-    <RestorePrompt />
+    <>
+      <DeletedChildPrompt />
+      <RestorePrompt />
+    </>
   );
 }

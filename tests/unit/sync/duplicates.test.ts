@@ -1,0 +1,243 @@
+import { mergeChildren } from '@/database/mergedChildren';
+import { buildDistinctUpdate } from '@/domain/children/duplicateChildren';
+import { getFieldValues } from '@/domain/records/fieldValues';
+import { buildDelete, type RecordChange } from '@/domain/records/recordChanges';
+
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildReaction } from '../../../dev/fixtures/diary';
+import { buildActionPlan } from '../../../dev/fixtures/emergency';
+import { buildRecipe } from '../../../dev/fixtures/recipes';
+import {
+  createSyncDevice,
+  createSyncedDevices,
+  syncDevices,
+  type SyncDevice,
+} from '../../support/syncDevice';
+
+function buildSecondAda(fields: object = {}) {
+  return buildChild('Ada2', { name: 'Ada', ...fields });
+}
+
+async function addConcurrently(
+  phoneChanges: RecordChange[],
+  tabletChanges: RecordChange[],
+  family: RecordChange[] = []
+) {
+  const devices = await createSyncedDevices(family);
+  await devices.phone.writeRecords(...phoneChanges);
+  await devices.tablet.writeRecords(...tabletChanges);
+  await syncDevices(devices.phone, devices.tablet);
+  return devices;
+}
+
+function mergeAdas(device: SyncDevice) {
+  return device.runWrite(context => mergeChildren(context, ['ada2', 'ada']));
+}
+
+describe('two children', () => {
+  const addTwoAdas = () =>
+    addConcurrently(
+      [buildChild('Ada'), buildAllergy('ada', 'milk')],
+      [buildSecondAda(), buildAllergy('ada2', 'peanut')]
+    );
+
+  test.each([
+    [{ name: 'ada ' }, true],
+    [{ name: 'Adá', dob: '2022-03-01' }, true],
+    [{ dob: '2024-07-09' }, false],
+    [{ name: 'Adam' }, false],
+  ])('have incomplete lists when the second has %j: %s', async (fields, isIncomplete) => {
+    const { phone } = await addConcurrently(
+      [buildChild('Ada', { dob: '2022-03-01' })],
+      [buildSecondAda(fields)]
+    );
+
+    const profiles = await phone.listProfiles();
+
+    expect(profiles.map(profile => profile.isAllergyListIncomplete)).toEqual([
+      isIncomplete,
+      isIncomplete,
+    ]);
+  });
+
+  test('are complete on every device once a parent says that they differ', async () => {
+    const { phone, tablet } = await addTwoAdas();
+    const [first, second] = await phone.listProfiles();
+
+    await phone.writeRecords(buildDistinctUpdate(first!.child, second!.child));
+    await syncDevices(phone, tablet);
+
+    expect(await tablet.listProfiles()).toMatchObject([
+      { isAllergyListIncomplete: false },
+      { isAllergyListIncomplete: false },
+    ]);
+  });
+
+  test('merge into the lower id, with the allergies of both', async () => {
+    const { account, phone } = await addTwoAdas();
+    const newPhone = await createSyncDevice(account);
+
+    await mergeAdas(phone);
+    await syncDevices(phone, newPhone);
+
+    expect(await newPhone.listProfiles()).toMatchObject([
+      {
+        child: { id: 'ada' },
+        allergies: [{ allergenKey: 'milk' }, { allergenKey: 'peanut' }],
+        isAllergyListIncomplete: false,
+      },
+    ]);
+    expect(await newPhone.readStoredRecord('ada2')).toMatchObject({
+      deleted: false,
+      mergedIntoId: 'ada',
+    });
+  });
+
+  test('merge on both devices at once without a conflict', async () => {
+    const { phone, tablet } = await addTwoAdas();
+
+    await mergeAdas(phone);
+    await mergeAdas(tablet);
+    await syncDevices(phone, tablet);
+
+    expect(await tablet.listStoredRecords()).toEqual(await phone.listStoredRecords());
+    expect(await tablet.listDisputes()).toEqual([]);
+  });
+
+  test('fill in each other’s blank fields, and dispute the differing ones', async () => {
+    const { phone } = await addConcurrently(
+      [buildChild('Ada', { weightKg: 15 })],
+      [buildSecondAda({ name: 'ada', weightKg: 16, dob: '2022-03-01', hasAsthma: true })]
+    );
+
+    await mergeAdas(phone);
+
+    const { child } = (await phone.listProfiles())[0]!;
+    expect(child).toMatchObject({ name: 'Ada', dob: '2022-03-01', hasAsthma: true });
+    expect(getFieldValues(child, 'weightKg')).toEqual([16, 15]);
+    expect(child.conflicts).toHaveLength(1);
+  });
+
+  test('merge their emergency plans and signed pages', async () => {
+    const { phone, tablet } = await addConcurrently(
+      [buildChild('Ada'), buildActionPlan('ada', { prescriber: 'Dr Singh' })],
+      [buildSecondAda(), buildActionPlan('ada2', { reviewDate: '2027-06-01' })]
+    );
+    await tablet.setPhoto('plan-ada2', 'signed');
+
+    await mergeAdas(phone);
+    await syncDevices(phone, tablet);
+
+    expect(await phone.repository.listRecords({ recordType: 'actionPlan' })).toMatchObject([
+      { id: 'plan-ada', prescriber: 'Dr Singh', reviewDate: '2027-06-01' },
+    ]);
+    expect(await phone.services.photoStorage.listPhotoNames()).toEqual(['plan-ada.signed.jpg']);
+    expect(await tablet.listDeletedItems()).toEqual([]);
+  });
+
+  test('pass on what another device wrote before it heard of the merge', async () => {
+    const { phone, tablet } = await addTwoAdas();
+    await mergeAdas(phone);
+    await tablet.writeRecords(
+      buildAllergy('ada2', 'egg'),
+      buildChild('Theo'),
+      buildRecipe('theo', 'Soup', { siblingIds: ['ada2'] })
+    );
+    await tablet.updateRecord('ada2', { weightKg: 17 });
+
+    await tablet.runSync();
+    await phone.runSync();
+
+    const profile = (await phone.listProfiles()).find(({ child }) => child.id === 'ada')!;
+    expect(profile.child.weightKg).toBe(17);
+    expect(profile.allergies).toHaveLength(3);
+    expect(await phone.repository.listRecords({ recordType: 'recipe' })).toMatchObject([
+      { siblingIds: ['ada'] },
+    ]);
+  });
+
+  test('pass on a record that is saved for the merged child afterwards', async () => {
+    const { phone } = await addTwoAdas();
+    await mergeAdas(phone);
+
+    await phone.writeRecords(buildReaction('ada2', { id: 'rash' }));
+
+    expect(await phone.readStoredRecord('rash')).toMatchObject({ childId: 'ada' });
+  });
+
+  test('are deleted and restored as one after a merge', async () => {
+    const { phone, tablet } = await addTwoAdas();
+    await mergeAdas(phone);
+    await phone.writeRecords(buildDelete('ada'));
+    await syncDevices(phone, tablet);
+    expect(await tablet.readStoredRecord('ada2')).toMatchObject({ deleted: true });
+
+    await phone.restoreItem('ada');
+    await syncDevices(phone, tablet);
+
+    expect(await tablet.listProfiles()).toMatchObject([
+      { allergies: [{ allergenKey: 'milk' }, { allergenKey: 'peanut' }] },
+    ]);
+    expect(await tablet.listDeletedItems()).toEqual([]);
+  });
+});
+
+describe('two allergies to the same food', () => {
+  const addMilkTwice = (tabletFields: object = { severity: 'anaphylaxisRisk' }) =>
+    addConcurrently(
+      [buildAllergy('ada', 'milk', { severity: 'mild' })],
+      [
+        {
+          ...buildAllergy('ada', 'milk', { severity: 'mild', ...tabletFields }),
+          id: 'second-milk',
+        },
+      ],
+      [buildChild('Ada')]
+    );
+
+  test('show as one, at the stronger severity', async () => {
+    const { phone } = await addMilkTwice();
+
+    expect(await phone.listProfiles()).toMatchObject([
+      { allergies: [{ severity: 'anaphylaxisRisk' }] },
+    ]);
+  });
+
+  test('show as one without a conflict when one is typed', async () => {
+    const { phone } = await addMilkTwice({ allergenKey: 'custom', customName: 'milk' });
+
+    expect(await phone.listProfiles()).toMatchObject([{ allergies: [{ allergenKey: 'milk' }] }]);
+    expect(await phone.listDisputes()).toEqual([]);
+  });
+
+  test('have a conflict that one choice resolves', async () => {
+    const { phone, tablet } = await addMilkTwice();
+    expect(await tablet.listDisputes()).toMatchObject([{ conflicts: [{ unitKey: 'severity' }] }]);
+
+    await phone.resolveFirstConflict(0);
+    await syncDevices(phone, tablet);
+
+    expect(await tablet.listProfiles()).toMatchObject([{ allergies: [{ severity: 'mild' }] }]);
+  });
+
+  test('are edited as one', async () => {
+    const { phone } = await addMilkTwice();
+
+    await phone.updateRecord('ada-milk', { severity: 'moderate' });
+
+    expect(await phone.listProfiles()).toMatchObject([{ allergies: [{ severity: 'moderate' }] }]);
+  });
+
+  test('are deleted and restored as one', async () => {
+    const { phone, tablet } = await addMilkTwice();
+    await phone.writeRecords(buildDelete('ada-milk'));
+    await syncDevices(phone, tablet);
+    expect(await tablet.listProfiles()).toMatchObject([{ allergies: [] }]);
+
+    await phone.restoreItem('ada-milk');
+
+    expect(await phone.listProfiles()).toMatchObject([
+      { allergies: [{ severity: 'anaphylaxisRisk' }] },
+    ]);
+  });
+});
