@@ -43,6 +43,9 @@ import { OitPlanScreen } from '@/screens/oit/OitPlanScreen';
 import { OitPlansScreen } from '@/screens/oit/OitPlansScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 import { PhotoScreen } from '@/screens/photos/PhotoScreen';
+import { EditProductScreen } from '@/screens/products/EditProductScreen';
+import { OurFoodsScreen } from '@/screens/products/OurFoodsScreen';
+import { ProductScreen } from '@/screens/products/ProductScreen';
 import { EditFamilySubstituteScreen } from '@/screens/recipes/EditFamilySubstituteScreen';
 import { EditRecipeDraftScreen } from '@/screens/recipes/EditRecipeDraftScreen';
 import { EditSavedRecipeScreen } from '@/screens/recipes/EditSavedRecipeScreen';
@@ -112,6 +115,9 @@ const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
   PackLabel: { component: PackLabelScreen },
   ScanResult: { component: ScanResultScreen },
   ScanHistory: { component: ScanHistoryScreen },
+  OurFoods: { component: OurFoodsScreen },
+  Product: { component: ProductScreen },
+  EditProduct: { component: EditProductScreen },
 
   EmergencyPlan: { component: EmergencyPlanScreen },
   FullScreenPlan: { component: FullScreenPlanScreen },

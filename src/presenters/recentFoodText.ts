@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { findLabelAllergens } from '@/domain/labels/checkLabel';
 import { listCookedAllergens } from '@/domain/recipes/cookedAllergens';
-import { readScan } from '@/domain/scanner/checkScan';
+import { readScan } from '@/domain/scanner/readScan';
 import { COMMON_ALLERGEN_KEYS, type CommonAllergenKey } from '@/schemas/allergenKeys';
 import { MAX_LINE_LENGTH } from '@/schemas/forms/fields';
 import type { Recipe } from '@/schemas/recipe';

@@ -20,6 +20,7 @@ import {
   formatOitSchedule,
   formatPrescriptionHistory,
 } from './oitText';
+import { formatProductName } from './scannerText';
 import { formatPause, formatTrialTitle } from './trialsText';
 
 /** A record in the parent's words. */
@@ -178,10 +179,26 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
   swapPreference: null,
   scan: scan => ({
     typeName: t('sync.conflicts.types.scan'),
-    title: scan.productName ?? scan.barcode ?? '',
+    title: formatProductName(scan),
     fields: {},
   }),
   scanAlert: null,
+  product: (product, { dates }) => ({
+    typeName: t('products.typeName'),
+    title: formatProductName(product),
+    fields: {
+      'products.form.name': product.productName,
+      'products.form.note': product.note,
+      'products.form.packCheckedDate':
+        product.packCheckedAt && dates.formatDate(product.packCheckedAt),
+    },
+  }),
+  productLabel: label => ({
+    typeName: t('products.labelTypeName'),
+    title: formatProductName(label),
+    fields: {},
+  }),
+  productAlert: null,
   appointment: (appointment, { dates }) => ({
     typeName: t('clinic.appointments.typeName'),
     title: formatAppointmentTime(appointment, dates),

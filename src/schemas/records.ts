@@ -7,6 +7,7 @@ import { appointmentSchema, clinicQuestionSchema, testResultSchema } from './cli
 import { foodTrialSchema, trialEntrySchema, ladderStepSchema } from './foodTrial';
 import { medicineSchema, doseLogSchema } from './medicine';
 import { oitPlanSchema, oitDoseSchema, PRESCRIPTION_FIELDS } from './oit';
+import { productAlertSchema, productLabelSchema, productSchema } from './product';
 import { reactionSchema } from './reaction';
 import {
   familySubstituteSchema,
@@ -143,12 +144,38 @@ export const RECORD_DEFINITIONS = {
     version: 1,
     sortField: 'scannedAt',
     searchFields: ['productName', 'brand', 'barcode'],
-    filterIndexes: [{ field: 'barcode' }, { field: 'lookupStatus' }],
+    filterIndexes: [{ field: 'barcode' }, { field: 'lookupStatus' }, { field: 'productKey' }],
+    mergeUnits: { fieldGroups: [['listing', 'allergens', 'traces', 'brand']] },
     transferPriority: 'normal',
     deletionRule: 'final',
     hasOnlyAutomaticUpdates: true,
   }),
   scanAlert: defineRecord(scanAlertSchema, {
+    version: 1,
+    sortField: 'createdAt',
+    isDisposable: true,
+    transferPriority: 'normal',
+    deletionRule: 'final',
+    hasOnlyAutomaticUpdates: true,
+  }),
+  product: defineRecord(productSchema, {
+    version: 1,
+    sortField: 'createdAt',
+    searchFields: ['productName', 'brand', 'barcode', 'note'],
+    filterIndexes: [{ field: 'barcode' }, { field: 'productKey' }],
+    mergeUnits: { automaticFields: ['isUpcE', 'brand', 'packCheckedAt'] },
+    transferPriority: 'normal',
+    deletionRule: 'final',
+  }),
+  productLabel: defineRecord(productLabelSchema, {
+    version: 1,
+    sortField: 'createdAt',
+    filterIndexes: [{ field: 'isChange' }],
+    transferPriority: 'normal',
+    deletionRule: 'final',
+    hasOnlyAutomaticUpdates: true,
+  }),
+  productAlert: defineRecord(productAlertSchema, {
     version: 1,
     sortField: 'createdAt',
     isDisposable: true,

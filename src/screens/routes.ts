@@ -8,6 +8,7 @@ import type { HandoverRoutes } from './handover/routes';
 import type { MedicineRoutes } from './medicines/routes';
 import type { OitRoutes } from './oit/routes';
 import type { PhotoRoutes } from './photos/routes';
+import type { ProductRoutes } from './products/routes';
 import type { RecipeRoutes } from './recipes/routes';
 import type { ScannerRoutes } from './scanner/routes';
 import type { SettingsRoutes } from './settings/routes';
@@ -17,6 +18,7 @@ import type { TrialRoutes } from './trials/routes';
 export type RouteParams = { Welcome: undefined; Home: undefined } & ChildRoutes &
   RecipeRoutes &
   ScannerRoutes &
+  ProductRoutes &
   EmergencyRoutes &
   HandoverRoutes &
   DiaryRoutes &

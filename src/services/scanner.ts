@@ -1,10 +1,10 @@
 import type { ComponentType } from 'react';
 
 import type { DecodedSymbol } from '@/domain/scanner/barcode';
-import type { Product } from '@/domain/scanner/scanFields';
+import type { ListedProduct } from '@/domain/scanner/scanFields';
 
 export type LookupResult =
-  { status: 'found'; product: Product } | { status: 'notFound' | 'unavailable' };
+  { status: 'found'; product: ListedProduct } | { status: 'notFound' | 'unavailable' };
 
 export interface ProductLookup {
   /** A timeout, a network error, a refusal and an unreadable reply are all `unavailable`. */

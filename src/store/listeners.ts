@@ -1,6 +1,7 @@
 import { registerCleanupListeners } from './cleanupListeners';
 import { registerDiaryListeners } from './diary/diaryListeners';
 import { registerEmergencyListeners } from './emergency/emergencyListeners';
+import { registerProductListeners } from './products/productListeners';
 import { registerReminderListeners } from './reminders/reminderListeners';
 import { registerScanListeners } from './scanner/scanListeners';
 import { registerSyncListeners } from './sync/syncListeners';
@@ -11,6 +12,7 @@ export function registerListeners(startListening: StartListening): void {
   registerEmergencyListeners(startListening);
   registerDiaryListeners(startListening);
   registerScanListeners(startListening);
+  registerProductListeners(startListening);
   registerReminderListeners(startListening);
   registerSyncListeners(startListening);
 }

@@ -1,4 +1,5 @@
 import { buildInsert } from '@/domain/records/recordChanges';
+import { RECORD_TYPES } from '@/schemas/records';
 
 import { ADA_ID } from '../../dev/fixtures/children';
 import { buildActionPlan } from '../../dev/fixtures/emergency';
@@ -8,16 +9,29 @@ import type { SampleData } from '../../dev/fixtures/sampleData';
 import { createSampleFamily } from '../../dev/fixtures/sampleFamily';
 import { buildScan } from '../../dev/fixtures/scanner';
 
-/** Extends the sample family so that Ada has a record of every type, and owns every photo. */
+const FAMILY_RECORD_TYPES = [
+  'product',
+  'productLabel',
+  'productAlert',
+  'familySubstitute',
+  'swapPreference',
+];
+
+export const CHILD_RECORD_TYPES = RECORD_TYPES.filter(type => !FAMILY_RECORD_TYPES.includes(type));
+
+/** Extends the sample family so that Ada has each of `CHILD_RECORD_TYPES`, and owns every photo file. */
 export function createCompleteFamily(now: Date): SampleData {
   const oitPlan = { id: 'ada-oit', childId: ADA_ID };
   const planPhotoName = 'plan-ada.signed.jpg';
   const samples = createSampleFamily(now);
+  const ownedIds = samples
+    .flatMap(sample => sample.changes)
+    .flatMap(change => (change.kind === 'insert' && change.childId === ADA_ID ? change.id : []));
+  const ownedPhotos = samples
+    .flatMap(sample => Object.entries(sample.photos ?? {}))
+    .filter(([photoName]) => ownedIds.includes(photoName.split('.')[0]));
   return {
-    photos: Object.assign(
-      { [planPhotoName]: SAMPLE_PHOTO_URIS.rash },
-      ...samples.map(sample => sample.photos)
-    ),
+    photos: { [planPhotoName]: SAMPLE_PHOTO_URIS.rash, ...Object.fromEntries(ownedPhotos) },
     changes: [
       ...samples.flatMap(sample => sample.changes),
       buildActionPlan(ADA_ID, { photoNames: [planPhotoName] }),

@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
 
@@ -9,6 +10,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
+// Reanimated's resolver selects the web build of worklets, which lacks what Gesture Handler calls.
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  getUIRuntimeHolder: () => ({}),
+}));
 // Unlike a phone, Testing Library includes hidden icon glyphs in a control's accessible name.
 jest.mock('@react-native-vector-icons/material-design-icons', () => ({
   __esModule: true,

@@ -1,5 +1,6 @@
 import type { PageResult, RecipeServices, ShareReceiver } from '@/services/recipes';
 
+import { findSamplePictureUri } from '../../fixtures/productPictures';
 import {
   buildRecipePage,
   SAMPLE_RECIPES,
@@ -71,11 +72,12 @@ export function createRecipeFakes(device: FakeDevice): RecipeFakes {
     },
     photoDownloader: {
       downloadPhoto: async (url, consumeFile) => {
-        const drawPhoto = findByUrl<SampleRecipe>(SAMPLE_RECIPES, url)?.drawPhoto;
-        if (!drawPhoto || !device.getState().isOnline) {
+        const photoUri =
+          findByUrl<SampleRecipe>(SAMPLE_RECIPES, url)?.drawPhoto?.() ?? findSamplePictureUri(url);
+        if (!photoUri || !device.getState().isOnline) {
           throw new Error(`Simulated download failure for url=${url}`);
         }
-        return consumeFile(drawPhoto());
+        return consumeFile(photoUri);
       },
     },
     shareReceiver: createFakeShareReceiver(),

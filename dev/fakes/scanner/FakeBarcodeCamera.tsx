@@ -16,6 +16,9 @@ const SAMPLE_BUTTONS = {
   'Rice cakes': SAMPLE_BARCODES.noMatch,
   Chews: SAMPLE_BARCODES.noIngredients,
   Galettes: SAMPLE_BARCODES.french,
+  Creams: SAMPLE_BARCODES.changed,
+  Houmous: SAMPLE_BARCODES.houmous,
+  'Own brand': SAMPLE_BARCODES.storeCode,
   Unknown: SAMPLE_BARCODES.notFound,
 };
 
@@ -34,6 +37,11 @@ export function FakeBarcodeCamera({
     return () => onPropsChange(null);
   }, [cameraProps, onPropsChange]);
 
+  function decodeTwoFrames(data: string): void {
+    cameraProps.onDecode({ format: 'linear', data });
+    cameraProps.onDecode({ format: 'linear', data });
+  }
+
   return (
     <View style={StyleSheet.absoluteFill}>
       <SamplePack isTorchOn={cameraProps.isTorchOn} />
@@ -43,7 +51,7 @@ export function FakeBarcodeCamera({
             key={label}
             padding='none'
             style={styles.sample}
-            onPress={() => cameraProps.onDecode({ format: 'linear', data })}
+            onPress={() => decodeTwoFrames(data)}
           >
             <AppText variant='labelMedium'>{label}</AppText>
           </ToneCard>

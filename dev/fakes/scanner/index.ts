@@ -1,6 +1,6 @@
 import { createElement } from 'react';
 
-import type { Product } from '@/domain/scanner/scanFields';
+import type { ListedProduct } from '@/domain/scanner/scanFields';
 import type {
   BarcodeCameraProps,
   CameraPermission,
@@ -14,7 +14,7 @@ import { FakeBarcodeCamera } from './FakeBarcodeCamera';
 
 export interface ScannerFakes extends ScannerServices {
   productLookup: ScannerServices['productLookup'] & {
-    products: Record<string, Product>;
+    products: Record<string, ListedProduct>;
     latencyMs: number;
     /** Simulates a timeout or a rate limit while the device is online. */
     isUnavailable: boolean;

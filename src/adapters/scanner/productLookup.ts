@@ -1,6 +1,5 @@
 import { create as createHttpClient } from 'axios';
 
-import { expandUpcE } from '@/domain/scanner/barcode';
 import type { LookupResult, ProductLookup } from '@/services/scanner';
 
 import { parseProductReply, PRODUCT_FIELDS } from './productReply';
@@ -29,7 +28,7 @@ export function createProductLookup({
     validateStatus: null,
   });
 
-  function fetchProduct(barcode: string): Promise<LookupResult> {
+  function findProduct(barcode: string): Promise<LookupResult> {
     const sourceUrl = httpClient.getUri({ url: `/product/${barcode}` });
     return httpClient
       .get<unknown>(`/api/v3.6/product/${barcode}.json?fields=${PRODUCT_FIELDS.join()}`)
@@ -39,12 +38,5 @@ export function createProductLookup({
       );
   }
 
-  return {
-    findProduct: async barcode => {
-      const result = await fetchProduct(barcode);
-      // The server does not expand UPC-E, and a product can be stored under either form.
-      const upcA = expandUpcE(barcode);
-      return result.status === 'notFound' && upcA !== null ? fetchProduct(upcA) : result;
-    },
-  };
+  return { findProduct };
 }

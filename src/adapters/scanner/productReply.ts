@@ -21,6 +21,11 @@ const unixTimeSchema = z.coerce
   .nullable()
   .catch(null);
 
+const imageUrlSchema = z
+  .url({ protocol: /^https$/ })
+  .nullable()
+  .catch(null);
+
 const foundReplySchema = z.object({
   product: z.object({
     product_name: textSchema,
@@ -33,6 +38,8 @@ const foundReplySchema = z.object({
     traces_tags: tagsSchema,
     ingredients_tags: tagsSchema,
     last_modified_t: unixTimeSchema,
+    image_front_small_url: imageUrlSchema,
+    image_front_url: imageUrlSchema,
   }),
 });
 
@@ -69,6 +76,7 @@ export function parseProductReply(
       englishText: fields.ingredients_text_en,
       ingredientTags: fields.ingredients_tags,
       sourceUrl,
+      imageUrl: fields.image_front_small_url ?? fields.image_front_url,
       editedAt: fields.last_modified_t,
     },
   };

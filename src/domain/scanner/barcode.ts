@@ -4,11 +4,19 @@ type BarcodeParseResult = { barcode: string; error: null } | { barcode: null; er
 
 /** A symbol that the camera decoded. QR codes and DataMatrix codes have the format `matrix`. */
 export interface DecodedSymbol {
-  format: 'linear' | 'matrix';
+  format: 'linear' | 'upcE' | 'matrix';
   data: string;
 }
 
+export interface ScannedCode {
+  barcode: string;
+  /** Whether the camera reported UPC-E. Null for a typed barcode. */
+  isUpcE: boolean | null;
+}
+
 const GTIN_LENGTHS = [8, 12, 13, 14];
+/** GS1's restricted-circulation ranges, which each shop assigns by itself. */
+const STORE_CODE_PATTERN = /^(?:(?:0[24]|2\d)\d{11}|[02]\d{7})$/;
 const SEPARATOR_PATTERN = /[\s.\-\u00ad\u200b-\u2015\u202a-\u202e]/g;
 const DIGITAL_LINK_PATTERN = /^https?:\/\/[^?#]*\/01\/(\d{8,14})(?:[/?#]|$)/i;
 /** Application identifier 01, after an optional symbology identifier or FNC1 character. */
@@ -69,9 +77,26 @@ export function parseBarcode(text: string): BarcodeParseResult {
 
 /** Returns the product's barcode, without any batch or serial number, or null when there is none. */
 export function extractBarcode({ format, data }: DecodedSymbol): string | null {
-  if (format === 'linear') {
+  if (format !== 'matrix') {
     return parseBarcode(data).barcode;
   }
   const match = DIGITAL_LINK_PATTERN.exec(data) ?? ELEMENT_STRING_PATTERN.exec(data);
   return parseBarcode(match?.[1] ?? '').barcode;
+}
+
+/**
+ * Returns the forms under which the server can hold a product, in the order to try. It does not
+ * expand UPC-E, and many EAN-8 codes would expand to the UPC-A code of a different product.
+ */
+export function listLookupCodes({ barcode, isUpcE }: ScannedCode): string[] {
+  const upcA = isUpcE === false ? null : expandUpcE(barcode);
+  return upcA === null ? [barcode] : [barcode, upcA];
+}
+
+/** Returns true for a store code, and for a typed code that is valid as both EAN-8 and UPC-E. */
+export function isAmbiguousBarcode(code: ScannedCode): boolean {
+  if (code.isUpcE || !hasValidCheckDigit(code.barcode)) {
+    return false;
+  }
+  return STORE_CODE_PATTERN.test(code.barcode) || listLookupCodes(code).length > 1;
 }

@@ -1,35 +1,30 @@
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { checkLabelReading } from '@/domain/labels/checkLabel';
-import { readLabel, type LabelReading } from '@/domain/labels/readLabel';
 import {
   COMMON_ALLERGEN_KEYS,
   getAllergenId,
   type CommonAllergenKey,
 } from '@/schemas/allergenKeys';
-import { WARNING_LEVELS, type LabelResult, type LabelWarning } from '@/schemas/labelResult';
-import type { Scan, ScanVerdict } from '@/schemas/scan';
+import type { LabelResult, LabelWarning } from '@/schemas/labelResult';
+import type { ScanSummary, WarningKind } from '@/schemas/scan';
 
-type LabelSource = 'pack' | 'database';
+import type { LabelOrigin, ScanReading } from './readScan';
+import { compareWarningKinds, getWarningKind } from './scanFindings';
 
-type ScanInputs = Pick<Scan, 'status' | 'allergens' | 'traces' | 'listing' | 'packLabel'>;
+/** `unconfirmed` replaces `noMatch` until a parent has confirmed the product. */
+export type ScanVerdict = ScanSummary['verdict'] | WarningKind | 'unconfirmed';
 
 export type AllergyProfile = Pick<ChildProfile, 'isAllergyListIncomplete'> & {
   allergies: LabelWarning['allergen'][];
 };
 
-/** The part of a check that is the same for every child. */
-export interface ScanReading {
-  status: Scan['status'];
-  labels: { source: LabelSource; reading: LabelReading }[];
-}
+export type CheckedLabel = LabelResult & LabelOrigin;
 
-export type CheckedLabel = LabelResult & { source: LabelSource };
-
-export type ScanWarning = LabelWarning & { source: LabelSource };
+export type ScanWarning = LabelWarning & LabelOrigin & { kind: WarningKind };
 
 export interface ScanResult {
   verdict: ScanVerdict;
-  /** The highest-level warning for each allergen on any label, with the level `contains` first. */
+  /** The most serious warning for each allergen on any label, in the order of their kinds. */
   warnings: ScanWarning[];
   labels: CheckedLabel[];
   /** The label whose `insufficientReason` applies to the whole scan. */
@@ -40,60 +35,28 @@ export interface ScanResult {
   otherTraces: CommonAllergenKey[];
 }
 
-export function readScan({
-  status,
-  allergens,
-  traces,
-  listing,
-  packLabel,
-}: ScanInputs): ScanReading {
-  const labels: ScanReading['labels'] = [];
-  if (packLabel) {
-    const emptyFields = { englishText: '', allergenTags: [], traceTags: [], ingredientTags: [] };
-    labels.push({ source: 'pack', reading: readLabel({ ...packLabel, ...emptyFields }) });
-  }
-  if (listing) {
-    const reading = readLabel({ ...listing, allergenTags: allergens, traceTags: traces });
-    labels.push({ source: 'database', reading });
-  }
-  return { status, labels };
-}
-
 function mergeWarnings(labels: CheckedLabel[]): ScanWarning[] {
-  const allWarnings = labels.flatMap(({ source, warnings }) =>
-    warnings.map(warning => ({ ...warning, source }))
+  const allWarnings = labels
+    .flatMap(({ source, age, warnings }) =>
+      warnings.map(warning => ({ ...warning, source, age, kind: getWarningKind(warning) }))
+    )
+    .sort((first, second) => compareWarningKinds(first.kind, second.kind));
+  const allergenIds = allWarnings.map(({ allergen }) => getAllergenId(allergen));
+  return allWarnings.filter(
+    ({ allergen }, index) => allergenIds.indexOf(getAllergenId(allergen)) === index
   );
-  const warningsByAllergenId = new Map<string, ScanWarning>();
-  for (const level of WARNING_LEVELS) {
-    for (const warning of allWarnings) {
-      const allergenId = getAllergenId(warning.allergen);
-      if (warning.level === level && !warningsByAllergenId.has(allergenId)) {
-        warningsByAllergenId.set(allergenId, warning);
-      }
-    }
-  }
-  return [...warningsByAllergenId.values()];
-}
-
-/** Any readable label suffices, except in a manual scan, whose pack label must be readable. */
-function findInsufficientLabel(
-  labels: CheckedLabel[],
-  status: Scan['status']
-): CheckedLabel | null {
-  const candidates = status === 'manual' ? labels.filter(label => label.source === 'pack') : labels;
-  return candidates.every(label => label.insufficientReason) ? (candidates[0] ?? null) : null;
 }
 
 function getVerdict(
   { warnings, labels, insufficientLabel }: Omit<ScanResult, 'verdict'>,
-  status: Scan['status'],
+  { status, needsConfirmation }: ScanReading,
   profile: AllergyProfile
 ): ScanVerdict {
   if (labels.length === 0) {
     return status === 'unresolved' ? 'notFound' : 'pending';
   }
   if (warnings[0]) {
-    return warnings[0].level;
+    return warnings[0].kind;
   }
   if (insufficientLabel) {
     return 'insufficientData';
@@ -101,17 +64,17 @@ function getVerdict(
   if (profile.isAllergyListIncomplete) {
     return 'incompleteAllergies';
   }
-  return profile.allergies.length === 0 ? 'noAllergies' : 'noMatch';
+  if (profile.allergies.length === 0) {
+    return 'noAllergies';
+  }
+  return needsConfirmation ? 'unconfirmed' : 'noMatch';
 }
 
-/** Returns the union of the findings on the pack's label and in the database's listing. */
-export function checkScan(
-  { status, labels: readings }: ScanReading,
-  profile: AllergyProfile
-): ScanResult {
-  const labels = readings.map(({ source, reading }) => ({
+/** Returns the union of the findings on every label of `scanReading`. */
+export function checkScan(scanReading: ScanReading, profile: AllergyProfile): ScanResult {
+  const labels = scanReading.labels.map(({ reading, ...origin }) => ({
     ...checkLabelReading(reading, profile.allergies),
-    source,
+    ...origin,
   }));
   const otherAllergens = COMMON_ALLERGEN_KEYS.filter(key =>
     labels.some(label => label.otherAllergens.includes(key))
@@ -125,10 +88,11 @@ export function checkScan(
   const findings = {
     labels,
     warnings: mergeWarnings(labels),
-    insufficientLabel: findInsufficientLabel(labels, status),
+    // A readable listing cannot vouch for the part of a pack's label that was not read.
+    insufficientLabel: labels[0]?.insufficientReason ? labels[0] : null,
     unrecognizedIngredients: [...new Set(unrecognizedIngredients)],
     otherAllergens,
     otherTraces,
   };
-  return { ...findings, verdict: getVerdict(findings, status, profile) };
+  return { ...findings, verdict: getVerdict(findings, scanReading, profile) };
 }

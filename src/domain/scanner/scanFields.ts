@@ -1,12 +1,15 @@
 import type { PackEntry } from '@/schemas/forms/packLabelForm';
 import type { RecordFields } from '@/schemas/records';
-import type { Scan } from '@/schemas/scan';
+import type { LabelFields } from '@/schemas/scan';
 
-import { checkScan, readScan, type AllergyProfile } from './checkScan';
+import type { ScannedCode } from './barcode';
+import { checkScan, type AllergyProfile } from './checkScan';
+import { getNextInstant } from './labelVersions';
+import { readScan } from './readScan';
 import { summarizeResult } from './scanSummary';
 
 /** A product database's entry. Empty tag lists mean missing data. */
-export interface Product {
+export interface ListedProduct {
   name: string | null;
   brand: string | null;
   allergens: string[];
@@ -18,78 +21,133 @@ export interface Product {
   ingredientTags: string[];
   /** The entry's web page. */
   sourceUrl: string;
+  imageUrl: string | null;
   editedAt: string | null;
 }
 
 export type ScanFields = RecordFields<'scan'>;
 
-type ProductFields = Pick<
-  Scan,
-  'productName' | 'brand' | 'allergens' | 'traces' | 'listing' | 'packLabel'
->;
+type ScanInputs = Omit<ScanFields, 'savedResult'>;
 
-function copyProductFields(scan: ScanFields | null): ProductFields {
+function copyLabelFields(label: LabelFields | null): LabelFields {
   return {
-    productName: scan?.productName ?? null,
-    brand: scan?.brand ?? null,
-    allergens: scan?.allergens ?? [],
-    traces: scan?.traces ?? [],
-    listing: scan?.listing ?? null,
-    packLabel: scan?.packLabel ?? null,
+    barcode: label?.barcode ?? null,
+    isUpcE: label?.isUpcE ?? null,
+    productKey: label?.productKey ?? null,
+    productName: label?.productName ?? null,
+    brand: label?.brand ?? null,
+    allergens: label?.allergens ?? [],
+    traces: label?.traces ?? [],
+    listing: label?.listing ?? null,
+    packLabel: label?.packLabel ?? null,
   };
 }
 
-function addSavedResult(
-  fields: Omit<ScanFields, 'savedResult'>,
-  profile: AllergyProfile
-): ScanFields {
-  return { ...fields, savedResult: summarizeResult(checkScan(readScan(fields), profile)) };
+function createScanInputs(label: LabelFields | null, now: Date): ScanInputs {
+  // A product with its own key is not the one that the database lists for its barcode.
+  const status = label?.productKey ? 'resolved' : 'pending';
+  return {
+    ...copyLabelFields(label),
+    status,
+    lookupStatus: status,
+    isConfirmed: null,
+    rejectedProductKeys: [],
+    scannedAt: now.toISOString(),
+  };
 }
 
-/** The new scan holds the data of `earlierScan`, so it has a result without a connection. */
-export function createPendingScan(
-  barcode: string,
-  earlierScan: ScanFields | null,
+function addSavedResult(inputs: ScanInputs, profile: AllergyProfile): ScanFields {
+  return { ...inputs, savedResult: summarizeResult(checkScan(readScan(inputs), profile)) };
+}
+
+/** The new scan holds `knownLabel`, so it has a result without a connection. */
+export function createBarcodeScan(
+  code: ScannedCode,
+  knownLabel: LabelFields | null,
   profile: AllergyProfile,
   now: Date
 ): ScanFields {
-  return addSavedResult(
-    {
-      ...copyProductFields(earlierScan),
-      barcode,
-      status: 'pending',
-      lookupStatus: 'pending',
-      scannedAt: now.toISOString(),
-    },
-    profile
-  );
+  return addSavedResult({ ...createScanInputs(knownLabel, now), ...code }, profile);
 }
 
-/** The new scan keeps the listing and the unfinished lookup of `sourceScan`. */
+/** The new scan keeps the listing and the unfinished lookup of `source`. */
 export function createManualScan(
   { productName, ingredientsText, language }: PackEntry,
-  sourceScan: ScanFields | null,
+  source: (LabelFields & Pick<ScanFields, 'lookupStatus'>) | null,
   profile: AllergyProfile,
   now: Date
 ): ScanFields {
+  const enteredAt = getNextInstant(now, source?.packLabel?.enteredAt);
   return addSavedResult(
     {
-      ...copyProductFields(sourceScan),
-      barcode: sourceScan?.barcode ?? null,
-      productName: productName || (sourceScan?.productName ?? null),
-      packLabel: { ingredientsText, language, enteredAt: now.toISOString() },
+      ...createScanInputs(source, now),
+      productName: productName || null,
+      packLabel: { ingredientsText, language, enteredAt },
       status: 'manual',
-      lookupStatus: sourceScan?.lookupStatus ?? null,
-      scannedAt: now.toISOString(),
+      lookupStatus: source?.lookupStatus ?? null,
     },
     profile
   );
+}
+
+/** Returns the manual `scan` with the text and name of `entry`, and with its original dates. */
+export function correctManualScan(
+  entry: PackEntry,
+  scan: ScanFields,
+  profile: AllergyProfile,
+  now: Date
+): ScanFields {
+  const { ingredientsText, language } = entry;
+  const enteredAt = scan.packLabel?.enteredAt ?? scan.scannedAt;
+  const correctedAt = getNextInstant(now, scan.packLabel?.correctedAt ?? enteredAt);
+  return {
+    ...createManualScan(entry, scan, profile, now),
+    packLabel: { ingredientsText, language, enteredAt, correctedAt },
+    scannedAt: scan.scannedAt,
+  };
+}
+
+/** Returns `scan` as a scan of a new product with `productKey`. It keeps only what was typed for it. */
+export function detachScan(
+  scan: ScanFields,
+  productKey: string,
+  profile: AllergyProfile
+): ScanFields {
+  const isManual = scan.status === 'manual';
+  const hasTypedName = isManual && scan.productName !== scan.listing?.name;
+  return addSavedResult(
+    {
+      ...createScanInputs(null, new Date(scan.scannedAt)),
+      barcode: scan.barcode,
+      isUpcE: scan.isUpcE,
+      productKey,
+      productName: hasTypedName ? scan.productName : null,
+      packLabel: isManual ? scan.packLabel : null,
+      status: isManual ? 'manual' : 'unresolved',
+      // A retry would restore the rejected listing.
+      lookupStatus: 'resolved',
+    },
+    profile
+  );
+}
+
+/** Returns `label` with `product` as its listing. */
+export function applyListing(label: LabelFields, product: ListedProduct, now: Date): LabelFields {
+  const { brand, allergens, traces, ...listing } = product;
+  return {
+    ...copyLabelFields(label),
+    productName: product.name ?? label.productName,
+    brand,
+    allergens,
+    traces,
+    listing: { ...listing, fetchedAt: getNextInstant(now, label.listing?.fetchedAt) },
+  };
 }
 
 /** Returns `scan` after a completed lookup. `product` is null when the barcode was not found. */
 export function applyLookup(
   scan: ScanFields,
-  product: Product | null,
+  product: ListedProduct | null,
   profile: AllergyProfile,
   now: Date
 ): ScanFields {
@@ -101,21 +159,9 @@ export function applyLookup(
       ? scan
       : addSavedResult({ ...scan, status, lookupStatus }, profile);
   }
-
-  const { name, brand, allergens, traces, ...listing } = product;
-  return addSavedResult(
-    {
-      ...scan,
-      status,
-      lookupStatus,
-      productName: isManual ? (scan.productName ?? name) : (name ?? scan.productName),
-      brand,
-      allergens,
-      traces,
-      listing: { ...listing, fetchedAt: now.toISOString() },
-    },
-    profile
-  );
+  const label = applyListing(scan, product, now);
+  const productName = (isManual && scan.productName) || label.productName;
+  return addSavedResult({ ...scan, ...label, productName, status, lookupStatus }, profile);
 }
 
 /** Returns the instant of the oldest data that `scan` took from an earlier scan, or null. */

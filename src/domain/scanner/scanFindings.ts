@@ -1,21 +1,27 @@
 import type { Allergen } from '@/schemas/allergenKeys';
-import type { LabelWarning } from '@/schemas/labelResult';
-import type { ScanSummary, ScanVerdict } from '@/schemas/scan';
+import { isUncertainReading, type LabelWarning } from '@/schemas/labelResult';
+import { WARNING_KINDS, type WarningKind } from '@/schemas/scan';
 
-interface ScanFinding {
-  verdict: ScanVerdict;
-  allergens: Allergen[];
+export function getWarningKind({ level, reason }: LabelWarning): WarningKind {
+  if (level !== 'possible') {
+    return level;
+  }
+  return isUncertainReading(reason) ? 'maySay' : 'worthChecking';
 }
 
-/** Returns one finding for each warning level in `summary`, or its verdict when it has none. */
-export function listScanFindings(summary: ScanSummary): ScanFinding[] {
-  const verdicts = new Set([summary.verdict, ...summary.warnings.map(warning => warning.level)]);
-  return [...verdicts].map(verdict => ({
-    verdict,
-    allergens: summary.warnings
-      .filter(warning => warning.level === verdict)
-      .map(warning => warning.allergen),
-  }));
+/** Orders the more serious kind first. */
+export function compareWarningKinds(first: WarningKind, second: WarningKind): number {
+  return WARNING_KINDS.indexOf(first) - WARNING_KINDS.indexOf(second);
+}
+
+/** Returns the allergens of each kind in `warnings`, the most serious kind first. */
+export function groupWarningsByKind(
+  warnings: { kind: WarningKind; allergen: Allergen }[]
+): { kind: WarningKind; allergens: Allergen[] }[] {
+  return WARNING_KINDS.map(kind => ({
+    kind,
+    allergens: warnings.filter(warning => warning.kind === kind).map(warning => warning.allergen),
+  })).filter(({ allergens }) => allergens.length > 0);
 }
 
 /** A null `cause` comes from a tag, which is a `relatedTag` unless it names the allergen itself. */

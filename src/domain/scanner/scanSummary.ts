@@ -2,50 +2,81 @@ import type { ChildProfile } from '@/domain/children/childProfile';
 import { getAllergenId } from '@/schemas/allergenKeys';
 import type { Scan, ScanSummary } from '@/schemas/scan';
 
-import { checkScan, readScan, type ScanResult } from './checkScan';
+import { checkScan, type ScanResult, type ScanWarning } from './checkScan';
+import type { ScanReading } from './readScan';
+import { compareWarningKinds } from './scanFindings';
 
+type WarningSummary = Pick<ScanWarning, 'allergen' | 'kind'>;
+
+function toSavedVerdict(verdict: ScanResult['verdict']): ScanSummary['verdict'] {
+  if (verdict === 'maySay' || verdict === 'worthChecking') {
+    return 'mayContain';
+  }
+  return verdict === 'unconfirmed' ? 'noMatch' : verdict;
+}
+
+/** Returns `result` in the verdicts and levels that every release can read. */
 export function summarizeResult({ verdict, warnings }: ScanResult): ScanSummary {
   return {
-    verdict: verdict === 'possible' ? 'mayContain' : verdict,
-    warnings: warnings.map(({ allergen: { allergenKey, customName }, level }) => ({
+    verdict: toSavedVerdict(verdict),
+    warnings: warnings.map(({ allergen: { allergenKey, customName }, kind }) => ({
       allergen: { allergenKey, customName },
-      level: level === 'possible' ? 'mayContain' : level,
+      level: kind === 'contains' ? kind : 'mayContain',
+      kind,
     })),
   };
 }
 
-/** Returns true when `summary` warns of an allergen at a level that `previousSummary` does not. */
-function hasNewWarning(summary: ScanSummary, previousSummary: ScanSummary): boolean {
-  return summary.warnings.some(
-    ({ allergen, level }) =>
-      !previousSummary.warnings.some(
-        previous =>
-          previous.level === level && getAllergenId(previous.allergen) === getAllergenId(allergen)
-      )
+export function listSavedWarnings({ warnings }: ScanSummary): WarningSummary[] {
+  return warnings.map(({ allergen, level, kind = level }) => ({ allergen, kind }));
+}
+
+function isNewWarning(
+  { allergen, kind }: WarningSummary,
+  previousWarnings: WarningSummary[]
+): boolean {
+  return (
+    kind !== 'worthChecking' &&
+    !previousWarnings.some(
+      previous =>
+        getAllergenId(previous.allergen) === getAllergenId(allergen) &&
+        compareWarningKinds(previous.kind, kind) <= 0
+    )
   );
 }
 
-/** Returns true when `scan` gives any of `profiles` a warning that `previousScan` did not. */
+/**
+ * Returns true when `reading` gives any of `profiles` a red or amber warning that is new or more
+ * serious than in `previousReading`, or for the child of `previousScan`, in its saved result.
+ */
 export function hasNewFamilyWarning(
-  scan: Scan,
-  previousScan: Scan,
-  profiles: ChildProfile[]
+  reading: ScanReading,
+  previousReading: ScanReading,
+  profiles: ChildProfile[],
+  previousScan?: Scan
 ): boolean {
-  const reading = readScan(scan);
-  const previousReading = readScan(previousScan);
   return profiles.some(profile => {
-    const previousSummary =
-      profile.child.id === scan.childId
-        ? previousScan.savedResult
-        : summarizeResult(checkScan(previousReading, profile));
-    return hasNewWarning(summarizeResult(checkScan(reading, profile)), previousSummary);
+    const previousWarnings =
+      profile.child.id === previousScan?.childId
+        ? listSavedWarnings(previousScan.savedResult)
+        : checkScan(previousReading, profile).warnings;
+    return checkScan(reading, profile).warnings.some(warning =>
+      isNewWarning(warning, previousWarnings)
+    );
   });
 }
 
-export function areSummariesEqual(first: ScanSummary, second: ScanSummary): boolean {
+export function matchesSavedResult(result: ScanResult, savedResult: ScanSummary): boolean {
+  const { verdict, warnings } = summarizeResult(result);
   return (
-    first.verdict === second.verdict &&
-    first.warnings.length === second.warnings.length &&
-    !hasNewWarning(first, second)
+    verdict === savedResult.verdict &&
+    warnings.length === savedResult.warnings.length &&
+    warnings.every(({ allergen, level, kind }) =>
+      savedResult.warnings.some(
+        saved =>
+          getAllergenId(saved.allergen) === getAllergenId(allergen) &&
+          (saved.kind ? saved.kind === kind : saved.level === level)
+      )
+    )
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Scan } from '@/schemas/scan';
-import { lookUpBarcode } from '@/store/scanner/scanThunks';
+import { lookUpBarcode } from '@/store/scanner/lookupThunks';
 
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useAsyncAction } from '../useAsyncAction';
@@ -13,7 +13,7 @@ interface ScanLookup {
   retryLookup: () => void;
 }
 
-export function useScanLookup({ barcode, lookupStatus }: Scan): ScanLookup {
+export function useScanLookup({ barcode, isUpcE, lookupStatus }: Scan): ScanLookup {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
@@ -22,7 +22,7 @@ export function useScanLookup({ barcode, lookupStatus }: Scan): ScanLookup {
   );
 
   const { run: retryLookup } = useAsyncAction('retryLookup', async () => {
-    const status = barcode && (await dispatch(lookUpBarcode(barcode)));
+    const status = barcode && (await dispatch(lookUpBarcode({ barcode, isUpcE })));
     if (status === 'notFound' || status === 'unavailable') {
       showSnackbar({ text: t(`scanner.lookup.retryFailed.${status}`) });
     }

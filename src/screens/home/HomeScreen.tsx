@@ -17,6 +17,7 @@ import { ToolTiles } from '@/components/organisms/home/ToolTiles';
 import { MedicineBanners } from '@/components/organisms/medicines/MedicineBanners';
 import { ExactAlarmDialog } from '@/components/organisms/reminders/ExactAlarmDialog';
 import { ExpiryBackupPrompt } from '@/components/organisms/reminders/ExpiryBackupCard';
+import { ProductAlertBanners } from '@/components/organisms/products/ProductAlertBanners';
 import { ScanAlertBanners } from '@/components/organisms/scanner/ScanAlertBanners';
 import { SyncBanners } from '@/components/organisms/sync/SyncBanners';
 import { SyncIndicator } from '@/components/organisms/sync/SyncIndicator';
@@ -73,6 +74,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         {!profile.hasDuplicate && <DuplicateChildrenNotice profiles={profiles} />}
         <DraftBanners />
         <ScanAlertBanners />
+        <ProductAlertBanners />
         <MedicineBanners />
         <ExpiryBackupPrompt />
         <SyncBanners />

@@ -33,7 +33,7 @@ export function BarcodeEntryScreen({ navigation, route }: ScreenProps<'BarcodeEn
   const form = useZodForm(barcodeFormSchema, { barcode: '' });
 
   async function scanBarcode({ barcode }: { barcode: string }): Promise<void> {
-    const scanId = await dispatch(startBarcodeScan(barcode, profile));
+    const scanId = await dispatch(startBarcodeScan({ barcode, isUpcE: null }, profile));
     navigation.replace('ScanResult', { childId, scanId });
   }
 

@@ -1,32 +1,56 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Heading } from '@/components/atomic/AppText';
+import { Column } from '@/components/atomic/Layout';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { SearchField } from '@/components/molecules/SearchField';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
+import { DiaryErrorNotice } from '@/components/organisms/scanner/DiaryErrorNotice';
 import { ScanRow } from '@/components/organisms/scanner/ScanRow';
 import { ListTemplate } from '@/components/templates/ListTemplate';
+import { useResultAfterSuspects } from '@/hooks/scanner/useFamilyCheck';
+import { useResetOnNewScan } from '@/hooks/scanner/useResetOnNewScan';
+import { usePagedScanDetails } from '@/hooks/scanner/useScanDetails';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useChildProfiles, useOptionalChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
-import { usePagedRecords } from '@/hooks/useRecords';
+import { addSectionTitles } from '@/presenters/listSections';
 import type { ScreenProps } from '@/screens/routes';
 
 export function ScanHistoryScreen({ navigation, route }: ScreenProps<'ScanHistory'>): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const { formatDay } = useDateFormatter();
   const hasSiblings = useChildProfiles().length > 1;
   const [filterChildId, setFilterChildId] = useState<string | null>(route.params.childId);
   // If the selected child is deleted, the list is unfiltered.
   const childId = useOptionalChildProfile(filterChildId)?.child.id;
   const [searchInput, setSearchInput] = useState('');
   const searchText = useDeferredValue(searchInput.trim());
-  const result = usePagedRecords({ recordType: 'scan', childId, searchText, order: 'descending' });
+  const result = useResultAfterSuspects(usePagedScanDetails({ childId, searchText }));
+  const rows =
+    result.data &&
+    addSectionTitles(result.data, ({ scan }) => ({
+      id: scan.id,
+      title: formatDay(scan.scannedAt, now),
+    }));
+  useResetOnNewScan(scanChildId => {
+    setSearchInput('');
+    setFilterChildId(filterChildId && scanChildId);
+  });
 
   return (
     <ListTemplate
       title={t('scanner.history.title')}
-      result={result}
-      renderItem={scan => <ScanRow scan={scan} now={now} />}
+      result={{ ...result, data: rows }}
+      header={!result.isError && <DiaryErrorNotice />}
+      renderItem={({ item, sectionTitle }) => (
+        <Column>
+          {sectionTitle && <Heading>{sectionTitle}</Heading>}
+          <ScanRow details={item} now={now} />
+        </Column>
+      )}
       addButton={{
         label: t('scanner.scanLabel'),
         onPress: () =>

@@ -4,30 +4,42 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { IconAction } from '@/components/atomic/IconAction';
 import { ButtonRow } from '@/components/atomic/Layout';
+import { ProductNoteCard } from '@/components/organisms/products/ProductNoteCard';
 import { CheckedScanView } from '@/components/organisms/scanner/CheckedScanView';
 import { UncheckedScanState } from '@/components/organisms/scanner/UncheckedScanState';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { checkScan, readScan } from '@/domain/scanner/checkScan';
+import type { ScanDetails } from '@/database/labelQueries';
+import { readScan } from '@/domain/scanner/readScan';
 import { useTextRecognition, type Recognition } from '@/hooks/photos/useTextRecognition';
-import { useScanAlertDismissal } from '@/hooks/scanner/useScanAlertDismissal';
+import { useFamilyCheck, useResultAfterSuspects } from '@/hooks/scanner/useFamilyCheck';
+import { useScanAlertDismissal } from '@/hooks/scanner/useLabelAlerts';
+import { useScanDetails } from '@/hooks/scanner/useScanDetails';
+import { useStarToggle } from '@/hooks/scanner/useStarToggle';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useRecord } from '@/hooks/useRecords';
-import type { Scan } from '@/schemas/scan';
 import type { ScreenProps } from '@/screens/routes';
+import { rejectScannedProduct } from '@/store/scanner/scanThunks';
 
 interface LoadedScanResultProps extends Pick<ScreenProps<'ScanResult'>, 'navigation'> {
-  scan: Scan;
+  details: ScanDetails;
 }
 
-function LoadedScanResult({ scan, navigation }: LoadedScanResultProps): ReactNode {
+function LoadedScanResult({ details, navigation }: LoadedScanResultProps): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { scan, product, records } = details;
   const { id: scanId, childId } = scan;
   const profile = useChildProfile(childId);
-  const reading = readScan(scan);
-  const result = checkScan(reading, profile);
-  const hasLabel = result.labels.length > 0;
-  const isInsufficient = result.verdict === 'insufficientData';
+  const reading = readScan(scan, records);
+  const childResults = useFamilyCheck(reading, childId);
+  const hasLabel = reading.labels.length > 0;
+  const isInsufficient = childResults[0]?.result.verdict === 'insufficientData';
+  const starToggle = useStarToggle(details);
+  const rejectAction = useAsyncAction('rejectScannedProduct', async () => {
+    navigation.setParams({ scanId: await dispatch(rejectScannedProduct(details, profile)) });
+  });
   useScanAlertDismissal(scanId);
 
   function openPackLabel(recognition?: Recognition): void {
@@ -63,7 +75,6 @@ function LoadedScanResult({ scan, navigation }: LoadedScanResultProps): ReactNod
         onPress={() => photoAction.run('camera')}
       />
       <ButtonRow>
-        {' '}
         <ActionButton
           variant='outlined'
           label={t('scanner.typeIngredients')}
@@ -82,16 +93,21 @@ function LoadedScanResult({ scan, navigation }: LoadedScanResultProps): ReactNod
     <ScreenTemplate
       title={t('scanner.result.title')}
       actions={
-        <IconAction
-          icon='history'
-          label={t('scanner.history.title')}
-          onPress={() => navigation.popTo('ScanHistory', { childId })}
-        />
+        <>
+          {starToggle && <IconAction {...starToggle} />}
+          <IconAction
+            icon='history'
+            label={t('scanner.history.title')}
+            onPress={() => navigation.popTo('ScanHistory', { childId })}
+          />
+        </>
       }
       footer={hasLabel ? checkedFooter : uncheckedFooter}
     >
       {hasLabel ? (
-        <CheckedScanView scan={scan} profile={profile} reading={reading} result={result} />
+        <CheckedScanView details={details} childResults={childResults} onReject={rejectAction.run}>
+          {product && <ProductNoteCard details={{ product, records }} />}
+        </CheckedScanView>
       ) : (
         <UncheckedScanState scan={scan} childName={profile.child.name} />
       )}
@@ -101,10 +117,12 @@ function LoadedScanResult({ scan, navigation }: LoadedScanResultProps): ReactNod
 
 export function ScanResultScreen({ navigation, route }: ScreenProps<'ScanResult'>): ReactNode {
   const { t } = useTranslation();
-  const result = useRecord('scan', route.params.scanId);
+  const result = useResultAfterSuspects(useScanDetails(route.params.scanId));
   return (
     <QueryScreen title={t('scanner.result.title')} result={result}>
-      {scan => <LoadedScanResult key={scan.id} scan={scan} navigation={navigation} />}
+      {details => (
+        <LoadedScanResult key={details.scan.id} details={details} navigation={navigation} />
+      )}
     </QueryScreen>
   );
 }

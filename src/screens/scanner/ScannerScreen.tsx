@@ -7,6 +7,7 @@ import { ButtonRow } from '@/components/atomic/Layout';
 import { BarcodeReader } from '@/components/organisms/scanner/BarcodeReader';
 import { ScanAlertBanners } from '@/components/organisms/scanner/ScanAlertBanners';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
+import type { ScannedCode } from '@/domain/scanner/barcode';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useChildProfile } from '@/hooks/useFamily';
 import type { ScreenProps } from '@/screens/routes';
@@ -18,8 +19,8 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
   const { childId } = route.params;
   const profile = useChildProfile(childId);
 
-  async function scanBarcode(barcode: string): Promise<void> {
-    const scanId = await dispatch(startBarcodeScan(barcode, profile));
+  async function scanBarcode(code: ScannedCode): Promise<void> {
+    const scanId = await dispatch(startBarcodeScan(code, profile));
     navigation.navigate('ScanResult', { childId, scanId });
   }
 

@@ -1,5 +1,6 @@
 import { isAnyOf, type ListenerEffectAPI } from '@reduxjs/toolkit';
 
+import { listLookupCodes, type ScannedCode } from '@/domain/scanner/barcode';
 import {
   getBackoffMs,
   getRecentScanCutoff,
@@ -10,17 +11,27 @@ import {
 import { appForegrounded, appStarted, connectionRestored, recordsChanged } from '../events';
 import type { StoreContext } from '../storeContext';
 import type { AppDispatch, RootState, StartListening } from '../types';
-import { lookUpBarcode, scanCreated } from './scanThunks';
+import { lookUpBarcode } from './lookupThunks';
+import { getThrottleDelayMs, scanCreated } from './scannerSlice';
 
-type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, StoreContext>;
+export type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, StoreContext>;
 
-/** Returns the barcodes of pending scans, then those of unresolved scans that are due, newest first. */
-async function listDueBarcodes({ getState, extra }: ListenerApi): Promise<string[]> {
-  const { appLifecycle, clock, connectivity } = extra.services;
-  if (!appLifecycle.isInForeground() || !(await connectivity.isOnline())) {
+interface RetryProgress {
+  /** The requests that the current pass has tried. */
+  attemptedKeys: Set<string>;
+  passIndex: number;
+}
+
+export async function canRunLookups({ services }: StoreContext): Promise<boolean> {
+  return services.appLifecycle.isInForeground() && (await services.connectivity.isOnline());
+}
+
+/** Returns the codes of pending scans, then those of unresolved scans that are due, newest first. */
+async function listDueCodes({ getState, extra }: ListenerApi): Promise<ScannedCode[]> {
+  if (!(await canRunLookups(extra))) {
     return [];
   }
-  const now = clock.getNow();
+  const now = extra.services.clock.getNow();
   const pendingScans = await extra.recordRepository.listRecords({
     recordType: 'scan',
     fieldValues: { lookupStatus: 'pending' },
@@ -36,52 +47,55 @@ async function listDueBarcodes({ getState, extra }: ListenerApi): Promise<string
   return [
     ...pendingScans,
     ...unresolvedScans.filter(scan => isDailyRetryDue(scan, scanRetryTimes, now)),
-  ].flatMap(scan => scan.barcode ?? []);
+  ].flatMap(({ barcode, isUpcE }) => (barcode === null ? [] : { barcode, isUpcE }));
 }
 
-/** Returns the time until a retry may start. The lookups of new scans count towards the interval. */
-function getThrottleDelayMs({ getState, extra }: ListenerApi): number {
-  const { activeBarcodes, lastLookupEndTimeMs } = getState().scanner;
-  const elapsedMs = Math.abs(extra.services.clock.getNow().getTime() - lastLookupEndTimeMs);
-  return activeBarcodes.length > 0 ? LOOKUP_INTERVAL_MS : LOOKUP_INTERVAL_MS - elapsedMs;
+function getRequestKey(code: ScannedCode): string {
+  return listLookupCodes(code).join();
 }
 
 /** Each pass tries every due barcode once, so that one failing barcode cannot starve the rest. */
-async function retryLookups(api: ListenerApi): Promise<void> {
-  const attemptedBarcodes = new Set<string>();
-  let passIndex = 0;
-  let dueBarcodes = await api.pause(listDueBarcodes(api));
+async function retryLookups(api: ListenerApi, progress: RetryProgress): Promise<void> {
+  const { clock, logger } = api.extra.services;
+  let dueCodes = await api.pause(listDueCodes(api));
 
-  while (dueBarcodes.length > 0) {
-    const barcode = dueBarcodes.find(dueBarcode => !attemptedBarcodes.has(dueBarcode));
-    const throttleDelayMs = getThrottleDelayMs(api);
-    if (barcode === undefined) {
-      await api.delay(getBackoffMs(passIndex));
-      passIndex += 1;
-      attemptedBarcodes.clear();
-    } else if (throttleDelayMs > 0) {
-      await api.delay(throttleDelayMs);
+  while (dueCodes.length > 0) {
+    const code = dueCodes.find(dueCode => !progress.attemptedKeys.has(getRequestKey(dueCode)));
+    const delayMs = getThrottleDelayMs(api.getState().scanner, LOOKUP_INTERVAL_MS, clock.getNow());
+    if (code === undefined) {
+      await api.delay(getBackoffMs(progress.passIndex));
+      progress.passIndex += 1;
+      progress.attemptedKeys.clear();
+    } else if (delayMs > 0) {
+      await api.delay(delayMs);
     } else {
-      attemptedBarcodes.add(barcode);
+      progress.attemptedKeys.add(getRequestKey(code));
       await api
-        .dispatch(lookUpBarcode(barcode))
-        .catch((error: unknown) => api.extra.services.logger.logError('retryLookups', error));
+        .dispatch(lookUpBarcode(code))
+        .catch((error: unknown) => logger.logError('retryLookups', error));
     }
-    dueBarcodes = await api.pause(listDueBarcodes(api));
+    dueCodes = await api.pause(listDueCodes(api));
   }
+  progress.attemptedKeys.clear();
 }
 
 const isRetryEvent = isAnyOf(appStarted, appForegrounded, connectionRestored, scanCreated);
 
 export function registerScanListeners(startListening: StartListening): void {
+  let progress: RetryProgress = { attemptedKeys: new Set(), passIndex: 0 };
   startListening({
+    // Any write can add a waiting scan: a sync, an import, a restore or an undone deletion.
     predicate: action =>
       recordsChanged.match(action)
-        ? action.payload.origin === 'cloud' && action.payload.recordTypes.includes('scan')
+        ? action.payload.recordTypes.includes('scan')
         : isRetryEvent(action),
-    effect: (_action, api) => {
+    effect: (action, api) => {
       api.cancelActiveListeners();
-      return retryLookups(api);
+      // A write continues the pass, because every successful retry is itself a write.
+      if (isRetryEvent(action)) {
+        progress = { attemptedKeys: new Set(), passIndex: 0 };
+      }
+      return retryLookups(api, progress);
     },
   });
 }

@@ -1,6 +1,10 @@
-import { createAction } from '@reduxjs/toolkit';
+import { isSameDay } from 'date-fns/isSameDay';
 
-import { listChildProfiles } from '@/database/childProfiles';
+import {
+  readBarcodeCandidates,
+  readProductRecords,
+  type ScanDetails,
+} from '@/database/labelQueries';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import {
   buildDelete,
@@ -8,127 +12,151 @@ import {
   buildUpdate,
   type RecordChange,
 } from '@/domain/records/recordChanges';
-import { addRetryTimes } from '@/domain/scanner/retryRules';
-import { applyLookup, createManualScan, createPendingScan } from '@/domain/scanner/scanFields';
-import { hasNewFamilyWarning } from '@/domain/scanner/scanSummary';
+import type { ScannedCode } from '@/domain/scanner/barcode';
+import { getCurrentLabel } from '@/domain/scanner/labelVersions';
+import {
+  filterSameProduct,
+  getProductKey,
+  type LabelRecord,
+} from '@/domain/scanner/productIdentity';
+import {
+  correctManualScan,
+  createBarcodeScan,
+  createManualScan,
+  detachScan,
+  type ScanFields,
+} from '@/domain/scanner/scanFields';
 import type { PackEntry } from '@/schemas/forms/packLabelForm';
+import type { Product } from '@/schemas/product';
 import type { Scan } from '@/schemas/scan';
-import type { LookupResult } from '@/services/scanner';
 
-import { recordsApi } from '../recordsApi';
 import { writeRecords } from '../recordThunks';
-import { updateSettings } from '../settingsSlice';
 import type { AppThunk } from '../types';
-import { lookupEnded, lookupStarted } from './scannerSlice';
+import { buildKeptLabelChanges, copyLabelPicture, keepNewestLabel } from './labelThunks';
+import { lookUpBarcode } from './lookupThunks';
+import { scanCreated } from './scannerSlice';
 
-export const scanCreated = createAction('scanner/scanCreated');
+/** Writes a new scan with `otherChanges`, starts any lookup, and returns its id without waiting. */
+function insertScan(
+  fields: ScanFields,
+  childId: string,
+  pictureSources: LabelRecord[] = [],
+  otherChanges: RecordChange[] = []
+): AppThunk<string> {
+  return async (dispatch, _getState, { services }) => {
+    const ids = { id: services.idGenerator.createId(), childId };
+    const photoNames = await dispatch(copyLabelPicture(ids.id, fields, pictureSources));
+    await dispatch(
+      writeRecords([buildInsert('scan', ids, { ...fields, photoNames }), ...otherChanges])
+    );
 
-/** The times are a device setting, so a retry that finds nothing causes no sync. */
-function saveRetryTimes(scans: Scan[]): AppThunk {
-  return async (dispatch, getState, { services }) => {
-    const scanIds = scans.filter(scan => scan.lookupStatus === 'unresolved').map(scan => scan.id);
-    if (scanIds.length > 0) {
-      const { scanRetryTimes } = getState().settings;
-      await dispatch(
-        updateSettings({
-          scanRetryTimes: addRetryTimes(scanRetryTimes, scanIds, services.clock.getNow()),
-        })
+    const { status, barcode, isUpcE } = fields;
+    if (status === 'pending' && barcode !== null) {
+      dispatch(lookUpBarcode({ barcode, isUpcE })).catch((error: unknown) =>
+        services.logger.logError('lookUpBarcode', error)
       );
     }
+    dispatch(scanCreated(ids));
+    return ids.id;
   };
 }
 
-/** Reads the scans after the reply has arrived, because any of them may have changed since the request. */
-function saveLookupResult(barcode: string, result: LookupResult): AppThunk {
-  return async (dispatch, getState, { recordRepository, services }) => {
-    const scans = await recordRepository.listRecords({
-      recordType: 'scan',
-      fieldValues: { barcode },
-    });
-    const unfinishedScans = scans.filter(scan => scan.lookupStatus !== 'resolved');
-    await dispatch(saveRetryTimes(unfinishedScans));
-    if (result.status === 'unavailable') {
-      return;
-    }
-
-    const product = result.status === 'found' ? result.product : null;
-    const profiles = await listChildProfiles(recordRepository);
-    const visibleScan = unfinishedScans.find(scan => scan.id === getState().scanner.visibleScanId);
-    const changes: RecordChange[] = [];
-    for (const profile of profiles) {
-      for (const scan of unfinishedScans.filter(({ childId }) => childId === profile.child.id)) {
-        const fields = applyLookup(scan, product, profile, services.clock.getNow());
-        const isResultVisible = scan.childId === visibleScan?.childId;
-        changes.push(buildUpdate(scan, fields));
-        if (!isResultVisible && hasNewFamilyWarning({ ...scan, ...fields }, scan, profiles)) {
-          changes.push(buildInsert('scanAlert', { childId: scan.childId, parentId: scan.id }, {}));
-        }
-      }
-    }
-    await dispatch(writeRecords(changes));
-  };
-}
-
-/** Looks `barcode` up and applies the reply to every scan that is waiting for it. */
-export function lookUpBarcode(barcode: string): AppThunk<LookupResult['status']> {
-  return async (dispatch, _getState, { services }) => {
-    dispatch(lookupStarted(barcode));
-    try {
-      const result = await services.productLookup.findProduct(barcode);
-      await dispatch(saveLookupResult(barcode, result));
-      // Until its query has refreshed, an open result would show the lookup as failed.
-      await Promise.all(dispatch(recordsApi.util.getRunningQueriesThunk()));
-      return result.status;
-    } finally {
-      dispatch(lookupEnded({ barcode, timeMs: services.clock.getNow().getTime() }));
-    }
-  };
-}
-
-/** Saves a pending scan, starts its lookup, and returns its id without waiting for the reply. */
-export function startBarcodeScan(barcode: string, profile: ChildProfile): AppThunk<string> {
+export function startBarcodeScan(code: ScannedCode, profile: ChildProfile): AppThunk<string> {
   return async (dispatch, _getState, { recordRepository, services }) => {
-    const id = services.idGenerator.createId();
-    const [earlierScan = null] = await recordRepository.listRecords({
-      recordType: 'scan',
-      fieldValues: { barcode },
-      order: 'descending',
-      limit: 1,
-    });
-    const fields = createPendingScan(barcode, earlierScan, profile, services.clock.getNow());
-    await dispatch(writeRecords([buildInsert('scan', { id, childId: profile.child.id }, fields)]));
-
-    dispatch(lookUpBarcode(barcode)).catch((error: unknown) =>
-      services.logger.logError('lookUpBarcode', error)
+    const { candidates, isDisputed } = await readBarcodeCandidates(recordRepository, code.barcode);
+    const knownLabel = candidates[0]?.label ?? null;
+    const fields = createBarcodeScan(code, knownLabel, profile, services.clock.getNow());
+    return dispatch(
+      insertScan({ ...fields, isConfirmed: isDisputed ? false : null }, profile.child.id)
     );
-    dispatch(scanCreated());
-    return id;
+  };
+}
+
+/** A scan of an earlier day that has a result stays in the history beside the new pack check. */
+function isReplacedByPackEntry(scan: Scan, now: Date): boolean {
+  return (
+    scan.status === 'manual' || getCurrentLabel([scan]) === null || isSameDay(scan.scannedAt, now)
+  );
+}
+
+/**
+ * Saves `entry` as a new scan of the product of `source`, and returns its id. An update would be
+ * lost when a device that merges whole records later retries its own copy of the source scan.
+ */
+export function saveManualScan(
+  entry: PackEntry,
+  source: Scan | Product | null,
+  profile: ChildProfile
+): AppThunk<string> {
+  return async (dispatch, _getState, { recordRepository, services }) => {
+    const now = services.clock.getNow();
+    if (source === null) {
+      return dispatch(insertScan(createManualScan(entry, null, profile, now), profile.child.id));
+    }
+    // The lookup may have completed while the form was open.
+    const [storedScan] = await recordRepository.listRecords({ recordType: 'scan', id: source.id });
+    const scan = storedScan ?? (source.recordType === 'scan' ? source : null);
+    const identity = { productKey: getProductKey(source), barcode: source.barcode };
+    const { product, records: allRecords } = await readProductRecords(recordRepository, identity);
+    const records = [...(scan ? [scan] : []), ...filterSameProduct(allRecords, source)];
+
+    const label = getCurrentLabel(records) ?? scan;
+    const lookupStatus = scan?.lookupStatus ?? (source.barcode === null ? null : 'resolved');
+    const fields = {
+      ...(scan?.status === 'manual'
+        ? correctManualScan(entry, scan, profile, now)
+        : createManualScan(entry, label && { ...label, lookupStatus }, profile, now)),
+      barcode: source.barcode,
+      productKey: identity.productKey === source.barcode ? null : identity.productKey,
+    };
+    return dispatch(
+      insertScan(fields, profile.child.id, records, [
+        ...(scan && isReplacedByPackEntry(scan, now) ? [buildDelete(scan.id)] : []),
+        ...(await dispatch(buildKeptLabelChanges({ product, records }, [fields]))),
+      ])
+    );
+  };
+}
+
+export function confirmScannedProduct(details: ScanDetails): AppThunk {
+  return async dispatch => {
+    await dispatch(writeRecords([buildUpdate(details.scan, { isConfirmed: true })]));
+    await dispatch(keepNewestLabel(details));
   };
 }
 
 /**
- * Saves `entry` as a new scan that replaces `sourceScan`, and returns its id. An update would be
- * lost to last-writer-wins when another device later retries its own copy of `sourceScan`.
+ * Replaces a scan that shows the wrong product, and returns the new scan's id. The new scan offers
+ * the next product that is known for the barcode, or has no label.
  */
-export function saveManualScan(
-  entry: PackEntry,
-  sourceScan: Scan | null,
+export function rejectScannedProduct(
+  { scan, records }: ScanDetails,
   profile: ChildProfile
 ): AppThunk<string> {
   return async (dispatch, _getState, { recordRepository, services }) => {
-    const id = services.idGenerator.createId();
-    // The lookup may have completed while the form was open.
-    const [latestScan = sourceScan] = sourceScan
-      ? await recordRepository.listRecords({ recordType: 'scan', id: sourceScan.id })
-      : [];
-    const fields = createManualScan(entry, latestScan, profile, services.clock.getNow());
-    await dispatch(
-      writeRecords([
-        buildInsert('scan', { id, childId: profile.child.id }, fields),
-        ...(sourceScan ? [buildDelete(sourceScan.id)] : []),
-      ])
+    const { barcode, isUpcE, status, packLabel } = scan;
+    if (barcode === null) {
+      throw new Error(`Scan id=${scan.id} has no barcode`);
+    }
+    const rejectedProductKeys = [...scan.rejectedProductKeys, getProductKey(scan)];
+    const { candidates } = await readBarcodeCandidates(recordRepository, barcode);
+    const candidate = candidates.find(
+      ({ productKey }) => !rejectedProductKeys.includes(productKey)
     );
-    dispatch(scanCreated());
-    return id;
+    const fields =
+      candidate && status !== 'manual'
+        ? createBarcodeScan({ barcode, isUpcE }, candidate.label, profile, new Date(scan.scannedAt))
+        : detachScan(scan, services.idGenerator.createId(), profile);
+
+    // Text that was typed for this scan is not the label of the rejected product.
+    const misattributedLabels = records.filter(
+      record =>
+        status === 'manual' &&
+        record.recordType === 'productLabel' &&
+        record.packLabel?.enteredAt === packLabel?.enteredAt
+    );
+    const deletions = [scan, ...misattributedLabels].map(({ id }) => buildDelete(id));
+    const newFields = { ...fields, isConfirmed: false, rejectedProductKeys };
+    return dispatch(insertScan(newFields, scan.childId, [], deletions));
   };
 }

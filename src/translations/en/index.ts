@@ -14,6 +14,7 @@ import { home } from './home';
 import { medicines } from './medicines';
 import { oit } from './oit';
 import { disclaimer, onboarding } from './onboarding';
+import { products } from './products';
 import { plan } from './plan';
 import { recipes } from './recipes';
 import { reminders } from './reminders';
@@ -45,6 +46,7 @@ export const en = {
   oit,
   onboarding,
   photos,
+  products,
   plan,
   recipes,
   reminders,

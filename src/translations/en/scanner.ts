@@ -2,7 +2,6 @@ export const scanner = {
   title: 'Scan for {{name}}',
   checkTitle: 'Check for {{name}}',
   scanLabel: 'Scan a label',
-  tileSummary: 'Barcode or ingredients',
   photographIngredients: 'Photograph the ingredients',
   typeIngredients: 'Type the ingredients',
   typeBarcode: 'Type the barcode',
@@ -54,11 +53,18 @@ export const scanner = {
     languages: { en: 'English', fr: 'French', de: 'German', es: 'Spanish', it: 'Italian' },
     productName: 'Product name (optional)',
     submit: 'Check the ingredients',
+    saved: {
+      title: 'These are the ingredients saved on {{date}}',
+      description: 'Compare them with this pack and correct anything that differs.',
+      clear: 'Clear them and start again',
+    },
   },
   verdicts: {
     contains: 'Contains {{allergens}}',
     mayContain: 'May contain {{allergens}}',
-    possible: 'Worth checking for {{allergens}}',
+    maySay: 'This may say {{allergens}}',
+    worthChecking: 'Worth checking for {{allergens}}',
+    unconfirmed: 'Product not confirmed',
     insufficientData: 'Not enough information',
     incompleteAllergies: 'Not fully checked',
     noAllergies: 'No allergies recorded',
@@ -66,12 +72,55 @@ export const scanner = {
     pending: 'Not checked yet',
     notFound: 'Product not found',
   },
+  findings: {
+    contains: '{{name}}: contains {{allergens}}',
+    mayContain: '{{name}}: may contain {{allergens}}',
+    maySay: '{{name}}: this may say {{allergens}}',
+    worthChecking: '{{name}}: worth checking for {{allergens}}',
+    named: '{{names}}: {{verdict}}',
+    noMatch_one: 'None listed for {{lastName}}',
+    noMatch_other: 'None listed for {{names}} or {{lastName}}',
+  },
+  identity: {
+    question: 'Is this {{product}}?',
+    unnamedQuestion: 'Is this the right product?',
+    description:
+      'More than one product can have this barcode. Compare the details with the pack to finish the check for {{name}}.',
+    confirm: 'Yes, it is',
+    deny: 'No, it isn’t',
+    reject: 'Not this product?',
+    dialog: {
+      title: 'Is the pack a different product?',
+      description:
+        'These details and their warnings will be taken off this scan, apart from anything you typed for it.',
+      action: 'Different product',
+    },
+  },
+  change: {
+    title: 'The label has changed since {{date}}',
+    superseded: 'Superseded by a label from {{date}}',
+    supersededResult: 'This result includes the newer label. The saved result was “{{result}}”.',
+    added: {
+      ingredient: 'Added: {{text}}',
+      statement: 'Now says “{{text}}”',
+      contains: 'Now contains {{text}}',
+      mayContain: 'Now may contain {{text}}',
+    },
+    removed: {
+      ingredient: 'Removed: {{text}}',
+      statement: 'No longer says “{{text}}”',
+      contains: 'No longer lists {{text}}',
+      mayContain: 'No longer warns of {{text}}',
+    },
+  },
   lookup: {
     active: 'Looking this up for {{name}}…',
     pending:
       'We couldn’t connect to check this for {{name}}. We’ll keep trying while Pipkin is open. For an answer now, check the pack.',
     notFound:
       'It hasn’t been checked for {{name}}. We’ll keep looking for a month. For an answer now, check the pack.',
+    rejected:
+      'This barcode belongs to a different product too, so this one hasn’t been checked for {{name}}. Please check the pack.',
     retry: 'Look again',
     retryFailed: {
       notFound: 'It still isn’t in the product database.',
@@ -108,8 +157,19 @@ export const scanner = {
     source: 'From {{host}}',
     edited: 'Last edited {{day}}',
     undated: 'We don’t know when it was last edited',
-    ingredients: { pack: 'Ingredients on the pack', database: 'Ingredients' },
-    sources: { pack: 'on the pack', database: 'in the product database' },
+    ingredients: {
+      pack: 'Ingredients on the pack',
+      database: 'Ingredients',
+      earlier: 'Ingredients when scanned',
+    },
+    origins: {
+      pack: 'on the pack',
+      database: 'in the product database',
+      newer: 'on the newer label',
+      earlier: 'on the label when scanned',
+    },
+    worthChecking: 'Worth checking: {{cause}}',
+    pictureCredit: 'Picture by its contributors, CC BY-SA',
     reasons: {
       ingredient: 'from “{{cause}}”',
       tag: 'listed for this product',
@@ -143,13 +203,14 @@ export const scanner = {
     search: 'Search products',
     none: 'No scans yet',
     waiting: '{{count}} waiting',
-    last: 'Last: {{day}}',
     changed: 'Changed since saved',
     earlierData: 'Earlier details',
-    delete: 'Delete scan of {{name}}',
+    superseded: 'Superseded',
+    menu: 'More for {{name}}',
+    delete: 'Delete scan',
     deleted: 'Scan deleted',
     emptyDescription: 'Every label you check is kept here, ready to open without a signal.',
     noResults: { title: 'No scans match', description: 'Try another name, brand or barcode.' },
   },
-  alert: { warning: '{{name}}: {{result}}', product: '{{product}}, scanned earlier' },
+  alert: '{{product}}, scanned earlier',
 };

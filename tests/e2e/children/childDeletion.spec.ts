@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { RECORD_TYPES } from '@/schemas/records';
-
-import { createCompleteFamily } from '../../support/completeFamily';
+import { CHILD_RECORD_TYPES, createCompleteFamily } from '../../support/completeFamily';
 import { expect, test } from '../support/test';
 
 const LISTS = [
@@ -32,7 +30,7 @@ function readStorageOfAda(page: Page) {
 test('acceptance 10: deleting a child removes every record and photo', async ({ app, page }) => {
   await app.openApp(createCompleteFamily(new Date()));
   const initialStorage = await readStorageOfAda(page);
-  expect(initialStorage.recordTypes).toEqual(RECORD_TYPES.toSorted());
+  expect(initialStorage.recordTypes).toEqual(CHILD_RECORD_TYPES.toSorted());
   expect(initialStorage.photoNames).toContain('ada-cake.arm.jpg');
 
   await app.pressButton('Edit Ada');

@@ -35,3 +35,20 @@ test('a scan made offline resolves on reconnection', async ({ app }) => {
 
   await expect(app.getText('Contains egg')).toBeVisible({ timeout: 15_000 });
 });
+
+test('a swipe deletes one history row, and Undo restores it', async ({ app }) => {
+  await app.openApp('sampleFamily');
+  await app.pressButton(/^Scan history/);
+  const row = app.getButton(/^Oat and honey bars/);
+  const { x, y, width, height } = (await row.boundingBox())!;
+
+  await app.page.mouse.move(x + width - 10, y + height / 2);
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + 10, y + height / 2, { steps: 10 });
+  await app.page.mouse.up();
+
+  await expect(row).toBeHidden();
+  await expect(app.getButton(/^Sesame rice cakes/)).toBeInViewport({ ratio: 0.99 });
+  await app.pressButton('Undo');
+  await expect(row).toBeInViewport({ ratio: 0.99 });
+});

@@ -2,9 +2,30 @@ import { openScanner } from './scannerActions';
 import type { FakeDeviceState } from '../../../dev/fakes/fakeDevice';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildScan } from '../../../dev/fixtures/scanner';
-import { SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
+import { EARLIER_CHOCOLATE_CREAMS, SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
+
+const RESCAN_DATA_SET = {
+  changes: [
+    buildChild('Ada'),
+    buildAllergy('ada', 'milk'),
+    buildAllergy('ada', 'egg'),
+    buildChild('Theo'),
+    buildAllergy('theo', 'sesame'),
+    buildScan('ada', {
+      barcode: SAMPLE_BARCODES.changed,
+      listedProduct: EARLIER_CHOCOLATE_CREAMS,
+      scannedAt: new Date(2026, 0, 2, 12),
+    }),
+  ],
+};
+
+async function typeIngredients(app: AppDriver, text: string, ...buttonNames: string[]) {
+  await openScanner(app, ...buttonNames);
+  await app.fillField('Ingredients', text);
+  await app.pressButton('Check the ingredients');
+}
 
 async function openHistory(app: AppDriver, storageMode: FakeDeviceState['storageMode'] = 'normal') {
   await app.setDeviceState({ storageMode });
@@ -104,6 +125,58 @@ defineScenes('scanner', [
     navigate: app => openSavedScan(app, /^Party biscuits/),
     expectedText: 'Rest of the family',
     isFilled: true,
+  },
+  {
+    name: 'result-label-changed',
+    dataSet: RESCAN_DATA_SET,
+    navigate: app => openScanner(app, 'Creams'),
+    expectedText: 'Added: whey powder',
+    isFilled: true,
+  },
+  {
+    name: 'result-superseded',
+    dataSet: RESCAN_DATA_SET,
+    navigate: async app => {
+      await openScanner(app, 'Creams', 'Scan history');
+      await app.pressButton(/Superseded/);
+    },
+    expectedText: /^Superseded by/,
+  },
+  {
+    name: 'result-possible',
+    navigate: app => typeIngredients(app, 'Rice, mozarela, kiwi, stock, salt.', 'Check the pack'),
+    expectedText: 'This may say milk',
+  },
+  {
+    name: 'result-store-code',
+    navigate: app => openScanner(app, 'Own brand'),
+    expectedText: 'Is this Corn thins?',
+    isFilled: true,
+  },
+  {
+    name: 'result-reject-dialog',
+    navigate: app => openScanner(app, 'Crisps', 'Not this product?'),
+    expectedText: 'Is the pack a different product?',
+  },
+  {
+    name: 'result-rejected',
+    navigate: app => openScanner(app, 'Own brand', 'No, it isn’t'),
+    expectedText: /^This barcode belongs to/,
+  },
+  {
+    name: 'pack-saved-text',
+    navigate: async app => {
+      await typeIngredients(app, 'Sugar, milk.', 'Unknown', 'Type the ingredients');
+      for (const name of ['Scan history', /Superseded/, 'Check the pack']) {
+        await app.pressButton(name);
+      }
+    },
+    expectedText: /^These are the ingredients saved/,
+  },
+  {
+    name: 'history-menu',
+    navigate: app => openSavedScan(app, /^More for Oat and honey bars/),
+    expectedText: 'Delete scan',
   },
   {
     name: 'lookup-loading',

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { FAMILY_ID } from '@/schemas/recordEnvelope';
-import { RECORD_TYPES } from '@/schemas/records';
 
 import type { FakeServices } from '../../../dev/fakes';
 import { seedStorage } from '../../../dev/storage';
-import { createCompleteFamily } from '../../support/completeFamily';
+import { CHILD_RECORD_TYPES, createCompleteFamily } from '../../support/completeFamily';
 import {
   createTestServices,
   launchApp,
@@ -41,7 +40,7 @@ async function deleteAda() {
 test('acceptance 10: deleting a child erases their records of every type', async () => {
   const services = await renderCompleteFamily();
   const rows = await selectRowsWithPayload(services, 'ada');
-  expect(new Set(rows.map(row => row.record_type))).toEqual(new Set(RECORD_TYPES));
+  expect(new Set(rows.map(row => row.record_type))).toEqual(new Set(CHILD_RECORD_TYPES));
 
   await deleteAda();
 

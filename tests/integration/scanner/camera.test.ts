@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { decodeBarcodes, openScanner } from './scannerActions';
+import { READ_TIMEOUT_MS, SAVE_RETRY_DELAY_MS } from '@/domain/scanner/readFilter';
+
+import { decodeBarcodes, openScanner, scanBarcode } from './scannerActions';
 import { SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
 import { advanceTime, readRecords, setDeviceState } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
 
 const BARCODE = SAMPLE_BARCODES.tracesOfMilk;
-const REPEAT_TIMEOUT_MS = 3000;
 
 describe('reading a barcode', () => {
   test('consecutive decoded frames are handled once', async () => {
@@ -21,11 +22,11 @@ describe('reading a barcode', () => {
 
   test('the same barcode is ignored immediately after "Scan another"', async () => {
     const services = await openScanner();
-    await decodeBarcodes(services, BARCODE);
-    await advanceTime(2 * REPEAT_TIMEOUT_MS);
+    await scanBarcode(services, BARCODE);
+    await advanceTime(2 * READ_TIMEOUT_MS);
 
     await pressButton('Scan another');
-    await decodeBarcodes(services, BARCODE);
+    await scanBarcode(services, BARCODE);
 
     expect(await screen.findByText(/^Just scanned/)).toBeOnTheScreen();
     expect(await readRecords(services, 'scan')).toHaveLength(1);
@@ -33,11 +34,11 @@ describe('reading a barcode', () => {
 
   test('the same barcode is accepted after the repeat timeout', async () => {
     const services = await openScanner();
-    await decodeBarcodes(services, BARCODE);
+    await scanBarcode(services, BARCODE);
     await pressButton('Scan another');
 
-    await advanceTime(REPEAT_TIMEOUT_MS);
-    await decodeBarcodes(services, BARCODE);
+    await advanceTime(READ_TIMEOUT_MS);
+    await scanBarcode(services, BARCODE);
     await screen.findByText('May contain milk');
 
     expect(await readRecords(services, 'scan')).toHaveLength(2);
@@ -47,9 +48,33 @@ describe('reading a barcode', () => {
     const services = await openScanner();
     await setDeviceState(services, { storageMode: 'failingWrites' });
 
-    await decodeBarcodes(services, BARCODE);
+    await scanBarcode(services, BARCODE);
 
     expect(await screen.findByText(/^That scan couldn’t be saved/)).toBeOnTheScreen();
+  });
+
+  test('a barcode whose save failed is accepted again while it stays in view', async () => {
+    const services = await openScanner();
+    await setDeviceState(services, { storageMode: 'failingWrites' });
+    await scanBarcode(services, BARCODE);
+    await screen.findByText(/^That scan couldn’t be saved/);
+    await decodeBarcodes(services, BARCODE);
+    expect(screen.queryByText(/^Just scanned/)).not.toBeOnTheScreen();
+
+    await setDeviceState(services, { storageMode: 'normal' });
+    await advanceTime(SAVE_RETRY_DELAY_MS);
+    await decodeBarcodes(services, BARCODE);
+
+    expect(await screen.findByText('May contain milk')).toBeOnTheScreen();
+  });
+
+  test('a single misread is not looked up', async () => {
+    const services = await openScanner();
+
+    await decodeBarcodes(services, SAMPLE_BARCODES.noMatch, BARCODE, BARCODE);
+    await screen.findByText('May contain milk');
+
+    expect(services.productLookup.requests).toMatchObject([{ barcode: BARCODE }]);
   });
 });
 
@@ -98,7 +123,7 @@ describe('without camera permission', () => {
     await screen.findByText('The camera isn’t allowed');
 
     await pressButton('Type the barcode');
-    await fillField('Barcode number', '2 000000 001029');
+    await fillField('Barcode number', '9 520000 001025');
     await pressButton('Check this product');
 
     expect(await screen.findByText('May contain milk')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { RecordChange } from '@/domain/records/recordChanges';
 
-import { renderScannerFamily } from './scannerActions';
+import { deleteScan, renderScannerFamily } from './scannerActions';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildScan } from '../../../dev/fixtures/scanner';
 import { SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
@@ -59,11 +59,41 @@ test.each(['CAKES rice ', SAMPLE_BARCODES.noMatch])('searches for %j', async sea
 test('deletes a scan with Undo', async () => {
   await openHistoryOffline();
 
-  await pressButton('Delete scan of Sea salt crisps');
+  await deleteScan('Sea salt crisps');
   await expectProductNames(['Sesame rice cakes']);
   await pressButton('Undo');
 
   expect(await screen.findByText('Sea salt crisps')).toBeOnTheScreen();
+});
+
+test('groups the scans by day', async () => {
+  await openHistoryOffline([
+    buildScan('ada', { barcode: SAMPLE_BARCODES.houmous, scannedAt: new Date(2025, 0, 3, 9) }),
+  ]);
+
+  const headings = await screen.findAllByRole('heading', { name: /2025/ });
+
+  expect(headings.map(({ children }) => children[0])).toEqual(['3 Jan 2025', '1 Jan 2025']);
+});
+
+test('a row shows a sibling’s risk', async () => {
+  await openHistoryOffline([buildAllergy('theo', 'sesame')]);
+
+  expect(await screen.findByRole('button', { name: /^Sesame rice cakes/ })).toHaveTextContent(
+    /Theo: contains sesame.*None listed for Ada/
+  );
+});
+
+test('a new scan clears the search', async () => {
+  await openHistoryOffline();
+  await fillField('Search products', 'cakes');
+  await expectProductNames(['Sesame rice cakes']);
+
+  for (const name of ['Scan a label', 'Use the camera', 'Galettes', 'Scan another', 'Back']) {
+    await pressButton(name);
+  }
+
+  await expectProductNames(['Galettes au beurre', 'Sea salt crisps', 'Sesame rice cakes']);
 });
 
 test('reopens a stored result offline', async () => {

@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { upsertStoredRecord } from '@/database/recordRows';
 import { MAX_LABEL_LENGTH } from '@/domain/labels/checkLabel';
+import { READ_TIMEOUT_MS } from '@/domain/scanner/readFilter';
 
-import { openScanner, submitIngredients } from './scannerActions';
-import { SAMPLE_LABEL_LINES } from '../../../dev/fixtures/scanProducts';
+import { openScanner, renderScannerFamily, submitIngredients } from './scannerActions';
+import { buildScan } from '../../../dev/fixtures/scanner';
+import { SAMPLE_BARCODES, SAMPLE_LABEL_LINES } from '../../../dev/fixtures/scanProducts';
 import { advanceTime, readRecords, setDeviceState } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
 
@@ -81,6 +83,66 @@ describe('typed ingredients', () => {
   });
 });
 
+describe('correcting an old typed scan', () => {
+  const scannedAt = new Date(2025, 2, 14, 12);
+
+  async function openCorrectionForm() {
+    const services = await renderScannerFamily([buildScan('ada', { status: 'manual', scannedAt })]);
+    for (const name of [/^Scan history/, /^Party biscuits/, 'Edit ingredients']) {
+      await pressButton(name);
+    }
+    return services;
+  }
+
+  test('keeps its date', async () => {
+    const services = await openCorrectionForm();
+
+    await submitIngredients(NO_MATCH_INGREDIENTS);
+
+    expect(await readRecords(services, 'scan')).toMatchObject([
+      { ...TYPED_SCAN, scannedAt: scannedAt.toISOString() },
+    ]);
+  });
+
+  test('can clear its name', async () => {
+    await openCorrectionForm();
+
+    await fillField('Product name (optional)', '');
+    await pressButton('Check the ingredients');
+
+    expect(await screen.findByText('Ingredients from a pack')).toBeOnTheScreen();
+  });
+});
+
+describe('a barcode with several scans', () => {
+  test('offers its saved ingredients after a rescan', async () => {
+    await openScanner();
+    await pressButton('Unknown');
+    await pressButton('Type the ingredients');
+    await submitIngredients('Sugar, milk.');
+    await pressButton('Scan another');
+    await advanceTime(READ_TIMEOUT_MS);
+    await pressButton('Unknown');
+    await screen.findByText('Contains milk');
+
+    await pressButton('Check the pack');
+
+    expect(await screen.findByLabelText('Ingredients')).toHaveDisplayValue('Sugar, milk.');
+  });
+
+  test('shows typed ingredients in each of its history rows', async () => {
+    await openScanner([buildScan('ada', { barcode: SAMPLE_BARCODES.notFound })]);
+    await pressButton('Unknown');
+    await pressButton('Type the ingredients');
+    await submitIngredients('Sugar, milk.');
+
+    await pressButton('Scan history');
+
+    expect(await screen.findAllByRole('button', { name: /Contains milk/ })).toHaveLength(2);
+    expect(screen.queryByText('Product not found')).not.toBeOnTheScreen();
+  });
+});
+
 describe('ingredients typed for a pending scan', () => {
   test('are kept when a retry adds the database’s warning', async () => {
     const services = await openScanner([], { isOnline: false });
@@ -149,6 +211,20 @@ describe('a photographed label', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('can be taken in overlapping parts', async () => {
+    const services = await openPackLabelForm();
+    services.textRecognizer.lines = ['Rice, sugar,', 'salt. May'];
+    await pressButton('Take a photo');
+    await screen.findByText('Compare this with the original');
+
+    services.textRecognizer.lines = ['salt. May', 'contain milk.'];
+    await pressButton('Photograph part 2');
+
+    expect(
+      await screen.findByDisplayValue('Rice, sugar,\nsalt. May\ncontain milk.')
+    ).toBeOnTheScreen();
   });
 
   test('is appended to the typed text', async () => {

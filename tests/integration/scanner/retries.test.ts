@@ -3,7 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { getBackoffMs, LOOKUP_INTERVAL_MS } from '@/domain/scanner/retryRules';
 
-import { openScanner, renderScannerFamily } from './scannerActions';
+import { deleteScan, openScanner, renderScannerFamily } from './scannerActions';
 import type { FakeServices } from '../../../dev/fakes';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildScan } from '../../../dev/fixtures/scanner';
@@ -18,7 +18,7 @@ import {
 } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
-const BANNER_NAME = /^Ada: May contain milk.*Sea salt crisps, scanned earlier/;
+const BANNER_NAME = /^Ada: may contain milk.*Sea salt crisps, scanned earlier/;
 
 function renderPendingScans(...barcodes: string[]) {
   return renderScannerFamily(
@@ -76,6 +76,20 @@ describe('a pending scan', () => {
 
     services.productLookup.isUnavailable = false;
     await advanceTime(getBackoffMs(0));
+
+    expect(await screen.findByText('May contain milk')).toBeOnTheScreen();
+  });
+
+  test('is looked up again when its deletion is undone', async () => {
+    const scan = buildScan('ada', { status: 'pending' });
+    const services = await renderScannerFamily([scan], { isOnline: false });
+    await pressButton(/^Scan history/);
+    await deleteScan(`Barcode ${SAMPLE_BARCODES.tracesOfMilk}`);
+    await screen.findByText('No scans yet');
+    await setDeviceState(services, { isOnline: true });
+    await waitForIdleDatabase();
+
+    await pressButton('Undo');
 
     expect(await screen.findByText('May contain milk')).toBeOnTheScreen();
   });
@@ -212,7 +226,7 @@ describe('the Home banner', () => {
       buildScan('ada', { barcode: SAMPLE_BARCODES.noMatch, status: 'pending' }),
     ]);
 
-    expect(await screen.findByText('Theo: Contains sesame')).toBeOnTheScreen();
+    expect(await screen.findByText('Theo: contains sesame')).toBeOnTheScreen();
   });
 
   test('does not appear when a retry finds none of the child’s allergens', async () => {

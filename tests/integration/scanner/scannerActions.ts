@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { RecordChange } from '@/domain/records/recordChanges';
+import type { DecodedSymbol } from '@/domain/scanner/barcode';
 
 import type { FakeServices } from '../../../dev/fakes';
 import type { FakeDeviceState } from '../../../dev/fakes/fakeDevice';
@@ -32,8 +33,24 @@ export async function decodeBarcodes(services: FakeServices, ...barcodes: string
   await act(async () => barcodes.forEach(data => onDecode({ format: 'linear', data })));
 }
 
+/** Delivers the two equal frames that a scan needs. */
+export async function scanBarcode(
+  services: FakeServices,
+  data: string,
+  format: DecodedSymbol['format'] = 'linear'
+) {
+  await screen.findByRole('button', { name: /torch/ });
+  const { onDecode } = services.camera.props!;
+  await act(async () => [data, data].forEach(() => onDecode({ format, data })));
+}
+
 export async function submitIngredients(text: string) {
   await fillField('Ingredients', text);
   await pressButton('Check the ingredients');
   await screen.findByText('Ingredients on the pack');
+}
+
+export async function deleteScan(productName: string) {
+  await pressButton(`More for ${productName}`);
+  await pressButton('Delete scan');
 }

@@ -91,6 +91,12 @@ export function ToolTiles({ childId }: ToolTilesProps): ReactNode {
           aria-label={t('home.tools.recipesLabel')}
           onPress={() => navigation.navigate('SavedRecipes', { childId })}
         />
+        <HomeTile
+          picture='products'
+          backdrop='sand'
+          title={t('home.tools.products')}
+          onPress={() => navigation.navigate('OurFoods', { childId })}
+        />
         <ScanHistoryTile childId={childId} />
         <HomeTile
           picture='handover'

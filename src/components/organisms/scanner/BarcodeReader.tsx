@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { LoadingState } from '@/components/molecules/QueryView';
-import { extractBarcode, type DecodedSymbol } from '@/domain/scanner/barcode';
+import { extractBarcode, type DecodedSymbol, type ScannedCode } from '@/domain/scanner/barcode';
 import { useCameraPermission } from '@/hooks/scanner/useCameraPermission';
 import { useIsScreenVisible } from '@/hooks/scanner/useIsScreenVisible';
-import { useRepeatReadFilter } from '@/hooks/scanner/useRepeatReadFilter';
+import { useReadFilter } from '@/hooks/scanner/useReadFilter';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 
@@ -15,7 +15,7 @@ import { Viewfinder } from './Viewfinder';
 
 interface BarcodeReaderProps {
   /** Called once for each pack. Reads are ignored until the returned promise settles. */
-  onRead: (barcode: string) => Promise<void>;
+  onRead: (code: ScannedCode) => Promise<void>;
 }
 
 /** The camera, or the reason why it cannot run. */
@@ -25,28 +25,30 @@ export function BarcodeReader({ onRead }: BarcodeReaderProps): ReactNode {
   const { haptics } = useServices();
   const permission = useCameraPermission();
   const isScreenVisible = useIsScreenVisible();
-  const recordRead = useRepeatReadFilter(isScreenVisible);
+  const readFilter = useReadFilter(isScreenVisible);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isRepeatInView, setIsRepeatInView] = useState(false);
   const readAction = useAsyncAction(
     'readBarcode',
-    (barcode: string) => {
-      haptics.playImpact();
-      return onRead(barcode);
-    },
+    (code: ScannedCode) =>
+      onRead(code).then(haptics.playImpact, (error: unknown) => {
+        readFilter.reportFailure();
+        setIsRepeatInView(false);
+        throw error;
+      }),
     t('scanner.camera.saveFailed')
   );
 
   function handleDecode(symbol: DecodedSymbol): void {
     const barcode = extractBarcode(symbol);
     // A queued frame can arrive between the navigation and the render that stops the camera.
-    if (barcode === null || !navigation.isFocused()) {
+    if (barcode === null || readAction.isPending || !navigation.isFocused()) {
       return;
     }
-    const { isRepeat } = recordRead(barcode);
-    setIsRepeatInView(isRepeat && !readAction.isPending);
-    if (!isRepeat) {
-      readAction.run(barcode);
+    const readStatus = readFilter.classifyRead(barcode);
+    setIsRepeatInView(readStatus === 'repeat');
+    if (readStatus === 'accepted') {
+      readAction.run({ barcode, isUpcE: symbol.format === 'upcE' });
     }
   }
 

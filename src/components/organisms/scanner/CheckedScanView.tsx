@@ -3,67 +3,72 @@ import { useTranslation } from 'react-i18next';
 
 import { Caption } from '@/components/atomic/AppText';
 import { Column } from '@/components/atomic/Layout';
-import { StatusCard } from '@/components/molecules/StatusCard';
-import type { ChildProfile } from '@/domain/children/childProfile';
-import type { ScanReading, ScanResult } from '@/domain/scanner/checkScan';
-import { areSummariesEqual, summarizeResult } from '@/domain/scanner/scanSummary';
+import type { ScanDetails } from '@/database/labelQueries';
+import type { ChildResult } from '@/domain/scanner/checkFamily';
+import { needsConfirmation } from '@/domain/scanner/productIdentity';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useNow } from '@/hooks/useNow';
 import { joinDetails } from '@/presenters/formatters';
-import { formatProductName, formatScanSummary } from '@/presenters/scannerText';
-import type { Scan } from '@/schemas/scan';
+import { formatFamilyFindings, formatScanName } from '@/presenters/scannerText';
 
-import { IngredientsSection } from './IngredientsSection';
+import { ConfirmProductCard } from './ConfirmProductCard';
+import { LabelSections } from './LabelSections';
 import { LookupNotice } from './LookupNotice';
-import { OtherAllergensSection } from './OtherAllergensSection';
 import { ProductHeader } from './ProductHeader';
-import { SiblingSection } from './SiblingSection';
-import { SourceCredit } from './SourceCredit';
+import { RejectProductLink } from './RejectProductLink';
+import { ScanChangeNotices } from './ScanChangeNotices';
 import { VerdictCards } from './VerdictCards';
 
 interface CheckedScanViewProps {
-  scan: Scan;
-  profile: ChildProfile;
-  reading: ScanReading;
-  result: ScanResult;
+  details: ScanDetails;
+  /** The result of the scan's own child first. */
+  childResults: ChildResult[];
+  onReject: () => void;
+  /** Rendered below the cards. */
+  children?: ReactNode;
 }
 
-/** The body of a result: the scan's stored labels, checked against the current allergies. */
+/** The body of a result: the product's labels, checked against the family's current allergies. */
 export function CheckedScanView({
-  scan,
-  profile,
-  reading,
-  result,
+  details,
+  childResults,
+  onReject,
+  children,
 }: CheckedScanViewProps): ReactNode {
   const { t } = useTranslation();
-  const summary = summarizeResult(result);
-  useAnnouncement(
-    joinDetails(profile.child.name, formatScanSummary(summary), formatProductName(scan))
-  );
+  const dates = useDateFormatter();
+  const { scan, product } = details;
+  const records = [scan, ...details.records];
+  const name = formatScanName(scan, records);
+  const time = dates.formatRelativeTime(scan.scannedAt, useNow());
+  const isUnconfirmed = needsConfirmation(scan);
+  const findings = formatFamilyFindings(childResults, dates);
+  useAnnouncement(joinDetails(...findings.map(finding => finding.text), name));
 
   return (
     <>
-      <ProductHeader scan={scan} />
-      <Column gap='md'>
-        <VerdictCards result={result} profile={profile} />
-        <LookupNotice scan={scan} />
-        {!areSummariesEqual(summary, scan.savedResult) && (
-          <StatusCard
-            tone='info'
-            icon='update'
-            title={t('scanner.result.changed')}
-            description={t('scanner.result.savedResult', {
-              result: formatScanSummary(scan.savedResult),
-            })}
-          />
+      <ProductHeader
+        name={name}
+        description={joinDetails(
+          scan.brand,
+          product && !isUnconfirmed && t('products.isStarred'),
+          t('scanner.result.scanned', { time })
         )}
+        records={records}
+      >
+        {scan.barcode !== null && <RejectProductLink onReject={onReject} />}
+      </ProductHeader>
+      <Column gap='md'>
+        <VerdictCards childResults={childResults}>
+          {isUnconfirmed && <ConfirmProductCard details={details} onReject={onReject} />}
+        </VerdictCards>
+        <ScanChangeNotices details={details} childResults={childResults} />
+        <LookupNotice scan={scan} />
+        {!isUnconfirmed && children}
         <Caption>{t('scanner.result.advice')}</Caption>
       </Column>
-      <SiblingSection reading={reading} childId={scan.childId} />
-      <OtherAllergensSection result={result} />
-      {result.labels.map(label => (
-        <IngredientsSection key={label.source} label={label} />
-      ))}
-      {scan.listing && <SourceCredit listing={scan.listing} />}
+      <LabelSections childResults={childResults} records={records} />
     </>
   );
 }

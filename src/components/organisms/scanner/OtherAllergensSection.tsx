@@ -6,9 +6,11 @@ import { StatusChip } from '@/components/atomic/StatusChip';
 import { Section } from '@/components/molecules/Section';
 import type { ScanResult } from '@/domain/scanner/checkScan';
 
-export function OtherAllergensSection({ result }: { result: ScanResult }): ReactNode {
+/** The common allergens on the label that no child in `results` is allergic to. */
+export function OtherAllergensSection({ results }: { results: ScanResult[] }): ReactNode {
   const { t } = useTranslation();
-  const allergenKeys = [...result.otherAllergens, ...result.otherTraces];
+  const keyLists = results.map(result => [...result.otherAllergens, ...result.otherTraces]);
+  const allergenKeys = keyLists[0]?.filter(key => keyLists.every(keys => keys.includes(key))) ?? [];
   if (allergenKeys.length === 0) {
     return null;
   }
@@ -18,7 +20,7 @@ export function OtherAllergensSection({ result }: { result: ScanResult }): React
       <WrapRow>
         {allergenKeys.map(key => {
           const allergen = t(`allergens.${key}`);
-          const isTrace = result.otherTraces.includes(key);
+          const isTrace = results[0]?.otherTraces.includes(key);
           return (
             <StatusChip
               key={key}

@@ -1,29 +1,45 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Caption, Heading } from '@/components/atomic/AppText';
-import { IconBadge } from '@/components/atomic/IconBadge';
 import { Row } from '@/components/atomic/Layout';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useNow } from '@/hooks/useNow';
-import { joinDetails } from '@/presenters/formatters';
-import { formatProductName } from '@/presenters/scannerText';
-import type { Scan } from '@/schemas/scan';
+import type { LabelRecord } from '@/domain/scanner/productIdentity';
 import { layout } from '@/styles/layout';
 
-export function ProductHeader({ scan }: { scan: Scan }): ReactNode {
-  const { t } = useTranslation();
-  const time = useDateFormatter().formatRelativeTime(scan.scannedAt, useNow());
+import { ProductPicture } from './ProductPicture';
+
+/** With the line limits, keeps the first warning inside the initial viewport. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
+interface ProductHeaderProps {
+  name: string;
+  description: string;
+  records: LabelRecord[];
+  children?: ReactNode;
+}
+
+export function ProductHeader({
+  name,
+  description,
+  records,
+  children,
+}: ProductHeaderProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Row gap='md'>
-      <IconBadge icon='package-variant-closed' tone='neutral' size={56} />
+      <ProductPicture records={records} size={width / fontScale < 360 ? 56 : 84} />
       <View style={layout.fill}>
-        {/* The line limits keep the warnings below inside the initial viewport. */}
-        <Heading variant='headlineSmall' numberOfLines={3} maxFontSizeMultiplier={1.4}>
-          {formatProductName(scan)}
+        <Heading
+          variant='headlineSmall'
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {name}
         </Heading>
-        <Caption>{joinDetails(scan.brand, t('scanner.result.scanned', { time }))}</Caption>
+        <Caption numberOfLines={3} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {description}
+        </Caption>
+        {children}
       </View>
     </Row>
   );

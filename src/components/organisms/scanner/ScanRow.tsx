@@ -1,69 +1,110 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconAction } from '@/components/atomic/IconAction';
 import { StatusChip } from '@/components/atomic/StatusChip';
+import { MenuDialog } from '@/components/dialogs/MenuDialog';
 import { ListCard } from '@/components/molecules/ListRow';
-import type { ChildProfile } from '@/domain/children/childProfile';
-import { checkScan, readScan } from '@/domain/scanner/checkScan';
+import { SwipeToDelete } from '@/components/molecules/SwipeToDelete';
+import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
+import type { ScanDetails } from '@/database/labelQueries';
+import { findSupersession, readScan } from '@/domain/scanner/readScan';
 import { getEarlierDataInstant } from '@/domain/scanner/scanFields';
-import { areSummariesEqual, summarizeResult } from '@/domain/scanner/scanSummary';
+import { matchesSavedResult } from '@/domain/scanner/scanSummary';
+import { useFamilyCheck } from '@/hooks/scanner/useFamilyCheck';
+import { useStarToggle } from '@/hooks/scanner/useStarToggle';
+import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useOptionalChildProfile } from '@/hooks/useFamily';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { joinDetails } from '@/presenters/formatters';
-import { formatProductName } from '@/presenters/scannerText';
-import type { Scan } from '@/schemas/scan';
+import { formatScanFindings, formatScanName } from '@/presenters/scannerText';
+import { keepNewestLabel } from '@/store/scanner/labelThunks';
 
 import { FindingChips } from './FindingChips';
+import { ProductPicture } from './ProductPicture';
 
 /** A separate component, so that the label is not analysed again when `now` changes. */
-function ResultChips({ scan, profile }: { scan: Scan; profile: ChildProfile }): ReactNode {
+function ResultChips({ details: { scan, records } }: { details: ScanDetails }): ReactNode {
   const { t } = useTranslation();
-  const result = checkScan(readScan(scan), profile);
+  const dates = useDateFormatter();
+  const childResults = useFamilyCheck(readScan(scan, records), scan.childId);
+  const isSuperseded = findSupersession(scan, records) !== null;
+  const isChanged =
+    childResults[0] && !matchesSavedResult(childResults[0].result, scan.savedResult);
   return (
-    <FindingChips result={result}>
-      {!areSummariesEqual(summarizeResult(result), scan.savedResult) && (
-        <StatusChip tone='plain' icon='update' label={t('scanner.history.changed')} />
+    <FindingChips findings={formatScanFindings(childResults, scan.childId, dates)}>
+      {(isSuperseded || isChanged) && (
+        <StatusChip
+          tone='plain'
+          icon='update'
+          label={t(isSuperseded ? 'scanner.history.superseded' : 'scanner.history.changed')}
+        />
       )}
-      {getEarlierDataInstant(scan) !== null && (
+      {!isSuperseded && getEarlierDataInstant(scan) !== null && (
         <StatusChip tone='plain' icon='history' label={t('scanner.history.earlierData')} />
       )}
     </FindingChips>
   );
 }
 
-export function ScanRow({ scan, now }: { scan: Scan; now: Date }): ReactNode {
+export function ScanRow({ details, now }: { details: ScanDetails; now: Date }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime } = useDateFormatter();
+  const dispatch = useAppDispatch();
+  const { formatTime } = useDateFormatter();
+  const { scan, records } = details;
   const { id: scanId, childId } = scan;
   const profile = useOptionalChildProfile(childId);
+  // The list recycles this component, so a boolean would move the menu to another scan.
+  const [menuScanId, setMenuScanId] = useState<string | null>(null);
+  const starToggle = useStarToggle(details);
   const deleteWithUndo = useDeleteWithUndo();
-  const deleteAction = useAsyncAction('deleteScan', () =>
-    deleteWithUndo(scanId, t('scanner.history.deleted'))
-  );
+  const deleteAction = useAsyncAction('deleteScan', async () => {
+    await dispatch(keepNewestLabel(details));
+    await deleteWithUndo(scanId, t('scanner.history.deleted'));
+  });
   if (!profile) {
     return null;
   }
 
-  const name = formatProductName(scan);
+  const name = formatScanName(scan, records);
   return (
-    <ListCard
-      title={name}
-      description={joinDetails(profile.child.name, formatDateTime(scan.scannedAt, now), scan.brand)}
-      onPress={() => navigation.navigate('ScanResult', { childId, scanId })}
-      trailing={
-        <IconAction
-          icon='trash-can-outline'
-          label={t('scanner.history.delete', { name })}
-          onPress={deleteAction.run}
+    <>
+      <SwipeToDelete onDelete={deleteAction.run}>
+        <ListCard
+          title={name}
+          description={joinDetails(profile.child.name, formatTime(scan.scannedAt), scan.brand)}
+          leading={<ProductPicture records={[scan, ...records]} />}
+          onPress={() => navigation.navigate('ScanResult', { childId, scanId })}
+          trailing={
+            <IconAction
+              icon='dots-vertical'
+              label={t('scanner.history.menu', { name })}
+              onPress={() => setMenuScanId(scanId)}
+            />
+          }
+        >
+          <ResultChips details={details} />
+          <WrongTimeChip instant={scan.scannedAt} now={now} />
+        </ListCard>
+      </SwipeToDelete>
+      {menuScanId === scanId && (
+        <MenuDialog
+          title={name}
+          items={[
+            ...(starToggle ? [starToggle] : []),
+            {
+              icon: 'trash-can-outline',
+              label: t('scanner.history.delete'),
+              onPress: deleteAction.run,
+            },
+          ]}
+          onClose={() => setMenuScanId(null)}
         />
-      }
-    >
-      <ResultChips scan={scan} profile={profile} />
-    </ListCard>
+      )}
+    </>
   );
 }

@@ -4,38 +4,35 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { ChildAvatar } from '@/components/organisms/children/ChildAvatar';
-import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
-import { checkScan, type ScanReading } from '@/domain/scanner/checkScan';
-import { useChildProfiles } from '@/hooks/useFamily';
+import type { ChildResult } from '@/domain/scanner/checkFamily';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatScanFindings } from '@/presenters/scannerText';
 
 import { FindingChips } from './FindingChips';
 
-interface SiblingSectionProps {
-  reading: ScanReading;
-  childId: string;
-}
-
-export function SiblingSection({ reading, childId }: SiblingSectionProps): ReactNode {
+/** Lists the siblings whose result the warning cards do not give in full. */
+export function SiblingSection({ siblingResults }: { siblingResults: ChildResult[] }): ReactNode {
   const { t } = useTranslation();
-  const siblings = useChildProfiles().filter(profile => profile.child.id !== childId);
-  if (siblings.length === 0) {
+  const dates = useDateFormatter();
+  const listedResults = siblingResults.filter(
+    ({ result }) => result.warnings.length === 0 || result.insufficientLabel
+  );
+  if (listedResults.length === 0) {
     return null;
   }
 
   return (
     <Section title={t('scanner.result.family')}>
       <ListGroup>
-        {siblings.map(profile => (
-          <ListRow
-            key={profile.child.id}
-            title={profile.child.name}
-            leading={<ChildAvatar child={profile.child} />}
-          >
-            <FindingChips result={checkScan(reading, profile)} />
-          </ListRow>
-        ))}
+        {listedResults.map(childResult => {
+          const { child } = childResult.profile;
+          return (
+            <ListRow key={child.id} title={child.name} leading={<ChildAvatar child={child} />}>
+              <FindingChips findings={formatScanFindings([childResult], child.id, dates)} />
+            </ListRow>
+          );
+        })}
       </ListGroup>
-      <IncompleteAllergiesNotice profiles={siblings} />
     </Section>
   );
 }

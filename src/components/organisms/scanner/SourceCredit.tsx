@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Caption } from '@/components/atomic/AppText';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListCard } from '@/components/molecules/ListRow';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -9,8 +10,13 @@ import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import type { Scan } from '@/schemas/scan';
 
-/** Names and links the product database, as its licence requires, and gives the entry's age. */
-export function SourceCredit({ listing }: { listing: NonNullable<Scan['listing']> }): ReactNode {
+interface SourceCreditProps {
+  listing: NonNullable<Scan['listing']>;
+  hasPicture: boolean;
+}
+
+/** Names and links the product database, as its licences require, and gives the entry's age. */
+export function SourceCredit({ listing, hasPicture }: SourceCreditProps): ReactNode {
   const { t } = useTranslation();
   const { systemUi } = useServices();
   const { formatRelativeDay } = useDateFormatter();
@@ -28,6 +34,8 @@ export function SourceCredit({ listing }: { listing: NonNullable<Scan['listing']
       }
       leading={<IconBadge icon='web' tone='neutral' />}
       onPress={openSourceAction.run}
-    />
+    >
+      {hasPicture && <Caption>{t('scanner.result.pictureCredit')}</Caption>}
+    </ListCard>
   );
 }

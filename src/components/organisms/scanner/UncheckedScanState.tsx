@@ -23,6 +23,8 @@ export function UncheckedScanState({ scan, childName }: UncheckedScanStateProps)
   const { t } = useTranslation();
   const { state, retryLookup } = useScanLookup(scan);
   const verdict = scan.status === 'unresolved' ? 'notFound' : 'pending';
+  // No lookup remains after a parent has rejected the database's product.
+  const isRejected = state === null;
   const title = t(`scanner.verdicts.${verdict}`);
   useAnnouncement(state === 'active' ? null : title);
 
@@ -34,13 +36,19 @@ export function UncheckedScanState({ scan, childName }: UncheckedScanStateProps)
         <EmptyState
           picture={<IconBadge {...VERDICT_STYLES[verdict]} size={96} />}
           title={title}
-          description={t(`scanner.lookup.${verdict}`, { name: childName })}
-          action={{
-            variant: 'text',
-            icon: 'refresh',
-            label: t('scanner.lookup.retry'),
-            onPress: retryLookup,
-          }}
+          description={t(`scanner.lookup.${isRejected ? 'rejected' : verdict}`, {
+            name: childName,
+          })}
+          action={
+            isRejected
+              ? undefined
+              : {
+                  variant: 'text',
+                  icon: 'refresh',
+                  label: t('scanner.lookup.retry'),
+                  onPress: retryLookup,
+                }
+          }
         />
       )}
       <Caption style={layout.centeredText}>{formatProductName(scan)}</Caption>

@@ -4,100 +4,100 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
-import type { ChildProfile } from '@/domain/children/childProfile';
-import type { ScanResult, ScanWarning } from '@/domain/scanner/checkScan';
+import { SuspectedFoodNotices } from '@/components/organisms/diary/SuspectedFoodNotices';
 import {
-  formatAllergenList,
-  formatList,
-  formatSeverity,
-  joinDetails,
-} from '@/presenters/formatters';
-import { formatWarningCause } from '@/presenters/scannerText';
+  listFamilyWarnings,
+  type ChildResult,
+  type FamilyWarning,
+} from '@/domain/scanner/checkFamily';
+import { formatAllergenList, formatList } from '@/presenters/formatters';
 import { getAllergenId } from '@/schemas/allergenKeys';
 
+import { DiaryErrorNotice } from './DiaryErrorNotice';
 import { VERDICT_STYLES } from './verdictStyles';
+import { WarningCard } from './WarningCard';
 
-interface VerdictCardsProps {
-  result: ScanResult;
-  profile: ChildProfile;
-}
-
-function ScanWarningCard({
-  warning,
-  result,
-  profile,
-}: VerdictCardsProps & { warning: ScanWarning }): ReactNode {
+/** The part of one child's result that is not a warning. */
+function ChildVerdictCard({ result, profile }: ChildResult): ReactNode {
   const { t } = useTranslation();
-  const { allergen, level, source } = warning;
-  const allergy = profile.allergies.find(entry => getAllergenId(entry) === getAllergenId(allergen));
+  const navigation = useNavigation();
+  const { verdict, insufficientLabel } = result;
+  const { id: childId, name } = profile.child;
+
+  if (insufficientLabel?.insufficientReason) {
+    return (
+      <StatusCard
+        isProminent={verdict === 'insufficientData' || verdict === 'worthChecking'}
+        {...VERDICT_STYLES.insufficientData}
+        title={t('scanner.verdicts.insufficientData')}
+        description={t(`scanner.result.insufficient.${insufficientLabel.insufficientReason}`, {
+          name,
+          allergens: formatAllergenList(insufficientLabel.unmatchableAllergens),
+        })}
+      />
+    );
+  }
+  if (verdict === 'noAllergies') {
+    return (
+      <StatusCard
+        isProminent
+        {...VERDICT_STYLES.noAllergies}
+        title={t('scanner.verdicts.noAllergies')}
+        description={t('scanner.result.noAllergies', { name })}
+        onPress={() => navigation.navigate('EditAllergy', { childId })}
+      />
+    );
+  }
   return (
-    <StatusCard
-      isProminent
-      {...VERDICT_STYLES[level]}
-      title={t(`scanner.verdicts.${level}`, { allergens: formatAllergenList([allergen]) })}
-      description={joinDetails(
-        profile.child.name,
-        allergy && formatSeverity(allergy).toLowerCase(),
-        allergy?.confirmed === false && t('scanner.result.unconfirmed'),
-        formatWarningCause(warning),
-        result.labels.length > 1 && t(`scanner.result.sources.${source}`)
-      )}
-    />
+    verdict === 'noMatch' && (
+      <StatusCard
+        isProminent
+        {...VERDICT_STYLES.noMatch}
+        title={t('scanner.result.noMatch', { name })}
+        description={t('scanner.result.checkedFor', {
+          allergens: formatAllergenList(profile.allergies),
+        })}
+      />
+    )
   );
 }
 
-/** The verdict for one child: each warning, and each limitation of the check. */
-export function VerdictCards({ result, profile }: VerdictCardsProps): ReactNode {
+interface VerdictCardsProps {
+  /** The chosen child's result first. */
+  childResults: ChildResult[];
+  /** Rendered directly below the red and amber cards. */
+  children?: ReactNode;
+}
+
+/** Every child's warnings, worst first, with the chosen child's verdict and each limitation. */
+export function VerdictCards({ childResults, children }: VerdictCardsProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { verdict, warnings, insufficientLabel, unrecognizedIngredients } = result;
-  const { id: childId, name } = profile.child;
+  const [chosenResult] = childResults;
+  if (!chosenResult) {
+    return null;
+  }
+  const { labels, unrecognizedIngredients } = chosenResult.result;
+  const warnings = listFamilyWarnings(childResults);
+  const renderWarning = (familyWarning: FamilyWarning): ReactNode => (
+    <WarningCard
+      key={`${familyWarning.profile.child.id} ${getAllergenId(familyWarning.allergy)}`}
+      {...familyWarning}
+      showsOrigin={labels.length > 1}
+    />
+  );
 
   return (
     <>
-      {warnings.map(warning => (
-        <ScanWarningCard
-          key={getAllergenId(warning.allergen)}
-          warning={warning}
-          result={result}
-          profile={profile}
-        />
-      ))}
-      {insufficientLabel?.insufficientReason && (
-        <StatusCard
-          isProminent={verdict === 'insufficientData'}
-          {...VERDICT_STYLES.insufficientData}
-          title={t('scanner.verdicts.insufficientData')}
-          description={t(`scanner.result.insufficient.${insufficientLabel.insufficientReason}`, {
-            name,
-            allergens: formatAllergenList(insufficientLabel.unmatchableAllergens),
-          })}
-        />
-      )}
-      <IncompleteAllergiesNotice profiles={[profile]} />
-      {verdict === 'noAllergies' && (
-        <StatusCard
-          isProminent
-          {...VERDICT_STYLES.noAllergies}
-          title={t('scanner.verdicts.noAllergies')}
-          description={t('scanner.result.noAllergies', { name })}
-          onPress={() => navigation.navigate('EditAllergy', { childId })}
-        />
-      )}
-      {verdict === 'noMatch' && (
-        <StatusCard
-          isProminent
-          {...VERDICT_STYLES.noMatch}
-          title={t('scanner.result.noMatch', { name })}
-          description={t('scanner.result.checkedFor', {
-            allergens: formatAllergenList(profile.allergies),
-          })}
-        />
-      )}
+      {warnings.filter(({ warning }) => warning.kind !== 'worthChecking').map(renderWarning)}
+      <SuspectedFoodNotices suspects={childResults.flatMap(({ suspects }) => suspects)} />
+      {children}
+      <ChildVerdictCard {...chosenResult} />
+      <IncompleteAllergiesNotice profiles={childResults.map(({ profile }) => profile)} />
+      <DiaryErrorNotice />
+      {warnings.filter(({ warning }) => warning.kind === 'worthChecking').map(renderWarning)}
       {unrecognizedIngredients.length > 0 && (
         <StatusCard
-          tone='info'
-          icon='help-circle-outline'
+          {...VERDICT_STYLES.unrecognized}
           title={t('scanner.result.unrecognized')}
           description={formatList(unrecognizedIngredients)}
         />

@@ -1,16 +1,20 @@
 import type { IconName } from '@/components/atomic/AppIcon';
-import type { ScanVerdict } from '@/schemas/scan';
+import type { Finding } from '@/presenters/scannerText';
 import type { Tone } from '@/styles/theme';
 
 export const VERDICT_STYLES: Record<
-  ScanVerdict,
+  Finding['kind'],
   { tone: Exclude<Tone, 'primary'>; icon: IconName }
 > = {
   contains: { tone: 'danger', icon: 'alert-octagon' },
   mayContain: { tone: 'warning', icon: 'alert-outline' },
-  possible: { tone: 'warning', icon: 'magnify' },
+  maySay: { tone: 'warning', icon: 'help-rhombus-outline' },
+  worthChecking: { tone: 'plain', icon: 'magnify' },
+  suspected: { tone: 'warning', icon: 'notebook-outline' },
   insufficientData: { tone: 'infoSolid', icon: 'file-question-outline' },
   incompleteAllergies: { tone: 'info', icon: 'cloud-alert-outline' },
+  unconfirmed: { tone: 'info', icon: 'barcode' },
+  unrecognized: { tone: 'info', icon: 'help-circle-outline' },
   noAllergies: { tone: 'info', icon: 'account-question-outline' },
   noMatch: { tone: 'neutral', icon: 'text-search' },
   pending: { tone: 'infoOutlined', icon: 'timer-sand' },

@@ -1,8 +1,16 @@
 import * as fc from 'fast-check';
 
-import { expandUpcE, extractBarcode, parseBarcode } from '@/domain/scanner/barcode';
+import {
+  expandUpcE,
+  extractBarcode,
+  isAmbiguousBarcode,
+  listLookupCodes,
+  parseBarcode,
+} from '@/domain/scanner/barcode';
 
 const EAN_13 = '2000000001012';
+/** Valid as EAN-8 and as UPC-E. */
+const DUAL_CODE = '01234565';
 
 describe('parseBarcode', () => {
   test.each([
@@ -86,4 +94,34 @@ describe('extractBarcode', () => {
       expect(extractBarcode({ format: 'matrix', data })).toBeNull();
     }
   );
+});
+
+describe('listLookupCodes', () => {
+  test.each([
+    ['a camera’s EAN-8', false, [DUAL_CODE]],
+    ['a camera’s UPC-E', true, [DUAL_CODE, '012345000065']],
+    ['a typed code', null, [DUAL_CODE, '012345000065']],
+  ])('lists the forms of %s', (_description, isUpcE, expected) => {
+    expect(listLookupCodes({ barcode: DUAL_CODE, isUpcE })).toEqual(expected);
+  });
+});
+
+describe('isAmbiguousBarcode', () => {
+  test.each([
+    ['2000000001012', false, true],
+    ['2900000000001', false, true],
+    ['0200000000004', false, true],
+    ['0400000000008', false, true],
+    ['20000011', false, true],
+    [DUAL_CODE, false, true],
+    [DUAL_CODE, null, true],
+    ['11234562', null, true],
+    ['11234562', false, false],
+    [DUAL_CODE, true, false],
+    ['04252614', null, false],
+    ['0012345678905', false, false],
+    ['9520000000004', null, false],
+  ])('for %s with isUpcE=%s is %s', (barcode, isUpcE, expected) => {
+    expect(isAmbiguousBarcode({ barcode, isUpcE })).toBe(expected);
+  });
 });

@@ -1,10 +1,11 @@
-import { checkScan, readScan } from '@/domain/scanner/checkScan';
+import { checkScan } from '@/domain/scanner/checkScan';
+import { readScan } from '@/domain/scanner/readScan';
 import {
   applyLookup,
   createManualScan,
-  createPendingScan,
+  createBarcodeScan,
   getEarlierDataInstant,
-  type Product,
+  type ListedProduct,
   type ScanFields,
 } from '@/domain/scanner/scanFields';
 import type { Allergen } from '@/schemas/allergenKeys';
@@ -14,7 +15,7 @@ import { createCommonAllergen, createCustomAllergen } from '../foods/createAller
 
 const NOW = new Date('2027-01-09T10:00:00.000Z');
 const LATER = new Date('2027-02-01T10:00:00.000Z');
-const BARCODE = SAMPLE_BARCODES.notFound;
+const CODE = { barcode: SAMPLE_BARCODES.notFound, isUpcE: false };
 const ALLERGEN_FREE_INGREDIENTS = 'Potatoes, sunflower oil, salt.';
 const UNREADABLE_INGREDIENTS = 'Wh3qt fl0vr, svgqr, pq1m 0i1, xkcd rnrn';
 const MILK_PROFILE = createProfile(createCommonAllergen('milk'));
@@ -23,8 +24,8 @@ function createProfile(...allergies: Allergen[]) {
   return { allergies, isAllergyListIncomplete: false };
 }
 
-function createResolvedScan(fields: Partial<Product>, earlierScan: ScanFields | null = null) {
-  const pendingScan = createPendingScan(BARCODE, earlierScan, MILK_PROFILE, NOW);
+function createResolvedScan(fields: Partial<ListedProduct>, earlierScan: ScanFields | null = null) {
+  const pendingScan = createBarcodeScan(CODE, earlierScan, MILK_PROFILE, NOW);
   return applyLookup(pendingScan, buildProduct(fields), MILK_PROFILE, NOW);
 }
 
@@ -118,8 +119,8 @@ describe('a repeated scan', () => {
   });
 
   test('keeps the original lookup instant of data that is copied twice', () => {
-    const secondScan = createPendingScan(BARCODE, createResolvedScan({}), MILK_PROFILE, LATER);
-    const thirdScan = createPendingScan(BARCODE, secondScan, MILK_PROFILE, LATER);
+    const secondScan = createBarcodeScan(CODE, createResolvedScan({}), MILK_PROFILE, LATER);
+    const thirdScan = createBarcodeScan(CODE, secondScan, MILK_PROFILE, LATER);
 
     expect(getEarlierDataInstant(thirdScan)).toBe(NOW.toISOString());
   });

@@ -1,4 +1,4 @@
-import { listScanFindings, resolveWarningReason } from '@/domain/scanner/scanFindings';
+import { groupWarningsByKind, resolveWarningReason } from '@/domain/scanner/scanFindings';
 
 import { createCommonAllergen } from '../foods/createAllergen';
 
@@ -6,22 +6,16 @@ const MILK = createCommonAllergen('milk');
 const EGG = createCommonAllergen('egg');
 const SOY = createCommonAllergen('soy');
 
-test('groups the allergens of a summary by warning level', () => {
-  const warnings = [
-    { allergen: EGG, level: 'contains' },
-    { allergen: MILK, level: 'mayContain' },
-    { allergen: SOY, level: 'mayContain' },
-  ];
-
-  expect(listScanFindings({ verdict: 'contains', warnings })).toEqual([
-    { verdict: 'contains', allergens: [EGG] },
-    { verdict: 'mayContain', allergens: [MILK, SOY] },
+test('groups allergens by warning kind, the most serious first', () => {
+  const groups = groupWarningsByKind([
+    { allergen: MILK, kind: 'maySay' },
+    { allergen: EGG, kind: 'contains' },
+    { allergen: SOY, kind: 'maySay' },
   ]);
-});
 
-test('returns the verdict of a summary without warnings', () => {
-  expect(listScanFindings({ verdict: 'insufficientData', warnings: [] })).toEqual([
-    { verdict: 'insufficientData', allergens: [] },
+  expect(groups).toEqual([
+    { kind: 'contains', allergens: [EGG] },
+    { kind: 'maySay', allergens: [MILK, SOY] },
   ]);
 });
 

@@ -1,0 +1,71 @@
+import { sortBySeverity, type ChildProfile } from '@/domain/children/childProfile';
+import { findSuspectsInLabels } from '@/domain/diary/findSuspects';
+import type { SuspectedFood } from '@/domain/diary/suspectedFoods';
+import { getAllergenId } from '@/schemas/allergenKeys';
+import type { Allergy } from '@/schemas/allergy';
+import type { WarningKind } from '@/schemas/scan';
+
+import { checkScan, type ScanResult, type ScanWarning } from './checkScan';
+import type { LabelItem } from './compareLabels';
+import type { ScanReading } from './readScan';
+import { compareWarningKinds } from './scanFindings';
+
+export interface ChildResult {
+  profile: ChildProfile;
+  result: ScanResult;
+  /** The listed foods that the child's diary suspects. */
+  suspects: SuspectedFood[];
+}
+
+export interface FamilyWarning {
+  profile: ChildProfile;
+  allergy: Allergy;
+  warning: ScanWarning;
+}
+
+export function checkFamily(
+  reading: ScanReading,
+  profiles: ChildProfile[],
+  suspects: SuspectedFood[]
+): ChildResult[] {
+  const labelReadings = reading.labels.map(label => label.reading);
+  const listedSuspects = findSuspectsInLabels(suspects, labelReadings);
+  return profiles.map(profile => ({
+    profile,
+    result: checkScan(reading, profile),
+    suspects: listedSuspects.filter(({ reaction }) => reaction.childId === profile.child.id),
+  }));
+}
+
+/** Returns every child's warnings, ordered by kind and then by the allergy's severity. */
+export function listFamilyWarnings(childResults: ChildResult[]): FamilyWarning[] {
+  const warnings = childResults.flatMap(({ profile, result }) =>
+    result.warnings.flatMap(warning => {
+      const allergy = sortBySeverity(profile.allergies).find(
+        entry => getAllergenId(entry) === getAllergenId(warning.allergen)
+      );
+      return allergy ? { profile, allergy, warning } : [];
+    })
+  );
+  const allergies = sortBySeverity(warnings.map(({ allergy }) => allergy));
+  return warnings.sort(
+    (first, second) =>
+      compareWarningKinds(first.warning.kind, second.warning.kind) ||
+      allergies.indexOf(first.allergy) - allergies.indexOf(second.allergy)
+  );
+}
+
+function isCausedByItem({ allergen, cause, kind }: ScanWarning, item: LabelItem): boolean {
+  return 'allergenKey' in item
+    ? item.allergenKey === allergen.allergenKey && item.type === kind
+    : kind !== 'worthChecking' && (cause ?? '').toLowerCase().includes(item.text.toLowerCase());
+}
+
+/** Returns the kind of the most serious red or amber warning that `item` gives any child. */
+export function findItemWarningKind(
+  item: LabelItem,
+  childResults: ChildResult[]
+): WarningKind | undefined {
+  return listFamilyWarnings(childResults).find(({ warning }) => isCausedByItem(warning, item))
+    ?.warning.kind;
+}

@@ -1,0 +1,5 @@
+export type ProductRoutes = {
+  OurFoods: { childId: string };
+  Product: { childId: string; productId: string };
+  EditProduct: { productId: string };
+};

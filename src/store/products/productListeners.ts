@@ -1,0 +1,80 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { getRefreshCode, isRefreshDue, REFRESH_INTERVAL_MS } from '@/domain/products/refreshRules';
+import { getBackoffMs } from '@/domain/scanner/retryRules';
+import type { Product } from '@/schemas/product';
+
+import { appForegrounded, appStarted, connectionRestored } from '../events';
+import { lookUpBarcode } from '../scanner/lookupThunks';
+import { canRunLookups, type ListenerApi } from '../scanner/scanListeners';
+import { getThrottleDelayMs } from '../scanner/scannerSlice';
+import type { StartListening } from '../types';
+import { refreshProgressed } from './productsSlice';
+import { refreshRequested } from './productThunks';
+
+async function listDueProducts({ getState, extra }: ListenerApi, id?: string): Promise<Product[]> {
+  const products = await extra.recordRepository.listRecords({
+    recordType: 'product',
+    id,
+    order: 'descending',
+  });
+  const now = extra.services.clock.getNow();
+  return products.filter(product =>
+    isRefreshDue(product, getState().settings.productRefreshTimes, now)
+  );
+}
+
+/** Returns false when the lookup failed. A product that was removed or rescanned is skipped. */
+async function refreshWhenAllowed(api: ListenerApi, productId: string): Promise<boolean> {
+  const [product] = await api.pause(listDueProducts(api, productId));
+  const code = product && getRefreshCode(product);
+  if (!code) {
+    return true;
+  }
+  if (!(await api.pause(canRunLookups(api.extra)))) {
+    return false;
+  }
+  const { clock, logger } = api.extra.services;
+  const delayMs = getThrottleDelayMs(api.getState().scanner, REFRESH_INTERVAL_MS, clock.getNow());
+  if (delayMs > 0) {
+    await api.delay(delayMs);
+    return refreshWhenAllowed(api, productId);
+  }
+  const lookup = api.dispatch(lookUpBarcode(code)).catch((error: unknown) => {
+    logger.logError('refreshProducts', error);
+    return 'unavailable';
+  });
+  return (await api.pause(lookup)) !== 'unavailable';
+}
+
+async function refreshDueProducts(api: ListenerApi): Promise<void> {
+  const queue = (await api.pause(listDueProducts(api))).map(product => product.id);
+  let failureCount = 0;
+
+  for (let productId = queue.shift(); productId; productId = queue.shift()) {
+    api.dispatch(refreshProgressed({ dueCount: queue.length + 1, isRefreshing: true }));
+    if (await refreshWhenAllowed(api, productId)) {
+      failureCount = 0;
+      continue;
+    }
+    // At the end of the queue, one failing product cannot starve the rest.
+    queue.push(productId);
+    api.dispatch(refreshProgressed({ dueCount: queue.length, isRefreshing: false }));
+    if (!(await api.pause(canRunLookups(api.extra)))) {
+      return;
+    }
+    await api.delay(getBackoffMs(failureCount));
+    failureCount += 1;
+  }
+  api.dispatch(refreshProgressed({ dueCount: 0, isRefreshing: false }));
+}
+
+export function registerProductListeners(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(appStarted, appForegrounded, connectionRestored, refreshRequested),
+    effect: (_action, api) => {
+      api.cancelActiveListeners();
+      return refreshDueProducts(api);
+    },
+  });
+}
