@@ -1,6 +1,11 @@
+import { selectOwnedRecords } from '@/database/ownedRecords';
 import { findIdSourceOwner } from '@/domain/records/derivedIds';
 import { mapPhotoName } from '@/domain/records/recordReferences';
-import { groupDeletions, type ImportPreview } from '@/domain/sync/importPreview';
+import {
+  groupDeletions,
+  type ImportPreview,
+  type OneSidedDeletion,
+} from '@/domain/sync/importPreview';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
@@ -35,6 +40,21 @@ function addRecord(preview: ImportPreview, record: StoredRecord): void {
   } else if (!getRecordRules(recordType).isDisposable) {
     preview.addedCounts[recordType] = (preview.addedCounts[recordType] ?? 0) + 1;
   }
+}
+
+/** A removal also covers the owned records that the backup's device never received. */
+function groupRemovals(
+  { database }: TransferContext,
+  records: StoredRecord[]
+): Promise<OneSidedDeletion[]> {
+  return Promise.all(
+    groupDeletions(records).map(async ({ record }) => ({
+      record,
+      ownedRecords: await database.runExclusive(connection =>
+        selectOwnedRecords(connection, record.id)
+      ),
+    }))
+  );
 }
 
 /** Compares `backup` with this device, one entry at a time, without changing anything. */
@@ -92,7 +112,10 @@ export async function previewImport(
     restoredIds.has(record.id) || mergedChildIds.includes(findIdSourceOwner(record) ?? '');
   return {
     ...preview,
-    deletedInBackup: groupDeletions(removedRecords.filter(record => !isRelocated(record))),
+    deletedInBackup: await groupRemovals(
+      context,
+      removedRecords.filter(record => !isRelocated(record))
+    ),
     deletedOnDevice: groupDeletions(deletedRecords),
   };
 }
