@@ -3,6 +3,17 @@ import { defineScenes } from '../support/scenes';
 defineScenes('onboarding', [
   { name: 'welcome', dataSet: 'freshInstall', expectedText: 'I understand', isFilled: true },
   {
+    name: 'welcome-icloud',
+    dataSet: 'freshInstall',
+    navigate: app =>
+      app.page.evaluate(() => {
+        Object.assign(pipkinPreview.services.cloud, { id: 'iCloud', signIn: undefined });
+        return pipkinPreview.restartApp();
+      }),
+    expectedText: 'Sync with iCloud Drive',
+    isFilled: true,
+  },
+  {
     name: 'first-child',
     dataSet: 'freshInstall',
     navigate: app => app.pressButton('I understand'),

@@ -1,10 +1,8 @@
-import { buildDelete } from '@/domain/records/recordChanges';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import {
   completeFirstSync,
   enableSync,
-  exportBackup,
-  openBackup,
   openSync,
   receiveVersions,
   restoreFrom,
@@ -14,7 +12,6 @@ import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { SAMPLE_PHOTO_URIS } from '../../../dev/fixtures/photos';
-import { createSyncDevice } from '../../support/syncDevice';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
 
@@ -47,6 +44,14 @@ async function stallUpload(app: AppDriver) {
     const { createFile } = store;
     store.createFile = (name, bytes) =>
       account!.files.size < 60 ? createFile(name, bytes) : new Promise(() => undefined);
+  });
+  await enableSync(app);
+}
+
+async function failFirstSync(app: AppDriver) {
+  await app.page.evaluate(() => {
+    pipkinPreview.services.cloud.store.listFiles = () =>
+      Promise.reject(new Error('Simulated timeout'));
   });
   await enableSync(app);
 }
@@ -102,20 +107,13 @@ defineScenes('sync', [
     navigate: async app => {
       await completeFirstSync(app);
       await app.setDeviceState({ isOnline: false });
-      await returnToForeground(app);
     },
     expectedText: 'Offline',
   },
   {
     name: 'failed',
     dataSet: 'childrenOnly',
-    navigate: async app => {
-      await app.page.evaluate(() => {
-        pipkinPreview.services.cloud.store.listFiles = () =>
-          Promise.reject(new Error('Simulated timeout'));
-      });
-      await enableSync(app);
-    },
+    navigate: failFirstSync,
     expectedText: /^Sync didn’t finish/,
   },
   {
@@ -217,62 +215,52 @@ defineScenes('sync', [
     expectedText: 'No children found in this account',
   },
   {
-    name: 'backup',
+    name: 'sign-in-again',
     dataSet: 'childrenOnly',
-    navigate: openBackup,
-    expectedText: 'A copy you keep',
+    navigate: async app => {
+      await completeFirstSync(app);
+      await app.page.evaluate(() => {
+        pipkinPreview.services.cloud.account = null;
+      });
+      await returnToForeground(app);
+    },
+    expectedText: 'Sign in again',
+  },
+  {
+    name: 'home-overdue',
+    dataSet: 'childrenOnly',
+    navigate: async app => {
+      await failFirstSync(app);
+      await app.getText(/^Sync didn’t finish/).waitFor();
+      await app.pressButton('Back');
+      await app.setDeviceState({ clockOffsetMs: 2 * millisecondsInDay });
+      await returnToForeground(app);
+    },
+    expectedText: 'Sync hasn’t worked for over a day',
+  },
+  {
+    name: 'missing-data',
+    dataSet: {
+      changes: [
+        buildChild('Ada', { allergyIds: ['ada-milk'] }),
+        buildReaction('ada', { id: 'rash', photoNames: ['rash.arm.jpg', 'rash.leg.jpg'] }),
+      ],
+    },
+    navigate: enableSync,
+    expectedText: 'Some records are missing',
     isFilled: true,
   },
   {
-    name: 'backup-progress',
-    dataSet: 'childrenOnly',
+    name: 'restore-unfinished',
+    dataSet: { changes: [] },
     navigate: async app => {
       await app.page.evaluate(() => {
-        pipkinPreview.services.backupFiles.shareFile = (_name, writeContent) =>
-          writeContent(() => new Promise(() => undefined));
+        const { cloud } = pipkinPreview.services;
+        cloud.account!.writeFile('child.ada.ada.json', new Uint8Array());
+        cloud.unavailableNamePattern = /^child/;
       });
-      await openBackup(app);
-      await app.pressButton('Export a backup');
+      await restoreFrom(app, 'Google Drive');
     },
-    expectedText: 'Making your backup…',
-  },
-  {
-    name: 'backup-refused',
-    dataSet: 'childrenOnly',
-    navigate: async app => {
-      await openBackup(app);
-      await app.pressButton(/^Restore from a backup file/);
-    },
-    expectedText: 'That isn’t a Pipkin backup',
-  },
-  {
-    name: 'backup-kept-child',
-    dataSet: { changes: [buildChild('Ada')] },
-    navigate: async app => {
-      const otherPhone = await createSyncDevice(undefined, [buildChild('Ada'), buildDelete('ada')]);
-      await app.page.evaluate(
-        bytes => {
-          pipkinPreview.services.backupFiles.file.bytes = Uint8Array.from(bytes);
-        },
-        [...(await otherPhone.exportBackup())]
-      );
-      await openBackup(app);
-      await app.pressButton(/^Restore from a backup file/);
-    },
-    expectedText: 'Keep Ada?',
-    isFilled: true,
-  },
-  {
-    name: 'backup-deleted-child',
-    dataSet: { changes: [buildChild('Ada')] },
-    navigate: async app => {
-      await exportBackup(app);
-      for (const name of ['Back', 'Back', /^Edit Ada/, 'Delete Ada', 'Delete']) {
-        await app.pressButton(name);
-      }
-      await restoreFrom(app, 'a backup file');
-    },
-    expectedText: 'Bring Ada back?',
-    isFilled: true,
+    expectedText: 'Your restore hasn’t finished',
   },
 ]);

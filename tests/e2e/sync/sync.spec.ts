@@ -69,6 +69,9 @@ for (const [source, saveCopy] of [
     await app.pressButton('Reset');
     await app.pressButton('I understand');
     await restoreFrom(app, source);
+    if (source === 'a backup file') {
+      await app.pressButton('Restore this backup');
+    }
 
     await expect(app.getHeading('Ada')).toBeVisible();
     await expect(app.getText('Milk')).toBeVisible();
