@@ -4,7 +4,7 @@ import { matchFoods } from '@/domain/foods/matchFoods';
 import { adaptRecipe as applyChoices } from '@/domain/recipes/adaptRecipe';
 import { extractRecipe as extractPageRecipe } from '@/domain/recipes/extraction/extractRecipe';
 import { toRecipeText } from '@/domain/recipes/extraction/toRecipeText';
-import { cleanLine } from '@/domain/recipes/parseRecipeText';
+import { cleanLine } from '@/domain/recipes/splitSourceLines';
 import { joinSegments } from '@/domain/recipes/textEdits';
 
 import { checkText, getSuggestions } from '../unit/domain/recipes/swapFixtures';

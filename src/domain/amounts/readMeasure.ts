@@ -27,6 +27,8 @@ const NUMBER_WORDS: Record<string, number> = {
   dozen: 12,
 };
 
+const REMAINDER_UNITS: Partial<Record<Unit, Unit>> = { lb: 'oz', kg: 'g' };
+
 // Every pattern is sticky and every quantifier is bounded, so a read takes constant time.
 const FRACTION = '(?:\\d{1,2} ?[/⁄] ?\\d{1,2}(?!\\d)|[¼-¾⅐-⅞])';
 const FRACTION_PATTERN = new RegExp(
@@ -148,20 +150,23 @@ function readRange(text: string, lower: ReadResult<Measure>): ReadResult<Measure
   };
 }
 
-/** Adds the ounces of "1 lb 2 oz" to `pounds`. */
-function readOunces(text: string, pounds: ReadResult<Measure>): ReadResult<Measure> | null {
-  const { quantity, unit } = pounds.value;
-  const ounces =
-    unit === 'lb' ? readSimpleMeasure(text, skipPattern(SPACE_PATTERN, text, pounds.end)) : null;
-  if (ounces?.value.unit !== 'oz') {
+/** Adds the second measure of "1 lb 2 oz" or "1 kg 200 g" to `first`. */
+function readRemainder(text: string, first: ReadResult<Measure>): ReadResult<Measure> | null {
+  const { quantity, unit } = first.value;
+  const smallerUnit = unit && REMAINDER_UNITS[unit];
+  const second =
+    smallerUnit && readSimpleMeasure(text, skipPattern(SPACE_PATTERN, text, first.end));
+  if (!second || second.value.unit !== smallerUnit) {
     return null;
   }
-  const addend = (ounces.value.quantity * getUnitSize('oz')) / getUnitSize(unit);
-  return { value: { quantity: quantity + addend, quantityMax: null, unit }, end: ounces.end };
+  const addend = (second.value.quantity * getUnitSize(smallerUnit)) / getUnitSize(unit);
+  return addend < 1
+    ? { value: { quantity: quantity + addend, quantityMax: null, unit }, end: second.end }
+    : null;
 }
 
 /** Reads the measure that starts exactly at `index` of a whitespace-normalized `text`. */
 export function readMeasure(text: string, index: number): ReadResult<Measure> | null {
   const first = readSimpleMeasure(text, index);
-  return first && (readRange(text, first) ?? readOunces(text, first) ?? first);
+  return first && (readRange(text, first) ?? readRemainder(text, first) ?? first);
 }

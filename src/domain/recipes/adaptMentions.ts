@@ -70,12 +70,16 @@ function narrowParts(
   }, parts);
 }
 
+function getTextAfter(text: string, index: number): string {
+  return text.slice(index, index + SENTENCE_WINDOW_LENGTH);
+}
+
 function getSentence(text: string, index: number): string {
   const textBefore = text
     .slice(Math.max(0, index - SENTENCE_WINDOW_LENGTH), index)
     .split(/[.;!] /)
     .pop();
-  return `${textBefore}${text.slice(index, index + SENTENCE_WINDOW_LENGTH).split(/[.;!] /)[0]}`.toLowerCase();
+  return `${textBefore}${getTextAfter(text, index).split(/[.;!] /)[0]}`.toLowerCase();
 }
 
 export function createPartUse(
@@ -111,7 +115,7 @@ export function createPartUse(
 /** Returns true when the food only describes another noun: "butter mixture", "yogurt dressing". */
 export function isAttributive({ text, mention }: PartUse): boolean {
   const [, separator, nextWord = ''] =
-    /^([-/ ])([a-z]+)/i.exec(text.slice(mention.match.span.end)) ?? [];
+    /^([-/ ])([a-z]+)/i.exec(getTextAfter(text, mention.match.span.end)) ?? [];
   return separator === ' '
     ? COMPONENT_NOUNS.has(toSingular(nextWord.toLowerCase())) && nextWord !== 'in'
     : separator !== undefined;
@@ -203,8 +207,11 @@ function rewriteButtering({ text, mention }: PartUse, name: string): TextEdit | 
     /(?:^|[.;:!] |ly |\b(?:then|first|now),? )$/i.test(
       text.slice(Math.max(0, span.start - SENTENCE_WINDOW_LENGTH), span.start)
     ) &&
-    /^ (?!mixture|is|should|will|can)/.test(text.slice(span.end));
-  if (!isCommand && !(mention.name === 'butter' && /^ (?:the|an?) /.test(text.slice(span.end)))) {
+    /^ (?!mixture|is|should|will|can)/.test(getTextAfter(text, span.end));
+  if (
+    !isCommand &&
+    !(mention.name === 'butter' && /^ (?:the|an?) /.test(getTextAfter(text, span.end)))
+  ) {
     return mention.name === 'buttered'
       ? { ...span, text: `coated (with ${name})`, mark: 'changed' }
       : null;

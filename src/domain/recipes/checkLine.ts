@@ -61,19 +61,16 @@ export function checkHeading(line: RecipeLine, scope: RecipeScope): CheckedLine 
   const isDishName = lineClass === 'title' ? !isInferred : /^(?:for the|makes) /i.test(text);
   const isUnaccounted = (warning: LineWarning): boolean =>
     isDefinite(warning) && !scope.listedAllergyIds.has(getAllergyId(warning));
+  // Layout is weak evidence: what looks like a title or a heading may be an ingredient.
+  const canBeIngredient = !isDishName && (lineClass !== 'title' || analysis.matches.length === 1);
   const warnedMatches = mentions
-    .filter(({ reference, warnings, match, name }) => {
-      if (reference.kind !== 'made') {
-        return reference.kind === 'unlisted' && (!isDishName || warnings.some(isUnaccounted));
-      }
-      // Layout is weak evidence: "Puff pastry" above some flour may still be an ingredient.
-      const canBeIngredient =
-        isInferred &&
-        name.length === text.length &&
-        isIngredientFood(match.key, name) &&
-        !COMPONENT_NOUNS.has(toSingular(name));
-      return canBeIngredient || (reference.isSoldReadyMade && warnings.some(isUnaccounted));
-    })
+    .filter(({ reference, warnings, match, name }) =>
+      reference.kind === 'made'
+        ? (reference.isSoldReadyMade ||
+            (isInferred && canBeIngredient && isIngredientFood(match.key, name))) &&
+          warnings.some(isUnaccounted)
+        : reference.kind === 'unlisted' && (canBeIngredient || warnings.some(isUnaccounted))
+    )
     .map(mention => mention.match);
   const warnings = findWarnings({ ...analysis, matches: warnedMatches }, scope.profiles).filter(
     warning => !isDishName || isUnaccounted(warning)
@@ -94,11 +91,12 @@ export function checkHeading(line: RecipeLine, scope: RecipeScope): CheckedLine 
 /** A step warns about the foods that are neither listed nor made from the list. */
 export function checkStep(line: RecipeLine, scope: RecipeScope, isScaled: boolean): CheckedLine {
   const { text, analysis } = line;
+  const foodEnds = new Set(analysis.matches.map(match => match.span.end));
   const whites =
     text.includes('whites') && scope.listedKeys.has('egg')
       ? [...text.matchAll(EGG_WHITES_PATTERN)]
           // "Spring onion whites" follows a food.
-          .filter(({ index }) => !analysis.matches.some(match => match.span.end === index - 1))
+          .filter(({ index }) => !foodEnds.has(index - 1))
           .map(({ 0: word, index }) =>
             createFoodMatch('eggWhite', { start: index, end: index + word.length })
           )
@@ -164,7 +162,11 @@ export function checkIngredient(
     scope
   );
   const matches = [...analysis.matches.filter(isOwnFood), ...getUnlistedMatches(mentions)];
-  const warnings = findWarnings({ ...analysis, matches }, scope.profiles);
+  // Most lines are one part, which has already been checked.
+  const onlyPart = parts.find(
+    part => part.end - part.start === text.length && part.analysis.matches.length === matches.length
+  );
+  const warnings = onlyPart?.warnings ?? findWarnings({ ...analysis, matches }, scope.profiles);
   const uncheckedReason = getUncheckedReason(line, parts, scope);
   const swaps = parts
     .filter(part => part.warnings.length > 0)

@@ -46,6 +46,7 @@ const PURPOSE_HEADING_PATTERN = /^(?:for|to) [^,:]+[^.!,:]$/i;
 /** Captures the first word after any adverb, and the word after that. */
 const OPENING_PATTERN = /^(?:\w+ly,? )?([a-zé-]+),? (\S+)/i;
 const PROSE_WORD_PATTERN = / (?:the|until|minutes|into|oven|in a|you)\b/i;
+const MEASURE_PATTERN = /\d ?(?:k?g|ml|tbsp|tsp|cups?|oz|eggs?)\b/i;
 const BRACKET_PATTERN = /\([^()]*\)/g;
 
 function countWords(text: string): number {
@@ -95,7 +96,11 @@ function getLineForm(
   if (NOTES_MARKER_PATTERN.test(text)) {
     return 'notesMarker';
   }
-  if (!amount && isHeading(text, MARKDOWN_HEADING_PATTERN.test(line))) {
+  if (
+    !amount &&
+    !MEASURE_PATTERN.test(text) &&
+    isHeading(text, MARKDOWN_HEADING_PATTERN.test(line))
+  ) {
     return 'heading';
   }
   if (isSentence(text)) {

@@ -1,3 +1,5 @@
+import { getSourceKeys } from '@/domain/foods/foodGraph';
+
 import { isProse } from './classifyLine';
 import { collectListedKeys, findOutputs, isIngredientFood, isKindOfAny } from './listedFoods';
 import type { SourceLine } from './splitSourceLines';
@@ -64,7 +66,7 @@ function getSubject({ text, analysis }: SourceLine, linesBelow: SourceLine[]): S
       ? namedFoods.some(({ key }) => listedKeys.has(key))
       : foodsBelow.some(({ key }) => isKindOfAny(key, [head.key]));
   const isIngredient = analysis.isRecognized && isIngredientFood(head.key, name);
-  if (isRepeated && !(isIngredient && / and [a-z]/.test(text))) {
+  if (isRepeated) {
     return 'summary';
   }
   if (
@@ -72,6 +74,10 @@ function getSubject({ text, analysis }: SourceLine, linesBelow: SourceLine[]): S
     !isKindOfAny(head.key, FACTORY_KEYS)
   ) {
     return isIngredient ? 'component' : 'summary';
+  }
+  const listedSourceKeys = getSourceKeys(head.key).filter(key => listedKeys.has(key));
+  if (name.includes(' ') && listedSourceKeys.length > 1) {
+    return 'component';
   }
   return isIngredient ? 'ingredient' : 'other';
 }
@@ -154,7 +160,7 @@ export function isPlainHeading(
   if (
     isPlainItem ||
     text.length > MAX_HEADING_LENGTH ||
-    /[,:]| or /.test(text) ||
+    /[,:]| or | and [a-z]+$/.test(text) ||
     INGREDIENT_WORDING_PATTERN.test(line.text)
   ) {
     return false;

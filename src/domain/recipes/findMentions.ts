@@ -107,7 +107,8 @@ function isVerb(name: string, context: Context, isAfterFood: boolean): boolean {
 
 function isEquipment(name: string, { wordsBefore, nextWord }: Context): boolean {
   // In "Butter pan" and "flour board" the food goes onto the equipment.
-  const isCoating = /^(?:butter|flour)/.test(name) && nextWord !== 'knife';
+  const isCoating =
+    /^(?:butter|flour)/.test(name) && nextWord !== 'knife' && wordsBefore.at(-1) !== 'a';
   return (
     (EQUIPMENT_NOUNS.has(toSingular(nextWord)) && !isCoating) ||
     (FREQUENT_VERBS.has(name) && MATERIAL_WORDS.has(wordsBefore.at(-1) ?? ''))

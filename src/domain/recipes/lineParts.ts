@@ -35,6 +35,10 @@ export interface LineReading {
 type PartRange = Pick<LinePart, 'start' | 'end' | 'foods'>;
 
 const REMARK_PATTERN = /\((?!plus |\+)[^)]*\)*/gi;
+/** A longer line is not one ingredient. It gets its warnings, but no substitute. */
+const MAX_LINE_LENGTH = 500;
+/** Follows an amount that names no food, in masked text. */
+const BARE_AMOUNT_END_PATTERN = /^(?: (?:extra|more|beaten|\w+ed))*(?:$|[,;)]| ?\()/i;
 const LOOKAHEAD_LENGTH = 16;
 
 export function isInside(span: TextSpan, outer: TextSpan): boolean {
@@ -123,12 +127,17 @@ function repeatOmittedFoods(foods: FoodMatch[], maskedText: string): FoodMatch[]
     const repetitions = conjunctions
       .slice(0, gapEnd === undefined ? undefined : -1)
       .flatMap(({ start, end }) => {
-        const amount = /plus|\+|and/i.test(gap.slice(start, end)) && readAmount(gap, end);
-        const offset = food.span.end + (amount ? amount.end : 0);
-        const isBare =
-          amount &&
-          /^(?: (?:extra|more|beaten|\w+ed))*(?:$|[,;)]| \()/i.test(gap.slice(amount.end));
-        return isBare ? { ...food, span: { start: offset, end: offset } } : [];
+        const words = gap.slice(start, end);
+        const amountEnd = readAmount(gap, end)?.end ?? (words.includes('another') ? end : null);
+        if (
+          amountEnd === null ||
+          !/plus|\+|and/i.test(words) ||
+          !BARE_AMOUNT_END_PATTERN.test(gap.slice(amountEnd))
+        ) {
+          return [];
+        }
+        const offset = food.span.end + amountEnd;
+        return { ...food, span: { start: offset, end: offset } };
       });
     return [food, ...repetitions];
   });
@@ -179,6 +188,10 @@ function findLabel({ text, matches }: TextAnalysis): string {
 /** Splits an ingredient line into its parts. */
 export function readLineParts(line: RecipeLine, kitchen: Kitchen): LineReading {
   const { text } = line;
+  if (text.length > MAX_LINE_LENGTH) {
+    const part = { ...line.ingredient, start: 0, end: text.length, foods: [], purposes: [] };
+    return { analysis: line.analysis, label: '', parts: [part] };
+  }
   const analysis = addOmittedNouns(line.analysis, kitchen);
   const label = findLabel(analysis);
   const matches = analysis.matches.filter(match => match.span.start >= label.length);

@@ -1,4 +1,5 @@
 import { getAncestorKeys, getSourceKeys } from '@/domain/foods/foodGraph';
+import { memoize } from '@/domain/foods/memoize';
 import type { FoodKey, FoodMatch } from '@/domain/foods/types';
 import type { DietaryProfile } from '@/domain/substitutes/types';
 import type { LineWarning } from '@/schemas/swapResult';
@@ -53,7 +54,7 @@ export interface RecipeScope {
 const PREPARATION_PATTERN = /(?:\b[Mm]ake|\b[Pp]repare|^For) (?:the )?((?:[\w-]+ ?){1,3})/g;
 /** Shows that a step produces the noun: "shape into patties", "until a dough forms", "roll up". */
 const FORMING_PATTERN =
-  /\b(?:form|shape)\b[^.]{0,30} (into (?:[\w-]+ ?){1,3})|\b(\w+ forms)\b|\b(roll) (?:\w+ ){0,2}up\b/gi;
+  /\b(?:form|shape)\b[^.]{0,30} (into (?:[\w-]+ ?){1,3})|\b(\w+ (?:forms|will form))\b|\b(roll) (?:\w+ ){0,2}up\b/gi;
 
 /** `names` are the title, followed by the headings. */
 export function createRecipeScope(
@@ -206,10 +207,13 @@ export function resolveMentions(
   scope: RecipeScope,
   includesAll = false
 ): ResolvedMention[] {
-  const isRelevant = (match: FoodMatch): boolean =>
-    includesAll || findFoodWarnings([match], scope.profiles).length > 0;
+  if (matches.length === 0) {
+    return [];
+  }
+  const getWarnings = memoize((match: FoodMatch) => findFoodWarnings([match], scope.profiles));
+  const isRelevant = (match: FoodMatch): boolean => includesAll || getWarnings(match).length > 0;
   return findMentions(text, matches, scope.listedText, isRelevant).map(mention => {
-    const warnings = findFoodWarnings([mention.match], scope.profiles);
+    const warnings = getWarnings(mention.match);
     return { ...mention, warnings, reference: findReference(mention, warnings, scope) };
   });
 }

@@ -62,6 +62,9 @@ export function splitIngredientList(text: string): string[] {
 
 /** Returns true when punctuation separates at least two foods that each have their own amount. */
 export function isIngredientList(text: string): boolean {
+  if (!/[,;•|][^,;•|\d]*[\d¼-¾⅐-⅞]/.test(text)) {
+    return false;
+  }
   const measuredSegments = findSegments(text)
     .filter(
       ({ start }) =>

@@ -1,18 +1,13 @@
 import { getFoodContents, getQualifiedContents } from '@/domain/foods/foodContents';
-import { isKindOf } from '@/domain/foods/foodGraph';
-import { memoize } from '@/domain/foods/memoize';
+import { getSelfAndAncestorKeys } from '@/domain/foods/foodGraph';
 import { canContainAllergen } from '@/domain/foods/screenFoods';
 import type { FoodKey } from '@/domain/foods/types';
 
 import { FREE_FROM_ADDITIONS, FREE_FROM_CLAIMS, FREE_FROM_FOOD_KEYS } from './products/freeFrom';
 import type { DietaryProfile, SubstituteRule } from './types';
 
-/** The second argument is the cleared keys, joined with commas. */
-const getClearedContents = memoize((key: FoodKey) =>
-  memoize((keyList: string) =>
-    getQualifiedContents(key, { clearedKeys: keyList.split(',') as FoodKey[], imitatedKeys: [] })
-  )
-);
+/** Bounded by the catalog's names. Reusing a product reuses its screening. */
+const rulesByName = new Map<string, SubstituteRule>();
 
 /**
  * Returns a rule for the shop's free-from version of the food with `key`, such as "milk-free stock
@@ -23,7 +18,7 @@ export function createFreeFromRule(
   name: string,
   profiles: DietaryProfile[]
 ): SubstituteRule | null {
-  if (!FREE_FROM_FOOD_KEYS.some(groupKey => isKindOf(key, groupKey))) {
+  if (!getSelfAndAncestorKeys(key).some(groupKey => FREE_FROM_FOOD_KEYS.includes(groupKey))) {
     return null;
   }
   const allergies = profiles.flatMap(profile => profile.allergies);
@@ -40,15 +35,17 @@ export function createFreeFromRule(
     claim => foodClaims.includes(claim) || addedKeys.includes(claim.clearedKey)
   );
   const clearedKeys = claims.map(claim => claim.clearedKey);
-  return {
+  const productName = `${claims.map(claim => claim.text).join(', ')} ${name}`;
+  const cacheKey = `${key}:${productName}`;
+  const rule: SubstituteRule = rulesByName.get(cacheKey) ?? {
     product: {
       id: 'free-from',
-      name: `${claims.map(claim => claim.text).join(', ')} ${name}`,
+      name: productName,
       ingredientKeys: [],
       possibleKeys: [...FREE_FROM_ADDITIONS, ...addedKeys].filter(
         addedKey => !clearedKeys.includes(addedKey)
       ),
-      contents: getClearedContents(key)(clearedKeys.join()),
+      contents: getQualifiedContents(key, { clearedKeys, imitatedKeys: [] }),
       isShopBought: true,
       preparationWords: ['crushed', 'toasted', 'sliced', 'cubed', 'crumbled', 'thawed', 'cooked'],
     },
@@ -56,4 +53,6 @@ export function createFreeFromRule(
     texture: [9, 'use it in the same way'],
     amount: 'listed',
   };
+  rulesByName.set(cacheKey, rule);
+  return rule;
 }

@@ -48,14 +48,14 @@ const DISH_ROLE_PATTERNS: RolePatterns = {
     /\b(?:devill?ed|scotch eggs?|egg (?:salad|mayo\w*|sandwich\w*|curry)|boiled eggs?|ni[cç]oise|potato salad)\b/i,
   coating: /\b(?:coating|breading|breaded|schnitzel|katsu|nugget|goujon)s?\b/i,
   custard:
-    /\b(?:custard|cheesecake|curd|ice cream|br[uû]l[eé]e|flan|carbonara|(?:pumpkin|pecan|lime) pie)s?\b/i,
+    /\b(?:custard|bread (?:and butter )?pudding|cheesecake|curd|ice cream|br[uû]l[eé]e|flan|carbonara|(?:pumpkin|pecan|lime) pie)s?\b/i,
   eggDish:
     /\b(?:omelett?e?|frittata|scrambled?|quiche|fried rice|egg (?:muffin|bite|cup)|french toast|eggy bread|strata)s?\b/i,
   emulsifier: /\b(?:mayonnaise|aioli|hollandaise|dressing)\b/i,
   foam: /\b(?:meringue|pavlova|mousse|macaron|macaroon|royal icing|angel food)s?\b(?! pie)/i,
   friedEgg: /\b(?:(?:fried|poached|baked) eggs?|shakshuka|benedict)\b/i,
   frying: /\b(?:soup|risotto|curry|stew|gravy)\b/i,
-  glaze: /\b(?:egg wash|to glaze)\b/i,
+  glaze: /\b(?:egg wash|glaze)\b/i,
   icing: /^(?:for the )?(?:\w+ ){0,2}(?:icing|frosting|buttercream)$/i,
   leavening: /(?:cake|\b(?:sponge|muffin|waffle|loaf|scone|traybake|cornbread|banana bread))s?\b/i,
   pastry: /\b(?:pastry|shortcrust|crust|tart|crumble|scone|shortbread|quiche)s?\b/i,

@@ -49,7 +49,7 @@ export const COMPONENT_NOUNS = new Set([
   ...createNounSet(`
     batter bowl breading brine broth buttercream cake caramel compote cookie coulis crema crumb crumble
     crust cupcake curd custard dip dough dressing drizzle frosting fry ganache glaze gravy icing levain
-    meringue mix mixture paste pastry preferment rub salad salsa sauce seasoning shell slaw slurry soup
+    mash meringue mix mixture paste pastry preferment rub salad salsa sauce seasoning shell slaw slurry soup
     spice sponge starter streusel stuffing swirl syrup tempering vegetable veggie vinaigrette wash`),
 ]);
 

@@ -2,15 +2,15 @@ import type { Kitchen } from '@/domain/amounts/kitchen';
 import type { FoodKey } from '@/domain/foods/types';
 
 /** A heading on the line of its first ingredient: "For the icing: 100 g butter". */
-export const LABEL_PATTERN = /^[^:\d]{1,40}: ?(?=\S)/;
+export const LABEL_PATTERN = /^[^:\d]{1,40}(?:: ?(?=\S)| [-–] (?=\d))|^For the [a-z ]{1,30} (?=\d)/;
 
 /** A clause that says what an ingredient is for, and so also applies to its substitute. */
 export const PURPOSE_PATTERN =
-  /\b(?:(?:(?:minus|less) \d+|plus (?:extra|more|some|additional|enough|a (?:little|bit))|for (?:the|garnish|glaze|(?:an )?egg ?wash|\w+ing)|to (?:bind|brush|coat|cook|decorate|dip|drizzle|dust|finish|fry|garnish|glaze|grease|loosen|make|seal|serve|spread|sprinkle|taste|thicken|thin|top))\b(?:(?! (?:plus|or|and \d)\b)[^,;()+]){0,60}(?<! )|to (?:soft|stiff) peaks|optional|divided)/gi;
+  /\b(?:(?:(?:minus|less) \d+|plus (?:extra|more|some|additional|enough|a (?:little|bit|(?:dash|handful|knob|pinch|splash)(?! of)))|for (?:the|garnish|glaze|(?:an )?egg ?wash|\w+ing)|to (?:bind|brush|coat|cook|decorate|dip|drizzle|dust|finish|fry|garnish|glaze|grease|loosen|make|seal|serve|spread|sprinkle|taste|thicken|thin|top|\w+ (?:the|it|them|each)))\b(?:(?! (?:plus|or|and \d)\b)[^,;()+]){0,60}(?<! )|to (?:soft|stiff) peaks|optional|divided)/gi;
 
 /** Joins two foods that are both needed, or precedes a further amount. */
 export const CONJUNCTION_PATTERN =
-  /,? (?:(?:lightly )?(?:beaten|whisked|mixed|dissolved|soaked|combined|blended|thinned) )?(?:and|with|in|\(?plus|&) (?:another |an (?:extra|additional) |a further )?|,? ?\(?\+ ?|[,;] /gi;
+  /,? (?:(?:lightly )?(?:beaten|whisked|mixed|dissolved|soaked|combined|blended|thinned) )?(?:and|with|in|\(?plus|&) (?:another(?: one)? |an (?:extra|additional) |a further )?|,? ?\(?\+ ?|[,;] /gi;
 /** Joins a food to its alternative or its example. */
 export const ALTERNATIVE_PATTERN =
   /\b(?:or|such as|like|e\.?g|preferably|ideally|either|instead|for|from|i use[d]?)\b|[(/](?!\d)/i;

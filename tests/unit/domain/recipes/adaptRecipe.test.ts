@@ -36,6 +36,13 @@ describe('one part', () => {
     ],
     ['keeps a temperature', '200 ml warm milk', '200 ml oat drink, warm'],
     ['drops an alternative', '100 ml milk or cream', '100 ml oat drink'],
+    ['keeps a label without a colon', 'For the sauce 80 ml milk', 'For the sauce 80 ml oat drink'],
+    [
+      'keeps a further handful',
+      '50 g Cheddar, plus a handful to top',
+      '50 g coconut-based cheese, plus a handful to top',
+    ],
+    ['adds grams to kilograms', '1 kg 200 g yogurt', '1.2 kg plain soya yogurt'],
     ['keeps a label', 'For the sauce: 80ml milk', 'For the sauce: 80 ml oat drink'],
     [
       'reads a food through its description',
