@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { getInstant, openOitPlan, PLAN } from './oitActions';
-import { buildOitDose } from '../../../dev/fixtures/oit';
+import { buildChild } from '../../../dev/fixtures/children';
+import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
 import { readRecords } from '../../support/renderApp';
+import { createSyncDevice } from '../../support/syncDevice';
 import { fillField, pickDate, pickTime, pressButton, selectRadio } from '../../support/userActions';
+import { renderSyncedApp, returnToForeground } from '../sync/syncActions';
 
 const INCREASED_PLAN = {
   previousPrescriptions: [{ doseMg: 80, dailyDoseCount: 1, replacedAt: getInstant(15, 10) }],
@@ -136,4 +139,23 @@ test('a start in the future is marked, and the replaced dose is not prefilled', 
   await pressButton('Log today’s dose');
 
   expect(await screen.findByLabelText('Amount in mg of protein')).toHaveDisplayValue('');
+});
+
+test('concurrent prescriptions show both doses and prefill neither', async () => {
+  const services = await renderSyncedApp([buildChild('Theo'), buildOitPlan(PLAN)]);
+  const tablet = await createSyncDevice(services.cloud.account!);
+  await tablet.runSync();
+  await tablet.updateRecord(PLAN.id, { doseMg: 160 });
+  await pressButton(/^OIT doses.*Peanut/);
+  await fillPrescription('New prescription', '40');
+  await pressButton('Save prescription');
+  await screen.findByText('40 mg protein');
+
+  await tablet.runSync();
+  await returnToForeground(services);
+  await screen.findByText('40 or 160 mg protein');
+  await pressButton('Log today’s dose');
+
+  expect(await screen.findByLabelText('Amount in mg of protein')).toHaveDisplayValue('');
+  expect(screen.getByText('Two phones have different prescriptions')).toBeOnTheScreen();
 });
