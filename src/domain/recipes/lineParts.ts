@@ -157,7 +157,9 @@ function splitRanges(foods: FoodMatch[], text: string, start: number): PartRange
         / or /i.test(text.slice(food.span.end, food.span.end + LOOKAHEAD_LENGTH)));
     isInAlternatives = isListComma || ALTERNATIVE_PATTERN.test(gap.slice(conjunction?.end));
     const isRepetition =
-      food.key === range.foods[0]?.key && !readAmount(text, gapStart + (conjunction?.end ?? 0));
+      food.key === range.foods[0]?.key &&
+      food.span.end > food.span.start &&
+      !readAmount(text, gapStart + (conjunction?.end ?? 0));
     if (conjunction && !isInAlternatives && !isRepetition) {
       range.end = gapStart + conjunction.start;
       const bracketIndex = text.indexOf(')', food.span.end);
