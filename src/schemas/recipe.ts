@@ -26,6 +26,22 @@ export const recipeSchema = baseRecordSchema.extend({
   result: swapResultSchema,
 });
 
+/** Holds a copy of the labels, so that deleting the scans does not remove their warnings. */
+const scannedProductSchema = z.looseObject({
+  productKey: z.string(),
+  barcode: z.string().nullable(),
+  labels: z.array(
+    z.object({
+      ingredientsText: z.string(),
+      language: z.string(),
+      englishText: z.string(),
+      allergenTags: z.array(z.string()),
+      traceTags: z.array(z.string()),
+      ingredientTags: z.array(z.string()),
+    })
+  ),
+});
+
 /** A product that the family uses in place of one food. */
 export const familySubstituteSchema = baseRecordSchema.extend({
   recordType: z.literal('familySubstitute'),
@@ -36,7 +52,7 @@ export const familySubstituteSchema = baseRecordSchema.extend({
   ingredientsText: z.string(),
   amount: z.enum(SUBSTITUTE_AMOUNTS),
   /** Set when the ingredients come from a scanned product, whose later scans are screened too. */
-  barcode: z.string().nullable(),
+  scannedProduct: scannedProductSchema.nullable(),
 });
 
 /** "Always use this" for one food in one role. */

@@ -128,7 +128,7 @@ export const RECORD_DEFINITIONS = {
   familySubstitute: defineRecord(familySubstituteSchema, {
     version: 1,
     sortField: 'createdAt',
-    mergeUnits: { fieldGroups: [['name', 'ingredientsText', 'barcode']] },
+    mergeUnits: { fieldGroups: [['name', 'ingredientsText', 'scannedProduct']] },
     transferPriority: 'normal',
     deletionRule: 'final',
   }),

@@ -21,11 +21,13 @@ const AMOUNT_RULES: Record<FamilySubstitute['amount'], Pick<SubstituteRule, 'rat
   pack: { amount: 'pack' },
 };
 
-/** `scannedLabels` are the current labels of the product that the ingredients were taken from. */
-export function createFamilyProduct(
-  { name, ingredientsText }: Pick<FamilySubstitute, 'name' | 'ingredientsText'>,
-  scannedLabels: LabelReading[]
-): Product & { labels: LabelReading[] } {
+export function createFamilyProduct({
+  name,
+  ingredientsText,
+  scannedProduct,
+}: Pick<FamilySubstitute, 'name' | 'ingredientsText' | 'scannedProduct'>): Product & {
+  labels: LabelReading[];
+} {
   const label = readLabel({
     ingredientsText,
     language: '',
@@ -43,21 +45,18 @@ export function createFamilyProduct(
   return {
     name,
     ingredientKeys,
-    labels: [label, ...scannedLabels],
+    labels: [label, ...(scannedProduct?.labels.map(readLabel) ?? [])],
     unrecognizedIngredients,
     isShopBought: true,
   };
 }
 
-export function createFamilyRule(
-  substitute: FamilySubstitute,
-  scannedLabels: LabelReading[] = []
-): FamilyRule {
+export function createFamilyRule(substitute: FamilySubstitute): FamilyRule {
   const { id, foodId, amount } = substitute;
   return {
     substituteId: id,
     foodId,
-    product: { ...createFamilyProduct(substitute, scannedLabels), id },
+    product: { ...createFamilyProduct(substitute), id },
     ...UNRATED,
     ...AMOUNT_RULES[amount],
   };

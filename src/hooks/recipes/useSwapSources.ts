@@ -1,6 +1,7 @@
 import type { SuspectedFood } from '@/domain/diary/suspectedFoods';
 import { createFamilyRule, type FamilyRule } from '@/domain/substitutes/familyRule';
 import type { SwapPreference } from '@/schemas/recipe';
+import { recipesApi } from '@/store/recipes/recipesApi';
 
 import { useSuspectedFoods } from '../diary/useSuspectedFoods';
 import { combineResults, type QueryResult } from '../queryResult';
@@ -14,8 +15,8 @@ export interface SwapSources {
 }
 
 export function useFamilyRules(): QueryResult<FamilyRule[]> {
-  const { data: substitutes, ...result } = useRecords({ recordType: 'familySubstitute' });
-  return { ...result, data: substitutes?.map(substitute => createFamilyRule(substitute)) };
+  const { currentData, isError, refetch } = recipesApi.useListFamilySubstitutesQuery();
+  return { data: currentData?.map(createFamilyRule), isError, refetch };
 }
 
 export function useSwapSources(childIds: string[]): QueryResult<SwapSources> {

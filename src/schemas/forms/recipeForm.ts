@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { createRequiredLineSchema } from './fields';
-import { SUBSTITUTE_AMOUNTS } from '../recipe';
+import { familySubstituteSchema, SUBSTITUTE_AMOUNTS } from '../recipe';
 
 export type RecipeSizeProblem = 'tooManyCharacters' | 'tooManyLines';
 
@@ -87,7 +87,7 @@ export const substituteFormSchema = z.object({
     .trim()
     .min(1, { error: () => t('recipes.substitute.ingredientsRequired') }),
   amount: z.enum(SUBSTITUTE_AMOUNTS),
-  barcode: z.string().nullable(),
+  scannedProduct: familySubstituteSchema.shape.scannedProduct,
 });
 
 export type SubstituteFormValues = z.infer<typeof substituteFormSchema>;

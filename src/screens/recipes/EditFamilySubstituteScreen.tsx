@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '@/components/atomic/ActionButton';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { ScannedProductDialog } from '@/components/organisms/recipes/ScannedProductDialog';
 import { SubstituteScreening } from '@/components/organisms/recipes/SubstituteScreening';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
+import type { ScannedProduct } from '@/domain/products/scannedProducts';
 import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useZodForm } from '@/hooks/useZodForm';
+import { formatProductName } from '@/presenters/scannerText';
 import { substituteFormSchema, type SubstituteFormValues } from '@/schemas/forms/recipeForm';
 import { SUBSTITUTE_AMOUNTS } from '@/schemas/recipe';
 import { FAMILY_ID } from '@/schemas/recordEnvelope';
@@ -26,14 +30,26 @@ function SubstituteForm({ editor, food }: SubstituteFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteWithUndo = useDeleteWithUndo();
+  const [isChoosingProduct, setIsChoosingProduct] = useState(false);
   const { record } = editor;
   const { foodId, foodName, amount } = record ?? food;
   const form = useZodForm(substituteFormSchema, {
     name: record?.name ?? '',
     ingredientsText: record?.ingredientsText ?? '',
-    barcode: record?.barcode ?? null,
+    scannedProduct: record?.scannedProduct ?? null,
     amount,
   });
+
+  function applyProduct(product: ScannedProduct): void {
+    const { id: productKey, barcode, labels } = product;
+    const ingredientsText =
+      labels.map(label => label.englishText || label.ingredientsText).find(Boolean) ?? '';
+    const options = { shouldDirty: true, shouldValidate: true };
+    form.setValue('name', formatProductName(product), options);
+    form.setValue('ingredientsText', ingredientsText, options);
+    form.setValue('scannedProduct', { productKey, barcode, labels }, options);
+    setIsChoosingProduct(false);
+  }
 
   async function saveSubstitute(values: SubstituteFormValues): Promise<void> {
     await editor.saveRecord({ ...values, foodId, foodName });
@@ -58,6 +74,18 @@ function SubstituteForm({ editor, food }: SubstituteFormProps): ReactNode {
         }
       }
     >
+      <ActionButton
+        variant='tonal'
+        icon='barcode-scan'
+        label={t('recipes.substitute.useProduct')}
+        onPress={() => setIsChoosingProduct(true)}
+      />
+      {isChoosingProduct && (
+        <ScannedProductDialog
+          onSelect={applyProduct}
+          onDismiss={() => setIsChoosingProduct(false)}
+        />
+      )}
       <TextField control={form.control} name='name' label={t('recipes.substitute.name')} />
       <TextField
         control={form.control}

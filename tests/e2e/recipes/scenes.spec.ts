@@ -140,6 +140,15 @@ defineScenes('recipes', [
     isFilled: true,
   },
   {
+    name: 'own-substitute-products',
+    navigate: async app => {
+      await openOtherChoices(app);
+      await app.pressButton('Add your own substitute');
+      await app.pressButton('Use a scanned product');
+    },
+    expectedText: 'Scanned products',
+  },
+  {
     name: 'line-class',
     navigate: async app => {
       await submitField(app, 'Recipe', CAKE_TEXT);

@@ -11,6 +11,8 @@ import {
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildFamilySubstitute } from '../../../dev/fixtures/recipes';
+import { buildScan } from '../../../dev/fixtures/scanner';
+import { buildProduct, SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio, toggleCheckbox } from '../../support/userActions';
 
@@ -69,10 +71,7 @@ describe('Keep', () => {
 });
 
 test('notes a suspected food on its option, and does not preselect it', async () => {
-  await swapText('200 ml milk', [
-    ...ADA_WITH_MILK_ALLERGY,
-    buildReaction('ada', { food: 'oats' }),
-  ]);
+  await swapText('200 ml milk', [...ADA_WITH_MILK_ALLERGY, buildReaction('ada', { food: 'oats' })]);
 
   expect(screen.getByRole('radio', { name: /^Option 1.*Ada reacted to oats/ })).not.toBeChecked();
   expect(screen.getByRole('radio', { name: /^Option 2/ })).toBeChecked();
@@ -136,6 +135,40 @@ describe('the family’s own substitute', () => {
 
     expect(await screen.findByText(/^One of your own isn’t offered/)).toBeOnTheScreen();
     expect(screen.queryByText(/Meadow block/)).not.toBeOnTheScreen();
+  });
+
+  test('is screened against the tags of the scanned product that it comes from', async () => {
+    const listedProduct = buildProduct({
+      name: 'Sunny spread',
+      ingredientsText: 'Sunflower oil, water, salt',
+      traces: ['en:milk'],
+    });
+    await swapText('100 g butter', [...ADA_WITH_MILK_ALLERGY, buildScan('ada', { listedProduct })]);
+    await pressButton(/^Other choices/);
+    await pressButton('Add your own substitute');
+
+    await pressButton('Use a scanned product');
+    await pressButton(/^Sunny spread/);
+    await screen.findByDisplayValue('Sunflower oil, water, salt');
+    await pressButton('Save substitute');
+
+    expect(await screen.findByText(/^One of your own isn’t offered/)).toBeOnTheScreen();
+  });
+
+  test('is withheld once a later scan of its product lists an allergen', async () => {
+    const barcode = SAMPLE_BARCODES.tracesOfMilk;
+    const substitute = buildFamilySubstitute('Meadow block', {
+      scannedProduct: { productKey: barcode, barcode, labels: [] },
+    });
+    await swapText('100 g butter', [
+      ...ADA_WITH_MILK_ALLERGY,
+      substitute,
+      buildScan('ada', { barcode }),
+    ]);
+
+    await pressButton(/^Other choices/);
+
+    expect(screen.getByText(/^One of your own isn’t offered/)).toBeOnTheScreen();
   });
 
   test('lapses in a saved recipe after a new allergy', async () => {

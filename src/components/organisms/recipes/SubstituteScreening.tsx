@@ -23,11 +23,12 @@ export function SubstituteScreening({
   const profiles = useChildProfiles();
   const name = useDeferredValue(useWatch({ control, name: 'name' }));
   const ingredientsText = useDeferredValue(useWatch({ control, name: 'ingredientsText' }));
+  const scannedProduct = useWatch({ control, name: 'scannedProduct' });
   if (ingredientsText.trim() === '') {
     return null;
   }
 
-  const product = createFamilyProduct({ name, ingredientsText }, []);
+  const product = createFamilyProduct({ name, ingredientsText, scannedProduct });
   return profiles
     .filter(profile => !isProductSuitable(product, toDietaryProfile(profile, clock.getNow())))
     .map(({ child, allergies }) => {
