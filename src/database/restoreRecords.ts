@@ -14,6 +14,7 @@ import { buildUnreadFileCondition } from './deletionCascade';
 import { relocateRecords, updateReferencesTo, type IdMap } from './relocateRecords';
 import { transferSharedRecords } from './sharedRecords';
 import { selectSuccessors } from './successorIds';
+import { markUnrestoredAllergies } from './unrestoredAllergies';
 import {
   EMPTY_WRITE_RESULT,
   mergeWriteResults,
@@ -118,8 +119,10 @@ export async function restoreDeletedItem(context: WriteContext, id: string): Pro
     `${SELECT_DELETED_ROWS} WHERE group_id = ?`,
     [id]
   );
+  const result = await restoreRows(context, rows);
+  await markUnrestoredAllergies(context.connection, rows);
   return mergeWriteResults([
-    await restoreRows(context, rows),
+    result,
     await followRestorations(
       context,
       rows.map(row => row.id)
@@ -137,7 +140,7 @@ export async function restoreRecords(
   const rootIds = records
     .filter(record => hasNewId(record.id) && !listOwnerIds(record).some(hasNewId))
     .map(record => record.id);
-  return mergeWriteResults([
+  const result = mergeWriteResults([
     await relocateRecords(context, records, idMap),
     await followRestorations(
       context,
@@ -145,4 +148,6 @@ export async function restoreRecords(
     ),
     await updateReferencesTo(context, rootIds),
   ]);
+  await markUnrestoredAllergies(context.connection, records);
+  return result;
 }

@@ -75,7 +75,8 @@ export function formatConflictOptions(
   { options }: FieldConflict,
   context: RecordTextContext
 ): OptionText[] {
-  const variants = options.map(option => ({ ...record, ...option.fields }));
+  // Without `conflicts`, a formatter shows only the variant's own value.
+  const variants = options.map(option => ({ ...record, ...option.fields, conflicts: undefined }));
   const fieldTexts = variants.map(variant => formatRecord(variant, context)?.fields ?? {});
   const listTexts = (key: ParseKeys): string[] => fieldTexts.map(texts => texts[key] ?? '');
   const keys = [...new Set(fieldTexts.flatMap(Object.keys))] as ParseKeys[];

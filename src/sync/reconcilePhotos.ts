@@ -1,5 +1,8 @@
 import type { IndexedFile } from '@/database/cloudFileIndex';
 import { selectReferencedPhotos } from '@/database/photoIndex';
+import { selectRetainedPhotoName } from '@/database/retainedPhotos';
+import { enqueueRecord } from '@/database/syncQueue';
+import { getPhotoRecordId } from '@/domain/records/recordReferences';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
@@ -82,6 +85,20 @@ async function filterRemovedFiles(
   return unlistedFiles.filter(file => referencedNames.has(file.name));
 }
 
+/** Deletes a deleted record's `file`, after storing it if this device lists it. False means pending. */
+async function removeDeletedPhoto(run: SyncRun, file: IndexedFile): Promise<boolean> {
+  const { database, services } = run;
+  const name = await database.runExclusive(connection => selectRetainedPhotoName(connection, file.name));
+  if (name !== undefined && (await services.photoStorage.getPhotoUri(name)) === null) {
+    if ((await downloadPhoto(run, name, [file])) === 'pending') {
+      return false;
+    }
+    await database.runExclusive(connection => enqueueRecord(connection, getPhotoRecordId(name)));
+  }
+  await deleteFiles(run, [file]);
+  return true;
+}
+
 /** Makes the cloud's `files` and this device hold the photos of `record`. False means pending. */
 export async function reconcilePhotos(
   run: SyncRun,
@@ -90,9 +107,15 @@ export async function reconcilePhotos(
 ): Promise<boolean> {
   const photoNames = listPhotoNames(record);
   const unlistedFiles = files.filter(file => !photoNames.includes(file.name));
-  await deleteFiles(run, record.deleted ? files : await filterRemovedFiles(run, unlistedFiles));
-
   let isComplete = true;
+  if (record.deleted) {
+    for (const file of files) {
+      isComplete = (await removeDeletedPhoto(run, file)) && isComplete;
+    }
+    return isComplete;
+  }
+
+  await deleteFiles(run, await filterRemovedFiles(run, unlistedFiles));
   for (const name of photoNames) {
     const copies = files.filter(file => file.name === name);
     const bytes = await readCompletePhoto(run.services.photoStorage, name);

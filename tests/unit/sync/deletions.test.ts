@@ -217,6 +217,23 @@ describe('a restoration', () => {
     ]);
   });
 
+  test('by a device that never held one allergy is incomplete until that follows', async () => {
+    const { phone, tablet } = await createSyncedDevices(FAMILY);
+    await tablet.writeRecords(buildAllergy('ada', 'peanut'), buildDelete('ada'));
+    await syncDevices(tablet, phone);
+
+    await phone.restoreItem('ada');
+
+    expect(await phone.listProfiles()).toMatchObject([{ isAllergyListIncomplete: true }]);
+    await syncDevices(phone, tablet);
+    expect(await phone.listProfiles()).toMatchObject([
+      {
+        allergies: [{ allergenKey: 'milk' }, { allergenKey: 'peanut' }],
+        isAllergyListIncomplete: false,
+      },
+    ]);
+  });
+
   test('of a child leaves out an entry that was deleted separately', async () => {
     const reaction = buildReaction('ada', { id: 'mistake' });
     const { phone, tablet } = await createSyncedDevices([...FAMILY, ...buildDoses(60), reaction]);
