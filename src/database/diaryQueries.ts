@@ -29,7 +29,7 @@ export async function selectReactionFoods(
     // SQLite takes `id` from the row that has the maximum.
     `SELECT id, max(sort_key) AS occurred_at, payload ->> 'food' AS food,
        ifnull(payload -> 'ruledOutAllergenIds', '[]') AS ruled_out_ids
-     FROM records
+     FROM records INDEXED BY reaction_foods
      WHERE deleted = 0 AND deletion_staged = 0 AND record_type = 'reaction' AND child_id = ?
        AND typeof(food) = 'text' AND food <> '' AND datetime(sort_key) IS NOT NULL
      GROUP BY food, ruled_out_ids ORDER BY occurred_at DESC`,

@@ -146,6 +146,18 @@ const MIGRATIONS = [
   CREATE INDEX deleted_group_roots ON deleted_records (id) WHERE group_id = id;
   CREATE INDEX deletion_notices ON deleted_records (retained_from, group_id) WHERE retained_from IS NULL;
   `,
+  // The conditions and expressions must equal those in `diaryQueries.ts`.
+  `
+  CREATE INDEX linked_reactions ON records (record_type, sort_key, id)
+    WHERE deleted = 0 AND payload ->> 'source' IS NOT NULL;
+  CREATE INDEX entries_with_reaction ON records (record_type, sort_key, id)
+    WHERE deleted = 0 AND payload ->> 'outcome' = 'reaction';
+  CREATE INDEX doses_with_reaction ON records (record_type, sort_key, id)
+    WHERE deleted = 0 AND payload ->> 'reaction' IS NOT NULL;
+  CREATE INDEX reaction_foods ON records (
+      child_id, payload ->> 'food', ifnull(payload -> 'ruledOutAllergenIds', '[]'), sort_key, id)
+    WHERE deleted = 0 AND deletion_staged = 0 AND record_type = 'reaction';
+  `,
 ];
 
 /** The first `user_version` without the `conflict_copies` table. */
