@@ -42,7 +42,7 @@ interface ReactionFormProps extends ScreenProps<'EditReaction'> {
 function ReactionForm({ navigation, route, editor, draft }: ReactionFormProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { childId, food = '' } = route.params;
+  const { childId } = route.params;
   const profile = useChildProfile(childId);
   const { child } = profile;
   const { name } = child;
@@ -55,7 +55,7 @@ function ReactionForm({ navigation, route, editor, draft }: ReactionFormProps): 
   const { id, latestRecord: reaction } = editor;
   const { data: doses = [] } = useReactionDoses(childId, reaction?.id ?? id);
   const [initialFields] = useState(
-    () => reaction ?? { ...createBlankReaction(clock.getNow().toISOString()), food }
+    () => reaction ?? createBlankReaction(clock.getNow().toISOString())
   );
   const form = useZodForm(
     createReactionFormSchema(clock.getNow),

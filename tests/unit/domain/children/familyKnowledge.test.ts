@@ -1,0 +1,186 @@
+import * as fc from 'fast-check';
+
+import { listChildProfiles } from '@/database/childProfiles';
+import { canContainAllergen } from '@/domain/foods/screenFoods';
+import { adaptRecipe } from '@/domain/recipes/adaptRecipe';
+import { listOtherOptions } from '@/domain/recipes/suggestSubstitutes';
+import { createKeepChoice, findOptionSuspects } from '@/domain/recipes/swapChoices';
+import { swapForFamily } from '@/domain/recipes/swapForFamily';
+import { checkFamily } from '@/domain/scanner/checkFamily';
+import { readScan } from '@/domain/scanner/readScan';
+import { getAllergenId } from '@/schemas/allergenKeys';
+import { listSuspectedFoods } from '@/store/diary/diaryApi';
+
+import { BAKED_FORM, buildAllergy, buildChild } from '../../../../dev/fixtures/children';
+import { buildReaction } from '../../../../dev/fixtures/diary';
+import { buildScan } from '../../../../dev/fixtures/scanner';
+import { createRecord } from '../../../support/recordFactory';
+import { createTestRepository } from '../../../support/testRepository';
+
+const ALLERGENS = [
+  'milk',
+  'egg',
+  'soy',
+  'peanut',
+  'sesame',
+  'treeNuts',
+  'gluten',
+  'Cashew',
+  'Coconut',
+  'Kiwi',
+];
+const FOODS = [
+  'butter',
+  'milk',
+  'yogurt',
+  'cream cheese',
+  'eggs',
+  'plain flour',
+  'soy sauce',
+  'soya lecithin',
+  'soya yogurt',
+  'refined peanut oil',
+  'peanut butter',
+  'sesame seeds',
+  'cashews',
+  'oat drink',
+  'coconut oil',
+  'kiwi',
+  'dark chocolate',
+  'pesto',
+];
+const FORMS = [
+  ...['baked', 'lecithin', 'refinedOil', 'wholeSeeds'].map(formKey => ({ ...BAKED_FORM, formKey })),
+  { ...BAKED_FORM, formKey: 'custom', customName: 'butter' },
+];
+const SCAN = createRecord(buildScan('ada', { status: 'manual' }));
+
+const childIdArbitrary = fc.constantFrom('ada', 'theo');
+const familyArbitrary = fc.record({
+  allergies: fc.uniqueArray(
+    fc.record({
+      childId: childIdArbitrary,
+      name: fc.constantFrom(...ALLERGENS),
+      confirmed: fc.constantFrom(true, true, false),
+      toleratedForms: fc.subarray(FORMS),
+    }),
+    { minLength: 1, maxLength: 6, selector: ({ childId, name }) => childId + name }
+  ),
+  reactions: fc.array(
+    fc.record({
+      childId: childIdArbitrary,
+      food: fc.constantFrom(...FOODS),
+      ruledOutAllergenIds: fc.subarray(ALLERGENS),
+    }),
+    { maxLength: 4 }
+  ),
+  siblingIds: fc.subarray(['theo']),
+  foods: fc.shuffledSubarray(FOODS, { minLength: 3, maxLength: 8 }),
+});
+
+/** Gives each allergy its forms, and gives the sibling the same allergy as outgrown. */
+function buildKnowledge({ allergies, reactions }) {
+  return [
+    ...allergies.flatMap(({ childId, name, ...fields }, index) => [
+      buildAllergy(childId, name, fields),
+      {
+        ...buildAllergy(childId === 'ada' ? 'theo' : 'ada', name, { outgrownDate: '2025-01-01' }),
+        id: `outgrown-${index}`,
+      },
+    ]),
+    ...reactions.map(({ childId, ...fields }) => buildReaction(childId, fields)),
+  ];
+}
+
+function formatWarning({ childId, allergen, level }) {
+  return `${childId} ${getAllergenId(allergen)} ${level}`;
+}
+
+async function checkFoods({ database, repository }, { foods, siblingIds }) {
+  const profiles = await listChildProfiles(repository);
+  const suspects = await listSuspectedFoods({ database, recordRepository: repository }, [
+    'ada',
+    ...siblingIds,
+  ]);
+  const rawText = foods.map(food => (food === 'eggs' ? '2 eggs' : `100 g ${food}`)).join('\n');
+  const { check, selectedProfiles } = swapForFamily(
+    { rawText, childId: 'ada', siblingIds },
+    profiles,
+    new Date()
+  );
+  const inputs = { suspects, profiles: selectedProfiles };
+  const { lines } = adaptRecipe(check, inputs);
+  const swaps = lines.flatMap(line => line.swaps);
+  const choices = Object.fromEntries(swaps.map(({ part }) => [part.key, createKeepChoice(FORMS)]));
+  const reading = readScan({
+    ...SCAN,
+    packLabel: { ...SCAN.packLabel, ingredientsText: foods.join(', ') },
+  });
+
+  return {
+    suspects,
+    lines: [...lines, ...adaptRecipe(check, { ...inputs, choices }).lines],
+    warnings: [
+      ...check.lines.flatMap(line =>
+        line.warnings.map(warning => `${line.text}: ${formatWarning(warning)}`)
+      ),
+      ...checkFamily(reading, profiles, suspects).flatMap(({ profile, result }) =>
+        result.warnings.map(
+          warning => `${warning.kind}: ${formatWarning({ ...warning, childId: profile.child.id })}`
+        )
+      ),
+    ],
+    offeredRuleIds: swaps
+      .flatMap(({ target, suggestions }) =>
+        target ? [...suggestions, ...listOtherOptions(target, suggestions, check.context)] : []
+      )
+      .map(option => option.ruleId),
+    selectedOptions: swaps.flatMap(({ selection }) => selection.option ?? []),
+  };
+}
+
+test('no tolerated form, reaction or outgrown allergy of a sibling weakens a check', async () => {
+  const selectionKinds = new Set();
+
+  await fc.assert(
+    fc.asyncProperty(familyArbitrary, async family => {
+      const allergyInserts = family.allergies.map(({ childId, name, confirmed }) =>
+        buildAllergy(childId, name, { confirmed })
+      );
+      const phone = await createTestRepository([
+        buildChild('Ada'),
+        buildChild('Theo'),
+        ...allergyInserts,
+      ]);
+      const baseline = await checkFoods(phone, family);
+
+      await phone.repository.writeRecords(buildKnowledge(family));
+      const actual = await checkFoods(phone, family);
+
+      expect(actual.warnings).toEqual(expect.arrayContaining(baseline.warnings));
+      expect(baseline.offeredRuleIds).toEqual(expect.arrayContaining(actual.offeredRuleIds));
+      const eatingAllergies = allergyInserts.filter(({ childId }) =>
+        ['ada', ...family.siblingIds].includes(childId)
+      );
+      for (const option of actual.selectedOptions) {
+        const { ingredientKeys } = option.rule.product;
+        expect(
+          eatingAllergies.filter(({ fields }) => canContainAllergen(ingredientKeys, fields))
+        ).toEqual([]);
+        expect(findOptionSuspects(option, actual.suspects)).toEqual([]);
+      }
+      for (const line of actual.lines) {
+        for (const { part, selection } of line.swaps) {
+          selectionKinds.add(selection.kind);
+          const expectedWarnings = selection.kind === 'option' ? [] : part.warnings;
+          expect(line.warnings.map(formatWarning)).toEqual(
+            expect.arrayContaining(expectedWarnings.map(formatWarning))
+          );
+        }
+      }
+    }),
+    { seed: 1, numRuns: 300 }
+  );
+
+  expect(selectionKinds).toEqual(new Set(['option', 'original', 'keep']));
+}, 120_000);
