@@ -20,9 +20,17 @@ function readStorageOfAda(page: Page) {
       "SELECT DISTINCT record_type FROM records WHERE child_id = 'ada' AND payload != '{}'",
       []
     );
+    // A recipe that Ada shared passes to Theo with its photo.
+    const siblingRows = await connection.selectRows<{ id: string }>(
+      "SELECT id FROM records WHERE child_id != 'ada' AND deleted = 0",
+      []
+    );
+    const photoNames = await photoStorage.listPhotoNames();
     return {
       recordTypes: rows.map(row => row.record_type).sort(),
-      photoNames: await photoStorage.listPhotoNames(),
+      photoNames: photoNames.filter(
+        name => !siblingRows.some(({ id }) => name.startsWith(`${id}.`))
+      ),
     };
   });
 }
@@ -37,6 +45,9 @@ test('acceptance 10: deleting a child removes every record and photo', async ({ 
   await app.pressButton('Delete Ada');
   await app.pressButton('Delete');
   await app.getHeading('Theo').waitFor();
+  for (const name of ['Settings', /^Recently deleted/, 'Erase now: Ada', 'Erase', 'Back', 'Back']) {
+    await app.pressButton(name);
+  }
 
   await expect.poll(() => readStorageOfAda(page)).toEqual({ recordTypes: [], photoNames: [] });
   for (const { tileName, deletedTitle, remainingTitle } of LISTS) {

@@ -80,14 +80,14 @@ const familyArbitrary = fc.record({
 
 /** Gives each allergy its forms, and gives the sibling the same allergy as outgrown. */
 function buildKnowledge({ allergies, reactions }) {
+  const unsharedAllergies = allergies.filter(allergy =>
+    allergies.every(other => other === allergy || other.name !== allergy.name)
+  );
   return [
-    ...allergies.flatMap(({ childId, name, ...fields }, index) => [
-      buildAllergy(childId, name, fields),
-      {
-        ...buildAllergy(childId === 'ada' ? 'theo' : 'ada', name, { outgrownDate: '2025-01-01' }),
-        id: `outgrown-${index}`,
-      },
-    ]),
+    ...allergies.map(({ childId, name, ...fields }) => buildAllergy(childId, name, fields)),
+    ...unsharedAllergies.map(({ childId, name }) =>
+      buildAllergy(childId === 'ada' ? 'theo' : 'ada', name, { outgrownDate: '2025-01-01' })
+    ),
     ...reactions.map(({ childId, ...fields }) => buildReaction(childId, fields)),
   ];
 }
