@@ -155,7 +155,7 @@ const MIGRATIONS = [
   CREATE INDEX doses_with_reaction ON records (record_type, sort_key, id)
     WHERE deleted = 0 AND payload ->> 'reaction' IS NOT NULL;
   CREATE INDEX reaction_foods ON records (
-      child_id, payload ->> 'food', ifnull(payload -> 'ruledOutAllergenIds', '[]'), sort_key, id)
+      child_id, payload ->> 'food', ifnull(payload -> 'ruledOutAllergenIds', '[]'), sort_key DESC, id)
     WHERE deleted = 0 AND deletion_staged = 0 AND record_type = 'reaction';
   `,
 ];

@@ -259,6 +259,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
       'trials.steps.description': step.description,
       'trials.steps.targetDate': step.targetDate && dates.formatDate(step.targetDate),
       'trials.steps.doneDate': step.doneAt && dates.formatDate(step.doneAt),
+      'trials.recipe.title': step.recipeId && t('trials.recipe.linked'),
       'trials.pauses.title': step.pauses.map(pause => formatPause(pause, dates)).join('\n'),
     },
   }),

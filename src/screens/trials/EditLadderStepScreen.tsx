@@ -10,6 +10,7 @@ import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { DiaryLink } from '@/components/organisms/diary/DiaryLink';
 import { FoodConflictNotices } from '@/components/organisms/trials/FoodConflictNotices';
+import { StepRecipeField } from '@/components/organisms/trials/StepRecipeField';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
@@ -121,6 +122,7 @@ function LadderStepForm({ title, editor }: LadderStepFormProps): ReactNode {
         hint={step?.doneAt ? t('trials.steps.reopenHint') : t('trials.steps.doneDateHint')}
         isClearable
       />
+      <StepRecipeField control={control} />
       <PauseListField control={control} />
       {step?.pauses
         .filter(pause => pause.reason === 'reaction')

@@ -192,6 +192,14 @@ export const trials = {
     resume: 'Resume',
     resumed: '{{description}} resumed.',
   },
+  recipe: {
+    title: 'Recipe for this step',
+    none: 'No recipe',
+    linked: 'A saved recipe',
+    empty: 'Once you have saved a recipe, you can link it here.',
+    search: 'Search saved recipes',
+    open: 'Recipe: {{title}}',
+  },
   pauses: {
     title: 'Pauses',
     editorTitle: 'Pause {{name}}’s step',

@@ -2,7 +2,7 @@ import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
 
 async function pressInClinicVisit(app: AppDriver, ...buttonNames: (string | RegExp)[]) {
-  for (const name of ['Clinic visit', ...buttonNames]) {
+  for (const name of [/^Clinic visit/, ...buttonNames]) {
     await app.pressButton(name);
   }
 }

@@ -101,6 +101,12 @@ defineScenes('trials', [
     isFilled: true,
   },
   {
+    name: 'ladder-recipe',
+    navigate: app => openTrials(app, /^Milk ladder/, /^Recipe: /),
+    expectedText: /^For Ada’s ladder only/,
+    isFilled: true,
+  },
+  {
     name: 'ladder-editor',
     navigate: app => openTrials(app, /^Milk ladder/, 'Edit ladder'),
     expectedText: 'Delete ladder',

@@ -25,7 +25,9 @@ const UNFORMATTED_FIELDS = [
   'brand',
   'sourceUrl',
   'savedAt',
-  'previousPrescriptions',
+  'givenBy',
+  'stepId',
+  'isRecurring',
 ];
 
 const EDITABLE_TYPES = RECORD_TYPES.filter(type => !getRecordRules(type).hasOnlyAutomaticUpdates);

@@ -7,6 +7,7 @@ import { AppIcon } from '@/components/atomic/AppIcon';
 import { Grid, WrapRow } from '@/components/atomic/Layout';
 import { Picture } from '@/components/atomic/Picture';
 import { HomeTile, MainHomeTile } from '@/components/molecules/HomeTile';
+import { ListCard } from '@/components/molecules/ListRow';
 import { getRecentScanCutoff } from '@/domain/scanner/retryRules';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useNow } from '@/hooks/useNow';
@@ -124,13 +125,13 @@ export function ToolTiles({ childId }: ToolTilesProps): ReactNode {
           title={t('home.tools.medicines')}
           onPress={() => navigation.navigate('Medicines', { childId })}
         />
-        <HomeTile
-          picture='clinic'
-          backdrop='lilac'
-          title={t('home.tools.clinic')}
-          onPress={() => navigation.navigate('ClinicVisit', { childId })}
-        />
       </WrapRow>
+      <ListCard
+        title={t('home.tools.clinic')}
+        description={t('home.tools.clinicHint')}
+        leading={<Picture name='clinic' backdrop='lilac' />}
+        onPress={() => navigation.navigate('ClinicVisit', { childId })}
+      />
     </>
   );
 }

@@ -17,6 +17,7 @@ import { StepActions } from './StepActions';
 import { StepDetails } from './StepDetails';
 import { StepEntries } from './StepEntries';
 import { StepMarker } from './StepMarker';
+import { StepRecipeLink } from './StepRecipeLink';
 
 interface LadderTimelineProps {
   trial: FoodTrial;
@@ -42,7 +43,12 @@ export function LadderTimeline({
     <View>
       {steps.map((step, index) => {
         const stepProps = { stepNumber: index + 1, isCurrent: isActive && index === currentIndex };
-        const details = <StepDetails step={step} now={now} {...stepProps} />;
+        const details = (
+          <>
+            <StepDetails step={step} now={now} {...stepProps} />
+            {step.recipeId !== null && <StepRecipeLink trial={trial} recipeId={step.recipeId} />}
+          </>
+        );
         const entryList = (
           <StepEntries
             entries={entries.filter(entry => entry.stepId === step.id)}
