@@ -26,8 +26,6 @@ import {
   type WriteResult,
 } from './writeContext';
 
-export { mergeWriteResults, type WriteContext, type WriteResult };
-
 export async function requireLiveRecord(
   connection: SqlConnection,
   id: string

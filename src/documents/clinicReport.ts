@@ -8,7 +8,7 @@ import {
   formatSymptoms,
 } from '@/presenters/diaryText';
 import { joinDetails } from '@/presenters/formatters';
-import { formatDose } from '@/presenters/medicinesText';
+import { formatLoggedAmount, formatDose } from '@/presenters/medicinesText';
 import type { Reaction } from '@/schemas/reaction';
 import type { PrintableDocument } from '@/services/emergency';
 
@@ -62,10 +62,10 @@ function renderReaction(reaction: Reaction, source: ReportSource): Markup {
 
 function renderDoses(source: ReportSource): Markup {
   const reactionNote = t('medicines.doseLog.duringReaction');
-  const rows = source.doseLogs.map(({ givenAt, drug, amount, isAdrenaline, reactionId }) => [
+  const rows = source.doseLogs.map(({ givenAt, drug, isAdrenaline, reactionId, ...dose }) => [
     formatInstant(givenAt, source),
     isAdrenaline ? html`<b>${drug}</b>` : drug,
-    amount,
+    formatLoggedAmount(dose),
     reactionId !== null && reactionNote,
   ]);
   return renderTable(['date', 'medicine', 'amount', 'notes'], rows);

@@ -1,11 +1,12 @@
 import { t } from 'i18next';
 
 import { getStepAtEnd, groupOitDoses, isLadderInPeriod } from '@/domain/clinic/clinicReport';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { sortByOrder } from '@/domain/records/recordOrder';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
 import { formatSourceAmount } from '@/presenters/diaryText';
-import { joinDetails } from '@/presenters/formatters';
+import { formatAlternatives, joinDetails } from '@/presenters/formatters';
 import {
   formatCofactors,
   formatOitDoseAmount,
@@ -114,7 +115,7 @@ export function renderOitPlan(
       status: t(plan.active ? 'oit.plan.active' : 'oit.plan.ended'),
     }),
     formatPrescribedDose(plan),
-    plan.measuredAmount,
+    formatAlternatives(getFieldValues(plan, 'measuredAmount')),
     formatOitSchedule(plan, dateFormatter)
   );
   const table = renderTable(['date', 'protein', 'reaction', 'notes'], rows);

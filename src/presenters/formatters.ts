@@ -19,6 +19,11 @@ export function formatList(items: string[]): string {
     : t('common.list', { items: uniqueItems.join(', '), lastItem });
 }
 
+/** Joins the distinct non-empty `values` of a field on which two phones disagree. */
+export function formatAlternatives(values: string[]): string {
+  return [...new Set(values)].filter(Boolean).join(t('conflicts.valueSeparator'));
+}
+
 /** Joins the non-empty `details` with a middle dot. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
   return details.flatMap(detail => (detail ? isolateText(detail) : [])).join(' · ');

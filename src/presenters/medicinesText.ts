@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import { getDuplicateNumber, hasDuplicateName } from '@/domain/medicines/groupMedicines';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import type { MedicineAlert } from '@/domain/medicines/medicineAlerts';
 import {
   getDaysToExpiry,
@@ -10,7 +11,7 @@ import {
 import { isCalendarMonth, type DoseLog, type Medicine } from '@/schemas/medicine';
 
 import type { DateFormatter } from './dateFormatter';
-import { joinDetails } from './formatters';
+import { formatAlternatives, joinDetails } from './formatters';
 
 /** Returns "March 2027" or "9 Mar 2027", with the precision that the pack gives. */
 export function formatExpiry(expiry: string, { formatDate, formatMonth }: DateFormatter): string {
@@ -64,8 +65,13 @@ export function formatGivenBy({ givenBy }: { givenBy: string }): string {
 }
 
 /** Returns "Cetirizine syrup · 2.5 ml". */
-export function formatDose({ drug, amount }: DoseLog): string {
-  return joinDetails(drug, amount);
+export function formatDose(dose: DoseLog): string {
+  return joinDetails(dose.drug, formatLoggedAmount(dose));
+}
+
+/** Returns "2.5 ml", or "2.5 ml or 5 ml" while two phones disagree. */
+export function formatLoggedAmount(dose: Pick<DoseLog, 'amount' | 'conflicts'>): string {
+  return formatAlternatives(getFieldValues(dose, 'amount'));
 }
 
 /** Returns "Red bag", or "Red bag · no. 2" when the bag holds two of the same name. */

@@ -7,11 +7,11 @@ import {
   summarizeDoseHistory,
 } from '@/domain/oit/doseHistory';
 import { isDoseTaken, listPrescriptions } from '@/domain/oit/prescriptions';
-import { getFieldValues } from '@/domain/records/fieldValues';
+import { getFieldValues, getRecordVariants } from '@/domain/records/fieldValues';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 
 import type { DateFormatter } from './dateFormatter';
-import { formatList, joinDetails } from './formatters';
+import { formatAlternatives, formatList, joinDetails } from './formatters';
 import { formatGivenBy } from './medicinesText';
 
 function joinSentences(...sentences: (string | false)[]): string {
@@ -48,10 +48,14 @@ export function formatOitSchedule(plan: OitPlan, { formatTimeOfDay }: DateFormat
 }
 
 /** Returns "120 mg", "60 mg · Partly taken" or "Skipped". */
-export function formatOitDoseAmount({ status, doseMg }: OitDose): string {
-  return joinDetails(
-    status !== 'skipped' && t('oit.amount', { doseMg }),
-    status !== 'given' && t(`oit.statuses.${status}`)
+export function formatOitDoseAmount(dose: OitDose): string {
+  return formatAlternatives(
+    getRecordVariants(dose, ['status', 'doseMg']).map(({ status, doseMg }) =>
+      joinDetails(
+        status !== 'skipped' && t('oit.amount', { doseMg }),
+        status !== 'given' && t(`oit.statuses.${status}`)
+      )
+    )
   );
 }
 

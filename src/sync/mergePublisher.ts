@@ -1,4 +1,4 @@
-import { mergeWriteResults, type WriteResult } from '@/database/recordWrites';
+import { mergeWriteResults, type WriteResult } from '@/database/writeContext';
 import { getRecordRules } from '@/schemas/records';
 
 import type { TransferContext } from './syncRun';

@@ -2,7 +2,7 @@ import { Semaphore } from 'async-mutex';
 
 import type { IndexedFile } from '@/database/cloudFileIndex';
 import type { Database } from '@/database/database';
-import type { WriteResult } from '@/database/recordWrites';
+import type { WriteResult } from '@/database/writeContext';
 import type { CoreServices } from '@/services/core';
 import { CloudError, type CloudStore } from '@/services/sync';
 

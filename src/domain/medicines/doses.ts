@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 
 import { isImplausibleTime } from '@/domain/dates/futureTime';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import { normalizeSearchText } from '@/domain/records/searchText';
 import type { DoseSource } from '@/schemas/forms/doseLogForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
@@ -12,10 +13,12 @@ export type DrugReference = Pick<DoseLog, 'medicineId' | 'drug' | 'isAdrenaline'
 
 /** Returns the fields that a new dose copies from `medicine`, or empty ones without it. */
 export function toDoseSource(medicine: Medicine | undefined): DoseSource {
+  const amounts = medicine ? getFieldValues(medicine, 'prescribedDose') : [];
   return {
     medicineId: medicine?.id ?? null,
     drug: medicine?.name ?? '',
-    amount: medicine?.prescribedDose ?? '',
+    // Neither value of a disputed dose is a safe default.
+    amount: amounts.length === 1 ? amounts[0]! : '',
     isAdrenaline: medicine !== undefined && isAdrenalineDevice(medicine),
   };
 }

@@ -25,8 +25,6 @@ export const children = {
     'Changes to {{name}}’s name, photo or health haven’t been saved. Any allergy you saved stays saved.',
   delete: 'Delete {{name}}',
   deleteTitle: 'Delete {{name}}?',
-  deleteDescription:
-    'This removes {{name}}’s allergies, plan, records and photos from every family device. It can’t be undone.',
   ageMonths_zero: 'Newborn',
   ageMonths_one: '1 month',
   ageMonths_other: '{{count}} months',

@@ -7,6 +7,7 @@ export const conflicts = {
   recordNoticeDescription: 'Compare the two versions and choose one.',
   allergyName: '{{name}}’s allergy ({{title}})',
   typedName: '{{typeName}} ({{title}})',
+  valueSeparator: ' or ',
   chip: 'Two versions',
   description:
     'The same thing was changed on two devices. Both versions are kept until you choose, and your choice goes to every device.',

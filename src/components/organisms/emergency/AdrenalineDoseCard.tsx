@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
+import { formatLoggedAmount } from '@/presenters/medicinesText';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Row } from '@/components/atomic/Layout';
@@ -71,7 +72,7 @@ export function AdrenalineDoseCard({
           <Caption>
             {joinDetails(
               dose.drug,
-              dose.amount,
+              formatLoggedAmount(dose),
               dose.givenBy,
               isPossibleDuplicate && t('emergency.duplicate.unconfirmed'),
               isStored && t('emergency.timer.saved'),

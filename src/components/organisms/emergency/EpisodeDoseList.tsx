@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ToneCard } from '@/components/atomic/ToneCard';
+import { formatLoggedAmount } from '@/presenters/medicinesText';
 import { ListCard } from '@/components/molecules/ListRow';
 import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { Section } from '@/components/molecules/Section';
@@ -70,11 +71,11 @@ export function EpisodeDoseList({
         />
       ))}
       <FutureDoseNotices episode={episode} childName={source.profile.child.name} />
-      {otherDoses.map(({ id, drug, amount, givenAt }) => (
+      {otherDoses.map(({ id, drug, givenAt, ...dose }) => (
         <ListCard
           key={id}
           title={t('emergency.timer.otherDose', { drug, time: formatTime(givenAt) })}
-          description={amount}
+          description={formatLoggedAmount(dose)}
         >
           <WrongTimeChip instant={givenAt} now={now} />
         </ListCard>

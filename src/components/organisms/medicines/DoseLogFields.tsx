@@ -3,6 +3,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/molecules/ChoiceChips';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
 import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
 import { TextField } from '@/components/molecules/fields/TextField';
@@ -171,7 +172,7 @@ export function DoseLogFields(props: DoseLogFieldsProps): ReactNode {
         name='amount'
         label={t('medicines.doseLog.amount')}
         hint={
-          medicine?.prescribedDose
+          medicine && getFieldValues(medicine, 'prescribedDose').some(Boolean)
             ? t('emergency.doseForm.prescribedHint', { dose: formatMedicineDose(medicine) })
             : t('medicines.doseLog.amountHint')
         }
