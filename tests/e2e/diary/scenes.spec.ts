@@ -1,10 +1,22 @@
-import { buildChild } from '../../../dev/fixtures/children';
+import { BAKED_FORM, buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
+import { openScanner } from '../scanner/scannerActions';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
 
 const LONG_FOOD_NAME =
   'The chocolate and hazelnut birthday cake from the bakery beside the swimming pool';
+
+const SOYA_REACTION = {
+  changes: [
+    buildChild('Ada'),
+    buildAllergy('ada', 'milk'),
+    buildAllergy('ada', 'egg', { toleratedForms: [BAKED_FORM] }),
+    buildReaction('ada', { food: 'soya yogurt' }),
+  ],
+};
+
+const SOYA_NOTE = 'Ada reacted to soya yogurt on 14 Mar 2020';
 
 function pressInDiary(...buttonNames: (string | RegExp)[]) {
   return async (app: AppDriver) => {
@@ -102,6 +114,38 @@ defineScenes('diary', [
       await app.page.reload();
     },
     expectedText: 'Ada’s diary entry isn’t saved yet',
+  },
+  {
+    name: 'note-on-swap',
+    dataSet: SOYA_REACTION,
+    navigate: async app => {
+      await app.pressButton(/^Swap a recipe/);
+      await app.fillField('Recipe', '200 g yogurt\n2 eggs');
+      await app.pressButton('Find swaps');
+    },
+    expectedText: SOYA_NOTE,
+    isFilled: true,
+  },
+  {
+    name: 'note-on-scan',
+    dataSet: SOYA_REACTION,
+    navigate: async app => {
+      await openScanner(app, 'Check the pack');
+      await app.fillField('Ingredients', 'Rice flour, soya flour, sugar, egg, salt.');
+      await app.pressButton('Check the ingredients');
+    },
+    expectedText: SOYA_NOTE,
+  },
+  {
+    name: 'form-expanded',
+    navigate: pressInDiary(
+      'Log a reaction',
+      'More symptoms',
+      'Tummy and stools',
+      'When and how much'
+    ),
+    expectedText: 'Through breast milk',
+    isFilled: true,
   },
   {
     name: 'form-empty',

@@ -4,6 +4,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { openDiary } from './diaryActions';
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
+import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { buildFoodTrial, buildLadderStep, buildTrialEntry } from '../../../dev/fixtures/trials';
 import { readRecords, renderApp, waitForAsync } from '../../support/renderApp';
 import { pressButton, selectRadio } from '../../support/userActions';
@@ -82,3 +83,30 @@ test('adrenaline from the plan joins the entry that was saved eight minutes earl
   );
   expect(await readRecords(services, 'reaction')).toHaveLength(1);
 });
+
+test.each([
+  [8, 'entry'],
+  [24 * 60, null],
+])(
+  'a dose that is logged %i minutes after an entry has the reactionId %s',
+  async (minuteCount, reactionId) => {
+    const services = await renderApp([
+      buildChild('Ada'),
+      buildMedicine('ada', { name: 'Cetirizine', kind: 'antihistamine' }),
+      buildReaction('ada', {
+        id: 'entry',
+        occurredAt: subMinutes(new Date(), minuteCount).toISOString(),
+      }),
+    ]);
+    for (const name of [/^Medicines/, 'Dose log', 'Log a dose']) {
+      await pressButton(name);
+    }
+
+    await selectRadio('Cetirizine');
+    await pressButton('Save dose');
+
+    await waitForAsync(async () =>
+      expect(await readRecords(services, 'doseLog')).toMatchObject([{ reactionId }])
+    );
+  }
+);
