@@ -21,8 +21,9 @@ export interface PreviewedBackup {
 
 /** The treatment of the backup's records that this device has deleted. */
 interface Restoration {
-  deletedIds: Set<string>;
-  /** The ids under which those that the user chose come back. The others are skipped. */
+  /** Those that the user leaves deleted. */
+  skippedIds: Set<string>;
+  /** The ids under which the others come back. */
   idMap: Map<string, string>;
 }
 
@@ -56,9 +57,10 @@ async function keepRecord(
 async function mergeBatch(
   context: WriteContext,
   records: StoredRecord[],
-  { deletedIds, idMap }: Restoration
+  { skippedIds, idMap }: Restoration
 ): Promise<WriteResult> {
-  const mergedRecords = records.filter(({ id }) => !deletedIds.has(id));
+  // A restored record is merged first, so that its old id gets a tombstone and is never used again.
+  const mergedRecords = records.filter(({ id }) => !skippedIds.has(id));
   const restoredRecords = records.filter(({ id }) => idMap.has(id));
   return mergeWriteResults([
     await mergeRecords(context, mergedRecords),
@@ -80,8 +82,9 @@ async function importRecords(
       .then(publisher.addResult);
 
   const isKept = ({ record }: OneSidedDeletion): boolean => keptIds.has(record.id);
+  const skippedDeletions = preview.deletedOnDevice.filter(deletion => !isKept(deletion));
   const restoration: Restoration = {
-    deletedIds: new Set(listRecords(preview.deletedOnDevice).map(record => record.id)),
+    skippedIds: new Set(listRecords(skippedDeletions).map(record => record.id)),
     idMap: await database.runExclusive(connection =>
       planRestoration(connection, listRecords(preview.deletedOnDevice.filter(isKept)))
     ),

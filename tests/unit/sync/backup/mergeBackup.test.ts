@@ -157,6 +157,17 @@ describe('a deleted child', () => {
     expect(await readFamily(otherPhone)).toEqual(WHOLE_FAMILY);
   });
 
+  test('is brought back with one copy of an entry that the backup’s phone had restored', async () => {
+    const { phone, otherPhone } = await createBackupDevices();
+    await otherPhone.writeRecords(buildDelete('rash'));
+    await otherPhone.restoreItem('rash');
+    await phone.writeRecords(buildDelete('ada'));
+
+    await phone.importBackup(await otherPhone.exportBackup(), ['ada']);
+
+    expect(await readFamily(phone)).toEqual(WHOLE_FAMILY);
+  });
+
   test('is brought back after a second deletion', async () => {
     const { phone, archive } = await createBackupDevices();
     await eraseRecord(phone, 'ada');
