@@ -31,6 +31,8 @@ function servePage(url: string, recipe: SampleRecipe, image: string): PageResult
   const html = buildRecipePage({
     name: recipe.title,
     image,
+    recipeYield: recipe.servingCount,
+    totalTime: `PT${recipe.totalMinutes}M`,
     recipeIngredient: recipe.ingredients,
     recipeInstructions: recipe.steps.map(text => ({ '@type': 'HowToStep', text })),
   });

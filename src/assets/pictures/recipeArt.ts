@@ -1,6 +1,6 @@
+import type { PictureName } from '.';
 import { getFoodTextPicture } from './pictureLookup';
 
-import type { PictureName } from '.';
 
 /** The last word of each dish's name, in the singular. */
 const DISH_WORDS: Partial<Record<PictureName, string>> = {

@@ -11,7 +11,7 @@ import { suggestSubstitutes, type SwapOption } from './suggestSubstitutes';
 import { findSwapTarget, type SwapContext, type SwapTarget } from './swapTarget';
 import { COMPONENT_NOUNS } from './vocabulary/layoutWords';
 import { RECIPE_POINTER_PATTERN } from './vocabulary/lineWords';
-import { getHeadNoun, toSingular } from './vocabulary/wordLists';
+import { getHeadNoun } from './vocabulary/wordLists';
 
 /** A part that has a warning, with its ranked options. */
 export interface PartSwap {

@@ -187,7 +187,7 @@ describe('advice', () => {
   });
 });
 
-test('leaves no allergen in the unmarked text of any line or step', () => {
+test('leaves no allergen in the unmarked text of any line or step', async () => {
   const food = fc.constantFrom(
     'butter',
     'milk',
@@ -219,7 +219,7 @@ test('leaves no allergen in the unmarked text of any line or step', () => {
     'Pour in X, Y and salt.',
   ]);
 
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(line, { minLength: 1, maxLength: 3 }),
       fc.array(step, { maxLength: 3 }),
