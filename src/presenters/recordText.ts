@@ -172,6 +172,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     title: substitute.name,
     fields: {
       'recipes.substitute.name': substitute.name,
+      'recipes.substitute.food': substitute.foodName,
       'recipes.substitute.ingredients': substitute.ingredientsText,
       'recipes.substitute.amount': t(`recipes.substitute.amounts.${substitute.amount}`),
     },

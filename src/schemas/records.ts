@@ -136,6 +136,7 @@ export const RECORD_DEFINITIONS = {
     version: 1,
     sortField: 'createdAt',
     referenceFields: ['productId'],
+    hasOnlyAutomaticUpdates: true,
     isDisposable: true,
     transferPriority: 'normal',
     deletionRule: 'final',

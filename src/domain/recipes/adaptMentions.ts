@@ -1,6 +1,5 @@
 import { formatAmount } from '@/domain/amounts/formatAmount';
 import { scaleServings } from '@/domain/amounts/scaleAmount';
-import { capitalizeText } from '@/domain/foods/capitalizeText';
 import type { LineWarning } from '@/schemas/swapResult';
 
 import { describeSubstitute } from './describeSubstitute';
@@ -8,17 +7,13 @@ import { isDefinite } from './findWarnings';
 import type { ListedPart } from './listedParts';
 import { readMentionPhrase, type MentionPhrase } from './mentionPhrase';
 import type { ResolvedMention } from './resolveMentions';
+import { rewordButtering } from './rewordGreasing';
 import type { SwapOption } from './suggestSubstitutes';
 import type { ResolvedSwap } from './swapChoices';
 import type { SwapContext } from './swapTarget';
 import type { TextEdit } from './textEdits';
 import { COMPONENT_NOUNS } from './vocabulary/layoutWords';
-import {
-  GREASING_PATTERN,
-  NON_TOPIC_WORDS,
-  PORTION_PATTERN,
-  TEMPERATURE_WORDS,
-} from './vocabulary/methodWords';
+import { NON_TOPIC_WORDS, PORTION_PATTERN, TEMPERATURE_WORDS } from './vocabulary/methodWords';
 import { splitWords, toSingular } from './vocabulary/wordLists';
 
 /** A mention, narrowed to the listed parts that its step most likely means. */
@@ -199,32 +194,6 @@ function writeSubstitute(
   return { start: phrase.start, end, text: wording, mark: 'changed' };
 }
 
-/** "Butter the tin" and "a buttered dish" need a verb as well as the substitute's name. */
-function rewriteButtering({ text, mention }: PartUse, name: string): TextEdit | null {
-  const { span } = mention.match;
-  const isCommand =
-    mention.name === 'butter' &&
-    /(?:^|[.;:!] |ly |\b(?:then|first|now),? )$/i.test(
-      text.slice(Math.max(0, span.start - SENTENCE_WINDOW_LENGTH), span.start)
-    ) &&
-    /^ (?!mixture|is|should|will|can)/.test(getTextAfter(text, span.end));
-  if (
-    !isCommand &&
-    !(mention.name === 'butter' && /^ (?:the|an?) /.test(getTextAfter(text, span.end)))
-  ) {
-    return mention.name === 'buttered'
-      ? { ...span, text: `coated (with ${name})`, mark: 'changed' }
-      : null;
-  }
-  const verb = GREASING_PATTERN.test(getSentence(text, span.start)) ? 'grease' : 'spread';
-  const wording = `${verb} (with ${name})`;
-  return {
-    ...span,
-    text: text[span.start] === 'B' ? capitalizeText(wording) : wording,
-    mark: 'changed',
-  };
-}
-
 /**
  * Returns the edit that makes a mention name what the cook uses. `hasFullAmount` is true for the one
  * mention that adds all of its part.
@@ -263,7 +232,7 @@ export function adaptMention(
   const [swap] = swaps;
   const option = getOption(swap);
   return (
-    rewriteButtering(use, name) ??
+    rewordButtering(text, match.span, name) ??
     (swap && option && names.size === 1
       ? writeSubstitute(use, swap, option, hasFullAmount, adaptation.context)
       : { start: phrase.start, end: match.span.end, text: name, mark: 'changed' })

@@ -13,9 +13,10 @@ import {
 } from './adaptMentions';
 import type { CheckedLine } from './checkLine';
 import type { ListedPart } from './listedParts';
+import { specifyGreasing } from './rewordGreasing';
 import type { ResolvedSwap } from './swapChoices';
 import { applyEdits, type AdaptedText, type TextEdit } from './textEdits';
-import { BARE_GREASING_PATTERN, REWORDINGS } from './vocabulary/methodWords';
+import { REWORDINGS } from './vocabulary/methodWords';
 
 export interface AdaptedStep extends AdaptedText {
   line: CheckedLine;
@@ -77,18 +78,6 @@ function rewordHandling(
       mark: null,
     };
   });
-}
-
-/** Names the fat for "Grease the tin", which a cook would otherwise do with butter. */
-function specifyGreasing(text: string, fatName: string | undefined): TextEdit[] {
-  const verb = fatName !== undefined && text.includes('rease') && BARE_GREASING_PATTERN.exec(text);
-  const end = verb ? verb.index + verb[0].length : 0;
-  return verb
-    ? [
-        { start: end, end, text: ' ', mark: null },
-        { start: end, end, text: `(with ${fatName})`, mark: 'changed' },
-      ]
-    : [];
 }
 
 /** Applies the choices to the foods that `uses` of one text name. */

@@ -42,7 +42,7 @@ const NUMBERING_PATTERN =
 const UNPUNCTUATED_STEP_NUMBER_PATTERN = /^\d{1,2} (?=[A-Z])/;
 const MARKDOWN_HEADING_PATTERN = /^#{1,6} |^\*\*[^*]+\*\*$/;
 const MARKDOWN_SYNTAX_PATTERN = /^#{1,6} |\*\*|__/g;
-const PURPOSE_HEADING_PATTERN = /^(?:for|to) [^,:]+[^.!,:]$/i;
+const PURPOSE_HEADING_PATTERN = /^(?:for|to) [^,:]+[^.!,:](?:, optional)?$/i;
 /** Captures the first word after any adverb, and the word after that. */
 const OPENING_PATTERN = /^(?:\w+ly,? )?([a-zé-]+),? (\S+)/i;
 const PROSE_WORD_PATTERN = / (?:the|until|minutes|into|oven|in a|you)\b/i;

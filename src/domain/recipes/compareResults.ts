@@ -27,7 +27,11 @@ function indexResult({
   method,
 }: SwapResult): Map<string, ComparedLine> {
   const otherTexts = [{ text: title ?? '', warnings: titleWarnings }, ...method];
-  return indexLines([...lines, ...otherTexts.map(line => ({ ...line, suggestions: [] }))]);
+  // The options of a possible match are not shown until one is chosen.
+  const shownLines = lines.map(line =>
+    line.state === 'clash' ? line : { ...line, suggestions: [] }
+  );
+  return indexLines([...shownLines, ...otherTexts.map(line => ({ ...line, suggestions: [] }))]);
 }
 
 function serializeWarnings(warnings: LineWarning[] = []): string {

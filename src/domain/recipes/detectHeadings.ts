@@ -185,7 +185,8 @@ export function isPlainHeading(
     [COMPONENT_NOUNS.has(noun), text.includes(' ') ? 1 : 3],
     [hasOtherHeadings, index === 0 ? 6 : 1],
     [section.slice(0, 2).every(other => other.ingredient.amount), 1],
-    [/^[a-z]| and \w+$/.test(text), -2],
+    [/^[a-z]/.test(text), -2],
+    [/ and \w+$/.test(text), -3],
     [!next.ingredient.amount, -2],
   ];
   const score = evidence.reduce((sum, [isPresent, points]) => sum + (isPresent ? points : 0), 0);

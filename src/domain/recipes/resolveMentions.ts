@@ -20,7 +20,7 @@ import {
 import { getHeadNoun, splitWords, toSingular } from './vocabulary/wordLists';
 
 /** What a mention refers to: parts of the list, something that the recipe makes, or nothing. */
-export type Reference =
+type Reference =
   | { kind: 'listed'; parts: ListedPart[] }
   | { kind: 'made'; isSoldReadyMade: boolean }
   | { kind: 'unlisted' };

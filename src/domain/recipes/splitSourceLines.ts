@@ -3,7 +3,7 @@ import { matchFoods } from '@/domain/foods/matchFoods';
 import type { TextAnalysis } from '@/domain/foods/types';
 
 import { classifyLine, isProse, type ClassifiedLine } from './classifyLine';
-import { separateUnits } from './separateUnits';
+import { joinHyphenatedWords, separateUnits } from './repairWords';
 
 /** One line of the text as its writer meant it. */
 export interface SourceLine extends ClassifiedLine {
@@ -31,7 +31,7 @@ export function cleanLine(line: string): string {
 }
 
 function splitRows(text: string): string[] {
-  return text
+  return joinHyphenatedWords(text)
     .trim()
     .split(LINE_BREAK_PATTERN)
     .flatMap(row =>

@@ -93,19 +93,15 @@ export function isPrescribedFormula({ foods }: ListedPart): boolean {
 /** Finds the first food of `part` that has a warning, provided that replacing it clears the part. */
 export function findSwapTarget(part: ListedPart, context: SwapContext): SwapTarget | null {
   const { selectedProfiles, recipeRoles, measures, scale } = context;
-  const { foods, name, heading } = part;
+  const { name, heading } = part;
+  const foods = part.foods.filter(food => isIngredientOfPart(food, part));
   const warningLists = foods.map(food =>
     part.analysis.matches.length === 1 ? part.warnings : findFoodWarnings([food], selectedProfiles)
   );
   const food =
     foods.find((_, index) => warningLists[index]?.some(isDefinite)) ??
     foods.find((_, index) => warningLists[index]?.length);
-  if (
-    !food ||
-    isPrescribedFormula(part) ||
-    !isIngredientOfPart(food, part) ||
-    hasSecondClash(food, part, selectedProfiles)
-  ) {
+  if (!food || isPrescribedFormula(part) || hasSecondClash(food, part, selectedProfiles)) {
     return null;
   }
   // A near miss inside a longer name is too uncertain to select a rule set.

@@ -161,6 +161,7 @@ export const recipes = {
     searchProducts: 'Search products',
     noProducts: 'No scanned product found. Scan its pack, or type the ingredients.',
     name: 'Name',
+    food: 'Instead of',
     nameRequired: 'Give it a name, such as the brand.',
     ingredients: 'Its ingredients',
     ingredientsHint: 'The whole list from the pack, with any “may contain”.',

@@ -25,6 +25,8 @@ const UNFORMATTED_FIELDS = [
   'brand',
   'sourceUrl',
   'savedAt',
+  'foodId',
+  'scannedProduct',
   'givenBy',
   'stepId',
   'isRecurring',

@@ -17,6 +17,7 @@ import { spacing } from '@/styles/spacing';
 import { CheckRow } from './CheckRow';
 import { MarkedText } from './MarkedText';
 import { MethodSection } from './MethodSection';
+import { ToleratedFormNotices } from './ToleratedFormNotices';
 import { getWarningTone, NoteChips, WarnedText } from './WarningCard';
 
 interface CookViewProps {
@@ -90,6 +91,10 @@ export function CookView({
     <>
       {isFocused && <WakeLock />}
       {adapted.lines.length > 0 && <ListGroup>{adapted.lines.map(renderLine)}</ListGroup>}
+      <ToleratedFormNotices
+        warnings={adapted.lines.flatMap(line => line.warnings)}
+        profiles={swap.selectedProfiles}
+      />
       {packReminder && <StatusCard tone='info' icon='magnify' {...packReminder} />}
       <MethodSection steps={adapted.steps} profiles={swap.selectedProfiles} />
     </>

@@ -10,6 +10,11 @@ interface MarkedTextProps extends Pick<AppTextProps, 'variant' | 'style' | 'isSe
   segments: TextSegment[];
 }
 
+/** Keeps a number and its unit on one line. */
+function bindNumbers(text: string): string {
+  return text.replace(/([\d¼-¾⅐-⅞]) /g, '$1\u00a0');
+}
+
 /** Adapted text, with each substitute on lilac and each remaining allergen underlined. */
 export function MarkedText({ segments, ...textProps }: MarkedTextProps): ReactNode {
   const { fill, text: color } = useAppTheme().tones.changed;
@@ -19,10 +24,10 @@ export function MarkedText({ segments, ...textProps }: MarkedTextProps): ReactNo
       {segments.map(({ text, mark }, index) =>
         mark ? (
           <Text key={index} style={[styles.marked, markStyles[mark]]}>
-            {text}
+            {bindNumbers(text)}
           </Text>
         ) : (
-          text
+          bindNumbers(text)
         )
       )}
     </AppText>

@@ -3,11 +3,9 @@ import type { ReactNode } from 'react';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
-import { ToleratedFormsNotice } from '@/components/organisms/children/ToleratedFormsNotice';
 import { SuspectedFoodNotices } from '@/components/organisms/diary/SuspectedFoodNotices';
 import type { SuspectedFood } from '@/domain/diary/suspectedFoods';
 import type { AdaptedRecipe } from '@/domain/recipes/adaptRecipe';
-import { isDefinite } from '@/domain/recipes/findWarnings';
 import type { FamilySwap } from '@/domain/recipes/swapForFamily';
 import { applyEdits } from '@/domain/recipes/textEdits';
 import { formatCheckNotices } from '@/presenters/recipesText';
@@ -28,7 +26,6 @@ export function RecipeNotices({ swap, adapted, suspects }: RecipeNoticesProps): 
     check: { title },
     selectedProfiles,
   } = swap;
-  const remainingWarnings = adapted.lines.flatMap(line => line.warnings.filter(isDefinite));
 
   return (
     <>
@@ -43,15 +40,6 @@ export function RecipeNotices({ swap, adapted, suspects }: RecipeNoticesProps): 
         />
       ))}
       <SuspectedFoodNotices suspects={suspects} />
-      {selectedProfiles.map(profile => (
-        <ToleratedFormsNotice
-          key={profile.child.id}
-          profile={profile}
-          allergens={remainingWarnings
-            .filter(({ childId }) => childId === profile.child.id)
-            .map(warning => warning.allergen)}
-        />
-      ))}
       {title && title.warnings.length > 0 && (
         <WarningCard
           text={applyEdits(title.text, [], title.warnings)}

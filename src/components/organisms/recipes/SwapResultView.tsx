@@ -34,18 +34,17 @@ import { layout } from '@/styles/layout';
 import { MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
 
 import { CookView } from './CookView';
-import { IngredientLineView } from './IngredientLineView';
 import { LineButton } from './LineButton';
 import { LineClassDialog } from './LineClassDialog';
-import { MethodSection } from './MethodSection';
 import { RecipeNotices } from './RecipeNotices';
 import { RecipePicture } from './RecipePicture';
 import { ServingsStepper } from './ServingsStepper';
+import { SwapsView } from './SwapsView';
 
 const VIEW_NAMES = ['swaps', 'cook'] as const;
 const COVER_ART_SIZE = 60;
 
-export type RecipeChanges = Partial<Pick<RecipeDraft, 'choices' | 'lineClasses' | 'title'>>;
+type RecipeChanges = Partial<Pick<RecipeDraft, 'choices' | 'lineClasses' | 'title'>>;
 
 interface SwapResultViewProps {
   recipe: RecipeDraft;
@@ -168,10 +167,8 @@ export function SwapResultView({
           </View>
           {titleAction}
         </Row>
-        <Caption>
-          {details && `${details} · `}
-          <Caption>{summary}</Caption>
-        </Caption>
+        {details ? <Caption>{details}</Caption> : null}
+        <Caption>{summary}</Caption>
       </View>
       <SegmentedControl
         label={t('recipes.views.label')}
@@ -206,28 +203,15 @@ export function SwapResultView({
           />
         </>
       ) : (
-        <>
-          <View>
-            {adapted.lines.map(adaptedLine => (
-              <IngredientLineView
-                key={adaptedLine.key}
-                adaptedLine={adaptedLine}
-                swap={swap}
-                sources={sources}
-                onChoose={(partKey, choice) =>
-                  onChange({ choices: updateChoices(recipe.choices, partKey, choice) })
-                }
-                onPress={selectLine && (() => selectLine(adaptedLine.line))}
-              />
-            ))}
-          </View>
-          {selectLine && <Caption>{t('recipes.lineClass.hint')}</Caption>}
-          <MethodSection
-            steps={adapted.steps}
-            profiles={selectedProfiles}
-            onPressLine={selectLine}
-          />
-        </>
+        <SwapsView
+          swap={swap}
+          adapted={adapted}
+          sources={sources}
+          onChoose={(partKey, choice) =>
+            onChange({ choices: updateChoices(recipe.choices, partKey, choice) })
+          }
+          onPressLine={selectLine}
+        />
       )}
       {notes ? (
         <Section title={t('recipes.editor.notes')}>
@@ -258,6 +242,6 @@ export function SwapResultView({
 const styles = StyleSheet.create({
   photo: { aspectRatio: 2, width: '100%' },
   art: { paddingVertical: spacing.xs, width: '100%' },
-  titleRow: { minHeight: MIN_TOUCH_TARGET },
+  titleRow: { marginBottom: spacing.xs, minHeight: MIN_TOUCH_TARGET },
   controls: { justifyContent: 'space-between' },
 });

@@ -21,7 +21,7 @@ export const BOUGHT_WORDS = createWordSet('bought bottled canned jarred premade 
 
 /** Precede a food that is only a comparison: "until it resembles breadcrumbs". */
 export const COMPARISON_PATTERN =
-  /\b(?:resembles?|resembling|(?:looks?|feels?|is|are|shaped|sized,?) like|similar to|(?:size|consistency|texture|thickness) of|as thick as|tastes?|too)(?: (?:an?|very|fine|coarse|rough|thick|thin|large|small|soft|wet|moist))* $/i;
+  /\b(?:resembles?|resembling|(?:looks?|feels?|is|are|shaped|sized,?) like|similar to|(?:size|consistency|texture|thickness) of|as thick as|tastes?|too|few moist|with moist)(?: (?:an?|very|fine|coarse|rough|thick|thin|large|small|soft|wet|moist))* $/i;
 
 /** Food names that are usually verbs at the start of a clause: "toast the seeds". */
 export const FREQUENT_VERBS = createWordSet('crumble roll sandwich stew toast wrap');
@@ -160,8 +160,9 @@ export const NON_TOPIC_WORDS = createWordSet('butter cream extra ingredients mor
 
 /** Marks an amount as being for one portion. */
 export const PORTION_PATTERN = /\b(?:each|per|at a time)\b/;
-export const GREASING_PATTERN =
-  /\b(?:pan|tin|dish|ramekin|mou?ld|sheet|tray|bowl|paper|parchment|foil|skillet|casserole|cup)/;
+/** The words from a verb to the end of the equipment that it applies to. */
+export const GREASED_OBJECT_PATTERN =
+  /^[^.;]*?(?: (?:bowl|casserole|cup|dish|mou?ld|pan|plate|ramekin|sheet|skillet|tin|tray)(?:e?s)?\b)+/;
 /** "Grease" in a sentence that names no fat. */
 export const BARE_GREASING_PATTERN =
   /(?:\bGrease|(?<=(?:ly|and|then|,) )grease)(?= (?:an?|and|the|two|your|\d))(?![^.]*\b(?:oil|butter|spray|shortening|lard|margarine))/;

@@ -44,7 +44,11 @@ export const DAIRY_ALTERNATIVES = {
     ],
     instruction: 'blended and strained',
   },
-  usualFeed: { name: 'breast milk or prescribed formula', ingredientKeys: [], isUsualFeed: true },
+  usualFeed: {
+    name: 'usual breast milk or prescribed formula',
+    ingredientKeys: [],
+    isUsualFeed: true,
+  },
   water: { name: 'water', ingredientKeys: ['water'] },
   souredSoyaDrink: {
     name: 'soured soya drink',

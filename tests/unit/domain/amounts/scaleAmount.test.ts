@@ -28,8 +28,8 @@ test.each([
   expect(scaleLine(line, ratio)).toBe(expected);
 });
 
-test('never formats a decimal number of cups or spoons', () => {
-  fc.assert(
+test('never formats a decimal number of cups or spoons', async () => {
+  await fc.assert(
     fc.property(
       fc.integer({ min: 1, max: 2000 }),
       fc.constantFrom('cup', 'tbsp', 'tsp'),

@@ -125,8 +125,14 @@ describe('references', () => {
 describe('wording', () => {
   test.each([
     ['1 tbsp unsalted butter', 'Melt the unsalted butter.', 'Heat 1 tbsp olive oil.'],
-    ['1 tbsp butter', 'Butter a deep dish.', 'Grease (with olive oil) a deep dish.'],
-    ['1 tbsp butter', 'Grease the tin.', 'Grease (with olive oil) the tin.'],
+    ['1 tbsp butter', 'Butter a deep dish.', 'Grease a deep dish with olive oil.'],
+    ['1 tbsp butter', 'Butter and line a tin.', 'Grease (with olive oil) and line a tin.'],
+    [
+      '1 tbsp butter',
+      'Whisk in butter a little at a time.',
+      'Whisk in 1 tbsp olive oil a little at a time.',
+    ],
+    ['1 tbsp butter', 'Grease the tin.', 'Grease the tin with olive oil.'],
     ['1 tbsp butter', 'Grease the tin with lard.', 'Grease the tin with lard.'],
     ['50 g Cheddar', 'Add the grated Cheddar cheese.', 'Add 50 g grated coconut-based cheese.'],
     [

@@ -29,3 +29,14 @@ test('reports a warning that no longer applies', () => {
     { text: '200 ml milk', savedWarnings: [{ level: 'contains' }] },
   ]);
 });
+
+test('reports no change in the hidden options of a possible match', () => {
+  const text = '1 stock cube';
+
+  expect(
+    compareResults(
+      swapText(text, ['milk']),
+      swapText(text, ['milk', createAllergy('soy', { confirmed: false })])
+    )
+  ).toEqual([]);
+});

@@ -151,6 +151,12 @@ describe('wrapped lines', () => {
     ]);
   });
 
+  test('joins a hyphenated word', () => {
+    expect(getStepTexts('1 leek\nAdd the but-\nter and self-\nraising flour.')).toEqual([
+      'Add the butter and self-raising flour.',
+    ]);
+  });
+
   test('does not join two foods into another', () => {
     expect(getIngredientTexts('100 g rice\nmilk')).toEqual(['100 g rice', 'milk']);
   });

@@ -167,7 +167,7 @@ describe('free-from products', () => {
 });
 
 describe('infant feeds', () => {
-  const USUAL_FEED = 'Breast milk or prescribed formula';
+  const USUAL_FEED = 'Usual breast milk or prescribed formula';
 
   function getNamesAtAge(line, ageInMonths) {
     return getOptions(line, [createProfile(['milk'], { ageInMonths })]).map(option => option.name);

@@ -155,7 +155,7 @@ describe('text outside the ingredient list', () => {
     expect(getFlaggedTexts(text, [allergy])).toContain(expected);
   });
 
-  test('flags an allergen at any position and in any format', () => {
+  test('flags an allergen at any position and in any format', async () => {
     const otherLines = fc.array(
       fc.constantFrom(
         '',
@@ -181,7 +181,7 @@ describe('text outside the ingredient list', () => {
       'Ingredients (sesame)'
     );
 
-    fc.assert(
+    await fc.assert(
       fc.property(otherLines, allergenLine, otherLines, (before, line, after) => {
         expect(getFlaggedTexts([...before, line, ...after].join('\n'), ['sesame'])).not.toEqual([]);
       }),
@@ -190,7 +190,7 @@ describe('text outside the ingredient list', () => {
   });
 });
 
-test('returns a result that round-trips through JSON for any text', () => {
+test('returns a result that round-trips through JSON for any text', async () => {
   const word = fc.oneof(
     fc.constantFrom(
       '1',
@@ -214,7 +214,7 @@ test('returns a result that round-trips through JSON for any text', () => {
     fc.string({ unit: 'binary', maxLength: 3 })
   );
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(word, { maxLength: 12 }), words => {
       const result = swapText(words.join(' '), ['milk', 'egg']);
 

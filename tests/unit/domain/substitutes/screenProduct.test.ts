@@ -90,7 +90,7 @@ test.each([
   );
 });
 
-test('no substitute matches a recorded allergy, for any set of allergies', () => {
+test('no substitute matches a recorded allergy, for any set of allergies', async () => {
   const products = Object.values(PRODUCTS);
   const allergyName = fc.oneof(
     fc.constantFrom(...COMMON_ALLERGEN_KEYS),
@@ -104,7 +104,7 @@ test('no substitute matches a recorded allergy, for any set of allergies', () =>
     ...RULE_SETS.flatMap(ruleSet => ruleSet.foodKeys).map(getFoodName)
   );
 
-  fc.assert(
+  await fc.assert(
     fc.property(foodName, fc.array(allergy, { maxLength: 8 }), (food, otherAllergies) => {
       const allergies = [createAllergy(food), ...otherAllergies];
 

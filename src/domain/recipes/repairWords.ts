@@ -2,6 +2,7 @@ import { matchFoods } from '@/domain/foods/matchFoods';
 
 const JOINED_UNIT_PATTERN =
   /([\d¼-¾⅐-⅞] ?)(cup|tablespoon|teaspoon|tbsp|tsp|ounce|pound|gram|ml|oz|g)([a-z]{3,20})\b/gi;
+const HYPHENATED_WORD_PATTERN = /[-\u00ad](?<=([A-Za-z]{2,20}).) ?\r?\n([a-z]{2,20})/g;
 
 function isKnownWord(word: string): boolean {
   // A text without a food is always unrecognized, so an adjective needs a food beside it.
@@ -22,5 +23,12 @@ export function separateUnits(line: string): string {
       const isPluralUnit = rest.startsWith('s') && isKnownWord(rest.slice(1));
       return isPluralUnit ? `${quantity}${unit}s ${rest.slice(1)}` : source;
     }
+  );
+}
+
+/** Joins a word that a page's margin broke: "but-" and "ter", but "self-" and "raising" keep the hyphen. */
+export function joinHyphenatedWords(text: string): string {
+  return text.replace(HYPHENATED_WORD_PATTERN, (_, start: string, end: string) =>
+    isKnownWord(start + end) ? end : `-${end}`
   );
 }
