@@ -104,6 +104,8 @@ const MIGRATIONS = [
   -- The next run lists every photo again, with its size.
   UPDATE cloud_files SET status = 'listed', revision = '' WHERE record_type IS NULL;
   DELETE FROM sync_state WHERE name = 'completeListingAt';
+  INSERT OR IGNORE INTO sync_queue (record_id, record_type)
+    SELECT id, record_type FROM records WHERE json_array_length(payload, '$.photoNames') > 0;
 
   CREATE TABLE missing_photos (name TEXT PRIMARY KEY NOT NULL, is_dismissed INTEGER NOT NULL DEFAULT 0);
   CREATE TABLE missing_records (id TEXT PRIMARY KEY NOT NULL, record_type TEXT NOT NULL, child_id TEXT NOT NULL);

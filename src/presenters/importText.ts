@@ -1,7 +1,12 @@
 import { t, type ParseKeys } from 'i18next';
 
 import { parseRecord } from '@/domain/records/parseRecord';
-import type { ImportChange, ImportPreview, OneSidedDeletion } from '@/domain/sync/importPreview';
+import {
+  isEmptyPreview,
+  type ImportChange,
+  type ImportPreview,
+  type OneSidedDeletion,
+} from '@/domain/sync/importPreview';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
 import { formatCounts, formatDeletedContents } from './deletionText';
@@ -11,7 +16,7 @@ import { formatRecord, type RecordText, type RecordTextContext } from './recordT
 interface FieldChangeText {
   label: string;
   value: string;
-  /** Null when the change cannot be shown as two values. */
+  /** Null when there is no previous value to show. */
   previousValue: string | null;
 }
 
@@ -42,12 +47,12 @@ export function formatFieldChanges(
   const mergedFields = formatFields(change.merged, context);
   const keys = Object.keys({ ...currentFields, ...mergedFields }) as ParseKeys[];
   const fieldChanges = keys
+    .filter(key => (mergedFields[key] ?? '') !== (currentFields[key] ?? ''))
     .map(key => ({
       label: String(t(key)),
       value: mergedFields[key] || t('conflicts.blank'),
-      previousValue: currentFields[key] || t('conflicts.blank'),
-    }))
-    .filter(({ value, previousValue }) => value !== previousValue);
+      previousValue: currentFields[key] || null,
+    }));
   const photoChange = formatPhotoChange(change);
   return photoChange
     ? [
@@ -74,4 +79,14 @@ export function formatOwnedRecords({ ownedRecords }: OneSidedDeletion): string |
   return formatDeletedContents({
     ownedCounts: Object.fromEntries(recordsByType.map(([type, records]) => [type, records.length])),
   });
+}
+
+export function formatImportResult(preview: ImportPreview, keptIds: ReadonlySet<string>): string {
+  if (isEmptyPreview(preview)) {
+    return t('backup.unchanged');
+  }
+  const deletedOnDevice = preview.deletedOnDevice.filter(({ record }) => keptIds.has(record.id));
+  return isEmptyPreview({ ...preview, deletedOnDevice })
+    ? t('backup.nothingChosen')
+    : t('backup.imported');
 }

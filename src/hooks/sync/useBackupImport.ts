@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isEmptyPreview, type ImportPreview } from '@/domain/sync/importPreview';
+import { formatImportResult } from '@/presenters/importText';
 import { importBackup, pickBackup } from '@/store/sync/backupThunks';
 import { BackupError, type BackupFailure } from '@/sync/backup/backupFormat';
 import type { PreviewedBackup } from '@/sync/backup/mergeBackup';
-import { isEmptyPreview, type ImportPreview } from '@/domain/sync/importPreview';
 
 import { useAppDispatch } from '../useAppStore';
 import { useAsyncAction } from '../useAsyncAction';
@@ -37,9 +38,7 @@ export function useBackupImport(): BackupImport {
     async (backup: PreviewedBackup, keptIds: ReadonlySet<string>) => {
       setPendingBackup(null);
       await dispatch(importBackup(backup, keptIds));
-      showSnackbar({
-        text: isEmptyPreview(backup.preview) ? t('backup.unchanged') : t('backup.imported'),
-      });
+      showSnackbar({ text: formatImportResult(backup.preview, keptIds) });
     },
     t('backup.importFailed')
   );

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { AppText } from '@/components/atomic/AppText';
@@ -20,12 +21,16 @@ import {
 import type { ImportReview } from '@/hooks/sync/useBackupImport';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useChildProfiles } from '@/hooks/useFamily';
+import { spacing } from '@/styles/spacing';
 
 /** Replaces the content of the screen that picked a backup. An open file cannot be a route parameter. */
 export function ImportReviewStep({ preview, onConfirm, onCancel }: ImportReview): ReactNode {
   const { t } = useTranslation();
   const hasChildren = useChildProfiles().length > 0;
   const [keptIds, setKeptIds] = useState(() => getDefaultKeptIds(preview, hasChildren));
+  const removedCount = preview.deletedInBackup.filter(
+    ({ record }) => !keptIds.has(record.id)
+  ).length;
   usePreventRemove(true, onCancel);
   useAnnouncement(t('backup.review.title'));
 
@@ -60,20 +65,33 @@ export function ImportReviewStep({ preview, onConfirm, onCancel }: ImportReview)
       }
       renderItem={item =>
         item.isFirstInSection ? (
-          <Section
-            title={t(`backup.review.${item.section}.title`)}
-            description={t(`backup.review.${item.section}.description`)}
-          >
-            {renderCard(item)}
-          </Section>
+          <View style={styles.section}>
+            <Section
+              title={t(`backup.review.${item.section}.title`)}
+              description={t(`backup.review.${item.section}.description`)}
+            >
+              {renderCard(item)}
+            </Section>
+          </View>
         ) : (
           renderCard(item)
         )
       }
       emptyState={<AppText isSecondary>{t('backup.review.onlyAdditions')}</AppText>}
       footer={
-        <ActionButton label={t('backup.review.confirm')} onPress={() => onConfirm(keptIds)} />
+        <ActionButton
+          label={
+            removedCount > 0
+              ? t('backup.review.confirmRemoval', { count: removedCount })
+              : t('backup.review.confirm')
+          }
+          onPress={() => onConfirm(keptIds)}
+        />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.md },
+});

@@ -22,12 +22,13 @@ export const backup = {
     'See what it would change, then combine it with what’s here. Up to {{maxGigabytes}} GB.',
   imported: 'Backup restored.',
   unchanged: 'That backup has nothing new for this phone.',
+  nothingChosen: 'Nothing was brought back.',
   importFailed: 'The restore didn’t finish. Check this phone has free storage, then try again.',
   interrupted: {
     title: 'Your restore was interrupted',
     description: 'Some records or photos may be missing. Restore the same file again to finish.',
     retry: 'Restore again',
-    acknowledge: 'Leave it unfinished',
+    acknowledge: 'Dismiss',
   },
   tasks: {
     export: 'Making your backup…',
@@ -65,6 +66,8 @@ export const backup = {
     title: 'Check this backup',
     description: 'Nothing changes on this phone until you restore.',
     confirm: 'Restore this backup',
+    confirmRemoval_one: 'Restore and remove 1 item',
+    confirmRemoval_other: 'Restore and remove {{count}} items',
     additions: 'Will be added',
     childCount_one: '1 child',
     childCount_other: '{{count}} children',

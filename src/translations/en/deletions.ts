@@ -39,7 +39,7 @@ export const deletions = {
   counts: {
     allergy_one: '1 allergy',
     allergy_other: '{{count}} allergies',
-    actionPlan_one: 'the emergency plan',
+    actionPlan_one: '1 emergency plan',
     actionPlan_other: '{{count}} emergency plans',
     contact_one: '1 contact',
     contact_other: '{{count}} contacts',

@@ -34,7 +34,7 @@ function importBackup() {
 }
 
 function confirmImport() {
-  return pressButton('Restore this backup');
+  return pressButton(/^Restore (this backup|and remove)/);
 }
 
 /** Opens the review of a backup of `backupChanges`, made on a phone that then got `localChanges`. */
@@ -127,6 +127,22 @@ test.each([
 
   await screen.findByText('Backup restored.');
   expect(await readAllergens(services)).toEqual(expected);
+});
+
+test('the button counts what the restore will remove', async () => {
+  await reviewBackup([buildDelete('ada-milk')]);
+
+  await selectRadio('Remove');
+
+  expect(screen.getByRole('button', { name: 'Restore and remove 1 item' })).toBeOnTheScreen();
+});
+
+test('says so when every deleted item was left deleted', async () => {
+  await reviewBackup([], [buildDelete('ada-milk')]);
+
+  await confirmImport();
+
+  expect(await screen.findByText('Nothing was brought back.')).toBeOnTheScreen();
 });
 
 test('an export reports the photos that it lacks', async () => {

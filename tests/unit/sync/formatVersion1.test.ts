@@ -78,6 +78,23 @@ test('the cloud files restore every record and photo', async () => {
   await expectWholeFamily(phone);
 });
 
+test('the database repairs an empty cloud photo that it had already indexed', async () => {
+  const { runSync, services, cloud } = await createSyncDevice();
+  const database = await openDatabaseDump();
+  const photoName = PHOTO_NAMES[0]!;
+  const bytes = strToU8(photoName);
+  CLOUD_FILES.forEach(([name, text]) => cloud.account.writeFile(name, strToU8(text)));
+  const findPhotoFile = () =>
+    [...cloud.account.files.values()].find(({ name }) => name === photoName)!;
+  // Keeps the revision that the database holds.
+  Object.assign(findPhotoFile(), { bytes: new Uint8Array(), size: 0 });
+  await services.photoStorage.writeBytes(photoName, bytes);
+
+  await runSync({ database });
+
+  expect(findPhotoFile().bytes).toEqual(bytes);
+});
+
 test('the backup archive restores every record and photo', async () => {
   const phone = await createSyncDevice();
 

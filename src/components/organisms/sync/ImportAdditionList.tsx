@@ -45,7 +45,7 @@ export function ImportAdditionList({ preview }: { preview: ImportPreview }): Rea
       {counts.length > 0 && (
         <ListRow
           title={t('backup.review.otherRecords')}
-          description={formatList(counts)}
+          description={counts.join('\n')}
           leading={<IconBadge icon='file-plus-outline' />}
         />
       )}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
+import { ButtonRow } from '@/components/atomic/Layout';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -47,18 +48,20 @@ export function InterruptedImportNotice(): ReactNode {
         title={t('backup.interrupted.title')}
         description={t('backup.interrupted.description')}
       >
-        {!hasImportRow && (
+        <ButtonRow>
+          {!hasImportRow && (
+            <ActionButton
+              variant='outlined'
+              label={t('backup.interrupted.retry')}
+              onPress={() => navigation.navigate('Backup')}
+            />
+          )}
           <ActionButton
-            variant='outlined'
-            label={t('backup.interrupted.retry')}
-            onPress={() => navigation.navigate('Backup')}
+            variant='text'
+            label={t('backup.interrupted.acknowledge')}
+            onPress={acknowledgeAction.run}
           />
-        )}
-        <ActionButton
-          variant='outlined'
-          label={t('backup.interrupted.acknowledge')}
-          onPress={acknowledgeAction.run}
-        />
+        </ButtonRow>
       </StatusCard>
     )
   );

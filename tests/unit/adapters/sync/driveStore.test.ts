@@ -2,7 +2,7 @@ import { createDriveStore } from '@/adapters/sync/driveStore';
 import type { CloudStore } from '@/services/sync';
 
 import { createFakeCloudAccount } from '../../../../dev/fakes/sync/fakeCloudAccount';
-import { buildChild } from '../../../../dev/fixtures/children';
+import { buildAllergy, buildChild } from '../../../../dev/fixtures/children';
 import {
   ACCESS_TOKEN,
   DriveFault,
@@ -207,5 +207,14 @@ describe('request counts', () => {
     await phone.runSync();
 
     expect(server.requests).toHaveLength(4);
+  });
+
+  test('a sync of a new allergy, which also updates the child, makes five requests', async () => {
+    const phone = await createSyncedPhone();
+    await phone.writeRecords(buildAllergy('ada', 'milk'));
+
+    await phone.runSync();
+
+    expect(server.requests).toHaveLength(5);
   });
 });
