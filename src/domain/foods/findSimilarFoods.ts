@@ -29,10 +29,18 @@ export function getLetterMask(word: string): number {
   return mask;
 }
 
-/** Returns true when `mask` has at most `MAX_EDIT_COUNT` bits set. */
-export function isWithinEditLimit(mask: number): boolean {
-  const withoutLowestBit = mask & (mask - 1);
-  return (withoutLowestBit & (withoutLowestBit - 1)) === 0;
+/**
+ * Returns false when words with these letter masks are more than `editCount` edits apart. An edit
+ * adds at most one letter and removes at most one, so most pairs need no distance.
+ */
+export function canBeWithinEdits(firstMask: number, secondMask: number, editCount: 1 | 2): boolean {
+  let added = firstMask & ~secondMask;
+  let removed = secondMask & ~firstMask;
+  if (editCount === 2) {
+    added &= added - 1;
+    removed &= removed - 1;
+  }
+  return (added & (added - 1)) === 0 && (removed & (removed - 1)) === 0;
 }
 
 /** Returns the one-word food names that start with `initial`, keyed by their length. */
@@ -70,37 +78,28 @@ const KEYS_BY_NAME_SUFFIX = new Map(
   ])
 );
 
-/** A short `word` requires an edit distance of 0, since one edit turns "mill" into "milk". */
-function isNearMiss(word: string, candidate: string, editCount: number): boolean {
-  const length = Math.max(word.length, candidate.length);
-  if (editCount === 1) {
-    return length >= MIN_LENGTH_FOR_ONE_EDIT;
-  }
-  return (
-    length >= MIN_LENGTH_FOR_TWO_EDITS ||
-    word.slice(0, SHARED_PREFIX_LENGTH) === candidate.slice(0, SHARED_PREFIX_LENGTH)
-  );
-}
-
 /** Returns the typing errors between `word` and `candidate`, or null when they are not similar. */
 function countTypingErrors(word: string, letterMask: number, candidate: Candidate): number | null {
-  // An edit adds at most one letter and removes at most one, so most candidates need no distance.
-  if (!isWithinEditLimit(letterMask & ~candidate.letterMask)) {
-    return null;
-  }
-  if (!isWithinEditLimit(candidate.letterMask & ~letterMask)) {
-    return null;
-  }
-
-  const editCount = distance(word, candidate.word);
-  if (editCount > MAX_EDIT_COUNT) {
+  if (!canBeWithinEdits(letterMask, candidate.letterMask, MAX_EDIT_COUNT)) {
     return null;
   }
   // Swapped or doubled letters are one error in a word of any length: "mlik", "eggg".
   if (letterMask === candidate.letterMask) {
-    return 1;
+    return distance(word, candidate.word) <= MAX_EDIT_COUNT ? 1 : null;
   }
-  return isNearMiss(word, candidate.word, editCount) ? editCount : null;
+
+  const length = Math.max(word.length, candidate.word.length);
+  const hasSharedPrefix =
+    word.slice(0, SHARED_PREFIX_LENGTH) === candidate.word.slice(0, SHARED_PREFIX_LENGTH);
+  const allowsTwoEdits = length >= MIN_LENGTH_FOR_TWO_EDITS || hasSharedPrefix;
+  // A short word allows no edit, since one turns "mill" into "milk".
+  const allowsOneEdit =
+    length >= MIN_LENGTH_FOR_ONE_EDIT && canBeWithinEdits(letterMask, candidate.letterMask, 1);
+  if (!allowsTwoEdits && !allowsOneEdit) {
+    return null;
+  }
+  const editCount = distance(word, candidate.word);
+  return editCount <= (allowsTwoEdits ? MAX_EDIT_COUNT : 1) ? editCount : null;
 }
 
 /** Returns the foods whose names are closest to the unknown `word`: "mozarela" is mozzarella. */

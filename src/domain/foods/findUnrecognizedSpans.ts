@@ -1,5 +1,6 @@
+import { SAUCES } from './catalog/sauces';
 import { getFoodKey, hasType, type Term } from './findTerms';
-import { isKindOf } from './foodGraph';
+import { isBaseFood, isKindOf } from './foodGraph';
 import type { Phrase } from './splitPhrases';
 import type { FoodKey, FoodMatch, TextSpan } from './types';
 import { isCue, type Vocabulary } from './vocabulary/vocabulary';
@@ -7,24 +8,23 @@ import { isCue, type Vocabulary } from './vocabulary/vocabulary';
 interface Context {
   text: string;
   vocabulary: Vocabulary;
-  /** The offsets of unknown words that resemble a food. */
-  nearMissOffsets: ReadonlySet<number>;
+  /** The food that an unknown word resembles, by the word's offset. */
+  nearMissKeys: ReadonlyMap<number, FoodKey>;
   /** The last food of the earlier phrases. */
-  precedingFood: Term | undefined;
+  precedingFood?: Term;
+  /** The first food of the current phrase. */
+  firstFood?: Term;
 }
 
-/** Foods whose allergens are the same for every brand and variety. */
+/** Foods whose allergens are the same for every brand, and which name no flavour of a product. */
 const STAPLE_KEYS: readonly FoodKey[] = [
   'salt',
   'sugar',
   'sweetener',
-  'honey',
   'mapleSyrup',
   'yeast',
   'gelatine',
   'foodColouring',
-  'cocoa',
-  'vanilla',
   'oliveOil',
   'plainFlour',
   'breadFlour',
@@ -35,13 +35,9 @@ const STAPLE_KEYS: readonly FoodKey[] = [
   'hops',
   'apple',
   'pear',
-  'citrus',
-  'grape',
-  'chilli',
   'blackPepper',
   'lettuce',
   'squash',
-  'pumpkin',
   'beetroot',
   'cheddar',
   'parmesan',
@@ -61,28 +57,71 @@ const STAPLE_KEYS: readonly FoodKey[] = [
   'dijonMustard',
   'ketchup',
 ];
+/** A brand of one of these is often a different food, with allergens of its own. */
+const OPEN_ENDED_KEYS: readonly FoodKey[] = [
+  'biscuits',
+  'crackers',
+  'cake',
+  'pastry',
+  'candy',
+  'chocolateBar',
+  'chocolateSpread',
+  'iceCream',
+  'breakfastCereal',
+  'granola',
+  'crisps',
+  'liqueur',
+  'proteinPowder',
+  'dressing',
+  'oil',
+  'milk',
+  'flour',
+];
+/** Sold in many shapes, so that a shape does not name another product: "pasta twists". */
+const SHAPED_FOOD_KEYS: readonly FoodKey[] = ['pasta', 'noodles', 'puffPastry', 'breakfastCereal'];
 const PROPER_NAME_PATTERN = /^[A-Z].*[a-z]/;
+/** Up to three capitalized words that end in a possessive or a trademark sign. */
+const BRAND_PATTERN = /(?:[A-Z][\w'’.-]{0,20} ){0,2}[A-Z][\w'’-]{0,20}(?:['’]s\b|[®™])/y;
 
-function isStaple(term: Term | undefined): boolean {
-  const key = getFoodKey(term);
+function isStaple(key: FoodKey | null): boolean {
   return key !== null && STAPLE_KEYS.some(stapleKey => isKindOf(key, stapleKey));
 }
 
-/** Returns true for the names in "Cascade hops" and "salt, such as Zorba". */
-function isStapleName(term: Term, phrase: Phrase, context: Context): boolean {
-  const { text, vocabulary, nearMissOffsets, precedingFood } = context;
+/** The `mayContain` list of such a food already covers the differences between its brands. */
+function isSpecificFood(key: FoodKey | null): boolean {
+  return key !== null && !OPEN_ENDED_KEYS.includes(key);
+}
+
+/** Returns true for the names in "Zorba apples", "Zorba's ham" and "ham (I use Zorba)". */
+function isBrandOrVariety(term: Term, phrase: Phrase, context: Context): boolean {
+  const { text, vocabulary, precedingFood, firstFood: food } = context;
   const isProperName = PROPER_NAME_PATTERN.test(text.slice(term.start, term.end));
-  if (!isProperName || nearMissOffsets.has(term.start)) {
-    return false;
+  if (!food) {
+    const isExample = [phrase.delimiter, ...phrase.terms.slice(0, 2)].some(cueTerm =>
+      isCue(cueTerm, 'example', vocabulary)
+    );
+    return isProperName && isExample && isSpecificFood(getFoodKey(precedingFood));
   }
-  const food = phrase.terms.find(getFoodKey);
-  if (food) {
-    return food.start > term.start && isStaple(food);
-  }
-  const isExample = [phrase.delimiter, ...phrase.terms.slice(0, 2)].some(cueTerm =>
-    isCue(cueTerm, 'example', vocabulary)
+  const key = food.start > term.start ? getFoodKey(food) : null;
+  // A name before a base food can make a dish or a product of it: "Hunter's chicken".
+  const isProduct = key !== null && isSpecificFood(key) && !isBaseFood(key);
+  BRAND_PATTERN.lastIndex = term.start;
+  return (isProperName && isStaple(key)) || (isProduct && BRAND_PATTERN.test(text));
+}
+
+/** Returns true for a misspelling that only repeats the food beside it: "Kalmatta olives". */
+function repeatsAdjacentFood(key: FoodKey, index: number, { terms }: Phrase): boolean {
+  return [terms[index - 1], terms[index + 1]]
+    .map(getFoodKey)
+    .some(otherKey => otherKey !== null && isKindOf(otherKey, key));
+}
+
+/** Returns true for the last word of "hoisin glaze" and "taco seasoning mix". */
+function followsNamedProduct(index: number, { terms }: Phrase): boolean {
+  const key = getFoodKey(terms[index - 1]);
+  return (
+    key !== null && (isKindOf(key, 'seasoning') || (key in SAUCES && !isKindOf(key, 'vinegar')))
   );
-  return isExample && isStaple(precedingFood);
 }
 
 /** Returns true for "for the dipping sauce" after a food, which names no further ingredient. */
@@ -95,16 +134,30 @@ function isPurpose(
 
 function isRecognizedTerm(term: Term, index: number, phrase: Phrase, context: Context): boolean {
   switch (term.meaning.type) {
-    case 'unknown':
-      return isStapleName(term, phrase, context);
-    case 'product':
-      return isPurpose(phrase, context);
-    case 'form': {
-      const isOtherForm = index === 0 && phrase.delimiterType === 'or' && !!context.precedingFood;
-      return phrase.hasFood || isOtherForm || isPurpose(phrase, context);
+    case 'unknown': {
+      const key = context.nearMissKeys.get(term.start);
+      return key
+        ? repeatsAdjacentFood(key, index, phrase)
+        : isBrandOrVariety(term, phrase, context);
     }
-    case 'shape':
-      return !hasType(phrase.terms[index - 1], 'food');
+    case 'product': {
+      const isListHeading = phrase.terms.length === 1 && context.text[term.end] === ':';
+      return isListHeading || followsNamedProduct(index, phrase) || isPurpose(phrase, context);
+    }
+    case 'form': {
+      // "Vanilla extract or paste" and "flour (11% protein)" still describe the preceding food.
+      const refersBack =
+        index === 0
+          ? phrase.delimiterType === 'or'
+          : context.text[phrase.terms[index - 1]?.end ?? 0] === '%';
+      return (
+        phrase.hasFood || (refersBack && !!context.precedingFood) || isPurpose(phrase, context)
+      );
+    }
+    case 'shape': {
+      const key = getFoodKey(phrase.terms[index - 1]);
+      return !key || SHAPED_FOOD_KEYS.some(shapedKey => isKindOf(key, shapedKey));
+    }
     default:
       return true;
   }
@@ -118,11 +171,12 @@ export function findUnrecognizedSpans(
   vocabulary: Vocabulary
 ): TextSpan[] {
   const nearMisses = matches.filter(match => match.certainty === 'nearMiss');
-  const nearMissOffsets = new Set(nearMisses.map(match => match.span.start));
-  const context: Context = { text, vocabulary, nearMissOffsets, precedingFood: undefined };
+  const nearMissKeys = new Map(nearMisses.map(match => [match.span.start, match.key]));
+  const context: Context = { text, vocabulary, nearMissKeys };
   const spans: TextSpan[] = [];
   for (const phrase of phrases) {
     let currentSpan: TextSpan | null = null;
+    context.firstFood = phrase.terms.find(getFoodKey);
     let lastFood = context.precedingFood;
     phrase.terms.forEach((term, index) => {
       if (term.meaning.type === 'food') {

@@ -1,4 +1,4 @@
-import { FOOD_KEYS } from './catalog';
+import { PRIORITY_FOOD_KEYS } from './catalog/priorityFoods';
 import { prepareNearMissIndex } from './findSimilarFoods';
 import { getDefiniteAllergens } from './foodContents';
 import { prepareSuggestions } from './suggestFoods';
@@ -11,7 +11,7 @@ export function* prepareFoodIndexes(): Generator<void> {
   yield* index.prepare();
   yield* prepareNearMissIndex(index);
   yield* prepareSuggestions();
-  for (const key of FOOD_KEYS) {
+  for (const key of PRIORITY_FOOD_KEYS) {
     getDefiniteAllergens(key);
     yield;
   }

@@ -1,3 +1,5 @@
+import { distance } from 'fastest-levenshtein';
+
 import { splitCompoundWord } from './splitCompoundWord';
 import { normalizeText } from './tokenizeText';
 import type { Token } from './types';
@@ -10,6 +12,7 @@ interface Repair {
   tokenCount: number;
 }
 
+const MIN_CORRECTED_UNIT_LENGTH = 8;
 const HYPHENATED_WORD_PATTERN = /^([a-z]+)[-\u2010]\s*([a-z]+)$/;
 /** Two word fragments and the CR and LF tokens between them. */
 const MAX_HYPHENATED_TOKEN_COUNT = 4;
@@ -30,6 +33,14 @@ function splitUnitPrefix(token: Token, vocabulary: Vocabulary): Repair | null {
   const unitToken = { ...token, value: vocabulary.stemWord(unit), end: splitOffset };
   const foodToken = { ...token, value: token.value.slice(unit.length), start: splitOffset };
   return { tokens: [unitToken, foodToken], tokenCount: 1 };
+}
+
+/** Reads "2 tablespoos". Only a long unit is far enough from every food name. */
+function correctUnit(token: Token, vocabulary: Vocabulary): Repair | null {
+  const unit = vocabulary.cueWords.unit?.find(
+    name => name.length >= MIN_CORRECTED_UNIT_LENGTH && distance(token.value, name) <= 2
+  );
+  return unit ? { tokens: [{ ...token, value: vocabulary.stemWord(unit) }], tokenCount: 1 } : null;
 }
 
 /** Joins the first of `tokens` to the rest of a food name that was hyphenated: "mus- tard". */
@@ -87,8 +98,9 @@ export function repairTokens(tokens: Token[], text: string, vocabulary: Vocabula
         vocabulary
       );
     }
-    if (tokens[index - 1]?.type === 'number' && !vocabularyIndex.getMeaning(token.value)) {
-      repair ??= splitUnitPrefix(token, vocabulary);
+    const isWordAfterNumber = token.type === 'word' && tokens[index - 1]?.type === 'number';
+    if (isWordAfterNumber && !vocabularyIndex.getMeaning(token.value)) {
+      repair ??= splitUnitPrefix(token, vocabulary) ?? correctUnit(token, vocabulary);
     }
     if (vocabulary.compoundRules && token.type === 'word') {
       repair ??= splitCompoundToken(token, vocabulary);

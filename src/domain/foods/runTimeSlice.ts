@@ -1,4 +1,4 @@
-const SLICE_DURATION_MS = 3;
+const SLICE_DURATION_MS = 2;
 
 /** Advances `steps` for about `SLICE_DURATION_MS`, and returns true when more of them remain. */
 export function runTimeSlice(steps: Iterator<void>): boolean {

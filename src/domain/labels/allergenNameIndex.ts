@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { getLetterMask, isWithinEditLimit } from '@/domain/foods/findSimilarFoods';
+import { canBeWithinEdits, getLetterMask } from '@/domain/foods/findSimilarFoods';
 import { getDefiniteAllergens } from '@/domain/foods/foodContents';
 import { memoize } from '@/domain/foods/memoize';
 import { normalizeText } from '@/domain/foods/tokenizeText';
@@ -32,17 +32,21 @@ const MIN_NAME_LENGTH = 4;
 /** From this length, a second edit is allowed when it only replaces a letter with a similar one. */
 const MIN_LENGTH_FOR_SIMILAR_EDIT = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
-/** Characters that text recognition confuses, with the one that stands for them. */
-const SHAPE_CLASSES: [RegExp, string][] = [
-  [/rn|nn/g, 'm'],
-  [/vv/g, 'w'],
-  [/[ace034]/g, 'o'],
-  [/[fijt17!|/]/g, 'l'],
-  [/[nvy]/g, 'u'],
-  [/[hk6]/g, 'b'],
-  [/[z58$]/g, 's'],
-  [/[q9]/g, 'g'],
+/** Letters and pairs that text recognition confuses. The first of each group stands for the rest. */
+const SIMILAR_LETTERS = [
+  'm rn nn',
+  'w vv',
+  'o a c e 0 3 4',
+  'l f i j t 1 7 ! | /',
+  'u n v y',
+  'b h k 6',
+  's z 5 8 $',
+  'g q 9',
 ];
+const SHAPES = new Map(
+  SIMILAR_LETTERS.flatMap(group => group.split(' ').map(letter => [letter, group.charAt(0)]))
+);
+const SHAPE_PATTERN = /rn|nn|vv|./g;
 
 export function getSpelling(text: string): string {
   return normalizeText(text).value.replace(WORD_GAP_PATTERN, '');
@@ -50,10 +54,7 @@ export function getSpelling(text: string): string {
 
 /** Returns one string for words that look alike in print: "peanut" and "pcanul". */
 function getShape(spelling: string): string {
-  return SHAPE_CLASSES.reduce(
-    (shape, [pattern, letter]) => shape.replace(pattern, letter),
-    spelling
-  );
+  return spelling.replace(SHAPE_PATTERN, letter => SHAPES.get(letter) ?? letter);
 }
 
 /** The shorter a name is, the more words are one edit from it, and the more it must matter. */
@@ -93,13 +94,14 @@ export function findNamesByDistance(
   vocabulary: LabelVocabulary
 ): AllergenName[] {
   const letterMask = getLetterMask(spelling);
+  // The only second edit of a short word is a transposition, which keeps its letters.
+  const maskEditCount = spelling.length < MIN_LENGTH_FOR_SIMILAR_EDIT ? 1 : maxEditCount;
   return getAllergenNameIndex(vocabulary)
     .byLength.slice(Math.max(spelling.length - maxEditCount, 0), spelling.length + maxEditCount + 1)
     .flatMap(names =>
       names.filter(
         name =>
-          isWithinEditLimit(letterMask & ~name.letterMask) &&
-          isWithinEditLimit(name.letterMask & ~letterMask) &&
+          canBeWithinEdits(letterMask, name.letterMask, maskEditCount) &&
           distance(spelling, name.spelling) <= maxEditCount
       )
     );

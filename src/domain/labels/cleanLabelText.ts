@@ -12,6 +12,7 @@ const MOJIBAKE_PATTERN = /Ã([\u00a1-\u00bf])/g;
 const INNER_UNDERSCORE_PATTERN = /([a-z])_+(?=[a-z])/gi;
 const LINE_END_HYPHEN_PATTERN = /([a-zß-ÿ]{1,30})[-\u00ad\u2010]\n([a-zß-ÿ]+)/gi;
 const WORD_PATTERN = /[a-zß-ÿœ\d|?\ufffd]+/gi;
+const ASCII_WORD_PATTERN = /^\w+$/;
 const FINAL_QUESTION_MARK_PATTERN = /\?$/;
 const TWO_LETTERS_PATTERN = /[a-z].*[a-z]/i;
 const CAPITALS_WITH_L_PATTERN = /^[A-Z]{2,}l[A-Z]+$/;
@@ -73,7 +74,10 @@ function correctConfusableCharacters(text: string, vocabulary: Vocabulary): stri
   const index = getVocabularyIndex(vocabulary);
 
   function isKnownWord(word: string): boolean {
-    const stem = vocabulary.stemWord(normalizeText(word).value);
+    const lowercase = ASCII_WORD_PATTERN.test(word)
+      ? word.toLowerCase()
+      : normalizeText(word).value;
+    const stem = vocabulary.stemWord(lowercase);
     return index.getEntry(stem) !== undefined;
   }
 

@@ -1,5 +1,6 @@
 import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
 import { getDefiniteAllergens } from '@/domain/foods/foodContents';
+import { isKindOf } from '@/domain/foods/foodGraph';
 import { memoize } from '@/domain/foods/memoize';
 import type { FoodKey } from '@/domain/foods/types';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
@@ -82,14 +83,20 @@ function findJoinedNames(word: string, vocabulary: LabelVocabulary): AllergenNam
     });
 }
 
+/** With one edit, a name of five letters is inside too many words, unless it is that of milk. */
+function isCommonPart(key: FoodKey, { length }: string): boolean {
+  return length > MIN_INEXACT_PART_LENGTH
+    ? isCommonAllergenFood(key) || key === 'butter'
+    : key === 'milk';
+}
+
 /** Reads "Weizlnstärke", a compound with an error in one part. */
 function findMisreadParts(word: string, vocabulary: LabelVocabulary): AllergenName[] {
   return getAllergenNameIndex(vocabulary)
     .byLength.slice(MIN_INEXACT_PART_LENGTH, word.length + 1)
     .flatMap(names =>
       names.filter(
-        ({ key, spelling }) =>
-          (isCommonAllergenFood(key) || key === 'butter') && containsWithOneEdit(word, spelling)
+        ({ key, spelling }) => isCommonPart(key, spelling) && containsWithOneEdit(word, spelling)
       )
     );
 }
@@ -123,10 +130,11 @@ function findWindowNames(
     (spelling.length >= MIN_AFFIX_LENGTH &&
       (isBrokenWord || windowTerms.some(term => hasType(term, 'unknown'))));
   return [
-    ...[...new Set([spelling, stem])].flatMap(word =>
-      isFuzzy
-        ? findSimilarNames(word, vocabulary)
-        : (getAllergenNameIndex(vocabulary).bySpelling.get(word) ?? [])
+    ...[...new Set([spelling, isBrokenWord ? vocabulary.stemWord(spelling) : stem])].flatMap(
+      word =>
+        isFuzzy
+          ? findSimilarNames(word, vocabulary)
+          : (getAllergenNameIndex(vocabulary).bySpelling.get(word) ?? [])
     ),
     ...(isBrokenWord ? findNameByShape(spelling, vocabulary) : []),
     ...(isBrokenWord && vocabulary.compoundRules ? findMisreadParts(spelling, vocabulary) : []),
@@ -218,10 +226,13 @@ function isNounOfEmptyItem(terms: Term[], index: number): boolean {
 /** Reads a known word in a position where only an allergen makes sense. */
 function readMisplacedWord({ start, end }: Term, index: number, context: Context): FoodKey[] {
   const { terms, text, vocabulary } = context;
-  return getNeighborLookup(vocabulary)(text.slice(start, end).toLowerCase()).flatMap(
-    name =>
-      completePhrase(name, index, context) ?? (isNounOfEmptyItem(terms, index) ? name.key : [])
-  );
+  const names = getNeighborLookup(vocabulary)(text.slice(start, end).toLowerCase());
+  return names.flatMap(name => {
+    // Many plain foods are one edit from the name of some fish: French "pulpe" and "poulpe".
+    const canStandAlone = isCommonAllergenFood(name.key) && !isKindOf(name.key, 'seafood');
+    const isNoun = canStandAlone && isNounOfEmptyItem(terms, index);
+    return completePhrase(name, index, context) ?? (isNoun ? name.key : []);
+  });
 }
 
 function findWordKeys(term: Term, index: number, context: Context): FoodKey[] {

@@ -1,6 +1,8 @@
 import { hasType, type Term } from '@/domain/foods/findTerms';
 import { isBaseFood } from '@/domain/foods/foodGraph';
+import { splitJoinedFoods } from '@/domain/foods/resolveJoins';
 import type { TextSpan } from '@/domain/foods/types';
+import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
 import { createUncertainFood, type LabelFood } from './labelFood';
 import type { SequenceReading } from './readTermSequence';
@@ -14,7 +16,7 @@ export function hasListPunctuation(text: string): boolean {
 }
 
 /** Returns true for the break in "may contain soya⏎Store in a cool place", and for a blank line. */
-function isSentenceBreak(food: Term, nextTerm: Term, text: string): boolean {
+function isSentenceBreak(food: TextSpan, nextTerm: TextSpan, text: string): boolean {
   const gap = text.slice(food.end, nextTerm.start);
   const foodText = text.slice(food.start, food.end);
   return (
@@ -25,11 +27,20 @@ function isSentenceBreak(food: Term, nextTerm: Term, text: string): boolean {
   );
 }
 
-/** Adds a term for each line break that ends a sentence to `terms`, which were read without any. */
-export function restoreSentenceBreaks(terms: Term[], text: string): Term[] {
+/** Adds a term for each line break that ends a sentence to `wrappedTerms`, which have none. */
+export function restoreSentenceBreaks(
+  wrappedTerms: Term[],
+  text: string,
+  vocabulary: Vocabulary
+): Term[] {
+  const isBreak = (first: TextSpan, second: TextSpan): boolean =>
+    isSentenceBreak(first, second, text);
+  const terms = wrappedTerms.flatMap(
+    term => (term.tokens && splitJoinedFoods(term, vocabulary, isBreak)) ?? term
+  );
   return terms.flatMap((term, index): Term | Term[] => {
     const nextTerm = terms[index + 1];
-    if (!hasType(term, 'food') || !nextTerm || !isSentenceBreak(term, nextTerm, text)) {
+    if (!hasType(term, 'food') || !nextTerm || !isBreak(term, nextTerm)) {
       return term;
     }
     const start = text.indexOf('\n', term.end);

@@ -39,7 +39,9 @@ export function readSection(
   const shouldSkipNearMisses = !isLanguageSupported || isPartialLanguage(section.language);
   const hasLineBreak = text.slice(section.start, section.end).includes('\n');
 
-  const wrappedTerms = hasLineBreak ? restoreSentenceBreaks(section.terms, text) : section.terms;
+  const wrappedTerms = hasLineBreak
+    ? restoreSentenceBreaks(section.terms, text, vocabulary)
+    : section.terms;
   const wrapped = readTermSequence(wrappedTerms, text, { vocabulary, shouldSkipNearMisses });
   const { terms, statements, statementsByOffset } = wrapped;
   const canBeMisread = !shouldSkipNearMisses && getCoverage(section.terms) >= MIN_MISREAD_COVERAGE;

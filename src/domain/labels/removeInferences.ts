@@ -82,9 +82,12 @@ function isInferred(key: FoodKey | null, contents: FoodContents): boolean {
   return key !== null && (contents.get(key) ?? 'ingredient') !== 'ingredient';
 }
 
-function applySublist({ key, contents }: LabelFood, sublist: Sublist): FoodContents {
+function applySublist(key: FoodKey, contents: FoodContents, sublist: Sublist): FoodContents {
   if (isMadeWithoutWheat(key, sublist)) {
-    return replaceReasons(getDefiniteContents(contents), 'brandDependent');
+    // With water it is the whole recipe. Otherwise it can list only what was added to wheat.
+    return sublist.foodKeys.includes('water')
+      ? filterContents(getDefiniteContents(contents), listedKey => !isKindOf(listedKey, 'gluten'))
+      : replaceReasons(getDefiniteContents(contents), 'brandDependent');
   }
   const hasNamedMember =
     sublist.isExhaustive &&
@@ -136,15 +139,18 @@ export function removeInferences(
   );
 
   function getContents(food: LabelFood): FoodContents {
-    const { key, contents, span } = food;
+    const { key, span } = food;
+    const contents = DECLARED_SOURCE_KEYS.includes(key)
+      ? removeRareSources(food.contents)
+      : food.contents;
     const sublist = sublists.get(span.start);
     if (sublist) {
-      return applySublist(food, sublist);
+      return applySublist(key, contents, sublist);
     }
     if (listedKeys.has(key) || hasAdjacentMember(food, terms, termIndexes.get(span.start) ?? 0)) {
       return getDefiniteContents(contents);
     }
-    return DECLARED_SOURCE_KEYS.includes(key) ? removeRareSources(contents) : contents;
+    return contents;
   }
 
   return foods.map(food => (food.warningSpan ? food : { ...food, contents: getContents(food) }));

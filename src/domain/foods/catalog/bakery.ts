@@ -102,7 +102,7 @@ export const BAKERY = {
     mayContain: ['soy'],
   },
   cornTortilla: {
-    aliases: 'tostada, taco shell, sope',
+    aliases: 'tostada, taco shell, sope, tostados',
     contains: ['corn'],
   },
   tortillaChips: {

@@ -1,7 +1,10 @@
 import { defineMembers, type FoodTable } from './foodDefinition';
 
 export const CHEESES = {
-  cheese: { aliases: 'queso, fromage, formaggio, cheese crumbles, cheesy', contains: ['milk'] },
+  cheese: {
+    aliases: 'queso, fromage, formaggio, cheese crumbles, cheesy, fiesta blend, fiesta cheese',
+    contains: ['milk'],
+  },
   ...defineMembers('cheese', {
     hardCheese: {
       aliases: `Sbrinz, Västerbotten, Roncal, Zamorano, Ossau-Iraty, Etorki, Fiore Sardo,
@@ -109,7 +112,8 @@ export const CHEESES = {
   ...defineMembers('softCheese', {
     creamCheese: {
       aliases: `Philadelphia, Neufchâtel, Boursin, cheese spread, Dairylea, Laughing Cow,
-        cream cheese spread, Kiri, Saint Môret, schmear, Philly, whipped cream cheese`,
+        cream cheese spread, Kiri, Saint Môret, schmear, Philly, whipped cream cheese,
+        bar cream cheese`,
     },
     mascarpone: { aliases: 'mascarpone cheese' },
     ricotta: {

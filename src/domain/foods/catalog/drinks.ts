@@ -20,7 +20,8 @@ export const DRINKS = {
   gingerBeer: { aliases: 'ginger ale', contains: ['ginger'] },
   lemonade: { contains: ['lemon'] },
   cordial: {
-    aliases: 'orange squash, lemon squash, blackcurrant squash, fruit squash, margarita mix',
+    aliases: `orange squash, lemon squash, blackcurrant squash, fruit squash, margarita mix,
+      sour mix, sweet and sour mix`,
     contains: ['fruit'],
     mayContain: ['sulphites'],
   },
@@ -103,7 +104,7 @@ export const DRINKS = {
     aliases: 'gluten-free beer, gluten-free lager, gluten-free ale',
     mayContain: ['barley', 'sorghum', 'rice', 'yeast'],
   },
-  hops: {},
+  hops: { aliases: 'Cascade hops, Saaz, Citra, Fuggles, Goldings, Hallertau' },
   pinaColada: { name: 'piña colada', contains: ['coconut', 'pineapple'], mayContain: ['milk'] },
   mead: { contains: ['honey'], mayContain: ['sulphites'] },
   icedCoffee: { contains: ['coffee'], mayContain: ['milk'] },

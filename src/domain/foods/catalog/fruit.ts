@@ -1,7 +1,7 @@
 import { defineMembers, type FoodTable } from './foodDefinition';
 
 export const FRUIT = {
-  fruit: { aliases: 'fruit cocktail, fruit salad, compote, coulis' },
+  fruit: { aliases: 'fruit cocktail, fruit salad, compote, coulis, fruit mix, fruit medley' },
   ...defineMembers('fruit', {
     apple: {
       aliases: `Granny Smith, Bramley, Honeycrisp, Braeburn, Pink Lady, Golden Delicious,
@@ -41,7 +41,8 @@ export const FRUIT = {
     olive: {
       aliases: `Kalamata, Castelvetrano, Niçoise olive, Picholine, Gaeta, Manzanilla olive,
         Cerignola, Taggiasca, Nocellara, Arbequina, Gordal, Nyons, Halkidiki, Hojiblanca, Picual,
-        Leccino, Ligurian olive, aceituna, calamata`,
+        Leccino, Ligurian olive, aceituna, calamata, pimento-stuffed olives,
+        pimento-stuffed green olives, pimiento-stuffed olives`,
     },
     rhubarb: {},
     persimmon: { aliases: 'Sharon fruit, kaki' },
@@ -60,7 +61,7 @@ export const FRUIT = {
     acerola: {},
     lucuma: {},
     citrus: { aliases: 'citrus fruit' },
-    berry: { aliases: 'berry mix' },
+    berry: { aliases: 'berry mix, berry medley' },
     stoneFruit: {},
     melon: {
       aliases: `cantaloupe, honeydew, rockmelon, galia, Charentais, muskmelon, casaba, Crenshaw,
@@ -96,11 +97,14 @@ export const FRUIT = {
     monstera: {},
   }),
   ...defineMembers('citrus', {
-    lemon: { aliases: 'Meyer lemon, limoncello, lemon twist' },
-    lime: { aliases: 'key lime, makrut, kaffir lime, calamansi, limeade, loomi, lime twist' },
+    lemon: { aliases: 'Meyer lemon, limoncello, lemon twist, lemon wheel' },
+    lime: {
+      aliases: 'key lime, makrut, kaffir lime, calamansi, limeade, loomi, lime twist, lime wheel',
+    },
     orange: {
       aliases: `mandarin, clementine, tangerine, satsuma, tangelo, blood orange, navel orange,
-        Seville orange, OJ, Cara Cara, Minneola, mikan, naartjie, Sunny D, orange twist`,
+        Seville orange, OJ, Cara Cara, Minneola, mikan, naartjie, Sunny D, orange twist,
+        orange wheel, naval orange`,
     },
     grapefruit: { aliases: 'pomelo' },
     yuzu: {},

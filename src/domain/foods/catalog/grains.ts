@@ -72,7 +72,8 @@ export const GRAINS = {
     },
     cakeFlour: { aliases: 'pastry flour, sponge flour' },
     wholemealFlour: {
-      aliases: 'whole wheat flour, wholewheat flour, atta, chapati flour, graham flour',
+      aliases: `whole wheat flour, wholewheat flour, atta, chapati flour, graham flour,
+        whole-meal flour`,
     },
     speltFlour: { contains: ['spelt'] },
   }),
@@ -95,7 +96,7 @@ export const GRAINS = {
     contains: ['wheat'],
     mayContain: ['soy'],
   },
-  bran: { aliases: 'wholemeal', contains: ['wheat'] },
+  bran: { aliases: 'wholemeal, whole-meal', contains: ['wheat'] },
   maltVinegar: { aliases: "Sarson's vinegar", contains: ['barley'] },
   sourdoughStarter: {
     aliases: 'starter, levain, sourdough discard, poolish, biga, tangzhong',

@@ -27,11 +27,11 @@ export const PANTRY = {
   bakingSpray: { aliases: "Baker's Joy", mayContain: ['wheat', 'soy'] },
   shortening: { aliases: 'vegetable shortening, Crisco, Trex, vanaspati', mayContain: ['soy'] },
   margarine: {
-    aliases: `oleo, marg, buttery spread, baking spread, sunflower spread, vegetable spread, Stork,
-      Flora, Nuttelex, Earth Balance, I Can't Believe It's Not Butter, Country Crock,
+    aliases: `oleo, marg, buttery spread, baking spread, sunflower spread, vegetable spread,
+      Stork, Flora, Nuttelex, Earth Balance, I Can't Believe It's Not Butter, Country Crock,
       Smart Balance, oil spread, low-fat spread, Vitalite, Bertolli spread, Blue Bonnet, Parkay,
       Imperial margarine, Becel, Benecol, Clover spread, Utterly Butterly, Olivio, Meadow Lea,
-      Blue Band, Naturli`,
+      Blue Band, Naturli, canola oil spread, olive oil spread, vegetable oil spread`,
     mayContain: ['milk', 'soy', 'sunflower', 'rapeseed', 'coconut', 'pea'],
   },
   sugar: {

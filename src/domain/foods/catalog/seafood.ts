@@ -210,7 +210,7 @@ export const SEAFOOD = {
     mayContain: ['barley', 'soy', 'tamarind', 'onion', 'garlic'],
   },
   dashi: {
-    aliases: 'dashi stock, dashi broth, Hondashi',
+    aliases: 'dashi stock, dashi broth, Hondashi, dashi no moto',
     contains: ['fish'],
     mayContain: ['soy', 'seaweed'],
   },

@@ -95,8 +95,8 @@ export const SWEETS = {
     mayContain: ['soy'],
   },
   caramel: {
-    aliases: `caramel sauce, butterscotch, butterscotch sauce, butterscotch chips, caramel topping,
-      caramel dip, caramel ice cream topping`,
+    aliases: `caramel sauce, butterscotch, butterscotch sauce, butterscotch chips,
+      caramel topping, caramel dip, caramel ice cream topping, caramel squares`,
     contains: ['milk'],
     mayContain: ['soy'],
   },
@@ -120,12 +120,14 @@ export const SWEETS = {
   },
   marshmallow: { aliases: 'Peeps, Flumps, guimauve', mayContain: ['gelatine', 'corn', 'egg'] },
   marshmallowFluff: {
-    aliases: 'marshmallow creme, marshmallow cream, seven minute frosting, boiled icing',
+    aliases: `marshmallow creme, marshmallow cream, seven minute frosting, boiled icing,
+      marshmallow topping`,
     contains: ['eggWhite'],
     mayContain: ['corn'],
   },
   sprinkles: {
-    aliases: 'hundreds and thousands, nonpareils, jimmies, dragées',
+    aliases: `hundreds and thousands, nonpareils, jimmies, dragées, confetti sprinkles,
+      candy stars, sugar strands, sugar pearls, candy eyes`,
     mayContain: ['soy', 'wheat', 'milk', 'corn', 'foodColouring'],
   },
   candy: {

@@ -1,7 +1,7 @@
 import { defineMembers, type FoodTable } from './foodDefinition';
 
 export const VEGETABLES = {
-  vegetable: { aliases: 'veg, veggie, crudités, vegetable mix' },
+  vegetable: { aliases: 'veg, veggie, crudités, vegetable mix, vegetable medley, veggie mix' },
   ...defineMembers('vegetable', {
     celery: {
       aliases: `celery seed, celery salt, celery rib, rib celery, rib of celery, apium, smallage,
@@ -12,7 +12,7 @@ export const VEGETABLES = {
     brassica: { aliases: 'cruciferous' },
     leafyGreens: {
       aliases: `green salad, salad leaves, salad greens, mixed greens, mesclun, spring mix,
-        salad mix, microgreens`,
+        salad mix, microgreens, power greens, seasonal leaves, baby leaves`,
     },
     squash: {
       aliases: `butternut, butternut squash, acorn squash, spaghetti squash, buttercup squash,
@@ -53,7 +53,7 @@ export const VEGETABLES = {
     },
     truffle: {},
     asparagus: {},
-    artichoke: { aliases: 'Jerusalem artichoke, sunchoke, cardoon' },
+    artichoke: { aliases: 'Jerusalem artichoke, sunchoke, cardoon, marinated artichoke' },
     fennel: { aliases: 'fennel seed, saunf' },
     okra: { aliases: 'bhindi' },
     bambooShoots: { aliases: 'bamboo' },
@@ -133,16 +133,17 @@ export const VEGETABLES = {
     },
     chilli: {
       aliases: `chili, chile, chilli pepper, chili pepper, chile pepper, hot pepper, cayenne,
-        cayenne pepper, red pepper flakes, crushed red pepper, jalapeño, jalapeño pepper, serrano,
-        serrano pepper, habanero, poblano, poblano pepper, Scotch bonnet, chipotle,
+        cayenne pepper, red pepper flakes, crushed red pepper, jalapeño, jalapeño pepper,
+        serrano, serrano pepper, habanero, poblano, poblano pepper, Scotch bonnet, chipotle,
         chipotle pepper, ancho, guajillo, pasilla, árbol, Anaheim, Fresno, bird's eye, gochugaru,
         Aleppo pepper, pul biber, Urfa, Espelette, piment d'Espelette, pepperoncini, peperoncino,
         banana pepper, ají, ají amarillo, mirch, cubanelle, ghost pepper, cascabel, pequin,
-        chiltepin, morita, mulato, rocoto, Hatch, naga, cherry pepper, Carolina Reaper, lal mirch,
-        chiles de árbol, puya, chilaca, costeño, chilhuacle, manzano, güero, locoto, ají panca,
-        ají dulce, malagueta, piri-piri chilli, datil, Trinidad scorpion, bhut jolokia, byadgi,
-        Guntur, siling labuyo, prik kee noo, cabe, tien tsin, facing heaven, guindilla, ñora,
-        choricero, Marash, isot, friggitelli, sport pepper, wax pepper, capsaicin, peperoncini`,
+        chiltepin, morita, mulato, rocoto, Hatch, naga, cherry pepper, Carolina Reaper,
+        lal mirch, chiles de árbol, puya, chilaca, costeño, chilhuacle, manzano, güero, locoto,
+        ají panca, ají dulce, malagueta, piri-piri chilli, datil, Trinidad scorpion,
+        bhut jolokia, byadgi, Guntur, siling labuyo, prik kee noo, cabe, tien tsin,
+        facing heaven, guindilla, ñora, choricero, Marash, isot, friggitelli, sport pepper,
+        wax pepper, capsaicin, peperoncini, bird chile, bird chili, bird chilli, Thai bird`,
     },
     paprika: { aliases: 'pimentón, E160c', contains: ['bellPepper'], mayContain: ['chilli'] },
     tomatillo: {},

@@ -58,7 +58,8 @@ const EQUIPMENT_NAMES = `toothpick, cocktail stick, wooden skewer, metal skewer,
   cheesecloth, muslin, thermometer, blender, processor, springform, ramekin, saucepan, grill pan,
   baking dish, baking pan, baking sheet, baking tray, casserole dish, cake tin, cake pan, loaf tin,
   loaf pan, muffin tin, muffin pan, muffin case, muffin liner, cupcake case, cupcake liner,
-  cookie cutter, rolling pin, piping bag, pastry bag, mandoline, pestle, spatula, wood chip`;
+  cookie cutter, rolling pin, piping bag, pastry bag, mandoline, pestle, spatula, wood chip,
+  wood chunk, air fryer, mixing bowl, mixer, wire rack, cooling rack, kitchen paper, knife, skillet`;
 
 const IRREGULAR_PLURALS = new Map([
   ['leaves', 'leaf'],

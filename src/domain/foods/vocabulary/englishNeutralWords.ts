@@ -232,4 +232,6 @@ export const NEUTRAL_PHRASES = `
   bite sized, to bake, no bake, blind bake, to melt, to rub, mix in, mix well, mix together, a mix, a mixture,
   the mixture, this mixture, creamy or crunchy, creamy or chunky, crunchy or creamy, chunky or creamy,
   finger length, your finger, St Louis, Sri Lankan, Puerto Rican, Tex Mex, Hong Kong, Le Creuset,
-  Great Value, Simply Organic, Central Milling, Doves Farm, Silver Spoon, Tate & Lyle, O.K.`;
+  Great Value, Simply Organic, Central Milling, Doves Farm, Silver Spoon, Tate & Lyle, O.K.,
+  air fryer, mixing bowl, wire rack, cooling rack, kitchen paper, wood chunk, Betty Crocker,
+  Duncan Hines, Ore-Ida, Sun-Maid, Green Giant, Ocean Spray, Organic Valley, Fresh Express`;

@@ -46,10 +46,13 @@ function getPhrasePartitionKey(phrase: string, rules: WordRules): string {
 export class VocabularyIndex {
   private readonly groups = new Map<string, PhraseGroup>();
   private readonly partitions = new Map<string, Partition>();
+  /** The union of `partitions`, which makes most lookups a single step. */
+  private readonly entries = new Map<string, IndexEntry>();
   private readonly ungroupedEntries: Iterator<VocabularyEntry>;
   private readonly baseIndex: VocabularyIndex | undefined;
   private readonly rules: WordRules;
   private partitionKeys: ReadonlySet<string> | undefined;
+  private isComplete = false;
 
   constructor(vocabulary: Vocabulary) {
     this.rules = vocabulary;
@@ -58,7 +61,8 @@ export class VocabularyIndex {
   }
 
   getEntry(value: string): IndexEntry | undefined {
-    return this.getPartition(getPartitionKey(value)).get(value);
+    const entry = this.entries.get(value);
+    return entry || this.isComplete ? entry : this.getPartition(getPartitionKey(value)).get(value);
   }
 
   getMeaning(value: string): Meaning | undefined {
@@ -127,7 +131,9 @@ export class VocabularyIndex {
       const isPrefix = partition.get(value)?.isPrefix ?? false;
       partition.set(value, { meaning: meanings[index], isPrefix });
     }
+    partition.forEach((entry, value) => this.entries.set(value, entry));
     this.partitions.set(key, partition);
+    this.isComplete = this.partitions.size === this.getPartitionKeys().size;
     return partition;
   }
 }

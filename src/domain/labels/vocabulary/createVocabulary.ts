@@ -47,6 +47,7 @@ const INTERNATIONAL_FOODS: FoodPhrases = {
   macadamia: 'macadamia',
   quinoa: 'quinoa',
   chia: 'chia',
+  gojiBerry: 'goji',
   kiwi: 'kiwi',
   mango: 'mango',
   paprika: 'paprika',

@@ -16,7 +16,8 @@ import type { LabelVocabulary } from './labelVocabulary';
 const FOODS: FoodPhrases = {
   foodColouring: `colour|color|colouring|coloring|colorant|dye (|:|[ caramel,
     colour|color|colouring|coloring|colorant|dye caramel, caramel ( colour|color, caramel E150,
-    caramel colouring|coloring, caramel for colour|color, ordinary caramel`,
+    caramel colouring|coloring, caramel for colour|color, ordinary caramel,
+    caramel I|II|III|IV`,
   // Literal translations of the legal term for tree nuts in other European languages.
   treeNuts: 'shell|shelled|nut fruits, fruit shell, fruit in|with shell, shell nuts',
   gluten: 'gluten containing cereals|grains, cereals|grains containing|with gluten',
@@ -73,7 +74,7 @@ const KEYWORDS: KeywordPhrases = {
   // Unlike a neutral word, a form can be a whole item, so it is not taken for a misread allergen.
   form: 'fat, solid, flake, cut, mild, net',
   additiveClass: 'dye, preservative, antioxidant, emulsifier, colour, color, agent, INS, E',
-  neutral: `eg, Mon-Fri, Mon to Fri, trace elements|minerals, product of Brazil, made in Brazil, no added sugar|salt,
+  neutral: `eg, 40|50|100|120 grain, Mon-Fri, Mon to Fri, trace elements|minerals, product of Brazil, made in Brazil, no added sugar|salt,
     low in sugar|salt`,
 };
 
@@ -82,14 +83,14 @@ const NEUTRAL_WORDS = `
   america antibiotic appliance approved approximate asc asia attention australia average baker
   bakery balance balanced belgium bin bio biodynamic bioengineered biological box brand caged canada capital
   care caught caution certification chemical choke choking city co coagulant code colorant
-  colourant com comment complete constituent consume consumer consumption contact contribute
+  colourant com comment complete constituent consume consumer consumption cultivation contact contribute
   controlled copyright corp corporation creamy customer damaged defrosting dietary dispose
   distributed effect effort email emulsifying engineered europe everyone exceeding excessive
   excluding exhausted expiry expressed extractive fair fao finished following fragment freephone
   freezing front general genetically germany greece grown guarantee guerande guideline handle
   harvested hazard health healthy herbal highlighted hormone humidity hydrolysate hydrolyzate
   identical improve inc indicated infant information infusion insignificant intake ireland
-  irradiated kcal kingdom kj laxative lid lifestyle limited listed litter llc ltd manufactured
+  irradiated kcal kingdom kj laxative lid lifestyle limited listed litter llc ltd maltit maltite manufactured
   manufacturer mass matter mechanically monounsaturated msc naturally nature negligible
   netherlands nonnutritive normal norway nutritive occasional occur occurring odor odour olein
   opening org organically packaging panel percentage phenylalanine phenylketonurics piping plc
@@ -98,7 +99,7 @@ const NEUTRAL_WORDS = `
   reference refreeze refund registered remain remove responsible responsibly retard retention
   reverse road rspca rspo satisfaction satisfied saturated service settling shake shown
   significant sold source special spent spoilage stabilising stabilizing standards statutory
-  stearin storage street substance sunlight supervise switzerland tel telephone thailand thereof
+  stearin stearine storage street substance sunlight supervise switzerland tel telephone thailand thereof
   thoroughly trade traded trademark trans transit treated trivial typical underlined united
   unsaturated upright utz value variable varied vary vegetal vietnam visit warning website widely
   wt www year`;

@@ -197,7 +197,7 @@ const NEUTRAL_WORDS = `
   arome artichaut artificiel ascorbate ascorbique aspartame asperge assaisonne atlantique
   atmosphere au aubergine aussi autre aux avant avocat badiane baie bambou base basilic batonnet
   belge belgique benzoate bergamote betterave bicarbonate bigarreau bille biologique biotine blanc
-  blanche blanchi bloc blond bois boisson boite borlotti boulanger boulangerie bouteille boyau
+  blanche blanchi bloc blond bois boisson boite borlotti boulanger boulangerie boule bouteille boyau
   braise branche brebis brisure brocoli broye brun brut cafeine calcique calcium camargue
   camomille canard canne canneberge cannellini capre caramel caramelise carbonate carbone
   carbonique carboxymethylcellulose cardamome carmin carnauba carotene carotenoide carraghenane

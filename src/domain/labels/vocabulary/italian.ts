@@ -47,7 +47,7 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   breadcrumbs: 'pangrattato, panatura, impanatura, impanato',
   pasta: 'pasta',
   biscuits: 'biscotto, wafer, cialda, frollino',
-  cake: 'savoiardo, pan di Spagna',
+  cake: 'savoiardo, pan di Spagna, torta',
   beer: 'birra',
   soy: 'soia, soja, latte|panna|yogurt di soia',
   sesame: 'sesamo',
@@ -108,7 +108,7 @@ const OTHER_FOODS: FoodPhrases = {
   nutmeg: 'noce moscata',
   coffee: 'caffè',
   tea: 'tè',
-  rice: 'riso, latte|malto di riso',
+  rice: 'riso, latte|malto|torta di riso',
   corn: 'mais, granoturco, granturco, grano turco',
   buckwheat: 'grano saraceno',
   millet: 'miglio',
@@ -212,7 +212,7 @@ const NEUTRAL_WORDS = `
   meccanico mediante melagrana melanzana melograno melone menta mezzo microbico minerale minimo
   mirtillo miscela misto modificato monogliceride monosodico mora morbido mosto naturale nel nella
   nero netto niacina nitrato nitrito oleico oligofruttosio origano origine ossido ottenuto
-  pacifico pantotenico papaya parboiled pari parma parte parzialmente passa passata pastorizzato
+  pacifico pantotenico papaya parboiled pari parma parte parzialmente passa passata pasticcera pastorizzato
   pecora pectina pelato percentuale perlato peso petto pezzettino pezzetto pezzo piccante piccolo
   polidestrosio polifosfato poliglicerolo poliricinoleato polpa polvere pompelmo potassio
   prataiolo precotto preferibilmente prefritto preparato preparazione pressato prezzemolo

@@ -196,7 +196,7 @@ const NEUTRAL_WORDS = `
   ciruela citrato citrico claro clavo clorofila cloruro coagulante cobertura coccion cochinilla
   cocido col coliflor color colorante comestible comino como concentrado condensado conejo
   confitado congelado conservador conservante conservar consumir contener contenido contramuslo
-  copo cordero corrector cortado cremoso crudo crujiente cuajo cubo cultivado cultivo curado
+  copo cordero corrector cortado cremoso crudo crujiente cuajante cuajo cubo cultivado cultivo curado
   curcuma curcumina d dado del denominacion derivado descafeinado descremado desecado desengrasado
   desgrasado deshidratado deshuesado desnatado dextrina di dia difosfato diglicerido dioxido
   directamente disodico doble dorado dulce duro e eco ecologico edulcorante el elaborado emulgente
@@ -218,7 +218,7 @@ const NEUTRAL_WORDS = `
   molde molido monocalcico monoglicerido mononitrato monosodico mora moreno mosto muslo nabo
   natural negrita negro neto neutro niacina nitrato nitrito nixtamalizado norte obtenido oleico
   oleorresina oligofructosa oregano orejon organico oriental origen otro oveja oxido paleta papaya
-  parcial parcialmente particula partido partir pasterizado pasteurizado pato pechuga pectina
+  parcial parcialmente pardina particula partido partir pasterizado pasteurizado pato pechuga pectina
   pelado pepinillo pepino pepita pequeno perejil peso picante piel pipa plano planta polidextrosa
   polifosfato poliglicerol polirricinoleato polisorbato pomelo por porcino posible potable
   potasico potasio potenciador precocido preferentemente prefrito preparado procedente
@@ -231,7 +231,7 @@ const NEUTRAL_WORDS = `
   sucralosa sulfato superior sur sus tambien tartrato tartrazina taurina tbhq tiamina tierno tipo
   titanio tocoferol todo tomillo tostado total totalmente tradicional tratamiento tricalcico
   trifosfato tripa trisodico triturado troceado trocito trozo ultra un una utiliza utilizan vaca
-  vaporizado variable variedad vegetal ver verde vez virgen xantana xilitol yodado yodato
+  vaporizado variable variedad vegetal ver verde verdina vez virgen xantana xilitol yodado yodato
   yodo zinc zumo`;
 
 /** Gives a singular and its plural one stem: "nuez" and "nueces" are both "nuec". */

@@ -210,6 +210,15 @@ describe('recognition', () => {
     'water, to loosen the mixture',
     'salt, such as Zorblax',
     '3 Zorblax apples',
+    "Uncle Zorblax's ham",
+    'Zorblax® dinner rolls',
+    'bacon (I like Zorblax)',
+    '2 tablespons sugar',
+    'Cheddar cheeese',
+    'Toppings: cheese, chives',
+    'hoisin glaze',
+    'flour (12% protein)',
+    '4 tagliatelle nests',
     "1 tsp sugar (don't worry if you happen to miss it)",
   ])('recognizes %s', text => {
     expect(matchFoods(text).isRecognized).toBe(true);
@@ -228,6 +237,8 @@ describe('recognition', () => {
     ['1 cup Half Baked', '1 cup Half Baked'],
     ['cookies, such as Zorblax', 'Zorblax'],
     ['Zorblax chicken', 'Zorblax'],
+    ["Hunter's chicken", "Hunter's"],
+    ['1 pint Zorblax® vanilla', 'Zorblax'],
     ['chicken with the sauce', 'sauce'],
     ['constructor', 'constructor'],
   ])('marks the unknown part of %s', (text, expectedText) => {

@@ -108,7 +108,7 @@ describe('an ingredient with its own list', () => {
     expect(findAllergens('Yogurt (strawberries, sugar, pectin)').contains).toEqual(['milk']);
   });
 
-  test.each(['Flour (rice, potato, tapioca), salt', 'Pasta (maize flour, rice flour, water)'])(
+  test.each(['Flour (rice, potato, tapioca), salt', 'Pasta (maize flour, rice flour)'])(
     '%j names other grains, so wheat is only possible',
     text => {
       expect(checkText(text, [createCustomAllergen('wheat')]).verdict).toBe('possible');

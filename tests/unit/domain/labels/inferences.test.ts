@@ -26,6 +26,7 @@ test.each([
   ['Chocolate (cocoa, sugar), rice. The chocolate has 50% cocoa solids.', 'milk'],
   ['Rice, dark chocolate. Free from milk.', 'milk'],
   ['Almonds (nuts), salt', 'cashew'],
+  ['Sourdough (rice flour, water), salt', 'wheat'],
   ['Sugar, modified starch', 'gluten'],
 ])('%j says what its ingredients are, so %s is not inferred', (text, name) => {
   expect(getVerdict(text, createCustomAllergen(name))).toBe('noMatch');

@@ -80,9 +80,13 @@ const labels = fc
   );
 
 test('wrapping at any spaces keeps the verdict', () => {
+  const breakPatterns = fc.array(fc.boolean(), { minLength: 1, maxLength: 50 });
+
   fc.assert(
-    fc.property(labels, fc.infiniteStream(fc.boolean()), ({ text, language, verdict }, breaks) => {
-      const wrappedText = text.replace(/ /g, () => (breaks.next().value ? '\n' : ' '));
+    fc.property(labels, breakPatterns, ({ text, language, verdict }, breaks) => {
+      const wrappedText = text.replace(/ /g, (_, offset) =>
+        breaks[offset % breaks.length] ? '\n' : ' '
+      );
 
       expect(getVerdict(wrappedText, MILK, language)).toBe(verdict);
     }),

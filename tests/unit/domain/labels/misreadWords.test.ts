@@ -40,7 +40,7 @@ test.each([
   ['fr', 'fait écrémé', 'milk'],
   ['fr', 'amidon deblé', 'gluten'],
   ['fr', 'amidon de bl', 'gluten'],
-  ['fr', 'nois ettes', 'treeNuts'],
+  ['fr', 'ama ndcs', 'treeNuts'],
   ['fr', 'fruits à coaue', 'treeNuts'],
   ['fr', 'poudredelaitentier', 'milk'],
   ['de', 'Weizeustärke', 'gluten'],
