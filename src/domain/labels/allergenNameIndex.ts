@@ -75,7 +75,8 @@ export const getAllergenNameIndex = memoize((vocabulary: LabelVocabulary): Aller
       continue;
     }
     for (const spelling of new Set([getSpelling(phrase), value.replaceAll(' ', '')])) {
-      if (!isDistinctName(spelling, key)) {
+      // An additive code is one edit from the codes of other additives.
+      if (/\d/.test(spelling) || !isDistinctName(spelling, key)) {
         continue;
       }
       const name = { spelling, value, key, letterMask: getLetterMask(spelling) };

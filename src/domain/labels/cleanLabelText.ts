@@ -14,7 +14,7 @@ const LINE_END_HYPHEN_PATTERN = /([a-zß-ÿ]{1,30})[-\u00ad\u2010]\n([a-zß-ÿ]+
 const WORD_PATTERN = /[a-zß-ÿœ\d|?\ufffd]+/gi;
 const ASCII_WORD_PATTERN = /^\w+$/;
 const FINAL_QUESTION_MARK_PATTERN = /\?$/;
-const TWO_LETTERS_PATTERN = /[a-z].*[a-z]/i;
+const TWO_LETTERS_PATTERN = /[a-zß-ÿ].*[a-zß-ÿ]/i;
 const CAPITALS_WITH_L_PATTERN = /^[A-Z]{2,}l[A-Z]+$/;
 const TWO_CAPITALS_PATTERN = /[A-HJ-Z].*[A-HJ-Z]/;
 
@@ -30,6 +30,7 @@ const CONFUSABLE_CHARACTERS: [string, string][] = [
   ['5', 's'],
   ['8', 'b'],
   ['6', 'g'],
+  ['6', 'b'],
   ['rn', 'm'],
   // A character that was lost in a conversion is one with an accent or a ligature.
   ['?', 'é'],

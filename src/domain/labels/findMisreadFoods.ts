@@ -46,7 +46,7 @@ const MIN_INEXACT_PART_LENGTH = 5;
 /** A run of known words this long does not resemble a name by chance. */
 const MIN_DISTINCT_LENGTH = 12;
 const MAX_MODIFIER_COUNT = 2;
-const PLAIN_WORD_TYPES: MeaningType[] = ['neutral', 'shape', 'form'];
+const PLAIN_WORD_TYPES: MeaningType[] = ['neutral', 'shape', 'form', 'denial'];
 const LIST_START_TYPES: MeaningType[] = ['warningPrefix', 'declaration'];
 
 function isKnownWord(word: string, vocabulary: LabelVocabulary): boolean {
@@ -105,9 +105,11 @@ function readUnknownWord(term: Term, index: number, context: Context): AllergenN
   const { terms, text, vocabulary } = context;
   const spelling = getSpelling(text.slice(term.start, term.end));
   if (spelling.length <= MAX_FRAGMENT_LENGTH) {
-    // Two letters are evidence only as the noun of an ingredient: "amidon de bl".
+    // Two letters are evidence only as the start of a name or as the noun of an ingredient.
     const isNoun = isPhraseBoundary(terms[skipModifiers(terms, index, 1)]);
-    return isNoun ? findNamesByDistance(spelling, 1, vocabulary) : [];
+    return findNamesByDistance(spelling, 1, vocabulary).filter(
+      name => isNoun || (spelling.length > 1 && name.spelling.startsWith(spelling))
+    );
   }
   return [
     ...[...new Set([spelling, term.value])].flatMap(word => findSimilarNames(word, vocabulary)),
@@ -219,7 +221,7 @@ function isNounOfEmptyItem(terms: Term[], index: number): boolean {
   return (
     !hasType(terms[index], 'form') &&
     (isAfterFood || hasAnyType(terms[startIndex], LIST_START_TYPES)) &&
-    (!endTerm || !LETTER_PATTERN.test(endTerm.value))
+    (!endTerm || hasType(endTerm, 'and') || !LETTER_PATTERN.test(endTerm.value))
   );
 }
 

@@ -72,7 +72,7 @@ export function createVocabulary(definition: LanguageDefinition): LabelVocabular
     ...rules,
     cueWords: createCueWords(cues, rules),
     getFoodNames: () => [
-      ...Object.values(foods).flatMap(parsePhrases),
+      ...[...Object.values(foods), ...Object.values(INTERNATIONAL_FOODS)].flatMap(parsePhrases),
       ...splitWords(rules.markerWords),
     ],
     getEntries: () => [

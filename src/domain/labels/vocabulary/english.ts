@@ -126,7 +126,7 @@ const PRINTED_NAMES = `milk, dairy, whey, lactose, casein, caseinate, butter, bu
   soybeans, soy sauce, tofu, sesame, tahini, mustard, celery, celeriac, lupin, sulphites, sulfites,
   metabisulphite, metabisulfite, sulphur|sulfur dioxide, fish, anchovy, salmon, tuna, sardines,
   mackerel, haddock, pollock, herring, shellfish, crustaceans, prawns, shrimp, crab, lobster,
-  molluscs, mussels, oysters, squid, scallops, clams`;
+  molluscs, mussels, oysters, squid, scallops, clams, pesto, biscuit`;
 
 export const ENGLISH_LABEL_VOCABULARY: LabelVocabulary = {
   ...ENGLISH_VOCABULARY,

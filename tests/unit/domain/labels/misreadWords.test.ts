@@ -36,6 +36,8 @@ test.each([
   ['en', 'condensed mill', 'milk'],
   ['en', 'when powder', 'milk'],
   ['en', 'say lecithin', 'soy'],
+  ['en', 'nots and raisins', 'treeNuts'],
+  ['fr', 'bl dur', 'gluten'],
   ['fr', 'scja', 'soy'],
   ['fr', 'fait écrémé', 'milk'],
   ['fr', 'amidon deblé', 'gluten'],
@@ -65,6 +67,7 @@ test.each([
   ['Sugar, low fat milk', 'gluten'],
   ['Rice. Keep away from light, heat and damp places.', 'gluten'],
   ['Rice. When opened, keep cool.', 'milk'],
+  ['Water, colour (E122), preservative (E202)', 'sulphites'],
   ['Beans, cut, salt', 'treeNuts'],
 ])('the ordinary words of %j are not misread %s', (text, key) => {
   expect(getVerdict(text, createCommonAllergen(key))).toBe('noMatch');
