@@ -33,9 +33,10 @@ const CHARACTER_REPLACEMENTS: Record<string, string> = {
   '−': '-',
   '、': ',',
   '™': ' ',
-  º: ' ',
-  '×': ' ',
-  '÷': ' ',
+  º: '°',
+  '×': '•',
+  '÷': '•',
+  '・': '•',
   æ: 'ae',
   œ: 'oe',
   ß: 'ss',
@@ -54,7 +55,7 @@ const PICTOGRAPHS =
 const NUMBER = '\\d+(?:[.,/⁄]\\d+)*';
 const PUNCTUATION = '[,;:.!?()[\\]{}/&+\\r\\n]';
 /** Any other character, except those that occur inside a name or an amount: `2% "half-fat" milk`. */
-const SYMBOL = '\\t|(?<=\\s)-+|[^\\s\\w\'"“”„«»″%°#®©-]|_';
+const SYMBOL = '\\t|(?<=\\s)-+|[^\\s\\w\'"“”„«»″%°#®©-]|_|(?<!\\d)[°#](?! ?\\d)';
 const TOKEN_PATTERN = new RegExp(
   `(${LETTERS}(?:'${LETTERS})*|${PICTOGRAPHS})|(${NUMBER})|(${PUNCTUATION})|` +
     `[\\ud800-\\udbff][\\udc00-\\udfff]|${SYMBOL}`,

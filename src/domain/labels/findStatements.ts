@@ -80,8 +80,8 @@ function readTrailingTrace(terms: Term[], index: number, vocabulary: Vocabulary)
     return null;
   }
   const startIndex = hasType(terms[index - 1], 'openBracket') ? index - 2 : index - 1;
-  const isLastWord =
-    isSentenceBoundary(terms[index + 1]) || hasAnyType(terms[index + 1], ['comma', 'closeBracket']);
+  const endTerm = terms[hasType(terms[index + 1], 'neutral') ? index + 2 : index + 1];
+  const isLastWord = isSentenceBoundary(endTerm) || hasAnyType(endTerm, ['comma', 'closeBracket']);
   return isLastWord && isCommonAllergenFood(getFoodKey(terms[startIndex]))
     ? { type: 'warning', startIndex, endIndex: index + 1 }
     : null;

@@ -89,7 +89,8 @@ function findTermDefect(
   // "Contains" also starts sentences about other things, but not when punctuation follows it.
   const isListStart =
     hasType(term, 'warningPrefix') ||
-    (hasType(term, 'declaration') && hasType(terms[index + 1], 'delimiter'));
+    (hasType(term, 'declaration') &&
+      (hasType(terms[index + 1], 'delimiter') || isCue(terms[index + 1], 'allergens', vocabulary)));
   if (isListStart && !hasItemAfter(index, context)) {
     return 'truncatedText';
   }
@@ -113,9 +114,15 @@ function isAllergenStatement(statementTerms: Term[], vocabulary: Vocabulary): bo
 export function findStatementDefect(statements: Statement[], context: Context): TextDefect | null {
   const defects = statements
     .filter(({ type }) => type === 'warning' || type === 'declaration')
-    .flatMap(statement => {
+    .flatMap((statement): TextDefect | TextDefect[] => {
       const { startIndex, endIndex } = statement;
       const terms = context.terms.slice(startIndex, endIndex);
+      const namesNoAllergy =
+        terms.some(term => hasType(term, 'condition')) &&
+        !terms.some(term => isNamedItem(term, context));
+      if (namesNoAllergy) {
+        return 'unreadableText';
+      }
       return isAllergenStatement(terms, context.vocabulary)
         ? terms.flatMap(
             (term, offset) => findTermDefect(term, startIndex + offset, statement, context) ?? []

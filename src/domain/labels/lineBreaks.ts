@@ -15,7 +15,7 @@ export function hasListPunctuation(text: string): boolean {
   return /[,;]/.test(text.replace(BRACKET_OR_DECIMAL_PATTERN, ''));
 }
 
-/** Returns true for the break in "may contain soya⏎Store in a cool place", and for a blank line. */
+/** Returns true for the break in "may contain soya⏎Keep cool", and for a blank line. */
 function isSentenceBreak(food: TextSpan, nextTerm: TextSpan, text: string): boolean {
   const gap = text.slice(food.end, nextTerm.start);
   const foodText = text.slice(food.start, food.end);

@@ -25,6 +25,7 @@ export interface TextReading extends Pick<
 }
 
 const ELLIPSIS_PATTERN = /(?:\.{3}|…)$/;
+const FULL_STOP_PATTERN = /\.\s/;
 const MID_SENTENCE_BREAK_PATTERN = /(?<![.!?\n])\n(?!\n)/g;
 
 /** Replaces each line break inside a sentence with a space, which leaves the offsets unchanged. */
@@ -46,6 +47,8 @@ function findDefect(
   const lastSection = sections[sections.length - 1];
   const isTruncated =
     ELLIPSIS_PATTERN.test(text) ||
+    // Many database records end every sentence with a comma, and have no full stop at all.
+    (text.endsWith(',') && FULL_STOP_PATTERN.test(text)) ||
     endsInsideBracket(text) ||
     (lastSection && endsMidSentence(lastSection.terms, LABEL_VOCABULARIES[lastSection.language]));
   return isTruncated ? 'truncatedText' : (readings.find(reading => reading.defect)?.defect ?? null);

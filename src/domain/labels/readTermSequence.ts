@@ -99,7 +99,11 @@ function splitAllergenNames(terms: Term[], text: string, vocabulary: Vocabulary)
   const statements = indexStatements(findStatements(splitTerms, text, vocabulary), splitTerms);
   return terms.flatMap(term => {
     const type = statements.get(term.start)?.type;
-    return ((type === 'warning' || type === 'declaration') && partsByTerm.get(term)) || term;
+    const parts = partsByTerm.get(term);
+    // A product would end a warning and count as an ingredient: "may contain nut butter".
+    const isList =
+      type === 'declaration' || (type === 'warning' && isAllergenName(getFoodKey(parts?.[1])));
+    return parts && isList ? parts : term;
   });
 }
 

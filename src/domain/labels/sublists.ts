@@ -96,6 +96,6 @@ export function findSublists(
   });
   // A list whose bracket is never closed can be incomplete.
   openLists.forEach(list => (list.hasUnknownPart ||= list.isBracket));
-  while (closeList());
+  while (closeList()) {}
   return sublists;
 }

@@ -18,8 +18,8 @@ const AMINO_ACID_BRANDS = `Neocate, Neocate LCP, Neocate Syneo, Neocate Junior, 
 export const INFANT_FEEDS = {
   breastMilk: { aliases: "breastmilk, expressed milk, EBM, mother's milk, human milk, mum's milk" },
   infantFormula: {
-    aliases: `formula, formula milk, baby milk, infant milk, follow-on milk, toddler milk, Aptamil, SMA,
-      Similac, Enfamil, Kendamil, Karicare, Cow & Gate, Cow and Gate, Nannycare, Kabrita`,
+    aliases: `formula, formula milk, baby milk, infant milk, follow-on milk, toddler milk, Aptamil,
+      SMA, Similac, Enfamil, Kendamil, Karicare, Cow & Gate, Cow and Gate, Nannycare, Kabrita`,
     contains: ['milk'],
     mayContain: ['soy', 'fish'],
   },

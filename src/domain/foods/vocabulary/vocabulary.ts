@@ -110,7 +110,7 @@ type LabelCue =
   | 'nutrient';
 
 /** A word that stands for the food `key` when one of `cueWords` is near: "goat, crumbled". */
-export interface ShortName {
+interface ShortName {
   word: string;
   key: FoodKey;
   cueWords: readonly string[];

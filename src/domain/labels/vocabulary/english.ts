@@ -74,59 +74,58 @@ const KEYWORDS: KeywordPhrases = {
   // Unlike a neutral word, a form can be a whole item, so it is not taken for a misread allergen.
   form: 'fat, solid, flake, cut, mild, net',
   additiveClass: 'dye, preservative, antioxidant, emulsifier, colour, color, agent, INS, E',
-  neutral: `eg, 40|50|100|120 grain, Mon-Fri, Mon to Fri, trace elements|minerals, product of Brazil, made in Brazil, no added sugar|salt,
-    low in sugar|salt`,
+  neutral: `eg, 40|50|100|120 grain, Mon-Fri, Mon to Fri, trace elements|minerals,
+    product of Brazil, made in Brazil, no added sugar|salt, low in sugar|salt`,
 };
 
 const NEUTRAL_WORDS = `
   activity additive adds adult adverse advice africa agricultural allergic alliance although
   america antibiotic appliance approved approximate asc asia attention australia average baker
-  bakery balance balanced belgium bin bio biodynamic bioengineered biological box brand caged canada capital
-  care caught caution certification chemical choke choking city co coagulant code colorant
-  colourant com comment complete constituent consume consumer consumption cultivation contact contribute
-  controlled copyright corp corporation creamy customer damaged defrosting dietary dispose
-  distributed effect effort email emulsifying engineered europe everyone exceeding excessive
-  excluding exhausted expiry expressed extractive fair fao finished following fragment freephone
-  freezing front general genetically germany greece grown guarantee guerande guideline handle
-  harvested hazard health healthy herbal highlighted hormone humidity hydrolysate hydrolyzate
-  identical improve inc indicated infant information infusion insignificant intake ireland
-  irradiated kcal kingdom kj laxative lid lifestyle limited listed litter llc ltd maltit maltite manufactured
-  manufacturer mass matter mechanically monounsaturated msc naturally nature negligible
-  netherlands nonnutritive normal norway nutritive occasional occur occurring odor odour olein
-  opening org organically packaging panel percentage phenylalanine phenylketonurics piping plc
-  polyunsaturated popping preparation present preserve produce produced production promote
+  bakery balance balanced belgium bin bio biodynamic bioengineered biological box brand caged
+  canada capital care caught caution certification chemical choke choking city co coagulant code
+  colorant colourant com comment complete constituent consume consumer consumption cultivation
+  contact contribute controlled copyright corp corporation creamy customer damaged defrosting
+  dietary dispose distributed effect effort email emulsifying engineered europe everyone exceeding
+  excessive excluding exhausted expiry expressed extractive fair fao finished following fragment
+  freephone freezing front general genetically germany greece grown guarantee guerande guideline
+  handle harvested hazard health healthy herbal highlighted hormone humidity hydrolysate
+  hydrolyzate identical improve inc indicated infant information infusion insignificant intake
+  ireland irradiated kcal kingdom kj laxative lid lifestyle limited listed litter llc ltd maltit
+  maltite manufactured manufacturer mass matter mechanically monounsaturated msc naturally nature
+  negligible netherlands nonnutritive normal norway nutritive occasional occur occurring odor odour
+  olein opening org organically packaging panel percentage phenylalanine phenylketonurics piping
+  plc polyunsaturated popping preparation present preserve produce produced production promote
   proprietary provide purchase question rainforest ratio rbgh rbst recyclable recycle recycling
   reference refreeze refund registered remain remove responsible responsibly retard retention
-  reverse road rspca rspo satisfaction satisfied saturated service settling shake shown
-  significant sold source special spent spoilage stabilising stabilizing standards statutory
-  stearin stearine storage street substance sunlight supervise switzerland tel telephone thailand thereof
-  thoroughly trade traded trademark trans transit treated trivial typical underlined united
-  unsaturated upright utz value variable varied vary vegetal vietnam visit warning website widely
-  wt www year`;
+  reverse road rspca rspo satisfaction satisfied saturated service settling shake shown significant
+  sold source special spent spoilage stabilising stabilizing standards statutory stearin stearine
+  storage street substance sunlight supervise switzerland tel telephone thailand thereof thoroughly
+  trade traded trademark trans transit treated trivial typical underlined united unsaturated
+  upright utz value variable varied vary vegetal vietnam visit warning website widely wt www year`;
 
 const CUES: CuePhrases = {
   continuation: `of, with, from, for, in, on, to, a, an, the, other, including, containing, such as,
     may, not, cannot, also, that, which, where, handles, uses, using, processes, people, those`,
   negativeAnswer: 'no, false',
   allergens: 'allergen',
-  nonFood: `bone, shell, pit, stone, pip, fragment, stem, stalk, husk, kernel, sediment, shot, alcohol,
-    caffeine, phenylalanine`,
+  nonFood: `bone, shell, pit, stone, pip, fragment, stem, stalk, husk, kernel, sediment, shot,
+    alcohol, caffeine, phenylalanine`,
   trace: 'trace',
-  flavour: 'flavour, flavor, flavoured, flavored, flavouring, flavoring, style',
+  flavour: 'flavour, flavor, flavoured, flavored, flavouring, flavoring, style, type',
   additive: 'artificial',
 };
 
 /** The allergenic words that labels print. The catalog's rarer names resemble too many others. */
-const PRINTED_NAMES = `milk, dairy, whey, lactose, casein, caseinate, butter, buttermilk, butterfat,
-  milkfat, cream, cheese, yogurt, yoghurt, ghee, Cheddar, mozzarella, Parmesan, ricotta, mascarpone,
-  egg, eggs, yolk, albumen, mayonnaise, peanuts, groundnut, nuts, nut, tree nuts, almonds, hazelnuts,
-  walnuts, cashews, pecans, pistachios, macadamia, Brazil nuts, marzipan, nougat, praline,
-  shell fruit, fruit shell, gluten, wheat, flour,
-  semolina, durum, spelt, barley, malt, malted, rye, oats, oatmeal, couscous, breadcrumbs, soy, soya,
-  soybeans, soy sauce, tofu, sesame, tahini, mustard, celery, celeriac, lupin, sulphites, sulfites,
-  metabisulphite, metabisulfite, sulphur|sulfur dioxide, fish, anchovy, salmon, tuna, sardines,
-  mackerel, haddock, pollock, herring, shellfish, crustaceans, prawns, shrimp, crab, lobster,
-  molluscs, mussels, oysters, squid, scallops, clams, pesto, biscuit`;
+const PRINTED_NAMES = `milk, dairy, whey, lactose, casein, caseinate, butter, buttermilk,
+  butterfat, milkfat, cream, cheese, yogurt, yoghurt, ghee, Cheddar, mozzarella, Parmesan, ricotta,
+  mascarpone, egg, eggs, yolk, albumen, mayonnaise, peanuts, groundnut, nuts, nut, tree nuts,
+  almonds, hazelnuts, walnuts, cashews, pecans, pistachios, macadamia, Brazil nuts, marzipan,
+  nougat, praline, shell fruit, fruit shell, gluten, wheat, flour, semolina, durum, spelt, barley,
+  malt, malted, rye, oats, oatmeal, couscous, breadcrumbs, soy, soya, soybeans, soy sauce, tofu,
+  sesame, tahini, mustard, celery, celeriac, lupin, sulphites, sulfites, metabisulphite,
+  metabisulfite, sulphur|sulfur dioxide, fish, anchovy, salmon, tuna, sardines, mackerel, haddock,
+  pollock, herring, shellfish, crustaceans, prawns, shrimp, crab, lobster, molluscs, mussels,
+  oysters, squid, scallops, clams, pesto, biscuit`;
 
 export const ENGLISH_LABEL_VOCABULARY: LabelVocabulary = {
   ...ENGLISH_VOCABULARY,
@@ -139,6 +138,10 @@ export const ENGLISH_LABEL_VOCABULARY: LabelVocabulary = {
   getEntries: () => [
     ...createFoodEntries(FOODS),
     ...createKeywordEntries(KEYWORDS),
+    {
+      phrases: ['coeliac', 'celiac'],
+      meaning: { type: 'postfixQualifier', clearedKeys: ['gluten'], imitatedKeys: [] },
+    },
     createNeutralEntry(NEUTRAL_WORDS),
   ],
 };

@@ -188,55 +188,54 @@ const KEYWORDS: KeywordPhrases = {
 
 const NEUTRAL_WORDS = `
   abtropf acesulfam acetat acker akazie alge alginat alkohol allergen allergiker aloe alpen als am
-  amaranth ammoniak ammonium an anbau ander anis annatto anteil anthocyan antioxidans
-  antioxidation arabicum aroma aromatisch aromatisiert aromen aronia art ascorbat ascorbin
-  aspartam atmosphare aubergine auch auf aufguss austausch auszug back bakterie ballast bambus
-  basilikum basis basmati baumwoll bedingt beere behandelt behandlung bei benzoat bestandteil bete
-  biene biologisch biotin bis bitter blanchiert blatt blau blume blute bockshornklee boden bourbon
-  brand branntwein braun brei brokkoli brombeer brust burger buchenholz ca calcium carbonat carboxy
-  carnauba carotin carrageen cayenne cellulose chips chlorid chlorophyll citrat citrus couleur
-  cranberry curcuma cyclamat cystein d daraus darm das dem den der deutschland di dick die
-  diglycerid dill dinatrium dioxid diphosphat direkt distel doppelt dragiert drei dreifach drink
-  dunkel dunkle e echt edel ein einfach eingedickt eingelegt eingeweicht eisberg eisen emulgator
-  endivie ente entfettet enthaltend entkernt entolt entrahmt entspricht entsteint enzym erei
-  erhitzt erste erythrit erzeugnis ester estragon ethyl extra extrahiert extrakt extrudat
-  extrudiert farb farbend faser feige fein fenchel fermentiert fest festigung fett fettarm
-  feuchthalte filet fleisch flocke floh flussig fol fond frankreich freiland frisch frittiert
-  frucht fruhling full gans ganz gebacken gebraten geeignet geflugel gefriergetrocknet gegart
-  gegrillt gehackt gehalt gehartet gekocht gekuhlt gelb gelier gellan gemahlen gemalzt geolt
-  gepokelt gepresst gepufft gerauchert gereift gerieben gerostet gesalzen gesamt geschalt
-  geschmack geschnitten geschrotet gesusst getrank getrocknet gewicht gewonnen gewurfelt gewurzt
-  gezuckert gluconat glutamat glycerin granatapfel granulat grapefruit gras gross grun guanylat
-  guave gummi gurke hagebutte halb haltbar haltig haltung hanf hart haut heidelbeer hell
-  hergestellt herkunft herstellung hibiskus hitze holunder holz homogenisiert hopfen hydrogen
-  hydrolysat hydrolysiert hydroxid hydroxypropyl i im in ingwer inosinat insgesamt instant inulin
-  invert iodat iodid iso isolat ist italien je jod jodat jodid jodiert johannisbeer kalium kalt
-  kalzium kamille kandiert kaper karamell karamellisiert kardamom karmin keim kein kerbel kern
-  keule klar klasse klein knusper koch koffein kohl kohlrabi kondens kondensiert konservierung
-  kontrolliert konzentrat konzentriert koriander korinthe korn kraut kresse kreuz kuh kuhl kulor
-  kultur kummel kunstlich kupfer kurkuma lab lactat lagern lake laktat lamm land landwirtschaft
-  lang lauge lebensmittel leber leicht liebstockel limette lorbeer loslich mager magnesium majoran
-  maltit mandarine mantel maracuja marille mariniert mark masse meer mehlbehandlungsmittel mehr melisse
-  melone menge methyl mikrobiell mild mind mindestens mineral minz minze mischung mittel mittelalt
-  modifiziert molkerei monoglycerid most mungo mus nach nativ natrium natur naturlich nein nelke niacin
-  niacinamid nitrat nitrit obst offnen okologisch oligo oregano osterreich oxid packung pantothen
-  papaya parboiled passiert passion paste pasteurisiert pastinake pektin peperoni petersilie
-  pflanze pflanzlich pflaume phosphat piment pokel poly polyglycerin polyricinoleat poulet
-  preiselbeer pro produkt produktion protein pulpe pulver puree qualitat quell quitte radieschen
-  raffiniert raspel rauch regulator rehydriert reib reif rein rekonstituiert rettich rhabarber
-  riboflavin riegel ring roh rohr rosa rose rosmarin rost rot rube rucola saat saccharin saflor
-  safran saft salat salbei samen sanddorn sauer sauerung saure schaf schale schalotte scharf
-  scheibe schellack schimmel schlag schmalz schmelz schnitt schote schrot schutz schwarz schweiz
-  siehe silicium sind sirup sorbat sorbin sorbit sorte spanien spargel speise spezial spirulina
-  spitze sprosse stabilisator stachelbeer stark starter staude stein stern steviolglycoside stoff
-  streifen streu stuck stuckchen stufe sulfat suss sussung tafel tag tartrat taurin teil teilweise
-  thiamin thymian tiefgefroren titan tocopherol topping trenn trieb trink trocken u uberzogen
-  uberzug ultrahocherhitzt ungehartet ungeschalt ungeschwefelt ungesusst unjodiert unraffiniert
-  unter vegan vera veranderlich verarbeitet verbrauchen verdickung verpackt verstarker verwendet
-  viertel voll vom von vorgekocht wacholder wachs wald warme weich weinbrand weiss weiter
-  werden wild wird wirsing wurde wurfel wurz wurzel wurzig wurzung xanthan xylit z zart
-  zerkleinert zertifiziert zichorie ziege zink zitrus zu zubereitung zucchini zugesetzt zum zur
-  zusatz zweifach`;
+  amaranth ammoniak ammonium an anbau ander anis annatto anteil anthocyan antioxidans antioxidation
+  arabicum aroma aromatisch aromatisiert aromen aronia art ascorbat ascorbin aspartam atmosphare
+  aubergine auch auf aufguss austausch auszug back bakterie ballast bambus basilikum basis basmati
+  baumwoll bedingt beere behandelt behandlung bei benzoat bestandteil bete biene biologisch biotin
+  bis bitter blanchiert blatt blau blume blute bockshornklee boden bourbon brand branntwein braun
+  brei brokkoli brombeer brust burger buchenholz ca calcium carbonat carboxy carnauba carotin
+  carrageen cayenne cellulose chips chlorid chlorophyll citrat citrus couleur cranberry curcuma
+  cyclamat cystein d daraus darm das dem den der deutschland di dick die diglycerid dill dinatrium
+  dioxid diphosphat direkt distel doppelt dragiert drei dreifach drink dunkel dunkle e echt edel
+  ein einfach eingedickt eingelegt eingeweicht eisberg eisen emulgator endivie ente entfettet
+  enthaltend entkernt entolt entrahmt entspricht entsteint enzym erei erhitzt erste erythrit
+  erzeugnis ester estragon ethyl extra extrahiert extrakt extrudat extrudiert farb farbend faser
+  feige fein fenchel fermentiert fest festigung fett fettarm feuchthalte filet fleisch flocke floh
+  flussig fol fond frankreich freiland frisch frittiert frucht fruhling full gans ganz gebacken
+  gebraten geeignet geflugel gefriergetrocknet gegart gegrillt gehackt gehalt gehartet gekocht
+  gekuhlt gelb gelier gellan gemahlen gemalzt geolt gepokelt gepresst gepufft gerauchert gereift
+  gerieben gerostet gesalzen gesamt geschalt geschmack geschnitten geschrotet gesusst getrank
+  getrocknet gewicht gewonnen gewurfelt gewurzt gezuckert gluconat glutamat glycerin granatapfel
+  granulat grapefruit gras gross grun guanylat guave gummi gurke hagebutte halb haltbar haltig
+  haltung hanf hart haut heidelbeer hell hergestellt herkunft herstellung hibiskus hitze holunder
+  holz homogenisiert hopfen hydrogen hydrolysat hydrolysiert hydroxid hydroxypropyl i im in ingwer
+  inosinat insgesamt instant inulin invert iodat iodid iso isolat ist italien je jod jodat jodid
+  jodiert johannisbeer kalium kalt kalzium kamille kandiert kaper karamell karamellisiert kardamom
+  karmin keim kein kerbel kern keule klar klasse klein knusper koch koffein kohl kohlrabi kondens
+  kondensiert konservierung kontrolliert konzentrat konzentriert koriander korinthe korn kraut
+  kresse kreuz kuh kuhl kulor kultur kummel kunstlich kupfer kurkuma lab lactat lagern lake laktat
+  lamm land landwirtschaft lang lauge lebensmittel leber leicht liebstockel limette lorbeer loslich
+  mager magnesium majoran maltit mandarine mantel maracuja marille mariniert mark masse meer
+  mehlbehandlungsmittel mehr melisse melone menge methyl mikrobiell mild mind mindestens mineral
+  minz minze mischung mittel mittelalt modifiziert molkerei monoglycerid most mungo mus nach nativ
+  natrium natur naturlich nein nelke niacin niacinamid nitrat nitrit obst offnen okologisch oligo
+  oregano osterreich oxid packung pantothen papaya parboiled passiert passion paste pasteurisiert
+  pastinake pektin peperoni petersilie pflanze pflanzlich pflaume phosphat piment pokel poly
+  polyglycerin polyricinoleat poulet preiselbeer pro produkt produktion protein pulpe pulver puree
+  qualitat quell quitte radieschen raffiniert raspel rauch regulator rehydriert reib reif rein
+  rekonstituiert rettich rhabarber riboflavin riegel ring roh rohr rosa rose rosmarin rost rot rube
+  rucola saat saccharin saflor safran saft salat salbei samen sanddorn sauer sauerung saure schaf
+  schale schalotte scharf scheibe schellack schimmel schlag schmalz schmelz schnitt schote schrot
+  schutz schwarz schweiz siehe silicium sind sirup sorbat sorbin sorbit sorte spanien spargel
+  speise spezial spirulina spitze sprosse stabilisator stachelbeer stark starter staude stein stern
+  steviolglycoside stoff streifen streu stuck stuckchen stufe sulfat suss sussung tafel tag tartrat
+  taurin teil teilweise thiamin thymian tiefgefroren titan tocopherol topping trenn trieb trink
+  trocken u uberzogen uberzug ultrahocherhitzt ungehartet ungeschalt ungeschwefelt ungesusst
+  unjodiert unraffiniert unter vegan vera veranderlich verarbeitet verbrauchen verdickung verpackt
+  verstarker verwendet viertel voll vom von vorgekocht wacholder wachs wald warme weich weinbrand
+  weiss weiter werden wild wird wirsing wurde wurfel wurz wurzel wurzig wurzung xanthan xylit z
+  zart zerkleinert zertifiziert zichorie ziege zink zitrus zu zubereitung zucchini zugesetzt zum
+  zur zusatz zweifach`;
 
 const TRANSCRIBED_UMLAUT_PATTERN = /([aou])e/g;
 

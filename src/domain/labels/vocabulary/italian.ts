@@ -169,8 +169,9 @@ const KEYWORDS: KeywordPhrases = {
   warningPrefix: `può|possono|potrebbe|potrebbero contenere, tracce di, contaminazione,
     possibile|eventuale presenza, può|potrebbe anche|inoltre contenere, contiene in tracce,
     lavora|lavorano|utilizza anche, non è esclusa`,
-  warningContext: `traccia, tracce, stabilimento, impianto, officina, laboratorio, su|stessa|una linea,
-    può presentare, ambiente|locale|sito dove, ambiente|locale|sito in cui, un sito`,
+  warningContext: `traccia, tracce, stabilimento, impianto, officina, laboratorio,
+    su|stessa|una linea, può presentare, ambiente|locale|sito dove, ambiente|locale|sito in cui,
+    un sito`,
   disclaimer: 'non adatto, non si esclude, non si può escludere, sconsigliato',
   claimPrefix: 'non contiene, privo di',
   statementEnd: 'ingrediente',
@@ -190,45 +191,44 @@ const NEUTRAL_WORDS = `
   barbabietola base basilico benzoato bergamotto bianco bicarbonato bietola biologico biondo
   biossido biotina bosco broccolo bruno buccia bufala caffeina caglio calcio camomilla canapa
   candito canna cappero capra caramellato caramellizzato caramello carbonato carbonica carciofo
-  cardamomo carnauba carne carotene carragenina cartamo categoria cavolfiore cavolo cedro
-  cellulosa cera ceroso certificato cetriolino cetriolo che chiaro chiodo cicoria cipollina
-  citrato citrico clorofilla cloruro coagulante cocciniglia colorante colore coltivato come comune
-  concentrato condensato condito confettura confezionato confezione coniglio conservante
-  conservare consumare consumarsi contenere contenuto copertura corallo coriandolo correttore
-  corrispondente coscia cotenna cotone cotto cremoso croccante crudo cubetto cucina cumino curcuma
-  curcumina da dal dalla decorticato degli dei del della denocciolato derivato difosfato
-  digliceride direttamente disidratato disodico dolce dopo doppio dorato duro edulcorante
-  emulsionante entro equivalente erba eritritolo esaltatore espresso essenziale essiccato estere
-  estratto estruso etilico europa eventuale extra extravergine fabbricato fermentato fermento
-  ferro ferroso fetta fibra fico filetto fine finemente finito finocchio fiocco fiore foglia
-  folico fondente forno fortemente fosfato francia freddo fresco frigorifero fritto fusione fuso
-  gallina garofano gelificante gellano germania germe germoglio giallo ginepro giorno gli
-  glicerina glicerolo glicoside gluconato glutammato gocce gomma gommalacca grande granella grani
-  granulato grassetto grasso grattugiato grezzo grigliato grosso gruppo guanilato gusto i idrogenato
-  idrolizzato idrossido idrossipropilmetilcellulosa il in infusione infuso inosinato integrale
-  intero inulina invertito iodato istantaneo italia italiano la lamella lattato lattico lattuga
-  lavora le leggero legume lievitante liofilizzato liquido liquirizia liquore lo lungo luogo
-  luppolo macinato madre maggiorana magnesio magro malico maltato mandarino manioca marino marrone massa
-  meccanico mediante melagrana melanzana melograno melone menta mezzo microbico minerale minimo
-  mirtillo miscela misto modificato monogliceride monosodico mora morbido mosto naturale nel nella
-  nero netto niacina nitrato nitrito oleico oligofruttosio origano origine ossido ottenuto
-  pacifico pantotenico papaya parboiled pari parma parte parzialmente passa passata pasticcera pastorizzato
+  cardamomo carnauba carne carotene carragenina cartamo categoria cavolfiore cavolo cedro cellulosa
+  cera ceroso certificato cetriolino cetriolo che chiaro chiodo cicoria cipollina citrato citrico
+  clorofilla cloruro coagulante cocciniglia colorante colore coltivato come comune concentrato
+  condensato condito confettura confezionato confezione coniglio conservante conservare consumare
+  consumarsi contenere contenuto copertura corallo coriandolo correttore corrispondente coscia
+  cotenna cotone cotto cremoso croccante crudo cubetto cucina cumino curcuma curcumina da dal dalla
+  decorticato degli dei del della denocciolato derivato difosfato digliceride direttamente
+  disidratato disodico dolce dopo doppio dorato duro edulcorante emulsionante entro equivalente
+  erba eritritolo esaltatore espresso essenziale essiccato estere estratto estruso etilico europa
+  eventuale extra extravergine fabbricato fermentato fermento ferro ferroso fetta fibra fico
+  filetto fine finemente finito finocchio fiocco fiore foglia folico fondente forno fortemente
+  fosfato francia freddo fresco frigorifero fritto fusione fuso gallina garofano gelificante
+  gellano germania germe germoglio giallo ginepro giorno gli glicerina glicerolo glicoside
+  gluconato glutammato gocce gomma gommalacca grande granella grani granulato grassetto grasso
+  grattugiato grezzo grigliato grosso gruppo guanilato gusto i idrogenato idrolizzato idrossido
+  idrossipropilmetilcellulosa il in infusione infuso inosinato integrale intero inulina invertito
+  iodato istantaneo italia italiano la lamella lattato lattico lattuga lavora le leggero legume
+  lievitante liofilizzato liquido liquirizia liquore lo lungo luogo luppolo macinato madre
+  maggiorana magnesio magro malico maltato mandarino manioca marino marrone massa meccanico
+  mediante melagrana melanzana melograno melone menta mezzo microbico minerale minimo mirtillo
+  miscela misto modificato monogliceride monosodico mora morbido mosto naturale nel nella nero
+  netto niacina nitrato nitrito oleico oligofruttosio origano origine ossido ottenuto pacifico
+  pantotenico papaya parboiled pari parma parte parzialmente passa passata pasticcera pastorizzato
   pecora pectina pelato percentuale perlato peso petto pezzettino pezzetto pezzo piccante piccolo
-  polidestrosio polifosfato poliglicerolo poliricinoleato polpa polvere pompelmo potassio
-  prataiolo precotto preferibilmente prefritto preparato preparazione pressato prezzemolo
-  procedimento prodotto proporzione proteina protettiva proveniente prugna psillio purea puro
-  qualita questo radicchio radice raffinato rapa regolatore reidratate reidratato ribes
-  riboflavina ricco ricostituito ridotto riferite rivestimento rosa rosmarino rosso rucola rum
-  saccarina salamoia salato salvia sambuco sapidita sapore scaglia scalogno sciroppo scorza
-  scottato scremato scuro secco selezionato selvatico seme semiconcentrato semigreggio setacciato
-  sgocciolato sgrassato sgusciato si silicio sodio soffiato sole solfato solubile sono sorbato
-  sorbico sott sotto spagna spalla spalmabile speciale speziato spezzato spirulina spremitura
-  stabilizzante stagionato stellato steviolico su succo sucralosio sul sulla sultanina suolo
-  superiore surgelato svizzera tagliato tartarico tartrato taurina tavola tenero tenore terra
-  tiamina timo tipo tocoferolo tostato totale tra tradizionale trattamento tricalcico triplo
-  tritato tutto umettante un una unicamente utilizza utilizzato vaccino vapore variabile
-  variegatura vegetale verde vergine verza vivo xantano xilitolo zafferano zenzero zucca
-  zuccherato zucchina`;
+  polidestrosio polifosfato poliglicerolo poliricinoleato polpa polvere pompelmo potassio prataiolo
+  precotto preferibilmente prefritto preparato preparazione pressato prezzemolo procedimento
+  prodotto proporzione proteina protettiva proveniente prugna psillio purea puro qualita questo
+  radicchio radice raffinato rapa regolatore reidratate reidratato ribes riboflavina ricco
+  ricostituito ridotto riferite rivestimento rosa rosmarino rosso rucola rum saccarina salamoia
+  salato salvia sambuco sapidita sapore scaglia scalogno sciroppo scorza scottato scremato scuro
+  secco selezionato selvatico seme semiconcentrato semigreggio setacciato sgocciolato sgrassato
+  sgusciato si silicio sodio soffiato sole solfato solubile sono sorbato sorbico sott sotto spagna
+  spalla spalmabile speciale speziato spezzato spirulina spremitura stabilizzante stagionato
+  stellato steviolico su succo sucralosio sul sulla sultanina suolo superiore surgelato svizzera
+  tagliato tartarico tartrato taurina tavola tenero tenore terra tiamina timo tipo tocoferolo
+  tostato totale tra tradizionale trattamento tricalcico triplo tritato tutto umettante un una
+  unicamente utilizza utilizzato vaccino vapore variabile variegatura vegetale verde vergine verza
+  vivo xantano xilitolo zafferano zenzero zucca zuccherato zucchina`;
 
 /** Their stems belong to other words: "pesca" is a peach, and "in grani" is "in grains". */
 const UNSTEMMED_WORDS = new Set([

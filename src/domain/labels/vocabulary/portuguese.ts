@@ -54,10 +54,10 @@ export const PORTUGUESE_VOCABULARY = createVocabulary({
     declaration: 'contém',
     statementEnd: 'ingredientes',
   },
-  neutralWords: `alérgicos amido arroz cereais de derivados em emulsionante farinha fermento girassol
-    gordura lecitina milho outros pó produto sementes xarope`,
-  markerWords: `leite manteiga queijo ovos amendoim nozes amêndoa avelã cevada centeio aveia gergelim
-    peixe aipo açúcar azeite farinha conter vestígios`,
+  neutralWords: `alérgicos amido arroz cereais de derivados em emulsionante farinha fermento
+    girassol gordura lecitina milho outros pó produto sementes xarope`,
+  markerWords: `leite manteiga queijo ovos amendoim nozes amêndoa avelã cevada centeio aveia
+    gergelim peixe aipo açúcar azeite farinha conter vestígios`,
   glutenFreeClaim: { phrase: 'sem glúten', type: 'postfixQualifier' },
   stemWord: word => word.replace(PLURAL_ENDING_PATTERN, ''),
   hasElision: false,

@@ -185,54 +185,53 @@ const NEUTRAL_WORDS = `
   a abierto acelga acesulfamo acetato acetico achicoria achiote acidez acidificante acido
   acidulante aditivo agente agricultura aguacate ahumado al albahaca alcachofa alcaparra alcohol
   alergeno alga alginato algodon alimentario alimenticio alto amaranto amargo amarillo america
-  amonico amonio anadido anhidrido anhidro animal anis annato antes antiaglomerante
-  antiapelmazante antioxidante antocianina aperitivo arabiga arandano argentina aroma aromatico
-  aromatizado aromatizante artificial asado ascorbato ascorbico aspartamo atmosfera azafran
-  azucarado azul bajo barbacoa base baya bebida benzoato berenjena betacaroteno bht bicarbonato
-  blanco blando bolita bovino brocoli cabra cafeina calabacin calabaza calcico calcio calidad cana
-  cantidad caramelizado caramelo carbonatado carbonato carbonico carboximetilcelulosa cardamomo
-  carmin carnauba carne caroteno carragenano carragenato carragenina cartamo cascara casero
-  categoria cebolleta cebollino celulosa cera certificado china chirivia ciclamato cilantro
-  ciruela citrato citrico claro clavo clorofila cloruro coagulante cobertura coccion cochinilla
-  cocido col coliflor color colorante comestible comino como concentrado condensado conejo
-  confitado congelado conservador conservante conservar consumir contener contenido contramuslo
-  copo cordero corrector cortado cremoso crudo crujiente cuajante cuajo cubo cultivado cultivo curado
-  curcuma curcumina d dado del denominacion derivado descafeinado descremado desecado desengrasado
-  desgrasado deshidratado deshuesado desnatado dextrina di dia difosfato diglicerido dioxido
-  directamente disodico doble dorado dulce duro e eco ecologico edulcorante el elaborado emulgente
-  emulsificante emulsionante en endurecedor eneldo enriquecido entero entre envasado envase enzima
-  equivalente eritorbato eritritol es escarola escurrido esencia espana espesante espirulina esta
-  estabilizador estabilizante este estearoil ester esteviol estilo estragon europa evaporado
-  expandido exprimido extra extracto extrudido extruido fecha fenogreco fermentacion fermentado
-  fermento ferroso fibra filete fino folico fortificado fosfato fosforico francia fresco frio
-  frito fruto fumarato fundente fundido gallina gas gasificante gelificante gellan germen glaseado
-  glicerina glicerol gluconato glucosido glutamato goma granada grande grano granulado graso
-  griego grosella grueso guanilato guarana guarnicion guayaba guinda hidrogenado hidrolizado
-  hidroxido hierba hierbabuena hierro higado higo hilado hinojo hoja hojuela horneado hornear
-  horno hueso humectante humo i iberico identico inactivo inflado informacion inosinato instantaneo
-  integral inulina invertido italia jarabe jengibre jugo la lactato lactico lactilato lamina
-  laminado las laurel lechuga leudante licor ligero light lima liofilizado liquido lo lomo los
-  lugar lupulo luz machacado madera madre magnesio magro malico malteado mandarina mantener
-  manzanilla maracuya maravilla marino mas masa materia mecanico mediante mejorador melon
-  membrillo menos menta metilcelulosa mexico mezcla microbiano mineral minimo mitad modificado
-  molde molido monocalcico monoglicerido mononitrato monosodico mora moreno mosto muslo nabo
-  natural negrita negro neto neutro niacina nitrato nitrito nixtamalizado norte obtenido oleico
-  oleorresina oligofructosa oregano orejon organico oriental origen otro oveja oxido paleta papaya
-  parcial parcialmente pardina particula partido partir pasterizado pasteurizado pato pechuga pectina
-  pelado pepinillo pepino pepita pequeno perejil peso picante piel pipa plano planta polidextrosa
-  polifosfato poliglicerol polirricinoleato polisorbato pomelo por porcino posible potable
-  potasico potasio potenciador precocido preferentemente prefrito preparado procedente
-  procedimiento producto propilenglicol propionato proporcion protector protectora protegido
-  proteina pulpa pure purificado puro que quemado rabano raiz rallado rama reconstituido
-  recubrimiento redondo reducido refinado refrigerado regaliz regulador rehidratado remolacha
-  repelado repollo riboflavina rico roble rojo romero rosa rubio sabor saborizante sacarina salado
-  sales salteado salvaje salvia sandia se seco segun seleccionado semidesnatado semilla serrano
-  sidra silicio silvestre simple sirope sodico sodio solar solido soluble sorbato sorbico su suave
-  sucralosa sulfato superior sur sus tambien tartrato tartrazina taurina tbhq tiamina tierno tipo
-  titanio tocoferol todo tomillo tostado total totalmente tradicional tratamiento tricalcico
-  trifosfato tripa trisodico triturado troceado trocito trozo ultra un una utiliza utilizan vaca
-  vaporizado variable variedad vegetal ver verde verdina vez virgen xantana xilitol yodado yodato
-  yodo zinc zumo`;
+  amonico amonio anadido anhidrido anhidro animal anis annato antes antiaglomerante antiapelmazante
+  antioxidante antocianina aperitivo arabiga arandano argentina aroma aromatico aromatizado
+  aromatizante artificial asado ascorbato ascorbico aspartamo atmosfera azafran azucarado azul bajo
+  barbacoa base baya bebida benzoato berenjena betacaroteno bht bicarbonato blanco blando bolita
+  bovino brocoli cabra cafeina calabacin calabaza calcico calcio calidad cana cantidad caramelizado
+  caramelo carbonatado carbonato carbonico carboximetilcelulosa cardamomo carmin carnauba carne
+  caroteno carragenano carragenato carragenina cartamo cascara casero categoria cebolleta cebollino
+  celulosa cera certificado china chirivia ciclamato cilantro ciruela citrato citrico claro clavo
+  clorofila cloruro coagulante cobertura coccion cochinilla cocido col coliflor color colorante
+  comestible comino como concentrado condensado conejo confitado congelado conservador conservante
+  conservar consumir contener contenido contramuslo copo cordero corrector cortado cremoso crudo
+  crujiente cuajante cuajo cubo cultivado cultivo curado curcuma curcumina d dado del denominacion
+  derivado descafeinado descremado desecado desengrasado desgrasado deshidratado deshuesado
+  desnatado dextrina di dia difosfato diglicerido dioxido directamente disodico doble dorado dulce
+  duro e eco ecologico edulcorante el elaborado emulgente emulsificante emulsionante en endurecedor
+  eneldo enriquecido entero entre envasado envase enzima equivalente eritorbato eritritol es
+  escarola escurrido esencia espana espesante espirulina esta estabilizador estabilizante este
+  estearoil ester esteviol estilo estragon europa evaporado expandido exprimido extra extracto
+  extrudido extruido fecha fenogreco fermentacion fermentado fermento ferroso fibra filete fino
+  folico fortificado fosfato fosforico francia fresco frio frito fruto fumarato fundente fundido
+  gallina gas gasificante gelificante gellan germen glaseado glicerina glicerol gluconato glucosido
+  glutamato goma granada grande grano granulado graso griego grosella grueso guanilato guarana
+  guarnicion guayaba guinda hidrogenado hidrolizado hidroxido hierba hierbabuena hierro higado higo
+  hilado hinojo hoja hojuela horneado hornear horno hueso humectante humo i iberico identico
+  inactivo inflado informacion inosinato instantaneo integral inulina invertido italia jarabe
+  jengibre jugo la lactato lactico lactilato lamina laminado las laurel lechuga leudante licor
+  ligero light lima liofilizado liquido lo lomo los lugar lupulo luz machacado madera madre
+  magnesio magro malico malteado mandarina mantener manzanilla maracuya maravilla marino mas masa
+  materia mecanico mediante mejorador melon membrillo menos menta metilcelulosa mexico mezcla
+  microbiano mineral minimo mitad modificado molde molido monocalcico monoglicerido mononitrato
+  monosodico mora moreno mosto muslo nabo natural negrita negro neto neutro niacina nitrato nitrito
+  nixtamalizado norte obtenido oleico oleorresina oligofructosa oregano orejon organico oriental
+  origen otro oveja oxido paleta papaya parcial parcialmente pardina particula partido partir
+  pasterizado pasteurizado pato pechuga pectina pelado pepinillo pepino pepita pequeno perejil peso
+  picante piel pipa plano planta polidextrosa polifosfato poliglicerol polirricinoleato polisorbato
+  pomelo por porcino posible potable potasico potasio potenciador precocido preferentemente
+  prefrito preparado procedente procedimiento producto propilenglicol propionato proporcion
+  protector protectora protegido proteina pulpa pure purificado puro que quemado rabano raiz
+  rallado rama reconstituido recubrimiento redondo reducido refinado refrigerado regaliz regulador
+  rehidratado remolacha repelado repollo riboflavina rico roble rojo romero rosa rubio sabor
+  saborizante sacarina salado sales salteado salvaje salvia sandia se seco segun seleccionado
+  semidesnatado semilla serrano sidra silicio silvestre simple sirope sodico sodio solar solido
+  soluble sorbato sorbico su suave sucralosa sulfato superior sur sus tambien tartrato tartrazina
+  taurina tbhq tiamina tierno tipo titanio tocoferol todo tomillo tostado total totalmente
+  tradicional tratamiento tricalcico trifosfato tripa trisodico triturado troceado trocito trozo
+  ultra un una utiliza utilizan vaca vaporizado variable variedad vegetal ver verde verdina vez
+  virgen xantana xilitol yodado yodato yodo zinc zumo`;
 
 /** Gives a singular and its plural one stem: "nuez" and "nueces" are both "nuec". */
 function stemSpanishWord(word: string): string {

@@ -90,7 +90,7 @@ describe('longest alias', () => {
 });
 
 describe('layout', () => {
-  test.each([' ▢ ', ' ● ', '* ', '\t', ' -', ' | ', ' 🔸', ' ✓ ', '\\'])(
+  test.each([' ▢ ', ' ● ', '* ', '\t', ' -', ' | ', ' 🔸', ' ✓ ', '° ', ' × ', ' # ', '\\'])(
     'the symbol %j separates two foods',
     symbol => {
       const { matches, isRecognized } = matchFoods(`rice${symbol}milk`);

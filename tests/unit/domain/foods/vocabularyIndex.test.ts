@@ -29,7 +29,7 @@ test('a lookup in the middle of the preparation finds a later entry', () => {
 test('a prepared index does no further indexing', () => {
   const { index, stemWord } = createObservedIndex();
   const steps = index.prepare();
-  while (runTimeSlice(steps));
+  while (runTimeSlice(steps)) {}
   stemWord.mockClear();
 
   expect(index.getMeaning('sour cream')).toEqual({ type: 'food', key: 'sourCream' });

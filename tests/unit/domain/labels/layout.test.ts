@@ -54,6 +54,7 @@ describe('a missing comma', () => {
     ['Sugar, rice MILK, salt', 'contains'],
     ['Rice. May contain peanut milk and egg', 'mayContain'],
     ['Rice. Made in a factory that handles soya milk and nuts.', 'mayContain'],
+    ['Rice. May contain nut butter.', 'noMatch'],
     ['Water, soya milk, salt', 'noMatch'],
     ['Water, contains 2% or less of: coconut milk, salt', 'noMatch'],
   ])('%j gives %s', (text, verdict) => {
@@ -68,6 +69,7 @@ describe('a label that is cut off', () => {
     ['Rice. Contains', 'en'],
     ['Rice. Allergy advice:', 'en'],
     ['Rice. May contain egg or', 'en'],
+    ['Rice. May contain egg,', 'en'],
     ['Rice. Packed in a facility', 'en'],
     ['Rice. Not suitable for people with a', 'en'],
     ['Rice, oil (palm, rapeseed', 'en'],
@@ -97,6 +99,7 @@ describe('a label that is cut off', () => {
   test.each([
     'Rice, sugar, water, salt. May contain egg, xqzt.',
     'Rice. May contain egg and other allergens.',
+    'Rice. Not suitable for allergy sufferers.',
   ])('%j has a statement that cannot be read', text => {
     expect(getInsufficientReason(text)).toBe('unreadableText');
   });
@@ -108,6 +111,7 @@ test.each([
   ['Rice. Suitable for milk allergy sufferers? No', 'en'],
   ['Rice. Dairy free ✗', 'en'],
   ['Rice, salt, milk (traces)', 'en'],
+  ['Rice. Milk traces possible.', 'en'],
   ['Riz. Sans lait : non', 'fr'],
   ['Reis. Milchfrei? Nein', 'de'],
 ])('%j is a warning about milk only', (text, language) => {
@@ -116,4 +120,11 @@ test.each([
 
 test('"no" after a claim can start the next claim', () => {
   expect(getVerdict('Rice. Dairy free. No nuts.', MILK)).toBe('noMatch');
+});
+
+test.each([
+  ['Rice. Not suitable for coeliacs.', ['gluten']],
+  ['Rice. Suitable for coeliacs.', []],
+])('%j warns about %j', (text, traces) => {
+  expect(findAllergens(text)).toEqual({ contains: [], traces });
 });
