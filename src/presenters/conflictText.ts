@@ -92,7 +92,7 @@ export function formatConflictOptions(
     if (fields.length === 0) {
       const versionName = t(index === 0 ? 'conflicts.latestVersion' : 'conflicts.earlierVersion');
       fields.push({
-        label: t(isPhoto ? 'sync.conflicts.fields.photos' : 'conflicts.otherDetails'),
+        label: t(isPhoto ? 'records.fields.photos' : 'conflicts.otherDetails'),
         value: isPhoto && photoNames.length === 0 ? t('conflicts.noPhoto') : versionName,
       });
     }

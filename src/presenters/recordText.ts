@@ -12,7 +12,7 @@ import { formatAppointmentTime, formatTestName, formatTestResult } from './clini
 import type { DateFormatter } from './dateFormatter';
 import { formatExposure, formatReactionTitle, formatSymptoms } from './diaryText';
 import { formatStepTitle } from './emergencyText';
-import { formatAllergen, formatList } from './formatters';
+import { formatAllergen, formatList, formatWeight } from './formatters';
 import { formatExpiry } from './medicinesText';
 import {
   formatCofactors,
@@ -37,7 +37,7 @@ export interface RecordTextContext {
 }
 
 function formatBoolean(value: boolean): string {
-  return value ? t('sync.conflicts.yes') : t('sync.conflicts.no');
+  return value ? t('records.yes') : t('records.no');
 }
 
 export function formatInstant(instant: string, { formatDate, formatTime }: DateFormatter): string {
@@ -54,21 +54,23 @@ function formatSteps(plan: ActionPlan, listName: StepListName, childName: string
 type RecordFormatter<TRecord> = (record: TRecord, context: RecordTextContext) => RecordText;
 
 const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | null } = {
-  child: ({ name, dob, weightKg, hasAsthma }, { dates }) => ({
-    typeName: t('sync.conflicts.types.child'),
-    title: name,
+  child: (child, { dates }) => ({
+    typeName: t('records.types.child'),
+    title: child.name,
     fields: {
-      'children.name': name,
-      'children.birthDate': dob && dates.formatDate(dob),
-      'children.weight': weightKg === null ? null : String(weightKg),
-      'children.asthma': formatBoolean(hasAsthma),
+      'children.name': child.name,
+      'children.birthDate': child.dob && dates.formatDate(child.dob),
+      'records.fields.weight': formatWeight(child),
+      'records.fields.weightDate':
+        child.weightEntry?.date && dates.formatDate(child.weightEntry.date),
+      'children.asthma': formatBoolean(child.hasAsthma),
     },
   }),
   allergy: (allergy, { dates }) => ({
-    typeName: t('sync.conflicts.types.allergy'),
+    typeName: t('records.types.allergy'),
     title: formatAllergen(allergy),
     fields: {
-      'sync.conflicts.fields.food': formatAllergen(allergy),
+      'records.fields.food': formatAllergen(allergy),
       'allergies.kind': t(`allergies.kinds.${getAllergyKind(allergy)}`),
       'allergies.severity': t(`allergies.severities.${allergy.severity}`),
       'allergies.confirmed': formatBoolean(allergy.confirmed),
@@ -82,7 +84,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     },
   }),
   actionPlan: (plan, { childName, dates }) => ({
-    typeName: t('sync.conflicts.types.actionPlan'),
+    typeName: t('records.types.actionPlan'),
     title: t('emergency.title'),
     fields: {
       'emergency.editor.template': t(`emergency.editor.templates.${plan.template}.label`),
@@ -99,7 +101,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     },
   }),
   contact: ({ name, role, phone }) => ({
-    typeName: t('sync.conflicts.types.contact'),
+    typeName: t('records.types.contact'),
     title: name,
     fields: {
       'emergency.contacts.name': name,
@@ -108,7 +110,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     },
   }),
   medicine: (medicine, { dates }) => ({
-    typeName: t('sync.conflicts.types.medicine'),
+    typeName: t('records.types.medicine'),
     title: medicine.name,
     fields: {
       'medicines.fields.name': medicine.name,
@@ -118,27 +120,28 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
       'medicines.fields.expiry': medicine.expiry && formatExpiry(medicine.expiry, dates),
       'medicines.fields.remindDaysBefore': String(medicine.remindDaysBefore),
       'medicines.fields.dailyTimes': formatList(medicine.dailyTimes.map(dates.formatTimeOfDay)),
-      'sync.conflicts.fields.usedAt': medicine.usedAt
-        ? dates.formatDate(medicine.usedAt)
+      'records.fields.usedAt': medicine.usedAt
+        ? formatInstant(medicine.usedAt, dates)
         : formatBoolean(false),
     },
   }),
   doseLog: (dose, { dates }) => ({
-    typeName: t('sync.conflicts.types.doseLog'),
+    typeName: t('records.types.doseLog'),
     title: dose.drug,
     fields: {
       'medicines.doseLog.drug': dose.drug,
       'medicines.doseLog.amount': dose.amount,
       'medicines.doseLog.isAdrenaline': formatBoolean(dose.isAdrenaline),
-      'sync.conflicts.fields.time': formatInstant(dose.givenAt, dates),
+      'records.fields.time': formatInstant(dose.givenAt, dates),
+      'records.fields.givenBy': dose.givenBy,
     },
   }),
   reaction: (reaction, { dates }) => ({
-    typeName: t('sync.conflicts.types.reaction'),
+    typeName: t('records.types.reaction'),
     title: formatReactionTitle(reaction),
     fields: {
-      'sync.conflicts.fields.time': formatInstant(reaction.occurredAt, dates),
-      'sync.conflicts.fields.food': reaction.food,
+      'records.fields.time': formatInstant(reaction.occurredAt, dates),
+      'records.fields.food': reaction.food,
       'diary.symptomsTitle': formatSymptoms(reaction),
       'diary.notes': reaction.notes,
       'diary.exposure.title': formatExposure(reaction, dates),
@@ -147,13 +150,13 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     },
   }),
   recipe: recipe => ({
-    typeName: t('sync.conflicts.types.recipe'),
+    typeName: t('records.types.recipe'),
     title: recipe.title,
     fields: {
-      'sync.conflicts.fields.title': recipe.title,
-      'sync.conflicts.fields.recipeText': recipe.rawText,
-      'sync.conflicts.fields.siblingCount': String(recipe.siblingIds.length),
-      'sync.conflicts.fields.swaps': listSubstituteNames(recipe).join('\n'),
+      'records.fields.title': recipe.title,
+      'records.fields.recipeText': recipe.rawText,
+      'records.fields.siblingCount': String(recipe.siblingIds.length),
+      'records.fields.swaps': listSubstituteNames(recipe).join('\n'),
       'recipes.choices.omit': Object.keys(recipe.choices)
         .filter(key => recipe.choices[key] === OMIT_CHOICE)
         .map(getKeyText)
@@ -171,6 +174,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     typeName: t('recipes.substitute.typeName'),
     title: substitute.name,
     fields: {
+      'records.fields.food': substitute.foodName,
       'recipes.substitute.name': substitute.name,
       'recipes.substitute.food': substitute.foodName,
       'recipes.substitute.ingredients': substitute.ingredientsText,
@@ -179,7 +183,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
   }),
   swapPreference: null,
   scan: scan => ({
-    typeName: t('sync.conflicts.types.scan'),
+    typeName: t('records.types.scan'),
     title: formatProductName(scan),
     fields: {},
   }),
@@ -233,7 +237,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     },
   }),
   foodTrial: (trial, { dates }) => ({
-    typeName: t('sync.conflicts.types.foodTrial'),
+    typeName: t('records.types.foodTrial'),
     title: formatTrialTitle(trial),
     fields: {
       'trials.food': trial.food,
@@ -244,7 +248,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     },
   }),
   trialEntry: (entry, { dates }) => ({
-    typeName: t('sync.conflicts.types.trialEntry'),
+    typeName: t('records.types.trialEntry'),
     title: dates.formatDate(entry.date),
     fields: {
       'trials.entries.date': dates.formatDate(entry.date),
@@ -254,7 +258,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     },
   }),
   ladderStep: (step, { dates }) => ({
-    typeName: t('sync.conflicts.types.ladderStep'),
+    typeName: t('records.types.ladderStep'),
     title: step.description,
     fields: {
       'trials.steps.description': step.description,
@@ -265,7 +269,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     },
   }),
   oitPlan: (plan, { dates }) => ({
-    typeName: t('sync.conflicts.types.oitPlan'),
+    typeName: t('records.types.oitPlan'),
     title: plan.food,
     fields: {
       'oit.plan.food': plan.food,
@@ -279,14 +283,15 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     },
   }),
   oitDose: (dose, { dates }) => ({
-    typeName: t('sync.conflicts.types.oitDose'),
+    typeName: t('records.types.oitDose'),
     title: formatInstant(dose.takenAt, dates),
     fields: {
-      'sync.conflicts.fields.time': formatInstant(dose.takenAt, dates),
+      'records.fields.time': formatInstant(dose.takenAt, dates),
       'oit.dose.status': formatOitDoseAmount(dose),
       'oit.dose.reaction': dose.reaction,
       'oit.dose.cofactors': formatCofactors(dose),
       'oit.dose.notes': dose.notes,
+      'records.fields.givenBy': dose.givenBy,
     },
   }),
 };

@@ -17,6 +17,7 @@ import { disclaimer, onboarding } from './onboarding';
 import { products } from './products';
 import { plan } from './plan';
 import { recipes } from './recipes';
+import { records } from './records';
 import { reminders } from './reminders';
 import { scanner } from './scanner';
 import { settings } from './settings';
@@ -49,6 +50,7 @@ export const en = {
   products,
   plan,
   recipes,
+  records,
   reminders,
   scanner,
   settings,
