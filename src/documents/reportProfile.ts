@@ -5,7 +5,7 @@ import { getFieldValues } from '@/domain/records/fieldValues';
 import { formatAllergyStatus, formatToleratedForm } from '@/presenters/allergyText';
 import { formatTestName, formatTestResult } from '@/presenters/clinicText';
 import { formatAllergen, formatWeight, joinDetails } from '@/presenters/formatters';
-import { formatMedicineStatus } from '@/presenters/medicinesText';
+import { formatExpiry } from '@/presenters/medicinesText';
 import { getAllergyKind } from '@/schemas/allergy';
 import { getWeightEntry } from '@/schemas/weight';
 
@@ -48,15 +48,16 @@ function renderWeight({ profile: { child }, dateFormatter }: ReportSource): Mark
   ]);
 }
 
-function renderMedicines({ medicines, dateFormatter, now }: ReportSource): Markup {
+function renderMedicines({ medicines, dateFormatter }: ReportSource): Markup {
   const rows = medicines
     .filter(medicine => medicine.usedAt === null)
     .map(medicine => [
       html`<b>${medicine.name}</b>`,
       t(`medicines.kinds.${medicine.kind}`),
-      getFieldValues(medicine, 'prescribedDose').join(t('children.weightSeparator')) ||
+      getFieldValues(medicine, 'prescribedDose').join(t('children.alternativeSeparator')) ||
         t('diary.notRecorded'),
-      formatMedicineStatus(medicine, now, dateFormatter),
+      medicine.expiry &&
+        t('clinic.medicineExpiry', { date: formatExpiry(medicine.expiry, dateFormatter) }),
     ]);
   return rows.length > 0
     ? renderTable(['medicine', 'type', 'strength', 'status'], rows)

@@ -1,11 +1,13 @@
 import { t } from 'i18next';
 
+import type { ChildProfile } from '@/domain/children/childProfile';
+import { findToleratedForms } from '@/domain/children/toleratedForms';
 import type { Allergen } from '@/schemas/allergenKeys';
 import type { ToleratedForm } from '@/schemas/allergy';
 import type { AllergyFields } from '@/schemas/forms/allergyForm';
 
 import type { DateFormatter } from './dateFormatter';
-import { formatAllergenList, formatSeverity } from './formatters';
+import { formatAllergenList, formatList, formatSeverity } from './formatters';
 
 type FormName = Pick<ToleratedForm, 'formKey' | 'customName'>;
 
@@ -36,6 +38,20 @@ export function formatToleratedForm(
     clinician: form.clinician,
     date: dates.formatDate(form.allowedDate),
   });
+}
+
+/** "Ada is allowed baked milk (Dr Rao, 3 Nov 2026)", or null if `allergens` have no such form. */
+export function formatToleratedNote(
+  profile: ChildProfile,
+  allergens: Allergen[],
+  dates: DateFormatter
+): string | null {
+  const forms = allergens.flatMap(allergen =>
+    findToleratedForms(profile, allergen).map(form => formatToleratedForm(form, allergen, dates))
+  );
+  return forms.length > 0
+    ? t('allergies.tolerated.note', { name: profile.child.name, forms: formatList(forms) })
+    : null;
 }
 
 /** "Mild allergy · not confirmed" or "Outgrown on 3 Nov 2026" */

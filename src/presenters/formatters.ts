@@ -77,7 +77,7 @@ export function formatWeight(child: Child): string {
   return getRecordVariants(child, ['weightKg'])
     .map(formatWeightValue)
     .filter(Boolean)
-    .join(t('children.weightSeparator'));
+    .join(t('children.alternativeSeparator'));
 }
 
 /** Returns "4 years · 16.5 kg", leaving out what is not recorded. */

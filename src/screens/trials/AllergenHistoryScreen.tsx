@@ -49,7 +49,14 @@ export function AllergenHistoryScreen({ route }: ScreenProps<'AllergenHistory'>)
                   {histories
                     .filter(history => history.group === group)
                     .map(history => (
-                      <AllergenHistoryRow key={history.allergenKey} history={history} now={now} />
+                      <AllergenHistoryRow
+                        key={history.allergenKey}
+                        history={history}
+                        outgrownAllergy={profile.outgrownAllergies.find(
+                          ({ allergenKey }) => allergenKey === history.allergenKey
+                        )}
+                        now={now}
+                      />
                     ))}
                 </ListGroup>
               </Section>

@@ -12,7 +12,7 @@ export const children = {
   weightUnit: 'Unit',
   weightDate: 'Entered on {{date}}',
   weightValueInPounds: '{{weightLb}} lb ({{weightKg}} kg)',
-  weightSeparator: ' or ',
+  alternativeSeparator: ' or ',
   disputedWeight: 'Is it {{weights}}?',
   disputedWeightHint: 'Two phones saved different weights. Tap to choose.',
   weightValue: '{{weightKg}} kg',

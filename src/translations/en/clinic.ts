@@ -71,6 +71,7 @@ export const clinic = {
     result: 'Enter the result.',
     outcome: 'Choose a result.',
   },
+  medicineExpiry: 'Expiry {{date}}',
   period: 'Period',
   periods: {
     threeMonths: 'Last 3 months',

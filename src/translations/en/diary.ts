@@ -153,8 +153,7 @@ export const diary = {
     shift: {
       title_one: 'Move the dose too?',
       title_other: 'Move the {{count}} doses too?',
-      description:
-        'The reaction now starts: {{reactionTime}}. Medication is recorded for: {{doseTime}}.',
+      description: 'Reaction: {{reactionTime}}\nMedication: {{doseTime}}',
       confirm: 'Move',
       keep: 'Leave as it is',
     },

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { openDiary } from './diaryActions';
+import { BAKED_FORM, buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildScan } from '../../../dev/fixtures/scanner';
 import { SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
 import { readRecords, waitForIdleDatabase } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
+import { submitField, swapText } from '../recipes/recipeActions';
 
 async function logSoyaReaction(changes = []) {
   const services = await openDiary(changes);
@@ -48,4 +50,30 @@ test('a food that is picked from a scan suspects the allergens on its label', as
   await pressButton('Save to Ada’s diary');
 
   expect(await screen.findByText('Could it be egg?')).toBeOnTheScreen();
+});
+
+test.each([
+  ['notes an open suspect', [], 1],
+  ['omits a suspect that was ruled out', ['Not the cause: soy'], 0],
+])('the next swap %s', async (_name, buttonNames, expectedCount) => {
+  await logSoyaReaction([buildAllergy('ada', 'milk')]);
+  for (const name of [...buttonNames, 'Back', 'Back', /^Swap a recipe/]) {
+    await pressButton(name);
+  }
+
+  await submitField('Recipe', '200 g yogurt');
+
+  await screen.findByRole('radio', { name: /soya yogurt/, checked: expectedCount === 0 });
+  expect(screen.queryAllByText(/^Ada reacted to soya yogurt/)).toHaveLength(expectedCount);
+});
+
+test('a swap shows a tolerated form beside the warning of a swapped line', async () => {
+  await swapText('2 eggs', [
+    buildChild('Ada'),
+    buildAllergy('ada', 'egg', { toleratedForms: [BAKED_FORM] }),
+  ]);
+
+  expect(
+    await screen.findByText('Ada is allowed baked egg (Dr Rao, 3 Nov 2025)')
+  ).toBeOnTheScreen();
 });

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
 import type { ChildProfile } from '@/domain/children/childProfile';
-import { findToleratedForms } from '@/domain/children/toleratedForms';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { formatToleratedForm } from '@/presenters/allergyText';
-import { formatList } from '@/presenters/formatters';
+import { formatToleratedNote } from '@/presenters/allergyText';
 import type { Allergen } from '@/schemas/allergenKeys';
 
 interface ToleratedFormsNoticeProps {
@@ -17,20 +15,14 @@ interface ToleratedFormsNoticeProps {
 
 export function ToleratedFormsNotice({ profile, allergens }: ToleratedFormsNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateFormatter();
-  const forms = allergens.flatMap(allergen =>
-    findToleratedForms(profile, allergen).map(form => formatToleratedForm(form, allergen, dates))
-  );
+  const note = formatToleratedNote(profile, allergens, useDateFormatter());
 
   return (
-    forms.length > 0 && (
+    note && (
       <StatusCard
         tone='info'
         icon='stethoscope'
-        title={t('allergies.tolerated.note', {
-          name: profile.child.name,
-          forms: formatList(forms),
-        })}
+        title={note}
         description={t('allergies.tolerated.noteHint')}
       />
     )

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { Caption } from '@/components/atomic/AppText';
 import { WrapRow } from '@/components/atomic/Layout';
+import { ToleratedFormChips } from '@/components/organisms/children/ToleratedFormChips';
 import { getOption } from '@/domain/recipes/adaptMentions';
 import { isDefinite } from '@/domain/recipes/findWarnings';
 import { listOtherOptions, type SwapOption } from '@/domain/recipes/suggestSubstitutes';
@@ -89,6 +90,11 @@ export function PartChoices({
           {partText}
         </Caption>
       )}
+      <ToleratedFormChips
+        profiles={swap.selectedProfiles}
+        warnings={part.warnings}
+        style={styles.notes}
+      />
       {hasVisibleOptions && (
         <View role='radiogroup' aria-label={partText}>
           {isLadderFood && renderChoice('ladder', t('recipes.ladder.keep'), null)}
@@ -141,5 +147,6 @@ export function PartChoices({
 
 const styles = StyleSheet.create({
   label: { padding: spacing.md, paddingBottom: spacing.xs },
+  notes: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   buttons: { paddingHorizontal: spacing.xs, rowGap: spacing.none },
 });

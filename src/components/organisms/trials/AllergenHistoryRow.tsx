@@ -7,17 +7,29 @@ import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListRow } from '@/components/molecules/ListRow';
 import type { AllergenHistory, FoodEvent } from '@/domain/trials/allergenHistory';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatAllergyStatus } from '@/presenters/allergyText';
 import { formatSeverity, joinDetails } from '@/presenters/formatters';
-import { formatDatedOutcome, formatLastEntry } from '@/presenters/trialsText';
+import { formatDatedOutcome, formatLastEntry, formatTrialTitle } from '@/presenters/trialsText';
+import type { Allergy } from '@/schemas/allergy';
 
 import { CONFLICT_INDICATORS, OUTCOME_INDICATORS } from './trialIndicators';
 
 interface AllergenHistoryRowProps {
   history: AllergenHistory;
+  outgrownAllergy: Allergy | undefined;
   now: Date;
 }
 
-export function AllergenHistoryRow({ history, now }: AllergenHistoryRowProps): ReactNode {
+/** A step of a milk ladder must not read as milk that was drunk. */
+function formatEventFood({ origin }: FoodEvent): string {
+  return origin.recordType === 'foodTrial' ? formatTrialTitle(origin) : origin.food;
+}
+
+export function AllergenHistoryRow({
+  history,
+  outgrownAllergy,
+  now,
+}: AllergenHistoryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useDateFormatter();
@@ -41,7 +53,7 @@ export function AllergenHistoryRow({ history, now }: AllergenHistoryRowProps): R
       title={t(`allergens.${allergenKey}`)}
       description={
         lastExposure &&
-        joinDetails(formatLastEntry(lastExposure, formatter, now), lastExposure.food)
+        joinDetails(formatLastEntry(lastExposure, formatter, now), formatEventFood(lastExposure))
       }
       leading={<Picture name={allergenKey} backdrop='sand' />}
       onPress={event && (() => openEvent(event))}
@@ -60,7 +72,14 @@ export function AllergenHistoryRow({ history, now }: AllergenHistoryRowProps): R
       {reaction && (
         <StatusChip
           {...OUTCOME_INDICATORS[reaction.outcome]}
-          label={joinDetails(formatDatedOutcome(reaction, formatter), reaction.food)}
+          label={joinDetails(formatDatedOutcome(reaction, formatter), formatEventFood(reaction))}
+        />
+      )}
+      {outgrownAllergy && (
+        <StatusChip
+          tone='neutral'
+          icon='history'
+          label={formatAllergyStatus(outgrownAllergy, formatter)}
         />
       )}
     </ListRow>
