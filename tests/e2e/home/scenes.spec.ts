@@ -12,7 +12,7 @@ const NOW = new Date();
 const PLAN = { id: 'plan', childId: 'maximiliana' };
 
 defineScenes('home', [
-  { name: 'filled', expectedText: 'Cook again', isFilled: true },
+  { name: 'filled', expectedText: 'Salmon for Ada', isFilled: true },
   {
     name: 'empty',
     dataSet: { changes: [buildChild('Ada')] },

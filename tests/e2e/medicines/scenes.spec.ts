@@ -52,6 +52,27 @@ defineScenes('medicines', [
     isFilled: true,
   },
   {
+    name: 'exact-alarm-dialog',
+    navigate: async app => {
+      await app.page.evaluate(() => {
+        pipkinPreview.services.notificationScheduler.isExactAlarmGranted = false;
+      });
+      await pressInMedicines(app, 'Add medicine');
+      await app.selectRadio('Auto-injector');
+      await app.fillField('Name', 'Junior pen');
+      await app.pressButton('Save medicine');
+    },
+    expectedText: 'Get reminders on time?',
+  },
+  {
+    name: 'caregiver-name',
+    navigate: async app => {
+      await app.pressButton('Settings');
+      await app.pressButton(/^Who uses this phone/);
+    },
+    expectedText: 'Save name',
+  },
+  {
     name: 'banners-error',
     navigate: async app => {
       await app.getText(/expires in 10 days/).waitFor();

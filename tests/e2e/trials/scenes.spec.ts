@@ -140,6 +140,7 @@ defineScenes('trials', [
     navigate: async app => {
       await choosePauseReason(app);
       await app.pressButton('Pause step');
+      await app.getButton('Resume').waitFor();
       await app.pressButton(/^Step 3/);
     },
     expectedText: 'Pauses',
