@@ -88,7 +88,9 @@ async function filterRemovedFiles(
 /** Deletes a deleted record's `file`, after storing it if this device lists it. False means pending. */
 async function removeDeletedPhoto(run: SyncRun, file: IndexedFile): Promise<boolean> {
   const { database, services } = run;
-  const name = await database.runExclusive(connection => selectRetainedPhotoName(connection, file.name));
+  const name = await database.runExclusive(connection =>
+    selectRetainedPhotoName(connection, file.name)
+  );
   if (name !== undefined && (await services.photoStorage.getPhotoUri(name)) === null) {
     if ((await downloadPhoto(run, name, [file])) === 'pending') {
       return false;

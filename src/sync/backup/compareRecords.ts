@@ -1,16 +1,16 @@
 import { selectLocalVersions } from '@/database/recordRows';
 import { selectSuccessors } from '@/database/successorIds';
 import { listOwnerIds } from '@/domain/records/derivedIds';
-import { listReferenceFieldNames } from '@/domain/records/recordReferences';
-import { findConflicts } from '@/domain/sync/conflicts';
-import { changeRecordId } from '@/domain/sync/editRecord';
-import { mergeRecordVersions } from '@/domain/sync/mergeRecordVersions';
 import {
   getUnitFieldNames,
   isAutomaticUnit,
   listDifferingUnitKeys,
   splitUnits,
 } from '@/domain/records/mergeUnits';
+import { listReferenceFieldNames } from '@/domain/records/recordReferences';
+import { findConflicts } from '@/domain/sync/conflicts';
+import { changeRecordId } from '@/domain/sync/editRecord';
+import { mergeRecordVersions } from '@/domain/sync/mergeRecordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useAppSelector } from '@/hooks/useAppStore';
 
-import { ConflictNotice } from '../conflicts/ConflictNotice';
-import { DeletionNotice } from '../deletions/DeletionNotice';
 import { MissingPhotosNotice, MissingRecordsNotice } from './MissingDataNotices';
 import { InterruptedImportNotice, UnfinishedCloudRestoreNotice } from './UnfinishedRestoreNotices';
+import { ConflictNotice } from '../conflicts/ConflictNotice';
+import { DeletionNotice } from '../deletions/DeletionNotice';
 
 /** One card for each kind of data that this device lacks or cannot display. */
 export function SyncNotices(): ReactNode {
