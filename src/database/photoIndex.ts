@@ -52,3 +52,12 @@ export function deleteMissingPhotos(
 export function dismissMissingPhotos(connection: SqlConnection): Promise<void> {
   return connection.runStatement('UPDATE missing_photos SET is_dismissed = 1', []);
 }
+
+/** Returns the cloud photos whose records have yet to be compared. */
+export async function selectQueuedPhotoNames(connection: SqlConnection): Promise<Set<string>> {
+  const rows = await connection.selectRows<{ name: string }>(
+    "SELECT name FROM cloud_files CROSS JOIN sync_queue USING (record_id) WHERE status = 'listed'",
+    []
+  );
+  return new Set(rows.map(row => row.name));
+}

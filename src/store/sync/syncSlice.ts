@@ -21,6 +21,8 @@ export interface SyncStatus extends SyncCounts {
   /** The number of consecutive runs that ended in `waiting`. */
   waitingRunCount: number;
   lastSyncedAt: string | null;
+  /** The cloud photos that a first sync has yet to download. */
+  unrestoredPhotoCount: number;
   /** True when every run has failed for a day. */
   isOverdue: boolean;
   /** True during an import, and after an interrupted one. */
@@ -38,6 +40,7 @@ const initialState: SyncStatus = {
   uploadBacklogCount: 0,
   waitingRunCount: 0,
   lastSyncedAt: null,
+  unrestoredPhotoCount: 0,
   isOverdue: false,
   isImportUnfinished: false,
   queuedRecordCount: 0,
@@ -73,10 +76,14 @@ export function isImportInterrupted(status: SyncStatus): boolean {
   return status.isImportUnfinished && status.backupTask === null;
 }
 
-/** Returns the number of files that a first sync has left unread, or 0 while it is progressing. */
-export function countUnrestoredRecords(status: SyncStatus): number {
+/** True when a first sync has stopped before downloading everything. */
+export function isRestoreStalled(status: SyncStatus): boolean {
   const { providerId, outcome, isOnline, syncPercent } = status;
   const isProgressing =
     providerId !== null && isOnline && (outcome === null || syncPercent !== null);
-  return status.lastSyncedAt === null && !isProgressing ? status.unreadFileCount : 0;
+  return (
+    status.lastSyncedAt === null &&
+    !isProgressing &&
+    status.unreadFileCount + status.unrestoredPhotoCount > 0
+  );
 }

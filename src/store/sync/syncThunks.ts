@@ -1,5 +1,5 @@
 import { acceptMissingRecords } from '@/database/allergyIds';
-import { dismissMissingPhotos } from '@/database/photoIndex';
+import { dismissMissingPhotos, selectQueuedPhotoNames } from '@/database/photoIndex';
 import {
   bindAccount,
   NO_FAILURE_STATE,
@@ -35,12 +35,20 @@ function isOverdue({ firstFailedAt, lastFailedAt }: SyncState): boolean {
   );
 }
 
+async function countUndownloadedPhotos({ database, services }: StoreContext): Promise<number> {
+  const queuedNames = await database.runExclusive(selectQueuedPhotoNames);
+  const storedNames = queuedNames.size > 0 ? await services.photoStorage.listPhotoNames() : [];
+  return queuedNames.difference(new Set(storedNames)).size;
+}
+
 /** Copies the stored sync state into the slice. */
 export function loadSyncStatus(): AppThunk {
-  return async (dispatch, getState, { database, services }) => {
+  return async (dispatch, getState, context) => {
+    const { database, services } = context;
     const counts = await database.runExclusive(selectSyncCounts);
     const syncState = await database.runExclusive(selectSyncState);
     const { providerChoice, lastSyncedAt, importStartedAt } = syncState;
+    const unrestoredPhotoCount = lastSyncedAt === null ? await countUndownloadedPhotos(context) : 0;
     // The default provider waits for the Welcome screen, which announces it.
     const { hasAcceptedDisclaimer } = getState().settings;
     const provider = services.cloudProviders.find(({ id, signIn }) =>
@@ -51,6 +59,7 @@ export function loadSyncStatus(): AppThunk {
         ...counts,
         lastSyncedAt,
         providerId: provider?.id ?? null,
+        unrestoredPhotoCount,
         isOverdue: isOverdue(syncState),
         isImportUnfinished: importStartedAt !== null,
       })

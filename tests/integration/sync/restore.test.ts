@@ -112,6 +112,18 @@ test('an interrupted restore says how many records remain', async () => {
   expect(screen.getByText(/^1 record hasn’t reached this phone yet/)).toBeOnTheScreen();
 });
 
+test('a restore that has only photos left says how many', async () => {
+  const { oldPhone, services } = await openRestoreOnNewPhone();
+  await oldPhone.setPhoto('ada', 'portrait');
+  await oldPhone.runSync();
+  services.cloud.unavailableNamePattern = /\.jpg$/;
+
+  await restoreFromCloud();
+
+  await screen.findByRole('heading', { name: 'Ada' });
+  expect(await screen.findByText(/^1 photo hasn’t reached this phone yet/)).toBeOnTheScreen();
+});
+
 describe('the incomplete-list notice', () => {
   async function restoreWithPendingAllergy() {
     const { services } = await openRestoreOnNewPhone();

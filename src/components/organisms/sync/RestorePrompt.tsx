@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { countUnrestoredRecords, isImportInterrupted } from '@/store/sync/syncSlice';
+import { isImportInterrupted, isRestoreStalled } from '@/store/sync/syncSlice';
 
 export function RestorePrompt(): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function RestorePrompt(): ReactNode {
   const isUnfinished = useAppSelector(
     ({ sync }) =>
       isImportInterrupted(sync) ||
-      (!isSearching && countUnrestoredRecords(sync) + sync.missingRecordCount > 0)
+      (!isSearching && (isRestoreStalled(sync) || sync.missingRecordCount > 0))
   );
   const openRestore = (): void => navigation.navigate('Restore');
 

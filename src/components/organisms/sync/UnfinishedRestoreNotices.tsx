@@ -7,24 +7,29 @@ import { ButtonRow } from '@/components/atomic/Layout';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { countUnrestoredRecords, isImportInterrupted } from '@/store/sync/syncSlice';
+import { isImportInterrupted, isRestoreStalled } from '@/store/sync/syncSlice';
 import { acknowledgeUnfinishedImport } from '@/store/sync/syncThunks';
 
 export function UnfinishedCloudRestoreNotice(): ReactNode {
   const { t } = useTranslation();
-  const count = useAppSelector(({ sync }) => countUnrestoredRecords(sync));
+  const isStalled = useAppSelector(({ sync }) => isRestoreStalled(sync));
+  const recordCount = useAppSelector(({ sync }) => sync.unreadFileCount);
+  const photoCount = useAppSelector(({ sync }) => sync.unrestoredPhotoCount);
   const isSyncOn = useAppSelector(({ sync }) => sync.providerId !== null);
 
   return (
-    count > 0 && (
+    isStalled && (
       <StatusCard
         tone='warning'
         icon='cloud-download-outline'
         title={t('sync.restore.unfinishedTitle')}
-        description={t('sync.restore.unfinishedDescription', {
-          count,
-          nextStep: isSyncOn ? t('sync.restore.stayOnline') : t('sync.restore.enableSync'),
-        })}
+        description={t(
+          recordCount > 0 ? 'sync.restore.remainingRecords' : 'sync.restore.remainingPhotos',
+          {
+            count: recordCount || photoCount,
+            nextStep: isSyncOn ? t('sync.restore.stayOnline') : t('sync.restore.enableSync'),
+          }
+        )}
       />
     )
   );
