@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { deleteChild } from './childActions';
+import { deleteChild, eraseDeletedItem } from './childActions';
 import { buildChild } from '../../../dev/fixtures/children';
 import {
   readRecords,
@@ -134,7 +134,7 @@ test('deletes the photo of an unsaved draft at the next launch', async () => {
   await waitForAsync(async () => expect(await services.photoStorage.listPhotoNames()).toEqual([]));
 });
 
-test('deletes the photo file with the child', async () => {
+test('deletes the photo file when the deleted child is erased', async () => {
   const services = await openNewChildForm();
   await addPhoto();
   await screen.findByRole('button', { name: 'Change photo' });
@@ -142,9 +142,9 @@ test('deletes the photo file with the child', async () => {
   await pressButton('Save child');
 
   await deleteChild('Theo');
+  await eraseDeletedItem('Theo');
 
-  await screen.findByRole('heading', { name: 'Ada' });
-  expect(await services.photoStorage.listPhotoNames()).toEqual([]);
+  await waitForAsync(async () => expect(await services.photoStorage.listPhotoNames()).toEqual([]));
 });
 
 test('returns to the first-run form when the last child is deleted', async () => {

@@ -100,7 +100,7 @@ describe('when another device deletes a child', () => {
     await receiveChanges(services, buildDelete('theo'));
     await pressButton('Find swaps');
 
-    expect(await screen.findByRole('heading', { name: 'Swap for Isla' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'For Isla' })).toBeOnTheScreen();
   });
 
   test('a new child’s draft is kept although no child remains', async () => {
