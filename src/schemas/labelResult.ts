@@ -11,10 +11,8 @@ export interface LabelData {
   ingredientTags: string[];
 }
 
-/** In order of precedence. `mayContain` is the maker's statement and `possible` an inference. */
-export const WARNING_LEVELS = ['contains', 'mayContain', 'possible'] as const;
-
-export type WarningLevel = (typeof WARNING_LEVELS)[number];
+/** `mayContain` is the maker's statement, and `possible` an inference. */
+export type WarningLevel = 'contains' | 'mayContain' | 'possible';
 
 /** The level of each reason for a warning, in order of precedence. */
 export const WARNING_LEVELS_BY_REASON = {

@@ -97,15 +97,19 @@ export function findNamesByDistance(
   const letterMask = getLetterMask(spelling);
   // The only second edit of a short word is a transposition, which keeps its letters.
   const maskEditCount = spelling.length < MIN_LENGTH_FOR_SIMILAR_EDIT ? 1 : maxEditCount;
-  return getAllergenNameIndex(vocabulary)
-    .byLength.slice(Math.max(spelling.length - maxEditCount, 0), spelling.length + maxEditCount + 1)
-    .flatMap(names =>
-      names.filter(
-        name =>
-          canBeWithinEdits(letterMask, name.letterMask, maskEditCount) &&
-          distance(spelling, name.spelling) <= maxEditCount
-      )
-    );
+  const { byLength } = getAllergenNameIndex(vocabulary);
+  const names: AllergenName[] = [];
+  for (let offset = -maskEditCount; offset <= maskEditCount; offset++) {
+    byLength[spelling.length + offset]?.forEach(name => {
+      if (
+        canBeWithinEdits(letterMask, name.letterMask, maskEditCount) &&
+        distance(spelling, name.spelling) <= maxEditCount
+      ) {
+        names.push(name);
+      }
+    });
+  }
+  return names;
 }
 
 export function findNameByShape(spelling: string, vocabulary: LabelVocabulary): AllergenName[] {

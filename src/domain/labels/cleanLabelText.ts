@@ -13,7 +13,6 @@ const INNER_UNDERSCORE_PATTERN = /([a-z])_+(?=[a-z])/gi;
 const LINE_END_HYPHEN_PATTERN = /([a-zß-ÿ]{1,30})[-\u00ad\u2010]\n([a-zß-ÿ]+)/gi;
 const WORD_PATTERN = /[a-zß-ÿœ\d|?\ufffd]+/gi;
 const ASCII_WORD_PATTERN = /^\w+$/;
-const FINAL_QUESTION_MARK_PATTERN = /\?$/;
 const TWO_LETTERS_PATTERN = /[a-zß-ÿ].*[a-zß-ÿ]/i;
 const CAPITALS_WITH_L_PATTERN = /^[A-Z]{2,}l[A-Z]+$/;
 const TWO_CAPITALS_PATTERN = /[A-HJ-Z].*[A-HJ-Z]/;
@@ -90,7 +89,7 @@ function correctConfusableCharacters(text: string, vocabulary: Vocabulary): stri
       return word.replace('l', 'I');
     }
     if (
-      isKnownWord(word.replace(FINAL_QUESTION_MARK_PATTERN, '')) ||
+      isKnownWord(word.endsWith('?') ? word.slice(0, -1) : word) ||
       !TWO_LETTERS_PATTERN.test(word)
     ) {
       return word;

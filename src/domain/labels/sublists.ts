@@ -47,7 +47,9 @@ export function findSublists(
   function closeList(): OpenList | undefined {
     const list = openLists.pop();
     if (list && list.foodKeys.length > 0) {
-      list.headTerms.forEach(headTerm => sublists.set(headTerm.start, list));
+      list.headTerms
+        .slice(-MAX_HEAD_TERM_COUNT)
+        .forEach(headTerm => sublists.set(headTerm.start, list));
     }
     return list;
   }
@@ -68,15 +70,14 @@ export function findSublists(
   terms.forEach((term, index) => {
     const { type } = term.meaning;
     const key = getFoodKey(term);
-    for (const list of openLists) {
-      if (key && !isInWarning(term)) {
-        list.foodKeys.push(key);
-      }
-      list.hasUnknownPart ||= type === 'unknown';
+    if (key && openLists.length > 0 && !isInWarning(term)) {
+      openLists.forEach(list => list.foodKeys.push(key));
+    } else if (type === 'unknown') {
+      openLists.forEach(list => (list.hasUnknownPart = true));
     }
 
     if (key || type === 'product' || type === 'shape') {
-      headTerms = [...headTerms, term].slice(-MAX_HEAD_TERM_COUNT);
+      headTerms.push(term);
     } else if (type === 'openBracket') {
       openList(true, terms[index + 1]);
     } else if (term.value === ':') {
