@@ -96,11 +96,10 @@ function getLineForm(
   if (NOTES_MARKER_PATTERN.test(text)) {
     return 'notesMarker';
   }
-  if (
-    !amount &&
-    !MEASURE_PATTERN.test(text) &&
-    isHeading(text, MARKDOWN_HEADING_PATTERN.test(line))
-  ) {
+  // The number of "For step 2" is no amount.
+  const isMeasured =
+    MEASURE_PATTERN.test(text) || (amount && (amount.unit ?? !/^for /i.test(text)));
+  if (!isMeasured && isHeading(text, MARKDOWN_HEADING_PATTERN.test(line))) {
     return 'heading';
   }
   if (isSentence(text)) {

@@ -160,3 +160,15 @@ export function listOtherOptions(
       .slice(suggestions.length),
   ];
 }
+
+/** Returns the usable option with `ruleId` whatever its role, because the parent's choice outranks an inferred role. */
+export function findStoredOption(
+  ruleId: string,
+  target: SwapTarget,
+  context: SwapContext
+): SwapOption | undefined {
+  return target.ruleSet.rules
+    .filter(rule => ruleId.endsWith(rule.product.name) && isUsable(rule, target, context))
+    .map(rule => createOption(rule, 'app', target, context))
+    .find(option => option.ruleId === ruleId);
+}

@@ -13,7 +13,7 @@ import { getProductId, type SwapChoices, type SwapPreference } from '@/schemas/r
 import type { PartSwap } from './checkLine';
 import { isDefinite } from './findWarnings';
 import { findKeepForms, isLadderPart } from './keptFoods';
-import { listOtherOptions, type SwapOption } from './suggestSubstitutes';
+import { findStoredOption, listOtherOptions, type SwapOption } from './suggestSubstitutes';
 import { filterPreferences } from './swapPreferences';
 import type { SwapContext } from './swapTarget';
 
@@ -112,7 +112,11 @@ export function resolveSwap(
     }
     if (!choiceId.startsWith(KEEP_PREFIX)) {
       // An edit can change the line's role, and with it the rule but not the product.
-      return selectOption(option => getProductId(option.ruleId) === getProductId(choiceId));
+      const storedOption = target && findStoredOption(choiceId, target, context);
+      return (
+        selectOption(option => getProductId(option.ruleId) === getProductId(choiceId)) ??
+        (storedOption ? { kind: 'option', option: storedOption } : undefined)
+      );
     }
     const formIds = choiceId.split('\n');
     const isAllowed = formLists.every(forms =>

@@ -56,12 +56,13 @@ export function PartChoices({
     : part.lineText.slice(part.start, part.end);
   const neutralOption = suggestions.find(option => isPreselectable(option, sources.suspects));
   const hasVisibleOptions = isClash || isExpanded || selection.kind !== 'original';
-  const foldedOptions =
-    selectedOption && !suggestions.includes(selectedOption) ? [selectedOption] : [];
+  const listedOptions =
+    isExpanded && target ? listOtherOptions(target, suggestions, swap.check.context) : [];
+  const isSelectionListed = [...suggestions, ...listedOptions].some(
+    option => option.ruleId === selectedOption?.ruleId
+  );
   const otherOptions =
-    isExpanded && target
-      ? listOtherOptions(target, suggestions, swap.check.context)
-      : foldedOptions;
+    selectedOption && !isSelectionListed ? [selectedOption, ...listedOptions] : listedOptions;
 
   const renderOption = (option: SwapOption, rank?: number): ReactNode => (
     <OptionRow

@@ -47,6 +47,12 @@ describe('stored choices', () => {
     ).toEqual([SOYA]);
   });
 
+  test('keeps a choice that was made for another role', () => {
+    const choices = { '1:20 g butter': 'butter:pastry:lard' };
+
+    expect(getSelections('20 g butter', ['milk'], { choices })).toEqual(['Lard']);
+  });
+
   test('keeps the default that a recipe was saved with', () => {
     expect(getSelections('200 ml milk', ['milk'], { savedDefaults: SOYA_CHOICE })).toEqual([SOYA]);
   });
