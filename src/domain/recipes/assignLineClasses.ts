@@ -87,7 +87,13 @@ export function assignLineClasses(lines: SourceLine[]): Map<SourceLine, BodyLine
 
   for (const [index, line] of lines.entries()) {
     const markedSection = SECTION_BY_MARKER[line.form];
-    const isBetweenMarkers: boolean = section === 'ingredients' && index < methodIndex;
+    // A sentence between two ingredients describes a third, unless it is an instruction.
+    const isRemark: boolean =
+      line.form === 'sentence' &&
+      !hasSteps &&
+      run.length > 0 &&
+      lines.slice(index + 1, index + 2).some(isMeasuredIngredient);
+    const isInList: boolean = isRemark || (section === 'ingredients' && index < methodIndex);
     // Below the ingredients, "Bake 20 minutes" is a step.
     const isTimedStep: boolean =
       TIMED_STEP_PATTERN.test(line.text) && (hasSteps || section === 'method' || run.length > 0);
@@ -98,13 +104,9 @@ export function assignLineClasses(lines: SourceLine[]): Map<SourceLine, BodyLine
       classes.set(line, line.text.includes('(') ? 'metadata' : 'marker');
     } else if (line.form === 'metadata' && !isTimedStep) {
       classes.set(line, 'metadata');
-    } else if (
-      isBetweenMarkers &&
-      line.form === 'sentence' &&
-      line.text.length > MAX_INGREDIENT_LENGTH
-    ) {
+    } else if (isInList && isProse(line) && line.text.length > MAX_INGREDIENT_LENGTH) {
       classes.set(line, 'note');
-    } else if ((isProse(line) || line.form === 'metadata') && !isBetweenMarkers) {
+    } else if ((isProse(line) || line.form === 'metadata') && !isInList) {
       closeRun(line);
       hasSteps = section !== 'introduction' && classes.size > 0;
       classes.set(line, classifyProse(line, lines[index + 1], section));

@@ -84,7 +84,7 @@ function getLineForm(
   if (isShort && METADATA_PATTERN.test(text) && !/ (?:or|until|in|at) (?!\d)/.test(text)) {
     return 'metadata';
   }
-  if (amount && amountSpan.start === 0) {
+  if (amount && !/\w/.test(text.slice(0, amountSpan.start))) {
     return 'phrase';
   }
   if (INGREDIENTS_MARKER_PATTERN.test(text)) {
@@ -102,10 +102,10 @@ function getLineForm(
   if (!isMeasured && isHeading(text, MARKDOWN_HEADING_PATTERN.test(line))) {
     return 'heading';
   }
-  if (isSentence(text)) {
-    return 'sentence';
+  if (isInstruction(text)) {
+    return 'instruction';
   }
-  return isInstruction(text) ? 'instruction' : 'phrase';
+  return isSentence(text) ? 'sentence' : 'phrase';
 }
 
 /** Classifies one whitespace-normalized line. */

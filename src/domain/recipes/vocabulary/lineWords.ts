@@ -6,7 +6,7 @@ export const LABEL_PATTERN = /^[^:\d]{1,40}(?:: ?(?=\S)| [-–] (?=\d))|^For the
 
 /** A clause that says what an ingredient is for, and so also applies to its substitute. */
 export const PURPOSE_PATTERN =
-  /\b(?:(?:(?:minus|less) \d+|plus (?:extra|more|some|additional|enough|a (?:little|bit|(?:dash|handful|knob|pinch|splash)(?! of)))|for (?:the|garnish|glaze|(?:an )?egg ?wash|\w+ing)|to (?:bind|brush|coat|cook|decorate|dip|drizzle|dust|finish|fry|garnish|glaze|grease|loosen|make|seal|serve|spread|sprinkle|taste|thicken|thin|top|\w+ (?:the|it|them|each)))\b(?:(?! (?:plus|or|and \d)\b)[^,;()+]){0,60}(?<! )|to (?:soft|stiff) peaks|optional|divided)/gi;
+  /\b(?:(?:(?:minus|less) \d+|after|before|while|plus (?:extra|more|some|additional|enough|a (?:little|bit|(?:dash|handful|knob|pinch|splash)(?! of)))|for (?:the|garnish|glaze|(?:an )?egg ?wash|\w+ing)|to (?:bind|brush|coat|cook|decorate|dip|drizzle|dust|finish|fry|garnish|glaze|grease|loosen|make|seal|serve|spread|sprinkle|taste|thicken|thin|top|\w+ (?:the|it|them|each)))\b(?:(?! (?:plus|or|and \d)\b)[^,;()+]){0,60}(?<! )|to (?:soft|stiff) peaks|optional|divided)/gi;
 
 /** Joins two foods that are both needed, or precedes a further amount. */
 export const CONJUNCTION_PATTERN =

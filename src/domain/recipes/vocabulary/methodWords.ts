@@ -21,7 +21,7 @@ export const BOUGHT_WORDS = createWordSet('bought bottled canned jarred premade 
 
 /** Precede a food that is only a comparison: "until it resembles breadcrumbs". */
 export const COMPARISON_PATTERN =
-  /\b(?:resembles?|resembling|(?:looks?|feels?|is|are|shaped|sized,?) like|similar to|(?:size|consistency|texture|thickness) of|as thick as|tastes?|too|few moist|with moist)(?: (?:an?|very|fine|coarse|rough|thick|thin|large|small|soft|wet|moist))* $/i;
+  /\b(?:resembles?|resembling|(?:looks?|feels?|is|are|shaped|sized,?) like|similar to|(?:size|consistenc[ey]|to that|texture|thickness) of|as thick as|tastes?|too|few moist|with moist)(?: (?:an?|very|fine|coarse|rough|thick|thin|large|small|soft|wet|moist))* $/i;
 
 /** Food names that are usually verbs at the start of a clause: "toast the seeds". */
 export const FREQUENT_VERBS = createWordSet('crumble roll sandwich stew toast wrap');
@@ -32,7 +32,7 @@ export const OCCASIONAL_VERBS = createWordSet('batter bread cream');
 /** Words that the matcher reads as foods, and that a method almost always uses otherwise. */
 export const HOMOGRAPHS = new Set([
   ...createWordSet(
-    'brittle bundt crisp crisps crumbles curds pasty pulse pulses rub slider slushy sprinkle stockpot'
+    'brittle bundt crisp crisps crumbles curds pasty pulse pulses rub seasoning seasonings slider slushy sprinkle stockpot'
   ),
   'fish slice',
   'hot pot',
@@ -58,7 +58,7 @@ export const NOUN_FOLLOWERS = createWordSet(
 /** Nouns that a food's name only describes: "cake tin", "butter knife". */
 export const EQUIPMENT_NOUNS = createNounSet(`
   attachment bag blade blender board boat bowl box brush case cloth cup cutter cycle dish grater hole
-  glass hook iron knife liner machine maker mat mixer mold mould oven frother pan paper peel plate pot press rack ring scoop
+  glass hook iron knife liner machine maker mat mixer mold mould oven frother pan paper peel plate pot press rack ring scoop scooper shredder fork water
   scraper server setting shape sheet spatula spinner stand steel stone tester thermometer timer slicer beater tin tray weight
   wheel wrapper ingredient like size sized color colored colour coloured consistency recipe stage style thin`);
 

@@ -84,10 +84,11 @@ const DISHES = [
   ]),
   defineOutput('salad slaw', 'none', ['vegetable', 'fruit', 'herb']),
   defineOutput(
-    'bisque bolognese broth chowder curry ragout ragu ragù soup stew stock',
+    'bisque bolognese broth chowder curry ragout ragoût ragu ragù soup stew stock',
     'reference',
     ['vegetable', 'legume', 'meat', 'seafood']
   ),
+  defineOutput('macaroon', 'reference', ['coconut', 'almond']),
   defineOutput('smoothie', 'reference', ['fruit']),
   defineOutput('risotto pilaf', 'reference', ['rice']),
   defineOutput('ball burger meatball meatloaf patty', 'reference', ['meat', 'legume', 'seafood']),

@@ -110,6 +110,12 @@ test.each(['Cream cheese', 'Brown sugar', 'Drizzle of sesame oil'])(
   }
 );
 
+test('keeps a sentence between two ingredients in the list', () => {
+  const sentence = 'Lamb shoulder, or any other cut that is still on the bone.';
+
+  expect(getIngredientTexts(`3 eggs\n${sentence}\n1 leek`)).toContain(sentence);
+});
+
 test('resumes the list at a measured ingredient after a method', () => {
   const text = '3 eggs\nMethod\nWhisk the eggs.\n50 g butter';
 
