@@ -2,13 +2,12 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Heading } from '@/components/atomic/AppText';
-import { ChoiceChip } from '@/components/atomic/ChoiceChip';
 import { IconAction } from '@/components/atomic/IconAction';
-import { Column, WrapRow } from '@/components/atomic/Layout';
+import { Column } from '@/components/atomic/Layout';
 import { Picture } from '@/components/atomic/Picture';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { SearchField } from '@/components/molecules/SearchField';
-import { ChildSelector } from '@/components/organisms/children/ChildSelector';
+import { ProductFilters } from '@/components/organisms/products/ProductFilters';
 import { ProductRow } from '@/components/organisms/products/ProductRow';
 import { RefreshCard, RefreshProgressCard } from '@/components/organisms/products/RefreshCards';
 import { DiaryErrorNotice } from '@/components/organisms/scanner/DiaryErrorNotice';
@@ -132,22 +131,12 @@ export function OurFoodsScreen({ navigation, route }: ScreenProps<'OurFoods'>): 
       header={
         Boolean(productCount) && (
           <Column>
-            <WrapRow>
-              {allProfiles.length > 1 && (
-                <ChildSelector
-                  selectedChildId={filterProfile?.child.id}
-                  onSelectChild={setFilterChildId}
-                  onSelectEveryone={() => setFilterChildId(null)}
-                />
-              )}
-              <ChoiceChip
-                role='checkbox'
-                icon='filter-variant'
-                label={t('products.noMatchFilter')}
-                isSelected={isNoMatchOnly}
-                onPress={() => setIsNoMatchOnly(!isNoMatchOnly)}
-              />
-            </WrapRow>
+            <ProductFilters
+              childId={filterProfile?.child.id}
+              isNoMatchOnly={isNoMatchOnly}
+              onChildChange={setFilterChildId}
+              onNoMatchOnlyChange={setIsNoMatchOnly}
+            />
             <RefreshProgressCard />
             {hasItems && <DiaryErrorNotice />}
           </Column>

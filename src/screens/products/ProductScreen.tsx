@@ -5,12 +5,14 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { Caption } from '@/components/atomic/AppText';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Column } from '@/components/atomic/Layout';
+import { StatusCard } from '@/components/molecules/StatusCard';
 import { ProductNoteCard } from '@/components/organisms/products/ProductNoteCard';
 import { ProductRefreshCard } from '@/components/organisms/products/RefreshCards';
 import { LabelChangeCard } from '@/components/organisms/scanner/LabelChangeCard';
 import { LabelSections } from '@/components/organisms/scanner/LabelSections';
 import { ProductHeader } from '@/components/organisms/scanner/ProductHeader';
 import { VerdictCards } from '@/components/organisms/scanner/VerdictCards';
+import { VERDICT_STYLES } from '@/components/organisms/scanner/verdictStyles';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { findRecentChange, type ProductDetails } from '@/domain/products/productState';
@@ -33,7 +35,8 @@ function LoadedProduct({
   const { t } = useTranslation();
   const { childId, productId } = route.params;
   const { product, records } = details;
-  const childResults = useFamilyCheck(readCurrentLabels(records), childId);
+  const reading = readCurrentLabels(records);
+  const childResults = useFamilyCheck(reading, childId);
   const change = findRecentChange(details, useNow());
   const deleteWithUndo = useDeleteWithUndo();
   const removeAction = useAsyncAction('removeProduct', async () => {
@@ -60,6 +63,14 @@ function LoadedProduct({
         records={records}
       />
       <Column gap='md'>
+        {reading.labels.length === 0 && (
+          <StatusCard
+            isProminent
+            {...VERDICT_STYLES.pending}
+            title={t('scanner.verdicts.pending')}
+            description={t('products.noLabel')}
+          />
+        )}
         <VerdictCards childResults={childResults} />
         {change && <LabelChangeCard change={change} childResults={childResults} />}
         <ProductNoteCard details={details} />

@@ -102,10 +102,13 @@ export function saveManualScan(
 
     const label = getCurrentLabel(records) ?? scan;
     const lookupStatus = scan?.lookupStatus ?? (source.barcode === null ? null : 'resolved');
+    // A blank name clears only a name that the form could show.
+    const unseenName = source.productName === null ? scan?.productName : null;
+    const newEntry = { ...entry, productName: entry.productName || (unseenName ?? '') };
     const fields = {
       ...(scan?.status === 'manual'
         ? correctManualScan(entry, scan, profile, now)
-        : createManualScan(entry, label && { ...label, lookupStatus }, profile, now)),
+        : createManualScan(newEntry, label && { ...label, lookupStatus }, profile, now)),
       barcode: source.barcode,
       productKey: identity.productKey === source.barcode ? null : identity.productKey,
     };

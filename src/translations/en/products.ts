@@ -18,6 +18,7 @@ export const products = {
   packNeverChecked: 'Pack never checked',
   markChecked: 'I’ve read the pack today',
   markedChecked: 'Pack marked as checked',
+  noLabel: 'Its label hasn’t reached this phone yet. For an answer now, check the pack.',
   addNote: 'Add a note',
   empty: {
     title: 'No foods yet',

@@ -180,7 +180,7 @@ export const scanner = {
       generalTerm: '“{{cause}}” can include it',
       brandDependent: '“{{cause}}” sometimes contains it',
       nearMiss: '“{{cause}}” may be a misspelling',
-      ambiguousJoin: '“{{cause}}” may be two ingredients',
+      ambiguousJoin: 'a line break at “{{cause}}” can be read two ways',
       ambiguousGroup: 'the label says “{{cause}}”, and “nuts” can mean peanuts too',
       flavourName: '“{{cause}}” is named after it',
       relatedTag: 'a related food is listed for this product',

@@ -69,7 +69,7 @@ defineScenes('products', [
   {
     name: 'scan-starred',
     navigate: app => openScanner(app, 'Houmous'),
-    expectedText: 'For Ada’s lunchbox only.',
+    expectedText: /^Ada reacted to/,
   },
   {
     name: 'home-banner',

@@ -137,14 +137,20 @@ defineScenes('scanner', [
     name: 'result-superseded',
     dataSet: RESCAN_DATA_SET,
     navigate: async app => {
-      await openScanner(app, 'Creams', 'Scan history');
-      await app.pressButton(/Superseded/);
+      await openScanner(app, 'Creams');
+      await app.getText('Added: whey powder').waitFor();
+      await openSavedScan(app, /Superseded/);
     },
     expectedText: /^Superseded by/,
   },
   {
     name: 'result-possible',
-    navigate: app => typeIngredients(app, 'Rice, mozarela, kiwi, stock, salt.', 'Check the pack'),
+    navigate: app =>
+      typeIngredients(
+        app,
+        'Rice, tomato, mozarela, onion, pasta, olive oil, basil, salt.',
+        'Check the pack'
+      ),
     expectedText: 'This may say milk',
   },
   {

@@ -140,6 +140,15 @@ describe('a starred product', () => {
     );
   });
 
+  test('is not checked until sync has delivered its label', async () => {
+    await openOurFoods(buildStarredProduct(SAMPLE_BARCODES.oatDrink).slice(0, 1));
+    expect(await findProductRow('Oat drink')).toHaveTextContent(/Not checked yet/);
+
+    await pressButton(/^Oat drink/);
+
+    expect(await screen.findByText(/^Its label hasn’t reached this phone/)).toBeOnTheScreen();
+  });
+
   test('is removed with Undo', async () => {
     await openOurFoods(FAMILY_FOODS);
     await pressButton(/^Houmous/);

@@ -170,6 +170,19 @@ describe('ingredients typed for a pending scan', () => {
     ]);
   });
 
+  test('take the name from a lookup that completed while the form was open', async () => {
+    const services = await openScanner();
+    services.productLookup.latencyMs = 60_000;
+    await pressButton('Crisps');
+    await pressButton('Type the ingredients');
+    await screen.findByLabelText('Ingredients');
+    await advanceTime(services.productLookup.latencyMs);
+
+    await submitIngredients(NO_MATCH_INGREDIENTS);
+
+    expect(screen.getByRole('heading', { name: 'Sea salt crisps' })).toBeOnTheScreen();
+  });
+
   test('are kept when another device’s later version of the pending scan arrives', async () => {
     const services = await openScanner([], { isOnline: false });
     await pressButton('Crisps');
