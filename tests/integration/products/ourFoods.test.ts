@@ -8,7 +8,12 @@ import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildStarredProduct } from '../../../dev/fixtures/products';
 import { buildProduct, SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
-import { readRecords, restartApp, setDeviceState } from '../../support/renderApp';
+import {
+  readRecords,
+  restartApp,
+  setDeviceState,
+  waitForIdleDatabase,
+} from '../../support/renderApp';
 import {
   fillField,
   pickDate,
@@ -147,6 +152,22 @@ describe('a starred product', () => {
     await pressButton(/^Oat drink/);
 
     expect(await screen.findByText(/^Its label hasn’t reached this phone/)).toBeOnTheScreen();
+  });
+
+  test('is restored from Recently deleted with its label and note', async () => {
+    const services = await openOurFoods(FAMILY_FOODS);
+    await pressButton(/^Houmous/);
+    await pressButton('Remove from Our foods');
+    await screen.findByText('Removed from Our foods');
+    await restartApp(services);
+
+    for (const name of ['Settings', /^Recently deleted/, 'Restore: Houmous']) {
+      await pressButton(name);
+    }
+    await waitForIdleDatabase();
+    await reopenOurFoodsOffline(services);
+
+    expect(await findProductRow('Houmous')).toHaveTextContent(/Theo: contains sesame.*Small tub/);
   });
 
   test('is removed with Undo', async () => {
