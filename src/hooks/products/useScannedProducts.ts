@@ -1,8 +1,8 @@
 import { listScannedProducts, type ScannedProduct } from '@/domain/products/scannedProducts';
 
 import type { PagedQueryResult } from '../queryResult';
-import { usePagedScanDetails } from '../scanner/useScanDetails';
 import { usePagedProducts } from './useProducts';
+import { usePagedScanDetails } from '../scanner/useScanDetails';
 
 /** Returns the starred products and then the other scanned ones, each once, if it has ingredients. */
 export function useScannedProducts(searchText = ''): PagedQueryResult<ScannedProduct> {
