@@ -9,7 +9,6 @@ import type { RecipeLine } from '@/domain/recipes/parseRecipeText';
 import { IngredientLineView } from './IngredientLineView';
 import { MethodSection } from './MethodSection';
 import type { ChoiceProps } from './PartChoices';
-import { ToleratedFormNotices } from './ToleratedFormNotices';
 
 interface SwapsViewProps extends ChoiceProps {
   adapted: AdaptedRecipe;
@@ -33,10 +32,6 @@ export function SwapsView({ adapted, onPressLine, ...choiceProps }: SwapsViewPro
           />
         ))}
       </View>
-      <ToleratedFormNotices
-        warnings={adapted.lines.flatMap(({ line }) => line.warnings)}
-        profiles={selectedProfiles}
-      />
       {onPressLine && <Caption>{t('recipes.lineClass.hint')}</Caption>}
       <MethodSection steps={adapted.steps} profiles={selectedProfiles} onPressLine={onPressLine} />
     </>
