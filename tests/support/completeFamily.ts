@@ -19,19 +19,16 @@ const FAMILY_RECORD_TYPES = [
 
 export const CHILD_RECORD_TYPES = RECORD_TYPES.filter(type => !FAMILY_RECORD_TYPES.includes(type));
 
-/** Extends the sample family so that Ada has each of `CHILD_RECORD_TYPES`, and owns every photo file. */
+/** Extends the sample family so that Ada has a record of each of `CHILD_RECORD_TYPES`. */
 export function createCompleteFamily(now: Date): SampleData {
   const oitPlan = { id: 'ada-oit', childId: ADA_ID };
   const planPhotoName = 'plan-ada.signed.jpg';
   const samples = createSampleFamily(now);
-  const ownedIds = samples
-    .flatMap(sample => sample.changes)
-    .flatMap(change => (change.kind === 'insert' && change.childId === ADA_ID ? change.id : []));
-  const ownedPhotos = samples
-    .flatMap(sample => Object.entries(sample.photos ?? {}))
-    .filter(([photoName]) => ownedIds.includes(photoName.split('.')[0]));
   return {
-    photos: { [planPhotoName]: SAMPLE_PHOTO_URIS.rash, ...Object.fromEntries(ownedPhotos) },
+    photos: Object.assign(
+      { [planPhotoName]: SAMPLE_PHOTO_URIS.rash },
+      ...samples.map(sample => sample.photos)
+    ),
     changes: [
       ...samples.flatMap(sample => sample.changes),
       buildActionPlan(ADA_ID, { photoNames: [planPhotoName] }),
