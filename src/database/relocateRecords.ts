@@ -145,10 +145,12 @@ export async function updateReferencesTo(
   const referringTypes = RECORD_TYPES.filter(type => getRecordRules(type).referenceFields);
   return writeEach(referringTypes, async recordType => {
     const rows = await context.connection.selectRows<RecordRow>(
-      `SELECT * FROM records WHERE deleted = 0 AND record_type = ? AND EXISTS (
-         SELECT 1 FROM json_each(?) AS field
-         CROSS JOIN json_tree(records.payload, '$.' || field.value) AS node
-         WHERE node.atom IN (SELECT value FROM json_each(?)))`,
+      // The text search spares the JSON parsing in the usual case of one id.
+      `SELECT * FROM records WHERE deleted = 0 AND record_type = ?1
+         AND (json_array_length(?3) > 1 OR instr(payload, ?3 ->> 0) > 0) AND EXISTS (
+           SELECT 1 FROM json_each(?2) AS field
+           CROSS JOIN json_tree(records.payload, '$.' || field.value) AS node
+           WHERE node.atom IN (SELECT value FROM json_each(?3)))`,
       [recordType, JSON.stringify(listReferenceFieldNames(recordType)), JSON.stringify(previousIds)]
     );
     return updateReferences(context, rows.map(toStoredRecord));

@@ -26,12 +26,15 @@ export function useChildProfile(childId: string): ChildProfile {
   return profile;
 }
 
+/** Like `useOptionalChildProfile`, but follows a merge or a restoration of the child. */
+export function useCurrentChildProfile(childId: string | null): ChildProfile | undefined {
+  return useChildProfiles().find(({ child, previousIds = [] }) =>
+    [child.id, ...previousIds].some(id => id === childId)
+  );
+}
+
 /** Returns the child selected on Home, or undefined when the family has no children. */
 export function useActiveChildProfile(): ChildProfile | undefined {
   const profiles = useChildProfiles();
-  const activeChildId = useSetting('activeChildId') ?? '';
-  // A merge on another device must not select a sibling.
-  const isActive = ({ child, previousIds = [] }: ChildProfile): boolean =>
-    [child.id, ...previousIds].includes(activeChildId);
-  return profiles.find(isActive) ?? profiles[0];
+  return useCurrentChildProfile(useSetting('activeChildId')) ?? profiles[0];
 }

@@ -1,27 +1,36 @@
-import type { ReactNode } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeletedState } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { useOptionalChildProfile } from '@/hooks/useFamily';
+import { useCurrentChildProfile } from '@/hooks/useFamily';
 
 interface ChildRouteGuardProps {
   params: object | undefined;
   children: ReactNode;
 }
 
-/** Replaces a screen whose `childId` parameter names a child that has been deleted. */
+/** Replaces a screen whose `childId` names a deleted child, and redirects that of a merged one. */
 export function ChildRouteGuard({ params, children }: ChildRouteGuardProps): ReactNode {
   const { t } = useTranslation();
   const { childId = null } = (params ?? {}) as { childId?: string };
-  const profile = useOptionalChildProfile(childId);
+  const navigation = useNavigation();
+  const currentChildId = useCurrentChildProfile(childId)?.child.id;
+  const isOutdated = currentChildId !== undefined && currentChildId !== childId;
 
-  if (childId !== null && !profile) {
+  useEffect(() => {
+    if (isOutdated) {
+      navigation.dispatch(CommonActions.setParams({ childId: currentChildId }));
+    }
+  }, [currentChildId, isOutdated, navigation]);
+
+  if (childId !== null && currentChildId === undefined) {
     return (
       <ScreenTemplate title={t('common.appName')}>
         <DeletedState />
       </ScreenTemplate>
     );
   }
-  return children;
+  return isOutdated ? null : children;
 }

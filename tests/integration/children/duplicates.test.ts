@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { mergeChildren } from '@/database/mergedChildren';
+
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { readRecords, renderApp } from '../../support/renderApp';
+import { createSyncDevice } from '../../support/syncDevice';
 import { fillField, pressButton, selectRadio, toggleCheckbox } from '../../support/userActions';
+import { renderSyncedApp, returnToForeground } from '../sync/syncActions';
 
 const INCOMPLETE_NOTICE = /^This allergy list may be incomplete/;
 const ADA = [buildChild('Ada'), buildAllergy('ada', 'milk', { severity: 'mild' })];
@@ -39,6 +43,21 @@ describe('two profiles with one name', () => {
     expect(screen.queryByText(INCOMPLETE_NOTICE)).toBeNull();
     expect(await readRecords(services, 'child')).toHaveLength(2);
   });
+});
+
+test('an open emergency plan follows a merge on another device', async () => {
+  const services = await renderSyncedApp([buildChild('Ada2', { name: 'Ada' })]);
+  const tablet = await createSyncDevice(services.cloud.account!, ADA);
+  await tablet.runSync();
+  await tablet.runWrite(context => mergeChildren(context, ['ada', 'ada2']));
+  await pressButton(/emergency plan/i);
+  await screen.findByRole('button', { name: /^Adrenaline given/ });
+
+  await tablet.runSync();
+  await returnToForeground(services);
+
+  expect(await screen.findByText('Milk')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Adrenaline given/ })).toBeOnTheScreen();
 });
 
 describe('adding an existing name', () => {
