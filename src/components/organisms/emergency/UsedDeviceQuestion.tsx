@@ -12,7 +12,7 @@ import { useMedicines } from '@/hooks/useMedicines';
 import { useNow } from '@/hooks/useNow';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import { joinDetails } from '@/presenters/formatters';
-import { formatMedicineStatus } from '@/presenters/medicinesText';
+import { formatMedicineLocation, formatMedicineStatus } from '@/presenters/medicinesText';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 
 /** Asks which device `dose` came from. It renders nothing when there is nothing to choose. */
@@ -40,7 +40,7 @@ export function UsedDeviceQuestion({ dose }: { dose: DoseLog }): ReactNode {
               key={device.id}
               title={device.name}
               description={joinDetails(
-                device.location,
+                formatMedicineLocation(device, medicines.data ?? []),
                 formatMedicineStatus(device, now, dateFormatter)
               )}
               onPress={() => assignAction.run(device)}
