@@ -8,7 +8,7 @@ import { StatusCard } from '@/components/molecules/StatusCard';
 import { PlanFormLoader } from '@/components/organisms/emergency/PlanFormLoader';
 import { StepField } from '@/components/organisms/emergency/StepField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
+import type { PlanFields } from '@/domain/emergency/actionPlan';
 import {
   getDefaultSteps,
   getPlanSteps,

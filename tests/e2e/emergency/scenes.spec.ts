@@ -43,7 +43,8 @@ defineScenes('emergency', [
       await pressInPlan('Edit this plan', /^Format and prescriber/)(app);
       await app.selectRadio(/^North America/);
       await app.pressButton('Save details');
-      await app.getHeading('Ada').scrollIntoViewIfNeeded();
+      await app.getHeading('Edit Ada’s plan').waitFor();
+      await app.pressButton('Back');
     },
     expectedText: 'Epinephrine given',
   },

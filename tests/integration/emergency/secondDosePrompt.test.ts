@@ -194,8 +194,10 @@ describe('a second dose seconds after the first', () => {
 
 describe('one injection recorded on two phones', () => {
   function openPlanWithDuplicate(medicineId: string) {
+    const usedAt = new Date('2027-03-10T00:00').toISOString();
     return openPlanAtNoon([
       ...TWO_DEVICES,
+      { kind: 'update', id: 'bag', fields: { usedAt, mirroredUsedAt: usedAt } },
       buildAdrenalineDose('11:54:30', { medicineId: 'bag', deviceIndex: 0, givenBy: 'Mum' }),
       buildAdrenalineDose('11:56', { medicineId, deviceIndex: 0, givenBy: 'Dad' }),
     ]);

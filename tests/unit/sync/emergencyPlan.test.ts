@@ -1,6 +1,6 @@
 import { readMedicinePage } from '@/database/medicineStock';
-import { getOwnSteps } from '@/domain/emergency/planSteps';
 import { buildPlanDocument } from '@/documents/planDocument';
+import { getOwnSteps } from '@/domain/emergency/planSteps';
 import { buildDeviceAssignment } from '@/domain/medicines/stockChanges';
 import type { PlanStep } from '@/schemas/actionPlan';
 
