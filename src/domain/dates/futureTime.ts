@@ -1,5 +1,5 @@
 /** Two phones' clocks can differ by this much without either being wrong. */
-export const CLOCK_TOLERANCE_MS = 10 * 60 * 1000;
+const CLOCK_TOLERANCE_MS = 10 * 60 * 1000;
 
 /** Returns the latest instant that counts as `now`, for use as a query's `maxSortKey`. */
 export function getMaxPlausibleTime(now: Date): string {

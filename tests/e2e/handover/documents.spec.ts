@@ -151,3 +151,11 @@ test('a number after a right-to-left name is drawn left to right', async ({ page
 
   expect(offsets).toEqual(offsets.toSorted((first, second) => first - second));
 });
+
+test('a step keeps its line breaks', async ({ page }) => {
+  await page.setContent(buildPlanDocument(createDocumentSource(FAMILIES.rtl)).html);
+
+  const lines = (await page.getByText('Stay with her.').innerText()).split('\n');
+
+  expect(lines).toHaveLength(2);
+});

@@ -92,7 +92,7 @@ describe.each(['stalled', 'failingReads'] as const)('with storageMode=%s', stora
   test('the steps are shown', async () => {
     await openUnloadedPlan();
 
-    expect(screen.getByText('Give adrenaline now')).toBeOnTheScreen();
+    expect(screen.getByText('Give the adrenaline auto-injector now')).toBeOnTheScreen();
   });
 
   test('the emergency number can be dialled', async () => {
@@ -106,7 +106,7 @@ describe.each(['stalled', 'failingReads'] as const)('with storageMode=%s', stora
   test('medicines and contacts are not reported as missing', async () => {
     await openUnloadedPlan();
 
-    expect(screen.getAllByText(/medicine list hasn’t loaded/)).not.toHaveLength(0);
+    expect(screen.getAllByText('Auto-injector · 0.15 mg')).not.toHaveLength(0);
     expect(screen.queryByText(/No device is recorded|Add a contact/)).toBeNull();
   });
 });

@@ -83,6 +83,14 @@ test('without a device the step shows the fallback instruction', () => {
   ]);
 });
 
+test('medicines that have not loaded are not reported as missing', () => {
+  const source = { ...createDocumentSource([buildChild('Ada')]), medicines: undefined };
+
+  expect(formatPlanSection(source, 'severeSteps').steps[1]!.details).toEqual([
+    'The medicine list hasn’t loaded. Follow the label.',
+  ]);
+});
+
 test('a used device is not offered', () => {
   const step = getStep('adrenaline', [buildMedicine('ada', { usedAt: NOW.toISOString() })]);
 

@@ -9,6 +9,7 @@ import { Row, WrapRow } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useChildProfiles } from '@/hooks/useFamily';
+import { useMedicines } from '@/hooks/useMedicines';
 import type { Child } from '@/schemas/child';
 import { layout } from '@/styles/layout';
 import { iconSize } from '@/styles/spacing';
@@ -19,6 +20,12 @@ import { MAX_LARGE_TEXT_SCALE } from './largeText';
 /** The title and two buttons of this width fit one row on a 360 dp screen. */
 const MIN_BUTTON_WIDTH = 72;
 const MIN_TITLE_WIDTH = 140;
+
+/** Also keeps the child's medicines cached, so that the plan opens with its doses and sections. */
+function ChildBanner({ child }: { child: Child }): ReactNode {
+  useMedicines({ childId: child.id });
+  return <AdrenalineBanner child={child} />;
+}
 
 /** With one child the whole card is the button. With several, no child is the default. */
 export function EmergencyPlanCard(): ReactNode {
@@ -80,7 +87,7 @@ export function EmergencyPlanCard(): ReactNode {
         </ToneCard>
       )}
       {children.map(child => (
-        <AdrenalineBanner key={child.id} child={child} />
+        <ChildBanner key={child.id} child={child} />
       ))}
     </>
   );
