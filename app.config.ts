@@ -10,7 +10,7 @@ const IMAGE_DIRECTORY = './src/assets/app';
 const CALENDAR_PERMISSION_TEXT =
   'Pipkin opens a new calendar event when you ask it to. It never reads your calendar.';
 const CAMERA_PERMISSION_TEXT =
-  'Pipkin uses the camera to scan barcodes and labels, and to take photos for your child’s profile and diary.';
+  'Pipkin uses the camera to scan barcodes, labels and cookbook pages, and to take photos for recipes and your child’s profile and diary.';
 const PHOTO_LIBRARY_PERMISSION_TEXT =
   'Pipkin uses the photos you choose for your child’s profile, plan and diary.';
 
