@@ -34,12 +34,13 @@ function buildPriorityColumnScript(): string {
     CREATE INDEX sync_queue_by_priority ON sync_queue (priority, is_deferred);`;
 }
 
-function buildFilterIndexScript({ field, scope }: FilterIndex): string {
-  const value = `payload ->> '${field}'`;
+function buildFilterIndexScript({ field, scope, secondField }: FilterIndex): string {
+  const fields = secondField ? [field, secondField] : [field];
+  const values = fields.map(name => `payload ->> '${name}'`);
   const ownerColumns = scope ? [SCOPE_COLUMNS[scope]] : [];
-  return `CREATE INDEX IF NOT EXISTS ${['filter', ...ownerColumns, field].join('_')}
-    ON records (${[...ownerColumns, 'record_type', value, 'sort_key'].join()})
-    WHERE deleted = 0 AND ${value} IS NOT NULL;`;
+  return `CREATE INDEX IF NOT EXISTS ${['filter', ...ownerColumns, ...fields].join('_')}
+    ON records (${[...ownerColumns, 'record_type', ...values, 'sort_key'].join()})
+    WHERE deleted = 0 AND ${values.map(value => `${value} IS NOT NULL`).join(' AND ')};`;
 }
 
 async function rebuildFilterIndexes(connection: SqlConnection): Promise<void> {

@@ -9,6 +9,8 @@ export interface FilterIndex<TField = string> {
   field: TField;
   /** The owner that queries on `field` also name. */
   scope?: 'childId' | 'parentId';
+  /** Another field that those queries filter on. */
+  secondField?: TField;
 }
 
 /** Converts a field's value to and from a keyed map. An entry at its default value is omitted. */

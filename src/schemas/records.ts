@@ -145,7 +145,12 @@ export const RECORD_DEFINITIONS = {
     version: 1,
     sortField: 'scannedAt',
     searchFields: ['productName', 'brand', 'barcode'],
-    filterIndexes: [{ field: 'barcode' }, { field: 'lookupStatus' }, { field: 'productKey' }],
+    filterIndexes: [
+      { field: 'barcode' },
+      { field: 'barcode', secondField: 'status' },
+      { field: 'lookupStatus' },
+      { field: 'productKey' },
+    ],
     mergeUnits: { fieldGroups: [['listing', 'allergens', 'traces', 'brand']] },
     transferPriority: 'normal',
     deletionRule: 'final',
