@@ -19,6 +19,15 @@ test.each<[string, BaseRecordQuery]>([
   ['records_by_child', { recordType: 'scan', childId: 'ada' }],
   ['records_by_parent', { recordType: 'oitDose', parentId: 'plan' }],
   ['filter_barcode', { recordType: 'scan', fieldValues: { barcode: '1' } }],
+  [
+    'filter_barcode_status',
+    { recordType: 'scan', fieldValues: { barcode: '1', status: 'manual' } },
+  ],
+  ['filter_productKey', { recordType: 'product', fieldValues: { productKey: '1' } }],
+  [
+    'filter_isChange',
+    { recordType: 'productLabel', fieldValues: { isChange: true }, minSortKey: '2027' },
+  ],
   ['filter_lookupStatus', { recordType: 'scan', fieldValues: { lookupStatus: 'pending' } }],
   [
     'filter_parent_id_outcome',
