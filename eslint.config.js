@@ -141,6 +141,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['tests/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message:
+            'fc.assert returns a promise. Without await, the test passes when the property fails.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/**'],
     rules: {
       'no-console': 'error',

@@ -59,10 +59,10 @@ test('an extension is dialled after a pause when the region is unknown', () => {
   expect(parsePhoneNumber('020 7946 0321 ext. 24', null).dialString).toBe('02079460321,24');
 });
 
-test('a dial string holds only characters that are safe in a tel: URL', () => {
+test('a dial string holds only characters that are safe in a tel: URL', async () => {
   const textArbitrary = fc.string({ unit: fc.constantFrom(...'0123456789+() -/x#,;?&*') });
 
-  fc.assert(
+  await fc.assert(
     fc.property(textArbitrary, text =>
       /^\+?\d*(,\d+)?$/.test(parsePhoneNumber(text, 'GB').dialString)
     ),

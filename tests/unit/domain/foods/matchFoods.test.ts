@@ -50,8 +50,8 @@ describe('normalization', () => {
     expect(getSpanTexts(text, spans)).toEqual(['𝐞𝐠𝐠𝐬', '𝘴𝘰𝘺 sauce']);
   });
 
-  test('keeps every span inside arbitrary text', () => {
-    fc.assert(
+  test('keeps every span inside arbitrary text', async () => {
+    await fc.assert(
       fc.property(fc.string({ unit: 'binary' }), text => {
         const { matches, unrecognizedSpans } = matchFoods(text);
         const spans = [...matches.map(match => match.span), ...unrecognizedSpans];

@@ -219,8 +219,8 @@ describe('properties', () => {
     'oil (palm, rapeseed)',
   ];
 
-  test('no statement suppresses an ingredient that follows it in the list', () => {
-    fc.assert(
+  test('no statement suppresses an ingredient that follows it in the list', async () => {
+    await fc.assert(
       fc.property(fc.array(fc.constantFrom(...PHRASES), { maxLength: 4 }), phrases => {
         const text = ['Water', ...phrases, 'milk', 'salt'].join(', ');
 
@@ -230,10 +230,10 @@ describe('properties', () => {
     );
   });
 
-  test('appended text does not change the span of an allergen', () => {
+  test('appended text does not change the span of an allergen', async () => {
     const languages = fc.constantFrom(...LABEL_LANGUAGES, 'pl', '');
 
-    fc.assert(
+    await fc.assert(
       fc.property(fc.string({ unit: 'grapheme' }), languages, (suffix, language) => {
         const { text, warnings } = checkText(`Sucre, ricotta. ${suffix}`, [MILK], { language });
 

@@ -79,10 +79,10 @@ const labels = fc
       })
   );
 
-test('wrapping at any spaces keeps the verdict', () => {
+test('wrapping at any spaces keeps the verdict', async () => {
   const breakPatterns = fc.array(fc.boolean(), { minLength: 1, maxLength: 50 });
 
-  fc.assert(
+  await fc.assert(
     fc.property(labels, breakPatterns, ({ text, language, verdict }, breaks) => {
       const wrappedText = text.replace(/ /g, (_, offset) =>
         breaks[offset % breaks.length] ? '\n' : ' '
@@ -94,13 +94,13 @@ test('wrapping at any spaces keeps the verdict', () => {
   );
 });
 
-test('any symbol in place of the commas keeps the verdict', () => {
+test('any symbol in place of the commas keeps the verdict', async () => {
   const separators = fc.oneof(
     fc.constantFrom('\t', '* ', ' | ', ' - ', ' / ', '; ', ' · ', '•', '\n- '),
     fc.integer({ min: 0x25a0, max: 0x2767 }).map(code => ` ${String.fromCodePoint(code)} `)
   );
 
-  fc.assert(
+  await fc.assert(
     fc.property(labels, separators, ({ text, language, verdict }, separator) => {
       expect(getVerdict(text.replaceAll(', ', separator), MILK, language)).toBe(verdict);
     }),
@@ -108,8 +108,8 @@ test('any symbol in place of the commas keeps the verdict', () => {
   );
 });
 
-test('one ingredient on each line keeps the verdict', () => {
-  fc.assert(
+test('one ingredient on each line keeps the verdict', async () => {
+  await fc.assert(
     fc.property(labels, ({ text, language, verdict }) => {
       expect(getVerdict(text.replaceAll(', ', '\n'), MILK, language)).toBe(verdict);
     }),
@@ -117,8 +117,8 @@ test('one ingredient on each line keeps the verdict', () => {
   );
 });
 
-test('a warning without commas still warns', () => {
-  fc.assert(
+test('a warning without commas still warns', async () => {
+  await fc.assert(
     fc.property(labels, ({ text, language, verdict, listLength }) => {
       const label = text.slice(0, listLength) + text.slice(listLength).replaceAll(',', '');
 
@@ -128,8 +128,8 @@ test('a warning without commas still warns', () => {
   );
 });
 
-test('a cut after two or more opening words of a warning gives insufficient data', () => {
-  fc.assert(
+test('a cut after two or more opening words of a warning gives insufficient data', async () => {
+  await fc.assert(
     fc.property(labels, fc.integer({ min: 2, max: 7 }), (label, wordCount) => {
       const { text, language, listLength, openingWords } = label;
       const cutText = `${text.slice(0, listLength)}. ${openingWords.slice(0, wordCount).join(' ')}`;

@@ -44,11 +44,11 @@ test('after a flight west, the morning dose still counts for the morning', () =>
   expect(countDoses(['08:00', '20:00'], ['2027-01-09T08:00Z'], '2027-01-09T21:00')).toEqual([1, 0]);
 });
 
-test('a past dose counts for at most one slot of any day', () => {
+test('a past dose counts for at most one slot of any day', async () => {
   const timeOfDay = fc
     .integer({ min: 0, max: 23 })
     .map(hour => `${String(hour).padStart(2, '0')}:30`);
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.uniqueArray(timeOfDay, { maxLength: 4 }),
       fc.integer({ min: 0, max: 23 * 60 }),

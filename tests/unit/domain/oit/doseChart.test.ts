@@ -106,15 +106,15 @@ describe('with up to three years of doses', () => {
     return createDoseChart(PLAN, doses, getDate(1095))!;
   }
 
-  test('has at most one segment for each bucket', () => {
+  test('has at most one segment for each bucket', async () => {
     const property = fc.property(dosesArbitrary, items => {
       expect(createChart(items).segments.length).toBeLessThanOrEqual(MAX_BUCKET_COUNT);
     });
 
-    fc.assert(property, propertyOptions);
+    await fc.assert(property, propertyOptions);
   });
 
-  test('marks every reaction at its dose and within a bucket of its day', () => {
+  test('marks every reaction at its dose and within a bucket of its day', async () => {
     const property = fc.property(dosesArbitrary, items => {
       const { markers } = createChart(items);
       const unmarkedItems = items.filter(
@@ -129,7 +129,7 @@ describe('with up to three years of doses', () => {
       expect(unmarkedItems).toEqual([]);
     });
 
-    fc.assert(property, propertyOptions);
+    await fc.assert(property, propertyOptions);
   });
 });
 

@@ -19,7 +19,7 @@ test('a logarithmic scale puts each tick on its grid line', () => {
   expect(ticks.map(getHeight)).toEqual([0, 1, 2, 3, 4, 5, 6]);
 });
 
-test('every dose is above the baseline and within the top grid line', () => {
+test('every dose is above the baseline and within the top grid line', async () => {
   const doseArbitrary = fc.integer({ min: 1, max: 50_000_000 }).map(microgram => microgram / 1000);
   const property = fc.property(fc.array(doseArbitrary, { minLength: 1 }), dosesMg => {
     const { ticks, getHeight } = createDoseScale(dosesMg);
@@ -28,5 +28,5 @@ test('every dose is above the baseline and within the top grid line', () => {
     expect(Math.max(...heights)).toBeLessThanOrEqual(ticks.length - 1);
   });
 
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });

@@ -48,8 +48,8 @@ describe('parseBarcode', () => {
     expect(parseBarcode(text)).toEqual({ barcode: null, error });
   });
 
-  test('detects any single wrong digit of an EAN-13 code', () => {
-    fc.assert(
+  test('detects any single wrong digit of an EAN-13 code', async () => {
+    await fc.assert(
       fc.property(fc.nat(12), fc.integer({ min: 1, max: 9 }), (index, offset) => {
         const digits = [...EAN_13];
         digits[index] = String((Number(digits[index]) + offset) % 10);

@@ -56,11 +56,11 @@ describe('an older scan', () => {
   });
 });
 
-test('no sequence of lookups removes a pack’s warning', () => {
+test('no sequence of lookups removes a pack’s warning', async () => {
   const lookups = fc.array(
     fc.tuple(fc.integer({ min: 1, max: 28 }), fc.constantFrom('', PLAIN_TEXT))
   );
-  fc.assert(
+  await fc.assert(
     fc.property(lookups, entries => {
       const records = [
         ...entries.map(([day, text]) => createListedScan(day, text)),

@@ -68,11 +68,11 @@ describe('JSON-LD', () => {
     expect(extractWithProperties({ recipeInstructions })?.steps).toEqual(['Beat.', 'Fry.']);
   });
 
-  test('accepts any JSON value in any property', () => {
+  test('accepts any JSON value in any property', async () => {
     const value = fc.jsonValue();
     const properties = fc.record({ name: value, image: value, recipeInstructions: value });
 
-    fc.assert(
+    await fc.assert(
       fc.property(properties, values => {
         expect(extractWithProperties(values)?.ingredients).toEqual(EXPECTED.ingredients);
       }),
