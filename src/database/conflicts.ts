@@ -1,9 +1,9 @@
-import type { DisputedRecord } from '@/domain/sync/conflicts';
 import {
   findAllergyConflicts,
   groupDuplicateAllergies,
 } from '@/domain/children/duplicateAllergies';
 import { splitUnits } from '@/domain/records/mergeUnits';
+import type { DisputedRecord } from '@/domain/sync/conflicts';
 import type { SqlConnection } from '@/services/core';
 
 import { selectRecordPage, VISIBLE_CONDITION } from './recordQueries';

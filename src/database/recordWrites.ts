@@ -1,3 +1,4 @@
+import type { UnitValues } from '@/domain/records/mergeUnits';
 import { validateRecord } from '@/domain/records/parseRecord';
 import {
   buildMove,
@@ -6,7 +7,6 @@ import {
   type UpdateChange,
 } from '@/domain/records/recordChanges';
 import { editRecord, findEditedUnits, findUnseenUnitKeys } from '@/domain/sync/editRecord';
-import type { UnitValues } from '@/domain/records/mergeUnits';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
 import { FAMILY_ID, type StoredRecord } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';

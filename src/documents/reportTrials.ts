@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 
 import { getStepAtEnd, groupOitDoses, isLadderInPeriod } from '@/domain/clinic/clinicReport';
-import { getFieldValues } from '@/domain/records/fieldValues';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import { sortByOrder } from '@/domain/records/recordOrder';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
 import { formatSourceAmount } from '@/presenters/diaryText';

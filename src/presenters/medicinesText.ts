@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 
 import { getDuplicateNumber, hasDuplicateName } from '@/domain/medicines/groupMedicines';
-import { getFieldValues } from '@/domain/records/fieldValues';
 import type { MedicineAlert } from '@/domain/medicines/medicineAlerts';
 import {
   getDaysToExpiry,
   getMedicineStatus,
   isAdrenalineDevice,
 } from '@/domain/medicines/medicineStatus';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import { isCalendarMonth, type DoseLog, type Medicine } from '@/schemas/medicine';
 
 import type { DateFormatter } from './dateFormatter';

@@ -1,6 +1,3 @@
-import type { FieldConflict, StoredRecord, UnitState } from '@/schemas/recordEnvelope';
-import type { FamilyRecord } from '@/schemas/records';
-
 import { filterDistinct } from '@/domain/records/digest';
 import {
   DELETION_UNIT_KEY,
@@ -9,6 +6,10 @@ import {
   isListEntryKey,
   pickFields,
 } from '@/domain/records/mergeUnits';
+import type { FieldConflict, StoredRecord, UnitState } from '@/schemas/recordEnvelope';
+import type { FamilyRecord } from '@/schemas/records';
+
+
 import { applyUnits, readVersionState, type VersionState } from './recordVersions';
 import { isIncompatibleRecord, parseRecord } from '../records/parseRecord';
 

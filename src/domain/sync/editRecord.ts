@@ -1,4 +1,3 @@
-import type { StoredRecord } from '@/schemas/recordEnvelope';
 
 import { computeDigest, isEqualValue } from '@/domain/records/digest';
 import {
@@ -8,6 +7,8 @@ import {
   splitUnits,
   type UnitValues,
 } from '@/domain/records/mergeUnits';
+import type { StoredRecord } from '@/schemas/recordEnvelope';
+
 import { findConflicts } from './conflicts';
 import {
   buildVersionedRecord,

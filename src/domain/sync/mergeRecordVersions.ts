@@ -1,8 +1,9 @@
+import { computeDigest } from '@/domain/records/digest';
+import { DELETION_UNIT_KEY, isBlankValue } from '@/domain/records/mergeUnits';
 import type { StoredRecord, UnitState, UnitVersion } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
 
-import { computeDigest } from '@/domain/records/digest';
-import { DELETION_UNIT_KEY, isBlankValue } from '@/domain/records/mergeUnits';
+
 import {
   buildVersionedRecord,
   getUnit,

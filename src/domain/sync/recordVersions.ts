@@ -1,7 +1,3 @@
-import { photoNameSchema } from '@/schemas/primitives';
-import type { StoredRecord, UnitState, UnitVersion } from '@/schemas/recordEnvelope';
-import { getRecordRules } from '@/schemas/records';
-
 import { computeDigest, isEqualValue } from '@/domain/records/digest';
 import {
   getUnitFieldNames,
@@ -13,6 +9,11 @@ import {
   splitUnits,
   type UnitValues,
 } from '@/domain/records/mergeUnits';
+import { photoNameSchema } from '@/schemas/primitives';
+import type { StoredRecord, UnitState, UnitVersion } from '@/schemas/recordEnvelope';
+import { getRecordRules } from '@/schemas/records';
+
+
 import { isLaterStamp, type VersionStamp } from './versionOrder';
 
 /** A record's version data, with an entry for every unit. */

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
-import { formatLoggedAmount } from '@/presenters/medicinesText';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Row } from '@/components/atomic/Layout';
@@ -16,6 +15,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
 import type { PlanSource } from '@/presenters/emergencyText';
 import { joinDetails } from '@/presenters/formatters';
+import { formatLoggedAmount } from '@/presenters/medicinesText';
 import type { DoseLog } from '@/schemas/medicine';
 import { layout } from '@/styles/layout';
 

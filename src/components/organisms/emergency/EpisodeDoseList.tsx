@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ToneCard } from '@/components/atomic/ToneCard';
-import { formatLoggedAmount } from '@/presenters/medicinesText';
 import { ListCard } from '@/components/molecules/ListRow';
 import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { Section } from '@/components/molecules/Section';
@@ -15,6 +14,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRecord } from '@/hooks/useRecords';
 import type { PlanSource } from '@/presenters/emergencyText';
+import { formatLoggedAmount } from '@/presenters/medicinesText';
 
 import { AdrenalineDoseCard } from './AdrenalineDoseCard';
 import { FutureDoseNotices } from './DoseNotices';

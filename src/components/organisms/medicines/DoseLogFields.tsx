@@ -3,7 +3,6 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/molecules/ChoiceChips';
-import { getFieldValues } from '@/domain/records/fieldValues';
 import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
 import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
 import { TextField } from '@/components/molecules/fields/TextField';
@@ -13,6 +12,7 @@ import { ReactionHelpCard } from '@/components/organisms/emergency/ReactionHelpC
 import { findUsableDevice, isDeviceUseAssumed } from '@/domain/medicines/deviceStock';
 import { toDoseSource } from '@/domain/medicines/doses';
 import { getMedicineStatus } from '@/domain/medicines/medicineStatus';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';

@@ -1,7 +1,6 @@
 import { buildDelete, type RecordChange } from '@/domain/records/recordChanges';
 import { STEP_KEYS } from '@/schemas/actionPlan';
 
-import { receiveVersions } from '../syncActions';
 import { buildAllergy, buildChild } from '../../../../dev/fixtures/children';
 import { buildReaction } from '../../../../dev/fixtures/diary';
 import { buildActionPlan } from '../../../../dev/fixtures/emergency';
@@ -9,6 +8,7 @@ import { buildMedicine } from '../../../../dev/fixtures/medicines';
 import { buildOitDose, buildOitPlan } from '../../../../dev/fixtures/oit';
 import type { AppDriver } from '../../support/appDriver';
 import { defineScenes } from '../../support/scenes';
+import { receiveVersions } from '../syncActions';
 
 const OIT_PLAN = { id: 'oit', childId: 'ada' };
 const ADA = [buildChild('Ada', { dob: '2022-09-14', weightKg: 15 }), buildAllergy('ada', 'milk')];
