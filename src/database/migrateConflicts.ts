@@ -1,4 +1,5 @@
 import { upgradeStoredRecord } from '@/domain/records/parseRecord';
+import { hasReadableVersions } from '@/domain/sync/conflicts';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
 
@@ -33,8 +34,14 @@ async function deriveReceivedConflicts(connection: SqlConnection): Promise<void>
     'SELECT * FROM records WHERE versions IS NOT NULL',
     []
   );
-  for (const { id, conflicts } of rows.map(row => toRecordRow(toStoredRecord(row)))) {
-    await connection.runStatement('UPDATE records SET conflicts = ? WHERE id = ?', [conflicts, id]);
+  for (const record of rows.map(toStoredRecord)) {
+    const versions = hasReadableVersions(record) ? record.versions : undefined;
+    const row = toRecordRow({ ...record, versions });
+    await connection.runStatement('UPDATE records SET conflicts = ?, versions = ? WHERE id = ?', [
+      row.conflicts,
+      row.versions,
+      row.id,
+    ]);
   }
 }
 

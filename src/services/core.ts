@@ -16,7 +16,7 @@ export interface Clock {
   getNow(): Date;
 }
 
-export interface IdGenerator {
+interface IdGenerator {
   createId(): string;
 }
 

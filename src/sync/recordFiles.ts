@@ -7,6 +7,7 @@ import {
   upgradeStoredRecord,
 } from '@/domain/records/parseRecord';
 import { getPhotoRecordId } from '@/domain/records/recordReferences';
+import { hasReadableVersions } from '@/domain/sync/conflicts';
 import { idSchema, photoNameSchema } from '@/schemas/primitives';
 import { envelopeSchema, storedRecordSchema, type StoredRecord } from '@/schemas/recordEnvelope';
 import type { CloudFile } from '@/services/sync';
@@ -52,5 +53,6 @@ export function parseExternalRecord(value: unknown): StoredRecord | null {
     return envelopeSchema.parse(record);
   }
   const upgradedRecord = upgradeStoredRecord(record);
-  return isIncompatibleRecord(record) || parseRecord(upgradedRecord) ? upgradedRecord : null;
+  const isReadable = parseRecord(upgradedRecord) !== null && hasReadableVersions(upgradedRecord);
+  return isIncompatibleRecord(record) || isReadable ? upgradedRecord : null;
 }

@@ -2,7 +2,7 @@ import hashText from '@emotion/hash';
 import stringifyStable from 'fast-json-stable-stringify';
 
 /** Serializes `value` independently of its key order. Undefined and null are equal. */
-export function serializeValue(value: unknown): string {
+function serializeValue(value: unknown): string {
   return stringifyStable(value ?? null);
 }
 

@@ -9,7 +9,6 @@ import {
 import type { FieldConflict, StoredRecord, UnitState } from '@/schemas/recordEnvelope';
 import type { FamilyRecord } from '@/schemas/records';
 
-
 import { applyUnits, readVersionState, type VersionState } from './recordVersions';
 import { isIncompatibleRecord, parseRecord } from '../records/parseRecord';
 
@@ -70,4 +69,17 @@ export function findConflicts(record: StoredRecord): FieldConflict[] {
   return unitKeys
     .map(unitKey => ({ unitKey, options: listOptions(record, units, unitKey) }))
     .filter(({ options }) => options.length > 0);
+}
+
+/** False when the version data of `record` is malformed, so that a merge would throw. */
+export function hasReadableVersions(record: StoredRecord): boolean {
+  try {
+    if (record.versions) {
+      readVersionState(record);
+      findConflicts(record);
+    }
+    return true;
+  } catch {
+    return false;
+  }
 }

@@ -1,4 +1,3 @@
-
 import { computeDigest, isEqualValue } from '@/domain/records/digest';
 import {
   DELETION_UNIT_KEY,

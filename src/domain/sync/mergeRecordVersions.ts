@@ -3,7 +3,6 @@ import { DELETION_UNIT_KEY, isBlankValue } from '@/domain/records/mergeUnits';
 import type { StoredRecord, UnitState, UnitVersion } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
 
-
 import {
   buildVersionedRecord,
   getUnit,

@@ -13,7 +13,6 @@ import { photoNameSchema } from '@/schemas/primitives';
 import type { StoredRecord, UnitState, UnitVersion } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
 
-
 import { isLaterStamp, type VersionStamp } from './versionOrder';
 
 /** A record's version data, with an entry for every unit. */

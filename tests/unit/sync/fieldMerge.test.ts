@@ -16,6 +16,8 @@ import {
   createSyncDevice,
   createSyncedDevices,
   listFileNames,
+  overwriteRecordFile,
+  readCloudRecord,
   syncDevices,
   type SyncDevice,
 } from '../../support/syncDevice';
@@ -166,6 +168,20 @@ test('a moved record takes the records that it owns, and a concurrent edit', asy
   expect(await readRecord(tablet, 'oitPlan')).toMatchObject({ childId: 'theo', doseMg: 40 });
   expect(await readRecord(tablet, 'oitDose')).toMatchObject({ childId: 'theo' });
   expect(listFileNames(account)).not.toContain('oitPlan.ada.oit.json');
+});
+
+test('a file with malformed version data is repaired like any corrupt file', async () => {
+  const { account, phone } = await createSyncedDevices([...FAMILY, buildActionPlan('ada')]);
+  await phone.updateRecord('plan-ada', { prescriber: 'Dr Singh' });
+  await phone.runSync();
+  const record = readCloudRecord(account, 'plan-ada');
+  const version = { changeTag: 'other', updatedAt: record.updatedAt, value: null };
+  record.versions.units['severeSteps.added:x'] = { liveVersions: [version], replacedTags: {} };
+  overwriteRecordFile(account, 'plan-ada', JSON.stringify({ ...record, changeTag: 'other' }));
+
+  await phone.runSync();
+
+  expect(readCloudRecord(account, 'plan-ada')).toEqual(await phone.readStoredRecord('plan-ada'));
 });
 
 describe('a list of photos', () => {
