@@ -11,7 +11,7 @@ import type { LabelFields, Scan } from '@/schemas/scan';
 import type { RecordRepository } from './recordRepository';
 
 /** Bounds the cost of a product that is scanned every week for years. */
-const LATEST_RECORDS = { order: 'descending', limit: 10 } as const;
+const LATEST_RECORDS = { order: 'descending', limit: 5 } as const;
 
 export interface ScanDetails {
   scan: Scan;
