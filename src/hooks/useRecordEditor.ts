@@ -2,10 +2,11 @@ import { useState } from 'react';
 
 import { buildDraftUpdate, buildInsert, type RecordChange } from '@/domain/records/recordChanges';
 import type { RecordFields, RecordOf, RecordType } from '@/schemas/records';
+import { selectHasPendingQuery } from '@/store/pendingQueries';
 import { copyPhotos } from '@/store/photoThunks';
 
 import { combineRecordResults, type QueryResult, type RecordResults } from './queryResult';
-import { useAppDispatch } from './useAppStore';
+import { useAppDispatch, useAppSelector } from './useAppStore';
 import { useRecords } from './useRecords';
 import { useRecordId, useWriteRecords } from './useRecordWrites';
 import { useReplaceRouteId } from './useReplaceRouteId';
@@ -114,18 +115,25 @@ export function useRecordEditor<T extends RecordType>(
   // `limit` separates this cache entry from `useRecord`'s, where an empty result means deleted.
   const recordsResult = useRecords({ recordType, id: initialId, limit: 1 });
   const storedRecord = recordsResult.data?.[0] ?? null;
-  const baseRecord = useFirstValue(storedRecord);
   const result = combineRecordResults({
     target: toTargetResult(target, recordsResult),
     related: combineRecordResults(relatedResults),
   });
-  const initialData = useFirstValue(result.isError ? null : (result.data ?? null));
+  const relatedEntries = Object.entries(relatedResults);
+  const [initialData, setInitialData] = useState<typeof result.data>();
+  const needsQueries = target.id !== undefined || relatedEntries.length > 0;
+  const mayBeStale = useAppSelector(
+    state => !initialData && needsQueries && selectHasPendingQuery(state)
+  );
+  const baseRecord = useFirstValue(initialData ? storedRecord : null);
 
-  if (initialData === null) {
-    return toUnavailableEditor(result);
+  if (!initialData) {
+    if (result.data && !result.isError && !mayBeStale) {
+      setInitialData(result.data);
+    }
+    return mayBeStale ? { status: 'loading' } : toUnavailableEditor(result);
   }
 
-  const relatedEntries = Object.entries(relatedResults);
   const isRelatedDeleted = relatedEntries.some(
     ([, { data, isIncomplete }]) => data === null && !isIncomplete
   );

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Mutex } from 'async-mutex';
 
 import { buildDelete } from '@/domain/records/recordChanges';
 
@@ -13,6 +14,7 @@ import {
   setDeviceState,
 } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
+import { buildSyrup, openMedicine } from '../medicines/medicineActions';
 import { receiveChanges, renderSyncedApp } from '../sync/syncActions';
 
 const PLAN = { id: 'plan', childId: 'ada' };
@@ -31,22 +33,73 @@ async function startOitDose() {
   await fillField('Notes', 'With yoghurt');
 }
 
-/** A query fails while its record type is in `failingRecordTypes`. */
-function createServicesWithQueryFaults(failingRecordTypes: Set<unknown>) {
+/** Each SQL query first awaits `interceptQuery`, which can delay or reject it. */
+function createInterceptedServices(interceptQuery: (parameters: unknown[]) => Promise<void>) {
   const services = createTestServices();
   const { openSqlConnection } = services;
   services.openSqlConnection = async () => {
     const connection = await openSqlConnection();
     return {
       ...connection,
-      selectRows: (sql, parameters) =>
-        parameters?.some(parameter => failingRecordTypes.has(parameter))
-          ? Promise.reject(new Error('Simulated query failure'))
-          : connection.selectRows(sql, parameters),
+      selectRows: async (sql, parameters) => {
+        await interceptQuery([...(parameters ?? [])]);
+        return connection.selectRows(sql, parameters);
+      },
     };
   };
   return services;
 }
+
+/** A query fails while its record type is in `failingRecordTypes`. */
+function createServicesWithQueryFaults(failingRecordTypes: Set<unknown>) {
+  return createInterceptedServices(async parameters => {
+    if (parameters.some(parameter => failingRecordTypes.has(parameter))) {
+      throw new Error('Simulated query failure');
+    }
+  });
+}
+
+describe('a form that opens during the refetch after a write', () => {
+  /** Queries of `recordType` are suspended while the returned mutex is locked. */
+  async function renderWithQueryMutex(recordType: string) {
+    const mutex = new Mutex();
+    await renderApp(
+      [...RECORDS, buildSyrup()],
+      createInterceptedServices(async parameters =>
+        parameters.includes(recordType) ? mutex.waitForUnlock() : undefined
+      )
+    );
+    return mutex;
+  }
+
+  test('shows the written record', async () => {
+    const mutex = await renderWithQueryMutex('oitPlan');
+    await pressButton(/^OIT doses.*Peanut/);
+    await pressButton('Edit plan');
+    await fillField('Food', 'Cashew');
+    await mutex.acquire();
+
+    await pressButton('Save plan');
+    await pressButton('Edit plan');
+    mutex.release();
+
+    expect(await screen.findByLabelText('Food')).toHaveDisplayValue('Cashew');
+  });
+
+  test('is prefilled from the written related record', async () => {
+    const mutex = await renderWithQueryMutex('medicine');
+    await openMedicine(/^Cetirizine syrup/);
+    await pressButton('Edit medicine');
+    await fillField(/^Prescribed dose/, '5 ml');
+    await mutex.acquire();
+
+    await pressButton('Save medicine');
+    await pressButton('Log a dose');
+    mutex.release();
+
+    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('5 ml');
+  });
+});
 
 test('a form whose record failed to load opens after a retry', async () => {
   const services = await renderApp(RECORDS);
