@@ -16,6 +16,8 @@ export const settingsSchema = z.object({
   /** Who uses this device, such as "Dad". It is copied to each dose. Empty when unset. */
   caregiverName: z.string().default(''),
   dismissedSetupChildIds: z.array(z.string()).default([]),
+  /** When this device last set each daily reminder that has an inexact alarm, by its id. */
+  inexactReminderTimes: z.record(z.string(), z.string()).default({}),
   /** The siblings who ate with each child in the last swap, by child id. */
   swapSiblingIds: z.record(z.string(), z.array(z.string())).default({}),
   /** When this device last retried each unresolved scan, by scan id. */

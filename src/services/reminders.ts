@@ -1,4 +1,4 @@
-import type { LocalNotification } from '@/domain/reminders/reminderSchedule';
+import type { LocalNotification, NotificationDelivery } from '@/domain/reminders/reminderSchedule';
 import type { ReminderTarget } from '@/schemas/reminderTarget';
 
 import type { Unsubscribe } from './core';
@@ -19,6 +19,10 @@ export interface NotificationScheduler {
   listScheduledIds(): Promise<string[]>;
   /** Replaces any scheduled notification that has `notification.id`. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
+  /** Shows `notification` now, whatever its trigger. The schedule is unchanged. */
+  presentNotification(notification: LocalNotification): Promise<void>;
+  /** The notifications that are displayed or were tapped. The system omits dismissed ones. */
+  listDeliveries(): Promise<NotificationDelivery[]>;
   cancelNotification(id: string): Promise<void>;
   /** Delivers each tap once, including a tap that launched the app before the subscription. */
   subscribeToTaps(listener: (target: ReminderTarget) => void): Unsubscribe;

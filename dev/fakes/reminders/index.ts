@@ -1,4 +1,4 @@
-import type { LocalNotification } from '@/domain/reminders/reminderSchedule';
+import type { LocalNotification, NotificationDelivery } from '@/domain/reminders/reminderSchedule';
 import type { ReminderTarget } from '@/schemas/reminderTarget';
 import type {
   Calendar,
@@ -14,6 +14,7 @@ interface FakeNotificationScheduler extends NotificationScheduler {
   permission: NotificationPermission;
   isExactAlarmGranted: boolean;
   scheduledNotifications: Map<string, LocalNotification>;
+  deliveries: NotificationDelivery[];
   /** Without a subscriber the tap is queued, like one that launches the app. */
   tapNotification(target: ReminderTarget): void;
 }
@@ -25,6 +26,7 @@ export interface ReminderFakes {
 
 export function createReminderFakes(device: FakeDevice): ReminderFakes {
   const scheduledNotifications = new Map<string, LocalNotification>();
+  const deliveries: NotificationDelivery[] = [];
   const pendingTaps: ReminderTarget[] = [];
   let tapListener: ((target: ReminderTarget) => void) | null = null;
 
@@ -39,6 +41,7 @@ export function createReminderFakes(device: FakeDevice): ReminderFakes {
     permission: 'granted',
     isExactAlarmGranted: true,
     scheduledNotifications,
+    deliveries,
     getPermission: async () =>
       device.getState().arePermissionsDenied ? 'denied' : notificationScheduler.permission,
     requestPermission: async () => {
@@ -51,6 +54,12 @@ export function createReminderFakes(device: FakeDevice): ReminderFakes {
     listScheduledIds: async () => [...scheduledNotifications.keys()],
     scheduleNotification: async notification =>
       void scheduledNotifications.set(notification.id, notification),
+    presentNotification: async ({ id }) =>
+      void deliveries.push({
+        id,
+        deliveredAt: new Date(Date.now() + device.getState().clockOffsetMs),
+      }),
+    listDeliveries: async () => deliveries,
     cancelNotification: async id => void scheduledNotifications.delete(id),
     subscribeToTaps: listener => {
       tapListener = listener;

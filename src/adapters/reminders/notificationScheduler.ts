@@ -7,11 +7,13 @@ import {
   getExactAlarmPermissionsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  getPresentedNotificationsAsync,
   requestExactAlarmPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
+  type Notification,
   type NotificationChannel,
   type NotificationResponse,
   type NotificationTriggerInput,
@@ -20,7 +22,7 @@ import { t } from 'i18next';
 import { Platform } from 'react-native';
 
 import type { LocalNotification } from '@/domain/reminders/reminderSchedule';
-import { reminderTargetSchema, type ReminderTarget } from '@/schemas/reminderTarget';
+import { reminderTargetSchema } from '@/schemas/reminderTarget';
 import type { Unsubscribe } from '@/services/core';
 import type { NotificationPermission, NotificationScheduler } from '@/services/reminders';
 
@@ -65,13 +67,22 @@ function toTriggerInput({ trigger, isTimeSensitive }: LocalNotification): Notifi
   };
 }
 
-function subscribeToTaps(listener: (target: ReminderTarget) => void): Unsubscribe {
+async function submitNotification(
+  { id, title, body, target, isTimeSensitive }: LocalNotification,
+  trigger: NotificationTriggerInput
+): Promise<void> {
+  const interruptionLevel = isTimeSensitive ? 'timeSensitive' : 'active';
+  await scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data: target, sound: true, interruptionLevel },
+    trigger,
+  });
+}
+
+function subscribeToTaps(listener: (notification: Notification) => void): Unsubscribe {
   function handleResponse(response: NotificationResponse): void {
     clearLastNotificationResponse();
-    const target = reminderTargetSchema.safeParse(response.notification.request.content.data).data;
-    if (target) {
-      listener(target);
-    }
+    listener(response.notification);
   }
 
   const subscription = addNotificationResponseReceivedListener(handleResponse);
@@ -84,6 +95,8 @@ function subscribeToTaps(listener: (target: ReminderTarget) => void): Unsubscrib
 
 /** Never request a push token here: that enables the library's registration with Expo's server. */
 export function createNotificationScheduler(): NotificationScheduler {
+  const tappedNotifications: Notification[] = [];
+
   return {
     canHibernate: Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL,
     getPermission,
@@ -96,16 +109,22 @@ export function createNotificationScheduler(): NotificationScheduler {
     },
     listScheduledIds: async () =>
       (await getAllScheduledNotificationsAsync()).map(request => request.identifier),
-    scheduleNotification: async notification => {
-      const { id, title, body, target, isTimeSensitive } = notification;
-      const interruptionLevel = isTimeSensitive ? 'timeSensitive' : 'active';
-      await scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, data: target, sound: true, interruptionLevel },
-        trigger: toTriggerInput(notification),
-      });
-    },
+    scheduleNotification: notification =>
+      submitNotification(notification, toTriggerInput(notification)),
+    presentNotification: notification =>
+      submitNotification(notification, { channelId: CHANNEL_ID }),
+    listDeliveries: async () =>
+      [...(await getPresentedNotificationsAsync()), ...tappedNotifications].map(
+        ({ request, date }) => ({ id: request.identifier, deliveredAt: new Date(date) })
+      ),
     cancelNotification: cancelScheduledNotificationAsync,
-    subscribeToTaps,
+    subscribeToTaps: listener =>
+      subscribeToTaps(notification => {
+        tappedNotifications.push(notification);
+        const target = reminderTargetSchema.safeParse(notification.request.content.data).data;
+        if (target) {
+          listener(target);
+        }
+      }),
   };
 }

@@ -35,6 +35,11 @@ export interface LocalNotification extends Reminder {
   isTimeSensitive: boolean;
 }
 
+export interface NotificationDelivery {
+  id: string;
+  deliveredAt: Date;
+}
+
 interface ReminderSchedule {
   /** At most `MAX_REMINDER_COUNT`, in descending order of importance. */
   notifications: LocalNotification[];
@@ -79,14 +84,12 @@ export function computeReminderSchedule(reminders: Reminder[], now: Date): Remin
   };
 }
 
-/** Returns true when an inexact alarm for the latest occurrence of `trigger` may still be pending. */
-export function isWithinDeliveryWindow(trigger: ReminderTrigger, now: Date): boolean {
+/** Returns the elapsed time of a daily `trigger` for which an inexact alarm may still be pending. */
+export function findPendingDueTime(trigger: ReminderTrigger, now: Date): Date | undefined {
   if (trigger.type !== 'daily') {
-    return false;
+    return undefined;
   }
-  return [now, subDays(now, 1)].some(day => {
-    const dueAt = parseCalendarDate(toCalendarDate(day), trigger.timeOfDay);
-    const delayMs = now.getTime() - dueAt.getTime();
-    return delayMs >= 0 && delayMs <= MAX_INEXACT_DELAY_MS;
-  });
+  return [now, subDays(now, 1)]
+    .map(day => parseCalendarDate(toCalendarDate(day), trigger.timeOfDay))
+    .find(dueAt => dueAt <= now && now.getTime() - dueAt.getTime() <= MAX_INEXACT_DELAY_MS);
 }

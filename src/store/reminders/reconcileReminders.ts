@@ -1,8 +1,4 @@
-import {
-  computeReminderSchedule,
-  isWithinDeliveryWindow,
-  type Reminder,
-} from '@/domain/reminders/reminderSchedule';
+import { computeReminderSchedule, type Reminder } from '@/domain/reminders/reminderSchedule';
 import { getDateFormatter } from '@/presenters/dateFormatter';
 
 import type { ReminderSourceContext } from '../reminderSource';
@@ -10,13 +6,7 @@ import type { StoreContext } from '../storeContext';
 import type { RootState } from '../types';
 import { REMINDER_SOURCES } from './reminderSources';
 import type { ReminderFailure } from './remindersSlice';
-
-/**
- * The notifications that this process has seen, by id. `fingerprint` is null for one that it has not
- * scheduled. The cache is not persisted: Android drops alarms on a force stop but still lists them,
- * so each launch must schedule them again.
- */
-export type ScheduleCache = Map<string, { fingerprint: string | null; isExact: boolean }>;
+import { scheduleNotifications, type ScheduleCache } from './scheduleNotifications';
 
 async function listReminders(
   context: StoreContext,
@@ -40,7 +30,7 @@ export async function reconcileReminders(
   state: RootState,
   scheduleCache: ScheduleCache
 ): Promise<ReminderFailure | null> {
-  const { notificationScheduler, clock, logger } = context.services;
+  const { notificationScheduler, clock } = context.services;
   const reminders = await listReminders(context, state, clock.getNow());
   const scheduledIds = await notificationScheduler.listScheduledIds();
   const now = clock.getNow();
@@ -60,27 +50,12 @@ export async function reconcileReminders(
   }
 
   const isExact = await notificationScheduler.hasExactAlarmPermission();
-  let hasError = false;
-  for (const notification of notifications) {
-    const { id, trigger } = notification;
-    const cacheEntry = scheduleCache.get(id) ?? { fingerprint: null, isExact };
-    // Android converts a daily time to an instant, which a change of time zone invalidates.
-    const fingerprint = JSON.stringify([notification, isExact, now.getTimezoneOffset()]);
-    // Scheduling a late daily alarm again would move it to tomorrow.
-    const mayBePending = !cacheEntry.isExact && isWithinDeliveryWindow(trigger, now);
-    if (scheduledIds.includes(id) && (mayBePending || cacheEntry.fingerprint === fingerprint)) {
-      scheduleCache.set(id, cacheEntry);
-      continue;
-    }
-    try {
-      await notificationScheduler.scheduleNotification(notification);
-      scheduleCache.set(id, { fingerprint, isExact });
-    } catch (error) {
-      logger.logError('scheduleNotification', error);
-      hasError = true;
-    }
-  }
-
+  const { hasError } = await scheduleNotifications(context, notifications, {
+    scheduleCache,
+    scheduledIds,
+    isExact,
+    now,
+  });
   if (hasError) {
     return 'error';
   }

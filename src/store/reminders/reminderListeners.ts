@@ -6,12 +6,13 @@ import { getRecordRules } from '@/schemas/records';
 import { appForegrounded, appStarted, recordsChanged, remindersInvalidated } from '../events';
 import type { StoreContext } from '../storeContext';
 import type { AppDispatch, RootState, StartListening } from '../types';
-import { reconcileReminders, type ScheduleCache } from './reconcileReminders';
+import { reconcileReminders } from './reconcileReminders';
 import {
   exactAlarmPermissionRequested,
   reminderPermissionRequested,
   remindersSlice,
 } from './remindersSlice';
+import type { ScheduleCache } from './scheduleNotifications';
 
 interface ListenerApi {
   dispatch: AppDispatch;

@@ -2,6 +2,7 @@ import {
   clearLastNotificationResponse,
   getLastNotificationResponse,
   getPermissionsAsync,
+  getPresentedNotificationsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
 } from 'expo-notifications';
@@ -16,23 +17,36 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
 }));
 
-const scheduler = createNotificationScheduler();
+let scheduler = createNotificationScheduler();
 const target = { recordType: 'medicine', recordId: 'inhaler', childId: 'ada' } as const;
+const notification = {
+  id: 'id',
+  category: 'medicineDose',
+  title: '',
+  body: '',
+  trigger: { type: 'daily', timeOfDay: '08:05' },
+  target,
+  isTimeSensitive: true,
+} as const;
 
 function subscribeAfterLaunchTap(data: object) {
   const listener = jest.fn();
   (getLastNotificationResponse as jest.Mock).mockReturnValue({
-    notification: { request: { content: { data } } },
+    notification: { date: 2000, request: { identifier: 'tapped', content: { data } } },
   });
   scheduler.subscribeToTaps(listener);
   return listener;
 }
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  scheduler = createNotificationScheduler();
+});
 
 test.each([
   ['before the first prompt', 'requestable', 'high', { status: 'denied', canAskAgain: true }],
@@ -52,15 +66,7 @@ test.each([
 ])(
   'isTimeSensitive=%s uses delivery=%s and interruptionLevel=%s',
   async (isTimeSensitive, delivery, interruptionLevel) => {
-    await scheduler.scheduleNotification({
-      id: 'id',
-      category: 'medicineDose',
-      title: '',
-      body: '',
-      trigger: { type: 'daily', timeOfDay: '08:05' },
-      target,
-      isTimeSensitive,
-    });
+    await scheduler.scheduleNotification({ ...notification, isTimeSensitive });
 
     expect(scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: 'id',
@@ -82,4 +88,24 @@ test('the tap that launched the app is cleared', () => {
 
 test('a tap without a valid target is ignored', () => {
   expect(subscribeAfterLaunchTap({ recordType: 'unknown' })).not.toHaveBeenCalled();
+});
+
+test('presentNotification uses a trigger that has only a channel', async () => {
+  await scheduler.presentNotification(notification);
+
+  expect(scheduleNotificationAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ trigger: { channelId: 'reminders' } })
+  );
+});
+
+test('listDeliveries returns the displayed and the tapped notifications', async () => {
+  (getPresentedNotificationsAsync as jest.Mock).mockResolvedValue([
+    { date: 1000, request: { identifier: 'displayed' } },
+  ]);
+  subscribeAfterLaunchTap(target);
+
+  expect(await scheduler.listDeliveries()).toEqual([
+    { id: 'displayed', deliveredAt: new Date(1000) },
+    { id: 'tapped', deliveredAt: new Date(2000) },
+  ]);
 });

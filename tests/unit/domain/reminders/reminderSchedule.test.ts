@@ -1,7 +1,7 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
 import {
   computeReminderSchedule,
-  isWithinDeliveryWindow,
+  findPendingDueTime,
   MAX_REMINDER_COUNT,
   type Reminder,
 } from '@/domain/reminders/reminderSchedule';
@@ -72,6 +72,8 @@ test.each([
   ['three hours after', '17:30', '2027-01-09T20:30Z', false],
   ['after midnight', '23:45', '2027-01-10T00:20Z', true],
   ['100 minutes after, across a clock change', '00:30', '2027-03-28T03:10+01:00', true],
-])('isWithinDeliveryWindow %s', (_name, timeOfDay, instant, expected) => {
-  expect(isWithinDeliveryWindow({ type: 'daily', timeOfDay }, new Date(instant))).toBe(expected);
+])('findPendingDueTime %s', (_name, timeOfDay, instant, expected) => {
+  expect(findPendingDueTime({ type: 'daily', timeOfDay }, new Date(instant)) !== undefined).toBe(
+    expected
+  );
 });

@@ -1,8 +1,10 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
 import '@/translations/i18n';
 
+import { createSettingsRepository } from '@/database/settingsRepository';
 import type { RecordChange } from '@/domain/records/recordChanges';
-import { reconcileReminders, type ScheduleCache } from '@/store/reminders/reconcileReminders';
+import { reconcileReminders } from '@/store/reminders/reconcileReminders';
+import type { ScheduleCache } from '@/store/reminders/scheduleNotifications';
 import { rootReducer } from '@/store/rootReducer';
 import type { StoreContext } from '@/store/storeContext';
 
@@ -21,7 +23,7 @@ const inhaler = buildMedicine('ada', {
 });
 
 async function createReconciler(changes: RecordChange[]) {
-  const { device, services, repository } = await createTestRepository([
+  const { device, services, database, repository } = await createTestRepository([
     buildChild('Ada'),
     ...changes,
   ]);
@@ -30,6 +32,7 @@ async function createReconciler(changes: RecordChange[]) {
   const context: unknown = {
     services: { ...services, notificationScheduler },
     recordRepository: repository,
+    settingsRepository: createSettingsRepository(database),
   };
   const scheduleCache: ScheduleCache = new Map();
 
@@ -229,27 +232,77 @@ describe('without the exact alarm permission', () => {
     expect(listNotifications()).toHaveLength(2);
   });
 
-  test('neither a launch nor a grant moves an overdue daily reminder to tomorrow', async () => {
-    const reconciler = await scheduleInexactAlarms([inhaler]);
-    reconciler.device.setNow('2027-01-09T08:20-08:00');
+  describe('20 minutes after a daily time', () => {
+    async function createOverdueAlarm() {
+      const reconciler = await scheduleInexactAlarms([inhaler]);
+      reconciler.device.setNow('2027-01-09T08:20-08:00');
+      return {
+        ...reconciler,
+        id: reconciler.listNotifications()[0]!.id,
+        presentSpy: jest.spyOn(reconciler.notificationScheduler, 'presentNotification'),
+        simulateLaunch: () => {
+          reconciler.scheduleCache.clear();
+          return reconciler.runReconciliation();
+        },
+      };
+    }
 
-    reconciler.scheduleCache.clear();
-    await reconciler.runReconciliation();
-    reconciler.notificationScheduler.isExactAlarmGranted = true;
-    await reconciler.runReconciliation();
+    test('a return to the foreground leaves the alarm unchanged', async () => {
+      const { runReconciliation, scheduleSpy } = await createOverdueAlarm();
 
-    expect(reconciler.scheduleSpy).not.toHaveBeenCalled();
+      await runReconciliation();
+
+      expect(scheduleSpy).not.toHaveBeenCalled();
+    });
+
+    test('a launch sets the alarm again, which a force stop may have removed', async () => {
+      const { simulateLaunch, scheduleSpy } = await createOverdueAlarm();
+
+      await simulateLaunch();
+
+      expect(scheduleSpy).toHaveBeenCalledTimes(1);
+    });
+
+    test('two launches present the reminder once', async () => {
+      const { simulateLaunch, presentSpy } = await createOverdueAlarm();
+      presentSpy.mockResolvedValue();
+
+      await simulateLaunch();
+      await simulateLaunch();
+
+      expect(presentSpy).toHaveBeenCalledTimes(1);
+    });
+
+    test('a grant presents the reminder', async () => {
+      const { notificationScheduler, runReconciliation, presentSpy } = await createOverdueAlarm();
+
+      notificationScheduler.isExactAlarmGranted = true;
+      await runReconciliation();
+
+      expect(presentSpy).toHaveBeenCalledTimes(1);
+    });
+
+    test.each([
+      ['2027-01-09T08:05-08:00', 0],
+      ['2027-01-08T08:05-08:00', 1],
+    ])('after a delivery at %s, a launch presents %d reminders', async (instant, expectedCount) => {
+      const { id, notificationScheduler, simulateLaunch, presentSpy } = await createOverdueAlarm();
+      notificationScheduler.deliveries.push({ id, deliveredAt: new Date(instant) });
+
+      await simulateLaunch();
+
+      expect(presentSpy).toHaveBeenCalledTimes(expectedCount);
+    });
   });
+});
 
-  test('a daily reminder that a launch skipped is scheduled after its delivery window', async () => {
-    const reconciler = await scheduleInexactAlarms([inhaler]);
-    reconciler.device.setNow('2027-01-09T08:20-08:00');
-    reconciler.scheduleCache.clear();
-    await reconciler.runReconciliation();
+test('a launch after an exact daily alarm presents nothing', async () => {
+  const reconciler = await createReconciler([inhaler]);
+  await reconciler.runReconciliation();
 
-    reconciler.device.setNow('2027-01-09T11:00-08:00');
-    await reconciler.runReconciliation();
+  reconciler.device.setNow('2027-01-09T08:20-08:00');
+  reconciler.scheduleCache.clear();
+  await reconciler.runReconciliation();
 
-    expect(reconciler.scheduleSpy).toHaveBeenCalledTimes(1);
-  });
+  expect(reconciler.notificationScheduler.deliveries).toEqual([]);
 });
