@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import type { ChildProfile } from '@/domain/children/childProfile';
+import { findCurrentProfile, type ChildProfile } from '@/domain/children/childProfile';
 
 import { useRequiredContext } from './useRequiredContext';
 import { useSetting } from './useSettings';
@@ -28,9 +28,7 @@ export function useChildProfile(childId: string): ChildProfile {
 
 /** Like `useOptionalChildProfile`, but follows a merge or a restoration of the child. */
 export function useCurrentChildProfile(childId: string | null): ChildProfile | undefined {
-  return useChildProfiles().find(({ child, previousIds = [] }) =>
-    [child.id, ...previousIds].some(id => id === childId)
-  );
+  return findCurrentProfile(useChildProfiles(), childId);
 }
 
 /** Returns the child selected on Home, or undefined when the family has no children. */

@@ -35,3 +35,13 @@ export function sortBySeverity(allergies: Allergy[]): Allergy[] {
 export function toDietaryProfile({ child, allergies }: ChildProfile, now: Date): DietaryProfile {
   return { childId: child.id, ageInMonths: getAgeInMonths(child, now), allergies };
 }
+
+/** Returns the profile of the child with `childId`, also after a merge or a restoration. */
+export function findCurrentProfile(
+  profiles: ChildProfile[],
+  childId: string | null
+): ChildProfile | undefined {
+  return profiles.find(({ child, previousIds = [] }) =>
+    [child.id, ...previousIds].some(id => id === childId)
+  );
+}

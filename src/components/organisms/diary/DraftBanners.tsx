@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { findCurrentProfile } from '@/domain/children/childProfile';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useChildProfiles } from '@/hooks/useFamily';
 
@@ -16,7 +17,7 @@ export function DraftBanners(): ReactNode {
   const drafts = useAppSelector(state => (isFocused ? state.settings.reactionDrafts : null));
 
   return Object.entries(drafts ?? {}).map(([reactionId, { childId }]) => {
-    const name = profiles.find(({ child }) => child.id === childId)?.child.name;
+    const name = findCurrentProfile(profiles, childId)?.child.name;
     return (
       name !== undefined && (
         <StatusCard
