@@ -1,21 +1,25 @@
 import { getFoodContents } from '@/domain/foods/foodContents';
 import { matchFoods } from '@/domain/foods/matchFoods';
+import { memoize } from '@/domain/foods/memoize';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { tokenizeText } from '@/domain/foods/tokenizeText';
-import type { FoodContents, FoodKey } from '@/domain/foods/types';
+import type { FoodContents, FoodKey, TextAnalysis } from '@/domain/foods/types';
 import { ENGLISH_VOCABULARY } from '@/domain/foods/vocabulary/english';
 import type { LabelReading } from '@/domain/labels/readLabel';
 
-import { isLiteralSuspect, type SuspectedFood } from './suspectedFoods';
+import type { SuspectedFood } from './suspectedFoods';
 
 /** Makes the cost of a lookup independent of the number of suspects. */
 interface SuspectIndex {
   byFoodKey: Map<FoodKey, SuspectedFood[]>;
+  byFreeFromKey: Map<FoodKey, SuspectedFood[]>;
   /** By the normalized words of a name that is not in the catalog. Each prefix also has an entry. */
   byPhrase: Map<string, SuspectedFood[]>;
 }
 
 const indexCache = new WeakMap<SuspectedFood[], SuspectIndex>();
+
+const analyzeName = memoize(matchFoods);
 
 function splitWords(text: string): string[] {
   return tokenizeText(text, ENGLISH_VOCABULARY).map(token => token.value);
@@ -28,12 +32,20 @@ function getBucket<TKey>(map: Map<TKey, SuspectedFood[]>, key: TKey): SuspectedF
 }
 
 function createIndex(suspects: SuspectedFood[]): SuspectIndex {
-  const index: SuspectIndex = { byFoodKey: new Map(), byPhrase: new Map() };
+  const index: SuspectIndex = {
+    byFoodKey: new Map(),
+    byFreeFromKey: new Map(),
+    byPhrase: new Map(),
+  };
   for (const suspect of suspects) {
-    const { foodKeys, unresolvedTerms } = isLiteralSuspect(suspect.allergen)
-      ? { foodKeys: [], unresolvedTerms: [suspect.reaction.food] }
-      : resolveAllergen(suspect.allergen);
+    const { foodKeys, unresolvedTerms } =
+      suspect.contents === null
+        ? { foodKeys: [], unresolvedTerms: [suspect.allergen.customName ?? ''] }
+        : resolveAllergen(suspect.allergen);
     foodKeys.forEach(key => getBucket(index.byFoodKey, key).push(suspect));
+    if (suspect.freeFromKey) {
+      getBucket(index.byFreeFromKey, suspect.freeFromKey).push(suspect);
+    }
     for (const words of unresolvedTerms.map(splitWords)) {
       const prefixes = words.map((_, wordIndex) => words.slice(0, wordIndex + 1).join(' '));
       const buckets = prefixes.map(prefix => getBucket(index.byPhrase, prefix));
@@ -61,12 +73,16 @@ function findByPhrase({ byPhrase }: SuspectIndex, text: string): SuspectedFood[]
 function findSuspects(
   suspects: SuspectedFood[],
   contentsList: FoodContents[],
-  texts: string[]
+  texts: string[],
+  freeFromKeys: FoodKey[] = []
 ): SuspectedFood[] {
   const index = indexCache.get(suspects) ?? createIndex(suspects);
   indexCache.set(suspects, index);
 
-  const matches = new Set(texts.flatMap(text => findByPhrase(index, text)));
+  const matches = new Set([
+    ...texts.flatMap(text => findByPhrase(index, text)),
+    ...freeFromKeys.flatMap(key => index.byFreeFromKey.get(key) ?? []),
+  ]);
   for (const contents of contentsList) {
     contents.forEach((reason, key) => {
       if (reason === 'ingredient') {
@@ -77,13 +93,30 @@ function findSuspects(
   return [...matches];
 }
 
+function findByAnalysis(
+  suspects: SuspectedFood[],
+  { text, matches }: TextAnalysis
+): SuspectedFood[] {
+  return findSuspects(
+    suspects,
+    matches.map(match => match.contents),
+    [text],
+    matches.filter(match => match.certainty === 'qualified').map(match => match.key)
+  );
+}
+
 /** Returns the `suspects` that English `text`, such as a recipe line, definitely contains. */
 export function findSuspectsInText(suspects: SuspectedFood[], text: string): SuspectedFood[] {
-  if (suspects.length === 0) {
-    return [];
-  }
-  const contentsList = matchFoods(text).matches.map(match => match.contents);
-  return findSuspects(suspects, contentsList, [text]);
+  return suspects.length > 0 ? findByAnalysis(suspects, matchFoods(text)) : [];
+}
+
+/**
+ * Returns the `suspects` that are the product called `name`. Common allergens are left to its
+ * ingredients, because a "cake" can be made without egg.
+ */
+export function findSuspectsInName(suspects: SuspectedFood[], name: string): SuspectedFood[] {
+  const matches = suspects.length > 0 ? findByAnalysis(suspects, analyzeName(name)) : [];
+  return matches.filter(({ allergen }) => allergen.allergenKey === 'custom');
 }
 
 /** Returns the `suspects` that any of `foodKeys`, such as a substitute's ingredients, contains. */

@@ -3,6 +3,7 @@ import { getToleratedFormId } from '@/domain/children/toleratedForms';
 import {
   findSuspectsInFoods,
   findSuspectsInLabels,
+  findSuspectsInName,
   findSuspectsInText,
 } from '@/domain/diary/findSuspects';
 import type { SuspectedFood } from '@/domain/diary/suspectedFoods';
@@ -52,19 +53,24 @@ export function createKeepChoice(forms: ToleratedForm[]): string {
   return KEEP_PREFIX + forms.map(getToleratedFormId).join('\n');
 }
 
-export function findOptionSuspects(
+function findIngredientSuspects(
   { rule: { product } }: SwapOption,
   suspects: SuspectedFood[]
 ): SuspectedFood[] {
-  if (suspects.length === 0) {
-    return [];
-  }
   if (product.labels) {
     return findSuspectsInLabels(suspects, product.labels);
   }
   return product.contents
     ? findSuspectsInText(suspects, product.name)
     : findSuspectsInFoods(suspects, product.ingredientKeys);
+}
+
+export function findOptionSuspects(option: SwapOption, suspects: SuspectedFood[]): SuspectedFood[] {
+  if (suspects.length === 0) {
+    return [];
+  }
+  const nameSuspects = findSuspectsInName(suspects, option.rule.product.name);
+  return [...new Set([...findIngredientSuspects(option, suspects), ...nameSuspects])];
 }
 
 /** An option that does not suit a sibling, or that has a suspected food, needs the parent's own choice. */

@@ -1,5 +1,5 @@
 import { sortBySeverity, type ChildProfile } from '@/domain/children/childProfile';
-import { findSuspectsInLabels } from '@/domain/diary/findSuspects';
+import { findSuspectsInLabels, findSuspectsInName } from '@/domain/diary/findSuspects';
 import type { SuspectedFood } from '@/domain/diary/suspectedFoods';
 import { getAllergenId } from '@/schemas/allergenKeys';
 import type { Allergy } from '@/schemas/allergy';
@@ -29,7 +29,12 @@ export function checkFamily(
   suspects: SuspectedFood[]
 ): ChildResult[] {
   const labelReadings = reading.labels.map(label => label.reading);
-  const listedSuspects = findSuspectsInLabels(suspects, labelReadings);
+  const listedSuspects = [
+    ...new Set([
+      ...findSuspectsInLabels(suspects, labelReadings),
+      ...reading.productNames.flatMap(name => findSuspectsInName(suspects, name)),
+    ]),
+  ];
   return profiles.map(profile => ({
     profile,
     result: checkScan(reading, profile),

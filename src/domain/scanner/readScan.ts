@@ -23,6 +23,7 @@ export interface LabelOrigin {
 export interface ScanReading {
   status: Scan['status'];
   needsConfirmation: boolean;
+  productNames: string[];
   /** The most authoritative first. */
   labels: (LabelOrigin & { reading: LabelReading })[];
 }
@@ -56,10 +57,19 @@ function listOwnVersions(scan: ScanInputs, records: LabelFields[]): LabelVersion
   );
 }
 
+function listProductNames(records: LabelFields[]): string[] {
+  return [...new Set(records.flatMap(record => record.productName ?? []))];
+}
+
 /** Reads the newest labels in `records`, which all belong to one product. */
 export function readCurrentLabels(records: LabelFields[]): ScanReading {
   const labels = listCurrentVersions(records).map(version => readVersion(version, 'current'));
-  return { status: 'pending', needsConfirmation: false, labels };
+  return {
+    status: 'pending',
+    needsConfirmation: false,
+    productNames: listProductNames(records),
+    labels,
+  };
 }
 
 /**
@@ -77,7 +87,12 @@ export function readScan(scan: ScanInputs, records: LabelFields[] = []): ScanRea
       .filter(version => !includesContent(currentVersions, version))
       .map(version => readVersion(version, 'earlier')),
   ];
-  return { status: scan.status, needsConfirmation: needsConfirmation(scan), labels };
+  return {
+    status: scan.status,
+    needsConfirmation: needsConfirmation(scan),
+    productNames: listProductNames([scan, ...records]),
+    labels,
+  };
 }
 
 /** Returns how the product's newest label differs from that of `scan`, or null when it does not. */

@@ -1,6 +1,13 @@
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { findPossibleCauses } from '@/domain/diary/suspectedFoods';
-import { COMMON_ALLERGEN_KEYS, type CommonAllergenKey } from '@/schemas/allergenKeys';
+import { isKindOf } from '@/domain/foods/foodGraph';
+import { resolveAllergen } from '@/domain/foods/resolveAllergen';
+import { getCommonAllergens } from '@/domain/foods/screenFoods';
+import {
+  COMMON_ALLERGEN_KEYS,
+  type Allergen,
+  type CommonAllergenKey,
+} from '@/schemas/allergenKeys';
 import type { Allergy } from '@/schemas/allergy';
 import type { FoodTrial, LadderStep, TrialEntry } from '@/schemas/foodTrial';
 import type { Reaction } from '@/schemas/reaction';
@@ -58,8 +65,13 @@ export function isExposure({ outcome }: Pick<TrialEntry, 'outcome'>): boolean {
   return outcome !== 'refused';
 }
 
-function getAllergyKeys({ allergenKey, customName }: Allergy): CommonAllergenKey[] {
-  return allergenKey === 'custom' ? findFoodAllergens(customName ?? '').contains : [allergenKey];
+/** Returns the common allergens that `allergen` contains or, like "shellfish", includes. */
+function getCommonKeys(allergen: Allergen): CommonAllergenKey[] {
+  const { foodKeys } = resolveAllergen(allergen);
+  const { contains } = getCommonAllergens(foodKeys);
+  return COMMON_ALLERGEN_KEYS.filter(
+    key => contains.includes(key) || foodKeys.some(groupKey => isKindOf(key, groupKey))
+  );
 }
 
 function getGroup(history: Omit<AllergenHistory, 'group'>): AllergenHistory['group'] {
@@ -102,8 +114,8 @@ function toDiaryEvent(reaction: Reaction): MatchedEvent {
     food: reaction.food,
     date: toCalendarDate(new Date(reaction.occurredAt)),
     outcome: 'reaction',
-    contains: findPossibleCauses(reaction).flatMap(({ allergenKey }) =>
-      allergenKey === 'custom' ? [] : allergenKey
+    contains: findPossibleCauses(reaction).flatMap(({ allergen, contents }) =>
+      contents ? getCommonKeys(allergen) : []
     ),
     possible: [],
     ruledOutIds: reaction.ruledOutAllergenIds,
@@ -115,7 +127,7 @@ export function getAllergenHistories(
   allergies: Allergy[],
   records: HistoryRecords
 ): AllergenHistory[] {
-  const allergyKeys = allergies.map(getAllergyKeys);
+  const allergyKeys = allergies.map(getCommonKeys);
   const events = [...listTrialEvents(records), ...records.reactions.map(toDiaryEvent)].sort(
     (first, second) => Date.parse(second.date) - Date.parse(first.date)
   );

@@ -11,7 +11,7 @@ import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { createBlankReaction, getInitialDoseTime, isReactionRecent } from '@/domain/diary/reaction';
 import { buildDoseShifts } from '@/domain/diary/reactionDoses';
-import { findOpenSuspects } from '@/domain/diary/suspectedFoods';
+import { findOpenCauses } from '@/domain/diary/suspectedFoods';
 import { buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
 import { useReactionDoses } from '@/hooks/diary/useReactionDoses';
 import { useStoredDraft } from '@/hooks/diary/useStoredDraft';
@@ -68,7 +68,7 @@ function ReactionForm({ navigation, route, editor, draft }: ReactionFormProps): 
     setDoseShifts([]);
     showSnackbar({ text: t('diary.saved', { name }) });
     const previousRouteName = navigation.getState().routes.at(-2)?.name;
-    const hasSuspects = findOpenSuspects({ ...form.getValues(), id, childId }, profile).length > 0;
+    const hasSuspects = findOpenCauses(form.getValues(), profile).length > 0;
     if (hasSuspects && (previousRouteName === 'Diary' || previousRouteName === 'Home')) {
       navigation.replace('Reaction', { childId, reactionId: id });
     } else {

@@ -11,7 +11,8 @@ import { Row } from '@/components/atomic/Layout';
 import { Picture } from '@/components/atomic/Picture';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { ListCard } from '@/components/molecules/ListRow';
-import { findOpenSuspects } from '@/domain/diary/suspectedFoods';
+import { getAllergenIdentity } from '@/domain/children/allergenIdentity';
+import { findOpenCauses } from '@/domain/diary/suspectedFoods';
 import { buildUpdate } from '@/domain/records/recordChanges';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfile } from '@/hooks/useFamily';
@@ -28,14 +29,14 @@ export function SuspectQuestions({ reaction }: { reaction: Reaction }): ReactNod
   const writeRecords = useWriteRecords();
   const { childId, ruledOutAllergenIds: ruledOutIds } = reaction;
   const profile = useChildProfile(childId);
-  const suspects = findOpenSuspects({ ...reaction, ruledOutAllergenIds: [] }, profile);
+  const causes = findOpenCauses({ ...reaction, ruledOutAllergenIds: [] }, profile);
   const ruleOutAction = useAsyncAction('ruleOutFood', (ruledOutAllergenIds: string[]) =>
     writeRecords([buildUpdate(reaction, { ruledOutAllergenIds })])
   );
 
   function addAllergy(allergen: Allergen): void {
     const outgrownAllergy = profile.outgrownAllergies.find(
-      allergy => getAllergenId(allergy) === getAllergenId(allergen)
+      allergy => getAllergenIdentity(allergy) === getAllergenIdentity(allergen)
     );
     const severity = reaction.severity === 'anaphylaxis' ? 'anaphylaxisRisk' : reaction.severity;
     navigation.navigate('EditAllergy', {
@@ -51,7 +52,7 @@ export function SuspectQuestions({ reaction }: { reaction: Reaction }): ReactNod
     });
   }
 
-  return suspects.map(allergen => {
+  return causes.map(({ allergen }) => {
     const allergenId = getAllergenId(allergen);
     const name = formatAllergenList([allergen]);
     const picture = <Picture name={getAllergenPicture(allergen)} backdrop='sand' />;

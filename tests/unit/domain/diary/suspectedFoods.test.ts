@@ -1,14 +1,20 @@
 import {
   findSuspectsInFoods,
   findSuspectsInLabels,
+  findSuspectsInName,
   findSuspectsInText,
 } from '@/domain/diary/findSuspects';
 import { collectSuspectedFoods } from '@/domain/diary/suspectedFoods';
 import { readLabel } from '@/domain/labels/readLabel';
+import { findOptionSuspects } from '@/domain/recipes/swapChoices';
+import { checkFamily } from '@/domain/scanner/checkFamily';
+import { readScan } from '@/domain/scanner/readScan';
+import { RULE_SETS } from '@/domain/substitutes/rules';
 import { getAllergenId } from '@/schemas/allergenKeys';
 
-import { buildAllergy } from '../../../../dev/fixtures/children';
+import { buildAllergy, buildChild } from '../../../../dev/fixtures/children';
 import { buildReaction } from '../../../../dev/fixtures/diary';
+import { buildScan } from '../../../../dev/fixtures/scanner';
 import { createRecord } from '../../../support/recordFactory';
 
 function getSuspects(food, { allergens = [], outgrownDate = null, ruledOutAllergenIds = [] } = {}) {
@@ -46,7 +52,15 @@ test.each([
   ['strawberries', ['custom:strawberry']],
   ['Salmon and peas', ['fish', 'custom:pea']],
   ['Fruit salad with kiwi', ['custom:kiwi']],
-  ['mozarela', ['milk']],
+  ['mozarela', ['milk', 'custom:mozarela']],
+  ['Zorblat and yogurt', ['milk', 'custom:zorblat']],
+  ['yogurt, ZORBLAT puffs', ['milk', 'custom:zorblat puffs']],
+  ['Zorblat or Quibble at nursery', ['custom:zorblat', 'custom:quibble']],
+  ['Toast with a slice of vegan cheddar', ['gluten', 'custom:vegan cheddar']],
+  ['Pasta with sauce at Priya’s party', ['gluten']],
+  ['Egg, came up in hives', ['egg']],
+  ['Lunch at school', []],
+  ['I don’t know what it was', []],
   ['Zorblat puffs', ['custom:zorblat puffs']],
   ['Dairy-free cheese', ['custom:dairy-free cheese']],
   ['Not sure', []],
@@ -66,6 +80,7 @@ test.each([
   ['Toast', 'Wheat'],
   ['Cashew butter', 'Cashew'],
   ['Kiwi fruit', 'kiwis'],
+  ['Zorblat puffs', 'zorblats'],
 ])('"%s" is not suspected once "%s" is an allergy', (food, allergen) => {
   expect(getSuspectIds(food)).not.toEqual([]);
   expect(getSuspectIds(food, { allergens: [allergen] })).toEqual([]);
@@ -97,6 +112,10 @@ test.each([
   ['Zorblat puffs', '1 zorblat', 0],
   ['Dairy-free cheese', '50 g dairy free cheese', 1],
   ['Dairy-free cheese', '50 g cheddar', 0],
+  ['Zorblat and yogurt', '2 zorblats', 1],
+  ['Gluten-free bread and jam', '2 slices gluten-free, egg-free bread', 1],
+  ['Gluten-free bread and jam', '2 slices bread', 0],
+  ['Oat milk', '100 g rolled oats', 1],
 ])('a reaction to "%s" gives "%s" %i notes', (food, line, expectedCount) => {
   expect(findSuspectsInText(getSuspects(food), line)).toHaveLength(expectedCount);
 });
@@ -112,4 +131,35 @@ test.each([
   [{ ingredientsText: 'Rice, sugar. May contain soya.' }, 0],
 ])('the label %j has %i notes', (label, expectedCount) => {
   expect(findInLabel('Soya yogurt', label)).toHaveLength(expectedCount);
+});
+
+test('an allergy to the known food leaves the unknown one suspected', () => {
+  expect(getSuspectIds('Zorblat and yogurt', { allergens: ['milk'] })).toEqual(['custom:zorblat']);
+});
+
+test('a reaction that names a substitute is noted on that substitute', () => {
+  const rules = RULE_SETS.flatMap(ruleSet => ruleSet.rules).filter(
+    rule => getSuspects(rule.product.name).length > 0
+  );
+
+  const missedRules = rules.filter(
+    rule => findOptionSuspects({ rule }, getSuspects(rule.product.name)).length === 0
+  );
+
+  expect(rules.length).toBeGreaterThan(100);
+  expect([...new Set(missedRules.map(rule => rule.product.name))]).toEqual([]);
+});
+
+test('a scan notes a reaction to the product of that name', () => {
+  const scan = createRecord(buildScan('ada', { status: 'manual' }));
+  const profile = { child: createRecord(buildChild('Ada')), allergies: [] };
+  const reading = readScan({ ...scan, productName: 'Zorblat Puffs 20 g' });
+
+  const [{ suspects }] = checkFamily(reading, [profile], getSuspects('zorblat puffs'));
+
+  expect(suspects).toHaveLength(1);
+});
+
+test('the name of a product implies no common allergen', () => {
+  expect(findSuspectsInName(getSuspects('Boiled egg'), 'Lemon cake')).toEqual([]);
 });

@@ -93,3 +93,25 @@ test.each([
     expect(history.group).toBe(expected);
   }
 );
+
+test.each(['Shellfish', 'Seafood pasta'])(
+  'a diary reaction to "%s" is shown for crustaceans',
+  food => {
+    expect(getHistory('crustaceans', { prawns: 'noReaction' }, [], [{ food }]).group).toBe(
+      'reacted'
+    );
+  }
+);
+
+test('a diary reaction to dairy-free cheese is not shown for milk', () => {
+  expect(getHistory('milk', {}, [], [{ food: 'Dairy-free cheese' }]).group).toBe('untried');
+});
+
+test.each([
+  ['Shellfish', 'molluscs'],
+  ['Nuts', 'peanut'],
+  ['Coeliac', 'gluten'],
+  ['CMPA', 'milk'],
+] as const)('an allergy typed as "%s" is listed under %s', (name, allergenKey) => {
+  expect(getHistory(allergenKey, {}, [name]).group).toBe('listed');
+});
