@@ -32,6 +32,11 @@ export function getPlanSteps(plan: PlanFields, listName: StepListName): PlanStep
   );
 }
 
+/** Returns the anaphylaxis step with `key`, which has the parent's text if it was reworded. */
+export function getSevereStep(plan: PlanFields, key: StepKey): PlanStep {
+  return plan.severeSteps?.find(step => step.key === key) ?? { key, text: null };
+}
+
 /** Returns the steps that a parent reworded or added. */
 export function getOwnSteps(plan: PlanFields): PlanStep[] {
   return STEP_LIST_NAMES.flatMap(listName => getPlanSteps(plan, listName)).filter(

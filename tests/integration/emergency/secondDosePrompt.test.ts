@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { PROMPT_POLL_INTERVAL_MS } from '@/store/emergency/emergencyListeners';
+import { DATABASE_TIMEOUT_MS, PROMPT_POLL_INTERVAL_MS } from '@/store/emergency/promptListener';
 
 import {
   openPlanAtNoon,
@@ -10,7 +10,9 @@ import {
   TWO_DEVICES,
 } from './emergencyActions';
 import type { FakeServices } from '../../../dev/fakes';
+import { buildActionPlan } from '../../../dev/fixtures/emergency';
 import { buildDoseLog } from '../../../dev/fixtures/medicines';
+import { rewordSteps } from '../../support/planSteps';
 import {
   advanceTime,
   readRecords,
@@ -137,6 +139,45 @@ test('a dose that failed to save still prompts', async () => {
   expect(await listTimerNotifications(services)).toHaveLength(1);
   await advanceClock(services, '12:05:05');
   expect(services.alarm.announcements).toHaveLength(1);
+});
+
+describe.each(['stalled', 'failingReads'] as const)('with storageMode=%s', storageMode => {
+  async function recordDose(services: FakeServices, buttonName: string) {
+    await setDeviceState(services, { storageMode });
+    await pressButton(buttonName);
+    await advanceTime(DATABASE_TIMEOUT_MS);
+    return [...services.notificationScheduler.scheduledNotifications.values()];
+  }
+
+  test('a first dose schedules the notification, in the plan’s wording', async () => {
+    const severeSteps = rewordSteps({ secondDose: 'Use the spare pen' });
+    const services = await openPlanAtNoon([buildActionPlan('ada', { severeSteps })]);
+
+    expect(await recordDose(services, 'Adrenaline given')).toMatchObject([
+      { title: '5 minutes since Ada’s adrenaline', body: 'Use the spare pen' },
+    ]);
+  });
+
+  test('the alarm fires once at five minutes, also after the database recovers', async () => {
+    const services = await openPlanAtNoon();
+    await recordDose(services, 'Adrenaline given');
+
+    setTime(services, '12:05:05');
+    await advanceTime(PROMPT_POLL_INTERVAL_MS);
+
+    expect(services.alarm.announcements).toHaveLength(1);
+    await setDeviceState(services, { storageMode: 'normal' });
+    await advanceClock(services, '12:06');
+    expect(services.alarm.announcements).toHaveLength(1);
+  });
+
+  test('a second dose cancels the notification of a stored first dose', async () => {
+    const services = await recordFirstDose();
+    await advanceClock(services, '12:04');
+    expect(await listTimerNotifications(services)).toHaveLength(1);
+
+    expect(await recordDose(services, 'Second dose given')).toEqual([]);
+  });
 });
 
 test('recording a dose never asks for the notification permission', async () => {
