@@ -41,6 +41,11 @@ export function buildDeviceAssignment(dose: DoseReference, device: Medicine): Re
   return [buildDoseUpdate(dose.id, toDoseSource(device)), ...buildDeviceUse(dose, device)];
 }
 
+/** Clears the stored `usedAt` of `device`. It stays used for as long as a dose names it. */
+export function buildUsedAtReset(device: Medicine): RecordChange {
+  return buildStockUpdate(device, { usedAt: null, mirroredUsedAt: null });
+}
+
 /** Returns the device that `dose` used to stock. */
 export function buildDeviceRelease(dose: DoseLog, medicines: Medicine[]): UndoableChanges {
   const device = findDeviceUsedBy(dose, medicines);
@@ -48,10 +53,7 @@ export function buildDeviceRelease(dose: DoseLog, medicines: Medicine[]): Undoab
     return { changes: [], undoChanges: [] };
   }
   return {
-    changes: [
-      buildDoseUpdate(dose.id, { deviceIndex: null }),
-      buildStockUpdate(device, { usedAt: null, mirroredUsedAt: null }),
-    ],
+    changes: [buildDoseUpdate(dose.id, { deviceIndex: null }), buildUsedAtReset(device)],
     undoChanges: buildDeviceUse(dose, device),
   };
 }
@@ -60,10 +62,7 @@ export function buildDeviceRelease(dose: DoseLog, medicines: Medicine[]): Undoab
 export function buildRestock(medicine: Medicine, doses: DoseLog[]): UndoableChanges {
   const releases = doses.map(dose => buildDeviceRelease(dose, [medicine]));
   return {
-    changes: [
-      buildStockUpdate(medicine, { usedAt: null, mirroredUsedAt: null }),
-      ...releases.flatMap(release => release.changes),
-    ],
+    changes: [buildUsedAtReset(medicine), ...releases.flatMap(release => release.changes)],
     undoChanges: [
       buildStockUpdate(medicine, { usedAt: medicine.usedAt }),
       ...releases.flatMap(release => release.undoChanges),

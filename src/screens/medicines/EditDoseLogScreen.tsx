@@ -53,10 +53,11 @@ function DoseLogForm({ navigation, route, title, editor }: DoseLogFormProps): Re
     const initialFields = dose ?? {
       reactionId: reactionId ?? (await dispatch(findReactionIdForDose({ ...fields, childId }))),
       givenBy,
-      deviceIndex: null,
       isConfirmedSeparate: false,
     };
-    await editor.saveRecord({ ...initialFields, ...fields }, [
+    // The index of one medicine's replaced device can equal that of another's current device.
+    const deviceIndex = dose?.medicineId === fields.medicineId ? dose.deviceIndex : null;
+    await editor.saveRecord({ ...initialFields, ...fields, deviceIndex }, [
       ...(dose ? buildDeviceRelease(dose, medicines).changes : []),
       ...(device && shouldMarkDeviceUsed
         ? buildDeviceUse({ ...fields, id: editor.id }, device)

@@ -16,8 +16,8 @@ import {
 } from '@/domain/medicines/deviceStock';
 import {
   buildDeviceAssignment,
-  buildDeviceRelease,
   buildDeviceUse,
+  buildUsedAtReset,
 } from '@/domain/medicines/stockChanges';
 import {
   buildDelete,
@@ -155,7 +155,7 @@ export function undoAdrenalineDose(
     }
     const medicines = await listReleasableDevices(context, dose);
     const blankReaction = await findReactionWithOnlyDose(recordRepository, dose);
-    const changes = [...buildDeviceRelease(dose, medicines).changes, buildDelete(dose.id)];
+    const changes = [...medicines.map(buildUsedAtReset), buildDelete(dose.id)];
     if (blankReaction && blankReaction.id !== openReactionId) {
       changes.push(buildDelete(blankReaction.id));
     }
@@ -171,12 +171,14 @@ export function undoAdrenalineDose(
   };
 }
 
-/** Returns the device of `dose` to stock before its deletion. Resolves to the undo of that write. */
+/**
+ * Prepares the device of `dose` for the dose's deletion, and resolves to the undo of that write.
+ * `dose` keeps its `deviceIndex`, so that it uses the device again if it is restored.
+ */
 export function releaseDoseDevice(dose: DoseLog): AppThunk<RecordChange[]> {
   return async (dispatch, _getState, context) => {
-    const medicines = await listReleasableDevices(context, dose);
-    const { changes, undoChanges } = buildDeviceRelease(dose, medicines);
-    await dispatch(writeRecords(changes));
-    return undoChanges;
+    const devices = await listReleasableDevices(context, dose);
+    await dispatch(writeRecords(devices.map(buildUsedAtReset)));
+    return devices.flatMap(device => buildDeviceUse(dose, device));
   };
 }

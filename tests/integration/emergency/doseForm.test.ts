@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openPlanAtNoon, readUsedDeviceIds, recordFirstDose } from './emergencyActions';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildDoseLog, buildMedicine } from '../../../dev/fixtures/medicines';
-import { readRecords, waitForIdleDatabase } from '../../support/renderApp';
+import { readRecords, restartApp, waitForIdleDatabase } from '../../support/renderApp';
 import { fillField, pickDate, pressButton, selectRadio } from '../../support/userActions';
 
 const DEVICE = buildMedicine('ada', { id: 'bag', location: 'Bag' });
@@ -78,6 +78,28 @@ test('a dose from last year does not use the current device', async () => {
   expect(await readUsedDeviceIds(services)).toEqual([]);
 });
 
+test('moving an old dose from a replaced device does not use the other device', async () => {
+  const services = await openMedicine(/^Old pen/, [
+    DEVICE,
+    buildMedicine('ada', { id: 'old', name: 'Old pen', deviceIndex: 1 }),
+    buildDoseLog('ada', new Date('2026-03-14T12:00'), {
+      drug: 'Old pen',
+      isAdrenaline: true,
+      medicineId: 'old',
+      deviceIndex: 0,
+    }),
+  ]);
+  await pressButton('Back');
+  await selectRadio('Dose log');
+  await pressButton(/^Old pen · 2.5 ml/);
+
+  await selectRadio('Auto-injector');
+  await pressButton('Save dose');
+
+  await screen.findByText('Dose recorded.');
+  expect(await readUsedDeviceIds(services)).toEqual([]);
+});
+
 describe('deleting a mistaken dose in its editor', () => {
   test('returns the device to stock, with its reminders', async () => {
     const services = await recordFirstDose([DEVICE]);
@@ -112,6 +134,19 @@ describe('deleting a mistaken dose in its editor', () => {
     await deleteFirstDose();
 
     expect(await readRecords(services, 'reaction')).toEqual([]);
+  });
+
+  test('uses the device again after a restore from Recently deleted', async () => {
+    const services = await recordFirstDose([DEVICE]);
+    await deleteFirstDose();
+    await restartApp(services);
+
+    for (const buttonName of ['Settings', /^Recently deleted/, /^Restore.*Auto-injector/]) {
+      await pressButton(buttonName);
+    }
+
+    await screen.findByText(/restored\.$/);
+    expect(await readUsedDeviceIds(services)).toEqual(['bag']);
   });
 
   test('uses the device again after Undo', async () => {
