@@ -1,5 +1,5 @@
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-const DIGIT_GROUPS_PATTERN = /\+?\d+(?: \d+)+/g;
+const DIGIT_GROUPS_PATTERN = /(?:\(\+?\d+\)\d*|\+?\d+)(?:[ -](?:\(\d+\)\d*|\d+))+|\+\d+/g;
 
 const FIRST_STRONG_ISOLATE = '\u2068';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';

@@ -37,7 +37,9 @@ function parseInRegion(text: string, regionCode: string | null): PhoneNumber | u
 /** Returns the first number of a list such as "999 112", or all of `text` if it is no list. */
 function getFirstNumber(text: string, regionCode: string | null): string {
   const [firstGroup, ...otherGroups] = text.match(/\d+/g) ?? [];
-  if (firstGroup && [firstGroup, ...otherGroups].every(isEmergencyNumber)) {
+  // "911 112 118" is one number in Spain. Two groups are a list, even where they are valid as one.
+  const isOneNumber = otherGroups.length > 1 && parseInRegion(text, regionCode)?.isValid();
+  if (firstGroup && !isOneNumber && [firstGroup, ...otherGroups].every(isEmergencyNumber)) {
     return firstGroup;
   }
   const isPossible = (part: string): boolean =>
@@ -80,4 +82,13 @@ export function parsePhoneNumber(text: string, regionCode: string | null): DialT
   }
   const hasIgnoredDigits = parseDigits(firstNumber) !== parseDigits(visibleText);
   return { dialString, warning: hasIgnoredDigits ? 'ignoredDigits' : null };
+}
+
+/** Appends the international form to a national number, which a phone abroad cannot dial. */
+export function appendInternationalNumber(text: string, regionCode: string | null): string {
+  const { dialString, warning } = parsePhoneNumber(text, regionCode);
+  const number = parseInRegion(dialString.replace(',', ' ext. '), regionCode);
+  return warning === null && !dialString.startsWith('+') && number?.isPossible()
+    ? `${text} / ${number.formatInternational()}`
+    : text;
 }

@@ -12,13 +12,17 @@ interface RegionDefaults {
 
 const FALLBACK_EMERGENCY_NUMBER = '112';
 
-const NORTH_AMERICA_REGION_CODES: (string | null)[] = ['US', 'PR', 'CA'];
+const NORTH_AMERICA_REGION_CODES: (string | null)[] = ['US', 'GU', 'PR', 'VI', 'CA'];
+
+const LETTER_REGION_CODES = [...NORTH_AMERICA_REGION_CODES, 'CL', 'CO', 'CR', 'MX', 'PH', 'VE'];
 
 export function getRegionDefaults(regionCode: string | null): RegionDefaults {
   const emergencyNumber = isKnownCountry(regionCode)
     ? EMERGENCY_NUMBERS[regionCode]
     : FALLBACK_EMERGENCY_NUMBER;
-  return NORTH_AMERICA_REGION_CODES.includes(regionCode)
-    ? { emergencyNumber, template: 'northAmerica', paperSize: 'Letter' }
-    : { emergencyNumber, template: 'international', paperSize: 'A4' };
+  return {
+    emergencyNumber,
+    template: NORTH_AMERICA_REGION_CODES.includes(regionCode) ? 'northAmerica' : 'international',
+    paperSize: LETTER_REGION_CODES.includes(regionCode) ? 'Letter' : 'A4',
+  };
 }

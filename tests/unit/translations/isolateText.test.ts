@@ -17,6 +17,13 @@ test('digit groups inside right-to-left text keep their order', () => {
   expect(isolateText('אמא 020 7946 0958')).toContain('\u2066020 7946 0958\u2069');
 });
 
+test.each(['202-555-0143', '(020) 7946 0958', '+44 (0)20 7946 0958', '+447700900123'])(
+  '%s inside right-to-left text is isolated whole',
+  number => {
+    expect(isolateText(`اتصل ${number}`)).toContain(`\u2066${number}\u2069`);
+  }
+);
+
 test('an interpolated right-to-left name is isolated', () => {
   expect(t('emergency.timer.title', { name: 'שרה' })).toBe('\u2068שרה\u2069 · emergency');
 });

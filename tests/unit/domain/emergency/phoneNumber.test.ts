@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { parsePhoneNumber } from '@/domain/emergency/phoneNumber';
+import { appendInternationalNumber, parsePhoneNumber } from '@/domain/emergency/phoneNumber';
 
 test.each([
   ['+44 (0)7700 900-123', 'GB', '+447700900123'],
@@ -14,6 +14,8 @@ test.each([
   ['+39 06 1234 5678', 'GB', '+390612345678'],
   ['000', 'AU', '000'],
   ['15', 'FR', '15'],
+  ['911 112 118', 'ES', '911112118'],
+  ['999 123 120', 'PE', '999123120'],
   ['9-1-1', 'US', '911'],
   ['(02) 5550 1234', 'AU', '0255501234'],
   ['202.555.0143', 'US', '2025550143'],
@@ -36,6 +38,7 @@ test.each([
 
 test.each([
   ['999 112', '999'],
+  ['999 112 911', '999'],
   ['999/112', '999'],
   ['999, 112', '999'],
   ['999 or 112', '999'],
@@ -68,4 +71,14 @@ test('a dial string holds only characters that are safe in a tel: URL', async ()
     ),
     { seed: 1, numRuns: 2000 }
   );
+});
+
+test.each([
+  ['07700 900123', '07700 900123 / +44 7700 900123'],
+  ['020 7946 0321 x24', '020 7946 0321 x24 / +44 20 7946 0321 ext. 24'],
+  ['+44 7700 900123', '+44 7700 900123'],
+  ['07700 9', '07700 9'],
+  ['111', '111'],
+])('prints %j for use abroad as %j', (text, expected) => {
+  expect(appendInternationalNumber(text, 'GB')).toBe(expected);
 });
