@@ -3,10 +3,12 @@ import { t } from 'i18next';
 import { buildPictureSvg } from '@/assets/pictures';
 import { getAllergenPicture } from '@/assets/pictures/pictureLookup';
 import { sortBySeverity } from '@/domain/children/childProfile';
+import { getCarerRules } from '@/domain/handover/carerRules';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import { formatToleratedForm } from '@/presenters/allergyText';
-import { formatAllergyClass } from '@/presenters/emergencyText';
+import { formatAllergyClass, formatDisputedText } from '@/presenters/emergencyText';
 import { formatAllergen, formatList } from '@/presenters/formatters';
-import { formatHiddenNames } from '@/presenters/handoverText';
+import { formatHiddenNames, formatSuggestionWarning } from '@/presenters/handoverText';
 import type { Allergy } from '@/schemas/allergy';
 import type { OitPlan } from '@/schemas/oit';
 import type { PrintableDocument } from '@/services/emergency';
@@ -79,17 +81,20 @@ function renderAllergyRow(
   </tr>`;
 }
 
-function renderOitPlan({ food, restHours, clinicRules }: OitPlan): Markup {
-  return renderSection(t('handover.sheet.oitTitle', { food }), [
+function renderOitPlan(oitPlan: OitPlan): Markup {
+  const restHours = Math.max(...getFieldValues(oitPlan, 'restHours').map(hours => hours ?? 0));
+  return renderSection(t('handover.sheet.oitTitle', { food: oitPlan.food }), [
     html`<p>${t('handover.sheet.oitDescription')}</p>`,
     restHours ? html`<p><b>${t('handover.sheet.oitRest', { count: restHours })}</b></p>` : null,
-    renderTypedText(clinicRules),
+    renderTypedText(formatDisputedText(getFieldValues(oitPlan, 'clinicRules'))),
   ]);
 }
 
 function renderDetails(source: CarerSheetSource): Markup {
   const { profile, plan, oitPlans } = source;
   const { name } = profile.child;
+  const { selfCareLevel } = getCarerRules(plan);
+  const suggestionWarning = formatSuggestionWarning(plan.suggestedFoods, profile);
   const houseRules = t('handover.sheet.houseRules', { returnObjects: true }).map(
     rule => html`<li>${rule}</li>`
   );
@@ -101,7 +106,10 @@ function renderDetails(source: CarerSheetSource): Markup {
       </ul>`
     ),
     plan.suggestedFoods &&
-      renderSection(t('handover.fields.suggestedFoods'), renderTypedText(plan.suggestedFoods)),
+      renderSection(t('handover.fields.suggestedFoods'), [
+        renderTypedText(plan.suggestedFoods),
+        suggestionWarning && renderNotice(suggestionWarning),
+      ]),
     oitPlans.filter(oitPlan => oitPlan.active).map(renderOitPlan),
     plan.carerNotes &&
       renderSection(t('handover.fields.carerNotes'), renderTypedText(plan.carerNotes)),
@@ -110,7 +118,7 @@ function renderDetails(source: CarerSheetSource): Markup {
     ${renderSection(t('plan.document.medicines'), [
       renderMedicines(source),
       source.medicines.length > 0 &&
-        html`<p>${t(`handover.selfCareLevels.${plan.selfCareLevel}.text`, { name })}</p>`,
+        html`<p>${t(`handover.selfCareLevels.${selfCareLevel}.text`, { name })}</p>`,
     ])}`;
 }
 
@@ -144,6 +152,7 @@ function getFontSize({ profile, plan, medicines, contacts, oitPlans }: CarerShee
 export function buildCarerSheet(source: CarerSheetSource): PrintableDocument {
   const { profile, plan, emergencyNumber: number } = source;
   const title = t('handover.sheet.title');
+  const { mayContainRule } = getCarerRules(plan);
   const fontSize = getFontSize(source);
   const isCompact = fontSize === MIN_FONT_SIZE;
   const rows = sortBySeverity(profile.allergies).map(allergy =>
@@ -151,7 +160,7 @@ export function buildCarerSheet(source: CarerSheetSource): PrintableDocument {
   );
   const sheet = html`<div class="carer ${isCompact && 'compact'}" style="font-size: ${fontSize}px">
     ${renderHeader(title, source)}
-    ${source.hasUnreadableRecords && renderNotice(t('emergency.unreadable'))}
+    ${source.hasUnreadableRecords && renderNotice(t('plan.document.unreadable'))}
     ${renderSection(
       t('handover.sheet.foodsTitle'),
       rows.length > 0
@@ -160,7 +169,7 @@ export function buildCarerSheet(source: CarerSheetSource): PrintableDocument {
           </table>`
         : t('plan.document.noAllergies')
     )}
-    ${rows.length > 0 && renderNotice(t(`handover.mayContainRules.${plan.mayContainRule}.text`))}
+    ${rows.length > 0 && renderNotice(t(`handover.mayContainRules.${mayContainRule}.text`))}
     ${renderDetails(source)} ${renderReactionAdvice(source)}
   </div>`;
 

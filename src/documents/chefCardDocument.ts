@@ -32,13 +32,13 @@ const CHEF_CARD_STYLES = `
   .side .requests { padding-bottom: 0.5em; border-top: 1px solid #000; }
 `;
 
-function countCharacters({ groups, requests }: ChefCardText): number {
+function countCharacters({ groups, notice, requests }: ChefCardText): number {
   const lines = groups.flatMap(({ headline, introduction, foods }) => [
     headline,
     introduction,
     ...foods.map(food => food.name + food.note),
   ]);
-  return [...lines, ...requests].join('').length;
+  return [...lines, notice, ...requests].join('').length;
 }
 
 function renderSide(profile: ChildProfile, language: ChefCardLanguage): Markup {
@@ -55,7 +55,7 @@ function renderSide(profile: ChildProfile, language: ChefCardLanguage): Markup {
   const isCompact = card.groups.length > 1 || countCharacters(card) > MAX_LARGE_TEXT_LENGTH;
   return html`<div class="side ${isCompact && 'compact'}" lang="${language}">
     ${groups}
-    <p class="requests">${card.requests.join(' ')}</p>
+    <p class="requests"><b>${card.notice}</b> ${card.requests.join(' ')}</p>
   </div>`;
 }
 

@@ -4,8 +4,10 @@ import { sortBySeverity } from '@/domain/children/childProfile';
 import { getPlanMedicines } from '@/domain/emergency/planMedicines';
 import { getSectionIds } from '@/domain/emergency/planSections';
 import { getOwnSteps } from '@/domain/emergency/planSteps';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import {
   formatAllergyClass,
+  formatDisputedText,
   formatMedicineDetails,
   type PlanSource,
 } from '@/presenters/emergencyText';
@@ -105,32 +107,28 @@ function renderSummary(source: PlanDocumentSource): Markup {
 }
 
 function renderClosing({
-  profile,
   plan,
   language: lng,
   dateFormatter: { formatDate },
   now,
 }: PlanSource): Markup {
   const reviewDate = plan.reviewDate && formatDate(plan.reviewDate);
+  const instructions = formatDisputedText(getFieldValues(plan, 'doctorInstructions'), lng);
   const date = formatDate(now.toISOString());
   return html`
-    <div class="closing">
-      <div class="instructions">
-        <b
-          >${joinDetails(formatBilingualLabel('plan.doctorInstructions', lng), profile.child.name)}</b
-        >
-        <p>${renderTypedText(plan.doctorInstructions)}</p>
-      </div>
-      <div class="signatures">
-        <p>${formatBilingualLabel('plan.document.reviewDate', lng)}: <b>${reviewDate}</b></p>
-        <p>${formatBilingualLabel('plan.document.prescriber', lng)}: <b>${plan.prescriber}</b></p>
-        <p class="signature">${formatBilingualLabel('plan.document.parentSignature', lng)}</p>
-        <p class="signature">${formatBilingualLabel('plan.document.clinicianSignature', lng)}</p>
-      </div>
-      <footer>
-        ${renderBilingual(t('plan.document.footer', { lng, date }), t('plan.document.footer', { date }))}
-      </footer>
+    <div class="instructions">
+      <b>${formatBilingualLabel('plan.doctorInstructions', lng)}</b>
+      <p>${renderTypedText(instructions)}</p>
     </div>
+    <div class="signatures">
+      <p>${formatBilingualLabel('plan.document.reviewDate', lng)}: <b>${reviewDate}</b></p>
+      <p>${formatBilingualLabel('plan.document.prescriber', lng)}: <b>${plan.prescriber}</b></p>
+      <p class="signature">${formatBilingualLabel('plan.document.parentSignature', lng)}</p>
+      <p class="signature">${formatBilingualLabel('plan.document.clinicianSignature', lng)}</p>
+    </div>
+    <footer>
+      ${renderBilingual(t('plan.document.footer', { lng, date }), t('plan.document.footer', { date }))}
+    </footer>
   `;
 }
 
@@ -145,13 +143,15 @@ function isSpacious(source: PlanDocumentSource): boolean {
   );
 }
 
+/** The last section stays with the signatures, so that no page holds signatures alone. */
 export function renderPlan(source: PlanDocumentSource): Markup {
   const { language } = source;
+  const sections = getSectionIds(source).map(id => renderPlanSection(source, id));
   return html`<div class="plan ${isSpacious(source) && 'spacious'}">
     ${renderHeader(formatBilingualLabel('plan.document.title', language), source, language)}
-    ${source.hasUnreadableRecords && renderNotice(t('emergency.unreadable'))}
-    ${renderSummary(source)} ${getSectionIds(source).map(id => renderPlanSection(source, id))}
-    ${renderClosing(source)}
+    ${source.hasUnreadableRecords && renderNotice(formatBilingualLabel('plan.document.unreadable', language))}
+    ${renderSummary(source)} ${sections.slice(0, -1)}
+    <div class="closing">${sections.at(-1)}${renderClosing(source)}</div>
   </div>`;
 }
 

@@ -52,7 +52,6 @@ function renderStep(step: StepText, englishStep: StepText, lng: PlanLanguage): M
   </li>`;
 }
 
-/** The heading names the child, because WebKit prints no page footer. */
 export function renderPlanSection(source: PlanSource, id: SectionId): Markup {
   const { title, isUrgent, signs, steps, warnings } = formatPlanSection(source, id);
   const english = formatPlanSection({ ...source, language: 'en' }, id);
@@ -66,10 +65,7 @@ export function renderPlanSection(source: PlanSource, id: SectionId): Markup {
 
   return html`
     <section class="panel ${isUrgent && 'urgent'}">
-      <h2>
-        <span>${renderBilingual(title, english.title)}</span>
-        <span class="owner" aria-hidden="true">${source.profile.child.name}</span>
-      </h2>
+      <h2>${renderBilingual(title, english.title)}</h2>
       <div class="panel-body">
         ${
           signs.length > 0 &&

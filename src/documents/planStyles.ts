@@ -8,9 +8,8 @@ export const PLAN_STYLES = `
   .contacts { display: grid; grid-template-columns: 1fr 1fr; gap: 0 16px; }
   .allergens b { font-size: 14px; }
   .panel { margin: 6px 0; border: 1.5px solid ${outline}; break-inside: avoid; }
-  .panel:first-of-type { break-inside: auto; }
-  .panel h2 { display: flex; gap: 12px; align-items: baseline; justify-content: space-between; padding: 2px 8px; background: ${warningContainer}; border-bottom: 1px solid ${outline}; }
-  .owner { max-width: 35%; overflow: hidden; font: bold 11px Helvetica, Arial, sans-serif; text-overflow: ellipsis; white-space: nowrap; }
+  .plan > .panel:first-of-type { break-inside: auto; }
+  .panel h2 { padding: 2px 8px; background: ${warningContainer}; border-bottom: 1px solid ${outline}; }
   .panel-body { display: flex; }
   .signs { flex: 0 0 28%; padding: 5px 8px 2px; border-right: 1px solid ${outline}; }
   .steps { flex: 1; padding: 5px 8px 2px 32px; list-style: decimal; font-weight: bold; }

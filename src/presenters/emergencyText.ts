@@ -12,7 +12,7 @@ import type { Medicine } from '@/schemas/medicine';
 import { plan } from '@/translations/en/plan';
 
 import type { DateFormatter } from './dateFormatter';
-import { joinDetails } from './formatters';
+import { formatAlternatives, joinDetails } from './formatters';
 
 /** The data that a plan renders. `contacts` is undefined until it has loaded. */
 export interface PlanSource extends PlanRecords {
@@ -52,12 +52,20 @@ export function formatMedicineDose(medicine: Medicine, language: PlanLanguage = 
   return doses.length > 1 ? t('plan.details.disputedDose', { lng: language, doses: text }) : text;
 }
 
+/** Returns each non-empty live value of a typed text, under a remark if there are several. */
+export function formatDisputedText(values: string[], language: PlanLanguage = 'en'): string {
+  const texts = values.filter(Boolean);
+  return texts.length > 1
+    ? [t('plan.details.disputedText', { lng: language }), ...texts].join('\n• ')
+    : texts.join('');
+}
+
 /** Returns "0.15 mg · Nursery bag", followed by what to do if `medicine` has expired. */
 export function formatMedicineDetails(medicine: Medicine, { now, language }: PlanSource): string {
   const expiryKey = isAdrenalineDevice(medicine) ? 'expiredDevice' : 'expired';
   return joinDetails(
     formatMedicineDose(medicine, language),
-    medicine.location,
+    formatAlternatives(getFieldValues(medicine, 'location')),
     getMedicineStatus(medicine, now) === 'expired' &&
       t(`plan.details.${expiryKey}`, { lng: language })
   );

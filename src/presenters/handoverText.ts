@@ -3,17 +3,21 @@ import { getFixedT, t } from 'i18next';
 import { sortBySeverity, type ChildProfile } from '@/domain/children/childProfile';
 import { getSectionAllergies } from '@/domain/emergency/planSections';
 import { describeAllergen } from '@/domain/foods/describeAllergen';
+import { findSuggestedAllergies, getCarerRules } from '@/domain/handover/carerRules';
 import { groupForChefCard } from '@/domain/handover/chefCard';
 import { getAvailableDevices } from '@/domain/medicines/deviceStock';
 import type { Allergen } from '@/schemas/allergenKeys';
 import type { ChefCardLanguage } from '@/schemas/languages';
+import { handover } from '@/translations/en/handover';
 
 import { formatAllergyClass, formatDrugName, type PlanSource } from './emergencyText';
 import { translateAllergen, type FoodText } from './foodTranslation';
-import { formatAllergen } from './formatters';
+import { formatAllergen, formatAllergenList } from './formatters';
 
 export interface ChefCardText {
   groups: { headline: string; introduction: string; foods: FoodText[] }[];
+  /** Says that the allergy list may be incomplete, or is empty. */
+  notice: string;
   requests: string[];
 }
 
@@ -24,24 +28,39 @@ export function formatChefCard(
 ): ChefCardText {
   const translate = getFixedT(language);
   const groups = groupForChefCard(allergies).map(group => {
-    const foods = group.allergies.flatMap(allergy => translateAllergen(allergy, language));
+    const foods = group.allergens.flatMap(allergen => translateAllergen(allergen, language));
     return {
       headline: translate(`chefCard.headlines.${group.category}`, { name: child.name }),
       introduction: translate(`chefCard.introductions.${group.category}`),
       foods: [...new Map(foods.map(food => [food.key ?? food.name, food])).values()],
     };
   });
-  const requests = Object.values(translate('chefCard.requests', { returnObjects: true }));
   return {
     groups,
-    requests: isAllergyListIncomplete ? [translate('chefCard.incomplete'), ...requests] : requests,
+    notice: isAllergyListIncomplete ? translate('chefCard.incomplete') : '',
+    requests: Object.values(translate('chefCard.requests', { returnObjects: true })),
   };
 }
 
-/** Lists up to `count` other names of `allergen`, then up to `count` foods that can hide it. */
+function hasFixedHiddenNames(key: string): key is keyof typeof handover.hiddenNames {
+  return Object.hasOwn(handover.hiddenNames, key);
+}
+
+/** Lists other names of `allergen` and foods that can hide it: from the catalog, `count` of each. */
 export function formatHiddenNames(allergen: Allergen, count: number): string {
+  if (hasFixedHiddenNames(allergen.allergenKey)) {
+    return t(`handover.hiddenNames.${allergen.allergenKey}`);
+  }
   const { otherNames, hiddenSources } = describeAllergen(allergen);
   return [...otherNames.slice(0, count), ...hiddenSources.slice(0, count)].join(', ');
+}
+
+/** Returns an empty string unless `suggestedFoods` contain one of the allergens of `profile`. */
+export function formatSuggestionWarning(suggestedFoods: string, profile: ChildProfile): string {
+  const allergies = findSuggestedAllergies(suggestedFoods, profile.allergies);
+  return allergies.length > 0
+    ? t('handover.suggestionWarning', { foods: formatAllergenList(allergies) })
+    : '';
 }
 
 /** Leaves out tolerated forms, which a host cannot judge. */
@@ -54,6 +73,7 @@ export function formatPartyMessage({
 }: PlanSource): string {
   const { name } = profile.child;
   const drug = formatDrugName(plan.template);
+  const { mayContainRule } = getCarerRules(plan);
   const [contact] = contacts;
   const paragraphs = [
     [
@@ -67,9 +87,10 @@ export function formatPartyMessage({
       profile.isAllergyListIncomplete && t('plan.document.incomplete'),
     ],
     [
-      `${t('handover.party.labels')} ${t(`handover.mayContainRules.${plan.mayContainRule}.text`)}`,
+      `${t('handover.party.labels')} ${t(`handover.mayContainRules.${mayContainRule}.text`)}`,
       plan.suggestedFoods &&
         t('handover.party.suggestedFoods', { name, foods: plan.suggestedFoods }),
+      formatSuggestionWarning(plan.suggestedFoods, profile),
     ],
     [
       t(

@@ -7,6 +7,7 @@ import {
   isMedicineStep,
   type MedicineStepKey,
 } from '@/domain/emergency/planMedicines';
+import { getSevereStep } from '@/domain/emergency/planSteps';
 import type { StepKey } from '@/schemas/actionPlan';
 
 import {
@@ -64,13 +65,22 @@ function formatCallLines({ text }: DisplayedStep, source: PlanSource): string[] 
   return text === null ? [location] : [t('plan.details.number', { lng, number }), location];
 }
 
-function getDrawings({ key }: DisplayedStep, { medicines = [] }: PlanSource): DrawingName[] {
-  if (key === 'position') {
+function isInjectionStep({ key }: DisplayedStep, { medicines = [] }: PlanSource): boolean {
+  return key === 'adrenaline' && getDeviceTextKey(medicines) === 'autoInjector';
+}
+
+function getDrawings(step: DisplayedStep, source: PlanSource): DrawingName[] {
+  if (step.key === 'position') {
     return ['lyingFlat', 'sitting', 'onSide', 'noStanding'];
   }
-  return key === 'adrenaline' && getDeviceTextKey(medicines) === 'autoInjector'
-    ? ['outerThigh']
-    : [];
+  return isInjectionStep(step, source) ? ['outerThigh'] : [];
+}
+
+function formatNote(step: DisplayedStep, source: PlanSource): string | null {
+  const note = formatStepNote(step.key, source.language);
+  return isInjectionStep(step, source)
+    ? `${t('plan.details.injectionSite', { lng: source.language })} ${note}`
+    : note;
 }
 
 export function formatStep(step: DisplayedStep, source: PlanSource): StepText {
@@ -91,14 +101,12 @@ export function formatStep(step: DisplayedStep, source: PlanSource): StepText {
       ...(isMedicineStep(key) ? formatMedicineLines(key, source) : []),
       ...(callee === 'emergency' ? formatCallLines(step, source) : []),
     ],
-    note: formatStepNote(key, language),
+    note: formatNote(step, source),
     drawings: getDrawings(step, source),
     callee,
   };
 }
 
-/** Returns the anaphylaxis step with `key`, in the parent's words if it was reworded. */
 export function formatSevereStep(key: StepKey, source: PlanSource): StepText {
-  const storedStep = source.plan.severeSteps?.find(step => step.key === key);
-  return formatStep(storedStep ?? { key, text: null }, source);
+  return formatStep(getSevereStep(source.plan, key), source);
 }

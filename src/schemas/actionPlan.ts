@@ -7,10 +7,10 @@ export const PLAN_TEMPLATES = ['international', 'northAmerica'] as const;
 
 export const STEP_LIST_NAMES = ['severeSteps', 'mildSteps'] as const;
 
-/** What a carer does with a food whose label says "may contain". */
+/** What a carer does with a food whose label says "may contain". Strictest first. */
 export const MAY_CONTAIN_RULES = ['avoid', 'ask', 'allow'] as const;
 
-/** What the child may do with their own medicines. */
+/** What the child may do with their own medicines. Strictest first. */
 export const SELF_CARE_LEVELS = ['none', 'carries', 'administers'] as const;
 
 export const stepKeySchema = z.enum([

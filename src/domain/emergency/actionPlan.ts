@@ -1,8 +1,9 @@
+import type { ActionPlan } from '@/schemas/actionPlan';
 import type { RecordFields } from '@/schemas/records';
 
 import { getRegionDefaults } from './regionDefaults';
 
-export type PlanFields = Required<RecordFields<'actionPlan'>>;
+export type PlanFields = Required<RecordFields<'actionPlan'>> & Pick<ActionPlan, 'conflicts'>;
 
 /** Derived from `childId`, so that two devices that both edit the plan write the same record. */
 export function getPlanId(childId: string): string {

@@ -1,5 +1,6 @@
 import { sortBySeverity } from '@/domain/children/childProfile';
 import type { FoodKey } from '@/domain/foods/types';
+import type { Allergen } from '@/schemas/allergenKeys';
 import { getAllergyKind, type Allergy } from '@/schemas/allergy';
 
 /** Groups that cooks divide differently from one country to the next. */
@@ -20,6 +21,9 @@ export const COMMON_TREE_NUT_KEYS = [
   'walnut',
 ] as const;
 
+/** Coeliac disease that is recorded for wheat alone must not read as allowing barley. */
+const COELIAC_ALLERGEN: Allergen = { allergenKey: 'gluten', customName: null };
+
 /** Most serious first. Each has its own sentence on the card. */
 const CATEGORIES = ['seriousAllergy', 'allergy', 'coeliac', 'intolerance'] as const;
 
@@ -27,7 +31,7 @@ type ChefCardCategory = (typeof CATEGORIES)[number];
 
 interface ChefCardGroup {
   category: ChefCardCategory;
-  allergies: Allergy[];
+  allergens: Allergen[];
 }
 
 function getCategory(allergy: Allergy): ChefCardCategory {
@@ -49,8 +53,11 @@ export function groupForChefCard(allergies: Allergy[]): ChefCardGroup[] {
       ? 'seriousAllergy'
       : getCategory(allergy);
 
-  return CATEGORIES.map(category => ({
-    category,
-    allergies: sortBySeverity(allergies).filter(allergy => getGroupCategory(allergy) === category),
-  })).filter(group => group.allergies.length > 0);
+  return CATEGORIES.flatMap(category => {
+    const members = sortBySeverity(allergies).filter(
+      allergy => getGroupCategory(allergy) === category
+    );
+    const allergens = category === 'coeliac' ? [COELIAC_ALLERGEN, ...members] : members;
+    return members.length > 0 ? { category, allergens } : [];
+  });
 }

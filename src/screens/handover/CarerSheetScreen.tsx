@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
@@ -9,10 +10,12 @@ import { PlanFormLoader } from '@/components/organisms/emergency/PlanFormLoader'
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import type { PlanFields } from '@/domain/emergency/actionPlan';
+import { findSuggestedAllergies } from '@/domain/handover/carerRules';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useZodForm } from '@/hooks/useZodForm';
+import { formatAllergenList } from '@/presenters/formatters';
 import { MAY_CONTAIN_RULES, SELF_CARE_LEVELS } from '@/schemas/actionPlan';
 import { carerSheetFormSchema } from '@/schemas/forms/handoverForm';
 import type { ScreenProps } from '@/screens/routes';
@@ -38,6 +41,8 @@ function CarerSheetForm({ title, profile, plan }: CarerSheetFormProps): ReactNod
     homeAddress,
   });
   const { control } = form;
+  const typedFoods = useDeferredValue(useWatch({ control, name: 'suggestedFoods' }));
+  const suggestedAllergies = findSuggestedAllergies(typedFoods, profile.allergies);
   const shareAction = useAsyncAction(
     'shareCarerSheet',
     () => dispatch(shareCarerSheet(profile)),
@@ -80,16 +85,30 @@ function CarerSheetForm({ title, profile, plan }: CarerSheetFormProps): ReactNod
           label: t(`handover.selfCareLevels.${value}.label`),
         }))}
       />
-      {(['suggestedFoods', 'carerNotes'] as const).map(name => (
-        <TextField
-          key={name}
-          multiline
-          control={control}
-          name={name}
-          label={t(`handover.fields.${name}`)}
-          hint={t(`handover.fields.${name}Hint`)}
+      <TextField
+        multiline
+        control={control}
+        name='suggestedFoods'
+        label={t('handover.fields.suggestedFoods')}
+        hint={t('handover.fields.suggestedFoodsHint')}
+      />
+      {suggestedAllergies.length > 0 && (
+        <StatusCard
+          tone='warning'
+          icon='alert-outline'
+          title={t('handover.suggestionConflict.title', {
+            foods: formatAllergenList(suggestedAllergies),
+          })}
+          description={t('handover.suggestionConflict.description')}
         />
-      ))}
+      )}
+      <TextField
+        multiline
+        control={control}
+        name='carerNotes'
+        label={t('handover.fields.carerNotes')}
+        hint={t('handover.fields.carerNotesHint')}
+      />
       <TextField
         control={control}
         name='homeAddress'

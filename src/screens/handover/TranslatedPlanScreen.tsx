@@ -16,7 +16,7 @@ import { useChildProfile } from '@/hooks/useFamily';
 import { useZodForm } from '@/hooks/useZodForm';
 import { translatedPlanFormSchema } from '@/schemas/forms/handoverForm';
 import type { ScreenProps } from '@/screens/routes';
-import { sharePlanDocument } from '@/store/emergency/documentThunks';
+import { shareTranslatedPlan } from '@/store/handover/handoverThunks';
 
 type Language = keyof typeof DESTINATIONS;
 
@@ -31,7 +31,7 @@ export function TranslatedPlanScreen({ route }: ScreenProps<'TranslatedPlan'>): 
   const shareAction = useAsyncAction(
     'shareTranslatedPlan',
     form.handleSubmit(({ emergencyNumber }) =>
-      dispatch(sharePlanDocument(profile, { language, emergencyNumber }))
+      dispatch(shareTranslatedPlan(profile, language, emergencyNumber))
     ),
     t('documents.shareFailed')
   );

@@ -1,15 +1,15 @@
 import { readReportRecords } from '@/database/reportRecords';
 import { buildClinicReport } from '@/documents/clinicReport';
 import type { DocumentContext } from '@/documents/documentLayout';
-import { buildPlanDocument } from '@/documents/planDocument';
+import { buildPlanDocument, type PlanDocumentSource } from '@/documents/planDocument';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { MAX_REPORT_PHOTO_COUNT, type ReportPeriod } from '@/domain/clinic/clinicReport';
 import { getRegionDefaults } from '@/domain/emergency/regionDefaults';
 import { getDateFormatter } from '@/presenters/dateFormatter';
-import type { PlanSource } from '@/presenters/emergencyText';
 import type { Services } from '@/services';
 
-import type { AppThunk } from '../types';
+import type { StoreContext } from '../storeContext';
+import type { AppThunk, RootState } from '../types';
 import { readPlanSource } from './readPlanSource';
 
 export async function createDocumentContext(
@@ -30,19 +30,21 @@ export async function createDocumentContext(
   };
 }
 
-/** `translation` replaces the language and this phone's emergency number. */
-export function sharePlanDocument(
-  profile: ChildProfile,
-  translation?: Pick<PlanSource, 'language' | 'emergencyNumber'>
-): AppThunk {
+export async function readPlanDocumentSource(
+  context: StoreContext,
+  state: RootState,
+  profile: ChildProfile
+): Promise<PlanDocumentSource> {
+  return {
+    ...(await createDocumentContext(context.services, profile, profile.child.photoNames)),
+    ...(await readPlanSource(context, state, profile)),
+  };
+}
+
+export function sharePlanDocument(profile: ChildProfile): AppThunk {
   return async (_dispatch, getState, context) => {
-    const { services } = context;
-    const document = buildPlanDocument({
-      ...(await createDocumentContext(services, profile, profile.child.photoNames)),
-      ...(await readPlanSource(context, getState(), profile)),
-      ...translation,
-    });
-    await services.documentExporter.sharePdf(document);
+    const source = await readPlanDocumentSource(context, getState(), profile);
+    await context.services.documentExporter.sharePdf(buildPlanDocument(source));
   };
 }
 

@@ -13,6 +13,11 @@ export const handover = {
     carerNotes: 'Good to know',
     carerNotesHint: 'Your own house rules, or anything else for a carer.',
   },
+  suggestionWarning: 'Some of these foods usually contain {{foods}}. Ask us before you offer them.',
+  suggestionConflict: {
+    title: 'Some of these usually contain {{foods}}',
+    description: 'Change the list, or the sheet will tell the carer to ask you first.',
+  },
   mayContainRules: {
     avoid: {
       label: 'Avoid it',
@@ -37,6 +42,20 @@ export const handover = {
       label: 'Child carries and uses them',
       text: '{{name}} may carry and use the medicines. An adult takes over if needed.',
     },
+  },
+  /** What a carer meets most often. Other allergens take their names from the food catalog. */
+  hiddenNames: {
+    milk: 'butter, cheese, cream, yogurt, whey, casein, ghee, chocolate, ice cream, cake, biscuits',
+    egg: 'albumen, mayonnaise, meringue, cake, pancakes, custard, fresh pasta, ice cream',
+    peanut: 'groundnut, arachis, monkey nuts, satay sauce, cereal bars, granola, nougat',
+    treeNuts:
+      'almond, cashew, hazelnut, walnut, pecan, pistachio, pesto, marzipan, praline, chocolate spread',
+    gluten: 'wheat, barley, rye, spelt, bread, pasta, cake, biscuits, sausages, soy sauce',
+    soy: 'soya, tofu, edamame, miso, lecithin, bread, veggie burgers',
+    sesame: 'tahini, hummus, halva, falafel, burger buns, bread, crackers',
+    fish: 'cod, salmon, tuna, anchovy, Worcestershire sauce, Caesar dressing, surimi',
+    mustard: 'mayonnaise, salad dressing, barbecue sauce, sausages, curry paste',
+    lupin: 'lupini, veggie burgers, waffles, some bread and pastries',
   },
   sheet: {
     title: 'Carer sheet',

@@ -86,7 +86,7 @@ export const plan = {
   notes: {
     position:
       'No standing or walking. Sitting is fine if breathing is hard. On their side if vomiting or unconscious. Hold a baby flat.',
-    adrenaline: 'Even if in doubt. Follow the instructions on the device. Note the time.',
+    adrenaline: 'Give it even if in doubt. Follow the instructions on the device. Note the time.',
     hospital: 'Hospital is needed even after recovery.',
     fpiesCall: 'A prescribed medicine never delays the call.',
   },
@@ -105,6 +105,7 @@ export const plan = {
     },
   },
   details: {
+    injectionSite: 'Inject into the outer thigh.',
     noDevice: 'No device is recorded. Use one if it is at hand.',
     allDevicesUsed: 'Every recorded device is marked as used. Use another if it is at hand.',
     noAntihistamine: 'No antihistamine is recorded.',
@@ -112,6 +113,7 @@ export const plan = {
     noDose: 'Dose not recorded',
     doseSeparator: ' or ',
     disputedDose: '{{doses}} (two phones differ: follow the label)',
+    disputedText: 'Two phones differ. Check with a parent:',
     expired: 'Expired',
     expiredDevice: 'Expired: use it if no in-date one is at hand',
     number: 'Emergency number: {{number}}',
@@ -153,6 +155,7 @@ export const plan = {
     asthma: 'Asthma',
     noAllergies: 'No allergies recorded',
     incomplete: 'This allergy list may be incomplete.',
+    unreadable: 'Some steps, medicines or contacts may be missing.',
     medicines: 'Medicines',
     contacts: 'Contacts',
     expiry: 'Expiry',

@@ -1,7 +1,7 @@
 export const plan = {
   drugs: {
     international: 'adrenalina',
-    northAmerica: 'epinefrina',
+    northAmerica: 'epinefrina (adrenalina)',
   },
   sections: {
     severeSteps: 'Cualquier signo grave',
@@ -21,11 +21,14 @@ export const plan = {
           text: 'tos persistente, voz o llanto roncos, dificultad para tragar, lengua hinchada',
         },
         { label: 'Respiración', text: 'difícil, ruidosa o con silbidos' },
-        { label: 'Consciencia', text: 'mareo, palidez, flacidez, somnolencia repentina, desmayo' },
+        {
+          label: 'Consciencia',
+          text: 'mareo, palidez, cuerpo flácido, somnolencia repentina, desmayo',
+        },
       ],
       mildSteps: [
         { label: 'Cara', text: 'labios, cara u ojos hinchados, hormigueo en la boca' },
-        { label: 'Piel', text: 'ronchas' },
+        { label: 'Piel', text: 'ronchas (urticaria)' },
         { label: 'Abdomen', text: 'dolor o vómitos' },
         { label: 'Conducta', text: 'un cambio repentino' },
       ],
@@ -43,8 +46,8 @@ export const plan = {
       ],
       mildSteps: [
         { label: 'Solo una zona del cuerpo.', text: 'Dos o más es grave.' },
-        { label: 'Nariz', text: 'picor o goteo, estornudos' },
-        { label: 'Boca', text: 'picor' },
+        { label: 'Nariz', text: 'picor (comezón) o goteo, estornudos' },
+        { label: 'Boca', text: 'picor (comezón)' },
         { label: 'Piel', text: 'algunas ronchas' },
         { label: 'Abdomen', text: 'náuseas leves' },
       ],
@@ -53,7 +56,7 @@ export const plan = {
   kindSigns: {
     fpiesSevere: [
       { label: 'Vómitos', text: 'tres o más, de 1 a 4 horas después de comer' },
-      { label: 'Aspecto', text: 'palidez, flacidez, piel fría o mucha somnolencia' },
+      { label: 'Aspecto', text: 'palidez, cuerpo flácido, piel fría o mucha somnolencia' },
       { label: 'O ha comido el alimento', text: 'y ya tuvo una reacción grave' },
     ],
     fpiesMild: [{ label: 'Vómitos', text: 'uno o dos, y sigue alerta' }],
@@ -63,16 +66,16 @@ export const plan = {
   avoidLabel: 'Evitar',
   causeLabel: 'Causa',
   steps: {
-    position: 'Acueste a {{name}} con las piernas elevadas',
+    position: 'Acueste a {{name}} boca arriba, con las piernas elevadas',
     adrenaline: 'Administre {{device}} ahora',
     emergencyCall: 'Llame al {{number}} y diga «anafilaxia»',
     secondDose: '¿No mejora a los 5 minutos o vuelven los síntomas? Administre {{secondDevice}}',
     cpr: '¿No responde y no respira con normalidad? Inicie la reanimación (RCP)',
-    hospital: 'Quédese con {{name}} y llame a sus padres',
+    hospital: 'Quédese con {{name}} y llame a los padres',
     stay: 'Quédese con {{name}}',
     findAdrenaline: 'Localice la {{drug}}',
     antihistamine: 'Dé el antihistamínico recetado',
-    parentCall: 'Llame a su madre o padre',
+    parentCall: 'Llame a los padres',
     watch: 'Vigile si aparecen signos graves',
     fpiesCall: 'Llame al {{number}}, pida una ambulancia y diga «FPIES, enterocolitis alérgica»',
     ambulanceCall: 'Llame al {{number}} y pida una ambulancia',
@@ -84,8 +87,9 @@ export const plan = {
   },
   notes: {
     position:
-      'No debe ponerse de pie ni caminar. Puede sentarse si le cuesta respirar. De lado si vomita o está inconsciente. Sostenga a un bebé en horizontal.',
-    adrenaline: 'También en caso de duda. Siga las instrucciones del dispositivo. Anote la hora.',
+      'No debe ponerse de pie ni caminar. Puede sentarse si le cuesta respirar. De lado si vomita o está inconsciente. Si es un bebé, sosténgalo en horizontal.',
+    adrenaline:
+      'Adminístrela aunque tenga dudas. Siga las instrucciones del dispositivo. Anote la hora.',
     hospital: 'Debe ir al hospital aunque se recupere.',
     fpiesCall: 'Un medicamento recetado nunca debe retrasar la llamada.',
   },
@@ -104,6 +108,7 @@ export const plan = {
     },
   },
   details: {
+    injectionSite: 'Inyecte en la cara externa del muslo.',
     noDevice: 'No consta ningún dispositivo. Use uno si lo tiene a mano.',
     allDevicesUsed: 'Todos los dispositivos constan como usados. Use otro si lo tiene a mano.',
     noAntihistamine: 'No consta ningún antihistamínico.',
@@ -111,6 +116,7 @@ export const plan = {
     noDose: 'No consta la dosis',
     doseSeparator: ' o ',
     disputedDose: '{{doses}} (los datos no coinciden: siga la etiqueta)',
+    disputedText: 'Hay dos versiones. Consulte a los padres:',
     expired: 'Caducado',
     expiredDevice: 'Caducado: úselo si no tiene a mano uno sin caducar',
     number: 'Número de emergencias: {{number}}',
@@ -119,7 +125,7 @@ export const plan = {
   },
   drawings: {
     lyingFlat: 'Boca arriba',
-    sitting: 'Respira mal',
+    sitting: 'Sentado si respira mal',
     onSide: 'De lado si vomita',
     noStanding: 'Nunca de pie',
     outerThigh: 'Cara externa del muslo',
@@ -153,6 +159,7 @@ export const plan = {
     asthma: 'Asma',
     noAllergies: 'No consta ninguna alergia',
     incomplete: 'La lista de alergias puede estar incompleta.',
+    unreadable: 'Pueden faltar pasos, medicamentos o contactos.',
     medicines: 'Medicamentos',
     contacts: 'Contactos',
     expiry: 'Caducidad',

@@ -1,7 +1,8 @@
+/** "Not recorded" is never "non indiqué", which a clinician reads as "should not be given". */
 export const plan = {
   drugs: {
     international: 'adrénaline',
-    northAmerica: 'épinéphrine',
+    northAmerica: 'épinéphrine (adrénaline)',
   },
   sections: {
     severeSteps: 'Un seul signe grave suffit',
@@ -66,7 +67,7 @@ export const plan = {
   avoidLabel: 'À éviter',
   causeLabel: 'Cause',
   steps: {
-    position: 'Allongez {{name}}, jambes surélevées',
+    position: 'Allongez {{name}} sur le dos, jambes surélevées',
     adrenaline: 'Administrez {{device}} maintenant',
     emergencyCall: 'Appelez le {{number}} et dites «\u00a0anaphylaxie\u00a0»',
     secondDose:
@@ -89,8 +90,9 @@ export const plan = {
   },
   notes: {
     position:
-      'Ne pas se lever ni marcher. Position assise si la respiration est difficile. Sur le côté en cas de vomissements ou d’inconscience. Tenez un bébé à l’horizontale.',
-    adrenaline: 'Même en cas de doute. Suivez les instructions du dispositif. Notez l’heure.',
+      'L’enfant ne doit ni se lever ni marcher. Position assise si la respiration est difficile. Sur le côté en cas de vomissements ou d’inconscience. Si c’est un bébé, tenez-le à l’horizontale.',
+    adrenaline:
+      'Administrez-la même en cas de doute. Suivez les instructions du dispositif. Notez l’heure.',
     hospital: 'L’hôpital est nécessaire même si l’enfant va mieux.',
     fpiesCall: 'Un médicament prescrit ne doit jamais retarder l’appel.',
   },
@@ -109,16 +111,18 @@ export const plan = {
     },
   },
   details: {
-    noDevice: 'Aucun dispositif n’est indiqué. Utilisez-en un si vous en avez un.',
+    injectionSite: 'Injectez dans la face externe de la cuisse.',
+    noDevice: 'Aucun dispositif n’est renseigné. Utilisez-en un si vous en avez un.',
     allDevicesUsed:
       'Tous les dispositifs sont notés comme utilisés. Utilisez-en un autre si vous en avez un.',
-    noAntihistamine: 'Aucun antihistaminique n’est indiqué.',
+    noAntihistamine: 'Aucun antihistaminique n’est renseigné.',
     notLoaded: 'La liste des médicaments n’est pas chargée. Suivez l’étiquette.',
-    noDose: 'Dose non indiquée',
+    noDose: 'Dose non renseignée',
     doseSeparator: ' ou ',
     disputedDose: '{{doses}} (les données diffèrent\u00a0: suivez l’étiquette)',
+    disputedText: 'Il existe deux versions. Vérifiez auprès d’un parent\u00a0:',
     expired: 'Périmé',
-    expiredDevice: 'Périmé\u00a0: utilisez-le si vous n’en avez pas d’autre',
+    expiredDevice: 'Périmé\u00a0: utilisez-le si vous n’en avez pas d’autre sous la main',
     number: 'Numéro d’urgence\u00a0: {{number}}',
     location: 'Dites où vous êtes maintenant.',
     locationWithAddress:
@@ -126,7 +130,7 @@ export const plan = {
   },
   drawings: {
     lyingFlat: 'À plat',
-    sitting: 'Respire mal',
+    sitting: 'Respire mal\u00a0: assis',
     onSide: 'Vomit\u00a0: sur le côté',
     noStanding: 'Pas debout',
     outerThigh: 'Extérieur de la cuisse',
@@ -156,15 +160,16 @@ export const plan = {
   document: {
     title: 'Plan d’urgence en cas d’allergie',
     born: 'Naissance',
-    noBirthDate: 'Date de naissance non indiquée',
+    noBirthDate: 'Date de naissance non renseignée',
     asthma: 'Asthme',
-    noAllergies: 'Aucune allergie indiquée',
+    noAllergies: 'Aucune allergie renseignée',
     incomplete: 'La liste des allergies est peut-être incomplète.',
+    unreadable: 'Il manque peut-être des étapes, des médicaments ou des contacts.',
     medicines: 'Médicaments',
     contacts: 'Contacts',
     expiry: 'Péremption',
-    noMedicines: 'Aucun médicament n’est indiqué.',
-    noContacts: 'Aucun contact n’est indiqué.',
+    noMedicines: 'Aucun médicament n’est renseigné.',
+    noContacts: 'Aucun contact n’est renseigné.',
     ownWords: 'Rédigé par un parent, non traduit',
     reviewDate: 'Date de révision',
     prescriber: 'Prescripteur',

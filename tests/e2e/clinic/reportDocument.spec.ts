@@ -25,7 +25,7 @@ test('the clinic report prints with its photos decoded', async ({ page }) => {
     ...samples.flatMap(sample => sample.changes),
   ]);
 
-  await printPdf(page, buildClinicReport(source).html);
+  await printPdf(page, buildClinicReport(source));
 
   const widths = await page
     .locator('article img')

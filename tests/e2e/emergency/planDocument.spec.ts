@@ -15,7 +15,7 @@ for (const template of PLAN_TEMPLATES) {
   for (const paperSize of ['A4', 'Letter'] as const) {
     test(`a full ${template} plan fits one ${paperSize} page`, async ({ page }) => {
       const source = createDocumentSource(buildFullPlan());
-      const { html } = buildPlanDocument({
+      const printable = buildPlanDocument({
         ...source,
         paperSize,
         plan: { ...source.plan, template },
@@ -24,8 +24,8 @@ for (const template of PLAN_TEMPLATES) {
       expect(
         [source.profile.allergies, source.medicines, source.contacts].map(list => list.length)
       ).toEqual([6, 4, 3]);
-      expect(await printPdf(page, html)).toBe(1);
-      expect(await printPdf(page, html, WEBKIT_SCALE)).toBe(1);
+      expect(await printPdf(page, printable)).toBe(1);
+      expect(await printPdf(page, printable, WEBKIT_SCALE)).toBe(1);
     });
   }
 }
@@ -44,7 +44,7 @@ test('a longer plan is paginated without clipping', async ({ page }) => {
   ]);
   await page.setViewportSize(A4_CONTENT_SIZE);
 
-  const pageCount = await printPdf(page, buildPlanDocument(source).html);
+  const pageCount = await printPdf(page, buildPlanDocument(source));
 
   const { scrollWidth, scrollHeight } = await page.evaluate(() => ({
     scrollWidth: document.body.scrollWidth,
@@ -58,7 +58,7 @@ test('a longer plan is paginated without clipping', async ({ page }) => {
 test('markup in a name is escaped', async ({ page }) => {
   const source = createDocumentSource([buildChild('Ada', { name: '<b>Ada</b> & Co' })]);
 
-  await printPdf(page, buildPlanDocument(source).html);
+  await printPdf(page, buildPlanDocument(source));
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('<b>Ada</b> & Co');
   await expect(page.getByText('Lay <b>Ada</b> & Co flat')).toBeVisible();

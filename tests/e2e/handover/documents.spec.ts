@@ -73,30 +73,30 @@ for (const paperSize of ['A4', 'Letter'] as const) {
     const source = { ...createDocumentSource(changes), paperSize };
 
     test(`${paperSize} ${familyName} plan has one page`, async ({ page }) => {
-      const { html } = buildPlanDocument(source);
+      const printable = buildPlanDocument(source);
 
-      expect(await printPdf(page, html)).toBe(1);
-      expect(await printPdf(page, html, WEBKIT_SCALE)).toBe(1);
+      expect(await printPdf(page, printable)).toBe(1);
+      expect(await printPdf(page, printable, WEBKIT_SCALE)).toBe(1);
     });
 
     test(`${paperSize} ${familyName} carer sheet has two pages`, async ({ page }) => {
-      const { html } = buildCarerSheet(source);
+      const printable = buildCarerSheet(source);
 
-      expect(await printPdf(page, html)).toBe(2);
-      expect(await printPdf(page, html, WEBKIT_SCALE)).toBe(2);
+      expect(await printPdf(page, printable)).toBe(2);
+      expect(await printPdf(page, printable, WEBKIT_SCALE)).toBe(2);
     });
 
     test(`${paperSize} ${familyName} chef cards have one page`, async ({ page }) => {
-      expect(await printPdf(page, buildChefCardDocument(source, 'es').html)).toBe(1);
+      expect(await printPdf(page, buildChefCardDocument(source, 'es'))).toBe(1);
     });
 
     for (const language of ['es', 'fr'] as const) {
       test(`${paperSize} ${familyName} ${language} plan has at most two pages`, async ({
         page,
       }) => {
-        const { html } = buildPlanDocument({ ...source, language, emergencyNumber: '112' });
+        const printable = buildPlanDocument({ ...source, language, emergencyNumber: '112' });
 
-        expect(await printPdf(page, html)).toBeLessThanOrEqual(2);
+        expect(await printPdf(page, printable)).toBeLessThanOrEqual(2);
       });
     }
   }
@@ -110,7 +110,7 @@ test('a plan with every kind of reaction has two pages', async ({ page }) => {
   ];
   const source = createDocumentSource([...FAMILIES.rtl, ...otherAllergies]);
 
-  expect(await printPdf(page, buildPlanDocument(source).html)).toBe(2);
+  expect(await printPdf(page, buildPlanDocument(source))).toBe(2);
 });
 
 test('a carer sheet with all 14 allergens has two Letter pages', async ({ page }) => {
@@ -124,12 +124,12 @@ test('a carer sheet with all 14 allergens has two Letter pages', async ({ page }
     'US'
   );
 
-  expect(await printPdf(page, buildCarerSheet(source).html)).toBe(2);
+  expect(await printPdf(page, buildCarerSheet(source))).toBe(2);
 });
 
 for (const language of CHEF_CARD_LANGUAGES) {
   test(`a ${language} chef card with six foods has the size of a bank card`, async ({ page }) => {
-    await printPdf(page, buildChefCardDocument(createDocumentSource(FAMILIES.full), language).html);
+    await printPdf(page, buildChefCardDocument(createDocumentSource(FAMILIES.full), language));
 
     const box = (await page.locator('.side').first().boundingBox())!;
 

@@ -103,3 +103,20 @@ test('a translated plan prints only the chosen country’s number', async () => 
   expect(html).toMatch(/Appelez le 144.*Call 144/s);
   expect(html).not.toContain('999');
 });
+
+test('a translated plan gives each contact with its country code', async () => {
+  const services = await openToolOffline(/^Plan in Spanish/, [buildContact('ada', 'Nina')]);
+  await selectRadio('Spain');
+
+  await pressButton('Share translated plan');
+
+  expect(await waitForSharedHtml(services)).toContain('+44 7700 900123');
+});
+
+test('the carer sheet form warns about an allergen among the foods to offer', async () => {
+  await openToolOffline(/^Carer sheet/);
+
+  await fillField('Foods to offer', 'Carrots, tahini');
+
+  expect(await screen.findByText('Some of these usually contain sesame')).toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ import { toKindFields } from '@/schemas/allergy';
 
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildActionPlan } from '../../../dev/fixtures/emergency';
+import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { buildOitPlan } from '../../../dev/fixtures/oit';
 import { createDocumentSource } from '../../support/documentSources';
 import { rewordSteps } from '../../support/planSteps';
@@ -25,10 +26,25 @@ test('each food has its kind, severity and note', () => {
   );
 });
 
-test('the page footer has the name, the emergency number and the page number', () => {
-  expect(buildPlanDocument(createDocumentSource([buildChild('Ada')])).html).toMatch(
-    /@bottom-left { content: "Ada.*999".*counter\(page\)/s
-  );
+test.each([buildPlanDocument, buildCarerSheet])(
+  '%p puts the name and the emergency number in the footer',
+  buildDocument => {
+    expect(buildDocument(createDocumentSource([buildChild('Ada')])).footerHtml).toContain(
+      'Ada · Emergency number: 999'
+    );
+  }
+);
+
+test('a French plan never calls an unrecorded medicine "not indicated"', () => {
+  const source = createDocumentSource([buildChild('Ada')]);
+
+  expect(buildPlanDocument({ ...source, language: 'fr' }).html).not.toMatch(/indiqué/);
+});
+
+test('the injection site is in the wording as well as the drawing', () => {
+  const source = createDocumentSource([buildChild('Ada'), buildMedicine('ada')]);
+
+  expect(buildPlanDocument(source).html).toContain('Inject into the outer thigh.');
 });
 
 describe('a Spanish plan', () => {
@@ -63,8 +79,8 @@ describe('typed markup', () => {
   test.each([
     ['carer sheet', buildCarerSheet(source)],
     ['chef card', buildChefCardDocument(source, 'fr')],
-  ])('stays text in the %s', (_name, { html }) => {
-    expect(html).not.toContain('<em>');
+  ])('stays text in the %s', (_name, { html, footerHtml }) => {
+    expect(html + footerHtml).not.toContain('<em>');
     expect(html.match(/<\/style>/g)).toHaveLength(1);
   });
 });

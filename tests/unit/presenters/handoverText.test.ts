@@ -1,5 +1,5 @@
 import type { RecordChange } from '@/domain/records/recordChanges';
-import { formatChefCard, formatPartyMessage } from '@/presenters/handoverText';
+import { formatChefCard, formatHiddenNames, formatPartyMessage } from '@/presenters/handoverText';
 import { toKindFields } from '@/schemas/allergy';
 import { CHEF_CARD_LANGUAGES, type ChefCardLanguage } from '@/schemas/languages';
 
@@ -17,6 +17,8 @@ function listFoods(allergen: string, language: ChefCardLanguage) {
 
 test.each([
   ['mustard', 'it', ['Senape']],
+  ['Cashew', 'pt', ['Caju (castanha de caju)']],
+  ['Goat milk', 'es', ['Leche y queso de cabra']],
   ['Shellfish', 'fr', ['Crustacés', 'Mollusques']],
   ['nuts', 'es', ['Frutos secos', 'Cacahuete (maní)']],
   ['Cashews and pistachio', 'de', ['Cashew', 'Pistazie']],
@@ -54,12 +56,13 @@ test('coeliac disease and an intolerance have their own sentences, after an alle
   ]);
 });
 
-test('the card and the message say when the allergy list is incomplete', () => {
-  const source = createSource(buildAllergy('ada', 'egg'));
-  source.profile.isAllergyListIncomplete = true;
+test('coeliac disease that is recorded for wheat also lists gluten', () => {
+  const { profile } = createSource(buildAllergy('ada', 'Wheat', toKindFields('coeliac')));
 
-  expect(formatChefCard(source.profile, 'es').requests[0]).toMatch(/incompleta/);
-  expect(formatPartyMessage(source)).toMatch(/may be incomplete/);
+  expect(formatChefCard(profile, 'en').groups[0]!.foods).toMatchObject([
+    { name: 'Gluten' },
+    { name: 'Wheat' },
+  ]);
 });
 
 test('the party message of a child with FPIES names its severe signs and no adrenaline', () => {
@@ -69,4 +72,13 @@ test('the party message of a child with FPIES names its severe signs and no adre
 
   expect(message).toMatch(/call 999 for three or more vomits/);
   expect(message).not.toMatch(/adrenaline/);
+});
+
+test.each([
+  ['milk', /cream, yogurt.*chocolate/],
+  ['Cashew', /pesto/],
+])('the hidden names of %s include everyday foods', (name, expected) => {
+  const [allergy] = createSource(buildAllergy('ada', name)).profile.allergies;
+
+  expect(formatHiddenNames(allergy!, 4)).toMatch(expected);
 });

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '@/components/atomic/AppText';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { getSectionIds, type SectionId } from '@/domain/emergency/planSections';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import type { QueryResult } from '@/hooks/queryResult';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import type { PlanSource } from '@/presenters/emergencyText';
+import { formatDisputedText, type PlanSource } from '@/presenters/emergencyText';
 import { formatPlanSection } from '@/presenters/planSectionText';
 import { spacing } from '@/styles/spacing';
 import { isolateText } from '@/translations/isolateText';
@@ -94,7 +95,7 @@ export function PlanSections({
   areStepsFirst,
 }: PlanSectionsProps): ReactNode {
   const { t } = useTranslation();
-  const { doctorInstructions } = source.plan;
+  const doctorInstructions = formatDisputedText(getFieldValues(source.plan, 'doctorInstructions'));
   const sectionIds = getSectionIds(source);
   const firstId = (areStepsFirst ? undefined : sectionIds[0]) ?? 'severeSteps';
 

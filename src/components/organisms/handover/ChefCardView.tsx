@@ -87,7 +87,7 @@ export function ChefCardView({ profile, language, size }: ChefCardViewProps): Re
         const english = englishCard.groups[groupIndex];
         return (
           <Fragment key={headline}>
-            <ToneCard tone='emergency' style={styles.headline}>
+            <ToneCard tone='emergency' style={styles.band}>
               <Phrase
                 {...titleProps}
                 role='heading'
@@ -112,6 +112,11 @@ export function ChefCardView({ profile, language, size }: ChefCardViewProps): Re
           </Fragment>
         );
       })}
+      {card.notice !== '' && (
+        <ToneCard tone='warning' style={styles.band}>
+          <Phrase {...bodyProps} text={card.notice} englishText={englishCard.notice} />
+        </ToneCard>
+      )}
       <Divider />
       <Column style={styles.content}>
         {card.requests.map((request, index) => (
@@ -129,7 +134,7 @@ export function ChefCardView({ profile, language, size }: ChefCardViewProps): Re
 
 const styles = StyleSheet.create({
   card: { borderWidth: 2 },
-  headline: { borderRadius: 0 },
+  band: { borderRadius: 0 },
   content: { padding: spacing.md },
   ring: { borderRadius: PICTURE_SIZE, borderWidth: RING_WIDTH, justifyContent: 'center' },
   slash: {
