@@ -124,6 +124,17 @@ defineScenes('merge', [
     expectedText: 'Nothing to check',
   },
   {
+    name: 'conflicts-deletion',
+    dataSet: { changes: ADA },
+    navigate: async app => {
+      await receiveVersions(app, {
+        allergy: { deleted: true, updatedAt: '2020-01-01T00:00:00.000Z' },
+      });
+      await openConflicts(app);
+    },
+    expectedText: 'Delete again',
+  },
+  {
     name: 'disputed-plan',
     dataSet: DISPUTES,
     navigate: app => app.pressButton(/emergency plan/i),
