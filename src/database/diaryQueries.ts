@@ -1,9 +1,9 @@
-import { getJoinablePeriod, isReactionBlank } from '@/domain/diary/reaction';
+import { getJoinablePeriod, isReactionBlank, type SortKeyRange } from '@/domain/diary/reaction';
 import type { SourceRecord } from '@/domain/diary/reactionSources';
 import type { ReactionFood } from '@/domain/diary/suspectedFoods';
 import { parseRecord } from '@/domain/records/parseRecord';
 import type { DoseLog } from '@/schemas/medicine';
-import type { Reaction } from '@/schemas/reaction';
+import type { LinkedReaction, Reaction } from '@/schemas/reaction';
 import type { RecordOf, RecordType } from '@/schemas/records';
 import type { SqlConnection } from '@/services/core';
 
@@ -15,11 +15,12 @@ interface ReactionFoodRow {
   occurred_at: string;
   food: string;
   ruled_out_ids: string;
+  is_uncertain: number;
 }
 
 /**
- * Returns the latest diary entry for each suspected food, newest first. It skips schema parsing,
- * so it is fast for a long diary and includes entries that only a later release can read.
+ * Returns the latest diary entry for each suspected food: definite reactions first, then the newest.
+ * It skips schema parsing, so it is fast and includes entries that only a later release can read.
  */
 export async function selectReactionFoods(
   connection: SqlConnection,
@@ -28,11 +29,12 @@ export async function selectReactionFoods(
   const rows = await connection.selectRows<ReactionFoodRow>(
     // SQLite takes `id` from the row that has the maximum.
     `SELECT id, max(sort_key) AS occurred_at, payload ->> 'food' AS food,
-       ifnull(payload -> 'ruledOutAllergenIds', '[]') AS ruled_out_ids
+       ifnull(payload -> 'ruledOutAllergenIds', '[]') AS ruled_out_ids,
+       (payload ->> '$.source.isUncertain' IS 1 AND payload ->> 'severity' IS NULL) AS is_uncertain
      FROM records INDEXED BY reaction_foods
      WHERE deleted = 0 AND deletion_staged = 0 AND record_type = 'reaction' AND child_id = ?
        AND typeof(food) = 'text' AND food <> '' AND datetime(sort_key) IS NOT NULL
-     GROUP BY food, ruled_out_ids ORDER BY occurred_at DESC`,
+     GROUP BY food, ruled_out_ids, is_uncertain ORDER BY is_uncertain, occurred_at DESC`,
     [childId]
   );
   return rows.map(row => ({
@@ -41,6 +43,7 @@ export async function selectReactionFoods(
     occurredAt: row.occurred_at,
     food: row.food,
     ruledOutAllergenIds: JSON.parse(row.ruled_out_ids) as string[],
+    isUncertain: row.is_uncertain === 1,
   }));
 }
 
@@ -64,7 +67,7 @@ export async function selectSourceRecords(connection: SqlConnection): Promise<So
     ...(await selectMatchingRecords(
       connection,
       'trialEntry',
-      "payload ->> 'outcome' = 'reaction'"
+      "payload ->> 'outcome' IN ('reaction', 'unsure')"
     )),
     ...(await selectMatchingRecords(
       connection,
@@ -75,8 +78,34 @@ export async function selectSourceRecords(connection: SqlConnection): Promise<So
   ];
 }
 
-export function selectLinkedReactions(connection: SqlConnection): Promise<Reaction[]> {
-  return selectMatchingRecords(connection, 'reaction', "payload ->> 'source' IS NOT NULL");
+export async function selectLinkedReactions(connection: SqlConnection): Promise<LinkedReaction[]> {
+  const condition = "payload ->> 'source' IS NOT NULL";
+  return (await selectMatchingRecords(connection, 'reaction', condition)) as LinkedReaction[];
+}
+
+/** Returns the entries without a source in each of `ranges`. A format 1 entry lacks that field. */
+export async function selectUnlinkedReactions(
+  connection: SqlConnection,
+  ranges: (SortKeyRange & { childId: string })[],
+  { isFormat1Only }: { isFormat1Only: boolean }
+): Promise<Reaction[][]> {
+  const rows = await connection.selectRows<RecordRow & { range_index: number }>(
+    `SELECT bounds.key AS range_index, records.* FROM json_each(?) AS bounds CROSS JOIN records
+     WHERE deleted = 0 AND deletion_staged = 0 AND record_type = 'reaction'
+       AND child_id = bounds.value ->> 'childId'
+       AND sort_key BETWEEN bounds.value ->> 'minSortKey' AND bounds.value ->> 'maxSortKey'
+       AND payload ->> 'source' IS NULL AND (NOT ? OR json_type(payload, '$.source') IS NULL)
+     ORDER BY sort_key, records.id`,
+    [JSON.stringify(ranges), Number(isFormat1Only)]
+  );
+  const reactionLists = ranges.map((): Reaction[] => []);
+  for (const row of rows) {
+    const record = parseRecord(toStoredRecord(row));
+    if (record?.recordType === 'reaction') {
+      reactionLists[row.range_index]?.push(record);
+    }
+  }
+  return reactionLists;
 }
 
 /** Returns the diary entry that a new dose joins: the latest one that can still be in progress. */

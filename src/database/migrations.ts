@@ -153,11 +153,12 @@ const MIGRATIONS = [
   CREATE INDEX linked_reactions ON records (record_type, sort_key, id)
     WHERE deleted = 0 AND payload ->> 'source' IS NOT NULL;
   CREATE INDEX entries_with_reaction ON records (record_type, sort_key, id)
-    WHERE deleted = 0 AND payload ->> 'outcome' = 'reaction';
+    WHERE deleted = 0 AND payload ->> 'outcome' IN ('reaction', 'unsure');
   CREATE INDEX doses_with_reaction ON records (record_type, sort_key, id)
     WHERE deleted = 0 AND payload ->> 'reaction' IS NOT NULL;
   CREATE INDEX reaction_foods ON records (
-      child_id, payload ->> 'food', ifnull(payload -> 'ruledOutAllergenIds', '[]'), sort_key DESC, id)
+      child_id, payload ->> 'food', ifnull(payload -> 'ruledOutAllergenIds', '[]'),
+      (payload ->> '$.source.isUncertain' IS 1 AND payload ->> 'severity' IS NULL), sort_key DESC, id)
     WHERE deleted = 0 AND deletion_staged = 0 AND record_type = 'reaction';
   `,
 ];

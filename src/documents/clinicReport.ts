@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { hasKnownTime } from '@/domain/diary/reactionSources';
+import { hasKnownTime, isReactionUncertain } from '@/domain/diary/reactionSources';
 import {
   formatExposure,
   formatReactionTitle,
@@ -35,6 +35,7 @@ function renderReaction(reaction: Reaction, source: ReportSource): Markup {
   const time = hasKnownTime(reaction)
     ? formatInstant(occurredAt, source)
     : source.dateFormatter.formatDate(occurredAt);
+  const uncertainty = isReactionUncertain(reaction) && t('trials.outcomes.unsure');
   const parent = [...source.trials, ...source.oitPlans].find(
     record => record.id === reaction.source?.parentId
   );
@@ -52,7 +53,7 @@ function renderReaction(reaction: Reaction, source: ReportSource): Markup {
 
   return html`
     <article>
-      <h3>${joinDetails(time, formatReactionTitle(reaction))}</h3>
+      <h3>${joinDetails(time, formatReactionTitle(reaction), uncertainty)}</h3>
       ${renderFacts(facts.filter(([, value]) => value))}
       <div class="photos">${photos}</div>
       <p>${omittedCount > 0 && t('documents.report.omittedPhotos', { count: omittedCount })}</p>

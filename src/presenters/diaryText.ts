@@ -27,7 +27,7 @@ export function formatReactionNote(
   profiles: ChildProfile[],
   dates: DateFormatter
 ): string {
-  return t('diary.suspects.note', {
+  return t(reaction.isUncertain ? 'diary.suspects.uncertainNote' : 'diary.suspects.note', {
     name: formatChildNames(profiles, [reaction.childId]),
     food: reaction.food,
     date: dates.formatDate(reaction.occurredAt),

@@ -19,6 +19,8 @@ const reactionSourceSchema = z.object({
   updatedAt: instantSchema,
   /** False when the source has only a date, so that the time of `details.occurredAt` is arbitrary. */
   hasTime: z.boolean(),
+  /** True for a trial entry whose outcome is "Possible reaction". */
+  isUncertain: z.boolean(),
   /** The values last copied from the source. A field of the entry that differs was edited. */
   details: z.object({
     occurredAt: instantSchema,
@@ -51,6 +53,8 @@ export const reactionSchema = baseRecordSchema.extend({
 export type Reaction = z.infer<typeof reactionSchema>;
 
 export type ReactionSource = z.infer<typeof reactionSourceSchema>;
+
+export type LinkedReaction = Reaction & { source: ReactionSource };
 
 /** The unsaved input of a diary form. For a stored entry, `fields` holds only the changed fields. */
 export interface StoredDraft {

@@ -20,16 +20,7 @@ function normalizeName(name: string): string {
 }
 
 function groupResults(results: TestResult[], getKey: (result: TestResult) => string): TestSeries[] {
-  const groups = new Map<string, TestSeries>();
-  for (const result of results) {
-    const group = groups.get(getKey(result));
-    if (group) {
-      group.push(result);
-    } else {
-      groups.set(getKey(result), [result]);
-    }
-  }
-  return [...groups.values()];
+  return [...Map.groupBy(results, getKey).values()] as TestSeries[];
 }
 
 /** Groups `results`, which must be newest first, by food and then by kind and component. */

@@ -38,10 +38,9 @@ function createIndex(suspects: SuspectedFood[]): SuspectIndex {
     byPhrase: new Map(),
   };
   for (const suspect of suspects) {
-    const { foodKeys, unresolvedTerms } =
-      suspect.contents === null
-        ? { foodKeys: [], unresolvedTerms: [suspect.allergen.customName ?? ''] }
-        : resolveAllergen(suspect.allergen);
+    const { foodKeys, unresolvedTerms } = suspect.isLiteral
+      ? { foodKeys: [], unresolvedTerms: [suspect.allergen.customName ?? ''] }
+      : resolveAllergen(suspect.allergen);
     foodKeys.forEach(key => getBucket(index.byFoodKey, key).push(suspect));
     if (suspect.freeFromKey) {
       getBucket(index.byFreeFromKey, suspect.freeFromKey).push(suspect);

@@ -11,6 +11,11 @@ export const ONGOING_REACTION_HOURS = 4;
 /** A parent who treats first starts the entry, at its default time, after the dose. */
 export const MAX_ENTRY_DELAY_MINUTES = 30;
 
+export interface SortKeyRange {
+  minSortKey: string;
+  maxSortKey: string;
+}
+
 /** An entry that is open in the diary form, and may not be stored yet. */
 export interface ReactionDraft {
   id: string;
@@ -61,7 +66,7 @@ export function getInitialDoseTime({ occurredAt }: ReactionFields, now: Date): s
 }
 
 /** Returns the bounds on `occurredAt` of the entries that a dose given at `givenAt` can join. */
-export function getJoinablePeriod(givenAt: string): { minSortKey: string; maxSortKey: string } {
+export function getJoinablePeriod(givenAt: string): SortKeyRange {
   return {
     minSortKey: subHours(givenAt, ONGOING_REACTION_HOURS).toISOString(),
     maxSortKey: addMinutes(givenAt, MAX_ENTRY_DELAY_MINUTES).toISOString(),

@@ -6,10 +6,10 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { buildUpdate, type UpdateChange } from '@/domain/records/recordChanges';
 import type { DoseLog } from '@/schemas/medicine';
 
-import { MAX_ENTRY_DELAY_MINUTES, ONGOING_REACTION_HOURS } from './reaction';
+import { MAX_ENTRY_DELAY_MINUTES, ONGOING_REACTION_HOURS, type SortKeyRange } from './reaction';
 
 /** Returns the bounds on `givenAt` of the doses that can join an entry at `occurredAt`. */
-export function getDosePeriod(occurredAt: string): { minSortKey: string; maxSortKey: string } {
+export function getDosePeriod(occurredAt: string): SortKeyRange {
   return {
     minSortKey: subMinutes(occurredAt, MAX_ENTRY_DELAY_MINUTES).toISOString(),
     maxSortKey: addHours(occurredAt, ONGOING_REACTION_HOURS).toISOString(),

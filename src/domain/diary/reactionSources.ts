@@ -1,3 +1,5 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
 import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDate';
 import type { LadderStep, TrialEntry } from '@/schemas/foodTrial';
 import type { OitDose } from '@/schemas/oit';
@@ -5,19 +7,36 @@ import type { Reaction, ReactionSource } from '@/schemas/reaction';
 
 /** Midday keeps the date in most other time zones. */
 const UNKNOWN_TIME_OF_DAY = '12:00';
+/** A parent who deals with an evening's reaction first pauses the ladder the next morning. */
+const MAX_PAUSE_DELAY_DAYS = 1;
 
 export type SourceRecord = TrialEntry | LadderStep | OitDose;
+
+/** One reaction in a trial, ladder or OIT plan. */
+export interface SourceReaction {
+  childId: string;
+  source: ReactionSource;
+  /** The `getSourceKey` of `source`, and of each pause that records the same reaction. */
+  sourceKeys: string[];
+}
 
 type SourceEvent = Pick<ReactionSource, 'pausedAt' | 'hasTime'> &
   Omit<ReactionSource['details'], 'food' | 'amountEaten'>;
 
-function listEntryEvents({ outcome, date, createdAt, notes }: TrialEntry): SourceEvent[] {
-  // The time of entry lets a dose that is given soon afterwards join the diary entry.
+function listEntryEvents({
+  outcome,
+  date,
+  createdAt,
+  updatedAt,
+  notes,
+}: TrialEntry): SourceEvent[] {
+  // The time of recording lets a dose that is given soon afterwards join the diary entry.
   const occurredAt =
-    toCalendarDate(new Date(createdAt)) === date
-      ? createdAt
-      : parseCalendarDate(date, UNKNOWN_TIME_OF_DAY).toISOString();
-  return outcome === 'reaction' ? [{ pausedAt: null, hasTime: false, occurredAt, notes }] : [];
+    [updatedAt, createdAt].find(instant => toCalendarDate(new Date(instant)) === date) ??
+    parseCalendarDate(date, UNKNOWN_TIME_OF_DAY).toISOString();
+  return outcome === 'reaction' || outcome === 'unsure'
+    ? [{ pausedAt: null, hasTime: false, occurredAt, notes }]
+    : [];
 }
 
 function listPauseEvents({ pauses }: LadderStep): SourceEvent[] {
@@ -52,17 +71,60 @@ function listEvents(record: SourceRecord): SourceEvent[] {
 export function listReactionSources(
   record: SourceRecord,
   exposure: Pick<Reaction, 'food' | 'amountEaten'>
-): ReactionSource[] {
-  const { recordType, id: recordId, parentId, updatedAt } = record;
+): SourceReaction[] {
+  const { recordType, id: recordId, childId, parentId, updatedAt } = record;
+  const isUncertain = recordType === 'trialEntry' && record.outcome === 'unsure';
   return listEvents(record).map(({ pausedAt, hasTime, ...details }) => ({
-    recordType,
-    recordId,
-    parentId,
-    pausedAt,
-    updatedAt,
-    hasTime,
-    details: { ...details, ...exposure },
+    childId,
+    source: {
+      recordType,
+      recordId,
+      parentId,
+      pausedAt,
+      updatedAt,
+      hasTime,
+      isUncertain,
+      details: { ...details, ...exposure },
+    },
+    sourceKeys: [getSourceKey({ recordId, pausedAt })],
   }));
+}
+
+function isPauseForTry(
+  pause: ReactionSource,
+  { pausedAt, parentId, details }: ReactionSource
+): boolean {
+  if (pausedAt !== null || parentId !== pause.parentId) {
+    return false;
+  }
+  const dayCount = differenceInCalendarDays(pause.details.occurredAt, details.occurredAt);
+  return dayCount >= 0 && dayCount <= MAX_PAUSE_DELAY_DAYS;
+}
+
+function addPause(item: SourceReaction, pause: SourceReaction): SourceReaction {
+  const { details } = item.source;
+  const notes = [...new Set([details.notes, pause.source.details.notes])]
+    .filter(Boolean)
+    .join('\n');
+  return {
+    ...item,
+    source: { ...item.source, isUncertain: false, details: { ...details, notes } },
+    sourceKeys: [...item.sourceKeys, ...pause.sourceKeys],
+  };
+}
+
+/** Merges each ladder pause in `items`, which are oldest first, into the try that caused it. */
+export function mergeRepeatedPauses(items: SourceReaction[]): SourceReaction[] {
+  const mergedItems = items.filter(item => item.source.pausedAt === null);
+  for (const pause of items.filter(item => item.source.pausedAt !== null)) {
+    const index = mergedItems.findLastIndex(item => isPauseForTry(pause.source, item.source));
+    if (index < 0) {
+      mergedItems.push(pause);
+    } else {
+      mergedItems[index] = addPause(mergedItems[index]!, pause);
+    }
+  }
+  return mergedItems;
 }
 
 /** Returns a string that identifies one reaction of a source record, and is valid inside an id. */
@@ -76,4 +138,9 @@ export function getSourceKey({
 /** False while `occurredAt` is copied from a source that records only a date. */
 export function hasKnownTime({ occurredAt, source }: Reaction): boolean {
   return source === null || source.hasTime || source.details.occurredAt !== occurredAt;
+}
+
+/** True for the entry of a "Possible reaction", until the parent gives it a severity. */
+export function isReactionUncertain({ source, severity }: Reaction): boolean {
+  return source !== null && source.isUncertain && severity === null;
 }

@@ -16,7 +16,9 @@ export interface ReactionFood extends EntryFood, Pick<Reaction, 'id' | 'childId'
 }
 
 /** A possible cause of a reaction that the parent has neither added as an allergy nor ruled out. */
-export interface SuspectedFood extends Candidate {
+export interface SuspectedFood extends Omit<Candidate, 'contents'> {
+  /** True when the name of `allergen` is matched as words, and not resolved in the catalog. */
+  isLiteral: boolean;
   /** The diary entry that the note cites. */
   reaction: ReactionFood;
 }
@@ -71,10 +73,10 @@ export function collectSuspectedFoods(
 ): SuspectedFood[] {
   const suspectsByAllergenId = new Map<string, SuspectedFood>();
   for (const reaction of reactions) {
-    for (const cause of findOpenCauses(reaction, profile)) {
+    for (const { contents, ...cause } of findOpenCauses(reaction, profile)) {
       const allergenId = getAllergenId(cause.allergen);
       if (!suspectsByAllergenId.has(allergenId)) {
-        suspectsByAllergenId.set(allergenId, { ...cause, reaction });
+        suspectsByAllergenId.set(allergenId, { ...cause, isLiteral: contents === null, reaction });
       }
     }
   }

@@ -1,4 +1,5 @@
 import { toCalendarDate } from '@/domain/dates/calendarDate';
+import { isReactionUncertain } from '@/domain/diary/reactionSources';
 import { findPossibleCauses } from '@/domain/diary/suspectedFoods';
 import { isKindOf } from '@/domain/foods/foodGraph';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
@@ -113,7 +114,7 @@ function toDiaryEvent(reaction: Reaction): MatchedEvent {
     origin: reaction,
     food: reaction.food,
     date: toCalendarDate(new Date(reaction.occurredAt)),
-    outcome: 'reaction',
+    outcome: isReactionUncertain(reaction) ? 'unsure' : 'reaction',
     contains: findPossibleCauses(reaction).flatMap(({ allergen, contents }) =>
       contents ? getCommonKeys(allergen) : []
     ),

@@ -9,8 +9,8 @@ const RESULT_PATTERNS: Partial<Record<TestResult['kind'], RegExp>> = {
   specificIge: new RegExp(`^${COMPARATOR}${NUMBER}(?:k(?:ua?|iu)/l|iu/ml)?$`),
 };
 
-/** Matches "1,250", where the comma is either a decimal or a thousands separator. */
-const AMBIGUOUS_NUMBER_PATTERN = /[1-9]\d*,\d{3}(?!\d)/;
+/** Matches "1,250" and "7 5", whose separator can be read in several ways. */
+const AMBIGUOUS_NUMBER_PATTERN = /[1-9]\d*,\d{3}(?!\d)|\d\s+\d/;
 
 const COMPARATORS_BY_SYMBOL: Record<string, Measurement['comparator']> = {
   '<': '<',
@@ -27,9 +27,10 @@ function parseDecimal(text: string): number {
 
 /** Returns null unless all of `text` is a result. A weal of "7x5" has its mean diameter, 6. */
 export function parseMeasurement(text: string, kind: TestResult['kind']): Measurement | null {
-  const compactText = text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+  const normalizedText = text.normalize('NFKC').toLowerCase();
+  const compactText = normalizedText.replace(/\s/g, '');
   const [, symbol = '', length, width] = RESULT_PATTERNS[kind]?.exec(compactText) ?? [];
-  if (length === undefined || AMBIGUOUS_NUMBER_PATTERN.test(compactText)) {
+  if (length === undefined || AMBIGUOUS_NUMBER_PATTERN.test(normalizedText)) {
     return null;
   }
   return {

@@ -96,7 +96,7 @@ function ReactionDetails({ title, reaction }: { title: string; reaction: Reactio
         <UnlinkedDoses reaction={reaction} />
       </Section>
       <PhotoGallery title={t('diary.photos')} photoNames={photoNames} childId={childId} />
-      {!source && <MoveEntryButton reaction={reaction} />}
+      <MoveEntryButton reaction={reaction} />
     </ScreenTemplate>
   );
 }

@@ -1,13 +1,13 @@
 import { listChildProfiles } from '@/database/childProfiles';
-import { selectLinkedReactions, selectReactionFoods } from '@/database/diaryQueries';
+import { selectReactionFoods } from '@/database/diaryQueries';
 import { collectSuspectedFoods, type SuspectedFood } from '@/domain/diary/suspectedFoods';
-import type { Reaction } from '@/schemas/reaction';
+import { SOURCE_RECORD_TYPES } from '@/schemas/reaction';
 
+import { findSourceLink, type DiaryContext, type SourceLink } from './sourceLinks';
 import { getRecordTag, recordsApi } from '../recordsApi';
-import type { StoreContext } from '../storeContext';
 
 export async function listSuspectedFoods(
-  { database, recordRepository }: Pick<StoreContext, 'database' | 'recordRepository'>,
+  { database, recordRepository }: DiaryContext,
   childIds: string[]
 ): Promise<SuspectedFood[]> {
   const profiles = await listChildProfiles(recordRepository);
@@ -29,9 +29,9 @@ export const diaryApi = recordsApi.injectEndpoints({
       providesTags: ['child', 'allergy', 'reaction'].map(getRecordTag),
       keepUnusedDataFor: Infinity,
     }),
-    listLinkedReactions: build.query<Reaction[], void>({
-      query: () => context => context.database.runExclusive(selectLinkedReactions),
-      providesTags: [getRecordTag('reaction')],
+    findSourceLink: build.query<SourceLink | null, string>({
+      query: sourceKey => context => findSourceLink(context, sourceKey),
+      providesTags: [...SOURCE_RECORD_TYPES, 'reaction'].map(getRecordTag),
     }),
   }),
 });

@@ -3,9 +3,9 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { SOURCE_RECORD_TYPES } from '@/schemas/reaction';
 
 import { pruneReactionDrafts } from './draftThunks';
-import { buildReactionLinks } from './linkReactions';
+import { applyLinkChanges, buildReactionLinks } from './linkReactions';
 import { appStarted, recordsChanged } from '../events';
-import { writeRecords } from '../recordThunks';
+import { runLocalWrite } from '../recordThunks';
 import type { RootState, StartListening } from '../types';
 
 function isStartOrChange(action: UnknownAction, recordTypes: readonly string[]): boolean {
@@ -37,7 +37,7 @@ export function registerDiaryListeners(startListening: StartListening): void {
       }
       const changes = await pause(buildReactionLinks(extra));
       if (changes.length > 0) {
-        await dispatch(writeRecords(changes));
+        await dispatch(runLocalWrite(context => applyLinkChanges(context, changes)));
       }
     },
   });

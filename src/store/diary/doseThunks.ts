@@ -1,6 +1,6 @@
 import { findReactionForDose, findReactionWithOnlyDose } from '@/database/diaryQueries';
 import { createBlankReaction } from '@/domain/diary/reaction';
-import { buildDelete, buildInsert, buildMove, buildUpdate } from '@/domain/records/recordChanges';
+import { buildDelete, buildInsert, buildUpdate } from '@/domain/records/recordChanges';
 import type { DoseLog } from '@/schemas/medicine';
 import type { Reaction } from '@/schemas/reaction';
 
@@ -50,22 +50,5 @@ export function moveDose(
       writeRecords(blankReaction ? [...changes, buildDelete(blankReaction.id)] : changes)
     );
     return { isEntryDeleted: blankReaction !== undefined };
-  };
-}
-
-/** Moves `reaction` and its doses to the child with `childId`. */
-export function moveReaction(reaction: Reaction, childId: string): AppThunk {
-  return async (dispatch, _getState, { recordRepository }) => {
-    const doses = await recordRepository.listRecords({
-      recordType: 'doseLog',
-      childId: reaction.childId,
-      fieldValues: { reactionId: reaction.id },
-    });
-    // A dose can name only a medicine of its own child.
-    const doseChanges = doses.flatMap(dose => [
-      buildUpdate(dose, { medicineId: null, deviceIndex: null }),
-      buildMove(dose.id, childId),
-    ]);
-    await dispatch(writeRecords([buildMove(reaction.id, childId), ...doseChanges]));
   };
 }

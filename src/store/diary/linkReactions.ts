@@ -1,182 +1,188 @@
-import { addDays } from 'date-fns/addDays';
-
-import { selectLinkedReactions, selectSourceRecords } from '@/database/diaryQueries';
+import { selectUnlinkedReactions } from '@/database/diaryQueries';
 import { selectStoredRecord } from '@/database/recordRows';
-import { toCalendarDate } from '@/domain/dates/calendarDate';
+import { applyChanges } from '@/database/recordWrites';
+import { writeEach, type WriteContext, type WriteResult } from '@/database/writeContext';
 import { createBlankReaction } from '@/domain/diary/reaction';
 import {
   buildCorrections,
   buildLink,
-  isFormat1Copy,
-  isSameReaction,
+  COPY_RULES,
   isUneditedCopy,
-  MAX_COPY_DELAY_DAYS,
 } from '@/domain/diary/reactionLinks';
-import { getSourceKey, listReactionSources } from '@/domain/diary/reactionSources';
+import { getSourceKey, type SourceReaction } from '@/domain/diary/reactionSources';
+import { listPreviousIds } from '@/domain/records/derivedIds';
 import { parseRecord } from '@/domain/records/parseRecord';
 import { buildDelete, buildInsert, type RecordChange } from '@/domain/records/recordChanges';
-import { formatSourceAmount } from '@/presenters/diaryText';
-import type { Reaction, ReactionSource } from '@/schemas/reaction';
+import { findConflicts } from '@/domain/sync/conflicts';
+import type { LinkedReaction, Reaction } from '@/schemas/reaction';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
-import type { StoreContext } from '../storeContext';
+import { readSourceLinks, type DiaryContext, type SourceLink } from './sourceLinks';
 
-type LinkContext = Pick<StoreContext, 'database' | 'recordRepository'>;
-
-interface ChildSource {
-  childId: string;
-  source: ReactionSource;
-}
-
-function readStoredRecord({ database }: LinkContext, id: string): Promise<StoredRecord | null> {
+function readStoredRecord({ database }: DiaryContext, id: string): Promise<StoredRecord | null> {
   return database.runExclusive(connection => selectStoredRecord(connection, id));
 }
 
-async function readFoodsByParentId({
-  recordRepository,
-}: LinkContext): Promise<Map<string, string>> {
-  const trials = await recordRepository.listRecords({ recordType: 'foodTrial' });
-  const plans = await recordRepository.listRecords({ recordType: 'oitPlan' });
-  return new Map([...trials, ...plans].map(({ id, food }) => [id, food]));
-}
-
-async function readSourcesByKey(
-  { database, recordRepository }: LinkContext,
-  foodsByParentId: Map<string, string>
-): Promise<Map<string, ChildSource>> {
-  const records = await database.runExclusive(selectSourceRecords);
-  const steps = await recordRepository.listRecords({ recordType: 'ladderStep' });
-  const items = records.flatMap(record => {
-    const food = foodsByParentId.get(record.parentId);
-    const amountEaten = formatSourceAmount(record, steps);
-    const sources = food === undefined ? [] : listReactionSources(record, { food, amountEaten });
-    return sources.map(source => ({ childId: record.childId, source }));
-  });
-  return new Map(excludeRepeatedPauses(items).map(item => [getSourceKey(item.source), item]));
-}
-
-/** A pause on the day of a try that had a reaction records that same reaction. */
-function excludeRepeatedPauses(items: ChildSource[]): ChildSource[] {
-  const getDayKey = ({ source }: ChildSource): string =>
-    source.parentId + toCalendarDate(new Date(source.details.occurredAt));
-  const entryDayKeys = new Set(items.filter(item => item.source.pausedAt === null).map(getDayKey));
-  return items.filter(item => item.source.pausedAt === null || !entryDayKeys.has(getDayKey(item)));
-}
-
-/** True when the source was corrected or deleted, as opposed to unreadable or not yet synced. */
-async function isSourceWithdrawn(context: LinkContext, source: ReactionSource): Promise<boolean> {
+/**
+ * True when the parent corrected or deleted the source of an entry, and has not restored the entry
+ * since. An unreadable, disputed or unsynced source is not withdrawn, nor is a deleted ladder step.
+ */
+async function isSourceWithdrawn(
+  context: DiaryContext,
+  { id, source }: LinkedReaction
+): Promise<boolean> {
   const record = await readStoredRecord(context, source.recordId);
-  return (
-    record !== null &&
-    record.updatedAt > source.updatedAt &&
-    (record.deleted || parseRecord(record) !== null)
+  const previousId = listPreviousIds(id).at(-1);
+  const tombstone = previousId ? await readStoredRecord(context, previousId) : null;
+  if (
+    !record ||
+    record.updatedAt <= source.updatedAt ||
+    record.updatedAt <= (tombstone?.updatedAt ?? '')
+  ) {
+    return false;
+  }
+  return record.deleted
+    ? source.recordType !== 'ladderStep'
+    : parseRecord(record) !== null && findConflicts(record).length === 0;
+}
+
+/** Returns the `reactions` to which the parent added anything, including a dose. */
+async function filterEditedEntries(
+  { recordRepository }: DiaryContext,
+  reactions: Reaction[]
+): Promise<Reaction[]> {
+  const doseCounts = await Promise.all(
+    reactions.map(({ id: reactionId, childId }) =>
+      recordRepository.countRecords({ recordType: 'doseLog', childId, fieldValues: { reactionId } })
+    )
+  );
+  return reactions.filter(
+    (reaction, index) => doseCounts[index] !== 0 || !isUneditedCopy(reaction)
   );
 }
 
-async function isRemovable(
-  { recordRepository }: LinkContext,
-  reaction: Reaction
-): Promise<boolean> {
-  const { id: reactionId, childId } = reaction;
-  const doseQuery = { recordType: 'doseLog', childId, fieldValues: { reactionId } } as const;
-  return isUneditedCopy(reaction) && (await recordRepository.countRecords(doseQuery)) === 0;
+function buildDeletions(reactions: Reaction[], keptReactions: Reaction[] = []): RecordChange[] {
+  return reactions
+    .filter(reaction => !keptReactions.includes(reaction))
+    .map(({ id }) => buildDelete(id));
 }
 
-/** Returns nothing when the entry was deleted after the reaction was last recorded. */
-async function buildDerivedEntry(
-  context: LinkContext,
-  { childId, source }: ChildSource,
-  generation = 0
+/**
+ * Inserts the entry of `source` under its first unused derived id. Unless `isForced`, it inserts
+ * nothing if the entry was deleted after the last edit of `source`.
+ */
+export async function buildDerivedEntry(
+  context: DiaryContext,
+  { childId, source }: SourceReaction,
+  { isForced = false } = {}
 ): Promise<RecordChange[]> {
-  const id = `reaction-${getSourceKey(source)}-${generation}`;
-  const storedRecord = await readStoredRecord(context, id);
-  if (storedRecord === null) {
-    const fields = { ...createBlankReaction(source.details.occurredAt), ...source.details, source };
-    return [buildInsert('reaction', { id, childId }, fields)];
+  for (let generation = 0; ; generation += 1) {
+    const id = `reaction-${getSourceKey(source)}-${generation}`;
+    const record = await readStoredRecord(context, id);
+    if (record === null) {
+      const fields = {
+        ...createBlankReaction(source.details.occurredAt),
+        ...source.details,
+        source,
+      };
+      return [buildInsert('reaction', { id, childId }, fields)];
+    }
+    const entry = parseRecord(record) as Reaction | null;
+    const isIdRetired = record.deleted
+      ? isForced || record.updatedAt < source.updatedAt
+      : entry !== null && entry.source?.recordId !== source.recordId;
+    if (!isIdRetired) {
+      return [];
+    }
   }
-  const isRecordedAgain =
-    storedRecord.deleted && storedRecord.updatedAt < (source.pausedAt ?? source.updatedAt);
-  return isRecordedAgain ? buildDerivedEntry(context, { childId, source }, generation + 1) : [];
 }
 
-type CopyTest = (reaction: Reaction, source: ReactionSource) => Promise<boolean> | boolean;
+/** Creates or corrects the entry of `link`, and deletes its unedited duplicates. */
+async function buildEntryChanges(context: DiaryContext, link: SourceLink): Promise<RecordChange[]> {
+  const { source, reactions } = link;
+  if (reactions.length === 0) {
+    return buildDerivedEntry(context, link);
+  }
+  const editedReactions = reactions.length > 1 ? await filterEditedEntries(context, reactions) : [];
+  const keptReactions = editedReactions.length > 0 ? editedReactions : reactions.slice(0, 1);
+  return [
+    ...keptReactions.flatMap(reaction => buildCorrections(reaction, source)),
+    ...buildDeletions(reactions, keptReactions),
+  ];
+}
 
-/** Links each of `items` to the entry that the parent wrote for it, or else to a new entry. */
-async function buildMissingLinks(
-  context: LinkContext,
-  items: ChildSource[],
-  excludedIds: Set<string>
-): Promise<RecordChange[]> {
-  const changes: RecordChange[] = [];
-  const remainingItems = new Set(items);
-  const isOldCopy: CopyTest = async (reaction, source) =>
-    isFormat1Copy(reaction, source) &&
-    (await readStoredRecord(context, reaction.id))?.source === undefined;
-
-  // Every source is tried with the stronger test before any is tried with the weaker one.
-  for (const isCopy of [isSameReaction, isOldCopy]) {
-    for (const item of remainingItems) {
-      const { occurredAt } = item.source.details;
-      const reactions = await context.recordRepository.listRecords({
-        recordType: 'reaction',
-        childId: item.childId,
-        minSortKey: addDays(occurredAt, -1).toISOString(),
-        maxSortKey: addDays(occurredAt, MAX_COPY_DELAY_DAYS).toISOString(),
-      });
-      for (const reaction of reactions.filter(({ id }) => !excludedIds.has(id))) {
-        if (await isCopy(reaction, item.source)) {
-          changes.push(buildLink(reaction, item.source));
-          excludedIds.add(reaction.id);
-          remainingItems.delete(item);
-          break;
-        }
+/**
+ * Returns the entry that the parent wrote for each of `links`, where there is one. It can be among
+ * `orphans`, when a source was deleted and entered again.
+ */
+async function findCopies(
+  context: DiaryContext,
+  links: SourceLink[],
+  orphans: Reaction[]
+): Promise<Map<SourceLink, Reaction>> {
+  const copies = new Map<SourceLink, Reaction>();
+  const usedIds = new Set<string>();
+  for (const { isFormat1Only, getRange, isCopy } of COPY_RULES) {
+    const openLinks = links.filter(
+      link => !copies.has(link) && link.reactions.every(isUneditedCopy)
+    );
+    const ranges = openLinks.map(({ childId, source }) => ({
+      childId,
+      ...getRange(source.details.occurredAt),
+    }));
+    const reactionLists = await context.database.runExclusive(connection =>
+      selectUnlinkedReactions(connection, ranges, { isFormat1Only })
+    );
+    for (const [index, link] of openLinks.entries()) {
+      const copy = [...reactionLists[index]!, ...(isFormat1Only ? [] : orphans)].find(
+        reaction =>
+          !usedIds.has(reaction.id) &&
+          reaction.childId === link.childId &&
+          // An entry without a food can be one that the parent separated from the linked entry.
+          (reaction.food !== '' || link.reactions.length === 0) &&
+          isCopy(reaction, link.source)
+      );
+      if (copy && (await filterEditedEntries(context, link.reactions)).length === 0) {
+        copies.set(link, copy);
+        usedIds.add(copy.id);
       }
     }
   }
-  for (const item of remainingItems) {
-    changes.push(...(await buildDerivedEntry(context, item)));
-  }
-  return changes;
+  return copies;
 }
 
 /**
  * Returns the changes after which each reaction in a trial, ladder or OIT plan has one diary entry.
  * It never deletes an entry to which the parent added anything, or whose whole trial was deleted.
  */
-export async function buildReactionLinks(context: LinkContext): Promise<RecordChange[]> {
-  const foodsByParentId = await readFoodsByParentId(context);
-  if (foodsByParentId.size === 0) {
-    return [];
-  }
-  const sourcesByKey = await readSourcesByKey(context, foodsByParentId);
-  const reactions = await context.database.runExclusive(selectLinkedReactions);
-  // Two phones can link different entries to one source. The edited one is kept.
-  reactions.sort((first, second) => Number(isUneditedCopy(first)) - Number(isUneditedCopy(second)));
+export async function buildReactionLinks(context: DiaryContext): Promise<RecordChange[]> {
+  const { links, orphans } = await readSourceLinks(context);
+  const withdrawals = await Promise.all(orphans.map(orphan => isSourceWithdrawn(context, orphan)));
+  const withdrawnOrphans = orphans.filter((_, index) => withdrawals[index]);
+  const editedOrphans = await filterEditedEntries(context, withdrawnOrphans);
+  const copies = await findCopies(context, links, editedOrphans);
 
-  const changes: RecordChange[] = [];
-  const unlinkedSources = new Map(sourcesByKey);
-  const excludedIds = new Set<string>();
-  for (const reaction of reactions) {
-    const { id, source } = reaction;
-    if (source === null || !foodsByParentId.has(source.parentId)) {
-      continue;
-    }
-    const key = getSourceKey(source);
-    const item = unlinkedSources.get(key);
-    if (item) {
-      changes.push(...buildCorrections(reaction, item.source));
-      unlinkedSources.delete(key);
-      excludedIds.add(id);
-    } else if (
-      (await isRemovable(context, reaction)) &&
-      (sourcesByKey.has(key) || (await isSourceWithdrawn(context, source)))
-    ) {
-      changes.push(buildDelete(id));
-      excludedIds.add(id);
+  const changes = buildDeletions(withdrawnOrphans, editedOrphans);
+  for (const link of links) {
+    const copy = copies.get(link);
+    if (copy) {
+      changes.push(buildLink(copy, link.source), ...buildDeletions(link.reactions));
+    } else {
+      changes.push(...(await buildEntryChanges(context, link)));
     }
   }
-  return [
-    ...changes,
-    ...(await buildMissingLinks(context, [...unlinkedSources.values()], excludedIds)),
-  ];
+  return changes;
+}
+
+/** Skips the insert of an entry that sync has delivered meanwhile, which would erase its edits. */
+export function applyLinkChanges(
+  context: WriteContext,
+  changes: RecordChange[]
+): Promise<WriteResult> {
+  return writeEach(changes, async change => {
+    const isStored =
+      change.kind === 'insert' &&
+      (await selectStoredRecord(context.connection, change.id!)) !== null;
+    return applyChanges(context, isStored ? [] : [change]);
+  });
 }

@@ -114,13 +114,24 @@ export const diary = {
   move: {
     label: 'Move to another child',
     title: 'Whose reaction was it?',
-    description:
-      'Its photos and doses move with it. Any device named on those doses counts as unused again, so check Medicines afterwards.',
+    description: 'Its photos and doses move with it.',
+    linkedDescription:
+      'Its photos and doses move with it. The trial or OIT dose stays with {{name}}, so correct the reaction there too.',
+    devices: {
+      title_one: 'Was {{name}}’s device used?',
+      title_other: 'Were {{name}}’s devices used?',
+      used: 'Yes, or not sure',
+      usedHint: 'It still needs replacing.',
+      unused: 'No, it’s unused',
+      unusedHint: 'It goes back on the plan.',
+    },
+    confirm: 'Move entry',
     done: 'Moved to {{name}}’s diary.',
   },
   link: {
     pending:
       'Saving adds this to the reaction diary, where you can add symptoms, photos and medication.',
+    add: 'Add to the reaction diary',
     open: 'Open in the reaction diary',
     openHint: 'Add symptoms, photos and medication there.',
     recordedOn: 'Reaction recorded on {{date}}',
@@ -135,6 +146,7 @@ export const diary = {
     ruledOut: 'You marked this as not the cause',
     reopen: 'Suspect {{name}} again',
     note: '{{name}} reacted to {{food}} on {{date}}',
+    uncertainNote: '{{name}} may have reacted to {{food}} on {{date}}',
     noteHint: 'This has {{names}}, which you haven’t ruled out.',
     loadFailed: 'Couldn’t check the reaction diary',
   },

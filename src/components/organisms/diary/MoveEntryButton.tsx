@@ -4,13 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { ChildDialog } from '@/components/organisms/children/ChildDialog';
+import { listUsedDevices } from '@/domain/medicines/doseTransfer';
+import { useReactionDoses } from '@/hooks/diary/useReactionDoses';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfiles } from '@/hooks/useFamily';
+import { useMedicines } from '@/hooks/useMedicines';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
+import { formatChildNames } from '@/presenters/formatters';
 import type { Child } from '@/schemas/child';
 import type { Reaction } from '@/schemas/reaction';
-import { moveReaction } from '@/store/diary/doseThunks';
+import { moveReaction } from '@/store/diary/entryThunks';
+
+import { UsedDevicesDialog } from './UsedDevicesDialog';
 
 export function MoveEntryButton({ reaction }: { reaction: Reaction }): ReactNode {
   const { t } = useTranslation();
@@ -18,13 +24,32 @@ export function MoveEntryButton({ reaction }: { reaction: Reaction }): ReactNode
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
   const [isChoosing, setIsChoosing] = useState(false);
-  const siblings = useChildProfiles().filter(({ child }) => child.id !== reaction.childId);
-  const moveAction = useAsyncAction('moveReaction', async ({ id: childId, name }: Child) => {
+  const [targetChild, setTargetChild] = useState<Child | null>(null);
+  const profiles = useChildProfiles();
+  const siblings = profiles.filter(({ child }) => child.id !== reaction.childId);
+  const ownerName = formatChildNames(profiles, [reaction.childId]);
+  // If either query has no data, nothing is asked and every device stays used.
+  const { data: doses = [] } = useReactionDoses(reaction.childId, reaction.id);
+  const { data: medicines = [] } = useMedicines({ childId: reaction.childId });
+  const devices = listUsedDevices(doses, medicines);
+  const moveAction = useAsyncAction(
+    'moveReaction',
+    async ({ id: childId, name }: Child, unusedDeviceIds: string[]) => {
+      setTargetChild(null);
+      await dispatch(moveReaction(reaction, { childId, unusedDeviceIds }));
+      navigation.dispatch(CommonActions.setParams({ childId }));
+      showSnackbar({ text: t('diary.move.done', { name }) });
+    }
+  );
+
+  function selectChild(child: Child): void {
     setIsChoosing(false);
-    await dispatch(moveReaction(reaction, childId));
-    navigation.dispatch(CommonActions.setParams({ childId }));
-    showSnackbar({ text: t('diary.move.done', { name }) });
-  });
+    if (devices.length > 0) {
+      setTargetChild(child);
+    } else {
+      moveAction.run(child, []);
+    }
+  }
 
   return (
     siblings.length > 0 && (
@@ -38,10 +63,22 @@ export function MoveEntryButton({ reaction }: { reaction: Reaction }): ReactNode
         {isChoosing && (
           <ChildDialog
             title={t('diary.move.title')}
-            description={t('diary.move.description')}
+            description={t(
+              reaction.source ? 'diary.move.linkedDescription' : 'diary.move.description',
+              { name: ownerName }
+            )}
             profiles={siblings}
-            onSelect={moveAction.run}
+            onSelect={selectChild}
             onDismiss={() => setIsChoosing(false)}
+          />
+        )}
+        {targetChild && (
+          <UsedDevicesDialog
+            ownerName={ownerName}
+            devices={devices}
+            medicines={medicines}
+            onConfirm={unusedDeviceIds => moveAction.run(targetChild, unusedDeviceIds)}
+            onDismiss={() => setTargetChild(null)}
           />
         )}
       </>

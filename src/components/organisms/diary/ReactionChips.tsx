@@ -5,6 +5,7 @@ import { WrapRow } from '@/components/atomic/Layout';
 import { StatusChip, type StatusChipProps } from '@/components/atomic/StatusChip';
 import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
 import { isReactionIncomplete } from '@/domain/diary/reaction';
+import { isReactionUncertain } from '@/domain/diary/reactionSources';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
 import { useNow } from '@/hooks/useNow';
 import { useRecordCount } from '@/hooks/useRecords';
@@ -32,6 +33,9 @@ export function ReactionChips({ reaction }: { reaction: Reaction }): ReactNode {
     <WrapRow gap='xs'>
       {severity && (
         <StatusChip {...SEVERITY_STYLES[severity]} label={t(`diary.severities.${severity}`)} />
+      )}
+      {isReactionUncertain(reaction) && (
+        <StatusChip tone='warning' icon='alert' label={t('trials.outcomes.unsure')} />
       )}
       {Boolean(adrenalineDoseCount) && (
         <StatusChip

@@ -33,8 +33,12 @@ export function TrialEntryFields({ childId, entryId, outcomes }: TrialEntryField
           description: t(`trials.outcomeHints.${value}`),
         }))}
       />
-      {(outcome === 'reaction' || outcome === 'unsure') && <ReactionHelpCard childId={childId} />}
-      {outcome === 'reaction' && <DiaryLink childId={childId} recordId={entryId} />}
+      {(outcome === 'reaction' || outcome === 'unsure') && (
+        <>
+          <ReactionHelpCard childId={childId} />
+          <DiaryLink childId={childId} recordId={entryId} />
+        </>
+      )}
       {outcome !== 'notOffered' && (
         <>
           <DateField control={control} name='date' label={t('trials.entries.date')} />

@@ -15,6 +15,7 @@ test.each([
 
 test.each([
   ['skinPrick', '3+'],
+  ['skinPrick', '7 5'],
   ['skinPrick', '0.7 cm'],
   ['specificIge', 'class 3'],
   ['specificIge', '7x5'],

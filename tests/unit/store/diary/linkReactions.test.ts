@@ -1,61 +1,28 @@
 import { readFileSync } from 'node:fs';
 
-import '@/translations/i18n';
-
 import { openDatabase } from '@/database/database';
-import { selectSourceRecords } from '@/database/diaryQueries';
+import { findReactionForDose, selectSourceRecords } from '@/database/diaryQueries';
 import { createRecordRepository } from '@/database/recordRepository';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { buildDelete, buildUpdate } from '@/domain/records/recordChanges';
-import { buildReactionLinks } from '@/store/diary/linkReactions';
+import { listSuspectedFoods } from '@/store/diary/diaryApi';
 
-import { buildChild } from '../../../../dev/fixtures/children';
+import {
+  buildEntry,
+  buildEntryUpdate,
+  createLinkedTrial,
+  EVENING,
+  LADDER,
+  linkReactions,
+  OIT,
+  PARENT,
+  TRIAL,
+} from './linkFixtures';
 import { buildReaction } from '../../../../dev/fixtures/diary';
 import { buildDoseLog } from '../../../../dev/fixtures/medicines';
-import { buildOitDose, buildOitPlan } from '../../../../dev/fixtures/oit';
-import { buildFoodTrial, buildLadderStep, buildTrialEntry } from '../../../../dev/fixtures/trials';
+import { buildFoodTrial } from '../../../../dev/fixtures/trials';
 import { openSqlJsConnection } from '../../../support/sqlJsConnection';
-import { createSyncedDevices, syncDevices } from '../../../support/syncDevice';
 import { createTestRepository } from '../../../support/testRepository';
-
-const PARENT = { id: 'parent', childId: 'ada' };
-const EVENING = new Date('2026-01-07T18:00').toISOString();
-const PAUSE = { reason: 'reaction', notes: 'Rash', pausedAt: EVENING, resumedAt: null };
-
-function buildEntry(id = 'entry', date = '2026-01-07') {
-  return { ...buildTrialEntry(PARENT, date, { outcome: 'reaction', notes: 'Hives' }), id };
-}
-
-const TRIAL = [buildChild('Ada'), buildFoodTrial(PARENT, 'Salmon'), buildEntry()];
-const LADDER = [
-  buildChild('Ada'),
-  buildFoodTrial(PARENT, 'Egg', { kind: 'ladder' }),
-  buildLadderStep(PARENT, 0, 'Pancake', { pauses: [PAUSE] }),
-];
-const OIT = [
-  buildChild('Ada'),
-  buildOitPlan(PARENT),
-  buildOitDose(PARENT, EVENING, { reaction: 'Itchy mouth' }),
-];
-
-/** Writes `changes`, links the reactions and returns the diary. */
-async function linkReactions({ database, repository }, changes = []) {
-  await repository.writeRecords(changes);
-  await repository.writeRecords(
-    await buildReactionLinks({ database, recordRepository: repository })
-  );
-  return repository.listRecords({ recordType: 'reaction' });
-}
-
-async function createLinkedTrial() {
-  const phone = await createTestRepository();
-  const [reaction] = await linkReactions(phone, TRIAL);
-  return { phone, reaction };
-}
-
-function buildEntryUpdate(fields) {
-  return { kind: 'update', id: 'entry', fields };
-}
 
 test.each([
   ['trial entry', TRIAL, { food: 'Salmon', amountEaten: '1 teaspoon', notes: 'Hives' }],
@@ -120,10 +87,98 @@ test('two reactions on one day have two entries', async () => {
   ).toHaveLength(2);
 });
 
-test('a ladder try and the pause that follows it share one entry', async () => {
-  expect(await linkReactions(await createTestRepository(), [...LADDER, buildEntry()])).toHaveLength(
-    1
-  );
+test.each([
+  ['2026-01-07', ['Hives\nRash']],
+  ['2026-01-06', ['Hives\nRash']],
+  ['2026-01-03', ['Hives', 'Rash']],
+])('a ladder try on %s and a pause on 7 January give the entries %j', async (date, expected) => {
+  const phone = await createTestRepository();
+  await linkReactions(phone, LADDER);
+
+  const reactions = await linkReactions(phone, [buildEntry('entry', date)]);
+
+  expect(reactions.map(reaction => reaction.notes)).toEqual(expected);
+});
+
+test('an entry that the parent writes later replaces the unedited one', async () => {
+  const { phone } = await createLinkedTrial();
+
+  const reactions = await linkReactions(phone, [
+    buildReaction('ada', { id: 'copy', food: 'Salmon', occurredAt: EVENING }),
+  ]);
+
+  expect(reactions).toMatchObject([{ id: 'copy', notes: 'Hives', source: { recordId: 'entry' } }]);
+});
+
+test('an accidental exposure hours before an OIT dose stays separate', async () => {
+  const occurredAt = new Date('2026-01-07T09:00').toISOString();
+  const accident = buildReaction('ada', { food: 'Peanut cookie', occurredAt });
+
+  expect(await linkReactions(await createTestRepository(), [...OIT, accident])).toHaveLength(2);
+});
+
+test.each(['Oat milk', 'Milk-free cake'])(
+  'an entry for "%s" is no copy of a milk trial',
+  async food => {
+    const changes = [
+      ...TRIAL,
+      buildFoodTrial(PARENT, 'Milk'),
+      buildReaction('ada', { food, occurredAt: EVENING }),
+    ];
+
+    expect(await linkReactions(await createTestRepository(), changes)).toHaveLength(2);
+  }
+);
+
+test('correcting the food of a trial corrects its entry', async () => {
+  const { phone } = await createLinkedTrial();
+
+  expect(await linkReactions(phone, [buildFoodTrial(PARENT, 'Prawns')])).toMatchObject([
+    { food: 'Prawns' },
+  ]);
+});
+
+test.each([
+  ['unsure', null, true],
+  ['unsure', 'mild', false],
+  ['reaction', null, false],
+])(
+  'the outcome %s with the severity %s gives a suspect with isUncertain=%s',
+  async (outcome, severity, isUncertain) => {
+    const { phone, reaction } = await createLinkedTrial();
+    await linkReactions(phone, [
+      buildEntryUpdate({ outcome }),
+      buildUpdate(reaction, { severity }),
+    ]);
+
+    const suspects = await listSuspectedFoods({ ...phone, recordRepository: phone.repository }, [
+      'ada',
+    ]);
+
+    expect(suspects).toMatchObject([{ reaction: { isUncertain } }]);
+  }
+);
+
+test('a dose joins the reaction of a morning taste that is recorded in the evening', async () => {
+  const phone = await createTestRepository(TRIAL);
+  const createdAt = new Date('2026-01-07T08:00').toISOString();
+  await phone.writeStoredRecord({
+    ...(await phone.readStoredRecord('entry')),
+    createdAt,
+    updatedAt: EVENING,
+  });
+  await linkReactions(phone);
+
+  expect(
+    await findReactionForDose(phone.repository, { childId: 'ada', givenAt: EVENING })
+  ).toMatchObject({ food: 'Salmon' });
+});
+
+test('deleting a ladder step keeps its reaction in the diary', async () => {
+  const phone = await createTestRepository();
+  await linkReactions(phone, LADDER);
+
+  expect(await linkReactions(phone, [buildDelete('step')])).toHaveLength(1);
 });
 
 test('a correction reaches only the fields that the parent has not edited', async () => {
@@ -176,31 +231,6 @@ test('a reaction that is withdrawn and recorded again has an entry', async () =>
   phone.device.setState({ clockOffsetMs: 60_000 });
 
   expect(await linkReactions(phone, [buildEntryUpdate({ outcome: 'reaction' })])).toHaveLength(1);
-});
-
-test('two phones that upgrade separately converge on one entry, with its edits', async () => {
-  const { phone, tablet } = await createSyncedDevices(TRIAL);
-  const [reaction] = await linkReactions(phone);
-  await linkReactions(phone, [
-    buildUpdate(reaction, { notes: 'Hives on both arms', severity: 'mild' }),
-  ]);
-  await linkReactions(tablet);
-
-  await syncDevices(phone, tablet);
-
-  for (const device of [phone, tablet]) {
-    const reactions = await linkReactions(device);
-    expect(reactions).toMatchObject([{ notes: 'Hives on both arms', severity: 'mild' }]);
-    expect(reactions[0].conflicts ?? []).toEqual([]);
-  }
-});
-
-test('an entry that arrives before the edit of its source is kept', async () => {
-  const { phone } = await createLinkedTrial();
-  const entry = await phone.readStoredRecord('entry');
-  await phone.writeStoredRecord({ ...entry, outcome: 'noReaction', updatedAt: EVENING });
-
-  expect(await linkReactions(phone)).toHaveLength(1);
 });
 
 test('each reaction in a format 1 database gets one entry under a derived id', async () => {
