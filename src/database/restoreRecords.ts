@@ -10,7 +10,8 @@ import { getRecordRules } from '@/schemas/records';
 import type { SqlConnection } from '@/services/core';
 
 import { removeDeletedRecords, selectDeletedRecords } from './deletedRecords';
-import { buildUnreadFileCondition } from './deletionCascade';
+import { buildUnreadFileCondition, repeatCascades } from './deletionCascade';
+import { startRetention } from './recentlyDeleted';
 import { relocateRecords, updateReferencesTo, type IdMap } from './relocateRecords';
 import { transferSharedRecords } from './sharedRecords';
 import { selectSuccessors } from './successorIds';
@@ -18,11 +19,14 @@ import { markUnrestoredAllergies } from './unrestoredAllergies';
 import {
   EMPTY_WRITE_RESULT,
   mergeWriteResults,
+  writeInSteps,
+  type Write,
   type WriteContext,
   type WriteResult,
 } from './writeContext';
 
-const PAGE_SIZE = 250;
+/** Bounds the time for which one transaction blocks the queries of open screens. */
+export const RESTORATION_PAGE_SIZE = 100;
 
 interface DeletedRow extends OwnedRecord {
   groupId: string;
@@ -60,23 +64,68 @@ export async function planRestoration(
   return new Map(records.map(record => [record.id, getRestoredId(record)]));
 }
 
-async function restoreRows(context: WriteContext, rows: DeletedRow[]): Promise<WriteResult> {
-  const { connection } = context;
-  const idMap = await planRestoration(connection, rows);
-  const results: WriteResult[] = [
-    { recordTypes: rows.map(row => row.recordType), removedPhotoNames: [] },
-  ];
-  for (let offset = 0; offset < rows.length; offset += PAGE_SIZE) {
-    const ids = rows.slice(offset, offset + PAGE_SIZE).map(row => row.id);
-    const records = await selectDeletedRecords(connection, ids);
-    await removeDeletedRecords(connection, ids);
-    results.push(await relocateRecords(context, records, idMap));
+/** The first page has every root, so that no child is shown without the allergies or the plan. */
+function splitIntoPages(rows: DeletedRow[]): DeletedRow[][] {
+  const isHighPriority = ({ id, groupId, recordType }: DeletedRow): boolean =>
+    id === groupId || getRecordRules(recordType).transferPriority !== 'normal';
+  const pages = [rows.filter(isHighPriority)];
+  for (const row of rows.filter(candidate => !isHighPriority(candidate))) {
+    if (pages.at(-1)!.length >= RESTORATION_PAGE_SIZE) {
+      pages.push([]);
+    }
+    pages.at(-1)!.push(row);
   }
-  // The references to any other row are in records of the same group.
-  const referencedIds = rows
-    .filter(({ id, groupId, isUnseen }) => (id === groupId || isUnseen) && idMap.get(id) !== id)
-    .map(row => row.id);
-  return mergeWriteResults([...results, await updateReferencesTo(context, referencedIds)]);
+  return pages;
+}
+
+async function restorePage(
+  context: WriteContext,
+  page: DeletedRow[],
+  idMap: IdMap
+): Promise<WriteResult> {
+  const ids = page.map(row => row.id);
+  const records = await selectDeletedRecords(context.connection, ids);
+  await removeDeletedRecords(context.connection, ids);
+  return mergeWriteResults([
+    { recordTypes: page.map(row => row.recordType), removedPhotoNames: [] },
+    await relocateRecords(context, records, idMap),
+  ]);
+}
+
+/** Restores `rows` one page at a time. `finalWrite` runs in the transaction of the last page. */
+async function restoreRows(
+  initialContext: WriteContext,
+  rows: DeletedRow[],
+  finalWrite?: Write
+): Promise<WriteResult> {
+  if (rows.length === 0) {
+    return EMPTY_WRITE_RESULT;
+  }
+  const idMap = await planRestoration(initialContext.connection, rows);
+  const pages = splitIntoPages(rows);
+
+  async function writePage(context: WriteContext, pageIndex: number): Promise<WriteResult> {
+    const page = pages[pageIndex]!;
+    const isLastPage = pageIndex === pages.length - 1;
+    const ownerIds = page.flatMap(listOwnerIds).flatMap(id => idMap.get(id) ?? []);
+    // The references to any other row are in records of the same group.
+    const referencedIds = (isLastPage ? rows : page)
+      .filter(({ id, groupId, isUnseen }) => id === groupId || (isLastPage && isUnseen))
+      .map(row => row.id)
+      .filter(id => idMap.get(id) !== id);
+    return mergeWriteResults([
+      await restorePage(context, page, idMap),
+      // An owner can have been deleted again since the previous transaction.
+      pageIndex > 0 ? await repeatCascades(context, ownerIds) : EMPTY_WRITE_RESULT,
+      await updateReferencesTo(context, referencedIds),
+      isLastPage && finalWrite ? await finalWrite(context) : EMPTY_WRITE_RESULT,
+    ]);
+  }
+
+  return writeInSteps(
+    initialContext,
+    pages.map((_page, pageIndex) => context => writePage(context, pageIndex))
+  );
 }
 
 /**
@@ -119,15 +168,27 @@ export async function restoreDeletedItem(context: WriteContext, id: string): Pro
     `${SELECT_DELETED_ROWS} WHERE group_id = ?`,
     [id]
   );
-  const result = await restoreRows(context, rows);
+  const ids = rows.map(row => row.id);
+  const result = await restoreRows(context, rows, finalContext =>
+    followRestorations(finalContext, ids)
+  );
   await markUnrestoredAllergies(context.connection, rows);
-  return mergeWriteResults([
-    result,
-    await followRestorations(
-      context,
-      rows.map(row => row.id)
-    ),
-  ]);
+  // Otherwise Home would report the records of the deferred pages as deleted.
+  await startRetention(context.connection, [id], context.clock.getNow());
+  return result;
+}
+
+/** Finishes the restorations that were interrupted between two pages. */
+export async function resumeRestorations(context: WriteContext): Promise<WriteResult> {
+  const groups = await context.connection.selectRows<{ id: string }>(
+    `SELECT id FROM (SELECT DISTINCT group_id AS id FROM deleted_records) AS item
+     WHERE NOT EXISTS (SELECT 1 FROM deleted_records WHERE id = item.id)`,
+    []
+  );
+  return followRestorations(
+    context,
+    groups.map(group => group.id)
+  );
 }
 
 /** Restores `records` of a backup under their ids in `idMap`, which `planRestoration` returns. */

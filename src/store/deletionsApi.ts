@@ -5,7 +5,7 @@ import {
   selectDeletedItems,
   startRetention,
 } from '@/database/recentlyDeleted';
-import { restoreDeletedItem } from '@/database/restoreRecords';
+import { restoreDeletedItem, resumeRestorations } from '@/database/restoreRecords';
 import type { DeletedItem, DeletionPreview } from '@/domain/sync/deletedItem';
 import { RECORD_TYPES } from '@/schemas/records';
 
@@ -45,6 +45,8 @@ export function eraseDeletion(id: string): AppThunk {
 
 export function eraseExpiredDeletions(): AppThunk {
   return async dispatch => {
+    // The remaining records of an interrupted restoration must not expire.
+    await dispatch(runLocalWrite(resumeRestorations));
     await dispatch(
       runLocalWrite(({ connection, clock }) => eraseExpiredItems(connection, clock.getNow()))
     );

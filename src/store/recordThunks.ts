@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import type { WriteContext, WriteResult } from '@/database/writeContext';
+import { runWriteTransactions, type Write, type WriteResult } from '@/database/writeContext';
 import type { RecordChange } from '@/domain/records/recordChanges';
 
 import { recordsChanged, type ChangeOrigin } from './events';
@@ -50,10 +50,8 @@ export function commitStagedDeletions(): AppThunk {
   };
 }
 
-/** Runs `write` in one transaction, for a write that is not a list of record changes. */
-export function runLocalWrite(write: (context: WriteContext) => Promise<WriteResult>): AppThunk {
-  return async (dispatch, _getState, { database, services }) => {
-    const result = await database.runTransaction(connection => write({ ...services, connection }));
-    await dispatch(publishWriteResult(result, 'local'));
-  };
+/** Runs a `write` that is not a list of record changes. */
+export function runLocalWrite(write: Write): AppThunk {
+  return (dispatch, _getState, context) =>
+    runWriteTransactions(context, write, result => dispatch(publishWriteResult(result, 'local')));
 }

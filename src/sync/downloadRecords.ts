@@ -1,10 +1,11 @@
 import { upsertIndexedFiles, type IndexedFile } from '@/database/cloudFileIndex';
 import { deferFiles } from '@/database/deferredTransfers';
 import { pruneImportedChildren, restoreImportedChildren } from '@/database/importedChildren';
-import { mergeWriteResults, type WriteResult } from '@/database/writeContext';
+import { mergeWriteResults, runWriteTransactions, type Write } from '@/database/writeContext';
 import { isIncompatibleRecord } from '@/domain/records/parseRecord';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
+import type { MergePublisher } from './mergePublisher';
 import { mergeRecords } from './mergeRecords';
 import { decodeJson, getRecordFileName, parseExternalRecord } from './recordFiles';
 import { transferItems, type SyncRun } from './syncRun';
@@ -24,7 +25,11 @@ function parseDownload(file: IndexedFile, bytes: Uint8Array): Download {
 }
 
 /** Reads and merges `files`. A file that is not available stays unread until the next run. */
-export async function downloadRecords(run: SyncRun, files: IndexedFile[]): Promise<WriteResult> {
+export async function downloadRecords(
+  run: SyncRun,
+  files: IndexedFile[],
+  publisher: MergePublisher
+): Promise<void> {
   const downloads = await transferItems(run, files, async file => {
     const bytes = await run.cloudStore.readFile(file);
     return bytes && parseDownload(file, bytes);
@@ -35,14 +40,15 @@ export async function downloadRecords(run: SyncRun, files: IndexedFile[]): Promi
     .map(file => file.id)
     .filter(id => !readFiles.some(file => file.id === id));
 
-  return run.database.runTransaction(async connection => {
+  const mergeDownloads: Write = async context => {
+    const { connection } = context;
     await upsertIndexedFiles(connection, readFiles);
     await deferFiles(connection, unreadFileIds);
     await pruneImportedChildren(connection);
-    const context = { ...run.services, connection };
     return mergeWriteResults([
       await mergeRecords(context, records),
       await restoreImportedChildren(context),
     ]);
-  });
+  };
+  await runWriteTransactions(run, mergeDownloads, publisher.addResult);
 }

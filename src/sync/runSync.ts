@@ -47,7 +47,7 @@ async function transferBatch(run: SyncRun, publisher: MergePublisher): Promise<n
     selectUnreadFiles(connection, BATCH_SIZE)
   );
   if (files.length > 0) {
-    await publisher.addResult(await downloadRecords(run, files));
+    await downloadRecords(run, files, publisher);
     return files.length;
   }
 

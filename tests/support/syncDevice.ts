@@ -6,7 +6,7 @@ import { resolveConflict, selectDisputedRecords } from '@/database/conflicts';
 import { selectDeletedItems } from '@/database/recentlyDeleted';
 import { selectStoredRecordsAfter } from '@/database/recordRows';
 import { restoreDeletedItem } from '@/database/restoreRecords';
-import type { WriteContext, WriteResult } from '@/database/writeContext';
+import { runWriteTransactions, type Write, type WriteResult } from '@/database/writeContext';
 import type { RecordChange } from '@/domain/records/recordChanges';
 import { mergeBackup } from '@/sync/backup/mergeBackup';
 import { previewImport } from '@/sync/backup/previewImport';
@@ -47,10 +47,7 @@ export async function createSyncDevice(
     onProgress: () => undefined,
   };
   const listDisputes = () => database.runExclusive(selectDisputedRecords);
-  const runWrite = (write: (writeContext: WriteContext) => Promise<WriteResult>) =>
-    database
-      .runTransaction(connection => write({ ...services, connection }))
-      .then(deleteRemovedPhotos);
+  const runWrite = (write: Write) => runWriteTransactions(context, write, deleteRemovedPhotos);
   const writeRecords = (...recordChanges: RecordChange[]) =>
     repository.writeRecords(recordChanges).then(deleteRemovedPhotos);
   const updateRecord = (id: string, fields: object) => writeRecords({ kind: 'update', id, fields });

@@ -2,7 +2,13 @@ import { insertImportedChildren } from '@/database/importedChildren';
 import { startRetention } from '@/database/recentlyDeleted';
 import { planRestoration, restoreDeletedItem, restoreRecords } from '@/database/restoreRecords';
 import { updateSyncState } from '@/database/syncState';
-import { mergeWriteResults, type WriteContext, type WriteResult } from '@/database/writeContext';
+import {
+  mergeWriteResults,
+  runWriteTransactions,
+  type Write,
+  type WriteContext,
+  type WriteResult,
+} from '@/database/writeContext';
 import { getNextDerivedId, toOwnedRecord, type OwnedRecord } from '@/domain/records/derivedIds';
 import type { ImportPreview, OneSidedDeletion } from '@/domain/sync/importPreview';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
@@ -74,12 +80,10 @@ async function importRecords(
   { backup, preview }: PreviewedBackup,
   keptIds: ReadonlySet<string>
 ): Promise<OwnedRecord[]> {
-  const { database, services } = context;
+  const { database } = context;
   const publisher = createMergePublisher(context);
-  const runWrite = (write: (writeContext: WriteContext) => Promise<WriteResult>): Promise<void> =>
-    database
-      .runTransaction(connection => write({ ...services, connection }))
-      .then(publisher.addResult);
+  const runWrite = (write: Write): Promise<void> =>
+    runWriteTransactions(context, write, publisher.addResult);
 
   const isKept = ({ record }: OneSidedDeletion): boolean => keptIds.has(record.id);
   const skippedDeletions = preview.deletedOnDevice.filter(deletion => !isKept(deletion));
