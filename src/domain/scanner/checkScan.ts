@@ -41,10 +41,15 @@ function mergeWarnings(labels: CheckedLabel[]): ScanWarning[] {
       warnings.map(warning => ({ ...warning, source, age, kind: getWarningKind(warning) }))
     )
     .sort((first, second) => compareWarningKinds(first.kind, second.kind));
-  const allergenIds = allWarnings.map(({ allergen }) => getAllergenId(allergen));
-  return allWarnings.filter(
-    ({ allergen }, index) => allergenIds.indexOf(getAllergenId(allergen)) === index
-  );
+  const warningsByAllergenId = new Map<string, ScanWarning>();
+  for (const warning of allWarnings) {
+    const allergenId = getAllergenId(warning.allergen);
+    const first = warningsByAllergenId.get(allergenId) ?? warning;
+    const isOnBothVersions =
+      first.age === 'newer' && warning.age !== 'newer' && first.kind === warning.kind;
+    warningsByAllergenId.set(allergenId, isOnBothVersions ? { ...first, age: 'current' } : first);
+  }
+  return [...warningsByAllergenId.values()];
 }
 
 function getVerdict(

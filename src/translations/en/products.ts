@@ -11,6 +11,7 @@ export const products = {
   search: 'Search foods',
   searchCount_one: 'Search 1 food',
   searchCount_other: 'Search {{count}} foods',
+  allChildren: 'All',
   noMatchFilter: 'None listed',
   sections: { changed: 'Changed', all: 'All foods', matching: 'Matching foods' },
   changed: 'Label changed · seen {{day}}',

@@ -207,7 +207,7 @@ describe('the list', () => {
   });
 
   test.each([
-    ['Everyone', ['Oat drink']],
+    ['All', ['Oat drink']],
     ['Ada', ['Oat drink', 'Houmous']],
     ['Theo', ['Sea salt crisps', 'Oat drink']],
   ])(

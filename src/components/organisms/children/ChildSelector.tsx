@@ -21,6 +21,7 @@ interface ChildSelectorProps {
   onSelectChild: (childId: string) => void;
   /** Adds an "Everyone" chip, which is selected while `selectedChildId` is undefined. */
   onSelectEveryone?: () => void;
+  everyoneLabel?: string;
 }
 
 /** One scrolling row with a chip for each child. It keeps the selected chip in view. */
@@ -28,6 +29,7 @@ export function ChildSelector({
   selectedChildId,
   onSelectChild,
   onSelectEveryone,
+  everyoneLabel,
 }: ChildSelectorProps): ReactNode {
   const { t } = useTranslation();
   const profiles = useChildProfiles();
@@ -54,7 +56,7 @@ export function ChildSelector({
         {onSelectEveryone && (
           <ChoiceChip
             role='radio'
-            label={t('children.everyone')}
+            label={everyoneLabel ?? t('children.everyone')}
             isSelected={selectedChildId === undefined}
             onPress={onSelectEveryone}
           />

@@ -35,6 +35,7 @@ export function ProductFilters({
           <ChildSelector
             selectedChildId={childId}
             onSelectChild={onChildChange}
+            everyoneLabel={t('products.allChildren')}
             onSelectEveryone={() => onChildChange(null)}
           />
         </View>

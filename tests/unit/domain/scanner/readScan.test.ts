@@ -49,6 +49,12 @@ describe('an older scan', () => {
     expect(findSupersession(scan, [newerScan])?.seenAt).toBe(newerScan.scannedAt);
   });
 
+  test('does not attribute a warning that it already had to the newer label', () => {
+    const reading = readScan(createListedScan(1, MILK_TEXT), [createListedScan(2, 'Oats, milk.')]);
+
+    expect(checkScan(reading, MILK_PROFILE).warnings).toMatchObject([{ age: 'current' }]);
+  });
+
   test('is not superseded by the same label in other letter case', () => {
     const newerScan = createListedScan(2, PLAIN_TEXT.toUpperCase());
 
