@@ -2,12 +2,14 @@ import { getAllergyKind } from '@/schemas/allergy';
 import type { AllergyFields, AllergyFormValues } from '@/schemas/forms/allergyForm';
 
 import { ALLERGEN_OPTIONS, isOptionSelected } from './allergenSelection';
+import { listValidForms } from './toleratedForms';
 
 export function toAllergyFormValues({
   allergenKey,
   customName = null,
   type = 'allergy',
   subtype = null,
+  toleratedForms = [],
   ...fields
 }: Partial<AllergyFields> = {}): AllergyFormValues {
   const allergens = allergenKey ? [{ allergenKey, customName }] : [];
@@ -18,7 +20,7 @@ export function toAllergyFormValues({
     kind: getAllergyKind({ type, subtype }),
     severity: fields.severity ?? null,
     confirmed: fields.confirmed ?? null,
-    toleratedForms: fields.toleratedForms ?? [],
+    toleratedForms: allergens.flatMap(allergen => listValidForms({ ...allergen, toleratedForms })),
     outgrownDate: fields.outgrownDate ?? null,
     notes: fields.notes ?? '',
   };

@@ -8,7 +8,7 @@ import {
 } from '@/schemas/allergy';
 
 import { findAllergyConflicts, groupDuplicateAllergies } from './duplicateAllergies';
-import { getToleratedFormId } from './toleratedForms';
+import { getToleratedFormId, listValidForms } from './toleratedForms';
 import { getFieldValues, getRecordVariants } from '../records/fieldValues';
 
 const KINDS_BY_URGENCY: AllergyKind[] = ['immediate', 'fpies', 'delayed', 'coeliac', 'intolerance'];
@@ -16,9 +16,8 @@ const KINDS_BY_URGENCY: AllergyKind[] = ['immediate', 'fpies', 'delayed', 'coeli
 /** Returns one allergy for each live food. A form was allowed for only one of them, so none has it. */
 function listFoodVariants(allergy: Allergy): Allergy[] {
   const variants = getRecordVariants(allergy, ['allergenKey', 'customName']);
-  return variants.length > 1
-    ? variants.map(variant => ({ ...variant, toleratedForms: [] }))
-    : variants;
+  const toleratedForms = variants.length > 1 ? [] : listValidForms(allergy);
+  return variants.map(variant => ({ ...variant, toleratedForms }));
 }
 
 function intersectForms([forms = [], ...otherLists]: ToleratedForm[][]): ToleratedForm[] {

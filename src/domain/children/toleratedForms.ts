@@ -13,20 +13,20 @@ export function getToleratedFormId({
   return formKey === 'custom' ? `custom:${customName.toLowerCase()}` : formKey;
 }
 
-/** Returns the forms that every one of the child's entries for `allergen` lists. */
 export function findToleratedForms(
   { allergies }: Pick<ChildProfile, 'allergies'>,
   allergen: Allergen
 ): ToleratedForm[] {
-  const [forms = [], ...otherLists] = allergies
-    .filter(allergy => getAllergenId(allergy) === getAllergenId(allergen))
-    .map(allergy => allergy.toleratedForms);
-  // A format 1 release can change the food and leave its forms.
-  const validKeys = [...getSuggestedFormKeys(allergen), 'custom'];
-  return forms.filter(
-    form =>
-      validKeys.includes(form.formKey) &&
-      otherLists.every(list => list.map(getToleratedFormId).includes(getToleratedFormId(form)))
+  const allergy = allergies.find(item => getAllergenId(item) === getAllergenId(allergen));
+  return allergy?.toleratedForms ?? [];
+}
+
+/** Omits the forms that a format 1 release leaves when it changes the food of `allergy`. */
+export function listValidForms(
+  allergy: Allergen & { toleratedForms: ToleratedForm[] }
+): ToleratedForm[] {
+  return allergy.toleratedForms.filter(
+    ({ formKey }) => formKey === 'custom' || getSuggestedFormKeys(allergy).includes(formKey)
   );
 }
 

@@ -5,5 +5,6 @@ import { diaryApi } from '@/store/diary/diaryApi';
 /** Pass `data` unchanged to the `findSuspectsIn…` functions, which index it by its identity. */
 export function useSuspectedFoods(childIds: string[]): QueryResult<SuspectedFood[]> {
   const { currentData, isError, refetch } = diaryApi.useListSuspectedFoodsQuery(childIds);
-  return { data: currentData, isError, refetch };
+  // After a failed refetch, `currentData` lacks the entry that caused the refetch.
+  return { data: isError ? undefined : currentData, isError, refetch };
 }

@@ -1,3 +1,4 @@
+import { toCautiousAllergies } from '@/domain/children/cautiousAllergies';
 import { findToleratedForms } from '@/domain/children/toleratedForms';
 
 import { BAKED_FORM, buildAllergy } from '../../../../dev/fixtures/children';
@@ -13,9 +14,7 @@ test.each([
   ['peanut', []],
   ['egg and peanut', []],
 ])('a baked form stored on "%s" is read as %j', (name, expected) => {
-  const allergy = createAllergy(name);
-
-  expect(findToleratedForms({ allergies: [allergy] }, allergy)).toEqual(expected);
+  expect(toCautiousAllergies([createAllergy(name)])[0].toleratedForms).toEqual(expected);
 });
 
 test('a form does not apply to the child’s other allergies', () => {
