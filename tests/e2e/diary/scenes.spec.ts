@@ -1,5 +1,7 @@
 import { BAKED_FORM, buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
+import { buildDoseLog, buildMedicine } from '../../../dev/fixtures/medicines';
+import { buildFoodTrial, buildTrialEntry } from '../../../dev/fixtures/trials';
 import { openScanner } from '../scanner/scannerActions';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
@@ -15,6 +17,8 @@ const SOYA_REACTION = {
     buildReaction('ada', { food: 'soya yogurt' }),
   ],
 };
+
+const TRIAL = { id: 'trial', childId: 'ada' };
 
 const SOYA_NOTE = 'Ada reacted to soya yogurt on 14 Mar 2020';
 
@@ -85,6 +89,40 @@ defineScenes('diary', [
     expectedText: 'Which reaction was it for?',
   },
   {
+    name: 'move-entry-device',
+    dataSet: {
+      changes: [
+        buildChild('Ada'),
+        buildChild('Theo'),
+        buildReaction('ada', { id: 'entry', food: 'Cake' }),
+        buildMedicine('ada', { id: 'pen', location: 'Nursery bag' }),
+        buildDoseLog('ada', new Date('2020-03-14T12:40Z'), {
+          reactionId: 'entry',
+          medicineId: 'pen',
+          drug: 'Auto-injector',
+          amount: '0.15 mg',
+          isAdrenaline: true,
+          deviceIndex: 0,
+        }),
+      ],
+    },
+    navigate: pressInDiary(/^Cake/, 'Move to another child', 'Theo'),
+    expectedText: 'Was Ada’s device used?',
+    isFilled: true,
+  },
+  {
+    name: 'possible-reaction',
+    dataSet: {
+      changes: [
+        buildChild('Ada'),
+        buildFoodTrial(TRIAL, 'Zorblat and yogurt'),
+        buildTrialEntry(TRIAL, '2020-03-14', { outcome: 'unsure', notes: 'Red cheeks' }),
+      ],
+    },
+    navigate: pressInDiary(/^Zorblat/),
+    expectedText: 'Could it be zorblat?',
+  },
+  {
     name: 'backdated-dose',
     navigate: async app => {
       await pressInDiary(
@@ -133,6 +171,16 @@ defineScenes('diary', [
       await openScanner(app, 'Check the pack');
       await app.fillField('Ingredients', 'Rice flour, soya flour, sugar, egg, salt.');
       await app.pressButton('Check the ingredients');
+    },
+    expectedText: SOYA_NOTE,
+  },
+  {
+    name: 'note-on-trial',
+    dataSet: SOYA_REACTION,
+    navigate: async app => {
+      await app.pressButton(/^Food trials/);
+      await app.pressButton('Add a first taste');
+      await app.fillField('Food', 'Tofu');
     },
     expectedText: SOYA_NOTE,
   },

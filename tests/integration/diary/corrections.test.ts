@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { openDiary } from './diaryActions';
 import { buildReaction } from '../../../dev/fixtures/diary';
-import { buildDoseLog } from '../../../dev/fixtures/medicines';
-import { readRecords } from '../../support/renderApp';
-import { pickDate, pressButton } from '../../support/userActions';
+import { buildDoseLog, buildMedicine } from '../../../dev/fixtures/medicines';
+import { buildFoodTrial, buildTrialEntry } from '../../../dev/fixtures/trials';
+import { readRecords, waitForAsync, waitForIdleDatabase } from '../../support/renderApp';
+import { pickDate, pressButton, selectRadio } from '../../support/userActions';
 
 const DOSE_TIME = new Date('2020-03-14T12:40Z');
 const ENTRY = buildReaction('ada', { id: 'entry', food: 'Cake' });
@@ -44,6 +45,58 @@ test('an entry moves to another child with its dose', async () => {
   ]);
 });
 
+test.each([
+  ['keeps its device used by default', [], 1],
+  ['returns a device that was not used to stock', [/^No, it’s unused/], 0],
+])('moving an entry %s', async (_name, radioNames, expectedBannerCount) => {
+  await openDiary([
+    ENTRY,
+    buildMedicine('ada', { id: 'pen' }),
+    buildDoseLog('ada', DOSE_TIME, {
+      reactionId: 'entry',
+      medicineId: 'pen',
+      isAdrenaline: true,
+      deviceIndex: 0,
+    }),
+  ]);
+  await pressButton(/^Cake/);
+  await screen.findByRole('button', { name: 'Move this dose' });
+  await pressButton('Move to another child');
+  await pressButton('Theo');
+
+  for (const name of radioNames) {
+    await selectRadio(name);
+  }
+  await pressButton('Move entry');
+
+  await screen.findByText('Moved to Theo’s diary.');
+  await pressButton('Back');
+  await pressButton('Back');
+  await waitForIdleDatabase();
+  expect(screen.queryAllByRole('button', { name: /auto-injector.*used/i })).toHaveLength(
+    expectedBannerCount
+  );
+});
+
+test('an entry from a trial moves, and the trial keeps an entry until it is corrected', async () => {
+  const trial = { id: 'trial', childId: 'ada' };
+  const services = await openDiary([
+    buildFoodTrial(trial, 'Salmon'),
+    buildTrialEntry(trial, '2020-01-07', { outcome: 'reaction' }),
+  ]);
+  await pressButton(/^Salmon/);
+
+  await pressButton('Move to another child');
+  await pressButton('Theo');
+
+  await waitForAsync(async () =>
+    expect(await readRecords(services, 'reaction')).toMatchObject([
+      { childId: 'theo', source: null },
+      { childId: 'ada', source: { parentId: 'trial' } },
+    ])
+  );
+});
+
 test('moving the only dose of a blank entry removes that entry', async () => {
   const services = await openDiary([ENTRY, ...BLANK_ENTRY_WITH_DOSE]);
   await pressButton(/^Food not recorded/);
@@ -68,8 +121,11 @@ test('a dose that joined the wrong entry becomes a separate reaction', async () 
   expect(await readRecords(services, 'doseLog')).toMatchObject([{ reactionId: newEntry.id }]);
 });
 
-test('a dose that was logged before its entry can be added to it', async () => {
-  const services = await openDiary([ENTRY, buildDoseLog('ada', DOSE_TIME)]);
+test.each([
+  ['without an entry', null],
+  ['of a deleted entry', 'deleted'],
+])('a dose %s can be added to an entry', async (_name, reactionId) => {
+  const services = await openDiary([ENTRY, buildDoseLog('ada', DOSE_TIME, { reactionId })]);
   await pressButton(/^Cake/);
 
   await pressButton(/^Add Cetirizine syrup at .* to this entry/);

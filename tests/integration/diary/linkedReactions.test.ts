@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { UNDO_TIMEOUT_MS } from '@/store/recordThunks';
+
 import { openDiary } from './diaryActions';
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { buildFoodTrial, buildLadderStep, buildTrialEntry } from '../../../dev/fixtures/trials';
-import { readRecords, renderApp, waitForAsync } from '../../support/renderApp';
+import { advanceTime, readRecords, renderApp, waitForAsync } from '../../support/renderApp';
 import { pressButton, selectRadio } from '../../support/userActions';
 
 const TRIAL = { id: 'trial', childId: 'ada' };
@@ -41,6 +43,44 @@ test('a diary entry and its trial entry link to each other', async () => {
   await pressButton(/^Open in the reaction diary/);
 
   expect(await screen.findByRole('heading', { name: 'Ada’s reaction' })).toBeOnTheScreen();
+});
+
+test('a ladder pause and its diary entry link to each other', async () => {
+  await renderApp([
+    buildChild('Ada'),
+    buildFoodTrial(TRIAL, 'Egg', { kind: 'ladder' }),
+    buildLadderStep(TRIAL, 0, 'Pancake'),
+  ]);
+  for (const name of [/^Food trials/, /^Egg ladder/, 'Pause']) {
+    await pressButton(name);
+  }
+  await selectRadio('Reaction');
+  await pressButton('Pause step');
+
+  await pressButton(/^Step 1: Pancake/);
+  await pressButton(/^Open in the reaction diary/);
+
+  expect(
+    await screen.findByRole('button', { name: /^Egg ladder.*Reaction recorded/ })
+  ).toBeOnTheScreen();
+});
+
+test('a trial entry adds its deleted diary entry again on request', async () => {
+  await openDiary([
+    buildFoodTrial(TRIAL, 'Salmon'),
+    buildTrialEntry(TRIAL, '2020-01-07', { outcome: 'reaction' }),
+  ]);
+  await pressButton(/^Salmon/);
+  await pressButton('Delete entry');
+  await screen.findByText('No reactions recorded');
+  await advanceTime(UNDO_TIMEOUT_MS);
+  for (const name of ['Back', /^Food trials/, /^Salmon/, /^7 Jan 2020/]) {
+    await pressButton(name);
+  }
+
+  await pressButton('Add to the reaction diary');
+
+  expect(await screen.findByText('Open in the reaction diary')).toBeOnTheScreen();
 });
 
 test('the allergens tried show reactions from the diary and from a ladder', async () => {

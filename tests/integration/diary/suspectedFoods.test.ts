@@ -4,7 +4,8 @@ import { openDiary } from './diaryActions';
 import { BAKED_FORM, buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildScan } from '../../../dev/fixtures/scanner';
 import { SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
-import { readRecords, waitForIdleDatabase } from '../../support/renderApp';
+import { buildFoodTrial, buildTrialEntry } from '../../../dev/fixtures/trials';
+import { readRecords, renderApp, waitForIdleDatabase } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
 import { submitField, swapText } from '../recipes/recipeActions';
 
@@ -65,6 +66,24 @@ test.each([
 
   await screen.findByRole('radio', { name: /soya yogurt/, checked: expectedCount === 0 });
   expect(screen.queryAllByText(/^Ada reacted to soya yogurt/)).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['reaction', 'Ada reacted to Tofu on 7 Jan 2020'],
+  ['unsure', 'Ada may have reacted to Tofu on 7 Jan 2020'],
+])('a new trial notes the outcome %s of another', async (outcome, expected) => {
+  const trial = { id: 'trial', childId: 'ada' };
+  await renderApp([
+    buildChild('Ada'),
+    buildFoodTrial(trial, 'Tofu'),
+    buildTrialEntry(trial, '2020-01-07', { outcome }),
+  ]);
+  await pressButton(/^Food trials/);
+  await pressButton('Add a first taste');
+
+  await fillField('Food', 'Edamame');
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 test('a swap shows a tolerated form beside the warning of a swapped line', async () => {
