@@ -15,6 +15,8 @@ export interface ChildResult {
   result: ScanResult;
   /** The listed foods that the child's diary suspects. */
   suspects: SuspectedFood[];
+  /** True when the diary could not be read. "None listed" is then withheld, but never a warning. */
+  isDiaryUnread: boolean;
 }
 
 export interface FamilyWarning {
@@ -26,8 +28,9 @@ export interface FamilyWarning {
 export function checkFamily(
   reading: ScanReading,
   profiles: ChildProfile[],
-  suspects: SuspectedFood[]
+  loadedSuspects: SuspectedFood[] | undefined
 ): ChildResult[] {
+  const suspects = loadedSuspects ?? [];
   const labelReadings = reading.labels.map(label => label.reading);
   const listedSuspects = [
     ...new Set([
@@ -39,6 +42,7 @@ export function checkFamily(
     profile,
     result: checkScan(reading, profile),
     suspects: listedSuspects.filter(({ reaction }) => reaction.childId === profile.child.id),
+    isDiaryUnread: loadedSuspects === undefined,
   }));
 }
 

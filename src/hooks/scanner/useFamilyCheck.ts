@@ -24,7 +24,7 @@ export function useResultAfterSuspects<TResult extends QueryResult<unknown>>(
 /** Returns each child's result for `reading`, starting with the child with `firstChildId`. */
 export function useFamilyCheck(reading: ScanReading, firstChildId?: string): ChildResult[] {
   const profiles = useChildProfiles();
-  const suspects = useFamilySuspects().data ?? [];
+  const suspects = useFamilySuspects().data;
   const orderedProfiles = [
     ...profiles.filter(({ child }) => child.id === firstChildId),
     ...profiles.filter(({ child }) => child.id !== firstChildId),

@@ -18,7 +18,7 @@ import { VERDICT_STYLES } from './verdictStyles';
 import { WarningCard } from './WarningCard';
 
 /** The part of one child's result that is not a warning. */
-function ChildVerdictCard({ result, profile }: ChildResult): ReactNode {
+function ChildVerdictCard({ result, profile, isDiaryUnread }: ChildResult): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { verdict, insufficientLabel } = result;
@@ -49,7 +49,8 @@ function ChildVerdictCard({ result, profile }: ChildResult): ReactNode {
     );
   }
   return (
-    verdict === 'noMatch' && (
+    verdict === 'noMatch' &&
+    !isDiaryUnread && (
       <StatusCard
         isProminent
         {...VERDICT_STYLES.noMatch}
