@@ -3,7 +3,11 @@ import { buildUpdate } from '@/domain/records/recordChanges';
 import type { Clock } from '@/services/core';
 
 import { dismissCorruptFiles } from './cloudFileIndex';
-import { dismissMissingRecords, SELECT_MISSING_RECORDS } from './missingRecords';
+import {
+  buildNamedAllergyCondition,
+  dismissMissingRecords,
+  SELECT_MISSING_RECORDS,
+} from './missingRecords';
 import { toStoredRecord, type RecordRow } from './recordRows';
 import { applyChanges } from './recordWrites';
 import type { WriteContext, WriteResult } from './writeContext';
@@ -20,8 +24,7 @@ const SELECT_UNNAMED_ALLERGIES = `
     SELECT id, child_id FROM records WHERE deleted = 0 AND record_type = 'allergy'
     UNION SELECT id, child_id FROM missing_records WHERE record_type = 'allergy'
   ) AS allergy
-  WHERE NOT EXISTS (SELECT 1 FROM records, json_each(payload, '$.allergyIds') AS named
-      WHERE records.id = allergy.child_id AND named.value = allergy.id)
+  WHERE NOT ${buildNamedAllergyCondition('allergy')}
     AND NOT EXISTS (SELECT 1 FROM cloud_files INDEXED BY cloud_files_by_record
       WHERE record_id = allergy.child_id AND status = 'unread')`;
 

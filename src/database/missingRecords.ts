@@ -16,6 +16,12 @@ export const SELECT_MISSING_RECORDS = `
     AND NOT EXISTS (SELECT 1 FROM cloud_files INDEXED BY cloud_files_by_record
       WHERE record_id = expected.id AND status IN ('unread', 'corrupt'))`;
 
+/** True for a row of `table` whose id is among the `allergyIds` of its child. */
+export function buildNamedAllergyCondition(table: string): string {
+  return `EXISTS (SELECT 1 FROM records, json_each(payload, '$.allergyIds') AS named
+    WHERE records.id = ${table}.child_id AND named.value = ${table}.id)`;
+}
+
 /** Stores the records of those `removedFileIds` that this device never read. */
 export function insertMissingRecords(
   connection: SqlConnection,
@@ -30,9 +36,14 @@ export function insertMissingRecords(
   );
 }
 
-export function deleteReceivedMissingRecords(connection: SqlConnection): Promise<void> {
+/**
+ * Deletes the rows of received records, and of allergies that their child names. Otherwise this
+ * device would name an allergy again after the user has accepted its absence on another.
+ */
+export function pruneMissingRecords(connection: SqlConnection): Promise<void> {
   return connection.runStatement(
-    'DELETE FROM missing_records WHERE EXISTS (SELECT 1 FROM records WHERE id = missing_records.id)',
+    `DELETE FROM missing_records WHERE EXISTS (SELECT 1 FROM records WHERE id = missing_records.id)
+       OR ${buildNamedAllergyCondition('missing_records')}`,
     []
   );
 }

@@ -1,7 +1,7 @@
 import { addAllergyIds } from '@/database/allergyIds';
 import { selectChildIdsWithUnmergedAllergies, selectUnreadFiles } from '@/database/cloudFileIndex';
 import { clearDeferrals } from '@/database/deferredTransfers';
-import { deleteReceivedMissingRecords } from '@/database/missingRecords';
+import { pruneMissingRecords } from '@/database/missingRecords';
 import { countStoredRecords } from '@/database/recordRows';
 import { selectQueuedRecordIds } from '@/database/syncQueue';
 import {
@@ -138,7 +138,7 @@ async function syncBoundAccount(run: SyncRun, publisher: MergePublisher): Promis
     await transferChanges(run, publisher);
   }
   await deleteOrphanedFiles(run);
-  await run.database.runExclusive(deleteReceivedMissingRecords);
+  await run.database.runExclusive(pruneMissingRecords);
   return { outcome: await finishRun(run), uploadBacklogCount: run.uploadBacklogCount };
 }
 

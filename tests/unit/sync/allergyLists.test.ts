@@ -119,6 +119,18 @@ describe('a cloud that is emptied during a restore', () => {
     expect(await isListIncomplete(laterPhone)).toBe(true);
   });
 
+  test('leaves a complete list on both devices once the other one acknowledges it', async () => {
+    const { newPhone } = await emptyCloudDuringRestore();
+    const laterPhone = await createSyncDevice(newPhone.cloud.account);
+    await laterPhone.runSync();
+
+    await laterPhone.runWrite(acceptMissingRecords);
+    await syncDevices(laterPhone, newPhone);
+
+    expect(await isListIncomplete(laterPhone)).toBe(false);
+    expect(await isListIncomplete(newPhone)).toBe(false);
+  });
+
   test('is repaired by a device that holds the records', async () => {
     const { phone, newPhone } = await emptyCloudDuringRestore();
 
@@ -138,6 +150,23 @@ test('allergies added on two devices are both named, without a conflict', async 
 
   expect(readCloudRecord(account, 'ada').allergyIds.toSorted()).toEqual(['ada-egg', 'ada-milk']);
   expect(await phone.listDisputes()).toEqual([]);
+});
+
+test('naming an allergy does not revive a child whose tombstone it overwrites', async () => {
+  const { account, phone, tablet } = await createSyncedDevices(FAMILY);
+  const staleListing = account.listFiles(null);
+  await phone.writeRecords(buildDelete('ada'));
+  await phone.runSync();
+  await tablet.writeRecords(buildAllergy('ada', 'soy'));
+  await tablet.runSync({
+    cloudStore: { ...tablet.cloud.store, listFiles: async () => staleListing },
+  });
+  expect(readCloudRecord(account, 'ada').allergyIds).toContain('ada-soy');
+
+  await syncDevices(phone, tablet);
+
+  expect(await phone.listProfiles()).toEqual([]);
+  expect(await tablet.listProfiles()).toEqual([]);
 });
 
 test('naming the allergies does not outrank an edit that a format 1 device has yet to upload', async () => {
