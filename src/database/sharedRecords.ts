@@ -1,5 +1,5 @@
 import type { OwnedRecord } from '@/domain/records/derivedIds';
-import { idSchema } from '@/schemas/primitives';
+import { listSiblingIds } from '@/domain/records/recordReferences';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
 
@@ -18,7 +18,7 @@ import {
 async function transferRecord(context: WriteContext, record: StoredRecord): Promise<WriteResult> {
   const { connection } = context;
   const fieldName = getRecordRules(record.recordType).sharedWithField!;
-  const siblingIds = idSchema.array().safeParse(record[fieldName]).data ?? [];
+  const siblingIds = listSiblingIds(record);
   const successors = await selectSuccessors(connection, [record.id, ...siblingIds]);
   const siblingId = siblingIds.find(id => successors.get(id)!.isLive);
   const { id, tombstoneIds } = successors.get(record.id)!;

@@ -1,15 +1,10 @@
 import { t, type ParseKeys } from 'i18next';
 
 import { parseRecord } from '@/domain/records/parseRecord';
-import {
-  isEmptyPreview,
-  type ImportChange,
-  type ImportPreview,
-  type OneSidedDeletion,
-} from '@/domain/sync/importPreview';
+import { isEmptyPreview, type ImportChange, type ImportPreview } from '@/domain/sync/importPreview';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
-import { formatCounts, formatDeletedContents } from './deletionText';
+import { formatCounts } from './deletionText';
 import { formatList } from './formatters';
 import { formatRecord, type RecordText, type RecordTextContext } from './recordText';
 
@@ -71,14 +66,6 @@ export function formatAddedCounts({
     ...formatCounts(addedCounts),
     ...(count > 0 ? [t('backup.review.photoCount', { count })] : []),
   ];
-}
-
-/** Returns null when the deletion covers no other record. */
-export function formatOwnedRecords({ ownedRecords }: OneSidedDeletion): string | null {
-  const recordsByType = [...Map.groupBy(ownedRecords, record => record.recordType)];
-  return formatDeletedContents({
-    ownedCounts: Object.fromEntries(recordsByType.map(([type, records]) => [type, records.length])),
-  });
 }
 
 export function formatImportResult(preview: ImportPreview, keptIds: ReadonlySet<string>): string {

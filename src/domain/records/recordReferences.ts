@@ -1,3 +1,4 @@
+import { idSchema } from '@/schemas/primitives';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
 
@@ -51,4 +52,10 @@ export function listReferencedIds(record: StoredRecord): string[] {
     return id;
   });
   return [...ids];
+}
+
+/** Returns the other children with whom `record` is shared. */
+export function listSiblingIds(record: StoredRecord): string[] {
+  const { sharedWithField } = getRecordRules(record.recordType);
+  return idSchema.array().safeParse(sharedWithField && record[sharedWithField]).data ?? [];
 }

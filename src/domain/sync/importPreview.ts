@@ -10,6 +10,8 @@ export interface OneSidedDeletion {
   record: StoredRecord;
   /** The records that the choice for `record` also applies to. */
   ownedRecords: OwnedRecord[];
+  /** The live children to whom each shared record among `ownedRecords` can pass, by its id. */
+  siblingIdsByRecordId?: Map<string, string[]>;
 }
 
 export interface ImportChange {
@@ -65,6 +67,23 @@ export function getDefaultKeptIds(preview: ImportPreview, hasChildren: boolean):
     ),
   ];
   return new Set(deletions.map(({ record }) => record.id));
+}
+
+/** Returns the ids of the backup's deletions that the user accepts. */
+export function getRemovedIds(preview: ImportPreview, keptIds: ReadonlySet<string>): Set<string> {
+  return new Set(preview.deletedInBackup.map(({ record }) => record.id)).difference(keptIds);
+}
+
+/** Excludes each shared record that passes to a sibling who is not among `removedIds`. */
+export function countOwnedRecords(
+  { ownedRecords, siblingIdsByRecordId }: OneSidedDeletion,
+  removedIds: ReadonlySet<string>
+): RecordCounts {
+  const unsharedRecords = ownedRecords.filter(({ id }) =>
+    (siblingIdsByRecordId?.get(id) ?? []).every(siblingId => removedIds.has(siblingId))
+  );
+  const recordsByType = [...Map.groupBy(unsharedRecords, record => record.recordType)];
+  return Object.fromEntries(recordsByType.map(([type, records]) => [type, records.length]));
 }
 
 /** Groups each of `records` under its outermost owner among them. */

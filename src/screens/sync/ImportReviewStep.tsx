@@ -14,6 +14,7 @@ import {
 import { ListTemplate } from '@/components/templates/ListTemplate';
 import {
   getDefaultKeptIds,
+  getRemovedIds,
   hasAdditions,
   listPreviewItems,
   type PreviewItem,
@@ -28,9 +29,7 @@ export function ImportReviewStep({ preview, onConfirm, onCancel }: ImportReview)
   const { t } = useTranslation();
   const hasChildren = useChildProfiles().length > 0;
   const [keptIds, setKeptIds] = useState(() => getDefaultKeptIds(preview, hasChildren));
-  const removedCount = preview.deletedInBackup.filter(
-    ({ record }) => !keptIds.has(record.id)
-  ).length;
+  const removedIds = getRemovedIds(preview, keptIds);
   usePreventRemove(true, onCancel);
   useAnnouncement(t('backup.review.title'));
 
@@ -43,6 +42,7 @@ export function ImportReviewStep({ preview, onConfirm, onCancel }: ImportReview)
         preview={preview}
         side={item.section}
         deletion={item.deletion}
+        removedIds={removedIds}
         isKept={keptIds.has(item.id)}
         onChange={isKept => setKeptIds(isKept ? keptIds.union(ids) : keptIds.difference(ids))}
       />
@@ -81,8 +81,8 @@ export function ImportReviewStep({ preview, onConfirm, onCancel }: ImportReview)
       footer={
         <ActionButton
           label={
-            removedCount > 0
-              ? t('backup.review.confirmRemoval', { count: removedCount })
+            removedIds.size > 0
+              ? t('backup.review.confirmRemoval', { count: removedIds.size })
               : t('backup.review.confirm')
           }
           onPress={() => onConfirm(keptIds)}

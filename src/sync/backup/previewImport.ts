@@ -1,11 +1,6 @@
-import { selectOwnedRecords } from '@/database/ownedRecords';
 import { findIdSourceOwner } from '@/domain/records/derivedIds';
 import { mapPhotoName } from '@/domain/records/recordReferences';
-import {
-  groupDeletions,
-  type ImportPreview,
-  type OneSidedDeletion,
-} from '@/domain/sync/importPreview';
+import { groupDeletions, type ImportPreview } from '@/domain/sync/importPreview';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
@@ -13,6 +8,7 @@ import { getRecordRules } from '@/schemas/records';
 import { readCompletePhoto } from '../photoFiles';
 import type { TransferContext } from '../syncRun';
 import { compareRecords, type Comparison } from './compareRecords';
+import { groupRemovals } from './groupRemovals';
 import { readRecordEntry, type VerifiedBackup } from './verifyBackup';
 
 async function countAddedPhotos(
@@ -40,21 +36,6 @@ function addRecord(preview: ImportPreview, record: StoredRecord): void {
   } else if (!getRecordRules(recordType).isDisposable) {
     preview.addedCounts[recordType] = (preview.addedCounts[recordType] ?? 0) + 1;
   }
-}
-
-/** A removal also covers the owned records that the backup's device never received. */
-function groupRemovals(
-  { database }: TransferContext,
-  records: StoredRecord[]
-): Promise<OneSidedDeletion[]> {
-  return Promise.all(
-    groupDeletions(records).map(async ({ record }) => ({
-      record,
-      ownedRecords: await database.runExclusive(connection =>
-        selectOwnedRecords(connection, record.id)
-      ),
-    }))
-  );
 }
 
 /** Compares `backup` with this device, one entry at a time, without changing anything. */
@@ -114,6 +95,7 @@ export async function previewImport(
     ...preview,
     deletedInBackup: await groupRemovals(
       context,
+      backup,
       removedRecords.filter(record => !isRelocated(record))
     ),
     deletedOnDevice: groupDeletions(deletedRecords),

@@ -11,9 +11,9 @@ export const backup = {
     title_one: 'Backup made without 1 photo',
     title_other: 'Backup made without {{count}} photos',
     description_one:
-      'Every record is in it, but that photo isn’t on this phone. Let sync finish and export again, or export from the device that has it.',
+      'It has every record on this phone, but that photo isn’t here. Let sync finish and export again, or export from the device that has it.',
     description_other:
-      'Every record is in it, but those photos aren’t on this phone. Let sync finish and export again, or export from the device that has them.',
+      'It has every record on this phone, but those photos aren’t here. Let sync finish and export again, or export from the device that has them.',
   },
   exportFailed: 'The backup couldn’t be made. Check this phone has free storage, then try again.',
   exportTooLarge: 'A backup can be up to {{maxGigabytes}} GB. Remove some photos, or use sync.',

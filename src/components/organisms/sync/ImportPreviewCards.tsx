@@ -8,10 +8,16 @@ import { ChoiceChips } from '@/components/molecules/ChoiceChips';
 import { RecordHeader } from '@/components/molecules/RecordHeader';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { parseRecord } from '@/domain/records/parseRecord';
-import type { ImportChange, ImportPreview, OneSidedDeletion } from '@/domain/sync/importPreview';
+import {
+  countOwnedRecords,
+  type ImportChange,
+  type ImportPreview,
+  type OneSidedDeletion,
+} from '@/domain/sync/importPreview';
 import { useRecordTextContext } from '@/hooks/useRecordTextContext';
 import { formatRecordHeading } from '@/presenters/conflictText';
-import { formatFieldChanges, formatOwnedRecords } from '@/presenters/importText';
+import { formatDeletedContents } from '@/presenters/deletionText';
+import { formatFieldChanges } from '@/presenters/importText';
 import type { RecordTextContext } from '@/presenters/recordText';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { FamilyRecord } from '@/schemas/records';
@@ -75,6 +81,7 @@ interface ImportDeletionCardProps {
   preview: ImportPreview;
   side: 'deletedInBackup' | 'deletedOnDevice';
   deletion: OneSidedDeletion;
+  removedIds: ReadonlySet<string>;
   isKept: boolean;
   onChange: (isKept: boolean) => void;
 }
@@ -83,12 +90,13 @@ export function ImportDeletionCard({
   preview,
   side,
   deletion,
+  removedIds,
   isKept,
   onChange,
 }: ImportDeletionCardProps): ReactNode {
   const { t } = useTranslation();
   const { header } = usePreviewText(deletion.record, preview);
-  const contents = formatOwnedRecords(deletion);
+  const contents = formatDeletedContents({ ownedCounts: countOwnedRecords(deletion, removedIds) });
 
   return (
     <ToneCard gap='md'>

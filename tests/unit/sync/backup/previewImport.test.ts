@@ -1,7 +1,10 @@
 import { buildDelete } from '@/domain/records/recordChanges';
-import { isEmptyPreview } from '@/domain/sync/importPreview';
+import { countOwnedRecords, getRemovedIds, isEmptyPreview } from '@/domain/sync/importPreview';
 
 import { createBackupDevices } from './backupDevices';
+import { buildChild } from '../../../../dev/fixtures/children';
+import { buildRecipe } from '../../../../dev/fixtures/recipes';
+import { createSyncDevice } from '../../../support/syncDevice';
 
 test('lists what a backup adds, without storing it', async () => {
   const { archive, newPhone } = await createBackupDevices();
@@ -74,3 +77,40 @@ test('is empty on both sides for a child who was deleted and restored', async ()
   expect(isEmptyPreview(await phone.previewBackup(archive))).toBe(true);
   expect(isEmptyPreview(await otherPhone.previewBackup(await phone.exportBackup()))).toBe(true);
 });
+
+test.each([
+  { deletedIds: ['ada'], keptIds: [], expectedCount: 1 },
+  { deletedIds: ['theo', 'ada'], keptIds: ['theo'], expectedCount: 1 },
+  { deletedIds: ['theo', 'ada'], keptIds: [], expectedCount: 2 },
+  { deletedIds: ['ada', 'theo'], keptIds: [], expectedCount: 2 },
+  { deletedIds: ['soup', 'ada'], keptIds: [], expectedCount: 2 },
+  { deletedIds: ['ada', 'soup-r1'], keptIds: [], expectedCount: 2 },
+])(
+  'counts a shared recipe only if the import removes it: deletedIds=$deletedIds keptIds=$keptIds',
+  async ({ deletedIds, keptIds, expectedCount }) => {
+    const recipes = [
+      buildRecipe('ada', 'Pancakes'),
+      { ...buildRecipe('ada', 'Soup', { siblingIds: ['theo'] }), id: 'soup' },
+    ];
+    const family = [buildChild('Ada'), buildChild('Theo'), ...recipes];
+    const phone = await createSyncDevice(undefined, family);
+    const otherPhone = await createSyncDevice();
+    await otherPhone.importBackup(await phone.exportBackup());
+    for (const [index, id] of deletedIds.entries()) {
+      phone.device.setState({ clockOffsetMs: (index + 1) * 60_000 });
+      await phone.writeRecords(buildDelete(id));
+    }
+    const archive = await phone.exportBackup();
+
+    const preview = await otherPhone.previewBackup(archive);
+    await otherPhone.importBackup(archive, keptIds);
+
+    const deletion = preview.deletedInBackup.find(({ record }) => record.id === 'ada')!;
+    expect(countOwnedRecords(deletion, getRemovedIds(preview, new Set(keptIds)))).toEqual({
+      recipe: expectedCount,
+    });
+    expect(await otherPhone.repository.listRecords({ recordType: 'recipe' })).toHaveLength(
+      recipes.length - expectedCount
+    );
+  }
+);
