@@ -4,8 +4,7 @@ import type { ReadableFile } from '@/services/sync';
 
 import { BackupError } from './backupFormat';
 
-// fflate's streaming reader verifies no checksums, and finds the end of an entry by scanning for a
-// signature that JPEG data can contain. This reader follows the central directory instead.
+// architecture/backups.md compares this reader with those of fflate and zip.js.
 
 const LOCAL_HEADER_SIZE = 30;
 const LOCAL_HEADER_SIGNATURE = 'PK\x03\x04';
