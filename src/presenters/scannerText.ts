@@ -58,7 +58,10 @@ export function formatSavedResult(savedResult: ScanSummary): string {
 }
 
 export function formatWarningCause(warning: LabelWarning): string {
-  return t(`scanner.result.reasons.${resolveWarningReason(warning)}`, { cause: warning.cause });
+  return t(`scanner.result.reasons.${resolveWarningReason(warning)}`, {
+    cause: warning.cause,
+    allergen: formatAllergenList([warning.allergen]),
+  });
 }
 
 /** Returns every child's warnings, the most serious first. Each names its child, except `impliedChildId`. */

@@ -34,6 +34,8 @@ export const WARNING_LEVELS_BY_REASON = {
   closeRelative: 'possible',
   /** A compound ingredient or a broad group without a list of its own: "stock", "spices". */
   brandDependent: 'possible',
+  /** An additive that is made from one of several foods, none of which is named: "lecithin". */
+  unnamedSource: 'possible',
 } as const satisfies Record<string, WarningLevel>;
 
 export type WarningReason = keyof typeof WARNING_LEVELS_BY_REASON;

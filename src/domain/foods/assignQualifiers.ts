@@ -3,10 +3,16 @@ import { getFoodContents, NO_QUALIFIERS } from './foodContents';
 import { isKindOf } from './foodGraph';
 import type { Phrase } from './splitPhrases';
 import type { FoodKey, Qualifiers } from './types';
+import type { Meaning } from './vocabulary/vocabulary';
 import type { VocabularyIndex } from './vocabulary/vocabularyIndex';
 
 /** Imitations are sold under the names of these groups' members: "vegan tuna". */
 const IMITATED_BY_NAME_KEYS: readonly FoodKey[] = ['seafood', 'meat'];
+const QUALIFIER_TYPES = new Set<Meaning['type']>([
+  'qualifier',
+  'postfixQualifier',
+  'imitationSuffix',
+]);
 
 function mergeQualifiers(first: Qualifiers, second: Qualifiers): Qualifiers {
   if (second === NO_QUALIFIERS) {
@@ -157,6 +163,9 @@ function getPrefixQualifiers(
 /** Returns the qualifiers of each food term whose contents they change. */
 export function assignQualifiers(phrases: Phrase[], index: VocabularyIndex): Map<Term, Qualifiers> {
   const qualifiersByTerm = new Map<Term, Qualifiers>();
+  if (!phrases.some(({ terms }) => terms.some(term => QUALIFIER_TYPES.has(term.meaning.type)))) {
+    return qualifiersByTerm;
+  }
   phrases.forEach((phrase, phraseIndex) => {
     if (!phrase.hasFood) {
       return;

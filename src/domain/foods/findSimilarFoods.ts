@@ -30,29 +30,41 @@ export function getLetterMask(word: string): number {
 }
 
 /**
- * Returns false when words with these letter masks are more than `editCount` edits apart. An edit
+ * Returns the `candidates` whose letters allow at most `editCount` edits from `letterMask`. An edit
  * adds at most one letter and removes at most one, so most pairs need no distance.
  */
-export function canBeWithinEdits(firstMask: number, secondMask: number, editCount: 1 | 2): boolean {
-  let added = firstMask & ~secondMask;
-  let removed = secondMask & ~firstMask;
-  if (editCount === 2) {
-    added &= added - 1;
-    removed &= removed - 1;
+export function filterByLetterMask<Item extends { letterMask: number }>(
+  candidates: readonly Item[],
+  letterMask: number,
+  editCount: 1 | 2
+): Item[] {
+  const matches: Item[] = [];
+  for (let index = 0, candidate = candidates[0]; candidate; candidate = candidates[++index]) {
+    const difference = letterMask ^ candidate.letterMask;
+    let added = difference & letterMask;
+    let removed = difference ^ added;
+    if (editCount === 2) {
+      added &= added - 1;
+      removed &= removed - 1;
+    }
+    if ((added & (added - 1)) === 0 && (removed & (removed - 1)) === 0) {
+      matches.push(candidate);
+    }
   }
-  return (added & (added - 1)) === 0 && (removed & (removed - 1)) === 0;
+  return matches;
 }
 
 /** Returns the one-word food names that start with `initial`, keyed by their length. */
 function groupCandidates(index: VocabularyIndex, initial: string): Map<number, Candidate[]> {
   const buckets = new Map<number, Candidate[]>();
   for (const partitionKey of [...index.getPartitionKeys()].filter(key => key[0] === initial)) {
-    index.getPartition(partitionKey).forEach(({ meaning }, word) => {
-      if (meaning?.type !== 'food' || word.includes(' ')) {
+    index.getFoodWords(partitionKey).forEach(word => {
+      const key = getFoodKey(word, index);
+      if (!key) {
         return;
       }
       const bucket = buckets.get(word.length) ?? [];
-      bucket.push({ word, key: meaning.key, letterMask: getLetterMask(word) });
+      bucket.push({ word, key, letterMask: getLetterMask(word) });
       buckets.set(word.length, bucket);
     });
   }
@@ -80,9 +92,6 @@ const KEYS_BY_NAME_SUFFIX = new Map(
 
 /** Returns the typing errors between `word` and `candidate`, or null when they are not similar. */
 function countTypingErrors(word: string, letterMask: number, candidate: Candidate): number | null {
-  if (!canBeWithinEdits(letterMask, candidate.letterMask, MAX_EDIT_COUNT)) {
-    return null;
-  }
   // Swapped or doubled letters are one error in a word of any length: "mlik", "eggg".
   if (letterMask === candidate.letterMask) {
     return distance(word, candidate.word) <= MAX_EDIT_COUNT ? 1 : null;
@@ -94,7 +103,7 @@ function countTypingErrors(word: string, letterMask: number, candidate: Candidat
   const allowsTwoEdits = length >= MIN_LENGTH_FOR_TWO_EDITS || hasSharedPrefix;
   // A short word allows no edit, since one turns "mill" into "milk".
   const allowsOneEdit =
-    length >= MIN_LENGTH_FOR_ONE_EDIT && canBeWithinEdits(letterMask, candidate.letterMask, 1);
+    length >= MIN_LENGTH_FOR_ONE_EDIT && filterByLetterMask([candidate], letterMask, 1).length > 0;
   if (!allowsTwoEdits && !allowsOneEdit) {
     return null;
   }
@@ -108,7 +117,8 @@ export function findNearMissKeys(word: string, index: VocabularyIndex): FoodKey[
   const letterMask = getLetterMask(word);
   const nearMisses: { key: FoodKey; errorCount: number }[] = [];
   for (const difference of LENGTH_DIFFERENCES) {
-    for (const candidate of buckets.get(word.length + difference) ?? []) {
+    const bucket = buckets.get(word.length + difference) ?? [];
+    for (const candidate of filterByLetterMask(bucket, letterMask, MAX_EDIT_COUNT)) {
       const errorCount = countTypingErrors(word, letterMask, candidate);
       if (errorCount !== null) {
         nearMisses.push({ key: candidate.key, errorCount });

@@ -14,6 +14,7 @@ interface Context {
   precedingFood?: Term;
   /** The first food of the current phrase. */
   firstFood?: Term;
+  previousPhrase?: Phrase;
 }
 
 /** Foods whose allergens are the same for every brand, and which name no flavour of a product. */
@@ -92,14 +93,16 @@ function isSpecificFood(key: FoodKey | null): boolean {
   return key !== null && !OPEN_ENDED_KEYS.includes(key);
 }
 
-/** Returns true for the names in "Zorba apples", "Zorba's ham" and "ham (I use Zorba)". */
+/** Returns true for the names in "Zorba apples", "Zorba's ham" and "ham (I use Zorba or Quorba)". */
 function isBrandOrVariety(term: Term, phrase: Phrase, context: Context): boolean {
-  const { text, vocabulary, precedingFood, firstFood: food } = context;
+  const { text, vocabulary, previousPhrase, precedingFood, firstFood: food } = context;
   const isProperName = PROPER_NAME_PATTERN.test(text.slice(term.start, term.end));
   if (!food) {
-    const isExample = [phrase.delimiter, ...phrase.terms.slice(0, 2)].some(cueTerm =>
-      isCue(cueTerm, 'example', vocabulary)
-    );
+    const phrases =
+      phrase.delimiterType === 'or' && previousPhrase ? [previousPhrase, phrase] : [phrase];
+    const isExample = phrases
+      .flatMap(({ delimiter, terms }) => [delimiter, ...terms.slice(0, 2)])
+      .some(cueTerm => isCue(cueTerm, 'example', vocabulary));
     return isProperName && isExample && isSpecificFood(getFoodKey(precedingFood));
   }
   const key = food.start > term.start ? getFoodKey(food) : null;
@@ -192,6 +195,7 @@ export function findUnrecognizedSpans(
       }
     });
     context.precedingFood = lastFood;
+    context.previousPhrase = phrase;
   }
   return spans;
 }

@@ -122,12 +122,13 @@ export function matchTerms(
 ): Pick<TextAnalysis, 'matches' | 'unrecognizedSpans'> {
   const { source, vocabulary } = options;
   const index = getVocabularyIndex(vocabulary);
-  const phrases = splitPhrases(resolveClaims(terms, text, vocabulary));
+  const resolvedTerms = resolveClaims(terms, text, vocabulary);
+  const phrases = splitPhrases(resolvedTerms);
   const qualifiersByTerm = assignQualifiers(phrases, index);
   const impliedFoods = findImpliedFoods(phrases, { text, source, vocabulary, qualifiersByTerm });
 
   const matches: FoodMatch[] = [];
-  for (const term of phrases.flatMap(phrase => phrase.terms)) {
+  for (const term of resolvedTerms) {
     const impliedFood = impliedFoods.get(term);
     if (impliedFood) {
       matches.push(createImpliedMatch(impliedFood, term, source));

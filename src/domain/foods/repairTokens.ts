@@ -105,8 +105,12 @@ export function repairTokens(tokens: Token[], text: string, vocabulary: Vocabula
     if (vocabulary.compoundRules && token.type === 'word') {
       repair ??= splitCompoundToken(token, vocabulary);
     }
-    repairedTokens.push(...(repair?.tokens ?? [token]));
-    nextIndex = index + (repair?.tokenCount ?? 1);
+    if (repair) {
+      repairedTokens.push(...repair.tokens);
+      nextIndex = index + repair.tokenCount;
+    } else {
+      repairedTokens.push(token);
+    }
   });
   return repairedTokens;
 }

@@ -145,6 +145,9 @@ export function resolveClaims(terms: Term[], text: string, vocabulary: Vocabular
       replacements.set(termIndex, meaning)
     );
   }
+  if (replacements.size === 0) {
+    return terms;
+  }
   return terms.map((term, index) => {
     const meaning = replacements.get(index);
     return meaning ? { ...term, meaning } : term;

@@ -34,8 +34,7 @@ export function splitJoinedFoods(
   for (let index = 1; index < tokens.length && getFoodKey(term); index++) {
     const first = tokens[index - 1];
     const second = tokens[index];
-    // The parts of a compound word share one span, and cannot be two items of a list.
-    if (!first || !second || first.end > second.start || !isBoundary(first, second)) {
+    if (!first || !second || !isBoundary(first, second)) {
       continue;
     }
     const parts = splitTokens(tokens, index, vocabulary);
@@ -53,6 +52,10 @@ function hasItemBoundary(
   text: string,
   { pluralPattern }: Vocabulary
 ): boolean {
+  // The parts of a compound word share one span.
+  if (first.end > second.start) {
+    return false;
+  }
   const firstWord = text.slice(first.start, first.end);
   const secondWord = text.slice(second.start, second.end);
   return (

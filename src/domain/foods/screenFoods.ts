@@ -44,7 +44,7 @@ export function getMatchReason(
       selectedReason = reason;
     }
   }
-  if (selectedReason) {
+  if (selectedReason || allergen.relativeKeys.length === 0) {
     return selectedReason;
   }
 

@@ -1,4 +1,4 @@
-import { hasType, isPhraseBoundary, type Term } from './findTerms';
+import { isPhraseBoundary, type Term } from './findTerms';
 import type { Meaning } from './vocabulary/vocabulary';
 
 /** The terms between two delimiters. */
@@ -19,7 +19,7 @@ export function splitPhrases(terms: Term[]): Phrase[] {
       phrases.push(phrase);
     } else {
       phrase.terms.push(term);
-      phrase.hasFood ||= hasType(term, 'food');
+      phrase.hasFood ||= term.meaning.type === 'food';
     }
   }
   return phrases;

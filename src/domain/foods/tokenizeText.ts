@@ -16,6 +16,7 @@ interface NormalizedText {
   offsets: number[] | null;
 }
 
+const ASCII_PATTERN = /^[ -~]*$/;
 const NON_ASCII_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\u0080-\uffff]/g;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]|[\ufe00-\ufe0f]/g;
 const INVISIBLE_PATTERN = /[\u00ad\u180e\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/;
@@ -78,6 +79,9 @@ function normalizeCharacter(character: string): string {
 
 /** Lowercases `text` and removes accents and styling, such as the bold letters of social media. */
 export function normalizeText(text: string): NormalizedText {
+  if (ASCII_PATTERN.test(text)) {
+    return { value: text.toLowerCase(), offsets: null };
+  }
   // Most accented letters normalize to one character, which leaves the offsets unchanged.
   let hasSameOffsets = true;
   const value = text.replace(NON_ASCII_PATTERN, character => {

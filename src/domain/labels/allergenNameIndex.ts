@@ -1,13 +1,12 @@
 import { distance } from 'fastest-levenshtein';
 
-import { canBeWithinEdits, getLetterMask } from '@/domain/foods/findSimilarFoods';
-import { getDefiniteAllergens } from '@/domain/foods/foodContents';
+import { filterByLetterMask, getLetterMask } from '@/domain/foods/findSimilarFoods';
 import { memoize } from '@/domain/foods/memoize';
 import { normalizeText } from '@/domain/foods/tokenizeText';
 import type { FoodKey } from '@/domain/foods/types';
 import { getPhraseValues, getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
-import { isCommonAllergenFood } from './labelTerms';
+import { isAllergenicFood, isCommonAllergenFood } from './labelTerms';
 import type { LabelVocabulary } from './vocabulary/labelVocabulary';
 
 export interface AllergenName {
@@ -24,9 +23,11 @@ interface AllergenNameIndex {
   byShape: Map<string, AllergenName>;
   /** Indexed by the length of `spelling`. */
   byLength: AllergenName[][];
+  /** The stem of each word of each name. */
+  stems: Set<string>;
 }
 
-const WORD_GAP_PATTERN = /[\s'-]/g;
+const WORD_GAP_PATTERN = /[\s'.-]/g;
 const SHORT_NAME_KEYS: readonly FoodKey[] = ['egg', 'soy', 'wheat', 'rye', 'oats', 'nuts'];
 const MIN_NAME_LENGTH = 4;
 /** From this length, a second edit is allowed when it only replaces a letter with a similar one. */
@@ -34,7 +35,8 @@ const MIN_LENGTH_FOR_SIMILAR_EDIT = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 /** Letters and pairs that text recognition confuses. The first of each group stands for the rest. */
 const SIMILAR_LETTERS = [
-  'm rn nn',
+  'm rn nn rr',
+  'd cl',
   'w vv',
   'o a c e 0 3 4',
   'l f i j t 1 7 ! | /',
@@ -46,7 +48,7 @@ const SIMILAR_LETTERS = [
 const SHAPES = new Map(
   SIMILAR_LETTERS.flatMap(group => group.split(' ').map(letter => [letter, group.charAt(0)]))
 );
-const SHAPE_PATTERN = /rn|nn|vv|./g;
+const SHAPE_PATTERN = /rn|nn|rr|cl|vv|./g;
 
 export function getSpelling(text: string): string {
   return normalizeText(text).value.replace(WORD_GAP_PATTERN, '');
@@ -65,28 +67,56 @@ function isDistinctName({ length }: string, key: FoodKey): boolean {
   return length > MIN_NAME_LENGTH || SHORT_NAME_KEYS.includes(key);
 }
 
-export const getAllergenNameIndex = memoize((vocabulary: LabelVocabulary): AllergenNameIndex => {
-  const index: AllergenNameIndex = { bySpelling: new Map(), byShape: new Map(), byLength: [] };
-  for (const phrase of vocabulary.getFoodNames()) {
-    const value = getPhraseValues(phrase, vocabulary).join(' ');
-    const meaning = getVocabularyIndex(vocabulary).getMeaning(value);
-    const key = meaning?.type === 'food' ? meaning.key : null;
-    if (!key || (!isCommonAllergenFood(key) && getDefiniteAllergens(key).length === 0)) {
+function addName(index: AllergenNameIndex, phrase: string, vocabulary: LabelVocabulary): void {
+  const stems = getPhraseValues(phrase, vocabulary);
+  const value = stems.join(' ');
+  const meaning = getVocabularyIndex(vocabulary).getMeaning(value);
+  const key = meaning?.type === 'food' ? meaning.key : null;
+  if (!key || !isAllergenicFood(key)) {
+    return;
+  }
+  for (const spelling of new Set([getSpelling(phrase), stems.join('')])) {
+    // An additive code is one edit from the codes of other additives.
+    if (/\d/.test(spelling) || !isDistinctName(spelling, key)) {
       continue;
     }
-    for (const spelling of new Set([getSpelling(phrase), value.replaceAll(' ', '')])) {
-      // An additive code is one edit from the codes of other additives.
-      if (/\d/.test(spelling) || !isDistinctName(spelling, key)) {
-        continue;
-      }
-      const name = { spelling, value, key, letterMask: getLetterMask(spelling) };
-      index.bySpelling.set(spelling, name);
-      index.byShape.set(getShape(spelling), name);
-      (index.byLength[spelling.length] ??= []).push(name);
-    }
+    const name = { spelling, value, key, letterMask: getLetterMask(spelling) };
+    index.bySpelling.set(spelling, name);
+    index.byShape.set(getShape(spelling), name);
+    (index.byLength[spelling.length] ??= []).push(name);
+    stems.forEach(stem => index.stems.add(stem));
+  }
+}
+
+/** The index is complete when `pendingPhrases` is empty. */
+const getIndexState = memoize((vocabulary: LabelVocabulary) => {
+  const index: AllergenNameIndex = {
+    bySpelling: new Map(),
+    byShape: new Map(),
+    byLength: [],
+    stems: new Set(),
+  };
+  return { index, pendingPhrases: vocabulary.getFoodNames() };
+});
+
+function addPendingNames(vocabulary: LabelVocabulary, maxCount: number): AllergenNameIndex {
+  const { index, pendingPhrases } = getIndexState(vocabulary);
+  if (pendingPhrases.length > 0) {
+    pendingPhrases.splice(0, maxCount).forEach(phrase => addName(index, phrase, vocabulary));
   }
   return index;
-});
+}
+
+export function* prepareAllergenNameIndex(vocabulary: LabelVocabulary): Generator<void> {
+  while (getIndexState(vocabulary).pendingPhrases.length > 0) {
+    addPendingNames(vocabulary, 1);
+    yield;
+  }
+}
+
+export function getAllergenNameIndex(vocabulary: LabelVocabulary): AllergenNameIndex {
+  return addPendingNames(vocabulary, Infinity);
+}
 
 /** Returns the names within `maxEditCount` edits of `spelling`. */
 export function findNamesByDistance(
@@ -100,16 +130,17 @@ export function findNamesByDistance(
   const { byLength } = getAllergenNameIndex(vocabulary);
   const names: AllergenName[] = [];
   for (let offset = -maskEditCount; offset <= maskEditCount; offset++) {
-    byLength[spelling.length + offset]?.forEach(name => {
-      if (
-        canBeWithinEdits(letterMask, name.letterMask, maskEditCount) &&
-        distance(spelling, name.spelling) <= maxEditCount
-      ) {
-        names.push(name);
-      }
-    });
+    const bucket = byLength[spelling.length + offset];
+    if (bucket) {
+      names.push(...filterByLetterMask(bucket, letterMask, maskEditCount));
+    }
   }
-  return names;
+  return names.filter(name => distance(spelling, name.spelling) <= maxEditCount);
+}
+
+export function findNameBySpelling(spelling: string, vocabulary: LabelVocabulary): AllergenName[] {
+  const name = getAllergenNameIndex(vocabulary).bySpelling.get(spelling);
+  return name ? [name] : [];
 }
 
 export function findNameByShape(spelling: string, vocabulary: LabelVocabulary): AllergenName[] {

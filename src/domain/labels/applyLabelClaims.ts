@@ -6,15 +6,7 @@ import type { FoodKey } from '@/domain/foods/types';
 import { isCue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
 import type { LabelFood } from './labelFood';
-import { hasAnyType, isSentenceBoundary, type MeaningType } from './labelTerms';
-
-const CLAIM_TYPES: MeaningType[] = [
-  'claimPrefix',
-  'freeSuffix',
-  'negation',
-  'qualifier',
-  'postfixQualifier',
-];
+import { CLAIM_TYPES, hasAnyType, isSentenceBoundary } from './labelTerms';
 
 function getClaimedKeys(term: Term): readonly FoodKey[] {
   const key = getClaimKey(term);

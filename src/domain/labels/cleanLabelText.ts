@@ -1,17 +1,22 @@
 import { decodeHTMLStrict } from 'entities/decode';
 
-import { hasType } from '@/domain/foods/findTerms';
+import { getFoodKey, hasType } from '@/domain/foods/findTerms';
 import { readTerms } from '@/domain/foods/matchFoods';
 import { normalizeText } from '@/domain/foods/tokenizeText';
-import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
+
+import { getAllergenNameIndex } from './allergenNameIndex';
+import type { LabelVocabulary } from './vocabulary/labelVocabulary';
 
 const MARKUP_PATTERN = /<\/?(?:span|b|strong|em|i|u)\b[^<>]{0,40}>/g;
 /** An accented letter whose UTF-8 bytes a contributor's software read as Latin-1: "Ã©". */
 const MOJIBAKE_PATTERN = /Ã([\u00a1-\u00bf])/g;
 const INNER_UNDERSCORE_PATTERN = /([a-z])_+(?=[a-z])/gi;
-const LINE_END_HYPHEN_PATTERN = /([a-zß-ÿ]{1,30})[-\u00ad\u2010]\n([a-zß-ÿ]+)/gi;
-const WORD_PATTERN = /[a-zß-ÿœ\d|?\ufffd]+/gi;
+const IRREGULAR_SPACE_PATTERN = /[^\S\ufeff]{2,}|[^\S \ufeff]/g;
+const LINE_BREAK_PATTERN = /\r\n?|[\n\v\f\u2028\u2029]/g;
+const LINE_END_HYPHEN_PATTERN = /[-\u00ad\u2010]\n/;
+const HYPHENATED_WORD_PATTERN = /([a-zß-ÿ]{1,30})[-\u00ad\u2010]\n([a-zß-ÿ]+)/gi;
+const WORD_PATTERN = /[a-zß-ÿœ\d|?\ufffd]{3,}/gi;
 const ASCII_WORD_PATTERN = /^\w+$/;
 const TWO_LETTERS_PATTERN = /[a-zß-ÿ].*[a-zß-ÿ]/i;
 const CAPITALS_WITH_L_PATTERN = /^[A-Z]{2,}l[A-Z]+$/;
@@ -36,30 +41,49 @@ const CONFUSABLE_CHARACTERS: [string, string][] = [
   ['?', 'œ'],
   ['?', 'ü'],
 ];
+const CONFUSABLE_PATTERN = new RegExp(
+  CONFUSABLE_CHARACTERS.map(([recognized]) => recognized.replace(/\W/, '\\$&')).join('|')
+);
 const MAX_CORRECTION_COUNT = 2;
 const MAX_CANDIDATE_COUNT = 6;
-const MIN_CORRECTED_LENGTH = 3;
 const MAX_CORRECTED_LENGTH = 13;
+const MIN_COLUMN_GAP_LENGTH = 3;
 
-function isRecognizedWord(word: string, vocabulary: Vocabulary): boolean {
+/** A wide gap can separate two columns, so it becomes a line break and is read both ways. */
+function normalizeWhitespace(whitespace: string): string {
+  const breakCount = whitespace.match(LINE_BREAK_PATTERN)?.length ?? 0;
+  if (breakCount > 0) {
+    return '\n'.repeat(breakCount);
+  }
+  if (whitespace.includes('\t')) {
+    return '\t';
+  }
+  return whitespace.length >= MIN_COLUMN_GAP_LENGTH ? '\n' : ' ';
+}
+
+function isRecognizedWord(word: string, vocabulary: LabelVocabulary): boolean {
   return !readTerms(word, vocabulary).some(term => hasType(term, 'unknown'));
 }
 
-/** Joins "coco-" and "nut", but keeps the hyphen of "milk-" and "based". */
-function joinHyphenatedLines(text: string, vocabulary: Vocabulary): string {
-  if (!text.includes('\n')) {
+/** Joins "coco-" and "nut", but keeps the hyphen between "egg-" and any other word. */
+function joinHyphenatedLines(text: string, vocabulary: LabelVocabulary): string {
+  if (!LINE_END_HYPHEN_PATTERN.test(text)) {
     return text;
   }
-  return text.replace(LINE_END_HYPHEN_PATTERN, (_, head: string, tail: string) => {
+  return text.replace(HYPHENATED_WORD_PATTERN, (_, head: string, tail: string) => {
+    const words = `${head} ${tail}`;
     const isTwoWords =
-      !isRecognizedWord(head + tail, vocabulary) && isRecognizedWord(`${head} ${tail}`, vocabulary);
-    return isTwoWords ? `${head}-${tail}` : head + tail;
+      !isRecognizedWord(head + tail, vocabulary) &&
+      (isRecognizedWord(words, vocabulary) || readTerms(words, vocabulary).some(getFoodKey));
+    return isTwoWords ? `${head}-\n${tail}` : head + tail;
   });
 }
 
 function getCorrections(word: string): string[] {
   const corrections: string[] = [];
-  for (const [recognized, printed] of CONFUSABLE_CHARACTERS) {
+  for (const [recognized, printed] of CONFUSABLE_CHARACTERS.filter(pair =>
+    word.includes(pair[0])
+  )) {
     let offset = word.indexOf(recognized);
     while (offset >= 0) {
       corrections.push(word.slice(0, offset) + printed + word.slice(offset + recognized.length));
@@ -70,7 +94,7 @@ function getCorrections(word: string): string[] {
 }
 
 /** Corrects each unknown word that is a known word with confusable characters: "MlLK", "s0ya". */
-function correctConfusableCharacters(text: string, vocabulary: Vocabulary): string {
+function correctConfusableCharacters(text: string, vocabulary: LabelVocabulary): string {
   const index = getVocabularyIndex(vocabulary);
 
   function isKnownWord(word: string): boolean {
@@ -78,11 +102,14 @@ function correctConfusableCharacters(text: string, vocabulary: Vocabulary): stri
       ? word.toLowerCase()
       : normalizeText(word).value;
     const stem = vocabulary.stemWord(lowercase);
-    return index.getEntry(stem) !== undefined;
+    return index.getEntry(stem) !== undefined || getAllergenNameIndex(vocabulary).stems.has(stem);
   }
 
   return text.replace(WORD_PATTERN, word => {
-    if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH) {
+    if (
+      word.length > MAX_CORRECTED_LENGTH ||
+      !(CONFUSABLE_PATTERN.test(word) || word.includes('\ufffd'))
+    ) {
       return word;
     }
     if (CAPITALS_WITH_L_PATTERN.test(word) && isKnownWord(word.replace('l', 'I'))) {
@@ -109,15 +136,14 @@ function correctConfusableCharacters(text: string, vocabulary: Vocabulary): stri
 /**
  * Removes emphasis marks and the artifacts of text recognition. The result is shown to the user.
  */
-export function cleanLabelText(rawText: string, vocabulary: Vocabulary): string {
+export function cleanLabelText(rawText: string, vocabulary: LabelVocabulary): string {
   const text = decodeHTMLStrict(rawText)
     .replace(MOJIBAKE_PATTERN, (_, byte: string) => String.fromCharCode(byte.charCodeAt(0) + 0x40))
     .replace(MARKUP_PATTERN, '')
     .replace(INNER_UNDERSCORE_PATTERN, vocabulary.compoundRules ? '$1' : '$1 ')
     .replace(/_/g, '')
-    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
-    .replace(/[^\S\n\ufeff]+/g, spaces => (spaces.includes('\t') ? '\t' : ' '))
-    .replace(/[ \t]?\n[ \t]?/g, '\n');
+    .replaceAll('\u0085', '\n')
+    .replace(IRREGULAR_SPACE_PATTERN, normalizeWhitespace);
   const joinedText = joinHyphenatedLines(text, vocabulary);
   return correctConfusableCharacters(joinedText, vocabulary).trim();
 }

@@ -66,8 +66,8 @@ function isAdditiveListTerm(term: Term | undefined, vocabulary: Vocabulary): boo
   );
 }
 
-/** Returns true when no food precedes `index` in its sentence. */
-export function isBeforeFirstFood(terms: Term[], index: number): boolean {
+/** Returns true when only neutral words precede `index` in its sentence or bracket. */
+export function startsClause(terms: Term[], index: number): boolean {
   let previousIndex = index - 1;
   while (hasType(terms[previousIndex], 'neutral')) {
     previousIndex--;
@@ -93,7 +93,7 @@ export function findClaimEnd(terms: Term[], startIndex: number, vocabulary: Voca
   while (isAdditiveListTerm(terms[endIndex], vocabulary)) {
     endIndex++;
   }
-  if (isOneList && isListEnd(terms[endIndex]) && isBeforeFirstFood(terms, startIndex)) {
+  if (isOneList && isListEnd(terms[endIndex]) && startsClause(terms, startIndex)) {
     return endIndex;
   }
 

@@ -76,6 +76,9 @@ function getFoodReason(
     const isStated = matchReason !== 'brandDependent' || key === 'trailMix';
     return isStated ? 'statedWarning' : matchReason;
   }
+  if (key === 'lecithin' && matchReason === 'brandDependent') {
+    return 'unnamedSource';
+  }
   const isNarrowGroup = isCommonAllergenFood(key) || NARROW_GROUP_KEYS.includes(key);
   return matchReason === 'generalTerm' && !isNarrowGroup ? 'brandDependent' : matchReason;
 }

@@ -6,16 +6,16 @@ import type { FoodKey } from '@/domain/foods/types';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
 import {
-  containsWithOneEdit,
   findNameByShape,
+  findNameBySpelling,
   findNamesByDistance,
   findSimilarNames,
-  getAllergenNameIndex,
   getSpelling,
   type AllergenName,
 } from './allergenNameIndex';
+import { findMisreadParts, findMisspelledKeys } from './findMisspelledKeys';
 import { createUncertainFood, type LabelFood } from './labelFood';
-import { hasAnyType, isCommonAllergenFood, type MeaningType } from './labelTerms';
+import { hasAnyType, hasNearbyFood, isCommonAllergenFood, type MeaningType } from './labelTerms';
 import type { LabelVocabulary } from './vocabulary/labelVocabulary';
 
 interface Context {
@@ -40,83 +40,29 @@ const PUNCTUATION_PATTERN = /[,;:.()[\]*%](?:\s|$)|(?:^|\s)[,;:.()[\]]|\s\d+$|^\
 const BROKEN_WORD_PATTERN = /^\S*[\d!$|/?]\S*$/;
 const LETTER_PATTERN = /^[a-z]/;
 const MAX_FRAGMENT_LENGTH = 2;
-const MIN_AFFIX_LENGTH = 4;
-const MAX_JOINED_LENGTH = 48;
-const MIN_INEXACT_PART_LENGTH = 5;
+const MIN_FUZZY_LENGTH = 4;
 /** A run of known words this long does not resemble a name by chance. */
 const MIN_DISTINCT_LENGTH = 12;
 const MAX_MODIFIER_COUNT = 2;
+/** The distance between the foods of "corn powder*, dried milk". */
+const MAX_ITEM_DISTANCE = 5;
 const PLAIN_WORD_TYPES: MeaningType[] = ['neutral', 'shape', 'form', 'denial'];
+const ITEM_CONTENT_TYPES: MeaningType[] = ['food', 'form', 'unknown', 'number', 'negation'];
 const LIST_START_TYPES: MeaningType[] = ['warningPrefix', 'declaration'];
 
-function isKnownWord(word: string, vocabulary: LabelVocabulary): boolean {
-  const meaning = getVocabularyIndex(vocabulary).getMeaning(vocabulary.stemWord(word));
-  return meaning !== undefined && (word.length > 1 || meaning.type !== 'neutral');
-}
-
-/** Returns true when `letters` is empty, or is one or two known words without their space. */
-function isKnownText(letters: string, vocabulary: LabelVocabulary): boolean {
-  return (
-    letters === '' ||
-    [...letters].some(
-      (_, index) =>
-        isKnownWord(letters.slice(index), vocabulary) &&
-        (index === 0 || isKnownWord(letters.slice(0, index), vocabulary))
-    )
-  );
-}
-
-/** Reads "wholemilkpowder". The shorter a name is, the more of the word must be accounted for. */
-function findJoinedNames(word: string, vocabulary: LabelVocabulary): AllergenName[] {
-  const { byLength } = getAllergenNameIndex(vocabulary);
-  return byLength
-    .slice(MAX_FRAGMENT_LENGTH + 1, word.length)
-    .flatMap(names => names.filter(({ spelling }) => word.includes(spelling)))
-    .filter(({ spelling }) => {
-      const remainders = word.split(spelling);
-      const minLength = MIN_AFFIX_LENGTH + (remainders.includes('') ? 0 : 1);
-      return (
-        spelling.length >= minLength ||
-        (word.length <= MAX_JOINED_LENGTH &&
-          remainders.every(remainder => isKnownText(remainder, vocabulary)))
-      );
-    });
-}
-
-/** With one edit, a name of five letters is inside too many words, unless it is that of milk. */
-function isCommonPart(key: FoodKey, { length }: string): boolean {
-  return length > MIN_INEXACT_PART_LENGTH
-    ? isCommonAllergenFood(key) || key === 'butter'
-    : key === 'milk';
-}
-
-/** Reads "Weizlnstärke", a compound with an error in one part. */
-function findMisreadParts(word: string, vocabulary: LabelVocabulary): AllergenName[] {
-  return getAllergenNameIndex(vocabulary)
-    .byLength.slice(MIN_INEXACT_PART_LENGTH, word.length + 1)
-    .flatMap(names =>
-      names.filter(
-        ({ key, spelling }) => isCommonPart(key, spelling) && containsWithOneEdit(word, spelling)
-      )
-    );
-}
-
-function readUnknownWord(term: Term, index: number, context: Context): AllergenName[] {
+function readUnknownWord(term: Term, index: number, context: Context): FoodKey[] {
   const { terms, text, vocabulary } = context;
   const spelling = getSpelling(text.slice(term.start, term.end));
-  if (spelling.length <= MAX_FRAGMENT_LENGTH) {
-    // Two letters are evidence only as the start of a name or as the noun of an ingredient.
-    const isNoun = isPhraseBoundary(terms[skipModifiers(terms, index, 1)]);
-    return findNamesByDistance(spelling, 1, vocabulary).filter(
-      name => isNoun || (spelling.length > 1 && name.spelling.startsWith(spelling))
-    );
+  if (spelling.length > MAX_FRAGMENT_LENGTH) {
+    return findMisspelledKeys(spelling, term.value, vocabulary);
   }
-  return [
-    ...[...new Set([spelling, term.value])].flatMap(word => findSimilarNames(word, vocabulary)),
-    ...(spelling.length >= MIN_AFFIX_LENGTH ? findNameByShape(spelling, vocabulary) : []),
-    ...findJoinedNames(spelling, vocabulary),
-    ...(vocabulary.compoundRules ? findMisreadParts(spelling, vocabulary) : []),
-  ];
+  // Two letters are evidence only as the start of a name or as the noun of an ingredient.
+  const isNoun =
+    isPhraseBoundary(terms[skipModifiers(terms, index, 1)]) ||
+    hasType(terms[index - 1], 'sourceConnector');
+  return findNamesByDistance(spelling, 1, vocabulary)
+    .filter(name => isNoun || (spelling.length > 1 && name.spelling.startsWith(spelling)))
+    .map(name => name.key);
 }
 
 function findWindowNames(
@@ -125,22 +71,30 @@ function findWindowNames(
   vocabulary: LabelVocabulary
 ): AllergenName[] {
   const spelling = getSpelling(windowText);
-  const stem = windowTerms.map(term => term.value.replaceAll(' ', '')).join('');
   const isBrokenWord = BROKEN_WORD_PATTERN.test(windowText);
+  const stem = isBrokenWord
+    ? vocabulary.stemWord(spelling)
+    : windowTerms
+        .map(term => term.value)
+        .join('')
+        .replaceAll(' ', '');
   const isFuzzy =
     spelling.length >= MIN_DISTINCT_LENGTH ||
-    (spelling.length >= MIN_AFFIX_LENGTH &&
+    (spelling.length >= MIN_FUZZY_LENGTH &&
       (isBrokenWord || windowTerms.some(term => hasType(term, 'unknown'))));
-  return [
-    ...[...new Set([spelling, isBrokenWord ? vocabulary.stemWord(spelling) : stem])].flatMap(
-      word =>
-        isFuzzy
-          ? findSimilarNames(word, vocabulary)
-          : (getAllergenNameIndex(vocabulary).bySpelling.get(word) ?? [])
-    ),
-    ...(isBrokenWord ? findNameByShape(spelling, vocabulary) : []),
-    ...(isBrokenWord && vocabulary.compoundRules ? findMisreadParts(spelling, vocabulary) : []),
-  ];
+  const findNames = (word: string): AllergenName[] =>
+    isFuzzy ? findSimilarNames(word, vocabulary) : findNameBySpelling(word, vocabulary);
+  const names = findNames(spelling);
+  if (stem !== spelling) {
+    names.push(...findNames(stem));
+  }
+  if (isBrokenWord) {
+    names.push(
+      ...findNameByShape(spelling, vocabulary),
+      ...(vocabulary.compoundRules ? findMisreadParts(spelling, vocabulary) : [])
+    );
+  }
+  return names;
 }
 
 /** Reads a name that spans several terms: "noi settes", "m!lk", "fruits à coaue". */
@@ -162,13 +116,12 @@ function readWindow(windowTerms: Term[], { text, vocabulary }: Context): LabelFo
 
 /** Returns true for a term that can be one piece of a misread name. */
 function isFragment(term: Term, index: number, { terms }: Context): boolean {
+  if (term.meaning.type === 'unknown') {
+    return true;
+  }
   const nextTerm = terms[index + 1];
-  const isBeforeDigit = nextTerm?.start === term.end && hasType(nextTerm, 'number');
-  return (
-    hasType(term, 'unknown') ||
-    (LETTER_PATTERN.test(term.value) &&
-      (isBeforeDigit ? nextTerm.value.length : term.value.length) === 1)
-  );
+  const isBeforeDigit = nextTerm?.start === term.end && nextTerm.meaning.type === 'number';
+  return (isBeforeDigit ? nextTerm : term).value.length === 1 && LETTER_PATTERN.test(term.value);
 }
 
 /** The cache is bounded by the vocabulary, since only known words are looked up. */
@@ -213,15 +166,20 @@ function skipModifiers(terms: Term[], index: number, direction: 1 | -1): number 
 
 /** Returns true for the noun of a list item that names no food: "salt, dried silk". */
 function isNounOfEmptyItem(terms: Term[], index: number): boolean {
-  const startIndex = skipModifiers(terms, index, -1);
+  const startTerm = terms[skipModifiers(terms, index, -1)];
   const endTerm = terms[skipModifiers(terms, index, 1)];
-  const isAfterFood =
-    hasAnyType(terms[startIndex], ['comma', 'and']) &&
-    hasAnyType(terms[startIndex - 1], ['food', 'form', 'number', 'closeBracket']);
+  // Two letters in brackets are usually an origin: "(UE)".
+  const isAbbreviation =
+    hasType(startTerm, 'openBracket') && terms[index]?.value.length === MAX_FRAGMENT_LENGTH;
+  const isLastWord = !endTerm || hasType(endTerm, 'and') || !LETTER_PATTERN.test(endTerm.value);
   return (
+    isLastWord &&
+    !isAbbreviation &&
     !hasType(terms[index], 'form') &&
-    (isAfterFood || hasAnyType(terms[startIndex], LIST_START_TYPES)) &&
-    (!endTerm || hasType(endTerm, 'and') || !LETTER_PATTERN.test(endTerm.value))
+    !hasAnyType(startTerm, ITEM_CONTENT_TYPES) &&
+    (hasAnyType(startTerm, LIST_START_TYPES) ||
+      hasNearbyFood(terms, index, -1, MAX_ITEM_DISTANCE) ||
+      hasNearbyFood(terms, index, 1, MAX_ITEM_DISTANCE))
   );
 }
 
@@ -231,21 +189,25 @@ function readMisplacedWord({ start, end }: Term, index: number, context: Context
   const names = getNeighborLookup(vocabulary)(text.slice(start, end).toLowerCase());
   return names.flatMap(name => {
     // Many plain foods are one edit from the name of some fish: French "pulpe" and "poulpe".
-    const canStandAlone = isCommonAllergenFood(name.key) && !isKindOf(name.key, 'seafood');
-    const isNoun = canStandAlone && isNounOfEmptyItem(terms, index);
+    const canBeNoun =
+      !isKindOf(name.key, 'seafood') &&
+      (isCommonAllergenFood(name.key) || hasType(terms[index - 1], 'neutral'));
+    const isNoun = canBeNoun && isNounOfEmptyItem(terms, index);
     return completePhrase(name, index, context) ?? (isNoun ? name.key : []);
   });
 }
 
 function findWordKeys(term: Term, index: number, context: Context): FoodKey[] {
   if (term.meaning.type === 'unknown') {
-    return readUnknownWord(term, index, context).map(name => name.key);
+    return readUnknownWord(term, index, context);
+  }
+  if (term.tokens || term.value.length === 1 || !PLAIN_WORD_TYPES.includes(term.meaning.type)) {
+    return [];
   }
   const { terms } = context;
   const isWholeWord =
     terms[index - 1]?.start !== term.start && terms[index + 1]?.start !== term.start;
-  const isPlainWord = hasAnyType(term, PLAIN_WORD_TYPES) && term.value.length > 1;
-  return isWholeWord && isPlainWord && !term.tokens ? readMisplacedWord(term, index, context) : [];
+  return isWholeWord ? readMisplacedWord(term, index, context) : [];
 }
 
 /** Returns the allergenic foods that `terms` may have named before a recognition or typing error. */
@@ -256,6 +218,7 @@ export function findMisreadFoods(
 ): LabelFood[] {
   const context = { terms, text, vocabulary };
   const foods: LabelFood[] = [];
+  let lastFragmentIndex = -1;
   terms.forEach((term, index) => {
     for (const key of findWordKeys(term, index, context)) {
       foods.push(createUncertainFood(key, term, 'nearMiss'));
@@ -264,9 +227,13 @@ export function findMisreadFoods(
       return;
     }
     for (const [startOffset, endOffset] of WINDOW_OFFSETS) {
-      const windowTerms = terms.slice(Math.max(index + startOffset, 0), index + endOffset + 1);
-      foods.push(...readWindow(windowTerms, context));
+      // Every window that starts at the last fragment has been read.
+      if (index + startOffset !== lastFragmentIndex) {
+        const windowTerms = terms.slice(Math.max(index + startOffset, 0), index + endOffset + 1);
+        foods.push(...readWindow(windowTerms, context));
+      }
     }
+    lastFragmentIndex = index;
   });
   return foods;
 }

@@ -7,7 +7,7 @@ import {
   findAllergenListStart,
   findClaimEnd,
   findSuitabilityEnd,
-  isBeforeFirstFood,
+  startsClause,
 } from './findClaimEnd';
 import { findWarningEnd } from './findWarningEnd';
 import {
@@ -24,8 +24,17 @@ import { readAnsweredClaim } from './readAnsweredClaim';
 
 const NUTRIENT_KEYS: readonly FoodKey[] = ['sugar', 'salt', 'vitamins', 'starch'];
 const MAX_DENIAL_DISTANCE = 8;
-const DENIAL_SCOPE_TYPES: MeaningType[] = ['neutral', 'unknown', 'delimiter'];
+const DENIAL_SCOPE_TYPES: MeaningType[] = ['neutral', 'unknown', 'number', 'delimiter'];
 const MAX_DENIAL_LENGTH = 3;
+/** The types of most terms, none of which starts a statement. */
+const LIST_TYPES = new Set<MeaningType | undefined>([
+  'food',
+  'form',
+  'number',
+  'comma',
+  'openBracket',
+  'closeBracket',
+]);
 
 function findNutritionEnd(terms: Term[], startIndex: number): number {
   let index = startIndex + 1;
@@ -58,20 +67,31 @@ function hasPrecedingDenial(terms: Term[], index: number): boolean {
 function findDeclarationEnd(terms: Term[], startIndex: number): number {
   let endIndex = startIndex + 1;
   let bracketDepth = 0;
+  let hasNeutralWord = false;
   for (let index = endIndex; index < terms.length && bracketDepth >= 0; index++) {
     const term = terms[index];
     bracketDepth += Number(hasType(term, 'openBracket')) - Number(hasType(term, 'closeBracket'));
+    hasNeutralWord ||= hasType(term, 'neutral');
     const isListedBracket = hasType(term, 'closeBracket') && bracketDepth >= 0;
-    if (isAllergenName(getFoodKey(term)) || hasType(term, 'unknown') || isListedBracket) {
+    // After a neutral word, the sentence can be prose: "contains naturally occurring tannins".
+    const isOtherItem = !hasNeutralWord && (hasType(term, 'unknown') || isListedBracket);
+    if (isAllergenName(getFoodKey(term)) || isOtherItem) {
       endIndex = index + 1;
     } else if (
       isSentenceBoundary(term) ||
-      !(isPhraseBoundary(term) || hasType(term, 'sourceConnector'))
+      !(isPhraseBoundary(term) || hasAnyType(term, ['sourceConnector', 'neutral']))
     ) {
       break;
     }
   }
   return endIndex;
+}
+
+/** Returns the start of the allergens, named or not, that the suffix at `index` refers to. */
+function findSubjectStart(terms: Term[], index: number, vocabulary: Vocabulary): number {
+  return isCue(terms[index - 1], 'allergens', vocabulary)
+    ? index - 1
+    : findAllergenListStart(terms, index);
 }
 
 /** Reads "milk traces" and "milk (traces)". */
@@ -88,8 +108,8 @@ function readTrailingTrace(terms: Term[], index: number, vocabulary: Vocabulary)
 }
 
 /** Reads the sentence "Egg, milk and nut free", and the warning "not nut free". */
-function readFreeSuffix(terms: Term[], index: number): Statement | null {
-  const startIndex = findAllergenListStart(terms, index);
+function readFreeSuffix(terms: Term[], index: number, vocabulary: Vocabulary): Statement | null {
+  const startIndex = findSubjectStart(terms, index, vocabulary);
   if (startIndex < index && hasPrecedingDenial(terms, startIndex)) {
     return { type: 'warning', startIndex, endIndex: index + 1 };
   }
@@ -106,11 +126,9 @@ function readFreeSuffix(terms: Term[], index: number): Statement | null {
 }
 
 /** Reads "Milk and nuts may be present". Inside a list, only the last food is a warning. */
-function readWarningSuffix(terms: Term[], index: number): Statement {
-  const listIndex = findAllergenListStart(terms, index);
-  const startIndex = isBeforeFirstFood(terms, listIndex)
-    ? listIndex
-    : Math.max(listIndex, index - 1);
+function readWarningSuffix(terms: Term[], index: number, vocabulary: Vocabulary): Statement {
+  const listIndex = findSubjectStart(terms, index, vocabulary);
+  const startIndex = startsClause(terms, listIndex) ? listIndex : Math.max(listIndex, index - 1);
   return { type: 'warning', startIndex, endIndex: index + 1 };
 }
 
@@ -146,7 +164,7 @@ function readStatement(
       // At the start of a sentence, the list follows: "Possono essere presenti latte e noci".
       return isSentenceBoundary(terms[startIndex - 1])
         ? { type: 'warning', startIndex, endIndex: findWarningEnd(terms, startIndex, text) }
-        : readWarningSuffix(terms, startIndex);
+        : readWarningSuffix(terms, startIndex, vocabulary);
     case 'claimPrefix':
       return { type: 'claim', startIndex, endIndex: findClaimEnd(terms, startIndex, vocabulary) };
     case 'suitability':
@@ -155,13 +173,15 @@ function readStatement(
     case 'postfixQualifier':
       return readNegatedList(terms, startIndex);
     case 'freeSuffix':
-      return readFreeSuffix(terms, startIndex);
+      return readFreeSuffix(terms, startIndex, vocabulary);
     case 'nutritionHeading':
       return { type: 'nutrition', startIndex, endIndex: findNutritionEnd(terms, startIndex) };
     default: {
+      const nextTerm = terms[startIndex + 1];
       const isDeclaration =
         type === 'declaration' ||
-        (terms[startIndex + 1]?.value === ':' && isCue(terms[startIndex], 'allergens', vocabulary));
+        (isCue(terms[startIndex], 'allergens', vocabulary) &&
+          (nextTerm?.value === ':' || isAllergenName(getFoodKey(nextTerm))));
       return isDeclaration
         ? { type: 'declaration', startIndex, endIndex: findDeclarationEnd(terms, startIndex) }
         : null;
@@ -174,6 +194,9 @@ export function findStatements(terms: Term[], text: string, vocabulary: Vocabula
   const statements: Statement[] = [];
   let lastEndIndex = 0;
   for (let index = 0; index < terms.length; index = Math.max(index + 1, lastEndIndex)) {
+    if (LIST_TYPES.has(terms[index]?.meaning.type)) {
+      continue;
+    }
     const statement =
       readAnsweredClaim(terms, index, vocabulary) ??
       readTrailingTrace(terms, index, vocabulary) ??

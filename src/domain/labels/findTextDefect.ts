@@ -19,19 +19,19 @@ interface Context {
 }
 
 const TRAILING_PUNCTUATION_PATTERN = /^[^a-z\d:&/)\]}]+$/;
-const FINAL_FULL_STOP_PATTERN = /[^.,\s]\s?\.$/;
+const CLOSED_SENTENCE_PATTERN = /[)\]}]\s?\.$/;
 const LIST_END_TYPES: MeaningType[] = ['statementEnd', 'nutritionHeading', 'claimPrefix'];
 const UNFINISHED_TYPES: MeaningType[] = ['sourceConnector', 'disclaimer', 'declaration'];
 /** Bounds the search for a statement's food in text without full stops. */
 const MAX_STATEMENT_TERM_COUNT = 40;
 
-/** A final full stop shows that the list is whole, and that only a closing bracket is missing. */
+/** Text that ends in a closing bracket and a full stop is whole, even if one bracket is unpaired. */
 export function endsInsideBracket(text: string): boolean {
   const depth = (text.match(/[()[\]{}]/g) ?? []).reduce(
     (openCount, bracket) => Math.max(openCount + ('([{'.includes(bracket) ? 1 : -1), 0),
     0
   );
-  return depth > 0 && !FINAL_FULL_STOP_PATTERN.test(text);
+  return depth > 0 && !CLOSED_SENTENCE_PATTERN.test(text);
 }
 
 /** Returns true for "Made in a factory", where the rest of the sentence can name an allergen. */
@@ -42,14 +42,16 @@ function endsInWarningContext(terms: Term[]): boolean {
 
 /** Returns true when `terms` end in a word that needs another after it: "milk and". */
 export function endsMidSentence(terms: Term[], vocabulary: Vocabulary): boolean {
-  const lastTerm = terms.findLast(term => !TRAILING_PUNCTUATION_PATTERN.test(term.value));
+  const lastIndex = terms.findLastIndex(term => !TRAILING_PUNCTUATION_PATTERN.test(term.value));
+  const lastTerm = terms[lastIndex];
   const isVitaminLetter =
     /^[a-z]$/.test(lastTerm?.value ?? '') && getFoodKey(terms.findLast(getFoodKey)) === 'vitamins';
   const isUnfinished =
     lastTerm?.value.endsWith(':') ||
     isConjunction(lastTerm) ||
     hasAnyType(lastTerm, UNFINISHED_TYPES) ||
-    isCue(lastTerm, 'continuation', vocabulary);
+    isCue(lastTerm, 'continuation', vocabulary) ||
+    (isCue(terms[lastIndex - 1], 'modal', vocabulary) && hasType(lastTerm, 'unknown'));
   return (isUnfinished && !isVitaminLetter) || endsInWarningContext(terms);
 }
 

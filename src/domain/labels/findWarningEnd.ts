@@ -1,10 +1,11 @@
 import { getFoodKey, hasType, type Term } from '@/domain/foods/findTerms';
-import { getDefiniteAllergens } from '@/domain/foods/foodContents';
 import { isListSeparator } from '@/domain/foods/resolveClaims';
 
-import { isBeforeFirstFood } from './findClaimEnd';
+import { startsClause } from './findClaimEnd';
 import {
   hasAnyType,
+  hasNearbyFood,
+  isAllergenicFood,
   isAllergenName,
   isConjunction,
   isListEnd,
@@ -40,15 +41,15 @@ function isHeadingEnd(terms: Term[], index: number): boolean {
   );
 }
 
-function isAllergenicFood(term: Term | undefined): boolean {
+function isAllergenListTerm(term: Term | undefined): boolean {
   const key = getFoodKey(term);
-  return key !== null && (isAllergenName(key) || getDefiniteAllergens(key).length > 0);
+  return isAllergenName(key) || isAllergenicFood(key) || isListSeparator(term);
 }
 
 /** Returns the end of a sentence whose remainder is only "soy lecithin, egg and sesame". */
 function findClosedListEnd(terms: Term[], startIndex: number): number | null {
   let index = startIndex;
-  while (isAllergenicFood(terms[index]) || isListSeparator(terms[index])) {
+  while (isAllergenListTerm(terms[index])) {
     index++;
   }
   return isSentenceBoundary(terms[index]) ? index : null;
@@ -97,7 +98,7 @@ export function findWarningEnd(terms: Term[], startIndex: number, text: string):
       }
       const canContinue =
         (isFoodExpected || isListSeparator(terms[index - 1])) &&
-        isBeforeFirstFood(terms, startIndex);
+        (startsClause(terms, startIndex) || !hasNearbyFood(terms, startIndex, -1, terms.length));
       return (canContinue ? findClosedListEnd(terms, index) : null) ?? certainEndIndex;
     }
     if (isFoodExpected || bracketDepth > 0) {

@@ -1,4 +1,5 @@
 import { hasType, type Term } from '@/domain/foods/findTerms';
+import { getDefiniteAllergens } from '@/domain/foods/foodContents';
 import { getDescendantKeys, isBaseFood } from '@/domain/foods/foodGraph';
 import { memoize } from '@/domain/foods/memoize';
 import type { FoodKey } from '@/domain/foods/types';
@@ -31,6 +32,13 @@ export const STATEMENT_START_TYPES: MeaningType[] = [
   'declaration',
   'statementEnd',
 ];
+export const CLAIM_TYPES: MeaningType[] = [
+  'claimPrefix',
+  'freeSuffix',
+  'negation',
+  'qualifier',
+  'postfixQualifier',
+];
 
 const getAllergenFoodKeys = memoize<void, Set<FoodKey>>(
   () => new Set(ALLERGEN_GROUP_KEYS.flatMap(key => [key, ...getDescendantKeys(key)]))
@@ -39,6 +47,11 @@ const getAllergenFoodKeys = memoize<void, Set<FoodKey>>(
 /** Returns true for one of the 14 common allergens, a member of one, or a group of them. */
 export function isCommonAllergenFood(key: FoodKey | null): boolean {
   return key !== null && getAllergenFoodKeys().has(key);
+}
+
+/** Returns true for a common allergen, and for a product that always contains one. */
+export function isAllergenicFood(key: FoodKey | null): boolean {
+  return key !== null && (isCommonAllergenFood(key) || getDefiniteAllergens(key).length > 0);
 }
 
 /** Returns true for a food that a statement lists by name. US labels list coconut. */
@@ -65,6 +78,22 @@ export function isListEnd(term: Term | undefined): boolean {
     hasType(term, 'closeBracket') ||
     hasAnyType(term, STATEMENT_START_TYPES)
   );
+}
+
+/** Returns true when the sentence has a food within `maxDistance` terms on one side of `index`. */
+export function hasNearbyFood(
+  terms: Term[],
+  index: number,
+  direction: 1 | -1,
+  maxDistance: number
+): boolean {
+  for (let distance = 1; distance <= maxDistance; distance++) {
+    const term = terms[index + distance * direction];
+    if (isSentenceBoundary(term) || hasType(term, 'food')) {
+      return hasType(term, 'food');
+    }
+  }
+  return false;
 }
 
 /** A statement lists base foods, or the oils that a manufacturer alternates between. */

@@ -1,14 +1,20 @@
+import { mergeOverlappingSpans } from '@/domain/foods/findAllergenMatch';
 import { hasType, type Term } from '@/domain/foods/findTerms';
+import { getFoodContents } from '@/domain/foods/foodContents';
 import { isBaseFood } from '@/domain/foods/foodGraph';
 import { splitJoinedFoods } from '@/domain/foods/resolveJoins';
 import type { TextSpan } from '@/domain/foods/types';
 import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
 import { createUncertainFood, type LabelFood } from './labelFood';
+import { CLAIM_TYPES, type MeaningType } from './labelTerms';
 import type { SequenceReading } from './readTermSequence';
+import type { Section } from './splitSections';
 
 const CAPITALIZED_WORD_PATTERN = /^[A-ZÀ-Þ][a-zß-ÿ]/;
 const BRACKET_OR_DECIMAL_PATTERN = /\([^()]*\)|\d,\d/g;
+/** Keywords that exclude the foods near them, and whose scope a line break can end. */
+const SCOPED_TYPES = new Set<MeaningType>([...CLAIM_TYPES, 'suitability', 'nutritionHeading']);
 
 /** Returns false for a list with one ingredient on each line. */
 export function hasListPunctuation(text: string): boolean {
@@ -18,13 +24,18 @@ export function hasListPunctuation(text: string): boolean {
 /** Returns true for the break in "may contain soya⏎Keep cool", and for a blank line. */
 function isSentenceBreak(food: TextSpan, nextTerm: TextSpan, text: string): boolean {
   const gap = text.slice(food.end, nextTerm.start);
+  if (gap !== '\n') {
+    return gap.includes('\n\n');
+  }
   const foodText = text.slice(food.start, food.end);
   return (
-    gap.includes('\n\n') ||
-    (gap === '\n' &&
-      foodText === foodText.toLowerCase() &&
-      CAPITALIZED_WORD_PATTERN.test(text.slice(nextTerm.start, nextTerm.end)))
+    foodText === foodText.toLowerCase() &&
+    CAPITALIZED_WORD_PATTERN.test(text.slice(nextTerm.start, nextTerm.end))
   );
+}
+
+export function createBreakTerm(start: number): Term {
+  return { start, end: start + 1, value: '\n', meaning: { type: 'delimiter' } };
 }
 
 /** Adds a term for each line break that ends a sentence to `wrappedTerms`, which have none. */
@@ -35,25 +46,70 @@ export function restoreSentenceBreaks(
 ): Term[] {
   const isBreak = (first: TextSpan, second: TextSpan): boolean =>
     isSentenceBreak(first, second, text);
-  const terms = wrappedTerms.flatMap(
+  const splitTerms = wrappedTerms.flatMap(
     term => (term.tokens && splitJoinedFoods(term, vocabulary, isBreak)) ?? term
   );
-  return terms.flatMap((term, index): Term | Term[] => {
-    const nextTerm = terms[index + 1];
-    if (!hasType(term, 'food') || !nextTerm || !isBreak(term, nextTerm)) {
-      return term;
+  const terms: Term[] = [];
+  splitTerms.forEach((term, index) => {
+    const nextTerm = splitTerms[index + 1];
+    terms.push(term);
+    if (term.meaning.type === 'food' && nextTerm && isBreak(term, nextTerm)) {
+      terms.push(createBreakTerm(text.indexOf('\n', term.end)));
     }
-    const start = text.indexOf('\n', term.end);
-    return [term, { start, end: start + 1, value: '\n', meaning: { type: 'delimiter' } }];
   });
+  return terms;
+}
+
+/** Returns the offset of the first `character` at or after `offset`, or else the end of `text`. */
+function findNextOffset(text: string, character: string, offset: number): number {
+  const nextOffset = text.indexOf(character, offset);
+  return nextOffset < 0 ? text.length : nextOffset;
+}
+
+/**
+ * Returns the parts of `section` that can have other foods when a line break is a separator: each
+ * item that `wrapped` joined across lines, and each line in which it excluded or qualified a food.
+ */
+export function findAmbiguousSpans(
+  section: Section,
+  wrapped: SequenceReading,
+  text: string
+): TextSpan[] {
+  const wholeFoodIds = new Set(
+    wrapped.foods
+      .filter(({ key, contents }) => contents === getFoodContents(key))
+      .map(({ key, span }) => `${key}${span.start}`)
+  );
+  const spans: TextSpan[] = [];
+
+  function addSpan({ meaning, start, end, tokens }: Term): void {
+    const isFood = meaning.type === 'food';
+    const isWholeFood = isFood && wholeFoodIds.has(`${meaning.key}${start}`);
+    const isJoined = tokens !== undefined && text.slice(start, end).includes('\n');
+    if (!isJoined && (isFood ? isWholeFood : !SCOPED_TYPES.has(meaning.type))) {
+      return;
+    }
+    const lineStart = Math.max(text.lastIndexOf('\n', start) + 1, section.start);
+    const lineEnd = Math.min(findNextOffset(text, '\n', end), section.end);
+    spans.push(
+      isWholeFood && !wrapped.statementsByOffset.has(start)
+        ? { start, end: Math.min(findNextOffset(text, ',', end), lineEnd) }
+        : { start: lineStart, end: lineEnd }
+    );
+  }
+
+  // Only `section` has the foods with a named source, and only `wrapped` has the loanwords.
+  new Set([...section.terms, ...wrapped.terms]).forEach(addSpan);
+  return mergeOverlappingSpans(spans.sort((first, second) => first.start - second.start));
 }
 
 /** Returns a lookup of the definite foods of `reading` that overlap a span. */
 function createOverlapLookup({ foods }: SequenceReading): (span: TextSpan) => LabelFood[] {
   const foodsByOffset: LabelFood[][] = [];
   for (const food of foods.filter(({ uncertainty }) => !uncertainty)) {
+    const singleFood = [food];
     for (let offset = food.span.start; offset < food.span.end; offset++) {
-      (foodsByOffset[offset] ??= []).push(food);
+      foodsByOffset[offset] = foodsByOffset[offset]?.concat(food) ?? singleFood;
     }
   }
   return ({ start, end }) => [...(foodsByOffset[start] ?? []), ...(foodsByOffset[end - 1] ?? [])];
@@ -73,11 +129,11 @@ function hasExtraFood({ contents }: LabelFood, otherFoods: LabelFood[]): boolean
 }
 
 /** Returns the offsets of the words before a connector. No list item starts or ends with "de". */
-function findConnectedOffsets(terms: Term[]): Set<number> {
+function findConnectedOffsets({ terms }: SequenceReading): number[] {
   const words = terms.filter(term => term.value !== '\n');
-  return new Set(
-    words.filter((_, index) => hasType(words[index + 1], 'sourceConnector')).map(term => term.start)
-  );
+  return words
+    .filter((_, index) => hasType(words[index + 1], 'sourceConnector'))
+    .map(term => term.start);
 }
 
 function markAmbiguous({ key, span }: LabelFood): LabelFood {
@@ -94,10 +150,15 @@ export function mergeLineReadings(
   separated: SequenceReading,
   text: string
 ): LabelFood[] {
+  if (separated.terms.length === 0) {
+    return wrapped.foods;
+  }
   const findWrappedFoods = createOverlapLookup(wrapped);
   const findSeparatedFoods = createOverlapLookup(separated);
-  const connectedOffsets = findConnectedOffsets(separated.terms);
   const isLineList = !hasListPunctuation(text);
+  const connectedOffsets = new Set(
+    isLineList ? [wrapped, separated].flatMap(findConnectedOffsets) : []
+  );
 
   const wrappedFoods = wrapped.foods.map(food => {
     const { span } = food;
@@ -113,10 +174,12 @@ export function mergeLineReadings(
     const { start } = food.span;
     const joinedFoods = findWrappedFoods(food.span);
     const isClaimed = wrapped.statementsByOffset.get(start)?.type === 'claim';
-    if (!hasExtraFood(food, joinedFoods) || (connectedOffsets.has(start) && !isClaimed)) {
-      return [];
+    const isLineStart = start === 0 || text[start - 1] === '\n';
+    const isListItem = isLineList && isLineStart && !isClaimed && !connectedOffsets.has(start);
+    if (!hasExtraFood(food, joinedFoods)) {
+      // In "Rice⏎Lecithin", the lecithin has no source and keeps its inferences.
+      return isListItem && joinedFoods.length === 0 ? food : [];
     }
-    const isListItem = isLineList && (start === 0 || text[start - 1] === '\n') && !isClaimed;
     const isStated = joinedFoods.length === 0 && separated.statementsByOffset.has(start);
     if (isListItem || isStated) {
       return food;

@@ -2,7 +2,7 @@ import { prepareNearMissIndex } from '@/domain/foods/findSimilarFoods';
 import { prepareFoodIndexes } from '@/domain/foods/prepareFoodIndexes';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
-import { getAllergenNameIndex } from './allergenNameIndex';
+import { prepareAllergenNameIndex } from './allergenNameIndex';
 import { LABEL_LANGUAGES, LABEL_VOCABULARIES } from './vocabulary';
 
 /** Builds the catalog's indexes and then those of the label languages, in small steps. */
@@ -13,7 +13,6 @@ export function* prepareLabelIndexes(): Generator<void> {
     const index = getVocabularyIndex(vocabulary);
     yield* index.prepare();
     yield* prepareNearMissIndex(index);
-    getAllergenNameIndex(vocabulary);
-    yield;
+    yield* prepareAllergenNameIndex(vocabulary);
   }
 }

@@ -10,7 +10,6 @@ import {
 import { hasAnyType, type Statement } from './labelTerms';
 
 const CROSS_MARKS = ['✗', '✘', '✕', '✖', '❌', '☒'];
-const QUESTION_END_VALUES = ['?', ':'];
 
 /** Returns the end of the "? No" that follows a claim at `index`, or null when there is none. */
 function findNegativeAnswerEnd(
@@ -27,10 +26,17 @@ function findNegativeAnswerEnd(
     return markIndex + 1;
   }
   const answerIndex = hasAnyType(mark, ['delimiter', 'openBracket']) ? markIndex + 1 : markIndex;
-  // Without a question mark or a colon, "no" can start the next claim: "Nut free. No added sugar".
+  if (mark?.value === '?') {
+    // A question is not a claim until it is answered with "yes".
+    const answer = terms[answerIndex];
+    return isCue(answer, 'positiveAnswer', vocabulary)
+      ? null
+      : answerIndex + Number(isCue(answer, 'negativeAnswer', vocabulary));
+  }
+  // Without a colon, "no" can start the next claim: "Nut free. No added sugar".
   const isAnswer =
     isCue(terms[answerIndex], 'negativeAnswer', vocabulary) &&
-    (QUESTION_END_VALUES.includes(mark?.value ?? '') || isPhraseBoundary(terms[answerIndex + 1]));
+    (mark?.value === ':' || isPhraseBoundary(terms[answerIndex + 1]));
   return isAnswer ? answerIndex + 1 : null;
 }
 

@@ -4,9 +4,16 @@ import { applyLabelClaims, findClaimedKeys } from './applyLabelClaims';
 import { findMisreadFoods } from './findMisreadFoods';
 import { findStatementDefect, type TextDefect } from './findTextDefect';
 import type { LabelFood } from './labelFood';
-import { mergeLineReadings, restoreSentenceBreaks } from './lineBreaks';
+import {
+  createBreakTerm,
+  findAmbiguousSpans,
+  mergeLineReadings,
+  restoreSentenceBreaks,
+} from './lineBreaks';
 import { readTermSequence, type SequenceReading, type StatementSpan } from './readTermSequence';
+import { removeInferences } from './removeInferences';
 import { getCoverage, readSpanTerms, type Section } from './splitSections';
+import { findSublists } from './sublists';
 import { isPartialLanguage, LABEL_VOCABULARIES } from './vocabulary';
 
 export interface SectionReading {
@@ -23,9 +30,16 @@ export interface SectionReading {
 /** Below this coverage the text is in another language, and resembles a food only by chance. */
 const MIN_MISREAD_COVERAGE = 0.5;
 
-function readSeparatedLines(section: Section, text: string): SequenceReading {
+function readSeparatedLines(
+  section: Section,
+  wrapped: SequenceReading,
+  text: string
+): SequenceReading {
   const vocabulary = LABEL_VOCABULARIES[section.language];
-  const terms = readSpanTerms(text, section, section.language);
+  const terms = findAmbiguousSpans(section, wrapped, text).flatMap(span => [
+    ...readSpanTerms(text, span, section.language),
+    createBreakTerm(span.end),
+  ]);
   return readTermSequence(terms, text, { vocabulary, shouldSkipNearMisses: true });
 }
 
@@ -43,12 +57,17 @@ export function readSection(
     ? restoreSentenceBreaks(section.terms, text, vocabulary)
     : section.terms;
   const wrapped = readTermSequence(wrappedTerms, text, { vocabulary, shouldSkipNearMisses });
-  const { terms, statements, statementsByOffset } = wrapped;
+  const { terms, matcherTerms, statements, statementsByOffset } = wrapped;
   const canBeMisread = !shouldSkipNearMisses && getCoverage(section.terms) >= MIN_MISREAD_COVERAGE;
+  const namedFoods = hasLineBreak
+    ? mergeLineReadings(wrapped, readSeparatedLines(section, wrapped, text), text)
+    : wrapped.foods;
+  const sublists = findSublists(
+    matcherTerms,
+    term => statementsByOffset.get(term.start)?.type === 'warning'
+  );
   const foods = [
-    ...(hasLineBreak
-      ? mergeLineReadings(wrapped, readSeparatedLines(section, text), text)
-      : wrapped.foods),
+    ...removeInferences(namedFoods, wrapped, sublists),
     ...(canBeMisread ? findMisreadFoods(section.terms, text, vocabulary) : []),
   ];
 
@@ -56,7 +75,10 @@ export function readSection(
   return {
     foods: applyLabelClaims(foods, findClaimedKeys(terms, foodOffsets), terms, vocabulary),
     statementSpans: [...new Set(statementsByOffset.values())],
-    unrecognizedSpans: wrapped.unrecognizedSpans,
+    // The name of a compound ingredient need not be known when its own list follows.
+    unrecognizedSpans: wrapped.unrecognizedSpans.filter(
+      span => !sublists.has(span.start) && text[span.end] !== ':'
+    ),
     sentenceBreakOffsets: terms.filter(term => term.value === '\n').map(term => term.start),
     hasIngredients: wrapped.foods.some(
       food => !food.uncertainty && !statementsByOffset.has(food.span.start)

@@ -1,4 +1,4 @@
-import { getFoodKey, type Term } from '@/domain/foods/findTerms';
+import { getFoodKey, hasType, type Term } from '@/domain/foods/findTerms';
 import { getSourceKeys, isBaseFood } from '@/domain/foods/foodGraph';
 import { matchTerms } from '@/domain/foods/matchFoods';
 import { splitJoinedFoods } from '@/domain/foods/resolveJoins';
@@ -7,10 +7,8 @@ import type { KeywordType, Meaning, Vocabulary } from '@/domain/foods/vocabulary
 
 import { findStatements } from './findStatements';
 import { createUncertainFood, type LabelFood } from './labelFood';
-import { isAllergenName, isCommonAllergenFood, type Statement } from './labelTerms';
-import { removeInferences } from './removeInferences';
+import { isAllergenName, isCommonAllergenFood, isListEnd, type Statement } from './labelTerms';
 import { resolveLabelTerms } from './resolveLabelTerms';
-import { findSublists } from './sublists';
 
 export interface StatementSpan extends TextSpan {
   type: Statement['type'];
@@ -19,6 +17,8 @@ export interface StatementSpan extends TextSpan {
 /** One reading of a label's line breaks. */
 export interface SequenceReading {
   terms: Term[];
+  /** `terms` with each label keyword mapped to one of the matcher's types. */
+  matcherTerms: Term[];
   /** Their indexes refer to `terms`. */
   statements: Statement[];
   /** Keyed by the offset of each term inside a statement. */
@@ -97,12 +97,18 @@ function splitAllergenNames(terms: Term[], text: string, vocabulary: Vocabulary)
   // A joined name would end its statement early, so the statements are found among the parts.
   const splitTerms = terms.flatMap(term => partsByTerm.get(term) ?? term);
   const statements = indexStatements(findStatements(splitTerms, text, vocabulary), splitTerms);
+  // Text after a warning's first food can still belong to it: "nuts, soya milk, cocoa 30%".
+  let isInWarningClause = false;
   return terms.flatMap(term => {
     const type = statements.get(term.start)?.type;
+    isInWarningClause =
+      type === 'warning'
+        ? isInWarningClause || hasType(term, 'food')
+        : isInWarningClause && !isListEnd(term);
     const parts = partsByTerm.get(term);
     // A product would end a warning and count as an ingredient: "may contain nut butter".
     const isList =
-      type === 'declaration' || (type === 'warning' && isAllergenName(getFoodKey(parts?.[1])));
+      type === 'declaration' || (isInWarningClause && isAllergenName(getFoodKey(parts?.[1])));
     return parts && isList ? parts : term;
   });
 }
@@ -140,18 +146,5 @@ export function readTermSequence(
   const foods = matches.flatMap(match =>
     createFoods(match, statementsByOffset.get(match.span.start))
   );
-  const sublists = findSublists(
-    matcherTerms,
-    term => statementsByOffset.get(term.start)?.type === 'warning'
-  );
-  return {
-    terms,
-    statements,
-    statementsByOffset,
-    foods: removeInferences(foods, terms, sublists),
-    // The name of a compound ingredient need not be known when its own list follows.
-    unrecognizedSpans: unrecognizedSpans.filter(
-      span => !sublists.has(span.start) && text[span.end] !== ':'
-    ),
-  };
+  return { terms, matcherTerms, statements, statementsByOffset, foods, unrecognizedSpans };
 }

@@ -9,8 +9,10 @@ import { getSelfAndAncestorKeys, isBaseFood, isKindOf } from '@/domain/foods/foo
 import type { FoodContents, FoodKey } from '@/domain/foods/types';
 
 import type { LabelFood } from './labelFood';
-import { hasAnyType, isCommonAllergenFood } from './labelTerms';
+import { hasAnyType, isCommonAllergenFood, isSentenceBoundary } from './labelTerms';
+import type { SequenceReading } from './readTermSequence';
 import { SOURCE_DEPENDENT_KEYS } from './resolveLabelTerms';
+import { HEADING_PATTERN } from './splitSections';
 import type { Sublist } from './sublists';
 
 const WHEAT_BY_DEFAULT_KEYS: readonly FoodKey[] = [
@@ -20,10 +22,12 @@ const WHEAT_BY_DEFAULT_KEYS: readonly FoodKey[] = [
   'breadcrumbs',
   'sourdoughStarter',
 ];
-/** Single ingredients, whose label must name a gluten or egg source in the rare case of one. */
-const DECLARED_SOURCE_KEYS: readonly FoodKey[] = ['starch', 'lecithin', 'yeastExtract'];
+/** Common single ingredients, whose label must name a gluten source in the rare case of one. */
+const DECLARED_SOURCE_KEYS: readonly FoodKey[] = ['starch', 'yeastExtract'];
 /** One food in brackets is a note, such as a flavour or a source. */
 const MIN_RECIPE_FOOD_COUNT = 2;
+const MAX_TITLE_TERM_COUNT = 10;
+const TITLE_TERM_PATTERN = /^[a-z\d.\n]/;
 
 function isGroup(key: FoodKey): boolean {
   return isBaseFood(key) || key === 'nuts';
@@ -64,8 +68,8 @@ function removeCommonInferences(contents: FoodContents): FoodContents {
   );
 }
 
-function removeRareSources(contents: FoodContents): FoodContents {
-  return filterContents(contents, key => !isKindOf(key, 'gluten') && !isKindOf(key, 'egg'));
+function removeGluten(contents: FoodContents): FoodContents {
+  return filterContents(contents, key => !isKindOf(key, 'gluten'));
 }
 
 /** Returns true for the cashew of "baklava (wheat)", which certainly has some tree nut. */
@@ -82,23 +86,30 @@ function isInferred(key: FoodKey | null, contents: FoodContents): boolean {
   return key !== null && (contents.get(key) ?? 'ingredient') !== 'ingredient';
 }
 
+/** Returns true for "nuts (almonds)", but not for "nuts (including almonds)". */
+function hasNamedMember(contents: FoodContents, sublist: Sublist | undefined): boolean {
+  return (
+    sublist !== undefined &&
+    sublist.isExhaustive &&
+    !sublist.hasUnknownPart &&
+    sublist.foodKeys.some(listedKey => isInferred(listedKey, contents))
+  );
+}
+
 function applySublist(key: FoodKey, contents: FoodContents, sublist: Sublist): FoodContents {
   if (isMadeWithoutWheat(key, sublist)) {
     // With water it is the whole recipe. Otherwise it can list only what was added to wheat.
-    return sublist.foodKeys.includes('water')
-      ? filterContents(getDefiniteContents(contents), listedKey => !isKindOf(listedKey, 'gluten'))
+    return sublist.isBracket && sublist.foodKeys.includes('water')
+      ? removeGluten(getDefiniteContents(contents))
       : replaceReasons(getDefiniteContents(contents), 'brandDependent');
   }
-  const hasNamedMember =
-    sublist.isExhaustive &&
-    !sublist.hasUnknownPart &&
-    sublist.foodKeys.some(listedKey => isInferred(listedKey, contents));
+  const isMemberNamed = hasNamedMember(contents, sublist);
   if (isGroup(key)) {
     const hasOtherIngredients = isRecipe(sublist) && !sublist.foodKeys.every(isGroup);
-    const isSpelledOut = hasNamedMember || (hasOtherIngredients && !isCommonAllergenFood(key));
+    const isSpelledOut = isMemberNamed || (hasOtherIngredients && !isCommonAllergenFood(key));
     return isSpelledOut ? getDefiniteContents(contents) : contents;
   }
-  if (isRecipe(sublist) || (hasNamedMember && SOURCE_DEPENDENT_KEYS.includes(key))) {
+  if (isRecipe(sublist) || (isMemberNamed && SOURCE_DEPENDENT_KEYS.includes(key))) {
     return getDefiniteContents(contents);
   }
   // A maker who notes one allergen of an ingredient notes them all: "rusk (wheat)".
@@ -110,7 +121,7 @@ function hasAdjacentMember({ key, contents }: LabelFood, terms: Term[], index: n
   if (key === 'seed') {
     const hasSourceAfter =
       hasType(terms[index + 1], 'neutral') && hasType(terms[index + 2], 'food');
-    return hasSourceAfter || hasAnyType(terms[index - 1], ['food', 'unknown', 'closeBracket']);
+    return hasSourceAfter || hasAnyType(terms[index - 1], ['food', 'closeBracket']);
   }
   return (
     hasType(terms[index - 1], 'openBracket') &&
@@ -120,15 +131,40 @@ function hasAdjacentMember({ key, contents }: LabelFood, terms: Term[], index: n
   );
 }
 
+/** Returns true when the maker's own list of allergens has soy: "Contains: wheat, soy". */
+function declaresSoy({ terms, statements }: SequenceReading): boolean {
+  return statements.some(
+    ({ type, startIndex, endIndex }) =>
+      type === 'declaration' &&
+      (isSentenceBoundary(terms[startIndex - 1]) || terms[startIndex + 1]?.value === ':') &&
+      !hasType(terms[startIndex - 1], 'openBracket') &&
+      terms.slice(startIndex, endIndex).some(term => getFoodKey(term) === 'soy')
+  );
+}
+
+/** Returns the end offset of the product name in "Dark chocolate. Ingredients: …", or else 0. */
+function findTitleEnd(terms: Term[]): number {
+  const index = terms
+    .slice(0, MAX_TITLE_TERM_COUNT)
+    .findIndex(({ value }) => !TITLE_TERM_PATTERN.test(value));
+  const heading = terms[index - 1];
+  return terms[index]?.value === ':' && heading && HEADING_PATTERN.test(heading.value)
+    ? heading.start
+    : 0;
+}
+
 /**
  * Removes what the catalog infers about an ingredient when the label itself says what is in it. A
  * definite allergen is never removed.
  */
 export function removeInferences(
   foods: LabelFood[],
-  terms: Term[],
+  reading: SequenceReading,
   sublists: Map<number, Sublist>
 ): LabelFood[] {
+  const { terms } = reading;
+  const titleEnd = findTitleEnd(terms);
+  const isSoyDeclared = declaresSoy(reading);
   const termIndexes = new Map<number, number>();
   terms.forEach((term, index) => termIndexes.set(term.start, index));
   // A later sentence can refer to the ingredient: "The chocolate contains 50% cocoa solids".
@@ -140,18 +176,30 @@ export function removeInferences(
 
   function getContents(food: LabelFood): FoodContents {
     const { key, span } = food;
-    const contents = DECLARED_SOURCE_KEYS.includes(key)
-      ? removeRareSources(food.contents)
-      : food.contents;
     const sublist = sublists.get(span.start);
+    const contents = DECLARED_SOURCE_KEYS.includes(key)
+      ? removeGluten(food.contents)
+      : food.contents;
     if (sublist) {
       return applySublist(key, contents, sublist);
     }
-    if (listedKeys.has(key) || hasAdjacentMember(food, terms, termIndexes.get(span.start) ?? 0)) {
+    const index = termIndexes.get(span.start) ?? 0;
+    const isAccountedFor =
+      (span.end <= titleEnd && !isGroup(key) && !food.uncertainty) ||
+      listedKeys.has(key) ||
+      (key === 'lecithin' && isSoyDeclared) ||
+      hasAdjacentMember(food, terms, index);
+    if (isAccountedFor) {
       return getDefiniteContents(contents);
     }
-    return contents;
+    // The maker named the member in "zorbo seeds", so any match is an inference.
+    return key === 'seed' && hasType(terms[index - 1], 'unknown')
+      ? new Map([...replaceReasons(contents, 'brandDependent'), ...getDefiniteContents(contents)])
+      : contents;
   }
 
-  return foods.map(food => (food.warningSpan ? food : { ...food, contents: getContents(food) }));
+  return foods.map(food => {
+    const contents = food.warningSpan ? food.contents : getContents(food);
+    return contents === food.contents ? food : { ...food, contents };
+  });
 }

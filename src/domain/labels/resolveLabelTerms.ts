@@ -1,4 +1,5 @@
 import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
+import { getFoodContents } from '@/domain/foods/foodContents';
 import { getSourceKeys, isKindOf } from '@/domain/foods/foodGraph';
 import { readTerms } from '@/domain/foods/matchFoods';
 import type { FoodKey } from '@/domain/foods/types';
@@ -38,10 +39,19 @@ const PLANT_GROUP_KEYS: readonly FoodKey[] = [
 ];
 /** "Vegetable starch" and "cereal flour" do not name their source. */
 const UNSPECIFIC_KEYS: readonly FoodKey[] = ['vegetable', 'grain'];
+const LECITHIN_KEYS: readonly FoodKey[] = [
+  'lecithin',
+  'soyLecithin',
+  'sunflowerLecithin',
+  'rapeseedLecithin',
+];
+/** The length of "lécithine de soja". */
+const MAX_NAME_TERM_COUNT = 3;
 /** Shorter English names are too often other words in another language: "sole", "torte". */
 const MIN_LOANWORD_LENGTH = 6;
 const GRAM_AMOUNT_PATTERN = /[\s:<]{1,4}[\d.,]{1,5}\s?g\b/iy;
 const CODE_SEPARATOR_PATTERN = /[,/]/;
+const ADDITIVE_CODE_PATTERN = /\d/;
 
 function findFoodMeaning(value: string, vocabulary: Vocabulary): Meaning | undefined {
   const meaning = getVocabularyIndex(vocabulary).getMeaning(value);
@@ -99,6 +109,22 @@ function hasSourceAfter(terms: Term[], index: number): boolean {
   return hasConnector && isPlantFood(terms[nextIndex]);
 }
 
+/** Returns true for "lecitina soja", and for the code in "soya lecithin (E322)". */
+function hasLecithinSource(terms: Term[], index: number): boolean {
+  const nextKey = getFoodKey(terms[index + 1]);
+  if (nextKey && getFoodContents('lecithin').has(nextKey) && isPhraseBoundary(terms[index + 2])) {
+    return true;
+  }
+  const nameEndIndex = hasType(terms[index - 1], 'openBracket') ? index - 1 : index;
+  const nameTerms = terms.slice(Math.max(nameEndIndex - MAX_NAME_TERM_COUNT, 0), nameEndIndex);
+  return (
+    ADDITIVE_CODE_PATTERN.test(terms[index]?.value ?? '') &&
+    nameTerms
+      .slice(nameTerms.findLastIndex(isPhraseBoundary) + 1)
+      .some(term => LECITHIN_KEYS.some(key => key === getFoodKey(term)))
+  );
+}
+
 function hasNamedSource(
   terms: Term[],
   index: number,
@@ -115,6 +141,7 @@ function hasNamedSource(
   }
   return (
     hasSourceAfter(terms, index) ||
+    (key === 'lecithin' && hasLecithinSource(terms, index)) ||
     (vocabulary.compoundRules !== undefined && hasSourceInCompound(terms, index, text))
   );
 }

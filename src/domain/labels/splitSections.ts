@@ -65,14 +65,14 @@ export function readSpanTerms(
   language: KnownLanguage
 ): Term[] {
   const terms = readTerms(text.slice(start, end), LABEL_VOCABULARIES[language]);
-  const shiftSpan = <Span extends TextSpan>(span: Span): Span => ({
-    ...span,
-    start: span.start + start,
-    end: span.end + start,
-  });
-  return start === 0
-    ? terms
-    : terms.map(term => ({ ...shiftSpan(term), tokens: term.tokens?.map(shiftSpan) }));
+  if (start > 0) {
+    // A set, because the two readings of an interrupted name share their tokens.
+    for (const span of new Set<TextSpan>([...terms, ...terms.flatMap(term => term.tokens ?? [])])) {
+      span.start += start;
+      span.end += start;
+    }
+  }
+  return terms;
 }
 
 function createSection(text: string, span: TextSpan, language: KnownLanguage): Section {
@@ -132,7 +132,9 @@ function detectSections(
 }
 
 function findForeignLanguages(terms: Term[], text: string): KnownLanguage[] {
-  const languages = terms.map(term => findForeignLanguage(term, text));
+  const languages = terms
+    .filter(term => term.meaning.type === 'unknown')
+    .map(term => findForeignLanguage(term, text));
   return [...new Set(languages)].filter(language => language !== undefined);
 }
 

@@ -9,12 +9,13 @@ export interface Sublist {
   /** False for "(contains milk)" and "(including almonds)". */
   isExhaustive: boolean;
   hasUnknownPart: boolean;
+  /** False for a list after a colon, whose end is not marked. */
+  isBracket: boolean;
 }
 
 interface OpenList extends Sublist {
   /** The terms of the ingredient that the list follows. */
   headTerms: Term[];
-  isBracket: boolean;
 }
 
 const MAX_LIST_DEPTH = 6;
@@ -22,14 +23,16 @@ const MAX_HEAD_TERM_COUNT = 4;
 const WORD_PATTERN = /^[a-z]/;
 
 /** Words such as "with" and "as" continue an ingredient: "lecithin as emulsifier (soy)". */
-function endsIngredient(term: Term, nextTerm: Term | undefined): boolean {
+function endsIngredient({ meaning, value }: Term, nextTerm: Term | undefined): boolean {
+  if (meaning.type === 'comma') {
+    return !hasType(nextTerm, 'openBracket');
+  }
+  if (meaning.type !== 'delimiter') {
+    return meaning.type === 'and' || meaning.type === 'or';
+  }
   const isFootnoteMark =
-    term.value === '*' &&
-    (nextTerm?.value === '*' || hasAnyType(nextTerm, ['number', 'openBracket']));
-  return (
-    hasAnyType(term, ['comma', 'and', 'or']) ||
-    (hasType(term, 'delimiter') && !WORD_PATTERN.test(term.value) && !isFootnoteMark)
-  );
+    value === '*' && (nextTerm?.value === '*' || hasAnyType(nextTerm, ['number', 'openBracket']));
+  return !WORD_PATTERN.test(value) && !isFootnoteMark;
 }
 
 /**
@@ -90,7 +93,11 @@ export function findSublists(
       headTerms = list?.foodKeys.length === 0 ? list.headTerms : [];
     } else if (endsIngredient(term, terms[index + 1])) {
       headTerms = [];
-      if (isSentenceBoundary(term)) {
+      // In "chocolate: 20%, sugar", the colon introduces only an amount.
+      if (
+        isSentenceBoundary(term) ||
+        (hasType(terms[index - 1], 'number') && terms[index - 2]?.value === ':')
+      ) {
         closeColonList();
       }
     }

@@ -179,6 +179,7 @@ export const scanner = {
       closeRelative: '“{{cause}}” is closely related',
       generalTerm: '“{{cause}}” can include it',
       brandDependent: '“{{cause}}” sometimes contains it',
+      unnamedSource: 'the label gives no source, and it can come from {{allergen}}',
       nearMiss: '“{{cause}}” may be a misspelling',
       ambiguousJoin: 'a line break at “{{cause}}” can be read two ways',
       ambiguousGroup: 'the label says “{{cause}}”, and “nuts” can mean peanuts too',

@@ -52,7 +52,7 @@ export const DISHES = {
   },
   tandooriChicken: { aliases: 'chicken tikka', contains: ['chicken', 'yogurt', 'spice'] },
   friedOnions: {
-    aliases: 'crispy onions, fried shallots, crispy shallots',
+    aliases: 'crispy onions, fried shallots, crispy shallots, birista',
     contains: ['onion'],
     mayContain: ['wheat'],
   },

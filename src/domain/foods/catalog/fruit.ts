@@ -33,7 +33,7 @@ export const FRUIT = {
         Muscat grapes, grape seed flour`,
     },
     fig: {},
-    date: { aliases: 'Medjool, Deglet Noor' },
+    date: { aliases: 'Medjool, Deglet Noor, silan' },
     coconut: {
       aliases: `copra, coco, cocoanut, coconut meat, coconut chips, nariyal, kopra, buko, macapuno,
         nata de coco, santan, gata, Coco López, Malibu, Cocos nucifera, coconut nut`,
@@ -53,7 +53,7 @@ export const FRUIT = {
     custardApple: { aliases: 'cherimoya, soursop' },
     starFruit: { aliases: 'starfruit, carambola' },
     durian: {},
-    mangosteen: { aliases: 'kokum' },
+    mangosteen: { aliases: 'kokum, kudampuli, asam keping, cocum' },
     ackee: {},
     physalis: { aliases: 'cape gooseberry' },
     rosehip: { aliases: 'rose hip' },
@@ -99,7 +99,8 @@ export const FRUIT = {
   ...defineMembers('citrus', {
     lemon: { aliases: 'Meyer lemon, limoncello, lemon twist, lemon wheel' },
     lime: {
-      aliases: 'key lime, makrut, kaffir lime, calamansi, limeade, loomi, lime twist, lime wheel',
+      aliases: `key lime, makrut, kaffir lime, calamansi, limeade, loomi, lime twist, lime wheel,
+        daun jeruk`,
     },
     orange: {
       aliases: `mandarin, clementine, tangerine, satsuma, tangelo, blood orange, navel orange,
@@ -153,7 +154,8 @@ export const FRUIT = {
     peach: { aliases: 'nectarine, doughnut peach, donut peach, peach butter' },
     apricot: {},
     plum: {
-      aliases: 'damson, greengage, sloe, umeboshi, mirabelle, pluot, plum butter, damson cheese',
+      aliases: `damson, greengage, sloe, umeboshi, mirabelle, pluot, plum butter, damson cheese,
+        maesil`,
     },
     cherry: { aliases: 'morello, kirsch, mahlab, amarena, tart cherry, Bing, Montmorency' },
   }),
@@ -187,7 +189,7 @@ export const FRUIT = {
   },
   marmalade: { contains: ['citrus'] },
   desiccatedCoconut: {
-    aliases: 'shredded coconut, coconut flakes, flaked coconut',
+    aliases: 'shredded coconut, coconut flakes, flaked coconut, kerisik',
     contains: ['coconut'],
     mayContain: ['sulphites'],
   },

@@ -166,7 +166,7 @@ export const GRAINS = {
   riceDrink: { aliases: 'rice milk', contains: ['rice'], mayContain: ['sunflower'] },
   riceFlour: {
     aliases: `glutinous rice flour, sweet rice flour, mochiko, rice starch, rice semolina,
-      wholemeal rice flour`,
+      wholemeal rice flour, shiratamako`,
     contains: ['rice'],
   },
   cornflour: {
@@ -176,7 +176,8 @@ export const GRAINS = {
   cornmeal: {
     aliases: `polenta, grits, corn meal, maize flour, masa, masa harina, masarepa, mealie meal,
       arepa, corn semolina, maize semolina, masa flour, polenta flour, ugali, sadza, nshima, pap,
-      mieliepap, posho, kenkey, banku, ogi, mămăligă, funchi, Maseca, Harina PAN, pinole`,
+      mieliepap, posho, kenkey, banku, ogi, mămăligă, funchi, Maseca, Harina PAN, pinole,
+      mielie meal`,
     contains: ['corn'],
   },
   buckwheatFlour: { contains: ['buckwheat'] },
@@ -186,7 +187,10 @@ export const GRAINS = {
   teffFlour: { contains: ['teff'] },
   coconutFlour: { contains: ['coconut'] },
   cassavaFlour: { aliases: 'manioc flour, garri, gari, farofa', contains: ['cassava'] },
-  tapiocaStarch: { aliases: 'tapioca, tapioca flour, boba, sabudana', contains: ['cassava'] },
+  tapiocaStarch: {
+    aliases: 'tapioca, tapioca flour, boba, sabudana, polvilho',
+    contains: ['cassava'],
+  },
   potatoStarch: { aliases: 'potato flour, katakuriko', contains: ['potato'] },
   arrowroot: { aliases: 'arrowroot flour, arrowroot starch, kuzu, kudzu' },
   sago: { aliases: 'sago flour' },

@@ -36,7 +36,7 @@ export const LEGUMES = {
         carob kernel flour, carob bean flour, locust bean flour`,
     },
     fenugreek: { aliases: 'methi, kasuri methi, kasoori methi' },
-    tamarind: { aliases: 'imli, tamarind sauce' },
+    tamarind: { aliases: 'imli, tamarind sauce, asam jawa' },
     guarGum: { aliases: 'guar, E412, guar flour, guar seed flour' },
     alfalfa: { aliases: 'alfalfa sprouts' },
   }),
@@ -53,8 +53,8 @@ export const LEGUMES = {
     butterBean: { aliases: 'butterbean, lima bean, gigantes' },
     greenBean: {
       aliases: `French bean, runner bean, string bean, haricot vert, wax bean, long bean,
-        snake bean, romano bean, flat bean, fine bean, bobby bean, yardlong bean, helda, snap bean,
-        pole bean, cluster bean, winged bean`,
+        snake bean, romano bean, flat bean, fine bean, bobby bean, yardlong bean, helda,
+        snap bean, pole bean, cluster bean, winged bean, sitaw`,
     },
     broadBean: {
       aliases: `fava, fava bean, faba, faba bean, ful, fava bean flour, faba bean flour,

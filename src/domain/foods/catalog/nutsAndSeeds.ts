@@ -37,7 +37,8 @@ export const NUTS_AND_SEEDS = {
   // French "noix", Spanish "nuez" and Italian "noce" have both meanings.
   walnutOrOtherNut: { name: 'walnut or other nut', parent: 'nuts', contains: ['walnut'] },
   pineNut: {
-    aliases: 'pinenut, pine kernel, pignoli, piñon, pinoli, pignolia, pinyon, chilgoza, cedar nut',
+    aliases: `pinenut, pine kernel, pine seed, pignoli, piñon, pinoli, pignolia, pinyon, chilgoza,
+      cedar nut`,
     mayContain: ['treeNuts'],
   },
   chestnut: {

@@ -25,7 +25,10 @@ export const PANTRY = {
     mayContain: ['soy', 'rapeseed', 'sunflower'],
   },
   bakingSpray: { aliases: "Baker's Joy", mayContain: ['wheat', 'soy'] },
-  shortening: { aliases: 'vegetable shortening, Crisco, Trex, vanaspati', mayContain: ['soy'] },
+  shortening: {
+    aliases: 'vegetable shortening, Crisco, Trex, vanaspati, Kremelta',
+    mayContain: ['soy'],
+  },
   margarine: {
     aliases: `oleo, marg, buttery spread, baking spread, sunflower spread, vegetable spread,
       Stork, Flora, Nuttelex, Earth Balance, I Can't Believe It's Not Butter, Country Crock,
@@ -41,7 +44,7 @@ export const PANTRY = {
       khand, mishri, panocha, sanding sugar`,
   },
   icingSugar: {
-    aliases: "powdered sugar, confectioners' sugar, icing mixture",
+    aliases: "powdered sugar, confectioners' sugar, icing mixture, icing sugar mixture",
     mayContain: ['corn'],
   },
   syrup: {

@@ -11,7 +11,8 @@ const UNITS = `
   rasher link rack thumb length weight volume measure total ladle cupful shaving sliver tablet
   capsule floz md cent diameter thickness width depth minimum maximum max plenty remainder excess
   cylinder shred shard clump tuft sleeve basket smidge touch dab hint mound layer row pk doz
-  tblspn fifteen thirty hundred squirt dot sack nub hunk tranche increment`;
+  tblspn fifteen thirty hundred squirt dot sack nub hunk tranche increment pottle slosh lug
+  palmful thumbnail tetra clamshell katori centilitre centiliter matchbox`;
 
 const PREPARATIONS = `
   chopped chop diced dice minced sliced grated shredded crushed ground cracked mashed pureed
@@ -52,7 +53,9 @@ const PREPARATIONS = `
   decorticated micronised micronized clarified standardised standardized sterilised sterilized
   lyophilised lyophilized nixtamalized kibbled acidified unripened unprocessed unhydrogenated
   unenriched unfermented destalked churned prepacked gelatinised gelatinized unprepared unwrapped
-  unrolled unfolded undyed undiluted unthawed unpacked thermised thermized recombined mop`;
+  unrolled unfolded undyed undiluted unthawed unpacked thermised thermized recombined mop desilked
+  supremed parcooked shocked spun fluffed slather smear spritz brining swirling studding ripped
+  pulsed liquidised destoned stoneground coldpressed`;
 
 const DESCRIPTIONS = `
   large lg lrg medium med small sm big little mini miniature tiny baby jumbo giant king extra xl
@@ -85,7 +88,9 @@ const DESCRIPTIONS = `
   grained tubular oval slender skinny hefty preferable final unblemished tasty flavorful
   flavourful flavorless flavourless unscented barn superior crude immature intact jammy spotty
   spottier speckled fancy fave fav blanco ripest freshest riper ish super ultra dolce friendly
-  springwater tawny rippled scallopini scaloppine superb incredible`;
+  springwater tawny rippled scallopini scaloppine superb incredible oxheart windfall squishy bendy
+  pithy seedy thickish smallish biggish largish yummy posh pastured grassfed hydroponic bitesize
+  fodmap authenticity`;
 
 const ORIGINS = `
   italian french spanish greek english british irish scottish welsh cornish american mexican
@@ -110,7 +115,8 @@ const PARTS = `
   drumstick drumette fillet filet loin shoulder belly butt shank shin neck cheek hock knuckle rump
   flank skirt blade joint bone carcass tail claw tentacle body casing membrane eye center centre
   side edge outer inner bottom dust nectar fibre fiber germ tiger crown saddle tendril wingette
-  stamen scale fin beard gristle sinew scrap drummette groat grist tuber hood quill`;
+  stamen scale fin beard gristle sinew scrap drummette groat grist tuber hood quill pip backbone
+  wishbone choke`;
 
 const EQUIPMENT = `
   pan skillet pot saucepan wok dish tray bowl plate platter board knife fork whisk spatula sieve
@@ -120,7 +126,7 @@ const EQUIPMENT = `
   case mold mould ramekin glass mug wooden metal kitchen surface work spray springform rim cutter
   mandolin mill grinder sifter lid machine attachment paddle hook beater tong stove stovetop hob
   burner flame charcoal counter pin scissors funnel jug pitcher shaker pressure electric gas mark
-  fan`;
+  fan banneton kadhai tava dariole kilner`;
 
 const INSTRUCTIONS = `
   serve served garnish garnishing garnished decorate decorating decoration taste need needed
@@ -155,7 +161,7 @@ const INSTRUCTIONS = `
   foraged budget economy value multipack resealable canister slug smidgen thimble ladleful capful
   mugful jarful lobe fist pencil nail golf tennis toddler adults person morning tomorrow yesterday
   today daytime autumn holiday festive colourful colorful cloudy slurry hole encouraged straight
-  dunk gills`;
+  dunk gills greengrocer headnote sidebar lying`;
 
 const FUNCTION_WORDS = `
   a an the of at by up off out about approx approximately around almost very more most much many

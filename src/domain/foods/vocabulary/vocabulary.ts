@@ -96,6 +96,10 @@ type LabelCue =
   | 'continuation'
   /** Reverses the claim before it: "Dairy free? No". */
   | 'negativeAnswer'
+  /** Confirms the claim before it: "Dairy free? Yes". */
+  | 'positiveAnswer'
+  /** Shows that an unknown last word after it is cut off: "may conta". */
+  | 'modal'
   /** Stands for allergens without naming one: "may contain other allergens". */
   | 'allergens'
   /** Completes a statement without being a food: "may contain bones". */

@@ -8,9 +8,6 @@ interface IndexEntry {
   isPrefix: boolean;
 }
 
-/** Keyed by token values joined with a space. */
-type Partition = ReadonlyMap<string, IndexEntry>;
-
 /** Parallel arrays, which avoid one allocation for each phrase. */
 interface PhraseGroup {
   phrases: string[];
@@ -19,7 +16,6 @@ interface PhraseGroup {
 
 const ASCII_PHRASE_PATTERN = /^[A-Za-z ]+$/;
 const ASCII_START_PATTERN = /^[A-Za-z]{2}/;
-const EMPTY_PARTITION: Partition = new Map();
 
 /** Returns the token values of `phrase`. Most phrases skip the tokenizer, to shorten indexing. */
 export function getPhraseValues(phrase: string, rules: WordRules): string[] {
@@ -44,10 +40,11 @@ function getPhrasePartitionKey(phrase: string, rules: WordRules): string {
  * not pay for indexing the whole catalog.
  */
 export class VocabularyIndex {
+  /** The phrases of each partition that is not built yet. */
   private readonly groups = new Map<string, PhraseGroup>();
-  private readonly partitions = new Map<string, Partition>();
-  /** The union of `partitions`, which makes most lookups a single step. */
+  /** Keyed by token values joined with a space. Has only what differs from `baseIndex`. */
   private readonly entries = new Map<string, IndexEntry>();
+  private readonly foodWordsByPartition = new Map<string, string[]>();
   private readonly ungroupedEntries: Iterator<VocabularyEntry>;
   private readonly baseIndex: VocabularyIndex | undefined;
   private readonly rules: WordRules;
@@ -61,16 +58,21 @@ export class VocabularyIndex {
   }
 
   getEntry(value: string): IndexEntry | undefined {
-    const entry = this.entries.get(value);
-    return entry || this.isComplete ? entry : this.getPartition(getPartitionKey(value)).get(value);
+    if (!this.isComplete) {
+      this.buildPartition(getPartitionKey(value));
+    }
+    return this.entries.get(value) ?? this.baseIndex?.entries.get(value);
   }
 
   getMeaning(value: string): Meaning | undefined {
     return this.getEntry(value)?.meaning;
   }
 
-  getPartition(key: string): Partition {
-    return this.partitions.get(key) ?? this.buildPartition(key);
+  /** Returns the one-word phrases of a partition that name a food here or in `baseIndex`. */
+  getFoodWords(key: string): string[] {
+    this.buildPartition(key);
+    const baseWords = this.baseIndex?.getFoodWords(key) ?? [];
+    return [...new Set([...baseWords, ...(this.foodWordsByPartition.get(key) ?? [])])];
   }
 
   getPartitionKeys(): ReadonlySet<string> {
@@ -87,9 +89,10 @@ export class VocabularyIndex {
       yield;
     }
     for (const key of this.partitionKeys) {
-      this.getPartition(key);
+      this.buildPartition(key);
       yield;
     }
+    this.isComplete = true;
   }
 
   /** Sets `partitionKeys` when no entry remains. */
@@ -113,28 +116,35 @@ export class VocabularyIndex {
     });
   }
 
-  private buildPartition(key: string): Partition {
-    if (!this.getPartitionKeys().has(key)) {
-      return EMPTY_PARTITION;
+  private buildPartition(key: string): void {
+    this.getPartitionKeys();
+    this.baseIndex?.buildPartition(key);
+    const group = this.groups.get(key);
+    if (!group) {
+      return;
     }
-    const partition = new Map(this.baseIndex?.getPartition(key));
-    const { phrases = [], meanings = [] } = this.groups.get(key) ?? {};
+    this.groups.delete(key);
+    const { entries, baseIndex } = this;
+    const findEntry = (value: string): IndexEntry | undefined =>
+      entries.get(value) ?? baseIndex?.entries.get(value);
+    const foodWords: string[] = [];
     // In reverse order, a phrase overwrites the later phrases and those of `baseIndex`.
-    for (let index = phrases.length - 1; index >= 0; index--) {
+    for (let index = group.phrases.length - 1; index >= 0; index--) {
+      const meaning = group.meanings[index];
       let value = '';
-      for (const tokenValue of getPhraseValues(phrases[index] ?? '', this.rules)) {
-        if (value) {
-          partition.set(value, { meaning: partition.get(value)?.meaning, isPrefix: true });
+      for (const tokenValue of getPhraseValues(group.phrases[index] ?? '', this.rules)) {
+        const prefixEntry = findEntry(value);
+        if (value && !prefixEntry?.isPrefix) {
+          entries.set(value, { meaning: prefixEntry?.meaning, isPrefix: true });
         }
         value = value ? `${value} ${tokenValue}` : tokenValue;
       }
-      const isPrefix = partition.get(value)?.isPrefix ?? false;
-      partition.set(value, { meaning: meanings[index], isPrefix });
+      entries.set(value, { meaning, isPrefix: findEntry(value)?.isPrefix ?? false });
+      if (meaning?.type === 'food' && !value.includes(' ')) {
+        foodWords.push(value);
+      }
     }
-    partition.forEach((entry, value) => this.entries.set(value, entry));
-    this.partitions.set(key, partition);
-    this.isComplete = this.partitions.size === this.getPartitionKeys().size;
-    return partition;
+    this.foodWordsByPartition.set(key, foodWords);
   }
 }
 

@@ -21,16 +21,19 @@ const FOODS: FoodPhrases = {
   // Literal translations of the legal term for tree nuts in other European languages.
   treeNuts: 'shell|shelled|nut fruits, fruit shell, fruit in|with shell, shell nuts',
   gluten: 'gluten containing cereals|grains, cereals|grains containing|with gluten',
+  flavouring: 'flavour, flavor',
   grain: 'cereal',
   wheat: 'wheat flour',
   burntSugar: 'caramel',
   sugar: 'caramel syrup|sugar, caramel sugar syrup, burnt|candi|candy sugar',
   butter: 'pastry butter',
-  potato: 'potato flakes|granules',
+  driedPotato: 'potato flakes|granules',
   soyLecithin: 'lecithin soy|soya, lecithin from|of soy|soya',
   sunflowerLecithin: 'lecithin sunflower, lecithin from|of sunflower',
   sourdoughStarter: 'sourdough',
-  cocoa: 'unsweetened chocolate, chocolate mass',
+  // The statement of cocoa content refers to the product itself, and names no further ingredient.
+  cocoa: `unsweetened chocolate, chocolate mass, minimum|solids|content in chocolate,
+    minimum|solids|content in the|dark chocolate, minimum|solids|content in the dark chocolate`,
 };
 
 const KEYWORDS: KeywordPhrases = {
@@ -101,13 +104,18 @@ const NEUTRAL_WORDS = `
   sold source special spent spoilage stabilising stabilizing standards statutory stearin stearine
   storage street substance sunlight supervise switzerland tel telephone thailand thereof thoroughly
   trade traded trademark trans transit treated trivial typical underlined united unsaturated
-  upright utz value variable varied vary vegetal vietnam visit warning website widely wt www year`;
+  upright utz value variable varied vary vegetal vietnam visit warning website widely wt www year
+  argentina austria bolivia bulgaria chile china colombia denmark ecuador egypt france ghana
+  hungary india indonesia italy japan kenya mexico morocco paraguay peru philippines poland
+  portugal spain sweden tunisia ukraine`;
 
 const CUES: CuePhrases = {
   continuation: `of, with, from, for, in, on, to, a, an, the, other, including, containing, such as,
     may, not, cannot, also, that, which, where, handles, uses, using, processes, people, those`,
-  negativeAnswer: 'no, false',
-  allergens: 'allergen',
+  negativeAnswer: 'no, n, nope, false',
+  positiveAnswer: 'yes, y, yep, true, absolutely, ✓, ✔, ✅',
+  modal: 'may',
+  allergens: 'allergen, allergy|allergen advice|information|statement|warning',
   nonFood: `bone, shell, pit, stone, pip, fragment, stem, stalk, husk, kernel, sediment, shot,
     alcohol, caffeine, phenylalanine`,
   trace: 'trace',

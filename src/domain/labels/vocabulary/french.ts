@@ -180,7 +180,8 @@ const KEYWORDS: KeywordPhrases = {
     des lignes|équipements, un site, peut présenter, un|même équipement|environnement,
     une|des installation, des locaux`,
   warningSuffix: "peut|peuvent être présent|présente, en traces, à l'état de traces",
-  disclaimer: 'ne convient pas, déconseillé, non|pas recommandé|adapté',
+  disclaimer: `ne convient pas, déconseillé, non|pas recommandé|adapté|garanti|garantie|garantir,
+    ne peut être garanti|garantie, ne pouvons garantir, n'est pas sans`,
   claimPrefix: 'ne contient pas|ni, exempt',
   statementEnd: 'ingrédient',
   declaration: 'contient',
@@ -263,6 +264,8 @@ export const FRENCH_VOCABULARY = createVocabulary({
     continuation:
       'du, des, à, au, en, avec, dont, autres, peut, qui, utilise, utilisant, la, le, les',
     negativeAnswer: 'non',
+    positiveAnswer: 'oui',
+    modal: 'peut',
     allergens: 'allergène',
     nonFood: 'arête, noyau, os, coque, coquille, fragment, pépin, alcool, caféine, phénylalanine',
     trace: 'trace',

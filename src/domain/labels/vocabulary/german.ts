@@ -178,7 +178,7 @@ const KEYWORDS: KeywordPhrases = {
     Spurenhinweis, enthält möglicherweise|eventuell, Kreuzkontamination, Kreuzkontakt,
     verarbeiten|verarbeitet auch, Produktion werden|wird auch`,
   warningContext: 'kann, können, könnte, Spur, Spuren, Betrieb, Anlage, derselben|gleichen Linie',
-  disclaimer: 'nicht geeignet',
+  disclaimer: 'nicht geeignet|garantiert',
   claimPrefix: 'frei von, enthält kein',
   statementEnd: 'Zutat, enthalten',
   declaration: 'enthält',
@@ -245,6 +245,8 @@ export const GERMAN_VOCABULARY = createVocabulary({
   cues: {
     continuation: 'von, mit, für, auch, ander, der, die, das, dem, in',
     negativeAnswer: 'nein',
+    positiveAnswer: 'ja',
+    modal: 'kann',
     allergens: 'Allergen',
     nonFood: 'Gräten, Kern, Stein, Schale, Knochen, Alkohol, Koffein, Phenylalaninquelle',
     trace: 'Spur, Spuren',

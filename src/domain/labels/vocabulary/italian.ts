@@ -172,7 +172,8 @@ const KEYWORDS: KeywordPhrases = {
   warningContext: `traccia, tracce, stabilimento, impianto, officina, laboratorio,
     su|stessa|una linea, può presentare, ambiente|locale|sito dove, ambiente|locale|sito in cui,
     un sito`,
-  disclaimer: 'non adatto, non si esclude, non si può escludere, sconsigliato',
+  disclaimer: `non adatto|garantito, non si esclude|garantisce, non si può escludere|garantire,
+    non possiamo escludere|garantire, non è senza, sconsigliato`,
   claimPrefix: 'non contiene, privo di',
   statementEnd: 'ingrediente',
   declaration: 'contiene, contengono',
@@ -259,6 +260,8 @@ export const ITALIAN_VOCABULARY = createVocabulary({
   cues: {
     continuation: 'a, da, del, con, in, per, altra, può, che, anche, utilizza',
     negativeAnswer: 'no',
+    positiveAnswer: 'sì',
+    modal: 'può',
     allergens: 'allergene',
     nonFood: 'lisca, spina, osso, guscio, gusci, frammento, alcol, caffeina, fenilalanina',
     trace: 'traccia, tracce',

@@ -173,7 +173,8 @@ const KEYWORDS: KeywordPhrases = {
     planta que procesa|maneja|utiliza, posible contenido`,
   warningContext: `traza, fábrica, instalación, equipo, línea, una planta, establecimiento, obrador,
     maquinaria, planta|lugar donde, puede|pueden|podría|pudiera|pude tener|presentar`,
-  disclaimer: 'no apto|apta|recomendado, no se descarta',
+  disclaimer: `no apto|apta|recomendado|garantizado, no se descarta|garantiza, no es sin,
+    no podemos garantizar`,
   claimPrefix: 'no contiene, libre|exento de',
   statementEnd: 'ingrediente',
   declaration: 'contiene, contienen',
@@ -248,6 +249,8 @@ export const SPANISH_VOCABULARY = createVocabulary({
   cues: {
     continuation: 'e, del, con, en, para, otros, otras, puede, que, también, utiliza, utilizan',
     negativeAnswer: 'no',
+    positiveAnswer: 'sí',
+    modal: 'puede',
     allergens: 'alérgeno',
     nonFood: 'espina, hueso, cáscara, fragmento, alcohol, cafeína, fenilalanina',
     trace: 'traza',

@@ -6,7 +6,13 @@ test.each([
   ['Rice, mixed seeds', 'sesame', 'mayContain', 'generalTerm'],
   ['Rice. May contain nuts.', 'peanut', 'possible', 'ambiguousGroup'],
   ['Rice, spices', 'mustard', 'possible', 'brandDependent'],
-  ['Rice, lecithin', 'soy', 'possible', 'brandDependent'],
+  ['Rice, lecithin', 'soy', 'possible', 'unnamedSource'],
+  ['Rice, soya flour, lecithin', 'egg', 'possible', 'unnamedSource'],
+  ['Rice, soya lecithin, E322', 'egg', 'possible', 'unnamedSource'],
+  ['Rice, potato flakes', 'sulphites', 'possible', 'brandDependent'],
+  ['Basil, pine seeds', 'tree nuts', 'possible', 'brandDependent'],
+  ['Rice, sunflower oil, glucose syrup, zorbo seeds', 'sesame', 'possible', 'brandDependent'],
+  ['Pasta: 40%, rice, water', 'wheat', 'contains', 'ingredient'],
   ['Rice. May contain chocolate.', 'milk', 'possible', 'brandDependent'],
   ['Rice, pistachios', 'cashew', 'possible', 'closeRelative'],
   ['Tomatoes, mozarela', 'milk', 'possible', 'nearMiss'],
@@ -28,6 +34,13 @@ test.each([
   ['Almonds (nuts), salt', 'cashew'],
   ['Sourdough (rice flour, water), salt', 'wheat'],
   ['Sugar, modified starch', 'gluten'],
+  ['Sugar, emulsifier: lecithins (sunflower)', 'egg'],
+  ['Sugar, soya lecithin (E322)', 'egg'],
+  ['Sugar, lecithin. Contains: soy.', 'egg'],
+  ['Rice, beef stock (flavour, salt)', 'gluten'],
+  ['Rice, chocolate 20%, (cocoa, sugar)', 'milk'],
+  ['Dark chocolate. Ingredients: cocoa, sugar', 'milk'],
+  ['Cocoa, sugar. Cocoa: 70% minimum in the chocolate.', 'milk'],
 ])('%j says what its ingredients are, so %s is not inferred', (text, name) => {
   expect(getVerdict(text, createCustomAllergen(name))).toBe('noMatch');
 });
@@ -35,6 +48,8 @@ test.each([
 test.each([
   ['Dark chocolate (may contain nuts, peanuts and sesame), rice', 'milk'],
   ['Oats (gluten free), stock', 'gluten'],
+  ['Chocolate: 20%, rice, sugar', 'milk'],
+  ['Rice, chocolate. Sauce ingredients: water, sugar', 'milk'],
   ['Rice, dark chocolate. Lactose free.', 'milk'],
   ['Sausage (contains wheat), rice', 'beef'],
 ])('%j leaves %s possible', (text, name) => {

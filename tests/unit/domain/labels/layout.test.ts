@@ -11,6 +11,7 @@ describe('a line break', () => {
     'Rice, salt. Keep cool. Not\nsuitable for those with a milk allergy.',
     'Rice, salt. Not\n\nsuitable for milk allergy sufferers.',
     'Rice, salt. Our bakery is not\ndairy free.',
+    'Rice, salt. Not 100%\ndairy free.',
     'Rice, salt. Keep dry. May\ncontain milk.',
     'Rice, salt.\nMay contain:\nSoya\nMilk',
     'Rice, salt.\nMay contain:\n• Soya\n• Milk',
@@ -40,9 +41,27 @@ describe('a line break', () => {
   test.each([
     ['Sugar, cocoa\nbutter, vanilla', 'en'],
     ['Rice, salt. Free from milk\nKeep dry.', 'en'],
-    ['Eau, lait de\ncoco, sel', 'fr'],
+    ['Sucre, beurre de\ncacao, sel', 'fr'],
   ])('adds no warning to %j', (text, language) => {
     expect(getVerdict(text, MILK, language)).toBe('noMatch');
+  });
+
+  test.each([
+    ['Eau, lait de\ncoco, sel', 'fr'],
+    ['Lait de\ncoco', 'fr'],
+    ['Agua, leche\nde almendras, sal', 'es'],
+  ])('beside the connector of %j leaves milk possible', (text, language) => {
+    expect(findWarning(text, MILK, { language }).reason).toBe('ambiguousJoin');
+  });
+
+  test('after a hyphen does not join a food to an unknown word', () => {
+    const text = 'Sugar, sunflower oil, glucose syrup, rice, egg-\nzorbo, sea salt';
+
+    expect(getVerdict(text, createCommonAllergen('egg'))).toBe('contains');
+  });
+
+  test('does not make one line the source of the next', () => {
+    expect(getVerdict('Sugar\nRice\nLecithin', createCommonAllergen('soy'))).toBe('possible');
   });
 });
 
@@ -51,14 +70,26 @@ describe('a missing comma', () => {
     ['Rice. Contains: egg soya milk', 'contains'],
     ['RICE. CONTAINS COCONUT MILK', 'contains'],
     ['Rice. Allergens: almond milk', 'contains'],
+    ['Rice. Allergy advice: gluten soya milk', 'contains'],
+    ['Rice. Contains the following allergens soy milk', 'contains'],
+    ['Rice. Contains wheat products soya milk', 'contains'],
     ['Sugar, rice MILK, salt', 'contains'],
     ['Rice. May contain peanut milk and egg', 'mayContain'],
     ['Rice. Made in a factory that handles soya milk and nuts.', 'mayContain'],
+    ['Rice. Made in a factory that handles soya lecithin, milk and egg.', 'mayContain'],
+    ['Rice, may contain nuts, soya milk, cocoa 30% minimum', 'contains'],
+    ['Rice    Milk    Sugar', 'contains'],
+    ['Water, coconut    milk, salt', 'possible'],
+    ['Dates (may contain nuts), soya milk, salt', 'noMatch'],
     ['Rice. May contain nut butter.', 'noMatch'],
     ['Water, soya milk, salt', 'noMatch'],
     ['Water, contains 2% or less of: coconut milk, salt', 'noMatch'],
   ])('%j gives %s', (text, verdict) => {
     expect(getVerdict(text, MILK)).toBe(verdict);
+  });
+
+  test('two allergens of a warning do not form a compound word', () => {
+    expect(getVerdict('Reis. Kann Spuren von SojaMilch enthalten.', MILK, 'de')).toBe('mayContain');
   });
 });
 
@@ -67,12 +98,14 @@ describe('a label that is cut off', () => {
     ['Rice. May also contain traces of', 'en'],
     ['Rice. May contain traces of\nBest before end: see lid.', 'en'],
     ['Rice. Contains', 'en'],
+    ['Rice, sugar, sunflower oil, glucose syrup, sea salt. May conta', 'en'],
     ['Rice. Allergy advice:', 'en'],
     ['Rice. May contain egg or', 'en'],
     ['Rice. May contain egg,', 'en'],
     ['Rice. Packed in a facility', 'en'],
     ['Rice. Not suitable for people with a', 'en'],
     ['Rice, oil (palm, rapeseed', 'en'],
+    ['Rice, oil (palm, rapeseed.', 'en'],
     ['Rice, sugar, salt…', 'en'],
     ['Riz. Contient :', 'fr'],
     ['Reis. Kann Spuren von', 'de'],
@@ -88,7 +121,7 @@ describe('a label that is cut off', () => {
     ['Rice. Not suitable for children under 36 months', 'en'],
     ['Rice. Made in a nut-free factory', 'en'],
     ['Sugar. May have an adverse effect on activity in children.', 'en'],
-    ['Rice, oil (palm, rapeseed, salt.', 'en'],
+    ['Rice, sauce (water, oil (palm, rapeseed).', 'en'],
     ['Rice, vitamin A', 'en'],
     ['Riso, vitamina E', 'it'],
     ['Maltit, Kakao. Kann bei übermäßigem Verzehr abführend wirken.', 'de'],
@@ -100,6 +133,8 @@ describe('a label that is cut off', () => {
     'Rice, sugar, water, salt. May contain egg, xqzt.',
     'Rice. May contain egg and other allergens.',
     'Rice. Not suitable for allergy sufferers.',
+    'Rice. Other allergens may be present.',
+    'Rice. Not allergen free.',
   ])('%j has a statement that cannot be read', text => {
     expect(getInsufficientReason(text)).toBe('unreadableText');
   });
@@ -110,6 +145,10 @@ test.each([
   ['Rice. Free from milk: No', 'en'],
   ['Rice. Suitable for milk allergy sufferers? No', 'en'],
   ['Rice. Dairy free ✗', 'en'],
+  ['Rice. Dairy free? Not quite', 'en'],
+  ['Rice. Egg free? Yes. Dairy free?', 'en'],
+  ['Riz. Non garanti sans lait.', 'fr'],
+  ['Riso. Non è senza lattosio.', 'it'],
   ['Rice, salt, milk (traces)', 'en'],
   ['Rice. Milk traces possible.', 'en'],
   ['Riz. Sans lait : non', 'fr'],
