@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { isImplausibleTime } from '@/domain/dates/futureTime';
 import { getDuplicateNumber, hasDuplicateName } from '@/domain/medicines/groupMedicines';
 import type { MedicineAlert } from '@/domain/medicines/medicineAlerts';
 import {
@@ -62,6 +63,12 @@ export function formatAlertTitle(
 /** Returns "by Dad", or an empty string for a dose from an unnamed phone. */
 export function formatGivenBy({ givenBy }: { givenBy: string }): string {
   return givenBy && t('medicines.doseLog.givenBy', { name: givenBy });
+}
+
+/** Prefixes `description` with the reason why the dose at `givenAt` does not count for the day. */
+export function formatUncountedDose(description: string, givenAt: string, now: Date): string {
+  const reason = isImplausibleTime(givenAt, now) ? 'futureDose' : 'nightDose';
+  return t(`medicines.doseLog.${reason}`, { dose: description });
 }
 
 /** Returns "Cetirizine syrup · 2.5 ml". */

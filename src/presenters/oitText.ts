@@ -1,10 +1,13 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { t } from 'i18next';
 
+import { getDoseDay } from '@/domain/medicines/doseSlots';
 import type { DoseChart } from '@/domain/oit/doseChart';
 import {
   findExtraDoses,
   isDoseTakenWithoutReaction,
   summarizeDoseHistory,
+  type DoseDaySummary,
 } from '@/domain/oit/doseHistory';
 import { isDoseTaken, listPrescriptions } from '@/domain/oit/prescriptions';
 import { getFieldValues, getRecordVariants } from '@/domain/records/fieldValues';
@@ -12,7 +15,7 @@ import type { OitDose, OitPlan } from '@/schemas/oit';
 
 import type { DateFormatter } from './dateFormatter';
 import { formatAlternatives, formatList, joinDetails } from './formatters';
-import { formatGivenBy } from './medicinesText';
+import { formatGivenBy, formatUncountedDose } from './medicinesText';
 
 function joinSentences(...sentences: (string | false)[]): string {
   return sentences.filter(Boolean).join(' ');
@@ -74,17 +77,40 @@ export function formatOitDoseDetails(dose: OitDose): string {
   );
 }
 
-/** `todayDoses` must be newest first. */
-export function formatTodayDoses(todayDoses: OitDose[], { formatTime }: DateFormatter): string {
-  const entries = todayDoses.map(({ status, takenAt }) =>
+/** Returns "Today: given at 17:34" or "No dose recorded for today". */
+export function formatDoseDay(
+  { date, doses, uncountedDoses }: DoseDaySummary,
+  { formatDay, formatRelativeDay, formatTime }: DateFormatter,
+  now: Date
+): string {
+  const formatEntry = (dose: OitDose): string =>
     t('oit.today.entry', {
-      status: t(`oit.statuses.${status}`).toLowerCase(),
-      time: formatTime(takenAt),
-    })
+      status: formatAlternatives(
+        getFieldValues(dose, 'status').map(status => t(`oit.statuses.${status}`).toLowerCase())
+      ),
+      time: formatTime(dose.takenAt),
+    });
+  return joinDetails(
+    doses.length === 0
+      ? t('oit.today.none', { day: formatRelativeDay(date.toISOString(), now) })
+      : t('oit.today.summary', {
+          day: formatDay(date.toISOString(), now),
+          entries: doses.map(formatEntry).join(', '),
+        }),
+    ...uncountedDoses.map(dose => formatUncountedDose(formatEntry(dose), dose.takenAt, now))
   );
-  return entries.length === 0
-    ? t('oit.today.none')
-    : t('oit.today.summary', { entries: entries.reverse().join(', ') });
+}
+
+/** Returns "Counts for 8 Jan", or an empty string for a dose that counts for its own date. */
+export function formatCountedDate(
+  plan: OitPlan,
+  { takenAt }: OitDose,
+  { formatDayAndMonth }: DateFormatter
+): string {
+  const { date } = getDoseDay(plan.doseTimes, new Date(takenAt));
+  return isSameDay(date, takenAt)
+    ? ''
+    : t('oit.dose.countedDate', { date: formatDayAndMonth(date.toISOString()) });
 }
 
 /** Returns the chart's text alternative. `doses` must be in time order. */

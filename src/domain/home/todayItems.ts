@@ -1,31 +1,30 @@
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInHour } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
-import { startOfDay } from 'date-fns/startOfDay';
-import { subHours } from 'date-fns/subHours';
 
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { isImplausibleTime } from '@/domain/dates/futureTime';
-import { isDoseOfMedicine, listMedicineSlots } from '@/domain/medicines/doses';
+import { getDrugKey, isDoseOfMedicine, listMedicineSlots } from '@/domain/medicines/doses';
 import { listDoseSlots, type DoseSlot } from '@/domain/medicines/doseSlots';
+import { findExtraDoses } from '@/domain/oit/doseHistory';
 import { isDoseTaken } from '@/domain/oit/prescriptions';
-import { normalizeSearchText } from '@/domain/records/searchText';
-import { MAX_REST_HOURS } from '@/schemas/forms/oitPlanForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 
 const APPOINTMENT_LOOKAHEAD_DAYS = 7;
 
 /** Only an OIT dose has a `status`. */
-export type RecordedDose = Pick<DoseLog, 'id' | 'givenAt' | 'givenBy'> &
+export type RecordedDose = Pick<DoseLog, 'id' | 'givenAt' | 'givenBy' | 'conflicts'> &
   Partial<Pick<OitDose, 'status'>>;
 
 export interface DoseItem extends DoseSlot<RecordedDose> {
   id: string;
   source: OitPlan | Medicine;
-  /** A dose of today's date that counts for no slot of today, such as last night's at 00:10. */
-  unmatchedDose: RecordedDose | undefined;
+  /** Doses of today's date that count for no listed slot, such as last night's at 00:10. */
+  uncountedDoses: RecordedDose[];
   hasExtraDose: boolean;
+  /** True when a dose that is logged now counts for this slot, and is within the schedule. */
+  isLoggable: boolean;
 }
 
 export interface RestPeriod {
@@ -41,11 +40,6 @@ export interface DoseRecords {
   doseLogs: DoseLog[];
 }
 
-/** Returns the earliest `takenAt` whose rest period can reach the date of `now`. */
-export function getOitRangeStart(now: Date): string {
-  return subHours(startOfDay(now), MAX_REST_HOURS).toISOString();
-}
-
 export function getAppointmentRange(now: Date): { minSortKey: string; maxSortKey: string } {
   return {
     minSortKey: toCalendarDate(now),
@@ -53,34 +47,38 @@ export function getAppointmentRange(now: Date): { minSortKey: string; maxSortKey
   };
 }
 
-function findUnmatchedDose(
+function listUncountedDoses(
   doses: RecordedDose[],
   slots: DoseSlot<RecordedDose>[],
   now: Date
-): RecordedDose | undefined {
-  return doses
-    .filter(dose => isSameDay(dose.givenAt, now) && !slots.some(slot => slot.doses.includes(dose)))
-    .at(-1);
+): RecordedDose[] {
+  return doses.filter(
+    dose => isSameDay(dose.givenAt, now) && !slots.some(slot => slot.doses.includes(dose))
+  );
 }
 
 function listOitItems(plan: OitPlan, oitDoses: OitDose[], now: Date): DoseItem[] {
+  const { id, doseTimes, dailyDoseCount } = plan;
   const doses = oitDoses
-    .filter(dose => dose.parentId === plan.id)
+    .filter(dose => dose.parentId === id)
     .map(dose => ({ ...dose, givenAt: dose.takenAt }));
-  const slots = listDoseSlots(plan.doseTimes, doses, now);
-  const takenDoses = slots.flatMap(slot => slot.doses).filter(isDoseTaken);
-  const extraDoses = takenDoses.slice(plan.dailyDoseCount);
+  const slots = listDoseSlots(doseTimes, doses, now);
+  const dayDoses = slots.flatMap(slot => slot.doses);
+  const extraDoses = findExtraDoses(plan, dayDoses);
+  // With fewer times than daily doses, one slot holds several.
+  const hasUntimedDose = Math.max(slots.length, dayDoses.length) < dailyDoseCount;
   // After the day's last prescribed dose, an empty slot would suggest one more.
-  const visibleSlots = slots.filter(
-    slot => slot.doses.length > 0 || takenDoses.length < plan.dailyDoseCount
-  );
-  return visibleSlots.map((slot, index) => ({
-    ...slot,
-    id: `${plan.id}.${slot.dueAt}`,
-    source: plan,
-    unmatchedDose: index === 0 ? findUnmatchedDose(doses, slots, now) : undefined,
-    hasExtraDose: slot.doses.some(dose => extraDoses.includes(dose)),
-  }));
+  const isDayComplete = dayDoses.filter(isDoseTaken).length >= dailyDoseCount;
+  return slots
+    .filter(slot => slot.doses.length > 0 || !isDayComplete)
+    .map((slot, index) => ({
+      ...slot,
+      id: `${id}.${slot.dueAt}`,
+      source: plan,
+      uncountedDoses: index === 0 ? listUncountedDoses(doses, slots, now) : [],
+      hasExtraDose: slot.doses.some(dose => extraDoses.includes(dose)),
+      isLoggable: slot.isCurrent && (slot.doses.length === 0 || hasUntimedDose),
+    }));
 }
 
 function listMedicineItems(medicine: Medicine, doseLogs: DoseLog[], now: Date): DoseItem[] {
@@ -89,10 +87,11 @@ function listMedicineItems(medicine: Medicine, doseLogs: DoseLog[], now: Date): 
   return slots.map((slot, index) => ({
     ...slot,
     // Two packs of one drug share their doses, so they share an item.
-    id: `${medicine.childId}.${normalizeSearchText(medicine.name)}.${slot.dueAt}`,
+    id: `${getDrugKey(medicine)}.${slot.dueAt}`,
     source: medicine,
-    unmatchedDose: index === 0 ? findUnmatchedDose(doses, slots, now) : undefined,
+    uncountedDoses: index === 0 ? listUncountedDoses(doses, slots, now) : [],
     hasExtraDose: false,
+    isLoggable: slot.isCurrent && slot.doses.length === 0,
   }));
 }
 

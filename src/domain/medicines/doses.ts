@@ -9,6 +9,9 @@ import type { DoseLog, Medicine } from '@/schemas/medicine';
 import { listDoseSlots, type DoseSlot } from './doseSlots';
 import { isAdrenalineDevice } from './medicineStatus';
 
+/** The period in which a dose is shown beside any form or button that logs another. */
+export const RECENT_DOSE_HOURS = 24;
+
 export type DrugReference = Pick<DoseLog, 'medicineId' | 'drug' | 'isAdrenaline'>;
 
 /** Returns the fields that a new dose copies from `medicine`, or empty ones without it. */
@@ -24,12 +27,17 @@ export function toDoseSource(medicine: Medicine | undefined): DoseSource {
 }
 
 /** Compares more than `medicineId`, because two packs of one drug are separate records. */
-function isSameDrug(first: DrugReference, second: DrugReference): boolean {
+export function isSameDrug(first: DrugReference, second: DrugReference): boolean {
   return (
     (first.medicineId !== null && first.medicineId === second.medicineId) ||
     (first.isAdrenaline && second.isAdrenaline) ||
     normalizeSearchText(first.drug.trim()) === normalizeSearchText(second.drug.trim())
   );
+}
+
+/** Equal for a child's packs of one drug. */
+export function getDrugKey({ childId, name }: Medicine): string {
+  return `${childId}.${normalizeSearchText(name)}`;
 }
 
 export function isDoseOfMedicine(dose: DoseLog, medicine: Medicine): boolean {
@@ -49,7 +57,7 @@ export function findLastDoses(doses: DoseLog[], reference: DrugReference, now: D
   const futureDoses = doses.filter(dose => isImplausibleTime(dose.givenAt, now));
   const pastDoses = doses.slice(futureDoses.length);
   const lastDose = pastDoses.find(dose => reference.drug === '' || isSameDrug(dose, reference));
-  const minGivenAt = subHours(now, 24).toISOString();
+  const minGivenAt = subHours(now, RECENT_DOSE_HOURS).toISOString();
   const otherDoses = pastDoses
     .filter(dose => dose.givenAt >= minGivenAt && !(lastDose && isSameDrug(dose, lastDose)))
     .filter(
@@ -80,7 +88,7 @@ export function listMedicineSlots(
       );
 }
 
-/** Returns the instant of today's latest elapsed daily time if no dose is recorded for it. */
+/** Returns the instant of the dose day's latest elapsed time if no dose is recorded for it. */
 export function findOverdueTime(medicine: Medicine, doses: DoseLog[], now: Date): string | null {
   const slot = listMedicineSlots(medicine, doses, now)
     .filter(({ dueAt }) => dueAt !== null && dueAt <= now.toISOString())

@@ -1,6 +1,6 @@
 import { toCalendarDate } from '@/domain/dates/calendarDate';
-import { getAppointmentRange, getOitRangeStart, type DoseRecords } from '@/domain/home/todayItems';
-import { getSlotRangeStart } from '@/domain/medicines/doseSlots';
+import { getAppointmentRange, type DoseRecords } from '@/domain/home/todayItems';
+import { getDoseRangeStart } from '@/domain/medicines/doseSlots';
 import type { RecurringFood } from '@/domain/trials/repeatOffers';
 import { combineResults, type QueryResult } from '@/hooks/queryResult';
 import { useMedicines } from '@/hooks/useMedicines';
@@ -20,9 +20,9 @@ export function useTodayRecords(now: Date): QueryResult<TodayRecords> {
   );
   return combineResults<TodayRecords>({
     plans: useRecords({ recordType: 'oitPlan', fieldValues: { active: true } }),
-    oitDoses: useRecords({ recordType: 'oitDose', minSortKey: getOitRangeStart(now) }),
+    oitDoses: useRecords({ recordType: 'oitDose', minSortKey: getDoseRangeStart(now) }),
     medicines: useMedicines(),
-    doseLogs: useRecords({ recordType: 'doseLog', minSortKey: getSlotRangeStart(now) }),
+    doseLogs: useRecords({ recordType: 'doseLog', minSortKey: getDoseRangeStart(now) }),
     appointments: useRecords({ recordType: 'appointment', ...getAppointmentRange(now) }),
     foods: { data: currentData, isError, refetch },
   });

@@ -9,8 +9,7 @@ import { createRequiredLineSchema, lineSchema, notesSchema, requireValue } from 
 const MIN_DOSE_MG = 0.0001;
 const MAX_DOSE_MG = 50_000;
 const MIN_REST_HOURS = 0.25;
-
-export const MAX_REST_HOURS = 12;
+const MAX_REST_HOURS = 12;
 
 export type OitPlanFields = Omit<RecordFields<'oitPlan'>, 'previousPrescriptions'>;
 

@@ -10,6 +10,7 @@ import { IncompleteAllergiesNotice } from '@/components/organisms/children/Incom
 import { DuplicateChildrenNotice } from '@/components/organisms/conflicts/DuplicateChildrenNotice';
 import { DraftBanners } from '@/components/organisms/diary/DraftBanners';
 import { EmergencyPlanCard } from '@/components/organisms/emergency/EmergencyPlanCard';
+import { DeferredContent } from '@/components/organisms/home/DeferredContent';
 import { RecentRecipes } from '@/components/organisms/home/RecentRecipes';
 import { SetupCard } from '@/components/organisms/home/SetupCard';
 import { TodayCard } from '@/components/organisms/home/TodayCard';
@@ -72,16 +73,18 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <EmergencyPlanCard />
         <IncompleteAllergiesNotice profiles={[profile]} />
         {!profile.hasDuplicate && <DuplicateChildrenNotice profiles={profiles} />}
-        <DraftBanners />
-        <ScanAlertBanners />
-        <ProductAlertBanners />
-        <MedicineBanners />
-        <ExpiryBackupPrompt />
-        <SyncBanners />
-        <TodayCard />
-        <ToolTiles childId={childId} />
-        <SetupCard profile={profile} />
-        <RecentRecipes />
+        <DeferredContent>
+          <DraftBanners />
+          <ScanAlertBanners />
+          <ProductAlertBanners />
+          <MedicineBanners />
+          <ExpiryBackupPrompt />
+          <SyncBanners />
+          <TodayCard />
+          <ToolTiles childId={childId} />
+          <SetupCard profile={profile} />
+          <RecentRecipes />
+        </DeferredContent>
       </Column>
       <ExactAlarmDialog />
     </ScreenTemplate>

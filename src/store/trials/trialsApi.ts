@@ -36,10 +36,14 @@ async function listRecurringFoods(context: StoreContext, date: string): Promise<
   const { recordRepository } = context;
   const trials = await recordRepository.listRecords({
     recordType: 'foodTrial',
-    fieldValues: { isRecurring: true, status: 'active' },
+    fieldValues: { isRecurring: true },
   });
   const foods = (
-    await Promise.all(trials.map(trial => readRecurringFood(recordRepository, trial, date)))
+    await Promise.all(
+      trials
+        .filter(trial => trial.status !== 'paused')
+        .map(trial => readRecurringFood(recordRepository, trial, date))
+    )
   )
     .filter(food => food !== null)
     .filter(food => isListedOnDate(food, date));

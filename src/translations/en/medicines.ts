@@ -129,6 +129,8 @@ export const medicines = {
     amount: 'Amount',
     amountHint: 'What was given, with its unit.',
     date: 'Date',
+    nightDose: 'night-time dose {{dose}}',
+    futureDose: 'time looks wrong: {{dose}}',
     givenBy: 'by {{name}}',
     duringReaction: 'during a reaction',
     lastDose: 'Last recorded dose {{relativeTime}}',

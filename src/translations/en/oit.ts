@@ -95,6 +95,7 @@ export const oit = {
     listTitle: 'Recent doses',
     emptyTitle: 'No doses recorded',
     emptyDescription: 'Each dose you log is charted here.',
+    countedDate: 'Counts for {{date}}',
     logToday: 'Log today’s dose',
     logOther: 'Add to the log',
     editorTitle: '{{food}} dose for {{name}}',
@@ -134,8 +135,8 @@ export const oit = {
       'That is the plan’s dose for this date. Check it, and record what was taken.',
   },
   today: {
-    none: 'No dose recorded today',
-    summary: 'Today: {{entries}}',
+    none: 'No dose recorded for {{day}}',
+    summary: '{{day}}: {{entries}}',
     entry: '{{status}} at {{time}}',
   },
   chart: {

@@ -1,7 +1,8 @@
-import type { InsertChange } from '@/domain/records/recordChanges';
+import type { RecordChange } from '@/domain/records/recordChanges';
 
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildDailyOitDoses, buildOitPlan } from '../../../dev/fixtures/oit';
+import { buildDispute } from '../../support/disputes';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
 
@@ -10,9 +11,19 @@ const NOW = new Date();
 const WIDE_RANGE_DOSES_MG = [4000, 2000, 1000, 300, 120, 40, 12, 3, 1.5, 0.5, 0.1];
 const LONG_HISTORY_DOSES_MG = [300, 300, 300, 300, 160, 300, 240, 160, 80, 40, 12];
 
-function createDataSet(plan: Parameters<typeof buildOitPlan>[1], doses: InsertChange[] = []) {
-  return { changes: [buildChild('Theo'), buildOitPlan(PLAN, plan), ...doses] };
+function createDataSet(plan: Parameters<typeof buildOitPlan>[1], changes: RecordChange[] = []) {
+  return { changes: [buildChild('Theo'), buildOitPlan(PLAN, plan), ...changes] };
 }
+
+const PRESCRIPTION_CONFLICT = createDataSet(
+  { doseTimes: ['17:30'] },
+  buildDispute(
+    PLAN.id,
+    { doseMg: 120, measuredAmount: '' },
+    { doseMg: 40, measuredAmount: '⅛ teaspoon' },
+    { doseMg: 160, measuredAmount: '½ teaspoon' }
+  )
+);
 
 function pressTile(app: AppDriver) {
   return app.pressButton(/^OIT doses/);
@@ -161,6 +172,20 @@ defineScenes('oit', [
       await app.fillField('Dose in mg of protein', '160');
     },
     expectedText: /^The dose has changed/,
+    isFilled: true,
+  },
+  {
+    name: 'prescription-conflict',
+    dataSet: PRESCRIPTION_CONFLICT,
+    navigate: openOnlyPlan,
+    expectedText: '40 or 160 mg protein',
+    isFilled: true,
+  },
+  {
+    name: 'dose-prescription-conflict',
+    dataSet: PRESCRIPTION_CONFLICT,
+    navigate: app => app.pressButton('Log Theo’s peanut dose'),
+    expectedText: 'Two phones have different prescriptions',
     isFilled: true,
   },
   {

@@ -9,6 +9,7 @@ import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildDoseLog } from '../../../dev/fixtures/medicines';
 import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
 import { buildFoodTrial, buildTrialEntry } from '../../../dev/fixtures/trials';
+import { buildDispute } from '../../support/disputes';
 import {
   createTestServices,
   renderApp,
@@ -35,6 +36,7 @@ async function renderHome(changes: RecordChange[]) {
   const services = createTestServices();
   services.device.setNow('2027-01-09T19:30');
   await renderApp([buildChild('Ada'), buildChild('Theo'), ...changes], services);
+  await screen.findByText('Swap a recipe');
   await waitForIdleDatabase();
   return services;
 }
@@ -116,6 +118,40 @@ describe('an OIT dose', () => {
     expect(screen.getByText('Log')).toBeOnTheScreen();
   });
 
+  test('of the evening is still shown as recorded after midnight', async () => {
+    const services = await renderHome([plan, buildDose('2027-01-09T17:34')]);
+
+    await resumeAt(services, '2027-01-10T00:10');
+
+    expect(
+      await screen.findByText('17:30 yesterday · recorded at 17:34 yesterday')
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Log')).not.toBeOnTheScreen();
+  });
+
+  test('of the evening can be logged after midnight', async () => {
+    await resumeAt(await renderHome([plan]), '2027-01-10T00:10');
+
+    await pressButton('Log Theo’s peanut dose');
+    await pressButton('Save dose');
+
+    expect(await screen.findByText('17:30 yesterday · recorded at 00:10')).toBeOnTheScreen();
+  });
+
+  test('with a disputed status shows both values', async () => {
+    const dose = { ...buildDose('2027-01-09T17:34'), id: 'dose' };
+    const edits = buildDispute(
+      dose.id,
+      { status: 'given' },
+      { status: 'partial' },
+      { status: 'skipped' }
+    );
+
+    await renderHome([plan, dose, ...edits]);
+
+    expect(await screen.findByText(/skipped.* or partly taken/)).toBeOnTheScreen();
+  });
+
   test('shows the rest period until it ends', async () => {
     const services = await renderHome([plan, buildDose('2027-01-09T17:34')]);
     await screen.findByText('Theo rests until 19:34');
@@ -138,6 +174,70 @@ test('a daily antihistamine is logged in two taps, past the last dose', async ()
 
   expect(await screen.findByText('18:00 · recorded at 19:30')).toBeOnTheScreen();
   expect(screen.getByText('08:00 · recorded at 13:30 by Mum')).toBeOnTheScreen();
+});
+
+describe('an as-needed antihistamine', () => {
+  test('of the sibling is logged in two taps, past the last dose', async () => {
+    await renderHome([
+      plan,
+      { ...buildSyrup(), childId: 'theo' },
+      buildDoseLog('theo', new Date('2027-01-06T13:30')),
+    ]);
+
+    await pressButton('Log Theo’s Cetirizine syrup');
+    expect(await screen.findByText('Last recorded dose 3 days ago')).toBeOnTheScreen();
+    await pressButton('Save dose');
+
+    expect(await screen.findByText('Last recorded at 19:30')).toBeOnTheScreen();
+  });
+
+  test('is logged in two taps while Today is absent', async () => {
+    await renderHome([buildSyrup()]);
+
+    await pressButton(/^Log an antihistamine/);
+    await pressButton('Save dose');
+
+    expect(
+      await screen.findByRole('button', { name: /^Ada’s Cetirizine syrup.*Last recorded at 19:30/ })
+    ).toBeOnTheScreen();
+  });
+
+  test('shows who gave its last dose, and the count in 24 hours', async () => {
+    await renderHome([
+      buildDoseLog('ada', new Date('2027-01-08T20:00')),
+      buildDoseLog('ada', new Date('2027-01-08T23:00'), { givenBy: 'Mum' }),
+    ]);
+
+    expect(
+      await screen.findByText('Last recorded at 23:00 yesterday by Mum · 2 doses in 24 hours')
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('while the rows of a new date load', () => {
+  async function resumeWithStalledDatabase() {
+    const services = await renderHome([plan]);
+    await setDeviceState(services, { storageMode: 'stalled' });
+    await resumeAt(services, '2027-01-10T19:00');
+  }
+
+  test('the tiles are hidden, so that the rows cannot move them', async () => {
+    await resumeWithStalledDatabase();
+
+    expect(screen.queryByText('Swap a recipe')).not.toBeOnTheScreen();
+  });
+
+  test('the emergency buttons are available', async () => {
+    await resumeWithStalledDatabase();
+
+    expect(screen.getAllByRole('button', { name: /emergency plan/i })).toHaveLength(2);
+  });
+
+  test('the tiles appear after a timeout', async () => {
+    await resumeWithStalledDatabase();
+
+    expect(await screen.findByText('Swap a recipe')).toBeOnTheScreen();
+  });
 });
 
 test('a failed read replaces the rows with a notice', async () => {
@@ -167,6 +267,15 @@ describe('a recurring food', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Last eaten 3 days ago')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['complete', 1],
+    ['paused', 0],
+  ])('with status=%s has %d rows', async (status, expectedCount) => {
+    await renderHome([trial, entry, { kind: 'update', id: TRIAL.id, fields: { status } }]);
+
+    expect(screen.queryAllByText('Tahini for Ada')).toHaveLength(expectedCount);
   });
 
   test('is recorded in one tap, until Undo', async () => {

@@ -223,3 +223,29 @@ test('a second dose on a once-daily plan is marked in the summary, chart and log
   expect(screen.getByRole('button', { name: /^Today, 17:00.*Extra dose/ })).toBeOnTheScreen();
   expect(screen.getAllByText('Extra dose: the plan says once a day')).toHaveLength(2);
 });
+
+describe('a dose at 01:00 on an evening plan', () => {
+  const planFields = { doseTimes: ['21:00'] };
+  const nightDose = buildOitDose(PLAN, getInstant(20, 1));
+
+  test('counts for the previous day in the summary and the log', async () => {
+    await openOitPlan([nightDose], planFields);
+
+    expect(
+      await screen.findByText(/^No dose recorded for today · night-time dose .* at 01:00$/)
+    ).toBeOnTheScreen();
+    expect(await screen.findByText(/^Counts for 19 Mar/)).toBeOnTheScreen();
+  });
+
+  test('does not make the next evening’s dose extra', async () => {
+    await openNewDose([nightDose], planFields);
+
+    expect(screen.queryByText(EXTRA_DOSE_WARNING)).not.toBeOnTheScreen();
+  });
+
+  test('is extra after the previous evening’s dose', async () => {
+    await openOitPlan([buildOitDose(PLAN, getInstant(19, 21)), nightDose], planFields);
+
+    expect(await screen.findByText(/One extra dose/)).toBeOnTheScreen();
+  });
+});

@@ -7,79 +7,22 @@ import { IconBadge } from '@/components/atomic/IconBadge';
 import { Picture } from '@/components/atomic/Picture';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
-import { ExtraDoseChip } from '@/components/organisms/oit/ExtraDoseChip';
 import { FoodBadge } from '@/components/organisms/trials/FoodBadge';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
-import {
-  listDoseItems,
-  listRestPeriods,
-  type DoseItem,
-  type RestPeriod,
-} from '@/domain/home/todayItems';
+import { listAsNeededAntihistamines, listAsNeededItems } from '@/domain/home/asNeededMedicines';
+import { listDoseItems, listRestPeriods, type RestPeriod } from '@/domain/home/todayItems';
 import type { RecurringFood } from '@/domain/trials/repeatOffers';
+import { useChildName } from '@/hooks/home/useChildName';
 import { useTodayRecords } from '@/hooks/home/useTodayRecords';
 import { useRecordRepeatEntry } from '@/hooks/trials/useRecordRepeatEntry';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useOptionalChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { formatAppointmentTime } from '@/presenters/clinicText';
 import { joinDetails } from '@/presenters/formatters';
-import { formatDoseItemStatus, formatDoseItemTitle } from '@/presenters/homeText';
 import type { Appointment } from '@/schemas/clinic';
 
+import { AsNeededLogButton, AsNeededRow, DoseRow } from './TodayDoseRows';
 import { TodayRow } from './TodayRow';
-
-function useChildName(childId: string): string {
-  return useOptionalChildProfile(childId)?.child.name ?? '';
-}
-
-/** Only the slot in which a dose logged now would count has a button. */
-function DoseRow({ item, now }: { item: DoseItem; now: Date }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const dateFormatter = useDateFormatter();
-  const { source } = item;
-  const { id, childId } = source;
-  const title = formatDoseItemTitle(item, useChildName(childId));
-  const isPlan = source.recordType === 'oitPlan';
-
-  function openSource(): void {
-    if (isPlan) {
-      navigation.navigate('OitPlan', { childId, planId: id });
-    } else {
-      navigation.navigate('Medicine', { childId, medicineId: id });
-    }
-  }
-
-  function openDoseForm(): void {
-    if (isPlan) {
-      navigation.navigate('EditOitDose', { childId, planId: id });
-    } else {
-      navigation.navigate('EditDoseLog', { childId, medicineId: id });
-    }
-  }
-
-  return (
-    <TodayRow
-      leading={
-        isPlan ? <FoodBadge food={source.food} /> : <Picture name='medicines' backdrop='sky' />
-      }
-      title={title}
-      description={formatDoseItemStatus(item, dateFormatter, now)}
-      onPress={openSource}
-      action={
-        item.isCurrent &&
-        item.doses.length === 0 && {
-          label: t('home.today.log'),
-          'aria-label': t('home.today.logLabel', { title }),
-          onPress: openDoseForm,
-        }
-      }
-    >
-      {isPlan && item.hasExtraDose && <ExtraDoseChip dailyDoseCount={source.dailyDoseCount} />}
-    </TodayRow>
-  );
-}
 
 function RestRow({ plan, endsAt }: RestPeriod): ReactNode {
   const { t } = useTranslation();
@@ -154,6 +97,9 @@ export function TodayCard(): ReactNode {
         ...listRestPeriods(records, now).map(period => (
           <RestRow key={period.plan.id} {...period} />
         )),
+        ...listAsNeededItems(records.medicines, records.doseLogs, now).map(item => (
+          <AsNeededRow key={item.lastDose.id} item={item} now={now} />
+        )),
         ...records.foods.map(food => <FoodRow key={food.trial.id} {...food} now={now} />),
         ...records.appointments.map(item => (
           <AppointmentRow key={item.id} appointment={item} now={now} />
@@ -168,6 +114,9 @@ export function TodayCard(): ReactNode {
         <ToneCard>
           <Heading>{t('common.today')}</Heading>
           {rows}
+          {listAsNeededAntihistamines(records?.medicines ?? [], now).map(medicine => (
+            <AsNeededLogButton key={medicine.id} medicine={medicine} />
+          ))}
         </ToneCard>
       )}
     </>

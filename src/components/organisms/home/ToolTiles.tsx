@@ -8,8 +8,11 @@ import { Grid, WrapRow } from '@/components/atomic/Layout';
 import { Picture } from '@/components/atomic/Picture';
 import { HomeTile, MainHomeTile } from '@/components/molecules/HomeTile';
 import { ListCard } from '@/components/molecules/ListRow';
+import { listAsNeededAntihistamines } from '@/domain/home/asNeededMedicines';
 import { getRecentScanCutoff } from '@/domain/scanner/retryRules';
+import { useChildName } from '@/hooks/home/useChildName';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useMedicines } from '@/hooks/useMedicines';
 import { useNow } from '@/hooks/useNow';
 import { useRecordCount, useRecords } from '@/hooks/useRecords';
 import { joinDetails } from '@/presenters/formatters';
@@ -62,6 +65,27 @@ function OitTile({ childId }: ToolTilesProps): ReactNode {
           : navigation.navigate('OitPlans', { childId })
       }
     />
+  );
+}
+
+/** Keeps an as-needed dose two taps away on a day without a Today card. */
+function AntihistamineTile({ childId }: ToolTilesProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = useChildName(childId);
+  const antihistamines = listAsNeededAntihistamines(useMedicines({ childId }).data ?? [], useNow());
+  // Of several drugs, none is a safe default.
+  const medicineId = antihistamines.length === 1 ? antihistamines[0]?.id : undefined;
+
+  return (
+    antihistamines.length > 0 && (
+      <ListCard
+        title={t('home.tools.antihistamine')}
+        description={t('home.tools.antihistamineHint', { name })}
+        leading={<Picture name='medicines' backdrop='sky' />}
+        onPress={() => navigation.navigate('EditDoseLog', { childId, medicineId })}
+      />
+    )
   );
 }
 
@@ -126,6 +150,7 @@ export function ToolTiles({ childId }: ToolTilesProps): ReactNode {
           onPress={() => navigation.navigate('Medicines', { childId })}
         />
       </WrapRow>
+      <AntihistamineTile childId={childId} />
       <ListCard
         title={t('home.tools.clinic')}
         description={t('home.tools.clinicHint')}

@@ -7,7 +7,7 @@ import { MEDICINE_STATUS_ICONS } from '@/components/molecules/medicineIcons';
 import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { getDevicePromptStart, listUnassignedDoses } from '@/domain/medicines/deviceStock';
-import { getSlotRangeStart } from '@/domain/medicines/doseSlots';
+import { getDoseRangeStart } from '@/domain/medicines/doseSlots';
 import { listMedicineAlerts, type MedicineAlert } from '@/domain/medicines/medicineAlerts';
 import { combineResults } from '@/hooks/queryResult';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -83,7 +83,7 @@ export function MedicineBanners(): ReactNode {
   const now = useNow();
   const [isExpanded, setIsExpanded] = useState(false);
   const medicines = useMedicines();
-  const doses = useRecords({ recordType: 'doseLog', minSortKey: getSlotRangeStart(now) });
+  const doses = useRecords({ recordType: 'doseLog', minSortKey: getDoseRangeStart(now) });
   const adrenalineDoses = useRecords({
     recordType: 'doseLog',
     minSortKey: getDevicePromptStart(now),

@@ -20,7 +20,7 @@ interface ExtraDoseWarningProps {
 export function ExtraDoseWarning({ control, plan, doseId }: ExtraDoseWarningProps): ReactNode {
   const { t } = useTranslation();
   const [takenAt, status] = useWatch({ control, name: ['takenAt', 'status'] });
-  const result = useDayDoses(plan.id, new Date(takenAt));
+  const result = useDayDoses(plan, new Date(takenAt));
   const dayDoses = result.data ?? [];
   const { dailyDoseCount } = getPrescriptionAt(plan, takenAt);
   const otherDoseCount = dayDoses.filter(dose => dose.id !== doseId && isDoseTaken(dose)).length;

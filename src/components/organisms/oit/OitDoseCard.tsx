@@ -8,7 +8,8 @@ import { ListCard } from '@/components/molecules/ListRow';
 import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
 import { getPrescriptionAt, hasUnprescribedAmount } from '@/domain/oit/prescriptions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { formatOitDoseDetails } from '@/presenters/oitText';
+import { joinDetails } from '@/presenters/formatters';
+import { formatCountedDate, formatOitDoseDetails } from '@/presenters/oitText';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 
 import { DoseReactionChip } from './DoseReactionChip';
@@ -33,14 +34,17 @@ interface OitDoseCardProps {
 export function OitDoseCard({ plan, dose, isExtra, now }: OitDoseCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime } = useDateFormatter();
+  const formatter = useDateFormatter();
   const prescription = getPrescriptionAt(plan, dose.takenAt);
   const badgeKind = isExtra ? 'extra' : dose.status;
 
   return (
     <ListCard
-      title={formatDateTime(dose.takenAt, now)}
-      description={formatOitDoseDetails(dose)}
+      title={formatter.formatDateTime(dose.takenAt, now)}
+      description={joinDetails(
+        formatCountedDate(plan, dose, formatter),
+        formatOitDoseDetails(dose)
+      )}
       leading={<IconBadge {...DOSE_BADGES[dose.reaction === null ? badgeKind : 'reaction']} />}
       onPress={() =>
         navigation.navigate('EditOitDose', {

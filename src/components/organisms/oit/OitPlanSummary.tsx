@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,13 +10,13 @@ import { ButtonRow } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
-import { isImplausibleTime } from '@/domain/dates/futureTime';
-import { findExtraDoses } from '@/domain/oit/doseHistory';
+import { getDoseRangeStart } from '@/domain/medicines/doseSlots';
+import { findExtraDoses, summarizeDoseDay } from '@/domain/oit/doseHistory';
 import { getCurrentPrescription, getPrescriptionVariants } from '@/domain/oit/prescriptions';
-import { useDayDoses } from '@/hooks/oit/useOitDoses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useRecords } from '@/hooks/useRecords';
 import { joinDetails } from '@/presenters/formatters';
-import { formatOitSchedule, formatPrescribedDose, formatTodayDoses } from '@/presenters/oitText';
+import { formatDoseDay, formatOitSchedule, formatPrescribedDose } from '@/presenters/oitText';
 import type { OitPlan } from '@/schemas/oit';
 
 import { ExtraDoseChip } from './ExtraDoseChip';
@@ -31,10 +32,19 @@ export function OitPlanSummary({ plan, childName, now }: OitPlanSummaryProps): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useDateFormatter();
-  const { data: todayDoses, isIncomplete } = useDayDoses(plan.id, now);
-  const pastDoses = (todayDoses ?? []).filter(dose => !isImplausibleTime(dose.takenAt, now));
-  const isEntryExpected = plan.active && pastDoses.length < plan.dailyDoseCount;
-  const hasExtraDose = findExtraDoses(plan, [...pastDoses].reverse()).length > 0;
+  const {
+    data: recentDoses,
+    isIncomplete,
+    isError,
+  } = useRecords({
+    recordType: 'oitDose',
+    parentId: plan.id,
+    minSortKey: getDoseRangeStart(now),
+  });
+  const doseDay = summarizeDoseDay(plan, recentDoses ?? [], now);
+  const isEntryExpected =
+    plan.active && isSameDay(doseDay.date, now) && doseDay.doses.length < plan.dailyDoseCount;
+  const hasExtraDose = findExtraDoses(plan, doseDay.doses).length > 0;
   const { startedAt } = getCurrentPrescription(plan);
   const isDisputed = getPrescriptionVariants(plan).length > 1;
   const routeParams = { childId: plan.childId, planId: plan.id };
@@ -61,11 +71,11 @@ export function OitPlanSummary({ plan, childName, now }: OitPlanSummaryProps): R
       </View>
       {startedAt !== null && <WrongTimeChip instant={startedAt} now={now} />}
       <PrescriptionConflictNotice plan={plan} />
-      {plan.active && todayDoses && !isIncomplete && (
+      {plan.active && recentDoses && !isIncomplete && !isError && (
         <StatusChip
           tone='plain'
           icon='clock-outline'
-          label={formatTodayDoses(todayDoses, formatter)}
+          label={formatDoseDay(doseDay, formatter, now)}
         />
       )}
       {hasExtraDose && <ExtraDoseChip dailyDoseCount={plan.dailyDoseCount} />}

@@ -1,4 +1,4 @@
-import { buildDelete, type RecordChange } from '@/domain/records/recordChanges';
+import { buildDelete } from '@/domain/records/recordChanges';
 import { STEP_KEYS } from '@/schemas/actionPlan';
 
 import { buildAllergy, buildChild } from '../../../../dev/fixtures/children';
@@ -6,17 +6,13 @@ import { buildReaction } from '../../../../dev/fixtures/diary';
 import { buildActionPlan } from '../../../../dev/fixtures/emergency';
 import { buildMedicine } from '../../../../dev/fixtures/medicines';
 import { buildOitDose, buildOitPlan } from '../../../../dev/fixtures/oit';
+import { buildDispute } from '../../../support/disputes';
 import type { AppDriver } from '../../support/appDriver';
 import { defineScenes } from '../../support/scenes';
 import { receiveVersions } from '../syncActions';
 
 const OIT_PLAN = { id: 'oit', childId: 'ada' };
 const ADA = [buildChild('Ada', { dob: '2022-09-14', weightKg: 15 }), buildAllergy('ada', 'milk')];
-
-/** Returns two edits, neither of which saw the other. */
-function buildDispute(id: string, baseFields: object, ...edits: object[]): RecordChange[] {
-  return edits.map(fields => ({ kind: 'update', id, fields, baseFields, keepsUnseenValues: true }));
-}
 
 function rewordPosition(text: string) {
   const keys = STEP_KEYS.international.severeSteps;

@@ -1,5 +1,6 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
-import { getOitRangeStart, listDoseItems, listRestPeriods } from '@/domain/home/todayItems';
+import { listDoseItems, listRestPeriods } from '@/domain/home/todayItems';
+import { getDoseRangeStart } from '@/domain/medicines/doseSlots';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 
 import { buildOitDose } from '../../../../dev/fixtures/oit';
@@ -41,6 +42,15 @@ describe('listDoseItems', () => {
     expect(listDoseItems(records, evening)).toMatchObject([{ hasExtraDose: true }]);
   });
 
+  test.each([
+    [['2027-01-09T08:00'], true],
+    [['2027-01-09T08:00', '2027-01-09T18:00'], false],
+  ])('after %j, a twice-daily plan without times has isLoggable=%s', (doseTimes, isLoggable) => {
+    const records = createRecords({ dailyDoseCount: 2, doseTimes: [] }, doseTimes);
+
+    expect(listDoseItems(records, evening)).toMatchObject([{ isLoggable }]);
+  });
+
   test('lists two packs of one drug once for each time, of which one is current', () => {
     const medicines = ['home', 'bag'].map(id => createDailyMedicine(['08:00', '20:00'], { id }));
 
@@ -55,7 +65,7 @@ describe('listRestPeriods', () => {
     const records = createRecords({ restHours: 4 }, ['2027-01-09T21:00']);
     const now = new Date('2027-01-10T00:30');
 
-    expect(getOitRangeStart(now) < records.oitDoses[0]!.takenAt).toBe(true);
+    expect(getDoseRangeStart(now) < records.oitDoses[0]!.takenAt).toBe(true);
     expect(listRestPeriods(records, now)).toMatchObject([{ endsAt: '2027-01-10T01:00:00.000Z' }]);
   });
 

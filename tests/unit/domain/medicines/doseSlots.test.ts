@@ -1,7 +1,7 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
 import * as fc from 'fast-check';
 
-import { listDoseSlots } from '@/domain/medicines/doseSlots';
+import { getDoseDay, getDoseRangeStart, listDoseSlots } from '@/domain/medicines/doseSlots';
 
 /** Returns the number of doses in each slot. */
 function countDoses(timesOfDay: string[], doseTimes: string[], now: string) {
@@ -44,22 +44,49 @@ test('after a flight west, the morning dose still counts for the morning', () =>
   expect(countDoses(['08:00', '20:00'], ['2027-01-09T08:00Z'], '2027-01-09T21:00')).toEqual([1, 0]);
 });
 
-test('a past dose counts for at most one slot of any day', async () => {
+describe.each([
+  ['Europe/London', '2027-03-27'],
+  ['Europe/London', '2027-10-30'],
+  ['America/Santiago', '2027-09-04'],
+])('around the clock change in %s after %s', (timeZone, date) => {
   const timeOfDay = fc
     .integer({ min: 0, max: 23 })
     .map(hour => `${String(hour).padStart(2, '0')}:30`);
-  await fc.assert(
-    fc.property(
-      fc.uniqueArray(timeOfDay, { maxLength: 4 }),
-      fc.integer({ min: 0, max: 23 * 60 }),
-      (timesOfDay, minute) => {
-        const doseTime = new Date(2027, 2, 28, 0, minute).toISOString();
-        const counts = ['27', '28', '29'].flatMap(day =>
-          countDoses(timesOfDay, [doseTime], `2027-03-${day}T23:59`)
-        );
-        expect(counts.filter(Boolean).length).toBeLessThanOrEqual(1);
-      }
-    ),
-    { seed: 1 }
-  );
+
+  function assertProperty(assertCase: (timesOfDay: string[], now: Date) => void) {
+    setTimeZone(timeZone);
+    return fc.assert(
+      fc.property(
+        fc.uniqueArray(timeOfDay, { maxLength: 4 }),
+        fc.integer({ min: 0, max: 60 * 60 }),
+        (timesOfDay, minute) =>
+          assertCase(timesOfDay, new Date(Date.parse(`${date}T00:00`) + minute * 60_000))
+      ),
+      { seed: 1, numRuns: 500 }
+    );
+  }
+
+  test('a dose that is given now counts for exactly one slot', async () => {
+    await assertProperty((timesOfDay, now) => {
+      const counts = countDoses(timesOfDay, [now.toISOString()], now.toISOString());
+
+      expect(counts.filter(Boolean)).toEqual([1]);
+    });
+  });
+
+  test('each dose day starts where the previous one ends', async () => {
+    await assertProperty((timesOfDay, now) => {
+      const { end } = getDoseDay(timesOfDay, now);
+
+      expect(getDoseDay(timesOfDay, new Date(end)).start).toBe(end);
+    });
+  });
+
+  test('the query range covers the dose day', async () => {
+    await assertProperty((timesOfDay, now) => {
+      expect(Date.parse(getDoseRangeStart(now))).toBeLessThanOrEqual(
+        getDoseDay(timesOfDay, now).start
+      );
+    });
+  });
 });
