@@ -65,7 +65,7 @@ export function DoseRow({ item, now }: { item: DoseItem; now: Date }): ReactNode
   );
 }
 
-/** Has no Log button, which beside a recent dose would suggest another. */
+/** Has no action, because a row's Log button marks a scheduled dose that is unrecorded. */
 export function AsNeededRow({ item, now }: { item: AsNeededItem; now: Date }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
