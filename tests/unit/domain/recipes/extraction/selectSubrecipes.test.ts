@@ -39,3 +39,7 @@ test('names a recipe that nothing refers to', () => {
 test('ignores a second copy of the main recipe', () => {
   expect(readRecipes('10g butter', RECIPE)).toMatchObject({ subrecipes: [], otherTitles: [] });
 });
+
+test('includes a recipe with the same title and other foods', () => {
+  expect(readRecipes('1 leek', { ...SAUCE, name: RECIPE.name })?.subrecipes).toHaveLength(1);
+});
