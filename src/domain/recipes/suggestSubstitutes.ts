@@ -119,6 +119,9 @@ function listAlternativeRules(
         ingredientKeys: [food, ...matches]
           .filter(match => match.certainty === 'exact')
           .map(match => match.key),
+        possibleKeys: matches
+          .filter(match => match.key !== food.key && match.certainty !== 'exact')
+          .flatMap(match => [...match.contents.keys()].filter(isBaseFood)),
         contents: food.contents,
         isShopBought: !isBaseFood(food.key),
       },

@@ -1,11 +1,15 @@
-import { isKindOf } from '@/domain/foods/foodGraph';
+import { FOOD_KEYS } from '@/domain/foods/catalog';
+import { getSourceKeys, isKindOf } from '@/domain/foods/foodGraph';
 import { matchFoods } from '@/domain/foods/matchFoods';
+import type { FoodKey } from '@/domain/foods/types';
 import { checkLabelReading } from '@/domain/labels/checkLabel';
 import { readLabel, type LabelReading } from '@/domain/labels/readLabel';
+import type { LabelData } from '@/schemas/labelResult';
 import type { FamilySubstitute } from '@/schemas/recipe';
 
 import { WHOLE_NUT_KEYS } from './ageLimits';
 import { UNRATED } from './rankRules';
+import { RULE_SETS } from './rules';
 import type { Product, SubstituteRule } from './types';
 
 export interface FamilyRule extends SubstituteRule {
@@ -14,6 +18,8 @@ export interface FamilyRule extends SubstituteRule {
   foodId: string;
 }
 
+const IMITATED_KEYS: FoodKey[] = ['milk', 'egg', 'wheat'];
+
 const AMOUNT_RULES: Record<FamilySubstitute['amount'], Pick<SubstituteRule, 'ratio' | 'amount'>> = {
   same: {},
   threeQuarters: { ratio: 0.75 },
@@ -21,13 +27,38 @@ const AMOUNT_RULES: Record<FamilySubstitute['amount'], Pick<SubstituteRule, 'rat
   pack: { amount: 'pack' },
 };
 
+/** A substitute with the labels that its scanned product has had since it was saved. */
+export interface UpdatedSubstitute extends FamilySubstitute {
+  laterLabels: LabelData[];
+}
+
+/**
+ * Returns the base foods that `name` states. An imitation is named for the food that it replaces, so
+ * "oat butter" states oats but not milk.
+ */
+function findNamedKeys(name: string, foodId: string): FoodKey[] {
+  const replacedKeys =
+    RULE_SETS.find(({ id }) => id === foodId)?.foodKeys ?? FOOD_KEYS.filter(key => key === foodId);
+  const imitatedKeys = replacedKeys
+    .flatMap(getSourceKeys)
+    .filter(key => IMITATED_KEYS.includes(key));
+  return matchFoods(name)
+    .matches.flatMap(({ key, contents }) =>
+      getSourceKeys(key).filter(sourceKey => contents.get(sourceKey) === 'ingredient')
+    )
+    .filter(key => !imitatedKeys.includes(key));
+}
+
 export function createFamilyProduct({
   name,
+  foodId,
   ingredientsText,
   scannedProduct,
-}: Pick<FamilySubstitute, 'name' | 'ingredientsText' | 'scannedProduct'>): Product & {
-  labels: LabelReading[];
-} {
+  laterLabels,
+}: Pick<
+  UpdatedSubstitute,
+  'name' | 'foodId' | 'ingredientsText' | 'scannedProduct' | 'laterLabels'
+>): Product {
   const label = readLabel({
     ingredientsText,
     language: '',
@@ -42,16 +73,26 @@ export function createFamilyProduct({
     .filter(key => !WHOLE_NUT_KEYS.some(nutKey => isKindOf(key, nutKey)));
   const ingredientKeys = [...matchFoods(name).matches.map(match => match.key), ...listedKeys];
   const { unrecognizedIngredients } = checkLabelReading(label, []);
+  const requiredLabels = [
+    label,
+    ...laterLabels.filter(data => data.ingredientsText !== '').map(readLabel),
+  ];
+  const otherLabels = [
+    ...(scannedProduct?.labels ?? []),
+    ...laterLabels.filter(data => data.ingredientsText === ''),
+  ];
   return {
     name,
     ingredientKeys,
-    labels: [label, ...(scannedProduct?.labels.map(readLabel) ?? [])],
+    possibleKeys: findNamedKeys(name, foodId),
+    requiredLabels,
+    labels: [...requiredLabels, ...otherLabels.map(readLabel)],
     unrecognizedIngredients,
     isShopBought: true,
   };
 }
 
-export function createFamilyRule(substitute: FamilySubstitute): FamilyRule {
+export function createFamilyRule(substitute: UpdatedSubstitute): FamilyRule {
   const { id, foodId, amount } = substitute;
   return {
     substituteId: id,

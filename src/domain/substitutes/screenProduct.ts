@@ -27,12 +27,28 @@ interface Screening {
 
 /** Weak, because the products of one recipe or family are created at run time. */
 const screenings = new WeakMap<Product, Screening>();
+const allergensByProduct = new WeakMap<Product, CommonAllergenKey[]>();
+
+/** Returns why a product with `labels` cannot be offered to a child with `allergen`, if it cannot. */
+export function findLabelProblem(
+  { labels = [], requiredLabels = [], possibleKeys = [] }: Product,
+  allergen: Allergen
+): 'allergen' | 'unreadable' | null {
+  if (
+    canContainAllergen(possibleKeys, allergen) ||
+    labels.some(label => checkLabelReading(label, [allergen]).warnings.length > 0)
+  ) {
+    return 'allergen';
+  }
+  return requiredLabels.every(label => checkLabelReading(label, [allergen]).verdict === 'noMatch')
+    ? null
+    : 'unreadable';
+}
 
 function screenProduct(product: Product, analysis: TextAnalysis, allergen: Allergen): boolean {
   const { ingredientKeys, possibleKeys = [], contents, labels, isShopBought } = product;
   if (labels) {
-    const results = labels.map(label => checkLabelReading(label, [allergen]));
-    return results[0]?.verdict !== 'noMatch' || results.some(result => result.warnings.length > 0);
+    return findLabelProblem(product, allergen) !== null;
   }
   if (contents && getMatchReason(contents, resolveAllergen(allergen))) {
     return true;
@@ -89,14 +105,16 @@ export function isProductSuitable(
   return !allergies.some(allergy => canProductContain(product, allergy));
 }
 
-export function getProductAllergens({
-  ingredientKeys,
-  contents,
-  labels,
-}: Product): CommonAllergenKey[] {
+function findProductAllergens({ ingredientKeys, contents, labels }: Product): CommonAllergenKey[] {
   if (labels) {
     return [...new Set(labels.flatMap(label => findLabelAllergens(label).contains))];
   }
   return collectCommonAllergens(contents ? [contents] : ingredientKeys.map(getFoodContents))
     .contains;
+}
+
+export function getProductAllergens(product: Product): CommonAllergenKey[] {
+  const allergens = allergensByProduct.get(product) ?? findProductAllergens(product);
+  allergensByProduct.set(product, allergens);
+  return allergens;
 }

@@ -14,6 +14,7 @@ export type Role =
   | 'custard'
   | 'eggDish'
   | 'emulsifier'
+  | 'enriching'
   | 'foam'
   | 'friedEgg'
   | 'frying'
@@ -51,6 +52,8 @@ export interface Product {
   contents?: FoodContents;
   /** One pack's ingredient list, followed by any scanned labels. Screening reads them in place of the keys. */
   labels?: LabelReading[];
+  /** The `labels` that must be read in full, and not only be free of warnings. */
+  requiredLabels?: LabelReading[];
   unrecognizedIngredients?: readonly string[];
   /** True for the feed that a baby already has, which needs no screening. */
   isUsualFeed?: boolean;

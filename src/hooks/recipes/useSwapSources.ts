@@ -1,5 +1,9 @@
 import type { SuspectedFood } from '@/domain/diary/suspectedFoods';
-import { createFamilyRule, type FamilyRule } from '@/domain/substitutes/familyRule';
+import {
+  createFamilyRule,
+  type FamilyRule,
+  type UpdatedSubstitute,
+} from '@/domain/substitutes/familyRule';
 import type { SwapPreference } from '@/schemas/recipe';
 import { recipesApi } from '@/store/recipes/recipesApi';
 
@@ -14,9 +18,14 @@ export interface SwapSources {
   preferences: SwapPreference[];
 }
 
-export function useFamilyRules(): QueryResult<FamilyRule[]> {
+export function useFamilySubstitutes(): QueryResult<UpdatedSubstitute[]> {
   const { currentData, isError, refetch } = recipesApi.useListFamilySubstitutesQuery();
-  return { data: currentData?.map(createFamilyRule), isError, refetch };
+  return { data: currentData, isError, refetch };
+}
+
+export function useFamilyRules(): QueryResult<FamilyRule[]> {
+  const { data, isError, refetch } = useFamilySubstitutes();
+  return { data: data?.map(createFamilyRule), isError, refetch };
 }
 
 export function useSwapSources(childIds: string[]): QueryResult<SwapSources> {

@@ -94,7 +94,7 @@ function SubstituteForm({ editor, food }: SubstituteFormProps): ReactNode {
         hint={t('recipes.substitute.ingredientsHint')}
         multiline
       />
-      <SubstituteScreening control={form.control} />
+      <SubstituteScreening control={form.control} foodId={foodId} substituteId={record?.id} />
       <ChoiceField
         control={form.control}
         name='amount'

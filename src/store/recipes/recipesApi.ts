@@ -1,36 +1,36 @@
 import { readProductRecords } from '@/database/labelQueries';
+import { isEqualValue } from '@/domain/records/digest';
 import { listCurrentVersions } from '@/domain/scanner/labelVersions';
+import type { UpdatedSubstitute } from '@/domain/substitutes/familyRule';
 import type { FamilySubstitute } from '@/schemas/recipe';
 
 import { getRecordTag, recordsApi } from '../recordsApi';
 import { LABEL_TAGS } from '../scanner/scannerApi';
 import type { StoreContext } from '../storeContext';
 
-async function addCurrentLabels(
+async function addLaterLabels(
   { recordRepository }: StoreContext,
   substitute: FamilySubstitute
-): Promise<FamilySubstitute> {
+): Promise<UpdatedSubstitute> {
   const { scannedProduct } = substitute;
   if (!scannedProduct) {
-    return substitute;
+    return { ...substitute, laterLabels: [] };
   }
   const { records } = await readProductRecords(recordRepository, scannedProduct);
-  const labels = [
-    ...scannedProduct.labels,
-    ...listCurrentVersions(records).map(({ data }) => data),
-  ];
-  return { ...substitute, scannedProduct: { ...scannedProduct, labels } };
+  const laterLabels = listCurrentVersions(records)
+    .map(({ data }) => data)
+    .filter(data => !scannedProduct.labels.some(savedData => isEqualValue(savedData, data)));
+  return { ...substitute, laterLabels };
 }
 
 export const recipesApi = recordsApi.injectEndpoints({
   endpoints: build => ({
-    /** A substitute from a scanned product also has that product's current labels. */
-    listFamilySubstitutes: build.query<FamilySubstitute[], void>({
+    listFamilySubstitutes: build.query<UpdatedSubstitute[], void>({
       query: () => async context => {
         const substitutes = await context.recordRepository.listRecords({
           recordType: 'familySubstitute',
         });
-        return Promise.all(substitutes.map(substitute => addCurrentLabels(context, substitute)));
+        return Promise.all(substitutes.map(substitute => addLaterLabels(context, substitute)));
       },
       providesTags: [...LABEL_TAGS, getRecordTag('familySubstitute')],
     }),

@@ -29,9 +29,15 @@ function formatCopy(rawText, allergyNames) {
 describe('summary', () => {
   test.each([
     ['a clash', '2 leeks\n50 g butter', ['milk'], '1 of 2 ingredients swapped'],
-    ['a clash without a substitute', '2 leeks\n1 tbsp whey', ['milk'], '1 needs a swap'],
-    ['a warning in the method', '2 leeks\nFry in butter.', ['milk'], '1 warning in the method'],
-    ['an unknown food', '2 leeks\n1 zorblax', ['milk'], '1 not recognised'],
+    ['a clash without a substitute', '2 leeks\n1 tbsp whey', ['milk'], '1 warning'],
+    ['a warning in the method', '2 leeks\nFry in butter.', ['milk'], '1 warning'],
+    ['an unknown food', '2 leeks\n1 zorblax', ['milk'], '1 warning'],
+    [
+      'several findings',
+      '50 g butter\n1 tbsp whey\n1 zorblax',
+      ['milk'],
+      '1 of 3 ingredients swapped · 2 warnings',
+    ],
     ['no match', '2 leeks', ['milk'], 'No confirmed allergen found'],
     ['no confirmed allergy', '2 eggs', [UNCONFIRMED_EGG_ALLERGY], 'Not checked'],
     ['an allergy outside the catalog', '2 leeks', ['zorblax'], 'Only partly checked'],

@@ -207,6 +207,7 @@ describe('other options', () => {
       name: 'Meadow block',
       amount: 'same',
       ingredientsText,
+      laterLabels: [],
       ...fields,
     };
     return { familyRules: [createFamilyRule(substitute)] };
@@ -216,6 +217,7 @@ describe('other options', () => {
     ['150 g butter or lard', ['milk'], ['150 g lard']],
     ['150 g butter (or 100 ml corn oil)', ['milk'], ['100 ml corn oil']],
     ['150 g butter or margarine', ['milk'], []],
+    ['150 g butter or vegan cheese oil', ['milk'], []],
     ['150 g butter or peanut oil', ['milk', createAllergy('peanut', { confirmed: false })], []],
   ])('the recipe’s own alternatives in %j with %j are %j', (line, allergies, expected) => {
     expect(getTexts('recipe', line, allergies)).toEqual(expected);
@@ -255,6 +257,29 @@ describe('other options', () => {
     expect(getTexts('family', '100 g butter', allergies, createSettings(ingredientsText))).toEqual(
       []
     );
+  });
+
+  test.each([
+    ['Almond butter', []],
+    ['Oat butter', ['100 g Oat butter']],
+  ])('screens the name "%s" for all but the replaced food', (name, expected) => {
+    const settings = createSettings('Palm oil, salt', { name });
+
+    expect(getTexts('family', '100 g butter', ['milk', 'treeNuts'], settings)).toEqual(expected);
+  });
+
+  test('withholds a family substitute whose later label cannot be read', () => {
+    const laterLabel = {
+      ingredientsText: 'Zorblax, frobnitz, quux',
+      language: 'en',
+      englishText: '',
+      allergenTags: [],
+      traceTags: [],
+      ingredientTags: [],
+    };
+    const settings = createSettings('Palm oil, salt', { laterLabels: [laterLabel] });
+
+    expect(getTexts('family', '100 g butter', ['milk'], settings)).toEqual([]);
   });
 
   test('withholds a family substitute with honey under a year', () => {
