@@ -1,11 +1,14 @@
+import { getAllergenId } from '@/schemas/allergenKeys';
 import { getProductId, type Recipe } from '@/schemas/recipe';
 import type { CheckedText, LineWarning, Suggestion, SwapResult } from '@/schemas/swapResult';
 
 import { getAllergyId } from './findWarnings';
 import { indexLines } from './indexLines';
 import { toSavedResult } from './savedResult';
+import { listOtherOptions } from './suggestSubstitutes';
 import { resolveSwap } from './swapChoices';
 import type { FamilySwap } from './swapForFamily';
+import type { RecipeCheck } from './swapRecipe';
 
 export interface LineChange {
   text: string;
@@ -18,7 +21,10 @@ export interface LineChange {
   hasLapsedChoice?: boolean;
 }
 
-type ComparedLine = CheckedText & { suggestions: Suggestion[] };
+interface ComparedLine extends CheckedText {
+  suggestions: Suggestion[];
+  isIngredient: boolean;
+}
 
 function indexResult({
   title,
@@ -27,44 +33,95 @@ function indexResult({
   method,
 }: SwapResult): Map<string, ComparedLine> {
   const otherTexts = [{ text: title ?? '', warnings: titleWarnings }, ...method];
-  // The options of a possible match are not shown until one is chosen.
-  const shownLines = lines.map(line =>
-    line.state === 'clash' ? line : { ...line, suggestions: [] }
+  return indexLines([
+    // The options of a possible match are not shown until one is chosen.
+    ...lines.map(line => ({
+      ...line,
+      suggestions: line.state === 'clash' ? line.suggestions : [],
+      isIngredient: line.state !== 'heading',
+    })),
+    ...otherTexts.map(line => ({ ...line, suggestions: [], isIngredient: false })),
+  ]);
+}
+
+/** An earlier release can have divided the same text into other lines. */
+function mergeOverlappingLines(line: ComparedLine, savedLines: ComparedLine[]): ComparedLine {
+  const lines = savedLines.filter(
+    ({ text }) => line.text.includes(text) || text.includes(line.text)
   );
-  return indexLines([...shownLines, ...otherTexts.map(line => ({ ...line, suggestions: [] }))]);
+  const warningIds = lines.flatMap(({ warnings }) => warnings.map(getWarningId));
+  return {
+    ...line,
+    warnings: line.warnings.filter(warning => warningIds.includes(getWarningId(warning))),
+  };
 }
 
-function serializeWarnings(warnings: LineWarning[] = []): string {
-  return warnings
-    .map(warning => `${getAllergyId(warning)}:${warning.level}`)
-    .sort()
-    .join();
+function getWarningId(warning: LineWarning): string {
+  return `${getAllergyId(warning)}:${warning.level}`;
 }
 
-function subtractSuggestions(from: Suggestion[] = [], others: Suggestion[] = []): Suggestion[] {
+function subtractWarnings(from: LineWarning[], others: LineWarning[]): LineWarning[] {
+  return from.filter(
+    warning => !others.some(other => getWarningId(other) === getWarningId(warning))
+  );
+}
+
+function subtractSuggestions(from: Suggestion[], others: { ruleId: string }[]): Suggestion[] {
   return from.filter(
     ({ ruleId }) => !others.some(other => getProductId(other.ruleId) === getProductId(ruleId))
   );
 }
 
-/** Returns the lines whose warnings or options differ between two checks of the same text. */
-export function compareResults(savedResult: SwapResult, currentResult: SwapResult): LineChange[] {
-  const savedLines = indexResult(savedResult);
-  const currentLines = indexResult(currentResult);
+function isStillChecked({ childId, allergen }: LineWarning, { context }: RecipeCheck): boolean {
+  return context.selectedProfiles.some(
+    profile =>
+      profile.childId === childId &&
+      profile.allergies.some(
+        allergy => allergy.confirmed && getAllergenId(allergy) === getAllergenId(allergen)
+      )
+  );
+}
 
-  return [...new Map([...savedLines, ...currentLines])].flatMap(([key, { text }]) => {
-    const saved = savedLines.get(key);
-    const current = currentLines.get(key);
-    const hasSameWarnings =
-      serializeWarnings(saved?.warnings) === serializeWarnings(current?.warnings);
-    const removedSuggestions = subtractSuggestions(saved?.suggestions, current?.suggestions);
-    const addedSuggestions = subtractSuggestions(current?.suggestions, saved?.suggestions);
-    if (hasSameWarnings && removedSuggestions.length === 0 && addedSuggestions.length === 0) {
+/** Returns the `suggestions` that the line with `text` does not offer, even among its other choices. */
+function findWithdrawnSuggestions(
+  suggestions: Suggestion[],
+  text: string,
+  { lines, context }: RecipeCheck
+): Suggestion[] {
+  const swaps =
+    suggestions.length > 0 ? lines.flatMap(line => (line.text === text ? line.swaps : [])) : [];
+  return subtractSuggestions(
+    suggestions,
+    swaps.flatMap(({ target }) => (target ? listOtherOptions(target, [], context) : []))
+  );
+}
+
+/**
+ * Returns the lines whose warnings or options in `check` differ from `savedResult`. A new order of the
+ * same options is no change, and neither is a step or heading that is now read as harmless.
+ */
+export function compareResults(savedResult: SwapResult, check: RecipeCheck): LineChange[] {
+  const savedLines = indexResult(savedResult);
+
+  return [...indexResult(toSavedResult(check))].flatMap(([key, current]) => {
+    const { text, warnings, suggestions, isIngredient } = current;
+    const saved = savedLines.get(key) ?? mergeOverlappingLines(current, [...savedLines.values()]);
+    const hasOtherWarnings =
+      subtractWarnings(warnings, saved.warnings).length > 0 ||
+      subtractWarnings(saved.warnings, warnings).some(
+        warning => isIngredient || !isStillChecked(warning, check)
+      );
+    const removedSuggestions = findWithdrawnSuggestions(
+      isIngredient ? subtractSuggestions(saved.suggestions, suggestions) : [],
+      text,
+      check
+    );
+    const addedSuggestions = saved.suggestions.length === 0 ? suggestions : [];
+    if (!hasOtherWarnings && removedSuggestions.length === 0 && addedSuggestions.length === 0) {
       return [];
     }
-    const savedWarnings = hasSameWarnings ? null : (saved?.warnings ?? []);
-    const currentWarnings = current?.warnings ?? [];
-    return { text, currentWarnings, savedWarnings, removedSuggestions, addedSuggestions };
+    const savedWarnings = hasOtherWarnings ? saved.warnings : null;
+    return { text, currentWarnings: warnings, savedWarnings, removedSuggestions, addedSuggestions };
   });
 }
 
@@ -73,7 +130,7 @@ export function listRecipeChanges(
   { result, choices }: Pick<Recipe, 'result' | 'choices'>,
   { check, selectedProfiles }: FamilySwap
 ): LineChange[] {
-  const changes = compareResults(result, toSavedResult(check));
+  const changes = compareResults(result, check);
   const lapsedLines = check.lines.filter(
     ({ text, swaps }) =>
       swaps.some(
