@@ -17,6 +17,11 @@ export interface LineNote {
   label: string;
 }
 
+/** Keeps a number and the word after it on one line. */
+export function bindNumbers(text: string): string {
+  return text.replace(/([\d¼-¾⅐-⅞]) /g, '$1\u00a0');
+}
+
 export function formatCommonAllergenLabels({ containsCommonAllergens }: SwapOption): string[] {
   return containsCommonAllergens.map(key =>
     t('recipes.result.commonAllergen', { allergen: t(`allergens.${key}`).toLowerCase() })

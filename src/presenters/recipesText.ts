@@ -23,7 +23,7 @@ const MAX_GENERATED_TITLE_LENGTH = 50;
 
 type ChildAllergen = Pick<LineWarning, 'childId' | 'allergen'>;
 
-interface Notice extends Pick<CheckLimitation, 'childId'> {
+export interface Notice extends Pick<CheckLimitation, 'childId'> {
   title: string;
   description: string;
 }

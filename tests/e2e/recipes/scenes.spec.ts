@@ -24,11 +24,11 @@ Serves 12
 Total time: 50 minutes
 225 g butter, softened
 225 g caster sugar
-4 eggs, plus 1 for glazing
+4 eggs, plus another to glaze
 2 tbsp milk
 200 g self-raising flour
 Heat the oven to 190°C. Grease two 20 cm tins.
-Beat the butter with the sugar until pale, then add the eggs, one at a time.
+Beat the butter with the sugar until pale, then work in the eggs one by one.
 Fold in the flour, then loosen with the milk.
 Bake for 20 minutes, and serve with cream.`;
 

@@ -155,7 +155,7 @@ describe('the family’s own substitute', () => {
     expect(await screen.findByText(/^One of your own isn’t offered/)).toBeOnTheScreen();
   });
 
-  test('is withheld once a later scan of its product lists an allergen', async () => {
+  test('says why it is withheld once a later scan of its product lists an allergen', async () => {
     const barcode = SAMPLE_BARCODES.tracesOfMilk;
     const substitute = buildFamilySubstitute('Meadow block', {
       scannedProduct: { productKey: barcode, barcode, labels: [] },
@@ -167,8 +167,10 @@ describe('the family’s own substitute', () => {
     ]);
 
     await pressButton(/^Other choices/);
+    await pressButton(/^One of your own isn’t offered/);
 
-    expect(screen.getByText(/^One of your own isn’t offered/)).toBeOnTheScreen();
+    expect(await screen.findByText('Won’t be offered for Ada')).toBeOnTheScreen();
+    expect(screen.getByText(/^Its label has changed/)).toBeOnTheScreen();
   });
 
   test('lapses in a saved recipe after a new allergy', async () => {
@@ -186,4 +188,16 @@ describe('the family’s own substitute', () => {
     expect(screen.getByText('What you chose for it is no longer offered.')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /^Option 1/ })).toBeChecked();
   });
+});
+
+test('expands several notices from one card of their titles', async () => {
+  await swapText('5 eggs\n200 g flour', [
+    buildChild('Ada'),
+    buildAllergy('ada', 'egg'),
+    buildAllergy('ada', 'fish', { confirmed: false }),
+  ]);
+
+  await pressButton(/5 eggs is a lot to replace.*Not checked for fish/);
+
+  expect(screen.getByText('Only confirmed allergies are flagged.')).toBeOnTheScreen();
 });

@@ -17,6 +17,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { formatReactionNote } from '@/presenters/diaryText';
 import { joinDetails } from '@/presenters/formatters';
 import {
+  bindNumbers,
   formatCommonAllergenLabels,
   formatOptionNotes,
   formatOptionTitle,
@@ -58,7 +59,7 @@ export function ChoiceRow({
       <Row gap='md' style={styles.row}>
         <RadioIndicator isSelected={isSelected} />
         <Column gap='xs' style={layout.fill}>
-          <AppText variant='titleMedium'>{title}</AppText>
+          <AppText variant='titleMedium'>{bindNumbers(title)}</AppText>
           {children}
         </Column>
       </Row>
@@ -118,7 +119,7 @@ export function OptionRow({
       )}
       {...selectionProps}
     >
-      {preparation ? <AppText variant='bodyMedium'>{preparation}</AppText> : null}
+      {preparation ? <AppText variant='bodyMedium'>{bindNumbers(preparation)}</AppText> : null}
       <Caption variant='bodySmall'>
         <Caption variant='labelMedium'>{sourceLabel}</Caption>
         {details && ` · ${details}`}

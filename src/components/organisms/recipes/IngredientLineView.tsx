@@ -6,7 +6,7 @@ import { WrapRow } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { getUnswappedText, type AdaptedLine } from '@/domain/recipes/adaptRecipe';
 import { joinSegments } from '@/domain/recipes/textEdits';
-import { formatLineStatus } from '@/presenters/recipesLineText';
+import { bindNumbers, formatLineStatus } from '@/presenters/recipesLineText';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
 
@@ -36,7 +36,9 @@ export function IngredientLineView({
     return (
       <LineButton onPress={onPress}>
         <WrapRow style={!isHeading && styles.plainLine}>
-          <LineText style={[layout.grow, layout.shrink]}>{joinSegments(text.segments)}</LineText>
+          <LineText style={[layout.grow, layout.shrink]}>
+            {bindNumbers(joinSegments(text.segments))}
+          </LineText>
           {notes}
         </WrapRow>
       </LineButton>

@@ -4,15 +4,11 @@ import { StyleSheet, Text } from 'react-native';
 import { AppText, type AppTextProps } from '@/components/atomic/AppText';
 import type { TextSegment } from '@/domain/recipes/textEdits';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { bindNumbers } from '@/presenters/recipesLineText';
 import { fontFamily } from '@/styles/fonts';
 
 interface MarkedTextProps extends Pick<AppTextProps, 'variant' | 'style' | 'isSecondary'> {
   segments: TextSegment[];
-}
-
-/** Keeps a number and its unit on one line. */
-function bindNumbers(text: string): string {
-  return text.replace(/([\d¼-¾⅐-⅞]) /g, '$1\u00a0');
 }
 
 /** Adapted text, with each substitute on lilac and each remaining allergen underlined. */

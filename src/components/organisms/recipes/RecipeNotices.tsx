@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { StatusCard } from '@/components/molecules/StatusCard';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
 import { SuspectedFoodNotices } from '@/components/organisms/diary/SuspectedFoodNotices';
 import type { SuspectedFood } from '@/domain/diary/suspectedFoods';
@@ -10,6 +8,7 @@ import type { FamilySwap } from '@/domain/recipes/swapForFamily';
 import { applyEdits } from '@/domain/recipes/textEdits';
 import { formatCheckNotices } from '@/presenters/recipesText';
 
+import { CheckNotices } from './CheckNotices';
 import { WarningCard } from './WarningCard';
 
 interface RecipeNoticesProps {
@@ -17,11 +16,16 @@ interface RecipeNoticesProps {
   adapted: AdaptedRecipe;
   /** The suspected foods that are in the adapted recipe. */
   suspects: SuspectedFood[];
+  isCompact: boolean;
 }
 
 /** What applies to the whole recipe. Both views show it above the ingredients. */
-export function RecipeNotices({ swap, adapted, suspects }: RecipeNoticesProps): ReactNode {
-  const navigation = useNavigation();
+export function RecipeNotices({
+  swap,
+  adapted,
+  suspects,
+  isCompact,
+}: RecipeNoticesProps): ReactNode {
   const {
     check: { title },
     selectedProfiles,
@@ -30,15 +34,7 @@ export function RecipeNotices({ swap, adapted, suspects }: RecipeNoticesProps): 
   return (
     <>
       <IncompleteAllergiesNotice profiles={selectedProfiles} />
-      {formatCheckNotices(swap, adapted).map(({ childId, ...notice }) => (
-        <StatusCard
-          key={notice.title}
-          tone='info'
-          icon='information-outline'
-          onPress={childId ? () => navigation.navigate('EditChild', { childId }) : undefined}
-          {...notice}
-        />
-      ))}
+      <CheckNotices notices={formatCheckNotices(swap, adapted)} isCompact={isCompact} />
       <SuspectedFoodNotices suspects={suspects} />
       {title && title.warnings.length > 0 && (
         <WarningCard

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton, type ActionButtonProps } from '@/components/atomic/ActionButton';
 import { AppText, Caption, Heading } from '@/components/atomic/AppText';
@@ -24,6 +24,7 @@ import { useServices } from '@/hooks/useServices';
 import { formatReactionNote } from '@/presenters/diaryText';
 import { formatChildNames } from '@/presenters/formatters';
 import { formatAdaptedRecipe } from '@/presenters/recipesClipboardText';
+import { bindNumbers } from '@/presenters/recipesLineText';
 import {
   formatRecipeDetails,
   formatRecipeTitle,
@@ -43,6 +44,9 @@ import { SwapsView } from './SwapsView';
 
 const VIEW_NAMES = ['swaps', 'cook'] as const;
 const COVER_ART_SIZE = 60;
+const COMPACT_COVER_ART_SIZE = 28;
+/** In a shorter window the header is compact, so that the first ingredient is in view. */
+const MIN_FULL_HEADER_WINDOW_HEIGHT = 700;
 
 type RecipeChanges = Partial<Pick<RecipeDraft, 'choices' | 'lineClasses' | 'title'>>;
 
@@ -81,6 +85,7 @@ export function SwapResultView({
   const { t } = useTranslation();
   const { systemUi } = useServices();
   const dates = useDateFormatter();
+  const isCompact = useWindowDimensions().height < MIN_FULL_HEADER_WINDOW_HEIGHT;
   const copyText = useCopyText();
   const openSourceAction = useAsyncAction('openRecipeSource', (url: string) =>
     systemUi.openUrl(url)
@@ -139,8 +144,10 @@ export function SwapResultView({
         <RecipePicture
           title={title}
           photoNames={photoNames}
-          artSize={COVER_ART_SIZE}
-          style={photoNames.length > 0 ? styles.photo : styles.art}
+          artSize={isCompact ? COMPACT_COVER_ART_SIZE : COVER_ART_SIZE}
+          style={
+            photoNames.length > 0 ? [styles.photo, isCompact && styles.compactPhoto] : styles.art
+          }
         />
       }
       footer={
@@ -154,13 +161,16 @@ export function SwapResultView({
         </ButtonRow>
       }
     >
-      <View>
+      <View style={isCompact && styles.compactHeader}>
         <Row style={styles.titleRow}>
           <View style={layout.fill}>
             <LineButton
               onPress={selectLine && check.title ? () => selectLine(check.title) : undefined}
             >
-              <Heading variant='headlineMedium' maxFontSizeMultiplier={1.4}>
+              <Heading
+                variant={isCompact ? 'titleLarge' : 'headlineMedium'}
+                maxFontSizeMultiplier={1.4}
+              >
                 {title}
               </Heading>
             </LineButton>
@@ -168,7 +178,7 @@ export function SwapResultView({
           {titleAction}
         </Row>
         {details ? <Caption>{details}</Caption> : null}
-        <Caption>{summary}</Caption>
+        <Caption>{bindNumbers(summary)}</Caption>
       </View>
       <SegmentedControl
         label={t('recipes.views.label')}
@@ -178,7 +188,7 @@ export function SwapResultView({
       />
       {children}
       {notice && <StatusCard tone='warning' icon='stairs' {...notice} />}
-      <RecipeNotices swap={swap} adapted={adapted} suspects={suspects} />
+      <RecipeNotices swap={swap} adapted={adapted} suspects={suspects} isCompact={isCompact} />
       {viewName === 'cook' ? (
         <>
           <WrapRow style={styles.controls}>
@@ -241,7 +251,9 @@ export function SwapResultView({
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 2, width: '100%' },
+  compactPhoto: { aspectRatio: 4 },
+  compactHeader: { marginBottom: -spacing.xs, marginTop: -spacing.md },
   art: { paddingVertical: spacing.xs, width: '100%' },
-  titleRow: { marginBottom: spacing.xs, minHeight: MIN_TOUCH_TARGET },
+  titleRow: { minHeight: MIN_TOUCH_TARGET },
   controls: { justifyContent: 'space-between' },
 });
