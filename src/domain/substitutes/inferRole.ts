@@ -1,3 +1,4 @@
+import { EGG_VOLUME_ML } from './products/eggAlternatives';
 import type { Role, RuleSet } from './types';
 
 /**
@@ -45,16 +46,18 @@ const DISH_ROLE_PATTERNS: RolePatterns = {
   binder:
     /\b(?:cookie|biscuit|brownie|blondie|burger|meatball|meatloaf|(?:fish|crab|potato) ?cake|fritter|patty|pattie|pastry|crust|dough|stuffing)s?\b/i,
   boiledEgg:
-    /\b(?:devill?ed|scotch eggs?|egg (?:salad|mayo\w*|sandwich\w*|curry)|boiled eggs?|ni[cç]oise|potato salad)\b/i,
+    /\b(?:devill?ed|scotch eggs?|egg (?:salad|mayo\w*|sandwich\w*|curry)|boiled eggs?|ni[cç]oise|(?:potato|cobb|chef['’]?s) salad|ramen|kedgeree|dippy eggs?|egg (?:and|&) cress)\b/i,
   coating: /\b(?:coating|breading|breaded|schnitzel|katsu|nugget|goujon)s?\b/i,
   custard:
     /\b(?:custard|bread (?:and butter )?pudding|cheesecake|curd|ice cream|br[uû]l[eé]e|flan|carbonara|(?:pumpkin|pecan|lime) pie)s?\b/i,
   eggDish:
-    /\b(?:omelett?e?|frittata|scrambled?|quiche|fried rice|egg (?:muffin|bite|cup)|french toast|eggy bread|strata)s?\b/i,
+    /\b(?:omelett?e?|frittata|scrambled?|quiche|fried rice|egg (?:muffin|bite|cup)|french toast|eggy bread|strata|pad thai|stir[ -]?fry|chow mein|foo y[ou]+ng|egg drop|spanish tortilla|bhurji|breakfast burrito|(?<!easter |no )egg(?![ -](?:free|noodle|pasta|bread|roll|tart|nog)))s?\b/i,
   emulsifier: /\b(?:mayonnaise|aioli|hollandaise|dressing)\b/i,
+  enriching: /\b(?:mash(?:ed)?|risotto|polenta|(?:white|cheese) sauce|b[eé]chamel)\b/i,
   foam: /\b(?:meringue|pavlova|mousse|macaron|macaroon|royal icing|angel food)s?\b(?! pie)/i,
-  friedEgg: /\b(?:(?:fried|poached|baked) eggs?|shakshuka|benedict)\b/i,
-  frying: /\b(?:soup|risotto|curry|stew|gravy)\b/i,
+  friedEgg:
+    /\b(?:(?:fried|poached|baked) eggs?|shakshuka|benedict|eggs florentine|huevos|bibimbap|nasi goreng|croque madame)\b/i,
+  frying: /\b(?:soup|curry|stew|gravy)\b/i,
   glaze: /\b(?:egg wash|glaze)\b/i,
   icing: /^(?:for the )?(?:\w+ ){0,2}(?:icing|frosting|buttercream)$/i,
   leavening: /(?:cake|\b(?:sponge|muffin|waffle|loaf|scone|traybake|cornbread|banana bread))s?\b/i,
@@ -66,11 +69,20 @@ const DISH_ROLE_PATTERNS: RolePatterns = {
 
 const METHOD_ROLE_PATTERNS: RolePatterns = {
   baking: /\b(?:cream|beat) (?:together )?(?:the )?butter\b/i,
-  boiledEgg: /\bboil the eggs?\b/i,
-  friedEgg: /\b(?:fry|poach) the eggs?\b/i,
   foam: /\bwhites\b[^.]{0,80}\b(?:peaks|stiff)\b/i,
   pastry: /\b(?:rub|cut) in the butter\b|\brub the butter\b/i,
   whipping: /\bwhip (?:the )?(?:\w+ )?cream\b/i,
+};
+
+/** Patterns for the first sentence of the method that names an egg. */
+const EGG_STEP_ROLE_PATTERNS: RolePatterns = {
+  boiledEgg:
+    /\b(?:boil(?:ed)?|peel(?:ed)?|halved?|quarter(?:ed)?|sliced?) (?:the |your )?eggs?\b|\beggs? in(?:to)? .{0,20}\b(?:boiling|cold) water/i,
+  coating: /\b(?:dip|dredge|dunk)\b.{0,80}\begg/i,
+  eggDish:
+    /\b(?:scramble|cook) (?:the |your )?eggs?\b|\b(?:and|then|until) scrambled?\b|\bpush\b.{0,60}\ba?side\b/i,
+  friedEgg: /\b(?:fry|fried|poach(?:ed)?) (?:the |your |an )?eggs?\b/i,
+  glaze: /\b(?:brush|glaze)\b/i,
 };
 
 const FLOUR_PATTERN = /\b(?:flour|oats|ground almonds|cocoa|mix)\b/i;
@@ -84,7 +96,7 @@ const YEAST_PATTERN =
 const BINDABLE_FOOD_PATTERN =
   /\b(?:flour|oats?|\w*meal|\w*crumbs?|panko|mince|ground (?:almonds|beef|pork|lamb|turkey|chicken)|sugar|syrup|chocolate|cocoa|bananas?|mix|ricotta|semolina|mashed)\b/i;
 const SAVOURY_FOOD_PATTERN =
-  /\b(?:salt|pepper|cheddar|onion|chive|ham|bacon|mushroom|spinach|tomato|potato)/i;
+  /\b(?:salt|pepper|cheddar|onion|chive|ham|bacon|mushroom|spinach|tomato|potato|noodle|soy sauce|garlic|lettuce|stock|broth)/i;
 
 /** Up to this many grams or millilitres, flour with no other role has the role `thickener`. */
 const MAX_THICKENER_SIZE = 60;
@@ -113,6 +125,9 @@ function findIngredientRoles(ingredientTexts: string[]): Role[] {
   if (SAVOURY_FOOD_PATTERN.test(text) && !BINDABLE_FOOD_PATTERN.test(text)) {
     roles.push('eggDish');
   }
+  if (COLD_FAT_PATTERN.test(text) || (/\b(?:flour|potato)/i.test(text) && /\bmilk\b/i.test(text))) {
+    roles.push('enriching');
+  }
   return roles;
 }
 
@@ -121,9 +136,14 @@ export function findRecipeRoles(
   ingredientTexts: string[],
   steps: string[]
 ): RecipeRoles {
+  const method = steps.join('. ');
+  const eggSentence = method.split('. ').find(sentence => /\beggs?\b(?! noodle)/i.test(sentence));
   return {
     fromTitle: findMatchingRoles(DISH_ROLE_PATTERNS, title),
-    fromMethod: findMatchingRoles(METHOD_ROLE_PATTERNS, steps.join('. ')),
+    fromMethod: [
+      ...findMatchingRoles(METHOD_ROLE_PATTERNS, method),
+      ...findMatchingRoles(EGG_STEP_ROLE_PATTERNS, eggSentence ?? ''),
+    ],
     fromIngredients: findIngredientRoles(ingredientTexts),
   };
 }
@@ -146,11 +166,12 @@ export function inferRole(
   const { fromTitle, fromMethod, fromIngredients } = evidence.recipeRoles;
   // In "200 g flour, plus extra for dusting", the dusting is not the role of the 200 g.
   const [mainText = ''] = evidence.lineText.split(/\b(?:plus|reserve|save)\b|\+/i, 1);
+  const canBeGlaze = (evidence.size ?? 0) <= EGG_VOLUME_ML;
   return (
     roles.find(role => LINE_ROLE_PATTERNS[role]?.test(mainText)) ??
     roles.find(role => DISH_ROLE_PATTERNS[role]?.test(evidence.heading)) ??
     roles.find(role => fromTitle.includes(role)) ??
-    roles.find(role => fromMethod.includes(role)) ??
+    roles.find(role => fromMethod.includes(role) && (role !== 'glaze' || canBeGlaze)) ??
     roles.find(role => fromIngredients.includes(role)) ??
     roles.find(role => role === findSizeRole(evidence)) ??
     defaultRole

@@ -8,8 +8,8 @@ export const UNRATED: Pick<SubstituteRule, 'taste' | 'texture'> = {
   texture: [0, ''],
 };
 
-function getScore({ taste: [tasteScore], texture: [textureScore] }: SubstituteRule): number {
-  return (tasteScore + textureScore) / 2;
+function getScore({ taste, texture }: SubstituteRule): number {
+  return (taste[0] + texture[0]) / 2;
 }
 
 function compareScores(first: SubstituteRule, second: SubstituteRule): number {

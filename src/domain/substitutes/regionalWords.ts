@@ -21,6 +21,7 @@ const REGIONAL_WORDS: Record<Exclude<Kitchen, 'uk'>, Record<string, string>> = {
     'caster sugar': 'superfine sugar',
     'bicarbonate of soda': 'baking soda',
     'solid palm fat': 'palm shortening',
+    'baking block': 'baking sticks',
     'black treacle': 'molasses',
     'apple purée': 'applesauce',
     'oat biscuits': 'oat cookies',

@@ -15,6 +15,13 @@ export const FATS = {
     possibleKeys: ['sunflower', 'rapeseed', 'coconut', 'pea', 'broadBean'],
     preparationWords: ['melted', 'softened'],
   },
+  bakingBlock: {
+    name: 'dairy-free sunflower baking block',
+    ingredientKeys: ['sunflowerOil'],
+    isShopBought: true,
+    possibleKeys: ['soy', 'rapeseed', 'palmOil', 'coconut', 'almond', 'pea', 'broadBean'],
+    preparationWords: ['chilled', 'cubed', 'softened'],
+  },
   coconutOil: {
     name: 'refined coconut oil',
     ingredientKeys: ['coconutOil'],

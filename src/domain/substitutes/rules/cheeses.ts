@@ -64,8 +64,8 @@ export const CHEESE_RULE_SETS: RuleSet[] = [
       },
       {
         product: PRODUCTS.coconutCheese,
-        taste: [6, 'milder'],
-        texture: [7, 'grates, melts slowly'],
+        taste: [8, 'milder'],
+        texture: [9, 'grates, melts slowly'],
       },
       {
         product: PRODUCTS.groundSunflowerSeeds,

@@ -5,7 +5,7 @@ export const FAT_RULE_SETS: RuleSet[] = [
   {
     id: 'butter',
     foodKeys: ['butter', 'margarine', 'veganSpread', 'dairyFreeSpread'],
-    roles: ['greasing', 'frying', 'spreading', 'melted', 'icing', 'pastry', 'baking'],
+    roles: ['greasing', 'frying', 'spreading', 'melted', 'icing', 'pastry', 'baking', 'enriching'],
     defaultRole: 'frying',
     unitMeasures: {
       stick: { quantity: 0.5, unit: 'cup' },
@@ -88,8 +88,14 @@ export const FAT_RULE_SETS: RuleSet[] = [
         roles: ['icing'],
       },
       {
+        product: PRODUCTS.bakingBlock,
+        taste: [9, 'mild, buttery'],
+        texture: [9, 'short and crisp'],
+        roles: ['pastry'],
+      },
+      {
         product: PRODUCTS.palmFat,
-        taste: [7, 'neutral'],
+        taste: [6, 'neutral, less rich'],
         texture: [9, 'short and crisp'],
         roles: ['pastry'],
         ratio: 0.8,
@@ -97,7 +103,7 @@ export const FAT_RULE_SETS: RuleSet[] = [
       },
       {
         product: PRODUCTS.lard,
-        taste: [7, 'slightly savoury'],
+        taste: [5, 'slightly savoury'],
         texture: [9, 'very flaky'],
         roles: ['pastry'],
         ratio: 0.8,
@@ -105,8 +111,8 @@ export const FAT_RULE_SETS: RuleSet[] = [
       },
       {
         product: PRODUCTS.coconutOil,
-        taste: [7, 'neutral'],
-        texture: [7, 'crisp, more crumbly'],
+        taste: [8, 'neutral'],
+        texture: [8, 'crisp, more crumbly'],
         roles: ['pastry'],
         ratio: 0.8,
         volumeRatio: 0.75,
@@ -130,6 +136,28 @@ export const FAT_RULE_SETS: RuleSet[] = [
         taste: [7, 'neutral'],
         texture: [8, 'takes a high heat'],
         roles: ['frying'],
+        ratio: 0.8,
+        volumeRatio: 1,
+      },
+      {
+        product: PRODUCTS.sunflowerSpread,
+        taste: [8, 'mild, buttery'],
+        texture: [9, 'melts in smoothly'],
+        roles: ['enriching'],
+      },
+      {
+        product: PRODUCTS.oliveOil,
+        taste: [7, 'fruity'],
+        texture: [8, 'a little less creamy'],
+        roles: ['enriching'],
+        ratio: 0.8,
+        volumeRatio: 1,
+      },
+      {
+        product: PRODUCTS.rapeseedOil,
+        taste: [6, 'neutral'],
+        texture: [8, 'a little less creamy'],
+        roles: ['enriching'],
         ratio: 0.8,
         volumeRatio: 1,
       },

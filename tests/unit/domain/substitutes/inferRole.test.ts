@@ -7,6 +7,9 @@ test.each([
   ['a section heading', 'For the custard:\n2 eggs', 'Blended silken tofu'],
   ['the title', 'Ham omelette\n6 eggs', 'Gram flour'],
   ['the method', '2 egg whites\nWhisk the whites to stiff peaks.', 'Aquafaba (chickpea water)'],
+  ['a step that brushes it on', '1 egg\n90 g flour\nBrush the lid with egg.', 'Whole milk'],
+  ['a step that scrambles it', '2 eggs\n1 tsp sugar\nNow scramble the eggs.', 'Gram flour'],
+  ['a title that names it', 'Egg wraps\nIngredients\n2 eggs\n1 flour tortilla', 'Gram flour'],
   ['a raising agent', '2 eggs\n100 g self-raising flour', 'Aquafaba (chickpea water)'],
   ['savoury foods without a bindable food', '3 eggs\n1 onion\nsalt', 'Gram flour'],
 ])('takes the role of egg from %s', (_, text, expected) => {
@@ -14,7 +17,8 @@ test.each([
 });
 
 test.each([
-  ['pastry', 'Jam tarts\n100 g butter', 'Solid palm fat'],
+  ['pastry', 'Jam tarts\n100 g butter', 'Dairy-free sunflower baking block'],
+  ['a white sauce', '30 g butter\n30 g flour\n400 ml milk', 'Dairy-free sunflower spread'],
   ['a cake', 'Lemon cake\n100 g butter', 'Dairy-free sunflower spread'],
   ['a fried dish', '1 onion\n25 g butter', 'Olive oil'],
   [
