@@ -63,6 +63,8 @@ export function createAmount(measure: Measure): Amount {
   return { ...measure, secondaryAmount: null, packageSize: null };
 }
 
+export const SINGLE_ITEM = createAmount({ quantity: 1, quantityMax: null, unit: null });
+
 export function evaluateExpression(expression: AmountExpression): Amount {
   const { first, operator, second } = expression;
   const { quantity, unit } = first;
@@ -120,17 +122,24 @@ function readTerm(text: string, index: number): ReadResult<Amount> | null {
 }
 
 /** Reads the amount that starts exactly at `index` of a whitespace-normalized `text`. */
-export function readAmount(text: string, index: number): ReadResult<Amount> | null {
+export function readAmount(
+  text: string,
+  index: number,
+  maxTermCount = 3
+): ReadResult<Amount> | null {
   const first = readTerm(text, index);
-  if (!first?.value.unit) {
+  if (!first?.value.unit || maxTermCount === 1) {
     return first;
   }
   const start = skipPattern(OPERATOR_PATTERN, text, first.end);
-  const second = start > first.end ? readTerm(text, start) : null;
-  if (!second || getDimension(second.value.unit) === 'count') {
+  if (start === first.end) {
     return first;
   }
   const operator = /minus|less/i.test(text.slice(first.end, start)) ? 'minus' : 'plus';
+  const second = readAmount(text, start, operator === 'plus' ? maxTermCount - 1 : 1);
+  if (!second || getDimension(second.value.unit) === 'count') {
+    return first;
+  }
   const value = evaluateExpression({ first: first.value, operator, second: second.value });
   const end = skipPattern(CLOSING_BRACKET_PATTERN, text, second.end);
   return value.quantity > 0 ? { value, end } : first;

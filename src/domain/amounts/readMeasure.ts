@@ -27,7 +27,15 @@ const NUMBER_WORDS: Record<string, number> = {
   dozen: 12,
 };
 
-const REMAINDER_UNITS: Partial<Record<Unit, Unit>> = { lb: 'oz', kg: 'g' };
+/** A larger second measure repeats the first: "¼ cup 4 tbsp". */
+const MAX_REMAINDER_RATIO = 0.99;
+const REMAINDER_UNITS: Partial<Record<Unit, Unit>> = {
+  lb: 'oz',
+  kg: 'g',
+  l: 'ml',
+  pint: 'fl oz',
+  cup: 'tbsp',
+};
 
 // Every pattern is sticky and every quantifier is bounded, so a read takes constant time.
 const FRACTION = '(?:\\d{1,2} ?[/⁄] ?\\d{1,2}(?!\\d)|[¼-¾⅐-⅞])';
@@ -37,7 +45,7 @@ const FRACTION_PATTERN = new RegExp(
 );
 /** A full stop separates thousands only before a unit that is too small to have three decimals. */
 const THOUSANDS_PATTERN =
-  /[1-9]\d?(?:,\d{3}(?!\d| ?(?:kg|l)\b)|(?:[.'’]\d{3}| 000)(?= ?(?:g|gr|grams?|ml|millilit\w+)\b))/iy;
+  /[1-9]\d?(?:,\d{3}(?!\d| ?(?:kg|l)\b)|(?:[.'’]\d{3}| 000)(?= ?(?:g|gr|gms?|gram(?:me)?s?|ml|millilit\w+)\b))/iy;
 const DECIMAL_PATTERN = /(?:\d{1,5}(?:[.,]\d{1,17})?|\.\d{1,3})(?!\d)/y;
 const NUMBER_WORD_PATTERN = new RegExp(
   `(?:a |one[ -])?(${Object.keys(NUMBER_WORDS).join('|')})(?= )`,
@@ -62,7 +70,8 @@ function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray 
 
 /** Returns the index after the sticky `pattern` at `index`, or `index` when it does not match. */
 export function skipPattern(pattern: RegExp, text: string, index: number): number {
-  return index + (matchAt(pattern, text, index)?.[0].length ?? 0);
+  pattern.lastIndex = index;
+  return pattern.test(text) ? pattern.lastIndex : index;
 }
 
 function readNumeral(text: string, index: number): ReadResult<number> | null {
@@ -78,16 +87,18 @@ function readNumeral(text: string, index: number): ReadResult<number> | null {
   }
 
   const decimal = matchAt(DECIMAL_PATTERN, text, index)?.[0];
-  if (decimal) {
-    return { value: Number(decimal.replace(',', '.')), end: index + decimal.length };
-  }
+  return decimal ? { value: Number(decimal.replace(',', '.')), end: index + decimal.length } : null;
+}
+
+function readNumberWord(text: string, index: number): ReadResult<number> | null {
   const [source = '', word = ''] = matchAt(NUMBER_WORD_PATTERN, text, index) ?? [];
   const value = NUMBER_WORDS[word.toLowerCase()];
   return value === undefined ? null : { value, end: index + source.length };
 }
 
 function readQuantity(text: string, index: number): ReadResult<number> | null {
-  const numeral = readNumeral(text, index);
+  const isLetter = text.charAt(index) >= 'A' && text.charAt(index) <= 'z';
+  const numeral = isLetter ? readNumberWord(text, index) : readNumeral(text, index);
   if (!numeral || !Number.isFinite(numeral.value) || numeral.value <= 0) {
     return null;
   }
@@ -160,7 +171,7 @@ function readRemainder(text: string, first: ReadResult<Measure>): ReadResult<Mea
     return null;
   }
   const addend = (second.value.quantity * getUnitSize(smallerUnit)) / getUnitSize(unit);
-  return addend < 1
+  return addend < Math.min(1, quantity * MAX_REMAINDER_RATIO)
     ? { value: { quantity: quantity + addend, quantityMax: null, unit }, end: second.end }
     : null;
 }

@@ -7,12 +7,13 @@ import { isDefinite } from './findWarnings';
 import type { ListedPart } from './listedParts';
 import { readMentionPhrase, type MentionPhrase } from './mentionPhrase';
 import type { ResolvedMention } from './resolveMentions';
-import { rewordButtering } from './rewordGreasing';
+import { rewordCoating } from './rewordCoating';
 import type { SwapOption } from './suggestSubstitutes';
 import type { ResolvedSwap } from './swapChoices';
 import type { SwapContext } from './swapTarget';
 import type { TextEdit } from './textEdits';
 import { COMPONENT_NOUNS } from './vocabulary/layoutWords';
+import { FORM_PATTERN } from './vocabulary/lineWords';
 import { NON_TOPIC_WORDS, PORTION_PATTERN, TEMPERATURE_WORDS } from './vocabulary/methodWords';
 import { splitWords, toSingular } from './vocabulary/wordLists';
 
@@ -112,7 +113,8 @@ export function isAttributive({ text, mention }: PartUse): boolean {
   const [, separator, nextWord = ''] =
     /^([-/ ])([a-z]+)/i.exec(getTextAfter(text, mention.match.span.end)) ?? [];
   return separator === ' '
-    ? COMPONENT_NOUNS.has(toSingular(nextWord.toLowerCase())) && nextWord !== 'in'
+    ? (COMPONENT_NOUNS.has(toSingular(nextWord.toLowerCase())) && nextWord !== 'in') ||
+        FORM_PATTERN.test(` ${nextWord}`)
     : separator !== undefined;
 }
 
@@ -195,35 +197,37 @@ function writeSubstitute(
 }
 
 /**
- * Returns the edit that makes a mention name what the cook uses. `hasFullAmount` is true for the one
+ * Returns the edits that make a mention name what the cook uses. `hasFullAmount` is true for the one
  * mention that adds all of its part.
  */
 export function adaptMention(
   use: PartUse,
   hasFullAmount: boolean,
   adaptation: Adaptation
-): TextEdit | null {
+): TextEdit[] {
   const { text, mention, parts, phrase } = use;
   const { reference, match, warnings } = mention;
   const writtenName = text.slice(match.span.start, match.span.end);
   if (reference.kind === 'made' && reference.isSoldReadyMade && warnings.some(isDefinite)) {
-    return { ...match.span, text: `home-made ${writtenName}`, mark: 'changed' };
+    return [{ ...match.span, text: `home-made ${writtenName}`, mark: 'changed' }];
   }
   if (parts.length === 0 || getKeptWarnings(use, adaptation).length > 0) {
-    return null;
+    return [];
   }
 
   const swaps = warnings.length > 0 ? parts.map(part => adaptation.swapsByPart.get(part)) : [];
   const names = new Set(
     swaps.map((swap, index) => {
-      const listedName = warnings.some(isDefinite) ? parts[index]?.name : writtenName;
+      const part = parts[index];
+      const isFreeFromAddition = mention.usage === 'addition' && part?.warnings.length === 0;
+      const listedName = warnings.some(isDefinite) || isFreeFromAddition ? part?.name : writtenName;
       return swap?.selection.kind === 'omit'
         ? `${writtenName} (leave out)`
         : (getOption(swap)?.stepName ?? listedName);
     })
   );
   if ([...names].every(name => name === writtenName)) {
-    return null;
+    return [];
   }
   const isPlural = mention.name.endsWith('s') || parts.some(part => part.eggComponent);
   const name =
@@ -231,16 +235,18 @@ export function adaptMention(
     (names.size > 1 && !isPlural ? ' (as listed)' : '');
   const [swap] = swaps;
   const option = getOption(swap);
+  const coatingEdits = phrase.amount ? null : rewordCoating(text, match.span, name);
   return (
-    rewordButtering(text, match.span, name) ??
-    (swap && option && names.size === 1
-      ? writeSubstitute(use, swap, option, hasFullAmount, adaptation.context)
-      : { start: phrase.start, end: match.span.end, text: name, mark: 'changed' })
+    coatingEdits ?? [
+      swap && option && names.size === 1
+        ? writeSubstitute(use, swap, option, hasFullAmount, adaptation.context)
+        : { start: phrase.start, end: match.span.end, text: name, mark: 'changed' },
+    ]
   );
 }
 
 /** Scales the amount that a step gives for a listed food that has no substitute. */
-export function scaleMention(use: PartUse, { context }: Adaptation): TextEdit | null {
+export function scaleMention(use: PartUse, { context }: Adaptation): TextEdit[] {
   const amount = context.scale !== 1 && use.parts.length > 0 && getStepAmount(use, context);
-  return amount ? { ...amount, text: formatAmount(amount.value), mark: null } : null;
+  return amount ? [{ ...amount, text: formatAmount(amount.value), mark: null }] : [];
 }

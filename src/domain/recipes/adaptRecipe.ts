@@ -44,12 +44,17 @@ function inflectNoun(noun: string, isPlural: boolean): string {
 
 function scalePart(
   { amount, amountSpan, foods: [food], lineText }: ListedPart,
-  { scale, measures }: SwapContext
+  { scale, measures }: SwapContext,
+  isFirstPartReplaced = false
 ): TextEdit[] {
-  if (!amount || scale === 1) {
+  const isShared = amountSpan.start === amountSpan.end;
+  if (!amount || (isShared ? !isFirstPartReplaced : scale === 1)) {
     return [];
   }
   const scaled = scaleServings(amount, scale, measures);
+  if (isShared) {
+    return [{ ...amountSpan, text: `${formatAmount(scaled)} `, mark: null }];
+  }
   const edits: TextEdit[] = [{ ...amountSpan, text: formatAmount(scaled), mark: null }];
   const isPlural = (scaled.quantityMax ?? scaled.quantity) > 1;
   // The counted noun can follow the food: "1 garlic clove".
@@ -82,7 +87,7 @@ function replacePart(part: ListedPart, { listText, rule }: SwapOption): TextEdit
     word => TEMPERATURE_WORDS.has(word)
   );
   const preparationWords = [...temperatureWords, ...(rule.product.preparationWords ?? [])].filter(
-    word => words.includes(word) && !listText.includes(word)
+    word => words.includes(word) && !listText.includes(word === 'cold' ? 'chilled' : word)
   );
   const wording =
     [listText, ...preparationWords].join(', ') + (eggComponent ? ` for the ${eggComponent}` : '');
@@ -99,7 +104,18 @@ function replacePart(part: ListedPart, { listText, rule }: SwapOption): TextEdit
       mark: 'changed',
     },
     ...purposes.flatMap((purpose, index) => [
-      { start: purpose.start, end: purpose.start, text: ', ', mark: null },
+      /^for (?:the |an )?egg[ -]?wash$/i.test(lineText.slice(purpose.start, purpose.end))
+        ? {
+            ...purpose,
+            text: rule.roles?.includes('glaze') === false ? '' : ', for brushing',
+            mark: null,
+          }
+        : {
+            start: purpose.start,
+            end: purpose.start,
+            text: lineText[purpose.start] === '+' ? ' ' : ', ',
+            mark: null,
+          },
       { start: purpose.end, end: purposes[index + 1]?.start ?? end, text: '', mark: null },
     ]),
   ];
@@ -118,12 +134,17 @@ function omitPart({ start, end, lineText, eggComponent }: ListedPart): TextEdit 
 function adaptLine(key: string, line: CheckedLine, adaptation: Adaptation): AdaptedLine {
   const { context, swapsByPart } = adaptation;
   const swaps = line.parts.flatMap(part => swapsByPart.get(part) ?? []);
+  const isFirstPartReplaced = swaps.some(
+    ({ part, selection }) => part === line.parts[0] && selection.kind === 'option'
+  );
   const partEdits = line.parts.flatMap(part => {
     const selection = swapsByPart.get(part)?.selection;
     if (selection?.kind === 'option') {
       return replacePart(part, selection.option);
     }
-    return selection?.kind === 'omit' ? omitPart(part) : scalePart(part, context);
+    return selection?.kind === 'omit'
+      ? omitPart(part)
+      : scalePart(part, context, isFirstPartReplaced);
   });
   const uses = line.mentions.map(mention => createPartUse(line.text, mention, ''));
   const keptSwaps = swaps.filter(

@@ -12,8 +12,10 @@ import {
   type PartUse,
 } from './adaptMentions';
 import type { CheckedLine } from './checkLine';
+import { findFoodWarnings } from './findWarnings';
+import { createFoodMatch } from './lineParts';
 import type { ListedPart } from './listedParts';
-import { specifyGreasing } from './rewordGreasing';
+import { rewordCoating, specifyGreasing } from './rewordCoating';
 import type { ResolvedSwap } from './swapChoices';
 import { applyEdits, type AdaptedText, type TextEdit } from './textEdits';
 import { REWORDINGS } from './vocabulary/methodWords';
@@ -32,14 +34,15 @@ function findFullAmountUses(uses: PartUse[]): Set<PartUse> {
   for (const use of uses) {
     const { text, mention, parts, phrase } = use;
     const isAdded = parts.length === 1 && mention.warnings.length > 0 && !isAttributive(use);
-    const isGreasing =
-      /\bgreas[^.]*$|(?:^|\. |ly )$/i.test(
-        text.slice(Math.max(0, phrase.start - 2 * WINDOW_LENGTH), phrase.start)
-      ) || mention.name === 'buttered';
+    const textBefore = text.slice(Math.max(0, phrase.start - 2 * WINDOW_LENGTH), phrase.start);
+    const isCoating =
+      /\b(?:greas|dust)[^.]*$/i.test(textBefore) ||
+      rewordCoating(text, mention.match.span, '') !== null;
     for (const part of parts) {
+      const isEggComponent = part.foods[0]?.key === 'egg' && /yolk|white/.test(mention.name);
       if (phrase.isPartial || /\bdivided\b/i.test(part.lineText)) {
         firstUses.set(part, null);
-      } else if (isAdded && !isGreasing && !firstUses.has(part)) {
+      } else if (isAdded && !isCoating && !isEggComponent && !firstUses.has(part)) {
         firstUses.set(part, use);
       }
     }
@@ -93,9 +96,11 @@ export function collectMentionEdits(
       text,
       parts: [part],
     } = use;
-    const edit = adaptMention(use, fullAmountUses.has(use), adaptation);
+    const [edit, ...coatingEdits] = adaptMention(use, fullAmountUses.has(use), adaptation);
     if (!edit) {
-      edits.push(...[scaleMention(use, adaptation) ?? []].flat());
+      edits.push(...scaleMention(use, adaptation));
+    } else if (coatingEdits.length > 0) {
+      edits.push(edit, ...coatingEdits);
     } else if (
       previous &&
       part &&
@@ -105,6 +110,10 @@ export function collectMentionEdits(
       // One substitute replaces both foods of "butter or margarine".
       previous.edit.end = edit.end;
     } else {
+      const isSentenceStart = /(?:^|[.!] )[A-Z]$/.test(
+        text.slice(Math.max(0, edit.start - 2), edit.start + 1)
+      );
+      edit.text = isSentenceStart ? capitalizeText(edit.text) : edit.text;
       edits.push(edit, ...rewordHandling(use, edit, part && adaptation.swapsByPart.get(part)));
       previous = { part, edit };
     }
@@ -127,13 +136,20 @@ export function adaptSteps(steps: CheckedLine[], adaptation: Adaptation): Adapte
   const fatName = getOption(
     butterSwaps.find(swap => swap.target?.role === 'greasing') ?? butterSwaps[0]
   )?.stepName;
+  const isButterAvoided =
+    butterSwaps.length > 0
+      ? fatName !== undefined
+      : findFoodWarnings(
+          [createFoodMatch('butter', { start: 0, end: 0 })],
+          adaptation.context.selectedProfiles
+        ).length > 0;
 
   let stepCount = 0;
   return steps.map((line, index) => {
     const uses = usesByStep[index] ?? [];
     const edits = [
       ...collectMentionEdits(uses, fullAmountUses, adaptation),
-      ...specifyGreasing(line.text, fatName),
+      ...(isButterAvoided ? specifyGreasing(line.text, fatName ?? null) : []),
     ];
     const warnings = [...line.warnings, ...uses.flatMap(use => getKeptWarnings(use, adaptation))];
     stepCount += line.lineClass === 'step' ? 1 : 0;

@@ -76,12 +76,13 @@ export function assignLineClasses(lines: SourceLine[]): Map<SourceLine, BodyLine
       run.findLastIndex(line =>
         canStartList ? line.form !== 'heading' || !next : isMeasuredIngredient(line)
       ) + 1;
-    const list = isList ? run.slice(start, end) : [];
-    const listClasses = classifyList(list);
+    const listClasses = classifyList(isList ? run.slice(start, end) : []);
     run.forEach((line, index) =>
-      classes.set(line, classifyProse(line, run[index + 1] ?? next, section))
+      classes.set(
+        line,
+        listClasses[index - start] ?? classifyProse(line, run[index + 1] ?? next, section)
+      )
     );
-    list.forEach((line, index) => classes.set(line, listClasses[index] ?? 'ingredient'));
     run = [];
   }
 

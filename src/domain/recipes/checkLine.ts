@@ -3,10 +3,11 @@ import type { IngredientLine, LineWarning } from '@/schemas/swapResult';
 
 import { findWarnings, getAllergyId, isDefinite } from './findWarnings';
 import { createFoodMatch, isInside } from './lineParts';
-import { isIngredientFood } from './listedFoods';
+import { collectListedKeys, findOutputs, isIngredientFood } from './listedFoods';
 import type { ListedPart } from './listedParts';
 import type { RecipeLine } from './parseRecipeText';
-import { resolveMentions, type RecipeScope, type ResolvedMention } from './resolveMentions';
+import type { RecipeScope } from './recipeScope';
+import { resolveMentions, type ResolvedMention } from './resolveMentions';
 import { suggestSubstitutes, type SwapOption } from './suggestSubstitutes';
 import { findSwapTarget, type SwapContext, type SwapTarget } from './swapTarget';
 import { COMPONENT_NOUNS } from './vocabulary/layoutWords';
@@ -41,12 +42,15 @@ const TEXT_DEFAULTS: Omit<CheckedLine, keyof RecipeLine | 'warnings'> = {
   mentions: [],
 };
 
-const EGG_WHITES_PATTERN = /(?<!egg )\bwhites\b(?! of| and greens)/gi;
+/** A shorter section makes the dish in its heading only if it has that dish's bases. */
+const MIN_DISH_PART_COUNT = 3;
+const EGG_WHITES_PATTERN =
+  /(?<!egg )\bwhites\b(?! of| and greens)|(?<=\bthe )white(?=[.;]|$| (?:until|to|into|with|only)\b)/gi;
 
 function getUnlistedMatches(mentions: ResolvedMention[]): FoodMatch[] {
   return mentions
     .filter(({ reference }) => reference.kind === 'unlisted')
-    .map(({ match }) => match);
+    .flatMap(({ match }) => match.members ?? match);
 }
 
 /** A title or a heading warns about an allergen unless a line below accounts for it. */
@@ -63,15 +67,30 @@ export function checkHeading(line: RecipeLine, scope: RecipeScope): CheckedLine 
     isDefinite(warning) && !scope.listedAllergyIds.has(getAllergyId(warning));
   // Layout is weak evidence: what looks like a title or a heading may be an ingredient.
   const canBeIngredient = !isDishName && (lineClass !== 'title' || analysis.matches.length === 1);
+  const isUnmade = ({ name, warnings }: ResolvedMention): boolean => {
+    const parts = scope.parts.filter(part => part.heading === text);
+    const sectionKeys = collectListedKeys(parts.flatMap(part => part.foods));
+    return (
+      parts.length < MIN_DISH_PART_COUNT &&
+      (findOutputs(getHeadNoun(name), sectionKeys).length === 0 ||
+        (parts.length === 1 && warnings.some(isUnaccounted)))
+    );
+  };
   const warnedMatches = mentions
-    .filter(({ reference, warnings, match, name }) =>
-      reference.kind === 'made'
-        ? (reference.isSoldReadyMade ||
-            (isInferred && canBeIngredient && isIngredientFood(match.key, name))) &&
-          warnings.some(isUnaccounted)
-        : reference.kind === 'unlisted' && (canBeIngredient || warnings.some(isUnaccounted))
-    )
-    .map(mention => mention.match);
+    .filter(mention => {
+      const { reference, warnings, match, name } = mention;
+      if (reference.kind !== 'made') {
+        return reference.kind === 'unlisted' && (canBeIngredient || warnings.some(isUnaccounted));
+      }
+      const canBeBought =
+        reference.isSoldReadyMade ||
+        (isInferred && canBeIngredient && isIngredientFood(match.key, name));
+      return (
+        (canBeBought && warnings.some(isUnaccounted)) ||
+        (lineClass === 'heading' && canBeIngredient && isUnmade(mention))
+      );
+    })
+    .flatMap(({ match }) => match.members ?? match);
   const warnings = findWarnings({ ...analysis, matches: warnedMatches }, scope.profiles).filter(
     warning => !isDishName || isUnaccounted(warning)
   );
@@ -93,7 +112,7 @@ export function checkStep(line: RecipeLine, scope: RecipeScope, isScaled: boolea
   const { text, analysis } = line;
   const foodEnds = new Set(analysis.matches.map(match => match.span.end));
   const whites =
-    text.includes('whites') && scope.listedKeys.has('egg')
+    text.includes('white') && scope.listedKeys.has('egg')
       ? [...text.matchAll(EGG_WHITES_PATTERN)]
           // "Spring onion whites" follows a food.
           .filter(({ index }) => !foodEnds.has(index - 1))

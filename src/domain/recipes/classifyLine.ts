@@ -1,4 +1,5 @@
 import { parseAmount, type ParsedIngredient } from '@/domain/amounts/parseAmount';
+import type { TextAnalysis } from '@/domain/foods/types';
 
 import {
   AMBIGUOUS_VERBS,
@@ -37,6 +38,7 @@ const MAX_METADATA_LENGTH = 90;
 // Arrows, geometric shapes, check boxes, dingbats, word processors' private-use bullets and emoji.
 const BULLET_PATTERN =
   /^(?:(?:[-–—*+•·‣⁃>\u2190-\u21ff\u25a0-\u27bf\u2b00-\u2bff\ud800-\uf8ff\ufe0f]|\[[ xX]?\]|o(?= )) ?){1,8}/;
+const TRAILING_SYMBOL_PATTERN = /[ \u2190-\u2bff\ud800-\udfff\ufe0f]{1,12}$/;
 const NUMBERING_PATTERN =
   /^(?:step ?\d{1,2}\b ?[:.)–-]? ?|\d\ufe0f?\u20e3 ?|\(?\d{1,2}(?:\) ?|\. |\.(?=[a-z]|$)))/i;
 const UNPUNCTUATED_STEP_NUMBER_PATTERN = /^\d{1,2} (?=[A-Z])/;
@@ -87,13 +89,14 @@ function getLineForm(
   if (amount && !/\w/.test(text.slice(0, amountSpan.start))) {
     return 'phrase';
   }
-  if (INGREDIENTS_MARKER_PATTERN.test(text)) {
+  const markerText = isShort ? text.replace(TRAILING_SYMBOL_PATTERN, '') : text;
+  if (INGREDIENTS_MARKER_PATTERN.test(markerText)) {
     return 'ingredientsMarker';
   }
-  if (METHOD_MARKER_PATTERN.test(text)) {
+  if (METHOD_MARKER_PATTERN.test(markerText)) {
     return 'methodMarker';
   }
-  if (NOTES_MARKER_PATTERN.test(text)) {
+  if (NOTES_MARKER_PATTERN.test(markerText)) {
     return 'notesMarker';
   }
   // The number of "For step 2" is no amount.
@@ -121,4 +124,24 @@ export function classifyLine(line: string): ClassifiedLine {
 
 export function isProse({ form }: ClassifiedLine): boolean {
   return form === 'instruction' || form === 'sentence';
+}
+
+/** Returns true for "Cream butter and sugar." below a list, and false for "Cream cheese". */
+export function isTerseStep(
+  { form, text, ingredient }: ClassifiedLine,
+  { matches }: TextAnalysis,
+  next: ClassifiedLine | undefined
+): boolean {
+  if (form !== 'phrase' || ingredient.amount || next?.ingredient.amount) {
+    return false;
+  }
+  const [verb = '', nextWord = ''] = text.toLowerCase().split(' ', 2);
+  const hasSentenceShape =
+    text.endsWith('.') || (/ (?:and|&|with) /.test(text) && next !== undefined && isProse(next));
+  return (
+    AMBIGUOUS_VERBS.has(verb) &&
+    hasSentenceShape &&
+    /^(?!(?:of|for|to|or|and|as)$)[a-z]/.test(nextWord) &&
+    !matches.some(({ span }) => span.start === 0 && span.end > verb.length)
+  );
 }

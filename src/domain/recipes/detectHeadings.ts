@@ -1,10 +1,12 @@
 import { getSourceKeys } from '@/domain/foods/foodGraph';
+import type { FoodMatch } from '@/domain/foods/types';
 
 import { isProse } from './classifyLine';
 import { collectListedKeys, findOutputs, isIngredientFood, isKindOfAny } from './listedFoods';
 import type { SourceLine } from './splitSourceLines';
 import {
   COMPONENT_NOUNS,
+  HOME_MADE_BASES,
   INGREDIENT_WORDING_PATTERN,
   PANTRY_KEYS,
   SECTION_NOUNS,
@@ -23,6 +25,7 @@ type Subject = 'summary' | 'component' | 'pantry' | 'ingredient' | 'other';
 const MAX_TITLE_LENGTH = 120;
 const MAX_HEADING_LENGTH = 60;
 const MAX_SECTION_LINE_COUNT = 15;
+const MAIN_INGREDIENT_COUNT = 5;
 const MIN_HEADING_SCORE = 2;
 const SUBJECT_SCORES: Record<Subject, number> = {
   summary: 2,
@@ -47,6 +50,28 @@ function removeBrackets(text: string): string {
   return text.replace(/ ?\([^()]*\)/g, '');
 }
 
+/** Returns true when the first `linesBelow` make the food: the butter and icing sugar of "Buttercream". */
+function isMadeBelow({ key }: FoodMatch, name: string, linesBelow: SourceLine[]): boolean {
+  const mainLines = linesBelow.slice(0, MAIN_INGREDIENT_COUNT);
+  const mainKeys = collectListedKeys(mainLines.flatMap(line => line.analysis.matches));
+  const sourceKeys = getSourceKeys(key);
+  const [qualifier = '', noun] = name.toLowerCase().split(' ');
+  const hasQualifier =
+    noun !== undefined && mainLines.some(({ text }) => text.toLowerCase().includes(qualifier));
+  return (
+    (HOME_MADE_BASES[key] ?? []).some(baseKey => mainKeys.has(baseKey)) ||
+    findOutputs(getHeadNoun(name), mainKeys).some(
+      ({ isSoldReadyMade, evidence, baseGroups }) =>
+        isSoldReadyMade &&
+        evidence !== 'name' &&
+        (hasQualifier ||
+          (mainLines.length > 1 &&
+            baseGroups.length + sourceKeys.length > 0 &&
+            sourceKeys.every(sourceKey => mainKeys.has(sourceKey))))
+    )
+  );
+}
+
 function getSubject({ text, analysis }: SourceLine, linesBelow: SourceLine[]): Subject {
   const foods = analysis.matches.filter(match => match.certainty !== 'nearMiss');
   const head = foods.at(-1);
@@ -54,25 +79,24 @@ function getSubject({ text, analysis }: SourceLine, linesBelow: SourceLine[]): S
   if (!head) {
     return 'other';
   }
-  if (namedFoods.length === 0 && analysis.isRecognized) {
-    return 'pantry';
-  }
   const name = text.slice(head.span.start, head.span.end);
   const foodsBelow = linesBelow.flatMap(line => line.analysis.matches);
   const listedKeys = collectListedKeys(foodsBelow);
+  if (namedFoods.length === 0 && analysis.isRecognized) {
+    const isFlavouredButter = foods.length > 1 && head.key === 'butter' && listedKeys.has('butter');
+    return isFlavouredButter ? 'summary' : 'pantry';
+  }
   // Mayonnaise does not repeat "Eggs", but peanut butter explains "Peanut noodles".
   const isRepeated =
     foods.length > 1 || !analysis.isRecognized
       ? namedFoods.some(({ key }) => listedKeys.has(key))
       : foodsBelow.some(({ key }) => isKindOfAny(key, [head.key]));
   const isIngredient = analysis.isRecognized && isIngredientFood(head.key, name);
-  if (isRepeated) {
+  const canBeMade = !isKindOfAny(head.key, FACTORY_KEYS);
+  if (isRepeated || (canBeMade && isMadeBelow(head, name, linesBelow))) {
     return 'summary';
   }
-  if (
-    findOutputs(getHeadNoun(name), listedKeys).length > 0 &&
-    !isKindOfAny(head.key, FACTORY_KEYS)
-  ) {
+  if (canBeMade && findOutputs(getHeadNoun(name), listedKeys).length > 0) {
     return isIngredient ? 'component' : 'summary';
   }
   const listedSourceKeys = getSourceKeys(head.key).filter(key => listedKeys.has(key));
@@ -115,7 +139,9 @@ export function detectTitle(lines: SourceLine[], hasTitleMarkup: boolean): Title
     return 'certain';
   }
 
-  const subject = getSubject(first, measuredLines);
+  const listLines = body.filter(line => line.form === 'phrase');
+  const isUnmeasuredRecipe = measuredLines.length < 2 && listLines.length > 1 && body.some(isProse);
+  const subject = getSubject(first, isUnmeasuredRecipe ? listLines : measuredLines);
   const isSeparate =
     second.isBlockStart || second.form === 'heading' || (second.isListItem && !first.isListItem);
   const isWholeRecipe = measuredLines.length > 1 && body.some(isProse);
@@ -134,7 +160,8 @@ export function detectTitle(lines: SourceLine[], hasTitleMarkup: boolean): Title
     return 'certain';
   }
   const isDishName =
-    first.analysis.isRecognized && measuredLines.length > (subject === 'component' ? 1 : 0);
+    first.analysis.isRecognized &&
+    (isUnmeasuredRecipe || measuredLines.length > (subject === 'component' ? 1 : 0));
   return subject === 'summary' || isDishName || isWholeRecipe || measuredLines.length > 2
     ? 'probable'
     : 'none';

@@ -1,5 +1,6 @@
 import { findAllergenMatch } from '@/domain/foods/findAllergenMatch';
-import type { FoodMatch, TextAnalysis } from '@/domain/foods/types';
+import { resolveAllergen } from '@/domain/foods/resolveAllergen';
+import type { FoodKey, FoodMatch, TextAnalysis } from '@/domain/foods/types';
 import type { DietaryProfile } from '@/domain/substitutes/types';
 import type { LineWarning } from '@/schemas/swapResult';
 
@@ -11,9 +12,31 @@ export function isDefinite({ level }: LineWarning): boolean {
   return level === 'contains';
 }
 
+/** By the children of one check. Null when an allergy is also matched by its words. */
+const watchedKeyLists = new WeakMap<DietaryProfile[], FoodKey[] | null>();
+
+function listWatchedKeys(profiles: DietaryProfile[]): FoodKey[] | null {
+  const allergens = profiles.flatMap(profile => profile.allergies).map(resolveAllergen);
+  return allergens.some(allergen => allergen.unresolvedTerms.length > 0)
+    ? null
+    : allergens.flatMap(({ foodKeys, relativeKeys }) => [...foodKeys, ...relativeKeys]);
+}
+
+/** A fast test, which most foods fail. */
+function canHaveWarnings(matches: FoodMatch[], profiles: DietaryProfile[]): boolean {
+  if (!watchedKeyLists.has(profiles)) {
+    watchedKeyLists.set(profiles, listWatchedKeys(profiles));
+  }
+  const keys = watchedKeyLists.get(profiles);
+  return !keys || matches.some(({ contents }) => keys.some(key => contents.has(key)));
+}
+
 /** Returns one warning for each confirmed allergy that `analysis` matches, definite ones first. */
 export function findWarnings(analysis: TextAnalysis, profiles: DietaryProfile[]): LineWarning[] {
   const warnings: LineWarning[] = [];
+  if (!canHaveWarnings(analysis.matches, profiles)) {
+    return warnings;
+  }
   for (const { childId, allergies } of profiles) {
     for (const { allergenKey, customName, confirmed } of allergies) {
       const allergen = { allergenKey, customName };

@@ -1,5 +1,5 @@
 import type { Kitchen } from '@/domain/amounts/kitchen';
-import { parseAmount, readAmount, type Amount } from '@/domain/amounts/parseAmount';
+import { parseAmount, readAmount, SINGLE_ITEM, type Amount } from '@/domain/amounts/parseAmount';
 import { getFoodContents, replaceReasons } from '@/domain/foods/foodContents';
 import { isKindOf } from '@/domain/foods/foodGraph';
 import type { FoodKey, FoodMatch, TextAnalysis, TextSpan } from '@/domain/foods/types';
@@ -14,9 +14,10 @@ import {
   VAGUE_HEAD_KEYS,
 } from './vocabulary/lineWords';
 
-/** One ingredient of a line. "3 eggs, plus 1 for glazing" has two. */
+/** One ingredient of a line. "80 g sugar, plus 1 tsp to dust" has two. */
 export interface LinePart extends TextSpan {
   amount: Amount | null;
+  /** Empty for an amount that is shared with the first part: "50 g each butter and sugar". */
   amountSpan: TextSpan;
   name: string;
   /** The food, followed by its alternatives and examples. */
@@ -32,13 +33,20 @@ export interface LineReading {
   parts: LinePart[];
 }
 
+export interface CompoundMatch extends FoodMatch {
+  /** The foods of a name that has several: the walnut and the bread of "walnut bread". */
+  members?: FoodMatch[];
+}
+
 type PartRange = Pick<LinePart, 'start' | 'end' | 'foods'>;
 
 const REMARK_PATTERN = /\((?!plus |\+)[^)]*\)*/gi;
 /** A longer line is not one ingredient. It gets its warnings, but no substitute. */
 const MAX_LINE_LENGTH = 500;
 /** Follows an amount that names no food, in masked text. */
-const BARE_AMOUNT_END_PATTERN = /^(?: (?:extra|more|beaten|\w+ed))*(?:$|[,;)]| ?\()/i;
+const BARE_AMOUNT_END_PATTERN =
+  /^(?: (?:extra|more|beaten|cold|warm|hot|soft|whole|large|small|\w+ed))*(?:$|[,;)]| ?\(| (?:for|to|if|as|at) )/i;
+const FURTHER_ITEM_PATTERN = /\b(?:another(?: one)?|an (?:extra|additional)|a further) $/i;
 const LOOKAHEAD_LENGTH = 16;
 
 export function isInside(span: TextSpan, outer: TextSpan): boolean {
@@ -80,8 +88,8 @@ export function mergeCompounds(
   matches: FoodMatch[],
   text: string,
   isCompound: (first: FoodMatch, second: FoodMatch) => boolean = () => true
-): FoodMatch[] {
-  const heads: FoodMatch[] = [];
+): CompoundMatch[] {
+  const heads: CompoundMatch[] = [];
   for (const match of matches) {
     const previous = heads[heads.length - 1];
     const isAdjacent =
@@ -90,8 +98,11 @@ export function mergeCompounds(
       // In "penne pasta" the first word is the more specific one.
       const head =
         isKindOf(previous.key, match.key) || VAGUE_HEAD_KEYS.includes(match.key) ? previous : match;
+      const members = previous.members ?? [previous];
+      members.push(match);
       heads[heads.length - 1] = {
         ...head,
+        members,
         span: { start: previous.span.start, end: match.span.end },
       };
     } else {
@@ -131,7 +142,7 @@ function repeatOmittedFoods(foods: FoodMatch[], maskedText: string): FoodMatch[]
         const amountEnd = readAmount(gap, end)?.end ?? (words.includes('another') ? end : null);
         if (
           amountEnd === null ||
-          !/plus|\+|and/i.test(words) ||
+          !(/plus|\+|and/i.test(words) || /^ (?:extra|more)\b/.test(gap.slice(amountEnd))) ||
           !BARE_AMOUNT_END_PATTERN.test(gap.slice(amountEnd))
         ) {
           return [];
@@ -146,6 +157,9 @@ function repeatOmittedFoods(foods: FoodMatch[], maskedText: string): FoodMatch[]
 function splitRanges(foods: FoodMatch[], text: string, start: number): PartRange[] {
   let range: PartRange = { start, end: text.length, foods: [] };
   const ranges = [range];
+  if (foods.length < 2) {
+    return [{ ...range, foods }];
+  }
   let isInAlternatives = false;
   for (const food of foods) {
     const gapStart = range.foods.at(-1)?.span.end ?? food.span.start;
@@ -156,8 +170,13 @@ function splitRanges(foods: FoodMatch[], text: string, start: number): PartRange
       (isInAlternatives ||
         / or /i.test(text.slice(food.span.end, food.span.end + LOOKAHEAD_LENGTH)));
     isInAlternatives = isListComma || ALTERNATIVE_PATTERN.test(gap.slice(conjunction?.end));
+    const firstKey = range.foods[0]?.key ?? food.key;
+    // After a comma, a member only specifies its group: "cheese, Cheddar is best".
     const isRepetition =
-      food.key === range.foods[0]?.key &&
+      (food.key === firstKey ||
+        (isKindOf(food.key, firstKey) &&
+          text[range.foods[0]?.span.end ?? 0] === ',' &&
+          !/plus|\+/.test(gap))) &&
       food.span.end > food.span.start &&
       !readAmount(text, gapStart + (conjunction?.end ?? 0));
     if (conjunction && !isInAlternatives && !isRepetition) {
@@ -214,14 +233,27 @@ export function readLineParts(line: RecipeLine, kitchen: Kitchen): LineReading {
       const partText = text.slice(range.start, range.end);
       const { amount, amountSpan, name } =
         partText === text ? line.ingredient : parseAmount(partText);
-      return {
+      const part = {
         ...range,
         amount,
         amountSpan: { start: range.start + amountSpan.start, end: range.start + amountSpan.end },
         name,
         purposes: purposes.filter(purpose => isInside(purpose, range)),
       };
+      const start = amount ? -1 : text.slice(0, range.start).search(FURTHER_ITEM_PATTERN);
+      return start < 0
+        ? part
+        : { ...part, start, amount: SINGLE_ITEM, amountSpan: { start, end: range.start - 1 } };
     }
   );
-  return { analysis, label, parts };
+  const sharedAmount = text.startsWith(' each ', parts[0]?.amountSpan.end)
+    ? parts[0]?.amount
+    : null;
+  return {
+    analysis,
+    label,
+    parts: sharedAmount
+      ? parts.map(part => ({ ...part, amount: part.amount ?? sharedAmount }))
+      : parts,
+  };
 }

@@ -37,7 +37,7 @@ interface LineContext {
 /** In millilitres. More liquid than this is an ingredient of its own. */
 const MAX_GLAZE_LIQUID_SIZE = 30;
 
-/** One substitute replaces the whole of "1 egg beaten with 1 tbsp milk". */
+/** One substitute replaces the whole of "a yolk thinned with cream". */
 function mergeGlaze(parts: CheckedPart[], analysis: TextAnalysis): CheckedPart[] {
   const [egg, liquid, ...otherParts] = parts;
   const [eggFood] = egg?.foods ?? [];

@@ -1,4 +1,4 @@
-import { readAmount, type Amount } from '@/domain/amounts/parseAmount';
+import { readAmount, SINGLE_ITEM, type Amount } from '@/domain/amounts/parseAmount';
 import type { TextSpan } from '@/domain/foods/types';
 
 import { MODIFIERS, PARTITIVE_WORDS } from './vocabulary/methodWords';
@@ -60,7 +60,12 @@ export function readMentionPhrase(
     word = previousWord;
   }
   const articleStart = word.toLowerCase() === 'the' ? start - word.length - 1 : start;
-  const amount = readAmountBefore(text, start);
+  const isSingleEgg =
+    /^an?$/i.test(word) &&
+    /^egg(?![ -]?wash)/i.test(text.slice(foodStart, foodStart + MAX_WORD_LENGTH));
+  const amount = isSingleEgg
+    ? { start: start - word.length - 1, end: start - 1, value: SINGLE_ITEM }
+    : readAmountBefore(text, start);
   const isPartial =
     amount !== null || PARTITIVE_WORDS.has(readPreviousWord(text, articleStart).toLowerCase());
   return { start, modifiers, articleStart, amount, isPartial };

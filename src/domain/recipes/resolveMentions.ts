@@ -1,152 +1,87 @@
-import { getAncestorKeys, getSourceKeys } from '@/domain/foods/foodGraph';
+import { getSourceKeys, isKindOf } from '@/domain/foods/foodGraph';
 import { memoize } from '@/domain/foods/memoize';
-import type { FoodKey, FoodMatch } from '@/domain/foods/types';
-import type { DietaryProfile } from '@/domain/substitutes/types';
+import type { FoodMatch } from '@/domain/foods/types';
 import type { LineWarning } from '@/schemas/swapResult';
 
 import { findMentions, type Mention } from './findMentions';
 import { findFoodWarnings, getAllergyId, isDefinite } from './findWarnings';
-import { isInside } from './lineParts';
-import { collectListedKeys, findOutputs, isIngredientFood, isKindOfAny } from './listedFoods';
+import type { CompoundMatch } from './lineParts';
+import { findOutputs, isIngredientFood, isKindOfAny } from './listedFoods';
 import type { ListedPart } from './listedParts';
-import type { RecipeLine } from './parseRecipeText';
-import { ATYPICAL_MEMBER_KEYS, PREPARED_FORMS, SHORTENED_NOUNS } from './vocabulary/methodWords';
+import type { RecipeScope } from './recipeScope';
+import { ATYPICAL_MEMBER_KEYS, PREPARED_FORMS, SHORTENED_NOUNS } from './vocabulary/mentionWords';
 import {
   FACTORY_KEYS,
   GENERIC_NOUNS,
+  PACKET_NOUNS,
   RECIPE_OUTPUTS,
-  type RecipeOutput,
 } from './vocabulary/recipeOutputs';
 import { getHeadNoun, splitWords, toSingular } from './vocabulary/wordLists';
 
 /** What a mention refers to: parts of the list, something that the recipe makes, or nothing. */
 type Reference =
   | { kind: 'listed'; parts: ListedPart[] }
-  | { kind: 'made'; isSoldReadyMade: boolean }
+  | { kind: 'made'; isSoldReadyMade?: boolean }
   | { kind: 'unlisted' };
 
-export interface ResolvedMention extends Mention {
-  reference: Reference;
-  /** The warnings for the food as it is named. They apply unless `reference` accounts for it. */
+interface CheckedMention extends Mention {
+  /** The warnings for the food as it is named. They apply unless a `Reference` accounts for it. */
   warnings: LineWarning[];
 }
 
-/** Everything in one recipe that a mention can refer to. */
-export interface RecipeScope {
-  profiles: DietaryProfile[];
-  /** The parts by "food:", "group:", "alternative:" or "noun:", followed by a key or a head noun. */
-  partIndex: Map<string, ListedPart[]>;
-  listedKeys: Set<FoodKey>;
-  /** The names of the parts, in lower case. */
-  listedText: string;
-  /** The results of `getAllergyId` for the list's definite warnings. */
-  listedAllergyIds: Set<string>;
-  /** The singular words of the title, of the headings and after "make the". */
-  namedNouns: Set<string>;
-  /** The singular names of what the steps form. */
-  formedNouns: Set<string>;
-  /** The title in lower case, without any accompaniment. */
-  dishName: string;
-  /** The head noun of each heading that has ingredients below it. */
-  sectionNouns: Set<string>;
+export interface ResolvedMention extends CheckedMention {
+  reference: Reference;
 }
 
-const PREPARATION_PATTERN = /(?:\b[Mm]ake|\b[Pp]repare|^For) (?:the )?((?:[\w-]+ ?){1,3})/g;
-/** Shows that a step produces the noun: "shape into patties", "until a dough forms", "roll up". */
-const FORMING_PATTERN =
-  /\b(?:form|shape)\b[^.]{0,30} (into (?:[\w-]+ ?){1,3})|\b(\w+ (?:forms|will form))\b|\b(roll) (?:\w+ ){0,2}up\b/gi;
-
-/** `names` are the title, followed by the headings. */
-export function createRecipeScope(
-  parts: ListedPart[],
-  names: string[],
-  steps: RecipeLine[],
-  profiles: DietaryProfile[]
-): RecipeScope {
-  const partIndex = new Map<string, ListedPart[]>();
-  for (const part of parts) {
-    const mainSpan = part.warnings[0]?.spans[0] ?? part.foods[0]?.span;
-    const indexKeys = part.foods.flatMap(({ key, span }, index) =>
-      index === 0 || (mainSpan && isInside(mainSpan, span))
-        ? [
-            `food:${key}`,
-            `noun:${getHeadNoun(part.lineText.slice(span.start, span.end))}`,
-            `noun:${getHeadNoun(part.name)}`,
-            ...getAncestorKeys(key).map(groupKey => `group:${groupKey}`),
-          ]
-        : [key, ...getAncestorKeys(key)].map(otherKey => `alternative:${otherKey}`)
-    );
-    for (const indexKey of new Set(indexKeys)) {
-      const indexedParts = partIndex.get(indexKey) ?? [];
-      indexedParts.push(part);
-      partIndex.set(indexKey, indexedParts);
-    }
-  }
-  const preparedNames = steps.flatMap(step => step.text.match(PREPARATION_PATTERN) ?? []);
-  const formedNames = steps
-    .filter(({ text }) => /orm|hape| up/.test(text))
-    .flatMap(({ text }) => [...text.matchAll(FORMING_PATTERN)].flatMap(result => result.slice(1)));
-  return {
-    profiles,
-    formedNouns: new Set(splitWords(formedNames.join(' ')).map(toSingular)),
-    partIndex,
-    listedKeys: collectListedKeys(parts.flatMap(part => part.foods)),
-    listedText: parts
-      .map(part => part.name)
-      .join('\n')
-      .toLowerCase(),
-    listedAllergyIds: new Set(
-      parts.flatMap(part => part.warnings.filter(isDefinite).map(getAllergyId))
-    ),
-    dishName: (names[0] ?? '').toLowerCase().replace(/ (?:with|and|recipe|&|\().*/, ''),
-    sectionNouns: new Set(
-      [...new Set(parts.map(part => part.heading))].filter(Boolean).map(getHeadNoun)
-    ),
-    namedNouns: new Set(splitWords([...names, ...preparedNames].join(' ')).map(toSingular)),
-  };
+function hasWarnings(part: ListedPart, warnings: LineWarning[]): boolean {
+  return warnings.every(warning =>
+    part.warnings.some(
+      other =>
+        getAllergyId(other) === getAllergyId(warning) && (isDefinite(other) || !isDefinite(warning))
+    )
+  );
 }
 
-/** Takes the first of: the same food, a member of the named group, an alternative, another form, a longer name. */
-function findListedParts(
-  { match, name, usage }: Mention,
-  warnings: LineWarning[],
+/** Yields the same food, a member of the named group, an alternative, another form and a longer name. */
+function* listCandidates(
+  mention: CheckedMention,
+  isNew: boolean,
   scope: RecipeScope
-): ListedPart[] {
+): Generator<ListedPart[]> {
+  const { match, name, warnings, isServed } = mention;
   const getParts = (indexKey: string): ListedPart[] => scope.partIndex.get(indexKey) ?? [];
-  const isNew = usage !== 'definite' && usage !== 'plain';
-  const hasSameWarnings = (part: ListedPart): boolean =>
-    warnings.every(warning =>
-      part.warnings.some(
-        other =>
-          getAllergyId(other) === getAllergyId(warning) &&
-          (isDefinite(other) || !isDefinite(warning))
-      )
+  yield getParts(`food:${match.key}`);
+  const isTypical = ({ foods, purposes, lineText }: ListedPart): boolean =>
+    !foods.every(food => isKindOfAny(food.key, ATYPICAL_MEMBER_KEYS)) &&
+    (!(isNew && isServed) || purposes.length > 0 || lineText.toLowerCase().includes(name));
+  yield getParts(`group:${match.key}`).filter(isTypical);
+  yield getParts(`alternative:${match.key}`);
+  if (!isNew) {
+    yield getParts(
+      isKindOf(match.key, 'egg') && match.key !== 'egg' ? 'food:egg' : `group:${match.key}`
     );
-  // "The butter" is the listed dairy-free butter, but "brush with butter" need not be.
-  const isCandidate = (part: ListedPart): boolean => !isNew || hasSameWarnings(part);
-  const isTypical = (part: ListedPart): boolean =>
-    !part.foods.every(food => isKindOfAny(food.key, ATYPICAL_MEMBER_KEYS)) &&
-    (usage !== 'serving' || part.purposes.length > 0 || part.lineText.toLowerCase().includes(name));
+  }
+  for (const key of PREPARED_FORMS[match.key] ?? []) {
+    yield [...getParts(`food:${key}`), ...getParts(`group:${key}`)].filter(isTypical);
+  }
   const noun = getHeadNoun(name);
+  const isShortened = SHORTENED_NOUNS.has(noun) || !warnings.some(isDefinite);
+  yield name.includes(' ')
+    ? scope.parts.filter(
+        part => part.name.toLowerCase().includes(name) && hasWarnings(part, warnings)
+      )
+    : getParts(`noun:${noun}`).filter(
+        part => isShortened || (!isNew && hasWarnings(part, warnings))
+      );
+}
 
-  const searches = [
-    () => getParts(`food:${match.key}`),
-    () => getParts(`group:${match.key}`).filter(isTypical),
-    () => getParts(`alternative:${match.key}`),
-    () => (isNew ? [] : getParts(`group:${match.key}`)),
-    () =>
-      (PREPARED_FORMS[match.key] ?? [])
-        .flatMap(key => [...getParts(`food:${key}`), ...getParts(`group:${key}`)])
-        .filter(isTypical),
-    () =>
-      name.includes(' ') || (isNew && !SHORTENED_NOUNS.has(noun))
-        ? []
-        : getParts(`noun:${noun}`).filter(
-            part => SHORTENED_NOUNS.has(noun) || hasSameWarnings(part)
-          ),
-  ];
-  for (const search of searches) {
-    const parts = search().filter(isCandidate);
+function findListedParts(mention: CheckedMention, scope: RecipeScope): ListedPart[] {
+  const { usage, isServed, warnings } = mention;
+  const isNew = usage === 'plain' ? isServed : usage !== 'definite';
+  // "The butter" is the listed dairy-free butter, but "brush with butter" need not be.
+  const canBeFreeFrom = !isNew || (usage === 'addition' && !isServed && !warnings.some(isDefinite));
+  for (const candidates of listCandidates(mention, isNew, scope)) {
+    const parts = candidates.filter(part => canBeFreeFrom || hasWarnings(part, warnings));
     if (parts.length > 0) {
       return parts;
     }
@@ -155,49 +90,51 @@ function findListedParts(
 }
 
 /** Returns what the recipe makes under the name of `mention`, if anything. */
-function findOutput(
-  { match, name, usage }: Mention,
-  warnings: LineWarning[],
-  scope: RecipeScope
-): Pick<RecipeOutput, 'isSoldReadyMade'> | undefined {
+function findOutput(mention: CheckedMention, scope: RecipeScope): Reference | null {
+  const { match, name, usage, isServed } = mention;
   if (usage === 'bought' || isKindOfAny(match.key, FACTORY_KEYS)) {
-    return undefined;
+    return null;
   }
   const nouns = splitWords(name).map(toSingular);
   const noun = nouns.at(-1) ?? '';
-  const definiteWarnings = warnings.filter(isDefinite);
+  const allergyIds = mention.warnings.filter(isDefinite).map(getAllergyId);
   const isNamed = nouns.every(word => scope.namedNouns.has(word));
   const hasSources = getSourceKeys(match.key).every(key => scope.listedKeys.has(key));
+  const isAccompaniment = isServed && usage !== 'definite';
   // A terse method writes "add dressing" for its own, but only stronger evidence hides a definite allergen.
-  const isReference = usage === 'addition' ? definiteWarnings.length === 0 : usage !== 'serving';
-  const isGeneralName = nouns.length === 1 || (GENERIC_NOUNS.has(noun) && hasSources);
+  const isReference =
+    !isAccompaniment && (usage !== 'addition' || allergyIds.length === 0 || noun === 'sauce');
+  const isPacket = PACKET_NOUNS.has(noun) && allergyIds.length > 0 && !isNamed;
+  const isGeneralName = nouns.length === 1 || (GENERIC_NOUNS.has(noun) && hasSources && !isPacket);
   const output = findOutputs(noun, scope.listedKeys).find(({ evidence, baseGroups }) =>
     isGeneralName
       ? isNamed || evidence === 'none' || (evidence === 'reference' && isReference)
       : isNamed && baseGroups.length > 0
   );
+  if (output) {
+    // The eggs and milk of a cake do not make "the custard" that it is served with.
+    const isSideDish =
+      output.isSoldReadyMade && isServed && !isNamed && nouns.length === 1 && allergyIds.length > 0;
+    return isSideDish ? null : { kind: 'made', isSoldReadyMade: output.isSoldReadyMade };
+  }
   const isNamedDish = isIngredientFood(match.key, name)
-    ? hasSources &&
-      (definiteWarnings.length === 0 || (nouns.length > 1 && scope.dishName.endsWith(name)))
-    : definiteWarnings.every(warning => scope.listedAllergyIds.has(getAllergyId(warning)));
+    ? hasSources && (allergyIds.length === 0 || (nouns.length > 1 && scope.dishName.endsWith(name)))
+    : allergyIds.every(allergyId => scope.listedAllergyIds.has(allergyId));
   const isFormed =
     nouns.length === 1 &&
-    usage !== 'serving' &&
+    !isAccompaniment &&
     scope.formedNouns.has(noun) &&
     RECIPE_OUTPUTS.some(other => other.nouns.has(noun));
-  return output ?? (isFormed || (isNamed && isNamedDish) ? {} : undefined);
+  return isFormed || (isNamed && isNamedDish) ? { kind: 'made' } : null;
 }
 
-function findReference(mention: Mention, warnings: LineWarning[], scope: RecipeScope): Reference {
-  const parts = findListedParts(mention, warnings, scope);
+function findReference(mention: CheckedMention, scope: RecipeScope): Reference {
+  const parts = findListedParts(mention, scope);
   const noun = getHeadNoun(mention.name);
   // The catalog has one key for a pie and its pastry, and one for a sandwich and its bread.
   const isListedByName = parts.some(part => splitWords(part.name).map(toSingular).includes(noun));
-  const output = isListedByName ? undefined : findOutput(mention, warnings, scope);
-  if (output) {
-    return { kind: 'made', isSoldReadyMade: output.isSoldReadyMade ?? false };
-  }
-  return parts.length > 0 ? { kind: 'listed', parts } : { kind: 'unlisted' };
+  const output = isListedByName ? null : findOutput(mention, scope);
+  return output ?? (parts.length > 0 ? { kind: 'listed', parts } : { kind: 'unlisted' });
 }
 
 /** Resolves the foods among `matches` that have warnings, or all of them with `includesAll`. */
@@ -210,10 +147,12 @@ export function resolveMentions(
   if (matches.length === 0) {
     return [];
   }
-  const getWarnings = memoize((match: FoodMatch) => findFoodWarnings([match], scope.profiles));
+  const getWarnings = memoize((match: CompoundMatch) =>
+    findFoodWarnings(match.members ?? [match], scope.profiles)
+  );
   const isRelevant = (match: FoodMatch): boolean => includesAll || getWarnings(match).length > 0;
   return findMentions(text, matches, scope.listedText, isRelevant).map(mention => {
-    const warnings = getWarnings(mention.match);
-    return { ...mention, warnings, reference: findReference(mention, warnings, scope) };
+    const checkedMention = { ...mention, warnings: getWarnings(mention.match) };
+    return { ...checkedMention, reference: findReference(checkedMention, scope) };
   });
 }

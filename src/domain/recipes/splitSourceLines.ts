@@ -2,8 +2,8 @@ import { normalizeLine } from '@/domain/amounts/normalizeLine';
 import { matchFoods } from '@/domain/foods/matchFoods';
 import type { TextAnalysis } from '@/domain/foods/types';
 
-import { classifyLine, isProse, type ClassifiedLine } from './classifyLine';
-import { joinHyphenatedWords, separateUnits } from './repairWords';
+import { classifyLine, isProse, isTerseStep, type ClassifiedLine } from './classifyLine';
+import { joinHyphenatedWords, separateTabbedFoods, separateUnits } from './repairWords';
 
 /** One line of the text as its writer meant it. */
 export interface SourceLine extends ClassifiedLine {
@@ -27,7 +27,7 @@ const MIN_WRAPPED_LENGTH = 28;
 
 /** Removes the artifacts that copying from a page or a document leaves in `line`. */
 export function cleanLine(line: string): string {
-  return separateUnits(normalizeLine(line));
+  return separateUnits(normalizeLine(separateTabbedFoods(line)));
 }
 
 function splitRows(text: string): string[] {
@@ -90,9 +90,11 @@ export function splitSourceLines(text: string): SourceLine[] {
   }
 
   const isDoubleSpaced = wrappedLines.slice(1).every(line => line.isAfterBlank);
-  return wrappedLines.map(wrappedLine => {
+  return wrappedLines.map((wrappedLine, index) => {
     const line = joinRows(wrappedLine);
+    const analysis = matchFoods(line.text);
     const isBlockStart = wrappedLine.isAfterBlank && !(isDoubleSpaced && wrappedLines.length > 2);
-    return { ...line, analysis: matchFoods(line.text), isBlockStart };
+    const isStep = isTerseStep(line, analysis, wrappedLines[index + 1]?.rows[0]);
+    return { ...line, form: isStep ? 'instruction' : line.form, analysis, isBlockStart };
   });
 }

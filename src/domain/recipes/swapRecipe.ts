@@ -13,7 +13,7 @@ import { indexLines } from './indexLines';
 import { readLineParts } from './lineParts';
 import { checkLineParts } from './listedParts';
 import { parseRecipeText, type ParsedRecipe, type RecipeLine } from './parseRecipeText';
-import { createRecipeScope } from './resolveMentions';
+import { createRecipeScope } from './recipeScope';
 import type { SwapContext } from './swapTarget';
 
 export type { DietaryProfile };

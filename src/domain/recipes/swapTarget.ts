@@ -40,7 +40,7 @@ function isOtherProduct(food: FoodMatch, ruleSet: RuleSet, { analysis }: ListedP
   const { text, matches, unrecognizedSpans } = analysis;
   const { end } = food.span;
   const unknownSpan = unrecognizedSpans.find(span => span.start === end + 1 && text[end] === ' ');
-  // The name continues through the unknown word in "Philadelphia brick cream cheese".
+  // The name continues through the unknown word in "Cheddar truckle cheese".
   const isSameFood = matches.some(
     ({ key, span }) =>
       unknownSpan &&

@@ -5,7 +5,7 @@ import { createNounSet, createWordSet } from './wordLists';
 export const INGREDIENTS_MARKER_PATTERN =
   /^(?:(?:the )?ingredients?(?: list)?|(?:what )?you(?: will|['’]ll)? need|shopping list)(?: \([^)]*\))? ?:?$/i;
 export const METHOD_MARKER_PATTERN =
-  /^(?:the |cooking )?(?:method|instructions?|directions?|steps|preparation|procedure|what to do|how to make(?: it| them)?) ?:?$/i;
+  /^(?:the |cooking )?(?:method|instructions?|directions?|steps|preparation|procedure|what to do|how to(?: make(?: it| them)?)?) ?:?$/i;
 export const NOTES_MARKER_PATTERN =
   /^(?:recipe |cook['’]s |top )?(?:notes?|tips?|equipment|storage|nutrition(?:al)?(?: facts| information)?) ?:?$/i;
 export const METADATA_PATTERN =
@@ -52,6 +52,15 @@ export const COMPONENT_NOUNS = new Set([
     mash meringue mix mixture paste pastry preferment rub salad salsa sauce seasoning shell slaw slurry soup
     spice sponge starter streusel stuffing swirl syrup tempering vegetable veggie vinaigrette wash`),
 ]);
+
+/** Foods that are also made at home, each from any one of its bases. */
+export const HOME_MADE_BASES: Partial<Record<FoodKey, FoodKey[]>> = {
+  chocolateSauce: ['cocoa', 'chocolate'],
+  croutons: ['bread'],
+  eggWash: ['egg'],
+  iceCream: ['cream', 'condensedMilk', 'coconutMilk'],
+  whippedCream: ['cream'],
+};
 
 /** Foods, with their members, that a list names without an amount and that no dish is named for. */
 export const PANTRY_KEYS: FoodKey[] = [

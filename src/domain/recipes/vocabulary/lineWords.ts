@@ -2,11 +2,12 @@ import type { Kitchen } from '@/domain/amounts/kitchen';
 import type { FoodKey } from '@/domain/foods/types';
 
 /** A heading on the line of its first ingredient: "For the icing: 100 g butter". */
-export const LABEL_PATTERN = /^[^:\d]{1,40}(?:: ?(?=\S)| [-–] (?=\d))|^For the [a-z ]{1,30} (?=\d)/;
+export const LABEL_PATTERN =
+  /^[^:\d]{1,40}(?:: ?(?=\S)|(?: -| ?[–—]) ?(?=\d))|^\(?For the [a-z ]{1,30}\)? (?=\d)/;
 
 /** A clause that says what an ingredient is for, and so also applies to its substitute. */
 export const PURPOSE_PATTERN =
-  /\b(?:(?:(?:minus|less) \d+|after|before|while|plus (?:extra|more|some|additional|enough|a (?:little|bit|(?:dash|handful|knob|pinch|splash)(?! of)))|for (?:the|garnish|glaze|(?:an )?egg ?wash|\w+ing)|to (?:bind|brush|coat|cook|decorate|dip|drizzle|dust|finish|fry|garnish|glaze|grease|loosen|make|seal|serve|spread|sprinkle|taste|thicken|thin|top|\w+ (?:the|it|them|each)))\b(?:(?! (?:plus|or|and \d)\b)[^,;()+]){0,60}(?<! )|to (?:soft|stiff) peaks|optional|divided)/gi;
+  /\b(?:(?:(?:minus|less) \d+|after|before|while|plus (?:extra|more|some|additional|enough|a (?:little|bit|(?:dash|handful|knob|pinch|splash)(?! of)))|for (?:the|top|pan|tin|garnish|glaze|(?:an )?egg ?wash|\w+ing|[a-z]+s(?=$|[,;)]))|if (?:the|it|too|needed|necessary|required|desired)|to (?:bind|brush|coat|cook|decorate|dip|drizzle|dust|finish|fry|garnish|glaze|grease|loosen|make|seal|serve|spread|sprinkle|taste|thicken|thin|top|\w+ (?:the|it|them|each)))\b(?:(?! (?:plus|or|and \d)\b)[^,;()+]){0,60}(?<! )|to (?:soft|stiff) peaks|per (?:person|serving|portion)|optional|divided)|\+ (?:extra|more)\b[^,;()+]{0,60}(?<! )/gi;
 
 /** Joins two foods that are both needed, or precedes a further amount. */
 export const CONJUNCTION_PATTERN =
@@ -25,7 +26,7 @@ export const VAGUE_HEAD_KEYS: FoodKey[] = ['candy', 'crumble'];
 
 /** Says that an ingredient has a recipe of its own. */
 export const RECIPE_POINTER_PATTERN =
-  /\b(?:recipes?,? (?:below|above|follows?|here|opposite|overleaf|link(?:ed)?|in|on)|see (?:below|(?:\w+ ){0,2}recipe)|(?:page|p\.) ?\d+|link in (?:bio|comments))\b/i;
+  /\b(?:recipes?,? (?:below|above|(?:to )?follows?|here|opposite|link(?:ed)?|in|on)|(?:get the|for|my|next|our|previous|separate) recipe|see (?:below|(?:\w+ ){0,2}recipe)|(?<=\(|(?:method|instructions|directions|from) )below|overleaf|(?:page|p\.) ?\d+|link in (?:bio|comments))\b/i;
 
 export const GLAZE_PATTERN = /\b(?:(?:beaten|whisked|mixed|thinned) with|glaz|wash|brush)/i;
 /** The liquids with which an egg is thinned into a glaze. */
@@ -60,6 +61,7 @@ export const OMITTED_NOUNS: OmittedNoun[] = [
     key: 'milk',
     isCertain: false,
   },
+  { pattern: /\b(?:milk|drink)\b.{0,40}\b(cow)\b/i, key: 'milk', isCertain: false },
   {
     pattern: /^(?!.*(?:maize|gluten[ -]free)).*?\b(corn ?flour)/i,
     key: 'wheat',

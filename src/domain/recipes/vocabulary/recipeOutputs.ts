@@ -184,6 +184,9 @@ export const GENERIC_NOUNS = createNounSet(
   salad sauce shell soup strip tender topping wedge`
 );
 
+/** The `GENERIC_NOUNS` that usually end the name of a packet or a tin: "ranch seasoning". */
+export const PACKET_NOUNS = createNounSet('blend mix rub seasoning soup topping');
+
 /** Products that no home recipe makes, whatever it lists. */
 export const FACTORY_KEYS: FoodKey[] = [
   'fishSauce',

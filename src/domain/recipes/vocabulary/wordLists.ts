@@ -9,10 +9,11 @@ export function splitWords(text: string): string[] {
 
 /** Returns the singular of a lowercase `noun`. It is only compared, so it need not be a real word. */
 export function toSingular(noun: string): string {
-  return noun
-    .replace(/(ch|sh|ss|o)es$|(?<!s)s$/, '$1')
-    .replace(/(?:ie|y)$/, 'i')
-    .replace(/ve$/, 'f');
+  if (!'sye'.includes(noun.slice(-1))) {
+    return noun;
+  }
+  const stem = noun.endsWith('s') ? noun.replace(/(ch|sh|ss|o)es$|(?<!s)s$/, '$1') : noun;
+  return stem.endsWith('ve') ? `${stem.slice(0, -2)}f` : stem.replace(/(?:ie|y)$/, 'i');
 }
 
 /** Returns the singular of the last word of `name`. */

@@ -42,6 +42,11 @@ describe('one part', () => {
       '50 g Cheddar, plus a handful to top',
       '50 g coconut-based cheese, plus a handful to top',
     ],
+    ['keeps a condition', '2 tbsp milk, if it is stiff', '2 tbsp oat drink, if it is stiff'],
+    ['keeps a portion', '50 ml milk per person', '50 ml oat drink, per person'],
+    ['keeps a bracketed label', '(For the top) 80 ml milk', '(For the top) 80 ml oat drink'],
+    ['adds millilitres to litres', '1 l 300 ml milk', '1.3 litres oat drink'],
+    ['keeps three terms', '1 cup + 2 tbsp + 1 tsp milk', '1 cup plus 2 tbsp plus 1 tsp oat drink'],
     ['adds grams to kilograms', '1 kg 200 g yogurt', '1.2 kg plain soya yogurt'],
     ['keeps a label', 'For the sauce: 80ml milk', 'For the sauce: 80 ml oat drink'],
     [
@@ -102,6 +107,22 @@ describe('several parts', () => {
       'two allergens',
       '50 ml milk + 50 g mayonnaise',
       '50 ml oat drink + 50 g egg-free soya mayonnaise',
+    ],
+    [
+      'a further amount with an adjective',
+      '90 ml milk, plus 20 ml cold',
+      '90 ml oat drink, plus 20 ml oat drink',
+    ],
+    [
+      'an extra amount after a comma',
+      '90 ml milk, 20 ml extra to serve',
+      '90 ml oat drink, 20 ml oat drink, to serve',
+    ],
+    ['a shared amount', '90 ml each milk and water', '90 ml oat drink and 90 ml water'],
+    [
+      'another egg',
+      '1 egg, plus another for egg wash',
+      '1 tbsp ground flaxseed + 3 tbsp water, plus 2 tbsp unsweetened soya drink, for brushing',
     ],
     ['a glaze, as one', '1 egg beaten with milk', '2 tbsp unsweetened soya drink'],
     [

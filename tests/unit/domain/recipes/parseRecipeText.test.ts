@@ -13,6 +13,7 @@ function getStepTexts(text) {
 test.each([
   ['styled letters', '𝗜𝗻𝗴𝗿𝗲𝗱𝗶𝗲𝗻𝘁𝘀\n𝟯 𝗲𝗴𝗴𝘀\n75 g sugar'],
   ['check boxes on one line', '▢ 3 eggs ▢ 75 g sugar'],
+  ['an emoji after its marker', 'You need 🛒\n3 eggs\n75 g sugar'],
   ['blank lines', '\n3 eggs\n\n\n75 g sugar\n\n'],
   ['CRLF line endings', '3 eggs\r\n75 g sugar\r\n'],
   ['a byte order mark', '\ufeff3 eggs\n75 g sugar'],
@@ -78,6 +79,8 @@ test.each([
   ['a listed food', 'Cauliflower cheese\n1 cauliflower\n100 g Cheddar', 'Cauliflower cheese'],
   ['a listed product of its food', 'Sesame noodles\n1 tbsp tahini\n1 leek', 'Sesame noodles'],
   ['a method below', 'Francesinha\n2 eggs\n1 leek\nFry them.', 'Francesinha'],
+  ['the food that it is made from', 'Ice cream\n500 ml cream\n90 g sugar', 'Ice cream'],
+  ['a list without amounts', 'Baked trout\nTrout\nLemon\nBake it whole.', 'Baked trout'],
   ['its main ingredient', 'Scrambled eggs\n3 eggs', 'Scrambled eggs'],
   ['title case, despite a number', 'Three Cheese Pizza\n\n1 tomato', 'Three Cheese Pizza'],
 ])('finds a title by %s', (_, text, expected) => {
@@ -103,7 +106,20 @@ test.each([
   expect(getStepTexts(text)).toEqual(['Whisk the eggs.', 'Cook gently.']);
 });
 
-test.each(['Cream cheese', 'Brown sugar', 'Drizzle of sesame oil'])(
+test.each([
+  ['Custard', '300 ml milk\n2 eggs'],
+  ['Orange buttercream', '90 g butter\n180 g icing sugar'],
+  ['Yogurt dip', '150 g yogurt\n1 lime'],
+  ['Egg wash', '1 egg\n1 tsp water'],
+])('reads "%s" as a heading above the lines that make it', (heading, section) => {
+  expect(parseRecipeText(`1 onion\n${heading}\n${section}`).lines[1].lineClass).toBe('heading');
+});
+
+test('reads a sentence that starts with a food as a step', () => {
+  expect(getStepTexts('90 g lard\nCream lard and sugar.')).toEqual(['Cream lard and sugar.']);
+});
+
+test.each(['Cream cheese', 'Cream cheese.', 'Brown sugar', 'Drizzle of sesame oil'])(
   'does not read "%s" as a step',
   line => {
     expect(getIngredientTexts(`3 eggs\n${line}`)).toContain(line);

@@ -24,6 +24,8 @@ describe('line states', () => {
 
   test.each([
     ['1 cup spiced lentils (recipe follows)', 'separateRecipe'],
+    ['1 cup spiced lentils (method below)', 'separateRecipe'],
+    ['1 cup spiced lentils (my recipe)', 'separateRecipe'],
     ['1 cup spiced lentils, see page 40', 'separateRecipe'],
     ['1 cup spiced lentils (recipe follows)\nSpiced lentils:\n200 g lentils', null],
   ])('the first line of %j is unchecked for the reason %j', (text, expected) => {
@@ -95,11 +97,12 @@ describe('text outside the ingredient list', () => {
     ],
     ['a tool', '100 g flour\nAdd batter to the pan and level it with a butter knife.'],
     ['equipment', '1 leek\nSnip it with shears into a stock pot, and set an egg timer.'],
-    [
-      'a verb after an opening phrase',
-      '50 g lard\nIn a large bowl cream together the lard and sugar.',
-    ],
+    ['a verb after an opening phrase', '50 g lard\nIn a warm basin cream the lard and sugar.'],
     ['something that a step forms', '400 g lentils\nShape into small cakes and fry the cakes.'],
+    ['equipment for a dish', '1 leek\nPack it into a pudding basin on a cookie sheet.'],
+    ['a verb before its object', '1 tsp cumin\nOver a gentle flame toast the cumin.'],
+    ['a verb after a step number', '50 g lard\nWarm the oven. 2.Cream the lard.'],
+    ['a sauce that the list makes', '20 g flour\n90 g Cheddar\nCover the leeks with cheese sauce.'],
     ['the output of the recipe', '100 g flour\nPour the batter into a cake tin.'],
   ])('does not flag a step that names %s', (_, text) => {
     expect(swapText(text, ['milk', 'egg', 'gluten']).method[0].warnings).toEqual([]);
@@ -125,6 +128,18 @@ describe('text outside the ingredient list', () => {
     ['Walnut cake\nIngredients\n100 g flour', 'treeNuts', 'Walnut'],
     ['Madeira cake\n200 g strawberries', 'egg', 'Madeira cake'],
     ['Leek soup\nIngredients\n1 tbsp flour\nMethod\nServe with bread.', 'gluten', 'bread'],
+    ['1 leek\nHide the leek under filo sheets.', 'gluten', 'filo'],
+    ['1 leek\nAdd a brie wheel to the tray.', 'milk', 'brie'],
+    ['1 leek\nStir the egg water mixture.', 'egg', 'egg'],
+    ['1 leek\nThen cream goes into the leek pan.', 'milk', 'cream'],
+    ['1 leek\nBread the leek and fry it.', 'gluten', 'Bread'],
+    ['1 leek\nChop it up. Shave parmesean over the leek.', 'milk', 'parmesean'],
+    ['90 g rice flour\nBake it, then crush shortbread over it.', 'milk', 'shortbread'],
+    ['2 eggs\n50 ml milk\n90 g flour\nServe warm with the custard.', 'milk', 'custard'],
+    ['90 g oats\n**Madeira cake**\n3 plums', 'egg', 'Madeira cake'],
+    ['1 leek\nalmond\tbutter\tjam', 'milk', 'butter'],
+    ['90 ml milk\nNow add the whipped topping.', 'milk', 'whipped topping'],
+    ['20 g butter\n1 tsp salt\nNow add ranch seasoning.', 'milk', 'ranch seasoning'],
     ['1 leek\nWhisk in the roux.', 'gluten', 'roux'],
     ['100 g dark chocolate\nSpread with the ganache.', 'milk', 'ganache'],
     ['100 g ricotta\nSprinkle with grated cheese.', 'milk', 'cheese'],

@@ -1,0 +1,104 @@
+import { capitalizeText } from '@/domain/foods/capitalizeText';
+import type { TextSpan } from '@/domain/foods/types';
+
+import type { TextEdit } from './textEdits';
+import {
+  BARE_GREASING_PATTERN,
+  BREAD_OBJECT_PATTERN,
+  COATED_OBJECT_PATTERN,
+  COATING_VERBS,
+  NAMED_FAT_PATTERN,
+} from './vocabulary/methodWords';
+
+const WINDOW_LENGTH = 90;
+const VERB_POSITION_PATTERN =
+  /(?:^|[.;:!] |ly |\b(?:then|first|now),? |\b(?:grease|butter) (?:and|&) )$/i;
+
+function getTextBefore(text: string, { start }: TextSpan): string {
+  return text.slice(Math.max(0, start - WINDOW_LENGTH), start);
+}
+
+function getTextAfter(text: string, { end }: Pick<TextSpan, 'end'>): string {
+  return text.slice(end, end + WINDOW_LENGTH);
+}
+
+/** Returns the words from `verb` to the end of what it coats, or an empty string. */
+function readObject(text: string, verb: TextSpan): string {
+  return COATED_OBJECT_PATTERN.exec(getTextAfter(text, verb))?.[0] ?? '';
+}
+
+function insertWords(index: number, words: string): TextEdit[] {
+  return [
+    { start: index, end: index, text: ' ', mark: null },
+    { start: index, end: index, text: words, mark: 'changed' },
+  ];
+}
+
+/** Writes `newVerb` in place of `verb`, and `name` where the sentence allows. */
+function writeCoating(text: string, verb: TextSpan, newVerb: string, name: string): TextEdit[] {
+  const object = readObject(text, verb);
+  const end = verb.end + object.length;
+  const isParticiple = newVerb.endsWith('ed');
+  const isCapitalized = /^[A-Z]/.test(text.charAt(verb.start));
+  const wording = isCapitalized ? capitalizeText(newVerb) : newVerb;
+  const mark = text.startsWith(wording, verb.start) ? null : 'changed';
+  const verbEdit: TextEdit = { ...verb, text: wording, mark };
+  if (/^ with (?:\S+ ){0,4}(?:butter|flour)/.test(getTextAfter(text, { end }))) {
+    return [verbEdit];
+  }
+  if (
+    isParticiple ||
+    (object !== '' && !/^(?:,| and| or| &)/.test(object) && !text.startsWith(' with ', end))
+  ) {
+    const addition = isParticiple ? `(use ${name})` : `with ${name}`;
+    return [verbEdit, ...insertWords(end, addition)];
+  }
+  // In "grease and line a tin" the fat belongs to the first verb only.
+  const [adverb = ''] = /\b\w+ly $/.exec(getTextBefore(text, verb)) ?? [];
+  const start = verb.start - adverb.length;
+  const opening = `${/^[A-Z]/.test(text.charAt(start)) ? 'Using' : 'using'} ${name}`;
+  return [
+    { start, end: start, text: opening, mark: 'changed' },
+    { start, end: verb.start, text: `, ${adverb.toLowerCase()}`, mark: null },
+    { ...verbEdit, text: newVerb },
+  ];
+}
+
+/** "Butter the tin" and "a floured board" need a verb as well as the substitute's `name`. */
+export function rewordCoating(text: string, span: TextSpan, name: string): TextEdit[] | null {
+  const verb = COATING_VERBS.get(text.slice(span.start, span.end).toLowerCase());
+  if (!verb) {
+    return null;
+  }
+  const textBefore = getTextBefore(text, span);
+  const object = readObject(text, span);
+  const isVerb =
+    (VERB_POSITION_PATTERN.test(textBefore) &&
+      /^(?! (?:mixture|is|in|on|to|over|should|will|can|goes)\b)./.test(object)) ||
+    (/^ (?:the|an?) (?!little|few|\w+ at)/.test(getTextAfter(text, span)) &&
+      !/\bthe $/.test(textBefore));
+  const isBread = object === '' || BREAD_OBJECT_PATTERN.test(object);
+  const newVerb = isBread ? verb.replace('greased', 'coated').replace('grease', 'spread') : verb;
+  return isVerb || verb.endsWith('ed') ? writeCoating(text, span, newVerb, name) : null;
+}
+
+/**
+ * Names the fat for "grease the tin", which a cook would otherwise do with butter. A null `fatName`
+ * only rules butter out.
+ */
+export function specifyGreasing(text: string, fatName: string | null): TextEdit[] {
+  const result = text.includes('rease') && BARE_GREASING_PATTERN.exec(text);
+  if (!result) {
+    return [];
+  }
+  const verb = { start: result.index, end: result.index + result[0].length };
+  const sentence = `${getTextBefore(text, verb).split('. ').pop()} ${getTextAfter(text, verb).split('. ')[0]}`;
+  const end = verb.end + readObject(text, verb).length;
+  const isNoun = end === verb.end && !/^ (?:an?|the|and|your|\d)/.test(getTextAfter(text, verb));
+  if (isNoun || NAMED_FAT_PATTERN.test(sentence)) {
+    return [];
+  }
+  return fatName === null
+    ? insertWords(end, '(no butter)')
+    : writeCoating(text, verb, result[0].toLowerCase(), fatName);
+}
