@@ -23,6 +23,14 @@ defineScenes('handover', [
     isFilled: true,
   },
   {
+    name: 'carer-sheet-warning',
+    navigate: async app => {
+      await pressInOutAndAbout(/^Carer sheet/)(app);
+      await app.fillField('Foods to offer', 'Rice cakes, cheese sticks');
+    },
+    expectedText: 'Some of these usually contain milk',
+  },
+  {
     name: 'party-message',
     navigate: pressInOutAndAbout(/^Message for a party/),
     expectedText: 'Send message',

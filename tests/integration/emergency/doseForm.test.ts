@@ -90,7 +90,7 @@ test('moving an old dose from a replaced device does not use the other device', 
     }),
   ]);
   await pressButton('Back');
-  await selectRadio('Dose log');
+  await pressButton('Dose log');
   await pressButton(/^Old pen · 2.5 ml/);
 
   await selectRadio('Auto-injector');
