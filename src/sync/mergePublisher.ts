@@ -1,5 +1,5 @@
 import { mergeWriteResults, type WriteResult } from '@/database/writeContext';
-import { getRecordRules } from '@/schemas/records';
+import { isHighPriorityType } from '@/domain/records/transferPriority';
 
 import type { TransferContext } from './syncRun';
 
@@ -30,9 +30,7 @@ export function createMergePublisher(context: TransferContext): MergePublisher {
         return;
       }
       pendingResults.push(result);
-      const hasHighPriority = result.recordTypes.some(
-        type => getRecordRules(type).transferPriority !== 'normal'
-      );
+      const hasHighPriority = result.recordTypes.some(isHighPriorityType);
       if (hasHighPriority || getTime() - publishTime >= PUBLISH_INTERVAL_MS) {
         await flushResults();
       }

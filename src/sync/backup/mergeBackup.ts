@@ -10,6 +10,7 @@ import {
   type WriteResult,
 } from '@/database/writeContext';
 import { getNextDerivedId, toOwnedRecord, type OwnedRecord } from '@/domain/records/derivedIds';
+import { isHighPriorityType } from '@/domain/records/transferPriority';
 import type { ImportPreview, OneSidedDeletion } from '@/domain/sync/importPreview';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
@@ -18,7 +19,7 @@ import { createMergePublisher } from '../mergePublisher';
 import { mergeRecords } from '../mergeRecords';
 import type { TransferContext } from '../syncRun';
 import { importPhotos } from './importPhotos';
-import { isLiveChild, readRecordEntry, type VerifiedBackup } from './verifyBackup';
+import { readRecordEntry, type VerifiedBackup } from './verifyBackup';
 
 export interface PreviewedBackup {
   backup: VerifiedBackup;
@@ -98,6 +99,7 @@ async function importRecords(
     ...backup.children.flatMap(child => restoration.idMap.get(child.id) ?? []),
   ];
   const photoRecords: OwnedRecord[] = [];
+  const highPriorityRecords: StoredRecord[] = [];
 
   try {
     for (const deletion of preview.deletedInBackup.filter(isKept)) {
@@ -105,17 +107,18 @@ async function importRecords(
     }
     for (const [index, entry] of backup.recordEntries.entries()) {
       const records = await readRecordEntry(backup.file, entry);
-      const otherRecords = records.filter(record => !isLiveChild(record));
+      highPriorityRecords.push(...records.filter(record => isHighPriorityType(record.recordType)));
+      const otherRecords = records.filter(record => !isHighPriorityType(record.recordType));
       await runWrite(writeContext => mergeBatch(writeContext, otherRecords, restoration));
       photoRecords.push(
         ...records.filter(record => listPhotoNames(record).length > 0).map(toOwnedRecord)
       );
       context.onProgress(index / backup.recordEntries.length);
     }
-    // Children come last, so that an interrupted import shows no child with missing allergies.
+    // Children, allergies and plans change together, so that an interruption leaves them consistent.
     await runWrite(async writeContext => {
       await insertImportedChildren(writeContext, newChildIds);
-      return mergeBatch(writeContext, backup.children, restoration);
+      return mergeBatch(writeContext, highPriorityRecords, restoration);
     });
   } finally {
     await publisher.flushResults();

@@ -82,7 +82,9 @@ export async function verifyBackup(
     records
       .filter(record => record.deleted)
       .forEach(record => backup.tombstones.set(record.id, record));
-    backup.children.push(...records.filter(isLiveChild));
+    backup.children.push(
+      ...records.filter(record => record.recordType === 'child' && !record.deleted)
+    );
     onProgress(index / entryCount);
   }
   assertRecordCount(recordCount, manifest.recordCount);
@@ -94,8 +96,4 @@ export async function verifyBackup(
     onProgress((recordEntries.length + index) / entryCount);
   }
   return backup;
-}
-
-export function isLiveChild(record: StoredRecord): boolean {
-  return record.recordType === 'child' && !record.deleted;
 }

@@ -5,8 +5,11 @@ import { eraseDeletedItem } from '@/database/recentlyDeleted';
 import { selectSyncCounts } from '@/database/syncState';
 import { buildDelete } from '@/domain/records/recordChanges';
 import { isEmptyPreview } from '@/domain/sync/importPreview';
+import { mergeBackup } from '@/sync/backup/mergeBackup';
+import { verifyBackup } from '@/sync/backup/verifyBackup';
 
 import { createBackupDevices, readFamily, WHOLE_FAMILY } from './backupDevices';
+import { createReadableFile } from '../../../../dev/fakes/sync/fakeBackupFiles';
 import { buildReaction } from '../../../../dev/fixtures/diary';
 import { createSampleFamily } from '../../../../dev/fixtures/sampleFamily';
 import { createSyncDevice, syncDevices, type SyncDevice } from '../../../support/syncDevice';
@@ -15,6 +18,18 @@ import { createSyncDevice, syncDevices, type SyncDevice } from '../../../support
 async function eraseRecord(device: SyncDevice, id: string) {
   await device.writeRecords(buildDelete(id));
   await device.runWrite(({ connection }) => eraseDeletedItem(connection, id));
+}
+
+/** Stops the import after its first batch of records. */
+async function interruptImport(device: SyncDevice, archive: Uint8Array, keptIds: string[] = []) {
+  const backup = await verifyBackup(createReadableFile(archive), device.context.onProgress);
+  const preview = await device.previewBackup(archive);
+  const onProgress = () => {
+    throw new Error('Simulated interruption');
+  };
+  await expect(
+    mergeBackup({ ...device.context, onProgress }, { backup, preview }, new Set(keptIds))
+  ).rejects.toThrow('interruption');
 }
 
 describe('an import', () => {
@@ -73,15 +88,40 @@ describe('an import', () => {
   test('shows no child when it is interrupted, and finishes when it is repeated', async () => {
     const { phone, archive } = await createBackupDevices();
     await eraseRecord(phone, 'ada');
-    jest
-      .spyOn(phone.context, 'onRecordsMerged')
-      .mockRejectedValueOnce(new Error('Simulated interruption'));
-    await expect(phone.importBackup(archive, ['ada'])).rejects.toThrow('interruption');
+    await interruptImport(phone, archive, ['ada']);
     expect(await phone.listProfiles()).toEqual([]);
 
     await phone.importBackup(archive, ['ada']);
 
     expect(await readFamily(phone)).toEqual(WHOLE_FAMILY);
+  });
+});
+
+describe('an interrupted import from a phone that deleted and restored a child', () => {
+  async function interruptRelocation() {
+    const { phone, otherPhone } = await createBackupDevices();
+    await phone.writeRecords(buildDelete('ada'));
+    await phone.restoreItem('ada');
+    const archive = await phone.exportBackup();
+    await interruptImport(otherPhone, archive);
+    return { otherPhone, archive };
+  }
+
+  test('still shows the child and her allergies', async () => {
+    const { otherPhone } = await interruptRelocation();
+
+    expect(await otherPhone.listProfiles()).toMatchObject([
+      { child: { name: 'Ada' }, allergies: [{ allergenKey: 'milk' }] },
+    ]);
+  });
+
+  test('finishes when it is repeated', async () => {
+    const { otherPhone, archive } = await interruptRelocation();
+
+    await otherPhone.importBackup(archive);
+
+    expect(await readFamily(otherPhone)).toEqual(WHOLE_FAMILY);
+    expect(await otherPhone.listDeletedItems()).toEqual([]);
   });
 });
 
