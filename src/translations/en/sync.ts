@@ -38,7 +38,7 @@ export const sync = {
     },
     incomplete: {
       title: 'Some records are missing',
-      description: 'Everything else is up to date with your {{provider}}.',
+      description: 'The other records are up to date with your {{provider}}.',
     },
     photosMissing: {
       title: 'Some photos are missing',
