@@ -92,7 +92,7 @@ test('a restore that lacks a photo says so until the parent carries on without i
   ]);
   await restoreFromCloud();
   await findSyncIndicator('Some photos are missing');
-  expect(screen.getByText('1 photo is missing from this phone')).toBeOnTheScreen();
+  expect(await screen.findByText('1 photo is missing from this phone')).toBeOnTheScreen();
 
   await pressButton('Carry on without it');
 

@@ -206,7 +206,7 @@ describe('the overdue banner', () => {
   test('appears when sync has failed for a day, across restarts', async () => {
     await renderFailingApp(0, OVERDUE_DURATION_MS);
 
-    expect(screen.getByText(OVERDUE_TITLE)).toBeOnTheScreen();
+    expect(await screen.findByText(OVERDUE_TITLE)).toBeOnTheScreen();
   });
 
   test('does not appear for the first failure after a week without use', async () => {
