@@ -9,3 +9,10 @@ import type { RootState } from './types';
 export function selectHasPendingQuery({ records }: RootState): boolean {
   return Object.values(records.queries).some(query => query?.status === QueryStatus.pending);
 }
+
+/** Counts the pending queries that have no data yet, which excludes refetches. */
+export function selectLoadingQueryCount({ records }: RootState): number {
+  return Object.values(records.queries).filter(
+    query => query?.status === QueryStatus.pending && query.data === undefined
+  ).length;
+}

@@ -27,9 +27,10 @@ test('a logged dose appears in the dose log', async ({ app }) => {
   await app.pressButton('Dose log');
   await app.pressButton('Log a dose');
   await app.selectRadio('Cetirizine syrup');
+  await app.fillField('Amount', '4 ml');
   await app.pressButton('Save dose');
 
-  await expect(app.getButton(/^Cetirizine syrup · 2.5 ml Today/)).toBeVisible();
+  await expect(app.getButton(/^Cetirizine syrup · 4 ml Today/)).toBeVisible();
 });
 
 test('a tapped reminder opens the medicine of another child', async ({ app, page }) => {

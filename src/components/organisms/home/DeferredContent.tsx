@@ -5,14 +5,17 @@ import { useStore } from 'react-redux';
 import { Column } from '@/components/atomic/Layout';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { useNow } from '@/hooks/useNow';
-import { selectHasPendingQuery } from '@/store/pendingQueries';
+import { selectLoadingQueryCount } from '@/store/pendingQueries';
 import type { RootState } from '@/store/types';
 
 /** A store subscription would fire between a query and the one that its result starts. */
 const POLL_INTERVAL_MS = 16;
 
-/** Keeps the tools available while the database is busy. */
-const LOAD_TIMEOUT_MS = 1000;
+/**
+ * After this many polls without progress, the tools are shown although the database is busy. A
+ * fixed timeout would also expire on a device that is only slow.
+ */
+const MAX_STALLED_POLL_COUNT = 90;
 
 /**
  * Mounts `children` hidden, and shows them together once their queries have settled, so that a
@@ -28,16 +31,17 @@ export function DeferredContent({ children }: { children: ReactNode }): ReactNod
     if (!isLoading) {
       return undefined;
     }
-    const timeoutId = setTimeout(() => setLoadedDate(date), LOAD_TIMEOUT_MS);
+    let previousCount = 0;
+    let stalledPollCount = 0;
     const intervalId = setInterval(() => {
-      if (!selectHasPendingQuery(store.getState())) {
+      const loadingCount = selectLoadingQueryCount(store.getState());
+      stalledPollCount = loadingCount === previousCount ? stalledPollCount + 1 : 0;
+      previousCount = loadingCount;
+      if (loadingCount === 0 || stalledPollCount >= MAX_STALLED_POLL_COUNT) {
         setLoadedDate(date);
       }
     }, POLL_INTERVAL_MS);
-    return () => {
-      clearTimeout(timeoutId);
-      clearInterval(intervalId);
-    };
+    return () => clearInterval(intervalId);
   }, [store, date, isLoading]);
 
   return (
