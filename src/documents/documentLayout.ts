@@ -11,6 +11,9 @@ import { DOCUMENT_STYLES, PAGE_MARGIN_POINTS } from './documentStyles';
 import { buildPdfFileName } from './fileName';
 import { html, type Content, type Markup } from './markup';
 
+/** A longer name would wrap the page footer out of the margin. */
+const MAX_FOOTER_NAME_LENGTH = 60;
+
 export interface DocumentContext {
   profile: ChildProfile;
   /** `data:` URIs by photo name, because the print web view cannot read the app's files. */
@@ -72,46 +75,51 @@ export function renderHeader(
   `;
 }
 
+/** Escapes each character that could end the string or its `<style>` element. */
+function toCssString(text: string): string {
+  return `"${text.replace(/["\\<>&\p{Cc}]/gu, character => `\\${character.charCodeAt(0).toString(16)} `)}"`;
+}
+
 interface PageOptions {
   title: string;
-  /** Follows the child's name at the foot of every page. */
+  /** Follows the child's name and `title` at the foot of every page. */
   footerNote?: string;
   styles?: string;
   language?: PlanLanguage;
 }
 
-/** Returns a document of `content` whose page footer has the child's name. */
+/** Returns a document of `content` in which each page has the child's name and a page number. */
 export function buildPages(
   content: Content,
   { profile, paperSize, now }: DocumentContext,
   { title, footerNote, styles = '', language = 'en' }: PageOptions
 ): PrintableDocument {
-  const { name } = profile.child;
-  const pageRule = `@page { size: ${paperSize}; margin: ${PAGE_MARGIN_POINTS}pt; }`;
+  const shortName = [...profile.child.name].slice(0, MAX_FOOTER_NAME_LENGTH).join('');
+  const footerText = toCssString(joinDetails(shortName, title, footerNote));
+  const pageRule = `@page {
+    size: ${paperSize}; margin: ${PAGE_MARGIN_POINTS}pt; font: 9px Helvetica, Arial, sans-serif;
+    @bottom-left { content: ${footerText}; padding-top: 5px; vertical-align: top; }
+    @bottom-right { content: counter(page) " / " counter(pages); padding-top: 5px; vertical-align: top; }
+  }`;
   const styleElement: Markup = {
     escapedHtml: `<style>${pageRule}${DOCUMENT_STYLES}${styles}</style>`,
   };
-  const renderPage = (body: Content): Markup =>
-    html`<!doctype html>
-      <html lang="${language}">
-        <head>
-          <meta charset="utf-8" />
-          <meta name="viewport" content="width=device-width, initial-scale=1" />
-          <title>${joinDetails(name, title)}</title>
-          ${styleElement}
-        </head>
-        <body>
-          ${body}
-        </body>
-      </html>`;
-  const footer = html`<p class="page-footer">
-    <b>${joinDetails(name, footerNote)}</b> · ${title}
-  </p>`;
+  const page = html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${joinDetails(profile.child.name, title)}</title>
+        ${styleElement}
+      </head>
+      <body>
+        ${content}
+      </body>
+    </html>`;
 
   return {
-    fileName: buildPdfFileName(name, title.toLowerCase(), toCalendarDate(now)),
-    html: renderPage(content).escapedHtml,
-    footerHtml: renderPage(footer).escapedHtml,
+    fileName: buildPdfFileName(profile.child.name, title.toLowerCase(), toCalendarDate(now)),
+    html: page.escapedHtml,
     paperSize,
     marginPoints: PAGE_MARGIN_POINTS,
   };

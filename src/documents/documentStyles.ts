@@ -20,7 +20,6 @@ export const DOCUMENT_STYLES = `
   header div { flex: 1; }
   header img { width: 72px; height: 72px; border-radius: 8px; object-fit: cover; }
   footer { margin-top: 6px; font-size: 10px; color: ${onSurfaceVariant}; }
-  .page-footer { margin-right: 40px; padding-top: 3px; overflow: hidden; font-size: 10px; line-height: 13px; text-overflow: ellipsis; white-space: nowrap; }
   .document-title { font-weight: bold; letter-spacing: 1px; text-transform: uppercase; color: ${brand}; }
   .notice { margin: 6px 0; padding: 4px 8px; border: 1.5px dashed #000; border-radius: 6px; font-weight: bold; }
 

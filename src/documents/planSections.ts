@@ -52,6 +52,7 @@ function renderStep(step: StepText, englishStep: StepText, lng: PlanLanguage): M
   </li>`;
 }
 
+/** The heading repeats the child's name and the emergency number, because WebKit prints no footer. */
 export function renderPlanSection(source: PlanSource, id: SectionId): Markup {
   const { title, isUrgent, signs, steps, warnings } = formatPlanSection(source, id);
   const english = formatPlanSection({ ...source, language: 'en' }, id);
@@ -65,7 +66,11 @@ export function renderPlanSection(source: PlanSource, id: SectionId): Markup {
 
   return html`
     <section class="panel ${isUrgent && 'urgent'}">
-      <h2>${renderBilingual(title, english.title)}</h2>
+      <h2>
+        <span>${renderBilingual(title, english.title)}</span>
+        <span class="owner" aria-hidden="true">${source.profile.child.name}</span>
+        <span class="number" aria-hidden="true">· ${source.emergencyNumber}</span>
+      </h2>
       <div class="panel-body">
         ${
           signs.length > 0 &&

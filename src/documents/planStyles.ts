@@ -9,7 +9,9 @@ export const PLAN_STYLES = `
   .allergens b { font-size: 14px; }
   .panel { margin: 6px 0; border: 1.5px solid ${outline}; break-inside: avoid; }
   .plan > .panel:first-of-type { break-inside: auto; }
-  .panel h2 { padding: 2px 8px; background: ${warningContainer}; border-bottom: 1px solid ${outline}; }
+  .owner, .number { font: bold 11px Helvetica, Arial, sans-serif; white-space: nowrap; }
+  .owner { max-width: 35%; margin-left: auto; overflow: hidden; text-overflow: ellipsis; }
+  .panel h2 { display: flex; gap: 4px; align-items: baseline; padding: 2px 8px; background: ${warningContainer}; border-bottom: 1px solid ${outline}; }
   .panel-body { display: flex; }
   .signs { flex: 0 0 28%; padding: 5px 8px 2px; border-right: 1px solid ${outline}; }
   .steps { flex: 1; padding: 5px 8px 2px 32px; list-style: decimal; font-weight: bold; }

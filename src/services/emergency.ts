@@ -19,8 +19,6 @@ export interface Alarm {
 export interface PrintableDocument {
   fileName: string;
   html: string;
-  /** A page whose first line is repeated at the foot of each page of `html`. */
-  footerHtml: string;
   paperSize: PaperSize;
   /** The margin that the `@page` rule in `html` sets, for a renderer that ignores the rule. */
   marginPoints: number;

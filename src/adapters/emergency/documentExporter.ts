@@ -12,10 +12,7 @@ const PAPER_SIZES_IN_POINTS = {
   Letter: { width: 612, height: 792 },
 };
 
-function getPrintOptions(
-  html: string,
-  { paperSize, marginPoints }: PrintableDocument
-): FilePrintOptions {
+function getPrintOptions({ html, paperSize, marginPoints }: PrintableDocument): FilePrintOptions {
   const size = PAPER_SIZES_IN_POINTS[paperSize];
   if (Platform.OS === 'android') {
     // Without `textZoom`, the WebView applies the system font scale and the plan overflows its page.
@@ -29,24 +26,14 @@ function getPrintOptions(
   };
 }
 
-async function printPdf(html: string, document: PrintableDocument): Promise<Uint8Array> {
-  const file = new File((await printToFileAsync(getPrintOptions(html, document))).uri);
-  return file.bytes().finally(() => file.delete());
-}
-
 export function createDocumentExporter(): DocumentExporter {
   return {
     // The file is not deleted here: on Android the receiving app reads it after `shareAsync`
     // resolves.
     sharePdf: async document => {
-      // A static import would evaluate pdf-lib at start-up.
-      const { addPageFooters } = await import('@/documents/pageFooters');
-      const pdf = await addPageFooters(
-        await printPdf(document.html, document),
-        await printPdf(document.footerHtml, document)
-      );
+      const { uri } = await printToFileAsync(getPrintOptions(document));
       const outputFile = getTemporaryFile(document.fileName);
-      await outputFile.write(pdf);
+      await new File(uri).move(outputFile, { overwrite: true });
       await shareAsync(outputFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
     },
   };
