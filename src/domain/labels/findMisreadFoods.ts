@@ -1,5 +1,4 @@
 import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
-import { getDefiniteAllergens } from '@/domain/foods/foodContents';
 import { isKindOf } from '@/domain/foods/foodGraph';
 import { memoize } from '@/domain/foods/memoize';
 import type { FoodKey } from '@/domain/foods/types';
@@ -15,7 +14,13 @@ import {
 } from './allergenNameIndex';
 import { findMisreadParts, findMisspelledKeys } from './findMisspelledKeys';
 import { createUncertainFood, type LabelFood } from './labelFood';
-import { hasAnyType, hasNearbyFood, isCommonAllergenFood, type MeaningType } from './labelTerms';
+import {
+  hasAnyType,
+  hasNearbyFood,
+  isAllergenicFood,
+  isCommonAllergenFood,
+  type MeaningType,
+} from './labelTerms';
 import type { LabelVocabulary } from './vocabulary/labelVocabulary';
 
 interface Context {
@@ -85,22 +90,27 @@ function findWindowNames(
   const findNames = (word: string): AllergenName[] =>
     isFuzzy ? findSimilarNames(word, vocabulary) : findNameBySpelling(word, vocabulary);
   const names = findNames(spelling);
-  if (stem !== spelling) {
+  if (stem.length !== spelling.length) {
     names.push(...findNames(stem));
   }
   if (isBrokenWord) {
-    names.push(
-      ...findNameByShape(spelling, vocabulary),
-      ...(vocabulary.compoundRules ? findMisreadParts(spelling, vocabulary) : [])
-    );
+    names.push(...findNameByShape(spelling, vocabulary));
+  }
+  const isOneWord = isBrokenWord || windowTerms.every(term => hasType(term, 'unknown'));
+  if (isOneWord && vocabulary.compoundRules) {
+    names.push(...findMisreadParts(spelling, vocabulary));
   }
   return names;
 }
 
 /** Reads a name that spans several terms: "noi settes", "m!lk", "fruits à coaue". */
-function readWindow(windowTerms: Term[], { text, vocabulary }: Context): LabelFood[] {
-  const first = windowTerms[0];
-  const last = windowTerms[windowTerms.length - 1];
+function readWindow(
+  firstIndex: number,
+  lastIndex: number,
+  { terms, text, vocabulary }: Context
+): LabelFood[] {
+  const first = terms[firstIndex];
+  const last = terms[lastIndex];
   if (!first || !last || first.end > last.start) {
     return [];
   }
@@ -109,6 +119,7 @@ function readWindow(windowTerms: Term[], { text, vocabulary }: Context): LabelFo
   if (PUNCTUATION_PATTERN.test(windowText)) {
     return [];
   }
+  const windowTerms = terms.slice(firstIndex, lastIndex + 1);
   return findWindowNames(windowTerms, windowText, vocabulary)
     .filter(({ key }) => !windowTerms.some(term => getFoodKey(term) === key))
     .map(({ key }) => createUncertainFood(key, span, 'nearMiss'));
@@ -135,8 +146,9 @@ function completePhrase(name: AllergenName, index: number, context: Context): Fo
   for (const offset of [-1, 1]) {
     const otherTerm = terms[index + offset];
     const otherKey = getFoodKey(otherTerm);
-    // "Fat milk" is complete as it is, and is not "oat milk".
-    if (!otherTerm || (otherKey && getDefiniteAllergens(otherKey).length > 0)) {
+    // "Fat milk" is complete as it is, and is not "oat milk". Flour usually follows its source.
+    const isComplete = otherKey !== 'flour' && isAllergenicFood(otherKey);
+    if (!otherTerm || isComplete) {
       continue;
     }
     const phrase =
@@ -175,7 +187,7 @@ function isNounOfEmptyItem(terms: Term[], index: number): boolean {
   return (
     isLastWord &&
     !isAbbreviation &&
-    !hasType(terms[index], 'form') &&
+    !hasAnyType(terms[index], ['food', 'form']) &&
     !hasAnyType(startTerm, ITEM_CONTENT_TYPES) &&
     (hasAnyType(startTerm, LIST_START_TYPES) ||
       hasNearbyFood(terms, index, -1, MAX_ITEM_DISTANCE) ||
@@ -201,10 +213,17 @@ function findWordKeys(term: Term, index: number, context: Context): FoodKey[] {
   if (term.meaning.type === 'unknown') {
     return readUnknownWord(term, index, context);
   }
-  if (term.tokens || term.value.length === 1 || !PLAIN_WORD_TYPES.includes(term.meaning.type)) {
+  const { terms, vocabulary } = context;
+  const { meaning } = term;
+  // Another food is suspect only as a modifier: "soda flour".
+  const isPlainWord =
+    meaning.type === 'food'
+      ? !isPhraseBoundary(terms[index + 1]) &&
+        findNameBySpelling(term.value, vocabulary).length === 0
+      : PLAIN_WORD_TYPES.includes(meaning.type);
+  if (!isPlainWord || term.tokens || term.value.length === 1) {
     return [];
   }
-  const { terms } = context;
   const isWholeWord =
     terms[index - 1]?.start !== term.start && terms[index + 1]?.start !== term.start;
   return isWholeWord ? readMisplacedWord(term, index, context) : [];
@@ -220,17 +239,19 @@ export function findMisreadFoods(
   const foods: LabelFood[] = [];
   let lastFragmentIndex = -1;
   terms.forEach((term, index) => {
-    for (const key of findWordKeys(term, index, context)) {
-      foods.push(createUncertainFood(key, term, 'nearMiss'));
+    if (term.meaning.type === 'comma') {
+      return;
     }
+    findWordKeys(term, index, context).forEach(key =>
+      foods.push(createUncertainFood(key, term, 'nearMiss'))
+    );
     if (!isFragment(term, index, context)) {
       return;
     }
     for (const [startOffset, endOffset] of WINDOW_OFFSETS) {
       // Every window that starts at the last fragment has been read.
       if (index + startOffset !== lastFragmentIndex) {
-        const windowTerms = terms.slice(Math.max(index + startOffset, 0), index + endOffset + 1);
-        foods.push(...readWindow(windowTerms, context));
+        foods.push(...readWindow(index + startOffset, index + endOffset, context));
       }
     }
     lastFragmentIndex = index;

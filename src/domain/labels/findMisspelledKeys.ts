@@ -107,5 +107,5 @@ export function findMisspelledKeys(
     ...findJoinedNames(spelling, vocabulary),
     ...(vocabulary.compoundRules ? findMisreadParts(spelling, vocabulary) : []),
   ];
-  return [...names.map(name => name.key), ...findRemainderKeys(spelling, vocabulary)];
+  return [...new Set([...names.map(name => name.key), ...findRemainderKeys(spelling, vocabulary)])];
 }

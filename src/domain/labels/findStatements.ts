@@ -2,6 +2,7 @@ import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods
 import type { FoodKey } from '@/domain/foods/types';
 import { isCue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
+import { hasPrecedingDenial, readDeniedQualifier } from './denials';
 import {
   findAllergenListEnd,
   findAllergenListStart,
@@ -23,9 +24,6 @@ import {
 import { readAnsweredClaim } from './readAnsweredClaim';
 
 const NUTRIENT_KEYS: readonly FoodKey[] = ['sugar', 'salt', 'vitamins', 'starch'];
-const MAX_DENIAL_DISTANCE = 8;
-const DENIAL_SCOPE_TYPES: MeaningType[] = ['neutral', 'unknown', 'number', 'delimiter'];
-const MAX_DENIAL_LENGTH = 3;
 /** The types of most terms, none of which starts a statement. */
 const LIST_TYPES = new Set<MeaningType | undefined>([
   'food',
@@ -45,22 +43,6 @@ function findNutritionEnd(terms: Term[], startIndex: number): number {
     }
   }
   return index;
-}
-
-/** Returns true for the claim in "not entirely free from nuts". */
-function hasPrecedingDenial(terms: Term[], index: number): boolean {
-  const previousTerm = terms[index - 1];
-  // A short unknown word can be a misread denial: "Nol suitable for".
-  if (previousTerm?.meaning.type === 'unknown' && previousTerm.value.length <= MAX_DENIAL_LENGTH) {
-    return true;
-  }
-  for (let distance = 1; distance <= MAX_DENIAL_DISTANCE; distance++) {
-    const term = terms[index - distance];
-    if (isSentenceBoundary(term) || !hasAnyType(term, DENIAL_SCOPE_TYPES)) {
-      return hasType(term, 'denial');
-    }
-  }
-  return false;
 }
 
 /** Returns the end of the list after "contains", in which commas are optional. */
@@ -87,11 +69,16 @@ function findDeclarationEnd(terms: Term[], startIndex: number): number {
   return endIndex;
 }
 
-/** Returns the start of the allergens, named or not, that the suffix at `index` refers to. */
-function findSubjectStart(terms: Term[], index: number, vocabulary: Vocabulary): number {
-  return isCue(terms[index - 1], 'allergens', vocabulary)
-    ? index - 1
-    : findAllergenListStart(terms, index);
+/** Returns the start of the allergens before a warning's suffix, in which commas are optional. */
+function findSubjectStart(terms: Term[], suffixIndex: number, vocabulary: Vocabulary): number {
+  if (isCue(terms[suffixIndex - 1], 'allergens', vocabulary)) {
+    return suffixIndex - 1;
+  }
+  let startIndex = suffixIndex;
+  while (isCommonAllergenFood(getFoodKey(terms[startIndex - 1]))) {
+    startIndex = findAllergenListStart(terms, startIndex);
+  }
+  return startIndex;
 }
 
 /** Reads "milk traces" and "milk (traces)". */
@@ -109,14 +96,15 @@ function readTrailingTrace(terms: Term[], index: number, vocabulary: Vocabulary)
 
 /** Reads the sentence "Egg, milk and nut free", and the warning "not nut free". */
 function readFreeSuffix(terms: Term[], index: number, vocabulary: Vocabulary): Statement | null {
-  const startIndex = findSubjectStart(terms, index, vocabulary);
-  if (startIndex < index && hasPrecedingDenial(terms, startIndex)) {
-    return { type: 'warning', startIndex, endIndex: index + 1 };
+  const subjectIndex = findSubjectStart(terms, index, vocabulary);
+  if (subjectIndex < index && hasPrecedingDenial(terms, subjectIndex)) {
+    return { type: 'warning', startIndex: subjectIndex, endIndex: index + 1 };
   }
   // A compound such as "kuhmilchfrei" is too ambiguous to qualify the food after it.
   if (terms[index - 1]?.start === terms[index]?.start) {
     return { type: 'claim', startIndex: index - 1, endIndex: index + 1 };
   }
+  const startIndex = findAllergenListStart(terms, index);
   const isClaim =
     startIndex > 0 &&
     isSentenceBoundary(terms[startIndex - 1]) &&
@@ -157,9 +145,7 @@ function readStatement(
     case 'disclaimer':
       return { type: 'warning', startIndex, endIndex: findWarningEnd(terms, startIndex, text) };
     case 'denial':
-      return hasType(terms[startIndex + 1], 'qualifier')
-        ? { type: 'warning', startIndex, endIndex: startIndex + 2 }
-        : null;
+      return readDeniedQualifier(terms, startIndex);
     case 'warningSuffix':
       // At the start of a sentence, the list follows: "Possono essere presenti latte e noci".
       return isSentenceBoundary(terms[startIndex - 1])

@@ -10,6 +10,11 @@ import {
 import { hasAnyType, type Statement } from './labelTerms';
 
 const CROSS_MARKS = ['✗', '✘', '✕', '✖', '❌', '☒'];
+const MAX_MARK_COUNT = 3;
+
+function isAnswerMark(term: Term | undefined): boolean {
+  return hasAnyType(term, ['delimiter', 'openBracket']);
+}
 
 /** Returns the end of the "? No" that follows a claim at `index`, or null when there is none. */
 function findNegativeAnswerEnd(
@@ -25,7 +30,10 @@ function findNegativeAnswerEnd(
   if (mark && CROSS_MARKS.includes(mark.value)) {
     return markIndex + 1;
   }
-  const answerIndex = hasAnyType(mark, ['delimiter', 'openBracket']) ? markIndex + 1 : markIndex;
+  let answerIndex = markIndex;
+  while (answerIndex < markIndex + MAX_MARK_COUNT && isAnswerMark(terms[answerIndex])) {
+    answerIndex++;
+  }
   if (mark?.value === '?') {
     // A question is not a claim until it is answered with "yes".
     const answer = terms[answerIndex];

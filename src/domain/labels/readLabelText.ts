@@ -25,6 +25,7 @@ export interface TextReading extends Pick<
 }
 
 const ELLIPSIS_PATTERN = /(?:\.{3}|…)$/;
+const FINAL_SEPARATOR_PATTERN = /[,;+-]$/;
 const FULL_STOP_PATTERN = /\.\s/;
 const MID_SENTENCE_BREAK_PATTERN = /(?<![.!?\n])\n(?!\n)/g;
 
@@ -48,7 +49,7 @@ function findDefect(
   const isTruncated =
     ELLIPSIS_PATTERN.test(text) ||
     // Many database records end every sentence with a comma, and have no full stop at all.
-    (text.endsWith(',') && FULL_STOP_PATTERN.test(text)) ||
+    (FINAL_SEPARATOR_PATTERN.test(text) && FULL_STOP_PATTERN.test(text)) ||
     endsInsideBracket(text) ||
     (lastSection && endsMidSentence(lastSection.terms, LABEL_VOCABULARIES[lastSection.language]));
   return isTruncated ? 'truncatedText' : (readings.find(reading => reading.defect)?.defect ?? null);

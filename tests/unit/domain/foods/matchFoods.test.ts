@@ -209,6 +209,7 @@ describe('recognition', () => {
     'vanilla extract or paste',
     'water, to loosen the mixture',
     'salt, such as Zorblax',
+    'potatoes, such as Zorblax or Quorblax',
     '3 Zorblax apples',
     "Uncle Zorblax's ham",
     'Zorblax® dinner rolls',

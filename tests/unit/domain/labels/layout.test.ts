@@ -12,6 +12,12 @@ describe('a line break', () => {
     'Rice, salt. Not\n\nsuitable for milk allergy sufferers.',
     'Rice, salt. Our bakery is not\ndairy free.',
     'Rice, salt. Not 100%\ndairy free.',
+    'Rice, salt. Not vegan or\ndairy free.',
+    'Rice, salt. Neither egg free nor\ndairy free.',
+    "Rice, salt. We don't guarantee\ndairy free.",
+    'Rice, salt. Not nut free, egg free or\ndairy free.',
+    'Rice, salt. We cannot guarantee that our jam is\ndairy free.',
+    'Rice, salt. Not made in a bakery that is\ndairy free.',
     'Rice, salt. Keep dry. May\ncontain milk.',
     'Rice, salt.\nMay contain:\nSoya\nMilk',
     'Rice, salt.\nMay contain:\n• Soya\n• Milk',
@@ -73,6 +79,9 @@ describe('a missing comma', () => {
     ['Rice. Allergy advice: gluten soya milk', 'contains'],
     ['Rice. Contains the following allergens soy milk', 'contains'],
     ['Rice. Contains wheat products soya milk', 'contains'],
+    ['Rice. Soya milk and egg may be present.', 'mayContain'],
+    ['Rice. Not nut milk or egg free.', 'mayContain'],
+    ['Rice. Not gluten ● milk free', 'mayContain'],
     ['Sugar, rice MILK, salt', 'contains'],
     ['Rice. May contain peanut milk and egg', 'mayContain'],
     ['Rice. Made in a factory that handles soya milk and nuts.', 'mayContain'],
@@ -102,6 +111,8 @@ describe('a label that is cut off', () => {
     ['Rice. Allergy advice:', 'en'],
     ['Rice. May contain egg or', 'en'],
     ['Rice. May contain egg,', 'en'],
+    ['Rice. May contain egg +', 'en'],
+    ['Rice. May contain egg as well as', 'en'],
     ['Rice. Packed in a facility', 'en'],
     ['Rice. Not suitable for people with a', 'en'],
     ['Rice, oil (palm, rapeseed', 'en'],
@@ -145,6 +156,7 @@ test.each([
   ['Rice. Free from milk: No', 'en'],
   ['Rice. Suitable for milk allergy sufferers? No', 'en'],
   ['Rice. Dairy free ✗', 'en'],
+  ['Rice. Egg free?: Yes. Dairy free... no', 'en'],
   ['Rice. Dairy free? Not quite', 'en'],
   ['Rice. Egg free? Yes. Dairy free?', 'en'],
   ['Riz. Non garanti sans lait.', 'fr'],
@@ -155,6 +167,10 @@ test.each([
   ['Reis. Milchfrei? Nein', 'de'],
 ])('%j is a warning about milk only', (text, language) => {
   expect(findAllergens(text, language)).toEqual({ contains: [], traces: ['milk'] });
+});
+
+test('a denial reaches a claim of one word across an adverb', () => {
+  expect(findAllergens('Reis. Nicht ganz glutenfrei.', 'de').traces).toEqual(['gluten']);
 });
 
 test('"no" after a claim can start the next claim', () => {
