@@ -122,10 +122,11 @@ function renderDetails(source: CarerSheetSource): Markup {
     ])}`;
 }
 
+/** It names the child, because it ends a sheet that overflows, and WebKit prints no footer. */
 function renderReactionAdvice(source: CarerSheetSource): Markup {
-  const { plan, emergencyNumber: number } = source;
+  const { profile, plan, emergencyNumber: number } = source;
   return html`<div class="reaction">
-    <h3>${t('handover.sheet.reactionTitle')}</h3>
+    <h3>${t('handover.sheet.reactionTitle', { name: profile.child.name })}</h3>
     <p><b>${t('handover.sheet.reactionOrder', { number })}</b></p>
     <p>${plan.homeAddress && t('handover.sheet.address', { address: plan.homeAddress })}</p>
     ${renderContacts(source)}

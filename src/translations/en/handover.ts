@@ -78,7 +78,7 @@ export const handover = {
     oitDescription: 'Only the measured dose is allowed.',
     oitRest_one: 'Rest for 1 hour after a dose.',
     oitRest_other: 'Rest for {{count}} hours after a dose.',
-    reactionTitle: 'A reaction? Follow the emergency plan on the next page',
+    reactionTitle: 'A reaction? Follow {{name}}’s emergency plan on the next page',
     reactionOrder: 'If it is severe, treat and call {{number}} before you call the parents.',
     address: 'Home address: {{address}}',
   },

@@ -123,3 +123,7 @@ test('the plan gives both disputed instructions of the doctor', () => {
 
   expect(buildPlanDocument(source).html).toMatch(/Two phones differ.*Two puffs.*Six puffs/s);
 });
+
+test('the last block of the carer sheet has the name and the emergency number', () => {
+  expect(RENDERERS['carer sheet'](createSource())).toMatch(/class="reaction".*Ada.*999/s);
+});
