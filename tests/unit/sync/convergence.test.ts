@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { selectSuccessors } from '@/database/successorIds';
 import { getFieldValues } from '@/domain/records/fieldValues';
 
 import { getOriginalId, listVisibleRecords } from './simulatedUser';
@@ -16,6 +17,7 @@ const operationArbitrary: fc.Arbitrary<Operation> = fc.record({
     { weight: 10, arbitrary: fc.constantFrom('insert', 'setPhoto', 'applyDelayedWrite') },
     { weight: 6, arbitrary: fc.constantFrom('editInFormat1', 'syncFormat1') },
     { weight: 8, arbitrary: fc.constantFrom('delete', 'restore', 'resolve', 'importBackup') },
+    { weight: 3, arbitrary: fc.constantFrom('mergeChildren', 'restore') },
     { weight: 1, arbitrary: fc.constant('emptyCloud' as const) }
   ),
   deviceIndex: fc.nat(2),
@@ -33,12 +35,23 @@ async function readDeviceState(device: SyncDevice) {
   return { records, photoNames: listedNames.filter(name => storedNames.includes(name)) };
 }
 
+/** Returns the id of the record that stands for `id` after restorations and merges of children. */
+async function getCurrentId({ database }: SyncDevice, id: string): Promise<string> {
+  const ownerId = id.replace(/^plan-/, '');
+  const successors = await database.runExclusive(connection =>
+    selectSuccessors(connection, [ownerId])
+  );
+  const successorId = successors.get(ownerId)!.id;
+  return id.replace(ownerId, successorId);
+}
+
 /** Returns the edits that `device` neither shows nor offers, and that no write has seen. */
 async function findLostEdits({ user, format1Phone }: Simulation, device: SyncDevice) {
   const records = await listVisibleRecords(device);
   const disputedIds = (await device.listDisputes()).map(dispute => dispute.id);
-  return user.edits.filter(({ id, fieldName, value }) => {
-    const record = records.find(other => getOriginalId(other.id) === id);
+  const currentIds = await Promise.all(user.edits.map(edit => getCurrentId(device, edit.id)));
+  return user.edits.filter(({ fieldName, value }, index) => {
+    const record = records.find(other => other.id === currentIds[index]);
     const isKept =
       !record ||
       record[fieldName] === value ||
@@ -92,6 +105,20 @@ async function expectConvergence(simulation: Simulation, newPhone: SyncDevice) {
   expect(await findOrphans(simulation)).toEqual([]);
 }
 
+/** A merged child is hidden, and has no plan apart from the survivor's. */
+async function expectEachRecordOnce({ user }: Simulation, device: SyncDevice) {
+  const records = await listVisibleRecords(device);
+  const mergedChildren = (await device.listStoredRecords()).filter(record => record.mergedIntoId);
+  const planIds = records.flatMap(({ id, recordType }) =>
+    recordType === 'child' ? `plan-${id}` : []
+  );
+
+  expect([...records, ...mergedChildren].map(({ id }) => getOriginalId(id)).sort()).toEqual(
+    [...user.insertedIds, ...planIds].map(getOriginalId).sort()
+  );
+  expect(records.map(record => record.id)).toEqual(expect.arrayContaining(planIds));
+}
+
 async function checkConvergence(operations: Operation[]) {
   const simulation = await createSimulation();
   for (const operation of operations) {
@@ -104,8 +131,7 @@ async function checkConvergence(operations: Operation[]) {
 
   await restoreAllItems(simulation);
   await expectConvergence(simulation, newPhone);
-  const ids = (await listVisibleRecords(newPhone)).map(record => getOriginalId(record.id));
-  expect(ids.sort()).toEqual(simulation.user.insertedIds.sort());
+  await expectEachRecordOnce(simulation, newPhone);
 
   await Promise.all([...simulation.devices, newPhone].map(device => device.database.close()));
 }

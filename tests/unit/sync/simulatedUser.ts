@@ -1,3 +1,4 @@
+import { mergeChildren } from '@/database/mergedChildren';
 import { listPreviousIds } from '@/domain/records/derivedIds';
 import { getFieldValues } from '@/domain/records/fieldValues';
 import { buildDelete, type InsertChange } from '@/domain/records/recordChanges';
@@ -6,6 +7,7 @@ import type { RecordType } from '@/schemas/records';
 
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
+import { buildActionPlan } from '../../../dev/fixtures/emergency';
 import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
 import type { Format1Phone } from '../../support/format1Phone';
 import type { SyncDevice } from '../../support/syncDevice';
@@ -14,12 +16,14 @@ import type { SyncDevice } from '../../support/syncDevice';
 const EDITED_FIELDS: Record<string, string[]> = {
   child: ['name'],
   allergy: ['notes', 'customName'],
+  actionPlan: ['prescriber', 'carerNotes'],
   reaction: ['food', 'outcome'],
   oitPlan: ['schedule', 'clinicRules'],
   oitDose: ['notes', 'reaction'],
 };
 
-export type UserAction = 'insert' | 'edit' | 'resolve' | 'setPhoto' | 'delete' | 'restore';
+export type UserAction =
+  'insert' | 'edit' | 'resolve' | 'setPhoto' | 'delete' | 'restore' | 'mergeChildren';
 
 export function selectItem<TItem>(items: TItem[], selector: number) {
   return items[selector % items.length];
@@ -76,8 +80,13 @@ export function createSimulatedUser(createId: () => string) {
     insert: async (device, selector) => {
       const id = createId();
       insertedIds.push(id);
+      const change = selectItem(
+        listPossibleInserts(id, await listVisibleRecords(device)),
+        selector
+      )!;
       await device.writeRecords(
-        selectItem(listPossibleInserts(id, await listVisibleRecords(device)), selector)!
+        change,
+        ...(change.recordType === 'child' ? [buildActionPlan(id)] : [])
       );
     },
     edit: async (device, selector) => {
@@ -107,13 +116,27 @@ export function createSimulatedUser(createId: () => string) {
       return reaction && device.setPhoto(reaction.id, createId());
     },
     delete: async (device, selector) => {
-      const record = selectItem(await listVisibleRecords(device), selector);
+      // No screen deletes an emergency plan.
+      const records = (await listVisibleRecords(device)).filter(
+        ({ recordType }) => recordType !== 'actionPlan'
+      );
+      const record = selectItem(records, selector);
       return record && device.writeRecords(buildDelete(record.id));
     },
     restore: async (device, selector) => {
       const items = (await device.listDeletedItems()).filter(item => item.isRestorable);
       const item = selectItem(items, selector);
       return item && device.restoreItem(item.id);
+    },
+    mergeChildren: async (device, selector) => {
+      const children = await device.repository.listRecords({ recordType: 'child' });
+      if (children.length > 1) {
+        const [survivor, duplicate] = [selector, selector + 1]
+          .map(index => selectItem(children, index)!)
+          .sort((first, second) => (first.id < second.id ? -1 : 1));
+        getFieldValues(duplicate!, 'name').forEach(name => replacedValues.add(name));
+        await device.runWrite(context => mergeChildren(context, [duplicate!.id, survivor!.id]));
+      }
     },
   };
 

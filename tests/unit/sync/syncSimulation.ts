@@ -138,8 +138,8 @@ export async function createSimulation() {
     throw new Error(`The cloud still changes after ${MAX_SYNC_ROUND_COUNT} rounds`);
   }
 
-  // A child with an allergy, a reaction, a plan and a dose.
-  for (const selector of [0, 1, 2, 3, 4]) {
+  // A child with an allergy, a reaction, an OIT plan and a dose, and a child with an allergy.
+  for (const selector of [0, 1, 2, 3, 4, 0, 4]) {
     await user.actions.insert(devices[0]!, selector);
   }
   await syncWithoutFaults();
