@@ -9,6 +9,7 @@ import type { SqlConnection } from '@/services/core';
 import { selectRecordPage, VISIBLE_CONDITION } from './recordQueries';
 import { parseRecordRow, type RecordRow } from './recordRows';
 import { requireLiveRecord, writeUnitValues } from './recordWrites';
+import { updateReferences } from './relocateRecords';
 import { writeEach, type WriteContext, type WriteResult } from './writeContext';
 
 /** Returns the visible records that have a conflict, allergies first and then the newest. */
@@ -49,6 +50,9 @@ export function resolveConflict(
   return writeEach(recordIds, async id => {
     const record = await requireLiveRecord(context.connection, id);
     const value = splitUnits({ ...record, ...fields }).get(unitKey);
-    return writeUnitValues(context, record, new Map([[unitKey, value]]));
+    const result = await writeUnitValues(context, record, new Map([[unitKey, value]]));
+    // Only the shown value of a disputed reference has followed its restored record.
+    await updateReferences(context, [await requireLiveRecord(context.connection, id)]);
+    return result;
   });
 }

@@ -1,21 +1,28 @@
-import { findIdSourceOwner } from '@/domain/records/derivedIds';
+import { findIdSourceOwner, type OwnedRecord } from '@/domain/records/derivedIds';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
 
 import { removeDeletedRecords } from './deletedRecords';
-import { deleteRecordTree } from './deletionCascade';
-import { selectStoredRecord, toStoredRecord, type RecordRow } from './recordRows';
+import { deleteRecordTree, repeatCascades } from './deletionCascade';
+import {
+  selectLocalVersions,
+  selectStoredRecord,
+  toStoredRecord,
+  type RecordRow,
+} from './recordRows';
 import { applyChanges } from './recordWrites';
-import { relocateRecord, relocateRecords, updateReferencesTo } from './relocateRecords';
+import { applyRelocations, relocateRecords, updateReferencesTo } from './relocateRecords';
 import { planRestoration, restoreDeletedItem } from './restoreRecords';
 import { selectSuccessors } from './successorIds';
 import {
   EMPTY_WRITE_RESULT,
   mergeWriteResults,
   writeEach,
+  writeInSteps,
   type WriteContext,
   type WriteResult,
 } from './writeContext';
+import { splitIntoPages } from './writePages';
 
 /**
  * The `parentId` of a merged child. No record has this id, so every release hides the child,
@@ -36,30 +43,59 @@ export async function selectMergedChildIds(
 }
 
 /** A record whose id is derived from the child's is merged with the survivor's, and then deleted. */
-async function moveOwnedRecords(context: WriteContext, childId: string): Promise<WriteResult> {
+async function movePage(
+  context: WriteContext,
+  childId: string,
+  page: OwnedRecord[]
+): Promise<WriteResult> {
   const { connection } = context;
-  const rows = await connection.selectRows<RecordRow>(
-    'SELECT * FROM records WHERE deleted = 0 AND child_id = ?1 AND id != ?1',
-    [childId]
+  // The survivor, and with it the child, can have been deleted since the previous transaction.
+  const cascadeResult = await repeatCascades(context, [childId]);
+  const versions = await selectLocalVersions(
+    connection,
+    page.map(record => record.id)
   );
-  const records = rows.map(toStoredRecord);
+  const records = [...versions.values()]
+    .map(({ record }) => record)
+    .filter(record => !record.deleted && record.childId === childId);
   const replacedIds = records
     .filter(record => findIdSourceOwner(record) === childId)
     .map(record => record.id);
-  const results = [
+  const result = mergeWriteResults([
+    cascadeResult,
     await relocateRecords(context, records, await planRestoration(connection, records)),
     await writeEach(replacedIds, id => deleteRecordTree(context, id)),
-  ];
+  ]);
   await removeDeletedRecords(connection, replacedIds);
+  return result;
+}
 
-  // The tombstone of such a record can arrive before the merged child.
+async function moveOwnedRecords(context: WriteContext, childId: string): Promise<WriteResult> {
+  const { connection } = context;
+  const records = await connection.selectRows<OwnedRecord>(
+    // The newest are first, so that a running adrenaline timer keeps its dose.
+    `SELECT id, record_type AS recordType, child_id AS childId, parent_id AS parentId FROM records
+     WHERE deleted = 0 AND child_id = ?1 AND id != ?1 ORDER BY updated_at DESC`,
+    [childId]
+  );
+  const pages = splitIntoPages(records, record => findIdSourceOwner(record) === childId);
+  const moveResult = await writeInSteps(
+    context,
+    pages
+      .filter(page => page.length > 0)
+      .map(page => pageContext => movePage(pageContext, childId, page))
+  );
+
+  // The tombstone of a record with a derived id can arrive before the merged child.
   const retainedRows = await connection.selectRows<{ id: string }>(
     `SELECT id FROM deleted_records INDEXED BY deleted_group_roots
      WHERE group_id = id AND child_id = ?1 AND id GLOB '*-' || ?1`,
     [childId]
   );
-  results.push(await writeEach(retainedRows, row => restoreDeletedItem(context, row.id)));
-  return mergeWriteResults(results);
+  return mergeWriteResults([
+    moveResult,
+    await writeEach(retainedRows, row => restoreDeletedItem(context, row.id)),
+  ]);
 }
 
 async function followMerge(
@@ -74,7 +110,7 @@ async function followMerge(
   const results = [await moveOwnedRecords(context, child.id)];
   if (hasChildChanged) {
     results.push(
-      await relocateRecord(context, child, survivor.id, {}),
+      await applyRelocations(context, [{ source: child, targetId: survivor.id, fields: {} }]),
       await updateReferencesTo(context, [child.id])
     );
   }

@@ -4,8 +4,14 @@ import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
 
 import { groupDeletedRecords } from './deletedRecords';
-import { selectStoredRecord, toRecordRow, toStoredRecord, type RecordRow } from './recordRows';
-import { storeMergedRecord } from './storeMergedRecord';
+import {
+  selectStoredRecord,
+  toRecordRow,
+  toStoredRecord,
+  upsertStoredRecord,
+  type RecordRow,
+} from './recordRows';
+import { mergeIncomingRecord } from './storeMergedRecord';
 
 /**
  * Merges each format 1 conflict copy into its record, where the differing fields become conflicts.
@@ -22,7 +28,10 @@ async function mergeConflictCopies(connection: SqlConnection): Promise<void> {
     const local = record
       ? { record: upgradeStoredRecord(record), isUnsyncedEdit: true }
       : undefined;
-    await storeMergedRecord(connection, local, copy, new Date(copy.updatedAt));
+    const merged = await mergeIncomingRecord(connection, local, copy, new Date(copy.updatedAt));
+    if (merged) {
+      await upsertStoredRecord(connection, merged);
+    }
   }
   await groupDeletedRecords(connection);
   await connection.executeScript('DROP TABLE conflict_copies');

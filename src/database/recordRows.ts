@@ -140,16 +140,30 @@ export async function selectStoredRecordsAfter(
   return rows.map(toStoredRecord);
 }
 
-/** Stores `record` with the version fields that it already has. */
+/** Keeps the parameters of one statement below SQLite's limit of 32,766. */
+const MAX_UPSERT_ROW_COUNT = 500;
+
+/**
+ * Stores `records` with the version fields that they already have. They share a statement, because
+ * preparing one, with every index and trigger of the table, costs more than writing a row.
+ */
+export async function upsertStoredRecords(
+  connection: SqlConnection,
+  records: StoredRecord[]
+): Promise<void> {
+  for (let offset = 0; offset < records.length; offset += MAX_UPSERT_ROW_COUNT) {
+    const rows = records.slice(offset, offset + MAX_UPSERT_ROW_COUNT).map(toRecordRow);
+    const columns = Object.keys(rows[0]!);
+    const placeholders = `(${columns.map(() => '?').join()})`;
+    await connection.runStatement(
+      `INSERT INTO records (${columns.join()}) VALUES ${rows.map(() => placeholders).join()}
+       ON CONFLICT (id) DO UPDATE SET ${columns.map(name => `${name} = excluded.${name}`).join()},
+         deletion_staged = deletion_staged AND NOT excluded.deleted`,
+      rows.flatMap(row => Object.values(row) as SqlValue[])
+    );
+  }
+}
+
 export function upsertStoredRecord(connection: SqlConnection, record: StoredRecord): Promise<void> {
-  const row = {
-    ...toRecordRow(record),
-    ...(record.deleted && { deletion_staged: 0 }),
-  };
-  const columns = Object.keys(row);
-  return connection.runStatement(
-    `INSERT INTO records (${columns.join()}) VALUES (${columns.map(() => '?').join()})
-     ON CONFLICT (id) DO UPDATE SET ${columns.map(name => `${name} = excluded.${name}`).join()}`,
-    Object.values(row)
-  );
+  return upsertStoredRecords(connection, [record]);
 }

@@ -11,18 +11,14 @@ import { isLaterStamp } from '@/domain/sync/versionOrder';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import { getRecordRules, RECORD_TYPES } from '@/schemas/records';
 
-import {
-  selectLocalVersions,
-  toStoredRecord,
-  upsertStoredRecord,
-  type RecordRow,
-} from './recordRows';
-import { storeMergedRecord } from './storeMergedRecord';
+import { toStoredRecord, upsertStoredRecords, type RecordRow } from './recordRows';
+import { storeMergedRecords } from './storeMergedRecord';
 import { selectSuccessors, type Successor } from './successorIds';
 import { enqueueRecord } from './syncQueue';
 import {
   EMPTY_WRITE_RESULT,
   createNextStamp,
+  mergeWriteResults,
   writeEach,
   type WriteContext,
   type WriteResult,
@@ -56,21 +52,21 @@ async function copyPhotos(
   return copyNames;
 }
 
-/**
- * Stores `source` under `targetId` with `fields` changed. A live record with that id is merged with
- * it and keeps its owner, and a revivable tombstone is overridden.
- */
-export async function relocateRecord(
+interface Relocation {
+  source: StoredRecord;
+  targetId: string;
+  /** The fields of `source` to change. */
+  fields: object;
+}
+
+/** A live `target` keeps its owner, and a revivable tombstone is overridden. */
+function buildRelocatedRecord(
   context: WriteContext,
-  source: StoredRecord,
-  targetId: string,
-  fields: object
-): Promise<WriteResult> {
-  const { connection, clock } = context;
-  const local = (await selectLocalVersions(connection, [targetId])).get(targetId);
-  const target = local?.record;
+  { source, targetId, fields }: Relocation,
+  target: StoredRecord | undefined
+): StoredRecord {
   const keepsOwner = target?.deleted === false && targetId !== source.id;
-  let record = applyDerivedEdit(changeRecordId(source, targetId), {
+  const record = applyDerivedEdit(changeRecordId(source, targetId), {
     ...fields,
     ...(keepsOwner && {
       childId: target.childId,
@@ -78,22 +74,32 @@ export async function relocateRecord(
       mergedIntoId: target.mergedIntoId,
     }),
   });
-  if (target?.deleted) {
-    const latest = isLaterStamp(record, target) ? record : target;
-    record = reviveRecord(record, target, createNextStamp(context, latest));
+  if (!target?.deleted) {
+    return record;
   }
+  const latest = isLaterStamp(record, target) ? record : target;
+  return reviveRecord(record, target, createNextStamp(context, latest));
+}
 
-  const result = await storeMergedRecord(connection, local, record, clock.getNow());
-  const copiedPhotoNames = await copyPhotos(context, source, targetId);
-  return {
-    recordTypes: result.recordTypes,
-    removedPhotoNames: [
-      ...result.removedPhotoNames,
-      ...listPhotoNames(source),
-      ...copiedPhotoNames,
-    ],
-    copiedPhotoNames,
-  };
+/** Stores each `source` under its `targetId`, merged with any record that has that id. */
+export async function applyRelocations(
+  context: WriteContext,
+  relocations: Relocation[]
+): Promise<WriteResult> {
+  const recordResult = await storeMergedRecords(
+    context.connection,
+    relocations.map(relocation => ({
+      id: relocation.targetId,
+      buildRecord: target => buildRelocatedRecord(context, relocation, target),
+    })),
+    context.clock.getNow()
+  );
+  const photoResult = await writeEach(relocations, async ({ source, targetId }) => {
+    const copiedPhotoNames = await copyPhotos(context, source, targetId);
+    const removedPhotoNames = [...listPhotoNames(source), ...copiedPhotoNames];
+    return { recordTypes: [], removedPhotoNames, copiedPhotoNames };
+  });
+  return mergeWriteResults([recordResult, photoResult]);
 }
 
 /** Stores `records` under their ids in `idMap`, with their current owners and references. */
@@ -102,19 +108,33 @@ export async function relocateRecords(
   records: StoredRecord[],
   idMap: IdMap
 ): Promise<WriteResult> {
-  const successors = await selectSuccessors(
-    context.connection,
-    records.flatMap(record => [...listOwnerIds(record), ...listReferencedIds(record)])
+  const ownerIds = records.flatMap(listOwnerIds).map(id => idMap.get(id) ?? id);
+  const successors = await selectSuccessors(context.connection, [
+    ...ownerIds,
+    ...records.flatMap(listReferencedIds),
+  ]);
+  const survivorIds = new Map(
+    records.filter(record => record.mergedIntoId).map(child => [child.id, child.childId])
   );
-  // An owner can be stored after its records, so its successor need not be live yet.
-  const mapOwnerId = (id: string): string => idMap.get(id) ?? successors.get(id)?.id ?? id;
 
-  return writeEach(records, record =>
-    relocateRecord(context, record, idMap.get(record.id) ?? record.id, {
-      ...mapReferences(record, id => idMap.get(id) ?? getLiveId(successors, id)),
-      childId: mapOwnerId(record.childId),
-      parentId: record.parentId && mapOwnerId(record.parentId),
-    })
+  function mapOwnerId(previousId: string): string {
+    const id = survivorIds.get(previousId) ?? previousId;
+    const plannedId = idMap.get(id);
+    // An owner can be stored after its records, so its successor need not be live yet.
+    return plannedId ? getLiveId(successors, plannedId) : (successors.get(id)?.id ?? id);
+  }
+
+  return applyRelocations(
+    context,
+    records.map(source => ({
+      source,
+      targetId: idMap.get(source.id) ?? source.id,
+      fields: {
+        ...mapReferences(source, id => idMap.get(id) ?? getLiveId(successors, id)),
+        childId: mapOwnerId(source.childId),
+        parentId: source.parentId && mapOwnerId(source.parentId),
+      },
+    }))
   );
 }
 
@@ -128,10 +148,11 @@ export async function updateReferences(
   const outdatedRecords = records.filter(record =>
     listReferencedIds(record).some(id => mapId(id) !== id)
   );
-  return writeEach(outdatedRecords, async record => {
-    await upsertStoredRecord(connection, applyDerivedEdit(record, mapReferences(record, mapId)));
-    return { recordTypes: [record.recordType], removedPhotoNames: [] };
-  });
+  await upsertStoredRecords(
+    connection,
+    outdatedRecords.map(record => applyDerivedEdit(record, mapReferences(record, mapId)))
+  );
+  return { recordTypes: outdatedRecords.map(record => record.recordType), removedPhotoNames: [] };
 }
 
 /** Updates every reference to one of `previousIds`. It reads all records that can hold one. */

@@ -24,9 +24,7 @@ import {
   type WriteContext,
   type WriteResult,
 } from './writeContext';
-
-/** Bounds the time for which one transaction blocks the queries of open screens. */
-export const RESTORATION_PAGE_SIZE = 100;
+import { splitIntoPages } from './writePages';
 
 interface DeletedRow extends OwnedRecord {
   groupId: string;
@@ -64,20 +62,6 @@ export async function planRestoration(
   return new Map(records.map(record => [record.id, getRestoredId(record)]));
 }
 
-/** The first page has every root, so that no child is shown without the allergies or the plan. */
-function splitIntoPages(rows: DeletedRow[]): DeletedRow[][] {
-  const isHighPriority = ({ id, groupId, recordType }: DeletedRow): boolean =>
-    id === groupId || getRecordRules(recordType).transferPriority !== 'normal';
-  const pages = [rows.filter(isHighPriority)];
-  for (const row of rows.filter(candidate => !isHighPriority(candidate))) {
-    if (pages.at(-1)!.length >= RESTORATION_PAGE_SIZE) {
-      pages.push([]);
-    }
-    pages.at(-1)!.push(row);
-  }
-  return pages;
-}
-
 async function restorePage(
   context: WriteContext,
   page: DeletedRow[],
@@ -102,7 +86,7 @@ async function restoreRows(
     return EMPTY_WRITE_RESULT;
   }
   const idMap = await planRestoration(initialContext.connection, rows);
-  const pages = splitIntoPages(rows);
+  const pages = splitIntoPages(rows, row => row.id === row.groupId);
 
   async function writePage(context: WriteContext, pageIndex: number): Promise<WriteResult> {
     const page = pages[pageIndex]!;

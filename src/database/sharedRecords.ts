@@ -5,7 +5,7 @@ import { getRecordRules } from '@/schemas/records';
 
 import { removeDeletedRecords, selectDeletedRecords } from './deletedRecords';
 import { selectStoredRecord } from './recordRows';
-import { relocateRecord, updateReferences, updateReferencesTo } from './relocateRecords';
+import { applyRelocations, updateReferences, updateReferencesTo } from './relocateRecords';
 import { selectSuccessors } from './successorIds';
 import {
   EMPTY_WRITE_RESULT,
@@ -27,11 +27,12 @@ async function transferRecord(context: WriteContext, record: StoredRecord): Prom
   }
 
   await removeDeletedRecords(connection, [record.id]);
-  const result = await relocateRecord(context, record, id, {
+  const fields = {
     childId: successors.get(siblingId)!.id,
     // The deleted child stays listed, so that the record is theirs again after a restoration.
     [fieldName]: [...siblingIds.filter(otherId => otherId !== siblingId), record.childId],
-  });
+  };
+  const result = await applyRelocations(context, [{ source: record, targetId: id, fields }]);
   const transferredRecord = (await selectStoredRecord(connection, id))!;
   return mergeWriteResults([result, await updateReferences(context, [transferredRecord])]);
 }

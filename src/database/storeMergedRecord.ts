@@ -10,25 +10,23 @@ import {
   selectDeletedRecords,
   upsertDeletedRecord,
 } from './deletedRecords';
-import { upsertStoredRecord, type LocalVersion } from './recordRows';
-import { EMPTY_WRITE_RESULT, type WriteResult } from './writeContext';
+import { selectLocalVersions, upsertStoredRecords, type LocalVersion } from './recordRows';
+import { EMPTY_WRITE_RESULT, writeEach, type WriteResult } from './writeContext';
 
-/** Returns true when it changed the record or its retained content. */
 async function mergeIntoTombstone(
   connection: SqlConnection,
   tombstone: StoredRecord,
   incoming: StoredRecord,
   now: Date
-): Promise<boolean> {
+): Promise<StoredRecord | null> {
   const merged = mergeRecordVersions(tombstone, incoming);
   const [retained] = await selectDeletedRecords(connection, [tombstone.id]);
   const addRetainedEdits = (record: StoredRecord): StoredRecord =>
     retained ? mergeRecordVersions(retained, record) : record;
 
   if (!merged.deleted) {
-    await upsertStoredRecord(connection, addRetainedEdits(merged));
     await removeDeletedRecords(connection, [merged.id]);
-    return true;
+    return addRetainedEdits(merged);
   }
   if (!incoming.deleted) {
     const content = addRetainedEdits(incoming);
@@ -36,57 +34,83 @@ async function mergeIntoTombstone(
       content !== retained &&
       hasUnseenEdits(incoming, tombstone) &&
       !getRecordRules(incoming.recordType).isDisposable;
-    if (hasNewEdits) {
-      await upsertDeletedRecord(connection, content, tombstone, now);
+    if (!hasNewEdits) {
+      return null;
     }
-    return hasNewEdits;
+    await upsertDeletedRecord(connection, content, tombstone, now);
+    return tombstone;
   }
 
   if (retained) {
     await confirmDeletion(connection, retained, incoming, now);
   }
-  if (merged !== tombstone) {
-    await upsertStoredRecord(connection, merged);
-  }
-  return retained !== undefined || merged !== tombstone;
+  return retained || merged !== tombstone ? merged : null;
 }
 
-async function mergeIntoLiveRecord(
-  connection: SqlConnection,
-  { record, isUnsyncedEdit }: LocalVersion,
-  incoming: StoredRecord,
-  now: Date
-): Promise<boolean> {
-  const merged = mergeRecordVersions(record, incoming, { isConcurrent: isUnsyncedEdit });
-  if (merged === record) {
-    return false;
-  }
-  if (merged.deleted && !getRecordRules(record.recordType).isDisposable) {
-    await upsertDeletedRecord(connection, record, merged, now);
-  }
-  await upsertStoredRecord(connection, merged);
-  return true;
-}
-
-/** Stores the merge of `local` and `incoming`, and retains any content that a tombstone removes. */
-export async function storeMergedRecord(
+/**
+ * Returns the merge of `local` and `incoming` for the caller to store, and retains any content that
+ * a tombstone removes. Null means that neither the record nor its retained content changes.
+ */
+export async function mergeIncomingRecord(
   connection: SqlConnection,
   local: LocalVersion | undefined,
   incoming: StoredRecord,
   now: Date
-): Promise<WriteResult> {
-  const recordTypes = [incoming.recordType];
+): Promise<StoredRecord | null> {
   if (!local) {
-    await upsertStoredRecord(connection, incoming);
-    return { recordTypes, removedPhotoNames: [] };
+    return incoming;
   }
-  if (local.record.changeTag === incoming.changeTag) {
-    return EMPTY_WRITE_RESULT;
+  const { record, isUnsyncedEdit } = local;
+  if (record.changeTag === incoming.changeTag) {
+    return null;
   }
-  const hasChanged = local.record.deleted
-    ? await mergeIntoTombstone(connection, local.record, incoming, now)
-    : await mergeIntoLiveRecord(connection, local, incoming, now);
-  return hasChanged
-    ? { recordTypes, removedPhotoNames: listPhotoNames(local.record) }
-    : EMPTY_WRITE_RESULT;
+  if (record.deleted) {
+    return mergeIntoTombstone(connection, record, incoming, now);
+  }
+  const merged = mergeRecordVersions(record, incoming, { isConcurrent: isUnsyncedEdit });
+  if (merged.deleted && !getRecordRules(record.recordType).isDisposable) {
+    await upsertDeletedRecord(connection, record, merged, now);
+  }
+  return merged === record ? null : merged;
+}
+
+interface IncomingRecord {
+  id: string;
+  /** Receives the record or tombstone that this device has under `id`. */
+  buildRecord: (localRecord: StoredRecord | undefined) => StoredRecord;
+}
+
+/** Merges `incomingRecords` into the stored ones, in order. Several can have the same id. */
+export async function storeMergedRecords(
+  connection: SqlConnection,
+  incomingRecords: IncomingRecord[],
+  now: Date
+): Promise<WriteResult> {
+  const localVersions = await selectLocalVersions(
+    connection,
+    incomingRecords.map(({ id }) => id)
+  );
+  const changedRecords = new Map<string, StoredRecord>();
+  const result = await writeEach(incomingRecords, async ({ id, buildRecord }) => {
+    const previousRecord = changedRecords.get(id);
+    if (previousRecord) {
+      await upsertStoredRecords(connection, [previousRecord]);
+    }
+    const local = (
+      previousRecord ? await selectLocalVersions(connection, [id]) : localVersions
+    ).get(id);
+    const record = await mergeIncomingRecord(connection, local, buildRecord(local?.record), now);
+    if (!record) {
+      return EMPTY_WRITE_RESULT;
+    }
+    if (record !== local?.record) {
+      changedRecords.set(id, record);
+    }
+    return {
+      recordTypes: [record.recordType],
+      removedPhotoNames: local ? listPhotoNames(local.record) : [],
+    };
+  });
+  await upsertStoredRecords(connection, [...changedRecords.values()]);
+  return result;
 }

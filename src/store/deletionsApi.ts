@@ -1,4 +1,5 @@
 import { selectDeletionPreview } from '@/database/deletionPreview';
+import { followChildMerges } from '@/database/mergedChildren';
 import {
   eraseDeletedItem,
   eraseExpiredItems,
@@ -43,10 +44,20 @@ export function eraseDeletion(id: string): AppThunk {
   };
 }
 
+/** Finishes the restorations and merges of children that were interrupted between two pages. */
+function resumePagedWrites(): AppThunk {
+  return async dispatch => {
+    await dispatch(runLocalWrite(resumeRestorations));
+    await dispatch(
+      runLocalWrite(context => followChildMerges(context, { hasChildChanged: false }))
+    );
+  };
+}
+
 export function eraseExpiredDeletions(): AppThunk {
   return async dispatch => {
     // The remaining records of an interrupted restoration must not expire.
-    await dispatch(runLocalWrite(resumeRestorations));
+    await dispatch(resumePagedWrites());
     await dispatch(
       runLocalWrite(({ connection, clock }) => eraseExpiredItems(connection, clock.getNow()))
     );

@@ -4,33 +4,11 @@ import { followChildMerges } from '@/database/mergedChildren';
 import { selectLocalVersions } from '@/database/recordRows';
 import { updateReferences } from '@/database/relocateRecords';
 import { followRestorations } from '@/database/restoreRecords';
-import { storeMergedRecord } from '@/database/storeMergedRecord';
-import {
-  mergeWriteResults,
-  writeEach,
-  type WriteContext,
-  type WriteResult,
-} from '@/database/writeContext';
+import { storeMergedRecords } from '@/database/storeMergedRecord';
+import { mergeWriteResults, type WriteContext, type WriteResult } from '@/database/writeContext';
 import { listOwnerIds } from '@/domain/records/derivedIds';
 import { listReferencedIds } from '@/domain/records/recordReferences';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
-
-async function storeRecords(
-  { connection, clock }: WriteContext,
-  records: StoredRecord[]
-): Promise<WriteResult> {
-  const ids = records.map(record => record.id);
-  const initialVersions = await selectLocalVersions(connection, ids);
-  const storedIds = new Set<string>();
-  return writeEach(records, async record => {
-    // Duplicate files hold several copies of one record.
-    const versions = storedIds.has(record.id)
-      ? await selectLocalVersions(connection, [record.id])
-      : initialVersions;
-    storedIds.add(record.id);
-    return storeMergedRecord(connection, versions.get(record.id), record, clock.getNow());
-  });
-}
 
 async function updateMergedReferences(
   context: WriteContext,
@@ -49,7 +27,11 @@ export async function mergeRecords(
   context: WriteContext,
   records: StoredRecord[]
 ): Promise<WriteResult> {
-  const result = await storeRecords(context, records);
+  const result = await storeMergedRecords(
+    context.connection,
+    records.map(record => ({ id: record.id, buildRecord: () => record })),
+    context.clock.getNow()
+  );
   if (result.recordTypes.length === 0) {
     return result;
   }

@@ -105,15 +105,19 @@ export function reviveRecord(
   return buildVersionedRecord(record, state, stamp.updatedAt);
 }
 
+/** The record id of a photo name, in a JSON string or in the key of a list entry. */
+const PHOTO_PREFIX_PATTERN = /(["[])([A-Za-z0-9-]+)(?=\.[A-Za-z0-9-]+\.jpg)/g;
+
 /** Returns `record` under `id`, with its photos renamed in every version. */
 export function changeRecordId(record: StoredRecord, id: string): StoredRecord {
   if (id === record.id) {
     return record;
   }
-  // An id has no character that is special in a pattern.
-  const photoPrefixPattern = new RegExp(`(["[])${record.id}(?=\\.[A-Za-z0-9-]+\\.jpg)`, 'g');
   const copy = JSON.parse(
-    JSON.stringify(record).replace(photoPrefixPattern, (_match, start: string) => start + id)
+    JSON.stringify(record).replace(
+      PHOTO_PREFIX_PATTERN,
+      (match, start: string, recordId: string) => (recordId === record.id ? start + id : match)
+    )
   ) as StoredRecord;
   // A deletion of the previous id does not apply to the new one.
   delete copy.versions?.units[DELETION_UNIT_KEY];

@@ -1,9 +1,6 @@
-import {
-  RESTORATION_PAGE_SIZE,
-  restoreDeletedItem,
-  resumeRestorations,
-} from '@/database/restoreRecords';
+import { restoreDeletedItem, resumeRestorations } from '@/database/restoreRecords';
 import { runWriteTransactions } from '@/database/writeContext';
+import { WRITE_PAGE_SIZE } from '@/database/writePages';
 import { buildDelete } from '@/domain/records/recordChanges';
 import type { RecordType } from '@/schemas/records';
 
@@ -13,7 +10,7 @@ import { buildActionPlan } from '../../../dev/fixtures/emergency';
 import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
 import { createSyncDevice, syncDevices, type SyncDevice } from '../../support/syncDevice';
 
-const REACTION_COUNT = 2 * RESTORATION_PAGE_SIZE;
+const REACTION_COUNT = 2 * WRITE_PAGE_SIZE;
 const OIT_PLAN = { id: 'peanut', childId: 'ada' };
 const FAMILY = [
   buildChild('Ada'),
@@ -66,7 +63,7 @@ function recordRestoredCounts({ database, repository }: SyncDevice) {
 
 function expectPagedRestoration(counts: number[]) {
   const pageSizes = counts.slice(1).map((count, index) => count - counts[index]!);
-  expect(Math.max(...pageSizes)).toBeLessThanOrEqual(RESTORATION_PAGE_SIZE);
+  expect(Math.max(...pageSizes)).toBeLessThanOrEqual(WRITE_PAGE_SIZE);
   expect(counts.at(-1)).toBe(REACTION_COUNT);
 }
 
