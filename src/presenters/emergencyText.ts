@@ -2,10 +2,10 @@ import { getFixedT, t } from 'i18next';
 
 import type { DeviceTextKey } from '@/domain/emergency/planMedicines';
 import type { PlanRecords } from '@/domain/emergency/planSections';
-import { getOwnText } from '@/domain/emergency/planSteps';
+import { getOwnText, type LiveStep } from '@/domain/emergency/planSteps';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { getFieldValues } from '@/domain/records/fieldValues';
-import type { Contact, PlanStep, PlanTemplate } from '@/schemas/actionPlan';
+import type { Contact, PlanTemplate } from '@/schemas/actionPlan';
 import { getAllergyKind, type Allergy } from '@/schemas/allergy';
 import type { PlanLanguage } from '@/schemas/languages';
 import type { Medicine } from '@/schemas/medicine';
@@ -26,7 +26,7 @@ export interface PlanSource extends PlanRecords {
 /** The key of any standard step, also of one that cannot be edited. */
 export type StepTextKey = keyof typeof plan.steps;
 
-export type DisplayedStep = PlanStep | { key: StepTextKey; text: null };
+export type DisplayedStep = LiveStep | { key: StepTextKey; text: null; otherVersions?: never };
 
 /** Returns "adrenaline" or "epinephrine", for use inside a sentence. */
 export function formatDrugName(template: PlanTemplate, language: PlanLanguage = 'en'): string {

@@ -6,7 +6,7 @@ import {
   needsAnaphylaxisSteps,
   type SectionId,
 } from '@/domain/emergency/planSections';
-import { getOwnSteps, getPlanSteps } from '@/domain/emergency/planSteps';
+import { getLiveSteps, getOwnSteps } from '@/domain/emergency/planSteps';
 
 import { formatDrugName, type DisplayedStep, type PlanSource } from './emergencyText';
 import { formatAllergenNames } from './foodTranslation';
@@ -27,7 +27,7 @@ function getSteps({ plan }: PlanSource, id: SectionId): DisplayedStep[] {
   switch (id) {
     case 'severeSteps':
     case 'mildSteps':
-      return getPlanSteps(plan, id);
+      return getLiveSteps(plan, id);
     case 'ownSteps':
       return getOwnSteps(plan);
     case 'suddenSigns':

@@ -7,7 +7,7 @@ import {
   isMedicineStep,
   type MedicineStepKey,
 } from '@/domain/emergency/planMedicines';
-import { getSevereStep } from '@/domain/emergency/planSteps';
+import { getSevereStep, hasOwnText } from '@/domain/emergency/planSteps';
 import type { StepKey } from '@/schemas/actionPlan';
 
 import {
@@ -83,20 +83,31 @@ function formatNote(step: DisplayedStep, source: PlanSource): string | null {
     : note;
 }
 
-export function formatStep(step: DisplayedStep, source: PlanSource): StepText {
+/** A disputed step has one line for each wording, because either can hold a dose. */
+function formatLiveTitles(step: DisplayedStep, source: PlanSource): string {
   const { profile, plan, medicines = [], emergencyNumber, language } = source;
-  const { key } = step;
-  const callee = (key && CALLEES[key]) ?? null;
-  return {
-    key,
-    title: formatStepTitle(step, {
+  const [title, ...otherTitles] = [step, ...(step.otherVersions ?? [])].map(version =>
+    formatStepTitle(version, {
       childName: profile.child.name,
       template: plan.template,
       deviceTextKey: getDeviceTextKey(medicines),
       emergencyNumber,
       language,
-    }),
-    isOwnText: step.text !== null,
+    })
+  );
+  const otherLines = otherTitles.map(text =>
+    t('plan.details.otherWording', { lng: language, text })
+  );
+  return [title, ...otherLines].join('\n');
+}
+
+export function formatStep(step: DisplayedStep, source: PlanSource): StepText {
+  const { key } = step;
+  const callee = (key && CALLEES[key]) ?? null;
+  return {
+    key,
+    title: formatLiveTitles(step, source),
+    isOwnText: hasOwnText(step),
     details: [
       ...(isMedicineStep(key) ? formatMedicineLines(key, source) : []),
       ...(callee === 'emergency' ? formatCallLines(step, source) : []),

@@ -1,3 +1,4 @@
+import { getRecordVariants } from '@/domain/records/fieldValues';
 import {
   STEP_KEYS,
   STEP_LIST_NAMES,
@@ -32,16 +33,43 @@ export function getPlanSteps(plan: PlanFields, listName: StepListName): PlanStep
   );
 }
 
+/** `otherVersions` holds the other live wordings, and is absent unless two phones disagree. */
+export type LiveStep = PlanStep & { otherVersions?: PlanStep[] };
+
+/** Returns the steps that any live version of the list has, with every live wording of each. */
+export function getLiveSteps(plan: PlanFields, listName: StepListName): LiveStep[] {
+  const [shownSteps = [], ...otherLists] = getRecordVariants(plan, [listName]).map(variant =>
+    getPlanSteps(variant, listName)
+  );
+  const steps: LiveStep[] = shownSteps;
+  for (const [listIndex, otherStep] of otherLists.flatMap(list => [...list.entries()])) {
+    const index = steps.findIndex(({ key, id }) => (key ?? id) === (otherStep.key ?? otherStep.id));
+    const step = steps[index];
+    if (!step) {
+      steps.splice(listIndex, 0, otherStep);
+    } else if (step.text !== otherStep.text) {
+      steps[index] = { ...step, otherVersions: [...(step.otherVersions ?? []), otherStep] };
+    }
+  }
+  return steps;
+}
+
 /** Returns the anaphylaxis step with `key`, which has the parent's text if it was reworded. */
-export function getSevereStep(plan: PlanFields, key: StepKey): PlanStep {
-  return plan.severeSteps?.find(step => step.key === key) ?? { key, text: null };
+export function getSevereStep(plan: PlanFields, key: StepKey): LiveStep {
+  return getLiveSteps(plan, 'severeSteps').find(step => step.key === key) ?? { key, text: null };
+}
+
+/** True when a parent wrote any live wording of `step`. */
+export function hasOwnText({
+  text,
+  otherVersions,
+}: Pick<LiveStep, 'text' | 'otherVersions'>): boolean {
+  return text !== null || otherVersions !== undefined;
 }
 
 /** Returns the steps that a parent reworded or added. */
-export function getOwnSteps(plan: PlanFields): PlanStep[] {
-  return STEP_LIST_NAMES.flatMap(listName => getPlanSteps(plan, listName)).filter(
-    step => step.text !== null
-  );
+export function getOwnSteps(plan: PlanFields): LiveStep[] {
+  return STEP_LIST_NAMES.flatMap(listName => getLiveSteps(plan, listName)).filter(hasOwnText);
 }
 
 /** Returns the parent's `text`, with the name that the child had then replaced by `currentName`. */

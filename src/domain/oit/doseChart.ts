@@ -3,11 +3,13 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { max } from 'date-fns/max';
 
 import { toCalendarDate } from '@/domain/dates/calendarDate';
+import { filterDistinct } from '@/domain/records/digest';
+import { getRecordVariants } from '@/domain/records/fieldValues';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 
 import { findExtraDoses } from './doseHistory';
 import { createDoseScale, type DoseScale } from './doseScale';
-import { isDoseTaken, listPrescriptions } from './prescriptions';
+import { getPrescriptionVariants, isDoseTaken, listPrescriptions } from './prescriptions';
 
 const MIN_DAY_COUNT = 7;
 
@@ -23,7 +25,7 @@ export interface DoseSegment {
 
 export interface DoseMarker {
   /** `isolated` is a dose with no neighbour to draw a line to. */
-  kind: 'reaction' | 'skipped' | 'extra' | 'prescription' | 'isolated';
+  kind: 'reaction' | 'skipped' | 'extra' | 'prescription' | 'disputed' | 'isolated';
   /** A fraction of the time axis. */
   position: number;
   doseMg: number;
@@ -82,6 +84,11 @@ function createIsolatedMarker({ start, end, doses }: DoseBucket): DoseMarker {
   return { kind: 'isolated', position: (start + end) / 2, doseMg: getMaxDoseMg(doses) };
 }
 
+function listDisputedVariants(dose: OitDose): OitDose[] {
+  const variants = getRecordVariants(dose, ['doseMg']);
+  return variants.length > 1 ? variants : [];
+}
+
 /** Markers merge only when they would be drawn at the same point. */
 function createMarkers({ start, end, doses }: DoseBucket, extraDoses: Set<OitDose>): DoseMarker[] {
   const toMarkers = (kind: DoseMarker['kind'], markedDoses: OitDose[]): DoseMarker[] =>
@@ -98,8 +105,31 @@ function createMarkers({ start, end, doses }: DoseBucket, extraDoses: Set<OitDos
       'extra',
       doses.filter(dose => extraDoses.has(dose))
     ),
+    ...toMarkers('disputed', doses.flatMap(listDisputedVariants)),
     ...toMarkers('reaction', reactionDoses),
   ];
+}
+
+/** A change that only some live versions of the prescription have is disputed. */
+function createPrescriptionMarkers(
+  plan: OitPlan,
+  getPosition: (instant: string) => number
+): DoseMarker[] {
+  const pointLists = getPrescriptionVariants(plan).map(variant =>
+    listPrescriptions(variant).flatMap(({ startedAt, doseMg }) =>
+      startedAt === null ? [] : { position: getPosition(startedAt), doseMg }
+    )
+  );
+  return filterDistinct(pointLists.flat(), point => point)
+    .filter(({ position }) => position > 0 && position < 1)
+    .map(point => {
+      const isDisputed = pointLists.some(points =>
+        points.every(
+          ({ position, doseMg }) => position !== point.position || doseMg !== point.doseMg
+        )
+      );
+      return { kind: isDisputed ? 'disputed' : 'prescription', ...point };
+    });
 }
 
 /**
@@ -143,21 +173,17 @@ export function createDoseChart(
   const buckets = [...bucketsByDayIndex.values()];
   const takenBuckets = buckets.filter(bucket => bucket.doses.some(isDoseTaken));
   const isolatedBuckets = takenBuckets.filter(isIsolatedBucket);
-  const prescriptionMarkers = listPrescriptions(plan).flatMap(
-    ({ startedAt, doseMg }): DoseMarker[] => {
-      const dayIndex = startedAt === null ? -1 : getDayNumber(new Date(startedAt)) - startDayNumber;
-      const position = (dayIndex + 0.5) / dayCount;
-      return position > 0 && position < 1 ? [{ kind: 'prescription', position, doseMg }] : [];
-    }
-  );
+  const getPosition = (instant: string): number =>
+    (getDayNumber(new Date(instant)) - startDayNumber + 0.5) / dayCount;
+  const markers = [
+    ...isolatedBuckets.map(createIsolatedMarker),
+    ...createPrescriptionMarkers(plan, getPosition),
+    ...buckets.flatMap(bucket => createMarkers(bucket, extraDoses)),
+  ];
   return {
     segments: createSegments(takenBuckets.filter(bucket => !isolatedBuckets.includes(bucket))),
-    markers: [
-      ...isolatedBuckets.map(createIsolatedMarker),
-      ...prescriptionMarkers,
-      ...buckets.flatMap(bucket => createMarkers(bucket, extraDoses)),
-    ],
-    scale: createDoseScale([...doses, ...prescriptionMarkers].map(({ doseMg }) => doseMg)),
+    markers,
+    scale: createDoseScale([...doses, ...markers].map(({ doseMg }) => doseMg)),
     axisDates: [0, Math.floor(dayCount / 2), dayCount - 1].map(dayIndex =>
       toCalendarDate(addDays(startDate, dayIndex))
     ),

@@ -113,6 +113,7 @@ export const plan = {
     noDose: 'Dose not recorded',
     doseSeparator: ' or ',
     disputedDose: '{{doses}} (two phones differ: follow the label)',
+    otherWording: 'Another phone says: {{text}}',
     disputedText: 'Two phones differ. Check with a parent:',
     expired: 'Expired',
     expiredDevice: 'Expired: use it if no in-date one is at hand',

@@ -116,6 +116,7 @@ export const plan = {
     noDose: 'No consta la dosis',
     doseSeparator: ' o ',
     disputedDose: '{{doses}} (los datos no coinciden: siga la etiqueta)',
+    otherWording: 'Otra versión: {{text}}',
     disputedText: 'Hay dos versiones. Consulte a los padres:',
     expired: 'Caducado',
     expiredDevice: 'Caducado: úselo si no tiene a mano uno sin caducar',

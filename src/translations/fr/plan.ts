@@ -120,6 +120,7 @@ export const plan = {
     noDose: 'Dose non renseignée',
     doseSeparator: ' ou ',
     disputedDose: '{{doses}} (les données diffèrent\u00a0: suivez l’étiquette)',
+    otherWording: 'Autre version\u00a0: {{text}}',
     disputedText: 'Il existe deux versions. Vérifiez auprès d’un parent\u00a0:',
     expired: 'Périmé',
     expiredDevice: 'Périmé\u00a0: utilisez-le si vous n’en avez pas d’autre sous la main',

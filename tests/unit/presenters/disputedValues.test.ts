@@ -1,6 +1,7 @@
 import '@/translations/i18n';
 
 import { toDoseSource } from '@/domain/medicines/doses';
+import { createDoseChart } from '@/domain/oit/doseChart';
 import type { InsertChange } from '@/domain/records/recordChanges';
 import { formatConflictOptions } from '@/presenters/conflictText';
 import { getDateFormatter } from '@/presenters/dateFormatter';
@@ -14,6 +15,7 @@ import { createFakeDevice } from '../../../dev/fakes/fakeDevice';
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildDoseLog, buildMedicine } from '../../../dev/fixtures/medicines';
 import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
+import { createRecord } from '../../support/recordFactory';
 import { createSyncedDevices, syncDevices } from '../../support/syncDevice';
 
 const OIT_PLAN = { id: 'oit', childId: 'ada' };
@@ -77,6 +79,35 @@ test('a disputed OIT dose shows both values', async () => {
   const dose = await createDispute<'oitDose'>(OIT_DOSE, 'doseMg', 40, 80);
 
   expect(formatOitDoseAmount(dose)).toBe('80 mg or 40 mg');
+});
+
+describe('the OIT chart', () => {
+  function listDisputedDosesMg(plan: RecordOf<'oitPlan'>, dose: RecordOf<'oitDose'>) {
+    const { markers } = createDoseChart(plan, [dose])!;
+    return markers.filter(({ kind }) => kind === 'disputed').map(marker => marker.doseMg);
+  }
+
+  test('marks both values of a disputed dose', async () => {
+    const dose = await createDispute<'oitDose'>(OIT_DOSE, 'doseMg', 400, 80);
+
+    expect(listDisputedDosesMg(createRecord<'oitPlan'>(buildOitPlan(OIT_PLAN)), dose)).toEqual([
+      80, 400,
+    ]);
+  });
+
+  test('marks both values of a disputed prescription', async () => {
+    const previousPrescriptions = [
+      { doseMg: 20, dailyDoseCount: 1, replacedAt: '2026-04-29T12:00:00.000Z' },
+    ];
+    const plan = await createDispute<'oitPlan'>(
+      buildOitPlan(OIT_PLAN, { previousPrescriptions }),
+      'doseMg',
+      40,
+      80
+    );
+
+    expect(listDisputedDosesMg(plan, createRecord<'oitDose'>(OIT_DOSE))).toEqual([80, 40]);
+  });
 });
 
 test('each option of a conflict shows only its own value', async () => {

@@ -1,6 +1,6 @@
 import { readMedicinePage } from '@/database/medicineStock';
 import { buildPlanDocument } from '@/documents/planDocument';
-import { getOwnSteps } from '@/domain/emergency/planSteps';
+import { getDefaultSteps, getOwnSteps } from '@/domain/emergency/planSteps';
 import { buildDeviceAssignment } from '@/domain/medicines/stockChanges';
 import type { PlanStep } from '@/schemas/actionPlan';
 
@@ -42,6 +42,42 @@ describe.each([
     const plan = await mergeSteps(rewordSteps({ cpr: 'A' }), rewordSteps({ cpr: 'B' }));
 
     expect(plan.conflicts).toHaveLength(1);
+  });
+});
+
+describe('a disputed step', () => {
+  async function renderMergedPlan(phoneFields: object, tabletFields: object) {
+    const { phone, tablet } = await createSyncedDevices([
+      buildChild('Ada'),
+      buildActionPlan('ada'),
+    ]);
+    await phone.updateRecord('plan-ada', phoneFields);
+    await tablet.updateRecord('plan-ada', tabletFields);
+    await syncDevices(phone, tablet);
+    const [plan] = await phone.repository.listRecords({ recordType: 'actionPlan' });
+    return buildPlanDocument({ ...createDocumentSource([buildChild('Ada')]), plan: plan! }).html;
+  }
+
+  test('is shown in both wordings', async () => {
+    const html = await renderMergedPlan(
+      { severeSteps: rewordSteps({ adrenaline: 'Give 0.3 mg' }) },
+      { severeSteps: rewordSteps({ adrenaline: 'Give 0.15 mg' }) }
+    );
+
+    expect(html).toContain('Give 0.15 mg\nAnother phone says: Give 0.3 mg');
+  });
+
+  test('is shown when the later write removed it', async () => {
+    const otherSteps = getDefaultSteps('international', 'mildSteps').filter(
+      ({ key }) => key !== 'antihistamine'
+    );
+
+    const html = await renderMergedPlan(
+      { mildSteps: [...otherSteps, { key: 'antihistamine', text: 'Give 5 ml' }] },
+      { mildSteps: otherSteps }
+    );
+
+    expect(html).toContain('Give 5 ml');
   });
 });
 

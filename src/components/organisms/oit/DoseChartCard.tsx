@@ -53,7 +53,9 @@ function DoseChartContent({ plan, latestDoses, minEndDate }: DoseChartContentPro
           {markerKinds.map(kind => (
             <Row key={kind} gap='xs'>
               <DoseMarkerIcon kind={kind} />
-              <Caption variant='bodySmall'>{t(`oit.chart.markers.${kind}`)}</Caption>
+              <Caption variant='bodySmall'>
+                {t(kind === 'disputed' ? 'conflicts.chip' : `oit.chart.markers.${kind}`)}
+              </Caption>
             </Row>
           ))}
         </WrapRow>

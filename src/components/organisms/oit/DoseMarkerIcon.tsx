@@ -19,6 +19,7 @@ export function DoseMarkerIcon({ kind }: Pick<DoseMarker, 'kind'>): ReactNode {
     reaction: <AppIcon name='triangle' size={MARKER_SIZE} color={colors.warning} />,
     extra: <AppIcon name='plus-box' size={MARKER_SIZE} color={colors.error} />,
     prescription: <AppIcon name='rhombus-medium' size={MARKER_SIZE} color={tones.info.text} />,
+    disputed: <AppIcon name='help-circle' size={MARKER_SIZE} color={tones.warning.text} />,
     isolated: <View style={[styles.ring, dotColors]} />,
     skipped: <View style={[styles.ring, ringColors]} />,
   };
