@@ -38,7 +38,9 @@ export function formatRecordHeading(
   const title = text?.title || text?.typeName || t('conflicts.otherDetails');
   return {
     title,
-    subtitle: joinDetails(...[context.childName, text?.typeName].filter(part => part !== title)),
+    subtitle: joinDetails(
+      ...[context.childName, text?.typeName, text?.detail].filter(part => part !== title)
+    ),
     sentenceName: text ? formatSentenceName(record, text, context.childName) : title,
   };
 }

@@ -13,7 +13,7 @@ import { formatRecordHeading, type RecordHeading } from './conflictText';
 import { formatList } from './formatters';
 import type { RecordTextContext } from './recordText';
 
-/** In display order. The other types are counted together. */
+/** In display order. The types of a later release are counted together. */
 const NAMED_TYPES = [
   'allergy',
   'actionPlan',
@@ -21,9 +21,14 @@ const NAMED_TYPES = [
   'medicine',
   'doseLog',
   'reaction',
+  'appointment',
   'testResult',
+  'clinicQuestion',
   'recipe',
+  'familySubstitute',
   'scan',
+  'product',
+  'productLabel',
   'foodTrial',
   'trialEntry',
   'ladderStep',

@@ -27,6 +27,8 @@ import { formatPause, formatTrialTitle } from './trialsText';
 export interface RecordText {
   title: string;
   typeName: string;
+  /** Tells apart the records that have the same title. */
+  detail?: string;
   /** Values by the translation key of their label. An empty value is null or ''. */
   fields: Partial<Record<ParseKeys, string | null>>;
 }
@@ -112,6 +114,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
   medicine: (medicine, { dates }) => ({
     typeName: t('records.types.medicine'),
     title: medicine.name,
+    detail: medicine.location,
     fields: {
       'medicines.fields.name': medicine.name,
       'medicines.fields.kind': t(`medicines.kinds.${medicine.kind}`),
@@ -128,6 +131,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
   doseLog: (dose, { dates }) => ({
     typeName: t('records.types.doseLog'),
     title: dose.drug,
+    detail: formatInstant(dose.givenAt, dates),
     fields: {
       'medicines.doseLog.drug': dose.drug,
       'medicines.doseLog.amount': dose.amount,
@@ -139,6 +143,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
   reaction: (reaction, { dates }) => ({
     typeName: t('records.types.reaction'),
     title: formatReactionTitle(reaction),
+    detail: dates.formatDate(reaction.occurredAt),
     fields: {
       'records.fields.time': formatInstant(reaction.occurredAt, dates),
       'records.fields.food': reaction.food,
@@ -174,7 +179,6 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     typeName: t('recipes.substitute.typeName'),
     title: substitute.name,
     fields: {
-      'records.fields.food': substitute.foodName,
       'recipes.substitute.name': substitute.name,
       'recipes.substitute.food': substitute.foodName,
       'recipes.substitute.ingredients': substitute.ingredientsText,
@@ -182,9 +186,10 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     },
   }),
   swapPreference: null,
-  scan: scan => ({
+  scan: (scan, { dates }) => ({
     typeName: t('records.types.scan'),
     title: formatProductName(scan),
+    detail: dates.formatDate(scan.scannedAt),
     fields: {},
   }),
   scanAlert: null,
@@ -219,6 +224,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
   testResult: (result, { dates }) => ({
     typeName: t('clinic.tests.typeName'),
     title: result.food,
+    detail: dates.formatDate(result.date),
     fields: {
       'clinic.tests.food': result.food,
       'clinic.tests.kind': formatTestName(result),
@@ -250,6 +256,7 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
   trialEntry: (entry, { dates }) => ({
     typeName: t('records.types.trialEntry'),
     title: dates.formatDate(entry.date),
+    detail: t(`trials.outcomes.${entry.outcome}`),
     fields: {
       'trials.entries.date': dates.formatDate(entry.date),
       'trials.entries.amount': entry.amount,
@@ -263,9 +270,12 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
     fields: {
       'trials.steps.description': step.description,
       'trials.steps.targetDate': step.targetDate && dates.formatDate(step.targetDate),
-      'trials.steps.doneDate': step.doneAt && dates.formatDate(step.doneAt),
+      'trials.steps.doneDate': step.doneAt && formatInstant(step.doneAt, dates),
       'trials.recipe.title': step.recipeId && t('trials.recipe.linked'),
       'trials.pauses.title': step.pauses.map(pause => formatPause(pause, dates)).join('\n'),
+      'records.fields.resumedAt': step.pauses
+        .flatMap(({ resumedAt }) => (resumedAt ? formatInstant(resumedAt, dates) : []))
+        .join('\n'),
     },
   }),
   oitPlan: (plan, { dates }) => ({

@@ -7,6 +7,7 @@ import { appointmentSchema, clinicQuestionSchema, testResultSchema } from './cli
 import { foodTrialSchema, trialEntrySchema, ladderStepSchema } from './foodTrial';
 import { medicineSchema, doseLogSchema } from './medicine';
 import { oitPlanSchema, oitDoseSchema, PRESCRIPTION_FIELDS } from './oit';
+import { pauseListCodec } from './pauseListCodec';
 import { productAlertSchema, productLabelSchema, productSchema } from './product';
 import { reactionSchema } from './reaction';
 import {
@@ -90,7 +91,10 @@ export const RECORD_DEFINITIONS = {
       { field: 'drug', scope: 'childId' },
     ],
     referenceFields: ['medicineId', 'reactionId'],
-    mergeUnits: { fieldGroups: [['medicineId', 'drug', 'isAdrenaline', 'deviceIndex']] },
+    mergeUnits: {
+      fieldGroups: [['medicineId', 'drug', 'isAdrenaline', 'deviceIndex']],
+      automaticFields: ['reactionId'],
+    },
     transferPriority: 'normal',
     deletionRule: 'revivable',
     affectsReminders: true,
@@ -99,7 +103,10 @@ export const RECORD_DEFINITIONS = {
     version: 1,
     sortField: 'occurredAt',
     referenceFields: ['source.recordId', 'source.parentId'],
-    mergeUnits: { entryFields: ['photoNames', 'ruledOutAllergenIds'], automaticFields: ['source'] },
+    mergeUnits: {
+      entryFields: ['photoNames', 'symptoms', 'ruledOutAllergenIds'],
+      automaticFields: ['source'],
+    },
     transferPriority: 'normal',
     deletionRule: 'final',
   }),
@@ -208,7 +215,7 @@ export const RECORD_DEFINITIONS = {
   ladderStep: defineRecord(ladderStepSchema, {
     version: 1,
     sortField: 'order',
-    mergeUnits: { automaticFields: ['order'] },
+    mergeUnits: { entryCodecs: { pauses: pauseListCodec }, automaticFields: ['order'] },
     referenceFields: ['recipeId'],
     transferPriority: 'normal',
     deletionRule: 'revivable',
@@ -224,7 +231,7 @@ export const RECORD_DEFINITIONS = {
   oitDose: defineRecord(oitDoseSchema, {
     version: 1,
     sortField: 'takenAt',
-    mergeUnits: { fieldGroups: [['status', 'doseMg']] },
+    mergeUnits: { fieldGroups: [['status', 'doseMg']], entryFields: ['cofactors'] },
     transferPriority: 'normal',
     deletionRule: 'revivable',
   }),

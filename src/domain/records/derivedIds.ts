@@ -16,6 +16,11 @@ export function getNextDerivedId(id: string): string {
   return getGenerationId(id, getGeneration(id) + 1);
 }
 
+/** Returns the id that the record with `id` had before any restoration. */
+export function getOriginalId(id: string): string {
+  return getGenerationId(id, 0);
+}
+
 /** Returns the ids that the record with `id` had before each of its restorations. */
 export function listPreviousIds(id: string): string[] {
   return Array.from({ length: getGeneration(id) }, (_value, index) => getGenerationId(id, index));

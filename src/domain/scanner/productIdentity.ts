@@ -1,3 +1,4 @@
+import { getOriginalId } from '@/domain/records/derivedIds';
 import type { ProductLabel } from '@/schemas/product';
 import type { LabelFields, Scan } from '@/schemas/scan';
 
@@ -7,7 +8,7 @@ export type LabelRecord = Scan | ProductLabel;
 
 /** Returns a value that is equal for all scans of one product. */
 export function getProductKey(scan: Pick<Scan, 'productKey' | 'barcode' | 'id'>): string {
-  return scan.productKey ?? scan.barcode ?? scan.id;
+  return scan.productKey ?? scan.barcode ?? getOriginalId(scan.id);
 }
 
 /** Returns true when the labels of `scan` can belong to another product with the same barcode. */

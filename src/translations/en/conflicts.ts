@@ -43,7 +43,8 @@ export const duplicates = {
     'Joining keeps every allergy, record and photo from both, on every device. It can’t be undone.',
   merge: 'Same child: join them',
   keepSeparate: 'Different children',
-  merged: '{{name}}’s records are now in one profile.',
+  merged:
+    '{{name}}’s records are now in one profile. Check for medicines or plans that are in it twice.',
   emptyTitle: 'Each child has one profile',
   emptyDescription: 'If a child is added on two devices, you can join the profiles here.',
   existingName: {

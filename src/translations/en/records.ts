@@ -25,6 +25,7 @@ export const records = {
     weightDate: 'Entered on',
     givenBy: 'Given by',
     usedAt: 'Used',
+    resumedAt: 'Resumed',
     title: 'Title',
     recipeText: 'Recipe',
     swaps: 'Chosen swaps',

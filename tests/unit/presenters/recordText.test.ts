@@ -5,11 +5,14 @@ import { t, type ParseKeys } from 'i18next';
 import { isContentField } from '@/domain/records/mergeUnits';
 import { formatRecordHeading } from '@/presenters/conflictText';
 import { getDateFormatter } from '@/presenters/dateFormatter';
+import { formatCounts } from '@/presenters/deletionText';
 import { formatRecord } from '@/presenters/recordText';
 import { getRecordRules, RECORD_TYPES, type FamilyRecord } from '@/schemas/records';
 
 import { createFakeDevice } from '../../../dev/fakes/fakeDevice';
+import { buildDoseLog } from '../../../dev/fixtures/medicines';
 import { createSampleFamily } from '../../../dev/fixtures/sampleFamily';
+import { createRecord } from '../../support/recordFactory';
 import { createTestRepository } from '../../support/testRepository';
 
 const CONTEXT = { childName: 'Ada', dates: getDateFormatter(createFakeDevice().info) };
@@ -74,4 +77,19 @@ describe.each(EDITABLE_TYPES)('%s', recordType => {
       /\b[a-z]{2,}[A-Z]|[a-z]\.[a-z]|[{}]|\d{4}-\d\d|undefined|null/
     );
   });
+});
+
+test.each(RECORD_TYPES.filter(type => type !== 'child' && !getRecordRules(type).isDisposable))(
+  'a deletion counts each %s under its own name',
+  recordType => {
+    expect(formatCounts({ [recordType]: 2 })).toEqual([expect.stringMatching(/^2 (?!other)/)]);
+  }
+);
+
+test('the headings of two doses of one medicine differ', () => {
+  const [firstHeading, secondHeading] = [8, 20].map(hour =>
+    formatRecordHeading(createRecord(buildDoseLog('ada', new Date(2027, 0, 9, hour))), CONTEXT)
+  );
+
+  expect(firstHeading!.subtitle).not.toBe(secondHeading!.subtitle);
 });

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
 import { selectSuccessors } from '@/database/successorIds';
+import { getOriginalId } from '@/domain/records/derivedIds';
 import { getFieldValues } from '@/domain/records/fieldValues';
 
-import { getOriginalId, listVisibleRecords } from './simulatedUser';
+import { listVisibleRecords } from './simulatedUser';
 import { createSimulation, FAULTS, type Operation } from './syncSimulation';
 import { createSyncDevice, listFileNames, type SyncDevice } from '../../support/syncDevice';
 

@@ -12,6 +12,7 @@ import { buildActionPlan } from '../../../dev/fixtures/emergency';
 import { buildDoseLog } from '../../../dev/fixtures/medicines';
 import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
 import { buildRecipe } from '../../../dev/fixtures/recipes';
+import { buildFoodTrial, buildLadderStep } from '../../../dev/fixtures/trials';
 import {
   createSyncDevice,
   createSyncedDevices,
@@ -326,6 +327,25 @@ describe('a recipe for Ada and Theo', () => {
     ]);
     expect(await tablet.services.photoStorage.listPhotoNames()).toEqual(['pancakes-r1.plate.jpg']);
   });
+
+  test.each(['phone', 'tablet'] as const)(
+    'stays linked to a ladder step of Theo that was added on the %s',
+    async deviceName => {
+      const devices = await createSiblings();
+      const ladder = { id: 'ladder', childId: 'theo' };
+      await devices[deviceName].writeRecords(
+        buildFoodTrial(ladder, 'Egg', { kind: 'ladder' }),
+        buildLadderStep(ladder, 0, 'Pancake', { recipeId: 'pancakes' })
+      );
+
+      await devices.phone.writeRecords(buildDelete('ada'));
+      await syncDevices(devices.phone, devices.tablet);
+
+      expect(await listRecords(devices.phone, 'ladderStep')).toMatchObject([
+        { recipeId: 'pancakes-r1' },
+      ]);
+    }
+  );
 
   test.each(['ada', 'theo'])('is for both again when %s is restored', async id => {
     const { phone, tablet } = await createSiblings();

@@ -1,5 +1,5 @@
 import { mergeChildren } from '@/database/mergedChildren';
-import { listPreviousIds } from '@/domain/records/derivedIds';
+import { getOriginalId } from '@/domain/records/derivedIds';
 import { getFieldValues } from '@/domain/records/fieldValues';
 import { buildDelete, type InsertChange } from '@/domain/records/recordChanges';
 import type { BaseRecord, StoredRecord } from '@/schemas/recordEnvelope';
@@ -27,11 +27,6 @@ export type UserAction =
 
 export function selectItem<TItem>(items: TItem[], selector: number) {
   return items[selector % items.length];
-}
-
-/** Returns the id that a record had before any restoration. */
-export function getOriginalId(id: string) {
-  return listPreviousIds(id)[0] ?? id;
 }
 
 export async function listVisibleRecords({ repository }: SyncDevice) {
