@@ -1,4 +1,6 @@
-import { mergeChildren } from '@/database/mergedChildren';
+import { followChildMerges, mergeChildren } from '@/database/mergedChildren';
+import { runWriteTransactions } from '@/database/writeContext';
+import { WRITE_PAGE_SIZE } from '@/database/writePages';
 import { buildDistinctUpdate } from '@/domain/children/duplicateChildren';
 import { getFieldValues } from '@/domain/records/fieldValues';
 import { buildDelete, type RecordChange } from '@/domain/records/recordChanges';
@@ -179,6 +181,94 @@ describe('two children', () => {
       { allergies: [{ allergenKey: 'milk' }, { allergenKey: 'peanut' }] },
     ]);
     expect(await tablet.listDeletedItems()).toEqual([]);
+  });
+
+  test('are restored with an allergy that arrived for the merged child after the deletion', async () => {
+    const { phone, tablet } = await addTwoAdas();
+    await mergeAdas(phone);
+    await phone.writeRecords(buildDelete('ada'));
+    await tablet.writeRecords(buildAllergy('ada2', 'egg'));
+    await syncDevices(phone, tablet);
+
+    await tablet.restoreItem('ada');
+
+    expect((await tablet.listProfiles())[0]!.allergies).toHaveLength(3);
+  });
+
+  test('keep a restorable allergy when another device deletes the duplicate instead', async () => {
+    const { phone, tablet } = await addTwoAdas();
+    await mergeAdas(phone);
+    await tablet.writeRecords(buildDelete('ada2'));
+    await syncDevices(phone, tablet);
+
+    for (const { id } of await phone.listDeletedItems({ hasNotice: true })) {
+      await phone.restoreItem(id);
+    }
+    await syncDevices(phone, tablet);
+
+    expect(await tablet.listProfiles()).toMatchObject([
+      {
+        allergies: [{ allergenKey: 'milk' }, { allergenKey: 'peanut' }],
+        isAllergyListIncomplete: false,
+      },
+    ]);
+  });
+});
+
+describe('a merge of more records than one page', () => {
+  const REACTION_COUNT = 2 * WRITE_PAGE_SIZE;
+
+  function createLargeDuplicate() {
+    return createSyncDevice(undefined, [
+      buildChild('Ada'),
+      buildSecondAda(),
+      buildAllergy('ada2', 'peanut'),
+      ...Array.from({ length: REACTION_COUNT }, () => buildReaction('ada2')),
+    ]);
+  }
+
+  function mergeInPages(device: SyncDevice, onFirstCommit: () => Promise<void>) {
+    return runWriteTransactions(
+      device.context,
+      context => mergeChildren(context, ['ada2', 'ada']),
+      jest.fn().mockImplementationOnce(onFirstCommit)
+    );
+  }
+
+  async function interruptMerge() {
+    const phone = await createLargeDuplicate();
+    await expect(
+      mergeInPages(phone, () => Promise.reject(new Error('Simulated interruption')))
+    ).rejects.toThrow('interruption');
+    return phone;
+  }
+
+  function countReactions({ repository }: SyncDevice, childId: string) {
+    return repository.countRecords({ recordType: 'reaction', childId });
+  }
+
+  test('moves the allergies, and not every record, in its first transaction', async () => {
+    const phone = await interruptMerge();
+
+    expect(await phone.listProfiles()).toMatchObject([{ allergies: [{ allergenKey: 'peanut' }] }]);
+    expect(await countReactions(phone, 'ada')).toBeLessThan(WRITE_PAGE_SIZE);
+  });
+
+  test('is resumed after an interruption', async () => {
+    const phone = await interruptMerge();
+
+    await phone.runWrite(context => followChildMerges(context, { hasChildChanged: false }));
+
+    expect(await countReactions(phone, 'ada')).toBe(REACTION_COUNT);
+  });
+
+  test('can be restored whole when the survivor is deleted between two pages', async () => {
+    const phone = await createLargeDuplicate();
+    await mergeInPages(phone, () => phone.writeRecords(buildDelete('ada')));
+
+    await phone.restoreItem('ada');
+
+    expect(await countReactions(phone, 'ada-r1')).toBe(REACTION_COUNT);
   });
 });
 
