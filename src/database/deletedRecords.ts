@@ -86,7 +86,8 @@ export function confirmDeletion(
 
 /**
  * Adds each record that its owner's deletion removed to the owner's group. The tombstones of one
- * cascade share a tag, and that of a repeated cascade is later than the owner's.
+ * cascade share a tag, and that of a repeated cascade is later than the owner's. A record whose id
+ * is derived from its owner's is never deleted separately.
  */
 export async function groupDeletedRecords(connection: SqlConnection): Promise<void> {
   for (const ownerColumn of ['child_id', 'parent_id']) {
@@ -97,7 +98,8 @@ export async function groupDeletedRecords(connection: SqlConnection): Promise<vo
          FROM deleted_records AS item INDEXED BY deleted_group_roots
          CROSS JOIN records AS owner ON owner.id = item.${ownerColumn}
          WHERE item.group_id = item.id AND owner.id != item.id AND owner.deleted = 1
-           AND (owner.change_tag = item.deletion_tag OR owner.updated_at < item.deleted_at))
+           AND (owner.change_tag = item.deletion_tag OR owner.updated_at < item.deleted_at
+             OR item.id GLOB '*-' || owner.id))
        UPDATE deleted_records
        SET group_id = (SELECT owner_group_id FROM cascaded WHERE cascaded.id = group_id)
        WHERE group_id IN (SELECT id FROM cascaded)`,

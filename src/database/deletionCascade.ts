@@ -9,9 +9,10 @@ import {
   type WriteResult,
 } from './writeContext';
 
-/** `?1` is the id of the deleted record. */
-const TREE_CONDITION = `(deleted = 0 AND id = ?1)
-  OR (deleted = 0 AND child_id = ?1) OR (deleted = 0 AND parent_id = ?1)`;
+/** `?1` is the id of the deleted record. A duplicate that was merged into a child still owns a plan. */
+const TREE_CONDITION = `(deleted = 0 AND id = ?1) OR (deleted = 0 AND parent_id = ?1)
+  OR (deleted = 0 AND child_id IN (SELECT ?1 UNION ALL
+    SELECT id FROM records WHERE deleted = 0 AND child_id = ?1 AND record_type = 'child'))`;
 
 /** Every tag that a row knows, from which other devices tell what its deletion had seen. */
 const SELECT_KNOWN_TAGS = `SELECT json_group_array(tag) FROM (

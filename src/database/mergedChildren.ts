@@ -2,8 +2,6 @@ import { findIdSourceOwner, type OwnedRecord } from '@/domain/records/derivedIds
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
 
-import { removeDeletedRecords } from './deletedRecords';
-import { deleteRecordTree, repeatCascades } from './deletionCascade';
 import {
   selectLocalVersions,
   selectStoredRecord,
@@ -12,7 +10,7 @@ import {
 } from './recordRows';
 import { applyChanges } from './recordWrites';
 import { applyRelocations, relocateRecords, updateReferencesTo } from './relocateRecords';
-import { planRestoration, restoreDeletedItem } from './restoreRecords';
+import { planRestoration } from './restoreRecords';
 import { selectSuccessors } from './successorIds';
 import {
   EMPTY_WRITE_RESULT,
@@ -30,6 +28,9 @@ import { splitIntoPages } from './writePages';
  */
 const MERGED_PARENT_ID = 'merged';
 
+/** The types of which a child has one record. */
+const PROFILE_TYPES = ['child', 'actionPlan'];
+
 export async function selectMergedChildIds(
   connection: SqlConnection,
   survivorId: string
@@ -42,73 +43,62 @@ export async function selectMergedChildIds(
   return rows.map(row => row.id);
 }
 
-/** A record whose id is derived from the child's is merged with the survivor's, and then deleted. */
 async function movePage(
   context: WriteContext,
   childId: string,
   page: OwnedRecord[]
 ): Promise<WriteResult> {
   const { connection } = context;
-  // The survivor, and with it the child, can have been deleted since the previous transaction.
-  const cascadeResult = await repeatCascades(context, [childId]);
   const versions = await selectLocalVersions(
     connection,
     page.map(record => record.id)
   );
+  // A record can have been moved or deleted since the previous transaction.
   const records = [...versions.values()]
     .map(({ record }) => record)
     .filter(record => !record.deleted && record.childId === childId);
-  const replacedIds = records
-    .filter(record => findIdSourceOwner(record) === childId)
-    .map(record => record.id);
-  const result = mergeWriteResults([
-    cascadeResult,
-    await relocateRecords(context, records, await planRestoration(connection, records)),
-    await writeEach(replacedIds, id => deleteRecordTree(context, id)),
-  ]);
-  await removeDeletedRecords(connection, replacedIds);
-  return result;
+  return relocateRecords(context, records, await planRestoration(connection, records));
 }
 
-async function moveOwnedRecords(context: WriteContext, childId: string): Promise<WriteResult> {
-  const { connection } = context;
-  const records = await connection.selectRows<OwnedRecord>(
+/**
+ * The plan, whose id is derived from the child's, is merged into the survivor's and stays with the
+ * child. A tombstone would be final, and keep out the edits that arrive later.
+ */
+async function moveOwnedRecords(
+  context: WriteContext,
+  childId: string,
+  hasProfileChanged: boolean
+): Promise<WriteResult> {
+  const records = await context.connection.selectRows<OwnedRecord>(
     // The newest are first, so that a running adrenaline timer keeps its dose.
     `SELECT id, record_type AS recordType, child_id AS childId, parent_id AS parentId FROM records
      WHERE deleted = 0 AND child_id = ?1 AND id != ?1 ORDER BY updated_at DESC`,
     [childId]
   );
-  const pages = splitIntoPages(records, record => findIdSourceOwner(record) === childId);
-  const moveResult = await writeInSteps(
+  const hasDerivedId = (record: OwnedRecord): boolean => findIdSourceOwner(record) === childId;
+  const movedRecords = records.filter(record => hasProfileChanged || !hasDerivedId(record));
+  if (movedRecords.length === 0) {
+    return EMPTY_WRITE_RESULT;
+  }
+  return writeInSteps(
     context,
-    pages
-      .filter(page => page.length > 0)
-      .map(page => pageContext => movePage(pageContext, childId, page))
+    splitIntoPages(movedRecords, hasDerivedId).map(
+      page => pageContext => movePage(pageContext, childId, page)
+    )
   );
-
-  // The tombstone of a record with a derived id can arrive before the merged child.
-  const retainedRows = await connection.selectRows<{ id: string }>(
-    `SELECT id FROM deleted_records INDEXED BY deleted_group_roots
-     WHERE group_id = id AND child_id = ?1 AND id GLOB '*-' || ?1`,
-    [childId]
-  );
-  return mergeWriteResults([
-    moveResult,
-    await writeEach(retainedRows, row => restoreDeletedItem(context, row.id)),
-  ]);
 }
 
 async function followMerge(
   context: WriteContext,
   child: StoredRecord,
-  hasChildChanged: boolean
+  hasProfileChanged: boolean
 ): Promise<WriteResult> {
   const survivor = (await selectSuccessors(context.connection, [child.id])).get(child.id)!;
   if (!survivor.isLive || survivor.id === child.id) {
     return EMPTY_WRITE_RESULT;
   }
-  const results = [await moveOwnedRecords(context, child.id)];
-  if (hasChildChanged) {
+  const results = [await moveOwnedRecords(context, child.id, hasProfileChanged)];
+  if (hasProfileChanged) {
     results.push(
       await applyRelocations(context, [{ source: child, targetId: survivor.id, fields: {} }]),
       await updateReferencesTo(context, [child.id])
@@ -118,19 +108,20 @@ async function followMerge(
 }
 
 /**
- * Moves the records of each merged child to the survivor. With `hasChildChanged`, it also merges
- * the two profiles and updates the references to the child.
+ * Moves the records of each merged child to the survivor. If `changedTypes` has a type that is
+ * merged instead of moved, it also merges those records and updates the references to the child.
  */
 export async function followChildMerges(
   context: WriteContext,
-  { hasChildChanged }: { hasChildChanged: boolean }
+  changedTypes: string[] = []
 ): Promise<WriteResult> {
   const rows = await context.connection.selectRows<RecordRow>(
     `SELECT * FROM records
      WHERE deleted = 0 AND record_type = 'child' AND payload ->> 'mergedIntoId' IS NOT NULL`,
     []
   );
-  return writeEach(rows, row => followMerge(context, toStoredRecord(row), hasChildChanged));
+  const hasProfileChanged = PROFILE_TYPES.some(type => changedTypes.includes(type));
+  return writeEach(rows, row => followMerge(context, toStoredRecord(row), hasProfileChanged));
 }
 
 /** Merges the two children with `childIds`. The lower id survives, so all devices choose alike. */
@@ -153,6 +144,6 @@ export async function mergeChildren(
   };
   return mergeWriteResults([
     await applyChanges(context, [{ kind: 'update', id: mergedId, fields }]),
-    await followChildMerges(context, { hasChildChanged: true }),
+    await followChildMerges(context, PROFILE_TYPES),
   ]);
 }

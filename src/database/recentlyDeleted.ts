@@ -1,9 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { listOwnerIds } from '@/domain/records/derivedIds';
+import { findIdSourceOwner, listOwnerIds } from '@/domain/records/derivedIds';
 import { parseRecord } from '@/domain/records/parseRecord';
 import { RETENTION_DAYS, type DeletedItem } from '@/domain/sync/deletedItem';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
+import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection, SqlValue } from '@/services/core';
 
 import { selectDeletedRecords } from './deletedRecords';
@@ -53,6 +54,11 @@ export async function selectDeletedItems(
   const successors = await selectSuccessors(connection, [...ids, ...records.flatMap(listOwnerIds)]);
   const isDeleted = (id: string): boolean =>
     !successors.get(id)!.isLive && successors.get(id)!.tombstoneIds.length > 0;
+  // A plan is only deleted with its child, whose tombstone can arrive later.
+  const hasDeletedOwner = (record: StoredRecord): boolean =>
+    listOwnerIds(record).some(
+      id => isDeleted(id) || (id === findIdSourceOwner(record) && successors.get(id)!.id === id)
+    );
 
   return groups.map(group => {
     const record = recordsById.get(group.id);
@@ -64,7 +70,7 @@ export async function selectDeletedItems(
       deletedChildName: typeof childName === 'string' ? childName : null,
       ownedCounts: JSON.parse(group.record_counts) as DeletedItem['ownedCounts'],
       unseenCount: group.unseen_count,
-      isRestorable: !(record ? listOwnerIds(record) : [group.id]).some(isDeleted),
+      isRestorable: record ? !hasDeletedOwner(record) : !isDeleted(group.id),
       deletedAt: new Date(group.deleted_at).toISOString(),
       expiresAt:
         group.notice_count > 0 ? null : new Date(group.retained_from + RETENTION_MS).toISOString(),

@@ -1,4 +1,4 @@
-import { listOwnerIds } from '@/domain/records/derivedIds';
+import { findIdSourceOwner, listOwnerIds } from '@/domain/records/derivedIds';
 import {
   listReferencedIds,
   listReferenceFieldNames,
@@ -124,18 +124,22 @@ export async function relocateRecords(
     return plannedId ? getLiveId(successors, plannedId) : (successors.get(id)?.id ?? id);
   }
 
-  return applyRelocations(
-    context,
-    records.map(source => ({
-      source,
-      targetId: idMap.get(source.id) ?? source.id,
-      fields: {
-        ...mapReferences(source, id => idMap.get(id) ?? getLiveId(successors, id)),
-        childId: mapOwnerId(source.childId),
-        parentId: source.parentId && mapOwnerId(source.parentId),
-      },
-    }))
-  );
+  function toRelocation(source: StoredRecord): Relocation {
+    const targetId = idMap.get(source.id) ?? source.id;
+    // A derived id ends with the id of its owner.
+    const getOwnerId = (id: string): string =>
+      id === findIdSourceOwner(source)
+        ? targetId.slice(source.id.length - id.length)
+        : mapOwnerId(id);
+    const fields = {
+      ...mapReferences(source, id => idMap.get(id) ?? getLiveId(successors, id)),
+      childId: getOwnerId(source.childId),
+      parentId: source.parentId && getOwnerId(source.parentId),
+    };
+    return { source, targetId, fields };
+  }
+
+  return applyRelocations(context, records.map(toRelocation));
 }
 
 /** Points the references of the stored `records` at restored records and surviving children. */
@@ -155,7 +159,10 @@ export async function updateReferences(
   return { recordTypes: outdatedRecords.map(record => record.recordType), removedPhotoNames: [] };
 }
 
-/** Updates every reference to one of `previousIds`. It reads all records that can hold one. */
+/**
+ * Updates every reference to one of `previousIds`. It reads all records that can hold one, except
+ * those of a merged child, which are updated as they move.
+ */
 export async function updateReferencesTo(
   context: WriteContext,
   previousIds: string[]
@@ -168,6 +175,7 @@ export async function updateReferencesTo(
     const rows = await context.connection.selectRows<RecordRow>(
       // The text search spares the JSON parsing in the usual case of one id.
       `SELECT * FROM records WHERE deleted = 0 AND record_type = ?1
+         AND child_id NOT IN (SELECT value FROM json_each(?3))
          AND (json_array_length(?3) > 1 OR instr(payload, ?3 ->> 0) > 0) AND EXISTS (
            SELECT 1 FROM json_each(?2) AS field
            CROSS JOIN json_tree(records.payload, '$.' || field.value) AS node

@@ -47,6 +47,13 @@ export async function planRestoration(
     records.flatMap(record => [record.id, getNextDerivedId(record.id), ...listOwnerIds(record)])
   );
   const isDeleted = (id: string): boolean => successors.get(id)!.tombstoneIds.length > 0;
+  // A record that a merge moved here can have been deleted elsewhere with its previous child.
+  const cascadedRows = await connection.selectRows<{ id: string }>(
+    `SELECT item.id FROM records AS item CROSS JOIN records AS child ON child.id = item.child_id
+     WHERE item.id IN (SELECT value FROM json_each(?)) AND item.deleted = 1 AND child.deleted = 1`,
+    [JSON.stringify(records.filter(({ childId }) => !isDeleted(childId)).map(({ id }) => id))]
+  );
+  const cascadedIds = new Set(cascadedRows.map(row => row.id));
 
   function getRestoredId(record: OwnedRecord): string {
     const { id, recordType } = record;
@@ -56,7 +63,8 @@ export async function planRestoration(
     }
     const isFinal = isDeleted(id) && getRecordRules(recordType).deletionRule === 'final';
     const derived = successors.get(getNextDerivedId(id))!;
-    return isFinal || derived.isLive || listOwnerIds(record).some(isDeleted) ? derived.id : id;
+    const hasDeletedOwner = cascadedIds.has(id) || listOwnerIds(record).some(isDeleted);
+    return isFinal || derived.isLive || hasDeletedOwner ? derived.id : id;
   }
 
   return new Map(records.map(record => [record.id, getRestoredId(record)]));

@@ -48,9 +48,7 @@ export function eraseDeletion(id: string): AppThunk {
 function resumePagedWrites(): AppThunk {
   return async dispatch => {
     await dispatch(runLocalWrite(resumeRestorations));
-    await dispatch(
-      runLocalWrite(context => followChildMerges(context, { hasChildChanged: false }))
-    );
+    await dispatch(runLocalWrite(followChildMerges));
   };
 }
 

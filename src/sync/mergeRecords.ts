@@ -37,11 +37,14 @@ export async function mergeRecords(
   }
   await groupDeletedRecords(context.connection);
   const ids = records.map(record => record.id);
-  return mergeWriteResults([
+  const storedResult = mergeWriteResults([
     result,
     await repeatCascades(context, [...ids, ...records.flatMap(listOwnerIds)]),
     await followRestorations(context, ids),
-    await followChildMerges(context, { hasChildChanged: result.recordTypes.includes('child') }),
+  ]);
+  return mergeWriteResults([
+    storedResult,
+    await followChildMerges(context, storedResult.recordTypes),
     await updateMergedReferences(context, records),
   ]);
 }

@@ -11,6 +11,8 @@ export const DELETION_UNIT_KEY = 'deleted';
 
 const OWNER_FIELDS = ['childId', 'parentId', 'mergedIntoId'];
 
+export const OWNER_UNIT_KEY = OWNER_FIELDS.join('+');
+
 /** True for a field that a caller supplies, as opposed to one that the repository assigns. */
 export function isContentField(name: string): boolean {
   return (

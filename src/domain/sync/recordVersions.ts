@@ -6,6 +6,7 @@ import {
   isListEntryKey,
   joinUnits,
   listDifferingUnitKeys,
+  OWNER_UNIT_KEY,
   splitUnits,
   type UnitValues,
 } from '@/domain/records/mergeUnits';
@@ -45,10 +46,16 @@ export function getUnit(state: VersionState, unitKey: string): UnitState {
   return state.units.get(unitKey) ?? createBaseUnit(state.base);
 }
 
-/** Puts the version to show first: the latest, except that a list keeps an item that any lists. */
+/** True for the removal of a list's item, and for an owner that would undo a merge of children. */
+function isLowPriorityValue(unitKey: string, value: unknown): boolean {
+  return unitKey === OWNER_UNIT_KEY
+    ? !Object.hasOwn(Object(value) as object, 'mergedIntoId')
+    : isListEntryKey(unitKey) && value === undefined;
+}
+
+/** Puts the version to show first: the latest, except that a low-priority value comes last. */
 export function sortVersions(unitKey: string, versions: UnitVersion[]): UnitVersion[] {
-  const getRank = ({ value }: UnitVersion): number =>
-    Number(isListEntryKey(unitKey) && value === undefined);
+  const getRank = ({ value }: UnitVersion): number => Number(isLowPriorityValue(unitKey, value));
   return [...versions].sort(
     (first, second) => getRank(first) - getRank(second) || (isLaterStamp(first, second) ? -1 : 1)
   );

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { selectSuccessors } from '@/database/successorIds';
+import { getPlanId } from '@/domain/emergency/actionPlan';
 import { getOriginalId } from '@/domain/records/derivedIds';
 import { getFieldValues } from '@/domain/records/fieldValues';
 
@@ -106,18 +107,22 @@ async function expectConvergence(simulation: Simulation, newPhone: SyncDevice) {
   expect(await findOrphans(simulation)).toEqual([]);
 }
 
-/** A merged child is hidden, and has no plan apart from the survivor's. */
 async function expectEachRecordOnce({ user }: Simulation, device: SyncDevice) {
   const records = await listVisibleRecords(device);
   const mergedChildren = (await device.listStoredRecords()).filter(record => record.mergedIntoId);
-  const planIds = records.flatMap(({ id, recordType }) =>
-    recordType === 'child' ? `plan-${id}` : []
+  const listIds = (recordType: string) =>
+    records
+      .filter(record => record.recordType === recordType)
+      .map(record => record.id)
+      .sort();
+  const insertedRecords = [...records, ...mergedChildren].filter(
+    ({ recordType }) => recordType !== 'actionPlan'
   );
 
-  expect([...records, ...mergedChildren].map(({ id }) => getOriginalId(id)).sort()).toEqual(
-    [...user.insertedIds, ...planIds].map(getOriginalId).sort()
+  expect(insertedRecords.map(({ id }) => getOriginalId(id)).sort()).toEqual(
+    user.insertedIds.sort()
   );
-  expect(records.map(record => record.id)).toEqual(expect.arrayContaining(planIds));
+  expect(listIds('actionPlan')).toEqual(listIds('child').map(getPlanId));
 }
 
 async function checkConvergence(operations: Operation[]) {

@@ -34,7 +34,9 @@ export async function listVisibleRecords({ repository }: SyncDevice) {
   const lists = await Promise.all(
     recordTypes.map(recordType => repository.listRecords({ recordType }))
   );
-  return lists.flat() as (BaseRecord & StoredRecord)[];
+  const records = lists.flat() as (BaseRecord & StoredRecord)[];
+  // No screen opens the plan of a merged child.
+  return records.filter(record => records.some(({ id }) => id === record.childId));
 }
 
 function listPossibleInserts(id: string, liveRecords: StoredRecord[]): InsertChange[] {
