@@ -9,7 +9,11 @@ import {
   summarizeDoseHistory,
   type DoseDaySummary,
 } from '@/domain/oit/doseHistory';
-import { isDoseTaken, listPrescriptions } from '@/domain/oit/prescriptions';
+import {
+  getPrescriptionVariants,
+  isDoseTaken,
+  listPrescriptions,
+} from '@/domain/oit/prescriptions';
 import { getFieldValues, getRecordVariants } from '@/domain/records/fieldValues';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 
@@ -122,7 +126,7 @@ export function formatDoseHistory(
   const describeDose = (dose: OitDose | undefined): string =>
     dose
       ? t(isDoseTaken(dose) ? 'oit.history.dose' : 'oit.history.skippedDose', {
-          doseMg: dose.doseMg,
+          doseMg: getFieldValues(dose, 'doseMg').join(t('oit.alternativeSeparator')),
           date: formatDate(dose.takenAt),
         })
       : '';
@@ -153,17 +157,19 @@ export function formatPrescriptionHistory(
   plan: OitPlan,
   { formatDate, formatTime }: DateFormatter
 ): string {
-  return joinDetails(
-    ...listPrescriptions(plan).map(({ doseMg, startedAt }) =>
-      startedAt === null
-        ? t('oit.amount', { doseMg })
-        : t('oit.prescription.summary', {
-            doseMg,
-            date: formatDate(startedAt),
-            time: formatTime(startedAt),
-          })
-    )
-  );
+  const formatVariant = (variant: OitPlan): string =>
+    joinDetails(
+      ...listPrescriptions(variant).map(({ doseMg, startedAt }) =>
+        startedAt === null
+          ? t('oit.amount', { doseMg })
+          : t('oit.prescription.summary', {
+              doseMg,
+              date: formatDate(startedAt),
+              time: formatTime(startedAt),
+            })
+      )
+    );
+  return formatAlternatives(getPrescriptionVariants(plan).map(formatVariant));
 }
 
 export function formatChartNotes({ scale, bucketDayCount }: DoseChart): string {

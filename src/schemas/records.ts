@@ -142,7 +142,6 @@ export const RECORD_DEFINITIONS = {
   swapPreference: defineRecord(swapPreferenceSchema, {
     version: 1,
     sortField: 'createdAt',
-    referenceFields: ['productId'],
     hasOnlyAutomaticUpdates: true,
     isDisposable: true,
     transferPriority: 'normal',

@@ -5,6 +5,7 @@ import type { FoodKey } from '@/domain/foods/types';
 import { checkLabelReading } from '@/domain/labels/checkLabel';
 import { readLabel, type LabelReading } from '@/domain/labels/readLabel';
 import type { LabelData } from '@/schemas/labelResult';
+import { getOriginalId } from '@/domain/records/derivedIds';
 import type { FamilySubstitute } from '@/schemas/recipe';
 
 import { WHOLE_NUT_KEYS } from './ageLimits';
@@ -97,7 +98,8 @@ export function createFamilyRule(substitute: UpdatedSubstitute): FamilyRule {
   return {
     substituteId: id,
     foodId,
-    product: { ...createFamilyProduct(substitute), id },
+    // Saved choices and preferences hold this id, so a restoration must not change it.
+    product: { ...createFamilyProduct(substitute), id: getOriginalId(id) },
     ...UNRATED,
     ...AMOUNT_RULES[amount],
   };

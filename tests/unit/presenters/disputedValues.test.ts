@@ -8,7 +8,11 @@ import { getDateFormatter } from '@/presenters/dateFormatter';
 import { formatMedicineDose } from '@/presenters/emergencyText';
 import { formatWeight } from '@/presenters/formatters';
 import { formatDose } from '@/presenters/medicinesText';
-import { formatOitDoseAmount, formatPrescribedDose } from '@/presenters/oitText';
+import {
+  formatOitDoseAmount,
+  formatPrescribedDose,
+  formatPrescriptionHistory,
+} from '@/presenters/oitText';
 import type { RecordOf, RecordType } from '@/schemas/records';
 
 import { createFakeDevice } from '../../../dev/fakes/fakeDevice';
@@ -73,6 +77,14 @@ test('a disputed OIT prescription shows both values', async () => {
   const plan = await createDispute<'oitPlan'>(buildOitPlan(OIT_PLAN), 'doseMg', 40, 80);
 
   expect(formatPrescribedDose(plan)).toBe('40 or 80 mg protein');
+});
+
+test('the history of a disputed OIT prescription shows both values', async () => {
+  const plan = await createDispute<'oitPlan'>(buildOitPlan(OIT_PLAN), 'doseMg', 40, 80);
+
+  expect(formatPrescriptionHistory(plan, getDateFormatter(createFakeDevice().info))).toBe(
+    '80 mg or 40 mg'
+  );
 });
 
 test('a disputed OIT dose shows both values', async () => {

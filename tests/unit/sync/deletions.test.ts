@@ -4,14 +4,18 @@ import { strFromU8 } from 'fflate';
 import { selectDeletionPreview } from '@/database/deletionPreview';
 import { eraseDeletedItem, eraseExpiredItems, startRetention } from '@/database/recentlyDeleted';
 import { buildDelete } from '@/domain/records/recordChanges';
+import { getProductKey } from '@/domain/scanner/productIdentity';
+import { createFamilyRule } from '@/domain/substitutes/familyRule';
 import type { RecordType } from '@/schemas/records';
+import { mergeRecords } from '@/sync/mergeRecords';
 
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildActionPlan } from '../../../dev/fixtures/emergency';
 import { buildDoseLog } from '../../../dev/fixtures/medicines';
 import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
-import { buildRecipe } from '../../../dev/fixtures/recipes';
+import { buildFamilySubstitute, buildRecipe } from '../../../dev/fixtures/recipes';
+import { buildScan } from '../../../dev/fixtures/scanner';
 import { buildFoodTrial, buildLadderStep } from '../../../dev/fixtures/trials';
 import {
   createSyncDevice,
@@ -189,6 +193,38 @@ describe('a restoration', () => {
 
     expect(await listRecords(tablet, 'allergy')).toMatchObject([{ id: 'ada-milk' }]);
     expect(await tablet.listDisputes()).toEqual([]);
+  });
+
+  test('of a substitute keeps the product id that saved recipes hold', async () => {
+    const phone = await createSyncDevice(undefined, [
+      { ...buildFamilySubstitute('Oat spread'), id: 'spread' },
+      buildDelete('spread'),
+    ]);
+
+    await phone.restoreItem('spread');
+
+    const [substitute] = await listRecords(phone, 'familySubstitute');
+    expect(createFamilyRule({ ...substitute!, laterLabels: [] }).product.id).toBe('spread');
+  });
+
+  test('of a scan without a barcode keeps its product', async () => {
+    const phone = await createSyncDevice(undefined, [...FAMILY, buildScan('ada', { id: 'scan' })]);
+    await phone.updateRecord('scan', { barcode: null });
+    await phone.writeRecords(buildDelete('scan'));
+
+    await phone.restoreItem('scan');
+
+    expect((await listRecords(phone, 'scan')).map(getProductKey)).toEqual(['scan']);
+  });
+
+  test('of a plan is not offered while its child’s tombstone has yet to arrive', async () => {
+    const { phone, tablet } = await createSyncedDevices(FAMILY);
+    await phone.writeRecords(buildDelete('ada'));
+    const tombstone = await phone.readStoredRecord('plan-ada');
+
+    await tablet.runWrite(context => mergeRecords(context, [tombstone]));
+
+    expect(await tablet.listDeletedItems()).toMatchObject([{ isRestorable: false }]);
   });
 
   test('takes the next derived id after each deletion', async () => {

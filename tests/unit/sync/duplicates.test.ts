@@ -158,6 +158,35 @@ describe('two children', () => {
     ]);
   });
 
+  test('pass on a later edit of the merged child’s plan', async () => {
+    const { phone, tablet } = await addConcurrently(
+      [buildChild('Ada')],
+      [buildSecondAda(), buildActionPlan('ada2')]
+    );
+    await mergeAdas(phone);
+    await tablet.updateRecord('plan-ada2', { prescriber: 'Dr Singh' });
+    await phone.writeRecords(buildDelete('ada'));
+    await phone.restoreItem('ada');
+
+    await syncDevices(phone, tablet);
+
+    expect(await phone.readStoredRecord('plan-ada-r1')).toMatchObject({ prescriber: 'Dr Singh' });
+  });
+
+  test('stay merged when another device merges a third into the merged one', async () => {
+    const { phone, tablet } = await createSyncedDevices([
+      buildChild('Ada'),
+      buildSecondAda(),
+      buildChild('Ada3', { name: 'Ada' }),
+    ]);
+    await mergeAdas(phone);
+    await tablet.runWrite(context => mergeChildren(context, ['ada2', 'ada3']));
+
+    await syncDevices(phone, tablet);
+
+    expect(await tablet.listProfiles()).toMatchObject([{ child: { id: 'ada' } }]);
+  });
+
   test('pass on a record that is saved for the merged child afterwards', async () => {
     const { phone } = await addTwoAdas();
     await mergeAdas(phone);
