@@ -30,7 +30,7 @@ function isInDenialScope(term: Term, previousTerm: Term | undefined): boolean {
   );
 }
 
-/** Returns true for the claim in "not entirely nut free" and "cannot guarantee our jam is nut free". */
+/** Returns true for the claims in "not quite nut free" and "cannot say our jam is nut free". */
 export function hasPrecedingDenial(terms: Term[], index: number): boolean {
   const previousTerm = terms[index - 1];
   // A short unknown word can be a misread denial: "Nol suitable for".
