@@ -1,6 +1,5 @@
 import { getFoodContents } from '@/domain/foods/foodContents';
 import { matchFoods } from '@/domain/foods/matchFoods';
-import { memoize } from '@/domain/foods/memoize';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { tokenizeText } from '@/domain/foods/tokenizeText';
 import type { FoodContents, FoodKey, TextAnalysis } from '@/domain/foods/types';
@@ -15,18 +14,22 @@ interface SuspectIndex {
   byFreeFromKey: Map<FoodKey, SuspectedFood[]>;
   /** By the normalized words of a name that is not in the catalog. Each prefix also has an entry. */
   byPhrase: Map<string, SuspectedFood[]>;
+  /** Results by a product's name or ingredient list. With many suspects, a swap tests every product. */
+  productResults: Map<string | readonly FoodKey[], SuspectedFood[]>;
 }
 
 const indexCache = new WeakMap<SuspectedFood[], SuspectIndex>();
-
-const analyzeName = memoize(matchFoods);
 
 function splitWords(text: string): string[] {
   return tokenizeText(text, ENGLISH_VOCABULARY).map(token => token.value);
 }
 
-function getBucket<TKey>(map: Map<TKey, SuspectedFood[]>, key: TKey): SuspectedFood[] {
-  const bucket = map.get(key) ?? [];
+function getBucket<TKey>(
+  map: Map<TKey, SuspectedFood[]>,
+  key: TKey,
+  createBucket: () => SuspectedFood[] = () => []
+): SuspectedFood[] {
+  const bucket = map.get(key) ?? createBucket();
   map.set(key, bucket);
   return bucket;
 }
@@ -36,6 +39,7 @@ function createIndex(suspects: SuspectedFood[]): SuspectIndex {
     byFoodKey: new Map(),
     byFreeFromKey: new Map(),
     byPhrase: new Map(),
+    productResults: new Map(),
   };
   for (const suspect of suspects) {
     const { foodKeys, unresolvedTerms } = suspect.isLiteral
@@ -51,6 +55,12 @@ function createIndex(suspects: SuspectedFood[]): SuspectIndex {
       buckets.at(-1)?.push(suspect);
     }
   }
+  return index;
+}
+
+function getIndex(suspects: SuspectedFood[]): SuspectIndex {
+  const index = indexCache.get(suspects) ?? createIndex(suspects);
+  indexCache.set(suspects, index);
   return index;
 }
 
@@ -75,9 +85,7 @@ function findSuspects(
   texts: string[],
   freeFromKeys: FoodKey[] = []
 ): SuspectedFood[] {
-  const index = indexCache.get(suspects) ?? createIndex(suspects);
-  indexCache.set(suspects, index);
-
+  const index = getIndex(suspects);
   const matches = new Set([
     ...texts.flatMap(text => findByPhrase(index, text)),
     ...freeFromKeys.flatMap(key => index.byFreeFromKey.get(key) ?? []),
@@ -114,8 +122,9 @@ export function findSuspectsInText(suspects: SuspectedFood[], text: string): Sus
  * ingredients, because a "cake" can be made without egg.
  */
 export function findSuspectsInName(suspects: SuspectedFood[], name: string): SuspectedFood[] {
-  const matches = suspects.length > 0 ? findByAnalysis(suspects, analyzeName(name)) : [];
-  return matches.filter(({ allergen }) => allergen.allergenKey === 'custom');
+  return getBucket(getIndex(suspects).productResults, name, () =>
+    findSuspectsInText(suspects, name).filter(({ allergen }) => allergen.allergenKey === 'custom')
+  );
 }
 
 /** Returns the `suspects` that any of `foodKeys`, such as a substitute's ingredients, contains. */
@@ -123,7 +132,9 @@ export function findSuspectsInFoods(
   suspects: SuspectedFood[],
   foodKeys: readonly FoodKey[]
 ): SuspectedFood[] {
-  return findSuspects(suspects, foodKeys.map(getFoodContents), []);
+  return getBucket(getIndex(suspects).productResults, foodKeys, () =>
+    findSuspects(suspects, foodKeys.map(getFoodContents), [])
+  );
 }
 
 /** Returns the `suspects` that any of `readings` lists as an ingredient or in an allergen tag. */
