@@ -52,6 +52,9 @@ export function upsertDeletedRecord(
   tombstone: StoredRecord,
   now: Date
 ): Promise<void> {
+  if (tombstone.isReplaced) {
+    return Promise.resolve();
+  }
   const recordRow = toRecordRow(record);
   const row = {
     ...Object.fromEntries(CONTENT_COLUMNS.map(column => [column, recordRow[column]])),

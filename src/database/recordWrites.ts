@@ -136,14 +136,20 @@ async function insertRecord(context: WriteContext, change: InsertChange): Promis
   return { recordTypes: [recordType], removedPhotoNames: [] };
 }
 
-async function deleteRecord(context: WriteContext, id: string): Promise<WriteResult> {
+async function deleteRecord(
+  context: WriteContext,
+  id: string,
+  isReplaced?: boolean
+): Promise<WriteResult> {
   const record = await selectStoredRecord(context.connection, id);
   if (!record || record.deleted) {
     return EMPTY_WRITE_RESULT;
   }
   const ids = [id, ...(await selectDuplicateIds(context.connection, record))];
   const changeTag = context.idGenerator.createId();
-  const result = await writeEach(ids, treeId => deleteRecordTree(context, treeId, { changeTag }));
+  const result = await writeEach(ids, treeId =>
+    deleteRecordTree(context, treeId, { changeTag, isReplaced })
+  );
   if (ids.length > 1) {
     await groupDeletedRecords(context.connection);
   }
@@ -160,7 +166,7 @@ function applyChange(context: WriteContext, change: RecordChange): Promise<Write
     case 'update':
       return updateRecord(context, change);
     case 'delete':
-      return deleteRecord(context, change.id);
+      return deleteRecord(context, change.id, change.isReplaced);
   }
 }
 

@@ -18,6 +18,8 @@ export const envelopeSchema = z.object({
   /** The whole-record writes that this copy includes. In a tombstone, every tag that it saw. */
   ancestorTags: z.array(idSchema),
   deleted: z.boolean(),
+  /** Marks the tombstone of a record that the app replaced, whose content no device retains. */
+  isReplaced: z.boolean().optional(),
 });
 
 const unitVersionSchema = z.object({

@@ -28,6 +28,7 @@ export interface UpdateChange {
 interface DeleteChange {
   kind: 'delete';
   id: string;
+  isReplaced?: boolean;
 }
 
 export type RecordChange = InsertChange | UpdateChange | DeleteChange;
@@ -89,4 +90,9 @@ export function buildMove(id: string, childId: string): UpdateChange {
 /** Moves the record with `id`, and every record that it owns, to Recently deleted. */
 export function buildDelete(id: string): DeleteChange {
   return { kind: 'delete', id };
+}
+
+/** Deletes a record that the app replaces with another. No device lists it in Recently deleted. */
+export function buildReplacementDelete(id: string): DeleteChange {
+  return { kind: 'delete', id, isReplaced: true };
 }
