@@ -3,6 +3,7 @@ import { TRANSFER_PRIORITIES, type FilterIndex } from '@/schemas/recordDefinitio
 import { getRecordRules, RECORD_TYPES, type RecordType } from '@/schemas/records';
 import type { SqlConnection } from '@/services/core';
 
+import { buildPathExpression } from './recordQueries';
 import { toRecordRow, toStoredRecord, type RecordRow } from './recordRows';
 
 const UPGRADE_PAGE_SIZE = 250;
@@ -34,11 +35,16 @@ function buildPriorityColumnScript(): string {
     CREATE INDEX sync_queue_by_priority ON sync_queue (priority, is_deferred);`;
 }
 
-function buildFilterIndexScript({ field, scope, secondField }: FilterIndex): string {
+function buildFilterIndexScript({ field, scope, secondField, sortPath }: FilterIndex): string {
   const fields = secondField ? [field, secondField] : [field];
-  const values = fields.map(name => `payload ->> '${name}'`);
+  const paths = sortPath ? [sortPath] : [];
+  const values = [
+    ...fields.map(name => `payload ->> '${name}'`),
+    ...paths.map(buildPathExpression),
+  ];
   const ownerColumns = scope ? [SCOPE_COLUMNS[scope]] : [];
-  return `CREATE INDEX IF NOT EXISTS ${['filter', ...ownerColumns, ...fields].join('_')}
+  const indexName = ['filter', ...ownerColumns, ...fields, ...paths].join('_').replace(/\./g, '_');
+  return `CREATE INDEX IF NOT EXISTS ${indexName}
     ON records (${[...ownerColumns, 'record_type', ...values, 'sort_key'].join()})
     WHERE deleted = 0 AND ${values.map(value => `${value} IS NOT NULL`).join(' AND ')};`;
 }

@@ -23,6 +23,8 @@ export interface BaseRecordQuery {
   fieldValues?: object;
   /** Words that must all occur in the record type's search fields. */
   searchText?: string;
+  /** A dotted payload path to sort by before the sort field. A record without it is omitted. */
+  sortPath?: string;
   order?: 'ascending' | 'descending';
   limit?: number;
   offset?: number;
@@ -50,6 +52,10 @@ export const VISIBLE_CONDITION = `deleted = 0 AND deletion_staged = 0
   AND (child_id = '${FAMILY_ID}' OR ${buildOwnerCondition('child_id')})
   AND (parent_id IS NULL OR ${buildOwnerCondition('parent_id')})`;
 
+export function buildPathExpression(path: string): string {
+  return `payload ->> '$.${path}'`;
+}
+
 function buildFilter(query: BaseRecordQuery): SqlFilter {
   const conditions = [VISIBLE_CONDITION];
   const parameters: SqlValue[] = [];
@@ -72,6 +78,9 @@ function buildFilter(query: BaseRecordQuery): SqlFilter {
     // An expression index applies only to a literal path. `field` is a constant, never user input.
     conditions.push(`payload ->> '${field}' = ?`);
     parameters.push(typeof value === 'boolean' ? Number(value) : value);
+  }
+  if (query.sortPath) {
+    conditions.push(`${buildPathExpression(query.sortPath)} IS NOT NULL`);
   }
   for (const word of normalizeSearchText(query.searchText ?? '').match(/\S+/g) ?? []) {
     conditions.push('instr(search_text, ?) > 0');
@@ -96,9 +105,10 @@ export async function selectRecordPage<T extends RecordType>(
 ): Promise<RecordPage<RecordOf<T>>> {
   const filter = buildFilter(query);
   const direction = query.order === 'descending' ? 'DESC' : 'ASC';
+  const pathOrder = query.sortPath ? `${buildPathExpression(query.sortPath)} ${direction},` : '';
   const rows = await connection.selectRows<RecordRow>(
     `SELECT ${QUERY_COLUMNS} FROM records WHERE ${filter.sql}
-     ORDER BY sort_key ${direction}, rowid ${direction} LIMIT ? OFFSET ?`,
+     ORDER BY ${pathOrder} sort_key ${direction}, rowid ${direction} LIMIT ? OFFSET ?`,
     [...filter.parameters, query.limit ?? -1, query.offset ?? 0]
   );
   const records = rows.flatMap(row => parseRecordRow(row) ?? []);

@@ -11,6 +11,8 @@ export interface FilterIndex<TField = string> {
   scope?: 'childId' | 'parentId';
   /** Another field that those queries filter on. */
   secondField?: TField;
+  /** The `sortPath` of those queries. */
+  sortPath?: string;
 }
 
 /** Converts a field's value to and from a keyed map. An entry at its default value is omitted. */
