@@ -2,6 +2,7 @@ import '@/translations/i18n';
 
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -64,11 +65,13 @@ function StartupGate(): ReactNode {
 export function App({ services }: { services: Services }): ReactNode {
   return (
     <ServicesContext value={services}>
-      <KeyboardProvider>
-        <SnackbarProvider>
-          <StartupGate />
-        </SnackbarProvider>
-      </KeyboardProvider>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          <SnackbarProvider>
+            <StartupGate />
+          </SnackbarProvider>
+        </KeyboardProvider>
+      </GestureHandlerRootView>
     </ServicesContext>
   );
 }

@@ -1,6 +1,5 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppIcon } from '@/components/atomic/AppIcon';
@@ -27,26 +26,22 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   }
 
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <Swipeable
-        ref={swipeableRef}
-        rightThreshold={DELETE_THRESHOLD}
-        onSwipeableOpen={handleOpen}
-        renderRightActions={() => (
-          <View aria-hidden style={[styles.action, { backgroundColor: fill }]}>
-            <AppIcon name='trash-can-outline' color={text} />
-          </View>
-        )}
-      >
-        {children}
-      </Swipeable>
-    </GestureHandlerRootView>
+    <Swipeable
+      ref={swipeableRef}
+      rightThreshold={DELETE_THRESHOLD}
+      onSwipeableOpen={handleOpen}
+      renderRightActions={() => (
+        <View aria-hidden style={[styles.action, { backgroundColor: fill }]}>
+          <AppIcon name='trash-can-outline' color={text} />
+        </View>
+      )}
+    >
+      {children}
+    </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  // Replaces the root view's default of `flex: 1`.
-  root: { flexGrow: 0 },
   action: {
     alignItems: 'flex-end',
     borderRadius: radius.card,
