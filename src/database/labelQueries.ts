@@ -11,7 +11,7 @@ import type { LabelFields, Scan } from '@/schemas/scan';
 import type { RecordRepository } from './recordRepository';
 
 /** Bounds the cost of a product that is scanned every week for years. */
-const LATEST_RECORDS = { order: 'descending', limit: 5 } as const;
+const LATEST_SCAN_COUNT = 5;
 
 export interface ScanDetails {
   scan: Scan;
@@ -26,20 +26,36 @@ interface ProductIdentity {
   barcode: string | null;
 }
 
+/**
+ * Returns the latest scans with `fieldValues`, and each older one that can hold a current label:
+ * every manual scan and the scan with the newest listing. A scan can be listed twice.
+ */
+async function listLabelScans(
+  repository: RecordRepository,
+  fieldValues: { barcode: string } | { productKey: string }
+): Promise<Scan[]> {
+  const query = { recordType: 'scan', fieldValues, order: 'descending' } as const;
+  const latestScans = await repository.listRecords({ ...query, limit: LATEST_SCAN_COUNT });
+  if (latestScans.length < LATEST_SCAN_COUNT) {
+    return latestScans;
+  }
+  const olderScans = await Promise.all([
+    repository.listRecords({ ...query, fieldValues: { ...fieldValues, status: 'manual' } }),
+    repository.listRecords({ ...query, sortPath: 'listing.fetchedAt', limit: 1 }),
+  ]);
+  return [...latestScans, ...olderScans.flat()];
+}
+
 async function listProductScans(
   repository: RecordRepository,
   { productKey, barcode }: ProductIdentity
 ): Promise<Scan[]> {
-  const fieldValues = productKey === barcode ? { barcode } : { productKey };
-  const query = { recordType: 'scan', ...LATEST_RECORDS } as const;
-  const scans = await repository.listRecords({ ...query, fieldValues });
-  if (scans.length === LATEST_RECORDS.limit) {
-    // A corrected scan keeps its date, so the newest pack label can be in an older scan.
-    const manualFilter = { ...fieldValues, status: 'manual' } as const;
-    scans.push(...(await repository.listRecords({ ...query, fieldValues: manualFilter })));
-  }
+  const scans = await listLabelScans(
+    repository,
+    productKey === barcode ? { barcode } : { productKey }
+  );
   if (barcode === null) {
-    scans.push(...(await repository.listRecords({ ...query, id: productKey })));
+    scans.push(...(await repository.listRecords({ recordType: 'scan', id: productKey })));
   }
   const scansById = new Map(scans.map(scan => [scan.id, scan]));
   return [...scansById.values()].filter(scan => getProductKey(scan) === productKey);
@@ -54,7 +70,7 @@ async function listLabelRecords(
     ? await repository.listRecords({
         recordType: 'productLabel',
         parentId: product.id,
-        ...LATEST_RECORDS,
+        order: 'descending',
       })
     : [];
   return [...(await listProductScans(repository, identity)), ...keptLabels];
@@ -111,9 +127,12 @@ export async function readBarcodeCandidates(
   repository: RecordRepository,
   barcode: string
 ): Promise<BarcodeCandidates> {
-  const query = { fieldValues: { barcode }, ...LATEST_RECORDS };
-  const scans = await repository.listRecords({ recordType: 'scan', ...query });
-  const products = await repository.listRecords({ recordType: 'product', ...query });
+  const scans = await listLabelScans(repository, { barcode });
+  const products = await repository.listRecords({
+    recordType: 'product',
+    fieldValues: { barcode },
+    order: 'descending',
+  });
   const productKeys = new Set([...[...scans, ...products].map(getProductKey), barcode]);
   const candidates = await Promise.all(
     [...productKeys].map(async productKey => {

@@ -3,6 +3,7 @@ interface SectionedRow<TItem> {
   item: TItem;
   /** Null unless the row starts a section. */
   sectionTitle: string | null;
+  isSectionEnd: boolean;
 }
 
 /** Groups consecutive `items` with the same title, as the rows of one virtualized list. */
@@ -16,5 +17,6 @@ export function addSectionTitles<TItem>(
       id,
       item,
       sectionTitle: title === rows[index - 1]?.title ? null : title,
+      isSectionEnd: title !== rows[index + 1]?.title,
     }));
 }

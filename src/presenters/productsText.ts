@@ -11,8 +11,8 @@ import { checkFamily } from '@/domain/scanner/checkFamily';
 import { readCurrentLabels } from '@/domain/scanner/readScan';
 
 import type { DateFormatter } from './dateFormatter';
-import { formatChildNames, formatList, joinDetails } from './formatters';
-import { formatFamilyFindings, formatProductName } from './scannerText';
+import { formatChildNames, joinDetails } from './formatters';
+import { formatFamilyFindings, formatProductName, formatSourceHosts } from './scannerText';
 
 interface ShareContext {
   profiles: ChildProfile[];
@@ -49,10 +49,7 @@ function formatSharedProduct(
 export function formatSharedProducts(products: ProductDetails[], context: ShareContext): string {
   const { profiles, dates, now } = context;
   const incompleteProfiles = profiles.filter(profile => profile.isAllergyListIncomplete);
-  const hosts = products.flatMap(({ records }) => {
-    const listing = records.find(record => record.listing)?.listing;
-    return listing ? new URL(listing.sourceUrl).hostname : [];
-  });
+  const hosts = formatSourceHosts(products.flatMap(({ records }) => records));
   const paragraphs = [
     t('products.share.title', {
       names: formatChildNames(profiles),
@@ -62,7 +59,7 @@ export function formatSharedProducts(products: ProductDetails[], context: ShareC
     incompleteProfiles.length > 0 &&
       t('products.share.incomplete', { names: formatChildNames(incompleteProfiles) }),
     ...products.map(details => formatSharedProduct(details, context)),
-    hosts.length > 0 && t('products.share.source', { hosts: formatList(hosts) }),
+    hosts && t('products.share.source', { hosts }),
   ];
   return paragraphs.filter(Boolean).join('\n\n');
 }

@@ -45,6 +45,12 @@ export function formatScanName(scan: Scan, records: LabelFields[]): string {
   return formatProductName(hasOwnName ? scan : (getCurrentLabel(records) ?? scan));
 }
 
+/** Returns the hosts of the listings in `records`, or an empty string when there is no listing. */
+export function formatSourceHosts(records: LabelFields[]): string {
+  const sourceUrls = new Set(records.flatMap(({ listing }) => listing?.sourceUrl ?? []));
+  return formatList([...sourceUrls].map(sourceUrl => new URL(sourceUrl).hostname));
+}
+
 export function formatVerdict(verdict: ScanVerdict, allergens: Allergen[] = []): string {
   return t(`scanner.verdicts.${verdict}`, { allergens: formatAllergenList(allergens) });
 }
@@ -111,7 +117,10 @@ function formatLimitationFindings(childResults: ChildResult[]): Finding[] {
 }
 
 function formatNoMatchFindings(childResults: ChildResult[], isNamed: boolean): Finding[] {
-  const names = listChildNames(childResults, ({ verdict }) => verdict === 'noMatch');
+  const names = listChildNames(
+    childResults.filter(({ isDiaryUnread }) => !isDiaryUnread),
+    ({ verdict }) => verdict === 'noMatch'
+  );
   if (names.length === 0) {
     return [];
   }

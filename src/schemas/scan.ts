@@ -28,6 +28,8 @@ const packLabelSchema = z.looseObject({
   language: z.string(),
   enteredAt: instantSchema,
   correctedAt: instantSchema.optional(),
+  /** The `revisedAt` of each pack label that its form started from. Format 1 records have none. */
+  replacedRevisions: z.array(instantSchema).optional(),
 });
 
 const scanSummarySchema = z.looseObject({
@@ -66,7 +68,7 @@ export const labelFieldsSchema = z.object({
   traces: z.array(z.string()),
   /** In a scan, copied from an earlier one unless `lookupStatus` is `resolved`. */
   listing: listingSchema.nullable(),
-  /** Never updated after insertion. In a scan, copied from an earlier one unless it is `manual`. */
+  /** Its text is never updated. In a scan, copied from an earlier one unless it is `manual`. */
   packLabel: packLabelSchema.nullable(),
 });
 

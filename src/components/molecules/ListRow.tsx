@@ -86,7 +86,24 @@ export function ListCard(props: ListRowProps): ReactNode {
   );
 }
 
+interface ListGroupSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row's part of a `ListGroup` in a virtualized list. Its top border is the divider. */
+export function ListGroupSegment({ isFirst, isLast, children }: ListGroupSegmentProps): ReactNode {
+  return (
+    <ToneCard padding='none' style={[!isFirst && styles.joinedTop, !isLast && styles.joinedBottom]}>
+      {children}
+    </ToneCard>
+  );
+}
+
 const styles = StyleSheet.create({
+  joinedTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
   content: { minHeight: MIN_TOUCH_TARGET + spacing.sm, padding: spacing.md },
   trailing: { paddingRight: spacing.sm },
 });

@@ -25,6 +25,8 @@ interface ListTemplateProps<TItem> extends Pick<
   /** Content that scrolls below the last page of items. */
   listFooter?: ReactNode;
   columnCount?: number;
+  /** Removes the gap between items, which are then `ListGroupSegment`s. */
+  isGrouped?: boolean;
 }
 
 export function ListTemplate<TItem extends { id: string }>({
@@ -35,6 +37,7 @@ export function ListTemplate<TItem extends { id: string }>({
   header,
   listFooter,
   columnCount = 1,
+  isGrouped,
   ...screenProps
 }: ListTemplateProps<TItem>): ReactNode {
   const hasItems = !result.isError && Boolean(result.data?.length);
@@ -52,7 +55,9 @@ export function ListTemplate<TItem extends { id: string }>({
           data={result.data}
           numColumns={columnCount}
           keyExtractor={item => item.id}
-          renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
+          renderItem={({ item }) => (
+            <View style={[styles.cell, isGrouped && styles.groupedCell]}>{renderItem(item)}</View>
+          )}
           ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
           ListFooterComponent={
             listFooter && !result.fetchNextPage ? (
@@ -90,4 +95,5 @@ const styles = StyleSheet.create({
   clearance: { paddingBottom: ADD_BUTTON_CLEARANCE },
   header: { gap: spacing.lg, padding: spacing.xs },
   cell: { flexGrow: 1, padding: spacing.xs },
+  groupedCell: { paddingVertical: 0 },
 });

@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { IconName } from '@/components/atomic/AppIcon';
 import { Column } from '@/components/atomic/Layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { layout } from '@/styles/layout';
@@ -22,7 +23,7 @@ export interface ScreenTemplateProps extends ScreenHeaderProps {
   cover?: ReactNode;
   /** The pinned main action. It stays above the keyboard. */
   footer?: ReactNode;
-  addButton?: { label: string; onPress: () => void };
+  addButton?: { icon?: IconName; label: string; onPress: () => void };
   /** False when `children` scroll by themselves or fill the screen. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -75,7 +76,7 @@ export function ScreenTemplate({
         <ScreenSnackbar />
         {addButton && (
           <FAB
-            icon='plus'
+            icon={addButton.icon ?? 'plus'}
             label={addButton.label}
             color={colors.onPrimary}
             labelMaxFontSizeMultiplier={1.5}

@@ -1,12 +1,13 @@
-import { isAmbiguousBarcode } from '@/domain/scanner/barcode';
 import { compareLabels } from '@/domain/scanner/compareLabels';
 import {
   getCurrentLabel,
   haveSameContent,
+  includesContent,
   listCurrentVersions,
+  listNewestVersions,
 } from '@/domain/scanner/labelVersions';
-import type { LabelRecord } from '@/domain/scanner/productIdentity';
-import { applyListing, type ListedProduct } from '@/domain/scanner/scanFields';
+import { mayBeDifferentProduct, type LabelRecord } from '@/domain/scanner/productIdentity';
+import { applyListing, copyLabelFields, type ListedProduct } from '@/domain/scanner/scanFields';
 import type { RecordFields } from '@/schemas/records';
 import type { LabelFields } from '@/schemas/scan';
 
@@ -20,32 +21,35 @@ export function getRefreshedLabel(
   now: Date
 ): LabelFields | null {
   const label = getCurrentLabel(records);
-  if (!label?.barcode) {
-    return null;
-  }
-  const { barcode, isUpcE, listing, productName } = label;
-  const isSameListing = listing !== null && listedProduct.name === (listing.name ?? productName);
-  return isSameListing || !isAmbiguousBarcode({ barcode, isUpcE })
+  return label?.barcode && !mayBeDifferentProduct(label, listedProduct.name)
     ? applyListing(label, listedProduct, now)
     : null;
 }
 
-/**
- * Returns the label to keep for a starred product, given its `records` and any unsaved `newLabels`,
- * or null when its kept labels are up to date. An unchanged lookup therefore causes no sync.
- */
-export function findLabelToKeep(
-  records: LabelRecord[],
-  newLabels: LabelFields[]
+/** Returns the labels in `records` that have a current version which `remainingRecords` lack. */
+export function listMissingLabels(
+  records: LabelFields[],
+  remainingRecords: LabelFields[]
+): LabelFields[] {
+  const remainingVersions = listCurrentVersions(remainingRecords);
+  const sourceRecords = listCurrentVersions(records)
+    .filter(version => !includesContent(remainingVersions, version))
+    .map(version => version.record);
+  return [...new Set(sourceRecords)].map(copyLabelFields);
+}
+
+/** Returns the newest label in `records`, or null when `keptLabels` already have it. */
+function findNewestUnkeptLabel(
+  records: LabelFields[],
+  keptLabels: LabelFields[]
 ): RecordFields<'productLabel'> | null {
-  const label = getCurrentLabel([...newLabels, ...records]);
+  const label = getCurrentLabel(records);
   if (label === null) {
     return null;
   }
-  const keptLabels = records.filter(record => record.recordType === 'productLabel');
   const keptLabel = getCurrentLabel(keptLabels);
-  const keptVersions = listCurrentVersions(keptLabels);
-  const pairs = listCurrentVersions([label]).map(version => ({
+  const keptVersions = listNewestVersions(keptLabels);
+  const pairs = listNewestVersions([label]).map(version => ({
     version,
     kept: keptVersions.find(({ source }) => source === version.source),
   }));
@@ -60,4 +64,20 @@ export function findLabelToKeep(
     ({ version, kept }) => kept && kept.seenAt < version.seenAt && compareLabels(kept, version)
   );
   return { ...label, isChange };
+}
+
+/**
+ * Returns the labels to keep for a starred product, given its `records` and any unsaved `newLabels`.
+ * The list is empty after an unchanged lookup, which therefore causes no sync.
+ */
+export function listLabelsToKeep(
+  records: LabelRecord[],
+  newLabels: LabelFields[]
+): RecordFields<'productLabel'>[] {
+  const allLabels = [...newLabels, ...records];
+  const keptLabels = records.filter(record => record.recordType === 'productLabel');
+  const newestLabel = findNewestUnkeptLabel(allLabels, keptLabels);
+  const newestLabels = newestLabel ? [newestLabel] : [];
+  const concurrentLabels = listMissingLabels(allLabels, [...newestLabels, ...keptLabels]);
+  return [...concurrentLabels.map(label => ({ ...label, isChange: false })), ...newestLabels];
 }

@@ -15,7 +15,7 @@ export interface ScannedProduct {
   productName: string | null;
   brand: string | null;
   barcode: string | null;
-  /** The newest pack label and listing. A check must read all of them, with their tags. */
+  /** The current pack labels and listings. A check must read all of them, with their tags. */
   labels: LabelData[];
 }
 

@@ -52,6 +52,16 @@ function mergeWarnings(labels: CheckedLabel[]): ScanWarning[] {
   return [...warningsByAllergenId.values()];
 }
 
+/** Only the first source counts: a readable listing does not complete an unreadable pack label. */
+function findInsufficientLabel(labels: CheckedLabel[]): CheckedLabel | null {
+  return (
+    labels.find(
+      ({ source, age, insufficientReason }) =>
+        source === labels[0]?.source && age !== 'earlier' && insufficientReason
+    ) ?? null
+  );
+}
+
 function getVerdict(
   { warnings, labels, insufficientLabel }: Omit<ScanResult, 'verdict'>,
   { status, needsConfirmation }: ScanReading,
@@ -93,8 +103,7 @@ export function checkScan(scanReading: ScanReading, profile: AllergyProfile): Sc
   const findings = {
     labels,
     warnings: mergeWarnings(labels),
-    // A readable listing cannot vouch for the part of a pack's label that was not read.
-    insufficientLabel: labels[0]?.insufficientReason ? labels[0] : null,
+    insufficientLabel: findInsufficientLabel(labels),
     unrecognizedIngredients: [...new Set(unrecognizedIngredients)],
     otherAllergens,
     otherTraces,

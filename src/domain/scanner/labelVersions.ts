@@ -1,6 +1,8 @@
 import type { LabelData } from '@/schemas/labelResult';
 import type { LabelFields } from '@/schemas/scan';
 
+import { getListingName, mayBeDifferentProduct } from './productIdentity';
+
 /** In order of authority. */
 const LABEL_SOURCES = ['pack', 'database'] as const;
 
@@ -47,8 +49,8 @@ export function listLabelVersions(records: LabelFields[]): LabelVersion[] {
   );
 }
 
-/** Returns the newest version of each source, so that a lookup never replaces a pack's label. */
-export function listCurrentVersions(records: LabelFields[]): LabelVersion[] {
+/** Returns the newest version of each source. */
+export function listNewestVersions(records: LabelFields[]): LabelVersion[] {
   const versions = listLabelVersions(records);
   return LABEL_SOURCES.flatMap(
     source => versions.findLast(version => version.source === source) ?? []
@@ -59,6 +61,58 @@ export function haveSameContent(first: LabelVersion, second: LabelVersion): bool
   return (
     first.source === second.source && JSON.stringify(first.data) === JSON.stringify(second.data)
   );
+}
+
+export function includesContent(versions: LabelVersion[], version: LabelVersion): boolean {
+  return versions.some(other => haveSameContent(other, version));
+}
+
+/** Device clocks can be wrong, so a later `seenAt` alone never replaces a version. */
+function isReplacedBy(version: LabelVersion, other: LabelVersion): boolean {
+  if (version.source === 'pack') {
+    return other.record.packLabel?.replacedRevisions?.includes(version.revisedAt) ?? false;
+  }
+  const editedAt = version.record.listing?.editedAt ?? '';
+  return (
+    other.seenAt > version.seenAt &&
+    (other.record.listing?.editedAt ?? editedAt) >= editedAt &&
+    !mayBeDifferentProduct(version.record, getListingName(other.record))
+  );
+}
+
+/**
+ * Returns the versions that a check must read: for each source, the newest one and then any other
+ * that nothing has replaced. A listing never replaces a pack's label.
+ */
+export function listCurrentVersions(records: LabelFields[]): LabelVersion[] {
+  const allVersions = records.flatMap(extractVersions);
+  return listNewestVersions(records)
+    .flatMap(newestVersion => {
+      const versions = allVersions.filter(({ source }) => source === newestVersion.source);
+      return [
+        newestVersion,
+        ...versions.filter(version => !versions.some(other => isReplacedBy(version, other))),
+      ];
+    })
+    .filter((version, index, versions) => !includesContent(versions.slice(0, index), version));
+}
+
+/** Returns the `revisedAt` of every pack label that `records` hold or have replaced. */
+export function listPackRevisions(records: LabelFields[]): string[] {
+  const revisions = records.flatMap(({ packLabel }) =>
+    packLabel
+      ? [...(packLabel.replacedRevisions ?? []), packLabel.correctedAt ?? packLabel.enteredAt]
+      : []
+  );
+  return [...new Set(revisions)];
+}
+
+/** Returns the text of every current pack label in `records`, which a new entry starts from. */
+export function getCurrentPackText(records: LabelFields[]): string {
+  return listCurrentVersions(records)
+    .filter(({ source }) => source === 'pack')
+    .map(({ data }) => data.ingredientsText)
+    .join('\n\n');
 }
 
 /** Returns the newest pack label and listing in `records`, or null when they have neither. */

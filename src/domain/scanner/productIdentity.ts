@@ -1,4 +1,5 @@
 import { getOriginalId } from '@/domain/records/derivedIds';
+import { normalizeSearchText } from '@/domain/records/searchText';
 import type { ProductLabel } from '@/schemas/product';
 import type { LabelFields, Scan } from '@/schemas/scan';
 
@@ -9,6 +10,11 @@ export type LabelRecord = Scan | ProductLabel;
 /** Returns a value that is equal for all scans of one product. */
 export function getProductKey(scan: Pick<Scan, 'productKey' | 'barcode' | 'id'>): string {
   return scan.productKey ?? scan.barcode ?? getOriginalId(scan.id);
+}
+
+/** Derived, so that two devices that star one product create one record. */
+export function getFirstProductId(productKey: string): string {
+  return `product-${productKey}`;
 }
 
 /** Returns true when the labels of `scan` can belong to another product with the same barcode. */
@@ -24,15 +30,39 @@ export function needsConfirmation({
   return isConfirmed === null ? isAmbiguousBarcode({ barcode, isUpcE }) : !isConfirmed;
 }
 
-/** Drops each unconfirmed scan among `records` whose name is not that of `subject`. */
+/** A format 1 listing has no name of its own. */
+export function getListingName({ listing, productName }: Partial<LabelFields>): string | null {
+  return listing?.name ?? productName ?? null;
+}
+
+function normalizeName(name: string | null): string {
+  return normalizeSearchText(name ?? '').replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** Returns true when a listing named `listingName` can be another shop's product than `label`. */
+export function mayBeDifferentProduct(label: LabelFields, listingName: string | null): boolean {
+  const { barcode, isUpcE, listing } = label;
+  return (
+    barcode !== null &&
+    isAmbiguousBarcode({ barcode, isUpcE }) &&
+    (listing === null || normalizeName(getListingName(label)) !== normalizeName(listingName))
+  );
+}
+
+function isConfirmedRecord(record: LabelRecord): boolean {
+  return record.recordType !== 'scan' || !needsConfirmation(record);
+}
+
+/** Drops each unconfirmed scan that shares no name with `subject` or with a confirmed record. */
 export function filterSameProduct(
   records: LabelRecord[],
   subject: Pick<LabelFields, 'productName'>
 ): LabelRecord[] {
+  const knownNames = [subject, ...records.filter(isConfirmedRecord)]
+    .flatMap(record => [record.productName, getListingName(record)])
+    .map(normalizeName)
+    .filter(Boolean);
   return records.filter(
-    record =>
-      record.recordType !== 'scan' ||
-      !needsConfirmation(record) ||
-      (record.productName !== null && record.productName === subject.productName)
+    record => isConfirmedRecord(record) || knownNames.includes(normalizeName(record.productName))
   );
 }

@@ -3,9 +3,10 @@ import type { LabelFields, Scan } from '@/schemas/scan';
 
 import { compareLabels, type LabelChange } from './compareLabels';
 import {
-  haveSameContent,
+  includesContent,
   listCurrentVersions,
   listLabelVersions,
+  listNewestVersions,
   type LabelSource,
   type LabelVersion,
 } from './labelVersions';
@@ -45,10 +46,6 @@ function isSameVersion(first: LabelVersion, second: LabelVersion): boolean {
   return first.source === second.source && first.seenAt === second.seenAt;
 }
 
-function includesContent(versions: LabelVersion[], version: LabelVersion): boolean {
-  return versions.some(other => haveSameContent(other, version));
-}
-
 /** Returns the versions that `scan` holds. A copy of typed text follows its later corrections. */
 function listOwnVersions(scan: ScanInputs, records: LabelFields[]): LabelVersion[] {
   const versions = listLabelVersions(scan.status === 'manual' ? [scan] : [scan, ...records]);
@@ -61,7 +58,7 @@ function listProductNames(records: LabelFields[]): string[] {
   return [...new Set(records.flatMap(record => record.productName ?? []))];
 }
 
-/** Reads the newest labels in `records`, which all belong to one product. */
+/** Reads the current labels in `records`, which all belong to one product. */
 export function readCurrentLabels(records: LabelFields[]): ScanReading {
   const labels = listCurrentVersions(records).map(version => readVersion(version, 'current'));
   return {
@@ -73,16 +70,17 @@ export function readCurrentLabels(records: LabelFields[]): ScanReading {
 }
 
 /**
- * Reads the product's newest labels, from `scan` and its other `records`. The scan's own labels
+ * Reads the product's current labels, from `scan` and its other `records`. The scan's own labels
  * are read too, because the pack that was bought then may still be in the cupboard.
  */
 export function readScan(scan: ScanInputs, records: LabelFields[] = []): ScanReading {
   const ownVersions = listOwnVersions(scan, records);
   const currentVersions = listCurrentVersions([scan, ...records]);
+  const isNewer = (version: LabelVersion): boolean =>
+    !includesContent(ownVersions, version) &&
+    !ownVersions.some(own => own.source === version.source && own.seenAt >= version.seenAt);
   const labels = [
-    ...currentVersions.map(version =>
-      readVersion(version, includesContent(ownVersions, version) ? 'current' : 'newer')
-    ),
+    ...currentVersions.map(version => readVersion(version, isNewer(version) ? 'newer' : 'current')),
     ...ownVersions
       .filter(version => !includesContent(currentVersions, version))
       .map(version => readVersion(version, 'earlier')),
@@ -98,7 +96,7 @@ export function readScan(scan: ScanInputs, records: LabelFields[] = []): ScanRea
 /** Returns how the product's newest label differs from that of `scan`, or null when it does not. */
 export function findSupersession(scan: ScanInputs, records: LabelFields[]): Supersession | null {
   const ownVersions = listOwnVersions(scan, records);
-  for (const version of listCurrentVersions([scan, ...records])) {
+  for (const version of listNewestVersions([scan, ...records])) {
     const ownVersion = ownVersions.find(own => own.source === version.source) ?? ownVersions[0];
     const change = ownVersion ? compareLabels(ownVersion, version) : null;
     if (change || !ownVersion) {

@@ -4,7 +4,7 @@ import type { LabelFields } from '@/schemas/scan';
 
 import type { ScannedCode } from './barcode';
 import { checkScan, type AllergyProfile } from './checkScan';
-import { getNextInstant } from './labelVersions';
+import { getNextInstant, listLabelVersions, listPackRevisions } from './labelVersions';
 import { readScan } from './readScan';
 import { summarizeResult } from './scanSummary';
 
@@ -29,7 +29,7 @@ export type ScanFields = RecordFields<'scan'>;
 
 type ScanInputs = Omit<ScanFields, 'savedResult'>;
 
-function copyLabelFields(label: LabelFields | null): LabelFields {
+export function copyLabelFields(label: LabelFields | null): LabelFields {
   return {
     barcode: label?.barcode ?? null,
     isUpcE: label?.isUpcE ?? null,
@@ -70,19 +70,38 @@ export function createBarcodeScan(
   return addSavedResult({ ...createScanInputs(knownLabel, now), ...code }, profile);
 }
 
-/** The new scan keeps the listing and the unfinished lookup of `source`. */
+/** Returns a confirmed scan that needs no lookup, dated when `label` was seen. */
+export function createScanFromLabel(label: LabelFields, profile: AllergyProfile): ScanFields {
+  const inputs = createScanInputs(label, new Date(listLabelVersions([label]).at(-1)!.seenAt));
+  return addSavedResult(
+    { ...inputs, status: 'resolved', lookupStatus: 'resolved', isConfirmed: true },
+    profile
+  );
+}
+
+/**
+ * The new scan keeps the listing and the unfinished lookup of `source`. It replaces the pack labels
+ * in `shownRecords`, from which the form started, and no others.
+ */
 export function createManualScan(
   { productName, ingredientsText, language }: PackEntry,
   source: (LabelFields & Pick<ScanFields, 'lookupStatus'>) | null,
   profile: AllergyProfile,
-  now: Date
+  now: Date,
+  shownRecords: LabelFields[] = source ? [source] : []
 ): ScanFields {
-  const enteredAt = getNextInstant(now, source?.packLabel?.enteredAt);
+  const enteredAt = getNextInstant(
+    now,
+    listPackRevisions(source ? [source] : [])
+      .sort()
+      .at(-1)
+  );
+  const replacedRevisions = listPackRevisions(shownRecords);
   return addSavedResult(
     {
       ...createScanInputs(source, now),
       productName: productName || null,
-      packLabel: { ingredientsText, language, enteredAt },
+      packLabel: { ingredientsText, language, enteredAt, replacedRevisions },
       status: 'manual',
       lookupStatus: source?.lookupStatus ?? null,
     },
@@ -100,9 +119,10 @@ export function correctManualScan(
   const { ingredientsText, language } = entry;
   const enteredAt = scan.packLabel?.enteredAt ?? scan.scannedAt;
   const correctedAt = getNextInstant(now, scan.packLabel?.correctedAt ?? enteredAt);
+  const replacedRevisions = listPackRevisions([scan]);
   return {
     ...createManualScan(entry, scan, profile, now),
-    packLabel: { ingredientsText, language, enteredAt, correctedAt },
+    packLabel: { ingredientsText, language, enteredAt, correctedAt, replacedRevisions },
     scannedAt: scan.scannedAt,
   };
 }

@@ -7,8 +7,8 @@ import { starProduct } from '@/store/products/productThunks';
 
 import { useAppDispatch } from '../useAppStore';
 import { useAsyncAction } from '../useAsyncAction';
-import { useDeleteWithUndo } from '../useRecordWrites';
 import { useShowSnackbar } from '../useSnackbar';
+import { useUnstarProduct } from './useUnstarProduct';
 
 interface StarToggle {
   icon: 'star' | 'star-outline';
@@ -21,10 +21,10 @@ export function useStarToggle({ scan, product, records }: ScanDetails): StarTogg
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
-  const deleteWithUndo = useDeleteWithUndo();
+  const unstarProduct = useUnstarProduct();
   const toggleAction = useAsyncAction('toggleStar', async () => {
     if (product) {
-      await deleteWithUndo(product.id, t('products.unstarred'));
+      await unstarProduct(product);
     } else {
       await dispatch(starProduct(scan));
       showSnackbar({ text: t('products.starred') });

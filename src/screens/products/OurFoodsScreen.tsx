@@ -1,16 +1,19 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Heading } from '@/components/atomic/AppText';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Column } from '@/components/atomic/Layout';
 import { Picture } from '@/components/atomic/Picture';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { ListGroupSegment } from '@/components/molecules/ListRow';
 import { SearchField } from '@/components/molecules/SearchField';
 import { ProductFilters } from '@/components/organisms/products/ProductFilters';
 import { ProductRow } from '@/components/organisms/products/ProductRow';
 import { RefreshCard, RefreshProgressCard } from '@/components/organisms/products/RefreshCards';
 import { DiaryErrorNotice } from '@/components/organisms/scanner/DiaryErrorNotice';
+import { ListCredit } from '@/components/organisms/scanner/ListCredit';
 import { ListTemplate } from '@/components/templates/ListTemplate';
 import { usePagedProducts } from '@/hooks/products/useProducts';
 import { useShareProducts } from '@/hooks/products/useShareProducts';
@@ -25,6 +28,7 @@ import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { addSectionTitles } from '@/presenters/listSections';
 import type { ScreenProps } from '@/screens/routes';
 import { refreshAllProducts } from '@/store/products/productThunks';
+import { spacing } from '@/styles/spacing';
 
 function ProductsEmptyState({ hasProducts }: { hasProducts: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -100,18 +104,22 @@ export function OurFoodsScreen({ navigation, route }: ScreenProps<'OurFoods'>): 
         )
       }
       result={{ ...result, data: rows }}
-      renderItem={({ item, sectionTitle }) => (
-        <Column>
+      isGrouped
+      renderItem={({ item, sectionTitle, isSectionEnd }) => (
+        <Column style={isSectionEnd && styles.sectionEnd}>
           {sectionTitle && <Heading>{sectionTitle}</Heading>}
-          <ProductRow
-            details={item}
-            childId={filterProfile?.child.id}
-            now={now}
-            onPress={() => navigation.navigate('Product', { childId, productId: item.id })}
-          />
+          <ListGroupSegment isFirst={sectionTitle !== null} isLast={isSectionEnd}>
+            <ProductRow
+              details={item}
+              childId={filterProfile?.child.id}
+              now={now}
+              onPress={() => navigation.navigate('Product', { childId, productId: item.id })}
+            />
+          </ListGroupSegment>
         </Column>
       )}
       addButton={{
+        icon: 'barcode-scan',
         label: t('products.add'),
         onPress: () => navigation.navigate('Scanner', { childId }),
       }}
@@ -130,7 +138,7 @@ export function OurFoodsScreen({ navigation, route }: ScreenProps<'OurFoods'>): 
       }
       header={
         Boolean(productCount) && (
-          <Column>
+          <Column style={styles.header}>
             <ProductFilters
               childId={filterProfile?.child.id}
               isNoMatchOnly={isNoMatchOnly}
@@ -143,13 +151,21 @@ export function OurFoodsScreen({ navigation, route }: ScreenProps<'OurFoods'>): 
         )
       }
       listFooter={
-        <RefreshCard
-          label={t('products.refresh.all')}
-          isPending={isRefreshing}
-          onPress={refreshAction.run}
-        />
+        <>
+          <RefreshCard
+            label={t('products.refresh.all')}
+            isPending={isRefreshing}
+            onPress={refreshAction.run}
+          />
+          <ListCredit records={result.data?.flatMap(({ records }) => records) ?? []} />
+        </>
       }
       emptyState={<ProductsEmptyState hasProducts={Boolean(productCount)} />}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+  sectionEnd: { paddingBottom: spacing.md },
+});

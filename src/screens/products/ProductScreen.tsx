@@ -20,9 +20,9 @@ import { readCurrentLabels } from '@/domain/scanner/readScan';
 import { useProductDetails } from '@/hooks/products/useProducts';
 import { useFamilyCheck, useResultAfterSuspects } from '@/hooks/scanner/useFamilyCheck';
 import { useAlertDismissal } from '@/hooks/scanner/useLabelAlerts';
+import { useUnstarProduct } from '@/hooks/scanner/useUnstarProduct';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useNow } from '@/hooks/useNow';
-import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { joinDetails } from '@/presenters/formatters';
 import { formatProductName } from '@/presenters/scannerText';
 import type { ScreenProps } from '@/screens/routes';
@@ -38,9 +38,9 @@ function LoadedProduct({
   const reading = readCurrentLabels(records);
   const childResults = useFamilyCheck(reading, childId);
   const change = findRecentChange(details, useNow());
-  const deleteWithUndo = useDeleteWithUndo();
+  const unstarProduct = useUnstarProduct();
   const removeAction = useAsyncAction('removeProduct', async () => {
-    await deleteWithUndo(productId, t('products.unstarred'));
+    await unstarProduct(product);
     navigation.goBack();
   });
   useAlertDismissal('productAlert', productId);

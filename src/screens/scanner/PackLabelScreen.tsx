@@ -10,7 +10,7 @@ import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { LABEL_LANGUAGES, MAX_LABEL_LENGTH } from '@/domain/labels/checkLabel';
 import { appendRecognizedText } from '@/domain/photos/appendRecognizedText';
-import { getCurrentLabel } from '@/domain/scanner/labelVersions';
+import { getCurrentLabel, getCurrentPackText } from '@/domain/scanner/labelVersions';
 import type { LabelRecord } from '@/domain/scanner/productIdentity';
 import { useProductDetails } from '@/hooks/products/useProducts';
 import { useScanDetails } from '@/hooks/scanner/useScanDetails';
@@ -47,15 +47,17 @@ function PackLabelForm({
   const profile = useChildProfile(childId);
   const { formatDate } = useDateFormatter();
   const correctedScan = source?.recordType === 'scan' && source.status === 'manual' ? source : null;
-  // Starting empty would let a partial entry replace the saved text and its warnings.
-  const savedLabel = correctedScan ?? getCurrentLabel(records);
+  // The entry must not replace a label that sync delivers while the form is open.
+  const [shownRecords] = useState(correctedScan ? [correctedScan] : records);
+  const savedLabel = getCurrentLabel(shownRecords);
   const [savedTextInstant, setSavedTextInstant] = useState(
     correctedScan ? undefined : savedLabel?.packLabel?.enteredAt
   );
   const form = useZodForm(createPackLabelFormSchema(MAX_LABEL_LENGTH), {
     productName: source?.productName ?? savedLabel?.productName ?? '',
+    // Starting empty would let a partial entry replace the saved text and its warnings.
     ingredientsText: appendRecognizedText(
-      savedLabel?.packLabel?.ingredientsText ?? '',
+      getCurrentPackText(shownRecords),
       initialRecognition?.text ?? ''
     ),
     language: savedLabel?.packLabel?.language ?? 'en',
@@ -72,7 +74,7 @@ function PackLabelForm({
   }
 
   async function saveEntry(entry: PackEntry): Promise<void> {
-    const scanId = await dispatch(saveManualScan(entry, source, profile));
+    const scanId = await dispatch(saveManualScan(entry, source, shownRecords, profile));
     navigation.popTo('ScanResult', { childId, scanId });
   }
 

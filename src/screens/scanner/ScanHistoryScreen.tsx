@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { SearchField } from '@/components/molecules/SearchField';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
 import { DiaryErrorNotice } from '@/components/organisms/scanner/DiaryErrorNotice';
+import { ListCredit } from '@/components/organisms/scanner/ListCredit';
 import { ScanRow } from '@/components/organisms/scanner/ScanRow';
 import { ListTemplate } from '@/components/templates/ListTemplate';
 import { useResultAfterSuspects } from '@/hooks/scanner/useFamilyCheck';
@@ -51,7 +52,9 @@ export function ScanHistoryScreen({ navigation, route }: ScreenProps<'ScanHistor
           <ScanRow details={item} now={now} />
         </Column>
       )}
+      listFooter={<ListCredit records={result.data?.map(({ scan }) => scan) ?? []} />}
       addButton={{
+        icon: 'barcode-scan',
         label: t('scanner.scanLabel'),
         onPress: () =>
           navigation.navigate(

@@ -4,11 +4,12 @@ import { getRefreshCode, isRefreshDue, REFRESH_INTERVAL_MS } from '@/domain/prod
 import { getBackoffMs } from '@/domain/scanner/retryRules';
 import type { Product } from '@/schemas/product';
 
-import { appForegrounded, appStarted, connectionRestored } from '../events';
+import { appForegrounded, appStarted, connectionRestored, recordsChanged } from '../events';
+import { keepCurrentLabels } from '../scanner/labelThunks';
 import { lookUpBarcode } from '../scanner/lookupThunks';
 import { canRunLookups, type ListenerApi } from '../scanner/scanListeners';
 import { getThrottleDelayMs } from '../scanner/scannerSlice';
-import type { StartListening } from '../types';
+import type { RootState, StartListening } from '../types';
 import { refreshProgressed } from './productsSlice';
 import { refreshRequested } from './productThunks';
 
@@ -69,7 +70,36 @@ async function refreshDueProducts(api: ListenerApi): Promise<void> {
   api.dispatch(refreshProgressed({ dueCount: 0, isRefreshing: false }));
 }
 
+function isTransferRunning({ sync }: RootState): boolean {
+  return sync.isRunning || sync.backupTask === 'import';
+}
+
+/** The device that made a scan may not have had its product's star. */
+async function keepMergedLabels(api: ListenerApi): Promise<void> {
+  // The rest of the transfer can include the kept labels.
+  if (isTransferRunning(api.getState())) {
+    await api.condition((_action, state) => !isTransferRunning(state));
+  }
+  const { recordRepository, services } = api.extra;
+  for (const product of await api.pause(recordRepository.listRecords({ recordType: 'product' }))) {
+    const write = api.dispatch(keepCurrentLabels(product));
+    await api.pause(
+      write.catch((error: unknown) => services.logger.logError('keepMergedLabels', error))
+    );
+  }
+}
+
 export function registerProductListeners(startListening: StartListening): void {
+  startListening({
+    predicate: action =>
+      recordsChanged.match(action) &&
+      action.payload.origin === 'cloud' &&
+      action.payload.recordTypes.some(type => type === 'scan' || type === 'product'),
+    effect: (_action, api) => {
+      api.cancelActiveListeners();
+      return keepMergedLabels(api);
+    },
+  });
   startListening({
     matcher: isAnyOf(appStarted, appForegrounded, connectionRestored, refreshRequested),
     effect: (_action, api) => {

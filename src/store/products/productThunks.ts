@@ -11,7 +11,11 @@ import { createExpiredRefreshTimes } from '@/domain/products/refreshRules';
 import { buildInsert } from '@/domain/records/recordChanges';
 import type { ScannedCode } from '@/domain/scanner/barcode';
 import { getCurrentLabel } from '@/domain/scanner/labelVersions';
-import { filterSameProduct, getProductKey } from '@/domain/scanner/productIdentity';
+import {
+  filterSameProduct,
+  getFirstProductId,
+  getProductKey,
+} from '@/domain/scanner/productIdentity';
 import { LOOKUP_INTERVAL_MS } from '@/domain/scanner/retryRules';
 import { FAMILY_ID } from '@/schemas/recordEnvelope';
 import type { Scan } from '@/schemas/scan';
@@ -31,8 +35,7 @@ export function starProduct(scan: Scan): AppThunk {
   return async (dispatch, _getState, { database, recordRepository }) => {
     const { barcode, isUpcE } = scan;
     const productKey = getProductKey(scan);
-    // Derived, so that two devices that star one product create one record.
-    const firstId = `product-${productKey}`;
+    const firstId = getFirstProductId(productKey);
     const successors = await database.runExclusive(connection =>
       selectSuccessors(connection, [firstId])
     );

@@ -1,7 +1,10 @@
+import { listChildProfiles } from '@/database/childProfiles';
 import { readProductDetails, readProductRecords, type ScanDetails } from '@/database/labelQueries';
-import { findLabelToKeep } from '@/domain/products/keptLabels';
+import { listLabelsToKeep, listMissingLabels } from '@/domain/products/keptLabels';
 import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
 import type { LabelRecord } from '@/domain/scanner/productIdentity';
+import { createScanFromLabel } from '@/domain/scanner/scanFields';
+import type { Product } from '@/schemas/product';
 import { FAMILY_ID } from '@/schemas/recordEnvelope';
 import type { LabelFields } from '@/schemas/scan';
 
@@ -22,30 +25,56 @@ export function copyLabelPicture(
   return copyPhotos(recordId, source?.photoNames ?? []);
 }
 
-/** Returns the write, if any, by which a starred product keeps its newest label. */
+/** Returns the writes, if any, by which a starred product keeps its current labels. */
 export function buildKeptLabelChanges(
   { product, records }: { product: { id: string } | null } & Pick<ScanDetails, 'records'>,
   newLabels: LabelFields[] = []
 ): AppThunk<RecordChange[]> {
   return async (dispatch, _getState, { services }) => {
-    const fields = product && findLabelToKeep(records, newLabels);
-    if (!fields) {
+    if (!product) {
       return [];
     }
-    const id = services.idGenerator.createId();
-    const photoNames = await dispatch(copyLabelPicture(id, fields, records));
-    const ids = { id, childId: FAMILY_ID, parentId: product.id };
-    return [buildInsert('productLabel', ids, { ...fields, photoNames })];
+    return Promise.all(
+      listLabelsToKeep(records, newLabels).map(async fields => {
+        const id = services.idGenerator.createId();
+        const photoNames = await dispatch(copyLabelPicture(id, fields, records));
+        const ids = { id, childId: FAMILY_ID, parentId: product.id };
+        return buildInsert('productLabel', ids, { ...fields, photoNames });
+      })
+    );
   };
 }
 
 /** A scan that was unconfirmed, or came from another device, can hold a label that is not kept yet. */
-export function keepNewestLabel({ product }: ScanDetails): AppThunk {
+export function keepCurrentLabels(product: Product | null): AppThunk {
   return async (dispatch, _getState, { recordRepository }) => {
-    if (product) {
-      const details = await readProductDetails(recordRepository, product);
-      await dispatch(writeRecords(await dispatch(buildKeptLabelChanges(details))));
+    const details = product && (await readProductDetails(recordRepository, product));
+    const changes = details ? await dispatch(buildKeptLabelChanges(details)) : [];
+    if (changes.length > 0) {
+      await dispatch(writeRecords(changes));
     }
+  };
+}
+
+/**
+ * Adds a scan for each current label that only the star of `product` holds. Otherwise removing the
+ * star would return the product's older scans to a result without the newer warnings.
+ */
+export function copyKeptLabelsToHistory(product: Product): AppThunk {
+  return async (dispatch, _getState, { recordRepository }) => {
+    const { records } = await readProductDetails(recordRepository, product);
+    const scans = records.filter(record => record.recordType === 'scan');
+    const profiles = await listChildProfiles(recordRepository);
+    const profile = profiles.find(({ child }) => child.id === scans[0]?.childId);
+    if (!profile) {
+      return;
+    }
+    const productKey = product.productKey === product.barcode ? null : product.productKey;
+    const changes = listMissingLabels(records, scans).map(label => {
+      const fields = createScanFromLabel({ ...label, productKey }, profile);
+      return buildInsert('scan', { childId: profile.child.id }, fields);
+    });
+    await dispatch(writeRecords(changes));
   };
 }
 

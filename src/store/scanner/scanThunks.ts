@@ -6,9 +6,10 @@ import {
   type ScanDetails,
 } from '@/database/labelQueries';
 import type { ChildProfile } from '@/domain/children/childProfile';
+import { buildDetachmentChanges } from '@/domain/products/detachPackLabel';
 import {
-  buildDelete,
   buildInsert,
+  buildReplacementDelete,
   buildUpdate,
   type RecordChange,
 } from '@/domain/records/recordChanges';
@@ -32,7 +33,7 @@ import type { Scan } from '@/schemas/scan';
 
 import { writeRecords } from '../recordThunks';
 import type { AppThunk } from '../types';
-import { buildKeptLabelChanges, copyLabelPicture, keepNewestLabel } from './labelThunks';
+import { buildKeptLabelChanges, copyLabelPicture, keepCurrentLabels } from './labelThunks';
 import { lookUpBarcode } from './lookupThunks';
 import { scanCreated } from './scannerSlice';
 
@@ -86,6 +87,7 @@ function isReplacedByPackEntry(scan: Scan, now: Date): boolean {
 export function saveManualScan(
   entry: PackEntry,
   source: Scan | Product | null,
+  shownRecords: LabelRecord[],
   profile: ChildProfile
 ): AppThunk<string> {
   return async (dispatch, _getState, { recordRepository, services }) => {
@@ -108,13 +110,19 @@ export function saveManualScan(
     const fields = {
       ...(scan?.status === 'manual'
         ? correctManualScan(entry, scan, profile, now)
-        : createManualScan(newEntry, label && { ...label, lookupStatus }, profile, now)),
+        : createManualScan(
+            newEntry,
+            label && { ...label, lookupStatus },
+            profile,
+            now,
+            shownRecords
+          )),
       barcode: source.barcode,
       productKey: identity.productKey === source.barcode ? null : identity.productKey,
     };
     return dispatch(
       insertScan(fields, profile.child.id, records, [
-        ...(scan && isReplacedByPackEntry(scan, now) ? [buildDelete(scan.id)] : []),
+        ...(scan && isReplacedByPackEntry(scan, now) ? [buildReplacementDelete(scan.id)] : []),
         ...(await dispatch(buildKeptLabelChanges({ product, records }, [fields]))),
       ])
     );
@@ -124,7 +132,7 @@ export function saveManualScan(
 export function confirmScannedProduct(details: ScanDetails): AppThunk {
   return async dispatch => {
     await dispatch(writeRecords([buildUpdate(details.scan, { isConfirmed: true })]));
-    await dispatch(keepNewestLabel(details));
+    await dispatch(keepCurrentLabels(details.product));
   };
 }
 
@@ -133,11 +141,11 @@ export function confirmScannedProduct(details: ScanDetails): AppThunk {
  * the next product that is known for the barcode, or has no label.
  */
 export function rejectScannedProduct(
-  { scan, records }: ScanDetails,
+  { scan, product, records }: ScanDetails,
   profile: ChildProfile
 ): AppThunk<string> {
   return async (dispatch, _getState, { recordRepository, services }) => {
-    const { barcode, isUpcE, status, packLabel } = scan;
+    const { barcode, isUpcE, status } = scan;
     if (barcode === null) {
       throw new Error(`Scan id=${scan.id} has no barcode`);
     }
@@ -146,20 +154,18 @@ export function rejectScannedProduct(
     const candidate = candidates.find(
       ({ productKey }) => !rejectedProductKeys.includes(productKey)
     );
+    const productKey = services.idGenerator.createId();
     const fields =
       candidate && status !== 'manual'
         ? createBarcodeScan({ barcode, isUpcE }, candidate.label, profile, new Date(scan.scannedAt))
-        : detachScan(scan, services.idGenerator.createId(), profile);
-
-    // Text that was typed for this scan is not the label of the rejected product.
-    const misattributedLabels = records.filter(
-      record =>
-        status === 'manual' &&
-        record.recordType === 'productLabel' &&
-        record.packLabel?.enteredAt === packLabel?.enteredAt
-    );
-    const deletions = [scan, ...misattributedLabels].map(({ id }) => buildDelete(id));
+        : detachScan(scan, productKey, profile);
+    const changes =
+      status === 'manual'
+        ? buildDetachmentChanges({ ...fields, productKey }, product, records)
+        : [];
     const newFields = { ...fields, isConfirmed: false, rejectedProductKeys };
-    return dispatch(insertScan(newFields, scan.childId, [], deletions));
+    return dispatch(
+      insertScan(newFields, scan.childId, [], [...changes, buildReplacementDelete(scan.id)])
+    );
   };
 }

@@ -6,6 +6,7 @@ export const scanner = {
   typeIngredients: 'Type the ingredients',
   typeBarcode: 'Type the barcode',
   checkPack: 'Check the pack',
+  listCredit: 'Includes labels from {{hosts}}. Pictures by its contributors, CC BY-SA.',
   camera: {
     hint: 'Line up the barcode in the frame',
     repeatHint: 'Just scanned. Line up the next barcode',

@@ -119,6 +119,23 @@ describe('the weekly lookup', () => {
     expect(screen.queryByRole('button', { name: BANNER_NAME })).not.toBeOnTheScreen();
   });
 
+  test('leaves its warning on an older scan after the star is removed', async () => {
+    const scanOptions = { listedProduct: EARLIER_CHOCOLATE_CREAMS, scannedAt: EARLIER_DATE };
+    const services = await renderScannerFamily([
+      ...STARRED_CREAMS,
+      buildScan('ada', { barcode: BARCODE, ...scanOptions }),
+    ]);
+    await foregroundAppOnDay(services, 8);
+    await pressButton(BANNER_NAME);
+
+    await pressButton('Remove from Our foods');
+    await pressButton(/^Scan history/);
+
+    expect(
+      await screen.findByRole('button', { name: /Contains milk.*Superseded/ })
+    ).toBeOnTheScreen();
+  });
+
   test('does not remove a warning from the pack', async () => {
     const services = await openOurFoods(STARRED_OAT_DRINK);
     await pressButton(/^Oat drink/);

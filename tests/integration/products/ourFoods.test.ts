@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildDelete } from '@/domain/records/recordChanges';
 import { PAGE_SIZE } from '@/store/recordsApi';
 
 import { findProductRow, openOurFoods } from './productActions';
@@ -7,11 +8,13 @@ import type { FakeServices } from '../../../dev/fakes';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildStarredProduct } from '../../../dev/fixtures/products';
+import { buildScan } from '../../../dev/fixtures/scanner';
 import { buildProduct, SAMPLE_BARCODES } from '../../../dev/fixtures/scanProducts';
 import {
   readRecords,
   restartApp,
   setDeviceState,
+  waitForAsync,
   waitForIdleDatabase,
 } from '../../support/renderApp';
 import {
@@ -23,6 +26,7 @@ import {
 } from '../../support/userActions';
 import { deleteChild } from '../children/childActions';
 import { deleteScan, openScanner, submitIngredients } from '../scanner/scannerActions';
+import { FAMILY, receiveChanges, renderSyncedApp } from '../sync/syncActions';
 
 const FAMILY_FOODS = [
   buildChild('Theo'),
@@ -78,6 +82,40 @@ describe('a starred product', () => {
     expect(await findProductRow('Sea salt crisps')).toHaveTextContent(/Ada: may contain milk/);
     const [label] = await readRecords(services, 'productLabel');
     expect(await services.photoStorage.getPhotoUri(label!.photoNames[0]!)).toMatch(/^data:image/);
+  });
+
+  test('keeps the label of a scan that another device made without its star', async () => {
+    const barcode = SAMPLE_BARCODES.oatDrink;
+    const listedProduct = buildProduct({ ingredientsText: 'Water, oats, milk.' });
+    const starChanges = buildStarredProduct(barcode, { fetchedAt: new Date(2025, 0, 2) });
+    const services = await renderSyncedApp([...FAMILY, ...starChanges]);
+    await receiveChanges(services, buildScan('ada', { id: 'scan', barcode, listedProduct }));
+    await waitForAsync(async () =>
+      expect(await readRecords(services, 'productLabel')).toHaveLength(2)
+    );
+
+    await receiveChanges(services, buildDelete('scan'));
+    await pressButton('Our foods');
+
+    expect(await findProductRow('Oat drink')).toHaveTextContent(/Ada: contains milk/);
+  });
+
+  test('keeps a pack warning that sync delivers while the pack form is open', async () => {
+    const barcode = SAMPLE_BARCODES.oatDrink;
+    const services = await renderSyncedApp([...FAMILY, ...buildStarredProduct(barcode)]);
+    await pressButton('Our foods');
+    await pressButton(/^Oat drink/);
+    await pressButton('Check the pack');
+    await screen.findByLabelText('Ingredients');
+    const milkScan = buildScan('ada', { status: 'manual' });
+    await receiveChanges(services, { ...milkScan, fields: { ...milkScan.fields, barcode } });
+    await waitForAsync(async () => expect(await readRecords(services, 'scan')).toHaveLength(1));
+
+    await fillField('Ingredients', 'Water, oats.');
+    await pressButton('Check the ingredients');
+
+    await screen.findByRole('button', { name: 'Edit ingredients' });
+    expect(screen.getByText('Contains milk')).toBeOnTheScreen();
   });
 
   test('remains when the child it was scanned for is deleted', async () => {

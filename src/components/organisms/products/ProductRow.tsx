@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption } from '@/components/atomic/AppText';
-import { ListCard } from '@/components/molecules/ListRow';
+import { ListRow } from '@/components/molecules/ListRow';
 import { FindingChips } from '@/components/organisms/scanner/FindingChips';
 import { ProductPicture } from '@/components/organisms/scanner/ProductPicture';
 import { findRecentChange, type ProductDetails } from '@/domain/products/productState';
@@ -40,7 +40,7 @@ export function ProductRow({ details, childId, now, onPress }: ProductRowProps):
   const { product, records } = details;
   const change = findRecentChange(details, now);
   return (
-    <ListCard
+    <ListRow
       title={formatProductName(product)}
       description={
         change
@@ -52,6 +52,6 @@ export function ProductRow({ details, childId, now, onPress }: ProductRowProps):
     >
       <ProductChips details={details} childId={childId} />
       {product.note !== '' && <Caption numberOfLines={2}>{product.note}</Caption>}
-    </ListCard>
+    </ListRow>
   );
 }

@@ -25,7 +25,7 @@ export function LabelSections({ childResults, records }: LabelSectionsProps): Re
       <OtherAllergensSection results={results} />
       {results[0]?.labels.map((label, index) => (
         <IngredientsSection
-          key={`${label.source} ${label.age}`}
+          key={index}
           label={label}
           warnings={results.flatMap(({ labels }) => labels[index]?.warnings ?? [])}
         />

@@ -21,7 +21,7 @@ import { useOptionalChildProfile } from '@/hooks/useFamily';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { joinDetails } from '@/presenters/formatters';
 import { formatScanFindings, formatScanName } from '@/presenters/scannerText';
-import { keepNewestLabel } from '@/store/scanner/labelThunks';
+import { keepCurrentLabels } from '@/store/scanner/labelThunks';
 
 import { FindingChips } from './FindingChips';
 import { ProductPicture } from './ProductPicture';
@@ -63,7 +63,7 @@ export function ScanRow({ details, now }: { details: ScanDetails; now: Date }): 
   const starToggle = useStarToggle(details);
   const deleteWithUndo = useDeleteWithUndo();
   const deleteAction = useAsyncAction('deleteScan', async () => {
-    await dispatch(keepNewestLabel(details));
+    await dispatch(keepCurrentLabels(details.product));
     await deleteWithUndo(scanId, t('scanner.history.deleted'));
   });
   if (!profile) {

@@ -1,4 +1,4 @@
-import { findLabelToKeep, getRefreshedLabel } from '@/domain/products/keptLabels';
+import { getRefreshedLabel, listLabelsToKeep } from '@/domain/products/keptLabels';
 import { correctManualScan } from '@/domain/scanner/scanFields';
 import type { ProductLabel } from '@/schemas/product';
 import type { Scan } from '@/schemas/scan';
@@ -15,18 +15,18 @@ function toKeptLabel(scan: Scan): ProductLabel {
   return { ...scan, recordType: 'productLabel', isChange: false };
 }
 
-describe('findLabelToKeep', () => {
+describe('listLabelsToKeep', () => {
   const records = [toKeptLabel(createListedScan(1, 'Rice, salt.'))];
 
   test('keeps nothing for an identical listing', () => {
-    expect(findLabelToKeep(records, [createListedScan(2, 'Rice, salt.')])).toBeNull();
+    expect(listLabelsToKeep(records, [createListedScan(2, 'Rice, salt.')])).toEqual([]);
   });
 
   test.each([
     ['RICE (99%), SALT', false],
     ['Rice, sugar, salt.', true],
   ])('keeps %j with isChange=%s', (text, isChange) => {
-    expect(findLabelToKeep(records, [createListedScan(2, text)])).toMatchObject({ isChange });
+    expect(listLabelsToKeep(records, [createListedScan(2, text)])).toMatchObject([{ isChange }]);
   });
 
   test('keeps a correction without marking a change', () => {
@@ -34,15 +34,18 @@ describe('findLabelToKeep', () => {
     const entry = { productName: '', ingredientsText: 'Rice, milk.', language: 'en' };
     const correction = correctManualScan(entry, scan, MILK_PROFILE, getJanuaryDate(2));
 
-    expect(findLabelToKeep([toKeptLabel(scan)], [correction])).toMatchObject({
-      isChange: false,
-      packLabel: { ingredientsText: 'Rice, milk.' },
-    });
+    expect(listLabelsToKeep([toKeptLabel(scan)], [correction])).toMatchObject([
+      {
+        isChange: false,
+        packLabel: { ingredientsText: 'Rice, milk.' },
+      },
+    ]);
   });
 });
 
 test.each([
   ['Corn thins', true],
+  ['CORN-THINS', true],
   ['Tomato soup', false],
 ])('a store code’s listing named %j replaces that of Corn thins: %s', (name, expected) => {
   const scan = createListedScan(1, 'Maize, milk.', {

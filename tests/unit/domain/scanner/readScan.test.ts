@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { checkScan } from '@/domain/scanner/checkScan';
+import { getCurrentPackText } from '@/domain/scanner/labelVersions';
 import { filterSameProduct } from '@/domain/scanner/productIdentity';
 import {
   findScanChange,
@@ -91,6 +92,17 @@ test('a pack label with a future date does not hide the next one', () => {
   const records = [futureScan, createPackScan(2, MILK_TEXT, futureScan)];
 
   expect(checkScan(readCurrentLabels(records), MILK_PROFILE).verdict).toBe('contains');
+});
+
+test('a pack entry starts from the text of every label that nothing has replaced', () => {
+  const replacedScan = createPackScan(1, 'Rice.');
+  const records = [
+    replacedScan,
+    createPackScan(2, MILK_TEXT, replacedScan),
+    createPackScan(3, PLAIN_TEXT, replacedScan),
+  ];
+
+  expect(getCurrentPackText(records)).toBe(`${PLAIN_TEXT}\n\n${MILK_TEXT}`);
 });
 
 test('a correction replaces the copy in a rescan without superseding it', () => {
