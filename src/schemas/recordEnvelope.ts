@@ -5,7 +5,7 @@ import { idSchema, instantSchema, photoNameSchema } from './primitives';
 /** The `childId` of a record that the family owns. No child's deletion removes such a record. */
 export const FAMILY_ID = 'family';
 
-/** The ids and version fields. A tombstone has these and no others. */
+/** The ids and version fields. */
 export const envelopeSchema = z.object({
   id: idSchema,
   recordType: idSchema,
@@ -18,7 +18,10 @@ export const envelopeSchema = z.object({
   /** The whole-record writes that this copy includes. In a tombstone, every tag that it saw. */
   ancestorTags: z.array(idSchema),
   deleted: z.boolean(),
-  /** Marks the tombstone of a record that the app replaced, whose content no device retains. */
+});
+
+export const tombstoneSchema = envelopeSchema.extend({
+  /** True when the app replaced the record, so that no device retains its content. */
   isReplaced: z.boolean().optional(),
 });
 
@@ -51,7 +54,7 @@ export type UnitVersion = z.infer<typeof unitVersionSchema>;
 export type UnitState = z.infer<typeof unitStateSchema>;
 
 /** Any record or tombstone, including types and fields that only a later release defines. */
-export const storedRecordSchema = envelopeSchema
+export const storedRecordSchema = tombstoneSchema
   .extend({ photoNames: z.array(photoNameSchema).optional(), versions: versionsSchema.optional() })
   .loose();
 

@@ -9,7 +9,7 @@ import {
 import { getPhotoRecordId } from '@/domain/records/recordReferences';
 import { hasReadableVersions } from '@/domain/sync/conflicts';
 import { idSchema, photoNameSchema } from '@/schemas/primitives';
-import { envelopeSchema, storedRecordSchema, type StoredRecord } from '@/schemas/recordEnvelope';
+import { storedRecordSchema, tombstoneSchema, type StoredRecord } from '@/schemas/recordEnvelope';
 import type { CloudFile } from '@/services/sync';
 
 export function encodeJson(value: unknown): Uint8Array {
@@ -50,7 +50,7 @@ export function parseExternalRecord(value: unknown): StoredRecord | null {
     return null;
   }
   if (record.deleted) {
-    return envelopeSchema.parse(record);
+    return tombstoneSchema.parse(record);
   }
   const upgradedRecord = upgradeStoredRecord(record);
   const isReadable = parseRecord(upgradedRecord) !== null && hasReadableVersions(upgradedRecord);
