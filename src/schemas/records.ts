@@ -154,6 +154,7 @@ export const RECORD_DEFINITIONS = {
     filterIndexes: [
       { field: 'barcode' },
       { field: 'barcode', secondField: 'status' },
+      { field: 'barcode', sortPath: 'listing.fetchedAt' },
       { field: 'lookupStatus' },
       { field: 'productKey' },
     ],

@@ -23,6 +23,10 @@ test.each<[string, BaseRecordQuery]>([
     'filter_barcode_status',
     { recordType: 'scan', fieldValues: { barcode: '1', status: 'manual' } },
   ],
+  [
+    'filter_barcode_listing_fetchedAt',
+    { recordType: 'scan', fieldValues: { barcode: '1' }, sortPath: 'listing.fetchedAt' },
+  ],
   ['filter_productKey', { recordType: 'product', fieldValues: { productKey: '1' } }],
   [
     'filter_isChange',
