@@ -64,3 +64,12 @@ test('a scan shows its warning when the diary failed to load', async () => {
 
   expect(screen.getByText('Contains milk')).toBeOnTheScreen();
 });
+
+test('the scan history withholds "none listed" when the diary failed to load', async () => {
+  await checkPack('Water, soya beans, sugar.');
+
+  await pressButton('Scan history');
+
+  await screen.findByRole('button', { name: /^More for/ });
+  expect(screen.queryByText(/^None/)).toBeNull();
+});
