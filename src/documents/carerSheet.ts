@@ -7,7 +7,7 @@ import { getCarerRules } from '@/domain/handover/carerRules';
 import { getFieldValues } from '@/domain/records/fieldValues';
 import { formatToleratedForm } from '@/presenters/allergyText';
 import { formatAllergyClass, formatDisputedText } from '@/presenters/emergencyText';
-import { formatAllergen, formatList } from '@/presenters/formatters';
+import { formatAllergen, formatList, joinDetails } from '@/presenters/formatters';
 import { formatHiddenNames, formatSuggestionWarning } from '@/presenters/handoverText';
 import type { Allergy } from '@/schemas/allergy';
 import type { OitPlan } from '@/schemas/oit';
@@ -153,6 +153,7 @@ function getFontSize({ profile, plan, medicines, contacts, oitPlans }: CarerShee
 export function buildCarerSheet(source: CarerSheetSource): PrintableDocument {
   const { profile, plan, emergencyNumber: number } = source;
   const title = t('handover.sheet.title');
+  const numberText = t('plan.details.number', { number });
   const { mayContainRule } = getCarerRules(plan);
   const fontSize = getFontSize(source);
   const isCompact = fontSize === MIN_FONT_SIZE;
@@ -160,7 +161,7 @@ export function buildCarerSheet(source: CarerSheetSource): PrintableDocument {
     renderAllergyRow(allergy, isCompact ? 4 : 6, source)
   );
   const sheet = html`<div class="carer ${isCompact && 'compact'}" style="font-size: ${fontSize}px">
-    ${renderHeader(title, source)}
+    ${renderHeader(joinDetails(title, numberText), source)}
     ${source.hasUnreadableRecords && renderNotice(t('plan.document.unreadable'))}
     ${renderSection(
       t('handover.sheet.foodsTitle'),
@@ -176,7 +177,7 @@ export function buildCarerSheet(source: CarerSheetSource): PrintableDocument {
 
   return buildPages([sheet, renderPlan(source)], source, {
     title,
-    footerNote: t('plan.details.number', { number }),
+    footerNote: numberText,
     styles: PLAN_STYLES + CARER_SHEET_STYLES,
   });
 }

@@ -127,3 +127,7 @@ test('the plan gives both disputed instructions of the doctor', () => {
 test('the last block of the carer sheet has the name and the emergency number', () => {
   expect(RENDERERS['carer sheet'](createSource())).toMatch(/class="reaction".*Ada.*999/s);
 });
+
+test('the header of the carer sheet has the emergency number', () => {
+  expect(RENDERERS['carer sheet'](createSource())).toMatch(/<header>.*999.*<\/header>/s);
+});
