@@ -1,10 +1,14 @@
 import { clearAllListeners } from '@reduxjs/toolkit';
 
+import { restoreDeletedItem } from '@/database/restoreRecords';
+import { buildDelete } from '@/domain/records/recordChanges';
 import { createStore } from '@/store/createStore';
 import { appStarted } from '@/store/events';
 import { importPhoto } from '@/store/photoThunks';
 import { createStoreContext } from '@/store/storeContext';
 
+import { buildChild } from '../../../dev/fixtures/children';
+import { buildReaction } from '../../../dev/fixtures/diary';
 import { SAMPLE_PHOTO_URIS } from '../../../dev/fixtures/photos';
 import { createTestServices, waitForAsync } from '../../support/renderApp';
 
@@ -23,4 +27,23 @@ test('keeps a draft’s photo that is imported while the launch cleanup awaits t
   store.dispatch(clearAllListeners());
 
   expect(await services.photoStorage.listPhotoNames()).toEqual([photoName]);
+});
+
+test('finishes a restoration that was interrupted after its first transaction', async () => {
+  const context = await createStoreContext(createTestServices());
+  const { database, recordRepository, services } = context;
+  const reactions = Array.from({ length: 150 }, () => buildReaction('ada'));
+  const countReactions = async () =>
+    (await recordRepository.listRecords({ recordType: 'reaction' })).length;
+  await recordRepository.writeRecords([buildChild('Ada'), ...reactions, buildDelete('ada')]);
+  await database.runTransaction(connection =>
+    restoreDeletedItem({ ...services, connection, deferWrite: () => undefined }, 'ada')
+  );
+  expect(await countReactions()).toBeLessThan(reactions.length);
+  const store = await createStore(context);
+
+  store.dispatch(appStarted());
+
+  await waitForAsync(async () => expect(await countReactions()).toBe(reactions.length));
+  store.dispatch(clearAllListeners());
 });
