@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 
+import { getOriginalId } from '@/domain/records/derivedIds';
 import { buildDelete } from '@/domain/records/recordChanges';
 
 import { buildAllergy, buildChild } from '../../../../dev/fixtures/children';
 import { buildReaction } from '../../../../dev/fixtures/diary';
 import { buildOitDose, buildOitPlan } from '../../../../dev/fixtures/oit';
 import { createSyncDevice, type SyncDevice } from '../../../support/syncDevice';
-import { getOriginalId, listVisibleRecords } from '../simulatedUser';
+import { listVisibleRecords } from '../simulatedUser';
 
 const RUN_COUNT = Number(process.env.IMPORT_RUN_COUNT ?? 15);
 const PLAN = { id: 'peanut', childId: 'ada' };
