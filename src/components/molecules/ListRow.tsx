@@ -92,7 +92,7 @@ interface ListGroupSegmentProps {
   children: ReactNode;
 }
 
-/** One row's part of a `ListGroup` in a virtualized list. Its top border is the divider. */
+/** One row's part of a `ListGroup` in a virtualized list. Adjacent borders overlap as a divider. */
 export function ListGroupSegment({ isFirst, isLast, children }: ListGroupSegmentProps): ReactNode {
   return (
     <ToneCard padding='none' style={[!isFirst && styles.joinedTop, !isLast && styles.joinedBottom]}>
@@ -103,7 +103,7 @@ export function ListGroupSegment({ isFirst, isLast, children }: ListGroupSegment
 
 const styles = StyleSheet.create({
   joinedTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
+  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, marginBottom: -1 },
   content: { minHeight: MIN_TOUCH_TARGET + spacing.sm, padding: spacing.md },
   trailing: { paddingRight: spacing.sm },
 });
