@@ -67,10 +67,12 @@ export function checkHeading(line: RecipeLine, scope: RecipeScope): CheckedLine 
     isDefinite(warning) && !scope.listedAllergyIds.has(getAllergyId(warning));
   // Layout is weak evidence: what looks like a title or a heading may be an ingredient.
   const canBeIngredient = !isDishName && (lineClass !== 'title' || analysis.matches.length === 1);
-  const isUnmade = ({ name, warnings }: ResolvedMention): boolean => {
+  const isUnmade = ({ name, warnings, usage }: ResolvedMention): boolean => {
     const parts = scope.parts.filter(part => part.heading === text);
     const sectionKeys = collectListedKeys(parts.flatMap(part => part.foods));
     return (
+      usage !== 'definite' &&
+      text.toLowerCase().endsWith(name) &&
       parts.length < MIN_DISH_PART_COUNT &&
       (findOutputs(getHeadNoun(name), sectionKeys).length === 0 ||
         (parts.length === 1 && warnings.some(isUnaccounted)))

@@ -1,4 +1,4 @@
-import { getSourceKeys } from '@/domain/foods/foodGraph';
+import { getFoodName, getSourceKeys } from '@/domain/foods/foodGraph';
 import type { FoodMatch } from '@/domain/foods/types';
 
 import { isProse } from './classifyLine';
@@ -60,15 +60,17 @@ function isMadeBelow({ key }: FoodMatch, name: string, linesBelow: SourceLine[])
     noun !== undefined && mainLines.some(({ text }) => text.toLowerCase().includes(qualifier));
   return (
     (HOME_MADE_BASES[key] ?? []).some(baseKey => mainKeys.has(baseKey)) ||
-    findOutputs(getHeadNoun(name), mainKeys).some(
-      ({ isSoldReadyMade, evidence, baseGroups }) =>
-        isSoldReadyMade &&
-        evidence !== 'name' &&
-        (hasQualifier ||
-          (mainLines.length > 1 &&
-            baseGroups.length + sourceKeys.length > 0 &&
-            sourceKeys.every(sourceKey => mainKeys.has(sourceKey))))
-    )
+    [name, getFoodName(key)]
+      .flatMap(text => findOutputs(getHeadNoun(text), mainKeys))
+      .some(
+        ({ isSoldReadyMade, evidence, baseGroups }) =>
+          isSoldReadyMade &&
+          evidence !== 'name' &&
+          (hasQualifier ||
+            (mainLines.length > 1 &&
+              baseGroups.length + sourceKeys.length > 0 &&
+              sourceKeys.every(sourceKey => mainKeys.has(sourceKey))))
+      )
   );
 }
 

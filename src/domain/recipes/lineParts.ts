@@ -40,7 +40,7 @@ export interface CompoundMatch extends FoodMatch {
 
 type PartRange = Pick<LinePart, 'start' | 'end' | 'foods'>;
 
-const REMARK_PATTERN = /\((?!plus |\+)[^)]*\)*/gi;
+const REMARK_PATTERN = /\((?!plus |\+|and \d)[^)]*\)*/gi;
 /** A longer line is not one ingredient. It gets its warnings, but no substitute. */
 const MAX_LINE_LENGTH = 500;
 /** Follows an amount that names no food, in masked text. */

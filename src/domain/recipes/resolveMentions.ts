@@ -66,13 +66,15 @@ function* listCandidates(
   }
   const noun = getHeadNoun(name);
   const isShortened = SHORTENED_NOUNS.has(noun) || !warnings.some(isDefinite);
-  yield name.includes(' ')
-    ? scope.parts.filter(
-        part => part.name.toLowerCase().includes(name) && hasWarnings(part, warnings)
-      )
-    : getParts(`noun:${noun}`).filter(
-        part => isShortened || (!isNew && hasWarnings(part, warnings))
-      );
+  if (!name.includes(' ')) {
+    yield getParts(`noun:${noun}`).filter(
+      part => isShortened || (!isNew && hasWarnings(part, warnings))
+    );
+  } else if (scope.listedText.includes(name)) {
+    yield scope.parts.filter(
+      part => part.name.toLowerCase().includes(name) && hasWarnings(part, warnings)
+    );
+  }
 }
 
 function findListedParts(mention: CheckedMention, scope: RecipeScope): ListedPart[] {

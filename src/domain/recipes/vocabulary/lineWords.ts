@@ -11,7 +11,7 @@ export const PURPOSE_PATTERN =
 
 /** Joins two foods that are both needed, or precedes a further amount. */
 export const CONJUNCTION_PATTERN =
-  /,? (?:(?:lightly )?(?:beaten|whisked|mixed|dissolved|soaked|combined|blended|thinned) )?(?:and|with|in|\(?plus|&) (?:another(?: one)? |an (?:extra|additional) |a further )?|,? ?\(?\+ ?|[,;] /gi;
+  /,? (?:(?:lightly )?(?:beaten|whisked|mixed|dissolved|soaked|combined|blended|thinned) )?(?:\(?and|with|in|\(?plus|&) (?:another(?: one)? |an (?:extra|additional) |a further )?|,? ?\(?\+ ?|[,;] /gi;
 /** Joins a food to its alternative or its example. */
 export const ALTERNATIVE_PATTERN =
   /\b(?:or|such as|like|e\.?g|preferably|ideally|either|instead|for|from|i use[d]?)\b|[(/](?!\d)/i;
@@ -51,7 +51,7 @@ export const OMITTED_NOUNS: OmittedNoun[] = [
   },
   {
     pattern:
-      /(?:ml|tsp|tbsp|spoons?|cups?|splash of|dash of|light|dark|sodium)\.? (soya?)(?=$|[,;]| \(| (?:for|to|and|plus)\b)/i,
+      /(?:ml|tsp|tbsp|spoons?|cups?|splash of|dash of|light|dark|salt|sodium|sweet)\.? (soya?)(?=$|[,;]| \(| (?:for|to|and|plus)\b)/i,
     key: 'soySauce',
     isCertain: false,
   },

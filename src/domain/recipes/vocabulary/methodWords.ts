@@ -31,7 +31,7 @@ export const REWORDINGS: Rewording[] = [
   {
     foodKey: 'egg',
     side: 'before',
-    pattern: /\b(?:break|crack|separate)(?= (?:in )?(?:the )?$)/i,
+    pattern: /\b(?:break(?= in)|crack|separate)(?= (?:in )?(?:the )?$)/i,
     wording: 'measure',
   },
   {
@@ -79,7 +79,7 @@ export const COATING_VERBS: ReadonlyMap<string, string> = new Map([
 
 /** The words from a verb to the end of its object. */
 export const COATED_OBJECT_PATTERN =
-  /^(?:(?! (?:with|then|into|until|in) )[^.;]|\.\d)*?(?: (?:board|bowl|bread|bun|casserole|counter|cups|dish|griddle|hand|mou?ld|pan|pin|plate|ramekin|sheet|skillet|slice|surface|tin|toast|top|tray|worktop)(?:e?s)?\b)+/;
+  /^(?:(?! (?:with|then|into|until|in|on) )[^.;]|\.\d)*?(?: (?:board|bowl|bread|bun|casserole|counter|cups|dish|griddle|hand|mou?ld|pan|pin|plate|ramekin|sheet|skillet|slice|surface|tin|toast|top|tray|worktop)(?:e?s)?\b)+/;
 export const BREAD_OBJECT_PATTERN = /(?:bread|bun|slice|toast)s?$/;
 export const BARE_GREASING_PATTERN = /(?<=^|\. |ly |and |then |, )grease(?=[ ,])|\bgreased\b/i;
 /** Shows that a sentence says what to grease with. */

@@ -118,6 +118,11 @@ describe('several parts', () => {
       '90 ml milk, 20 ml extra to serve',
       '90 ml oat drink, 20 ml oat drink, to serve',
     ],
+    [
+      'a further amount after "and"',
+      '90 ml milk (and 20 ml)',
+      '90 ml oat drink (and 20 ml oat drink)',
+    ],
     ['a shared amount', '90 ml each milk and water', '90 ml oat drink and 90 ml water'],
     [
       'another egg',

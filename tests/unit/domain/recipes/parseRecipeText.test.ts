@@ -109,6 +109,7 @@ test.each([
 test.each([
   ['Custard', '300 ml milk\n2 eggs'],
   ['Orange buttercream', '90 g butter\n180 g icing sugar'],
+  ['Pastry cream', '300 ml milk\n2 eggs'],
   ['Yogurt dip', '150 g yogurt\n1 lime'],
   ['Egg wash', '1 egg\n1 tsp water'],
 ])('reads "%s" as a heading above the lines that make it', (heading, section) => {

@@ -82,6 +82,10 @@ describe('text outside the ingredient list', () => {
     expect(getFlaggedTexts('1 leek\nServe with zorblax.', ['zorblax'])).toEqual(['zorblax']);
   });
 
+  test('does not flag a heading that refers to another section’s output', () => {
+    expect(getFlaggedTexts('90 g flour\nTo seal the dough:\n1 tsp oil', ['milk'])).toEqual([]);
+  });
+
   test('flags a pastry that is not made from the listed ingredients', () => {
     expect(getFlaggedTexts('3 apples\nRoll out the pastry.', ['gluten'])).toEqual(['pastry']);
   });
@@ -150,6 +154,7 @@ describe('text outside the ingredient list', () => {
     ['1 leek\n\nPuff pastry\n1 tbsp rice flour', 'gluten', 'Puff pastry'],
     ['Pesto\n20 g basil\n200 g rice', 'treeNuts', 'Pesto'],
     ['For the ranch:\n100 g yogurt', 'egg', 'ranch'],
+    ['1 leek\n2 tsp low-salt soy', 'gluten', 'soy'],
     ['1 leek\n2 tsp soy', 'gluten', 'soy'],
     ['1 leek\n𝗕𝘂𝘁𝘁𝗲𝗿', 'milk', 'Butter'],
     ['1 tbsp flour\nToast the bread.', 'gluten', 'bread'],
