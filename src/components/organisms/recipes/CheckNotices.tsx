@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppIcon } from '@/components/atomic/AppIcon';
 import { AppText } from '@/components/atomic/AppText';
-import { Row } from '@/components/atomic/Layout';
+import { Column, Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -39,13 +39,13 @@ export function CheckNotices({ notices, isCompact }: CheckNoticesProps): ReactNo
     <ToneCard tone='info' padding='none' aria-expanded={false} onPress={() => setIsExpanded(true)}>
       <Row gap='md' style={styles.row}>
         <AppIcon name='information-outline' color={colors.icon} />
-        <View style={layout.fill}>
+        <Column gap='xs' style={layout.fill}>
           {notices.map(({ title }) => (
             <AppText key={title} variant='titleSmall'>
               {title}
             </AppText>
           ))}
-        </View>
+        </Column>
         <AppIcon name='chevron-down' color={colors.text} />
       </Row>
     </ToneCard>

@@ -26,6 +26,8 @@ interface CookViewProps {
   /** The keys of the lines that the cook has ticked off. */
   checkedKeys: string[];
   onChangeCheckedKeys: (keys: string[]) => void;
+  /** Rendered below the ingredients. */
+  listFooter?: ReactNode;
 }
 
 function WakeLock(): ReactNode {
@@ -39,6 +41,7 @@ export function CookView({
   adapted,
   checkedKeys,
   onChangeCheckedKeys,
+  listFooter,
 }: CookViewProps): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
@@ -91,6 +94,7 @@ export function CookView({
     <>
       {isFocused && <WakeLock />}
       {adapted.lines.length > 0 && <ListGroup>{adapted.lines.map(renderLine)}</ListGroup>}
+      {listFooter}
       <ToleratedFormNotices
         warnings={adapted.lines.flatMap(line => line.warnings)}
         profiles={swap.selectedProfiles}

@@ -129,6 +129,25 @@ export function SwapResultView({
     });
   }
 
+  const cookControls = (
+    <>
+      <WrapRow style={styles.controls}>
+        {onEdit ? (
+          <ChoiceChip
+            role='button'
+            icon='account-edit-outline'
+            label={t('recipes.cook.adaptedFor', { names })}
+            onPress={onEdit}
+          />
+        ) : (
+          <Caption>{t('recipes.cook.adaptedFor', { names })}</Caption>
+        )}
+        <ServingsStepper servingCount={check.servingCount} scale={scale} onChange={setScale} />
+      </WrapRow>
+      {scale !== 1 && <Caption>{t('recipes.cook.scaledHint')}</Caption>}
+    </>
+  );
+
   return (
     <ScreenTemplate
       title={t('recipes.title', { names })}
@@ -191,25 +210,13 @@ export function SwapResultView({
       <RecipeNotices swap={swap} adapted={adapted} suspects={suspects} isCompact={isCompact} />
       {viewName === 'cook' ? (
         <>
-          <WrapRow style={styles.controls}>
-            {onEdit ? (
-              <ChoiceChip
-                role='button'
-                icon='account-edit-outline'
-                label={t('recipes.cook.adaptedFor', { names })}
-                onPress={onEdit}
-              />
-            ) : (
-              <Caption>{t('recipes.cook.adaptedFor', { names })}</Caption>
-            )}
-            <ServingsStepper servingCount={check.servingCount} scale={scale} onChange={setScale} />
-          </WrapRow>
-          {scale !== 1 && <Caption>{t('recipes.cook.scaledHint')}</Caption>}
+          {!isCompact && cookControls}
           <CookView
             swap={swap}
             adapted={adapted}
             checkedKeys={checkedKeys}
             onChangeCheckedKeys={setCheckedKeys}
+            listFooter={isCompact && cookControls}
           />
         </>
       ) : (
@@ -252,7 +259,7 @@ export function SwapResultView({
 const styles = StyleSheet.create({
   photo: { aspectRatio: 2, width: '100%' },
   compactPhoto: { aspectRatio: 4 },
-  compactHeader: { marginBottom: -spacing.xs, marginTop: -spacing.md },
+  compactHeader: { marginBottom: -spacing.xs, marginTop: -spacing.xs },
   art: { paddingVertical: spacing.xs, width: '100%' },
   titleRow: { minHeight: MIN_TOUCH_TARGET },
   controls: { justifyContent: 'space-between' },
