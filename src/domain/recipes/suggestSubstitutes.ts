@@ -98,6 +98,9 @@ function listAlternativeRules(
     part.purposes.find(span => span.start >= (part.foods.at(-1)?.span.end ?? 0))?.start ?? part.end
   );
   const alternatives = [...text.matchAll(ALTERNATIVE_TEXT_PATTERN)];
+  if (alternatives.length < 2) {
+    return [];
+  }
   return alternatives.flatMap(({ 0: source, 1: alternativeText = '', index }) => {
     const start = part.start + index;
     const food = part.foods.find(
@@ -105,7 +108,7 @@ function listAlternativeRules(
     );
     const { amount, name: writtenName } = parseAmount(alternativeText);
     const { matches, isRecognized } = matchFoods(writtenName);
-    if (alternatives.length < 2 || !food || !isRecognized) {
+    if (!food || !isRecognized) {
       return [];
     }
     // The "oat" of "oat or whole milk" needs the noun that the two share.
@@ -142,11 +145,12 @@ export function suggestSubstitutes(target: SwapTarget, context: SwapContext): Sw
 export function listOtherOptions(
   target: SwapTarget,
   suggestions: SwapOption[],
-  context: SwapContext
+  context: SwapContext,
+  isRuleIncluded: (rule: SubstituteRule) => boolean = () => true
 ): SwapOption[] {
   const createOptions = (rules: SubstituteRule[], source: SwapOption['source']): SwapOption[] =>
     rules
-      .filter(rule => isUsable(rule, target, context))
+      .filter(rule => isRuleIncluded(rule) && isUsable(rule, target, context))
       .map(rule => createOption(rule, source, target, context));
   const options = [
     ...suggestions,

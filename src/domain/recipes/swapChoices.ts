@@ -54,7 +54,7 @@ export function createKeepChoice(forms: ToleratedForm[]): string {
 }
 
 function findIngredientSuspects(
-  { rule: { product } }: SwapOption,
+  { product }: SwapOption['rule'],
   suspects: SuspectedFood[]
 ): SuspectedFood[] {
   if (product.labels) {
@@ -65,12 +65,15 @@ function findIngredientSuspects(
     : findSuspectsInFoods(suspects, product.ingredientKeys);
 }
 
-export function findOptionSuspects(option: SwapOption, suspects: SuspectedFood[]): SuspectedFood[] {
+export function findOptionSuspects(
+  { rule }: Pick<SwapOption, 'rule'>,
+  suspects: SuspectedFood[]
+): SuspectedFood[] {
   if (suspects.length === 0) {
     return [];
   }
-  const nameSuspects = findSuspectsInName(suspects, option.rule.product.name);
-  return [...new Set([...findIngredientSuspects(option, suspects), ...nameSuspects])];
+  const nameSuspects = findSuspectsInName(suspects, rule.product.name);
+  return [...new Set([...findIngredientSuspects(rule, suspects), ...nameSuspects])];
 }
 
 /** An option that does not suit a sibling, or that has a suspected food, needs the parent's own choice. */
@@ -102,10 +105,13 @@ export function resolveSwap(
   const formLists = findKeepForms(part, profiles);
   const isLadderFood = ladderKey ? isLadderPart(part, ladderKey, context.selectedProfiles) : false;
 
-  function selectOption(predicate: (option: SwapOption) => boolean): Selection | undefined {
+  function selectOption(
+    predicate: (option: SwapOption) => boolean,
+    isRuleIncluded?: (rule: SwapOption['rule']) => boolean
+  ): Selection | undefined {
     const option =
       suggestions.find(predicate) ??
-      (target && listOtherOptions(target, suggestions, context).find(predicate));
+      (target && listOtherOptions(target, suggestions, context, isRuleIncluded).find(predicate));
     return option ? { kind: 'option', option } : undefined;
   }
 
@@ -146,9 +152,12 @@ export function resolveSwap(
       productIds.includes(getProductId(option.ruleId)) && isPreselectable(option, suspects);
     const isDefault = (option: SwapOption): boolean =>
       option.source !== 'family' && isPreselectable(option, suspects);
+    // Filtering the rules first spares the formatting of each suspected option.
+    const isUnsuspected = (rule: SwapOption['rule']): boolean =>
+      findOptionSuspects({ rule }, suspects).length === 0;
     return (
       (productIds.length > 0 ? selectOption(isExpected) : undefined) ??
-      (isClash ? selectOption(isDefault) : undefined)
+      (isClash ? selectOption(isDefault, isUnsuspected) : undefined)
     );
   }
 
