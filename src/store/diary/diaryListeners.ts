@@ -5,6 +5,7 @@ import { SOURCE_RECORD_TYPES } from '@/schemas/reaction';
 import { pruneReactionDrafts } from './draftThunks';
 import { applyLinkChanges, buildReactionLinks } from './linkReactions';
 import { appStarted, recordsChanged } from '../events';
+import { selectLoadingQueryCount } from '../pendingQueries';
 import { runLocalWrite } from '../recordThunks';
 import type { RootState, StartListening } from '../types';
 
@@ -30,6 +31,10 @@ export function registerDiaryListeners(startListening: StartListening): void {
       { cancelActiveListeners, condition, dispatch, extra, getState, pause }
     ) => {
       cancelActiveListeners();
+      // Linking reads every reaction in the history, which would delay the first screen's queries.
+      if (appStarted.match(action) && selectLoadingQueryCount(getState()) > 0) {
+        await condition((_nextAction, state) => selectLoadingQueryCount(state) === 0);
+      }
       const isLocalChange = recordsChanged.match(action) && action.payload.origin === 'local';
       // The entry of a source that was just received can follow in the same transfer.
       if (!isLocalChange && isTransferRunning(getState())) {
