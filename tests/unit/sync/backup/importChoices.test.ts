@@ -74,5 +74,5 @@ test('an import leaves the records of both phones, less the deletions that the u
         await Promise.all(devices.map(device => device.database.close()));
       }
     ),
-    { seed: 1, numRuns: RUN_COUNT, unbiased: true }
+    { seed: 1, numRuns: RUN_COUNT, plugins: [fc.unbiased()] }
   ));
