@@ -34,9 +34,20 @@ interface DeletedRow extends OwnedRecord {
 const SELECT_DELETED_ROWS = `SELECT id, record_type AS recordType, child_id AS childId,
   parent_id AS parentId, group_id AS groupId, is_unseen AS isUnseen FROM deleted_records`;
 
+/** Returns the tombstones among `ids` that name a deleted owner, which a merge can have changed since. */
+async function selectCascadedIds(connection: SqlConnection, ids: string[]): Promise<Set<string>> {
+  const rows = await connection.selectRows<{ id: string }>(
+    `SELECT item.id FROM records AS item
+     CROSS JOIN records AS owner ON owner.id IN (item.child_id, item.parent_id)
+     WHERE item.id IN (SELECT value FROM json_each(?)) AND item.deleted = 1 AND owner.deleted = 1`,
+    [JSON.stringify(ids)]
+  );
+  return new Set(rows.map(row => row.id));
+}
+
 /**
  * Returns the id under which each of `records` can be live: its own if no final tombstone and no
- * deleted owner prevents that, and otherwise its first derived id that has no tombstone.
+ * deleted owner prevents that, and otherwise its first such derived id.
  */
 export async function planRestoration(
   connection: SqlConnection,
@@ -47,24 +58,28 @@ export async function planRestoration(
     records.flatMap(record => [record.id, getNextDerivedId(record.id), ...listOwnerIds(record)])
   );
   const isDeleted = (id: string): boolean => successors.get(id)!.tombstoneIds.length > 0;
-  // A record that a merge moved here can have been deleted elsewhere with its previous child.
-  const cascadedRows = await connection.selectRows<{ id: string }>(
-    `SELECT item.id FROM records AS item CROSS JOIN records AS child ON child.id = item.child_id
-     WHERE item.id IN (SELECT value FROM json_each(?)) AND item.deleted = 1 AND child.deleted = 1`,
-    [JSON.stringify(records.filter(({ childId }) => !isDeleted(childId)).map(({ id }) => id))]
+  const isRevivable = ({ recordType }: OwnedRecord): boolean =>
+    getRecordRules(recordType).deletionRule === 'revivable';
+  const cascadedIds = await selectCascadedIds(
+    connection,
+    records
+      .filter(isRevivable)
+      .flatMap(({ id }) => [id, ...successors.get(getNextDerivedId(id))!.tombstoneIds])
   );
-  const cascadedIds = new Set(cascadedRows.map(row => row.id));
 
   function getRestoredId(record: OwnedRecord): string {
-    const { id, recordType } = record;
+    const { id } = record;
     const ownerId = findIdSourceOwner(record);
     if (ownerId !== undefined && successors.get(ownerId)!.id !== ownerId) {
       return id.slice(0, -ownerId.length) + successors.get(ownerId)!.id;
     }
-    const isFinal = isDeleted(id) && getRecordRules(recordType).deletionRule === 'final';
     const derived = successors.get(getNextDerivedId(id))!;
-    const hasDeletedOwner = cascadedIds.has(id) || listOwnerIds(record).some(isDeleted);
-    return isFinal || derived.isLive || hasDeletedOwner ? derived.id : id;
+    const canRevive = (tombstoneId: string): boolean =>
+      isRevivable(record) && !cascadedIds.has(tombstoneId);
+    const needsDerivedId =
+      (isDeleted(id) && !canRevive(id)) || derived.isLive || listOwnerIds(record).some(isDeleted);
+    // Another device would revive the same tombstone, so a later id could give a second copy.
+    return needsDerivedId ? (derived.tombstoneIds.find(canRevive) ?? derived.id) : id;
   }
 
   return new Map(records.map(record => [record.id, getRestoredId(record)]));

@@ -3,6 +3,7 @@ import {
   DELETION_UNIT_KEY,
   isAutomaticUnit,
   listDifferingUnitKeys,
+  OWNER_UNIT_KEY,
   splitUnits,
   type UnitValues,
 } from '@/domain/records/mergeUnits';
@@ -85,7 +86,10 @@ export function applyDerivedEdit(record: StoredRecord, fields: object): StoredRe
     changeTag: computeDigest([record.changeTag, Object.fromEntries(values)]),
     updatedAt: getNextUpdatedAt(record),
   };
-  const state = writeUnits(readVersionState(record), values, stamp, selectShownVersions);
+  // Another live owner of a merged child would pass to the survivor with the profile, and hide it.
+  const state = writeUnits(readVersionState(record), values, stamp, (unit, unitKey) =>
+    unitKey === OWNER_UNIT_KEY ? unit.liveVersions : selectShownVersions(unit, unitKey)
+  );
   return buildVersionedRecord(record, state, stamp.updatedAt);
 }
 

@@ -53,11 +53,16 @@ async function findLostEdits({ user, format1Phone }: Simulation, device: SyncDev
   const disputedIds = (await device.listDisputes()).map(dispute => dispute.id);
   const currentIds = await Promise.all(user.edits.map(edit => getCurrentId(device, edit.id)));
   return user.edits.filter(({ fieldName, value }, index) => {
-    const record = records.find(other => other.id === currentIds[index]);
+    const copies = records.filter(
+      ({ id }) => getOriginalId(id) === getOriginalId(currentIds[index]!)
+    );
     const isKept =
-      !record ||
-      record[fieldName] === value ||
-      (disputedIds.includes(record.id) && getFieldValues(record, fieldName).includes(value));
+      copies.length === 0 ||
+      copies.some(
+        record =>
+          record[fieldName] === value ||
+          (disputedIds.includes(record.id) && getFieldValues(record, fieldName).includes(value))
+      );
     return (
       !isKept &&
       !user.replacedValues.has(value) &&
@@ -118,10 +123,13 @@ async function expectEachRecordOnce({ user }: Simulation, device: SyncDevice) {
   const insertedRecords = [...records, ...mergedChildren].filter(
     ({ recordType }) => recordType !== 'actionPlan'
   );
+  // A merge that is concurrent with a restoration can leave one copy with each of the two children.
+  const keys = insertedRecords.map(({ id, childId }) => `${childId}.${getOriginalId(id)}`);
 
-  expect(insertedRecords.map(({ id }) => getOriginalId(id)).sort()).toEqual(
-    user.insertedIds.sort()
+  expect(new Set(insertedRecords.map(({ id }) => getOriginalId(id)))).toEqual(
+    new Set(user.insertedIds)
   );
+  expect(keys).toEqual([...new Set(keys)]);
   expect(listIds('actionPlan')).toEqual(listIds('child').map(getPlanId));
 }
 

@@ -227,6 +227,20 @@ describe('a restoration', () => {
     expect(await tablet.listDeletedItems()).toMatchObject([{ isRestorable: false }]);
   });
 
+  test('revives the tombstone of an allergy that another device restored and deleted', async () => {
+    const { phone, tablet } = await createSyncedDevices(FAMILY);
+    await phone.writeRecords(buildDelete('ada'));
+    await syncDevices(phone, tablet);
+    await phone.restoreItem('ada');
+    await phone.writeRecords(buildDelete('ada-milk-r1'));
+    const tombstone = await phone.readStoredRecord('ada-milk-r1');
+    await tablet.runWrite(context => mergeRecords(context, [tombstone]));
+
+    await tablet.restoreItem('ada');
+
+    expect(await listRecords(tablet, 'allergy')).toMatchObject([{ id: 'ada-milk-r1' }]);
+  });
+
   test('takes the next derived id after each deletion', async () => {
     const { phone } = await createSyncedDevices(FAMILY);
 

@@ -187,6 +187,20 @@ describe('two children', () => {
     expect(await tablet.listProfiles()).toMatchObject([{ child: { id: 'ada' } }]);
   });
 
+  test('leave both survivors visible when two devices merge one child into different ones', async () => {
+    const { phone, tablet } = await createSyncedDevices([
+      buildChild('Ada'),
+      buildSecondAda(),
+      buildChild('Ada3', { name: 'Ada' }),
+    ]);
+    await phone.runWrite(context => mergeChildren(context, ['ada', 'ada3']));
+    await tablet.runWrite(context => mergeChildren(context, ['ada2', 'ada3']));
+
+    await syncDevices(phone, tablet);
+
+    expect(await phone.listProfiles()).toHaveLength(2);
+  });
+
   test('pass on a record that is saved for the merged child afterwards', async () => {
     const { phone } = await addTwoAdas();
     await mergeAdas(phone);
