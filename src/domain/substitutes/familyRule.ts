@@ -4,8 +4,8 @@ import { matchFoods } from '@/domain/foods/matchFoods';
 import type { FoodKey } from '@/domain/foods/types';
 import { checkLabelReading } from '@/domain/labels/checkLabel';
 import { readLabel, type LabelReading } from '@/domain/labels/readLabel';
-import type { LabelData } from '@/schemas/labelResult';
 import { getOriginalId } from '@/domain/records/derivedIds';
+import type { LabelData } from '@/schemas/labelResult';
 import type { FamilySubstitute } from '@/schemas/recipe';
 
 import { WHOLE_NUT_KEYS } from './ageLimits';
