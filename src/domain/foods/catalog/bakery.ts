@@ -148,7 +148,7 @@ export const BAKERY = {
         chouquette, religieuse, cruller`,
       contains: ['egg', 'butter'],
     },
-    croissant: { aliases: 'pain au chocolat, Danish pastry', contains: ['butter'] },
+    croissant: { aliases: 'pain au chocolat, Danish pastry, Danish', contains: ['butter'] },
     baklava: { contains: ['treeNuts'], mayContain: ['milk', 'honey', 'sesame', 'peanut'] },
   }),
   pizzaDough: {

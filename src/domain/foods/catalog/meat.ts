@@ -56,7 +56,7 @@ export const MEAT = {
   }),
   bacon: {
     aliases: `pancetta, lardons, guanciale, speck, lardo, bacon crumbles, tocino, ventrèche, salo,
-      szalonna, peameal, shortcut bacon`,
+      szalonna, peameal, shortcut bacon, Danish bacon`,
     contains: ['pork'],
   },
   ham: {

@@ -17,7 +17,10 @@ const KEYWORDS: [KeywordType, string][] = [
   ],
   ['freeSuffix', 'free'],
   ['freePrefix', 'free from, free of, does not contain'],
-  ['negation', 'no, not, without, size of, size of a, size of an'],
+  [
+    'negation',
+    'no, not, without, the size of, the size of a, the size of an, size of a, size of an',
+  ],
   ['comparisonSuffix', 'sized, size, shaped'],
   ['imitationSuffix', 'substitute, alternative, replacement, replacer, analogue'],
   ['form', 'powder, paste, extract, essence, puree, concentrate, granule, meal, protein, isolate'],

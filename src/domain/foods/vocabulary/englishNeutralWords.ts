@@ -95,7 +95,7 @@ const DESCRIPTIONS = `
 const ORIGINS = `
   italian french spanish greek english british irish scottish welsh cornish american mexican
   chinese japanese korean thai vietnamese indian asian persian lebanese turkish moroccan
-  mediterranean european dutch german polish hungarian belgian danish swedish norwegian canadian
+  mediterranean european dutch german polish hungarian belgian swedish norwegian canadian
   australian hawaiian jamaican caribbean african ethiopian kashmiri sichuan szechuan calabrian
   sicilian tuscan himalayan atlantic pacific alaskan alaska madagascar ceylon california idaho
   cajun creole southern western eastern middle country swabian russian portuguese brazilian

@@ -95,6 +95,7 @@ test.each([
 
 test.each([
   ['2 eggs free range', 'egg'],
+  ['a walnut size of butter', 'milk'],
   ['2 eggs size M', 'egg'],
   ['2 eggs- size large', 'egg'],
   ['2 no eggs', 'egg'],
@@ -140,4 +141,11 @@ test.each([
   ['baking powder', 'gluten'],
 ])('%s may contain %s', (text, key) => {
   expect(getLevel(text, key)).toBe('possible');
+});
+
+test.each([
+  ['2 cherry Danish', 'contains'],
+  ['4 rashers Danish bacon', 'none'],
+])('the milk level of %s is %s', (text, expected) => {
+  expect(getLevel(text, 'milk')).toBe(expected);
 });
