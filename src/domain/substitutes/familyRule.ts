@@ -3,7 +3,7 @@ import { getSourceKeys, isKindOf } from '@/domain/foods/foodGraph';
 import { matchFoods } from '@/domain/foods/matchFoods';
 import type { FoodKey } from '@/domain/foods/types';
 import { checkLabelReading } from '@/domain/labels/checkLabel';
-import { readLabel, type LabelReading } from '@/domain/labels/readLabel';
+import { readLabel } from '@/domain/labels/readLabel';
 import { getOriginalId } from '@/domain/records/derivedIds';
 import type { LabelData } from '@/schemas/labelResult';
 import type { FamilySubstitute } from '@/schemas/recipe';

@@ -2,7 +2,6 @@ import { findReactionForDose, findReactionWithOnlyDose } from '@/database/diaryQ
 import { createBlankReaction } from '@/domain/diary/reaction';
 import { buildDelete, buildInsert, buildUpdate } from '@/domain/records/recordChanges';
 import type { DoseLog } from '@/schemas/medicine';
-import type { Reaction } from '@/schemas/reaction';
 
 import { setDeletionStaged, writeRecords } from '../recordThunks';
 import type { AppThunk } from '../types';

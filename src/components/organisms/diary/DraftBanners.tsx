@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
-import { findCurrentProfile } from '@/domain/children/childProfile';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentChildProfile } from '@/hooks/useFamily';
 import type { StoredDraft } from '@/schemas/reaction';

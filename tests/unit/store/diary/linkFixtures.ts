@@ -9,7 +9,7 @@ import { createSyncDevice } from '../../../support/syncDevice';
 
 export const PARENT = { id: 'parent', childId: 'ada' };
 export const EVENING = new Date('2026-01-07T18:00').toISOString();
-export const PAUSE = { reason: 'reaction', notes: 'Rash', pausedAt: EVENING, resumedAt: null };
+const PAUSE = { reason: 'reaction', notes: 'Rash', pausedAt: EVENING, resumedAt: null };
 
 export function buildEntry(id = 'entry', date = '2026-01-07') {
   return { ...buildTrialEntry(PARENT, date, { outcome: 'reaction', notes: 'Hives' }), id };
