@@ -50,7 +50,7 @@ async function updateAllergyIds(
   return applyChanges({ ...context, clock: EPOCH_CLOCK }, changes);
 }
 
-/** Makes each child name every allergy of which this device knows. */
+/** Adds every allergy id stored on this device to its child's `allergyIds`. */
 export function addAllergyIds(context: WriteContext): Promise<WriteResult> {
   return updateAllergyIds(context, 'union', SELECT_UNNAMED_ALLERGIES);
 }

@@ -14,7 +14,7 @@ const TREE_CONDITION = `(deleted = 0 AND id = ?1) OR (deleted = 0 AND parent_id 
   OR (deleted = 0 AND child_id IN (SELECT ?1 UNION ALL
     SELECT id FROM records WHERE deleted = 0 AND child_id = ?1 AND record_type = 'child'))`;
 
-/** Every tag that a row knows, from which other devices tell what its deletion had seen. */
+/** Every tag in a row's history, from which other devices detect edits concurrent with its deletion. */
 const SELECT_KNOWN_TAGS = `SELECT json_group_array(tag) FROM (
   SELECT value AS tag FROM json_each(records.ancestor_tags)
   UNION SELECT records.change_tag

@@ -26,7 +26,7 @@ export function insertImportedChildren(
   );
 }
 
-/** Forgets the imported children that are already deleted. Call it before merging cloud files. */
+/** Removes the entries of imported children that are already deleted. Call it before merging cloud files. */
 export function pruneImportedChildren(connection: SqlConnection): Promise<void> {
   return connection.runStatement(
     `DELETE FROM imported_children

@@ -173,7 +173,7 @@ export async function updateReferencesTo(
   const referringTypes = RECORD_TYPES.filter(type => getRecordRules(type).referenceFields);
   return writeEach(referringTypes, async recordType => {
     const rows = await context.connection.selectRows<RecordRow>(
-      // The text search spares the JSON parsing in the usual case of one id.
+      // The text search avoids the JSON parsing in the usual case of one id.
       `SELECT * FROM records WHERE deleted = 0 AND record_type = ?1
          AND child_id NOT IN (SELECT value FROM json_each(?3))
          AND (json_array_length(?3) > 1 OR instr(payload, ?3 ->> 0) > 0) AND EXISTS (

@@ -15,7 +15,7 @@ export interface SyncState {
   /** The first and the latest failed run since the last successful one. */
   firstFailedAt: string | null;
   lastFailedAt: string | null;
-  /** Set from an import's first write to its last, so it outlives an interrupted one. */
+  /** Set from an import's first write to its last, so it remains set after an interruption. */
   importStartedAt: string | null;
 }
 

@@ -35,7 +35,7 @@ export function formatOptionTitle({ measure, amountText, productName }: SwapOpti
     : `${capitalizeText(productName)}, ${amountText.toLowerCase()}`;
 }
 
-/** Returns what a cook must know about `option` wherever it is shown. */
+/** Returns the cautions that accompany `option` wherever it is shown. */
 export function formatOptionNotes(
   { unsuitableChildIds, rule }: SwapOption,
   swap: FamilySwap

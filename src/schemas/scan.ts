@@ -6,7 +6,7 @@ import { baseRecordSchema } from './recordEnvelope';
 
 const LOOKUP_STATUSES = ['pending', 'resolved', 'unresolved'] as const;
 
-/** The most serious first. The last two are the amber and the plain form of the level `possible`. */
+/** The most serious first. The last two are the amber and the neutral form of the level `possible`. */
 export const WARNING_KINDS = ['contains', 'mayContain', 'maySay', 'worthChecking'] as const;
 
 /** The product database's entry, apart from the fields that a scan holds at its top level. */

@@ -105,7 +105,7 @@ export async function createSyncDevice(
       return concatenateBytes(chunks);
     },
     previewBackup: async (archive: Uint8Array) => (await openBackup(archive)).preview,
-    /** `keptIds` are the deleted records that the user keeps or brings back. */
+    /** `keptIds` are the deleted records that the user keeps or restores. */
     importBackup: async (archive: Uint8Array, keptIds: string[] = []) =>
       mergeBackup(context, await openBackup(archive), new Set(keptIds)),
   };

@@ -5,7 +5,7 @@ import type { Medicine } from '@/schemas/medicine';
 /** The interval in the plan's second-dose step. */
 export const PROMPT_DELAY_MS = 5 * 60 * 1000;
 
-/** A dose this soon after another may be a slip, or one injection recorded on two phones. */
+/** A dose this soon after another may be an input error, or one injection recorded on two phones. */
 const DUPLICATE_INTERVAL_MS = 2 * 60 * 1000;
 
 /** A screen's `now` can lag behind a dose that was just recorded by up to this much. */

@@ -200,7 +200,7 @@ function readMisplacedWord({ start, end }: Term, index: number, context: Context
   const { terms, text, vocabulary } = context;
   const names = getNeighborLookup(vocabulary)(text.slice(start, end).toLowerCase());
   return names.flatMap(name => {
-    // Many plain foods are one edit from the name of some fish: French "pulpe" and "poulpe".
+    // Many non-allergenic foods are one edit from the name of some fish: French "pulpe" and "poulpe".
     const canBeNoun =
       !isKindOf(name.key, 'seafood') &&
       (isCommonAllergenFood(name.key) || hasType(terms[index - 1], 'neutral'));

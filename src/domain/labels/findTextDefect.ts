@@ -88,7 +88,7 @@ function findTermDefect(
   context: Context
 ): TextDefect | null {
   const { terms, vocabulary } = context;
-  // "Contains" also starts sentences about other things, but not when punctuation follows it.
+  // "Contains" also starts sentences that list no food, but not when punctuation follows it.
   const isListStart =
     hasType(term, 'warningPrefix') ||
     (hasType(term, 'declaration') &&

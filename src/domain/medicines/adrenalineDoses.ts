@@ -18,7 +18,7 @@ const REPEATED_TAP_INTERVAL_MS = 10_000;
 export interface UnsavedDose extends RecordFields<'doseLog'>, Pick<DoseLog, 'id' | 'childId'> {
   /** The entry that is open in the diary form. It is inserted unless it is already stored. */
   reactionDraft?: ReactionDraft;
-  /** True for a dose that is put back after Undo, which keeps its device. */
+  /** True for a dose that is restored after Undo, which keeps its device. */
   isRestored?: boolean;
   status: 'saving' | 'failed';
 }

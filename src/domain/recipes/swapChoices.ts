@@ -152,7 +152,7 @@ export function resolveSwap(
       productIds.includes(getProductId(option.ruleId)) && isPreselectable(option, suspects);
     const isDefault = (option: SwapOption): boolean =>
       option.source !== 'family' && isPreselectable(option, suspects);
-    // Filtering the rules first spares the formatting of each suspected option.
+    // Filtering the rules first avoids formatting each suspected option.
     const isUnsuspected = (rule: SwapOption['rule']): boolean =>
       findOptionSuspects({ rule }, suspects).length === 0;
     return (

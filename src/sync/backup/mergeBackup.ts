@@ -128,7 +128,7 @@ async function importRecords(
 
 /**
  * Merges a backup by the rules of sync. `keptIds` are the records, among the preview's deletions on
- * either side, that the user chose to keep or bring back.
+ * either side, that the user chose to keep or restore.
  */
 export async function mergeBackup(
   context: TransferContext,

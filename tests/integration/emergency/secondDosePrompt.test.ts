@@ -214,7 +214,7 @@ describe('a second dose seconds after the first', () => {
     expect(screen.getByRole('button', { name: /minutes have passed.*Car/ })).toBeOnTheScreen();
   });
 
-  test('is removed when it was a slip', async () => {
+  test('is removed when the parent reports an input error', async () => {
     const services = await recordPossibleSlip();
 
     await pressButton('Only one');

@@ -41,7 +41,7 @@ test('a near miss leads in amber', async () => {
   });
 });
 
-test('an inference is a plain card that replaces "none listed"', async () => {
+test('an inference is a neutral card that replaces "none listed"', async () => {
   await checkIngredients('Rice, margarine, salt.');
 
   expect(listCardTitles()).toEqual(['Worth checking: margarine']);

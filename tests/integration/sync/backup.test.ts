@@ -78,7 +78,7 @@ test('reports a backup that contains no new records', async () => {
   expect(await screen.findByText('That backup has nothing new for this phone.')).toBeOnTheScreen();
 });
 
-test('the first run brings back a child who was deleted after the export', async () => {
+test('the first run restores a child who was deleted after the export', async () => {
   const services = await exportBackup();
   await screen.unmount();
   await renderApp([buildDelete('ada')], services);

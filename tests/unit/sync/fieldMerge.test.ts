@@ -125,7 +125,7 @@ describe.each([
   });
 });
 
-test('an edit outlives the phone that made it', async () => {
+test('an edit is kept after the phone that made it is replaced', async () => {
   const { account, phone, tablet } = await createSyncedDevices(FAMILY);
   await phone.updateRecord('ada-egg', { confirmed: true });
   await phone.runSync();
@@ -370,7 +370,7 @@ describe('a deletion that a later edit overrode', () => {
     }
   });
 
-  test('brings back the unsynced edits of the deleting device', async () => {
+  test('restores the unsynced edits of the deleting device', async () => {
     const { tablet } = await overrideDeletion();
 
     expect(await tablet.readStoredRecord('ada-milk')).toMatchObject({

@@ -67,7 +67,7 @@ describe('with a format 1 phone in the family', () => {
     expect(await listDoses()).toEqual([100]);
   });
 
-  test('its second edit does not bring back the replaced value of its first', async () => {
+  test('its second edit does not restore the replaced value of its first', async () => {
     const { phone, oldPhone, syncAll, listDoses } = await createMixedFamily();
     await phone.updateRecord('oit', { doseMg: 110 });
     await syncAll();

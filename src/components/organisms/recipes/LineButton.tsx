@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { MIN_TOUCH_TARGET, radius } from '@/styles/spacing';
 
-/** Makes a plain line of a recipe pressable. Without `onPress` it renders only `children`. */
+/** Makes a recipe line without swaps pressable. Without `onPress` it renders only `children`. */
 export function LineButton({
   onPress,
   children,

@@ -53,7 +53,7 @@ interface ProductPictureProps {
   size?: number;
 }
 
-/** The pack's picture, or a plain pack on a colour that is constant for the product. */
+/** The pack's picture, or a generic one on a colour that is constant for the product. */
 export function ProductPicture({ records, size = 56 }: ProductPictureProps): ReactNode {
   const [photoName] = records.flatMap(record => record.photoNames);
   const seed = Number(records[0]?.barcode ?? records[0]?.productName?.length ?? 0);

@@ -119,7 +119,7 @@ describe('layout', () => {
   );
 });
 
-describe('foods that ordinary words name', () => {
+describe('foods whose names consist of general vocabulary', () => {
   test.each([
     ['4 oz goat, crumbled', 'milk'],
     ['100 g blue, crumbled over the pears', 'milk'],

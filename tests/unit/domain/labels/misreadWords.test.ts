@@ -81,7 +81,7 @@ test.each([
   ['Rice. When opened, keep cool.', 'milk'],
   ['Water, colour (E122), preservative (E202)', 'sulphites'],
   ['Beans, cut, salt', 'treeNuts'],
-])('the ordinary words of %j are not misread %s', (text, key) => {
+])('the general vocabulary of %j is not a near miss of %s', (text, key) => {
   expect(getVerdict(text, createCommonAllergen(key))).toBe('noMatch');
 });
 

@@ -52,7 +52,7 @@ describe('a result of an earlier release', () => {
   const result = swapText(RECIPE_TEXT, ['milk']);
   const [milkLine, ...otherLines] = result.lines;
 
-  test('is unchanged when only a needless step warning is gone', () => {
+  test('is unchanged when only a step warning was removed', () => {
     const method = [{ ...result.method[0], warnings: milkLine.warnings }];
 
     expect(compareResults({ ...result, method }, check)).toEqual([]);

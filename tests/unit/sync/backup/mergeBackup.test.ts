@@ -64,7 +64,7 @@ describe('an import', () => {
     expect(await otherPhone.readStoredRecord('ada-milk')).toMatchObject(expected);
   });
 
-  test('does not bring back a photo that was replaced after the export', async () => {
+  test('does not restore a photo that was replaced after the export', async () => {
     const { phone, archive } = await createBackupDevices();
     await phone.setPhoto('rash', 'newer');
 
