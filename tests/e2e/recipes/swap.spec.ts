@@ -38,7 +38,7 @@ test('acceptance 2: butter is marked as milk and gets a substitute with a quanti
   await swapForMilkAllergy(app, '100 g butter');
 
   await expect(app.getText('milk')).toBeVisible();
-  await expect(app.getRadio(/^Option 1/)).toContainText(/\d+ (g|ml)/);
+  await expect(app.getRadio(/^Option 1/)).toContainText(/\d+\s(g|ml)/);
 });
 
 test('acceptance 3: an unconfirmed tree nut allergy removes the cashew option', async ({ app }) => {
