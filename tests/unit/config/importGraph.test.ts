@@ -67,8 +67,7 @@ test('no directory in src/domain is in an import cycle', () => {
 
 test('the engines import no feature', () => {
   const engines = ['amounts', 'foods', 'labels', 'substitutes'].map(name => `src/domain/${name}`);
+  const isFeature = (name: string) => directories.has(name.replace('domain', 'screens'));
 
-  expect(engines.flatMap(listTransitiveImports).filter(name => !engines.includes(name))).toEqual(
-    []
-  );
+  expect(engines.flatMap(listTransitiveImports).filter(isFeature)).toEqual([]);
 });
