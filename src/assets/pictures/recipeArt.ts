@@ -1,7 +1,6 @@
 import type { PictureName } from '.';
 import { getFoodTextPicture } from './pictureLookup';
 
-
 /** The last word of each dish's name, in the singular. */
 const DISH_WORDS: Partial<Record<PictureName, string>> = {
   cake: 'cake cheesecake sponge gateau torte traybake tiramisu roulade',
