@@ -1,4 +1,4 @@
-import { Parser } from 'htmlparser2';
+import { decodeHTML } from 'entities/decode';
 
 import { normalizeLine } from '@/domain/amounts/normalizeLine';
 
@@ -33,6 +33,9 @@ const IGNORED_TAGS = new Set(['button', 'script', 'select', 'style', 'svg']);
 const LIST_START_PATTERN = /(?:(?:class|id|itemprop)=["']?[\w -]*|>\s*)i$/i;
 /** Inline tags are most of a recipe card's markup, and removing them is faster than parsing them. */
 const INLINE_TAG_PATTERN = /<\/?(?:span|a|input|label|img|path)\b[^<>]*>/g;
+/** A tag, or the start of a chunk, and the text after it. */
+const TAG_PATTERN = /(?:<(\/?)(\w*)\b([^<>]*)>|<[^<>]*>|^)([^<]*)/g;
+const HEADING_CLASS_PATTERN = /class="[^"]*(?:head|title)/;
 const MAX_TAG_LENGTH = 300;
 const MAX_OCCURRENCE_COUNT = 500;
 const CHUNK_LENGTH = 2000;
@@ -44,7 +47,7 @@ const LOOKAHEAD_COUNT = 3;
 const MIN_SHARED_WORD_RATIO = 0.6;
 const MAX_HEADING_LENGTH = 70;
 
-/** Parses `html` from `startOffset` only as far as the caller reads. */
+/** Scans `html` from `startOffset` as far as the caller reads. A parser takes several times as long. */
 function* readTextBlocks(
   html: string,
   startOffset: number,
@@ -62,39 +65,48 @@ function* readTextBlocks(
     if (!BLOCK_TAGS.has(tagName) || (isInListItem && tagName === 'div')) {
       return;
     }
-    if (text.trim() !== '') {
-      blocks.push({ text, isHeadingCandidate, endOffset: offset + CHUNK_LENGTH });
+    if (text !== '') {
+      blocks.push({ text: decodeHTML(text), isHeadingCandidate, endOffset: offset });
     }
     text = '';
     isHeadingCandidate = false;
   }
 
-  const parser: Parser = new Parser({
-    onopentag: (name, { class: className = '' }) => {
+  function openTag(name: string, attributes: string): void {
+    const previousBlock = blocks.at(-1);
+    if (name === 'ul' && previousBlock) {
+      previousBlock.isHeadingCandidate = true;
+    }
+    isInListItem ||= name === 'li';
+    ignoredDepth += Number(IGNORED_TAGS.has(name));
+    isHeadingCandidate ||=
+      text === '' && (HEADING_TAGS.has(name) || HEADING_CLASS_PATTERN.test(attributes));
+  }
+
+  function closeTag(name: string): void {
+    isInListItem &&= name !== 'li' && name !== 'ul';
+    ignoredDepth = Math.max(0, ignoredDepth - Number(IGNORED_TAGS.has(name)));
+  }
+
+  function scanChunk(chunk: string): void {
+    for (const match of chunk.replace(INLINE_TAG_PATTERN, ' ').matchAll(TAG_PATTERN)) {
+      const [, slash, name = '', attributes = '', followingText = ''] = match;
       endBlock(name);
-      const previousBlock = blocks.at(-1);
-      if (name === 'ul' && previousBlock) {
-        previousBlock.isHeadingCandidate = true;
+      if (slash) {
+        closeTag(name);
+      } else {
+        openTag(name, attributes);
       }
-      isInListItem ||= name === 'li';
-      ignoredDepth += Number(IGNORED_TAGS.has(name));
-      isHeadingCandidate ||=
-        text.trim() === '' &&
-        (HEADING_TAGS.has(name) || className.includes('head') || className.includes('title'));
-    },
-    onclosetag: name => {
-      endBlock(name);
-      isInListItem &&= name !== 'li';
-      ignoredDepth -= Number(IGNORED_TAGS.has(name));
-    },
-    ontext: data => {
-      text += ignoredDepth > 0 ? '' : data;
-    },
-  });
+      text = ignoredDepth > 0 ? text : `${text} ${followingText}`.trim();
+    }
+  }
 
   const endOffset = Math.min(html.length, startOffset + maxLength);
-  for (; offset < endOffset; offset += CHUNK_LENGTH) {
-    parser.write(html.slice(offset, offset + CHUNK_LENGTH).replace(INLINE_TAG_PATTERN, ' '));
+  while (offset < endOffset) {
+    const chunkOffset = offset;
+    const nextTagOffset = html.indexOf('<', offset + CHUNK_LENGTH);
+    offset = nextTagOffset < 0 ? endOffset : Math.min(nextTagOffset, endOffset);
+    scanChunk(html.slice(chunkOffset, offset));
     // The last block is held back, because a list in the next chunk makes it a heading candidate.
     yield* blocks.splice(0, blocks.length - 1);
   }

@@ -29,7 +29,7 @@ function* findScriptContents(html: string): Generator<string> {
 }
 
 function findScriptAttributes(html: string): string[] {
-  const matches = html.includes(' children="') ? html.matchAll(SCRIPT_ATTRIBUTE_PATTERN) : [];
+  const matches = html.includes('{&quot;@context') ? html.matchAll(SCRIPT_ATTRIBUTE_PATTERN) : [];
   return [...matches].map(([, escapedJson = '']) => stripMarkup(escapedJson));
 }
 

@@ -38,6 +38,15 @@ test.each([
   ]);
 });
 
+test('takes a group heading from a list whose markup spans several chunks', () => {
+  const [eggs, sugar, ...otherItems] = recipeIngredient.map(
+    text => `<li data-note="${'x'.repeat(3000)}"><span>${text}</span></li>`
+  );
+  const html = `<ul class="ingredients">${eggs}${sugar}<h4>Icing</h4>${otherItems.join('')}</ul>`;
+
+  expect(extractWithProperties({ recipeIngredient }, html)?.ingredients[2]).toBe('# Icing');
+});
+
 test('takes no heading from a visible list of other ingredients', () => {
   const html = '<div class="ingredients"><h4>Popular</h4><ul><li>eggs</li><li>tofu</li></ul></div>';
 
