@@ -27,15 +27,15 @@ export function getRefreshedLabel(
 }
 
 /** Returns the labels in `records` that have a current version which `remainingRecords` lack. */
-export function listMissingLabels(
-  records: LabelFields[],
+export function listMissingLabels<T extends LabelFields>(
+  records: T[],
   remainingRecords: LabelFields[]
-): LabelFields[] {
+): T[] {
   const remainingVersions = listCurrentVersions(remainingRecords);
   const sourceRecords = listCurrentVersions(records)
     .filter(version => !includesContent(remainingVersions, version))
     .map(version => version.record);
-  return [...new Set(sourceRecords)].map(copyLabelFields);
+  return records.filter(record => sourceRecords.includes(record));
 }
 
 /** Returns the newest label in `records`, or null when `keptLabels` already have it. */
@@ -79,5 +79,8 @@ export function listLabelsToKeep(
   const newestLabel = findNewestUnkeptLabel(allLabels, keptLabels);
   const newestLabels = newestLabel ? [newestLabel] : [];
   const concurrentLabels = listMissingLabels(allLabels, [...newestLabels, ...keptLabels]);
-  return [...concurrentLabels.map(label => ({ ...label, isChange: false })), ...newestLabels];
+  return [
+    ...concurrentLabels.map(label => ({ ...copyLabelFields(label), isChange: false })),
+    ...newestLabels,
+  ];
 }

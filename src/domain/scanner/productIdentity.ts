@@ -12,9 +12,15 @@ export function getProductKey(scan: Pick<Scan, 'productKey' | 'barcode' | 'id'>)
   return scan.productKey ?? scan.barcode ?? getOriginalId(scan.id);
 }
 
+const PRODUCT_ID_PREFIX = 'product-';
+
 /** Derived, so that two devices that star one product create one record. */
 export function getFirstProductId(productKey: string): string {
-  return `product-${productKey}`;
+  return PRODUCT_ID_PREFIX + productKey;
+}
+
+export function parseProductKey(productId: string): string {
+  return getOriginalId(productId).slice(PRODUCT_ID_PREFIX.length);
 }
 
 /** Returns true when the labels of `scan` can belong to another product with the same barcode. */

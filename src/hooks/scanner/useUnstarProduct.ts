@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Product } from '@/schemas/product';
-import { copyKeptLabelsToHistory } from '@/store/scanner/labelThunks';
+import { copyKeptLabelsToHistory } from '@/store/scanner/historyCopyThunks';
 
 import { useAppDispatch } from '../useAppStore';
 import { useDeleteWithUndo } from '../useRecordWrites';

@@ -5,9 +5,11 @@ import { getBackoffMs } from '@/domain/scanner/retryRules';
 import type { Product } from '@/schemas/product';
 
 import { appForegrounded, appStarted, connectionRestored, recordsChanged } from '../events';
+import { copyOrphanedLabelsToHistory } from '../scanner/historyCopyThunks';
 import { keepCurrentLabels } from '../scanner/labelThunks';
 import { lookUpBarcode } from '../scanner/lookupThunks';
 import { canRunLookups, type ListenerApi } from '../scanner/scanListeners';
+import { LABEL_RECORD_TYPES } from '../scanner/scannerApi';
 import { getThrottleDelayMs } from '../scanner/scannerSlice';
 import type { RootState, StartListening } from '../types';
 import { refreshProgressed } from './productsSlice';
@@ -74,18 +76,17 @@ function isTransferRunning({ sync }: RootState): boolean {
   return sync.isRunning || sync.backupTask === 'import';
 }
 
-/** The device that made a scan may not have had its product's star. */
+/** The device that saw a label may not have had its product's star, or the star's removal. */
 async function keepMergedLabels(api: ListenerApi): Promise<void> {
   // The rest of the transfer can include the kept labels.
   if (isTransferRunning(api.getState())) {
     await api.condition((_action, state) => !isTransferRunning(state));
   }
   const { recordRepository, services } = api.extra;
+  const logError = (error: unknown): void => services.logger.logError('keepMergedLabels', error);
+  await api.pause(api.dispatch(copyOrphanedLabelsToHistory()).catch(logError));
   for (const product of await api.pause(recordRepository.listRecords({ recordType: 'product' }))) {
-    const write = api.dispatch(keepCurrentLabels(product));
-    await api.pause(
-      write.catch((error: unknown) => services.logger.logError('keepMergedLabels', error))
-    );
+    await api.pause(api.dispatch(keepCurrentLabels(product)).catch(logError));
   }
 }
 
@@ -94,7 +95,7 @@ export function registerProductListeners(startListening: StartListening): void {
     predicate: action =>
       recordsChanged.match(action) &&
       action.payload.origin === 'cloud' &&
-      action.payload.recordTypes.some(type => type === 'scan' || type === 'product'),
+      action.payload.recordTypes.some(type => LABEL_RECORD_TYPES.includes(type)),
     effect: (_action, api) => {
       api.cancelActiveListeners();
       return keepMergedLabels(api);

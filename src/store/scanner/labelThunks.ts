@@ -1,9 +1,7 @@
-import { listChildProfiles } from '@/database/childProfiles';
 import { readProductDetails, readProductRecords, type ScanDetails } from '@/database/labelQueries';
-import { listLabelsToKeep, listMissingLabels } from '@/domain/products/keptLabels';
+import { listLabelsToKeep } from '@/domain/products/keptLabels';
 import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
 import type { LabelRecord } from '@/domain/scanner/productIdentity';
-import { createScanFromLabel } from '@/domain/scanner/scanFields';
 import type { Product } from '@/schemas/product';
 import { FAMILY_ID } from '@/schemas/recordEnvelope';
 import type { LabelFields } from '@/schemas/scan';
@@ -53,28 +51,6 @@ export function keepCurrentLabels(product: Product | null): AppThunk {
     if (changes.length > 0) {
       await dispatch(writeRecords(changes));
     }
-  };
-}
-
-/**
- * Adds a scan for each current label that only the star of `product` holds. Otherwise removing the
- * star would return the product's older scans to a result without the newer warnings.
- */
-export function copyKeptLabelsToHistory(product: Product): AppThunk {
-  return async (dispatch, _getState, { recordRepository }) => {
-    const { records } = await readProductDetails(recordRepository, product);
-    const scans = records.filter(record => record.recordType === 'scan');
-    const profiles = await listChildProfiles(recordRepository);
-    const profile = profiles.find(({ child }) => child.id === scans[0]?.childId);
-    if (!profile) {
-      return;
-    }
-    const productKey = product.productKey === product.barcode ? null : product.productKey;
-    const changes = listMissingLabels(records, scans).map(label => {
-      const fields = createScanFromLabel({ ...label, productKey }, profile);
-      return buildInsert('scan', { childId: profile.child.id }, fields);
-    });
-    await dispatch(writeRecords(changes));
   };
 }
 

@@ -7,7 +7,9 @@ import type { StoreContext } from '../storeContext';
 export type ScanFilter = Pick<RecordQuery<'scan'>, 'childId' | 'searchText'>;
 
 /** The record types from which a product's label is derived. */
-export const LABEL_TAGS = ['scan', 'product', 'productLabel'].map(getRecordTag);
+export const LABEL_RECORD_TYPES = ['scan', 'product', 'productLabel'];
+
+export const LABEL_TAGS = LABEL_RECORD_TYPES.map(getRecordTag);
 
 async function readScanPage(
   { recordRepository }: StoreContext,

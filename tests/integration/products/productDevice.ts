@@ -8,8 +8,12 @@ import { readCurrentLabels, readScan } from '@/domain/scanner/readScan';
 import type { ListedProduct } from '@/domain/scanner/scanFields';
 import { listAllProducts, starProduct } from '@/store/products/productThunks';
 import { recordsApi } from '@/store/recordsApi';
+import { setDeletionStaged } from '@/store/recordThunks';
 import { rootReducer } from '@/store/rootReducer';
-import { copyKeptLabelsToHistory } from '@/store/scanner/labelThunks';
+import {
+  copyKeptLabelsToHistory,
+  copyOrphanedLabelsToHistory,
+} from '@/store/scanner/historyCopyThunks';
 import { lookUpBarcode } from '@/store/scanner/lookupThunks';
 import {
   confirmScannedProduct,
@@ -81,6 +85,10 @@ async function addProductActions(syncDevice: SyncDevice, barcode: string) {
       await dispatch(copyKeptLabelsToHistory(product));
       await syncDevice.writeRecords(buildDelete(product.id));
     },
+    stageUnstarring: async () =>
+      dispatch(setDeletionStaged((await listProducts())[0]!.product.id, true)),
+    /** The listener's step after a merge. */
+    copyOrphanedLabels: () => dispatch(copyOrphanedLabelsToHistory()),
     getScanVerdict: async (scanId: string) => {
       const { scan, records } = await readDetails(scanId);
       return checkScan(readScan(scan, records), profile).verdict;

@@ -1,3 +1,5 @@
+import { buildDelete } from '@/domain/records/recordChanges';
+
 import { createProductDevices } from './productDevice';
 import { syncDevices } from '../../support/syncDevice';
 
@@ -65,6 +67,60 @@ describe('a star that is removed', () => {
     await phone.restoreItem(deletedItem!.id);
 
     expect(await phone.listProductVerdicts()).toEqual(['contains']);
+  });
+});
+
+describe('a new warning that the tablet finds while the phone removes the star', () => {
+  async function createConcurrentLookup() {
+    const { phone, tablet } = await createProductDevices();
+    const scanId = await phone.scanListing('Rice, salt.');
+    await phone.starProduct(scanId);
+    await syncDevices(phone, tablet);
+    await tablet.lookUpListing(MILK_TEXT);
+    return { phone, tablet, scanId };
+  }
+
+  async function mergeDevices(first, second) {
+    await syncDevices(first, second);
+    await first.copyOrphanedLabels();
+    await second.copyOrphanedLabels();
+    await syncDevices(first, second);
+  }
+
+  test.each([
+    ['phone', 'tablet'],
+    ['tablet', 'phone'],
+  ])('becomes one scan when the %s syncs first', async (firstName, secondName) => {
+    const { scanId, ...devices } = await createConcurrentLookup();
+    await devices.phone.unstarProduct();
+
+    await mergeDevices(devices[firstName], devices[secondName]);
+
+    for (const device of Object.values(devices)) {
+      expect(await device.getScanVerdict(scanId)).toBe('contains');
+      expect(await device.repository.countRecords({ recordType: 'scan' })).toBe(2);
+    }
+  });
+
+  test('reaches the older scan while the removal can be undone', async () => {
+    const { phone, tablet, scanId } = await createConcurrentLookup();
+    await phone.stageUnstarring();
+
+    await mergeDevices(tablet, phone);
+
+    expect(await phone.getScanVerdict(scanId)).toBe('contains');
+  });
+
+  test('is not copied again after its scan is deleted', async () => {
+    const { phone, tablet, scanId } = await createConcurrentLookup();
+    await phone.unstarProduct();
+    await mergeDevices(tablet, phone);
+    const scans = await phone.repository.listRecords({ recordType: 'scan' });
+    await phone.writeRecords(buildDelete(scans.find(({ id }) => id !== scanId)!.id));
+
+    await mergeDevices(phone, tablet);
+
+    expect(await tablet.repository.countRecords({ recordType: 'scan' })).toBe(1);
   });
 });
 
