@@ -163,7 +163,10 @@ function getPrefixQualifiers(
 /** Returns the qualifiers of each food term whose contents they change. */
 export function assignQualifiers(phrases: Phrase[], index: VocabularyIndex): Map<Term, Qualifiers> {
   const qualifiersByTerm = new Map<Term, Qualifiers>();
-  if (!phrases.some(({ terms }) => terms.some(term => QUALIFIER_TYPES.has(term.meaning.type)))) {
+  const hasQualifier = phrases.some(
+    phrase => !phrase.isPlain && phrase.terms.some(term => QUALIFIER_TYPES.has(term.meaning.type))
+  );
+  if (!hasQualifier) {
     return qualifiersByTerm;
   }
   phrases.forEach((phrase, phraseIndex) => {

@@ -99,8 +99,9 @@ function readNounBefore(
   return key && { key, isCertain: !hasType(modifier, 'food') };
 }
 
-function isAlternativeClause({ terms, hasFood }: Phrase, { vocabulary }: Context): boolean {
-  return !hasFood && terms.some(term => isCue(term, 'alternative', vocabulary));
+function hasAlternativeCue({ terms }: Phrase, { vocabulary }: Context): boolean {
+  const { alternative: cueWords = [] } = vocabulary.cueWords;
+  return terms.some(term => cueWords.includes(term.value));
 }
 
 /** Reads "2 tbsp soy" and "4 oz goat, crumbled", by which a recipe means a sauce and a cheese. */
@@ -110,8 +111,8 @@ function readShortName(
   nextPhrase: Phrase | undefined,
   { source, text, vocabulary }: Context
 ): ImpliedFood | null {
-  const shortName = vocabulary.shortNames?.find(({ word }) => word === lastTerm.value);
-  if (!shortName || source !== 'recipe') {
+  const shortName = source === 'recipe' && vocabulary.shortNames?.get(lastTerm.value);
+  if (!shortName) {
     return null;
   }
   if (terms.slice(0, -1).some(term => hasType(term, 'qualifier') || hasType(term, 'food'))) {
@@ -131,7 +132,11 @@ export function findImpliedFoods(phrases: Phrase[], context: Context): Map<Term,
   const hasAlternatives = phrases.some(phrase => phrase.delimiterType === 'or');
 
   phrases.forEach((phrase, phraseIndex) => {
-    if (isAlternativeClause(phrase, context)) {
+    const modifier = phrase.terms.at(-1);
+    if (!modifier) {
+      return;
+    }
+    if (!phrase.hasFood && hasAlternativeCue(phrase, context)) {
       const nounTerm = findPrecedingFoodTerm(phrases, phraseIndex);
       for (const term of phrase.terms) {
         const key = combineWithNoun(term, nounTerm, context);
@@ -141,10 +146,6 @@ export function findImpliedFoods(phrases: Phrase[], context: Context): Map<Term,
       }
     }
 
-    const modifier = phrase.terms[phrase.terms.length - 1];
-    if (!modifier) {
-      return;
-    }
     const sharedNounFood = hasAlternatives
       ? (readNounAfter(modifier, getLastAlternative(phrases, phraseIndex), context) ??
         readNounBefore(modifier, phrases, phraseIndex, context))

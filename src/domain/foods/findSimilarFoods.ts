@@ -24,30 +24,43 @@ const LENGTH_DIFFERENCES = [0, -1, 1, -2, 2];
 export function getLetterMask(word: string): number {
   let mask = 0;
   for (let index = 0; index < word.length; index++) {
-    mask |= 1 << (word.charCodeAt(index) % 32);
+    mask |= 1 << (word.charCodeAt(index) & 31);
   }
   return mask;
 }
 
+function countBits(mask: number): number {
+  let bitCount = 0;
+  for (let bits = mask; bits !== 0; bits &= bits - 1) {
+    bitCount++;
+  }
+  return bitCount;
+}
+
 /**
- * Returns the `candidates` whose letters allow at most `editCount` edits from `letterMask`. An edit
- * adds at most one letter and removes at most one, so most pairs need no distance.
+ * Returns the `candidates` whose letters allow at most `editCount` edits from `letterMask`, so that
+ * most pairs need no distance. Each candidate is `lengthDifference` letters longer than the word.
+ * That many edits only insert or delete, and any other adds one letter and removes one.
  */
 export function filterByLetterMask<Item extends { letterMask: number }>(
   candidates: readonly Item[],
   letterMask: number,
-  editCount: 1 | 2
+  editCount: 1 | 2,
+  lengthDifference: number
 ): Item[] {
+  const maxAddedCount = editCount + Math.min(lengthDifference, 0);
+  const maxRemovedCount = editCount - Math.max(lengthDifference, 0);
+  const absentMask = ~letterMask;
   const matches: Item[] = [];
   for (let index = 0, candidate = candidates[0]; candidate; candidate = candidates[++index]) {
-    const difference = letterMask ^ candidate.letterMask;
-    let added = difference & letterMask;
-    let removed = difference ^ added;
-    if (editCount === 2) {
-      added &= added - 1;
-      removed &= removed - 1;
-    }
-    if ((added & (added - 1)) === 0 && (removed & (removed - 1)) === 0) {
+    const added = candidate.letterMask & absentMask;
+    // Most candidates add over two letters, which is tested without a call.
+    const addedAfterFirst = added & (added - 1);
+    if (
+      (addedAfterFirst & (addedAfterFirst - 1)) === 0 &&
+      countBits(letterMask & ~candidate.letterMask) <= maxRemovedCount &&
+      countBits(added) <= maxAddedCount
+    ) {
       matches.push(candidate);
     }
   }
@@ -58,7 +71,7 @@ export function filterByLetterMask<Item extends { letterMask: number }>(
 function groupCandidates(index: VocabularyIndex, initial: string): Map<number, Candidate[]> {
   const buckets = new Map<number, Candidate[]>();
   for (const partitionKey of [...index.getPartitionKeys()].filter(key => key[0] === initial)) {
-    index.getFoodWords(partitionKey).forEach(word => {
+    index.getWords(partitionKey).forEach(word => {
       const key = getFoodKey(word, index);
       if (!key) {
         return;
@@ -98,12 +111,14 @@ function countTypingErrors(word: string, letterMask: number, candidate: Candidat
   }
 
   const length = Math.max(word.length, candidate.word.length);
-  const hasSharedPrefix =
-    word.slice(0, SHARED_PREFIX_LENGTH) === candidate.word.slice(0, SHARED_PREFIX_LENGTH);
-  const allowsTwoEdits = length >= MIN_LENGTH_FOR_TWO_EDITS || hasSharedPrefix;
+  const allowsTwoEdits =
+    length >= MIN_LENGTH_FOR_TWO_EDITS ||
+    (word.length >= SHARED_PREFIX_LENGTH &&
+      candidate.word.startsWith(word.slice(0, SHARED_PREFIX_LENGTH)));
   // A short word allows no edit, since one turns "mill" into "milk".
   const allowsOneEdit =
-    length >= MIN_LENGTH_FOR_ONE_EDIT && filterByLetterMask([candidate], letterMask, 1).length > 0;
+    length >= MIN_LENGTH_FOR_ONE_EDIT &&
+    filterByLetterMask([candidate], letterMask, 1, candidate.word.length - word.length).length > 0;
   if (!allowsTwoEdits && !allowsOneEdit) {
     return null;
   }
@@ -118,7 +133,7 @@ export function findNearMissKeys(word: string, index: VocabularyIndex): FoodKey[
   const nearMisses: { key: FoodKey; errorCount: number }[] = [];
   for (const difference of LENGTH_DIFFERENCES) {
     const bucket = buckets.get(word.length + difference) ?? [];
-    for (const candidate of filterByLetterMask(bucket, letterMask, MAX_EDIT_COUNT)) {
+    for (const candidate of filterByLetterMask(bucket, letterMask, MAX_EDIT_COUNT, difference)) {
       const errorCount = countTypingErrors(word, letterMask, candidate);
       if (errorCount !== null) {
         nearMisses.push({ key: candidate.key, errorCount });
@@ -128,6 +143,9 @@ export function findNearMissKeys(word: string, index: VocabularyIndex): FoodKey[
   const suffixKey = KEYS_BY_NAME_SUFFIX.get(word) ?? KEYS_BY_NAME_SUFFIX.get(word.slice(1));
   if (suffixKey) {
     nearMisses.push({ key: suffixKey, errorCount: 1 });
+  }
+  if (nearMisses.length === 0) {
+    return [];
   }
   const minErrorCount = Math.min(...nearMisses.map(nearMiss => nearMiss.errorCount));
   const closest = nearMisses.filter(nearMiss => nearMiss.errorCount === minErrorCount);
@@ -173,5 +191,5 @@ export function findAffixKeys(word: string, vocabulary: Vocabulary): FoodKey[] {
   ) {
     affixes.push(word.slice(0, length), word.slice(-length));
   }
-  return affixes.flatMap(affix => getFoodKey(affix, index) ?? []);
+  return affixes.map(affix => getFoodKey(affix, index)).filter(key => key !== null);
 }

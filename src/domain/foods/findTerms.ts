@@ -1,5 +1,5 @@
 import type { FoodKey, TextSpan, Token } from './types';
-import type { KeywordType, Meaning, Vocabulary } from './vocabulary/vocabulary';
+import type { Meaning, Vocabulary } from './vocabulary/vocabulary';
 import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 
 /** One or more consecutive tokens with one meaning. */
@@ -11,17 +11,18 @@ export interface Term extends TextSpan {
   tokens?: Token[];
 }
 
-const PUNCTUATION_TYPES: Record<string, KeywordType> = {
-  ',': 'comma',
-  '&': 'and',
-  '/': 'or',
-  '(': 'openBracket',
-  '[': 'openBracket',
-  '{': 'openBracket',
-  '}': 'closeBracket',
-  ')': 'closeBracket',
-  ']': 'closeBracket',
-};
+const DELIMITER: Meaning = { type: 'delimiter' };
+const PUNCTUATION_MEANINGS = new Map<string, Meaning>([
+  [',', { type: 'comma' }],
+  ['&', { type: 'and' }],
+  ['/', { type: 'or' }],
+  ['(', { type: 'openBracket' }],
+  ['[', { type: 'openBracket' }],
+  ['{', { type: 'openBracket' }],
+  ['}', { type: 'closeBracket' }],
+  [')', { type: 'closeBracket' }],
+  [']', { type: 'closeBracket' }],
+]);
 
 const DELIMITER_TYPES = new Set<Meaning['type']>([
   'and',
@@ -45,10 +46,8 @@ export function isPhraseBoundary(term: Term | undefined): boolean {
   return term === undefined || DELIMITER_TYPES.has(term.meaning.type);
 }
 
+/** Returns the meaning of a word or a number that is not in the index of `vocabulary`. */
 function getDefaultMeaning(token: Token, vocabulary: Vocabulary): Meaning {
-  if (token.type === 'punctuation' || token.type === 'symbol') {
-    return { type: PUNCTUATION_TYPES[token.value] ?? 'delimiter' };
-  }
   if (token.type === 'number') {
     return { type: 'number' };
   }
@@ -60,22 +59,24 @@ function getDefaultMeaning(token: Token, vocabulary: Vocabulary): Meaning {
   return { type: isNeutral ? 'neutral' : 'unknown' };
 }
 
-/** Groups `tokens` into terms, taking the longest phrase of `vocabulary` at each token. */
+/** Groups `tokens` into terms, taking the longest phrase of `vocabulary` at each word or number. */
 export function findTerms(tokens: Token[], vocabulary: Vocabulary): Term[] {
   const index = getVocabularyIndex(vocabulary);
   const terms: Term[] = [];
   let nextIndex = 0;
-  tokens.forEach((token, startIndex) => {
-    if (startIndex < nextIndex) {
-      return;
-    }
-    const { start } = token;
+  for (let token = tokens[0]; token; token = tokens[nextIndex]) {
+    const startIndex = nextIndex++;
+    const { type, start, end } = token;
     let { value } = token;
+    if (type === 'punctuation' || type === 'symbol') {
+      terms.push({ start, end, value, meaning: PUNCTUATION_MEANINGS.get(value) ?? DELIMITER });
+      continue;
+    }
     let entry = index.getEntry(value);
     const meaning = entry?.meaning ?? getDefaultMeaning(token, vocabulary);
-    let term: Term = { start, end: token.end, value, meaning };
+    let term: Term = { start, end, value, meaning };
 
-    for (let endIndex = startIndex + 1; entry?.isPrefix; endIndex++) {
+    for (let endIndex = nextIndex; entry?.isPrefix; endIndex++) {
       const endToken = tokens[endIndex];
       if (!endToken) {
         break;
@@ -89,6 +90,6 @@ export function findTerms(tokens: Token[], vocabulary: Vocabulary): Term[] {
       }
     }
     terms.push(term);
-  });
+  }
   return terms;
 }

@@ -166,6 +166,22 @@ function isRecognizedTerm(term: Term, index: number, phrase: Phrase, context: Co
   }
 }
 
+function findPhraseSpans(phrase: Phrase, context: Context): TextSpan[] {
+  const spans: TextSpan[] = [];
+  let currentSpan: TextSpan | null = null;
+  phrase.terms.forEach((term, index) => {
+    if (isRecognizedTerm(term, index, phrase, context)) {
+      currentSpan = null;
+    } else if (currentSpan) {
+      currentSpan.end = term.end;
+    } else {
+      currentSpan = { start: term.start, end: term.end };
+      spans.push(currentSpan);
+    }
+  });
+  return spans;
+}
+
 /** Returns one span for each run of unrecognized terms in `phrases`. */
 export function findUnrecognizedSpans(
   phrases: Phrase[],
@@ -173,30 +189,25 @@ export function findUnrecognizedSpans(
   text: string,
   vocabulary: Vocabulary
 ): TextSpan[] {
+  if (phrases.every(phrase => phrase.isPlain)) {
+    return [];
+  }
   const nearMisses = matches.filter(match => match.certainty === 'nearMiss');
   const nearMissKeys = new Map(nearMisses.map(match => [match.span.start, match.key]));
   const context: Context = { text, vocabulary, nearMissKeys };
   const spans: TextSpan[] = [];
-  for (const phrase of phrases) {
-    let currentSpan: TextSpan | null = null;
-    context.firstFood = phrase.terms.find(getFoodKey);
-    let lastFood = context.precedingFood;
-    phrase.terms.forEach((term, index) => {
-      if (term.meaning.type === 'food') {
-        lastFood = term;
-      }
-      if (isRecognizedTerm(term, index, phrase, context)) {
-        currentSpan = null;
-      } else if (currentSpan) {
-        currentSpan.end = term.end;
-      } else {
-        currentSpan = { start: term.start, end: term.end };
-        spans.push(currentSpan);
-      }
-    });
-    context.precedingFood = lastFood;
-    context.previousPhrase = phrase;
-  }
+  let lastFoodPhrase: Phrase | undefined;
+  phrases.forEach((phrase, phraseIndex) => {
+    if (!phrase.isPlain) {
+      context.firstFood = phrase.terms.find(getFoodKey);
+      context.precedingFood = lastFoodPhrase?.terms.findLast(getFoodKey);
+      context.previousPhrase = phrases[phraseIndex - 1];
+      findPhraseSpans(phrase, context).forEach(span => spans.push(span));
+    }
+    if (phrase.hasFood) {
+      lastFoodPhrase = phrase;
+    }
+  });
   return spans;
 }
 
@@ -210,14 +221,16 @@ export function findUnnamedIngredient(
   text: string,
   vocabulary: Vocabulary
 ): TextSpan | null {
-  // After a number, "in" is a unit.
-  const lastTerm = terms.find(
-    (term, index) =>
-      !hasType(term, 'number') && isCue(terms[index + 1], 'accompaniment', vocabulary)
-  );
   const subject = firstMatch?.span ?? terms.find(term => isCue(term, 'equipment', vocabulary));
   if (!subject) {
     return terms.some(term => !hasType(term, 'delimiter')) ? { start: 0, end: text.length } : null;
   }
-  return lastTerm && lastTerm.end < subject.start ? { start: 0, end: lastTerm.end } : null;
+  // After a number, "in" is a unit.
+  const lastTerm = terms.find(
+    (term, index) =>
+      term.end < subject.start &&
+      term.meaning.type !== 'number' &&
+      isCue(terms[index + 1], 'accompaniment', vocabulary)
+  );
+  return lastTerm ? { start: 0, end: lastTerm.end } : null;
 }

@@ -102,11 +102,8 @@ function createImpliedMatch(
  * Returns true when `impliedFood` replaces the match for `key`: the soy of "soy or oat milk", but
  * not the butter of "butter or black beans".
  */
-function isInImpliedFood(key: FoodKey, impliedFood: ImpliedFood | undefined): boolean {
-  if (!impliedFood?.isCertain) {
-    return false;
-  }
-  return getFoodContents(impliedFood.key).get(key) === 'ingredient';
+function isInImpliedFood(key: FoodKey, impliedFood: ImpliedFood): boolean {
+  return impliedFood.isCertain && getFoodContents(impliedFood.key).get(key) === 'ingredient';
 }
 
 export function readTerms(text: string, vocabulary: Vocabulary): Term[] {
@@ -128,17 +125,18 @@ export function matchTerms(
   const impliedFoods = findImpliedFoods(phrases, { text, source, vocabulary, qualifiersByTerm });
 
   const matches: FoodMatch[] = [];
-  for (const term of resolvedTerms) {
+  resolvedTerms.forEach(term => {
+    const { meaning } = term;
     const impliedFood = impliedFoods.get(term);
     if (impliedFood) {
       matches.push(createImpliedMatch(impliedFood, term, source));
     }
-    if (term.meaning.type === 'food' && !isInImpliedFood(term.meaning.key, impliedFood)) {
-      matches.push(createMatch(term.meaning.key, term, source, qualifiersByTerm.get(term)));
-    } else if (term.meaning.type === 'unknown') {
+    if (meaning.type === 'food' && !(impliedFood && isInImpliedFood(meaning.key, impliedFood))) {
+      matches.push(createMatch(meaning.key, term, source, qualifiersByTerm.get(term)));
+    } else if (meaning.type === 'unknown') {
       matches.push(...matchUnknownTerm(term, options));
     }
-  }
+  });
 
   return { matches, unrecognizedSpans: findUnrecognizedSpans(phrases, matches, text, vocabulary) };
 }

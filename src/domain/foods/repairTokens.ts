@@ -3,8 +3,8 @@ import { distance } from 'fastest-levenshtein';
 import { splitCompoundWord } from './splitCompoundWord';
 import { normalizeText } from './tokenizeText';
 import type { Token } from './types';
-import type { Vocabulary } from './vocabulary/vocabulary';
-import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
+import type { CompoundRules, Vocabulary } from './vocabulary/vocabulary';
+import { getVocabularyIndex, type VocabularyIndex } from './vocabulary/vocabularyIndex';
 
 /** The replacement for `tokenCount` consecutive tokens. */
 interface Repair {
@@ -71,46 +71,46 @@ function joinHyphenatedWord(tokens: Token[], text: string, vocabulary: Vocabular
 }
 
 /** Each part keeps the span of the whole word. */
-function splitCompoundToken(token: Token, vocabulary: Vocabulary): Repair | null {
-  const { compoundRules } = vocabulary;
-  const index = getVocabularyIndex(vocabulary);
-  if (!compoundRules || index.getMeaning(token.value)) {
-    return null;
-  }
-  const parts = splitCompoundWord(token.value, index, compoundRules);
-  return parts && { tokens: parts.map(value => ({ ...token, value })), tokenCount: 1 };
+function splitCompoundToken(
+  { type, value: word, start, end }: Token,
+  index: VocabularyIndex,
+  rules: CompoundRules
+): Repair | null {
+  const parts = splitCompoundWord(word, index, rules);
+  return parts && { tokens: parts.map(value => ({ type, value, start, end })), tokenCount: 1 };
 }
 
 /** Restores the word boundaries of food names that pasted or photographed text has lost. */
 export function repairTokens(tokens: Token[], text: string, vocabulary: Vocabulary): Token[] {
   const vocabularyIndex = getVocabularyIndex(vocabulary);
   const repairedTokens: Token[] = [];
-  let nextIndex = 0;
-  tokens.forEach((token, index) => {
-    if (index < nextIndex) {
-      return;
-    }
+  const { compoundRules } = vocabulary;
+  let index = 0;
+  let isAfterNumber = false;
+  for (let token = tokens[0]; token; token = tokens[index]) {
+    const nextCharacter = text[token.end];
     let repair: Repair | null = null;
-    if (text[token.end] === '-' || text[token.end] === '\u2010') {
+    if (nextCharacter === '-' || nextCharacter === '\u2010') {
       repair = joinHyphenatedWord(
         tokens.slice(index, index + MAX_HYPHENATED_TOKEN_COUNT),
         text,
         vocabulary
       );
     }
-    const isWordAfterNumber = token.type === 'word' && tokens[index - 1]?.type === 'number';
-    if (isWordAfterNumber && !vocabularyIndex.getMeaning(token.value)) {
+    if (isAfterNumber && token.type === 'word' && !vocabularyIndex.getMeaning(token.value)) {
       repair ??= splitUnitPrefix(token, vocabulary) ?? correctUnit(token, vocabulary);
     }
-    if (vocabulary.compoundRules && token.type === 'word') {
-      repair ??= splitCompoundToken(token, vocabulary);
+    if (compoundRules && token.type === 'word' && !vocabularyIndex.getMeaning(token.value)) {
+      repair ??= splitCompoundToken(token, vocabularyIndex, compoundRules);
     }
     if (repair) {
       repairedTokens.push(...repair.tokens);
-      nextIndex = index + repair.tokenCount;
+      index += repair.tokenCount;
     } else {
       repairedTokens.push(token);
+      index++;
     }
-  });
+    isAfterNumber = token.type === 'number';
+  }
   return repairedTokens;
 }

@@ -4,6 +4,12 @@ import type { FoodKey } from './types';
 import { isCue, type Meaning, type Vocabulary } from './vocabulary/vocabulary';
 
 const NEUTRAL: Meaning = { type: 'neutral' };
+const CLAIM_KEYWORD_TYPES = new Set<Meaning['type']>([
+  'freeSuffix',
+  'freePrefix',
+  'negation',
+  'comparisonSuffix',
+]);
 const HYPHEN_PATTERN = /[-\u2010-\u2013]/;
 
 /** New meanings by term index. */
@@ -139,6 +145,9 @@ function readClaim(
  * Turns each food that is mentioned but is not an ingredient into a qualifier or a neutral term.
  */
 export function resolveClaims(terms: Term[], text: string, vocabulary: Vocabulary): Term[] {
+  if (!terms.some(term => CLAIM_KEYWORD_TYPES.has(term.meaning.type))) {
+    return terms;
+  }
   const replacements: Replacements = new Map();
   for (let index = 0; index < terms.length; index++) {
     readClaim(terms, index, text, vocabulary)?.forEach((meaning, termIndex) =>

@@ -1,5 +1,6 @@
 import { findTerms, getFoodKey, type Term } from './findTerms';
 import { getDefiniteAllergens } from './foodContents';
+import { memoize } from './memoize';
 import type { TextSpan, Token } from './types';
 import type { Vocabulary } from './vocabulary/vocabulary';
 
@@ -21,28 +22,52 @@ function splitTokens(tokens: Token[], index: number, vocabulary: Vocabulary): Te
   ];
 }
 
+/** Returns the token indexes at which `name` splits into two foods with an allergen that it lacks. */
+function findSplitIndexes(name: string, vocabulary: Vocabulary): number[] {
+  const tokens = name.split(' ').map((value): Token => ({ type: 'word', value, start: 0, end: 0 }));
+  const joinedTerms = findTerms(tokens, vocabulary);
+  return [...tokens.keys()].slice(1).filter(index => {
+    const parts = splitTokens(tokens, index, vocabulary);
+    return parts.length === 2 && parts.every(getFoodKey) && hasExtraAllergen(parts, joinedTerms);
+  });
+}
+
+/** The cache is bounded by the vocabulary, since only its food names are looked up. */
+const getSplitIndexLookup = memoize((vocabulary: Vocabulary) =>
+  memoize((name: string) => findSplitIndexes(name, vocabulary))
+);
+
 /**
  * Returns the two foods of a name such as "soya milk", which hides the allergen of one of them.
  * `isBoundary` selects the adjacent tokens between which `term` can be split.
  */
 export function splitJoinedFoods(
-  term: Term,
+  { tokens, meaning, value }: Term,
   vocabulary: Vocabulary,
   isBoundary: (first: Token, second: Token) => boolean = () => true
 ): Term[] | null {
-  const { tokens = [] } = term;
-  for (let index = 1; index < tokens.length && getFoodKey(term); index++) {
+  if (!tokens || meaning.type !== 'food') {
+    return null;
+  }
+  for (const index of getSplitIndexLookup(vocabulary)(value)) {
     const first = tokens[index - 1];
     const second = tokens[index];
-    if (!first || !second || !isBoundary(first, second)) {
-      continue;
-    }
-    const parts = splitTokens(tokens, index, vocabulary);
-    if (parts.length === 2 && parts.every(getFoodKey) && hasExtraAllergen(parts, [term])) {
-      return parts;
+    if (first && second && isBoundary(first, second)) {
+      return splitTokens(tokens, index, vocabulary);
     }
   }
   return null;
+}
+
+/** Applies `splitJoinedFoods` to each of `terms`. */
+export function splitJoinedTerms(
+  terms: Term[],
+  vocabulary: Vocabulary,
+  isBoundary: (first: Token, second: Token) => boolean
+): Term[] {
+  return terms.some(term => term.tokens && splitJoinedFoods(term, vocabulary, isBoundary))
+    ? terms.flatMap(term => splitJoinedFoods(term, vocabulary, isBoundary) ?? term)
+    : terms;
 }
 
 /** Returns true for "hazelnuts milk" and "rice MILK", which are lists without a comma. */
@@ -66,6 +91,9 @@ function hasItemBoundary(
 
 /** Returns the names that a symbol interrupts and that add an allergen: "**soy** sauce". */
 function findInterruptedFoods(tokens: Token[], vocabulary: Vocabulary): Term[] {
+  if (!tokens.some(token => token.type === 'symbol')) {
+    return [];
+  }
   const tokensAfterSymbol = new Set(
     tokens.filter((token, index) => token.type === 'word' && tokens[index - 1]?.type === 'symbol')
   );
@@ -87,10 +115,8 @@ function findInterruptedFoods(tokens: Token[], vocabulary: Vocabulary): Term[] {
  * the allergens of both readings.
  */
 export function resolveJoins(tokens: Token[], text: string, vocabulary: Vocabulary): Term[] {
-  const isBoundary = (first: Token, second: Token): boolean =>
-    hasItemBoundary(first, second, text, vocabulary);
-  const terms = findTerms(tokens, vocabulary).flatMap(
-    term => (term.tokens && splitJoinedFoods(term, vocabulary, isBoundary)) ?? term
+  const terms = splitJoinedTerms(findTerms(tokens, vocabulary), vocabulary, (first, second) =>
+    hasItemBoundary(first, second, text, vocabulary)
   );
   const interruptedFoods = findInterruptedFoods(tokens, vocabulary);
   return interruptedFoods.length === 0

@@ -67,11 +67,21 @@ export function canContainAllergen(foodKeys: readonly FoodKey[], allergen: Aller
   );
 }
 
+export function collectDefiniteAllergens(contentsList: FoodContents[]): CommonAllergenKey[] {
+  const keys = new Set<FoodKey>();
+  new Set(contentsList).forEach(contents =>
+    contents.forEach((reason, key) => {
+      if (reason === 'ingredient') {
+        keys.add(key);
+      }
+    })
+  );
+  return COMMON_ALLERGEN_KEYS.filter(key => keys.has(key));
+}
+
 /** Close relatives are omitted: they describe a child's risk, not what a food is made of. */
 export function collectCommonAllergens(contentsList: FoodContents[]): CommonAllergens {
-  const contains = COMMON_ALLERGEN_KEYS.filter(key =>
-    contentsList.some(contents => contents.get(key) === 'ingredient')
-  );
+  const contains = collectDefiniteAllergens(contentsList);
   const possible = COMMON_ALLERGEN_KEYS.filter(
     key => !contains.includes(key) && contentsList.some(contents => contents.has(key))
   );

@@ -8,19 +8,30 @@ export interface Phrase {
   delimiterType: Meaning['type'] | null;
   delimiter?: Term;
   hasFood: boolean;
+  /** True when each term is a food, a number or a neutral word, so that none needs its context. */
+  isPlain: boolean;
 }
 
 export function splitPhrases(terms: Term[]): Phrase[] {
-  let phrase: Phrase = { terms: [], delimiterType: null, hasFood: false };
+  let phrase: Phrase = {
+    terms: [],
+    delimiterType: null,
+    delimiter: undefined,
+    hasFood: false,
+    isPlain: true,
+  };
   const phrases = [phrase];
-  for (const term of terms) {
-    if (isPhraseBoundary(term)) {
-      phrase = { terms: [], delimiterType: term.meaning.type, delimiter: term, hasFood: false };
+  terms.forEach(term => {
+    const { type } = term.meaning;
+    const isPlain = type === 'food' || type === 'neutral' || type === 'number';
+    if (!isPlain && isPhraseBoundary(term)) {
+      phrase = { terms: [], delimiterType: type, delimiter: term, hasFood: false, isPlain: true };
       phrases.push(phrase);
     } else {
       phrase.terms.push(term);
-      phrase.hasFood ||= term.meaning.type === 'food';
+      phrase.hasFood ||= type === 'food';
+      phrase.isPlain &&= isPlain;
     }
-  }
+  });
   return phrases;
 }

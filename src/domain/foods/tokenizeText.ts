@@ -16,7 +16,7 @@ interface NormalizedText {
   offsets: number[] | null;
 }
 
-const ASCII_PATTERN = /^[ -~]*$/;
+const ASCII_PATTERN = /^[\t-~]*$/;
 const NON_ASCII_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\u0080-\uffff]/g;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]|[\ufe00-\ufe0f]/g;
 const INVISIBLE_PATTERN = /[\u00ad\u180e\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/;
@@ -57,13 +57,14 @@ const NUMBER = '\\d+(?:[.,/⁄]\\d+)*';
 const PUNCTUATION = '[,;:.!?()[\\]{}/&+\\r\\n]';
 /** Any other character, except those that occur inside a name or an amount: `2% "half-fat" milk`. */
 const SYMBOL = '\\t|(?<=\\s)-+|[^\\s\\w\'"“”„«»″%°#®©-]|_|(?<!\\d)[°#](?! ?\\d)';
+/** Consumes the space before a token, so that the alternatives are not tried at each space. */
 const TOKEN_PATTERN = new RegExp(
-  `(${LETTERS}(?:'${LETTERS})*|${PICTOGRAPHS})|(${NUMBER})|(${PUNCTUATION})|` +
-    `[\\ud800-\\udbff][\\udc00-\\udfff]|${SYMBOL}`,
+  ` ?(?:(${LETTERS}(?:'${LETTERS})*|${PICTOGRAPHS})|(${PUNCTUATION})|(${NUMBER})|` +
+    `([\\ud800-\\udbff][\\udc00-\\udfff]|${SYMBOL}))`,
   'g'
 );
 
-function normalizeCharacter(character: string): string {
+function computeNormalizedCharacter(character: string): string {
   const lowercase = character.toLowerCase();
   if (character < '\u0080') {
     return lowercase;
@@ -75,6 +76,15 @@ function normalizeCharacter(character: string): string {
     CHARACTER_REPLACEMENTS[lowercase] ??
     character.normalize('NFKD').toLowerCase().replace(COMBINING_MARK_PATTERN, '')
   );
+}
+
+/** Indexed by character code. Nearly all accented letters of recipes and labels are Latin-1. */
+const NORMALIZED_LATIN_1 = Array.from({ length: 0x100 }, (_, code) =>
+  computeNormalizedCharacter(String.fromCharCode(code))
+);
+
+function normalizeCharacter(character: string): string {
+  return NORMALIZED_LATIN_1[character.charCodeAt(0)] ?? computeNormalizedCharacter(character);
 }
 
 /** Lowercases `text` and removes accents and styling, such as the bold letters of social media. */
@@ -110,20 +120,23 @@ export function normalizeText(text: string): NormalizedText {
 export function tokenizeText(text: string, rules: WordRules): Token[] {
   const { value, offsets } = normalizeText(text);
   const input = rules.hasElision ? value.replace(/'/g, ' ') : value;
+  const hasApostrophe = input.includes("'");
   const tokens: Token[] = [];
 
   TOKEN_PATTERN.lastIndex = 0;
   for (let match = TOKEN_PATTERN.exec(input); match; match = TOKEN_PATTERN.exec(input)) {
-    const matchedText = match[0];
-    const endIndex = match.index + matchedText.length;
-    const start = offsets?.[match.index] ?? match.index;
+    const word = match[1];
+    const matchedText = word ?? match[2] ?? match[3] ?? match[4] ?? '';
+    const endIndex = TOKEN_PATTERN.lastIndex;
+    const startIndex = endIndex - matchedText.length;
+    const start = offsets?.[startIndex] ?? startIndex;
     const end = offsets?.[endIndex] ?? endIndex;
-    if (match[1]) {
-      const word = matchedText.includes("'") ? matchedText.replace(/'/g, '') : matchedText;
-      tokens.push({ type: 'word', value: rules.stemWord(word), start, end });
+    if (word) {
+      const letters = hasApostrophe ? word.replaceAll("'", '') : word;
+      tokens.push({ type: 'word', value: rules.stemWord(letters), start, end });
     } else {
-      const separatorType = match[3] ? 'punctuation' : 'symbol';
-      tokens.push({ type: match[2] ? 'number' : separatorType, value: matchedText, start, end });
+      const separatorType = match[2] ? 'punctuation' : 'symbol';
+      tokens.push({ type: match[3] ? 'number' : separatorType, value: matchedText, start, end });
     }
   }
   return tokens;

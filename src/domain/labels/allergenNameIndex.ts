@@ -56,7 +56,7 @@ export function getSpelling(text: string): string {
 
 /** Returns one string for words that look alike in print: "peanut" and "pcanul". */
 function getShape(spelling: string): string {
-  return spelling.replace(SHAPE_PATTERN, letter => SHAPES.get(letter) ?? letter);
+  return (spelling.match(SHAPE_PATTERN) ?? []).map(letter => SHAPES.get(letter) ?? letter).join('');
 }
 
 /** The shorter a name is, the more words are one edit from it, and the more it must matter. */
@@ -132,7 +132,7 @@ export function findNamesByDistance(
   for (let offset = -maskEditCount; offset <= maskEditCount; offset++) {
     const bucket = byLength[spelling.length + offset];
     if (bucket) {
-      names.push(...filterByLetterMask(bucket, letterMask, maskEditCount));
+      names.push(...filterByLetterMask(bucket, letterMask, maskEditCount, offset));
     }
   }
   return names.filter(name => distance(spelling, name.spelling) <= maxEditCount);

@@ -8,6 +8,12 @@ import { isCue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 import type { LabelFood } from './labelFood';
 import { CLAIM_TYPES, hasAnyType, isSentenceBoundary } from './labelTerms';
 
+const CLAIM_KEYWORD_TYPES = new Set(CLAIM_TYPES);
+
+function isClaimKeyword(term: Term): boolean {
+  return CLAIM_KEYWORD_TYPES.has(term.meaning.type);
+}
+
 function getClaimedKeys(term: Term): readonly FoodKey[] {
   const key = getClaimKey(term);
   if (key) {
@@ -18,6 +24,9 @@ function getClaimedKeys(term: Term): readonly FoodKey[] {
 
 /** Returns the foods of each sentence that is only a free-from claim, and so covers the product. */
 export function findClaimedKeys(terms: Term[], foodOffsets: ReadonlySet<number>): FoodKey[] {
+  if (!terms.some(isClaimKeyword)) {
+    return [];
+  }
   const keys: FoodKey[] = [];
   let startIndex = 0;
   for (let index = 0; index <= terms.length; index++) {
@@ -26,8 +35,7 @@ export function findClaimedKeys(terms: Term[], foodOffsets: ReadonlySet<number>)
     }
     const sentence = terms.slice(startIndex, index);
     const isClaim =
-      !sentence.some(term => foodOffsets.has(term.start)) &&
-      sentence.some(term => hasAnyType(term, CLAIM_TYPES));
+      !sentence.some(term => foodOffsets.has(term.start)) && sentence.some(isClaimKeyword);
     keys.push(...(isClaim ? sentence.flatMap(getClaimedKeys) : []));
     startIndex = index + 1;
   }

@@ -1,7 +1,7 @@
 import { getSourceKeys, isKindOf } from '@/domain/foods/foodGraph';
 import { memoize } from '@/domain/foods/memoize';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
-import { collectCommonAllergens } from '@/domain/foods/screenFoods';
+import { collectDefiniteAllergens } from '@/domain/foods/screenFoods';
 import type { FoodKey } from '@/domain/foods/types';
 import { getAllergenId, type Allergen, type CommonAllergenKey } from '@/schemas/allergenKeys';
 import type { LabelResult, LabelWarning } from '@/schemas/labelResult';
@@ -55,8 +55,8 @@ export function findLabelAllergens({ texts, contentTags, traceTags }: LabelReadi
     (warningSpan ? traceContents : ingredientContents).push(contents);
   }
   return {
-    contains: collectCommonAllergens(ingredientContents).contains,
-    traces: collectCommonAllergens(traceContents).contains,
+    contains: collectDefiniteAllergens(ingredientContents),
+    traces: collectDefiniteAllergens(traceContents),
   };
 }
 

@@ -16,8 +16,7 @@ const IRREGULAR_SPACE_PATTERN = /[^\S\ufeff]{2,}|[^\S \ufeff]/g;
 const LINE_BREAK_PATTERN = /\r\n?|[\n\v\f\u2028\u2029]/g;
 const LINE_END_HYPHEN_PATTERN = /[-\u00ad\u2010]\n/;
 const HYPHENATED_WORD_PATTERN = /([a-zß-ÿ]{1,30})[-\u00ad\u2010]\n([a-zß-ÿ]+)/gi;
-const WORD_PATTERN = /[a-zß-ÿœ\d|?\ufffd]{3,}/gi;
-const ASCII_WORD_PATTERN = /^\w+$/;
+const WORD_CHARACTER = '[a-zA-Zß-ÿÀ-ÖØ-ÞŸœŒ\\d|?\\ufffd]';
 const TWO_LETTERS_PATTERN = /[a-zß-ÿ].*[a-zß-ÿ]/i;
 const CAPITALS_WITH_L_PATTERN = /^[A-Z]{2,}l[A-Z]+$/;
 const TWO_CAPITALS_PATTERN = /[A-HJ-Z].*[A-HJ-Z]/;
@@ -41,9 +40,12 @@ const CONFUSABLE_CHARACTERS: [string, string][] = [
   ['?', 'œ'],
   ['?', 'ü'],
 ];
-const CONFUSABLE_PATTERN = new RegExp(
-  CONFUSABLE_CHARACTERS.map(([recognized]) => recognized.replace(/\W/, '\\$&')).join('|')
+/** Matches a word with the OCR output of any pair. The replacement character is read as "?". */
+const CONFUSABLE_WORD_PATTERN = new RegExp(
+  `(?<!${WORD_CHARACTER})${WORD_CHARACTER}*?(?:[lI1|0586?\\ufffd]|rn)${WORD_CHARACTER}*`,
+  'g'
 );
+const MIN_CORRECTED_LENGTH = 3;
 const MAX_CORRECTION_COUNT = 2;
 const MAX_CANDIDATE_COUNT = 6;
 const MAX_CORRECTED_LENGTH = 13;
@@ -93,30 +95,27 @@ function getCorrections(word: string): string[] {
   return corrections;
 }
 
+function isKnownWord(word: string, vocabulary: LabelVocabulary): boolean {
+  const index = getVocabularyIndex(vocabulary);
+  // Most words have no accent, which saves normalizing them.
+  if (index.getEntry(vocabulary.stemWord(word.toLowerCase()))) {
+    return true;
+  }
+  const stem = vocabulary.stemWord(normalizeText(word).value);
+  return index.getEntry(stem) !== undefined || getAllergenNameIndex(vocabulary).stems.has(stem);
+}
+
 /** Corrects each unknown word that is a known word with confusable characters: "MlLK", "s0ya". */
 function correctConfusableCharacters(text: string, vocabulary: LabelVocabulary): string {
-  const index = getVocabularyIndex(vocabulary);
-
-  function isKnownWord(word: string): boolean {
-    const lowercase = ASCII_WORD_PATTERN.test(word)
-      ? word.toLowerCase()
-      : normalizeText(word).value;
-    const stem = vocabulary.stemWord(lowercase);
-    return index.getEntry(stem) !== undefined || getAllergenNameIndex(vocabulary).stems.has(stem);
-  }
-
-  return text.replace(WORD_PATTERN, word => {
-    if (
-      word.length > MAX_CORRECTED_LENGTH ||
-      !(CONFUSABLE_PATTERN.test(word) || word.includes('\ufffd'))
-    ) {
+  return text.replace(CONFUSABLE_WORD_PATTERN, word => {
+    if (word.length < MIN_CORRECTED_LENGTH || word.length > MAX_CORRECTED_LENGTH) {
       return word;
     }
-    if (CAPITALS_WITH_L_PATTERN.test(word) && isKnownWord(word.replace('l', 'I'))) {
+    if (CAPITALS_WITH_L_PATTERN.test(word) && isKnownWord(word.replace('l', 'I'), vocabulary)) {
       return word.replace('l', 'I');
     }
     if (
-      isKnownWord(word.endsWith('?') ? word.slice(0, -1) : word) ||
+      isKnownWord(word.endsWith('?') ? word.slice(0, -1) : word, vocabulary) ||
       !TWO_LETTERS_PATTERN.test(word)
     ) {
       return word;
@@ -124,7 +123,7 @@ function correctConfusableCharacters(text: string, vocabulary: LabelVocabulary):
     let candidates = [word.replaceAll('\ufffd', '?')];
     for (let correctionCount = 0; correctionCount < MAX_CORRECTION_COUNT; correctionCount++) {
       candidates = candidates.slice(0, MAX_CANDIDATE_COUNT).flatMap(getCorrections);
-      const correction = candidates.find(isKnownWord);
+      const correction = candidates.find(candidate => isKnownWord(candidate, vocabulary));
       if (correction) {
         return TWO_CAPITALS_PATTERN.test(word) ? correction.toUpperCase() : correction;
       }

@@ -85,7 +85,12 @@ function getFoodReason(
 
 function collectTextEvidence(reading: TextReading, allergen: ResolvedAllergen): TextEvidence[] {
   const evidence: TextEvidence[] = [];
-  for (const food of reading.foods) {
+  const relevantFoods = new Set(
+    [...allergen.foodKeys, ...allergen.relativeKeys].flatMap(key =>
+      reading.foods.filter(food => food.contents.has(key))
+    )
+  );
+  for (const food of relevantFoods) {
     const { key, contents, span, warningSpan } = food;
     const matchReason = getLabelMatchReason(contents, allergen);
     if (!matchReason) {

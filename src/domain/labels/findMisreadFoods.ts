@@ -31,14 +31,14 @@ interface Context {
 
 /** The first and last term of each run of two to four terms, relative to a term inside it. */
 const WINDOW_OFFSETS = [
-  [-1, 0],
-  [0, 1],
-  [-2, 0],
-  [-1, 1],
-  [0, 2],
-  [-1, 2],
-  [0, 3],
-] as const;
+  { startOffset: -1, endOffset: 0 },
+  { startOffset: 0, endOffset: 1 },
+  { startOffset: -2, endOffset: 0 },
+  { startOffset: -1, endOffset: 1 },
+  { startOffset: 0, endOffset: 2 },
+  { startOffset: -1, endOffset: 2 },
+  { startOffset: 0, endOffset: 3 },
+];
 /** A mark or a number beside a space is real, and is not a misread letter. */
 const PUNCTUATION_PATTERN = /[,;:.()[\]*%](?:\s|$)|(?:^|\s)[,;:.()[\]]|\s\d+$|^\d+\s|\d\d/;
 /** One word in which a digit or a symbol stands for a letter. */
@@ -54,6 +54,11 @@ const MAX_ITEM_DISTANCE = 5;
 const PLAIN_WORD_TYPES: MeaningType[] = ['neutral', 'shape', 'form', 'denial'];
 const ITEM_CONTENT_TYPES: MeaningType[] = ['food', 'form', 'unknown', 'number', 'negation'];
 const LIST_START_TYPES: MeaningType[] = ['warningPrefix', 'declaration'];
+const PUNCTUATION_VALUES = new Set(',;:.()[]');
+
+function isPunctuation(term: Term): boolean {
+  return PUNCTUATION_VALUES.has(term.value);
+}
 
 function readUnknownWord(term: Term, index: number, context: Context): FoodKey[] {
   const { terms, text, vocabulary } = context;
@@ -111,7 +116,7 @@ function readWindow(
 ): LabelFood[] {
   const first = terms[firstIndex];
   const last = terms[lastIndex];
-  if (!first || !last || first.end > last.start) {
+  if (!first || !last || first.end > last.start || isPunctuation(first) || isPunctuation(last)) {
     return [];
   }
   const span = { start: first.start, end: last.end };
@@ -196,9 +201,20 @@ function isNounOfEmptyItem(terms: Term[], index: number): boolean {
 }
 
 /** Reads a known word in a position where only an allergen makes sense. */
-function readMisplacedWord({ start, end }: Term, index: number, context: Context): FoodKey[] {
+function readMisplacedWord(
+  { start, end, value, meaning }: Term,
+  index: number,
+  context: Context
+): FoodKey[] {
   const { terms, text, vocabulary } = context;
   const names = getNeighborLookup(vocabulary)(text.slice(start, end).toLowerCase());
+  // An allergen's own name is not a misreading of another.
+  if (
+    names.length === 0 ||
+    (meaning.type === 'food' && findNameBySpelling(value, vocabulary).length > 0)
+  ) {
+    return [];
+  }
   return names.flatMap(name => {
     // Many non-allergenic foods are one edit from the name of some fish: French "pulpe" and "poulpe".
     const canBeNoun =
@@ -213,13 +229,12 @@ function findWordKeys(term: Term, index: number, context: Context): FoodKey[] {
   if (term.meaning.type === 'unknown') {
     return readUnknownWord(term, index, context);
   }
-  const { terms, vocabulary } = context;
+  const { terms } = context;
   const { meaning } = term;
   // Another food is suspect only as a modifier: "soda flour".
   const isPlainWord =
     meaning.type === 'food'
-      ? !isPhraseBoundary(terms[index + 1]) &&
-        findNameBySpelling(term.value, vocabulary).length === 0
+      ? !isPhraseBoundary(terms[index + 1])
       : PLAIN_WORD_TYPES.includes(meaning.type);
   if (!isPlainWord || term.tokens || term.value.length === 1) {
     return [];
@@ -239,7 +254,7 @@ export function findMisreadFoods(
   const foods: LabelFood[] = [];
   let lastFragmentIndex = -1;
   terms.forEach((term, index) => {
-    if (term.meaning.type === 'comma') {
+    if (isPunctuation(term)) {
       return;
     }
     findWordKeys(term, index, context).forEach(key =>
@@ -248,7 +263,7 @@ export function findMisreadFoods(
     if (!isFragment(term, index, context)) {
       return;
     }
-    for (const [startOffset, endOffset] of WINDOW_OFFSETS) {
+    for (const { startOffset, endOffset } of WINDOW_OFFSETS) {
       // Every window that starts at the last fragment has been read.
       if (index + startOffset !== lastFragmentIndex) {
         foods.push(...readWindow(index + startOffset, index + endOffset, context));

@@ -1,3 +1,4 @@
+import { getLetterMask } from '@/domain/foods/findSimilarFoods';
 import type { FoodKey } from '@/domain/foods/types';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
@@ -37,9 +38,12 @@ function isKnownText(letters: string, vocabulary: LabelVocabulary): boolean {
 /** Reads "wholemilkpowder". The shorter a name is, the more of the word must be accounted for. */
 function findJoinedNames(word: string, vocabulary: LabelVocabulary): AllergenName[] {
   const { byLength } = getAllergenNameIndex(vocabulary);
+  const absentMask = ~getLetterMask(word);
   return byLength
     .slice(MIN_NAME_LENGTH, word.length)
-    .flatMap(names => names.filter(({ spelling }) => word.includes(spelling)))
+    .flatMap(names =>
+      names.filter(name => (name.letterMask & absentMask) === 0 && word.includes(name.spelling))
+    )
     .filter(({ spelling }) => {
       const remainders = word.split(spelling);
       const minLength = MIN_AFFIX_LENGTH + (remainders.includes('') ? 0 : 1);

@@ -12,6 +12,7 @@ import {
 } from './findClaimEnd';
 import { findWarningEnd } from './findWarningEnd';
 import {
+  CLAIM_TYPES,
   hasAnyType,
   isAllergenName,
   isCommonAllergenFood,
@@ -24,14 +25,13 @@ import {
 import { readAnsweredClaim } from './readAnsweredClaim';
 
 const NUTRIENT_KEYS: readonly FoodKey[] = ['sugar', 'salt', 'vitamins', 'starch'];
-/** The types of most terms, none of which starts a statement. */
-const LIST_TYPES = new Set<MeaningType | undefined>([
-  'food',
-  'form',
-  'number',
-  'comma',
-  'openBracket',
-  'closeBracket',
+/** The types at which a statement is detected. The only other start is an `allergens` cue. */
+const KEYWORD_TYPES = new Set<MeaningType>([
+  ...STATEMENT_START_TYPES,
+  ...CLAIM_TYPES,
+  'denial',
+  'warningSuffix',
+  'nutritionHeading',
 ]);
 
 function findNutritionEnd(terms: Term[], startIndex: number): number {
@@ -179,19 +179,20 @@ function readStatement(
 export function findStatements(terms: Term[], text: string, vocabulary: Vocabulary): Statement[] {
   const statements: Statement[] = [];
   let lastEndIndex = 0;
-  for (let index = 0; index < terms.length; index = Math.max(index + 1, lastEndIndex)) {
-    if (LIST_TYPES.has(terms[index]?.meaning.type)) {
-      continue;
+  const { allergens: cueWords = [] } = vocabulary.cueWords;
+  terms.forEach((term, index) => {
+    const isKeyword = KEYWORD_TYPES.has(term.meaning.type) || cueWords.includes(term.value);
+    if (!isKeyword || index < lastEndIndex) {
+      return;
     }
     const statement =
       readAnsweredClaim(terms, index, vocabulary) ??
       readTrailingTrace(terms, index, vocabulary) ??
       readStatement(terms, index, text, vocabulary);
-    if (!statement) {
-      continue;
+    if (statement) {
+      statements.push({ ...statement, startIndex: Math.max(statement.startIndex, lastEndIndex) });
+      lastEndIndex = statement.endIndex;
     }
-    statements.push({ ...statement, startIndex: Math.max(statement.startIndex, lastEndIndex) });
-    lastEndIndex = statement.endIndex;
-  }
+  });
   return statements;
 }

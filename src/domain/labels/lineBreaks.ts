@@ -2,13 +2,14 @@ import { mergeOverlappingSpans } from '@/domain/foods/findAllergenMatch';
 import { hasType, type Term } from '@/domain/foods/findTerms';
 import { getFoodContents } from '@/domain/foods/foodContents';
 import { isBaseFood } from '@/domain/foods/foodGraph';
-import { splitJoinedFoods } from '@/domain/foods/resolveJoins';
-import type { TextSpan } from '@/domain/foods/types';
+import { splitJoinedTerms } from '@/domain/foods/resolveJoins';
+import type { FoodKey, TextSpan } from '@/domain/foods/types';
 import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
 import { createUncertainFood, type LabelFood } from './labelFood';
 import { CLAIM_TYPES, type MeaningType } from './labelTerms';
 import type { SequenceReading } from './readTermSequence';
+import { hasSourceInCompound, SOURCE_DEPENDENT_KEYS } from './resolveLabelTerms';
 import type { Section } from './splitSections';
 
 const CAPITALIZED_WORD_PATTERN = /^[A-ZÀ-Þ][a-zß-ÿ]/;
@@ -44,16 +45,14 @@ export function restoreSentenceBreaks(
   text: string,
   vocabulary: Vocabulary
 ): Term[] {
-  const isBreak = (first: TextSpan, second: TextSpan): boolean =>
-    isSentenceBreak(first, second, text);
-  const splitTerms = wrappedTerms.flatMap(
-    term => (term.tokens && splitJoinedFoods(term, vocabulary, isBreak)) ?? term
+  const splitTerms = splitJoinedTerms(wrappedTerms, vocabulary, (first, second) =>
+    isSentenceBreak(first, second, text)
   );
   const terms: Term[] = [];
   splitTerms.forEach((term, index) => {
-    const nextTerm = splitTerms[index + 1];
     terms.push(term);
-    if (term.meaning.type === 'food' && nextTerm && isBreak(term, nextTerm)) {
+    const nextTerm = term.meaning.type === 'food' && splitTerms[index + 1];
+    if (nextTerm && nextTerm.start > term.end && isSentenceBreak(term, nextTerm, text)) {
       terms.push(createBreakTerm(text.indexOf('\n', term.end)));
     }
   });
@@ -75,18 +74,29 @@ export function findAmbiguousSpans(
   wrapped: SequenceReading,
   text: string
 ): TextSpan[] {
-  const wholeFoodIds = new Set(
-    wrapped.foods
-      .filter(({ key, contents }) => contents === getFoodContents(key))
-      .map(({ key, span }) => `${key}${span.start}`)
-  );
+  const wholeKeysByOffset = new Map<number, FoodKey[]>();
+  wrapped.foods.forEach(({ key, contents, span: { start } }) => {
+    if (contents === getFoodContents(key)) {
+      wholeKeysByOffset.set(start, wholeKeysByOffset.get(start)?.concat(key) ?? [key]);
+    }
+  });
   const spans: TextSpan[] = [];
 
-  function addSpan({ meaning, start, end, tokens }: Term): void {
+  function addSpan(term: Term, index: number, terms: Term[]): void {
+    const { meaning, start, end } = term;
     const isFood = meaning.type === 'food';
-    const isWholeFood = isFood && wholeFoodIds.has(`${meaning.key}${start}`);
-    const isJoined = tokens !== undefined && text.slice(start, end).includes('\n');
+    const isWholeFood = isFood && wholeKeysByOffset.get(start)?.includes(meaning.key);
+    const isJoined = term.tokens !== undefined && text.slice(start, end).includes('\n');
     if (!isJoined && (isFood ? isWholeFood : !SCOPED_TYPES.has(meaning.type))) {
+      return;
+    }
+    // No line break can separate the flour of "Reismehl" from its source.
+    const isCompoundPart = isFood && !isJoined && wholeKeysByOffset.has(start);
+    if (
+      isCompoundPart &&
+      SOURCE_DEPENDENT_KEYS.includes(meaning.key) &&
+      hasSourceInCompound(terms, index, text)
+    ) {
       return;
     }
     const lineStart = Math.max(text.lastIndexOf('\n', start) + 1, section.start);
@@ -99,16 +109,25 @@ export function findAmbiguousSpans(
   }
 
   // Only `section` has the foods with a named source, and only `wrapped` has the loanwords.
-  new Set([...section.terms, ...wrapped.terms]).forEach(addSpan);
+  section.terms.forEach(addSpan);
+  wrapped.terms.forEach((term, index, terms) => {
+    if (term !== section.terms[index]) {
+      addSpan(term, index, terms);
+    }
+  });
   return mergeOverlappingSpans(spans.sort((first, second) => first.start - second.start));
 }
 
 /** Returns a lookup of the definite foods of `reading` that overlap a span. */
-function createOverlapLookup({ foods }: SequenceReading): (span: TextSpan) => LabelFood[] {
-  const foodsByOffset: LabelFood[][] = [];
+function createOverlapLookup(
+  { foods }: SequenceReading,
+  textLength: number
+): (span: TextSpan) => LabelFood[] {
+  const foodsByOffset = new Array<LabelFood[] | undefined>(textLength).fill(undefined);
   for (const food of foods.filter(({ uncertainty }) => !uncertainty)) {
     const singleFood = [food];
-    for (let offset = food.span.start; offset < food.span.end; offset++) {
+    const { start, end } = food.span;
+    for (let offset = start; offset < end; offset++) {
       foodsByOffset[offset] = foodsByOffset[offset]?.concat(food) ?? singleFood;
     }
   }
@@ -153,8 +172,8 @@ export function mergeLineReadings(
   if (separated.terms.length === 0) {
     return wrapped.foods;
   }
-  const findWrappedFoods = createOverlapLookup(wrapped);
-  const findSeparatedFoods = createOverlapLookup(separated);
+  const findWrappedFoods = createOverlapLookup(wrapped, text.length);
+  const findSeparatedFoods = createOverlapLookup(separated, text.length);
   const isLineList = !hasListPunctuation(text);
   const connectedOffsets = new Set(
     isLineList ? [wrapped, separated].flatMap(findConnectedOffsets) : []

@@ -12,7 +12,7 @@ import {
 } from './lineBreaks';
 import { readTermSequence, type SequenceReading, type StatementSpan } from './readTermSequence';
 import { removeInferences } from './removeInferences';
-import { getCoverage, readSpanTerms, type Section } from './splitSections';
+import { readSpanTerms, type Section } from './splitSections';
 import { findSublists } from './sublists';
 import { isPartialLanguage, LABEL_VOCABULARIES } from './vocabulary';
 
@@ -58,7 +58,7 @@ export function readSection(
     : section.terms;
   const wrapped = readTermSequence(wrappedTerms, text, { vocabulary, shouldSkipNearMisses });
   const { terms, matcherTerms, statements, statementsByOffset } = wrapped;
-  const canBeMisread = !shouldSkipNearMisses && getCoverage(section.terms) >= MIN_MISREAD_COVERAGE;
+  const canBeMisread = !shouldSkipNearMisses && section.coverage >= MIN_MISREAD_COVERAGE;
   const namedFoods = hasLineBreak
     ? mergeLineReadings(wrapped, readSeparatedLines(section, wrapped, text), text)
     : wrapped.foods;

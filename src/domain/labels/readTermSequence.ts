@@ -85,8 +85,8 @@ function indexStatements(statements: Statement[], terms: Term[]): Map<number, St
 /** Inside a "contains" or "may contain" statement, "soya milk" is two allergens. */
 function splitAllergenNames(terms: Term[], text: string, vocabulary: Vocabulary): Term[] {
   const partsByTerm = new Map<Term, Term[]>();
-  for (const term of terms) {
-    const parts = term.tokens && splitJoinedFoods(term, vocabulary);
+  for (const term of terms.filter(({ tokens }) => tokens)) {
+    const parts = splitJoinedFoods(term, vocabulary);
     if (parts && isAllergenName(getFoodKey(parts[0]))) {
       partsByTerm.set(term, parts);
     }
@@ -113,16 +113,16 @@ function splitAllergenNames(terms: Term[], text: string, vocabulary: Vocabulary)
   });
 }
 
-function createFoods(match: FoodMatch, statement: StatementSpan | undefined): LabelFood[] {
+function createFood(match: FoodMatch, statement: StatementSpan | undefined): LabelFood | null {
   const { key, span, contents, certainty } = match;
   if (certainty !== 'nearMiss') {
-    return [{ key, contents, span, warningSpan: statement?.type === 'warning' ? statement : null }];
+    return { key, contents, span, warningSpan: statement?.type === 'warning' ? statement : null };
   }
   // A short unknown word resembles one of the catalog's many dishes and fish mostly by chance.
   const isPlainFood = isBaseFood(key) && !isCommonAllergenFood(key);
   const isLongName =
     span.end - span.start >= MIN_LONG_NAME_LENGTH && getSourceKeys(key).length === 1;
-  return isPlainFood || isLongName ? [createUncertainFood(key, span, 'nearMiss')] : [];
+  return isPlainFood || isLongName ? createUncertainFood(key, span, 'nearMiss') : null;
 }
 
 /** Finds the statements and foods among `rawTerms`, which `readTerms` returned for `text`. */
@@ -143,8 +143,8 @@ export function readTermSequence(
     ...options,
     source: 'label',
   });
-  const foods = matches.flatMap(match =>
-    createFoods(match, statementsByOffset.get(match.span.start))
-  );
+  const foods = matches
+    .map(match => createFood(match, statementsByOffset.get(match.span.start)))
+    .filter(food => food !== null);
   return { terms, matcherTerms, statements, statementsByOffset, foods, unrecognizedSpans };
 }

@@ -124,7 +124,7 @@ function hasAdjacentMember({ key, contents }: LabelFood, terms: Term[], index: n
     return hasSourceAfter || hasAnyType(terms[index - 1], ['food', 'closeBracket']);
   }
   return (
-    hasType(terms[index - 1], 'openBracket') &&
+    terms[index - 1]?.meaning.type === 'openBracket' &&
     hasType(terms[index + 1], 'closeBracket') &&
     isGroup(key) &&
     contents.get(getFoodKey(terms[index - 2]) ?? key) === 'generalTerm'

@@ -89,8 +89,9 @@ function isPlantFood(term: Term | undefined): boolean {
 }
 
 /** Returns true for "Reismehl" and "Reis-Mehl". */
-function hasSourceInCompound(terms: Term[], index: number, text: string): boolean {
-  const [previousTerm, term] = [terms[index - 1], terms[index]];
+export function hasSourceInCompound(terms: Term[], index: number, text: string): boolean {
+  const previousTerm = terms[index - 1];
+  const term = terms[index];
   if (!previousTerm || !term) {
     return false;
   }
@@ -126,15 +127,12 @@ function hasLecithinSource(terms: Term[], index: number): boolean {
 }
 
 function hasNamedSource(
+  key: FoodKey,
   terms: Term[],
   index: number,
   text: string,
   vocabulary: Vocabulary
 ): boolean {
-  const key = getFoodKey(terms[index]);
-  if (!key || !SOURCE_DEPENDENT_KEYS.includes(key)) {
-    return false;
-  }
   // Adjacency must not clear a definite allergen: "almonds flour" can be a list without commas.
   if (getSourceKeys(key).length === 0 && isPlantFood(terms[index - 1])) {
     return true;
@@ -163,39 +161,43 @@ function isNutrientRow(term: Term, text: string, vocabulary: Vocabulary): boolea
 export function resolveLabelTerms(terms: Term[], text: string, vocabulary: Vocabulary): Term[] {
   let isInAdditiveList = false;
   let isInNutritionTable = false;
-  return terms.flatMap((term, index): Term | Term[] => {
-    const { meaning } = term;
-    switch (meaning.type) {
-      case 'unknown':
-        return {
-          ...term,
-          meaning:
-            findLoanwordMeaning(term, text) ??
-            findSplitWordMeaning(terms, index, vocabulary) ??
-            meaning,
-        };
-      case 'number':
-        return isInAdditiveList && isPhraseBoundary(terms[index + 1])
-          ? readAdditiveCodes(term, vocabulary)
-          : term;
+  const resolvedTerms: Term[] = [];
+  terms.forEach((term, index) => {
+    let meaning: Meaning | undefined;
+    switch (term.meaning.type) {
       case 'food':
-        return hasNamedSource(terms, index, text, vocabulary) ||
+        if (
+          (SOURCE_DEPENDENT_KEYS.includes(term.meaning.key) &&
+            hasNamedSource(term.meaning.key, terms, index, text, vocabulary)) ||
           (isInNutritionTable && isNutrientRow(term, text, vocabulary))
-          ? { ...term, meaning: { type: 'neutral' } }
-          : term;
+        ) {
+          meaning = { type: 'neutral' };
+        }
+        break;
+      case 'unknown':
+        meaning = findLoanwordMeaning(term, text) ?? findSplitWordMeaning(terms, index, vocabulary);
+        break;
+      case 'number':
+        if (isInAdditiveList && isPhraseBoundary(terms[index + 1])) {
+          resolvedTerms.push(...readAdditiveCodes(term, vocabulary));
+          return;
+        }
+        break;
       case 'additiveClass':
         isInAdditiveList = true;
-        return term;
+        break;
       case 'nutritionHeading':
         isInAdditiveList = false;
         isInNutritionTable = true;
-        return term;
+        break;
       case 'statementEnd':
         isInNutritionTable = false;
-        return term;
-      default:
+        break;
+      case 'delimiter':
         isInAdditiveList &&= !isSentenceBoundary(term);
-        return term;
+        break;
     }
+    resolvedTerms.push(meaning ? { ...term, meaning } : term);
   });
+  return resolvedTerms;
 }

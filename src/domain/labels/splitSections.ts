@@ -15,6 +15,8 @@ export interface Section extends TextSpan {
   language: KnownLanguage;
   /** Read with each line break as a space. Their spans refer to the whole text. */
   terms: Term[];
+  /** The fraction of the letters of `terms` that are in known words. */
+  coverage: number;
 }
 
 /** The coverage above which a text counts as read in its declared language. */
@@ -43,18 +45,16 @@ export const HEADING_PATTERN = new RegExp(
 const SENTENCE_START_PATTERN = new RegExp(`\\.\\s|\\n\\n|\\s(?=${HEADING_PATTERN.source})`, 'gi');
 
 /** Returns the fraction of the letters of `terms` that are in known words, from 0 to 1. */
-export function getCoverage(terms: Term[]): number {
+function getCoverage(terms: Term[]): number {
   let recognizedLength = 0;
   let unknownLength = 0;
-  for (const { meaning, value } of terms) {
-    if (meaning.type === 'unknown') {
-      unknownLength += Math.max(value.length, MIN_RECOGNIZED_LENGTH);
-    } else if (meaning.type === 'food') {
-      recognizedLength += value.length;
-    } else if (meaning.type !== 'number' && value.length >= MIN_RECOGNIZED_LENGTH) {
-      recognizedLength += value.length;
+  terms.forEach(({ meaning: { type }, value: { length } }) => {
+    if (type === 'unknown') {
+      unknownLength += Math.max(length, MIN_RECOGNIZED_LENGTH);
+    } else if (type === 'food' || (type !== 'number' && length >= MIN_RECOGNIZED_LENGTH)) {
+      recognizedLength += length;
     }
-  }
+  });
   return unknownLength === 0 ? 1 : recognizedLength / (recognizedLength + unknownLength);
 }
 
@@ -66,8 +66,9 @@ export function readSpanTerms(
 ): Term[] {
   const terms = readTerms(text.slice(start, end), LABEL_VOCABULARIES[language]);
   if (start > 0) {
+    const tokens = terms.filter(term => term.tokens).flatMap(term => term.tokens ?? []);
     // A set, because the two readings of an interrupted name share their tokens.
-    for (const span of new Set<TextSpan>([...terms, ...terms.flatMap(term => term.tokens ?? [])])) {
+    for (const span of new Set<TextSpan>([...terms, ...tokens])) {
       span.start += start;
       span.end += start;
     }
@@ -76,7 +77,8 @@ export function readSpanTerms(
 }
 
 function createSection(text: string, span: TextSpan, language: KnownLanguage): Section {
-  return { ...span, language, terms: readSpanTerms(text, span, language) };
+  const terms = readSpanTerms(text, span, language);
+  return { ...span, language, terms, coverage: getCoverage(terms) };
 }
 
 /** Returns the one of `languages` that covers most of `sample`, or null when none covers enough. */
@@ -110,7 +112,7 @@ function detectSections(
   defaultLanguage: KnownLanguage,
   markedLanguages: KnownLanguage[]
 ): Section[] {
-  const spans: Omit<Section, 'terms'>[] = [];
+  const spans: Omit<Section, 'terms' | 'coverage'>[] = [];
   let failureCount = 0;
   for (const { start, end } of sentences) {
     const sample = text.slice(start, Math.min(end, start + DETECTION_SAMPLE_LENGTH));
@@ -149,7 +151,7 @@ export function splitSections(
   const text = labelText.replaceAll('\n', ' ');
   const defaultLanguage = declaredLanguage ?? 'en';
   const section = createSection(text, { start: 0, end: text.length }, defaultLanguage);
-  const coverage = getCoverage(section.terms);
+  const { coverage } = section;
   const markedLanguages = findForeignLanguages(section.terms, text);
   if (coverage >= MIN_DETECTED_COVERAGE && markedLanguages.length === 0) {
     return { sections: [section], isRecognized: true };

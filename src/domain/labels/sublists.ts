@@ -1,4 +1,4 @@
-import { getFoodKey, hasType, type Term } from '@/domain/foods/findTerms';
+import { hasType, type Term } from '@/domain/foods/findTerms';
 import type { FoodKey } from '@/domain/foods/types';
 
 import { hasAnyType, isSentenceBoundary } from './labelTerms';
@@ -25,7 +25,7 @@ const WORD_PATTERN = /^[a-z]/;
 /** Words such as "with" and "as" continue an ingredient: "lecithin as emulsifier (soy)". */
 function endsIngredient({ meaning, value }: Term, nextTerm: Term | undefined): boolean {
   if (meaning.type === 'comma') {
-    return !hasType(nextTerm, 'openBracket');
+    return nextTerm?.meaning.type !== 'openBracket';
   }
   if (meaning.type !== 'delimiter') {
     return meaning.type === 'and' || meaning.type === 'or';
@@ -33,6 +33,14 @@ function endsIngredient({ meaning, value }: Term, nextTerm: Term | undefined): b
   const isFootnoteMark =
     value === '*' && (nextTerm?.value === '*' || hasAnyType(nextTerm, ['number', 'openBracket']));
   return !WORD_PATTERN.test(value) && !isFootnoteMark;
+}
+
+/** In "chocolate: 20%, sugar", the colon introduces only an amount. */
+function endsColonList(terms: Term[], index: number): boolean {
+  return (
+    isSentenceBoundary(terms[index]) ||
+    (terms[index - 2]?.value === ':' && hasType(terms[index - 1], 'number'))
+  );
 }
 
 /**
@@ -44,7 +52,7 @@ export function findSublists(
   isInWarning: (term: Term) => boolean
 ): Map<number, Sublist> {
   const sublists = new Map<number, Sublist>();
-  let openLists: OpenList[] = [];
+  const openLists: OpenList[] = [];
   let headTerms: Term[] = [];
 
   function closeList(): OpenList | undefined {
@@ -65,14 +73,20 @@ export function findSublists(
 
   function openList(isBracket: boolean, nextTerm: Term | undefined): void {
     const isExhaustive = !hasType(nextTerm, 'delimiter');
-    const list = { headTerms, isBracket, isExhaustive, foodKeys: [], hasUnknownPart: false };
-    openLists = [...openLists, list].slice(-MAX_LIST_DEPTH);
+    openLists.push({ headTerms, isBracket, isExhaustive, foodKeys: [], hasUnknownPart: false });
+    if (openLists.length > MAX_LIST_DEPTH) {
+      openLists.shift();
+    }
     headTerms = [];
   }
 
   terms.forEach((term, index) => {
-    const { type } = term.meaning;
-    const key = getFoodKey(term);
+    const { meaning } = term;
+    const { type } = meaning;
+    if (type === 'neutral') {
+      return;
+    }
+    const key = type === 'food' ? meaning.key : null;
     if (key && openLists.length > 0 && !isInWarning(term)) {
       openLists.forEach(list => list.foodKeys.push(key));
     } else if (type === 'unknown') {
@@ -93,11 +107,7 @@ export function findSublists(
       headTerms = list?.foodKeys.length === 0 ? list.headTerms : [];
     } else if (endsIngredient(term, terms[index + 1])) {
       headTerms = [];
-      // In "chocolate: 20%, sugar", the colon introduces only an amount.
-      if (
-        isSentenceBoundary(term) ||
-        (hasType(terms[index - 1], 'number') && terms[index - 2]?.value === ':')
-      ) {
+      if (openLists.length > 0 && endsColonList(terms, index)) {
         closeColonList();
       }
     }

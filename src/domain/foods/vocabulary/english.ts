@@ -4,7 +4,7 @@ import { splitList } from '../tokenizeText';
 import type { FoodKey } from '../types';
 import { GENERAL_WORD_LISTS } from './englishGeneralWords';
 import { NEUTRAL_PHRASES, NEUTRAL_WORD_LISTS } from './englishNeutralWords';
-import type { KeywordType, Vocabulary, VocabularyEntry } from './vocabulary';
+import type { KeywordType, ShortName, Vocabulary, VocabularyEntry } from './vocabulary';
 
 const KEYWORDS: [KeywordType, string][] = [
   ['and', 'and'],
@@ -79,10 +79,11 @@ const SILENT_E_PATTERN = /(?:ch|sh|ss|x|o|i)e$/;
 
 /** Gives a singular and its plural one stem: "berry" and "berries" are both "berri". */
 function stemEnglishWord(word: string): string {
-  if (word.length <= 3) {
+  const { length } = word;
+  if (length <= 3) {
     return word;
   }
-  const isPlural = word.endsWith('s') && !word.endsWith('ss');
+  const isPlural = word[length - 1] === 's' && word[length - 2] !== 's';
   const stem = isPlural ? (IRREGULAR_PLURALS.get(word) ?? word.slice(0, -1)) : word;
   if (stem.length <= 3) {
     return stem;
@@ -169,17 +170,19 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
     unit: splitList(JOINED_UNITS),
     shortPrefix: ['egg', 'soy'],
   },
-  shortNames: [
-    { word: 'soy', key: 'soySauce', cueWords: stemPhrases(SAUCE_MEASURES) },
-    { word: 'goat', key: 'goatCheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) },
-    { word: 'sheep', key: 'cheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) },
-    { word: 'blue', key: 'blueCheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) },
-    { word: 'buffalo', key: 'mozzarella', cueWords: stemPhrases('ball, torn, drained') },
-    {
-      word: 'bourbon',
-      key: 'chocolateBiscuits',
-      cueWords: stemPhrases('crushed, broken, crumbled, pack, packet'),
-      isPluralSufficient: true,
-    },
-  ],
+  shortNames: new Map<string, ShortName>([
+    ['soy', { key: 'soySauce', cueWords: stemPhrases(SAUCE_MEASURES) }],
+    ['goat', { key: 'goatCheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) }],
+    ['sheep', { key: 'cheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) }],
+    ['blue', { key: 'blueCheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) }],
+    ['buffalo', { key: 'mozzarella', cueWords: stemPhrases('ball, torn, drained') }],
+    [
+      'bourbon',
+      {
+        key: 'chocolateBiscuits',
+        cueWords: stemPhrases('crushed, broken, crumbled, pack, packet'),
+        isPluralSufficient: true,
+      },
+    ],
+  ]),
 };

@@ -114,8 +114,7 @@ type LabelCue =
   | 'nutrient';
 
 /** A word that stands for the food `key` when one of `cueWords` is near: "goat, crumbled". */
-interface ShortName {
-  word: string;
+export interface ShortName {
   key: FoodKey;
   cueWords: readonly string[];
   /** True when the plural needs no cue: "bourbons". */
@@ -141,7 +140,8 @@ export interface Vocabulary extends WordRules {
   pluralPattern?: RegExp;
   /** Stemmed words. A cue keeps its own meaning, and changes how the terms near it are read. */
   cueWords: Partial<Record<Cue, readonly string[]>>;
-  shortNames?: readonly ShortName[];
+  /** Keyed by the stemmed word. */
+  shortNames?: ReadonlyMap<string, ShortName>;
   /** Returns the stems that a stemmed word can be derived from: "slicing" from "slice". */
   getBaseForms: (word: string) => string[];
 }

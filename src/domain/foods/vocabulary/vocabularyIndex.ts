@@ -44,7 +44,7 @@ export class VocabularyIndex {
   private readonly groups = new Map<string, PhraseGroup>();
   /** Keyed by token values joined with a space. Has only what differs from `baseIndex`. */
   private readonly entries = new Map<string, IndexEntry>();
-  private readonly foodWordsByPartition = new Map<string, string[]>();
+  private readonly wordsByPartition = new Map<string, string[]>();
   private readonly ungroupedEntries: Iterator<VocabularyEntry>;
   private readonly baseIndex: VocabularyIndex | undefined;
   private readonly rules: WordRules;
@@ -68,11 +68,11 @@ export class VocabularyIndex {
     return this.getEntry(value)?.meaning;
   }
 
-  /** Returns the one-word phrases of a partition that name a food here or in `baseIndex`. */
-  getFoodWords(key: string): string[] {
+  /** Returns the one-word phrases of a partition, with those of `baseIndex`. */
+  getWords(key: string): string[] {
     this.buildPartition(key);
-    const baseWords = this.baseIndex?.getFoodWords(key) ?? [];
-    return [...new Set([...baseWords, ...(this.foodWordsByPartition.get(key) ?? [])])];
+    const baseWords = this.baseIndex?.getWords(key) ?? [];
+    return [...new Set([...baseWords, ...(this.wordsByPartition.get(key) ?? [])])];
   }
 
   getPartitionKeys(): ReadonlySet<string> {
@@ -127,7 +127,7 @@ export class VocabularyIndex {
     const { entries, baseIndex } = this;
     const findEntry = (value: string): IndexEntry | undefined =>
       entries.get(value) ?? baseIndex?.entries.get(value);
-    const foodWords: string[] = [];
+    const words: string[] = [];
     // In reverse order, a phrase overwrites the later phrases and those of `baseIndex`.
     for (let index = group.phrases.length - 1; index >= 0; index--) {
       const meaning = group.meanings[index];
@@ -140,11 +140,11 @@ export class VocabularyIndex {
         value = value ? `${value} ${tokenValue}` : tokenValue;
       }
       entries.set(value, { meaning, isPrefix: findEntry(value)?.isPrefix ?? false });
-      if (meaning?.type === 'food' && !value.includes(' ')) {
-        foodWords.push(value);
+      if (!value.includes(' ')) {
+        words.push(value);
       }
     }
-    this.foodWordsByPartition.set(key, foodWords);
+    this.wordsByPartition.set(key, words);
   }
 }
 
