@@ -53,14 +53,15 @@ export function filterByLetterMask<Item extends { letterMask: number }>(
   const absentMask = ~letterMask;
   const matches: Item[] = [];
   for (let index = 0, candidate = candidates[0]; candidate; candidate = candidates[++index]) {
-    const added = candidate.letterMask & absentMask;
-    // Most candidates add over two letters, which is tested without a call.
-    const addedAfterFirst = added & (added - 1);
-    if (
-      (addedAfterFirst & (addedAfterFirst - 1)) === 0 &&
-      countBits(letterMask & ~candidate.letterMask) <= maxRemovedCount &&
-      countBits(added) <= maxAddedCount
-    ) {
+    // Each step clears one bit. Most candidates fail here, so this test is written without a call.
+    let added = candidate.letterMask & absentMask;
+    if (maxAddedCount > 0) {
+      added &= added - 1;
+      if (maxAddedCount > 1) {
+        added &= added - 1;
+      }
+    }
+    if (added === 0 && countBits(letterMask & ~candidate.letterMask) <= maxRemovedCount) {
       matches.push(candidate);
     }
   }
@@ -133,7 +134,11 @@ export function findNearMissKeys(word: string, index: VocabularyIndex): FoodKey[
   const nearMisses: { key: FoodKey; errorCount: number }[] = [];
   for (const difference of LENGTH_DIFFERENCES) {
     const bucket = buckets.get(word.length + difference) ?? [];
-    for (const candidate of filterByLetterMask(bucket, letterMask, MAX_EDIT_COUNT, difference)) {
+    const candidates =
+      word.length < SHARED_PREFIX_LENGTH
+        ? bucket.filter(candidate => candidate.letterMask === letterMask)
+        : filterByLetterMask(bucket, letterMask, MAX_EDIT_COUNT, difference);
+    for (const candidate of candidates) {
       const errorCount = countTypingErrors(word, letterMask, candidate);
       if (errorCount !== null) {
         nearMisses.push({ key: candidate.key, errorCount });

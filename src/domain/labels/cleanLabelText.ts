@@ -97,10 +97,6 @@ function getCorrections(word: string): string[] {
 
 function isKnownWord(word: string, vocabulary: LabelVocabulary): boolean {
   const index = getVocabularyIndex(vocabulary);
-  // Most words have no accent, which saves normalizing them.
-  if (index.getEntry(vocabulary.stemWord(word.toLowerCase()))) {
-    return true;
-  }
   const stem = vocabulary.stemWord(normalizeText(word).value);
   return index.getEntry(stem) !== undefined || getAllergenNameIndex(vocabulary).stems.has(stem);
 }

@@ -39,6 +39,7 @@ const WINDOW_OFFSETS = [
   { startOffset: -1, endOffset: 2 },
   { startOffset: 0, endOffset: 3 },
 ];
+const MAX_WINDOW_OFFSET = 3;
 /** A mark or a number beside a space is real, and is not a misread letter. */
 const PUNCTUATION_PATTERN = /[,;:.()[\]*%](?:\s|$)|(?:^|\s)[,;:.()[\]]|\s\d+$|^\d+\s|\d\d/;
 /** One word in which a digit or a symbol stands for a letter. */
@@ -55,10 +56,6 @@ const PLAIN_WORD_TYPES: MeaningType[] = ['neutral', 'shape', 'form', 'denial'];
 const ITEM_CONTENT_TYPES: MeaningType[] = ['food', 'form', 'unknown', 'number', 'negation'];
 const LIST_START_TYPES: MeaningType[] = ['warningPrefix', 'declaration'];
 const PUNCTUATION_VALUES = new Set(',;:.()[]');
-
-function isPunctuation(term: Term): boolean {
-  return PUNCTUATION_VALUES.has(term.value);
-}
 
 function readUnknownWord(term: Term, index: number, context: Context): FoodKey[] {
   const { terms, text, vocabulary } = context;
@@ -92,11 +89,10 @@ function findWindowNames(
     spelling.length >= MIN_DISTINCT_LENGTH ||
     (spelling.length >= MIN_FUZZY_LENGTH &&
       (isBrokenWord || windowTerms.some(term => hasType(term, 'unknown'))));
-  const findNames = (word: string): AllergenName[] =>
-    isFuzzy ? findSimilarNames(word, vocabulary) : findNameBySpelling(word, vocabulary);
-  const names = findNames(spelling);
+  const findNames = isFuzzy ? findSimilarNames : findNameBySpelling;
+  const names = findNames(spelling, vocabulary);
   if (stem.length !== spelling.length) {
-    names.push(...findNames(stem));
+    names.push(...findNames(stem, vocabulary));
   }
   if (isBrokenWord) {
     names.push(...findNameByShape(spelling, vocabulary));
@@ -116,7 +112,7 @@ function readWindow(
 ): LabelFood[] {
   const first = terms[firstIndex];
   const last = terms[lastIndex];
-  if (!first || !last || first.end > last.start || isPunctuation(first) || isPunctuation(last)) {
+  if (!first || !last || first.end > last.start) {
     return [];
   }
   const span = { start: first.start, end: last.end };
@@ -128,6 +124,19 @@ function readWindow(
   return findWindowNames(windowTerms, windowText, vocabulary)
     .filter(({ key }) => !windowTerms.some(term => getFoodKey(term) === key))
     .map(({ key }) => createUncertainFood(key, span, 'nearMiss'));
+}
+
+/** Returns how many terms on one side of `index` precede a punctuation mark with a space after it. */
+function countAdjacentTerms({ terms, text }: Context, index: number, direction: 1 | -1): number {
+  let termCount = 0;
+  for (; termCount < MAX_WINDOW_OFFSET; termCount++) {
+    const termIndex = index + (termCount + 1) * direction;
+    const term = terms[termIndex];
+    if (!term || (PUNCTUATION_VALUES.has(term.value) && text[term.end] === ' ')) {
+      break;
+    }
+  }
+  return termCount;
 }
 
 /** Returns true for a term that can be one piece of a misread name. */
@@ -254,7 +263,7 @@ export function findMisreadFoods(
   const foods: LabelFood[] = [];
   let lastFragmentIndex = -1;
   terms.forEach((term, index) => {
-    if (isPunctuation(term)) {
+    if (PUNCTUATION_VALUES.has(term.value)) {
       return;
     }
     findWordKeys(term, index, context).forEach(key =>
@@ -263,9 +272,15 @@ export function findMisreadFoods(
     if (!isFragment(term, index, context)) {
       return;
     }
+    const minOffset = -countAdjacentTerms(context, index, -1);
+    const maxOffset = countAdjacentTerms(context, index, 1);
     for (const { startOffset, endOffset } of WINDOW_OFFSETS) {
       // Every window that starts at the last fragment has been read.
-      if (index + startOffset !== lastFragmentIndex) {
+      if (
+        startOffset >= minOffset &&
+        endOffset <= maxOffset &&
+        index + startOffset !== lastFragmentIndex
+      ) {
         foods.push(...readWindow(index + startOffset, index + endOffset, context));
       }
     }

@@ -39,11 +39,12 @@ function isKnownText(letters: string, vocabulary: LabelVocabulary): boolean {
 function findJoinedNames(word: string, vocabulary: LabelVocabulary): AllergenName[] {
   const { byLength } = getAllergenNameIndex(vocabulary);
   const absentMask = ~getLetterMask(word);
-  return byLength
-    .slice(MIN_NAME_LENGTH, word.length)
-    .flatMap(names =>
-      names.filter(name => (name.letterMask & absentMask) === 0 && word.includes(name.spelling))
-    )
+  const candidates: AllergenName[] = [];
+  byLength.slice(MIN_NAME_LENGTH, word.length).forEach(names => {
+    candidates.push(...names.filter(name => (name.letterMask & absentMask) === 0));
+  });
+  return candidates
+    .filter(({ spelling }) => word.includes(spelling))
     .filter(({ spelling }) => {
       const remainders = word.split(spelling);
       const minLength = MIN_AFFIX_LENGTH + (remainders.includes('') ? 0 : 1);

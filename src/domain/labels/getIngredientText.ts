@@ -13,6 +13,9 @@ function trimIngredient(text: string): string {
 
 function isSeparator(text: string, offset: number): boolean {
   const character = text.charAt(offset);
+  if (character >= 'a' && character <= 'z') {
+    return false;
+  }
   if (character === '-') {
     return text[offset - 1] === ' ' && text[offset + 1] === ' ';
   }

@@ -16,6 +16,8 @@ const CAPITALIZED_WORD_PATTERN = /^[A-ZÀ-Þ][a-zß-ÿ]/;
 const BRACKET_OR_DECIMAL_PATTERN = /\([^()]*\)|\d,\d/g;
 /** Keywords that exclude the foods near them, and whose scope a line break can end. */
 const SCOPED_TYPES = new Set<MeaningType>([...CLAIM_TYPES, 'suitability', 'nutritionHeading']);
+/** "Cocoa butter" is on most chocolate labels, and cocoa is almost never listed before butter. */
+const UNSPLIT_KEY: FoodKey = 'cocoa';
 
 /** Returns false for a list with one ingredient on each line. */
 export function hasListPunctuation(text: string): boolean {
@@ -72,7 +74,8 @@ function findNextOffset(text: string, character: string, offset: number): number
 export function findAmbiguousSpans(
   section: Section,
   wrapped: SequenceReading,
-  text: string
+  text: string,
+  isLineList: boolean
 ): TextSpan[] {
   const wholeKeysByOffset = new Map<number, FoodKey[]>();
   wrapped.foods.forEach(({ key, contents, span: { start } }) => {
@@ -99,10 +102,14 @@ export function findAmbiguousSpans(
     ) {
       return;
     }
+    const isListItem = isWholeFood && !wrapped.statementsByOffset.has(start);
+    if (isListItem && meaning.key === UNSPLIT_KEY && text[end] === ',' && !isLineList) {
+      return;
+    }
     const lineStart = Math.max(text.lastIndexOf('\n', start) + 1, section.start);
     const lineEnd = Math.min(findNextOffset(text, '\n', end), section.end);
     spans.push(
-      isWholeFood && !wrapped.statementsByOffset.has(start)
+      isListItem
         ? { start, end: Math.min(findNextOffset(text, ',', end), lineEnd) }
         : { start: lineStart, end: lineEnd }
     );
@@ -167,14 +174,11 @@ function markAmbiguous({ key, span }: LabelFood): LabelFood {
 export function mergeLineReadings(
   wrapped: SequenceReading,
   separated: SequenceReading,
-  text: string
+  text: string,
+  isLineList: boolean
 ): LabelFood[] {
-  if (separated.terms.length === 0) {
-    return wrapped.foods;
-  }
   const findWrappedFoods = createOverlapLookup(wrapped, text.length);
   const findSeparatedFoods = createOverlapLookup(separated, text.length);
-  const isLineList = !hasListPunctuation(text);
   const connectedOffsets = new Set(
     isLineList ? [wrapped, separated].flatMap(findConnectedOffsets) : []
   );
@@ -203,8 +207,7 @@ export function mergeLineReadings(
     if (isListItem || isStated) {
       return food;
     }
-    // "Cocoa butter" is on most chocolate labels, and cocoa is almost never listed before butter.
-    return joinedFoods.some(({ key }) => key === 'cocoa') ? [] : markAmbiguous(food);
+    return joinedFoods.some(({ key }) => key === UNSPLIT_KEY) ? [] : markAmbiguous(food);
   });
   return [...wrappedFoods, ...hiddenFoods];
 }

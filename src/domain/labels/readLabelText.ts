@@ -31,9 +31,6 @@ const MID_SENTENCE_BREAK_PATTERN = /(?<![.!?\n])\n(?!\n)/g;
 
 /** Replaces each line break inside a sentence with a space, which leaves the offsets unchanged. */
 function unwrapLines(text: string, readings: SectionReading[]): string {
-  if (!hasListPunctuation(text)) {
-    return text;
-  }
   const keptOffsets = new Set(readings.flatMap(reading => reading.sentenceBreakOffsets));
   return text.replace(MID_SENTENCE_BREAK_PATTERN, (lineBreak, offset: number) =>
     keptOffsets.has(offset) ? lineBreak : ' '
@@ -63,7 +60,10 @@ export function readLabelText(rawText: string, languageCode: string): TextReadin
   const vocabulary = LABEL_VOCABULARIES[declaredLanguage ?? 'en'];
   const text = cleanLabelText(rawText.slice(0, MAX_LABEL_LENGTH), vocabulary);
   const { sections, isRecognized } = splitSections(text, declaredLanguage);
-  const readings = sections.map(section => readSection(section, text, isSupported));
+  const isLineList = !hasListPunctuation(text);
+  const readings = sections.map(section =>
+    readSection(section, text, { isLanguageSupported: isSupported, isLineList })
+  );
   const languages = sections
     .filter((_, index) => readings[index]?.hasIngredients)
     .map(section => section.language);
@@ -84,7 +84,7 @@ export function readLabelText(rawText: string, languageCode: string): TextReadin
   }
 
   return {
-    text: unwrapLines(text, readings),
+    text: isLineList ? text : unwrapLines(text, readings),
     languages,
     status: getStatus(),
     foods: readings.flatMap(reading => reading.foods),

@@ -30,24 +30,30 @@ export interface SectionReading {
 /** Below this coverage the text is in another language, and resembles a food only by chance. */
 const MIN_MISREAD_COVERAGE = 0.5;
 
-function readSeparatedLines(
+/** Returns the foods of `wrapped`, merged with those found when each line break is a separator. */
+function addSeparatedFoods(
   section: Section,
   wrapped: SequenceReading,
-  text: string
-): SequenceReading {
+  text: string,
+  isLineList: boolean
+): LabelFood[] {
   const vocabulary = LABEL_VOCABULARIES[section.language];
-  const terms = findAmbiguousSpans(section, wrapped, text).flatMap(span => [
+  const terms = findAmbiguousSpans(section, wrapped, text, isLineList).flatMap(span => [
     ...readSpanTerms(text, span, section.language),
     createBreakTerm(span.end),
   ]);
-  return readTermSequence(terms, text, { vocabulary, shouldSkipNearMisses: true });
+  if (terms.length === 0) {
+    return wrapped.foods;
+  }
+  const separated = readTermSequence(terms, text, { vocabulary, shouldSkipNearMisses: true });
+  return mergeLineReadings(wrapped, separated, text, isLineList);
 }
 
 /** Reads `section` of `text`, with each line break both as a space and as a separator. */
 export function readSection(
   section: Section,
   text: string,
-  isLanguageSupported: boolean
+  { isLanguageSupported, isLineList }: { isLanguageSupported: boolean; isLineList: boolean }
 ): SectionReading {
   const vocabulary = LABEL_VOCABULARIES[section.language];
   const shouldSkipNearMisses = !isLanguageSupported || isPartialLanguage(section.language);
@@ -60,7 +66,7 @@ export function readSection(
   const { terms, matcherTerms, statements, statementsByOffset } = wrapped;
   const canBeMisread = !shouldSkipNearMisses && section.coverage >= MIN_MISREAD_COVERAGE;
   const namedFoods = hasLineBreak
-    ? mergeLineReadings(wrapped, readSeparatedLines(section, wrapped, text), text)
+    ? addSeparatedFoods(section, wrapped, text, isLineList)
     : wrapped.foods;
   const sublists = findSublists(
     matcherTerms,
