@@ -123,7 +123,10 @@ function readShortName(
   const isShortName =
     (shortName.isPluralSufficient && isPlural) ||
     nearbyTerms.some(term => shortName.cueWords.includes(term.value));
-  return isShortName ? { key: shortName.key, isCertain: true } : null;
+  const { key, literalCueWords } = shortName;
+  const isAmbiguous =
+    literalCueWords && !nearbyTerms.some(term => literalCueWords.includes(term.value));
+  return isShortName || isAmbiguous ? { key, isCertain: isShortName } : null;
 }
 
 /** Returns the foods whose noun the text omits, keyed by the term without the noun. */

@@ -1,4 +1,5 @@
 import { assignQualifiers } from './assignQualifiers';
+import { findDishName } from './findDishName';
 import { findImpliedFoods, type ImpliedFood } from './findImpliedFoods';
 import { findAffixKeys, findEmbeddedKeys, findNearMissKeys } from './findSimilarFoods';
 import type { Term } from './findTerms';
@@ -147,7 +148,9 @@ export function matchFoods(text: string): TextAnalysis {
   const terms = readTerms(text, vocabulary);
   const { matches, unrecognizedSpans } = matchTerms(terms, text, { source: 'recipe', vocabulary });
   const unnamedSpan =
-    unrecognizedSpans.length === 0 && findUnnamedIngredient(terms, matches, text, vocabulary);
+    unrecognizedSpans.length === 0 &&
+    (findUnnamedIngredient(terms, matches, text, vocabulary) ??
+      findDishName(terms, text, vocabulary));
   if (unnamedSpan) {
     unrecognizedSpans.push(unnamedSpan);
   }

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
+import { isJoinedName } from './resolveJoins';
 import { splitCompoundWord } from './splitCompoundWord';
 import { normalizeText } from './tokenizeText';
 import type { Token } from './types';
@@ -80,6 +81,20 @@ function splitCompoundToken(
   return parts && { tokens: parts.map(value => ({ type, value, start, end })), tokenCount: 1 };
 }
 
+/**
+ * Removes the trademark sign of "Zorba® ham" and "Tabasco® sauce". After any other known word, it
+ * separates two items like every symbol.
+ */
+function removeBrandSign(tokens: Token[], index: number, vocabulary: Vocabulary): Repair | null {
+  const vocabularyIndex = getVocabularyIndex(vocabulary);
+  const word = tokens[index - 1]?.value ?? '';
+  const name = `${word} ${tokens[index + 1]?.value}`;
+  const meaning = vocabularyIndex.getMeaning(word);
+  const isBrand =
+    !meaning || (meaning === vocabularyIndex.getMeaning(name) && !isJoinedName(name, vocabulary));
+  return isBrand ? { tokens: [], tokenCount: 1 } : null;
+}
+
 /** Restores the word boundaries of food names that pasted or photographed text has lost. */
 export function repairTokens(tokens: Token[], text: string, vocabulary: Vocabulary): Token[] {
   const vocabularyIndex = getVocabularyIndex(vocabulary);
@@ -96,6 +111,9 @@ export function repairTokens(tokens: Token[], text: string, vocabulary: Vocabula
         text,
         vocabulary
       );
+    }
+    if (token.value === '®') {
+      repair = removeBrandSign(tokens, index, vocabulary);
     }
     if (isAfterNumber && token.type === 'word' && !vocabularyIndex.getMeaning(token.value)) {
       repair ??= splitUnitPrefix(token, vocabulary) ?? correctUnit(token, vocabulary);

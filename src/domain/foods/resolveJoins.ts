@@ -3,6 +3,7 @@ import { getDefiniteAllergens } from './foodContents';
 import { memoize } from './memoize';
 import type { TextSpan, Token } from './types';
 import type { Vocabulary } from './vocabulary/vocabulary';
+import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 
 function getTermAllergens(term: Term): readonly string[] {
   const key = getFoodKey(term);
@@ -37,6 +38,14 @@ const getSplitIndexLookup = memoize((vocabulary: Vocabulary) =>
   memoize((name: string) => findSplitIndexes(name, vocabulary))
 );
 
+/** Returns true when the stemmed phrase `name` is a food that hides an allergen of its words. */
+export function isJoinedName(name: string, vocabulary: Vocabulary): boolean {
+  return (
+    getVocabularyIndex(vocabulary).getMeaning(name)?.type === 'food' &&
+    getSplitIndexLookup(vocabulary)(name).length > 0
+  );
+}
+
 /**
  * Returns the two foods of a name such as "soya milk", which hides the allergen of one of them.
  * `isBoundary` selects the adjacent tokens between which `term` can be split.
@@ -59,15 +68,37 @@ export function splitJoinedFoods(
   return null;
 }
 
-/** Applies `splitJoinedFoods` to each of `terms`. */
+/** Applies `splitJoinedFoods` to each of `terms`. `isBoundary` also receives the term's index. */
 export function splitJoinedTerms(
   terms: Term[],
   vocabulary: Vocabulary,
-  isBoundary: (first: Token, second: Token) => boolean
+  isBoundary: (first: Token, second: Token, termIndex: number) => boolean
 ): Term[] {
-  return terms.some(term => term.tokens && splitJoinedFoods(term, vocabulary, isBoundary))
-    ? terms.flatMap(term => splitJoinedFoods(term, vocabulary, isBoundary) ?? term)
-    : terms;
+  const splitTerms: Term[] = [];
+  terms.forEach((term, index) => {
+    const parts =
+      term.tokens &&
+      splitJoinedFoods(term, vocabulary, (first, second) => isBoundary(first, second, index));
+    if (parts) {
+      splitTerms.push(...parts);
+    } else {
+      splitTerms.push(term);
+    }
+  });
+  return splitTerms;
+}
+
+/** Returns true when `gap` is a hyphen that also links the term to a food: "sugar-cocoa-butter". */
+function isListHyphen(gap: string, terms: Term[], termIndex: number, text: string): boolean {
+  return (
+    gap.trim() !== '' &&
+    [termIndex - 1, termIndex].some(index => {
+      const [first, second] = [terms[index], terms[index + 1]];
+      return (
+        getFoodKey(first) && getFoodKey(second) && text.slice(first?.end, second?.start) === gap
+      );
+    })
+  );
 }
 
 /** Returns true for "hazelnuts milk" and "rice MILK", which are lists without a comma. */
@@ -115,8 +146,13 @@ function findInterruptedFoods(tokens: Token[], vocabulary: Vocabulary): Term[] {
  * the allergens of both readings.
  */
 export function resolveJoins(tokens: Token[], text: string, vocabulary: Vocabulary): Term[] {
-  const terms = splitJoinedTerms(findTerms(tokens, vocabulary), vocabulary, (first, second) =>
-    hasItemBoundary(first, second, text, vocabulary)
+  const joinedTerms = findTerms(tokens, vocabulary);
+  const terms = splitJoinedTerms(
+    joinedTerms,
+    vocabulary,
+    (first, second, termIndex) =>
+      hasItemBoundary(first, second, text, vocabulary) ||
+      isListHyphen(text.slice(first.end, second.start), joinedTerms, termIndex, text)
   );
   const interruptedFoods = findInterruptedFoods(tokens, vocabulary);
   return interruptedFoods.length === 0

@@ -33,7 +33,8 @@ const CHARACTER_REPLACEMENTS: Record<string, string> = {
   '–': '-',
   '−': '-',
   '、': ',',
-  '™': ' ',
+  '™': '®',
+  '℠': '®',
   º: '°',
   '×': '•',
   '÷': '•',
@@ -55,8 +56,16 @@ const PICTOGRAPHS =
   '\\ud83e[\\udd42-\\udd6f\\udd80-\\uddaa\\uddc0-\\uddcb\\uded0-\\udedf]|[\\ud840-\\ud8bf][^])+';
 const NUMBER = '\\d+(?:[.,/⁄]\\d+)*';
 const PUNCTUATION = '[,;:.!?()[\\]{}/&+\\r\\n]';
-/** Any other character, except those that occur inside a name or an amount: `2% "half-fat" milk`. */
-const SYMBOL = '\\t|(?<=\\s)-+|[^\\s\\w\'"“”„«»″%°#®©-]|_|(?<!\\d)[°#](?! ?\\d)';
+const QUOTES = '\'"“”„«»';
+const SYMBOL = [
+  // Any other character, except those that occur inside a name or an amount: `2% "half-fat" milk`.
+  `[^\\s\\w${QUOTES}″%°#-]|[\\t_]`,
+  '(?<=\\s)-+|--+',
+  '(?<!\\d)[°#](?! ?\\d)',
+  '(?<!\\d\\s?)[%″]',
+  // The end of one quoted item and the start of the next.
+  `[${QUOTES}]\\s?[${QUOTES}](?<!\\d.\\s?.)`,
+].join('|');
 /** Consumes the space before a token, so that the alternatives are not tried at each space. */
 const TOKEN_PATTERN = new RegExp(
   ` ?(?:(${LETTERS}(?:'${LETTERS})*|${PICTOGRAPHS})|(${PUNCTUATION})|(${NUMBER})|` +

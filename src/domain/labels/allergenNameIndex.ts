@@ -7,6 +7,7 @@ import type { FoodKey } from '@/domain/foods/types';
 import { getPhraseValues, getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
 import { isAllergenicFood, isCommonAllergenFood } from './labelTerms';
+import { splitWords } from './vocabulary/createEntries';
 import type { LabelVocabulary } from './vocabulary/labelVocabulary';
 
 export interface AllergenName {
@@ -67,6 +68,11 @@ function isDistinctName({ length }: string, key: FoodKey): boolean {
   return length > MIN_NAME_LENGTH || SHORT_NAME_KEYS.includes(key);
 }
 
+/** A marker word is frequent on labels, so that even a short one is worth comparing: "Käse". */
+function isMarkerWord(phrase: string, { markerWords }: LabelVocabulary): boolean {
+  return phrase.length === MIN_NAME_LENGTH && splitWords(markerWords).includes(phrase);
+}
+
 function addName(index: AllergenNameIndex, phrase: string, vocabulary: LabelVocabulary): void {
   const stems = getPhraseValues(phrase, vocabulary);
   const value = stems.join(' ');
@@ -77,7 +83,10 @@ function addName(index: AllergenNameIndex, phrase: string, vocabulary: LabelVoca
   }
   for (const spelling of new Set([getSpelling(phrase), stems.join('')])) {
     // An additive code is one edit from the codes of other additives.
-    if (/\d/.test(spelling) || !isDistinctName(spelling, key)) {
+    if (
+      /\d/.test(spelling) ||
+      !(isDistinctName(spelling, key) || isMarkerWord(phrase, vocabulary))
+    ) {
       continue;
     }
     const name = { spelling, value, key, letterMask: getLetterMask(spelling) };

@@ -6,12 +6,11 @@ import { normalizeText } from '@/domain/foods/tokenizeText';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
 import { getAllergenNameIndex } from './allergenNameIndex';
+import { removeMarkup } from './removeMarkup';
 import type { LabelVocabulary } from './vocabulary/labelVocabulary';
 
-const MARKUP_PATTERN = /<\/?(?:span|b|strong|em|i|u)\b[^<>]{0,40}>/g;
 /** An accented letter whose UTF-8 bytes a contributor's software read as Latin-1: "Ã©". */
 const MOJIBAKE_PATTERN = /Ã([\u00a1-\u00bf])/g;
-const INNER_UNDERSCORE_PATTERN = /([a-z])_+(?=[a-z])/gi;
 const IRREGULAR_SPACE_PATTERN = /[^\S\ufeff]{2,}|[^\S \ufeff]/g;
 const LINE_BREAK_PATTERN = /\r\n?|[\n\v\f\u2028\u2029]/g;
 const LINE_END_HYPHEN_PATTERN = /[-\u00ad\u2010]\n/;
@@ -35,12 +34,8 @@ const CONFUSABLE_CHARACTERS: [string, string][] = [
   ['6', 'g'],
   ['6', 'b'],
   ['rn', 'm'],
-  // A character that was lost in a conversion is one with an accent or a ligature.
-  ['?', 'é'],
-  ['?', 'œ'],
-  ['?', 'ü'],
 ];
-/** Matches a word with the OCR output of any pair. The replacement character is read as "?". */
+/** Matches a word with the OCR output of any pair, or with a mark for a lost character. */
 const CONFUSABLE_WORD_PATTERN = new RegExp(
   `(?<!${WORD_CHARACTER})${WORD_CHARACTER}*?(?:[lI1|0586?\\ufffd]|rn)${WORD_CHARACTER}*`,
   'g'
@@ -81,8 +76,11 @@ function joinHyphenatedLines(text: string, vocabulary: LabelVocabulary): string 
   });
 }
 
-function getCorrections(word: string): string[] {
-  const corrections: string[] = [];
+function getCorrections(word: string, { accentedLetters = '' }: LabelVocabulary): string[] {
+  // A character that was lost in a conversion is one with an accent or a ligature.
+  const corrections = word.includes('?')
+    ? [...accentedLetters].map(letter => word.replace('?', letter))
+    : [];
   for (const [recognized, printed] of CONFUSABLE_CHARACTERS.filter(pair =>
     word.includes(pair[0])
   )) {
@@ -118,7 +116,9 @@ function correctConfusableCharacters(text: string, vocabulary: LabelVocabulary):
     }
     let candidates = [word.replaceAll('\ufffd', '?')];
     for (let correctionCount = 0; correctionCount < MAX_CORRECTION_COUNT; correctionCount++) {
-      candidates = candidates.slice(0, MAX_CANDIDATE_COUNT).flatMap(getCorrections);
+      candidates = candidates
+        .slice(0, MAX_CANDIDATE_COUNT)
+        .flatMap(candidate => getCorrections(candidate, vocabulary));
       const correction = candidates.find(candidate => isKnownWord(candidate, vocabulary));
       if (correction) {
         return TWO_CAPITALS_PATTERN.test(word) ? correction.toUpperCase() : correction;
@@ -132,11 +132,10 @@ function correctConfusableCharacters(text: string, vocabulary: LabelVocabulary):
  * Removes emphasis marks and the artifacts of text recognition. The result is shown to the user.
  */
 export function cleanLabelText(rawText: string, vocabulary: LabelVocabulary): string {
-  const text = decodeHTMLStrict(rawText)
-    .replace(MOJIBAKE_PATTERN, (_, byte: string) => String.fromCharCode(byte.charCodeAt(0) + 0x40))
-    .replace(MARKUP_PATTERN, '')
-    .replace(INNER_UNDERSCORE_PATTERN, vocabulary.compoundRules ? '$1' : '$1 ')
-    .replace(/_/g, '')
+  const decodedText = decodeHTMLStrict(rawText).replace(MOJIBAKE_PATTERN, (_, byte: string) =>
+    String.fromCharCode(byte.charCodeAt(0) + 0x40)
+  );
+  const text = removeMarkup(decodedText, vocabulary)
     .replaceAll('\u0085', '\n')
     .replace(IRREGULAR_SPACE_PATTERN, normalizeWhitespace);
   const joinedText = joinHyphenatedLines(text, vocabulary);

@@ -66,7 +66,10 @@ function readUnknownWord(term: Term, index: number, context: Context): FoodKey[]
   // Two letters are evidence only as the start of a name or as the noun of an ingredient.
   const isNoun =
     isPhraseBoundary(terms[skipModifiers(terms, index, 1)]) ||
-    hasType(terms[index - 1], 'sourceConnector');
+    hasType(terms[index - 1], 'sourceConnector') ||
+    (spelling.length > 1 &&
+      hasType(terms[index - 1], 'comma') &&
+      hasType(terms[index + 1], 'neutral'));
   return findNamesByDistance(spelling, 1, vocabulary)
     .filter(name => isNoun || (spelling.length > 1 && name.spelling.startsWith(spelling)))
     .map(name => name.key);
@@ -126,7 +129,7 @@ function readWindow(
     .map(({ key }) => createUncertainFood(key, span, 'nearMiss'));
 }
 
-/** Returns how many terms on one side of `index` precede a punctuation mark with a space after it. */
+/** Returns how many terms on one side of `index` precede a punctuation mark and a space. */
 function countAdjacentTerms({ terms, text }: Context, index: number, direction: 1 | -1): number {
   let termCount = 0;
   for (; termCount < MAX_WINDOW_OFFSET; termCount++) {
@@ -228,7 +231,9 @@ function readMisplacedWord(
     // Many non-allergenic foods are one edit from the name of some fish: French "pulpe" and "poulpe".
     const canBeNoun =
       !isKindOf(name.key, 'seafood') &&
-      (isCommonAllergenFood(name.key) || hasType(terms[index - 1], 'neutral'));
+      (isCommonAllergenFood(name.key) ||
+        name.key === 'flour' ||
+        hasType(terms[index - 1], 'neutral'));
     const isNoun = canBeNoun && isNounOfEmptyItem(terms, index);
     return completePhrase(name, index, context) ?? (isNoun ? name.key : []);
   });

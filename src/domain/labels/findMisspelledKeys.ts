@@ -1,4 +1,7 @@
 import { getLetterMask } from '@/domain/foods/findSimilarFoods';
+import { getDefiniteAllergens } from '@/domain/foods/foodContents';
+import { isKindOf } from '@/domain/foods/foodGraph';
+import { splitCompoundWord } from '@/domain/foods/splitCompoundWord';
 import type { FoodKey } from '@/domain/foods/types';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
@@ -17,6 +20,13 @@ const MIN_NAME_LENGTH = 3;
 const MIN_AFFIX_LENGTH = 4;
 const MAX_JOINED_LENGTH = 48;
 const MIN_INEXACT_PART_LENGTH = 5;
+/** Pairs of the OCR output and the printed letters, where one error takes two edits. */
+const MISREAD_STROKES: [string, string][] = [
+  ['rn', 'm'],
+  ['in', 'm'],
+  ['cl', 'd'],
+  ['w', 'ur'],
+];
 
 function isKnownWord(word: string, vocabulary: LabelVocabulary): boolean {
   const meaning = getVocabularyIndex(vocabulary).getMeaning(vocabulary.stemWord(word));
@@ -99,6 +109,35 @@ function findRemainderKeys(word: string, vocabulary: LabelVocabulary): FoodKey[]
   return keys;
 }
 
+/** Short names, and the many names of fish and dishes, resemble some part of most compounds. */
+function isLikelyPart({ key, spelling }: AllergenName, part: string): boolean {
+  const isDistinct =
+    spelling.length > MIN_NAME_LENGTH && (part.length > MIN_NAME_LENGTH || spelling[0] === part[0]);
+  return isDistinct && getDefiniteAllergens(key).length <= 1 && !isKindOf(key, 'seafood');
+}
+
+/** Reads the one unknown part of a compound: "Vollkornhaterflocken", "Solaöl". */
+function findUnknownPartKeys(word: string, vocabulary: LabelVocabulary): FoodKey[] {
+  const { compoundRules } = vocabulary;
+  if (!compoundRules || word.length > MAX_JOINED_LENGTH) {
+    return [];
+  }
+  const index = getVocabularyIndex(vocabulary);
+  const offsets = Array.from({ length: word.length + 1 }, (_, offset) => offset);
+  const starts = offsets.filter(start =>
+    splitCompoundWord(word.slice(0, start), index, compoundRules)
+  );
+  const ends = offsets.filter(end => splitCompoundWord(word.slice(end), index, compoundRules));
+  const parts = starts
+    .flatMap(start => ends.map(end => word.slice(start, end)))
+    .filter(part => part.length >= MIN_NAME_LENGTH && part !== word);
+  return parts.flatMap(part =>
+    findSimilarNames(part, vocabulary)
+      .filter(name => isLikelyPart(name, part))
+      .map(name => name.key)
+  );
+}
+
 /** Returns the allergenic foods that one unknown word, with this `spelling` and `stem`, can name. */
 export function findMisspelledKeys(
   spelling: string,
@@ -109,8 +148,22 @@ export function findMisspelledKeys(
     ...findSimilarNames(spelling, vocabulary),
     ...(stem === spelling ? [] : findSimilarNames(stem, vocabulary)),
     ...(spelling.length >= MIN_AFFIX_LENGTH ? findNameByShape(spelling, vocabulary) : []),
+    ...MISREAD_STROKES.filter(pair => spelling.includes(pair[0])).flatMap(([recognized, printed]) =>
+      findNamesByDistance(spelling.replace(recognized, printed), 1, vocabulary)
+    ),
     ...findJoinedNames(spelling, vocabulary),
     ...(vocabulary.compoundRules ? findMisreadParts(spelling, vocabulary) : []),
   ];
-  return [...new Set([...names.map(name => name.key), ...findRemainderKeys(spelling, vocabulary)])];
+  const keys = [
+    ...names.map(name => name.key),
+    ...findRemainderKeys(spelling, vocabulary),
+    ...findUnknownPartKeys(stem, vocabulary),
+  ];
+  // Text recognition reads the dots of "ü" as those of two letters.
+  if (spelling.includes('ii')) {
+    keys.push(
+      ...findMisspelledKeys(spelling.replaceAll('ii', 'u'), stem.replaceAll('ii', 'u'), vocabulary)
+    );
+  }
+  return [...new Set(keys)];
 }

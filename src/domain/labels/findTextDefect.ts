@@ -1,8 +1,9 @@
 import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
-import { isCue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
+import { isCue, type Cue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
 import {
   hasAnyType,
+  hasNearbyFood,
   isConjunction,
   isSentenceBoundary,
   type MeaningType,
@@ -35,9 +36,33 @@ export function endsInsideBracket(text: string): boolean {
 }
 
 /** Returns true for "Made in a factory", where the rest of the sentence can name an allergen. */
-function endsInWarningContext(terms: Term[]): boolean {
+function endsInWarningContext(terms: Term[], vocabulary: Vocabulary): boolean {
   const sentence = terms.slice(terms.findLastIndex(isSentenceBoundary) + 1);
-  return sentence.some(term => hasType(term, 'warningContext')) && !sentence.some(getFoodKey);
+  const announcesAllergens =
+    sentence.some(term => hasType(term, 'declaration')) &&
+    isCue(sentence.at(-1), 'allergens', vocabulary);
+  return (
+    (announcesAllergens || sentence.some(term => hasType(term, 'warningContext'))) &&
+    !sentence.some(getFoodKey)
+  );
+}
+
+function hasCueWord({ value }: Term, cue: Cue, vocabulary: Vocabulary): boolean {
+  return value.split(' ').some(word => isCue({ value: word }, cue, vocabulary));
+}
+
+/** Returns true for "Kann Spuren von Soja", whose list can continue until its verb. */
+export function lacksFinalVerb(terms: Term[], vocabulary: Vocabulary): boolean {
+  const { verbFinalStart: startWords } = vocabulary.cueWords;
+  const startIndex = startWords ? terms.findLastIndex(term => startWords.includes(term.value)) : -1;
+  if (startIndex < 0) {
+    return false;
+  }
+  const clause = terms.slice(startIndex + 1);
+  return (
+    hasNearbyFood(terms, startIndex, 1, MAX_STATEMENT_TERM_COUNT) &&
+    !clause.some(term => hasCueWord(term, 'finalVerb', vocabulary))
+  );
 }
 
 /** Returns true when `terms` end in a word that needs another after it: "milk and". */
@@ -52,7 +77,7 @@ export function endsMidSentence(terms: Term[], vocabulary: Vocabulary): boolean 
     hasAnyType(lastTerm, UNFINISHED_TYPES) ||
     isCue(lastTerm, 'continuation', vocabulary) ||
     (isCue(terms[lastIndex - 1], 'modal', vocabulary) && hasType(lastTerm, 'unknown'));
-  return (isUnfinished && !isVitaminLetter) || endsInWarningContext(terms);
+  return (isUnfinished && !isVitaminLetter) || endsInWarningContext(terms, vocabulary);
 }
 
 function isNamedItem(term: Term, { vocabulary, foodOffsets }: Context): boolean {

@@ -1,5 +1,5 @@
 import { mergeOverlappingSpans } from '@/domain/foods/findAllergenMatch';
-import { hasType, type Term } from '@/domain/foods/findTerms';
+import { getFoodKey, hasType, type Term } from '@/domain/foods/findTerms';
 import { getFoodContents } from '@/domain/foods/foodContents';
 import { isBaseFood } from '@/domain/foods/foodGraph';
 import { splitJoinedTerms } from '@/domain/foods/resolveJoins';
@@ -7,7 +7,7 @@ import type { FoodKey, TextSpan } from '@/domain/foods/types';
 import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
 import { createUncertainFood, type LabelFood } from './labelFood';
-import { CLAIM_TYPES, type MeaningType } from './labelTerms';
+import { CLAIM_TYPES, isAllergenName, isListEnd, type MeaningType } from './labelTerms';
 import type { SequenceReading } from './readTermSequence';
 import { hasSourceInCompound, SOURCE_DEPENDENT_KEYS } from './resolveLabelTerms';
 import type { Section } from './splitSections';
@@ -51,10 +51,23 @@ export function restoreSentenceBreaks(
     isSentenceBreak(first, second, text)
   );
   const terms: Term[] = [];
+  let isInWarning = false;
   splitTerms.forEach((term, index) => {
     terms.push(term);
-    const nextTerm = term.meaning.type === 'food' && splitTerms[index + 1];
-    if (nextTerm && nextTerm.start > term.end && isSentenceBreak(term, nextTerm, text)) {
+    const { type } = term.meaning;
+    isInWarning = type === 'warningPrefix' || (isInWarning && !isListEnd(term));
+    const nextTerm = type === 'food' && splitTerms[index + 1];
+    if (!nextTerm || nextTerm.start <= term.end || !isSentenceBreak(term, nextTerm, text)) {
+      return;
+    }
+    // A warning can list one allergen on each line: "may contain nuts⏎Sesame".
+    const continuesWarning =
+      isInWarning &&
+      nextTerm.start === term.end + 1 &&
+      isAllergenName(getFoodKey(nextTerm)) &&
+      !hasType(splitTerms[index + 2], 'comma');
+    if (!continuesWarning) {
+      isInWarning = false;
       terms.push(createBreakTerm(text.indexOf('\n', term.end)));
     }
   });

@@ -10,6 +10,7 @@ import {
 import { hasAnyType, type Statement } from './labelTerms';
 
 const CROSS_MARKS = ['✗', '✘', '✕', '✖', '❌', '☒'];
+const QUESTION_MARKS = ['?', ':'];
 const MAX_MARK_COUNT = 3;
 
 function isAnswerMark(term: Term | undefined): boolean {
@@ -26,9 +27,17 @@ function findNegativeAnswerEnd(
   while (hasType(terms[markIndex], 'condition')) {
     markIndex++;
   }
+  // A noun can complete a question: "Suitable for a dairy free diet? No".
+  if (
+    hasType(terms[markIndex], 'neutral') &&
+    QUESTION_MARKS.includes(terms[markIndex + 1]?.value ?? '')
+  ) {
+    markIndex++;
+  }
   const mark = terms[markIndex];
-  if (mark && CROSS_MARKS.includes(mark.value)) {
-    return markIndex + 1;
+  const crossIndex = markIndex + Number(QUESTION_MARKS.includes(mark?.value ?? ''));
+  if (CROSS_MARKS.includes(terms[crossIndex]?.value ?? '')) {
+    return crossIndex + 1;
   }
   let answerIndex = markIndex;
   while (answerIndex < markIndex + MAX_MARK_COUNT && isAnswerMark(terms[answerIndex])) {

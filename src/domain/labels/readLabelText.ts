@@ -1,5 +1,10 @@
 import { cleanLabelText } from './cleanLabelText';
-import { endsInsideBracket, endsMidSentence, type TextDefect } from './findTextDefect';
+import {
+  endsInsideBracket,
+  endsMidSentence,
+  lacksFinalVerb,
+  type TextDefect,
+} from './findTextDefect';
 import { hasListPunctuation } from './lineBreaks';
 import { readSection, type SectionReading } from './readSection';
 import { splitSections, type Section } from './splitSections';
@@ -48,6 +53,7 @@ function findDefect(
     // Many database records end every sentence with a comma, and have no full stop at all.
     (FINAL_SEPARATOR_PATTERN.test(text) && FULL_STOP_PATTERN.test(text)) ||
     endsInsideBracket(text) ||
+    sections.some(({ terms, language }) => lacksFinalVerb(terms, LABEL_VOCABULARIES[language])) ||
     (lastSection && endsMidSentence(lastSection.terms, LABEL_VOCABULARIES[lastSection.language]));
   return isTruncated ? 'truncatedText' : (readings.find(reading => reading.defect)?.defect ?? null);
 }

@@ -86,13 +86,20 @@ function isInferred(key: FoodKey | null, contents: FoodContents): boolean {
   return key !== null && (contents.get(key) ?? 'ingredient') !== 'ingredient';
 }
 
+/** US labels count coconut as a member: "tree nuts (coconut)". */
+function isLabelledNut(key: FoodKey, contents: FoodContents): boolean {
+  return key === 'coconut' && contents.get('treeNuts') === 'ingredient';
+}
+
 /** Returns true for "nuts (almonds)", but not for "nuts (including almonds)". */
 function hasNamedMember(contents: FoodContents, sublist: Sublist | undefined): boolean {
   return (
     sublist !== undefined &&
     sublist.isExhaustive &&
     !sublist.hasUnknownPart &&
-    sublist.foodKeys.some(listedKey => isInferred(listedKey, contents))
+    sublist.foodKeys.some(
+      listedKey => isInferred(listedKey, contents) || isLabelledNut(listedKey, contents)
+    )
   );
 }
 

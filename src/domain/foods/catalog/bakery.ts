@@ -162,7 +162,7 @@ export const BAKERY = {
     mayContain: ['tomato'],
   },
   batter: {
-    aliases: 'battered, tempura, fritter, tenkasu',
+    aliases: 'battered, southern fried, tempura, fritter, tenkasu',
     contains: ['wheat'],
     mayContain: ['egg', 'milk'],
   },

@@ -41,7 +41,8 @@ export const DISHES = {
   },
   friedChicken: {
     aliases: `karaage, crispy chicken, buffalo wings, hot wings, chicken tenders, chicken fingers,
-      chicken dippers, chicken fries, chicken bites, cordon bleu, turkey dinosaurs, chicken strips`,
+      chicken dippers, chicken fries, chicken bites, cordon bleu, turkey dinosaurs, chicken strips,
+      chicken rings, chicken sticks, southern fried chicken`,
     contains: ['chicken'],
     mayContain: ['wheat', 'milk', 'egg', 'soy', 'celery'],
   },
@@ -277,6 +278,12 @@ export const DISHES = {
     contains: ['soup'],
     mayContain: ['wine', 'worcestershireSauce', 'mustard', 'almond'],
   },
+  westAfricanStew: {
+    name: 'West African stew',
+    aliases: 'African stew',
+    parent: 'stew',
+    mayContain: ['peanut', 'fish', 'crustaceans'],
+  },
   adjika: { aliases: 'ajika', contains: ['chilli'], mayContain: ['walnut'] },
   elote: {
     aliases: 'esquites, street corn',
@@ -306,7 +313,7 @@ export const DISHES = {
     contains: ['friedChicken', 'parmesan'],
     mayContain: ['tomato'],
   },
-  microwavePopcorn: { contains: ['corn'], mayContain: ['milk', 'soy'] },
+  microwavePopcorn: { aliases: 'kettle corn', contains: ['corn'], mayContain: ['milk', 'soy'] },
   welshRabbit: {
     name: 'Welsh rabbit',
     contains: ['cheese', 'bread'],
@@ -329,4 +336,35 @@ export const DISHES = {
     mayContain: ['batter', 'soySauce', 'sesame', 'orange'],
   },
   crispyDuck: { contains: ['duck'], mayContain: ['soySauce'] },
+  etonMess: { name: 'Eton mess', contains: ['meringue', 'cream'], mayContain: ['strawberry'] },
+  pottedShrimp: { aliases: 'potted prawns', contains: ['prawn', 'butter'] },
+  scotchWoodcock: { name: 'Scotch woodcock', contains: ['egg', 'anchovy', 'bread', 'butter'] },
+  swissSteak: {
+    name: 'Swiss steak',
+    contains: ['beef'],
+    mayContain: ['wheat', 'celery', 'tomato'],
+  },
+  chickenALaKing: {
+    name: 'chicken à la king',
+    contains: ['chicken', 'whiteSauce'],
+    mayContain: ['mushroom', 'egg'],
+  },
+  hotAndSourSoup: {
+    contains: ['soup'],
+    mayContain: ['egg', 'soySauce', 'sesame', 'fish', 'prawn'],
+  },
+  papayaSalad: {
+    aliases: 'pawpaw salad',
+    contains: ['papaya'],
+    mayContain: ['salad', 'fish', 'prawn', 'peanut'],
+  },
+  dateRoll: { contains: ['date'], mayContain: ['buns', 'treeNuts', 'coconut'] },
+  beefAndBroccoli: { contains: ['beef', 'broccoli'], mayContain: ['stirFrySauce'] },
+  pepperSteak: {
+    contains: ['beef'],
+    mayContain: ['blackPepper', 'bellPepper', 'cream', 'soySauce'],
+  },
+  garlicMushrooms: { contains: ['garlic', 'mushroom'], mayContain: ['butter', 'breadcrumbs'] },
+  dressedCrab: { contains: ['crab'], mayContain: ['mayonnaise', 'breadcrumbs'] },
+  amarettoSour: { contains: ['amaretto', 'whiskySour'] },
 } as const satisfies FoodTable;

@@ -10,7 +10,11 @@ export const DRINKS = {
       bancha, gyokuro, Darjeeling, Assam, lapsang souchong, lapsang, pu-erh, pekoe, yerba mate,
       tisane, honeybush, Camellia sinensis, Lipton`,
   },
-  chai: { contains: ['tea'], mayContain: ['milk', 'cinnamon', 'cardamom', 'ginger'] },
+  chai: {
+    aliases: 'Thai tea, Thai iced tea',
+    contains: ['tea'],
+    mayContain: ['milk', 'cinnamon', 'cardamom', 'ginger'],
+  },
   softDrink: {
     aliases: `soda, cola, Coke, Coca-Cola, Pepsi, Sprite, 7-Up, Dr Pepper, Dr. Pepper,
       Mountain Dew, Fanta, root beer, cream soda, birch beer, Irn-Bru, Lucozade, Tango, Vimto,
@@ -108,7 +112,14 @@ export const DRINKS = {
   pinaColada: { name: 'piña colada', contains: ['coconut', 'pineapple'], mayContain: ['milk'] },
   mead: { contains: ['honey'], mayContain: ['sulphites'] },
   icedCoffee: { contains: ['coffee'], mayContain: ['milk'] },
-  whiteCoffee: { contains: ['coffee', 'milk'] },
+  whiteCoffee: {
+    aliases: 'Vietnamese coffee, Vietnamese iced coffee',
+    contains: ['coffee', 'milk'],
+  },
   irishCoffee: { name: 'Irish coffee', contains: ['coffee', 'cream'] },
-  whiskySour: { aliases: 'whiskey sour', contains: ['lemon'], mayContain: ['egg'] },
+  whiskySour: {
+    aliases: 'whiskey sour, pisco sour, gin sour, gin fizz',
+    contains: ['lemon'],
+    mayContain: ['egg'],
+  },
 } as const satisfies FoodTable;

@@ -38,7 +38,7 @@ export const EGGS = {
     },
   }),
   meringue: {
-    aliases: `meringue powder, pavlova, royal icing, royal icing sugar, Eton mess, meringue nests,
+    aliases: `meringue powder, pavlova, royal icing, royal icing sugar, meringue nests,
       divinity, suspiro, Italian meringue, meringue kisses, pavlova base`,
     contains: ['eggWhite'],
   },

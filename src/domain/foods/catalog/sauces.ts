@@ -187,7 +187,8 @@ export const SAUCES = {
   curryPaste: {
     aliases: `laksa, massaman, panang, rendang, tom yum, prik gaeng, kroeung, rempah, bumbu,
       tom kha, gulai, choo chee, Mae Ploy, Maesri, korma paste, korma curry paste,
-      tikka masala paste, tikka masala curry paste`,
+      tikka masala paste, tikka masala curry paste, Thai curry paste, Thai green curry paste,
+      Thai red curry paste`,
     contains: ['spice'],
     mayContain: ['mustard', 'prawn', 'fish', 'peanut', 'treeNuts', 'soy', 'garlic', 'onion'],
   },
@@ -196,6 +197,13 @@ export const SAUCES = {
       karahi, kadai, saag, nihari, haleem, xacuti, salan, Patak's, Sharwood's`,
     contains: ['spice'],
     mayContain: ['milk', 'treeNuts', 'peanut', 'wheat', 'tomato', 'garlic', 'onion', 'coconut'],
+  },
+  thaiCurry: {
+    name: 'Thai curry',
+    aliases: `Thai green curry, Thai red curry, Thai curry sauce, Thai green curry sauce,
+      Thai red curry sauce`,
+    parent: 'currySauce',
+    contains: ['curryPaste'],
   },
   hoisinSauce: {
     aliases: 'hoisin, char siu, char siu sauce',

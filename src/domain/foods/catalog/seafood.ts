@@ -140,7 +140,7 @@ export const SEAFOOD = {
       aliases: `crabmeat, crab meat, Dungeness, Cancer pagurus, Portunus, Callinectes,
         Chionoecetes, Paralithodes, Lithodes, Scylla, Maja, kani, jaiba, cangrejo, centolla,
         granchio, tourteau, alimango, gejang, peekytoe, Carcinus, Necora, Charybdis, Eriocheir,
-        Chaceon, Menippe, Metacarcinus, Ranina, dressed crab, blue swimmer, mud crab, claw meat,
+        Chaceon, Menippe, Metacarcinus, Ranina, blue swimmer, mud crab, claw meat,
         jumbo lump, backfin, snow crab`,
     },
     lobster: {

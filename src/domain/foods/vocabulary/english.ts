@@ -63,6 +63,17 @@ const EQUIPMENT_NAMES = `toothpick, cocktail stick, wooden skewer, metal skewer,
   loaf pan, muffin tin, muffin pan, muffin case, muffin liner, cupcake case, cupcake liner,
   cookie cutter, rolling pin, piping bag, pastry bag, mandoline, pestle, spatula, wood chip,
   wood chunk, air fryer, mixing bowl, mixer, wire rack, cooling rack, kitchen paper, knife, skillet`;
+const DISH_ADJECTIVES = `sticky, potted, braised, stewed, barbecue, bbq, seasoned, sizzling, dusted,
+  crunchy, sour, asian, oriental,
+  chinese, cantonese, sichuan, szechuan, shanghai, taiwanese, korean, japanese,
+  thai, vietnamese, malaysian, indonesian, balinese, filipino, indian, goan, keralan, kashmiri,
+  moroccan, senegalese, persian, greek, tuscan, swedish, hawaiian, jamaican, cajun, creole`;
+const DISH_NOUNS = `cup, pot, drop, sour, mess, float, stack, swirl, toss, smash, crush,
+  scramble, foam, spritz, cooler, diamond, button, dinner, supper, lunch, platter, bowl, boil,
+  braise, saute, sizzle, grill, fry, stir fry, ice, mash, flip`;
+const MEAT_DESCRIPTIONS = `kg, kilo, lb, lbs, pound, cubed, cube, diced, chunk, cut, ground, minced,
+  stewing, boneless, bone in, bone, lean, trimmed, piece`;
+const ICE_CREAM_FLAVOURS = 'vanilla, strawberry, chocolate, pistachio, mint, raspberry, mango';
 
 const IRREGULAR_PLURALS = new Map([
   ['leaves', 'leaf'],
@@ -166,14 +177,31 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
     example: stemPhrases(
       'such as, like, e . g ., eg, preferably, ideally, use, used, recommend, prefer, love'
     ),
+    dishAdjective: stemPhrases(DISH_ADJECTIVES),
+    coating: stemPhrases('fried, crispy'),
+    dishNoun: stemPhrases(DISH_NOUNS),
+    singularDishNoun: stemPhrases('slice, ring'),
+    pluralDishNoun: stemPhrases('cream, creme'),
+    portion: stemPhrases('piece, tray, pack, packet, batch, portion, square'),
     equipment: stemPhrases(EQUIPMENT_NAMES),
     unit: splitList(JOINED_UNITS),
     shortPrefix: ['egg', 'soy'],
   },
   shortNames: new Map<string, ShortName>([
     ['soy', { key: 'soySauce', cueWords: stemPhrases(SAUCE_MEASURES) }],
-    ['goat', { key: 'goatCheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) }],
+    [
+      'goat',
+      {
+        key: 'goatCheese',
+        cueWords: stemPhrases(CHEESE_DESCRIPTIONS),
+        literalCueWords: stemPhrases(MEAT_DESCRIPTIONS),
+      },
+    ],
     ['sheep', { key: 'cheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) }],
+    ...stemPhrases(ICE_CREAM_FLAVOURS).map((word): [string, ShortName] => [
+      word,
+      { key: 'iceCream', cueWords: ['scoop'] },
+    ]),
     ['blue', { key: 'blueCheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) }],
     ['buffalo', { key: 'mozzarella', cueWords: stemPhrases('ball, torn, drained') }],
     [

@@ -85,6 +85,18 @@ export type Cue =
   | 'example'
   /** Makes a line without a food complete: "toothpicks". */
   | 'equipment'
+  /** Makes a dish of the meat or fish after it: "sticky". */
+  | 'dishAdjective'
+  /** Makes a coated dish of the meat, fish or vegetable after it: "fried". */
+  | 'coating'
+  /** Makes a dish of the food before it: "mess". */
+  | 'dishNoun'
+  /** A cut of the food before it in the plural, but a baked dish in the singular: "slice". */
+  | 'singularDishNoun'
+  /** An ingredient in the singular, but a product in the plural: "creams". */
+  | 'pluralDishNoun'
+  /** A portion of a baked dish: "tray". */
+  | 'portion'
   /** A unit that pasted text can join to the next word: "250mlcream". */
   | 'unit'
   /** A food name of three letters that starts few other words: "egg". */
@@ -100,6 +112,10 @@ type LabelCue =
   | 'positiveAnswer'
   /** Shows that an unknown last word after it is cut off: "may conta". */
   | 'modal'
+  /** Starts a clause whose verb follows its list of foods: German "kann". */
+  | 'verbFinalStart'
+  /** Completes such a clause: "enthalten". */
+  | 'finalVerb'
   /** Stands for allergens without naming one: "may contain other allergens". */
   | 'allergens'
   /** Completes a statement without being a food: "may contain bones". */
@@ -117,6 +133,8 @@ type LabelCue =
 export interface ShortName {
   key: FoodKey;
   cueWords: readonly string[];
+  /** When set, `key` is possible without a cue unless one of these is near: "goat, cubed". */
+  literalCueWords?: readonly string[];
   /** True when the plural needs no cue: "bourbons". */
   isPluralSufficient?: boolean;
 }

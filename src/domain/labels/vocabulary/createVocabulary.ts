@@ -13,7 +13,13 @@ import type { LabelVocabulary } from './labelVocabulary';
 
 interface LanguageDefinition extends Pick<
   LabelVocabulary,
-  'stemWord' | 'hasElision' | 'compoundRules' | 'pluralPattern' | 'heading' | 'markerWords'
+  | 'stemWord'
+  | 'hasElision'
+  | 'compoundRules'
+  | 'pluralPattern'
+  | 'heading'
+  | 'markerWords'
+  | 'accentedLetters'
 > {
   foods: FoodPhrases;
   keywords: KeywordPhrases;
@@ -32,7 +38,8 @@ const INTERNATIONAL_FOODS: FoodPhrases = {
   egg: 'E1105',
   lactitol: 'E966',
   cheese: `mozzarella, Emmental, Cheddar, Gouda, Edam, feta, ricotta, mascarpone, Gorgonzola, Brie,
-    Camembert, Gruyère, Roquefort, Parmesan, Parmigiano, Reggiano, pecorino, provolone, raclette`,
+    Camembert, Gruyère, Roquefort, Parmesan, Parmigiano, Reggiano, pecorino, provolone, raclette,
+    quark, Samsoe`,
   granaPadano: 'Grana Padano',
   yogurt: 'skyr, kefir',
   tofu: 'tofu',
@@ -43,6 +50,11 @@ const INTERNATIONAL_FOODS: FoodPhrases = {
   kamut: 'kamut, khorasan',
   seitan: 'seitan',
   pesto: 'pesto',
+  hummus: 'hummus, houmous',
+  soySauce: 'shoyu',
+  pasta: 'penne',
+  toffee: 'toffee',
+  oreo: 'Oreo',
   surimi: 'surimi',
   macadamia: 'macadamia',
   quinoa: 'quinoa',

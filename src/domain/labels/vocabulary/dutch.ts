@@ -61,7 +61,7 @@ export const DUTCH_VOCABULARY = createVocabulary({
     zonnebloem zuur`,
   markerWords: `melk melkpoeder weipoeder kaas boter roomboter eieren eigeel pinda noten amandelen
     hazelnoten walnoten tarwe tarwebloem gerst rogge sojalecithine sesamzaad mosterd selderij suiker
-    zout olie bevat bevatten sporen`,
+    zout olie bevat bevatten kan sporen`,
   glutenFreeClaim: { phrase: 'gluten vrij', type: 'qualifier' },
   stemWord: word => word,
   hasElision: false,

@@ -20,6 +20,8 @@ const FOODS: FoodPhrases = {
     caramel I|II|III|IV`,
   // Literal translations of the legal term for tree nuts in other European languages.
   treeNuts: 'shell|shelled|nut fruits, fruit shell, fruit in|with shell, shell nuts',
+  // Machine translation gives the verb for the cereal.
+  spelt: 'spelled',
   gluten: 'gluten containing cereals|grains, cereals|grains containing|with gluten',
   flavouring: 'flavour, flavor',
   grain: 'cereal',
@@ -44,23 +46,27 @@ const KEYWORDS: KeywordPhrases = {
     possible presence, presence of, cross contact|contamination, come in|into contact,
     also handles|processes|packs|packages|manufactures|produces, we handle, may be present :,
     may conatin|contian|cont.|cont, maycontain, my contain, may be exposed,
-    may have been in contact, that|which handles|processes, also uses, allergens handled|processed`,
+    may have been in contact, that|which handles|processes, also uses, allergens handled|processed,
+    potential|possible allergens`,
   warningContext: `may have, trace, facility, factory, equipment, premises, machinery, alongside,
     shared|same|production|packing|processing|manufacturing line,
     line that|which|handling|processing|shared|where|with|used,
     a|same|our|shared plant|bakery|kitchen|site|place|workshop|building|location|space|room,
     an|same|shared area|environment|establishment,
     made|produced|packed|prepared|manufactured|baked where,
-    kitchen|bakery|site|area|environment where, shared fryer|oven|utensil`,
+    kitchen|bakery|site|area|environment where, shared|same fryer|oven|utensil, the same oil,
+    contamination`,
   warningSuffix: `may|might|could be present, may also be present,
     are|is also handled|processed|packed, are|is handled,
     are|is used|present|processed in|on the same,
     are|is used|present|processed in our|this|the factory|facility|bakery|kitchen|plant,
-    are|is used|present on site, cannot be ruled out, cannot be excluded`,
+    are|is used|present on site, cannot be ruled out, cannot be excluded,
+    used|handled elsewhere, are|is used elsewhere`,
   disclaimer: `unsuitable, un suitable, not|isn't suitable|recommended|safe, not be suitable,
     cannot|can't|not guarantee|guaranteed, cannot|can't|not be guaranteed, unable to guarantee,
     cannot|can't|not|don't promise|claim|confirm|say, don't guarantee,
-    not for people|persons|those|anyone`,
+    not for people|persons|those|anyone, not|isn't appropriate|advised|advisable, avoid if,
+    not|don't eat|consume if, cannot|can't|not rule out, cannot|can't|not exclude`,
   denial: `not, neither, isn't, aren't, don't, doesn't, won't, cannot, can't, never, unable,
     no longer, no guarantee`,
   and: 'ingredients and',
@@ -81,7 +87,8 @@ const KEYWORDS: KeywordPhrases = {
   form: 'fat, solid, flake, cut, mild, net',
   additiveClass: 'dye, preservative, antioxidant, emulsifier, colour, color, agent, INS, E',
   neutral: `eg, 40|50|100|120 grain, Mon-Fri, Mon to Fri, trace elements|minerals,
-    product of Brazil, made in Brazil, no added sugar|salt, low in sugar|salt`,
+    product of Brazil, made in Brazil, no added sugar|salt, low in sugar|salt,
+    allergenic ingredients|substances|foods`,
 };
 
 const NEUTRAL_WORDS = `
@@ -115,14 +122,16 @@ const NEUTRAL_WORDS = `
 const CUES: CuePhrases = {
   continuation: `of, with, from, for, in, on, to, a, an, the, other, including, containing, such as,
     may, not, cannot, also, that, which, where, handles, uses, using, processes, people, those,
-    as, plus`,
-  negativeAnswer: 'no, n, nope, false',
+    as, plus, be, is, are, by, shared, same, anyone, someone, customers, allergic, might, could,
+    see, allergy|allergen advice|information|statement|warning`,
+  negativeAnswer: 'no, n, nope, false, not guaranteed',
   positiveAnswer: 'yes, y, yep, true, absolutely, ✓, ✔, ✅',
   modal: 'may',
-  allergens: 'allergen, allergy|allergen advice|information|statement|warning',
+  allergens: `allergen, allergy|allergen advice|information|statement|warning,
+    allergenic ingredients|substances|foods`,
   nonFood: `bone, shell, pit, stone, pip, fragment, stem, stalk, husk, kernel, sediment, shot,
     alcohol, caffeine, phenylalanine`,
-  trace: 'trace',
+  trace: 'trace, contamination',
   flavour: 'flavour, flavor, flavoured, flavored, flavouring, flavoring, style, type',
   additive: 'artificial',
 };
@@ -137,11 +146,12 @@ const PRINTED_NAMES = `milk, dairy, whey, lactose, casein, caseinate, butter, bu
   sesame, tahini, mustard, celery, celeriac, lupin, sulphites, sulfites, metabisulphite,
   metabisulfite, sulphur|sulfur dioxide, fish, anchovy, salmon, tuna, sardines, mackerel, haddock,
   pollock, herring, shellfish, crustaceans, prawns, shrimp, crab, lobster, molluscs, mussels,
-  oysters, squid, scallops, clams, pesto, biscuit`;
+  oysters, squid, scallops, clams, pesto, biscuit, shoyu, wafers, dough, noodles`;
 
 export const ENGLISH_LABEL_VOCABULARY: LabelVocabulary = {
   ...ENGLISH_VOCABULARY,
   baseVocabulary: ENGLISH_VOCABULARY,
+  accentedLetters: 'é',
   heading: 'ingredient',
   markerWords:
     'milk cream whey ghee egg nut wheat flour panko naan udon soy soya shoyu fish contain',

@@ -10,13 +10,14 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   cream: 'Sahne, Rahm, Schmand, Obers, Crème fraîche',
   iceCream: 'Eiscreme, Speiseeis',
   yogurt: 'Joghurt, Jogurt',
-  cheese: 'Käse, Quark, Topfen, Emmentaler, Edamer, Tilsiter',
+  cheese: `Käse, Frischkäse, Hartkäse, Weichkäse, Schmelzkäse, Quark, Topfen, Emmentaler, Edamer,
+    Tilsiter`,
   egg: `Ei, Eier, Vollei, Hühnerei, Frischei, Eigelb, Eiklar, Eipulver, Dotter, Eiweiß,
     Hühnereiweiß, Hühnereigelb, Albumin, Lysozym`,
   meringue: 'Baiser, Eischnee',
   mayonnaise: 'Mayonnaise, Remoulade',
   peanut: 'Erdnuss, Erdnuss Butter',
-  treeNuts: 'Schalenfrucht, Schalenobst, Hartschalenobst',
+  treeNuts: 'Schalenfrucht, Schalenobst, Hartschalenobst, Schale Frucht|Obst',
   nuts: 'Nuss',
   almond: 'Mandel, Mandel Milch',
   hazelnut: 'Haselnuss, Nougat, Nugat',
@@ -171,7 +172,7 @@ const KEYWORDS: KeywordPhrases = {
   denial: 'nicht',
   product: 'Sauce, Soße, Füllung, Teig, Glasur, Würze, Eis',
   warningSuffix: `kann|können enthalten sein, kann|können in Spuren enthalten sein,
-    kann|können vorhanden sein`,
+    kann|können vorhanden sein, Allergiker nicht geeignet, Allergiker ungeeignet`,
   freeSuffix: 'frei',
   sourceConnector: 'aus',
   warningPrefix: `kann enthalten, kann|können Spuren enthalten, Spuren v., Spuren von,
@@ -179,6 +180,7 @@ const KEYWORDS: KeywordPhrases = {
     verarbeiten|verarbeitet auch, Produktion werden|wird auch`,
   warningContext: 'kann, können, könnte, Spur, Spuren, Betrieb, Anlage, derselben|gleichen Linie',
   disclaimer: 'nicht geeignet|garantiert',
+  condition: 'Allergiker, Allergie',
   claimPrefix: 'frei von, enthält kein',
   statementEnd: 'Zutat, enthalten',
   declaration: 'enthält',
@@ -187,7 +189,7 @@ const KEYWORDS: KeywordPhrases = {
 };
 
 const NEUTRAL_WORDS = `
-  abtropf acesulfam acetat acker akazie alge alginat alkohol allergen allergiker aloe alpen als am
+  abtropf acesulfam acetat acker akazie alge alginat alkohol allergen aloe alpen als am
   amaranth ammoniak ammonium an anbau ander anis annatto anteil anthocyan antioxidans antioxidation
   arabicum aroma aromatisch aromatisiert aromen aronia art ascorbat ascorbin aspartam atmosphare
   aubergine auch auf aufguss austausch auszug back bakterie ballast bambus basilikum basis basmati
@@ -235,7 +237,8 @@ const NEUTRAL_WORDS = `
   verstarker verwendet viertel voll vom von vorgekocht wacholder wachs wald warme weich weinbrand
   weiss weiter werden wild wird wirsing wurde wurfel wurz wurzel wurzig wurzung xanthan xylit z
   zart zerkleinert zertifiziert zichorie ziege zink zitrus zu zubereitung zucchini zugesetzt zum
-  zur zusatz zweifach`;
+  zur zusatz zweifach aufweisen ausgeschlossen beinhalten eingesetzt haben herstellt verarbeiten
+  vorkommen`;
 
 const TRANSCRIBED_UMLAUT_PATTERN = /([aou])e/g;
 
@@ -243,19 +246,25 @@ export const GERMAN_VOCABULARY = createVocabulary({
   foods: { ...ALLERGENIC_FOODS, ...OTHER_FOODS },
   keywords: KEYWORDS,
   cues: {
-    continuation: 'von, mit, für, auch, ander, der, die, das, dem, in',
+    continuation: `von, mit, für, auch, ander, der, die, das, dem, in, kann, können, könnte,
+      könnten`,
+    verbFinalStart: `kann, können, könnte, könnten, Betrieb, Anlage, derselben|gleichen Linie,
+      Produktion werden|wird auch`,
+    finalVerb: `enthalten, beinhalten, aufweisen, vorkommen, sein, haben, wirken, verarbeitet,
+      verarbeiten, verwendet, hergestellt, herstellt, verpackt, eingesetzt, ausgeschlossen`,
     negativeAnswer: 'nein',
     positiveAnswer: 'ja',
     modal: 'kann',
-    allergens: 'Allergen',
+    allergens: 'Allergen, Allergiker nicht geeignet, Allergiker ungeeignet',
     nonFood: 'Gräten, Kern, Stein, Schale, Knochen, Alkohol, Koffein, Phenylalaninquelle',
     trace: 'Spur, Spuren',
     flavour: 'Aroma, Geschmack',
     nutrient: 'Eiweiß',
   },
+  accentedLetters: 'üäöß',
   heading: 'Zutaten',
   markerWords: `Milch Vollmilchpulver Magermilchpulver Sahne Eier Vollei Erdnüsse Nüsse Mandeln
-    Haselnüsse Weizen Weizenmehl Gerste Sesam Fisch Senf Sellerie enthalten`,
+    Haselnüsse Weizen Weizenmehl Gerste Sesam Fisch Senf Sellerie Käse enthalten kann Spuren`,
   pluralPattern: /(?:eln|sse)$/i,
   neutralWords: NEUTRAL_WORDS,
   glutenFreeClaim: { phrase: 'Gluten frei', type: 'qualifier' },

@@ -5,6 +5,8 @@ export interface LabelVocabulary extends Vocabulary {
   heading: string;
   /** Whitespace-separated words that identify this language inside a label in another one. */
   markerWords: string;
+  /** The letters that a wrong encoding turns into "?", most frequent first. */
+  accentedLetters?: string;
   /** Returns the names that a misread word is compared with. Only the allergenic ones are used. */
   getFoodNames: () => string[];
 }

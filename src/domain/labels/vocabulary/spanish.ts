@@ -175,6 +175,7 @@ const KEYWORDS: KeywordPhrases = {
     maquinaria, planta|lugar donde, puede|pueden|podría|pudiera|pude tener|presentar`,
   disclaimer: `no apto|apta|recomendado|garantizado, no se descarta|garantiza, no es sin,
     no podemos garantizar`,
+  condition: 'alérgico, alérgica, alergia, intolerante',
   claimPrefix: 'no contiene, libre|exento de',
   statementEnd: 'ingrediente',
   declaration: 'contiene, contienen',
@@ -247,7 +248,8 @@ export const SPANISH_VOCABULARY = createVocabulary({
   foods: { ...ALLERGENIC_FOODS, ...OTHER_FOODS },
   keywords: KEYWORDS,
   cues: {
-    continuation: 'e, del, con, en, para, otros, otras, puede, que, también, utiliza, utilizan',
+    continuation: `e, del, con, en, para, otros, otras, puede, que, también, utiliza, utilizan,
+      como, podría, pueden`,
     negativeAnswer: 'no',
     positiveAnswer: 'sí',
     modal: 'puede',
@@ -256,6 +258,7 @@ export const SPANISH_VOCABULARY = createVocabulary({
     trace: 'traza',
     flavour: 'aroma, sabor, saborizante',
   },
+  accentedLetters: 'áéíóúñ',
   heading: 'ingredientes',
   markerWords: `leche mantequilla huevo nueces almendra avellana trigo cebada sésamo pescado mostaza
     contener`,

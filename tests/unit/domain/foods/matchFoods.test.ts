@@ -100,12 +100,34 @@ describe('layout', () => {
     }
   );
 
-  test.each(['"rice" milk', 'rice-milk', 'Rice® milk', '1½ cups RICE MILK'])(
+  test.each(['"rice" milk', 'rice-milk', 'Zorblax® rice milk', '1½ cups RICE MILK'])(
     '%j is one food',
     text => {
       expect(getKeys(text)).toEqual(['riceDrink']);
     }
   );
+
+  test.each(['® ', '™ ', '℠ ', '© ', '% ', '″ ', '" "', '” “', "' '"])(
+    'the mark %j separates two foods',
+    mark => {
+      expect(getKeys(`rice${mark}milk`)).toEqual(['rice', 'milk']);
+    }
+  );
+
+  test.each(['sugar-cocoa-butter', 'rice- milk- sugar', 'rice–milk–sugar'])(
+    'the hyphens of %j separate a list',
+    text => {
+      expect(getAllergens(text).contains).toEqual(['milk']);
+    }
+  );
+
+  test('a hyphen before a word that is not a food keeps a name whole', () => {
+    expect(getKeys('coconut-milk-based')).toEqual(['coconutMilk']);
+  });
+
+  test("a trademark sign inside a brand's name keeps it whole", () => {
+    expect(getKeys('Oreo® cookies')).toEqual(['oreo']);
+  });
 
   test('a symbol inside a name keeps the allergens of the whole name', () => {
     expect(getAllergens('**soy** sauce').contains).toEqual(['gluten', 'soy']);
@@ -115,30 +137,6 @@ describe('layout', () => {
     '%j is a list without a comma',
     text => {
       expect(getAllergens(text).contains).toContain('milk');
-    }
-  );
-});
-
-describe('foods whose names consist of general vocabulary', () => {
-  test.each([
-    ['4 oz goat, crumbled', 'milk'],
-    ['100 g blue, crumbled over the pears', 'milk'],
-    ['1 ball buffalo, torn', 'milk'],
-    ['8 bourbons', 'gluten'],
-    ['200 g bourbon, crushed', 'gluten'],
-    ['wheaten cornflour', 'gluten'],
-  ])('%j contains %s', (text, key) => {
-    expect(getAllergens(text).contains).toContain(key);
-  });
-
-  test.each(['2 pieces coconut slice', 'sweet and sour pork'])('%j may contain gluten', text => {
-    expect(getAllergens(text).possible).toContain('gluten');
-  });
-
-  test.each(['1 kg goat, cubed', '2 tbsp bourbon', '2 lemon slices', 'maize cornflour'])(
-    '%j has no common allergen',
-    text => {
-      expect(getAllergens(text)).toEqual({ contains: [], possible: [] });
     }
   );
 });

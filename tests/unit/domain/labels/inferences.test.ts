@@ -32,6 +32,7 @@ test.each([
   ['Chocolate (cocoa, sugar), rice. The chocolate has 50% cocoa solids.', 'milk'],
   ['Rice, dark chocolate. Free from milk.', 'milk'],
   ['Almonds (nuts), salt', 'cashew'],
+  ['Coconut, salt. Contains tree nuts (coconut).', 'cashew'],
   ['Sourdough (rice flour, water), salt', 'wheat'],
   ['Sugar, modified starch', 'gluten'],
   ['Sugar, emulsifier: lecithins (sunflower)', 'egg'],

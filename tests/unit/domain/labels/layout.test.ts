@@ -20,6 +20,7 @@ describe('a line break', () => {
     'Rice, salt. Not made in a bakery that is\ndairy free.',
     'Rice, salt. Keep dry. May\ncontain milk.',
     'Rice, salt.\nMay contain:\nSoya\nMilk',
+    'Rice, salt. May contain egg\nMilk\nSesame',
     'Rice, salt.\nMay contain:\n• Soya\n• Milk',
   ])('keeps the warning of %j', text => {
     expect(getVerdict(text, MILK)).toBe('mayContain');
@@ -120,6 +121,17 @@ describe('a label that is cut off', () => {
     ['Rice, sugar, salt…', 'en'],
     ['Riz. Contient :', 'fr'],
     ['Reis. Kann Spuren von', 'de'],
+    ['Reis. Kann Spuren von Soja', 'de'],
+    ['Reis. Das Produkt kann Sesam, Ei', 'de'],
+    ['Reis. Könnte Soja\nKühl lagern.', 'de'],
+    ['Reis. Spuren von Soja können', 'de'],
+    ['Reis. Hergestellt in einem Betrieb, der auch Soja', 'de'],
+    ['Rice, sugar, sunflower oil, salt. Kann Spuren von Soja', 'en'],
+    ['Rice. Made on shared', 'en'],
+    ['Rice. Allergy advice', 'en'],
+    ['Rice. Contains the following allergens', 'en'],
+    ['Arroz, aceite de girasol, azúcar, cebolla, sal. Podría', 'es'],
+    ['Riz. Ne convient pas aux', 'fr'],
     ['Arroz. Puede contener soja y', 'es'],
     ['Riso. Può contenere', 'it'],
   ])('%j is truncated', (text, language) => {
@@ -135,6 +147,10 @@ describe('a label that is cut off', () => {
     ['Rice, sauce (water, oil (palm, rapeseed).', 'en'],
     ['Rice, vitamin A', 'en'],
     ['Riso, vitamina E', 'it'],
+    ['Reis. Kann Spuren von Soja enthalten', 'de'],
+    ['Reis. Kann enthalten: Soja', 'de'],
+    ['Reis. Enthält Spuren von Soja', 'de'],
+    ['Reis. Hergestellt in einem Betrieb, der auch Soja verarbeitet.', 'de'],
     ['Maltit, Kakao. Kann bei übermäßigem Verzehr abführend wirken.', 'de'],
   ])('%j is whole', (text, language) => {
     expect(getInsufficientReason(text, language)).toBeNull();
@@ -146,6 +162,7 @@ describe('a label that is cut off', () => {
     'Rice. Not suitable for allergy sufferers.',
     'Rice. Other allergens may be present.',
     'Rice. Not allergen free.',
+    'Rice. May contain egg and other allergenic ingredients.',
   ])('%j has a statement that cannot be read', text => {
     expect(getInsufficientReason(text)).toBe('unreadableText');
   });
@@ -156,6 +173,7 @@ test.each([
   ['Rice. Free from milk: No', 'en'],
   ['Rice. Suitable for milk allergy sufferers? No', 'en'],
   ['Rice. Dairy free ✗', 'en'],
+  ['Rice. Dairy free: ✗', 'en'],
   ['Rice. Egg free?: Yes. Dairy free... no', 'en'],
   ['Rice. Dairy free? Not quite', 'en'],
   ['Rice. Egg free? Yes. Dairy free?', 'en'],
@@ -164,6 +182,11 @@ test.each([
   ['Rice, salt, milk (traces)', 'en'],
   ['Rice. Milk traces possible.', 'en'],
   ['Riz. Sans lait : non', 'fr'],
+  ['Rice. Suitable for a dairy free diet: No', 'en'],
+  ['Rice. Avoid if allergic to milk.', 'en'],
+  ['Rice. Risk of milk contamination.', 'en'],
+  ['Rice. Made in a dairy free area, but milk used elsewhere.', 'en'],
+  ['Reis. Für Milchallergiker nicht geeignet.', 'de'],
   ['Reis. Milchfrei? Nein', 'de'],
 ])('%j is a warning about milk only', (text, language) => {
   expect(findAllergens(text, language)).toEqual({ contains: [], traces: ['milk'] });
@@ -182,4 +205,13 @@ test.each([
   ['Rice. Suitable for coeliacs.', []],
 ])('%j warns about %j', (text, traces) => {
   expect(findAllergens(text)).toEqual({ contains: [], traces });
+});
+
+test.each([
+  ['Rijst, suiker. Kan sporen van soja', 'nl'],
+  ['Rice, sugar, sunflower oil, glucose syrup, citric acid, salt. Kan soja', 'en'],
+  ['Arroz, sal. No apto para alérgicos.', 'es'],
+  ['Reis, Salz. Für Allergiker nicht geeignet.', 'de'],
+])('the incomplete warning of %j gives insufficient data', (text, language) => {
+  expect(getVerdict(text, MILK, language)).toBe('insufficientData');
 });

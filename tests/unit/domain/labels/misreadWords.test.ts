@@ -22,6 +22,9 @@ test.each([
   ['fr', 'fruits à c0que', 'treeNuts'],
   ['de', 'ErdnÃ¼sse', 'peanut'],
   ['it', 'SOlA', 'soy'],
+  ['de', 'K?se', 'milk'],
+  ['de', 'Schalen früchte', 'treeNuts'],
+  ['es', 'frutos de c?scara', 'treeNuts'],
 ])('%s %j is corrected to %s', (language, item, key) => {
   expect(findItemWarning(language, item, key).level).toBe('contains');
 });
@@ -59,6 +62,15 @@ test.each([
   ['de', 'Magermilcpulver', 'milk'],
   ['de', 'Maneln', 'treeNuts'],
   ['de', 'El', 'egg'],
+  ['de', 'Mancleln', 'treeNuts'],
+  ['fr', 'bé dur', 'gluten'],
+  ['de', 'Käsc', 'milk'],
+  ['en', 'inilk', 'milk'],
+  ['en', 'four', 'gluten'],
+  ['de', 'Vollkornhaterflocken', 'gluten'],
+  ['de', 'Solaöl', 'soy'],
+  ['de', 'Erdniisse', 'peanut'],
+  ['fr', 'jaune dœut', 'egg'],
   ['es', 'lehce', 'milk'],
   ['es', 'hucvo', 'egg'],
   ['es', 'cacahv3tes', 'peanut'],

@@ -1,0 +1,128 @@
+import { DRINKS } from './catalog/drinks';
+import { getFoodKey, hasType, isPhraseBoundary, type Term } from './findTerms';
+import { getSourceKeys, isBaseFood, isKindOf } from './foodGraph';
+import type { FoodKey, TextSpan } from './types';
+import { isCue, type Vocabulary } from './vocabulary/vocabulary';
+
+interface Context {
+  terms: Term[];
+  text: string;
+  vocabulary: Vocabulary;
+}
+
+/** Their recipes differ by cuisine more than their `mayContain` lists cover: "Thai dressing". */
+const REGIONAL_KEYS: readonly FoodKey[] = ['dressing', 'salad', 'soup', 'stew'];
+/** Meat names their varieties: "beef tomato". */
+const VARIETY_KEYS: readonly FoodKey[] = ['vegetable', 'egg', 'milk', 'gelatine', 'spice'];
+/** The length of "red" in "braised red snapper". */
+const MAX_MODIFIER_COUNT = 1;
+
+function isMeatOrSeafood(key: FoodKey | null): boolean {
+  return key !== null && (isKindOf(key, 'meat') || isKindOf(key, 'seafood'));
+}
+
+/** Returns the adjective of "sticky ribs" or "fried green tomatoes", whose food is at `index`. */
+function findDishAdjective(
+  key: FoodKey,
+  index: number,
+  { terms, vocabulary }: Context
+): Term | undefined {
+  for (let distance = 1; distance <= MAX_MODIFIER_COUNT + 1; distance++) {
+    const term = terms[index - distance];
+    if (!hasType(term, 'neutral')) {
+      break;
+    }
+    if (
+      (isCue(term, 'dishAdjective', vocabulary) &&
+        (isMeatOrSeafood(key) || REGIONAL_KEYS.includes(key))) ||
+      (isCue(term, 'coating', vocabulary) && (isMeatOrSeafood(key) || isKindOf(key, 'vegetable')))
+    ) {
+      return term;
+    }
+  }
+  return undefined;
+}
+
+/** Returns true for "garlic prawns" and "beef olives", but not "tuna steak" or "beef tomato". */
+function isDishPair(firstKey: FoodKey, secondKey: FoodKey): boolean {
+  // Words for unspecified meat also name parts of plants: "celery ribs", "walnut meats".
+  if (secondKey === 'meat') {
+    return false;
+  }
+  if (isMeatOrSeafood(secondKey)) {
+    const sourceKeys = getSourceKeys(firstKey);
+    return (
+      !sourceKeys.some(isMeatOrSeafood) &&
+      (isBaseFood(firstKey) || isKindOf(firstKey, 'seasoning') || firstKey in DRINKS)
+    );
+  }
+  return (
+    isMeatOrSeafood(firstKey) &&
+    (isBaseFood(secondKey) || secondKey in DRINKS) &&
+    !VARIETY_KEYS.some(groupKey => isKindOf(secondKey, groupKey))
+  );
+}
+
+/** Returns true for the last word of "lemon pots" and "apricot slice", which follows `key`. */
+function isDishNoun(index: number, key: FoodKey, { terms, text, vocabulary }: Context): boolean {
+  const noun = terms[index];
+  if (!noun || !isPhraseBoundary(terms[index + 1])) {
+    return false;
+  }
+  if (isCue(noun, 'dishNoun', vocabulary)) {
+    return (isBaseFood(key) || key in DRINKS) && !isKindOf(key, 'lettuce');
+  }
+  if (!isCue(noun, 'singularDishNoun', vocabulary) || !isBaseFood(key)) {
+    return false;
+  }
+  // One slice of citrus fruit is a usual garnish.
+  const isGarnish =
+    isKindOf(key, 'citrus') && !terms.some(term => isCue(term, 'portion', vocabulary));
+  return !isGarnish && !isPlural(noun, text, vocabulary);
+}
+
+function isPlural({ start, end }: Term, text: string, { pluralPattern }: Vocabulary): boolean {
+  return pluralPattern?.test(text.slice(start, end)) ?? false;
+}
+
+/** Returns true for "coconut creams", which are biscuits. */
+function isPluralDishName(term: Term, text: string, vocabulary: Vocabulary): boolean {
+  return (
+    isCue(term.tokens?.at(-1) ?? term, 'pluralDishNoun', vocabulary) &&
+    isPlural(term, text, vocabulary)
+  );
+}
+
+function findDishSpan(term: Term, key: FoodKey, index: number, context: Context): TextSpan | null {
+  const { terms, text, vocabulary } = context;
+  if (isPluralDishName(term, text, vocabulary)) {
+    return { start: term.start, end: term.end };
+  }
+  const nextTerm = terms[index + 1];
+  const nextKey = getFoodKey(nextTerm);
+  if (nextTerm && !isPhraseBoundary(nextTerm) && !hasType(terms[index + 2], 'food')) {
+    if ((nextKey && isDishPair(key, nextKey)) || isDishNoun(index + 1, key, context)) {
+      return { start: term.start, end: nextTerm.end };
+    }
+  }
+  if (nextKey && !REGIONAL_KEYS.includes(nextKey)) {
+    return null;
+  }
+  const adjective = findDishAdjective(key, index, context);
+  return adjective ? { start: adjective.start, end: term.end } : null;
+}
+
+/**
+ * Returns the span of known words that have the form of a dish's name. The catalog has no entry for
+ * that dish, so its other ingredients are unknown.
+ */
+export function findDishName(terms: Term[], text: string, vocabulary: Vocabulary): TextSpan | null {
+  const context = { terms, text, vocabulary };
+  let span: TextSpan | null = null;
+  terms.forEach((term, index) => {
+    if (term.meaning.type === 'food') {
+      span ??= findDishSpan(term, term.meaning.key, index, context);
+    }
+  });
+  return span;
+}

@@ -1,0 +1,78 @@
+import { findCommonAllergens } from '@/domain/foods/findAllergenMatch';
+import { matchFoods } from '@/domain/foods/matchFoods';
+
+const getAllergens = text => findCommonAllergens(matchFoods(text));
+
+describe('foods whose names consist of general vocabulary', () => {
+  test.each([
+    ['4 oz goat, crumbled', 'milk'],
+    ['100 g blue, crumbled over the pears', 'milk'],
+    ['1 ball buffalo, torn', 'milk'],
+    ['2 scoops vanilla', 'milk'],
+    ['Eton mess', 'milk'],
+    ['potted shrimps', 'milk'],
+    ['Scotch woodcock', 'fish'],
+    ['8 bourbons', 'gluten'],
+    ['200 g bourbon, crushed', 'gluten'],
+    ['wheaten cornflour', 'gluten'],
+  ])('%j contains %s', (text, key) => {
+    expect(getAllergens(text).contains).toContain(key);
+  });
+
+  test.each(['2 pieces coconut slice', 'sweet and sour pork'])('%j may contain gluten', text => {
+    expect(getAllergens(text).possible).toContain('gluten');
+  });
+
+  test.each(['4 oz fresh goat', "50 g goat's"])('%j may be cheese', text => {
+    expect(getAllergens(text)).toEqual({ contains: [], possible: ['milk'] });
+  });
+
+  test.each(['1 kg goat, cubed', '2 tbsp bourbon', '2 lemon slices', 'maize cornflour'])(
+    '%j has no common allergen',
+    text => {
+      expect(getAllergens(text)).toEqual({ contains: [], possible: [] });
+    }
+  );
+});
+
+describe('a dish without a catalog entry', () => {
+  test.each([
+    ['500 g sticky ribs', 'sticky ribs'],
+    ['2 cups leftover Korean beef', 'Korean beef'],
+    ['3 tbsp Thai dressing', 'Thai dressing'],
+    ['fried green tomatoes, to serve', 'fried green tomatoes'],
+    ['200 g garlic prawns', 'garlic prawns'],
+    ['chicken Marsala', 'chicken Marsala'],
+    ['4 lemon pots', 'lemon pots'],
+    ['1 tub mango ice', 'mango ice'],
+    ['1 bag vegetable stir-fry', 'vegetable stir-fry'],
+    ['zucchini slice', 'zucchini slice'],
+    ['2 pieces lemon slice', 'lemon slice'],
+    ['6 coconut creams', 'coconut creams'],
+  ])('is unrecognized in %j', (text, expectedText) => {
+    const spanTexts = matchFoods(text).unrecognizedSpans.map(span =>
+      text.slice(span.start, span.end)
+    );
+
+    expect(spanTexts).toEqual([expectedText]);
+  });
+
+  test('keeps the allergens of its words', () => {
+    expect(getAllergens('garlic prawns').contains).toEqual(['crustaceans']);
+  });
+
+  test.each([
+    '1 cup sticky rice',
+    'Thai basil',
+    '2 tuna steaks',
+    '1 beef tomato',
+    '2 celery ribs',
+    '1 lime slice',
+    '4 apple slices',
+    '8 lettuce cups',
+    '1 cup coconut cream',
+    '2 chicken thighs, fried',
+  ])('is not found in %j', text => {
+    expect(matchFoods(text).isRecognized).toBe(true);
+  });
+});
