@@ -1,8 +1,9 @@
 import { DRINKS } from './catalog/drinks';
 import { getFoodKey, hasType, isPhraseBoundary, type Term } from './findTerms';
 import { getSourceKeys, isBaseFood, isKindOf } from './foodGraph';
+import { memoize } from './memoize';
 import type { FoodKey, TextSpan } from './types';
-import { isCue, type Vocabulary } from './vocabulary/vocabulary';
+import { isCue, type Cue, type Vocabulary } from './vocabulary/vocabulary';
 
 interface Context {
   terms: Term[];
@@ -16,6 +17,18 @@ const REGIONAL_KEYS: readonly FoodKey[] = ['dressing', 'salad', 'soup', 'stew'];
 const VARIETY_KEYS: readonly FoodKey[] = ['vegetable', 'egg', 'milk', 'gelatine', 'spice'];
 /** The length of "red" in "braised red snapper". */
 const MAX_MODIFIER_COUNT = 1;
+const DISH_CUES: readonly Cue[] = [
+  'dishAdjective',
+  'coating',
+  'dishNoun',
+  'singularDishNoun',
+  'pluralDishNoun',
+];
+
+const getDishWords = memoize(
+  ({ cueWords }: Vocabulary) =>
+    new Set<string | undefined>(DISH_CUES.flatMap(cue => cueWords[cue] ?? []))
+);
 
 function isMeatOrSeafood(key: FoodKey | null): boolean {
   return key !== null && (isKindOf(key, 'meat') || isKindOf(key, 'seafood'));
@@ -118,9 +131,20 @@ function findDishSpan(term: Term, key: FoodKey, index: number, context: Context)
  */
 export function findDishName(terms: Term[], text: string, vocabulary: Vocabulary): TextSpan | null {
   const context = { terms, text, vocabulary };
+  const dishWords = getDishWords(vocabulary);
   let span: TextSpan | null = null;
   terms.forEach((term, index) => {
-    if (term.meaning.type === 'food') {
+    if (term.meaning.type !== 'food') {
+      return;
+    }
+    const nextTerm = terms[index + 1];
+    // Most foods have neither a cue nor another food beside them.
+    const canBeDish =
+      nextTerm?.meaning.type === 'food' ||
+      [terms[index - 2], terms[index - 1], term.tokens?.at(-1) ?? term, nextTerm].some(word =>
+        dishWords.has(word?.value)
+      );
+    if (canBeDish) {
       span ??= findDishSpan(term, term.meaning.key, index, context);
     }
   });

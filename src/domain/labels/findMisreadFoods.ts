@@ -271,9 +271,10 @@ export function findMisreadFoods(
     if (PUNCTUATION_VALUES.has(term.value)) {
       return;
     }
-    findWordKeys(term, index, context).forEach(key =>
-      foods.push(createUncertainFood(key, term, 'nearMiss'))
-    );
+    const keys = findWordKeys(term, index, context);
+    if (keys.length > 0) {
+      foods.push(...keys.map(key => createUncertainFood(key, term, 'nearMiss')));
+    }
     if (!isFragment(term, index, context)) {
       return;
     }

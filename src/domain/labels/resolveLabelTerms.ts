@@ -64,7 +64,7 @@ function findLoanwordMeaning(term: Term, text: string): Meaning | undefined {
   if (language) {
     return readTerms(word, LABEL_VOCABULARIES[language]).find(getFoodKey)?.meaning;
   }
-  const stem = getEnglishStem(word);
+  const stem = word.length >= MIN_LOANWORD_LENGTH ? getEnglishStem(word) : '';
   return stem.length >= MIN_LOANWORD_LENGTH ? findFoodMeaning(stem, ENGLISH_VOCABULARY) : undefined;
 }
 

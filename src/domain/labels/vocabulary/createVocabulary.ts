@@ -53,6 +53,8 @@ const INTERNATIONAL_FOODS: FoodPhrases = {
   hummus: 'hummus, houmous',
   soySauce: 'shoyu',
   pasta: 'penne',
+  filledPasta: 'ravioli, tortellini',
+  teriyakiSauce: 'teriyaki',
   toffee: 'toffee',
   oreo: 'Oreo',
   surimi: 'surimi',

@@ -250,7 +250,7 @@ const NEUTRAL_WORDS = `
   union utilisant utilise vache vapeur variable variete vegetal vegetaux vera vert verveine viande
   vierge voir volaille xanthane y zeste zinc`;
 
-const FEMININE_SUFFIX_PATTERN = /([ln])\1e$|e$/;
+const FEMININE_SUFFIX_PATTERN = /([ln])\1e$|(?<=..)e$/;
 
 /** "Pâtes" is pasta, but "pâte" is any paste. */
 function stemFrenchWord(word: string): string {
