@@ -84,10 +84,7 @@ function findWindowNames(
   const isBrokenWord = BROKEN_WORD_PATTERN.test(windowText);
   const stem = isBrokenWord
     ? vocabulary.stemWord(spelling)
-    : windowTerms
-        .map(term => term.value)
-        .join('')
-        .replaceAll(' ', '');
+    : windowTerms.reduce((letters, term) => letters + term.value.replaceAll(' ', ''), '');
   const isFuzzy =
     spelling.length >= MIN_DISTINCT_LENGTH ||
     (spelling.length >= MIN_FUZZY_LENGTH &&
@@ -129,13 +126,20 @@ function readWindow(
     .map(({ key }) => createUncertainFood(key, span, 'nearMiss'));
 }
 
-/** Returns how many terms on one side of `index` precede a punctuation mark and a space. */
+/** Returns true for a term that makes `PUNCTUATION_PATTERN` match every window that has it. */
+function isWindowBoundary({ value, meaning, start, end }: Term, text: string): boolean {
+  return meaning.type === 'number'
+    ? /\d\d/.test(value)
+    : PUNCTUATION_VALUES.has(value) && (text[end] === ' ' || text[start - 1] === ' ');
+}
+
+/** Returns how many terms on one side of `index` can be in a window with it. */
 function countAdjacentTerms({ terms, text }: Context, index: number, direction: 1 | -1): number {
   let termCount = 0;
   for (; termCount < MAX_WINDOW_OFFSET; termCount++) {
     const termIndex = index + (termCount + 1) * direction;
     const term = terms[termIndex];
-    if (!term || (PUNCTUATION_VALUES.has(term.value) && text[term.end] === ' ')) {
+    if (!term || isWindowBoundary(term, text)) {
       break;
     }
   }
