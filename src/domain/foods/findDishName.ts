@@ -1,4 +1,5 @@
 import { DRINKS } from './catalog/drinks';
+import { HERBS_AND_SPICES } from './catalog/herbsAndSpices';
 import { getFoodKey, hasType, isPhraseBoundary, type Term } from './findTerms';
 import { getSourceKeys, isBaseFood, isKindOf } from './foodGraph';
 import { memoize } from './memoize';
@@ -30,8 +31,8 @@ const getDishWords = memoize(
     new Set<string | undefined>(DISH_CUES.flatMap(cue => cueWords[cue] ?? []))
 );
 
-function isMeatOrSeafood(key: FoodKey | null): boolean {
-  return key !== null && (isKindOf(key, 'meat') || isKindOf(key, 'seafood'));
+function isMainProtein(key: FoodKey | null): boolean {
+  return key !== null && (isKindOf(key, 'meat') || isKindOf(key, 'seafood') || key === 'tofu');
 }
 
 /** Returns the adjective of "sticky ribs" or "fried green tomatoes", whose food is at `index`. */
@@ -47,8 +48,9 @@ function findDishAdjective(
     }
     if (
       (isCue(term, 'dishAdjective', vocabulary) &&
-        (isMeatOrSeafood(key) || REGIONAL_KEYS.includes(key))) ||
-      (isCue(term, 'coating', vocabulary) && (isMeatOrSeafood(key) || isKindOf(key, 'vegetable')))
+        (isMainProtein(key) || REGIONAL_KEYS.includes(key))) ||
+      (isCue(term, 'coating', vocabulary) &&
+        (isMainProtein(key) || isKindOf(key, 'vegetable') || isKindOf(key, 'fruit')))
     ) {
       return term;
     }
@@ -62,15 +64,15 @@ function isDishPair(firstKey: FoodKey, secondKey: FoodKey): boolean {
   if (secondKey === 'meat') {
     return false;
   }
-  if (isMeatOrSeafood(secondKey)) {
+  if (isMainProtein(secondKey)) {
     const sourceKeys = getSourceKeys(firstKey);
     return (
-      !sourceKeys.some(isMeatOrSeafood) &&
-      (isBaseFood(firstKey) || isKindOf(firstKey, 'seasoning') || firstKey in DRINKS)
+      !sourceKeys.some(isMainProtein) &&
+      (isBaseFood(firstKey) || firstKey in HERBS_AND_SPICES || firstKey in DRINKS)
     );
   }
   return (
-    isMeatOrSeafood(firstKey) &&
+    isMainProtein(firstKey) &&
     (isBaseFood(secondKey) || secondKey in DRINKS) &&
     !VARIETY_KEYS.some(groupKey => isKindOf(secondKey, groupKey))
   );

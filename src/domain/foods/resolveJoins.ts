@@ -5,6 +5,9 @@ import type { TextSpan, Token } from './types';
 import type { Vocabulary } from './vocabulary/vocabulary';
 import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 
+/** A brand's acronym is in capitals without being emphasized: "SMA Alfamino". */
+const MAX_ACRONYM_LENGTH = 3;
+
 function getTermAllergens(term: Term): readonly string[] {
   const key = getFoodKey(term);
   return key ? getDefiniteAllergens(key) : [];
@@ -68,17 +71,17 @@ export function splitJoinedFoods(
   return null;
 }
 
-/** Applies `splitJoinedFoods` to each of `terms`. `isBoundary` also receives the term's index. */
+/** Applies `splitJoinedFoods` to each of `terms`. `isBoundary` also gets the term and its index. */
 export function splitJoinedTerms(
   terms: Term[],
   vocabulary: Vocabulary,
-  isBoundary: (first: Token, second: Token, termIndex: number) => boolean
+  isBoundary: (first: Token, second: Token, term: Term, termIndex: number) => boolean
 ): Term[] {
   const splitTerms: Term[] = [];
   terms.forEach((term, index) => {
     const parts =
       term.tokens &&
-      splitJoinedFoods(term, vocabulary, (first, second) => isBoundary(first, second, index));
+      splitJoinedFoods(term, vocabulary, (first, second) => isBoundary(first, second, term, index));
     if (parts) {
       splitTerms.push(...parts);
     } else {
@@ -101,12 +104,15 @@ function isListHyphen(gap: string, terms: Term[], termIndex: number, text: strin
   );
 }
 
-/** Returns true for "hazelnuts milk" and "rice MILK", which are lists without a comma. */
+/**
+ * Returns true for "hazelnuts milk", "rice MILK" and "BEURRE cacao": lists without a comma.
+ */
 function hasItemBoundary(
-  first: TextSpan,
-  second: TextSpan,
+  first: Token,
+  second: Token,
+  term: Term,
   text: string,
-  { pluralPattern }: Vocabulary
+  vocabulary: Vocabulary
 ): boolean {
   // The parts of a compound word share one span.
   if (first.end > second.start) {
@@ -114,9 +120,17 @@ function hasItemBoundary(
   }
   const firstWord = text.slice(first.start, first.end);
   const secondWord = text.slice(second.start, second.end);
+  if (vocabulary.pluralPattern?.test(firstWord)) {
+    return true;
+  }
+  const isFirstUppercase = firstWord === firstWord.toUpperCase();
+  const isSecondUppercase = secondWord === secondWord.toUpperCase();
+  // In "SOYA milk", the capitals mark an allergen that the whole name has too.
   return (
-    pluralPattern?.test(firstWord) ||
-    (secondWord === secondWord.toUpperCase() && firstWord !== firstWord.toUpperCase())
+    isFirstUppercase !== isSecondUppercase &&
+    (isSecondUppercase ||
+      (firstWord.length > MAX_ACRONYM_LENGTH &&
+        hasExtraAllergen(findTerms([first], vocabulary), [term])))
   );
 }
 
@@ -150,8 +164,8 @@ export function resolveJoins(tokens: Token[], text: string, vocabulary: Vocabula
   const terms = splitJoinedTerms(
     joinedTerms,
     vocabulary,
-    (first, second, termIndex) =>
-      hasItemBoundary(first, second, text, vocabulary) ||
+    (first, second, term, termIndex) =>
+      hasItemBoundary(first, second, term, text, vocabulary) ||
       isListHyphen(text.slice(first.end, second.start), joinedTerms, termIndex, text)
   );
   const interruptedFoods = findInterruptedFoods(tokens, vocabulary);

@@ -45,9 +45,11 @@ const MAX_CORRECTION_COUNT = 2;
 const MAX_CANDIDATE_COUNT = 6;
 const MAX_CORRECTED_LENGTH = 13;
 const MIN_COLUMN_GAP_LENGTH = 3;
+/** Without commas, a double space can be the list's separator. */
+const MIN_UNPUNCTUATED_GAP_LENGTH = 2;
 
 /** A wide gap can separate two columns, so it becomes a line break and is read both ways. */
-function normalizeWhitespace(whitespace: string): string {
+function normalizeWhitespace(whitespace: string, minGapLength: number): string {
   const breakCount = whitespace.match(LINE_BREAK_PATTERN)?.length ?? 0;
   if (breakCount > 0) {
     return '\n'.repeat(breakCount);
@@ -55,7 +57,7 @@ function normalizeWhitespace(whitespace: string): string {
   if (whitespace.includes('\t')) {
     return '\t';
   }
-  return whitespace.length >= MIN_COLUMN_GAP_LENGTH ? '\n' : ' ';
+  return whitespace.length >= minGapLength ? '\n' : ' ';
 }
 
 function isRecognizedWord(word: string, vocabulary: LabelVocabulary): boolean {
@@ -135,9 +137,10 @@ export function cleanLabelText(rawText: string, vocabulary: LabelVocabulary): st
   const decodedText = decodeHTMLStrict(rawText).replace(MOJIBAKE_PATTERN, (_, byte: string) =>
     String.fromCharCode(byte.charCodeAt(0) + 0x40)
   );
+  const minGapLength = rawText.includes(',') ? MIN_COLUMN_GAP_LENGTH : MIN_UNPUNCTUATED_GAP_LENGTH;
   const text = removeMarkup(decodedText, vocabulary)
     .replaceAll('\u0085', '\n')
-    .replace(IRREGULAR_SPACE_PATTERN, normalizeWhitespace);
+    .replace(IRREGULAR_SPACE_PATTERN, whitespace => normalizeWhitespace(whitespace, minGapLength));
   const joinedText = joinHyphenatedLines(text, vocabulary);
   return correctConfusableCharacters(joinedText, vocabulary).trim();
 }

@@ -367,4 +367,5 @@ export const DISHES = {
   garlicMushrooms: { contains: ['garlic', 'mushroom'], mayContain: ['butter', 'breadcrumbs'] },
   dressedCrab: { contains: ['crab'], mayContain: ['mayonnaise', 'breadcrumbs'] },
   amarettoSour: { contains: ['amaretto', 'whiskySour'] },
+  potatoTortilla: { contains: ['potato'], mayContain: ['egg', 'tortilla', 'onion'] },
 } as const satisfies FoodTable;

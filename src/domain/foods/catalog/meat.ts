@@ -139,7 +139,7 @@ export const MEAT = {
       veggie patty, vegetable patty, veggie crumbles, veggie balls, bean burger, bean patty,
       veggie nuggets, veggie grounds, Gardein, MorningStar, Boca burger, Linda McCartney,
       Field Roast, vegetable mince, chicken-style pieces, beef-style pieces, chicken-style strips,
-      beef-style strips`,
+      beef-style strips, veggie chunks, veggie pieces`,
     mayContain: ['soy', 'lupin', 'wheat', 'pea', 'egg', 'milk', 'treeNuts'],
   },
   vegetableSuet: { mayContain: ['wheat', 'sunflower', 'rice'] },

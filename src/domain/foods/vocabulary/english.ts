@@ -70,7 +70,7 @@ const DISH_ADJECTIVES = `sticky, potted, braised, stewed, barbecue, bbq, seasone
   moroccan, senegalese, persian, greek, tuscan, swedish, hawaiian, jamaican, cajun, creole`;
 const DISH_NOUNS = `cup, pot, drop, sour, mess, float, stack, swirl, toss, smash, crush,
   scramble, foam, spritz, cooler, diamond, button, dinner, supper, lunch, platter, bowl, boil,
-  braise, saute, sizzle, grill, fry, stir fry, ice, mash, flip`;
+  braise, saute, sizzle, grill, fry, stir fry, ice, mash, flip, fancy`;
 const MEAT_DESCRIPTIONS = `kg, kilo, lb, lbs, pound, cubed, cube, diced, chunk, cut, ground, minced,
   stewing, boneless, bone in, bone, lean, trimmed, piece`;
 const ICE_CREAM_FLAVOURS = 'vanilla, strawberry, chocolate, pistachio, mint, raspberry, mango';

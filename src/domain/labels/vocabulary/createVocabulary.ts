@@ -53,7 +53,7 @@ const INTERNATIONAL_FOODS: FoodPhrases = {
   hummus: 'hummus, houmous',
   soySauce: 'shoyu',
   pasta: 'penne',
-  filledPasta: 'ravioli, tortellini',
+  filledPasta: 'ravioli, tortellini, tortelloni',
   teriyakiSauce: 'teriyaki',
   toffee: 'toffee',
   oreo: 'Oreo',

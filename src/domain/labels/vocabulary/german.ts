@@ -179,7 +179,7 @@ const KEYWORDS: KeywordPhrases = {
     Spurenhinweis, enthält möglicherweise|eventuell, Kreuzkontamination, Kreuzkontakt,
     verarbeiten|verarbeitet auch, Produktion werden|wird auch`,
   warningContext: 'kann, können, könnte, Spur, Spuren, Betrieb, Anlage, derselben|gleichen Linie',
-  disclaimer: 'nicht geeignet|garantiert',
+  disclaimer: 'nicht geeignet|garantiert|für',
   condition: 'Allergiker, Allergie',
   claimPrefix: 'frei von, enthält kein',
   statementEnd: 'Zutat, enthalten',

@@ -42,6 +42,8 @@ describe('a dish without a catalog entry', () => {
     ['3 tbsp Thai dressing', 'Thai dressing'],
     ['fried green tomatoes, to serve', 'fried green tomatoes'],
     ['200 g garlic prawns', 'garlic prawns'],
+    ['five spice duck', 'five spice duck'],
+    ['orange tofu', 'orange tofu'],
     ['chicken Marsala', 'chicken Marsala'],
     ['4 lemon pots', 'lemon pots'],
     ['1 tub mango ice', 'mango ice'],
