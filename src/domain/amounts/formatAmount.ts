@@ -29,6 +29,9 @@ export function isMeasurable({ quantity, unit }: Measure): boolean {
 }
 
 function formatQuantity(quantity: number, unit: Unit | null): string {
+  if (Number.isInteger(quantity)) {
+    return String(quantity);
+  }
   const glyph = DECIMAL_UNITS.has(unit) ? undefined : findFractionGlyph(quantity);
   return glyph ? `${Math.floor(quantity) || ''}${glyph}` : String(Number(quantity.toFixed(3)));
 }

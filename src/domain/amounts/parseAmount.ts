@@ -55,12 +55,13 @@ const PART_OF_FRUIT_PATTERN =
 const OPERATOR_PATTERN = /,? \(?(?:plus|and|minus|less) | ?\+ ?/iy;
 const CLOSING_BRACKET_PATTERN = /\)/y;
 const ARTICLE_PATTERN = /an? /iy;
+const NAME_PATTERN = /[^,;(]*/y;
 const FIRST_NUMBER_PATTERN = /[ (:=x×-][\d¼-¾⅐-⅞]/;
 const TRAILING_SEPARATOR_PATTERN = /(?: ?[,:=(–—-]| [x×])? ?$/;
 const AFTER_TRAILING_AMOUNT_PATTERN = /^\)?(?:\.?$|,| \()/;
 
-export function createAmount(measure: Measure): Amount {
-  return { ...measure, secondaryAmount: null, packageSize: null };
+export function createAmount({ quantity, quantityMax, unit }: Measure): Amount {
+  return { quantity, quantityMax, unit, secondaryAmount: null, packageSize: null };
 }
 
 export const SINGLE_ITEM = createAmount({ quantity: 1, quantityMax: null, unit: null });
@@ -167,7 +168,8 @@ function createIngredient(
   amount?: ReadResult<Amount>,
   start = 0
 ): ParsedIngredient {
-  const name = description.split(/[,;(]/, 1)[0]?.trim() || description;
+  const name =
+    description.slice(0, skipPattern(NAME_PATTERN, description, 0)).trim() || description;
   const amountSpan = { start, end: amount?.end ?? start };
   return { amount: amount?.value ?? null, amountSpan, description, name };
 }

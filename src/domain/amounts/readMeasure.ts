@@ -1,6 +1,6 @@
 import { numericQuantity } from 'numeric-quantity';
 
-import { findUnit, getUnitSize, type Measure, type Unit } from './units';
+import { findUnit, getUnitSize, TWO_WORD_SPELLINGS, type Measure, type Unit } from './units';
 
 /** A value read from a text, and the index after its last character. */
 export interface ReadResult<Value> {
@@ -58,8 +58,11 @@ const DOZEN_PATTERN = / (?:a )?dozen\b/iy;
 const RANGE_SEPARATOR_PATTERN = / ?[-‐‑‒–—−~] ?(?:to )?| (?:to|or) /iy;
 const UNIT_PREFIX_PATTERN =
   /[ -]?(?:(?:of|an?|heaped|heaping|level|rounded|scant|generous|good|packed|full|big|large|medium|small|thick|thin|us|metric) ){0,3}/iy;
-const TWO_WORD_PATTERN = /[a-z]{2,7}(?:\. ?| )[a-z]{2,6}\b\.?/iy;
-const WORD_PATTERN = /[a-z]{1,14}(?![a-zà-ÿ'’]|-[a-z])\.?/iy;
+const TWO_WORD_UNIT = TWO_WORD_SPELLINGS.join('|').replaceAll(' ', '(?:\\. ?| )');
+const UNIT_SPELLING_PATTERN = new RegExp(
+  `(?:(?:${TWO_WORD_UNIT})\\b|[a-z]{1,14}(?![a-zà-ÿ'’]|-[a-z]))\\.?`,
+  'iy'
+);
 const PLURAL_MARKER_PATTERN = /\(e?s\)/y;
 const SPACE_PATTERN = / /y;
 
@@ -91,9 +94,9 @@ function readNumeral(text: string, index: number): ReadResult<number> | null {
 }
 
 function readNumberWord(text: string, index: number): ReadResult<number> | null {
-  const [source = '', word = ''] = matchAt(NUMBER_WORD_PATTERN, text, index) ?? [];
-  const value = NUMBER_WORDS[word.toLowerCase()];
-  return value === undefined ? null : { value, end: index + source.length };
+  const result = matchAt(NUMBER_WORD_PATTERN, text, index);
+  const value = NUMBER_WORDS[result?.[1]?.toLowerCase() ?? ''];
+  return result && value ? { value, end: index + result[0].length } : null;
 }
 
 function readQuantity(text: string, index: number): ReadResult<number> | null {
@@ -112,17 +115,9 @@ function readQuantity(text: string, index: number): ReadResult<number> | null {
 /** Reads a unit and the size words before it: "heaped tbsp", "of a cup". */
 export function readUnit(text: string, index: number): ReadResult<Unit> | null {
   const start = skipPattern(UNIT_PREFIX_PATTERN, text, index);
-  for (const pattern of [TWO_WORD_PATTERN, WORD_PATTERN]) {
-    const spelling = matchAt(pattern, text, start)?.[0];
-    const unit = spelling && findUnit(spelling);
-    if (unit) {
-      return {
-        value: unit,
-        end: skipPattern(PLURAL_MARKER_PATTERN, text, start + spelling.length),
-      };
-    }
-  }
-  return null;
+  const end = skipPattern(UNIT_SPELLING_PATTERN, text, start);
+  const unit = findUnit(text.slice(start, end));
+  return unit && { value: unit, end: skipPattern(PLURAL_MARKER_PATTERN, text, end) };
 }
 
 function readSimpleMeasure(text: string, index: number): ReadResult<Measure> | null {

@@ -1,6 +1,6 @@
 import { isMeasurable } from './formatAmount';
 import type { Kitchen } from './kitchen';
-import { evaluateExpression, type Amount } from './parseAmount';
+import { createAmount, evaluateExpression, type Amount } from './parseAmount';
 import { getUnitSize, type Measure, type Unit } from './units';
 
 export interface MeasureConventions {
@@ -78,6 +78,9 @@ function roundQuantity(quantity: number, unit: Unit | null): number {
   }
 
   const integerPart = Math.floor(quantity);
+  if (quantity === integerPart && quantity > 0) {
+    return quantity;
+  }
   return ((unit && MEASURABLE_FRACTIONS[unit]) ?? QUARTERS)
     .map(fraction => integerPart + fraction)
     .filter(candidate => candidate > 0)
@@ -159,13 +162,12 @@ export function scaleAmount(amount: Amount, ratio: number, kitchen?: Kitchen): A
   if (ratio === 1 && isMeasurable(amount) && !packageSize && !findLargerUnit(amount, kitchen)) {
     return amount;
   }
-  const scaleMeasure = (measure: Measure): Measure =>
-    roundMeasure(multiplyMeasure(measure, ratio), kitchen);
-  return {
-    ...scaleMeasure(getTotalMeasure(amount)),
-    secondaryAmount: secondaryAmount && scaleMeasure(secondaryAmount),
-    packageSize: null,
-  };
+  const total = createAmount(
+    roundMeasure(multiplyMeasure(getTotalMeasure(amount), ratio), kitchen)
+  );
+  return secondaryAmount
+    ? { ...total, secondaryAmount: roundMeasure(multiplyMeasure(secondaryAmount, ratio), kitchen) }
+    : total;
 }
 
 /** Scaling turns many tablespoons into cups, for which a metric recipe uses millilitres. */

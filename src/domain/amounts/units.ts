@@ -105,9 +105,14 @@ export interface Measure {
 const UNIT_BY_SPELLING = new Map(
   (Object.keys(UNITS) as Unit[]).flatMap(unit => {
     const { plural = unit, aliases = [] } = UNITS[unit];
-    return [unit, plural, ...aliases].map(spelling => [spelling, unit] as const);
+    return [unit, plural, ...aliases].flatMap(spelling => [
+      [spelling, unit] as const,
+      [`${spelling}s`, unit] as const,
+    ]);
   })
 );
+
+export const TWO_WORD_SPELLINGS = [...UNIT_BY_SPELLING.keys()].filter(key => key.includes(' '));
 
 /** Looks up a unit in any case, singular or plural, with or without full stops. */
 export function findUnit(spelling: string): Unit | null {
@@ -115,11 +120,8 @@ export function findUnit(spelling: string): Unit | null {
   if (spelling === 'T' || spelling === 'T.') {
     return 'tbsp';
   }
-  const key = spelling
-    .toLowerCase()
-    .replace(/[.\s]+/g, ' ')
-    .trim();
-  return UNIT_BY_SPELLING.get(key) ?? UNIT_BY_SPELLING.get(key.replace(/s$/, '')) ?? null;
+  const key = spelling.toLowerCase();
+  return UNIT_BY_SPELLING.get(key.includes('.') ? key.replace(/\. ?/g, ' ').trim() : key) ?? null;
 }
 
 export function getDimension(unit: Unit | null): Dimension {

@@ -6,7 +6,7 @@ import { createPartUse, getKeptWarnings, type Adaptation } from './adaptMentions
 import { adaptSteps, collectMentionEdits, type AdaptedStep } from './adaptSteps';
 import type { CheckedLine } from './checkLine';
 import { findAdvice, type Advice } from './findAdvice';
-import { indexLines } from './indexLines';
+import { mapKeyedLines } from './indexLines';
 import { isInside } from './lineParts';
 import type { ListedPart } from './listedParts';
 import type { SwapOption } from './suggestSubstitutes';
@@ -133,6 +133,9 @@ function omitPart({ start, end, lineText, eggComponent }: ListedPart): TextEdit 
 
 function adaptLine(key: string, line: CheckedLine, adaptation: Adaptation): AdaptedLine {
   const { context, swapsByPart } = adaptation;
+  if (line.swaps.length === 0 && line.mentions.length === 0) {
+    return { key, line, swaps: [], ...getUnswappedText(line, context) };
+  }
   const swaps = line.parts.flatMap(part => swapsByPart.get(part) ?? []);
   const isFirstPartReplaced = swaps.some(
     ({ part, selection }) => part === line.parts[0] && selection.kind === 'option'
@@ -171,11 +174,8 @@ function adaptLine(key: string, line: CheckedLine, adaptation: Adaptation): Adap
 
 /** Returns `line` in its own words, at the scale of `context`. */
 export function getUnswappedText(line: CheckedLine, context: SwapContext): AdaptedText {
-  return applyEdits(
-    line.text,
-    line.parts.flatMap(part => scalePart(part, context)),
-    line.warnings
-  );
+  const edits = context.scale === 1 ? [] : line.parts.flatMap(part => scalePart(part, context));
+  return applyEdits(line.text, edits, line.warnings);
 }
 
 /** Writes the chosen substitutes into the ingredient list and the method of `check`. */
@@ -185,16 +185,18 @@ export function adaptRecipe(
 ): AdaptedRecipe {
   const swaps = lines.flatMap(line => line.swaps).map(swap => resolveSwap(swap, context, inputs));
   const adaptation = { context, swapsByPart: new Map(swaps.map(swap => [swap.part, swap])) };
-  const names = [title, ...lines].flatMap(line => (line?.state === 'heading' ? line.text : []));
+  const names = [title, ...lines.filter(line => line.state === 'heading')].map(
+    line => line?.text ?? ''
+  );
   const targets = swaps.flatMap(({ target, selection }) =>
     target && selection.kind !== 'keep' && selection.kind !== 'ladder' ? target : []
   );
   return {
     advice: findAdvice(names, targets),
     // The servings and the time are shown with the title.
-    lines: [...indexLines(lines)]
-      .filter(([, line]) => line.lineClass !== 'metadata' || line.warnings.length > 0)
-      .map(([key, line]) => adaptLine(key, line, adaptation)),
+    lines: mapKeyedLines(lines, (line, key) => adaptLine(key, line, adaptation)).filter(
+      ({ line }) => line.lineClass !== 'metadata' || line.warnings.length > 0
+    ),
     steps: adaptSteps(steps, adaptation),
   };
 }

@@ -1,4 +1,4 @@
-import type { FoodMatch, TextSpan } from '@/domain/foods/types';
+import type { FoodMatch, TextAnalysis, TextSpan } from '@/domain/foods/types';
 import type { IngredientLine, LineWarning } from '@/schemas/swapResult';
 
 import { findWarnings, getAllergyId, isDefinite } from './findWarnings';
@@ -33,19 +33,31 @@ export interface CheckedLine extends RecipeLine {
   mentions: ResolvedMention[];
 }
 
-/** The fields of any line that is not an ingredient. */
-const TEXT_DEFAULTS: Omit<CheckedLine, keyof RecipeLine | 'warnings'> = {
-  state: 'heading',
-  uncheckedReason: null,
-  parts: [],
-  swaps: [],
-  mentions: [],
-};
-
 /** A shorter section makes the dish in its heading only if it has that dish's bases. */
 const MIN_DISH_PART_COUNT = 3;
 const EGG_WHITES_PATTERN =
   /(?<!egg )\bwhites\b(?! of| and greens)|(?<=\bthe )white(?=[.;]|$| (?:until|to|into|with|only)\b)/gi;
+
+/** `result` defaults to that of a line that is not an ingredient. */
+function createCheckedLine(
+  { text, ingredient, analysis, lineClass, sourceKey, isInferred }: RecipeLine,
+  result: Partial<CheckedLine> & Pick<CheckedLine, 'warnings'>
+): CheckedLine {
+  return {
+    text,
+    ingredient,
+    analysis: result.analysis ?? analysis,
+    lineClass,
+    sourceKey,
+    isInferred,
+    state: result.state ?? 'heading',
+    warnings: result.warnings,
+    uncheckedReason: result.uncheckedReason ?? null,
+    parts: result.parts ?? [],
+    swaps: result.swaps ?? [],
+    mentions: result.mentions ?? [],
+  };
+}
 
 function getUnlistedMatches(mentions: ResolvedMention[]): FoodMatch[] {
   return mentions
@@ -101,12 +113,7 @@ export function checkHeading(line: RecipeLine, scope: RecipeScope): CheckedLine 
     isInferred &&
     !analysis.isRecognized &&
     !COMPONENT_NOUNS.has(getHeadNoun(text));
-  return {
-    ...line,
-    ...TEXT_DEFAULTS,
-    warnings,
-    uncheckedReason: isUnknown ? 'unrecognized' : null,
-  };
+  return createCheckedLine(line, { warnings, uncheckedReason: isUnknown ? 'unrecognized' : null });
 }
 
 /** A step warns about the foods that are neither listed nor made from the list. */
@@ -130,7 +137,7 @@ export function checkStep(line: RecipeLine, scope: RecipeScope, isScaled: boolea
     { ...analysis, matches: getUnlistedMatches(mentions) },
     scope.profiles
   );
-  return { ...line, ...TEXT_DEFAULTS, warnings, mentions };
+  return createCheckedLine(line, { warnings, mentions });
 }
 
 /** Returns false inside the line's label and its purposes. */
@@ -143,7 +150,7 @@ function isInOwnText(span: TextSpan, parts: ListedPart[]): boolean {
 
 /** A line that points to another recipe is unchecked, unless a section of this one has its name. */
 function getUncheckedReason(
-  { text, analysis }: RecipeLine,
+  { text, matches, unrecognizedSpans, isRecognized }: TextAnalysis,
   parts: ListedPart[],
   scope: RecipeScope
 ): CheckedLine['uncheckedReason'] {
@@ -153,13 +160,16 @@ function getUncheckedReason(
   ) {
     return 'separateRecipe';
   }
+  if (isRecognized) {
+    return null;
+  }
   // "For the topping" names a part of the dish, not an unknown food.
-  const isComponent = (span: TextSpan): boolean =>
-    !isInOwnText(span, parts) && COMPONENT_NOUNS.has(getHeadNoun(text.slice(span.start, span.end)));
-  const isRecognized =
-    analysis.isRecognized ||
-    (analysis.matches.length > 0 && analysis.unrecognizedSpans.every(isComponent));
-  return isRecognized ? null : 'unrecognized';
+  const hasUnknownFood = unrecognizedSpans.some(
+    span =>
+      isInOwnText(span, parts) ||
+      !COMPONENT_NOUNS.has(getHeadNoun(text.slice(span.start, span.end)))
+  );
+  return hasUnknownFood || matches.length === 0 ? 'unrecognized' : null;
 }
 
 function getLineState(warnings: LineWarning[], isUnchecked: boolean): CheckedLine['state'] {
@@ -169,39 +179,43 @@ function getLineState(warnings: LineWarning[], isUnchecked: boolean): CheckedLin
   return isUnchecked ? 'unrecognized' : 'noMatch';
 }
 
+/** `analysis` is that of `line`, with the foods that only an ingredient line implies. */
 export function checkIngredient(
   line: RecipeLine,
+  analysis: TextAnalysis,
   parts: ListedPart[],
   scope: RecipeScope,
   context: SwapContext
 ): CheckedLine {
-  const { text, analysis } = line;
-  const isOwnFood = ({ span }: FoodMatch): boolean => isInOwnText(span, parts);
-  const mentions = resolveMentions(
-    text,
-    analysis.matches.filter(match => !isOwnFood(match)),
-    scope
-  );
-  const matches = [...analysis.matches.filter(isOwnFood), ...getUnlistedMatches(mentions)];
+  const { text } = line;
+  const otherMatches = analysis.matches.filter(({ span }) => !isInOwnText(span, parts));
+  const mentions = resolveMentions(text, otherMatches, scope);
+  const matches =
+    otherMatches.length === 0
+      ? analysis.matches
+      : analysis.matches
+          .filter(({ span }) => isInOwnText(span, parts))
+          .concat(getUnlistedMatches(mentions));
   // Most lines are one part, which has already been checked.
   const onlyPart = parts.find(
     part => part.end - part.start === text.length && part.analysis.matches.length === matches.length
   );
   const warnings = onlyPart?.warnings ?? findWarnings({ ...analysis, matches }, scope.profiles);
-  const uncheckedReason = getUncheckedReason(line, parts, scope);
+  const uncheckedReason = getUncheckedReason(analysis, parts, scope);
   const swaps = parts
     .filter(part => part.warnings.length > 0)
     .map(part => {
       const target = findSwapTarget(part, context);
       return { part, target, suggestions: target ? suggestSubstitutes(target, context) : [] };
     });
-  return {
-    ...line,
-    state: getLineState(warnings, uncheckedReason !== null),
+  const state = getLineState(warnings, uncheckedReason !== null);
+  return createCheckedLine(line, {
+    analysis,
+    state,
     warnings,
     uncheckedReason,
     parts,
     swaps,
     mentions,
-  };
+  });
 }

@@ -57,40 +57,38 @@ export function describeSubstitute(
 ): SubstituteText {
   const { product } = rule;
   const { measure, amountText, componentTexts } = measureRule(rule, ruleSet, amount, measures);
-  // A product with its own id is named by the recipe or the family.
-  const localize = (text: string): string =>
-    product.id ? text : localizeFoodNames(text, measures.kitchen);
+  // A product with its own id is named by the recipe or the family, so its words are not replaced.
+  const kitchen = product.id ? 'uk' : measures.kitchen;
+  const hasOwnMeasures = isMeasuredByComponents(product);
   const isSingleItem = measure?.unit === null && measure.quantity <= 1;
-  const productName = localize(product.name);
-  const name = isSingleItem && product.singularName ? localize(product.singularName) : productName;
-  const isMixture = isMeasuredByComponents(product) && componentTexts.length > 1;
-  const components = localize(componentTexts.join(' + '));
+  const productName = localizeFoodNames(product.name, kitchen);
+  const name =
+    isSingleItem && product.singularName
+      ? localizeFoodNames(product.singularName, kitchen)
+      : productName;
+  const isMixture = hasOwnMeasures && componentTexts.length > 1;
+  const components = localizeFoodNames(componentTexts.join(' + '), kitchen);
   // Without a total, the components are measured for a reference batch.
-  const isRatio = !measure && components !== '' && !isMeasuredByComponents(product);
+  const isRatio = !measure && components !== '' && !hasOwnMeasures;
   const preparation = [
     (isRatio ? 'in the ratio ' : '') + components,
-    localize(product.instruction ?? ''),
+    localizeFoodNames(product.instruction ?? '', kitchen),
   ]
     .filter(Boolean)
     .join(', ');
   const shortName = name.replace(/ \(.*/, '');
-  const text = {
-    measure,
-    amountText,
-    productName,
-    preparation,
-    stepName: isMixture ? `${shortName} mixture` : shortName,
-  };
+  const stepName = isMixture ? `${shortName} mixture` : shortName;
+  let listText = `${amountText} ${name}${preparation && ` (${preparation})`}`;
+  let stepText: string | null = `${amountText} ${shortName}`;
 
   if (!measure) {
     const details = [amountText.toLowerCase(), preparation].filter(Boolean).join('; ');
-    const isPerItem = ruleSet.itemName && isMeasuredByComponents(product);
-    const listText = isPerItem ? `${preparation} per ${ruleSet.itemName}` : `${name} (${details})`;
-    return { ...text, listText, stepText: null };
+    const isPerItem = ruleSet.itemName && hasOwnMeasures;
+    listText = isPerItem ? `${preparation} per ${ruleSet.itemName}` : `${name} (${details})`;
+    stepText = null;
+  } else if (hasOwnMeasures) {
+    listText = preparation;
+    stepText = components;
   }
-  if (isMeasuredByComponents(product)) {
-    return { ...text, listText: preparation, stepText: components };
-  }
-  const listText = `${amountText} ${name}${preparation && ` (${preparation})`}`;
-  return { ...text, listText, stepText: `${amountText} ${shortName}` };
+  return { measure, amountText, productName, preparation, listText, stepText, stepName };
 }

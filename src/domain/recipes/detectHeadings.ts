@@ -178,8 +178,8 @@ export function isPlainHeading(
   index: number,
   hasOtherHeadings: boolean
 ): boolean {
-  const [line, ...linesBelow] = list.slice(index, index + MAX_SECTION_LINE_COUNT);
-  const [next] = linesBelow;
+  const line = list[index];
+  const next = list[index + 1];
   if (!line || line.ingredient.amount || next?.form !== 'phrase') {
     return false;
   }
@@ -195,6 +195,7 @@ export function isPlainHeading(
     return false;
   }
 
+  const linesBelow = list.slice(index + 1, index + MAX_SECTION_LINE_COUNT);
   const sectionEnd = linesBelow.findIndex(
     (other, offset) => offset > 0 && (other.isBlockStart || other.form === 'heading')
   );

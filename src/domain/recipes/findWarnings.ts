@@ -1,58 +1,53 @@
 import { findAllergenMatch } from '@/domain/foods/findAllergenMatch';
+import { memoizeLast } from '@/domain/foods/memoize';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import type { FoodKey, FoodMatch, TextAnalysis } from '@/domain/foods/types';
 import type { DietaryProfile } from '@/domain/substitutes/types';
 import type { LineWarning } from '@/schemas/swapResult';
 
 export function getAllergyId({ childId, allergen }: LineWarning): string {
-  return [childId, allergen.allergenKey, allergen.customName].join(':');
+  return `${childId}:${allergen.allergenKey}:${allergen.customName ?? ''}`;
 }
 
 export function isDefinite({ level }: LineWarning): boolean {
   return level === 'contains';
 }
 
-/** By the children of one check. Null when an allergy is also matched by its words. */
-const watchedKeyLists = new WeakMap<DietaryProfile[], FoodKey[] | null>();
-
-function listWatchedKeys(profiles: DietaryProfile[]): FoodKey[] | null {
-  const allergens = profiles.flatMap(profile => profile.allergies).map(resolveAllergen);
-  return allergens.some(allergen => allergen.unresolvedTerms.length > 0)
-    ? null
-    : allergens.flatMap(({ foodKeys, relativeKeys }) => [...foodKeys, ...relativeKeys]);
+interface WatchedAllergy extends Pick<LineWarning, 'childId' | 'allergen'> {
+  /** The foods that can cause a warning. Null when the allergy is also matched by its words. */
+  keys: FoodKey[] | null;
 }
 
+/** Every line of one check has the same `profiles`. */
+const listWatchedAllergies = memoizeLast((profiles: DietaryProfile[]): WatchedAllergy[] =>
+  profiles.flatMap(({ childId, allergies }) =>
+    allergies
+      .filter(allergy => allergy.confirmed)
+      .map(({ allergenKey, customName }) => {
+        const allergen = { allergenKey, customName };
+        const { foodKeys, relativeKeys, unresolvedTerms } = resolveAllergen(allergen);
+        const keys = unresolvedTerms.length > 0 ? null : [...foodKeys, ...relativeKeys];
+        return { childId, allergen, keys };
+      })
+  )
+);
+
 /** A fast test, which most foods fail. */
-function canHaveWarnings(matches: FoodMatch[], profiles: DietaryProfile[]): boolean {
-  if (!watchedKeyLists.has(profiles)) {
-    watchedKeyLists.set(profiles, listWatchedKeys(profiles));
-  }
-  const keys = watchedKeyLists.get(profiles);
-  return !keys || matches.some(({ contents }) => keys.some(key => contents.has(key)));
+function hasAnyFood(matches: FoodMatch[], keys: FoodKey[]): boolean {
+  return matches.some(({ contents }) => keys.some(key => contents.has(key)));
 }
 
 /** Returns one warning for each confirmed allergy that `analysis` matches, definite ones first. */
 export function findWarnings(analysis: TextAnalysis, profiles: DietaryProfile[]): LineWarning[] {
   const warnings: LineWarning[] = [];
-  if (!canHaveWarnings(analysis.matches, profiles)) {
-    return warnings;
-  }
-  for (const { childId, allergies } of profiles) {
-    for (const { allergenKey, customName, confirmed } of allergies) {
-      const allergen = { allergenKey, customName };
-      const match = confirmed ? findAllergenMatch(analysis, allergen) : null;
-      if (!match) {
-        continue;
-      }
-      warnings.push({
-        childId,
-        allergen,
-        level: match.level,
-        reason: match.reason,
-        spans: match.spans,
-      });
+  listWatchedAllergies(profiles).forEach(({ childId, allergen, keys }) => {
+    const match =
+      (!keys || hasAnyFood(analysis.matches, keys)) && findAllergenMatch(analysis, allergen);
+    if (match) {
+      const { level, reason, spans } = match;
+      warnings.push({ childId, allergen, level, reason, spans });
     }
-  }
+  });
   return warnings.sort((first, second) => Number(isDefinite(second)) - Number(isDefinite(first)));
 }
 

@@ -1,11 +1,16 @@
 /** Keys each line by its text and occurrence number, so that a key survives edits to other lines. */
-export function indexLines<TLine extends { text: string }>(lines: TLine[]): Map<string, TLine> {
+export function mapKeyedLines<TLine extends { text: string }, TResult>(
+  lines: TLine[],
+  mapLine: (line: TLine, key: string) => TResult
+): TResult[] {
   const occurrenceCounts = new Map<string, number>();
-  return new Map(
-    lines.map(line => {
-      const occurrenceCount = (occurrenceCounts.get(line.text) ?? 0) + 1;
-      occurrenceCounts.set(line.text, occurrenceCount);
-      return [`${occurrenceCount}:${line.text}`, line];
-    })
-  );
+  return lines.map(line => {
+    const occurrenceCount = (occurrenceCounts.get(line.text) ?? 0) + 1;
+    occurrenceCounts.set(line.text, occurrenceCount);
+    return mapLine(line, `${occurrenceCount}:${line.text}`);
+  });
+}
+
+export function indexLines<TLine extends { text: string }>(lines: TLine[]): Map<string, TLine> {
+  return new Map(mapKeyedLines(lines, (line, key) => [key, line]));
 }

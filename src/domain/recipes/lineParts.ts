@@ -28,7 +28,7 @@ export interface LinePart extends TextSpan {
 
 export interface LineReading {
   analysis: TextAnalysis;
-  /** The "For the icing: " that precedes the first part, or an empty string. */
+  /** The "For the icing" that precedes the first part, or an empty string. */
   label: string;
   parts: LinePart[];
 }
@@ -61,18 +61,15 @@ export function createFoodMatch(key: FoodKey, span: TextSpan, isCertain = true):
 }
 
 function addOmittedNouns(analysis: TextAnalysis, kitchen: Kitchen): TextAnalysis {
-  const additions = OMITTED_NOUNS.flatMap(noun => {
+  const additions: FoodMatch[] = [];
+  for (const noun of OMITTED_NOUNS) {
     const result = (noun.kitchen ?? kitchen) === kitchen && noun.pattern.exec(analysis.text);
-    if (!result) {
-      return [];
+    if (result) {
+      const end = result.index + result[0].length;
+      const span = { start: end - (result[1]?.length ?? 0), end };
+      additions.push(createFoodMatch(noun.key, span, noun.isCertain));
     }
-    const end = result.index + result[0].length;
-    return createFoodMatch(
-      noun.key,
-      { start: end - (result[1]?.length ?? 0), end },
-      noun.isCertain
-    );
-  });
+  }
   if (additions.length === 0) {
     return analysis;
   }
@@ -206,15 +203,27 @@ function findLabel({ text, matches }: TextAnalysis): string {
   return isLabel ? label : '';
 }
 
+function readSinglePart({ text, ingredient }: RecipeLine, foods: FoodMatch[]): LinePart {
+  const { amount, amountSpan, name } = ingredient;
+  return { start: 0, end: text.length, foods, amount, amountSpan, name, purposes: [] };
+}
+
 /** Splits an ingredient line into its parts. */
 export function readLineParts(line: RecipeLine, kitchen: Kitchen): LineReading {
   const { text } = line;
   if (text.length > MAX_LINE_LENGTH) {
-    const part = { ...line.ingredient, start: 0, end: text.length, foods: [], purposes: [] };
-    return { analysis: line.analysis, label: '', parts: [part] };
+    return { analysis: line.analysis, label: '', parts: [readSinglePart(line, [])] };
   }
   const analysis = addOmittedNouns(line.analysis, kitchen);
   const label = findLabel(analysis);
+  // Most lines end with their only food, so they have no purpose and no further amount.
+  if (
+    label === '' &&
+    analysis.matches.length === 1 &&
+    analysis.matches[0]?.span.end === text.length
+  ) {
+    return { analysis, label, parts: [readSinglePart(line, analysis.matches)] };
+  }
   const matches = analysis.matches.filter(match => match.span.start >= label.length);
   const knownMatches = matches.filter(match => match.certainty !== 'nearMiss');
   const candidates = knownMatches.length > 0 ? knownMatches : matches;
@@ -251,7 +260,7 @@ export function readLineParts(line: RecipeLine, kitchen: Kitchen): LineReading {
     : null;
   return {
     analysis,
-    label,
+    label: label.replace(/: ?$/, ''),
     parts: sharedAmount
       ? parts.map(part => ({ ...part, amount: part.amount ?? sharedAmount }))
       : parts,

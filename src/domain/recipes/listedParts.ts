@@ -24,11 +24,7 @@ export interface ListedPart extends LinePart {
   eggComponent?: 'whites' | 'yolks';
 }
 
-type CheckedPart = Omit<ListedPart, 'key'>;
-
 interface LineContext {
-  lineKey: string;
-  heading: string;
   profiles: DietaryProfile[];
   /** True when the method uses yolks and whites that the list does not name. */
   hasSeparatedEggs: boolean;
@@ -38,7 +34,7 @@ interface LineContext {
 const MAX_GLAZE_LIQUID_SIZE = 30;
 
 /** One substitute replaces the whole of "a yolk thinned with cream". */
-function mergeGlaze(parts: CheckedPart[], analysis: TextAnalysis): CheckedPart[] {
+function mergeGlaze(parts: ListedPart[], analysis: TextAnalysis): ListedPart[] {
   const [egg, liquid, ...otherParts] = parts;
   const [eggFood] = egg?.foods ?? [];
   const [liquidFood] = liquid?.foods ?? [];
@@ -54,7 +50,7 @@ function mergeGlaze(parts: CheckedPart[], analysis: TextAnalysis): CheckedPart[]
   if (!isGlaze) {
     return parts;
   }
-  const glaze: CheckedPart = {
+  const glaze: ListedPart = {
     ...egg,
     end: liquid.end,
     foods: [...egg.foods, ...liquid.foods],
@@ -66,7 +62,7 @@ function mergeGlaze(parts: CheckedPart[], analysis: TextAnalysis): CheckedPart[]
 }
 
 /** Whites and yolks need different substitutes. */
-function separateEgg(part: CheckedPart, hasSeparatedEggs: boolean): CheckedPart[] {
+function separateEgg(part: ListedPart, hasSeparatedEggs: boolean): ListedPart[] {
   const [food] = part.foods;
   if (food?.key !== 'egg' || part.warnings.length === 0 || part.amount?.unit !== null) {
     return [part];
@@ -93,10 +89,11 @@ function separateEgg(part: CheckedPart, hasSeparatedEggs: boolean): CheckedPart[
 
 export function checkLineParts(
   { analysis, parts }: LineReading,
-  context: LineContext
+  lineKey: string,
+  heading: string,
+  { profiles, hasSeparatedEggs }: LineContext
 ): ListedPart[] {
-  const { lineKey, heading, profiles, hasSeparatedEggs } = context;
-  const checkedParts = parts.map((part): CheckedPart => {
+  const checkedParts = parts.map((part, index): ListedPart => {
     const matches = analysis.matches.filter(
       ({ span }) => isInside(span, part) && !part.purposes.some(purpose => isInside(span, purpose))
     );
@@ -106,8 +103,12 @@ export function checkLineParts(
     const warnings = findWarnings(partAnalysis, profiles).filter(warning =>
       warning.spans.some(span => isInside(span, part))
     );
-    return { ...part, lineText: analysis.text, heading, analysis: partAnalysis, warnings };
+    const key = `${lineKey}\n${index}`;
+    return { key, lineText: analysis.text, heading, analysis: partAnalysis, warnings, ...part };
   });
+  if (checkedParts.every(part => part.warnings.length === 0)) {
+    return checkedParts;
+  }
 
   const listedParts = mergeGlaze(checkedParts, analysis).flatMap(part =>
     separateEgg(part, hasSeparatedEggs)

@@ -5,7 +5,7 @@ import type { LineClasses } from '@/schemas/recipe';
 
 import { assignLineClasses, type BodyLineClass } from './assignLineClasses';
 import { detectTitle } from './detectHeadings';
-import { indexLines } from './indexLines';
+import { indexLines, mapKeyedLines } from './indexLines';
 import { readRecipeDetails, type RecipeDetails } from './readRecipeDetails';
 import { isIngredientList, splitIngredientList } from './splitIngredientList';
 import { splitSourceLines, type SourceLine } from './splitSourceLines';
@@ -54,16 +54,17 @@ export function parseRecipeText(recipeText: string, lineClasses: LineClasses = {
   const sourceLines = allLines.filter(line => !UNCHECKED_RECIPES_PATTERN.test(line.text));
   const titleCertainty = detectTitle(sourceLines, recipeText.trimStart().startsWith('# '));
   const bodyClasses = assignLineClasses(sourceLines.slice(titleCertainty === 'none' ? 0 : 1));
-  const linesByKey = indexLines(sourceLines);
-  const chosenTitleKey = [...linesByKey.keys()].findLast(key => lineClasses[key] === 'title');
+  const chosenTitleKey = Object.values(lineClasses).includes('title')
+    ? [...indexLines(sourceLines).keys()].findLast(key => lineClasses[key] === 'title')
+    : undefined;
 
-  const recipeLines = [...linesByKey].flatMap(([sourceKey, line]): RecipeLine | [] => {
+  const recipeLines = mapKeyedLines(sourceLines, (line, sourceKey): RecipeLine | null => {
     const assignedClass = lineClasses[sourceKey] ?? bodyClasses.get(line) ?? 'title';
     const isReplacedTitle =
       assignedClass === 'title' && (chosenTitleKey ?? sourceKey) !== sourceKey;
     const lineClass = isReplacedTitle ? 'heading' : assignedClass;
     if (lineClass === 'marker') {
-      return [];
+      return null;
     }
     const { ingredient, analysis } = line;
     const isHeading = lineClass === 'heading' || lineClass === 'stepHeading';
@@ -72,7 +73,7 @@ export function parseRecipeText(recipeText: string, lineClasses: LineClasses = {
     const text = isHeading ? line.text.replace(/ ?:$/, '') : line.text;
     const isInferred = isUncertain && !lineClasses[sourceKey];
     return { text, ingredient, analysis, lineClass, sourceKey, isInferred };
-  });
+  }).filter(line => line !== null);
 
   const filterLines = (...classes: RecipeLine['lineClass'][]): RecipeLine[] =>
     recipeLines.filter(line => classes.includes(line.lineClass));

@@ -37,6 +37,9 @@ export function joinHyphenatedWords(text: string): string {
 
 /** Writes a comma for a tab after a food, so that two cells never join into one food: "rice" and "milk". */
 export function separateTabbedFoods(line: string): string {
+  if (!line.includes('\t')) {
+    return line;
+  }
   return line.replace(TABBED_WORD_PATTERN, (tabs, word: string) =>
     !findUnit(word) && matchFoods(word).matches.length > 0 ? ', ' : tabs
   );

@@ -30,22 +30,20 @@ export function cleanLine(line: string): string {
   return separateUnits(normalizeLine(separateTabbedFoods(line)));
 }
 
+/** Puts each inline section marker and check box of `row` on a line of its own. */
+function breakRow(row: string): string {
+  const text = row.includes(':') ? row.replace(INLINE_MARKER_PATTERN, '$1\n$2\n') : row;
+  return text.replace(INLINE_BULLET_PATTERN, '\n').trim();
+}
+
 function splitRows(text: string): string[] {
-  return joinHyphenatedWords(text)
-    .trim()
-    .split(LINE_BREAK_PATTERN)
-    .flatMap(row =>
-      cleanLine(row)
-        .replace(INLINE_MARKER_PATTERN, '$1\n$2\n')
-        .replace(INLINE_BULLET_PATTERN, '\n')
-        .trim()
-        .split('\n')
-    );
+  const rows = joinHyphenatedWords(text).trim().split(LINE_BREAK_PATTERN);
+  return rows.map(cleanLine).map(breakRow).join('\n').split('\n');
 }
 
 /** Returns true when a page's margin, and not its writer, put `row` on a line of its own. */
 function isContinuation(row: ClassifiedLine, { rows }: WrappedLine): boolean {
-  const [first] = rows;
+  const first = rows[0];
   const previousText = rows.at(-1)?.text ?? '';
   if (row.isListItem || row.form.endsWith('Marker') || /[.!?:]$/.test(previousText)) {
     return false;
@@ -67,18 +65,18 @@ function isContinuation(row: ClassifiedLine, { rows }: WrappedLine): boolean {
 }
 
 function joinRows({ rows }: WrappedLine): ClassifiedLine {
-  const [first] = rows;
+  const first = rows[0];
   if (rows.length === 1) {
     return first;
   }
   return { ...classifyLine(rows.map(row => row.text).join(' ')), isListItem: first.isListItem };
 }
 
-/** Splits `text` into lines, without blank lines and separators, and joins wrapped lines. */
-export function splitSourceLines(text: string): SourceLine[] {
+/** Splits `recipeText` into lines, without blank lines and separators, and joins wrapped lines. */
+export function splitSourceLines(recipeText: string): SourceLine[] {
   const wrappedLines: WrappedLine[] = [];
   let isAfterBlank = false;
-  for (const row of splitRows(text).map(classifyLine)) {
+  for (const row of splitRows(recipeText).map(classifyLine)) {
     const previous = wrappedLines.at(-1);
     const isBlank = SEPARATOR_LINE_PATTERN.test(row.text);
     if (!isBlank && previous && !isAfterBlank && isContinuation(row, previous)) {
@@ -95,6 +93,8 @@ export function splitSourceLines(text: string): SourceLine[] {
     const analysis = matchFoods(line.text);
     const isBlockStart = wrappedLine.isAfterBlank && !(isDoubleSpaced && wrappedLines.length > 2);
     const isStep = isTerseStep(line, analysis, wrappedLines[index + 1]?.rows[0]);
-    return { ...line, form: isStep ? 'instruction' : line.form, analysis, isBlockStart };
+    const { text, ingredient, isListItem } = line;
+    const form = isStep ? 'instruction' : line.form;
+    return { text, form, ingredient, isListItem, analysis, isBlockStart };
   });
 }

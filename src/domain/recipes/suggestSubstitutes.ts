@@ -59,7 +59,6 @@ function createOption(
   const { product } = rule;
   const text = describeSubstitute(rule, target.ruleSet, target.amount, context.measures);
   return {
-    ...text,
     ruleId:
       [target.ruleSet.id, ...(rule.roles ?? []), product.name].join(':') +
       (product.id ? `#${product.id}` : ''),
@@ -70,6 +69,7 @@ function createOption(
     unsuitableChildIds: context.siblingProfiles
       .filter(profile => !isSuitableForSibling(product, profile))
       .map(profile => profile.childId),
+    ...text,
   };
 }
 

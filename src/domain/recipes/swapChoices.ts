@@ -163,7 +163,9 @@ export function resolveSwap(
 
   const chosenSelection = choice === undefined ? undefined : applyChoice(choice);
   return {
-    ...swap,
+    part,
+    target,
+    suggestions,
     selection: chosenSelection ?? preselect() ?? { kind: 'original' },
     keepForms: formLists.flat(),
     isLadderFood,

@@ -9,7 +9,7 @@ import type { LineClasses } from '@/schemas/recipe';
 import type { SwapResult } from '@/schemas/swapResult';
 
 import { checkHeading, checkIngredient, checkStep, type CheckedLine } from './checkLine';
-import { indexLines } from './indexLines';
+import { mapKeyedLines } from './indexLines';
 import { readLineParts } from './lineParts';
 import { checkLineParts } from './listedParts';
 import { parseRecipeText, type ParsedRecipe, type RecipeLine } from './parseRecipeText';
@@ -94,14 +94,14 @@ export function swapRecipe(
   const names = [title?.text ?? ''];
   let heading = '';
 
-  const entries = [...indexLines(recipe.lines)].map(([lineKey, line]) => {
+  const entries = mapKeyedLines(recipe.lines, (line, lineKey) => {
     const reading = line.lineClass === 'ingredient' ? readLineParts(line, kitchen) : null;
-    const name = reading ? reading.label.replace(/: ?$/, '') : line.text;
+    const name = reading ? reading.label : line.text;
     if (name !== '') {
       names.push(name);
       heading = line.lineClass === 'metadata' ? heading : name.slice(0, MAX_HEADING_SEARCH_LENGTH);
     }
-    const parts = reading ? checkLineParts(reading, { ...lineContext, lineKey, heading }) : [];
+    const parts = reading ? checkLineParts(reading, lineKey, heading, lineContext) : [];
     return { line, reading, parts };
   });
 
@@ -126,7 +126,7 @@ export function swapRecipe(
   };
   const lines = entries.map(({ line, reading, parts }) =>
     reading
-      ? checkIngredient({ ...line, analysis: reading.analysis }, parts, scope, context)
+      ? checkIngredient(line, reading.analysis, parts, scope, context)
       : checkHeading(line, scope)
   );
 

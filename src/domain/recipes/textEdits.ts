@@ -20,6 +20,9 @@ export interface AdaptedText {
 
 /** Applies `edits` and marks the spans of `warnings`. Of two that overlap, the first in the text applies. */
 export function applyEdits(text: string, edits: TextEdit[], warnings: LineWarning[]): AdaptedText {
+  if (edits.length === 0 && warnings.length === 0) {
+    return { segments: [{ text, mark: null }], markedSpans: [], warnings };
+  }
   const warningEdits = warnings.flatMap(({ spans }) =>
     spans.map((span): TextEdit => ({
       ...span,
