@@ -77,7 +77,7 @@ function formatUnswappedReason(swap: ResolvedSwap): string | null {
   return t(suggestions.length > 0 ? 'recipes.result.noChoice' : 'recipes.result.noSubstitute');
 }
 
-export function formatLineStatus({ line, swaps }: AdaptedLine): LineNote[] {
+export function formatLineStatus({ line, swaps }: Pick<AdaptedLine, 'line' | 'swaps'>): LineNote[] {
   const reasons = new Set(swaps.flatMap(swap => formatUnswappedReason(swap) ?? []));
   const notes = [...reasons].map((label): LineNote => ({ tone: 'warning', label }));
   if (line.parts.some(isPrescribedFormula)) {

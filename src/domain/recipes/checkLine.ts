@@ -40,7 +40,7 @@ const EGG_WHITES_PATTERN =
 
 /** `result` defaults to that of a line that is not an ingredient. */
 function createCheckedLine(
-  { text, ingredient, analysis, lineClass, sourceKey, isInferred }: RecipeLine,
+  { text, ingredient, analysis, lineClass, sourceKey, sourceIndex, isInferred }: RecipeLine,
   result: Partial<CheckedLine> & Pick<CheckedLine, 'warnings'>
 ): CheckedLine {
   return {
@@ -49,6 +49,7 @@ function createCheckedLine(
     analysis: result.analysis ?? analysis,
     lineClass,
     sourceKey,
+    sourceIndex,
     isInferred,
     state: result.state ?? 'heading',
     warnings: result.warnings,

@@ -15,6 +15,8 @@ export interface RecipeLine extends Pick<SourceLine, 'text' | 'ingredient' | 'an
   lineClass: Exclude<BodyLineClass, 'marker'> | 'title';
   /** The key in `LineClasses` of the line of text that this line comes from. */
   sourceKey: string;
+  /** The position of that line in the text. */
+  sourceIndex: number;
   /** True for a title or a heading that only its position suggests, so it may be an ingredient. */
   isInferred: boolean;
 }
@@ -58,22 +60,31 @@ export function parseRecipeText(recipeText: string, lineClasses: LineClasses = {
     ? [...indexLines(sourceLines).keys()].findLast(key => lineClasses[key] === 'title')
     : undefined;
 
-  const recipeLines = mapKeyedLines(sourceLines, (line, sourceKey): RecipeLine | null => {
-    const assignedClass = lineClasses[sourceKey] ?? bodyClasses.get(line) ?? 'title';
-    const isReplacedTitle =
-      assignedClass === 'title' && (chosenTitleKey ?? sourceKey) !== sourceKey;
-    const lineClass = isReplacedTitle ? 'heading' : assignedClass;
-    if (lineClass === 'marker') {
-      return null;
+  const recipeLines = mapKeyedLines(
+    sourceLines,
+    (line, sourceKey, sourceIndex): RecipeLine | null => {
+      const assignedClass = lineClasses[sourceKey] ?? bodyClasses.get(line) ?? 'title';
+      const isReplacedTitle =
+        assignedClass === 'title' && (chosenTitleKey ?? sourceKey) !== sourceKey;
+      const lineClass = isReplacedTitle ? 'heading' : assignedClass;
+      if (lineClass === 'marker') {
+        return null;
+      }
+      const { ingredient, analysis } = line;
+      const isHeading = lineClass === 'heading' || lineClass === 'stepHeading';
+      const isUncertain =
+        lineClass === 'title' ? titleCertainty !== 'certain' : line.form !== 'heading';
+      const text = isHeading ? line.text.replace(/ ?:$/, '') : line.text;
+      const isInferred = isUncertain && !lineClasses[sourceKey];
+      return { text, ingredient, analysis, lineClass, sourceKey, sourceIndex, isInferred };
     }
-    const { ingredient, analysis } = line;
-    const isHeading = lineClass === 'heading' || lineClass === 'stepHeading';
-    const isUncertain =
-      lineClass === 'title' ? titleCertainty !== 'certain' : line.form !== 'heading';
-    const text = isHeading ? line.text.replace(/ ?:$/, '') : line.text;
-    const isInferred = isUncertain && !lineClasses[sourceKey];
-    return { text, ingredient, analysis, lineClass, sourceKey, isInferred };
-  }).filter(line => line !== null);
+  )
+    .filter(line => line !== null)
+    .map((line, index, lines): RecipeLine => {
+      const isStepHeading =
+        lineClasses[line.sourceKey] === 'heading' && lines[index + 1]?.lineClass === 'step';
+      return isStepHeading ? { ...line, lineClass: 'stepHeading' } : line;
+    });
 
   const filterLines = (...classes: RecipeLine['lineClass'][]): RecipeLine[] =>
     recipeLines.filter(line => classes.includes(line.lineClass));

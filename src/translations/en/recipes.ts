@@ -52,7 +52,7 @@ export const recipes = {
     hours: '{{hours}} hr',
     minutes: '{{minutes}} min',
   },
-  views: { label: 'View', swaps: 'Swaps', cook: 'Cook' },
+  views: { label: 'View', swaps: 'Swaps', cook: 'Cook', lines: 'Lines' },
   advice: {
     dependentDish: {
       title: 'This dish depends on {{food}}',
@@ -181,8 +181,9 @@ export const recipes = {
     deleted: 'Substitute deleted',
   },
   lineClass: {
-    title: 'What is this line?',
-    hint: 'Is a line in the wrong place? Tap it to say what it is.',
+    hint: 'Did we misread a line? Tap what it is.',
+    choice: '{{name}}: {{text}}',
+    undo: 'Undo the correction of {{text}}',
     corrections: 'Corrected lines',
     classes: { title: 'Title', heading: 'Heading', ingredient: 'Ingredient', step: 'Step' },
   },

@@ -149,12 +149,19 @@ defineScenes('recipes', [
     expectedText: 'Scanned products',
   },
   {
-    name: 'line-class',
+    name: 'lines',
     navigate: async app => {
-      await submitField(app, 'Recipe', CAKE_TEXT);
-      await app.pressButton('225 g caster sugar');
+      await submitField(
+        app,
+        'Recipe',
+        'Leek bake\nButter:\n2 leeks\n1 tbsp Zingo relish\nBake the leeks until soft.'
+      );
+      await app.pressButton('Lines');
+      await app.selectRadio('Ingredient: Butter');
+      await app.getButton(/^Undo the correction/).waitFor();
     },
-    expectedText: 'What is this line?',
+    expectedText: /^Did we misread a line/,
+    isFilled: true,
   },
   {
     name: 'cook',

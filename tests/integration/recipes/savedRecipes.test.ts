@@ -132,10 +132,10 @@ test('shows the family’s photo and notes', async () => {
 test('stores a corrected line class without marking the recipe as changed', async () => {
   await swapText('Butter:\n2 leeks');
   await saveRecipe();
-  await pressButton('Swaps');
+  await pressButton('Lines');
 
-  await pressButton(/^Butter/);
-  await selectRadio('Ingredient');
+  await selectRadio('Ingredient: Butter');
+  await pressButton('Swaps');
 
   expect(await screen.findByRole('radio', { name: /^Option 1/ })).toBeChecked();
   expect(screen.queryByText('Changed since you saved it')).not.toBeOnTheScreen();

@@ -10,19 +10,16 @@ import { bindNumbers, formatLineStatus } from '@/presenters/recipesLineText';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
 
-import { LineButton } from './LineButton';
 import { PartChoices, type ChoiceProps } from './PartChoices';
 import { NoteChips, WarningCard } from './WarningCard';
 
 interface IngredientLineViewProps extends ChoiceProps {
   adaptedLine: AdaptedLine;
-  onPress?: () => void;
 }
 
 /** A line of the Swaps view: the recipe's own words, and the choices for any part with a warning. */
 export function IngredientLineView({
   adaptedLine,
-  onPress,
   ...choiceProps
 }: IngredientLineViewProps): ReactNode {
   const { line, swaps } = adaptedLine;
@@ -34,14 +31,12 @@ export function IngredientLineView({
   if (line.warnings.length === 0) {
     const LineText = isHeading ? Heading : AppText;
     return (
-      <LineButton onPress={onPress}>
-        <WrapRow style={!isHeading && styles.plainLine}>
-          <LineText style={[layout.grow, layout.shrink]}>
-            {bindNumbers(joinSegments(text.segments))}
-          </LineText>
-          {notes}
-        </WrapRow>
-      </LineButton>
+      <WrapRow style={[styles.plainLine, !isHeading && styles.indented]}>
+        <LineText style={[layout.grow, layout.shrink]}>
+          {bindNumbers(joinSegments(text.segments))}
+        </LineText>
+        {notes}
+      </WrapRow>
     );
   }
   return (
@@ -50,7 +45,6 @@ export function IngredientLineView({
         text={text}
         profiles={selectedProfiles}
         isUnlisted={swaps.length === 0}
-        onPress={onPress}
         style={styles.header}
       >
         {notes}
@@ -68,7 +62,8 @@ export function IngredientLineView({
 }
 
 const styles = StyleSheet.create({
-  plainLine: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  plainLine: { paddingVertical: spacing.sm },
+  indented: { paddingHorizontal: spacing.md },
   card: { marginVertical: spacing.xs },
   header: { borderRadius: 0, borderWidth: 0, justifyContent: 'center', padding: spacing.md },
 });

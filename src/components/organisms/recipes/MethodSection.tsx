@@ -8,45 +8,32 @@ import { ToneCard } from '@/components/atomic/ToneCard';
 import { Section } from '@/components/molecules/Section';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import type { AdaptedStep } from '@/domain/recipes/adaptSteps';
-import type { RecipeLine } from '@/domain/recipes/parseRecipeText';
 import { layout } from '@/styles/layout';
 import { radius, spacing } from '@/styles/spacing';
 
-import { LineButton } from './LineButton';
 import { MarkedText } from './MarkedText';
 import { WarningCard } from './WarningCard';
 
 interface MethodSectionProps {
   steps: AdaptedStep[];
   profiles: ChildProfile[];
-  onPressLine?: (line: RecipeLine) => void;
 }
 
-export function MethodSection({ steps, profiles, onPressLine }: MethodSectionProps): ReactNode {
+export function MethodSection({ steps, profiles }: MethodSectionProps): ReactNode {
   const { t } = useTranslation();
 
   function renderText(step: AdaptedStep): ReactNode {
     const { line, segments, warnings } = step;
-    const onPress = onPressLine && ((): void => onPressLine(line));
     if (warnings.length > 0) {
-      return (
-        <WarningCard
-          text={step}
-          profiles={profiles}
-          isUnlisted={line.warnings.length > 0}
-          onPress={onPress}
-        />
-      );
+      return <WarningCard text={step} profiles={profiles} isUnlisted={line.warnings.length > 0} />;
     }
     return (
-      <LineButton onPress={onPress}>
-        <MarkedText
-          segments={segments}
-          variant={line.lineClass === 'stepHeading' ? 'titleMedium' : 'bodyLarge'}
-          isSecondary={line.lineClass === 'note'}
-          style={line.lineClass === 'step' && styles.stepText}
-        />
-      </LineButton>
+      <MarkedText
+        segments={segments}
+        variant={line.lineClass === 'stepHeading' ? 'titleMedium' : 'bodyLarge'}
+        isSecondary={line.lineClass === 'note'}
+        style={line.lineClass === 'step' && styles.stepText}
+      />
     );
   }
 

@@ -1,25 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { StatusCard } from '@/components/molecules/StatusCard';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
 import { SuspectedFoodNotices } from '@/components/organisms/diary/SuspectedFoodNotices';
 import type { SuspectedFood } from '@/domain/diary/suspectedFoods';
 import type { AdaptedRecipe } from '@/domain/recipes/adaptRecipe';
 import type { FamilySwap } from '@/domain/recipes/swapForFamily';
 import { applyEdits } from '@/domain/recipes/textEdits';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatReactionNote } from '@/presenters/diaryText';
 import { formatCheckNotices } from '@/presenters/recipesText';
 
-import { CheckNotices } from './CheckNotices';
+import { CollapsedNotices, type NoticeTitle } from './CollapsedNotices';
 import { WarningCard } from './WarningCard';
+
+const CHECK_NOTICE_STYLE = { tone: 'info', icon: 'information-outline' } as const;
 
 interface RecipeNoticesProps {
   swap: FamilySwap;
   adapted: AdaptedRecipe;
   /** The suspected foods that are in the adapted recipe. */
   suspects: SuspectedFood[];
+  /** Collapses even a single notice. */
   isCompact: boolean;
 }
 
-/** What applies to the whole recipe. Both views show it above the ingredients. */
+/** What applies to the whole recipe. Every view shows it above the ingredients. */
 export function RecipeNotices({
   swap,
   adapted,
@@ -30,12 +37,42 @@ export function RecipeNotices({
     check: { title },
     selectedProfiles,
   } = swap;
+  const navigation = useNavigation();
+  const dates = useDateFormatter();
+  const checkNotices = formatCheckNotices(swap, adapted);
+  const reactionNotes = new Set(
+    suspects.map(suspect => formatReactionNote(suspect, selectedProfiles, dates))
+  );
+  const titles = [
+    ...[...reactionNotes].map((note): NoticeTitle => ({
+      tone: 'warning',
+      icon: 'notebook-outline',
+      title: note,
+    })),
+    ...checkNotices.map((notice): NoticeTitle => ({ ...CHECK_NOTICE_STYLE, title: notice.title })),
+  ];
+  const notices = (
+    <>
+      <SuspectedFoodNotices suspects={suspects} />
+      {checkNotices.map(({ childId, ...notice }) => (
+        <StatusCard
+          key={notice.title}
+          onPress={childId ? () => navigation.navigate('EditChild', { childId }) : undefined}
+          {...CHECK_NOTICE_STYLE}
+          {...notice}
+        />
+      ))}
+    </>
+  );
 
   return (
     <>
       <IncompleteAllergiesNotice profiles={selectedProfiles} />
-      <CheckNotices notices={formatCheckNotices(swap, adapted)} isCompact={isCompact} />
-      <SuspectedFoodNotices suspects={suspects} />
+      {titles.length > (isCompact ? 0 : 1) ? (
+        <CollapsedNotices titles={titles}>{notices}</CollapsedNotices>
+      ) : (
+        notices
+      )}
       {title && title.warnings.length > 0 && (
         <WarningCard
           text={applyEdits(title.text, [], title.warnings)}

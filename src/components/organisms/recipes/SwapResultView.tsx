@@ -12,7 +12,6 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { findRecipeSuspects } from '@/domain/recipes/cookingAids';
-import type { RecipeLine } from '@/domain/recipes/parseRecipeText';
 import { getSiteName } from '@/domain/recipes/recipeLink';
 import { updateChoices } from '@/domain/recipes/swapChoices';
 import type { RecipeSession } from '@/hooks/recipes/useRecipeSession';
@@ -30,21 +29,20 @@ import {
   formatRecipeTitle,
   formatSwapSummary,
 } from '@/presenters/recipesText';
-import type { LineClass, RecipeDraft } from '@/schemas/recipe';
+import type { RecipeDraft } from '@/schemas/recipe';
 import { layout } from '@/styles/layout';
-import { MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
+import { MIN_TOUCH_TARGET, radius, spacing } from '@/styles/spacing';
 
 import { CookView } from './CookView';
-import { LineButton } from './LineButton';
-import { LineClassDialog } from './LineClassDialog';
+import { LinesView } from './LinesView';
 import { RecipeNotices } from './RecipeNotices';
 import { RecipePicture } from './RecipePicture';
 import { ServingsStepper } from './ServingsStepper';
 import { SwapsView } from './SwapsView';
 
-const VIEW_NAMES = ['swaps', 'cook'] as const;
+const VIEW_NAMES = ['swaps', 'cook', 'lines'] as const;
 const COVER_ART_SIZE = 60;
-const COMPACT_COVER_ART_SIZE = 28;
+const THUMBNAIL_ART_SIZE = 24;
 /** In a shorter window the header is compact, so that the first ingredient is in view. */
 const MIN_FULL_HEADER_WINDOW_HEIGHT = 700;
 
@@ -92,7 +90,6 @@ export function SwapResultView({
   );
   const [viewName, setViewName] = useState(initialViewName);
   const [checkedKeys, setCheckedKeys] = useState<string[]>([]);
-  const [selectedLine, setSelectedLine] = useState<RecipeLine | null>(null);
   const { swap, adapted, sources, scale, setScale } = session;
   const { check, selectedProfiles } = swap;
   const { sourceUrl, photoNames, notes } = recipe;
@@ -101,7 +98,9 @@ export function SwapResultView({
   const details = formatRecipeDetails(check);
   const summary = formatSwapSummary(swap, adapted);
   const suspects = findRecipeSuspects(adapted, sources.suspects);
-  const selectLine = onEdit && viewName === 'swaps' ? setSelectedLine : undefined;
+  const viewNames = VIEW_NAMES.filter(name => name !== 'lines' || onEdit);
+  const hasPhoto = photoNames.length > 0;
+  const hasCover = hasPhoto || !isCompact;
   useAnnouncement(summary);
 
   function copyRecipe(): void {
@@ -113,20 +112,6 @@ export function SwapResultView({
       ...reactionNotes,
     ];
     copyText(formatAdaptedRecipe(recipe, swap, adapted, notices), t('recipes.result.copied'));
-  }
-
-  function changeLineClass(line: RecipeLine, lineClass: LineClass): void {
-    setSelectedLine(null);
-    const titleWithoutLine =
-      recipe.title === line.text ? t('recipes.result.untitled') : recipe.title;
-    onChange({
-      lineClasses: {
-        ...recipe.lineClasses,
-        ...(lineClass === 'title' && check.title && { [check.title.sourceKey]: 'heading' }),
-        [line.sourceKey]: lineClass,
-      },
-      title: lineClass === 'title' ? line.text : titleWithoutLine,
-    });
   }
 
   const cookControls = (
@@ -160,14 +145,14 @@ export function SwapResultView({
         </>
       }
       cover={
-        <RecipePicture
-          title={title}
-          photoNames={photoNames}
-          artSize={isCompact ? COMPACT_COVER_ART_SIZE : COVER_ART_SIZE}
-          style={
-            photoNames.length > 0 ? [styles.photo, isCompact && styles.compactPhoto] : styles.art
-          }
-        />
+        hasCover && (
+          <RecipePicture
+            title={title}
+            photoNames={photoNames}
+            artSize={COVER_ART_SIZE}
+            style={hasPhoto ? [styles.photo, isCompact && styles.compactPhoto] : styles.art}
+          />
+        )
       }
       footer={
         <ButtonRow>
@@ -182,18 +167,21 @@ export function SwapResultView({
     >
       <View style={isCompact && styles.compactHeader}>
         <Row style={styles.titleRow}>
-          <View style={layout.fill}>
-            <LineButton
-              onPress={selectLine && check.title ? () => selectLine(check.title) : undefined}
-            >
-              <Heading
-                variant={isCompact ? 'titleLarge' : 'headlineMedium'}
-                maxFontSizeMultiplier={1.4}
-              >
-                {title}
-              </Heading>
-            </LineButton>
-          </View>
+          {!hasCover && (
+            <RecipePicture
+              title={title}
+              photoNames={[]}
+              artSize={THUMBNAIL_ART_SIZE}
+              style={styles.thumbnail}
+            />
+          )}
+          <Heading
+            variant={isCompact ? 'titleLarge' : 'headlineMedium'}
+            maxFontSizeMultiplier={1.4}
+            style={layout.fill}
+          >
+            {title}
+          </Heading>
           {titleAction}
         </Row>
         {details ? <Caption>{details}</Caption> : null}
@@ -201,14 +189,14 @@ export function SwapResultView({
       </View>
       <SegmentedControl
         label={t('recipes.views.label')}
-        options={VIEW_NAMES.map(value => ({ value, label: t(`recipes.views.${value}`) }))}
+        options={viewNames.map(value => ({ value, label: t(`recipes.views.${value}`) }))}
         value={viewName}
         onChange={setViewName}
       />
       {children}
       {notice && <StatusCard tone='warning' icon='stairs' {...notice} />}
       <RecipeNotices swap={swap} adapted={adapted} suspects={suspects} isCompact={isCompact} />
-      {viewName === 'cook' ? (
+      {viewName === 'cook' && (
         <>
           {!isCompact && cookControls}
           <CookView
@@ -219,7 +207,8 @@ export function SwapResultView({
             listFooter={isCompact && cookControls}
           />
         </>
-      ) : (
+      )}
+      {viewName === 'swaps' && (
         <SwapsView
           swap={swap}
           adapted={adapted}
@@ -227,9 +216,9 @@ export function SwapResultView({
           onChoose={(partKey, choice) =>
             onChange({ choices: updateChoices(recipe.choices, partKey, choice) })
           }
-          onPressLine={selectLine}
         />
       )}
+      {viewName === 'lines' && <LinesView recipe={recipe} swap={swap} onChange={onChange} />}
       {notes ? (
         <Section title={t('recipes.editor.notes')}>
           <AppText>{notes}</AppText>
@@ -245,13 +234,6 @@ export function SwapResultView({
         />
       ) : null}
       <Caption>{t('recipes.result.footnote')}</Caption>
-      {selectedLine && (
-        <LineClassDialog
-          line={selectedLine}
-          onSelect={lineClass => changeLineClass(selectedLine, lineClass)}
-          onDismiss={() => setSelectedLine(null)}
-        />
-      )}
     </ScreenTemplate>
   );
 }
@@ -261,6 +243,7 @@ const styles = StyleSheet.create({
   compactPhoto: { aspectRatio: 4 },
   compactHeader: { marginBottom: -spacing.xs, marginTop: -spacing.xs },
   art: { paddingVertical: spacing.xs, width: '100%' },
+  thumbnail: { borderRadius: radius.card },
   titleRow: { minHeight: MIN_TOUCH_TARGET },
   controls: { justifyContent: 'space-between' },
 });

@@ -66,7 +66,6 @@ export function WarnedText({ text: { segments, warnings }, profiles }: WarnedTex
 interface WarningCardProps extends WarnedTextProps, Pick<ViewProps, 'style'> {
   /** True for a title, a heading or a step that names a food which the ingredient list lacks. */
   isUnlisted?: boolean;
-  onPress?: () => void;
   children?: ReactNode;
 }
 
