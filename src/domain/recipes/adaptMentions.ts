@@ -13,8 +13,14 @@ import type { ResolvedSwap } from './swapChoices';
 import type { SwapContext } from './swapTarget';
 import type { TextEdit } from './textEdits';
 import { COMPONENT_NOUNS } from './vocabulary/layoutWords';
-import { FORM_PATTERN } from './vocabulary/lineWords';
-import { NON_TOPIC_WORDS, PORTION_PATTERN, TEMPERATURE_WORDS } from './vocabulary/methodWords';
+import { FORM_PATTERN, PURPOSE_START_PATTERN } from './vocabulary/lineWords';
+import {
+  NON_TOPIC_WORDS,
+  PORTION_PATTERN,
+  TEMPERATURE_WORDS,
+  TOPIC_SUFFIX_PATTERN,
+} from './vocabulary/methodWords';
+import { NEXT_WORD_PATTERN, SENTENCE_BREAK_PATTERN } from './vocabulary/sentencePatterns';
 import { splitWords, toSingular } from './vocabulary/wordLists';
 
 /** A mention, narrowed to the listed parts that its step most likely means. */
@@ -40,7 +46,7 @@ function getTopicWords({ heading, purposes, lineText }: ListedPart): string[] {
   ];
   return splitWords(texts.join(' '))
     .filter(word => word.length >= MIN_TOPIC_WORD_LENGTH && !NON_TOPIC_WORDS.has(word))
-    .map(word => toSingular(word).replace(/(?<=\w{4})ing$|i$/, ''));
+    .map(word => toSingular(word).replace(TOPIC_SUFFIX_PATTERN, ''));
 }
 
 /** Prefers the part with the step's own amount, then the one whose section or purpose the step names. */
@@ -58,7 +64,7 @@ function narrowParts(
       topic => (part: ListedPart) => getTopicWords(part).some(word => topic.includes(word))
     ),
     (part: ListedPart) =>
-      !part.purposes.some(({ start }) => /^(?:for|to) /i.test(part.lineText.slice(start))),
+      !part.purposes.some(({ start }) => PURPOSE_START_PATTERN.test(part.lineText.slice(start))),
   ];
   return tests.reduce((candidates, test) => {
     const matchingParts = candidates.length > 1 ? candidates.filter(test) : candidates;
@@ -73,9 +79,9 @@ function getTextAfter(text: string, index: number): string {
 function getSentence(text: string, index: number): string {
   const textBefore = text
     .slice(Math.max(0, index - SENTENCE_WINDOW_LENGTH), index)
-    .split(/[.;!] /)
+    .split(SENTENCE_BREAK_PATTERN)
     .pop();
-  return `${textBefore}${getTextAfter(text, index).split(/[.;!] /)[0]}`.toLowerCase();
+  return `${textBefore}${getTextAfter(text, index).split(SENTENCE_BREAK_PATTERN)[0]}`.toLowerCase();
 }
 
 export function createPartUse(
@@ -111,7 +117,7 @@ export function createPartUse(
 /** Returns true when the food only describes another noun: "butter mixture", "yogurt dressing". */
 export function isAttributive({ text, mention }: PartUse): boolean {
   const [, separator, nextWord = ''] =
-    /^([-/ ])([a-z]+)/i.exec(getTextAfter(text, mention.match.span.end)) ?? [];
+    NEXT_WORD_PATTERN.exec(getTextAfter(text, mention.match.span.end)) ?? [];
   return separator === ' '
     ? (COMPONENT_NOUNS.has(toSingular(nextWord.toLowerCase())) && nextWord !== 'in') ||
         FORM_PATTERN.test(` ${nextWord}`)

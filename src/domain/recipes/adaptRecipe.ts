@@ -1,6 +1,8 @@
 import { formatAmount } from '@/domain/amounts/formatAmount';
+import type { Amount } from '@/domain/amounts/parseAmount';
 import { scaleServings } from '@/domain/amounts/scaleAmount';
 import { capitalizeText } from '@/domain/foods/capitalizeText';
+import type { FoodMatch } from '@/domain/foods/types';
 
 import { createPartUse, getKeptWarnings, type Adaptation } from './adaptMentions';
 import { adaptSteps, collectMentionEdits, type AdaptedStep } from './adaptSteps';
@@ -14,6 +16,8 @@ import { resolveSwap, type ChoiceInputs, type ResolvedSwap } from './swapChoices
 import type { RecipeCheck } from './swapRecipe';
 import type { SwapContext } from './swapTarget';
 import { applyEdits, type AdaptedText, type TextEdit } from './textEdits';
+import { PLURAL_REPLACEMENTS, SINGULAR_REPLACEMENTS } from './vocabulary/inflections';
+import { COUNTED_NOUN_PATTERN, EGG_WASH_PURPOSE_PATTERN } from './vocabulary/lineWords';
 import { TEMPERATURE_WORDS } from './vocabulary/methodWords';
 import { splitWords } from './vocabulary/wordLists';
 
@@ -29,17 +33,22 @@ export interface AdaptedRecipe {
   advice: Advice | null;
 }
 
-function inflectNoun(noun: string, isPlural: boolean): string {
-  return isPlural
-    ? noun
-        .replace(/(?<=[^aeiou])y$/, 'ie')
-        .replace(/(?<=[^f])f$/, 've')
-        .replace(/(?:to|ch|sh|lli)$/, '$&e')
-        .replace(/(?<!s)$/, 's')
-    : noun
-        .replace(/(?<=rr)ies$/, 'y')
-        .replace(/(?<=[al])ves$/, 'f')
-        .replace(/(?<=to|ch|sh|lli)es$|(?<!s)s$/, '');
+function isPlural({ quantity, quantityMax }: Amount): boolean {
+  return (quantityMax ?? quantity) > 1;
+}
+
+/** Makes the counted noun of `food` agree with `amount`. */
+function inflectNoun(lineText: string, food: FoodMatch, amount: Amount): TextEdit[] {
+  const result = COUNTED_NOUN_PATTERN.exec(lineText.slice(food.span.start));
+  if (!result || result[0].endsWith('ed')) {
+    return [];
+  }
+  const start = food.span.start + result.index;
+  const text = (isPlural(amount) ? PLURAL_REPLACEMENTS : SINGULAR_REPLACEMENTS).reduce(
+    (noun, [pattern, replacement]) => noun.replace(pattern, replacement),
+    result[0]
+  );
+  return [{ start, end: start + result[0].length, text, mark: null }];
 }
 
 function scalePart(
@@ -55,28 +64,11 @@ function scalePart(
   if (isShared) {
     return [{ ...amountSpan, text: `${formatAmount(scaled)} `, mark: null }];
   }
-  const edits: TextEdit[] = [{ ...amountSpan, text: formatAmount(scaled), mark: null }];
-  const isPlural = (scaled.quantityMax ?? scaled.quantity) > 1;
-  // The counted noun can follow the food: "1 garlic clove".
-  const noun =
-    food &&
-    /(\p{Ll}+)(?:$|[,;]| \(| (?:for|to|or|and|plus) )/u.exec(lineText.slice(food.span.start));
-  if (
-    amount.unit === null &&
-    food &&
-    noun?.[1] &&
-    !noun[1].endsWith('ed') &&
-    isPlural !== (amount.quantityMax ?? amount.quantity) > 1
-  ) {
-    const start = food.span.start + noun.index;
-    edits.push({
-      start,
-      end: start + noun[1].length,
-      text: inflectNoun(noun[1], isPlural),
-      mark: null,
-    });
-  }
-  return edits;
+  const hasNewNumber = amount.unit === null && isPlural(scaled) !== isPlural(amount);
+  return [
+    { ...amountSpan, text: formatAmount(scaled), mark: null },
+    ...(food && hasNewNumber ? inflectNoun(lineText, food, scaled) : []),
+  ];
 }
 
 /** Replaces everything in `part` but its purposes. */
@@ -104,7 +96,7 @@ function replacePart(part: ListedPart, { listText, rule }: SwapOption): TextEdit
       mark: 'changed',
     },
     ...purposes.flatMap((purpose, index) => [
-      /^for (?:the |an )?egg[ -]?wash$/i.test(lineText.slice(purpose.start, purpose.end))
+      EGG_WASH_PURPOSE_PATTERN.test(lineText.slice(purpose.start, purpose.end))
         ? {
             ...purpose,
             text: rule.roles?.includes('glaze') === false ? '' : ', for brushing',

@@ -18,7 +18,17 @@ import type { ListedPart } from './listedParts';
 import { rewordCoating, specifyGreasing } from './rewordCoating';
 import type { ResolvedSwap } from './swapChoices';
 import { applyEdits, type AdaptedText, type TextEdit } from './textEdits';
-import { REWORDINGS } from './vocabulary/methodWords';
+import { DIVIDED_PATTERN } from './vocabulary/lineWords';
+import {
+  COATING_SENTENCE_PATTERN,
+  EGG_COMPONENT_PATTERN,
+  REWORDINGS,
+} from './vocabulary/methodWords';
+import {
+  CAPITALIZED_PATTERN,
+  PAIR_GAP_PATTERN,
+  SENTENCE_START_PATTERN,
+} from './vocabulary/sentencePatterns';
 
 export interface AdaptedStep extends AdaptedText {
   line: CheckedLine;
@@ -36,11 +46,12 @@ function findFullAmountUses(uses: PartUse[]): Set<PartUse> {
     const isAdded = parts.length === 1 && mention.warnings.length > 0 && !isAttributive(use);
     const textBefore = text.slice(Math.max(0, phrase.start - 2 * WINDOW_LENGTH), phrase.start);
     const isCoating =
-      /\b(?:greas|dust)[^.]*$/i.test(textBefore) ||
+      COATING_SENTENCE_PATTERN.test(textBefore) ||
       rewordCoating(text, mention.match.span, '') !== null;
     for (const part of parts) {
-      const isEggComponent = part.foods[0]?.key === 'egg' && /yolk|white/.test(mention.name);
-      if (phrase.isPartial || /\bdivided\b/i.test(part.lineText)) {
+      const isEggComponent =
+        part.foods[0]?.key === 'egg' && EGG_COMPONENT_PATTERN.test(mention.name);
+      if (phrase.isPartial || DIVIDED_PATTERN.test(part.lineText)) {
         firstUses.set(part, null);
       } else if (isAdded && !isCoating && !isEggComponent && !firstUses.has(part)) {
         firstUses.set(part, use);
@@ -77,7 +88,7 @@ function rewordHandling(
     return {
       start,
       end: start + result[0].length,
-      text: /^[A-Z]/.test(result[0]) ? capitalizeText(wording) : wording,
+      text: CAPITALIZED_PATTERN.test(result[0]) ? capitalizeText(wording) : wording,
       mark: null,
     };
   });
@@ -105,12 +116,12 @@ export function collectMentionEdits(
       previous &&
       part &&
       (previous.part === part || (previous.edit.text === edit.text && !/\d/.test(edit.text))) &&
-      /^(?: or | and |\/)$/.test(text.slice(previous.edit.end, edit.start))
+      PAIR_GAP_PATTERN.test(text.slice(previous.edit.end, edit.start))
     ) {
       // One substitute replaces both foods of "butter or margarine".
       previous.edit.end = edit.end;
     } else {
-      const isSentenceStart = /(?:^|[.!] )[A-Z]$/.test(
+      const isSentenceStart = SENTENCE_START_PATTERN.test(
         text.slice(Math.max(0, edit.start - 2), edit.start + 1)
       );
       edit.text = isSentenceStart ? capitalizeText(edit.text) : edit.text;

@@ -10,7 +10,7 @@ import type { RecipeScope } from './recipeScope';
 import { resolveMentions, type ResolvedMention } from './resolveMentions';
 import { suggestSubstitutes, type SwapOption } from './suggestSubstitutes';
 import { findSwapTarget, type SwapContext, type SwapTarget } from './swapTarget';
-import { COMPONENT_NOUNS } from './vocabulary/layoutWords';
+import { COMPONENT_NOUNS, DISH_HEADING_PATTERN } from './vocabulary/layoutWords';
 import { RECIPE_POINTER_PATTERN } from './vocabulary/lineWords';
 import { getHeadNoun } from './vocabulary/wordLists';
 
@@ -75,7 +75,7 @@ export function checkHeading(line: RecipeLine, scope: RecipeScope): CheckedLine 
   );
   const mentions = resolveMentions(text, matches, scope);
   // What some brands add does not apply to a dish that is made at home.
-  const isDishName = lineClass === 'title' ? !isInferred : /^(?:for the|makes) /i.test(text);
+  const isDishName = lineClass === 'title' ? !isInferred : DISH_HEADING_PATTERN.test(text);
   const isUnaccounted = (warning: LineWarning): boolean =>
     isDefinite(warning) && !scope.listedAllergyIds.has(getAllergyId(warning));
   // Layout is weak evidence: what looks like a title or a heading may be an ingredient.
@@ -190,7 +190,7 @@ export function checkIngredient(
 ): CheckedLine {
   const { text } = line;
   const otherMatches = analysis.matches.filter(({ span }) => !isInOwnText(span, parts));
-  const mentions = resolveMentions(text, otherMatches, scope);
+  const mentions = otherMatches.length > 0 ? resolveMentions(text, otherMatches, scope) : [];
   const matches =
     otherMatches.length === 0
       ? analysis.matches

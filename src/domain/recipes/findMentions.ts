@@ -2,56 +2,34 @@ import { distance } from 'fastest-levenshtein';
 
 import { getFoodName, isKindOf } from '@/domain/foods/foodGraph';
 import type { FoodMatch } from '@/domain/foods/types';
+import type { LineWarning } from '@/schemas/swapResult';
 
+import { findFoodWarnings } from './findWarnings';
 import { mergeCompounds, type CompoundMatch } from './lineParts';
-import {
-  CLAUSE_START_PATTERN,
-  COMPARISON_PATTERN,
-  CONTAINER_NOUNS,
-  CREAMING_WORDS,
-  DISH_NOUNS,
-  EQUIPMENT_NOUNS,
-  FOOD_VERBS,
-  HOMOGRAPHS,
-  MIXING_VERBS,
-  SERVING_VERBS,
-  USAGE_BY_WORD,
-  type Usage,
-} from './vocabulary/mentionWords';
-import { getHeadNoun, splitWords, toSingular } from './vocabulary/wordLists';
+import type { RecipeScope } from './recipeScope';
+import { MIXING_VERBS, SERVING_VERBS, USAGE_BY_WORD, type Usage } from './vocabulary/mentionWords';
+import { NON_FOOD_SENSES, type NonFoodSense } from './vocabulary/nonFoodSenses';
+import { LIST_GAP_PATTERN, SENTENCE_END_PATTERN } from './vocabulary/sentencePatterns';
+import { splitWords } from './vocabulary/wordLists';
 
-/** A food that a step, a heading or a purpose names. */
+/** A food that a step, a heading or a purpose names. Its texts are in lower case. */
 export interface Mention {
   match: CompoundMatch;
-  /** As written, in lower case. */
   name: string;
+  textBefore: string;
+  textAfter: string;
   usage: Usage;
   /** True in a serving suggestion: "serve with cream". */
   isServed: boolean;
-}
-
-interface Context {
-  /** The sentence up to the food, in lower case. */
-  textBefore: string;
-  previousWord: string;
-  /** Empty when punctuation follows the food. */
-  nextWord: string;
   /** True when the food continues a list of foods. */
   isAfterFood: boolean;
+  /** The warnings for the food as it is named. They apply unless a `Reference` accounts for it. */
+  warnings: LineWarning[];
 }
 
 const CONTEXT_LENGTH = 60;
 const MIN_TWO_ERROR_LENGTH = 8;
 const MIN_ONE_ERROR_LENGTH = 5;
-
-function readUsage(words: string[]): Pick<Mention, 'usage' | 'isServed'> {
-  const index = words.findLastIndex(word => USAGE_BY_WORD.has(word));
-  const isMixedIn = words[index] === 'in' && MIXING_VERBS.has(words[index - 1] ?? '');
-  return {
-    usage: isMixedIn ? 'addition' : (USAGE_BY_WORD.get(words[index] ?? '') ?? 'plain'),
-    isServed: words.some((word, wordIndex) => wordIndex < index && SERVING_VERBS.has(word)),
-  };
-}
 
 /** The vocabulary lacks most English words, so in prose only a close misspelling counts. */
 function isMisspelling({ name, match, usage }: Mention): boolean {
@@ -62,82 +40,55 @@ function isMisspelling({ name, match, usage }: Mention): boolean {
   return (isAnagram || foodName.length >= MIN_ONE_ERROR_LENGTH) && errorCount <= maxErrorCount;
 }
 
-function isVerb({ name, isServed }: Mention, context: Context): boolean {
-  const { textBefore, previousWord, nextWord, isAfterFood } = context;
-  const isClauseStart =
-    CLAUSE_START_PATTERN.test(textBefore) ||
-    CONTAINER_NOUNS.has(previousWord) ||
-    EQUIPMENT_NOUNS.has(previousWord);
-  if (name === 'cream') {
-    return (
-      isClauseStart &&
-      (isAfterFood ? nextWord === 'the' : CREAMING_WORDS.has(nextWord) || /^\d/.test(nextWord))
-    );
-  }
-  // A roll or a wrap is counted, so as a noun it has a determiner.
-  return isClauseStart || /^(?:the|them|it)$/.test(nextWord)
-    ? !(isServed && isAfterFood)
-    : /^(?:roll|wrap)$/.test(name) && !/\b(?:an?|each|the|one)(?: [a-z]+)? $/.test(textBefore);
-}
-
-/** Returns false for a verb, equipment, a comparison and a word that only resembles a food. */
-function isFood(mention: Mention, context: Context, listedText: string): boolean {
-  const { name, match } = mention;
-  const { textBefore, previousWord, nextWord } = context;
-  const nextNoun = toSingular(nextWord);
-  // A plural or a longer name is no verb, so it is the food when the list has it.
-  const isListed = /s$| /.test(name) && listedText.includes(name);
-  return !(
-    (match.certainty === 'nearMiss' && !isMisspelling(mention)) ||
-    (HOMOGRAPHS.has(name) && !isListed) ||
-    HOMOGRAPHS.has(`${name} ${nextWord}`) ||
-    HOMOGRAPHS.has(`${previousWord} ${name}`) ||
-    EQUIPMENT_NOUNS.has(nextNoun) ||
-    /^-(?:like|thin)$/.test(nextWord) ||
-    (CONTAINER_NOUNS.has(nextNoun) && DISH_NOUNS.has(getHeadNoun(name))) ||
-    (name.endsWith('ing') && /^(?:before|after|when)$/.test(previousWord)) ||
-    (/y$|^tart$/.test(name) && /^(?:tastes?|too)$/.test(previousWord)) ||
-    (`${name} ${nextWord}` === 'bread the' && /crumb|panko|flour/.test(listedText)) ||
-    (FOOD_VERBS.has(name) && isVerb(mention, context)) ||
-    COMPARISON_PATTERN.test(textBefore)
+function hasSense(mention: Mention, sense: NonFoodSense, listedText: string): boolean {
+  return (
+    sense.names?.has(mention.name) !== false &&
+    sense.after?.test(mention.textAfter) !== false &&
+    sense.ending?.test(mention.name) !== false &&
+    sense.before?.test(mention.textBefore) !== false &&
+    sense.listed?.test(listedText) !== false &&
+    !sense.exceptWhen?.every(flag =>
+      flag === 'isListed' ? listedText.includes(mention.name) : mention[flag]
+    )
   );
 }
 
-/**
- * Returns the `matches` that `isRelevant` accepts and that name a food in `text`. Two foods are one
- * name if `listedText` also joins them.
- */
+/** Returns the foods among `matches` that have warnings, or all of them with `includesAll`. */
 export function findMentions(
   text: string,
   matches: FoodMatch[],
-  listedText: string,
-  isRelevant: (match: CompoundMatch) => boolean
+  { listedText, profiles }: RecipeScope,
+  includesAll: boolean
 ): Mention[] {
+  // Two foods are one name if the list also joins them.
   const isCompound = (first: FoodMatch, second: FoodMatch): boolean =>
     first.certainty !== 'nearMiss' &&
     second.certainty !== 'nearMiss' &&
     (isKindOf(first.key, second.key) ||
       listedText.includes(text.slice(first.span.start, second.span.end).toLowerCase()));
   return mergeCompounds(matches, text, isCompound).flatMap((match, index, heads) => {
-    if (!isRelevant(match)) {
+    const warnings = findFoodWarnings(match.members ?? [match], profiles);
+    if (warnings.length === 0 && !includesAll) {
       return [];
     }
     const { start, end } = match.span;
     const window = text.slice(Math.max(0, start - CONTEXT_LENGTH), start).toLowerCase();
-    const textBefore = window.split(/[.;:!?](?: |$)/).pop() ?? '';
+    const textBefore = window.split(SENTENCE_END_PATTERN).pop() ?? '';
     const words = splitWords(textBefore);
-    const mention = { match, name: text.slice(start, end).toLowerCase(), ...readUsage(words) };
-    const context = {
+    const usageIndex = words.findLastIndex(word => USAGE_BY_WORD.has(word));
+    const isMixedIn = words[usageIndex] === 'in' && MIXING_VERBS.has(words[usageIndex - 1] ?? '');
+    const mention: Mention = {
+      match,
+      name: text.slice(start, end).toLowerCase(),
       textBefore,
-      previousWord: words.at(-1) ?? '',
-      nextWord:
-        /^(?: |-(?!like|thin)|(?=-))(-?\w+)/.exec(
-          text.slice(end, end + CONTEXT_LENGTH).toLowerCase()
-        )?.[1] ?? '',
-      isAfterFood: /^(?: \w+)?(?:,|,? (?:and|or)) $/.test(
-        text.slice(heads[index - 1]?.span.end ?? start, start)
-      ),
+      textAfter: text.slice(end, end + CONTEXT_LENGTH).toLowerCase(),
+      usage: isMixedIn ? 'addition' : (USAGE_BY_WORD.get(words[usageIndex] ?? '') ?? 'plain'),
+      isServed: words.some((word, wordIndex) => wordIndex < usageIndex && SERVING_VERBS.has(word)),
+      isAfterFood: LIST_GAP_PATTERN.test(text.slice(heads[index - 1]?.span.end ?? start, start)),
+      warnings,
     };
-    return isFood(mention, context, listedText) ? mention : [];
+    const isOtherWord = match.certainty === 'nearMiss' && !isMisspelling(mention);
+    const hasOtherSense = NON_FOOD_SENSES.some(sense => hasSense(mention, sense, listedText));
+    return isOtherWord || hasOtherSense ? [] : mention;
   });
 }

@@ -13,6 +13,14 @@ export function isDefinite({ level }: LineWarning): boolean {
   return level === 'contains';
 }
 
+/** Returns true when one of `warnings` is for the allergy of `warning`, and at least as strong. */
+export function includesWarning(warnings: LineWarning[], warning: LineWarning): boolean {
+  return warnings.some(
+    other =>
+      getAllergyId(other) === getAllergyId(warning) && (isDefinite(other) || !isDefinite(warning))
+  );
+}
+
 interface WatchedAllergy extends Pick<LineWarning, 'childId' | 'allergen'> {
   /** The foods that can cause a warning. Null when the allergy is also matched by its words. */
   keys: FoodKey[] | null;

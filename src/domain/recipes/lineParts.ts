@@ -11,6 +11,7 @@ import {
   LABEL_PATTERN,
   OMITTED_NOUNS,
   PURPOSE_PATTERN,
+  PURPOSE_START_PATTERN,
   VAGUE_HEAD_KEYS,
 } from './vocabulary/lineWords';
 
@@ -117,7 +118,7 @@ function maskSpans(text: string, spans: TextSpan[]): string {
   );
 }
 
-function findSpans(pattern: RegExp, text: string): TextSpan[] {
+export function findSpans(pattern: RegExp, text: string): TextSpan[] {
   const spans: TextSpan[] = [];
   for (let result = pattern.exec(text); result; result = pattern.exec(text)) {
     spans.push({ start: result.index, end: result.index + result[0].length });
@@ -197,7 +198,7 @@ function findLabel({ text, matches }: TextAnalysis): string {
   const isLabel =
     label !== '' &&
     matches.some(match => match.span.start >= label.length) &&
-    (/^(?:for|to) /i.test(label) ||
+    (PURPOSE_START_PATTERN.test(label) ||
       matches.every(match => match.span.start >= label.length) ||
       readAmount(text, label.length));
   return isLabel ? label : '';

@@ -8,7 +8,7 @@ import { memoize } from '@/domain/foods/memoize';
 import type { FoodKey, FoodMatch } from '@/domain/foods/types';
 import { findRuleSet } from '@/domain/substitutes/findRuleSet';
 
-import { RECIPE_OUTPUTS, type RecipeOutput } from './vocabulary/recipeOutputs';
+import { OUTPUTS_BY_NOUN, type RecipeOutput } from './vocabulary/recipeOutputs';
 
 const getRelatedKeys = memoize((key: FoodKey) =>
   [key, ...getSourceKeys(key)].flatMap(getSelfAndAncestorKeys)
@@ -29,9 +29,8 @@ export function collectListedKeys(matches: FoodMatch[]): Set<FoodKey> {
 
 /** Returns the outputs called `noun` whose bases are among `listedKeys`. */
 export function findOutputs(noun: string, listedKeys: Set<FoodKey>): RecipeOutput[] {
-  return RECIPE_OUTPUTS.filter(
-    ({ nouns, baseGroups }) =>
-      nouns.has(noun) && baseGroups.every(keys => keys.some(key => listedKeys.has(key)))
+  return (OUTPUTS_BY_NOUN.get(noun) ?? []).filter(({ baseGroups }) =>
+    baseGroups.every(keys => keys.some(key => listedKeys.has(key)))
   );
 }
 

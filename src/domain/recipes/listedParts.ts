@@ -7,7 +7,7 @@ import type { LineWarning } from '@/schemas/swapResult';
 import { findWarnings } from './findWarnings';
 import { createFoodMatch, isInside, type LinePart, type LineReading } from './lineParts';
 import { isKindOfAny } from './listedFoods';
-import { GLAZE_LIQUID_KEYS, GLAZE_PATTERN } from './vocabulary/lineWords';
+import { GLAZE_LIQUID_KEYS, GLAZE_PATTERN, SEPARATED_PATTERN } from './vocabulary/lineWords';
 
 /** A part of a line, checked against the allergies. */
 export interface ListedPart extends LinePart {
@@ -67,7 +67,7 @@ function separateEgg(part: ListedPart, hasSeparatedEggs: boolean): ListedPart[] 
   if (food?.key !== 'egg' || part.warnings.length === 0 || part.amount?.unit !== null) {
     return [part];
   }
-  if (!/\bseparated\b/i.test(part.lineText) && !(hasSeparatedEggs && part.purposes.length === 0)) {
+  if (!SEPARATED_PATTERN.test(part.lineText) && !(hasSeparatedEggs && part.purposes.length === 0)) {
     return [part];
   }
   return [

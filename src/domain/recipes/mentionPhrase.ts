@@ -1,7 +1,14 @@
 import { readAmount, SINGLE_ITEM, type Amount } from '@/domain/amounts/parseAmount';
 import type { TextSpan } from '@/domain/foods/types';
 
-import { MODIFIERS, PARTITIVE_WORDS } from './vocabulary/methodWords';
+import { findSpans } from './lineParts';
+import {
+  COUNTABLE_EGG_PATTERN,
+  MODIFIERS,
+  PARTITIVE_WORDS,
+  VERB_MODIFIER_PATTERN,
+} from './vocabulary/methodWords';
+import { CLAUSE_OPENER_PATTERN, INDEFINITE_ARTICLE_PATTERN } from './vocabulary/sentencePatterns';
 
 /** The words before a food that belong to it, as in "2 tbsp of the melted butter". */
 export interface MentionPhrase {
@@ -30,7 +37,7 @@ function readPreviousWord(text: string, index: number): string {
 
 function readAmountBefore(text: string, end: number): MentionPhrase['amount'] {
   const offset = Math.max(0, end - MAX_AMOUNT_LENGTH);
-  for (const { index } of text.slice(offset, end).matchAll(AMOUNT_START_PATTERN)) {
+  for (const { start: index } of findSpans(AMOUNT_START_PATTERN, text.slice(offset, end))) {
     const amount = readAmount(text, offset + index);
     if (amount && AMOUNT_LINK_PATTERN.test(text.slice(amount.end, end))) {
       return { start: offset + index, end: amount.end, value: amount.value };
@@ -52,7 +59,7 @@ export function readMentionPhrase(
     const wordStart = start - word.length - 1;
     const previousWord = readPreviousWord(text, wordStart);
     // At the start of a clause, "warm" and "brown" are verbs.
-    if (/^(?:warm|brown)$/i.test(word) && /^(?:|then|and)$/.test(previousWord)) {
+    if (VERB_MODIFIER_PATTERN.test(word) && CLAUSE_OPENER_PATTERN.test(previousWord)) {
       break;
     }
     modifiers.unshift(word);
@@ -61,8 +68,8 @@ export function readMentionPhrase(
   }
   const articleStart = word.toLowerCase() === 'the' ? start - word.length - 1 : start;
   const isSingleEgg =
-    /^an?$/i.test(word) &&
-    /^egg(?![ -]?wash)/i.test(text.slice(foodStart, foodStart + MAX_WORD_LENGTH));
+    INDEFINITE_ARTICLE_PATTERN.test(word) &&
+    COUNTABLE_EGG_PATTERN.test(text.slice(foodStart, foodStart + MAX_WORD_LENGTH));
   const amount = isSingleEgg
     ? { start: start - word.length - 1, end: start - 1, value: SINGLE_ITEM }
     : readAmountBefore(text, start);

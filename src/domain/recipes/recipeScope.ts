@@ -1,4 +1,5 @@
 import { getAncestorKeys } from '@/domain/foods/foodGraph';
+import { memoize } from '@/domain/foods/memoize';
 import type { FoodKey } from '@/domain/foods/types';
 import type { DietaryProfile } from '@/domain/substitutes/types';
 
@@ -6,15 +7,18 @@ import { getAllergyId, isDefinite } from './findWarnings';
 import { isInside } from './lineParts';
 import { collectListedKeys } from './listedFoods';
 import type { ListedPart } from './listedParts';
-import type { RecipeLine } from './parseRecipeText';
-import { getHeadNoun, splitWords, toSingular } from './vocabulary/wordLists';
+import { FORMING_PATTERN, PREPARATION_PATTERN } from './vocabulary/mentionWords';
+import { ACCOMPANIMENT_PATTERN } from './vocabulary/sentencePatterns';
+import { getHeadNoun, splitNouns } from './vocabulary/wordLists';
+
+/** The parts that are a food, that are a member of it, and that offer it as an alternative. */
+type RelatedParts = Record<'same' | 'members' | 'alternatives', ListedPart[]>;
 
 /** Everything in one recipe that a mention can refer to. */
 export interface RecipeScope {
   profiles: DietaryProfile[];
   parts: ListedPart[];
-  /** The parts by "food:", "group:", "alternative:" or "noun:", followed by a key or a head noun. */
-  partIndex: Map<string, ListedPart[]>;
+  getRelatedParts: (key: FoodKey) => RelatedParts;
   listedKeys: Set<FoodKey>;
   /** The names of the parts, in lower case. */
   listedText: string;
@@ -22,66 +26,51 @@ export interface RecipeScope {
   listedAllergyIds: Set<string>;
   /** The singular words of the title, of the headings and after "make the". */
   namedNouns: Set<string>;
-  /** The singular names of what the steps form. */
-  formedNouns: Set<string>;
+  /** Returns the singular names of what the steps form. */
+  getFormedNouns: () => Set<string>;
   /** The title in lower case, without any accompaniment. */
   dishName: string;
   /** The head noun of each heading that has ingredients below it. */
   sectionNouns: Set<string>;
 }
 
-const PREPARATION_PATTERN = /(?:\b[Mm]ake|\b[Pp]repare|^For) (?:the )?((?:[\w-]+ ?){1,3})/g;
-/** Shows that a step produces the noun: "shape into patties", "until a dough forms", "roll up". */
-const FORMING_PATTERN =
-  /\b(?:form|shape)\b[^.]{0,30} (into (?:[\w-]+ ?){1,5})|\b(\w+ (?:forms|(?:will|to) form))\b|\b(roll) (?:\w+ ){0,2}up\b/gi;
-
-/** `names` are the title, followed by the headings. */
+/** `names` are the title, followed by the headings. `method` has one step on each line. */
 export function createRecipeScope(
   parts: ListedPart[],
   names: string[],
-  steps: RecipeLine[],
+  method: string,
   profiles: DietaryProfile[]
 ): RecipeScope {
-  const partIndex = new Map<string, ListedPart[]>();
+  const getRelatedParts = memoize((): RelatedParts => ({
+    same: [],
+    members: [],
+    alternatives: [],
+  }));
   for (const part of parts) {
-    const mainSpan = part.warnings[0]?.spans[0] ?? part.foods[0]?.span;
-    const indexKeys = part.foods.flatMap(({ key, span }, index) =>
-      index === 0 || (mainSpan && isInside(mainSpan, span))
-        ? [
-            `food:${key}`,
-            `noun:${getHeadNoun(part.lineText.slice(span.start, span.end))}`,
-            `noun:${getHeadNoun(part.name)}`,
-            ...getAncestorKeys(key).map(groupKey => `group:${groupKey}`),
-          ]
-        : [key, ...getAncestorKeys(key)].map(otherKey => `alternative:${otherKey}`)
-    );
-    for (const indexKey of new Set(indexKeys)) {
-      const indexedParts = partIndex.get(indexKey) ?? [];
-      indexedParts.push(part);
-      partIndex.set(indexKey, indexedParts);
-    }
+    const warnedSpan = part.warnings[0]?.spans[0];
+    part.foods.forEach(({ key, span }, index) => {
+      const isMain = index === 0 || (warnedSpan && isInside(warnedSpan, span));
+      const lists = getAncestorKeys(key).map(
+        groupKey => getRelatedParts(groupKey)[isMain ? 'members' : 'alternatives']
+      );
+      lists.push(getRelatedParts(key)[isMain ? 'same' : 'alternatives']);
+      lists.filter(list => list.at(-1) !== part).forEach(list => list.push(part));
+    });
   }
-  const preparedNames = steps.flatMap(step => step.text.match(PREPARATION_PATTERN) ?? []);
-  const formedNames = steps
-    .filter(({ text }) => /orm|hape| up/.test(text))
-    .flatMap(({ text }) => [...text.matchAll(FORMING_PATTERN)].flatMap(result => result.slice(1)));
+  const warnings = parts.flatMap(part => part.warnings);
+  const headings = new Set(parts.map(part => part.heading).filter(Boolean));
   return {
     profiles,
     parts,
-    formedNouns: new Set(splitWords(formedNames.join(' ')).map(toSingular)),
-    partIndex,
+    getRelatedParts,
     listedKeys: collectListedKeys(parts.flatMap(part => part.foods)),
-    listedText: parts
-      .map(part => part.name)
-      .join('\n')
-      .toLowerCase(),
-    listedAllergyIds: new Set(
-      parts.flatMap(part => part.warnings.filter(isDefinite).map(getAllergyId))
+    listedText: parts.map(part => part.name.toLowerCase()).join('\n'),
+    listedAllergyIds: new Set(warnings.filter(isDefinite).map(getAllergyId)),
+    namedNouns: new Set(splitNouns(names.concat(method.match(PREPARATION_PATTERN) ?? []).join())),
+    getFormedNouns: memoize<void, Set<string>>(
+      () => new Set(splitNouns(method.match(FORMING_PATTERN)?.join() ?? ''))
     ),
-    dishName: (names[0] ?? '').toLowerCase().replace(/ (?:with|and|recipe|&|\().*/, ''),
-    sectionNouns: new Set(
-      [...new Set(parts.map(part => part.heading))].filter(Boolean).map(getHeadNoun)
-    ),
-    namedNouns: new Set(splitWords([...names, ...preparedNames].join(' ')).map(toSingular)),
+    dishName: (names[0] ?? '').toLowerCase().replace(ACCOMPANIMENT_PATTERN, ''),
+    sectionNouns: new Set([...headings].map(getHeadNoun)),
   };
 }

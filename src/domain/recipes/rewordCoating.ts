@@ -3,12 +3,22 @@ import type { TextSpan } from '@/domain/foods/types';
 
 import type { TextEdit } from './textEdits';
 import {
+  ARTICLE_OBJECT_PATTERN,
   BARE_GREASING_PATTERN,
   BREAD_OBJECT_PATTERN,
   COATED_OBJECT_PATTERN,
   COATING_VERBS,
+  GREASING_OBJECT_PATTERN,
+  NAMED_COATING_PATTERN,
   NAMED_FAT_PATTERN,
+  OBJECT_START_PATTERN,
+  SECOND_VERB_PATTERN,
 } from './vocabulary/methodWords';
+import {
+  CAPITALIZED_PATTERN,
+  TRAILING_ADVERB_PATTERN,
+  TRAILING_ARTICLE_PATTERN,
+} from './vocabulary/sentencePatterns';
 
 const WINDOW_LENGTH = 90;
 const VERB_POSITION_PATTERN =
@@ -39,24 +49,24 @@ function writeCoating(text: string, verb: TextSpan, newVerb: string, name: strin
   const object = readObject(text, verb);
   const end = verb.end + object.length;
   const isParticiple = newVerb.endsWith('ed');
-  const isCapitalized = /^[A-Z]/.test(text.charAt(verb.start));
+  const isCapitalized = CAPITALIZED_PATTERN.test(text.charAt(verb.start));
   const wording = isCapitalized ? capitalizeText(newVerb) : newVerb;
   const mark = text.startsWith(wording, verb.start) ? null : 'changed';
   const verbEdit: TextEdit = { ...verb, text: wording, mark };
-  if (/^ with (?:\S+ ){0,4}(?:butter|flour)/.test(getTextAfter(text, { end }))) {
+  if (NAMED_COATING_PATTERN.test(getTextAfter(text, { end }))) {
     return [verbEdit];
   }
   if (
     isParticiple ||
-    (object !== '' && !/^(?:,| and| or| &)/.test(object) && !text.startsWith(' with ', end))
+    (object !== '' && !SECOND_VERB_PATTERN.test(object) && !text.startsWith(' with ', end))
   ) {
     const addition = isParticiple ? `(use ${name})` : `with ${name}`;
     return [verbEdit, ...insertWords(end, addition)];
   }
   // In "grease and line a tin" the fat belongs to the first verb only.
-  const [adverb = ''] = /\b\w+ly $/.exec(getTextBefore(text, verb)) ?? [];
+  const [adverb = ''] = TRAILING_ADVERB_PATTERN.exec(getTextBefore(text, verb)) ?? [];
   const start = verb.start - adverb.length;
-  const opening = `${/^[A-Z]/.test(text.charAt(start)) ? 'Using' : 'using'} ${name}`;
+  const opening = `${CAPITALIZED_PATTERN.test(text.charAt(start)) ? 'Using' : 'using'} ${name}`;
   return [
     { start, end: start, text: opening, mark: 'changed' },
     { start, end: verb.start, text: `, ${adverb.toLowerCase()}`, mark: null },
@@ -73,10 +83,9 @@ export function rewordCoating(text: string, span: TextSpan, name: string): TextE
   const textBefore = getTextBefore(text, span);
   const object = readObject(text, span);
   const isVerb =
-    (VERB_POSITION_PATTERN.test(textBefore) &&
-      /^(?! (?:mixture|is|in|on|to|over|should|will|can|goes)\b)./.test(object)) ||
-    (/^ (?:the|an?) (?!little|few|\w+ at)/.test(getTextAfter(text, span)) &&
-      !/\bthe $/.test(textBefore));
+    (VERB_POSITION_PATTERN.test(textBefore) && OBJECT_START_PATTERN.test(object)) ||
+    (ARTICLE_OBJECT_PATTERN.test(getTextAfter(text, span)) &&
+      !TRAILING_ARTICLE_PATTERN.test(textBefore));
   const isBread = object === '' || BREAD_OBJECT_PATTERN.test(object);
   const newVerb = isBread ? verb.replace('greased', 'coated').replace('grease', 'spread') : verb;
   return isVerb || verb.endsWith('ed') ? writeCoating(text, span, newVerb, name) : null;
@@ -94,7 +103,7 @@ export function specifyGreasing(text: string, fatName: string | null): TextEdit[
   const verb = { start: result.index, end: result.index + result[0].length };
   const sentence = `${getTextBefore(text, verb).split('. ').pop()} ${getTextAfter(text, verb).split('. ')[0]}`;
   const end = verb.end + readObject(text, verb).length;
-  const isNoun = end === verb.end && !/^ (?:an?|the|and|your|\d)/.test(getTextAfter(text, verb));
+  const isNoun = end === verb.end && !GREASING_OBJECT_PATTERN.test(getTextAfter(text, verb));
   if (isNoun || NAMED_FAT_PATTERN.test(sentence)) {
     return [];
   }

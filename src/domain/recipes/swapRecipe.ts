@@ -15,6 +15,7 @@ import { checkLineParts } from './listedParts';
 import { parseRecipeText, type ParsedRecipe, type RecipeLine } from './parseRecipeText';
 import { createRecipeScope } from './recipeScope';
 import type { SwapContext } from './swapTarget';
+import { SEPARATING_STEP_PATTERN } from './vocabulary/methodWords';
 
 export type { DietaryProfile };
 
@@ -57,7 +58,7 @@ function hasSeparatedEggs({ lines, steps }: ParsedRecipe): boolean {
   return (
     steps.some(namesYolks) &&
     !lines.some(namesYolks) &&
-    steps.some(step => /\bseparat|\b(?:whisk|beat|whip)\b[^.]{0,30}\bwhites\b/i.test(step.text))
+    steps.some(step => SEPARATING_STEP_PATTERN.test(step.text))
   );
 }
 
@@ -105,10 +106,11 @@ export function swapRecipe(
     return { line, reading, parts };
   });
 
+  const stepTexts = steps.map(step => step.text);
   const scope = createRecipeScope(
     entries.flatMap(entry => entry.parts),
     names,
-    steps,
+    stepTexts.join('\n'),
     selectedProfiles
   );
   const ingredientLines = recipe.lines.filter(line => line.lineClass === 'ingredient');
@@ -118,7 +120,7 @@ export function swapRecipe(
     recipeRoles: findRecipeRoles(
       title?.text ?? '',
       ingredientLines.map(line => line.text),
-      steps.map(step => step.text)
+      stepTexts
     ),
     measures: { unitSystem: detectUnitSystem(ingredientLines), kitchen },
     scale,

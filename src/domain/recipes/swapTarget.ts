@@ -10,7 +10,12 @@ import type { DietaryProfile, Role, RuleSet } from '@/domain/substitutes/types';
 
 import { findFoodWarnings, getAllergyId, isDefinite } from './findWarnings';
 import type { ListedPart } from './listedParts';
-import { CHOICE_PATTERN, EXAMPLE_PATTERN, FORM_PATTERN } from './vocabulary/lineWords';
+import {
+  CHOICE_PATTERN,
+  DESCRIPTOR_GAP_PATTERN,
+  EXAMPLE_PATTERN,
+  FORM_PATTERN,
+} from './vocabulary/lineWords';
 
 export interface SwapContext {
   selectedProfiles: DietaryProfile[];
@@ -64,7 +69,7 @@ function isIngredientOfPart(food: FoodMatch, { foods, lineText }: ListedPart): b
   }
   const gap = lineText.slice(firstFood.span.end, food.span.start);
   // In "vanilla low-fat yogurt" the first food only describes the second.
-  const isDescribed = /^[ -](?:(?!in |with |for |from |of )[a-z-]+ ){1,2}$/i.test(gap);
+  const isDescribed = DESCRIPTOR_GAP_PATTERN.test(gap);
   return (
     (isDescribed || CHOICE_PATTERN.test(gap)) &&
     !(EXAMPLE_PATTERN.test(gap) && isBaseFood(food.key))

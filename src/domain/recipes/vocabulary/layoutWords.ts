@@ -79,3 +79,6 @@ export const PANTRY_KEYS: FoodKey[] = [
   'sugar',
   'water',
 ];
+
+/** Starts a line that names what the recipe makes. */
+export const DISH_HEADING_PATTERN = /^(?:for the|makes) /i;

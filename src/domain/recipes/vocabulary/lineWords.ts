@@ -69,3 +69,17 @@ export const OMITTED_NOUNS: OmittedNoun[] = [
     kitchen: 'australia',
   },
 ];
+
+/** The noun that a count applies to. It can follow the food: "1 garlic clove". */
+export const COUNTED_NOUN_PATTERN = /\p{Ll}+(?=$|[,;]| \(| (?:for|to|or|and|plus) )/u;
+
+export const EGG_WASH_PURPOSE_PATTERN = /^for (?:the |an )?egg[ -]?wash$/i;
+
+export const PURPOSE_START_PATTERN = /^(?:for|to) /i;
+
+export const DIVIDED_PATTERN = /\bdivided\b/i;
+
+export const SEPARATED_PATTERN = /\bseparated\b/i;
+
+/** The text between a food and a second one that it only describes. */
+export const DESCRIPTOR_GAP_PATTERN = /^[ -](?:(?!in |with |for |from |of )[a-z-]+ ){1,2}$/i;

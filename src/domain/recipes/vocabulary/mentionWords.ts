@@ -22,48 +22,12 @@ export const MIXING_VERBS = createWordSet('beat fold mix stir swirl whisk');
 
 export const SERVING_VERBS = createWordSet('eat enjoy serve served serving');
 
-/** Precedes a food that is only a comparison: "until it resembles breadcrumbs". */
-export const COMPARISON_PATTERN =
-  /\b(?:resembles?|resembling|(?:looks?|feels?|is|are|almost|consistency|shaped|sized,?) like|similar to|(?:the size|consistenc[ey]|to that|texture|thickness) of|as thick as|(?:thicker|thinner) than|few moist|(?:with|until) moist)(?:,? (?:an?|very|fine|coarse|rough|thick|thin|large|small|soft|wet|moist))* $/;
+/** Names what a step makes: "make the cheese sauce". */
+export const PREPARATION_PATTERN = /(?:\b[Mm]ake|\b[Pp]repare|^For) (?:the )?(?:[\w-]+ ?){1,3}/gm;
 
-/** Food names that are verbs at the start of a clause: "toast the seeds". */
-export const FOOD_VERBS = createWordSet('cream crumble roll sandwich stew toast wrap');
-
-/** "Cream" is a verb only before one of these words, or before an amount. */
-export const CREAMING_WORDS = createWordSet(`
-  all both brown butter butters caster coconut cream first for lard marg margarine oil on peanut room shortening soft softened sugar sugars the together
-  unsalted until vegan well wet white`);
-
-export const CLAUSE_START_PATTERN =
-  /(?:^|[,(] ?|ly |\b(?:then|to|now|first|next|and|or|can|will|you|not|just|it|them|meanwhile) )$/;
-
-/** Words and phrases in which the matcher finds a food, and that a method usually uses otherwise. */
-export const HOMOGRAPHS: ReadonlySet<string> = new Set(
-  `brittle, bundt, crisp, it crisps, skin crisps, crisps up, crumbles, curds, pasty, pulse, pulses, rub, seasoning, seasonings,
-  slider, slushy, sprinkle, stockpot, beeswax wrap, bread board, bread pan, bread pans, bread tin, brown crust, golden crust, outer crust, cling wrap, damp sponge, egg cup,
-  egg ring, egg rings, egg slice, fish kettle, fish slice, foil wrap, hot pot, jelly roll, jelly-roll, kitchen roll, milk pan, milk solids,
-  pasta bowls, pasta pot, pasta water, pastry bag, pastry board, pastry wheel, plastic wrap, saran wrap, season all,
-  simmer sauce, stock pot, stove top, stove-top, tart dish, tart pan, tart pans, tart ring, tart tin, tart tins`.split(
-    /,\s+/
-  )
-);
-
-/** Nouns that any food's name only describes: "egg timer", "butter knife". */
-export const EQUIPMENT_NOUNS = createNounSet(`
-  attachment beater blade blender brush cloth color colored colour coloured consistency cutter cycle
-  fork frother grater hole hook ingredient iron knife liner machine maker masher mat mixer oven press rack
-  recipe scoop scooper scraper server setting shaped shredder size sized slicer spatula spinner stage steel
-  stone style tester thermometer timer weight`);
-
-/** Nouns that are equipment only after one of `DISH_NOUNS`: "cookie sheet", but "filo sheet". */
-export const CONTAINER_NOUNS = createNounSet(`
-  bag basin board boat bowl box case cup dish glass mold mould pan paper peel plate pot ring shape sheet
-  stand tin tray wheel wrapper`);
-
-export const DISH_NOUNS = createNounSet(`
-  batter biscuit brioche brownie bundt burger cake casserole cereal cheesecake cookie crepe crêpe cupcake curry custard donut dough
-  doughnut flan fondue gratin gravy lasagna loaf muffin omelet omelette lolly pancake parfait patty pie pizza popsicle pudding quiche roll
-  salad sandwich sauce souffle soufflé soup sponge stew tartlet waffle`);
+/** Names what a step forms: "shape into patties", "until a dough forms", "roll up". */
+export const FORMING_PATTERN =
+  /\binto (?<=\b(?:form|shape)\b[^.\n]{0,30} into )(?:[\w-]+ ?){1,5}|\b\w+(?= (?:forms|(?:will|to) form)\b)|\broll(?= (?:\w+ ){0,2}up\b)/gi;
 
 /** Members of a group that the group's name does not suggest: mascarpone is not "grated cheese". */
 export const ATYPICAL_MEMBER_KEYS: FoodKey[] = [

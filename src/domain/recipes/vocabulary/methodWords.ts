@@ -85,3 +85,34 @@ export const BARE_GREASING_PATTERN = /(?<=^|\. |ly |and |then |, )grease(?=[ ,])
 /** Shows that a sentence says what to grease with. */
 export const NAMED_FAT_PATTERN =
   /\b(?:with|use|using)\b[^.]{0,40}\b(?:oil|butter|shortening|lard|margarine|fat)\b|\bspray/i;
+
+/** The ending that a topic word can lack in a step: "frosting" and "frost". */
+export const TOPIC_SUFFIX_PATTERN = /(?<=\w{4})ing$|i$/;
+
+/** Precedes a food that only coats a tin or a surface. */
+export const COATING_SENTENCE_PATTERN = /\b(?:greas|dust)[^.]*$/i;
+
+export const EGG_COMPONENT_PATTERN = /yolk|white/;
+
+/** Follows an object whose coating the sentence names again. */
+export const NAMED_COATING_PATTERN = /^ with (?:\S+ ){0,4}(?:butter|flour)/;
+
+/** Follows the first verb of "grease and line". */
+export const SECOND_VERB_PATTERN = /^(?:,| and| or| &)/;
+
+/** Follows a word at the start of a clause that is a verb, and not the subject. */
+export const OBJECT_START_PATTERN = /^(?! (?:mixture|is|in|on|to|over|should|will|can|goes)\b)./;
+
+/** Follows a verb anywhere in a clause, but not the noun of "add butter a little at a time". */
+export const ARTICLE_OBJECT_PATTERN = /^ (?:the|an?) (?!little|few|\w+ at)/;
+
+/** Follows "grease" where it is a verb. */
+export const GREASING_OBJECT_PATTERN = /^ (?:an?|the|and|your|\d)/;
+
+/** The `MODIFIERS` that are also verbs. */
+export const VERB_MODIFIER_PATTERN = /^(?:warm|brown)$/i;
+
+export const COUNTABLE_EGG_PATTERN = /^egg(?![ -]?wash)/i;
+
+/** Shows that a step uses the whites without the yolks. */
+export const SEPARATING_STEP_PATTERN = /\bseparat|\b(?:whisk|beat|whip)\b[^.]{0,30}\bwhites\b/i;

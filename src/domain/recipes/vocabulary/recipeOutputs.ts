@@ -169,10 +169,17 @@ const READY_MADE_COMPONENTS = [
   defineOutput('raita ranch tzatziki', 'name', ['yogurt', 'sourCream', 'buttermilk']),
 ];
 
-export const RECIPE_OUTPUTS: RecipeOutput[] = [
+const RECIPE_OUTPUTS: RecipeOutput[] = [
   ...DISHES,
   ...READY_MADE_COMPONENTS.map(output => ({ ...output, isSoldReadyMade: true })),
 ];
+
+export const OUTPUTS_BY_NOUN: ReadonlyMap<string, RecipeOutput[]> = new Map(
+  RECIPE_OUTPUTS.flatMap(output => [...output.nouns]).map(noun => [
+    noun,
+    RECIPE_OUTPUTS.filter(output => output.nouns.has(noun)),
+  ])
+);
 
 /**
  * Nouns that keep their meaning in a longer name. "The cheese sauce" is the recipe's own if the list

@@ -16,6 +16,10 @@ export function toSingular(noun: string): string {
   return stem.endsWith('ve') ? `${stem.slice(0, -2)}f` : stem.replace(/(?:ie|y)$/, 'i');
 }
 
+export function splitNouns(text: string): string[] {
+  return splitWords(text).map(toSingular);
+}
+
 /** Returns the singular of the last word of `name`. */
 export function getHeadNoun(name: string): string {
   return toSingular(splitWords(name).at(-1) ?? '');
