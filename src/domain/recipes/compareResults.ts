@@ -2,10 +2,12 @@ import { getAllergenId } from '@/schemas/allergenKeys';
 import { getProductId, type Recipe } from '@/schemas/recipe';
 import type { CheckedText, LineWarning, Suggestion, SwapResult } from '@/schemas/swapResult';
 
-import { getAllergyId } from './findWarnings';
+import type { CheckedLine } from './checkLine';
+import { getAllergyId, includesWarning } from './findWarnings';
 import { indexLines } from './indexLines';
+import { isInside } from './lineParts';
 import { toSavedResult } from './savedResult';
-import { listOtherOptions } from './suggestSubstitutes';
+import { findStoredOption, listOtherOptions } from './suggestSubstitutes';
 import { resolveSwap } from './swapChoices';
 import type { FamilySwap } from './swapForFamily';
 import type { RecipeCheck } from './swapRecipe';
@@ -23,7 +25,6 @@ export interface LineChange {
 
 interface ComparedLine extends CheckedText {
   suggestions: Suggestion[];
-  isIngredient: boolean;
 }
 
 function indexResult({
@@ -38,9 +39,8 @@ function indexResult({
     ...lines.map(line => ({
       ...line,
       suggestions: line.state === 'clash' ? line.suggestions : [],
-      isIngredient: line.state !== 'heading',
     })),
-    ...otherTexts.map(line => ({ ...line, suggestions: [], isIngredient: false })),
+    ...otherTexts.map(line => ({ ...line, suggestions: [] })),
   ]);
 }
 
@@ -82,40 +82,58 @@ function isStillChecked({ childId, allergen }: LineWarning, { context }: RecipeC
   );
 }
 
-/** Returns the `suggestions` that the line with `text` does not offer, even among its other choices. */
+/** Returns the `suggestions` that `line` cannot use, in any role. */
 function findWithdrawnSuggestions(
   suggestions: Suggestion[],
-  text: string,
-  { lines, context }: RecipeCheck
+  line: CheckedLine,
+  { context }: RecipeCheck
 ): Suggestion[] {
-  const swaps =
-    suggestions.length > 0 ? lines.flatMap(line => (line.text === text ? line.swaps : [])) : [];
+  const targets = suggestions.length > 0 ? line.swaps.flatMap(swap => swap.target ?? []) : [];
   return subtractSuggestions(
     suggestions,
-    swaps.flatMap(({ target }) => (target ? listOtherOptions(target, [], context) : []))
+    targets.flatMap(target => [
+      ...listOtherOptions(target, [], context),
+      ...suggestions.flatMap(({ ruleId }) => findStoredOption(ruleId, target, context) ?? []),
+    ])
   );
 }
 
+/** Returns true when only a purpose caused `warning`: the pancakes of "oil, to fry the pancakes". */
+function isInPurpose({ spans }: LineWarning, { parts }: CheckedLine): boolean {
+  const purposes = parts.flatMap(part => part.purposes);
+  return spans.length > 0 && spans.every(span => purposes.some(purpose => isInside(span, purpose)));
+}
+
 /**
- * Returns the lines whose warnings or options in `check` differ from `savedResult`. A new order of the
- * same options is no change, and neither is a step or heading that is now read as harmless.
+ * Returns the lines whose warnings or options in `check` differ from `savedResult`. A new order or role
+ * of the same options is no change, and neither is a step, heading or purpose that is now read as
+ * less harmful.
  */
 export function compareResults(savedResult: SwapResult, check: RecipeCheck): LineChange[] {
   const savedLines = indexResult(savedResult);
+  const ingredientsByText = new Map(
+    check.lines.filter(line => line.state !== 'heading').map(line => [line.text, line])
+  );
 
   return [...indexResult(toSavedResult(check))].flatMap(([key, current]) => {
-    const { text, warnings, suggestions, isIngredient } = current;
+    const { text, warnings, suggestions } = current;
+    const ingredient = ingredientsByText.get(text);
     const saved = savedLines.get(key) ?? mergeOverlappingLines(current, [...savedLines.values()]);
+    const endedWarnings = subtractWarnings(saved.warnings, warnings);
     const hasOtherWarnings =
-      subtractWarnings(warnings, saved.warnings).length > 0 ||
-      subtractWarnings(saved.warnings, warnings).some(
-        warning => isIngredient || !isStillChecked(warning, check)
+      warnings.some(warning => !includesWarning(saved.warnings, warning)) ||
+      endedWarnings.some(
+        warning =>
+          !isStillChecked(warning, check) || (ingredient && !isInPurpose(warning, ingredient))
       );
-    const removedSuggestions = findWithdrawnSuggestions(
-      isIngredient ? subtractSuggestions(saved.suggestions, suggestions) : [],
-      text,
-      check
-    );
+    const removedSuggestions =
+      ingredient && (hasOtherWarnings || warnings.length > 0)
+        ? findWithdrawnSuggestions(
+            subtractSuggestions(saved.suggestions, suggestions),
+            ingredient,
+            check
+          )
+        : [];
     const addedSuggestions = saved.suggestions.length === 0 ? suggestions : [];
     if (!hasOtherWarnings && removedSuggestions.length === 0 && addedSuggestions.length === 0) {
       return [];

@@ -155,8 +155,13 @@ export function resolveSwap(
     // Filtering the rules first avoids formatting each suspected option.
     const isUnsuspected = (rule: SwapOption['rule']): boolean =>
       findOptionSuspects({ rule }, suspects).length === 0;
+    // A later release can infer another role, which must not replace what the family saved.
+    const savedOption = savedDefault && target && findStoredOption(savedDefault, target, context);
     return (
       (productIds.length > 0 ? selectOption(isExpected) : undefined) ??
+      (savedOption && isExpected(savedOption)
+        ? { kind: 'option', option: savedOption }
+        : undefined) ??
       (isClash ? selectOption(isDefault, isUnsuspected) : undefined)
     );
   }

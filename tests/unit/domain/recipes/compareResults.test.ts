@@ -1,4 +1,6 @@
+import { adaptRecipe } from '@/domain/recipes/adaptRecipe';
 import { compareResults } from '@/domain/recipes/compareResults';
+import { getSavedDefaults } from '@/domain/recipes/savedResult';
 
 import { checkText, createAllergy, swapText } from './swapFixtures';
 
@@ -63,6 +65,37 @@ describe('a result of an earlier release', () => {
     const lines = [{ ...milkLine, suggestions }, ...otherLines];
 
     expect(compareResults({ ...result, lines }, check)).toEqual([]);
+  });
+
+  test('is unchanged, and keeps its substitute, when the line had another role', () => {
+    const savedResult = swapText('Pastry:\n20 g butter', ['milk']);
+    const soupCheck = checkText('Soup:\n20 g butter', ['milk']);
+
+    const { lines } = adaptRecipe(soupCheck, { savedDefaults: getSavedDefaults(savedResult) });
+
+    expect(compareResults(savedResult, soupCheck)).toEqual([]);
+    expect(lines.at(-1).swaps[0].selection).toMatchObject({
+      option: { ruleId: expect.stringContaining('pastry') },
+    });
+  });
+
+  test('is unchanged when only a purpose had a warning', () => {
+    const text = '90 g rice flour\nOil, to fry the pancakes';
+    const savedResult = swapText(text, ['milk']);
+    savedResult.lines[1].warnings = [{ ...milkLine.warnings[0], spans: [{ start: 16, end: 24 }] }];
+
+    expect(compareResults(savedResult, checkText(text, ['milk']))).toEqual([]);
+  });
+
+  test.each([
+    ['is unchanged when a step warning was stronger', 'Serve with bread.', 'contains', 0],
+    ['is changed when a step warning was weaker', 'Serve with cream.', 'possible', 1],
+  ])('%s', (_, step, level, expectedCount) => {
+    const text = `2 leeks\n${step}`;
+    const savedResult = swapText(text, ['milk']);
+    Object.assign(savedResult.method[0].warnings[0], { level });
+
+    expect(compareResults(savedResult, checkText(text, ['milk']))).toHaveLength(expectedCount);
   });
 
   test('is changed when a line had no option', () => {
