@@ -123,6 +123,20 @@ defineScenes('recipes', [
     isFilled: true,
   },
   {
+    name: 'result-notices',
+    dataSet: {
+      changes: [
+        buildChild('Ada'),
+        buildAllergy('ada', 'egg'),
+        buildAllergy('ada', 'Kiwi', { confirmed: false }),
+        buildReaction('ada', { food: 'Butter' }),
+      ],
+    },
+    navigate: app => submitField(app, 'Recipe', CAKE_TEXT),
+    expectedText: /^Ada reacted to/,
+    isFilled: true,
+  },
+  {
     name: 'other-choices',
     navigate: openOtherChoices,
     expectedText: 'Always use this',
@@ -150,6 +164,7 @@ defineScenes('recipes', [
   },
   {
     name: 'lines',
+    dataSet: { changes: [buildChild('Ada'), buildAllergy('ada', 'milk')] },
     navigate: async app => {
       await submitField(
         app,

@@ -79,6 +79,18 @@ test('a link failure is scrolled into view on a small screen', async ({ app, pag
   await expect(app.getText(/^Can't fetch link offline/)).toBeInViewport({ ratio: 1 });
 });
 
+test('the notices leave the first ingredient in view on a small screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await swapForMilkAllergy(app, 'Pound cake\nServes 8\n200 g sugar\n200 g butter\nSalt', [
+    buildAllergy('ada', 'Zingo'),
+    buildAllergy('ada', 'sesame', { confirmed: false }),
+  ]);
+
+  await expect(app.getText('Not checked for sesame')).toBeInViewport({ ratio: 1 });
+  await expect(app.getText(/^200\sg sugar/)).toBeInViewport({ ratio: 1 });
+});
+
 test('acceptance 6: a recipe saved from a link shows its photo offline', async ({ app, page }) => {
   await app.openApp('childrenOnly');
   await submitPancakesLink(app);

@@ -41,7 +41,7 @@ export function CollapsedNotices({ titles, children }: CollapsedNoticesProps): R
     >
       {titles.map(({ tone, icon, title }, index) => (
         <ToneCard key={title} tone={tone} padding='none' style={styles.notice}>
-          <Row>
+          <Row style={styles.row}>
             <AppIcon name={icon} color={tones[tone].icon} size={iconSize.small} />
             <AppText variant='labelLarge' style={layout.fill}>
               {title}
@@ -58,11 +58,6 @@ export function CollapsedNotices({ titles, children }: CollapsedNoticesProps): R
 
 const styles = StyleSheet.create({
   card: { borderWidth: 0 },
-  notice: {
-    borderRadius: 0,
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-  },
+  notice: { borderRadius: 0, flexGrow: 1, justifyContent: 'center' },
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });

@@ -42,7 +42,8 @@ import { SwapsView } from './SwapsView';
 
 const VIEW_NAMES = ['swaps', 'cook', 'lines'] as const;
 const COVER_ART_SIZE = 60;
-const THUMBNAIL_ART_SIZE = 24;
+const THUMBNAIL_SIZE = 40;
+const THUMBNAIL_ART_SIZE = 28;
 /** In a shorter window the header is compact, so that the first ingredient is in view. */
 const MIN_FULL_HEADER_WINDOW_HEIGHT = 700;
 
@@ -61,7 +62,7 @@ interface SwapResultViewProps {
   actions?: ReactNode;
   /** An `IconAction` beside the title. */
   titleAction?: ReactNode;
-  /** Shown in both views, and copied with the recipe. */
+  /** Shown in every view, and copied with the recipe. */
   notice?: { title: string; description: string };
   /** Rendered above the notices. */
   children?: ReactNode;
@@ -243,7 +244,7 @@ const styles = StyleSheet.create({
   compactPhoto: { aspectRatio: 4 },
   compactHeader: { marginBottom: -spacing.xs, marginTop: -spacing.xs },
   art: { paddingVertical: spacing.xs, width: '100%' },
-  thumbnail: { borderRadius: radius.card },
+  thumbnail: { borderRadius: radius.field, height: THUMBNAIL_SIZE, width: THUMBNAIL_SIZE },
   titleRow: { minHeight: MIN_TOUCH_TARGET },
   controls: { justifyContent: 'space-between' },
 });
