@@ -1,5 +1,5 @@
 import { normalizeLine } from './normalizeLine';
-import { readMeasure, type ReadResult, readUnit, skipPattern } from './readMeasure';
+import { joinMeasure, readMeasure, type ReadResult, readUnit, skipPattern } from './readMeasure';
 import { getDimension, getUnitSize, type Measure, type Unit } from './units';
 
 export interface Amount extends Measure {
@@ -157,10 +157,8 @@ function readImplicitAmount(text: string, index: number): ReadResult<Amount> | n
   if (!hasArticle && !(isSingular && text.startsWith(' of ', unit.end))) {
     return null;
   }
-  return {
-    value: createAmount({ quantity: 1, quantityMax: null, unit: unit.value }),
-    end: unit.end,
-  };
+  const { value, end } = joinMeasure(text, 1, unit);
+  return { value: createAmount(value), end };
 }
 
 function createIngredient(

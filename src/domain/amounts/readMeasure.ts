@@ -21,8 +21,12 @@ const NUMBER_WORDS: Record<string, number> = {
   ten: 10,
   eleven: 11,
   twelve: 12,
-  half: 0.5,
-  quarter: 0.25,
+  half: 1 / 2,
+  third: 1 / 3,
+  quarter: 1 / 4,
+  'two thirds': 2 / 3,
+  'three quarters': 3 / 4,
+  'three fourths': 3 / 4,
   couple: 2,
   dozen: 12,
 };
@@ -47,10 +51,10 @@ const FRACTION_PATTERN = new RegExp(
 const THOUSANDS_PATTERN =
   /[1-9]\d?(?:,\d{3}(?!\d| ?(?:kg|l)\b)|(?:[.'’]\d{3}| 000)(?= ?(?:g|gr|gms?|gram(?:me)?s?|ml|millilit\w+)\b))/iy;
 const DECIMAL_PATTERN = /(?:\d{1,5}(?:[.,]\d{1,17})?|\.\d{1,3})(?!\d)/y;
-const NUMBER_WORD_PATTERN = new RegExp(
-  `(?:a |one[ -])?(${Object.keys(NUMBER_WORDS).join('|')})(?= )`,
-  'iy'
-);
+/** Reversed, so that "two thirds" is tried before "two". */
+const NUMBER_WORD = Object.keys(NUMBER_WORDS).reverse().join('|').replaceAll(' ', '[ -]');
+const NUMBER_WORD_PATTERN = new RegExp(`(?:a |one[ -])?(${NUMBER_WORD})(?= )`, 'iy');
+const AND_PATTERN = / (?:and|&) /iy;
 /** Follows a number that is part of a name or a size: "2% milk", "five spice", "9-inch". */
 const NON_QUANTITY_SUFFIX_PATTERN =
   /[ -]?(?:[%°"”]|(?:percent|spice|(?:and|&|n) half|inch(?:es)?|cm|mm|minutes?|mins?|hours?)\b)/iy;
@@ -64,6 +68,7 @@ const UNIT_SPELLING_PATTERN = new RegExp(
   'iy'
 );
 const PLURAL_MARKER_PATTERN = /\(e?s\)/y;
+const NEXT_ARTICLE_PATTERN = / (?:an?|the) /iy;
 const SPACE_PATTERN = / /y;
 
 function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
@@ -95,8 +100,19 @@ function readNumeral(text: string, index: number): ReadResult<number> | null {
 
 function readNumberWord(text: string, index: number): ReadResult<number> | null {
   const result = matchAt(NUMBER_WORD_PATTERN, text, index);
-  const value = NUMBER_WORDS[result?.[1]?.toLowerCase() ?? ''];
+  const value = NUMBER_WORDS[result?.[1]?.toLowerCase().replace('-', ' ') ?? ''];
   return result && value ? { value, end: index + result[0].length } : null;
+}
+
+/** Adds the fraction of "two and a half" or "a cup and a half" to `whole`. */
+function addFractionWords(text: string, whole: ReadResult<number>): ReadResult<number> {
+  const start = skipPattern(AND_PATTERN, text, whole.end);
+  const fraction =
+    start > whole.end && Number.isInteger(whole.value) && readNumberWord(text, start);
+  // In "1 cup and half an onion" the fraction belongs to the next food.
+  return fraction && fraction.value < 1 && !matchAt(NEXT_ARTICLE_PATTERN, text, fraction.end)
+    ? { value: whole.value + fraction.value, end: fraction.end }
+    : whole;
 }
 
 function readQuantity(text: string, index: number): ReadResult<number> | null {
@@ -109,7 +125,7 @@ function readQuantity(text: string, index: number): ReadResult<number> | null {
     return null;
   }
   const end = skipPattern(DOZEN_PATTERN, text, numeral.end);
-  return end > numeral.end ? { value: numeral.value * 12, end } : numeral;
+  return end > numeral.end ? { value: numeral.value * 12, end } : addFractionWords(text, numeral);
 }
 
 /** Reads a unit and the size words before it: "heaped tbsp", "of a cup". */
@@ -120,16 +136,27 @@ export function readUnit(text: string, index: number): ReadResult<Unit> | null {
   return unit && { value: unit, end: skipPattern(PLURAL_MARKER_PATTERN, text, end) };
 }
 
+/** Returns `quantity` of `unit`, with any fraction after it that has no unit of its own. */
+export function joinMeasure(
+  text: string,
+  quantity: number,
+  unit: ReadResult<Unit>
+): ReadResult<Measure> {
+  const whole = { value: quantity, end: unit.end };
+  const sum = addFractionWords(text, whole);
+  const { value, end } = sum !== whole && readUnit(text, sum.end) ? whole : sum;
+  return { value: { quantity: value, quantityMax: null, unit: unit.value }, end };
+}
+
 function readSimpleMeasure(text: string, index: number): ReadResult<Measure> | null {
   const quantity = readQuantity(text, index);
   if (!quantity) {
     return null;
   }
   const unit = readUnit(text, quantity.end);
-  return {
-    value: { quantity: quantity.value, quantityMax: null, unit: unit?.value ?? null },
-    end: unit?.end ?? quantity.end,
-  };
+  return unit
+    ? joinMeasure(text, quantity.value, unit)
+    : { value: { quantity: quantity.value, quantityMax: null, unit: null }, end: quantity.end };
 }
 
 /** Extends `lower` to a range: "2-3 tbsp", "100 g to 150 g". */

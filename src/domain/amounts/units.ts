@@ -48,6 +48,7 @@ const UNIT_DEFINITIONS = {
   bag: { dimension: 'count', size: 1, plural: 'bags' },
   ball: { dimension: 'count', size: 1, plural: 'balls' },
   bar: { dimension: 'count', size: 1, plural: 'bars' },
+  batch: { dimension: 'count', size: 1, plural: 'batches' },
   block: { dimension: 'count', size: 1, plural: 'blocks', aliases: ['brick'] },
   bottle: { dimension: 'count', size: 1, plural: 'bottles' },
   box: { dimension: 'count', size: 1, plural: 'boxes' },

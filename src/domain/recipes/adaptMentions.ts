@@ -15,13 +15,14 @@ import type { TextEdit } from './textEdits';
 import { COMPONENT_NOUNS } from './vocabulary/layoutWords';
 import { FORM_PATTERN, PURPOSE_START_PATTERN } from './vocabulary/lineWords';
 import {
+  FREE_FROM_CLAIMS_PATTERN,
   NON_TOPIC_WORDS,
   PORTION_PATTERN,
   TEMPERATURE_WORDS,
   TOPIC_SUFFIX_PATTERN,
 } from './vocabulary/methodWords';
 import { NEXT_WORD_PATTERN, SENTENCE_BREAK_PATTERN } from './vocabulary/sentencePatterns';
-import { splitWords, toSingular } from './vocabulary/wordLists';
+import { getHeadNoun, splitWords, toSingular } from './vocabulary/wordLists';
 
 /** A mention, narrowed to the listed parts that its step most likely means. */
 export interface PartUse {
@@ -202,6 +203,16 @@ function writeSubstitute(
   return { start: phrase.start, end, text: wording, mark: 'changed' };
 }
 
+/** Names several substitutes. Free-from versions that share their claims need only one name. */
+function joinNames(names: string[], writtenName: string, isPlural: boolean): string {
+  const claims = FREE_FROM_CLAIMS_PATTERN.exec(names[0] ?? '')?.[0];
+  const noun = getHeadNoun(writtenName);
+  if (claims && names.every(name => name.startsWith(claims) && getHeadNoun(name) === noun)) {
+    return `listed ${claims}${writtenName.toLowerCase()}`;
+  }
+  return isPlural ? names.join(' and ') : `${names.join(' or ')} (as listed)`;
+}
+
 /**
  * Returns the edits that make a mention name what the cook uses. `hasFullAmount` is true for the one
  * mention that adds all of its part.
@@ -229,16 +240,14 @@ export function adaptMention(
       const listedName = warnings.some(isDefinite) || isFreeFromAddition ? part?.name : writtenName;
       return swap?.selection.kind === 'omit'
         ? `${writtenName} (leave out)`
-        : (getOption(swap)?.stepName ?? listedName);
+        : (getOption(swap)?.stepName ?? listedName ?? writtenName);
     })
   );
   if ([...names].every(name => name === writtenName)) {
     return [];
   }
   const isPlural = mention.name.endsWith('s') || parts.some(part => part.eggComponent);
-  const name =
-    [...names].join(isPlural ? ' and ' : ' or ') +
-    (names.size > 1 && !isPlural ? ' (as listed)' : '');
+  const name = names.size > 1 ? joinNames([...names], writtenName, isPlural) : [...names].join();
   const [swap] = swaps;
   const option = getOption(swap);
   const coatingEdits = phrase.amount ? null : rewordCoating(text, match.span, name);

@@ -28,6 +28,7 @@ import {
   CAPITALIZED_PATTERN,
   PAIR_GAP_PATTERN,
   SENTENCE_START_PATTERN,
+  STEP_LABEL_PATTERN,
 } from './vocabulary/sentencePatterns';
 
 export interface AdaptedStep extends AdaptedText {
@@ -43,7 +44,9 @@ function findFullAmountUses(uses: PartUse[]): Set<PartUse> {
   const firstUses = new Map<ListedPart, PartUse | null>();
   for (const use of uses) {
     const { text, mention, parts, phrase } = use;
-    const isAdded = parts.length === 1 && mention.warnings.length > 0 && !isAttributive(use);
+    const isInLabel = phrase.start < (STEP_LABEL_PATTERN.exec(text)?.[0].length ?? 0);
+    const isAdded =
+      parts.length === 1 && mention.warnings.length > 0 && !isAttributive(use) && !isInLabel;
     const textBefore = text.slice(Math.max(0, phrase.start - 2 * WINDOW_LENGTH), phrase.start);
     const isCoating =
       COATING_SENTENCE_PATTERN.test(textBefore) ||

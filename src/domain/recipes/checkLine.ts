@@ -80,15 +80,15 @@ export function checkHeading(line: RecipeLine, scope: RecipeScope): CheckedLine 
     isDefinite(warning) && !scope.listedAllergyIds.has(getAllergyId(warning));
   // Layout is weak evidence: what looks like a title or a heading may be an ingredient.
   const canBeIngredient = !isDishName && (lineClass !== 'title' || analysis.matches.length === 1);
+  const sectionParts = scope.parts.filter(part => part.heading === text);
   const isUnmade = ({ name, warnings, usage }: ResolvedMention): boolean => {
-    const parts = scope.parts.filter(part => part.heading === text);
-    const sectionKeys = collectListedKeys(parts.flatMap(part => part.foods));
+    const sectionKeys = collectListedKeys(sectionParts.flatMap(part => part.foods));
     return (
       usage !== 'definite' &&
       text.toLowerCase().endsWith(name) &&
-      parts.length < MIN_DISH_PART_COUNT &&
+      sectionParts.length < MIN_DISH_PART_COUNT &&
       (findOutputs(getHeadNoun(name), sectionKeys).length === 0 ||
-        (parts.length === 1 && warnings.some(isUnaccounted)))
+        (sectionParts.length === 1 && warnings.some(isUnaccounted)))
     );
   };
   const warnedMatches = mentions
@@ -97,8 +97,10 @@ export function checkHeading(line: RecipeLine, scope: RecipeScope): CheckedLine 
       if (reference.kind !== 'made') {
         return reference.kind === 'unlisted' && (canBeIngredient || warnings.some(isUnaccounted));
       }
+      // "For the ranch dressing" is followed by what it is made from.
       const canBeBought =
-        reference.isSoldReadyMade ||
+        (reference.isSoldReadyMade === true &&
+          !(isDishName && sectionParts.length >= MIN_DISH_PART_COUNT)) ||
         (isInferred && canBeIngredient && isIngredientFood(match.key, name));
       return (
         (canBeBought && warnings.some(isUnaccounted)) ||

@@ -82,7 +82,9 @@ export function describeSubstitute(
   let stepText: string | null = `${amountText} ${shortName}`;
 
   if (!measure) {
-    const details = [amountText.toLowerCase(), preparation].filter(Boolean).join('; ');
+    // The cook view does not show the original line, which the ratio refers to.
+    const original = amount && rule.amount !== 'pack' && `the recipe has ${formatAmount(amount)}`;
+    const details = [amountText.toLowerCase(), original, preparation].filter(Boolean).join('; ');
     const isPerItem = ruleSet.itemName && hasOwnMeasures;
     listText = isPerItem ? `${preparation} per ${ruleSet.itemName}` : `${name} (${details})`;
     stepText = null;

@@ -36,7 +36,7 @@ const SUBJECT_SCORES: Record<Subject, number> = {
 };
 /** A number that is part of a name: "3-ingredient", "One pot", "Three cheese". */
 const NAME_NUMBER_PATTERN =
-  /^\w+[ -](?:ingredient|layer|pot|pan|bowl|tray|cheese|bean|step|day|way)s?[ -](?!of )[a-z]/i;
+  /^\w+(?:[ -](?:ingredient|layer|pot|pan|bowl|tray|cheese|bean|step|day|way)s?|-(?:egg(?! white| yolk)|milk|nut|seed))[ -](?!of )[a-z]/i;
 
 function isTitleCase(text: string): boolean {
   return /^\S+ .*\b[A-Z]|^\S+ [A-Z]/.test(text) && !/(?:^| )[a-z]{5}/.test(text);
@@ -119,13 +119,16 @@ export function detectTitle(lines: SourceLine[], hasTitleMarkup: boolean): Title
   const isAboveMarker = second.form === 'ingredientsMarker' || second.form === 'metadata';
   const isMeasured = ingredient.amount && !NAME_NUMBER_PATTERN.test(text);
   // "15 Bean Soup" has a count, but stands out from the ingredients by its case.
+  const hasIngredientsMarker = body.some(line => line.form === 'ingredientsMarker');
+  const listLines = body.filter(line => line.form === 'phrase');
+  const hasLowercaseList =
+    body.length > 2 &&
+    !listLines
+      .slice(0, 3)
+      .some(line => line.ingredient.amount && /^[A-Z]/.test(line.ingredient.name));
   const isDistinct =
     second.form === 'ingredientsMarker' ||
-    (isTitleCase(ingredient.description) &&
-      body.length > 2 &&
-      !body
-        .slice(0, 3)
-        .some(line => line.ingredient.amount && /^[A-Z]/.test(line.ingredient.name)));
+    (isTitleCase(ingredient.description) && (hasIngredientsMarker || hasLowercaseList));
   if (text.length > MAX_TITLE_LENGTH || (isMeasured && (ingredient.amount?.unit || !isDistinct))) {
     return 'none';
   }
@@ -137,21 +140,21 @@ export function detectTitle(lines: SourceLine[], hasTitleMarkup: boolean): Title
   if (isStep || (form === 'heading' && /^(?:for|to) |:$/i.test(text))) {
     return 'none';
   }
-  if (body.some(line => line.form === 'ingredientsMarker')) {
+  if (hasIngredientsMarker) {
     return 'certain';
   }
 
-  const listLines = body.filter(line => line.form === 'phrase');
   const isUnmeasuredRecipe = measuredLines.length < 2 && listLines.length > 1 && body.some(isProse);
   const subject = getSubject(first, isUnmeasuredRecipe ? listLines : measuredLines);
   const isSeparate =
     second.isBlockStart || second.form === 'heading' || (second.isListItem && !first.isListItem);
   const isWholeRecipe = measuredLines.length > 1 && body.some(isProse);
-  if (subject === 'pantry' || (first.isListItem && !second.isBlockStart)) {
+  if (subject === 'pantry' || (first.isListItem && second.isListItem && !second.isBlockStart)) {
     return isSeparate && isWholeRecipe ? 'probable' : 'none';
   }
   if (subject === 'ingredient' || INGREDIENT_WORDING_PATTERN.test(text)) {
-    const isAboveHeading = second.form === 'heading' || isPlainHeading(body, 0, false);
+    const hasHeadings = body.some((_, index) => isPlainHeading(body, index, false));
+    const isAboveHeading = second.form === 'heading' || isPlainHeading(body, 0, hasHeadings);
     return isWholeRecipe ||
       isAboveHeading ||
       (isSeparate && (isTitleCase(text) || measuredLines.length > 2))

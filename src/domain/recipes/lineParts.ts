@@ -47,6 +47,8 @@ const MAX_LINE_LENGTH = 500;
 /** Follows an amount that names no food, in masked text. */
 const BARE_AMOUNT_END_PATTERN =
   /^(?: (?:extra|more|beaten|cold|warm|hot|soft|whole|large|small|\w+ed))*(?:$|[,;)]| ?\(| (?:for|to|if|as|at) )/i;
+const ADDITION_PATTERN = /plus|\+|and/i;
+const FURTHER_AMOUNT_PATTERN = /^ (?:extra|more)\b/;
 const FURTHER_ITEM_PATTERN = /\b(?:another(?: one)?|an (?:extra|additional)|a further) $/i;
 const LOOKAHEAD_LENGTH = 16;
 
@@ -138,11 +140,17 @@ function repeatOmittedFoods(foods: FoodMatch[], maskedText: string): FoodMatch[]
       .flatMap(({ start, end }) => {
         const words = gap.slice(start, end);
         const amountEnd = readAmount(gap, end)?.end ?? (words.includes('another') ? end : null);
-        if (
-          amountEnd === null ||
-          !(/plus|\+|and/i.test(words) || /^ (?:extra|more)\b/.test(gap.slice(amountEnd))) ||
-          !BARE_AMOUNT_END_PATTERN.test(gap.slice(amountEnd))
-        ) {
+        if (amountEnd === null) {
+          return [];
+        }
+        const textAfter = gap.slice(amountEnd);
+        // In "1 cup milk for the batter, 2 tbsp for brushing" each amount has its own purpose.
+        const isBetweenClauses = gap[start - 1] === '(' && textAfter.startsWith(' (');
+        const isAddition =
+          isBetweenClauses ||
+          ADDITION_PATTERN.test(words) ||
+          FURTHER_AMOUNT_PATTERN.test(textAfter);
+        if (!isAddition || !BARE_AMOUNT_END_PATTERN.test(textAfter)) {
           return [];
         }
         const offset = food.span.end + amountEnd;

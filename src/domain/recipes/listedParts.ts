@@ -7,7 +7,12 @@ import type { LineWarning } from '@/schemas/swapResult';
 import { findWarnings } from './findWarnings';
 import { createFoodMatch, isInside, type LinePart, type LineReading } from './lineParts';
 import { isKindOfAny } from './listedFoods';
-import { GLAZE_LIQUID_KEYS, GLAZE_PATTERN, SEPARATED_PATTERN } from './vocabulary/lineWords';
+import {
+  GLAZE_LIQUID_KEYS,
+  GLAZE_PATTERN,
+  PURPOSE_PATTERN,
+  SEPARATED_PATTERN,
+} from './vocabulary/lineWords';
 
 /** A part of a line, checked against the allergies. */
 export interface ListedPart extends LinePart {
@@ -85,6 +90,11 @@ function separateEgg(part: ListedPart, hasSeparatedEggs: boolean): ListedPart[] 
       eggComponent: 'yolks',
     },
   ];
+}
+
+/** Returns the name of `part` without its purpose: the milk of "milk for the batter". */
+export function getOwnName({ name, purposes }: LinePart): string {
+  return purposes.length > 0 ? name.replace(PURPOSE_PATTERN, '') : name;
 }
 
 export function checkLineParts(

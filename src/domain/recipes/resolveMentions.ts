@@ -4,7 +4,7 @@ import type { FoodMatch } from '@/domain/foods/types';
 import { findMentions, type Mention } from './findMentions';
 import { getAllergyId, includesWarning, isDefinite } from './findWarnings';
 import { findOutputs, isIngredientFood, isKindOfAny } from './listedFoods';
-import type { ListedPart } from './listedParts';
+import { getOwnName, type ListedPart } from './listedParts';
 import type { RecipeScope } from './recipeScope';
 import { ATYPICAL_MEMBER_KEYS, PREPARED_FORMS, SHORTENED_NOUNS } from './vocabulary/mentionWords';
 import { DISH_NAME_PATTERN } from './vocabulary/nonFoodSenses';
@@ -24,11 +24,12 @@ type Reference =
 
 export type ResolvedMention = Mention & { reference: Reference };
 
-function hasName({ name: partName, foods, lineText }: ListedPart, name: string): boolean {
+function hasName(part: ListedPart, name: string): boolean {
+  const { foods, lineText } = part;
   const foodName = lineText.slice(foods[0]?.span.start, foods[0]?.span.end);
   return name.includes(' ')
-    ? partName.toLowerCase().includes(name)
-    : [partName, foodName].map(getHeadNoun).includes(getHeadNoun(name));
+    ? getOwnName(part).toLowerCase().includes(name)
+    : [getOwnName(part), foodName].map(getHeadNoun).includes(getHeadNoun(name));
 }
 
 /** Tries the same food, a member of the named group, an alternative, another form and a longer name. */
@@ -120,7 +121,7 @@ export function resolveMentions(
     const isListedByName = parts?.some(part =>
       DISH_NAME_PATTERN.test(mention.name)
         ? hasName(part, noun)
-        : splitNouns(part.name).includes(noun)
+        : splitNouns(getOwnName(part)).includes(noun)
     );
     const output = isListedByName ? null : findOutput(mention, scope);
     return {

@@ -4,7 +4,7 @@ import { matchFoods } from '@/domain/foods/matchFoods';
 /** Brackets, commas outside numbers, semicolons, inline bullets, and "and" or "plus" before an amount. */
 const DELIMITER_PATTERN = /[()[\]]|\d,\d|,? (?:and|plus) (?=\d{1,5}(?![\d/]))|[,;•|] ?(?:and )?/g;
 const CONTINUATION_PATTERN =
-  /^(?:$|extra\b(?: for| to|$)|or|plus|minus|less|see|such as|like|e\.?g|preferably|ideally|about|for|to|at|from|in|with|if|(?:\w+ly )?(?:\w+ed|beaten|cut) (?:with|in|into|to|for))(?!\w)/i;
+  /^(?:$|(?:extra|more)\b(?: for| to|$)|or|plus|minus|less|see|such as|like|e\.?g|preferably|ideally|about|for|to|at|from|in|with|if|(?:\w+ly )?(?:\w+ed|beaten|cut) (?:with|in|into|to|for))(?!\w)/i;
 
 interface Segment {
   start: number;

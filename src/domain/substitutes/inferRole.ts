@@ -77,11 +77,12 @@ const METHOD_ROLE_PATTERNS: RolePatterns = {
 /** Patterns for the first sentence of the method that names an egg. */
 const EGG_STEP_ROLE_PATTERNS: RolePatterns = {
   boiledEgg:
-    /\b(?:boil(?:ed)?|peel(?:ed)?|halved?|quarter(?:ed)?|sliced?) (?:the |your )?eggs?\b|\beggs? in(?:to)? .{0,20}\b(?:boiling|cold) water/i,
+    /\b(?:boil(?:ed)?|peel(?:ed)?|halved?|quarter(?:ed)?|simmer|sliced?|steam) (?:the |your )?eggs?\b|\beggs? in(?:to)? .{0,20}\b(?:boiling|cold) water|\beggs?\b.{0,50}\b(?:cool|drain),? (?:and|then) peel\b/i,
   coating: /\b(?:dip|dredge|dunk)\b.{0,80}\begg/i,
   eggDish:
-    /\b(?:scramble|cook) (?:the |your )?eggs?\b|\b(?:and|then|until) scrambled?\b|\bpush\b.{0,60}\ba?side\b/i,
-  friedEgg: /\b(?:fry|fried|poach(?:ed)?) (?:the |your |an )?eggs?\b/i,
+    /\b(?:scramble|cook) (?:the |your )?eggs?\b|\b(?:and|then|until) scrambled?\b|\bpush\b.{0,60}\ba?side\b|\beggs? (?:in)?to .{0,12}\bwok\b/i,
+  friedEgg:
+    /\b(?:fry|fried|poach(?:ed)?) (?:the |your |an )?eggs?\b|\b(?:break|crack)\b.{0,20}\beggs? (?:into|in|on|onto|over) .{0,20}\b(?:pan|skillet|top|wells?|hollows?)\b/i,
   glaze: /\b(?:brush|glaze)\b/i,
 };
 

@@ -26,6 +26,7 @@ const PACKAGE_UNITS = new Set<Unit | null>([
   'bag',
   'ball',
   'bar',
+  'batch',
   'block',
   'bottle',
   'box',

@@ -12,7 +12,7 @@ const INGREDIENTS_HEADING_PATTERN =
 const METHOD_HEADING_PATTERN =
   />\s{0,200}(?:Method|Instructions|Directions|Steps|Pr[eé]para[tcz]i[oó]ne?|Zubereitung):?\s{0,200}(?=<)/i;
 const METHOD_END_PATTERN =
-  /<(?:h[12]|footer|form|aside|nav)\b|<\/(?:article|main)>|<\w+>Ingredients:?</i;
+  /<(?:h[12]|footer|form|aside|nav)\b|<\/(?:article|main)>|<\w+>Ingredients:?<|(?<=>)\s{0,200}(?:\d{1,5} )?Comments?\s{0,200}</i;
 const ARTICLE_END_PATTERN = /<(?:footer|aside|nav)\b|<\/(?:article|main)>/i;
 const SECTION_START_PATTERN = /(?=<h[2-6]\b|<(?:p|b|strong)>Ingredients)/i;
 const NUTRITION_HEADING_PATTERN = /nutrition|per serving/i;

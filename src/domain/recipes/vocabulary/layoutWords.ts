@@ -55,10 +55,12 @@ export const COMPONENT_NOUNS = new Set([
 
 /** Foods that are also made at home, each from any one of its bases. */
 export const HOME_MADE_BASES: Partial<Record<FoodKey, FoodKey[]>> = {
+  almondButter: ['almond'],
   chocolateSauce: ['cocoa', 'chocolate'],
   croutons: ['bread'],
   eggWash: ['egg'],
   iceCream: ['cream', 'condensedMilk', 'coconutMilk'],
+  peanutButter: ['peanut'],
   whippedCream: ['cream'],
 };
 

@@ -3,15 +3,15 @@ import type { FoodKey } from '@/domain/foods/types';
 
 /** A heading on the line of its first ingredient: "For the icing: 100 g butter". */
 export const LABEL_PATTERN =
-  /^[^:\d]{1,40}(?:: ?(?=\S)|(?: -| ?[–—]) ?(?=\d))|^\(?For the [a-z ]{1,30}\)? (?=\d)/;
+  /^[^:\d]{1,40}(?:: ?(?=\S)|(?: -| ?[–—=]) ?(?=[\d¼-¾⅐-⅞]))|^(?:\(?For the [a-z ]{1,30}\)?|(?:For|To) [a-z ]{1,30},|\[[a-z ]{1,30}\]) (?=[\d¼-¾⅐-⅞])/i;
 
 /** A clause that says what an ingredient is for, and so also applies to its substitute. */
 export const PURPOSE_PATTERN =
-  /\b(?:(?:(?:minus|less) \d+|after|before|while|plus (?:extra|more|some|additional|enough|a (?:little|bit|(?:dash|handful|knob|pinch|splash)(?! of)))|for (?:the|top|pan|tin|garnish|glaze|(?:an )?egg ?wash|\w+ing|[a-z]+s(?=$|[,;)]))|if (?:the|it|too|needed|necessary|required|desired)|to (?:bind|brush|coat|cook|decorate|dip|drizzle|dust|finish|fry|garnish|glaze|grease|loosen|make|seal|serve|spread|sprinkle|taste|thicken|thin|top|\w+ (?:the|it|them|each)))\b(?:(?! (?:plus|or|and \d)\b)[^,;()+]){0,60}(?<! )|to (?:soft|stiff) peaks|per (?:person|serving|portion)|optional|divided)|\+ (?:extra|more)\b[^,;()+]{0,60}(?<! )/gi;
+  /\b(?:(?:(?:minus|less) \d+|after|before|while|(?<=, )(?:to [a-z]+|so|unless|until|when)|plus (?:extra|more|some|additional|enough|a (?:little|bit|(?:dash|handful|knob|pinch|splash)(?! of)))|for (?:the|top|pan|tin|garnish|glaze|(?:an )?egg ?wash|\w+ing|[a-z]+s(?=$|[,;)]))|if (?:the|it|too|needed|necessary|required|desired|(?:batter|dough|icing|mixture|sauce) (?:is|feels|gets|looks|seems))|to (?:bind|brush|coat|cook|decorate|dip|drizzle|dust|finish|fry|garnish|glaze|grease|loosen|make|seal|serve|spread|sprinkle|taste|thicken|thin|top|[a-z]+ (?:the|it|them|each|(?:into|on|over|through) the)))\b(?:(?! (?:plus\b|or\b|and [\d¼-¾]))[^,;()+]){0,60}(?<! )|to (?:soft|stiff) peaks|per (?:person|serving|portion)|optional|divided)|\+ (?:extra|more)\b[^,;()+]{0,60}(?<! )/gi;
 
 /** Joins two foods that are both needed, or precedes a further amount. */
 export const CONJUNCTION_PATTERN =
-  /,? (?:(?:lightly )?(?:beaten|whisked|mixed|dissolved|soaked|combined|blended|thinned) )?(?:\(?and|with|in|\(?plus|&) (?:another(?: one)? |an (?:extra|additional) |a further )?|,? ?\(?\+ ?|[,;] /gi;
+  /,? (?:(?:lightly )?(?:beaten|whisked|mixed|dissolved|soaked|combined|blended|thinned|stirred) )?(?:\(?and|with|in|(?<=beaten |whisked |mixed |stirred )into|\(?plus|&) (?:another(?: one)? |an (?:extra|additional) |a further )?|,? ?\(?\+ ?|[,;] /gi;
 /** Joins a food to its alternative or its example. */
 export const ALTERNATIVE_PATTERN =
   /\b(?:or|such as|like|e\.?g|preferably|ideally|either|instead|for|from|i use[d]?)\b|[(/](?!\d)/i;
@@ -26,7 +26,7 @@ export const VAGUE_HEAD_KEYS: FoodKey[] = ['candy', 'crumble'];
 
 /** Says that an ingredient has a recipe of its own. */
 export const RECIPE_POINTER_PATTERN =
-  /\b(?:recipes?,? (?:below|above|(?:to )?follows?|here|opposite|link(?:ed)?|in|on)|(?:get the|for|my|next|our|previous|separate) recipe|see (?:below|(?:\w+ ){0,2}recipe)|(?<=\(|(?:method|instructions|directions|from) )below|overleaf|(?:page|p\.) ?\d+|link in (?:bio|comments))\b/i;
+  /\b(?:recipes?,? (?:below|above|(?:to )?follows?|here|opposite|link(?:ed)?|at|in|on)|(?:get the|for|my|next|our|previous|separate) recipe|see (?:above|below|(?:\w+ ){0,2}recipe)|(?<=\(|(?:method|instructions|directions|from) )below|overleaf|(?:page|p\.) ?\d+|link in (?:bio|comments)|(?<=^(?:[\d½]|1\/2|one|half a|a) (?:x )?)(?:batch|quantity|recipe))\b/i;
 
 export const GLAZE_PATTERN = /\b(?:(?:beaten|whisked|mixed|thinned) with|glaz|wash|brush)/i;
 /** The liquids with which an egg is thinned into a glaze. */
@@ -50,8 +50,18 @@ export const OMITTED_NOUNS: OmittedNoun[] = [
     isCertain: true,
   },
   {
+    pattern: /\b(whites?)(?= of (?:\d+|one|two|three|four|five|six)(?:$|[,;)]))/i,
+    key: 'eggWhite',
+    isCertain: false,
+  },
+  {
+    pattern: /\bscoops? (?:of )?(chocolate|strawberry|vanilla)(?=$|[,;]| (?:for|to)\b)/i,
+    key: 'iceCream',
+    isCertain: false,
+  },
+  {
     pattern:
-      /(?:ml|tsp|tbsp|spoons?|cups?|splash of|dash of|light|dark|salt|sodium|sweet)\.? (soya?)(?=$|[,;]| \(| (?:for|to|and|plus)\b)/i,
+      /(?:^|(?:ml|tsp|tbsp|spoons?|cups?|(?:splash|dash|glug|drizzle|drops?|shake|spoons?|tsp|tbsp) of|light|dark|salt|sodium|sweet)\.? )(soya?)(?=$|[,;]| \(| (?:for|to|and|plus)\b)/i,
     key: 'soySauce',
     isCertain: false,
   },

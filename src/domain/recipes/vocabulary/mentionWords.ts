@@ -23,11 +23,12 @@ export const MIXING_VERBS = createWordSet('beat fold mix stir swirl whisk');
 export const SERVING_VERBS = createWordSet('eat enjoy serve served serving');
 
 /** Names what a step makes: "make the cheese sauce". */
-export const PREPARATION_PATTERN = /(?:\b[Mm]ake|\b[Pp]repare|^For) (?:the )?(?:[\w-]+ ?){1,3}/gm;
+export const PREPARATION_PATTERN =
+  /(?:\b[Mm]ake|\b[Pp]repare|^For) (?:the )?(?:(?!(?:and|by|for|in|sure|to|using|with)\b)[\w-]+\b ?){1,3}/gm;
 
 /** Names what a step forms: "shape into patties", "until a dough forms", "roll up". */
 export const FORMING_PATTERN =
-  /\binto (?<=\b(?:form|shape)\b[^.\n]{0,30} into )(?:[\w-]+ ?){1,5}|\b\w+(?= (?:forms|(?:will|to) form)\b)|\broll(?= (?:\w+ ){0,2}up\b)/gi;
+  /\binto (?<=\b(?:form|shape)\b[^.\n]{0,30} into )(?:[\w-]+ ?){1,5}|\b\w+(?= (?:forms|(?:will|to) form|(?<=let an? \w+ )form)\b)|\broll(?= (?:\w+ ){0,2}up\b)/gi;
 
 /** Members of a group that the group's name does not suggest: mascarpone is not "grated cheese". */
 export const ATYPICAL_MEMBER_KEYS: FoodKey[] = [

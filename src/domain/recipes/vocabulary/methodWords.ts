@@ -79,7 +79,7 @@ export const COATING_VERBS: ReadonlyMap<string, string> = new Map([
 
 /** The words from a verb to the end of its object. */
 export const COATED_OBJECT_PATTERN =
-  /^(?:(?! (?:with|then|into|until|in|on) )[^.;]|\.\d)*?(?: (?:board|bowl|bread|bun|casserole|counter|cups|dish|griddle|hand|mou?ld|pan|pin|plate|ramekin|sheet|skillet|slice|surface|tin|toast|top|tray|worktop)(?:e?s)?\b)+/;
+  /^(?:(?! (?:with|then|into|until|in|on) )[^.;]|\.\d)*?(?: (?:or )?(?:board|bowl|bread|bun|casserole|counter|cups|dish|griddle|hand|mou?ld|pan|pin|plate|ramekin|sheet|skillet|slice|surface|tin|toast|top|tray|worktop)(?:e?s)?\b)+/;
 export const BREAD_OBJECT_PATTERN = /(?:bread|bun|slice|toast)s?$/;
 export const BARE_GREASING_PATTERN = /(?<=^|\. |ly |and |then |, )grease(?=[ ,])|\bgreased\b/i;
 /** Shows that a sentence says what to grease with. */
@@ -116,3 +116,5 @@ export const COUNTABLE_EGG_PATTERN = /^egg(?![ -]?wash)/i;
 
 /** Shows that a step uses the whites without the yolks. */
 export const SEPARATING_STEP_PATTERN = /\bseparat|\b(?:whisk|beat|whip)\b[^.]{0,30}\bwhites\b/i;
+
+export const FREE_FROM_CLAIMS_PATTERN = /^(?:\w+-free,? )+/;

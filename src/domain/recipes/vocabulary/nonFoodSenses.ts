@@ -34,16 +34,16 @@ const EQUIPMENT_NOUNS = `
   press rack recipe scoop scooper scraper server setting shaped shredder size sized slicer spatula
   spinner stage steel stone style tester thermometer timer weight`;
 
-/** Nouns that are equipment only after one of `DISH_NOUNS`: "cookie sheet", but "filo sheet". */
+/** Nouns that are equipment only after one of `DISH_NOUNS`: "soup bowl", but "bread bowl". */
 const CONTAINER_NOUNS = `
-  bag basin board boat bowl box case cup dish glass mold mould pan paper peel plate pot ring shape sheet
-  stand tin tray wheel wrapper`;
+  bag basin board boat bowl box cup dish glass mold mould pan paper peel plate pot ring shape stand tin
+  tray wheel`;
 
 const DISH_NOUNS = `
   batter biscuit brioche brownie bundt burger burrito cake casserole cereal cheesecake cookie crepe crêpe
   cupcake curry custard donut dough doughnut flan fondue gratin gravy lasagna loaf muffin omelet
   omelette lolly pancake parfait patty pie pizza popsicle pudding quiche roll salad sandwich sauce
-  souffle soufflé soup sponge stew tartlet waffle`;
+  souffle soufflé soup sponge stew tartlet`;
 
 export const DISH_NAME_PATTERN = new RegExp(`\\b${joinAlternatives(DISH_NOUNS)}(?:e?s)?$`);
 
@@ -58,14 +58,14 @@ const CLAUSE_OPENER = joinAlternatives(
   'and can first it just meanwhile next not now or them then to will you'
 );
 /** Also ends the opening phrase of "in a dry pan toast the seeds". */
-const UTENSIL = joinAlternatives(CONTAINER_NOUNS + EQUIPMENT_NOUNS);
+const UTENSIL = joinAlternatives(`${CONTAINER_NOUNS} ${EQUIPMENT_NOUNS} sheet`);
 const CLAUSE_START_PATTERN = new RegExp(
   `(?:^|[,(] ?|ly |\\b${CLAUSE_OPENER} |\\b${UTENSIL}s?[^a-z]+)$`
 );
 
 /** Precedes a food that is only a comparison: "until it resembles breadcrumbs". */
 const COMPARISON_PATTERN =
-  /\b(?:resembles?|resembling|(?:looks?|feels?|is|are|almost|consistency|shaped|sized,?) like|similar to|(?:the size|consistenc[ey]|to that|texture|thickness) of|as thick as|(?:thicker|thinner) than|few moist|(?:with|until) moist)(?:,? (?:an?|very|fine|coarse|rough|thick|thin|large|small|soft|wet|moist))* $/;
+  /\b(?:resembles?|resembling|(?:looks?|feels?|is|are|almost|consistency|shaped|sized,?) like|similar to|(?:the size|consistenc[ey]|to that|texture|thickness) of|as (?:big|fine|large|runny|small|smooth|soft|thick|thin) as|(?:thicker|thinner) than|few moist|(?:with|until) moist)(?:,? (?:an?|very|fine|coarse|rough|thick|thin|large|small|soft|wet|moist))*(?:(?: [a-z]+){1,2} or)? $/;
 
 const NEXT_WORDS_BY_NAME = {
   bread: 'board pan tin',
@@ -78,9 +78,11 @@ const NEXT_WORDS_BY_NAME = {
   pastry: 'bag board wheel',
   stock: 'pot(?!s)',
   tart: 'dish pan ring tin',
+  waffle: 'mold mould pan plate',
 };
 
 const PREVIOUS_WORDS_BY_NAMES = {
+  beads: 'baking ceramic',
   crisps: 'it skin',
   crust: 'brown golden outer',
   roll: 'jelly kitchen',
@@ -115,6 +117,9 @@ export const NON_FOOD_SENSES: NonFoodSense[] = [
   // Equipment.
   { after: matchNextWord(EQUIPMENT_NOUNS) },
   { ending: DISH_NAME_PATTERN, after: matchNextWord(CONTAINER_NOUNS) },
+  // After other dishes these are eaten: "tartlet case", "dough sheet".
+  { ending: /(?:cake|muffin)s?$/, after: matchNextWord('case wrapper') },
+  { ending: /(?:biscuit|cake|cookie|pizza)s?$/, after: matchNextWord('sheet') },
 
   // Verbs.
   { names: FOOD_VERBS, before: CLAUSE_START_PATTERN, exceptWhen: ['isServed', 'isAfterFood'] },
@@ -135,6 +140,6 @@ export const NON_FOOD_SENSES: NonFoodSense[] = [
   { names: createWordSet('bread'), after: /^ the\b/, listed: /crumb|panko|flour/ },
 
   // Comparisons.
-  { after: /^-(?:like|thin)\b/ },
+  { after: /^(?:-like|-thin| like (?:consistency|texture))\b/ },
   { before: COMPARISON_PATTERN },
 ];

@@ -136,6 +136,7 @@ const DISHES = [
     [...MILKS, 'puddingMix'],
     [...SUGARS, 'puddingMix', 'chocolate']
   ),
+  defineOutput('tuile', 'name', ['cheese']),
   defineOutput('granola', 'name', ['oats']),
   defineOutput('nugget schnitzel tender', 'name', ['meat']),
   defineOutput('stuffing', 'reference', [...BREADS, 'rice', 'cornbread']),

@@ -28,3 +28,6 @@ export const TRAILING_ARTICLE_PATTERN = /\bthe $/;
 export const CLAUSE_OPENER_PATTERN = /^(?:|then|and)$/;
 
 export const INDEFINITE_ARTICLE_PATTERN = /^an?$/i;
+
+/** The summary before a step's own sentence: "Whisk the eggs: In a dish…". */
+export const STEP_LABEL_PATTERN = /^[^.:]{1,50}: (?=[A-Z])/;

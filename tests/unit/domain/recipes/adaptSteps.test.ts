@@ -35,6 +35,11 @@ describe('amounts', () => {
       'Stir the oat drink mixture.',
     ],
     [
+      'writes no amount in the label of a step',
+      'Warm milk: Pour the milk into a pan.',
+      'Warm oat drink: Pour 200 ml oat drink into a pan.',
+    ],
+    [
       'keeps the amount that a step gives',
       'Add 2 tablespoons of the milk.',
       'Add 2 tbsp oat drink.',
@@ -56,6 +61,18 @@ describe('amounts', () => {
 
 describe('references', () => {
   test.each([
+    [
+      'a dish that only describes a part',
+      '1 naan\n9 g flour\n50 g Cheddar or pizza blend cheese',
+      'Bake the pizza.',
+      'Bake the pizza.',
+    ],
+    [
+      'an output that a purpose names',
+      '9 g flour\n90 ml milk for the batter',
+      'Rest the batter.',
+      'Rest the batter.',
+    ],
     ['a group', '50 g Cheddar', 'Top with cheese.', 'Top with 50 g coconut-based cheese.'],
     ['the yolk of a whole egg', '2 fried eggs', 'Salt the yolks.', 'Salt the sliced firm tofu.'],
     ['a loosely named food', '90 g rice noodles', 'Now add noodles.', 'Now add rice noodles.'],
@@ -158,6 +175,12 @@ describe('wording', () => {
     ['1 tbsp butter', 'Butter a tin with butter.', 'Grease a tin with 1 tbsp olive oil.'],
     ['1 tbsp butter', 'Butter the toast.', 'Spread the toast with olive oil.'],
     ['3 tbsp butter', 'Add 2 Tbsp. butter and a leek.', 'Add 2 tbsp olive oil and a leek.'],
+    ['1 tbsp butter', 'Grease a dish or pan.', 'Grease a dish or pan with olive oil.'],
+    [
+      '4 buttermilk biscuits\n4 drop biscuits',
+      'Split the biscuits.',
+      'Split the listed milk-free, egg-free biscuits.',
+    ],
     ['1 leek', 'Grease the tin.', 'Grease the tin (no butter).'],
     [
       '1 leek',
