@@ -53,6 +53,7 @@ const DESCRIPTION_PREFIX_PATTERN = /[,;:.]? ?(?:[-–x×] )?(?:of )?(?:an? )?/iy
 const PART_OF_FRUIT_PATTERN =
   /(?:(?:the|finely|freshly|grated|squeezed|pared|juice|zest|rind|peel|seeds|and|&) ){1,6}(?:of|from) /iy;
 const OPERATOR_PATTERN = /,? \(?(?:plus|and|minus|less) | ?\+ ?/iy;
+const SHORTFALL_PATTERN = / (?:short of|shy of|less than) /iy;
 const CLOSING_BRACKET_PATTERN = /\)/y;
 const ARTICLE_PATTERN = /an? /iy;
 const NAME_PATTERN = /[^,;(]*/y;
@@ -105,7 +106,7 @@ function readTerm(text: string, index: number): ReadResult<Amount> | null {
   const amount = createAmount(first.value);
   const second = readSecondMeasure(text, first.end);
   const end = second?.end ?? first.end;
-  const nextUnit = readUnit(text, end);
+  const nextUnit = amount.unit || second ? readUnit(text, end) : null;
   // A unit word that ends the line is the ingredient itself, as in "1 tsp cloves".
   const container =
     nextUnit && getDimension(nextUnit.value) === 'count' && text[nextUnit.end] === ' '
@@ -161,6 +162,17 @@ function readImplicitAmount(text: string, index: number): ReadResult<Amount> | n
   return { value: createAmount(value), end };
 }
 
+/** Reads the rest of "2 tbsp short of a cup". Without it, returns `amount`. */
+function readShortfall(text: string, amount: ReadResult<Amount>): ReadResult<Amount> {
+  const start = skipPattern(SHORTFALL_PATTERN, text, amount.end);
+  const whole = start > amount.end && (readTerm(text, start) ?? readImplicitAmount(text, start));
+  if (!whole) {
+    return amount;
+  }
+  const value = evaluateExpression({ first: whole.value, operator: 'minus', second: amount.value });
+  return value.quantity > 0 ? { value, end: whole.end } : amount;
+}
+
 function createIngredient(
   description: string,
   amount?: ReadResult<Amount>,
@@ -191,14 +203,16 @@ function parseTrailingAmount(text: string, nameStart: number): ParsedIngredient 
 export function parseAmount(line: string): ParsedIngredient {
   const text = normalizeLine(line);
   const start = skipPattern(LINE_PREFIX_PATTERN, text, 0);
+  const articleEnd = skipPattern(ARTICLE_PATTERN, text, start);
 
   const leading =
     readAmount(text, start) ??
-    readAmount(text, skipPattern(ARTICLE_PATTERN, text, start)) ??
+    (articleEnd > start ? readAmount(text, articleEnd) : null) ??
     readImplicitAmount(text, start);
   if (leading) {
-    const descriptionStart = skipPattern(DESCRIPTION_PREFIX_PATTERN, text, leading.end);
-    return createIngredient(text.slice(descriptionStart), leading, start);
+    const amount = readShortfall(text, leading);
+    const descriptionStart = skipPattern(DESCRIPTION_PREFIX_PATTERN, text, amount.end);
+    return createIngredient(text.slice(descriptionStart), amount, start);
   }
 
   const description = text.slice(start);

@@ -97,10 +97,8 @@ export function checkHeading(line: RecipeLine, scope: RecipeScope): CheckedLine 
       if (reference.kind !== 'made') {
         return reference.kind === 'unlisted' && (canBeIngredient || warnings.some(isUnaccounted));
       }
-      // "For the ranch dressing" is followed by what it is made from.
       const canBeBought =
-        (reference.isSoldReadyMade === true &&
-          !(isDishName && sectionParts.length >= MIN_DISH_PART_COUNT)) ||
+        reference.isSoldReadyMade ||
         (isInferred && canBeIngredient && isIngredientFood(match.key, name));
       return (
         (canBeBought && warnings.some(isUnaccounted)) ||

@@ -128,7 +128,8 @@ export function detectTitle(lines: SourceLine[], hasTitleMarkup: boolean): Title
       .some(line => line.ingredient.amount && /^[A-Z]/.test(line.ingredient.name));
   const isDistinct =
     second.form === 'ingredientsMarker' ||
-    (isTitleCase(ingredient.description) && (hasIngredientsMarker || hasLowercaseList));
+    (isTitleCase(ingredient.description) &&
+      (isAboveMarker || hasIngredientsMarker || hasLowercaseList));
   if (text.length > MAX_TITLE_LENGTH || (isMeasured && (ingredient.amount?.unit || !isDistinct))) {
     return 'none';
   }

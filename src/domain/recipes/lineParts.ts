@@ -46,10 +46,11 @@ const REMARK_PATTERN = /\((?!plus |\+|and \d)[^)]*\)*/gi;
 const MAX_LINE_LENGTH = 500;
 /** Follows an amount that names no food, in masked text. */
 const BARE_AMOUNT_END_PATTERN =
-  /^(?: (?:extra|more|beaten|cold|warm|hot|soft|whole|large|small|\w+ed))*(?:$|[,;)]| ?\(| (?:for|to|if|as|at) )/i;
+  /^(?: (?:extra|more|beaten|cold|warm|hot|soft|whole|large|small|\w+ed))*(?:$|[,;)]| ?\(| (?:for|to|if|as|at|on|over) )/i;
 const ADDITION_PATTERN = /plus|\+|and/i;
 const FURTHER_AMOUNT_PATTERN = /^ (?:extra|more)\b/;
 const FURTHER_ITEM_PATTERN = /\b(?:another(?: one)?|an (?:extra|additional)|a further) $/i;
+const SINGLE_EGG_ARTICLE_PATTERN = /^an?(?= (?:egg|yolk)\b(?![ -]wash))/i;
 const LOOKAHEAD_LENGTH = 16;
 
 export function isInside(span: TextSpan, outer: TextSpan): boolean {
@@ -228,6 +229,7 @@ export function readLineParts(line: RecipeLine, kitchen: Kitchen): LineReading {
   // Most lines end with their only food, so they have no purpose and no further amount.
   if (
     label === '' &&
+    line.ingredient.amount &&
     analysis.matches.length === 1 &&
     analysis.matches[0]?.span.end === text.length
   ) {
@@ -258,6 +260,11 @@ export function readLineParts(line: RecipeLine, kitchen: Kitchen): LineReading {
         name,
         purposes: purposes.filter(purpose => isInside(purpose, range)),
       };
+      const article = !amount && SINGLE_EGG_ARTICLE_PATTERN.exec(partText)?.[0];
+      if (article) {
+        const articleSpan = { start: range.start, end: range.start + article.length };
+        return { ...part, amount: SINGLE_ITEM, amountSpan: articleSpan };
+      }
       const start = amount ? -1 : text.slice(0, range.start).search(FURTHER_ITEM_PATTERN);
       return start < 0
         ? part

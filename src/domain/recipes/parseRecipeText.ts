@@ -53,7 +53,8 @@ function splitIngredients(line: RecipeLine, isOnlyIngredient: boolean): RecipeLi
  */
 export function parseRecipeText(recipeText: string, lineClasses: LineClasses = {}): ParsedRecipe {
   const allLines = getSourceLines(recipeText);
-  const sourceLines = allLines.filter(line => !UNCHECKED_RECIPES_PATTERN.test(line.text));
+  const noticeLines = new Set(allLines.filter(line => UNCHECKED_RECIPES_PATTERN.test(line.text)));
+  const sourceLines = allLines.filter(line => !noticeLines.has(line));
   const titleCertainty = detectTitle(sourceLines, recipeText.trimStart().startsWith('# '));
   const bodyClasses = assignLineClasses(sourceLines.slice(titleCertainty === 'none' ? 0 : 1));
   const chosenTitleKey = Object.values(lineClasses).includes('title')
@@ -95,7 +96,7 @@ export function parseRecipeText(recipeText: string, lineClasses: LineClasses = {
       line.lineClass === 'ingredient' ? splitIngredients(line, isOnlyIngredient) : line
     ),
     steps: [...filterLines('stepHeading', 'step'), ...filterLines('note')],
-    uncheckedRecipeNames: allLines.flatMap(
+    uncheckedRecipeNames: [...noticeLines].flatMap(
       line => UNCHECKED_RECIPES_PATTERN.exec(line.text)?.[1]?.split('; ') ?? []
     ),
     ...readRecipeDetails(filterLines('metadata').map(line => line.text)),

@@ -69,6 +69,7 @@ const DISH_ROLE_PATTERNS: RolePatterns = {
 
 const METHOD_ROLE_PATTERNS: RolePatterns = {
   baking: /\b(?:cream|beat) (?:together )?(?:the )?butter\b/i,
+  eggDish: /\b(?:and|then) scramble\b/i,
   foam: /\bwhites\b[^.]{0,80}\b(?:peaks|stiff)\b/i,
   pastry: /\b(?:rub|cut) in the butter\b|\brub the butter\b/i,
   whipping: /\bwhip (?:the )?(?:\w+ )?cream\b/i,

@@ -1,5 +1,6 @@
 import type { FakeDeviceState } from '../../../dev/fakes/fakeDevice';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { buildReaction } from '../../../dev/fixtures/diary';
 import { SAMPLE_SITE_URL } from '../../../dev/fixtures/recipePages';
 import { buildRecipe } from '../../../dev/fixtures/recipes';
 import type { AppDriver } from '../support/appDriver';

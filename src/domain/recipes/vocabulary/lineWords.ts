@@ -3,7 +3,7 @@ import type { FoodKey } from '@/domain/foods/types';
 
 /** A heading on the line of its first ingredient: "For the icing: 100 g butter". */
 export const LABEL_PATTERN =
-  /^[^:\d]{1,40}(?:: ?(?=\S)|(?: -| ?[–—=]) ?(?=[\d¼-¾⅐-⅞]))|^(?:\(?For the [a-z ]{1,30}\)?|(?:For|To) [a-z ]{1,30},|\[[a-z ]{1,30}\]) (?=[\d¼-¾⅐-⅞])/i;
+  /^(?:For [^:]{1,36}(?=:)|[^:\d]{1,40})(?:: ?(?=\S)|(?: -| ?[–—=]) ?(?=[\d¼-¾⅐-⅞]))|^(?:\(?For the [a-z ]{1,30}\)?|(?:For|To) [a-z ]{1,30},|\[[a-z ]{1,30}\]) (?=[\d¼-¾⅐-⅞])/i;
 
 /** A clause that says what an ingredient is for, and so also applies to its substitute. */
 export const PURPOSE_PATTERN =
@@ -26,7 +26,7 @@ export const VAGUE_HEAD_KEYS: FoodKey[] = ['candy', 'crumble'];
 
 /** Says that an ingredient has a recipe of its own. */
 export const RECIPE_POINTER_PATTERN =
-  /\b(?:recipes?,? (?:below|above|(?:to )?follows?|here|opposite|link(?:ed)?|at|in|on)|(?:get the|for|my|next|our|previous|separate) recipe|see (?:above|below|(?:\w+ ){0,2}recipe)|(?<=\(|(?:method|instructions|directions|from) )below|overleaf|(?:page|p\.) ?\d+|link in (?:bio|comments)|(?<=^(?:[\d½]|1\/2|one|half a|a) (?:x )?)(?:batch|quantity|recipe))\b/i;
+  /\b(?:recipes?,? (?:below|above|(?:to )?follows?|here|opposite|link(?:ed)?|at|in|on)|(?:get the|(?:from|try|use) this|for|my|next|our|previous|separate) recipe|see (?:above|below|(?:\w+ ){0,2}recipe)|(?<=\(|(?:method|instructions|directions|from) )below|overleaf|(?:page|p\.) ?\d+|link in (?:bio|comments)|(?<=^(?:[\d½]|1\/2|one|half a|a) (?:x )?)(?:batch|quantity|recipe))\b/i;
 
 export const GLAZE_PATTERN = /\b(?:(?:beaten|whisked|mixed|thinned) with|glaz|wash|brush)/i;
 /** The liquids with which an egg is thinned into a glaze. */
@@ -61,13 +61,18 @@ export const OMITTED_NOUNS: OmittedNoun[] = [
   },
   {
     pattern:
-      /(?:^|(?:ml|tsp|tbsp|spoons?|cups?|(?:splash|dash|glug|drizzle|drops?|shake|spoons?|tsp|tbsp) of|light|dark|salt|sodium|sweet)\.? )(soya?)(?=$|[,;]| \(| (?:for|to|and|plus)\b)/i,
+      /\b(soya?)(?=$|[,;]| \(| (?:for|to|and|plus)\b)(?<!(?:bean|cream|drink|flour|free|milk|protein|yog).*)(?!.*(?:drink|flour|free|milk|yog))/i,
     key: 'soySauce',
     isCertain: false,
   },
   {
     pattern:
       /\b(?:milk|drink)\b.{0,40}\b(?:prefer|like|or) (whole|full[ -]fat|(?:semi[ -])?skim(?:med)?|regular|[12]%)(?=$|[,;.)])/i,
+    key: 'milk',
+    isCertain: false,
+  },
+  {
+    pattern: /\((whole|(?:semi[ -])?skim(?:med)?)(?= (?:is|works)\b)(?<=(?:milk|drink) \(.*)/i,
     key: 'milk',
     isCertain: false,
   },

@@ -60,7 +60,7 @@ const CLAUSE_OPENER = joinAlternatives(
 /** Also ends the opening phrase of "in a dry pan toast the seeds". */
 const UTENSIL = joinAlternatives(`${CONTAINER_NOUNS} ${EQUIPMENT_NOUNS} sheet`);
 const CLAUSE_START_PATTERN = new RegExp(
-  `(?:^|[,(] ?|ly |\\b${CLAUSE_OPENER} |\\b${UTENSIL}s?[^a-z]+)$`
+  `(?:^|[,(] ?|ly |(?:high|low|medium) heat |\\b${CLAUSE_OPENER} |\\b${UTENSIL}s?[^a-z]+)$`
 );
 
 /** Precedes a food that is only a comparison: "until it resembles breadcrumbs". */
@@ -78,6 +78,7 @@ const NEXT_WORDS_BY_NAME = {
   pastry: 'bag board wheel',
   stock: 'pot(?!s)',
   tart: 'dish pan ring tin',
+  wafer: 'thin',
   waffle: 'mold mould pan plate',
 };
 

@@ -69,11 +69,11 @@ describe('a result of an earlier release', () => {
 
   test('is unchanged, and keeps its substitute, when the line had another role', () => {
     const savedResult = swapText('Pastry:\n20 g butter', ['milk']);
-    const soupCheck = checkText('Soup:\n20 g butter', ['milk']);
+    const fryingCheck = checkText('20 g butter', ['milk']);
 
-    const { lines } = adaptRecipe(soupCheck, { savedDefaults: getSavedDefaults(savedResult) });
+    const { lines } = adaptRecipe(fryingCheck, { savedDefaults: getSavedDefaults(savedResult) });
 
-    expect(compareResults(savedResult, soupCheck)).toEqual([]);
+    expect(compareResults(savedResult, fryingCheck)).toEqual([]);
     expect(lines.at(-1).swaps[0].selection).toMatchObject({
       option: { ruleId: expect.stringContaining('pastry') },
     });
