@@ -12,12 +12,15 @@ const INGREDIENTS_HEADING_PATTERN =
 const METHOD_HEADING_PATTERN =
   />\s{0,200}(?:Method|Instructions|Directions|Steps|Pr[eé]para[tcz]i[oó]ne?|Zubereitung):?\s{0,200}(?=<)/i;
 const METHOD_END_PATTERN =
-  /<(?:h[12]|footer|form|aside|nav)\b|<\/(?:article|main)>|<\w+>Ingredients:?<|(?<=>)\s{0,200}(?:\d{1,5} )?Comments?\s{0,200}</i;
+  /<(?:h[12]|footer|form|aside|nav)\b|<\/(?:article|main)>|<\w+>Ingredients:?</i;
 const ARTICLE_END_PATTERN = /<(?:footer|aside|nav)\b|<\/(?:article|main)>/i;
 const SECTION_START_PATTERN = /(?=<h[2-6]\b|<(?:p|b|strong)>Ingredients)/i;
 const NUTRITION_HEADING_PATTERN = /nutrition|per serving/i;
 const DETAIL_LINE_PATTERN =
   /^(?:(?:serves|servings?|makes|yield|(?:prep|cook|total)\w* time):? ?\d|\d+ (?:servings|people)$)/i;
+const COMMENTS_HEADING_PATTERN = /^(?:\d+ )?comments?$/i;
+/** Above the steps, the same heading is a link or a tab. */
+const MIN_STEP_COUNT_BEFORE_COMMENTS = 3;
 const CONTROL_TAGS = ['button', 'select', 'svg'];
 const MAX_TITLE_LENGTH = 5000;
 const MAX_SECTION_LENGTH = 100_000;
@@ -53,6 +56,15 @@ function hasAmount(line: string): boolean {
 function hasMinAmountCount(lines: string[]): boolean {
   const amountCount = lines.filter(hasAmount).length;
   return amountCount >= Math.max(MIN_AMOUNT_COUNT, lines.length * MIN_AMOUNT_RATIO);
+}
+
+/** Reads the steps, without the readers' comments below them. */
+function readSteps(methodHtml: string): string[] {
+  const lines = readLines(methodHtml);
+  const commentsIndex = lines.findIndex(line => COMMENTS_HEADING_PATTERN.test(line));
+  const steps = lines.slice(0, Math.max(0, commentsIndex));
+  const sentenceCount = steps.filter(line => line.endsWith('.')).length;
+  return sentenceCount >= MIN_STEP_COUNT_BEFORE_COMMENTS ? steps : lines;
 }
 
 /** Reads the headed lists that follow the last method and have no method heading of their own. */
@@ -101,7 +113,7 @@ export function readHeadedSections(html: string): RecipeMarkup | null {
     if (hasMinAmountCount(ingredients)) {
       const methodStart = methodHeading.index + methodHeading[0].length;
       const [methodHtml = ''] = region.slice(methodStart).split(METHOD_END_PATTERN, 1);
-      parts.set(ingredients.join(), { ingredients, steps: readLines(methodHtml) });
+      parts.set(ingredients.join(), { ingredients, steps: readSteps(methodHtml) });
       methodOffset = start + methodStart;
       methodEndOffset = methodOffset + methodHtml.length;
     }

@@ -55,6 +55,11 @@ export const OMITTED_NOUNS: OmittedNoun[] = [
     isCertain: false,
   },
   {
+    pattern: /\b(?:pieces?|squares?) (?:of )?(?:[a-z]+ ){1,2}(slice)\b/i,
+    key: 'cake',
+    isCertain: false,
+  },
+  {
     pattern: /\bscoops? (?:of )?(chocolate|strawberry|vanilla)(?=$|[,;]| (?:for|to)\b)/i,
     key: 'iceCream',
     isCertain: false,

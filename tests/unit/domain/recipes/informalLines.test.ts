@@ -39,6 +39,7 @@ test.each([
   ['a glug of soy', 'gluten'],
   ['1 tsp each honey and soy', 'gluten'],
   ['90 ml oat milk (whole works too)', 'milk'],
+  ['3 squares of date slice', 'gluten'],
   ['soy, to serve', 'gluten'],
   ['1 scoop strawberry', 'milk'],
   ['sugar and the whites of three', 'egg'],
