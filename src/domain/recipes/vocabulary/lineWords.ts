@@ -60,11 +60,6 @@ export const OMITTED_NOUNS: OmittedNoun[] = [
     isCertain: false,
   },
   {
-    pattern: /\bscoops? (?:of )?(chocolate|strawberry|vanilla)(?=$|[,;]| (?:for|to)\b)/i,
-    key: 'iceCream',
-    isCertain: false,
-  },
-  {
     pattern:
       /\b(soya?)(?=$|[,;]| \(| (?:for|to|and|plus)\b)(?<!(?:bean|cream|drink|flour|free|milk|protein|yog).*)(?!.*(?:drink|flour|free|milk|yog))/i,
     key: 'soySauce',
