@@ -114,6 +114,8 @@ export const NON_FOOD_SENSES: NonFoodSense[] = [
     names: createWordSet(names),
     before: matchPreviousWord(words),
   })),
+  // The crust that the sugar itself forms.
+  { names: createWordSet('crust'), before: /\bsugar,? for (?:an?|the) (?:[a-z]+ )?$/ },
 
   // Equipment.
   { after: matchNextWord(EQUIPMENT_NOUNS) },

@@ -57,6 +57,7 @@ test.each([
   ['Prepare the rice with pesto.', 'treeNuts', 1],
   ['Serve in waffle bowls.', 'gluten', 1],
   ['Serve in tartlet cases.', 'gluten', 1],
+  ['Keep some sugar for the crust.', 'gluten', 0],
   ['Serve in muffin cases.', 'gluten', 0],
   ['Thin it to a cream like consistency.', 'milk', 0],
   ['Make each one as big as a walnut.', 'treeNuts', 0],
