@@ -1,7 +1,7 @@
 import { findTerms, getFoodKey, type Term } from './findTerms';
 import { getDefiniteAllergens } from './foodContents';
 import { memoize } from './memoize';
-import type { TextSpan, Token } from './types';
+import type { Token } from './types';
 import type { Vocabulary } from './vocabulary/vocabulary';
 import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
 
