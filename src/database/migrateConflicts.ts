@@ -3,7 +3,6 @@ import { hasReadableVersions } from '@/domain/sync/conflicts';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
 
-import { groupDeletedRecords } from './deletedRecords';
 import {
   selectStoredRecord,
   toRecordRow,
@@ -11,7 +10,8 @@ import {
   upsertStoredRecord,
   type RecordRow,
 } from './recordRows';
-import { mergeIncomingRecord } from './storeMergedRecord';
+import { groupDeletedRecords } from './writes/deletedRecords';
+import { mergeIncomingRecord } from './writes/storeMergedRecord';
 
 /**
  * Merges each format 1 conflict copy into its record, where the differing fields become conflicts.

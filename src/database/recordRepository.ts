@@ -1,9 +1,7 @@
 import type { RecordChange } from '@/domain/records/recordChanges';
 import type { RecordOf, RecordType } from '@/schemas/records';
 
-import { selectChildIdsWithUnmergedAllergies } from './cloudFileIndex';
 import type { Database } from './database';
-import { selectMergedChildIds } from './mergedChildren';
 import {
   selectRecordCount,
   selectRecordPage,
@@ -11,9 +9,11 @@ import {
   type RecordPage,
   type RecordQuery,
 } from './recordQueries';
-import { applyChanges } from './recordWrites';
-import { deleteStagedRecords, updateDeletionStaged } from './stagedDeletions';
-import type { WriteContext, WriteResult, WriteServices } from './writeContext';
+import { selectChildIdsWithUnmergedAllergies } from './sync/cloudFileIndex';
+import { selectMergedChildIds } from './writes/mergedChildren';
+import { applyChanges } from './writes/recordWrites';
+import { deleteStagedRecords, updateDeletionStaged } from './writes/stagedDeletions';
+import type { WriteContext, WriteResult, WriteServices } from './writes/writeContext';
 
 export interface RecordRepository {
   getRecordPage<T extends RecordType>(query: RecordQuery<T>): Promise<RecordPage<RecordOf<T>>>;

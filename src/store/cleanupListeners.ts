@@ -1,11 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { eraseExpiredDeletions } from './deletionsApi';
 import { selectDraftPhotoNames } from './diary/draftThunks';
 import { appForegrounded, appStarted } from './events';
 import { deleteUnreferencedPhotos } from './photoThunks';
 import { recordsApi } from './recordsApi';
 import { commitStagedDeletions, deletionStaged, UNDO_TIMEOUT_MS } from './recordThunks';
+import { eraseExpiredDeletions } from './sync/deletionsApi';
 import type { RootState, StartListening } from './types';
 
 /** Covers a tap on Undo that arrives as the snackbar closes. */

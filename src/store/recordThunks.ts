@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import { runWriteTransactions, type Write, type WriteResult } from '@/database/writeContext';
+import { runWriteTransactions, type Write, type WriteResult } from '@/database/writes/writeContext';
 import type { RecordChange } from '@/domain/records/recordChanges';
 
 import { recordsChanged, type ChangeOrigin } from './events';

@@ -1,6 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
-import { listChildProfiles } from '@/database/childProfiles';
+import { listChildProfiles } from '@/database/queries/childProfiles';
 import type { RecordPage, BaseRecordQuery } from '@/database/recordQueries';
 import type { ChildProfile } from '@/domain/children/childProfile';
 

@@ -1,9 +1,9 @@
+import { deleteMissingPhotos, insertMissingPhotos } from '@/database/photoIndex';
 import {
   deleteIndexedFiles,
   upsertIndexedFiles,
   type IndexedFile,
-} from '@/database/cloudFileIndex';
-import { deleteMissingPhotos, insertMissingPhotos } from '@/database/photoIndex';
+} from '@/database/sync/cloudFileIndex';
 import type { SqlConnection } from '@/services/core';
 import { CloudError, type CloudFile } from '@/services/sync';
 

@@ -1,7 +1,11 @@
-import { upsertIndexedFiles, type IndexedFile } from '@/database/cloudFileIndex';
-import { deferFiles } from '@/database/deferredTransfers';
-import { pruneImportedChildren, restoreImportedChildren } from '@/database/importedChildren';
-import { mergeWriteResults, runWriteTransactions, type Write } from '@/database/writeContext';
+import { upsertIndexedFiles, type IndexedFile } from '@/database/sync/cloudFileIndex';
+import { deferFiles } from '@/database/sync/deferredTransfers';
+import { pruneImportedChildren, restoreImportedChildren } from '@/database/writes/importedChildren';
+import {
+  mergeWriteResults,
+  runWriteTransactions,
+  type Write,
+} from '@/database/writes/writeContext';
 import { isIncompatibleRecord } from '@/domain/records/parseRecord';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 

@@ -1,4 +1,4 @@
-import { mergeWriteResults, type WriteResult } from '@/database/writeContext';
+import { mergeWriteResults, type WriteResult } from '@/database/writes/writeContext';
 import { isHighPriorityType } from '@/domain/records/transferPriority';
 
 import type { TransferContext } from './syncRun';

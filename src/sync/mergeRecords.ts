@@ -1,11 +1,15 @@
-import { groupDeletedRecords } from '@/database/deletedRecords';
-import { repeatCascades } from '@/database/deletionCascade';
-import { followChildMerges } from '@/database/mergedChildren';
 import { selectLocalVersions } from '@/database/recordRows';
-import { updateReferences } from '@/database/relocateRecords';
-import { followRestorations } from '@/database/restoreRecords';
-import { storeMergedRecords } from '@/database/storeMergedRecord';
-import { mergeWriteResults, type WriteContext, type WriteResult } from '@/database/writeContext';
+import { groupDeletedRecords } from '@/database/writes/deletedRecords';
+import { repeatCascades } from '@/database/writes/deletionCascade';
+import { followChildMerges } from '@/database/writes/mergedChildren';
+import { updateReferences } from '@/database/writes/relocateRecords';
+import { followRestorations } from '@/database/writes/restoreRecords';
+import { storeMergedRecords } from '@/database/writes/storeMergedRecord';
+import {
+  mergeWriteResults,
+  type WriteContext,
+  type WriteResult,
+} from '@/database/writes/writeContext';
 import { listOwnerIds } from '@/domain/records/derivedIds';
 import { listReferencedIds } from '@/domain/records/recordReferences';
 import type { StoredRecord } from '@/schemas/recordEnvelope';

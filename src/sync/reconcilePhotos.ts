@@ -1,7 +1,7 @@
-import type { IndexedFile } from '@/database/cloudFileIndex';
 import { selectReferencedPhotos } from '@/database/photoIndex';
 import { selectRetainedPhotoName } from '@/database/retainedPhotos';
-import { enqueueRecord } from '@/database/syncQueue';
+import type { IndexedFile } from '@/database/sync/cloudFileIndex';
+import { enqueueRecord } from '@/database/sync/syncQueue';
 import { getPhotoRecordId } from '@/domain/records/recordReferences';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';

@@ -1,12 +1,12 @@
+import { insertReferencedPhotos } from '@/database/photoIndex';
+import { selectLocalVersions } from '@/database/recordRows';
 import {
   selectFilesOfRecords,
   selectOrphanedFiles,
   type IndexedFile,
-} from '@/database/cloudFileIndex';
-import { deferRecords } from '@/database/deferredTransfers';
-import { insertReferencedPhotos } from '@/database/photoIndex';
-import { selectLocalVersions } from '@/database/recordRows';
-import { dequeueRecords, hasAllergyWithoutFile } from '@/database/syncQueue';
+} from '@/database/sync/cloudFileIndex';
+import { deferRecords } from '@/database/sync/deferredTransfers';
+import { dequeueRecords, hasAllergyWithoutFile } from '@/database/sync/syncQueue';
 import { isIncompatibleRecord } from '@/domain/records/parseRecord';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';

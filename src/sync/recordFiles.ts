@@ -1,6 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate';
 
-import type { IndexedFile } from '@/database/cloudFileIndex';
+import type { IndexedFile } from '@/database/sync/cloudFileIndex';
 import {
   isIncompatibleRecord,
   parseRecord,

@@ -1,12 +1,12 @@
+import type { Database } from '@/database/database';
 import {
   deleteIndexedFiles,
   selectFileIdsAfter,
   selectRevisions,
   upsertIndexedFiles,
-} from '@/database/cloudFileIndex';
-import type { Database } from '@/database/database';
-import { insertMissingRecords } from '@/database/missingRecords';
-import { selectSyncState, updateSyncState } from '@/database/syncState';
+} from '@/database/sync/cloudFileIndex';
+import { insertMissingRecords } from '@/database/sync/missingRecords';
+import { selectSyncState, updateSyncState } from '@/database/sync/syncState';
 import type { SqlConnection } from '@/services/core';
 import type { CloudFile } from '@/services/sync';
 

@@ -1,16 +1,19 @@
-import { addAllergyIds } from '@/database/allergyIds';
-import { selectChildIdsWithUnmergedAllergies, selectUnreadFiles } from '@/database/cloudFileIndex';
-import { clearDeferrals } from '@/database/deferredTransfers';
-import { pruneMissingRecords } from '@/database/missingRecords';
 import { countStoredRecords } from '@/database/recordRows';
-import { selectQueuedRecordIds } from '@/database/syncQueue';
+import {
+  selectChildIdsWithUnmergedAllergies,
+  selectUnreadFiles,
+} from '@/database/sync/cloudFileIndex';
+import { clearDeferrals } from '@/database/sync/deferredTransfers';
+import { pruneMissingRecords } from '@/database/sync/missingRecords';
+import { selectQueuedRecordIds } from '@/database/sync/syncQueue';
 import {
   bindAccount,
   NO_FAILURE_STATE,
   selectSyncCounts,
   selectSyncState,
   updateSyncState,
-} from '@/database/syncState';
+} from '@/database/sync/syncState';
+import { addAllergyIds } from '@/database/writes/allergyIds';
 import { CloudError } from '@/services/sync';
 
 import { downloadRecords } from './downloadRecords';

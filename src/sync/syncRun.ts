@@ -1,8 +1,8 @@
 import { Semaphore } from 'async-mutex';
 
-import type { IndexedFile } from '@/database/cloudFileIndex';
 import type { Database } from '@/database/database';
-import type { WriteResult } from '@/database/writeContext';
+import type { IndexedFile } from '@/database/sync/cloudFileIndex';
+import type { WriteResult } from '@/database/writes/writeContext';
 import type { CoreServices } from '@/services/core';
 import { CloudError, type CloudStore } from '@/services/sync';
 

@@ -1,12 +1,12 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import { concatenateBytes } from '@/adapters/sync/concatenateBytes';
-import { listChildProfiles } from '@/database/childProfiles';
-import { resolveConflict, selectDisputedRecords } from '@/database/conflicts';
-import { selectDeletedItems } from '@/database/recentlyDeleted';
+import { listChildProfiles } from '@/database/queries/childProfiles';
 import { selectStoredRecordsAfter } from '@/database/recordRows';
-import { restoreDeletedItem } from '@/database/restoreRecords';
-import { runWriteTransactions, type Write, type WriteResult } from '@/database/writeContext';
+import { resolveConflict, selectDisputedRecords } from '@/database/writes/conflicts';
+import { selectDeletedItems } from '@/database/writes/recentlyDeleted';
+import { restoreDeletedItem } from '@/database/writes/restoreRecords';
+import { runWriteTransactions, type Write, type WriteResult } from '@/database/writes/writeContext';
 import type { RecordChange } from '@/domain/records/recordChanges';
 import { mergeBackup } from '@/sync/backup/mergeBackup';
 import { previewImport } from '@/sync/backup/previewImport';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { selectEmergencyNumber } from '@/database/emergencyNumber';
+import { selectEmergencyNumber } from '@/database/queries/emergencyNumber';
 import { getRegionDefaults } from '@/domain/emergency/regionDefaults';
 
 import { useServices } from '../useServices';

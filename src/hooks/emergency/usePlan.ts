@@ -4,10 +4,10 @@ import { sortByOrder } from '@/domain/records/recordOrder';
 import type { PlanSource } from '@/presenters/emergencyText';
 import type { Contact, PlanTemplate } from '@/schemas/actionPlan';
 
+import { useMedicines } from '../medicines/useMedicines';
 import { combineResults, type QueryResult } from '../queryResult';
 import { useDateFormatter } from '../useDateFormatter';
 import { useChildProfile } from '../useFamily';
-import { useMedicines } from '../useMedicines';
 import { useRecord, useRecords } from '../useRecords';
 import { useServices } from '../useServices';
 import { useEmergencyNumber } from './useEmergencyNumber';

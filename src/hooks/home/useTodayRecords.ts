@@ -3,10 +3,11 @@ import { getAppointmentRange, type DoseRecords } from '@/domain/home/todayItems'
 import { getDoseRangeStart } from '@/domain/medicines/doseSlots';
 import type { RecurringFood } from '@/domain/trials/repeatOffers';
 import { combineResults, type QueryResult } from '@/hooks/queryResult';
-import { useMedicines } from '@/hooks/useMedicines';
 import { useRecords } from '@/hooks/useRecords';
 import type { Appointment } from '@/schemas/clinic';
 import { trialsApi } from '@/store/trials/trialsApi';
+
+import { useMedicines } from '../medicines/useMedicines';
 
 interface TodayRecords extends DoseRecords {
   foods: RecurringFood[];

@@ -1,7 +1,7 @@
 import { hasUnreadableRows } from '@/database/recordQueries';
 import type { QueryResult } from '@/hooks/queryResult';
 import type { DoseLog } from '@/schemas/medicine';
-import { medicinesApi } from '@/store/medicinesApi';
+import { medicinesApi } from '@/store/medicines/medicinesApi';
 
 /** Returns the child's latest doses, including the last ones of every medicine, newest first. */
 export function useRecentDoses(childId: string): QueryResult<DoseLog[]> {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PhotoPickerOptions } from '@/services/core';
 
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
-import { usePhotoPicker } from '../usePhotoPicker';
+import { usePhotoPicker } from './usePhotoPicker';
 import { useServices } from '../useServices';
 
 export interface Recognition {

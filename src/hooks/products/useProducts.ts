@@ -1,4 +1,4 @@
-import type { ProductFilter, ProductListItem } from '@/database/productQueries';
+import type { ProductFilter, ProductListItem } from '@/database/queries/productQueries';
 import { hasUnreadableRows } from '@/database/recordQueries';
 import type { ProductDetails } from '@/domain/products/productState';
 import { productsApi } from '@/store/products/productsApi';

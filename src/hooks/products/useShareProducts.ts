@@ -1,4 +1,4 @@
-import type { ProductFilter } from '@/database/productQueries';
+import type { ProductFilter } from '@/database/queries/productQueries';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { formatSharedProducts } from '@/presenters/productsText';
 import { listAllProducts } from '@/store/products/productThunks';

@@ -1,4 +1,4 @@
-import type { ScanDetails } from '@/database/labelQueries';
+import type { ScanDetails } from '@/database/queries/labelQueries';
 import { hasUnreadableRows } from '@/database/recordQueries';
 import { scannerApi, type ScanFilter } from '@/store/scanner/scannerApi';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ScanDetails } from '@/database/labelQueries';
+import type { ScanDetails } from '@/database/queries/labelQueries';
 import { getCurrentLabel } from '@/domain/scanner/labelVersions';
 import { needsConfirmation } from '@/domain/scanner/productIdentity';
 import { starProduct } from '@/store/products/productThunks';

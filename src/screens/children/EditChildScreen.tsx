@@ -21,8 +21,8 @@ import type { Allergy } from '@/schemas/allergy';
 import { createChildFormSchema, getChildFormValues } from '@/schemas/forms/childForm';
 import type { RecordFields } from '@/schemas/records';
 import type { ScreenProps } from '@/screens/routes';
-import { deletionsApi } from '@/store/deletionsApi';
 import { buildStepRenames } from '@/store/emergency/planThunks';
+import { deletionsApi } from '@/store/sync/deletionsApi';
 
 interface ChildFormProps extends ScreenProps<'EditChild'> {
   title: string;

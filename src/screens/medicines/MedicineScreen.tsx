@@ -15,8 +15,8 @@ import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { toDoseSource } from '@/domain/medicines/doses';
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import { useMedicine } from '@/hooks/medicines/useMedicines';
 import { useChildProfile } from '@/hooks/useFamily';
-import { useMedicine } from '@/hooks/useMedicines';
 import type { ScreenProps } from '@/screens/routes';
 
 export function MedicineScreen({ navigation, route }: ScreenProps<'Medicine'>): ReactNode {

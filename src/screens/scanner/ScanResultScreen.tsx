@@ -9,7 +9,7 @@ import { CheckedScanView } from '@/components/organisms/scanner/CheckedScanView'
 import { UncheckedScanState } from '@/components/organisms/scanner/UncheckedScanState';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import type { ScanDetails } from '@/database/labelQueries';
+import type { ScanDetails } from '@/database/queries/labelQueries';
 import { readScan } from '@/domain/scanner/readScan';
 import { useTextRecognition, type Recognition } from '@/hooks/photos/useTextRecognition';
 import { useFamilyCheck, useResultAfterSuspects } from '@/hooks/scanner/useFamilyCheck';

@@ -10,7 +10,7 @@ import { ListTemplate } from '@/components/templates/ListTemplate';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { ScreenProps } from '@/screens/routes';
-import { acknowledgeDeletions, deletionsApi, eraseDeletion } from '@/store/deletionsApi';
+import { acknowledgeDeletions, deletionsApi, eraseDeletion } from '@/store/sync/deletionsApi';
 
 export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDeleted'>): ReactNode {
   const { t } = useTranslation();

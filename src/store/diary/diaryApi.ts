@@ -1,5 +1,5 @@
-import { listChildProfiles } from '@/database/childProfiles';
-import { selectReactionFoods } from '@/database/diaryQueries';
+import { listChildProfiles } from '@/database/queries/childProfiles';
+import { selectReactionFoods } from '@/database/queries/diaryQueries';
 import { collectSuspectedFoods, type SuspectedFood } from '@/domain/diary/suspectedFoods';
 import { SOURCE_RECORD_TYPES } from '@/schemas/reaction';
 

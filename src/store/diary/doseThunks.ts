@@ -1,4 +1,4 @@
-import { findReactionForDose, findReactionWithOnlyDose } from '@/database/diaryQueries';
+import { findReactionForDose, findReactionWithOnlyDose } from '@/database/queries/diaryQueries';
 import { createBlankReaction } from '@/domain/diary/reaction';
 import { buildDelete, buildInsert, buildUpdate } from '@/domain/records/recordChanges';
 import type { DoseLog } from '@/schemas/medicine';

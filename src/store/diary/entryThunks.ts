@@ -1,4 +1,4 @@
-import { readMedicinePage } from '@/database/medicineStock';
+import { readMedicinePage } from '@/database/queries/medicineStock';
 import type { SourceReaction } from '@/domain/diary/reactionSources';
 import { buildDoseTransfer, type DoseTransfer } from '@/domain/medicines/doseTransfer';
 import { buildMove, buildUpdate } from '@/domain/records/recordChanges';

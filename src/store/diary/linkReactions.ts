@@ -1,7 +1,7 @@
-import { selectUnlinkedReactions } from '@/database/diaryQueries';
+import { selectUnlinkedReactions } from '@/database/queries/diaryQueries';
 import { selectStoredRecord } from '@/database/recordRows';
-import { applyChanges } from '@/database/recordWrites';
-import { writeEach, type WriteContext, type WriteResult } from '@/database/writeContext';
+import { applyChanges } from '@/database/writes/recordWrites';
+import { writeEach, type WriteContext, type WriteResult } from '@/database/writes/writeContext';
 import { createBlankReaction } from '@/domain/diary/reaction';
 import {
   buildCorrections,

@@ -1,4 +1,4 @@
-import { selectLinkedReactions, selectSourceRecords } from '@/database/diaryQueries';
+import { selectLinkedReactions, selectSourceRecords } from '@/database/queries/diaryQueries';
 import {
   getSourceKey,
   listReactionSources,

@@ -1,5 +1,5 @@
-import { findReactionForDose, findReactionWithOnlyDose } from '@/database/diaryQueries';
-import { getDeviceDoseQuery, readMedicinePage } from '@/database/medicineStock';
+import { findReactionForDose, findReactionWithOnlyDose } from '@/database/queries/diaryQueries';
+import { getDeviceDoseQuery, readMedicinePage } from '@/database/queries/medicineStock';
 import { selectStoredRecord } from '@/database/recordRows';
 import { getMaxPlausibleTime } from '@/domain/dates/futureTime';
 import { createBlankReaction } from '@/domain/diary/reaction';

@@ -1,4 +1,4 @@
-import { readReportRecords } from '@/database/reportRecords';
+import { readReportRecords } from '@/database/queries/reportRecords';
 import { buildClinicReport } from '@/documents/clinicReport';
 import type { DocumentContext } from '@/documents/documentLayout';
 import { buildPlanDocument, type PlanDocumentSource } from '@/documents/planDocument';

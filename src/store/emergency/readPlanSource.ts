@@ -1,4 +1,4 @@
-import { readMedicinePage } from '@/database/medicineStock';
+import { readMedicinePage } from '@/database/queries/medicineStock';
 import { hasUnreadableRows } from '@/database/recordQueries';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { getDefaultPlan, getPlanId } from '@/domain/emergency/actionPlan';

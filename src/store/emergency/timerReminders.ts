@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { readMedicinePage } from '@/database/medicineStock';
+import { readMedicinePage } from '@/database/queries/medicineStock';
 import { getDefaultPlan, getPlanId } from '@/domain/emergency/actionPlan';
 import { getAdrenalineTimer } from '@/domain/emergency/adrenalineTimer';
 import { getDeviceTextKey } from '@/domain/emergency/planMedicines';

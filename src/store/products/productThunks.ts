@@ -1,11 +1,11 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import { readProductRecords } from '@/database/labelQueries';
+import { readProductRecords } from '@/database/queries/labelQueries';
 import {
   readProductPage,
   type ProductFilter,
   type ProductListItem,
-} from '@/database/productQueries';
+} from '@/database/queries/productQueries';
 import { selectSuccessors } from '@/database/successorIds';
 import { createExpiredRefreshTimes } from '@/domain/products/refreshRules';
 import { buildInsert } from '@/domain/records/recordChanges';

@@ -1,5 +1,9 @@
-import { readProductDetails } from '@/database/labelQueries';
-import { readProductPage, type ProductFilter, type ProductPage } from '@/database/productQueries';
+import { readProductDetails } from '@/database/queries/labelQueries';
+import {
+  readProductPage,
+  type ProductFilter,
+  type ProductPage,
+} from '@/database/queries/productQueries';
 import type { RecordPage } from '@/database/recordQueries';
 import type { ProductDetails } from '@/domain/products/productState';
 

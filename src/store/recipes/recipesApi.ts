@@ -1,4 +1,4 @@
-import { readProductRecords } from '@/database/labelQueries';
+import { readProductRecords } from '@/database/queries/labelQueries';
 import { isEqualValue } from '@/domain/records/digest';
 import { listCurrentVersions } from '@/domain/scanner/labelVersions';
 import type { UpdatedSubstitute } from '@/domain/substitutes/familyRule';

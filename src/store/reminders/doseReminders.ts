@@ -1,4 +1,4 @@
-import { readMedicinePage } from '@/database/medicineStock';
+import { readMedicinePage } from '@/database/queries/medicineStock';
 import { getActiveDailyTimes } from '@/domain/medicines/doses';
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { listExpiryWarnings } from '@/domain/reminders/expiryWarnings';

@@ -1,6 +1,6 @@
-import { listChildProfiles } from '@/database/childProfiles';
-import { readProductDetails, readProductRecords } from '@/database/labelQueries';
-import { selectOrphanedLabels } from '@/database/orphanedLabels';
+import { listChildProfiles } from '@/database/queries/childProfiles';
+import { readProductDetails, readProductRecords } from '@/database/queries/labelQueries';
+import { selectOrphanedLabels } from '@/database/queries/orphanedLabels';
 import type { RecordRepository } from '@/database/recordRepository';
 import { selectLocalVersions } from '@/database/recordRows';
 import { listMissingLabels } from '@/domain/products/keptLabels';

@@ -1,4 +1,8 @@
-import { readProductDetails, readProductRecords, type ScanDetails } from '@/database/labelQueries';
+import {
+  readProductDetails,
+  readProductRecords,
+  type ScanDetails,
+} from '@/database/queries/labelQueries';
 import { listLabelsToKeep } from '@/domain/products/keptLabels';
 import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
 import type { LabelRecord } from '@/domain/scanner/productIdentity';

@@ -1,5 +1,5 @@
-import { listChildProfiles } from '@/database/childProfiles';
-import { readProductDetails } from '@/database/labelQueries';
+import { listChildProfiles } from '@/database/queries/childProfiles';
+import { readProductDetails } from '@/database/queries/labelQueries';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { getRefreshedLabel } from '@/domain/products/keptLabels';
 import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/recordChanges';

@@ -4,7 +4,7 @@ import {
   readBarcodeCandidates,
   readProductRecords,
   type ScanDetails,
-} from '@/database/labelQueries';
+} from '@/database/queries/labelQueries';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { buildDetachmentChanges } from '@/domain/products/detachPackLabel';
 import {

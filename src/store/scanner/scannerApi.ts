@@ -1,4 +1,4 @@
-import { listScanDetails, type ScanDetails } from '@/database/labelQueries';
+import { listScanDetails, type ScanDetails } from '@/database/queries/labelQueries';
 import type { RecordPage, RecordQuery } from '@/database/recordQueries';
 
 import { getRecordTag, PAGE_SIZE, recordsApi } from '../recordsApi';

@@ -2,8 +2,8 @@ import {
   resolveConflict,
   selectDisputedRecords,
   type ConflictResolution,
-} from '@/database/conflicts';
-import { mergeChildren } from '@/database/mergedChildren';
+} from '@/database/writes/conflicts';
+import { mergeChildren } from '@/database/writes/mergedChildren';
 import type { DisputedRecord } from '@/domain/sync/conflicts';
 import { RECORD_TYPES } from '@/schemas/records';
 

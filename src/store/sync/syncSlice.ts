@@ -1,6 +1,6 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { SyncCounts } from '@/database/syncState';
+import type { SyncCounts } from '@/database/sync/syncState';
 import type { CloudProviderId } from '@/services/sync';
 import type { SyncResult } from '@/sync/runSync';
 

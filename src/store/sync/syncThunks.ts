@@ -1,4 +1,3 @@
-import { acceptMissingRecords } from '@/database/allergyIds';
 import { dismissMissingPhotos, selectQueuedPhotoNames } from '@/database/photoIndex';
 import {
   bindAccount,
@@ -7,7 +6,8 @@ import {
   selectSyncState,
   updateSyncState,
   type SyncState,
-} from '@/database/syncState';
+} from '@/database/sync/syncState';
+import { acceptMissingRecords } from '@/database/writes/allergyIds';
 import type { CloudProvider } from '@/services/sync';
 import { runSync } from '@/sync/runSync';
 

@@ -1,4 +1,4 @@
-import { listChildProfiles } from '@/database/childProfiles';
+import { listChildProfiles } from '@/database/queries/childProfiles';
 import type { RecordRepository } from '@/database/recordRepository';
 import { isFoodPromptable, isListedOnDate, type RecurringFood } from '@/domain/trials/repeatOffers';
 import type { FoodTrial } from '@/schemas/foodTrial';

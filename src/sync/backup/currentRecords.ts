@@ -1,5 +1,5 @@
 import { selectLocalVersions } from '@/database/recordRows';
-import { planRestoration } from '@/database/restoreRecords';
+import { planRestoration } from '@/database/writes/restoreRecords';
 import { listPreviousIds, type OwnedRecord } from '@/domain/records/derivedIds';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';

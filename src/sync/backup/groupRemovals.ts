@@ -1,4 +1,4 @@
-import { selectOwnedRecords } from '@/database/ownedRecords';
+import { selectOwnedRecords } from '@/database/queries/ownedRecords';
 import { selectLocalVersions } from '@/database/recordRows';
 import { selectSuccessors } from '@/database/successorIds';
 import { getNextDerivedId, type OwnedRecord } from '@/domain/records/derivedIds';

@@ -1,5 +1,5 @@
 import { deleteMissingPhotos, insertMissingPhotos } from '@/database/photoIndex';
-import { enqueueRecord } from '@/database/syncQueue';
+import { enqueueRecord } from '@/database/sync/syncQueue';
 import type { OwnedRecord } from '@/domain/records/derivedIds';
 import { mapPhotoName } from '@/domain/records/recordReferences';
 import { listPhotoNames } from '@/domain/sync/recordVersions';

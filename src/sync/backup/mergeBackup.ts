@@ -1,14 +1,18 @@
-import { insertImportedChildren } from '@/database/importedChildren';
-import { startRetention } from '@/database/recentlyDeleted';
-import { planRestoration, restoreDeletedItem, restoreRecords } from '@/database/restoreRecords';
-import { updateSyncState } from '@/database/syncState';
+import { updateSyncState } from '@/database/sync/syncState';
+import { insertImportedChildren } from '@/database/writes/importedChildren';
+import { startRetention } from '@/database/writes/recentlyDeleted';
+import {
+  planRestoration,
+  restoreDeletedItem,
+  restoreRecords,
+} from '@/database/writes/restoreRecords';
 import {
   mergeWriteResults,
   runWriteTransactions,
   type Write,
   type WriteContext,
   type WriteResult,
-} from '@/database/writeContext';
+} from '@/database/writes/writeContext';
 import { getNextDerivedId, toOwnedRecord, type OwnedRecord } from '@/domain/records/derivedIds';
 import { isHighPriorityType } from '@/domain/records/transferPriority';
 import type { ImportPreview, OneSidedDeletion } from '@/domain/sync/importPreview';

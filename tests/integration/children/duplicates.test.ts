@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { mergeChildren } from '@/database/mergedChildren';
+import { mergeChildren } from '@/database/writes/mergedChildren';
 
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { readRecords, renderApp } from '../../support/renderApp';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openDatabase } from '@/database/database';
-import { readMedicinePage } from '@/database/medicineStock';
+import { readMedicinePage } from '@/database/queries/medicineStock';
 import { createRecordRepository } from '@/database/recordRepository';
 import type { RecordChange } from '@/domain/records/recordChanges';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { RECENT_DOSE_LIMIT } from '@/database/recentDoses';
+import { RECENT_DOSE_LIMIT } from '@/database/queries/recentDoses';
 
 import { buildInjector, buildSyrup, openMedicine, renderMedicineFamily } from './medicineActions';
 import { buildDoseLog } from '../../../dev/fixtures/medicines';

@@ -1,6 +1,6 @@
 import { clearAllListeners } from '@reduxjs/toolkit';
 
-import { restoreDeletedItem } from '@/database/restoreRecords';
+import { restoreDeletedItem } from '@/database/writes/restoreRecords';
 import { buildDelete } from '@/domain/records/recordChanges';
 import { createStore } from '@/store/createStore';
 import { appStarted } from '@/store/events';

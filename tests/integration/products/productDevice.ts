@@ -1,6 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 
-import { listScanDetails } from '@/database/labelQueries';
+import { listScanDetails } from '@/database/queries/labelQueries';
 import { createSettingsRepository } from '@/database/settingsRepository';
 import { buildDelete } from '@/domain/records/recordChanges';
 import { checkScan } from '@/domain/scanner/checkScan';

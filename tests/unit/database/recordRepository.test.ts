@@ -1,4 +1,4 @@
-import { listChildProfiles } from '@/database/childProfiles';
+import { listChildProfiles } from '@/database/queries/childProfiles';
 import { buildDelete, buildUpdate } from '@/domain/records/recordChanges';
 
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { openDatabase } from '@/database/database';
-import { selectSyncCounts } from '@/database/syncState';
+import { selectSyncCounts } from '@/database/sync/syncState';
 import { contactSchema } from '@/schemas/actionPlan';
 import { defineRecord } from '@/schemas/recordDefinition';
 import { RECORD_DEFINITIONS } from '@/schemas/records';

@@ -1,5 +1,5 @@
-import { acceptMissingRecords } from '@/database/allergyIds';
-import { selectSyncCounts } from '@/database/syncState';
+import { selectSyncCounts } from '@/database/sync/syncState';
+import { acceptMissingRecords } from '@/database/writes/allergyIds';
 import { buildDelete } from '@/domain/records/recordChanges';
 
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';

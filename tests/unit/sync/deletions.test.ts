@@ -1,6 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 
-import { eraseDeletedItem, eraseExpiredItems, startRetention } from '@/database/recentlyDeleted';
+import {
+  eraseDeletedItem,
+  eraseExpiredItems,
+  startRetention,
+} from '@/database/writes/recentlyDeleted';
 import { buildDelete } from '@/domain/records/recordChanges';
 
 import { FAMILY, buildDoses, listNotices } from './deletionFixtures';

@@ -1,6 +1,6 @@
-import { followChildMerges, mergeChildren } from '@/database/mergedChildren';
-import { runWriteTransactions } from '@/database/writeContext';
-import { WRITE_PAGE_SIZE } from '@/database/writePages';
+import { followChildMerges, mergeChildren } from '@/database/writes/mergedChildren';
+import { runWriteTransactions } from '@/database/writes/writeContext';
+import { WRITE_PAGE_SIZE } from '@/database/writes/writePages';
 import { buildDistinctUpdate } from '@/domain/children/duplicateChildren';
 import { getFieldValues } from '@/domain/records/fieldValues';
 import { buildDelete } from '@/domain/records/recordChanges';

@@ -1,4 +1,4 @@
-import { readMedicinePage } from '@/database/medicineStock';
+import { readMedicinePage } from '@/database/queries/medicineStock';
 import { buildPlanDocument } from '@/documents/planDocument';
 import { getDefaultSteps, getOwnSteps } from '@/domain/emergency/planSteps';
 import { buildDeviceAssignment } from '@/domain/medicines/stockChanges';

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { selectDisputedRecords } from '@/database/conflicts';
 import { openDatabase } from '@/database/database';
-import { selectDeletedItems } from '@/database/recentlyDeleted';
 import { selectUnreferencedPhotoNames } from '@/database/recordQueries';
 import { selectStoredRecord } from '@/database/recordRows';
+import { selectDisputedRecords } from '@/database/writes/conflicts';
+import { selectDeletedItems } from '@/database/writes/recentlyDeleted';
 import { getFieldValues } from '@/domain/records/fieldValues';
 import { getNextUpdatedAt } from '@/domain/sync/versionOrder';
 import { envelopeSchema, type StoredRecord } from '@/schemas/recordEnvelope';

@@ -1,6 +1,6 @@
-import { restoreDeletedItem, resumeRestorations } from '@/database/restoreRecords';
-import { runWriteTransactions } from '@/database/writeContext';
-import { WRITE_PAGE_SIZE } from '@/database/writePages';
+import { restoreDeletedItem, resumeRestorations } from '@/database/writes/restoreRecords';
+import { runWriteTransactions } from '@/database/writes/writeContext';
+import { WRITE_PAGE_SIZE } from '@/database/writes/writePages';
 import { buildDelete } from '@/domain/records/recordChanges';
 import type { RecordType } from '@/schemas/records';
 

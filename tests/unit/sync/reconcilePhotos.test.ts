@@ -1,4 +1,4 @@
-import { selectSyncCounts } from '@/database/syncState';
+import { selectSyncCounts } from '@/database/sync/syncState';
 
 import type { FakeCloudAccount } from '../../../dev/fakes/sync/fakeCloudAccount';
 import { buildChild } from '../../../dev/fixtures/children';

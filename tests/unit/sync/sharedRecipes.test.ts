@@ -1,4 +1,4 @@
-import { selectDeletionPreview } from '@/database/deletionPreview';
+import { selectDeletionPreview } from '@/database/queries/deletionPreview';
 import { buildDelete } from '@/domain/records/recordChanges';
 
 import { FAMILY, listRecords } from './deletionFixtures';

@@ -1,4 +1,4 @@
-import { mergeChildren } from '@/database/mergedChildren';
+import { mergeChildren } from '@/database/writes/mergedChildren';
 import { getOriginalId } from '@/domain/records/derivedIds';
 import { getFieldValues } from '@/domain/records/fieldValues';
 import { buildDelete, type InsertChange } from '@/domain/records/recordChanges';

@@ -10,7 +10,7 @@ import { WrapRow } from '@/components/atomic/Layout';
 import { PhotoSourceDialog } from '@/components/dialogs/PhotoSourceDialog';
 import type { FieldProps } from '@/components/molecules/fields/fieldProps';
 import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
-import { usePhotoImport } from '@/hooks/usePhotos';
+import { usePhotoImport } from '@/hooks/photos/usePhotos';
 
 const PHOTO_SIZE = 80;
 

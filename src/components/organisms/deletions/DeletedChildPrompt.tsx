@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { formatList } from '@/presenters/formatters';
-import { deletionsApi } from '@/store/deletionsApi';
+import { deletionsApi } from '@/store/sync/deletionsApi';
 
 /** Opens Recently deleted after the last child's deletion, when Settings cannot be reached. */
 export function DeletedChildPrompt(): ReactNode {

@@ -19,7 +19,7 @@ import {
   formatRetention,
 } from '@/presenters/deletionText';
 import { joinDetails } from '@/presenters/formatters';
-import { restoreDeletion } from '@/store/deletionsApi';
+import { restoreDeletion } from '@/store/sync/deletionsApi';
 
 interface DeletedItemCardProps {
   item: DeletedItem;

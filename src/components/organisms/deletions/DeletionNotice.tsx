@@ -6,7 +6,7 @@ import { StatusCard } from '@/components/molecules/StatusCard';
 import { useRecordTextContext } from '@/hooks/useRecordTextContext';
 import { formatTitleList } from '@/presenters/conflictText';
 import { formatDeletedHeading } from '@/presenters/deletionText';
-import { deletionsApi } from '@/store/deletionsApi';
+import { deletionsApi } from '@/store/sync/deletionsApi';
 
 /** Names what a deletion removed without this parent's knowledge, until the notice is opened. */
 export function DeletionNotice(): ReactNode {

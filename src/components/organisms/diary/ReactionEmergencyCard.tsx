@@ -10,7 +10,7 @@ import { PhoneCall } from '@/components/organisms/emergency/PhoneCall';
 import { getDeviceTextKey } from '@/domain/emergency/planMedicines';
 import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
 import { usePlanTemplate } from '@/hooks/emergency/usePlan';
-import { useMedicines } from '@/hooks/useMedicines';
+import { useMedicines } from '@/hooks/medicines/useMedicines';
 import { formatDrugName } from '@/presenters/emergencyText';
 import type { Child } from '@/schemas/child';
 

@@ -7,10 +7,10 @@ import { StatusCard } from '@/components/molecules/StatusCard';
 import type { AdrenalineTimer } from '@/domain/emergency/adrenalineTimer';
 import { isUnsavedDose, type AdrenalineDose } from '@/domain/medicines/adrenalineDoses';
 import { useUndoAdrenaline } from '@/hooks/emergency/useUndoAdrenaline';
+import { useMedicines } from '@/hooks/medicines/useMedicines';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useMedicines } from '@/hooks/useMedicines';
 import { confirmSeparateDose } from '@/store/emergency/adrenalineThunks';
 
 interface DuplicateDoseQuestionProps {

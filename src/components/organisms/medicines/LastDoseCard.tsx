@@ -6,7 +6,7 @@ import { AppText, Caption } from '@/components/atomic/AppText';
 import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { QueryView } from '@/components/molecules/QueryView';
 import { StatusCard } from '@/components/molecules/StatusCard';
-import { RECENT_DOSE_LIMIT } from '@/database/recentDoses';
+import { RECENT_DOSE_LIMIT } from '@/database/queries/recentDoses';
 import { findLastDoses, type DrugReference } from '@/domain/medicines/doses';
 import { useRecentDoses } from '@/hooks/medicines/useRecentDoses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';

@@ -7,7 +7,7 @@ import { IconBadge } from '@/components/atomic/IconBadge';
 import { Row } from '@/components/atomic/Layout';
 import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
 import { getDuplicateNumber } from '@/domain/medicines/groupMedicines';
-import { useMedicines } from '@/hooks/useMedicines';
+import { useMedicines } from '@/hooks/medicines/useMedicines';
 import { joinDetails } from '@/presenters/formatters';
 import { formatMedicineLocation } from '@/presenters/medicinesText';
 import type { Medicine } from '@/schemas/medicine';

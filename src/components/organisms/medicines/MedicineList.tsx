@@ -9,9 +9,9 @@ import { ExpiryBackupPrompt } from '@/components/organisms/reminders/ExpiryBacku
 import { ReminderNotice } from '@/components/organisms/reminders/ReminderNotice';
 import { ListTemplate } from '@/components/templates/ListTemplate';
 import { groupMedicinesByKind } from '@/domain/medicines/groupMedicines';
+import { useMedicines } from '@/hooks/medicines/useMedicines';
 import { useRecentDoses } from '@/hooks/medicines/useRecentDoses';
 import { combineResults } from '@/hooks/queryResult';
-import { useMedicines } from '@/hooks/useMedicines';
 import { useNow } from '@/hooks/useNow';
 import { spacing } from '@/styles/spacing';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { MEDICINE_STATUS_ICONS } from '@/components/molecules/medicineIcons';
 import { StatusCard } from '@/components/molecules/StatusCard';
-import { getDeviceDoseQuery } from '@/database/medicineStock';
+import { getDeviceDoseQuery } from '@/database/queries/medicineStock';
 import { getStatusSeverity } from '@/domain/medicines/medicineAlerts';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { buildRestock } from '@/domain/medicines/stockChanges';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/molecules/Section';
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
-import { useMedicines } from '@/hooks/useMedicines';
+import { useMedicines } from '@/hooks/medicines/useMedicines';
 import { useNow } from '@/hooks/useNow';
 import type { Medicine } from '@/schemas/medicine';
 

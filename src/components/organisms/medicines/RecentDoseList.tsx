@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/molecules/Section';
-import { MEDICINE_DOSE_LIMIT } from '@/database/recentDoses';
+import { MEDICINE_DOSE_LIMIT } from '@/database/queries/recentDoses';
 import { isDoseOfMedicine } from '@/domain/medicines/doses';
 import { useRecentDoses } from '@/hooks/medicines/useRecentDoses';
 import { useNow } from '@/hooks/useNow';

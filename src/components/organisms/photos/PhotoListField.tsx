@@ -11,8 +11,8 @@ import { ToneCard } from '@/components/atomic/ToneCard';
 import { PhotoSourceDialog } from '@/components/dialogs/PhotoSourceDialog';
 import type { FieldProps } from '@/components/molecules/fields/fieldProps';
 import { Section } from '@/components/molecules/Section';
+import { usePhotoImport } from '@/hooks/photos/usePhotos';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { usePhotoImport } from '@/hooks/usePhotos';
 import { iconSize, radius, spacing } from '@/styles/spacing';
 
 import { RecordPhoto } from './RecordPhoto';

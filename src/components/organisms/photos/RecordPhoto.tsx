@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppIcon } from '@/components/atomic/AppIcon';
+import { usePhotoUri } from '@/hooks/photos/usePhotos';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { usePhotoUri } from '@/hooks/usePhotos';
 
 interface RecordPhotoProps {
   photoName: string;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Caption } from '@/components/atomic/AppText';
 import { Column } from '@/components/atomic/Layout';
-import type { ScanDetails } from '@/database/labelQueries';
+import type { ScanDetails } from '@/database/queries/labelQueries';
 import type { ChildResult } from '@/domain/scanner/checkFamily';
 import { needsConfirmation } from '@/domain/scanner/productIdentity';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

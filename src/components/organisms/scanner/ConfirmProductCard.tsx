@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { ButtonRow } from '@/components/atomic/Layout';
 import { StatusCard } from '@/components/molecules/StatusCard';
-import type { ScanDetails } from '@/database/labelQueries';
+import type { ScanDetails } from '@/database/queries/labelQueries';
 import { getCurrentLabel } from '@/domain/scanner/labelVersions';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Picture } from '@/components/atomic/Picture';
 import type { LabelRecord } from '@/domain/scanner/productIdentity';
+import { usePhotoUri } from '@/hooks/photos/usePhotos';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { usePhotoUri } from '@/hooks/usePhotos';
 import { layout } from '@/styles/layout';
 import { radius, spacing } from '@/styles/spacing';
 import type { Backdrop } from '@/styles/theme';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
-import type { ScanDetails } from '@/database/labelQueries';
+import type { ScanDetails } from '@/database/queries/labelQueries';
 import type { ChildResult } from '@/domain/scanner/checkFamily';
 import { findScanChange, findSupersession } from '@/domain/scanner/readScan';
 import { matchesSavedResult } from '@/domain/scanner/scanSummary';

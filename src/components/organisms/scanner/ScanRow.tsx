@@ -8,7 +8,7 @@ import { MenuDialog } from '@/components/dialogs/MenuDialog';
 import { ListCard } from '@/components/molecules/ListRow';
 import { SwipeToDelete } from '@/components/molecules/SwipeToDelete';
 import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
-import type { ScanDetails } from '@/database/labelQueries';
+import type { ScanDetails } from '@/database/queries/labelQueries';
 import { findSupersession, readScan } from '@/domain/scanner/readScan';
 import { getEarlierDataInstant } from '@/domain/scanner/scanFields';
 import { matchesSavedResult } from '@/domain/scanner/scanSummary';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { listChildProfiles } from '@/database/childProfiles';
+import { listChildProfiles } from '@/database/queries/childProfiles';
 import { canContainAllergen } from '@/domain/foods/screenFoods';
 import { adaptRecipe } from '@/domain/recipes/adaptRecipe';
 import { listOtherOptions } from '@/domain/recipes/suggestSubstitutes';

@@ -1,4 +1,4 @@
-import { mergeChildren } from '@/database/mergedChildren';
+import { mergeChildren } from '@/database/writes/mergedChildren';
 import { buildDelete, buildUpdate } from '@/domain/records/recordChanges';
 import { applyLinkChanges, buildReactionLinks } from '@/store/diary/linkReactions';
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { openDatabase } from '@/database/database';
-import { findReactionForDose, selectSourceRecords } from '@/database/diaryQueries';
+import { findReactionForDose, selectSourceRecords } from '@/database/queries/diaryQueries';
 import { createRecordRepository } from '@/database/recordRepository';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { buildDelete, buildUpdate } from '@/domain/records/recordChanges';

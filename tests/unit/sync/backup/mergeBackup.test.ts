@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { strToU8 } from 'fflate';
 
-import { eraseDeletedItem } from '@/database/recentlyDeleted';
-import { selectSyncCounts } from '@/database/syncState';
+import { selectSyncCounts } from '@/database/sync/syncState';
+import { eraseDeletedItem } from '@/database/writes/recentlyDeleted';
 import { buildDelete } from '@/domain/records/recordChanges';
 import { isEmptyPreview } from '@/domain/sync/importPreview';
 import { mergeBackup } from '@/sync/backup/mergeBackup';

@@ -1,0 +1,32 @@
+import { toCautiousAllergies } from '@/domain/children/cautiousAllergies';
+import type { ChildProfile } from '@/domain/children/childProfile';
+import { findDuplicateChildren } from '@/domain/children/duplicateChildren';
+import { listPreviousIds } from '@/domain/records/derivedIds';
+
+import { hasUnreadableRows } from '../recordQueries';
+import type { RecordRepository } from '../recordRepository';
+
+export async function listChildProfiles(repository: RecordRepository): Promise<ChildProfile[]> {
+  const children = await repository.listRecords({ recordType: 'child' });
+  // Read before the allergies, so that a merge in between adds a notice instead of omitting one.
+  const incompleteChildIds = await repository.listChildIdsWithUnmergedAllergies();
+  return Promise.all(
+    children.map(async child => {
+      const page = await repository.getRecordPage({ recordType: 'allergy', childId: child.id });
+      const allergies = toCautiousAllergies(page.records);
+      const hasDuplicate = findDuplicateChildren(child, children).length > 0;
+      return {
+        child,
+        allergies: allergies.filter(allergy => allergy.outgrownDate === null),
+        outgrownAllergies: allergies.filter(allergy => allergy.outgrownDate !== null),
+        isAllergyListIncomplete:
+          incompleteChildIds.includes(child.id) || hasUnreadableRows(page) || hasDuplicate,
+        hasDuplicate,
+        previousIds: [
+          ...listPreviousIds(child.id),
+          ...(await repository.listMergedChildIds(child.id)),
+        ],
+      };
+    })
+  );
+}

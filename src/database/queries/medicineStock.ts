@@ -1,0 +1,30 @@
+import { deriveStock } from '@/domain/medicines/deviceStock';
+import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import type { Medicine } from '@/schemas/medicine';
+
+import type { RecordPage, RecordQuery } from '../recordQueries';
+import type { RecordRepository } from '../recordRepository';
+
+export type MedicineQuery = Pick<RecordQuery<'medicine'>, 'id' | 'childId'>;
+
+/** Returns the query for the doses that used the current physical device of `medicine`. */
+export function getDeviceDoseQuery({ id, childId, deviceIndex }: Medicine): RecordQuery<'doseLog'> {
+  return { recordType: 'doseLog', childId, fieldValues: { medicineId: id, deviceIndex } };
+}
+
+/** Reads medicines with `usedAt` derived from the dose log. */
+export async function readMedicinePage(
+  recordRepository: RecordRepository,
+  query: MedicineQuery = {}
+): Promise<RecordPage<Medicine>> {
+  const page = await recordRepository.getRecordPage({ ...query, recordType: 'medicine' });
+  const records = await Promise.all(
+    page.records.map(async medicine => {
+      const [dose] = isAdrenalineDevice(medicine)
+        ? await recordRepository.listRecords(getDeviceDoseQuery(medicine))
+        : [];
+      return deriveStock(medicine, dose);
+    })
+  );
+  return { ...page, records };
+}
