@@ -103,6 +103,7 @@ const config: ExpoConfig = {
     './plugins/withCloudSync',
     './plugins/withMlKitModels',
     './plugins/withoutMlKitTelemetry',
+    './plugins/withoutShareReplay',
   ],
   experiments: { reactCompiler: true },
 };
