@@ -26,7 +26,12 @@ export function PreviewControls({ controller }: { controller: PreviewController 
       <Caption>The camera, network and cloud are simulated. Records stay in this browser.</Caption>
       <ActionButton
         label='Load sample family'
-        onPress={() => void controller.loadDataSet('sampleFamily')}
+        onPress={() => void controller.loadDataSet('familyWithConflict')}
+      />
+      <ActionButton
+        variant='outlined'
+        label='Load with a duplicate child'
+        onPress={() => void controller.loadDataSet('familyWithDuplicate')}
       />
       <ActionButton
         variant='outlined'

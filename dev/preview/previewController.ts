@@ -4,14 +4,25 @@ import type { FakeServices } from '../fakes';
 import { createLargeFamily, createSampleChildren } from '../fixtures/children';
 import type { SampleData } from '../fixtures/sampleData';
 import { createSampleFamily } from '../fixtures/sampleFamily';
+import {
+  createDuplicateChild,
+  createSampleConflict,
+  createSampleDeletions,
+} from '../fixtures/sync';
 import { clearStorage, seedStorage } from '../storage';
 import { installClickSuppression } from './clickSuppression';
 import { createFontScaleSetter } from './fontScale';
 
+function createFamilyWithDeletions(now: Date): SampleData[] {
+  return [...createSampleFamily(now), createSampleDeletions()];
+}
+
 const DATA_SETS = {
   freshInstall: () => [],
   childrenOnly: now => [createSampleChildren(now)],
-  sampleFamily: createSampleFamily,
+  sampleFamily: createFamilyWithDeletions,
+  familyWithConflict: now => [...createFamilyWithDeletions(now), createSampleConflict()],
+  familyWithDuplicate: now => [...createFamilyWithDeletions(now), createDuplicateChild()],
   largeFamily: now => [...createSampleFamily(now), createLargeFamily()],
 } satisfies Record<string, (now: Date) => SampleData[]>;
 
