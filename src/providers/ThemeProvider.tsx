@@ -25,6 +25,7 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
 
+  useEffect(() => systemUi.setAppearance(appearance), [appearance, systemUi]);
   useEffect(() => {
     void systemUi.setRootBackgroundColor(theme.colors.background);
   }, [systemUi, theme]);

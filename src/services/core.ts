@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Settings } from '@/schemas/settings';
+
 export type Unsubscribe = () => void;
 
 export type SqlValue = string | number | null;
@@ -47,6 +49,8 @@ export interface Connectivity {
 
 export interface SystemUi {
   hideSplashScreen(): void;
+  /** Applies to native views, such as pickers and the iOS keyboard, and to `useColorScheme`. */
+  setAppearance(appearance: Settings['appearance']): void;
   setRootBackgroundColor(color: string): Promise<void>;
   openAppSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;

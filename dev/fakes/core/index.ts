@@ -1,3 +1,4 @@
+import type { Settings } from '@/schemas/settings';
 import type { Clipboard, CoreServices, PhotoPicker, SqlConnection } from '@/services/core';
 
 import { SAMPLE_PHOTO_URIS } from '../../fixtures/photos';
@@ -14,6 +15,7 @@ export interface CoreFakes extends Omit<CoreServices, 'DateTimePicker'> {
   logger: CoreServices['logger'] & { entries: { operation: string; error: unknown }[] };
   systemUi: CoreServices['systemUi'] & {
     isSplashScreenVisible: boolean;
+    appearance: Settings['appearance'];
     openedUrls: string[];
     sharedTexts: string[];
   };
@@ -27,10 +29,14 @@ function createFakeLogger(): CoreFakes['logger'] {
 function createFakeSystemUi(): CoreFakes['systemUi'] {
   const systemUi: CoreFakes['systemUi'] = {
     isSplashScreenVisible: true,
+    appearance: 'system',
     openedUrls: [],
     sharedTexts: [],
     hideSplashScreen: () => {
       systemUi.isSplashScreenVisible = false;
+    },
+    setAppearance: appearance => {
+      systemUi.appearance = appearance;
     },
     setRootBackgroundColor: async () => undefined,
     openAppSettings: () => systemUi.openUrl('app-settings:'),

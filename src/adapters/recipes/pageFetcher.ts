@@ -2,11 +2,8 @@ import axios from 'axios';
 
 import type { PageFailure, PageFetcher, PageResult } from '@/services/recipes';
 
-/** Many recipe sites answer 403 to the default agents of OkHttp and CFNetwork. */
-export const USER_AGENT =
-  'Mozilla/5.0 (iPhone; CPU iPhone OS 18_6 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/26.0 Mobile/15E148 Safari/604.1';
-
-export const MAX_DOWNLOAD_BYTES = 10_000_000;
+import { MAX_DOWNLOAD_BYTES, USER_AGENT } from './downloadSettings';
+import { encodeUrl } from '../core/encodeUrl';
 
 const PAGE_TIMEOUT_MS = 10_000;
 const CHARSET_PATTERN = /charset="?([\w-]+)/i;
@@ -32,7 +29,7 @@ async function fetchPage(url: string, timeoutMs: number): Promise<PageResult> {
   // On iOS axios's `timeout` limits only the idle time between two packets.
   const timeoutId = setTimeout(() => abortRequest('timeout'), timeoutMs);
   try {
-    const { status, headers, data, request } = await axios.get<ArrayBuffer>(url, {
+    const { status, headers, data, request } = await axios.get<ArrayBuffer>(encodeUrl(url), {
       headers: { 'User-Agent': USER_AGENT, Accept: 'text/html,application/xhtml+xml,*/*;q=0.8' },
       // React Native drops part of a text response after one invalid byte.
       responseType: 'arraybuffer',

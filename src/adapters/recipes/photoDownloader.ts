@@ -3,11 +3,19 @@ import { File } from 'expo-file-system';
 
 import type { PhotoDownloader } from '@/services/recipes';
 
-import { MAX_DOWNLOAD_BYTES, USER_AGENT } from './pageFetcher';
+import { MAX_DOWNLOAD_BYTES, USER_AGENT } from './downloadSettings';
+import { encodeUrl } from '../core/encodeUrl';
 import { deleteIfExists, getTemporaryFile } from '../core/temporaryFiles';
 
 /** Shorter than the page's timeout, because the swap result waits for the photo. */
-const PHOTO_TIMEOUT_MS = 6000;
+export const PHOTO_TIMEOUT_MS = 6000;
+
+const REQUEST_HEADERS = {
+  'User-Agent': USER_AGENT,
+  Accept: 'image/jpeg,image/png,image/*;q=0.8',
+  // Without this header iOS adds stored cookies, which would link a family's downloads.
+  Cookie: '',
+};
 
 export function createPhotoDownloader(): PhotoDownloader {
   return {
@@ -16,8 +24,8 @@ export function createPhotoDownloader(): PhotoDownloader {
       const controller = new AbortController();
       const timeoutId = setTimeout(() => controller.abort(), PHOTO_TIMEOUT_MS);
       try {
-        await File.downloadFileAsync(url, file, {
-          headers: { 'User-Agent': USER_AGENT, Accept: 'image/jpeg,image/png,image/*;q=0.8' },
+        await File.downloadFileAsync(encodeUrl(url), file, {
+          headers: REQUEST_HEADERS,
           signal: controller.signal,
           onProgress: ({ bytesWritten, totalBytes }) => {
             if (Math.max(bytesWritten, totalBytes) > MAX_DOWNLOAD_BYTES) {

@@ -1,13 +1,17 @@
 import type { RequestListener } from 'node:http';
 import { gzipSync } from 'node:zlib';
 
-import { createPageFetcher, MAX_DOWNLOAD_BYTES } from '@/adapters/recipes/pageFetcher';
+import { MAX_DOWNLOAD_BYTES } from '@/adapters/recipes/downloadSettings';
+import { createPageFetcher } from '@/adapters/recipes/pageFetcher';
 
 import { startLoopbackServer } from '../../../support/loopbackServer';
 
-async function fetchFromServer(handleRequest: RequestListener, timeoutMs?: number) {
+async function fetchFromServer(
+  handleRequest: RequestListener,
+  { path = '/recipe', timeoutMs = 10_000 } = {}
+) {
   const { baseUrl, stopServer } = await startLoopbackServer(handleRequest);
-  return createPageFetcher(timeoutMs).fetchPage(`${baseUrl}/recipe`).finally(stopServer);
+  return createPageFetcher(timeoutMs).fetchPage(`${baseUrl}${path}`).finally(stopServer);
 }
 
 test('sends the User-Agent of a browser', async () => {
@@ -16,6 +20,14 @@ test('sends the User-Agent of a browser', async () => {
   );
 
   expect(result).toMatchObject({ html: expect.stringMatching(/^Mozilla\/5.0/) });
+});
+
+test('percent-encodes the URL', async () => {
+  const result = await fetchFromServer((request, response) => response.end(request.url), {
+    path: '/a%20b|c',
+  });
+
+  expect(result).toMatchObject({ html: '/a%20b%7Cc' });
 });
 
 test('decodes a page without a declared charset as UTF-8', async () => {
@@ -72,10 +84,13 @@ test.each([
 });
 
 test('times out while a server keeps sending bytes', async () => {
-  const result = await fetchFromServer((_, response) => {
-    const intervalId = setInterval(() => response.write('a'), 20);
-    response.on('close', () => clearInterval(intervalId));
-  }, 200);
+  const result = await fetchFromServer(
+    (_, response) => {
+      const intervalId = setInterval(() => response.write('a'), 20);
+      response.on('close', () => clearInterval(intervalId));
+    },
+    { timeoutMs: 200 }
+  );
 
   expect(result).toEqual({ status: 'timeout' });
 });
