@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { AppDialog } from '@/components/dialogs/AppDialog';
-import { useAppTheme } from '@/hooks/useAppTheme';
 import type { DateTimePickerProps } from '@/services/core';
 
 /** Android supplies its own dialog. It is opened once, because reopening resets the selection. */
@@ -15,9 +14,14 @@ function AndroidPicker({ mode, initialValue, onConfirm, onDismiss }: DateTimePic
       value: initialValue,
       onValueChange: (_event, value) => onConfirm(value),
       onDismiss,
+      onError: onDismiss,
     })
   );
-  useEffect(() => openPicker(), []);
+  useEffect(() => {
+    openPicker();
+    // `dismiss` rejects when the activity is destroyed, which also closes the dialog.
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+  }, [mode]);
   return null;
 }
 
@@ -29,7 +33,6 @@ function IosPicker({
   onDismiss,
 }: DateTimePickerProps): ReactNode {
   const { t } = useTranslation();
-  const theme = useAppTheme();
   const [value, setValue] = useState(initialValue);
 
   return (
@@ -41,7 +44,6 @@ function IosPicker({
       <DateTimePicker
         mode={mode}
         display='spinner'
-        themeVariant={theme.dark ? 'dark' : 'light'}
         value={value}
         onValueChange={(_event, selectedValue) => setValue(selectedValue)}
         style={styles.spinner}

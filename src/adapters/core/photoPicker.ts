@@ -5,6 +5,7 @@ import { openCamera, openCropper } from 'react-native-image-crop-picker';
 
 import type { PhotoPicker, PhotoPickerOptions, PhotoPickerResult } from '@/services/core';
 
+import { getNativeErrorCode } from './nativeError';
 import { deleteIfExists, deletePickerCaches, getTemporaryFile } from './temporaryFiles';
 
 const PORTRAIT_DIMENSION = 800;
@@ -72,7 +73,7 @@ async function pickPhoto({ source, crop }: PhotoPickerOptions): Promise<PhotoPic
 }
 
 function toFailureResult(error: unknown): PhotoPickerResult {
-  switch ((error as { code?: string }).code) {
+  switch (getNativeErrorCode(error)) {
     case 'E_PICKER_CANCELLED':
       return { status: 'cancelled' };
     case 'E_NO_CAMERA_PERMISSION':

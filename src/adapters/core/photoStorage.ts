@@ -32,7 +32,7 @@ export function createPhotoStorage(): PhotoStorage {
       const file = getPhotoFile(photoName);
       return file.exists ? `data:image/jpeg;base64,${await file.base64()}` : null;
     },
-    readBytes: photoName => getPhotoFile(photoName).bytes(),
+    readBytes: async photoName => getPhotoFile(photoName).bytes(),
     writeBytes: async (photoName, bytes) => {
       const file = getPhotoFile(photoName);
       // An interrupted write must not leave a truncated file under the final name.

@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 const JPEG_QUALITY = 0.8;
 
@@ -12,9 +12,13 @@ export async function renderJpeg(sourceUri: string, maxDimension: number): Promi
     maxWidth: maxDimension,
     maxHeight: maxDimension,
   });
-  const image = await context.renderAsync();
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  image.release();
-  context.release();
-  return new File(uri);
+  let image: ImageRef | undefined;
+  try {
+    image = await context.renderAsync();
+    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return new File(uri);
+  } finally {
+    image?.release();
+    context.release();
+  }
 }

@@ -21,7 +21,6 @@ export function createProductLookup({
 }: ProductLookupOptions): ProductLookup {
   const httpClient = createHttpClient({
     baseURL: baseUrl,
-    timeout: timeoutMs,
     headers: { 'User-Agent': `Pipkin/${appVersion} (${contactEmail})` },
     // React Native sends stored cookies by default, which would link a family's lookups.
     withCredentials: false,
@@ -31,7 +30,10 @@ export function createProductLookup({
   function findProduct(barcode: string): Promise<LookupResult> {
     const sourceUrl = httpClient.getUri({ url: `/product/${barcode}` });
     return httpClient
-      .get<unknown>(`/api/v3.6/product/${barcode}.json?fields=${PRODUCT_FIELDS.join()}`)
+      .get<unknown>(`/api/v3.6/product/${barcode}.json?fields=${PRODUCT_FIELDS.join()}`, {
+        // On iOS axios's `timeout` limits only the idle time between two packets.
+        signal: AbortSignal.timeout(timeoutMs),
+      })
       .then(
         response => parseProductReply(response.status, response.data, sourceUrl),
         () => ({ status: 'unavailable' })

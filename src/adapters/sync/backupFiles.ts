@@ -6,32 +6,36 @@ import type { BackupFiles, ReadableFile } from '@/services/sync';
 
 import { getTemporaryFile } from '../core/temporaryFiles';
 
-/**
- * The iOS picker returns a copy that nothing else deletes. An Android document provider returns
- * the original, possibly as a stream that cannot seek.
- */
-function transferPickedFile(pickedFile: File, destination: File): Promise<void> {
-  return Platform.OS === 'ios'
-    ? pickedFile.move(destination, { overwrite: true })
-    : pickedFile.copy(destination, { overwrite: true });
+async function readRange(file: File, offset: number, length: number): Promise<Uint8Array> {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return await handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
 }
 
-function toReadableFile(pickedFile: File): ReadableFile {
+/** Reads from a local copy, because an Android document provider's stream may be unable to seek. */
+async function openPickedFile(pickedFile: File): Promise<ReadableFile> {
   const localFile = getTemporaryFile('import.zip');
   let transfer: Promise<void> | undefined;
+  if (Platform.OS === 'ios') {
+    // The picker returns a copy that nothing else deletes.
+    transfer = pickedFile.move(localFile, { overwrite: true });
+  } else if (pickedFile.size === 0) {
+    // This is also the size of a document whose provider reports none.
+    transfer = pickedFile.copy(localFile, { overwrite: true });
+  }
+  await transfer;
+
   return {
-    size: pickedFile.size,
+    size: transfer ? localFile.size : pickedFile.size,
     readBytes: async (offset, length) => {
       // Deferred, so that an oversized file is refused without being copied.
-      transfer ??= transferPickedFile(pickedFile, localFile);
+      transfer ??= pickedFile.copy(localFile, { overwrite: true });
       await transfer;
-      const handle = localFile.open(FileMode.ReadOnly);
-      try {
-        handle.offset = offset;
-        return await handle.readBytes(length);
-      } finally {
-        handle.close();
-      }
+      return readRange(localFile, offset, length);
     },
   };
 }
@@ -44,6 +48,10 @@ export function createBackupFiles(): BackupFiles {
       const handle = file.open(FileMode.WriteOnly);
       try {
         await writeContent(bytes => handle.writeBytes(bytes));
+      } catch (error) {
+        // The partial file may have filled the storage, and no record could then be saved.
+        file.delete();
+        throw error;
       } finally {
         handle.close();
       }
@@ -52,8 +60,8 @@ export function createBackupFiles(): BackupFiles {
     },
     pickFile: async () => {
       // No type filter: messaging apps and cloud drives report ZIP files under various types.
-      const { result: pickedFile } = await File.pickFileAsync({ mimeTypes: '*/*' });
-      return pickedFile && toReadableFile(pickedFile);
+      const { result: pickedFile } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
+      return pickedFile && openPickedFile(pickedFile);
     },
   };
 }

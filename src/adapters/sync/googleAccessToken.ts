@@ -1,6 +1,8 @@
-import { GoogleSignin, isErrorWithCode } from '@react-native-google-signin/google-signin';
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
+
+import { getNativeErrorCode } from '../core/nativeError';
 
 export const APP_DATA_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 
@@ -32,6 +34,6 @@ export async function getAccessToken(rejectedToken?: string): Promise<string | n
     await GoogleSignin.clearCachedAccessToken(rejectedToken);
   }
   return requestAccessToken().catch((error: unknown) =>
-    isErrorWithCode(error) && error.code === IOS_INVALID_GRANT_CODE ? null : Promise.reject(error)
+    getNativeErrorCode(error) === IOS_INVALID_GRANT_CODE ? null : Promise.reject(error)
   );
 }
