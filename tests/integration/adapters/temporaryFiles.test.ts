@@ -1,53 +1,43 @@
-import { waitFor } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import { deleteTemporaryFiles, getTemporaryFile } from '@/adapters/core/temporaryFiles';
 
-import { deleteTemporaryFiles } from '@/adapters/core/temporaryFiles';
-import { createDocumentExporter } from '@/adapters/emergency/documentExporter';
+import { resetFileSystem, writeCacheFile, writeFile } from './nativeFileSystem';
 
-import { createTestServices, restartApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
-import { deleteChild } from '../children/childActions';
-import { openEmergencyPlan } from '../emergency/emergencyActions';
+beforeEach(resetFileSystem);
 
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+test('deletes a temporary file', async () => {
+  const file = writeFile(getTemporaryFile('plan.pdf'), 'PDF');
+  expect(file.exists).toBe(true);
 
-beforeEach(() => {
-  jest.mocked(shareAsync).mockClear();
-  jest.mocked(printToFileAsync).mockImplementation(async () => {
-    const printedFile = new File(Paths.cache, 'printed.pdf');
-    await printedFile.write('PDF');
-    return { uri: printedFile.uri, numberOfPages: 1 };
-  });
+  await deleteTemporaryFiles();
+
+  expect(file.exists).toBe(false);
 });
 
-/** Exports a PDF through the device adapters, into jest-expo's in-memory file system. */
-async function exportPdf() {
-  const services = createTestServices();
-  Object.assign(services, { deleteTemporaryFiles, documentExporter: createDocumentExporter() });
-  await openEmergencyPlan([], services);
-  await pressButton('Share as PDF');
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  await pressButton('Back');
-  return { services, exportedFile: new File(jest.mocked(shareAsync).mock.lastCall![0]) };
-}
+test.each(['ImagePicker', 'react-native-image-crop-picker', 'ImageManipulator', 'Print'])(
+  'deletes a file that a library left in %s',
+  async directoryName => {
+    const file = writeCacheFile(directoryName, 'content');
+    expect(file.exists).toBe(true);
 
-test('an exported file is deleted at the next launch', async () => {
-  const { services, exportedFile } = await exportPdf();
-  expect(exportedFile.exists).toBe(true);
+    await deleteTemporaryFiles();
 
-  await restartApp(services);
+    expect(file.exists).toBe(false);
+  }
+);
 
-  await waitFor(() => expect(exportedFile.exists).toBe(false));
+test('keeps the other cache directories', async () => {
+  const file = writeCacheFile('fonts', 'content');
+
+  await deleteTemporaryFiles();
+
+  expect(file.exists).toBe(true);
 });
 
-test('an exported file is deleted when a child is deleted', async () => {
-  const { exportedFile } = await exportPdf();
-  expect(exportedFile.exists).toBe(true);
+test('a temporary file can be written after the deletion', async () => {
+  writeFile(getTemporaryFile('plan.pdf'), 'first');
+  await deleteTemporaryFiles();
 
-  await deleteChild('Ada');
+  await getTemporaryFile('plan.pdf').write('second');
 
-  await waitFor(() => expect(exportedFile.exists).toBe(false));
+  expect(getTemporaryFile('plan.pdf').textSync()).toBe('second');
 });
