@@ -59,7 +59,7 @@ export function renderHeader(
     child.dob
       ? `${formatBilingualLabel('plan.document.born', language)} ${dateFormatter.formatDate(child.dob)}`
       : formatBilingualLabel('plan.document.noBirthDate', language),
-    formatAgeAndWeight(child, now),
+    formatAgeAndWeight(child, now, language),
     child.hasAsthma && formatBilingualLabel('plan.document.asthma', language)
   );
   return html`

@@ -2,11 +2,13 @@ import { clearAllListeners } from '@reduxjs/toolkit';
 import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
+import { getRegionDefaults } from '@/domain/emergency/regionDefaults';
 import type { Services } from '@/services';
 import { createStore, type AppStore } from '@/store/createStore';
 import { recordsApi } from '@/store/recordsApi';
 import { createStoreContext } from '@/store/storeContext';
 import { FONT_FILES } from '@/styles/fonts';
+import { setEnglishVariant } from '@/translations/englishVariant';
 
 interface Startup {
   /** Null until the database is open. */
@@ -26,6 +28,7 @@ async function openStore(services: Services): Promise<AppStore> {
 }
 
 async function startApp(services: Services): Promise<AppStore> {
+  setEnglishVariant(getRegionDefaults(services.deviceInfo.regionCode).englishVariant);
   // A font failure falls back to the system font, so it must not block the emergency plan.
   const fontLoading = loadFonts(FONT_FILES).catch((error: unknown) =>
     services.logger.logError('loadFonts', error)

@@ -5,8 +5,11 @@ import { getRecordVariants } from '@/domain/records/fieldValues';
 import type { Allergen } from '@/schemas/allergenKeys';
 import { getAllergyKind, type Allergy, type KindFields } from '@/schemas/allergy';
 import type { Child } from '@/schemas/child';
+import type { PlanLanguage } from '@/schemas/languages';
 import { fromKilograms, getWeightEntry } from '@/schemas/weight';
 import { isolateText } from '@/translations/isolateText';
+
+import { formatCustomName } from './catalogText';
 
 const MAX_AGE_SHOWN_IN_MONTHS = 23;
 
@@ -39,7 +42,9 @@ export function formatChildNames(profiles: ChildProfile[], childIds?: string[]):
 }
 
 export function formatAllergen({ allergenKey, customName }: Allergen): string {
-  return allergenKey === 'custom' && customName ? customName : t(`allergens.${allergenKey}`);
+  return allergenKey === 'custom' && customName
+    ? formatCustomName(customName)
+    : t(`allergens.${allergenKey}`);
 }
 
 /** Returns lower-case names for use inside a sentence: "milk and tree nuts". */
@@ -52,10 +57,10 @@ export function formatSeverity(allergy: KindFields & Pick<Allergy, 'severity'>):
   return t(`allergies.summaries.${allergy.severity}`, { type });
 }
 
-function formatAge(ageInMonths: number): string {
+function formatAge(ageInMonths: number, lng: PlanLanguage): string {
   return ageInMonths <= MAX_AGE_SHOWN_IN_MONTHS
-    ? t('children.ageMonths', { count: ageInMonths })
-    : t('children.ageYears', { count: Math.floor(ageInMonths / 12) });
+    ? t('plan.age.months', { lng, count: ageInMonths })
+    : t('plan.age.years', { lng, count: Math.floor(ageInMonths / 12) });
 }
 
 /** Doses are prescribed by the kilogram, so a weight in pounds shows both units. */
@@ -73,15 +78,19 @@ function formatWeightValue(child: Child): string {
 }
 
 /** Returns "16.5 kg", "52 lb (23.6 kg)", or "26 kg or 15 kg" while two phones disagree. */
-export function formatWeight(child: Child): string {
+export function formatWeight(child: Child, language: PlanLanguage = 'en'): string {
   return getRecordVariants(child, ['weightKg'])
     .map(formatWeightValue)
     .filter(Boolean)
-    .join(t('children.alternativeSeparator'));
+    .join(t('plan.details.doseSeparator', { lng: language }));
 }
 
-/** Returns "4 years · 16.5 kg", leaving out what is not recorded. */
-export function formatAgeAndWeight(child: Child, now: Date): string {
+/** Returns "4 years · 16.5 kg" or "4 años / 4 years · 16.5 kg", leaving out what is not recorded. */
+export function formatAgeAndWeight(child: Child, now: Date, language: PlanLanguage = 'en'): string {
   const ageInMonths = getAgeInMonths(child, now);
-  return joinDetails(ageInMonths !== null && formatAge(ageInMonths), formatWeight(child));
+  const languages = [...new Set([language, 'en'] as const)];
+  return joinDetails(
+    ageInMonths !== null && languages.map(lng => formatAge(ageInMonths, lng)).join(' / '),
+    formatWeight(child, language)
+  );
 }

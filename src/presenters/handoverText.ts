@@ -2,7 +2,6 @@ import { getFixedT, t } from 'i18next';
 
 import { sortBySeverity, type ChildProfile } from '@/domain/children/childProfile';
 import { getSectionAllergies } from '@/domain/emergency/planSections';
-import { describeAllergen } from '@/domain/foods/describeAllergen';
 import { findSuggestedAllergies, getCarerRules } from '@/domain/handover/carerRules';
 import { groupForChefCard } from '@/domain/handover/chefCard';
 import { getAvailableDevices } from '@/domain/medicines/deviceStock';
@@ -10,6 +9,7 @@ import type { Allergen } from '@/schemas/allergenKeys';
 import type { ChefCardLanguage } from '@/schemas/languages';
 import { handover } from '@/translations/en/handover';
 
+import { formatAllergenDescription } from './catalogText';
 import { formatAllergyClass, formatDrugName, type PlanSource } from './emergencyText';
 import { translateAllergen, type FoodText } from './foodTranslation';
 import { formatAllergen, formatAllergenList } from './formatters';
@@ -51,7 +51,7 @@ export function formatHiddenNames(allergen: Allergen, count: number): string {
   if (hasFixedHiddenNames(allergen.allergenKey)) {
     return t(`handover.hiddenNames.${allergen.allergenKey}`);
   }
-  const { otherNames, hiddenSources } = describeAllergen(allergen);
+  const { otherNames, hiddenSources } = formatAllergenDescription(allergen);
   return [...otherNames.slice(0, count), ...hiddenSources.slice(0, count)].join(', ');
 }
 

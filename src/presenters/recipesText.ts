@@ -15,6 +15,7 @@ import type { FamilySwap } from '@/domain/recipes/swapForFamily';
 import type { RecipeCheck } from '@/domain/recipes/swapRecipe';
 import type { LineWarning } from '@/schemas/swapResult';
 
+import { formatCatalogText } from './catalogText';
 import { formatAllergenList, formatChildNames, formatList, joinDetails } from './formatters';
 
 const MINUTES_PER_HOUR = 60;
@@ -57,7 +58,7 @@ function formatAdvice(advice: Advice): Notice {
   const values =
     advice.kind === 'manyEggs'
       ? { count: advice.eggCount }
-      : { dish: advice.dishName, food: getFoodName(advice.foodKey) };
+      : { dish: advice.dishName, food: formatCatalogText(getFoodName(advice.foodKey)) };
   return {
     title: t(`recipes.advice.${advice.kind}.title`, values),
     description: t(`recipes.advice.${advice.kind}.description`, values),

@@ -1,4 +1,5 @@
 import type { PlanTemplate } from '@/schemas/actionPlan';
+import type { EnglishVariant } from '@/schemas/languages';
 
 import { EMERGENCY_NUMBERS, isKnownCountry } from './emergencyNumbers';
 
@@ -7,6 +8,7 @@ export type PaperSize = 'A4' | 'Letter';
 interface RegionDefaults {
   emergencyNumber: string;
   template: PlanTemplate;
+  englishVariant: EnglishVariant;
   paperSize: PaperSize;
 }
 
@@ -20,9 +22,11 @@ export function getRegionDefaults(regionCode: string | null): RegionDefaults {
   const emergencyNumber = isKnownCountry(regionCode)
     ? EMERGENCY_NUMBERS[regionCode]
     : FALLBACK_EMERGENCY_NUMBER;
+  const isNorthAmerica = NORTH_AMERICA_REGION_CODES.includes(regionCode);
   return {
     emergencyNumber,
-    template: NORTH_AMERICA_REGION_CODES.includes(regionCode) ? 'northAmerica' : 'international',
+    template: isNorthAmerica ? 'northAmerica' : 'international',
+    englishVariant: isNorthAmerica ? 'en-US' : 'en-GB',
     paperSize: LETTER_REGION_CODES.includes(regionCode) ? 'Letter' : 'A4',
   };
 }

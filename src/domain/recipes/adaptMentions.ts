@@ -1,5 +1,6 @@
 import { formatAmount } from '@/domain/amounts/formatAmount';
 import { scaleServings } from '@/domain/amounts/scaleAmount';
+import { localizeFoodNames } from '@/domain/substitutes/regionalWords';
 import type { LineWarning } from '@/schemas/swapResult';
 
 import { describeSubstitute } from './describeSubstitute';
@@ -263,5 +264,13 @@ export function adaptMention(
 /** Scales the amount that a step gives for a listed food that has no substitute. */
 export function scaleMention(use: PartUse, { context }: Adaptation): TextEdit[] {
   const amount = context.scale !== 1 && use.parts.length > 0 && getStepAmount(use, context);
-  return amount ? [{ ...amount, text: formatAmount(amount.value), mark: null }] : [];
+  return amount
+    ? [
+        {
+          ...amount,
+          text: localizeFoodNames(formatAmount(amount.value), context.measures.kitchen),
+          mark: null,
+        },
+      ]
+    : [];
 }

@@ -3,6 +3,7 @@ import type { Amount } from '@/domain/amounts/parseAmount';
 import { scaleServings } from '@/domain/amounts/scaleAmount';
 import { capitalizeText } from '@/domain/foods/capitalizeText';
 import type { FoodMatch } from '@/domain/foods/types';
+import { localizeFoodNames } from '@/domain/substitutes/regionalWords';
 
 import { createPartUse, getKeptWarnings, type Adaptation } from './adaptMentions';
 import { adaptSteps, collectMentionEdits, type AdaptedStep } from './adaptSteps';
@@ -61,12 +62,13 @@ function scalePart(
     return [];
   }
   const scaled = scaleServings(amount, scale, measures);
+  const text = localizeFoodNames(formatAmount(scaled), measures.kitchen);
   if (isShared) {
-    return [{ ...amountSpan, text: `${formatAmount(scaled)} `, mark: null }];
+    return [{ ...amountSpan, text: `${text} `, mark: null }];
   }
   const hasNewNumber = amount.unit === null && isPlural(scaled) !== isPlural(amount);
   return [
-    { ...amountSpan, text: formatAmount(scaled), mark: null },
+    { ...amountSpan, text, mark: null },
     ...(food && hasNewNumber ? inflectNoun(lineText, food, scaled) : []),
   ];
 }

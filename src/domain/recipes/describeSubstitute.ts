@@ -56,7 +56,8 @@ export function describeSubstitute(
   measures: MeasureConventions
 ): SubstituteText {
   const { product } = rule;
-  const { measure, amountText, componentTexts } = measureRule(rule, ruleSet, amount, measures);
+  const { measure, componentTexts, ...measured } = measureRule(rule, ruleSet, amount, measures);
+  const amountText = localizeFoodNames(measured.amountText, measures.kitchen);
   // A product with its own id is named by the recipe or the family, so its words are not replaced.
   const kitchen = product.id ? 'uk' : measures.kitchen;
   const hasOwnMeasures = isMeasuredByComponents(product);
@@ -83,7 +84,10 @@ export function describeSubstitute(
 
   if (!measure) {
     // The cook view does not show the original line, which the ratio refers to.
-    const original = amount && rule.amount !== 'pack' && `the recipe has ${formatAmount(amount)}`;
+    const original =
+      amount &&
+      rule.amount !== 'pack' &&
+      `the recipe has ${localizeFoodNames(formatAmount(amount), measures.kitchen)}`;
     const details = [amountText.toLowerCase(), original, preparation].filter(Boolean).join('; ');
     const isPerItem = ruleSet.itemName && hasOwnMeasures;
     listText = isPerItem ? `${preparation} per ${ruleSet.itemName}` : `${name} (${details})`;

@@ -11,6 +11,7 @@ import { useRecipeSession } from '@/hooks/recipes/useRecipeSession';
 import { useSwapSources, type SwapSources } from '@/hooks/recipes/useSwapSources';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useRecord } from '@/hooks/useRecords';
+import { formatCatalogText } from '@/presenters/catalogText';
 import type { Recipe, SwapChoices } from '@/schemas/recipe';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -33,7 +34,7 @@ function LadderRecipeView({ recipe, sources, childId, food }: LadderRecipeViewPr
     line.swaps.some(swap => swap.selection.kind === 'ladder')
   );
   const noticeName = isKept ? 'notice' : 'nothingKept';
-  const values = { name, food: ladderKey ? getFoodName(ladderKey) : food };
+  const values = { name, food: ladderKey ? formatCatalogText(getFoodName(ladderKey)) : food };
 
   return (
     <SwapResultView

@@ -6,13 +6,16 @@ import { StatusChip } from '@/components/atomic/StatusChip';
 import { Section } from '@/components/molecules/Section';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { describeAllergen } from '@/domain/foods/describeAllergen';
+import { formatAllergenDescription } from '@/presenters/catalogText';
 import type { ScreenProps } from '@/screens/routes';
 
 export function AllergenReferenceScreen({ route }: ScreenProps<'AllergenReference'>): ReactNode {
   const { t } = useTranslation();
   const { allergenKey } = route.params;
-  const { otherNames, hiddenSources } = describeAllergen({ allergenKey, customName: null });
+  const { otherNames, hiddenSources } = formatAllergenDescription({
+    allergenKey,
+    customName: null,
+  });
   const groups = [
     { title: t('settings.otherNames'), names: otherNames },
     { title: t('settings.hiddenSources'), names: hiddenSources },

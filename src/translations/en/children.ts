@@ -25,10 +25,6 @@ export const children = {
     'Changes to {{name}}’s name, photo or health haven’t been saved. Any allergy you saved stays saved.',
   delete: 'Delete {{name}}',
   deleteTitle: 'Delete {{name}}?',
-  ageMonths_zero: 'Newborn',
-  ageMonths_one: '1 month',
-  ageMonths_other: '{{count}} months',
-  ageYears: '{{count}} years',
   filter: 'Child',
   everyone: 'Everyone',
   errors: {

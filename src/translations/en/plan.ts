@@ -149,6 +149,12 @@ export const plan = {
     anaphylaxisRisk: 'anaphylaxis risk',
   },
   unconfirmed: 'not confirmed',
+  age: {
+    months_zero: 'Newborn',
+    months_one: '1 month',
+    months_other: '{{count}} months',
+    years: '{{count}} years',
+  },
   document: {
     title: 'Allergy emergency plan',
     born: 'Born',

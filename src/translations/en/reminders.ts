@@ -25,12 +25,12 @@ export const reminders = {
     limitExceeded: {
       title: 'Some reminders aren’t set',
       description:
-        'Pipkin can set {{maxCount}} at a time. Adrenaline expiry comes first, then daily times.',
+        'Pipkin can set {{maxCount}} at a time. Emergency device expiry comes first, then daily times.',
     },
     inexact: {
       title: 'Reminders may arrive late',
       description:
-        'Android can hold back a dose reminder or the adrenaline timer by an hour. Allow “Alarms & reminders” for Pipkin to get them on time.',
+        'Android can hold back a dose reminder or the emergency timer by an hour. Allow “Alarms & reminders” for Pipkin to get them on time.',
     },
     error: {
       title: 'Some reminders couldn’t be set',

@@ -153,6 +153,12 @@ export const plan = {
     anaphylaxisRisk: 'riesgo de anafilaxia',
   },
   unconfirmed: 'sin confirmar',
+  age: {
+    months_zero: 'Menos de 1 mes',
+    months_one: '1 mes',
+    months_other: '{{count}} meses',
+    years: '{{count}} años',
+  },
   document: {
     title: 'Plan de emergencia por alergia',
     born: 'Nacimiento',

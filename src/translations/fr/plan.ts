@@ -158,6 +158,12 @@ export const plan = {
     anaphylaxisRisk: 'risque d’anaphylaxie',
   },
   unconfirmed: 'à confirmer',
+  age: {
+    months_zero: 'Moins d’un mois',
+    months_one: '1 mois',
+    months_other: '{{count}} mois',
+    years: '{{count}} ans',
+  },
   document: {
     title: 'Plan d’urgence en cas d’allergie',
     born: 'Naissance',

@@ -68,6 +68,17 @@ describe('a Spanish plan', () => {
   });
 });
 
+test.each([
+  ['es', '2022-09-14', '4 años / 4 years'],
+  ['es', '2026-12-01', '1 mes / 1 month'],
+  ['fr', '2026-03-01', '10 mois / 10 months'],
+  ['fr', '2027-01-02', 'Moins d’un mois / Newborn'],
+] as const)('the %s plan of a child born on %s has the age "%s"', (language, dob, expected) => {
+  const source = createDocumentSource([buildChild('Ada', { dob })]);
+
+  expect(buildPlanDocument({ ...source, language }).html).toContain(expected);
+});
+
 describe('typed markup', () => {
   const text = '"}</style><em>typed';
   const source = createDocumentSource([

@@ -2,23 +2,16 @@ import { FOOD_CATALOG, FOOD_KEYS } from '@/domain/foods/catalog';
 import { isKindOf } from '@/domain/foods/foodGraph';
 import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
 import { CHEF_CARD_LANGUAGES, PLAN_LANGUAGES } from '@/schemas/languages';
+import { en } from '@/translations/en';
 import { RESOURCES } from '@/translations/resources';
 
+import { listStrings } from './listStrings';
+
 /** Returns the path and placeholders of each non-empty phrase in `value`. */
-function listPhrases(value: unknown, path = ''): string[] {
-  if (typeof value === 'string') {
-    return value.trim()
-      ? [
-          `${path} ${
-            value
-              .match(/{{\w+}}/g)
-              ?.toSorted()
-              .join('') ?? ''
-          }`,
-        ]
-      : [];
-  }
-  return Object.entries(value ?? {}).flatMap(([key, item]) => listPhrases(item, `${path}.${key}`));
+function listPhrases(value: unknown) {
+  return listStrings(value)
+    .filter(([, text]) => text.trim() !== '')
+    .map(([key, text]) => [key, text.match(/{{\w+}}/g)?.toSorted()]);
 }
 
 describe.each([
@@ -28,14 +21,12 @@ describe.each([
   test.each(languages.slice(1))('has every phrase and placeholder in %s', language => {
     const translation: Record<string, unknown> = RESOURCES[language].translation;
 
-    expect(listPhrases(translation[groupName])).toEqual(
-      listPhrases(RESOURCES.en.translation[groupName])
-    );
+    expect(listPhrases(translation[groupName])).toEqual(listPhrases(en[groupName]));
   });
 });
 
 describe('the chef card’s foods', () => {
-  const keys = Object.keys(RESOURCES.en.translation.chefCard.foods);
+  const keys = Object.keys(en.chefCard.foods);
 
   test('are catalog foods', () => {
     expect(FOOD_KEYS).toEqual(expect.arrayContaining(keys));

@@ -15,9 +15,9 @@ import {
   toggleOption,
   type AllergenOption,
 } from '@/domain/children/allergenSelection';
-import { describeAllergen } from '@/domain/foods/describeAllergen';
 import { suggestFoodNames } from '@/domain/foods/suggestFoods';
 import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
+import { formatAllergenDescription, formatCustomName } from '@/presenters/catalogText';
 import { formatList } from '@/presenters/formatters';
 import type { Allergen } from '@/schemas/allergenKeys';
 import type { AllergyFields, AllergyFormValues } from '@/schemas/forms/allergyForm';
@@ -37,7 +37,8 @@ interface AllergenFieldProps {
 /** Shows the foods that the matcher resolves from the input, and any unrecognized text. */
 function AllergenCoverage({ allergen }: { allergen: Allergen }): ReactNode {
   const { t } = useTranslation();
-  const { foodNames, otherNames, hiddenSources, unresolvedTerms } = describeAllergen(allergen);
+  const { foodNames, otherNames, hiddenSources, unresolvedTerms } =
+    formatAllergenDescription(allergen);
   const examples = [...otherNames, ...hiddenSources].slice(0, MAX_EXAMPLE_COUNT);
 
   return (
@@ -70,9 +71,9 @@ function CustomAllergenField({ control }: Pick<AllergenFieldProps, 'control'>): 
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'customName' });
   const customName = field.value?.trim() ?? '';
-  const suggestions = suggestFoodNames(customName, MAX_SUGGESTION_COUNT).filter(
-    name => name.toLowerCase() !== customName.toLowerCase()
-  );
+  const suggestions = suggestFoodNames(customName, MAX_SUGGESTION_COUNT)
+    .map(formatCustomName)
+    .filter(name => name.toLowerCase() !== customName.toLowerCase());
 
   return (
     <>

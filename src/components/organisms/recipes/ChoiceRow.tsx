@@ -14,6 +14,7 @@ import { findOptionSuspects } from '@/domain/recipes/swapChoices';
 import type { FamilySwap } from '@/domain/recipes/swapForFamily';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatCatalogText } from '@/presenters/catalogText';
 import { formatReactionNote } from '@/presenters/diaryText';
 import { joinDetails } from '@/presenters/formatters';
 import {
@@ -91,7 +92,10 @@ export function OptionRow({
     : t(`recipes.choices.sources.${source}`);
   const details = joinDetails(
     source === 'app' &&
-      t('recipes.result.rating', { taste: rule.taste[1], texture: rule.texture[1] }),
+      t('recipes.result.rating', {
+        taste: formatCatalogText(rule.taste[1]),
+        texture: formatCatalogText(rule.texture[1]),
+      }),
     rule.product.isShopBought && t('recipes.result.shopBought')
   );
   const allergenLabels = formatCommonAllergenLabels(option);

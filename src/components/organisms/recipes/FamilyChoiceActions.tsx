@@ -14,6 +14,7 @@ import type { SwapSources } from '@/hooks/recipes/useSwapSources';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
+import { formatCatalogText } from '@/presenters/catalogText';
 
 import { CheckRow } from './CheckRow';
 
@@ -43,7 +44,7 @@ export function FamilyChoiceActions({
     navigation.navigate('EditFamilySubstitute', {
       substituteId,
       foodId,
-      foodName: getFoodName(target.food.key),
+      foodName: formatCatalogText(getFoodName(target.food.key)),
       amount: itemName ? 'pack' : 'same',
     });
 
