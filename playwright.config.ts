@@ -6,6 +6,7 @@ const port = Number(process.env.PREVIEW_PORT ?? 8090);
 export default defineConfig({
   testDir: 'tests/e2e',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
@@ -21,7 +22,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e' },
     { name: 'screenshots', testMatch: '**/scenes.spec.ts' },
-    { name: 'benchmark', testDir: 'tests/perf', timeout: 1_800_000 },
+    { name: 'benchmark', testDir: 'tests/perf', timeout: 1_800_000, workers: 1 },
   ],
   webServer: {
     command: `npm run export -w dev && npm run serve -w dev -- --port ${port}`,

@@ -6,7 +6,7 @@ import { registerRootComponent } from 'expo';
 import { createClipboard } from '@/adapters/core/clipboard';
 import { openSqliteConnection } from '@/adapters/core/sqliteConnection';
 
-import { createFakeServices } from './fakes';
+import { createFakeServices, type FakeServices } from './fakes';
 import { createFakeDevice } from './fakes/fakeDevice';
 import { Preview } from './preview/Preview';
 import { createPreviewController, type PreviewController } from './preview/previewController';
@@ -16,11 +16,16 @@ declare global {
   var pipkinPreview: PreviewController;
 }
 
-const services = createFakeServices(createFakeDevice(), openSqliteConnection);
-services.clipboard = createClipboard();
-services.logger.logError = (operation, error) => console.warn(`${operation} failed`, error);
+function createServices(storage: 'persistent' | 'memory'): FakeServices {
+  const services = createFakeServices(createFakeDevice(), databaseName =>
+    openSqliteConnection(storage === 'memory' ? ':memory:' : databaseName)
+  );
+  services.clipboard = createClipboard();
+  services.logger.logError = (operation, error) => console.warn(`${operation} failed`, error);
+  return services;
+}
 
-const controller = createPreviewController(services);
+const controller = createPreviewController(createServices);
 globalThis.pipkinPreview = controller;
 
 registerRootComponent(() => <Preview controller={controller} />);

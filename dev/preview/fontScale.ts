@@ -1,6 +1,6 @@
 import { Dimensions } from 'react-native';
 
-/** Overrides the `fontScale` that layouts read, from the next resize on. A browser reports 1. */
+/** Overrides the `fontScale` that layouts read. A browser reports 1. */
 export function createFontScaleSetter(): (fontScale: number) => void {
   let simulatedFontScale: number | undefined;
   Dimensions.addEventListener('change', ({ window }: { window: { fontScale: number } }) => {
@@ -8,5 +8,6 @@ export function createFontScaleSetter(): (fontScale: number) => void {
   });
   return fontScale => {
     simulatedFontScale = fontScale;
+    window.visualViewport?.dispatchEvent(new Event('resize'));
   };
 }

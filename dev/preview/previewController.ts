@@ -36,12 +36,18 @@ export interface PreviewController {
   isAppMounted(): boolean;
   subscribe(listener: () => void): Unsubscribe;
   restartApp(): Promise<void>;
+  /** Unmounts the app and replaces `services` with those of a new device that stores nothing. */
+  switchToTemporaryDevice(): void;
   /** Unmounts the app, replaces all stored data with `dataSet`, and mounts the app again. */
   loadDataSet(dataSet: DataSet): Promise<void>;
 }
 
-export function createPreviewController(services: FakeServices): PreviewController {
+export function createPreviewController(
+  createServices: (storage: 'persistent' | 'memory') => FakeServices
+): PreviewController {
+  const setFontScale = createFontScaleSetter();
   const listeners = new Set<() => void>();
+  let services = createServices('persistent');
   let isAppMounted = true;
 
   function setAppMounted(isMounted: boolean): void {
@@ -50,8 +56,10 @@ export function createPreviewController(services: FakeServices): PreviewControll
   }
 
   return {
-    services,
-    setFontScale: createFontScaleSetter(),
+    get services() {
+      return services;
+    },
+    setFontScale,
     isLastClickSuppressed: installClickSuppression(),
     isAppMounted: () => isAppMounted,
     subscribe: listener => {
@@ -63,6 +71,11 @@ export function createPreviewController(services: FakeServices): PreviewControll
       // React would batch two synchronous updates, and keep the app mounted.
       await new Promise(resolve => setTimeout(resolve));
       setAppMounted(true);
+    },
+    switchToTemporaryDevice: () => {
+      setAppMounted(false);
+      setFontScale(1);
+      services = createServices('memory');
     },
     loadDataSet: async dataSet => {
       const samples =

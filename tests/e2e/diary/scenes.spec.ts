@@ -149,7 +149,7 @@ defineScenes('diary', [
       // This query is queued behind the draft's write.
       await app.pressButton('Recent scans and recipes');
       await app.getText('Party biscuits').waitFor();
-      await app.page.reload();
+      await app.page.evaluate(() => pipkinPreview.restartApp());
     },
     expectedText: 'Ada’s diary entry isn’t saved yet',
   },

@@ -16,9 +16,13 @@ export class AppDriver {
     await this.getButton('I understand').waitFor();
     await this.setDeviceState(deviceState);
     if (dataSet !== 'freshInstall') {
-      await this.page.evaluate(data => pipkinPreview.loadDataSet(data), dataSet);
-      await this.page.getByRole('heading').first().waitFor();
+      await this.loadDataSet(dataSet);
     }
+  }
+
+  async loadDataSet(dataSet: DataSet) {
+    await this.page.evaluate(data => pipkinPreview.loadDataSet(data), dataSet);
+    await this.page.getByRole('heading').first().waitFor();
   }
 
   setDeviceState(changes: Partial<FakeDeviceState>) {

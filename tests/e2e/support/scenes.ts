@@ -1,7 +1,7 @@
 import { findSeriousViolations, findSmallTouchTargets } from './accessibility';
 import type { AppDriver } from './appDriver';
 import { saveLayoutScreenshots, saveThemeScreenshots } from './screenshots';
-import { expect, test } from './test';
+import { expect, sharedPageTest } from './test';
 import type { FakeDeviceState } from '../../../dev/fakes/fakeDevice';
 import type { DataSet } from '../../../dev/preview/previewController';
 
@@ -23,8 +23,10 @@ export function defineScenes(feature: string, scenes: Scene[]) {
   for (const scene of scenes) {
     const name = `${feature}-${scene.name}`;
 
-    test(`scene ${name}`, async ({ app, page }, { project }) => {
-      await app.openApp(scene.dataSet ?? 'sampleFamily', scene.deviceState);
+    sharedPageTest(`scene ${name}`, async ({ app }, { project }) => {
+      const { page } = app;
+      await app.setDeviceState(scene.deviceState ?? {});
+      await app.loadDataSet(scene.dataSet ?? 'sampleFamily');
       await scene.navigate?.(app);
       await expect(app.getText(scene.expectedText).first()).toBeVisible();
 
