@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { use, useRef, useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode, useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -36,6 +36,8 @@ interface FormTemplateProps<TValues extends FieldValues, TOutput> {
   submitLabel: string;
   /** Saves `values` and leaves the screen. If it rejects, the draft stays open with a message. */
   onSubmit: (values: TOutput) => SubmitOutcome;
+  /** Submits the initial values without a press. */
+  shouldSubmitOnMount?: boolean;
   deletion?: FormDeletion | null;
   children: ReactNode;
 }
@@ -48,6 +50,7 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
   discardDescription,
   submitLabel,
   onSubmit,
+  shouldSubmitOnMount = false,
   deletion,
   children,
 }: FormTemplateProps<TValues, TOutput>): ReactNode {
@@ -91,6 +94,13 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
     setIsDeletedLocally(true);
     return commitForm(() => deletion?.onDelete());
   });
+
+  const submitInitialValues = useEffectEvent(() => {
+    if (shouldSubmitOnMount) {
+      submitAction.run();
+    }
+  });
+  useEffect(() => submitInitialValues(), []);
 
   return (
     <ScreenTemplate

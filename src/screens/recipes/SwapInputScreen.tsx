@@ -5,12 +5,12 @@ import { Keyboard } from 'react-native';
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { Column } from '@/components/atomic/Layout';
 import { TextField } from '@/components/molecules/fields/TextField';
-import { Section } from '@/components/molecules/Section';
 import { PhotoTextButtons } from '@/components/organisms/photos/PhotoTextButtons';
 import {
   ImportStatusCard,
   type ImportStatus,
 } from '@/components/organisms/recipes/ImportStatusCard';
+import { SavedCopyNotice } from '@/components/organisms/recipes/SavedCopyNotice';
 import { SwapChildrenField } from '@/components/organisms/recipes/SwapChildrenField';
 import { SwapSourceField } from '@/components/organisms/recipes/SwapSourceField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
@@ -29,7 +29,7 @@ import { createSwapFormSchema, type SwapRequest } from '@/schemas/forms/recipeFo
 import type { ScreenProps } from '@/screens/routes';
 import { importRecipe, type RecipeContent } from '@/store/recipes/importRecipe';
 
-const TEXT_AREA_HEIGHT = 180;
+const TEXT_AREA_HEIGHT = 128;
 const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 const swapFormSchema = createSwapFormSchema({ findSizeProblem, isLinkText, parseRecipeLink });
@@ -45,6 +45,7 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
   const [importStatus, setImportStatus] = useState<ImportStatus | null>(null);
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const { childId, sharedText = '' } = route.params;
   const siblingIdsByChild = useSetting('swapSiblingIds');
   const updateSettings = useUpdateSettings();
@@ -76,6 +77,7 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
     const result = await dispatch(importRecipe(recipeId, url)).finally(() => setImportStatus(null));
     if (result.status !== 'imported') {
       setImportStatus(result.status);
+      setFailedUrl(url);
       return null;
     }
     return result.content;
@@ -84,6 +86,7 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
   async function findSwaps(request: SwapRequest): Promise<void> {
     Keyboard.dismiss();
     setImportStatus(null);
+    setFailedUrl(null);
     const id = idGenerator.createId();
     const content =
       'url' in request
@@ -113,6 +116,8 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
       form={form}
       submitLabel={t('recipes.input.submit')}
       onSubmit={findSwaps}
+      // With siblings, the parent first confirms who is eating.
+      shouldSubmitOnMount={sharedLink !== null && profiles.length === 1}
     >
       <SwapChildrenField control={form.control} />
       <Column gap='md'>
@@ -125,6 +130,12 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
           autoCorrect={false}
         />
         {importStatus && <ImportStatusCard status={importStatus} />}
+        {failedUrl !== null && (
+          <SavedCopyNotice
+            sourceUrl={failedUrl}
+            onOpen={params => navigation.navigate('SavedRecipe', params)}
+          />
+        )}
         <SwapSourceField form={form} />
         <TextField
           control={form.control}
@@ -140,8 +151,7 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
           label={t('recipes.input.paste')}
           onPress={pasteAction.run}
         />
-      </Column>
-      <Section title={t('recipes.input.cookbook')} description={t('recipes.input.cookbookHint')}>
+
         <PhotoTextButtons
           onRecognize={text =>
             form.setValue(
@@ -151,7 +161,7 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
             )
           }
         />
-      </Section>
+      </Column>
     </FormTemplate>
   );
 }

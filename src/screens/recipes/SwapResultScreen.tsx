@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SavedCopyNotice } from '@/components/organisms/recipes/SavedCopyNotice';
 import { SwapResultView } from '@/components/organisms/recipes/SwapResultView';
 import { DiscardGuard } from '@/components/templates/DiscardGuard';
 import { QueryScreen } from '@/components/templates/QueryScreen';
@@ -14,6 +15,8 @@ import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { formatRecipeTitle } from '@/presenters/recipesText';
 import type { ScreenProps } from '@/screens/routes';
+
+import type { RecipeRoutes } from './routes';
 
 function DraftView({
   navigation,
@@ -29,6 +32,12 @@ function DraftView({
   const session = useRecipeSession(draft, sources, { preferences: sources.preferences });
   const title = formatRecipeTitle(draft.title, session.swap.check);
   const isSavedRef = useRef(false);
+
+  /** Also closes the input screen, whose content the saved recipe holds. */
+  function openSavedRecipe(params: RecipeRoutes['SavedRecipe']): void {
+    popThrough('SwapInput');
+    navigation.push('SavedRecipe', params);
+  }
 
   const saveAction = useAsyncAction(
     'saveRecipe',
@@ -46,9 +55,7 @@ function DraftView({
       isSavedRef.current = true;
       showSnackbar({ text: t('recipes.result.saved') });
       if (navigation.isFocused()) {
-        // The input screen closes too: its content is now the saved recipe.
-        popThrough('SwapInput');
-        navigation.push('SavedRecipe', { childId, recipeId: id });
+        openSavedRecipe({ childId, recipeId: id });
       }
     },
     t('recipes.result.saveFailed')
@@ -67,6 +74,13 @@ function DraftView({
         onPress: saveAction.run,
       }}
     >
+      {draft.sourceUrl !== null && !isEdited && (
+        <SavedCopyNotice
+          sourceUrl={draft.sourceUrl}
+          excludedId={draft.id}
+          onOpen={openSavedRecipe}
+        />
+      )}
       <DiscardGuard hasChanges={isEdited} isCommitted={() => isSavedRef.current} />
     </SwapResultView>
   );

@@ -8,19 +8,21 @@ export const recipes = {
     invalidLink: 'That isn’t a web link. It should look like https://example.com/pancakes.',
     or: 'or',
     text: 'Recipe',
-    textHint: 'A whole recipe or just its ingredients. This works offline.',
+    textHint:
+      'Type or paste it, or photograph each page or column of a cookbook in turn. This works offline.',
     source: 'Which should we use?',
     sources: { link: 'Use the link', text: 'Use the text' },
     paste: 'Paste from clipboard',
     emptyClipboard: 'There’s nothing to paste. Copy a recipe or its link first.',
-    cookbook: 'From a cookbook',
-    cookbookHint:
-      'Photograph each page or column in turn. The words appear above for you to correct.',
     submit: 'Find swaps',
     fetching: 'Fetching the recipe…',
     empty: 'Paste or type a recipe first.',
     tooManyCharacters: 'That’s over 100,000 characters. Paste just the recipe.',
     tooManyLines: 'That’s over 300 ingredients and steps. Paste just one recipe.',
+  },
+  savedCopy: {
+    title: 'Already in your recipes',
+    description: 'Open {{title}}, with your swaps and notes.',
   },
   importFailure: {
     fetchFailed: "Can't fetch link offline; paste the ingredients instead.",

@@ -73,6 +73,15 @@ defineScenes('recipes', [
     isFilled: true,
   },
   {
+    name: 'input-one-child',
+    dataSet: {
+      changes: [buildChild('Ada'), buildAllergy('ada', 'milk'), buildAllergy('ada', 'egg')],
+    },
+    navigate: app => app.pressButton(/^Swap a recipe/),
+    expectedText: 'For Ada',
+    isFilled: true,
+  },
+  {
     name: 'input-invalid',
     navigate: app => submitField(app, 'Paste link', 'pancakes'),
     expectedText: /isn’t a web link/,
@@ -93,7 +102,13 @@ defineScenes('recipes', [
     expectedText: /couldn’t find a recipe/,
   },
   {
+    name: 'result-saved-copy',
+    navigate: app => submitLink(app, 'lemon-cheesecake'),
+    expectedText: 'Already in your recipes',
+  },
+  {
     name: 'result',
+    dataSet: 'childrenOnly',
     navigate: app => submitLink(app, 'lemon-cheesecake'),
     expectedText: 'Option 1',
     isFilled: true,

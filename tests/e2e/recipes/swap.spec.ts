@@ -70,6 +70,18 @@ test('acceptance 5: offline, a link gives the offline message and text still swa
   await expect(app.getText('Option 1')).toBeVisible();
 });
 
+test('every way to enter a recipe is in the initial viewport for one child', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await app.openApp({ changes: [buildChild('Ada'), buildAllergy('ada', 'milk')] });
+
+  await app.pressButton(/^Swap a recipe/);
+
+  await expect(app.getButton('Take a photo')).toBeInViewport({ ratio: 1 });
+});
+
 test('a link failure is scrolled into view on a small screen', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.openApp('largeFamily', { isOnline: false });

@@ -8,8 +8,16 @@ import {
   saveRecipe,
   submitField,
 } from './recipeActions';
+import { buildChild } from '../../../dev/fixtures/children';
 import { SAMPLE_SITE_URL } from '../../../dev/fixtures/recipePages';
-import { createTestServices, readRecords, renderApp } from '../../support/renderApp';
+import { buildRecipe } from '../../../dev/fixtures/recipes';
+import {
+  createTestServices,
+  readRecords,
+  renderApp,
+  setDeviceState,
+  waitForIdleDatabase,
+} from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
 
 function findPancakesHeading() {
@@ -82,9 +90,20 @@ describe('sharing into the app', () => {
     services.shareReceiver.simulateShare(`The best pancakes ${PANCAKES_URL}`);
 
     await renderApp(ADA_WITH_MILK_ALLERGY, services);
-    await pressButton('Find swaps');
 
     expect(await findPancakesHeading()).toBeOnTheScreen();
+  });
+
+  test('asks who is eating when there are siblings', async () => {
+    const services = createTestServices();
+    services.shareReceiver.simulateShare(PANCAKES_URL);
+    const fetchPage = jest.spyOn(services.pageFetcher, 'fetchPage');
+
+    await renderApp([...ADA_WITH_MILK_ALLERGY, buildChild('Theo')], services);
+    await screen.findByText('Who’s eating?');
+    await waitForIdleDatabase();
+
+    expect(fetchPage).not.toHaveBeenCalled();
   });
 
   test('opens text that is shared while another screen is open', async () => {
@@ -94,5 +113,32 @@ describe('sharing into the app', () => {
     await act(async () => services.shareReceiver.simulateShare('100 g butter'));
 
     expect(await screen.findByLabelText('Recipe')).toHaveDisplayValue('100 g butter');
+  });
+});
+
+describe('a link that is already saved', () => {
+  const family = [
+    ...ADA_WITH_MILK_ALLERGY,
+    buildRecipe('ada', 'Our pancakes', { sourceUrl: PANCAKES_URL }),
+  ];
+
+  test.each([true, false])('leads to the saved recipe when isOnline is %s', async isOnline => {
+    const services = await openSwapper(family);
+    await setDeviceState(services, { isOnline });
+    await submitField('Paste link', PANCAKES_URL);
+
+    await pressButton(/^Already in your recipes/);
+
+    expect(await screen.findByRole('heading', { name: 'Our pancakes' })).toBeOnTheScreen();
+  });
+
+  test('is not offered for another link', async () => {
+    await openSwapper(family);
+
+    await submitField('Paste link', `${SAMPLE_SITE_URL}/tomato-soup`);
+    await screen.findByRole('button', { name: 'Save recipe' });
+    await waitForIdleDatabase();
+
+    expect(screen.queryByText('Already in your recipes')).not.toBeOnTheScreen();
   });
 });

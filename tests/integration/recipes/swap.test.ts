@@ -45,12 +45,22 @@ test('checks the open recipe again once an allergy is confirmed from its notice'
   ]);
 
   await pressButton(/^Not checked for egg/);
-  await pressButton(/^Egg/);
   await selectRadio(/^Confirmed/);
   await pressButton('Save allergy');
-  await pressButton('Save child');
 
   expect(await screen.findByText('1 of 1 ingredient swapped')).toBeOnTheScreen();
+});
+
+test('the notice of several unconfirmed allergies opens the profile', async () => {
+  await swapText('2 eggs', [
+    ...ADA_WITH_MILK_ALLERGY,
+    buildAllergy('ada', 'egg', { confirmed: false }),
+    buildAllergy('ada', 'fish', { confirmed: false }),
+  ]);
+
+  await pressButton(/^Not checked for/);
+
+  expect(await screen.findByRole('heading', { name: 'Ada’s profile' })).toBeOnTheScreen();
 });
 
 test('flags an allergen that only the method names', async () => {
@@ -135,6 +145,13 @@ describe('siblings', () => {
 });
 
 describe('input', () => {
+  test('names an only child without asking who is eating', async () => {
+    await openSwapper();
+
+    expect(await screen.findByRole('heading', { name: 'For Ada' })).toBeOnTheScreen();
+    expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
+  });
+
   test.each([
     ['no text', ' ', 'Paste or type a recipe first.'],
     ['over 100,000 characters', 'a'.repeat(100_001), /over 100,000 characters/],

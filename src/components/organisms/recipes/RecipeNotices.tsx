@@ -51,13 +51,24 @@ export function RecipeNotices({
     })),
     ...checkNotices.map((notice): NoticeTitle => ({ ...CHECK_NOTICE_STYLE, title: notice.title })),
   ];
+
+  function openAllergies(childId: string): void {
+    const allergies = selectedProfiles.find(({ child }) => child.id === childId)?.allergies ?? [];
+    const unconfirmedAllergies = allergies.filter(allergy => !allergy.confirmed);
+    if (unconfirmedAllergies.length > 1) {
+      navigation.navigate('EditChild', { childId });
+    } else {
+      navigation.navigate('EditAllergy', { childId, allergyId: unconfirmedAllergies[0]?.id });
+    }
+  }
+
   const notices = (
     <>
       <SuspectedFoodNotices suspects={suspects} />
       {checkNotices.map(({ childId, ...notice }) => (
         <StatusCard
           key={notice.title}
-          onPress={childId ? () => navigation.navigate('EditChild', { childId }) : undefined}
+          onPress={childId ? () => openAllergies(childId) : undefined}
           {...CHECK_NOTICE_STYLE}
           {...notice}
         />
