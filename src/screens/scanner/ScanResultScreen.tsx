@@ -1,7 +1,8 @@
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/atomic/ActionButton';
+import { ActionButton, type ActionButtonProps } from '@/components/atomic/ActionButton';
 import { IconAction } from '@/components/atomic/IconAction';
 import { ButtonRow } from '@/components/atomic/Layout';
 import { ProductNoteCard } from '@/components/organisms/products/ProductNoteCard';
@@ -37,6 +38,10 @@ function LoadedScanResult({ details, navigation }: LoadedScanResultProps): React
   const hasLabel = reading.labels.length > 0;
   const isInsufficient = childResults[0]?.result.verdict === 'insufficientData';
   const starToggle = useStarToggle(details);
+  const isFromOurFoods = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'OurFoods')
+  );
+  const addFoodAction = isFromOurFoods && !product ? starToggle : null;
   const rejectAction = useAsyncAction('rejectScannedProduct', async () => {
     navigation.setParams({ scanId: await dispatch(rejectScannedProduct(details, profile)) });
   });
@@ -49,6 +54,11 @@ function LoadedScanResult({ details, navigation }: LoadedScanResultProps): React
     }
   }
   const openScanner = (): void => navigation.popTo('Scanner', { childId });
+  const scanAction: ActionButtonProps = {
+    icon: 'barcode-scan',
+    label: t('scanner.result.scanAnother'),
+    onPress: openScanner,
+  };
   const photoAction = useTextRecognition(openPackLabel);
 
   const checkedFooter = (
@@ -60,9 +70,7 @@ function LoadedScanResult({ details, navigation }: LoadedScanResultProps): React
       />
       <ActionButton
         variant={isInsufficient ? 'outlined' : 'primary'}
-        icon='barcode-scan'
-        label={t('scanner.result.scanAnother')}
-        onPress={openScanner}
+        {...(addFoodAction ?? scanAction)}
       />
     </ButtonRow>
   );
@@ -94,7 +102,7 @@ function LoadedScanResult({ details, navigation }: LoadedScanResultProps): React
       title={t('scanner.result.title')}
       actions={
         <>
-          {starToggle && <IconAction {...starToggle} />}
+          {starToggle && !addFoodAction && <IconAction {...starToggle} />}
           <IconAction
             icon='history'
             label={t('scanner.history.title')}

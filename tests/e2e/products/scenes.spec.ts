@@ -18,6 +18,17 @@ async function openWithStorageMode(app: AppDriver, storageMode: FakeDeviceState[
 }
 
 defineScenes('products', [
+  {
+    name: 'add',
+    dataSet: 'childrenOnly',
+    navigate: async app => {
+      for (const name of ['Our foods', 'Add a food', 'Use the camera', 'Rice cakes']) {
+        await app.pressButton(name);
+      }
+    },
+    expectedText: 'Add to Our foods',
+    isFilled: true,
+  },
   { name: 'list', navigate: openOurFoods, expectedText: 'Changed', isFilled: true },
   {
     name: 'list-large-family',

@@ -278,3 +278,15 @@ describe('the shared text', () => {
     expect(text.match(/Ada: worth checking for milk/g)).toHaveLength(PAGE_SIZE + 1);
   });
 });
+
+test('after "Add a food", the main action of a result adds it and then scans another', async () => {
+  await openOurFoods();
+  await pressButton('Add a food');
+  await pressButton('Use the camera');
+  await pressButton('Crisps');
+  await screen.findByText('Add to Our foods');
+
+  await starOpenResult();
+
+  expect(screen.getByRole('button', { name: 'Scan another' })).toBeOnTheScreen();
+});
