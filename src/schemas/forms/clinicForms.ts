@@ -18,12 +18,17 @@ type AppointmentFormValues = Omit<AppointmentFields, 'date' | 'photoNames'> & {
   date: string | null;
 };
 
+/** A date before `today` is valid only if it is the appointment's `storedDate`. */
 export function createAppointmentFormSchema(
-  today: string
+  today: string,
+  storedDate?: string
 ): z.ZodType<AppointmentFields, AppointmentFormValues> {
-  const dateSchema = appointmentSchema.shape.date.refine(date => date >= today, {
-    error: () => t('clinic.errors.pastDate'),
-  });
+  const dateSchema = appointmentSchema.shape.date.refine(
+    date => date >= today || date === storedDate,
+    {
+      error: () => t('clinic.errors.pastDate'),
+    }
+  );
   return appointmentSchema.pick({ time: true, remindDaysBefore: true }).extend({
     date: requireValue(dateSchema.nullable(), () => t('clinic.errors.date')),
     clinic: lineSchema,

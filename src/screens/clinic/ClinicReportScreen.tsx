@@ -19,7 +19,7 @@ import {
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useChildProfile } from '@/hooks/useFamily';
+import { useChildProfile, useChildProfiles } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -38,6 +38,7 @@ export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicRep
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
   const profile = useChildProfile(route.params.childId);
+  const hasSiblings = useChildProfiles().length > 1;
   const now = useNow();
   const { control, handleSubmit } = useZodForm(clinicReportFormSchema, {
     periodName: 'year',
@@ -74,12 +75,14 @@ export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicRep
       }
     >
       <StatusCard tone='info' icon='file-document-outline' description={t('clinic.description')} />
-      <Section title={t('children.filter')}>
-        <ChildSelector
-          selectedChildId={profile.child.id}
-          onSelectChild={childId => navigation.setParams({ childId })}
-        />
-      </Section>
+      {hasSiblings && (
+        <Section title={t('children.filter')}>
+          <ChildSelector
+            selectedChildId={profile.child.id}
+            onSelectChild={childId => navigation.setParams({ childId })}
+          />
+        </Section>
+      )}
       <ChoiceField
         control={control}
         name='periodName'

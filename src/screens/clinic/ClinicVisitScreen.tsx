@@ -8,7 +8,6 @@ import { AppointmentSection } from '@/components/organisms/clinic/AppointmentSec
 import { QuestionSection } from '@/components/organisms/clinic/QuestionSection';
 import { TestResultSection } from '@/components/organisms/clinic/TestResultSection';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { combineResults } from '@/hooks/queryResult';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
@@ -21,11 +20,7 @@ export function ClinicVisitScreen({ navigation, route }: ScreenProps<'ClinicVisi
   const { name } = useChildProfile(childId).child;
   const now = useNow();
   const result = combineResults({
-    appointments: useRecords({
-      recordType: 'appointment',
-      childId,
-      minSortKey: toCalendarDate(now),
-    }),
+    appointments: useRecords({ recordType: 'appointment', childId }),
     questions: useRecords({ recordType: 'clinicQuestion', childId }),
     testResults: useRecords({ recordType: 'testResult', childId, order: 'descending' }),
   });

@@ -32,7 +32,7 @@ function AppointmentForm({ title, editor }: AppointmentFormProps): ReactNode {
   const { formatTimeOfDay } = useDateFormatter();
   const requestReminderPermission = useRequestReminderPermission();
   const form = useZodForm(
-    createAppointmentFormSchema(toCalendarDate(useNow())),
+    createAppointmentFormSchema(toCalendarDate(useNow()), record?.date),
     record ?? { date: null, time: null, clinic: '', remindDaysBefore: 1 }
   );
   const { control } = form;

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
@@ -24,7 +25,15 @@ function ClinicQuestionForm({ title, editor }: ClinicQuestionFormProps): ReactNo
     questionFormSchema,
     record ?? { question: '', isAsked: false, answer: '' }
   );
-  const { control } = form;
+  const { control, setValue } = form;
+  const answer = useWatch({ control, name: 'answer' });
+  const isNewlyAnswered = !record?.answer && answer.trim() !== '';
+
+  useEffect(() => {
+    if (isNewlyAnswered) {
+      setValue('isAsked', true, { shouldDirty: true });
+    }
+  }, [isNewlyAnswered, setValue]);
 
   return (
     <ClinicRecordForm

@@ -6,6 +6,7 @@ export const clinic = {
   date: 'Date',
   appointments: {
     title: 'Next appointment',
+    pastTitle: 'Earlier appointments ({{count}})',
     typeName: 'Appointment',
     editorTitle: '{{name}}’s appointment',
     add: 'Add an appointment',
@@ -41,6 +42,7 @@ export const clinic = {
     editorTitle: '{{name}}’s test result',
     empty: 'Copy skin prick, blood test and food challenge results from the clinic’s letters.',
     advice: 'Only the allergist can say what a result means.',
+    allergyStatus: 'On the profile: {{status}}',
     add: 'Add a test result',
     food: 'Food',
     kind: 'Test',

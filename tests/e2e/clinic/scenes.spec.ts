@@ -1,3 +1,5 @@
+import { buildChild } from '../../../dev/fixtures/children';
+import { buildAppointment } from '../../../dev/fixtures/clinic';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
 
@@ -19,6 +21,14 @@ defineScenes('clinic', [
     dataSet: 'childrenOnly',
     navigate: pressInClinicVisit,
     expectedText: 'Add an appointment',
+  },
+  {
+    name: 'visit-past',
+    dataSet: {
+      changes: [buildChild('Ada'), buildAppointment('ada', '2020-03-10', { clinic: 'Dr Rao' })],
+    },
+    navigate: app => pressInClinicVisit(app, /^Earlier appointments/),
+    expectedText: 'Dr Rao',
   },
   {
     name: 'appointment',

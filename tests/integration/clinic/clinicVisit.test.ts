@@ -98,3 +98,43 @@ test('the report has a new question, and none about a sibling', async () => {
   await waitFor(() => expect(documentExporter.documents[0]?.html).toContain('Test for kiwi?'));
   expect(documentExporter.documents[0].html).not.toContain('Start OIT?');
 });
+
+test('an answer marks its question as asked', async () => {
+  await openClinicVisit([buildClinicQuestion('ada', 'Test for kiwi?')]);
+
+  await pressButton(/^Test for kiwi/);
+  await fillField('What the clinic said', 'Not yet');
+  await pressButton('Save question');
+
+  expect(await screen.findByText('Already asked (1)')).toBeOnTheScreen();
+});
+
+test('a past appointment can be corrected', async () => {
+  await openClinicVisit([buildAppointment('ada', '2020-03-10')]);
+  await pressButton(/^Earlier appointments/);
+
+  await pressButton(/^10 Mar 2020/);
+  await fillField('Clinic or doctor', 'Dr Shah');
+  await pressButton('Save appointment');
+
+  expect(await screen.findByText('Dr Shah')).toBeOnTheScreen();
+});
+
+test('the food of a test result opens its allergy', async () => {
+  await openClinicVisit([buildTestResult('ada', '2020-03-01', { resultText: '12' })]);
+
+  await pressButton(/^Milk.*On the profile/);
+
+  expect(await screen.findByRole('radio', { name: 'Milk' })).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Mark as outgrown' })).toBeOnTheScreen();
+});
+
+test('the report of an only child has no child selector', async () => {
+  await renderApp([buildChild('Ada')]);
+  await pressButton(/^Clinic visit/);
+
+  await pressButton('Clinic report');
+  await screen.findByText('Share Ada’s report');
+
+  expect(screen.queryByRole('radio', { name: 'Ada' })).toBeNull();
+});

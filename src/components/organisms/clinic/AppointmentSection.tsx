@@ -6,9 +6,11 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { WrapRow } from '@/components/atomic/Layout';
 import { Picture } from '@/components/atomic/Picture';
 import { StatusChip } from '@/components/atomic/StatusChip';
-import { ListCard } from '@/components/molecules/ListRow';
+import { CollapsibleRow } from '@/components/molecules/CollapsibleRow';
+import { ListCard, ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { ReminderNotice } from '@/components/organisms/reminders/ReminderNotice';
+import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { capitalizeText } from '@/domain/foods/capitalizeText';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { formatAppointmentTime } from '@/presenters/clinicText';
@@ -16,7 +18,7 @@ import type { Appointment } from '@/schemas/clinic';
 
 interface AppointmentSectionProps {
   childId: string;
-  /** From today, soonest first. */
+  /** Oldest first. */
   appointments: Appointment[];
   now: Date;
 }
@@ -29,18 +31,23 @@ export function AppointmentSection({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateFormatter();
+  const today = toCalendarDate(now);
+  const upcomingAppointments = appointments.filter(({ date }) => date >= today);
+  const pastAppointments = appointments.filter(({ date }) => date < today).reverse();
+
+  function openEditor(appointmentId?: string): void {
+    navigation.navigate('EditAppointment', { childId, appointmentId });
+  }
 
   return (
     <Section title={t('clinic.appointments.title')}>
-      {appointments.map(appointment => (
+      {upcomingAppointments.map(appointment => (
         <ListCard
           key={appointment.id}
           leading={<Picture name='clinic' backdrop='sky' size={52} />}
           title={formatAppointmentTime(appointment, dates)}
           description={appointment.clinic}
-          onPress={() =>
-            navigation.navigate('EditAppointment', { childId, appointmentId: appointment.id })
-          }
+          onPress={() => openEditor(appointment.id)}
         >
           <WrapRow gap='xs'>
             <StatusChip
@@ -57,15 +64,33 @@ export function AppointmentSection({
           </WrapRow>
         </ListCard>
       ))}
-      {appointments.some(appointment => appointment.remindDaysBefore !== null) && (
+      {upcomingAppointments.some(appointment => appointment.remindDaysBefore !== null) && (
         <ReminderNotice />
       )}
       <ActionButton
         variant={appointments.length > 0 ? 'text' : 'tonal'}
         icon='plus'
         label={t('clinic.appointments.add')}
-        onPress={() => navigation.navigate('EditAppointment', { childId })}
+        onPress={() => openEditor()}
       />
+      {pastAppointments.length > 0 && (
+        <ListGroup>
+          <CollapsibleRow
+            title={t('clinic.appointments.pastTitle', { count: pastAppointments.length })}
+          >
+            <ListGroup>
+              {pastAppointments.map(appointment => (
+                <ListRow
+                  key={appointment.id}
+                  title={formatAppointmentTime(appointment, dates)}
+                  description={appointment.clinic}
+                  onPress={() => openEditor(appointment.id)}
+                />
+              ))}
+            </ListGroup>
+          </CollapsibleRow>
+        </ListGroup>
+      )}
     </Section>
   );
 }

@@ -10,9 +10,12 @@ import { CollapsibleRow } from '@/components/molecules/CollapsibleRow';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { groupTestResults, type TestSeries } from '@/domain/clinic/testSeries';
+import { normalizeSearchText } from '@/domain/records/searchText';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useChildProfile } from '@/hooks/useFamily';
+import { formatAllergyStatus } from '@/presenters/allergyText';
 import { formatTestName, formatTestResult } from '@/presenters/clinicText';
-import { joinDetails } from '@/presenters/formatters';
+import { joinDetails, formatAllergen } from '@/presenters/formatters';
 import type { TestResult } from '@/schemas/clinic';
 
 import { TestChart } from './TestChart';
@@ -50,6 +53,30 @@ function SeriesRow({ series }: { series: TestSeries }): ReactNode {
   );
 }
 
+/** Shows and opens the child's allergy with the name `food`, if there is one. */
+function FoodRow({ childId, food }: { childId: string; food: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDateFormatter();
+  const { allergies, outgrownAllergies } = useChildProfile(childId);
+  const allergy = [...allergies, ...outgrownAllergies].find(
+    item => normalizeSearchText(formatAllergen(item)) === normalizeSearchText(food)
+  );
+
+  return (
+    <ListRow
+      title={food}
+      description={
+        allergy && t('clinic.tests.allergyStatus', { status: formatAllergyStatus(allergy, dates) })
+      }
+      leading={<Picture name={getFoodTextPicture(food)} backdrop='sand' />}
+      onPress={
+        allergy && (() => navigation.navigate('EditAllergy', { childId, allergyId: allergy.id }))
+      }
+    />
+  );
+}
+
 interface TestResultSectionProps {
   childId: string;
   /** Newest first. */
@@ -73,10 +100,7 @@ export function TestResultSection({ childId, results }: TestResultSectionProps):
       />
       {groupTestResults(results).map(({ food, seriesList }) => (
         <ListGroup key={food}>
-          <ListRow
-            title={food}
-            leading={<Picture name={getFoodTextPicture(food)} backdrop='sand' />}
-          />
+          <FoodRow childId={childId} food={food} />
           {seriesList.map(series => (
             <SeriesRow key={series[0].id} series={series} />
           ))}
