@@ -90,15 +90,21 @@ export function listReactionSources(
   }));
 }
 
+/** True if a pause at `pausedAt` is recent enough to record the reaction to a try at `triedAt`. */
+export function isWithinPauseDelay(triedAt: Date | string, pausedAt: Date | string): boolean {
+  const dayCount = differenceInCalendarDays(pausedAt, triedAt);
+  return dayCount >= 0 && dayCount <= MAX_PAUSE_DELAY_DAYS;
+}
+
 function isPauseForTry(
   pause: ReactionSource,
   { pausedAt, parentId, details }: ReactionSource
 ): boolean {
-  if (pausedAt !== null || parentId !== pause.parentId) {
-    return false;
-  }
-  const dayCount = differenceInCalendarDays(pause.details.occurredAt, details.occurredAt);
-  return dayCount >= 0 && dayCount <= MAX_PAUSE_DELAY_DAYS;
+  return (
+    pausedAt === null &&
+    parentId === pause.parentId &&
+    isWithinPauseDelay(details.occurredAt, pause.details.occurredAt)
+  );
 }
 
 function addPause(item: SourceReaction, pause: SourceReaction): SourceReaction {

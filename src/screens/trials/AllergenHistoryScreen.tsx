@@ -51,6 +51,7 @@ export function AllergenHistoryScreen({ route }: ScreenProps<'AllergenHistory'>)
                     .map(history => (
                       <AllergenHistoryRow
                         key={history.allergenKey}
+                        childId={childId}
                         history={history}
                         outgrownAllergy={profile.outgrownAllergies.find(
                           ({ allergenKey }) => allergenKey === history.allergenKey

@@ -57,7 +57,7 @@ function FirstTasteForm({ navigation, route, title, editor }: FirstTasteFormProp
   const today = toCalendarDate(useNow());
   const otherTrials = editor.related.introductions.filter(({ id }) => id !== editor.id);
   const form = useZodForm(createFirstTasteFormSchema(today), {
-    food: '',
+    food: route.params.food ?? '',
     ...getTrialEntryFormValues(null, today),
   });
 
@@ -88,7 +88,7 @@ function FirstTasteForm({ navigation, route, title, editor }: FirstTasteFormProp
         name='food'
         label={t('trials.food')}
         hint={t('trials.kinds.intro.foodHint')}
-        autoFocus
+        autoFocus={route.params.food === undefined}
       />
       <Watch
         control={form.control}

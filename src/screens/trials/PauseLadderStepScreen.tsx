@@ -10,19 +10,22 @@ import { DiaryLink } from '@/components/organisms/diary/DiaryLink';
 import { ReactionHelpCard } from '@/components/organisms/emergency/ReactionHelpCard';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
+import { parseCalendarDate } from '@/domain/dates/calendarDate';
+import { isWithinPauseDelay } from '@/domain/diary/reactionSources';
 import { closePauses } from '@/domain/trials/ladderProgress';
 import { useChildProfile } from '@/hooks/useFamily';
+import { useNow } from '@/hooks/useNow';
 import { useRecordEditor, type ExistingRecordEditor } from '@/hooks/useRecordEditor';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord, useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { useZodForm } from '@/hooks/useZodForm';
-import { PAUSE_REASONS } from '@/schemas/foodTrial';
+import { PAUSE_REASONS, type TrialEntry } from '@/schemas/foodTrial';
 import { stepPauseFormSchema, type StepPauseFields } from '@/schemas/forms/ladderStepForm';
 import type { ScreenProps } from '@/screens/routes';
 
 interface StepPauseFormProps {
   title: string;
-  editor: ExistingRecordEditor<'ladderStep'>;
+  editor: ExistingRecordEditor<'ladderStep', { reactionEntries: TrialEntry[] }>;
 }
 
 function StepPauseForm({ title, editor }: StepPauseFormProps): ReactNode {
@@ -30,7 +33,14 @@ function StepPauseForm({ title, editor }: StepPauseFormProps): ReactNode {
   const navigation = useNavigation();
   const { clock } = useServices();
   const step = editor.latestRecord;
-  const form = useZodForm(stepPauseFormSchema, { reason: null, notes: '' });
+  const now = useNow();
+  const reactionEntry = editor.related.reactionEntries.find(({ date }) =>
+    isWithinPauseDelay(parseCalendarDate(date), now)
+  );
+  const form = useZodForm(stepPauseFormSchema, {
+    reason: reactionEntry ? 'reaction' : null,
+    notes: '',
+  });
 
   async function pauseStep(fields: StepPauseFields): Promise<void> {
     const now = clock.getNow();
@@ -71,7 +81,7 @@ function StepPauseForm({ title, editor }: StepPauseFormProps): ReactNode {
           reason === 'reaction' && (
             <>
               <ReactionHelpCard childId={step.childId} />
-              <DiaryLink childId={step.childId} recordId={step.id} />
+              <DiaryLink childId={step.childId} recordId={reactionEntry?.id ?? step.id} />
             </>
           )
         }
@@ -87,7 +97,14 @@ export function PauseLadderStepScreen({ route }: ScreenProps<'PauseLadderStep'>)
   const state = useRecordEditor(
     'ladderStep',
     { id: stepId, childId, parentId: trialId },
-    { trial: useRecord('foodTrial', trialId) }
+    {
+      trial: useRecord('foodTrial', trialId),
+      reactionEntries: useRecords({
+        recordType: 'trialEntry',
+        parentId: trialId,
+        fieldValues: { stepId, outcome: 'reaction' },
+      }),
+    }
   );
   const title = t('trials.pauses.editorTitle', { name: useChildProfile(childId).child.name });
 

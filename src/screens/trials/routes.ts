@@ -5,7 +5,7 @@ type TrialParams = { childId: string; trialId: string };
 export type TrialRoutes = {
   FoodTrials: { childId: string };
   AllergenHistory: { childId: string };
-  FirstTaste: { childId: string };
+  FirstTaste: { childId: string; food?: string };
   EditFoodTrial: { childId: string; kind: FoodTrial['kind']; trialId?: string };
   Introduction: TrialParams;
   /** `stepId` is the ladder step of a new entry. */

@@ -100,6 +100,7 @@ export const trials = {
     summary: 'Which ones {{name}} has tried, and when',
     screenTitle: 'What {{name}} has tried',
     unconfirmed: 'not confirmed',
+    addTaste: 'Add a first taste: {{food}}',
     groups: {
       reacted: {
         title: 'Reaction recorded',
@@ -137,7 +138,7 @@ export const trials = {
     finishReordering: 'Done reordering',
   },
   outlines: {
-    title: 'Or start from an outline',
+    title: 'You can start from an outline',
     description: 'An outline only saves typing. Change it to match your allergist’s ladder.',
     added: 'Outline added. Tap a step to change it.',
     milk: {

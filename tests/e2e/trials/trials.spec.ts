@@ -1,3 +1,5 @@
+import { buildChild } from '../../../dev/fixtures/children';
+import { buildFoodTrial } from '../../../dev/fixtures/trials';
 import type { AppDriver } from '../support/appDriver';
 import { expect, test } from '../support/test';
 
@@ -53,4 +55,19 @@ test.describe('a ladder from an outline', () => {
 
     await expect(app.getButton('Mark done')).toBeVisible();
   });
+});
+
+test('the outline of an empty ladder is in the initial viewport', async ({ app, page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await app.openApp({
+    changes: [
+      buildChild('Ada'),
+      buildFoodTrial({ id: 'ladder', childId: 'ada' }, 'Egg', { kind: 'ladder' }),
+    ],
+  });
+
+  await app.pressButton(/^Food trials/);
+  await app.pressButton(/^Egg ladder/);
+
+  await expect(app.getButton('Use the egg outline')).toBeInViewport({ ratio: 1 });
 });

@@ -217,3 +217,21 @@ test('the common allergens show only this child’s entries', async () => {
   expect(await screen.findByRole('button', { name: /^Fish.*Salmon/ })).toBeOnTheScreen();
   expect(screen.queryByText(/Omelette/)).not.toBeOnTheScreen();
 });
+
+test('an untried common allergen opens a first taste of it', async () => {
+  await openTrials([buildFoodTrial(TRIAL, 'Salmon')]);
+  await pressButton(/^Common allergens/);
+
+  await pressButton('Add a first taste: Sesame');
+
+  expect(await screen.findByLabelText('Food')).toHaveDisplayValue('Sesame');
+});
+
+test('a listed allergy has no button for a first taste', async () => {
+  await openTrials([buildFoodTrial(TRIAL, 'Salmon'), buildAllergy('ada', 'sesame')]);
+
+  await pressButton(/^Common allergens/);
+  await screen.findByRole('button', { name: 'Add a first taste: Egg' });
+
+  expect(screen.queryByRole('button', { name: 'Add a first taste: Sesame' })).toBeNull();
+});

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 
 import type { RecordFields } from '@/schemas/records';
 
@@ -248,5 +249,35 @@ describe('a try', () => {
     await pressButton('Show 1 try');
 
     expect(screen.getByText('A crumb · No reaction seen')).toBeOnTheScreen();
+  });
+});
+
+describe('pausing after a try with a reaction', () => {
+  async function openPauseForm(delayDayCount: number) {
+    const services = await openLadder({ Muffin: {} });
+    await pressButton('Record a try');
+    await selectRadio(/^Reaction/);
+    await pressButton('Save entry');
+    await screen.findByRole('button', { name: /^Today.*Reaction/ });
+    services.device.setNow(addDays(services.clock.getNow(), delayDayCount));
+    await pressButton('Pause');
+  }
+
+  test('preselects the reason on the next day', async () => {
+    await openPauseForm(1);
+
+    expect(await screen.findByRole('radio', { name: 'Reaction' })).toBeChecked();
+  });
+
+  test('preselects no reason after two days', async () => {
+    await openPauseForm(2);
+
+    expect(await screen.findByRole('radio', { name: 'Reaction' })).not.toBeChecked();
+  });
+
+  test('links to the diary entry of the try', async () => {
+    await openPauseForm(0);
+
+    expect(await screen.findByText('Open in the reaction diary')).toBeOnTheScreen();
   });
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconAction } from '@/components/atomic/IconAction';
 import { Picture } from '@/components/atomic/Picture';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -15,6 +16,7 @@ import type { Allergy } from '@/schemas/allergy';
 import { CONFLICT_INDICATORS, OUTCOME_INDICATORS } from './trialIndicators';
 
 interface AllergenHistoryRowProps {
+  childId: string;
   history: AllergenHistory;
   outgrownAllergy: Allergy | undefined;
   now: Date;
@@ -26,6 +28,7 @@ function formatEventFood({ origin }: FoodEvent): string {
 }
 
 export function AllergenHistoryRow({
+  childId,
   history,
   outgrownAllergy,
   now,
@@ -35,9 +38,10 @@ export function AllergenHistoryRow({
   const formatter = useDateFormatter();
   const { allergenKey, allergies, lastExposure, reaction } = history;
   const event = reaction ?? lastExposure;
+  const food = t(`allergens.${allergenKey}`);
 
   function openEvent({ origin }: FoodEvent): void {
-    const { id, childId } = origin;
+    const { id } = origin;
     if (origin.recordType === 'reaction') {
       navigation.navigate('Reaction', { childId, reactionId: id });
     } else {
@@ -50,13 +54,22 @@ export function AllergenHistoryRow({
 
   return (
     <ListRow
-      title={t(`allergens.${allergenKey}`)}
+      title={food}
       description={
         lastExposure &&
         joinDetails(formatLastEntry(lastExposure, formatter, now), formatEventFood(lastExposure))
       }
       leading={<Picture name={allergenKey} backdrop='sand' />}
       onPress={event && (() => openEvent(event))}
+      trailing={
+        history.group === 'untried' && (
+          <IconAction
+            icon='plus'
+            label={t('trials.history.addTaste', { food })}
+            onPress={() => navigation.navigate('FirstTaste', { childId, food })}
+          />
+        )
+      }
     >
       {allergies.map(allergy => (
         <StatusChip

@@ -80,12 +80,12 @@ export function LadderView({ childName, trial, steps, entries }: LadderViewProps
       <LadderSummary childName={childName} trial={trial} progress={progress} />
       {!hasSteps && (
         <>
+          <LadderOutlines trial={trial} />
           <EmptyState
             picture='ladder'
             title={t('trials.ladder.emptyTitle')}
             description={t('trials.ladder.emptyDescription', { name: childName })}
           />
-          <LadderOutlines trial={trial} />
         </>
       )}
       {isReordering && <StepReorderList steps={steps} />}
