@@ -58,6 +58,10 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
   );
   const { control } = form;
 
+  function openPlanEditor(): void {
+    navigation.navigate('EditOitPlan', { childId: plan.childId, planId: plan.id });
+  }
+
   async function saveDose(fields: OitDoseFields): Promise<void> {
     await editor.saveRecord({ ...fields, givenBy: dose?.givenBy ?? caregiverName });
     showSnackbar({ text: t('oit.dose.saved') });
@@ -88,6 +92,7 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
               icon='clipboard-text-outline'
               title={t('oit.plan.clinicRules')}
               description={plan.clinicRules || t('oit.plan.noClinicRules')}
+              onPress={plan.clinicRules ? undefined : openPlanEditor}
             />
           </>
         )}

@@ -7,6 +7,7 @@ import { TextField } from '@/components/molecules/fields/TextField';
 import { TimeListField } from '@/components/molecules/fields/TimeListField';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { PrescribedDoseFields } from '@/components/organisms/oit/PrescribedDoseFields';
+import { PrescriptionButtons } from '@/components/organisms/oit/PrescriptionButtons';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { useRequestReminderPermission } from '@/hooks/reminders/useRequestReminderPermission';
@@ -69,7 +70,14 @@ function OitPlanForm({ navigation, route, title, editor }: OitPlanFormProps): Re
         tone='info'
         icon='information-outline'
         description={t(plan ? 'oit.plan.editNotice' : 'oit.plan.notice')}
-      />
+      >
+        {plan && (
+          <PrescriptionButtons
+            plan={editor.latestRecord ?? plan}
+            onOpen={params => navigation.replace('EditOitPrescription', params)}
+          />
+        )}
+      </StatusCard>
       <TextField control={control} name='food' label={t('oit.plan.food')} />
       {!plan && (
         <FormProvider {...form}>

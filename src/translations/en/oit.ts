@@ -16,7 +16,7 @@ export const oit = {
     showAll: 'All plans',
     editorTitle: '{{name}}’s OIT plan',
     notice: 'Copy this from the clinic’s prescription. Pipkin never works out a dose.',
-    editNotice: 'To change the dose, go back and choose New prescription or Correct.',
+    editNotice: 'To change the dose, add a new prescription or correct this one.',
     food: 'Food',
     doseMg: 'Dose in mg of protein',
     doseHint: 'The weight of the protein, not of the food.',
@@ -30,8 +30,7 @@ export const oit = {
     scheduleHint: 'Such as “with food, until the March visit”.',
     clinicRules: 'The clinic’s rules',
     clinicRulesHint: 'For illness, missed doses and rest. Shown before each dose is logged.',
-    noClinicRules:
-      'None recorded. Edit the plan to add the rules for illness, missed doses and rest.',
+    noClinicRules: 'None recorded. Tap to add the rules for illness, missed doses and rest.',
     restHours: 'Hours of rest after a dose',
     restHoursHint: 'If the clinic set a rest period. Home shows it while it runs.',
     hourUnit: 'hours',

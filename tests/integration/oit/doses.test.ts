@@ -55,6 +55,17 @@ test('the dose form shows the clinic’s rules', async () => {
   expect(screen.getByText('Rest for 2 hours.')).toBeOnTheScreen();
 });
 
+test('missing clinic rules can be added from the dose form', async () => {
+  await openNewDose([], { clinicRules: '' });
+
+  await pressButton(/^The clinic’s rules/);
+  await fillField('The clinic’s rules', 'Rest for 2 hours.');
+  await pressButton('Save plan');
+  await screen.findByRole('button', { name: 'Save dose' });
+
+  expect(await screen.findByText('Rest for 2 hours.')).toBeOnTheScreen();
+});
+
 test('a skipped dose does not count as the last dose', async () => {
   await openNewDose([
     buildOitDose(PLAN, getInstant(16, 18)),

@@ -159,3 +159,14 @@ test('concurrent prescriptions show both doses and prefill neither', async () =>
   expect(await screen.findByLabelText('Amount in mg of protein')).toHaveDisplayValue('');
   expect(screen.getByText('Two phones have different prescriptions')).toBeOnTheScreen();
 });
+
+test('a prescription that is opened from the plan form returns to the plan', async () => {
+  await openOitPlan();
+  await pressButton('Edit plan');
+  await screen.findByRole('button', { name: 'Save plan' });
+
+  await fillPrescription('New prescription', '160');
+  await pressButton('Save prescription');
+
+  expect(await screen.findByText('160 mg protein')).toBeOnTheScreen();
+});

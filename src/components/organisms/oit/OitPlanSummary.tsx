@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { AppText, Caption } from '@/components/atomic/AppText';
-import { ButtonRow } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
@@ -20,6 +19,7 @@ import { formatDoseDay, formatOitSchedule, formatPrescribedDose } from '@/presen
 import type { OitPlan } from '@/schemas/oit';
 
 import { ExtraDoseChip } from './ExtraDoseChip';
+import { PrescriptionButtons } from './PrescriptionButtons';
 import { PrescriptionConflictNotice } from './PrescriptionConflictNotice';
 
 interface OitPlanSummaryProps {
@@ -87,21 +87,10 @@ export function OitPlanSummary({ plan, childName, now }: OitPlanSummaryProps): R
         label={isEntryExpected ? t('oit.dose.logToday') : t('oit.dose.logOther')}
         onPress={() => navigation.navigate('EditOitDose', routeParams)}
       />
-      <ButtonRow>
-        <ActionButton
-          variant='text'
-          icon='plus'
-          label={t('oit.prescription.new.open')}
-          onPress={() => navigation.navigate('EditOitPrescription', routeParams)}
-        />
-        <ActionButton
-          variant='text'
-          icon='pencil-outline'
-          label={t('oit.prescription.correction.open')}
-          aria-label={t('oit.prescription.correction.openLabel')}
-          onPress={() => navigation.navigate('EditOitPrescription', { ...routeParams, startedAt })}
-        />
-      </ButtonRow>
+      <PrescriptionButtons
+        plan={plan}
+        onOpen={params => navigation.navigate('EditOitPrescription', params)}
+      />
     </ToneCard>
   );
 }
