@@ -99,7 +99,7 @@ function getExpiryFormValues(expiry: string | null): ExpiryFormValues {
     : { precision: 'day', monthText: '', date: expiry };
 }
 
-export function getMedicineFormValues(medicine?: Medicine): MedicineFormValues {
+export function getMedicineFormValues(medicine?: Partial<Medicine>): MedicineFormValues {
   return {
     kind: medicine?.kind ?? null,
     name: medicine?.name ?? '',

@@ -75,7 +75,11 @@ function ChildForm({ navigation, route, title, editor }: ChildFormProps): ReactN
         },
       }}
     >
-      <ChildFields control={form.control} childId={childId}>
+      <ChildFields
+        control={form.control}
+        childId={childId}
+        shouldFocusWeight={route.params.shouldFocusWeight}
+      >
         <IncompleteAllergiesNotice profiles={[profile]} />
         <AllergyList
           allergies={profile.allergies}

@@ -10,6 +10,6 @@ export type ChildRoutes = {
     draftIndex: number;
   };
   DuplicateChildren: undefined;
-  EditChild: { childId: string };
+  EditChild: { childId: string; shouldFocusWeight?: boolean };
   EditAllergy: { childId: string; allergyId?: string; suggestedFields?: Partial<AllergyFields> };
 };

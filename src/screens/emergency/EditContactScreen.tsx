@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/molecules/fields/TextField';
 import { PhoneNumberField } from '@/components/organisms/emergency/PhoneNumberField';
+import { SiblingContactsCards } from '@/components/organisms/emergency/SiblingContactsCards';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { getNextOrder } from '@/domain/records/recordOrder';
@@ -18,10 +19,11 @@ import type { ScreenProps } from '@/screens/routes';
 
 interface ContactFormProps {
   title: string;
+  childId: string;
   editor: RecordEditor<'contact', { contacts: Contact[] }>;
 }
 
-function ContactForm({ title, editor }: ContactFormProps): ReactNode {
+function ContactForm({ title, childId, editor }: ContactFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteWithUndo = useDeleteWithUndo();
@@ -47,6 +49,13 @@ function ContactForm({ title, editor }: ContactFormProps): ReactNode {
       onSubmit={saveContact}
       deletion={contact && { label: t('emergency.contacts.delete'), onDelete: deleteContact }}
     >
+      {!contact && (
+        <SiblingContactsCards
+          childId={childId}
+          contacts={related.contacts}
+          onCopied={navigation.goBack}
+        />
+      )}
       <TextField
         control={form.control}
         name='name'
@@ -76,7 +85,7 @@ export function EditContactScreen({ route }: ScreenProps<'EditContact'>): ReactN
 
   return (
     <FormLoader title={title} state={state}>
-      {editor => <ContactForm title={title} editor={editor} />}
+      {editor => <ContactForm title={title} childId={childId} editor={editor} />}
     </FormLoader>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { DateField } from '@/components/molecules/fields/DateField';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { HomeAddressField } from '@/components/organisms/emergency/HomeAddressField';
 import { PlanFormLoader } from '@/components/organisms/emergency/PlanFormLoader';
 import { PhotoListField } from '@/components/organisms/photos/PhotoListField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
@@ -82,13 +83,7 @@ function DetailsForm({ title, childId, plan }: DetailsFormProps): ReactNode {
         label={t('emergency.editor.doctorInstructions')}
         hint={t('emergency.editor.doctorInstructionsHint')}
       />
-      <TextField
-        control={control}
-        name='homeAddress'
-        label={t('emergency.editor.homeAddress')}
-        hint={t('emergency.editor.homeAddressHint')}
-        autoComplete='street-address'
-      />
+      <HomeAddressField control={control} name='homeAddress' />
       <PhotoListField
         control={control}
         name='photoNames'

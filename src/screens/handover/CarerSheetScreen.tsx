@@ -6,11 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { ContactPrompt } from '@/components/organisms/emergency/ContactPrompt';
+import { HomeAddressField } from '@/components/organisms/emergency/HomeAddressField';
 import { PlanFormLoader } from '@/components/organisms/emergency/PlanFormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import type { PlanFields } from '@/domain/emergency/actionPlan';
 import { findSuggestedAllergies } from '@/domain/handover/carerRules';
+import { useContacts } from '@/hooks/emergency/usePlan';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfile } from '@/hooks/useFamily';
@@ -32,6 +35,7 @@ function CarerSheetForm({ title, profile, plan }: CarerSheetFormProps): ReactNod
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const contacts = useContacts(profile.child.id).data;
   const { mayContainRule, selfCareLevel, suggestedFoods, carerNotes, homeAddress } = plan;
   const form = useZodForm(carerSheetFormSchema, {
     mayContainRule,
@@ -67,6 +71,7 @@ function CarerSheetForm({ title, profile, plan }: CarerSheetFormProps): ReactNod
         icon='information-outline'
         description={t('handover.sheet.description')}
       />
+      <ContactPrompt child={profile.child} contacts={contacts} />
       <ChoiceField
         control={control}
         name='mayContainRule'
@@ -109,13 +114,7 @@ function CarerSheetForm({ title, profile, plan }: CarerSheetFormProps): ReactNod
         label={t('handover.fields.carerNotes')}
         hint={t('handover.fields.carerNotesHint')}
       />
-      <TextField
-        control={control}
-        name='homeAddress'
-        label={t('emergency.editor.homeAddress')}
-        hint={t('emergency.editor.homeAddressHint')}
-        autoComplete='street-address'
-      />
+      <HomeAddressField control={control} name='homeAddress' />
     </FormTemplate>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -23,6 +23,8 @@ export function ChefCardScreen({ navigation, route }: ScreenProps<'ChefCard'>): 
   const { childId } = route.params;
   const profile = useChildProfile(childId);
   const language = useSetting('chefCardLanguage');
+  // The stored language is first, because the end of the row is outside the viewport.
+  const [languages] = useState(() => [...new Set([language, ...CHEF_CARD_LANGUAGES])]);
   const updateSettings = useUpdateSettings();
   const shareAction = useAsyncAction(
     'shareChefCard',
@@ -61,7 +63,7 @@ export function ChefCardScreen({ navigation, route }: ScreenProps<'ChefCard'>): 
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           <ChoiceChips
             label={t('handover.chefCard.language')}
-            options={CHEF_CARD_LANGUAGES.map(lng => ({
+            options={languages.map(lng => ({
               value: lng,
               label: t('chefCard.languageName', { lng }),
             }))}

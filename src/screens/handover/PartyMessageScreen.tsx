@@ -5,6 +5,7 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { QueryView } from '@/components/molecules/QueryView';
+import { ContactPrompt } from '@/components/organisms/emergency/ContactPrompt';
 import { PlanLoadNotice } from '@/components/organisms/emergency/PlanLoadNotice';
 import { NoAllergiesNotice } from '@/components/organisms/handover/NoAllergiesNotice';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
@@ -45,6 +46,7 @@ export function PartyMessageScreen({ route }: ScreenProps<'PartyMessage'>): Reac
               <ToneCard tone='lilac' padding='lg'>
                 <AppText selectable>{message}</AppText>
               </ToneCard>
+              <ContactPrompt child={profile.child} contacts={source.contacts} />
               <Caption>{t('handover.party.hint')}</Caption>
             </>
           )}

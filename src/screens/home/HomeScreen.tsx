@@ -14,7 +14,7 @@ import { DeferredContent } from '@/components/organisms/home/DeferredContent';
 import { RecentRecipes } from '@/components/organisms/home/RecentRecipes';
 import { SetupCard } from '@/components/organisms/home/SetupCard';
 import { TodayCard } from '@/components/organisms/home/TodayCard';
-import { ToolTiles } from '@/components/organisms/home/ToolTiles';
+import { ToolTiles, ClinicTile } from '@/components/organisms/home/ToolTiles';
 import { MedicineBanners } from '@/components/organisms/medicines/MedicineBanners';
 import { ProductAlertBanners } from '@/components/organisms/products/ProductAlertBanners';
 import { ExactAlarmDialog } from '@/components/organisms/reminders/ExactAlarmDialog';
@@ -78,12 +78,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           <ScanAlertBanners />
           <ProductAlertBanners />
           <MedicineBanners />
-          <ExpiryBackupPrompt />
           <SyncBanners />
           <TodayCard />
           <ToolTiles childId={childId} />
-          <SetupCard profile={profile} />
+          <ExpiryBackupPrompt childId={childId} />
           <RecentRecipes />
+          <ClinicTile childId={childId} />
+          <SetupCard profile={profile} />
         </DeferredContent>
       </Column>
       <ExactAlarmDialog />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeviceCopyButtons } from '@/components/organisms/medicines/DeviceCopyButtons';
 import { MedicineFields } from '@/components/organisms/medicines/MedicineFields';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
@@ -17,19 +18,23 @@ import { getStockFields, type Medicine } from '@/schemas/medicine';
 import type { RecordFields } from '@/schemas/records';
 import type { ScreenProps } from '@/screens/routes';
 
-interface MedicineFormProps {
+interface MedicineFormProps extends Pick<ScreenProps<'EditMedicine'>, 'route'> {
   title: string;
   editor: RecordEditor<'medicine'>;
 }
 
-function MedicineForm({ title, editor }: MedicineFormProps): ReactNode {
+function MedicineForm({ route, title, editor }: MedicineFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const popThrough = usePopThrough();
   const deleteWithUndo = useDeleteWithUndo();
   const startReminderPrompts = useMedicineReminderPrompts();
   const medicine = editor.record ?? undefined;
-  const form = useZodForm(createMedicineFormSchema(useNow()), getMedicineFormValues(medicine));
+  const { childId, kind } = route.params;
+  const form = useZodForm(
+    createMedicineFormSchema(useNow()),
+    getMedicineFormValues(medicine ?? { kind })
+  );
 
   async function saveMedicine(fields: RecordFields<'medicine'>): Promise<void> {
     await editor.saveRecord(fields);
@@ -52,6 +57,7 @@ function MedicineForm({ title, editor }: MedicineFormProps): ReactNode {
         medicine && { label: t('medicines.delete'), onDelete: () => deleteMedicine(medicine) }
       }
     >
+      {!medicine && <DeviceCopyButtons form={form} childId={childId} />}
       <MedicineFields control={form.control} />
     </FormTemplate>
   );
@@ -66,7 +72,7 @@ export function EditMedicineScreen({ route }: ScreenProps<'EditMedicine'>): Reac
 
   return (
     <FormLoader title={title} state={state}>
-      {editor => <MedicineForm title={title} editor={editor} />}
+      {editor => <MedicineForm route={route} title={title} editor={editor} />}
     </FormLoader>
   );
 }

@@ -1,8 +1,11 @@
+import type { MedicineKind } from '@/schemas/medicine';
+
 export type MedicineRoutes = {
   Medicines: { childId: string };
   EditCaregiverName: undefined;
   Medicine: { childId: string; medicineId: string };
-  EditMedicine: { childId: string; medicineId?: string };
+  /** `kind` prefills a new medicine. */
+  EditMedicine: { childId: string; medicineId?: string; kind?: MedicineKind };
   ReplaceMedicine: { childId: string; medicineId: string };
   /** `medicineId`, `reactionId` and `givenAt` prefill a new dose. */
   EditDoseLog: {

@@ -27,6 +27,8 @@ export const emergency = {
     title: 'Medicines',
     addDevice: 'Add {{name}}’s {{drug}} device',
     addDeviceHint: 'If one is prescribed, its dose and place will show in the steps.',
+    replaceDevice: 'Replace {{name}}’s used {{drug}} device',
+    replaceDeviceHint: 'Once you have the new one, enter its expiry date.',
   },
   call: {
     number: 'Call {{number}}',
@@ -91,6 +93,7 @@ export const emergency = {
     detailsHint: 'Also home address and the doctor’s instructions',
     homeAddress: 'Home address',
     homeAddressHint: 'Shown on the emergency call step, for a carer to read out.',
+    useAddress: 'Use {{address}}',
     doctorInstructions: 'Doctor’s other instructions',
     doctorInstructionsHint: 'Copy anything else from the signed plan.',
     detailsTitle: '{{name}}’s plan details',

@@ -6,6 +6,7 @@ export const medicines = {
   editTitle: 'Edit {{name}}’s medicine',
   viewSelector: 'Show',
   add: 'Add medicine',
+  copyDevice: 'Another {{device}}',
   edit: 'Edit medicine',
   save: 'Save medicine',
   delete: 'Delete medicine',

@@ -1,3 +1,5 @@
+import { buildChild } from '../../../dev/fixtures/children';
+import { buildActionPlan, buildContact } from '../../../dev/fixtures/emergency';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
 
@@ -20,6 +22,20 @@ defineScenes('handover', [
     name: 'carer-sheet',
     navigate: pressInOutAndAbout(/^Carer sheet/),
     expectedText: 'Share carer sheet',
+    isFilled: true,
+  },
+  {
+    name: 'carer-sheet-sibling',
+    dataSet: {
+      changes: [
+        buildChild('Ada'),
+        buildChild('Theo'),
+        buildContact('theo', 'Nina'),
+        buildActionPlan('theo', { homeAddress: '12 Example Road' }),
+      ],
+    },
+    navigate: pressInOutAndAbout(/^Carer sheet/),
+    expectedText: 'Use 12 Example Road',
     isFilled: true,
   },
   {

@@ -19,6 +19,12 @@ defineScenes('home', [
     expectedText: 'No allergies added yet',
   },
   {
+    name: 'sibling-without-allergies',
+    dataSet: { changes: [buildChild('Ada'), buildChild('Theo'), buildAllergy('theo', 'egg')] },
+    expectedText: 'No allergies added yet',
+    isFilled: true,
+  },
+  {
     name: 'setup',
     dataSet: { changes: [buildChild('Ada'), buildAllergy('ada', 'egg')] },
     expectedText: 'Finish setting up',

@@ -148,6 +148,11 @@ defineScenes('medicines', [
     isFilled: true,
   },
   {
+    name: 'editor-new',
+    navigate: app => pressInMedicines(app, 'Add medicine'),
+    expectedText: /^Another Auto-injector/,
+  },
+  {
     name: 'editor-invalid',
     navigate: async app => {
       await pressInMedicines(app, 'Add medicine');

@@ -4,7 +4,7 @@ import type { RecordChange } from '@/domain/records/recordChanges';
 
 import type { FakeServices } from '../../../dev/fakes';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
-import { buildContact } from '../../../dev/fixtures/emergency';
+import { buildContact, buildActionPlan } from '../../../dev/fixtures/emergency';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { createTestServices, renderApp, restartApp } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
@@ -119,4 +119,52 @@ test('the carer sheet form warns about an allergen among the foods to offer', as
   await fillField('Foods to offer', 'Carrots, tahini');
 
   expect(await screen.findByText('Some of these usually contain sesame')).toBeOnTheScreen();
+});
+
+test('the carer sheet includes a contact that is added from its form', async () => {
+  const services = await openToolOffline(/^Carer sheet/);
+
+  await pressButton(/^Add a contact/);
+  await fillField('Name', 'Nina');
+  await fillField('Phone number', '07700 900123');
+  await pressButton('Save contact');
+  await pressButton('Share carer sheet');
+
+  expect(await waitForSharedHtml(services)).toContain('Nina');
+});
+
+test('the party message of a child without contacts offers the sibling’s', async () => {
+  await openToolOffline(/^Message for a party/, [SESAME, buildContact('theo', 'Nina')]);
+
+  await pressButton(/^Copy Theo’s contacts/);
+
+  expect(await screen.findByText(/Any questions: Nina/)).toBeOnTheScreen();
+});
+
+test('the carer sheet offers the sibling’s home address', async () => {
+  await openToolOffline(/^Carer sheet/, [
+    buildActionPlan('theo', { homeAddress: '12 Example Road' }),
+  ]);
+
+  await pressButton('Use 12 Example Road');
+
+  expect(screen.getByLabelText('Home address')).toHaveDisplayValue('12 Example Road');
+});
+
+test('the chef card lists its stored language first', async () => {
+  await openToolOffline(/^Chef card/);
+  await selectRadio('Nederlands');
+
+  await pressButton('Back');
+  await pressButton(/^Chef card/);
+
+  expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/Nederlands/);
+});
+
+test('the notice of an empty chef card opens a new allergy', async () => {
+  await openToolOffline(/^Chef card/, []);
+
+  await pressButton(/^No allergies recorded/);
+
+  expect(await screen.findByRole('heading', { name: 'Ada’s allergy' })).toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildContact } from '../../../dev/fixtures/emergency';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { buildRecipe } from '../../../dev/fixtures/recipes';
-import { renderApp, restartApp, waitForIdleDatabase } from '../../support/renderApp';
+import { renderApp, restartApp, waitForIdleDatabase, readRecords } from '../../support/renderApp';
 import { pressButton, selectRadio } from '../../support/userActions';
 
 const CHILD_WITH_SEVEN_ALLERGIES = [
@@ -30,6 +31,22 @@ test('opens a new allergy for the selected child', async () => {
   await pressButton(/^No allergies added yet/);
 
   expect(await screen.findByRole('heading', { name: 'Theo’s allergy' })).toBeOnTheScreen();
+});
+
+test('a sibling without allergies has a button in place of the prompt', async () => {
+  await renderApp([buildChild('Ada'), buildChild('Theo'), buildAllergy('theo', 'egg')]);
+
+  expect(await screen.findByRole('button', { name: 'No allergies added yet' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^Add them/)).not.toBeOnTheScreen();
+});
+
+test('lists recent recipes before the clinic and the set-up card', async () => {
+  await renderApp([buildChild('Ada'), buildRecipe('ada', 'Carrot soup')]);
+  await screen.findByText('Finish setting up');
+
+  const [firstTitle] = screen.getAllByText(/^(Cook again|Clinic visit|Finish setting up)$/);
+
+  expect(firstTitle).toHaveTextContent('Cook again');
 });
 
 test('includes the most severe allergy in a truncated list', async () => {
@@ -66,13 +83,53 @@ test('a recent recipe of the sibling names that child and opens', async () => {
 describe('the set-up card', () => {
   const family = [buildChild('Ada'), buildAllergy('ada', 'egg'), buildChild('Theo')];
 
-  test('opens the form of a missing device', async () => {
+  test('opens the form of a missing device with its kind selected', async () => {
     await renderApp(family);
 
     await pressButton('Auto-injector, if prescribed');
 
-    expect(await screen.findByRole('heading', { name: 'New medicine for Ada' })).toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: 'Auto-injector' })).toBeChecked();
   });
+
+  test('opens the profile at its weight field', async () => {
+    await renderApp(family);
+
+    await pressButton('Current weight');
+
+    expect(await screen.findByLabelText('Weight in kg')).toHaveProp('autoFocus', true);
+  });
+
+  test('copies a sibling’s contacts and returns to Home', async () => {
+    const services = await renderApp([...family, buildContact('theo', 'Nina')]);
+
+    await pressButton('Someone to call');
+    await pressButton(/^Copy Theo’s contacts/);
+    await screen.findByText('Finish setting up');
+
+    expect(await readRecords(services, 'contact')).toContainEqual(
+      expect.objectContaining({ childId: 'ada', name: 'Nina' })
+    );
+  });
+
+  test.each([
+    { severity: 'moderate', dayCount: 6, isVisible: true },
+    { severity: 'moderate', dayCount: 7, isVisible: false },
+    { severity: 'severe', dayCount: 30, isVisible: true },
+  ] as const)(
+    'isVisible is $isVisible after $dayCount days with a $severity allergy',
+    async ({ severity, dayCount, isVisible }) => {
+      const services = await renderApp([
+        buildChild('Ada'),
+        buildAllergy('ada', 'egg', { severity }),
+      ]);
+
+      services.device.setNow(addDays(services.clock.getNow(), dayCount));
+      await restartApp(services);
+      await screen.findByText('Swap a recipe');
+
+      expect(screen.queryByText('Finish setting up') !== null).toBe(isVisible);
+    }
+  );
 
   test('omits a recorded device and contact', async () => {
     await renderApp([...family, buildMedicine('ada'), buildContact('ada', 'Mum')]);

@@ -80,6 +80,15 @@ test('does not show a sibling’s dose as the last one', async () => {
   expect(await screen.findByText('No dose recorded')).toBeOnTheScreen();
 });
 
+test('does not say "No dose recorded" before a medicine is chosen', async () => {
+  await renderMedicineFamily([buildSyrup(), buildDoseLog('ada', doseTime)]);
+
+  await pressInDoseLog('Log a dose');
+
+  expect(await screen.findByText(/2.5 ml · Today, 08:20/)).toBeOnTheScreen();
+  expect(screen.queryByText('No dose recorded')).not.toBeOnTheScreen();
+});
+
 test('states the searched period when older doses were not read', async () => {
   const doses = Array.from({ length: RECENT_DOSE_LIMIT }, () =>
     buildDoseLog('ada', new Date('2026-12-01T08:00'), { drug: 'Inhaler' })

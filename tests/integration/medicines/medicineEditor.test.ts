@@ -113,3 +113,38 @@ test('Undo restores the replaced device', async () => {
   await screen.findByText('Used 2 Jan 2027');
   expect(await readRecords(services, 'medicine')).toMatchObject([usedInjector.fields]);
 });
+
+test('a second device copies the name and dose of the first, but not its expiry or location', async () => {
+  const services = await renderMedicineFamily([
+    buildInjector({ name: 'Junior pen', prescribedDose: '0.15 mg', location: 'Bag' }),
+  ]);
+  await pressButton(/^Medicines/);
+  await pressButton('Add medicine');
+
+  await pressButton('Another Junior pen · 0.15 mg');
+  await pressButton('Save medicine');
+  await screen.findByText('No expiry date recorded');
+
+  const medicines = await readRecords(services, 'medicine');
+  expect(medicines.find(({ id }) => id !== 'injector')).toMatchObject({
+    kind: 'autoInjector',
+    name: 'Junior pen',
+    prescribedDose: '0.15 mg',
+    location: '',
+    expiry: null,
+  });
+});
+
+test('the plan’s prompt replaces a used device instead of adding one', async () => {
+  const services = await renderMedicineFamily([usedInjector]);
+  await pressButton('Ada’s emergency plan');
+
+  await pressButton(/^Replace Ada’s used adrenaline device/);
+  await fillField('Expiry month', '06/2028');
+  await pressButton('Save replacement');
+  await screen.findByText('Auto-injector replaced.');
+
+  expect(await readRecords(services, 'medicine')).toMatchObject([
+    { expiry: '2028-06', usedAt: null },
+  ]);
+});

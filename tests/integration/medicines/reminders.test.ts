@@ -246,6 +246,40 @@ describe('saving an adrenaline expiry', () => {
     expect(systemUi.openedUrls).toEqual(['app-settings:']);
   });
 
+  test('ends the prompt with the calendar event on a phone without hibernation', async () => {
+    const services = createTestServices();
+    services.notificationScheduler.canHibernate = false;
+    await renderMedicineFamily([], services);
+    await addInjector('03/2028');
+
+    await pressButton('Add to calendar');
+
+    await waitFor(() => expect(screen.queryByText('Add to calendar')).not.toBeOnTheScreen());
+  });
+
+  test('shows the prompt below the tools on Home', async () => {
+    await renderMedicineFamily([]);
+    await addInjector('03/2028');
+    await screen.findByText('Add to calendar');
+
+    await pressButton('Back');
+
+    const titles = await screen.findAllByText(/^(Scan a label|Add to calendar)$/);
+    expect(titles[1]).toHaveTextContent('Add to calendar');
+  });
+
+  test('does not show the prompt for a sibling', async () => {
+    await renderMedicineFamily([]);
+    await addInjector('03/2028');
+    await screen.findByText('Add to calendar');
+
+    await pressButton('Back');
+    await selectRadio('Theo');
+    await waitForIdleDatabase();
+
+    expect(screen.queryByText('Add to calendar')).not.toBeOnTheScreen();
+  });
+
   test('offers a calendar event on the warning day', async () => {
     const { calendar } = await renderMedicineFamily([]);
     await addInjector('03/2028');

@@ -17,11 +17,17 @@ import { WeightField } from './WeightField';
 interface ChildFieldsProps {
   control: Control<ChildFormValues, unknown, RecordFields<'child'>>;
   childId: string;
+  shouldFocusWeight?: boolean;
   /** Rendered directly below the name, where it is visible without scrolling. */
   children: ReactNode;
 }
 
-export function ChildFields({ control, childId, children }: ChildFieldsProps): ReactNode {
+export function ChildFields({
+  control,
+  childId,
+  shouldFocusWeight,
+  children,
+}: ChildFieldsProps): ReactNode {
   const { t } = useTranslation();
   const profile = useOptionalChildProfile(childId);
   return (
@@ -43,7 +49,7 @@ export function ChildFields({ control, childId, children }: ChildFieldsProps): R
       <Section title={t('children.health')}>
         <Column gap='lg'>
           <DateField control={control} name='dob' label={t('children.birthDate')} isClearable />
-          <WeightField control={control} child={profile?.child} />
+          <WeightField control={control} child={profile?.child} autoFocus={shouldFocusWeight} />
           <CheckboxField
             control={control}
             name='hasAsthma'

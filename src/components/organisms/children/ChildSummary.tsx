@@ -9,6 +9,7 @@ import { Column, Row, WrapRow } from '@/components/atomic/Layout';
 import { ChipButton } from '@/components/atomic/StatusChip';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { sortBySeverity, type ChildProfile } from '@/domain/children/childProfile';
+import { useChildProfiles } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { formatAgeAndWeight } from '@/presenters/formatters';
 import { layout } from '@/styles/layout';
@@ -21,24 +22,33 @@ const MAX_CHIP_COUNT = 5;
 
 const MAX_INLINE_CHIP_COUNT = 2;
 
-function AllergySummary({ profile }: { profile: ChildProfile }): ReactNode {
+function AllergySummary({
+  profile,
+  isInline,
+}: {
+  profile: ChildProfile;
+  isInline?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { child, allergies, isAllergyListIncomplete } = profile;
   const hiddenCount = allergies.length - MAX_CHIP_COUNT;
   const addAllergy = (): void => navigation.navigate('EditAllergy', { childId: child.id });
 
+  if (allergies.length === 0 && isAllergyListIncomplete) {
+    return null;
+  }
   if (allergies.length === 0) {
-    return (
-      !isAllergyListIncomplete && (
-        <StatusCard
-          tone='info'
-          icon='plus-circle-outline'
-          title={t('allergies.none')}
-          description={t('home.noAllergiesHint')}
-          onPress={addAllergy}
-        />
-      )
+    return isInline ? (
+      <ChipButton tone='info' icon='plus' label={t('allergies.none')} onPress={addAllergy} />
+    ) : (
+      <StatusCard
+        tone='info'
+        icon='plus-circle-outline'
+        title={t('allergies.none')}
+        description={t('home.noAllergiesHint')}
+        onPress={addAllergy}
+      />
     );
   }
   return (
@@ -59,7 +69,9 @@ export function ChildSummary({ profile }: { profile: ChildProfile }): ReactNode 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { child, allergies } = profile;
-  const hasInlineChips = allergies.length > 0 && allergies.length <= MAX_INLINE_CHIP_COUNT;
+  // A sibling can have no allergy, so only a family without any gets the full-width prompt.
+  const hasFamilyAllergies = useChildProfiles().some(other => other.allergies.length > 0);
+  const hasInlineChips = hasFamilyAllergies && allergies.length <= MAX_INLINE_CHIP_COUNT;
   const details = formatAgeAndWeight(child, useNow());
 
   return (
@@ -73,7 +85,7 @@ export function ChildSummary({ profile }: { profile: ChildProfile }): ReactNode 
             </Heading>
             {details ? <Caption>{details}</Caption> : null}
           </View>
-          {hasInlineChips && <AllergySummary profile={profile} />}
+          {hasInlineChips && <AllergySummary isInline profile={profile} />}
         </WrapRow>
         <IconAction
           icon='pencil-outline'

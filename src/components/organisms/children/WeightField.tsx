@@ -21,9 +21,10 @@ interface WeightFieldProps {
   control: Control<ChildFormValues, unknown, RecordFields<'child'>>;
   /** Undefined for a new child. */
   child: Child | undefined;
+  autoFocus?: boolean;
 }
 
-export function WeightField({ control, child }: WeightFieldProps): ReactNode {
+export function WeightField({ control, child, autoFocus }: WeightFieldProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useDateFormatter();
@@ -60,6 +61,7 @@ export function WeightField({ control, child }: WeightFieldProps): ReactNode {
             label={t(unit === 'kg' ? 'children.weight' : 'children.weightInPounds')}
             hint={date ? t('children.weightDate', { date: formatDate(date) }) : undefined}
             inputMode='decimal'
+            autoFocus={autoFocus}
           />
         </View>
         <View style={styles.units}>

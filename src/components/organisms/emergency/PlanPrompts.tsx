@@ -9,11 +9,39 @@ import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { isKnownCountry } from '@/domain/emergency/emergencyNumbers';
 import { needsAnaphylaxisSteps } from '@/domain/emergency/planSections';
 import { getAvailableDevices } from '@/domain/medicines/deviceStock';
+import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { useServices } from '@/hooks/useServices';
 import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
 import { formatDrugName, type PlanSource } from '@/presenters/emergencyText';
 
-import { SiblingContactsCards } from './SiblingContactsCards';
+import { ContactPrompt } from './ContactPrompt';
+
+function DevicePrompt({ source }: { source: PlanSource }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { profile, plan, medicines } = source;
+  const { id: childId, name } = profile.child;
+
+  if (!medicines || !needsAnaphylaxisSteps(source) || getAvailableDevices(medicines).length > 0) {
+    return null;
+  }
+  // A new record would leave the used device's banner on Home.
+  const usedDevice = medicines.find(isAdrenalineDevice);
+  const textKey = usedDevice ? 'replaceDevice' : 'addDevice';
+  return (
+    <StatusCard
+      tone='info'
+      icon='needle'
+      title={t(`emergency.medicines.${textKey}`, { name, drug: formatDrugName(plan.template) })}
+      description={t(`emergency.medicines.${textKey}Hint`)}
+      onPress={() =>
+        usedDevice
+          ? navigation.navigate('ReplaceMedicine', { childId, medicineId: usedDevice.id })
+          : navigation.navigate('EditMedicine', { childId })
+      }
+    />
+  );
+}
 
 /** Prompts for missing plan data. A list that has not loaded is not reported as empty. */
 export function PlanPrompts({ source }: { source: PlanSource }): ReactNode {
@@ -22,35 +50,13 @@ export function PlanPrompts({ source }: { source: PlanSource }): ReactNode {
   const { regionCode } = useServices().deviceInfo;
   const updateSettings = useUpdateSettings();
   const isNumberConfirmed = useSetting('emergencyNumber') !== null;
-  const { profile, plan, medicines, contacts, emergencyNumber, dateFormatter, now } = source;
+  const { profile, plan, contacts, emergencyNumber, dateFormatter, now } = source;
   const { id: childId, name } = profile.child;
 
   return (
     <>
-      {contacts?.length === 0 && (
-        <StatusCard
-          tone='info'
-          icon='account-plus-outline'
-          title={t('emergency.contacts.add')}
-          description={t('emergency.contacts.addHint', { name })}
-          onPress={() => navigation.navigate('EditContact', { childId })}
-        />
-      )}
-      {contacts?.length === 0 && <SiblingContactsCards childId={childId} contacts={contacts} />}
-      {medicines &&
-        needsAnaphylaxisSteps(source) &&
-        getAvailableDevices(medicines).length === 0 && (
-          <StatusCard
-            tone='info'
-            icon='needle'
-            title={t('emergency.medicines.addDevice', {
-              name,
-              drug: formatDrugName(plan.template),
-            })}
-            description={t('emergency.medicines.addDeviceHint')}
-            onPress={() => navigation.navigate('EditMedicine', { childId })}
-          />
-        )}
+      <ContactPrompt child={profile.child} contacts={contacts} />
+      <DevicePrompt source={source} />
       {plan.reviewDate !== null && plan.reviewDate <= toCalendarDate(now) && (
         <StatusCard
           tone='info'

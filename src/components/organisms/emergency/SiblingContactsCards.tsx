@@ -14,19 +14,22 @@ import type { Child } from '@/schemas/child';
 interface SiblingContactsProps {
   childId: string;
   contacts: Contact[];
+  onCopied?: () => void;
 }
 
 function SiblingContactsCard({
   childId,
   contacts,
+  onCopied,
   sibling,
 }: SiblingContactsProps & { sibling: Child }): ReactNode {
   const { t } = useTranslation();
   const writeRecords = useWriteRecords();
   const missingContacts = listMissingContacts(contacts, useContacts(sibling.id).data ?? []);
-  const copyAction = useAsyncAction('copySiblingContacts', () =>
-    writeRecords(buildContactCopies(childId, contacts, missingContacts))
-  );
+  const copyAction = useAsyncAction('copySiblingContacts', async () => {
+    await writeRecords(buildContactCopies(childId, contacts, missingContacts));
+    onCopied?.();
+  });
 
   return (
     missingContacts.length > 0 && (

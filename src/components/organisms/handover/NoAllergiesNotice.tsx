@@ -19,7 +19,7 @@ export function NoAllergiesNotice({ profile }: { profile: ChildProfile }): React
       icon='information-outline'
       title={t('handover.noAllergies.title')}
       description={t('handover.noAllergies.description', { name })}
-      onPress={() => navigation.navigate('EditChild', { childId })}
+      onPress={() => navigation.navigate('EditAllergy', { childId })}
     />
   );
 }

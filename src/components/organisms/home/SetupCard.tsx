@@ -12,6 +12,7 @@ import type { ChildProfile } from '@/domain/children/childProfile';
 import { listSetupTasks, type SetupTask } from '@/domain/home/setupTasks';
 import { useMedicines } from '@/hooks/medicines/useMedicines';
 import { combineResults } from '@/hooks/queryResult';
+import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
 import { layout } from '@/styles/layout';
@@ -19,6 +20,7 @@ import { layout } from '@/styles/layout';
 export function SetupCard({ profile }: { profile: ChildProfile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const now = useNow();
   const updateSettings = useUpdateSettings();
   const dismissedChildIds = useSetting('dismissedSetupChildIds');
   const { id: childId, name } = profile.child;
@@ -27,15 +29,15 @@ export function SetupCard({ profile }: { profile: ChildProfile }): ReactNode {
     contacts: useRecords({ recordType: 'contact', childId }),
   });
   const tasks =
-    data && !isIncomplete ? listSetupTasks(profile, data.medicines, data.contacts.length) : [];
+    data && !isIncomplete ? listSetupTasks(profile, data.medicines, data.contacts.length, now) : [];
   if (tasks.length === 0 || dismissedChildIds.includes(childId)) {
     return null;
   }
 
   const taskHandlers: Record<SetupTask, () => void> = {
-    device: () => navigation.navigate('EditMedicine', { childId }),
+    device: () => navigation.navigate('EditMedicine', { childId, kind: 'autoInjector' }),
     contact: () => navigation.navigate('EditContact', { childId }),
-    weight: () => navigation.navigate('EditChild', { childId }),
+    weight: () => navigation.navigate('EditChild', { childId, shouldFocusWeight: true }),
   };
 
   return (

@@ -89,6 +89,20 @@ function AntihistamineTile({ childId }: ToolTilesProps): ReactNode {
   );
 }
 
+export function ClinicTile({ childId }: ToolTilesProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ListCard
+      title={t('home.tools.clinic')}
+      description={t('home.tools.clinicHint')}
+      leading={<Picture name='clinic' backdrop='lilac' />}
+      onPress={() => navigation.navigate('ClinicVisit', { childId })}
+    />
+  );
+}
+
 export function ToolTiles({ childId }: ToolTilesProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -151,12 +165,6 @@ export function ToolTiles({ childId }: ToolTilesProps): ReactNode {
         />
       </WrapRow>
       <AntihistamineTile childId={childId} />
-      <ListCard
-        title={t('home.tools.clinic')}
-        description={t('home.tools.clinicHint')}
-        leading={<Picture name='clinic' backdrop='lilac' />}
-        onPress={() => navigation.navigate('ClinicVisit', { childId })}
-      />
     </>
   );
 }

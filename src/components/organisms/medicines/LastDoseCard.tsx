@@ -39,11 +39,16 @@ function LastDoseSummary({ drugReference, recentDoses }: LastDoseSummaryProps): 
       : t('medicines.doseLog.noDose');
   }
 
+  // Before a drug is chosen, "No dose recorded" would read as a statement about every drug.
+  const hasDrug = drugReference.drug.trim() !== '' || lastDose !== undefined;
+  if (!hasDrug && otherDoses.length + futureDoses.length === 0) {
+    return null;
+  }
   return (
     <StatusCard
       tone='info'
       icon='history'
-      title={formatTitle()}
+      title={hasDrug ? formatTitle() : undefined}
       description={lastDose && formatDoseLine(lastDose)}
     >
       {otherDoses.length > 0 && (

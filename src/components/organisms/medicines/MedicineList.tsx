@@ -40,7 +40,7 @@ export function MedicineList({ childId, ...templateProps }: MedicineListProps): 
       header={
         result.data && (
           <>
-            <ExpiryBackupPrompt />
+            <ExpiryBackupPrompt childId={childId} />
             <ReminderNotice />
           </>
         )

@@ -25,6 +25,7 @@ interface ExpiryBackupCardProps {
 export function ExpiryBackupCard({ device, onDismiss }: ExpiryBackupCardProps): ReactNode {
   const { t } = useTranslation();
   const { calendar, notificationScheduler, systemUi } = useServices();
+  const { canHibernate } = notificationScheduler;
   const dateFormatter = useDateFormatter();
   const now = useNow();
   const childName = useOptionalChildProfile(device.childId)?.child.name ?? '';
@@ -32,11 +33,15 @@ export function ExpiryBackupCard({ device, onDismiss }: ExpiryBackupCardProps): 
   const settingsAction = useAsyncAction('openAppSettings', () => systemUi.openAppSettings());
   const calendarAction = useAsyncAction(
     'openEventForm',
-    (date: Date) =>
-      calendar.openEventForm(formatExpiryEvent(device, childName, date, dateFormatter)),
+    async (date: Date) => {
+      await calendar.openEventForm(formatExpiryEvent(device, childName, date, dateFormatter));
+      // With hibernation, the card still has its settings button to offer.
+      if (!canHibernate) {
+        onDismiss?.();
+      }
+    },
     t('reminders.backup.calendarFailed')
   );
-  const { canHibernate } = notificationScheduler;
 
   return (
     warning && (
@@ -73,10 +78,10 @@ export function ExpiryBackupCard({ device, onDismiss }: ExpiryBackupCardProps): 
 }
 
 /** Shows `ExpiryBackupCard` for the adrenaline expiry that was just saved, until it is dismissed. */
-export function ExpiryBackupPrompt(): ReactNode {
+export function ExpiryBackupPrompt({ childId }: { childId: string }): ReactNode {
   const dispatch = useAppDispatch();
   const medicineId = useAppSelector(state => state.reminders.expiryPromptMedicineId);
-  const device = useMedicines().data?.find(({ id }) => id === medicineId);
+  const device = useMedicines({ childId }).data?.find(({ id }) => id === medicineId);
   return (
     device && (
       <ExpiryBackupCard
