@@ -19,6 +19,7 @@ export interface FakeDevice {
     name: TName,
     listener: (value: FakeDeviceState[TName]) => void
   ): Unsubscribe;
+  getNow(): Date;
   /** Sets the fake clock to `instant`, from which it keeps running. */
   setNow(instant: Date | string): void;
 }
@@ -58,6 +59,7 @@ export function createFakeDevice(info: Partial<DeviceInfo> = {}): FakeDevice {
       listeners.add(handleChange);
       return () => void listeners.delete(handleChange);
     },
+    getNow: () => new Date(Date.now() + state.clockOffsetMs),
     setNow: instant => setState({ clockOffsetMs: new Date(instant).getTime() - Date.now() }),
   };
 }

@@ -1,7 +1,7 @@
 import type { PaperSize } from '@/domain/emergency/regionDefaults';
 
 export interface Dialer {
-  /** Rejects when the call does not start: there is no dialler, or the iOS prompt was cancelled. */
+  /** Rejects when the call does not start: there is no dialer, or the iOS prompt was cancelled. */
   dialNumber(dialString: string): Promise<void>;
 }
 

@@ -19,7 +19,7 @@ export interface NotificationScheduler {
   listScheduledIds(): Promise<string[]>;
   /** Replaces any scheduled notification that has `notification.id`. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
-  /** Shows `notification` now, whatever its trigger. The schedule is unchanged. */
+  /** Shows an overdue Android `notification` now, without changing its schedule. */
   presentNotification(notification: LocalNotification): Promise<void>;
   /** The notifications that are displayed or were tapped. The system omits dismissed ones. */
   listDeliveries(): Promise<NotificationDelivery[]>;

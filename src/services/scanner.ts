@@ -7,7 +7,7 @@ export type LookupResult =
   { status: 'found'; product: ListedProduct } | { status: 'notFound' | 'unavailable' };
 
 export interface ProductLookup {
-  /** A timeout, a network error, a refusal and an unreadable reply are all `unavailable`. */
+  /** A timeout, a network error, a refusal and an unreadable response are all `unavailable`. */
   findProduct(barcode: string): Promise<LookupResult>;
 }
 
@@ -21,21 +21,25 @@ export interface CameraPermission {
 
 export interface BarcodeCameraProps {
   isTorchOn: boolean;
-  /** Called for every frame in which a symbol is visible. */
+  /** Called repeatedly while a symbol is visible. */
   onDecode: (symbol: DecodedSymbol) => void;
   onError: () => void;
 }
 
 export interface TextRecognizer {
-  /** Returns the image's lines of text, or null when the on-device recognizer cannot run. */
+  /** Returns the image's lines of text, or null until the device has downloaded its model. */
   recognizeLines(imageUri: string): Promise<string[] | null>;
+}
+
+export interface Haptics {
+  playImpact(): void;
 }
 
 export interface ScannerServices {
   productLookup: ProductLookup;
   cameraPermission: CameraPermission;
   textRecognizer: TextRecognizer;
-  haptics: { playImpact(): void };
+  haptics: Haptics;
   /** Fills its parent. The camera runs while it is mounted. */
   BarcodeCamera: ComponentType<BarcodeCameraProps>;
 }

@@ -1,5 +1,12 @@
 import type { Settings } from '@/schemas/settings';
-import type { Clipboard, CoreServices, PhotoPicker, SqlConnection } from '@/services/core';
+import type {
+  Clipboard,
+  CoreServices,
+  Logger,
+  PhotoPicker,
+  SqlConnection,
+  SystemUi,
+} from '@/services/core';
 
 import { SAMPLE_PHOTO_URIS } from '../../fixtures/photos';
 import type { FakeDevice } from '../fakeDevice';
@@ -9,25 +16,31 @@ import { serializeTransactions } from './serializeTransactions';
 
 export type OpenConnection = (databaseName: string) => Promise<SqlConnection>;
 
+interface FakeLogger extends Logger {
+  entries: { operation: string; error: unknown }[];
+}
+
+interface FakeSystemUi extends SystemUi {
+  isSplashScreenVisible: boolean;
+  appearance: Settings['appearance'];
+  openedUrls: string[];
+  sharedTexts: string[];
+}
+
 /** Excludes components, so that unit tests and benchmarks can load these without React Native. */
 export interface CoreFakes extends Omit<CoreServices, 'DateTimePicker'> {
   openConnections: Set<SqlConnection>;
-  logger: CoreServices['logger'] & { entries: { operation: string; error: unknown }[] };
-  systemUi: CoreServices['systemUi'] & {
-    isSplashScreenVisible: boolean;
-    appearance: Settings['appearance'];
-    openedUrls: string[];
-    sharedTexts: string[];
-  };
+  logger: FakeLogger;
+  systemUi: FakeSystemUi;
 }
 
-function createFakeLogger(): CoreFakes['logger'] {
-  const entries: CoreFakes['logger']['entries'] = [];
+function createFakeLogger(): FakeLogger {
+  const entries: FakeLogger['entries'] = [];
   return { entries, logError: (operation, error) => void entries.push({ operation, error }) };
 }
 
-function createFakeSystemUi(): CoreFakes['systemUi'] {
-  const systemUi: CoreFakes['systemUi'] = {
+function createFakeSystemUi(): FakeSystemUi {
+  const systemUi: FakeSystemUi = {
     isSplashScreenVisible: true,
     appearance: 'system',
     openedUrls: [],
@@ -82,7 +95,7 @@ export function createCoreFakes(device: FakeDevice, openConnection: OpenConnecti
       return connection;
     },
     deleteTemporaryFiles: async () => undefined,
-    clock: { getNow: () => new Date(Date.now() + device.getState().clockOffsetMs) },
+    clock: { getNow: device.getNow },
     idGenerator: { createId: () => Math.random().toString(36).slice(2) },
     logger: createFakeLogger(),
     deviceInfo: device.info,

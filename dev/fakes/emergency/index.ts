@@ -2,6 +2,7 @@ import type {
   Alarm,
   Dialer,
   DocumentExporter,
+  EmergencyServices,
   PrintableDocument,
   WakeLock,
 } from '@/services/emergency';
@@ -9,14 +10,14 @@ import type {
 import type { FakeDevice } from '../fakeDevice';
 import { showSystemDialog } from './systemDialog';
 
-export interface EmergencyFakes {
+export interface EmergencyFakes extends EmergencyServices {
   alarm: Alarm & { announcements: string[] };
   dialer: Dialer & { dialedNumbers: string[] };
   wakeLock: WakeLock & { tags: Set<string> };
   documentExporter: DocumentExporter & { documents: PrintableDocument[] };
 }
 
-/** While `arePermissionsDenied` is set, the device behaves as one that has no dialler. */
+/** While `arePermissionsDenied` is set, the device behaves as one that has no dialer. */
 export function createEmergencyFakes(device: FakeDevice): EmergencyFakes {
   const announcements: string[] = [];
   const dialedNumbers: string[] = [];
@@ -29,7 +30,7 @@ export function createEmergencyFakes(device: FakeDevice): EmergencyFakes {
       dialedNumbers,
       dialNumber: async dialString => {
         if (device.getState().arePermissionsDenied) {
-          throw new Error('Simulated dialler failure: arePermissionsDenied=true');
+          throw new Error('Simulated dialer failure: arePermissionsDenied=true');
         }
         dialedNumbers.push(dialString);
         showSystemDialog(`A phone would now call ${dialString}`);

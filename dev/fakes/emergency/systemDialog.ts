@@ -1,4 +1,4 @@
-/** Simulates the dialler and the share sheet in a browser. It does nothing without a DOM. */
+/** Simulates the dialer and the share sheet in a browser. It does nothing without a DOM. */
 export function showSystemDialog(message: string, html?: string): void {
   if (typeof document === 'undefined') {
     return;

@@ -9,8 +9,12 @@ import {
 } from '../../fixtures/recipePages';
 import type { FakeDevice } from '../fakeDevice';
 
+interface FakeShareReceiver extends ShareReceiver {
+  simulateShare(text: string): void;
+}
+
 export interface RecipeFakes extends RecipeServices {
-  shareReceiver: ShareReceiver & { simulateShare(text: string): void };
+  shareReceiver: FakeShareReceiver;
 }
 
 /** Paths of the simulated site that do not give a recipe. */
@@ -27,10 +31,10 @@ function findByUrl<TValue>(valueByPath: Record<string, TValue>, url: string): TV
   )?.[1];
 }
 
-function servePage(url: string, recipe: SampleRecipe, image: string): PageResult {
+function buildPageResult(url: string, recipe: SampleRecipe, imageUrl: string): PageResult {
   const html = buildRecipePage({
     name: recipe.title,
-    image,
+    image: imageUrl,
     recipeYield: recipe.servingCount,
     totalTime: `PT${recipe.totalMinutes}M`,
     recipeIngredient: recipe.ingredients,
@@ -43,15 +47,15 @@ function servePage(url: string, recipe: SampleRecipe, image: string): PageResult
 function getPage(url: string): PageResult {
   if (!url.startsWith(SAMPLE_SITE_URL)) {
     const recipe = { ...SAMPLE_RECIPES['banana-pancakes'], title: 'Pancakes (simulated page)' };
-    return servePage(url, recipe, `${SAMPLE_SITE_URL}/banana-pancakes.jpg`);
+    return buildPageResult(url, recipe, `${SAMPLE_SITE_URL}/banana-pancakes.jpg`);
   }
   const recipe = findByUrl<SampleRecipe>(SAMPLE_RECIPES, url);
   return recipe
-    ? servePage(url, recipe, `${url}.jpg`)
+    ? buildPageResult(url, recipe, `${url}.jpg`)
     : (findByUrl(FAILURE_BY_PATH, url) ?? { status: 'notFound' });
 }
 
-function createFakeShareReceiver(): RecipeFakes['shareReceiver'] {
+function createFakeShareReceiver(): FakeShareReceiver {
   const listeners = new Set<() => void>();
   const pendingTexts: string[] = [];
   return {

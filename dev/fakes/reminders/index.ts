@@ -5,6 +5,7 @@ import type {
   CalendarEvent,
   NotificationPermission,
   NotificationScheduler,
+  ReminderServices,
 } from '@/services/reminders';
 
 import type { FakeDevice } from '../fakeDevice';
@@ -19,7 +20,7 @@ interface FakeNotificationScheduler extends NotificationScheduler {
   tapNotification(target: ReminderTarget): void;
 }
 
-export interface ReminderFakes {
+export interface ReminderFakes extends ReminderServices {
   calendar: Calendar & { openedEvents: CalendarEvent[] };
   notificationScheduler: FakeNotificationScheduler;
 }
@@ -55,10 +56,7 @@ export function createReminderFakes(device: FakeDevice): ReminderFakes {
     scheduleNotification: async notification =>
       void scheduledNotifications.set(notification.id, notification),
     presentNotification: async ({ id }) =>
-      void deliveries.push({
-        id,
-        deliveredAt: new Date(Date.now() + device.getState().clockOffsetMs),
-      }),
+      void deliveries.push({ id, deliveredAt: device.getNow() }),
     listDeliveries: async () => deliveries,
     cancelNotification: async id => void scheduledNotifications.delete(id),
     subscribeToTaps: listener => {

@@ -5,30 +5,35 @@ import type {
   BarcodeCameraProps,
   CameraPermission,
   CameraPermissionStatus,
+  Haptics,
+  ProductLookup,
   ScannerServices,
+  TextRecognizer,
 } from '@/services/scanner';
 
 import { SAMPLE_LABEL_LINES, SAMPLE_PRODUCTS } from '../../fixtures/scanProducts';
 import type { FakeDevice } from '../fakeDevice';
 import { FakeBarcodeCamera } from './FakeBarcodeCamera';
 
+interface FakeProductLookup extends ProductLookup {
+  products: Record<string, ListedProduct>;
+  latencyMs: number;
+  /** Simulates a timeout or a rate limit while the device is online. */
+  isUnavailable: boolean;
+  requests: { barcode: string; timeMs: number }[];
+}
+
 export interface ScannerFakes extends ScannerServices {
-  productLookup: ScannerServices['productLookup'] & {
-    products: Record<string, ListedProduct>;
-    latencyMs: number;
-    /** Simulates a timeout or a rate limit while the device is online. */
-    isUnavailable: boolean;
-    requests: { barcode: string; timeMs: number }[];
-  };
+  productLookup: FakeProductLookup;
   /** Null `lines` simulate a recognizer that is not ready. */
-  textRecognizer: ScannerServices['textRecognizer'] & { lines: string[] | null };
-  haptics: ScannerServices['haptics'] & { impactCount: number };
+  textRecognizer: TextRecognizer & { lines: string[] | null };
+  haptics: Haptics & { impactCount: number };
   /** `props` is null while the camera is not running. */
   camera: { props: BarcodeCameraProps | null };
 }
 
-function createFakeProductLookup(device: FakeDevice): ScannerFakes['productLookup'] {
-  const lookup: ScannerFakes['productLookup'] = {
+function createFakeProductLookup(device: FakeDevice): FakeProductLookup {
+  const lookup: FakeProductLookup = {
     products: { ...SAMPLE_PRODUCTS },
     latencyMs: 400,
     isUnavailable: false,

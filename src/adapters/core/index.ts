@@ -15,18 +15,19 @@ import { createSystemUi } from './systemUi';
 import { deleteTemporaryFiles } from './temporaryFiles';
 
 export function createCoreAdapters(): CoreServices {
+  const logger = createLogger();
   return {
     openSqlConnection: () => openSqliteConnection('pipkin.db'),
     deleteTemporaryFiles,
     clock: { getNow: () => new Date() },
     idGenerator: { createId: randomUUID },
-    logger: createLogger(),
+    logger,
     deviceInfo: getDeviceInfo(),
     appLifecycle: createAppLifecycle(),
     connectivity: createConnectivity(),
     systemUi: createSystemUi(),
     clipboard: createClipboard(),
-    photoPicker: createPhotoPicker(),
+    photoPicker: createPhotoPicker(logger),
     photoStorage: createPhotoStorage(),
     DateTimePicker: NativeDateTimePicker,
   };

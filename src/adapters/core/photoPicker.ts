@@ -3,7 +3,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { openCamera, openCropper } from 'react-native-image-crop-picker';
 
-import type { PhotoPicker, PhotoPickerOptions, PhotoPickerResult } from '@/services/core';
+import type { Logger, PhotoPicker, PhotoPickerOptions, PhotoPickerResult } from '@/services/core';
 
 import { getNativeErrorCode } from './nativeError';
 import { deleteIfExists, deletePickerCaches, getTemporaryFile } from './temporaryFiles';
@@ -72,7 +72,7 @@ async function pickPhoto({ source, crop }: PhotoPickerOptions): Promise<PhotoPic
   }
 }
 
-function toFailureResult(error: unknown): PhotoPickerResult {
+function toFailureResult(error: unknown, logger: Logger): PhotoPickerResult {
   switch (getNativeErrorCode(error)) {
     case 'E_PICKER_CANCELLED':
       return { status: 'cancelled' };
@@ -80,10 +80,14 @@ function toFailureResult(error: unknown): PhotoPickerResult {
     case 'E_NO_LIBRARY_PERMISSION':
       return { status: 'denied' };
     default:
+      logger.logError('pickPhoto', error);
       return { status: 'failed' };
   }
 }
 
-export function createPhotoPicker(): PhotoPicker {
-  return { pickPhoto: options => pickPhoto(options).catch(toFailureResult) };
+export function createPhotoPicker(logger: Logger): PhotoPicker {
+  return {
+    pickPhoto: options =>
+      pickPhoto(options).catch((error: unknown) => toFailureResult(error, logger)),
+  };
 }

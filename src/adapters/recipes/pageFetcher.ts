@@ -2,7 +2,8 @@ import axios from 'axios';
 
 import type { PageFailure, PageFetcher, PageResult } from '@/services/recipes';
 
-import { MAX_DOWNLOAD_BYTES, USER_AGENT } from './downloadSettings';
+import { MAX_DOWNLOAD_BYTES, startDownloadLimiter } from './downloadLimiter';
+import { USER_AGENT } from './userAgent';
 import { encodeUrl } from '../core/encodeUrl';
 
 const PAGE_TIMEOUT_MS = 10_000;
@@ -18,16 +19,7 @@ function getHttpFailure(statusCode: number): PageFailure {
 }
 
 async function fetchPage(url: string, timeoutMs: number): Promise<PageResult> {
-  const controller = new AbortController();
-  let abortReason: PageFailure | undefined;
-
-  function abortRequest(reason: PageFailure): void {
-    abortReason ??= reason;
-    controller.abort();
-  }
-
-  // On iOS axios's `timeout` limits only the idle time between two packets.
-  const timeoutId = setTimeout(() => abortRequest('timeout'), timeoutMs);
+  const limiter = startDownloadLimiter(timeoutMs);
   try {
     const { status, headers, data, request } = await axios.get<ArrayBuffer>(encodeUrl(url), {
       headers: { 'User-Agent': USER_AGENT, Accept: 'text/html,application/xhtml+xml,*/*;q=0.8' },
@@ -36,13 +28,9 @@ async function fetchPage(url: string, timeoutMs: number): Promise<PageResult> {
       // React Native stores and sends cookies by default.
       withCredentials: false,
       validateStatus: null,
-      signal: controller.signal,
+      signal: limiter.signal,
       // The XMLHttpRequest adapter ignores `maxContentLength`.
-      onDownloadProgress: ({ loaded, total = 0 }) => {
-        if (Math.max(loaded, total) > MAX_DOWNLOAD_BYTES) {
-          abortRequest('tooLarge');
-        }
-      },
+      onDownloadProgress: ({ loaded, total }) => limiter.checkSize(loaded, total),
     });
     if (status >= 300) {
       return { status: getHttpFailure(status) };
@@ -55,9 +43,9 @@ async function fetchPage(url: string, timeoutMs: number): Promise<PageResult> {
     const html = new TextDecoder(charset).decode(data);
     return { status: 'fetched', html, finalUrl: request.responseURL || url };
   } catch {
-    return { status: abortReason ?? 'failed' };
+    return { status: limiter.signal.reason ?? 'failed' };
   } finally {
-    clearTimeout(timeoutId);
+    limiter.cancelTimeout();
   }
 }
 

@@ -3,7 +3,8 @@ import { File } from 'expo-file-system';
 
 import type { PhotoDownloader } from '@/services/recipes';
 
-import { MAX_DOWNLOAD_BYTES, USER_AGENT } from './downloadSettings';
+import { startDownloadLimiter } from './downloadLimiter';
+import { USER_AGENT } from './userAgent';
 import { encodeUrl } from '../core/encodeUrl';
 import { deleteIfExists, getTemporaryFile } from '../core/temporaryFiles';
 
@@ -21,21 +22,16 @@ export function createPhotoDownloader(): PhotoDownloader {
   return {
     downloadPhoto: async (url, consumeFile) => {
       const file = getTemporaryFile(`${randomUUID()}.jpg`);
-      const controller = new AbortController();
-      const timeoutId = setTimeout(() => controller.abort(), PHOTO_TIMEOUT_MS);
+      const limiter = startDownloadLimiter(PHOTO_TIMEOUT_MS);
       try {
         await File.downloadFileAsync(encodeUrl(url), file, {
           headers: REQUEST_HEADERS,
-          signal: controller.signal,
-          onProgress: ({ bytesWritten, totalBytes }) => {
-            if (Math.max(bytesWritten, totalBytes) > MAX_DOWNLOAD_BYTES) {
-              controller.abort();
-            }
-          },
+          signal: limiter.signal,
+          onProgress: ({ bytesWritten, totalBytes }) => limiter.checkSize(bytesWritten, totalBytes),
         });
         return await consumeFile(file.uri);
       } finally {
-        clearTimeout(timeoutId);
+        limiter.cancelTimeout();
         deleteIfExists(file);
       }
     },

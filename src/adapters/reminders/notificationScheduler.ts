@@ -79,7 +79,7 @@ async function submitNotification(
   });
 }
 
-function subscribeToTaps(listener: (notification: Notification) => void): Unsubscribe {
+function subscribeToResponses(listener: (notification: Notification) => void): Unsubscribe {
   function handleResponse(response: NotificationResponse): void {
     clearLastNotificationResponse();
     listener(response.notification);
@@ -119,7 +119,7 @@ export function createNotificationScheduler(): NotificationScheduler {
       ),
     cancelNotification: cancelScheduledNotificationAsync,
     subscribeToTaps: listener =>
-      subscribeToTaps(notification => {
+      subscribeToResponses(notification => {
         tappedNotifications.push(notification);
         const target = reminderTargetSchema.safeParse(notification.request.content.data).data;
         if (target) {

@@ -2,7 +2,7 @@ import { create as createHttpClient } from 'axios';
 
 import type { LookupResult, ProductLookup } from '@/services/scanner';
 
-import { parseProductReply, PRODUCT_FIELDS } from './productReply';
+import { parseProductResponse, PRODUCT_FIELDS } from './productResponse';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
@@ -35,7 +35,7 @@ export function createProductLookup({
         signal: AbortSignal.timeout(timeoutMs),
       })
       .then(
-        response => parseProductReply(response.status, response.data, sourceUrl),
+        response => parseProductResponse(response.status, response.data, sourceUrl),
         () => ({ status: 'unavailable' })
       );
   }

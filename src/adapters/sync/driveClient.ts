@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { create as createAxios, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create as createHttpClient, isAxiosError, type AxiosRequestConfig } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import { z } from 'zod';
 
@@ -67,14 +67,14 @@ export function createDriveClient({
   getAccessToken,
   retryDelayFactorMs = 500,
 }: DriveOptions): DriveClient {
-  const http = createAxios({
+  const httpClient = createHttpClient({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     responseType: 'arraybuffer',
     // Otherwise the platform's HTTP cache keeps copies of deleted records.
     headers: { 'Cache-Control': 'no-store' },
   });
-  axiosRetry(http, {
+  axiosRetry(httpClient, {
     retries: MAX_RETRY_COUNT,
     // A repeated create can leave a duplicate file, which sync merges.
     retryCondition: isRetryable,
@@ -90,7 +90,7 @@ export function createDriveClient({
   ): Promise<Uint8Array> {
     try {
       const headers = { ...request.headers, Authorization: `Bearer ${accessToken}` };
-      return new Uint8Array((await http.request<ArrayBuffer>({ ...request, headers })).data);
+      return new Uint8Array((await httpClient.request<ArrayBuffer>({ ...request, headers })).data);
     } catch (error) {
       switch (getErrorReason(error)) {
         case 'storageQuotaExceeded':

@@ -1,26 +1,14 @@
-import { DeviceEventEmitter } from 'react-native';
-
 import { createConnectivity } from '@/adapters/core/connectivity';
 
-import { installTurboModule } from './nativeModules';
+import { emitNetworkState, installNetInfo, WIFI_STATE } from './nativeNetInfo';
 
-const WIFI_STATE = { type: 'wifi', isConnected: true };
 const CELLULAR_STATE = { type: 'cellular', isConnected: true };
 const OFFLINE_STATE = { type: 'none', isConnected: false };
 
 const fetchSpy = jest.fn(() => new Promise(() => undefined));
 globalThis.fetch = fetchSpy;
 
-installTurboModule('RNCNetInfo', {
-  addListener: jest.fn(),
-  removeListeners: jest.fn(),
-  configure: jest.fn(),
-  getCurrentState: async () => WIFI_STATE,
-});
-
-function emitNetworkState(state: object) {
-  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
-}
+installNetInfo();
 
 async function createOnlineConnectivity() {
   const connectivity = createConnectivity();

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 
-import { MAX_DOWNLOAD_BYTES } from '@/adapters/recipes/downloadSettings';
+import { MAX_DOWNLOAD_BYTES } from '@/adapters/recipes/downloadLimiter';
 import { createPhotoDownloader, PHOTO_TIMEOUT_MS } from '@/adapters/recipes/photoDownloader';
 
 import {

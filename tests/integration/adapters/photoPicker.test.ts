@@ -21,7 +21,8 @@ const { openCamera, openCropper } = installTurboModule('RNCImageCropPicker', {
   openCamera: jest.fn(),
   openCropper: jest.fn(),
 });
-const { pickPhoto } = createPhotoPicker();
+const logError = jest.fn();
+const { pickPhoto } = createPhotoPicker({ logError });
 
 /** The crop picker's `path` has a scheme only on Android. */
 function writeCropPickerImage(content: string) {
@@ -109,6 +110,15 @@ test('a library image that cannot be read is failed', async () => {
   launchImageLibraryAsync.mockRejectedValue(createNativeError('ERR_FAILED_TO_READ_IMAGE'));
 
   expect(await pickPhoto({ source: 'library', crop: 'free' })).toEqual({ status: 'failed' });
+});
+
+test('logs the cause of a failure', async () => {
+  const error = createNativeError('E_NO_IMAGE_DATA_FOUND');
+  openCropper.mockRejectedValue(error);
+
+  await pickPhoto({ source: 'library', crop: 'free' });
+
+  expect(logError).toHaveBeenLastCalledWith('pickPhoto', error);
 });
 
 describe('closing the cropper', () => {

@@ -1,6 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
+import { installExpoModule, installTurboModule } from './nativeModules';
+import { installNetInfo } from './nativeNetInfo';
 import { fillField, pressButton } from '../../support/userActions';
 
 // The native SQLite module is unavailable under Jest, so the real adapter runs on sql.js.
@@ -11,27 +13,19 @@ jest.mock('expo-sqlite', () => ({
     return { execAsync: executeScript, runAsync: runStatement, getAllAsync: selectRows };
   },
 }));
+// jest-expo prefers expo-crypto's own stub, which returns no UUID, to an installed one.
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-// jest-expo's automatic mocks of these two packages return values of the wrong type.
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
-  setNotificationChannelAsync: async () => null,
-  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
-  getLastNotificationResponse: () => null,
+
+installExpoModule('ExpoNotificationScheduler', {
   getAllScheduledNotificationsAsync: async () => [],
+});
+installExpoModule('ExpoNotificationPermissionsModule', {
   getPermissionsAsync: async () => ({ status: 'undetermined', granted: false, canAskAgain: true }),
-}));
-jest.mock('expo-sharing', () => ({ getSharedPayloads: () => [] }));
-// These packages throw on import without their native modules.
-jest.mock('expo-text-extractor', () => ({}));
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-jest.mock('react-native-image-crop-picker', () => ({}));
-jest.mock('@react-native-google-signin/google-signin', () => ({
-  GoogleSignin: { configure: jest.fn() },
-}));
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
-);
+});
+installExpoModule('ExpoNotificationsEmitter', { getLastNotificationResponse: () => null });
+installExpoModule('ExpoSharing', { getSharedPayloads: () => [] });
+installTurboModule('RNGoogleSignin', { getConstants: () => ({}), configure: jest.fn() });
+installNetInfo();
 
 const consoleSpies = (['log', 'warn', 'error'] as const).map(level => jest.spyOn(console, level));
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');

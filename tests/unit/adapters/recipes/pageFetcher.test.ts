@@ -1,7 +1,7 @@
 import type { RequestListener } from 'node:http';
 import { gzipSync } from 'node:zlib';
 
-import { MAX_DOWNLOAD_BYTES } from '@/adapters/recipes/downloadSettings';
+import { MAX_DOWNLOAD_BYTES } from '@/adapters/recipes/downloadLimiter';
 import { createPageFetcher } from '@/adapters/recipes/pageFetcher';
 
 import { startLoopbackServer } from '../../../support/loopbackServer';

@@ -17,7 +17,7 @@ function createHandler(httpStatus: number, body: object | string): RequestListen
     response.writeHead(httpStatus).end(typeof body === 'string' ? body : JSON.stringify(body));
 }
 
-async function findProduct(handleRequest: RequestListener, barcode = BARCODE, timeoutMs?: number) {
+async function findProduct(handleRequest: RequestListener, timeoutMs?: number) {
   const requests: IncomingMessage[] = [];
   const { baseUrl, stopServer } = await startLoopbackServer((request, response) => {
     requests.push(request);
@@ -29,7 +29,7 @@ async function findProduct(handleRequest: RequestListener, barcode = BARCODE, ti
     contactEmail: 'team@pipkin.example',
     timeoutMs,
   });
-  const result = await lookup.findProduct(barcode).finally(stopServer);
+  const result = await lookup.findProduct(BARCODE).finally(stopServer);
   return { result, requests, baseUrl };
 }
 
@@ -123,7 +123,7 @@ test.each([
 test.each([
   ['an unknown barcode', NOT_FOUND_BODY],
   ['another product type', { result: { id: 'product_found_with_a_different_product_type' } }],
-  ['a version 2 reply', { status: 0, status_verbose: 'product not found' }],
+  ['a version 2 response', { status: 0, status_verbose: 'product not found' }],
 ])('a 404 for %s is notFound', async (_description, body) => {
   const { result } = await findProduct(createHandler(404, body));
 
@@ -145,7 +145,16 @@ test.each([
 });
 
 test('a timeout is unavailable', async () => {
-  const { result } = await findProduct(() => undefined, BARCODE, 50);
+  const { result } = await findProduct(() => undefined, 50);
+
+  expect(result).toEqual({ status: 'unavailable' });
+});
+
+test('times out while a server keeps sending bytes', async () => {
+  const { result } = await findProduct((_request, response) => {
+    const intervalId = setInterval(() => response.write(' '), 20);
+    response.on('close', () => clearInterval(intervalId));
+  }, 200);
 
   expect(result).toEqual({ status: 'unavailable' });
 });

@@ -55,6 +55,22 @@ test('merges a newer conflict version into the current file', async () => {
   ]);
 });
 
+test.each([
+  ['a current file', ADA_FILE_NAME, '1700000000-512', 512],
+  ['an outdated copy', ADA_FILE_NAME, '1700000000-512-outdated', null],
+  ['a conflict version', `${ADA_FILE_NAME}#1-2`, `${ADA_FILE_NAME}#1-2`, null],
+])('lists the name and size of %s', async (_, id, revision, size) => {
+  const store = createICloudStore({
+    getAccountId: async () => 'identity-token',
+    listFiles: async () => ({ revisions: { [id]: revision } }),
+  });
+  await store.getAccountId(null);
+
+  const { files } = await store.listFiles(null);
+
+  expect(files).toEqual([{ id, name: ADA_FILE_NAME, revision, size }]);
+});
+
 test('returns waiting while an upload is pending', async () => {
   const { phone, uploadState } = await createICloudPhone();
   uploadState.pendingUploadCount = 1;

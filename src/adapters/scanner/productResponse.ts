@@ -26,7 +26,7 @@ const imageUrlSchema = z
   .nullable()
   .catch(null);
 
-const foundReplySchema = z.object({
+const foundResponseSchema = z.object({
   product: z.object({
     product_name: textSchema,
     brands: textSchema,
@@ -43,24 +43,24 @@ const foundReplySchema = z.object({
   }),
 });
 
-const notFoundReplySchema = z.union([
+const notFoundResponseSchema = z.union([
   z.object({ result: z.object({ id: z.string().startsWith('product_') }) }),
   // Version 2 of the protocol.
   z.object({ status: z.literal(0) }),
 ]);
 
-export const PRODUCT_FIELDS = ['code', ...Object.keys(foundReplySchema.shape.product.shape)];
+export const PRODUCT_FIELDS = ['code', ...Object.keys(foundResponseSchema.shape.product.shape)];
 
 /** A `body` outside the protocol, such as a captive portal's page, is `unavailable`. */
-export function parseProductReply(
+export function parseProductResponse(
   httpStatus: number,
   body: unknown,
   sourceUrl: string
 ): LookupResult {
-  if (httpStatus === 404 && notFoundReplySchema.safeParse(body).success) {
+  if (httpStatus === 404 && notFoundResponseSchema.safeParse(body).success) {
     return { status: 'notFound' };
   }
-  const fields = foundReplySchema.safeParse(body).data?.product;
+  const fields = foundResponseSchema.safeParse(body).data?.product;
   if (httpStatus !== 200 || !fields) {
     return { status: 'unavailable' };
   }
