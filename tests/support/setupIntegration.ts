@@ -1,5 +1,4 @@
 import '@shopify/flash-list/jestSetup';
-import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
 
