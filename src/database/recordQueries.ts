@@ -6,7 +6,10 @@ import type { SqlConnection, SqlValue } from '@/services/core';
 import { CONTENT_COLUMNS, parseRecordRow, type RecordRow } from './recordRows';
 
 /** Omits `versions`, which grows with every edit. */
-const QUERY_COLUMNS = [...CONTENT_COLUMNS.filter(name => name !== 'versions'), 'deleted'].join();
+export const QUERY_COLUMNS = [
+  ...CONTENT_COLUMNS.filter(name => name !== 'versions'),
+  'deleted',
+].join();
 
 type FilterValue = string | number | boolean;
 
@@ -37,7 +40,7 @@ export interface RecordQuery<T extends RecordType> extends BaseRecordQuery {
   fieldValues?: FieldValues<RecordFields<NoInfer<T>>>;
 }
 
-interface SqlFilter {
+interface SqlFragment {
   sql: string;
   parameters: SqlValue[];
 }
@@ -56,7 +59,7 @@ export function buildPathExpression(path: string): string {
   return `payload ->> '$.${path}'`;
 }
 
-function buildFilter(query: BaseRecordQuery): SqlFilter {
+function buildFilter(query: BaseRecordQuery): SqlFragment {
   const conditions = [VISIBLE_CONDITION];
   const parameters: SqlValue[] = [];
   const columnConditions = {
@@ -99,20 +102,51 @@ export function hasUnreadableRows(page: RecordPage<unknown>): boolean {
   return page.records.length < page.rowCount;
 }
 
+export function toRecordPage<T extends RecordType>(rows: RecordRow[]): RecordPage<RecordOf<T>> {
+  const records = rows.flatMap(row => parseRecordRow(row) ?? []);
+  return { records: records as RecordOf<T>[], rowCount: rows.length };
+}
+
+/** Also selects the values that it sorts by: `path_key`, `sort_key` and `row_id`. */
+function buildPageStatement(query: BaseRecordQuery): SqlFragment {
+  const filter = buildFilter(query);
+  const direction = query.order === 'descending' ? 'DESC' : 'ASC';
+  const pathKey = query.sortPath ? buildPathExpression(query.sortPath) : 'NULL';
+  const pathOrder = query.sortPath ? `${pathKey} ${direction},` : '';
+  return {
+    sql: `SELECT ${QUERY_COLUMNS}, ${pathKey} AS path_key, sort_key, rowid AS row_id
+      FROM records WHERE ${filter.sql}
+      ORDER BY ${pathOrder} sort_key ${direction}, rowid ${direction} LIMIT ? OFFSET ?`,
+    parameters: [...filter.parameters, query.limit ?? -1, query.offset ?? 0],
+  };
+}
+
 export async function selectRecordPage<T extends RecordType>(
   connection: SqlConnection,
   query: RecordQuery<T>
 ): Promise<RecordPage<RecordOf<T>>> {
-  const filter = buildFilter(query);
-  const direction = query.order === 'descending' ? 'DESC' : 'ASC';
-  const pathOrder = query.sortPath ? `${buildPathExpression(query.sortPath)} ${direction},` : '';
-  const rows = await connection.selectRows<RecordRow>(
-    `SELECT ${QUERY_COLUMNS} FROM records WHERE ${filter.sql}
-     ORDER BY ${pathOrder} sort_key ${direction}, rowid ${direction} LIMIT ? OFFSET ?`,
-    [...filter.parameters, query.limit ?? -1, query.offset ?? 0]
+  const { sql, parameters } = buildPageStatement(query);
+  return toRecordPage<T>(await connection.selectRows<RecordRow>(sql, parameters));
+}
+
+/** Returns the page of each of `queries`, read with one statement. */
+export async function selectRecordPages(
+  connection: SqlConnection,
+  queries: BaseRecordQuery[]
+): Promise<RecordPage[]> {
+  const statements = queries.map(buildPageStatement);
+  const terms = statements.map(
+    ({ sql }, index) => `SELECT ${index} AS query_index, * FROM (${sql})`
   );
-  const records = rows.flatMap(row => parseRecordRow(row) ?? []);
-  return { records: records as RecordOf<T>[], rowCount: rows.length };
+  const rows = await connection.selectRows<RecordRow & { query_index: number }>(
+    `SELECT query_index, ${QUERY_COLUMNS} FROM (${terms.join(' UNION ALL ')})
+     ORDER BY path_key, sort_key, row_id`,
+    statements.flatMap(({ parameters }) => parameters)
+  );
+  return queries.map(({ order }, index) => {
+    const queryRows = rows.filter(row => row.query_index === index);
+    return toRecordPage(order === 'descending' ? queryRows.reverse() : queryRows);
+  });
 }
 
 /** Counts the matching rows, up to `query.limit`. */

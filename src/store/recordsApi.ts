@@ -6,7 +6,8 @@ import type { ChildProfile } from '@/domain/children/childProfile';
 
 import type { StoreContext } from './storeContext';
 
-export const PAGE_SIZE = 30;
+/** About two screens of rows, and even, for the two-column lists. */
+export const PAGE_SIZE = 16;
 
 type LocalQuery = (context: StoreContext) => Promise<unknown>;
 

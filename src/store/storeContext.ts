@@ -1,3 +1,4 @@
+import { batchRecordReads } from '@/database/batchRecordReads';
 import { openDatabase, type Database } from '@/database/database';
 import { createRecordRepository, type RecordRepository } from '@/database/recordRepository';
 import { createSettingsRepository, type SettingsRepository } from '@/database/settingsRepository';
@@ -16,7 +17,7 @@ export async function createStoreContext(services: Services): Promise<StoreConte
   return {
     services,
     database,
-    recordRepository: createRecordRepository(database, services),
+    recordRepository: batchRecordReads(createRecordRepository(database, services), database),
     settingsRepository: createSettingsRepository(database),
   };
 }
