@@ -1,9 +1,11 @@
 import { listChildProfiles } from '@/database/queries/childProfiles';
+import { selectSignificantEntries } from '@/database/queries/trialEntries';
+import type { RecordPage } from '@/database/recordQueries';
 import type { RecordRepository } from '@/database/recordRepository';
 import { isFoodPromptable, isListedOnDate, type RecurringFood } from '@/domain/trials/repeatOffers';
-import type { FoodTrial } from '@/schemas/foodTrial';
+import type { FoodTrial, TrialEntry } from '@/schemas/foodTrial';
 
-import { listSuspectedFoods } from '../diary/diaryApi';
+import { listChildSuspects } from '../diary/diaryApi';
 import { getRecordTag, recordsApi } from '../recordsApi';
 import type { StoreContext } from '../storeContext';
 
@@ -19,17 +21,16 @@ async function readRecurringFood(
     order: 'descending',
     limit: 1,
   } as const;
-  for (const outcome of ['reaction', 'unsure'] as const) {
-    if ((await recordRepository.countRecords({ ...query, fieldValues: { outcome } })) > 0) {
-      return null;
-    }
-  }
-  const [entry] = await recordRepository.listRecords({
-    ...query,
-    maxSortKey: date,
-    fieldValues: { outcome: 'noReaction' },
-  });
-  return entry ? { trial, lastEatenDate: entry.date } : null;
+  const [[entry], [reactionEntry], [unsureEntry]] = await Promise.all([
+    recordRepository.listRecords({
+      ...query,
+      maxSortKey: date,
+      fieldValues: { outcome: 'noReaction' },
+    }),
+    recordRepository.listRecords({ ...query, fieldValues: { outcome: 'reaction' } }),
+    recordRepository.listRecords({ ...query, fieldValues: { outcome: 'unsure' } }),
+  ]);
+  return entry && !reactionEntry && !unsureEntry ? { trial, lastEatenDate: entry.date } : null;
 }
 
 async function listRecurringFoods(context: StoreContext, date: string): Promise<RecurringFood[]> {
@@ -51,8 +52,7 @@ async function listRecurringFoods(context: StoreContext, date: string): Promise<
   const promptableFoods: RecurringFood[] = [];
   for (const profile of foods.length > 0 ? await listChildProfiles(recordRepository) : []) {
     const childFoods = foods.filter(({ trial }) => trial.childId === profile.child.id);
-    const suspects =
-      childFoods.length > 0 ? await listSuspectedFoods(context, [profile.child.id]) : [];
+    const suspects = childFoods.length > 0 ? await listChildSuspects(context, profile) : [];
     promptableFoods.push(
       ...childFoods.filter(({ trial }) => isFoodPromptable(trial.food, profile, suspects))
     );
@@ -66,6 +66,11 @@ export const trialsApi = recordsApi.injectEndpoints({
     listRecurringFoods: build.query<RecurringFood[], string>({
       query: date => context => listRecurringFoods(context, date),
       providesTags: ['foodTrial', 'trialEntry', 'child', 'allergy', 'reaction'].map(getRecordTag),
+    }),
+    listSignificantEntries: build.query<RecordPage<TrialEntry>, string>({
+      query: childId => context =>
+        context.database.runExclusive(connection => selectSignificantEntries(connection, childId)),
+      providesTags: ['foodTrial', 'trialEntry'].map(getRecordTag),
     }),
   }),
 });
