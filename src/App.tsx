@@ -1,21 +1,22 @@
 import '@/translations/i18n';
 
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { useIndexPreparation } from '@/hooks/useIndexPreparation';
 import { ServicesContext, useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSettings';
 import { useStartup } from '@/hooks/useStartup';
 import { AppNavigator } from '@/navigation/AppNavigator';
+import { Stack } from '@/navigation/stack';
 import { FamilyProvider } from '@/providers/FamilyProvider';
 import { SnackbarProvider } from '@/providers/SnackbarProvider';
 import { ThemeProvider } from '@/providers/ThemeProvider';
+import { RECORD_DEFINITIONS } from '@/schemas/records';
 import { FailureScreen } from '@/screens/failure/FailureScreen';
 import type { Services } from '@/services';
+import { rootReducer } from '@/store/rootReducer';
 
 function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
@@ -26,7 +27,6 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
 }
 
 function StartedApp(): ReactNode {
-  useIndexPreparation();
   return (
     <ThemeProvider appearance={useSetting('appearance')}>
       <FamilyProvider>
@@ -36,9 +36,15 @@ function StartedApp(): ReactNode {
   );
 }
 
+/** A module is evaluated on first use. Every launch needs these, so they load while the database opens. */
+function preloadModules(): void {
+  void [RECORD_DEFINITIONS, rootReducer, Stack];
+}
+
 function StartupGate(): ReactNode {
   const services = useServices();
   const { store, hasFailed, retryStartup } = useStartup(services);
+  useEffect(() => preloadModules(), []);
 
   if (!store) {
     return (
@@ -65,13 +71,11 @@ function StartupGate(): ReactNode {
 export function App({ services }: { services: Services }): ReactNode {
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <KeyboardProvider>
-          <SnackbarProvider>
-            <StartupGate />
-          </SnackbarProvider>
-        </KeyboardProvider>
-      </GestureHandlerRootView>
+      <KeyboardProvider>
+        <SnackbarProvider>
+          <StartupGate />
+        </SnackbarProvider>
+      </KeyboardProvider>
     </ServicesContext>
   );
 }

@@ -1,3 +1,4 @@
+import { navigationRef } from '@/navigation/stack';
 import type { Unsubscribe } from '@/services/core';
 
 import type { FakeServices } from '../fakes';
@@ -31,6 +32,7 @@ export type DataSet = keyof typeof DATA_SETS | SampleData;
 /** Drives the preview for its on-screen controls and for browser tests. */
 export interface PreviewController {
   services: FakeServices;
+  getNavigation(): typeof navigationRef;
   setFontScale(fontScale: number): void;
   isLastClickSuppressed(): boolean;
   isAppMounted(): boolean;
@@ -60,6 +62,7 @@ export function createPreviewController(
       return services;
     },
     setFontScale,
+    getNavigation: () => navigationRef,
     isLastClickSuppressed: installClickSuppression(),
     isAppMounted: () => isAppMounted,
     subscribe: listener => {

@@ -34,7 +34,10 @@ async function startApp(services: Services): Promise<AppStore> {
     services.logger.logError('loadFonts', error)
   );
   try {
-    return await openStore(services);
+    const store = await openStore(services);
+    // Overlaps the font loading and the providers' render. `FamilyProvider` waits for the result.
+    store.dispatch(recordsApi.util.prefetch('listChildProfiles', undefined, {}));
+    return store;
   } finally {
     await fontLoading;
   }

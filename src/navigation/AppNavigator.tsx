@@ -10,7 +10,7 @@ import type { AppTheme } from '@/styles/theme';
 
 import { ChildRouteGuard } from './ChildRouteGuard';
 import { renderScreens } from './screens';
-import { Stack } from './stack';
+import { navigationRef, Stack } from './stack';
 
 function toNavigationTheme({ dark: isDark, colors }: AppTheme): Theme {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -25,7 +25,11 @@ export function AppNavigator(): ReactNode {
   useAppEvents();
 
   return (
-    <NavigationContainer theme={toNavigationTheme(theme)} onReady={systemUi.hideSplashScreen}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={toNavigationTheme(theme)}
+      onReady={systemUi.hideSplashScreen}
+    >
       <Stack.Navigator
         screenOptions={{
           headerShown: false,

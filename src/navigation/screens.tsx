@@ -84,108 +84,113 @@ import { Stack } from './stack';
 type ScreenGroup = 'welcome' | 'family' | 'newChild' | 'sync';
 
 interface ScreenDefinition<TName extends RouteName> {
-  component: ComponentType<ScreenProps<TName>>;
+  /** A function, so that the screen's module is evaluated when the screen first opens. */
+  getComponent: () => ComponentType<ScreenProps<TName>>;
   /** Defaults to `family`. */
   group?: ScreenGroup;
 }
 
 /** Has one entry for each route in `RouteParams`. A group's first entry is its initial route. */
 const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
-  Home: { component: HomeScreen },
+  Home: { getComponent: () => HomeScreen },
 
-  Welcome: { component: WelcomeScreen, group: 'welcome' },
+  Welcome: { getComponent: () => WelcomeScreen, group: 'welcome' },
 
-  AddChild: { component: AddChildScreen, group: 'newChild' },
-  DraftAllergy: { component: DraftAllergyScreen, group: 'newChild' },
-  DuplicateChildren: { component: DuplicateChildrenScreen, group: 'family' },
-  EditChild: { component: EditChildScreen },
-  EditAllergy: { component: EditAllergyScreen },
+  AddChild: { getComponent: () => AddChildScreen, group: 'newChild' },
+  DraftAllergy: { getComponent: () => DraftAllergyScreen, group: 'newChild' },
+  DuplicateChildren: { getComponent: () => DuplicateChildrenScreen, group: 'family' },
+  EditChild: { getComponent: () => EditChildScreen },
+  EditAllergy: { getComponent: () => EditAllergyScreen },
 
-  SwapInput: { component: SwapInputScreen },
-  SwapResult: { component: SwapResultScreen },
-  EditRecipeDraft: { component: EditRecipeDraftScreen },
-  SavedRecipes: { component: SavedRecipesScreen },
-  SavedRecipe: { component: SavedRecipeScreen },
-  LadderRecipe: { component: LadderRecipeScreen },
-  EditFamilySubstitute: { component: EditFamilySubstituteScreen },
-  EditSavedRecipe: { component: EditSavedRecipeScreen },
+  SwapInput: { getComponent: () => SwapInputScreen },
+  SwapResult: { getComponent: () => SwapResultScreen },
+  EditRecipeDraft: { getComponent: () => EditRecipeDraftScreen },
+  SavedRecipes: { getComponent: () => SavedRecipesScreen },
+  SavedRecipe: { getComponent: () => SavedRecipeScreen },
+  LadderRecipe: { getComponent: () => LadderRecipeScreen },
+  EditFamilySubstitute: { getComponent: () => EditFamilySubstituteScreen },
+  EditSavedRecipe: { getComponent: () => EditSavedRecipeScreen },
 
-  Scanner: { component: ScannerScreen },
-  BarcodeEntry: { component: BarcodeEntryScreen },
-  PackLabel: { component: PackLabelScreen },
-  ScanResult: { component: ScanResultScreen },
-  ScanHistory: { component: ScanHistoryScreen },
-  OurFoods: { component: OurFoodsScreen },
-  Product: { component: ProductScreen },
-  EditProduct: { component: EditProductScreen },
+  Scanner: { getComponent: () => ScannerScreen },
+  BarcodeEntry: { getComponent: () => BarcodeEntryScreen },
+  PackLabel: { getComponent: () => PackLabelScreen },
+  ScanResult: { getComponent: () => ScanResultScreen },
+  ScanHistory: { getComponent: () => ScanHistoryScreen },
+  OurFoods: { getComponent: () => OurFoodsScreen },
+  Product: { getComponent: () => ProductScreen },
+  EditProduct: { getComponent: () => EditProductScreen },
 
-  EmergencyPlan: { component: EmergencyPlanScreen },
-  FullScreenPlan: { component: FullScreenPlanScreen },
-  AdrenalineTimer: { component: AdrenalineTimerScreen },
-  EditPlan: { component: EditPlanScreen },
-  EditDeviceInstructions: { component: EditDeviceInstructionsScreen },
-  EditPlanSteps: { component: EditPlanStepsScreen },
-  EditPlanDetails: { component: EditPlanDetailsScreen },
-  EditEmergencyNumber: { component: EditEmergencyNumberScreen },
-  Contacts: { component: ContactsScreen },
-  EditContact: { component: EditContactScreen },
+  EmergencyPlan: { getComponent: () => EmergencyPlanScreen },
+  FullScreenPlan: { getComponent: () => FullScreenPlanScreen },
+  AdrenalineTimer: { getComponent: () => AdrenalineTimerScreen },
+  EditPlan: { getComponent: () => EditPlanScreen },
+  EditDeviceInstructions: { getComponent: () => EditDeviceInstructionsScreen },
+  EditPlanSteps: { getComponent: () => EditPlanStepsScreen },
+  EditPlanDetails: { getComponent: () => EditPlanDetailsScreen },
+  EditEmergencyNumber: { getComponent: () => EditEmergencyNumberScreen },
+  Contacts: { getComponent: () => ContactsScreen },
+  EditContact: { getComponent: () => EditContactScreen },
 
-  OutAndAbout: { component: OutAndAboutScreen },
-  CarerSheet: { component: CarerSheetScreen },
-  PartyMessage: { component: PartyMessageScreen },
-  ChefCard: { component: ChefCardScreen },
-  FullScreenChefCard: { component: FullScreenChefCardScreen },
-  TranslatedPlan: { component: TranslatedPlanScreen },
+  OutAndAbout: { getComponent: () => OutAndAboutScreen },
+  CarerSheet: { getComponent: () => CarerSheetScreen },
+  PartyMessage: { getComponent: () => PartyMessageScreen },
+  ChefCard: { getComponent: () => ChefCardScreen },
+  FullScreenChefCard: { getComponent: () => FullScreenChefCardScreen },
+  TranslatedPlan: { getComponent: () => TranslatedPlanScreen },
 
-  Diary: { component: DiaryScreen },
-  Reaction: { component: ReactionScreen },
-  EditReaction: { component: EditReactionScreen },
-  ClinicVisit: { component: ClinicVisitScreen },
-  EditAppointment: { component: EditAppointmentScreen },
-  EditClinicQuestion: { component: EditClinicQuestionScreen },
-  EditTestResult: { component: EditTestResultScreen },
-  ClinicReport: { component: ClinicReportScreen },
+  Diary: { getComponent: () => DiaryScreen },
+  Reaction: { getComponent: () => ReactionScreen },
+  EditReaction: { getComponent: () => EditReactionScreen },
+  ClinicVisit: { getComponent: () => ClinicVisitScreen },
+  EditAppointment: { getComponent: () => EditAppointmentScreen },
+  EditClinicQuestion: { getComponent: () => EditClinicQuestionScreen },
+  EditTestResult: { getComponent: () => EditTestResultScreen },
+  ClinicReport: { getComponent: () => ClinicReportScreen },
 
-  Medicines: { component: MedicinesScreen },
-  Medicine: { component: MedicineScreen },
-  EditMedicine: { component: EditMedicineScreen },
-  ReplaceMedicine: { component: ReplaceMedicineScreen },
-  EditCaregiverName: { component: EditCaregiverNameScreen },
-  EditDoseLog: { component: EditDoseLogScreen },
+  Medicines: { getComponent: () => MedicinesScreen },
+  Medicine: { getComponent: () => MedicineScreen },
+  EditMedicine: { getComponent: () => EditMedicineScreen },
+  ReplaceMedicine: { getComponent: () => ReplaceMedicineScreen },
+  EditCaregiverName: { getComponent: () => EditCaregiverNameScreen },
+  EditDoseLog: { getComponent: () => EditDoseLogScreen },
 
-  FoodTrials: { component: FoodTrialsScreen },
-  AllergenHistory: { component: AllergenHistoryScreen },
-  FirstTaste: { component: FirstTasteScreen },
-  EditFoodTrial: { component: EditFoodTrialScreen },
-  Introduction: { component: IntroductionScreen },
-  EditTrialEntry: { component: EditTrialEntryScreen },
-  Ladder: { component: LadderScreen },
-  EditLadderStep: { component: EditLadderStepScreen },
-  PauseLadderStep: { component: PauseLadderStepScreen },
+  FoodTrials: { getComponent: () => FoodTrialsScreen },
+  AllergenHistory: { getComponent: () => AllergenHistoryScreen },
+  FirstTaste: { getComponent: () => FirstTasteScreen },
+  EditFoodTrial: { getComponent: () => EditFoodTrialScreen },
+  Introduction: { getComponent: () => IntroductionScreen },
+  EditTrialEntry: { getComponent: () => EditTrialEntryScreen },
+  Ladder: { getComponent: () => LadderScreen },
+  EditLadderStep: { getComponent: () => EditLadderStepScreen },
+  PauseLadderStep: { getComponent: () => PauseLadderStepScreen },
 
-  OitPlans: { component: OitPlansScreen },
-  OitPlan: { component: OitPlanScreen },
-  EditOitPlan: { component: EditOitPlanScreen },
-  EditOitPrescription: { component: EditOitPrescriptionScreen },
-  EditOitDose: { component: EditOitDoseScreen },
+  OitPlans: { getComponent: () => OitPlansScreen },
+  OitPlan: { getComponent: () => OitPlanScreen },
+  EditOitPlan: { getComponent: () => EditOitPlanScreen },
+  EditOitPrescription: { getComponent: () => EditOitPrescriptionScreen },
+  EditOitDose: { getComponent: () => EditOitDoseScreen },
 
-  Photo: { component: PhotoScreen },
+  Photo: { getComponent: () => PhotoScreen },
 
-  Sync: { component: SyncScreen, group: 'sync' },
-  Backup: { component: BackupScreen, group: 'sync' },
-  Restore: { component: RestoreScreen, group: 'sync' },
-  Conflicts: { component: ConflictsScreen, group: 'sync' },
-  RecentlyDeleted: { component: RecentlyDeletedScreen, group: 'sync' },
+  Sync: { getComponent: () => SyncScreen, group: 'sync' },
+  Backup: { getComponent: () => BackupScreen, group: 'sync' },
+  Restore: { getComponent: () => RestoreScreen, group: 'sync' },
+  Conflicts: { getComponent: () => ConflictsScreen, group: 'sync' },
+  RecentlyDeleted: { getComponent: () => RecentlyDeletedScreen, group: 'sync' },
 
-  Settings: { component: SettingsScreen },
-  CommonAllergens: { component: CommonAllergensScreen },
-  AllergenReference: { component: AllergenReferenceScreen },
+  Settings: { getComponent: () => SettingsScreen },
+  CommonAllergens: { getComponent: () => CommonAllergensScreen },
+  AllergenReference: { getComponent: () => AllergenReferenceScreen },
 };
 
 export function renderScreens(group: ScreenGroup): ReactNode {
   return (Object.keys(SCREENS) as RouteName[])
     .filter(name => (SCREENS[name].group ?? 'family') === group)
     .map(name => (
-      <Stack.Screen key={name} name={name} component={SCREENS[name].component as ComponentType} />
+      <Stack.Screen
+        key={name}
+        name={name}
+        getComponent={SCREENS[name].getComponent as () => ComponentType}
+      />
     ));
 }

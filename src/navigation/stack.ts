@@ -1,3 +1,4 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { RouteParams } from '@/screens/routes';
@@ -12,3 +13,6 @@ declare global {
 }
 
 export const Stack = createNativeStackNavigator<RouteParams>();
+
+/** For an entry point that opens a route. Components use `useNavigation`. */
+export const navigationRef = createNavigationContainerRef<RouteParams>();

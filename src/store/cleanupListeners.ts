@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { selectDraftPhotoNames } from './diary/draftThunks';
-import { appForegrounded, appStarted } from './events';
+import { appForegrounded, appStarted, firstScreenLoaded } from './events';
 import { deleteUnreferencedPhotos } from './photoThunks';
 import { recordsApi } from './recordsApi';
 import { commitStagedDeletions, deletionStaged, UNDO_TIMEOUT_MS } from './recordThunks';
@@ -34,9 +34,12 @@ export function registerCleanupListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: appStarted,
-    effect: async (_action, { dispatch, extra, getState }) => {
+    effect: async (_action, { dispatch, extra, getState, take }) => {
       // Listed before awaiting the database, while no draft can have imported a photo yet.
-      const photoNames = await extra.services.photoStorage.listPhotoNames();
+      const [photoNames] = await Promise.all([
+        extra.services.photoStorage.listPhotoNames(),
+        take(firstScreenLoaded.match),
+      ]);
       await dispatch(commitStagedDeletions());
       const draftPhotoNames = selectDraftPhotoNames(getState());
       await dispatch(
@@ -46,7 +49,7 @@ export function registerCleanupListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(appStarted, appForegrounded),
+    matcher: isAnyOf(firstScreenLoaded, appForegrounded),
     effect: (_action, { dispatch }) => dispatch(eraseExpiredDeletions()),
   });
 

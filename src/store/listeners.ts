@@ -4,6 +4,7 @@ import { registerEmergencyListeners } from './emergency/emergencyListeners';
 import { registerProductListeners } from './products/productListeners';
 import { registerReminderListeners } from './reminders/reminderListeners';
 import { registerScanListeners } from './scanner/scanListeners';
+import { registerStartupListeners } from './startupListeners';
 import { registerSyncListeners } from './sync/syncListeners';
 import type { StartListening } from './types';
 
@@ -15,4 +16,6 @@ export function registerListeners(startListening: StartListening): void {
   registerProductListeners(startListening);
   registerReminderListeners(startListening);
   registerSyncListeners(startListening);
+  // Last, so that the other `appStarted` listeners are already waiting for `firstScreenLoaded`.
+  registerStartupListeners(startListening);
 }

@@ -11,8 +11,6 @@ import type { DateTimePickerProps } from '@/services/core';
 
 const LOCALE = 'en-GB';
 
-registerTranslation(LOCALE, enGB);
-
 export function FakeDateTimePicker({
   mode,
   title,
@@ -20,6 +18,8 @@ export function FakeDateTimePicker({
   onConfirm,
   onDismiss,
 }: DateTimePickerProps): ReactNode {
+  // At module level, this would add the library's evaluation to start-up.
+  registerTranslation(LOCALE, enGB);
   const modalProps = { visible: true, locale: LOCALE, label: title, onDismiss };
 
   return mode === 'date' ? (

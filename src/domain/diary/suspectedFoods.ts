@@ -82,3 +82,11 @@ export function collectSuspectedFoods(
   }
   return [...suspectsByAllergenId.values()];
 }
+
+/** Caches the causes of `reactions` ahead of their first use, yielding after each one. */
+export function* prepareSuspectedFoods(reactions: EntryFood[]): Generator<void> {
+  for (const reaction of reactions) {
+    findPossibleCauses(reaction).forEach(({ allergen }) => resolveAllergen(allergen));
+    yield;
+  }
+}

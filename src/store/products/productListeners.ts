@@ -4,7 +4,7 @@ import { getRefreshCode, isRefreshDue, REFRESH_INTERVAL_MS } from '@/domain/prod
 import { getBackoffMs } from '@/domain/scanner/retryRules';
 import type { Product } from '@/schemas/product';
 
-import { appForegrounded, appStarted, connectionRestored, recordsChanged } from '../events';
+import { appForegrounded, firstScreenLoaded, connectionRestored, recordsChanged } from '../events';
 import { copyOrphanedLabelsToHistory } from '../scanner/historyCopyThunks';
 import { keepCurrentLabels } from '../scanner/labelThunks';
 import { lookUpBarcode } from '../scanner/lookupThunks';
@@ -102,7 +102,7 @@ export function registerProductListeners(startListening: StartListening): void {
     },
   });
   startListening({
-    matcher: isAnyOf(appStarted, appForegrounded, connectionRestored, refreshRequested),
+    matcher: isAnyOf(firstScreenLoaded, appForegrounded, connectionRestored, refreshRequested),
     effect: (_action, api) => {
       api.cancelActiveListeners();
       return refreshDueProducts(api);

@@ -3,7 +3,12 @@ import { Mutex } from 'async-mutex';
 
 import { getRecordRules } from '@/schemas/records';
 
-import { appForegrounded, appStarted, recordsChanged, remindersInvalidated } from '../events';
+import {
+  appForegrounded,
+  firstScreenLoaded,
+  recordsChanged,
+  remindersInvalidated,
+} from '../events';
 import type { StoreContext } from '../storeContext';
 import type { AppDispatch, RootState, StartListening } from '../types';
 import { reconcileReminders } from './reconcileReminders';
@@ -23,7 +28,7 @@ interface ListenerApi {
 function isScheduleAffected(action: UnknownAction): boolean {
   return recordsChanged.match(action)
     ? action.payload.recordTypes.some(recordType => getRecordRules(recordType).affectsReminders)
-    : isAnyOf(appStarted, appForegrounded, remindersInvalidated)(action);
+    : isAnyOf(firstScreenLoaded, appForegrounded, remindersInvalidated)(action);
 }
 
 async function requestPermission({ dispatch, extra }: ListenerApi): Promise<void> {

@@ -8,7 +8,7 @@ import {
   LOOKUP_INTERVAL_MS,
 } from '@/domain/scanner/retryRules';
 
-import { appForegrounded, appStarted, connectionRestored, recordsChanged } from '../events';
+import { appForegrounded, firstScreenLoaded, connectionRestored, recordsChanged } from '../events';
 import type { StoreContext } from '../storeContext';
 import type { AppDispatch, RootState, StartListening } from '../types';
 import { lookUpBarcode } from './lookupThunks';
@@ -79,7 +79,7 @@ async function retryLookups(api: ListenerApi, progress: RetryProgress): Promise<
   progress.attemptedKeys.clear();
 }
 
-const isRetryEvent = isAnyOf(appStarted, appForegrounded, connectionRestored, scanCreated);
+const isRetryEvent = isAnyOf(firstScreenLoaded, appForegrounded, connectionRestored, scanCreated);
 
 export function registerScanListeners(startListening: StartListening): void {
   let progress: RetryProgress = { attemptedKeys: new Set(), passIndex: 0 };
