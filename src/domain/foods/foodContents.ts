@@ -43,14 +43,23 @@ function recordFood(traversal: Traversal, key: FoodKey, reason: MatchReason): vo
   }
 }
 
-/** Visits `key`, its groups and its ingredients, but not the other members of its groups. */
+/**
+ * Visits `key`, its groups and its ingredients, but not the other members of its groups.
+ * `excludedKeys` are the `mayContain` entries that the visited member of `key` does not inherit.
+ */
 function visitFood(
   traversal: Traversal,
   key: FoodKey,
   pathReason: MatchReason,
-  isMayContainOverridden = false
+  excludedKeys: readonly FoodKey[] = []
 ): void {
-  const { parent, contains = [], mayContain, freeFrom } = FOOD_CATALOG[key];
+  const {
+    parent,
+    contains = [],
+    mayContain = [],
+    excludesInherited = [],
+    freeFrom,
+  } = FOOD_CATALOG[key];
   if (isInGroups(key, traversal.clearedKeys)) {
     // A claim does not cover the rest of the group: wheat-free bread can contain gluten.
     if (parent) {
@@ -67,16 +76,15 @@ function visitFood(
 
   recordFood(scope, key, reason);
   if (parent) {
-    visitFood(scope, parent, reason, isMayContainOverridden || mayContain !== undefined);
+    visitFood(scope, parent, reason, excludedKeys.concat(excludesInherited));
   }
   for (const ingredientKey of contains) {
     visitIngredient(scope, ingredientKey, reason);
   }
-  if (isMayContainOverridden) {
-    return;
-  }
-  for (const ingredientKey of mayContain ?? []) {
-    visitIngredient(scope, ingredientKey, combinePathReason(reason, 'brandDependent'));
+  for (const ingredientKey of mayContain) {
+    if (!excludedKeys.includes(ingredientKey)) {
+      visitIngredient(scope, ingredientKey, combinePathReason(reason, 'brandDependent'));
+    }
   }
 }
 

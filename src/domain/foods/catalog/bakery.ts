@@ -20,7 +20,7 @@ export const BAKERY = {
   ...defineMembers('bread', {
     baguette: {
       aliases: 'French bread, French stick, ficelle, batard, demi baguette',
-      mayContain: ['yeast', 'barley'],
+      excludesInherited: ['egg', 'milk', 'sesame', 'soy'],
     },
     buns: {
       aliases: `rolls, bread rolls, burger buns, hamburger buns, hot dog buns, hot dog rolls, bap,
@@ -36,27 +36,27 @@ export const BAKERY = {
       aliases: `brioche bread, gugelhupf, tsoureki, cozonac, kulich, paska, pan de muerto,
         rosca de reyes, king cake, ensaimada, colomba, pulla, zopf, rum baba, pain au lait`,
       contains: ['egg', 'butter'],
-      mayContain: ['yeast'],
+      excludesInherited: ['sesame', 'soy', 'barley'],
     },
     challah: { contains: ['egg'] },
     ryeBread: { aliases: 'pumpernickel, marble rye, rugbrød', contains: ['rye'] },
     simit: { aliases: 'kaak', contains: ['sesame'] },
     naan: {
       aliases: 'naan bread, flatbread, flat bread, kulcha, paratha, bhatura',
-      mayContain: ['egg', 'milk', 'yeast'],
+      excludesInherited: ['sesame', 'soy', 'barley'],
     },
     pitta: {
       aliases: `pita, pitta bread, pita bread, lavash, khobz, piadina, barbari, sangak, taftan,
         laffa, markook, lahmacun, khubz, khubz arabi, aish baladi, saj, shrak, taboon, samoon,
         lepinja, somun, lepeshka, matnakash, shoti, kesra, batbout, lahoh, carta di musica,
         pane carasau, tunnbröd, kebab wrap, arayes, pita pocket, pitta pocket, souvlaki bread`,
-      mayContain: ['sesame', 'yeast'],
+      excludesInherited: ['egg', 'milk', 'soy', 'barley'],
     },
     chapati: {
       aliases: `chapatti, roti, puri, phulka, thepla, poori, papdi, khakhra, rumali, roomali,
         luchi, bhakri, kachori, mathri, namak pare, golgappa, pani puri, baati, litti, dhalpuri,
         buss up shut, khameeri`,
-      mayContain: ['milk'],
+      excludesInherited: ['egg', 'sesame', 'soy', 'yeast', 'barley'],
     },
   }),
   breadcrumbs: {
@@ -68,7 +68,7 @@ export const BAKERY = {
   ...defineMembers('breadcrumbs', {
     panko: {
       aliases: 'panko breadcrumbs, panko bread crumbs, panko crumbs',
-      mayContain: ['soy', 'yeast'],
+      excludesInherited: ['egg', 'milk', 'sesame'],
     },
   }),
   croutons: { contains: ['bread'] },
@@ -135,13 +135,14 @@ export const BAKERY = {
     },
     puffPastry: {
       aliases: 'vol-au-vent, rough puff, palmier, crescent rolls, crescent dough, patty shell',
-      mayContain: ['milk', 'soy'],
+      excludesInherited: ['egg'],
     },
     filoPastry: {
       aliases: `filo, phyllo, fillo, phyllo dough, phyllo pastry, kataifi, kadayif, yufka, brik,
         warqa, kunafa, knafeh, kanafeh, künefe, malsouka, feuille de brick, strudel dough,
         strudel pastry, kadaif`,
-      mayContain: ['corn', 'soy'],
+      mayContain: ['corn'],
+      excludesInherited: ['egg', 'milk'],
     },
     chouxPastry: {
       aliases: `choux, profiterole, éclair, gougère, pâte à choux, croquembouche, cream puff,
@@ -149,7 +150,11 @@ export const BAKERY = {
       contains: ['egg', 'butter'],
     },
     croissant: { aliases: 'pain au chocolat, Danish pastry, Danish', contains: ['butter'] },
-    baklava: { contains: ['treeNuts'], mayContain: ['milk', 'honey', 'sesame', 'peanut'] },
+    baklava: {
+      contains: ['treeNuts'],
+      mayContain: ['honey', 'sesame', 'peanut'],
+      excludesInherited: ['egg', 'soy'],
+    },
   }),
   pizzaDough: {
     aliases: 'pizza base, pizza crust, Boboli, pizza dough mix',
@@ -197,9 +202,9 @@ export const BAKERY = {
     poundCake: { aliases: 'pandoro', contains: ['butter'] },
     spongeFingers: {
       aliases: 'ladyfingers, lady fingers, savoiardi, boudoir biscuits, pavesini',
-      mayContain: ['milk', 'soy'],
+      excludesInherited: ['treeNuts'],
     },
-    coffeeRing: { mayContain: ['coffee', 'milk', 'soy', 'treeNuts'] },
+    coffeeRing: { mayContain: ['coffee'] },
   }),
   cheesecake: {
     contains: ['creamCheese'],
@@ -247,7 +252,8 @@ export const BAKERY = {
     digestiveBiscuits: {
       aliases: `digestives, graham crackers, graham, graham cracker crumbs, graham cracker crust,
         Honey Maid`,
-      mayContain: ['milk', 'soy', 'honey'],
+      mayContain: ['honey'],
+      excludesInherited: ['egg'],
     },
     shortbread: {
       aliases: 'shortcake, petit beurre',
@@ -257,17 +263,15 @@ export const BAKERY = {
       name: 'Oreo',
       aliases: 'Oreo cookies, Oreo biscuits, chocolate sandwich cookies',
       contains: ['soy', 'cocoa'],
-      mayContain: ['milk'],
+      excludesInherited: ['egg'],
     },
     speculoos: {
       aliases: `Biscoff, Lotus Biscoff, speculaas, cookie butter, Biscoff spread, biscuit spread,
         Lotus biscuit, Lotus spread`,
       contains: ['cinnamon', 'soy'],
-      mayContain: ['milk'],
+      excludesInherited: ['egg'],
     },
-    biscotti: {
-      mayContain: ['egg', 'milk', 'treeNuts'],
-    },
+    biscotti: { mayContain: ['treeNuts'], excludesInherited: ['soy'] },
     oatBiscuits: {
       aliases: 'Hobnob, Chocolate Hobnob',
       contains: ['oats'],
@@ -362,7 +366,7 @@ export const BAKERY = {
     aliases: "millionaire's shortbread, caramel slice",
     parent: 'shortbread',
     contains: ['caramel', 'chocolate'],
-    mayContain: ['coconut', 'egg'],
+    mayContain: ['coconut'],
   },
   briocheBuns: { aliases: 'brioche rolls', parent: 'buns', contains: ['brioche'] },
   chocolateFondant: { contains: ['chocolate'], mayContain: ['wheat', 'egg', 'gelatine'] },

@@ -138,7 +138,7 @@ export const DAIRY = {
       tartufo, Golden Gaytime, Arctic roll, cassata, Ben & Jerry's, Ben and Jerry's, sundae,
       baked Alaska, knickerbocker glory, banana split`,
     parent: 'iceCream',
-    mayContain: ['egg', 'soy', 'wheat', 'treeNuts', 'peanut', 'cocoa'],
+    mayContain: ['wheat', 'treeNuts', 'peanut', 'cocoa'],
   },
   milkPudding: {
     aliases: `junket, posset, syllabub, flummery, cranachan, muhallabia, mahalabia, malabi, sahlab,

@@ -225,7 +225,7 @@ export const DISHES = {
     aliases: `ramyun, Indomie, Pot Noodle, Cup Noodles, Super Noodles, Maruchan, Nissin, ramyeon,
       2-minute noodles, two-minute noodles`,
     parent: 'ramen',
-    mayContain: ['egg', 'soy', 'milk', 'sesame', 'celery', 'mustard', 'fish', 'crustaceans'],
+    mayContain: ['milk', 'sesame', 'celery', 'mustard', 'fish', 'crustaceans'],
   },
   noodleDish: {
     aliases: 'mi goreng, mee goreng, khao soi, jajangmyeon, zhajiangmian',
@@ -283,6 +283,7 @@ export const DISHES = {
     aliases: 'African stew',
     parent: 'stew',
     mayContain: ['peanut', 'fish', 'crustaceans'],
+    excludesInherited: ['wine', 'worcestershireSauce', 'mustard', 'almond'],
   },
   adjika: { aliases: 'ajika', contains: ['chilli'], mayContain: ['walnut'] },
   elote: {

@@ -34,7 +34,8 @@ export const EGGS = {
       aliases: `Thousand Island, Thousand Island dressing, Russian dressing, burger sauce,
         fry sauce, yum yum sauce, seafood sauce, Big Mac sauce, Louis dressing`,
       contains: ['tomato'],
-      mayContain: ['mustard', 'soy', 'fish'],
+      mayContain: ['fish'],
+      excludesInherited: ['rapeseed', 'sunflower', 'lemon'],
     },
   }),
   meringue: {

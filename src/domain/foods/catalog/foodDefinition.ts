@@ -6,8 +6,10 @@ export interface FoodDefinition<Key extends string = string> {
   /** The group that this food is a member of. A member inherits the edges of its group. */
   parent?: Key;
   contains?: readonly Key[];
-  /** Ingredients that depend on the brand or the recipe. Overrides the list of the group. */
+  /** Ingredients that depend on the brand or the recipe. Adds to the lists of its groups. */
   mayContain?: readonly Key[];
+  /** Entries of its groups' `mayContain` lists that do not apply to this food or its members. */
+  excludesInherited?: readonly Key[];
   /** Foods that the product is certified not to contain, whatever its other edges lead to. */
   freeFrom?: readonly Key[];
   /** Foods outside this group that its name can also refer to. */

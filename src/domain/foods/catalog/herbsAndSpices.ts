@@ -253,6 +253,6 @@ export const HERBS_AND_SPICES = {
   rosePetal: {
     aliases: 'rosewater, rose water, dry rose petals, bottle of rose water',
     parent: 'rose',
-    mayContain: [],
+    excludesInherited: ['sulphites'],
   },
 } as const satisfies FoodTable;

@@ -45,7 +45,7 @@ export const INFANT_FEEDS = {
       name: 'amino-acid formula',
       aliases: `${AMINO_ACID_BRANDS}, amino acid based formula, amino acid infant formula,
         elemental formula, ${appendFormulaNouns(AMINO_ACID_BRANDS)}`,
-      mayContain: ['soy', 'coconut', 'fish', 'corn'],
+      excludesInherited: ['milk'],
     },
   }),
 } as const satisfies FoodTable;

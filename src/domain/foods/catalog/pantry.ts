@@ -8,16 +8,32 @@ export const PANTRY = {
     mayContain: ['sunflower', 'rapeseed', 'corn'],
   },
   ...defineMembers('oil', {
-    oliveOil: { aliases: 'EVOO', contains: ['olive'], mayContain: [] },
-    sunflowerOil: { aliases: 'sunflower seed oil', contains: ['sunflower'], mayContain: [] },
-    rapeseedOil: { aliases: 'canola oil', contains: ['rapeseed'], mayContain: [] },
-    avocadoOil: { contains: ['avocado'], mayContain: [] },
-    cornOil: { contains: ['corn'], mayContain: [] },
-    grapeseedOil: { aliases: 'grape seed oil', contains: ['grape'], mayContain: [] },
-    riceBranOil: { contains: ['rice'], mayContain: [] },
+    oliveOil: {
+      aliases: 'EVOO',
+      contains: ['olive'],
+      excludesInherited: ['sunflower', 'rapeseed', 'corn'],
+    },
+    sunflowerOil: {
+      aliases: 'sunflower seed oil',
+      contains: ['sunflower'],
+      excludesInherited: ['rapeseed', 'corn'],
+    },
+    rapeseedOil: {
+      aliases: 'canola oil',
+      contains: ['rapeseed'],
+      excludesInherited: ['sunflower', 'corn'],
+    },
+    avocadoOil: { contains: ['avocado'], excludesInherited: ['sunflower', 'rapeseed', 'corn'] },
+    cornOil: { contains: ['corn'], excludesInherited: ['sunflower', 'rapeseed'] },
+    grapeseedOil: {
+      aliases: 'grape seed oil',
+      contains: ['grape'],
+      excludesInherited: ['sunflower', 'rapeseed', 'corn'],
+    },
+    riceBranOil: { contains: ['rice'], excludesInherited: ['sunflower', 'rapeseed', 'corn'] },
     palmOil: {
       aliases: 'palm, palm fat, palm kernel oil, palm fruit oil, palmolein, dendê',
-      mayContain: [],
+      excludesInherited: ['sunflower', 'rapeseed', 'corn'],
     },
   }),
   cookingSpray: {

@@ -56,14 +56,11 @@ export const PASTA_AND_NOODLES = {
         mie, bami, bakmi, e-fu, chow mein noodles, Hakka noodles`,
       contains: ['egg'],
     },
-    ramen: {
-      aliases: 'ramen noodles, yakisoba, saimin, chukamen, tsukemen',
-      mayContain: ['egg', 'soy'],
-    },
+    ramen: { aliases: 'ramen noodles, yakisoba, saimin, chukamen, tsukemen', mayContain: ['soy'] },
     udon: {
       aliases: `udon noodles, somen, misua, kishimen, kalguksu, hiyamugi, lamian, biang biang,
         dao xiao mian, somyeon, jjolmyeon, mee sua, laghman, thukpa, sanuki, inaniwa, hoto`,
-      mayContain: [],
+      excludesInherited: ['egg'],
     },
   }),
   soba: {
@@ -121,8 +118,12 @@ export const PASTA_AND_NOODLES = {
     mungBeanNoodles: {
       aliases: 'bean thread noodles',
       contains: ['mungBean'],
-      mayContain: ['pea', 'potato'],
+      excludesInherited: ['sweetPotato'],
     },
-    sweetPotatoNoodles: { aliases: 'dangmyeon', contains: ['sweetPotato'], mayContain: [] },
+    sweetPotatoNoodles: {
+      aliases: 'dangmyeon',
+      contains: ['sweetPotato'],
+      excludesInherited: ['mungBean', 'pea', 'potato'],
+    },
   }),
 } as const satisfies FoodTable;

@@ -40,11 +40,8 @@ export const SWEETS = {
       aliases: `chocolate syrup, hot chocolate, drinking chocolate, hot chocolate mix, cocoa mix,
         Nesquik, chocolate topping, hot cocoa, hot cocoa mix`,
     },
-    chocolateSpread: { mayContain: ['milk', 'soy', 'hazelnut'] },
-    chocolateBar: {
-      aliases: 'candy bar',
-      mayContain: ['milk', 'soy', 'treeNuts', 'peanut', 'wheat'],
-    },
+    chocolateSpread: { mayContain: ['hazelnut'] },
+    chocolateBar: { aliases: 'candy bar', mayContain: ['treeNuts', 'peanut', 'wheat'] },
     chocolateSweets: {
       aliases: `M&M's, M&M, Smarties, Rolo, Mars bar, Milky Way, Crunchie bar, Cadbury, Aero,
         Milk Duds, chocolate buttons, Minstrels, Wispa, Curly Wurly, Freddo, Caramello, Yorkie,
@@ -54,38 +51,38 @@ export const SWEETS = {
         tiffin, Peppermint Crisp, York Peppermint Pattie, Galaxy bar, Galaxy chocolate,
         Kinder chocolate, Twirl bar, Revels, Clinkers, Caramel Nibbles`,
       contains: ['milk'],
-      mayContain: ['soy', 'peanut', 'treeNuts', 'gluten', 'egg'],
+      mayContain: ['peanut', 'treeNuts', 'gluten', 'egg'],
     },
     chocolateWafer: {
       aliases: `Kit Kat, KitKat, Twix, Tim Tam, Maltesers, Whoppers, chocolate fingers, Penguin,
         Club biscuit, Blue Riband, Breakaway, Lion bar, Toffee Crisp, Double Decker, Nestlé Crunch,
         Crunch bar, 100 Grand, Coffee Crisp, Loacker, Mint Slice`,
       contains: ['milk', 'wheat'],
-      mayContain: ['soy', 'peanut', 'treeNuts', 'barley'],
+      mayContain: ['peanut', 'treeNuts', 'barley'],
     },
     peanutChocolate: {
       aliases: `Snickers, Reese's, Butterfinger, Baby Ruth, peanut butter cup, peanut butter chips,
         Reese's Pieces, Mr Goodbar, Oh Henry, PayDay, Whatchamacallit, Picnic bar, Star Bar,
         Starbar, Snickers bar, buckeyes, Goo Goo Cluster, Nutrageous, puppy chow, muddy buddies`,
       contains: ['milk', 'peanut'],
-      mayContain: ['soy', 'egg', 'treeNuts'],
+      mayContain: ['egg', 'treeNuts'],
     },
     hazelnutMilkChocolate: {
       aliases: `Ferrero Rocher, Kinder Bueno, Baci, Ferrero, Toffifee, Toffifay, Guylian, Hanuta,
         Duplo, Topic bar, gianduiotto, Nocilla, Happy Hippo`,
       contains: ['milk', 'hazelnut'],
-      mayContain: ['soy', 'wheat'],
+      mayContain: ['wheat'],
     },
     almondMilkChocolate: {
       aliases: `Toblerone, Daim, Heath bar, Skor, Almond Joy, Raffaello, Almond Roca, Dime bar,
         Symphony bar, Heath bits, Heath toffee`,
       contains: ['milk', 'almond'],
-      mayContain: ['soy', 'egg'],
+      mayContain: ['egg'],
     },
     coconutChocolate: {
       aliases: 'Bounty, Cherry Ripe, Mounds bar',
       contains: ['milk', 'coconut'],
-      mayContain: ['soy', 'wheat', 'treeNuts', 'sulphites'],
+      mayContain: ['wheat', 'treeNuts', 'sulphites'],
     },
   }),
   candyMelts: {
@@ -170,7 +167,7 @@ export const SWEETS = {
     afterDinnerMints: {
       aliases: 'After Eight, Andes mints, Junior Mints, Thin Mints',
       contains: ['mint'],
-      mayContain: ['milk', 'soy', 'egg', 'wheat'],
+      mayContain: ['egg', 'wheat'],
     },
   }),
   meringueButtercream: {

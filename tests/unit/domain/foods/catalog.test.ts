@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { FOOD_CATALOG, FOOD_KEYS } from '@/domain/foods/catalog';
+import { getFoodContents } from '@/domain/foods/foodContents';
 import { getFoodAliases, getFoodName, isBaseFood } from '@/domain/foods/foodGraph';
 import { matchFoods } from '@/domain/foods/matchFoods';
 import { ENGLISH_VOCABULARY } from '@/domain/foods/vocabulary/english';
@@ -11,6 +12,25 @@ import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
 function getEdgeKeys(key) {
   const { parent, contains = [], mayContain = [] } = FOOD_CATALOG[key];
   return [...(parent ? [parent] : []), ...contains, ...mayContain];
+}
+
+/** Returns the effective `mayContain` list of the group of `key`. */
+function getInheritedKeys(key) {
+  const { parent } = FOOD_CATALOG[key];
+  if (!parent) {
+    return [];
+  }
+  const { mayContain = [], excludesInherited = [] } = FOOD_CATALOG[parent];
+  return getInheritedKeys(parent)
+    .filter(inheritedKey => !excludesInherited.includes(inheritedKey))
+    .concat(mayContain);
+}
+
+/** Returns "food: ingredient" for each key that `selectKeys` returns for a food. */
+function collectEdges(selectKeys) {
+  return FOOD_KEYS.flatMap(key =>
+    selectKeys(key, FOOD_CATALOG[key]).map(edgeKey => `${key}: ${edgeKey}`)
+  );
 }
 
 function hasCycle(key, pathKeys = []) {
@@ -39,6 +59,40 @@ test('has no edge to an undefined key', () => {
 
 test('has no cycle', () => {
   expect(FOOD_KEYS.filter(key => hasCycle(key))).toEqual([]);
+});
+
+test('gives a member each possible ingredient of its group that it does not exclude', () => {
+  const lostEdges = collectEdges((key, { excludesInherited = [] }) =>
+    getInheritedKeys(key).filter(
+      edgeKey => !excludesInherited.includes(edgeKey) && !getFoodContents(key).has(edgeKey)
+    )
+  );
+
+  expect(lostEdges).toEqual([]);
+});
+
+test('has only inherited keys in excludesInherited', () => {
+  const staleEdges = collectEdges((key, { excludesInherited = [] }) =>
+    excludesInherited.filter(edgeKey => !getInheritedKeys(key).includes(edgeKey))
+  );
+
+  expect(staleEdges).toEqual([]);
+});
+
+test('removes the warning for each key in excludesInherited', () => {
+  const remainingEdges = collectEdges((key, { excludesInherited = [] }) =>
+    excludesInherited.filter(edgeKey => getFoodContents(key).get(edgeKey) === 'brandDependent')
+  );
+
+  expect(remainingEdges).toEqual([]);
+});
+
+test('repeats no inherited key in mayContain', () => {
+  const repeatedEdges = collectEdges((key, { mayContain = [] }) =>
+    mayContain.filter(edgeKey => getInheritedKeys(key).includes(edgeKey))
+  );
+
+  expect(repeatedEdges).toEqual([]);
 });
 
 test('includes the keys of every data file exactly once', () => {
