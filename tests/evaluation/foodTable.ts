@@ -30,11 +30,14 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 const compareNames = new Intl.Collator('en').compare;
 
-/** Returns the most specific definite base foods: almond, and not also tree nuts. */
+/** Returns the definite base foods without their groups. Wheat is an allergy of its own, and stays. */
 function getDefiniteKeys(contents: FoodContents) {
   const isDefinite = (key: FoodKey) => contents.get(key) === 'ingredient';
   return [...contents.keys()].filter(
-    key => isBaseFood(key) && isDefinite(key) && !getDescendantKeys(key).some(isDefinite)
+    key =>
+      isBaseFood(key) &&
+      isDefinite(key) &&
+      (key === 'wheat' || !getDescendantKeys(key).some(isDefinite))
   );
 }
 

@@ -62,25 +62,25 @@ export const DISHES = {
     aliases: `bhaji, bhajia, sev, boondi, dhokla, socca, farinata, bonda, bajji, khaman, khandvi,
       gathiya, fafda, bhujia, chakli, murukku, panelle, panisse, chilla, cheela`,
     contains: ['chickpea'],
-    mayContain: ['wheat', 'onion', 'spice'],
+    mayContain: ['wheat', 'onion', 'spice', 'sesame'],
   },
   croquette: {
     aliases: 'arancini, croqueta, kroket, bitterballen, korokke, coxinha, rissóis',
     contains: ['wheat'],
-    mayContain: ['egg', 'milk', 'potato'],
+    mayContain: ['egg', 'milk', 'potato', 'fish', 'prawn', 'meat'],
   },
   garlicBread: { aliases: 'Texas toast, garlic knots', contains: ['bread', 'garlic'] },
   cheeseStraws: {
     aliases: 'mozzarella sticks, Welsh rarebit, croque monsieur, grilled cheese, cheese twists',
     contains: ['cheese', 'wheat'],
-    mayContain: ['egg', 'mustard'],
+    mayContain: ['egg', 'mustard', 'sesame', 'soy'],
   },
   quesadilla: { aliases: 'enchilada, pupusa', contains: ['cheese', 'tortilla'] },
   tamale: { contains: ['corn'], mayContain: ['pork', 'milk'] },
   spanakopita: {
     aliases: 'börek, burek',
     contains: ['filoPastry', 'feta', 'spinach'],
-    mayContain: ['egg'],
+    mayContain: ['egg', 'sesame'],
   },
   gratin: {
     aliases: `dauphinoise, scalloped potatoes, tartiflette, moussaka, poutine, stroganoff,
@@ -129,7 +129,10 @@ export const DISHES = {
     contains: ['riceNoodles'],
     mayContain: ['peanut', 'egg', 'fish', 'prawn', 'soySauce'],
   },
-  gumbo: { aliases: 'étouffée', mayContain: ['wheat', 'celery', 'shellfish', 'okra', 'meat'] },
+  gumbo: {
+    aliases: 'étouffée',
+    mayContain: ['wheat', 'celery', 'shellfish', 'okra', 'meat', 'fish'],
+  },
   gazpacho: {
     aliases: 'salmorejo',
     contains: ['tomato'],
@@ -146,7 +149,7 @@ export const DISHES = {
       sandesh, kalakand, cham cham, Mysore pak, soan papdi, gajar halwa, modak, gujiya, balushahi,
       imarti, ghevar, sheera, kesari`,
     contains: ['milk'],
-    mayContain: ['treeNuts', 'wheat', 'chickpea'],
+    mayContain: ['treeNuts', 'wheat', 'chickpea', 'sesame', 'peanut'],
   },
   scrambledEggs: { contains: ['egg'], mayContain: ['milk'] },
   nutRoast: {
@@ -202,7 +205,7 @@ export const DISHES = {
       manoushe, manakeesh, crescia, tigelle, sfiha, fatayer, bolani, qutab, parotta, roti canai,
       roti prata, prata, kottu, murtabak, martabak, sheermal`,
     contains: ['wheat'],
-    mayContain: ['milk', 'egg', 'sesame'],
+    mayContain: ['milk', 'egg', 'sesame', 'soy'],
   },
   strudel: {
     aliases: 'bear claw, mooncake, hopia, hamantaschen',
@@ -283,7 +286,6 @@ export const DISHES = {
     aliases: 'African stew',
     parent: 'stew',
     mayContain: ['peanut', 'fish', 'crustaceans'],
-    excludesInherited: ['wine', 'worcestershireSauce', 'mustard', 'almond'],
   },
   adjika: { aliases: 'ajika', contains: ['chilli'], mayContain: ['walnut'] },
   elote: {

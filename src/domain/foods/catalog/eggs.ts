@@ -28,14 +28,17 @@ export const EGGS = {
   ...defineMembers('mayonnaise', {
     aioli: { aliases: 'alioli, rouille', contains: ['garlic'] },
     saladCream: { aliases: 'Miracle Whip', contains: ['mustard'] },
-    tartareSauce: { aliases: 'tartar sauce, remoulade, gribiche', contains: ['cucumber'] },
+    tartareSauce: {
+      aliases: 'tartar sauce, remoulade, gribiche',
+      contains: ['cucumber'],
+      mayContain: ['anchovy'],
+    },
     marieRoseSauce: {
       name: 'Marie Rose sauce',
       aliases: `Thousand Island, Thousand Island dressing, Russian dressing, burger sauce,
         fry sauce, yum yum sauce, seafood sauce, Big Mac sauce, Louis dressing`,
       contains: ['tomato'],
       mayContain: ['fish'],
-      excludesInherited: ['rapeseed', 'sunflower', 'lemon'],
     },
   }),
   meringue: {

@@ -181,7 +181,7 @@ export const FRUIT = {
     mayContain: ['sulphites', 'foodColouring'],
   },
   mixedPeel: { aliases: 'candied peel', contains: ['citrus'], mayContain: ['sulphites'] },
-  mincemeat: { contains: ['driedFruit'], mayContain: ['treeNuts', 'suet'] },
+  mincemeat: { contains: ['driedFruit'], mayContain: ['treeNuts', 'suet', 'butter'] },
   jam: {
     aliases: `preserves, conserve, fruit spread, lekvar, powidl, pâte de fruit, fruit leather,
       Fruit Roll-Up, fruit snacks, Bonne Maman`,

@@ -109,13 +109,12 @@ export const GRAINS = {
       Apple Jacks, Cocoa Puffs, Corn Pops, Trix, Kix, Cookie Crisp, Cocoa Pebbles,
       Honey Bunches of Oats, Honeycomb cereal, Krave, Golden Crisp, Honey Loops, Life cereal,
       Kashi`,
-    mayContain: ['gluten', 'oats', 'corn', 'rice', 'milk', 'soy', 'treeNuts'],
+    mayContain: ['gluten', 'oats', 'corn', 'rice', 'milk', 'soy', 'treeNuts', 'peanut'],
   },
   wheatCereal: {
-    aliases: `Weetabix, Weet-Bix, Weetbix, Shreddies, All-Bran, Grape-Nuts, Special K, Wheaties,
-      Shredded Wheat, Mini-Wheats, Raisin Bran, Sultana Bran, Bran Flakes, Cinnamon Toast Crunch,
-      Golden Grahams, Honey Smacks, Sugar Puffs, Nutri-Grain, Vita Brits, Fiber One,
-      Fruit 'n Fibre, Frosted Mini Wheats, Curiously Cinnamon, fruit and fibre, fruit & fibre`,
+    aliases: `Weetabix, Weet-Bix, Weetbix, Shreddies, All-Bran, Grape-Nuts, Wheaties,
+      Shredded Wheat, Mini-Wheats, Raisin Bran, Sultana Bran, Bran Flakes, Sugar Puffs, Vita Brits,
+      Fiber One, Frosted Mini Wheats`,
     contains: ['wheat'],
     mayContain: ['barley'],
   },
@@ -144,6 +143,7 @@ export const GRAINS = {
       'honey',
       'coconut',
       'driedFruit',
+      'egg',
     ],
   },
   glutenFreeOats: { name: 'gluten-free oats', contains: ['oats'], freeFrom: ['gluten'] },
@@ -214,4 +214,16 @@ export const GRAINS = {
     contains: ['corn', 'peanut'],
     mayContain: ['barley', 'treeNuts', 'milk', 'honey'],
   },
+  ...defineMembers('wheatCereal', {
+    flavouredWheatCereal: {
+      aliases: `Special K, Cinnamon Toast Crunch, Curiously Cinnamon, Golden Grahams, Honey Smacks,
+        Nutri-Grain`,
+      mayContain: ['milk', 'soy', 'oats'],
+    },
+    fruitAndFibre: {
+      aliases: "Fruit 'n Fibre, fruit & fibre",
+      contains: ['driedFruit', 'treeNuts'],
+      mayContain: ['coconut'],
+    },
+  }),
 } as const satisfies FoodTable;

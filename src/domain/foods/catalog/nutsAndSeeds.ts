@@ -117,7 +117,11 @@ export const NUTS_AND_SEEDS = {
     contains: ['almond', 'eggWhite'],
     mayContain: ['wheat', 'apricot'],
   },
-  macaron: { aliases: 'dacquoise', contains: ['almond', 'eggWhite'], mayContain: ['milk'] },
+  macaron: {
+    aliases: 'dacquoise',
+    contains: ['almond', 'eggWhite'],
+    mayContain: ['milk', 'treeNuts'],
+  },
   macaroon: { contains: ['eggWhite'], mayContain: ['almond', 'coconut', 'milk', 'wheat'] },
   amaretto: {
     aliases: 'Disaronno, persipan, apricot kernel, peach kernel',
@@ -133,7 +137,19 @@ export const NUTS_AND_SEEDS = {
   trailMix: {
     aliases: `Bombay mix, chevda, namkeen, chivda, bhel, bhel puri, chaat, gorp, scroggin,
       party mix, snack mix, bar mix`,
-    mayContain: ['treeNuts', 'peanut', 'driedFruit', 'milk', 'soy', 'seed', 'wheat'],
+    mayContain: [
+      'treeNuts',
+      'peanut',
+      'driedFruit',
+      'milk',
+      'soy',
+      'seed',
+      'wheat',
+      'chickpea',
+      'lentil',
+      'pea',
+      'mustard',
+    ],
   },
   peanutButter: {
     aliases: `PB, PB2, Skippy, Jif, groundnut paste, peanutbutter, Peter Pan, Sun-Pat, PBfit, PB&J,
@@ -147,12 +163,13 @@ export const NUTS_AND_SEEDS = {
       kare-kare, maafe, mafé, domoda, groundnut stew, dan dan, dandan, bang bang chicken, rojak,
       peanut dipping sauce, satay marinade`,
     contains: ['peanut'],
-    mayContain: ['soy', 'wheat', 'fish', 'crustaceans', 'coconut'],
+    mayContain: ['soy', 'wheat', 'fish', 'crustaceans', 'coconut', 'sesame', 'treeNuts', 'egg'],
   },
   suyaSpice: { aliases: 'suya, yaji, kuli kuli', contains: ['peanut', 'spice'] },
   peanutPuffs: {
     aliases: "Bamba, Cracker Jack, Erdnussflips, Reese's Puffs",
     contains: ['peanut', 'corn'],
+    mayContain: ['soy'],
   },
   seed: { aliases: 'mixed seeds, seed mix, seed butter' },
   ...defineMembers('seed', {

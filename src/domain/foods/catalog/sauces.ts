@@ -24,13 +24,12 @@ export const SAUCES = {
         Better Than Bouillon, Marigold bouillon, Massel, Kallo, Bovril, Dasida, Wyler's, Herb-Ox,
         Royco, caldo de pollo`,
       mayContain: ['milk', 'soy'],
-      excludesInherited: ['carrot'],
     },
   }),
   gravy: {
     aliases: `gravy mix, Bisto, Gravox, demi-glace, jus, espagnole, bordelaise, chasseur,
       sauce Robert, Madeira sauce, red wine sauce, gravy granules, gravy browning, glace de viande`,
-    mayContain: ['wheat', 'milk', 'soy', 'celery', 'meat'],
+    mayContain: ['wheat', 'milk', 'soy', 'celery', 'meat', 'sulphites'],
   },
   soup: {
     aliases: `soup mix, minestrone, borscht, mulligatawny, Cup-a-Soup, potage, pottage, harira,
@@ -73,7 +72,7 @@ export const SAUCES = {
   pesto: {
     aliases: 'pesto sauce, pistou, pesto rosso, pesto Genovese, pesto alla Genovese, Sacla',
     contains: ['parmesan', 'treeNuts'],
-    mayContain: ['basil', 'pineNut', 'garlic', 'sunflower', 'egg'],
+    mayContain: ['basil', 'pineNut', 'garlic', 'sunflower', 'egg', 'peanut'],
   },
   romesco: {
     aliases: 'romesco sauce',
@@ -87,7 +86,7 @@ export const SAUCES = {
     contains: ['chilli'],
     mayContain: ['peanut', 'treeNuts', 'sesame', 'wheat', 'cocoa'],
   },
-  tomatoSauce: { contains: ['tomato'], mayContain: ['onion', 'garlic'] },
+  tomatoSauce: { contains: ['tomato'], mayContain: ['onion', 'garlic', 'celery'] },
   pastaSauce: {
     aliases: `marinara, marinara sauce, spaghetti sauce, pizza sauce, arrabbiata, arrabbiata sauce,
       sugo, Napoletana sauce, amatriciana, pomarola, Dolmio, Prego, Rao's, Classico, Leggo's,
@@ -117,9 +116,9 @@ export const SAUCES = {
     aliases: `Tabasco, Tabasco sauce, chilli sauce, chili sauce, chile sauce, pepper sauce,
       hot pepper sauce, chili garlic sauce, chilli garlic sauce, sambal oelek, Cholula,
       Frank's RedHot, peri peri, piri piri, peri peri sauce, Tapatío, Texas Pete, Valentina,
-      Crystal hot sauce, Encona, Nando's, El Yucateco, Huy Fong, pique, ají sauce, shatta, awaze,
-      pili pili, molho de pimenta, biber salçası, erős pista, bomba calabrese, yuzu kosho,
-      duojiao, tuong ot, sweet chilli sauce, sweet chili sauce, mojo picón, red pepper sauce`,
+      Crystal hot sauce, Nando's, El Yucateco, Huy Fong, pique, ají sauce, shatta, awaze,
+      pili pili, molho de pimenta, biber salçası, erős pista, bomba calabrese, yuzu kosho, duojiao,
+      tuong ot, sweet chilli sauce, sweet chili sauce, mojo picón, red pepper sauce`,
     contains: ['chilli'],
     mayContain: ['garlic'],
   },
@@ -268,31 +267,23 @@ export const SAUCES = {
     mayContain: ['egg', 'milk', 'mustard', 'soy', 'sulphites'],
   },
   ...defineMembers('dressing', {
-    vinaigrette: { aliases: 'vinaigrette dressing', excludesInherited: ['egg', 'milk', 'soy'] },
+    vinaigrette: { aliases: 'vinaigrette dressing', excludesInherited: ['egg', 'milk'] },
     ranchDressing: {
       aliases: 'ranch, ranch dip',
       contains: ['buttermilk', 'egg'],
       mayContain: ['garlic', 'onion'],
-      excludesInherited: ['sulphites'],
     },
     caesarDressing: {
       name: 'Caesar dressing',
       aliases: 'Caesar, Caesar salad dressing',
       contains: ['egg', 'anchovy', 'parmesan'],
       mayContain: ['gluten'],
-      excludesInherited: ['sulphites'],
     },
-    greenGoddessDressing: {
-      aliases: 'green goddess',
-      contains: ['herb'],
-      mayContain: ['anchovy'],
-      excludesInherited: ['soy', 'sulphites'],
-    },
+    greenGoddessDressing: { aliases: 'green goddess', contains: ['herb'], mayContain: ['anchovy'] },
     soyDressing: {
       aliases: 'Asian dressing, wafu dressing',
       contains: ['soySauce'],
       mayContain: ['sesame', 'peanut', 'fish', 'ginger', 'garlic'],
-      excludesInherited: ['milk', 'sulphites'],
     },
     honeyMustardDressing: { contains: ['honey', 'mustard'] },
   }),
@@ -388,5 +379,11 @@ export const SAUCES = {
       ranch dressing seasoning, ranch salad dressing mix, Hidden Valley`,
     contains: ['buttermilk'],
     mayContain: ['egg', 'soy', 'garlic', 'onion'],
+  },
+  caribbeanPepperSauce: {
+    name: 'Caribbean pepper sauce',
+    aliases: 'Encona',
+    parent: 'hotSauce',
+    mayContain: ['mustard'],
   },
 } as const satisfies FoodTable;

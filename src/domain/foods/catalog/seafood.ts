@@ -236,7 +236,7 @@ export const SEAFOOD = {
   fishFingers: {
     aliases: 'fish sticks, fishcake, fish cake',
     contains: ['whiteFish', 'wheat'],
-    mayContain: ['egg', 'milk', 'mustard'],
+    mayContain: ['egg', 'milk', 'mustard', 'soy'],
   },
   taramasalata: { contains: ['roe'], mayContain: ['wheat', 'egg', 'milk'] },
   shrimpPaste: {
@@ -251,7 +251,10 @@ export const SEAFOOD = {
     contains: ['prawn'],
     mayContain: ['wheat', 'cassava'],
   },
-  bisque: { contains: ['milk'], mayContain: ['crustaceans', 'fish', 'celery', 'wheat'] },
+  bisque: {
+    contains: ['milk'],
+    mayContain: ['crustaceans', 'fish', 'celery', 'wheat', 'molluscs'],
+  },
   chowder: { contains: ['milk'], mayContain: ['seafood', 'celery', 'wheat'] },
   oysterSauce: {
     aliases: 'oyster-flavored sauce, oyster-flavoured sauce',

@@ -65,19 +65,19 @@ export const SWEETS = {
         Reese's Pieces, Mr Goodbar, Oh Henry, PayDay, Whatchamacallit, Picnic bar, Star Bar,
         Starbar, Snickers bar, buckeyes, Goo Goo Cluster, Nutrageous, puppy chow, muddy buddies`,
       contains: ['milk', 'peanut'],
-      mayContain: ['egg', 'treeNuts'],
+      mayContain: ['egg', 'treeNuts', 'wheat'],
     },
     hazelnutMilkChocolate: {
       aliases: `Ferrero Rocher, Kinder Bueno, Baci, Ferrero, Toffifee, Toffifay, Guylian, Hanuta,
         Duplo, Topic bar, gianduiotto, Nocilla, Happy Hippo`,
       contains: ['milk', 'hazelnut'],
-      mayContain: ['wheat'],
+      mayContain: ['wheat', 'egg'],
     },
     almondMilkChocolate: {
       aliases: `Toblerone, Daim, Heath bar, Skor, Almond Joy, Raffaello, Almond Roca, Dime bar,
         Symphony bar, Heath bits, Heath toffee`,
       contains: ['milk', 'almond'],
-      mayContain: ['egg'],
+      mayContain: ['egg', 'wheat', 'coconut', 'honey'],
     },
     coconutChocolate: {
       aliases: 'Bounty, Cherry Ripe, Mounds bar',
@@ -103,7 +103,7 @@ export const SWEETS = {
     aliases: `toffee sauce, fudge, fudge sauce, Werther's, butter mints, Scottish tablet, penuche,
       taffy, Sugar Daddy, Caramac, coconut ice, caramel corn, toffee popcorn, Butterkist`,
     contains: ['milk'],
-    mayContain: ['soy', 'treeNuts'],
+    mayContain: ['soy', 'treeNuts', 'egg', 'peanut'],
   },
   brittle: {
     aliases: 'chikki, croccante, palanqueta, pé de moleque, mazapán',
@@ -123,8 +123,8 @@ export const SWEETS = {
     mayContain: ['corn'],
   },
   sprinkles: {
-    aliases: `hundreds and thousands, nonpareils, jimmies, dragées, confetti sprinkles,
-      candy stars, sugar strands, sugar pearls, candy eyes`,
+    aliases: `hundreds and thousands, nonpareils, jimmies, confetti sprinkles, candy stars,
+      sugar strands, sugar pearls, candy eyes`,
     mayContain: ['soy', 'wheat', 'milk', 'corn', 'foodColouring'],
   },
   candy: {
@@ -155,7 +155,7 @@ export const SWEETS = {
   pudding: {
     aliases: `trifle, plum pudding, figgy pudding, summer pudding, queen of puddings,
       charlotte russe, zuppa inglese, Snack Pack, rum balls`,
-    mayContain: ['milk', 'egg', 'wheat'],
+    mayContain: ['milk', 'egg', 'wheat', 'treeNuts', 'soy', 'sulphites'],
   },
   puddingMix: {
     aliases: `instant pudding, instant pudding mix, instant vanilla pudding,
@@ -176,4 +176,5 @@ export const SWEETS = {
     contains: ['egg'],
   },
   cinnamonChips: { contains: ['cinnamon'], mayContain: ['milk', 'soy', 'wheat'] },
+  dragees: { name: 'dragées', parent: 'sprinkles', mayContain: ['almond'] },
 } as const satisfies FoodTable;

@@ -234,7 +234,7 @@ export const VEGETABLES = {
   },
   pickles: {
     aliases: `gherkin, cornichon, relish, bread and butter pickles, bread & butter pickles, torshi,
-      turşu, tsukemono, fukujinzuke, beni shoga, escabeche, atchara, pikliz, encurtido, wally`,
+      turşu, beni shoga, atchara, pikliz, encurtido, wally`,
     mayContain: ['cucumber', 'mustard', 'sulphites', 'dill'],
   },
   giardiniera: { contains: ['vegetable', 'celery'], mayContain: ['sulphites'] },
@@ -254,7 +254,7 @@ export const VEGETABLES = {
   crisps: {
     aliases: `chips, Pringles, Walkers, Ruffles, Kettle Chips, Hula Hoops, Monster Munch, Pom-Bear,
       Funyuns, Takis, Bugles, veggie straws, Popchips`,
-    mayContain: ['potato', 'corn', 'wheat', 'milk', 'sunflower'],
+    mayContain: ['potato', 'corn', 'wheat', 'milk', 'sunflower', 'soy', 'mustard'],
   },
   driedPotato: { contains: ['potato'], mayContain: ['sulphites'] },
   mashedPotato: {
@@ -274,4 +274,8 @@ export const VEGETABLES = {
     contains: ['cheese'],
     mayContain: ['corn', 'wheat', 'soy'],
   },
+  ...defineMembers('pickles', {
+    tsukemono: { aliases: 'fukujinzuke', mayContain: ['soySauce', 'sesame'] },
+    escabeche: { mayContain: ['fish', 'mussel'] },
+  }),
 } as const satisfies FoodTable;
