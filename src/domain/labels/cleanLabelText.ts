@@ -2,6 +2,7 @@ import { decodeHTMLStrict } from 'entities/decode';
 
 import { getFoodKey, hasType } from '@/domain/foods/findTerms';
 import { readTerms } from '@/domain/foods/matchFoods';
+import { removeNulPadding } from '@/domain/foods/removeNulPadding';
 import { normalizeText } from '@/domain/foods/tokenizeText';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
@@ -11,6 +12,8 @@ import type { LabelVocabulary } from './vocabulary/labelVocabulary';
 
 /** An accented letter whose UTF-8 bytes a contributor's software read as Latin-1: "Ã©". */
 const MOJIBAKE_PATTERN = /Ã([\u00a1-\u00bf])/g;
+const EMPTY_BOX_PATTERN = /\[\s{0,3}\]|\(\s\)/g;
+const TICKED_BOX_PATTERN = /\[\s?[x✓✔]\s?\]/gi;
 const IRREGULAR_SPACE_PATTERN = /[^\S\ufeff]{2,}|[^\S \ufeff]/g;
 const LINE_BREAK_PATTERN = /\r\n?|[\n\v\f\u2028\u2029]/g;
 const LINE_END_HYPHEN_PATTERN = /[-\u00ad\u2010]\n/;
@@ -134,11 +137,14 @@ function correctConfusableCharacters(text: string, vocabulary: LabelVocabulary):
  * Removes emphasis marks and the artifacts of text recognition. The result is shown to the user.
  */
 export function cleanLabelText(rawText: string, vocabulary: LabelVocabulary): string {
-  const decodedText = decodeHTMLStrict(rawText).replace(MOJIBAKE_PATTERN, (_, byte: string) =>
-    String.fromCharCode(byte.charCodeAt(0) + 0x40)
+  const decodedText = decodeHTMLStrict(removeNulPadding(rawText)).replace(
+    MOJIBAKE_PATTERN,
+    (_, byte: string) => String.fromCharCode(byte.charCodeAt(0) + 0x40)
   );
   const minGapLength = rawText.includes(',') ? MIN_COLUMN_GAP_LENGTH : MIN_UNPUNCTUATED_GAP_LENGTH;
   const text = removeMarkup(decodedText, vocabulary)
+    .replace(EMPTY_BOX_PATTERN, '☐')
+    .replace(TICKED_BOX_PATTERN, '☑')
     .replaceAll('\u0085', '\n')
     .replace(IRREGULAR_SPACE_PATTERN, whitespace => normalizeWhitespace(whitespace, minGapLength));
   const joinedText = joinHyphenatedLines(text, vocabulary);

@@ -7,14 +7,52 @@ import {
   findClaimEnd,
   findSuitabilityEnd,
 } from './findClaimEnd';
-import { hasAnyType, type Statement } from './labelTerms';
+import { hasAnyType, isSentenceBoundary, type Statement } from './labelTerms';
 
-const CROSS_MARKS = ['✗', '✘', '✕', '✖', '❌', '☒'];
+/** Crosses and empty boxes. */
+const NEGATIVE_MARKS = new Set<string | undefined>('✗✘✕✖❌❎☒☐□⬜');
+const TICK_MARKS = new Set<string | undefined>('✓✔✅☑');
 const QUESTION_MARKS = ['?', ':'];
+const MARK_SEPARATORS = new Set<string | undefined>('?:-|\t');
 const MAX_MARK_COUNT = 3;
 
 function isAnswerMark(term: Term | undefined): boolean {
   return hasAnyType(term, ['delimiter', 'openBracket']);
+}
+
+function isCheckMark({ value }: Term): boolean {
+  return NEGATIVE_MARKS.has(value) || TICK_MARKS.has(value);
+}
+
+/** Returns `index`, or the next one in `direction` when it is the dash of "Egg free - ☐". */
+function skipSeparator(terms: Term[], index: number, direction: 1 | -1): number {
+  return MARK_SEPARATORS.has(terms[index]?.value) ? index + direction : index;
+}
+
+/** Returns the side of its claims on which a checklist has its marks, or null when it is ambiguous. */
+function findMarkSide(terms: Term[]): 'before' | 'after' | null {
+  const startsWithMark = isPhraseBoundary(
+    terms[skipSeparator(terms, terms.findIndex(isCheckMark) - 1, -1)]
+  );
+  const endsWithMark = isSentenceBoundary(terms[terms.findLastIndex(isCheckMark) + 1]);
+  if (startsWithMark === endsWithMark) {
+    return null;
+  }
+  return startsWithMark ? 'before' : 'after';
+}
+
+/** Returns true for "gluten free" in "☑ Gluten free ☐ Egg free", where the next mark is not its own. */
+function isTicked(terms: Term[], [startIndex, endIndex]: [number, number]): boolean {
+  const previousMark = terms[startIndex - 1]?.value;
+  const nextMark = terms[skipSeparator(terms, endIndex, 1)]?.value;
+  return (
+    (TICK_MARKS.has(previousMark) &&
+      NEGATIVE_MARKS.has(nextMark) &&
+      findMarkSide(terms) === 'before') ||
+    (NEGATIVE_MARKS.has(previousMark) &&
+      TICK_MARKS.has(nextMark) &&
+      findMarkSide(terms) === 'after')
+  );
 }
 
 /** Returns the end of the "? No" that follows a claim at `index`, or null when there is none. */
@@ -35,8 +73,8 @@ function findNegativeAnswerEnd(
     markIndex++;
   }
   const mark = terms[markIndex];
-  const crossIndex = markIndex + Number(QUESTION_MARKS.includes(mark?.value ?? ''));
-  if (CROSS_MARKS.includes(terms[crossIndex]?.value ?? '')) {
+  const crossIndex = skipSeparator(terms, markIndex, 1);
+  if (NEGATIVE_MARKS.has(terms[crossIndex]?.value)) {
     return crossIndex + 1;
   }
   let answerIndex = markIndex;
@@ -80,13 +118,19 @@ function findClaimRange(
   }
 }
 
-/** Reads "Dairy free? No", which is a warning. */
+/** Reads "Dairy free? No" and "☐ Dairy free", which are warnings. */
 export function readAnsweredClaim(
   terms: Term[],
   index: number,
   vocabulary: Vocabulary
 ): Statement | null {
   const range = findClaimRange(terms, index, vocabulary);
-  const endIndex = range && findNegativeAnswerEnd(terms, range[1], vocabulary);
-  return range && endIndex ? { type: 'warning', startIndex: range[0], endIndex } : null;
+  if (!range || isTicked(terms, range)) {
+    return null;
+  }
+  const [startIndex, claimEndIndex] = range;
+  const endIndex =
+    findNegativeAnswerEnd(terms, claimEndIndex, vocabulary) ??
+    (NEGATIVE_MARKS.has(terms[startIndex - 1]?.value) ? claimEndIndex : null);
+  return endIndex ? { type: 'warning', startIndex, endIndex } : null;
 }

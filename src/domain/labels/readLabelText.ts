@@ -1,4 +1,5 @@
 import { cleanLabelText } from './cleanLabelText';
+import { endsInsidePhrase } from './endsInsidePhrase';
 import {
   endsInsideBracket,
   endsMidSentence,
@@ -42,6 +43,11 @@ function unwrapLines(text: string, readings: SectionReading[]): string {
   );
 }
 
+function hasUnfinishedEnding({ terms, language }: Section, text: string): boolean {
+  const vocabulary = LABEL_VOCABULARIES[language];
+  return endsMidSentence(terms, vocabulary) || endsInsidePhrase(terms, text, vocabulary);
+}
+
 function findDefect(
   text: string,
   sections: Section[],
@@ -54,7 +60,7 @@ function findDefect(
     (FINAL_SEPARATOR_PATTERN.test(text) && FULL_STOP_PATTERN.test(text)) ||
     endsInsideBracket(text) ||
     sections.some(({ terms, language }) => lacksFinalVerb(terms, LABEL_VOCABULARIES[language])) ||
-    (lastSection && endsMidSentence(lastSection.terms, LABEL_VOCABULARIES[lastSection.language]));
+    (lastSection && hasUnfinishedEnding(lastSection, text));
   return isTruncated ? 'truncatedText' : (readings.find(reading => reading.defect)?.defect ?? null);
 }
 

@@ -19,7 +19,7 @@ export const BAKERY = {
   ...defineMembers('bread', {
     baguette: {
       aliases: 'French bread, French stick, ficelle, batard, demi baguette',
-      excludesInherited: ['egg', 'milk'],
+      excludesInherited: ['egg', 'milk', 'sesame', 'soy'],
     },
     buns: {
       aliases: `rolls, bread rolls, burger buns, hamburger buns, hot dog buns, hot dog rolls, bap,
@@ -307,7 +307,7 @@ export const BAKERY = {
   pretzel: {
     aliases: 'pretzel rods, pretzel bites, pretzel twists',
     contains: ['wheat'],
-    mayContain: ['milk', 'sesame', 'soy', 'barley', 'yeast'],
+    mayContain: ['milk', 'soy', 'barley', 'yeast'],
   },
   ...defineMembers('biscuits', {
     gingerBiscuits: {
@@ -404,4 +404,6 @@ export const BAKERY = {
   battenberg: { name: 'Battenberg', parent: 'cake', contains: ['marzipan'] },
   tresLeches: { parent: 'cake', contains: ['milk'] },
   speculaas: { parent: 'speculoos', mayContain: ['egg', 'almond'] },
+  waferPaper: { mayContain: ['wheat', 'potato', 'corn'] },
+  softPretzel: { parent: 'pretzel', mayContain: ['sesame', 'egg'] },
 } as const satisfies FoodTable;

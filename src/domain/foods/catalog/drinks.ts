@@ -108,7 +108,10 @@ export const DRINKS = {
     aliases: 'gluten-free beer, gluten-free lager, gluten-free ale',
     mayContain: ['barley', 'sorghum', 'rice', 'yeast'],
   },
-  hops: { aliases: 'Cascade hops, Saaz, Citra, Fuggles, Goldings, Hallertau' },
+  hops: {
+    aliases: `Cascade hops, Saaz, Citra, Fuggles, Goldings, Hallertau, Magnum hops, Galaxy hops,
+      Nugget hops`,
+  },
   pinaColada: { name: 'piña colada', contains: ['coconut', 'pineapple'], mayContain: ['milk'] },
   mead: { contains: ['honey'], mayContain: ['sulphites'] },
   icedCoffee: { contains: ['coffee'], mayContain: ['milk'] },

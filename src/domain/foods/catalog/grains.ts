@@ -131,7 +131,7 @@ export const GRAINS = {
   granola: {
     aliases: `muesli, granola bar, cereal bar, flapjack, Bircher, Alpen, Nature Valley, Clif Bar,
       Kind bar, Larabar, Nakd, muesli bar, energy bar, protein bar, energy balls, bliss balls,
-      protein balls, oat bar, breakfast bar, snack bar`,
+      protein balls, oat bar, breakfast bar, snack bar, oat slice`,
     contains: ['oats'],
     mayContain: [
       'gluten',

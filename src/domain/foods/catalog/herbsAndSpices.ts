@@ -231,7 +231,10 @@ export const HERBS_AND_SPICES = {
     contains: ['sesame', 'chilli'],
     mayContain: ['seaweed', 'orange', 'hemp', 'poppySeed'],
   },
-  salt: { aliases: 'fleur de sel, Maldon, kala namak, sodium chloride, curing salt, sendha namak' },
+  salt: {
+    aliases: `fleur de sel, Maldon, kala namak, sodium chloride, curing salt, sendha namak,
+      seasalt`,
+  },
   milkThistle: {},
   butterflyPea: {},
   mesquite: { aliases: 'mesquite flour' },

@@ -53,8 +53,8 @@ export const LEGUMES = {
     butterBean: { aliases: 'butterbean, lima bean, gigantes' },
     greenBean: {
       aliases: `French bean, runner bean, string bean, haricot vert, wax bean, long bean,
-        snake bean, romano bean, flat bean, fine bean, bobby bean, yardlong bean, helda,
-        snap bean, pole bean, cluster bean, winged bean, sitaw`,
+        snake bean, romano bean, flat bean, fine bean, bobby bean, yardlong bean, helda, snap bean,
+        pole bean, cluster bean, winged bean, sitaw, Chinese long bean`,
     },
     broadBean: {
       aliases: `fava, fava bean, faba, faba bean, ful, fava bean flour, faba bean flour,

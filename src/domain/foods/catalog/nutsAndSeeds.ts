@@ -9,7 +9,7 @@ export const NUTS_AND_SEEDS = {
   ...defineMembers('treeNuts', {
     almond: {
       aliases: `badam, Marcona, Prunus dulcis, mandel, Prunus amygdalus, Mamra, Nonpareil almond,
-        smokehouse almonds`,
+        smokehouse almonds, almond slices, almond chips`,
     },
     cashew: {
       aliases: `cashew nut, cashewnut, kaju, cashew flour, Anacardium, anacardo, cajou, caju,

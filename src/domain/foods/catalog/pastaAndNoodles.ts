@@ -48,7 +48,11 @@ export const PASTA_AND_NOODLES = {
     contains: ['wheat', 'potato'],
     mayContain: ['egg', 'milk'],
   },
-  noodles: { aliases: 'straight to wok noodles', contains: ['wheat'], mayContain: ['egg'] },
+  noodles: {
+    aliases: 'straight to wok noodles, Chinese noodles, Asian noodles, Shanghai noodles',
+    contains: ['wheat'],
+    mayContain: ['egg'],
+  },
   ...defineMembers('noodles', {
     eggNoodles: {
       aliases: `lo mein, chow mein, Hokkien noodles, spaetzle, spätzle, lokshen, wonton noodles,

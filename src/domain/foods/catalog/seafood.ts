@@ -86,7 +86,7 @@ export const SEAFOOD = {
   ...defineMembers('whiteFish', {
     cod: {
       aliases: `codfish, bacalao, bacalhau, baccalà, saltfish, stockfish, scrod, lingcod,
-        cod steak, Gadus, skrei, lutefisk, cod liver oil, ling`,
+        cod steak, Gadus, skrei, lutefisk, cod liver oil, ling, Gadus morhua`,
     },
     haddock: { aliases: 'finnan haddie, Arbroath smokie' },
     halibut: { aliases: 'halibut steak' },
@@ -133,7 +133,7 @@ export const SEAFOOD = {
         jhinga, Penaeidae, Pandalidae, scampo, gamberetti, gamberoni, camarão, udang, hipon, goong,
         saeu, chingri, sakura ebi, amaebi, hae bee, opae, Trachypenaeus, Marsupenaeus, Melicertus,
         Farfantepenaeus, Xiphopenaeus, Heterocarpus, Plesionika, Aristaeomorpha, Squilla,
-        mantis shrimp, school prawn, spot prawn`,
+        mantis shrimp, school prawn, spot prawn, butterfly prawns, butterfly shrimp`,
       mayContain: ['sulphites'],
     },
     crab: {
@@ -181,7 +181,8 @@ export const SEAFOOD = {
     squid: {
       aliases: `calamari, calamar, squid ink, nero di seppia, Loligo, Illex, Dosidicus, Todarodes,
         Uroteuthis, Doryteuthis, Nototodarus, chipirones, cephalopod, ika, sotong, pusit, ojingeo,
-        encornet, totani, calamares, calamaretti, surume, Ommastrephes, Sepioteuthis, Berryteuthis`,
+        encornet, totani, calamares, calamaretti, surume, Ommastrephes, Sepioteuthis, Berryteuthis,
+        squid rings, calamari rings`,
     },
     octopus: {
       aliases: `octopi, pulpo, Eledone, tako, polpo, poulpe, polvo, moscardini, nakji,

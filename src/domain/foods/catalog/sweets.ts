@@ -177,4 +177,11 @@ export const SWEETS = {
   },
   cinnamonChips: { contains: ['cinnamon'], mayContain: ['milk', 'soy', 'wheat'] },
   dragees: { name: 'dragées', parent: 'sprinkles', mayContain: ['almond'] },
+  // Also the name of an ice cream.
+  mintChocolateChip: {
+    aliases: 'mint choc chip',
+    parent: 'chocolateChips',
+    contains: ['mint'],
+    mayContain: ['egg'],
+  },
 } as const satisfies FoodTable;

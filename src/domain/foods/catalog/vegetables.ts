@@ -50,7 +50,7 @@ export const VEGETABLES = {
         beech mushroom, straw mushroom, nameko, eryngii, king trumpet, black trumpet,
         hedgehog mushroom, pied de mouton, blewit, puffball, cloud ear, snow fungus, tremella,
         reishi, chaga, cordyceps, mousseron, funghi, Pleurotus, Lentinula, Auricularia, bisporus,
-        shitake`,
+        shitake, Chinese mushroom, Asian mushroom, Chinese dried mushroom, Chinese black mushroom`,
     },
     truffle: {},
     asparagus: {},
@@ -130,7 +130,11 @@ export const VEGETABLES = {
         Bintje, Agria, Pontiac, Coliban, Pink Fir Apple, Kerr's Pink, tatties, taters, papas,
         patatas, chuño, Yukon, Maris Peer, chat potatoes, red bliss, chipping potatoes`,
     },
-    aubergine: { aliases: 'eggplant, egg plant, brinjal, baingan' },
+    aubergine: {
+      aliases: `eggplant, egg plant, brinjal, baingan, Chinese eggplant, Japanese eggplant,
+        Thai eggplant, Indian eggplant, Asian eggplant, Chinese aubergine, Japanese aubergine,
+        Thai aubergine, Indian aubergine`,
+    },
     bellPepper: {
       aliases: `capsicum, sweet pepper, red pepper, green pepper, yellow pepper, orange pepper,
         romano pepper, pimento, pimiento, piquillo, Peppadew, shishito, Padrón, tatashe,
@@ -161,7 +165,7 @@ export const VEGETABLES = {
   ...defineMembers('brassica', {
     broccoli: {
       aliases: `broccolini, Tenderstem, rapini, broccoli rabe, gai lan, calabrese,
-        broccoli sprouts, kailan, kai lan, broccoletti, friarielli, cime di rapa`,
+        broccoli sprouts, kailan, kai lan, broccoletti, friarielli, cime di rapa, Chinese broccoli`,
     },
     cauliflower: {
       aliases: `cauliflower rice, cauliflower steak, romanesco, gobi, cauliflower couscous,
@@ -170,7 +174,8 @@ export const VEGETABLES = {
     cabbage: {
       aliases: `savoy, napa, wombok, hispi, Chinese leaf, sauerkraut, coleslaw mix, slaw mix,
         celery cabbage, sweetheart cabbage, January King, choucroute, kraut, curtido, repollo,
-        patta gobi, baechu, cabbage wraps`,
+        patta gobi, baechu, cabbage wraps, Chinese cabbage, Korean cabbage, Taiwanese cabbage,
+        Tuscan cabbage`,
     },
     brusselsSprouts: { name: 'Brussels sprouts', aliases: 'sprouts' },
     kale: {
@@ -192,7 +197,7 @@ export const VEGETABLES = {
         lamb's lettuce, mâche, gem lettuce, oakleaf, lollo rosso, batavia, celtuce, celery lettuce,
         lettuce wraps, buttercrunch lettuce, oak leaf, baby gem`,
     },
-    spinach: { aliases: 'palak, callaloo, morning glory' },
+    spinach: { aliases: 'palak, callaloo, morning glory, Chinese spinach' },
     rocket: { aliases: 'arugula, mizuna, roquette, rucola' },
     chard: { aliases: 'Swiss chard, silverbeet' },
     watercress: { aliases: 'cress' },

@@ -13,6 +13,15 @@ export type FoodPhrases = Partial<Record<FoodKey, string>>;
 export type KeywordPhrases = Partial<Record<KeywordType, string>>;
 export type CuePhrases = Partial<Record<Cue, string>>;
 
+const OPENING_TYPES: KeywordType[] = [
+  'warningPrefix',
+  'warningContext',
+  'disclaimer',
+  'declaration',
+  'and',
+  'or',
+];
+
 function expandAlternatives(phrase: string): string[] {
   if (!phrase.includes('|')) {
     return [phrase];
@@ -45,6 +54,16 @@ export function createKeywordEntries(keywords: KeywordPhrases): VocabularyEntry[
     phrases: parsePhrases(list),
     meaning: { type: type as KeywordType },
   }));
+}
+
+/** `sentenceOpenings` are the words that precede a warning's keyword: "this product is made in". */
+export function collectOpeningPhrases(
+  keywords: KeywordPhrases,
+  { continuation = '' }: CuePhrases,
+  sentenceOpenings = ''
+): string[] {
+  const keywordLists = OPENING_TYPES.map(type => keywords[type] ?? '');
+  return [...keywordLists, continuation, sentenceOpenings].flatMap(parsePhrases);
 }
 
 export function createNeutralEntry(words: string): VocabularyEntry {

@@ -1,4 +1,5 @@
 import {
+  collectOpeningPhrases,
   createCueWords,
   createFoodEntries,
   createKeywordEntries,
@@ -24,6 +25,8 @@ interface LanguageDefinition extends Pick<
   foods: FoodPhrases;
   keywords: KeywordPhrases;
   cues?: CuePhrases;
+  /** Comma-separated phrases that precede the keyword of a warning. */
+  sentenceOpenings?: string;
   /** Whitespace-separated words that name no allergenic food. */
   neutralWords: string;
   /** The only claim that changes the contents of another food. */
@@ -80,7 +83,15 @@ const INTERNATIONAL_WORDS = `g kg mg ml cl l kj kcal min max b c k ii iii bio uh
 
 /** Returns the vocabulary of a language other than English. */
 export function createVocabulary(definition: LanguageDefinition): LabelVocabulary {
-  const { foods, keywords, cues = {}, neutralWords, glutenFreeClaim, ...rules } = definition;
+  const {
+    foods,
+    keywords,
+    cues = {},
+    sentenceOpenings,
+    neutralWords,
+    glutenFreeClaim,
+    ...rules
+  } = definition;
   return {
     getBaseForms: () => [],
     ...rules,
@@ -89,6 +100,7 @@ export function createVocabulary(definition: LanguageDefinition): LabelVocabular
       ...[...Object.values(foods), ...Object.values(INTERNATIONAL_FOODS)].flatMap(parsePhrases),
       ...splitWords(rules.markerWords),
     ],
+    getOpeningPhrases: () => collectOpeningPhrases(keywords, cues, sentenceOpenings),
     getEntries: () => [
       ...createFoodEntries(foods),
       ...createKeywordEntries(keywords),

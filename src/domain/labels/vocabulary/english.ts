@@ -1,6 +1,7 @@
 import { ENGLISH_VOCABULARY } from '@/domain/foods/vocabulary/english';
 
 import {
+  collectOpeningPhrases,
   createCueWords,
   createFoodEntries,
   createKeywordEntries,
@@ -117,7 +118,7 @@ const NEUTRAL_WORDS = `
   upright utz value variable varied vary vegetal vietnam visit warning website widely wt www year
   argentina austria bolivia bulgaria chile china colombia denmark ecuador egypt france ghana
   hungary india indonesia italy japan kenya mexico morocco paraguay peru philippines poland
-  portugal spain sweden tunisia ukraine`;
+  portugal spain subarea sweden tunisia ukraine`;
 
 const CUES: CuePhrases = {
   continuation: `of, with, from, for, in, on, to, a, an, the, other, including, containing, such as,
@@ -135,6 +136,10 @@ const CUES: CuePhrases = {
   flavour: 'flavour, flavor, flavoured, flavored, flavouring, flavoring, style, type',
   additive: 'artificial',
 };
+
+const SENTENCE_OPENINGS = `it is, this|the|our product|food|item is, our products are, product is,
+  has been, was made, made|produced|packed|packaged|prepared|manufactured|processed|baked in,
+  please note:, warning:, caution:, as well as, absence of, allergens:, contains:`;
 
 /** The allergenic words that labels print. The catalog's rarer names resemble too many others. */
 const PRINTED_NAMES = `milk, dairy, whey, lactose, casein, caseinate, butter, buttermilk,
@@ -157,6 +162,7 @@ export const ENGLISH_LABEL_VOCABULARY: LabelVocabulary = {
     'milk cream whey ghee egg nut wheat flour panko naan udon soy soya shoyu fish contain',
   cueWords: { ...ENGLISH_VOCABULARY.cueWords, ...createCueWords(CUES, ENGLISH_VOCABULARY) },
   getFoodNames: () => parsePhrases(PRINTED_NAMES),
+  getOpeningPhrases: () => collectOpeningPhrases(KEYWORDS, CUES, SENTENCE_OPENINGS),
   getEntries: () => [
     ...createFoodEntries(FOODS),
     ...createKeywordEntries(KEYWORDS),

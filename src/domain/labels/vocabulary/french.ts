@@ -273,6 +273,8 @@ export const FRENCH_VOCABULARY = createVocabulary({
     trace: 'trace',
     flavour: 'arôme, goût, saveur, aromatisé',
   },
+  sentenceOpenings: `ce|le produit est, il peut, fabriqué|élaboré|conditionné|préparé|produit dans|sur un,
+    ainsi que, attention :, allergènes :`,
   accentedLetters: 'éœèàâîôûç',
   heading: 'ingrédient',
   markerWords: `lait lactosérum oeuf arachide cacahuète noix amande blé orge poisson moutarde

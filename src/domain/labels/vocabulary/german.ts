@@ -261,6 +261,8 @@ export const GERMAN_VOCABULARY = createVocabulary({
     flavour: 'Aroma, Geschmack',
     nutrient: 'Eiweiß',
   },
+  sentenceOpenings: `das|dieses Produkt kann, es kann, hergestellt|verpackt|produziert in|auf einem|einer Betrieb,
+    in unserem Betrieb, Allergiehinweis:, Allergenhinweis:, Allergene:, Hinweis:`,
   accentedLetters: 'üäöß',
   heading: 'Zutaten',
   markerWords: `Milch Vollmilchpulver Magermilchpulver Sahne Eier Vollei Erdnüsse Nüsse Mandeln

@@ -271,6 +271,8 @@ export const ITALIAN_VOCABULARY = createVocabulary({
     trace: 'traccia, tracce',
     flavour: 'aroma, gusto',
   },
+  sentenceOpenings: `il|questo prodotto può, prodotto|confezionato|lavorato|realizzato in un|uno stabilimento,
+    attenzione:, allergeni:`,
   accentedLetters: 'àèìòù',
   heading: 'ingredienti',
   markerWords: `lattosio uovo uova arachidi noci mandorle nocciole frumento soia pesce senape sedano

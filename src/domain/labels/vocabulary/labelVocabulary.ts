@@ -9,4 +9,6 @@ export interface LabelVocabulary extends Vocabulary {
   accentedLetters?: string;
   /** Returns the names that a misread word is compared with. Only the allergenic ones are used. */
   getFoodNames: () => string[];
+  /** Returns the phrases that an allergen can follow. A label that ends inside one is truncated. */
+  getOpeningPhrases: () => string[];
 }

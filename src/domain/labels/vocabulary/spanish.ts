@@ -44,7 +44,8 @@ const ALLERGENIC_FOODS: FoodPhrases = {
   bread: 'pan, picatoste, empanado, rebozado',
   pasta: 'pasta, fideo, macarrón, espagueti, tallarín',
   pastry: 'hojaldre',
-  biscuits: 'galleta, barquillo, oblea, wafer',
+  waferPaper: 'oblea',
+  biscuits: 'galleta, barquillo, wafer',
   cake: 'bizcocho, magdalena',
   beer: 'cerveza',
   soy: 'soja, soya, leche|haba de soja|soya',
@@ -258,6 +259,8 @@ export const SPANISH_VOCABULARY = createVocabulary({
     trace: 'traza',
     flavour: 'aroma, sabor, saborizante',
   },
+  sentenceOpenings: `este|el producto puede, elaborado|fabricado|envasado|producido|procesado en un|una planta,
+    así como, advertencia:, alérgenos:`,
   accentedLetters: 'áéíóúñ',
   heading: 'ingredientes',
   markerWords: `leche mantequilla huevo nueces almendra avellana trigo cebada sésamo pescado mostaza

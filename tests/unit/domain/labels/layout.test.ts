@@ -177,6 +177,16 @@ test.each([
   ['Rice. Suitable for milk allergy sufferers? No', 'en'],
   ['Rice. Dairy free ✗', 'en'],
   ['Rice. Dairy free: ✗', 'en'],
+  ['Rice. Dairy free [ ]', 'en'],
+  ['Rice. ☐ Dairy free', 'en'],
+  ['Rice. ✗ Free from milk', 'en'],
+  ['Rice. [x] Egg free [ ] Dairy free [x] Gluten free', 'en'],
+  ['Rice.\nEgg free ☑\nDairy free ☐\nGluten free ☑', 'en'],
+  ['Rice.\n- [x] Egg free\n- [ ] Dairy free', 'en'],
+  ['Rice. Dairy free - [ ] Egg free - [x]', 'en'],
+  ['Rice. Egg free: ☑ Dairy free: ☐ Keep cool', 'en'],
+  ['Riz. Sans lait ☐', 'fr'],
+  ['Reis. [ ] Milchfrei', 'de'],
   ['Rice. Egg free?: Yes. Dairy free... no', 'en'],
   ['Rice. Dairy free? Not quite', 'en'],
   ['Rice. Egg free? Yes. Dairy free?', 'en'],
@@ -195,6 +205,10 @@ test.each([
   ['Reis. Milchfrei? Nein', 'de'],
 ])('%j is a warning about milk only', (text, language) => {
   expect(findAllergens(text, language)).toEqual({ contains: [], traces: ['milk'] });
+});
+
+test('an empty box denies both adjacent claims when the side of the marks is ambiguous', () => {
+  expect(findAllergens('Rice. Egg free ☐ Dairy free').traces).toEqual(['milk', 'egg']);
 });
 
 test('a denial reaches a claim of one word across an adverb', () => {
