@@ -13,7 +13,26 @@ interface Context {
 }
 
 /** Their recipes differ by cuisine more than their `mayContain` lists cover: "Thai dressing". */
-const REGIONAL_KEYS: readonly FoodKey[] = ['dressing', 'salad', 'soup', 'stew'];
+const REGIONAL_KEYS: readonly FoodKey[] = ['dressing', 'salad', 'soup', 'stew', 'noodles'];
+/** A style before one of these names a side dish more often than a variety: "Korean cauliflower". */
+const SIDE_DISH_KEYS: readonly FoodKey[] = [
+  'cauliflower',
+  'broccoli',
+  'brusselsSprouts',
+  'cabbage',
+  'potato',
+  'aubergine',
+  'mushroom',
+  'carrot',
+  'greenBean',
+  'spinach',
+  'okra',
+  'corn',
+  'chickpea',
+  'lentil',
+];
+/** Plain meat and fish are sold in these: "tuna in oil". */
+const PACKING_KEYS: readonly FoodKey[] = ['oil', 'water', 'salt', 'vinegar', 'tomatoSauce'];
 /** Meat names their varieties: "beef tomato". */
 const VARIETY_KEYS: readonly FoodKey[] = ['vegetable', 'egg', 'milk', 'gelatine', 'spice'];
 /** The length of "red" in "braised red snapper". */
@@ -24,6 +43,7 @@ const DISH_CUES: readonly Cue[] = [
   'dishNoun',
   'singularDishNoun',
   'pluralDishNoun',
+  'dishConnector',
 ];
 
 const getDishWords = memoize(
@@ -48,7 +68,7 @@ function findDishAdjective(
     }
     if (
       (isCue(term, 'dishAdjective', vocabulary) &&
-        (isMainProtein(key) || REGIONAL_KEYS.includes(key))) ||
+        (isMainProtein(key) || REGIONAL_KEYS.includes(key) || SIDE_DISH_KEYS.includes(key))) ||
       (isCue(term, 'coating', vocabulary) &&
         (isMainProtein(key) || isKindOf(key, 'vegetable') || isKindOf(key, 'fruit')))
     ) {
@@ -76,6 +96,38 @@ function isDishPair(firstKey: FoodKey, secondKey: FoodKey): boolean {
     (isBaseFood(secondKey) || secondKey in DRINKS) &&
     !VARIETY_KEYS.some(groupKey => isKindOf(secondKey, groupKey))
   );
+}
+
+/** Returns the second food of "steak and kidney", "beef in ale" or "1 carton leek and potato". */
+function findConnectedFood(
+  term: Term,
+  key: FoodKey,
+  index: number,
+  { terms, text, vocabulary }: Context
+): Term | undefined {
+  const otherTerm = terms[index + 2];
+  const otherKey = getFoodKey(otherTerm);
+  const isPair =
+    isCue(terms[index + 1], 'dishConnector', vocabulary) && isPhraseBoundary(terms[index + 3]);
+  if (!isPair || !otherTerm || !otherKey || terms.find(getFoodKey) !== term) {
+    return undefined;
+  }
+  const hasCue = (cue: Cue): boolean => terms.some(word => isCue(word, cue, vocabulary));
+  const isConjunction = hasType(terms[index + 1], 'and');
+  const isPacked = !isConjunction && PACKING_KEYS.some(groupKey => isKindOf(otherKey, groupKey));
+  if (
+    isPacked ||
+    hasCue('rawState') ||
+    [key, otherKey].every(foodKey => isKindOf(foodKey, 'seafood'))
+  ) {
+    return undefined;
+  }
+  // The name of a flavour is singular, unlike "1 bag peas and carrots".
+  const isFlavour =
+    isConjunction &&
+    hasCue('container') &&
+    ![term, otherTerm].some(food => isPlural(food, text, vocabulary));
+  return isMainProtein(key) || isFlavour ? otherTerm : undefined;
 }
 
 /** Returns true for the last word of "lemon pots" and "apricot slice", which follows `key`. */
@@ -112,6 +164,10 @@ function findDishSpan(term: Term, key: FoodKey, index: number, context: Context)
   const { terms, text, vocabulary } = context;
   if (isPluralDishName(term, text, vocabulary)) {
     return { start: term.start, end: term.end };
+  }
+  const connectedFood = findConnectedFood(term, key, index, context);
+  if (connectedFood) {
+    return { start: term.start, end: connectedFood.end };
   }
   const nextTerm = terms[index + 1];
   const nextKey = getFoodKey(nextTerm);

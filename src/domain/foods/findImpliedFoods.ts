@@ -99,34 +99,43 @@ function readNounBefore(
   return key && { key, isCertain: !hasType(modifier, 'food') };
 }
 
-function hasAlternativeCue({ terms }: Phrase, { vocabulary }: Context): boolean {
-  const { alternative: cueWords = [] } = vocabulary.cueWords;
-  return terms.some(term => cueWords.includes(term.value));
+function hasAnyWord(terms: Term[], words: readonly string[] = []): boolean {
+  return terms.some(term => words.includes(term.value));
 }
 
 /** Reads "2 tbsp soy" and "4 oz goat, crumbled", by which a recipe means a sauce and a cheese. */
 function readShortName(
   lastTerm: Term,
-  { terms }: Phrase,
-  nextPhrase: Phrase | undefined,
+  phrases: Phrase[],
+  phraseIndex: number,
   { source, text, vocabulary }: Context
 ): ImpliedFood | null {
   const shortName = source === 'recipe' && vocabulary.shortNames?.get(lastTerm.value);
   if (!shortName) {
     return null;
   }
+  const terms = phrases[phraseIndex]?.terms ?? [];
   if (terms.slice(0, -1).some(term => hasType(term, 'qualifier') || hasType(term, 'food'))) {
     return null;
   }
+  const { key, cueWords, literalCueWords, possibleCueWords, pluralMeaning } = shortName;
+  if (pluralMeaning && vocabulary.pluralPattern?.test(text.slice(lastTerm.start, lastTerm.end))) {
+    return pluralMeaning === 'shortName' ? { key, isCertain: true } : null;
+  }
+  const nextPhrase = phrases[phraseIndex + 1];
   const nearbyTerms = nextPhrase?.hasFood === false ? [...terms, ...nextPhrase.terms] : terms;
-  const isPlural = vocabulary.pluralPattern?.test(text.slice(lastTerm.start, lastTerm.end));
-  const isShortName =
-    (shortName.isPluralSufficient && isPlural) ||
-    nearbyTerms.some(term => shortName.cueWords.includes(term.value));
-  const { key, literalCueWords } = shortName;
-  const isAmbiguous =
-    literalCueWords && !nearbyTerms.some(term => literalCueWords.includes(term.value));
-  return isShortName || isAmbiguous ? { key, isCertain: isShortName } : null;
+  if (hasAnyWord(nearbyTerms, cueWords)) {
+    return { key, isCertain: true };
+  }
+  // The verb of "sprinkle with almond slices" is in the previous phrase.
+  const isAccompaniment = isCue(phrases[phraseIndex]?.delimiter, 'accompaniment', vocabulary);
+  const verbTerms = isAccompaniment ? (phrases[phraseIndex - 1]?.terms.slice(0, 1) ?? []) : [];
+  // The noun of "1 pint strawberry or raspberry jam" is in the next phrase.
+  const sharesNoun = nextPhrase?.hasFood && nextPhrase.delimiterType !== 'delimiter';
+  const isAmbiguous = literalCueWords
+    ? !hasAnyWord([...verbTerms, ...nearbyTerms], literalCueWords)
+    : !sharesNoun && hasAnyWord(nearbyTerms, possibleCueWords);
+  return isAmbiguous ? { key, isCertain: false } : null;
 }
 
 /** Returns the foods whose noun the text omits, keyed by the term without the noun. */
@@ -139,7 +148,7 @@ export function findImpliedFoods(phrases: Phrase[], context: Context): Map<Term,
     if (!modifier) {
       return;
     }
-    if (!phrase.hasFood && hasAlternativeCue(phrase, context)) {
+    if (!phrase.hasFood && hasAnyWord(phrase.terms, context.vocabulary.cueWords.alternative)) {
       const nounTerm = findPrecedingFoodTerm(phrases, phraseIndex);
       for (const term of phrase.terms) {
         const key = combineWithNoun(term, nounTerm, context);
@@ -153,8 +162,7 @@ export function findImpliedFoods(phrases: Phrase[], context: Context): Map<Term,
       ? (readNounAfter(modifier, getLastAlternative(phrases, phraseIndex), context) ??
         readNounBefore(modifier, phrases, phraseIndex, context))
       : null;
-    const impliedFood =
-      sharedNounFood ?? readShortName(modifier, phrase, phrases[phraseIndex + 1], context);
+    const impliedFood = sharedNounFood ?? readShortName(modifier, phrases, phraseIndex, context);
     if (impliedFood) {
       impliedFoods.set(modifier, impliedFood);
     }

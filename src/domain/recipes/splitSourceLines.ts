@@ -1,5 +1,6 @@
 import { normalizeLine } from '@/domain/amounts/normalizeLine';
 import { matchFoods } from '@/domain/foods/matchFoods';
+import { removeNulPadding } from '@/domain/foods/removeNulPadding';
 import type { TextAnalysis } from '@/domain/foods/types';
 
 import { classifyLine, isProse, isTerseStep, type ClassifiedLine } from './classifyLine';
@@ -37,7 +38,7 @@ function breakRow(row: string): string {
 }
 
 function splitRows(text: string): string[] {
-  const rows = joinHyphenatedWords(text).trim().split(LINE_BREAK_PATTERN);
+  const rows = joinHyphenatedWords(removeNulPadding(text)).trim().split(LINE_BREAK_PATTERN);
   return rows.map(cleanLine).map(breakRow).join('\n').split('\n');
 }
 

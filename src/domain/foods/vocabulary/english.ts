@@ -73,7 +73,13 @@ const DISH_NOUNS = `cup, pot, drop, sour, mess, float, stack, swirl, toss, smash
   braise, saute, sizzle, grill, fry, stir fry, ice, mash, flip, fancy`;
 const MEAT_DESCRIPTIONS = `kg, kilo, lb, lbs, pound, cubed, cube, diced, chunk, cut, ground, minced,
   stewing, boneless, bone in, bone, lean, trimmed, piece`;
-const ICE_CREAM_FLAVOURS = 'vanilla, strawberry, chocolate, pistachio, mint, raspberry, mango';
+/** "The" refers to a line of the list, which has its own warnings. */
+const SEAFOOD_DESCRIPTIONS = 'raw, fresh, uncooked, cleaned, peeled, plain, the';
+const SLICED_NUT_CUES = `g, gram, oz, ounce, cup, tbsp, tablespoon, tsp, teaspoon, handful, toasted,
+  toast, roasted, blanched, raw, garnish, decorate, sprinkle, scatter, top, for topping, the`;
+const ICE_CREAM_FLAVOURS = `vanilla, vanilla bean, strawberry, chocolate, pistachio, hazelnut, mint,
+  raspberry, mango, peach`;
+const ICE_CREAM_CONTAINERS = 'pint, quart, gallon, litre, liter, tub, carton';
 
 const IRREGULAR_PLURALS = new Map([
   ['leaves', 'leaf'],
@@ -160,6 +166,16 @@ function stemPhrases(list: string): string[] {
   return splitList(list).map(phrase => phrase.split(' ').map(stemEnglishWord).join(' '));
 }
 
+/** Each of `names` is a plain ingredient beside one of `literalCues`, and can be `key` otherwise. */
+function createAmbiguousNames(
+  names: string,
+  key: FoodKey,
+  literalCues: string
+): [string, ShortName][] {
+  const shortName = { key, cueWords: [], literalCueWords: stemPhrases(literalCues) };
+  return stemPhrases(names).map(name => [name, shortName]);
+}
+
 export const ENGLISH_VOCABULARY: Vocabulary = {
   getEntries: getEnglishEntries,
   stemWord: stemEnglishWord,
@@ -183,6 +199,13 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
     singularDishNoun: stemPhrases('slice, ring'),
     pluralDishNoun: stemPhrases('cream, creme'),
     portion: stemPhrases('piece, tray, pack, packet, batch, portion, square'),
+    dishConnector: ['and', '&', 'in'],
+    rawState: stemPhrases(
+      'raw, uncooked, diced, cubed, chopped, minced, ground, stewing, trimmed, mixed, each'
+    ),
+    container: stemPhrases(
+      'tub, pint, carton, packet, pack, sachet, pouch, bag, box, tin, can, jar, bottle, scoop'
+    ),
     equipment: stemPhrases(EQUIPMENT_NAMES),
     unit: splitList(JOINED_UNITS),
     shortPrefix: ['egg', 'soy'],
@@ -200,8 +223,20 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
     ['sheep', { key: 'cheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) }],
     ...stemPhrases(ICE_CREAM_FLAVOURS).map((word): [string, ShortName] => [
       word,
-      { key: 'iceCream', cueWords: ['scoop'] },
+      {
+        key: 'iceCream',
+        cueWords: ['scoop'],
+        possibleCueWords: stemPhrases(ICE_CREAM_CONTAINERS),
+        pluralMeaning: 'literal',
+      },
     ]),
+    ...createAmbiguousNames('squid rings, calamari rings', 'friedSquid', SEAFOOD_DESCRIPTIONS),
+    ...createAmbiguousNames(
+      'butterfly prawns, butterfly shrimp',
+      'friedPrawns',
+      SEAFOOD_DESCRIPTIONS
+    ),
+    ...createAmbiguousNames('almond slices', 'frangipane', SLICED_NUT_CUES),
     ['blue', { key: 'blueCheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) }],
     ['buffalo', { key: 'mozzarella', cueWords: stemPhrases('ball, torn, drained') }],
     [
@@ -209,7 +244,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
       {
         key: 'chocolateBiscuits',
         cueWords: stemPhrases('crushed, broken, crumbled, pack, packet'),
-        isPluralSufficient: true,
+        pluralMeaning: 'shortName',
       },
     ],
   ]),

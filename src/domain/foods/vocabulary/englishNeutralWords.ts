@@ -240,4 +240,4 @@ export const NEUTRAL_PHRASES = `
   Sri Lankan, Puerto Rican, Tex Mex, Hong Kong, Le Creuset, Great Value, Simply Organic,
   Central Milling, Doves Farm, Silver Spoon, Tate & Lyle, O.K., air fryer, mixing bowl, wire rack,
   cooling rack, kitchen paper, wood chunk, Betty Crocker, Duncan Hines, Ore-Ida, Sun-Maid,
-  Green Giant, Ocean Spray, Organic Valley, Fresh Express`;
+  Green Giant, Ocean Spray, Organic Valley, Fresh Express, magnum of, shake of, blood heat`;

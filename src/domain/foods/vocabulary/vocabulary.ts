@@ -97,6 +97,12 @@ export type Cue =
   | 'pluralDishNoun'
   /** A portion of a baked dish: "tray". */
   | 'portion'
+  /** Joins the foods in the name of a dish: "beef in ale". */
+  | 'dishConnector'
+  /** Shows that meat or fish is a plain ingredient: "diced". */
+  | 'rawState'
+  /** Holds a product that a line can name by its flavour alone: "1 carton leek and potato". */
+  | 'container'
   /** A unit that pasted text can join to the next word: "250mlcream". */
   | 'unit'
   /** A food name of three letters that starts few other words: "egg". */
@@ -135,8 +141,10 @@ export interface ShortName {
   cueWords: readonly string[];
   /** When set, `key` is possible without a cue unless one of these is near: "goat, cubed". */
   literalCueWords?: readonly string[];
-  /** True when the plural needs no cue: "bourbons". */
-  isPluralSufficient?: boolean;
+  /** `key` is possible when one of these is near: "1 pint vanilla". */
+  possibleCueWords?: readonly string[];
+  /** What the plural means whatever the cues: "bourbons" are `key`, and "strawberries" are not. */
+  pluralMeaning?: 'shortName' | 'literal';
 }
 
 export interface CompoundRules {

@@ -116,6 +116,9 @@ export const NON_FOOD_SENSES: NonFoodSense[] = [
   })),
   // The crust that the sugar itself forms.
   { names: createWordSet('crust'), before: /\bsugar,? for (?:an?|the) (?:[a-z]+ )?$/ },
+  // A method of leavening, and varieties of hops.
+  { names: createWordSet('sourdough'), after: matchNextWord('method option prep version') },
+  { names: createWordSet('magnum nugget'), listed: /\bhops\b/ },
 
   // Equipment.
   { after: matchNextWord(EQUIPMENT_NOUNS) },

@@ -111,7 +111,9 @@ test('gives each normalized phrase one meaning', () => {
 
 test('matches every alias to its own food', () => {
   const mismatches = FOOD_KEYS.flatMap(key =>
-    getFoodAliases(key).filter(alias => matchFoods(alias).matches[0]?.key !== key)
+    getFoodAliases(key).filter(
+      alias => matchFoods(alias).matches.find(match => match.certainty !== 'implied')?.key !== key
+    )
   );
 
   expect(mismatches).toEqual([]);

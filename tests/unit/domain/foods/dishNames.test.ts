@@ -19,7 +19,13 @@ describe('foods whose names consist of general vocabulary', () => {
     expect(getAllergens(text).contains).toContain(key);
   });
 
-  test.each(['2 pieces coconut slice', 'sweet and sour pork'])('%j may contain gluten', text => {
+  test.each([
+    '2 pieces coconut slice',
+    'sweet and sour pork',
+    '300 g frozen squid rings',
+    '4 almond slices',
+    '12 butterfly prawns',
+  ])('%j may contain gluten', text => {
     expect(getAllergens(text).possible).toContain('gluten');
   });
 
@@ -27,12 +33,31 @@ describe('foods whose names consist of general vocabulary', () => {
     expect(getAllergens(text)).toEqual({ contains: [], possible: ['milk'] });
   });
 
-  test.each(['1 kg goat, cubed', '2 tbsp bourbon', '2 lemon slices', 'maize cornflour'])(
-    '%j has no common allergen',
+  test.each(['1 pint vanilla', '2 quarts strawberry, softened', '1 tub mango'])(
+    '%j may be ice cream',
     text => {
-      expect(getAllergens(text)).toEqual({ contains: [], possible: [] });
+      expect(getAllergens(text).possible).toContain('milk');
     }
   );
+
+  test.each(['300 g raw squid rings', '¼ cup almond slices', 'Scatter with almond slices'])(
+    '%j is the plain ingredient',
+    text => {
+      expect(getAllergens(text).possible).toEqual([]);
+    }
+  );
+
+  test.each([
+    '1 pint strawberries',
+    '1 pint strawberry or raspberry jam',
+    '15 g Magnum hops',
+    '1 kg goat, cubed',
+    '2 tbsp bourbon',
+    '2 lemon slices',
+    'maize cornflour',
+  ])('%j has no common allergen', text => {
+    expect(getAllergens(text)).toEqual({ contains: [], possible: [] });
+  });
 });
 
 describe('a dish without a catalog entry', () => {
@@ -51,6 +76,12 @@ describe('a dish without a catalog entry', () => {
     ['zucchini slice', 'zucchini slice'],
     ['2 pieces lemon slice', 'lemon slice'],
     ['6 coconut creams', 'coconut creams'],
+    ['2 steak and kidney', 'steak and kidney'],
+    ['400 g leftover beef in ale', 'beef in ale'],
+    ['1 carton leek & potato', 'leek & potato'],
+    ['Korean cauliflower', 'Korean cauliflower'],
+    ['Korean-style cauliflower, with rice', 'Korean-style cauliflower'],
+    ['1 pack Thai noodles', 'Thai noodles'],
   ])('is unrecognized in %j', (text, expectedText) => {
     const spanTexts = matchFoods(text).unrecognizedSpans.map(span =>
       text.slice(span.start, span.end)
@@ -74,6 +105,14 @@ describe('a dish without a catalog entry', () => {
     '8 lettuce cups',
     '1 cup coconut cream',
     '2 chicken thighs, fried',
+    '500 g diced steak and kidney',
+    '500 g beef and pork mince',
+    '1 kg mussels and clams',
+    '1 tin tuna in olive oil',
+    '1 bag peas and carrots',
+    '1 can pineapple in syrup',
+    '1 Chinese cabbage',
+    '2 Japanese eggplants',
   ])('is not found in %j', text => {
     expect(matchFoods(text).isRecognized).toBe(true);
   });

@@ -218,3 +218,12 @@ test('numbers the steps, but not their headings or the notes', () => {
     null,
   ]);
 });
+
+test.each([
+  ['a variety of hops', '20 g Magnum hops', 'Add the Magnum and boil for an hour.'],
+  ['a method of leavening', '500 g flour', 'Wait four hours for the sourdough version.'],
+])('%s has no warning', (_, ingredient, step) => {
+  const { steps } = checkText(`Ingredients\n${ingredient}\nMethod\n${step}`, ['milk', 'egg']);
+
+  expect(steps.map(({ warnings }) => warnings)).toEqual([[]]);
+});
