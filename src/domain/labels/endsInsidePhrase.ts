@@ -22,7 +22,7 @@ function joinPrefixes(phrases: readonly string[]): string {
   return normalizeText(phrases.map(phrase => `\n${phrase.slice(0, -1)}`).join('')).value;
 }
 
-const getPrefixes = memoize((vocabulary: LabelVocabulary) => ({
+export const getPhrasePrefixes = memoize((vocabulary: LabelVocabulary) => ({
   openingPrefixes: joinPrefixes(vocabulary.getOpeningPhrases()),
   foodPrefixes: joinPrefixes(vocabulary.getFoodNames()),
 }));
@@ -54,7 +54,7 @@ export function endsInsidePhrase(
   const endings = sentence
     .slice(-MAX_PHRASE_TERM_COUNT)
     .map(term => `\n${normalizeText(text.slice(term.start)).value.replace(/\s+/g, ' ')}`);
-  const { openingPrefixes, foodPrefixes } = getPrefixes(vocabulary);
+  const { openingPrefixes, foodPrefixes } = getPhrasePrefixes(vocabulary);
   const openings = endings.filter(ending => openingPrefixes.includes(ending));
   const lastKey = getFoodKey(sentence.at(-1));
   const isStatement = sentence.some(term => hasAnyType(term, STATEMENT_TYPES));

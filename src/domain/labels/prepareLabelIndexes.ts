@@ -3,6 +3,7 @@ import { prepareFoodIndexes } from '@/domain/foods/prepareFoodIndexes';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
 import { prepareAllergenNameIndex } from './allergenNameIndex';
+import { getPhrasePrefixes } from './endsInsidePhrase';
 import { LABEL_LANGUAGES, LABEL_VOCABULARIES } from './vocabulary';
 
 /** Builds the catalog's indexes and then those of the label languages, in small steps. */
@@ -14,5 +15,7 @@ export function* prepareLabelIndexes(): Generator<void> {
     yield* index.prepare();
     yield* prepareNearMissIndex(index);
     yield* prepareAllergenNameIndex(vocabulary);
+    getPhrasePrefixes(vocabulary);
+    yield;
   }
 }
