@@ -1,4 +1,5 @@
 import { scoreLabels } from './scoreLabels';
+import { scoreProjectSet } from './scoreProjectSet';
 import { scoreRecipes } from './scoreRecipes';
 import type { Metric } from './scoring';
 
@@ -14,12 +15,9 @@ function formatMetric({ name, value, target }: Metric) {
 }
 
 const [corpusDirectory] = process.argv.slice(2);
-if (!corpusDirectory) {
-  console.error('Usage: npm run evaluate -- <corpus directory>');
-  process.exit(2);
-}
-
-const scores = [...scoreRecipes(corpusDirectory), ...scoreLabels(corpusDirectory)];
+const scores = corpusDirectory
+  ? [...scoreRecipes(corpusDirectory), ...scoreLabels(corpusDirectory)]
+  : [...scoreProjectSet('development'), ...scoreProjectSet('held-out')];
 
 for (const { setName, failures } of scores.filter(score => score.failures.length > 0)) {
   console.log(`\nFailing rows of ${setName}`);

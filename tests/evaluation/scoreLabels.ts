@@ -1,18 +1,18 @@
 import { analyzeLabel } from './labels';
 import { readRows, scoreAllergens, type AllergenOutcome, type SetScore } from './scoring';
 
-interface LabelRow {
+export interface LabelRow {
   text: string;
   language: string;
   allergens: string[];
   traces: string[];
 }
 
-function getIngredientOutcome({ text, language, allergens }: LabelRow): AllergenOutcome {
+export function getIngredientOutcome({ text, language, allergens }: LabelRow): AllergenOutcome {
   return { text, expected: allergens, contains: analyzeLabel(text, language).contains };
 }
 
-function getTraceOutcome({ text, language, traces }: LabelRow): AllergenOutcome {
+export function getTraceOutcome({ text, language, traces }: LabelRow): AllergenOutcome {
   return { text, expected: traces, contains: analyzeLabel(text, language).traces };
 }
 

@@ -38,6 +38,36 @@ export function readRows<TRow>(corpusDirectory: string, fileName: string): TRow[
     .map(line => JSON.parse(line));
 }
 
+export function readJson<TValue>(directory: string, fileName: string): TValue {
+  return JSON.parse(readFileSync(join(directory, fileName), 'utf8'));
+}
+
+export function toWords(text: string) {
+  return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+interface RowCheck<TRow> {
+  name: string;
+  target: number;
+  isApplicable?: (row: TRow) => boolean;
+  /** Returns null when `row` passes. */
+  findFailure: (row: TRow) => string | null;
+}
+
+export function scoreRows<TRow>(setName: string, rows: TRow[], checks: RowCheck<TRow>[]): SetScore {
+  const results = checks.map(({ name, target, isApplicable = () => true, findFailure }) => {
+    const scoredRows = rows.filter(isApplicable);
+    const failures = scoredRows.flatMap(row => findFailure(row) ?? []);
+    return { metric: { name, target, value: 1 - failures.length / scoredRows.length }, failures };
+  });
+  return {
+    setName,
+    rowCount: rows.length,
+    metrics: results.map(result => result.metric),
+    failures: results.flatMap(result => result.failures),
+  };
+}
+
 function getPassRate<TItem>(items: TItem[], isPassing: (item: TItem) => boolean) {
   return items.filter(isPassing).length / items.length;
 }
