@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { iconSize, MIN_TOUCH_TARGET, radius, spacing } from '@/styles/spacing';
 import type { AppTheme } from '@/styles/theme';
 
 import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
 import { DoubleTapExemption } from './DoubleTapGuard';
 import { Row } from './Layout';
 
@@ -70,12 +71,12 @@ export function ActionButton({
       <Row style={styles.content}>
         {isPending && <ActivityIndicator size={size} color={text} aria-hidden />}
         {icon && !isPending && <AppIcon name={icon} size={size} color={text} />}
-        <Text
+        <AppText
           variant='titleSmall'
           style={[styles.label, isLarge && styles.largeLabel, { color: text }]}
         >
           {label}
-        </Text>
+        </AppText>
       </Row>
     </TouchableRipple>
   );

@@ -1,23 +1,19 @@
-import { createContext, use, type ComponentProps, type ReactNode } from 'react';
-import { Text } from 'react-native-paper';
+import { createContext, use, type ReactNode } from 'react';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
 import type { Tone } from '@/styles/theme';
 
+import { WholeWordText, type WholeWordTextProps } from './WholeWordText';
+
 /** The tone of the nearest `ToneCard`, from which text takes its colour. */
 export const ToneContext = createContext<Tone>('plain');
 
-export type AppTextProps = ComponentProps<typeof Text> & { isSecondary?: boolean };
+export type AppTextProps = WholeWordTextProps & { isSecondary?: boolean };
 
-export function AppText({
-  variant = 'bodyLarge',
-  isSecondary,
-  style,
-  ...textProps
-}: AppTextProps): ReactNode {
+export function AppText({ isSecondary, style, ...textProps }: AppTextProps): ReactNode {
   const colors = useAppTheme().tones[use(ToneContext)];
   const color = isSecondary ? colors.secondaryText : colors.text;
-  return <Text variant={variant} style={[{ color }, style]} {...textProps} />;
+  return <WholeWordText style={[{ color }, style]} {...textProps} />;
 }
 
 export function Heading(props: AppTextProps): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 
 import type { PictureName } from '@/assets/pictures';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -9,6 +9,7 @@ import { iconSize, MIN_TOUCH_TARGET, radius, spacing } from '@/styles/spacing';
 import type { Tone } from '@/styles/theme';
 
 import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
 import { Row } from './Layout';
 import { Picture } from './Picture';
 
@@ -28,9 +29,9 @@ export function StatusChip({ tone, icon, picture, label }: StatusChipProps): Rea
     <Row gap='xs' style={[styles.chip, { backgroundColor: fill, borderColor: border }]}>
       {icon && <AppIcon name={icon} color={text} size={iconSize.small} />}
       {picture && <Picture name={picture} size={PICTURE_SIZE} />}
-      <Text variant='labelMedium' style={[layout.shrink, { color: text }]}>
+      <AppText variant='labelMedium' style={[layout.shrink, { color: text }]}>
         {label}
-      </Text>
+      </AppText>
     </Row>
   );
 }

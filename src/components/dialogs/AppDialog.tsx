@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Button, Dialog, Portal } from 'react-native-paper';
 
-import { AppText } from '@/components/atomic/AppText';
+import { AppText, Heading } from '@/components/atomic/AppText';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
 
@@ -34,7 +34,9 @@ export function AppDialog({
   return (
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-        <Dialog.Title>{title}</Dialog.Title>
+        <Heading variant='headlineSmall' style={styles.title}>
+          {title}
+        </Heading>
         <ScrollView contentContainerStyle={styles.content}>
           {description ? <AppText isSecondary>{description}</AppText> : null}
           {children}
@@ -60,6 +62,7 @@ export function AppDialog({
 
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', maxHeight: '90%', maxWidth: 440, width: '88%' },
+  title: { marginBottom: spacing.lg, marginHorizontal: spacing.xl },
   content: { gap: spacing.md, paddingBottom: spacing.lg, paddingHorizontal: spacing.xl },
   actions: { flexWrap: 'wrap', paddingBottom: spacing.lg },
   button: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.sm },

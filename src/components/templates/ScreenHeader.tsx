@@ -47,5 +47,5 @@ export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_TARGET + spacing.sm, padding: spacing.xs },
-  title: { flex: 1, paddingLeft: spacing.md },
+  title: { flex: 1, marginLeft: spacing.md },
 });

@@ -3,11 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { AppText } from '@/components/atomic/AppText';
+import { useAppTheme } from '@/hooks/useAppTheme';
 import { useShowSnackbar, useSnackbarMessage } from '@/hooks/useSnackbar';
 import { MIN_TOUCH_TARGET, radius } from '@/styles/spacing';
 
 /** Shows the current message on the focused screen, above its pinned actions. */
 export function ScreenSnackbar(): ReactNode {
+  const { colors } = useAppTheme();
   const isFocused = useIsFocused();
   const message = useSnackbarMessage();
   const showSnackbar = useShowSnackbar();
@@ -25,7 +28,9 @@ export function ScreenSnackbar(): ReactNode {
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
     >
-      {message.text}
+      <AppText variant='bodyMedium' style={{ color: colors.inverseOnSurface }}>
+        {message.text}
+      </AppText>
     </Snackbar>
   );
 }

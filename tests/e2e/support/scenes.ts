@@ -1,7 +1,9 @@
 import { findSeriousViolations, findSmallTouchTargets } from './accessibility';
 import type { AppDriver } from './appDriver';
-import { saveLayoutScreenshots, saveThemeScreenshots } from './screenshots';
+import { saveScreenshot } from './screenshots';
+import { findSplitWords } from './splitWords';
 import { expect, sharedPageTest } from './test';
+import { applyVariant, LAYOUT_VARIANTS, NARROWEST_VARIANT, THEME_VARIANTS } from './variants';
 import type { FakeDeviceState } from '../../../dev/fakes/fakeDevice';
 import type { DataSet } from '../../../dev/preview/previewController';
 
@@ -14,7 +16,7 @@ interface Scene {
   navigate?: (app: AppDriver) => Promise<unknown>;
   /** Text that is visible once the scene is reached. */
   expectedText: string | RegExp;
-  /** Adds the full-height, 320 × 568 and 200% text screenshots. */
+  /** Adds the full-height, 320 × 568 and 200% text variants. */
   isFilled?: boolean;
 }
 
@@ -29,16 +31,25 @@ export function defineScenes(feature: string, scenes: Scene[]) {
       await app.loadDataSet(scene.dataSet ?? 'sampleFamily');
       await scene.navigate?.(app);
       await expect(app.getText(scene.expectedText).first()).toBeVisible();
+      // Polling lets text be fitted, which follows its layout.
+      const expectWholeWords = (message: string) =>
+        expect.poll(() => findSplitWords(page), { message }).toEqual([]);
 
       if (project.name === 'screenshots') {
-        await saveThemeScreenshots(page, name);
-        if (scene.isFilled) {
-          await saveLayoutScreenshots(page, name);
+        for (const variant of [...THEME_VARIANTS, ...(scene.isFilled ? LAYOUT_VARIANTS : [])]) {
+          await applyVariant(page, variant);
+          await saveScreenshot(page, variant.name, name);
+          await expectWholeWords(variant.name);
         }
       } else {
         // Polling lets a fade-in finish, during which the contrast is low.
         await expect.poll(() => findSeriousViolations(page)).toEqual([]);
         expect(await findSmallTouchTargets(page)).toEqual([]);
+        await expectWholeWords('light');
+        if (scene.isFilled) {
+          await applyVariant(page, NARROWEST_VARIANT);
+          await expectWholeWords(NARROWEST_VARIANT.name);
+        }
       }
     });
   }

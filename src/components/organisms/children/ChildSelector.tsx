@@ -11,10 +11,23 @@ import {
 import { ChoiceChip } from '@/components/atomic/ChoiceChip';
 import { Row } from '@/components/atomic/Layout';
 import { useChildProfiles } from '@/hooks/useFamily';
+import { fonts } from '@/styles/fonts';
 import { spacing } from '@/styles/spacing';
+import { getMaxWordWidth } from '@/styles/wordWidth';
 
 /** A wider chip would hide the next one in Home's header on a 320 dp screen. */
 const MAX_CHIP_WIDTH = 124;
+
+/** A selected chip's padding, border and check mark. */
+const CHIP_DECORATION_WIDTH = 56;
+
+/** Leaves room for the first word of `name` and an ellipsis, even beyond `MAX_CHIP_WIDTH`. */
+function getMaxChipWidth(name: string, fontScale: number): number {
+  const { fontFamily, fontSize } = fonts.labelLarge;
+  const [firstWord] = name.split(/[\s-]/);
+  const wordWidth = getMaxWordWidth(`${firstWord}...`, fontFamily) * fontSize * fontScale;
+  return Math.max(MAX_CHIP_WIDTH * Math.min(fontScale, 1.5), wordWidth + CHIP_DECORATION_WIDTH);
+}
 
 interface ChildSelectorProps {
   selectedChildId: string | undefined;
@@ -35,7 +48,6 @@ export function ChildSelector({
   const profiles = useChildProfiles();
   const { fontScale } = useWindowDimensions();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const maxWidth = MAX_CHIP_WIDTH * Math.min(fontScale, 1.5);
 
   function scrollToSelectedChip(childId: string, { nativeEvent }: LayoutChangeEvent): void {
     if (childId === selectedChildId) {
@@ -65,7 +77,7 @@ export function ChildSelector({
           <View
             key={child.id}
             onLayout={event => scrollToSelectedChip(child.id, event)}
-            style={{ maxWidth }}
+            style={{ maxWidth: getMaxChipWidth(child.name, fontScale) }}
           >
             <ChoiceChip
               role='radio'
