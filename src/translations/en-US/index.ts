@@ -44,6 +44,7 @@ export const usOverrides: Partial<Record<StringPath<typeof en>, string>> = {
 
   'emergency.drugs.international': 'Epinephrine',
   'emergency.failureAdvice': 'Severe reaction? Give {{drug}} if it is on hand, then call.',
+  'emergency.medicines.replaceDeviceHint': 'Once you have the new one, enter its expiration date.',
   'emergency.call.person': 'Call {{name}}',
   'emergency.contacts.roleHint': 'Such as Mom, Grandpa or the allergy clinic.',
   'emergency.editor.homeAddressHint':
@@ -73,8 +74,6 @@ export const usOverrides: Partial<Record<StringPath<typeof en>, string>> = {
 
   'medicines.empty.description':
     'Add each auto-injector and package, and we’ll warn you before it expires.',
-  'medicines.kinds.nasalSpray': 'Epinephrine nasal spray',
-  'medicines.kindHeadings.nasalSpray': 'Epinephrine nasal sprays',
   'medicines.statuses.noExpiry': 'No expiration date recorded',
   'medicines.advice.adrenaline.expired':
     'Get a replacement as soon as you can. In an emergency, use it if no unexpired one is on hand.',
@@ -89,7 +88,6 @@ export const usOverrides: Partial<Record<StringPath<typeof en>, string>> = {
   'medicines.details.expiryReminder': 'Expiration reminder',
   'medicines.details.addExpiry': 'Add expiration date',
   'medicines.banners.noExpiry': '{{name}} has no expiration date recorded',
-  'medicines.doseLog.isAdrenaline': 'This was epinephrine',
   'medicines.doseLog.nightDose': 'nighttime dose {{dose}}',
   'medicines.doseLog.adrenalineDescription':
     '{{name}} needs hospital care even if they seem better.',

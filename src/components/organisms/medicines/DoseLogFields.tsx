@@ -33,9 +33,10 @@ interface DoseLogFieldsProps {
   initialDose: DoseLog | undefined;
 }
 
-function DrugField({ form, medicines, initialDose }: DoseLogFieldsProps): ReactNode {
+function DrugField({ form, childId, medicines, initialDose }: DoseLogFieldsProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const drug = formatDrugName(usePlanTemplate(childId));
   const medicineId = useWatch({ control: form.control, name: 'medicineId' });
   const selectedMedicine = medicines.find(medicine => medicine.id === medicineId);
   const selectedId = selectedMedicine?.id ?? null;
@@ -88,7 +89,7 @@ function DrugField({ form, medicines, initialDose }: DoseLogFieldsProps): ReactN
           <CheckboxField
             control={form.control}
             name='isAdrenaline'
-            label={t('medicines.doseLog.isAdrenaline')}
+            label={t('medicines.doseLog.adrenalineCheckbox', { drug })}
           />
         </>
       )}

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import type { AllergenHistory, FoodEvent } from '@/domain/trials/allergenHistory';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { formatAllergyStatus } from '@/presenters/allergyText';
-import { formatSeverity, joinDetails } from '@/presenters/formatters';
+import { formatAllergen, formatSeverity, joinDetails } from '@/presenters/formatters';
 import { formatDatedOutcome, formatLastEntry, formatTrialTitle } from '@/presenters/trialsText';
 import type { Allergy } from '@/schemas/allergy';
 
@@ -76,7 +76,7 @@ export function AllergenHistoryRow({
           key={allergy.id}
           {...CONFLICT_INDICATORS.contains}
           label={joinDetails(
-            allergy.customName,
+            allergy.customName && formatAllergen(allergy),
             formatSeverity(allergy),
             !allergy.confirmed && t('trials.history.unconfirmed')
           )}
