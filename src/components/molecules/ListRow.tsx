@@ -7,8 +7,12 @@ import { AppText, Caption } from '@/components/atomic/AppText';
 import { Column, Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { layout } from '@/styles/layout';
 import { MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
+
+/** In a narrower window, a chip beside `leading` has no room for a long name. */
+const MIN_INDENTED_WINDOW_WIDTH = 340;
 
 interface ListRowProps {
   title: string;
@@ -31,18 +35,22 @@ export function ListRow({
   children,
 }: ListRowProps): ReactNode {
   const { colors } = useAppTheme();
+  const isNarrow = useIsNarrowWindow(MIN_INDENTED_WINDOW_WIDTH);
   const content = (
-    <Row gap='md' style={styles.content}>
-      {leading}
-      <Column gap='xs' style={layout.fill}>
-        <View>
-          <AppText variant='titleMedium'>{title}</AppText>
-          {description ? <Caption>{description}</Caption> : null}
-        </View>
-        {children}
-      </Column>
-      {onPress && !trailing && <AppIcon name='chevron-right' color={colors.onSurfaceVariant} />}
-    </Row>
+    <Column gap='xs' style={styles.content}>
+      <Row gap='md'>
+        {leading}
+        <Column gap='xs' style={layout.fill}>
+          <View>
+            <AppText variant='titleMedium'>{title}</AppText>
+            {description ? <Caption>{description}</Caption> : null}
+          </View>
+          {!isNarrow && children}
+        </Column>
+        {onPress && !trailing && <AppIcon name='chevron-right' color={colors.onSurfaceVariant} />}
+      </Row>
+      {isNarrow && children}
+    </Column>
   );
 
   return (
@@ -104,6 +112,10 @@ export function ListGroupSegment({ isFirst, isLast, children }: ListGroupSegment
 const styles = StyleSheet.create({
   joinedTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, marginBottom: -1 },
-  content: { minHeight: MIN_TOUCH_TARGET + spacing.sm, padding: spacing.md },
+  content: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_TARGET + spacing.sm,
+    padding: spacing.md,
+  },
   trailing: { paddingRight: spacing.sm },
 });

@@ -52,7 +52,7 @@ const SCENES: [name: string, buttonNames: (string | RegExp)[], expectedText: str
   ['timer', [PLAN, 'Adrenaline given'], 'Which device was used?'],
   ['chef-card', ['Out and about', /^Chef card/], 'Show to the waiter'],
   ['recipes', [/^Saved recipes/], DISH_NAME],
-  ['recipe', [/^Saved recipes/, new RegExp(`^${DISH_NAME}`)], /^Adapted for/],
+  ['recipe', [/^Saved recipes/, new RegExp(`^${DISH_NAME}`)], 'Copy adapted recipe'],
   ['scans', [/^Scan history/], PRODUCT_NAME],
   ['scan', [/^Scan history/, new RegExp(`^${PRODUCT_NAME}`)], 'Rest of the family'],
   ['products', ['Our foods'], PRODUCT_NAME],

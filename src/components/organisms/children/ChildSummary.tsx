@@ -80,7 +80,7 @@ export function ChildSummary({ profile }: { profile: ChildProfile }): ReactNode 
         <ChildAvatar child={child} size={52} />
         <WrapRow gap='xs' style={layout.fill}>
           <View style={[layout.grow, layout.shrink]}>
-            <Heading variant='headlineMedium' numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Heading variant='headlineMedium' numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {child.name}
             </Heading>
             {details ? <Caption>{details}</Caption> : null}
