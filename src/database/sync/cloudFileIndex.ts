@@ -3,7 +3,7 @@ import type { SqlConnection } from '@/services/core';
 import type { CloudFile } from '@/services/sync';
 
 import { NOT_DEFERRED_CONDITION } from './deferredTransfers';
-import { SELECT_MISSING_RECORDS } from './missingRecords';
+import { SELECT_MISSING_RECORDS, SELECT_UNVERIFIED_CHILD_IDS } from './missingRecords';
 
 /** `incompatible` is merged but needs a later release. `dismissed` is corrupt and acknowledged. */
 type RecordFileStatus = 'unread' | 'merged' | 'incompatible' | 'corrupt' | 'dismissed';
@@ -104,7 +104,7 @@ export function selectOrphanedFiles(connection: SqlConnection): Promise<IndexedF
   );
 }
 
-/** Returns the children that have an allergy that is missing, or whose file is unread or corrupt. */
+/** Returns the children whose allergies may be missing, or have a file that is unread or corrupt. */
 export async function selectChildIdsWithUnmergedAllergies(
   connection: SqlConnection
 ): Promise<string[]> {
@@ -112,7 +112,8 @@ export async function selectChildIdsWithUnmergedAllergies(
   const rows = await connection.selectRows<{ child_id: string }>(
     `SELECT child_id FROM cloud_files WHERE status IN ('unread', 'corrupt') AND priority = ?
      UNION SELECT child_id FROM (${SELECT_MISSING_RECORDS}) WHERE record_type = 'allergy'
-     ORDER BY child_id`,
+     UNION ${SELECT_UNVERIFIED_CHILD_IDS}
+     ORDER BY 1`,
     [TRANSFER_PRIORITIES.indexOf('allergies')]
   );
   return rows.map(row => row.child_id);

@@ -1,4 +1,15 @@
+import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
+
+/** The `record_type` of a row that stands for a child's allergies, whose ids are unknown. */
+const UNVERIFIED_LIST_TYPE = 'allergyList';
+
+/** The children who arrived without `allergyIds`, and still have none after any restoration. */
+export const SELECT_UNVERIFIED_CHILD_IDS = `
+  SELECT DISTINCT child.child_id FROM missing_records AS list CROSS JOIN records AS child
+  WHERE list.record_type = '${UNVERIFIED_LIST_TYPE}' AND child.deleted = 0
+    AND child.record_type = 'child' AND child.payload -> 'allergyIds' IS NULL
+    AND (child.id = list.child_id OR child.id GLOB list.child_id || '-r*')`;
 
 /**
  * The records that are known to exist, but that neither this device nor the cloud's listing holds:
@@ -10,6 +21,7 @@ export const SELECT_MISSING_RECORDS = `
     FROM records AS child, json_each(child.payload, '$.allergyIds') AS allergy
     WHERE child.deleted = 0 AND child.record_type = 'child'
     UNION ALL SELECT id, record_type, child_id FROM missing_records
+    WHERE record_type != '${UNVERIFIED_LIST_TYPE}'
   ) AS expected
   WHERE NOT EXISTS (SELECT 1 FROM records WHERE id = expected.id)
     AND NOT EXISTS (SELECT 1 FROM records WHERE id = expected.child_id AND deleted = 1)
@@ -34,6 +46,27 @@ export function insertMissingRecords(
      WHERE status IN ('unread', 'corrupt')`,
     [JSON.stringify(removedFileIds)]
   );
+}
+
+/**
+ * Marks the allergy list of each format 1 child among `records` who is new to this device. Such a
+ * child names no allergies, and a cloud can list their files after the child's.
+ */
+export async function insertUnverifiedLists(
+  connection: SqlConnection,
+  records: StoredRecord[]
+): Promise<void> {
+  // Every later release writes `weightEntry`, also for a child who has no allergies to name.
+  const children = records.filter(
+    record => record.recordType === 'child' && !record.deleted && record.weightEntry === undefined
+  );
+  for (const { id } of children) {
+    await connection.runStatement(
+      `INSERT OR IGNORE INTO missing_records (id, record_type, child_id)
+       SELECT ?1 || '-' || ?2, ?1, ?2 WHERE NOT EXISTS (SELECT 1 FROM records WHERE id = ?2)`,
+      [UNVERIFIED_LIST_TYPE, id]
+    );
+  }
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { SqlConnection } from '@/services/core';
 import type { CloudProviderId } from '@/services/sync';
 
-import { SELECT_MISSING_RECORDS } from './missingRecords';
+import { SELECT_MISSING_RECORDS, SELECT_UNVERIFIED_CHILD_IDS } from './missingRecords';
 import { SELECT_MISSING_PHOTOS } from '../photoIndex';
 
 export interface SyncState {
@@ -27,6 +27,8 @@ export interface SyncCounts {
   missingRecordCount: number;
   /** Included in `missingRecordCount`. */
   missingAllergyCount: number;
+  /** The children from a format 1 device whose allergy lists may be incomplete. */
+  unverifiedListCount: number;
   missingPhotoCount: number;
 }
 
@@ -73,6 +75,7 @@ export async function selectSyncCounts(connection: SqlConnection): Promise<SyncC
        (SELECT count(*) FROM cloud_files WHERE status = 'incompatible') AS incompatibleFileCount,
        (SELECT count(DISTINCT id) FROM missing) AS missingRecordCount,
        (SELECT count(DISTINCT id) FROM missing WHERE record_type = 'allergy') AS missingAllergyCount,
+       (SELECT count(*) FROM (${SELECT_UNVERIFIED_CHILD_IDS})) AS unverifiedListCount,
        (SELECT count(*) FROM (${SELECT_MISSING_PHOTOS})) AS missingPhotoCount`,
     []
   );

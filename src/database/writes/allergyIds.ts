@@ -10,6 +10,7 @@ import {
   buildNamedAllergyCondition,
   dismissMissingRecords,
   SELECT_MISSING_RECORDS,
+  SELECT_UNVERIFIED_CHILD_IDS,
 } from '../sync/missingRecords';
 
 /**
@@ -18,13 +19,17 @@ import {
  */
 const EPOCH_CLOCK: Clock = { getNow: () => new Date(0) };
 
-/** A child with an unread file is skipped, because that version probably names the allergy. */
+/**
+ * A child with an unread file is skipped, because that version probably names the allergy. So is
+ * an unverified list, which the ids would make look complete on every device.
+ */
 const SELECT_UNNAMED_ALLERGIES = `
   SELECT id, child_id FROM (
     SELECT id, child_id FROM records WHERE deleted = 0 AND record_type = 'allergy'
     UNION SELECT id, child_id FROM missing_records WHERE record_type = 'allergy'
   ) AS allergy
   WHERE NOT ${buildNamedAllergyCondition('allergy')}
+    AND child_id NOT IN (${SELECT_UNVERIFIED_CHILD_IDS})
     AND NOT EXISTS (SELECT 1 FROM cloud_files INDEXED BY cloud_files_by_record
       WHERE record_id = allergy.child_id AND status = 'unread')`;
 

@@ -49,6 +49,7 @@ const initialState: SyncStatus = {
   incompatibleFileCount: 0,
   missingRecordCount: 0,
   missingAllergyCount: 0,
+  unverifiedListCount: 0,
   missingPhotoCount: 0,
   backupTask: null,
   backupPercent: 0,

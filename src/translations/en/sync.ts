@@ -101,6 +101,10 @@ export const sync = {
     recordTitle_other: '{{count}} records left your cloud before they reached this phone',
     corruptTitle_one: '1 record in your cloud can’t be read',
     corruptTitle_other: '{{count}} records in your cloud can’t be read',
+    unverifiedTitle_one: '1 allergy list needs checking',
+    unverifiedTitle_other: '{{count}} allergy lists need checking',
+    unverifiedDescription:
+      'An older Pipkin doesn’t say how many allergies a child has, so some may still be on their way. Check each child’s allergies, or update Pipkin on your other device.',
     description:
       'Open Pipkin on another family device to repair this. If there isn’t one, check each child’s allergies, plan and medicines, and add anything that’s missing.',
     acknowledge: 'I’ve checked them',

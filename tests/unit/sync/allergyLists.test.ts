@@ -2,6 +2,7 @@ import { selectSyncCounts } from '@/database/sync/syncState';
 import { acceptMissingRecords } from '@/database/writes/allergyIds';
 import { buildDelete } from '@/domain/records/recordChanges';
 
+import { readFormatFixture } from './formatFixtures';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import {
@@ -59,6 +60,67 @@ describe('a child who is listed before an allergy file', () => {
 
     expect(await isListIncomplete(otherPhone)).toBe(true);
   });
+});
+
+describe('a format 1 child who is listed before an allergy file', () => {
+  async function restoreFormat1WithoutMilk() {
+    const account = readFormatFixture('format1').createCloudAccount();
+    [...account.files.values()]
+      .filter(({ name }) => !['child.ada.ada.json', 'allergy.ada.ada-egg.json'].includes(name))
+      .forEach(file => account.deleteFile(file.id));
+    const newPhone = await createSyncDevice(account);
+    await newPhone.runSync();
+    return { account, newPhone };
+  }
+
+  test('has an incomplete list on every device that restores her', async () => {
+    const { account, newPhone } = await restoreFormat1WithoutMilk();
+    const laterPhone = await createSyncDevice(account);
+
+    await syncDevices(newPhone, laterPhone);
+
+    expect(await isListIncomplete(newPhone)).toBe(true);
+    expect(await isListIncomplete(laterPhone)).toBe(true);
+  });
+
+  test('has an incomplete list after a deletion and a restoration', async () => {
+    const { newPhone } = await restoreFormat1WithoutMilk();
+    await newPhone.writeRecords(buildDelete('ada'));
+
+    await newPhone.restoreItem('ada');
+
+    expect(await isListIncomplete(newPhone)).toBe(true);
+  });
+
+  test('has a complete list on every device once a parent has checked it', async () => {
+    const { account, newPhone } = await restoreFormat1WithoutMilk();
+    const laterPhone = await createSyncDevice(account);
+    await laterPhone.runSync();
+
+    await newPhone.runWrite(acceptMissingRecords);
+    await syncDevices(newPhone, laterPhone);
+
+    expect(await isListIncomplete(newPhone)).toBe(false);
+    expect(await isListIncomplete(laterPhone)).toBe(false);
+  });
+
+  test('has the whole list once the format 1 device is updated', async () => {
+    const { account, newPhone } = await restoreFormat1WithoutMilk();
+    const updatedPhone = await createSyncDevice(account);
+    await updatedPhone.runSync({ database: await readFormatFixture('format1').openDump() });
+
+    await newPhone.runSync();
+
+    const profile = (await newPhone.listProfiles()).find(({ child }) => child.id === 'ada')!;
+    expect(profile.allergies).toHaveLength(3);
+    expect(profile.isAllergyListIncomplete).toBe(false);
+  });
+});
+
+test('a child without allergies from this release has a complete list', async () => {
+  const { tablet } = await createSyncedDevices([buildChild('Ada')]);
+
+  expect(await isListIncomplete(tablet)).toBe(false);
 });
 
 describe('an acknowledged list', () => {

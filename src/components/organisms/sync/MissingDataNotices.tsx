@@ -13,6 +13,7 @@ export function MissingRecordsNotice(): ReactNode {
   const allergyCount = useAppSelector(({ sync }) => sync.missingAllergyCount);
   const otherCount = useAppSelector(({ sync }) => sync.missingRecordCount) - allergyCount;
   const corruptCount = useAppSelector(({ sync }) => sync.corruptFileCount);
+  const unverifiedCount = useAppSelector(({ sync }) => sync.unverifiedListCount);
   const acknowledgeAction = useAsyncAction('acknowledgeMissingRecords', () =>
     dispatch(acknowledgeMissingRecords())
   );
@@ -20,7 +21,9 @@ export function MissingRecordsNotice(): ReactNode {
     allergyCount > 0 && t('sync.missingRecords.allergyTitle', { count: allergyCount }),
     otherCount > 0 && t('sync.missingRecords.recordTitle', { count: otherCount }),
     corruptCount > 0 && t('sync.missingRecords.corruptTitle', { count: corruptCount }),
+    unverifiedCount > 0 && t('sync.missingRecords.unverifiedTitle', { count: unverifiedCount }),
   ].filter(Boolean);
+  const isOnlyUnverified = unverifiedCount > 0 && titles.length === 1;
 
   return (
     titles.length > 0 && (
@@ -28,7 +31,11 @@ export function MissingRecordsNotice(): ReactNode {
         tone='warning'
         icon='file-alert-outline'
         title={titles.join('\n')}
-        description={t('sync.missingRecords.description')}
+        description={t(
+          isOnlyUnverified
+            ? 'sync.missingRecords.unverifiedDescription'
+            : 'sync.missingRecords.description'
+        )}
       >
         <ActionButton
           variant='outlined'
