@@ -7,13 +7,25 @@ import { applyMigrations } from './migrations';
 
 type Operation<TResult> = (connection: SqlConnection) => Promise<TResult>;
 
+/** Runs the waiting queries of every child other than those that the transaction has changed. */
+export type RunWaitingQueries = (changedChildIds: string[]) => Promise<void>;
+
+interface WaitingQuery {
+  childId: string;
+  runQuery: () => Promise<void>;
+}
+
 /**
  * Serializes all access to one connection. Otherwise an unrelated statement could join an open
  * transaction and be discarded by its rollback. Operations must not nest: the mutex is not reentrant.
  */
 export interface Database {
   runExclusive<TResult>(operation: Operation<TResult>): Promise<TResult>;
-  runTransaction<TResult>(operation: Operation<TResult>): Promise<TResult>;
+  /** Like `runExclusive`, for a read that may also run inside another child's long transaction. */
+  runChildQuery<TResult>(childId: string, operation: Operation<TResult>): Promise<TResult>;
+  runTransaction<TResult>(
+    operation: (connection: SqlConnection, runWaitingQueries: RunWaitingQueries) => Promise<TResult>
+  ): Promise<TResult>;
   close(): Promise<void>;
 }
 
@@ -36,9 +48,37 @@ async function runInTransaction<TResult>(
 /** Closes `connection` if it rejects. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   const mutex = new Mutex();
+  const waitingQueries = new Set<WaitingQuery>();
+
+  async function runQueryOnce(query: WaitingQuery): Promise<void> {
+    if (waitingQueries.delete(query)) {
+      await query.runQuery();
+    }
+  }
+
+  function createQueryRunner(): RunWaitingQueries {
+    // A rollback would leave a screen of one of these children without records that still exist.
+    const excludedIds = new Set<string>();
+    return async changedChildIds => {
+      changedChildIds.forEach(childId => excludedIds.add(childId));
+      for (const query of [...waitingQueries].filter(({ childId }) => !excludedIds.has(childId))) {
+        await runQueryOnce(query);
+      }
+    };
+  }
+
   const database: Database = {
     runExclusive: operation => mutex.runExclusive(() => operation(connection)),
-    runTransaction: operation => mutex.runExclusive(() => runInTransaction(connection, operation)),
+    runChildQuery: (childId, operation) =>
+      new Promise((resolve, reject) => {
+        const query = { childId, runQuery: () => operation(connection).then(resolve, reject) };
+        waitingQueries.add(query);
+        database.runExclusive(() => runQueryOnce(query)).catch(reject);
+      }),
+    runTransaction: operation =>
+      mutex.runExclusive(() =>
+        runInTransaction(connection, () => operation(connection, createQueryRunner()))
+      ),
     close: () => mutex.runExclusive(() => connection.close()),
   };
   try {

@@ -35,10 +35,14 @@ export function createRecordRepository(
   services: WriteServices
 ): RecordRepository {
   const getRecordPage: RecordRepository['getRecordPage'] = query =>
-    database.runExclusive(connection => selectRecordPage(connection, query));
+    query.childId === undefined
+      ? database.runExclusive(connection => selectRecordPage(connection, query))
+      : database.runChildQuery(query.childId, connection => selectRecordPage(connection, query));
 
   function runWrite(write: (context: WriteContext) => Promise<WriteResult>): Promise<WriteResult> {
-    return database.runTransaction(connection => write({ ...services, connection }));
+    return database.runTransaction((connection, runWaitingQueries) =>
+      write({ ...services, connection, runWaitingQueries })
+    );
   }
 
   return {

@@ -5,12 +5,13 @@ import {
   listPreviousIds,
   type OwnedRecord,
 } from '@/domain/records/derivedIds';
+import { DELETION_UNIT_KEY } from '@/domain/records/mergeUnits';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
 import type { SqlConnection } from '@/services/core';
 
 import { removeDeletedRecords, selectDeletedRecords } from './deletedRecords';
-import { buildUnreadFileCondition, repeatCascades } from './deletionCascade';
+import { buildUnreadFileCondition, deleteRecordTree, repeatCascades } from './deletionCascade';
 import { startRetention } from './recentlyDeleted';
 import { relocateRecords, updateReferencesTo, type IdMap } from './relocateRecords';
 import { transferSharedRecords } from './sharedRecords';
@@ -19,12 +20,13 @@ import { markUnrestoredAllergies } from './unrestoredAllergies';
 import {
   EMPTY_WRITE_RESULT,
   mergeWriteResults,
+  writeEach,
   writeInSteps,
   type Write,
   type WriteContext,
   type WriteResult,
 } from './writeContext';
-import { splitIntoPages } from './writePages';
+import { mapPages, splitIntoPages } from './writePages';
 
 interface DeletedRow extends OwnedRecord {
   groupId: string;
@@ -76,8 +78,11 @@ export async function planRestoration(
     const derived = successors.get(getNextDerivedId(id))!;
     const canRevive = (tombstoneId: string): boolean =>
       isRevivable(record) && !cascadedIds.has(tombstoneId);
+    if (derived.isLive) {
+      return derived.id;
+    }
     const needsDerivedId =
-      (isDeleted(id) && !canRevive(id)) || derived.isLive || listOwnerIds(record).some(isDeleted);
+      (isDeleted(id) && !canRevive(id)) || listOwnerIds(record).some(isDeleted);
     // Another device would revive the same tombstone, so a later id could give a second copy.
     return needsDerivedId ? (derived.tombstoneIds.find(canRevive) ?? derived.id) : id;
   }
@@ -136,6 +141,42 @@ async function restoreRows(
 }
 
 /**
+ * Deletes each record among `ids` that an edit revived although it was restored under a derived id.
+ * Every device then retains its content, and merges that into the restored record.
+ */
+async function deleteRevivedCopies(context: WriteContext, ids: string[]): Promise<WriteResult> {
+  const rows = await context.connection.selectRows<{ id: string }>(
+    `SELECT id FROM records WHERE id IN (SELECT value FROM json_each(?))
+       AND versions -> '$.units.${DELETION_UNIT_KEY}' IS NOT NULL ORDER BY id DESC`,
+    [JSON.stringify(ids)]
+  );
+  const successors = await selectSuccessors(
+    context.connection,
+    rows.map(row => getNextDerivedId(row.id))
+  );
+  return writeEach(
+    rows.filter(row => successors.get(getNextDerivedId(row.id))!.isLive),
+    row => deleteRecordTree(context, row.id)
+  );
+}
+
+/** Returns the `rows` whose deletion has been taken back. */
+async function filterRestoredRows(
+  connection: SqlConnection,
+  rows: DeletedRow[]
+): Promise<DeletedRow[]> {
+  const successors = await selectSuccessors(
+    connection,
+    rows.flatMap(row => [row.id, row.groupId])
+  );
+  return rows.filter(({ id, groupId }) => {
+    const { isLive, tombstoneIds } = successors.get(id)!;
+    // A second tombstone means that the record was restored and then deleted again.
+    return isLive || (successors.get(groupId)!.isLive && tombstoneIds.length === 1);
+  });
+}
+
+/**
  * Applies a change to the records with `changedIds` to the retained content: a shared record passes
  * to a sibling, and a record whose deletion was taken back, on any device, joins its successor.
  */
@@ -144,29 +185,26 @@ export async function followRestorations(
   changedIds: string[]
 ): Promise<WriteResult> {
   const { connection } = context;
+  const ids = changedIds.flatMap(id => [id, ...listPreviousIds(id)]);
+  const deletionResult = await deleteRevivedCopies(context, ids);
   const rows = await connection.selectRows<DeletedRow>(
     // An unread tombstone can show that its record was deleted separately from its owner.
     `${SELECT_DELETED_ROWS}
      WHERE (id IN (SELECT value FROM json_each(?1)) OR group_id IN (SELECT value FROM json_each(?1)))
        AND (deletion_tag IS NOT NULL OR NOT ${buildUnreadFileCondition('deleted_records')})`,
-    [JSON.stringify(changedIds.flatMap(id => [id, ...listPreviousIds(id)]))]
+    [JSON.stringify(ids)]
   );
   if (rows.length === 0) {
-    return EMPTY_WRITE_RESULT;
+    return deletionResult;
   }
   const cascadedRows = rows.filter(row => row.groupId === row.childId);
   const transferResult = await transferSharedRecords(context, cascadedRows);
-
-  const successors = await selectSuccessors(
-    connection,
-    rows.flatMap(row => [row.id, row.groupId])
-  );
-  const restoredRows = rows.filter(({ id, groupId }) => {
-    const { isLive, tombstoneIds } = successors.get(id)!;
-    // A second tombstone means that the record was restored and then deleted again.
-    return isLive || (successors.get(groupId)!.isLive && tombstoneIds.length === 1);
-  });
-  return mergeWriteResults([transferResult, await restoreRows(context, restoredRows)]);
+  const restoredPages = await mapPages(context, rows, page => filterRestoredRows(connection, page));
+  return mergeWriteResults([
+    deletionResult,
+    transferResult,
+    await restoreRows(context, restoredPages.flat()),
+  ]);
 }
 
 /** Restores the item of Recently deleted that has `id`, with the records that its deletion removed. */

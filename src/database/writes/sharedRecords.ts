@@ -14,6 +14,7 @@ import {
   type WriteContext,
   type WriteResult,
 } from './writeContext';
+import { mapPages } from './writePages';
 
 async function transferRecord(context: WriteContext, record: StoredRecord): Promise<WriteResult> {
   const { connection } = context;
@@ -37,6 +38,17 @@ async function transferRecord(context: WriteContext, record: StoredRecord): Prom
   return mergeWriteResults([result, await updateReferences(context, [transferredRecord])]);
 }
 
+async function transferPage(context: WriteContext, page: OwnedRecord[]): Promise<WriteResult> {
+  const records = await selectDeletedRecords(
+    context.connection,
+    page.map(record => record.id)
+  );
+  return writeEach(
+    records.filter(record => listSiblingIds(record).length > 0),
+    record => transferRecord(context, record)
+  );
+}
+
 /**
  * Passes each shared record among `deletedRecords`, which a child's deletion removed, to a live
  * sibling. It takes a derived id, because a format 1 release deletes the original with the child.
@@ -45,12 +57,14 @@ export async function transferSharedRecords(
   context: WriteContext,
   deletedRecords: OwnedRecord[]
 ): Promise<WriteResult> {
-  const ids = deletedRecords
-    .filter(({ recordType }) => getRecordRules(recordType).sharedWithField)
-    .map(record => record.id);
-  const records = await selectDeletedRecords(context.connection, ids);
+  const records = deletedRecords.filter(
+    ({ recordType }) => getRecordRules(recordType).sharedWithField
+  );
   return mergeWriteResults([
-    await writeEach(records, record => transferRecord(context, record)),
-    await updateReferencesTo(context, ids),
+    ...(await mapPages(context, records, page => transferPage(context, page))),
+    await updateReferencesTo(
+      context,
+      records.map(record => record.id)
+    ),
   ]);
 }

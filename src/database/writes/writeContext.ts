@@ -1,7 +1,7 @@
 import { getNextUpdatedAt, type VersionStamp } from '@/domain/sync/versionOrder';
 import type { CoreServices, SqlConnection } from '@/services/core';
 
-import type { Database } from '../database';
+import type { Database, RunWaitingQueries } from '../database';
 
 export type WriteServices = Pick<CoreServices, 'clock' | 'idGenerator' | 'photoStorage'>;
 
@@ -10,6 +10,7 @@ export interface WriteContext extends WriteServices {
   connection: SqlConnection;
   /** Queues `write` for a later transaction. Absent when the caller needs a single transaction. */
   deferWrite?: (write: Write) => void;
+  runWaitingQueries?: RunWaitingQueries;
 }
 
 export type Write = (context: WriteContext) => Promise<WriteResult>;
@@ -63,8 +64,8 @@ export async function runWriteTransactions(
   const deferWrite = (deferredWrite: Write): void => void queuedWrites.push(deferredWrite);
   for (const queuedWrite of queuedWrites) {
     await onCommitted(
-      await database.runTransaction(connection =>
-        queuedWrite({ ...services, connection, deferWrite })
+      await database.runTransaction((connection, runWaitingQueries) =>
+        queuedWrite({ ...services, connection, deferWrite, runWaitingQueries })
       )
     );
   }

@@ -8,7 +8,7 @@ import { useMedicines } from '../medicines/useMedicines';
 import { combineResults, type QueryResult } from '../queryResult';
 import { useDateFormatter } from '../useDateFormatter';
 import { useChildProfile } from '../useFamily';
-import { useRecord, useRecords } from '../useRecords';
+import { useRecords } from '../useRecords';
 import { useServices } from '../useServices';
 import { useEmergencyNumber } from './useEmergencyNumber';
 import { useEpisodeDoses } from './useEpisodeDoses';
@@ -19,9 +19,10 @@ export function useDefaultPlan(): PlanFields {
 
 /** `data` is the stored plan, or the default plan when the child has none. */
 function useActionPlan(childId: string): QueryResult<PlanFields> {
-  const result = useRecord('actionPlan', getPlanId(childId));
+  // A query that names its child does not wait for the deletion of another.
+  const result = useRecords({ recordType: 'actionPlan', id: getPlanId(childId), childId });
   const defaultPlan = useDefaultPlan();
-  return { ...result, data: result.data === null ? defaultPlan : result.data };
+  return { ...result, data: result.data && (result.data[0] ?? defaultPlan) };
 }
 
 /** Returns the region's template until the child's plan has loaded. */

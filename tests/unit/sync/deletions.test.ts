@@ -1,14 +1,19 @@
 import { addDays } from 'date-fns/addDays';
 
+import { deleteRecordTree } from '@/database/writes/deletionCascade';
 import {
   eraseDeletedItem,
   eraseExpiredItems,
   startRetention,
 } from '@/database/writes/recentlyDeleted';
+import { WRITE_PAGE_SIZE } from '@/database/writes/writePages';
 import { buildDelete } from '@/domain/records/recordChanges';
 
 import { FAMILY, buildDoses, listNotices } from './deletionFixtures';
+import { buildChild } from '../../../dev/fixtures/children';
+import { buildActionPlan } from '../../../dev/fixtures/emergency';
 import {
+  createSyncDevice,
   createSyncedDevices,
   listFileNames,
   syncDevices,
@@ -67,6 +72,42 @@ describe('Recently deleted', () => {
     await syncDevices(phone, tablet);
 
     expect(listFileNames(account)).not.toContain(photoName);
+  });
+});
+
+describe('during the deletion of a child with several pages of records', () => {
+  function createLargeFamily() {
+    return createSyncDevice(undefined, [
+      ...FAMILY,
+      ...buildDoses(3 * WRITE_PAGE_SIZE),
+      buildChild('Theo'),
+      buildActionPlan('theo'),
+    ]);
+  }
+
+  test('a sibling’s plan is read before the deletion ends', async () => {
+    const { repository } = await createLargeFamily();
+
+    const firstResult = await Promise.race([
+      repository.writeRecords([buildDelete('ada')]),
+      repository.listRecords({ recordType: 'actionPlan', childId: 'theo' }),
+    ]);
+
+    expect(firstResult).toMatchObject([{ id: 'plan-theo' }]);
+  });
+
+  test('a query for that child sees none of a deletion that is rolled back', async () => {
+    const { repository, runWrite } = await createLargeFamily();
+    const deletion = runWrite(async context => {
+      await deleteRecordTree(context, 'ada');
+      await context.runWaitingQueries!(['theo']);
+      throw new Error('Simulated write failure');
+    });
+
+    const allergies = repository.listRecords({ recordType: 'allergy', childId: 'ada' });
+
+    await expect(deletion).rejects.toThrow('Simulated write failure');
+    expect(await allergies).toMatchObject([{ allergenKey: 'milk' }]);
   });
 });
 

@@ -9,6 +9,7 @@ import { addConcurrently } from './concurrentInserts';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildActionPlan } from '../../../dev/fixtures/emergency';
+import { buildDoseLog } from '../../../dev/fixtures/medicines';
 import { buildRecipe } from '../../../dev/fixtures/recipes';
 import {
   createSyncDevice,
@@ -246,6 +247,36 @@ describe('two children', () => {
     ]);
   });
 });
+
+describe.each([
+  ['merging', (phone: SyncDevice, tablet: SyncDevice) => [phone, tablet]],
+  ['restoring', (phone: SyncDevice, tablet: SyncDevice) => [tablet, phone]],
+])(
+  'a merge concurrent with a restoration, when the %s device syncs first',
+  (_name, sortDevices) => {
+    test.each(['ada', 'ada2'])('leaves one edited dose after %s is restored', async childId => {
+      const { phone, tablet } = await createSyncedDevices([
+        buildChild('Ada'),
+        buildSecondAda(),
+        buildDoseLog('ada2', new Date('2027-01-01T08:00Z'), { id: 'dose' }),
+      ]);
+      await tablet.writeRecords(buildDelete(childId));
+      await tablet.restoreItem(childId);
+      phone.device.setState({ clockOffsetMs: 120_000 });
+      await mergeAdas(phone);
+      await phone.updateRecord('dose', { amount: '5 ml' });
+
+      await syncDevices(...sortDevices(phone, tablet));
+
+      for (const { repository, listDisputes } of [phone, tablet]) {
+        expect(await repository.listRecords({ recordType: 'doseLog' })).toMatchObject([
+          { amount: '5 ml' },
+        ]);
+        expect(await listDisputes()).toEqual([]);
+      }
+    });
+  }
+);
 
 describe('a merge of more records than one page', () => {
   const REACTION_COUNT = 2 * WRITE_PAGE_SIZE;
