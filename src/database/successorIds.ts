@@ -21,19 +21,23 @@ function getNextId({ id, deleted, merged_into_id }: IdRow): string | null {
   return deleted ? getNextDerivedId(id) : merged_into_id;
 }
 
-/** Returns the successor of each of `ids`. */
+/**
+ * Returns the successor of each of `ids`. A merged record other than a child is its own successor
+ * unless `followsRecordMerges`, because it can be restored before its survivor.
+ */
 export async function selectSuccessors(
   connection: SqlConnection,
-  ids: string[]
+  ids: string[],
+  { followsRecordMerges = false } = {}
 ): Promise<Map<string, Successor>> {
   const rowsById = new Map<string, IdRow>();
   let pendingIds = [...new Set(ids)];
   while (pendingIds.length > 0) {
     const rows = await connection.selectRows<IdRow>(
       `SELECT id, deleted,
-         iif(record_type = 'child', payload ->> 'mergedIntoId', NULL) AS merged_into_id
+         iif(? OR record_type = 'child', payload ->> 'mergedIntoId', NULL) AS merged_into_id
        FROM records WHERE id IN (SELECT value FROM json_each(?))`,
-      [JSON.stringify(pendingIds)]
+      [Number(followsRecordMerges), JSON.stringify(pendingIds)]
     );
     rows.forEach(row => rowsById.set(row.id, row));
     pendingIds = rows.flatMap(row => getNextId(row) ?? []).filter(id => !rowsById.has(id));

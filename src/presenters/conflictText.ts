@@ -1,10 +1,14 @@
 import { t, type ParseKeys } from 'i18next';
 
 import type { ConflictOption } from '@/domain/sync/conflicts';
+import type { MergeableRecord } from '@/domain/sync/duplicateRecords';
 import type { FieldConflict } from '@/schemas/recordEnvelope';
 import type { FamilyRecord } from '@/schemas/records';
 
+import type { DateFormatter } from './dateFormatter';
 import { formatList, joinDetails } from './formatters';
+import { formatExpiry } from './medicinesText';
+import { formatOitSchedule } from './oitText';
 import { formatInstant, formatRecord, type RecordText, type RecordTextContext } from './recordText';
 
 const MAX_LISTED_TITLE_COUNT = 3;
@@ -53,6 +57,35 @@ export function formatTitleList(titles: string[]): string {
     ...distinctTitles.slice(0, MAX_LISTED_TITLE_COUNT),
     ...(count > 0 ? [t('deletions.moreTitles', { count })] : []),
   ]);
+}
+
+function listDuplicateDetails(record: MergeableRecord, dates: DateFormatter): (string | null)[] {
+  switch (record.recordType) {
+    case 'contact':
+      return [record.role, record.phone];
+    case 'medicine':
+      return [
+        record.prescribedDose,
+        record.location,
+        record.expiry &&
+          t('duplicates.records.expiry', { date: formatExpiry(record.expiry, dates) }),
+        record.usedAt && t('records.fields.usedAt'),
+      ];
+    case 'oitPlan':
+      return [
+        t('duplicates.records.dose', { doseMg: record.doseMg }),
+        record.measuredAmount,
+        formatOitSchedule(record, dates),
+      ];
+  }
+}
+
+/** Returns the lines by which a parent can tell `record` from a possible duplicate. */
+export function formatDuplicateDetails(
+  record: MergeableRecord,
+  { dates }: RecordTextContext
+): string {
+  return listDuplicateDetails(record, dates).filter(Boolean).join('\n');
 }
 
 /** What one option of a conflict has that the others do not. */

@@ -12,8 +12,8 @@ import { formatAppointmentTime, formatTestName, formatTestResult } from './clini
 import type { DateFormatter } from './dateFormatter';
 import { formatExposure, formatReactionTitle, formatSymptoms } from './diaryText';
 import { formatStepTitle } from './emergencyText';
-import { formatAllergen, formatList, formatWeight } from './formatters';
-import { formatExpiry } from './medicinesText';
+import { formatAllergen, formatList, formatWeight, joinDetails } from './formatters';
+import { formatExpiry, formatMedicineLocation } from './medicinesText';
 import {
   formatCofactors,
   formatOitDoseAmount,
@@ -36,6 +36,8 @@ export interface RecordText {
 export interface RecordTextContext {
   childName: string;
   dates: DateFormatter;
+  /** A reference to any other record is not shown. */
+  referencedRecords?: FamilyRecord[];
 }
 
 function formatBoolean(value: boolean): string {
@@ -51,6 +53,20 @@ function formatSteps(plan: ActionPlan, listName: StepListName, childName: string
     .map(step => formatStepTitle(step, { childName, template: plan.template }))
     .map((title, index) => `${index + 1}. ${title}`)
     .join('\n');
+}
+
+function formatReference(id: string | null, context: RecordTextContext): string | undefined {
+  const { referencedRecords = [] } = context;
+  const record = referencedRecords.find(candidate => candidate.id === id);
+  if (record?.recordType !== 'medicine') {
+    return record && formatRecord(record, context)?.title;
+  }
+  const medicines = referencedRecords.filter(candidate => candidate.recordType === 'medicine');
+  return joinDetails(
+    record.name,
+    formatMedicineLocation(record, medicines),
+    record.expiry && formatExpiry(record.expiry, context.dates)
+  );
 }
 
 type RecordFormatter<TRecord> = (record: TRecord, context: RecordTextContext) => RecordText;
@@ -126,17 +142,24 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
       'records.fields.usedAt': medicine.usedAt
         ? formatInstant(medicine.usedAt, dates)
         : formatBoolean(false),
+      'records.fields.markedFinished': formatBoolean(
+        medicine.usedAt !== null && medicine.usedAt !== medicine.mirroredUsedAt
+      ),
     },
   }),
-  doseLog: (dose, { dates }) => ({
+  doseLog: (dose, context) => ({
     typeName: t('records.types.doseLog'),
     title: dose.drug,
-    detail: formatInstant(dose.givenAt, dates),
+    detail: formatInstant(dose.givenAt, context.dates),
     fields: {
       'medicines.doseLog.drug': dose.drug,
+      'records.fields.takenFrom': formatReference(dose.medicineId, context),
+      'records.fields.deviceUsed': dose.isAdrenaline
+        ? formatBoolean(dose.deviceIndex !== null)
+        : null,
       'medicines.doseLog.amount': dose.amount,
       'medicines.doseLog.isAdrenaline': formatBoolean(dose.isAdrenaline),
-      'records.fields.time': formatInstant(dose.givenAt, dates),
+      'records.fields.time': formatInstant(dose.givenAt, context.dates),
       'records.fields.givenBy': dose.givenBy,
     },
   }),
@@ -253,25 +276,28 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
       [`trials.kinds.${trial.kind}.notes` satisfies ParseKeys]: trial.notes,
     },
   }),
-  trialEntry: (entry, { dates }) => ({
+  trialEntry: (entry, context) => ({
     typeName: t('records.types.trialEntry'),
-    title: dates.formatDate(entry.date),
+    title: context.dates.formatDate(entry.date),
     detail: t(`trials.outcomes.${entry.outcome}`),
     fields: {
-      'trials.entries.date': dates.formatDate(entry.date),
+      'trials.entries.date': context.dates.formatDate(entry.date),
+      'records.types.ladderStep': formatReference(entry.stepId, context),
       'trials.entries.amount': entry.amount,
       'trials.entries.outcome': t(`trials.outcomes.${entry.outcome}`),
       'trials.entries.notes': entry.notes,
     },
   }),
-  ladderStep: (step, { dates }) => ({
+  ladderStep: (step, { dates, ...context }) => ({
     typeName: t('records.types.ladderStep'),
     title: step.description,
     fields: {
       'trials.steps.description': step.description,
       'trials.steps.targetDate': step.targetDate && dates.formatDate(step.targetDate),
       'trials.steps.doneDate': step.doneAt && formatInstant(step.doneAt, dates),
-      'trials.recipe.title': step.recipeId && t('trials.recipe.linked'),
+      'trials.recipe.title':
+        step.recipeId &&
+        (formatReference(step.recipeId, { ...context, dates }) ?? t('trials.recipe.linked')),
       'trials.pauses.title': step.pauses.map(pause => formatPause(pause, dates)).join('\n'),
       'records.fields.resumedAt': step.pauses
         .flatMap(({ resumedAt }) => (resumedAt ? formatInstant(resumedAt, dates) : []))

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from './primitives';
-import { baseRecordSchema } from './recordEnvelope';
+import { baseRecordSchema, mergeableRecordSchema } from './recordEnvelope';
 
 export const PLAN_TEMPLATES = ['international', 'northAmerica'] as const;
 
@@ -76,7 +76,7 @@ export const actionPlanSchema = baseRecordSchema.extend({
   carerNotes: z.string().default(''),
 });
 
-export const contactSchema = baseRecordSchema.extend({
+export const contactSchema = mergeableRecordSchema.extend({
   recordType: z.literal('contact'),
   name: z.string().min(1),
   role: z.string(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema, idSchema, instantSchema, timeOfDaySchema } from './primitives';
-import { baseRecordSchema } from './recordEnvelope';
+import { baseRecordSchema, mergeableRecordSchema } from './recordEnvelope';
 
 export const MEDICINE_KINDS = [
   'autoInjector',
@@ -20,7 +20,7 @@ export function isCalendarMonth(expiry: string): boolean {
 }
 
 /** One physical device or pack at a time: a replacement reuses the record. */
-export const medicineSchema = baseRecordSchema.extend({
+export const medicineSchema = mergeableRecordSchema.extend({
   recordType: z.literal('medicine'),
   name: z.string().min(1),
   kind: z.enum(MEDICINE_KINDS),

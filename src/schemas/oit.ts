@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema, timeOfDaySchema } from './primitives';
-import { baseRecordSchema } from './recordEnvelope';
+import { baseRecordSchema, mergeableRecordSchema } from './recordEnvelope';
 
 export const OIT_DOSE_STATUSES = ['given', 'partial', 'skipped'] as const;
 
@@ -21,7 +21,7 @@ const prescriptionSchema = z.object({
   dailyDoseCount: z.int().positive(),
 });
 
-export const oitPlanSchema = baseRecordSchema.extend({
+export const oitPlanSchema = mergeableRecordSchema.extend({
   recordType: z.literal('oitPlan'),
   food: z.string().min(1),
   ...prescriptionSchema.shape,

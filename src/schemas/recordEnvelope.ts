@@ -5,6 +5,12 @@ import { idSchema, instantSchema, photoNameSchema } from './primitives';
 /** The `childId` of a record that the family owns. No child's deletion removes such a record. */
 export const FAMILY_ID = 'family';
 
+/**
+ * The `parentId` of a record that was merged into another. No record has this id, so every release
+ * hides the record, including format 1.
+ */
+export const MERGED_PARENT_ID = 'merged';
+
 /** The ids and version fields. */
 export const envelopeSchema = z.object({
   id: idSchema,
@@ -85,3 +91,11 @@ export const baseRecordSchema = envelopeSchema.extend({
 });
 
 export type BaseRecord = z.infer<typeof baseRecordSchema>;
+
+/** The base of a type whose duplicates a parent can merge. */
+export const mergeableRecordSchema = baseRecordSchema.extend({
+  /** The record that this duplicate was merged into. */
+  mergedIntoId: idSchema.optional(),
+  /** The `getOriginalId` of each similar record that a parent has confirmed as different. */
+  distinctIds: z.array(idSchema).optional(),
+});

@@ -66,7 +66,7 @@ export const RECORD_DEFINITIONS = {
   contact: defineRecord(contactSchema, {
     version: 1,
     sortField: 'order',
-    mergeUnits: { automaticFields: ['order'] },
+    mergeUnits: { automaticFields: ['order', 'distinctIds'] },
     transferPriority: 'emergency',
     deletionRule: 'revivable',
   }),
@@ -75,7 +75,7 @@ export const RECORD_DEFINITIONS = {
     sortField: 'createdAt',
     mergeUnits: {
       fieldGroups: [['usedAt', 'mirroredUsedAt']],
-      automaticFields: ['deviceIndex', 'replacedAt'],
+      automaticFields: ['deviceIndex', 'replacedAt', 'distinctIds'],
       entryFields: ['photoNames'],
     },
     transferPriority: 'emergency',
@@ -223,7 +223,7 @@ export const RECORD_DEFINITIONS = {
   oitPlan: defineRecord(oitPlanSchema, {
     version: 1,
     sortField: 'createdAt',
-    mergeUnits: { fieldGroups: [[...PRESCRIPTION_FIELDS]] },
+    mergeUnits: { fieldGroups: [[...PRESCRIPTION_FIELDS]], automaticFields: ['distinctIds'] },
     transferPriority: 'normal',
     deletionRule: 'final',
     affectsReminders: true,

@@ -2,10 +2,12 @@ import { selectLocalVersions } from '@/database/recordRows';
 import { groupDeletedRecords } from '@/database/writes/deletedRecords';
 import { repeatCascades } from '@/database/writes/deletionCascade';
 import { followChildMerges } from '@/database/writes/mergedChildren';
+import { followRecordMerges, mergeIdenticalContacts } from '@/database/writes/mergedRecords';
 import { updateReferences } from '@/database/writes/relocateRecords';
 import { followRestorations } from '@/database/writes/restoreRecords';
 import { storeMergedRecords } from '@/database/writes/storeMergedRecord';
 import {
+  EMPTY_WRITE_RESULT,
   mergeWriteResults,
   type WriteContext,
   type WriteResult,
@@ -46,9 +48,15 @@ export async function mergeRecords(
     await repeatCascades(context, [...ids, ...records.flatMap(listOwnerIds)]),
     await followRestorations(context, ids),
   ]);
-  return mergeWriteResults([
+  const movedResult = mergeWriteResults([
     storedResult,
     await followChildMerges(context, storedResult.recordTypes),
+    await followRecordMerges(context, ids),
+  ]);
+  const hasContactChanged = movedResult.recordTypes.includes('contact');
+  return mergeWriteResults([
+    movedResult,
+    hasContactChanged ? await mergeIdenticalContacts(context) : EMPTY_WRITE_RESULT,
     await updateMergedReferences(context, records),
   ]);
 }

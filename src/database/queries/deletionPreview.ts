@@ -1,4 +1,5 @@
 import type { DeletionPreview, RecordCounts } from '@/domain/sync/deletedItem';
+import { MERGED_PARENT_ID } from '@/schemas/recordEnvelope';
 import { getRecordRules, RECORD_TYPES } from '@/schemas/records';
 import type { SqlConnection } from '@/services/core';
 
@@ -23,9 +24,9 @@ export async function selectDeletionPreview(
        SELECT 1 FROM json_each(records.payload -> (? ->> records.record_type)) AS sibling_id
        CROSS JOIN records AS sibling ON sibling.id = sibling_id.value
        WHERE sibling.deleted = 0 AND sibling.id != records.child_id) AS is_shared
-     FROM records WHERE deleted = 0 AND deletion_staged = 0 AND child_id = ?
+     FROM records WHERE deleted = 0 AND deletion_staged = 0 AND child_id = ? AND parent_id IS NOT ?
      GROUP BY record_type, is_shared`,
-    [JSON.stringify(Object.fromEntries(sharedFields)), childId]
+    [JSON.stringify(Object.fromEntries(sharedFields)), childId, MERGED_PARENT_ID]
   );
   return {
     removedCounts: toRecordCounts(rows.filter(row => !row.is_shared)),

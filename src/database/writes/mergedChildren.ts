@@ -1,7 +1,8 @@
 import { findIdSourceOwner, type OwnedRecord } from '@/domain/records/derivedIds';
-import type { StoredRecord } from '@/schemas/recordEnvelope';
+import { MERGED_PARENT_ID, type StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
 
+import { mergeIdenticalContacts } from './mergedRecords';
 import {
   selectLocalVersions,
   selectStoredRecord,
@@ -21,12 +22,6 @@ import {
   type WriteResult,
 } from './writeContext';
 import { splitIntoPages } from './writePages';
-
-/**
- * The `parentId` of a merged child. No record has this id, so every release hides the child,
- * including format 1, which would otherwise show the child without any allergies.
- */
-const MERGED_PARENT_ID = 'merged';
 
 /** The types of which a child has one record. */
 const PROFILE_TYPES = ['child', 'actionPlan'];
@@ -145,5 +140,6 @@ export async function mergeChildren(
   return mergeWriteResults([
     await applyChanges(context, [{ kind: 'update', id: mergedId, fields }]),
     await followChildMerges(context, PROFILE_TYPES),
+    await mergeIdenticalContacts(context),
   ]);
 }

@@ -4,7 +4,7 @@ import { findIdSourceOwner, listOwnerIds } from '@/domain/records/derivedIds';
 import { parseRecord } from '@/domain/records/parseRecord';
 import { RETENTION_DAYS, type DeletedItem } from '@/domain/sync/deletedItem';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
-import type { StoredRecord } from '@/schemas/recordEnvelope';
+import { MERGED_PARENT_ID, type StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection, SqlValue } from '@/services/core';
 
 import { selectDeletedRecords } from './deletedRecords';
@@ -38,7 +38,8 @@ export async function selectDeletedItems(
        sum(unseen_count) AS unseen_count, min(deleted_at) AS deleted_at,
        sum(notice_count) AS notice_count, max(retained_from) AS retained_from
      FROM (
-       SELECT group_id, record_type, min(child_id) AS child_id, sum(id != group_id) AS row_count,
+       SELECT group_id, record_type, min(child_id) AS child_id,
+         sum(id != group_id AND parent_id IS NOT '${MERGED_PARENT_ID}') AS row_count,
          sum(is_unseen) AS unseen_count, min(deleted_at) AS deleted_at,
          sum(retained_from IS NULL) AS notice_count, max(retained_from) AS retained_from
        FROM deleted_records WHERE ${condition} GROUP BY group_id, record_type)

@@ -6,6 +6,7 @@ import {
   type RecordChange,
   type UpdateChange,
 } from '@/domain/records/recordChanges';
+import { isMergeableType } from '@/domain/sync/duplicateRecords';
 import { editRecord, findEditedUnits, findUnseenUnitKeys } from '@/domain/sync/editRecord';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
 import { FAMILY_ID, type StoredRecord } from '@/schemas/recordEnvelope';
@@ -15,6 +16,7 @@ import type { SqlConnection } from '@/services/core';
 import { groupDeletedRecords } from './deletedRecords';
 import { deleteRecordTree } from './deletionCascade';
 import { selectDuplicateIds } from './duplicateAllergies';
+import { followRecordMerges } from './mergedRecords';
 import { selectStoredRecord, upsertStoredRecord } from '../recordRows';
 import { followRestorations } from './restoreRecords';
 import {
@@ -156,6 +158,7 @@ async function deleteRecord(
   return mergeWriteResults([
     result,
     record.recordType === 'child' ? await followRestorations(context, ids) : EMPTY_WRITE_RESULT,
+    isMergeableType(record.recordType) ? await followRecordMerges(context) : EMPTY_WRITE_RESULT,
   ]);
 }
 

@@ -114,7 +114,9 @@ export async function relocateRecords(
     ...records.flatMap(listReferencedIds),
   ]);
   const survivorIds = new Map(
-    records.filter(record => record.mergedIntoId).map(child => [child.id, child.childId])
+    records
+      .filter(record => record.recordType === 'child' && record.mergedIntoId)
+      .map(child => [child.id, child.childId])
   );
 
   function mapOwnerId(previousId: string): string {

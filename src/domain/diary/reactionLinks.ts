@@ -125,6 +125,7 @@ export function buildCorrections(reaction: Reaction, source: ReactionSource): Up
   }
   const details = getCorrectedDetails(previous, source);
   const hasChanged =
+    source.parentId !== previous.parentId ||
     source.isUncertain !== previous.isUncertain ||
     DETAIL_FIELDS.some(name => details[name] !== previous.details[name]);
   return hasChanged ? [buildLink(reaction, { ...source, details })] : [];

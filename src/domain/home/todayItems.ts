@@ -8,6 +8,7 @@ import { getDrugKey, isDoseOfMedicine, listMedicineSlots } from '@/domain/medici
 import { listDoseSlots, type DoseSlot } from '@/domain/medicines/doseSlots';
 import { findExtraDoses } from '@/domain/oit/doseHistory';
 import { isDoseTaken } from '@/domain/oit/prescriptions';
+import { isPossibleDuplicatePlan } from '@/domain/sync/duplicateRecords';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 
@@ -57,10 +58,13 @@ function listUncountedDoses(
   );
 }
 
-function listOitItems(plan: OitPlan, oitDoses: OitDose[], now: Date): DoseItem[] {
-  const { id, doseTimes, dailyDoseCount } = plan;
+function listOitItems(plan: OitPlan, { plans, oitDoses }: DoseRecords, now: Date): DoseItem[] {
+  const { doseTimes, dailyDoseCount } = plan;
+  // Plans that may be duplicates share their doses, and an item if they prescribe the same amount.
+  const samePlans = plans.filter(other => other === plan || isPossibleDuplicatePlan(plan, other));
+  const { id } = samePlans.find(other => other.doseMg === plan.doseMg)!;
   const doses = oitDoses
-    .filter(dose => dose.parentId === id)
+    .filter(dose => samePlans.some(other => other.id === dose.parentId))
     .map(dose => ({ ...dose, givenAt: dose.takenAt }));
   const slots = listDoseSlots(doseTimes, doses, now);
   const dayDoses = slots.flatMap(slot => slot.doses);
@@ -96,12 +100,10 @@ function listMedicineItems(medicine: Medicine, doseLogs: DoseLog[], now: Date): 
 }
 
 /** Returns one item for each of today's dose times, in time order. `plans` must be active. */
-export function listDoseItems(
-  { plans, oitDoses, medicines, doseLogs }: DoseRecords,
-  now: Date
-): DoseItem[] {
+export function listDoseItems(records: DoseRecords, now: Date): DoseItem[] {
+  const { plans, medicines, doseLogs } = records;
   const items = [
-    ...plans.flatMap(plan => listOitItems(plan, oitDoses, now)),
+    ...plans.flatMap(plan => listOitItems(plan, records, now)),
     ...medicines.flatMap(medicine => listMedicineItems(medicine, doseLogs, now)),
   ];
   const getDueTime = ({ dueAt }: DoseItem): number => (dueAt === null ? 0 : Date.parse(dueAt));

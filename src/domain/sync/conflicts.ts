@@ -21,6 +21,8 @@ export interface DisputedRecord {
   /** The records to which a resolution is written. */
   recordIds: string[];
   conflicts: FieldConflict[];
+  /** The records that the options refer to, so that the options can be told apart. */
+  referencedRecords: FamilyRecord[];
 }
 
 /** A photo or an id that one device lists and another removes stays listed. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { DuplicateChildrenCard } from '@/components/organisms/children/DuplicateChildrenCard';
+import { DuplicateRecordNotice } from '@/components/organisms/conflicts/DuplicateRecordNotice';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { listDuplicatePairs } from '@/domain/children/duplicateChildren';
 import { useChildProfiles } from '@/hooks/useFamily';
@@ -20,6 +21,7 @@ export function DuplicateChildrenScreen({
       {pairs.map(pair => (
         <DuplicateChildrenCard key={pair.id} pair={pair} />
       ))}
+      <DuplicateRecordNotice />
       {pairs.length === 0 && (
         <EmptyState
           picture={<IconBadge icon='account-multiple-outline' size={112} />}

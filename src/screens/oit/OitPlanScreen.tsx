@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Heading } from '@/components/atomic/AppText';
 import { IconAction } from '@/components/atomic/IconAction';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { DuplicateRecordNotice } from '@/components/organisms/conflicts/DuplicateRecordNotice';
 import { DoseChartCard } from '@/components/organisms/oit/DoseChartCard';
 import { OitDoseCard } from '@/components/organisms/oit/OitDoseCard';
 import { OitPlanSummary } from '@/components/organisms/oit/OitPlanSummary';
@@ -58,6 +59,7 @@ export function OitPlanScreen({ navigation, route }: ScreenProps<'OitPlan'>): Re
           }
           header={
             <>
+              <DuplicateRecordNotice records={[plan]} />
               <OitPlanSummary plan={plan} childName={name} now={now} />
               {plan.active && plan.doseTimes.length > 0 && <ReminderNotice />}
               {Boolean(dosesResult.data?.length) && (

@@ -1,10 +1,13 @@
+import { selectDuplicateRecordPairs } from '@/database/queries/duplicateRecords';
 import {
   resolveConflict,
   selectDisputedRecords,
   type ConflictResolution,
 } from '@/database/writes/conflicts';
 import { mergeChildren } from '@/database/writes/mergedChildren';
+import { resolveDuplicateRecords, type DuplicateAnswer } from '@/database/writes/mergedRecords';
 import type { DisputedRecord } from '@/domain/sync/conflicts';
+import { MERGEABLE_TYPES, type DuplicateRecordPair } from '@/domain/sync/duplicateRecords';
 import { RECORD_TYPES } from '@/schemas/records';
 
 import { getRecordTag, recordsApi } from '../recordsApi';
@@ -17,6 +20,10 @@ export const conflictsApi = recordsApi.injectEndpoints({
       query: () => context => context.database.runExclusive(selectDisputedRecords),
       providesTags: RECORD_TYPES.map(getRecordTag),
     }),
+    listDuplicateRecordPairs: build.query<DuplicateRecordPair[], void>({
+      query: () => context => context.database.runExclusive(selectDuplicateRecordPairs),
+      providesTags: ['child', ...MERGEABLE_TYPES].map(getRecordTag),
+    }),
   }),
 });
 
@@ -26,4 +33,8 @@ export function applyResolution(resolution: ConflictResolution): AppThunk {
 
 export function applyChildMerge(childIds: [string, string]): AppThunk {
   return runLocalWrite(context => mergeChildren(context, childIds));
+}
+
+export function applyDuplicateAnswer(answer: DuplicateAnswer): AppThunk {
+  return runLocalWrite(context => resolveDuplicateRecords(context, answer));
 }

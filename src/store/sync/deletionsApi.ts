@@ -1,5 +1,6 @@
 import { selectDeletionPreview } from '@/database/queries/deletionPreview';
 import { followChildMerges } from '@/database/writes/mergedChildren';
+import { followRecordMerges } from '@/database/writes/mergedRecords';
 import {
   eraseDeletedItem,
   eraseExpiredItems,
@@ -44,11 +45,12 @@ export function eraseDeletion(id: string): AppThunk {
   };
 }
 
-/** Finishes the restorations and merges of children that were interrupted between two pages. */
+/** Finishes the restorations and merges that were interrupted between two pages. */
 function resumePagedWrites(): AppThunk {
   return async dispatch => {
     await dispatch(runLocalWrite(resumeRestorations));
     await dispatch(runLocalWrite(followChildMerges));
+    await dispatch(runLocalWrite(followRecordMerges));
   };
 }
 

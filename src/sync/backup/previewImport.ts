@@ -2,7 +2,7 @@ import { findIdSourceOwner } from '@/domain/records/derivedIds';
 import { mapPhotoName } from '@/domain/records/recordReferences';
 import { groupDeletions, type ImportPreview } from '@/domain/sync/importPreview';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
-import type { StoredRecord } from '@/schemas/recordEnvelope';
+import { MERGED_PARENT_ID, type StoredRecord } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
 
 import { readCompletePhoto } from '../photoFiles';
@@ -29,10 +29,13 @@ async function countAddedPhotos(
 
 function addRecord(preview: ImportPreview, record: StoredRecord): void {
   const { recordType } = record;
+  if (record.mergedIntoId) {
+    return;
+  }
   if (recordType === 'allergy') {
     preview.addedAllergies.push(record);
   } else if (recordType === 'child') {
-    preview.addedChildren.push(...(record.mergedIntoId ? [] : [record]));
+    preview.addedChildren.push(record);
   } else if (!getRecordRules(recordType).isDisposable) {
     preview.addedCounts[recordType] = (preview.addedCounts[recordType] ?? 0) + 1;
   }
@@ -87,10 +90,12 @@ export async function previewImport(
     context.onProgress(index / backup.recordEntries.length);
   }
 
-  // A restoration or a merge of two children leaves tombstones, but the content stays under other ids.
+  // A restoration or a merge leaves tombstones, but the content stays under other ids.
   const mergedChildIds = backup.children.filter(child => child.mergedIntoId).map(child => child.id);
   const isRelocated = (record: StoredRecord): boolean =>
-    restoredIds.has(record.id) || mergedChildIds.includes(findIdSourceOwner(record) ?? '');
+    restoredIds.has(record.id) ||
+    (record.recordType !== 'child' && record.parentId === MERGED_PARENT_ID) ||
+    mergedChildIds.includes(findIdSourceOwner(record) ?? '');
   return {
     ...preview,
     deletedInBackup: await groupRemovals(

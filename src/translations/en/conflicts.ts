@@ -43,10 +43,30 @@ export const duplicates = {
     'Joining keeps every allergy, record and photo from both, on every device. It can’t be undone.',
   merge: 'Same child: join them',
   keepSeparate: 'Different children',
-  merged:
-    '{{name}}’s records are now in one profile. Check for medicines or plans that are in it twice.',
+  merged: '{{name}}’s records are now in one profile.',
   emptyTitle: 'Each child has one profile',
   emptyDescription: 'If a child is added on two devices, you can join the profiles here.',
+  records: {
+    noticeTitle_one: 'This may be listed twice',
+    noticeTitle_other: '{{count}} things may be listed twice',
+    noticeDescription: 'Check {{titles}}.',
+    same: 'The same one',
+    different: 'There are two',
+    expiry: 'Expires {{date}}',
+    dose: '{{doseMg}} mg protein',
+    medicine: {
+      question: 'One medicine or two?',
+      hint: 'Count what you really have. If it’s the same one, it keeps the doses logged for both.',
+    },
+    oitPlan: {
+      question: 'One OIT plan or two?',
+      hint: 'Until you answer, Today counts a dose in either plan for both. If it’s the same one, it keeps every dose.',
+    },
+    contact: {
+      question: 'One contact or two?',
+      hint: 'They have the same phone number.',
+    },
+  },
   existingName: {
     title: '{{name}} is already here',
     description:

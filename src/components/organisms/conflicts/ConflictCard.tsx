@@ -100,8 +100,8 @@ function DeletionChoice({ title, recordId, onKeep }: DeletionChoiceProps): React
 export function ConflictCard({ dispute }: { dispute: DisputedRecord }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { record, recordIds, conflicts } = dispute;
-  const context = useRecordTextContext()(record);
+  const { record, recordIds, conflicts, referencedRecords } = dispute;
+  const context = { ...useRecordTextContext()(record), referencedRecords };
   const { title, subtitle } = formatRecordHeading(record, context);
   const resolveAction = useAsyncAction('resolveConflict', (unitKey: string, fields: object) =>
     dispatch(applyResolution({ recordIds, unitKey, fields }))

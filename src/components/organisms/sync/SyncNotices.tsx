@@ -7,6 +7,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { MissingPhotosNotice, MissingRecordsNotice } from './MissingDataNotices';
 import { InterruptedImportNotice, UnfinishedCloudRestoreNotice } from './UnfinishedRestoreNotices';
 import { ConflictNotice } from '../conflicts/ConflictNotice';
+import { DuplicateRecordNotice } from '../conflicts/DuplicateRecordNotice';
 import { DeletionNotice } from '../deletions/DeletionNotice';
 
 /** One card for each kind of data that this device lacks or cannot display. */
@@ -16,6 +17,7 @@ export function SyncNotices(): ReactNode {
 
   return (
     <>
+      <DuplicateRecordNotice />
       <ConflictNotice />
       <DeletionNotice />
       <UnfinishedCloudRestoreNotice />

@@ -87,3 +87,36 @@ describe('listRestPeriods', () => {
     expect(listRestPeriods(records, evening)).toEqual([]);
   });
 });
+
+describe('two active plans for one food', () => {
+  function createTwoPlans(doseTimes: string[], fields: Partial<OitPlan> = {}) {
+    const records = createRecords({ dailyDoseCount: 1, doseTimes: ['19:00'] }, doseTimes);
+    return {
+      ...records,
+      plans: [...records.plans, { ...records.plans[0]!, id: 'other', ...fields }],
+    };
+  }
+
+  test('ask for one dose', () => {
+    expect(listDoseItems(createTwoPlans([]), evening)).toMatchObject([{ isLoggable: true }]);
+  });
+
+  test('with different amounts ask for no dose once either has one', () => {
+    const records = createTwoPlans(['2027-01-09T19:00'], { doseMg: 7 });
+
+    expect(listDoseItems(records, evening)).toMatchObject([
+      { isLoggable: false },
+      { isLoggable: false },
+    ]);
+  });
+
+  test('that a parent has called different ask for a dose each', () => {
+    const records = createTwoPlans(['2027-01-09T19:00']);
+    records.plans[0]!.distinctIds = ['other'];
+
+    expect(listDoseItems(records, evening)).toMatchObject([
+      { isLoggable: false },
+      { isLoggable: true },
+    ]);
+  });
+});
