@@ -59,3 +59,9 @@ export async function selectSuccessors(
 
   return new Map([...new Set(ids)].map(id => [id, findSuccessor(id)]));
 }
+
+/** Returns the id of the successor of `id` if that is live, and otherwise `id`. */
+export function getLiveId(successors: Map<string, Successor>, id: string): string {
+  const successor = successors.get(id);
+  return successor?.isLive ? successor.id : id;
+}

@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { buildDraftUpdate, buildInsert, type RecordChange } from '@/domain/records/recordChanges';
 import type { RecordFields, RecordOf, RecordType } from '@/schemas/records';
 import { selectHasPendingQuery } from '@/store/pendingQueries';
-import { copyPhotos } from '@/store/photoThunks';
+import { relocateDraft } from '@/store/sync/draftRelocation';
 
 import { combineRecordResults, type QueryResult, type RecordResults } from './queryResult';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 import { useRecords } from './useRecords';
 import { useRecordId, useWriteRecords } from './useRecordWrites';
 import { useReplaceRouteId } from './useReplaceRouteId';
+import { useSuccessors } from './useRestoration';
 
 interface EditorTarget {
   /** Undefined for a new record. */
@@ -29,7 +30,7 @@ export interface RecordEditor<
   TRecord = RecordOf<T> | null,
 > {
   status: 'ready';
-  /** The id that `saveRecord` writes to. It changes if the record is deleted during the edit. */
+  /** The id that `saveRecord` writes to. It changes if the record is deleted, restored or merged. */
   id: string;
   /** The version with which the form opened, or null for a new record. It never changes. */
   record: TRecord;
@@ -111,9 +112,10 @@ export function useRecordEditor<T extends RecordType>(
   const writeRecords = useWriteRecords();
   const replaceRouteId = useReplaceRouteId();
   const initialId = useRecordId(target.id);
+  const [currentId, setCurrentId] = useState(initialId);
   const replacementId = useRecordId();
   // `limit` separates this cache entry from `useRecord`'s, where an empty result means deleted.
-  const recordsResult = useRecords({ recordType, id: initialId, limit: 1 });
+  const recordsResult = useRecords({ recordType, id: currentId, limit: 1 });
   const storedRecord = recordsResult.data?.[0] ?? null;
   const result = combineRecordResults({
     target: toTargetResult(target, recordsResult),
@@ -126,6 +128,12 @@ export function useRecordEditor<T extends RecordType>(
     state => !initialData && needsQueries && selectHasPendingQuery(state)
   );
   const baseRecord = useFirstValue(initialData ? storedRecord : null);
+  const isRecordDeleted =
+    baseRecord !== null && recordsResult.data?.length === 0 && !recordsResult.isIncomplete;
+  const successor = useSuccessors(isRecordDeleted ? [currentId] : null)?.[currentId];
+  if (successor?.isLive && successor.id !== currentId) {
+    setCurrentId(successor.id);
+  }
 
   if (!initialData) {
     if (result.data && !result.isError && !mayBeStale) {
@@ -137,31 +145,26 @@ export function useRecordEditor<T extends RecordType>(
   const isRelatedDeleted = relatedEntries.some(
     ([, { data, isIncomplete }]) => data === null && !isIncomplete
   );
-  const isRecordDeleted =
-    baseRecord !== null && recordsResult.data?.length === 0 && !recordsResult.isIncomplete;
   const recordScope = isRecordDeleted ? 'record' : null;
   // The id of a tombstone cannot be reused.
-  const id = isRecordDeleted ? replacementId : initialId;
+  const id = isRecordDeleted ? replacementId : currentId;
 
   async function saveRecord(
     fields: RecordFields<T>,
     otherChanges: RecordChange[] = []
   ): Promise<void> {
     const ids = { id, childId: target.childId, parentId: target.parentId };
+    const relocatedPhotoNames = isRecordDeleted ? [] : (baseRecord?.photoNames ?? []);
+    const relocateFields = <TFields extends object>(values: TFields): Promise<TFields> =>
+      dispatch(relocateDraft(values, { id, recordType, relocatedPhotoNames }));
+    const currentFields = await relocateFields(fields);
+    const change =
+      baseRecord && !isRecordDeleted
+        ? buildDraftUpdate<T>({ ...(await relocateFields(baseRecord)), id }, currentFields)
+        : buildInsert(recordType, ids, currentFields);
+    await writeRecords([change, ...otherChanges]);
     if (isRecordDeleted) {
-      // A photo's name contains the id of its record.
-      const { photoNames: oldPhotoNames = [] } = fields as { photoNames?: string[] };
-      const photoNames = await dispatch(copyPhotos(id, oldPhotoNames));
-      await writeRecords([
-        buildInsert(recordType, ids, { ...fields, photoNames }),
-        ...otherChanges,
-      ]);
-      replaceRouteId(initialId, id);
-    } else {
-      const change = baseRecord
-        ? buildDraftUpdate<T>(baseRecord, fields)
-        : buildInsert(recordType, ids, fields);
-      await writeRecords([change, ...otherChanges]);
+      replaceRouteId(currentId, id);
     }
   }
 

@@ -1,23 +1,65 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import {
+  CommonActions,
+  useNavigation,
+  usePreventRemoveContext,
+  useRoute,
+} from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeletedOwnerContext } from '@/components/templates/DeletedOwner';
 import { DeletedState } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { useCurrentChildProfile } from '@/hooks/useFamily';
+import { useRegisterDraft } from '@/hooks/useDrafts';
+import { FamilyContext, useChildProfiles, useCurrentChildProfile } from '@/hooks/useFamily';
+import { useReplaceRouteId } from '@/hooks/useReplaceRouteId';
+import { useRestoreAction, useRouteIds, useSuccessors } from '@/hooks/useRestoration';
+
+/** These screens stay open without a child. */
+const NEW_CHILD_ROUTE_NAMES = ['AddChild', 'DraftAllergy'];
 
 interface ChildRouteGuardProps {
   params: object | undefined;
   children: ReactNode;
 }
 
-/** Replaces a screen whose `childId` names a deleted child, and redirects that of a merged one. */
+/** Replaces each of `ids` in the open routes once its record has been restored or merged. */
+function useFollowRouteIds(ids: string[]): void {
+  const successors = useSuccessors(ids.length > 0 ? ids : null);
+  const replaceRouteId = useEffectEvent(useReplaceRouteId());
+
+  useEffect(() => {
+    for (const [id, successor] of Object.entries(successors ?? {})) {
+      if (successor.isLive && successor.id !== id) {
+        replaceRouteId(id, successor.id);
+      }
+    }
+  }, [successors]);
+}
+
+/**
+ * Replaces a screen whose `childId` names a deleted child, and redirects that of a merged or restored
+ * one. A screen with unsaved input stays mounted instead, with the child's last profile.
+ */
 export function ChildRouteGuard({ params, children }: ChildRouteGuardProps): ReactNode {
   const { t } = useTranslation();
-  const { childId = null } = (params ?? {}) as { childId?: string };
   const navigation = useNavigation();
-  const currentChildId = useCurrentChildProfile(childId)?.child.id;
+  const route = useRoute();
+  const { childId = null } = (params ?? {}) as { childId?: string };
+  const profiles = useChildProfiles();
+  const profile = useCurrentChildProfile(childId);
+  const currentChildId = profile?.child.id;
+  const isDeleted = childId !== null && currentChildId === undefined;
   const isOutdated = currentChildId !== undefined && currentChildId !== childId;
+  const hasDraft = usePreventRemoveContext().preventedRoutes[route.key]?.preventRemove ?? false;
+  const restoreAction = useRestoreAction(childId === null ? [] : [childId]);
+  const [lastProfile, setLastProfile] = useState(profile);
+  if (!isDeleted && !isOutdated && profile !== lastProfile) {
+    setLastProfile(profile);
+  }
+  // `childId` changes only once the profiles hold the new id.
+  useFollowRouteIds(useRouteIds().filter(id => hasDraft && id !== childId));
+  useRegisterDraft(hasDraft && !NEW_CHILD_ROUTE_NAMES.includes(route.name));
 
   useEffect(() => {
     if (isOutdated) {
@@ -25,12 +67,30 @@ export function ChildRouteGuard({ params, children }: ChildRouteGuardProps): Rea
     }
   }, [currentChildId, isOutdated, navigation]);
 
-  if (childId !== null && currentChildId === undefined) {
+  if (isDeleted && !hasDraft) {
     return (
       <ScreenTemplate title={t('common.appName')}>
         <DeletedState />
       </ScreenTemplate>
     );
   }
-  return isOutdated ? null : children;
+  if (isOutdated && !hasDraft) {
+    return null;
+  }
+
+  const name = lastProfile?.child.name ?? '';
+  const deletedOwner = {
+    title: t('forms.deleted.childTitle', { name }),
+    restoreLabel: t('forms.deleted.restoreChild', { name }),
+    restoreAction,
+  };
+  return (
+    <FamilyContext
+      value={lastProfile && (isDeleted || isOutdated) ? [...profiles, lastProfile] : profiles}
+    >
+      <DeletedOwnerContext value={isDeleted || restoreAction.isPending ? deletedOwner : null}>
+        {children}
+      </DeletedOwnerContext>
+    </FamilyContext>
+  );
 }

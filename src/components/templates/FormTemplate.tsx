@@ -8,8 +8,10 @@ import { AppDialog } from '@/components/dialogs/AppDialog';
 import { RecordConflictNotice } from '@/components/molecules/RecordConflictNotice';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRestoreAction, useRouteIds } from '@/hooks/useRestoration';
 import { useShowSnackbar } from '@/hooks/useSnackbar';
 
+import { DeletedOwnerContext } from './DeletedOwner';
 import { FormDiscardGuard } from './DiscardGuard';
 import { ConflictContext, DeletionScopeContext } from './FormLoader';
 import { ScreenTemplate } from './ScreenTemplate';
@@ -63,6 +65,14 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
   const hasConflict = use(ConflictContext);
   const [isDeletedLocally, setIsDeletedLocally] = useState(false);
   const remoteDeletionScope = isDeletedLocally ? null : deletionScope;
+  const deletedRelated = {
+    title: t('common.deleted.title'),
+    restoreLabel: t('forms.deleted.restoreRelated'),
+    restoreAction: useRestoreAction(useRouteIds()),
+  };
+  const isAwaitingRestore =
+    remoteDeletionScope === 'related' || deletedRelated.restoreAction.isPending;
+  const deletedOwner = use(DeletedOwnerContext) ?? (isAwaitingRestore ? deletedRelated : null);
   /** The serialized values of the last submission. Leaving with these values discards nothing. */
   const committedValuesRef = useRef<string | null>(null);
 
@@ -87,7 +97,7 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
   const submitAction = useAsyncAction(
     `${routeName}.submit`,
     () => form.handleSubmit(values => commitForm(() => onSubmit(values)))(),
-    t(deletionScope === 'related' ? 'forms.deleted.related' : 'forms.saveFailed')
+    t('forms.saveFailed')
   );
   const deleteAction = useAsyncAction(`${routeName}.delete`, () => {
     setIsConfirmingDeletion(false);
@@ -103,49 +113,51 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
   useEffect(() => submitInitialValues(), []);
 
   return (
-    <ScreenTemplate
-      title={title}
-      actions={actions}
-      footer={
-        <ActionButton
-          label={submitLabel}
-          isPending={submitAction.isPending}
-          onPress={submitAction.run}
+    <DeletedOwnerContext value={deletedOwner}>
+      <ScreenTemplate
+        title={title}
+        actions={actions}
+        footer={
+          <ActionButton
+            label={submitLabel}
+            isPending={submitAction.isPending}
+            onPress={submitAction.run}
+          />
+        }
+      >
+        {remoteDeletionScope && !deletedOwner && (
+          <StatusCard
+            tone='warning'
+            icon='alert-outline'
+            title={t('common.deleted.title')}
+            description={t('forms.deleted.record')}
+          />
+        )}
+        {hasConflict && <RecordConflictNotice />}
+        {children}
+        {deletion && !remoteDeletionScope && (
+          <ActionButton
+            variant='destructive'
+            icon='trash-can-outline'
+            label={deletion.label}
+            isPending={deleteAction.isPending}
+            onPress={deletion.confirmation ? () => setIsConfirmingDeletion(true) : deleteAction.run}
+          />
+        )}
+        {isConfirmingDeletion && deletion?.confirmation && (
+          <AppDialog
+            {...deletion.confirmation}
+            action={{ label: t('common.delete'), isDestructive: true, onPress: deleteAction.run }}
+            onDismiss={() => setIsConfirmingDeletion(false)}
+          />
+        )}
+        <FormDiscardGuard
+          control={form.control}
+          description={discardDescription}
+          hasChanges={hasExternalChanges}
+          isCommitted={() => committedValuesRef.current === JSON.stringify(form.getValues())}
         />
-      }
-    >
-      {remoteDeletionScope && (
-        <StatusCard
-          tone='warning'
-          icon='alert-outline'
-          title={t('common.deleted.title')}
-          description={t(`forms.deleted.${remoteDeletionScope}`)}
-        />
-      )}
-      {hasConflict && <RecordConflictNotice />}
-      {children}
-      {deletion && !remoteDeletionScope && (
-        <ActionButton
-          variant='destructive'
-          icon='trash-can-outline'
-          label={deletion.label}
-          isPending={deleteAction.isPending}
-          onPress={deletion.confirmation ? () => setIsConfirmingDeletion(true) : deleteAction.run}
-        />
-      )}
-      {isConfirmingDeletion && deletion?.confirmation && (
-        <AppDialog
-          {...deletion.confirmation}
-          action={{ label: t('common.delete'), isDestructive: true, onPress: deleteAction.run }}
-          onDismiss={() => setIsConfirmingDeletion(false)}
-        />
-      )}
-      <FormDiscardGuard
-        control={form.control}
-        description={discardDescription}
-        hasChanges={hasExternalChanges}
-        isCommitted={() => committedValuesRef.current === JSON.stringify(form.getValues())}
-      />
-    </ScreenTemplate>
+      </ScreenTemplate>
+    </DeletedOwnerContext>
   );
 }

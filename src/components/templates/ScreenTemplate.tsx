@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { FAB } from 'react-native-paper';
@@ -10,6 +10,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
 
+import { DeletedOwnerContext, DeletedOwnerNotice, RestoreOwnerButton } from './DeletedOwner';
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScreenScrollView } from './ScreenScrollView';
@@ -33,13 +34,15 @@ export function ScreenTemplate({
   title,
   actions,
   cover,
-  footer,
+  footer: mainAction,
   addButton,
   isScrollable = true,
   children,
 }: ScreenTemplateProps): ReactNode {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const deletedOwner = use(DeletedOwnerContext);
+  const footer = deletedOwner ? <RestoreOwnerButton {...deletedOwner} /> : mainAction;
   const [footerHeight, setFooterHeight] = useState(0);
   const footerOffset = footer ? footerHeight : 0;
   const keyboardOffset = { opened: insets.bottom };
@@ -52,6 +55,7 @@ export function ScreenTemplate({
         <ScreenScrollView footerHeight={footerOffset}>
           {cover}
           <View style={[layout.screenContent, addButton && styles.addButtonClearance]}>
+            {deletedOwner && <DeletedOwnerNotice {...deletedOwner} />}
             {children}
           </View>
         </ScreenScrollView>

@@ -79,6 +79,19 @@ export async function selectDeletedItems(
   });
 }
 
+/** Returns the items that hold a record among `recordIds`, newest first, and so owners first. */
+export async function selectDeletedItemIds(
+  connection: SqlConnection,
+  recordIds: string[]
+): Promise<string[]> {
+  const rows = await connection.selectRows<{ group_id: string }>(
+    `SELECT group_id FROM deleted_records WHERE id IN (SELECT value FROM json_each(?))
+     GROUP BY group_id ORDER BY max(deleted_at) DESC`,
+    [JSON.stringify(recordIds)]
+  );
+  return rows.map(row => row.group_id);
+}
+
 /** Starts the retention period of the items with `ids`, whose notice has been opened. */
 export function startRetention(connection: SqlConnection, ids: string[], now: Date): Promise<void> {
   return connection.runStatement(

@@ -13,7 +13,7 @@ import { getRecordRules, RECORD_TYPES } from '@/schemas/records';
 
 import { toStoredRecord, upsertStoredRecords, type RecordRow } from '../recordRows';
 import { storeMergedRecords } from './storeMergedRecord';
-import { selectSuccessors, type Successor } from '../successorIds';
+import { getLiveId, selectSuccessors } from '../successorIds';
 import {
   EMPTY_WRITE_RESULT,
   createNextStamp,
@@ -26,11 +26,6 @@ import { enqueueRecord } from '../sync/syncQueue';
 
 /** New ids by previous id. */
 export type IdMap = ReadonlyMap<string, string>;
-
-function getLiveId(successors: Map<string, Successor>, id: string): string {
-  const successor = successors.get(id);
-  return successor?.isLive ? successor.id : id;
-}
 
 /** A photo's name holds its record's id, so a record under a new id needs copies. */
 async function copyPhotos(

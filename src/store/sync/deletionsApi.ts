@@ -1,9 +1,11 @@
 import { selectDeletionPreview } from '@/database/queries/deletionPreview';
+import { selectSuccessors, type Successor } from '@/database/successorIds';
 import { followChildMerges } from '@/database/writes/mergedChildren';
 import { followRecordMerges } from '@/database/writes/mergedRecords';
 import {
   eraseDeletedItem,
   eraseExpiredItems,
+  selectDeletedItemIds,
   selectDeletedItems,
   startRetention,
 } from '@/database/writes/recentlyDeleted';
@@ -24,6 +26,15 @@ export const deletionsApi = recordsApi
           context.database.runExclusive(connection => selectDeletedItems(connection, filter)),
         providesTags: ['DeletedItem', ...RECORD_TYPES.map(getRecordTag)],
       }),
+      getSuccessors: build.query<Record<string, Successor>, string[]>({
+        query: ids => async context =>
+          Object.fromEntries(
+            await context.database.runExclusive(connection =>
+              selectSuccessors(connection, ids, { followsRecordMerges: true })
+            )
+          ),
+        providesTags: RECORD_TYPES.map(getRecordTag),
+      }),
       getDeletionPreview: build.query<DeletionPreview, string>({
         query: childId => context =>
           context.database.runExclusive(connection => selectDeletionPreview(connection, childId)),
@@ -36,6 +47,21 @@ const deletedItemsInvalidated = deletionsApi.util.invalidateTags(['DeletedItem']
 
 export function restoreDeletion(id: string): AppThunk {
   return runLocalWrite(context => restoreDeletedItem(context, id));
+}
+
+/** Restores each item that holds a record among `recordIds`. */
+export function restoreDeletionsOf(recordIds: string[]): AppThunk {
+  return async (dispatch, _getState, { database }) => {
+    const itemIds = await database.runExclusive(connection =>
+      selectDeletedItemIds(connection, recordIds)
+    );
+    if (itemIds.length === 0) {
+      throw new Error(`No deleted item holds any of recordIds=${recordIds.join()}`);
+    }
+    for (const id of itemIds) {
+      await dispatch(restoreDeletion(id));
+    }
+  };
 }
 
 export function eraseDeletion(id: string): AppThunk {

@@ -43,7 +43,10 @@ export const forms = {
   saveFailed: 'That didn’t save. What you entered is still here, so please try again.',
   deleted: {
     record: 'What you entered is still here. Saving adds it again.',
-    related: 'What you entered can’t be saved now. It stays here until you leave.',
+    owner: 'What you entered is still here. You can save it after restoring.',
+    childTitle: '{{name}} was deleted on another device',
+    restoreChild: 'Restore {{name}}',
+    restoreRelated: 'Restore it',
   },
   discard: {
     title: 'Discard changes?',

@@ -12,6 +12,7 @@ import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { SAMPLE_PHOTO_URIS } from '../../../dev/fixtures/photos';
+import format1Files from '../../fixtures/format1/cloudFiles.json';
 import type { AppDriver } from '../support/appDriver';
 import { defineScenes } from '../support/scenes';
 
@@ -208,6 +209,19 @@ defineScenes('sync', [
     navigate: enableSync,
     expectedText: 'Some records are missing',
     isFilled: true,
+  },
+  {
+    name: 'unverified-list',
+    dataSet: { changes: [] },
+    navigate: async app => {
+      await app.page.evaluate(
+        ([name, text]) =>
+          pipkinPreview.services.cloud.account!.writeFile(name, new TextEncoder().encode(text)),
+        ['child.theo.theo.json', format1Files['child.theo.theo.json']] as const
+      );
+      await restoreFrom(app, 'Google Drive');
+    },
+    expectedText: '1 allergy list needs checking',
   },
   {
     name: 'restore-unfinished',

@@ -38,6 +38,11 @@ export async function returnToForeground(app: AppDriver) {
 /** Syncs, then receives a concurrent version of the first record of each type in `fieldsByType`. */
 export async function receiveVersions(app: AppDriver, fieldsByType: Record<string, object>) {
   await completeFirstSync(app);
+  await overwriteCloudRecords(app, fieldsByType);
+}
+
+/** Like `receiveVersions`, for an app that has already synced. */
+export async function overwriteCloudRecords(app: AppDriver, fieldsByType: Record<string, object>) {
   await app.page.evaluate(entries => {
     const account = pipkinPreview.services.cloud.account!;
     for (const [recordType, fields] of entries) {

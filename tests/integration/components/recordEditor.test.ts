@@ -18,7 +18,6 @@ import { buildSyrup, openMedicine } from '../medicines/medicineActions';
 import { receiveChanges, renderSyncedApp } from '../sync/syncActions';
 
 const PLAN = { id: 'plan', childId: 'ada' };
-const UNSAVABLE_NOTICE = /^What you entered can’t be saved now/;
 
 const RECORDS = [
   buildChild('Ada'),
@@ -138,19 +137,22 @@ test('a remote deletion of a related record keeps the draft', async () => {
 
   await receiveChanges(services, buildDelete(PLAN.id));
 
-  await screen.findByText(UNSAVABLE_NOTICE);
+  await screen.findByText('This was deleted');
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('With yoghurt');
 });
 
-test('saving after a related record was deleted repeats the notice in a snackbar', async () => {
+test('a draft is saved after its deleted plan is restored', async () => {
   const services = await renderSyncedApp(RECORDS);
   await startOitDose();
   await receiveChanges(services, buildDelete(PLAN.id));
-  await screen.findByText(UNSAVABLE_NOTICE);
 
+  await pressButton('Restore it');
   await pressButton('Save dose');
 
-  await waitFor(() => expect(screen.getAllByText(UNSAVABLE_NOTICE)).toHaveLength(2));
+  await screen.findByRole('heading', { name: 'Peanut OIT' });
+  expect(await readRecords(services, 'oitDose')).toMatchObject([
+    { parentId: 'plan-r1', notes: 'With yoghurt' },
+  ]);
 });
 
 test('a form shows a remote update of a related record', async () => {

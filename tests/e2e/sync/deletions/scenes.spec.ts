@@ -6,7 +6,7 @@ import { buildActionPlan } from '../../../../dev/fixtures/emergency';
 import { buildOitDose, buildOitPlan } from '../../../../dev/fixtures/oit';
 import type { AppDriver } from '../../support/appDriver';
 import { defineScenes } from '../../support/scenes';
-import { receiveVersions } from '../syncActions';
+import { completeFirstSync, overwriteCloudRecords, receiveVersions } from '../syncActions';
 
 const OIT_PLAN = { id: 'oit', childId: 'ada' };
 const ADA = [buildChild('Ada', { dob: '2022-09-14', weightKg: 15 }), buildAllergy('ada', 'milk')];
@@ -48,6 +48,19 @@ defineScenes('sync', [
       await app.pressButton('Delete Ada');
     },
     expectedText: /shared recipes? stays?/,
+    isFilled: true,
+  },
+  {
+    name: 'deleted-child-draft',
+    dataSet: { changes: ADA },
+    navigate: async app => {
+      await completeFirstSync(app);
+      await app.pressButton('Back');
+      await app.pressButton('Edit Ada');
+      await app.fillField('Name', 'Ada Okafor');
+      await overwriteCloudRecords(app, { child: { deleted: true } });
+    },
+    expectedText: 'Ada was deleted on another device',
     isFilled: true,
   },
   {

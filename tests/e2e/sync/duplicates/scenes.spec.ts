@@ -1,4 +1,7 @@
 import { buildAllergy, buildChild } from '../../../../dev/fixtures/children';
+import { buildContact } from '../../../../dev/fixtures/emergency';
+import { buildMedicine } from '../../../../dev/fixtures/medicines';
+import { buildOitPlan } from '../../../../dev/fixtures/oit';
 import type { AppDriver } from '../../support/appDriver';
 import { defineScenes } from '../../support/scenes';
 
@@ -13,8 +16,25 @@ const TWO_ADAS = {
   ],
 };
 
+const DUPLICATE_RECORDS = {
+  changes: [
+    ...TWO_ADAS.changes,
+    buildMedicine('ada', { location: 'Nursery bag' }),
+    buildMedicine('ada2', { name: 'Adrenaline pen' }),
+    buildOitPlan({ id: 'oit', childId: 'ada' }, { doseTimes: ['17:30'] }),
+    buildOitPlan({ id: 'oit2', childId: 'ada2' }, { doseTimes: ['17:30'] }),
+    buildContact('ada', 'Nina Okafor', { role: 'Mum' }),
+    buildContact('ada2', 'Mum'),
+  ],
+};
+
 function openDuplicates(app: AppDriver) {
   return app.pressButton(/^This allergy list may be incomplete/);
+}
+
+async function mergeChildren(app: AppDriver) {
+  await openDuplicates(app);
+  await app.pressButton('Same child: join them');
 }
 
 defineScenes('sync', [
@@ -29,11 +49,24 @@ defineScenes('sync', [
   {
     name: 'duplicates-empty',
     dataSet: TWO_ADAS,
-    navigate: async app => {
-      await openDuplicates(app);
-      await app.pressButton('Same child: join them');
-    },
+    navigate: mergeChildren,
     expectedText: 'Each child has one profile',
+  },
+  {
+    name: 'duplicate-records-notice',
+    dataSet: DUPLICATE_RECORDS,
+    navigate: mergeChildren,
+    expectedText: '3 things may be listed twice',
+  },
+  {
+    name: 'duplicate-records',
+    dataSet: DUPLICATE_RECORDS,
+    navigate: async app => {
+      await mergeChildren(app);
+      await app.pressButton(/^3 things may be listed twice/);
+    },
+    expectedText: 'One OIT plan or two?',
+    isFilled: true,
   },
   {
     name: 'existing-name',
