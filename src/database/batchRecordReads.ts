@@ -40,6 +40,10 @@ export function batchRecordReads(
   async function getRecordPage<T extends RecordType>(
     query: RecordQuery<T>
   ): Promise<RecordPage<RecordOf<T>>> {
+    // A batch waits for the whole transaction, and one child's query can run inside it.
+    if (query.childId !== undefined && database.hasPendingTransaction()) {
+      return repository.getRecordPage(query);
+    }
     if (!openBatch || openBatch.queries.length === MAX_BATCH_SIZE) {
       openBatch = createBatch();
     }

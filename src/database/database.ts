@@ -26,6 +26,8 @@ export interface Database {
   runTransaction<TResult>(
     operation: (connection: SqlConnection, runWaitingQueries: RunWaitingQueries) => Promise<TResult>
   ): Promise<TResult>;
+  /** True while a transaction is open or queued. */
+  hasPendingTransaction(): boolean;
   close(): Promise<void>;
 }
 
@@ -49,6 +51,7 @@ async function runInTransaction<TResult>(
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   const mutex = new Mutex();
   const waitingQueries = new Set<WaitingQuery>();
+  let pendingTransactionCount = 0;
 
   async function runQueryOnce(query: WaitingQuery): Promise<void> {
     if (waitingQueries.delete(query)) {
@@ -75,10 +78,19 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
         waitingQueries.add(query);
         database.runExclusive(() => runQueryOnce(query)).catch(reject);
       }),
-    runTransaction: operation =>
-      mutex.runExclusive(() =>
-        runInTransaction(connection, () => operation(connection, createQueryRunner()))
-      ),
+    runTransaction: operation => {
+      pendingTransactionCount += 1;
+      return mutex.runExclusive(async () => {
+        try {
+          return await runInTransaction(connection, () =>
+            operation(connection, createQueryRunner())
+          );
+        } finally {
+          pendingTransactionCount -= 1;
+        }
+      });
+    },
+    hasPendingTransaction: () => pendingTransactionCount > 0,
     close: () => mutex.runExclusive(() => connection.close()),
   };
   try {

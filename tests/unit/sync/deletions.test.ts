@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
+import { batchRecordReads } from '@/database/batchRecordReads';
 import { deleteRecordTree } from '@/database/writes/deletionCascade';
 import {
   eraseDeletedItem,
@@ -86,7 +87,8 @@ describe('during the deletion of a child with several pages of records', () => {
   }
 
   test('a sibling’s plan is read before the deletion ends', async () => {
-    const { repository } = await createLargeFamily();
+    const phone = await createLargeFamily();
+    const repository = batchRecordReads(phone.repository, phone.database);
 
     const firstResult = await Promise.race([
       repository.writeRecords([buildDelete('ada')]),
