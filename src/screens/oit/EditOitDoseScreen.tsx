@@ -8,6 +8,7 @@ import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
 import { MultiChoiceField } from '@/components/molecules/fields/MultiChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { DuplicateRecordNotice } from '@/components/organisms/conflicts/DuplicateRecordNotice';
 import { DoseAmountWarning } from '@/components/organisms/oit/DoseAmountWarning';
 import { DoseReactionFields } from '@/components/organisms/oit/DoseReactionFields';
 import { ExtraDoseWarning } from '@/components/organisms/oit/ExtraDoseWarning';
@@ -82,6 +83,7 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
       deletion={dose && { label: t('oit.dose.delete'), onDelete: deleteDose }}
     >
       <Column>
+        <DuplicateRecordNotice records={[plan]} />
         <PrescriptionConflictNotice plan={plan} />
         <ExtraDoseWarning control={control} plan={plan} doseId={doseId} />
         {!dose && (

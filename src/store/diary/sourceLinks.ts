@@ -52,8 +52,14 @@ export async function readSourceLinks({
   }));
   const linksByKey = new Map(links.flatMap(link => link.sourceKeys.map(key => [key, link])));
   const orphans: LinkedReaction[] = [];
-  for (const reaction of reactions.filter(({ source }) => foodsByParentId.has(source.parentId))) {
-    (linksByKey.get(getSourceKey(reaction.source))?.reactions ?? orphans).push(reaction);
+  for (const reaction of reactions) {
+    // A source keeps its key when a merge of two plans gives it another parent.
+    const link = linksByKey.get(getSourceKey(reaction.source));
+    if (link) {
+      link.reactions.push(reaction);
+    } else if (foodsByParentId.has(reaction.source.parentId)) {
+      orphans.push(reaction);
+    }
   }
   return { links, orphans };
 }

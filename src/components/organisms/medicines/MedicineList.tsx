@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Section } from '@/components/molecules/Section';
+import { DuplicateRecordNotice } from '@/components/organisms/conflicts/DuplicateRecordNotice';
 import { ExpiryBackupPrompt } from '@/components/organisms/reminders/ExpiryBackupCard';
 import { ReminderNotice } from '@/components/organisms/reminders/ReminderNotice';
 import { ListTemplate } from '@/components/templates/ListTemplate';
@@ -40,6 +41,7 @@ export function MedicineList({ childId, ...templateProps }: MedicineListProps): 
       header={
         result.data && (
           <>
+            <DuplicateRecordNotice records={result.data.medicines} />
             <ExpiryBackupPrompt childId={childId} />
             <ReminderNotice />
           </>
