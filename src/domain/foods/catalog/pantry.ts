@@ -119,7 +119,7 @@ export const PANTRY = {
     sunsetYellow: { aliases: 'E110, yellow 6' },
     alluraRed: { aliases: 'E129, red 40' },
     sulphiteCaramel: {
-      aliases: 'sulphite ammonia caramel, E150b, E150d, sulfite ammonia caramel',
+      aliases: 'sulphite ammonia caramel, E150b, E150d, sulfite ammonia caramel, sulfite caramel',
       mayContain: ['sulphites'],
     },
   }),
