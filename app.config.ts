@@ -12,7 +12,15 @@ const CALENDAR_PERMISSION_TEXT =
 const CAMERA_PERMISSION_TEXT =
   'Pipkin uses the camera to scan barcodes, labels and cookbook pages, and to take photos for recipes and your child’s profile and diary.';
 const PHOTO_LIBRARY_PERMISSION_TEXT =
-  'Pipkin uses the photos you choose for your child’s profile, plan and diary.';
+  'Pipkin uses the photos you choose to read labels and cookbook pages, and for recipes and your child’s profile, plan and diary.';
+
+/** Returns 2010003 for 2.10.3. Both stores require a higher number for each upload. */
+function getBuildNumber(): number {
+  if (!/^\d{1,3}\.\d{1,3}\.\d{1,3}$/.test(version)) {
+    throw new Error(`package.json version=${version} must be three integers below 1000`);
+  }
+  return version.split('.').reduce((total, part) => total * 1000 + Number(part), 0);
+}
 
 const config: ExpoConfig = {
   name: 'Pipkin',
@@ -25,14 +33,14 @@ const config: ExpoConfig = {
   icon: `${IMAGE_DIRECTORY}/icon.png`,
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: '1',
+    buildNumber: String(getBuildNumber()),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APP_ID,
-    versionCode: 1,
+    versionCode: getBuildNumber(),
     adaptiveIcon: {
       foregroundImage: `${IMAGE_DIRECTORY}/adaptive-icon.png`,
       monochromeImage: `${IMAGE_DIRECTORY}/adaptive-icon.png`,
@@ -101,9 +109,12 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withCloudSync',
+    './plugins/withMlKitKeepRule',
     './plugins/withMlKitModels',
     './plugins/withoutMlKitTelemetry',
     './plugins/withoutShareReplay',
+    './plugins/withShareExtensionName',
+    './plugins/withUploadKeySigning',
   ],
   experiments: { reactCompiler: true },
 };

@@ -1,0 +1,6 @@
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/tests/prebuild'],
+  testTimeout: 300_000,
+  watchman: false,
+};
