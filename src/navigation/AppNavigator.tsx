@@ -52,6 +52,7 @@ export function AppNavigator(): ReactNode {
         ) : (
           renderScreens('welcome')
         )}
+        {renderScreens('unrestricted')}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -62,6 +62,10 @@ import { ScannerScreen } from '@/screens/scanner/ScannerScreen';
 import { ScanResultScreen } from '@/screens/scanner/ScanResultScreen';
 import { AllergenReferenceScreen } from '@/screens/settings/AllergenReferenceScreen';
 import { CommonAllergensScreen } from '@/screens/settings/CommonAllergensScreen';
+import { CreditsScreen } from '@/screens/settings/CreditsScreen';
+import { LicenseScreen } from '@/screens/settings/LicenseScreen';
+import { LicensesScreen } from '@/screens/settings/LicensesScreen';
+import { PrivacyPolicyScreen } from '@/screens/settings/PrivacyPolicyScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { BackupScreen } from '@/screens/sync/BackupScreen';
 import { ConflictsScreen } from '@/screens/sync/ConflictsScreen';
@@ -81,7 +85,7 @@ import { PauseLadderStepScreen } from '@/screens/trials/PauseLadderStepScreen';
 import { Stack } from './stack';
 
 /** `AppNavigator` decides when each group is available. `family` requires at least one child. */
-type ScreenGroup = 'welcome' | 'family' | 'newChild' | 'sync';
+type ScreenGroup = 'welcome' | 'family' | 'newChild' | 'sync' | 'unrestricted';
 
 interface ScreenDefinition<TName extends RouteName> {
   /** A function, so that the screen's module is evaluated when the screen first opens. */
@@ -181,6 +185,10 @@ const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
   Settings: { getComponent: () => SettingsScreen },
   CommonAllergens: { getComponent: () => CommonAllergensScreen },
   AllergenReference: { getComponent: () => AllergenReferenceScreen },
+  PrivacyPolicy: { getComponent: () => PrivacyPolicyScreen, group: 'unrestricted' },
+  Credits: { getComponent: () => CreditsScreen },
+  Licenses: { getComponent: () => LicensesScreen },
+  License: { getComponent: () => LicenseScreen },
 };
 
 export function renderScreens(group: ScreenGroup): ReactNode {

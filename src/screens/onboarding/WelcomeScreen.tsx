@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
-import { AppText, Caption, Heading } from '@/components/atomic/AppText';
+import { AppText, Heading } from '@/components/atomic/AppText';
 import { Illustration } from '@/components/atomic/Illustration';
 import { Column } from '@/components/atomic/Layout';
 import { DisclaimerList } from '@/components/molecules/DisclaimerList';
 import { SwitchCard } from '@/components/molecules/SwitchCard';
+import { PrivacyPolicyLink } from '@/components/organisms/settings/PrivacyPolicyLink';
 import { ScreenFrame } from '@/components/templates/ScreenFrame';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -65,7 +66,7 @@ export function WelcomeScreen(): ReactNode {
           label={t('onboarding.accept')}
           onPress={acceptAction.run}
         />
-        <Caption style={textStyle}>{t('onboarding.privacy')}</Caption>
+        <PrivacyPolicyLink />
       </ScrollView>
     </ScreenFrame>
   );

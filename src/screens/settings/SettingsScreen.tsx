@@ -5,7 +5,7 @@ import { Caption } from '@/components/atomic/AppText';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ChoiceChips } from '@/components/molecules/ChoiceChips';
 import { DisclaimerList } from '@/components/molecules/DisclaimerList';
-import { ListCard, ListGroup, ListRow } from '@/components/molecules/ListRow';
+import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
 import { EmergencyNumberRow } from '@/components/organisms/emergency/EmergencyNumberRow';
 import { CaregiverNameRow } from '@/components/organisms/medicines/CaregiverNameRow';
@@ -48,11 +48,20 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       </Section>
       <Section title={t('settings.about')}>
         <DisclaimerList />
-        <ListCard
-          title={t('settings.privacy')}
-          description={t('settings.privacyHint')}
-          leading={<IconBadge icon='lock-outline' />}
-        />
+        <ListGroup>
+          <ListRow
+            title={t('settings.privacyPolicy')}
+            description={t('settings.privacyHint')}
+            leading={<IconBadge icon='lock-outline' />}
+            onPress={() => navigation.navigate('PrivacyPolicy')}
+          />
+          <ListRow
+            title={t('settings.credits.title')}
+            description={t('settings.credits.hint')}
+            leading={<IconBadge icon='bookshelf' />}
+            onPress={() => navigation.navigate('Credits')}
+          />
+        </ListGroup>
       </Section>
       <Caption style={layout.centeredText}>
         {t('settings.version', { version: deviceInfo.appVersion })}

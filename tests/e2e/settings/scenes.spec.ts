@@ -6,6 +6,17 @@ async function openCommonAllergens(app: AppDriver) {
   await app.pressButton(/^Common allergens/);
 }
 
+async function openCredits(app: AppDriver) {
+  await app.pressButton('Settings');
+  await app.pressButton(/^Sources and credits/);
+}
+
+async function searchLibraries(app: AppDriver, searchText: string) {
+  await openCredits(app);
+  await app.pressButton(/^Software licences/);
+  await app.page.getByRole('searchbox').fill(searchText);
+}
+
 defineScenes('settings', [
   {
     name: 'list',
@@ -21,6 +32,34 @@ defineScenes('settings', [
       await app.pressButton('Milk');
     },
     expectedText: 'Where it can hide',
+    isFilled: true,
+  },
+  {
+    name: 'privacy-policy',
+    dataSet: 'freshInstall',
+    navigate: app => app.pressButton(/Privacy policy$/),
+    expectedText: 'What stays on your phone',
+    isFilled: true,
+  },
+  { name: 'credits', navigate: openCredits, expectedText: 'BSACI', isFilled: true },
+  {
+    name: 'licenses',
+    navigate: app => searchLibraries(app, ''),
+    expectedText: 'AndroidX',
+    isFilled: true,
+  },
+  {
+    name: 'licenses-no-results',
+    navigate: app => searchLibraries(app, 'haggis'),
+    expectedText: 'No software matches',
+  },
+  {
+    name: 'license',
+    navigate: async app => {
+      await searchLibraries(app, 'vector-icons material');
+      await app.pressButton(/^@react-native-vector-icons.material/);
+    },
+    expectedText: /^Permission is hereby granted/,
     isFilled: true,
   },
 ]);

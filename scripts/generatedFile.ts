@@ -1,0 +1,26 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { format, resolveConfig } from 'prettier';
+
+/**
+ * Formats `contents` and writes it to `filePath`. With `--check`, compares the two instead, and
+ * names `npmScript` as the fix for a difference.
+ */
+export async function updateGeneratedFile(
+  filePath: string,
+  contents: string,
+  npmScript: string
+): Promise<void> {
+  const expected = await format(contents, {
+    ...(await resolveConfig(filePath)),
+    filepath: filePath,
+  });
+  if (!process.argv.includes('--check')) {
+    writeFileSync(filePath, expected);
+  } else if (readFileSync(filePath, 'utf8') !== expected) {
+    console.error(
+      `${filePath} is out of date. Run \`npm run ${npmScript}\` and commit the result.`
+    );
+    process.exitCode = 1;
+  }
+}
