@@ -13,12 +13,15 @@ import { PreviewControls } from './PreviewControls';
 
 const MIN_FRAMED_WINDOW_WIDTH = 720;
 
+/** A tablet shows the app at its own size, without the phone frame. */
+const IS_TOUCH_SCREEN = Platform.OS === 'web' && matchMedia('(pointer: coarse)').matches;
+
 /** A browser reports no insets, which would hide content that overlaps the system bars. */
 const SIMULATED_INSETS = { top: 44, right: 0, bottom: 24, left: 0 };
 
 export function Preview({ controller }: { controller: PreviewController }): ReactNode {
   const isAppMounted = useSyncExternalStore(controller.subscribe, controller.isAppMounted);
-  const isFramed = useWindowDimensions().width >= MIN_FRAMED_WINDOW_WIDTH;
+  const isFramed = useWindowDimensions().width >= MIN_FRAMED_WINDOW_WIDTH && !IS_TOUCH_SCREEN;
   const app = isAppMounted && <App services={controller.services} />;
 
   return (
