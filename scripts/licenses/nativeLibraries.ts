@@ -75,7 +75,9 @@ export function findNativeLicenses(
   return NATIVE_LIBRARIES.filter(([, pattern]) =>
     shippedNames.some(name => pattern.test(name))
   ).map(([name, , license, notice]) => {
-    const texts = LICENSES_WITHOUT_TEXT.includes(license) ? [] : license.split(' AND ').map(getStandardText);
+    const texts = LICENSES_WITHOUT_TEXT.includes(license)
+      ? []
+      : license.split(' AND ').map(getStandardText);
     return { name, license, text: [notice, ...texts].join('\n\n') };
   });
 }

@@ -18,7 +18,7 @@ export const settings = {
       plan: {
         title: 'The emergency plan',
         description:
-          'The starting plan is in Pipkin’s own words. It draws on parts of these organisations’ action plans, some in older editions. None of them has reviewed or endorsed it, and parts of the sections for other kinds of reaction follow no published plan. A plan from your child’s doctor always comes first.',
+          'The starting plan is in Pipkin’s own words. It draws on parts of the action plans that these groups publish, some in older editions. None of them has reviewed or endorsed it, and parts of the sections for other kinds of reaction follow no published plan. A plan from your child’s doctor always comes first.',
       },
       data: {
         title: 'Data',
