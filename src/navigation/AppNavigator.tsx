@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useAppEvents } from '@/hooks/useAppEvents';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useChildProfiles } from '@/hooks/useFamily';
+import { useHasFamilyScreens } from '@/hooks/useDrafts';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSettings';
 import type { AppTheme } from '@/styles/theme';
@@ -21,7 +21,7 @@ export function AppNavigator(): ReactNode {
   const theme = useAppTheme();
   const { systemUi } = useServices();
   const hasAcceptedDisclaimer = useSetting('hasAcceptedDisclaimer');
-  const hasChildren = useChildProfiles().length > 0;
+  const hasFamilyScreens = useHasFamilyScreens();
   useAppEvents();
 
   return (
@@ -41,11 +41,11 @@ export function AppNavigator(): ReactNode {
       >
         {hasAcceptedDisclaimer ? (
           <Stack.Group>
-            {hasChildren && renderScreens('family')}
-            {/* Has no `navigationKey`, so that a draft stays mounted when `hasChildren` changes. */}
+            {hasFamilyScreens && renderScreens('family')}
+            {/* Has no `navigationKey`, so that a draft stays mounted when `hasFamilyScreens` changes. */}
             {renderScreens('newChild')}
-            {/* `navigationKey` closes these screens when `hasChildren` changes. */}
-            <Stack.Group navigationKey={hasChildren ? 'family' : 'firstRun'}>
+            {/* `navigationKey` closes these screens when `hasFamilyScreens` changes. */}
+            <Stack.Group navigationKey={hasFamilyScreens ? 'family' : 'firstRun'}>
               {renderScreens('sync')}
             </Stack.Group>
           </Stack.Group>

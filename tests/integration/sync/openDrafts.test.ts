@@ -18,6 +18,31 @@ async function startOitDose() {
   return services;
 }
 
+describe('after another device deletes the only child', () => {
+  test('a new record’s draft is saved once she is restored', async () => {
+    const services = await startOitDose();
+    await receiveChanges(services, buildDelete('ada'));
+
+    await pressButton('Restore Ada');
+    await pressButton('Save dose');
+
+    await screen.findByRole('heading', { name: 'Peanut OIT' });
+    expect(await readRecords(services, 'oitDose')).toMatchObject([
+      { childId: 'ada-r1', parentId: 'oit-r1', notes: 'With yoghurt' },
+    ]);
+  });
+
+  test('discarding the draft opens the first-run screen', async () => {
+    await receiveChanges(await startOitDose(), buildDelete('ada'));
+    await screen.findByText('Ada was deleted on another device');
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Deleted: Ada')).toBeOnTheScreen();
+  });
+});
+
 test('an edit updates the restored record of a deleted child, and adds no copy', async () => {
   const services = await renderSyncedApp([...FAMILY, buildChild('Theo')]);
   await pressButton('Edit Ada');
