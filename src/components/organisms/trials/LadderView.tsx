@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton, type ActionButtonProps } from '@/components/atomic/ActionButton';
 import { IconAction } from '@/components/atomic/IconAction';
+import { Illustration } from '@/components/atomic/Illustration';
 import { ButtonRow } from '@/components/atomic/Layout';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Section } from '@/components/molecules/Section';
@@ -82,7 +83,7 @@ export function LadderView({ childName, trial, steps, entries }: LadderViewProps
         <>
           <LadderOutlines trial={trial} />
           <EmptyState
-            picture='ladder'
+            picture={<Illustration name='ladder' size={80} />}
             title={t('trials.ladder.emptyTitle')}
             description={t('trials.ladder.emptyDescription', { name: childName })}
           />
