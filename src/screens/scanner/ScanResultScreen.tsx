@@ -36,12 +36,15 @@ function LoadedScanResult({ details, navigation }: LoadedScanResultProps): React
   const reading = readScan(scan, records);
   const childResults = useFamilyCheck(reading, childId);
   const hasLabel = reading.labels.length > 0;
-  const isInsufficient = childResults[0]?.result.verdict === 'insufficientData';
+  const verdict = childResults[0]?.result.verdict;
+  const isInsufficient = verdict === 'insufficientData';
   const starToggle = useStarToggle(details);
   const isFromOurFoods = useNavigationState(({ routes }) =>
     routes.some(({ name }) => name === 'OurFoods')
   );
-  const addFoodAction = isFromOurFoods && !product ? starToggle : null;
+  // Below a warning, a pinned "Add" would read as approval.
+  const hasNoMatch = verdict === 'noMatch' || verdict === 'worthChecking';
+  const addFoodAction = isFromOurFoods && hasNoMatch && !product ? starToggle : null;
   const rejectAction = useAsyncAction('rejectScannedProduct', async () => {
     navigation.setParams({ scanId: await dispatch(rejectScannedProduct(details, profile)) });
   });

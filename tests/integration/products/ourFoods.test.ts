@@ -279,14 +279,27 @@ describe('the shared text', () => {
   });
 });
 
-test('after "Add a food", the main action of a result adds it and then scans another', async () => {
-  await openOurFoods();
-  await pressButton('Add a food');
-  await pressButton('Use the camera');
-  await pressButton('Crisps');
-  await screen.findByText('Add to Our foods');
+describe('the pinned action after "Add a food"', () => {
+  async function scanNewFood(sampleName: string) {
+    await openOurFoods();
+    await pressButton('Add a food');
+    await pressButton('Use the camera');
+    await pressButton(sampleName);
+    await screen.findByRole('button', { name: 'Add to Our foods' });
+  }
 
-  await starOpenResult();
+  test('adds a product without a match, and then scans another', async () => {
+    await scanNewFood('Rice cakes');
+    expect(screen.getByText('Add to Our foods')).toBeOnTheScreen();
 
-  expect(screen.getByRole('button', { name: 'Scan another' })).toBeOnTheScreen();
+    await starOpenResult();
+
+    expect(screen.getByText('Scan another')).toBeOnTheScreen();
+  });
+
+  test('scans another for a product with a warning', async () => {
+    await scanNewFood('Crisps');
+
+    expect(screen.getByText('Scan another')).toBeOnTheScreen();
+  });
 });
