@@ -10,6 +10,7 @@ import { AllergenHistoryRow } from '@/components/organisms/trials/AllergenHistor
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { ALLERGEN_GROUPS, getAllergenHistories } from '@/domain/trials/allergenHistory';
 import { combineResults } from '@/hooks/queryResult';
+import { useSignificantEntries } from '@/hooks/trials/useSignificantEntries';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
@@ -24,7 +25,7 @@ export function AllergenHistoryScreen({ route }: ScreenProps<'AllergenHistory'>)
   // These queries have no limit, because a limit could hide an old reaction.
   const { data, ...result } = combineResults({
     trials: useRecords({ recordType: 'foodTrial', childId }),
-    entries: useRecords({ recordType: 'trialEntry', childId, order: 'descending' }),
+    entries: useSignificantEntries(childId),
     steps: useRecords({ recordType: 'ladderStep', childId }),
     reactions: useRecords({ recordType: 'reaction', childId, order: 'descending' }),
   });
