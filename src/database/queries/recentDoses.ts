@@ -16,12 +16,14 @@ export async function readRecentDoses(
   childId: string
 ): Promise<RecordPage<DoseLog>> {
   const query = { recordType: 'doseLog', childId, order: 'descending' } as const;
-  const latestPage = await recordRepository.getRecordPage({ ...query, limit: RECENT_DOSE_LIMIT });
+  const [latestPage, medicines] = await Promise.all([
+    recordRepository.getRecordPage({ ...query, limit: RECENT_DOSE_LIMIT }),
+    recordRepository.listRecords({ recordType: 'medicine', childId }),
+  ]);
   if (latestPage.rowCount < RECENT_DOSE_LIMIT) {
     return latestPage;
   }
 
-  const medicines = await recordRepository.listRecords({ recordType: 'medicine', childId });
   const medicinePages = await Promise.all(
     medicines
       .flatMap(({ id, name }) => [{ medicineId: id }, { drug: name }])

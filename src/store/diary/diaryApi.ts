@@ -1,30 +1,22 @@
 import { listChildProfiles } from '@/database/queries/childProfiles';
 import { selectReactionFoods } from '@/database/queries/diaryQueries';
-import type { ChildProfile } from '@/domain/children/childProfile';
 import { collectSuspectedFoods, type SuspectedFood } from '@/domain/diary/suspectedFoods';
 import { SOURCE_RECORD_TYPES } from '@/schemas/reaction';
 
 import { findSourceLink, type DiaryContext, type SourceLink } from './sourceLinks';
 import { getRecordTag, recordsApi } from '../recordsApi';
 
-export async function listChildSuspects(
-  { database }: DiaryContext,
-  profile: ChildProfile
-): Promise<SuspectedFood[]> {
-  const reactions = await database.runExclusive(connection =>
-    selectReactionFoods(connection, profile.child.id)
-  );
-  return collectSuspectedFoods(reactions, profile);
-}
-
 export async function listSuspectedFoods(
-  context: DiaryContext,
+  { database, recordRepository }: DiaryContext,
   childIds: string[]
 ): Promise<SuspectedFood[]> {
-  const profiles = await listChildProfiles(context.recordRepository);
+  const profiles = await listChildProfiles(recordRepository);
   const suspects: SuspectedFood[] = [];
   for (const profile of profiles.filter(({ child }) => childIds.includes(child.id))) {
-    suspects.push(...(await listChildSuspects(context, profile)));
+    const reactions = await database.runExclusive(connection =>
+      selectReactionFoods(connection, profile.child.id)
+    );
+    suspects.push(...collectSuspectedFoods(reactions, profile));
   }
   return suspects;
 }

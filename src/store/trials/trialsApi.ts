@@ -1,11 +1,14 @@
-import { listChildProfiles } from '@/database/queries/childProfiles';
+import { selectReactionFoods } from '@/database/queries/diaryQueries';
 import { selectSignificantEntries } from '@/database/queries/trialEntries';
 import type { RecordPage } from '@/database/recordQueries';
 import type { RecordRepository } from '@/database/recordRepository';
-import { isFoodPromptable, isListedOnDate, type RecurringFood } from '@/domain/trials/repeatOffers';
+import {
+  type RecurringFoodRecords,
+  isListedOnDate,
+  type RecurringFood,
+} from '@/domain/trials/repeatOffers';
 import type { FoodTrial, TrialEntry } from '@/schemas/foodTrial';
 
-import { listChildSuspects } from '../diary/diaryApi';
 import { getRecordTag, recordsApi } from '../recordsApi';
 import type { StoreContext } from '../storeContext';
 
@@ -33,8 +36,10 @@ async function readRecurringFood(
   return entry && !reactionEntry && !unsureEntry ? { trial, lastEatenDate: entry.date } : null;
 }
 
-async function listRecurringFoods(context: StoreContext, date: string): Promise<RecurringFood[]> {
-  const { recordRepository } = context;
+async function readRecurringFoods(
+  { database, recordRepository }: StoreContext,
+  date: string
+): Promise<RecurringFoodRecords> {
   const trials = await recordRepository.listRecords({
     recordType: 'foodTrial',
     fieldValues: { isRecurring: true },
@@ -49,22 +54,19 @@ async function listRecurringFoods(context: StoreContext, date: string): Promise<
     .filter(food => food !== null)
     .filter(food => isListedOnDate(food, date));
 
-  const promptableFoods: RecurringFood[] = [];
-  for (const profile of foods.length > 0 ? await listChildProfiles(recordRepository) : []) {
-    const childFoods = foods.filter(({ trial }) => trial.childId === profile.child.id);
-    const suspects = childFoods.length > 0 ? await listChildSuspects(context, profile) : [];
-    promptableFoods.push(
-      ...childFoods.filter(({ trial }) => isFoodPromptable(trial.food, profile, suspects))
-    );
-  }
-  return promptableFoods;
+  const reactions = await Promise.all(
+    [...new Set(foods.map(({ trial }) => trial.childId))].map(childId =>
+      database.runExclusive(connection => selectReactionFoods(connection, childId))
+    )
+  );
+  return { foods, reactions: reactions.flat() };
 }
 
 export const trialsApi = recordsApi.injectEndpoints({
   endpoints: build => ({
-    /** The foods that Today lists on the `YYYY-MM-DD` date of the argument. */
-    listRecurringFoods: build.query<RecurringFood[], string>({
-      query: date => context => listRecurringFoods(context, date),
+    /** The foods that are due or were eaten on the `YYYY-MM-DD` date of the argument. */
+    getRecurringFoods: build.query<RecurringFoodRecords, string>({
+      query: date => context => readRecurringFoods(context, date),
       providesTags: ['foodTrial', 'trialEntry', 'child', 'allergy', 'reaction'].map(getRecordTag),
     }),
     listSignificantEntries: build.query<RecordPage<TrialEntry>, string>({
