@@ -1,7 +1,19 @@
+import type { Locator } from '@playwright/test';
+
 import { openScanner } from './scannerActions';
 import { expect, test } from '../support/test';
 
 const AMBER_TEXT_COLOR = 'rgb(79, 51, 0)';
+
+async function swipeLeft(row: Locator, distance: number) {
+  const { mouse } = row.page();
+  const { x, y, width, height } = (await row.boundingBox())!;
+  const startX = x + width - 10;
+  await mouse.move(startX, y + height / 2);
+  await mouse.down();
+  await mouse.move(startX - distance, y + height / 2, { steps: 10 });
+  await mouse.up();
+}
 
 test('acceptance 7: traces of milk give an amber card and a history entry', async ({ app }) => {
   await app.openApp('childrenOnly');
@@ -40,15 +52,21 @@ test('a swipe deletes one history row, and Undo restores it', async ({ app }) =>
   await app.openApp('sampleFamily');
   await app.pressButton(/^Scan history/);
   const row = app.getButton(/^Oat and honey bars/);
-  const { x, y, width, height } = (await row.boundingBox())!;
 
-  await app.page.mouse.move(x + width - 10, y + height / 2);
-  await app.page.mouse.down();
-  await app.page.mouse.move(x + 10, y + height / 2, { steps: 10 });
-  await app.page.mouse.up();
+  await swipeLeft(row, 250);
 
   await expect(row).toBeHidden();
   await expect(app.getButton(/^Sesame rice cakes/)).toBeInViewport({ ratio: 0.99 });
   await app.pressButton('Undo');
+  await expect(row).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a short swipe returns the history row to its position', async ({ app }) => {
+  await app.openApp('sampleFamily');
+  await app.pressButton(/^Scan history/);
+  const row = app.getButton(/^Oat and honey bars/);
+
+  await swipeLeft(row, 80);
+
   await expect(row).toBeInViewport({ ratio: 0.99 });
 });
