@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { z } from 'zod';
+
 const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(.*\/node_modules\/)?(@[^/]+\/)?[^/]+/;
 
 /** Returns the npm package directories that contain `filePaths`. The project's own files have none. */
@@ -11,14 +13,19 @@ export function listPackageDirectories(filePaths: string[]): string[] {
   ];
 }
 
+/** Throws for an index map, which has `sections` instead of `sources`. */
+export function parseSourcePaths(sourceMap: string): string[] {
+  return z.object({ sources: z.array(z.string()) }).parse(JSON.parse(sourceMap)).sources;
+}
+
 function readBundleSources(platform: string): string[] {
-  const [mapPath] = globSync(`dist/_expo/static/js/${platform}/*.map`);
+  const [mapPath] = globSync(`dist/_expo/static/js/${platform}/*.hbc.map`);
   if (!mapPath) {
     throw new Error(
       `dist has no source map for platform=${platform}. Run \`npm run build\` first.`
     );
   }
-  return (JSON.parse(readFileSync(mapPath, 'utf8')) as { sources: string[] }).sources;
+  return parseSourcePaths(readFileSync(mapPath, 'utf8'));
 }
 
 /** Returns the directories of the packages that have a module in either JavaScript bundle. */

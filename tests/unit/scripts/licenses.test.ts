@@ -5,7 +5,10 @@ import {
 } from '../../../scripts/licenses/nativeDependencies';
 import { findNativeLicenses } from '../../../scripts/licenses/nativeLibraries';
 import { readPackageLicense } from '../../../scripts/licenses/packageLicense';
-import { listPackageDirectories } from '../../../scripts/licenses/shippedPackages';
+import {
+  listPackageDirectories,
+  parseSourcePaths,
+} from '../../../scripts/licenses/shippedPackages';
 
 test.each([
   ['/node_modules/zod/v4/core.js', ['node_modules/zod']],
@@ -36,6 +39,10 @@ test.each([
   ['s.dependency "React-Core"', []],
 ])('parses the podspec line %s as %j', (line, expected) => {
   expect(parsePodDependencies(line)).toEqual(expected);
+});
+
+test('rejects a source map that has no sources', () => {
+  expect(() => parseSourcePaths('{ "version": 3, "sections": [] }')).toThrow('sources');
 });
 
 test('lists only the native libraries that are depended on', () => {
