@@ -42,7 +42,7 @@ export function AppNavigator(): ReactNode {
         {hasAcceptedDisclaimer ? (
           <Stack.Group>
             {hasFamilyScreens && renderScreens('family')}
-            {/* Has no `navigationKey`, so that a draft stays mounted when `hasFamilyScreens` changes. */}
+            {/* Has no `navigationKey`, so that a draft stays mounted when the groups change. */}
             {renderScreens('newChild')}
             {/* `navigationKey` closes these screens when `hasFamilyScreens` changes. */}
             <Stack.Group navigationKey={hasFamilyScreens ? 'family' : 'firstRun'}>

@@ -15,8 +15,8 @@ import { FamilyContext, useChildProfiles, useCurrentChildProfile } from '@/hooks
 import { useReplaceRouteId } from '@/hooks/useReplaceRouteId';
 import { useRestoreAction, useRouteIds, useSuccessors } from '@/hooks/useRestoration';
 
-/** These screens stay open without a child. */
-const NEW_CHILD_ROUTE_NAMES = ['AddChild', 'DraftAllergy'];
+/** These screens exist without a child, and must not make the family's screens available. */
+const CHILDLESS_ROUTE_NAMES = ['AddChild', 'DraftAllergy', 'Backup', 'Restore'];
 
 interface ChildRouteGuardProps {
   params: object | undefined;
@@ -59,7 +59,7 @@ export function ChildRouteGuard({ params, children }: ChildRouteGuardProps): Rea
   }
   // `childId` changes only once the profiles hold the new id.
   useFollowRouteIds(useRouteIds().filter(id => hasDraft && id !== childId));
-  useRegisterDraft(hasDraft && !NEW_CHILD_ROUTE_NAMES.includes(route.name));
+  useRegisterDraft(hasDraft && !CHILDLESS_ROUTE_NAMES.includes(route.name));
 
   useEffect(() => {
     if (isOutdated) {
