@@ -80,7 +80,6 @@ const REGIONAL_WORDS: Record<Exclude<Kitchen, 'uk'>, Record<string, string>> = {
     hydrolysed: 'hydrolyzed',
     soyabean: 'soybean',
     yoghurt: 'yogurt',
-    'sulphite caramel': 'sulfite ammonia caramel',
     sulphite: 'sulfite',
     sulphites: 'sulfites',
     sulphur: 'sulfur',

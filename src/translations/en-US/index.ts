@@ -183,8 +183,9 @@ export const usOverrides: Partial<Record<StringPath<typeof en>, string>> = {
   'scanner.result.insufficient.truncatedText':
     'The label seems to be cut off, so it hasn’t been fully checked for {{name}}. Please add the rest from the package.',
 
-  'settings.licenses.license': 'License',
   'settings.licenses.title': 'Software licenses',
+  'settings.licenses.license': 'License',
+
   'sync.states.syncing.description':
     'Allergies and emergency plans go first. You can keep using Pipkin.',
   'sync.states.offline.description': 'Sync will continue when you’re back online.',

@@ -94,7 +94,7 @@ export const PRIVACY_POLICY: PrivacyPolicy = {
         {
           title: 'Notifications and alarms',
           description:
-            'For expiry, dose and appointment reminders and the emergency plan’s timer, which your phone schedules by itself.',
+            'For medicine, dose and appointment reminders and the emergency plan’s timer, which your phone schedules by itself.',
         },
         {
           title: 'Calendar',

@@ -4,6 +4,7 @@ import { t } from 'i18next';
 
 import { getRegionDefaults } from '@/domain/emergency/regionDefaults';
 import { en } from '@/translations/en';
+import { PRIVACY_POLICY } from '@/translations/en/privacyPolicy';
 import { usOverrides } from '@/translations/en-US';
 import { setEnglishVariant } from '@/translations/englishVariant';
 
@@ -81,6 +82,10 @@ test('the permission texts, which are the same in every region, have no British 
 
   expect(texts).not.toEqual([]);
   expect(texts.flatMap(([, text]) => findBritishWords(text))).toEqual([]);
+});
+
+test('the privacy policy, which is the same in every region, has no British word', () => {
+  expect(listStrings(PRIVACY_POLICY).flatMap(([, text]) => findBritishWords(text))).toEqual([]);
 });
 
 describe('findBritishWords', () => {
