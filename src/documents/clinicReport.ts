@@ -8,7 +8,7 @@ import {
   formatSymptoms,
 } from '@/presenters/diaryText';
 import { joinDetails } from '@/presenters/formatters';
-import { formatLoggedAmount, formatDose } from '@/presenters/medicinesText';
+import { formatDose, formatLoggedAmount, formatLoggedDrug } from '@/presenters/medicinesText';
 import type { Reaction } from '@/schemas/reaction';
 import type { PrintableDocument } from '@/services/emergency';
 
@@ -65,7 +65,7 @@ function renderDoses(source: ReportSource): Markup {
   const reactionNote = t('medicines.doseLog.duringReaction');
   const rows = source.doseLogs.map(({ givenAt, drug, isAdrenaline, reactionId, ...dose }) => [
     formatInstant(givenAt, source),
-    isAdrenaline ? html`<b>${drug}</b>` : drug,
+    isAdrenaline ? html`<b>${formatLoggedDrug(drug)}</b>` : drug,
     formatLoggedAmount(dose),
     reactionId !== null && reactionNote,
   ]);

@@ -1,7 +1,7 @@
 import { getFixedT, t } from 'i18next';
 
 import { sortBySeverity, type ChildProfile } from '@/domain/children/childProfile';
-import { getSectionAllergies } from '@/domain/emergency/planSections';
+import { getSectionAllergies, needsAnaphylaxisSteps } from '@/domain/emergency/planSections';
 import { findSuggestedAllergies, getCarerRules } from '@/domain/handover/carerRules';
 import { groupForChefCard } from '@/domain/handover/chefCard';
 import { getAvailableDevices } from '@/domain/medicines/deviceStock';
@@ -63,14 +63,17 @@ export function formatSuggestionWarning(suggestedFoods: string, profile: ChildPr
     : '';
 }
 
+/** Agrees with the plan, which says to give adrenaline also when no usable device is recorded. */
+function getAdviceKey(source: PlanSource): 'withDevice' | 'unknownDevice' | 'withoutDevice' {
+  if (getAvailableDevices(source.medicines ?? []).length > 0) {
+    return 'withDevice';
+  }
+  return needsAnaphylaxisSteps(source) ? 'unknownDevice' : 'withoutDevice';
+}
+
 /** Leaves out tolerated forms, which a host cannot judge. */
-export function formatPartyMessage({
-  profile,
-  plan,
-  medicines = [],
-  contacts = [],
-  emergencyNumber: number,
-}: PlanSource): string {
+export function formatPartyMessage(source: PlanSource): string {
+  const { profile, plan, contacts = [], emergencyNumber: number } = source;
   const { name } = profile.child;
   const drug = formatDrugName(plan.template);
   const { mayContainRule } = getCarerRules(plan);
@@ -93,10 +96,7 @@ export function formatPartyMessage({
       formatSuggestionWarning(plan.suggestedFoods, profile),
     ],
     [
-      t(
-        `handover.party.${getAvailableDevices(medicines).length > 0 ? 'withDevice' : 'withoutDevice'}`,
-        { name, drug, number }
-      ),
+      t(`handover.party.${getAdviceKey(source)}`, { name, drug, number }),
       getSectionAllergies('fpiesSevere', profile).length > 0 &&
         t('handover.party.fpies', { name, number }),
       contact && t('handover.party.contact', { name: contact.name, phone: contact.phone }),

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import { isImplausibleTime } from '@/domain/dates/futureTime';
+import { capitalizeText } from '@/domain/foods/capitalizeText';
 import { getDuplicateNumber, hasDuplicateName } from '@/domain/medicines/groupMedicines';
 import type { MedicineAlert } from '@/domain/medicines/medicineAlerts';
 import {
@@ -33,7 +34,7 @@ export function formatMedicineStatus(
   if (usedAt !== null) {
     const key = isAdrenalineDevice(medicine)
       ? 'medicines.statuses.used'
-      : 'emergency.finished.status';
+      : 'medicines.finished.status';
     return t(key, { date: dateFormatter.formatDate(usedAt) });
   }
   if (expiry === null) {
@@ -71,9 +72,14 @@ export function formatUncountedDose(description: string, givenAt: string, now: D
   return t(`medicines.doseLog.${reason}`, { dose: description });
 }
 
+/** A British phone stores "Adrenaline" for a dose without a device. Any other `drug` is unchanged. */
+export function formatLoggedDrug(drug: string): string {
+  return drug === 'Adrenaline' ? capitalizeText(t('plan.drugs.international')) : drug;
+}
+
 /** Returns "Cetirizine syrup · 2.5 ml". */
 export function formatDose(dose: DoseLog): string {
-  return joinDetails(dose.drug, formatLoggedAmount(dose));
+  return joinDetails(formatLoggedDrug(dose.drug), formatLoggedAmount(dose));
 }
 
 /** Returns "2.5 ml", or "2.5 ml or 5 ml" while two phones disagree. */

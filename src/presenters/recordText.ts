@@ -13,7 +13,7 @@ import type { DateFormatter } from './dateFormatter';
 import { formatExposure, formatReactionTitle, formatSymptoms } from './diaryText';
 import { formatStepTitle } from './emergencyText';
 import { formatAllergen, formatList, formatWeight, joinDetails } from './formatters';
-import { formatExpiry, formatMedicineLocation } from './medicinesText';
+import { formatExpiry, formatLoggedDrug, formatMedicineLocation } from './medicinesText';
 import {
   formatCofactors,
   formatOitDoseAmount,
@@ -149,10 +149,10 @@ const RECORD_FORMATTERS: { [T in RecordType]: RecordFormatter<RecordOf<T>> | nul
   }),
   doseLog: (dose, context) => ({
     typeName: t('records.types.doseLog'),
-    title: dose.drug,
+    title: formatLoggedDrug(dose.drug),
     detail: formatInstant(dose.givenAt, context.dates),
     fields: {
-      'medicines.doseLog.drug': dose.drug,
+      'medicines.doseLog.drug': formatLoggedDrug(dose.drug),
       'records.fields.takenFrom': formatReference(dose.medicineId, context),
       'records.fields.deviceUsed': dose.isAdrenaline
         ? formatBoolean(dose.deviceIndex !== null)

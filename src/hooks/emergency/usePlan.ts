@@ -1,8 +1,8 @@
 import { getDefaultPlan, getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
 import { restockUnconfirmedDevices } from '@/domain/emergency/adrenalineTimer';
 import { sortByOrder } from '@/domain/records/recordOrder';
-import type { PlanSource } from '@/presenters/emergencyText';
-import type { Contact, PlanTemplate } from '@/schemas/actionPlan';
+import { formatDrugName, type PlanSource } from '@/presenters/emergencyText';
+import type { Contact } from '@/schemas/actionPlan';
 
 import { useMedicines } from '../medicines/useMedicines';
 import { combineResults, type QueryResult } from '../queryResult';
@@ -25,10 +25,10 @@ function useActionPlan(childId: string): QueryResult<PlanFields> {
   return { ...result, data: result.data && (result.data[0] ?? defaultPlan) };
 }
 
-/** Returns the region's template until the child's plan has loaded. */
-export function usePlanTemplate(childId: string): PlanTemplate {
+/** Returns "adrenaline" or "epinephrine". It follows the region until the child's plan has loaded. */
+export function useDrugName(childId: string): string {
   const defaultPlan = useDefaultPlan();
-  return (useActionPlan(childId).data ?? defaultPlan).template;
+  return formatDrugName((useActionPlan(childId).data ?? defaultPlan).template);
 }
 
 export function useContacts(childId: string): QueryResult<Contact[]> {

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ReactionDraft } from '@/domain/diary/reaction';
+import { capitalizeText } from '@/domain/foods/capitalizeText';
 import type { AdrenalineDose } from '@/domain/medicines/adrenalineDoses';
 import { saveAdrenalineDose } from '@/store/emergency/adrenalineThunks';
 
 import { useAppDispatch } from '../useAppStore';
 import { useServices } from '../useServices';
 import { useSetting } from '../useSettings';
-import { usePlanTemplate } from './usePlan';
+import { useDrugName } from './usePlan';
 
 /**
  * The returned function records a dose at `givenAt`. It joins `reactionDraft`, or else the diary
@@ -17,11 +16,10 @@ export function useRecordAdrenaline(
   childId: string,
   reactionDraft: ReactionDraft | undefined
 ): (givenAt: string, previousDose: AdrenalineDose | undefined) => void {
-  const { t } = useTranslation();
   const { idGenerator } = useServices();
   const dispatch = useAppDispatch();
   const givenBy = useSetting('caregiverName');
-  const drug = t(`emergency.drugs.${usePlanTemplate(childId)}`);
+  const drug = capitalizeText(useDrugName(childId));
 
   return (givenAt, previousDose) =>
     void dispatch(

@@ -28,7 +28,7 @@ import {
   REPORT_PERIOD_NAMES,
   type ClinicReportFormValues,
 } from '@/schemas/forms/clinicReportForm';
-import { shareClinicReport } from '@/store/emergency/documentThunks';
+import { shareClinicReport } from '@/store/clinic/reportThunks';
 
 import type { ScreenProps } from '../routes';
 

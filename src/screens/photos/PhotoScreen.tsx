@@ -32,7 +32,7 @@ export function PhotoScreen({ route }: ScreenProps<'Photo'>): ReactNode {
         <ActionButton
           variant='tonal'
           icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-          label={t(isZoomed ? 'emergency.zoomOut' : 'emergency.zoomIn')}
+          label={t(isZoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
           onPress={() => setIsZoomed(!isZoomed)}
         />
       }

@@ -28,6 +28,8 @@ export const usOverrides: Partial<Record<StringPath<typeof en>, string>> = {
   'chefCard.foods.sulphites': 'Sulfites',
   'chefCard.foods.gelatine': 'Gelatin',
   'chefCard.foods.prawn': 'Shrimp',
+  'chefCard.examples.peanut': 'also peanut oil, satay',
+  'chefCard.examples.celery': 'also celery root, stock',
   'chefCard.examples.crustaceans': 'such as shrimp, crab, lobster',
 
   'clinic.tests.empty':
@@ -42,7 +44,6 @@ export const usOverrides: Partial<Record<StringPath<typeof en>, string>> = {
 
   'disclaimer.emergency.description': 'Call emergency services right away.',
 
-  'emergency.drugs.international': 'Epinephrine',
   'emergency.failureAdvice': 'Severe reaction? Give {{drug}} if it is on hand, then call.',
   'emergency.medicines.replaceDeviceHint': 'Once you have the new one, enter its expiration date.',
   'emergency.call.person': 'Call {{name}}',
@@ -67,6 +68,8 @@ export const usOverrides: Partial<Record<StringPath<typeof en>, string>> = {
   'handover.party.hint':
     'The “may contain” rule and the foods to offer come from the caregiver sheet. You can change the words in the app that you send it with.',
   'handover.party.labels': 'Please check labels, and keep the packages if you can.',
+  'handover.party.unknownDevice':
+    'For trouble breathing, a swollen tongue or collapse, give {{drug}} if it is on hand and call {{number}}, then call us.',
   'handover.party.fpies':
     'Also call {{number}} for vomiting three or more times, or if {{name}} is pale, floppy, cold or very sleepy.',
 

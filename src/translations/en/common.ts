@@ -73,6 +73,8 @@ export const photos = {
   removeNumbered: 'Remove photo {{number}}',
   take: 'Take a photo',
   choose: 'Choose a photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
   missing: 'Photo not on this phone yet',
   failed: 'That photo couldn’t be added. Please try another.',
   denied: {

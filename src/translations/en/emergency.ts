@@ -4,7 +4,6 @@ export const emergency = {
   childTitle: '{{name}}’s emergency plan',
   fullScreen: 'Show full screen',
   share: 'Share as PDF',
-  drugs: { international: 'Adrenaline', northAmerica: 'Epinephrine' },
   disclaimer:
     'Prepared by a parent. Pipkin gives guidance only and is not a medical device. Check this plan with your doctor, and in an emergency call {{number}}.',
   failureAdvice: 'Severe reaction? Give {{drug}} if it is at hand, then call.',
@@ -117,8 +116,6 @@ export const emergency = {
     saveDetails: 'Save details',
   },
   original: 'Signed original',
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   reviewDue: 'Review due {{date}}',
   reviewOverdueHint: 'Check this plan with {{name}}’s doctor, then set a new date.',
   timer: {
@@ -172,16 +169,6 @@ export const emergency = {
     add: 'Photo of the instructions',
     hint: 'Photograph the instructions on the device or its box. They open from the plan’s step.',
     save: 'Save photos',
-  },
-  doseForm: {
-    prescribedHint: 'What was given, with its unit. Prescribed: {{dose}}',
-    earlierDeviceHint: 'Leave this off if the dose came from an earlier device.',
-  },
-  finished: {
-    mark: 'Finished',
-    marked: '{{name}} marked as finished.',
-    status: 'Finished {{date}}',
-    unmark: 'Not finished',
   },
   errors: {
     name: 'Enter their name.',

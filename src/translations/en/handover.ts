@@ -94,6 +94,8 @@ export const handover = {
     suggestedFoods: 'Good choices for {{name}}: {{foods}}',
     withDevice:
       '{{name}} has {{drug}} and an emergency plan. For trouble breathing, a swollen tongue or collapse, give the {{drug}} and call {{number}}, then call us.',
+    unknownDevice:
+      'For trouble breathing, a swollen tongue or collapse, give {{drug}} if it is at hand and call {{number}}, then call us.',
     withoutDevice: 'For trouble breathing, swelling or collapse, call {{number}}, then call us.',
     fpies:
       'Also call {{number}} for three or more vomits, or if {{name}} is pale, floppy, cold or very sleepy.',

@@ -113,6 +113,12 @@ export const medicines = {
     unknownDevice: 'Which of {{name}}’s devices was used?',
     unknownDeviceHint: '{{dose}}. Choose it, so the plan stops listing it.',
   },
+  finished: {
+    mark: 'Finished',
+    marked: '{{name}} marked as finished.',
+    status: 'Finished {{date}}',
+    unmark: 'Not finished',
+  },
   doseLog: {
     title: 'Dose log',
     add: 'Log a dose',
@@ -143,6 +149,8 @@ export const medicines = {
     syncHint: 'Another phone’s doses may not have synced yet.',
     markDeviceUsed: 'Mark this device as used',
     markDeviceUsedHint: 'Home will remind you to replace it.',
+    prescribedHint: 'What was given, with its unit. Prescribed: {{dose}}',
+    earlierDeviceHint: 'Leave this off if the dose came from an earlier device.',
     adrenalineTitle: 'After {{drug}}, call emergency services',
     adrenalineDescription: '{{name}} needs hospital even if they seem better.',
     empty: {

@@ -82,3 +82,9 @@ test.each([
 
   expect(formatHiddenNames(allergy!, 4)).toMatch(expected);
 });
+
+test('the party message of a child with no recorded device advises adrenaline, as the plan does', () => {
+  expect(formatPartyMessage(createSource(buildAllergy('ada', 'peanut')))).toMatch(
+    /give adrenaline if it is at hand and call 999/
+  );
+});

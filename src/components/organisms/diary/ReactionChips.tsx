@@ -6,7 +6,8 @@ import { StatusChip, type StatusChipProps } from '@/components/atomic/StatusChip
 import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
 import { isReactionIncomplete } from '@/domain/diary/reaction';
 import { isReactionUncertain } from '@/domain/diary/reactionSources';
-import { usePlanTemplate } from '@/hooks/emergency/usePlan';
+import { capitalizeText } from '@/domain/foods/capitalizeText';
+import { useDrugName } from '@/hooks/emergency/usePlan';
 import { useNow } from '@/hooks/useNow';
 import { useRecordCount } from '@/hooks/useRecords';
 import type { Reaction } from '@/schemas/reaction';
@@ -21,7 +22,7 @@ const SEVERITY_STYLES: Record<NonNullable<Reaction['severity']>, Omit<StatusChip
 export function ReactionChips({ reaction }: { reaction: Reaction }): ReactNode {
   const { t } = useTranslation();
   const { id, childId, occurredAt, severity } = reaction;
-  const drug = t(`emergency.drugs.${usePlanTemplate(childId)}`);
+  const drug = capitalizeText(useDrugName(childId));
   const now = useNow();
   const { data: adrenalineDoseCount } = useRecordCount({
     recordType: 'doseLog',

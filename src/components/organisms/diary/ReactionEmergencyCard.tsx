@@ -9,9 +9,8 @@ import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
 import { PhoneCall } from '@/components/organisms/emergency/PhoneCall';
 import { getDeviceTextKey } from '@/domain/emergency/planMedicines';
 import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
-import { usePlanTemplate } from '@/hooks/emergency/usePlan';
+import { useDrugName } from '@/hooks/emergency/usePlan';
 import { useMedicines } from '@/hooks/medicines/useMedicines';
-import { formatDrugName } from '@/presenters/emergencyText';
 import type { Child } from '@/schemas/child';
 
 interface ReactionEmergencyCardProps {
@@ -28,7 +27,7 @@ export function ReactionEmergencyCard({
 }: ReactionEmergencyCardProps): ReactNode {
   const { t } = useTranslation();
   const number = useEmergencyNumber();
-  const drug = formatDrugName(usePlanTemplate(child.id));
+  const drug = useDrugName(child.id);
   const { data: medicines = [] } = useMedicines({ childId: child.id });
   const hasNasalSpray = medicines.some(medicine => medicine.kind === 'nasalSpray');
   const deviceTextKey = hasNasalSpray ? getDeviceTextKey(medicines) : 'autoInjector';

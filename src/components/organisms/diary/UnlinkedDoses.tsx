@@ -8,6 +8,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRecordCount, useRecords } from '@/hooks/useRecords';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
+import { formatLoggedDrug } from '@/presenters/medicinesText';
 import type { DoseLog } from '@/schemas/medicine';
 import type { Reaction } from '@/schemas/reaction';
 
@@ -26,7 +27,10 @@ function LinkDoseButton({ dose, reactionId }: { dose: DoseLog; reactionId: strin
       <ActionButton
         variant='outlined'
         icon='plus'
-        label={t('diary.doses.link', { drug: dose.drug, time: formatTime(dose.givenAt) })}
+        label={t('diary.doses.link', {
+          drug: formatLoggedDrug(dose.drug),
+          time: formatTime(dose.givenAt),
+        })}
         onPress={() => linkAction.run([buildUpdate(dose, { reactionId })])}
       />
     )

@@ -7,9 +7,8 @@ import { StatusCard } from '@/components/molecules/StatusCard';
 import type { ReactionDraft } from '@/domain/diary/reaction';
 import { isPromptDue, type AdrenalineTimer } from '@/domain/emergency/adrenalineTimer';
 import { useEpisodeDoses } from '@/hooks/emergency/useEpisodeDoses';
-import { usePlanTemplate } from '@/hooks/emergency/usePlan';
+import { useDrugName } from '@/hooks/emergency/usePlan';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { formatDrugName } from '@/presenters/emergencyText';
 import type { Child } from '@/schemas/child';
 
 import { FutureDoseNotices, UnsavedDoseNotices } from './DoseNotices';
@@ -32,7 +31,7 @@ function TimerLink({ child, reactionDraft, timer, now }: TimerLinkProps): ReactN
   const { formatTime, formatRelativeTime } = useDateFormatter();
   const { id: childId, name } = child;
   const { givenAt } = timer.dose;
-  const drug = formatDrugName(usePlanTemplate(childId));
+  const drug = useDrugName(childId);
   const title = t('emergency.timer.bannerTitle', { name, drug, time: formatTime(givenAt) });
   const openTimer = (): void => navigation.navigate('AdrenalineTimer', { childId, reactionDraft });
 

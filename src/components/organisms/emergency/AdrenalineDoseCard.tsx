@@ -8,14 +8,15 @@ import { AppText, Caption } from '@/components/atomic/AppText';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
+import { capitalizeText } from '@/domain/foods/capitalizeText';
 import { isUnsavedDose, type AdrenalineDose } from '@/domain/medicines/adrenalineDoses';
 import { buildDeviceRelease } from '@/domain/medicines/stockChanges';
 import { buildUpdate } from '@/domain/records/recordChanges';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWriteRecords } from '@/hooks/useRecordWrites';
-import type { PlanSource } from '@/presenters/emergencyText';
+import { formatDrugName, type PlanSource } from '@/presenters/emergencyText';
 import { joinDetails } from '@/presenters/formatters';
-import { formatLoggedAmount } from '@/presenters/medicinesText';
+import { formatLoggedAmount, formatLoggedDrug } from '@/presenters/medicinesText';
 import type { DoseLog } from '@/schemas/medicine';
 import { layout } from '@/styles/layout';
 
@@ -24,7 +25,7 @@ import { UsedDeviceQuestion } from './UsedDeviceQuestion';
 function DeviceControls({ dose, source }: { dose: DoseLog; source: PlanSource }): ReactNode {
   const { t } = useTranslation();
   const writeRecords = useWriteRecords();
-  const drug = t(`emergency.drugs.${source.plan.template}`);
+  const drug = capitalizeText(formatDrugName(source.plan.template));
   const unassignAction = useAsyncAction('unassignDoseDevice', () =>
     writeRecords([
       buildUpdate(dose, { medicineId: null, drug, amount: '' }),
@@ -71,7 +72,7 @@ export function AdrenalineDoseCard({
           <AppText variant='titleLarge'>{t('emergency.timer.dose', { number, time })}</AppText>
           <Caption>
             {joinDetails(
-              dose.drug,
+              formatLoggedDrug(dose.drug),
               formatLoggedAmount(dose),
               dose.givenBy,
               isPossibleDuplicate && t('emergency.duplicate.unconfirmed'),

@@ -8,6 +8,7 @@ import { isUnsavedDose } from '@/domain/medicines/adrenalineDoses';
 import type { Episode } from '@/hooks/emergency/useEpisodeDoses';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatLoggedDrug } from '@/presenters/medicinesText';
 import { saveAdrenalineDose } from '@/store/emergency/adrenalineThunks';
 
 export function UnsavedDoseNotices({ episode }: { episode: Episode }): ReactNode {
@@ -53,7 +54,7 @@ export function FutureDoseNotices({ episode, childName: name }: FutureDoseNotice
       title={t('common.wrongTime')}
       description={t('emergency.timer.futureDose', {
         name,
-        drug,
+        drug: formatLoggedDrug(drug),
         time: formatDateTime(givenAt, episode.now),
       })}
       onPress={() => navigation.navigate('EditDoseLog', { childId, doseLogId: id })}

@@ -9,10 +9,11 @@ import { DoubleTapExemption } from '@/components/atomic/DoubleTapGuard';
 import { Grid, Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import type { ReactionDraft } from '@/domain/diary/reaction';
+import { capitalizeText } from '@/domain/foods/capitalizeText';
 import { isRepeatedTap } from '@/domain/medicines/adrenalineDoses';
 import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
 import { useEpisodeDoses } from '@/hooks/emergency/useEpisodeDoses';
-import { usePlanTemplate } from '@/hooks/emergency/usePlan';
+import { useDrugName } from '@/hooks/emergency/usePlan';
 import { useRecordAdrenaline } from '@/hooks/emergency/useRecordAdrenaline';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useServices } from '@/hooks/useServices';
@@ -37,7 +38,7 @@ export function EmergencyActions({ childId, reactionDraft }: EmergencyActionsPro
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
   const emergencyNumber = useEmergencyNumber();
-  const template = usePlanTemplate(childId);
+  const drug = capitalizeText(useDrugName(childId));
   const { adrenalineDoses, timer } = useEpisodeDoses(childId);
   const recordAdrenaline = useRecordAdrenaline(childId, reactionDraft);
   const doseCount = adrenalineDoses.length - (timer?.possibleDuplicates.length ?? 0);
@@ -61,7 +62,7 @@ export function EmergencyActions({ childId, reactionDraft }: EmergencyActionsPro
           <Row gap='xs' style={styles.doseButton}>
             <AppIcon name='timer-outline' color={tones.danger.text} size={iconSize.medium} />
             <AppText variant='titleSmall' style={[layout.shrink, layout.centeredText]}>
-              {t(`emergency.timer.${labelKey}`, { drug: t(`emergency.drugs.${template}`) })}
+              {t(`emergency.timer.${labelKey}`, { drug })}
             </AppText>
           </Row>
         </ToneCard>

@@ -13,10 +13,10 @@ import { findUsableDevice, isDeviceUseAssumed } from '@/domain/medicines/deviceS
 import { toDoseSource } from '@/domain/medicines/doses';
 import { getMedicineStatus } from '@/domain/medicines/medicineStatus';
 import { getFieldValues } from '@/domain/records/fieldValues';
-import { usePlanTemplate } from '@/hooks/emergency/usePlan';
+import { useDrugName } from '@/hooks/emergency/usePlan';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
-import { formatDrugName, formatMedicineDose } from '@/presenters/emergencyText';
+import { formatMedicineDose } from '@/presenters/emergencyText';
 import { formatMedicineOption } from '@/presenters/medicinesText';
 import type { DoseLogFormValues } from '@/schemas/forms/doseLogForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
@@ -36,7 +36,7 @@ interface DoseLogFieldsProps {
 function DrugField({ form, childId, medicines, initialDose }: DoseLogFieldsProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const drug = formatDrugName(usePlanTemplate(childId));
+  const drug = useDrugName(childId);
   const medicineId = useWatch({ control: form.control, name: 'medicineId' });
   const selectedMedicine = medicines.find(medicine => medicine.id === medicineId);
   const selectedId = selectedMedicine?.id ?? null;
@@ -118,7 +118,7 @@ function AdrenalineFields({
 }: DoseLogFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { name } = useChildProfile(childId).child;
-  const drug = formatDrugName(usePlanTemplate(childId));
+  const drug = useDrugName(childId);
   const now = useNow();
   const { control, setValue } = form;
   const [medicineId, isAdrenaline, givenAt] = useWatch({
@@ -150,7 +150,7 @@ function AdrenalineFields({
           hint={t(
             isUseAssumed
               ? 'medicines.doseLog.markDeviceUsedHint'
-              : 'emergency.doseForm.earlierDeviceHint'
+              : 'medicines.doseLog.earlierDeviceHint'
           )}
         />
       )}
@@ -174,7 +174,7 @@ export function DoseLogFields(props: DoseLogFieldsProps): ReactNode {
         label={t('medicines.doseLog.amount')}
         hint={
           medicine && getFieldValues(medicine, 'prescribedDose').some(Boolean)
-            ? t('emergency.doseForm.prescribedHint', { dose: formatMedicineDose(medicine) })
+            ? t('medicines.doseLog.prescribedHint', { dose: formatMedicineDose(medicine) })
             : t('medicines.doseLog.amountHint')
         }
       />

@@ -21,7 +21,7 @@ export function MarkUsedButton({ medicine }: { medicine: Medicine }): ReactNode 
   function markUsed(): void {
     writeAction.run({
       ...buildUndoableUpdate(medicine, { usedAt: clock.getNow().toISOString() }),
-      text: t(isDevice ? 'medicines.markedUsed' : 'emergency.finished.marked', {
+      text: t(isDevice ? 'medicines.markedUsed' : 'medicines.finished.marked', {
         name: medicine.name,
       }),
     });
@@ -31,7 +31,7 @@ export function MarkUsedButton({ medicine }: { medicine: Medicine }): ReactNode 
     <ActionButton
       variant='outlined'
       icon='package-variant-remove'
-      label={t(isDevice ? 'medicines.markUsed' : 'emergency.finished.mark')}
+      label={t(isDevice ? 'medicines.markUsed' : 'medicines.finished.mark')}
       onPress={markUsed}
     />
   );

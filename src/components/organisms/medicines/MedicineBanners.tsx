@@ -16,7 +16,11 @@ import { useOptionalChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { joinDetails } from '@/presenters/formatters';
-import { formatAlertTitle, formatMedicineLocation } from '@/presenters/medicinesText';
+import {
+  formatAlertTitle,
+  formatLoggedDrug,
+  formatMedicineLocation,
+} from '@/presenters/medicinesText';
 import type { DoseLog } from '@/schemas/medicine';
 
 const COLLAPSED_BANNER_COUNT = 2;
@@ -51,7 +55,9 @@ function UnassignedDoseBanner({ dose, now }: { dose: DoseLog; now: Date }): Reac
       tone='warning'
       icon='help-circle-outline'
       title={t('medicines.banners.unknownDevice', { name })}
-      description={t('medicines.banners.unknownDeviceHint', { dose: joinDetails(drug, time) })}
+      description={t('medicines.banners.unknownDeviceHint', {
+        dose: joinDetails(formatLoggedDrug(drug), time),
+      })}
       onPress={() => navigation.navigate('EditDoseLog', { childId, doseLogId })}
     />
   );

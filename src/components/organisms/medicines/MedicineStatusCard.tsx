@@ -55,7 +55,7 @@ export function MedicineStatusCard({ medicine, onAddExpiry }: MedicineStatusCard
         <ActionButton
           variant='outlined'
           label={t(
-            category === 'adrenaline' ? 'medicines.markUnused' : 'emergency.finished.unmark'
+            category === 'adrenaline' ? 'medicines.markUnused' : 'medicines.finished.unmark'
           )}
           onPress={markUnused}
         />
