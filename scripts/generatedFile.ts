@@ -1,6 +1,14 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { format, resolveConfig } from 'prettier';
+import { format, getFileInfo, resolveConfig } from 'prettier';
+
+/** Returns `contents` unchanged when Prettier has no parser for `filePath`, as with CSV. */
+async function formatContents(filePath: string, contents: string): Promise<string> {
+  const { inferredParser } = await getFileInfo(filePath);
+  return inferredParser
+    ? format(contents, { ...(await resolveConfig(filePath)), filepath: filePath })
+    : contents;
+}
 
 /**
  * Formats `contents` and writes it to `filePath`. With `--check`, compares the two instead, and
@@ -11,10 +19,7 @@ export async function updateGeneratedFile(
   contents: string,
   npmScript: string
 ): Promise<void> {
-  const expected = await format(contents, {
-    ...(await resolveConfig(filePath)),
-    filepath: filePath,
-  });
+  const expected = await formatContents(filePath, contents);
   if (!process.argv.includes('--check')) {
     writeFileSync(filePath, expected);
   } else if (readFileSync(filePath, 'utf8') !== expected) {

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { createFoodTable, FOOD_TABLE_PATH } from '../../../evaluation/foodTable';
+import { createFoodTable, FOOD_TABLE_PATH } from '../../../../scripts/foodTable';
 
 const lines = createFoodTable().split('\n');
 
-test('the committed table equals the output of `npm run food-table`', () => {
+test('the committed table equals the output of `npm run generate:food-table`', () => {
   expect(readFileSync(FOOD_TABLE_PATH, 'utf8').split(/\r?\n/)).toEqual(lines);
 });
 

@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-
 import { FOOD_KEYS } from '@/domain/foods/catalog';
 import { getFoodContents } from '@/domain/foods/foodContents';
 import {
@@ -14,7 +12,7 @@ import { getCommonAllergens } from '@/domain/foods/screenFoods';
 import type { FoodContents, FoodKey } from '@/domain/foods/types';
 import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
 
-export const FOOD_TABLE_PATH = join(__dirname, '../../guides/food-allergens.csv');
+export const FOOD_TABLE_PATH = 'guides/food-allergens.csv';
 
 const COLUMN_NAMES = [
   'Food',
@@ -31,8 +29,8 @@ const BYTE_ORDER_MARK = '\ufeff';
 const compareNames = new Intl.Collator('en').compare;
 
 /** Returns the definite base foods without their groups. Wheat is an allergy of its own, and stays. */
-function getDefiniteKeys(contents: FoodContents) {
-  const isDefinite = (key: FoodKey) => contents.get(key) === 'ingredient';
+function getDefiniteKeys(contents: FoodContents): FoodKey[] {
+  const isDefinite = (key: FoodKey): boolean => contents.get(key) === 'ingredient';
   return [...contents.keys()].filter(
     key =>
       isBaseFood(key) &&
@@ -42,22 +40,22 @@ function getDefiniteKeys(contents: FoodContents) {
 }
 
 /** Returns the other base foods. A group replaces its members when `contents` has all of them. */
-function getPossibleKeys(contents: FoodContents, definiteKeys: FoodKey[]) {
-  const hasAllMembers = (key: FoodKey) =>
+function getPossibleKeys(contents: FoodContents, definiteKeys: FoodKey[]): FoodKey[] {
+  const hasAllMembers = (key: FoodKey): boolean =>
     contents.has(key) && getDescendantKeys(key).every(memberKey => contents.has(memberKey));
-  const hasPossibleMember = (key: FoodKey) =>
+  const hasPossibleMember = (key: FoodKey): boolean =>
     [key, ...getDescendantKeys(key)].some(memberKey => contents.get(memberKey) !== 'ingredient');
   return [...contents.keys()]
     .filter(key => isBaseFood(key) && !definiteKeys.includes(key) && hasPossibleMember(key))
     .filter(key => hasAllMembers(key) && !getAncestorKeys(key).some(hasAllMembers));
 }
 
-function joinNames(keys: FoodKey[]) {
+function joinNames(keys: FoodKey[]): string {
   return keys.map(getFoodName).sort(compareNames).join(', ');
 }
 
 /** Lists `allergenKeys`, and the allergen of each of `foodKeys`: "milk, gluten (barley, wheat)". */
-function formatCommonAllergens(allergenKeys: FoodKey[], foodKeys: FoodKey[]) {
+function formatCommonAllergens(allergenKeys: FoodKey[], foodKeys: FoodKey[]): string {
   return COMMON_ALLERGEN_KEYS.flatMap(allergenKey => {
     const name = getFoodName(allergenKey);
     const memberKeys = foodKeys.filter(key => getAncestorKeys(key).includes(allergenKey));
@@ -71,12 +69,12 @@ function formatCommonAllergens(allergenKeys: FoodKey[], foodKeys: FoodKey[]) {
   }).join(', ');
 }
 
-function createRow(key: FoodKey) {
+function createRow(key: FoodKey): [string, ...string[]] {
   const contents = getFoodContents(key);
   const { contains, possible } = getCommonAllergens([key]);
   const definiteKeys = getDefiniteKeys(contents);
   const possibleKeys = getPossibleKeys(contents, definiteKeys);
-  const isOtherFood = (otherKey: FoodKey) =>
+  const isOtherFood = (otherKey: FoodKey): boolean =>
     otherKey !== key && !COMMON_ALLERGEN_KEYS.some(allergenKey => isKindOf(otherKey, allergenKey));
   return [
     getFoodName(key),
@@ -89,12 +87,12 @@ function createRow(key: FoodKey) {
   ];
 }
 
-function quoteField(field: string) {
+function quoteField(field: string): string {
   return /[",]/.test(field) ? `"${field.replaceAll('"', '""')}"` : field;
 }
 
 /** Returns the effective allergens of every catalog food as CSV, with one line for each food. */
-export function createFoodTable() {
+export function createFoodTable(): string {
   const rows = FOOD_KEYS.map(createRow).sort(([first], [second]) => compareNames(first, second));
   const lines = [COLUMN_NAMES, ...rows].map(row => `${row.map(quoteField).join(',')}\n`);
   return BYTE_ORDER_MARK + lines.join('');
