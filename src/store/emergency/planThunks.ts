@@ -4,6 +4,7 @@ import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/re
 import { STEP_LIST_NAMES } from '@/schemas/actionPlan';
 import type { Child } from '@/schemas/child';
 import { writeRecords } from '@/store/recordThunks';
+import { relocateDraft } from '@/store/sync/draftRelocation';
 import type { AppThunk } from '@/store/types';
 
 /**
@@ -17,13 +18,15 @@ export function savePlanChanges(
 ): AppThunk {
   return async (dispatch, _getState, { recordRepository }) => {
     const id = getPlanId(childId);
+    const target = { id, recordType: 'actionPlan', relocatedPhotoNames: initialPlan.photoNames };
+    const basePlan = await dispatch(relocateDraft(initialPlan, target));
+    const fields = await dispatch(relocateDraft(changes, target));
     const [storedPlan] = await recordRepository.listRecords({ recordType: 'actionPlan', id });
     if (!storedPlan) {
       return dispatch(
-        writeRecords([buildInsert('actionPlan', { id, childId }, { ...initialPlan, ...changes })])
+        writeRecords([buildInsert('actionPlan', { id, childId }, { ...basePlan, ...fields })])
       );
     }
-    const fields = { ...changes };
     for (const listName of STEP_LIST_NAMES) {
       const editedSteps = changes[listName];
       if (editedSteps !== undefined) {
@@ -31,7 +34,7 @@ export function savePlanChanges(
       }
     }
     return dispatch(
-      writeRecords([buildUpdate({ ...initialPlan, recordType: 'actionPlan', id }, fields)])
+      writeRecords([buildUpdate({ ...basePlan, recordType: 'actionPlan', id }, fields)])
     );
   };
 }
