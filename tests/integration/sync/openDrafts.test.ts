@@ -5,8 +5,10 @@ import { buildDelete } from '@/domain/records/recordChanges';
 
 import { FAMILY, receiveChanges, renderSyncedApp } from './syncActions';
 import { buildChild } from '../../../dev/fixtures/children';
+import { buildReaction } from '../../../dev/fixtures/diary';
+import { buildActionPlan } from '../../../dev/fixtures/emergency';
 import { buildOitPlan } from '../../../dev/fixtures/oit';
-import { readRecords } from '../../support/renderApp';
+import { createTestServices, readRecords, waitForIdleDatabase } from '../../support/renderApp';
 import { createSyncDevice } from '../../support/syncDevice';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
 
@@ -77,3 +79,43 @@ test('a draft is saved for the survivor after another device merges its child', 
     { childId: 'a', notes: 'With yoghurt' },
   ]);
 });
+
+test.each([
+  {
+    change: buildReaction('ada', { id: 'entry', food: 'Cake' }),
+    buttonNames: [/^Reaction diary/, /^Cake/, 'Finish this entry'],
+  },
+  {
+    change: buildActionPlan('ada'),
+    buttonNames: [/emergency plan/i, 'Edit this plan', /^Format and prescriber/],
+  },
+])(
+  'the photo changes in the draft of a $change.recordType apply to its restored record',
+  async ({ change, buttonNames }) => {
+    const { id, recordType } = change;
+    const photoNames = [`${id}.removed.jpg`, `${id}.kept.jpg`];
+    const services = createTestServices();
+    const { photoStorage } = services;
+    await Promise.all(photoNames.map(name => photoStorage.writeBytes(name, new Uint8Array(8))));
+    await renderSyncedApp(
+      [...FAMILY, { ...change, fields: { ...change.fields, photoNames } }],
+      services
+    );
+    for (const name of [...buttonNames, 'Remove photo 1', 'Add a photo', 'Take a photo']) {
+      await pressButton(name);
+    }
+    await screen.findByRole('button', { name: 'Remove photo 2' });
+    await receiveChanges(services, buildDelete('ada'));
+
+    await pressButton('Restore Ada');
+    await pressButton(/^Save/);
+    await waitForIdleDatabase();
+
+    const [record] = await readRecords(services, recordType);
+    expect(record!.photoNames).toEqual([
+      `${id}-r1.kept.jpg`,
+      expect.stringMatching(`^${id}-r1\\.(?!removed)`),
+    ]);
+    expect(await photoStorage.listPhotoNames()).toEqual(expect.arrayContaining(record!.photoNames));
+  }
+);
