@@ -60,8 +60,18 @@ const NON_QUANTITY_SUFFIX_PATTERN =
   /[ -]?(?:[%°"”]|(?:percent|spice|(?:and|&|n) half|inch(?:es)?|cm|mm|minutes?|mins?|hours?)\b)/iy;
 const DOZEN_PATTERN = / (?:a )?dozen\b/iy;
 const RANGE_SEPARATOR_PATTERN = / ?[-‐‑‒–—−~] ?(?:to )?| (?:to|or) /iy;
-const UNIT_PREFIX_PATTERN =
-  /[ -]?(?:(?:of|an?|heaped|heaping|level|rounded|scant|generous|good|packed|full|big|large|medium|small|thick|thin|us|metric) ){0,3}/iy;
+/** A closed list, because any other word can be the food: "2 celery sticks". */
+const UNIT_MODIFIER =
+  `big bushy chunky cut decent extra fat firmly full generous generously gently good
+  heaped heaping hefty huge large leafy level lightly little long loose loosely medium metric packed
+  plump rounded scant short size sized slightly small thick thickly thin thinly tightly tiny us very well`
+    .split(/\s+/)
+    .join('|');
+const UNIT_PREFIX_PATTERN = new RegExp(`[ -]?(?:(?:of|an?|${UNIT_MODIFIER})[ -]){0,4}`, 'iy');
+const UNIT_MODIFIERS_PATTERN = new RegExp(
+  `[^(]{0,20}?\\b((?:(?:${UNIT_MODIFIER})[ -]){1,4})`,
+  'iy'
+);
 const TWO_WORD_UNIT = TWO_WORD_SPELLINGS.join('|').replaceAll(' ', '(?:\\. ?| )');
 const UNIT_SPELLING_PATTERN = new RegExp(
   `(?:(?:${TWO_WORD_UNIT})\\b|[a-z]{1,14}(?![a-zà-ÿ'’]|-[a-z]))\\.?`,
@@ -128,7 +138,12 @@ function readQuantity(text: string, index: number): ReadResult<number> | null {
   return end > numeral.end ? { value: numeral.value * 12, end } : addFractionWords(text, numeral);
 }
 
-/** Reads a unit and the size words before it: "heaped tbsp", "of a cup". */
+/** Returns the "lightly packed " of the `amountText` "2 lightly packed cups", or an empty string. */
+export function findUnitModifiers(amountText: string): string {
+  return matchAt(UNIT_MODIFIERS_PATTERN, amountText, 0)?.[1] ?? '';
+}
+
+/** Reads a unit and the modifiers before it: "heaped tbsp", "of a cup". */
 export function readUnit(text: string, index: number): ReadResult<Unit> | null {
   const start = skipPattern(UNIT_PREFIX_PATTERN, text, index);
   const end = skipPattern(UNIT_SPELLING_PATTERN, text, start);

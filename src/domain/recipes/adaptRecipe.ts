@@ -1,5 +1,6 @@
 import { formatAmount } from '@/domain/amounts/formatAmount';
 import type { Amount } from '@/domain/amounts/parseAmount';
+import { findUnitModifiers } from '@/domain/amounts/readMeasure';
 import { scaleServings } from '@/domain/amounts/scaleAmount';
 import { capitalizeText } from '@/domain/foods/capitalizeText';
 import type { FoodMatch } from '@/domain/foods/types';
@@ -62,7 +63,14 @@ function scalePart(
     return [];
   }
   const scaled = scaleServings(amount, scale, measures);
-  const text = localizeFoodNames(formatAmount(scaled), measures.kitchen);
+  const hasSameUnit = scaled.unit === amount.unit && !amount.packageSize && !amount.expression;
+  const modifiers = hasSameUnit
+    ? findUnitModifiers(lineText.slice(amountSpan.start, amountSpan.end))
+    : '';
+  const text = localizeFoodNames(formatAmount(scaled), measures.kitchen).replace(
+    ' ',
+    ` ${modifiers}`
+  );
   if (isShared) {
     return [{ ...amountSpan, text: `${text} `, mark: null }];
   }

@@ -159,6 +159,7 @@ describe('scaling', () => {
     ['a substitute', '200 ml milk', 1.5, '300 ml oat drink'],
     ['a plain line to a measurable amount', '1/4 cup sugar', 0.5, '2 tbsp sugar'],
     ['the count of a package', '1 (400 g) can tomatoes', 2, '2 × 400 g cans tomatoes'],
+    ['a unit with its modifiers', '1 firmly packed cup sugar', 2, '2 firmly packed cups sugar'],
     ['a count to a plural', '1 potato, diced', 2, '2 potatoes, diced'],
     ['a count to a singular', '2 bay leaves', 0.5, '1 bay leaf'],
     ['an amount after the name', 'Sugar: 60 g', 2, 'Sugar: 120 g'],
