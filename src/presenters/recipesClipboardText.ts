@@ -7,7 +7,7 @@ import type { FamilySwap } from '@/domain/recipes/swapForFamily';
 import { joinSegments } from '@/domain/recipes/textEdits';
 import type { RecipeDraft } from '@/schemas/recipe';
 
-import { formatChildNames, joinDetails } from './formatters';
+import { formatChildNames, formatList, joinDetails } from './formatters';
 import { formatCommonAllergenLabels, formatLineNotes, formatPackReminder } from './recipesLineText';
 import { formatCheckNotices, formatRecipeDetails, formatWarnings } from './recipesText';
 
@@ -28,7 +28,14 @@ function formatLine(adaptedLine: AdaptedLine, swap: FamilySwap): string {
 
 function formatStep({ segments, warnings, number }: AdaptedStep, swap: FamilySwap): string {
   const text = (number === null ? '' : `${number}. `) + joinSegments(segments);
-  return appendNotes(text, formatWarnings(warnings, swap.selectedProfiles));
+  const possibleNames = new Set(
+    segments.filter(({ mark }) => mark === 'possible').map(segment => segment.text)
+  );
+  return appendNotes(
+    text,
+    formatWarnings(warnings, swap.selectedProfiles),
+    possibleNames.size > 0 && t('recipes.copy.possible', { names: formatList([...possibleNames]) })
+  );
 }
 
 /**

@@ -130,15 +130,37 @@ export function getOption(swap: ResolvedSwap | undefined): SwapOption | undefine
   return swap?.selection.kind === 'option' ? swap.selection.option : undefined;
 }
 
-/** Returns the definite warnings of the parts that stay in the recipe, placed on the mention. */
-export function getKeptWarnings(
+/** Returns the warnings of the mentioned parts that stay in the recipe. */
+function listRemainingWarnings(
   { mention, parts }: PartUse,
   { swapsByPart }: Adaptation
 ): LineWarning[] {
-  return parts
-    .filter(part => !['option', 'omit'].includes(swapsByPart.get(part)?.selection.kind ?? ''))
-    .flatMap(part => (mention.warnings.length > 0 ? part.warnings.filter(isDefinite) : []))
-    .map(warning => ({ ...warning, spans: [mention.match.span] }));
+  return parts.flatMap(part => {
+    const kind = swapsByPart.get(part)?.selection.kind;
+    return mention.warnings.length === 0 || kind === 'option' || kind === 'omit'
+      ? []
+      : part.warnings;
+  });
+}
+
+/** Returns the definite warnings of the parts that stay in the recipe, with the mention's span. */
+export function getKeptWarnings(use: PartUse, adaptation: Adaptation): LineWarning[] {
+  return listRemainingWarnings(use, adaptation)
+    .filter(isDefinite)
+    .map(warning => ({ ...warning, spans: [use.mention.match.span] }));
+}
+
+/** Returns true when `use` refers to an unswapped possible match, and to no definite one. */
+function isPossibleMatch(use: PartUse, adaptation: Adaptation): boolean {
+  const warnings = listRemainingWarnings(use, adaptation);
+  return warnings.length > 0 && !warnings.some(isDefinite);
+}
+
+export function markPossibleMatch(use: PartUse, adaptation: Adaptation): TextEdit[] {
+  const { start, end } = use.mention.match.span;
+  return isPossibleMatch(use, adaptation)
+    ? [{ start, end, text: use.text.slice(start, end), mark: 'possible' }]
+    : [];
 }
 
 /** "1 tbsp butter for each pancake" holds for any number of servings. */
@@ -251,12 +273,14 @@ export function adaptMention(
   const name = names.size > 1 ? joinNames([...names], writtenName, isPlural) : [...names].join();
   const [swap] = swaps;
   const option = getOption(swap);
-  const coatingEdits = phrase.amount ? null : rewordCoating(text, match.span, name);
+  // The listed name of a possible match must not look like a screened substitute.
+  const mark = isPossibleMatch(use, adaptation) ? 'possible' : 'changed';
+  const coatingEdits = phrase.amount ? null : rewordCoating(text, match.span, { text: name, mark });
   return (
     coatingEdits ?? [
       swap && option && names.size === 1
         ? writeSubstitute(use, swap, option, hasFullAmount, adaptation.context)
-        : { start: phrase.start, end: match.span.end, text: name, mark: 'changed' },
+        : { start: phrase.start, end: match.span.end, text: name, mark },
     ]
   );
 }

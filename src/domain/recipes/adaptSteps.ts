@@ -7,6 +7,7 @@ import {
   getKeptWarnings,
   getOption,
   isAttributive,
+  markPossibleMatch,
   scaleMention,
   type Adaptation,
   type PartUse,
@@ -15,7 +16,7 @@ import type { CheckedLine } from './checkLine';
 import { findFoodWarnings } from './findWarnings';
 import { createFoodMatch } from './lineParts';
 import type { ListedPart } from './listedParts';
-import { rewordCoating, specifyGreasing } from './rewordCoating';
+import { findCoatingVerb, specifyGreasing } from './rewordCoating';
 import type { ResolvedSwap } from './swapChoices';
 import { applyEdits, type AdaptedText, type TextEdit } from './textEdits';
 import { DIVIDED_PATTERN } from './vocabulary/lineWords';
@@ -50,7 +51,7 @@ function findFullAmountUses(uses: PartUse[]): Set<PartUse> {
     const textBefore = text.slice(Math.max(0, phrase.start - 2 * WINDOW_LENGTH), phrase.start);
     const isCoating =
       COATING_SENTENCE_PATTERN.test(textBefore) ||
-      rewordCoating(text, mention.match.span, '') !== null;
+      findCoatingVerb(text, mention.match.span) !== null;
     for (const part of parts) {
       const isEggComponent =
         part.foods[0]?.key === 'egg' && EGG_COMPONENT_PATTERN.test(mention.name);
@@ -112,7 +113,7 @@ export function collectMentionEdits(
     } = use;
     const [edit, ...coatingEdits] = adaptMention(use, fullAmountUses.has(use), adaptation);
     if (!edit) {
-      edits.push(...scaleMention(use, adaptation));
+      edits.push(...scaleMention(use, adaptation), ...markPossibleMatch(use, adaptation));
     } else if (coatingEdits.length > 0) {
       edits.push(edit, ...coatingEdits);
     } else if (

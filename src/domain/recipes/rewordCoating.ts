@@ -1,7 +1,7 @@
 import { capitalizeText } from '@/domain/foods/capitalizeText';
 import type { TextSpan } from '@/domain/foods/types';
 
-import type { TextEdit } from './textEdits';
+import type { TextEdit, TextSegment } from './textEdits';
 import {
   ARTICLE_OBJECT_PATTERN,
   BARE_GREASING_PATTERN,
@@ -37,15 +37,22 @@ function readObject(text: string, verb: TextSpan): string {
   return COATED_OBJECT_PATTERN.exec(getTextAfter(text, verb))?.[0] ?? '';
 }
 
-function insertWords(index: number, words: string): TextEdit[] {
-  return [
-    { start: index, end: index, text: ' ', mark: null },
-    { start: index, end: index, text: words, mark: 'changed' },
-  ];
+/** A string among `segments` is inserted without a mark. */
+function insertSegments(index: number, ...segments: (string | TextSegment)[]): TextEdit[] {
+  return segments.map(segment => ({
+    start: index,
+    end: index,
+    ...(typeof segment === 'string' ? { text: segment, mark: null } : segment),
+  }));
 }
 
 /** Writes `newVerb` in place of `verb`, and `name` where the sentence allows. */
-function writeCoating(text: string, verb: TextSpan, newVerb: string, name: string): TextEdit[] {
+function writeCoating(
+  text: string,
+  verb: TextSpan,
+  newVerb: string,
+  name: TextSegment
+): TextEdit[] {
   const object = readObject(text, verb);
   const end = verb.end + object.length;
   const isParticiple = newVerb.endsWith('ed');
@@ -60,22 +67,22 @@ function writeCoating(text: string, verb: TextSpan, newVerb: string, name: strin
     isParticiple ||
     (object !== '' && !SECOND_VERB_PATTERN.test(object) && !text.startsWith(' with ', end))
   ) {
-    const addition = isParticiple ? `(use ${name})` : `with ${name}`;
-    return [verbEdit, ...insertWords(end, addition)];
+    const addition = isParticiple ? [' (use ', name, ')'] : [' with ', name];
+    return [verbEdit, ...insertSegments(end, ...addition)];
   }
   // In "grease and line a tin" the fat belongs to the first verb only.
   const [adverb = ''] = TRAILING_ADVERB_PATTERN.exec(getTextBefore(text, verb)) ?? [];
   const start = verb.start - adverb.length;
-  const opening = `${CAPITALIZED_PATTERN.test(text.charAt(start)) ? 'Using' : 'using'} ${name}`;
+  const opening = CAPITALIZED_PATTERN.test(text.charAt(start)) ? 'Using ' : 'using ';
   return [
-    { start, end: start, text: opening, mark: 'changed' },
+    ...insertSegments(start, opening, name),
     { start, end: verb.start, text: `, ${adverb.toLowerCase()}`, mark: null },
     { ...verbEdit, text: newVerb },
   ];
 }
 
-/** "Butter the tin" and "a floured board" need a verb as well as the substitute's `name`. */
-export function rewordCoating(text: string, span: TextSpan, name: string): TextEdit[] | null {
+/** Returns the verb that replaces the food at `span`, or null when that food is a noun. */
+export function findCoatingVerb(text: string, span: TextSpan): string | null {
   const verb = COATING_VERBS.get(text.slice(span.start, span.end).toLowerCase());
   if (!verb) {
     return null;
@@ -88,7 +95,13 @@ export function rewordCoating(text: string, span: TextSpan, name: string): TextE
       !TRAILING_ARTICLE_PATTERN.test(textBefore));
   const isBread = object === '' || BREAD_OBJECT_PATTERN.test(object);
   const newVerb = isBread ? verb.replace('greased', 'coated').replace('grease', 'spread') : verb;
-  return isVerb || verb.endsWith('ed') ? writeCoating(text, span, newVerb, name) : null;
+  return isVerb || verb.endsWith('ed') ? newVerb : null;
+}
+
+/** "Butter the tin" and "a floured board" need a verb as well as the substitute's `name`. */
+export function rewordCoating(text: string, span: TextSpan, name: TextSegment): TextEdit[] | null {
+  const newVerb = findCoatingVerb(text, span);
+  return newVerb === null ? null : writeCoating(text, span, newVerb, name);
 }
 
 /**
@@ -108,6 +121,6 @@ export function specifyGreasing(text: string, fatName: string | null): TextEdit[
     return [];
   }
   return fatName === null
-    ? insertWords(end, '(no butter)')
-    : writeCoating(text, verb, result[0].toLowerCase(), fatName);
+    ? insertSegments(end, ' ', { text: '(no butter)', mark: 'changed' })
+    : writeCoating(text, verb, result[0].toLowerCase(), { text: fatName, mark: 'changed' });
 }

@@ -3,8 +3,11 @@ import type { LineWarning } from '@/schemas/swapResult';
 
 export interface TextSegment {
   text: string;
-  /** `changed` marks words that replace a food, and `warning` a food that is still an allergen. */
-  mark: 'changed' | 'warning' | null;
+  /**
+   * `changed` marks words that replace a food, and `warning` a food that is still an allergen.
+   * `possible` marks a reference to a possible match, whose warning is on its ingredient line.
+   */
+  mark: 'changed' | 'warning' | 'possible' | null;
 }
 
 /** Replaces a range of the original text. */

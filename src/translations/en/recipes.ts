@@ -213,7 +213,7 @@ export const recipes = {
         'No flagged ingredient is “{{food}}” alone. Check that this recipe fits the step.',
     },
   },
-  copy: { adaptedFor: 'Adapted for {{names}}.' },
+  copy: { adaptedFor: 'Adapted for {{names}}.', possible: 'See the warning above: {{names}}.' },
   changes: {
     chip: 'Changed',
     title: 'Changed since you saved it',

@@ -65,6 +65,12 @@ describe('copied recipe', () => {
     );
   });
 
+  test('refers a step to the warning of a possible match', () => {
+    expect(formatCopy('50 g dark chocolate\nMelt the chocolate.', ['milk'])).toContain(
+      'Melt the chocolate. [See the warning above: chocolate.]'
+    );
+  });
+
   test('numbers the steps and writes the substitutes in', () => {
     expect(formatCopy('200 ml milk\nHeat the milk.', ['milk'])).toContain(
       '1. Heat 200 ml oat drink.'

@@ -11,10 +11,14 @@ interface MarkedTextProps extends Pick<AppTextProps, 'variant' | 'style' | 'isSe
   segments: TextSegment[];
 }
 
-/** Adapted text, with each substitute on lilac and each remaining allergen underlined. */
+/** Adapted text, with substitutes on lilac, possible matches on amber and allergens underlined. */
 export function MarkedText({ segments, ...textProps }: MarkedTextProps): ReactNode {
-  const { fill, text: color } = useAppTheme().tones.changed;
-  const markStyles = { changed: { backgroundColor: fill, color }, warning: styles.underlined };
+  const { changed, warning } = useAppTheme().tones;
+  const markStyles = {
+    changed: { backgroundColor: changed.fill, color: changed.text },
+    possible: [styles.underlined, { backgroundColor: warning.fill, color: warning.text }],
+    warning: styles.underlined,
+  };
   return (
     <AppText {...textProps}>
       {segments.map(({ text, mark }, index) =>

@@ -161,6 +161,32 @@ describe('references', () => {
   });
 });
 
+describe('a possible match', () => {
+  function adaptFirstStep(text, choices = {}) {
+    return adaptRecipe(checkText(text, ['milk']), { choices }).steps[0];
+  }
+
+  test.each([
+    ['its own name', '50 g dark chocolate\nMelt the chocolate.', 'chocolate'],
+    ['another name', '50 g margarine\nMelt the butter.', 'margarine'],
+    ['a verb', '50 g margarine\nButter the tin.', 'margarine'],
+  ])('is marked where a step refers to it by %s', (_, text, expected) => {
+    expect(adaptFirstStep(text).segments).toContainEqual({ text: expected, mark: 'possible' });
+  });
+
+  test('does not repeat its warning in a step', () => {
+    expect(adaptFirstStep('50 g dark chocolate\nMelt the chocolate.').warnings).toEqual([]);
+  });
+
+  test('is not marked once it is omitted', () => {
+    const { segments } = adaptFirstStep('50 g dark chocolate\nMelt the chocolate.', {
+      '1:50 g dark chocolate': OMIT_CHOICE,
+    });
+
+    expect(segments.map(segment => segment.mark)).toEqual([null, 'changed', null]);
+  });
+});
+
 describe('wording', () => {
   test.each([
     ['1 tbsp unsalted butter', 'Melt the unsalted butter.', 'Heat 1 tbsp olive oil.'],
