@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import { findLabelAllergens } from '@/domain/labels/checkLabel';
-import { listCookedAllergens } from '@/domain/recipes/cookedAllergens';
+import { listCookedAllergens } from '@/domain/recipes/saved/cookedAllergens';
 import { readScan } from '@/domain/scanner/readScan';
 import { COMMON_ALLERGEN_KEYS, type CommonAllergenKey } from '@/schemas/allergenKeys';
 import { MAX_LINE_LENGTH } from '@/schemas/forms/fields';

@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 
-import type { AdaptedLine, AdaptedRecipe } from '@/domain/recipes/adaptRecipe';
-import type { AdaptedStep } from '@/domain/recipes/adaptSteps';
-import { listChosenOptions } from '@/domain/recipes/cookingAids';
-import type { FamilySwap } from '@/domain/recipes/swapForFamily';
-import { joinSegments } from '@/domain/recipes/textEdits';
+import type { AdaptedLine, AdaptedRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
+import type { AdaptedStep } from '@/domain/recipes/adaptation/adaptSteps';
+import { listChosenOptions } from '@/domain/recipes/adaptation/selectedOptions';
+import { joinSegments } from '@/domain/recipes/adaptation/textEdits';
+import type { FamilySwap } from '@/domain/recipes/checking/swapForFamily';
 import type { RecipeDraft } from '@/schemas/recipe';
 
 import { formatChildNames, formatList, joinDetails } from './formatters';

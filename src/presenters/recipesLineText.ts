@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 
 import { capitalizeText } from '@/domain/foods/capitalizeText';
-import type { AdaptedLine, AdaptedRecipe } from '@/domain/recipes/adaptRecipe';
-import { listChosenOptions, listPackNames } from '@/domain/recipes/cookingAids';
-import { isDefinite } from '@/domain/recipes/findWarnings';
-import type { SwapOption } from '@/domain/recipes/suggestSubstitutes';
-import type { ResolvedSwap } from '@/domain/recipes/swapChoices';
-import type { FamilySwap } from '@/domain/recipes/swapForFamily';
-import { isPrescribedFormula } from '@/domain/recipes/swapTarget';
+import type { AdaptedLine, AdaptedRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
+import { listChosenOptions, listPackNames } from '@/domain/recipes/adaptation/selectedOptions';
+import type { ResolvedSwap } from '@/domain/recipes/adaptation/swapChoices';
+import { isDefinite } from '@/domain/recipes/checking/findWarnings';
+import type { SwapOption } from '@/domain/recipes/checking/suggestSubstitutes';
+import type { FamilySwap } from '@/domain/recipes/checking/swapForFamily';
+import { isPrescribedFormula } from '@/domain/recipes/checking/swapTarget';
 
 import { formatToleratedCondition } from './allergyText';
 import { formatChildNames, formatList } from './formatters';

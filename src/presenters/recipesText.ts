@@ -2,17 +2,17 @@ import { t } from 'i18next';
 
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { getFoodName } from '@/domain/foods/foodGraph';
-import type { AdaptedRecipe } from '@/domain/recipes/adaptRecipe';
+import type { AdaptedRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
+import { countFindings } from '@/domain/recipes/adaptation/countFindings';
+import type { Advice } from '@/domain/recipes/adaptation/findAdvice';
 import {
   getCheckCoverage,
   listCheckLimitations,
   type CheckLimitation,
-} from '@/domain/recipes/checkCoverage';
-import type { LineChange } from '@/domain/recipes/compareResults';
-import { countFindings } from '@/domain/recipes/countFindings';
-import type { Advice } from '@/domain/recipes/findAdvice';
-import type { FamilySwap } from '@/domain/recipes/swapForFamily';
-import type { RecipeCheck } from '@/domain/recipes/swapRecipe';
+} from '@/domain/recipes/checking/checkCoverage';
+import type { FamilySwap } from '@/domain/recipes/checking/swapForFamily';
+import type { RecipeCheck } from '@/domain/recipes/checking/swapRecipe';
+import type { LineChange } from '@/domain/recipes/saved/compareResults';
 import type { LineWarning } from '@/schemas/swapResult';
 
 import { formatCatalogText } from './catalogText';

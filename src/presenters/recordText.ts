@@ -1,7 +1,7 @@
 import { t, type ParseKeys } from 'i18next';
 
 import { getPlanSteps } from '@/domain/emergency/planSteps';
-import { OMIT_CHOICE } from '@/domain/recipes/swapChoices';
+import { OMIT_CHOICE } from '@/domain/recipes/adaptation/swapChoices';
 import type { ActionPlan, StepListName } from '@/schemas/actionPlan';
 import { getAllergyKind } from '@/schemas/allergy';
 import { getKeyText, listSubstituteNames } from '@/schemas/recipe';

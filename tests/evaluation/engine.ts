@@ -1,11 +1,11 @@
 import { parseAmount as parseIngredient } from '@/domain/amounts/parseAmount';
 import { findCommonAllergens } from '@/domain/foods/findAllergenMatch';
 import { matchFoods } from '@/domain/foods/matchFoods';
-import { adaptRecipe as applyChoices } from '@/domain/recipes/adaptRecipe';
+import { adaptRecipe as applyChoices } from '@/domain/recipes/adaptation/adaptRecipe';
+import { joinSegments } from '@/domain/recipes/adaptation/textEdits';
 import { extractRecipe as extractPageRecipe } from '@/domain/recipes/extraction/extractRecipe';
 import { toRecipeText } from '@/domain/recipes/extraction/toRecipeText';
-import { cleanLine } from '@/domain/recipes/splitSourceLines';
-import { joinSegments } from '@/domain/recipes/textEdits';
+import { cleanLine } from '@/domain/recipes/parsing/splitSourceLines';
 
 import { checkText, getSuggestions } from '../unit/domain/recipes/swapFixtures';
 

@@ -1,7 +1,11 @@
 import { useState } from 'react';
 
 import { getKitchen } from '@/domain/amounts/kitchen';
-import { swapForFamily, type FamilySwap, type SwapInputs } from '@/domain/recipes/swapForFamily';
+import {
+  swapForFamily,
+  type FamilySwap,
+  type SwapInputs,
+} from '@/domain/recipes/checking/swapForFamily';
 
 import { useChildProfiles } from '../useFamily';
 import { useServices } from '../useServices';

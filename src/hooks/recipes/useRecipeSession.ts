@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { adaptRecipe, type AdaptedRecipe } from '@/domain/recipes/adaptRecipe';
-import { getSavedChoices, toSavedResult } from '@/domain/recipes/savedResult';
-import type { ChoiceInputs } from '@/domain/recipes/swapChoices';
-import type { FamilySwap } from '@/domain/recipes/swapForFamily';
+import { adaptRecipe, type AdaptedRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
+import type { ChoiceInputs } from '@/domain/recipes/adaptation/swapChoices';
+import type { FamilySwap } from '@/domain/recipes/checking/swapForFamily';
+import { getSavedChoices, toSavedResult } from '@/domain/recipes/saved/savedResult';
 import type { Recipe, RecipeDraft } from '@/schemas/recipe';
 
 import { useFamilySwap, useSwapForFamily } from './useFamilySwap';

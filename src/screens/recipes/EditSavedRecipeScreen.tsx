@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormLoader } from '@/components/templates/FormLoader';
-import { toSavedResult } from '@/domain/recipes/savedResult';
+import { toSavedResult } from '@/domain/recipes/saved/savedResult';
 import { buildMove } from '@/domain/records/recordChanges';
 import { useSwapForFamily } from '@/hooks/recipes/useFamilySwap';
 import { useRecordEditor, type ExistingRecordEditor } from '@/hooks/useRecordEditor';

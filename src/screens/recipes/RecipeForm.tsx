@@ -5,9 +5,9 @@ import { MultiChoiceField } from '@/components/molecules/fields/MultiChoiceField
 import { TextField } from '@/components/molecules/fields/TextField';
 import { PhotoListField } from '@/components/organisms/photos/PhotoListField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
-import { carryChoices } from '@/domain/recipes/carryChoices';
-import { findSizeProblem } from '@/domain/recipes/recipeLimits';
-import { assignOwner } from '@/domain/recipes/swapForFamily';
+import { assignOwner } from '@/domain/recipes/checking/swapForFamily';
+import { findSizeProblem } from '@/domain/recipes/parsing/recipeLimits';
+import { carryChoices } from '@/domain/recipes/saved/remapChoices';
 import { useChildProfiles } from '@/hooks/useFamily';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createRecipeFormSchema, type RecipeFormValues } from '@/schemas/forms/recipeForm';

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { SearchField } from '@/components/molecules/SearchField';
 import { RecipeCard } from '@/components/organisms/recipes/RecipeCard';
 import { ListTemplate } from '@/components/templates/ListTemplate';
-import { removeNumberEndings } from '@/domain/recipes/recipeSearch';
+import { removeNumberEndings } from '@/domain/recipes/saved/stemSearchText';
 import { usePagedRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 

@@ -15,9 +15,9 @@ import { SwapChildrenField } from '@/components/organisms/recipes/SwapChildrenFi
 import { SwapSourceField } from '@/components/organisms/recipes/SwapSourceField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { appendRecognizedText } from '@/domain/photos/appendRecognizedText';
-import { findSizeProblem } from '@/domain/recipes/recipeLimits';
-import { isLinkText, parseRecipeLink } from '@/domain/recipes/recipeLink';
-import { assignOwner } from '@/domain/recipes/swapForFamily';
+import { assignOwner } from '@/domain/recipes/checking/swapForFamily';
+import { findSizeProblem } from '@/domain/recipes/parsing/recipeLimits';
+import { isLinkText, parseRecipeLink } from '@/domain/recipes/parsing/recipeLink';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfiles } from '@/hooks/useFamily';

@@ -1,6 +1,6 @@
 import { extractRecipe, type ExtractionFailure } from '@/domain/recipes/extraction/extractRecipe';
 import { toRecipeText } from '@/domain/recipes/extraction/toRecipeText';
-import { findSizeProblem } from '@/domain/recipes/recipeLimits';
+import { findSizeProblem } from '@/domain/recipes/parsing/recipeLimits';
 import type { RecipeDraft } from '@/schemas/recipe';
 import type { PageFailure } from '@/services/recipes';
 

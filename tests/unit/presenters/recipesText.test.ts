@@ -1,7 +1,7 @@
 import '@/translations/i18n';
 
-import { adaptRecipe } from '@/domain/recipes/adaptRecipe';
-import { swapForFamily } from '@/domain/recipes/swapForFamily';
+import { adaptRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
+import { swapForFamily } from '@/domain/recipes/checking/swapForFamily';
 import { formatAdaptedRecipe } from '@/presenters/recipesClipboardText';
 import { formatSwapSummary } from '@/presenters/recipesText';
 

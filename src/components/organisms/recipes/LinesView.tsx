@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Caption } from '@/components/atomic/AppText';
 import { Column } from '@/components/atomic/Layout';
-import { listCorrectableLines, updateLineClasses } from '@/domain/recipes/lineCorrections';
-import { parseRecipeText } from '@/domain/recipes/parseRecipeText';
-import type { FamilySwap } from '@/domain/recipes/swapForFamily';
+import { listCorrectableLines, updateLineClasses } from '@/domain/recipes/checking/lineCorrections';
+import type { FamilySwap } from '@/domain/recipes/checking/swapForFamily';
+import { parseRecipeText } from '@/domain/recipes/parsing/parseRecipeText';
 import type { LineClass, RecipeDraft } from '@/schemas/recipe';
 
 import { LineClassCard } from './LineClassCard';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { AppText, type AppTextProps } from '@/components/atomic/AppText';
-import type { TextSegment } from '@/domain/recipes/textEdits';
+import type { TextSegment } from '@/domain/recipes/adaptation/textEdits';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { bindNumbers } from '@/presenters/recipesLineText';
 import { fontFamily } from '@/styles/fonts';

@@ -7,7 +7,7 @@ import { Row } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { Section } from '@/components/molecules/Section';
 import type { ChildProfile } from '@/domain/children/childProfile';
-import type { AdaptedStep } from '@/domain/recipes/adaptSteps';
+import type { AdaptedStep } from '@/domain/recipes/adaptation/adaptSteps';
 import { layout } from '@/styles/layout';
 import { radius, spacing } from '@/styles/spacing';
 

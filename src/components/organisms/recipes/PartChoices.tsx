@@ -6,9 +6,7 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { Caption } from '@/components/atomic/AppText';
 import { WrapRow } from '@/components/atomic/Layout';
 import { ToleratedFormChips } from '@/components/organisms/children/ToleratedFormChips';
-import { getOption } from '@/domain/recipes/adaptMentions';
-import { isDefinite } from '@/domain/recipes/findWarnings';
-import { listOtherOptions, type SwapOption } from '@/domain/recipes/suggestSubstitutes';
+import { getOption } from '@/domain/recipes/adaptation/adaptMentions';
 import {
   createKeepChoice,
   isPreselectable,
@@ -16,8 +14,10 @@ import {
   ORIGINAL_CHOICE,
   type ResolvedSwap,
   type Selection,
-} from '@/domain/recipes/swapChoices';
-import type { FamilySwap } from '@/domain/recipes/swapForFamily';
+} from '@/domain/recipes/adaptation/swapChoices';
+import { isDefinite } from '@/domain/recipes/checking/findWarnings';
+import { listOtherOptions, type SwapOption } from '@/domain/recipes/checking/suggestSubstitutes';
+import type { FamilySwap } from '@/domain/recipes/checking/swapForFamily';
 import type { SwapSources } from '@/hooks/recipes/useSwapSources';
 import { formatKeepLabel } from '@/presenters/recipesLineText';
 import { spacing } from '@/styles/spacing';

@@ -6,7 +6,7 @@ import { AppText, Caption } from '@/components/atomic/AppText';
 import { Column } from '@/components/atomic/Layout';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ToneCard } from '@/components/atomic/ToneCard';
-import { listRecipeChanges } from '@/domain/recipes/compareResults';
+import { listRecipeChanges } from '@/domain/recipes/saved/compareResults';
 import { useFamilySwap } from '@/hooks/recipes/useFamilySwap';
 import { useFamilyRules } from '@/hooks/recipes/useSwapSources';
 import { formatChildNames, joinDetails } from '@/presenters/formatters';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import type { ChildProfile } from '@/domain/children/childProfile';
-import type { LineChange } from '@/domain/recipes/compareResults';
+import type { LineChange } from '@/domain/recipes/saved/compareResults';
 import { formatLineChange } from '@/presenters/recipesText';
 
 interface RecipeChangesNoticeProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { AdaptedRecipe } from '@/domain/recipes/adaptRecipe';
+import type { AdaptedRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
 
 import { IngredientLineView } from './IngredientLineView';
 import { MethodSection } from './MethodSection';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ToleratedFormsNotice } from '@/components/organisms/children/ToleratedFormsNotice';
 import type { ChildProfile } from '@/domain/children/childProfile';
-import { isDefinite } from '@/domain/recipes/findWarnings';
+import { isDefinite } from '@/domain/recipes/checking/findWarnings';
 import type { LineWarning } from '@/schemas/swapResult';
 
 interface ToleratedFormNoticesProps {

@@ -6,7 +6,7 @@ import { parseYield, type RecipeYield } from './recipeDetails';
 import { selectImageUrl } from './selectImageUrl';
 import { selectSubrecipes } from './selectSubrecipes';
 import { MarkupLimitError, toIngredientEntry, type ListEntry, type RecipeMarkup } from './types';
-import { splitIngredientList } from '../splitIngredientList';
+import { splitIngredientList } from '../parsing/splitIngredientList';
 
 export type RecipePart = Pick<RecipeMarkup, 'title' | 'entries' | 'steps'>;
 

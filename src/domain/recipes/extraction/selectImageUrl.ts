@@ -1,5 +1,5 @@
-import { toHttpsUrl } from '../recipeLink';
 import type { ImageCandidate } from './types';
+import { toHttpsUrl } from '../parsing/recipeLink';
 
 /** Matches "-500x375.jpg", "?resize=480%2C270", "?w=300" and "/w_300,h_200/". */
 const URL_WIDTH_PATTERN =

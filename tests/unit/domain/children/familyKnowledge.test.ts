@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 
 import { listChildProfiles } from '@/database/queries/childProfiles';
 import { canContainAllergen } from '@/domain/foods/screenFoods';
-import { adaptRecipe } from '@/domain/recipes/adaptRecipe';
-import { listOtherOptions } from '@/domain/recipes/suggestSubstitutes';
-import { createKeepChoice, findOptionSuspects } from '@/domain/recipes/swapChoices';
-import { swapForFamily } from '@/domain/recipes/swapForFamily';
+import { adaptRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
+import { createKeepChoice, findOptionSuspects } from '@/domain/recipes/adaptation/swapChoices';
+import { listOtherOptions } from '@/domain/recipes/checking/suggestSubstitutes';
+import { swapForFamily } from '@/domain/recipes/checking/swapForFamily';
 import { checkFamily } from '@/domain/scanner/checkFamily';
 import { readScan } from '@/domain/scanner/readScan';
 import { getAllergenId } from '@/schemas/allergenKeys';

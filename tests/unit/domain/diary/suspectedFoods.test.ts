@@ -6,7 +6,7 @@ import {
 } from '@/domain/diary/findSuspects';
 import { collectSuspectedFoods } from '@/domain/diary/suspectedFoods';
 import { readLabel } from '@/domain/labels/readLabel';
-import { findOptionSuspects } from '@/domain/recipes/swapChoices';
+import { findOptionSuspects } from '@/domain/recipes/adaptation/swapChoices';
 import { checkFamily } from '@/domain/scanner/checkFamily';
 import { readScan } from '@/domain/scanner/readScan';
 import { RULE_SETS } from '@/domain/substitutes/rules';

@@ -1,7 +1,7 @@
-import { adaptRecipe } from '@/domain/recipes/adaptRecipe';
-import { toSavedResult } from '@/domain/recipes/savedResult';
-import { swapRecipe } from '@/domain/recipes/swapRecipe';
-import { joinSegments } from '@/domain/recipes/textEdits';
+import { adaptRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
+import { joinSegments } from '@/domain/recipes/adaptation/textEdits';
+import { swapRecipe } from '@/domain/recipes/checking/swapRecipe';
+import { toSavedResult } from '@/domain/recipes/saved/savedResult';
 import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
 
 /** Creates a common allergy from its key, or a free-text allergy from any other name. */

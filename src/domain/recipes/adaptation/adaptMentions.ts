@@ -1,0 +1,300 @@
+import { formatAmount } from '@/domain/amounts/formatAmount';
+import { scaleServings } from '@/domain/amounts/scaleAmount';
+import { localizeFoodNames } from '@/domain/substitutes/regionalWords';
+import type { LineWarning } from '@/schemas/swapResult';
+
+import { readMentionPhrase, type MentionPhrase } from './mentionPhrase';
+import { rewordCoating } from './rewordCoating';
+import type { ResolvedSwap } from './swapChoices';
+import type { TextEdit } from './textEdits';
+import { describeSubstitute } from '../checking/describeSubstitute';
+import { isDefinite } from '../checking/findWarnings';
+import type { ListedPart } from '../checking/listedParts';
+import type { ResolvedMention } from '../checking/resolveMentions';
+import type { SwapOption } from '../checking/suggestSubstitutes';
+import type { SwapContext } from '../checking/swapTarget';
+import { COMPONENT_NOUNS } from '../vocabulary/layoutWords';
+import { FORM_PATTERN, PURPOSE_START_PATTERN } from '../vocabulary/lineWords';
+import {
+  FREE_FROM_CLAIMS_PATTERN,
+  NON_TOPIC_WORDS,
+  PORTION_PATTERN,
+  TEMPERATURE_WORDS,
+  TOPIC_SUFFIX_PATTERN,
+} from '../vocabulary/methodWords';
+import { NEXT_WORD_PATTERN, SENTENCE_BREAK_PATTERN } from '../vocabulary/sentencePatterns';
+import { getHeadNoun, splitWords, toSingular } from '../vocabulary/wordLists';
+
+/** A mention, narrowed to the listed parts that its step most likely means. */
+export interface PartUse {
+  text: string;
+  mention: ResolvedMention;
+  parts: ListedPart[];
+  phrase: MentionPhrase;
+}
+
+export interface Adaptation {
+  context: SwapContext;
+  swapsByPart: Map<ListedPart, ResolvedSwap>;
+}
+
+const MIN_TOPIC_WORD_LENGTH = 4;
+const SENTENCE_WINDOW_LENGTH = 80;
+
+function getTopicWords({ heading, purposes, lineText }: ListedPart): string[] {
+  const texts = [
+    splitWords(heading).at(-1),
+    ...purposes.map(({ start, end }) => lineText.slice(start, end)),
+  ];
+  return splitWords(texts.join(' '))
+    .filter(word => word.length >= MIN_TOPIC_WORD_LENGTH && !NON_TOPIC_WORDS.has(word))
+    .map(word => toSingular(word).replace(TOPIC_SUFFIX_PATTERN, ''));
+}
+
+/** Prefers the part with the step's own amount, then the one whose section or purpose the step names. */
+function narrowParts(
+  parts: ListedPart[],
+  { amount }: MentionPhrase,
+  topics: string[]
+): ListedPart[] {
+  const tests = [
+    (part: ListedPart) =>
+      part.amount?.quantity === amount?.value.quantity &&
+      part.amount?.unit === amount?.value.unit &&
+      amount !== null,
+    ...topics.map(
+      topic => (part: ListedPart) => getTopicWords(part).some(word => topic.includes(word))
+    ),
+    (part: ListedPart) =>
+      !part.purposes.some(({ start }) => PURPOSE_START_PATTERN.test(part.lineText.slice(start))),
+  ];
+  return tests.reduce((candidates, test) => {
+    const matchingParts = candidates.length > 1 ? candidates.filter(test) : candidates;
+    return matchingParts.length > 0 ? matchingParts : candidates;
+  }, parts);
+}
+
+function getTextAfter(text: string, index: number): string {
+  return text.slice(index, index + SENTENCE_WINDOW_LENGTH);
+}
+
+function getSentence(text: string, index: number): string {
+  const textBefore = text
+    .slice(Math.max(0, index - SENTENCE_WINDOW_LENGTH), index)
+    .split(SENTENCE_BREAK_PATTERN)
+    .pop();
+  return `${textBefore}${getTextAfter(text, index).split(SENTENCE_BREAK_PATTERN)[0]}`.toLowerCase();
+}
+
+export function createPartUse(
+  text: string,
+  mention: ResolvedMention,
+  stepHeading: string
+): PartUse {
+  const { reference, match } = mention;
+  const parts = reference.kind === 'listed' ? reference.parts : [];
+  const [part] = parts;
+  const listedWords =
+    part?.lineText
+      .slice(part.amountSpan.end, part.foods[0]?.span.end)
+      .toLowerCase()
+      .split(' ')
+      .slice(0, -1) ?? [];
+  const phrase = readMentionPhrase(
+    text,
+    match.span.start,
+    listedWords.filter(word => word.length >= MIN_TOPIC_WORD_LENGTH)
+  );
+  if (parts.length < 2) {
+    return { text, mention, parts, phrase };
+  }
+  const topics = [
+    getSentence(text, match.span.start),
+    stepHeading.toLowerCase(),
+    text.toLowerCase(),
+  ];
+  return { text, mention, parts: narrowParts(parts, phrase, topics), phrase };
+}
+
+/** Returns true when the food only describes another noun: "butter mixture", "yogurt dressing". */
+export function isAttributive({ text, mention }: PartUse): boolean {
+  const [, separator, nextWord = ''] =
+    NEXT_WORD_PATTERN.exec(getTextAfter(text, mention.match.span.end)) ?? [];
+  return separator === ' '
+    ? (COMPONENT_NOUNS.has(toSingular(nextWord.toLowerCase())) && nextWord !== 'in') ||
+        FORM_PATTERN.test(` ${nextWord}`)
+    : separator !== undefined;
+}
+
+export function getOption(swap: ResolvedSwap | undefined): SwapOption | undefined {
+  return swap?.selection.kind === 'option' ? swap.selection.option : undefined;
+}
+
+/** Returns the warnings of the mentioned parts that stay in the recipe. */
+function listRemainingWarnings(
+  { mention, parts }: PartUse,
+  { swapsByPart }: Adaptation
+): LineWarning[] {
+  return parts.flatMap(part => {
+    const kind = swapsByPart.get(part)?.selection.kind;
+    return mention.warnings.length === 0 || kind === 'option' || kind === 'omit'
+      ? []
+      : part.warnings;
+  });
+}
+
+/** Returns the definite warnings of the parts that stay in the recipe, with the mention's span. */
+export function getKeptWarnings(use: PartUse, adaptation: Adaptation): LineWarning[] {
+  return listRemainingWarnings(use, adaptation)
+    .filter(isDefinite)
+    .map(warning => ({ ...warning, spans: [use.mention.match.span] }));
+}
+
+/** Returns true when `use` refers to an unswapped possible match, and to no definite one. */
+function isPossibleMatch(use: PartUse, adaptation: Adaptation): boolean {
+  const warnings = listRemainingWarnings(use, adaptation);
+  return warnings.length > 0 && !warnings.some(isDefinite);
+}
+
+export function markPossibleMatch(use: PartUse, adaptation: Adaptation): TextEdit[] {
+  const { start, end } = use.mention.match.span;
+  return isPossibleMatch(use, adaptation)
+    ? [{ start, end, text: use.text.slice(start, end), mark: 'possible' }]
+    : [];
+}
+
+/** "1 tbsp butter for each pancake" holds for any number of servings. */
+function getStepAmount(
+  { text, phrase: { amount } }: PartUse,
+  { scale, measures }: SwapContext
+): MentionPhrase['amount'] {
+  if (!amount || PORTION_PATTERN.test(getSentence(text, amount.start))) {
+    return amount;
+  }
+  // "⅓ of the butter" is a share, not an amount.
+  const isShare = amount.value.unit === null && amount.value.quantity < 1;
+  return isShare ? null : { ...amount, value: scaleServings(amount.value, scale, measures) };
+}
+
+function writeSubstitute(
+  use: PartUse,
+  swap: ResolvedSwap,
+  option: SwapOption,
+  hasFullAmount: boolean,
+  context: SwapContext
+): TextEdit {
+  const { text, mention, phrase } = use;
+  const { end } = mention.match.span;
+  const { rule } = option;
+  const modifiers = phrase.modifiers.filter(
+    word =>
+      (TEMPERATURE_WORDS.has(word) || rule.product.preparationWords?.includes(word)) &&
+      !option.stepName.includes(word)
+  );
+  const addModifiers = (wording: string): string =>
+    wording.replace(option.stepName, () => [...modifiers, option.stepName].join(' '));
+
+  const amount = getStepAmount(use, context);
+  if (amount && swap.target && !isAttributive(use)) {
+    // The recipe's own alternative has one amount for the whole line.
+    const stepRule = typeof rule.amount === 'object' ? { ...rule, amount: undefined } : rule;
+    const { stepText, listText } = describeSubstitute(
+      stepRule,
+      swap.target.ruleSet,
+      amount.value,
+      context.measures
+    );
+    if (stepText !== null || rule.amount === 'pack') {
+      return {
+        start: amount.start,
+        end,
+        text: addModifiers(stepText ?? listText),
+        mark: 'changed',
+      };
+    }
+  }
+  if (hasFullAmount && option.stepText) {
+    return {
+      start: phrase.articleStart,
+      end,
+      text: addModifiers(option.stepText),
+      mark: 'changed',
+    };
+  }
+  const name = addModifiers(option.stepName);
+  const wording = text.startsWith(' mixture', end) ? name.replace(/ mixture$/, '') : name;
+  return { start: phrase.start, end, text: wording, mark: 'changed' };
+}
+
+/** Names several substitutes. Free-from versions that share their claims need only one name. */
+function joinNames(names: string[], writtenName: string, isPlural: boolean): string {
+  const claims = FREE_FROM_CLAIMS_PATTERN.exec(names[0] ?? '')?.[0];
+  const noun = getHeadNoun(writtenName);
+  if (claims && names.every(name => name.startsWith(claims) && getHeadNoun(name) === noun)) {
+    return `listed ${claims}${writtenName.toLowerCase()}`;
+  }
+  return isPlural ? names.join(' and ') : `${names.join(' or ')} (as listed)`;
+}
+
+/**
+ * Returns the edits that make a mention name what the cook uses. `hasFullAmount` is true for the one
+ * mention that adds all of its part.
+ */
+export function adaptMention(
+  use: PartUse,
+  hasFullAmount: boolean,
+  adaptation: Adaptation
+): TextEdit[] {
+  const { text, mention, parts, phrase } = use;
+  const { reference, match, warnings } = mention;
+  const writtenName = text.slice(match.span.start, match.span.end);
+  if (reference.kind === 'made' && reference.isSoldReadyMade && warnings.some(isDefinite)) {
+    return [{ ...match.span, text: `home-made ${writtenName}`, mark: 'changed' }];
+  }
+  if (parts.length === 0 || getKeptWarnings(use, adaptation).length > 0) {
+    return [];
+  }
+
+  const swaps = warnings.length > 0 ? parts.map(part => adaptation.swapsByPart.get(part)) : [];
+  const names = new Set(
+    swaps.map((swap, index) => {
+      const part = parts[index];
+      const isFreeFromAddition = mention.usage === 'addition' && part?.warnings.length === 0;
+      const listedName = warnings.some(isDefinite) || isFreeFromAddition ? part?.name : writtenName;
+      return swap?.selection.kind === 'omit'
+        ? `${writtenName} (leave out)`
+        : (getOption(swap)?.stepName ?? listedName ?? writtenName);
+    })
+  );
+  if ([...names].every(name => name === writtenName)) {
+    return [];
+  }
+  const isPlural = mention.name.endsWith('s') || parts.some(part => part.eggComponent);
+  const name = names.size > 1 ? joinNames([...names], writtenName, isPlural) : [...names].join();
+  const [swap] = swaps;
+  const option = getOption(swap);
+  // The listed name of a possible match must not look like a screened substitute.
+  const mark = isPossibleMatch(use, adaptation) ? 'possible' : 'changed';
+  const coatingEdits = phrase.amount ? null : rewordCoating(text, match.span, { text: name, mark });
+  return (
+    coatingEdits ?? [
+      swap && option && names.size === 1
+        ? writeSubstitute(use, swap, option, hasFullAmount, adaptation.context)
+        : { start: phrase.start, end: match.span.end, text: name, mark },
+    ]
+  );
+}
+
+/** Scales the amount that a step gives for a listed food that has no substitute. */
+export function scaleMention(use: PartUse, { context }: Adaptation): TextEdit[] {
+  const amount = context.scale !== 1 && use.parts.length > 0 && getStepAmount(use, context);
+  return amount
+    ? [
+        {
+          ...amount,
+          text: localizeFoodNames(formatAmount(amount.value), context.measures.kitchen),
+          mark: null,
+        },
+      ]
+    : [];
+}
