@@ -6,7 +6,11 @@ import { sortBySeverity } from '@/domain/children/childProfile';
 import { getCarerRules } from '@/domain/handover/carerRules';
 import { getFieldValues } from '@/domain/records/fieldValues';
 import { formatToleratedForm } from '@/presenters/allergyText';
-import { formatAllergyClass, formatDisputedText } from '@/presenters/emergencyText';
+import {
+  formatAllergyClass,
+  formatDisputedText,
+  formatHomeAddress,
+} from '@/presenters/emergencyText';
 import { formatAllergen, formatList, joinDetails } from '@/presenters/formatters';
 import { formatHiddenNames, formatSuggestionWarning } from '@/presenters/handoverText';
 import type { Allergy } from '@/schemas/allergy';
@@ -125,10 +129,11 @@ function renderDetails(source: CarerSheetSource): Markup {
 /** It names the child, because it ends a sheet that overflows, and WebKit prints no footer. */
 function renderReactionAdvice(source: CarerSheetSource): Markup {
   const { profile, plan, emergencyNumber: number } = source;
+  const address = formatHomeAddress(plan);
   return html`<div class="reaction">
     <h3>${t('handover.sheet.reactionTitle', { name: profile.child.name })}</h3>
     <p><b>${t('handover.sheet.reactionOrder', { number })}</b></p>
-    <p>${plan.homeAddress && t('handover.sheet.address', { address: plan.homeAddress })}</p>
+    <p>${address && t('handover.sheet.address', { address })}</p>
     ${renderContacts(source)}
   </div>`;
 }

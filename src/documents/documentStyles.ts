@@ -7,14 +7,13 @@ const { brand, onSurfaceVariant } = lightPalette;
 export const DOCUMENT_STYLES = `
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-  body { font: 12px/1.28 Helvetica, Arial, sans-serif; color: #000; overflow-wrap: anywhere; }
-  body { padding: 0 1px; }
+  body { font: 12px/1.28 Helvetica, Arial, sans-serif; color: #000; overflow-wrap: anywhere; padding: 0 1px; }
   h1, h2 { font-family: Georgia, serif; }
   h1 { font-size: 25px; line-height: 1.15; }
   h2 { font-size: 15px; }
   h3 { font-size: 13px; }
   h2, h3, .caption { break-after: avoid; }
-  li, tr, img, footer, article, .closing { break-inside: avoid; }
+  li, tr, img, footer, article { break-inside: avoid; }
   ul, ol { list-style: none; padding: 0; }
   header { display: flex; gap: 12px; align-items: center; margin-bottom: 6px; }
   header div { flex: 1; }
@@ -26,8 +25,6 @@ export const DOCUMENT_STYLES = `
   .facts { display: grid; grid-template-columns: 76px 1fr; gap: 3px 8px; }
   .facts dt { color: ${onSurfaceVariant}; }
   .typed { white-space: pre-line; }
-  .phone { display: inline-block; }
-  small { display: block; font: italic 10px/1.25 Helvetica, Arial, sans-serif; }
 
   .report h2 { margin: 16px 0 6px; padding-bottom: 3px; border-bottom: 2px solid ${brand}; }
   .report h3 { margin: 10px 0 3px; }

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { sortBySeverity } from '@/domain/children/childProfile';
 import { getPlanMedicines } from '@/domain/emergency/planMedicines';
 import { getSectionIds } from '@/domain/emergency/planSections';
-import { getOwnSteps } from '@/domain/emergency/planSteps';
+import { getCustomSteps } from '@/domain/emergency/planSteps';
 import { getFieldValues } from '@/domain/records/fieldValues';
 import {
   formatAllergyClass,
@@ -35,7 +35,7 @@ import { renderPlanSection } from './planSections';
 import { PLAN_STYLES } from './planStyles';
 
 /** Up to this many allergies, medicines and contacts leave room for larger text and drawings. */
-const MAX_SPACIOUS_RECORD_COUNT = 5;
+const MAX_LARGE_LAYOUT_RECORD_COUNT = 5;
 
 export type PlanDocumentSource = DocumentContext &
   PlanSource & { medicines: Medicine[]; contacts: Contact[] };
@@ -106,7 +106,7 @@ function renderSummary(source: PlanDocumentSource): Markup {
   ]);
 }
 
-function renderClosing({
+function renderSignatureBlock({
   plan,
   language: lng,
   dateFormatter: { formatDate },
@@ -132,13 +132,14 @@ function renderClosing({
   `;
 }
 
-function isSpacious(source: PlanDocumentSource): boolean {
+function fitsLargeLayout(source: PlanDocumentSource): boolean {
   const { profile, plan, medicines, contacts } = source;
   return (
-    profile.allergies.length + medicines.length + contacts.length <= MAX_SPACIOUS_RECORD_COUNT &&
+    profile.allergies.length + medicines.length + contacts.length <=
+      MAX_LARGE_LAYOUT_RECORD_COUNT &&
     source.language === 'en' &&
     getSectionIds(source).length <= 2 &&
-    getOwnSteps(plan).length === 0 &&
+    getCustomSteps(plan).length === 0 &&
     plan.doctorInstructions === ''
   );
 }
@@ -147,11 +148,11 @@ function isSpacious(source: PlanDocumentSource): boolean {
 export function renderPlan(source: PlanDocumentSource): Markup {
   const { language } = source;
   const sections = getSectionIds(source).map(id => renderPlanSection(source, id));
-  return html`<div class="plan ${isSpacious(source) && 'spacious'}">
+  return html`<div class="plan ${fitsLargeLayout(source) && 'large'}">
     ${renderHeader(formatBilingualLabel('plan.document.title', language), source, language)}
     ${source.hasUnreadableRecords && renderNotice(formatBilingualLabel('plan.document.unreadable', language))}
     ${renderSummary(source)} ${sections.slice(0, -1)}
-    <div class="closing">${sections.at(-1)}${renderClosing(source)}</div>
+    <div class="keep-together">${sections.at(-1)}${renderSignatureBlock(source)}</div>
   </div>`;
 }
 

@@ -34,11 +34,11 @@ function listStepLines({ details, note }: StepText): string[] {
 }
 
 function renderStep(step: StepText, englishStep: StepText, lng: PlanLanguage): Markup {
-  const { title, isOwnText, drawings } = step;
-  const heading = isOwnText
+  const { title, isCustomText, drawings } = step;
+  const heading = isCustomText
     ? [
         renderTypedText(title),
-        lng !== 'en' && html`<small>${t('plan.document.ownWords', { lng })}</small>`,
+        lng !== 'en' && html`<small>${t('plan.document.customText', { lng })}</small>`,
       ]
     : renderBilingual(title, englishStep.title);
   return html`<li>
@@ -68,7 +68,7 @@ export function renderPlanSection(source: PlanSource, id: SectionId): Markup {
     <section class="panel ${isUrgent && 'urgent'}">
       <h2>
         <span>${renderBilingual(title, english.title)}</span>
-        <span class="owner" aria-hidden="true">${source.profile.child.name}</span>
+        <span class="child-name" aria-hidden="true">${source.profile.child.name}</span>
         <span class="number" aria-hidden="true">· ${source.emergencyNumber}</span>
       </h2>
       <div class="panel-body">

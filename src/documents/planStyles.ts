@@ -5,12 +5,15 @@ const { emergency, errorContainer, onErrorContainer, outline, warningContainer }
 /** Emphasis comes from weight, borders and a dark band, so that it is preserved in greyscale. */
 export const PLAN_STYLES = `
   .plan .facts { grid-template-columns: max-content 1fr; }
+  .keep-together { break-inside: avoid; }
+  .phone { display: inline-block; }
+  small { display: block; font: italic 10px/1.25 Helvetica, Arial, sans-serif; }
   .contacts { display: grid; grid-template-columns: 1fr 1fr; gap: 0 16px; }
   .allergens b { font-size: 14px; }
   .panel { margin: 6px 0; border: 1.5px solid ${outline}; break-inside: avoid; }
   .plan > .panel:first-of-type { break-inside: auto; }
-  .owner, .number { font: bold 11px Helvetica, Arial, sans-serif; white-space: nowrap; }
-  .owner { max-width: 35%; margin-left: auto; overflow: hidden; text-overflow: ellipsis; }
+  .child-name, .number { font: bold 11px Helvetica, Arial, sans-serif; white-space: nowrap; }
+  .child-name { max-width: 35%; margin-left: auto; overflow: hidden; text-overflow: ellipsis; }
   .panel h2 { display: flex; gap: 4px; align-items: baseline; padding: 2px 8px; background: ${warningContainer}; border-bottom: 1px solid ${outline}; }
   .panel-body { display: flex; }
   .signs { flex: 0 0 28%; padding: 5px 8px 2px; border-right: 1px solid ${outline}; }
@@ -32,9 +35,9 @@ export const PLAN_STYLES = `
   .signatures { display: grid; grid-template-columns: 1fr 1fr; gap: 0 24px; margin-top: 4px; }
   .signature { margin-top: 20px; border-top: 1px solid #000; font-size: 10px; }
 
-  .spacious .panel, .spacious .instructions { margin: 9px 0; }
-  .spacious .urgent .steps { font-size: 15.5px; }
-  .spacious .urgent .signs { font-size: 15px; }
-  .spacious figure svg { height: 54px; }
-  .spacious .instructions { min-height: 64px; }
+  .large .panel, .large .instructions { margin: 9px 0; }
+  .large .urgent .steps { font-size: 15.5px; }
+  .large .urgent .signs { font-size: 15px; }
+  .large figure svg { height: 54px; }
+  .large .instructions { min-height: 64px; }
 `;

@@ -1,8 +1,9 @@
 import { getFixedT, t } from 'i18next';
 
+import type { PlanFields } from '@/domain/emergency/actionPlan';
 import type { DeviceTextKey } from '@/domain/emergency/planMedicines';
 import type { PlanRecords } from '@/domain/emergency/planSections';
-import { getOwnText, type LiveStep } from '@/domain/emergency/planSteps';
+import { getCustomText, type LiveStep } from '@/domain/emergency/planSteps';
 import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { getFieldValues } from '@/domain/records/fieldValues';
 import type { Contact, PlanTemplate } from '@/schemas/actionPlan';
@@ -10,6 +11,7 @@ import { getAllergyKind, type Allergy } from '@/schemas/allergy';
 import type { PlanLanguage } from '@/schemas/languages';
 import type { Medicine } from '@/schemas/medicine';
 import { plan } from '@/translations/en/plan';
+import { isolateText } from '@/translations/isolateText';
 
 import type { DateFormatter } from './dateFormatter';
 import { formatAlternatives, joinDetails } from './formatters';
@@ -83,7 +85,7 @@ interface StepTitleOptions {
 export function formatStepTitle(step: DisplayedStep, options: StepTitleOptions): string {
   const { childName, template, language: lng, deviceTextKey = 'generic' } = options;
   if (step.key === null || step.text !== null) {
-    return getOwnText(step, childName);
+    return getCustomText(step, childName);
   }
   const drug = formatDrugName(template, lng);
   return t(`plan.steps.${step.key}`, {
@@ -94,6 +96,23 @@ export function formatStepTitle(step: DisplayedStep, options: StepTitleOptions):
     secondDevice: t(`plan.devices.${deviceTextKey}.second`, { lng }),
     number: options.emergencyNumber ?? t('emergency.call.services'),
   });
+}
+
+/** For display. A disputed step has one line for each wording, because either can hold a dose. */
+export function formatLiveStepTitle(step: DisplayedStep, options: StepTitleOptions): string {
+  const otherLines = (step.otherVersions ?? []).map(version =>
+    t('plan.details.otherWording', {
+      lng: options.language,
+      text: formatStepTitle(version, options),
+    })
+  );
+  const title = formatStepTitle(step, options);
+  return [step.text === null ? title : isolateText(title), ...otherLines].join('\n');
+}
+
+/** Returns every address on which two phones disagree, or an empty string without one. */
+export function formatHomeAddress(actionPlan: PlanFields): string {
+  return formatAlternatives(getFieldValues(actionPlan, 'homeAddress'));
 }
 
 function hasNote(key: StepTextKey | null): key is keyof typeof plan.notes {

@@ -6,7 +6,7 @@ import {
   needsAnaphylaxisSteps,
   type SectionId,
 } from '@/domain/emergency/planSections';
-import { getLiveSteps, getOwnSteps } from '@/domain/emergency/planSteps';
+import { getLiveSteps, getCustomSteps } from '@/domain/emergency/planSteps';
 
 import { formatDrugName, type DisplayedStep, type PlanSource } from './emergencyText';
 import { formatAllergenNames } from './foodTranslation';
@@ -28,8 +28,8 @@ function getSteps({ plan }: PlanSource, id: SectionId): DisplayedStep[] {
     case 'severeSteps':
     case 'mildSteps':
       return getLiveSteps(plan, id);
-    case 'ownSteps':
-      return getOwnSteps(plan);
+    case 'customSteps':
+      return getCustomSteps(plan);
     case 'suddenSigns':
       return [{ key: 'ambulanceCall', text: null }];
     default:
@@ -43,7 +43,7 @@ function formatSigns({ plan, profile, language }: PlanSource, id: SectionId): Se
     case 'severeSteps':
     case 'mildSteps':
       return t(`plan.signs.${plan.template}.${id}`, { returnObjects: true });
-    case 'ownSteps':
+    case 'customSteps':
     case 'suddenSigns':
       return [];
     default:

@@ -7,13 +7,14 @@ import {
   isMedicineStep,
   type MedicineStepKey,
 } from '@/domain/emergency/planMedicines';
-import { getSevereStep, hasOwnText } from '@/domain/emergency/planSteps';
+import { getSevereStep, hasCustomText } from '@/domain/emergency/planSteps';
 import type { StepKey } from '@/schemas/actionPlan';
 
 import {
+  formatHomeAddress,
+  formatLiveStepTitle,
   formatMedicineDetails,
   formatStepNote,
-  formatStepTitle,
   type DisplayedStep,
   type PlanSource,
   type StepTextKey,
@@ -34,7 +35,7 @@ export interface StepText {
   key: StepTextKey | null;
   title: string;
   /** True when a parent wrote `title`, which is then never translated. */
-  isOwnText: boolean;
+  isCustomText: boolean;
   /** Doses, locations and numbers. They come from current records, also in a reworded step. */
   details: string[];
   note: string | null;
@@ -59,8 +60,9 @@ export function formatMedicineLines(key: MedicineStepKey, source: PlanSource): s
 
 function formatCallLines({ text }: DisplayedStep, source: PlanSource): string[] {
   const { plan, emergencyNumber: number, language: lng } = source;
-  const location = plan.homeAddress
-    ? t('plan.details.locationWithAddress', { lng, address: plan.homeAddress })
+  const address = formatHomeAddress(plan);
+  const location = address
+    ? t('plan.details.locationWithAddress', { lng, address })
     : t('plan.details.location', { lng });
   return text === null ? [location] : [t('plan.details.number', { lng, number }), location];
 }
@@ -83,31 +85,20 @@ function formatNote(step: DisplayedStep, source: PlanSource): string | null {
     : note;
 }
 
-/** A disputed step has one line for each wording, because either can hold a dose. */
-function formatLiveTitles(step: DisplayedStep, source: PlanSource): string {
+export function formatStep(step: DisplayedStep, source: PlanSource): StepText {
   const { profile, plan, medicines = [], emergencyNumber, language } = source;
-  const [title, ...otherTitles] = [step, ...(step.otherVersions ?? [])].map(version =>
-    formatStepTitle(version, {
+  const { key } = step;
+  const callee = (key && CALLEES[key]) ?? null;
+  return {
+    key,
+    title: formatLiveStepTitle(step, {
       childName: profile.child.name,
       template: plan.template,
       deviceTextKey: getDeviceTextKey(medicines),
       emergencyNumber,
       language,
-    })
-  );
-  const otherLines = otherTitles.map(text =>
-    t('plan.details.otherWording', { lng: language, text })
-  );
-  return [title, ...otherLines].join('\n');
-}
-
-export function formatStep(step: DisplayedStep, source: PlanSource): StepText {
-  const { key } = step;
-  const callee = (key && CALLEES[key]) ?? null;
-  return {
-    key,
-    title: formatLiveTitles(step, source),
-    isOwnText: hasOwnText(step),
+    }),
+    isCustomText: hasCustomText(step),
     details: [
       ...(isMedicineStep(key) ? formatMedicineLines(key, source) : []),
       ...(callee === 'emergency' ? formatCallLines(step, source) : []),

@@ -39,8 +39,8 @@ export function getAdrenalineTimer(
   const possibleDuplicates: AdrenalineDose[] = [];
   for (const laterDose of laterDoses) {
     // A dose from a phone whose clock is ahead must not hold a running timer at zero.
-    const isAhead = Date.parse(laterDose.givenAt) - now.getTime() > MAX_RENDER_LAG_MS;
-    if (isPossibleDuplicate(laterDose, dose) || (isAhead && !laterDose.isConfirmedSeparate)) {
+    const isInFuture = Date.parse(laterDose.givenAt) - now.getTime() > MAX_RENDER_LAG_MS;
+    if (isPossibleDuplicate(laterDose, dose) || (isInFuture && !laterDose.isConfirmedSeparate)) {
       possibleDuplicates.push(laterDose);
     } else {
       dose = laterDose;

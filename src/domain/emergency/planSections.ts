@@ -5,7 +5,7 @@ import { getAllergyKind, type Allergy, type AllergyKind } from '@/schemas/allerg
 import type { Medicine } from '@/schemas/medicine';
 
 import type { PlanFields } from './actionPlan';
-import { getOwnSteps } from './planSteps';
+import { getCustomSteps } from './planSteps';
 
 /** The sections for reactions other than anaphylaxis, in display order. They are not editable. */
 export const KIND_SECTIONS = {
@@ -20,7 +20,7 @@ export const KIND_SECTIONS = {
 
 export type KindSectionId = keyof typeof KIND_SECTIONS;
 
-export type SectionId = StepListName | KindSectionId | 'suddenSigns' | 'ownSteps';
+export type SectionId = StepListName | KindSectionId | 'suddenSigns' | 'customSteps';
 
 /** `medicines` is undefined until it has loaded. */
 export interface PlanRecords {
@@ -61,8 +61,8 @@ export function getSectionIds(records: PlanRecords): SectionId[] {
   if (needsAnaphylaxisSteps(records)) {
     return ['severeSteps', 'mildSteps', ...kindSectionIds];
   }
-  // A parent's own wording stays on the plan when the lists that hold it are left out.
-  return getOwnSteps(records.plan).length > 0
-    ? [...kindSectionIds, 'suddenSigns', 'ownSteps']
+  // Custom steps stay on the plan when the lists that contain them are omitted.
+  return getCustomSteps(records.plan).length > 0
+    ? [...kindSectionIds, 'suddenSigns', 'customSteps']
     : [...kindSectionIds, 'suddenSigns'];
 }

@@ -38,15 +38,14 @@ export type LiveStep = PlanStep & { otherVersions?: PlanStep[] };
 
 /** Returns the steps that any live version of the list has, with every live wording of each. */
 export function getLiveSteps(plan: PlanFields, listName: StepListName): LiveStep[] {
-  const [shownSteps = [], ...otherLists] = getRecordVariants(plan, [listName]).map(variant =>
-    getPlanSteps(variant, listName)
+  const [steps = [], ...otherLists] = getRecordVariants(plan, [listName]).map(
+    (variant): LiveStep[] => getPlanSteps(variant, listName)
   );
-  const steps: LiveStep[] = shownSteps;
-  for (const [listIndex, otherStep] of otherLists.flatMap(list => [...list.entries()])) {
+  for (const [otherIndex, otherStep] of otherLists.flatMap(list => [...list.entries()])) {
     const index = steps.findIndex(({ key, id }) => (key ?? id) === (otherStep.key ?? otherStep.id));
     const step = steps[index];
     if (!step) {
-      steps.splice(listIndex, 0, otherStep);
+      steps.splice(otherIndex, 0, otherStep);
     } else if (step.text !== otherStep.text) {
       steps[index] = { ...step, otherVersions: [...(step.otherVersions ?? []), otherStep] };
     }
@@ -60,7 +59,7 @@ export function getSevereStep(plan: PlanFields, key: StepKey): LiveStep {
 }
 
 /** True when a parent wrote any live wording of `step`. */
-export function hasOwnText({
+export function hasCustomText({
   text,
   otherVersions,
 }: Pick<LiveStep, 'text' | 'otherVersions'>): boolean {
@@ -68,21 +67,22 @@ export function hasOwnText({
 }
 
 /** Returns the steps that a parent reworded or added. */
-export function getOwnSteps(plan: PlanFields): LiveStep[] {
-  return STEP_LIST_NAMES.flatMap(listName => getLiveSteps(plan, listName)).filter(hasOwnText);
+export function getCustomSteps(plan: PlanFields): LiveStep[] {
+  return STEP_LIST_NAMES.flatMap(listName => getLiveSteps(plan, listName)).filter(hasCustomText);
 }
 
 /** Returns the parent's `text`, with the name that the child had then replaced by `currentName`. */
-export function getOwnText(
+export function getCustomText(
   { text, childName }: Pick<PlanStep, 'text' | 'childName'>,
   currentName: string
 ): string {
-  const ownText = text ?? '';
+  const customText = text ?? '';
   if (!childName) {
-    return ownText;
+    return customText;
   }
-  return ownText.replaceAll(childName, (match, index: number) => {
-    const adjacentCharacters = ownText.charAt(index - 1) + ownText.charAt(index + match.length);
+  return customText.replaceAll(childName, (match, index: number) => {
+    const adjacentCharacters =
+      customText.charAt(index - 1) + customText.charAt(index + match.length);
     return /\p{L}/u.test(adjacentCharacters) ? match : currentName;
   });
 }

@@ -1,4 +1,5 @@
-import { getDefaultPlan, getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
+import { getPlanQuery } from '@/database/queries/planQuery';
+import { getDefaultPlan, type PlanFields } from '@/domain/emergency/actionPlan';
 import { restockUnconfirmedDevices } from '@/domain/emergency/adrenalineTimer';
 import { sortByOrder } from '@/domain/records/recordOrder';
 import { formatDrugName, type PlanSource } from '@/presenters/emergencyText';
@@ -19,8 +20,7 @@ export function useDefaultPlan(): PlanFields {
 
 /** `data` is the stored plan, or the default plan when the child has none. */
 function useActionPlan(childId: string): QueryResult<PlanFields> {
-  // A query that names its child does not wait for the deletion of another.
-  const result = useRecords({ recordType: 'actionPlan', id: getPlanId(childId), childId });
+  const result = useRecords(getPlanQuery(childId));
   const defaultPlan = useDefaultPlan();
   return { ...result, data: result.data && (result.data[0] ?? defaultPlan) };
 }

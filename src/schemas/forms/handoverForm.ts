@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { MAY_CONTAIN_RULES, SELF_CARE_LEVELS } from '../actionPlan';
+import { createPhoneSchema } from './contactForm';
 import { lineSchema, notesSchema } from './fields';
 
 export const carerSheetFormSchema = z.object({
@@ -13,7 +14,5 @@ export const carerSheetFormSchema = z.object({
 });
 
 export const translatedPlanFormSchema = z.object({
-  emergencyNumber: lineSchema.regex(/\d.*\d/, {
-    error: () => t('handover.translatedPlan.numberError'),
-  }),
+  emergencyNumber: createPhoneSchema(() => t('handover.translatedPlan.numberError')),
 });

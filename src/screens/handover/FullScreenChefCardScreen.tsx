@@ -8,7 +8,7 @@ import { useChildProfile } from '@/hooks/useFamily';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { ScreenProps } from '@/screens/routes';
 
-/** In a narrower window, the large text would break long German words. */
+/** In a narrower window, long German words do not fit a line in the large text. */
 const MIN_LARGE_CARD_WIDTH = 350;
 
 export function FullScreenChefCardScreen({ route }: ScreenProps<'FullScreenChefCard'>): ReactNode {

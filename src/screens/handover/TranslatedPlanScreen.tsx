@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
@@ -28,6 +29,7 @@ export function TranslatedPlanScreen({ route }: ScreenProps<'TranslatedPlan'>): 
   const [language, setLanguage] = useState<Language>('es');
   const [country, setCountry] = useState<CountryCode | null>(null);
   const form = useZodForm(translatedPlanFormSchema, { emergencyNumber: '' });
+  const typedNumber = useWatch({ control: form.control, name: 'emergencyNumber' });
   const shareAction = useAsyncAction(
     'shareTranslatedPlan',
     form.handleSubmit(({ emergencyNumber }) =>
@@ -76,7 +78,7 @@ export function TranslatedPlanScreen({ route }: ScreenProps<'TranslatedPlan'>): 
             value,
             label: t(`handover.translatedPlan.countries.${value}`),
           }))}
-          value={country}
+          value={country && EMERGENCY_NUMBERS[country] === typedNumber ? country : null}
           onChange={selectCountry}
         />
       </Section>

@@ -1,11 +1,13 @@
+import { getPlanQuery } from '@/database/queries/planQuery';
 import { getPlanId, type PlanFields } from '@/domain/emergency/actionPlan';
-import { getOwnText, rebaseSteps } from '@/domain/emergency/planSteps';
+import { getCustomText, rebaseSteps } from '@/domain/emergency/planSteps';
 import { buildInsert, buildUpdate, type RecordChange } from '@/domain/records/recordChanges';
 import { STEP_LIST_NAMES } from '@/schemas/actionPlan';
 import type { Child } from '@/schemas/child';
-import { writeRecords } from '@/store/recordThunks';
-import { relocateDraft } from '@/store/sync/draftRelocation';
-import type { AppThunk } from '@/store/types';
+
+import { writeRecords } from '../recordThunks';
+import { relocateDraft } from '../sync/draftRelocation';
+import type { AppThunk } from '../types';
 
 /**
  * Stores the `changes` that differ from `initialPlan`. Another device's record or edit can arrive
@@ -21,7 +23,7 @@ export function savePlanChanges(
     const target = { id, recordType: 'actionPlan', relocatedPhotoNames: initialPlan.photoNames };
     const basePlan = await dispatch(relocateDraft(initialPlan, target));
     const fields = await dispatch(relocateDraft(changes, target));
-    const [storedPlan] = await recordRepository.listRecords({ recordType: 'actionPlan', id });
+    const [storedPlan] = await recordRepository.listRecords(getPlanQuery(childId));
     if (!storedPlan) {
       return dispatch(
         writeRecords([buildInsert('actionPlan', { id, childId }, { ...basePlan, ...fields })])
@@ -48,14 +50,11 @@ export function buildStepRenames(child: Child, newName: string): AppThunk<Record
     if (newName === child.name) {
       return [];
     }
-    const plans = await recordRepository.listRecords({
-      recordType: 'actionPlan',
-      id: getPlanId(child.id),
-    });
+    const plans = await recordRepository.listRecords(getPlanQuery(child.id));
     return plans.flatMap(plan =>
       STEP_LIST_NAMES.map(listName => {
         const steps = plan[listName]?.map(step => {
-          const text = getOwnText({ childName: child.name, ...step }, newName);
+          const text = getCustomText({ childName: child.name, ...step }, newName);
           return step.text === null || step.text === text
             ? step
             : { ...step, text, childName: newName };

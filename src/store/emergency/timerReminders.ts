@@ -1,13 +1,14 @@
 import { t } from 'i18next';
 
 import { readMedicinePage } from '@/database/queries/medicineStock';
+import { getPlanQuery } from '@/database/queries/planQuery';
 import { getDefaultPlan, getPlanId } from '@/domain/emergency/actionPlan';
 import { getAdrenalineTimer } from '@/domain/emergency/adrenalineTimer';
 import { getDeviceTextKey } from '@/domain/emergency/planMedicines';
 import { getSevereStep } from '@/domain/emergency/planSteps';
 import { getEpisodeDoses, getEpisodeQueryStart } from '@/domain/medicines/adrenalineDoses';
 import type { Reminder } from '@/domain/reminders/reminderSchedule';
-import { formatDrugName, formatStepTitle } from '@/presenters/emergencyText';
+import { formatDrugName, formatLiveStepTitle } from '@/presenters/emergencyText';
 import type { ActionPlan } from '@/schemas/actionPlan';
 import type { Child } from '@/schemas/child';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
@@ -40,12 +41,12 @@ export async function readTimerRecords({
   if (doseLogs.length === 0 && state.unsavedDoses.length === 0) {
     return { doseLogs, children: [], plans: [], medicines: [] };
   }
-  return {
-    doseLogs,
-    children: await recordRepository.listRecords({ recordType: 'child' }),
-    plans: await recordRepository.listRecords({ recordType: 'actionPlan' }),
-    medicines: (await readMedicinePage(recordRepository)).records,
-  };
+  const [children, plans, medicinePage] = await Promise.all([
+    recordRepository.listRecords({ recordType: 'child' }),
+    recordRepository.listRecords({ recordType: 'actionPlan' }),
+    readMedicinePage(recordRepository),
+  ]);
+  return { doseLogs, children, plans, medicines: medicinePage.records };
 }
 
 /** Returns `doseLogs` with the children and plans that screens have loaded. It reads no database. */
@@ -56,8 +57,7 @@ export function selectCachedTimerRecords(state: RootState, doseLogs: DoseLog[]):
       .select()(state)
       .data?.map(({ child }) => child) ?? [];
   const plans = children.flatMap(
-    ({ id }) =>
-      listRecords.select({ recordType: 'actionPlan', id: getPlanId(id) })(state).data?.records ?? []
+    ({ id }) => listRecords.select(getPlanQuery(id))(state).data?.records ?? []
   );
   return { doseLogs, children, plans: plans as ActionPlan[], medicines: [] };
 }
@@ -88,7 +88,7 @@ export function buildTimerReminders(
           name,
           drug: formatDrugName(plan.template),
         }),
-        body: formatStepTitle(getSevereStep(plan, 'secondDose'), {
+        body: formatLiveStepTitle(getSevereStep(plan, 'secondDose'), {
           childName: name,
           template: plan.template,
           deviceTextKey: getDeviceTextKey(medicines.filter(hasChildId)),

@@ -12,7 +12,7 @@ export const plan = {
     delayed: 'Delayed allergy',
     digestive: 'Coeliac disease or intolerance',
     suddenSigns: 'Trouble breathing, swelling or collapse',
-    ownSteps: 'Steps written by a parent',
+    customSteps: 'Steps written by a parent',
   },
   signs: {
     international: {
@@ -168,7 +168,7 @@ export const plan = {
     expiry: 'Expiry',
     noMedicines: 'No medicine is recorded.',
     noContacts: 'No contact is recorded.',
-    ownWords: 'In a parent’s words, not translated',
+    customText: 'In a parent’s words, not translated',
     reviewDate: 'Review date',
     prescriber: 'Prescriber',
     parentSignature: 'Parent’s signature and date',

@@ -11,7 +11,7 @@ export const plan = {
     delayed: 'Alergia tardía',
     digestive: 'Celiaquía o intolerancia',
     suddenSigns: 'Dificultad para respirar, hinchazón o desmayo',
-    ownSteps: 'Pasos escritos por la familia',
+    customSteps: 'Pasos escritos por la familia',
   },
   signs: {
     international: {
@@ -172,7 +172,7 @@ export const plan = {
     expiry: 'Caducidad',
     noMedicines: 'No consta ningún medicamento.',
     noContacts: 'No consta ningún contacto.',
-    ownWords: 'Escrito por la familia, sin traducir',
+    customText: 'Escrito por la familia, sin traducir',
     reviewDate: 'Fecha de revisión',
     prescriber: 'Prescriptor',
     parentSignature: 'Firma de la madre o el padre y fecha',

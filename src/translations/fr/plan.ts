@@ -12,7 +12,7 @@ export const plan = {
     delayed: 'Allergie retardée',
     digestive: 'Maladie cœliaque ou intolérance',
     suddenSigns: 'Gêne respiratoire, gonflement ou perte de connaissance',
-    ownSteps: 'Étapes rédigées par un parent',
+    customSteps: 'Étapes rédigées par un parent',
   },
   signs: {
     international: {
@@ -177,7 +177,7 @@ export const plan = {
     expiry: 'Péremption',
     noMedicines: 'Aucun médicament n’est renseigné.',
     noContacts: 'Aucun contact n’est renseigné.',
-    ownWords: 'Rédigé par un parent, non traduit',
+    customText: 'Rédigé par un parent, non traduit',
     reviewDate: 'Date de révision',
     prescriber: 'Prescripteur',
     parentSignature: 'Signature d’un parent et date',

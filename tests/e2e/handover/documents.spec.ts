@@ -3,9 +3,11 @@ import { expect, test } from '@playwright/test';
 import { buildCarerSheet } from '@/documents/carerSheet';
 import { buildChefCardDocument } from '@/documents/chefCardDocument';
 import { buildPlanDocument } from '@/documents/planDocument';
+import { getRegionDefaults } from '@/domain/emergency/regionDefaults';
 import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
 import { toKindFields } from '@/schemas/allergy';
 import { CHEF_CARD_LANGUAGES } from '@/schemas/languages';
+import { setEnglishVariant } from '@/translations/englishVariant';
 
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildActionPlan, buildContact } from '../../../dev/fixtures/emergency';
@@ -68,37 +70,43 @@ const FAMILIES = {
   ],
 };
 
-for (const paperSize of ['A4', 'Letter'] as const) {
+for (const regionCode of ['GB', 'US']) {
+  const { englishVariant, paperSize, template } = getRegionDefaults(regionCode);
+
   for (const [familyName, changes] of Object.entries(FAMILIES)) {
-    const source = { ...createDocumentSource(changes), paperSize };
+    const storedSource = createDocumentSource(changes, regionCode);
+    const source = { ...storedSource, plan: { ...storedSource.plan, template } };
 
-    test(`${paperSize} ${familyName} plan has one page`, async ({ page }) => {
-      const printable = buildPlanDocument(source);
+    test.describe(`${englishVariant}, ${paperSize}, ${familyName}`, () => {
+      test.beforeEach(() => setEnglishVariant(englishVariant));
+      test.afterEach(() => setEnglishVariant('en-GB'));
 
-      expect(await printPdf(page, printable)).toBe(1);
-      expect(await printPdf(page, printable, WEBKIT_SCALE)).toBe(1);
-    });
+      test('the plan has one page', async ({ page }) => {
+        const printable = buildPlanDocument(source);
 
-    test(`${paperSize} ${familyName} carer sheet has two pages`, async ({ page }) => {
-      const printable = buildCarerSheet(source);
-
-      expect(await printPdf(page, printable)).toBe(2);
-      expect(await printPdf(page, printable, WEBKIT_SCALE)).toBe(2);
-    });
-
-    test(`${paperSize} ${familyName} chef cards have one page`, async ({ page }) => {
-      expect(await printPdf(page, buildChefCardDocument(source, 'es'))).toBe(1);
-    });
-
-    for (const language of ['es', 'fr'] as const) {
-      test(`${paperSize} ${familyName} ${language} plan has at most two pages`, async ({
-        page,
-      }) => {
-        const printable = buildPlanDocument({ ...source, language, emergencyNumber: '112' });
-
-        expect(await printPdf(page, printable)).toBeLessThanOrEqual(2);
+        expect(await printPdf(page, printable)).toBe(1);
+        expect(await printPdf(page, printable, WEBKIT_SCALE)).toBe(1);
       });
-    }
+
+      test('the carer sheet has two pages', async ({ page }) => {
+        const printable = buildCarerSheet(source);
+
+        expect(await printPdf(page, printable)).toBe(2);
+        expect(await printPdf(page, printable, WEBKIT_SCALE)).toBe(2);
+      });
+
+      test('the chef cards have one page', async ({ page }) => {
+        expect(await printPdf(page, buildChefCardDocument(source, 'es'))).toBe(1);
+      });
+
+      for (const language of ['es', 'fr'] as const) {
+        test(`the ${language} plan has at most two pages`, async ({ page }) => {
+          const printable = buildPlanDocument({ ...source, language, emergencyNumber: '112' });
+
+          expect(await printPdf(page, printable)).toBeLessThanOrEqual(2);
+        });
+      }
+    });
   }
 }
 

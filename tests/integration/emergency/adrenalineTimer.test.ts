@@ -1,13 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { getDefaultSteps } from '@/domain/emergency/planSteps';
 import { buildDelete } from '@/domain/records/recordChanges';
 
-import { openPlanAtNoon, recordFirstDose, recordSecondDose, setTime } from './emergencyActions';
+import {
+  buildAdrenalineDose,
+  openEmergencyPlan,
+  openPlanAtNoon,
+  recordFirstDose,
+  recordSecondDose,
+  setTime,
+} from './emergencyActions';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildActionPlan } from '../../../dev/fixtures/emergency';
 import { buildDoseLog } from '../../../dev/fixtures/medicines';
+import { rewordSteps } from '../../support/planSteps';
 import {
+  createTestServices,
   readRecords,
   restartApp,
   setDeviceState,
@@ -55,7 +63,7 @@ test('the diary lists the new entry', async () => {
 });
 
 test('a dose older than four hours starts no timer', async () => {
-  await openPlanAtNoon([buildDoseLog('ada', new Date('2027-03-10T07:30'), { isAdrenaline: true })]);
+  await openPlanAtNoon([buildAdrenalineDose('07:30')]);
 
   expect(screen.getByRole('button', { name: 'Adrenaline given' })).toBeOnTheScreen();
   expect(screen.queryByText(/Ada had adrenaline/)).toBeNull();
@@ -63,14 +71,26 @@ test('a dose older than four hours starts no timer', async () => {
 
 test('the timer shows the edited text of the second-dose step', async () => {
   const text = 'Second dose after 10 minutes';
-  const severeSteps = getDefaultSteps('international', 'severeSteps').map(step =>
-    step.key === 'secondDose' ? { ...step, text } : step
-  );
+  const severeSteps = rewordSteps({ secondDose: text });
 
   await recordFirstDose([buildActionPlan('ada', { severeSteps })]);
 
   expect(screen.getAllByText(text)).not.toHaveLength(0);
   expect(screen.queryByText(/5 minutes/)).toBeNull();
+});
+
+test('on a US phone, the timer of a British plan and dose says only epinephrine', async () => {
+  const services = createTestServices({ regionCode: 'US' });
+  setTime(services, '12:00');
+  await openEmergencyPlan(
+    [buildActionPlan('ada'), buildAdrenalineDose('11:58', { drug: 'Adrenaline' })],
+    services
+  );
+
+  await pressButton(/^Ada had epinephrine/);
+
+  expect(await screen.findByText(/^Epinephrine · /)).toBeOnTheScreen();
+  expect(screen.queryAllByText(/adrenaline/i)).toEqual([]);
 });
 
 test('a second dose is listed with the first', async () => {
@@ -96,7 +116,7 @@ test('a second dose references the diary entry of the first', async () => {
 test('a second dose is saved when the entry of the first was deleted', async () => {
   const services = await openPlanAtNoon([
     buildReaction('ada', { id: 'entry' }),
-    buildDoseLog('ada', new Date('2027-03-10T11:58'), { isAdrenaline: true, reactionId: 'entry' }),
+    buildAdrenalineDose('11:58', { reactionId: 'entry' }),
     buildDelete('entry'),
   ]);
 
@@ -131,7 +151,7 @@ test.each([
 async function undoDoseOfDetailedEntry() {
   const services = await openPlanAtNoon([
     buildReaction('ada', { id: 'entry', food: 'Cake' }),
-    buildDoseLog('ada', new Date('2027-03-10T11:58'), { isAdrenaline: true, reactionId: 'entry' }),
+    buildAdrenalineDose('11:58', { reactionId: 'entry' }),
   ]);
   await pressButton(/^Ada had adrenaline/);
   await pressButton('Undo dose 1');
@@ -170,10 +190,7 @@ test('a restored dose keeps its original givenAt', async () => {
 });
 
 test('a first dose older than four hours is listed with a recent second dose', async () => {
-  await openPlanAtNoon([
-    buildDoseLog('ada', new Date('2027-03-10T07:50'), { isAdrenaline: true }),
-    buildDoseLog('ada', new Date('2027-03-10T11:45'), { isAdrenaline: true }),
-  ]);
+  await openPlanAtNoon([buildAdrenalineDose('07:50'), buildAdrenalineDose('11:45')]);
 
   await pressButton(/^Ada had adrenaline/);
 
@@ -187,12 +204,7 @@ test('the timer omits another drug that was given the day before', async () => {
 });
 
 test('the timer does not link to a deleted entry', async () => {
-  await openPlanAtNoon([
-    buildDoseLog('ada', new Date('2027-03-10T11:58'), {
-      isAdrenaline: true,
-      reactionId: 'deleted',
-    }),
-  ]);
+  await openPlanAtNoon([buildAdrenalineDose('11:58', { reactionId: 'deleted' })]);
 
   await pressButton(/^Ada had adrenaline/);
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  buildAdrenalineDose,
   openPlanAtNoon,
   readUsedDeviceIds,
   recordFirstDose,
@@ -8,7 +9,7 @@ import {
   setTime,
   TWO_DEVICES,
 } from './emergencyActions';
-import { buildDoseLog, buildMedicine } from '../../../dev/fixtures/medicines';
+import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { restartApp, waitForIdleDatabase } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
 
@@ -68,7 +69,7 @@ test('Undo then Put back keeps the chosen device', async () => {
 test('Undo does not restore a device that was already used before the dose', async () => {
   const services = await openPlanAtNoon([
     buildMedicine('ada', { id: 'bag', usedAt: '2027-01-01T12:00:00.000Z' }),
-    buildDoseLog('ada', new Date('2027-03-10T11:58'), { isAdrenaline: true, medicineId: 'bag' }),
+    buildAdrenalineDose('11:58', { medicineId: 'bag' }),
   ]);
   await pressButton(/^Ada had adrenaline/);
 

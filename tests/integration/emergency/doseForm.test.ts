@@ -162,20 +162,20 @@ describe('deleting a mistaken dose in its editor', () => {
 describe.each([
   ['2027-03-10T11:52', true],
   ['2027-03-09T19:00', false],
-])('with a diary entry at %s, isJoined=%s', (time, isJoined) => {
+])('with a diary entry at %s', (time, isLinked) => {
   const entry = buildReaction('ada', {
     id: 'entry',
     food: 'Hummus wrap',
     occurredAt: new Date(time).toISOString(),
   });
 
-  test('for "Adrenaline given"', async () => {
+  test(`a dose from the plan at noon has isLinked=${isLinked}`, async () => {
     const [dose] = await readRecords(await recordFirstDose([entry]), 'doseLog');
 
-    expect(dose!.reactionId === 'entry').toBe(isJoined);
+    expect(dose!.reactionId === 'entry').toBe(isLinked);
   });
 
-  test('for the dose form', async () => {
+  test(`a dose from the form at noon has isLinked=${isLinked}`, async () => {
     const services = await openMedicine(/^Cetirizine/, [...SYRUPS, entry]);
     await pressButton('Log a dose');
 
@@ -183,6 +183,6 @@ describe.each([
 
     await screen.findByText('Dose recorded.');
     const [dose] = await readRecords(services, 'doseLog');
-    expect(dose!.reactionId === 'entry').toBe(isJoined);
+    expect(dose!.reactionId === 'entry').toBe(isLinked);
   });
 });

@@ -4,11 +4,17 @@ import { openDatabase } from '@/database/database';
 import { readMedicinePage } from '@/database/queries/medicineStock';
 import { createRecordRepository } from '@/database/recordRepository';
 import type { RecordChange } from '@/domain/records/recordChanges';
+import { PROMPT_POLL_INTERVAL_MS } from '@/store/emergency/promptListener';
 
 import type { FakeServices } from '../../../dev/fakes';
 import { buildChild } from '../../../dev/fixtures/children';
-import { buildMedicine } from '../../../dev/fixtures/medicines';
-import { createTestServices, renderApp, waitForIdleDatabase } from '../../support/renderApp';
+import { buildDoseLog, buildMedicine } from '../../../dev/fixtures/medicines';
+import {
+  advanceTime,
+  createTestServices,
+  renderApp,
+  waitForIdleDatabase,
+} from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 export const TWO_DEVICES = [
@@ -57,4 +63,27 @@ export async function readUsedDeviceIds(services: FakeServices) {
     createRecordRepository(await openDatabase(await services.openSqlConnection()), services)
   );
   return records.filter(medicine => medicine.usedAt !== null).map(medicine => medicine.id);
+}
+
+export async function advanceClock(services: FakeServices, timeOfDay: string) {
+  await waitForIdleDatabase();
+  setTime(services, timeOfDay);
+  await advanceTime(PROMPT_POLL_INTERVAL_MS);
+}
+
+export async function listTimerNotifications({ notificationScheduler }: FakeServices) {
+  await waitForIdleDatabase();
+  return [...notificationScheduler.scheduledNotifications.values()].filter(
+    ({ category }) => category === 'adrenalineTimer'
+  );
+}
+
+export function buildAdrenalineDose(
+  timeOfDay: string,
+  fields: Parameters<typeof buildDoseLog>[2] = {}
+) {
+  return buildDoseLog('ada', new Date(`2027-03-10T${timeOfDay}`), {
+    isAdrenaline: true,
+    ...fields,
+  });
 }

@@ -130,13 +130,13 @@ test('a contact added from the prompt can be called', async () => {
   expect(services.dialer.dialedNumbers).toEqual(['02079460321,24']);
 });
 
-test('an incomplete number shows a warning and can still be saved', async () => {
+test('an incomplete number can be saved despite its warning', async () => {
   await openEmergencyPlan();
   await pressButton(/^Add a contact/);
-
   await fillField('Name', 'Mum');
   await fillField('Phone number', '07700 9');
   expect(screen.getByText(/^Pipkin will dial 077009/)).toBeOnTheScreen();
+
   await pressButton('Save contact');
 
   expect(await screen.findByRole('button', { name: /^Call Mum/ })).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import type { RecordChange } from '@/domain/records/recordChanges';
 
 import type { FakeServices } from '../../../dev/fakes';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
-import { buildContact, buildActionPlan } from '../../../dev/fixtures/emergency';
+import { buildActionPlan, buildContact } from '../../../dev/fixtures/emergency';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { createTestServices, renderApp, restartApp } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
@@ -102,6 +102,16 @@ test('a translated plan prints only the chosen country’s number', async () => 
   const html = await waitForSharedHtml(services);
   expect(html).toMatch(/Appelez le 144.*Call 144/s);
   expect(html).not.toContain('999');
+});
+
+test('typing another number deselects the country', async () => {
+  await openToolOffline(/^Plan in Spanish/);
+  await selectRadio('Spain');
+  expect(screen.getByRole('radio', { name: 'Spain' })).toBeChecked();
+
+  await fillField('Number to print', '911');
+
+  expect(screen.getByRole('radio', { name: 'Spain' })).not.toBeChecked();
 });
 
 test('a translated plan gives each contact with its country code', async () => {

@@ -5,6 +5,7 @@ import { toCautiousAllergies } from '@/domain/children/cautiousAllergies';
 import type { RecordChange } from '@/domain/records/recordChanges';
 import { formatPartyMessage } from '@/presenters/handoverText';
 import { toKindFields } from '@/schemas/allergy';
+import { setEnglishVariant } from '@/translations/englishVariant';
 
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildActionPlan } from '../../../dev/fixtures/emergency';
@@ -122,6 +123,38 @@ test('the plan gives both disputed instructions of the doctor', () => {
   source.plan = addConflict(source.plan, { doctorInstructions: 'Six puffs' });
 
   expect(buildPlanDocument(source).html).toMatch(/Two phones differ.*Two puffs.*Six puffs/s);
+});
+
+test.each(['plan', 'carer sheet'] as const)('the %s gives both disputed addresses', name => {
+  const source = createSource(buildActionPlan('ada', { homeAddress: '1 Old Road' }));
+  source.plan = addConflict(source.plan, { homeAddress: '2 New Road' });
+
+  expect(RENDERERS[name](source)).toContain('1 Old Road or 2 New Road');
+});
+
+describe.each([
+  ['en-GB', 'international', 'adrenaline'],
+  ['en-GB', 'northAmerica', 'epinephrine'],
+  ['en-US', 'international', 'epinephrine'],
+  ['en-US', 'northAmerica', 'epinephrine'],
+] as const)('in %s with template=%s', (variant, template, expected) => {
+  beforeEach(() => setEnglishVariant(variant));
+  afterEach(() => setEnglishVariant('en-GB'));
+
+  test(`the only English drug name in any output is ${expected}`, () => {
+    const source = createSource(
+      buildAllergy('ada', 'egg'),
+      buildAllergy('ada', 'Rice', toKindFields('fpies')),
+      buildMedicine('ada'),
+      buildActionPlan('ada', { template })
+    );
+
+    const text = Object.values(RENDERERS)
+      .map(renderText => renderText(source))
+      .join();
+
+    expect(new Set(text.match(/adrenaline|epinephrine/gi))).toEqual(new Set([expected]));
+  });
 });
 
 test('the last block of the carer sheet has the name and the emergency number', () => {

@@ -73,7 +73,7 @@ test('a mixed plan says to give adrenaline if unsure, not what it does not treat
   expect(text).not.toMatch(/do not treat FPIES/);
 });
 
-test('a parent’s own step stays on a plan without the anaphylaxis sections', () => {
+test('a custom step stays on a plan without the anaphylaxis sections', () => {
   const plan = buildActionPlan('ada', { mildSteps: [{ key: null, text: 'Give ondansetron' }] });
 
   expect(formatWholePlan(createSource('fpies', plan))).toMatch(/Give ondansetron/);

@@ -1,6 +1,6 @@
 import { readMedicinePage } from '@/database/queries/medicineStock';
 import { buildPlanDocument } from '@/documents/planDocument';
-import { getDefaultSteps, getOwnSteps } from '@/domain/emergency/planSteps';
+import { getDefaultSteps, getCustomSteps } from '@/domain/emergency/planSteps';
 import { buildDeviceAssignment } from '@/domain/medicines/stockChanges';
 import type { PlanStep } from '@/schemas/actionPlan';
 
@@ -34,7 +34,7 @@ describe.each([
   ])('keep two different %s steps without a conflict', async (_kind, phoneSteps, tabletSteps) => {
     const plan = await mergeSteps(phoneSteps, tabletSteps);
 
-    expect(getOwnSteps(plan).map(step => step.text)).toEqual(['A', 'B']);
+    expect(getCustomSteps(plan).map(step => step.text)).toEqual(['A', 'B']);
     expect(plan.conflicts ?? []).toEqual([]);
   });
 

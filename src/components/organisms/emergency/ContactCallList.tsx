@@ -13,7 +13,7 @@ import type { Contact } from '@/schemas/actionPlan';
 import { layout } from '@/styles/layout';
 import { radius, spacing } from '@/styles/spacing';
 
-import { largeText } from './largeText';
+import { getLargeTextProps } from './largeText';
 import { PhoneCall } from './PhoneCall';
 
 interface ContactCallListProps {
@@ -40,10 +40,12 @@ export function ContactCallList({ contacts = [], isLarge }: ContactCallListProps
             >
               <Row gap='md'>
                 <View style={layout.fill}>
-                  <AppText variant='titleMedium' style={isLarge && largeText.title}>
+                  <AppText variant='titleMedium' {...getLargeTextProps('title', isLarge)}>
                     {name}
                   </AppText>
-                  <Caption style={isLarge && largeText.body}>{joinDetails(role, phone)}</Caption>
+                  <Caption {...getLargeTextProps('body', isLarge)}>
+                    {joinDetails(role, phone)}
+                  </Caption>
                 </View>
                 <View style={[styles.callBadge, { backgroundColor: colors.primary }]}>
                   <AppIcon name='phone' color={colors.onPrimary} />

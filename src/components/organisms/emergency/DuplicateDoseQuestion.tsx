@@ -27,7 +27,7 @@ export function DuplicateDoseQuestion({
   const dispatch = useAppDispatch();
   const { formatTime } = useDateFormatter();
   const { data: medicines = [] } = useMedicines({ childId: timer.dose.childId });
-  const noun = medicines.some(({ kind }) => kind === 'nasalSpray') ? 'dose' : 'injection';
+  const titleKey = medicines.some(({ kind }) => kind === 'nasalSpray') ? 'dose' : 'injection';
   const removeAction = useAsyncAction('removeDuplicateDose', useUndoAdrenaline(openReactionId));
   const confirmAction = useAsyncAction('confirmSeparateDose', (dose: AdrenalineDose) =>
     dispatch(confirmSeparateDose(dose))
@@ -46,7 +46,7 @@ export function DuplicateDoseQuestion({
       <StatusCard
         tone='warning'
         icon='help-circle-outline'
-        title={t(`emergency.duplicate.titles.${noun}`)}
+        title={t(`emergency.duplicate.titles.${titleKey}`)}
         description={t('emergency.duplicate.description', { entry: formatEntry(duplicate) })}
       >
         <ButtonRow>

@@ -17,25 +17,27 @@ export function ParentCallButtons({
   contacts: Contact[] | undefined;
 }): ReactNode {
   const { t } = useTranslation();
+
+  function renderButton(contact: Contact): ReactNode {
+    const name = formatContactLabel(contact, contacts);
+    return (
+      <PhoneCall key={contact.id} phone={contact.phone}>
+        {startCall => (
+          <ActionButton
+            variant='tonal'
+            icon='phone'
+            label={name}
+            aria-label={t('emergency.call.person', { name })}
+            onPress={startCall}
+          />
+        )}
+      </PhoneCall>
+    );
+  }
+
   return (
     contacts.length > 0 && (
-      <ButtonRow>
-        {contacts.slice(0, MAX_BUTTON_COUNT).map(contact => (
-          <PhoneCall key={contact.id} phone={contact.phone}>
-            {startCall => (
-              <ActionButton
-                variant='tonal'
-                icon='phone'
-                label={formatContactLabel(contact, contacts)}
-                aria-label={t('emergency.call.person', {
-                  name: formatContactLabel(contact, contacts),
-                })}
-                onPress={startCall}
-              />
-            )}
-          </PhoneCall>
-        ))}
-      </ButtonRow>
+      <ButtonRow>{contacts.slice(0, MAX_BUTTON_COUNT).map(renderButton)}</ButtonRow>
     )
   );
 }

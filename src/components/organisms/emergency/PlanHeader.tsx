@@ -11,6 +11,8 @@ import type { PlanSource } from '@/presenters/emergencyText';
 import { formatAgeAndWeight, joinDetails } from '@/presenters/formatters';
 import { layout } from '@/styles/layout';
 
+import { MAX_LARGE_TEXT_SCALE } from './largeText';
+
 export function PlanHeader({ source: { profile, now } }: { source: PlanSource }): ReactNode {
   const { t } = useTranslation();
   const { child, allergies } = profile;
@@ -24,7 +26,7 @@ export function PlanHeader({ source: { profile, now } }: { source: PlanSource })
       <Row gap='md'>
         <ChildAvatar child={child} size={52} />
         <View style={layout.fill}>
-          <Heading variant='headlineSmall' maxFontSizeMultiplier={1.4}>
+          <Heading variant='headlineSmall' maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}>
             {child.name}
           </Heading>
           {details ? <Caption variant='titleSmall'>{details}</Caption> : null}

@@ -5,6 +5,7 @@ import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { MEDICINE_ICONS } from '@/components/molecules/medicineIcons';
 import { Section } from '@/components/molecules/Section';
+import { DuplicateRecordNotice } from '@/components/organisms/conflicts/DuplicateRecordNotice';
 import { getPlanMedicines } from '@/domain/emergency/planMedicines';
 import { formatMedicineDetails, type PlanSource } from '@/presenters/emergencyText';
 
@@ -15,6 +16,7 @@ export function PlanMedicines({ source }: { source: PlanSource }): ReactNode {
   return (
     medicines.length > 0 && (
       <Section title={t('emergency.medicines.title')}>
+        <DuplicateRecordNotice records={medicines} />
         <ListGroup>
           {medicines.map(medicine => (
             <ListRow

@@ -13,7 +13,7 @@ import { formatPlanSection } from '@/presenters/planSectionText';
 import { spacing } from '@/styles/spacing';
 import { isolateText } from '@/translations/isolateText';
 
-import { largeText, MAX_LARGE_TEXT_SCALE } from './largeText';
+import { getLargeTextProps, MAX_LARGE_TEXT_SCALE } from './largeText';
 import { PlanLoadNotice } from './PlanLoadNotice';
 import { StepList } from './StepList';
 
@@ -32,8 +32,7 @@ function SectionCard({ source, id, isLarge, areStepsFirst }: SectionCardProps): 
   const { colors } = useAppTheme();
   const section = formatPlanSection(source, id);
   const { isUrgent } = section;
-  const maxFontSizeMultiplier = isLarge ? MAX_LARGE_TEXT_SCALE : undefined;
-  const bodyProps = { maxFontSizeMultiplier, style: isLarge && largeText.body };
+  const bodyProps = getLargeTextProps('body', isLarge);
   const steps = (
     <View style={styles.steps}>
       <StepList
@@ -55,7 +54,7 @@ function SectionCard({ source, id, isLarge, areStepsFirst }: SectionCardProps): 
       <ToneCard tone={isUrgent ? 'danger' : 'warning'} gap='xs' style={styles.band}>
         <Heading
           variant={isLarge ? 'headlineLarge' : 'headlineSmall'}
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          maxFontSizeMultiplier={isLarge ? MAX_LARGE_TEXT_SCALE : undefined}
         >
           {section.title}
         </Heading>
@@ -111,7 +110,9 @@ export function PlanSections({
       {doctorInstructions !== '' && (
         <ToneCard tone='info' gap='xs'>
           <Heading>{t('plan.doctorInstructions')}</Heading>
-          <AppText style={isLarge && largeText.body}>{isolateText(doctorInstructions)}</AppText>
+          <AppText {...getLargeTextProps('body', isLarge)}>
+            {isolateText(doctorInstructions)}
+          </AppText>
         </ToneCard>
       )}
     </>

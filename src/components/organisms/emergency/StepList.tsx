@@ -8,9 +8,8 @@ import type { PlanSource } from '@/presenters/emergencyText';
 import type { StepText } from '@/presenters/planStepText';
 import { radius, spacing } from '@/styles/spacing';
 import type { Tone } from '@/styles/theme';
-import { isolateText } from '@/translations/isolateText';
 
-import { largeText, MAX_LARGE_TEXT_SCALE } from './largeText';
+import { getLargeTextProps } from './largeText';
 import { StepActions } from './StepActions';
 import { StepDrawings } from './StepDrawings';
 
@@ -23,9 +22,8 @@ interface StepListProps {
 
 export function StepList({ source, steps, badgeTone, isLarge }: StepListProps): ReactNode {
   const { fill, text } = useAppTheme().tones[badgeTone];
-  const maxFontSizeMultiplier = isLarge ? MAX_LARGE_TEXT_SCALE : undefined;
-  const titleProps = { maxFontSizeMultiplier, style: isLarge && largeText.title };
-  const bodyProps = { maxFontSizeMultiplier, style: isLarge && largeText.body };
+  const titleProps = getLargeTextProps('title', isLarge);
+  const bodyProps = getLargeTextProps('body', isLarge);
 
   return (
     <Column role='list' gap={isLarge ? 'xl' : 'md'}>
@@ -42,7 +40,7 @@ export function StepList({ source, steps, badgeTone, isLarge }: StepListProps): 
           </View>
           <View style={styles.text}>
             <AppText variant='titleMedium' {...titleProps}>
-              {isolateText(step.title)}
+              {step.title}
             </AppText>
             {step.drawings.length > 1 && <StepDrawings names={step.drawings} />}
             {step.details.map(detail => (

@@ -1,7 +1,7 @@
 import { getDefaultPlan } from '@/domain/emergency/actionPlan';
 import {
   getDefaultSteps,
-  getOwnText,
+  getCustomText,
   getPlanSteps,
   rebaseSteps,
 } from '@/domain/emergency/planSteps';
@@ -30,7 +30,7 @@ test.each([
   ['Hold Ada. Ada’s bag is red.', 'Hold Zoë. Zoë’s bag is red.'],
   ['Call Adam', 'Call Adam'],
 ])('after a rename from Ada to Zoë, %j reads %j', (text, expected) => {
-  expect(getOwnText({ text, childName: 'Ada' }, 'Zoë')).toBe(expected);
+  expect(getCustomText({ text, childName: 'Ada' }, 'Zoë')).toBe(expected);
 });
 
 test('saving keeps a step that another phone reworded while the editor was open', () => {
