@@ -7,9 +7,10 @@ import { extractRecipe as extractPageRecipe } from '@/domain/recipes/extraction/
 import { toRecipeText } from '@/domain/recipes/extraction/toRecipeText';
 import { cleanLine } from '@/domain/recipes/parsing/splitSourceLines';
 
-import { checkText, getSuggestions } from '../unit/domain/recipes/swapFixtures';
+import { getVerdict } from '../unit/domain/labels/labelFixtures';
+import { checkText, createAllergy, getSuggestions } from '../unit/domain/recipes/swapFixtures';
 
-export { analyzeLabel, checkLabel } from './labels';
+export { findAllergens as analyzeLabel } from '../unit/domain/labels/labelFixtures';
 
 export function detectLineAllergens(text: string) {
   const analysis = matchFoods(cleanLine(text));
@@ -66,4 +67,9 @@ export function adaptRecipe(text: string, allergies: string[]) {
       markedSpans,
     })),
   };
+}
+
+/** `allergy` is a common allergen's key or free text. */
+export function checkLabel(text: string, language: string, allergy: string) {
+  return { verdict: getVerdict(text, createAllergy(allergy), language) };
 }

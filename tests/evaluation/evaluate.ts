@@ -1,6 +1,5 @@
-import { scoreLabels } from './scoreLabels';
+import { scoreCorpus } from './scoreCorpus';
 import { scoreProjectSet } from './scoreProjectSet';
-import { scoreRecipes } from './scoreRecipes';
 import type { Metric } from './scoring';
 
 const MAX_FAILURE_LENGTH = 220;
@@ -16,7 +15,7 @@ function formatMetric({ name, value, target }: Metric) {
 
 const [corpusDirectory] = process.argv.slice(2);
 const scores = corpusDirectory
-  ? [...scoreRecipes(corpusDirectory), ...scoreLabels(corpusDirectory)]
+  ? scoreCorpus(corpusDirectory)
   : [...scoreProjectSet('development'), ...scoreProjectSet('held-out')];
 
 for (const { setName, failures } of scores.filter(score => score.failures.length > 0)) {

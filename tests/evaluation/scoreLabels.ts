@@ -1,38 +1,42 @@
-import { analyzeLabel } from './labels';
-import { readRows, scoreAllergens, type AllergenOutcome, type SetScore } from './scoring';
+import { analyzeLabel } from './engine';
+import { readRows, scoreAllergens, type AllergenTargets, type SetScore } from './scoring';
 
-export interface LabelRow {
+interface LabelRow {
   text: string;
   language: string;
   allergens: string[];
   traces: string[];
 }
 
-export function getIngredientOutcome({ text, language, allergens }: LabelRow): AllergenOutcome {
+function getIngredientOutcome({ text, language, allergens }: LabelRow) {
   return { text, expected: allergens, contains: analyzeLabel(text, language).contains };
 }
 
-export function getTraceOutcome({ text, language, traces }: LabelRow): AllergenOutcome {
+function getTraceOutcome({ text, language, traces }: LabelRow) {
   return { text, expected: traces, contains: analyzeLabel(text, language).traces };
 }
 
-export function scoreLabels(corpusDirectory: string): SetScore[] {
-  const rows = readRows<LabelRow>(corpusDirectory, 'label-texts.jsonl');
+export function scoreLabelIngredients(
+  directory: string,
+  fileName: string,
+  targets: Record<'englishLabels' | 'otherLabels', AllergenTargets>
+): SetScore[] {
+  const rows = readRows<LabelRow>(directory, fileName);
   return [
     scoreAllergens(
-      'label-texts.jsonl, English',
+      `${fileName}, English`,
       rows.filter(row => row.language === 'en').map(getIngredientOutcome),
-      { recall: 0.96, precision: 0.82 }
+      targets.englishLabels
     ),
     scoreAllergens(
-      'label-texts.jsonl, fr, de, es, it',
+      `${fileName}, fr, de, es, it`,
       rows.filter(row => row.language !== 'en').map(getIngredientOutcome),
-      { recall: 0.94, precision: 0.85 }
-    ),
-    scoreAllergens(
-      'may-contain.jsonl',
-      readRows<LabelRow>(corpusDirectory, 'may-contain.jsonl').map(getTraceOutcome),
-      { recall: 0.97, precision: 0.97 }
+      targets.otherLabels
     ),
   ];
+}
+
+export function scoreLabelTraces(directory: string, fileName: string, targets: AllergenTargets) {
+  const rows = readRows<LabelRow>(directory, fileName);
+  return scoreAllergens(`${fileName}, traces`, rows.map(getTraceOutcome), targets);
 }

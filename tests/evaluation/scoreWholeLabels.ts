@@ -1,4 +1,4 @@
-import { checkLabel } from './labels';
+import { checkLabel } from './engine';
 import { readRows, scoreRows, type SetScore } from './scoring';
 
 interface VerdictRow {

@@ -1,5 +1,5 @@
 import { adaptRecipe } from './engine';
-import { readJson, scoreRows, toWords, type SetScore } from './scoring';
+import { readJson, scoreRows, extractWords, type SetScore } from './scoring';
 
 /** `omitted` is a section marker or metadata such as "Serves 4". `markedStep` has a substitute or a warning. */
 type LineResult =
@@ -32,8 +32,9 @@ function getLineResult(
   { title, lines, steps }: ReturnType<typeof adaptRecipe>
 ): LineResult {
   // The engine removes a step's number and a heading's punctuation.
-  const toKey = (value: string) => toWords(value.replace(/^(?:step )?\d+[.):] /i, '')).join(' ');
-  const hasText = (item: { text: string }) => toKey(item.text) === toKey(text);
+  const normalizeLine = (value: string) =>
+    extractWords(value.replace(/^(?:step )?\d+[.):] /i, '')).join(' ');
+  const hasText = (item: { text: string }) => normalizeLine(item.text) === normalizeLine(text);
   const step = steps.find(hasText);
   if (step) {
     return step.hasWarning || step.markedSpans.length > 0 ? 'markedStep' : 'step';

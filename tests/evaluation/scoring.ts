@@ -31,8 +31,8 @@ export type AllergenTargets = Partial<
   Record<'recall' | 'warningRecall' | 'precision' | 'flaggedRate' | 'recognizedRate', number>
 >;
 
-export function readRows<TRow>(corpusDirectory: string, fileName: string): TRow[] {
-  return readFileSync(join(corpusDirectory, fileName), 'utf8')
+export function readRows<TRow>(directory: string, fileName: string): TRow[] {
+  return readFileSync(join(directory, fileName), 'utf8')
     .split('\n')
     .filter(line => line.trim() !== '')
     .map(line => JSON.parse(line));
@@ -42,7 +42,7 @@ export function readJson<TValue>(directory: string, fileName: string): TValue {
   return JSON.parse(readFileSync(join(directory, fileName), 'utf8'));
 }
 
-export function toWords(text: string) {
+export function extractWords(text: string) {
   return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 

@@ -32,7 +32,7 @@ function collectEvidence(analysis: TextAnalysis, allergen: Allergen): Evidence[]
 export function mergeOverlappingSpans(sortedSpans: TextSpan[]): TextSpan[] {
   const mergedSpans: TextSpan[] = [];
   for (const span of sortedSpans) {
-    const lastSpan = mergedSpans[mergedSpans.length - 1];
+    const lastSpan = mergedSpans.at(-1);
     if (lastSpan && span.start < lastSpan.end) {
       lastSpan.end = Math.max(lastSpan.end, span.end);
     } else {

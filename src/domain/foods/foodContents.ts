@@ -2,7 +2,7 @@ import { COMMON_ALLERGEN_KEYS, type CommonAllergenKey } from '@/schemas/allergen
 
 import { FOOD_CATALOG } from './catalog';
 import { IMITATION_BASES } from './catalog/allergyRelations';
-import { getDescendantKeys, isKindOf } from './foodGraph';
+import { getDescendantKeys, isKindOfAny } from './foodGraph';
 import { memoize } from './memoize';
 import type { FoodContents, FoodKey, MatchReason, Qualifiers } from './types';
 
@@ -26,16 +26,12 @@ function combinePathReason(pathReason: MatchReason, edgeReason: MatchReason): Ma
   return pathReason === 'ingredient' ? edgeReason : pathReason;
 }
 
-function isInGroups(key: FoodKey, groupKeys: readonly FoodKey[]): boolean {
-  return groupKeys.some(groupKey => isKindOf(key, groupKey));
-}
-
 interface Traversal extends Qualifiers {
   contents: Map<FoodKey, MatchReason>;
 }
 
 function recordFood(traversal: Traversal, key: FoodKey, reason: MatchReason): void {
-  if (isInGroups(key, traversal.clearedKeys)) {
+  if (isKindOfAny(key, traversal.clearedKeys)) {
     return;
   }
   if (hasHigherPrecedence(reason, traversal.contents.get(key))) {
@@ -60,7 +56,7 @@ function visitFood(
     excludesInherited = [],
     freeFrom,
   } = FOOD_CATALOG[key];
-  if (isInGroups(key, traversal.clearedKeys)) {
+  if (isKindOfAny(key, traversal.clearedKeys)) {
     // A claim does not cover the rest of the group: wheat-free bread can contain gluten.
     if (parent) {
       visitFood(traversal, parent, combinePathReason(pathReason, 'brandDependent'));
@@ -68,7 +64,7 @@ function visitFood(
     return;
   }
 
-  const isImitated = isInGroups(key, traversal.imitatedKeys);
+  const isImitated = isKindOfAny(key, traversal.imitatedKeys);
   const reason = isImitated ? combinePathReason(pathReason, 'imitation') : pathReason;
   const scope = freeFrom
     ? { ...traversal, clearedKeys: [...traversal.clearedKeys, ...freeFrom] }
@@ -93,7 +89,7 @@ function visitFood(
  */
 function visitIngredient(traversal: Traversal, key: FoodKey, reason: MatchReason): void {
   visitFood(traversal, key, reason);
-  if (isInGroups(key, traversal.clearedKeys)) {
+  if (isKindOfAny(key, traversal.clearedKeys)) {
     return;
   }
   const { possibleMembers = [] } = FOOD_CATALOG[key];

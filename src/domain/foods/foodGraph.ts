@@ -31,6 +31,10 @@ export function isKindOf(key: FoodKey, groupKey: FoodKey): boolean {
   return key === groupKey || (parent !== undefined && isKindOf(parent, groupKey));
 }
 
+export function isKindOfAny(key: FoodKey, groupKeys: readonly FoodKey[]): boolean {
+  return groupKeys.some(groupKey => isKindOf(key, groupKey));
+}
+
 const getMemberIndex = memoize<void, Map<FoodKey, FoodKey[]>>(() => {
   const memberIndex = new Map<FoodKey, FoodKey[]>();
   for (const key of FOOD_KEYS) {

@@ -1,9 +1,4 @@
-import { assignQualifiers } from './assignQualifiers';
-import { findDishName } from './findDishName';
-import { findImpliedFoods, type ImpliedFood } from './findImpliedFoods';
-import { findAffixKeys, findEmbeddedKeys, findNearMissKeys } from './findSimilarFoods';
 import type { Term } from './findTerms';
-import { findUnnamedIngredient, findUnrecognizedSpans } from './findUnrecognizedSpans';
 import {
   getDefiniteContents,
   getFoodContents,
@@ -11,10 +6,15 @@ import {
   replaceReasons,
 } from './foodContents';
 import { isBaseFood } from './foodGraph';
+import { assignQualifiers } from './matcher/assignQualifiers';
+import { findDishName } from './matcher/findDishName';
+import { findImpliedFoods, type ImpliedFood } from './matcher/findImpliedFoods';
+import { findAffixKeys, findEmbeddedKeys, findNearMissKeys } from './matcher/findSimilarFoods';
+import { findUnnamedIngredient, findUnrecognizedSpans } from './matcher/findUnrecognizedSpans';
+import { repairTokens } from './matcher/repairTokens';
+import { resolveClaims } from './matcher/resolveClaims';
+import { resolveJoins } from './matcher/resolveJoins';
 import { memoize } from './memoize';
-import { repairTokens } from './repairTokens';
-import { resolveClaims } from './resolveClaims';
-import { resolveJoins } from './resolveJoins';
 import { splitPhrases } from './splitPhrases';
 import { tokenizeText } from './tokenizeText';
 import type {
@@ -50,7 +50,7 @@ const getImpliedContents = memoize((key: FoodKey) =>
   replaceReasons(getFoodContents(key), 'generalTerm')
 );
 
-function getSpan({ start, end }: TextSpan): TextSpan {
+function copySpan({ start, end }: TextSpan): TextSpan {
   return { start, end };
 }
 
@@ -65,7 +65,7 @@ function createMatch(
   if (source === 'label' && contents.get('oats') === 'ingredient' && contents.has('gluten')) {
     contents = new Map(contents).set('gluten', 'ingredient');
   }
-  return { key, span: getSpan(term), certainty: qualifiers ? 'qualified' : 'exact', contents };
+  return { key, span: copySpan(term), certainty: qualifiers ? 'qualified' : 'exact', contents };
 }
 
 function matchUnknownTerm(
@@ -83,7 +83,7 @@ function matchUnknownTerm(
   ];
   return [...new Set(similarKeys)].map(key => ({
     key,
-    span: getSpan(term),
+    span: copySpan(term),
     certainty: 'nearMiss',
     contents: getNearMissContents(key),
   }));
@@ -96,7 +96,7 @@ function createImpliedMatch(
 ): FoodMatch {
   return isCertain
     ? createMatch(key, term, source)
-    : { key, span: getSpan(term), certainty: 'implied', contents: getImpliedContents(key) };
+    : { key, span: copySpan(term), certainty: 'implied', contents: getImpliedContents(key) };
 }
 
 /**

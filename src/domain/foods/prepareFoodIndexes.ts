@@ -1,6 +1,6 @@
 import { PRIORITY_FOOD_KEYS } from './catalog/priorityFoods';
-import { prepareNearMissIndex } from './findSimilarFoods';
 import { getDefiniteAllergens } from './foodContents';
+import { prepareNearMissIndex } from './matcher/findSimilarFoods';
 import { prepareSuggestions } from './suggestFoods';
 import { ENGLISH_VOCABULARY } from './vocabulary/english';
 import { getVocabularyIndex } from './vocabulary/vocabularyIndex';

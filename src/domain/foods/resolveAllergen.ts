@@ -2,9 +2,9 @@ import type { Allergen } from '@/schemas/allergenKeys';
 
 import { FOOD_KEYS } from './catalog';
 import { ALLERGY_EXPANSIONS } from './catalog/allergyRelations';
-import { findAffixKeys, findNearMissKeys } from './findSimilarFoods';
 import { findTerms, hasType, isPhraseBoundary, type Term } from './findTerms';
 import { getCloseRelativeKeys, getSourceKeys, isBaseFood } from './foodGraph';
+import { findAffixKeys, findNearMissKeys } from './matcher/findSimilarFoods';
 import { memoize } from './memoize';
 import { tokenizeText } from './tokenizeText';
 import type { FoodKey, ResolvedAllergen, TextSpan } from './types';
@@ -40,8 +40,8 @@ function getTermKeys({ meaning, value }: Term): FoodKey[] {
 }
 
 function findBaseFoodKeys(value: string): FoodKey[] {
-  const meaning = getVocabularyIndex(ENGLISH_VOCABULARY).getMeaning(value);
-  return meaning?.type === 'food' && isBaseFood(meaning.key) ? [meaning.key] : [];
+  const key = getVocabularyIndex(ENGLISH_VOCABULARY).getFoodKey(value);
+  return key && isBaseFood(key) ? [key] : [];
 }
 
 /** Reads each word by itself in a list without commas, where "egg soy milk" is three foods. */

@@ -1,7 +1,7 @@
 import { capitalizeText } from './capitalizeText';
 import { FOOD_KEYS } from './catalog';
-import { findNearMissKeys } from './findSimilarFoods';
 import { getFoodAliases, getFoodName, isBaseFood, sortByDisplayPriority } from './foodGraph';
+import { findNearMissKeys } from './matcher/findSimilarFoods';
 import { memoize } from './memoize';
 import { normalizeText } from './tokenizeText';
 import type { FoodKey } from './types';

@@ -155,3 +155,8 @@ export function tokenizeText(text: string, rules: WordRules): Token[] {
 export function splitList(list: string): string[] {
   return list === '' ? [] : list.split(',').map(item => item.trim());
 }
+
+/** Splits a whitespace-separated list of a vocabulary. */
+export function splitWords(words: string): string[] {
+  return words.trim().split(/\s+/);
+}

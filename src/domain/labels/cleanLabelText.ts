@@ -6,7 +6,7 @@ import { removeNulPadding } from '@/domain/foods/removeNulPadding';
 import { normalizeText } from '@/domain/foods/tokenizeText';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
-import { getAllergenNameIndex } from './allergenNameIndex';
+import { getAllergenNameIndex } from './misreadings/allergenNameIndex';
 import { removeMarkup } from './removeMarkup';
 import type { LabelVocabulary } from './vocabulary/labelVocabulary';
 

@@ -1,10 +1,9 @@
 import { hasType, type Term } from '@/domain/foods/findTerms';
 import { memoize } from '@/domain/foods/memoize';
-import { normalizeText } from '@/domain/foods/tokenizeText';
+import { normalizeText, splitWords } from '@/domain/foods/tokenizeText';
 import { ENGLISH_VOCABULARY } from '@/domain/foods/vocabulary/english';
 
 import { KNOWN_LANGUAGES, LABEL_VOCABULARIES, type KnownLanguage } from './vocabulary';
-import { splitWords } from './vocabulary/createEntries';
 
 export function getEnglishStem(word: string): string {
   return ENGLISH_VOCABULARY.stemWord(normalizeText(word).value.replace("'", ''));

@@ -3,7 +3,12 @@ import { getDefiniteAllergens } from '@/domain/foods/foodContents';
 import { getDescendantKeys, isBaseFood } from '@/domain/foods/foodGraph';
 import { memoize } from '@/domain/foods/memoize';
 import type { FoodKey } from '@/domain/foods/types';
-import type { Meaning } from '@/domain/foods/vocabulary/vocabulary';
+import {
+  isCue,
+  type Cue,
+  type Meaning,
+  type Vocabulary,
+} from '@/domain/foods/vocabulary/vocabulary';
 import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
 
 export type MeaningType = Meaning['type'];
@@ -21,6 +26,8 @@ const ALLERGEN_GROUP_KEYS: readonly FoodKey[] = [
   'nuts',
   'oats',
 ];
+/** Bounds the search for a statement's food in text without full stops. */
+export const MAX_STATEMENT_TERM_COUNT = 40;
 const OIL_KEY_PATTERN = /^oil$|Oil$/;
 const SENTENCE_END_VALUES = ['.', '!', '?', '\n'];
 export const STATEMENT_START_TYPES: MeaningType[] = [
@@ -64,6 +71,19 @@ export function isSentenceBoundary(term: Term | undefined): boolean {
   return term === undefined || SENTENCE_END_VALUES.includes(term.value);
 }
 
+export function getLastSentence(terms: Term[]): Term[] {
+  return terms.slice(terms.findLastIndex(isSentenceBoundary) + 1);
+}
+
+/** Returns true when only neutral words precede `index` in its sentence or bracket. */
+export function startsClause(terms: Term[], index: number): boolean {
+  let previousIndex = index - 1;
+  while (hasType(terms[previousIndex], 'neutral')) {
+    previousIndex--;
+  }
+  return isSentenceBoundary(terms[previousIndex]) || hasType(terms[previousIndex], 'openBracket');
+}
+
 export function isConjunction(term: Term | undefined): boolean {
   return hasType(term, 'and') || hasType(term, 'or');
 }
@@ -99,4 +119,9 @@ export function hasNearbyFood(
 /** A statement lists base foods, or the oils that a manufacturer alternates between. */
 export function isStatementListItem(key: FoodKey): boolean {
   return isBaseFood(key) || isCommonAllergenFood(key) || OIL_KEY_PATTERN.test(key);
+}
+
+/** Returns true when any word of the phrase `term` is a `cue`. */
+export function hasCueWord(term: Term, cue: Cue, vocabulary: Vocabulary): boolean {
+  return term.value.split(' ').some(word => isCue({ value: word }, cue, vocabulary));
 }

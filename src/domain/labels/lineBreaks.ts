@@ -2,7 +2,7 @@ import { mergeOverlappingSpans } from '@/domain/foods/findAllergenMatch';
 import { getFoodKey, hasType, type Term } from '@/domain/foods/findTerms';
 import { getFoodContents } from '@/domain/foods/foodContents';
 import { isBaseFood } from '@/domain/foods/foodGraph';
-import { splitJoinedTerms } from '@/domain/foods/resolveJoins';
+import { splitJoinedTerms } from '@/domain/foods/matcher/resolveJoins';
 import type { FoodKey, TextSpan } from '@/domain/foods/types';
 import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 

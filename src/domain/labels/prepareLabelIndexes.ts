@@ -1,9 +1,9 @@
-import { prepareNearMissIndex } from '@/domain/foods/findSimilarFoods';
+import { prepareNearMissIndex } from '@/domain/foods/matcher/findSimilarFoods';
 import { prepareFoodIndexes } from '@/domain/foods/prepareFoodIndexes';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
-import { prepareAllergenNameIndex } from './allergenNameIndex';
-import { getPhrasePrefixes } from './endsInsidePhrase';
+import { getPhrasePrefixes } from './defects/endsInsidePhrase';
+import { prepareAllergenNameIndex } from './misreadings/allergenNameIndex';
 import { LABEL_LANGUAGES, LABEL_VOCABULARIES } from './vocabulary';
 
 /** Builds the catalog's indexes and then those of the label languages, in small steps. */

@@ -1,14 +1,9 @@
 import { cleanLabelText } from './cleanLabelText';
-import { endsInsidePhrase } from './endsInsidePhrase';
-import {
-  endsInsideBracket,
-  endsMidSentence,
-  lacksFinalVerb,
-  type TextDefect,
-} from './findTextDefect';
+import type { TextDefect } from './defects/findStatementDefect';
+import { isTruncatedText } from './defects/isTruncatedText';
 import { hasListPunctuation } from './lineBreaks';
 import { readSection, type SectionReading } from './readSection';
-import { splitSections, type Section } from './splitSections';
+import { splitSections } from './splitSections';
 import {
   isPartialLanguage,
   KNOWN_LANGUAGES,
@@ -30,9 +25,6 @@ export interface TextReading extends Pick<
   status: 'read' | 'noIngredients' | 'unsupportedLanguage' | TextDefect;
 }
 
-const ELLIPSIS_PATTERN = /(?:\.{3}|…)$/;
-const FINAL_SEPARATOR_PATTERN = /[,;+-]$/;
-const FULL_STOP_PATTERN = /\.\s/;
 const MID_SENTENCE_BREAK_PATTERN = /(?<![.!?\n])\n(?!\n)/g;
 
 /** Replaces each line break inside a sentence with a space, which leaves the offsets unchanged. */
@@ -43,38 +35,18 @@ function unwrapLines(text: string, readings: SectionReading[]): string {
   );
 }
 
-function hasUnfinishedEnding({ terms, language }: Section, text: string): boolean {
-  const vocabulary = LABEL_VOCABULARIES[language];
-  return endsMidSentence(terms, vocabulary) || endsInsidePhrase(terms, text, vocabulary);
-}
-
-function findDefect(
-  text: string,
-  sections: Section[],
-  readings: SectionReading[]
-): TextDefect | null {
-  const lastSection = sections[sections.length - 1];
-  const isTruncated =
-    ELLIPSIS_PATTERN.test(text) ||
-    // Many database records end every sentence with a comma, and have no full stop at all.
-    (FINAL_SEPARATOR_PATTERN.test(text) && FULL_STOP_PATTERN.test(text)) ||
-    endsInsideBracket(text) ||
-    sections.some(({ terms, language }) => lacksFinalVerb(terms, LABEL_VOCABULARIES[language])) ||
-    (lastSection && hasUnfinishedEnding(lastSection, text));
-  return isTruncated ? 'truncatedText' : (readings.find(reading => reading.defect)?.defect ?? null);
-}
-
 /** Reads an ingredient list. `languageCode` is an ISO 639-1 code, or empty when it is unknown. */
 export function readLabelText(rawText: string, languageCode: string): TextReading {
   const declaredLanguage = KNOWN_LANGUAGES.find(language => language === (languageCode || 'en'));
   // In an unsupported language, a known word can have another meaning: Dutch "room" is cream.
-  const isSupported = declaredLanguage !== undefined && !isPartialLanguage(declaredLanguage);
+  const isLanguageSupported =
+    declaredLanguage !== undefined && !isPartialLanguage(declaredLanguage);
   const vocabulary = LABEL_VOCABULARIES[declaredLanguage ?? 'en'];
   const text = cleanLabelText(rawText.slice(0, MAX_LABEL_LENGTH), vocabulary);
   const { sections, isRecognized } = splitSections(text, declaredLanguage);
   const isLineList = !hasListPunctuation(text);
   const readings = sections.map(section =>
-    readSection(section, text, { isLanguageSupported: isSupported, isLineList })
+    readSection(section, text, { isLanguageSupported, isLineList })
   );
   const languages = sections
     .filter((_, index) => readings[index]?.hasIngredients)
@@ -84,15 +56,17 @@ export function readLabelText(rawText: string, languageCode: string): TextReadin
     if (text === '') {
       return 'noIngredients';
     }
-    if (!isSupported || sections.some(section => isPartialLanguage(section.language))) {
+    if (!isLanguageSupported || sections.some(section => isPartialLanguage(section.language))) {
       return 'unsupportedLanguage';
     }
     if (!isRecognized || rawText.length > MAX_LABEL_LENGTH) {
       return 'unreadableText';
     }
-    return (
-      findDefect(text, sections, readings) ?? (languages.length > 0 ? 'read' : 'noIngredients')
-    );
+    if (isTruncatedText(text, sections)) {
+      return 'truncatedText';
+    }
+    const defect = readings.find(reading => reading.defect)?.defect;
+    return defect ?? (languages.length > 0 ? 'read' : 'noIngredients');
   }
 
   return {

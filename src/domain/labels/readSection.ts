@@ -1,8 +1,6 @@
 import type { TextSpan } from '@/domain/foods/types';
 
-import { applyLabelClaims, findClaimedKeys } from './applyLabelClaims';
-import { findMisreadFoods } from './findMisreadFoods';
-import { findStatementDefect, type TextDefect } from './findTextDefect';
+import { findStatementDefect, type TextDefect } from './defects/findStatementDefect';
 import type { LabelFood } from './labelFood';
 import {
   createBreakTerm,
@@ -10,9 +8,11 @@ import {
   mergeLineReadings,
   restoreSentenceBreaks,
 } from './lineBreaks';
+import { findMisreadFoods } from './misreadings/findMisreadFoods';
 import { readTermSequence, type SequenceReading, type StatementSpan } from './readTermSequence';
 import { removeInferences } from './removeInferences';
 import { readSpanTerms, type Section } from './splitSections';
+import { applyLabelClaims, findClaimedKeys } from './statements/applyLabelClaims';
 import { findSublists } from './sublists';
 import { isPartialLanguage, LABEL_VOCABULARIES } from './vocabulary';
 

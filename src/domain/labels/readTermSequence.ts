@@ -1,14 +1,14 @@
 import { getFoodKey, hasType, type Term } from '@/domain/foods/findTerms';
 import { getSourceKeys, isBaseFood } from '@/domain/foods/foodGraph';
+import { splitJoinedFoods } from '@/domain/foods/matcher/resolveJoins';
 import { matchTerms } from '@/domain/foods/matchFoods';
-import { splitJoinedFoods } from '@/domain/foods/resolveJoins';
 import type { FoodMatch, TextSpan } from '@/domain/foods/types';
 import type { KeywordType, Meaning, Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
-import { findStatements } from './findStatements';
 import { createUncertainFood, type LabelFood } from './labelFood';
 import { isAllergenName, isCommonAllergenFood, isListEnd, type Statement } from './labelTerms';
 import { resolveLabelTerms } from './resolveLabelTerms';
+import { findStatements } from './statements/findStatements';
 
 export interface StatementSpan extends TextSpan {
   type: Statement['type'];

@@ -25,7 +25,7 @@ const WHEAT_BY_DEFAULT_KEYS: readonly FoodKey[] = [
 /** Common single ingredients, whose label must name a gluten source in the rare case of one. */
 const DECLARED_SOURCE_KEYS: readonly FoodKey[] = ['starch', 'yeastExtract'];
 /** One food in brackets is a note, such as a flavour or a source. */
-const MIN_RECIPE_FOOD_COUNT = 2;
+const MIN_INGREDIENT_COUNT = 2;
 const MAX_TITLE_TERM_COUNT = 10;
 const TITLE_TERM_PATTERN = /^[a-z\d.\n]/;
 
@@ -34,11 +34,11 @@ function isGroup(key: FoodKey): boolean {
 }
 
 /** A list of allergens alone is a note: "chocolate (milk, soya)". */
-function isRecipe(sublist: Sublist | undefined): boolean {
+function isFullIngredientList(sublist: Sublist | undefined): boolean {
   return (
     sublist !== undefined &&
     sublist.isExhaustive &&
-    sublist.foodKeys.length >= MIN_RECIPE_FOOD_COUNT &&
+    sublist.foodKeys.length >= MIN_INGREDIENT_COUNT &&
     !sublist.foodKeys.every(isCommonAllergenFood)
   );
 }
@@ -112,11 +112,11 @@ function applySublist(key: FoodKey, contents: FoodContents, sublist: Sublist): F
   }
   const isMemberNamed = hasNamedMember(contents, sublist);
   if (isGroup(key)) {
-    const hasOtherIngredients = isRecipe(sublist) && !sublist.foodKeys.every(isGroup);
-    const isSpelledOut = isMemberNamed || (hasOtherIngredients && !isCommonAllergenFood(key));
-    return isSpelledOut ? getDefiniteContents(contents) : contents;
+    const hasOtherIngredients = isFullIngredientList(sublist) && !sublist.foodKeys.every(isGroup);
+    const isEnumerated = isMemberNamed || (hasOtherIngredients && !isCommonAllergenFood(key));
+    return isEnumerated ? getDefiniteContents(contents) : contents;
   }
-  if (isRecipe(sublist) || (isMemberNamed && SOURCE_DEPENDENT_KEYS.includes(key))) {
+  if (isFullIngredientList(sublist) || (isMemberNamed && SOURCE_DEPENDENT_KEYS.includes(key))) {
     return getDefiniteContents(contents);
   }
   // A maker who notes one allergen of an ingredient notes them all: "rusk (wheat)".
@@ -177,7 +177,7 @@ export function removeInferences(
   // A later sentence can refer to the ingredient: "The chocolate contains 50% cocoa solids".
   const listedKeys = new Set(
     foods
-      .filter(({ key, span }) => isRecipe(sublists.get(span.start)) && !isGroup(key))
+      .filter(({ key, span }) => isFullIngredientList(sublists.get(span.start)) && !isGroup(key))
       .flatMap(({ key }) => getSelfAndAncestorKeys(key))
   );
 

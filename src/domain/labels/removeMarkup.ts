@@ -1,4 +1,4 @@
-import { isJoinedName } from '@/domain/foods/resolveJoins';
+import { isJoinedName } from '@/domain/foods/matcher/resolveJoins';
 import { normalizeText } from '@/domain/foods/tokenizeText';
 import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';

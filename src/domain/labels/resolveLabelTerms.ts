@@ -1,6 +1,6 @@
 import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
 import { getFoodContents } from '@/domain/foods/foodContents';
-import { getSourceKeys, isKindOf } from '@/domain/foods/foodGraph';
+import { getSourceKeys, isKindOfAny } from '@/domain/foods/foodGraph';
 import { readTerms } from '@/domain/foods/matchFoods';
 import type { FoodKey } from '@/domain/foods/types';
 import { ENGLISH_VOCABULARY } from '@/domain/foods/vocabulary/english';
@@ -82,10 +82,7 @@ function findSplitWordMeaning(
 
 function isPlantFood(term: Term | undefined): boolean {
   const key = getFoodKey(term);
-  if (!key || UNSPECIFIC_KEYS.includes(key)) {
-    return false;
-  }
-  return PLANT_GROUP_KEYS.some(groupKey => isKindOf(key, groupKey));
+  return key !== null && !UNSPECIFIC_KEYS.includes(key) && isKindOfAny(key, PLANT_GROUP_KEYS);
 }
 
 /** Returns true for "Reismehl" and "Reis-Mehl". */

@@ -116,7 +116,7 @@ function detectSections(
   let failureCount = 0;
   for (const { start, end } of sentences) {
     const sample = text.slice(start, Math.min(end, start + DETECTION_SAMPLE_LENGTH));
-    const lastSpan = spans[spans.length - 1];
+    const lastSpan = spans.at(-1);
     const likelyLanguages = [lastSpan?.language ?? defaultLanguage, defaultLanguage];
     const detectedLanguage =
       failureCount < MAX_DETECTION_FAILURE_COUNT || HEADING_PATTERN.test(sample)

@@ -66,7 +66,7 @@ export function findSublists(
   }
 
   function closeColonList(): void {
-    if (openLists[openLists.length - 1]?.isBracket === false) {
+    if (openLists.at(-1)?.isBracket === false) {
       closeList();
     }
   }

@@ -1,6 +1,6 @@
 import { FOOD_KEYS } from '../catalog';
 import { getFoodAliases, getFoodName } from '../foodGraph';
-import { splitList } from '../tokenizeText';
+import { splitList, splitWords } from '../tokenizeText';
 import type { FoodKey } from '../types';
 import { GENERAL_WORD_LISTS } from './englishGeneralWords';
 import { NEUTRAL_PHRASES, NEUTRAL_WORD_LISTS } from './englishNeutralWords';
@@ -158,7 +158,7 @@ function* getEnglishEntries(): Generator<VocabularyEntry> {
   }
   yield { phrases: splitList(NEUTRAL_PHRASES), meaning: { type: 'neutral' } };
   for (const words of [...NEUTRAL_WORD_LISTS, ...GENERAL_WORD_LISTS]) {
-    yield { phrases: words.trim().split(/\s+/), meaning: { type: 'neutral' } };
+    yield { phrases: splitWords(words), meaning: { type: 'neutral' } };
   }
 }
 

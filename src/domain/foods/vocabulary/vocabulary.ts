@@ -1,5 +1,5 @@
 import type { WordRules } from '../tokenizeText';
-import type { FoodKey, Qualifiers } from '../types';
+import type { FoodKey, Qualifiers, TextSpan } from '../types';
 
 export type KeywordType =
   /** Names no food: a unit, a preparation, a utensil. */
@@ -178,4 +178,12 @@ export function isCue(
   { cueWords }: Vocabulary
 ): boolean {
   return term !== undefined && (cueWords[cue]?.includes(term.value) ?? false);
+}
+
+export function isPlural(
+  { start, end }: TextSpan,
+  text: string,
+  { pluralPattern }: Vocabulary
+): boolean {
+  return pluralPattern?.test(text.slice(start, end)) ?? false;
 }

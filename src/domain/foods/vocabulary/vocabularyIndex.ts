@@ -1,5 +1,6 @@
 import { memoize } from '../memoize';
 import { tokenizeText, type WordRules } from '../tokenizeText';
+import type { FoodKey } from '../types';
 import type { Meaning, Vocabulary, VocabularyEntry } from './vocabulary';
 
 interface IndexEntry {
@@ -66,6 +67,11 @@ export class VocabularyIndex {
 
   getMeaning(value: string): Meaning | undefined {
     return this.getEntry(value)?.meaning;
+  }
+
+  getFoodKey(value: string): FoodKey | null {
+    const meaning = this.getEntry(value)?.meaning;
+    return meaning?.type === 'food' ? meaning.key : null;
   }
 
   /** Returns the one-word phrases of a partition, with those of `baseIndex`. */

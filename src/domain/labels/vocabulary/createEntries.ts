@@ -1,4 +1,4 @@
-import { splitList, type WordRules } from '@/domain/foods/tokenizeText';
+import { splitList, splitWords, type WordRules } from '@/domain/foods/tokenizeText';
 import type { FoodKey } from '@/domain/foods/types';
 import type {
   Cue,
@@ -36,10 +36,6 @@ function expandAlternatives(phrase: string): string[] {
 
 export function parsePhrases(list: string): string[] {
   return splitList(list).flatMap(expandAlternatives);
-}
-
-export function splitWords(words: string): string[] {
-  return words.trim().split(/\s+/);
 }
 
 export function createFoodEntries(foods: FoodPhrases): VocabularyEntry[] {

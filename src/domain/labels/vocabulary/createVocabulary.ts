@@ -1,3 +1,5 @@
+import { splitWords } from '@/domain/foods/tokenizeText';
+
 import {
   collectOpeningPhrases,
   createCueWords,
@@ -5,7 +7,6 @@ import {
   createKeywordEntries,
   createNeutralEntry,
   parsePhrases,
-  splitWords,
   type CuePhrases,
   type FoodPhrases,
   type KeywordPhrases,

@@ -1,7 +1,6 @@
-import { findCommonAllergens } from '@/domain/foods/findAllergenMatch';
 import { matchFoods } from '@/domain/foods/matchFoods';
 
-const getAllergens = text => findCommonAllergens(matchFoods(text));
+import { getAllergens } from './getAllergens';
 
 describe('foods whose names consist of general vocabulary', () => {
   test.each([

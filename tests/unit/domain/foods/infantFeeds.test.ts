@@ -1,7 +1,4 @@
-import { findCommonAllergens } from '@/domain/foods/findAllergenMatch';
-import { matchFoods } from '@/domain/foods/matchFoods';
-
-const getAllergens = text => findCommonAllergens(matchFoods(text));
+import { getAllergens } from './getAllergens';
 
 test.each([
   ['100ml breast milk', [], []],

@@ -1,8 +1,9 @@
-import { findCommonAllergens } from '@/domain/foods/findAllergenMatch';
 import { matchFoods } from '@/domain/foods/matchFoods';
 
+import { getAllergens } from './getAllergens';
+
 function getLevel(text, key) {
-  const { contains, possible } = findCommonAllergens(matchFoods(text));
+  const { contains, possible } = getAllergens(text);
   if (contains.includes(key)) {
     return 'contains';
   }
@@ -129,18 +130,6 @@ test.each([
   ['2 tbsp soy or almond milk', 'none'],
 ])('the gluten level of %s is %s', (text, expected) => {
   expect(getLevel(text, 'gluten')).toBe(expected);
-});
-
-test.each([
-  ['Bloody Mary mix', 'fish'],
-  ['lemon pie filling', 'egg'],
-  ['pesto', 'egg'],
-  ['rugelach', 'treeNuts'],
-  ['instant noodles', 'sesame'],
-  ['nasi lemak', 'peanut'],
-  ['baking powder', 'gluten'],
-])('%s may contain %s', (text, key) => {
-  expect(getLevel(text, key)).toBe('possible');
 });
 
 test.each([

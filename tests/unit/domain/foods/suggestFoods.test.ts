@@ -22,7 +22,7 @@ test('suggests nothing for a blank query', () => {
   expect(suggestFoodNames('  ', 5)).toEqual([]);
 });
 
-test('returns at most the limit', () => {
+test('returns at most `limit` names', () => {
   expect(suggestFoodNames('c', 3)).toHaveLength(3);
 });
 

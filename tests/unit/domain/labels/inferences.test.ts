@@ -42,7 +42,7 @@ test.each([
   ['Rice, chocolate 20%, (cocoa, sugar)', 'milk'],
   ['Dark chocolate. Ingredients: cocoa, sugar', 'milk'],
   ['Cocoa, sugar. Cocoa: 70% minimum in the chocolate.', 'milk'],
-])('%j says what its ingredients are, so %s is not inferred', (text, name) => {
+])('%j specifies its sub-ingredients, so %s is not inferred', (text, name) => {
   expect(getVerdict(text, createCustomAllergen(name))).toBe('noMatch');
 });
 

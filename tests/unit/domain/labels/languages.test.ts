@@ -35,7 +35,6 @@ test.each([
   ['fr', "Flocons d'avoine sans gluten, farine complète de riz, pâte de cacao. Sans lait."],
   ['de', 'Buchweizenmehl, Kakaobutter, Kokosmilchpulver, Muskatnuss, Milchsäure, Schweinefleisch.'],
   ['de', 'Glutenfreie Haferflocken, Reis-Mehl, Erbseneiweiß, Joghurtkulturen. Laktosefrei.'],
-
   ['es', 'Harina de maíz, trigo sarraceno, manteca de cacao, nuez moscada. No contiene huevo.'],
   ['it', 'Grano saraceno, burro di cacao, noce moscata, polpa di pesca, pepe in grani.'],
 ])('finds no allergen in the %s text %j', (language, text) => {
@@ -143,7 +142,7 @@ describe.each([
   ['no', 'Hvetemel, sukker. Kan inneholde spor av melk og nøtter.'],
   ['cs', 'Pšeničná mouka, cukr. Může obsahovat stopy mléka a ořechů.'],
   ['ro', 'Făină de grâu, zahăr. Poate conține urme de lapte și migdale.'],
-])('the partly known language %s', (language, text) => {
+])('the partially supported language %s', (language, text) => {
   test.each([language, 'en'])('has stated warnings when it is declared as %s', declaredLanguage => {
     expect(findAllergens(text, declaredLanguage)).toEqual({
       contains: ['gluten'],

@@ -79,7 +79,7 @@ test.each([
   ['it', 'bumo', 'milk'],
   ['it', 'uovafresche', 'egg'],
   ['it', 'nocclcle', 'treeNuts'],
-])('%s %j may say %s', (language, item, key) => {
+])('%s %j is a near miss of %s', (language, item, key) => {
   expect(findItemWarning(language, item, key)).toMatchObject({
     level: 'possible',
     reason: 'nearMiss',

@@ -104,7 +104,6 @@ describe('claims', () => {
     'Free from gluten, milk, sugar.',
     'Free from gluten\nMilk.',
     'Free from gluten Ingredients: milk',
-
     'Free From milk chocolate, rice',
     'Rice, no added sugar, milk',
     'No nuts, milk and egg.',

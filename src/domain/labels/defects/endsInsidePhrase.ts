@@ -3,8 +3,8 @@ import { memoize } from '@/domain/foods/memoize';
 import { normalizeText } from '@/domain/foods/tokenizeText';
 import { isCue } from '@/domain/foods/vocabulary/vocabulary';
 
-import { hasAnyType, isAllergenicFood, isSentenceBoundary, type MeaningType } from './labelTerms';
-import type { LabelVocabulary } from './vocabulary/labelVocabulary';
+import { getLastSentence, hasAnyType, isAllergenicFood, type MeaningType } from '../labelTerms';
+import type { LabelVocabulary } from '../vocabulary/labelVocabulary';
 
 const STATEMENT_TYPES: MeaningType[] = [
   'warningPrefix',
@@ -50,7 +50,7 @@ export function endsInsidePhrase(
   if (!WORD_END_PATTERN.test(text.slice(-2))) {
     return false;
   }
-  const sentence = terms.slice(terms.findLastIndex(isSentenceBoundary) + 1);
+  const sentence = getLastSentence(terms);
   const endings = sentence
     .slice(-MAX_PHRASE_TERM_COUNT)
     .map(term => `\n${normalizeText(text.slice(term.start)).value.replace(/\s+/g, ' ')}`);

@@ -13,15 +13,15 @@ import {
   type AllergenName,
 } from './allergenNameIndex';
 import { findMisreadParts, findMisspelledKeys } from './findMisspelledKeys';
-import { createUncertainFood, type LabelFood } from './labelFood';
+import { createUncertainFood, type LabelFood } from '../labelFood';
 import {
   hasAnyType,
   hasNearbyFood,
   isAllergenicFood,
   isCommonAllergenFood,
   type MeaningType,
-} from './labelTerms';
-import type { LabelVocabulary } from './vocabulary/labelVocabulary';
+} from '../labelTerms';
+import type { LabelVocabulary } from '../vocabulary/labelVocabulary';
 
 interface Context {
   terms: Term[];
@@ -40,7 +40,7 @@ const WINDOW_OFFSETS = [
   { startOffset: 0, endOffset: 3 },
 ];
 const MAX_WINDOW_OFFSET = 3;
-/** A mark or a number beside a space is real, and is not a misread letter. */
+/** A mark or a number beside a space is not a misread letter. */
 const PUNCTUATION_PATTERN = /[,;:.()[\]*%](?:\s|$)|(?:^|\s)[,;:.()[\]]|\s\d+$|^\d+\s|\d\d/;
 /** One word in which a digit or a symbol stands for a letter. */
 const BROKEN_WORD_PATTERN = /^\S*[\d!$|/?]\S*$/;
@@ -174,9 +174,9 @@ function completePhrase(name: AllergenName, index: number, context: Context): Fo
     }
     const phrase =
       offset < 0 ? `${otherTerm.value} ${name.value}` : `${name.value} ${otherTerm.value}`;
-    const meaning = getVocabularyIndex(vocabulary).getMeaning(phrase);
-    if (meaning?.type === 'food') {
-      return meaning.key;
+    const key = getVocabularyIndex(vocabulary).getFoodKey(phrase);
+    if (key) {
+      return key;
     }
   }
   return null;
@@ -249,7 +249,7 @@ function findWordKeys(term: Term, index: number, context: Context): FoodKey[] {
   }
   const { terms } = context;
   const { meaning } = term;
-  // Another food is suspect only as a modifier: "soda flour".
+  // A known food is checked only when it is a modifier: "soda flour".
   const isPlainWord =
     meaning.type === 'food'
       ? !isPhraseBoundary(terms[index + 1])

@@ -1,14 +1,13 @@
-import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
-import { isCue, type Cue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
+import { hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
+import { isCue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
 import {
   hasAnyType,
-  hasNearbyFood,
-  isConjunction,
   isSentenceBoundary,
+  MAX_STATEMENT_TERM_COUNT,
   type MeaningType,
   type Statement,
-} from './labelTerms';
+} from '../labelTerms';
 
 export type TextDefect = 'truncatedText' | 'unreadableText';
 
@@ -19,66 +18,7 @@ interface Context {
   foodOffsets: ReadonlySet<number>;
 }
 
-const TRAILING_PUNCTUATION_PATTERN = /^[^a-z\d:&/)\]}]+$/;
-const CLOSED_SENTENCE_PATTERN = /[)\]}]\s?\.$/;
 const LIST_END_TYPES: MeaningType[] = ['statementEnd', 'nutritionHeading', 'claimPrefix'];
-const UNFINISHED_TYPES: MeaningType[] = ['sourceConnector', 'disclaimer', 'declaration'];
-/** Bounds the search for a statement's food in text without full stops. */
-const MAX_STATEMENT_TERM_COUNT = 40;
-
-/** Text that ends in a closing bracket and a full stop is whole, even if one bracket is unpaired. */
-export function endsInsideBracket(text: string): boolean {
-  const depth = (text.match(/[()[\]{}]/g) ?? []).reduce(
-    (openCount, bracket) => Math.max(openCount + ('([{'.includes(bracket) ? 1 : -1), 0),
-    0
-  );
-  return depth > 0 && !CLOSED_SENTENCE_PATTERN.test(text);
-}
-
-/** Returns true for "Made in a factory", where the rest of the sentence can name an allergen. */
-function endsInWarningContext(terms: Term[], vocabulary: Vocabulary): boolean {
-  const sentence = terms.slice(terms.findLastIndex(isSentenceBoundary) + 1);
-  const announcesAllergens =
-    sentence.some(term => hasType(term, 'declaration')) &&
-    isCue(sentence.at(-1), 'allergens', vocabulary);
-  return (
-    (announcesAllergens || sentence.some(term => hasType(term, 'warningContext'))) &&
-    !sentence.some(getFoodKey)
-  );
-}
-
-function hasCueWord({ value }: Term, cue: Cue, vocabulary: Vocabulary): boolean {
-  return value.split(' ').some(word => isCue({ value: word }, cue, vocabulary));
-}
-
-/** Returns true for "Kann Spuren von Soja", whose list can continue until its verb. */
-export function lacksFinalVerb(terms: Term[], vocabulary: Vocabulary): boolean {
-  const { verbFinalStart: startWords } = vocabulary.cueWords;
-  const startIndex = startWords ? terms.findLastIndex(term => startWords.includes(term.value)) : -1;
-  if (startIndex < 0) {
-    return false;
-  }
-  const clause = terms.slice(startIndex + 1);
-  return (
-    hasNearbyFood(terms, startIndex, 1, MAX_STATEMENT_TERM_COUNT) &&
-    !clause.some(term => hasCueWord(term, 'finalVerb', vocabulary))
-  );
-}
-
-/** Returns true when `terms` end in a word that needs another after it: "milk and". */
-export function endsMidSentence(terms: Term[], vocabulary: Vocabulary): boolean {
-  const lastIndex = terms.findLastIndex(term => !TRAILING_PUNCTUATION_PATTERN.test(term.value));
-  const lastTerm = terms[lastIndex];
-  const isVitaminLetter =
-    /^[a-z]$/.test(lastTerm?.value ?? '') && getFoodKey(terms.findLast(getFoodKey)) === 'vitamins';
-  const isUnfinished =
-    lastTerm?.value.endsWith(':') ||
-    isConjunction(lastTerm) ||
-    hasAnyType(lastTerm, UNFINISHED_TYPES) ||
-    isCue(lastTerm, 'continuation', vocabulary) ||
-    (isCue(terms[lastIndex - 1], 'modal', vocabulary) && hasType(lastTerm, 'unknown'));
-  return (isUnfinished && !isVitaminLetter) || endsInWarningContext(terms, vocabulary);
-}
 
 function isNamedItem(term: Term, { vocabulary, foodOffsets }: Context): boolean {
   return hasType(term, 'food') || foodOffsets.has(term.start) || isCue(term, 'nonFood', vocabulary);

@@ -1,10 +1,10 @@
-import { hasType, type Term } from './findTerms';
-import { getFoodContents, NO_QUALIFIERS } from './foodContents';
-import { isKindOf } from './foodGraph';
-import type { Phrase } from './splitPhrases';
-import type { FoodKey, Qualifiers } from './types';
-import type { Meaning } from './vocabulary/vocabulary';
-import type { VocabularyIndex } from './vocabulary/vocabularyIndex';
+import { hasType, type Term } from '../findTerms';
+import { getFoodContents, NO_QUALIFIERS } from '../foodContents';
+import { isKindOf } from '../foodGraph';
+import type { Phrase } from '../splitPhrases';
+import type { FoodKey, Qualifiers } from '../types';
+import type { Meaning } from '../vocabulary/vocabulary';
+import type { VocabularyIndex } from '../vocabulary/vocabularyIndex';
 
 /** Imitations are sold under the names of these groups' members: "vegan tuna". */
 const IMITATED_BY_NAME_KEYS: readonly FoodKey[] = ['seafood', 'meat'];
@@ -104,8 +104,8 @@ function hasNamedMember(term: Term, groupKey: FoodKey, index: VocabularyIndex): 
     return false;
   }
   return [term.value, ...term.value.split(' ')].some(value => {
-    const meaning = index.getMeaning(value);
-    return meaning?.type === 'food' && meaning.key !== groupKey && isKindOf(meaning.key, groupKey);
+    const key = index.getFoodKey(value);
+    return key !== null && key !== groupKey && isKindOf(key, groupKey);
   });
 }
 

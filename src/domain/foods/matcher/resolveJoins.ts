@@ -1,9 +1,9 @@
-import { findTerms, getFoodKey, type Term } from './findTerms';
-import { getDefiniteAllergens } from './foodContents';
-import { memoize } from './memoize';
-import type { Token } from './types';
-import type { Vocabulary } from './vocabulary/vocabulary';
-import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
+import { findTerms, getFoodKey, type Term } from '../findTerms';
+import { getDefiniteAllergens } from '../foodContents';
+import { memoize } from '../memoize';
+import type { Token } from '../types';
+import { isPlural, type Vocabulary } from '../vocabulary/vocabulary';
+import { getVocabularyIndex } from '../vocabulary/vocabularyIndex';
 
 /** A brand's acronym is in capitals without being emphasized: "SMA Alfamino". */
 const MAX_ACRONYM_LENGTH = 3;
@@ -44,7 +44,7 @@ const getSplitIndexLookup = memoize((vocabulary: Vocabulary) =>
 /** Returns true when the stemmed phrase `name` is a food that hides an allergen of its words. */
 export function isJoinedName(name: string, vocabulary: Vocabulary): boolean {
   return (
-    getVocabularyIndex(vocabulary).getMeaning(name)?.type === 'food' &&
+    getVocabularyIndex(vocabulary).getFoodKey(name) !== null &&
     getSplitIndexLookup(vocabulary)(name).length > 0
   );
 }
@@ -118,11 +118,11 @@ function hasItemBoundary(
   if (first.end > second.start) {
     return false;
   }
-  const firstWord = text.slice(first.start, first.end);
-  const secondWord = text.slice(second.start, second.end);
-  if (vocabulary.pluralPattern?.test(firstWord)) {
+  if (isPlural(first, text, vocabulary)) {
     return true;
   }
+  const firstWord = text.slice(first.start, first.end);
+  const secondWord = text.slice(second.start, second.end);
   const isFirstUppercase = firstWord === firstWord.toUpperCase();
   const isSecondUppercase = secondWord === secondWord.toUpperCase();
   // In "SOYA milk", the capitals mark an allergen that the whole name has too.

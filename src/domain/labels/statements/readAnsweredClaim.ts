@@ -7,16 +7,16 @@ import {
   findClaimEnd,
   findSuitabilityEnd,
 } from './findClaimEnd';
-import { hasAnyType, isSentenceBoundary, type Statement } from './labelTerms';
+import { hasAnyType, isSentenceBoundary, type Statement } from '../labelTerms';
 
 /** Crosses and empty boxes. */
 const NEGATIVE_MARKS = new Set<string | undefined>('✗✘✕✖❌❎☒☐□⬜');
 const TICK_MARKS = new Set<string | undefined>('✓✔✅☑');
 const QUESTION_MARKS = ['?', ':'];
 const MARK_SEPARATORS = new Set<string | undefined>('?:-|\t');
-const MAX_MARK_COUNT = 3;
+const MAX_SEPARATOR_COUNT = 3;
 
-function isAnswerMark(term: Term | undefined): boolean {
+function isAnswerSeparator(term: Term | undefined): boolean {
   return hasAnyType(term, ['delimiter', 'openBracket']);
 }
 
@@ -78,7 +78,7 @@ function findNegativeAnswerEnd(
     return crossIndex + 1;
   }
   let answerIndex = markIndex;
-  while (answerIndex < markIndex + MAX_MARK_COUNT && isAnswerMark(terms[answerIndex])) {
+  while (answerIndex < markIndex + MAX_SEPARATOR_COUNT && isAnswerSeparator(terms[answerIndex])) {
     answerIndex++;
   }
   if (mark?.value === '?') {

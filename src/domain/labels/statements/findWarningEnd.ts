@@ -1,7 +1,6 @@
 import { getFoodKey, hasType, type Term } from '@/domain/foods/findTerms';
-import { isListSeparator } from '@/domain/foods/resolveClaims';
+import { isListSeparator } from '@/domain/foods/matcher/resolveClaims';
 
-import { startsClause } from './findClaimEnd';
 import {
   hasAnyType,
   hasNearbyFood,
@@ -9,10 +8,11 @@ import {
   isAllergenName,
   isConjunction,
   isListEnd,
-  isStatementListItem,
   isSentenceBoundary,
+  isStatementListItem,
+  startsClause,
   type MeaningType,
-} from './labelTerms';
+} from '../labelTerms';
 
 const WARNING_END_TYPES: MeaningType[] = ['declaration', 'statementEnd', 'nutritionHeading'];
 const CLAIM_START_TYPES: MeaningType[] = [

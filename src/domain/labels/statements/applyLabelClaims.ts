@@ -1,12 +1,12 @@
 import { getFoodKey, type Term } from '@/domain/foods/findTerms';
 import { filterContents } from '@/domain/foods/foodContents';
-import { isKindOf } from '@/domain/foods/foodGraph';
-import { getClaimKey } from '@/domain/foods/resolveClaims';
+import { isKindOfAny } from '@/domain/foods/foodGraph';
+import { getClaimKey } from '@/domain/foods/matcher/resolveClaims';
 import type { FoodKey } from '@/domain/foods/types';
 import { isCue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
-import type { LabelFood } from './labelFood';
-import { CLAIM_TYPES, hasAnyType, isSentenceBoundary } from './labelTerms';
+import type { LabelFood } from '../labelFood';
+import { CLAIM_TYPES, hasAnyType, isSentenceBoundary } from '../labelTerms';
 
 const CLAIM_KEYWORD_TYPES = new Set(CLAIM_TYPES);
 
@@ -69,8 +69,7 @@ export function applyLabelClaims(
     return foods;
   }
   const flavourOffsets = findFlavourOffsets(terms, vocabulary);
-  const isClaimed = (key: FoodKey): boolean =>
-    claimedKeys.some(claimedKey => isKindOf(key, claimedKey));
+  const isClaimed = (key: FoodKey): boolean => isKindOfAny(key, claimedKeys);
 
   return foods.flatMap((food): LabelFood | LabelFood[] => {
     const { contents, span, warningSpan } = food;

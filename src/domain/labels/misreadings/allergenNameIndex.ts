@@ -1,14 +1,13 @@
 import { distance } from 'fastest-levenshtein';
 
-import { filterByLetterMask, getLetterMask } from '@/domain/foods/findSimilarFoods';
+import { filterByLetterMask, getLetterMask } from '@/domain/foods/matcher/letterMask';
 import { memoize } from '@/domain/foods/memoize';
-import { normalizeText } from '@/domain/foods/tokenizeText';
+import { normalizeText, splitWords } from '@/domain/foods/tokenizeText';
 import type { FoodKey } from '@/domain/foods/types';
 import { getPhraseValues, getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
-import { isAllergenicFood, isCommonAllergenFood } from './labelTerms';
-import { splitWords } from './vocabulary/createEntries';
-import type { LabelVocabulary } from './vocabulary/labelVocabulary';
+import { isAllergenicFood, isCommonAllergenFood } from '../labelTerms';
+import type { LabelVocabulary } from '../vocabulary/labelVocabulary';
 
 export interface AllergenName {
   /** The name as it is written or as it is stemmed, without spaces. */
@@ -60,7 +59,7 @@ function getShape(spelling: string): string {
   return (spelling.match(SHAPE_PATTERN) ?? []).map(letter => SHAPES.get(letter) ?? letter).join('');
 }
 
-/** The shorter a name is, the more words are one edit from it, and the more it must matter. */
+/** Many words are one edit from a short name, so only those of the main allergens are indexed. */
 function isDistinctName({ length }: string, key: FoodKey): boolean {
   if (length === MIN_NAME_LENGTH) {
     return isCommonAllergenFood(key) || key === 'cream';
@@ -76,8 +75,7 @@ function isMarkerWord(phrase: string, { markerWords }: LabelVocabulary): boolean
 function addName(index: AllergenNameIndex, phrase: string, vocabulary: LabelVocabulary): void {
   const stems = getPhraseValues(phrase, vocabulary);
   const value = stems.join(' ');
-  const meaning = getVocabularyIndex(vocabulary).getMeaning(value);
-  const key = meaning?.type === 'food' ? meaning.key : null;
+  const key = getVocabularyIndex(vocabulary).getFoodKey(value);
   if (!key || !isAllergenicFood(key)) {
     return;
   }

@@ -1,7 +1,7 @@
-import { getLetterMask } from '@/domain/foods/findSimilarFoods';
 import { getDefiniteAllergens } from '@/domain/foods/foodContents';
 import { isKindOf } from '@/domain/foods/foodGraph';
-import { splitCompoundWord } from '@/domain/foods/splitCompoundWord';
+import { getLetterMask } from '@/domain/foods/matcher/letterMask';
+import { splitCompoundWord } from '@/domain/foods/matcher/splitCompoundWord';
 import type { FoodKey } from '@/domain/foods/types';
 import { getVocabularyIndex } from '@/domain/foods/vocabulary/vocabularyIndex';
 
@@ -13,8 +13,8 @@ import {
   getAllergenNameIndex,
   type AllergenName,
 } from './allergenNameIndex';
-import { isAllergenicFood, isCommonAllergenFood } from './labelTerms';
-import type { LabelVocabulary } from './vocabulary/labelVocabulary';
+import { isAllergenicFood, isCommonAllergenFood } from '../labelTerms';
+import type { LabelVocabulary } from '../vocabulary/labelVocabulary';
 
 const MIN_NAME_LENGTH = 3;
 const MIN_AFFIX_LENGTH = 4;

@@ -1,7 +1,7 @@
-import { hasType, isPhraseBoundary, type Term } from './findTerms';
-import { isBaseFood } from './foodGraph';
-import type { FoodKey } from './types';
-import { isCue, type Meaning, type Vocabulary } from './vocabulary/vocabulary';
+import { hasType, isPhraseBoundary, type Term } from '../findTerms';
+import { isBaseFood } from '../foodGraph';
+import type { FoodKey } from '../types';
+import { isCue, type Meaning, type Vocabulary } from '../vocabulary/vocabulary';
 
 const NEUTRAL: Meaning = { type: 'neutral' };
 const CLAIM_KEYWORD_TYPES = new Set<Meaning['type']>([

@@ -8,7 +8,6 @@ import {
   findAllergenListStart,
   findClaimEnd,
   findSuitabilityEnd,
-  startsClause,
 } from './findClaimEnd';
 import { findWarningEnd } from './findWarningEnd';
 import {
@@ -18,10 +17,11 @@ import {
   isCommonAllergenFood,
   isConjunction,
   isSentenceBoundary,
+  startsClause,
   STATEMENT_START_TYPES,
   type MeaningType,
   type Statement,
-} from './labelTerms';
+} from '../labelTerms';
 import { readAnsweredClaim } from './readAnsweredClaim';
 
 const NUTRIENT_KEYS: readonly FoodKey[] = ['sugar', 'salt', 'vitamins', 'starch'];

@@ -1,10 +1,11 @@
 import { distance } from 'fastest-levenshtein';
 
-import { PRIORITY_FOOD_KEYS } from './catalog/priorityFoods';
-import { memoize } from './memoize';
-import type { FoodKey } from './types';
-import type { Vocabulary } from './vocabulary/vocabulary';
-import { getVocabularyIndex, type VocabularyIndex } from './vocabulary/vocabularyIndex';
+import { filterByLetterMask, getLetterMask } from './letterMask';
+import { PRIORITY_FOOD_KEYS } from '../catalog/priorityFoods';
+import { memoize } from '../memoize';
+import type { FoodKey } from '../types';
+import type { Vocabulary } from '../vocabulary/vocabulary';
+import { getVocabularyIndex, type VocabularyIndex } from '../vocabulary/vocabularyIndex';
 
 interface Candidate {
   word: string;
@@ -20,60 +21,12 @@ const SHARED_PREFIX_LENGTH = 4;
 const MAX_EDIT_COUNT = 2;
 const LENGTH_DIFFERENCES = [0, -1, 1, -2, 2];
 
-/** Returns a bit set with one bit for each letter of the alphabet that `word` has. */
-export function getLetterMask(word: string): number {
-  let mask = 0;
-  for (let index = 0; index < word.length; index++) {
-    mask |= 1 << (word.charCodeAt(index) & 31);
-  }
-  return mask;
-}
-
-function countBits(mask: number): number {
-  let bitCount = 0;
-  for (let bits = mask; bits !== 0; bits &= bits - 1) {
-    bitCount++;
-  }
-  return bitCount;
-}
-
-/**
- * Returns the `candidates` whose letters allow at most `editCount` edits from `letterMask`, so that
- * most pairs need no distance. Each candidate is `lengthDifference` letters longer than the word.
- * That many edits only insert or delete, and any other adds one letter and removes one.
- */
-export function filterByLetterMask<Item extends { letterMask: number }>(
-  candidates: readonly Item[],
-  letterMask: number,
-  editCount: 1 | 2,
-  lengthDifference: number
-): Item[] {
-  const maxAddedCount = editCount + Math.min(lengthDifference, 0);
-  const maxRemovedCount = editCount - Math.max(lengthDifference, 0);
-  const absentMask = ~letterMask;
-  const matches: Item[] = [];
-  for (let index = 0, candidate = candidates[0]; candidate; candidate = candidates[++index]) {
-    // Each step clears one bit. Most candidates fail here, so this test is written without a call.
-    let added = candidate.letterMask & absentMask;
-    if (maxAddedCount > 0) {
-      added &= added - 1;
-      if (maxAddedCount > 1) {
-        added &= added - 1;
-      }
-    }
-    if (added === 0 && countBits(letterMask & ~candidate.letterMask) <= maxRemovedCount) {
-      matches.push(candidate);
-    }
-  }
-  return matches;
-}
-
 /** Returns the one-word food names that start with `initial`, keyed by their length. */
 function groupCandidates(index: VocabularyIndex, initial: string): Map<number, Candidate[]> {
   const buckets = new Map<number, Candidate[]>();
   for (const partitionKey of [...index.getPartitionKeys()].filter(key => key[0] === initial)) {
     index.getWords(partitionKey).forEach(word => {
-      const key = getFoodKey(word, index);
+      const key = index.getFoodKey(word);
       if (!key) {
         return;
       }
@@ -157,11 +110,6 @@ export function findNearMissKeys(word: string, index: VocabularyIndex): FoodKey[
   return [...new Set(closest.map(nearMiss => nearMiss.key))];
 }
 
-function getFoodKey(name: string, index: VocabularyIndex): FoodKey | null {
-  const meaning = index.getMeaning(name);
-  return meaning?.type === 'food' ? meaning.key : null;
-}
-
 /**
  * Returns the foods named inside the compound `word`, taking the longest known word at each letter.
  */
@@ -176,7 +124,7 @@ export function findEmbeddedKeys(word: string, index: VocabularyIndex): FoodKey[
     while (end - start > MIN_EMBEDDED_LENGTH && !index.getMeaning(word.slice(start, end))) {
       end--;
     }
-    const key = getFoodKey(word.slice(start, end), index);
+    const key = index.getFoodKey(word.slice(start, end));
     if (key) {
       keys.push(key);
     }
@@ -196,5 +144,5 @@ export function findAffixKeys(word: string, vocabulary: Vocabulary): FoodKey[] {
   ) {
     affixes.push(word.slice(0, length), word.slice(-length));
   }
-  return affixes.map(affix => getFoodKey(affix, index)).filter(key => key !== null);
+  return affixes.map(affix => index.getFoodKey(affix)).filter(key => key !== null);
 }

@@ -1,5 +1,5 @@
 import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods/findTerms';
-import { isListSeparator } from '@/domain/foods/resolveClaims';
+import { isListSeparator } from '@/domain/foods/matcher/resolveClaims';
 import type { FoodKey } from '@/domain/foods/types';
 import { isCue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
@@ -9,8 +9,8 @@ import {
   isConjunction,
   isListEnd,
   isStatementListItem,
-  isSentenceBoundary,
-} from './labelTerms';
+  startsClause,
+} from '../labelTerms';
 
 /** Foods that a claim lists beside allergens: "free from artificial flavouring, milk and egg". */
 const ADDITIVE_KEYS: readonly FoodKey[] = ['flavouring', 'foodColouring', 'sweetener', 'msg'];
@@ -64,15 +64,6 @@ function isAdditiveListTerm(term: Term | undefined, vocabulary: Vocabulary): boo
   return (
     isListSeparator(term) || hasType(term, 'additiveClass') || isCue(term, 'additive', vocabulary)
   );
-}
-
-/** Returns true when only neutral words precede `index` in its sentence or bracket. */
-export function startsClause(terms: Term[], index: number): boolean {
-  let previousIndex = index - 1;
-  while (hasType(terms[previousIndex], 'neutral')) {
-    previousIndex--;
-  }
-  return isSentenceBoundary(terms[previousIndex]) || hasType(terms[previousIndex], 'openBracket');
 }
 
 /**

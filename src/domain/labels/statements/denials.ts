@@ -1,12 +1,12 @@
 import { getFoodKey, hasType, type Term } from '@/domain/foods/findTerms';
 
 import {
+  getLastSentence,
   hasAnyType,
   isAllergenName,
-  isSentenceBoundary,
   type MeaningType,
   type Statement,
-} from './labelTerms';
+} from '../labelTerms';
 
 const MAX_DENIAL_DISTANCE = 12;
 const MAX_DENIAL_LENGTH = 3;
@@ -38,7 +38,7 @@ export function hasPrecedingDenial(terms: Term[], index: number): boolean {
     return true;
   }
   const nearbyTerms = terms.slice(Math.max(index - MAX_DENIAL_DISTANCE, 0), index);
-  const sentence = nearbyTerms.slice(nearbyTerms.findLastIndex(isSentenceBoundary) + 1);
+  const sentence = getLastSentence(nearbyTerms);
   const scopeStart = sentence.findLast(
     (term, offset) => !isInDenialScope(term, sentence[offset - 1])
   );

@@ -1,6 +1,6 @@
-import { memoize } from './memoize';
-import type { CompoundRules } from './vocabulary/vocabulary';
-import type { VocabularyIndex } from './vocabulary/vocabularyIndex';
+import { memoize } from '../memoize';
+import type { CompoundRules } from '../vocabulary/vocabulary';
+import type { VocabularyIndex } from '../vocabulary/vocabularyIndex';
 
 interface Search {
   word: string;

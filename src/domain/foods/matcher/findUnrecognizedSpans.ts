@@ -1,9 +1,9 @@
-import { SAUCES } from './catalog/sauces';
-import { getFoodKey, hasType, type Term } from './findTerms';
-import { isBaseFood, isKindOf } from './foodGraph';
-import type { Phrase } from './splitPhrases';
-import type { FoodKey, FoodMatch, TextSpan } from './types';
-import { isCue, type Vocabulary } from './vocabulary/vocabulary';
+import { SAUCES } from '../catalog/sauces';
+import { getFoodKey, hasType, type Term } from '../findTerms';
+import { isBaseFood, isKindOf, isKindOfAny } from '../foodGraph';
+import type { Phrase } from '../splitPhrases';
+import type { FoodKey, FoodMatch, TextSpan } from '../types';
+import { isCue, type Vocabulary } from '../vocabulary/vocabulary';
 
 interface Context {
   text: string;
@@ -85,7 +85,7 @@ const PROPER_NAME_PATTERN = /^[A-Z].*[a-z]/;
 const BRAND_PATTERN = /(?:[A-Z][\w'’.-]{0,20} ){0,2}[A-Z][\w'’-]{0,20}(?:['’]s\b|[®™])/y;
 
 function isStaple(key: FoodKey | null): boolean {
-  return key !== null && STAPLE_KEYS.some(stapleKey => isKindOf(key, stapleKey));
+  return key !== null && isKindOfAny(key, STAPLE_KEYS);
 }
 
 /** The `mayContain` list of such a food already covers the differences between its brands. */
@@ -149,17 +149,17 @@ function isRecognizedTerm(term: Term, index: number, phrase: Phrase, context: Co
     }
     case 'form': {
       // "Vanilla extract or paste" and "flour (11% protein)" still describe the preceding food.
-      const refersBack =
+      const isBackReference =
         index === 0
           ? phrase.delimiterType === 'or'
           : context.text[phrase.terms[index - 1]?.end ?? 0] === '%';
       return (
-        phrase.hasFood || (refersBack && !!context.precedingFood) || isPurpose(phrase, context)
+        phrase.hasFood || (isBackReference && !!context.precedingFood) || isPurpose(phrase, context)
       );
     }
     case 'shape': {
       const key = getFoodKey(phrase.terms[index - 1]);
-      return !key || SHAPED_FOOD_KEYS.some(shapedKey => isKindOf(key, shapedKey));
+      return !key || isKindOfAny(key, SHAPED_FOOD_KEYS);
     }
     default:
       return true;

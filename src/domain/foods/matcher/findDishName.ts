@@ -1,10 +1,10 @@
-import { DRINKS } from './catalog/drinks';
-import { HERBS_AND_SPICES } from './catalog/herbsAndSpices';
-import { getFoodKey, hasType, isPhraseBoundary, type Term } from './findTerms';
-import { getSourceKeys, isBaseFood, isKindOf } from './foodGraph';
-import { memoize } from './memoize';
-import type { FoodKey, TextSpan } from './types';
-import { isCue, type Cue, type Vocabulary } from './vocabulary/vocabulary';
+import { DRINKS } from '../catalog/drinks';
+import { HERBS_AND_SPICES } from '../catalog/herbsAndSpices';
+import { getFoodKey, hasType, isPhraseBoundary, type Term } from '../findTerms';
+import { getSourceKeys, isBaseFood, isKindOf, isKindOfAny } from '../foodGraph';
+import { memoize } from '../memoize';
+import type { FoodKey, TextSpan } from '../types';
+import { isCue, isPlural, type Cue, type Vocabulary } from '../vocabulary/vocabulary';
 
 interface Context {
   terms: Term[];
@@ -94,7 +94,7 @@ function isDishPair(firstKey: FoodKey, secondKey: FoodKey): boolean {
   return (
     isMainProtein(firstKey) &&
     (isBaseFood(secondKey) || secondKey in DRINKS) &&
-    !VARIETY_KEYS.some(groupKey => isKindOf(secondKey, groupKey))
+    !isKindOfAny(secondKey, VARIETY_KEYS)
   );
 }
 
@@ -114,7 +114,7 @@ function findConnectedFood(
   }
   const hasCue = (cue: Cue): boolean => terms.some(word => isCue(word, cue, vocabulary));
   const isConjunction = hasType(terms[index + 1], 'and');
-  const isPacked = !isConjunction && PACKING_KEYS.some(groupKey => isKindOf(otherKey, groupKey));
+  const isPacked = !isConjunction && isKindOfAny(otherKey, PACKING_KEYS);
   if (
     isPacked ||
     hasCue('rawState') ||
@@ -146,10 +146,6 @@ function isDishNoun(index: number, key: FoodKey, { terms, text, vocabulary }: Co
   const isGarnish =
     isKindOf(key, 'citrus') && !terms.some(term => isCue(term, 'portion', vocabulary));
   return !isGarnish && !isPlural(noun, text, vocabulary);
-}
-
-function isPlural({ start, end }: Term, text: string, { pluralPattern }: Vocabulary): boolean {
-  return pluralPattern?.test(text.slice(start, end)) ?? false;
 }
 
 /** Returns true for "coconut creams", which are biscuits. */

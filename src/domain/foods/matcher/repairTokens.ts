@@ -2,10 +2,10 @@ import { distance } from 'fastest-levenshtein';
 
 import { isJoinedName } from './resolveJoins';
 import { splitCompoundWord } from './splitCompoundWord';
-import { normalizeText } from './tokenizeText';
-import type { Token } from './types';
-import type { CompoundRules, Vocabulary } from './vocabulary/vocabulary';
-import { getVocabularyIndex, type VocabularyIndex } from './vocabulary/vocabularyIndex';
+import { normalizeText } from '../tokenizeText';
+import type { Token } from '../types';
+import type { CompoundRules, Vocabulary } from '../vocabulary/vocabulary';
+import { getVocabularyIndex, type VocabularyIndex } from '../vocabulary/vocabularyIndex';
 
 /** The replacement for `tokenCount` consecutive tokens. */
 interface Repair {
@@ -65,7 +65,7 @@ function joinHyphenatedWord(tokens: Token[], text: string, vocabulary: Vocabular
     return null;
   }
   const value = vocabulary.stemWord(`${halves[1]}${halves[2]}`);
-  if (vocabularyIndex.getMeaning(value)?.type !== 'food') {
+  if (!vocabularyIndex.getFoodKey(value)) {
     return null;
   }
   return { tokens: [{ ...first, value, end: last.end }], tokenCount: lastIndex + 1 };

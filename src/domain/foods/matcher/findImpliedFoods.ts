@@ -1,8 +1,8 @@
-import { hasType, type Term } from './findTerms';
-import type { Phrase } from './splitPhrases';
-import type { FoodKey, Qualifiers, TextSource } from './types';
-import { isCue, type Vocabulary } from './vocabulary/vocabulary';
-import { getVocabularyIndex } from './vocabulary/vocabularyIndex';
+import { getFoodKey, hasType, type Term } from '../findTerms';
+import type { Phrase } from '../splitPhrases';
+import type { FoodKey, Qualifiers, TextSource } from '../types';
+import { isCue, isPlural, type Vocabulary } from '../vocabulary/vocabulary';
+import { getVocabularyIndex } from '../vocabulary/vocabularyIndex';
 
 export interface ImpliedFood {
   key: FoodKey;
@@ -19,7 +19,7 @@ interface Context {
 const MAX_ALTERNATIVE_COUNT = 4;
 
 function getLastFoodTerm(phrase: Phrase | undefined): Term | undefined {
-  return phrase?.terms.filter(term => hasType(term, 'food')).pop();
+  return phrase?.terms.findLast(getFoodKey);
 }
 
 /** Returns the food that `modifier` names together with the last word of `nounTerm`. */
@@ -39,13 +39,10 @@ function combineWithNoun(
   }
 
   const noun = nounTerm.value.slice(nounTerm.value.lastIndexOf(' ') + 1);
-  const meaning = getVocabularyIndex(vocabulary).getMeaning(
+  const key = getVocabularyIndex(vocabulary).getFoodKey(
     isStandard ? noun : `${modifier.value} ${noun}`
   );
-  if (meaning?.type !== 'food') {
-    return null;
-  }
-  return isQualified || meaning.key !== nounTerm.meaning.key ? meaning.key : null;
+  return isQualified || key !== nounTerm.meaning.key ? key : null;
 }
 
 /** Returns the last item of the list "a, b or c" that continues after `phraseIndex`. */
@@ -119,7 +116,7 @@ function readShortName(
     return null;
   }
   const { key, cueWords, literalCueWords, possibleCueWords, pluralMeaning } = shortName;
-  if (pluralMeaning && vocabulary.pluralPattern?.test(text.slice(lastTerm.start, lastTerm.end))) {
+  if (pluralMeaning && isPlural(lastTerm, text, vocabulary)) {
     return pluralMeaning === 'shortName' ? { key, isCertain: true } : null;
   }
   const nextPhrase = phrases[phraseIndex + 1];

@@ -1,0 +1,59 @@
+import { findAllergens, getVerdict } from './labelFixtures';
+import { createCommonAllergen } from '../foods/createAllergen';
+
+const MILK = createCommonAllergen('milk');
+
+test.each([
+  ['Rice. Gluten free? Yes Dairy free? No', 'en'],
+  ['Rice. Free from milk: No', 'en'],
+  ['Rice. Suitable for milk allergy sufferers? No', 'en'],
+  ['Rice. Dairy free ✗', 'en'],
+  ['Rice. Dairy free: ✗', 'en'],
+  ['Rice. Dairy free [ ]', 'en'],
+  ['Rice. ☐ Dairy free', 'en'],
+  ['Rice. ✗ Free from milk', 'en'],
+  ['Rice. [x] Egg free [ ] Dairy free [x] Gluten free', 'en'],
+  ['Rice.\nEgg free ☑\nDairy free ☐\nGluten free ☑', 'en'],
+  ['Rice.\n- [x] Egg free\n- [ ] Dairy free', 'en'],
+  ['Rice. Dairy free - [ ] Egg free - [x]', 'en'],
+  ['Rice. Egg free: ☑ Dairy free: ☐ Keep cool', 'en'],
+  ['Riz. Sans lait ☐', 'fr'],
+  ['Reis. [ ] Milchfrei', 'de'],
+  ['Rice. Egg free?: Yes. Dairy free... no', 'en'],
+  ['Rice. Dairy free? Not quite', 'en'],
+  ['Rice. Egg free? Yes. Dairy free?', 'en'],
+  ['Riz. Non garanti sans lait.', 'fr'],
+  ['Riso. Non è senza lattosio.', 'it'],
+  ['Rice, salt, milk (traces)', 'en'],
+  ['Rice. Milk traces possible.', 'en'],
+  ['Riz. Sans lait : non', 'fr'],
+  ['Rice. Suitable for a dairy free diet: No', 'en'],
+  ['Rice. People with a milk allergy should not eat this.', 'en'],
+  ['Reis. Nicht für Milchallergiker geeignet.', 'de'],
+  ['Rice. Avoid if allergic to milk.', 'en'],
+  ['Rice. Risk of milk contamination.', 'en'],
+  ['Rice. Made in a dairy free area, but milk used elsewhere.', 'en'],
+  ['Reis. Für Milchallergiker nicht geeignet.', 'de'],
+  ['Reis. Milchfrei? Nein', 'de'],
+])('%j is a warning about milk only', (text, language) => {
+  expect(findAllergens(text, language)).toEqual({ contains: [], traces: ['milk'] });
+});
+
+test('an empty box denies both adjacent claims when the side of the marks is ambiguous', () => {
+  expect(findAllergens('Rice. Egg free ☐ Dairy free').traces).toEqual(['milk', 'egg']);
+});
+
+test('a denial reaches a claim of one word across an adverb', () => {
+  expect(findAllergens('Reis. Nicht ganz glutenfrei.', 'de').traces).toEqual(['gluten']);
+});
+
+test('"no" after a claim can start the next claim', () => {
+  expect(getVerdict('Rice. Dairy free. No nuts.', MILK)).toBe('noMatch');
+});
+
+test.each([
+  ['Rice. Not suitable for coeliacs.', ['gluten']],
+  ['Rice. Suitable for coeliacs.', []],
+])('%j warns about %j', (text, traces) => {
+  expect(findAllergens(text)).toEqual({ contains: [], traces });
+});
