@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import type { AdaptedLine, AdaptedRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
 import type { AdaptedStep } from '@/domain/recipes/adaptation/adaptSteps';
-import { listChosenOptions } from '@/domain/recipes/adaptation/selectedOptions';
+import { listSelectedOptions } from '@/domain/recipes/adaptation/selectedOptions';
 import { joinSegments } from '@/domain/recipes/adaptation/textEdits';
 import type { FamilySwap } from '@/domain/recipes/checking/swapForFamily';
 import type { RecipeDraft } from '@/schemas/recipe';
@@ -21,7 +21,7 @@ function formatLine(adaptedLine: AdaptedLine, swap: FamilySwap): string {
   return appendNotes(
     joinSegments(segments) + (line.lineClass === 'heading' ? ':' : ''),
     formatWarnings(warnings, swap.selectedProfiles),
-    ...listChosenOptions([adaptedLine]).flatMap(formatCommonAllergenLabels),
+    ...listSelectedOptions([adaptedLine]).flatMap(formatCommonAllergenLabels),
     ...formatLineNotes(adaptedLine, swap).map(note => note.label)
   );
 }

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { capitalizeText } from '@/domain/foods/capitalizeText';
 import type { AdaptedLine, AdaptedRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
-import { listChosenOptions, listPackNames } from '@/domain/recipes/adaptation/selectedOptions';
+import { listSelectedOptions, listPackNames } from '@/domain/recipes/adaptation/selectedOptions';
 import type { ResolvedSwap } from '@/domain/recipes/adaptation/swapChoices';
 import { isDefinite } from '@/domain/recipes/checking/findWarnings';
 import type { SwapOption } from '@/domain/recipes/checking/suggestSubstitutes';
@@ -18,7 +18,7 @@ export interface LineNote {
 }
 
 /** Keeps a number and the word after it on one line. */
-export function bindNumbers(text: string): string {
+export function insertNonBreakingSpaces(text: string): string {
   return text.replace(/([\d¼-¾⅐-⅞]) /g, '$1\u00a0');
 }
 
@@ -97,7 +97,7 @@ export function formatLineStatus({ line, swaps }: Pick<AdaptedLine, 'line' | 'sw
 export function formatLineNotes(line: AdaptedLine, swap: FamilySwap): LineNote[] {
   return [
     ...formatLineStatus(line),
-    ...listChosenOptions([line]).flatMap(option => formatOptionNotes(option, swap)),
+    ...listSelectedOptions([line]).flatMap(option => formatOptionNotes(option, swap)),
   ];
 }
 

@@ -28,6 +28,6 @@ export function useFamilySwap({
   familyRules,
   scale,
 }: SwapInputs): FamilySwap {
-  const swapRecipe = useSwapForFamily();
-  return swapRecipe({ rawText, childId, siblingIds, lineClasses, familyRules, scale });
+  const checkRecipe = useSwapForFamily();
+  return checkRecipe({ rawText, childId, siblingIds, lineClasses, familyRules, scale });
 }

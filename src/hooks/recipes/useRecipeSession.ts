@@ -30,7 +30,7 @@ export function useRecipeSession(
   }: Pick<ChoiceInputs, 'savedDefaults' | 'preferences' | 'ladderKey'>
 ): RecipeSession {
   const [scale, setScale] = useState(1);
-  const swapRecipe = useSwapForFamily();
+  const checkRecipe = useSwapForFamily();
   const { choices } = recipe;
   const { familyRules, suspects } = sources;
   const swap = useFamilySwap({ ...recipe, familyRules, scale });
@@ -43,7 +43,7 @@ export function useRecipeSession(
     profiles: swap.selectedProfiles,
   });
   const getSavedFields: RecipeSession['getSavedFields'] = () => ({
-    result: toSavedResult(swapRecipe(recipe).check),
+    result: toSavedResult(checkRecipe(recipe).check),
     choices: getSavedChoices(adapted, choices),
   });
   return { swap, adapted, sources, scale, setScale, getSavedFields };

@@ -11,7 +11,7 @@ import { useSuspectedFoods } from '../diary/useSuspectedFoods';
 import { combineResults, type QueryResult } from '../queryResult';
 import { useRecords } from '../useRecords';
 
-/** What the family has recorded, apart from allergies, that bears on a swap. */
+/** The family's records, other than allergies, that affect a swap. */
 export interface SwapSources {
   suspects: SuspectedFood[];
   familyRules: FamilyRule[];

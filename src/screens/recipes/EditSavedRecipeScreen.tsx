@@ -16,7 +16,7 @@ export function EditSavedRecipeScreen({
   route,
 }: ScreenProps<'EditSavedRecipe'>): ReactNode {
   const { t } = useTranslation();
-  const swapRecipe = useSwapForFamily();
+  const checkRecipe = useSwapForFamily();
   const { childId, recipeId } = route.params;
   const state = useRecordEditor('recipe', { id: recipeId, childId });
 
@@ -31,7 +31,7 @@ export function EditSavedRecipeScreen({
       isMoved ||
       draft.rawText !== recipe.rawText ||
       draft.siblingIds.join() !== recipe.siblingIds.join();
-    const result = hasNewInputs ? toSavedResult(swapRecipe(draft).check) : recipe.result;
+    const result = hasNewInputs ? toSavedResult(checkRecipe(draft).check) : recipe.result;
     const { title, rawText, notes, photoNames, siblingIds, choices } = draft;
     await editor.saveRecord(
       { ...recipe, title, rawText, notes, photoNames, siblingIds, choices, result },

@@ -7,7 +7,7 @@ import { PhotoListField } from '@/components/organisms/photos/PhotoListField';
 import { FormTemplate } from '@/components/templates/FormTemplate';
 import { assignOwner } from '@/domain/recipes/checking/swapForFamily';
 import { findSizeProblem } from '@/domain/recipes/parsing/recipeLimits';
-import { carryChoices } from '@/domain/recipes/saved/remapChoices';
+import { remapChoices } from '@/domain/recipes/saved/remapChoices';
 import { useChildProfiles } from '@/hooks/useFamily';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createRecipeFormSchema, type RecipeFormValues } from '@/schemas/forms/recipeForm';
@@ -38,16 +38,16 @@ export function RecipeForm({ recipe, submitLabel, onSubmit }: RecipeFormProps): 
 
   function submitValues({ childIds, ...values }: RecipeFormValues): Promise<void> | void {
     const choices =
-      values.rawText === rawText ? recipe.choices : carryChoices(recipe, values.rawText);
+      values.rawText === rawText ? recipe.choices : remapChoices(recipe, values.rawText);
     // A deleted sibling stays listed in case it is restored, but cannot own the recipe.
     const ownerId = childIds.includes(childId)
       ? childId
       : childOptions.find(({ value }) => childIds.includes(value))?.value;
-    const eaterIds = ownerId ? childIds : [childId, ...childIds];
+    const selectedIds = ownerId ? childIds : [childId, ...childIds];
     return onSubmit({
       ...recipe,
       ...values,
-      ...assignOwner(eaterIds, ownerId ?? childId),
+      ...assignOwner(selectedIds, ownerId ?? childId),
       choices,
     });
   }

@@ -26,7 +26,7 @@ function SavedRecipeView({ recipe, sources }: { recipe: Recipe; sources: SwapSou
   const writeRecords = useWriteRecords();
   const deleteWithUndo = useDeleteWithUndo();
   const showSnackbar = useShowSnackbar();
-  const swapRecipe = useSwapForFamily();
+  const checkRecipe = useSwapForFamily();
   const session = useRecipeSession(recipe, sources, {
     savedDefaults: getSavedDefaults(recipe.result),
   });
@@ -37,7 +37,7 @@ function SavedRecipeView({ recipe, sources }: { recipe: Recipe; sources: SwapSou
     // The parent's own correction is not a change to be warned about.
     const isCorrection = fields.lineClasses !== undefined && !hasChanged;
     const result = isCorrection
-      ? toSavedResult(swapRecipe({ ...recipe, ...fields }).check)
+      ? toSavedResult(checkRecipe({ ...recipe, ...fields }).check)
       : recipe.result;
     return writeRecords([buildUpdate(recipe, { ...fields, result })]);
   });

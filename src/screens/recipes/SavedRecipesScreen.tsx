@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { SearchField } from '@/components/molecules/SearchField';
 import { RecipeCard } from '@/components/organisms/recipes/RecipeCard';
 import { ListTemplate } from '@/components/templates/ListTemplate';
-import { removeNumberEndings } from '@/domain/recipes/saved/stemSearchText';
+import { stemSearchText } from '@/domain/recipes/saved/stemSearchText';
 import { usePagedRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -23,7 +23,7 @@ export function SavedRecipesScreen({ navigation, route }: ScreenProps<'SavedReci
   const [filterName, setFilterName] = useState<(typeof FILTER_NAMES)[number]>('all');
   const result = usePagedRecords({
     recordType: 'recipe',
-    searchText: removeNumberEndings(searchText),
+    searchText: stemSearchText(searchText),
     fieldValues: filterName === 'favourites' ? { isFavourite: true } : undefined,
     order: 'descending',
   });

@@ -95,13 +95,15 @@ export function SwapInputScreen({ navigation, route }: ScreenProps<'SwapInput'>)
 
     // During a fetch the screen can lose focus, and the parent can change who is eating.
     if (content && navigation.isFocused() && (await form.trigger('childIds'))) {
-      const eaters = assignOwner(filterExistingIds(form.getValues('childIds')), childId);
-      if (eaters.childId === childId) {
-        updateSettings({ swapSiblingIds: { ...siblingIdsByChild, [childId]: eaters.siblingIds } });
+      const selection = assignOwner(filterExistingIds(form.getValues('childIds')), childId);
+      if (selection.childId === childId) {
+        updateSettings({
+          swapSiblingIds: { ...siblingIdsByChild, [childId]: selection.siblingIds },
+        });
       }
       navigation.navigate('SwapResult', {
         id,
-        ...eaters,
+        ...selection,
         ...content,
         choices: {},
         lineClasses: {},

@@ -18,7 +18,7 @@ import {
   ADA_WITH_MILK_ALLERGY,
   OFFLINE_MESSAGE,
   openSavedRecipe,
-  openSwapper,
+  openSwapInput,
   PANCAKES_URL,
   saveRecipe,
   submitField,
@@ -68,7 +68,7 @@ test('acceptance 4: the cashew option is labelled as a common allergen', async (
 });
 
 test('acceptance 5: offline, a link gives the offline message and text still swaps', async () => {
-  await setDeviceState(await openSwapper(), { isOnline: false });
+  await setDeviceState(await openSwapInput(), { isOnline: false });
 
   await submitField('Paste link', PANCAKES_URL);
   expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
@@ -78,7 +78,7 @@ test('acceptance 5: offline, a link gives the offline message and text still swa
 });
 
 test('acceptance 6: a recipe saved from a link shows its photo offline', async () => {
-  const services = await openSwapper();
+  const services = await openSwapInput();
   await submitField('Paste link', PANCAKES_URL);
   await saveRecipe();
 

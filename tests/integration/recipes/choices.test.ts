@@ -23,7 +23,7 @@ const BAKED_MILK = {
   allowedDate: '2025-11-03',
 };
 
-async function chooseOther(name: string | RegExp) {
+async function selectOtherChoice(name: string | RegExp) {
   await pressButton(/^Other choices/);
   await selectRadio(name);
 }
@@ -31,7 +31,7 @@ async function chooseOther(name: string | RegExp) {
 test('leaves a food out of the list and the steps', async () => {
   const services = await swapText('1 leek\n20 g Parmesan\nTop with the Parmesan.');
 
-  await chooseOther('Leave out');
+  await selectOtherChoice('Leave out');
 
   expect(await copyAdaptedRecipe(services)).toMatch(
     /Leave out: 20 g Parmesan.*Parmesan \(leave out\)/s
@@ -41,7 +41,7 @@ test('leaves a food out of the list and the steps', async () => {
 test('uses the recipe’s own alternative', async () => {
   const services = await swapText('150 g butter or lard');
 
-  await chooseOther(/^From the recipe/);
+  await selectOtherChoice(/^From the recipe/);
 
   expect(await copyAdaptedRecipe(services)).toMatch(/^150 g lard/);
 });
@@ -53,7 +53,7 @@ describe('Keep', () => {
       buildAllergy('ada', 'milk', { toleratedForms: [BAKED_MILK] }),
     ]);
 
-    await chooseOther('Keep, only if baked');
+    await selectOtherChoice('Keep, only if baked');
 
     expect(await copyAdaptedRecipe(services)).toContain(
       '50 g butter [Contains milk. · Keep, only if baked]'
@@ -84,7 +84,7 @@ describe('"Always use this"', () => {
     await pressButton('Back');
     await pressButton(/^Swap a recipe/);
     await submitField('Recipe', '1 cup milk');
-    await chooseOther(/^Option 2/);
+    await selectOtherChoice(/^Option 2/);
     await toggleCheckbox(/^Always use this/);
     await screen.findByRole('checkbox', { name: /^Always use this/, checked: true });
     await pressButton('Back');
@@ -178,7 +178,7 @@ describe('the family’s own substitute', () => {
       ingredientsText: 'Palm oil, sesame oil',
     });
     const services = await swapText('100 g butter', [...ADA_WITH_MILK_ALLERGY, substitute]);
-    await chooseOther(/^Your own/);
+    await selectOtherChoice(/^Your own/);
     await saveRecipe();
     await screen.unmount();
     await renderApp([buildAllergy('ada', 'sesame')], services);

@@ -30,7 +30,7 @@ test('a saved recipe opens in the Cook view, with the chosen substitute in its s
   expect(screen.getByText('Warm 200 ml unsweetened soya drink.')).toBeOnTheScreen();
 });
 
-test('keeps a ticked line while the other view is shown', async () => {
+test('keeps a line checked while another view is shown', async () => {
   await openCookView();
   await toggleCheckbox('80 g oats');
 

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   ADA_WITH_MILK_ALLERGY,
   OFFLINE_MESSAGE,
-  openSwapper,
+  openSwapInput,
   PANCAKES_URL,
   saveRecipe,
   submitField,
@@ -30,7 +30,7 @@ test.each([
   ['about', 'We couldn’t find a recipe on that page.', /paste them below/],
   ['huge', /over 10 MB/, /paste them below/],
 ])('shows the failure reason for the page /%s', async (path, expectedTitle, expectedDetail) => {
-  await openSwapper();
+  await openSwapInput();
 
   await submitField('Paste link', `${SAMPLE_SITE_URL}/${path}`);
 
@@ -39,7 +39,7 @@ test.each([
 });
 
 test('rejects a link that is not http or https', async () => {
-  await openSwapper();
+  await openSwapInput();
 
   await submitField('Paste link', 'ftp://recipes.example.test/pancakes');
 
@@ -47,7 +47,7 @@ test('rejects a link that is not http or https', async () => {
 });
 
 test('saves a recipe whose photo failed to download', async () => {
-  const services = await openSwapper();
+  const services = await openSwapInput();
   services.photoDownloader.downloadPhoto = () => Promise.reject(new Error('status=403'));
 
   await submitField('Paste link', PANCAKES_URL);
@@ -59,7 +59,7 @@ test('saves a recipe whose photo failed to download', async () => {
 });
 
 test('treats a link in the text area as a link', async () => {
-  await openSwapper();
+  await openSwapInput();
 
   await submitField('Recipe', PANCAKES_URL);
 
@@ -67,7 +67,7 @@ test('treats a link in the text area as a link', async () => {
 });
 
 test('uses a link that was entered after a text', async () => {
-  await openSwapper();
+  await openSwapInput();
   await fillField('Recipe', '2 leeks');
 
   await submitField('Paste link', PANCAKES_URL);
@@ -76,7 +76,7 @@ test('uses a link that was entered after a text', async () => {
 });
 
 test('opens the source of an imported recipe', async () => {
-  const services = await openSwapper();
+  const services = await openSwapInput();
   await submitField('Paste link', PANCAKES_URL);
 
   await pressButton(/^From recipes.example.test/);
@@ -123,7 +123,7 @@ describe('a link that is already saved', () => {
   ];
 
   test.each([true, false])('leads to the saved recipe when isOnline is %s', async isOnline => {
-    const services = await openSwapper(family);
+    const services = await openSwapInput(family);
     await setDeviceState(services, { isOnline });
     await submitField('Paste link', PANCAKES_URL);
 
@@ -133,7 +133,7 @@ describe('a link that is already saved', () => {
   });
 
   test('is not offered for another link', async () => {
-    await openSwapper(family);
+    await openSwapInput(family);
 
     await submitField('Paste link', `${SAMPLE_SITE_URL}/tomato-soup`);
     await screen.findByRole('button', { name: 'Save recipe' });

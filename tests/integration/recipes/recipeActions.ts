@@ -14,7 +14,7 @@ export const OFFLINE_MESSAGE = "Can't fetch link offline; paste the ingredients 
 
 export const ADA_WITH_MILK_ALLERGY = [buildChild('Ada'), buildAllergy('ada', 'milk')];
 
-export async function openSwapper(changes: RecordChange[] = ADA_WITH_MILK_ALLERGY) {
+export async function openSwapInput(changes: RecordChange[] = ADA_WITH_MILK_ALLERGY) {
   const services = await renderApp(changes);
   await pressButton(/^Swap a recipe/);
   return services;
@@ -26,7 +26,7 @@ export async function submitField(label: 'Recipe' | 'Paste link', text: string) 
 }
 
 export async function swapText(text: string, changes?: RecordChange[]) {
-  const services = await openSwapper(changes);
+  const services = await openSwapInput(changes);
   await submitField('Recipe', text);
   await screen.findByRole('button', { name: 'Copy adapted recipe' });
   return services;

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   ADA_WITH_MILK_ALLERGY,
   copyAdaptedRecipe,
-  openSwapper,
+  openSwapInput,
   PANCAKES_URL,
   saveRecipe,
   submitField,
@@ -88,7 +88,7 @@ test('swaps a possible match on request', async () => {
 
 describe('siblings', () => {
   test('labels a match with its child when several children are selected', async () => {
-    await openSwapper(ADA_AND_THEO);
+    await openSwapInput(ADA_AND_THEO);
 
     await toggleCheckbox('Theo');
     await submitField('Recipe', '50 g walnuts');
@@ -103,8 +103,8 @@ describe('siblings', () => {
     expect(screen.getByRole('radio', { name: /coconut/i })).toBeChecked();
   });
 
-  test('remembers who ate with the child', async () => {
-    const services = await openSwapper(ADA_AND_THEO);
+  test('restores the selected siblings after a restart', async () => {
+    const services = await openSwapInput(ADA_AND_THEO);
     expect(screen.getByRole('checkbox', { name: 'Theo' })).not.toBeChecked();
     await toggleCheckbox('Theo');
     await submitField('Recipe', '2 leeks');
@@ -116,8 +116,8 @@ describe('siblings', () => {
     expect(await screen.findByRole('checkbox', { name: 'Theo' })).toBeChecked();
   });
 
-  test('includes a child who is ticked during a fetch', async () => {
-    const { pageFetcher } = await openSwapper(ADA_AND_THEO);
+  test('includes a child who is selected during a fetch', async () => {
+    const { pageFetcher } = await openSwapInput(ADA_AND_THEO);
     const page = Promise.withResolvers();
     pageFetcher.fetchPage = () => page.promise;
     await submitField('Paste link', PANCAKES_URL);
@@ -130,7 +130,7 @@ describe('siblings', () => {
     expect(await screen.findByText('tree nuts (Theo)')).toBeOnTheScreen();
   });
 
-  test('changes who is eating a saved recipe', async () => {
+  test('changes the children of a saved recipe', async () => {
     await swapText('50 g walnuts', ADA_AND_THEO);
     await saveRecipe();
 
@@ -146,7 +146,7 @@ describe('siblings', () => {
 
 describe('input', () => {
   test('names an only child without asking who is eating', async () => {
-    await openSwapper();
+    await openSwapInput();
 
     expect(await screen.findByRole('heading', { name: 'For Ada' })).toBeOnTheScreen();
     expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
@@ -157,7 +157,7 @@ describe('input', () => {
     ['over 100,000 characters', 'a'.repeat(100_001), /over 100,000 characters/],
     ['over 300 lines', '1 egg\n'.repeat(301), /over 300 ingredients/],
   ])('rejects %s', async (_, text, expected) => {
-    await openSwapper();
+    await openSwapInput();
 
     await submitField('Recipe', text);
 
@@ -165,7 +165,7 @@ describe('input', () => {
   });
 
   test('appends each photographed page to the text', async () => {
-    const { textRecognizer } = await openSwapper();
+    const { textRecognizer } = await openSwapInput();
     textRecognizer.lines = ['Mash', '50 g butter'];
     await pressButton(/^Take a photo/);
     await screen.findByDisplayValue('Mash\n50 g butter');
@@ -177,7 +177,7 @@ describe('input', () => {
   });
 
   test('pastes the clipboard after the typed text', async () => {
-    const services = await openSwapper();
+    const services = await openSwapInput();
     await services.clipboard.writeText('100 g butter');
     await fillField('Recipe', '2 eggs');
 

@@ -71,7 +71,7 @@ describe('copied recipe', () => {
     );
   });
 
-  test('numbers the steps and writes the substitutes in', () => {
+  test('has the numbered, adapted steps', () => {
     expect(formatCopy('200 ml milk\nHeat the milk.', ['milk'])).toContain(
       '1. Heat 200 ml oat drink.'
     );
@@ -83,7 +83,7 @@ describe('copied recipe', () => {
     ).toContain('Not checked: Aioli.');
   });
 
-  test('folds the label reminders into one line', () => {
+  test('joins the label reminders in one line', () => {
     expect(formatCopy('200 ml milk\n100 ml cream\n50 ml milk', ['milk'])).toContain(
       'Check these packs: oat drink; oat cream.'
     );

@@ -17,13 +17,14 @@ import { spacing } from '@/styles/spacing';
 import { CheckRow } from './CheckRow';
 import { MarkedText } from './MarkedText';
 import { MethodSection } from './MethodSection';
+import { NoteChips } from './NoteChips';
 import { ToleratedFormNotices } from './ToleratedFormNotices';
-import { getWarningTone, NoteChips, WarnedText } from './WarningCard';
+import { getWarningTone, WarnedText } from './WarningCard';
 
 interface CookViewProps {
   swap: FamilySwap;
   adapted: AdaptedRecipe;
-  /** The keys of the lines that the cook has ticked off. */
+  /** The keys of the lines whose checkbox is checked. */
   checkedKeys: string[];
   onChangeCheckedKeys: (keys: string[]) => void;
   /** Rendered below the ingredients. */

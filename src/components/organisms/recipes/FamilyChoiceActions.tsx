@@ -25,7 +25,7 @@ interface FamilyChoiceActionsProps {
   sources: SwapSources;
 }
 
-/** The actions of a line that reach beyond its recipe: "Always use this" and the family's substitutes. */
+/** The actions of a line that also affect other recipes: "Always use this" and the family's substitutes. */
 export function FamilyChoiceActions({
   target,
   selectedOption,

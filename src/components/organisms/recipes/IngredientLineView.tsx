@@ -6,12 +6,13 @@ import { WrapRow } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { getUnswappedText, type AdaptedLine } from '@/domain/recipes/adaptation/adaptRecipe';
 import { joinSegments } from '@/domain/recipes/adaptation/textEdits';
-import { bindNumbers, formatLineStatus } from '@/presenters/recipesLineText';
+import { insertNonBreakingSpaces, formatLineStatus } from '@/presenters/recipesLineText';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
 
+import { NoteChips } from './NoteChips';
 import { PartChoices, type ChoiceProps } from './PartChoices';
-import { NoteChips, WarningCard } from './WarningCard';
+import { WarningCard } from './WarningCard';
 
 interface IngredientLineViewProps extends ChoiceProps {
   adaptedLine: AdaptedLine;
@@ -33,7 +34,7 @@ export function IngredientLineView({
     return (
       <WrapRow style={[styles.plainLine, !isHeading && styles.indented]}>
         <LineText style={[layout.grow, layout.shrink]}>
-          {bindNumbers(joinSegments(text.segments))}
+          {insertNonBreakingSpaces(joinSegments(text.segments))}
         </LineText>
         {notes}
       </WrapRow>

@@ -14,7 +14,8 @@ import { LINE_CLASSES, type LineClass } from '@/schemas/recipe';
 import { layout } from '@/styles/layout';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/styles/spacing';
 
-import { NoteChips, WarnedText } from './WarningCard';
+import { NoteChips } from './NoteChips';
+import { WarnedText } from './WarningCard';
 
 /** With large text the choices wrap in pairs. */
 const CLASS_PAIRS = [LINE_CLASSES.slice(0, 2), LINE_CLASSES.slice(2)];

@@ -4,7 +4,7 @@ import { StyleSheet, Text } from 'react-native';
 import { AppText, type AppTextProps } from '@/components/atomic/AppText';
 import type { TextSegment } from '@/domain/recipes/adaptation/textEdits';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { bindNumbers } from '@/presenters/recipesLineText';
+import { insertNonBreakingSpaces } from '@/presenters/recipesLineText';
 import { fontFamily } from '@/styles/fonts';
 
 interface MarkedTextProps extends Pick<AppTextProps, 'variant' | 'style' | 'isSecondary'> {
@@ -24,10 +24,10 @@ export function MarkedText({ segments, ...textProps }: MarkedTextProps): ReactNo
       {segments.map(({ text, mark }, index) =>
         mark ? (
           <Text key={index} style={[styles.marked, markStyles[mark]]}>
-            {bindNumbers(text)}
+            {insertNonBreakingSpaces(text)}
           </Text>
         ) : (
-          bindNumbers(text)
+          insertNonBreakingSpaces(text)
         )
       )}
     </AppText>

@@ -6,9 +6,9 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { Caption } from '@/components/atomic/AppText';
 import { WrapRow } from '@/components/atomic/Layout';
 import { ToleratedFormChips } from '@/components/organisms/children/ToleratedFormChips';
-import { getOption } from '@/domain/recipes/adaptation/adaptMentions';
 import {
   createKeepChoice,
+  getSelectedOption,
   isPreselectable,
   OMIT_CHOICE,
   ORIGINAL_CHOICE,
@@ -22,8 +22,9 @@ import type { SwapSources } from '@/hooks/recipes/useSwapSources';
 import { formatKeepLabel } from '@/presenters/recipesLineText';
 import { spacing } from '@/styles/spacing';
 
-import { ChoiceRow, OptionRow } from './ChoiceRow';
+import { ChoiceRow } from './ChoiceRow';
 import { FamilyChoiceActions } from './FamilyChoiceActions';
+import { OptionRow } from './OptionRow';
 
 export interface ChoiceProps {
   swap: FamilySwap;
@@ -38,7 +39,7 @@ interface PartChoicesProps extends ChoiceProps {
   isLabelled: boolean;
 }
 
-/** The options for one part of a line, with the less common ones folded under "Other choices". */
+/** The options for one part of a line, with the less common ones collapsed under "Other choices". */
 export function PartChoices({
   partSwap,
   isLabelled,
@@ -49,12 +50,12 @@ export function PartChoices({
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const { part, target, suggestions, selection, keepForms, isLadderFood } = partSwap;
-  const selectedOption = getOption(partSwap);
+  const selectedOption = getSelectedOption(partSwap);
   const isClash = part.warnings.some(isDefinite);
   const partText = part.eggComponent
     ? t(`recipes.choices.${part.eggComponent}`)
     : part.lineText.slice(part.start, part.end);
-  const neutralOption = suggestions.find(option => isPreselectable(option, sources.suspects));
+  const preselectableOption = suggestions.find(option => isPreselectable(option, sources.suspects));
   const hasVisibleOptions = isClash || isExpanded || selection.kind !== 'original';
   const listedOptions =
     isExpanded && target ? listOtherOptions(target, suggestions, swap.check.context) : [];
@@ -115,13 +116,13 @@ export function PartChoices({
         />
       )}
       <WrapRow style={styles.buttons}>
-        {!hasVisibleOptions && neutralOption && (
+        {!hasVisibleOptions && preselectableOption && (
           <ActionButton
             variant='text'
             icon='swap-horizontal'
             label={t('recipes.result.showOptions')}
             aria-label={t('recipes.result.showOptionsFor', { text: partText })}
-            onPress={() => onChoose(part.key, neutralOption.ruleId)}
+            onPress={() => onChoose(part.key, preselectableOption.ruleId)}
           />
         )}
         {!isClash && selection.kind !== 'original' && (

@@ -16,7 +16,7 @@ const DOT_RADIUS = 1.5;
 interface RecipePictureProps {
   title: string;
   photoNames: string[];
-  /** The width of the art that stands in for a photo. */
+  /** The width of the art that is shown without a photo. */
   artSize: number;
   /** Must give the picture a size. */
   style: ViewProps['style'];

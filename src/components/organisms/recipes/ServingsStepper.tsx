@@ -7,7 +7,7 @@ import { DoubleTapExemption } from '@/components/atomic/DoubleTapGuard';
 import { IconAction } from '@/components/atomic/IconAction';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { formatMeasure } from '@/domain/amounts/formatAmount';
-import { listScales } from '@/domain/recipes/adaptation/selectedOptions';
+import { listScales } from '@/domain/amounts/listScales';
 import { radius } from '@/styles/spacing';
 
 interface ServingsStepperProps {

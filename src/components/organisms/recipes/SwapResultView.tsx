@@ -4,26 +4,22 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton, type ActionButtonProps } from '@/components/atomic/ActionButton';
 import { AppText, Caption, Heading } from '@/components/atomic/AppText';
-import { ChoiceChip } from '@/components/atomic/ChoiceChip';
 import { IconAction } from '@/components/atomic/IconAction';
-import { ButtonRow, Row, WrapRow } from '@/components/atomic/Layout';
+import { ButtonRow, Row } from '@/components/atomic/Layout';
 import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { findRecipeSuspects } from '@/domain/recipes/adaptation/selectedOptions';
 import { updateChoices } from '@/domain/recipes/adaptation/swapChoices';
-import { getSiteName } from '@/domain/recipes/parsing/recipeLink';
 import type { RecipeSession } from '@/hooks/recipes/useRecipeSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useServices } from '@/hooks/useServices';
 import { formatReactionNote } from '@/presenters/diaryText';
 import { formatChildNames } from '@/presenters/formatters';
 import { formatAdaptedRecipe } from '@/presenters/recipesClipboardText';
-import { bindNumbers } from '@/presenters/recipesLineText';
+import { insertNonBreakingSpaces } from '@/presenters/recipesLineText';
 import {
   formatRecipeDetails,
   formatRecipeTitle,
@@ -33,11 +29,12 @@ import type { RecipeDraft } from '@/schemas/recipe';
 import { layout } from '@/styles/layout';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/styles/spacing';
 
+import { CookControls } from './CookControls';
 import { CookView } from './CookView';
 import { LinesView } from './LinesView';
 import { RecipeNotices } from './RecipeNotices';
 import { RecipePicture } from './RecipePicture';
-import { ServingsStepper } from './ServingsStepper';
+import { RecipeSourceCard } from './RecipeSourceCard';
 import { SwapsView } from './SwapsView';
 
 const VIEW_NAMES = ['swaps', 'cook', 'lines'] as const;
@@ -82,16 +79,12 @@ export function SwapResultView({
   children,
 }: SwapResultViewProps): ReactNode {
   const { t } = useTranslation();
-  const { systemUi } = useServices();
   const dates = useDateFormatter();
   const isCompact = useWindowDimensions().height < MIN_FULL_HEADER_WINDOW_HEIGHT;
   const copyText = useCopyText();
-  const openSourceAction = useAsyncAction('openRecipeSource', (url: string) =>
-    systemUi.openUrl(url)
-  );
   const [viewName, setViewName] = useState(initialViewName);
   const [checkedKeys, setCheckedKeys] = useState<string[]>([]);
-  const { swap, adapted, sources, scale, setScale } = session;
+  const { swap, adapted, sources } = session;
   const { check, selectedProfiles } = swap;
   const { sourceUrl, photoNames, notes } = recipe;
   const title = formatRecipeTitle(recipe.title, check);
@@ -115,24 +108,7 @@ export function SwapResultView({
     copyText(formatAdaptedRecipe(recipe, swap, adapted, notices), t('recipes.result.copied'));
   }
 
-  const cookControls = (
-    <>
-      <WrapRow style={styles.controls}>
-        {onEdit ? (
-          <ChoiceChip
-            role='button'
-            icon='account-edit-outline'
-            label={t('recipes.cook.adaptedFor', { names })}
-            onPress={onEdit}
-          />
-        ) : (
-          <Caption>{t('recipes.cook.adaptedFor', { names })}</Caption>
-        )}
-        <ServingsStepper servingCount={check.servingCount} scale={scale} onChange={setScale} />
-      </WrapRow>
-      {scale !== 1 && <Caption>{t('recipes.cook.scaledHint')}</Caption>}
-    </>
-  );
+  const cookControls = <CookControls session={session} onEdit={onEdit} />;
 
   return (
     <ScreenTemplate
@@ -186,7 +162,7 @@ export function SwapResultView({
           {titleAction}
         </Row>
         {details ? <Caption>{details}</Caption> : null}
-        <Caption>{bindNumbers(summary)}</Caption>
+        <Caption>{insertNonBreakingSpaces(summary)}</Caption>
       </View>
       <SegmentedControl
         label={t('recipes.views.label')}
@@ -225,15 +201,7 @@ export function SwapResultView({
           <AppText>{notes}</AppText>
         </Section>
       ) : null}
-      {sourceUrl ? (
-        <StatusCard
-          tone='plain'
-          icon='open-in-new'
-          title={t('recipes.result.source', { host: getSiteName(sourceUrl) })}
-          description={t('recipes.result.sourceHint')}
-          onPress={() => openSourceAction.run(sourceUrl)}
-        />
-      ) : null}
+      {sourceUrl !== null && <RecipeSourceCard url={sourceUrl} />}
       <Caption>{t('recipes.result.footnote')}</Caption>
     </ScreenTemplate>
   );
@@ -246,5 +214,4 @@ const styles = StyleSheet.create({
   art: { paddingVertical: spacing.xs, width: '100%' },
   thumbnail: { borderRadius: radius.field, height: THUMBNAIL_SIZE, width: THUMBNAIL_SIZE },
   titleRow: { minHeight: MIN_TOUCH_TARGET },
-  controls: { justifyContent: 'space-between' },
 });

@@ -9,7 +9,6 @@ import { ToneCard } from '@/components/atomic/ToneCard';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import type { AdaptedText } from '@/domain/recipes/adaptation/textEdits';
 import { isDefinite } from '@/domain/recipes/checking/findWarnings';
-import type { LineNote } from '@/presenters/recipesLineText';
 import { formatAllergenLabels, formatWarnings } from '@/presenters/recipesText';
 import type { LineWarning } from '@/schemas/swapResult';
 import { layout } from '@/styles/layout';
@@ -28,17 +27,6 @@ export function getWarningTone(warnings: LineWarning[]): Tone {
     return 'plain';
   }
   return warnings.some(isDefinite) ? 'danger' : 'warning';
-}
-
-export function NoteChips({ notes }: { notes: LineNote[] }): ReactNode {
-  return notes.map(({ tone, label }, index) => (
-    <StatusChip
-      key={index}
-      tone={tone}
-      icon={tone === 'info' ? 'information-outline' : 'alert-outline'}
-      label={label}
-    />
-  ));
 }
 
 /** Shows `text` with a chip for each definite allergen, and the reason for each possible one. */

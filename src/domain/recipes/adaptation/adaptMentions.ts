@@ -3,131 +3,26 @@ import { scaleServings } from '@/domain/amounts/scaleAmount';
 import { localizeFoodNames } from '@/domain/substitutes/regionalWords';
 import type { LineWarning } from '@/schemas/swapResult';
 
-import { readMentionPhrase, type MentionPhrase } from './mentionPhrase';
+import type { MentionPhrase } from './mentionPhrase';
+import { getSentence, isAttributive, type PartUse } from './partUse';
 import { rewordCoating } from './rewordCoating';
-import type { ResolvedSwap } from './swapChoices';
+import { getSelectedOption, isOriginalRemoved, type ResolvedSwap } from './swapChoices';
 import type { TextEdit } from './textEdits';
 import { describeSubstitute } from '../checking/describeSubstitute';
 import { isDefinite } from '../checking/findWarnings';
 import type { ListedPart } from '../checking/listedParts';
-import type { ResolvedMention } from '../checking/resolveMentions';
 import type { SwapOption } from '../checking/suggestSubstitutes';
 import type { SwapContext } from '../checking/swapTarget';
-import { COMPONENT_NOUNS } from '../vocabulary/layoutWords';
-import { FORM_PATTERN, PURPOSE_START_PATTERN } from '../vocabulary/lineWords';
 import {
   FREE_FROM_CLAIMS_PATTERN,
-  NON_TOPIC_WORDS,
   PORTION_PATTERN,
   TEMPERATURE_WORDS,
-  TOPIC_SUFFIX_PATTERN,
 } from '../vocabulary/methodWords';
-import { NEXT_WORD_PATTERN, SENTENCE_BREAK_PATTERN } from '../vocabulary/sentencePatterns';
-import { getHeadNoun, splitWords, toSingular } from '../vocabulary/wordLists';
-
-/** A mention, narrowed to the listed parts that its step most likely means. */
-export interface PartUse {
-  text: string;
-  mention: ResolvedMention;
-  parts: ListedPart[];
-  phrase: MentionPhrase;
-}
+import { getHeadNoun } from '../vocabulary/wordLists';
 
 export interface Adaptation {
   context: SwapContext;
   swapsByPart: Map<ListedPart, ResolvedSwap>;
-}
-
-const MIN_TOPIC_WORD_LENGTH = 4;
-const SENTENCE_WINDOW_LENGTH = 80;
-
-function getTopicWords({ heading, purposes, lineText }: ListedPart): string[] {
-  const texts = [
-    splitWords(heading).at(-1),
-    ...purposes.map(({ start, end }) => lineText.slice(start, end)),
-  ];
-  return splitWords(texts.join(' '))
-    .filter(word => word.length >= MIN_TOPIC_WORD_LENGTH && !NON_TOPIC_WORDS.has(word))
-    .map(word => toSingular(word).replace(TOPIC_SUFFIX_PATTERN, ''));
-}
-
-/** Prefers the part with the step's own amount, then the one whose section or purpose the step names. */
-function narrowParts(
-  parts: ListedPart[],
-  { amount }: MentionPhrase,
-  topics: string[]
-): ListedPart[] {
-  const tests = [
-    (part: ListedPart) =>
-      part.amount?.quantity === amount?.value.quantity &&
-      part.amount?.unit === amount?.value.unit &&
-      amount !== null,
-    ...topics.map(
-      topic => (part: ListedPart) => getTopicWords(part).some(word => topic.includes(word))
-    ),
-    (part: ListedPart) =>
-      !part.purposes.some(({ start }) => PURPOSE_START_PATTERN.test(part.lineText.slice(start))),
-  ];
-  return tests.reduce((candidates, test) => {
-    const matchingParts = candidates.length > 1 ? candidates.filter(test) : candidates;
-    return matchingParts.length > 0 ? matchingParts : candidates;
-  }, parts);
-}
-
-function getTextAfter(text: string, index: number): string {
-  return text.slice(index, index + SENTENCE_WINDOW_LENGTH);
-}
-
-function getSentence(text: string, index: number): string {
-  const textBefore = text
-    .slice(Math.max(0, index - SENTENCE_WINDOW_LENGTH), index)
-    .split(SENTENCE_BREAK_PATTERN)
-    .pop();
-  return `${textBefore}${getTextAfter(text, index).split(SENTENCE_BREAK_PATTERN)[0]}`.toLowerCase();
-}
-
-export function createPartUse(
-  text: string,
-  mention: ResolvedMention,
-  stepHeading: string
-): PartUse {
-  const { reference, match } = mention;
-  const parts = reference.kind === 'listed' ? reference.parts : [];
-  const [part] = parts;
-  const listedWords =
-    part?.lineText
-      .slice(part.amountSpan.end, part.foods[0]?.span.end)
-      .toLowerCase()
-      .split(' ')
-      .slice(0, -1) ?? [];
-  const phrase = readMentionPhrase(
-    text,
-    match.span.start,
-    listedWords.filter(word => word.length >= MIN_TOPIC_WORD_LENGTH)
-  );
-  if (parts.length < 2) {
-    return { text, mention, parts, phrase };
-  }
-  const topics = [
-    getSentence(text, match.span.start),
-    stepHeading.toLowerCase(),
-    text.toLowerCase(),
-  ];
-  return { text, mention, parts: narrowParts(parts, phrase, topics), phrase };
-}
-
-/** Returns true when the food only describes another noun: "butter mixture", "yogurt dressing". */
-export function isAttributive({ text, mention }: PartUse): boolean {
-  const [, separator, nextWord = ''] =
-    NEXT_WORD_PATTERN.exec(getTextAfter(text, mention.match.span.end)) ?? [];
-  return separator === ' '
-    ? (COMPONENT_NOUNS.has(toSingular(nextWord.toLowerCase())) && nextWord !== 'in') ||
-        FORM_PATTERN.test(` ${nextWord}`)
-    : separator !== undefined;
-}
-
-export function getOption(swap: ResolvedSwap | undefined): SwapOption | undefined {
-  return swap?.selection.kind === 'option' ? swap.selection.option : undefined;
 }
 
 /** Returns the warnings of the mentioned parts that stay in the recipe. */
@@ -135,16 +30,13 @@ function listRemainingWarnings(
   { mention, parts }: PartUse,
   { swapsByPart }: Adaptation
 ): LineWarning[] {
-  return parts.flatMap(part => {
-    const kind = swapsByPart.get(part)?.selection.kind;
-    return mention.warnings.length === 0 || kind === 'option' || kind === 'omit'
-      ? []
-      : part.warnings;
-  });
+  return parts
+    .filter(part => mention.warnings.length > 0 && !isOriginalRemoved(swapsByPart.get(part)))
+    .flatMap(part => part.warnings);
 }
 
 /** Returns the definite warnings of the parts that stay in the recipe, with the mention's span. */
-export function getKeptWarnings(use: PartUse, adaptation: Adaptation): LineWarning[] {
+export function getMentionWarnings(use: PartUse, adaptation: Adaptation): LineWarning[] {
   return listRemainingWarnings(use, adaptation)
     .filter(isDefinite)
     .map(warning => ({ ...warning, spans: [use.mention.match.span] }));
@@ -251,7 +143,7 @@ export function adaptMention(
   if (reference.kind === 'made' && reference.isSoldReadyMade && warnings.some(isDefinite)) {
     return [{ ...match.span, text: `home-made ${writtenName}`, mark: 'changed' }];
   }
-  if (parts.length === 0 || getKeptWarnings(use, adaptation).length > 0) {
+  if (parts.length === 0 || getMentionWarnings(use, adaptation).length > 0) {
     return [];
   }
 
@@ -263,7 +155,7 @@ export function adaptMention(
       const listedName = warnings.some(isDefinite) || isFreeFromAddition ? part?.name : writtenName;
       return swap?.selection.kind === 'omit'
         ? `${writtenName} (leave out)`
-        : (getOption(swap)?.stepName ?? listedName ?? writtenName);
+        : (getSelectedOption(swap)?.stepName ?? listedName ?? writtenName);
     })
   );
   if ([...names].every(name => name === writtenName)) {
@@ -272,7 +164,7 @@ export function adaptMention(
   const isPlural = mention.name.endsWith('s') || parts.some(part => part.eggComponent);
   const name = names.size > 1 ? joinNames([...names], writtenName, isPlural) : [...names].join();
   const [swap] = swaps;
-  const option = getOption(swap);
+  const option = getSelectedOption(swap);
   // The listed name of a possible match must not look like a screened substitute.
   const mark = isPossibleMatch(use, adaptation) ? 'possible' : 'changed';
   const coatingEdits = phrase.amount ? null : rewordCoating(text, match.span, { text: name, mark });

@@ -1,15 +1,17 @@
-import { formatAmount } from '@/domain/amounts/formatAmount';
-import type { Amount } from '@/domain/amounts/parseAmount';
-import { findUnitModifiers } from '@/domain/amounts/readMeasure';
-import { scaleServings } from '@/domain/amounts/scaleAmount';
 import { capitalizeText } from '@/domain/foods/capitalizeText';
-import type { FoodMatch } from '@/domain/foods/types';
-import { localizeFoodNames } from '@/domain/substitutes/regionalWords';
 
-import { createPartUse, getKeptWarnings, type Adaptation } from './adaptMentions';
+import { getMentionWarnings, type Adaptation } from './adaptMentions';
 import { adaptSteps, collectMentionEdits, type AdaptedStep } from './adaptSteps';
 import { findAdvice, type Advice } from './findAdvice';
-import { resolveSwap, type ChoiceInputs, type ResolvedSwap } from './swapChoices';
+import { createPartUse } from './partUse';
+import { scalePart } from './scalePart';
+import {
+  isKept,
+  isOriginalRemoved,
+  resolveSwap,
+  type ChoiceInputs,
+  type ResolvedSwap,
+} from './swapChoices';
 import { applyEdits, type AdaptedText, type TextEdit } from './textEdits';
 import type { CheckedLine } from '../checking/checkLine';
 import type { ListedPart } from '../checking/listedParts';
@@ -17,9 +19,8 @@ import type { SwapOption } from '../checking/suggestSubstitutes';
 import type { RecipeCheck } from '../checking/swapRecipe';
 import type { SwapContext } from '../checking/swapTarget';
 import { mapKeyedLines } from '../parsing/indexLines';
-import { isInside } from '../parsing/lineParts';
-import { PLURAL_REPLACEMENTS, SINGULAR_REPLACEMENTS } from '../vocabulary/inflections';
-import { COUNTED_NOUN_PATTERN, EGG_WASH_PURPOSE_PATTERN } from '../vocabulary/lineWords';
+import { isInside } from '../parsing/textSpans';
+import { EGG_WASH_PURPOSE_PATTERN } from '../vocabulary/lineWords';
 import { TEMPERATURE_WORDS } from '../vocabulary/methodWords';
 import { splitWords } from '../vocabulary/wordLists';
 
@@ -33,52 +34,6 @@ export interface AdaptedRecipe {
   lines: AdaptedLine[];
   steps: AdaptedStep[];
   advice: Advice | null;
-}
-
-function isPlural({ quantity, quantityMax }: Amount): boolean {
-  return (quantityMax ?? quantity) > 1;
-}
-
-/** Makes the counted noun of `food` agree with `amount`. */
-function inflectNoun(lineText: string, food: FoodMatch, amount: Amount): TextEdit[] {
-  const result = COUNTED_NOUN_PATTERN.exec(lineText.slice(food.span.start));
-  if (!result || result[0].endsWith('ed')) {
-    return [];
-  }
-  const start = food.span.start + result.index;
-  const text = (isPlural(amount) ? PLURAL_REPLACEMENTS : SINGULAR_REPLACEMENTS).reduce(
-    (noun, [pattern, replacement]) => noun.replace(pattern, replacement),
-    result[0]
-  );
-  return [{ start, end: start + result[0].length, text, mark: null }];
-}
-
-function scalePart(
-  { amount, amountSpan, foods: [food], lineText }: ListedPart,
-  { scale, measures }: SwapContext,
-  isFirstPartReplaced = false
-): TextEdit[] {
-  const isShared = amountSpan.start === amountSpan.end;
-  if (!amount || (isShared ? !isFirstPartReplaced : scale === 1)) {
-    return [];
-  }
-  const scaled = scaleServings(amount, scale, measures);
-  const hasSameUnit = scaled.unit === amount.unit && !amount.packageSize && !amount.expression;
-  const modifiers = hasSameUnit
-    ? findUnitModifiers(lineText.slice(amountSpan.start, amountSpan.end))
-    : '';
-  const text = localizeFoodNames(formatAmount(scaled), measures.kitchen).replace(
-    ' ',
-    ` ${modifiers}`
-  );
-  if (isShared) {
-    return [{ ...amountSpan, text: `${text} `, mark: null }];
-  }
-  const hasNewNumber = amount.unit === null && isPlural(scaled) !== isPlural(amount);
-  return [
-    { ...amountSpan, text, mark: null },
-    ...(food && hasNewNumber ? inflectNoun(lineText, food, scaled) : []),
-  ];
 }
 
 /** Replaces everything in `part` but its purposes. */
@@ -152,9 +107,7 @@ function adaptLine(key: string, line: CheckedLine, adaptation: Adaptation): Adap
       : scalePart(part, context, isFirstPartReplaced);
   });
   const uses = line.mentions.map(mention => createPartUse(line.text, mention, ''));
-  const keptSwaps = swaps.filter(
-    ({ selection }) => selection.kind !== 'option' && selection.kind !== 'omit'
-  );
+  const remainingSwaps = swaps.filter(swap => !isOriginalRemoved(swap));
   // A warning ends only with the words that caused it.
   const removedSpans = partEdits.filter(edit => edit.mark === 'changed' || edit.text === '');
   const warnings = [
@@ -164,11 +117,11 @@ function adaptLine(key: string, line: CheckedLine, adaptation: Adaptation): Adap
         spans: warning.spans.filter(span => !removedSpans.some(removed => isInside(span, removed))),
       }))
       .filter(warning => warning.spans.length > 0),
-    ...keptSwaps.flatMap(swap => swap.part.warnings),
+    ...remainingSwaps.flatMap(swap => swap.part.warnings),
     ...line.mentions.flatMap(mention =>
       mention.reference.kind === 'unlisted' ? mention.warnings : []
     ),
-    ...uses.flatMap(use => getKeptWarnings(use, adaptation)),
+    ...uses.flatMap(use => getMentionWarnings(use, adaptation)),
   ];
   const edits = [...partEdits, ...collectMentionEdits(uses, new Set(), adaptation)];
   return { ...applyEdits(line.text, edits, warnings), key, line, swaps };
@@ -190,9 +143,7 @@ export function adaptRecipe(
   const names = [title, ...lines.filter(line => line.state === 'heading')].map(
     line => line?.text ?? ''
   );
-  const targets = swaps.flatMap(({ target, selection }) =>
-    target && selection.kind !== 'keep' && selection.kind !== 'ladder' ? target : []
-  );
+  const targets = swaps.filter(swap => !isKept(swap)).flatMap(swap => swap.target ?? []);
   return {
     advice: findAdvice(names, targets),
     // The servings and the time are shown with the title.

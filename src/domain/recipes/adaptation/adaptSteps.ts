@@ -3,22 +3,19 @@ import { isKindOf } from '@/domain/foods/foodGraph';
 
 import {
   adaptMention,
-  createPartUse,
-  getKeptWarnings,
-  getOption,
-  isAttributive,
+  getMentionWarnings,
   markPossibleMatch,
   scaleMention,
   type Adaptation,
-  type PartUse,
 } from './adaptMentions';
+import { createPartUse, isAttributive, type PartUse } from './partUse';
 import { findCoatingVerb, specifyGreasing } from './rewordCoating';
-import type { ResolvedSwap } from './swapChoices';
+import { getSelectedOption, type ResolvedSwap } from './swapChoices';
 import { applyEdits, type AdaptedText, type TextEdit } from './textEdits';
 import type { CheckedLine } from '../checking/checkLine';
 import { findFoodWarnings } from '../checking/findWarnings';
 import type { ListedPart } from '../checking/listedParts';
-import { createFoodMatch } from '../parsing/lineParts';
+import { createFoodMatch } from '../parsing/foodMatches';
 import { DIVIDED_PATTERN } from '../vocabulary/lineWords';
 import {
   COATING_SENTENCE_PATTERN,
@@ -71,7 +68,7 @@ function rewordHandling(
   edit: TextEdit,
   swap: ResolvedSwap | undefined
 ): TextEdit[] {
-  const productName = getOption(swap)?.rule.product.name;
+  const productName = getSelectedOption(swap)?.rule.product.name;
   return REWORDINGS.flatMap(({ foodKey, productPattern, side, pattern, wording }) => {
     if (
       !swap?.target ||
@@ -148,7 +145,7 @@ export function adaptSteps(steps: CheckedLine[], adaptation: Adaptation): Adapte
   const butterSwaps = [...adaptation.swapsByPart.values()].filter(
     swap => swap.target?.ruleSet.id === 'butter'
   );
-  const fatName = getOption(
+  const fatName = getSelectedOption(
     butterSwaps.find(swap => swap.target?.role === 'greasing') ?? butterSwaps[0]
   )?.stepName;
   const isButterAvoided =
@@ -166,7 +163,10 @@ export function adaptSteps(steps: CheckedLine[], adaptation: Adaptation): Adapte
       ...collectMentionEdits(uses, fullAmountUses, adaptation),
       ...(isButterAvoided ? specifyGreasing(line.text, fatName ?? null) : []),
     ];
-    const warnings = [...line.warnings, ...uses.flatMap(use => getKeptWarnings(use, adaptation))];
+    const warnings = [
+      ...line.warnings,
+      ...uses.flatMap(use => getMentionWarnings(use, adaptation)),
+    ];
     stepCount += line.lineClass === 'step' ? 1 : 0;
     return {
       ...applyEdits(line.text, edits, warnings),

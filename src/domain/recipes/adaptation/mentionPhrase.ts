@@ -1,7 +1,7 @@
 import { readAmount, SINGLE_ITEM, type Amount } from '@/domain/amounts/parseAmount';
 import type { TextSpan } from '@/domain/foods/types';
 
-import { findSpans } from '../parsing/lineParts';
+import { findSpans } from '../parsing/textSpans';
 import {
   COUNTABLE_EGG_PATTERN,
   MODIFIERS,

@@ -52,6 +52,20 @@ export const OMIT_CHOICE = 'omit';
 export const ORIGINAL_CHOICE = 'original';
 const KEEP_PREFIX = 'keep\n';
 
+export function getSelectedOption(swap: ResolvedSwap | undefined): SwapOption | undefined {
+  return swap?.selection.kind === 'option' ? swap.selection.option : undefined;
+}
+
+/** Returns true when the part is replaced or omitted. */
+export function isOriginalRemoved(swap: ResolvedSwap | undefined): boolean {
+  return swap?.selection.kind === 'option' || swap?.selection.kind === 'omit';
+}
+
+/** Returns true when the part stays as a tolerated form or as the ladder's food. */
+export function isKept({ selection }: ResolvedSwap): boolean {
+  return selection.kind === 'keep' || selection.kind === 'ladder';
+}
+
 /** The choice names its forms, so that it lapses when they are removed. */
 export function createKeepChoice(forms: ToleratedForm[]): string {
   return KEEP_PREFIX + forms.map(getToleratedFormId).join('\n');
@@ -141,7 +155,7 @@ export function resolveSwap(
     return formLists.length > 0 && isAllowed ? { kind: 'keep' } : undefined;
   }
 
-  function preselect(): Selection | undefined {
+  function findPreselection(): Selection | undefined {
     if (isLadderFood) {
       return { kind: 'ladder' };
     }
@@ -175,7 +189,7 @@ export function resolveSwap(
     part,
     target,
     suggestions,
-    selection: chosenSelection ?? preselect() ?? { kind: 'original' },
+    selection: chosenSelection ?? findPreselection() ?? { kind: 'original' },
     keepForms: formLists.flat(),
     isLadderFood,
     hasLapsedChoice: choice !== undefined && !chosenSelection,

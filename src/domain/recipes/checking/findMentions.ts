@@ -6,7 +6,7 @@ import type { LineWarning } from '@/schemas/swapResult';
 
 import { findFoodWarnings } from './findWarnings';
 import type { RecipeScope } from './recipeScope';
-import { mergeCompounds, type CompoundMatch } from '../parsing/lineParts';
+import { mergeCompounds, type CompoundMatch } from '../parsing/foodMatches';
 import { MIXING_VERBS, SERVING_VERBS, USAGE_BY_WORD, type Usage } from '../vocabulary/mentionWords';
 import { NON_FOOD_SENSES, type NonFoodSense } from '../vocabulary/nonFoodSenses';
 import { LIST_GAP_PATTERN, SENTENCE_END_PATTERN } from '../vocabulary/sentencePatterns';

@@ -21,13 +21,13 @@ export function includesWarning(warnings: LineWarning[], warning: LineWarning): 
   );
 }
 
-interface WatchedAllergy extends Pick<LineWarning, 'childId' | 'allergen'> {
+interface ConfirmedAllergy extends Pick<LineWarning, 'childId' | 'allergen'> {
   /** The foods that can cause a warning. Null when the allergy is also matched by its words. */
   keys: FoodKey[] | null;
 }
 
 /** Every line of one check has the same `profiles`. */
-const listWatchedAllergies = memoizeLast((profiles: DietaryProfile[]): WatchedAllergy[] =>
+const listConfirmedAllergies = memoizeLast((profiles: DietaryProfile[]): ConfirmedAllergy[] =>
   profiles.flatMap(({ childId, allergies }) =>
     allergies
       .filter(allergy => allergy.confirmed)
@@ -48,7 +48,7 @@ function hasAnyFood(matches: FoodMatch[], keys: FoodKey[]): boolean {
 /** Returns one warning for each confirmed allergy that `analysis` matches, definite ones first. */
 export function findWarnings(analysis: TextAnalysis, profiles: DietaryProfile[]): LineWarning[] {
   const warnings: LineWarning[] = [];
-  listWatchedAllergies(profiles).forEach(({ childId, allergen, keys }) => {
+  listConfirmedAllergies(profiles).forEach(({ childId, allergen, keys }) => {
     const match =
       (!keys || hasAnyFood(analysis.matches, keys)) && findAllergenMatch(analysis, allergen);
     if (match) {

@@ -5,8 +5,10 @@ import type { DietaryProfile, Role } from '@/domain/substitutes/types';
 import type { LineWarning } from '@/schemas/swapResult';
 
 import { findWarnings } from './findWarnings';
-import { createFoodMatch, isInside, type LinePart, type LineReading } from '../parsing/lineParts';
+import { createFoodMatch } from '../parsing/foodMatches';
+import type { LinePart, LineReading } from '../parsing/lineParts';
 import { isKindOfAny } from '../parsing/listedFoods';
+import { isInside } from '../parsing/textSpans';
 import {
   GLAZE_LIQUID_KEYS,
   GLAZE_PATTERN,

@@ -5,8 +5,8 @@ import type { DietaryProfile } from '@/domain/substitutes/types';
 
 import { getAllergyId, isDefinite } from './findWarnings';
 import type { ListedPart } from './listedParts';
-import { isInside } from '../parsing/lineParts';
 import { collectListedKeys } from '../parsing/listedFoods';
+import { isInside } from '../parsing/textSpans';
 import { FORMING_PATTERN, PREPARATION_PATTERN } from '../vocabulary/mentionWords';
 import { ACCOMPANIMENT_PATTERN } from '../vocabulary/sentencePatterns';
 import { getHeadNoun, splitNouns } from '../vocabulary/wordLists';

@@ -9,7 +9,7 @@ import { findOutputs, isIngredientFood, isKindOfAny } from '../parsing/listedFoo
 import { ATYPICAL_MEMBER_KEYS, PREPARED_FORMS, SHORTENED_NOUNS } from '../vocabulary/mentionWords';
 import { DISH_NAME_PATTERN } from '../vocabulary/nonFoodSenses';
 import {
-  FACTORY_KEYS,
+  MANUFACTURED_KEYS,
   GENERIC_NOUNS,
   OUTPUTS_BY_NOUN,
   PACKET_NOUNS,
@@ -74,7 +74,7 @@ function findListedParts(mention: Mention, scope: RecipeScope): ListedPart[] | n
 /** Returns what the recipe makes under the name of `mention`, if anything. */
 function findOutput(mention: Mention, scope: RecipeScope): Reference | null {
   const { match, name, usage, isServed } = mention;
-  if (usage === 'bought' || isKindOfAny(match.key, FACTORY_KEYS)) {
+  if (usage === 'bought' || isKindOfAny(match.key, MANUFACTURED_KEYS)) {
     return null;
   }
   const nouns = splitNouns(name);

@@ -17,8 +17,6 @@ import { readLineParts } from '../parsing/lineParts';
 import { parseRecipeText, type ParsedRecipe, type RecipeLine } from '../parsing/parseRecipeText';
 import { SEPARATING_STEP_PATTERN } from '../vocabulary/methodWords';
 
-export type { DietaryProfile };
-
 export interface SwapSettings {
   kitchen?: Kitchen;
   scale?: number;
@@ -53,11 +51,11 @@ function detectUnitSystem(lines: RecipeLine[]): MeasureConventions['unitSystem']
 }
 
 function hasSeparatedEggs({ lines, steps }: ParsedRecipe): boolean {
-  const namesYolks = (line: RecipeLine): boolean =>
+  const hasYolk = (line: RecipeLine): boolean =>
     line.analysis.matches.some(({ key }) => key === 'eggYolk');
   return (
-    steps.some(namesYolks) &&
-    !lines.some(namesYolks) &&
+    steps.some(hasYolk) &&
+    !lines.some(hasYolk) &&
     steps.some(step => SEPARATING_STEP_PATTERN.test(step.text))
   );
 }

@@ -63,7 +63,7 @@ export function assignLineClasses(lines: SourceLine[]): Map<SourceLine, BodyLine
   let run: SourceLine[] = [];
   let hasSteps = false;
 
-  function closeRun(next: SourceLine | undefined): void {
+  function flushRun(next: SourceLine | undefined): void {
     const canStartList = section === 'unmarked' || section === 'ingredients';
     const isUnpunctuatedList =
       run.length > 1 &&
@@ -99,7 +99,7 @@ export function assignLineClasses(lines: SourceLine[]): Map<SourceLine, BodyLine
     const isTimedStep: boolean =
       TIMED_STEP_PATTERN.test(line.text) && (hasSteps || section === 'method' || run.length > 0);
     if (markedSection) {
-      closeRun(line);
+      flushRun(line);
       section = markedSection;
       hasSteps = false;
       classes.set(line, line.text.includes('(') ? 'metadata' : 'marker');
@@ -108,13 +108,13 @@ export function assignLineClasses(lines: SourceLine[]): Map<SourceLine, BodyLine
     } else if (isInList && isProse(line) && line.text.length > MAX_INGREDIENT_LENGTH) {
       classes.set(line, 'note');
     } else if ((isProse(line) || line.form === 'metadata') && !isInList) {
-      closeRun(line);
+      flushRun(line);
       hasSteps = section !== 'introduction' && classes.size > 0;
       classes.set(line, classifyProse(line, lines[index + 1], section));
     } else {
       run.push(line);
     }
   }
-  closeRun(undefined);
+  flushRun(undefined);
   return classes;
 }

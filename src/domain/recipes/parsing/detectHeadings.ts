@@ -11,7 +11,7 @@ import {
   PANTRY_KEYS,
   SECTION_NOUNS,
 } from '../vocabulary/layoutWords';
-import { FACTORY_KEYS } from '../vocabulary/recipeOutputs';
+import { MANUFACTURED_KEYS } from '../vocabulary/recipeOutputs';
 import { getHeadNoun } from '../vocabulary/wordLists';
 
 export type TitleCertainty = 'certain' | 'probable' | 'none';
@@ -94,7 +94,7 @@ function getSubject({ text, analysis }: SourceLine, linesBelow: SourceLine[]): S
       ? namedFoods.some(({ key }) => listedKeys.has(key))
       : foodsBelow.some(({ key }) => isKindOfAny(key, [head.key]));
   const isIngredient = analysis.isRecognized && isIngredientFood(head.key, name);
-  const canBeMade = !isKindOfAny(head.key, FACTORY_KEYS);
+  const canBeMade = !isKindOfAny(head.key, MANUFACTURED_KEYS);
   if (isRepeated || (canBeMade && isMadeBelow(head, name, linesBelow))) {
     return 'summary';
   }

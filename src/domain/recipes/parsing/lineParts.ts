@@ -1,18 +1,17 @@
 import type { Kitchen } from '@/domain/amounts/kitchen';
 import { parseAmount, readAmount, SINGLE_ITEM, type Amount } from '@/domain/amounts/parseAmount';
-import { getFoodContents, replaceReasons } from '@/domain/foods/foodContents';
 import { isKindOf } from '@/domain/foods/foodGraph';
-import type { FoodKey, FoodMatch, TextAnalysis, TextSpan } from '@/domain/foods/types';
+import type { FoodMatch, TextAnalysis, TextSpan } from '@/domain/foods/types';
 
+import { addOmittedNouns, mergeCompounds } from './foodMatches';
 import type { RecipeLine } from './parseRecipeText';
+import { findSpans, isInside, maskSpans } from './textSpans';
 import {
   ALTERNATIVE_PATTERN,
   CONJUNCTION_PATTERN,
   LABEL_PATTERN,
-  OMITTED_NOUNS,
   PURPOSE_PATTERN,
   PURPOSE_START_PATTERN,
-  VAGUE_HEAD_KEYS,
 } from '../vocabulary/lineWords';
 
 /** One ingredient of a line. "80 g sugar, plus 1 tsp to dust" has two. */
@@ -34,11 +33,6 @@ export interface LineReading {
   parts: LinePart[];
 }
 
-export interface CompoundMatch extends FoodMatch {
-  /** The foods of a name that has several: the walnut and the bread of "walnut bread". */
-  members?: FoodMatch[];
-}
-
 type PartRange = Pick<LinePart, 'start' | 'end' | 'foods'>;
 
 const REMARK_PATTERN = /\((?!plus |\+|and \d)[^)]*\)*/gi;
@@ -52,82 +46,6 @@ const FURTHER_AMOUNT_PATTERN = /^ (?:extra|more)\b/;
 const FURTHER_ITEM_PATTERN = /\b(?:another(?: one)?|an (?:extra|additional)|a further) $/i;
 const SINGLE_EGG_ARTICLE_PATTERN = /^an?(?= (?:egg|yolk)\b(?![ -]wash))/i;
 const LOOKAHEAD_LENGTH = 16;
-
-export function isInside(span: TextSpan, outer: TextSpan): boolean {
-  return span.start >= outer.start && span.end <= outer.end;
-}
-
-export function createFoodMatch(key: FoodKey, span: TextSpan, isCertain = true): FoodMatch {
-  const contents = getFoodContents(key);
-  return isCertain
-    ? { key, span, certainty: 'exact', contents }
-    : { key, span, certainty: 'implied', contents: replaceReasons(contents, 'generalTerm') };
-}
-
-function addOmittedNouns(analysis: TextAnalysis, kitchen: Kitchen): TextAnalysis {
-  const additions: FoodMatch[] = [];
-  for (const noun of OMITTED_NOUNS) {
-    const result = (noun.kitchen ?? kitchen) === kitchen && noun.pattern.exec(analysis.text);
-    if (result) {
-      const end = result.index + result[0].length;
-      const span = { start: end - (result[1]?.length ?? 0), end };
-      additions.push(createFoodMatch(noun.key, span, noun.isCertain));
-    }
-  }
-  if (additions.length === 0) {
-    return analysis;
-  }
-  const matches = [...analysis.matches, ...additions];
-  return {
-    ...analysis,
-    matches: matches.sort((first, second) => first.span.start - second.span.start),
-  };
-}
-
-/** Reduces each run of matches that `isCompound` accepts to its head: the biscuits of "butter biscuits". */
-export function mergeCompounds(
-  matches: FoodMatch[],
-  text: string,
-  isCompound: (first: FoodMatch, second: FoodMatch) => boolean = () => true
-): CompoundMatch[] {
-  const heads: CompoundMatch[] = [];
-  for (const match of matches) {
-    const previous = heads[heads.length - 1];
-    const isAdjacent =
-      previous?.span.end === match.span.start - 1 && ' -'.includes(text.charAt(previous.span.end));
-    if (isAdjacent && isCompound(previous, match)) {
-      // In "penne pasta" the first word is the more specific one.
-      const head =
-        isKindOf(previous.key, match.key) || VAGUE_HEAD_KEYS.includes(match.key) ? previous : match;
-      const members = previous.members ?? [previous];
-      members.push(match);
-      heads[heads.length - 1] = {
-        ...head,
-        members,
-        span: { start: previous.span.start, end: match.span.end },
-      };
-    } else {
-      heads.push(match);
-    }
-  }
-  return heads;
-}
-
-function maskSpans(text: string, spans: TextSpan[]): string {
-  return spans.reduce(
-    (masked, { start, end }) =>
-      masked.slice(0, start) + '('.repeat(end - start) + masked.slice(end),
-    text
-  );
-}
-
-export function findSpans(pattern: RegExp, text: string): TextSpan[] {
-  const spans: TextSpan[] = [];
-  for (let result = pattern.exec(text); result; result = pattern.exec(text)) {
-    spans.push({ start: result.index, end: result.index + result[0].length });
-  }
-  return spans;
-}
 
 /** Repeats the previous food after each further amount that names none: "butter, plus 50 g". */
 function repeatOmittedFoods(foods: FoodMatch[], maskedText: string): FoodMatch[] {
@@ -218,6 +136,31 @@ function readSinglePart({ text, ingredient }: RecipeLine, foods: FoodMatch[]): L
   return { start: 0, end: text.length, foods, amount, amountSpan, name, purposes: [] };
 }
 
+function readPart(
+  { text, ingredient }: RecipeLine,
+  range: PartRange,
+  purposes: TextSpan[]
+): LinePart {
+  const partText = text.slice(range.start, range.end);
+  const { amount, amountSpan, name } = partText === text ? ingredient : parseAmount(partText);
+  const part = {
+    ...range,
+    amount,
+    amountSpan: { start: range.start + amountSpan.start, end: range.start + amountSpan.end },
+    name,
+    purposes: purposes.filter(purpose => isInside(purpose, range)),
+  };
+  const article = !amount && SINGLE_EGG_ARTICLE_PATTERN.exec(partText)?.[0];
+  if (article) {
+    const articleSpan = { start: range.start, end: range.start + article.length };
+    return { ...part, amount: SINGLE_ITEM, amountSpan: articleSpan };
+  }
+  const start = amount ? -1 : text.slice(0, range.start).search(FURTHER_ITEM_PATTERN);
+  return start < 0
+    ? part
+    : { ...part, start, amount: SINGLE_ITEM, amountSpan: { start, end: range.start - 1 } };
+}
+
 /** Splits an ingredient line into its parts. */
 export function readLineParts(line: RecipeLine, kitchen: Kitchen): LineReading {
   const { text } = line;
@@ -249,27 +192,7 @@ export function readLineParts(line: RecipeLine, kitchen: Kitchen): LineReading {
   const maskedText = maskSpans(text, [...findSpans(REMARK_PATTERN, text), ...purposes]);
 
   const parts = splitRanges(repeatOmittedFoods(foods, maskedText), maskedText, label.length).map(
-    range => {
-      const partText = text.slice(range.start, range.end);
-      const { amount, amountSpan, name } =
-        partText === text ? line.ingredient : parseAmount(partText);
-      const part = {
-        ...range,
-        amount,
-        amountSpan: { start: range.start + amountSpan.start, end: range.start + amountSpan.end },
-        name,
-        purposes: purposes.filter(purpose => isInside(purpose, range)),
-      };
-      const article = !amount && SINGLE_EGG_ARTICLE_PATTERN.exec(partText)?.[0];
-      if (article) {
-        const articleSpan = { start: range.start, end: range.start + article.length };
-        return { ...part, amount: SINGLE_ITEM, amountSpan: articleSpan };
-      }
-      const start = amount ? -1 : text.slice(0, range.start).search(FURTHER_ITEM_PATTERN);
-      return start < 0
-        ? part
-        : { ...part, start, amount: SINGLE_ITEM, amountSpan: { start, end: range.start - 1 } };
-    }
+    range => readPart(line, range, purposes)
   );
   const sharedAmount = text.startsWith(' each ', parts[0]?.amountSpan.end)
     ? parts[0]?.amount

@@ -59,6 +59,6 @@ export function parseRecipeLink(text: string): string | null {
   return toHttpsUrl(/^[a-z]+:\/\//i.test(link) ? link : `https://${link}`);
 }
 
-export function getSiteName(url: string): string {
+export function getHostName(url: string): string {
   return new URL(url).hostname.replace(/^www\./, '');
 }

@@ -32,14 +32,14 @@ export function cleanLine(line: string): string {
 }
 
 /** Puts each inline section marker and check box of `row` on a line of its own. */
-function breakRow(row: string): string {
+function splitInlineItems(row: string): string {
   const text = row.includes(':') ? row.replace(INLINE_MARKER_PATTERN, '$1\n$2\n') : row;
   return text.replace(INLINE_BULLET_PATTERN, '\n').trim();
 }
 
 function splitRows(text: string): string[] {
   const rows = joinHyphenatedWords(removeNulPadding(text)).trim().split(LINE_BREAK_PATTERN);
-  return rows.map(cleanLine).map(breakRow).join('\n').split('\n');
+  return rows.map(cleanLine).map(splitInlineItems).join('\n').split('\n');
 }
 
 /** Returns true when a page's margin, and not its writer, put `row` on a line of its own. */

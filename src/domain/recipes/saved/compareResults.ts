@@ -10,7 +10,7 @@ import { findStoredOption, listOtherOptions } from '../checking/suggestSubstitut
 import type { FamilySwap } from '../checking/swapForFamily';
 import type { RecipeCheck } from '../checking/swapRecipe';
 import { indexLines } from '../parsing/indexLines';
-import { isInside } from '../parsing/lineParts';
+import { isInside } from '../parsing/textSpans';
 
 export interface LineChange {
   text: string;

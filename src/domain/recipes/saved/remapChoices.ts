@@ -16,7 +16,7 @@ function groupLineKeys(text: string, lineClasses: LineClasses): Map<string, stri
 }
 
 /** Moves each choice to the line of `newText` that has the same foods, whatever its amount. */
-export function carryChoices(
+export function remapChoices(
   {
     rawText,
     choices,

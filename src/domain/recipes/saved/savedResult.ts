@@ -2,8 +2,8 @@ import { capitalizeText } from '@/domain/foods/capitalizeText';
 import type { SwapChoices } from '@/schemas/recipe';
 import type { Suggestion, SwapResult } from '@/schemas/swapResult';
 
-import { getOption } from '../adaptation/adaptMentions';
 import type { AdaptedRecipe } from '../adaptation/adaptRecipe';
+import { getSelectedOption } from '../adaptation/swapChoices';
 import { isDefinite } from '../checking/findWarnings';
 import type { SwapOption } from '../checking/suggestSubstitutes';
 import type { RecipeCheck } from '../checking/swapRecipe';
@@ -55,14 +55,8 @@ export function toSavedResult(check: RecipeCheck): SwapResult {
 /** Returns the option that each clashing line of a saved `result` had without a choice. */
 export function getSavedDefaults(result: SwapResult): SwapChoices {
   return Object.fromEntries(
-    [...indexLines(result.lines)].flatMap(
-      ([
-        key,
-        {
-          state,
-          suggestions: [suggestion],
-        },
-      ]) => (state === 'clash' && suggestion ? [[key, suggestion.ruleId]] : [])
+    [...indexLines(result.lines)].flatMap(([key, { state, suggestions }]) =>
+      state === 'clash' && suggestions[0] ? [[key, suggestions[0].ruleId]] : []
     )
   );
 }
@@ -74,7 +68,7 @@ export function getSavedChoices({ lines }: AdaptedRecipe, choices: SwapChoices):
       .flatMap(line => line.swaps)
       .flatMap(swap => {
         const { part, suggestions, hasLapsedChoice } = swap;
-        const option = getOption(swap);
+        const option = getSelectedOption(swap);
         const isDefault = option === suggestions[0] && part.warnings.some(isDefinite);
         const choice =
           (hasLapsedChoice ? undefined : choices[part.key]) ??

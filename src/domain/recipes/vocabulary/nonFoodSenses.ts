@@ -19,11 +19,11 @@ function joinAlternatives(list: string): string {
   return `(?:${[...createWordSet(list)].join('|')})`;
 }
 
-function matchNextWord(list: string): RegExp {
+function createNextWordPattern(list: string): RegExp {
   return new RegExp(`^[ -]${joinAlternatives(list)}(?:e?s)?\\b`);
 }
 
-function matchPreviousWord(list: string): RegExp {
+function createPreviousWordPattern(list: string): RegExp {
   return new RegExp(`\\b${joinAlternatives(list)}[^a-z]+$`);
 }
 
@@ -108,24 +108,24 @@ export const NON_FOOD_SENSES: NonFoodSense[] = [
   },
   ...Object.entries(NEXT_WORDS_BY_NAME).map(([name, words]) => ({
     names: createWordSet(name),
-    after: matchNextWord(words),
+    after: createNextWordPattern(words),
   })),
   ...Object.entries(PREVIOUS_WORDS_BY_NAMES).map(([names, words]) => ({
     names: createWordSet(names),
-    before: matchPreviousWord(words),
+    before: createPreviousWordPattern(words),
   })),
   // The crust that the sugar itself forms.
   { names: createWordSet('crust'), before: /\bsugar,? for (?:an?|the) (?:[a-z]+ )?$/ },
   // A method of leavening, and varieties of hops.
-  { names: createWordSet('sourdough'), after: matchNextWord('method option prep version') },
+  { names: createWordSet('sourdough'), after: createNextWordPattern('method option prep version') },
   { names: createWordSet('magnum nugget'), listed: /\bhops\b/ },
 
   // Equipment.
-  { after: matchNextWord(EQUIPMENT_NOUNS) },
-  { ending: DISH_NAME_PATTERN, after: matchNextWord(CONTAINER_NOUNS) },
+  { after: createNextWordPattern(EQUIPMENT_NOUNS) },
+  { ending: DISH_NAME_PATTERN, after: createNextWordPattern(CONTAINER_NOUNS) },
   // After other dishes these are eaten: "tartlet case", "dough sheet".
-  { ending: /(?:cake|muffin)s?$/, after: matchNextWord('case wrapper') },
-  { ending: /(?:biscuit|cake|cookie|pizza)s?$/, after: matchNextWord('sheet') },
+  { ending: /(?:cake|muffin)s?$/, after: createNextWordPattern('case wrapper') },
+  { ending: /(?:biscuit|cake|cookie|pizza)s?$/, after: createNextWordPattern('sheet') },
 
   // Verbs.
   { names: FOOD_VERBS, before: CLAUSE_START_PATTERN, exceptWhen: ['isServed', 'isAfterFood'] },
@@ -140,7 +140,7 @@ export const NON_FOOD_SENSES: NonFoodSense[] = [
   {
     names: createWordSet('cream'),
     before: CLAUSE_START_PATTERN,
-    after: matchNextWord(CREAMING_WORDS),
+    after: createNextWordPattern(CREAMING_WORDS),
     exceptWhen: ['isAfterFood'],
   },
   { names: createWordSet('bread'), after: /^ the\b/, listed: /crumb|panko|flour/ },

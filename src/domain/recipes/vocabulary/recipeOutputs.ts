@@ -196,7 +196,7 @@ export const GENERIC_NOUNS = createNounSet(
 export const PACKET_NOUNS = createNounSet('blend mix rub seasoning soup topping');
 
 /** Products that no home recipe makes, whatever it lists. */
-export const FACTORY_KEYS: FoodKey[] = [
+export const MANUFACTURED_KEYS: FoodKey[] = [
   'fishSauce',
   'hoisinSauce',
   'oysterSauce',

@@ -1,5 +1,6 @@
 import { adaptRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
 import { joinSegments } from '@/domain/recipes/adaptation/textEdits';
+import { listOtherOptions } from '@/domain/recipes/checking/suggestSubstitutes';
 import { swapRecipe } from '@/domain/recipes/checking/swapRecipe';
 import { toSavedResult } from '@/domain/recipes/saved/savedResult';
 import { COMMON_ALLERGEN_KEYS } from '@/schemas/allergenKeys';
@@ -43,4 +44,12 @@ export function getSuggestions(text, allergies) {
 
 export function getSuggestionNames(text, allergies) {
   return getSuggestions(text, allergies).map(suggestion => suggestion.name);
+}
+
+/** Returns the suggestions and the other options of the first line. */
+export function getOptions(line, profiles, siblings = [], settings = {}) {
+  const { lines, context } = swapRecipe(line, profiles, siblings, settings);
+  return lines[0].swaps.flatMap(({ target, suggestions }) =>
+    target ? [...suggestions, ...listOtherOptions(target, suggestions, context)] : []
+  );
 }

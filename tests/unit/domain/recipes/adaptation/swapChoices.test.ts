@@ -2,7 +2,7 @@ import { adaptRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
 import { findLadderKey } from '@/domain/recipes/adaptation/keptFoods';
 import { createKeepChoice, ORIGINAL_CHOICE } from '@/domain/recipes/adaptation/swapChoices';
 import { swapRecipe } from '@/domain/recipes/checking/swapRecipe';
-import { carryChoices } from '@/domain/recipes/saved/remapChoices';
+import { remapChoices } from '@/domain/recipes/saved/remapChoices';
 import { getSavedChoices } from '@/domain/recipes/saved/savedResult';
 
 import { checkText, createAllergy, createProfile } from '../swapFixtures';
@@ -64,7 +64,7 @@ describe('stored choices', () => {
   });
 });
 
-describe('carryChoices', () => {
+describe('remapChoices', () => {
   test.each([
     ['a new amount', '200 ml milk', '250 ml milk', [SOYA]],
     [
@@ -76,7 +76,7 @@ describe('carryChoices', () => {
     ['a line added above', '200 ml milk', '50 ml milk\n200 ml milk', ['Oat drink', SOYA]],
     ['a deleted line', '50 ml milk\n200 ml milk', '50 ml milk', ['Oat drink']],
   ])('follows %s', (_, rawText, newText, expected) => {
-    const choices = carryChoices({ rawText, choices: SOYA_CHOICE, lineClasses: {} }, newText);
+    const choices = remapChoices({ rawText, choices: SOYA_CHOICE, lineClasses: {} }, newText);
 
     expect(getSelections(newText, ['milk'], { choices })).toEqual(expected);
   });
@@ -135,7 +135,7 @@ describe('preselection', () => {
 describe('Keep', () => {
   const BAKED = { formKey: 'baked', customName: '' };
   const KEEP_CHOICE = { '1:200 ml custard': createKeepChoice([BAKED]) };
-  const tolerate = (name, toleratedForms = [BAKED], options = {}) => ({
+  const createToleratedAllergy = (name, toleratedForms = [BAKED], options = {}) => ({
     ...createAllergy(name, options),
     toleratedForms,
   });
@@ -149,25 +149,36 @@ describe('Keep', () => {
   }
 
   test('applies when each allergen has a tolerated form', () => {
-    expect(getSelectionKind([[tolerate('milk'), tolerate('egg')]], KEEP_CHOICE)).toBe('keep');
+    expect(
+      getSelectionKind(
+        [[createToleratedAllergy('milk'), createToleratedAllergy('egg')]],
+        KEEP_CHOICE
+      )
+    ).toBe('keep');
   });
 
   test('is never preselected', () => {
-    expect(getSelectionKind([[tolerate('milk')]], {})).toBe('option');
+    expect(getSelectionKind([[createToleratedAllergy('milk')]], {})).toBe('option');
   });
 
   test.each([
-    ['the form is removed', [[tolerate('milk', [])]]],
+    ['the form is removed', [[createToleratedAllergy('milk', [])]]],
     [
       'another form replaces it',
-      [[tolerate('milk', [{ formKey: 'custom', customName: 'hard cheese' }])]],
+      [[createToleratedAllergy('milk', [{ formKey: 'custom', customName: 'hard cheese' }])]],
     ],
-    ['a second allergen has no form', [[tolerate('milk'), tolerate('egg', [])]]],
+    [
+      'a second allergen has no form',
+      [[createToleratedAllergy('milk'), createToleratedAllergy('egg', [])]],
+    ],
     [
       'an unconfirmed allergen has no form',
-      [[tolerate('milk'), tolerate('egg', [], { confirmed: false })]],
+      [[createToleratedAllergy('milk'), createToleratedAllergy('egg', [], { confirmed: false })]],
     ],
-    ['a second child has no form', [[tolerate('milk')], [tolerate('milk', [])]]],
+    [
+      'a second child has no form',
+      [[createToleratedAllergy('milk')], [createToleratedAllergy('milk', [])]],
+    ],
   ])('lapses when %s', (_, allergyLists) => {
     expect(getSelectionKind(allergyLists, KEEP_CHOICE)).toBe('option');
   });

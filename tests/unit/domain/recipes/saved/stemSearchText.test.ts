@@ -1,4 +1,4 @@
-import { removeNumberEndings } from '@/domain/recipes/saved/stemSearchText';
+import { stemSearchText } from '@/domain/recipes/saved/stemSearchText';
 
 test.each([
   ['egg', 'eggs'],
@@ -8,6 +8,6 @@ test.each([
   ['cookie', 'cookies'],
   ['pie', 'pies'],
 ])('"%s" and "%s" each find the other', (singular, plural) => {
-  expect(plural).toContain(removeNumberEndings(singular));
-  expect(singular).toContain(removeNumberEndings(plural));
+  expect(plural).toContain(stemSearchText(singular));
+  expect(singular).toContain(stemSearchText(plural));
 });
