@@ -93,6 +93,18 @@ export async function selectStoredRecord(
   return row ? toStoredRecord(row) : null;
 }
 
+/** Returns the records among `ids` that are not tombstones, whether or not they are visible. */
+export async function selectLiveRecords(
+  connection: SqlConnection,
+  ids: string[]
+): Promise<StoredRecord[]> {
+  const rows = await connection.selectRows<RecordRow>(
+    'SELECT * FROM records WHERE id IN (SELECT value FROM json_each(?)) AND NOT deleted',
+    [JSON.stringify(ids)]
+  );
+  return rows.map(toStoredRecord);
+}
+
 export interface LocalVersion {
   record: StoredRecord;
   /** True for an edit that this device made in format 1 and has not uploaded. */

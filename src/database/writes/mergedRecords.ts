@@ -4,88 +4,23 @@ import {
   pickEquivalentFields,
   type DuplicateRecordPair,
 } from '@/domain/sync/duplicateRecords';
-import { applyDerivedEdit } from '@/domain/sync/editRecord';
+import { copyDeviceIndex } from '@/domain/sync/mergedStock';
 import { MERGED_PARENT_ID, type StoredRecord } from '@/schemas/recordEnvelope';
 
 import { deleteRecordTree } from './deletionCascade';
+import { writeDerivedEdits } from './derivedEdits';
+import { moveDoses, releaseReplacedDevice, selectDoseIds } from './mergedDoses';
 import { applyRelocations } from './relocateRecords';
 import {
   EMPTY_WRITE_RESULT,
   mergeWriteResults,
   writeEach,
-  writeInSteps,
   type WriteContext,
   type WriteResult,
 } from './writeContext';
-import { splitByPageSize } from './writePages';
 import { selectDuplicateRecordPairs } from '../queries/duplicateRecords';
-import {
-  selectLocalVersions,
-  selectStoredRecord,
-  toStoredRecord,
-  upsertStoredRecords,
-  type RecordRow,
-} from '../recordRows';
+import { selectStoredRecord, toStoredRecord, type RecordRow } from '../recordRows';
 import { selectSuccessors } from '../successorIds';
-
-/** Two devices write the same version of a derived edit, and it replaces no format 1 edit. */
-async function writeDerivedEdits(
-  { connection }: WriteContext,
-  ids: string[],
-  getFields: (record: StoredRecord) => object
-): Promise<WriteResult> {
-  const versions = await selectLocalVersions(connection, ids);
-  const records = [...versions.values()]
-    .filter(({ record }) => !record.deleted)
-    .map(({ record }) => applyDerivedEdit(record, getFields(record)));
-  await upsertStoredRecords(connection, records);
-  return { recordTypes: records.map(record => record.recordType), removedPhotoNames: [] };
-}
-
-/** Returns the doses of a medicine or an OIT plan, newest first. */
-async function selectDoseIds(
-  { connection }: WriteContext,
-  { id, childId }: StoredRecord
-): Promise<string[]> {
-  const rows = await connection.selectRows<{ id: string }>(
-    `SELECT id, sort_key FROM records WHERE deleted = 0 AND parent_id = ?1
-     UNION ALL SELECT id, sort_key FROM records
-     WHERE deleted = 0 AND child_id = ?2 AND record_type = 'doseLog' AND payload ->> 'medicineId' = ?1
-     ORDER BY sort_key DESC`,
-    [id, childId]
-  );
-  return rows.map(row => row.id);
-}
-
-/** A format 1 medicine has no `deviceIndex`. */
-function getDeviceIndex(medicine: StoredRecord): unknown {
-  return medicine.deviceIndex ?? 0;
-}
-
-async function moveDoses(
-  context: WriteContext,
-  duplicate: StoredRecord,
-  survivor: StoredRecord
-): Promise<WriteResult> {
-  function getDoseFields(dose: StoredRecord): object {
-    if (dose.recordType !== 'doseLog') {
-      return { childId: survivor.childId, parentId: survivor.id };
-    }
-    // The two records count their replacements separately, and only the current device is shared.
-    const hasUsedCurrentDevice = dose.deviceIndex === getDeviceIndex(duplicate);
-    return {
-      medicineId: survivor.id,
-      deviceIndex: hasUsedCurrentDevice ? getDeviceIndex(survivor) : null,
-    };
-  }
-
-  return writeInSteps(
-    context,
-    splitByPageSize(await selectDoseIds(context, duplicate)).map(
-      ids => pageContext => writeDerivedEdits(pageContext, ids, getDoseFields)
-    )
-  );
-}
 
 /**
  * Deletes `duplicate` with its survivor. If the deleting device did not know of the merge, it meant
@@ -122,13 +57,16 @@ async function followMerge(
   if (survivor.deleted) {
     return followSurvivorDeletion(context, duplicate, survivor);
   }
-  const fields =
-    survivor.recordType === 'medicine' ? { deviceIndex: getDeviceIndex(survivor) } : {};
+  const isMedicine = survivor.recordType === 'medicine';
+  const source = isMedicine ? copyDeviceIndex(duplicate, survivor) : duplicate;
   return mergeWriteResults([
     changedIds.includes(duplicate.id) || changedIds.includes(id)
-      ? await applyRelocations(context, [{ source: duplicate, targetId: id, fields }])
+      ? await applyRelocations(context, [{ source, targetId: id, fields: {} }])
       : EMPTY_WRITE_RESULT,
     await moveDoses(context, duplicate, survivor),
+    isMedicine
+      ? await releaseReplacedDevice(context, (await selectStoredRecord(connection, id))!)
+      : EMPTY_WRITE_RESULT,
   ]);
 }
 

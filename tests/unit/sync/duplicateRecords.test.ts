@@ -1,48 +1,21 @@
-import { selectDuplicateRecordPairs } from '@/database/queries/duplicateRecords';
-import { readMedicinePage } from '@/database/queries/medicineStock';
-import { mergeChildren } from '@/database/writes/mergedChildren';
-import { resolveDuplicateRecords } from '@/database/writes/mergedRecords';
 import { WRITE_PAGE_SIZE } from '@/database/writes/writePages';
 import { getFieldValues } from '@/domain/records/fieldValues';
-import { buildDelete, type RecordChange } from '@/domain/records/recordChanges';
+import { buildDelete } from '@/domain/records/recordChanges';
 
 import { addConcurrently } from './concurrentInserts';
 import { listRecords, TAKEN_AT } from './deletionFixtures';
+import { answerPair, listMedicines, listPairIds, mergeProfiles } from './duplicateFixtures';
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildContact } from '../../../dev/fixtures/emergency';
 import { buildDoseLog, buildMedicine } from '../../../dev/fixtures/medicines';
 import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
 import { createFormat1Phone } from '../../support/format1Phone';
-import { createSyncedDevices, syncDevices, type SyncDevice } from '../../support/syncDevice';
+import { syncDevices, type SyncDevice } from '../../support/syncDevice';
 
 const FIRST_PLAN = { id: 'a', childId: 'ada' };
 const SECOND_PLAN = { id: 'b', childId: 'ada2' };
 const PLANS = [buildOitPlan(FIRST_PLAN), buildOitPlan(SECOND_PLAN, { food: 'peanuts' })];
 const PENS = [buildMedicine('ada', { id: 'a' }), buildMedicine('ada2', { id: 'b' })];
-
-/** Returns two synced devices on which the children who own `changes` have been merged. */
-async function mergeProfiles(changes: RecordChange[]) {
-  const devices = await createSyncedDevices([
-    buildChild('Ada'),
-    buildChild('Ada2', { name: 'Ada' }),
-    ...changes,
-  ]);
-  await devices.phone.runWrite(context => mergeChildren(context, ['ada', 'ada2']));
-  await syncDevices(devices.phone, devices.tablet);
-  return devices;
-}
-
-async function listPairIds({ database }: SyncDevice) {
-  return (await database.runExclusive(selectDuplicateRecordPairs)).map(pair => pair.id);
-}
-
-function answerPair(device: SyncDevice, isSame: boolean, pairId = 'a.b') {
-  return device.runWrite(context => resolveDuplicateRecords(context, { pairId, isSame }));
-}
-
-async function listMedicines({ repository }: SyncDevice) {
-  return (await readMedicinePage(repository)).records;
-}
 
 describe('after two children are merged, every device', () => {
   test.each([
