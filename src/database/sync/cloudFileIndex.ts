@@ -2,6 +2,7 @@ import { TRANSFER_PRIORITIES } from '@/schemas/recordDefinition';
 import type { SqlConnection } from '@/services/core';
 import type { CloudFile } from '@/services/sync';
 
+import { getLiveId, selectSuccessors } from '../successorIds';
 import { NOT_DEFERRED_CONDITION } from './deferredTransfers';
 import { SELECT_MISSING_RECORDS, SELECT_UNVERIFIED_CHILD_IDS } from './missingRecords';
 
@@ -116,7 +117,10 @@ export async function selectChildIdsWithUnmergedAllergies(
      ORDER BY 1`,
     [TRANSFER_PRIORITIES.indexOf('allergies')]
   );
-  return rows.map(row => row.child_id);
+  // A file's name and a missing record keep the child's id from before a merge or a restoration.
+  const childIds = rows.map(row => row.child_id);
+  const successors = await selectSuccessors(connection, childIds);
+  return childIds.map(id => getLiveId(successors, id));
 }
 
 export function dismissCorruptFiles(connection: SqlConnection): Promise<void> {

@@ -1,15 +1,21 @@
+import { getOriginalId } from '@/domain/records/derivedIds';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
+
+import { selectSuccessors } from '../successorIds';
 
 /** The `record_type` of a row that stands for a child's allergies, whose ids are unknown. */
 const UNVERIFIED_LIST_TYPE = 'allergyList';
 
-/** The children who arrived without `allergyIds`, and still have none after any restoration. */
-export const SELECT_UNVERIFIED_CHILD_IDS = `
-  SELECT DISTINCT child.child_id FROM missing_records AS list CROSS JOIN records AS child
+/** The child records that arrived without `allergyIds`, and still have none after any restoration. */
+const SELECT_UNVERIFIED_CHILDREN = `
+  SELECT child.id, child.child_id FROM missing_records AS list CROSS JOIN records AS child
   WHERE list.record_type = '${UNVERIFIED_LIST_TYPE}' AND child.deleted = 0
     AND child.record_type = 'child' AND child.payload -> 'allergyIds' IS NULL
     AND (child.id = list.child_id OR child.id GLOB list.child_id || '-r*')`;
+
+/** A merged child counts for its survivor. */
+export const SELECT_UNVERIFIED_CHILD_IDS = `SELECT DISTINCT child_id FROM (${SELECT_UNVERIFIED_CHILDREN})`;
 
 /**
  * The records that are known to exist, but that neither this device nor the cloud's listing holds:
@@ -48,23 +54,76 @@ export function insertMissingRecords(
   );
 }
 
+interface MissingAllergy {
+  id: string;
+  childId: string;
+}
+
+export function insertMissingAllergies(
+  connection: SqlConnection,
+  allergies: MissingAllergy[]
+): Promise<void> {
+  return connection.runStatement(
+    `INSERT OR IGNORE INTO missing_records (id, record_type, child_id)
+     SELECT value ->> 'id', 'allergy', value ->> 'childId' FROM json_each(?)`,
+    [JSON.stringify(allergies)]
+  );
+}
+
+/** Returns the allergies that this device knows of and lacks, and that their child does not name. */
+export function selectUnnamedMissingAllergies(
+  connection: SqlConnection
+): Promise<MissingAllergy[]> {
+  return connection.selectRows(
+    `SELECT id, child_id AS childId FROM (
+       SELECT id, child_id FROM missing_records WHERE record_type = 'allergy'
+       UNION SELECT record_id, child_id FROM cloud_files
+       WHERE status IN ('unread', 'corrupt') AND record_type = 'allergy'
+     ) AS allergy
+     WHERE NOT EXISTS (SELECT 1 FROM records WHERE id = allergy.id)
+       AND NOT ${buildNamedAllergyCondition('allergy')}`,
+    []
+  );
+}
+
+/** Returns the ids of the child records, merged ones included, whose allergy lists are unverified. */
+export async function selectUnverifiedListIds(connection: SqlConnection): Promise<string[]> {
+  const rows = await connection.selectRows<{ id: string }>(SELECT_UNVERIFIED_CHILDREN, []);
+  return rows.map(row => row.id);
+}
+
 /**
- * Marks the allergy list of each format 1 child among `records` who is new to this device. Such a
- * child names no allergies, and a cloud can list their files after the child's.
+ * Returns the children among the cloud's `records` who come from a format 1 release. Such a child
+ * names no allergies, and a cloud can list their files after the child's.
  */
-export async function insertUnverifiedLists(
+export async function selectFormat1ChildIds(
   connection: SqlConnection,
   records: StoredRecord[]
-): Promise<void> {
-  // Every later release writes `weightEntry`, also for a child who has no allergies to name.
+): Promise<string[]> {
   const children = records.filter(
-    record => record.recordType === 'child' && !record.deleted && record.weightEntry === undefined
+    record => record.recordType === 'child' && !record.deleted && !record.allergyIds
   );
-  for (const { id } of children) {
+  // Every later release inserts `weightEntry`. An edit of the weight adds it to a format 1 child too,
+  // who then differs from a later child only by having allergies that are not named.
+  const rows = await connection.selectRows<{ id: string }>(
+    `SELECT value ->> 'id' AS id FROM json_each(?) WHERE value -> 'weightEntry' IS NULL
+       OR (value -> '$.versions.units."weightKg+weightEntry"' IS NOT NULL AND EXISTS (
+         SELECT 1 FROM cloud_files WHERE record_type = 'allergy' AND child_id = value ->> 'id'))`,
+    [JSON.stringify(children)]
+  );
+  return rows.map(row => row.id);
+}
+
+/** Marks the allergy list of each of `childIds` who is new to this device. Call it before the merge. */
+export async function insertUnverifiedLists(
+  connection: SqlConnection,
+  childIds: string[]
+): Promise<void> {
+  const successors = await selectSuccessors(connection, childIds);
+  for (const id of childIds.filter(childId => !successors.get(childId)!.isLive)) {
     await connection.runStatement(
-      `INSERT OR IGNORE INTO missing_records (id, record_type, child_id)
-       SELECT ?1 || '-' || ?2, ?1, ?2 WHERE NOT EXISTS (SELECT 1 FROM records WHERE id = ?2)`,
-      [UNVERIFIED_LIST_TYPE, id]
+      "INSERT OR IGNORE INTO missing_records (id, record_type, child_id) VALUES (?1 || '-' || ?2, ?1, ?2)",
+      [UNVERIFIED_LIST_TYPE, getOriginalId(id)]
     );
   }
 }

@@ -4,7 +4,7 @@ import type { SqlConnection } from '@/services/core';
 
 import { mergeIdenticalContacts } from './mergedRecords';
 import {
-  selectLocalVersions,
+  selectLiveRecords,
   selectStoredRecord,
   toStoredRecord,
   type RecordRow,
@@ -22,6 +22,7 @@ import {
   type WriteResult,
 } from './writeContext';
 import { splitIntoPages } from './writePages';
+import { selectUnverifiedListIds } from '../sync/missingRecords';
 
 /** The types of which a child has one record. */
 const PROFILE_TYPES = ['child', 'actionPlan'];
@@ -44,14 +45,11 @@ async function movePage(
   page: OwnedRecord[]
 ): Promise<WriteResult> {
   const { connection } = context;
-  const versions = await selectLocalVersions(
-    connection,
-    page.map(record => record.id)
-  );
+  const ids = page.map(record => record.id);
   // A record can have been moved or deleted since the previous transaction.
-  const records = [...versions.values()]
-    .map(({ record }) => record)
-    .filter(record => !record.deleted && record.childId === childId);
+  const records = (await selectLiveRecords(connection, ids)).filter(
+    record => record.childId === childId
+  );
   return relocateRecords(context, records, await planRestoration(connection, records));
 }
 
@@ -94,8 +92,11 @@ async function followMerge(
   }
   const results = [await moveOwnedRecords(context, child.id, hasProfileChanged)];
   if (hasProfileChanged) {
+    // The merged child's ids would make an unverified list of the survivor look complete.
+    const isUnverified = (await selectUnverifiedListIds(context.connection)).includes(survivor.id);
+    const fields = isUnverified ? { allergyIds: undefined } : {};
     results.push(
-      await applyRelocations(context, [{ source: child, targetId: survivor.id, fields: {} }]),
+      await applyRelocations(context, [{ source: child, targetId: survivor.id, fields }]),
       await updateReferencesTo(context, [child.id])
     );
   }

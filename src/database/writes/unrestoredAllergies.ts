@@ -2,6 +2,7 @@ import type { OwnedRecord } from '@/domain/records/derivedIds';
 import type { SqlConnection } from '@/services/core';
 
 import { selectSuccessors } from '../successorIds';
+import { insertMissingAllergies } from '../sync/missingRecords';
 
 /**
  * Marks the list of each child among `restoredRecords` as incomplete if the child's deletion also
@@ -20,13 +21,12 @@ export async function markUnrestoredAllergies(
       [child.id]
     );
     const successors = await selectSuccessors(connection, [child.id, ...rows.map(row => row.id)]);
-    for (const { id, isLive } of rows.map(row => successors.get(row.id)!)) {
-      if (!isLive) {
-        await connection.runStatement(
-          "INSERT OR IGNORE INTO missing_records (id, record_type, child_id) VALUES (?, 'allergy', ?)",
-          [id, successors.get(child.id)!.id]
-        );
-      }
-    }
+    await insertMissingAllergies(
+      connection,
+      rows
+        .map(row => successors.get(row.id)!)
+        .filter(({ isLive }) => !isLive)
+        .map(({ id }) => ({ id, childId: successors.get(child.id)!.id }))
+    );
   }
 }

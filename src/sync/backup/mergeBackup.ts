@@ -1,3 +1,4 @@
+import { insertMissingAllergies, insertUnverifiedLists } from '@/database/sync/missingRecords';
 import { updateSyncState } from '@/database/sync/syncState';
 import { insertImportedChildren } from '@/database/writes/importedChildren';
 import { startRetention } from '@/database/writes/recentlyDeleted';
@@ -19,6 +20,7 @@ import type { ImportPreview, OneSidedDeletion } from '@/domain/sync/importPrevie
 import { listPhotoNames } from '@/domain/sync/recordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
+import type { Manifest } from './backupFormat';
 import { createMergePublisher } from '../mergePublisher';
 import { mergeRecords } from '../mergeRecords';
 import type { TransferContext } from '../syncRun';
@@ -79,6 +81,20 @@ async function mergeBatch(
   ]);
 }
 
+/** Makes each allergy list that was incomplete on the exporting device incomplete on this one. */
+async function markIncompleteLists(
+  { connection }: WriteContext,
+  { unverifiedChildIds, missingAllergies }: Manifest,
+  { idMap }: Restoration
+): Promise<WriteResult> {
+  await insertUnverifiedLists(connection, unverifiedChildIds);
+  await insertMissingAllergies(
+    connection,
+    missingAllergies.map(({ id, childId }) => ({ id, childId: idMap.get(childId) ?? childId }))
+  );
+  return { recordTypes: missingAllergies.length > 0 ? ['allergy'] : [], removedPhotoNames: [] };
+}
+
 /** Returns the backup's records that list photos. */
 async function importRecords(
   context: TransferContext,
@@ -122,7 +138,10 @@ async function importRecords(
     // Children, allergies and plans change together, so that an interruption leaves them consistent.
     await runWrite(async writeContext => {
       await insertImportedChildren(writeContext, newChildIds);
-      return mergeBatch(writeContext, highPriorityRecords, restoration);
+      return mergeWriteResults([
+        await markIncompleteLists(writeContext, backup.manifest, restoration),
+        await mergeBatch(writeContext, highPriorityRecords, restoration),
+      ]);
     });
   } finally {
     await publisher.flushResults();

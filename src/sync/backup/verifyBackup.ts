@@ -18,6 +18,7 @@ import { readZipEntry, type ZipEntry } from './zipReader';
 /** A backup in which every checksum, path and record is valid. */
 export interface VerifiedBackup {
   file: ReadableFile;
+  manifest: Manifest;
   recordEntries: ZipEntry[];
   /** By photo name. Excludes truncated photos. */
   photoEntries: Map<string, ZipEntry>;
@@ -68,6 +69,7 @@ export async function verifyBackup(
   const entryCount = recordEntries.length + photoEntries.length;
   const backup: VerifiedBackup = {
     file,
+    manifest,
     recordEntries,
     photoEntries: new Map(),
     children: [],

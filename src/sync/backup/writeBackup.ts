@@ -1,6 +1,11 @@
 import { countStoredRecords, selectStoredRecordsAfter } from '@/database/recordRows';
+import {
+  selectUnnamedMissingAllergies,
+  selectUnverifiedListIds,
+} from '@/database/sync/missingRecords';
 import { listPhotoNames } from '@/domain/sync/recordVersions';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
+import type { SqlConnection } from '@/services/core';
 import type { AppendBytes } from '@/services/sync';
 
 import { readCompletePhoto } from '../photoFiles';
@@ -15,6 +20,15 @@ import {
 } from './backupFormat';
 import { createZipWriter } from './zipWriter';
 
+async function buildManifest(connection: SqlConnection): Promise<Manifest> {
+  return {
+    formatVersion: BACKUP_FORMAT_VERSION,
+    recordCount: await countStoredRecords(connection),
+    unverifiedChildIds: await selectUnverifiedListIds(connection),
+    missingAllergies: await selectUnnamedMissingAllergies(connection),
+  };
+}
+
 /** Writes every record and tombstone, and the photos that are on this device, as one archive. */
 export async function writeBackup(
   context: TransferContext,
@@ -26,8 +40,7 @@ export async function writeBackup(
       selectStoredRecordsAfter(connection, previousRecord?.id ?? null, BATCH_SIZE)
     );
   const zipWriter = createZipWriter(appendBytes);
-  const totalCount = await database.runExclusive(countStoredRecords);
-  const manifest: Manifest = { formatVersion: BACKUP_FORMAT_VERSION, recordCount: totalCount };
+  const manifest = await database.runExclusive(buildManifest);
   await zipWriter.addEntry(MANIFEST_PATH, encodeJson(manifest));
 
   let missingPhotoCount = 0;
@@ -44,7 +57,7 @@ export async function writeBackup(
       }
     }
     writtenCount += records.length;
-    context.onProgress(Math.min(writtenCount / totalCount, 1));
+    context.onProgress(Math.min(writtenCount / manifest.recordCount, 1));
     records = await readBatch(records.at(-1));
   }
   await zipWriter.finishArchive();

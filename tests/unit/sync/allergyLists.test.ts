@@ -1,5 +1,6 @@
 import { selectSyncCounts } from '@/database/sync/syncState';
 import { acceptMissingRecords } from '@/database/writes/allergyIds';
+import { mergeChildren } from '@/database/writes/mergedChildren';
 import { buildDelete } from '@/domain/records/recordChanges';
 
 import { readFormatFixture } from './formatFixtures';
@@ -92,6 +93,47 @@ describe('a format 1 child who is listed before an allergy file', () => {
     expect(await isListIncomplete(newPhone)).toBe(true);
   });
 
+  test('has an incomplete list on a phone that imports a backup of her', async () => {
+    const { newPhone } = await restoreFormat1WithoutMilk();
+    const otherPhone = await createSyncDevice();
+
+    await otherPhone.importBackup(await newPhone.exportBackup());
+
+    expect(await isListIncomplete(otherPhone)).toBe(true);
+  });
+
+  test('keeps a checked list when that backup is imported again', async () => {
+    const { newPhone } = await restoreFormat1WithoutMilk();
+    const archive = await newPhone.exportBackup();
+    await newPhone.runWrite(acceptMissingRecords);
+
+    await newPhone.importBackup(archive);
+
+    expect(await isListIncomplete(newPhone)).toBe(false);
+  });
+
+  test('has an incomplete list on a device that restores her after an edit of her weight', async () => {
+    const { account, newPhone } = await restoreFormat1WithoutMilk();
+    const weightEntry = { weightKg: 17, unit: 'kg', date: null };
+    await newPhone.updateRecord('ada', { weightKg: 17, weightEntry });
+    const laterPhone = await createSyncDevice(account);
+
+    await syncDevices(newPhone, laterPhone);
+
+    expect(await isListIncomplete(laterPhone)).toBe(true);
+  });
+
+  test.each(['a', 'z'])('has an incomplete list after a merge with the child %s', async id => {
+    const { newPhone } = await restoreFormat1WithoutMilk();
+    await newPhone.writeRecords(buildChild(id, { name: 'Ada' }), buildAllergy(id, 'soy'));
+    await newPhone.runSync();
+
+    await newPhone.runWrite(context => mergeChildren(context, ['ada', id]));
+    await newPhone.runSync();
+
+    expect(await newPhone.listProfiles()).toMatchObject([{ isAllergyListIncomplete: true }]);
+  });
+
   test('has a complete list on every device once a parent has checked it', async () => {
     const { account, newPhone } = await restoreFormat1WithoutMilk();
     const laterPhone = await createSyncDevice(account);
@@ -114,6 +156,33 @@ describe('a format 1 child who is listed before an allergy file', () => {
     const profile = (await newPhone.listProfiles()).find(({ child }) => child.id === 'ada')!;
     expect(profile.allergies).toHaveLength(3);
     expect(profile.isAllergyListIncomplete).toBe(false);
+  });
+});
+
+describe('an unread allergy file that its child does not name', () => {
+  async function listUnreadFile(childId: string, changes = FAMILY) {
+    const { account, phone } = await createSyncedDevices(changes);
+    account.writeFile(`allergy.${childId}.soy.json`, new Uint8Array());
+    phone.cloud.unavailableNamePattern = /soy/;
+    await phone.runSync();
+    return phone;
+  }
+
+  test('leaves the list incomplete on a phone that imports a backup', async () => {
+    const phone = await listUnreadFile('ada');
+    const otherPhone = await createSyncDevice();
+
+    await otherPhone.importBackup(await phone.exportBackup());
+
+    expect(await isListIncomplete(otherPhone)).toBe(true);
+  });
+
+  test('leaves the survivor’s list incomplete after the child is merged', async () => {
+    const phone = await listUnreadFile('ada2', [...FAMILY, buildChild('Ada2', { name: 'Ada' })]);
+
+    await phone.runWrite(context => mergeChildren(context, ['ada', 'ada2']));
+
+    expect(await isListIncomplete(phone)).toBe(true);
   });
 });
 
