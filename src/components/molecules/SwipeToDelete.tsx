@@ -1,46 +1,28 @@
-import { useState, type ReactNode } from 'react';
-import { Animated, PanResponder, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '@/components/atomic/AppIcon';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { radius, spacing } from '@/styles/spacing';
 
-const ACTIVATION_THRESHOLD = 10;
-const DELETE_THRESHOLD = 120;
+import { createSwipeGesture, SWIPE_DISTANCE } from './swipeGesture';
 
 interface SwipeToDeleteProps {
+  /** Changes when the list recycles this view for another item. */
+  itemId: string;
   /** Must offer Undo, and must also be reachable without a gesture. */
   onDelete: () => void;
   children: ReactNode;
 }
 
 /** A card that is deleted by a swipe to the left. */
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
+export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactNode {
   const { fill, text } = useAppTheme().tones.danger;
-  const [translateX] = useState(() => new Animated.Value(0));
-
-  function resetPosition(): void {
-    Animated.spring(translateX, { toValue: 0, bounciness: 0, useNativeDriver: true }).start();
-  }
-
-  const { panHandlers } = PanResponder.create({
-    onMoveShouldSetPanResponder: (_event, { dx, dy }) =>
-      -dx > Math.max(ACTIVATION_THRESHOLD, 2 * Math.abs(dy)),
-    onPanResponderTerminationRequest: () => false,
-    onPanResponderMove: (_event, { dx }) => translateX.setValue(Math.min(dx, 0)),
-    onPanResponderRelease: (_event, { dx }) => {
-      if (-dx > DELETE_THRESHOLD) {
-        // The list recycles this view for another item, and a failed deletion keeps the card.
-        translateX.setValue(0);
-        onDelete();
-      } else {
-        resetPosition();
-      }
-    },
-    onPanResponderTerminate: resetPosition,
-  });
+  const [{ translateX, panHandlers, setSwipeListener, cancelSwipe }] = useState(createSwipeGesture);
+  useLayoutEffect(() => setSwipeListener(onDelete), [setSwipeListener, onDelete]);
+  useLayoutEffect(() => cancelSwipe, [cancelSwipe, itemId]);
   const opacity = translateX.interpolate({
-    inputRange: [-DELETE_THRESHOLD, 0],
+    inputRange: [-SWIPE_DISTANCE, 0],
     outputRange: [1, 0],
     extrapolate: 'clamp',
   });

@@ -73,7 +73,7 @@ export function ScanRow({ details, now }: { details: ScanDetails; now: Date }): 
   const name = formatScanName(scan, records);
   return (
     <>
-      <SwipeToDelete onDelete={deleteAction.run}>
+      <SwipeToDelete itemId={scanId} onDelete={deleteAction.run}>
         <ListCard
           title={name}
           description={joinDetails(profile.child.name, formatTime(scan.scannedAt), scan.brand)}
