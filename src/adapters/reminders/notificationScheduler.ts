@@ -13,6 +13,7 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
+  setNotificationHandler,
   type Notification,
   type NotificationChannel,
   type NotificationResponse,
@@ -28,6 +29,12 @@ import type { NotificationPermission, NotificationScheduler } from '@/services/r
 
 const CHANNEL_ID = 'reminders';
 const ANDROID_12_API_LEVEL = 31;
+const FOREGROUND_BEHAVIOR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
 
 /** Returns the Android channel with the importance that the user has set, or null on iOS. */
 async function upsertChannel(): Promise<NotificationChannel | null> {
@@ -96,6 +103,8 @@ function subscribeToResponses(listener: (notification: Notification) => void): U
 /** Never request a push token here: that enables the library's registration with Expo's server. */
 export function createNotificationScheduler(): NotificationScheduler {
   const tappedNotifications: Notification[] = [];
+  // The library's default handler is an import side effect, which a lazy import would defer.
+  setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
   return {
     canHibernate: Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL,

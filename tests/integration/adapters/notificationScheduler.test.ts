@@ -35,7 +35,7 @@ const emitter = installExpoModule('ExpoNotificationsEmitter', {
   clearLastNotificationResponse: () => emitter.getLastNotificationResponse.mockReturnValue(null),
 });
 const handler = installExpoModule('ExpoNotificationsHandlerModule', {
-  addListener: jest.fn(),
+  addListener: jest.fn(() => ({ remove: jest.fn() })),
   handleNotificationAsync: jest.fn(),
 });
 
@@ -61,6 +61,7 @@ function subscribeToTaps() {
 
 beforeEach(() => {
   emitter.clearLastNotificationResponse();
+  handler.addListener.mockClear();
   scheduler = createNotificationScheduler();
 });
 
@@ -168,8 +169,7 @@ describe('taps', () => {
   });
 });
 
-test('a notification that arrives in the foreground is shown with its sound', async () => {
-  subscribeToTaps();
+test('a foreground notification is shown with its sound before any call of the scheduler', async () => {
   const [, handleNotification] = handler.addListener.mock.calls.findLast(
     ([eventName]) => eventName === 'onHandleNotification'
   );

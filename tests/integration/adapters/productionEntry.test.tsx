@@ -23,6 +23,7 @@ installExpoModule('ExpoNotificationPermissionsModule', {
   getPermissionsAsync: async () => ({ status: 'undetermined', granted: false, canAskAgain: true }),
 });
 installExpoModule('ExpoNotificationsEmitter', { getLastNotificationResponse: () => null });
+installExpoModule('ExpoNotificationsHandlerModule', { addListener: () => ({ remove: jest.fn() }) });
 installExpoModule('ExpoSharing', { getSharedPayloads: () => [] });
 installTurboModule('RNGoogleSignin', { getConstants: () => ({}), configure: jest.fn() });
 installNetInfo();
