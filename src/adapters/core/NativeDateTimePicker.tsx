@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { AppDialog } from '@/components/dialogs/AppDialog';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { DateTimePickerProps } from '@/services/core';
 
 /** Android supplies its own dialog. It is opened once, because reopening resets the selection. */
@@ -33,11 +34,14 @@ function IosPicker({
   onDismiss,
 }: DateTimePickerProps): ReactNode {
   const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
   const [value, setValue] = useState(initialValue);
 
   return (
     <AppDialog
       title={title}
+      // Packs print Gregorian dates. The spinner uses the device's calendar, which no prop overrides.
+      description={mode === 'date' ? formatDate(value.toISOString()) : undefined}
       onDismiss={onDismiss}
       action={{ label: t('common.done'), onPress: () => onConfirm(value) }}
     >

@@ -4,6 +4,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { NativeDateTimePicker } from '@/adapters/core/NativeDateTimePicker';
+import { ServicesContext } from '@/hooks/useServices';
 import { lightTheme } from '@/styles/theme';
 
 import { createNativeError, describePlatform, installTurboModule } from './nativeModules';
@@ -32,7 +33,12 @@ beforeEach(() => jest.clearAllMocks());
 
 describePlatform('ios', () => {
   function renderPicker(mode: 'date' | 'time' = 'date') {
-    return render(<PaperProvider theme={lightTheme}>{createPicker(mode)}</PaperProvider>);
+    const deviceInfo = { languageTag: 'en-GB-u-ca-buddhist', uses24HourClock: true };
+    return render(
+      <ServicesContext value={{ deviceInfo }}>
+        <PaperProvider theme={lightTheme}>{createPicker(mode)}</PaperProvider>
+      </ServicesContext>
+    );
   }
 
   function getSpinnerProps() {
@@ -52,6 +58,14 @@ describePlatform('ios', () => {
       displayIOS: 'spinner',
       date: INITIAL_VALUE.getTime(),
     });
+  });
+
+  test('shows the Gregorian date of the selection on a device with another calendar', async () => {
+    await renderPicker();
+
+    await selectValue();
+
+    expect(screen.getByText('31 Jan 2027')).toBeOnTheScreen();
   });
 
   test('Done confirms the initial value when the spinner has not moved', async () => {
