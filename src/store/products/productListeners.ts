@@ -1,4 +1,4 @@
-import { isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
 import { getRefreshCode, isRefreshDue, REFRESH_INTERVAL_MS } from '@/domain/products/refreshRules';
 import { getBackoffMs } from '@/domain/scanner/retryRules';
@@ -28,7 +28,7 @@ async function listDueProducts({ getState, extra }: ListenerApi, id?: string): P
 }
 
 /** Returns false when the lookup failed. A product that was removed or rescanned is skipped. */
-async function refreshWhenAllowed(api: ListenerApi, productId: string): Promise<boolean> {
+async function refreshDueProduct(api: ListenerApi, productId: string): Promise<boolean> {
   const [product] = await api.pause(listDueProducts(api, productId));
   const code = product && getRefreshCode(product);
   if (!code) {
@@ -41,7 +41,7 @@ async function refreshWhenAllowed(api: ListenerApi, productId: string): Promise<
   const delayMs = getThrottleDelayMs(api.getState().scanner, REFRESH_INTERVAL_MS, clock.getNow());
   if (delayMs > 0) {
     await api.delay(delayMs);
-    return refreshWhenAllowed(api, productId);
+    return refreshDueProduct(api, productId);
   }
   const lookup = api.dispatch(lookUpBarcode(code)).catch((error: unknown) => {
     logger.logError('refreshProducts', error);
@@ -56,7 +56,7 @@ async function refreshDueProducts(api: ListenerApi): Promise<void> {
 
   for (let productId = queue.shift(); productId; productId = queue.shift()) {
     api.dispatch(refreshProgressed({ dueCount: queue.length + 1, isRefreshing: true }));
-    if (await refreshWhenAllowed(api, productId)) {
+    if (await refreshDueProduct(api, productId)) {
       failureCount = 0;
       continue;
     }
@@ -76,7 +76,16 @@ function isTransferRunning({ sync }: RootState): boolean {
   return sync.isRunning || sync.backupTask === 'import';
 }
 
-/** The device that saw a label may not have had its product's star, or the star's removal. */
+function isLabelMerge(action: UnknownAction, { sync }: RootState): boolean {
+  return (
+    recordsChanged.match(action) &&
+    // The records of a backup have the origin `local`.
+    (action.payload.origin === 'cloud' || sync.backupTask === 'import') &&
+    action.payload.recordTypes.some(type => LABEL_RECORD_TYPES.includes(type))
+  );
+}
+
+/** The device that stored a scan may not have had its product's star. */
 async function keepMergedLabels(api: ListenerApi): Promise<void> {
   // The rest of the transfer can include the kept labels.
   if (isTransferRunning(api.getState())) {
@@ -84,7 +93,6 @@ async function keepMergedLabels(api: ListenerApi): Promise<void> {
   }
   const { recordRepository, services } = api.extra;
   const logError = (error: unknown): void => services.logger.logError('keepMergedLabels', error);
-  await api.pause(api.dispatch(copyOrphanedLabelsToHistory()).catch(logError));
   for (const product of await api.pause(recordRepository.listRecords({ recordType: 'product' }))) {
     await api.pause(api.dispatch(keepCurrentLabels(product)).catch(logError));
   }
@@ -92,14 +100,17 @@ async function keepMergedLabels(api: ListenerApi): Promise<void> {
 
 export function registerProductListeners(startListening: StartListening): void {
   startListening({
-    predicate: action =>
-      recordsChanged.match(action) &&
-      action.payload.origin === 'cloud' &&
-      action.payload.recordTypes.some(type => LABEL_RECORD_TYPES.includes(type)),
+    predicate: isLabelMerge,
     effect: (_action, api) => {
       api.cancelActiveListeners();
       return keepMergedLabels(api);
     },
+  });
+  // Runs during a transfer, which can last until a star's staged deletion is committed. A launch
+  // retries a copy that failed or was interrupted.
+  startListening({
+    predicate: (action, state) => isLabelMerge(action, state) || firstScreenLoaded.match(action),
+    effect: (_action, { dispatch }) => dispatch(copyOrphanedLabelsToHistory()),
   });
   startListening({
     matcher: isAnyOf(firstScreenLoaded, appForegrounded, connectionRestored, refreshRequested),

@@ -94,7 +94,7 @@ describe('the weekly lookup', () => {
     expect(await readRecords(services, 'productLabel')).toHaveLength(1);
   });
 
-  test('is tried again after a failure', async () => {
+  test('is retried after a failure', async () => {
     const services = await renderScannerFamily(STARRED_CREAMS);
     services.productLookup.isUnavailable = true;
     await foregroundAppOnDay(services, 8);

@@ -119,7 +119,7 @@ test('an outdated listing from a device whose clock is ahead removes no warning'
   expect(await phone.listProductVerdicts()).toEqual(['contains']);
 });
 
-test('another shop’s product does not clear a starred store code', async () => {
+test('another shop’s product removes no warning from a starred store code', async () => {
   const { phone } = await createProductDevices(SAMPLE_BARCODES.storeCode);
   const scanId = await phone.scanListing(MILK_TEXT, { name: 'Rice pudding' });
   await phone.confirmProduct(scanId);
