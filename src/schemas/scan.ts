@@ -80,7 +80,7 @@ export const scanSchema = baseRecordSchema.extend({
   lookupStatus: z.enum(LOOKUP_STATUSES).nullable(),
   /** Whether a parent has confirmed the product. When null, only an ambiguous barcode asks. */
   isConfirmed: z.boolean().nullable().default(null),
-  /** The products that a parent has said this scan is not. */
+  /** The keys of the products that a parent has rejected for this scan. */
   rejectedProductKeys: z.array(z.string()).default([]),
   /** The result for the child's allergies at the time of the last write. */
   savedResult: scanSummarySchema,

@@ -21,7 +21,7 @@ export function copyPhotos(recordId: string, photoNames: string[]): AppThunk<str
 
 /**
  * Deletes those of `photoNames` that no live or retained record lists at this moment: a later merge
- * can have restored a reference. Never rejects, because the next launch tries again.
+ * can have restored a reference. Never rejects, because the next launch retries.
  */
 export function deleteUnreferencedPhotos(photoNames: string[]): AppThunk {
   return async (_dispatch, _getState, { services, recordRepository }) => {

@@ -119,7 +119,7 @@ export function listScanDetails(
 interface BarcodeCandidates {
   /** The products that a scan of the barcode can be, most recently scanned first. */
   candidates: { productKey: string; label: LabelFields | null }[];
-  /** True when the family has met a product with this barcode that is not the database's. */
+  /** True when the family has recorded a product with this barcode that is not the database's. */
   isDisputed: boolean;
 }
 

@@ -34,7 +34,7 @@ export function findRecentChange(details: ProductDetails, now: Date): LabelChang
     ({ seenAt }) =>
       seenAt >= getRecentScanCutoff(now) &&
       seenAt > (details.product.packCheckedAt ?? '') &&
-      // A change that the pack entry itself revealed is still news to the other parent.
+      // Includes the pack entry's own change, which the other parent has not seen.
       seenAt >= (getPackEnteredInstant(details) ?? '')
   );
   for (const version of uncheckedVersions) {

@@ -4,7 +4,7 @@ import type { ScannedCode } from '@/domain/scanner/barcode';
 import type { Product } from '@/schemas/product';
 import type { Settings } from '@/schemas/settings';
 
-/** Uses 10 of the server's 15 reads a minute, so that new and waiting scans are served first. */
+/** Uses 10 of the server's 15 reads a minute, so that new and pending scans have priority. */
 export const REFRESH_INTERVAL_MS = 6000;
 
 type RefreshTimes = Settings['productRefreshTimes'];

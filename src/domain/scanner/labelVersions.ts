@@ -8,7 +8,7 @@ const LABEL_SOURCES = ['pack', 'database'] as const;
 
 export type LabelSource = (typeof LABEL_SOURCES)[number];
 
-/** What one source said about a product at one time. Several records can hold a copy of it. */
+/** A product's label from one source at one time. Several records can hold a copy of it. */
 export interface LabelVersion {
   source: LabelSource;
   seenAt: string;

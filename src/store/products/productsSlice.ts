@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 interface ProductsState {
   /** The number of starred products that are due for a lookup. */
   dueCount: number;
-  /** False while the due products wait for a connection or for the server. */
+  /** False while the due products wait for a connection or a retry. */
   isRefreshing: boolean;
 }
 

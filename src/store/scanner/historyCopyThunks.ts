@@ -86,7 +86,7 @@ function copyLabelsOfRemovedStar(productId: string, labels: ProductLabel[]): App
   };
 }
 
-/** Does the same for the labels that one device added to a star while another removed it. */
+/** Adds a scan for each current label that one device gave a star while another removed it. */
 export function copyOrphanedLabelsToHistory(): AppThunk {
   return async (dispatch, _getState, { database }) => {
     const labels = await database.runExclusive(selectOrphanedLabels);

@@ -20,7 +20,7 @@ import type { AppThunk } from '../types';
 import { buildKeptLabelChanges, storeProductPicture } from './labelThunks';
 import { lookupEnded, lookupStarted } from './scannerSlice';
 
-interface LookupReply {
+interface LookupResponse {
   /** Null when the barcode was not found. */
   listedProduct: ListedProduct | null;
   profiles: ChildProfile[];
@@ -46,7 +46,7 @@ function saveLookupTimes(scans: Scan[], products: Product[], now: Date): AppThun
 
 function buildScanChanges(
   scan: Scan,
-  { listedProduct, profiles, now }: LookupReply,
+  { listedProduct, profiles, now }: LookupResponse,
   isResultVisible: boolean
 ): RecordChange[] {
   const profile = profiles.find(({ child }) => child.id === scan.childId);
@@ -61,11 +61,11 @@ function buildScanChanges(
   return changes;
 }
 
-/** `hasWaitingScan` prevents a second alert: that scan shows the warning or raises its own. */
+/** `hasUnresolvedScan` prevents a second alert: that scan shows the warning or raises its own. */
 function buildProductChanges(
   product: Product,
-  { listedProduct, profiles, now }: LookupReply,
-  hasWaitingScan: boolean
+  { listedProduct, profiles, now }: LookupResponse,
+  hasUnresolvedScan: boolean
 ): AppThunk<RecordChange[]> {
   return async (dispatch, _getState, { recordRepository }) => {
     const details = await readProductDetails(recordRepository, product);
@@ -76,7 +76,7 @@ function buildProductChanges(
     const changes = await dispatch(buildKeptLabelChanges(details, [label]));
     if (
       changes.length > 0 &&
-      !hasWaitingScan &&
+      !hasUnresolvedScan &&
       hasNewFamilyWarning(readCurrentLabels([label]), readCurrentLabels(details.records), profiles)
     ) {
       changes.push(buildInsert('productAlert', { childId: FAMILY_ID, parentId: product.id }, {}));
@@ -85,7 +85,7 @@ function buildProductChanges(
   };
 }
 
-/** Reads the records after the reply has arrived, because any may have changed since the request. */
+/** Reads the records after the response has arrived, because any may have changed since the request. */
 function saveLookupResult(code: ScannedCode, result: LookupResult): AppThunk {
   return async (dispatch, getState, { recordRepository, services }) => {
     const { barcode } = code;
@@ -106,20 +106,20 @@ function saveLookupResult(code: ScannedCode, result: LookupResult): AppThunk {
     const productQuery = { recordType: 'product', fieldValues: { productKey: barcode } } as const;
     const products = (await recordRepository.listRecords(productQuery)).filter(isSameRequest);
     const listedProduct = result.status === 'found' ? result.product : null;
-    const reply = { listedProduct, profiles: await listChildProfiles(recordRepository), now };
+    const response = { listedProduct, profiles: await listChildProfiles(recordRepository), now };
     const productChanges = await Promise.all(
-      products.map(product => dispatch(buildProductChanges(product, reply, scans.length > 0)))
+      products.map(product => dispatch(buildProductChanges(product, response, scans.length > 0)))
     );
     const visibleScan = scans.find(scan => scan.id === getState().scanner.visibleScanId);
     const scanChanges = scans.flatMap(scan =>
-      buildScanChanges(scan, reply, scan.childId === visibleScan?.childId)
+      buildScanChanges(scan, response, scan.childId === visibleScan?.childId)
     );
     await dispatch(writeRecords([...scanChanges, ...productChanges.flat()]));
     return dispatch(saveLookupTimes(scans, products, now));
   };
 }
 
-/** Looks `code` up and applies the reply to its waiting scans and its starred product. */
+/** Looks `code` up, and updates its starred product and its pending and unresolved scans. */
 export function lookUpBarcode(code: ScannedCode): AppThunk<LookupResult['status']> {
   return async (dispatch, _getState, { services }) => {
     const { barcode } = code;
@@ -142,7 +142,7 @@ export function lookUpBarcode(code: ScannedCode): AppThunk<LookupResult['status'
       );
     }
 
-    // The result never waits for its picture. After a failure, the next lookup tries again.
+    // The result never waits for its picture. After a failure, the next lookup retries it.
     if (result.status === 'found' && result.product.imageUrl) {
       dispatch(storeProductPicture(barcode, result.product.imageUrl)).catch((error: unknown) =>
         services.logger.logError('storeProductPicture', error)

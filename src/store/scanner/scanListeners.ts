@@ -84,7 +84,7 @@ const isRetryEvent = isAnyOf(firstScreenLoaded, appForegrounded, connectionResto
 export function registerScanListeners(startListening: StartListening): void {
   let progress: RetryProgress = { attemptedKeys: new Set(), passIndex: 0 };
   startListening({
-    // Any write can add a waiting scan: a sync, an import, a restore or an undone deletion.
+    // Any write can add a pending scan: a sync, an import, a restore or an undone deletion.
     predicate: action =>
       recordsChanged.match(action)
         ? action.payload.recordTypes.includes('scan')

@@ -13,7 +13,7 @@ describe('reading a barcode', () => {
   test('consecutive decoded frames are handled once', async () => {
     const services = await openScanner();
 
-    await decodeBarcodes(services, BARCODE, BARCODE, SAMPLE_BARCODES.noMatch, BARCODE);
+    await decodeBarcodes(services, [BARCODE, BARCODE, SAMPLE_BARCODES.noMatch, BARCODE]);
     await screen.findByText('May contain milk');
 
     expect(await readRecords(services, 'scan')).toHaveLength(1);
@@ -58,12 +58,12 @@ describe('reading a barcode', () => {
     await setDeviceState(services, { storageMode: 'failingWrites' });
     await scanBarcode(services, BARCODE);
     await screen.findByText(/^That scan couldn’t be saved/);
-    await decodeBarcodes(services, BARCODE);
+    await decodeBarcodes(services, [BARCODE]);
     expect(screen.queryByText(/^Just scanned/)).not.toBeOnTheScreen();
 
     await setDeviceState(services, { storageMode: 'normal' });
     await advanceTime(SAVE_RETRY_DELAY_MS);
-    await decodeBarcodes(services, BARCODE);
+    await decodeBarcodes(services, [BARCODE]);
 
     expect(await screen.findByText('May contain milk')).toBeOnTheScreen();
   });
@@ -71,7 +71,7 @@ describe('reading a barcode', () => {
   test('a single misread is not looked up', async () => {
     const services = await openScanner();
 
-    await decodeBarcodes(services, SAMPLE_BARCODES.noMatch, BARCODE, BARCODE);
+    await decodeBarcodes(services, [SAMPLE_BARCODES.noMatch, BARCODE, BARCODE]);
     await screen.findByText('May contain milk');
 
     expect(services.productLookup.requests).toMatchObject([{ barcode: BARCODE }]);

@@ -33,7 +33,7 @@ test('a sibling’s warning precedes the chosen child’s "none listed"', async 
   expect(listCardTitles()).toEqual(['May contain sesame', 'None of Ada’s allergens are listed']);
 });
 
-test('a near miss leads in amber', async () => {
+test('a near miss has the warning tone', async () => {
   await checkIngredients('Rice, tomato, mozarela, salt.');
 
   expect(screen.getByText('This may say milk')).toHaveStyle({

@@ -56,7 +56,7 @@ test.each(['CAKES rice ', SAMPLE_BARCODES.noMatch])('searches for %j', async sea
   await expectProductNames(['Sesame rice cakes']);
 });
 
-test('deletes a scan with Undo', async () => {
+test('Undo restores a deleted scan', async () => {
   await openHistoryOffline();
 
   await deleteScan('Sea salt crisps');

@@ -16,7 +16,7 @@ async function rejectProduct() {
   await pressButton('Different product');
 }
 
-async function scanAgain(buttonName: string) {
+async function rescanProduct(buttonName: string) {
   await pressButton('Scan another');
   await advanceTime(READ_TIMEOUT_MS);
   await pressButton(buttonName);
@@ -63,7 +63,7 @@ describe('a store code', () => {
     await fillField('Product name (optional)', 'Cheese twists');
     await submitIngredients('Wheat flour, cheese.');
 
-    await scanAgain('Own brand');
+    await rescanProduct('Own brand');
     await screen.findByText('Is this Cheese twists?');
     expect(screen.getByText('Contains milk')).toBeOnTheScreen();
     await pressButton('No, it isn’t');
@@ -84,13 +84,13 @@ describe('"Not this product?"', () => {
     expect(screen.queryByText(NO_MATCH_TITLE)).not.toBeOnTheScreen();
   });
 
-  test('makes the next scan of the barcode ask first', async () => {
+  test('makes the next scan of the barcode need confirmation', async () => {
     await openScanner();
     await pressButton('Rice cakes');
     await rejectProduct();
     await screen.findByText('Product not found');
 
-    await scanAgain('Rice cakes');
+    await rescanProduct('Rice cakes');
 
     expect(await screen.findByText('Is this Sesame rice cakes?')).toBeOnTheScreen();
   });

@@ -265,7 +265,7 @@ describe('a photographed label', () => {
   });
 
   test.each([
-    ['the recogniser is not ready', null, 'This phone can’t read photos yet'],
+    ['the recognizer is not ready', null, 'This phone can’t read photos yet'],
     ['the photo has no text', [], 'No words found in that photo'],
   ])('falls back to manual entry when %s', async (_description, lines, expectedTitle) => {
     const services = await openScanner();

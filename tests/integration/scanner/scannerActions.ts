@@ -27,21 +27,23 @@ export async function openScanner(...parameters: Parameters<typeof renderScanner
 }
 
 /** Delivers one camera frame for each of `barcodes`, without a render between them. */
-export async function decodeBarcodes(services: FakeServices, ...barcodes: string[]) {
-  await screen.findByRole('button', { name: /torch/ });
-  const { onDecode } = services.camera.props!;
-  await act(async () => barcodes.forEach(data => onDecode({ format: 'linear', data })));
-}
-
-/** Delivers the two equal frames that a scan needs. */
-export async function scanBarcode(
+export async function decodeBarcodes(
   services: FakeServices,
-  data: string,
+  barcodes: string[],
   format: DecodedSymbol['format'] = 'linear'
 ) {
   await screen.findByRole('button', { name: /torch/ });
   const { onDecode } = services.camera.props!;
-  await act(async () => [data, data].forEach(() => onDecode({ format, data })));
+  await act(async () => barcodes.forEach(data => onDecode({ format, data })));
+}
+
+/** Delivers the two equal frames that a scan needs. */
+export function scanBarcode(
+  services: FakeServices,
+  barcode: string,
+  format?: DecodedSymbol['format']
+) {
+  return decodeBarcodes(services, [barcode, barcode], format);
 }
 
 export async function submitIngredients(text: string) {

@@ -16,7 +16,7 @@ interface RefreshCardProps {
   onPress: () => void;
 }
 
-/** Says that starred products are looked up weekly, and offers a lookup now. */
+/** Describes the weekly lookup of starred products, with a button for an immediate one. */
 export function RefreshCard(buttonProps: RefreshCardProps): ReactNode {
   const { t } = useTranslation();
   return (

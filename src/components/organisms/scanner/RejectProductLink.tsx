@@ -10,7 +10,7 @@ import { MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
 
 import { MAX_HEADER_FONT_SCALE } from './ProductHeader';
 
-/** Asks before it calls `onReject`, which removes the result's warnings. */
+/** Shows a confirmation dialog before it calls `onReject`, which removes the result's warnings. */
 export function RejectProductLink({ onReject }: { onReject: () => void }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();

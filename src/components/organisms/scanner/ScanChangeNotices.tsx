@@ -17,7 +17,7 @@ interface ScanChangeNoticesProps {
   childResults: ChildResult[];
 }
 
-/** Says how the result differs from the saved one, and how the product's label has changed. */
+/** Shows how the result differs from the saved one, and how the product's label has changed. */
 export function ScanChangeNotices({
   details: { scan, records },
   childResults,

@@ -38,7 +38,7 @@ describe('an older scan', () => {
       'contains',
     ],
     [
-      'is not clear once the listing is empty',
+      'is insufficientData once the listing is empty',
       PLAIN_TEXT,
       createListedScan(2, ''),
       'insufficientData',
@@ -81,7 +81,7 @@ test('no sequence of lookups removes a pack’s warning', async () => {
   );
 });
 
-test('a readable listing does not clear an unreadable pack label', () => {
+test('a readable listing does not override an unreadable pack label', () => {
   const packScan = createPackScan(1, 'Wh3qt fl0vr, svgqr, pq1m 0i1, xkcd rnrn');
 
   expect(getVerdict(createListedScan(2, PLAIN_TEXT), [packScan])).toBe('insufficientData');
