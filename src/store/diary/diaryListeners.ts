@@ -44,6 +44,7 @@ export function registerDiaryListeners(startListening: StartListening): void {
 
   startListening({
     predicate: action => appStarted.match(action) || isChangeOf(action, ['child', 'reaction']),
-    effect: (_action, { dispatch }) => dispatch(pruneReactionDrafts()),
+    effect: (action, { dispatch }) =>
+      dispatch(pruneReactionDrafts(recordsChanged.match(action) ? action.payload.origin : 'local')),
   });
 }

@@ -1,6 +1,7 @@
 import { selectStoredRecord } from '@/database/recordRows';
 import type { StoredDraft } from '@/schemas/reaction';
 
+import type { ChangeOrigin } from '../events';
 import { deleteUnreferencedPhotos } from '../photoThunks';
 import { updateSettings } from '../settingsSlice';
 import type { AppThunk, RootState } from '../types';
@@ -27,17 +28,18 @@ export function setReactionDraft(id: string, draft: StoredDraft | null): AppThun
 }
 
 /** Removes each draft whose child or entry was deleted. */
-export function pruneReactionDrafts(): AppThunk {
+export function pruneReactionDrafts(origin: ChangeOrigin): AppThunk {
   return async (dispatch, getState, { database }) => {
     const isDeleted = async (id: string): Promise<boolean> =>
       (await database.runExclusive(connection => selectStoredRecord(connection, id)))?.deleted ??
       false;
 
     for (const [id, { childId, fields }] of Object.entries(getState().settings.reactionDrafts)) {
-      if (await isDeleted(childId)) {
+      const isChildDeleted = await isDeleted(childId);
+      if (isChildDeleted && origin === 'local') {
         await dispatch(setReactionDraft(id, null));
         await dispatch(deleteUnreferencedPhotos(fields.photoNames ?? []));
-      } else if (await isDeleted(id)) {
+      } else if (isChildDeleted || (await isDeleted(id))) {
         // An open form can still save these photos under a new id, so the next launch removes them.
         await dispatch(setReactionDraft(id, null));
       }
