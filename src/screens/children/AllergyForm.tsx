@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -58,8 +58,20 @@ export function AllergyForm({
   const toleratedForms = useFieldArray({ control, name: 'toleratedForms' });
   const [selection, customName] = useWatch({ control, name: ['allergens', 'customName'] });
   const allergens = listFormAllergens({ allergens: selection, customName });
-  const count = new Set(allergens.map(getAllergenIdentity)).size;
+  const identities = allergens.map(getAllergenIdentity);
+  const foodCount = new Set(identities).size;
   const [onlyAllergen] = selection.length + Number(customName !== null) === 1 ? allergens : [];
+  const selectionKey = identities.join(';');
+  const previousSelectionKey = useRef(selectionKey);
+  const removeToleratedForms = toleratedForms.remove;
+
+  // A clinician allowed each form for one food, so it must not carry over to another.
+  useEffect(() => {
+    if (selectionKey !== previousSelectionKey.current) {
+      previousSelectionKey.current = selectionKey;
+      removeToleratedForms();
+    }
+  }, [selectionKey, removeToleratedForms]);
 
   return (
     <FormTemplate
@@ -69,7 +81,9 @@ export function AllergyForm({
           : t('allergies.editorTitle')
       }
       form={form}
-      submitLabel={count > 1 ? t('allergies.saveSeveral', { count }) : t('allergies.save')}
+      submitLabel={
+        foodCount > 1 ? t('allergies.saveSeveral', { count: foodCount }) : t('allergies.save')
+      }
       onSubmit={onSubmit}
       deletion={
         allergy && {
@@ -82,17 +96,13 @@ export function AllergyForm({
         }
       }
     >
-      <AllergenField
-        control={control}
-        isMultiple={!allergy}
-        onSelectionChange={() => toleratedForms.remove()}
-      />
+      <AllergenField control={control} isMultiple={!allergy} />
       <KindField control={control} />
       <ChoiceField
         control={control}
         name='severity'
         label={t('allergies.severity')}
-        hint={count > 1 ? t('allergies.severalHint') : undefined}
+        hint={foodCount > 1 ? t('allergies.severalHint') : undefined}
         options={SEVERITIES.map(value => ({ value, label: t(`allergies.severities.${value}`) }))}
       />
       <ChoiceField

@@ -156,6 +156,19 @@ test('a tolerated form does not carry over to another food', async () => {
   expect(screen.queryByLabelText('Allowed by')).toBeNull();
 });
 
+test.each([
+  ['Eggs', 0],
+  ['dairy ', 1],
+])('retyping "Dairy" as "%s" leaves %i tolerated forms', async (text, expectedCount) => {
+  await typeCustomAllergen('Dairy');
+  await pressButton(/^Baked/);
+  await fillField('Allowed by', 'Dr Rao');
+
+  await fillField('Food name', text);
+
+  expect(screen.queryAllByLabelText('Allowed by')).toHaveLength(expectedCount);
+});
+
 test('an outgrown allergy leaves Home and stays on the profile', async () => {
   await openAllergyEditor(/^Milk/);
 

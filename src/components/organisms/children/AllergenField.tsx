@@ -31,7 +31,6 @@ const MAX_EXAMPLE_COUNT = 5;
 interface AllergenFieldProps {
   control: Control<AllergyFormValues, unknown, AllergyFields[]>;
   isMultiple: boolean;
-  onSelectionChange: () => void;
 }
 
 /** Shows the foods that the matcher resolves from the input, and any unrecognized text. */
@@ -101,11 +100,7 @@ function CustomAllergenField({ control }: Pick<AllergenFieldProps, 'control'>): 
   );
 }
 
-export function AllergenField({
-  control,
-  isMultiple,
-  onSelectionChange,
-}: AllergenFieldProps): ReactNode {
+export function AllergenField({ control, isMultiple }: AllergenFieldProps): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'allergens' });
   const containerRef = useScrollOnFocus(field.ref);
@@ -118,11 +113,8 @@ export function AllergenField({
   const [onlyAllergen] = selection.length === 1 && !hasCustomFood ? selection : [];
 
   function setSelection(allergens: Allergen[], newCustomName: string | null): void {
-    if (JSON.stringify([allergens, newCustomName]) !== JSON.stringify([selection, customName])) {
-      field.onChange(allergens);
-      setCustomName(newCustomName);
-      onSelectionChange();
-    }
+    field.onChange(allergens);
+    setCustomName(newCustomName);
   }
 
   function toggleFood(option: AllergenOption | 'custom'): void {
