@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { IconAction } from '@/components/atomic/IconAction';
+import { Row } from '@/components/atomic/Layout';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { DateField } from '@/components/molecules/fields/DateField';
 import { PickerButton } from '@/components/molecules/fields/PickerButton';
@@ -54,7 +56,16 @@ function AppointmentForm({ title, editor }: AppointmentFormProps): ReactNode {
       onSave={saveAppointment}
     >
       <DateField control={control} name='date' label={t('clinic.date')} />
-      <PickerButton mode='time' label={t('common.time')} value={time} onChange={setTime} />
+      <Row gap='xs'>
+        <PickerButton mode='time' label={t('common.time')} value={time} onChange={setTime} />
+        {time !== null && (
+          <IconAction
+            icon='close'
+            label={t('common.clearField', { label: t('common.time') })}
+            onPress={() => setTime(null)}
+          />
+        )}
+      </Row>
       <TextField control={control} name='clinic' label={t('clinic.appointments.clinic')} />
       <ChoiceField
         control={control}

@@ -120,10 +120,24 @@ test('a past appointment can be corrected', async () => {
   expect(await screen.findByText('Dr Shah')).toBeOnTheScreen();
 });
 
-test('the food of a test result opens its allergy', async () => {
-  await openClinicVisit([buildTestResult('ada', '2020-03-01', { resultText: '12' })]);
+test('the time of an appointment can be cleared', async () => {
+  await openClinicVisit([buildAppointment('ada', '2099-03-10', { time: '10:30' })]);
+  await pressButton(/^10 Mar 2099, 10:30/);
 
-  await pressButton(/^Milk.*On the profile/);
+  await pressButton('Clear Time');
+  await pressButton('Save appointment');
+
+  await screen.findByRole('heading', { name: 'Ada’s clinic visit' });
+  expect(await screen.findByText('10 Mar 2099')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Milk', /^Milk.*On the profile: Severe/],
+  ['Cow’s milk', /^Cow’s milk.*On the profile: Milk · Severe/],
+])('a test result for "%s" opens the milk allergy', async (food, rowName) => {
+  await openClinicVisit([buildTestResult('ada', '2020-03-01', { food, resultText: '12' })]);
+
+  await pressButton(rowName);
 
   expect(await screen.findByRole('radio', { name: 'Milk' })).toBeChecked();
   expect(screen.getByRole('button', { name: 'Mark as outgrown' })).toBeOnTheScreen();

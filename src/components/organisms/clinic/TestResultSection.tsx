@@ -9,8 +9,8 @@ import { Picture } from '@/components/atomic/Picture';
 import { CollapsibleRow } from '@/components/molecules/CollapsibleRow';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { Section } from '@/components/molecules/Section';
+import { getAllergenIdentity } from '@/domain/children/allergenIdentity';
 import { groupTestResults, type TestSeries } from '@/domain/clinic/testSeries';
-import { normalizeSearchText } from '@/domain/records/searchText';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useChildProfile } from '@/hooks/useFamily';
 import { formatAllergyStatus } from '@/presenters/allergyText';
@@ -53,22 +53,28 @@ function SeriesRow({ series }: { series: TestSeries }): ReactNode {
   );
 }
 
-/** Shows and opens the child's allergy with the name `food`, if there is one. */
+/** Shows and opens the child's allergy to `food`, if there is one. */
 function FoodRow({ childId, food }: { childId: string; food: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateFormatter();
   const { allergies, outgrownAllergies } = useChildProfile(childId);
+  const foodIdentity = getAllergenIdentity({ allergenKey: 'custom', customName: food });
   const allergy = [...allergies, ...outgrownAllergies].find(
-    item => normalizeSearchText(formatAllergen(item)) === normalizeSearchText(food)
+    item => getAllergenIdentity(item) === foodIdentity
   );
+  // Below "Baked egg", the status must name egg, or it reads as an allergy to the baked form.
+  const status =
+    allergy &&
+    joinDetails(
+      formatAllergen(allergy) !== food && formatAllergen(allergy),
+      formatAllergyStatus(allergy, dates)
+    );
 
   return (
     <ListRow
       title={food}
-      description={
-        allergy && t('clinic.tests.allergyStatus', { status: formatAllergyStatus(allergy, dates) })
-      }
+      description={status && t('clinic.tests.allergyStatus', { status })}
       leading={<Picture name={getFoodTextPicture(food)} backdrop='sand' />}
       onPress={
         allergy && (() => navigation.navigate('EditAllergy', { childId, allergyId: allergy.id }))
