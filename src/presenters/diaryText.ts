@@ -11,6 +11,7 @@ import type { Reaction } from '@/schemas/reaction';
 
 import type { DateFormatter } from './dateFormatter';
 import { formatChildNames, joinDetails } from './formatters';
+import { formatTrialTitle } from './trialsText';
 
 /** A key from a later release is shown as stored, so that no symptom is hidden. */
 export function formatSymptoms({ symptoms }: Pick<Reaction, 'symptoms'>): string {
@@ -70,6 +71,9 @@ export function formatSourceAmount(record: SourceRecord, steps: LadderStep[]): s
 
 /** "Salmon trial", "Milk ladder" or "Peanut OIT" */
 export function formatSourceTitle(parent: FoodTrial | OitPlan): string {
-  const kind = parent.recordType === 'oitPlan' ? 'oit' : parent.kind;
-  return t(`diary.link.sources.${kind}`, { food: parent.food });
+  const { food } = parent;
+  if (parent.recordType === 'oitPlan') {
+    return t('oit.planTitle', { food });
+  }
+  return parent.kind === 'ladder' ? formatTrialTitle(parent) : t('diary.link.trialTitle', { food });
 }

@@ -50,15 +50,13 @@ export function isReactionBlank(reaction: ReactionFields): boolean {
   return ![...values, ...reaction.symptoms, ...reaction.photoNames].some(Boolean);
 }
 
-/** The suspected food is not required, because it is often unknown. */
-export function isReactionIncomplete({ symptoms, severity, outcome }: ReactionFields): boolean {
-  return symptoms.length === 0 || !severity || !outcome;
+/** `food` is not required, because it is often unknown. `notes` holds unlisted symptoms. */
+export function isReactionIncomplete(reaction: ReactionFields): boolean {
+  const hasSymptoms = reaction.symptoms.length > 0 || reaction.notes !== '';
+  return !hasSymptoms || !reaction.severity || !reaction.outcome;
 }
 
-/**
- * Returns `now` for a reaction in progress, and `occurredAt` for one that is entered
- * retrospectively.
- */
+/** Returns `now` for a reaction in progress, and `occurredAt` for a backdated one. */
 export function getInitialDoseTime({ occurredAt }: ReactionFields, now: Date): string {
   return differenceInHours(now, occurredAt) < ONGOING_REACTION_HOURS
     ? now.toISOString()

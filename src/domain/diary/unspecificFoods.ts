@@ -25,7 +25,11 @@ const OCCASION_WORDS = `nursery, school, preschool, daycare, childminder, playgr
 const SYMPTOM_WORDS = `reaction, reacted, hives, rash, itchy, itching, swollen, swelling, vomited,
   vomiting, sick, eczema, wheeze, wheezy, cough`;
 
-const NON_FOOD_WORDS = [UNCERTAINTY_WORDS, OCCASION_WORDS, SYMPTOM_WORDS].flatMap(splitList);
+const TREATMENT_WORDS = 'ladder, step, trial, challenge, OIT, immunotherapy, dose, updose';
+
+const NON_FOOD_WORDS = [UNCERTAINTY_WORDS, OCCASION_WORDS, SYMPTOM_WORDS, TREATMENT_WORDS].flatMap(
+  splitList
+);
 
 /** Match the parts of a diary entry's food that the catalog lacks because they name no food. */
 export const NON_FOOD_PATTERNS = [

@@ -7,7 +7,7 @@ import { ChildSelector } from '@/components/organisms/children/ChildSelector';
 import { DraftBanners } from '@/components/organisms/diary/DraftBanners';
 import { ReactionCard } from '@/components/organisms/diary/ReactionCard';
 import { ListTemplate } from '@/components/templates/ListTemplate';
-import { useChildProfiles } from '@/hooks/useFamily';
+import { useChildProfiles, useCurrentChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { usePagedRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/screens/routes';
@@ -16,7 +16,9 @@ export function DiaryScreen({ navigation, route }: ScreenProps<'Diary'>): ReactN
   const { t } = useTranslation();
   const now = useNow();
   const profiles = useChildProfiles();
-  const [childId, setChildId] = useState<string | undefined>(route.params.childId);
+  const [filterChildId, setFilterChildId] = useState<string | null>(route.params.childId);
+  // If the selected child is deleted, the list is unfiltered.
+  const childId = useCurrentChildProfile(filterChildId)?.child.id;
   const [isChoosingChild, setIsChoosingChild] = useState(false);
   const result = usePagedRecords({ recordType: 'reaction', childId, order: 'descending' });
 
@@ -33,8 +35,8 @@ export function DiaryScreen({ navigation, route }: ScreenProps<'Diary'>): ReactN
           profiles.length > 1 && (
             <ChildSelector
               selectedChildId={childId}
-              onSelectChild={setChildId}
-              onSelectEveryone={() => setChildId(undefined)}
+              onSelectChild={setFilterChildId}
+              onSelectEveryone={() => setFilterChildId(null)}
             />
           )
         }

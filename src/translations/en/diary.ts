@@ -135,7 +135,7 @@ export const diary = {
     open: 'Open in the reaction diary',
     openHint: 'Add symptoms, photos and medication there.',
     recordedOn: 'Reaction recorded on {{date}}',
-    sources: { intro: '{{food}} trial', ladder: '{{food}} ladder', oit: '{{food}} OIT' },
+    trialTitle: '{{food}} trial',
   },
   suspects: {
     question: 'Could it be {{name}}?',

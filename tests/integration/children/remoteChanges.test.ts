@@ -79,15 +79,20 @@ describe('when another device deletes a child', () => {
     expect(await screen.findByText('This was deleted')).toBeOnTheScreen();
   });
 
-  test('a history filter for that child falls back to everyone', async () => {
-    const services = await renderSyncedApp(THREE_CHILDREN);
-    await pressButton(/^Scan history/);
-    await selectRadio('Theo');
+  test.each(['Scan history', 'Reaction diary'])(
+    'the filter of "%s" falls back to everyone',
+    async tileName => {
+      const services = await renderSyncedApp(THREE_CHILDREN);
+      await pressButton(new RegExp(`^${tileName}`));
+      await selectRadio('Theo');
 
-    await receiveChanges(services, buildDelete('theo'));
+      await receiveChanges(services, buildDelete('theo'));
 
-    expect(await screen.findByRole('radio', { name: 'Everyone', checked: true })).toBeOnTheScreen();
-  });
+      expect(
+        await screen.findByRole('radio', { name: 'Everyone', checked: true })
+      ).toBeOnTheScreen();
+    }
+  );
 
   test('a swap is made for the remaining selected child', async () => {
     const services = await renderSyncedApp(THREE_CHILDREN);
