@@ -8,7 +8,9 @@ import { TextField } from '@/components/molecules/fields/TextField';
 import { FoodConflictNotices } from '@/components/organisms/trials/FoodConflictNotices';
 import { FormLoader } from '@/components/templates/FormLoader';
 import { FormTemplate } from '@/components/templates/FormTemplate';
+import { TRIAL_ROUTE_NAMES } from '@/hooks/trials/useOpenTrial';
 import { useChildProfile } from '@/hooks/useFamily';
+import { usePopThrough } from '@/hooks/usePopThrough';
 import { useRecordEditor, type RecordEditor } from '@/hooks/useRecordEditor';
 import { useDeleteWithUndo } from '@/hooks/useRecordWrites';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -29,6 +31,7 @@ function FoodTrialForm({ navigation, route, title, editor }: FoodTrialFormProps)
   const { t } = useTranslation();
   const { childId, kind } = route.params;
   const deleteWithUndo = useDeleteWithUndo();
+  const popThrough = usePopThrough();
   const trial = editor.record;
   const form = useZodForm(createFoodTrialFormSchema(), getFoodTrialFormValues(trial));
   const { control } = form;
@@ -44,7 +47,7 @@ function FoodTrialForm({ navigation, route, title, editor }: FoodTrialFormProps)
 
   async function deleteTrial(): Promise<void> {
     await deleteWithUndo(editor.id, t(`trials.kinds.${kind}.deleted`));
-    navigation.popTo('FoodTrials', { childId });
+    popThrough(TRIAL_ROUTE_NAMES[kind], { trialId: editor.id });
   }
 
   return (

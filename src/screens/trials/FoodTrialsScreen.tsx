@@ -66,7 +66,7 @@ export function FoodTrialsScreen({ navigation, route }: ScreenProps<'FoodTrials'
               addLadderButton
             )
           }
-          result={introductionsResult}
+          result={{ ...introductionsResult, isIncomplete: result.isIncomplete }}
           renderItem={trial => <IntroductionCard trial={trial} now={now} />}
           emptyState={
             ladders.length > 0 ? (

@@ -12,6 +12,10 @@ import { advanceTime, readRecords, renderApp, waitForAsync } from '../../support
 import { pressButton, selectRadio } from '../../support/userActions';
 
 const TRIAL = { id: 'trial', childId: 'ada' };
+const SALMON_REACTION = [
+  buildFoodTrial(TRIAL, 'Salmon'),
+  buildTrialEntry(TRIAL, '2020-01-07', { outcome: 'reaction' }),
+];
 
 test('a trial entry that is changed to a reaction appears in the diary', async () => {
   const services = await renderApp([
@@ -32,15 +36,23 @@ test('a trial entry that is changed to a reaction appears in the diary', async (
 });
 
 test('a diary entry and its trial entry link to each other', async () => {
-  await openDiary([
-    buildFoodTrial(TRIAL, 'Salmon'),
-    buildTrialEntry(TRIAL, '2020-01-07', { outcome: 'reaction' }),
-  ]);
+  await openDiary(SALMON_REACTION);
   await pressButton(/^Salmon.*7 Jan 2020/);
 
   await pressButton(/^Salmon trial/);
   await pressButton(/^7 Jan 2020/);
   await pressButton(/^Open in the reaction diary/);
+
+  expect(await screen.findByRole('heading', { name: 'Ada’s reaction' })).toBeOnTheScreen();
+});
+
+test('deleting a trial that was opened from its diary entry returns to that entry', async () => {
+  await openDiary(SALMON_REACTION);
+  for (const name of [/^Salmon/, /^Salmon trial/, 'Edit food']) {
+    await pressButton(name);
+  }
+
+  await pressButton('Delete food and its history');
 
   expect(await screen.findByRole('heading', { name: 'Ada’s reaction' })).toBeOnTheScreen();
 });
@@ -66,10 +78,7 @@ test('a ladder pause and its diary entry link to each other', async () => {
 });
 
 test('a trial entry adds its deleted diary entry again on request', async () => {
-  await openDiary([
-    buildFoodTrial(TRIAL, 'Salmon'),
-    buildTrialEntry(TRIAL, '2020-01-07', { outcome: 'reaction' }),
-  ]);
+  await openDiary(SALMON_REACTION);
   await pressButton(/^Salmon/);
   await pressButton('Delete entry');
   await screen.findByText('No reactions recorded');

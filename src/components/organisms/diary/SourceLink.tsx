@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Picture } from '@/components/atomic/Picture';
 import { ListCard } from '@/components/molecules/ListRow';
+import { useOpenTrial } from '@/hooks/trials/useOpenTrial';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useRecord } from '@/hooks/useRecords';
 import { formatSourceTitle } from '@/presenters/diaryText';
@@ -15,19 +16,16 @@ import type { ReactionSource } from '@/schemas/reaction';
 export function SourceLink({ source }: { source: ReactionSource }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openTrial = useOpenTrial();
   const { formatDate } = useDateFormatter();
   const isOit = source.recordType === 'oitDose';
   const { data: parent } = useRecord(isOit ? 'oitPlan' : 'foodTrial', source.parentId);
 
   function openParent(record: FoodTrial | OitPlan): void {
-    const { id, childId } = record;
     if (record.recordType === 'oitPlan') {
-      navigation.navigate('OitPlan', { childId, planId: id });
+      navigation.navigate('OitPlan', { childId: record.childId, planId: record.id });
     } else {
-      navigation.navigate(record.kind === 'ladder' ? 'Ladder' : 'Introduction', {
-        childId,
-        trialId: id,
-      });
+      openTrial(record);
     }
   }
 

@@ -7,6 +7,7 @@ import { Picture } from '@/components/atomic/Picture';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListRow } from '@/components/molecules/ListRow';
 import type { AllergenHistory, FoodEvent } from '@/domain/trials/allergenHistory';
+import { useOpenTrial } from '@/hooks/trials/useOpenTrial';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { formatAllergyStatus } from '@/presenters/allergyText';
 import { formatAllergen, formatSeverity, joinDetails } from '@/presenters/formatters';
@@ -35,20 +36,17 @@ export function AllergenHistoryRow({
 }: AllergenHistoryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openTrial = useOpenTrial();
   const formatter = useDateFormatter();
   const { allergenKey, allergies, lastExposure, reaction } = history;
   const event = reaction ?? lastExposure;
   const food = t(`allergens.${allergenKey}`);
 
   function openEvent({ origin }: FoodEvent): void {
-    const { id } = origin;
     if (origin.recordType === 'reaction') {
-      navigation.navigate('Reaction', { childId, reactionId: id });
+      navigation.navigate('Reaction', { childId, reactionId: origin.id });
     } else {
-      navigation.navigate(origin.kind === 'ladder' ? 'Ladder' : 'Introduction', {
-        childId,
-        trialId: id,
-      });
+      openTrial(origin);
     }
   }
 

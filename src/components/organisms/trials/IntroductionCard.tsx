@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListCard } from '@/components/molecules/ListRow';
 import { useIntroductionSummary } from '@/hooks/trials/useIntroductionSummary';
+import { useOpenTrial } from '@/hooks/trials/useOpenTrial';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { joinDetails } from '@/presenters/formatters';
 import { formatDatedOutcome, formatLastEntry } from '@/presenters/trialsText';
@@ -16,7 +16,7 @@ import { OUTCOME_INDICATORS } from './trialIndicators';
 
 export function IntroductionCard({ trial, now }: { trial: FoodTrial; now: Date }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTrial = useOpenTrial();
   const formatter = useDateFormatter();
   const { id: trialId, childId, food, status } = trial;
   const { data: summary, isError, isIncomplete } = useIntroductionSummary(trialId);
@@ -31,7 +31,7 @@ export function IntroductionCard({ trial, now }: { trial: FoodTrial; now: Date }
         summary && !isIncomplete ? formatLastEntry(summary.lastEntry, formatter, now) : pendingText
       )}
       leading={<FoodBadge food={food} />}
-      onPress={() => navigation.navigate('Introduction', { childId, trialId })}
+      onPress={() => openTrial(trial)}
     >
       <FoodConflictChips childId={childId} food={food} />
       {summary?.reactionEntry && (

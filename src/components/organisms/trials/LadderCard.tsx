@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Picture } from '@/components/atomic/Picture';
 import { ListCard } from '@/components/molecules/ListRow';
 import { getLadderProgress } from '@/domain/trials/ladderProgress';
 import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
+import { useOpenTrial } from '@/hooks/trials/useOpenTrial';
 import { joinDetails } from '@/presenters/formatters';
 import { formatLadderProgress, formatTrialTitle } from '@/presenters/trialsText';
 import type { FoodTrial } from '@/schemas/foodTrial';
@@ -12,7 +12,7 @@ import type { FoodTrial } from '@/schemas/foodTrial';
 import { TrialStatusChip } from './TrialStatusChip';
 
 export function LadderCard({ trial }: { trial: FoodTrial }): ReactNode {
-  const navigation = useNavigation();
+  const openTrial = useOpenTrial();
   const { data: steps } = useLadderSteps(trial.id);
   const progress = steps && getLadderProgress(trial, steps);
 
@@ -27,7 +27,7 @@ export function LadderCard({ trial }: { trial: FoodTrial }): ReactNode {
         )
       }
       leading={<Picture name='trials' backdrop='mint' />}
-      onPress={() => navigation.navigate('Ladder', { childId: trial.childId, trialId: trial.id })}
+      onPress={() => openTrial(trial)}
     >
       {progress && <TrialStatusChip status={progress.status} />}
     </ListCard>
