@@ -23,17 +23,17 @@ export function formatLadderProgress({ currentIndex, stepCount }: LadderProgress
 }
 
 /** A past target has no relative day, because a step is never overdue. */
-export function formatStepDate(step: LadderStep, formatter: DateFormatter, now: Date): string {
+export function formatStepDate(step: LadderStep, dates: DateFormatter, now: Date): string {
   const { doneAt, targetDate } = step;
   if (doneAt !== null) {
-    return t('trials.steps.done', { date: formatter.formatDate(doneAt) });
+    return t('trials.steps.done', { date: dates.formatDate(doneAt) });
   }
   if (targetDate === null) {
     return t('trials.steps.noTarget');
   }
   return joinDetails(
-    t('trials.steps.target', { date: formatter.formatDate(targetDate) }),
-    !isPastDate(targetDate, now) && formatter.formatRelativeDay(targetDate, now)
+    t('trials.steps.target', { date: dates.formatDate(targetDate) }),
+    !isPastDate(targetDate, now) && dates.formatRelativeDay(targetDate, now)
   );
 }
 

@@ -1,4 +1,4 @@
-import { toCautiousAllergies } from '@/domain/children/cautiousAllergies';
+import { partitionAllergies } from '@/domain/children/cautiousAllergies';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { findDuplicateChildren } from '@/domain/children/duplicateChildren';
 import { listPreviousIds } from '@/domain/records/derivedIds';
@@ -13,12 +13,10 @@ export async function listChildProfiles(repository: RecordRepository): Promise<C
   return Promise.all(
     children.map(async child => {
       const page = await repository.getRecordPage({ recordType: 'allergy', childId: child.id });
-      const allergies = toCautiousAllergies(page.records);
       const hasDuplicate = findDuplicateChildren(child, children).length > 0;
       return {
         child,
-        allergies: allergies.filter(allergy => allergy.outgrownDate === null),
-        outgrownAllergies: allergies.filter(allergy => allergy.outgrownDate !== null),
+        ...partitionAllergies(page.records),
         isAllergyListIncomplete:
           incompleteChildIds.includes(child.id) || hasUnreadableRows(page) || hasDuplicate,
         hasDuplicate,

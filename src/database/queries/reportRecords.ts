@@ -6,16 +6,14 @@ import {
   type ReportRecords,
 } from '@/domain/clinic/clinicReport';
 import { parseCalendarDate } from '@/domain/dates/calendarDate';
+import type { SortKeyRange } from '@/domain/diary/reaction';
 import type { RecordOf, RecordType } from '@/schemas/records';
 
 import { readMedicinePage } from './medicineStock';
-import { hasUnreadableRows } from '../recordQueries';
-import type { BaseRecordQuery, RecordPage, RecordQuery } from '../recordQueries';
+import { hasUnreadableRows, type RecordPage, type RecordQuery } from '../recordQueries';
 import type { RecordRepository } from '../recordRepository';
 
-type SortKeyRange = Pick<BaseRecordQuery, 'minSortKey' | 'maxSortKey'>;
-
-function getInstantRange({ startDate, endDate }: ReportPeriod): SortKeyRange {
+function getInstantRange({ startDate, endDate }: ReportPeriod): Partial<SortKeyRange> {
   return {
     minSortKey: startDate ? parseCalendarDate(startDate).toISOString() : undefined,
     maxSortKey: endOfDay(parseCalendarDate(endDate)).toISOString(),

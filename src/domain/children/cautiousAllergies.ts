@@ -7,6 +7,7 @@ import {
   type ToleratedForm,
 } from '@/schemas/allergy';
 
+import type { AllergyLists } from './childProfile';
 import { findAllergyConflicts, groupDuplicateAllergies } from './duplicateAllergies';
 import { getToleratedFormId, listValidForms } from './toleratedForms';
 import { getFieldValues, getRecordVariants } from '../records/fieldValues';
@@ -54,4 +55,13 @@ function combineDuplicates(duplicates: Allergy[]): Allergy {
  */
 export function toCautiousAllergies(allergies: Allergy[]): Allergy[] {
   return groupDuplicateAllergies(allergies.flatMap(listFoodVariants)).map(combineDuplicates);
+}
+
+/** Partitions the stored allergies of one child into the lists of a `ChildProfile`. */
+export function partitionAllergies(storedAllergies: Allergy[]): AllergyLists {
+  const allergies = toCautiousAllergies(storedAllergies);
+  return {
+    allergies: allergies.filter(allergy => allergy.outgrownDate === null),
+    outgrownAllergies: allergies.filter(allergy => allergy.outgrownDate !== null),
+  };
 }

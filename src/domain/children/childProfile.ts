@@ -19,6 +19,8 @@ export interface ChildProfile {
   previousIds?: string[];
 }
 
+export type AllergyLists = Pick<ChildProfile, 'allergies' | 'outgrownAllergies'>;
+
 export function getAgeInMonths(child: Child, now: Date): number | null {
   return child.dob === null ? null : differenceInMonths(now, parseCalendarDate(child.dob));
 }

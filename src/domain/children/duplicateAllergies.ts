@@ -19,11 +19,10 @@ function compareDuplicates(first: Allergy, second: Allergy): number {
 
 /** Groups the `allergies` of one child that have the same foods. The first of a group is shown. */
 export function groupDuplicateAllergies(allergies: Allergy[]): Allergy[][] {
-  const groups = new Map<string, Allergy[]>();
-  for (const allergy of allergies) {
-    const key = `${allergy.childId}:${getAllergenIdentity(allergy)}`;
-    groups.set(key, [...(groups.get(key) ?? []), allergy]);
-  }
+  const groups = Map.groupBy(
+    allergies,
+    allergy => `${allergy.childId}:${getAllergenIdentity(allergy)}`
+  );
   return [...groups.values()].map(group => group.sort(compareDuplicates));
 }
 

@@ -20,3 +20,8 @@ export function parseCalendarDate(calendarDate: string, timeOfDay = '00:00'): Da
 export function isPastDate(calendarDate: string, now: Date): boolean {
   return calendarDate < toCalendarDate(now);
 }
+
+/** Returns an instant for a date without a time. Midday keeps the date in most other time zones. */
+export function getMiddayInstant(calendarDate: string): string {
+  return parseCalendarDate(calendarDate, '12:00').toISOString();
+}

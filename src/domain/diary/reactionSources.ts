@@ -1,12 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDate';
+import { getMiddayInstant, toCalendarDate } from '@/domain/dates/calendarDate';
 import type { LadderStep, TrialEntry } from '@/schemas/foodTrial';
 import type { OitDose } from '@/schemas/oit';
 import type { Reaction, ReactionSource } from '@/schemas/reaction';
 
-/** Midday keeps the date in most other time zones. */
-const UNKNOWN_TIME_OF_DAY = '12:00';
 /** A parent who deals with an evening's reaction first pauses the ladder the next morning. */
 const MAX_PAUSE_DELAY_DAYS = 1;
 
@@ -33,7 +31,7 @@ function listEntryEvents({
   // The time of recording lets a dose that is given soon afterwards join the diary entry.
   const occurredAt =
     [updatedAt, createdAt].find(instant => toCalendarDate(new Date(instant)) === date) ??
-    parseCalendarDate(date, UNKNOWN_TIME_OF_DAY).toISOString();
+    getMiddayInstant(date);
   return outcome === 'reaction' || outcome === 'unsure'
     ? [{ pausedAt: null, hasTime: false, occurredAt, notes }]
     : [];
@@ -90,13 +88,13 @@ export function listReactionSources(
   }));
 }
 
-/** True if a pause at `pausedAt` is recent enough to record the reaction to a try at `triedAt`. */
-export function isWithinPauseDelay(triedAt: Date | string, pausedAt: Date | string): boolean {
-  const dayCount = differenceInCalendarDays(pausedAt, triedAt);
+/** True if a pause at `pausedAt` can record the same reaction as a trial entry at `entryAt`. */
+export function isWithinPauseDelay(entryAt: Date | string, pausedAt: Date | string): boolean {
+  const dayCount = differenceInCalendarDays(pausedAt, entryAt);
   return dayCount >= 0 && dayCount <= MAX_PAUSE_DELAY_DAYS;
 }
 
-function isPauseForTry(
+function isPauseForEntry(
   pause: ReactionSource,
   { pausedAt, parentId, details }: ReactionSource
 ): boolean {
@@ -119,11 +117,11 @@ function addPause(item: SourceReaction, pause: SourceReaction): SourceReaction {
   };
 }
 
-/** Merges each ladder pause in `items`, which are oldest first, into the try that caused it. */
+/** Merges each ladder pause in `items` (oldest first) into the trial entry that caused it. */
 export function mergeRepeatedPauses(items: SourceReaction[]): SourceReaction[] {
   const mergedItems = items.filter(item => item.source.pausedAt === null);
   for (const pause of items.filter(item => item.source.pausedAt !== null)) {
-    const index = mergedItems.findLastIndex(item => isPauseForTry(pause.source, item.source));
+    const index = mergedItems.findLastIndex(item => isPauseForEntry(pause.source, item.source));
     if (index < 0) {
       mergedItems.push(pause);
     } else {

@@ -1,4 +1,4 @@
-import type { ChildProfile } from '@/domain/children/childProfile';
+import type { AllergyLists } from '@/domain/children/childProfile';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { findWholeWords } from '@/domain/foods/findWholeWords';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
@@ -23,10 +23,8 @@ export interface SuspectedFood extends Omit<Candidate, 'contents'> {
   reaction: ReactionFood;
 }
 
-type AllergyLists = Pick<ChildProfile, 'allergies' | 'outgrownAllergies'>;
-
 /** A cashew allergy accounts for the tree nuts in cashew butter, but not for those in marzipan. */
-function isAccountedFor({ allergen, contents }: Candidate, allergy: Allergen): boolean {
+function isCoveredByAllergy({ allergen, contents }: Candidate, allergy: Allergen): boolean {
   if (getAllergenId(allergen) === getAllergenId(allergy)) {
     return true;
   }
@@ -61,7 +59,7 @@ export function findOpenCauses(reaction: EntryFood, profile: AllergyLists): Cand
     ),
   ];
   const entries = findPossibleCauses(reaction)
-    .filter(candidate => !allergies.some(allergy => isAccountedFor(candidate, allergy)))
+    .filter(candidate => !allergies.some(allergy => isCoveredByAllergy(candidate, allergy)))
     .map(candidate => [getAllergenId(candidate.allergen), candidate] as const);
   return [...new Map(entries).values()];
 }

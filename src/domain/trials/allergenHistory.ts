@@ -15,7 +15,7 @@ import type { Reaction } from '@/schemas/reaction';
 
 import { findFoodAllergens } from './foodConflicts';
 
-export const ALLERGEN_GROUPS = ['reacted', 'tried', 'listed', 'untried'] as const;
+export const HISTORY_GROUPS = ['reacted', 'tried', 'listed', 'untried'] as const;
 
 interface HistoryRecords {
   trials: FoodTrial[];
@@ -39,7 +39,7 @@ interface MatchedEvent extends FoodEvent {
 
 export interface AllergenHistory {
   allergenKey: CommonAllergenKey;
-  group: (typeof ALLERGEN_GROUPS)[number];
+  group: (typeof HISTORY_GROUPS)[number];
   /** The child's allergies to this allergen or to a food that contains it, such as cashew. */
   allergies: Allergy[];
   /** The last eaten food that always contains the allergen. */
@@ -75,7 +75,7 @@ function getCommonKeys(allergen: Allergen): CommonAllergenKey[] {
   );
 }
 
-function getGroup(history: Omit<AllergenHistory, 'group'>): AllergenHistory['group'] {
+function getHistoryGroup(history: Omit<AllergenHistory, 'group'>): AllergenHistory['group'] {
   if (history.allergies.length > 0) {
     return 'listed';
   }
@@ -147,6 +147,6 @@ export function getAllergenHistories(
         relatedEvents.filter(event => !event.ruledOutIds.includes(allergenKey))
       ),
     };
-    return { ...history, group: getGroup(history) };
+    return { ...history, group: getHistoryGroup(history) };
   });
 }

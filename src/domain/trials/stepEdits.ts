@@ -1,12 +1,9 @@
-import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDate';
+import { getMiddayInstant, toCalendarDate } from '@/domain/dates/calendarDate';
 import type { LadderStep } from '@/schemas/foodTrial';
 import type { LadderStepFormValues } from '@/schemas/forms/ladderStepForm';
 import type { RecordFields } from '@/schemas/records';
 
 import { closePauses } from './ladderProgress';
-
-/** Midday keeps the chosen date in most other time zones. */
-const DONE_TIME_OF_DAY = '12:00';
 
 export function toStepFormValues(step: LadderStep | null): LadderStepFormValues {
   return {
@@ -28,8 +25,6 @@ export function toStepFields(
     return { ...values, pauses, doneAt: null };
   }
   const doneAt =
-    step && doneDate === toStepFormValues(step).doneDate
-      ? step.doneAt
-      : parseCalendarDate(doneDate, DONE_TIME_OF_DAY).toISOString();
+    step && doneDate === toStepFormValues(step).doneDate ? step.doneAt : getMiddayInstant(doneDate);
   return { ...values, pauses: closePauses(pauses, now), doneAt };
 }

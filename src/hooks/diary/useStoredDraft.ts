@@ -8,7 +8,7 @@ import type { RecordEditor } from '@/hooks/useRecordEditor';
 import type { ReactionFields } from '@/schemas/forms/reactionForm';
 import { setReactionDraft } from '@/store/diary/draftThunks';
 
-/** Stores every edit of `form` until its screen is closed, because the system can end the app. */
+/** Stores every edit of `form` until its screen is closed, because the OS can kill the process. */
 export function useStoredDraft(
   form: UseFormReturn<ReactionFields>,
   { id, record }: RecordEditor<'reaction'>,

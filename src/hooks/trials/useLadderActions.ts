@@ -4,9 +4,8 @@ import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
 import { closePauses } from '@/domain/trials/ladderProgress';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
+import { useWriteWithUndo } from '@/hooks/useWriteWithUndo';
 import type { FoodTrial, LadderStep } from '@/schemas/foodTrial';
-
-import { useWriteWithUndo } from '../useWriteWithUndo';
 
 interface LadderActions {
   markStepDone: (step: LadderStep) => void;

@@ -1,8 +1,7 @@
 import { hasUnreadableRows } from '@/database/recordQueries';
+import type { QueryResult } from '@/hooks/queryResult';
 import type { TrialEntry } from '@/schemas/foodTrial';
 import { trialsApi } from '@/store/trials/trialsApi';
-
-import type { QueryResult } from '../queryResult';
 
 /** Returns each trial's latest entry without a reaction, and all entries with one, newest first. */
 export function useSignificantEntries(childId: string): QueryResult<TrialEntry[]> {

@@ -59,7 +59,7 @@ export function createAllergyFormSchema({
   today,
 }: AllergyFormContext): z.ZodType<AllergyFields[], AllergyFormValues> {
   const { severity, confirmed } = allergySchema.shape;
-  const formSchema = toleratedFormSchema
+  const toleratedFormInputSchema = toleratedFormSchema
     .extend({
       customName: lineSchema,
       clinician: createRequiredLineSchema(() => t('allergies.errors.clinician')),
@@ -84,7 +84,7 @@ export function createAllergyFormSchema({
       kind: z.enum(ALLERGY_KINDS),
       severity: requireValue(severity.nullable(), () => t('allergies.errors.severity')),
       confirmed: requireValue(confirmed.nullable(), () => t('allergies.errors.confirmed')),
-      toleratedForms: z.array(formSchema),
+      toleratedForms: z.array(toleratedFormInputSchema),
       outgrownDate: createPastDateSchema(today).nullable(),
       notes: notesSchema,
     })

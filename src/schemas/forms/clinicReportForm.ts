@@ -15,7 +15,7 @@ export const clinicReportFormSchema = z
   })
   .refine(values => values.periodName !== 'custom' || values.startDate <= values.endDate, {
     path: ['endDate'],
-    error: () => t('clinic.reversedDates'),
+    error: () => t('clinic.report.reversedDates'),
   });
 
 export type ClinicReportFormValues = z.infer<typeof clinicReportFormSchema>;

@@ -28,9 +28,8 @@ import {
   REPORT_PERIOD_NAMES,
   type ClinicReportFormValues,
 } from '@/schemas/forms/clinicReportForm';
+import type { ScreenProps } from '@/screens/routes';
 import { shareClinicReport } from '@/store/clinic/reportThunks';
-
-import type { ScreenProps } from '../routes';
 
 /** Not a `FormTemplate`: nothing is saved, so leaving needs no confirmation. */
 export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicReport'>): ReactNode {
@@ -52,7 +51,7 @@ export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicRep
     const period = getReportPeriod(values, now);
     const result = await dispatch(shareClinicReport(profile, period, values.shouldIncludePhotos));
     if (result === 'tooLarge') {
-      showSnackbar({ text: t('clinic.tooLarge', { maxCount: MAX_REPORT_RECORD_COUNT }) });
+      showSnackbar({ text: t('clinic.report.tooLarge', { maxCount: MAX_REPORT_RECORD_COUNT }) });
     }
   }
 
@@ -64,17 +63,21 @@ export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicRep
 
   return (
     <ScreenTemplate
-      title={t('clinic.title')}
+      title={t('clinic.report.title')}
       footer={
         <ActionButton
           icon='export-variant'
-          label={t('clinic.share', { name: profile.child.name })}
+          label={t('clinic.report.share', { name: profile.child.name })}
           isPending={shareAction.isPending}
           onPress={shareAction.run}
         />
       }
     >
-      <StatusCard tone='info' icon='file-document-outline' description={t('clinic.description')} />
+      <StatusCard
+        tone='info'
+        icon='file-document-outline'
+        description={t('clinic.report.description')}
+      />
       {hasSiblings && (
         <Section title={t('children.filter')}>
           <ChildSelector
@@ -86,23 +89,23 @@ export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicRep
       <ChoiceField
         control={control}
         name='periodName'
-        label={t('clinic.period')}
+        label={t('clinic.report.period')}
         options={REPORT_PERIOD_NAMES.map(value => ({
           value,
-          label: t(`clinic.periods.${value}`),
+          label: t(`clinic.report.periods.${value}`),
         }))}
       />
       {periodName === 'custom' && (
         <>
-          <DateField control={control} name='startDate' label={t('clinic.startDate')} />
-          <DateField control={control} name='endDate' label={t('clinic.endDate')} />
+          <DateField control={control} name='startDate' label={t('clinic.report.startDate')} />
+          <DateField control={control} name='endDate' label={t('clinic.report.endDate')} />
         </>
       )}
       <CheckboxField
         control={control}
         name='shouldIncludePhotos'
-        label={t('clinic.includePhotos')}
-        hint={t('clinic.includePhotosHint', { maxCount: MAX_REPORT_PHOTO_COUNT })}
+        label={t('clinic.report.includePhotos')}
+        hint={t('clinic.report.includePhotosHint', { maxCount: MAX_REPORT_PHOTO_COUNT })}
       />
     </ScreenTemplate>
   );

@@ -31,7 +31,7 @@ export function ClinicVisitScreen({ navigation, route }: ScreenProps<'ClinicVisi
       footer={
         <ActionButton
           icon='file-document-outline'
-          label={t('clinic.title')}
+          label={t('clinic.report.title')}
           onPress={() => navigation.navigate('ClinicReport', { childId })}
         />
       }

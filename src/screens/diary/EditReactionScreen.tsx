@@ -35,7 +35,7 @@ import type { ScreenProps } from '@/screens/routes';
 
 interface ReactionFormProps extends ScreenProps<'EditReaction'> {
   editor: RecordEditor<'reaction'>;
-  /** The input that the form held when the app last ended. */
+  /** The input that the form held when the process was killed. */
   draft: StoredDraft | undefined;
 }
 
@@ -63,7 +63,7 @@ function ReactionForm({ navigation, route, editor, draft }: ReactionFormProps): 
   );
   useStoredDraft(form, editor, childId);
 
-  /** Opens the entry if it has a question to ask, unless that would cover an emergency screen. */
+  /** Opens an entry that has suspects, unless that would cover an emergency screen. */
   function closeForm(): void {
     setDoseShifts([]);
     showSnackbar({ text: t('diary.saved', { name }) });

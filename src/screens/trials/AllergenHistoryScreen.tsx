@@ -8,7 +8,7 @@ import { Section } from '@/components/molecules/Section';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
 import { AllergenHistoryRow } from '@/components/organisms/trials/AllergenHistoryRow';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { ALLERGEN_GROUPS, getAllergenHistories } from '@/domain/trials/allergenHistory';
+import { HISTORY_GROUPS, getAllergenHistories } from '@/domain/trials/allergenHistory';
 import { combineResults } from '@/hooks/queryResult';
 import { useSignificantEntries } from '@/hooks/trials/useSignificantEntries';
 import { useChildProfile } from '@/hooks/useFamily';
@@ -23,23 +23,23 @@ export function AllergenHistoryScreen({ route }: ScreenProps<'AllergenHistory'>)
   const { name } = profile.child;
   const now = useNow();
   // These queries have no limit, because a limit could hide an old reaction.
-  const { data, ...result } = combineResults({
+  const result = combineResults({
     trials: useRecords({ recordType: 'foodTrial', childId }),
     entries: useSignificantEntries(childId),
     steps: useRecords({ recordType: 'ladderStep', childId }),
     reactions: useRecords({ recordType: 'reaction', childId, order: 'descending' }),
   });
-  const allHistories = data && getAllergenHistories(profile.allergies, data);
+  const allHistories = result.data && getAllergenHistories(profile.allergies, result.data);
 
   return (
     <ScreenTemplate title={t('trials.history.screenTitle', { name })}>
       <IncompleteAllergiesNotice profiles={[profile]} />
-      {data && (
-        <PartialResultNotice title={t('trials.entries.loadFailed')} result={{ ...result, data }} />
+      {result.data && (
+        <PartialResultNotice title={t('trials.entries.loadFailed')} result={result} />
       )}
       <QueryView result={{ ...result, data: allHistories }}>
         {histories =>
-          ALLERGEN_GROUPS.filter(group => histories.some(item => item.group === group)).map(
+          HISTORY_GROUPS.filter(group => histories.some(item => item.group === group)).map(
             group => (
               <Section
                 key={group}

@@ -35,7 +35,7 @@ import type { ScreenProps } from '@/screens/routes';
 
 function PauseListField({ control }: { control: Control<LadderStepFormValues> }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useDateFormatter();
+  const dates = useDateFormatter();
   const { value: pauses, onChange } = useController({ control, name: 'pauses' }).field;
 
   return (
@@ -45,11 +45,11 @@ function PauseListField({ control }: { control: Control<LadderStepFormValues> })
           {pauses.map(pause => (
             <ListRow
               key={pause.pausedAt}
-              title={formatPause(pause, formatter)}
+              title={formatPause(pause, dates)}
               trailing={
                 <IconAction
                   icon='close'
-                  label={t('trials.pauses.remove', { date: formatter.formatDate(pause.pausedAt) })}
+                  label={t('trials.pauses.remove', { date: dates.formatDate(pause.pausedAt) })}
                   onPress={() => onChange(pauses.filter(otherPause => otherPause !== pause))}
                 />
               }

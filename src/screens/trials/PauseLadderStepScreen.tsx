@@ -43,11 +43,11 @@ function StepPauseForm({ title, editor }: StepPauseFormProps): ReactNode {
   });
 
   async function pauseStep(fields: StepPauseFields): Promise<void> {
-    const now = clock.getNow();
-    const pause = { ...fields, pausedAt: now.toISOString(), resumedAt: null };
+    const pauseTime = clock.getNow();
+    const pause = { ...fields, pausedAt: pauseTime.toISOString(), resumedAt: null };
     await editor.saveRecord({
       ...editor.record,
-      pauses: [...closePauses(step.pauses, now), pause],
+      pauses: [...closePauses(step.pauses, pauseTime), pause],
     });
     navigation.goBack();
   }

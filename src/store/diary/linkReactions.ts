@@ -25,9 +25,9 @@ function readStoredRecord({ database }: DiaryContext, id: string): Promise<Store
 
 /**
  * True when the parent corrected or deleted the source of an entry, and has not restored the entry
- * since. An unreadable, disputed or unsynced source is not withdrawn, nor is a deleted ladder step.
+ * since. An unreadable, disputed or unsynced source is not revoked, nor is a deleted ladder step.
  */
-async function isSourceWithdrawn(
+async function isSourceRevoked(
   context: DiaryContext,
   { id, source }: LinkedReaction
 ): Promise<boolean> {
@@ -88,10 +88,10 @@ export async function buildDerivedEntry(
       return [buildInsert('reaction', { id, childId }, fields)];
     }
     const entry = parseRecord(record) as Reaction | null;
-    const isIdRetired = record.deleted
+    const isIdConsumed = record.deleted
       ? isForced || record.updatedAt < source.updatedAt
       : entry !== null && entry.source?.recordId !== source.recordId;
-    if (!isIdRetired) {
+    if (!isIdConsumed) {
       return [];
     }
   }
@@ -157,12 +157,14 @@ async function findCopies(
  */
 export async function buildReactionLinks(context: DiaryContext): Promise<RecordChange[]> {
   const { links, orphans } = await readSourceLinks(context);
-  const withdrawals = await Promise.all(orphans.map(orphan => isSourceWithdrawn(context, orphan)));
-  const withdrawnOrphans = orphans.filter((_, index) => withdrawals[index]);
-  const editedOrphans = await filterEditedEntries(context, withdrawnOrphans);
+  const revocationFlags = await Promise.all(
+    orphans.map(orphan => isSourceRevoked(context, orphan))
+  );
+  const revokedOrphans = orphans.filter((_, index) => revocationFlags[index]);
+  const editedOrphans = await filterEditedEntries(context, revokedOrphans);
   const copies = await findCopies(context, links, editedOrphans);
 
-  const changes = buildDeletions(withdrawnOrphans, editedOrphans);
+  const changes = buildDeletions(revokedOrphans, editedOrphans);
   for (const link of links) {
     const copy = copies.get(link);
     if (copy) {

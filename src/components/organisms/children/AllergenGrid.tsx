@@ -16,6 +16,7 @@ import { iconSize, spacing } from '@/styles/spacing';
 
 const MIN_CELL_WIDTH = 76;
 const MIN_CELL_HEIGHT = 72;
+const MAX_CELL_SCALE = 1.9;
 
 type GridOption = AllergenOption | 'custom';
 
@@ -36,7 +37,7 @@ export function AllergenGrid({
 }: AllergenGridProps): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const minWidth = MIN_CELL_WIDTH * Math.min(fontScale, 1.9);
+  const minWidth = MIN_CELL_WIDTH * Math.min(fontScale, MAX_CELL_SCALE);
 
   return (
     <WrapRow

@@ -17,16 +17,20 @@ import { getMaxWordWidth } from '@/styles/wordWidth';
 
 /** A wider chip would hide the next one in Home's header on a 320 dp screen. */
 const MAX_CHIP_WIDTH = 124;
+const MAX_CHIP_SCALE = 1.5;
 
 /** A selected chip's padding, border and check mark. */
 const CHIP_DECORATION_WIDTH = 56;
 
-/** Leaves room for the first word of `name` and an ellipsis, even beyond `MAX_CHIP_WIDTH`. */
+/** Reserves the width of the first word of `name` and an ellipsis, even beyond `MAX_CHIP_WIDTH`. */
 function getMaxChipWidth(name: string, fontScale: number): number {
   const { fontFamily, fontSize } = fonts.labelLarge;
   const [firstWord] = name.split(/[\s-]/);
   const wordWidth = getMaxWordWidth(`${firstWord}...`, fontFamily) * fontSize * fontScale;
-  return Math.max(MAX_CHIP_WIDTH * Math.min(fontScale, 1.5), wordWidth + CHIP_DECORATION_WIDTH);
+  return Math.max(
+    MAX_CHIP_WIDTH * Math.min(fontScale, MAX_CHIP_SCALE),
+    wordWidth + CHIP_DECORATION_WIDTH
+  );
 }
 
 interface ChildSelectorProps {

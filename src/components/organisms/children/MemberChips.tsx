@@ -37,10 +37,13 @@ export function MemberChips({
   );
 
   function toggleMember(member: Allergen): void {
-    const otherMembers = isMultiple ? selectedMembers.filter(other => other !== member) : [];
-    onChange(
-      isMultiple && selectedMembers.includes(member) ? otherMembers : [...otherMembers, member]
-    );
+    if (!isMultiple) {
+      onChange([member]);
+    } else if (selectedMembers.includes(member)) {
+      onChange(selectedMembers.filter(other => other !== member));
+    } else {
+      onChange([...selectedMembers, member]);
+    }
   }
 
   return (

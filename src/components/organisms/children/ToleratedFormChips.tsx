@@ -21,14 +21,10 @@ export function ToleratedFormChips({
 }: ToleratedFormChipsProps): ReactNode {
   const dates = useDateFormatter();
   const notes = profiles.flatMap(profile => {
-    const childWarnings = warnings.filter(({ childId }) => childId === profile.child.id);
-    return (
-      formatToleratedNote(
-        profile,
-        childWarnings.map(({ allergen }) => allergen),
-        dates
-      ) ?? []
-    );
+    const allergens = warnings
+      .filter(({ childId }) => childId === profile.child.id)
+      .map(({ allergen }) => allergen);
+    return formatToleratedNote(profile, allergens, dates) ?? [];
   });
 
   return (

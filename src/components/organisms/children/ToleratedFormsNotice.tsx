@@ -9,7 +9,7 @@ import type { Allergen } from '@/schemas/allergenKeys';
 
 interface ToleratedFormsNoticeProps {
   profile: ChildProfile;
-  /** The allergens of the warning that the notice stands beside. */
+  /** The allergens of the warning that the notice accompanies. */
   allergens: Allergen[];
 }
 

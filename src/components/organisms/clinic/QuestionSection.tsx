@@ -24,7 +24,7 @@ export function QuestionSection({ childId, questions }: QuestionSectionProps): R
   const askedQuestions = questions.filter(question => question.isAsked);
   const isEmpty = questions.length === 0;
 
-  function markAsked(question: ClinicQuestion): void {
+  function markQuestionAsked(question: ClinicQuestion): void {
     markAction.run({
       ...buildUndoableUpdate(question, { isAsked: true }),
       text: t('clinic.questions.marked'),
@@ -43,7 +43,7 @@ export function QuestionSection({ childId, questions }: QuestionSectionProps): R
             <IconAction
               icon='checkbox-blank-outline'
               label={t('clinic.questions.mark', { question: item.question })}
-              onPress={() => markAsked(item)}
+              onPress={() => markQuestionAsked(item)}
             />
           )
         }

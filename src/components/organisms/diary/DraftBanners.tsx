@@ -25,7 +25,7 @@ function DraftBanner({ reactionId, draft }: { reactionId: string; draft: StoredD
   );
 }
 
-/** Offers each diary form that was open when the app ended. */
+/** Offers each diary form that was open when the process was killed. */
 export function DraftBanners(): ReactNode {
   const isFocused = useIsFocused();
   // Below an open form, this would render again for every keystroke.

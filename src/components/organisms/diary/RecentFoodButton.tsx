@@ -7,6 +7,7 @@ import { Picture } from '@/components/atomic/Picture';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { QueryView } from '@/components/molecules/QueryView';
+import { filterDistinct } from '@/domain/records/digest';
 import { combineResults } from '@/hooks/queryResult';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
@@ -28,12 +29,10 @@ function getRecordTime(record: Scan | Recipe): string {
 
 /** Returns the newest record of each name, newest first. */
 function listDistinctFoods(records: (Scan | Recipe)[]): (Scan | Recipe)[] {
-  return records
+  const namedRecords = records
     .filter(formatFoodName)
-    .sort((first, second) => Date.parse(getRecordTime(second)) - Date.parse(getRecordTime(first)))
-    .filter(
-      (record, index, list) => list.map(formatFoodName).indexOf(formatFoodName(record)) === index
-    );
+    .sort((first, second) => Date.parse(getRecordTime(second)) - Date.parse(getRecordTime(first)));
+  return filterDistinct(namedRecords, formatFoodName);
 }
 
 /** Lists the whole family's records, because a food is often checked for only one of those who eat it. */

@@ -37,7 +37,7 @@ export function AllergenHistoryRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openTrial = useOpenTrial();
-  const formatter = useDateFormatter();
+  const dates = useDateFormatter();
   const { allergenKey, allergies, lastExposure, reaction } = history;
   const event = reaction ?? lastExposure;
   const food = t(`allergens.${allergenKey}`);
@@ -55,7 +55,7 @@ export function AllergenHistoryRow({
       title={food}
       description={
         lastExposure &&
-        joinDetails(formatLastEntry(lastExposure, formatter, now), formatEventFood(lastExposure))
+        joinDetails(formatLastEntry(lastExposure, dates, now), formatEventFood(lastExposure))
       }
       leading={<Picture name={allergenKey} backdrop='sand' />}
       onPress={event && (() => openEvent(event))}
@@ -83,14 +83,14 @@ export function AllergenHistoryRow({
       {reaction && (
         <StatusChip
           {...OUTCOME_INDICATORS[reaction.outcome]}
-          label={joinDetails(formatDatedOutcome(reaction, formatter), formatEventFood(reaction))}
+          label={joinDetails(formatDatedOutcome(reaction, dates), formatEventFood(reaction))}
         />
       )}
       {outgrownAllergy && (
         <StatusChip
           tone='neutral'
           icon='history'
-          label={formatAllergyStatus(outgrownAllergy, formatter)}
+          label={formatAllergyStatus(outgrownAllergy, dates)}
         />
       )}
     </ListRow>

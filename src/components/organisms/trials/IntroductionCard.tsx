@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { ListCard } from '@/components/molecules/ListRow';
-import { useIntroductionSummary } from '@/hooks/trials/useIntroductionSummary';
 import { useOpenTrial } from '@/hooks/trials/useOpenTrial';
+import { useTrialSummary } from '@/hooks/trials/useTrialSummary';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { joinDetails } from '@/presenters/formatters';
 import { formatDatedOutcome, formatLastEntry } from '@/presenters/trialsText';
@@ -17,9 +17,9 @@ import { OUTCOME_INDICATORS } from './trialIndicators';
 export function IntroductionCard({ trial, now }: { trial: FoodTrial; now: Date }): ReactNode {
   const { t } = useTranslation();
   const openTrial = useOpenTrial();
-  const formatter = useDateFormatter();
+  const dates = useDateFormatter();
   const { id: trialId, childId, food, status } = trial;
-  const { data: summary, isError, isIncomplete } = useIntroductionSummary(trialId);
+  const { data: summary, isError, isIncomplete } = useTrialSummary(trialId);
   const pendingText =
     isError || isIncomplete ? t('trials.entries.loadFailed') : t('common.loading');
 
@@ -28,7 +28,7 @@ export function IntroductionCard({ trial, now }: { trial: FoodTrial; now: Date }
       title={food}
       description={joinDetails(
         status !== 'active' && t(`trials.statuses.${status}`),
-        summary && !isIncomplete ? formatLastEntry(summary.lastEntry, formatter, now) : pendingText
+        summary && !isIncomplete ? formatLastEntry(summary.lastEntry, dates, now) : pendingText
       )}
       leading={<FoodBadge food={food} />}
       onPress={() => openTrial(trial)}
@@ -37,7 +37,7 @@ export function IntroductionCard({ trial, now }: { trial: FoodTrial; now: Date }
       {summary?.reactionEntry && (
         <StatusChip
           {...OUTCOME_INDICATORS[summary.reactionEntry.outcome]}
-          label={formatDatedOutcome(summary.reactionEntry, formatter)}
+          label={formatDatedOutcome(summary.reactionEntry, dates)}
         />
       )}
     </ListCard>

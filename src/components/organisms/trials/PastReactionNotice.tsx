@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { StatusCard } from '@/components/molecules/StatusCard';
-import { useIntroductionSummary } from '@/hooks/trials/useIntroductionSummary';
+import { useTrialSummary } from '@/hooks/trials/useTrialSummary';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { formatDatedOutcome } from '@/presenters/trialsText';
 
@@ -17,8 +17,8 @@ export function PastReactionNotice({
   stepId?: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useDateFormatter();
-  const result = useIntroductionSummary(trialId, stepId);
+  const dates = useDateFormatter();
+  const result = useTrialSummary(trialId, stepId);
   const entry = result.data?.reactionEntry;
 
   return (
@@ -27,7 +27,7 @@ export function PastReactionNotice({
       {entry && (
         <StatusCard
           {...OUTCOME_INDICATORS[entry.outcome]}
-          title={formatDatedOutcome(entry, formatter)}
+          title={formatDatedOutcome(entry, dates)}
           description={t('trials.entries.reactionAdvice')}
         />
       )}

@@ -8,8 +8,8 @@ import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { isFoodPromptable } from '@/domain/trials/repeatOffers';
 import { useSuspectedFoods } from '@/hooks/diary/useSuspectedFoods';
 import { combineResults } from '@/hooks/queryResult';
-import { useIntroductionSummary } from '@/hooks/trials/useIntroductionSummary';
 import { useRecordRepeatEntry } from '@/hooks/trials/useRecordRepeatEntry';
+import { useTrialSummary } from '@/hooks/trials/useTrialSummary';
 import { useChildProfile } from '@/hooks/useFamily';
 import type { FoodTrial } from '@/schemas/foodTrial';
 
@@ -29,7 +29,7 @@ export function RepeatOfferActions({
   const profile = useChildProfile(trial.childId);
   const { run, isPending } = useRecordRepeatEntry(trial);
   const { data, isIncomplete } = combineResults({
-    summary: useIntroductionSummary(trial.id),
+    summary: useTrialSummary(trial.id),
     suspects: useSuspectedFoods([trial.childId]),
   });
   if (!data || isIncomplete || trial.status === 'paused') {

@@ -24,9 +24,9 @@ interface StepDetailsProps {
 export function StepDetails({ step, stepNumber, isCurrent, now }: StepDetailsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatter = useDateFormatter();
+  const dates = useDateFormatter();
   const { id: stepId, childId, parentId: trialId, description } = step;
-  const details = formatStepDate(step, formatter, now);
+  const details = formatStepDate(step, dates, now);
 
   return (
     <Column gap='xs'>
@@ -46,7 +46,7 @@ export function StepDetails({ step, stepNumber, isCurrent, now }: StepDetailsPro
           key={pause.pausedAt}
           tone={pause.reason === 'reaction' ? 'danger' : 'neutral'}
           icon='pause-circle-outline'
-          label={formatPause(pause, formatter)}
+          label={formatPause(pause, dates)}
         />
       ))}
     </Column>

@@ -25,7 +25,7 @@ interface StepEntriesProps {
 /** The tries of one ladder step. A reaction stays visible while its entry is collapsed. */
 export function StepEntries({ entries, isCurrent, now }: StepEntriesProps): ReactNode {
   const { t } = useTranslation();
-  const formatter = useDateFormatter();
+  const dates = useDateFormatter();
   const [pageCount, setPageCount] = useState(0);
   const visibleCount = (isCurrent ? CURRENT_STEP_ENTRY_COUNT : 0) + pageCount * PAGE_SIZE;
   const hiddenEntries = entries.slice(visibleCount);
@@ -40,7 +40,7 @@ export function StepEntries({ entries, isCurrent, now }: StepEntriesProps): Reac
         {reactionEntry && (
           <StatusChip
             {...OUTCOME_INDICATORS[reactionEntry.outcome]}
-            label={formatDatedOutcome(reactionEntry, formatter)}
+            label={formatDatedOutcome(reactionEntry, dates)}
           />
         )}
         {hiddenEntries.length > 0 && (

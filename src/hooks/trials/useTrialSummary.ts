@@ -3,16 +3,13 @@ import { combineResults, type QueryResult } from '@/hooks/queryResult';
 import { useRecords } from '@/hooks/useRecords';
 import type { TrialEntry } from '@/schemas/foodTrial';
 
-export interface IntroductionSummary {
+export interface TrialSummary {
   lastEntry: TrialEntry | undefined;
   reactionEntry: TrialEntry | undefined;
 }
 
 /** Reads at most three entries, however many the trial or its step with `stepId` has. */
-export function useIntroductionSummary(
-  trialId: string,
-  stepId?: string
-): QueryResult<IntroductionSummary> {
+export function useTrialSummary(trialId: string, stepId?: string): QueryResult<TrialSummary> {
   const fieldValues = stepId ? { stepId } : {};
   const query = {
     recordType: 'trialEntry',
