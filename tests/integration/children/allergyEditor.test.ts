@@ -17,6 +17,12 @@ async function typeCustomAllergen(text: string) {
   await fillField('Food name', text);
 }
 
+async function saveAsMild(buttonName = 'Save allergy') {
+  await selectRadio('Mild');
+  await selectRadio(/^Confirmed/);
+  await pressButton(buttonName);
+}
+
 test('requires an explicit choice of confirmed or not', async () => {
   await openAllergyEditor();
 
@@ -31,9 +37,7 @@ test('rejects an allergen that the child already has', async () => {
   await openAllergyEditor();
 
   await toggleCheckbox('Milk');
-  await selectRadio('Mild');
-  await selectRadio(/^Confirmed/);
-  await pressButton('Save allergy');
+  await saveAsMild();
 
   expect(await screen.findByText('Milk is already on the list.')).toBeOnTheScreen();
 });
@@ -91,12 +95,6 @@ test('deletes an allergy after confirmation', async () => {
   expect(await readRecords(services, 'allergy')).toEqual([]);
 });
 
-async function saveAsMild(buttonName = 'Save allergy') {
-  await selectRadio('Mild');
-  await selectRadio(/^Confirmed/);
-  await pressButton(buttonName);
-}
-
 test('rejects typed "dairy" beside Milk', async () => {
   await typeCustomAllergen('dairy');
 
@@ -105,7 +103,7 @@ test('rejects typed "dairy" beside Milk', async () => {
   expect(await screen.findByText('Milk is already on the list.')).toBeOnTheScreen();
 });
 
-test('saves one allergy for each selected food and nut, and joins a typed repeat', async () => {
+test('saves one allergy for each distinct food', async () => {
   const services = await openAllergyEditor();
   for (const name of ['Egg', 'Tree nuts', 'Cashew', 'Pistachio', 'Other food']) {
     await toggleCheckbox(name);
@@ -134,11 +132,18 @@ test('shows the chosen kind in the list', async () => {
   expect(await screen.findByText('Severe FPIES')).toBeOnTheScreen();
 });
 
-test('requires the clinician of a tolerated form, and shows the form on the profile', async () => {
+test('requires the clinician of a tolerated form', async () => {
   await openAllergyEditor(/^Milk/);
   await pressButton('Baked milk');
+
   await pressButton('Save allergy');
-  await screen.findByText('Enter who allowed it.');
+
+  expect(await screen.findByText('Enter who allowed it.')).toBeOnTheScreen();
+});
+
+test('shows a tolerated form on the profile', async () => {
+  await openAllergyEditor(/^Milk/);
+  await pressButton('Baked milk');
 
   await fillField('Allowed by', 'Dr Rao');
   await pressButton('Save allergy');
@@ -169,7 +174,7 @@ test.each([
   expect(screen.queryAllByLabelText('Allowed by')).toHaveLength(expectedCount);
 });
 
-test('an outgrown allergy leaves Home and stays on the profile', async () => {
+test('an outgrown allergy is listed only on the profile', async () => {
   await openAllergyEditor(/^Milk/);
 
   await pressButton('Mark as outgrown');

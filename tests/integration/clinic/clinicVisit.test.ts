@@ -86,7 +86,7 @@ test('a question that is marked as asked leaves the open list', async () => {
   expect(screen.queryByText('Test for kiwi?')).toBeNull();
 });
 
-test('the report has a new question, and none about a sibling', async () => {
+test('the report has only the questions of its own child', async () => {
   const { documentExporter } = await openClinicVisit([buildClinicQuestion('theo', 'Start OIT?')]);
   await pressButton('Add a question');
   await fillField('Question', 'Test for kiwi?');

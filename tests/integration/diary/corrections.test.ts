@@ -1,10 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
+import { UNDO_TIMEOUT_MS } from '@/store/recordThunks';
+
 import { openDiary } from './diaryActions';
+import type { FakeServices } from '../../../dev/fakes';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildDoseLog, buildMedicine } from '../../../dev/fixtures/medicines';
 import { buildFoodTrial, buildTrialEntry } from '../../../dev/fixtures/trials';
-import { readRecords, waitForAsync, waitForIdleDatabase } from '../../support/renderApp';
+import {
+  advanceTime,
+  readRecords,
+  waitForAsync,
+  waitForIdleDatabase,
+} from '../../support/renderApp';
 import { pickDate, pressButton, selectRadio } from '../../support/userActions';
 
 const DOSE_TIME = new Date('2020-03-14T12:40Z');
@@ -14,6 +22,42 @@ const BLANK_ENTRY_WITH_DOSE = [
   buildReaction('ada', { id: 'blank' }),
   buildDoseLog('ada', DOSE_TIME, { reactionId: 'blank' }),
 ];
+
+async function waitForCommittedDeletion(services: FakeServices, recordId: string) {
+  const connection = await services.openSqlConnection();
+  await waitForAsync(async () => {
+    const rows = await connection.selectRows('SELECT payload FROM records WHERE id = ?', [
+      recordId,
+    ]);
+    expect(rows).toEqual([{ payload: '{}' }]);
+  });
+}
+
+test('a dose edited from its entry changes in the dose log too', async () => {
+  const services = await openDiary(ENTRY_WITH_DOSE);
+  await pressButton(/^Cake/);
+
+  await pressButton(/^Cetirizine syrup/);
+  await fillField('Amount', '4 ml');
+  await pressButton('Save dose');
+
+  expect(await screen.findByText('Cetirizine syrup · 4 ml')).toBeOnTheScreen();
+  expect(await readRecords(services, 'doseLog')).toMatchObject([
+    { amount: '4 ml', reactionId: 'entry' },
+  ]);
+});
+
+test('deleting an entry keeps its dose in the dose log', async () => {
+  const services = await openDiary(ENTRY_WITH_DOSE);
+  await pressButton(/^Cake/);
+
+  await pressButton('Delete entry');
+  await screen.findByText('No reactions recorded');
+  await advanceTime(UNDO_TIMEOUT_MS);
+  await waitForCommittedDeletion(services, 'entry');
+
+  expect(await readRecords(services, 'doseLog')).toHaveLength(1);
+});
 
 test.each([
   ['Move', '2020-03-12T12:40:00.000Z'],
@@ -78,7 +122,7 @@ test.each([
   );
 });
 
-test('an entry from a trial moves, and the trial keeps an entry until it is corrected', async () => {
+test('moving the entry of a trial leaves a linked entry with the original child', async () => {
   const trial = { id: 'trial', childId: 'ada' };
   const services = await openDiary([
     buildFoodTrial(trial, 'Salmon'),

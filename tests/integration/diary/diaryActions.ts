@@ -1,4 +1,4 @@
-import { type RecordChange } from '@/domain/records/recordChanges';
+import type { RecordChange } from '@/domain/records/recordChanges';
 
 import { buildChild } from '../../../dev/fixtures/children';
 import { renderApp } from '../../support/renderApp';

@@ -30,7 +30,7 @@ async function restartWhenIdle(services) {
   await waitForIdleDatabase();
 }
 
-test('a draft and its photo can be saved after the app was ended', async () => {
+test('a draft is saved with its photo after a restart', async () => {
   const services = await startDraft();
   await restartWhenIdle(services);
 
@@ -72,7 +72,7 @@ test.each([
   expect(screen.queryByText(BANNER_TITLE)).toBeNull();
 });
 
-test('deleting the child deletes the photo of a kept draft', async () => {
+test('deleting the child deletes the photo of a stored draft', async () => {
   const services = await startDraft();
   await restartWhenIdle(services);
   expect(await services.photoStorage.listPhotoNames()).toHaveLength(1);

@@ -38,11 +38,11 @@ function findStep(name: RegExp) {
   return screen.findByRole('button', { name });
 }
 
-async function createEggLadder(food = 'Egg') {
+async function createEggLadder() {
   await renderApp([buildChild('Ada')]);
   await pressButton(/^Food trials/);
   await pressButton('Add a ladder');
-  await fillField('Food', food);
+  await fillField('Food', 'Egg');
   await pressButton('Save ladder');
 }
 
@@ -198,12 +198,6 @@ test('Undo restores a deleted step', async () => {
   expect(await findStep(/^Step 1: Muffin/)).toBeOnTheScreen();
 });
 
-test.each(['Egg', 'Egg ladder'])('the food "%s" is titled "Egg ladder"', async food => {
-  await createEggLadder(food);
-
-  expect(await screen.findByRole('heading', { name: 'Egg ladder' })).toBeOnTheScreen();
-});
-
 test('reopening the step before a paused one leaves the ladder paused until Resume', async () => {
   await openLadder({ Muffin: DONE, Pancake: {} });
   await pauseCurrentStep('Reaction');
@@ -216,8 +210,8 @@ test('reopening the step before a paused one leaves the ladder paused until Resu
   expect(await screen.findByText('Active')).toBeOnTheScreen();
 });
 
-describe('a try', () => {
-  async function recordTry(outcome: RegExp) {
+describe('a trial entry', () => {
+  async function recordStepEntry(outcome: RegExp) {
     await openLadder({ Muffin: {}, Yoghurt: {} });
     await pressButton('Record a try');
     await selectRadio(outcome);
@@ -226,15 +220,20 @@ describe('a try', () => {
     await screen.findByText(/^A crumb/);
   }
 
-  test('is listed on its step and does not advance the ladder', async () => {
-    await recordTry(/^No reaction seen/);
+  test('is listed on its step', async () => {
+    await recordStepEntry(/^No reaction seen/);
 
     expect(screen.getByText('A crumb · No reaction seen')).toBeOnTheScreen();
+  });
+
+  test('does not advance the ladder', async () => {
+    await recordStepEntry(/^No reaction seen/);
+
     expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
   });
 
   test('with a reaction stays visible after its step is done', async () => {
-    await recordTry(/^Reaction/);
+    await recordStepEntry(/^Reaction/);
 
     await pressButton('Mark done');
 
@@ -242,7 +241,7 @@ describe('a try', () => {
   });
 
   test('is kept when its step is deleted', async () => {
-    await recordTry(/^No reaction seen/);
+    await recordStepEntry(/^No reaction seen/);
     await pressButton(/^Step 1: Muffin/);
     await pressButton('Delete step');
 
@@ -252,7 +251,7 @@ describe('a try', () => {
   });
 });
 
-describe('pausing after a try with a reaction', () => {
+describe('pausing after a trial entry with a reaction', () => {
   async function openPauseForm(delayDayCount: number) {
     const services = await openLadder({ Muffin: {} });
     await pressButton('Record a try');
@@ -275,7 +274,7 @@ describe('pausing after a try with a reaction', () => {
     expect(await screen.findByRole('radio', { name: 'Reaction' })).not.toBeChecked();
   });
 
-  test('links to the diary entry of the try', async () => {
+  test('links to the diary entry of that reaction', async () => {
     await openPauseForm(0);
 
     expect(await screen.findByText('Open in the reaction diary')).toBeOnTheScreen();

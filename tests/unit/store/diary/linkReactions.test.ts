@@ -91,7 +91,7 @@ test.each([
   ['2026-01-07', ['Hives\nRash']],
   ['2026-01-06', ['Hives\nRash']],
   ['2026-01-03', ['Hives', 'Rash']],
-])('a ladder try on %s and a pause on 7 January give the entries %j', async (date, expected) => {
+])('a ladder entry on %s and a pause on 7 January give the entries %j', async (date, expected) => {
   const phone = await createTestRepository();
   await linkReactions(phone, LADDER);
 
@@ -225,7 +225,7 @@ test('an entry that the parent deleted is not created again', async () => {
   expect(await linkReactions(phone, [buildDelete(reaction.id)])).toEqual([]);
 });
 
-test('a reaction that is withdrawn and recorded again has an entry', async () => {
+test('a reaction that is revoked and recorded again has an entry', async () => {
   const { phone } = await createLinkedTrial();
   await linkReactions(phone, [buildEntryUpdate({ outcome: 'noReaction' })]);
   phone.device.setState({ clockOffsetMs: 60_000 });
