@@ -58,15 +58,23 @@ function toCandidates(match: FoodMatch, text: string): Candidate[] {
     : [createCustomCandidate(getFoodName(key), contents)];
 }
 
+function removeNonFoodText(text: string): string {
+  return NON_FOOD_PATTERNS.reduce((result, pattern) => result.replace(pattern, ','), text);
+}
+
+/** False also for a non-food word, such as "ladder", that is a near miss of a food. */
+function isSpecificFood({ key, certainty, span }: FoodMatch, text: string): boolean {
+  const isNonFoodWord =
+    certainty === 'nearMiss' && removeNonFoodText(text.slice(span.start, span.end)) === ',';
+  return certainty !== 'implied' && !UNSPECIFIC_FOOD_KEYS.includes(key) && !isNonFoodWord;
+}
+
 /**
  * Returns the names in `text` that are not in the catalog. With `hasKnownFood`, a general word such
  * as the "sauce" of "pasta with sauce" is no name.
  */
 function findUnknownNames(text: string, hasKnownFood: boolean): string[] {
-  const foodText = NON_FOOD_PATTERNS.reduce(
-    (result, pattern) => result.replace(pattern, ','),
-    text
-  );
+  const foodText = removeNonFoodText(text);
   const unknownTerms = readTerms(foodText, ENGLISH_VOCABULARY).filter(term =>
     hasType(term, 'unknown')
   );
@@ -82,7 +90,7 @@ function findUnknownNames(text: string, hasKnownFood: boolean): string[] {
 export const findCandidates = memoize((text: string): Candidate[] => {
   const { matches, isRecognized } = matchFoods(text);
   const candidates = matches
-    .filter(({ key, certainty }) => certainty !== 'implied' && !UNSPECIFIC_FOOD_KEYS.includes(key))
+    .filter(match => isSpecificFood(match, text))
     .flatMap(match => toCandidates(match, text));
   // A near miss is also an unknown name, because the correction can be wrong.
   const unknownNames = isRecognized ? [] : findUnknownNames(text, candidates.length > 0);
