@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import type { RecordChange } from '@/domain/records/recordChanges';
 
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
-import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildFoodTrial, buildTrialEntry } from '../../../dev/fixtures/trials';
 import { renderApp, waitForIdleDatabase } from '../../support/renderApp';
 import { fillField, pickDate, pressButton, selectRadio } from '../../support/userActions';

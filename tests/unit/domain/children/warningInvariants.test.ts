@@ -145,11 +145,11 @@ function checkFoods(inserts, { foods, siblingIds }) {
   };
 }
 
-test('no tolerated form, reaction or outgrown allergy of a sibling removes a warning', () => {
+test('no tolerated form, reaction or outgrown allergy of a sibling removes a warning', async () => {
   const selectionKinds = new Set();
 
-  fc.assert(
-    fc.property(familyArbitrary, family => {
+  await fc.assert(
+    fc.asyncProperty(familyArbitrary, async family => {
       const allergyInserts = family.allergies.map(({ childId, name, confirmed }) =>
         buildAllergy(childId, name, { confirmed })
       );
