@@ -73,11 +73,6 @@ export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicRep
         />
       }
     >
-      <StatusCard
-        tone='info'
-        icon='file-document-outline'
-        description={t('clinic.report.description')}
-      />
       {hasSiblings && (
         <Section title={t('children.filter')}>
           <ChildSelector
@@ -106,6 +101,11 @@ export function ClinicReportScreen({ navigation, route }: ScreenProps<'ClinicRep
         name='shouldIncludePhotos'
         label={t('clinic.report.includePhotos')}
         hint={t('clinic.report.includePhotosHint', { maxCount: MAX_REPORT_PHOTO_COUNT })}
+      />
+      <StatusCard
+        tone='info'
+        icon='file-document-outline'
+        description={t('clinic.report.description')}
       />
     </ScreenTemplate>
   );

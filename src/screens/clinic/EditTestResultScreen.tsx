@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Column } from '@/components/atomic/Layout';
 import { ChoiceChips } from '@/components/molecules/ChoiceChips';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { DateField } from '@/components/molecules/fields/DateField';
 import { TextField } from '@/components/molecules/fields/TextField';
+import { Section } from '@/components/molecules/Section';
 import { FormLoader } from '@/components/templates/FormLoader';
 import type { ChildProfile } from '@/domain/children/childProfile';
 import { groupTestResults } from '@/domain/clinic/testSeries';
@@ -66,7 +66,7 @@ function TestResultForm({ title, profile, editor }: TestResultFormProps): ReactN
       recordId={record?.id}
       onSave={editor.saveRecord}
     >
-      <Column>
+      <Section title={t('allergies.allergen')}>
         {knownFoods.size > 0 && (
           <ChoiceChips
             label={t('allergies.allergen')}
@@ -76,7 +76,7 @@ function TestResultForm({ title, profile, editor }: TestResultFormProps): ReactN
           />
         )}
         <TextField control={control} name='food' label={t('clinic.tests.food')} />
-      </Column>
+      </Section>
       <ChoiceField
         control={control}
         name='kind'

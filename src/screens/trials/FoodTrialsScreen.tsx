@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/atomic/ActionButton';
+import { ActionButton, type ActionButtonProps } from '@/components/atomic/ActionButton';
 import { Caption, Heading } from '@/components/atomic/AppText';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -28,14 +28,12 @@ export function FoodTrialsScreen({ navigation, route }: ScreenProps<'FoodTrials'
     introductions: introductionsResult,
     ladders: useRecords({ ...query, fieldValues: { kind: 'ladder' } }),
   });
-  const addLadderButton = (
-    <ActionButton
-      variant='outlined'
-      icon='stairs'
-      label={t('trials.ladder.add')}
-      onPress={() => navigation.navigate('EditFoodTrial', { childId, kind: 'ladder' })}
-    />
-  );
+  const addLadderAction: ActionButtonProps = {
+    variant: 'outlined',
+    icon: 'stairs',
+    label: t('trials.ladder.add'),
+    onPress: () => navigation.navigate('EditFoodTrial', { childId, kind: 'ladder' }),
+  };
   const title = t('trials.title', { name });
 
   return (
@@ -44,7 +42,7 @@ export function FoodTrialsScreen({ navigation, route }: ScreenProps<'FoodTrials'
         <ListTemplate
           title={title}
           header={
-            introductions.length + ladders.length > 0 ? (
+            introductions.length + ladders.length > 0 && (
               <>
                 <ListCard
                   title={t('trials.history.title')}
@@ -59,11 +57,9 @@ export function FoodTrialsScreen({ navigation, route }: ScreenProps<'FoodTrials'
                     ))}
                   </Section>
                 )}
-                {addLadderButton}
+                <ActionButton {...addLadderAction} />
                 <Heading>{t('trials.kinds.intro.listTitle')}</Heading>
               </>
-            ) : (
-              addLadderButton
             )
           }
           result={{ ...introductionsResult, isIncomplete: result.isIncomplete }}
@@ -76,6 +72,7 @@ export function FoodTrialsScreen({ navigation, route }: ScreenProps<'FoodTrials'
                 picture='ladder'
                 title={t('trials.empty.title')}
                 description={t('trials.empty.description', { name })}
+                action={addLadderAction}
               />
             )
           }

@@ -17,7 +17,7 @@ import { StepEntries } from '@/components/organisms/trials/StepEntries';
 import { StepReorderList } from '@/components/organisms/trials/StepReorderList';
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { getLadderProgress } from '@/domain/trials/ladderProgress';
+import { getLadderProgress, isStepPaused } from '@/domain/trials/ladderProgress';
 import { combineRecordResults } from '@/hooks/queryResult';
 import { useLadderActions } from '@/hooks/trials/useLadderActions';
 import { useLadderSteps } from '@/hooks/trials/useLadderSteps';
@@ -73,9 +73,22 @@ function LadderDetails({
     if (!hasSteps) {
       return addStepAction;
     }
-    return progress.currentIndex === null
-      ? { label: t('trials.ladder.finish'), onPress: () => setLadderStatus(trial, 'complete') }
-      : null;
+    if (progress.currentIndex === null) {
+      return {
+        label: t('trials.ladder.finish'),
+        onPress: () => setLadderStatus(trial, 'complete'),
+      };
+    }
+    const currentStep = steps[progress.currentIndex]!;
+    if (isStepPaused(currentStep)) {
+      return null;
+    }
+    return {
+      icon: 'plus',
+      label: t('trials.steps.addTry'),
+      onPress: () =>
+        navigation.navigate('EditTrialEntry', { ...routeParams, stepId: currentStep.id }),
+    };
   }
   const footerAction = getFooterAction();
 

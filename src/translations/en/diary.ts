@@ -140,7 +140,8 @@ export const diary = {
   suspects: {
     question: 'Could it be {{name}}?',
     questionHint: 'Swaps and scans will note it until you decide.',
-    add: 'Add {{name}} as a suspected allergy',
+    add: 'Add as allergy',
+    addLabel: 'Add as allergy: {{name}}',
     ruleOut: 'Not the cause',
     ruleOutLabel: 'Not the cause: {{name}}',
     ruledOut: 'You marked this as not the cause',

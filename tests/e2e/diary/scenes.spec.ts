@@ -44,7 +44,7 @@ defineScenes('diary', [
       await app.pressButton(/^Reaction diary/);
       await app.selectRadio('Everyone');
     },
-    expectedText: 'Hummus',
+    expectedText: 'Tahini',
     isFilled: true,
   },
   {

@@ -67,7 +67,7 @@ defineScenes('trials', [
   {
     name: 'introduction',
     navigate: app => openTrials(app, /^Tahini/),
-    expectedText: /^Reaction on/,
+    expectedText: /^Ada reacted to Tahini/,
     isFilled: true,
   },
   {

@@ -22,7 +22,7 @@ async function logSoyaReaction(changes = []) {
 test('a saved reaction offers its allergen as an unconfirmed allergy', async () => {
   const services = await logSoyaReaction();
 
-  await pressButton('Add soy as a suspected allergy');
+  await pressButton('Add as allergy: soy');
   await pressButton('Save allergy');
 
   await screen.findByRole('heading', { name: 'Ada’s reaction' });

@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: MIN_CELL_HEIGHT,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
 });

@@ -1,16 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { IconAction } from '@/components/atomic/IconAction';
 import { IconBadge } from '@/components/atomic/IconBadge';
-import { WrapRow } from '@/components/atomic/Layout';
+import { Row } from '@/components/atomic/Layout';
 import { PhotoSourceDialog } from '@/components/dialogs/PhotoSourceDialog';
 import type { FieldProps } from '@/components/molecules/fields/fieldProps';
 import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
 import { usePhotoImport } from '@/hooks/photos/usePhotos';
+import { layout } from '@/styles/layout';
 
 const PHOTO_SIZE = 80;
 
@@ -27,19 +28,21 @@ export function ChildPhotoField<TValues extends FieldValues, TOutput>({
   const photoImport = usePhotoImport(childId, importedName => field.onChange([importedName]));
 
   return (
-    <WrapRow>
+    <Row>
       {photoName ? (
         <RecordPhoto photoName={photoName} label={label} style={styles.photo} />
       ) : (
         <IconBadge icon='baby-face-outline' size={PHOTO_SIZE} />
       )}
-      <ActionButton
-        variant='text'
-        icon='camera-outline'
-        label={photoName ? t('photos.change') : t('photos.add')}
-        isPending={photoImport.isPending}
-        onPress={() => setIsChoosingSource(true)}
-      />
+      <View style={layout.shrink}>
+        <ActionButton
+          variant='text'
+          icon='camera-outline'
+          label={photoName ? t('photos.change') : t('photos.add')}
+          isPending={photoImport.isPending}
+          onPress={() => setIsChoosingSource(true)}
+        />
+      </View>
       {photoName ? (
         <IconAction icon='close' label={t('photos.remove')} onPress={() => field.onChange([])} />
       ) : null}
@@ -49,7 +52,7 @@ export function ChildPhotoField<TValues extends FieldValues, TOutput>({
           onClose={() => setIsChoosingSource(false)}
         />
       )}
-    </WrapRow>
+    </Row>
   );
 }
 

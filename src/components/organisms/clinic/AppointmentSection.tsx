@@ -68,7 +68,7 @@ export function AppointmentSection({
         <ReminderNotice />
       )}
       <ActionButton
-        variant={appointments.length > 0 ? 'text' : 'tonal'}
+        variant={upcomingAppointments.length > 0 ? 'text' : 'tonal'}
         icon='plus'
         label={t('clinic.appointments.add')}
         onPress={() => openEditor()}

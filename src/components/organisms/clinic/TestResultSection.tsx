@@ -99,7 +99,7 @@ export function TestResultSection({ childId, results }: TestResultSectionProps):
       description={t(results.length > 0 ? 'clinic.tests.advice' : 'clinic.tests.empty')}
     >
       <ActionButton
-        variant='tonal'
+        variant={results.length > 0 ? 'text' : 'tonal'}
         icon='plus'
         label={t('clinic.tests.add')}
         onPress={() => navigation.navigate('EditTestResult', { childId })}

@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getFoodTextPicture } from '@/assets/pictures/pictureLookup';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { Row } from '@/components/atomic/Layout';
+import { Picture } from '@/components/atomic/Picture';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { RecordPhoto } from '@/components/organisms/photos/RecordPhoto';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useOptionalChildProfile } from '@/hooks/useFamily';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatReactionTime, formatReactionTitle, formatSymptoms } from '@/presenters/diaryText';
 import { joinDetails } from '@/presenters/formatters';
 import type { Reaction } from '@/schemas/reaction';
@@ -17,6 +20,9 @@ import { radius } from '@/styles/spacing';
 
 import { ReactionChips } from './ReactionChips';
 
+/** In a narrower window, the food's picture and a thumbnail leave too little width for text. */
+const MIN_PICTURE_WINDOW_WIDTH = 300;
+
 export function ReactionCard({ reaction, now }: { reaction: Reaction; now: Date }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,11 +30,13 @@ export function ReactionCard({ reaction, now }: { reaction: Reaction; now: Date 
   const { id: reactionId, childId, photoNames } = reaction;
   const childName = useOptionalChildProfile(childId)?.child.name;
   const symptoms = joinDetails(formatSymptoms(reaction), reaction.notes);
+  const isNarrow = useIsNarrowWindow(MIN_PICTURE_WINDOW_WIDTH);
   const [photoName] = photoNames;
 
   return (
     <ToneCard onPress={() => navigation.navigate('Reaction', { childId, reactionId })}>
       <Row gap='md' style={styles.summary}>
+        {!isNarrow && <Picture name={getFoodTextPicture(reaction.food)} backdrop='sand' />}
         <View style={layout.fill}>
           <AppText variant='titleLarge' numberOfLines={2}>
             {formatReactionTitle(reaction)}

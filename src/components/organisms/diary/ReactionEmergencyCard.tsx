@@ -11,7 +11,11 @@ import { getDeviceTextKey } from '@/domain/emergency/planMedicines';
 import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
 import { useDrugName } from '@/hooks/emergency/usePlan';
 import { useMedicines } from '@/hooks/medicines/useMedicines';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { Child } from '@/schemas/child';
+
+/** In a narrower window, a description above the buttons pushes one out of the viewport. */
+const MIN_WINDOW_WIDTH = 190;
 
 interface ReactionEmergencyCardProps {
   child: Child;
@@ -32,6 +36,12 @@ export function ReactionEmergencyCard({
   const hasNasalSpray = medicines.some(medicine => medicine.kind === 'nasalSpray');
   const deviceTextKey = hasNasalSpray ? getDeviceTextKey(medicines) : 'autoInjector';
   const textKey = isPastEntry ? 'pastEntry' : 'currentEntry';
+  const isNarrow = useIsNarrowWindow(MIN_WINDOW_WIDTH);
+  const description = (
+    <Caption maxFontSizeMultiplier={1.5}>
+      {t(`diary.emergency.${textKey}.description`, { name: child.name })}
+    </Caption>
+  );
 
   function openSteps(): void {
     Keyboard.dismiss();
@@ -42,9 +52,7 @@ export function ReactionEmergencyCard({
     <ToneCard tone='danger'>
       <View>
         <Heading maxFontSizeMultiplier={1.5}>{t(`diary.emergency.${textKey}.title`)}</Heading>
-        <Caption maxFontSizeMultiplier={1.5}>
-          {t(`diary.emergency.${textKey}.description`, { name: child.name })}
-        </Caption>
+        {!isNarrow && description}
       </View>
       <ActionButton
         variant='emergency'
@@ -62,6 +70,7 @@ export function ReactionEmergencyCard({
           />
         )}
       </PhoneCall>
+      {isNarrow && description}
     </ToneCard>
   );
 }

@@ -53,6 +53,7 @@ export function ReactionFormFields({
 
   return (
     <>
+      <SymptomFields control={control} ageInMonths={getAgeInMonths(child, now)} />
       <PhotoListField
         control={control}
         name='photoNames'
@@ -60,7 +61,6 @@ export function ReactionFormFields({
         recordId={reactionId}
         maxPhotoCount={MAX_PHOTO_COUNT}
       />
-      <SymptomFields control={control} ageInMonths={getAgeInMonths(child, now)} />
       <DateTimeField control={control} name='occurredAt' label={t('diary.occurredAt')} />
       <Section title={t('diary.foodTitle')}>
         <TextField control={control} name='food' label={t('diary.food')} />

@@ -7,7 +7,7 @@ import { getAllergenPicture } from '@/assets/pictures/pictureLookup';
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { IconAction } from '@/components/atomic/IconAction';
-import { Row } from '@/components/atomic/Layout';
+import { ButtonRow, Row } from '@/components/atomic/Layout';
 import { Picture } from '@/components/atomic/Picture';
 import { ToneCard } from '@/components/atomic/ToneCard';
 import { ListCard } from '@/components/molecules/ListRow';
@@ -79,17 +79,20 @@ export function SuspectQuestions({ reaction }: { reaction: Reaction }): ReactNod
             <Caption>{t('diary.suspects.questionHint')}</Caption>
           </View>
         </Row>
-        <ActionButton
-          variant='tonal'
-          label={t('diary.suspects.add', { name })}
-          onPress={() => addAllergy(allergen)}
-        />
-        <ActionButton
-          variant='text'
-          label={t('diary.suspects.ruleOut')}
-          aria-label={t('diary.suspects.ruleOutLabel', { name })}
-          onPress={() => ruleOutAction.run([...ruledOutIds, allergenId])}
-        />
+        <ButtonRow>
+          <ActionButton
+            variant='tonal'
+            label={t('diary.suspects.add')}
+            aria-label={t('diary.suspects.addLabel', { name })}
+            onPress={() => addAllergy(allergen)}
+          />
+          <ActionButton
+            variant='outlined'
+            label={t('diary.suspects.ruleOut')}
+            aria-label={t('diary.suspects.ruleOutLabel', { name })}
+            onPress={() => ruleOutAction.run([...ruledOutIds, allergenId])}
+          />
+        </ButtonRow>
       </ToneCard>
     );
   });

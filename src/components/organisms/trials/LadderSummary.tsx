@@ -32,7 +32,7 @@ export function LadderSummary({ childName, trial, progress }: LadderSummaryProps
   return (
     <ToneCard tone={status === 'active' ? 'primary' : 'neutral'}>
       <WrapRow>
-        <Heading variant='headlineSmall' style={layout.grow}>
+        <Heading variant='headlineSmall' style={[layout.grow, layout.shrink]}>
           {formatLadderProgress(progress)}
         </Heading>
         <TrialStatusChip status={status} />

@@ -25,21 +25,13 @@ export function StepActions({ step }: { step: LadderStep }): ReactNode {
     );
   }
   return (
-    <>
+    <ButtonRow>
       <ActionButton
-        variant='tonal'
-        icon='plus'
-        label={t('trials.steps.addTry')}
-        onPress={() => navigation.navigate('EditTrialEntry', routeParams)}
+        variant='outlined'
+        label={t('trials.steps.pause')}
+        onPress={() => navigation.navigate('PauseLadderStep', routeParams)}
       />
-      <ButtonRow>
-        <ActionButton
-          variant='outlined'
-          label={t('trials.steps.pause')}
-          onPress={() => navigation.navigate('PauseLadderStep', routeParams)}
-        />
-        <ActionButton label={t('trials.steps.markDone')} onPress={() => markStepDone(step)} />
-      </ButtonRow>
-    </>
+      <ActionButton label={t('trials.steps.markDone')} onPress={() => markStepDone(step)} />
+    </ButtonRow>
   );
 }

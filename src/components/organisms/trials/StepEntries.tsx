@@ -12,7 +12,7 @@ import type { TrialEntry } from '@/schemas/foodTrial';
 import { TrialEntryCard } from './TrialEntryCard';
 import { OUTCOME_INDICATORS } from './trialIndicators';
 
-const CURRENT_STEP_ENTRY_COUNT = 2;
+const CURRENT_STEP_ENTRY_COUNT = 1;
 const PAGE_SIZE = 10;
 
 interface StepEntriesProps {
