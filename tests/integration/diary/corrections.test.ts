@@ -13,7 +13,7 @@ import {
   waitForAsync,
   waitForIdleDatabase,
 } from '../../support/renderApp';
-import { pickDate, pressButton, selectRadio } from '../../support/userActions';
+import { fillField, pickDate, pressButton, selectRadio } from '../../support/userActions';
 
 const DOSE_TIME = new Date('2020-03-14T12:40Z');
 const ENTRY = buildReaction('ada', { id: 'entry', food: 'Cake' });
