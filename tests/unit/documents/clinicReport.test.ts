@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+
 import { buildClinicReport } from '@/documents/clinicReport';
 
 import { BAKED_FORM, buildAllergy, buildChild } from '../../../dev/fixtures/children';
@@ -77,4 +79,14 @@ test.each([
   ]);
 
   expect(text.includes('No reaction recorded')).toBe(expected);
+});
+
+test('an OIT dose with a reaction splits a run of merged doses', () => {
+  const doses = [null, null, null, 'Itchy mouth', null, null].map((reaction, index) =>
+    buildOitDose(PARENT, addDays(NOW, index - 6).toISOString(), { doseMg: 3, reaction })
+  );
+
+  expect(getReportText([buildOitPlan(PARENT), ...doses])).toMatch(
+    /3 mg · 3 doses.*Itchy mouth.*3 mg · 2 doses/
+  );
 });
