@@ -6,8 +6,8 @@ import { getDuplicateNumber, hasDuplicateName } from '@/domain/medicines/groupMe
 import type { MedicineAlert } from '@/domain/medicines/medicineAlerts';
 import {
   getDaysToExpiry,
+  getMedicineCategory,
   getMedicineStatus,
-  isAdrenalineDevice,
 } from '@/domain/medicines/medicineStatus';
 import { getFieldValues } from '@/domain/records/fieldValues';
 import { isCalendarMonth, type DoseLog, type Medicine } from '@/schemas/medicine';
@@ -31,18 +31,15 @@ export function formatMedicineStatus(
   dateFormatter: DateFormatter
 ): string {
   const { usedAt, expiry } = medicine;
-  if (usedAt !== null) {
-    const key = isAdrenalineDevice(medicine)
-      ? 'medicines.statuses.used'
-      : 'medicines.finished.status';
-    return t(key, { date: dateFormatter.formatDate(usedAt) });
+  const status = getMedicineStatus(medicine, now);
+  if (status === 'used') {
+    return t(`medicines.stock.${getMedicineCategory(medicine)}.used`, {
+      date: usedAt && dateFormatter.formatDate(usedAt),
+    });
   }
-  if (expiry === null) {
-    return t('medicines.statuses.noExpiry');
-  }
-  return t(`medicines.statuses.${getMedicineStatus(medicine, now)}`, {
-    date: formatExpiry(expiry, dateFormatter),
-    timeToExpiry: formatTimeToExpiry(expiry, now),
+  return t(`medicines.statuses.${status}`, {
+    date: expiry && formatExpiry(expiry, dateFormatter),
+    timeToExpiry: expiry && formatTimeToExpiry(expiry, now),
   });
 }
 
@@ -55,9 +52,12 @@ export function formatAlertTitle(
   if (alert.kind === 'overdue') {
     return t('medicines.banners.overdue', { name, time: formatTime(alert.dueAt) });
   }
+  if (alert.status === 'used') {
+    return t(`medicines.stock.${getMedicineCategory(alert.medicine)}.banner`, { name });
+  }
   return t(`medicines.banners.${alert.status}`, {
     name,
-    timeToExpiry: expiry === null ? '' : formatTimeToExpiry(expiry, now),
+    timeToExpiry: expiry && formatTimeToExpiry(expiry, now),
   });
 }
 
@@ -101,6 +101,6 @@ export function formatMedicineOption(medicine: Medicine, medicines: Medicine[]):
   return joinDetails(
     medicine.name,
     hasDuplicateName(medicine, medicines) && formatMedicineLocation(medicine, medicines),
-    medicine.usedAt !== null && t('medicines.doseLog.used')
+    medicine.usedAt !== null && t(`medicines.stock.${getMedicineCategory(medicine)}.option`)
   );
 }

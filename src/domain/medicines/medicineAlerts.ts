@@ -3,8 +3,10 @@ import type { DoseLog, Medicine } from '@/schemas/medicine';
 import { findOverdueTime } from './doses';
 import {
   compareByExpiry,
+  getMedicineCategory,
   getMedicineStatus,
   isAdrenalineDevice,
+  type MedicineCategory,
   type MedicineStatus,
 } from './medicineStatus';
 
@@ -18,21 +20,17 @@ export type MedicineAlert = { severity: AlertSeverity; medicine: Medicine } & (
 
 type StatusSeverities = Partial<Record<MedicineStatus, AlertSeverity>>;
 
-const ADRENALINE_SEVERITIES: StatusSeverities = {
-  used: 'danger',
-  expired: 'danger',
-  expiring: 'warning',
-  noExpiry: 'warning',
+const SEVERITIES_BY_CATEGORY: Record<MedicineCategory, StatusSeverities> = {
+  adrenaline: { used: 'danger', expired: 'danger', expiring: 'warning', noExpiry: 'warning' },
+  other: { used: 'info', expired: 'warning', expiring: 'info' },
 };
-
-const OTHER_SEVERITIES: StatusSeverities = { expired: 'warning', expiring: 'info', used: 'info' };
 
 /** Returns undefined for a `status` that needs no action. */
 export function getStatusSeverity(
   medicine: Medicine,
   status: MedicineStatus
 ): AlertSeverity | undefined {
-  return (isAdrenalineDevice(medicine) ? ADRENALINE_SEVERITIES : OTHER_SEVERITIES)[status];
+  return SEVERITIES_BY_CATEGORY[getMedicineCategory(medicine)][status];
 }
 
 function listAlerts(medicine: Medicine, doses: DoseLog[] | undefined, now: Date): MedicineAlert[] {

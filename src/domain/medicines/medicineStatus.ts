@@ -7,8 +7,14 @@ import { isCalendarMonth, type Medicine } from '@/schemas/medicine';
 
 export type MedicineStatus = 'used' | 'expired' | 'expiring' | 'inDate' | 'noExpiry';
 
+export type MedicineCategory = 'adrenaline' | 'other';
+
 export function isAdrenalineDevice({ kind }: Pick<Medicine, 'kind'>): boolean {
   return kind === 'autoInjector' || kind === 'nasalSpray';
+}
+
+export function getMedicineCategory(medicine: Pick<Medicine, 'kind'>): MedicineCategory {
+  return isAdrenalineDevice(medicine) ? 'adrenaline' : 'other';
 }
 
 /** Returns the last `YYYY-MM-DD` date on which a medicine with `expiry` is in date. */

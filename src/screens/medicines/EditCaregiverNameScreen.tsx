@@ -17,9 +17,9 @@ export function EditCaregiverNameScreen({
 
   return (
     <FormTemplate
-      title={t('home.caregiver.title')}
+      title={t('medicines.caregiver.title')}
       form={form}
-      submitLabel={t('home.caregiver.save')}
+      submitLabel={t('medicines.caregiver.save')}
       onSubmit={values => {
         updateSettings(values);
         navigation.goBack();
@@ -28,8 +28,8 @@ export function EditCaregiverNameScreen({
       <TextField
         control={form.control}
         name='caregiverName'
-        label={t('home.caregiver.name')}
-        hint={t('home.caregiver.hint')}
+        label={t('medicines.caregiver.name')}
+        hint={t('medicines.caregiver.hint')}
         autoCapitalize='words'
         autoFocus
       />

@@ -54,11 +54,4 @@ export const home = {
     clinic: 'Clinic visit',
     clinicHint: 'Appointment, questions and report',
   },
-  caregiver: {
-    title: 'Who uses this phone',
-    unset: 'Add a name to show who gave each dose',
-    name: 'Name (optional)',
-    hint: 'Such as “Dad”. It is saved with each dose you log here, so the family can see who gave it.',
-    save: 'Save name',
-  },
 };

@@ -12,8 +12,8 @@ export function CaregiverNameRow(): ReactNode {
   const caregiverName = useSetting('caregiverName');
   return (
     <ListRow
-      title={t('home.caregiver.title')}
-      description={caregiverName || t('home.caregiver.unset')}
+      title={t('medicines.caregiver.title')}
+      description={caregiverName || t('medicines.caregiver.unset')}
       leading={<IconBadge icon='account-outline' />}
       onPress={() => navigation.navigate('EditCaregiverName')}
     />

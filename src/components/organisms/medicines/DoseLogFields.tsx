@@ -174,7 +174,7 @@ export function DoseLogFields(props: DoseLogFieldsProps): ReactNode {
         label={t('medicines.doseLog.amount')}
         hint={
           medicine && getFieldValues(medicine, 'prescribedDose').some(Boolean)
-            ? t('medicines.doseLog.prescribedHint', { dose: formatMedicineDose(medicine) })
+            ? t('medicines.doseLog.prescribedAmountHint', { dose: formatMedicineDose(medicine) })
             : t('medicines.doseLog.amountHint')
         }
       />

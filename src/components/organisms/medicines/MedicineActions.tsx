@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/atomic/ActionButton';
 import { ButtonRow } from '@/components/atomic/Layout';
-import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import {
+  getMedicineCategory,
+  getMedicineStatus,
+  isAdrenalineDevice,
+} from '@/domain/medicines/medicineStatus';
 import { buildUndoableUpdate } from '@/domain/records/undoableUpdate';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useNow } from '@/hooks/useNow';
@@ -15,15 +19,13 @@ import type { Medicine } from '@/schemas/medicine';
 export function MarkUsedButton({ medicine }: { medicine: Medicine }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const isDevice = isAdrenalineDevice(medicine);
+  const category = getMedicineCategory(medicine);
   const writeAction = useAsyncAction('markMedicineUsed', useWriteWithUndo());
 
   function markUsed(): void {
     writeAction.run({
       ...buildUndoableUpdate(medicine, { usedAt: clock.getNow().toISOString() }),
-      text: t(isDevice ? 'medicines.markedUsed' : 'medicines.finished.marked', {
-        name: medicine.name,
-      }),
+      text: t(`medicines.stock.${category}.markedUsed`, { name: medicine.name }),
     });
   }
 
@@ -31,7 +33,7 @@ export function MarkUsedButton({ medicine }: { medicine: Medicine }): ReactNode 
     <ActionButton
       variant='outlined'
       icon='package-variant-remove'
-      label={t(isDevice ? 'medicines.markUsed' : 'medicines.finished.mark')}
+      label={t(`medicines.stock.${category}.markUsed`)}
       onPress={markUsed}
     />
   );

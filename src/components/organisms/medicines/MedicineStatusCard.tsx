@@ -6,7 +6,7 @@ import { MEDICINE_STATUS_ICONS } from '@/components/molecules/medicineIcons';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { getDeviceDoseQuery } from '@/database/queries/medicineStock';
 import { getStatusSeverity } from '@/domain/medicines/medicineAlerts';
-import { getMedicineStatus, isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import { getMedicineCategory, getMedicineStatus } from '@/domain/medicines/medicineStatus';
 import { buildRestock } from '@/domain/medicines/stockChanges';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -26,14 +26,14 @@ export function MedicineStatusCard({ medicine, onAddExpiry }: MedicineStatusCard
   const dateFormatter = useDateFormatter();
   const now = useNow();
   const status = getMedicineStatus(medicine, now);
-  const category = isAdrenalineDevice(medicine) ? 'adrenaline' : 'other';
+  const category = getMedicineCategory(medicine);
   const { data: deviceDoses } = useRecords(getDeviceDoseQuery(medicine));
   const writeAction = useAsyncAction('markMedicineUnused', useWriteWithUndo());
 
   function markUnused(): void {
     writeAction.run({
       ...buildRestock(medicine, deviceDoses ?? []),
-      text: t('medicines.markedUnused', { name: medicine.name }),
+      text: t(`medicines.stock.${category}.markedUnused`, { name: medicine.name }),
     });
   }
 
@@ -54,9 +54,7 @@ export function MedicineStatusCard({ medicine, onAddExpiry }: MedicineStatusCard
       {status === 'used' && deviceDoses && (
         <ActionButton
           variant='outlined'
-          label={t(
-            category === 'adrenaline' ? 'medicines.markUnused' : 'medicines.finished.unmark'
-          )}
+          label={t(`medicines.stock.${category}.markUnused`)}
           onPress={markUnused}
         />
       )}
