@@ -39,14 +39,12 @@ export function formatFrequency(dailyDoseCount: number): string {
 /** Returns "120 mg protein", or "40 or 120 mg protein" while two phones disagree. */
 export function formatPrescribedDose(plan: OitPlan): string {
   const dosesMg = getFieldValues(plan, 'doseMg').sort((first, second) => first - second);
-  return t('oit.proteinAmount', { doseMg: dosesMg.join(t('oit.alternativeSeparator')) });
+  return t('oit.proteinAmount', { doseMg: formatAlternatives(dosesMg.map(String)) });
 }
 
 /** Returns "Once a day at 17:30 · With food". */
 export function formatOitSchedule(plan: OitPlan, { formatTimeOfDay }: DateFormatter): string {
-  const frequency = getFieldValues(plan, 'dailyDoseCount')
-    .map(formatFrequency)
-    .join(t('oit.alternativeSeparator'));
+  const frequency = formatAlternatives(getFieldValues(plan, 'dailyDoseCount').map(formatFrequency));
   const times = formatList(plan.doseTimes.map(formatTimeOfDay));
   return joinDetails(
     times ? t('oit.frequency.withTimes', { frequency, times }) : frequency,
@@ -123,10 +121,10 @@ export function formatDoseHistory(
   doses: OitDose[],
   { formatDate }: DateFormatter
 ): string {
-  const describeDose = (dose: OitDose | undefined): string =>
+  const formatDatedDose = (dose: OitDose | undefined): string =>
     dose
       ? t(isDoseTaken(dose) ? 'oit.history.dose' : 'oit.history.skippedDose', {
-          doseMg: getFieldValues(dose, 'doseMg').join(t('oit.alternativeSeparator')),
+          doseMg: formatAlternatives(getFieldValues(dose, 'doseMg').map(String)),
           date: formatDate(dose.takenAt),
         })
       : '';
@@ -136,17 +134,17 @@ export function formatDoseHistory(
   return joinSentences(
     t('oit.history.taken', {
       count: takenDoses.length,
-      firstDose: describeDose(takenDoses[0]),
-      lastDose: describeDose(takenDoses.at(-1)),
+      firstDose: formatDatedDose(takenDoses[0]),
+      lastDose: formatDatedDose(takenDoses.at(-1)),
     }),
     t('oit.history.reactions', {
       count: reactionDoses.length,
-      lastDose: describeDose(reactionDoses.at(-1)),
+      lastDose: formatDatedDose(reactionDoses.at(-1)),
     }),
     extraDoses.length > 0 &&
       t('oit.history.extra', {
         count: extraDoses.length,
-        lastDose: describeDose(extraDoses.at(-1)),
+        lastDose: formatDatedDose(extraDoses.at(-1)),
       }),
     skippedCount > 0 && t('oit.history.skipped', { skippedCount })
   );

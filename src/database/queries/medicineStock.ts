@@ -1,5 +1,5 @@
 import { deriveStock } from '@/domain/medicines/deviceStock';
-import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import { isAdrenalineDevice, listExpiries } from '@/domain/medicines/medicineStatus';
 import type { Medicine } from '@/schemas/medicine';
 
 import type { RecordPage, RecordQuery } from '../recordQueries';
@@ -12,7 +12,10 @@ export function getDeviceDoseQuery({ id, childId, deviceIndex }: Medicine): Reco
   return { recordType: 'doseLog', childId, fieldValues: { medicineId: id, deviceIndex } };
 }
 
-/** Reads medicines with `usedAt` derived from the dose log. */
+/**
+ * Reads medicines with `usedAt` derived from the dose log. A disputed `expiry` is its earliest value,
+ * so that a conflict cannot suppress a warning.
+ */
 export async function readMedicinePage(
   recordRepository: RecordRepository,
   query: MedicineQuery = {}
@@ -23,7 +26,7 @@ export async function readMedicinePage(
       const [dose] = isAdrenalineDevice(medicine)
         ? await recordRepository.listRecords(getDeviceDoseQuery(medicine))
         : [];
-      return deriveStock(medicine, dose);
+      return { ...deriveStock(medicine, dose), expiry: listExpiries(medicine)[0] ?? null };
     })
   );
   return { ...page, records };

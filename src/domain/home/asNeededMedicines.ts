@@ -2,8 +2,8 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { subHours } from 'date-fns/subHours';
 
 import { isImplausibleTime } from '@/domain/dates/futureTime';
+import { getActiveDailyTimes } from '@/domain/medicines/dailySchedules';
 import {
-  getActiveDailyTimes,
   getDrugKey,
   isDoseOfMedicine,
   isSameDrug,

@@ -4,11 +4,18 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { toCalendarDate } from '@/domain/dates/calendarDate';
 import { isImplausibleTime } from '@/domain/dates/futureTime';
-import { getDrugKey, isDoseOfMedicine, listMedicineSlots } from '@/domain/medicines/doses';
+import {
+  filterScheduleDoses,
+  listDailySchedules,
+  listMedicineSlots,
+  type DailySchedule,
+} from '@/domain/medicines/dailySchedules';
 import { listDoseSlots, type DoseSlot } from '@/domain/medicines/doseSlots';
 import { findExtraDoses } from '@/domain/oit/doseHistory';
+import { filterPlanDoses, listDuplicatePlans } from '@/domain/oit/duplicatePlans';
 import { isDoseTaken } from '@/domain/oit/prescriptions';
-import { isPossibleDuplicatePlan } from '@/domain/sync/duplicateRecords';
+import { filterDistinct } from '@/domain/records/digest';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 import type { OitDose, OitPlan } from '@/schemas/oit';
 
@@ -29,6 +36,7 @@ export interface DoseItem extends DoseSlot<RecordedDose> {
 }
 
 export interface RestPeriod {
+  id: string;
   plan: OitPlan;
   endsAt: string;
 }
@@ -60,12 +68,15 @@ function listUncountedDoses(
 
 function listOitItems(plan: OitPlan, { plans, oitDoses }: DoseRecords, now: Date): DoseItem[] {
   const { doseTimes, dailyDoseCount } = plan;
-  // Plans that may be duplicates share their doses, and an item if they prescribe the same amount.
-  const samePlans = plans.filter(other => other === plan || isPossibleDuplicatePlan(plan, other));
-  const { id } = samePlans.find(other => other.doseMg === plan.doseMg)!;
-  const doses = oitDoses
-    .filter(dose => samePlans.some(other => other.id === dose.parentId))
-    .map(dose => ({ ...dose, givenAt: dose.takenAt }));
+  // Possible duplicates share an item if they prescribe the same amount.
+  const [id] = [plan, ...listDuplicatePlans(plan, plans)]
+    .filter(otherPlan => otherPlan.doseMg === plan.doseMg)
+    .map(otherPlan => otherPlan.id)
+    .sort();
+  const doses = filterPlanDoses(plan, plans, oitDoses).map(dose => ({
+    ...dose,
+    givenAt: dose.takenAt,
+  }));
   const slots = listDoseSlots(doseTimes, doses, now);
   const dayDoses = slots.flatMap(slot => slot.doses);
   const extraDoses = findExtraDoses(plan, dayDoses);
@@ -85,13 +96,12 @@ function listOitItems(plan: OitPlan, { plans, oitDoses }: DoseRecords, now: Date
     }));
 }
 
-function listMedicineItems(medicine: Medicine, doseLogs: DoseLog[], now: Date): DoseItem[] {
-  const doses = doseLogs.filter(dose => isDoseOfMedicine(dose, medicine));
-  const slots = listMedicineSlots(medicine, doses, now);
-  return slots.map((slot, index) => ({
+function listMedicineItems(schedule: DailySchedule, doseLogs: DoseLog[], now: Date): DoseItem[] {
+  const doses = filterScheduleDoses(schedule, doseLogs);
+  const slots = listMedicineSlots(schedule, doses, now);
+  return slots.map(({ medicine, ...slot }, index) => ({
     ...slot,
-    // Two packs of one drug share their doses, so they share an item.
-    id: `${getDrugKey(medicine)}.${slot.dueAt}`,
+    id: `${medicine.id}.${slot.dueAt}`,
     source: medicine,
     uncountedDoses: index === 0 ? listUncountedDoses(doses, slots, now) : [],
     hasExtraDose: false,
@@ -104,24 +114,28 @@ export function listDoseItems(records: DoseRecords, now: Date): DoseItem[] {
   const { plans, medicines, doseLogs } = records;
   const items = [
     ...plans.flatMap(plan => listOitItems(plan, records, now)),
-    ...medicines.flatMap(medicine => listMedicineItems(medicine, doseLogs, now)),
+    ...listDailySchedules(medicines).flatMap(schedule =>
+      listMedicineItems(schedule, doseLogs, now)
+    ),
   ];
   const getDueTime = ({ dueAt }: DoseItem): number => (dueAt === null ? 0 : Date.parse(dueAt));
-  return [...new Map(items.map(item => [item.id, item])).values()].sort(
+  return filterDistinct(items, item => item.id).sort(
     (first, second) => getDueTime(first) - getDueTime(second)
   );
 }
 
+/** A disputed `restHours` counts as its highest value. */
 export function listRestPeriods({ plans, oitDoses }: DoseRecords, now: Date): RestPeriod[] {
-  return plans.flatMap(plan => {
-    const lastDose = oitDoses
-      .filter(dose => dose.parentId === plan.id && isDoseTaken(dose))
-      .filter(dose => !isImplausibleTime(dose.takenAt, now))
+  const periods = plans.flatMap(plan => {
+    const lastDose = filterPlanDoses(plan, plans, oitDoses)
+      .filter(dose => isDoseTaken(dose) && !isImplausibleTime(dose.takenAt, now))
       .at(-1);
-    if (!lastDose || plan.restHours === null) {
+    const restHours = Math.max(...getFieldValues(plan, 'restHours').map(hours => hours ?? 0));
+    if (!lastDose || restHours === 0) {
       return [];
     }
-    const end = new Date(Date.parse(lastDose.takenAt) + plan.restHours * millisecondsInHour);
-    return end > now ? { plan, endsAt: end.toISOString() } : [];
+    const end = new Date(Date.parse(lastDose.takenAt) + restHours * millisecondsInHour);
+    return end > now ? { id: `${lastDose.id}.${restHours}`, plan, endsAt: end.toISOString() } : [];
   });
+  return filterDistinct(periods, period => period.id);
 }

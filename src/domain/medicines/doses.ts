@@ -6,7 +6,6 @@ import { normalizeSearchText } from '@/domain/records/searchText';
 import type { DoseSource } from '@/schemas/forms/doseLogForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 
-import { listDoseSlots, type DoseSlot } from './doseSlots';
 import { isAdrenalineDevice } from './medicineStatus';
 
 /** The period in which a dose is shown beside any form or button that logs another. */
@@ -65,33 +64,4 @@ export function findLastDoses(doses: DoseLog[], reference: DrugReference, now: D
         candidates.findIndex(candidate => isSameDrug(candidate, dose)) === index
     );
   return { lastDose, otherDoses, futureDoses };
-}
-
-/** Adrenaline is never a routine dose, so `dailyTimes` left from another `kind` are ignored. */
-export function getActiveDailyTimes(medicine: Medicine): string[] {
-  return medicine.usedAt !== null || isAdrenalineDevice(medicine) ? [] : medicine.dailyTimes;
-}
-
-/** Returns no slot for a medicine without daily times. */
-export function listMedicineSlots(
-  medicine: Medicine,
-  doses: DoseLog[],
-  now: Date
-): DoseSlot<DoseLog>[] {
-  const dailyTimes = getActiveDailyTimes(medicine);
-  return dailyTimes.length === 0
-    ? []
-    : listDoseSlots(
-        dailyTimes,
-        doses.filter(dose => isDoseOfMedicine(dose, medicine)),
-        now
-      );
-}
-
-/** Returns the instant of the dose day's latest elapsed time if no dose is recorded for it. */
-export function findOverdueTime(medicine: Medicine, doses: DoseLog[], now: Date): string | null {
-  const slot = listMedicineSlots(medicine, doses, now)
-    .filter(({ dueAt }) => dueAt !== null && dueAt <= now.toISOString())
-    .at(-1);
-  return slot?.doses.length === 0 ? slot.dueAt : null;
 }

@@ -1,6 +1,6 @@
 import type { DoseLog, Medicine } from '@/schemas/medicine';
 
-import { findOverdueTime } from './doses';
+import { findOverdueSlot, listDailySchedules } from './dailySchedules';
 import {
   compareByExpiry,
   getMedicineCategory,
@@ -33,18 +33,18 @@ export function getStatusSeverity(
   return SEVERITIES_BY_CATEGORY[getMedicineCategory(medicine)][status];
 }
 
-function listAlerts(medicine: Medicine, doses: DoseLog[] | undefined, now: Date): MedicineAlert[] {
-  const alerts: MedicineAlert[] = [];
-  const status = getMedicineStatus(medicine, now);
-  const severity = getStatusSeverity(medicine, status);
-  if (severity && status !== 'inDate') {
-    alerts.push({ kind: 'status', severity, medicine, status });
-  }
-  const dueAt = doses && findOverdueTime(medicine, doses, now);
-  if (dueAt) {
-    alerts.push({ kind: 'overdue', severity: 'info', medicine, dueAt });
-  }
-  return alerts;
+function listStatusAlerts(medicines: Medicine[], now: Date): MedicineAlert[] {
+  return medicines.flatMap(medicine => {
+    const status = getMedicineStatus(medicine, now);
+    const severity = getStatusSeverity(medicine, status);
+    return severity && status !== 'inDate' ? { kind: 'status', severity, medicine, status } : [];
+  });
+}
+
+function listOverdueAlerts(medicines: Medicine[], doses: DoseLog[], now: Date): MedicineAlert[] {
+  return listDailySchedules(medicines)
+    .flatMap(schedule => findOverdueSlot(schedule, doses, now) ?? [])
+    .map(({ medicine, dueAt }) => ({ kind: 'overdue', severity: 'info', medicine, dueAt }));
 }
 
 function compareAlerts(first: MedicineAlert, second: MedicineAlert): number {
@@ -62,5 +62,6 @@ export function listMedicineAlerts(
   doses: DoseLog[] | undefined,
   now: Date
 ): MedicineAlert[] {
-  return medicines.flatMap(medicine => listAlerts(medicine, doses, now)).sort(compareAlerts);
+  const overdueAlerts = doses ? listOverdueAlerts(medicines, doses, now) : [];
+  return [...listStatusAlerts(medicines, now), ...overdueAlerts].sort(compareAlerts);
 }

@@ -3,6 +3,7 @@ import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { subDays } from 'date-fns/subDays';
 
 import { parseCalendarDate, toCalendarDate } from '@/domain/dates/calendarDate';
+import { getFieldValues } from '@/domain/records/fieldValues';
 import { isCalendarMonth, type Medicine } from '@/schemas/medicine';
 
 export type MedicineStatus = 'used' | 'expired' | 'expiring' | 'inDate' | 'noExpiry';
@@ -22,6 +23,13 @@ export function getExpiryDate(expiry: string): string {
   return isCalendarMonth(expiry)
     ? toCalendarDate(lastDayOfMonth(parseCalendarDate(`${expiry}-01`)))
     : expiry;
+}
+
+/** Returns the non-null live values of `expiry`, earliest first. More than one is a conflict. */
+export function listExpiries(medicine: Medicine): string[] {
+  return getFieldValues(medicine, 'expiry')
+    .filter(expiry => expiry !== null)
+    .sort((first, second) => Date.parse(getExpiryDate(first)) - Date.parse(getExpiryDate(second)));
 }
 
 /** Returns 0 on the last in-date day of `expiry`, and a negative count after it. */

@@ -1,7 +1,9 @@
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import type { Medicine } from '@/schemas/medicine';
-import { reminderPermissionRequested, remindersSlice } from '@/store/reminders/remindersSlice';
+import { remindersSlice } from '@/store/reminders/remindersSlice';
+
+import { useRequestReminderPermission } from './useRequestReminderPermission';
 
 type SavedMedicine = Pick<Medicine, 'id' | 'kind' | 'expiry' | 'dailyTimes'>;
 
@@ -11,11 +13,12 @@ export function useMedicineReminderPrompts(): (
   previousExpiry: Medicine['expiry']
 ) => void {
   const dispatch = useAppDispatch();
+  const requestReminderPermission = useRequestReminderPermission();
   return (medicine, previousExpiry) => {
     const { id, expiry, dailyTimes } = medicine;
     // An adrenaline device without an expiry still needs the timer's notification.
     if (isAdrenalineDevice(medicine) || expiry !== null || dailyTimes.length > 0) {
-      dispatch(reminderPermissionRequested());
+      requestReminderPermission();
     }
     if (isAdrenalineDevice(medicine) && expiry !== previousExpiry) {
       dispatch(remindersSlice.actions.expiryPromptChanged(id));

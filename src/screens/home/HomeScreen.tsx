@@ -11,10 +11,8 @@ import { DuplicateChildrenNotice } from '@/components/organisms/conflicts/Duplic
 import { DraftBanners } from '@/components/organisms/diary/DraftBanners';
 import { EmergencyPlanCard } from '@/components/organisms/emergency/EmergencyPlanCard';
 import { DeferredContent } from '@/components/organisms/home/DeferredContent';
-import { RecentRecipes } from '@/components/organisms/home/RecentRecipes';
+import { HomeSections } from '@/components/organisms/home/HomeSections';
 import { SetupCard } from '@/components/organisms/home/SetupCard';
-import { TodayCard } from '@/components/organisms/home/TodayCard';
-import { ToolTiles, ClinicTile } from '@/components/organisms/home/ToolTiles';
 import { MedicineBanners } from '@/components/organisms/medicines/MedicineBanners';
 import { ProductAlertBanners } from '@/components/organisms/products/ProductAlertBanners';
 import { ExactAlarmDialog } from '@/components/organisms/reminders/ExactAlarmDialog';
@@ -79,11 +77,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           <ProductAlertBanners />
           <MedicineBanners />
           <SyncBanners />
-          <TodayCard />
-          <ToolTiles childId={childId} />
+          <HomeSections childId={childId} />
           <ExpiryBackupPrompt childId={childId} />
-          <RecentRecipes />
-          <ClinicTile childId={childId} />
           <SetupCard profile={profile} />
         </DeferredContent>
       </Column>

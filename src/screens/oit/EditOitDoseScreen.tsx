@@ -7,8 +7,8 @@ import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
 import { MultiChoiceField } from '@/components/molecules/fields/MultiChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
-import { StatusCard } from '@/components/molecules/StatusCard';
 import { DuplicateRecordNotice } from '@/components/organisms/conflicts/DuplicateRecordNotice';
+import { ClinicRulesCard } from '@/components/organisms/oit/ClinicRulesCard';
 import { DoseAmountWarning } from '@/components/organisms/oit/DoseAmountWarning';
 import { DoseReactionFields } from '@/components/organisms/oit/DoseReactionFields';
 import { ExtraDoseWarning } from '@/components/organisms/oit/ExtraDoseWarning';
@@ -59,10 +59,6 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
   );
   const { control } = form;
 
-  function openPlanEditor(): void {
-    navigation.navigate('EditOitPlan', { childId: plan.childId, planId: plan.id });
-  }
-
   async function saveDose(fields: OitDoseFields): Promise<void> {
     await editor.saveRecord({ ...fields, givenBy: dose?.givenBy ?? caregiverName });
     showSnackbar({ text: t('oit.dose.saved') });
@@ -88,14 +84,8 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
         <ExtraDoseWarning control={control} plan={plan} doseId={doseId} />
         {!dose && (
           <>
-            <LastOitDoseCard latestDoses={latestDoses.filter(({ id }) => id !== doseId)} />
-            <StatusCard
-              tone='info'
-              icon='clipboard-text-outline'
-              title={t('oit.plan.clinicRules')}
-              description={plan.clinicRules || t('oit.plan.noClinicRules')}
-              onPress={plan.clinicRules ? undefined : openPlanEditor}
-            />
+            <LastOitDoseCard plan={plan} planDoses={latestDoses} doseId={doseId} />
+            <ClinicRulesCard plan={plan} />
           </>
         )}
       </Column>

@@ -12,7 +12,7 @@ import { PrescriptionCard } from '@/components/organisms/oit/PrescriptionCard';
 import { ReminderNotice } from '@/components/organisms/reminders/ReminderNotice';
 import { ListTemplate } from '@/components/templates/ListTemplate';
 import { QueryScreen } from '@/components/templates/QueryScreen';
-import { buildOitLog, type OitLogItem } from '@/domain/oit/doseLog';
+import { buildOitLog, type OitLogItem } from '@/domain/oit/oitLog';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { usePagedRecords, useRecord } from '@/hooks/useRecords';

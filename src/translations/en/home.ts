@@ -49,7 +49,6 @@ export const home = {
     oit: 'OIT',
     oitLabel: 'OIT doses',
     medicines: 'Medicines',
-    antihistamine: 'Log an antihistamine',
     antihistamineHint: 'If {{name}} has had a dose',
     clinic: 'Clinic visit',
     clinicHint: 'Appointment, questions and report',

@@ -4,7 +4,6 @@ export const oit = {
   unit: 'mg',
   amount: '{{doseMg}} mg',
   proteinAmount: '{{doseMg}} mg protein',
-  alternativeSeparator: ' or ',
   empty: {
     title: 'No OIT plan yet',
     description:

@@ -1,50 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import type { RecordChange } from '@/domain/records/recordChanges';
-
-import type { FakeServices } from '../../../dev/fakes';
-import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { plan, PLAN, renderHome, resumeAt } from './homeActions';
 import { buildAppointment } from '../../../dev/fixtures/clinic';
-import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildDoseLog } from '../../../dev/fixtures/medicines';
 import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
-import { buildFoodTrial, buildTrialEntry } from '../../../dev/fixtures/trials';
 import { buildDispute } from '../../support/disputes';
-import {
-  createTestServices,
-  renderApp,
-  setDeviceState,
-  waitForIdleDatabase,
-} from '../../support/renderApp';
+import { setDeviceState } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
 import { buildSyrup } from '../medicines/medicineActions';
 
-const PLAN = { id: 'plan', childId: 'theo' };
-const TRIAL = { id: 'trial', childId: 'ada' };
-const plan = buildOitPlan(PLAN, {
-  doseTimes: ['17:30'],
-  restHours: 2,
-  clinicRules: 'No dose with a fever.',
-});
-
 function buildDose(localTime: string, fields?: Parameters<typeof buildOitDose>[2]) {
   return buildOitDose(PLAN, new Date(localTime).toISOString(), fields);
-}
-
-/** Ada is selected, and the clock starts at 19:30 on 9 January 2027. */
-async function renderHome(changes: RecordChange[]) {
-  const services = createTestServices();
-  services.device.setNow('2027-01-09T19:30');
-  await renderApp([buildChild('Ada'), buildChild('Theo'), ...changes], services);
-  await screen.findByText('Swap a recipe');
-  await waitForIdleDatabase();
-  return services;
-}
-
-async function resumeAt(services: FakeServices, localTime: string) {
-  await setDeviceState(services, { isInForeground: false });
-  services.device.setNow(localTime);
-  await setDeviceState(services, { isInForeground: true });
 }
 
 test('is absent when it has no row', async () => {
@@ -62,7 +28,7 @@ describe('an OIT dose', () => {
     ).toBeOnTheScreen();
   });
 
-  test('is logged in two taps, past the last dose and the clinic’s rules', async () => {
+  test('is logged in two taps, on a form with the last dose and the clinic’s rules', async () => {
     await renderHome([plan, buildDose('2027-01-08T17:30')]);
 
     await pressButton('Log Theo’s peanut dose');
@@ -88,7 +54,7 @@ describe('an OIT dose', () => {
     expect(await screen.findByText('17:30 · recorded at 19:30 by Dad')).toBeOnTheScreen();
   });
 
-  test('keeps its name when another phone edits it', async () => {
+  test('keeps givenBy after an edit', async () => {
     await renderHome([plan, buildDose('2027-01-09T17:34', { givenBy: 'Mum' })]);
     await pressButton(/^Theo’s peanut dose/);
     await pressButton(/^Today, 17:34/);
@@ -111,7 +77,7 @@ describe('an OIT dose', () => {
   test.each([
     ['00:10', '17:30 · none recorded · night-time dose recorded at 00:10'],
     ['23:00', '17:30 · none recorded · time looks wrong: recorded at 23:00'],
-  ])('at %s is shown and does not hide the button', async (time, expectedText) => {
+  ])('at %s is shown as uncounted', async (time, expectedText) => {
     await renderHome([plan, buildDose(`2027-01-09T${time}`)]);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
@@ -162,7 +128,7 @@ describe('an OIT dose', () => {
   });
 });
 
-test('a daily antihistamine is logged in two taps, past the last dose', async () => {
+test('a daily antihistamine is logged in two taps, on a form with the last dose', async () => {
   await renderHome([
     buildSyrup({ dailyTimes: ['08:00', '18:00'] }),
     buildDoseLog('ada', new Date('2027-01-09T13:30'), { givenBy: 'Mum' }),
@@ -177,7 +143,7 @@ test('a daily antihistamine is logged in two taps, past the last dose', async ()
 });
 
 describe('an as-needed antihistamine', () => {
-  test('of the sibling is logged in two taps, past the last dose', async () => {
+  test('of the sibling is logged in two taps, on a form with the last dose', async () => {
     await renderHome([
       plan,
       { ...buildSyrup(), childId: 'theo' },
@@ -194,7 +160,7 @@ describe('an as-needed antihistamine', () => {
   test('is logged in two taps while Today is absent', async () => {
     await renderHome([buildSyrup()]);
 
-    await pressButton(/^Log an antihistamine/);
+    await pressButton(/^Log Ada’s Cetirizine syrup/);
     await pressButton('Save dose');
 
     expect(
@@ -202,7 +168,18 @@ describe('an as-needed antihistamine', () => {
     ).toBeOnTheScreen();
   });
 
-  test('shows who gave its last dose, and the count in 24 hours', async () => {
+  test.each([
+    ['present', [plan]],
+    ['absent', []],
+  ])('has one shortcut while Today is %s', async (_name, changes) => {
+    await renderHome([buildSyrup(), ...changes]);
+
+    expect(
+      screen.getAllByRole('button', { name: /^Log .*(Cetirizine|antihistamine)/ })
+    ).toHaveLength(1);
+  });
+
+  test('summarizes the doses of the last 24 hours', async () => {
     await renderHome([
       buildDoseLog('ada', new Date('2027-01-08T20:00')),
       buildDoseLog('ada', new Date('2027-01-08T23:00'), { givenBy: 'Mum' }),
@@ -248,58 +225,6 @@ test('a failed read replaces the rows with a notice', async () => {
 
   expect(await screen.findByText('Today’s list may be incomplete')).toBeOnTheScreen();
   expect(screen.queryByText(/none recorded/)).not.toBeOnTheScreen();
-});
-
-describe('a recurring food', () => {
-  const trial = buildFoodTrial(TRIAL, 'Tahini', { isRecurring: true, offerIntervalDays: 3 });
-  const entry = buildTrialEntry(TRIAL, '2027-01-06');
-
-  test('is listed once the parent sets an interval', async () => {
-    await renderHome([buildFoodTrial(TRIAL, 'Tahini'), entry]);
-    for (const name of [/^Food trials/, /^Tahini/, /^Keep offering it/]) {
-      await pressButton(name);
-    }
-
-    await fillField(/^Days between offers/, '3');
-    await pressButton('Save food');
-    await screen.findByText('Every 3 days');
-    await pressButton('Back');
-    await pressButton('Back');
-
-    expect(await screen.findByText('Last eaten 3 days ago')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['complete', 1],
-    ['paused', 0],
-  ])('with status=%s has %d rows', async (status, expectedCount) => {
-    await renderHome([trial, entry, { kind: 'update', id: TRIAL.id, fields: { status } }]);
-
-    expect(screen.queryAllByText('Tahini for Ada')).toHaveLength(expectedCount);
-  });
-
-  test('is recorded in one tap, until Undo', async () => {
-    await renderHome([trial, entry]);
-
-    await pressButton(/^Ate it again today/);
-    await screen.findByText('Last eaten today');
-    await pressButton('Undo');
-
-    expect(await screen.findByText('Last eaten 3 days ago')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['before its interval has elapsed', buildTrialEntry(TRIAL, '2027-01-07')],
-    ['after a reaction', buildTrialEntry(TRIAL, '2026-11-01', { outcome: 'reaction' })],
-    ['after a possible reaction', buildTrialEntry(TRIAL, '2026-11-01', { outcome: 'unsure' })],
-    ['with an unconfirmed allergy', buildAllergy('ada', 'sesame', { confirmed: false })],
-    ['with a diary reaction to its allergen', buildReaction('ada', { food: 'Sesame seeds' })],
-  ])('is not listed %s', async (_name, change) => {
-    await renderHome([plan, trial, entry, change]);
-
-    await screen.findByText('Theo’s peanut dose');
-    expect(screen.queryByText('Tahini for Ada')).not.toBeOnTheScreen();
-  });
 });
 
 test('lists only the appointments of the next seven days', async () => {

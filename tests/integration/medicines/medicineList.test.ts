@@ -3,7 +3,6 @@ import { subHours } from 'date-fns/subHours';
 
 import { buildInjector, buildSyrup, openMedicine, renderMedicineFamily } from './medicineActions';
 import { buildDoseLog } from '../../../dev/fixtures/medicines';
-import { createTestServices } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 const NOW = new Date('2027-01-09T12:00');
@@ -22,7 +21,7 @@ test('shows a medicine’s last dose after 100 doses of another', async () => {
   expect(await screen.findByText('Last recorded dose 10 days ago')).toBeOnTheScreen();
 });
 
-test('a future-dated dose is marked and does not replace the last dose', async () => {
+test('a future-dated dose is marked separately from the last dose', async () => {
   await renderMedicineFamily([
     buildSyrup(),
     buildDoseLog('ada', subHours(NOW, 2)),
@@ -46,11 +45,19 @@ test('two devices with one name and location are numbered', async () => {
   expect(await screen.findByText(/Write 2 on this one/)).toBeOnTheScreen();
 });
 
-test('an expiry has its Gregorian year in a Thai locale', async () => {
-  const services = createTestServices({ languageTag: 'th-TH' });
-  await renderMedicineFamily([buildInjector({ expiry: '2027-03' })], services);
+test('lists adrenaline before other kinds', async () => {
+  await renderMedicineFamily([buildSyrup(), buildInjector()]);
 
   await pressButton(/^Medicines/);
 
-  expect(await screen.findByText(/^Expires .* 2027$/)).toBeOnTheScreen();
+  const [firstHeading] = await screen.findAllByText(/^(Auto-injectors|Antihistamines)$/);
+  expect(firstHeading).toHaveTextContent('Auto-injectors');
+});
+
+test('does not list a sibling’s medicines', async () => {
+  await renderMedicineFamily([{ ...buildInjector(), childId: 'theo' }]);
+
+  await pressButton(/^Medicines/);
+
+  expect(await screen.findByText('No medicines yet')).toBeOnTheScreen();
 });

@@ -42,7 +42,7 @@ test('a prescription that is entered after the clinic visit covers the clinic’
   expect(screen.queryByText(/^The plan said/)).not.toBeOnTheScreen();
 });
 
-test('the amount warning leads to the start time of the later prescription', async () => {
+test('the amount warning links to the start time of the later prescription', async () => {
   await openOitPlan([buildOitDose(PLAN, getInstant(15, 9))], INCREASED_PLAN);
   await pressButton(/The plan said 80 mg/);
 
@@ -56,7 +56,7 @@ test('the amount warning leads to the start time of the later prescription', asy
   expect(screen.queryByText(/^The plan said/)).not.toBeOnTheScreen();
 });
 
-test('a correction adds no prescription and applies to earlier doses', async () => {
+test('a correction rewrites the prescription of earlier doses', async () => {
   const services = await openOitPlan([buildOitDose(PLAN, getInstant(19, 18), { doseMg: 12 })]);
   await screen.findByText('The plan said 120 mg');
 
@@ -129,7 +129,7 @@ test('warns when the dose changes and the measured amount does not', async () =>
   expect(screen.getByText(/^The dose has changed/)).toBeOnTheScreen();
 });
 
-test('a start in the future is marked, and the replaced dose is not prefilled', async () => {
+test('a start that is marked as in the future disables the prefill', async () => {
   await openOitPlan([], {
     doseMg: 40,
     previousPrescriptions: [{ doseMg: 120, dailyDoseCount: 1, replacedAt: getInstant(25, 10) }],
@@ -141,7 +141,7 @@ test('a start in the future is marked, and the replaced dose is not prefilled', 
   expect(await screen.findByLabelText('Amount in mg of protein')).toHaveDisplayValue('');
 });
 
-test('concurrent prescriptions show both doses and prefill neither', async () => {
+test('concurrent prescriptions disable the prefill', async () => {
   const services = await renderSyncedApp([buildChild('Theo'), buildOitPlan(PLAN)]);
   const tablet = await createSyncDevice(services.cloud.account!);
   await tablet.runSync();

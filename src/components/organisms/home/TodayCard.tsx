@@ -6,22 +6,21 @@ import { Heading } from '@/components/atomic/AppText';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { Picture } from '@/components/atomic/Picture';
 import { ToneCard } from '@/components/atomic/ToneCard';
-import { PartialResultNotice } from '@/components/molecules/PartialResultNotice';
 import { FoodBadge } from '@/components/organisms/trials/FoodBadge';
 import { toCalendarDate } from '@/domain/dates/calendarDate';
-import { listAsNeededAntihistamines, listAsNeededItems } from '@/domain/home/asNeededMedicines';
-import { listDoseItems, listRestPeriods, type RestPeriod } from '@/domain/home/todayItems';
+import { type RestPeriod } from '@/domain/home/todayItems';
 import type { RecurringFood } from '@/domain/trials/repeatOffers';
-import { useChildName } from '@/hooks/home/useChildName';
-import { useTodayRecords } from '@/hooks/home/useTodayRecords';
+import type { TodayItems } from '@/hooks/home/useTodayItems';
 import { useRecordRepeatEntry } from '@/hooks/trials/useRecordRepeatEntry';
+import { useChildName } from '@/hooks/useChildName';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useNow } from '@/hooks/useNow';
 import { formatAppointmentTime } from '@/presenters/clinicText';
 import { joinDetails } from '@/presenters/formatters';
 import type { Appointment } from '@/schemas/clinic';
+import type { Medicine } from '@/schemas/medicine';
 
-import { AsNeededLogButton, AsNeededRow, DoseRow } from './TodayDoseRows';
+import { AntihistamineShortcut } from './AntihistamineShortcut';
+import { AsNeededRow, DoseRow } from './TodayDoseRows';
 import { TodayRow } from './TodayRow';
 
 function RestRow({ plan, endsAt }: RestPeriod): ReactNode {
@@ -84,41 +83,35 @@ function AppointmentRow({ appointment, now }: { appointment: Appointment; now: D
   );
 }
 
-/** Covers every child, and renders nothing when there is no row. */
-export function TodayCard(): ReactNode {
-  const { t } = useTranslation();
-  const now = useNow();
-  const result = useTodayRecords(now);
-  // After a failed refetch, a stale row could say "none recorded" about a recorded dose.
-  const records = result.isError ? undefined : result.data;
-  const rows = records
-    ? [
-        ...listDoseItems(records, now).map(item => <DoseRow key={item.id} item={item} now={now} />),
-        ...listRestPeriods(records, now).map(period => (
-          <RestRow key={period.plan.id} {...period} />
-        )),
-        ...listAsNeededItems(records.medicines, records.doseLogs, now).map(item => (
-          <AsNeededRow key={item.lastDose.id} item={item} now={now} />
-        )),
-        ...records.foods.map(food => <FoodRow key={food.trial.id} {...food} now={now} />),
-        ...records.appointments.map(item => (
-          <AppointmentRow key={item.id} appointment={item} now={now} />
-        )),
-      ]
-    : [];
+interface TodayCardProps {
+  items: TodayItems;
+  antihistamines: Medicine[];
+  now: Date;
+}
 
+export function TodayCard({ items, antihistamines, now }: TodayCardProps): ReactNode {
+  const { t } = useTranslation();
   return (
-    <>
-      <PartialResultNotice title={t('home.today.loadFailed')} result={result} />
-      {rows.length > 0 && (
-        <ToneCard>
-          <Heading>{t('common.today')}</Heading>
-          {rows}
-          {listAsNeededAntihistamines(records?.medicines ?? [], now).map(medicine => (
-            <AsNeededLogButton key={medicine.id} medicine={medicine} />
-          ))}
-        </ToneCard>
-      )}
-    </>
+    <ToneCard>
+      <Heading>{t('common.today')}</Heading>
+      {items.doseItems.map(item => (
+        <DoseRow key={item.id} item={item} now={now} />
+      ))}
+      {items.restPeriods.map(period => (
+        <RestRow key={period.id} {...period} />
+      ))}
+      {items.asNeededItems.map(item => (
+        <AsNeededRow key={item.lastDose.id} item={item} now={now} />
+      ))}
+      {items.foods.map(food => (
+        <FoodRow key={food.trial.id} {...food} now={now} />
+      ))}
+      {items.appointments.map(item => (
+        <AppointmentRow key={item.id} appointment={item} now={now} />
+      ))}
+      {antihistamines.map(medicine => (
+        <AntihistamineShortcut key={medicine.id} medicine={medicine} variant='button' />
+      ))}
+    </ToneCard>
   );
 }

@@ -2,20 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/atomic/ActionButton';
 import { Picture } from '@/components/atomic/Picture';
 import { ExtraDoseChip } from '@/components/organisms/oit/ExtraDoseChip';
 import { FoodBadge } from '@/components/organisms/trials/FoodBadge';
 import type { AsNeededItem } from '@/domain/home/asNeededMedicines';
 import type { DoseItem } from '@/domain/home/todayItems';
-import { useChildName } from '@/hooks/home/useChildName';
+import { useChildName } from '@/hooks/useChildName';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import {
   formatAsNeededStatus,
   formatDoseItemStatus,
   formatDoseItemTitle,
 } from '@/presenters/homeText';
-import type { Medicine } from '@/schemas/medicine';
 
 import { TodayRow } from './TodayRow';
 
@@ -84,23 +82,6 @@ export function AsNeededRow({ item, now }: { item: AsNeededItem; now: Date }): R
           ? navigation.navigate('Medicine', { childId, medicineId: medicine.id })
           : navigation.navigate('EditDoseLog', { childId, doseLogId })
       }
-    />
-  );
-}
-
-export function AsNeededLogButton({ medicine }: { medicine: Medicine }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { id: medicineId, childId } = medicine;
-  const name = useChildName(childId);
-  const title = t('home.today.medicineTitle', { name, medicine: medicine.name });
-
-  return (
-    <ActionButton
-      variant='text'
-      icon='plus'
-      label={t('home.today.logLabel', { title })}
-      onPress={() => navigation.navigate('EditDoseLog', { childId, medicineId })}
     />
   );
 }

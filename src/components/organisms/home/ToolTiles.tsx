@@ -7,14 +7,11 @@ import { AppIcon } from '@/components/atomic/AppIcon';
 import { Grid, WrapRow } from '@/components/atomic/Layout';
 import { Picture } from '@/components/atomic/Picture';
 import { HomeTile, MainHomeTile } from '@/components/molecules/HomeTile';
-import { ListCard } from '@/components/molecules/ListRow';
-import { listAsNeededAntihistamines } from '@/domain/home/asNeededMedicines';
 import { getRecentScanCutoff } from '@/domain/scanner/retryRules';
-import { useChildName } from '@/hooks/home/useChildName';
-import { useMedicines } from '@/hooks/medicines/useMedicines';
+import { useActivePlans } from '@/hooks/oit/useActivePlans';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useNow } from '@/hooks/useNow';
-import { useRecordCount, useRecords } from '@/hooks/useRecords';
+import { useRecordCount } from '@/hooks/useRecords';
 import { joinDetails } from '@/presenters/formatters';
 import { spacing } from '@/styles/spacing';
 
@@ -49,7 +46,7 @@ function ScanHistoryTile({ childId }: ToolTilesProps): ReactNode {
 function OitTile({ childId }: ToolTilesProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: plans = [] } = useRecords({ recordType: 'oitPlan', fieldValues: { active: true } });
+  const { data: plans = [] } = useActivePlans();
   const childPlans = plans.filter(plan => plan.childId === childId);
   const onlyPlan = childPlans.length === 1 ? childPlans[0] : undefined;
 
@@ -64,41 +61,6 @@ function OitTile({ childId }: ToolTilesProps): ReactNode {
           ? navigation.navigate('OitPlan', { childId, planId: onlyPlan.id })
           : navigation.navigate('OitPlans', { childId })
       }
-    />
-  );
-}
-
-/** Keeps an as-needed dose two taps away on a day without a Today card. */
-function AntihistamineTile({ childId }: ToolTilesProps): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const name = useChildName(childId);
-  const antihistamines = listAsNeededAntihistamines(useMedicines({ childId }).data ?? [], useNow());
-  // Of several drugs, none is a safe default.
-  const medicineId = antihistamines.length === 1 ? antihistamines[0]?.id : undefined;
-
-  return (
-    antihistamines.length > 0 && (
-      <ListCard
-        title={t('home.tools.antihistamine')}
-        description={t('home.tools.antihistamineHint', { name })}
-        leading={<Picture name='medicines' backdrop='sky' />}
-        onPress={() => navigation.navigate('EditDoseLog', { childId, medicineId })}
-      />
-    )
-  );
-}
-
-export function ClinicTile({ childId }: ToolTilesProps): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <ListCard
-      title={t('home.tools.clinic')}
-      description={t('home.tools.clinicHint')}
-      leading={<Picture name='clinic' backdrop='lilac' />}
-      onPress={() => navigation.navigate('ClinicVisit', { childId })}
     />
   );
 }
@@ -164,7 +126,6 @@ export function ToolTiles({ childId }: ToolTilesProps): ReactNode {
           onPress={() => navigation.navigate('Medicines', { childId })}
         />
       </WrapRow>
-      <AntihistamineTile childId={childId} />
     </>
   );
 }

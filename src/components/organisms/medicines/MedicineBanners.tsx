@@ -11,8 +11,8 @@ import { getDoseRangeStart } from '@/domain/medicines/doseSlots';
 import { listMedicineAlerts, type MedicineAlert } from '@/domain/medicines/medicineAlerts';
 import { useMedicines } from '@/hooks/medicines/useMedicines';
 import { combineResults } from '@/hooks/queryResult';
+import { useChildName } from '@/hooks/useChildName';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useOptionalChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { joinDetails } from '@/presenters/formatters';
@@ -30,14 +30,14 @@ function AlertBanner({ alert, now }: { alert: MedicineAlert; now: Date }): React
   const dateFormatter = useDateFormatter();
   const { id: medicineId, childId } = alert.medicine;
   const location = formatMedicineLocation(alert.medicine, useMedicines().data ?? []);
-  const profile = useOptionalChildProfile(childId);
+  const childName = useChildName(childId);
 
   return (
     <StatusCard
       tone={alert.severity}
       icon={alert.kind === 'overdue' ? 'bell-outline' : MEDICINE_STATUS_ICONS[alert.status]}
       title={formatAlertTitle(alert, now, dateFormatter)}
-      description={joinDetails(profile?.child.name, location)}
+      description={joinDetails(childName, location)}
       onPress={() => navigation.navigate('Medicine', { childId, medicineId })}
     />
   );
@@ -47,7 +47,7 @@ function UnassignedDoseBanner({ dose, now }: { dose: DoseLog; now: Date }): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: doseLogId, childId, drug, givenAt } = dose;
-  const name = useOptionalChildProfile(childId)?.child.name ?? '';
+  const name = useChildName(childId);
   const time = useDateFormatter().formatDateTime(givenAt, now);
 
   return (

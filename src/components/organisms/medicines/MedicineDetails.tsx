@@ -5,14 +5,15 @@ import { View } from 'react-native';
 import { AppText, Caption } from '@/components/atomic/AppText';
 import { Grid } from '@/components/atomic/Layout';
 import { ToneCard } from '@/components/atomic/ToneCard';
-import { getActiveDailyTimes } from '@/domain/medicines/doses';
+import { getActiveDailyTimes } from '@/domain/medicines/dailySchedules';
+import { listExpiries } from '@/domain/medicines/medicineStatus';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { formatMedicineDose } from '@/presenters/emergencyText';
-import { formatList } from '@/presenters/formatters';
+import { formatAlternatives, formatList } from '@/presenters/formatters';
 import { formatExpiry } from '@/presenters/medicinesText';
 import type { Medicine } from '@/schemas/medicine';
 
-function LabelledValue({ label, value }: { label: string; value: string | null }): ReactNode {
+function LabelledValue({ label, value }: { label: string; value: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <View accessible>
@@ -26,6 +27,7 @@ export function MedicineDetails({ medicine }: { medicine: Medicine }): ReactNode
   const { t } = useTranslation();
   const dateFormatter = useDateFormatter();
   const { expiry, remindDaysBefore, usedAt } = medicine;
+  const expiries = listExpiries(medicine).map(value => formatExpiry(value, dateFormatter));
   const dailyTimes = getActiveDailyTimes(medicine).map(dateFormatter.formatTimeOfDay);
 
   return (
@@ -35,10 +37,7 @@ export function MedicineDetails({ medicine }: { medicine: Medicine }): ReactNode
           label={t('medicines.fields.prescribedDose')}
           value={formatMedicineDose(medicine)}
         />
-        <LabelledValue
-          label={t('medicines.fields.expiry')}
-          value={expiry && formatExpiry(expiry, dateFormatter)}
-        />
+        <LabelledValue label={t('medicines.fields.expiry')} value={formatAlternatives(expiries)} />
       </Grid>
       {expiry !== null && usedAt === null && (
         <LabelledValue

@@ -5,20 +5,35 @@ import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
 import { isImplausibleTime } from '@/domain/dates/futureTime';
+import { getDoseRangeStart } from '@/domain/medicines/doseSlots';
 import { isDoseTaken } from '@/domain/oit/prescriptions';
+import { usePlanDoses } from '@/hooks/oit/useOitDoses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
 import { joinDetails } from '@/presenters/formatters';
 import { formatOitDoseDetails } from '@/presenters/oitText';
-import type { OitDose } from '@/schemas/oit';
+import type { OitDose, OitPlan } from '@/schemas/oit';
 
 import { DoseReactionChip } from './DoseReactionChip';
 
-/** Shows the first of `latestDoses` and, if it is skipped or future-dated, the last taken dose. */
-export function LastOitDoseCard({ latestDoses }: { latestDoses: OitDose[] }): ReactNode {
+interface LastOitDoseCardProps {
+  plan: OitPlan;
+  /** The latest entries of `plan`. */
+  planDoses: OitDose[];
+  /** The dose that the form saves, which is not listed. */
+  doseId: string;
+}
+
+/** Shows the latest entry and, if it is skipped or future-dated, the last taken dose. */
+export function LastOitDoseCard({ plan, planDoses, doseId }: LastOitDoseCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatRelativeTime } = useDateFormatter();
   const now = useNow();
+  const { data: recentDoses = [] } = usePlanDoses(plan, { minSortKey: getDoseRangeStart(now) });
+  const duplicatePlanDoses = recentDoses.filter(dose => dose.parentId !== plan.id);
+  const latestDoses = [...planDoses, ...duplicatePlanDoses]
+    .filter(dose => dose.id !== doseId)
+    .sort((first, second) => Date.parse(second.takenAt) - Date.parse(first.takenAt));
   const lastTakenDose = latestDoses.find(
     dose => isDoseTaken(dose) && !isImplausibleTime(dose.takenAt, now)
   );

@@ -12,8 +12,8 @@ import { WrongTimeChip } from '@/components/molecules/WrongTimeChip';
 import { getDoseRangeStart } from '@/domain/medicines/doseSlots';
 import { findExtraDoses, summarizeDoseDay } from '@/domain/oit/doseHistory';
 import { getCurrentPrescription, getPrescriptionVariants } from '@/domain/oit/prescriptions';
+import { usePlanDoses } from '@/hooks/oit/useOitDoses';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useRecords } from '@/hooks/useRecords';
 import { joinDetails } from '@/presenters/formatters';
 import { formatDoseDay, formatOitSchedule, formatPrescribedDose } from '@/presenters/oitText';
 import type { OitPlan } from '@/schemas/oit';
@@ -36,11 +36,7 @@ export function OitPlanSummary({ plan, childName, now }: OitPlanSummaryProps): R
     data: recentDoses,
     isIncomplete,
     isError,
-  } = useRecords({
-    recordType: 'oitDose',
-    parentId: plan.id,
-    minSortKey: getDoseRangeStart(now),
-  });
+  } = usePlanDoses(plan, { minSortKey: getDoseRangeStart(now) });
   const doseDay = summarizeDoseDay(plan, recentDoses ?? [], now);
   const isEntryExpected =
     plan.active && isSameDay(doseDay.date, now) && doseDay.doses.length < plan.dailyDoseCount;

@@ -8,8 +8,8 @@ import { listExpiryWarnings } from '@/domain/reminders/expiryWarnings';
 import { useMedicines } from '@/hooks/medicines/useMedicines';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useChildName } from '@/hooks/useChildName';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useOptionalChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { formatExpiryEvent } from '@/presenters/remindersText';
@@ -28,7 +28,7 @@ export function ExpiryBackupCard({ device, onDismiss }: ExpiryBackupCardProps): 
   const { canHibernate } = notificationScheduler;
   const dateFormatter = useDateFormatter();
   const now = useNow();
-  const childName = useOptionalChildProfile(device.childId)?.child.name ?? '';
+  const childName = useChildName(device.childId);
   const warning = listExpiryWarnings(device).find(({ date }) => date > now);
   const settingsAction = useAsyncAction('openAppSettings', () => systemUi.openAppSettings());
   const calendarAction = useAsyncAction(

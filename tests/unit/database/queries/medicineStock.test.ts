@@ -5,6 +5,7 @@ import { buildDelete, buildUpdate } from '@/domain/records/recordChanges';
 
 import { buildChild } from '../../../../dev/fixtures/children';
 import { buildDoseLog, buildMedicine } from '../../../../dev/fixtures/medicines';
+import { buildDispute } from '../../../support/disputes';
 import { createTestRepository } from '../../../support/testRepository';
 
 const GIVEN_AT = '2037-03-10T12:00:00.000Z';
@@ -46,20 +47,6 @@ test('deleting the dose alone returns the device to stock', async () => {
   expect((await readDevice()).usedAt).toBeNull();
 });
 
-test('a replacement is in stock and is no candidate for an earlier dose', async () => {
-  const { repository, readDevice } = await createUsedDevice();
-  const usedDevice = await readDevice();
-  const dose = { childId: 'ada', givenAt: GIVEN_AT, isAdrenaline: true, medicineId: null };
-
-  await repository.writeRecords([
-    buildUpdate(usedDevice, getReplacementStock(usedDevice, new Date('2037-03-11'))),
-  ]);
-
-  const device = await readDevice();
-  expect(device.usedAt).toBeNull();
-  expect(getCandidateDevices(dose, [device])).toEqual([]);
-});
-
 test('a device that a format 1 release replaced is not used by the earlier dose', async () => {
   const { repository, readDevice, recordDose } = await createUsedDevice();
   await repository.writeRecords([{ kind: 'update', id: 'pen', fields: { usedAt: null } }]);
@@ -68,4 +55,40 @@ test('a device that a format 1 release replaced is not used by the earlier dose'
   await repository.writeRecords([buildDelete('mistake')]);
 
   expect((await readDevice()).usedAt).toBeNull();
+});
+
+describe('a replacement', () => {
+  async function createReplacement() {
+    const { repository, readDevice } = await createUsedDevice();
+    const usedDevice = await readDevice();
+    await repository.writeRecords([
+      buildUpdate(usedDevice, getReplacementStock(usedDevice, new Date('2037-03-11'))),
+    ]);
+    return readDevice();
+  }
+
+  test('is in stock', async () => {
+    expect((await createReplacement()).usedAt).toBeNull();
+  });
+
+  test('is no candidate for an earlier dose', async () => {
+    const dose = { childId: 'ada', givenAt: GIVEN_AT, isAdrenaline: true, medicineId: null };
+
+    expect(getCandidateDevices(dose, [await createReplacement()])).toEqual([]);
+  });
+});
+
+test.each([
+  [['2026-12', '2029-01'], '2026-12'],
+  [['2029-01', '2026-12'], '2026-12'],
+  [['2026-12-05', '2026-12'], '2026-12-05'],
+  [['2026-12', null], '2026-12'],
+])('the disputed expiries %j are read as %s', async (expiries, expectedExpiry) => {
+  const { repository } = await createTestRepository([
+    buildChild('Ada'),
+    buildMedicine('ada', { id: 'pen', expiry: '2028-01' }),
+    ...buildDispute('pen', { expiry: '2028-01' }, ...expiries.map(expiry => ({ expiry }))),
+  ]);
+
+  expect((await readMedicinePage(repository)).records).toMatchObject([{ expiry: expectedExpiry }]);
 });

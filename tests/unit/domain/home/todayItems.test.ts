@@ -5,7 +5,7 @@ import type { OitDose, OitPlan } from '@/schemas/oit';
 
 import { buildOitDose } from '../../../../dev/fixtures/oit';
 import { createRecord } from '../../../support/recordFactory';
-import { createDailyMedicine, createOitPlan } from '../medicines/medicineRecords';
+import { createDailyMedicine, createDose, createOitPlan } from '../medicines/medicineRecords';
 
 function createRecords(
   planFields: Partial<OitPlan>,
@@ -58,9 +58,28 @@ describe('listDoseItems', () => {
 
     expect(items).toMatchObject([{ isCurrent: false }, { isCurrent: true }]);
   });
+
+  test('a morning dose does not count for the midday time of another pack', () => {
+    const medicines = [createDailyMedicine(['08:00']), createDailyMedicine(['13:00'])];
+    const doseLogs = [createDose('2027-01-09T08:05')];
+
+    expect(listDoseItems({ plans: [], oitDoses: [], medicines, doseLogs }, evening)).toMatchObject([
+      { source: medicines[0], doses: doseLogs },
+      { source: medicines[1], doses: [], isLoggable: true },
+    ]);
+  });
 });
 
 describe('listRestPeriods', () => {
+  test('uses the highest value of a disputed restHours', () => {
+    const records = createRecords({ restHours: null }, ['2027-01-09T19:00']);
+    Object.assign(records.plans[0]!, { conflicts: [{ options: [{ fields: { restHours: 2 } }] }] });
+
+    expect(listRestPeriods(records, evening)).toMatchObject([
+      { endsAt: '2027-01-09T21:00:00.000Z' },
+    ]);
+  });
+
   test('continues past midnight', () => {
     const records = createRecords({ restHours: 4 }, ['2027-01-09T21:00']);
     const now = new Date('2027-01-10T00:30');
@@ -97,11 +116,18 @@ describe('two active plans for one food', () => {
     };
   }
 
-  test('ask for one dose', () => {
+  test('share one rest period', () => {
+    const records = createTwoPlans(['2027-01-09T19:00'], { restHours: 2 });
+    records.plans[0]!.restHours = 2;
+
+    expect(listRestPeriods(records, evening)).toHaveLength(1);
+  });
+
+  test('share one item', () => {
     expect(listDoseItems(createTwoPlans([]), evening)).toMatchObject([{ isLoggable: true }]);
   });
 
-  test('with different amounts ask for no dose once either has one', () => {
+  test('with different amounts are not loggable once either has a dose', () => {
     const records = createTwoPlans(['2027-01-09T19:00'], { doseMg: 7 });
 
     expect(listDoseItems(records, evening)).toMatchObject([
@@ -110,7 +136,7 @@ describe('two active plans for one food', () => {
     ]);
   });
 
-  test('that a parent has called different ask for a dose each', () => {
+  test('in distinctIds do not share their doses', () => {
     const records = createTwoPlans(['2027-01-09T19:00']);
     records.plans[0]!.distinctIds = ['other'];
 

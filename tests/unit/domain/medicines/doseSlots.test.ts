@@ -38,7 +38,7 @@ test('a dose in the repeated hour of a clock change counts for the previous even
   expect(countDoses(['21:00'], doseTimes, '2027-10-31T22:00')).toEqual([0]);
 });
 
-test('after a flight west, the morning dose still counts for the morning', () => {
+test('after a change to a lower UTC offset, the morning dose still counts for the morning', () => {
   setTimeZone('America/New_York');
 
   expect(countDoses(['08:00', '20:00'], ['2027-01-09T08:00Z'], '2027-01-09T21:00')).toEqual([1, 0]);

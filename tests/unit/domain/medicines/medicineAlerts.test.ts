@@ -51,3 +51,9 @@ test('sorts by severity, then adrenaline, then overdue doses, then expiry', () =
 test('reports no overdue dose while doses is undefined', () => {
   expect(listMedicineAlerts([createDailyMedicine(['08:00'])], undefined, now)).toEqual([]);
 });
+
+test('two packs of one drug with one daily time have one overdue alert', () => {
+  const packs = [createDailyMedicine(['08:00']), createDailyMedicine(['08:00'])];
+
+  expect(listMedicineAlerts(packs, [], now)).toMatchObject([{ kind: 'overdue' }]);
+});

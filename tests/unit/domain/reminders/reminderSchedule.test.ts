@@ -55,8 +55,12 @@ describe('beyond the limit', () => {
   ];
   const { notifications, isLimitExceeded } = computeReminderSchedule(reminders, now);
 
-  test('keeps 64 reminders and sets isLimitExceeded', () => {
-    expect([notifications.length, isLimitExceeded]).toEqual([64, true]);
+  test('keeps 64 reminders', () => {
+    expect(notifications).toHaveLength(64);
+  });
+
+  test('sets isLimitExceeded', () => {
+    expect(isLimitExceeded).toBe(true);
   });
 
   test('keeps the adrenaline timer, the adrenaline expiry and the nearest other expiry', () => {

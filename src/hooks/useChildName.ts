@@ -1,4 +1,4 @@
-import { useOptionalChildProfile } from '@/hooks/useFamily';
+import { useOptionalChildProfile } from './useFamily';
 
 /** Returns an empty string for a deleted child, whose records can stay cached until a refetch. */
 export function useChildName(childId: string): string {

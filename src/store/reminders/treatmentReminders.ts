@@ -1,6 +1,7 @@
 import { readMedicinePage } from '@/database/queries/medicineStock';
-import { getActiveDailyTimes } from '@/domain/medicines/doses';
+import { listDailySchedules } from '@/domain/medicines/dailySchedules';
 import { isAdrenalineDevice } from '@/domain/medicines/medicineStatus';
+import { listDuplicatePlans } from '@/domain/oit/duplicatePlans';
 import { listExpiryWarnings } from '@/domain/reminders/expiryWarnings';
 import type { Reminder } from '@/domain/reminders/reminderSchedule';
 import { formatDailyReminder, formatExpiryReminder } from '@/presenters/remindersText';
@@ -23,31 +24,42 @@ function buildExpiryReminders(medicine: Medicine, context: ReminderSourceContext
   }));
 }
 
-function buildDailyReminders(
+function buildDailyReminder(
   record: Medicine | OitPlan,
-  timesOfDay: string[],
+  timeOfDay: string,
   { getChildName, dateFormatter }: ReminderSourceContext
-): Reminder[] {
+): Reminder {
   const childName = getChildName(record.childId);
-  return timesOfDay.map(timeOfDay => ({
+  return {
     category: record.recordType === 'medicine' ? 'medicineDose' : 'oitDose',
     trigger: { type: 'daily', timeOfDay },
     target: toTarget(record),
     ...formatDailyReminder(record, childName, dateFormatter.formatTimeOfDay(timeOfDay)),
-  }));
+  };
 }
 
 export async function listMedicineReminders(context: ReminderSourceContext): Promise<Reminder[]> {
   const { records: medicines } = await readMedicinePage(context.recordRepository);
-  return medicines.flatMap(medicine => [
-    ...buildExpiryReminders(medicine, context),
-    ...buildDailyReminders(medicine, getActiveDailyTimes(medicine), context),
-  ]);
+  return [
+    ...medicines.flatMap(medicine => buildExpiryReminders(medicine, context)),
+    ...listDailySchedules(medicines)
+      .flat()
+      .map(({ medicine, timeOfDay }) => buildDailyReminder(medicine, timeOfDay, context)),
+  ];
 }
 
+/** A dose time that possible duplicates share has one reminder. */
 export async function listOitReminders(context: ReminderSourceContext): Promise<Reminder[]> {
-  const plans = await context.recordRepository.listRecords({ recordType: 'oitPlan' });
-  return plans
-    .filter(plan => plan.active)
-    .flatMap(plan => buildDailyReminders(plan, plan.doseTimes, context));
+  const plans = await context.recordRepository.listRecords({
+    recordType: 'oitPlan',
+    fieldValues: { active: true },
+  });
+  return plans.flatMap((plan, index) => {
+    const earlierDuplicates = listDuplicatePlans(plan, plans.slice(0, index));
+    return plan.doseTimes
+      .filter(
+        timeOfDay => !earlierDuplicates.some(({ doseTimes }) => doseTimes.includes(timeOfDay))
+      )
+      .map(timeOfDay => buildDailyReminder(plan, timeOfDay, context));
+  });
 }
