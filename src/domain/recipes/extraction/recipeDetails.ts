@@ -1,3 +1,5 @@
+import { parseDuration } from '@/domain/amounts/parseDuration';
+
 import type { RecipeMarkup } from './types';
 
 export interface RecipeYield {
@@ -9,7 +11,6 @@ export interface RecipeYield {
 const MAX_DETAIL_LENGTH = 80;
 const YIELD_PATTERN = /(?:\d+ ?(?:[-–àa]|tot?|bis|or) ?)?(\d+)(?:[.,]\d+)?(?: ([a-z][a-z -]+))?/i;
 const SERVING_WORD_PATTERN = /^(?:or|to|as)\b|\b(?:serv|people|pers|por[tscz]|por$|raci|adult)/i;
-const MINUTES_BY_UNIT: Record<string, number> = { d: 24 * 60, h: 60, m: 1, s: 1 / 60 };
 const LABEL_GAP = String.raw`(?:[\s:]|&nbsp;|<[^<>]{1,200}>){0,60}`;
 const YIELD_LABEL_PATTERN = new RegExp(
   String.raw`\b(?:Serves|Servings|Makes|Yield)${LABEL_GAP}(\d[^<]{0,40})`
@@ -31,22 +32,11 @@ export function parseYield(yieldTexts: string[]): RecipeYield | null {
   );
 }
 
-/** Reads "PT1H30M" or "1 hour 30 mins". Returns 0 when `duration` states none. */
-function parseMinutes(duration: string): number {
-  // In ISO 8601, an "M" before the days or the "T" counts months.
-  const text = duration.slice(0, MAX_DETAIL_LENGTH).replace(/^P(?:\d+Y)?\d+M(?=\d+D|T)/, '');
-  let minutes = 0;
-  for (const [, value, unit = ''] of text.toLowerCase().matchAll(/(\d+(?:\.\d+)?) ?([dhms])/g)) {
-    minutes += Number(value) * (MINUTES_BY_UNIT[unit] ?? 0);
-  }
-  return minutes;
-}
-
 /** `readProperty` returns the text of a schema.org property, or '' when it is absent. */
 export function readTotalMinutes(readProperty: (name: string) => string): number | null {
-  const readMinutes = (name: string): number => parseMinutes(readProperty(name));
-  const minutes = readMinutes('totalTime') || readMinutes('prepTime') + readMinutes('cookTime');
-  return Math.round(minutes) || null;
+  const readMinutes = (name: string): number =>
+    parseDuration(readProperty(name).slice(0, MAX_DETAIL_LENGTH));
+  return readMinutes('totalTime') || readMinutes('prepTime') + readMinutes('cookTime') || null;
 }
 
 /** Reads the values that follow visible labels such as "Serves" and "Total time". */
@@ -55,6 +45,6 @@ export function readLabelledDetails(
 ): Pick<RecipeMarkup, 'yieldTexts' | 'totalMinutes'> {
   return {
     yieldTexts: YIELD_LABEL_PATTERN.exec(html)?.slice(1) ?? [],
-    totalMinutes: Math.round(parseMinutes(TIME_LABEL_PATTERN.exec(html)?.[1] ?? '')) || null,
+    totalMinutes: parseDuration(TIME_LABEL_PATTERN.exec(html)?.[1] ?? '') || null,
   };
 }

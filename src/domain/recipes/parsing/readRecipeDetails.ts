@@ -1,4 +1,6 @@
+import { parseDuration } from '@/domain/amounts/parseDuration';
 import { readMeasure } from '@/domain/amounts/readMeasure';
+import { getDimension } from '@/domain/amounts/units';
 
 export interface RecipeDetails {
   /** The number of servings, or of items when `isItemYield`. A range gives its lower bound. */
@@ -8,12 +10,11 @@ export interface RecipeDetails {
   totalMinutes: number | null;
 }
 
-const MINUTES_PER_HOUR = 60;
 const YIELD_PATTERN = /\b(serves|servings?|feeds|portions|makes|yields?) ?:? ?(?:about )?/i;
 const SERVING_COUNT_PATTERN = /(\d{1,3})(?: ?[-–] ?\d{1,3})? (?:servings|portions|people)/i;
-/** Captures the label, the hours and the minutes. */
+/** Captures the label and the duration. */
 const TIME_PATTERN =
-  /(?:^|\b(prep|cook|bak|chill|total|ready in|takes|time)[a-z]*(?: time)? ?:? ?(?:about )?)(?=\d)(?:(\d{1,2}(?:[.,]\d)?) ?h[a-z]*,? ?(?:and )?)?(?:(?:\d{1,3} ?[-–] ?)?(\d{1,4}) ?m)?/gi;
+  /(?:^|\b(prep|cook|bak|chill|total|ready in|takes|time)[a-z]*(?: time)? ?:? ?(?:about )?)((?:[\d¼-¾](?:[\d¼-¾/.,– -]|to){0,12}[hm][a-z]*(?:,? and|,| to| ?[-–])? ?){1,4}(?:\d\d$)?)/gi;
 const STAGE_PATTERN = /^(?:prep|cook|bak|chill)/i;
 
 function readYield(text: string): Pick<RecipeDetails, 'servingCount' | 'isItemYield'> | null {
@@ -24,9 +25,7 @@ function readYield(text: string): Pick<RecipeDetails, 'servingCount' | 'isItemYi
     return { servingCount, isItemYield: false };
   }
   // "Makes 500 ml" is no count.
-  return measure &&
-    Number.isInteger(measure.quantity) &&
-    !/^(?:g|kg|ml|l|cup|oz|lb)$/.test(measure.unit ?? '')
+  return measure && Number.isInteger(measure.quantity) && getDimension(measure.unit) === 'count'
     ? { servingCount: measure.quantity, isItemYield: /^(?:makes|yield)/i.test(label[0]) }
     : null;
 }
@@ -35,9 +34,9 @@ function readYield(text: string): Pick<RecipeDetails, 'servingCount' | 'isItemYi
 function readTotalMinutes(texts: string[]): number | null {
   const times = texts
     .flatMap(text => [...text.matchAll(TIME_PATTERN)])
-    .map(([, label = '', hours = '0', minutes = '0']) => ({
+    .map(([, label = '', duration = '']) => ({
       isStage: STAGE_PATTERN.test(label),
-      minutes: Math.round(Number(hours.replace(',', '.')) * MINUTES_PER_HOUR) + Number(minutes),
+      minutes: parseDuration(duration),
     }));
   const total = times.find(time => !time.isStage && time.minutes > 0);
   return (total?.minutes ?? times.reduce((sum, time) => sum + time.minutes, 0)) || null;

@@ -14,6 +14,7 @@ test.each([
   [{ totalTime: 'P0Y0M1DT0H5M' }, 1445],
   [{ totalTime: '1 hour 5 mins' }, 65],
   [{ totalTime: 'PT0M', prepTime: 'PT600S', cookTime: 'PT20M' }, 30],
+  [{ totalTime: '1 1/2 hours' }, 90],
   [{}, null],
 ])('reads the time %j', (properties, expected) => {
   expect(extractWithProperties(properties)?.totalMinutes).toBe(expected);
