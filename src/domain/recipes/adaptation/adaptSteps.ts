@@ -10,7 +10,7 @@ import {
 } from './adaptMentions';
 import { createPartUse, isAttributive, type PartUse } from './partUse';
 import { findCoatingVerb, specifyGreasing } from './rewordCoating';
-import { getSelectedOption, type ResolvedSwap } from './swapChoices';
+import { getSelectedOption, isKept, type ResolvedSwap } from './swapChoices';
 import { applyEdits, type AdaptedText, type TextEdit } from './textEdits';
 import type { CheckedLine } from '../checking/checkLine';
 import { findFoodWarnings } from '../checking/findWarnings';
@@ -148,13 +148,12 @@ export function adaptSteps(steps: CheckedLine[], adaptation: Adaptation): Adapte
   const fatName = getSelectedOption(
     butterSwaps.find(swap => swap.target?.role === 'greasing') ?? butterSwaps[0]
   )?.stepName;
+  const butterWarnings = findFoodWarnings(
+    [createFoodMatch('butter', { start: 0, end: 0 })],
+    adaptation.context.selectedProfiles
+  );
   const isButterAvoided =
-    butterSwaps.length > 0
-      ? fatName !== undefined
-      : findFoodWarnings(
-          [createFoodMatch('butter', { start: 0, end: 0 })],
-          adaptation.context.selectedProfiles
-        ).length > 0;
+    fatName !== undefined || (butterWarnings.length > 0 && !butterSwaps.some(isKept));
 
   let stepCount = 0;
   return steps.map((line, index) => {

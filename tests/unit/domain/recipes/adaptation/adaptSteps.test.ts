@@ -234,6 +234,16 @@ describe('wording', () => {
   });
 });
 
+test.each([
+  ['omitted', '50 g butter', { choices: { '1:50 g butter': OMIT_CHOICE } }, ' (no butter)'],
+  ['only a possible match', '50 g margarine', {}, ' (no butter)'],
+  ['kept', '50 g butter', { ladderKey: 'milk' }, ''],
+])('specifies the greasing when the listed fat is %s', (_, line, inputs, expectedSuffix) => {
+  const [step] = adaptRecipe(checkText(`${line}\nGrease the tin.`, ['milk']), inputs).steps;
+
+  expect(joinSegments(step.segments)).toBe(`Grease the tin${expectedSuffix}.`);
+});
+
 test('numbers the steps, but not their headings or the notes', () => {
   const text = '1 leek\nMethod\nFor the soup:\nChop it.\nBoil it.\nNotes\nFreezes well.';
 
