@@ -29,9 +29,11 @@ export function remapChoices(
   for (const [foods, oldKeys] of groupLineKeys(rawText, lineClasses)) {
     const newKeys = newGroups.get(foods) ?? [];
     const editedKeys = newKeys.filter(key => !oldKeys.includes(key));
+    // Lines that were only reordered keep their keys.
+    const isMappedByIndex = newKeys.length === oldKeys.length && editedKeys.length > 0;
     for (const [index, key] of oldKeys.entries()) {
       const matchingKey = newKeys.includes(key) ? key : editedKeys.shift();
-      newKeyByOldKey.set(key, newKeys.length === oldKeys.length ? newKeys[index] : matchingKey);
+      newKeyByOldKey.set(key, isMappedByIndex ? newKeys[index] : matchingKey);
     }
   }
   return Object.fromEntries(

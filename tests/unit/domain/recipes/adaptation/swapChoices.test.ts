@@ -74,6 +74,7 @@ describe('remapChoices', () => {
       ['Oat drink', SOYA],
     ],
     ['a line added above', '200 ml milk', '50 ml milk\n200 ml milk', ['Oat drink', SOYA]],
+    ['a new order', '50 ml milk\n200 ml milk', '200 ml milk\n50 ml milk', [SOYA, 'Oat drink']],
     ['a deleted line', '50 ml milk\n200 ml milk', '50 ml milk', ['Oat drink']],
   ])('follows %s', (_, rawText, newText, expected) => {
     const choices = remapChoices({ rawText, choices: SOYA_CHOICE, lineClasses: {} }, newText);
