@@ -33,6 +33,7 @@ export interface LineReading {
   parts: LinePart[];
 }
 
+type AnalyzedLine = Pick<RecipeLine, 'text' | 'ingredient' | 'analysis'>;
 type PartRange = Pick<LinePart, 'start' | 'end' | 'foods'>;
 
 const REMARK_PATTERN = /\((?!plus |\+|and \d)[^)]*\)*/gi;
@@ -131,13 +132,13 @@ function findLabel({ text, matches }: TextAnalysis): string {
   return isLabel ? label : '';
 }
 
-function readSinglePart({ text, ingredient }: RecipeLine, foods: FoodMatch[]): LinePart {
+function readSinglePart({ text, ingredient }: AnalyzedLine, foods: FoodMatch[]): LinePart {
   const { amount, amountSpan, name } = ingredient;
   return { start: 0, end: text.length, foods, amount, amountSpan, name, purposes: [] };
 }
 
 function readPart(
-  { text, ingredient }: RecipeLine,
+  { text, ingredient }: AnalyzedLine,
   range: PartRange,
   purposes: TextSpan[]
 ): LinePart {
@@ -162,7 +163,7 @@ function readPart(
 }
 
 /** Splits an ingredient line into its parts. */
-export function readLineParts(line: RecipeLine, kitchen: Kitchen): LineReading {
+export function readLineParts(line: AnalyzedLine, kitchen: Kitchen): LineReading {
   const { text } = line;
   if (text.length > MAX_LINE_LENGTH) {
     return { analysis: line.analysis, label: '', parts: [readSinglePart(line, [])] };
