@@ -48,7 +48,7 @@ export function RecentRecipes(): ReactNode {
               <RecipePicture
                 title={title}
                 photoNames={photoNames}
-                artSize={ART_SIZE}
+                minArtSize={ART_SIZE}
                 style={styles.picture}
               />
               <View style={styles.details}>

@@ -52,7 +52,7 @@ export function RecipeCard({
       <RecipePicture
         title={title}
         photoNames={recipe.photoNames}
-        artSize={ART_SIZE}
+        minArtSize={ART_SIZE}
         style={styles.thumbnail}
       />
       <Column gap='xs' style={styles.details}>

@@ -126,7 +126,7 @@ export function SwapResultView({
           <RecipePicture
             title={title}
             photoNames={photoNames}
-            artSize={COVER_ART_SIZE}
+            minArtSize={COVER_ART_SIZE}
             style={hasPhoto ? [styles.photo, isCompact && styles.compactPhoto] : styles.art}
           />
         )
@@ -148,7 +148,7 @@ export function SwapResultView({
             <RecipePicture
               title={title}
               photoNames={[]}
-              artSize={THUMBNAIL_ART_SIZE}
+              minArtSize={THUMBNAIL_ART_SIZE}
               style={styles.thumbnail}
             />
           )}
