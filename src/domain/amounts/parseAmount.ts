@@ -61,6 +61,11 @@ const FIRST_NUMBER_PATTERN = /[ (:=x×-][\d¼-¾⅐-⅞]/;
 const TRAILING_SEPARATOR_PATTERN = /(?: ?[,:=(–—-]| [x×])? ?$/;
 const AFTER_TRAILING_AMOUNT_PATTERN = /^\)?(?:\.?$|,| \()/;
 
+/** Returns true when a second measure after a count of `unit` can be the size of each item. */
+export function isPackageCount(unit: Unit | null): boolean {
+  return getDimension(unit) === 'count' && !PORTION_UNITS.has(unit);
+}
+
 export function createAmount({ quantity, quantityMax, unit }: Measure): Amount {
   return { quantity, quantityMax, unit, secondaryAmount: null, packageSize: null };
 }
@@ -113,8 +118,7 @@ function readTerm(text: string, index: number): ReadResult<Amount> | null {
       ? nextUnit
       : null;
 
-  const isPackageCount = getDimension(amount.unit) === 'count' && !PORTION_UNITS.has(amount.unit);
-  if (second && isPackageCount) {
+  if (second && isPackageCount(amount.unit)) {
     amount.packageSize = second.value;
     amount.unit ??= container?.value ?? null;
   } else if (second) {

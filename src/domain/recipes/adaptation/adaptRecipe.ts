@@ -4,7 +4,7 @@ import { getMentionWarnings, type Adaptation } from './adaptMentions';
 import { adaptSteps, collectMentionEdits, type AdaptedStep } from './adaptSteps';
 import { findAdvice, type Advice } from './findAdvice';
 import { createPartUse } from './partUse';
-import { scalePart } from './scalePart';
+import { scaleFurtherAmounts, scalePart } from './scalePart';
 import {
   isKept,
   isOriginalRemoved,
@@ -100,7 +100,7 @@ function adaptLine(key: string, line: CheckedLine, adaptation: Adaptation): Adap
   const partEdits = line.parts.flatMap(part => {
     const selection = swapsByPart.get(part)?.selection;
     if (selection?.kind === 'option') {
-      return replacePart(part, selection.option);
+      return [...replacePart(part, selection.option), ...scaleFurtherAmounts(part, context)];
     }
     return selection?.kind === 'omit'
       ? omitPart(part)

@@ -11,7 +11,7 @@ import type { DietaryProfile, Product, SubstituteRule } from '@/domain/substitut
 import type { CommonAllergenKey } from '@/schemas/allergenKeys';
 
 import { describeSubstitute, type SubstituteText } from './describeSubstitute';
-import type { SwapContext, SwapTarget } from './swapTarget';
+import { getPartScale, type SwapContext, type SwapTarget } from './swapTarget';
 
 export interface SwapOption extends SubstituteText {
   /** The value in `SwapChoices`. */
@@ -89,10 +89,7 @@ function listRules(target: SwapTarget, context: SwapContext): readonly Substitut
 }
 
 /** Returns a rule for each alternative that the line itself names: the oil of "butter or olive oil". */
-function listAlternativeRules(
-  { part }: SwapTarget,
-  { scale, measures }: SwapContext
-): SubstituteRule[] {
+function listAlternativeRules({ part }: SwapTarget, context: SwapContext): SubstituteRule[] {
   const text = part.lineText.slice(
     part.start,
     part.purposes.find(span => span.start >= (part.foods.at(-1)?.span.end ?? 0))?.start ?? part.end
@@ -129,7 +126,9 @@ function listAlternativeRules(
         isShopBought: !isBaseFood(food.key),
       },
       ...UNRATED,
-      amount: amount ? scaleServings(amount, scale, measures) : undefined,
+      amount: amount
+        ? scaleServings(amount, getPartScale(part, context), context.measures)
+        : undefined,
     };
   });
 }

@@ -15,6 +15,7 @@ import {
   DESCRIPTOR_GAP_PATTERN,
   EXAMPLE_PATTERN,
   FORM_PATTERN,
+  PER_SERVING_PATTERN,
 } from '../vocabulary/lineWords';
 
 export interface SwapContext {
@@ -90,6 +91,15 @@ function hasSecondClash(food: FoodMatch, part: ListedPart, profiles: DietaryProf
   );
 }
 
+/** Returns the scale of `part`, which is 1 for "50 ml milk per person". */
+export function getPartScale(
+  { lineText, amountSpan, end }: ListedPart,
+  { scale }: SwapContext
+): number {
+  const isPerServing = scale !== 1 && PER_SERVING_PATTERN.test(lineText.slice(amountSpan.end, end));
+  return isPerServing ? 1 : scale;
+}
+
 /** A formula that a clinician chose is never swapped. */
 export function isPrescribedFormula({ foods }: ListedPart): boolean {
   return foods.some(({ key }) => isKindOf(key, 'prescribedFormula'));
@@ -97,7 +107,7 @@ export function isPrescribedFormula({ foods }: ListedPart): boolean {
 
 /** Finds the first food of `part` that has a warning, provided that replacing it clears the part. */
 export function findSwapTarget(part: ListedPart, context: SwapContext): SwapTarget | null {
-  const { selectedProfiles, recipeRoles, measures, scale } = context;
+  const { selectedProfiles, recipeRoles, measures } = context;
   const { name, heading } = part;
   const foods = part.foods.filter(food => isIngredientOfPart(food, part));
   const warningLists = foods.map(food =>
@@ -129,7 +139,7 @@ export function findSwapTarget(part: ListedPart, context: SwapContext): SwapTarg
     food,
     ruleSet,
     role: part.role ?? inferRole(ruleSet, { lineText, heading, size, recipeRoles }),
-    amount: part.amount && scaleServings(part.amount, scale, measures),
+    amount: part.amount && scaleServings(part.amount, getPartScale(part, context), measures),
     size,
   };
 }

@@ -98,3 +98,17 @@ export const SEPARATED_PATTERN = /\bseparated\b/i;
 
 /** The text between a food and a second one that it only describes. */
 export const DESCRIPTOR_GAP_PATTERN = /^[ -](?:(?!in |with |for |from |of )[a-z-]+ ){1,2}$/i;
+
+/** Follows an amount for one serving. In "4 rolls, one per person" it follows the second amount only. */
+export const PER_SERVING_PATTERN =
+  /^(?:(?!\b(?:one|two|three|half)\b)[^\d¼-¾⅐-⅞])*\bper (?:person|serving|portion)\b/i;
+
+/**
+ * Precedes a part's further amount. It captures the word before an alternative or a subtraction, and
+ * the word before an estimate.
+ */
+export const FURTHER_AMOUNT_START_PATTERN =
+  /(?:(?<![\d¼-¾⅐-⅞] )\b(or(?: use)?|minus|less) |\(|,? (?=about|approx))(about |approx\S* |around |roughly |~)?(?=[\d¼-¾⅐-⅞])(?![\d–-]{2,7} ?[CF]\b)/gi;
+
+/** Follows an amount that holds at any scale: "150 g each", "110 degrees". */
+export const FIXED_AMOUNT_END_PATTERN = /^[^,;()]{0,20}\b(?:each|apiece|per|count|degrees?)\b/i;

@@ -169,9 +169,26 @@ describe('scaling', () => {
       2,
       '200 g sugar, plus 40 g for the top',
     ],
+    ['an equivalent after the food', '200 g sugar (1 cup)', 0.5, '100 g sugar (½ cup)'],
+    ['the weight of a portion', '1 stick lard (115 g)', 2, '2 sticks lard (230 g)'],
+    ['an estimate', '2 onions, about 300 g', 2, '4 onions, about 600 g'],
+    ['an alternative', '2 tsp thyme or 1 tsp dried', 0.5, '1 tsp thyme or ½ tsp dried'],
+    ['a subtraction', '2 cups milk, minus 1 tbsp', 2, '4 cups oat drink, minus 2 tbsp'],
+    ['a count, but not its package size', '1 can beans (400 g)', 2, '2 cans beans (400 g)'],
+    ['a count, but not its item size', '2 leeks (about 90 g each)', 2, '4 leeks (about 90 g each)'],
+    ['a weight, but not its grade', '1 lb beef (80/20)', 2, '2 lb beef (80/20)'],
+    ['a volume, but not its temperature', '1 cup water (40C)', 2, '2 cups water (40C)'],
+    ['a total, but not its share', '4 pears (one per person)', 2, '8 pears (one per person)'],
     ['an unrecognized line', '2 tbsp zorblax', 2, '4 tbsp zorblax'],
   ])('scales %s', (_, line, scale, expected) => {
     expect(adaptLine(line, MILK_AND_EGG, { scale })).toBe(expected);
+  });
+
+  test.each([
+    ['60 g rice per person', '60 g rice per person'],
+    ['50 ml milk per person', '50 ml oat drink, per person'],
+  ])('does not scale "%s"', (line, expected) => {
+    expect(adaptLine(line, MILK_AND_EGG, { scale: 2 })).toBe(expected);
   });
 });
 
