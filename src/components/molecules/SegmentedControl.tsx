@@ -25,7 +25,7 @@ export function SegmentedControl<TValue extends string>({
           icon: option.icon,
           labelStyle: styles.label,
           // Paper truncates a label to one line.
-          labelMaxFontSizeMultiplier: 1.5,
+          labelMaxFontSizeMultiplier: 1.4,
         }))}
       />
     </View>
