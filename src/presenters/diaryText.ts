@@ -35,6 +35,15 @@ export function formatReactionNote(
   });
 }
 
+/** Returns the distinct notes, since one reaction can have several suspects. */
+export function formatReactionNotes(
+  suspects: SuspectedFood[],
+  profiles: ChildProfile[],
+  dates: DateFormatter
+): string[] {
+  return [...new Set(suspects.map(suspect => formatReactionNote(suspect, profiles, dates)))];
+}
+
 /** "Yesterday, 17:30", or only the day when the time was never recorded. */
 export function formatReactionTime(reaction: Reaction, dates: DateFormatter, now: Date): string {
   const format = hasKnownTime(reaction) ? dates.formatDateTime : dates.formatDay;

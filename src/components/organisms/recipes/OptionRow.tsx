@@ -11,7 +11,7 @@ import type { SwapOption } from '@/domain/recipes/checking/suggestSubstitutes';
 import type { FamilySwap } from '@/domain/recipes/checking/swapForFamily';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { formatCatalogText } from '@/presenters/catalogText';
-import { formatReactionNote } from '@/presenters/diaryText';
+import { formatReactionNotes } from '@/presenters/diaryText';
 import { joinDetails } from '@/presenters/formatters';
 import {
   insertNonBreakingSpaces,
@@ -55,14 +55,14 @@ export function OptionRow({
     rule.product.isShopBought && t('recipes.result.shopBought')
   );
   const allergenLabels = formatCommonAllergenLabels(option);
-  const reactionNotes = new Set(
-    findOptionSuspects(option, suspects).map(suspect =>
-      formatReactionNote(suspect, swap.selectedProfiles, dates)
-    )
+  const reactionNotes = formatReactionNotes(
+    findOptionSuspects(option, suspects),
+    swap.selectedProfiles,
+    dates
   );
   const notes = [
     ...formatOptionNotes(option, swap),
-    ...[...reactionNotes].map((label): LineNote => ({ tone: 'warning', label })),
+    ...reactionNotes.map((label): LineNote => ({ tone: 'warning', label })),
   ];
   const preparation = option.preparation === title ? '' : capitalizeText(option.preparation);
 

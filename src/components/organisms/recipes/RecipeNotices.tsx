@@ -9,7 +9,7 @@ import type { AdaptedRecipe } from '@/domain/recipes/adaptation/adaptRecipe';
 import { applyEdits } from '@/domain/recipes/adaptation/textEdits';
 import type { FamilySwap } from '@/domain/recipes/checking/swapForFamily';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { formatReactionNote } from '@/presenters/diaryText';
+import { formatReactionNotes } from '@/presenters/diaryText';
 import { formatCheckNotices } from '@/presenters/recipesText';
 
 import { CollapsedNotices, type NoticeTitle } from './CollapsedNotices';
@@ -40,11 +40,8 @@ export function RecipeNotices({
   const navigation = useNavigation();
   const dates = useDateFormatter();
   const checkNotices = formatCheckNotices(swap, adapted);
-  const reactionNotes = new Set(
-    suspects.map(suspect => formatReactionNote(suspect, selectedProfiles, dates))
-  );
   const titles = [
-    ...[...reactionNotes].map((note): NoticeTitle => ({
+    ...formatReactionNotes(suspects, selectedProfiles, dates).map((note): NoticeTitle => ({
       tone: 'warning',
       icon: 'notebook-outline',
       title: note,

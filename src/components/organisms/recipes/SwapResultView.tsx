@@ -16,7 +16,7 @@ import type { RecipeSession } from '@/hooks/recipes/useRecipeSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { formatReactionNote } from '@/presenters/diaryText';
+import { formatReactionNotes } from '@/presenters/diaryText';
 import { formatChildNames } from '@/presenters/formatters';
 import { formatAdaptedRecipe } from '@/presenters/recipesClipboardText';
 import { insertNonBreakingSpaces } from '@/presenters/recipesLineText';
@@ -98,12 +98,9 @@ export function SwapResultView({
   useAnnouncement(summary);
 
   function copyRecipe(): void {
-    const reactionNotes = new Set(
-      suspects.map(suspect => formatReactionNote(suspect, selectedProfiles, dates))
-    );
     const notices = [
       ...(notice ? [`${notice.title}. ${notice.description}`] : []),
-      ...reactionNotes,
+      ...formatReactionNotes(suspects, selectedProfiles, dates),
     ];
     copyText(formatAdaptedRecipe(recipe, swap, adapted, notices), t('recipes.result.copied'));
   }
