@@ -1,6 +1,5 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Column } from '@/components/atomic/Layout';
 import { ChoiceChips } from '@/components/molecules/ChoiceChips';
@@ -9,15 +8,16 @@ import { SearchField } from '@/components/molecules/SearchField';
 import { RecipeCard } from '@/components/organisms/recipes/RecipeCard';
 import { ListTemplate } from '@/components/templates/ListTemplate';
 import { stemSearchText } from '@/domain/recipes/saved/stemSearchText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { usePagedRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+const MIN_TWO_COLUMN_WINDOW_WIDTH = 275;
 const FILTER_NAMES = ['all', 'favourites'] as const;
 
 export function SavedRecipesScreen({ navigation, route }: ScreenProps<'SavedRecipes'>): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isSingleColumn = useIsNarrowWindow(MIN_TWO_COLUMN_WINDOW_WIDTH);
   const [searchInput, setSearchInput] = useState('');
   const searchText = useDeferredValue(searchInput.trim());
   const [filterName, setFilterName] = useState<(typeof FILTER_NAMES)[number]>('all');
@@ -38,7 +38,7 @@ export function SavedRecipesScreen({ navigation, route }: ScreenProps<'SavedReci
     <ListTemplate
       title={t('recipes.saved.title')}
       result={result}
-      columnCount={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
+      columnCount={isSingleColumn ? 1 : 2}
       toolbar={
         !hasNoRecipes && (
           <Column>
@@ -63,6 +63,7 @@ export function SavedRecipesScreen({ navigation, route }: ScreenProps<'SavedReci
       renderItem={recipe => (
         <RecipeCard
           recipe={recipe}
+          isFullWidth={isSingleColumn}
           onPress={() =>
             navigation.navigate('SavedRecipe', { childId: recipe.childId, recipeId: recipe.id })
           }

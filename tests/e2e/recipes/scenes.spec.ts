@@ -91,6 +91,7 @@ defineScenes('recipes', [
     deviceState: { isOnline: false },
     navigate: async app => {
       await submitLink(app, 'banana-pancakes');
+      await app.getButton(/^Already in your recipes/).waitFor();
       await app.fillField('Recipe', '2 eggs\n200 ml milk');
     },
     expectedText: /^Can't fetch link offline/,
@@ -176,7 +177,7 @@ defineScenes('recipes', [
       await app.pressButton('Add your own substitute');
       await app.pressButton('Use a scanned product');
     },
-    expectedText: 'Scanned products',
+    expectedText: 'Sea salt crisps',
   },
   {
     name: 'lines',

@@ -18,13 +18,14 @@ import { RecipePicture } from './RecipePicture';
 
 const ART_SIZE = 56;
 
-export function RecipeCard({
-  recipe,
-  onPress,
-}: {
+interface RecipeCardProps {
   recipe: Recipe;
+  /** True in a single column, where a tall picture would push the title out of view. */
+  isFullWidth: boolean;
   onPress: () => void;
-}): ReactNode {
+}
+
+export function RecipeCard({ recipe, isFullWidth, onPress }: RecipeCardProps): ReactNode {
   const { t } = useTranslation();
   const familyRules = useFamilyRules().data;
   const swap = useFamilySwap({ ...recipe, familyRules });
@@ -53,7 +54,7 @@ export function RecipeCard({
         title={title}
         photoNames={recipe.photoNames}
         minArtSize={ART_SIZE}
-        style={styles.thumbnail}
+        style={[styles.thumbnail, isFullWidth && styles.wideThumbnail]}
       />
       <Column gap='xs' style={styles.details}>
         <AppText variant='titleLarge' numberOfLines={3}>
@@ -75,6 +76,7 @@ export function RecipeCard({
 
 const styles = StyleSheet.create({
   thumbnail: { aspectRatio: 4 / 3, width: '100%' },
+  wideThumbnail: { aspectRatio: 5 / 2 },
   details: { padding: spacing.md },
   badge: { left: spacing.sm, position: 'absolute', right: spacing.sm, top: spacing.sm },
 });

@@ -16,6 +16,7 @@ import type { RecipeSession } from '@/hooks/recipes/useRecipeSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatReactionNotes } from '@/presenters/diaryText';
 import { formatChildNames } from '@/presenters/formatters';
 import { formatAdaptedRecipe } from '@/presenters/recipesClipboardText';
@@ -41,8 +42,10 @@ const VIEW_NAMES = ['swaps', 'cook', 'lines'] as const;
 const COVER_ART_SIZE = 60;
 const THUMBNAIL_SIZE = 40;
 const THUMBNAIL_ART_SIZE = 28;
-/** In a shorter window the header is compact, so that the first ingredient is in view. */
+/** Below this height, divided by the font scale, the header is compact to show an ingredient. */
 const MIN_FULL_HEADER_WINDOW_HEIGHT = 700;
+/** In a narrower window two pinned buttons would stack and cover much of the recipe. */
+const MIN_TWO_BUTTON_WINDOW_WIDTH = 280;
 
 type RecipeChanges = Partial<Pick<RecipeDraft, 'choices' | 'lineClasses' | 'title'>>;
 
@@ -80,7 +83,9 @@ export function SwapResultView({
 }: SwapResultViewProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const isCompact = useWindowDimensions().height < MIN_FULL_HEADER_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCopyPinned = !useIsNarrowWindow(MIN_TWO_BUTTON_WINDOW_WIDTH) || !saveButton;
+  const isCompact = height / fontScale < MIN_FULL_HEADER_WINDOW_HEIGHT;
   const copyText = useCopyText();
   const [viewName, setViewName] = useState(initialViewName);
   const [checkedKeys, setCheckedKeys] = useState<string[]>([]);
@@ -105,6 +110,13 @@ export function SwapResultView({
     copyText(formatAdaptedRecipe(recipe, swap, adapted, notices), t('recipes.result.copied'));
   }
 
+  const copyButton = (
+    <ActionButton
+      variant={saveButton ? 'outlined' : 'primary'}
+      label={t('recipes.result.copy')}
+      onPress={copyRecipe}
+    />
+  );
   const cookControls = <CookControls session={session} onEdit={onEdit} />;
 
   return (
@@ -130,11 +142,7 @@ export function SwapResultView({
       }
       footer={
         <ButtonRow>
-          <ActionButton
-            variant={saveButton ? 'outlined' : 'primary'}
-            label={t('recipes.result.copy')}
-            onPress={copyRecipe}
-          />
+          {isCopyPinned && copyButton}
           {saveButton && <ActionButton {...saveButton} />}
         </ButtonRow>
       }
@@ -151,7 +159,7 @@ export function SwapResultView({
           )}
           <Heading
             variant={isCompact ? 'titleLarge' : 'headlineMedium'}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.6}
             style={layout.fill}
           >
             {title}
@@ -200,6 +208,7 @@ export function SwapResultView({
       ) : null}
       {sourceUrl !== null && <RecipeSourceCard url={sourceUrl} />}
       <Caption>{t('recipes.result.footnote')}</Caption>
+      {!isCopyPinned && copyButton}
     </ScreenTemplate>
   );
 }
