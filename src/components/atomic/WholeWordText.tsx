@@ -14,7 +14,8 @@ const MIN_FONT_SIZE = 11;
 /** Allows for positive kerning and for glyph positions that are rounded to pixels. */
 const WIDTH_TOLERANCE = 1.03;
 
-const HEIGHT_TOLERANCE = 1.1;
+/** In lines. It is small because Android 14 scales a large line height less than the font scale. */
+const LINE_COUNT_TOLERANCE = 0.1;
 
 const INNER_HYPHEN_PATTERN = /(\S-)(?=\S)/g;
 
@@ -53,13 +54,14 @@ function MeasuredText({
   children,
   ...textProps
 }: MeasuredTextProps): ReactNode {
-  // It only decreases, so that a layout that depends on the font size cannot oscillate.
+  // `lineWidth` only decreases, so that a layout that depends on the font size cannot oscillate.
   const [lineWidth, setLineWidth] = useState(wordWidth);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const lineCount = layout.height / ((font.lineHeight * renderedSize) / font.fontSize);
-    // Text that has not wrapped can be narrower than its container, and has no broken word.
-    const hasWrapped = lineCount > getTextContent(children).split('\n').length * HEIGHT_TOLERANCE;
+    const paragraphCount = getTextContent(children).split('\n').length;
+    // Both platforms report the available width only for text that has wrapped.
+    const hasWrapped = lineCount > paragraphCount + LINE_COUNT_TOLERANCE;
     if (hasWrapped && layout.width > 0 && layout.width < lineWidth) {
       setLineWidth(layout.width);
     }
@@ -83,6 +85,7 @@ function MeasuredText({
 /**
  * Paper's `Text`, whose font size is reduced when a word is wider than the line. Both platforms
  * would break that word at any letter. Give it a margin, because padding counts as line width.
+ * Nested text is reduced with it only if it sets no font size of its own.
  */
 export function WholeWordText({ variant = 'bodyLarge', ...props }: WholeWordTextProps): ReactNode {
   const { width: windowWidth, fontScale } = useWindowDimensions();

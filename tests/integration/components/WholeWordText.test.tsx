@@ -10,25 +10,54 @@ import { getMaxWordWidth } from '@/styles/wordWidth';
 const { fontFamily, fontSize, lineHeight } = fonts.bodyLarge;
 const { fontScale } = Dimensions.get('window');
 
-/** Renders `text`, and reports a layout of `lineCount` lines that are `width` dp wide. */
-async function renderText(text: string, width: number, lineCount = 2) {
-  await render(
-    <ThemeProvider theme={lightTheme}>
-      <WholeWordText role='heading'>{text}</WholeWordText>
-    </ThemeProvider>
-  );
+/** Reports a layout of `lineCount` lines that are `width` dp wide. */
+function fireLayout(width: number, lineCount: number) {
   const layout = { width, height: lineCount * lineHeight * fontScale };
-  await fireEvent(screen.getByRole('heading'), 'layout', { nativeEvent: { layout } });
+  return fireEvent(screen.getByRole('heading'), 'layout', { nativeEvent: { layout } });
+}
+
+async function renderText(text: string, width: number, lineCount = 2) {
+  await render(<WholeWordText role='heading'>{text}</WholeWordText>, {
+    wrapper: ({ children }) => <ThemeProvider theme={lightTheme}>{children}</ThemeProvider>,
+  });
+  await fireLayout(width, lineCount);
   return screen.getByRole('heading');
 }
 
-test('a word that is wider than the line is reduced to the line width', async () => {
-  const element = await renderText('Featherstonehaugh', 200);
+function getFontSize() {
+  return StyleSheet.flatten(screen.getByRole('heading').props.style).fontSize;
+}
 
-  const renderedSize = StyleSheet.flatten(element.props.style).fontSize * fontScale;
+test('a word that is wider than the line is reduced to the line width', async () => {
+  await renderText('Featherstonehaugh', 200);
+
+  const renderedSize = getFontSize() * fontScale;
   const width = getMaxWordWidth('Featherstonehaugh', fontFamily) * renderedSize;
   expect(width).toBeGreaterThan(190);
   expect(width).toBeLessThan(200);
+});
+
+test('a word is reduced when it is the only one of many paragraphs that wraps', async () => {
+  await renderText(`${'Egg\n'.repeat(11)}Featherstonehaugh`, 200, 13);
+
+  expect(getFontSize()).toBeLessThan(fontSize);
+});
+
+test('the layout of a reduced word does not reduce it again', async () => {
+  await renderText('Featherstonehaugh', 200);
+  const expectedSize = getFontSize();
+
+  await fireLayout(190, expectedSize / fontSize);
+
+  expect(getFontSize()).toBe(expectedSize);
+});
+
+test('the next text of a recycled element has the full font size', async () => {
+  await renderText('Featherstonehaugh', 200);
+
+  await screen.rerender(<WholeWordText role='heading'>Schokoladenkuchen</WholeWordText>);
+
+  expect(getFontSize()).toBe(fontSize);
 });
 
 test('a hyphenated name that is wider than the line can break after its hyphen', async () => {
