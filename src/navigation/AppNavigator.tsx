@@ -22,6 +22,9 @@ export function AppNavigator(): ReactNode {
   const { systemUi } = useServices();
   const hasAcceptedDisclaimer = useSetting('hasAcceptedDisclaimer');
   const hasFamilyScreens = useHasFamilyScreens();
+  // A group closes when its key changes. An open screen would otherwise become the root, with no
+  // back button, when the screens below it are removed.
+  const navigationKey = hasFamilyScreens ? 'family' : 'firstRun';
   useAppEvents();
 
   return (
@@ -44,15 +47,12 @@ export function AppNavigator(): ReactNode {
             {hasFamilyScreens && renderScreens('family')}
             {/* Has no `navigationKey`, so that a draft stays mounted when the groups change. */}
             {renderScreens('newChild')}
-            {/* `navigationKey` closes these screens when `hasFamilyScreens` changes. */}
-            <Stack.Group navigationKey={hasFamilyScreens ? 'family' : 'firstRun'}>
-              {renderScreens('sync')}
-            </Stack.Group>
+            <Stack.Group navigationKey={navigationKey}>{renderScreens('sync')}</Stack.Group>
           </Stack.Group>
         ) : (
           renderScreens('welcome')
         )}
-        {renderScreens('unrestricted')}
+        <Stack.Group navigationKey={navigationKey}>{renderScreens('unrestricted')}</Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

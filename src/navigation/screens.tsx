@@ -102,7 +102,7 @@ const SCREENS: { [TName in RouteName]: ScreenDefinition<TName> } = {
 
   AddChild: { getComponent: () => AddChildScreen, group: 'newChild' },
   DraftAllergy: { getComponent: () => DraftAllergyScreen, group: 'newChild' },
-  DuplicateChildren: { getComponent: () => DuplicateChildrenScreen, group: 'family' },
+  DuplicateChildren: { getComponent: () => DuplicateChildrenScreen },
   EditChild: { getComponent: () => EditChildScreen },
   EditAllergy: { getComponent: () => EditAllergyScreen },
 

@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildDelete } from '@/domain/records/recordChanges';
 import { PRIVACY_POLICY } from '@/translations/en/privacyPolicy';
 
 import { buildChild } from '../../../dev/fixtures/children';
 import { launchApp, renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
+import { receiveChanges, renderSyncedApp } from '../sync/syncActions';
 
 async function openSettingsRow(name: RegExp) {
   const services = await renderApp([buildChild('Ada')]);
@@ -45,6 +47,16 @@ test('the first run continues after the privacy policy is closed', async () => {
 
   await pressButton('Back');
   await pressButton('I understand');
+
+  expect(await screen.findByRole('heading', { name: 'Add your child' })).toBeOnTheScreen();
+});
+
+test('the privacy policy closes when another device deletes the only child', async () => {
+  const services = await renderSyncedApp([buildChild('Ada')]);
+  await pressButton('Settings');
+  await pressButton(/^Privacy policy/);
+
+  await receiveChanges(services, buildDelete('ada'));
 
   expect(await screen.findByRole('heading', { name: 'Add your child' })).toBeOnTheScreen();
 });
