@@ -29,6 +29,8 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
       clearIcon='close'
       autoCorrect={false}
       maxLength={MAX_SEARCH_LENGTH}
+      // The placeholder is the only label, and it cannot wrap.
+      maxFontSizeMultiplier={1.7}
       value={value}
       onChangeText={onChange}
       // Replaces Paper's clear button, whose touch target is 40 dp.

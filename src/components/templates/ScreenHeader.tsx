@@ -9,6 +9,9 @@ import { Row } from '@/components/atomic/Layout';
 import { useIsRootScreen } from '@/hooks/useIsRootScreen';
 import { MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
 
+/** A longer title has a smaller font, so that a long name leaves room for the words after it. */
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 export interface ScreenHeaderProps {
   /** A string is the screen's heading and has a back button. An element replaces both. */
   title: ReactNode;
@@ -29,10 +32,10 @@ export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactNode {
             <IconAction icon='arrow-left' label={t('common.back')} onPress={navigation.goBack} />
           )}
           <Heading
-            variant='headlineSmall'
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'titleLarge' : 'headlineSmall'}
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}
-            style={styles.title}
+            style={[styles.title, !actions && styles.fullWidthTitle]}
           >
             {title}
           </Heading>
@@ -48,4 +51,5 @@ export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactNode {
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_TARGET + spacing.sm, padding: spacing.xs },
   title: { flex: 1, marginLeft: spacing.md },
+  fullWidthTitle: { marginRight: spacing.md },
 });

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { WrapRow } from '@/components/atomic/Layout';
+import { Picture } from '@/components/atomic/Picture';
 import { StatusChip } from '@/components/atomic/StatusChip';
 import { Section } from '@/components/molecules/Section';
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { formatAllergenDescription } from '@/presenters/catalogText';
 import type { ScreenProps } from '@/screens/routes';
+
+const PICTURE_SIZE = 96;
 
 export function AllergenReferenceScreen({ route }: ScreenProps<'AllergenReference'>): ReactNode {
   const { t } = useTranslation();
@@ -23,6 +27,9 @@ export function AllergenReferenceScreen({ route }: ScreenProps<'AllergenReferenc
 
   return (
     <ScreenTemplate title={t(`allergens.${allergenKey}`)}>
+      <View style={styles.picture}>
+        <Picture name={allergenKey} backdrop='sand' size={PICTURE_SIZE} />
+      </View>
       {groups.map(({ title, names }) => (
         <Section key={title} title={title}>
           <WrapRow>
@@ -40,3 +47,7 @@ export function AllergenReferenceScreen({ route }: ScreenProps<'AllergenReferenc
     </ScreenTemplate>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { alignSelf: 'center' },
+});

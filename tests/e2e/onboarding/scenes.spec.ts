@@ -26,5 +26,6 @@ defineScenes('onboarding', [
       await app.page.evaluate(() => pipkinPreview.restartApp());
     },
     expectedText: 'Pipkin couldn’t start',
+    isFilled: true,
   },
 ]);
