@@ -13,9 +13,9 @@ if (existsSync('.env')) {
 
 for (const [name, schema] of Object.entries(REQUIRED_SETTINGS)) {
   const value = process.env[name];
-  const problem = value ? schema.safeParse(value).error?.issues[0].message : 'is not set';
-  if (problem) {
-    console.error(`Build setting ${name} ${problem}. Set it in .env; see .env.example.`);
+  const errorMessage = value ? schema.safeParse(value).error?.issues[0].message : 'is not set';
+  if (errorMessage) {
+    console.error(`Build setting ${name} ${errorMessage}. Set it in .env; see .env.example.`);
     process.exitCode = 1;
   }
 }

@@ -1,5 +1,7 @@
 import type { DeviceInfo, Unsubscribe } from '@/services/core';
 
+import packageJson from '../../package.json';
+
 export interface FakeDeviceState {
   isOnline: boolean;
   isInForeground: boolean;
@@ -42,7 +44,7 @@ export function createFakeDevice(info: Partial<DeviceInfo> = {}): FakeDevice {
 
   return {
     info: {
-      appVersion: '1.0.0',
+      appVersion: packageJson.version,
       languageTag: 'en-GB',
       regionCode: 'GB',
       uses24HourClock: true,

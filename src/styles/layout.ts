@@ -8,4 +8,6 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   centeredText: { textAlign: 'center' },
   screenContent: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  /** Lets the last item scroll above the floating add button. */
+  addButtonPadding: { paddingBottom: 96 },
 });

@@ -5,7 +5,8 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { createProjectCopy } from './projectCopy';
 
 const MANIFEST_PATH = 'app/src/main/AndroidManifest.xml';
-const EDITED_PATHS = [MANIFEST_PATH, 'app/build.gradle', 'app/proguard-rules.pro'];
+const ACTIVITY_PATH = 'app/src/main/java/app/pipkin/MainActivity.kt';
+const EDITED_PATHS = [MANIFEST_PATH, ACTIVITY_PATH, 'app/build.gradle', 'app/proguard-rules.pro'];
 const STORE_PASSWORD = 'test-store-password';
 const OPTIONS = {
   version: '2.10.3',
@@ -87,9 +88,12 @@ describe('application', () => {
     );
   });
 
-  test('resets a share intent from Recents before Expo reads it', () => {
-    expect(project.readText('app/src/main/java/app/pipkin/MainActivity.kt')).toMatch(
-      /FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY.+super\.onCreate/s
+  test.each([
+    ['from Recents', 'FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY'],
+    ['after process death', 'savedInstanceState != null'],
+  ])('resets a share intent that is redelivered %s before Expo reads it', (_name, condition) => {
+    expect(project.readText(ACTIVITY_PATH)).toMatch(
+      new RegExp(`fun onCreate.+${condition}.+action = \\S+ACTION_MAIN.+super\\.onCreate`, 's')
     );
   });
 

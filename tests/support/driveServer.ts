@@ -56,7 +56,7 @@ function parseMultipartUpload(contentType: string | undefined, body: Buffer) {
   return { name: name as string, bytes: Buffer.from(getContent(mediaPart), 'latin1') };
 }
 
-/** Starts a stand-in for the part of Drive v3 that the adapter uses. */
+/** Starts a fake of the part of Drive v3 that the adapter uses. */
 export async function startDriveServer() {
   const firstAccount = createFakeCloudAccount();
   const state = {

@@ -9,11 +9,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
-// Reanimated's resolver selects the web build of worklets, which lacks what Gesture Handler calls.
-jest.mock('react-native-worklets', () => ({
-  ...jest.requireActual('react-native-worklets'),
-  getUIRuntimeHolder: () => ({}),
-}));
 // Unlike a phone, Testing Library includes hidden icon glyphs in a control's accessible name.
 jest.mock('@react-native-vector-icons/material-design-icons', () => ({
   __esModule: true,

@@ -1,9 +1,10 @@
-import { createContext, use, useState, type ComponentRef, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+
+import type { ViewInstance } from '@/hooks/useScrollOnFocus';
 
 import { createDoubleTapDetector, type ExemptionKind } from './doubleTapDetector';
 
-type ViewInstance = ComponentRef<typeof View>;
 type RegisterExemption = (view: ViewInstance, kind: ExemptionKind) => () => void;
 
 const RegisterExemptionContext = createContext<RegisterExemption | null>(null);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import type { PictureName } from '@/assets/pictures';
@@ -7,6 +7,7 @@ import { AppText, Caption } from '@/components/atomic/AppText';
 import { Column, Row } from '@/components/atomic/Layout';
 import { Picture } from '@/components/atomic/Picture';
 import { ToneCard } from '@/components/atomic/ToneCard';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { layout } from '@/styles/layout';
 import { radius, spacing } from '@/styles/spacing';
 import type { Backdrop } from '@/styles/theme';
@@ -54,8 +55,7 @@ export function HomeTile({
   'aria-label': accessibleLabel,
   onPress,
 }: HomeTileProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const tileWidth = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '50%' : '25%';
+  const tileWidth = useIsNarrowWindow(MIN_FOUR_COLUMN_WIDTH) ? '50%' : '25%';
   return (
     <TouchableRipple
       borderless

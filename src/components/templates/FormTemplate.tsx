@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { use, useRef, useState, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -29,7 +29,6 @@ interface FormDeletion {
 
 interface FormTemplateProps<TValues extends FieldValues, TOutput> {
   title: string;
-  actions?: ReactNode;
   form: UseFormReturn<TValues, unknown, TOutput>;
   /** True when the screen holds unsaved input that is not a field of `form`. */
   hasExternalChanges?: boolean;
@@ -46,7 +45,6 @@ interface FormTemplateProps<TValues extends FieldValues, TOutput> {
 
 export function FormTemplate<TValues extends FieldValues, TOutput>({
   title,
-  actions,
   form,
   hasExternalChanges = false,
   discardDescription,
@@ -116,7 +114,6 @@ export function FormTemplate<TValues extends FieldValues, TOutput>({
     <DeletedOwnerContext value={deletedOwner}>
       <ScreenTemplate
         title={title}
-        actions={actions}
         footer={
           <ActionButton
             label={submitLabel}

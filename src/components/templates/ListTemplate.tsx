@@ -9,7 +9,7 @@ import type { PagedQueryResult } from '@/hooks/queryResult';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
 
-import { ADD_BUTTON_CLEARANCE, ScreenTemplate, type ScreenTemplateProps } from './ScreenTemplate';
+import { ScreenTemplate, type ScreenTemplateProps } from './ScreenTemplate';
 
 interface ListTemplateProps<TItem> extends Pick<
   ScreenTemplateProps,
@@ -75,7 +75,10 @@ export function ListTemplate<TItem extends { id: string }>({
         <ScrollView
           keyboardShouldPersistTaps='handled'
           keyboardDismissMode='on-drag'
-          contentContainerStyle={[layout.screenContent, screenProps.addButton && styles.clearance]}
+          contentContainerStyle={[
+            layout.screenContent,
+            screenProps.addButton && layout.addButtonPadding,
+          ]}
         >
           {header}
           <QueryView result={result}>{() => emptyState}</QueryView>
@@ -87,12 +90,7 @@ export function ListTemplate<TItem extends { id: string }>({
 
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  list: {
-    paddingBottom: ADD_BUTTON_CLEARANCE,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.xs,
-  },
-  clearance: { paddingBottom: ADD_BUTTON_CLEARANCE },
+  list: { ...layout.addButtonPadding, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
   header: { gap: spacing.lg, padding: spacing.xs },
   cell: { flexGrow: 1, padding: spacing.xs },
   groupedCell: { paddingVertical: 0 },

@@ -16,9 +16,6 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScreenScrollView } from './ScreenScrollView';
 import { ScreenSnackbar } from './ScreenSnackbar';
 
-/** The bottom padding that lets content scroll clear of the floating add button. */
-export const ADD_BUTTON_CLEARANCE = 96;
-
 export interface ScreenTemplateProps extends ScreenHeaderProps {
   /** Full-width content above the padded content, such as a recipe's photo. */
   cover?: ReactNode;
@@ -54,7 +51,7 @@ export function ScreenTemplate({
       {isScrollable ? (
         <ScreenScrollView footerHeight={footerOffset}>
           {cover}
-          <View style={[layout.screenContent, addButton && styles.addButtonClearance]}>
+          <View style={[layout.screenContent, addButton && layout.addButtonPadding]}>
             {deletedOwner && <DeletedOwnerNotice {...deletedOwner} />}
             {children}
           </View>
@@ -97,5 +94,4 @@ const styles = StyleSheet.create({
   footer: { borderTopWidth: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   overlay: { left: 0, position: 'absolute', right: 0 },
   addButton: { alignSelf: 'flex-end', marginBottom: spacing.lg, marginRight: spacing.lg },
-  addButtonClearance: { paddingBottom: ADD_BUTTON_CLEARANCE },
 });

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { Heading } from '@/components/atomic/AppText';
-import { Column } from '@/components/atomic/Layout';
 import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 
 import { CheckboxChips } from '../CheckboxChips';
 import type { ChoiceOption } from '../ChoiceChips';
+import { Section } from '../Section';
 import { FieldMessage } from './FieldMessage';
 import type { FieldProps } from './fieldProps';
 
@@ -28,8 +27,7 @@ export function MultiChoiceField<TValues extends FieldValues, TOutput>({
   const containerRef = useScrollOnFocus(field.ref);
 
   return (
-    <Column ref={containerRef}>
-      <Heading>{label}</Heading>
+    <Section ref={containerRef} title={label}>
       <CheckboxChips
         label={label}
         options={options}
@@ -37,6 +35,6 @@ export function MultiChoiceField<TValues extends FieldValues, TOutput>({
         onChange={field.onChange}
       />
       <FieldMessage error={fieldState.error?.message} hint={hint} />
-    </Column>
+    </Section>
   );
 }
