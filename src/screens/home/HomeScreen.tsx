@@ -12,6 +12,7 @@ import { DraftBanners } from '@/components/organisms/diary/DraftBanners';
 import { EmergencyPlanCard } from '@/components/organisms/emergency/EmergencyPlanCard';
 import { DeferredContent } from '@/components/organisms/home/DeferredContent';
 import { HomeSections } from '@/components/organisms/home/HomeSections';
+import { MainTiles } from '@/components/organisms/home/MainTiles';
 import { SetupCard } from '@/components/organisms/home/SetupCard';
 import { MedicineBanners } from '@/components/organisms/medicines/MedicineBanners';
 import { ProductAlertBanners } from '@/components/organisms/products/ProductAlertBanners';
@@ -71,6 +72,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <EmergencyPlanCard />
         <IncompleteAllergiesNotice profiles={[profile]} />
         {!profile.hasDuplicate && <DuplicateChildrenNotice profiles={profiles} />}
+        <MainTiles childId={childId} />
         <DeferredContent>
           <DraftBanners />
           <ScanAlertBanners />

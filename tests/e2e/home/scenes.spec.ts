@@ -6,6 +6,7 @@ import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildAppointment } from '../../../dev/fixtures/clinic';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
+import { buildRecipe } from '../../../dev/fixtures/recipes';
 import { defineScenes } from '../support/scenes';
 
 const NOW = new Date();
@@ -31,6 +32,19 @@ defineScenes('home', [
     isFilled: true,
   },
   {
+    name: 'antihistamine',
+    dataSet: {
+      changes: [
+        buildChild('Ada'),
+        buildAllergy('ada', 'egg'),
+        buildRecipe('ada', 'Carrot soup'),
+        buildMedicine('ada', { name: 'Cetirizine syrup', kind: 'antihistamine' }),
+      ],
+    },
+    expectedText: 'Log Ada’s Cetirizine syrup',
+    isFilled: true,
+  },
+  {
     name: 'today',
     dataSet: {
       changes: [
@@ -53,5 +67,5 @@ defineScenes('home', [
     expectedText: /^Maximiliana rests until/,
     isFilled: true,
   },
-  { name: 'large-family', dataSet: 'largeFamily', expectedText: '7 more', isFilled: true },
+  { name: 'large-family', dataSet: 'largeFamily', expectedText: 'Cook again', isFilled: true },
 ]);

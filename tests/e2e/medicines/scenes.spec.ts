@@ -29,7 +29,6 @@ async function openInStorageMode(app: AppDriver, storageMode: FakeDeviceState['s
 }
 
 defineScenes('medicines', [
-  { name: 'banner', expectedText: 'Auto-injector expires in 10 days' },
   { name: 'banners-collapsed', dataSet: alertDataSet, expectedText: 'Show 4 more' },
   {
     name: 'banners-expanded',

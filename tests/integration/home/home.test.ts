@@ -118,7 +118,7 @@ describe('the set-up card', () => {
     await pressButton('Hide set-up tips');
 
     await restartApp(services);
-    await screen.findByText('Swap a recipe');
+    await screen.findByText('Medicines');
     await waitForIdleDatabase();
 
     expect(screen.queryByText('Finish setting up')).not.toBeOnTheScreen();

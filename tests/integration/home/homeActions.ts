@@ -24,7 +24,7 @@ export async function renderHome(changes: RecordChange[]) {
   const services = createTestServices();
   services.device.setNow('2027-01-09T19:30');
   await renderApp([buildChild('Ada'), buildChild('Theo'), ...changes], services);
-  await screen.findByText('Swap a recipe');
+  await screen.findByText('Medicines');
   await waitForIdleDatabase();
   return services;
 }

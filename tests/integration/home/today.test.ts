@@ -198,10 +198,10 @@ describe('while the rows of a new date load', () => {
     await resumeAt(services, '2027-01-10T19:00');
   }
 
-  test('the tiles are hidden, so that the rows cannot move them', async () => {
+  test('the tiles below Today are hidden, so that the rows cannot move them', async () => {
     await resumeWithStalledDatabase();
 
-    expect(screen.queryByText('Swap a recipe')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Medicines')).not.toBeOnTheScreen();
   });
 
   test('the emergency buttons are available', async () => {
@@ -210,10 +210,16 @@ describe('while the rows of a new date load', () => {
     expect(screen.getAllByRole('button', { name: /emergency plan/i })).toHaveLength(2);
   });
 
+  test.each(['Swap a recipe', 'Scan a label'])('"%s" is available', async name => {
+    await resumeWithStalledDatabase();
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
   test('the tiles appear after a timeout', async () => {
     await resumeWithStalledDatabase();
 
-    expect(await screen.findByText('Swap a recipe')).toBeOnTheScreen();
+    expect(await screen.findByText('Medicines')).toBeOnTheScreen();
   });
 });
 

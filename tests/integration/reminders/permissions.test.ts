@@ -162,7 +162,7 @@ describe('saving an adrenaline expiry', () => {
 
     await pressButton('Back');
 
-    const titles = await screen.findAllByText(/^(Scan a label|Add to calendar)$/);
+    const titles = await screen.findAllByText(/^(Out and about|Add to calendar)$/);
     expect(titles[1]).toHaveTextContent('Add to calendar');
   });
 

@@ -200,8 +200,8 @@ describe('the overdue banner', () => {
       await restartApp(services);
       await findSyncIndicator('Sync didn’t finish');
     }
-    // Home shows its banners together with its tiles.
-    await screen.findByText('Scan a label');
+    // Home shows its banners together with this tile.
+    await screen.findByText('Medicines');
     return { services, listFiles };
   }
 

@@ -85,7 +85,11 @@ export function ChildSummary({ profile }: { profile: ChildProfile }): ReactNode 
             </Heading>
             {details ? <Caption>{details}</Caption> : null}
           </View>
-          {hasInlineChips && <AllergySummary isInline profile={profile} />}
+          {hasInlineChips && (
+            <View style={layout.shrink}>
+              <AllergySummary isInline profile={profile} />
+            </View>
+          )}
         </WrapRow>
         <IconAction
           icon='pencil-outline'

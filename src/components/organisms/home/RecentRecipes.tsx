@@ -55,7 +55,7 @@ export function RecentRecipes(): ReactNode {
                 <AppText variant='labelLarge' numberOfLines={2}>
                   {title}
                 </AppText>
-                <Caption variant='bodySmall'>
+                <Caption variant='bodySmall' numberOfLines={2}>
                   {t('recipes.saved.forChildren', {
                     names: formatChildNames(profiles, [childId, ...siblingIds]),
                   })}

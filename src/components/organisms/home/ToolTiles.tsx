@@ -3,19 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppIcon } from '@/components/atomic/AppIcon';
-import { Grid, WrapRow } from '@/components/atomic/Layout';
-import { Picture } from '@/components/atomic/Picture';
-import { HomeTile, MainHomeTile } from '@/components/molecules/HomeTile';
+import { WrapRow } from '@/components/atomic/Layout';
+import { HomeTile } from '@/components/molecules/HomeTile';
 import { getRecentScanCutoff } from '@/domain/scanner/retryRules';
 import { useActivePlans } from '@/hooks/oit/useActivePlans';
-import { useAppTheme } from '@/hooks/useAppTheme';
 import { useNow } from '@/hooks/useNow';
 import { useRecordCount } from '@/hooks/useRecords';
 import { joinDetails } from '@/presenters/formatters';
 import { spacing } from '@/styles/spacing';
-
-const MAIN_PICTURE_SIZE = 40;
 
 interface ToolTilesProps {
   childId: string;
@@ -67,66 +62,51 @@ function OitTile({ childId }: ToolTilesProps): ReactNode {
 
 export function ToolTiles({ childId }: ToolTilesProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const navigation = useNavigation();
 
   return (
-    <>
-      <Grid gap='md'>
-        <MainHomeTile
-          picture={<Picture name='swap' size={MAIN_PICTURE_SIZE} />}
-          title={t('home.tools.swap')}
-          onPress={() => navigation.navigate('SwapInput', { childId })}
-        />
-        <MainHomeTile
-          picture={<AppIcon name='barcode-scan' color={colors.primary} size={MAIN_PICTURE_SIZE} />}
-          title={t('home.tools.scanner')}
-          onPress={() => navigation.navigate('Scanner', { childId })}
-        />
-      </Grid>
-      <WrapRow gap='none' style={styles.grid}>
-        <HomeTile
-          picture='recipes'
-          backdrop='sand'
-          title={t('home.tools.recipes')}
-          aria-label={t('home.tools.recipesLabel')}
-          onPress={() => navigation.navigate('SavedRecipes', { childId })}
-        />
-        <HomeTile
-          picture='products'
-          backdrop='sand'
-          title={t('home.tools.products')}
-          onPress={() => navigation.navigate('OurFoods', { childId })}
-        />
-        <ScanHistoryTile childId={childId} />
-        <HomeTile
-          picture='handover'
-          backdrop='lilac'
-          title={t('home.tools.handover')}
-          onPress={() => navigation.navigate('OutAndAbout', { childId })}
-        />
-        <HomeTile
-          picture='diary'
-          backdrop='lilac'
-          title={t('home.tools.diary')}
-          aria-label={t('home.tools.diaryLabel')}
-          onPress={() => navigation.navigate('Diary', { childId })}
-        />
-        <HomeTile
-          picture='trials'
-          backdrop='mint'
-          title={t('home.tools.trials')}
-          onPress={() => navigation.navigate('FoodTrials', { childId })}
-        />
-        <OitTile childId={childId} />
-        <HomeTile
-          picture='medicines'
-          backdrop='sky'
-          title={t('home.tools.medicines')}
-          onPress={() => navigation.navigate('Medicines', { childId })}
-        />
-      </WrapRow>
-    </>
+    <WrapRow gap='none' style={styles.grid}>
+      <HomeTile
+        picture='recipes'
+        backdrop='sand'
+        title={t('home.tools.recipes')}
+        aria-label={t('home.tools.recipesLabel')}
+        onPress={() => navigation.navigate('SavedRecipes', { childId })}
+      />
+      <HomeTile
+        picture='products'
+        backdrop='sand'
+        title={t('home.tools.products')}
+        onPress={() => navigation.navigate('OurFoods', { childId })}
+      />
+      <ScanHistoryTile childId={childId} />
+      <HomeTile
+        picture='handover'
+        backdrop='lilac'
+        title={t('home.tools.handover')}
+        onPress={() => navigation.navigate('OutAndAbout', { childId })}
+      />
+      <HomeTile
+        picture='diary'
+        backdrop='lilac'
+        title={t('home.tools.diary')}
+        aria-label={t('home.tools.diaryLabel')}
+        onPress={() => navigation.navigate('Diary', { childId })}
+      />
+      <HomeTile
+        picture='trials'
+        backdrop='mint'
+        title={t('home.tools.trials')}
+        onPress={() => navigation.navigate('FoodTrials', { childId })}
+      />
+      <OitTile childId={childId} />
+      <HomeTile
+        picture='medicines'
+        backdrop='sky'
+        title={t('home.tools.medicines')}
+        onPress={() => navigation.navigate('Medicines', { childId })}
+      />
+    </WrapRow>
   );
 }
 
