@@ -3,14 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Heading } from '@/components/atomic/AppText';
+import { Heading, type AppTextProps } from '@/components/atomic/AppText';
 import { IconAction } from '@/components/atomic/IconAction';
 import { Row } from '@/components/atomic/Layout';
 import { useIsRootScreen } from '@/hooks/useIsRootScreen';
 import { MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
 
-/** A longer title has a smaller font, so that a long name leaves room for the words after it. */
-const MAX_LARGE_TITLE_LENGTH = 32;
+const MAX_SHORT_TITLE_LENGTH = 32;
+
+/** A long title has a smaller font and a third line, so that a name cannot displace the rest. */
+function getTitleProps(title: string): Omit<AppTextProps, 'children'> {
+  return title.length > MAX_SHORT_TITLE_LENGTH
+    ? { variant: 'titleLarge', numberOfLines: 3, maxFontSizeMultiplier: 1.2 }
+    : { variant: 'headlineSmall', numberOfLines: 2, maxFontSizeMultiplier: 1.4 };
+}
 
 export interface ScreenHeaderProps {
   /** A string is the screen's heading and has a back button. An element replaces both. */
@@ -32,9 +38,7 @@ export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactNode {
             <IconAction icon='arrow-left' label={t('common.back')} onPress={navigation.goBack} />
           )}
           <Heading
-            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'titleLarge' : 'headlineSmall'}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            {...getTitleProps(title)}
             style={[styles.title, !actions && styles.fullWidthTitle]}
           >
             {title}
