@@ -36,7 +36,7 @@ async function startApp(services: Services): Promise<AppStore> {
   try {
     const store = await openStore(services);
     // Overlaps the font loading and the providers' render. `FamilyProvider` waits for the result.
-    store.dispatch(recordsApi.util.prefetch('listChildProfiles', undefined, {}));
+    void store.dispatch(recordsApi.util.prefetch('listChildProfiles', undefined, {}));
     return store;
   } finally {
     await fontLoading;

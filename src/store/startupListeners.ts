@@ -41,9 +41,9 @@ export function registerStartupListeners(startListening: StartListening): void {
           selectReactionFoods(connection, childId)
         );
         await runSteps(prepareSuspectedFoods(reactions));
-        dispatch(diaryApi.util.prefetch('listSuspectedFoods', [childId], {}));
+        void dispatch(diaryApi.util.prefetch('listSuspectedFoods', [childId], {}));
       }
-      dispatch(diaryApi.util.prefetch('listSuspectedFoods', childIds, {}));
+      void dispatch(diaryApi.util.prefetch('listSuspectedFoods', childIds, {}));
     },
   });
 }
