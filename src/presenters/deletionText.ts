@@ -13,18 +13,20 @@ import { formatRecordHeading, type RecordHeading } from './conflictText';
 import { formatList } from './formatters';
 import type { RecordTextContext } from './recordText';
 
-/** In display order. The types of a later release are counted together. */
+const MAX_NAMED_TYPE_COUNT = 4;
+
+/** In display order. */
 const NAMED_TYPES = [
   'allergy',
+  'medicine',
+  'reaction',
+  'recipe',
   'actionPlan',
   'contact',
-  'medicine',
   'doseLog',
-  'reaction',
   'appointment',
   'testResult',
   'clinicQuestion',
-  'recipe',
   'familySubstitute',
   'scan',
   'product',
@@ -36,15 +38,15 @@ const NAMED_TYPES = [
   'oitDose',
 ] as const satisfies RecordType[];
 
+/** Names the first few types in `counts`, and counts the records of the others together. */
 export function formatCounts(counts: RecordCounts): string[] {
-  const countedTypes: string[] = [...NAMED_TYPES, 'child'];
+  const namedTypes = NAMED_TYPES.filter(type => counts[type]).slice(0, MAX_NAMED_TYPE_COUNT);
+  const countedTypes: string[] = [...namedTypes, 'child'];
   const remainingCount = Object.entries(counts)
     .filter(([type]) => !countedTypes.includes(type) && !getRecordRules(type).isDisposable)
     .reduce((sum, [, count]) => sum + count, 0);
   return [
-    ...NAMED_TYPES.filter(type => counts[type]).map(type =>
-      t(`deletions.counts.${type}`, { count: counts[type]! })
-    ),
+    ...namedTypes.map(type => t(`deletions.counts.${type}`, { count: counts[type]! })),
     ...(remainingCount > 0 ? [t('deletions.counts.remaining', { count: remainingCount })] : []),
   ];
 }

@@ -52,7 +52,7 @@ export function formatFieldChanges(
   return photoChange
     ? [
         ...fieldChanges,
-        { label: t('backup.review.photos'), value: photoChange, previousValue: null },
+        { label: t('records.fields.photos'), value: photoChange, previousValue: null },
       ]
     : fieldChanges;
 }

@@ -42,11 +42,13 @@ export function RestoreScreen(): ReactNode {
       {state !== 'synced' && state !== 'off' && <SyncStatusCard />}
       <SyncNotices />
       <BackupProgressCard />
-      <EmptyState
-        picture='cloud'
-        title={t('sync.restore.heading')}
-        description={t('sync.restore.description')}
-      />
+      {state === 'off' && (
+        <EmptyState
+          picture='cloud'
+          title={t('sync.restore.heading')}
+          description={t('sync.restore.description')}
+        />
+      )}
       <ListGroup>
         {cloudProviders.map(provider => (
           <ListRow

@@ -18,8 +18,7 @@ export const backup = {
   exportFailed: 'The backup couldn’t be made. Check this phone has free storage, then try again.',
   exportTooLarge: 'A backup can be up to {{maxGigabytes}} GB. Remove some photos, or use sync.',
   import: 'Restore from a backup file',
-  importHint:
-    'See what it would change, then combine it with what’s here. Up to {{maxGigabytes}} GB.',
+  importHint: 'You see what it would change first. Up to {{maxGigabytes}} GB.',
   imported: 'Backup restored.',
   unchanged: 'That backup has nothing new for this phone.',
   nothingChosen: 'Nothing was brought back.',
@@ -83,7 +82,6 @@ export const backup = {
       description: 'The backup has edits that this phone hasn’t seen.',
     },
     previousValue: 'Instead of: {{value}}',
-    photos: 'Photos',
     photosAdded: '{{count}} added',
     photosRemoved: '{{count}} removed',
     moved: 'Moves to {{name}}.',

@@ -9,8 +9,7 @@ export const conflicts = {
   typedName: '{{typeName}} ({{title}})',
   valueSeparator: ' or ',
   chip: 'Two versions',
-  description:
-    'The same thing was changed on two devices. Both versions are kept until you choose, and your choice goes to every device.',
+  description: 'Two devices disagree. Your choice goes to every device.',
   emptyTitle: 'Nothing to check',
   emptyDescription: 'If two devices change the same thing, you choose between them here.',
   allergyNote:
@@ -28,7 +27,6 @@ export const conflicts = {
     keep: 'Keep it',
     delete: 'Delete again',
     deleted: 'Deleted again.',
-    buttonLabel: '{{action}}: {{title}}',
   },
 };
 
@@ -69,8 +67,7 @@ export const duplicates = {
   },
   existingName: {
     title: '{{name}} is already here',
-    description:
-      'A second profile for the same child would split their allergies between the two. Is this the same {{name}}?',
+    description: 'A second profile would split their allergies. Is this the same {{name}}?',
     sameChild: 'Same child: add to their profile',
     differentChild: 'A different child',
   },

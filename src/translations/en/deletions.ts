@@ -1,8 +1,7 @@
 export const deletions = {
   title: 'Recently deleted',
   hint: 'Bring back anything deleted in the last 30 days',
-  description:
-    'Deleted records and their photos stay on this phone for 30 days, and are then erased.',
+  description: 'These stay on this phone for 30 days.',
   emptyTitle: 'Nothing deleted lately',
   emptyDescription: 'Anything deleted here or on another device can be restored for 30 days.',
   noticeTitle: 'Deleted: {{titles}}',
@@ -14,16 +13,13 @@ export const deletions = {
   expiry_one: 'Erased in 1 day',
   expiry_other: 'Erased in {{count}} days',
   contents: 'With {{counts}}.',
-  unseen_one:
-    '1 record here was added or changed on a device that didn’t yet know about the deletion.',
-  unseen_other:
-    '{{count}} records here were added or changed on a device that didn’t yet know about the deletion.',
+  unseen_one: '1 record had changes that hadn’t synced when this was deleted.',
+  unseen_other: '{{count}} records had changes that hadn’t synced when this was deleted.',
   orphanTitle: 'Records of something deleted',
   ownerDeleted: 'This belongs to something else that was deleted. Restore that first.',
   restore: 'Restore',
   restored: '{{title}} restored.',
   erase: 'Erase now',
-  buttonLabel: '{{action}}: {{title}}',
   eraseTitle: 'Erase {{title}}?',
   eraseDescription:
     'It can’t be restored on this phone afterwards. Other family devices keep their own copy for up to 30 days.',

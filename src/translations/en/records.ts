@@ -1,6 +1,7 @@
 export const records = {
   yes: 'Yes',
   no: 'No',
+  actionLabel: '{{action}}: {{title}}',
   types: {
     child: 'Profile',
     allergy: 'Allergy',

@@ -7,10 +7,7 @@ import { buildDispute } from '../../support/disputes';
 import { readRecords, renderApp, waitForAsync } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
-test.each([
-  ['The same one', 1],
-  ['There are two', 2],
-])('answering "%s" after a merge of two children leaves %d pens', async (answer, expectedCount) => {
+async function mergeChildrenWithPens() {
   const services = await renderApp([
     buildChild('Ada'),
     buildChild('Ada2', { name: 'Ada' }),
@@ -19,6 +16,24 @@ test.each([
   ]);
   await pressButton(/^This allergy list may be incomplete/);
   await pressButton('Same child: join them');
+  return services;
+}
+
+test('the emergency plan says that two pens may be one', async () => {
+  await mergeChildrenWithPens();
+  await pressButton('Done');
+
+  await pressButton(/emergency plan/i);
+
+  await screen.findByText('Any one severe sign');
+  expect(await screen.findByText('This may be listed twice')).toBeOnTheScreen();
+});
+
+test.each([
+  ['The same one', 1],
+  ['There are two', 2],
+])('answering "%s" after a merge of two children leaves %d pens', async (answer, expectedCount) => {
+  const services = await mergeChildrenWithPens();
   await pressButton(/^This may be listed twice/);
 
   await pressButton(`${answer}: Auto-injector`);

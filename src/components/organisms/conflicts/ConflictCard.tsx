@@ -83,13 +83,13 @@ function DeletionChoice({ title, recordId, onKeep }: DeletionChoiceProps): React
         <ActionButton
           variant='tonal'
           label={keepLabel}
-          aria-label={t('conflicts.deletion.buttonLabel', { action: keepLabel, title })}
+          aria-label={t('records.actionLabel', { action: keepLabel, title })}
           onPress={onKeep}
         />
         <ActionButton
           variant='destructive'
           label={deleteLabel}
-          aria-label={t('conflicts.deletion.buttonLabel', { action: deleteLabel, title })}
+          aria-label={t('records.actionLabel', { action: deleteLabel, title })}
           onPress={deleteAction.run}
         />
       </ButtonRow>

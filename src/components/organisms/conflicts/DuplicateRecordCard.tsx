@@ -20,6 +20,7 @@ export function DuplicateRecordCard({ pair }: { pair: DuplicateRecordPair }): Re
   const [firstRecord] = pair.records;
   const { recordType } = firstRecord;
   const context = useRecordTextContext()(firstRecord);
+  const { title } = formatRecordHeading(firstRecord, context);
   const answerAction = useAsyncAction('resolveDuplicateRecords', (isSame: boolean) =>
     dispatch(applyDuplicateAnswer({ pairId: pair.id, isSame }))
   );
@@ -36,7 +37,7 @@ export function DuplicateRecordCard({ pair }: { pair: DuplicateRecordPair }): Re
           <ToneCard key={record.id} tone='neutral' style={layout.grow}>
             <Column gap='xs' style={layout.grow}>
               <AppText variant='titleSmall'>{formatRecordHeading(record, context).title}</AppText>
-              <AppText>{formatDuplicateDetails(record, context)}</AppText>
+              <AppText variant='bodyMedium'>{formatDuplicateDetails(record, context)}</AppText>
             </Column>
             <Caption>
               {t('duplicates.addedOn', { date: context.dates.formatDate(record.createdAt) })}
@@ -48,13 +49,12 @@ export function DuplicateRecordCard({ pair }: { pair: DuplicateRecordPair }): Re
       <ButtonRow>
         {[true, false].map(isSame => {
           const label = t(isSame ? 'duplicates.records.same' : 'duplicates.records.different');
-          const { title } = formatRecordHeading(firstRecord, context);
           return (
             <ActionButton
               key={label}
               variant='outlined'
               label={label}
-              aria-label={t('conflicts.deletion.buttonLabel', { action: label, title })}
+              aria-label={t('records.actionLabel', { action: label, title })}
               onPress={() => answerAction.run(isSame)}
             />
           );

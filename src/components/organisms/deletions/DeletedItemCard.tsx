@@ -32,7 +32,7 @@ export function DeletedItemCard({ item, onErase }: DeletedItemCardProps): ReactN
   const showSnackbar = useShowSnackbar();
   const now = useNow();
   const context = useRecordTextContext()(item);
-  const { title, subtitle } = formatDeletedHeading(item, context);
+  const { title, subtitle, sentenceName } = formatDeletedHeading(item, context);
   const contents = formatDeletedContents(item);
   const date = context.dates.formatDate(item.deletedAt);
   const restoreAction = useAsyncAction('restoreDeletion', async () => {
@@ -61,7 +61,7 @@ export function DeletedItemCard({ item, onErase }: DeletedItemCardProps): ReactN
             variant='tonal'
             icon='restore'
             label={t('deletions.restore')}
-            aria-label={t('deletions.buttonLabel', { action: t('deletions.restore'), title })}
+            aria-label={t('records.actionLabel', { action: t('deletions.restore'), title })}
             isPending={restoreAction.isPending}
             onPress={restoreAction.run}
           />
@@ -69,8 +69,8 @@ export function DeletedItemCard({ item, onErase }: DeletedItemCardProps): ReactN
         <ActionButton
           variant='destructive'
           label={t('deletions.erase')}
-          aria-label={t('deletions.buttonLabel', { action: t('deletions.erase'), title })}
-          onPress={() => onErase(title)}
+          aria-label={t('records.actionLabel', { action: t('deletions.erase'), title })}
+          onPress={() => onErase(sentenceName)}
         />
       </ButtonRow>
     </ToneCard>

@@ -45,7 +45,7 @@ export function ImportAdditionList({ preview }: { preview: ImportPreview }): Rea
       {counts.length > 0 && (
         <ListRow
           title={t('backup.review.otherRecords')}
-          description={counts.join('\n')}
+          description={formatList(counts)}
           leading={<IconBadge icon='file-plus-outline' />}
         />
       )}

@@ -89,7 +89,7 @@ defineScenes('sync', [
       await openRecentlyDeleted(app, 'normal');
       await app.pressButton('Erase now: Peanut');
     },
-    expectedText: 'Erase Peanut?',
+    expectedText: 'Erase OIT plan (Peanut)?',
   },
   {
     name: 'deleted-empty',

@@ -69,6 +69,17 @@ defineScenes('sync', [
     isFilled: true,
   },
   {
+    name: 'duplicate-records-plan',
+    dataSet: DUPLICATE_RECORDS,
+    navigate: async app => {
+      await mergeChildren(app);
+      await app.pressButton('Done');
+      await app.pressButton(/emergency plan/i);
+      await app.getText('This may be listed twice').scrollIntoViewIfNeeded();
+    },
+    expectedText: 'This may be listed twice',
+  },
+  {
     name: 'existing-name',
     dataSet: { changes: ADA },
     navigate: async app => {
