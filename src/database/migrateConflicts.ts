@@ -11,7 +11,7 @@ import {
   type RecordRow,
 } from './recordRows';
 import { groupDeletedRecords } from './writes/deletedRecords';
-import { mergeIncomingRecord } from './writes/storeMergedRecord';
+import { mergeIncomingRecord } from './writes/storeMergedRecords';
 
 /**
  * Merges each format 1 conflict copy into its record, where the differing fields become conflicts.

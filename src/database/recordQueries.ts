@@ -143,8 +143,9 @@ export async function selectRecordPages(
      ORDER BY path_key, sort_key, row_id`,
     statements.flatMap(({ parameters }) => parameters)
   );
+  const rowsByQueryIndex = Map.groupBy(rows, row => row.query_index);
   return queries.map(({ order }, index) => {
-    const queryRows = rows.filter(row => row.query_index === index);
+    const queryRows = rowsByQueryIndex.get(index) ?? [];
     return toRecordPage(order === 'descending' ? queryRows.reverse() : queryRows);
   });
 }

@@ -9,7 +9,7 @@ import {
   type RecordPage,
   type RecordQuery,
 } from './recordQueries';
-import { selectChildIdsWithUnmergedAllergies } from './sync/cloudFileIndex';
+import { selectIncompleteChildIds } from './sync/cloudFileIndex';
 import { selectMergedChildIds } from './writes/mergedChildren';
 import { applyChanges } from './writes/recordWrites';
 import { deleteStagedRecords, updateDeletionStaged } from './writes/stagedDeletions';
@@ -20,8 +20,8 @@ export interface RecordRepository {
   listRecords<T extends RecordType>(query: RecordQuery<T>): Promise<RecordOf<T>[]>;
   countRecords<T extends RecordType>(query: RecordQuery<T>): Promise<number>;
   filterUnreferencedPhotoNames(photoNames: string[]): Promise<string[]>;
-  /** Returns the children that have an unread or corrupt allergy file in the cloud. */
-  listChildIdsWithUnmergedAllergies(): Promise<string[]>;
+  /** Returns the children who may have an allergy that this device lacks. */
+  listIncompleteChildIds(): Promise<string[]>;
   /** Returns the children that were merged into the one with `childId`. */
   listMergedChildIds(childId: string): Promise<string[]>;
   /** Applies all `changes` in one transaction. */
@@ -52,8 +52,7 @@ export function createRecordRepository(
       database.runExclusive(connection => selectRecordCount(connection, query)),
     filterUnreferencedPhotoNames: photoNames =>
       database.runExclusive(connection => selectUnreferencedPhotoNames(connection, photoNames)),
-    listChildIdsWithUnmergedAllergies: () =>
-      database.runExclusive(selectChildIdsWithUnmergedAllergies),
+    listIncompleteChildIds: () => database.runExclusive(selectIncompleteChildIds),
     listMergedChildIds: childId =>
       database.runExclusive(connection => selectMergedChildIds(connection, childId)),
     writeRecords: changes => runWrite(context => applyChanges(context, changes)),

@@ -65,3 +65,9 @@ export function getLiveId(successors: Map<string, Successor>, id: string): strin
   const successor = successors.get(id);
   return successor?.isLive ? successor.id : id;
 }
+
+/** True when the record with `id` has a tombstone and has not been restored. */
+export function isDeletedId(successors: Map<string, Successor>, id: string): boolean {
+  const { isLive, tombstoneIds } = successors.get(id)!;
+  return !isLive && tombstoneIds.length > 0;
+}

@@ -1,11 +1,11 @@
-import { selectLocalVersions } from '@/database/recordRows';
+import { selectLiveRecords } from '@/database/recordRows';
 import { groupDeletedRecords } from '@/database/writes/deletedRecords';
 import { repeatCascades } from '@/database/writes/deletionCascade';
 import { followChildMerges } from '@/database/writes/mergedChildren';
 import { followRecordMerges, mergeIdenticalContacts } from '@/database/writes/mergedRecords';
 import { updateReferences } from '@/database/writes/relocateRecords';
 import { followRestorations } from '@/database/writes/restoreRecords';
-import { storeMergedRecords } from '@/database/writes/storeMergedRecord';
+import { storeMergedRecords } from '@/database/writes/storeMergedRecords';
 import {
   EMPTY_WRITE_RESULT,
   mergeWriteResults,
@@ -21,11 +21,7 @@ async function updateMergedReferences(
   records: StoredRecord[]
 ): Promise<WriteResult> {
   const ids = records.filter(record => listReferencedIds(record).length > 0).map(({ id }) => id);
-  const versions = await selectLocalVersions(context.connection, ids);
-  return updateReferences(
-    context,
-    [...versions.values()].map(({ record }) => record)
-  );
+  return updateReferences(context, await selectLiveRecords(context.connection, ids));
 }
 
 /** Merges validated `records` from the cloud or a backup. Call it inside a transaction. */

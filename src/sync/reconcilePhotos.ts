@@ -42,7 +42,7 @@ async function downloadPhoto(
 ): Promise<PhotoOutcome> {
   for (const file of files.filter(({ status }) => status !== 'truncated')) {
     const bytes = await run.cloudStore.readFile(file);
-    // Fewer bytes than the listing reported means that the download was cut, and not the file.
+    // Fewer bytes than the listing reported means that the download was truncated, and not the file.
     if (!bytes || bytes.length < (file.size ?? 0)) {
       return 'pending';
     }

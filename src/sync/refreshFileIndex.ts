@@ -1,3 +1,5 @@
+import { millisecondsInWeek } from 'date-fns/constants';
+
 import type { Database } from '@/database/database';
 import {
   deleteIndexedFiles,
@@ -17,7 +19,7 @@ import { throwIfCancelled, type SyncRun } from './syncRun';
 const INDEX_PAGE_SIZE = 250;
 
 /** Bounds the time for which a removal that the change feed omitted can go unnoticed. */
-const COMPLETE_LISTING_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
+const COMPLETE_LISTING_INTERVAL_MS = millisecondsInWeek;
 
 async function writeInPages<TItem>(
   run: SyncRun,

@@ -1,8 +1,5 @@
 import { countStoredRecords } from '@/database/recordRows';
-import {
-  selectChildIdsWithUnmergedAllergies,
-  selectUnreadFiles,
-} from '@/database/sync/cloudFileIndex';
+import { selectIncompleteChildIds, selectUnreadFiles } from '@/database/sync/cloudFileIndex';
 import { clearDeferrals } from '@/database/sync/deferredTransfers';
 import { pruneMissingRecords } from '@/database/sync/missingRecords';
 import { selectQueuedRecordIds } from '@/database/sync/syncQueue';
@@ -67,18 +64,18 @@ async function transferBatch(run: SyncRun, publisher: MergePublisher): Promise<n
   return recordIds.length;
 }
 
-/** Runs `step`, and reports it if the set of children with unmerged allergy files changes. */
-async function watchUnmergedAllergies<TResult>(
+/** Runs `step`, and reports it if the set of children with incomplete allergy lists changes. */
+async function watchIncompleteLists<TResult>(
   run: SyncRun,
   step: () => Promise<TResult>
 ): Promise<TResult> {
-  const previousIds = await run.database.runExclusive(selectChildIdsWithUnmergedAllergies);
+  const previousIds = await run.database.runExclusive(selectIncompleteChildIds);
   try {
     return await step();
   } finally {
-    const childIds = await run.database.runExclusive(selectChildIdsWithUnmergedAllergies);
+    const childIds = await run.database.runExclusive(selectIncompleteChildIds);
     if (childIds.join() !== previousIds.join()) {
-      run.onUnmergedAllergiesChanged();
+      run.onIncompleteListsChanged();
     }
   }
 }
@@ -89,11 +86,11 @@ async function transferChanges(run: SyncRun, publisher: MergePublisher): Promise
   let batchSize: number;
 
   do {
-    await watchUnmergedAllergies(run, () => refreshFileIndex(run));
+    await watchIncompleteLists(run, () => refreshFileIndex(run));
     const listingTime = getTime();
     const totalCount = completedCount + (await countRemainingItems(run));
     do {
-      batchSize = await watchUnmergedAllergies(run, () => transferBatch(run, publisher));
+      batchSize = await watchIncompleteLists(run, () => transferBatch(run, publisher));
       completedCount += batchSize;
       if (totalCount > BATCH_SIZE) {
         run.onProgress(Math.min(completedCount / totalCount, 1));

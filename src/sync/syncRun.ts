@@ -26,8 +26,8 @@ export interface TransferContext {
 export interface SyncContext extends TransferContext {
   cloudStore: CloudStore;
   isCancelled(): boolean;
-  /** Called when the set of children with a missing, unread or corrupt allergy changes. */
-  onUnmergedAllergiesChanged(): void;
+  /** Called when the set of children with incomplete allergy lists changes. */
+  onIncompleteListsChanged(): void;
 }
 
 /** The state of one call of `runSync`. */

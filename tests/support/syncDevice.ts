@@ -2,8 +2,9 @@ import { strFromU8, strToU8 } from 'fflate';
 
 import { concatenateBytes } from '@/adapters/sync/concatenateBytes';
 import { listChildProfiles } from '@/database/queries/childProfiles';
+import { selectDisputedRecords } from '@/database/queries/disputedRecords';
 import { selectStoredRecordsAfter } from '@/database/recordRows';
-import { resolveConflict, selectDisputedRecords } from '@/database/writes/conflicts';
+import { resolveConflict } from '@/database/writes/conflicts';
 import { selectDeletedItems } from '@/database/writes/recentlyDeleted';
 import { restoreDeletedItem } from '@/database/writes/restoreRecords';
 import { runWriteTransactions, type Write, type WriteResult } from '@/database/writes/writeContext';
@@ -84,7 +85,7 @@ export async function createSyncDevice(
         ...context,
         cloudStore: cloud.store,
         isCancelled: () => false,
-        onUnmergedAllergiesChanged: () => undefined,
+        onIncompleteListsChanged: () => undefined,
         ...overrides,
       });
       return result.outcome;

@@ -9,7 +9,7 @@ import type { RecordRepository } from '../recordRepository';
 export async function listChildProfiles(repository: RecordRepository): Promise<ChildProfile[]> {
   const children = await repository.listRecords({ recordType: 'child' });
   // Read before the allergies, so that a merge in between adds a notice instead of omitting one.
-  const incompleteChildIds = await repository.listChildIdsWithUnmergedAllergies();
+  const incompleteChildIds = await repository.listIncompleteChildIds();
   return Promise.all(
     children.map(async child => {
       const page = await repository.getRecordPage({ recordType: 'allergy', childId: child.id });

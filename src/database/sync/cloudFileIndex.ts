@@ -106,9 +106,7 @@ export function selectOrphanedFiles(connection: SqlConnection): Promise<IndexedF
 }
 
 /** Returns the children whose allergies may be missing, or have a file that is unread or corrupt. */
-export async function selectChildIdsWithUnmergedAllergies(
-  connection: SqlConnection
-): Promise<string[]> {
+export async function selectIncompleteChildIds(connection: SqlConnection): Promise<string[]> {
   // `priority` is indexed, and `record_type` is not.
   const rows = await connection.selectRows<{ child_id: string }>(
     `SELECT child_id FROM cloud_files WHERE status IN ('unread', 'corrupt') AND priority = ?

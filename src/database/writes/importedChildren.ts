@@ -58,7 +58,7 @@ async function restoreImportedChild(
 }
 
 /**
- * Takes back each deletion of a child that was made before this device imported the child from a
+ * Reverts each deletion of a child that was made before this device imported the child from a
  * backup, and that has only now arrived. The import is the user's later decision.
  */
 export async function restoreImportedChildren(context: WriteContext): Promise<WriteResult> {

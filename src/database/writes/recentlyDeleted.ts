@@ -9,7 +9,7 @@ import type { SqlConnection, SqlValue } from '@/services/core';
 
 import { selectDeletedRecords } from './deletedRecords';
 import { toStoredRecord, type RecordRow } from '../recordRows';
-import { selectSuccessors } from '../successorIds';
+import { isDeletedId, selectSuccessors } from '../successorIds';
 import type { WriteResult } from './writeContext';
 
 const RETENTION_MS = RETENTION_DAYS * millisecondsInDay;
@@ -53,8 +53,7 @@ export async function selectDeletedItems(
   const records = await selectDeletedRecords(connection, ids);
   const recordsById = new Map(records.map(record => [record.id, record]));
   const successors = await selectSuccessors(connection, [...ids, ...records.flatMap(listOwnerIds)]);
-  const isDeleted = (id: string): boolean =>
-    !successors.get(id)!.isLive && successors.get(id)!.tombstoneIds.length > 0;
+  const isDeleted = (id: string): boolean => isDeletedId(successors, id);
   // A plan is only deleted with its child, whose tombstone can arrive later.
   const hasDeletedOwner = (record: StoredRecord): boolean =>
     listOwnerIds(record).some(

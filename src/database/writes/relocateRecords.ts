@@ -12,7 +12,7 @@ import type { StoredRecord } from '@/schemas/recordEnvelope';
 import { getRecordRules, RECORD_TYPES } from '@/schemas/records';
 
 import { toStoredRecord, upsertStoredRecords, type RecordRow } from '../recordRows';
-import { storeMergedRecords } from './storeMergedRecord';
+import { storeMergedRecords } from './storeMergedRecords';
 import { getLiveId, selectSuccessors } from '../successorIds';
 import {
   EMPTY_WRITE_RESULT,

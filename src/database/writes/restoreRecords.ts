@@ -160,7 +160,7 @@ async function deleteRevivedCopies(context: WriteContext, ids: string[]): Promis
   );
 }
 
-/** Returns the `rows` whose deletion has been taken back. */
+/** Returns the `rows` whose deletion has been reverted. */
 async function filterRestoredRows(
   connection: SqlConnection,
   rows: DeletedRow[]
@@ -178,7 +178,7 @@ async function filterRestoredRows(
 
 /**
  * Applies a change to the records with `changedIds` to the retained content: a shared record passes
- * to a sibling, and a record whose deletion was taken back, on any device, joins its successor.
+ * to a sibling, and a record whose deletion was reverted, on any device, joins its successor.
  */
 export async function followRestorations(
   context: WriteContext,

@@ -2,7 +2,7 @@ import { buildDelete } from '@/domain/records/recordChanges';
 import type { SqlConnection } from '@/services/core';
 
 import { applyChanges } from './recordWrites';
-import { type WriteContext, type WriteResult } from './writeContext';
+import type { WriteContext, WriteResult } from './writeContext';
 
 /**
  * Hides or reveals the record with `id` without writing a version. A tombstone is final once it

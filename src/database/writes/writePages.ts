@@ -1,5 +1,5 @@
 import type { OwnedRecord } from '@/domain/records/derivedIds';
-import { getRecordRules } from '@/schemas/records';
+import { isHighPriorityType } from '@/domain/records/transferPriority';
 
 import type { WriteContext } from './writeContext';
 
@@ -38,7 +38,7 @@ export function splitIntoPages<TRecord extends OwnedRecord>(
   isRoot: (record: TRecord) => boolean
 ): TRecord[][] {
   const isHighPriority = (record: TRecord): boolean =>
-    isRoot(record) || getRecordRules(record.recordType).transferPriority !== 'normal';
+    isRoot(record) || isHighPriorityType(record.recordType);
   const pages = [records.filter(isHighPriority)];
   for (const record of records.filter(candidate => !isHighPriority(candidate))) {
     if (pages.at(-1)!.length >= WRITE_PAGE_SIZE) {

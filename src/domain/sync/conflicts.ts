@@ -6,11 +6,11 @@ import {
   isListEntryKey,
   pickFields,
 } from '@/domain/records/mergeUnits';
+import { isIncompatibleRecord, parseRecord } from '@/domain/records/parseRecord';
 import type { FieldConflict, StoredRecord, UnitState } from '@/schemas/recordEnvelope';
 import type { FamilyRecord } from '@/schemas/records';
 
 import { applyUnits, readVersionState, type VersionState } from './recordVersions';
-import { isIncompatibleRecord, parseRecord } from '../records/parseRecord';
 
 export type ConflictOption = FieldConflict['options'][number];
 

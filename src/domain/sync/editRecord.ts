@@ -7,6 +7,7 @@ import {
   splitUnits,
   type UnitValues,
 } from '@/domain/records/mergeUnits';
+import { isIncompatibleRecord, parseRecord } from '@/domain/records/parseRecord';
 import type { StoredRecord } from '@/schemas/recordEnvelope';
 
 import { findConflicts } from './conflicts';
@@ -19,7 +20,6 @@ import {
   writeUnits,
 } from './recordVersions';
 import { getNextUpdatedAt, type VersionStamp } from './versionOrder';
-import { isIncompatibleRecord, parseRecord } from '../records/parseRecord';
 
 /**
  * Returns the units of `record` that `fields` change. `baseFields` are the values that the writer

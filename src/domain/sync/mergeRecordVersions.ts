@@ -1,5 +1,6 @@
 import { computeDigest } from '@/domain/records/digest';
 import { DELETION_UNIT_KEY, isBlankValue } from '@/domain/records/mergeUnits';
+import { isIncompatibleRecord } from '@/domain/records/parseRecord';
 import type { StoredRecord, UnitState, UnitVersion } from '@/schemas/recordEnvelope';
 import { getRecordRules } from '@/schemas/records';
 
@@ -14,7 +15,6 @@ import {
   type VersionState,
 } from './recordVersions';
 import { getNextUpdatedAt, isLaterStamp, isNewerVersion } from './versionOrder';
-import { isIncompatibleRecord } from '../records/parseRecord';
 
 /** A format 1 release truncates `ancestorTags` to this length. */
 const FORMAT_1_ANCESTOR_COUNT = 16;

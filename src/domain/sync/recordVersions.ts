@@ -46,7 +46,7 @@ export function getUnit(state: VersionState, unitKey: string): UnitState {
   return state.units.get(unitKey) ?? createBaseUnit(state.base);
 }
 
-/** True for the removal of a list's item, and for an owner that would undo a merge of children. */
+/** True for the removal of a list's item, and for an owner that would undo a merge of duplicates. */
 function isLowPriorityValue(unitKey: string, value: unknown): boolean {
   return unitKey === OWNER_UNIT_KEY
     ? !Object.hasOwn(Object(value) as object, 'mergedIntoId')

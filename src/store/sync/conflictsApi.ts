@@ -1,9 +1,6 @@
+import { selectDisputedRecords } from '@/database/queries/disputedRecords';
 import { selectDuplicateRecordPairs } from '@/database/queries/duplicateRecords';
-import {
-  resolveConflict,
-  selectDisputedRecords,
-  type ConflictResolution,
-} from '@/database/writes/conflicts';
+import { resolveConflict, type ConflictResolution } from '@/database/writes/conflicts';
 import { mergeChildren } from '@/database/writes/mergedChildren';
 import { resolveDuplicateRecords, type DuplicateAnswer } from '@/database/writes/mergedRecords';
 import type { DisputedRecord } from '@/domain/sync/conflicts';

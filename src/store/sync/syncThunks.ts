@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { dismissMissingPhotos, selectQueuedPhotoNames } from '@/database/photoIndex';
 import {
   bindAccount,
@@ -12,13 +14,13 @@ import type { CloudProvider } from '@/services/sync';
 import { runSync } from '@/sync/runSync';
 
 import { getRecordTag, recordsApi } from '../recordsApi';
-import { publishWriteResult } from '../recordThunks';
+import { runLocalWrite } from '../recordThunks';
 import type { StoreContext } from '../storeContext';
 import type { AppThunk } from '../types';
 import { syncRequested, syncStatusChanged } from './syncSlice';
 import { createTransferContext } from './transferContext';
 
-export const OVERDUE_DURATION_MS = 24 * 60 * 60 * 1000;
+export const OVERDUE_DURATION_MS = millisecondsInDay;
 
 /** iCloud transfers in the background, so a few consecutive `waiting` runs are not a failure. */
 const MAX_WAITING_RUN_COUNT = 3;
@@ -101,7 +103,7 @@ export function syncWithCloud(signal: { aborted: boolean }): AppThunk {
       ...createTransferContext(dispatch, context, 'cloud'),
       cloudStore: provider.store,
       isCancelled: () => signal.aborted || getState().sync.providerId !== provider.id,
-      onUnmergedAllergiesChanged: () => dispatch(invalidateAllergies()),
+      onIncompleteListsChanged: () => dispatch(invalidateAllergies()),
     });
     const waitingRunCount = outcome === 'waiting' ? getState().sync.waitingRunCount + 1 : 0;
     try {
@@ -160,11 +162,8 @@ export function acceptAccountChange(provider: CloudProvider): AppThunk {
 
 /** Accepts the absence of the corrupt and missing records, after the user has checked the lists. */
 export function acknowledgeMissingRecords(): AppThunk {
-  return async (dispatch, _getState, { database, services }) => {
-    const result = await database.runTransaction(connection =>
-      acceptMissingRecords({ ...services, connection })
-    );
-    await dispatch(publishWriteResult(result, 'local'));
+  return async dispatch => {
+    await dispatch(runLocalWrite(acceptMissingRecords));
     dispatch(invalidateAllergies());
     await dispatch(loadSyncStatus());
   };

@@ -1,5 +1,5 @@
 import { selectLocalVersions } from '@/database/recordRows';
-import { selectSuccessors } from '@/database/successorIds';
+import { isDeletedId, selectSuccessors } from '@/database/successorIds';
 import { listOwnerIds } from '@/domain/records/derivedIds';
 import {
   getUnitFieldNames,
@@ -78,8 +78,6 @@ export async function compareRecords(
   );
   const currentRecords = await selectCurrentRecords(connection, liveRecords);
   const owners = await selectSuccessors(connection, liveRecords.flatMap(listOwnerIds));
-  const isOwnerDeleted = (id: string): boolean =>
-    !owners.get(id)!.isLive && owners.get(id)!.tombstoneIds.length > 0;
 
   return records.map(incoming => {
     const local = localVersions.get(incoming.id);
@@ -92,7 +90,7 @@ export async function compareRecords(
       return { incoming, effect: 'none' };
     }
     const isDeleted =
-      listOwnerIds(incoming).some(isOwnerDeleted) ||
+      listOwnerIds(incoming).some(id => isDeletedId(owners, id)) ||
       (local !== undefined && mergeRecordVersions(local.record, incoming).deleted);
     return { incoming, effect: isDeleted ? 'deletedOnDevice' : 'add' };
   });

@@ -1,5 +1,5 @@
 import { selectOwnedRecords } from '@/database/queries/ownedRecords';
-import { selectLocalVersions } from '@/database/recordRows';
+import { selectLiveRecords } from '@/database/recordRows';
 import { selectSuccessors } from '@/database/successorIds';
 import { getNextDerivedId, type OwnedRecord } from '@/domain/records/derivedIds';
 import { listSiblingIds } from '@/domain/records/recordReferences';
@@ -31,8 +31,7 @@ async function selectRemoval(
     .filter(({ recordType }) => getRecordRules(recordType).sharedWithField)
     .filter(ownedRecord => !isDeletedSeparately(backup, ownedRecord))
     .map(({ id }) => id);
-  const versions = await selectLocalVersions(connection, sharedIds);
-  const sharedRecords = [...versions.values()].map(version => version.record);
+  const sharedRecords = await selectLiveRecords(connection, sharedIds);
   const siblings = await selectSuccessors(connection, sharedRecords.flatMap(listSiblingIds));
   const siblingIdsByRecordId = new Map(
     sharedRecords.map(sharedRecord => [

@@ -36,7 +36,7 @@ export interface PreviewedBackup {
 interface Restoration {
   /** Those that the user leaves deleted. */
   skippedIds: Set<string>;
-  /** The ids under which the others come back. */
+  /** The ids under which the others are restored. */
   idMap: Map<string, string>;
 }
 
@@ -50,7 +50,7 @@ function listDerivedTombstones(backup: VerifiedBackup, id: string): StoredRecord
   return tombstone ? [tombstone, ...listDerivedTombstones(backup, tombstone.id)] : [];
 }
 
-/** Applies `deletion` and takes it back. If it were only skipped, sync would apply it later. */
+/** Applies `deletion` and restores its records. If it were only skipped, sync would apply it later. */
 async function keepRecord(
   context: WriteContext,
   backup: VerifiedBackup,

@@ -7,14 +7,18 @@ import { type RecordChange } from '@/domain/records/recordChanges';
 import { buildChild } from '../../../dev/fixtures/children';
 import { createSyncedDevices, syncDevices, type SyncDevice } from '../../support/syncDevice';
 
+export function buildSecondAda(fields: object = {}) {
+  return buildChild('Ada2', { name: 'Ada', ...fields });
+}
+
+export function mergeAdas(device: SyncDevice) {
+  return device.runWrite(context => mergeChildren(context, ['ada2', 'ada']));
+}
+
 /** Returns two synced devices on which the children who own `changes` have been merged. */
 export async function mergeProfiles(changes: RecordChange[]) {
-  const devices = await createSyncedDevices([
-    buildChild('Ada'),
-    buildChild('Ada2', { name: 'Ada' }),
-    ...changes,
-  ]);
-  await devices.phone.runWrite(context => mergeChildren(context, ['ada', 'ada2']));
+  const devices = await createSyncedDevices([buildChild('Ada'), buildSecondAda(), ...changes]);
+  await mergeAdas(devices.phone);
   await syncDevices(devices.phone, devices.tablet);
   return devices;
 }

@@ -116,7 +116,7 @@ describe('two pens that a parent calls the same', () => {
     expect(await tablet.listStoredRecords()).toEqual(await phone.listStoredRecords());
   });
 
-  test('are asked about again when a concurrent deletion of the survivor is taken back', async () => {
+  test('are asked about again when a concurrent deletion of the survivor is reverted', async () => {
     const { phone, tablet } = await mergeProfiles(PENS);
     await answerPair(phone, true);
     await tablet.writeRecords(buildDelete('a'));

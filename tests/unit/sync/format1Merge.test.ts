@@ -1,10 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { openDatabase } from '@/database/database';
+import { selectDisputedRecords } from '@/database/queries/disputedRecords';
 import { selectUnreferencedPhotoNames } from '@/database/recordQueries';
 import { selectStoredRecord } from '@/database/recordRows';
-import { selectDisputedRecords } from '@/database/writes/conflicts';
 import { selectDeletedItems } from '@/database/writes/recentlyDeleted';
 import { getFieldValues } from '@/domain/records/fieldValues';
 import { getNextUpdatedAt } from '@/domain/sync/versionOrder';
@@ -12,10 +9,10 @@ import { envelopeSchema, type StoredRecord } from '@/schemas/recordEnvelope';
 import type { SqlConnection } from '@/services/core';
 import { mergeRecords } from '@/sync/mergeRecords';
 
+import { readFormatFixture } from './formatFixtures';
 import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildOitPlan } from '../../../dev/fixtures/oit';
 import { createFormat1Phone, editInFormat1 } from '../../support/format1Phone';
-import { openSqlJsConnection } from '../../support/sqlJsConnection';
 import { createSyncDevice, createSyncedDevices, syncDevices } from '../../support/syncDevice';
 
 describe('with a format 1 phone in the family', () => {
@@ -126,13 +123,7 @@ describe('with a format 1 phone in the family', () => {
 });
 
 describe('a format 1 database', () => {
-  async function openDump() {
-    const connection = await openSqlJsConnection();
-    await connection.executeScript(
-      readFileSync(join(__dirname, '../../fixtures/format1/database.sql'), 'utf8')
-    );
-    return connection;
-  }
+  const { loadDump } = readFormatFixture('format1');
 
   function editRecord(record: StoredRecord, changeTag: string, fields: object) {
     return editInFormat1(record, fields, { changeTag, updatedAt: getNextUpdatedAt(record) });
@@ -156,7 +147,7 @@ describe('a format 1 database', () => {
 
   /** Stores `winningFields` in the record with `id`, and `losingFields` in a conflict copy. */
   async function migrateWithCopy(id: string, losingFields: object, winningFields: object) {
-    const connection = await openDump();
+    const connection = await loadDump();
     const record = (await selectStoredRecord(connection, id))!;
     await writeRow(connection, editRecord(record, 'winner', winningFields));
     await connection.runStatement(
@@ -221,7 +212,7 @@ describe('a format 1 database', () => {
     await phone.updateRecord('ada-milk', { notes: 'Hives' });
     await tablet.updateRecord('ada-milk', { notes: 'Vomiting' });
     await syncDevices(phone, tablet);
-    const connection = await openDump();
+    const connection = await loadDump();
     await writeRow(connection, await phone.readStoredRecord('ada-milk'));
 
     await openDatabase(connection);
@@ -233,7 +224,7 @@ describe('a format 1 database', () => {
   });
 
   test('keeps an unsynced edit when the other copy is 18 edits ahead', async () => {
-    const connection = await openDump();
+    const connection = await loadDump();
     let record = (await selectStoredRecord(connection, 'ada-milk'))!;
     await writeRow(connection, editRecord(record, 'local', { notes: 'Unsynced' }));
     await openDatabase(connection);

@@ -27,7 +27,7 @@ async function countMissingPhotos({ database }: SyncDevice) {
   return (await database.runExclusive(selectSyncCounts)).missingPhotoCount;
 }
 
-describe.each([0, 1, 6, JPEG_BYTES.length - 1])('a cloud photo cut to %d bytes', length => {
+describe.each([0, 1, 6, JPEG_BYTES.length - 1])('a cloud photo truncated to %d bytes', length => {
   async function createTruncatedPhoto() {
     const devices = await createUnsyncedPhoto();
     const { account, phone } = devices;

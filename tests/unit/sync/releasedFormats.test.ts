@@ -2,11 +2,11 @@ import { strFromU8, strToU8 } from 'fflate';
 
 import { openDatabase, type Database } from '@/database/database';
 import { listChildProfiles } from '@/database/queries/childProfiles';
+import { selectDisputedRecords } from '@/database/queries/disputedRecords';
 import { selectRecordPage, selectUnreferencedPhotoNames } from '@/database/recordQueries';
 import { createRecordRepository } from '@/database/recordRepository';
 import { selectStoredRecordsAfter } from '@/database/recordRows';
 import { createSettingsRepository } from '@/database/settingsRepository';
-import { selectDisputedRecords } from '@/database/writes/conflicts';
 import { selectDeletedItems } from '@/database/writes/recentlyDeleted';
 import { restoreDeletedItem } from '@/database/writes/restoreRecords';
 import type { StoredRecord } from '@/schemas/recordEnvelope';

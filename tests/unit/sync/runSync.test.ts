@@ -39,10 +39,10 @@ describe('the cloud copy', () => {
       'listing an invalid photo name',
       (text: string) => text.replace('"photoNames":[]', '"photoNames":["../a.jpg"]'),
     ],
-  ])('is repaired when it is %s', async (_description, damageText) => {
+  ])('is repaired when it is %s', async (_description, corruptText) => {
     const { account, phone } = await createSyncedDevices(FAMILY);
     const record = readCloudRecord(account, 'ada-milk');
-    overwriteRecordFile(account, 'ada-milk', damageText(JSON.stringify(record)));
+    overwriteRecordFile(account, 'ada-milk', corruptText(JSON.stringify(record)));
 
     await phone.runSync();
 
@@ -263,7 +263,7 @@ describe('a large restore', () => {
     expect(readFile).toHaveBeenCalledTimes(account.files.size);
   });
 
-  test('refreshes screens for the urgent records and then at intervals', async () => {
+  test('refreshes screens for the high-priority records and then at intervals', async () => {
     const { newPhone } = await createNewPhone();
     jest.spyOn(newPhone.services.clock, 'getNow').mockReturnValue(new Date());
     const onRecordsMerged = jest.fn();

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { CloudStore } from '@/services/sync';
 import { mergeRecords } from '@/sync/mergeRecords';
 
@@ -6,7 +8,6 @@ import { computeRevision, createFakeCloudAccount } from '../../../dev/fakes/sync
 import { createFormat1Phone } from '../../support/format1Phone';
 import { createSyncDevice, syncDevices } from '../../support/syncDevice';
 
-const DAY_MS = 86_400_000;
 const MAX_SYNC_ROUND_COUNT = 5;
 
 export const FAULTS = [
@@ -49,7 +50,7 @@ export async function createSimulation() {
 
   for (const [index, { services }] of devices.entries()) {
     services.clock.getNow = () =>
-      new Date(Date.UTC(2027, 0) + index * DAY_MS + operationCount * 1000);
+      new Date(Date.UTC(2027, 0) + index * millisecondsInDay + operationCount * 1000);
     services.idGenerator.createId = createId;
   }
 

@@ -1,3 +1,6 @@
+import { eraseDeletedItem } from '@/database/writes/recentlyDeleted';
+import { buildDelete } from '@/domain/records/recordChanges';
+
 import { buildAllergy, buildChild } from '../../../../dev/fixtures/children';
 import { buildReaction } from '../../../../dev/fixtures/diary';
 import { createSyncDevice, type SyncDevice } from '../../../support/syncDevice';
@@ -31,4 +34,10 @@ export async function readFamily({ repository, services }: SyncDevice) {
     foods: reactions.map(reaction => reaction.food).sort(),
     photoCount: photoNames.filter(name => storedNames.includes(name)).length,
   };
+}
+
+/** Also erases the retained content, so that only a backup can restore it. */
+export async function eraseRecord(device: SyncDevice, id: string) {
+  await device.writeRecords(buildDelete(id));
+  await device.runWrite(({ connection }) => eraseDeletedItem(connection, id));
 }

@@ -1,24 +1,15 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { strToU8 } from 'fflate';
 
 import { selectSyncCounts } from '@/database/sync/syncState';
-import { eraseDeletedItem } from '@/database/writes/recentlyDeleted';
 import { buildDelete } from '@/domain/records/recordChanges';
 import { isEmptyPreview } from '@/domain/sync/importPreview';
 import { mergeBackup } from '@/sync/backup/mergeBackup';
 import { verifyBackup } from '@/sync/backup/verifyBackup';
 
-import { createBackupDevices, readFamily, WHOLE_FAMILY } from './backupDevices';
+import { createBackupDevices, eraseRecord, readFamily, WHOLE_FAMILY } from './backupDevices';
 import { createReadableFile } from '../../../../dev/fakes/sync/fakeBackupFiles';
-import { buildReaction } from '../../../../dev/fixtures/diary';
 import { createSampleFamily } from '../../../../dev/fixtures/sampleFamily';
 import { createSyncDevice, syncDevices, type SyncDevice } from '../../../support/syncDevice';
-
-/** Also erases the retained content, so that only a backup can bring it back. */
-async function eraseRecord(device: SyncDevice, id: string) {
-  await device.writeRecords(buildDelete(id));
-  await device.runWrite(({ connection }) => eraseDeletedItem(connection, id));
-}
 
 /** Stops the import after its first batch of records. */
 async function interruptImport(device: SyncDevice, archive: Uint8Array, keptIds: string[] = []) {
@@ -250,53 +241,5 @@ describe('a deleted child', () => {
 
     expect(expected).not.toEqual([]);
     expect(await listTitles(`${id}-r1`)).toEqual(expected);
-  });
-});
-
-describe('a child who is imported on a new phone', () => {
-  test('survives an earlier deletion in the cloud, with a reaction logged before sync', async () => {
-    const { phone, archive, newPhone } = await createBackupDevices();
-    await phone.runSync();
-    await eraseRecord(phone, 'ada');
-    await phone.runSync();
-    newPhone.device.setState({ clockOffsetMs: -60_000 });
-    await newPhone.importBackup(archive);
-    await newPhone.writeRecords(buildReaction('ada', { food: 'Yoghurt' }));
-
-    await syncDevices(newPhone, phone);
-
-    const expected = { ...WHOLE_FAMILY, foods: ['Cake', 'Yoghurt'] };
-    expect(await readFamily(newPhone)).toEqual(expected);
-    expect(await readFamily(phone)).toEqual(expected);
-    expect(await newPhone.listDeletedItems()).toEqual([]);
-  });
-
-  test('is removed by a later deletion', async () => {
-    const { phone, otherPhone } = await createBackupDevices();
-    phone.device.setState({ clockOffsetMs: 2 * millisecondsInDay });
-    await phone.writeRecords(buildDelete('ada'));
-
-    await syncDevices(phone, otherPhone);
-
-    expect(await otherPhone.listProfiles()).toEqual([]);
-  });
-
-  test('is removed by a deletion just after the first sync', async () => {
-    const { phone, otherPhone } = await createBackupDevices();
-    await syncDevices(phone, otherPhone);
-    await phone.writeRecords(buildDelete('ada'));
-
-    await syncDevices(phone, otherPhone);
-
-    expect(await otherPhone.listProfiles()).toEqual([]);
-  });
-
-  test('stays deleted when that phone deletes her before its first sync', async () => {
-    const { phone, otherPhone } = await createBackupDevices();
-    await otherPhone.writeRecords(buildDelete('ada'));
-
-    await syncDevices(phone, otherPhone);
-
-    expect(await otherPhone.listProfiles()).toEqual([]);
   });
 });
