@@ -62,6 +62,24 @@ test('the diary entry of a dose follows it to the surviving OIT plan', async () 
   await waitForEntry('a');
 });
 
+test('the screen of a duplicate OIT plan shows the survivor after the merge', async () => {
+  await renderApp([
+    buildChild('Ada'),
+    buildOitPlan({ id: 'a', childId: 'ada' }),
+    buildOitPlan({ id: 'b', childId: 'ada' }, { food: 'Peanuts' }),
+  ]);
+  await pressButton(/^OIT doses/);
+  await pressButton(/^Peanuts OIT/);
+  await screen.findByRole('heading', { name: 'Peanuts OIT' });
+  await pressButton(/^This may be listed twice/);
+
+  await pressButton('The same one: Peanut');
+  await pressButton('Done');
+
+  expect(await screen.findByRole('button', { name: 'Log today’s dose' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Peanut OIT' })).toBeOnTheScreen();
+});
+
 test('a conflict between two identical pens names each by its number', async () => {
   await renderApp([
     buildChild('Ada'),

@@ -10,6 +10,7 @@ import type { DuplicateRecordPair } from '@/domain/sync/duplicateRecords';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useRecordTextContext } from '@/hooks/useRecordTextContext';
+import { useReplaceRouteId } from '@/hooks/useReplaceRouteId';
 import { formatDuplicateDetails, formatRecordHeading } from '@/presenters/conflictText';
 import { applyDuplicateAnswer } from '@/store/sync/conflictsApi';
 import { layout } from '@/styles/layout';
@@ -17,13 +18,17 @@ import { layout } from '@/styles/layout';
 export function DuplicateRecordCard({ pair }: { pair: DuplicateRecordPair }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [firstRecord] = pair.records;
+  const replaceRouteId = useReplaceRouteId();
+  const [firstRecord, secondRecord] = pair.records;
   const { recordType } = firstRecord;
   const context = useRecordTextContext()(firstRecord);
   const { title } = formatRecordHeading(firstRecord, context);
-  const answerAction = useAsyncAction('resolveDuplicateRecords', (isSame: boolean) =>
-    dispatch(applyDuplicateAnswer({ pairId: pair.id, isSame }))
-  );
+  const answerAction = useAsyncAction('resolveDuplicateRecords', async (isSame: boolean) => {
+    await dispatch(applyDuplicateAnswer({ pairId: pair.id, isSame }));
+    if (isSame) {
+      replaceRouteId(secondRecord.id, firstRecord.id);
+    }
+  });
 
   return (
     <ToneCard gap='md'>
