@@ -14,6 +14,7 @@ import { findUnnamedIngredient, findUnrecognizedSpans } from './matcher/findUnre
 import { repairTokens } from './matcher/repairTokens';
 import { resolveClaims } from './matcher/resolveClaims';
 import { resolveJoins } from './matcher/resolveJoins';
+import { resolveShellfishParts } from './matcher/resolveShellfishParts';
 import { memoize } from './memoize';
 import { splitPhrases } from './splitPhrases';
 import { tokenizeText } from './tokenizeText';
@@ -145,7 +146,7 @@ export function matchTerms(
 /** Finds the foods that English `text` names. A near miss is a match and an unrecognized span. */
 export function matchFoods(text: string): TextAnalysis {
   const vocabulary = ENGLISH_VOCABULARY;
-  const terms = readTerms(text, vocabulary);
+  const terms = resolveShellfishParts(readTerms(text, vocabulary), vocabulary);
   const { matches, unrecognizedSpans } = matchTerms(terms, text, { source: 'recipe', vocabulary });
   const unnamedSpan =
     unrecognizedSpans.length === 0 &&

@@ -9,6 +9,7 @@ import { createUncertainFood, type LabelFood } from './labelFood';
 import { isAllergenName, isCommonAllergenFood, isListEnd, type Statement } from './labelTerms';
 import { resolveLabelTerms } from './resolveLabelTerms';
 import { findStatements } from './statements/findStatements';
+import { removeDerivativeWords } from './statements/removeDerivativeWords';
 
 export interface StatementSpan extends TextSpan {
   type: Statement['type'];
@@ -132,7 +133,11 @@ export function readTermSequence(
   options: { vocabulary: Vocabulary; shouldSkipNearMisses: boolean }
 ): SequenceReading {
   const { vocabulary } = options;
-  const terms = splitAllergenNames(resolveLabelTerms(rawTerms, text, vocabulary), text, vocabulary);
+  const resolvedTerms = resolveLabelTerms(rawTerms, text, vocabulary);
+  const terms = removeDerivativeWords(
+    splitAllergenNames(resolvedTerms, text, vocabulary),
+    vocabulary
+  );
   const statements = findStatements(terms, text, vocabulary);
   const statementsByOffset = indexStatements(statements, terms);
 

@@ -1,4 +1,12 @@
-import { defineMembers, type FoodTable } from './foodDefinition';
+import { combineAliases, defineMembers, type FoodTable } from './foodDefinition';
+
+/** After "soya" or "oat" these name an imitation. "Coconut" and "almond" can be dairy flavours. */
+export const CREAM_STYLES = `single cream, double cream, heavy cream, whipping cream, cooking cream,
+  pouring cream, sour cream, soured cream, crème fraîche, creamer, based cream`;
+export const YOGURT_STYLES = combineAliases(
+  'Greek, Greek-style, plain, natural, based',
+  'yogurt, yoghurt'
+);
 
 export const DAIRY = {
   milk: {

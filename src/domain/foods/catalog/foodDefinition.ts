@@ -1,3 +1,5 @@
+import { splitList } from '../tokenizeText';
+
 export interface FoodDefinition<Key extends string = string> {
   /** The display name. The default is the key in lowercase words: `sourCream` is "sour cream". */
   name?: string;
@@ -27,4 +29,11 @@ export function defineMembers<const Parent extends string, const Members extends
 ): MemberTable<Parent, Members> {
   const entries = Object.entries(members).map(([key, member]) => [key, { ...member, parent }]);
   return Object.fromEntries(entries) as MemberTable<Parent, Members>;
+}
+
+/** Returns each of `modifiers` before each of `nouns`. All three lists are comma-separated. */
+export function combineAliases(modifiers: string, nouns: string): string {
+  return splitList(modifiers)
+    .flatMap(modifier => splitList(nouns).map(noun => `${modifier} ${noun}`))
+    .join(',');
 }

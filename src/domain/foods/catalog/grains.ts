@@ -1,4 +1,5 @@
-import { defineMembers, type FoodTable } from './foodDefinition';
+import { CREAM_STYLES, YOGURT_STYLES } from './dairy';
+import { combineAliases, defineMembers, type FoodTable } from './foodDefinition';
 
 export const GRAINS = {
   grain: { aliases: 'multigrain' },
@@ -149,17 +150,17 @@ export const GRAINS = {
   glutenFreeOats: { name: 'gluten-free oats', contains: ['oats'], freeFrom: ['gluten'] },
   oatFlour: { contains: ['oats'] },
   oatDrink: {
-    aliases: 'oat milk, oatmilk, Oatly',
+    aliases: 'oat milk, oatmilk, Oatly, Oatly milk, oat barista milk, oat-based milk',
     contains: ['oats'],
     mayContain: ['rapeseed', 'sunflower'],
   },
   oatCream: {
-    aliases: 'oat creamer, oat crème fraîche, oat fraîche, oat whipping cream',
+    aliases: `oat fraîche, Oatly cream, ${combineAliases('oat', CREAM_STYLES)}`,
     contains: ['oats'],
     mayContain: ['rapeseed', 'sunflower'],
   },
   oatYogurt: {
-    aliases: 'oat yoghurt, oatgurt',
+    aliases: `oat yoghurt, oatgurt, ${combineAliases('oat', YOGURT_STYLES)}`,
     contains: ['oats'],
     mayContain: ['rapeseed', 'pea', 'potato'],
   },

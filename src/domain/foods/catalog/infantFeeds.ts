@@ -1,15 +1,7 @@
-import { defineMembers, type FoodTable } from './foodDefinition';
+import { combineAliases, defineMembers, type FoodTable } from './foodDefinition';
 
-const FORMULA_NOUNS = ['formula', 'infant formula', 'formula milk', 'milk', 'milk powder'];
-
-/** Returns each of `names` with each noun, since "formula" or "milk" alone is cow's milk. */
-function appendFormulaNouns(names: string): string {
-  return names
-    .split(',')
-    .flatMap(name => FORMULA_NOUNS.map(noun => `${name} ${noun}`))
-    .join(',');
-}
-
+/** Each brand is combined with these, since "formula" or "milk" alone is cow's milk. */
+const FORMULA_NOUNS = 'formula, infant formula, formula milk, milk, milk powder';
 const HYDROLYSED_BRANDS = `Nutramigen, Nutramigen LGG, Enfamil Nutramigen, Alimentum,
   Similac Alimentum, Pepti, Aptamil Pepti, Althéra, SMA Althéra, Pregestimil, Pepticate`;
 const AMINO_ACID_BRANDS = `Neocate, Neocate LCP, Neocate Syneo, Neocate Junior, EleCare, EleCare Jr,
@@ -38,13 +30,13 @@ export const INFANT_FEEDS = {
     hydrolysedFormula: {
       name: 'extensively hydrolysed formula',
       aliases: `${HYDROLYSED_BRANDS}, extensively hydrolyzed formula, eHF,
-        ${appendFormulaNouns(HYDROLYSED_BRANDS)}`,
+        ${combineAliases(HYDROLYSED_BRANDS, FORMULA_NOUNS)}`,
       contains: ['milk'],
     },
     aminoAcidFormula: {
       name: 'amino-acid formula',
       aliases: `${AMINO_ACID_BRANDS}, amino acid based formula, amino acid infant formula,
-        elemental formula, ${appendFormulaNouns(AMINO_ACID_BRANDS)}`,
+        elemental formula, ${combineAliases(AMINO_ACID_BRANDS, FORMULA_NOUNS)}`,
       excludesInherited: ['milk'],
     },
   }),

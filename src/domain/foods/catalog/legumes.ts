@@ -1,4 +1,5 @@
-import { defineMembers, type FoodTable } from './foodDefinition';
+import { CREAM_STYLES, YOGURT_STYLES } from './dairy';
+import { combineAliases, defineMembers, type FoodTable } from './foodDefinition';
 
 export const LEGUMES = {
   legume: { aliases: 'pulses' },
@@ -116,14 +117,24 @@ export const LEGUMES = {
   okara: { contains: ['soy'] },
   soyFlour: { aliases: 'soya flour, kinako, soybean flour', contains: ['soy'] },
   soyDrink: {
-    aliases: `soy milk, soya milk, soymilk, soya drink, Bonsoy, Vitasoy, doujiang, tonyu`,
+    aliases: `soy milk, soya milk, soymilk, soya drink, Bonsoy, Vitasoy, doujiang, tonyu,
+      ${combineAliases('soya, soy', 'barista milk, based milk')}`,
     contains: ['soy'],
   },
-  soyYogurt: { aliases: 'soya yogurt, soy yoghurt, soya yoghurt', contains: ['soy'] },
+  soyYogurt: {
+    aliases: `soya yogurt, soy yoghurt, soya yoghurt, ${combineAliases('soya, soy', YOGURT_STYLES)}`,
+    contains: ['soy'],
+  },
   soyCream: {
-    aliases: 'soya cream, soy creamer, soya whipping cream, soy whipping cream',
+    aliases: `soya cream, ${combineAliases('soya, soy', CREAM_STYLES)}`,
     contains: ['soy'],
   },
+  soyCheese: {
+    aliases: 'soya cheese, soya cream cheese, soy cream cheese, soya soft cheese',
+    contains: ['soy'],
+    mayContain: ['casein'],
+  },
+  soyCustard: { aliases: 'soya custard', contains: ['soy'], mayContain: ['egg', 'corn'] },
   soyNutButter: { aliases: 'soy butter, WowButter, soy nut, soya nut', contains: ['soy'] },
   soyOil: { aliases: 'soybean oil, soya oil', contains: ['soy'] },
   peaDrink: { aliases: 'pea milk', contains: ['pea'], mayContain: ['sunflower'] },

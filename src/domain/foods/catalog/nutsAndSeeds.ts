@@ -65,7 +65,8 @@ export const NUTS_AND_SEEDS = {
     mayContain: ['milk', 'soy'],
   },
   almondDrink: {
-    aliases: 'almond milk, almondmilk, almond creamer, almond beverage, Almond Breeze',
+    aliases: `almond milk, almondmilk, almond creamer, almond beverage, Almond Breeze,
+      almond-based milk`,
     contains: ['almond'],
   },
   cashewDrink: { aliases: 'cashew milk', contains: ['cashew'] },

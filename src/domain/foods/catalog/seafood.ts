@@ -146,7 +146,7 @@ export const SEAFOOD = {
     lobster: {
       aliases: `lobster meat, Moreton Bay bug, Balmain bug, Homarus, Panulirus, Palinurus, Jasus,
         langouste, tomalley, homard, langosta, aragosta, astice, Thenus, Scyllarides, Munida,
-        Pleuroncodes, bug tails`,
+        Pleuroncodes, bug tails, lobster roe`,
     },
     crayfish: {
       aliases: `crawfish, crawdad, yabby, Procambarus, Astacus, Pacifastacus, Cherax, écrevisse,
@@ -176,7 +176,7 @@ export const SEAFOOD = {
     scallop: {
       aliases: `coquille, bay scallop, conpoy, Pecten, Placopecten, Argopecten, Zygochlamys,
         Chlamys, Aequipecten, queenie, hotate, Saint-Jacques, vieira, capesante, pétoncle,
-        Patinopecten, Mizuhopecten, Amusium`,
+        Patinopecten, Mizuhopecten, Amusium, scallop roe, roe-on scallop, roe-off scallop`,
     },
     squid: {
       aliases: `calamari, calamar, squid ink, nero di seppia, Loligo, Illex, Dosidicus, Todarodes,

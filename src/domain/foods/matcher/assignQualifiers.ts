@@ -8,6 +8,7 @@ import type { VocabularyIndex } from '../vocabulary/vocabularyIndex';
 
 /** Imitations are sold under the names of these groups' members: "vegan tuna". */
 const IMITATED_BY_NAME_KEYS: readonly FoodKey[] = ['seafood', 'meat'];
+const IMITATED_DAIRY_KEYS: readonly (FoodKey | null)[] = ['milk', 'cream', 'yogurt', 'cheese'];
 const QUALIFIER_TYPES = new Set<Meaning['type']>([
   'qualifier',
   'postfixQualifier',
@@ -109,6 +110,16 @@ function hasNamedMember(term: Term, groupKey: FoodKey, index: VocabularyIndex): 
   });
 }
 
+/** Returns true for "almond milk", which keeps its almond in "almond milk alternative". */
+function isDairyImitation({ tokens }: Term, key: FoodKey, index: VocabularyIndex): boolean {
+  const noun = tokens?.at(-1);
+  return (
+    noun !== undefined &&
+    IMITATED_DAIRY_KEYS.includes(index.getFoodKey(noun.value)) &&
+    getFoodContents(key).get('milk') !== 'ingredient'
+  );
+}
+
 /**
  * Returns the qualifiers common to `first` and `second`: none in "regular or gluten-free pasta",
  * and only an imitation in "vegan or dairy-free butter".
@@ -191,7 +202,7 @@ export function assignQualifiers(phrases: Phrase[], index: VocabularyIndex): Map
           phrases[phraseIndex + 1],
           phrases[phraseIndex + 2]
         );
-      } else if (hasType(nextTerm, 'imitationSuffix')) {
+      } else if (hasType(nextTerm, 'imitationSuffix') && !isDairyImitation(term, foodKey, index)) {
         suffixQualifiers = { clearedKeys: [], imitatedKeys: [foodKey] };
       } else {
         suffixQualifiers = getPostfixQualifiers(phrase.terms, termIndex);

@@ -1,5 +1,7 @@
-import { hasType, isPhraseBoundary, type Term } from '../findTerms';
-import { isBaseFood } from '../foodGraph';
+import { IMITATION_BASES } from '../catalog/allergyRelations';
+import { getFoodKey, hasType, isPhraseBoundary, type Term } from '../findTerms';
+import { getFoodContents } from '../foodContents';
+import { isBaseFood, isKindOfAny } from '../foodGraph';
 import type { FoodKey } from '../types';
 import { isCue, type Meaning, type Vocabulary } from '../vocabulary/vocabulary';
 
@@ -9,6 +11,7 @@ const CLAIM_KEYWORD_TYPES = new Set<Meaning['type']>([
   'freePrefix',
   'negation',
   'comparisonSuffix',
+  'imitationSuffix',
 ]);
 const HYPHEN_PATTERN = /[-\u2010-\u2013]/;
 
@@ -112,6 +115,31 @@ function readComparison(terms: Term[], suffixIndex: number, text: string): Repla
   return new Map(isComparison ? [[suffixIndex - 1, NEUTRAL]] : []);
 }
 
+/** Reads "soya alternative to yoghurt", but not "add the butter substitute to eggs". */
+function readImitatedFood(
+  terms: Term[],
+  suffixIndex: number,
+  vocabulary: Vocabulary
+): Replacements | null {
+  const key = getFoodKey(terms[suffixIndex + 2]);
+  if (!key || !isCue(terms[suffixIndex + 1], 'imitationConnector', vocabulary)) {
+    return null;
+  }
+  const baseKey = getFoodKey(terms[suffixIndex - 1]);
+  const isImitation = IMITATION_BASES.some(
+    ({ replacedKey, baseKeys }) =>
+      getFoodContents(key).get(replacedKey) === 'ingredient' &&
+      (!baseKey || isKindOfAny(baseKey, baseKeys))
+  );
+  const qualifier: Meaning = { type: 'qualifier', clearedKeys: [], imitatedKeys: [key] };
+  return isImitation
+    ? new Map([
+        [suffixIndex, NEUTRAL],
+        [suffixIndex + 1, qualifier],
+      ])
+    : null;
+}
+
 /** After an amount, the words describe an ingredient: "2 no eggs", "200 ml free from milk". */
 function isAfterAmount(terms: Term[], index: number): boolean {
   const previousTerm = terms[index - 1];
@@ -136,6 +164,8 @@ function readClaim(
       return isAfterAmount(terms, index) ? null : readNegation(terms, index);
     case 'comparisonSuffix':
       return readComparison(terms, index, text);
+    case 'imitationSuffix':
+      return readImitatedFood(terms, index, vocabulary);
     default:
       return null;
   }

@@ -77,6 +77,7 @@ const MEAT_DESCRIPTIONS = `kg, kilo, lb, lbs, pound, cubed, cube, diced, chunk, 
 const SEAFOOD_DESCRIPTIONS = 'raw, fresh, uncooked, cleaned, peeled, plain, the';
 const SLICED_NUT_CUES = `g, gram, oz, ounce, cup, tbsp, tablespoon, tsp, teaspoon, handful, toasted,
   toast, roasted, blanched, raw, garnish, decorate, sprinkle, scatter, top, for topping, the`;
+const FUNGUS_DESCRIPTIONS = 'black, white, summer, winter, fresh, shaved, grated, sliced, the';
 const ICE_CREAM_FLAVOURS = `vanilla, vanilla bean, strawberry, chocolate, pistachio, hazelnut, mint,
   raspberry, mango, peach`;
 const ICE_CREAM_CONTAINERS = 'pint, quart, gallon, litre, liter, tub, carton';
@@ -207,6 +208,9 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
       'tub, pint, carton, packet, pack, sachet, pouch, bag, box, tin, can, jar, bottle, scoop'
     ),
     equipment: stemPhrases(EQUIPMENT_NAMES),
+    imitationConnector: ['to'],
+    shellfishPart: ['roe'],
+    attachment: stemPhrases('on, off, attached, intact, removed, discarded'),
     unit: splitList(JOINED_UNITS),
     shortPrefix: ['egg', 'soy'],
   },
@@ -237,6 +241,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
       SEAFOOD_DESCRIPTIONS
     ),
     ...createAmbiguousNames('almond slices', 'frangipane', SLICED_NUT_CUES),
+    ...createAmbiguousNames('truffle', 'ganache', FUNGUS_DESCRIPTIONS),
     ['blue', { key: 'blueCheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) }],
     ['buffalo', { key: 'mozzarella', cueWords: stemPhrases('ball, torn, drained') }],
     [

@@ -12,7 +12,7 @@ const UNITS = `
   capsule floz md cent diameter thickness width depth minimum maximum max plenty remainder excess
   cylinder shred shard clump tuft sleeve basket smidge touch dab hint mound layer row pk doz
   tblspn fifteen thirty hundred squirt dot sack nub hunk tranche increment pottle slosh lug
-  palmful thumbnail tetra clamshell katori centilitre centiliter matchbox`;
+  palmful thumbnail tetra clamshell katori centilitre centiliter matchbox squiggle heel hrs`;
 
 const PREPARATIONS = `
   chopped chop diced dice minced sliced grated shredded crushed ground cracked mashed pureed
@@ -90,7 +90,7 @@ const DESCRIPTIONS = `
   spottier speckled fancy fave fav blanco ripest freshest riper ish super ultra dolce friendly
   springwater tawny rippled scallopini scaloppine superb incredible oxheart windfall squishy bendy
   pithy seedy thickish smallish biggish largish yummy posh pastured grassfed hydroponic bitesize
-  fodmap authenticity`;
+  fodmap authenticity barista dived gutsy rubble bushy`;
 
 const ORIGINS = `
   italian french spanish greek english british irish scottish welsh cornish american mexican

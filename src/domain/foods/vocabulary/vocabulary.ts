@@ -103,6 +103,12 @@ export type Cue =
   | 'rawState'
   /** Holds a product that a line can name by its flavour alone: "1 carton leek and potato". */
   | 'container'
+  /** Precedes the food that an imitation replaces: the "to" of "alternative to cream". */
+  | 'imitationConnector'
+  /** Names a fish product, or a part of the shellfish before it: "roe". */
+  | 'shellfishPart'
+  /** States whether a part is kept: the "on" of "roe on". */
+  | 'attachment'
   /** A unit that pasted text can join to the next word: "250mlcream". */
   | 'unit'
   /** A food name of three letters that starts few other words: "egg". */
@@ -128,6 +134,16 @@ type LabelCue =
   | 'nonFood'
   /** Can follow its food: "milk traces". */
   | 'trace'
+  /** A word of a warning that can apply to the claim before it: "cannot guarantee". */
+  | 'retraction'
+  /** Starts a clause that limits the claim before it: "but". */
+  | 'contrast'
+  /** Ends a clause that refers to the claim before it: "but our suppliers do". */
+  | 'backReference'
+  /** Shows that a sentence is about a maker's other products: "also", "same". */
+  | 'sharedUse'
+  /** Adds nothing to the allergen beside it in a claim: "derivatives", and an article after it. */
+  | 'derivative'
   /** Makes the food beside it the name of a flavour. */
   | 'flavour'
   /** Describes an additive in a claim: "free from artificial colours". */

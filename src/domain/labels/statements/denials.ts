@@ -4,12 +4,14 @@ import {
   getLastSentence,
   hasAnyType,
   isAllergenName,
+  startsClause,
   type MeaningType,
   type Statement,
 } from '../labelTerms';
 
 const MAX_DENIAL_DISTANCE = 12;
 const MAX_DENIAL_LENGTH = 3;
+const PARTIAL_PERCENTAGE_PATTERN = /^9\d(?:[.,]\d+)?$/;
 const DENIAL_SCOPE_TYPES: MeaningType[] = [
   'neutral',
   'unknown',
@@ -46,6 +48,13 @@ export function hasPrecedingDenial(terms: Term[], index: number): boolean {
     hasAnyType(term, ['disclaimer', 'comma', 'statementEnd'])
   );
   return hasType(scopeStart, 'denial') || hasType(clauseStart, 'disclaimer');
+}
+
+/** Returns true when the claim at `index` is the rest of the sentence "99% dairy free". */
+export function isPartialClaim(terms: Term[], index: number): boolean {
+  return (
+    PARTIAL_PERCENTAGE_PATTERN.test(terms[index - 1]?.value ?? '') && startsClause(terms, index - 1)
+  );
 }
 
 /** Reads "nicht ganz glutenfrei". */

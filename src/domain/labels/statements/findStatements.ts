@@ -2,7 +2,7 @@ import { getFoodKey, hasType, isPhraseBoundary, type Term } from '@/domain/foods
 import type { FoodKey } from '@/domain/foods/types';
 import { isCue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
-import { hasPrecedingDenial, readDeniedQualifier } from './denials';
+import { hasPrecedingDenial, isPartialClaim, readDeniedQualifier } from './denials';
 import {
   findAllergenListEnd,
   findAllergenListStart,
@@ -97,7 +97,10 @@ function readTrailingTrace(terms: Term[], index: number, vocabulary: Vocabulary)
 /** Reads the sentence "Egg, milk and nut free", and the warning "not nut free". */
 function readFreeSuffix(terms: Term[], index: number, vocabulary: Vocabulary): Statement | null {
   const subjectIndex = findSubjectStart(terms, index, vocabulary);
-  if (subjectIndex < index && hasPrecedingDenial(terms, subjectIndex)) {
+  const isDenied =
+    hasPrecedingDenial(terms, subjectIndex) ||
+    (isPartialClaim(terms, subjectIndex) && isPhraseBoundary(terms[index + 1]));
+  if (subjectIndex < index && isDenied) {
     return { type: 'warning', startIndex: subjectIndex, endIndex: index + 1 };
   }
   // A compound such as "kuhmilchfrei" is too ambiguous to qualify the food after it.
@@ -120,12 +123,17 @@ function readWarningSuffix(terms: Term[], index: number, vocabulary: Vocabulary)
   return { type: 'warning', startIndex, endIndex: index + 1 };
 }
 
-/** Reads the whole sentences "Ohne Milch und Ei" and "Sin gluten ni lactosa". */
+/** Reads the whole sentences "No tree nuts", "Ohne Milch und Ei" and "Sin gluten ni lactosa". */
 function readNegatedList(terms: Term[], startIndex: number): Statement | null {
   const listIndex = startIndex + (isConjunction(terms[startIndex + 1]) ? 2 : 1);
   const endIndex = findAllergenListEnd(terms, listIndex, isConjunction);
+  // The matcher negates only a name of one word.
+  const isNegatedPhrase =
+    hasType(terms[startIndex], 'negation') &&
+    endIndex > listIndex &&
+    terms[listIndex]?.tokens !== undefined;
   const isClaim =
-    isConjunction(terms[endIndex - 2]) &&
+    (isNegatedPhrase || isConjunction(terms[endIndex - 2])) &&
     isSentenceBoundary(terms[startIndex - 1]) &&
     isSentenceBoundary(terms[endIndex]);
   return isClaim ? { type: 'claim', startIndex, endIndex } : null;
@@ -143,13 +151,21 @@ function readStatement(
     case 'warningPrefix':
     case 'warningContext':
     case 'disclaimer':
-      return { type: 'warning', startIndex, endIndex: findWarningEnd(terms, startIndex, text) };
+      return {
+        type: 'warning',
+        startIndex,
+        endIndex: findWarningEnd(terms, startIndex, text, vocabulary),
+      };
     case 'denial':
       return readDeniedQualifier(terms, startIndex);
     case 'warningSuffix':
       // At the start of a sentence, the list follows: "Possono essere presenti latte e noci".
       return isSentenceBoundary(terms[startIndex - 1])
-        ? { type: 'warning', startIndex, endIndex: findWarningEnd(terms, startIndex, text) }
+        ? {
+            type: 'warning',
+            startIndex,
+            endIndex: findWarningEnd(terms, startIndex, text, vocabulary),
+          }
         : readWarningSuffix(terms, startIndex, vocabulary);
     case 'claimPrefix':
       return { type: 'claim', startIndex, endIndex: findClaimEnd(terms, startIndex, vocabulary) };

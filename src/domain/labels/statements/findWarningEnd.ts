@@ -1,8 +1,11 @@
 import { getFoodKey, hasType, type Term } from '@/domain/foods/findTerms';
 import { isListSeparator } from '@/domain/foods/matcher/resolveClaims';
+import { getCommonAllergens } from '@/domain/foods/screenFoods';
+import type { Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
 
 import {
   hasAnyType,
+  hasCueWord,
   hasNearbyFood,
   isAllergenicFood,
   isAllergenName,
@@ -23,6 +26,15 @@ const CLAIM_START_TYPES: MeaningType[] = [
   'negation',
   'denial',
 ];
+const DESCRIPTION_TYPES: MeaningType[] = [
+  'neutral',
+  'product',
+  'sourceConnector',
+  'condition',
+  'warningContext',
+  'disclaimer',
+];
+const WORD_PATTERN = /^[a-z]/;
 
 function isPercentage(term: Term | undefined, text: string): boolean {
   return term?.meaning.type === 'number' && text.slice(term.end, term.end + 2).includes('%');
@@ -46,10 +58,28 @@ function isAllergenListTerm(term: Term | undefined): boolean {
   return isAllergenName(key) || isAllergenicFood(key) || isListSeparator(term);
 }
 
-/** Returns the end of a sentence whose remainder is only "soy lecithin, egg and sesame". */
-function findClosedListEnd(terms: Term[], startIndex: number): number | null {
+/** Returns true for each term of "cheese and onion crisps on this line", but not a final "salt". */
+function isProductDescriptionTerm(terms: Term[], index: number): boolean {
+  const term = terms[index];
+  const key = getFoodKey(term);
+  if (key) {
+    return hasType(terms[index + 1], 'food') || getCommonAllergens([key]).possible.length > 0;
+  }
+  return hasType(term, 'delimiter')
+    ? WORD_PATTERN.test(term?.value ?? '')
+    : hasAnyType(term, DESCRIPTION_TYPES);
+}
+
+/**
+ * Returns the end of a sentence whose remainder is only "soy lecithin, egg and sesame". With
+ * `isSharedUse`, it can also describe the maker's other products.
+ */
+function findClosedListEnd(terms: Term[], startIndex: number, isSharedUse: boolean): number | null {
   let index = startIndex;
-  while (isAllergenListTerm(terms[index])) {
+  while (
+    isAllergenListTerm(terms[index]) ||
+    (isSharedUse && isProductDescriptionTerm(terms, index))
+  ) {
     index++;
   }
   return isSentenceBoundary(terms[index]) ? index : null;
@@ -59,7 +89,12 @@ function findClosedListEnd(terms: Term[], startIndex: number): number | null {
  * Returns the end of the warning that starts at `startIndex`. When the ingredient list resumes
  * within the sentence ("may contain nuts, milk, sugar"), the ambiguous foods are ingredients.
  */
-export function findWarningEnd(terms: Term[], startIndex: number, text: string): number {
+export function findWarningEnd(
+  terms: Term[],
+  startIndex: number,
+  text: string,
+  vocabulary: Vocabulary
+): number {
   const canEndAtClaim = hasAnyType(terms[startIndex], ['warningPrefix', 'warningContext']);
   let certainEndIndex = startIndex + 1;
   let isFoodExpected = true;
@@ -99,7 +134,10 @@ export function findWarningEnd(terms: Term[], startIndex: number, text: string):
       const canContinue =
         (isFoodExpected || isListSeparator(terms[index - 1])) &&
         (startsClause(terms, startIndex) || !hasNearbyFood(terms, startIndex, -1, terms.length));
-      return (canContinue ? findClosedListEnd(terms, index) : null) ?? certainEndIndex;
+      const isSharedUse = terms
+        .slice(startIndex, index)
+        .some(word => hasCueWord(word, 'sharedUse', vocabulary));
+      return (canContinue ? findClosedListEnd(terms, index, isSharedUse) : null) ?? certainEndIndex;
     }
     if (isFoodExpected || bracketDepth > 0) {
       certainEndIndex = index + 1;

@@ -7,6 +7,7 @@ import {
   findClaimEnd,
   findSuitabilityEnd,
 } from './findClaimEnd';
+import { findRetractionEnd } from './findRetractionEnd';
 import { hasAnyType, isSentenceBoundary, type Statement } from '../labelTerms';
 
 /** Crosses and empty boxes. */
@@ -118,7 +119,11 @@ function findClaimRange(
   }
 }
 
-/** Reads "Dairy free? No" and "☐ Dairy free", which are warnings. */
+function isClaimedFood({ meaning }: Term): boolean {
+  return meaning.type === 'food' || ('clearedKeys' in meaning && meaning.clearedKeys.length > 0);
+}
+
+/** Reads the warnings "Dairy free? No", "☐ Dairy free" and "Dairy free, but traces are possible". */
 export function readAnsweredClaim(
   terms: Term[],
   index: number,
@@ -131,6 +136,9 @@ export function readAnsweredClaim(
   const [startIndex, claimEndIndex] = range;
   const endIndex =
     findNegativeAnswerEnd(terms, claimEndIndex, vocabulary) ??
-    (NEGATIVE_MARKS.has(terms[startIndex - 1]?.value) ? claimEndIndex : null);
+    (NEGATIVE_MARKS.has(terms[startIndex - 1]?.value) ? claimEndIndex : null) ??
+    (terms.slice(...range).some(isClaimedFood)
+      ? findRetractionEnd(terms, claimEndIndex, vocabulary)
+      : null);
   return endIndex ? { type: 'warning', startIndex, endIndex } : null;
 }

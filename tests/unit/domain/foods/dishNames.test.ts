@@ -39,6 +39,10 @@ describe('foods whose names consist of general vocabulary', () => {
     }
   );
 
+  test('truffles without a description may be chocolates', () => {
+    expect(getAllergens('12 truffles').possible).toContain('milk');
+  });
+
   test.each(['300 g raw squid rings', '¼ cup almond slices', 'Scatter with almond slices'])(
     '%j is the plain ingredient',
     text => {
@@ -54,6 +58,8 @@ describe('foods whose names consist of general vocabulary', () => {
     '2 tbsp bourbon',
     '2 lemon slices',
     'maize cornflour',
+    '1 black truffle',
+    'truffle oil',
   ])('%j has no common allergen', text => {
     expect(getAllergens(text)).toEqual({ contains: [], possible: [] });
   });

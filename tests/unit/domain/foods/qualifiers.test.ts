@@ -21,6 +21,7 @@ test.each([
   ['dairy-free, soy-free, and nut-free chocolate', 'milk'],
   ['dairy-, soya- and nut-free chocolate', 'milk'],
   ['milk (dairy-free)', 'milk'],
+  ['a dairy-free alternative to yoghurt', 'milk'],
 ])('the claim in %s clears %s', (text, key) => {
   expect(getLevel(text, key)).toBe('none');
 });
@@ -31,6 +32,8 @@ test.each([
   ['sugar-free yogurt', 'milk'],
   ['nut-free peanut butter', 'peanut'],
   ['vegetarian Parmesan', 'milk'],
+  ['soya alternative to yoghurt', 'soy'],
+  ['almond milk alternative', 'treeNuts'],
 ])('the qualifier in %s does not apply to %s', (text, key) => {
   expect(getLevel(text, key)).toBe('contains');
 });
@@ -62,6 +65,7 @@ test.each([
   ['dairy-free or whole milk', 'milk'],
   ['not gluten-free flour', 'gluten'],
   ['non-vegan butter', 'milk'],
+  ['add the butter substitute to eggs', 'egg'],
 ])('the qualifier in %s is out of scope for the %s', (text, key) => {
   expect(getLevel(text, key)).toBe('contains');
 });
@@ -72,6 +76,8 @@ test.each([
   ['plant-based mayonnaise', 'egg'],
   ['vegan tuna', 'fish'],
   ['egg substitute', 'egg'],
+  ['soya alternative to yoghurt', 'milk'],
+  ['peanut butter alternative', 'peanut'],
   ['vegan or dairy-free butter', 'milk'],
   ['wheat-free bread', 'gluten'],
 ])('%s lowers %s to possible', (text, key) => {

@@ -57,3 +57,39 @@ test.each([
 ])('%j warns about %j', (text, traces) => {
   expect(findAllergens(text)).toEqual({ contains: [], traces });
 });
+
+test.each([
+  ['Rice. No milk in the recipe but we cannot guarantee it.', 'en'],
+  ['Rice. Does not contain milk, however traces may be present.', 'en'],
+  ['Rice. Dairy free recipe. We cannot guarantee this.', 'en'],
+  ['Rice. Dairy free and egg free, but cross contamination is possible.', 'en'],
+  ['Rice. Made without milk, but in a factory that handles it.', 'en'],
+  ["Rice. We don't use milk, but our suppliers do.", 'en'],
+  ["Rice. This isn't made with milk, but we can't promise it's milk free.", 'en'],
+  ["Rice. We don't use milk, although it is handled by our co-packer.", 'en'],
+  ['Riz. Sans lait. Traces possibles.', 'fr'],
+  ['Arroz. Sin leche. Puede contener trazas.', 'es'],
+])('the retracted claim in %j is a warning', (text, language) => {
+  expect(getVerdict(text, MILK, language)).toBe('mayContain');
+});
+
+test.each([
+  'Rice. Dairy free. May contain traces of nuts.',
+  'Rice, salt. Dairy free. May contain traces\nof nuts.',
+  'Rice. Dairy free. Nut traces may be present.',
+  'Rice. Dairy free. Cannot guarantee nut free.',
+  'Olives. Dairy free. We cannot guarantee that all stones are removed.',
+  'Rice. Dairy free but not suitable for children under 3.',
+])('the warning in %j does not retract the claim', text => {
+  expect(getVerdict(text, MILK)).toBe('noMatch');
+});
+
+test.each([
+  ['Almost', 'mayContain'],
+  ['Virtually', 'mayContain'],
+  ['99%', 'mayContain'],
+  ['99.9%', 'mayContain'],
+  ['100%', 'noMatch'],
+])('"%s dairy free" gives %s', (degree, verdict) => {
+  expect(getVerdict(`Rice. ${degree} dairy free.`, MILK)).toBe(verdict);
+});

@@ -18,6 +18,7 @@ test.each([
   ['Tomatoes, mozarela', 'milk', 'possible', 'nearMiss'],
   ['Tomatoes, vegan cheese', 'milk', 'possible', 'imitation'],
   ['Corn, butter flavour. Dairy free.', 'milk', 'possible', 'flavourName'],
+  ['Water, peas. A substitute for butter.', 'milk', 'possible', 'imitation'],
   ['Corn, butter flavour.', 'milk', 'contains', 'ingredient'],
   ['Corn, butter. Dairy free.', 'milk', 'contains', 'ingredient'],
 ])('%j for a %s allergy is %s (%s)', (text, name, level, reason) => {

@@ -37,6 +37,11 @@ test.each([
   ['de', 'Glutenfreie Haferflocken, Reis-Mehl, Erbseneiweiß, Joghurtkulturen. Laktosefrei.'],
   ['es', 'Harina de maíz, trigo sarraceno, manteca de cacao, nuez moscada. No contiene huevo.'],
   ['it', 'Grano saraceno, burro di cacao, noce moscata, polpa di pesca, pepe in grani.'],
+  ['fr', 'Riz. Sans protéines de lait. Sans fruits à coque.'],
+  ['fr', 'Amandes de terre, noix de kola, pain azyme (fécule de pomme de terre, eau).'],
+  ['de', 'Erdmandelmehl, Kolanuss, Butterbohnen, Eiertomaten. Ohne Milcheiweiß.'],
+  ['es', 'Arroz, nuez de cola. Sin derivados de la leche.'],
+  ['it', 'Riso. Senza glutine e senza derivati del latte.'],
 ])('finds no allergen in the %s text %j', (language, text) => {
   expect(findAllergens(text, language)).toEqual({ contains: [], traces: [] });
 });
@@ -59,6 +64,7 @@ test.each([
   ['es', 'Clara pasteurizada', 'egg'],
   ['es', 'Pasta de sémola', 'gluten'],
   ['it', 'Crusca', 'gluten'],
+  ['it', 'Avena senza glutine, proteine del latte', 'milk'],
   ['it', "Tuorlo d'uovo", 'egg'],
 ])('the %s text %j contains only %s', (language, text, key) => {
   expect(findAllergens(text, language).contains).toEqual([key]);

@@ -1,0 +1,92 @@
+import { hasType, type Term } from '@/domain/foods/findTerms';
+import { isCue, type Vocabulary } from '@/domain/foods/vocabulary/vocabulary';
+
+import {
+  CLAIM_TYPES,
+  hasAnyType,
+  hasCueWord,
+  isConjunction,
+  isSentenceBoundary,
+  MAX_STATEMENT_TERM_COUNT,
+  type MeaningType,
+} from '../labelTerms';
+
+const WARNING_TYPES: MeaningType[] = [
+  'warningPrefix',
+  'warningContext',
+  'warningSuffix',
+  'disclaimer',
+];
+/** A clause with one of these has a subject of its own. */
+const SUBJECT_TYPES: MeaningType[] = [...CLAIM_TYPES, 'food', 'form', 'nutritionHeading'];
+
+function isSubject(term: Term, vocabulary: Vocabulary): boolean {
+  return hasAnyType(term, SUBJECT_TYPES) || isCue(term, 'nonFood', vocabulary);
+}
+
+/** Returns true for "but we cannot guarantee it", but not for the end of "free from nuts or traces". */
+function isRetraction(clause: Term[], vocabulary: Vocabulary): boolean {
+  if (clause.some(term => isSubject(term, vocabulary))) {
+    return false;
+  }
+  const keywords = clause.filter(term => hasAnyType(term, WARNING_TYPES));
+  if (keywords.some(term => hasCueWord(term, 'retraction', vocabulary))) {
+    return !isConjunction(clause.at(-2));
+  }
+  // Any other disclaimer is about something else: "but not suitable for children".
+  const hasWarning = keywords.some(term => !hasType(term, 'disclaimer'));
+  return (
+    clause.some(term => isCue(term, 'contrast', vocabulary)) &&
+    (hasWarning || isCue(clause.at(-1), 'backReference', vocabulary))
+  );
+}
+
+/** Returns the terms from `startIndex` to the end of their sentence. */
+function getRemainingSentence(terms: Term[], startIndex: number): Term[] {
+  const nextTerms = terms.slice(startIndex, startIndex + MAX_STATEMENT_TERM_COUNT);
+  const endOffset = nextTerms.findIndex(isSentenceBoundary);
+  return endOffset < 0 ? nextTerms : nextTerms.slice(0, endOffset);
+}
+
+/** Returns the index after the further claims of "egg free, nut free and no sesame". */
+function skipAdjacentClaims(terms: Term[], startIndex: number): number {
+  let index = startIndex;
+  while (
+    index < startIndex + MAX_STATEMENT_TERM_COUNT &&
+    hasAnyType(terms[index], ['comma', 'and', 'delimiter']) &&
+    ((hasType(terms[index + 1], 'food') && hasType(terms[index + 2], 'freeSuffix')) ||
+      (hasType(terms[index + 1], 'negation') && hasType(terms[index + 2], 'food')))
+  ) {
+    index += 3;
+  }
+  return index;
+}
+
+/**
+ * Returns the end of a claim that the rest of its sentence, or the next one, turns into a warning
+ * without naming its food again: "No nuts, but traces may be present". Otherwise returns null.
+ */
+export function findRetractionEnd(
+  terms: Term[],
+  claimEndIndex: number,
+  vocabulary: Vocabulary
+): number | null {
+  const clauseIndex = skipAdjacentClaims(terms, claimEndIndex);
+  const clause = getRemainingSentence(terms, clauseIndex);
+  let endIndex = clauseIndex + clause.length;
+  if (!isRetraction(clause, vocabulary)) {
+    const nextSentence = getRemainingSentence(terms, endIndex + 1);
+    if (!isRetraction([...clause, ...nextSentence], vocabulary)) {
+      return null;
+    }
+    endIndex += nextSentence.length + 1;
+  }
+  const isCutOff =
+    !terms[endIndex] && hasAnyType(terms.at(-1), ['warningPrefix', 'sourceConnector']);
+  // The warning's own food can be on the next line, or cut off.
+  if (terms[endIndex]?.value === '\n' || isCutOff) {
+    return null;
+  }
+  // Each adjacent claim becomes a statement of its own.
+  return clauseIndex === claimEndIndex ? endIndex : claimEndIndex;
+}
