@@ -69,11 +69,14 @@ function countTypingErrors(word: string, letterMask: number, candidate: Candidat
     length >= MIN_LENGTH_FOR_TWO_EDITS ||
     (word.length >= SHARED_PREFIX_LENGTH &&
       candidate.word.startsWith(word.slice(0, SHARED_PREFIX_LENGTH)));
+  const lengthDifference = candidate.word.length - word.length;
   // A short word allows no edit, since one turns "mill" into "milk".
-  const allowsOneEdit =
-    length >= MIN_LENGTH_FOR_ONE_EDIT &&
-    filterByLetterMask([candidate], letterMask, 1, candidate.word.length - word.length).length > 0;
-  if (!allowsTwoEdits && !allowsOneEdit) {
+  const canBeSimilar =
+    allowsTwoEdits ||
+    (length >= MIN_LENGTH_FOR_ONE_EDIT &&
+      Math.abs(lengthDifference) <= 1 &&
+      filterByLetterMask([candidate], letterMask, 1, lengthDifference).length > 0);
+  if (!canBeSimilar) {
     return null;
   }
   const editCount = distance(word, candidate.word);

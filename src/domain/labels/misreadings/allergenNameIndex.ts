@@ -138,8 +138,9 @@ export function findNamesByDistance(
   const names: AllergenName[] = [];
   for (let offset = -maskEditCount; offset <= maskEditCount; offset++) {
     const bucket = byLength[spelling.length + offset];
-    if (bucket) {
-      names.push(...filterByLetterMask(bucket, letterMask, maskEditCount, offset));
+    const candidates = bucket && filterByLetterMask(bucket, letterMask, maskEditCount, offset);
+    if (candidates?.length) {
+      names.push(...candidates);
     }
   }
   return names.filter(name => distance(spelling, name.spelling) <= maxEditCount);

@@ -84,7 +84,7 @@ function findWindowNames(
   const isBrokenWord = BROKEN_WORD_PATTERN.test(windowText);
   const stem = isBrokenWord
     ? vocabulary.stemWord(spelling)
-    : windowTerms.reduce((letters, term) => letters + term.value.replaceAll(' ', ''), '');
+    : windowTerms.reduce((letters, term) => letters + term.value, '').replaceAll(' ', '');
   const isFuzzy =
     spelling.length >= MIN_DISTINCT_LENGTH ||
     (spelling.length >= MIN_FUZZY_LENGTH &&
