@@ -138,6 +138,7 @@ const CUES: CuePhrases = {
   backReference: 'do, does, may, might, it, them',
   sharedUse: 'also, same, shared, alongside, handles, handling, processes',
   derivative: 'derivative, product',
+  imitationConnector: 'to, for',
   flavour: 'flavour, flavor, flavoured, flavored, flavouring, flavoring, style, type',
   additive: 'artificial',
 };
