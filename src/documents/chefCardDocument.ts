@@ -28,7 +28,7 @@ const CHEF_CARD_STYLES = `
   .side .foods { flex: 1; padding-bottom: 0.35em; }
   .short span { display: block; }
   .foods:not(.short) span + span::before { content: ' · '; }
-  .foods b { display: inline-block; font-size: 1.3em; }
+  .foods b { font-size: 1.3em; }
   .side .requests { padding-bottom: 0.5em; border-top: 1px solid #000; }
 `;
 

@@ -8,24 +8,18 @@ import { QueryView } from '@/components/molecules/QueryView';
 import { Section } from '@/components/molecules/Section';
 import { ContactCallList } from '@/components/organisms/emergency/ContactCallList';
 import { DiaryEntryButton } from '@/components/organisms/emergency/DiaryEntryButton';
-import { UnsavedDoseNotices } from '@/components/organisms/emergency/DoseNotices';
-import { DuplicateDoseQuestion } from '@/components/organisms/emergency/DuplicateDoseQuestion';
-import { ElapsedTimer } from '@/components/organisms/emergency/ElapsedTimer';
 import { EmergencyActions } from '@/components/organisms/emergency/EmergencyActions';
 import { EpisodeDoseList } from '@/components/organisms/emergency/EpisodeDoseList';
 import { ParentCallButtons } from '@/components/organisms/emergency/ParentCallButtons';
 import { PlanLoadNotice } from '@/components/organisms/emergency/PlanLoadNotice';
-import { SecondDosePrompt } from '@/components/organisms/emergency/SecondDosePrompt';
 import { StepList } from '@/components/organisms/emergency/StepList';
-import { TimerAdvice } from '@/components/organisms/emergency/TimerAdvice';
+import { TimerStatus } from '@/components/organisms/emergency/TimerStatus';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
-import { isPromptDue } from '@/domain/emergency/adrenalineTimer';
 import { isUnsavedDose } from '@/domain/medicines/adrenalineDoses';
 import { useEpisodeDoses } from '@/hooks/emergency/useEpisodeDoses';
 import { usePlanSource } from '@/hooks/emergency/usePlan';
 import { useWakeLock } from '@/hooks/emergency/useWakeLock';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { formatDrugName } from '@/presenters/emergencyText';
 import { formatPlanSection } from '@/presenters/planSectionText';
 import type { ScreenProps } from '@/screens/routes';
 import { darkTheme } from '@/styles/theme';
@@ -39,9 +33,7 @@ export function AdrenalineTimerScreen({ route }: ScreenProps<'AdrenalineTimer'>)
   useWakeLock();
 
   const { name } = source.profile.child;
-  const { timer, now } = episode;
-  const isDue = timer !== null && isPromptDue(timer, now);
-  const hasSecondDose = timer?.promptAt === null;
+  const { timer } = episode;
   const reactionId = timer && !isUnsavedDose(timer.dose) ? timer.dose.reactionId : null;
 
   return (
@@ -50,20 +42,7 @@ export function AdrenalineTimerScreen({ route }: ScreenProps<'AdrenalineTimer'>)
         title={t('emergency.timer.title', { name })}
         footer={<EmergencyActions childId={childId} reactionDraft={reactionDraft} />}
       >
-        <UnsavedDoseNotices episode={episode} />
-        {timer && (
-          <ElapsedTimer
-            now={now}
-            givenAt={timer.dose.givenAt}
-            isPromptDue={isDue}
-            caption={t(`emergency.timer.${hasSecondDose ? 'sinceLatest' : 'sinceFirst'}`, {
-              drug: formatDrugName(source.plan.template),
-            })}
-          />
-        )}
-        {isDue && <SecondDosePrompt dose={timer.dose} now={now} />}
-        {timer && <DuplicateDoseQuestion timer={timer} openReactionId={reactionDraft?.id} />}
-        {!isDue && <TimerAdvice source={source} hasSecondDose={hasSecondDose} />}
+        <TimerStatus source={source} episode={episode} openReactionId={reactionDraft?.id} />
         <ParentCallButtons contacts={source.contacts} />
         {timer ? (
           <EpisodeDoseList source={source} episode={episode} openReactionId={reactionDraft?.id} />

@@ -50,8 +50,6 @@ export const usOverrides: Partial<Record<StringPath<typeof en>, string>> = {
   'emergency.contacts.roleHint': 'Such as Mom, Grandpa or the allergy clinic.',
   'emergency.editor.homeAddressHint':
     'Shown on the emergency call step, for a caregiver to read aloud.',
-  'emergency.editor.templates.international.description':
-    'In the order position, epinephrine, call. Signs by airway, breathing and consciousness.',
 
   'handover.fields.carerNotesHint': 'Your own house rules, or anything else for a caregiver.',
   'handover.suggestionConflict.description':

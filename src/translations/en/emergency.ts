@@ -81,7 +81,7 @@ export const emergency = {
     edited: 'Edited',
     stepsTitle: '{{name}} · {{title}}',
     stepsHint:
-      'Match the plan from {{name}}’s doctor. Leave out doses, places and the emergency number: Pipkin adds them and keeps them up to date.',
+      'Match the plan from {{name}}’s doctor. Leave out doses, places and the emergency number: Pipkin adds them.',
     step: 'Step {{number}}',
     noteHint: 'Shown with it: {{note}}',
     addStep: 'Add a step',
@@ -89,7 +89,7 @@ export const emergency = {
     resetSteps: 'Reset to the standard steps',
     saveSteps: 'Save steps',
     details: 'Format and prescriber',
-    detailsHint: 'Also home address and the doctor’s instructions',
+    detailsHint: 'Also review date, home address and the doctor’s instructions',
     homeAddress: 'Home address',
     homeAddressHint: 'Shown on the emergency call step, for a carer to read out.',
     useAddress: 'Use {{address}}',
@@ -101,13 +101,11 @@ export const emergency = {
     templates: {
       international: {
         label: 'UK, Europe and Australasia',
-        description:
-          'In the order position, adrenaline, call. Signs by airway, breathing and consciousness.',
+        description: 'Lay flat, treat, then call. Signs by airway, breathing and consciousness.',
       },
       northAmerica: {
         label: 'North America',
-        description:
-          'In the order epinephrine, call, position. Mild signs in two body areas are severe.',
+        description: 'Treat, call, then lay flat. Mild signs in two body areas are severe.',
       },
     },
     prescriber: 'Prescriber',

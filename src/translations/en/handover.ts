@@ -1,15 +1,12 @@
 export const handover = {
   title: 'Out and about with {{name}}',
   description: 'Made on this phone from {{name}}’s allergies and plan. No signal needed.',
-  noAllergies: {
-    title: 'No allergies recorded',
-    description: 'Add {{name}}’s allergies first, and they will appear here.',
-  },
+  noAllergies: 'Add {{name}}’s allergies first, and they will appear here.',
   fields: {
     mayContainRule: 'When a label says “may contain”',
     selfCareLevel: 'Who handles the medicines?',
     suggestedFoods: 'Foods to offer',
-    suggestedFoodsHint: 'Snacks and meals that you are happy with, with their brands.',
+    suggestedFoodsHint: 'Snacks and meals that you trust, with their brands.',
     carerNotes: 'Good to know',
     carerNotesHint: 'Your own house rules, or anything else for a carer.',
   },
@@ -59,10 +56,9 @@ export const handover = {
   },
   sheet: {
     title: 'Carer sheet',
-    summary: 'For a sitter, school or sleepover, with the emergency plan as its second page',
+    summary: 'Foods and the plan, for a sitter, school or sleepover',
     childTitle: '{{name}}’s carer sheet',
-    description:
-      'Foods, hidden names, medicines, contacts and the emergency plan are filled in for you. Your answers here are saved for next time.',
+    description: 'Allergies, medicines, contacts and the emergency plan are filled in for you.',
     share: 'Share carer sheet',
     foodsTitle: 'Must not eat',
     hiddenNames: 'Can appear as, or hide in: {{names}}',
@@ -139,8 +135,7 @@ export const handover = {
     numberHint:
       'For another country, type its ambulance number. This phone’s call button stays {{number}}.',
     numberError: 'Choose a country, or type its ambulance number.',
-    description:
-      'The standard wording is translated. Anything that you typed or reworded stays as you wrote it.',
+    description: 'The standard wording is translated. Your own words stay as you wrote them.',
     share: 'Share translated plan',
   },
 };

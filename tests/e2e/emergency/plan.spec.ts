@@ -52,6 +52,29 @@ test('the timer shows a failed save without scrolling', async ({ app }) => {
   await expect(app.getText(/^Not saved/)).toBeInViewport();
 });
 
+test.describe('a timer that is scrolled to its end', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openApp('sampleFamily');
+    await app.pressButton('Ada’s emergency plan');
+    await app.pressButton('Adrenaline given');
+    await app.getButton('Add details to the diary').scrollIntoViewIfNeeded();
+  });
+
+  test('scrolls to the prompt when it is due', async ({ app, page }) => {
+    await app.setDeviceState({ clockOffsetMs: 302_000 });
+
+    await expect(page.getByRole('timer')).toBeInViewport();
+  });
+
+  test('scrolls to the question after a possibly duplicate dose', async ({ app }) => {
+    await app.setDeviceState({ clockOffsetMs: 70_000 });
+
+    await app.pressButton('Second dose given');
+
+    await expect(app.getText('One injection or two?')).toBeInViewport();
+  });
+});
+
 test('the adrenaline timer persists across a reload', async ({ app, page }) => {
   await app.openApp('sampleFamily');
   await app.pressButton('Ada’s emergency plan');

@@ -16,8 +16,14 @@ function openPlanWithStorage(storageMode: 'stalled' | 'failingReads') {
   };
 }
 
+async function recordDoseWithDevice(app: AppDriver) {
+  await pressInPlan('Adrenaline given', /^Auto-injector.*Nursery/)(app);
+  await app.getText('It was a different device').waitFor();
+}
+
 async function openDueTimer(app: AppDriver) {
-  await pressInPlan('Adrenaline given', /^Auto-injector.*Nursery/, 'Back')(app);
+  await recordDoseWithDevice(app);
+  await app.pressButton('Back');
   await app.setDeviceState({ clockOffsetMs: 302_000 });
 }
 
@@ -80,9 +86,10 @@ defineScenes('emergency', [
   {
     name: 'timer-second-dose',
     navigate: async app => {
-      await pressInPlan('Adrenaline given', /^Auto-injector Nursery/)(app);
+      await recordDoseWithDevice(app);
       await app.setDeviceState({ clockOffsetMs: 320_000 });
       await app.pressButton('Second dose given');
+      await app.getButton('Edit dose 2').waitFor();
       await app.setDeviceState({ clockOffsetMs: 398_000 });
     },
     expectedText: /^1:\d\d$/,

@@ -9,7 +9,7 @@ import { toKindFields } from '@/schemas/allergy';
 import { CHEF_CARD_LANGUAGES } from '@/schemas/languages';
 import { setEnglishVariant } from '@/translations/englishVariant';
 
-import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
+import { BAKED_FORM, buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildActionPlan, buildContact } from '../../../dev/fixtures/emergency';
 import { buildMedicine } from '../../../dev/fixtures/medicines';
 import { buildOitPlan } from '../../../dev/fixtures/oit';
@@ -18,13 +18,6 @@ import { rewordSteps } from '../../support/planSteps';
 import { printPdf, WEBKIT_SCALE } from '../support/printPdf';
 
 const PIXELS_PER_MM = 96 / 25.4;
-
-const BAKED_FORM = {
-  formKey: 'baked',
-  customName: '',
-  clinician: 'Dr Rao',
-  allowedDate: '2026-11-03',
-} as const;
 
 const FAMILIES = {
   small: [

@@ -171,10 +171,10 @@ test('the chef card lists its stored language first', async () => {
   expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/Nederlands/);
 });
 
-test('the notice of an empty chef card opens a new allergy', async () => {
+test('an empty chef card links to the allergy form', async () => {
   await openToolOffline(/^Chef card/, []);
 
-  await pressButton(/^No allergies recorded/);
+  await pressButton('Add allergy');
 
   expect(await screen.findByRole('heading', { name: 'Ada’s allergy' })).toBeOnTheScreen();
 });

@@ -21,6 +21,7 @@ import { useShowSnackbar } from '@/hooks/useSnackbar';
 import { layout } from '@/styles/layout';
 import { iconSize, MIN_TOUCH_TARGET, spacing } from '@/styles/spacing';
 
+import { MAX_LARGE_TEXT_SCALE } from './largeText';
 import { EmergencyCallButton } from './PhoneCall';
 
 const LABEL_KEYS_BY_DOSE_COUNT = ['recordFirst', 'recordSecond'] as const;
@@ -61,7 +62,11 @@ export function EmergencyActions({ childId, reactionDraft }: EmergencyActionsPro
         <ToneCard tone='danger' padding='sm' onPress={recordDose} style={layout.grow}>
           <Row gap='xs' style={styles.doseButton}>
             <AppIcon name='timer-outline' color={tones.danger.text} size={iconSize.medium} />
-            <AppText variant='titleSmall' style={[layout.shrink, layout.centeredText]}>
+            <AppText
+              variant='titleSmall'
+              maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
+              style={[layout.shrink, layout.centeredText]}
+            >
               {t(`emergency.timer.${labelKey}`, { drug })}
             </AppText>
           </Row>

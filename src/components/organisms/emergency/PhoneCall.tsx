@@ -28,7 +28,7 @@ function NumberDialog({ phone, onClose }: { phone: string; onClose: () => void }
       onDismiss={onClose}
       action={{ label: t('emergency.call.copy'), onPress: copyAction.run }}
     >
-      <AppText selectable variant='displaySmall'>
+      <AppText selectable allowFontScaling={false} variant='displaySmall'>
         {phone}
       </AppText>
       {isCopied && <Caption role='alert'>{t('emergency.call.copied')}</Caption>}

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Caption } from '@/components/atomic/AppText';
 import { IconBadge } from '@/components/atomic/IconBadge';
 import { ListGroup, ListRow } from '@/components/molecules/ListRow';
 import { needsAnaphylaxisSteps } from '@/domain/emergency/planSections';
@@ -16,7 +15,7 @@ import { EmergencyNumberRow } from './EmergencyNumberRow';
 export function PlanEditorLinks({ source }: { source: PlanSource }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { plan, profile, medicines = [], dateFormatter } = source;
+  const { plan, profile, medicines = [] } = source;
   const childId = profile.child.id;
   const listNames = STEP_LIST_NAMES.filter(name => needsAnaphylaxisSteps(source) || plan[name]);
 
@@ -38,17 +37,10 @@ export function PlanEditorLinks({ source }: { source: PlanSource }): ReactNode {
       />
       <ListRow
         title={t('emergency.editor.details')}
-        description={joinDetails(
-          t(`emergency.editor.templates.${plan.template}.label`),
-          plan.prescriber,
-          plan.reviewDate &&
-            t('emergency.reviewDue', { date: dateFormatter.formatDate(plan.reviewDate) })
-        )}
+        description={t('emergency.editor.detailsHint')}
         leading={<IconBadge icon='file-sign' />}
         onPress={() => navigation.navigate('EditPlanDetails', { childId })}
-      >
-        <Caption>{t('emergency.editor.detailsHint')}</Caption>
-      </ListRow>
+      />
       {medicines.filter(isAdrenalineDevice).map(({ id: medicineId, name, location }) => (
         <ListRow
           key={medicineId}

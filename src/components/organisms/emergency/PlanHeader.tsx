@@ -29,7 +29,11 @@ export function PlanHeader({ source: { profile, now } }: { source: PlanSource })
           <Heading variant='headlineSmall' maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}>
             {child.name}
           </Heading>
-          {details ? <Caption variant='titleSmall'>{details}</Caption> : null}
+          {details ? (
+            <Caption variant='titleSmall' maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}>
+              {details}
+            </Caption>
+          ) : null}
         </View>
       </Row>
       <AllergyChips allergies={allergies} />

@@ -54,7 +54,7 @@ function SectionCard({ source, id, isLarge, areStepsFirst }: SectionCardProps): 
       <ToneCard tone={isUrgent ? 'danger' : 'warning'} gap='xs' style={styles.band}>
         <Heading
           variant={isLarge ? 'headlineLarge' : 'headlineSmall'}
-          maxFontSizeMultiplier={isLarge ? MAX_LARGE_TEXT_SCALE : undefined}
+          maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
         >
           {section.title}
         </Heading>

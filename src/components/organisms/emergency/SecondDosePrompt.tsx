@@ -34,8 +34,12 @@ export function SecondDosePrompt({ dose, now, link }: SecondDosePromptProps): Re
         <Row>
           <AppIcon name='bell-ring' color={color} />
           <View style={layout.fill}>
-            {link && <AppText variant='titleSmall'>{link.title}</AppText>}
-            <AppText variant='titleSmall'>
+            {link && (
+              <AppText variant='titleSmall' maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}>
+                {link.title}
+              </AppText>
+            )}
+            <AppText variant='titleSmall' maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}>
               {t('emergency.timer.promptTitle', {
                 minuteCount: differenceInMinutes(now, dose.givenAt),
               })}

@@ -8,7 +8,6 @@ import { AppText } from '@/components/atomic/AppText';
 import { WrapRow } from '@/components/atomic/Layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
-import { layout } from '@/styles/layout';
 import { radius, spacing } from '@/styles/spacing';
 
 import { MAX_LARGE_TEXT_SCALE } from './largeText';
@@ -38,7 +37,7 @@ export function StepDrawings({ names }: { names: DrawingName[] }): ReactNode {
           <AppText
             variant='labelSmall'
             maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
-            style={[layout.centeredText, { color: text }]}
+            style={[styles.caption, { color: text }]}
           >
             {t(`plan.drawings.${name}`)}
           </AppText>
@@ -57,6 +56,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     paddingVertical: spacing.xs,
   },
+  caption: { marginHorizontal: spacing.xs, textAlign: 'center' },
   halfTile: { flexBasis: '40%' },
   onlyTile: {
     flexBasis: 'auto',

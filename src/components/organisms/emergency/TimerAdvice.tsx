@@ -8,8 +8,6 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import type { PlanSource } from '@/presenters/emergencyText';
 import { formatSevereStep } from '@/presenters/planStepText';
 
-import { MAX_LARGE_TEXT_SCALE } from './largeText';
-
 interface TimerAdviceProps {
   source: PlanSource;
   hasSecondDose: boolean;
@@ -25,9 +23,7 @@ export function TimerAdvice({ source, hasSecondDose }: TimerAdviceProps): ReactN
   return (
     <ToneCard>
       <View>
-        <Heading maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE} style={{ color: colors.error }}>
-          {callStep.title}
-        </Heading>
+        <Heading style={{ color: colors.error }}>{callStep.title}</Heading>
         <Caption>{callStep.details.join('\n')}</Caption>
       </View>
       <View>

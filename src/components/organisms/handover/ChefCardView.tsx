@@ -34,17 +34,19 @@ interface PhraseProps extends Pick<AppTextProps, 'variant' | 'role'> {
 }
 
 function Phrase({ language, text, note, englishText, ...textProps }: PhraseProps): ReactNode {
+  const translatedProps = {
+    accessibilityLanguage: language,
+    maxFontSizeMultiplier: MAX_LARGE_TEXT_SCALE,
+  };
   return (
     <View style={layout.shrink}>
-      <AppText
-        accessibilityLanguage={language}
-        maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
-        {...textProps}
-      >
+      <AppText {...translatedProps} {...textProps}>
         {text}
       </AppText>
-      {note ? <AppText accessibilityLanguage={language}>{note}</AppText> : null}
-      {language !== 'en' && <Caption>{englishText}</Caption>}
+      {note ? <AppText {...translatedProps}>{note}</AppText> : null}
+      {language !== 'en' && (
+        <Caption maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}>{englishText}</Caption>
+      )}
     </View>
   );
 }

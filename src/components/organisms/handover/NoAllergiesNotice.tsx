@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StatusCard } from '@/components/molecules/StatusCard';
+import { EmptyState } from '@/components/molecules/EmptyState';
 import { IncompleteAllergiesNotice } from '@/components/organisms/children/IncompleteAllergiesNotice';
 import type { ChildProfile } from '@/domain/children/childProfile';
 
@@ -14,12 +14,14 @@ export function NoAllergiesNotice({ profile }: { profile: ChildProfile }): React
   return profile.isAllergyListIncomplete ? (
     <IncompleteAllergiesNotice profiles={[profile]} />
   ) : (
-    <StatusCard
-      tone='info'
-      icon='information-outline'
-      title={t('handover.noAllergies.title')}
-      description={t('handover.noAllergies.description', { name })}
-      onPress={() => navigation.navigate('EditAllergy', { childId })}
+    <EmptyState
+      picture='pot'
+      title={t('allergies.none')}
+      description={t('handover.noAllergies', { name })}
+      action={{
+        label: t('allergies.add'),
+        onPress: () => navigation.navigate('EditAllergy', { childId }),
+      }}
     />
   );
 }
