@@ -132,11 +132,14 @@ function renderSignatureBlock({
   `;
 }
 
+/** Letter is too short for it, and so is A4 with a second medicine, which takes up to three lines. */
 function fitsLargeLayout(source: PlanDocumentSource): boolean {
   const { profile, plan, medicines, contacts } = source;
   return (
     profile.allergies.length + medicines.length + contacts.length <=
       MAX_LARGE_LAYOUT_RECORD_COUNT &&
+    medicines.length <= 1 &&
+    source.paperSize === 'A4' &&
     source.language === 'en' &&
     getSectionIds(source).length <= 2 &&
     getCustomSteps(plan).length === 0 &&

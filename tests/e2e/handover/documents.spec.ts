@@ -103,6 +103,21 @@ for (const regionCode of ['GB', 'US']) {
   }
 }
 
+test('a plan with a photo and three medicines has one Letter page on iOS', async ({ page }) => {
+  const source = createDocumentSource(
+    [
+      buildChild('Ada', { photoNames: ['ada.portrait.jpg'] }),
+      buildAllergy('ada', 'egg'),
+      buildMedicine('ada', { location: 'Bag' }),
+      buildMedicine('ada', { location: 'Car' }),
+      buildMedicine('ada', { kind: 'antihistamine' }),
+    ],
+    'US'
+  );
+
+  expect(await printPdf(page, buildPlanDocument(source), WEBKIT_SCALE)).toBe(1);
+});
+
 test('a plan with every kind of reaction has two pages', async ({ page }) => {
   const otherAllergies = [
     buildAllergy('ada', 'Rice', toKindFields('fpies')),
