@@ -42,10 +42,8 @@ const VIEW_NAMES = ['swaps', 'cook', 'lines'] as const;
 const COVER_ART_SIZE = 60;
 const THUMBNAIL_SIZE = 40;
 const THUMBNAIL_ART_SIZE = 28;
-/** Below this height, divided by the font scale, the header is compact to show an ingredient. */
-const MIN_FULL_HEADER_WINDOW_HEIGHT = 700;
-/** In a narrower window two pinned buttons would stack and cover much of the recipe. */
-const MIN_TWO_BUTTON_WINDOW_WIDTH = 280;
+/** Below either size the header is compact, so that the first ingredient is in view. */
+const MIN_FULL_WINDOW_SIZE = { width: 280, height: 700 };
 
 type RecipeChanges = Partial<Pick<RecipeDraft, 'choices' | 'lineClasses' | 'title'>>;
 
@@ -83,9 +81,10 @@ export function SwapResultView({
 }: SwapResultViewProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const { height, fontScale } = useWindowDimensions();
-  const isCopyPinned = !useIsNarrowWindow(MIN_TWO_BUTTON_WINDOW_WIDTH) || !saveButton;
-  const isCompact = height / fontScale < MIN_FULL_HEADER_WINDOW_HEIGHT;
+  const isNarrow = useIsNarrowWindow(MIN_FULL_WINDOW_SIZE.width);
+  const isCompact = useWindowDimensions().height < MIN_FULL_WINDOW_SIZE.height || isNarrow;
+  // In a narrow window two pinned buttons would stack and cover much of the recipe.
+  const isCopyPinned = !isNarrow || !saveButton;
   const copyText = useCopyText();
   const [viewName, setViewName] = useState(initialViewName);
   const [checkedKeys, setCheckedKeys] = useState<string[]>([]);
