@@ -17,7 +17,7 @@ export interface SetScore {
 }
 
 /** One corpus row, with the allergen keys that it expects and those that the engine returned. */
-export interface AllergenOutcome {
+interface AllergenOutcome {
   text: string;
   expected: string[];
   /** Allergens that count as neither a hit nor a false positive. */

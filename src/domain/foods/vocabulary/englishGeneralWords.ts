@@ -136,7 +136,7 @@ const NOUNS = `
   technique tenderness term terroir thanksgiving theory thermomix tiktok toaster tone tool torch
   town trick trimming trip trivet trouble tumbler tutorial twig uncle uniformity varietal vein
   vendor vessel vitamix wall warehouse weather website weekend weeknight wife window wire wood
-  word worktop world year youtube zester zip ziploc ziplock zipper`;
+  word worktop world year youtube zester zip ziploc ziplock zipper ladder`;
 
 const PLACES = `
   adriatic aegean afghan africa amazonian america andean arabian arabic argentinian arizona asia

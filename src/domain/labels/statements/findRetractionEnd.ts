@@ -81,10 +81,10 @@ export function findRetractionEnd(
     }
     endIndex += nextSentence.length + 1;
   }
-  const isCutOff =
+  const isTruncated =
     !terms[endIndex] && hasAnyType(terms.at(-1), ['warningPrefix', 'sourceConnector']);
-  // The warning's own food can be on the next line, or cut off.
-  if (terms[endIndex]?.value === '\n' || isCutOff) {
+  // The warning's own food can be on the next line, or truncated.
+  if (terms[endIndex]?.value === '\n' || isTruncated) {
     return null;
   }
   // Each adjacent claim becomes a statement of its own.

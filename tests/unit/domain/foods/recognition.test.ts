@@ -21,6 +21,7 @@ describe('recognition', () => {
     'Cheddar cheeese',
     'Toppings: cheese, chives',
     'hoisin glaze',
+    'egg ladder',
     'flour (12% protein)',
     '4 tagliatelle nests',
     "1 tsp sugar (don't worry if you happen to miss it)",

@@ -15,7 +15,8 @@ const POLISH_TEXT = 'Mąka pszenna, cukier, olej rzepakowy, mleko w proszku, dro
 const DUTCH_TEXT = 'Water, tomaten, suiker, paprika, azijn, zout, aroma.';
 const PORTUGUESE_TEXT = 'Água, tomate, açúcar, vinagre, sal, aroma natural, conservante.';
 
-const checkText = (text, allergens, fields) => checkLabel(createLabel(text, fields), allergens);
+const checkText = (text, allergens, fields = {}) =>
+  checkLabel(createLabel(text, fields), allergens);
 
 describe('warnings', () => {
   test('pea protein without tags contains pea', () => {
