@@ -64,6 +64,19 @@ export function listFamilyWarnings(childResults: ChildResult[]): FamilyWarning[]
   );
 }
 
+/** Returns true when the first child's check is complete and no child has a red or amber card. */
+export function hasNoFamilyMatch(childResults: ChildResult[]): boolean {
+  const { verdict, insufficientLabel } = childResults[0]?.result ?? {};
+  return (
+    (verdict === 'noMatch' || verdict === 'worthChecking') &&
+    !insufficientLabel &&
+    childResults.every(
+      ({ result, suspects }) =>
+        suspects.length === 0 && result.warnings.every(({ kind }) => kind === 'worthChecking')
+    )
+  );
+}
+
 function isCausedByItem({ allergen, cause, kind }: ScanWarning, item: LabelItem): boolean {
   return 'allergenKey' in item
     ? item.allergenKey === allergen.allergenKey && item.type === kind

@@ -11,6 +11,7 @@ import { UncheckedScanState } from '@/components/organisms/scanner/UncheckedScan
 import { QueryScreen } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import type { ScanDetails } from '@/database/queries/labelQueries';
+import { hasNoFamilyMatch } from '@/domain/scanner/checkFamily';
 import { readScan } from '@/domain/scanner/readScan';
 import { useTextRecognition, type Recognition } from '@/hooks/photos/useTextRecognition';
 import { useFamilyCheck, useResultAfterSuspects } from '@/hooks/scanner/useFamilyCheck';
@@ -20,8 +21,24 @@ import { useStarToggle } from '@/hooks/scanner/useStarToggle';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfile } from '@/hooks/useFamily';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { ScreenProps } from '@/screens/routes';
 import { rejectScannedProduct } from '@/store/scanner/scanThunks';
+
+/** Below this width the buttons stack. Only the main one is then pinned, so the result stays visible. */
+const MIN_BUTTON_ROW_WINDOW_WIDTH = 280;
+
+function ResultButtons({ buttons }: { buttons: ActionButtonProps[] }): ReactNode {
+  return (
+    buttons.length > 0 && (
+      <ButtonRow>
+        {buttons.map(button => (
+          <ActionButton key={button.label} {...button} />
+        ))}
+      </ButtonRow>
+    )
+  );
+}
 
 interface LoadedScanResultProps extends Pick<ScreenProps<'ScanResult'>, 'navigation'> {
   details: ScanDetails;
@@ -36,15 +53,14 @@ function LoadedScanResult({ details, navigation }: LoadedScanResultProps): React
   const reading = readScan(scan, records);
   const childResults = useFamilyCheck(reading, childId);
   const hasLabel = reading.labels.length > 0;
-  const verdict = childResults[0]?.result.verdict;
-  const isInsufficient = verdict === 'insufficientData';
+  const isInsufficient = childResults[0]?.result.verdict === 'insufficientData';
   const starToggle = useStarToggle(details);
   const isFromOurFoods = useNavigationState(({ routes }) =>
     routes.some(({ name }) => name === 'OurFoods')
   );
   // Below a warning, a pinned "Add" would read as approval.
-  const hasNoMatch = verdict === 'noMatch' || verdict === 'worthChecking';
-  const addFoodAction = isFromOurFoods && hasNoMatch && !product ? starToggle : null;
+  const addFoodAction =
+    isFromOurFoods && !product && hasNoFamilyMatch(childResults) ? starToggle : null;
   const rejectAction = useAsyncAction('rejectScannedProduct', async () => {
     navigation.setParams({ scanId: await dispatch(rejectScannedProduct(details, profile)) });
   });
@@ -56,49 +72,26 @@ function LoadedScanResult({ details, navigation }: LoadedScanResultProps): React
       navigation.navigate('PackLabel', { childId, scanId, recognition });
     }
   }
-  const openScanner = (): void => navigation.popTo('Scanner', { childId });
-  const scanAction: ActionButtonProps = {
-    icon: 'barcode-scan',
-    label: t('scanner.result.scanAnother'),
-    onPress: openScanner,
-  };
   const photoAction = useTextRecognition(openPackLabel);
-
-  const checkedFooter = (
-    <ButtonRow>
-      <ActionButton
-        variant={isInsufficient ? 'primary' : 'outlined'}
-        label={t(scan.status === 'manual' ? 'scanner.result.editPack' : 'scanner.checkPack')}
-        onPress={openPackLabel}
-      />
-      <ActionButton
-        variant={isInsufficient ? 'outlined' : 'primary'}
-        {...(addFoodAction ?? scanAction)}
-      />
-    </ButtonRow>
-  );
-  const uncheckedFooter = (
-    <>
-      <ActionButton
-        icon='camera-outline'
-        label={t('scanner.photographIngredients')}
-        isPending={photoAction.isPending}
-        onPress={() => photoAction.run('camera')}
-      />
-      <ButtonRow>
-        <ActionButton
-          variant='outlined'
-          label={t('scanner.typeIngredients')}
-          onPress={openPackLabel}
-        />
-        <ActionButton
-          variant='outlined'
-          label={t('scanner.result.scanAnother')}
-          onPress={openScanner}
-        />
-      </ButtonRow>
-    </>
-  );
+  const scanAction: ActionButtonProps = {
+    icon: hasLabel ? 'barcode-scan' : undefined,
+    label: t('scanner.result.scanAnother'),
+    onPress: () => navigation.popTo('Scanner', { childId }),
+  };
+  const packLabelKey = scan.status === 'manual' ? 'scanner.result.editPack' : 'scanner.checkPack';
+  const buttons: ActionButtonProps[] = [
+    {
+      variant: isInsufficient ? 'primary' : 'outlined',
+      label: t(hasLabel ? packLabelKey : 'scanner.typeIngredients'),
+      onPress: openPackLabel,
+    },
+    {
+      variant: hasLabel && !isInsufficient ? 'primary' : 'outlined',
+      ...(addFoodAction ?? scanAction),
+    },
+  ];
+  const isNarrow = useIsNarrowWindow(MIN_BUTTON_ROW_WINDOW_WIDTH);
+  const isPinned = ({ variant }: ActionButtonProps): boolean => !isNarrow || variant === 'primary';
 
   return (
     <ScreenTemplate
@@ -113,7 +106,19 @@ function LoadedScanResult({ details, navigation }: LoadedScanResultProps): React
           />
         </>
       }
-      footer={hasLabel ? checkedFooter : uncheckedFooter}
+      footer={
+        <>
+          {!hasLabel && (
+            <ActionButton
+              icon='camera-outline'
+              label={t('scanner.photographIngredients')}
+              isPending={photoAction.isPending}
+              onPress={() => photoAction.run('camera')}
+            />
+          )}
+          <ResultButtons buttons={buttons.filter(isPinned)} />
+        </>
+      }
     >
       {hasLabel ? (
         <CheckedScanView details={details} childResults={childResults} onReject={rejectAction.run}>
@@ -122,6 +127,7 @@ function LoadedScanResult({ details, navigation }: LoadedScanResultProps): React
       ) : (
         <UncheckedScanState scan={scan} childName={profile.child.name} />
       )}
+      <ResultButtons buttons={buttons.filter(button => !isPinned(button))} />
     </ScreenTemplate>
   );
 }

@@ -7,7 +7,7 @@ export const products = {
   unstar: 'Remove from Our foods',
   starred: 'Added to Our foods',
   unstarred: 'Removed from Our foods',
-  isStarred: 'one of your foods',
+  isStarred: 'One of your foods',
   search: 'Search foods',
   searchCount_one: 'Search 1 food',
   searchCount_other: 'Search {{count}} foods',
@@ -48,7 +48,7 @@ export const products = {
     active_other: 'Looking up {{count}} foods…',
     waiting_one: '1 food is waiting to be looked up',
     waiting_other: '{{count}} foods are waiting to be looked up',
-    requested: 'A new warning will also show on Home.',
+    requested: 'Any new warning will also show on Home.',
     results: {
       found: 'Looked up just now.',
       notFound: 'This barcode isn’t in the product database.',

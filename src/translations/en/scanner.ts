@@ -202,7 +202,7 @@ export const scanner = {
   },
   history: {
     title: 'Scan history',
-    search: 'Search products',
+    search: 'Search scans',
     none: 'No scans yet',
     waiting: '{{count}} waiting',
     changed: 'Changed since saved',

@@ -20,12 +20,8 @@ async function openWithStorageMode(app: AppDriver, storageMode: FakeDeviceState[
 defineScenes('products', [
   {
     name: 'add',
-    dataSet: 'childrenOnly',
-    navigate: async app => {
-      for (const name of ['Our foods', 'Add a food', 'Use the camera', 'Rice cakes']) {
-        await app.pressButton(name);
-      }
-    },
+    dataSet: { changes: [buildChild('Ada'), buildAllergy('ada', 'milk')] },
+    navigate: app => openOurFoods(app, 'Add a food', 'Use the camera', 'Rice cakes'),
     expectedText: 'Add to Our foods',
     isFilled: true,
   },

@@ -94,7 +94,11 @@ defineScenes('scanner', [
   },
   {
     name: 'result-no-match',
-    navigate: app => openSavedScan(app, /^Sesame rice cakes/),
+    navigate: async app => {
+      await openSavedScan(app, /^Sesame rice cakes/);
+      // The sample trial gets its diary entry after launch.
+      await app.getText(/^This has sesame/).waitFor();
+    },
     expectedText: 'None of Ada’s allergens are listed',
   },
   {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import type { RecordChange } from '@/domain/records/recordChanges';
 import { PAGE_SIZE } from '@/store/recordsApi';
 
 import {
@@ -10,7 +11,7 @@ import {
   starOpenResult,
 } from './productActions';
 import type { FakeServices } from '../../../dev/fakes';
-import { buildAllergy } from '../../../dev/fixtures/children';
+import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { buildReaction } from '../../../dev/fixtures/diary';
 import { buildStarredProduct } from '../../../dev/fixtures/products';
 import { buildProduct } from '../../../dev/fixtures/scanProducts';
@@ -90,8 +91,8 @@ describe('the shared text', () => {
 });
 
 describe('the pinned action after "Add a food"', () => {
-  async function scanNewFood(sampleName: string) {
-    await openOurFoods();
+  async function scanNewFood(sampleName: string, changes: RecordChange[] = []) {
+    await openOurFoods(changes);
     await pressButton('Add a food');
     await pressButton('Use the camera');
     await pressButton(sampleName);
@@ -112,8 +113,12 @@ describe('the pinned action after "Add a food"', () => {
     expect(screen.getByText('Scan another')).toBeOnTheScreen();
   });
 
-  test('is "Scan another" for a product with a warning', async () => {
-    await scanNewFood('Crisps');
+  test.each([
+    ['the child’s warning', 'Crisps', []],
+    ['a sibling’s warning', 'Rice cakes', [buildChild('Theo'), buildAllergy('theo', 'sesame')]],
+    ['a suspected food', 'Rice cakes', [buildReaction('ada', { food: 'tahini' })]],
+  ])('is "Scan another" below %s', async (_description, sampleName, changes) => {
+    await scanNewFood(sampleName, changes);
 
     expect(screen.getByText('Scan another')).toBeOnTheScreen();
   });

@@ -51,7 +51,7 @@ test.each([
 test.each(['CAKES rice ', SAMPLE_BARCODES.noMatch])('searches for %j', async searchText => {
   await openHistoryOffline();
 
-  await fillField('Search products', searchText);
+  await fillField('Search scans', searchText);
 
   await expectProductNames(['Sesame rice cakes']);
 });
@@ -86,7 +86,7 @@ test('a row shows a sibling’s risk', async () => {
 
 test('a new scan clears the search', async () => {
   await openHistoryOffline();
-  await fillField('Search products', 'cakes');
+  await fillField('Search scans', 'cakes');
   await expectProductNames(['Sesame rice cakes']);
 
   for (const name of ['Scan a label', 'Use the camera', 'Galettes', 'Scan another', 'Back']) {

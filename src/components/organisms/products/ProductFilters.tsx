@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChoiceChip } from '@/components/atomic/ChoiceChip';
 import { WrapRow } from '@/components/atomic/Layout';
 import { ChildSelector } from '@/components/organisms/children/ChildSelector';
 import { useChildProfiles } from '@/hooks/useFamily';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { layout } from '@/styles/layout';
 
-/** Below this width, at a font scale of 1, the child selector takes a row of its own. */
-const MIN_SELECTOR_WIDTH = 200;
+/** The width that the row needs for its "All" and "None listed" chips, and for each child's. */
+const BASE_WIDTH = 220;
+const CHILD_CHIP_WIDTH = 70;
 
 interface ProductFiltersProps {
   /** Undefined for every child. */
@@ -26,12 +28,12 @@ export function ProductFilters({
   onNoMatchOnlyChange,
 }: ProductFiltersProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const hasSiblings = useChildProfiles().length > 1;
+  const childCount = useChildProfiles().length;
+  const isNarrow = useIsNarrowWindow(BASE_WIDTH + childCount * CHILD_CHIP_WIDTH);
   return (
     <WrapRow>
-      {hasSiblings && (
-        <View style={[layout.fill, { minWidth: MIN_SELECTOR_WIDTH * Math.min(fontScale, 1.4) }]}>
+      {childCount > 1 && (
+        <View style={isNarrow ? styles.fullRow : layout.fill}>
           <ChildSelector
             selectedChildId={childId}
             onSelectChild={onChildChange}
@@ -49,3 +51,7 @@ export function ProductFilters({
     </WrapRow>
   );
 }
+
+const styles = StyleSheet.create({
+  fullRow: { width: '100%' },
+});

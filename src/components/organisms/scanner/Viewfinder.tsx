@@ -16,6 +16,9 @@ import { radius, spacing } from '@/styles/spacing';
 const GUIDE_CORNERS_PATH = `M4 44V24A20 20 0 0 1 24 4H44 M216 4H236A20 20 0 0 1 256 24V44
   M256 116V136A20 20 0 0 1 236 156H216 M44 156H24A20 20 0 0 1 4 136V116`;
 
+/** A larger hint would cover the framing guide. */
+const MAX_HINT_FONT_SCALE = 1.3;
+
 /** The dark outline keeps the guide visible on a white pack. */
 function FramingGuide(): ReactNode {
   const { colors } = useAppTheme();
@@ -46,7 +49,11 @@ export function Viewfinder({ isRunning, hint, ...cameraProps }: ViewfinderProps)
       <FramingGuide />
       <ToneCard padding='none'>
         <Row style={styles.controls}>
-          <AppText variant='labelLarge' style={layout.fill}>
+          <AppText
+            variant='labelLarge'
+            maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+            style={layout.fill}
+          >
             {hint}
           </AppText>
           <IconAction

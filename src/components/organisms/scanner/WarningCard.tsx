@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { StatusCard } from '@/components/molecules/StatusCard';
 import { ChildAvatar } from '@/components/organisms/children/ChildAvatar';
 import { ToleratedFormsNotice } from '@/components/organisms/children/ToleratedFormsNotice';
 import type { FamilyWarning } from '@/domain/scanner/checkFamily';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatAllergenList, formatSeverity, joinDetails } from '@/presenters/formatters';
 import { formatVerdict, formatWarningCause } from '@/presenters/scannerText';
 
@@ -27,10 +27,10 @@ export function WarningCard({
   showsOrigin,
 }: WarningCardProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow(MIN_AVATAR_WINDOW_WIDTH);
   const { allergen, kind, cause, source, age } = warning;
   const isProminent = kind !== 'worthChecking';
-  const showsAvatar = isProminent && width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
+  const showsAvatar = isProminent && !isNarrow;
   const allergens = formatAllergenList([allergen]);
 
   return (
