@@ -13,15 +13,11 @@ import { ScreenFrame } from '@/components/templates/ScreenFrame';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useServices } from '@/hooks/useServices';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import { disableSync } from '@/store/sync/syncThunks';
 import { layout } from '@/styles/layout';
 import { spacing } from '@/styles/spacing';
-
-/** In a narrower window, the large illustration would push the disclaimer out of view. */
-const MIN_LARGE_ILLUSTRATION_WIDTH = 360;
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +27,6 @@ export function WelcomeScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const defaultProvider = useServices().cloudProviders.find(({ signIn }) => !signIn);
   const provider = defaultProvider && t(`sync.providers.${defaultProvider.id}`);
-  const isNarrow = useIsNarrowWindow(MIN_LARGE_ILLUSTRATION_WIDTH);
   const [isSyncOn, setIsSyncOn] = useState(true);
 
   const acceptAction = useAsyncAction(
@@ -51,7 +46,7 @@ export function WelcomeScreen(): ReactNode {
     <ScreenFrame darkBackgroundColor={colors.brand}>
       <ScrollView contentContainerStyle={layout.screenContent}>
         <Column style={styles.introduction}>
-          <Illustration name='pot' size={provider || isNarrow ? 96 : 148} />
+          <Illustration name='pot' size={provider ? 96 : 148} />
           <Heading variant='displayMedium' style={textStyle}>
             {t('common.appName')}
           </Heading>
