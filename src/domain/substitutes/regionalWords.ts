@@ -27,6 +27,7 @@ const REGIONAL_WORDS: Record<Exclude<Kitchen, 'uk'>, Record<string, string>> = {
     'fine polenta': 'fine cornmeal',
     'spirit vinegar': 'distilled vinegar',
     tinned: 'canned',
+    celeriac: 'celery root',
     courgettes: 'zucchini',
     courgette: 'zucchini',
     aubergine: 'eggplant',
