@@ -31,7 +31,11 @@ export function StepActions({ step }: { step: LadderStep }): ReactNode {
         label={t('trials.steps.pause')}
         onPress={() => navigation.navigate('PauseLadderStep', routeParams)}
       />
-      <ActionButton label={t('trials.steps.markDone')} onPress={() => markStepDone(step)} />
+      <ActionButton
+        variant='tonal'
+        label={t('trials.steps.markDone')}
+        onPress={() => markStepDone(step)}
+      />
     </ButtonRow>
   );
 }
