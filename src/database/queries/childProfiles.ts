@@ -1,5 +1,5 @@
-import { partitionAllergies } from '@/domain/children/cautiousAllergies';
 import type { ChildProfile } from '@/domain/children/childProfile';
+import { partitionAllergies } from '@/domain/children/conservativeAllergies';
 import { findDuplicateChildren } from '@/domain/children/duplicateChildren';
 import { listPreviousIds } from '@/domain/records/derivedIds';
 

@@ -19,7 +19,7 @@ function StoredAllergyForm({ navigation, route, editor }: StoredAllergyFormProps
   const { child, allergies, outgrownAllergies } = useChildProfile(route.params.childId);
   const writeRecords = useWriteRecords();
   const allAllergies = [...allergies, ...outgrownAllergies];
-  // A disputed allergy opens with the cautious values that every other screen shows.
+  // A disputed allergy opens with the conservative values that every other screen shows.
   const [disputedAllergy] = useState(() =>
     allAllergies.find(({ id, conflicts }) => id === editor.id && conflicts)
   );

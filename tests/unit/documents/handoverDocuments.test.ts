@@ -1,7 +1,7 @@
 import { buildCarerSheet, type CarerSheetSource } from '@/documents/carerSheet';
 import { buildChefCardDocument } from '@/documents/chefCardDocument';
 import { buildPlanDocument } from '@/documents/planDocument';
-import { toCautiousAllergies } from '@/domain/children/cautiousAllergies';
+import { toConservativeAllergies } from '@/domain/children/conservativeAllergies';
 import type { RecordChange } from '@/domain/records/recordChanges';
 import { formatPartyMessage } from '@/presenters/handoverText';
 import { toKindFields } from '@/schemas/allergy';
@@ -57,7 +57,7 @@ describe.each(Object.entries(RENDERERS))('the %s', (_name, renderText) => {
     const source = createSource(
       buildAllergy('ada', 'lupin', { ...toKindFields('intolerance'), severity: 'mild' })
     );
-    source.profile.allergies = toCautiousAllergies([
+    source.profile.allergies = toConservativeAllergies([
       addConflict(source.profile.allergies[0]!, {
         allergenKey: 'celery',
         severity: 'anaphylaxisRisk',

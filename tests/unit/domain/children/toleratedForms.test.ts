@@ -1,4 +1,4 @@
-import { toCautiousAllergies } from '@/domain/children/cautiousAllergies';
+import { toConservativeAllergies } from '@/domain/children/conservativeAllergies';
 import { findToleratedForms } from '@/domain/children/toleratedForms';
 
 import { BAKED_FORM, buildAllergy } from '../../../../dev/fixtures/children';
@@ -14,7 +14,7 @@ test.each([
   ['peanut', []],
   ['egg and peanut', []],
 ])('a baked form stored on "%s" is read as %j', (name, expected) => {
-  expect(toCautiousAllergies([createAllergy(name)])[0].toleratedForms).toEqual(expected);
+  expect(toConservativeAllergies([createAllergy(name)])[0].toleratedForms).toEqual(expected);
 });
 
 test('a form does not apply to the child’s other allergies', () => {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { partitionAllergies } from '@/domain/children/cautiousAllergies';
+import { partitionAllergies } from '@/domain/children/conservativeAllergies';
 import { collectSuspectedFoods } from '@/domain/diary/suspectedFoods';
 import { canContainAllergen } from '@/domain/foods/screenFoods';
 import { adaptRecipe } from '@/domain/recipes/adaptation/adaptRecipe';

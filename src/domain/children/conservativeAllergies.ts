@@ -50,16 +50,16 @@ function combineDuplicates(duplicates: Allergy[]): Allergy {
 }
 
 /**
- * Returns the allergies that checks use: one for each set of foods, with the most cautious of the
- * live values of every disputed field.
+ * Returns the allergies that checks use: one for each set of foods, with the most conservative of
+ * the live values of every disputed field.
  */
-export function toCautiousAllergies(allergies: Allergy[]): Allergy[] {
+export function toConservativeAllergies(allergies: Allergy[]): Allergy[] {
   return groupDuplicateAllergies(allergies.flatMap(listFoodVariants)).map(combineDuplicates);
 }
 
 /** Partitions the stored allergies of one child into the lists of a `ChildProfile`. */
 export function partitionAllergies(storedAllergies: Allergy[]): AllergyLists {
-  const allergies = toCautiousAllergies(storedAllergies);
+  const allergies = toConservativeAllergies(storedAllergies);
   return {
     allergies: allergies.filter(allergy => allergy.outgrownDate === null),
     outgrownAllergies: allergies.filter(allergy => allergy.outgrownDate !== null),
