@@ -16,8 +16,8 @@ export const PLAN_STYLES = `
   .child-name { max-width: 35%; margin-left: auto; overflow: hidden; text-overflow: ellipsis; }
   .panel h2 { display: flex; gap: 4px; align-items: baseline; padding: 2px 8px; background: ${warningContainer}; border-bottom: 1px solid ${outline}; }
   .panel-body { display: flex; }
-  .signs { flex: 0 0 28%; padding: 5px 8px 2px; border-right: 1px solid ${outline}; }
-  .steps { flex: 1; padding: 5px 8px 2px 32px; list-style: decimal; font-weight: bold; }
+  .signs { flex: 0 0 27%; padding: 5px 8px 2px; border-right: 1px solid ${outline}; }
+  .steps { flex: 1; padding: 5px 6px 2px 28px; list-style: decimal; font-weight: bold; }
   .panel li { margin-bottom: 2px; }
   .step { display: flex; gap: 6px; }
   .step-text { flex: 1; }
@@ -27,7 +27,7 @@ export const PLAN_STYLES = `
   .urgent h2 { background: ${emergency}; border: 0; color: #fff; font-size: 17px; }
   .urgent .signs { background: ${errorContainer}; font-size: 13.5px; }
   .urgent li { margin-bottom: 3px; }
-  .urgent .steps { font-size: 14px; }
+  .urgent .steps { font-size: 14px; line-height: 1.2; }
   .drawings { display: flex; gap: 4px; align-self: flex-start; margin-top: 2px; }
   figure { flex: 1; padding: 2px 4px; border-radius: 6px; background: ${errorContainer}; color: ${onErrorContainer}; font-size: 9.5px; text-align: center; }
   figure svg { display: block; height: 34px; margin: auto; }
