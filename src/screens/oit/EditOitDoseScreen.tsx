@@ -78,17 +78,15 @@ function OitDoseForm({ childName, editor }: OitDoseFormProps): ReactNode {
       onSubmit={saveDose}
       deletion={dose && { label: t('oit.dose.delete'), onDelete: deleteDose }}
     >
-      <Column>
-        <DuplicateRecordNotice records={[plan]} />
-        <PrescriptionConflictNotice plan={plan} />
-        <ExtraDoseWarning control={control} plan={plan} doseId={doseId} />
-        {!dose && (
-          <>
-            <LastOitDoseCard plan={plan} planDoses={latestDoses} doseId={doseId} />
-            <ClinicRulesCard plan={plan} />
-          </>
-        )}
-      </Column>
+      <DuplicateRecordNotice records={[plan]} />
+      <PrescriptionConflictNotice plan={plan} />
+      <ExtraDoseWarning control={control} plan={plan} doseId={doseId} />
+      {!dose && (
+        <Column>
+          <LastOitDoseCard plan={plan} planDoses={latestDoses} doseId={doseId} />
+          <ClinicRulesCard plan={plan} />
+        </Column>
+      )}
       <ChoiceField
         control={control}
         name='status'

@@ -137,6 +137,7 @@ export const medicines = {
     delete: 'Delete dose',
     deleted: 'Dose deleted.',
     medicine: 'Which medicine?',
+    changeMedicine: 'Change',
     otherMedicine: 'Something else',
     drug: 'Medicine name',
     isAdrenaline: 'Emergency dose for anaphylaxis',

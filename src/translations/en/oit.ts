@@ -129,8 +129,7 @@ export const oit = {
     amountTitle: 'This isn’t the prescribed {{doseMg}} mg',
     laterPrescription: 'The {{doseMg}} mg prescription starts later ({{time}}).',
     correctStart: 'Correct its start time',
-    amountDescription:
-      'That is the plan’s dose for this date. Check it, and record what was taken.',
+    amountDescription: 'Check the amount and the date, and record what was taken.',
   },
   today: {
     none: 'No dose recorded for {{day}}',

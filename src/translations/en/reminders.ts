@@ -41,7 +41,7 @@ export const reminders = {
     title: 'Make sure the expiry reminder reaches you',
     calendar: 'A calendar event reminds you even if you change phone or remove Pipkin.',
     hibernation:
-      'Android drops the reminders of an app you haven’t opened for a few months. Turn off “Pause app activity if unused” (or “Manage app if unused”) for Pipkin, and keep the date in your calendar too.',
+      'Android drops it if Pipkin isn’t opened for months. Turn off “Pause app activity if unused” or “Manage app if unused”.',
     openSettings: 'Open app settings',
     addEvent: 'Add to calendar',
     dismiss: 'Dismiss',

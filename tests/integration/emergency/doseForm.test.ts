@@ -33,6 +33,7 @@ describe('the amount', () => {
     await openMedicine(/^Cetirizine/, SYRUPS);
     await pressButton('Log a dose');
 
+    await pressButton('Change');
     await selectRadio('Loratadine');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('10 ml');
@@ -43,6 +44,7 @@ describe('the amount', () => {
     await pressButton('Log a dose');
     await fillField('Amount', '2.5 ml');
 
+    await pressButton('Change');
     await selectRadio('Loratadine');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('2.5 ml');

@@ -42,6 +42,29 @@ test('prefills a dose from the chosen medicine', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('with a preselected medicine', () => {
+  async function openPreselectedDose() {
+    await renderMedicineFamily([buildSyrup(), buildInjector()]);
+    await pressButton(/^Log Ada’s Cetirizine syrup/);
+  }
+
+  test('the other options are collapsed', async () => {
+    await openPreselectedDose();
+
+    expect(await screen.findByRole('radio', { name: 'Cetirizine syrup' })).toBeChecked();
+    expect(screen.queryByRole('radio', { name: 'Auto-injector' })).not.toBeOnTheScreen();
+  });
+
+  test('another medicine can be selected', async () => {
+    await openPreselectedDose();
+
+    await pressButton('Change');
+    await selectRadio('Auto-injector');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('0.15 mg');
+  });
+});
+
 test('records a drug that is not in the medicine list', async () => {
   await renderMedicineFamily([]);
   await pressInDoseLog('Log a dose');

@@ -1,7 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ActionButton } from '@/components/atomic/ActionButton';
+import { WrapRow } from '@/components/atomic/Layout';
 import { ChoiceChips } from '@/components/molecules/ChoiceChips';
 import { CheckboxField } from '@/components/molecules/fields/CheckboxField';
 import { DateTimeField } from '@/components/molecules/fields/DateTimeField';
@@ -20,6 +23,7 @@ import { formatMedicineDose } from '@/presenters/emergencyText';
 import { formatMedicineOption } from '@/presenters/medicinesText';
 import type { DoseLogFormValues } from '@/schemas/forms/doseLogForm';
 import type { DoseLog, Medicine } from '@/schemas/medicine';
+import { layout } from '@/styles/layout';
 
 import { DoseAmountField } from './DoseAmountField';
 import { LastDoseCard } from './LastDoseCard';
@@ -40,6 +44,8 @@ function DrugField({ form, childId, medicines, initialDose }: DoseLogFieldsProps
   const medicineId = useWatch({ control: form.control, name: 'medicineId' });
   const selectedMedicine = medicines.find(medicine => medicine.id === medicineId);
   const selectedId = selectedMedicine?.id ?? null;
+  // The options other than a preselected one would move the last dose out of the first view.
+  const [isExpanded, setIsExpanded] = useState(initialDose !== undefined || selectedId === null);
   const [prefilledAmount, setPrefilledAmount] = useState(() =>
     initialDose ? '' : form.getValues('amount')
   );
@@ -61,22 +67,35 @@ function DrugField({ form, childId, medicines, initialDose }: DoseLogFieldsProps
     form.clearErrors(['drug', 'amount']);
   }
 
+  const medicineOptions = [
+    ...medicines.map(medicine => ({
+      value: medicine.id,
+      label: formatMedicineOption(medicine, medicines),
+      icon: MEDICINE_ICONS[medicine.kind],
+    })),
+    { value: null, label: t('medicines.doseLog.otherMedicine'), icon: 'pencil-outline' as const },
+  ];
+
   return (
     <Section title={t('medicines.doseLog.medicine')}>
       {medicines.length > 0 && (
-        <ChoiceChips
-          label={t('medicines.doseLog.medicine')}
-          options={[
-            ...medicines.map(medicine => ({
-              value: medicine.id,
-              label: formatMedicineOption(medicine, medicines),
-              icon: MEDICINE_ICONS[medicine.kind],
-            })),
-            { value: null, label: t('medicines.doseLog.otherMedicine'), icon: 'pencil-outline' },
-          ]}
-          value={selectedId}
-          onChange={selectMedicine}
-        />
+        <WrapRow>
+          <View style={layout.shrink}>
+            <ChoiceChips
+              label={t('medicines.doseLog.medicine')}
+              options={medicineOptions.filter(({ value }) => isExpanded || value === selectedId)}
+              value={selectedId}
+              onChange={selectMedicine}
+            />
+          </View>
+          {!isExpanded && (
+            <ActionButton
+              variant='text'
+              label={t('medicines.doseLog.changeMedicine')}
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+        </WrapRow>
       )}
       {!selectedMedicine && (
         <>

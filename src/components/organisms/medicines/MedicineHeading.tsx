@@ -30,7 +30,9 @@ export function MedicineHeading({ medicine }: { medicine: Medicine }): ReactNode
     <Row gap='md'>
       <IconBadge icon={MEDICINE_ICONS[kind]} size={BADGE_SIZE} />
       <View style={layout.fill}>
-        <Heading variant='headlineSmall'>{name}</Heading>
+        <Heading variant='headlineSmall' maxFontSizeMultiplier={1.4}>
+          {name}
+        </Heading>
         {details ? <Caption>{details}</Caption> : null}
         {number !== null && (
           <Caption variant='bodySmall'>{t('medicines.duplicate.hint', { number })}</Caption>
