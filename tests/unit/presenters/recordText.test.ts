@@ -86,6 +86,18 @@ test.each(RECORD_TYPES.filter(type => type !== 'child' && !getRecordRules(type).
   }
 );
 
+test('a deletion counts the types after the fourth together', () => {
+  const counts = { child: 1, scan: 6, contact: 2, recipe: 5, reaction: 3, medicine: 4, allergy: 1 };
+
+  expect(formatCounts(counts)).toEqual([
+    '1 allergy',
+    '4 medicines',
+    '3 diary entries',
+    '5 recipes',
+    '8 other records',
+  ]);
+});
+
 test('the headings of two doses of one medicine differ', () => {
   const [firstHeading, secondHeading] = [8, 20].map(hour =>
     formatRecordHeading(createRecord(buildDoseLog('ada', new Date(2027, 0, 9, hour))), CONTEXT)
