@@ -1,4 +1,5 @@
 import type { Amount } from '@/domain/amounts/parseAmount';
+import { readUnit } from '@/domain/amounts/readMeasure';
 import { scaleServings, type MeasureConventions } from '@/domain/amounts/scaleAmount';
 import { isBaseFood, isKindOf } from '@/domain/foods/foodGraph';
 import type { FoodMatch } from '@/domain/foods/types';
@@ -91,6 +92,25 @@ function hasSecondClash(food: FoodMatch, part: ListedPart, profiles: DietaryProf
   );
 }
 
+/** Returns the amount of `part`, with a unit that follows `food`: "2 cheese slices". */
+function getTargetAmount(
+  { amount, lineText }: ListedPart,
+  food: FoodMatch,
+  ruleSet: RuleSet
+): Amount | null {
+  if (amount?.unit !== null || ruleSet.isCountable || ruleSet.unitMeasures?.item) {
+    return amount;
+  }
+  // The catalog's name for the food can include the unit.
+  const lastWordStart = lineText.lastIndexOf(' ', food.span.end - 1) + 1;
+  const unit = (readUnit(lineText, food.span.end) ?? readUnit(lineText, lastWordStart))?.value;
+  // After a food, other units have no standard size: "20 mozzarella balls".
+  const isStandard = unit === 'slice' || unit === 'stick';
+  return isStandard && (ruleSet.unitMeasures?.[unit] ?? (unit === 'slice' && ruleSet.isSliceable))
+    ? { ...amount, unit }
+    : amount;
+}
+
 /** Returns the scale of `part`, which is 1 for "50 ml milk per person". */
 export function getPartScale(
   { lineText, amountSpan, end }: ListedPart,
@@ -131,15 +151,15 @@ export function findSwapTarget(part: ListedPart, context: SwapContext): SwapTarg
     return null;
   }
 
-  const listedAmount =
-    part.amount && resolveAmount(part.amount, ruleSet, { ...measures, kitchen: 'us' });
+  const amount = getTargetAmount(part, food, ruleSet);
+  const listedAmount = amount && resolveAmount(amount, ruleSet, { ...measures, kitchen: 'us' });
   const size = listedAmount && getMeasureSize(listedAmount);
   return {
     part,
     food,
     ruleSet,
     role: part.role ?? inferRole(ruleSet, { lineText, heading, size, recipeRoles }),
-    amount: part.amount && scaleServings(part.amount, getPartScale(part, context), measures),
+    amount: amount && scaleServings(amount, getPartScale(part, context), measures),
     size,
   };
 }

@@ -194,6 +194,10 @@ test('formats the components as a ratio when the line has no measurable amount',
 
 test.each([
   ['4 slices Cheddar', 'milk', '80 g'],
+  ['4 cheese slices', 'milk', '80 g'],
+  ['2 butter sticks', 'milk', '1 cup'],
+  ['20 mini mozzarella balls', 'milk', 'Same amount'],
+  ['4 bread slices', 'gluten', '4 slices'],
   ['4 slices smoked salmon', 'fish', 'Same amount'],
   ['4 slices bread', 'gluten', '4 slices'],
   ['600 g mussels', 'molluscs', '200 g'],
