@@ -22,7 +22,7 @@ export const deletions = {
   erase: 'Erase now',
   eraseTitle: 'Erase {{title}}?',
   eraseDescription:
-    'It can’t be restored on this phone afterwards. Other family devices keep their own copy for up to 30 days.',
+    'It can’t be restored on this phone afterwards. Other family devices keep their own copy in Recently deleted.',
   eraseConfirm: 'Erase',
   child: {
     removed: 'This removes {{contents}} from every family device.',
