@@ -145,3 +145,8 @@ export function overwriteRecordFile(account: FakeCloudAccount, recordId: string,
   const { name, id } = findRecordFile(account, recordId);
   account.writeFile(name, strToU8(text), id);
 }
+
+export async function isListIncomplete(device: SyncDevice) {
+  const [profile] = await device.listProfiles();
+  return profile!.isAllergyListIncomplete;
+}
