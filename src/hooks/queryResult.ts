@@ -1,3 +1,5 @@
+import { hasUnreadableRows, type RecordPage } from '@/database/recordQueries';
+
 export interface QueryResult<TData> {
   /** Undefined while loading. It is never the result of a previous argument. */
   data: TData | undefined;
@@ -9,6 +11,12 @@ export interface QueryResult<TData> {
 
 export interface PagedQueryResult<TItem> extends QueryResult<TItem[]> {
   fetchNextPage?: () => void;
+}
+
+export function toPageData<TRecord>(
+  page: RecordPage<TRecord> | undefined
+): Pick<QueryResult<TRecord[]>, 'data' | 'isIncomplete'> {
+  return { data: page?.records, isIncomplete: page && hasUnreadableRows(page) };
 }
 
 /** Returns one result that has `data` when all of `results` do, and fails when any of them does. */

@@ -1,19 +1,14 @@
-import { hasUnreadableRows, type RecordQuery } from '@/database/recordQueries';
+import { hasUnreadableRows, type RecordPage, type RecordQuery } from '@/database/recordQueries';
 import type { RecordOf, RecordType } from '@/schemas/records';
 import { recordsApi } from '@/store/recordsApi';
 
-import type { PagedQueryResult, QueryResult } from './queryResult';
+import { toPageData, type PagedQueryResult, type QueryResult } from './queryResult';
 
 export function useRecords<T extends RecordType>(
   query: RecordQuery<T>
 ): QueryResult<RecordOf<T>[]> {
   const { currentData, isError, refetch } = recordsApi.useListRecordsQuery(query);
-  return {
-    data: currentData?.records as RecordOf<T>[] | undefined,
-    isIncomplete: currentData && hasUnreadableRows(currentData),
-    isError,
-    refetch,
-  };
+  return { ...toPageData(currentData as RecordPage<RecordOf<T>> | undefined), isError, refetch };
 }
 
 /** `data` is null when no visible record has `id`. */

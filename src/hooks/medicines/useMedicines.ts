@@ -1,19 +1,12 @@
 import type { MedicineQuery } from '@/database/queries/medicineStock';
-import { hasUnreadableRows } from '@/database/recordQueries';
+import { toPageData, type QueryResult } from '@/hooks/queryResult';
 import type { Medicine } from '@/schemas/medicine';
 import { medicinesApi } from '@/store/medicines/medicinesApi';
-
-import type { QueryResult } from '../queryResult';
 
 /** Reads medicines with `usedAt` derived from the dose log, which `useRecords` does not do. */
 export function useMedicines(query: MedicineQuery = {}): QueryResult<Medicine[]> {
   const { currentData, isError, refetch } = medicinesApi.useListMedicinesQuery(query);
-  return {
-    data: currentData?.records,
-    isIncomplete: currentData && hasUnreadableRows(currentData),
-    isError,
-    refetch,
-  };
+  return { ...toPageData(currentData), isError, refetch };
 }
 
 /** `data` is null when no visible medicine has `id`. */

@@ -182,7 +182,7 @@ defineScenes('emergency', [
   {
     name: 'home-after-adrenaline',
     navigate: pressInPlan('Adrenaline given', 'Back', 'Back'),
-    expectedText: 'Swap a recipe',
+    expectedText: 'Food trials',
     isFilled: true,
   },
   {
