@@ -47,6 +47,22 @@ export async function selectReactionFoods(
   }));
 }
 
+/** Returns the allergens that a parent ruled out in a linked diary entry, by the id of its source. */
+export async function selectRuledOutIdsBySourceId(
+  connection: SqlConnection,
+  childId: string
+): Promise<Record<string, string[]>> {
+  const rows = await connection.selectRows<{ source_id: string; ruled_out_ids: string }>(
+    `SELECT payload ->> '$.source.recordId' AS source_id,
+       ifnull(payload -> 'ruledOutAllergenIds', '[]') AS ruled_out_ids
+     FROM records INDEXED BY reaction_foods
+     WHERE deleted = 0 AND deletion_staged = 0 AND record_type = 'reaction' AND child_id = ?
+       AND ruled_out_ids <> '[]' AND source_id IS NOT NULL`,
+    [childId]
+  );
+  return Object.fromEntries(rows.map(row => [row.source_id, JSON.parse(row.ruled_out_ids)]));
+}
+
 /** Includes staged deletions, which Undo can still reverse. `condition` is never user input. */
 async function selectMatchingRecords<T extends RecordType>(
   connection: SqlConnection,

@@ -1,7 +1,7 @@
 import { toCalendarDate } from '@/domain/dates/calendarDate';
-import { isReactionUncertain } from '@/domain/diary/reactionSources';
-import { findPossibleCauses } from '@/domain/diary/suspectedFoods';
+import { findPossibleCauses, type ReactionFood } from '@/domain/diary/suspectedFoods';
 import { isKindOf } from '@/domain/foods/foodGraph';
+import { memoize } from '@/domain/foods/memoize';
 import { resolveAllergen } from '@/domain/foods/resolveAllergen';
 import { getCommonAllergens } from '@/domain/foods/screenFoods';
 import {
@@ -11,24 +11,29 @@ import {
 } from '@/schemas/allergenKeys';
 import type { Allergy } from '@/schemas/allergy';
 import type { FoodTrial, LadderStep, TrialEntry } from '@/schemas/foodTrial';
-import type { Reaction } from '@/schemas/reaction';
 
 import { findFoodAllergens } from './foodConflicts';
 
 export const HISTORY_GROUPS = ['reacted', 'tried', 'listed', 'untried'] as const;
 
-interface HistoryRecords {
+export interface DiarySummary {
+  reactions: ReactionFood[];
+  /** The allergens that a parent ruled out in the diary entry of a trial entry or ladder step. */
+  ruledOutIdsBySourceId: Record<string, string[]>;
+}
+
+export interface HistoryRecords {
   trials: FoodTrial[];
-  /** Newest first, like `reactions`. */
+  /** Newest first. */
   entries: TrialEntry[];
   steps: LadderStep[];
-  reactions: Reaction[];
+  diary: DiarySummary;
 }
 
 /** A trial entry, a completed ladder step or a diary entry. */
 export interface FoodEvent extends Pick<TrialEntry, 'date' | 'outcome'> {
   food: string;
-  origin: FoodTrial | Reaction;
+  origin: FoodTrial | { recordType: 'reaction'; id: string };
 }
 
 interface MatchedEvent extends FoodEvent {
@@ -85,15 +90,14 @@ function getHistoryGroup(history: Omit<AllergenHistory, 'group'>): AllergenHisto
   return history.lastExposure ? 'tried' : 'untried';
 }
 
-function listTrialEvents({ trials, entries, steps, reactions }: HistoryRecords): MatchedEvent[] {
+const findTrialAllergens = memoize(findFoodAllergens);
+
+function listTrialEvents({ trials, entries, steps, diary }: HistoryRecords): MatchedEvent[] {
   const trialsById = new Map(
-    trials.map(trial => [
-      trial.id,
-      { origin: trial, food: trial.food, ...findFoodAllergens(trial.food) },
-    ])
-  );
-  const ruledOutIdsBySourceId = new Map(
-    reactions.map(reaction => [reaction.source?.recordId, reaction.ruledOutAllergenIds])
+    trials
+      .map(trial => ({ origin: trial, food: trial.food, ...findTrialAllergens(trial.food) }))
+      .filter(({ contains, possible }) => contains.length > 0 || possible.length > 0)
+      .map(trial => [trial.origin.id, trial])
   );
   const doneSteps = steps.flatMap(({ id, parentId, doneAt }) =>
     doneAt
@@ -103,21 +107,25 @@ function listTrialEvents({ trials, entries, steps, reactions }: HistoryRecords):
   return [...entries, ...doneSteps].flatMap(({ id, parentId, date, outcome }) => {
     const trial = trialsById.get(parentId);
     return trial
-      ? { ...trial, date, outcome, ruledOutIds: ruledOutIdsBySourceId.get(id) ?? [] }
+      ? { ...trial, date, outcome, ruledOutIds: diary.ruledOutIdsBySourceId[id] ?? [] }
       : [];
   });
 }
 
 /** Omits what the food only may contain, as the notes on swaps and scans do. */
-function toDiaryEvent(reaction: Reaction): MatchedEvent {
+function toDiaryEvent(reaction: ReactionFood): MatchedEvent | null {
+  const contains = findPossibleCauses(reaction).flatMap(({ allergen, contents }) =>
+    contents ? getCommonKeys(allergen) : []
+  );
+  if (contains.length === 0) {
+    return null;
+  }
   return {
-    origin: reaction,
+    origin: { recordType: 'reaction', id: reaction.id },
     food: reaction.food,
     date: toCalendarDate(new Date(reaction.occurredAt)),
-    outcome: isReactionUncertain(reaction) ? 'unsure' : 'reaction',
-    contains: findPossibleCauses(reaction).flatMap(({ allergen, contents }) =>
-      contents ? getCommonKeys(allergen) : []
-    ),
+    outcome: reaction.isUncertain ? 'unsure' : 'reaction',
+    contains,
     possible: [],
     ruledOutIds: reaction.ruledOutAllergenIds,
   };
@@ -129,7 +137,8 @@ export function getAllergenHistories(
   records: HistoryRecords
 ): AllergenHistory[] {
   const allergyKeys = allergies.map(getCommonKeys);
-  const events = [...listTrialEvents(records), ...records.reactions.map(toDiaryEvent)].sort(
+  const diaryEvents = records.diary.reactions.flatMap(reaction => toDiaryEvent(reaction) ?? []);
+  const events = [...listTrialEvents(records), ...diaryEvents].sort(
     (first, second) => Date.parse(second.date) - Date.parse(first.date)
   );
 

@@ -9,11 +9,9 @@ import { IncompleteAllergiesNotice } from '@/components/organisms/children/Incom
 import { AllergenHistoryRow } from '@/components/organisms/trials/AllergenHistoryRow';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { HISTORY_GROUPS, getAllergenHistories } from '@/domain/trials/allergenHistory';
-import { combineResults } from '@/hooks/queryResult';
-import { useSignificantEntries } from '@/hooks/trials/useSignificantEntries';
+import { useHistoryRecords } from '@/hooks/trials/useHistoryRecords';
 import { useChildProfile } from '@/hooks/useFamily';
 import { useNow } from '@/hooks/useNow';
-import { useRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 export function AllergenHistoryScreen({ route }: ScreenProps<'AllergenHistory'>): ReactNode {
@@ -22,13 +20,7 @@ export function AllergenHistoryScreen({ route }: ScreenProps<'AllergenHistory'>)
   const profile = useChildProfile(childId);
   const { name } = profile.child;
   const now = useNow();
-  // These queries have no limit, because a limit could hide an old reaction.
-  const result = combineResults({
-    trials: useRecords({ recordType: 'foodTrial', childId }),
-    entries: useSignificantEntries(childId),
-    steps: useRecords({ recordType: 'ladderStep', childId }),
-    reactions: useRecords({ recordType: 'reaction', childId, order: 'descending' }),
-  });
+  const result = useHistoryRecords(childId);
   const allHistories = result.data && getAllergenHistories(profile.allergies, result.data);
 
   return (

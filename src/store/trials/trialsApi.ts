@@ -1,7 +1,8 @@
-import { selectReactionFoods } from '@/database/queries/diaryQueries';
+import { selectReactionFoods, selectRuledOutIdsBySourceId } from '@/database/queries/diaryQueries';
 import { listRecurringFoods } from '@/database/queries/recurringFoods';
 import { selectSignificantEntries } from '@/database/queries/trialEntries';
 import type { RecordPage } from '@/database/recordQueries';
+import type { DiarySummary } from '@/domain/trials/allergenHistory';
 import type { RecurringFoodRecords } from '@/domain/trials/repeatOffers';
 import type { TrialEntry } from '@/schemas/foodTrial';
 
@@ -27,6 +28,14 @@ export const trialsApi = recordsApi.injectEndpoints({
     getRecurringFoods: build.query<RecurringFoodRecords, string>({
       query: date => context => readRecurringFoodRecords(context, date),
       providesTags: ['foodTrial', 'trialEntry', 'child', 'allergy', 'reaction'].map(getRecordTag),
+    }),
+    getDiarySummary: build.query<DiarySummary, string>({
+      query: childId => context =>
+        context.database.runExclusive(async connection => ({
+          reactions: await selectReactionFoods(connection, childId),
+          ruledOutIdsBySourceId: await selectRuledOutIdsBySourceId(connection, childId),
+        })),
+      providesTags: [getRecordTag('reaction')],
     }),
     listSignificantEntries: build.query<RecordPage<TrialEntry>, string>({
       query: childId => context =>

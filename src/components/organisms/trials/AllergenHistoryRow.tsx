@@ -24,8 +24,8 @@ interface AllergenHistoryRowProps {
 }
 
 /** A step of a milk ladder must not read as milk that was drunk. */
-function formatEventFood({ origin }: FoodEvent): string {
-  return origin.recordType === 'foodTrial' ? formatTrialTitle(origin) : origin.food;
+function formatEventFood({ origin, food }: FoodEvent): string {
+  return origin.recordType === 'foodTrial' ? formatTrialTitle(origin) : food;
 }
 
 export function AllergenHistoryRow({

@@ -1,7 +1,15 @@
-import { findReactionForDose, selectReactionFoods } from '@/database/queries/diaryQueries';
+import {
+  findReactionForDose,
+  selectLinkedReactions,
+  selectReactionFoods,
+  selectRuledOutIdsBySourceId,
+} from '@/database/queries/diaryQueries';
+import { buildUpdate } from '@/domain/records/recordChanges';
+import { buildReactionLinks } from '@/store/diary/linkReactions';
 
 import { buildChild } from '../../../../dev/fixtures/children';
 import { buildReaction } from '../../../../dev/fixtures/diary';
+import { buildFoodTrial, buildTrialEntry } from '../../../../dev/fixtures/trials';
 import { createTestRepository } from '../../../support/testRepository';
 
 const CHILDREN = [buildChild('Ada'), buildChild('Theo')];
@@ -43,4 +51,25 @@ test('a repeated food is read once for each decision on it, from its latest entr
   const foods = await database.runExclusive(connection => selectReactionFoods(connection, 'ada'));
 
   expect(foods.map(({ id }) => id)).toEqual(['third', 'second']);
+});
+
+test('ruled-out allergens are read by the id of the linked trial entry', async () => {
+  const trial = { id: 'trial', childId: 'ada' };
+  const { database, repository } = await createTestRepository([
+    ...CHILDREN,
+    buildEntry('unlinked', '2026-03-01T12:00', { food: 'Tofu', ruledOutAllergenIds: ['soy'] }),
+    buildFoodTrial(trial, 'Fish pie'),
+    { ...buildTrialEntry(trial, '2026-04-01', { outcome: 'reaction' }), id: 'entry' },
+  ]);
+  await repository.writeRecords(
+    await buildReactionLinks({ database, recordRepository: repository })
+  );
+  const [reaction] = await database.runExclusive(selectLinkedReactions);
+  await repository.writeRecords([buildUpdate(reaction!, { ruledOutAllergenIds: ['milk'] })]);
+
+  const idsBySourceId = await database.runExclusive(connection =>
+    selectRuledOutIdsBySourceId(connection, 'ada')
+  );
+
+  expect(idsBySourceId).toEqual({ entry: ['milk'] });
 });

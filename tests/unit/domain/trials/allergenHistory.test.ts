@@ -12,22 +12,27 @@ function getHistory(
   allergenKey: CommonAllergenKey,
   outcomesByFood: Record<string, TrialEntry['outcome']>,
   allergens: string[] = [],
-  reactions: object[] = []
+  reactions: object[] = [],
+  ruledOutIdsBySourceId = {}
 ) {
   const foods = Object.keys(outcomesByFood);
   const histories = getAllergenHistories(
     allergens.map(allergen => createRecord<'allergy'>(buildAllergy('ada', allergen))),
     {
       steps: [],
-      reactions: reactions.map(fields => createRecord<'reaction'>(buildReaction('ada', fields))),
+      diary: {
+        reactions: reactions.map(fields => createRecord<'reaction'>(buildReaction('ada', fields))),
+        ruledOutIdsBySourceId,
+      },
       trials: foods.map(id =>
         createRecord<'foodTrial'>(buildFoodTrial({ id, childId: 'ada' }, id))
       ),
-      entries: foods.map(id =>
-        createRecord<'trialEntry'>(
+      entries: foods.map(id => ({
+        ...createRecord<'trialEntry'>(
           buildTrialEntry({ id, childId: 'ada' }, '2027-01-01', { outcome: outcomesByFood[id] })
-        )
-      ),
+        ),
+        id: `${id}-entry`,
+      })),
     }
   );
   return histories.find(history => history.allergenKey === allergenKey)!;
@@ -102,6 +107,12 @@ test.each(['Shellfish', 'Seafood pasta'])(
     );
   }
 );
+
+test('a trial reaction does not count for an allergen that its diary entry rules out', () => {
+  const history = getHistory('fish', { cod: 'reaction' }, [], [], { 'cod-entry': ['fish'] });
+
+  expect(history.group).toBe('tried');
+});
 
 test('a diary reaction to dairy-free cheese is not shown for milk', () => {
   expect(getHistory('milk', {}, [], [{ food: 'Dairy-free cheese' }]).group).toBe('untried');
