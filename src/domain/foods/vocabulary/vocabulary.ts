@@ -140,6 +140,12 @@ type LabelCue =
   | 'contrast'
   /** Ends a clause that refers to the claim before it: "but our suppliers do". */
   | 'backReference'
+  /** Can stand for a claim's food in a list: "handles them and milk". */
+  | 'pronoun'
+  /** Ends a list item or a subclause without punctuation: "them along with milk". */
+  | 'clauseConnector'
+  /** A verb whose pronoun is a food, not the product: "our suppliers handle them". */
+  | 'handling'
   /** Shows that a sentence is about a maker's other products: "also", "same". */
   | 'sharedUse'
   /** Adds nothing to the allergen beside it in a claim: "derivatives", and an article after it. */

@@ -74,6 +74,42 @@ test.each([
 });
 
 test.each([
+  'Dairy free recipe, but made in a factory that handles it and egg.',
+  'Dairy free recipe, but made in a factory that handles it\nand egg.',
+  'Dairy free recipe. Made in a factory that handles it, as well as egg.',
+  'No milk, but packed in a factory that handles egg and it.',
+  'Made without milk, but may contain traces of it and of egg.',
+  'Free from milk, but our factory handles this along with egg.',
+  'No milk, but made in a factory that handles it in addition to egg.',
+  'No milk, but made in a factory that handles it (and egg).',
+  'No milk, but made in a factory where it is used with egg.',
+  'No milk, although it and egg are handled on site.',
+  'Dairy free, but we cannot guarantee this because we handle egg.',
+  'Dairy free, but traces may be present, and it may contain egg.',
+  "We don't use milk, but our suppliers do, and it may contain egg.",
+])('%j warns about the claimed food and the named one', text => {
+  expect(findAllergens(`Rice. ${text}`)).toEqual({ contains: [], traces: ['milk', 'egg'] });
+});
+
+test.each(['treeNuts', 'milk'])('a plural pronoun beside another food warns about %s', key => {
+  const text = 'Rice. Nut free recipe, but made in a factory that handles them and milk.';
+  expect(getVerdict(text, createCommonAllergen(key))).toBe('mayContain');
+});
+
+test.each([
+  'Rice. Dairy free, but it may contain nuts.',
+  'Rice. Dairy free, but it is processed in a factory that handles nuts.',
+  'Rice. Dairy free, but may contain these allergens: nuts.',
+  'Rice. Dairy free, but may contain traces of: nuts.',
+  'Rice. Dairy free, but may contain traces (nuts).',
+  'Rice. Dairy free, but we make it in a factory that handles nuts.',
+  'Rice. Dairy free, but made in a factory, which also handles nuts.',
+  'Rice. Dairy free, but made on shared equipment with nuts.',
+  'Rice. Dairy free, but made in the same factory as nuts.',
+  'Rice. Dairy free, but we cannot guarantee it is nut free.',
+  'Rice. Dairy free. Made in a factory that handles nuts and packs them.',
+  'Rice. Dairy free. Not suitable for those with a nut allergy.',
+  'Rice, salt. Dairy free. Not suitable for those\nwith a nut allergy.',
   'Rice. Dairy free. May contain traces of nuts.',
   'Rice, salt. Dairy free. May contain traces\nof nuts.',
   'Rice. Dairy free. Nut traces may be present.',
