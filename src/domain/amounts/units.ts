@@ -96,6 +96,23 @@ const REGIONAL_SIZES: Record<Kitchen, Partial<Record<Unit, number>>> = {
   australia: { tbsp: 20, cup: 250, pint: 570 },
 };
 
+/** Count units that are sold in a stated size. */
+export const PACKAGE_UNITS = new Set<Unit | null>([
+  'bag',
+  'ball',
+  'bar',
+  'block',
+  'bottle',
+  'box',
+  'can',
+  'carton',
+  'jar',
+  'loaf',
+  'pack',
+  'sachet',
+  'tub',
+]);
+
 /** A quantity or a range. A null `unit` counts whole items, as in "2 eggs". */
 export interface Measure {
   quantity: number;

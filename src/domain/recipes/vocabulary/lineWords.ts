@@ -86,7 +86,7 @@ export const OMITTED_NOUNS: OmittedNoun[] = [
 ];
 
 /** The noun that a count applies to. It can follow the food: "1 garlic clove". */
-export const COUNTED_NOUN_PATTERN = /\p{Ll}+(?=$|[,;]| \(| (?:for|to|or|and|plus) )/u;
+export const COUNTED_NOUN_PATTERN = /\p{Ll}+(?=$|[,;)]| \(| (?:for|to|or|and|plus) )/u;
 
 export const EGG_WASH_PURPOSE_PATTERN = /^for (?:the |an )?egg[ -]?wash$/i;
 
@@ -108,7 +108,24 @@ export const PER_SERVING_PATTERN =
  * the word before an estimate.
  */
 export const FURTHER_AMOUNT_START_PATTERN =
-  /(?:(?<![\d¼-¾⅐-⅞] )\b(or(?: use)?|minus|less) |\(|,? (?=about|approx))(about |approx\S* |around |roughly |~)?(?=[\d¼-¾⅐-⅞])(?![\d–-]{2,7} ?[CF]\b)/gi;
+  /(?:(?<![\d¼-¾⅐-⅞] )\b(or(?: use)?|minus|less) |\(|,? (?=about|approx))(about |approx\S* |around |roughly |scant |generous |~)?(?=[\d¼-¾⅐-⅞])(?![\d–-]{2,7} ?[CF]\b)/gi;
 
 /** Follows an amount that holds at any scale: "150 g each", "110 degrees". */
-export const FIXED_AMOUNT_END_PATTERN = /^[^,;()]{0,20}\b(?:each|apiece|per|count|degrees?)\b/i;
+export const FIXED_AMOUNT_END_PATTERN =
+  /^[^,;()]{0,20}\b(?:each|apiece|every|per|count|degrees?)\b/i;
+
+/** Precedes an amount that holds at any scale: "per 100 g", "each about 150 g". */
+export const FIXED_AMOUNT_START_PATTERN =
+  /\b(?:each|every|per) (?:weighing )?(?:about |approx\S* |around |roughly )?$/i;
+
+/** Precedes the size of an item: "a 3 lb chicken", "two 6 oz steaks". */
+export const ITEM_SIZE_START_PATTERN = /\b(?:an?|one|two|three|four|five|six|eight) $/i;
+
+/** The first digit of a number that is neither inside a word nor a temperature. */
+export const NUMBER_START_PATTERN = /(?<=^|[ (~])[\d¼-¾⅐-⅞](?![\d–-]{1,6} ?[CF]\b)/g;
+
+/** Precedes a count of a food. Any other bare number can be a grade: "type 55 flour". */
+export const COUNT_START_PATTERN = /\b(?:about|add|and|from|of|plus|use|with) $/i;
+
+/** The text between an amount and its food: "2 tsp of finely grated ginger". */
+export const AMOUNT_FOOD_GAP_PATTERN = /^ (?:(?!(?:and|for|if|in|is|or|to|with) )[a-z-]+ ){0,3}$/i;

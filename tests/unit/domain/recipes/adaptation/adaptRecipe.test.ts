@@ -176,12 +176,57 @@ describe('scaling', () => {
     ['a subtraction', '2 cups milk, minus 1 tbsp', 2, '4 cups oat drink, minus 2 tbsp'],
     ['a count, but not its package size', '1 can beans (400 g)', 2, '2 cans beans (400 g)'],
     ['a count, but not its item size', '2 leeks (about 90 g each)', 2, '4 leeks (about 90 g each)'],
+    [
+      'a count, but not a size before its food',
+      '2 whole 3 lb chickens',
+      2,
+      '4 whole 3 lb chickens',
+    ],
     ['a weight, but not its grade', '1 lb beef (80/20)', 2, '2 lb beef (80/20)'],
     ['a volume, but not its temperature', '1 cup water (40C)', 2, '2 cups water (40C)'],
     ['a total, but not its share', '4 pears (one per person)', 2, '8 pears (one per person)'],
     ['an unrecognized line', '2 tbsp zorblax', 2, '4 tbsp zorblax'],
   ])('scales %s', (_, line, scale, expected) => {
     expect(adaptLine(line, MILK_AND_EGG, { scale })).toBe(expected);
+  });
+
+  test.each([
+    ['14 pasta tubes (8 oz)', '28 pasta tubes (16 oz)'],
+    ['12 sheets lasagne (250 g)', '24 sheets lasagne (500 g)'],
+    ['6 potatoes (1 kg)', '12 potatoes (2 kg)'],
+    ['4 steaks (600 g total)', '8 steaks (1200 g total)'],
+    ['1 bunch parsley (30 g)', '2 bunches parsley (60 g)'],
+    ['200 g pork (marinate with 2 tbsp soy sauce)', '400 g pork (marinate with 4 tbsp soy sauce)'],
+    [
+      '2 steaks (rub with 1 tsp of coarse salt and 10 g sugar)',
+      '4 steaks (rub with 2 tsp of coarse salt and 20 g sugar)',
+    ],
+    ['Lettuce (toss with 1 tbsp oil)', 'Lettuce (toss with 2 tbsp oil)'],
+    ['2 tbsp lemon juice (from 1 lemon)', '4 tbsp lemon juice (from 2 lemons)'],
+  ])('doubles the total or the amount of food in "%s"', (line, expected) => {
+    expect(adaptLine(line, ['sesame'], { scale: 2 })).toBe(expected);
+  });
+
+  test.each([
+    ['4 steaks (6 oz)', '8 steaks (6 oz [not scaled])'],
+    ['4 lobsters (2 lb)', '8 lobsters (2 lb [not scaled])'],
+    ['4 steaks (I use 6 oz sirloins)', '8 steaks (I use 6 oz [not scaled] sirloins)'],
+    ['200 g beans (from a 400 g tin)', '400 g beans (from a 400 g [not scaled] tin)'],
+    ['3 carrots (200 g)', '6 carrots (200 g [not scaled])'],
+    ['100 g sugar (keep 2 tbsp aside)', '200 g sugar (keep 2 tbsp [not scaled] aside)'],
+    ['Oil, for frying (about 500 ml)', 'Oil, for frying (about 500 ml [not scaled])'],
+  ])('marks the ambiguous amount in "%s"', (line, expected) => {
+    expect(adaptLine(line, MILK_AND_EGG, { scale: 2 })).toBe(expected);
+    expect(adaptLine(line)).toBe(line);
+  });
+
+  test.each([
+    ['2 cups rice (use 1 tsp salt for every 2 cups water)', '4 cups'],
+    ['2 cups flour (such as type 55 flour)', '4 cups'],
+  ])('keeps the ratio or the grade in "%s"', (line, expectedAmount) => {
+    expect(adaptLine(line, MILK_AND_EGG, { scale: 2 })).toBe(
+      line.replace('2 cups', expectedAmount)
+    );
   });
 
   test.each([
