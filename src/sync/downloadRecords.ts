@@ -1,6 +1,6 @@
 import { upsertIndexedFiles, type IndexedFile } from '@/database/sync/cloudFileIndex';
 import { deferFiles } from '@/database/sync/deferredTransfers';
-import { insertUnverifiedLists, selectFormat1ChildIds } from '@/database/sync/missingRecords';
+import { insertUnverifiedLists, listFormat1ChildIds } from '@/database/sync/missingRecords';
 import { pruneImportedChildren, restoreImportedChildren } from '@/database/writes/importedChildren';
 import {
   mergeWriteResults,
@@ -50,7 +50,7 @@ export async function downloadRecords(
     await upsertIndexedFiles(connection, readFiles);
     await deferFiles(connection, unreadFileIds);
     await pruneImportedChildren(connection);
-    await insertUnverifiedLists(connection, await selectFormat1ChildIds(connection, records));
+    await insertUnverifiedLists(connection, listFormat1ChildIds(records));
     return mergeWriteResults([
       await mergeRecords(context, records),
       await restoreImportedChildren(context),

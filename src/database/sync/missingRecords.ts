@@ -93,25 +93,20 @@ export async function selectUnverifiedListIds(connection: SqlConnection): Promis
 }
 
 /**
- * Returns the children among the cloud's `records` who come from a format 1 release. Such a child
+ * Returns the children among the cloud's `records` who may come from a format 1 release. Such a child
  * names no allergies, and a cloud can list their files after the child's.
  */
-export async function selectFormat1ChildIds(
-  connection: SqlConnection,
-  records: StoredRecord[]
-): Promise<string[]> {
+export function listFormat1ChildIds(records: StoredRecord[]): string[] {
   const children = records.filter(
     record => record.recordType === 'child' && !record.deleted && !record.allergyIds
   );
   // Every later release inserts `weightEntry`. An edit of the weight adds it to a format 1 child too,
-  // who then differs from a later child only by having allergies that are not named.
-  const rows = await connection.selectRows<{ id: string }>(
-    `SELECT value ->> 'id' AS id FROM json_each(?) WHERE value -> 'weightEntry' IS NULL
-       OR (value -> '$.versions.units."weightKg+weightEntry"' IS NOT NULL AND EXISTS (
-         SELECT 1 FROM cloud_files WHERE record_type = 'allergy' AND child_id = value ->> 'id'))`,
-    [JSON.stringify(children)]
-  );
-  return rows.map(row => row.id);
+  // who is then indistinguishable from a later child without allergies.
+  return children
+    .filter(
+      child => child.weightEntry === undefined || child.versions?.units['weightKg+weightEntry']
+    )
+    .map(child => child.id);
 }
 
 /** Marks the allergy list of each of `childIds` who is new to this device. Call it before the merge. */

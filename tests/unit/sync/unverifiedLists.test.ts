@@ -7,10 +7,10 @@ import { buildAllergy, buildChild } from '../../../dev/fixtures/children';
 import { createSyncDevice, isListIncomplete, syncDevices } from '../../support/syncDevice';
 
 describe('a format 1 child who is listed before an allergy file', () => {
-  async function restoreFormat1WithoutMilk() {
+  async function restoreFormat1WithoutMilk(allergyFileNames = ['allergy.ada.ada-egg.json']) {
     const account = readFormatFixture('format1').createCloudAccount();
     [...account.files.values()]
-      .filter(({ name }) => !['child.ada.ada.json', 'allergy.ada.ada-egg.json'].includes(name))
+      .filter(({ name }) => !['child.ada.ada.json', ...allergyFileNames].includes(name))
       .forEach(file => account.deleteFile(file.id));
     const newPhone = await createSyncDevice(account);
     await newPhone.runSync();
@@ -55,16 +55,22 @@ describe('a format 1 child who is listed before an allergy file', () => {
     expect(await isListIncomplete(newPhone)).toBe(false);
   });
 
-  test('has an incomplete list on a device that restores her after an edit of her weight', async () => {
-    const { account, newPhone } = await restoreFormat1WithoutMilk();
-    const weightEntry = { weightKg: 17, unit: 'kg', date: null };
-    await newPhone.updateRecord('ada', { weightKg: 17, weightEntry });
-    const laterPhone = await createSyncDevice(account);
+  test.each([
+    ['one allergy file', ['allergy.ada.ada-egg.json']],
+    ['no allergy file', []],
+  ])(
+    'has an incomplete list when restored with %s after an edit of her weight',
+    async (_name, fileNames) => {
+      const { account, newPhone } = await restoreFormat1WithoutMilk(fileNames);
+      const weightEntry = { weightKg: 17, unit: 'kg', date: null };
+      await newPhone.updateRecord('ada', { weightKg: 17, weightEntry });
+      const laterPhone = await createSyncDevice(account);
 
-    await syncDevices(newPhone, laterPhone);
+      await syncDevices(newPhone, laterPhone);
 
-    expect(await isListIncomplete(laterPhone)).toBe(true);
-  });
+      expect(await isListIncomplete(laterPhone)).toBe(true);
+    }
+  );
 
   test.each(['a', 'z'])('has an incomplete list after a merge with the child %s', async id => {
     const { newPhone } = await restoreFormat1WithoutMilk();
