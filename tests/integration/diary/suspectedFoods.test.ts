@@ -8,6 +8,8 @@ import { buildFoodTrial, buildTrialEntry } from '../../../dev/fixtures/trials';
 import { readRecords, renderApp, waitForIdleDatabase } from '../../support/renderApp';
 import { fillField, pressButton, selectRadio } from '../../support/userActions';
 import { submitField, swapText } from '../recipes/recipeActions';
+import { scanBarcode } from '../scanner/scannerActions';
+import { receiveChanges, renderSyncedApp } from '../sync/syncActions';
 
 async function logSoyaReaction(changes = []) {
   const services = await openDiary(changes);
@@ -95,4 +97,37 @@ test('a swap shows a tolerated form beside the warning of a swapped line', async
   expect(
     await screen.findByText('Ada is allowed baked egg (Dr Rao, 3 Nov 2025)')
   ).toBeOnTheScreen();
+});
+
+describe('a trial reaction that arrives without a diary entry', () => {
+  function buildTrialReaction(food: string) {
+    const trial = { id: 'trial', childId: 'ada' };
+    return [
+      buildFoodTrial(trial, food),
+      buildTrialEntry(trial, '2020-03-01', { outcome: 'reaction' }),
+    ];
+  }
+
+  test('adds its note to an open scan result', async () => {
+    const services = await renderSyncedApp();
+    await pressButton(/^Scan a label/);
+    await pressButton('Use the camera');
+    await scanBarcode(services, SAMPLE_BARCODES.oatDrink);
+    await screen.findByText('None of Ada’s allergens are listed');
+
+    await receiveChanges(services, ...buildTrialReaction('oats'));
+
+    expect(await screen.findByText(/^Ada reacted to oats/)).toBeOnTheScreen();
+  });
+
+  test('adds its note to an open swap result', async () => {
+    const services = await renderSyncedApp();
+    await pressButton(/^Swap a recipe/);
+    await submitField('Recipe', '200 g yogurt');
+    await screen.findByRole('radio', { name: /soya yogurt/ });
+
+    await receiveChanges(services, ...buildTrialReaction('soya yogurt'));
+
+    expect(await screen.findByText(/^Ada reacted to soya yogurt/)).toBeOnTheScreen();
+  });
 });
