@@ -7,6 +7,7 @@ import { relocateDraft } from '@/store/sync/draftRelocation';
 
 import { combineRecordResults, type QueryResult, type RecordResults } from './queryResult';
 import { useAppDispatch, useAppSelector } from './useAppStore';
+import { useFollowRouteIds } from './useFollowRouteIds';
 import { useRecords } from './useRecords';
 import { useRecordId, useWriteRecords } from './useRecordWrites';
 import { useReplaceRouteId } from './useReplaceRouteId';
@@ -134,6 +135,11 @@ export function useRecordEditor<T extends RecordType>(
   if (successor?.isLive && successor.id !== currentId) {
     setCurrentId(successor.id);
   }
+  const isRelatedDeleted = relatedEntries.some(
+    ([, { data, isIncomplete }]) => data === null && !isIncomplete
+  );
+  // `ChildRouteGuard` follows a merged or restored parent only while the form has unsaved input.
+  useFollowRouteIds(isRelatedDeleted && target.parentId ? [target.parentId] : []);
 
   if (!initialData) {
     if (result.data && !result.isError && !mayBeStale) {
@@ -142,9 +148,6 @@ export function useRecordEditor<T extends RecordType>(
     return mayBeStale ? { status: 'loading' } : toUnavailableEditor(result);
   }
 
-  const isRelatedDeleted = relatedEntries.some(
-    ([, { data, isIncomplete }]) => data === null && !isIncomplete
-  );
   const recordScope = isRecordDeleted ? 'record' : null;
   // The id of a tombstone cannot be reused.
   const id = isRecordDeleted ? replacementId : currentId;

@@ -4,7 +4,7 @@ import {
   usePreventRemoveContext,
   useRoute,
 } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeletedOwnerContext } from '@/components/templates/DeletedOwner';
@@ -12,8 +12,8 @@ import { DeletedState } from '@/components/templates/QueryScreen';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { useRegisterDraft } from '@/hooks/useDrafts';
 import { FamilyContext, useChildProfiles, useCurrentChildProfile } from '@/hooks/useFamily';
-import { useReplaceRouteId } from '@/hooks/useReplaceRouteId';
-import { useRestoreAction, useRouteIds, useSuccessors } from '@/hooks/useRestoration';
+import { useFollowRouteIds } from '@/hooks/useFollowRouteIds';
+import { useRestoreAction, useRouteIds } from '@/hooks/useRestoration';
 
 /** These screens exist without a child, and must not make the family's screens available. */
 const CHILDLESS_ROUTE_NAMES = ['AddChild', 'DraftAllergy', 'Backup', 'Restore'];
@@ -21,20 +21,6 @@ const CHILDLESS_ROUTE_NAMES = ['AddChild', 'DraftAllergy', 'Backup', 'Restore'];
 interface ChildRouteGuardProps {
   params: object | undefined;
   children: ReactNode;
-}
-
-/** Replaces each of `ids` in the open routes once its record has been restored or merged. */
-function useFollowRouteIds(ids: string[]): void {
-  const successors = useSuccessors(ids.length > 0 ? ids : null);
-  const replaceRouteId = useEffectEvent(useReplaceRouteId());
-
-  useEffect(() => {
-    for (const [id, successor] of Object.entries(successors ?? {})) {
-      if (successor.isLive && successor.id !== id) {
-        replaceRouteId(id, successor.id);
-      }
-    }
-  }, [successors]);
 }
 
 /**

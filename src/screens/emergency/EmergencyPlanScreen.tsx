@@ -10,14 +10,12 @@ import { PlanHeader } from '@/components/organisms/emergency/PlanHeader';
 import { PlanMedicines } from '@/components/organisms/emergency/PlanMedicines';
 import { PlanPrompts } from '@/components/organisms/emergency/PlanPrompts';
 import { PlanSections } from '@/components/organisms/emergency/PlanSections';
+import { SharePlanAction } from '@/components/organisms/emergency/SharePlanAction';
 import { PhotoGallery } from '@/components/organisms/photos/PhotoGallery';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { usePlanSource } from '@/hooks/emergency/usePlan';
-import { useAppDispatch } from '@/hooks/useAppStore';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { ScreenProps } from '@/screens/routes';
-import { sharePlanDocument } from '@/store/emergency/documentThunks';
 
 /** In a narrower window, the three header buttons would break "Emergency" across lines. */
 const MIN_FULL_TITLE_WIDTH = 340;
@@ -31,12 +29,6 @@ export function EmergencyPlanScreen({
   const { source, result } = usePlanSource(childId);
   const { child } = source.profile;
   const isNarrow = useIsNarrowWindow(MIN_FULL_TITLE_WIDTH);
-  const dispatch = useAppDispatch();
-  const shareAction = useAsyncAction(
-    'sharePlanDocument',
-    () => dispatch(sharePlanDocument(source.profile)),
-    t('documents.shareFailed')
-  );
 
   return (
     <ScreenTemplate
@@ -48,12 +40,7 @@ export function EmergencyPlanScreen({
             label={t('emergency.fullScreen')}
             onPress={() => navigation.navigate('FullScreenPlan', { childId })}
           />
-          <IconAction
-            icon='export-variant'
-            label={t('emergency.share')}
-            isDisabled={shareAction.isPending}
-            onPress={shareAction.run}
-          />
+          <SharePlanAction source={source} />
           <IconAction
             icon='pencil-outline'
             label={t('emergency.editor.title')}

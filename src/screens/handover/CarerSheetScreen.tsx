@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/molecules/fields/ChoiceField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { DuplicateRecordNotice } from '@/components/organisms/conflicts/DuplicateRecordNotice';
 import { ContactPrompt } from '@/components/organisms/emergency/ContactPrompt';
 import { HomeAddressField } from '@/components/organisms/emergency/HomeAddressField';
 import { PlanFormLoader } from '@/components/organisms/emergency/PlanFormLoader';
@@ -14,6 +15,7 @@ import type { ChildProfile } from '@/domain/children/childProfile';
 import type { PlanFields } from '@/domain/emergency/actionPlan';
 import { findSuggestedAllergies } from '@/domain/handover/carerRules';
 import { useContacts } from '@/hooks/emergency/usePlan';
+import { useMedicines } from '@/hooks/medicines/useMedicines';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfile } from '@/hooks/useFamily';
@@ -36,6 +38,7 @@ function CarerSheetForm({ title, profile, plan }: CarerSheetFormProps): ReactNod
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const contacts = useContacts(profile.child.id).data;
+  const medicines = useMedicines({ childId: profile.child.id }).data ?? [];
   const { mayContainRule, selfCareLevel, suggestedFoods, carerNotes, homeAddress } = plan;
   const form = useZodForm(carerSheetFormSchema, {
     mayContainRule,
@@ -71,6 +74,7 @@ function CarerSheetForm({ title, profile, plan }: CarerSheetFormProps): ReactNod
         icon='information-outline'
         description={t('handover.sheet.description')}
       />
+      <DuplicateRecordNotice records={medicines} />
       <ContactPrompt child={profile.child} contacts={contacts} />
       <ChoiceField
         control={control}

@@ -6,11 +6,13 @@ import { ActionButton } from '@/components/atomic/ActionButton';
 import { ChoiceChips } from '@/components/molecules/ChoiceChips';
 import { Section } from '@/components/molecules/Section';
 import { StatusCard } from '@/components/molecules/StatusCard';
+import { DuplicateRecordNotice } from '@/components/organisms/conflicts/DuplicateRecordNotice';
 import { PhoneNumberField } from '@/components/organisms/emergency/PhoneNumberField';
 import { ScreenTemplate } from '@/components/templates/ScreenTemplate';
 import { EMERGENCY_NUMBERS, type CountryCode } from '@/domain/emergency/emergencyNumbers';
 import { DESTINATIONS } from '@/domain/handover/destinations';
 import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
+import { useMedicines } from '@/hooks/medicines/useMedicines';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useChildProfile } from '@/hooks/useFamily';
@@ -25,6 +27,7 @@ export function TranslatedPlanScreen({ route }: ScreenProps<'TranslatedPlan'>): 
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const profile = useChildProfile(route.params.childId);
+  const medicines = useMedicines({ childId: profile.child.id }).data ?? [];
   const homeNumber = useEmergencyNumber();
   const [language, setLanguage] = useState<Language>('es');
   const [country, setCountry] = useState<CountryCode | null>(null);
@@ -60,6 +63,7 @@ export function TranslatedPlanScreen({ route }: ScreenProps<'TranslatedPlan'>): 
         />
       }
     >
+      <DuplicateRecordNotice records={medicines} />
       <Section title={t('handover.translatedPlan.language')}>
         <ChoiceChips
           label={t('handover.translatedPlan.language')}

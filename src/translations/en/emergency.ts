@@ -4,6 +4,8 @@ export const emergency = {
   childTitle: '{{name}}’s emergency plan',
   fullScreen: 'Show full screen',
   share: 'Share as PDF',
+  shareAnyway: 'Share anyway',
+  checkDuplicates: 'Check now',
   disclaimer:
     'Prepared by a parent. Pipkin gives guidance only and is not a medical device. Check this plan with your doctor, and in an emergency call {{number}}.',
   failureAdvice: 'Severe reaction? Give {{drug}} if it is at hand, then call.',

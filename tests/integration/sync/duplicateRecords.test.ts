@@ -1,10 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { resolveDuplicateRecords } from '@/database/writes/mergedRecords';
+
+import { renderSyncedApp, returnToForeground } from './syncActions';
 import { buildChild } from '../../../dev/fixtures/children';
 import { buildDoseLog, buildMedicine } from '../../../dev/fixtures/medicines';
 import { buildOitDose, buildOitPlan } from '../../../dev/fixtures/oit';
 import { buildDispute } from '../../support/disputes';
-import { readRecords, renderApp, waitForAsync } from '../../support/renderApp';
+import { readRecords, renderApp, waitForAsync, waitForIdleDatabase } from '../../support/renderApp';
+import { createSyncDevice } from '../../support/syncDevice';
 import { pressButton } from '../../support/userActions';
 
 async function mergeChildrenWithPens() {
@@ -27,6 +31,49 @@ test('the emergency plan says that two pens may be one', async () => {
 
   await screen.findByText('Any one severe sign');
   expect(await screen.findByText('This may be listed twice')).toBeOnTheScreen();
+});
+
+test.each([
+  ['full-screen plan', [/emergency plan/i, /full screen/i]],
+  ['carer sheet form', ['Out and about', /^Carer sheet/]],
+  ['translated plan form', ['Out and about', /^Plan in Spanish/]],
+])('the %s says that two pens may be one', async (_name, buttonNames) => {
+  await mergeChildrenWithPens();
+
+  for (const name of ['Done', ...buttonNames]) {
+    await pressButton(name);
+  }
+
+  expect(await screen.findByText('This may be listed twice')).toBeOnTheScreen();
+});
+
+describe('sharing a plan with two pens that may be one', () => {
+  async function pressShare() {
+    const services = await mergeChildrenWithPens();
+    await pressButton('Done');
+    await pressButton(/emergency plan/i);
+    await screen.findByText('This may be listed twice');
+    await pressButton('Share as PDF');
+    return services;
+  }
+
+  test('exports the PDF only after a confirmation', async () => {
+    const { documentExporter } = await pressShare();
+    await waitForIdleDatabase();
+    expect(documentExporter.documents).toHaveLength(0);
+
+    await pressButton('Share anyway');
+
+    await waitFor(() => expect(documentExporter.documents).toHaveLength(1));
+  });
+
+  test('links to the question', async () => {
+    await pressShare();
+
+    await pressButton('Check now');
+
+    expect(await screen.findByRole('button', { name: /^The same one/ })).toBeOnTheScreen();
+  });
 });
 
 test.each([
@@ -78,6 +125,33 @@ test('the screen of a duplicate OIT plan shows the survivor after the merge', as
 
   expect(await screen.findByRole('button', { name: 'Log today’s dose' })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Peanut OIT' })).toBeOnTheScreen();
+});
+
+test('an unedited dose form follows its OIT plan when another device merges it', async () => {
+  const services = await renderSyncedApp([
+    buildChild('Ada'),
+    buildOitPlan({ id: 'a', childId: 'ada' }),
+    buildOitPlan({ id: 'b', childId: 'ada' }, { food: 'Peanuts' }),
+  ]);
+  for (const name of [/^OIT doses/, /^Peanuts OIT/, 'Log today’s dose']) {
+    await pressButton(name);
+  }
+  await screen.findByRole('heading', { name: /peanuts dose/i });
+  const otherDevice = await createSyncDevice(services.cloud.account!);
+  await otherDevice.runSync();
+
+  await otherDevice.runWrite(context =>
+    resolveDuplicateRecords(context, { pairId: 'a.b', isSame: true })
+  );
+  await otherDevice.runSync();
+  await returnToForeground(services);
+  await waitForIdleDatabase();
+
+  expect(screen.queryByText('This was deleted')).toBeNull();
+  await pressButton('Save dose');
+  await waitForAsync(async () =>
+    expect(await readRecords(services, 'oitDose')).toMatchObject([{ parentId: 'a' }])
+  );
 });
 
 test('a conflict between two identical pens names each by its number', async () => {
