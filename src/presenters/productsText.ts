@@ -32,9 +32,13 @@ function formatSharedProduct(
   details: ProductDetails,
   { profiles, suspects, dates, now }: ShareContext
 ): string {
-  const { product, records } = details;
+  const { product, records, hasUnreadableRecords } = details;
   const change = findRecentChange(details, now);
-  const childResults = checkFamily(readCurrentLabels(records), profiles, suspects);
+  const childResults = checkFamily(
+    readCurrentLabels(records, hasUnreadableRecords),
+    profiles,
+    suspects
+  );
   const lines = [
     ...formatFamilyFindings(childResults, dates).map(finding => finding.text),
     change && t('products.share.changed', { date: dates.formatDate(change.seenAt) }),

@@ -155,6 +155,7 @@ export const RECORD_DEFINITIONS = {
       { field: 'barcode' },
       { field: 'barcode', secondField: 'status' },
       { field: 'barcode', sortPath: 'listing.fetchedAt' },
+      { field: 'barcode', sortPath: 'schemaVersion' },
       { field: 'lookupStatus' },
       { field: 'productKey' },
     ],

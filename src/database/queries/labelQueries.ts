@@ -8,6 +8,7 @@ import {
 import type { Product } from '@/schemas/product';
 import type { LabelFields, Scan } from '@/schemas/scan';
 
+import { hasUnreadableRows, type RecordPage } from '../recordQueries';
 import type { RecordRepository } from '../recordRepository';
 
 /** Bounds the cost of a product that is scanned every week for years. */
@@ -19,6 +20,8 @@ export interface ScanDetails {
   product: Product | null;
   /** The product's latest scans and kept labels. */
   records: LabelRecord[];
+  /** True when `records` omits a row that is corrupt or has a higher `schemaVersion`. */
+  hasUnreadableRecords: boolean;
 }
 
 interface ProductIdentity {
@@ -26,54 +29,59 @@ interface ProductIdentity {
   barcode: string | null;
 }
 
+function concatenatePages<TRecord>(pages: RecordPage<TRecord>[]): RecordPage<TRecord> {
+  return {
+    records: pages.flatMap(page => page.records),
+    rowCount: pages.reduce((rowCount, page) => rowCount + page.rowCount, 0),
+  };
+}
+
 /**
  * Returns the latest scans with `fieldValues`, and each older one that can hold a current label:
- * every manual scan and the scan with the newest listing. A scan can be listed twice.
+ * every manual scan, the scan with the newest listing and the one with the highest `schemaVersion`.
+ * A scan can be listed twice.
  */
-async function listLabelScans(
+async function readLabelScans(
   repository: RecordRepository,
   fieldValues: { barcode: string } | { productKey: string }
-): Promise<Scan[]> {
+): Promise<RecordPage<Scan>> {
   const query = { recordType: 'scan', fieldValues, order: 'descending' } as const;
-  const latestScans = await repository.listRecords({ ...query, limit: LATEST_SCAN_COUNT });
-  if (latestScans.length < LATEST_SCAN_COUNT) {
-    return latestScans;
+  const latestPage = await repository.getRecordPage({ ...query, limit: LATEST_SCAN_COUNT });
+  if (latestPage.rowCount < LATEST_SCAN_COUNT) {
+    return latestPage;
   }
-  const olderScans = await Promise.all([
-    repository.listRecords({ ...query, fieldValues: { ...fieldValues, status: 'manual' } }),
-    repository.listRecords({ ...query, sortPath: 'listing.fetchedAt', limit: 1 }),
+  const olderPages = await Promise.all([
+    repository.getRecordPage({ ...query, fieldValues: { ...fieldValues, status: 'manual' } }),
+    repository.getRecordPage({ ...query, sortPath: 'listing.fetchedAt', limit: 1 }),
+    repository.getRecordPage({ ...query, sortPath: 'schemaVersion', limit: 1 }),
   ]);
-  return [...latestScans, ...olderScans.flat()];
+  return concatenatePages([latestPage, ...olderPages]);
 }
 
-async function listProductScans(
+async function readLabelRecords(
   repository: RecordRepository,
-  { productKey, barcode }: ProductIdentity
-): Promise<Scan[]> {
-  const scans = await listLabelScans(
-    repository,
-    productKey === barcode ? { barcode } : { productKey }
-  );
-  if (barcode === null) {
-    scans.push(...(await repository.listRecords({ recordType: 'scan', id: productKey })));
-  }
-  const scansById = new Map(scans.map(scan => [scan.id, scan]));
-  return [...scansById.values()].filter(scan => getProductKey(scan) === productKey);
-}
-
-async function listLabelRecords(
-  repository: RecordRepository,
-  identity: ProductIdentity,
+  { productKey, barcode }: ProductIdentity,
   product: Product | null
-): Promise<LabelRecord[]> {
-  const keptLabels = product
-    ? await repository.listRecords({
+): Promise<Pick<ScanDetails, 'records' | 'hasUnreadableRecords'>> {
+  const labelPage = product
+    ? await repository.getRecordPage({
         recordType: 'productLabel',
         parentId: product.id,
         order: 'descending',
       })
-    : [];
-  return [...(await listProductScans(repository, identity)), ...keptLabels];
+    : { records: [], rowCount: 0 };
+  const scanPages = [
+    await readLabelScans(repository, productKey === barcode ? { barcode } : { productKey }),
+  ];
+  if (barcode === null) {
+    scanPages.push(await repository.getRecordPage({ recordType: 'scan', id: productKey }));
+  }
+  const scansById = new Map(scanPages.flatMap(page => page.records).map(scan => [scan.id, scan]));
+  const scans = [...scansById.values()].filter(scan => getProductKey(scan) === productKey);
+  return {
+    records: [...scans, ...labelPage.records],
+    hasUnreadableRecords: [...scanPages, labelPage].some(hasUnreadableRows),
+  };
 }
 
 /** Returns the star and the labels of a product, with its unconfirmed scans. */
@@ -81,20 +89,27 @@ export async function readProductRecords(
   repository: RecordRepository,
   identity: ProductIdentity
 ): Promise<Omit<ScanDetails, 'scan'>> {
-  const [product = null] = await repository.listRecords({
+  const productPage = await repository.getRecordPage({
     recordType: 'product',
     fieldValues: { productKey: identity.productKey },
     limit: 1,
   });
-  return { product, records: await listLabelRecords(repository, identity, product) };
+  const [product = null] = productPage.records;
+  const { records, hasUnreadableRecords } = await readLabelRecords(repository, identity, product);
+  // The kept labels of an unreadable `product` row are not read.
+  return {
+    product,
+    records,
+    hasUnreadableRecords: hasUnreadableRecords || hasUnreadableRows(productPage),
+  };
 }
 
 export async function readProductDetails(
   repository: RecordRepository,
   product: Product
 ): Promise<ProductDetails> {
-  const records = await listLabelRecords(repository, product, product);
-  return { product, records: filterSameProduct(records, product) };
+  const { records, hasUnreadableRecords } = await readLabelRecords(repository, product, product);
+  return { product, records: filterSameProduct(records, product), hasUnreadableRecords };
 }
 
 /** Reads the records of each product among `scans` once. */
@@ -110,8 +125,8 @@ export function listScanDetails(
         readsByKey.get(productKey) ??
         readProductRecords(repository, { productKey, barcode: scan.barcode });
       readsByKey.set(productKey, read);
-      const { product, records } = await read;
-      return { scan, product, records: filterSameProduct(records, scan) };
+      const details = await read;
+      return { ...details, scan, records: filterSameProduct(details.records, scan) };
     })
   );
 }
@@ -127,7 +142,7 @@ export async function readBarcodeCandidates(
   repository: RecordRepository,
   barcode: string
 ): Promise<BarcodeCandidates> {
-  const scans = await listLabelScans(repository, { barcode });
+  const { records: scans } = await readLabelScans(repository, { barcode });
   const products = await repository.listRecords({
     recordType: 'product',
     fieldValues: { barcode },

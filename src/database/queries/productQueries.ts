@@ -61,7 +61,8 @@ export async function readProductPage(
 
   async function readMatchingItem(product: Product): Promise<ProductListItem[]> {
     const details = await readProductDetails(repository, product);
-    const reading = profiles.length > 0 ? readCurrentLabels(details.records) : null;
+    const reading =
+      profiles.length > 0 ? readCurrentLabels(details.records, details.hasUnreadableRecords) : null;
     if (reading && profiles.some(profile => checkScan(reading, profile).verdict !== 'noMatch')) {
       return [];
     }

@@ -9,6 +9,8 @@ export interface ProductDetails {
   product: Product;
   /** Its latest scans, then its kept labels, each newest first. */
   records: LabelRecord[];
+  /** True when `records` omits a row that is corrupt or has a higher `schemaVersion`. */
+  hasUnreadableRecords?: boolean;
 }
 
 export function getPackEnteredInstant({ records }: ProductDetails): string | null {

@@ -22,13 +22,22 @@ export type CheckedLabel = LabelResult & LabelOrigin;
 
 export type ScanWarning = LabelWarning & LabelOrigin & { kind: WarningKind };
 
+interface InsufficientLabel extends Pick<LabelResult, 'unmatchableAllergens'> {
+  insufficientReason: LabelResult['insufficientReason'] | 'unreadableRecord';
+}
+
+const UNREADABLE_RECORD_LABEL: InsufficientLabel = {
+  insufficientReason: 'unreadableRecord',
+  unmatchableAllergens: [],
+};
+
 export interface ScanResult {
   verdict: ScanVerdict;
   /** The most serious warning for each allergen on any label, in the order of their kinds. */
   warnings: ScanWarning[];
   labels: CheckedLabel[];
   /** The label whose `insufficientReason` applies to the whole scan. */
-  insufficientLabel: CheckedLabel | null;
+  insufficientLabel: InsufficientLabel | null;
   /** The unknown ingredients of the labels that were otherwise read. */
   unrecognizedIngredients: string[];
   otherAllergens: CommonAllergenKey[];
@@ -103,7 +112,9 @@ export function checkScan(scanReading: ScanReading, profile: AllergyProfile): Sc
   const findings = {
     labels,
     warnings: mergeWarnings(labels),
-    insufficientLabel: findInsufficientLabel(labels),
+    insufficientLabel: scanReading.hasUnreadableRecords
+      ? UNREADABLE_RECORD_LABEL
+      : findInsufficientLabel(labels),
     unrecognizedIngredients: [...new Set(unrecognizedIngredients)],
     otherAllergens,
     otherTraces,

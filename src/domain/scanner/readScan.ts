@@ -24,6 +24,8 @@ export interface LabelOrigin {
 export interface ScanReading {
   status: Scan['status'];
   needsConfirmation: boolean;
+  /** True when the product has a record that cannot be parsed, and so can have another label. */
+  hasUnreadableRecords: boolean;
   productNames: string[];
   /** The most authoritative first. */
   labels: (LabelOrigin & { reading: LabelReading })[];
@@ -59,11 +61,15 @@ function listProductNames(records: LabelFields[]): string[] {
 }
 
 /** Reads the current labels in `records`, which all belong to one product. */
-export function readCurrentLabels(records: LabelFields[]): ScanReading {
+export function readCurrentLabels(
+  records: LabelFields[],
+  hasUnreadableRecords = false
+): ScanReading {
   const labels = listCurrentVersions(records).map(version => readVersion(version, 'current'));
   return {
     status: 'pending',
     needsConfirmation: false,
+    hasUnreadableRecords,
     productNames: listProductNames(records),
     labels,
   };
@@ -73,7 +79,11 @@ export function readCurrentLabels(records: LabelFields[]): ScanReading {
  * Reads the product's current labels, from `scan` and its other `records`. The scan's own labels
  * are read too, because the pack that was bought then may still be in the cupboard.
  */
-export function readScan(scan: ScanInputs, records: LabelFields[] = []): ScanReading {
+export function readScan(
+  scan: ScanInputs,
+  records: LabelFields[] = [],
+  hasUnreadableRecords = false
+): ScanReading {
   const ownVersions = listOwnVersions(scan, records);
   const currentVersions = listCurrentVersions([scan, ...records]);
   const isNewer = (version: LabelVersion): boolean =>
@@ -88,6 +98,7 @@ export function readScan(scan: ScanInputs, records: LabelFields[] = []): ScanRea
   return {
     status: scan.status,
     needsConfirmation: needsConfirmation(scan),
+    hasUnreadableRecords,
     productNames: listProductNames([scan, ...records]),
     labels,
   };

@@ -34,8 +34,8 @@ function LoadedProduct({
 }: ScreenProps<'Product'> & { details: ProductDetails }): ReactNode {
   const { t } = useTranslation();
   const { childId, productId } = route.params;
-  const { product, records } = details;
-  const reading = readCurrentLabels(records);
+  const { product, records, hasUnreadableRecords } = details;
+  const reading = readCurrentLabels(records, hasUnreadableRecords);
   const childResults = useFamilyCheck(reading, childId);
   const change = findRecentChange(details, useNow());
   const unstarProduct = useUnstarProduct();

@@ -47,10 +47,10 @@ interface LoadedScanResultProps extends Pick<ScreenProps<'ScanResult'>, 'navigat
 function LoadedScanResult({ details, navigation }: LoadedScanResultProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { scan, product, records } = details;
+  const { scan, product, records, hasUnreadableRecords } = details;
   const { id: scanId, childId } = scan;
   const profile = useChildProfile(childId);
-  const reading = readScan(scan, records);
+  const reading = readScan(scan, records, hasUnreadableRecords);
   const childResults = useFamilyCheck(reading, childId);
   const hasLabel = reading.labels.length > 0;
   const isInsufficient = childResults[0]?.result.verdict === 'insufficientData';

@@ -181,6 +181,8 @@ export const usOverrides: Partial<Record<StringPath<typeof en>, string>> = {
     'There’s no ingredient list, so it hasn’t been fully checked for {{name}}. Please check the package.',
   'scanner.result.insufficient.unreadableText':
     'We couldn’t make sense of enough of the ingredients to check them for {{name}}. Please read the package.',
+  'scanner.result.insufficient.unreadableRecord':
+    'Another saved label for this product needs a newer Pipkin or is damaged, so it hasn’t been fully checked for {{name}}. Please read the package and update the app.',
   'scanner.result.insufficient.truncatedText':
     'The label seems to be cut off, so it hasn’t been fully checked for {{name}}. Please add the rest from the package.',
 

@@ -192,6 +192,8 @@ export const scanner = {
         'There’s no ingredient list, so it hasn’t been fully checked for {{name}}. Please check the pack.',
       unreadableText:
         'We couldn’t make sense of enough of the ingredients to check them for {{name}}. Please read the pack.',
+      unreadableRecord:
+        'Another saved label for this product needs a newer Pipkin or is damaged, so it hasn’t been fully checked for {{name}}. Please read the pack and update the app.',
       truncatedText:
         'The label seems to be cut off, so it hasn’t been fully checked for {{name}}. Please add the rest from the pack.',
       unsupportedLanguage:

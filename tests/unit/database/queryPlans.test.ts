@@ -27,6 +27,10 @@ test.each<[string, BaseRecordQuery]>([
     'filter_barcode_listing_fetchedAt',
     { recordType: 'scan', fieldValues: { barcode: '1' }, sortPath: 'listing.fetchedAt' },
   ],
+  [
+    'filter_barcode_schemaVersion',
+    { recordType: 'scan', fieldValues: { barcode: '1' }, sortPath: 'schemaVersion' },
+  ],
   ['filter_productKey', { recordType: 'product', fieldValues: { productKey: '1' } }],
   [
     'filter_isChange',

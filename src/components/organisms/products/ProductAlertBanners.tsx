@@ -20,7 +20,7 @@ function ProductAlertBanner({ productId }: { productId: string }): ReactNode {
 
   return (
     <LabelAlertBanner
-      reading={readCurrentLabels(details.records)}
+      reading={readCurrentLabels(details.records, details.hasUnreadableRecords)}
       description={t('products.alert', { product: formatProductName(details.product) })}
       onPress={() => navigation.navigate('Product', { childId, productId })}
     />

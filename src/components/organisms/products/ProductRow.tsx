@@ -21,7 +21,10 @@ interface ProductChipsProps {
 /** A separate component, so that the label is not analysed again when `now` changes. */
 function ProductChips({ details, childId }: ProductChipsProps): ReactNode {
   const dates = useDateFormatter();
-  const childResults = useFamilyCheck(readCurrentLabels(details.records), childId);
+  const childResults = useFamilyCheck(
+    readCurrentLabels(details.records, details.hasUnreadableRecords),
+    childId
+  );
   return (
     <FindingChips
       findings={formatFamilyFindings(childId ? childResults.slice(0, 1) : childResults, dates)}

@@ -17,10 +17,10 @@ function ScanAlertBanner({ scanId }: { scanId: string }): ReactNode {
     return null;
   }
 
-  const { scan, records } = details;
+  const { scan, records, hasUnreadableRecords } = details;
   return (
     <LabelAlertBanner
-      reading={readScan(scan, records)}
+      reading={readScan(scan, records, hasUnreadableRecords)}
       description={t('scanner.alert', { product: formatScanName(scan, records) })}
       onPress={() => navigation.navigate('ScanResult', { childId: scan.childId, scanId })}
     />

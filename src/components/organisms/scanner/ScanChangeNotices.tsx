@@ -19,7 +19,7 @@ interface ScanChangeNoticesProps {
 
 /** Shows how the result differs from the saved one, and how the product's label has changed. */
 export function ScanChangeNotices({
-  details: { scan, records },
+  details: { scan, records, hasUnreadableRecords },
   childResults,
 }: ScanChangeNoticesProps): ReactNode {
   const { t } = useTranslation();
@@ -29,10 +29,12 @@ export function ScanChangeNotices({
   const isResultChanged =
     childResults[0] && !matchesSavedResult(childResults[0].result, scan.savedResult);
   const result = formatSavedResult(scan.savedResult);
+  // `savedResult` can say "None listed", which an unreadable record can contradict.
+  const showsSavedResult = !hasUnreadableRecords;
 
   return (
     <>
-      {supersession && (
+      {showsSavedResult && supersession && (
         <StatusCard
           tone='info'
           icon='update'
@@ -40,7 +42,7 @@ export function ScanChangeNotices({
           description={t('scanner.change.supersededResult', { result })}
         />
       )}
-      {!supersession && isResultChanged && (
+      {showsSavedResult && !supersession && isResultChanged && (
         <StatusCard
           tone='info'
           icon='update'

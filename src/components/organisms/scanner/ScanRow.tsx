@@ -27,13 +27,19 @@ import { FindingChips } from './FindingChips';
 import { ProductPicture } from './ProductPicture';
 
 /** A separate component, so that the label is not analysed again when `now` changes. */
-function ResultChips({ details: { scan, records } }: { details: ScanDetails }): ReactNode {
+function ResultChips({
+  details: { scan, records, hasUnreadableRecords },
+}: {
+  details: ScanDetails;
+}): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormatter();
-  const childResults = useFamilyCheck(readScan(scan, records), scan.childId);
+  const childResults = useFamilyCheck(readScan(scan, records, hasUnreadableRecords), scan.childId);
   const isSuperseded = findSupersession(scan, records) !== null;
   const isChanged =
-    childResults[0] && !matchesSavedResult(childResults[0].result, scan.savedResult);
+    !hasUnreadableRecords &&
+    childResults[0] &&
+    !matchesSavedResult(childResults[0].result, scan.savedResult);
   return (
     <FindingChips findings={formatScanFindings(childResults, scan.childId, dates)}>
       {(isSuperseded || isChanged) && (
