@@ -115,7 +115,7 @@ test('a double tap on "Resume" does not press the button that replaces it', asyn
     heightFraction: 0.1,
   });
 
-  await doubleTapOnto(point, app.getButton('Record a try'));
+  await doubleTapOnto(point, app.getButton('Mark done'));
 
   await app.pressButton('Back');
   await expect(app.getButton(/^Milk ladder.*Step 1 of 6/)).toBeVisible();
