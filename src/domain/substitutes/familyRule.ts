@@ -3,7 +3,7 @@ import { getSourceKeys, isKindOf } from '@/domain/foods/foodGraph';
 import { matchFoods } from '@/domain/foods/matchFoods';
 import type { FoodKey } from '@/domain/foods/types';
 import { checkLabelReading } from '@/domain/labels/checkLabel';
-import { readLabel } from '@/domain/labels/readLabel';
+import { readLabel, type LabelReading } from '@/domain/labels/readLabel';
 import { getOriginalId } from '@/domain/records/derivedIds';
 import type { LabelData } from '@/schemas/labelResult';
 import type { FamilySubstitute } from '@/schemas/recipe';
@@ -31,6 +31,8 @@ const AMOUNT_RULES: Record<FamilySubstitute['amount'], Pick<SubstituteRule, 'rat
 /** A substitute with the labels that its scanned product has had since it was saved. */
 export interface UpdatedSubstitute extends FamilySubstitute {
   laterLabels: LabelData[];
+  /** True when the product has a record that cannot be parsed, and so can have another label. */
+  hasUnreadableRecords?: boolean;
 }
 
 /**
@@ -50,17 +52,8 @@ function findNamedKeys(name: string, foodId: string): FoodKey[] {
     .filter(key => !imitatedKeys.includes(key));
 }
 
-export function createFamilyProduct({
-  name,
-  foodId,
-  ingredientsText,
-  scannedProduct,
-  laterLabels,
-}: Pick<
-  UpdatedSubstitute,
-  'name' | 'foodId' | 'ingredientsText' | 'scannedProduct' | 'laterLabels'
->): Product {
-  const label = readLabel({
+function readIngredientsText(ingredientsText: string): LabelReading {
+  return readLabel({
     ingredientsText,
     language: '',
     englishText: '',
@@ -68,6 +61,20 @@ export function createFamilyProduct({
     traceTags: [],
     ingredientTags: [],
   });
+}
+
+export function createFamilyProduct({
+  name,
+  foodId,
+  ingredientsText,
+  scannedProduct,
+  laterLabels,
+  hasUnreadableRecords,
+}: Pick<
+  UpdatedSubstitute,
+  'name' | 'foodId' | 'ingredientsText' | 'scannedProduct' | 'laterLabels' | 'hasUnreadableRecords'
+>): Product {
+  const label = readIngredientsText(ingredientsText);
   // The nuts in an ingredient list are rarely whole, so only the name can put a product under their age limit.
   const listedKeys = label.texts
     .flatMap(text => text.foods.map(food => food.key))
@@ -77,6 +84,8 @@ export function createFamilyProduct({
   const requiredLabels = [
     label,
     ...laterLabels.filter(data => data.ingredientsText !== '').map(readLabel),
+    // A required label without text withholds the substitute.
+    ...(hasUnreadableRecords ? [readIngredientsText('')] : []),
   ];
   const otherLabels = [
     ...(scannedProduct?.labels ?? []),

@@ -16,11 +16,14 @@ async function addLaterLabels(
   if (!scannedProduct) {
     return { ...substitute, laterLabels: [] };
   }
-  const { records } = await readProductRecords(recordRepository, scannedProduct);
+  const { records, hasUnreadableRecords } = await readProductRecords(
+    recordRepository,
+    scannedProduct
+  );
   const laterLabels = listCurrentVersions(records)
     .map(({ data }) => data)
     .filter(data => !scannedProduct.labels.some(savedData => isEqualValue(savedData, data)));
-  return { ...substitute, laterLabels };
+  return { ...substitute, laterLabels, hasUnreadableRecords };
 }
 
 export const recipesApi = recordsApi.injectEndpoints({

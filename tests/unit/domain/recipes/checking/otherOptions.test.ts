@@ -90,6 +90,18 @@ test('withholds a family substitute whose later label cannot be read', () => {
   expect(getTexts('family', '100 g butter', ['milk'], settings)).toEqual([]);
 });
 
+test.each([
+  [false, 1],
+  [true, 0],
+])(
+  'with hasUnreadableRecords=%s, offers %i family substitutes',
+  (hasUnreadableRecords, expectedCount) => {
+    const settings = createSettings('Palm oil, salt', { hasUnreadableRecords });
+
+    expect(getTexts('family', '100 g butter', ['milk'], settings)).toHaveLength(expectedCount);
+  }
+);
+
 test('withholds a family substitute with honey under a year', () => {
   expect(
     getTexts('family', '100 g butter', ['milk'], createSettings('Palm oil, honey'), {
