@@ -235,7 +235,7 @@ export const BAKERY = {
       Garibaldi, Maria biscuits, sablé, langue de chat, alfajor, Chips Ahoy, brandy snap, bickies,
       bikkies, Marie biscuits, Nice biscuits, malted milk biscuits, Lorna Doone, Chessmen,
       Teddy Grahams, Tiny Teddy, animal crackers, Scotch Finger, Iced VoVo, Monte Carlo,
-      Milk Arrowroot, arrowroot biscuits, Arnott's, McVitie's, Party Rings, Wagon Wheel,
+      Milk Arrowroot, arrowroot biscuits, Arnott's, McVitie's, Party Rings, Wagon Wheel, jam heart,
       Viennese whirl, Leibniz, Pocky, gaufrette, barquillo, krumkake, spritz cookie, springerle,
       Parle-G, fortune cookie, Mallomars, MoonPie, Farley's rusk, galleta, cookie dough,
       cookie crumbs, Tunnock's, sugar cone, cake cone, biscuit base, Morning Coffee, brandy basket`,

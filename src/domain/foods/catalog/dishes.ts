@@ -47,7 +47,7 @@ export const DISHES = {
     mayContain: ['wheat', 'milk', 'egg', 'soy', 'celery'],
   },
   orangeChicken: {
-    aliases: "General Tso's",
+    aliases: "General Tso's, honey garlic wings, honey garlic chicken",
     contains: ['chicken'],
     mayContain: ['orange', 'soySauce', 'egg', 'sesame', 'peanut', 'corn'],
   },

@@ -252,7 +252,7 @@ export const VEGETABLES = {
   fries: {
     aliases: `French fries, hash browns, hashbrowns, tater tots, oven chips, rösti, potato waffles,
       potato smiles, potato scallops, potato gems, curly fries, waffle fries, home fries, frites,
-      patatas bravas, aloo tikki, tikki, potato wedges`,
+      patatas bravas, aloo tikki, tikki, potato wedges, garlic potatoes`,
     contains: ['potato'],
     mayContain: ['wheat', 'milk'],
   },

@@ -224,7 +224,14 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
         literalCueWords: stemPhrases(MEAT_DESCRIPTIONS),
       },
     ],
-    ['sheep', { key: 'cheese', cueWords: stemPhrases(CHEESE_DESCRIPTIONS) }],
+    [
+      'sheep',
+      {
+        key: 'cheese',
+        cueWords: stemPhrases(CHEESE_DESCRIPTIONS),
+        possibleCueWords: stemPhrases('smoked'),
+      },
+    ],
     ...stemPhrases(ICE_CREAM_FLAVOURS).map((word): [string, ShortName] => [
       word,
       {

@@ -12,6 +12,7 @@ describe('foods whose names consist of general vocabulary', () => {
     ['potted shrimps', 'milk'],
     ['Scotch woodcock', 'fish'],
     ['8 bourbons', 'gluten'],
+    ['6 jam hearts', 'gluten'],
     ['200 g bourbon, crushed', 'gluten'],
     ['wheaten cornflour', 'gluten'],
   ])('%j contains %s', (text, key) => {
@@ -24,11 +25,13 @@ describe('foods whose names consist of general vocabulary', () => {
     '300 g frozen squid rings',
     '4 almond slices',
     '12 butterfly prawns',
+    'honey garlic wings',
+    '1 bag garlic potatoes',
   ])('%j may contain gluten', text => {
     expect(getAllergens(text).possible).toContain('gluten');
   });
 
-  test.each(['4 oz fresh goat', "50 g goat's"])('%j may be cheese', text => {
+  test.each(['4 oz fresh goat', "50 g goat's", '80 g smoked sheep'])('%j may be cheese', text => {
     expect(getAllergens(text)).toEqual({ contains: [], possible: ['milk'] });
   });
 
