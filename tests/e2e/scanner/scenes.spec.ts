@@ -248,6 +248,28 @@ defineScenes('scanner', [
     expectedText: /^Every label you check/,
   },
   {
+    name: 'result-unreadable-record',
+    dataSet: {
+      changes: [
+        buildChild('Ada'),
+        buildAllergy('ada', 'milk'),
+        buildScan('ada', { id: 'unreadable', barcode: SAMPLE_BARCODES.oatDrink }),
+        buildScan('ada', { barcode: SAMPLE_BARCODES.oatDrink }),
+      ],
+    },
+    navigate: async app => {
+      await app.page.evaluate(async () =>
+        (await pipkinPreview.services.openSqlConnection()).runStatement(
+          "UPDATE records SET payload = json_set(payload, '$.schemaVersion', 99) WHERE id = ?",
+          ['unreadable']
+        )
+      );
+      await openSavedScan(app, /^Oat drink/);
+    },
+    expectedText: /needs a newer Pipkin or is damaged/,
+    isFilled: true,
+  },
+  {
     name: 'history-no-results',
     navigate: async app => {
       await openHistory(app);

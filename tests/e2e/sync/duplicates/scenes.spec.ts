@@ -37,6 +37,12 @@ async function mergeChildren(app: AppDriver) {
   await app.pressButton('Same child: join them');
 }
 
+async function openMergedPlan(app: AppDriver) {
+  await mergeChildren(app);
+  await app.pressButton('Done');
+  await app.pressButton(/emergency plan/i);
+}
+
 defineScenes('sync', [
   { name: 'duplicates-home', dataSet: TWO_ADAS, expectedText: /two profiles for Ada/ },
   {
@@ -72,12 +78,21 @@ defineScenes('sync', [
     name: 'duplicate-records-plan',
     dataSet: DUPLICATE_RECORDS,
     navigate: async app => {
-      await mergeChildren(app);
-      await app.pressButton('Done');
-      await app.pressButton(/emergency plan/i);
+      await openMergedPlan(app);
       await app.getText('This may be listed twice').scrollIntoViewIfNeeded();
     },
     expectedText: 'This may be listed twice',
+  },
+  {
+    name: 'duplicate-records-share',
+    dataSet: DUPLICATE_RECORDS,
+    navigate: async app => {
+      await openMergedPlan(app);
+      await app.getText('This may be listed twice').waitFor();
+      await app.pressButton('Share as PDF');
+    },
+    expectedText: 'Share anyway',
+    isFilled: true,
   },
   {
     name: 'existing-name',
